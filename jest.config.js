@@ -1,0 +1,63 @@
+// Packages that ship only ES modules, which Jest must transform.
+const esModulePackages = [
+  '@borewit',
+  '@dicebear',
+  '@tokenizer',
+  'file-type',
+  'jose',
+  'llama-tokenizer-js',
+  'marked',
+  'mime',
+  'music-metadata',
+  'node-diff3',
+  'stemmer',
+  'strtok3',
+  'token-types',
+  'uint8array-extras',
+  'uuid',
+  'win-guid',
+];
+const reactNativePackages = [
+  '@?react-native[^/]*',
+  '@?expo[^/]*',
+  '@react-navigation',
+  '@shopify',
+  '@tamagui',
+  'lucide-react-native',
+];
+
+const createIgnorePatterns = (packageNames) => [`/node_modules/(?!(${packageNames.join('|')})/)`];
+const modulePathIgnorePatterns = ['<rootDir>/.data/', '<rootDir>/(functions|media-server|dev)/dist/'];
+
+const createNodeProject = (displayName, directory) => ({
+  displayName,
+  testEnvironment: 'node',
+  testMatch: [`<rootDir>/test/${directory}/**/*.test.ts`],
+  transform: { '\\.m?[jt]s$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
+  transformIgnorePatterns: createIgnorePatterns(esModulePackages),
+  modulePathIgnorePatterns,
+});
+
+const createPhoneProject = (platform, pattern) => {
+  const { transform } = require(`jest-expo/${platform}/jest-preset`);
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: [`<rootDir>/test/unit/${pattern}`],
+    transform: { '\\.mjs$': transform['\\.[jt]sx?$'] },
+    transformIgnorePatterns: createIgnorePatterns([...esModulePackages, ...reactNativePackages]),
+    modulePathIgnorePatterns,
+  };
+};
+
+// `.test.ts` files run in plain Node; `.test.tsx` files run under the React Native presets.
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    createNodeProject('node', 'unit'),
+    createPhoneProject('ios', '**/*.test.tsx'),
+    createPhoneProject('android', 'entry/*.test.tsx'),
+    createNodeProject('rules', 'rules'),
+    createNodeProject('integration', 'integration'),
+  ],
+};
