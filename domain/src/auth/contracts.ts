@@ -1,0 +1,40 @@
+import { z } from 'zod';
+import { defineCallable, defineErrors, MINUTE_MS, SECOND_MS } from '../common';
+
+export const SIGN_IN_CODE_LENGTH = 6;
+export const SIGN_IN_CODE_LIFETIME_MS = 10 * MINUTE_MS;
+export const SIGN_IN_LOCK_DURATION_MS = 15 * MINUTE_MS;
+export const MAX_SIGN_IN_FAILURE_COUNT = 5;
+const SIGN_IN_TIMEOUT_MS = 20 * SECOND_MS;
+
+export const emailSchema = z
+  .string()
+  .trim()
+  .toLowerCase()
+  .pipe(z.email('Enter an e-mail address like name@example.com').max(254, 'This address is too long'));
+
+export const signInCodeSchema = z
+  .string()
+  .overwrite((code) => code.replace(/[\s-]/g, ''))
+  .regex(new RegExp(`^\\d{${SIGN_IN_CODE_LENGTH}}$`), `Enter the ${SIGN_IN_CODE_LENGTH}-digit code`);
+
+export const requestCodeContract = defineCallable({
+  name: 'requestCode',
+  input: z.object({ email: emailSchema }),
+  output: z.null(),
+  timeoutMs: SIGN_IN_TIMEOUT_MS,
+});
+
+export const verifyCodeContract = defineCallable({
+  name: 'verifyCode',
+  input: z.object({ email: emailSchema, code: signInCodeSchema }),
+  output: z.object({ customToken: z.string() }),
+  timeoutMs: SIGN_IN_TIMEOUT_MS,
+});
+
+export const createAuthError = defineErrors({
+  sign_in_unavailable: "Can't sign in now",
+  code_incorrect: "That code isn't right. Check the e-mail and try again.",
+  code_expired: 'That code has expired. Ask for a new one.',
+  email_locked: 'Too many wrong codes. Try again in 15 minutes.',
+});

@@ -1,0 +1,60 @@
+import { z } from 'zod';
+import {
+  calendarDateSchema,
+  decimalSchema,
+  idSchema,
+  nameSchema,
+  shortTextSchema,
+  timestampSchema,
+  workspaceRecordSchema,
+} from '../common';
+import { fieldValuesSchema, templateIdSchema } from '../fields';
+
+export const MAX_NEEDS_LENGTH = 10_000;
+export const MAX_PREFERRED_AREA_COUNT = 50;
+
+export const clientStatusSchema = z.enum(['lead', 'active', 'won', 'lost']);
+export type ClientStatus = z.infer<typeof clientStatusSchema>;
+
+export const prioritySchema = z.enum(['high', 'medium', 'low']);
+export type Priority = z.infer<typeof prioritySchema>;
+
+export const clientSchema = workspaceRecordSchema.extend({
+  /** In an organisation, the server keeps this equal to `assigneeId`. */
+  ownerId: idSchema.nullable(),
+  name: nameSchema,
+  phone: shortTextSchema.nullable(),
+  email: shortTextSchema.nullable(),
+  company: shortTextSchema.nullable(),
+  status: clientStatusSchema,
+  needs: z.string().max(MAX_NEEDS_LENGTH),
+  preferredAreas: z.array(nameSchema).max(MAX_PREFERRED_AREA_COUNT),
+  budgetMin: decimalSchema.nullable(),
+  budgetMax: decimalSchema.nullable(),
+  customFields: fieldValuesSchema,
+  nextFollowUpAt: calendarDateSchema.nullable(),
+  templateId: templateIdSchema,
+  assigneeId: idSchema.nullable(),
+  inPool: z.boolean(),
+  /** Unit ids from the root to the assignee's unit; empty while pooled or private. */
+  unitPath: z.array(idSchema),
+  reassignedAt: timestampSchema.nullable(),
+  lastFollowUpAt: timestampSchema.nullable(),
+  /** How many of the latest follow-ups in a row had no reply, up to 3. */
+  noReplyCount: z.int().nonnegative(),
+  riskScore: z.int().min(0).max(100),
+  priority: prioritySchema,
+});
+export type Client = z.infer<typeof clientSchema>;
+
+/** Maintained by the server for organisation clients. A private client's activity and risk are derived on the device. */
+export const CLIENT_SERVER_FIELDS = {
+  assigneeId: null,
+  inPool: false,
+  unitPath: [],
+  reassignedAt: null,
+  lastFollowUpAt: null,
+  noReplyCount: 0,
+  riskScore: 0,
+  priority: 'low',
+} satisfies Partial<Client>;

@@ -1,0 +1,17 @@
+import { z } from 'zod';
+import { calendarDateSchema, idSchema, timestampSchema, workspaceRecordSchema } from '../common';
+
+export const MAX_FOLLOW_UP_SUMMARY_LENGTH = 5000;
+
+export const followUpSchema = workspaceRecordSchema.extend({
+  clientId: idSchema,
+  authorId: idSchema,
+  /** In an organisation, never the id of a private note. */
+  noteId: idSchema.nullable(),
+  kind: z.enum(['call', 'visit', 'message', 'other']),
+  outcome: z.enum(['replied', 'no_reply']),
+  summary: z.string().max(MAX_FOLLOW_UP_SUMMARY_LENGTH),
+  at: timestampSchema,
+  nextAt: calendarDateSchema.nullable(),
+});
+export type FollowUp = z.infer<typeof followUpSchema>;

@@ -1,0 +1,30 @@
+import { z } from 'zod';
+import { idSchema, nameSchema, workspaceRecordSchema } from '../common';
+
+export const MAX_FIELD_OPTION_COUNT = 100;
+export const MAX_FIELD_TEXT_LENGTH = 2000;
+
+export const templateIdSchema = z.enum(['general', 'real_estate', 'education', 'retail']);
+export type TemplateId = z.infer<typeof templateIdSchema>;
+
+export const fieldDefSchema = workspaceRecordSchema.extend({
+  scope: z.enum(['client', 'product']),
+  templateId: templateIdSchema,
+  key: idSchema,
+  label: nameSchema,
+  type: z.enum(['text', 'number', 'date', 'select', 'multiselect']),
+  options: z.array(nameSchema).max(MAX_FIELD_OPTION_COUNT),
+  required: z.boolean(),
+  order: z.int(),
+});
+export type FieldDef = z.infer<typeof fieldDefSchema>;
+
+/** A number is a decimal string, a date is `YYYY-MM-DD`, a multiselect is an array of options. */
+export const fieldValueSchema = z.union([
+  z.string().max(MAX_FIELD_TEXT_LENGTH),
+  z.array(nameSchema).max(MAX_FIELD_OPTION_COUNT),
+]);
+export type FieldValue = z.infer<typeof fieldValueSchema>;
+
+export const fieldValuesSchema = z.record(idSchema, fieldValueSchema);
+export type FieldValues = z.infer<typeof fieldValuesSchema>;

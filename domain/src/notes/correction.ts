@@ -1,0 +1,36 @@
+import { z } from 'zod';
+import { idSchema, shortTextSchema, workspaceRecordSchema } from '../common';
+import type { Note } from './note';
+import type { TranscriptSegment } from './transcriptSegment';
+
+export const MAX_SEGMENT_TEXT_LENGTH = 5000;
+
+/** The owner's edit of one server-written transcript segment. A null field keeps the original. */
+export const correctionSchema = workspaceRecordSchema.extend({
+  noteId: idSchema,
+  segmentId: idSchema,
+  text: z.string().max(MAX_SEGMENT_TEXT_LENGTH).nullable(),
+  speaker: shortTextSchema.nullable(),
+});
+export type Correction = z.infer<typeof correctionSchema>;
+
+export function getSpeakerName(speakerLabel: string, speakerNames: Note['speakerNames']): string {
+  return (Object.hasOwn(speakerNames, speakerLabel) && speakerNames[speakerLabel]) || speakerLabel;
+}
+
+/** Returns the transcript as the user sees it: corrected, with display names in `speaker`. */
+export function applyCorrections(
+  segments: readonly TranscriptSegment[],
+  corrections: readonly Pick<Correction, 'segmentId' | 'text' | 'speaker'>[],
+  speakerNames: Note['speakerNames'],
+): TranscriptSegment[] {
+  const correctionBySegmentId = new Map(corrections.map((correction) => [correction.segmentId, correction]));
+  return segments.map((segment) => {
+    const correction = correctionBySegmentId.get(segment.id);
+    return {
+      ...segment,
+      text: correction?.text ?? segment.text,
+      speaker: getSpeakerName(correction?.speaker ?? segment.speaker, speakerNames),
+    };
+  });
+}

@@ -1,0 +1,82 @@
+import { z } from 'zod';
+import {
+  DAY_MS,
+  HOUR_MS,
+  idSchema,
+  offsetMsSchema,
+  shortTextSchema,
+  timestampSchema,
+  timeZoneSchema,
+  workspaceRecordSchema,
+} from '../common';
+import { mediaFileSchema } from '../media';
+import { scenarioSchema } from './scenario';
+
+export const MAX_RECORDING_DURATION_MS = 4 * HOUR_MS;
+export const TRASH_RETENTION_MS = 30 * DAY_MS;
+export const MAX_NOTE_BODY_LENGTH = 200_000;
+export const MAX_TAG_COUNT = 30;
+export const MAX_TAG_LENGTH = 40;
+export const MAX_MARKER_COUNT = 300;
+export const MAX_MARKER_LENGTH = 280;
+
+export const noteStatusSchema = z.enum([
+  'recording',
+  'local',
+  'uploading',
+  'queued',
+  'processing',
+  'processed',
+  'failed',
+]);
+export type NoteStatus = z.infer<typeof noteStatusSchema>;
+
+export const noteSourceSchema = z.enum(['mic', 'card', 'watch', 'import']);
+export type NoteSource = z.infer<typeof noteSourceSchema>;
+
+export const markerSchema = z.object({
+  id: idSchema,
+  kind: z.enum(['text', 'interruption']),
+  atMs: offsetMsSchema,
+  text: z.string().max(MAX_MARKER_LENGTH),
+});
+export type Marker = z.infer<typeof markerSchema>;
+
+export const audioAssetSchema = mediaFileSchema.extend({ chunkCount: z.int().nonnegative() });
+export type AudioAsset = z.infer<typeof audioAssetSchema>;
+
+export const noteSchema = workspaceRecordSchema.extend({
+  /** Empty until the user types one; screens then show `suggestedTitle` or a default. */
+  title: shortTextSchema,
+  scenario: scenarioSchema,
+  source: noteSourceSchema,
+  body: z.string().max(MAX_NOTE_BODY_LENGTH),
+  clientId: idSchema.nullable(),
+  durationMs: offsetMsSchema,
+  deletedAt: timestampSchema.nullable(),
+  /** Time zone of the device at creation; resolves spoken dates. */
+  timeZone: timeZoneSchema,
+  tags: z.array(z.string().min(1).max(MAX_TAG_LENGTH)).max(MAX_TAG_COUNT),
+  markers: z.array(markerSchema).max(MAX_MARKER_COUNT),
+  audio: audioAssetSchema.nullable(),
+  /** Transcript speaker label to display name. Labels with one name are one speaker. */
+  speakerNames: z.record(shortTextSchema, shortTextSchema),
+  status: noteStatusSchema,
+  /** Set once the server has verified the uploaded audio. */
+  remoteUrl: z.string().nullable(),
+  suggestedTitle: shortTextSchema.nullable(),
+  /** Incremented with each change of the transcript pages; 0 means none. */
+  transcriptVersion: z.int().nonnegative(),
+  /** Incremented with each change of the AI outputs; 0 means none. */
+  outputsVersion: z.int().nonnegative(),
+});
+export type Note = z.infer<typeof noteSchema>;
+
+/** The server-owned fields with the values that a new note must have. */
+export const NOTE_SERVER_FIELDS = {
+  status: 'local',
+  remoteUrl: null,
+  suggestedTitle: null,
+  transcriptVersion: 0,
+  outputsVersion: 0,
+} satisfies Partial<Note>;

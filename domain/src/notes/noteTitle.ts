@@ -1,0 +1,14 @@
+import type { Note } from './note';
+import type { Scenario } from './scenario';
+
+export const SCENARIO_LABELS: Record<Scenario, string> = {
+  lecture: 'Lecture',
+  meeting: 'Meeting',
+  visit: 'Client visit',
+  memo: 'Memo',
+  imported: 'Imported',
+};
+
+export function getNoteTitle(note: Pick<Note, 'title' | 'suggestedTitle' | 'scenario'>): string {
+  return note.title.trim() || note.suggestedTitle || SCENARIO_LABELS[note.scenario];
+}

@@ -1,0 +1,12 @@
+import { z } from 'zod';
+import { skillOutputFormatSchema } from '../analysis';
+import { nameSchema, workspaceRecordSchema } from '../common';
+
+export const MAX_SKILL_PROMPT_LENGTH = 2000;
+
+export const skillSchema = workspaceRecordSchema.extend({
+  name: nameSchema,
+  prompt: z.string().min(1).max(MAX_SKILL_PROMPT_LENGTH),
+  outputFormat: skillOutputFormatSchema,
+});
+export type Skill = z.infer<typeof skillSchema>;

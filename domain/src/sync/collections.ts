@@ -1,0 +1,52 @@
+import type { z } from 'zod';
+import { assistantMessageSchema } from '../assistant';
+import { entitlementSchema, ledgerEntrySchema } from '../billing';
+import { clientSchema, followUpSchema, suggestionDecisionSchema } from '../clients';
+import { fieldDefSchema } from '../fields';
+import { attachmentSchema, correctionSchema, noteSchema, todoSchema } from '../notes';
+import {
+  membershipSchema,
+  organizationLinkSchema,
+  organizationSchema,
+  orgUnitSchema,
+} from '../organizations';
+import { jobSchema } from '../processing';
+import { productSchema } from '../products';
+import { profileSchema } from '../profile';
+import { skillSchema } from '../skills';
+
+/** Every collection that is replicated to the device. */
+export const COLLECTION_SCHEMAS = {
+  profiles: profileSchema,
+  notes: noteSchema,
+  attachments: attachmentSchema,
+  todos: todoSchema,
+  corrections: correctionSchema,
+  clients: clientSchema,
+  followUps: followUpSchema,
+  suggestionDecisions: suggestionDecisionSchema,
+  products: productSchema,
+  fieldDefs: fieldDefSchema,
+  skills: skillSchema,
+  jobs: jobSchema,
+  entitlements: entitlementSchema,
+  creditLedger: ledgerEntrySchema,
+  assistantMessages: assistantMessageSchema,
+  organizationLinks: organizationLinkSchema,
+  organizations: organizationSchema,
+  units: orgUnitSchema,
+  memberships: membershipSchema,
+};
+
+export type CollectionName = keyof typeof COLLECTION_SCHEMAS;
+export type CollectionRecord<Name extends CollectionName> = z.infer<(typeof COLLECTION_SCHEMAS)[Name]>;
+
+/** Collections whose documents carry a `noteId`, and are moved and purged with that note. */
+export const NOTE_CHILD_COLLECTIONS = [
+  'attachments',
+  'todos',
+  'corrections',
+  'transcripts',
+  'aiOutputs',
+  'attachmentTexts',
+] as const;

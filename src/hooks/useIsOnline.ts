@@ -1,0 +1,6 @@
+import { useObservable } from './useObservable';
+import { useServices } from './useServices';
+
+export function useIsOnline(): boolean {
+  return useObservable(useServices().dependencies.network, (state) => state.isOnline);
+}

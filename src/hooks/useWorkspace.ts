@@ -1,0 +1,26 @@
+import { useMemo } from 'react';
+import { getOrganizationWorkspace, getPrivateWorkspace, type Workspace } from '../workspaces';
+import { usePreference } from './usePreference';
+import { useProfile } from './useProfile';
+import { useRecord } from './useRecords';
+import { useServices } from './useServices';
+
+/** The workspace of a record with this `orgId`; the private one when the user is not a member. */
+export function useWorkspaceById(orgId: string | null): Workspace {
+  const { database, dependencies } = useServices();
+  const profile = useProfile();
+  const organization = useRecord('organizations', orgId);
+  const link = useRecord('organizationLinks', orgId);
+  return useMemo(
+    () =>
+      organization && link
+        ? getOrganizationWorkspace(database.ownerId, organization, link)
+        : getPrivateWorkspace(database.ownerId, profile, dependencies.clock.getTimeZone()),
+    [database, dependencies, profile, organization, link],
+  );
+}
+
+/** The selected workspace. */
+export function useWorkspace(): Workspace {
+  return useWorkspaceById(usePreference('selectedOrgId'));
+}

@@ -1,0 +1,2 @@
+export type * from './localDatabase';
+export * from './mediaPaths';

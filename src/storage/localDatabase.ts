@@ -1,0 +1,39 @@
+import type { CollectionName, CollectionRecord } from '@cuemark/domain';
+import type { Unsubscribe } from '../types';
+
+/** In-memory records. Results are immutable and keep their identity until their content changes. */
+export interface Table<Row> {
+  get(id: string): Row | undefined;
+  getAll(): readonly Row[];
+  /** Uses an index on `field`, built on first use. */
+  findBy<Field extends keyof Row>(field: Field, value: Row[Field]): readonly Row[];
+  subscribe(listener: (changedIds: readonly string[]) => void): Unsubscribe;
+}
+
+/** A table that stays on this device. Its name is part of the storage format. */
+export interface LocalTableDefinition<Row extends { id: string }> {
+  name: string;
+  /** Carries the row type; never set. */
+  rowType?: Row;
+}
+
+export interface WriteTransaction {
+  create<Name extends CollectionName>(name: Name, record: CollectionRecord<Name>): void;
+  /** Also sets `updatedAt`. */
+  update<Name extends CollectionName>(name: Name, id: string, changes: Partial<CollectionRecord<Name>>): void;
+  remove(name: CollectionName, id: string): void;
+  setLocal<Row extends { id: string }>(table: LocalTableDefinition<Row>, row: Row): void;
+  removeLocal<Row extends { id: string }>(table: LocalTableDefinition<Row>, id: string): void;
+}
+
+export interface LocalDatabase {
+  /** The signed-in user's id, or `LOCAL_OWNER_ID`. */
+  readonly ownerId: string;
+  getTable<Name extends CollectionName>(name: Name): Table<CollectionRecord<Name>>;
+  getLocalTable<Row extends { id: string }>(table: LocalTableDefinition<Row>): Table<Row>;
+  /**
+   * Runs `mutate` after all earlier writes, validates its changes, and stores them with their sync-queue
+   * entries atomically. Resolves once they are on disk and visible in the tables; a rejection changes nothing.
+   */
+  write(mutate: (transaction: WriteTransaction) => void): Promise<void>;
+}

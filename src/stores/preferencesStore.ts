@@ -1,0 +1,23 @@
+import { createJSONStorage, persist } from 'zustand/middleware';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { KeyValueStorage, Preferences } from '../types';
+
+const DEFAULT_PREFERENCES: Preferences = {
+  appearance: 'system',
+  hasCompletedFirstRun: false,
+  uploadsOnWifiOnly: false,
+  selectedOrgId: null,
+};
+
+export async function loadPreferencesStore(storage: KeyValueStorage): Promise<StoreApi<Preferences>> {
+  const store = createStore(
+    persist(() => DEFAULT_PREFERENCES, {
+      name: 'cuemark.preferences',
+      version: 1,
+      storage: createJSONStorage(() => storage),
+      skipHydration: true,
+    }),
+  );
+  await store.persist.rehydrate();
+  return store;
+}

@@ -1,0 +1,24 @@
+import type { Backend, ServerConnection } from './backend';
+import type { FilePicker } from './filePicker';
+import type { FileStore } from './fileStore';
+import type { MediaStore } from './mediaStore';
+import type { Sharing } from './sharing';
+import type { AppLifecycle, Clock, KeyValueStorage, NetworkMonitor, SystemActions } from './system';
+import type { UiAdapters } from './uiAdapters';
+
+/** Everything that an entry point hands to the app. */
+export interface AppDependencies {
+  appVersion: string;
+  clock: Clock;
+  files: FileStore;
+  keyValueStorage: KeyValueStorage;
+  network: NetworkMonitor;
+  lifecycle: AppLifecycle;
+  system: SystemActions;
+  filePicker: FilePicker;
+  sharing: Sharing;
+  ui: UiAdapters;
+  /** Null when no server is configured: the app then runs local-only. */
+  backend: Backend | null;
+  createMediaStore(server: ServerConnection, accountFiles: FileStore): MediaStore;
+}

@@ -1,0 +1,16 @@
+export interface PickedFile {
+  /** Source for `FileStore.copyFromUri`. */
+  uri: string;
+  fileName: string;
+  mime: string | null;
+  sizeBytes: number;
+}
+
+export type PickResult =
+  { kind: 'picked'; files: PickedFile[] } | { kind: 'cancelled' } | { kind: 'permission_denied' };
+
+export interface FilePicker {
+  pickDocuments(options: { mimeTypes: string[]; allowsMultiple: boolean }): Promise<PickResult>;
+  pickPhotos(options: { allowsMultiple: boolean }): Promise<PickResult>;
+  takePhoto(): Promise<PickResult>;
+}

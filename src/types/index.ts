@@ -1,0 +1,10 @@
+export type * from './backend';
+export type * from './dependencies';
+export type * from './filePicker';
+export type * from './fileStore';
+export type * from './mediaStore';
+export type * from './preferences';
+export type * from './routes';
+export type * from './sharing';
+export type * from './system';
+export type * from './uiAdapters';

@@ -1,0 +1,15 @@
+import type { MediaTarget } from '@cuemark/domain';
+
+export interface TransferOptions {
+  onProgress?: (fraction: number) => void;
+  signal?: AbortSignal;
+}
+
+/** Transfers are chunked and resume after a restart. A lost connection rejects with `network_unavailable`. */
+export interface MediaStore {
+  /** Returns the remote URL once the server has verified the file. The record must already be synced. */
+  upload(localPath: string, target: MediaTarget, options?: TransferOptions): Promise<string>;
+  /** `localPath` appears only when the file is complete. */
+  download(remoteUrl: string, localPath: string, options?: TransferOptions): Promise<void>;
+  remove(remoteUrl: string): Promise<void>;
+}

@@ -1,0 +1,8 @@
+/** Settings of this device, shared by its accounts. */
+export interface Preferences {
+  appearance: 'system' | 'light' | 'dark';
+  hasCompletedFirstRun: boolean;
+  uploadsOnWifiOnly: boolean;
+  /** The selected workspace. Null, or an organisation that the account is not in, means the private one. */
+  selectedOrgId: string | null;
+}

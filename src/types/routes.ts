@@ -1,0 +1,64 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type TabParamList = {
+  Notes: undefined;
+  Clients: undefined;
+  Products: undefined;
+  /** An id limits questions to that record ("Ask about this"). */
+  Assistant: { noteId?: string; clientId?: string } | undefined;
+  Me: undefined;
+};
+
+export type StackParamList = {
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+
+  Welcome: undefined;
+  SignIn: undefined;
+  Storage: undefined;
+  BusinessCard: undefined;
+  Legal: { page: 'privacy' | 'terms' | 'licenses' };
+  Sync: undefined;
+
+  Recorder: { clientId?: string } | undefined;
+  Devices: undefined;
+
+  /** With `startMs`, the note opens at that offset and plays. */
+  NoteDetail: { noteId: string; startMs?: number };
+  NoteEditor: { noteId?: string } | undefined;
+  Attachment: { attachmentId: string; pageNumber?: number };
+  Trash: undefined;
+
+  Paywall: { feature?: 'ai' | 'comic'; requiredMinutes?: number } | undefined;
+  Usage: undefined;
+
+  MindMap: { noteId: string };
+  Comic: { noteId: string };
+  NoteSkills: { noteId: string };
+  Skills: undefined;
+  SkillForm: { skillId?: string } | undefined;
+
+  ClientDetail: { clientId: string };
+  ClientForm: { clientId?: string } | undefined;
+  FollowUpForm: { clientId: string };
+  ProductDetail: { productId: string };
+  ProductForm: { productId?: string } | undefined;
+  FindMatches: { clientId: string } | { productId: string };
+  Templates: undefined;
+  FieldForm: { scope: 'client' | 'product'; fieldDefId?: string };
+  CsvImport: { scope: 'client' | 'product' };
+
+  Organizations: undefined;
+  JoinOrganization: { inviteCode?: string } | undefined;
+  OrganizationAdmin: undefined;
+  Dashboard: undefined;
+};
+
+export type ScreenProps<Name extends keyof StackParamList> = NativeStackScreenProps<StackParamList, Name>;
+
+declare global {
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- React Navigation's documented way to type useNavigation
+    interface RootParamList extends StackParamList {}
+  }
+}

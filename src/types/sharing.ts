@@ -1,0 +1,14 @@
+export interface SharedFile {
+  /** From `FileStore.getUri` or `UiAdapters.captureView`. */
+  uri: string;
+  /** The name that the recipient sees. */
+  fileName: string;
+  mime: string;
+}
+
+export interface Sharing {
+  shareFile(file: SharedFile): Promise<void>;
+  shareText(text: string): Promise<void>;
+  /** Opens a document in the system's viewer. */
+  openFile(file: SharedFile): Promise<void>;
+}

@@ -1,0 +1,21 @@
+import type { CalendarDate } from '@cuemark/domain';
+import type { CreateTamaguiProps } from '@tamagui/core';
+import type { ComponentType, ReactNode } from 'react';
+import type { View } from 'react-native';
+
+export interface DateInputProps {
+  label: string;
+  value: CalendarDate | null;
+  onChange: (value: CalendarDate | null) => void;
+  minimumDate?: CalendarDate;
+  maximumDate?: CalendarDate;
+  children?: ReactNode;
+}
+
+export interface UiAdapters {
+  DateInput: ComponentType<DateInputProps>;
+  toastAnimations: CreateTamaguiProps['animations'];
+  triggerHaptic(kind: 'selection' | 'impact' | 'success' | 'warning'): void;
+  /** Renders `view` to a PNG and returns its URI. */
+  captureView(view: View): Promise<string>;
+}

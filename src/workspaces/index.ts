@@ -1,0 +1,2 @@
+export * from './updateProfile';
+export * from './workspace';
