@@ -1,0 +1,97 @@
+import { z } from 'zod';
+import { calendarDateSchema, offsetMsSchema } from '../common/primitives';
+import { aiItemSchema, aiSectionSchema, type AiItem } from './aiItem';
+
+export const analyzerKindSchema = z.enum(['extractive', 'languageModel']);
+export type AnalyzerKind = z.infer<typeof analyzerKindSchema>;
+
+/** Section headings depend on the scenario, and a section without items is omitted. */
+export const summaryContentSchema = z.object({
+  /** One or two sentences that name the subject; empty when the transcript is too short for one. */
+  overview: z.string(),
+  sections: z.array(aiSectionSchema),
+  analyzer: analyzerKindSchema,
+});
+export type SummaryContent = z.infer<typeof summaryContentSchema>;
+
+/** `text` is the title. */
+export const chapterSchema = aiItemSchema.extend({ summary: z.string(), endMs: offsetMsSchema });
+export type Chapter = z.infer<typeof chapterSchema>;
+
+export const decisionItemSchema = aiItemSchema.extend({ speaker: z.string() });
+export type DecisionItem = z.infer<typeof decisionItemSchema>;
+
+export const todoItemSchema = aiItemSchema.extend({
+  /** A speaker's display name, or a name or role that was said. */
+  owner: z.string().nullable(),
+  dueDate: calendarDateSchema.nullable(),
+});
+export type TodoItem = z.infer<typeof todoItemSchema>;
+
+/** A short brief for someone who was absent: the outcome first, then what remains open. */
+export const recapContentSchema = z.object({ headline: z.string(), sections: z.array(aiSectionSchema) });
+export type RecapContent = z.infer<typeof recapContentSchema>;
+
+export interface MindMapNode extends AiItem {
+  children: MindMapNode[];
+}
+export const mindMapNodeSchema: z.ZodType<MindMapNode> = aiItemSchema.extend({
+  children: z.lazy(() => z.array(mindMapNodeSchema)),
+});
+
+export const speakerViewpointSchema = z.object({
+  speaker: z.string(),
+  /** Start of this speaker's first segment. */
+  startMs: offsetMsSchema,
+  talkMs: offsetMsSchema,
+  /** Fraction of all speaking time. */
+  talkShare: z.number().min(0).max(1),
+  positions: z.array(aiItemSchema),
+  agreements: z.array(aiItemSchema),
+  concerns: z.array(aiItemSchema),
+});
+export type SpeakerViewpoint = z.infer<typeof speakerViewpointSchema>;
+
+export const comicMoodSchema = z.enum(['neutral', 'happy', 'excited', 'curious', 'worried', 'determined']);
+export type ComicMood = z.infer<typeof comicMoodSchema>;
+
+/** `text` is the speech bubble. */
+export const comicPanelSchema = aiItemSchema.extend({
+  speaker: z.string(),
+  mood: comicMoodSchema,
+  caption: z.string(),
+});
+export type ComicPanel = z.infer<typeof comicPanelSchema>;
+
+export const MIN_COMIC_PANEL_COUNT = 4;
+export const MAX_COMIC_PANEL_COUNT = 6;
+export const MAX_COMIC_BUBBLE_LENGTH = 110;
+export const MAX_COMIC_CAPTION_LENGTH = 40;
+
+export const comicContentSchema = z.object({
+  title: z.string(),
+  panels: z.array(comicPanelSchema).min(MIN_COMIC_PANEL_COUNT).max(MAX_COMIC_PANEL_COUNT),
+});
+export type ComicContent = z.infer<typeof comicContentSchema>;
+
+export const skillOutputFormatSchema = z.enum(['markdown', 'list', 'table']);
+export type SkillOutputFormat = z.infer<typeof skillOutputFormatSchema>;
+
+/** `cells` has one entry per column; `text` is the row as one line. */
+export const skillRowSchema = aiItemSchema.extend({ cells: z.array(z.string()) });
+export type SkillRow = z.infer<typeof skillRowSchema>;
+
+/** With `analyzer: 'extractive'` the items are passages of the transcript, not written answers. */
+const skillResultSchema = z.object({ skillName: z.string(), analyzer: analyzerKindSchema });
+
+export const skillContentSchema = z.discriminatedUnion('format', [
+  // A document: each section is a heading and each item a paragraph, so that it keeps its timestamp.
+  skillResultSchema.extend({ format: z.literal('markdown'), sections: z.array(aiSectionSchema) }),
+  skillResultSchema.extend({ format: z.literal('list'), entries: z.array(aiItemSchema) }),
+  skillResultSchema.extend({
+    format: z.literal('table'),
+    columns: z.array(z.string()),
+    rows: z.array(skillRowSchema),
+  }),
+]);
+export type SkillContent = z.infer<typeof skillContentSchema>;

@@ -1,0 +1,13 @@
+import { z } from 'zod';
+import { idSchema, offsetMsSchema } from '../common/primitives';
+
+/** A statement with its evidence. `startMs` is the start of a cited segment, never a generated value. */
+export const aiItemSchema = z.object({
+  text: z.string(),
+  startMs: offsetMsSchema,
+  segmentIds: z.array(idSchema).min(1),
+});
+export type AiItem = z.infer<typeof aiItemSchema>;
+
+export const aiSectionSchema = z.object({ heading: z.string(), items: z.array(aiItemSchema) });
+export type AiSection = z.infer<typeof aiSectionSchema>;

@@ -1,0 +1,47 @@
+import { z } from 'zod';
+import { idSchema, timestampSchema } from '../common/primitives';
+import {
+  chapterSchema,
+  comicContentSchema,
+  decisionItemSchema,
+  mindMapNodeSchema,
+  recapContentSchema,
+  skillContentSchema,
+  speakerViewpointSchema,
+  summaryContentSchema,
+  todoItemSchema,
+} from './aiContent';
+import { aiItemSchema } from './aiItem';
+
+function createOutputSchema<Kind extends string, Content extends z.ZodType>(kind: Kind, content: Content) {
+  return z.object({
+    id: idSchema,
+    noteId: idSchema,
+    kind: z.literal(kind),
+    skillId: idSchema.nullable(),
+    content,
+    /** The statements in `content` as one flat list, the same shape for every kind. */
+    items: z.array(aiItemSchema),
+    createdAt: timestampSchema,
+  });
+}
+
+export const aiOutputSchema = z.discriminatedUnion('kind', [
+  createOutputSchema('summary', summaryContentSchema),
+  createOutputSchema('chapters', z.object({ chapters: z.array(chapterSchema) })),
+  createOutputSchema('decisions', z.object({ decisions: z.array(decisionItemSchema) })),
+  createOutputSchema('todos', z.object({ todos: z.array(todoItemSchema) })),
+  createOutputSchema('recap', recapContentSchema),
+  createOutputSchema('mindmap', z.object({ root: mindMapNodeSchema })),
+  createOutputSchema('speakers', z.object({ speakers: z.array(speakerViewpointSchema) })),
+  createOutputSchema('comic', comicContentSchema),
+  createOutputSchema('skill', skillContentSchema),
+]);
+export type AiOutput = z.infer<typeof aiOutputSchema>;
+export type AiOutputKind = AiOutput['kind'];
+export type AiOutputOf<Kind extends AiOutputKind> = Extract<AiOutput, { kind: Kind }>;
+
+/** What an analyzer produces; the caller adds `id`, `noteId`, `skillId` and `createdAt`. */
+export type AiOutputDraft<Kind extends AiOutputKind = AiOutputKind> = {
+  [Key in Kind]: Pick<AiOutputOf<Key>, 'kind' | 'content' | 'items'>;
+}[Kind];

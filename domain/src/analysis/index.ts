@@ -1,0 +1,3 @@
+export * from './aiContent';
+export * from './aiItem';
+export * from './aiOutput';
