@@ -20,8 +20,8 @@ export type MediaGrant = z.infer<typeof mediaGrantSchema>;
 export const authorizeUploadContract = defineCallable({
   name: 'authorizeUpload',
   input: mediaTargetSchema,
-  /** `url` addresses this record's upload, whether or not `endpoint` has created it yet. */
-  output: mediaGrantSchema.extend({ endpoint: z.url() }),
+  /** `url` addresses this record's upload, whether or not `endpoint` has created it. Null when it is complete. */
+  output: mediaGrantSchema.extend({ endpoint: z.url() }).nullable(),
 });
 
 export const confirmUploadContract = defineCallable({

@@ -14,4 +14,5 @@ export const createMediaError = defineErrors({
   file_too_large: 'File too large (max 500 MB)',
   media_not_uploaded: 'This file is only on the device that added it.',
   media_transfer_failed: "The file couldn't be transferred. Try again.",
+  media_token_expired: "The file couldn't be transferred. Try again.",
 });

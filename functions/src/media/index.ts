@@ -1,0 +1,46 @@
+import {
+  authorizeDownloadContract,
+  authorizeUploadContract,
+  confirmUploadContract,
+  createMediaError,
+  mediaUrlSchema,
+  removeMediaContract,
+} from '@cuemark/domain';
+import { createCallable } from '../common/callable';
+import type { ServerContext } from '../common/context';
+import { addSyncStamp } from '../common/records';
+import { confirmUpload } from './confirmUpload';
+import { findMediaRecord, findOwnedMediaRecord, resolveRemoteUrl } from './mediaRecords';
+
+/** Each function takes the media key from the stored record, never from the caller. */
+export function createMediaFunctions(context: ServerContext) {
+  const { firestore, mediaServer } = context;
+  return {
+    authorizeUpload: createCallable(authorizeUploadContract, async (target, { userId }) => {
+      const remoteUrl = resolveRemoteUrl((await findOwnedMediaRecord(firestore, userId, target)).snapshot);
+      const isComplete = (await mediaServer.getSize(remoteUrl)) !== null;
+      return isComplete ? null : mediaServer.grantUpload(mediaUrlSchema.parse(remoteUrl).mediaKey);
+    }),
+
+    confirmUpload: createCallable(confirmUploadContract, (target, { userId }) =>
+      confirmUpload(context, userId, target),
+    ),
+
+    authorizeDownload: createCallable(
+      authorizeDownloadContract,
+      async ({ remoteUrl: target }, { userId }) => {
+        const { remoteUrl, sizeBytes } = await findMediaRecord(firestore, userId, target);
+        if (remoteUrl === null)
+          throw createMediaError('media_not_uploaded', `recordId ${target.recordId} has no remoteUrl`);
+        return { ...(await mediaServer.grantDownload(remoteUrl)), sizeBytes };
+      },
+    ),
+
+    removeMedia: createCallable(removeMediaContract, async ({ remoteUrl: target }, { userId }) => {
+      const { snapshot } = await findOwnedMediaRecord(firestore, userId, target);
+      await snapshot.ref.update(addSyncStamp({ remoteUrl: null }), { lastUpdateTime: snapshot.updateTime });
+      await mediaServer.remove(resolveRemoteUrl(snapshot));
+      return null;
+    }),
+  };
+}
