@@ -35,3 +35,9 @@ export interface Backend {
   auth: AuthClient;
   connect(userId: string): ServerConnection;
 }
+
+/** Identifies the Firebase project. */
+export interface ServerConfig {
+  apiKey: string;
+  projectId: string;
+}

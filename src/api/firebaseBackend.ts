@@ -1,0 +1,50 @@
+import { createCommonError } from '@cuemark/domain';
+import { initializeApp } from 'firebase/app';
+import { type Auth, initializeAuth, type Persistence } from 'firebase/auth';
+import { type Firestore, getFirestore } from 'firebase/firestore';
+import { type Functions, getFunctions } from 'firebase/functions';
+import type { Backend, ServerConfig } from '../types';
+import { createAuthClient } from './authClient';
+import { createFirestoreRemoteStore } from './firestoreRemoteStore';
+import { createFunctionsClient } from './functionsClient';
+
+export interface FirebaseClients {
+  auth: Auth;
+  firestore: Firestore;
+  functions: Functions;
+}
+
+export function createFirebaseClients(
+  config: ServerConfig,
+  persistence: Persistence,
+  appName?: string,
+): FirebaseClients {
+  const app = initializeApp(config, appName);
+  return {
+    auth: initializeAuth(app, { persistence }),
+    firestore: getFirestore(app),
+    functions: getFunctions(app),
+  };
+}
+
+export function createFirebaseBackend({ auth, firestore, functions }: FirebaseClients): Backend {
+  return {
+    auth: createAuthClient(auth, createFunctionsClient(functions)),
+    connect(userId) {
+      function assertCurrentUser(): void {
+        if (auth.currentUser?.uid !== userId)
+          throw createCommonError('unauthenticated', `userId ${userId} is not signed in`);
+      }
+      async function authorize(): Promise<void> {
+        await auth.authStateReady();
+        // The functions SDK sends a request without a token when the token's refresh fails.
+        await auth.currentUser?.getIdToken();
+        assertCurrentUser();
+      }
+      return {
+        functions: createFunctionsClient(functions, authorize),
+        documents: createFirestoreRemoteStore(firestore, assertCurrentUser),
+      };
+    },
+  };
+}

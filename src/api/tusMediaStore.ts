@@ -1,0 +1,82 @@
+import {
+  authorizeDownloadContract,
+  authorizeUploadContract,
+  confirmUploadContract,
+  createMediaError,
+  hasErrorCode,
+  type MediaGrant,
+  removeMediaContract,
+} from '@cuemark/domain';
+import type { FileStore, MediaStore, ServerConnection, TransferOptions } from '../types';
+import { createTransferError, runTusUpload, TRANSFER_CHUNK_BYTES } from './tusUpload';
+
+const PARTIAL_CONTENT_STATUS = 206;
+
+async function fetchChunk(
+  { url, token }: MediaGrant,
+  offset: number,
+  signal?: AbortSignal,
+): Promise<Uint8Array> {
+  const throwNetworkError = (error: unknown): never => {
+    throw createTransferError(undefined, error);
+  };
+  const headers = {
+    Authorization: `Bearer ${token}`,
+    Range: `bytes=${offset}-${offset + TRANSFER_CHUNK_BYTES - 1}`,
+  };
+  const response = await fetch(url, { headers, signal }).catch(throwNetworkError);
+  if (response.status !== PARTIAL_CONTENT_STATUS) throw createTransferError(response.status);
+  return new Uint8Array(await response.arrayBuffer().catch(throwNetworkError));
+}
+
+/** A long transfer outlives its token: repeats `transfer`, which gets a new one, while it makes progress. */
+async function runWithTokenRenewal(
+  options: TransferOptions,
+  transfer: (options: TransferOptions) => Promise<void>,
+): Promise<void> {
+  let hasProgressed = false;
+  const onProgress = (fraction: number) => {
+    hasProgressed = true;
+    options.onProgress?.(fraction);
+  };
+  try {
+    await transfer({ ...options, onProgress });
+  } catch (error) {
+    if (!hasProgressed || !hasErrorCode(error, 'media_token_expired')) throw error;
+    await runWithTokenRenewal(options, transfer);
+  }
+}
+
+export function createTusMediaStore({ functions }: ServerConnection, files: FileStore): MediaStore {
+  return {
+    async upload(localPath, target, options = {}) {
+      const sizeBytes = await files.getSize(localPath);
+      if (sizeBytes === null)
+        throw createMediaError('media_not_uploaded', `localPath ${localPath} does not exist`);
+      await runWithTokenRenewal(options, async (transferOptions) => {
+        const grant = await functions.call(authorizeUploadContract, target);
+        if (grant) await runTusUpload({ ...transferOptions, files, localPath, sizeBytes, grant });
+      });
+      return (await functions.call(confirmUploadContract, target)).remoteUrl;
+    },
+
+    async download(remoteUrl, localPath, options = {}) {
+      const partialPath = `${localPath}.download`;
+      await files.append(partialPath, '');
+      await runWithTokenRenewal(options, async ({ onProgress, signal }) => {
+        const grant = await functions.call(authorizeDownloadContract, { remoteUrl });
+        for (let offset = (await files.getSize(partialPath)) ?? 0; offset < grant.sizeBytes;) {
+          const chunk = await fetchChunk(grant, offset, signal);
+          await files.append(partialPath, chunk);
+          offset += chunk.length;
+          onProgress?.(offset / grant.sizeBytes);
+        }
+      });
+      await files.move(partialPath, localPath);
+    },
+
+    async remove(remoteUrl) {
+      await functions.call(removeMediaContract, { remoteUrl });
+    },
+  };
+}

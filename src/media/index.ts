@@ -1,0 +1,3 @@
+export * from './automaticUploads';
+export * from './fileCleanup';
+export * from './MediaTransfers';

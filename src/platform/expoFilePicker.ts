@@ -1,0 +1,50 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import * as ImagePicker from 'expo-image-picker';
+import type { FilePicker, PickResult } from '../types';
+
+const PHOTO_OPTIONS: ImagePicker.ImagePickerOptions = { mediaTypes: 'images', quality: 0.8 };
+
+function toPickResult({ assets }: ImagePicker.ImagePickerResult): PickResult {
+  if (!assets) return { kind: 'cancelled' };
+  const files = assets.map((asset) => ({
+    uri: asset.uri,
+    fileName: asset.fileName ?? 'Photo.jpg',
+    mime: asset.mimeType ?? null,
+    sizeBytes: asset.fileSize ?? 0,
+  }));
+  return { kind: 'picked', files };
+}
+
+export const expoFilePicker: FilePicker = {
+  async pickDocuments({ mimeTypes, allowsMultiple }) {
+    // Neither copied nor encoded here: the size limit is checked before any copy.
+    const { assets } = await getDocumentAsync({
+      type: mimeTypes,
+      multiple: allowsMultiple,
+      copyToCacheDirectory: false,
+      base64: false,
+    });
+    if (!assets) return { kind: 'cancelled' };
+    const files = assets.map(({ uri, name, mimeType, size }) => ({
+      uri,
+      fileName: name,
+      mime: mimeType ?? null,
+      sizeBytes: size ?? 0,
+    }));
+    return { kind: 'picked', files };
+  },
+  async pickPhotos({ allowsMultiple }) {
+    if (!(await ImagePicker.requestMediaLibraryPermissionsAsync()).granted)
+      return { kind: 'permission_denied' };
+    return toPickResult(
+      await ImagePicker.launchImageLibraryAsync({
+        ...PHOTO_OPTIONS,
+        allowsMultipleSelection: allowsMultiple,
+      }),
+    );
+  },
+  async takePhoto() {
+    if (!(await ImagePicker.requestCameraPermissionsAsync()).granted) return { kind: 'permission_denied' };
+    return toPickResult(await ImagePicker.launchCameraAsync(PHOTO_OPTIONS));
+  },
+};

@@ -1,0 +1,60 @@
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import type { FileStore } from '../types';
+
+const ROOT_DIRECTORY_NAME = 'cuemark';
+
+// Resolved on each call: the absolute path of the iOS document directory changes with each app update.
+const getFile = (path: string) => new File(Paths.document, ROOT_DIRECTORY_NAME, path);
+const getDirectory = (path: string) => new Directory(Paths.document, ROOT_DIRECTORY_NAME, path);
+
+function prepareDestination(path: string): File {
+  const file = getFile(path);
+  file.parentDirectory.create({ intermediates: true, idempotent: true });
+  return file;
+}
+
+function writeFile(path: string, content: Uint8Array | string, append: boolean): void {
+  const file = getFile(path);
+  if (!file.exists) file.create({ intermediates: true });
+  file.write(content, { append });
+}
+
+export const expoFileStore: FileStore = {
+  async getSize(path) {
+    const file = getFile(path);
+    return file.exists ? file.size : null;
+  },
+  async read(path, range) {
+    if (!range) return getFile(path).bytes();
+    const handle = getFile(path).open(FileMode.ReadOnly);
+    try {
+      const length = Math.min(range.length, (handle.size ?? 0) - range.offset);
+      if (length <= 0) return new Uint8Array();
+      handle.offset = range.offset;
+      return handle.readBytes(length);
+    } finally {
+      handle.close();
+    }
+  },
+  readText: (path) => getFile(path).text(),
+  write: async (path, content) => writeFile(path, content, false),
+  append: async (path, content) => writeFile(path, content, true),
+  async list(path) {
+    const directory = getDirectory(path);
+    return (directory.exists ? directory.list() : []).map((entry) => ({
+      name: entry.name,
+      isDirectory: entry instanceof Directory,
+      sizeBytes: entry instanceof File ? entry.size : 0,
+    }));
+  },
+  move: async (sourcePath, destinationPath) => getFile(sourcePath).move(prepareDestination(destinationPath)),
+  async remove(path) {
+    const file = getFile(path);
+    const entry = Paths.info(file.uri).isDirectory ? getDirectory(path) : file;
+    if (entry.exists) entry.delete();
+  },
+  copyFromUri: async (sourceUri, destinationPath) =>
+    new File(sourceUri).copy(prepareDestination(destinationPath), { overwrite: true }),
+  getUri: async (path) => getFile(path).uri,
+  getAvailableBytes: async () => Paths.availableDiskSpace,
+};
