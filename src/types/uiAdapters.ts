@@ -9,7 +9,15 @@ export interface DateInputProps {
   onChange: (value: CalendarDate | null) => void;
   minimumDate?: CalendarDate;
   maximumDate?: CalendarDate;
-  children?: ReactNode;
+  /** The formatted `value`, announced by screen readers. */
+  displayText: string;
+  disabled: boolean;
+  active: boolean;
+  onActiveChange: (active: boolean) => void;
+  accentColor: string;
+  colorScheme: 'light' | 'dark';
+  /** The visible field; pressing it opens the platform's date picker. */
+  children: ReactNode;
 }
 
 export interface UiAdapters {

@@ -1,0 +1,42 @@
+import { createAnimations } from '@tamagui/animations-css/extras';
+import type { CSSProperties } from 'react';
+import { View } from 'react-native';
+import { captureRef } from 'react-native-view-shot';
+import type { DateInputProps, UiAdapters } from '../../src/types/uiAdapters';
+
+const TRANSPARENT_OVERLAY: CSSProperties = {
+  position: 'absolute',
+  width: '100%',
+  height: '100%',
+  boxSizing: 'border-box',
+  opacity: 0,
+  cursor: 'pointer',
+};
+
+function DateInput(props: DateInputProps) {
+  return (
+    <View>
+      {props.children}
+      <input
+        type="date"
+        aria-label={props.label}
+        value={props.value ?? ''}
+        min={props.minimumDate}
+        max={props.maximumDate ?? '9999-12-31'}
+        disabled={props.disabled}
+        onChange={(event) => props.onChange(event.target.value || null)}
+        onClick={(event) => event.currentTarget.showPicker()}
+        onFocus={() => props.onActiveChange(true)}
+        onBlur={() => props.onActiveChange(false)}
+        style={{ ...TRANSPARENT_OVERLAY, colorScheme: props.colorScheme }}
+      />
+    </View>
+  );
+}
+
+export const browserUiAdapters: UiAdapters = {
+  DateInput,
+  toastAnimations: createAnimations({}),
+  triggerHaptic: () => undefined,
+  captureView: (view) => captureRef(view, { format: 'png', result: 'data-uri' }),
+};

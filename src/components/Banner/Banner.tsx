@@ -1,0 +1,70 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Info from 'lucide-react-native/icons/info';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import X from 'lucide-react-native/icons/x';
+import { View } from 'react-native';
+import { TONE_TOKENS, useTheme, type Tone } from '../../theme';
+import { Button, type ButtonProps } from '../Button';
+import { Icon } from '../Icon';
+import { IconButton } from '../IconButton';
+import { Text } from '../Text';
+import type { IconComponent } from '../types';
+import { useStyles } from './Banner.styles';
+
+const DEFAULT_ICONS: Record<Tone, IconComponent> = {
+  neutral: Info,
+  accent: Info,
+  success: CircleCheck,
+  warning: TriangleAlert,
+  error: CircleAlert,
+};
+
+interface BannerProps {
+  title: string;
+  message?: string;
+  tone?: Tone;
+  icon?: IconComponent;
+  action?: ButtonProps;
+  onClose?: () => void;
+  /** Adds the outer margin; disable it inside a padded container. */
+  inset?: boolean;
+}
+
+export function Banner({
+  title,
+  message,
+  tone = 'accent',
+  icon = DEFAULT_ICONS[tone],
+  action,
+  onClose,
+  inset = true,
+}: BannerProps) {
+  const styles = useStyles();
+  const { tones } = useTheme();
+  return (
+    <View
+      role={tone === 'error' ? 'alert' : undefined}
+      aria-live="polite"
+      style={[styles.banner, inset && styles.inset, { backgroundColor: tones[tone].background }]}
+    >
+      <Icon icon={icon} size={20} color={TONE_TOKENS[tone].foreground} />
+      <View style={styles.body}>
+        <View style={styles.texts}>
+          <Text variant="label">{title}</Text>
+          {message ? (
+            <Text variant="supporting" color="textSecondary">
+              {message}
+            </Text>
+          ) : null}
+        </View>
+        {action && <Button variant="outlined" size="small" {...action} style={styles.action} />}
+      </View>
+      {onClose && (
+        <View style={styles.close}>
+          <IconButton icon={X} label="Dismiss" size={32} color="textSecondary" onPress={onClose} />
+        </View>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,1 @@
+export { Field, FieldBox, type FieldProps } from './Field';

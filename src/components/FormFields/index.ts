@@ -1,0 +1,7 @@
+export {
+  FormDateField,
+  FormMultiSelectField,
+  FormSelectField,
+  FormTagField,
+  FormTextField,
+} from './FormFields';

@@ -1,0 +1,61 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import type { PropsWithChildren } from 'react';
+import { View } from 'react-native';
+import { Icon } from '../Icon';
+import { Stack } from '../Stack';
+import { Text } from '../Text';
+import { useStyles } from './OptionCard.styles';
+
+interface OptionCardProps extends PropsWithChildren {
+  title: string;
+  tagline?: string;
+  figure?: string;
+  figureCaption?: string;
+  description?: string;
+  active?: boolean;
+}
+
+export function OptionCard({
+  title,
+  tagline,
+  figure,
+  figureCaption,
+  description,
+  active = false,
+  children,
+}: OptionCardProps) {
+  const styles = useStyles();
+  return (
+    <View role="group" aria-label={title} style={[styles.card, active && styles.active]}>
+      <Stack direction="row" align="flex-start" gap="md">
+        <Stack gap="xs" style={styles.heading}>
+          <Stack direction="row" gap="sm">
+            <Text variant="title" style={styles.title}>
+              {title}
+            </Text>
+            {active && <Icon icon={CircleCheck} size={18} color="accent" />}
+          </Stack>
+          {tagline ? (
+            <Text variant="label" color="accent">
+              {tagline}
+            </Text>
+          ) : null}
+        </Stack>
+        <Stack gap="none" align="flex-end">
+          {figure ? <Text variant="headline">{figure}</Text> : null}
+          {figureCaption ? (
+            <Text variant="caption" color="textTertiary">
+              {figureCaption}
+            </Text>
+          ) : null}
+        </Stack>
+      </Stack>
+      {description ? (
+        <Text variant="supporting" color="textSecondary">
+          {description}
+        </Text>
+      ) : null}
+      {children}
+    </View>
+  );
+}

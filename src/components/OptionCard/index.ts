@@ -1,0 +1,1 @@
+export { OptionCard } from './OptionCard';

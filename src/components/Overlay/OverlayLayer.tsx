@@ -1,0 +1,93 @@
+import { BlurView } from 'expo-blur';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import {
+  Animated,
+  BackHandler,
+  KeyboardAvoidingView,
+  Platform,
+  Pressable,
+  StyleSheet,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTheme } from '../../theme';
+import { useTransitionProgress } from '../useTransitionProgress';
+import { KeyboardDismissal } from './KeyboardDismissal';
+import { useStyles } from './Overlay.styles';
+import { useIsTopmostOverlay } from './overlayStack';
+
+const BLUR_INTENSITY = 18;
+
+export interface OverlayLayerProps {
+  visible: boolean;
+  durationMs: number;
+  blurred?: boolean;
+  layoutStyle: StyleProp<ViewStyle>;
+  onClose: () => void;
+  /** Called when the exit transition has finished. */
+  onExit: () => void;
+  renderContent: (progress: Animated.Value) => ReactNode;
+}
+
+export function OverlayLayer({
+  visible,
+  durationMs,
+  blurred = false,
+  layoutStyle,
+  onClose,
+  onExit,
+  renderContent,
+}: OverlayLayerProps) {
+  const styles = useStyles();
+  const { isDark } = useTheme();
+  const insets = useSafeAreaInsets();
+  const isTopmost = useIsTopmostOverlay(visible);
+  const progress = useTransitionProgress(visible ? 1 : 0, durationMs, visible ? undefined : onExit);
+  const requestClose = useEffectEvent(onClose);
+
+  useEffect(() => {
+    if (!isTopmost || Platform.OS !== 'android') return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      requestClose();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [isTopmost]);
+
+  return (
+    <View
+      aria-hidden={!isTopmost}
+      onAccessibilityEscape={onClose}
+      style={[StyleSheet.absoluteFill, styles.layer, !visible && styles.inactive]}
+    >
+      <KeyboardDismissal />
+      <Animated.View style={[StyleSheet.absoluteFill, { opacity: progress }]}>
+        {blurred && (
+          <BlurView
+            intensity={BLUR_INTENSITY}
+            tint={isDark ? 'dark' : 'default'}
+            style={StyleSheet.absoluteFill}
+          />
+        )}
+        <Pressable
+          aria-hidden
+          accessible={false}
+          tabIndex={-1}
+          onPress={() => onClose()}
+          style={styles.scrim}
+        />
+      </Animated.View>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
+        style={[styles.fill, visible && styles.passThrough, { paddingTop: insets.top }]}
+      >
+        <View style={[styles.fill, visible && styles.passThrough, layoutStyle]}>
+          {renderContent(progress)}
+        </View>
+      </KeyboardAvoidingView>
+    </View>
+  );
+}

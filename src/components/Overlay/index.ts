@@ -1,0 +1,2 @@
+export { Overlay } from './Overlay';
+export { OverlayStackContext } from './overlayStack';

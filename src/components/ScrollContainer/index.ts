@@ -1,0 +1,1 @@
+export { ScrollContainer, useScrollIntoView } from './ScrollContainer';

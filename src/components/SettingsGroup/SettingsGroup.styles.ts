@@ -1,0 +1,12 @@
+import { createStyles } from '../../theme';
+
+export const useStyles = createStyles((theme) => ({
+  group: {
+    overflow: 'hidden',
+    borderRadius: theme.radii.md,
+    borderWidth: theme.borderWidth,
+    borderColor: theme.colors.divider,
+    backgroundColor: theme.colors.surface,
+  },
+  footnote: { paddingHorizontal: theme.spacing.xs },
+}));

@@ -1,0 +1,1 @@
+export { SettingsGroup } from './SettingsGroup';

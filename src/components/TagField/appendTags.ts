@@ -1,0 +1,15 @@
+export const TAG_SEPARATOR = /[,，、\n]/;
+
+export function includesTag(tags: readonly string[], tag: string): boolean {
+  return tags.some((existingTag) => existingTag.toLowerCase() === tag.toLowerCase());
+}
+
+/** Appends the comma-separated entries of `text`, skipping blanks and case-insensitive duplicates. */
+export function appendTags(tags: readonly string[], text: string): string[] {
+  const result = [...tags];
+  for (const entry of text.split(TAG_SEPARATOR)) {
+    const tag = entry.trim();
+    if (tag !== '' && !includesTag(result, tag)) result.push(tag);
+  }
+  return result;
+}

@@ -1,0 +1,21 @@
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { createStyles, useTheme, type ColorToken, type TextVariant } from '../../theme';
+
+interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  color?: ColorToken;
+  align?: 'left' | 'center' | 'right';
+}
+
+const useVariantStyles = createStyles((theme) => theme.typography);
+
+export function Text({ variant = 'body', color = 'textPrimary', align, style, ...textProps }: TextProps) {
+  const { colors } = useTheme();
+  const variantStyles = useVariantStyles();
+  return (
+    <NativeText
+      {...textProps}
+      style={[variantStyles[variant], { color: colors[color], textAlign: align }, style]}
+    />
+  );
+}

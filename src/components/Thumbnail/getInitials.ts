@@ -1,0 +1,9 @@
+const LETTER_WITH_MARKS = /[\p{L}\p{N}]\p{M}*/u;
+
+/** Returns the first letter or digit of the first and last words of `name`. */
+export function getInitials(name: string): string {
+  const [first = '', ...others] = name
+    .split(/\s+/)
+    .flatMap((word) => LETTER_WITH_MARKS.exec(word)?.[0] ?? []);
+  return (first + (others.at(-1) ?? '')).toUpperCase();
+}

@@ -1,0 +1,1 @@
+export { TimestampChip } from './TimestampChip';

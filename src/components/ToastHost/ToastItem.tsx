@@ -1,0 +1,50 @@
+import { Toast, type ToastItemRenderProps } from '@tamagui/toast';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { Pressable, View } from 'react-native';
+import { Icon } from '../Icon';
+import { Text } from '../Text';
+import type { Action } from '../types';
+import { useStyles } from './ToastItem.styles';
+
+export function ToastItem({ toast, index, handleClose }: ToastItemRenderProps) {
+  const styles = useStyles();
+  const isError = toast.type === 'error';
+  const action = toast.data?.action as Action | undefined;
+
+  function runAction() {
+    handleClose();
+    action?.onPress();
+  }
+
+  // Absolute positioning collapses Tamagui's wrapper, so a toast without an action intercepts no touches.
+  return (
+    <Toast.Item
+      toast={toast}
+      index={index}
+      position="absolute"
+      left={0}
+      right={0}
+      alignItems="center"
+      pointerEvents={action ? 'auto' : 'none'}
+    >
+      <View style={[styles.toast, isError && styles.error]}>
+        <Icon icon={isError ? CircleAlert : CircleCheck} size={18} color="textOnFill" />
+        <Text variant="rowTitle" color="textOnFill" style={styles.message}>
+          {typeof toast.title === 'function' ? toast.title() : toast.title}
+        </Text>
+        {action && (
+          <Pressable
+            role="button"
+            onPress={runAction}
+            style={({ pressed }) => [styles.action, pressed && styles.pressed]}
+          >
+            <Text variant="button" color="textOnFill" style={styles.actionLabel}>
+              {action.label}
+            </Text>
+          </Pressable>
+        )}
+      </View>
+    </Toast.Item>
+  );
+}

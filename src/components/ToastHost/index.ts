@@ -1,0 +1,2 @@
+export { ToastHost } from './ToastHost';
+export { useToast } from './useToast';

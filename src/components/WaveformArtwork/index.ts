@@ -1,0 +1,1 @@
+export { WaveformArtwork } from './WaveformArtwork';

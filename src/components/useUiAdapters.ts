@@ -1,0 +1,10 @@
+import { createContext, useContext } from 'react';
+import type { UiAdapters } from '../types/uiAdapters';
+
+export const UiAdaptersContext = createContext<UiAdapters | null>(null);
+
+export function useUiAdapters(): UiAdapters {
+  const uiAdapters = useContext(UiAdaptersContext);
+  if (!uiAdapters) throw new Error('useUiAdapters requires an OverlayProvider ancestor');
+  return uiAdapters;
+}

@@ -1,0 +1,46 @@
+import { createContext, useContext, useEffect, useMemo, useState, type PropsWithChildren } from 'react';
+import { AccessibilityInfo, useColorScheme } from 'react-native';
+import { ThemeProvider as PaperThemeProvider } from 'react-native-paper';
+import { createPaperTheme } from './libraryThemes';
+import { darkTheme, lightTheme, type Theme } from './themes';
+
+export type Appearance = 'system' | 'light' | 'dark';
+
+const ThemeContext = createContext(lightTheme);
+const ReducedMotionContext = createContext(false);
+
+export function ThemeProvider({ appearance, children }: PropsWithChildren<{ appearance: Appearance }>) {
+  const systemScheme = useColorScheme();
+  const scheme = appearance === 'system' ? systemScheme : appearance;
+  const [isMotionReduced, setIsMotionReduced] = useState(false);
+
+  useEffect(() => {
+    void AccessibilityInfo.isReduceMotionEnabled().then(setIsMotionReduced);
+    const subscription = AccessibilityInfo.addEventListener('reduceMotionChanged', setIsMotionReduced);
+    return () => subscription.remove();
+  }, []);
+
+  return (
+    <ReducedMotionContext value={isMotionReduced}>
+      <ThemeOverride theme={scheme === 'dark' ? darkTheme : lightTheme}>{children}</ThemeOverride>
+    </ReducedMotionContext>
+  );
+}
+
+/** Fixes the theme of a subtree, for example one that is exported as an image. */
+export function ThemeOverride({ theme, children }: PropsWithChildren<{ theme: Theme }>) {
+  const paperTheme = useMemo(() => createPaperTheme(theme), [theme]);
+  return (
+    <ThemeContext value={theme}>
+      <PaperThemeProvider theme={paperTheme}>{children}</PaperThemeProvider>
+    </ThemeContext>
+  );
+}
+
+export function useTheme(): Theme {
+  return useContext(ThemeContext);
+}
+
+export function useReducedMotion(): boolean {
+  return useContext(ReducedMotionContext);
+}

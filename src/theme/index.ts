@@ -1,0 +1,8 @@
+export { getSpeakerColorToken, TONE_TOKENS, type ColorToken, type Tone } from './colors';
+export { createStyles } from './createStyles';
+export { fontAssets } from './fontAssets';
+export { createNavigationTheme } from './libraryThemes';
+export type { SpacingToken } from './metrics';
+export { ThemeOverride, ThemeProvider, useReducedMotion, useTheme, type Appearance } from './ThemeProvider';
+export { lightTheme, type Theme } from './themes';
+export type { TextVariant } from './typography';

@@ -1,0 +1,49 @@
+import type { Theme as NavigationTheme } from '@react-navigation/native';
+import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import type { Theme } from './themes';
+
+export function createPaperTheme({ colors, typography, isDark }: Theme): MD3Theme {
+  const baseTheme = isDark ? MD3DarkTheme : MD3LightTheme;
+  return {
+    ...baseTheme,
+    fonts: configureFonts({ config: { fontFamily: typography.body.fontFamily } }),
+    colors: {
+      ...baseTheme.colors,
+      primary: colors.accent,
+      onPrimary: colors.textOnFill,
+      primaryContainer: colors.accentContainer,
+      onPrimaryContainer: colors.accent,
+      background: colors.background,
+      onBackground: colors.textPrimary,
+      surface: colors.surface,
+      onSurface: colors.textPrimary,
+      surfaceVariant: colors.surfaceVariant,
+      onSurfaceVariant: colors.textSecondary,
+      error: colors.error,
+      errorContainer: colors.errorContainer,
+      outline: colors.outline,
+      outlineVariant: colors.divider,
+      backdrop: colors.scrim,
+    },
+  };
+}
+
+export function createNavigationTheme({ colors, typography, isDark }: Theme): NavigationTheme {
+  return {
+    dark: isDark,
+    colors: {
+      primary: colors.accent,
+      background: colors.background,
+      card: colors.surface,
+      text: colors.textPrimary,
+      border: colors.divider,
+      notification: colors.error,
+    },
+    fonts: {
+      regular: { fontFamily: typography.body.fontFamily, fontWeight: 'normal' },
+      medium: { fontFamily: typography.rowTitle.fontFamily, fontWeight: 'normal' },
+      bold: { fontFamily: typography.title.fontFamily, fontWeight: 'normal' },
+      heavy: { fontFamily: typography.title.fontFamily, fontWeight: 'normal' },
+    },
+  };
+}
