@@ -1,0 +1,127 @@
+import {
+  AudioModule,
+  AudioQuality,
+  type AudioRecorder,
+  getRecordingPermissionsAsync,
+  IOSOutputFormat,
+  type PermissionResponse,
+  type RecordingOptions,
+  requestNotificationPermissionsAsync,
+  requestRecordingPermissionsAsync,
+} from 'expo-audio';
+import { Platform } from 'react-native';
+import type {
+  AudioCapture,
+  CaptureFormat,
+  CaptureSegment,
+  MicrophonePermission,
+} from '../types/audioCapture';
+import type { FileStore } from '../types/fileStore';
+import { acquireRecordingMode } from './audioMode';
+
+const ANDROID_13_API_LEVEL = 33;
+
+const ADTS_OPTIONS: RecordingOptions = {
+  // The default is the cache directory, which the system can purge.
+  directory: 'document',
+  isMeteringEnabled: true,
+  extension: '.aac',
+  sampleRate: 24_000,
+  numberOfChannels: 1,
+  bitRate: 32_000,
+  android: { outputFormat: 'aac_adts', audioEncoder: 'aac' },
+  ios: { outputFormat: IOSOutputFormat.MPEG4AAC, audioQuality: AudioQuality.HIGH },
+  web: {},
+};
+
+const RECORDING_OPTIONS: Record<CaptureFormat, RecordingOptions> = {
+  adts: ADTS_OPTIONS,
+  wav: {
+    ...ADTS_OPTIONS,
+    extension: '.wav',
+    sampleRate: 16_000,
+    bitRate: 256_000,
+    ios: {
+      outputFormat: IOSOutputFormat.LINEARPCM,
+      audioQuality: AudioQuality.HIGH,
+      linearPCMBitDepth: 16,
+      linearPCMIsBigEndian: false,
+      linearPCMIsFloat: false,
+    },
+  },
+};
+
+function toPermission({ granted, canAskAgain }: PermissionResponse): MicrophonePermission {
+  if (granted) return 'granted';
+  return canAskAgain ? 'undetermined' : 'denied';
+}
+
+/** Android 13 and later refuse the foreground service without permission to show its notification. */
+async function requestBackgroundRecording(): Promise<boolean> {
+  if (Platform.OS !== 'android' || Platform.Version < ANDROID_13_API_LEVEL) return true;
+  return (await requestNotificationPermissionsAsync()).granted;
+}
+
+/** Not `useAudioRecorder`, which would release the recorder when its screen unmounts. */
+async function prepareRecorder(options: RecordingOptions): Promise<{ recorder: AudioRecorder; uri: string }> {
+  // Unlike `prepareToRecordAsync`, the constructor takes the platform's options flattened.
+  const platformOptions = Platform.OS === 'ios' ? options.ios : options.android;
+  const recorder = new AudioModule.AudioRecorder({ ...options, ...platformOptions });
+  try {
+    // Without options iOS reuses the previous file.
+    await recorder.prepareToRecordAsync(options);
+    if (!recorder.uri) throw new Error(`Prepared recorder ${recorder.id} has no uri`);
+    return { recorder, uri: recorder.uri };
+  } catch (error) {
+    recorder.release();
+    throw error;
+  }
+}
+
+async function prepareSegment(format: CaptureFormat, onFinish: () => void): Promise<CaptureSegment> {
+  const runsInBackground = await requestBackgroundRecording();
+  const releaseMode = await acquireRecordingMode(runsInBackground);
+  const { recorder, uri } = await prepareRecorder(RECORDING_OPTIONS[format]).catch(async (error: unknown) => {
+    await releaseMode();
+    throw error;
+  });
+
+  let finalState: 'finished' | 'interrupted' | null = null;
+  const subscription = recorder.addListener('recordingStatusUpdate', (status) => {
+    if (!status.isFinished) return;
+    finalState ??= status.hasError || status.mediaServicesDidReset ? 'interrupted' : 'finished';
+    if (finalState === 'finished') onFinish();
+  });
+
+  return {
+    // Relative, because the iOS document directory changes with each app update.
+    path: uri.split('/').slice(-2).join('/'),
+    runsInBackground,
+    start: (maxDurationMs) => recorder.record({ forDuration: maxDurationMs / 1000 }),
+    // iOS sends no interruption event, and `getStatus().isRecording` is cached.
+    getState: () => finalState ?? (recorder.isRecording ? 'recording' : 'interrupted'),
+    getLevelDb: () => recorder.getStatus().metering ?? -Infinity,
+    async stop() {
+      subscription.remove();
+      try {
+        await recorder.stop();
+      } finally {
+        recorder.release();
+        await releaseMode();
+      }
+    },
+  };
+}
+
+/** `documentFiles` must be rooted at the document directory, where expo-audio records. */
+export function createExpoAudioCapture(documentFiles: FileStore): AudioCapture {
+  return {
+    // Android's MediaRecorder cannot write PCM.
+    formats: Platform.OS === 'ios' ? ['adts', 'wav'] : ['adts'],
+    files: documentFiles,
+    getPermission: async () => toPermission(await getRecordingPermissionsAsync()),
+    requestPermission: async () =>
+      (await requestRecordingPermissionsAsync()).granted ? 'granted' : 'denied',
+    prepareSegment,
+  };
+}

@@ -1,0 +1,177 @@
+import { createNote, MAX_RECORDING_DURATION_MS, SECOND_MS } from '@cuemark/domain';
+import type { AppLifecycle, Clock, KeyValueStorage } from '../types';
+import type { AudioCapture, CaptureFormat, CaptureSegment } from '../types/audioCapture';
+import { logError, runInBackground } from '../utils/logError';
+import { ChunkWriter } from './ChunkWriter';
+import { InputMonitor } from './InputMonitor';
+import { addInterruptionMarker } from './markers';
+import type { RecordingRequest } from './recorderState';
+import { RECORDING_DRAFTS, type RecordingDraft, type RecordingStorage } from './recordingDraft';
+import { createRecordingError } from './recordingErrors';
+
+const FIRST_FRAME_TIMEOUT_MS = 3 * SECOND_MS;
+const CAPTURE_FORMAT_KEY = 'cuemark.captureFormat';
+
+export interface RecordingDependencies extends RecordingStorage {
+  capture: AudioCapture;
+  clock: Clock;
+  lifecycle: AppLifecycle;
+  keyValueStorage: KeyValueStorage;
+}
+
+function prepareSegment(capture: AudioCapture, format: CaptureFormat, onFinish: () => void) {
+  return capture.prepareSegment(format, onFinish).catch((cause: unknown) => {
+    throw createRecordingError('microphone_unavailable', `Cannot prepare capture in format ${format}`, {
+      cause,
+    });
+  });
+}
+
+/** What is already on disk stays usable when the native recorder fails to stop. */
+function stopSegment(segment: CaptureSegment): Promise<void> {
+  return segment.stop().catch((error: unknown) => logError(`Stopping capture to ${segment.path}`, error));
+}
+
+/** One note's run of capture segments. The caller serialises the asynchronous methods. */
+export class ActiveRecording {
+  private current: { segment: CaptureSegment; monitor: InputMonitor } | null = null;
+  private writer: ChunkWriter;
+
+  private constructor(
+    private readonly dependencies: RecordingDependencies,
+    private readonly onFinish: () => void,
+    draft: RecordingDraft,
+  ) {
+    this.writer = new ChunkWriter(dependencies, draft);
+  }
+
+  static async start(dependencies: RecordingDependencies, request: RecordingRequest, onFinish: () => void) {
+    const { capture, clock, database, keyValueStorage } = dependencies;
+    const storedFormat = await keyValueStorage.getItem(CAPTURE_FORMAT_KEY);
+    const format = capture.formats.find((candidate) => candidate === storedFormat) ?? capture.formats[0];
+    const segment = await prepareSegment(capture, format, onFinish);
+    const note = createNote({
+      ...request,
+      ownerId: database.ownerId,
+      source: 'mic',
+      status: 'recording',
+      createdAt: clock.now(),
+      timeZone: clock.getTimeZone(),
+    });
+    const draft = { id: note.id, format, segmentIndex: 0, capturePath: segment.path };
+    const recording = new ActiveRecording(dependencies, onFinish, draft);
+    await recording.startSegment(segment, () =>
+      database.write((transaction) => {
+        transaction.create('notes', note);
+        transaction.setLocal(RECORDING_DRAFTS, draft);
+      }),
+    );
+    return recording;
+  }
+
+  get draft(): RecordingDraft {
+    return this.writer.draft;
+  }
+
+  getProgress() {
+    const now = this.dependencies.clock.now();
+    return {
+      state: this.current?.segment.getState() ?? ('paused' as const),
+      capturedMs: this.writer.durationMs,
+      positionMs: this.current?.monitor.getPositionMs(now) ?? this.writer.durationMs,
+      hasNoInput: this.current?.monitor.hasNoInput(now) ?? false,
+      runsInBackground: this.current?.segment.runsInBackground ?? true,
+    };
+  }
+
+  sampleLevelDb(): number {
+    if (!this.current) return -Infinity;
+    const levelDb = this.current.segment.getLevelDb();
+    const dropoutStartMs = this.current.monitor.updateLevel(this.dependencies.clock.now(), levelDb);
+    if (dropoutStartMs !== null) this.markInterruption(dropoutStartMs);
+    return levelDb;
+  }
+
+  /** Stops the segment, because iOS restarts a recorder that is merely paused when a call ends. */
+  async pause(): Promise<void> {
+    await this.releaseMicrophone();
+    await this.flush();
+  }
+
+  /** Prepares first: during a call that fails, and the interrupted segment stays open for iOS to resume. */
+  async resume(): Promise<void> {
+    const segment = await prepareSegment(this.dependencies.capture, this.draft.format, this.onFinish);
+    await this.startSegment(segment, async () => {
+      await this.releaseMicrophone();
+      await this.writer.switchCaptureFile(segment.path);
+    });
+  }
+
+  async releaseMicrophone(): Promise<void> {
+    const segment = this.current?.segment;
+    this.current = null;
+    if (segment) await stopSegment(segment);
+  }
+
+  /** Copies new frames to chunks, and restarts capture where it has stopped working. */
+  async poll(): Promise<void> {
+    if (!this.current) return;
+    const { capture, clock, lifecycle } = this.dependencies;
+    const { segment, monitor } = this.current;
+    const elapsedMs = clock.now() - monitor.startedAt;
+    await this.flush();
+
+    const state = segment.getState();
+    if (state === 'interrupted') {
+      this.markInterruption(this.writer.durationMs);
+      // Neither system lets an app start the microphone from the background.
+      if (lifecycle.getState().isForeground) await this.resume();
+    } else if (state === 'recording' && this.writer.durationMs === 0 && elapsedMs >= FIRST_FRAME_TIMEOUT_MS) {
+      const fallbackFormat = capture.formats[capture.formats.indexOf(this.draft.format) + 1];
+      if (fallbackFormat) await this.restartInFormat(fallbackFormat);
+    }
+  }
+
+  private async flush(): Promise<void> {
+    const previousDurationMs = this.writer.durationMs;
+    if ((await this.writer.flush()) === 'overwritten') this.markInterruption(previousDurationMs);
+    this.current?.monitor.updateDuration(this.dependencies.clock.now(), this.writer.durationMs);
+  }
+
+  /** An encoder that buffers until Stop would lose everything in a crash. Formats cannot share one file. */
+  private async restartInFormat(format: CaptureFormat): Promise<void> {
+    const { capture, captureFiles, database, keyValueStorage } = this.dependencies;
+    const previousPath = this.draft.capturePath;
+    const segment = await prepareSegment(capture, format, this.onFinish);
+    await this.startSegment(segment, async () => {
+      await this.releaseMicrophone();
+      const draft = { ...this.draft, format, capturePath: segment.path };
+      await database.write((transaction) => transaction.setLocal(RECORDING_DRAFTS, draft));
+      this.writer = new ChunkWriter(this.dependencies, draft);
+    });
+    // Frames that appear only at Stop identify the encoder, not the microphone, as the cause.
+    if (await captureFiles.getSize(previousPath)) await keyValueStorage.setItem(CAPTURE_FORMAT_KEY, format);
+    await captureFiles.remove(previousPath);
+  }
+
+  /** `persistPath` runs before capture starts, so that recovery can always find the file. */
+  private async startSegment(segment: CaptureSegment, persistPath: () => Promise<void>): Promise<void> {
+    try {
+      await persistPath();
+      segment.start(MAX_RECORDING_DURATION_MS - this.writer.durationMs);
+    } catch (error) {
+      await stopSegment(segment);
+      await this.dependencies.captureFiles.remove(segment.path);
+      throw error;
+    }
+    this.current = {
+      segment,
+      monitor: new InputMonitor(this.dependencies.clock.now(), this.writer.durationMs),
+    };
+  }
+
+  private markInterruption(atMs: number): void {
+    const { database } = this.dependencies;
+    runInBackground('Adding an interruption marker', addInterruptionMarker(database, this.draft.id, atMs));
+  }
+}

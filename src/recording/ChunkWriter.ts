@@ -1,0 +1,128 @@
+import { SECOND_MS } from '@cuemark/domain';
+import { dequal } from 'dequal';
+import {
+  CODECS,
+  getChunkPath,
+  listChunks,
+  RECORDING_DRAFTS,
+  type RecordingDraft,
+  type RecordingStorage,
+} from './recordingDraft';
+
+const CHUNK_DURATION_MS = 10 * SECOND_MS;
+const READ_LENGTH = 256 * 1024;
+const MAX_FILE_HEADER_LENGTH = 16 * 1024;
+const OVERLAP_LENGTH = 256;
+
+interface Cursor {
+  /** Payload bytes of the current segment that are in chunks. */
+  copiedLength: number;
+  /** The last of those bytes. */
+  overlap: Uint8Array;
+  chunkOffset: number;
+  chunkDurationMs: number;
+}
+
+const copyOverlap = (frames: Uint8Array) => new Uint8Array(frames.subarray(-OVERLAP_LENGTH));
+
+/**
+ * Copies whole frames from the growing capture file into 10-second chunks. Its position follows from the
+ * chunk files alone, so recording, retry after a failed write and crash recovery share one code path.
+ */
+export class ChunkWriter {
+  /** Duration of the audio that this instance has copied. */
+  durationMs = 0;
+  private cursor: Cursor | null = null;
+  private headerLength: number | null = null;
+
+  constructor(
+    private readonly storage: RecordingStorage,
+    public draft: RecordingDraft,
+  ) {}
+
+  /** `overwritten`: iOS restarted the capture file after a call, and its new content became a new segment. */
+  async flush(): Promise<'continuous' | 'overwritten'> {
+    const result = await this.copyFrames();
+    if (result === 'overwritten') {
+      await this.saveNextSegment(this.draft.capturePath);
+      await this.copyFrames();
+    }
+    return result;
+  }
+
+  /** Continues with another capture file. The current one must be closed. */
+  async switchCaptureFile(capturePath: string): Promise<void> {
+    await this.flush();
+    await this.storage.captureFiles.remove(this.draft.capturePath);
+    await this.saveNextSegment(capturePath);
+  }
+
+  private async saveNextSegment(capturePath: string): Promise<void> {
+    const draft = { ...this.draft, segmentIndex: this.draft.segmentIndex + 1, capturePath };
+    await this.storage.database.write((transaction) => transaction.setLocal(RECORDING_DRAFTS, draft));
+    this.draft = draft;
+    this.cursor = null;
+    this.headerLength = null;
+  }
+
+  private async copyFrames(): Promise<'continuous' | 'overwritten'> {
+    const { captureFiles } = this.storage;
+    const { capturePath, format } = this.draft;
+    if (!(await captureFiles.getSize(capturePath))) return 'continuous';
+    this.headerLength ??= CODECS[format].findPayloadOffset(
+      await captureFiles.read(capturePath, { offset: 0, length: MAX_FILE_HEADER_LENGTH }),
+    );
+    if (this.headerLength === null) return 'continuous';
+
+    const cursor = this.cursor ?? (await this.restoreCursor());
+    // A failed append can leave part of a frame; the next call then restores the cursor from disk.
+    this.cursor = null;
+    for (;;) {
+      const { copiedLength, overlap } = cursor;
+      const offset = this.headerLength + copiedLength - overlap.length;
+      const block = await captureFiles.read(capturePath, { offset, length: READ_LENGTH });
+      if (!dequal(copyOverlap(block.subarray(0, overlap.length)), overlap)) return 'overwritten';
+      await this.appendFrames(cursor, block.subarray(overlap.length));
+      if (block.length < READ_LENGTH || cursor.copiedLength === copiedLength) break;
+    }
+    this.cursor = cursor;
+    return 'continuous';
+  }
+
+  private async appendFrames(cursor: Cursor, payload: Uint8Array): Promise<void> {
+    const codec = CODECS[this.draft.format];
+    let remainder = payload;
+    for (;;) {
+      if (cursor.chunkDurationMs >= CHUNK_DURATION_MS) {
+        cursor.chunkOffset = cursor.copiedLength;
+        cursor.chunkDurationMs = 0;
+      }
+      const span = codec.measureFrames(remainder, CHUNK_DURATION_MS - cursor.chunkDurationMs);
+      if (span.byteLength === 0) return;
+      const frames = remainder.subarray(0, span.byteLength);
+      await this.storage.files.append(getChunkPath(this.draft, cursor.chunkOffset), frames);
+      cursor.copiedLength += span.byteLength;
+      cursor.chunkDurationMs += span.durationMs;
+      cursor.overlap = copyOverlap(frames);
+      this.durationMs += span.durationMs;
+      remainder = remainder.subarray(span.byteLength);
+    }
+  }
+
+  /** Resumes after the last whole frame, in a new chunk because the last one can end in a truncated frame. */
+  private async restoreCursor(): Promise<Cursor> {
+    const { files } = this.storage;
+    for (const chunk of (await listChunks(files, this.draft)).reverse()) {
+      if (chunk.segmentIndex !== this.draft.segmentIndex) break;
+      const content = await files.read(chunk.path);
+      const { byteLength } = CODECS[this.draft.format].measureFrames(content, Infinity);
+      if (byteLength > 0) {
+        const copiedLength = chunk.payloadOffset + byteLength;
+        const overlap = copyOverlap(content.subarray(0, byteLength));
+        return { copiedLength, overlap, chunkOffset: copiedLength, chunkDurationMs: 0 };
+      }
+      await files.remove(chunk.path);
+    }
+    return { copiedLength: 0, overlap: new Uint8Array(0), chunkOffset: 0, chunkDurationMs: 0 };
+  }
+}

@@ -1,0 +1,183 @@
+import { hasErrorCode, SECOND_MS } from '@cuemark/domain';
+import { Mutex } from 'async-mutex';
+import { createStore } from 'zustand/vanilla';
+import { logError, runInBackground } from '../utils/logError';
+import { ActiveRecording, type RecordingDependencies } from './ActiveRecording';
+import { finalizeRecording } from './finalizeRecording';
+import { type AutoSaveReason, IDLE_STATE, type RecorderState, type RecordingRequest } from './recorderState';
+import { RECORDING_DRAFTS, type RecordingDraft } from './recordingDraft';
+import { createRecordingError } from './recordingErrors';
+import { getAutoSaveReason, getWarning, MIN_AVAILABLE_BYTES } from './recordingLimits';
+
+export const LEVEL_HISTORY_LENGTH = 48;
+
+const POLL_INTERVAL_MS = SECOND_MS;
+const METER_INTERVAL_MS = 100;
+const METER_RANGE_DB = 60;
+
+/** Owns the account's one active recording, independently of any screen. */
+export class Recorder {
+  readonly store = createStore<RecorderState>(() => ({
+    ...IDLE_STATE,
+    permission: 'undetermined',
+    autoSave: null,
+    hasUnsavedRecording: false,
+  }));
+
+  private readonly mutex = new Mutex();
+  /** Separate from `mutex`, so that recovering a long recording never delays a new one. */
+  private readonly recoveryMutex = new Mutex();
+  private recording: ActiveRecording | null = null;
+  private timers: ReturnType<typeof setInterval>[] = [];
+
+  constructor(private readonly dependencies: RecordingDependencies & { pausePlayback: () => void }) {}
+
+  async refreshPermission(): Promise<void> {
+    this.store.setState({ permission: await this.dependencies.capture.getPermission() });
+  }
+
+  /** A refused permission is reported in `store`, not as a rejection. */
+  start(request: RecordingRequest): Promise<void> {
+    return this.mutex.runExclusive(async () => {
+      if (this.recording) return;
+      this.store.setState({ status: 'starting', autoSave: null });
+      try {
+        await this.startRecording(request);
+      } catch (error) {
+        this.store.setState(IDLE_STATE);
+        // The note can have been stored before the microphone failed.
+        runInBackground('Removing an empty recording', this.recover());
+        throw error;
+      }
+    });
+  }
+
+  pause(): Promise<void> {
+    return this.updateRecording((recording) => recording.pause());
+  }
+
+  resume(): Promise<void> {
+    return this.updateRecording(async (recording) => {
+      if (recording.getProgress().state === 'recording') return;
+      this.dependencies.pausePlayback();
+      await recording.resume();
+    });
+  }
+
+  stop(): Promise<void> {
+    return this.mutex.runExclusive(() => this.endRecording(null));
+  }
+
+  /** Saves every recording that a crash or a failed save left unfinished. */
+  recover(): Promise<void> {
+    return this.recoveryMutex.runExclusive(async () => {
+      const table = this.dependencies.database.getLocalTable(RECORDING_DRAFTS);
+      const drafts = await this.mutex.runExclusive(() =>
+        table.getAll().filter((draft) => draft.id !== this.recording?.draft.id),
+      );
+      const errors: unknown[] = [];
+      for (const draft of drafts) {
+        await this.saveDraft(draft, 'recovered').catch((error: unknown) => errors.push(error));
+      }
+      if (errors.length > 0) throw errors[0];
+      this.store.setState({ hasUnsavedRecording: false });
+    });
+  }
+
+  dismissAutoSave(): void {
+    this.store.setState({ autoSave: null });
+  }
+
+  async dispose(): Promise<void> {
+    await this.recoveryMutex.waitForUnlock();
+    await this.stop();
+  }
+
+  private async startRecording(request: RecordingRequest): Promise<void> {
+    const { capture, files, pausePlayback } = this.dependencies;
+    const permission = await capture.requestPermission();
+    this.store.setState({ permission });
+    if (permission !== 'granted') return this.store.setState(IDLE_STATE);
+    const availableBytes = await files.getAvailableBytes();
+    if (availableBytes < MIN_AVAILABLE_BYTES) {
+      throw createRecordingError(
+        'storage_full',
+        `availableBytes ${availableBytes} is below ${MIN_AVAILABLE_BYTES}`,
+      );
+    }
+
+    pausePlayback();
+    const recording = await ActiveRecording.start(this.dependencies, request, () => this.poll());
+    this.recording = recording;
+    this.timers = [
+      setInterval(() => this.updateMeter(recording), METER_INTERVAL_MS),
+      setInterval(() => {
+        if (!this.mutex.isLocked()) this.poll();
+      }, POLL_INTERVAL_MS),
+    ];
+    const warning = getWarning(recording.getProgress(), availableBytes);
+    this.store.setState({ status: 'recording', noteId: recording.draft.id, warning });
+  }
+
+  private poll(): void {
+    this.updateRecording((recording) => recording.poll()).catch((error: unknown) => {
+      // The microphone is unavailable for as long as a call lasts; the next poll tries again.
+      if (!hasErrorCode(error, 'microphone_unavailable')) logError('Polling the recording', error);
+    });
+  }
+
+  /** Applies the limits also when `operation` fails, as it does on a full disk. */
+  private updateRecording(operation: (recording: ActiveRecording) => Promise<void>): Promise<void> {
+    return this.mutex.runExclusive(async () => {
+      const { recording } = this;
+      if (recording) await operation(recording).finally(() => this.applyProgress(recording));
+    });
+  }
+
+  private async applyProgress(recording: ActiveRecording): Promise<void> {
+    const availableBytes = await this.dependencies.files.getAvailableBytes();
+    const progress = recording.getProgress();
+    const reason = getAutoSaveReason(progress, availableBytes);
+    if (reason || progress.state === 'finished') return this.endRecording(reason);
+    this.store.setState({ status: progress.state, warning: getWarning(progress, availableBytes) });
+    if (progress.state !== 'recording') this.store.setState({ positionMs: Math.round(progress.capturedMs) });
+  }
+
+  private updateMeter(recording: ActiveRecording): void {
+    const progress = recording.getProgress();
+    if (progress.state !== 'recording') return;
+    const level = Math.min(Math.max(1 + recording.sampleLevelDb() / METER_RANGE_DB, 0), 1);
+    // iOS keeps timers running in the background, where rendering would only drain the battery.
+    if (!this.dependencies.lifecycle.getState().isForeground) return;
+    this.store.setState(({ levels, positionMs }) => ({
+      levels: [...levels, level].slice(-LEVEL_HISTORY_LENGTH),
+      positionMs: Math.max(positionMs, Math.round(progress.positionMs)),
+    }));
+  }
+
+  private async endRecording(reason: AutoSaveReason | null): Promise<void> {
+    const { recording } = this;
+    if (!recording) return;
+    this.timers.forEach((timer) => clearInterval(timer));
+    this.store.setState({ status: 'saving', warning: null });
+    try {
+      await recording.releaseMicrophone();
+      await this.saveDraft(recording.draft, reason);
+    } finally {
+      this.recording = null;
+      this.store.setState(IDLE_STATE);
+    }
+  }
+
+  private async saveDraft(draft: RecordingDraft, reason: AutoSaveReason | null): Promise<void> {
+    try {
+      await finalizeRecording(this.dependencies, draft);
+    } catch (cause) {
+      this.store.setState({ hasUnsavedRecording: true });
+      throw createRecordingError('recording_not_saved', `Cannot finalize recording ${draft.id}`, { cause });
+    }
+    if (reason && this.dependencies.database.getTable('notes').get(draft.id)) {
+      this.store.setState({ autoSave: { noteId: draft.id, reason } });
+    }
+  }
+}

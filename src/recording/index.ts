@@ -1,0 +1,3 @@
+export { addMarker } from './markers';
+export * from './Recorder';
+export type * from './recorderState';

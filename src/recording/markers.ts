@@ -1,0 +1,30 @@
+import { createId, type Marker, MAX_MARKER_COUNT, SECOND_MS } from '@cuemark/domain';
+import type { LocalDatabase } from '../storage';
+import { createRecordingError } from './recordingErrors';
+
+/** One call can be detected twice: when capture stops and when the capture file restarts. */
+const INTERRUPTION_MERGE_WINDOW_MS = 2 * SECOND_MS;
+
+export function addMarker(
+  database: LocalDatabase,
+  noteId: string,
+  marker: Omit<Marker, 'id'>,
+): Promise<void> {
+  return database.write((transaction) => {
+    const markers = database.getTable('notes').get(noteId)?.markers ?? [];
+    if (markers.length >= MAX_MARKER_COUNT) {
+      throw createRecordingError('too_many_markers', `Note ${noteId} already has ${markers.length} markers`);
+    }
+    const newMarker = { ...marker, id: createId(), atMs: Math.round(marker.atMs) };
+    transaction.update('notes', noteId, {
+      markers: [...markers, newMarker].sort((left, right) => left.atMs - right.atMs),
+    });
+  });
+}
+
+export async function addInterruptionMarker(database: LocalDatabase, noteId: string, atMs: number) {
+  const isDuplicate = (marker: Marker) =>
+    marker.kind === 'interruption' && Math.abs(marker.atMs - atMs) < INTERRUPTION_MERGE_WINDOW_MS;
+  if (database.getTable('notes').get(noteId)?.markers.some(isDuplicate)) return;
+  await addMarker(database, noteId, { kind: 'interruption', atMs, text: 'Recording interrupted' });
+}

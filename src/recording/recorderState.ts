@@ -1,0 +1,36 @@
+import type { Scenario } from '@cuemark/domain';
+import type { MicrophonePermission } from '../types/audioCapture';
+
+export interface RecordingRequest {
+  scenario: Scenario;
+  clientId: string | null;
+}
+
+export type RecorderStatus = 'idle' | 'starting' | 'recording' | 'paused' | 'interrupted' | 'saving';
+
+export type RecorderWarning = 'no_input' | 'low_storage' | 'duration_limit' | 'foreground_only';
+
+/** Why a recording was saved without the user tapping Stop in the app. */
+export type AutoSaveReason = 'duration_limit' | 'low_storage' | 'system_stop' | 'recovered';
+
+export interface RecorderState {
+  status: RecorderStatus;
+  permission: MicrophonePermission;
+  noteId: string | null;
+  /** Follows the captured audio, not the clock. */
+  positionMs: number;
+  /** Recent input levels from 0 to 1, oldest first. */
+  levels: readonly number[];
+  warning: RecorderWarning | null;
+  autoSave: { noteId: string; reason: AutoSaveReason } | null;
+  /** A recording's chunks are on disk, but assembling them failed. */
+  hasUnsavedRecording: boolean;
+}
+
+export const IDLE_STATE = {
+  status: 'idle',
+  noteId: null,
+  positionMs: 0,
+  levels: [],
+  warning: null,
+} satisfies Partial<RecorderState>;

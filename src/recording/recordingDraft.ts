@@ -1,0 +1,58 @@
+import type { LocalDatabase, LocalTableDefinition } from '../storage';
+import type { AudioCapture, CaptureFormat } from '../types/audioCapture';
+import type { FileStore } from '../types/fileStore';
+import { adtsCodec } from './adtsCodec';
+import type { AudioCodec } from './audioCodec';
+import { wavCodec } from './wavCodec';
+
+/** What recovery needs to finish a recording. Stored before capture starts, removed after all clean-up. */
+export interface RecordingDraft {
+  /** The note's id. */
+  id: string;
+  format: CaptureFormat;
+  /** Earlier segments exist only as chunks. */
+  segmentIndex: number;
+  /** The current segment's file in `captureFiles`. */
+  capturePath: string;
+}
+
+export const RECORDING_DRAFTS: LocalTableDefinition<RecordingDraft> = { name: 'recordingDrafts' };
+
+export const CODECS: Record<CaptureFormat, AudioCodec> = { adts: adtsCodec, wav: wavCodec };
+
+export interface RecordingStorage {
+  database: LocalDatabase;
+  files: FileStore;
+  captureFiles: AudioCapture['files'];
+}
+
+export interface ChunkFile {
+  path: string;
+  sizeBytes: number;
+  segmentIndex: number;
+  /** Offset of the chunk's first byte in its segment's audio payload. */
+  payloadOffset: number;
+}
+
+export function getDraftDirectory(draft: RecordingDraft): string {
+  return `recordings/${draft.id}`;
+}
+
+export function getChunkPath(draft: RecordingDraft, payloadOffset: number): string {
+  return `${getDraftDirectory(draft)}/${draft.segmentIndex}-${payloadOffset}.chunk`;
+}
+
+/** The chunks of every segment, in playback order. */
+export async function listChunks(files: FileStore, draft: RecordingDraft): Promise<ChunkFile[]> {
+  const directory = getDraftDirectory(draft);
+  return (await files.list(directory))
+    .flatMap(({ name, sizeBytes }) => {
+      const match = /^(\d+)-(\d+)\.chunk$/.exec(name);
+      if (!match) return [];
+      const path = `${directory}/${name}`;
+      return { path, sizeBytes, segmentIndex: Number(match[1]), payloadOffset: Number(match[2]) };
+    })
+    .sort(
+      (left, right) => left.segmentIndex - right.segmentIndex || left.payloadOffset - right.payloadOffset,
+    );
+}

@@ -1,0 +1,31 @@
+import type { FileStore } from './fileStore';
+
+/** Both survive truncation: `adts` is AAC-LC in ADTS frames, `wav` is 16 kHz mono 16-bit PCM. */
+export type CaptureFormat = 'adts' | 'wav';
+
+export type MicrophonePermission = 'granted' | 'denied' | 'undetermined';
+
+/** One continuous run of the microphone into one growing file. */
+export interface CaptureSegment {
+  /** Path in `AudioCapture.files`; stays valid after a restart. */
+  readonly path: string;
+  /** False when the system suspends this segment while the app is in the background. */
+  readonly runsInBackground: boolean;
+  start(maxDurationMs: number): void;
+  /** `finished`: ended by `maxDurationMs` or the system's Stop button. `interrupted`: by a call or a fault. */
+  getState(): 'recording' | 'interrupted' | 'finished';
+  /** Input level in dBFS; -160 or less is digital silence. */
+  getLevelDb(): number;
+  /** Flushes the file and releases the microphone. Call exactly once, also without `start`. */
+  stop(): Promise<void>;
+}
+
+export interface AudioCapture {
+  /** In order of preference. */
+  readonly formats: readonly [CaptureFormat, ...CaptureFormat[]];
+  readonly files: Pick<FileStore, 'getSize' | 'read' | 'remove'>;
+  getPermission(): Promise<MicrophonePermission>;
+  requestPermission(): Promise<MicrophonePermission>;
+  /** `onFinish` reports the `finished` state, also while the system has suspended JavaScript timers. */
+  prepareSegment(format: CaptureFormat, onFinish: () => void): Promise<CaptureSegment>;
+}
