@@ -1,4 +1,4 @@
-import type { Note } from './note';
+import type { Marker, Note } from './note';
 import type { Scenario } from './scenario';
 
 export const SCENARIO_LABELS: Record<Scenario, string> = {
@@ -11,4 +11,8 @@ export const SCENARIO_LABELS: Record<Scenario, string> = {
 
 export function getNoteTitle(note: Pick<Note, 'title' | 'suggestedTitle' | 'scenario'>): string {
   return note.title.trim() || note.suggestedTitle || SCENARIO_LABELS[note.scenario];
+}
+
+export function getMarkerLabel({ kind, text }: Marker): string {
+  return text.trim() || (kind === 'interruption' ? 'Recording interrupted' : 'Marker');
 }

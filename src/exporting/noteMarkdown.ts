@@ -1,0 +1,73 @@
+import {
+  type AiOutput,
+  type Attachment,
+  getMarkerLabel,
+  getNoteTitle,
+  type Note,
+  SCENARIO_LABELS,
+  toCalendarDate,
+  type Todo,
+  type TranscriptSegment,
+} from '@cuemark/domain';
+import { formatDuration, formatOffset } from '../utils/format';
+import { escapeMarkdown, formatList, formatSection, joinBlocks } from './markdownSyntax';
+import { formatOutputMarkdown, formatTodoList, OUTPUT_TITLES } from './outputMarkdown';
+
+export interface NoteDocument {
+  note: Note;
+  clientName?: string;
+  /** Corrected, as `applyCorrections` returns them. */
+  segments?: readonly TranscriptSegment[];
+  outputs?: readonly AiOutput[];
+  /** The to-do records, which hold the user's edits and replace the `todos` output. */
+  todos?: readonly Todo[];
+  attachments?: readonly Attachment[];
+}
+
+function formatDetails({ note, clientName }: NoteDocument): string {
+  const details = {
+    Date: toCalendarDate(note.createdAt, note.timeZone),
+    Type: SCENARIO_LABELS[note.scenario],
+    Length: note.audio && formatDuration(note.durationMs),
+    Client: clientName,
+    Tags: note.tags.join(', '),
+  };
+  return Object.entries(details)
+    .flatMap(([label, value]) => (value ? `- ${label}: ${escapeMarkdown(value)}` : []))
+    .join('\n');
+}
+
+function formatOutputs({ note, outputs = [], todos }: NoteDocument): string[] {
+  return Object.entries(OUTPUT_TITLES).flatMap(([kind, title]) => {
+    if (kind === 'todos' && todos) {
+      const sortedTodos = [...todos].sort((left, right) => left.startMs - right.startMs);
+      return formatSection(2, title, formatTodoList(sortedTodos, note.speakerNames));
+    }
+    return outputs
+      .filter((output) => output.kind === kind)
+      .map((output) => formatOutputMarkdown(output, note.speakerNames));
+  });
+}
+
+function formatSegment({ speaker, startMs, text }: TranscriptSegment): string {
+  return `**${escapeMarkdown(speaker)}** (${formatOffset(startMs)}): ${escapeMarkdown(text)}`;
+}
+
+export function formatNoteMarkdown(noteDocument: NoteDocument): string {
+  const { note, segments = [], attachments = [] } = noteDocument;
+  const markers = note.markers.map((marker) => ({ text: getMarkerLabel(marker), startMs: marker.atMs }));
+  const blocks = [
+    `# ${escapeMarkdown(getNoteTitle(note))}`,
+    formatDetails(noteDocument),
+    formatSection(2, 'Notes', note.body.trimEnd()),
+    ...formatOutputs(noteDocument),
+    formatSection(2, 'Markers', formatList(markers)),
+    formatSection(
+      2,
+      'Attachments',
+      attachments.map(({ fileName }) => `- ${escapeMarkdown(fileName)}`).join('\n'),
+    ),
+    formatSection(2, 'Transcript', joinBlocks(segments.map(formatSegment))),
+  ];
+  return `${joinBlocks(blocks)}\n`;
+}

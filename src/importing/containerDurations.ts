@@ -1,0 +1,74 @@
+// Durations that music-metadata does not report: CAF, and WebM that was written as a live stream.
+import { SECOND_MS } from '@cuemark/domain';
+import { readAscii, scanRecords, type StoredFile } from './storedFile';
+
+const CAF_FILE_HEADER_SIZE_BYTES = 8;
+const CAF_CHUNK_HEADER_SIZE_BYTES = 12;
+
+const NANOSECONDS_PER_MS = 1_000_000;
+const EBML_IDS = { timestampScale: 0x2ad7b1, clusterTimestamp: 0xe7, simpleBlock: 0xa3, block: 0xa1 };
+/** Segment, Info, Cluster and BlockGroup. Their size can be unknown, so the scan enters them. */
+const EBML_PARENT_IDS = new Set([0x18538067, 0x1549a966, 0x1f43b675, 0xa0]);
+
+const readInt64 = (view: DataView, index: number) =>
+  view.getInt32(index) * 2 ** 32 + view.getUint32(index + 4);
+
+export async function measureCafDurationMs(file: StoredFile): Promise<number> {
+  let sampleRate = 0;
+  let framesPerByte = 0;
+  let dataSizeBytes = 0;
+  let packetTableFrameCount = 0;
+  await scanRecords(file, CAF_FILE_HEADER_SIZE_BYTES, (view, index, remainingBytes) => {
+    const chunkType = readAscii(view, index, 4);
+    const declaredSize = readInt64(view, index + 4);
+    // An unfinished recording declares a size of -1.
+    const bodySize = Math.min(
+      declaredSize < 0 ? Infinity : declaredSize,
+      remainingBytes - CAF_CHUNK_HEADER_SIZE_BYTES,
+    );
+    const bodyIndex = index + CAF_CHUNK_HEADER_SIZE_BYTES;
+    if (chunkType === 'desc') {
+      sampleRate = view.getFloat64(bodyIndex);
+      framesPerByte = view.getUint32(bodyIndex + 20) / view.getUint32(bodyIndex + 16);
+    } else if (chunkType === 'pakt') packetTableFrameCount = readInt64(view, bodyIndex + 8);
+    else if (chunkType === 'data') dataSizeBytes = bodySize - 4;
+    return CAF_CHUNK_HEADER_SIZE_BYTES + bodySize;
+  });
+  return ((packetTableFrameCount || dataSizeBytes * framesPerByte) / sampleRate) * SECOND_MS;
+}
+
+/** An EBML variable-size integer has one byte more than its leading zero bits. */
+const getVarintLength = (view: DataView, index: number) => Math.clz32(view.getUint8(index)) - 23;
+
+function readUnsigned(view: DataView, index: number, length: number, firstByteMask = 0xff): number {
+  let value = 0;
+  for (let offset = 0; offset < Math.min(length, 8); offset++) {
+    value = value * 256 + (view.getUint8(index + offset) & (offset === 0 ? firstByteMask : 0xff));
+  }
+  return value;
+}
+
+export async function measureWebmDurationMs(file: StoredFile): Promise<number> {
+  let timestampScale = NANOSECONDS_PER_MS;
+  let clusterTimestamp = 0;
+  let lastBlockTimestamp = 0;
+  let blockCount = 0;
+  await scanRecords(file, 0, (view, index) => {
+    const idLength = getVarintLength(view, index);
+    const id = readUnsigned(view, index, idLength);
+    const sizeLength = getVarintLength(view, index + idLength);
+    if (EBML_PARENT_IDS.has(id)) return idLength + sizeLength;
+
+    const bodySize = readUnsigned(view, index + idLength, sizeLength, 0xff >> sizeLength);
+    const bodyIndex = index + idLength + sizeLength;
+    if (id === EBML_IDS.timestampScale) timestampScale = readUnsigned(view, bodyIndex, bodySize);
+    else if (id === EBML_IDS.clusterTimestamp) clusterTimestamp = readUnsigned(view, bodyIndex, bodySize);
+    else if (id === EBML_IDS.simpleBlock || id === EBML_IDS.block) {
+      lastBlockTimestamp = clusterTimestamp + view.getInt16(bodyIndex + getVarintLength(view, bodyIndex));
+      blockCount++;
+    }
+    return idLength + sizeLength + bodySize;
+  });
+  const meanBlockDuration = lastBlockTimestamp / Math.max(1, blockCount - 1);
+  return ((lastBlockTimestamp + meanBlockDuration) * timestampScale) / NANOSECONDS_PER_MS;
+}

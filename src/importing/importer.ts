@@ -1,0 +1,44 @@
+import type { Note } from '@cuemark/domain';
+import { Mutex } from 'async-mutex';
+import { createStore } from 'zustand/vanilla';
+import type { PickedFile } from '../types';
+import { importNote } from './importNote';
+import type { ImportContext } from './storePickedFile';
+
+interface ImportState {
+  progress: { fileName: string; fileIndex: number; fileCount: number } | null;
+  failures: { fileName: string; error: unknown }[];
+}
+
+export type Importer = ReturnType<typeof createImporter>;
+
+export function createImporter(context: ImportContext) {
+  const store = createStore<ImportState>(() => ({ progress: null, failures: [] }));
+  const mutex = new Mutex();
+
+  /** One note per file. A file that fails is listed in `failures` and does not stop the others. */
+  function importFiles(pickedFiles: readonly PickedFile[]): Promise<Note[]> {
+    return mutex.runExclusive(async () => {
+      const notes: Note[] = [];
+      store.setState({ failures: [] });
+      for (const [fileIndex, pickedFile] of pickedFiles.entries()) {
+        const { fileName } = pickedFile;
+        store.setState({ progress: { fileName, fileIndex, fileCount: pickedFiles.length } });
+        try {
+          notes.push(await importNote(context, pickedFile));
+        } catch (error) {
+          store.setState(({ failures }) => ({ failures: [...failures, { fileName, error }] }));
+        }
+      }
+      store.setState({ progress: null });
+      return notes;
+    });
+  }
+
+  return {
+    store,
+    importFiles,
+    dismissFailures: () => store.setState({ failures: [] }),
+    waitUntilIdle: () => mutex.waitForUnlock(),
+  };
+}

@@ -1,0 +1,3 @@
+export { addAttachments, type AttachmentParent } from './addAttachments';
+export { createImporter, type Importer } from './importer';
+export { removeStagedImports } from './storePickedFile';

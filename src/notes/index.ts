@@ -1,0 +1,5 @@
+export * from './correctedTranscript';
+export * from './noteChanges';
+export * from './noteFilter';
+export * from './timeline';
+export * from './trash';

@@ -1,0 +1,35 @@
+import { normalizeText, type Note, type Scenario, type WorkspaceKind } from '@cuemark/domain';
+
+/** A null field matches every note. */
+export interface NoteFilter {
+  workspace: WorkspaceKind | null;
+  scenario: Scenario | null;
+  tag: string | null;
+}
+
+export const EMPTY_NOTE_FILTER: NoteFilter = { workspace: null, scenario: null, tag: null };
+
+/** The private notes and those of `orgId`, without the trashed ones, newest first. */
+export function listLibraryNotes(notes: readonly Note[], orgId: string | null): Note[] {
+  return notes
+    .filter((note) => note.deletedAt === null && (note.orgId === null || note.orgId === orgId))
+    .sort((left, right) => right.createdAt - left.createdAt);
+}
+
+export function filterNotes(notes: readonly Note[], { workspace, scenario, tag }: NoteFilter): Note[] {
+  const normalizedTag = tag === null ? null : normalizeText(tag);
+  return notes.filter(
+    (note) =>
+      (workspace === null || note.workspace === workspace) &&
+      (scenario === null || note.scenario === scenario) &&
+      (normalizedTag === null || note.tags.some((noteTag) => normalizeText(noteTag) === normalizedTag)),
+  );
+}
+
+/** The tags of `notes` in alphabetical order. Spellings that differ in case or accents are one tag. */
+export function listTags(notes: readonly Note[]): string[] {
+  const spellings = [...new Set(notes.flatMap((note) => note.tags))];
+  return [...new Map(spellings.map((tag) => [normalizeText(tag), tag]))]
+    .sort(([left], [right]) => (left < right ? -1 : 1))
+    .map(([, tag]) => tag);
+}

@@ -1,0 +1,2 @@
+export * from './playbackPositions';
+export * from './player';

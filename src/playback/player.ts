@@ -1,0 +1,210 @@
+import { defineErrors, getNoteTitle, type Note, SECOND_MS } from '@cuemark/domain';
+import { createStore } from 'zustand/vanilla';
+import type { LocalDatabase, LocalTableDefinition } from '../storage';
+import type { AudioOutput, AudioTrack, AudioTrackEvent } from '../types/audioOutput';
+import { runInBackground } from '../utils/logError';
+import { clampPosition, PLAYBACK_POSITIONS } from './playbackPositions';
+
+export const PLAYBACK_RATES = [0.75, 1, 1.25, 1.5, 1.75, 2];
+export const SKIP_INTERVAL_MS = 15 * SECOND_MS;
+
+const POSITION_SAVE_INTERVAL_MS = 10 * SECOND_MS;
+/** Decoders land on a sample boundary, which can lie just before the requested offset. */
+const SEEK_TOLERANCE_MS = 100;
+const PLAYBACK_SETTINGS: LocalTableDefinition<{ id: 'rate'; value: number }> = { name: 'playbackSettings' };
+
+const createPlaybackError = defineErrors({
+  audio_unplayable: "This device can't play this audio format. You can still process it with AI or share it.",
+  playback_failed: 'Playback stopped unexpectedly. Tap Play to try again.',
+});
+
+export interface PlayerState {
+  /** Null while no note is loaded. */
+  noteId: string | null;
+  /** `loading` includes the download; playback starts when it ends. */
+  status: 'paused' | 'loading' | 'playing' | 'failed';
+  positionMs: number;
+  rate: number;
+  error: unknown;
+}
+
+interface PlayerDependencies {
+  database: LocalDatabase;
+  audioOutput: AudioOutput;
+  /** Downloads the audio when it is not on this device. */
+  getAudioUri(noteId: string): Promise<string>;
+}
+
+/** One load of one note. Results that arrive for a replaced session are discarded. */
+interface PlaybackSession {
+  note: Note;
+  track: AudioTrack | null;
+  pendingSeekCount: number;
+  savedPositionMs: number;
+}
+
+const IDLE_STATE = { noteId: null, status: 'paused', positionMs: 0, error: null } as const;
+
+export type Player = ReturnType<typeof createPlayer>;
+
+/** The app's single player. Commands return at once; their outcome appears in `store`. */
+export function createPlayer({ database, audioOutput, getAudioUri }: PlayerDependencies) {
+  const notes = database.getTable('notes');
+  const positions = database.getLocalTable(PLAYBACK_POSITIONS);
+  const initialRate = database.getLocalTable(PLAYBACK_SETTINGS).get('rate')?.value ?? 1;
+  const store = createStore<PlayerState>(() => ({ ...IDLE_STATE, rate: initialRate }));
+  let activeSession: PlaybackSession | null = null;
+
+  function savePosition(id: string, positionMs: number) {
+    if (activeSession?.note.id === id) activeSession.savedPositionMs = positionMs;
+    const write = database.write((transaction) => {
+      if (positionMs > 0 && notes.get(id)) transaction.setLocal(PLAYBACK_POSITIONS, { id, positionMs });
+      else if (positions.get(id)) transaction.removeLocal(PLAYBACK_POSITIONS, id);
+    });
+    runInBackground('Saving the playback position', write);
+  }
+
+  function getPosition(noteId: string): number {
+    const state = store.getState();
+    return state.noteId === noteId ? state.positionMs : (positions.get(noteId)?.positionMs ?? 0);
+  }
+
+  function closeSession() {
+    if (!activeSession) return;
+    savePosition(activeSession.note.id, store.getState().positionMs);
+    activeSession.track?.release();
+    activeSession = null;
+  }
+
+  function failSession(session: PlaybackSession, error: unknown) {
+    if (session !== activeSession) return;
+    closeSession();
+    store.setState({ status: 'failed', error });
+  }
+
+  function stop() {
+    closeSession();
+    store.setState(IDLE_STATE);
+  }
+
+  function handleTrackEvent(session: PlaybackSession, event: AudioTrackEvent) {
+    if (session !== activeSession || !session.track) return;
+    if (event.kind === 'failed') {
+      failSession(session, createPlaybackError('playback_failed', event.error.message));
+      return;
+    }
+    // Events during a seek describe the previous position.
+    if (session.pendingSeekCount > 0) return;
+    const previous = store.getState();
+    const reportedMs =
+      event.kind === 'ended' ? session.note.durationMs : clampPosition(event.positionMs, session.note);
+    const isRoundedBack =
+      reportedMs < previous.positionMs && previous.positionMs - reportedMs < SEEK_TOLERANCE_MS;
+    const positionMs = isRoundedBack ? previous.positionMs : reportedMs;
+    const status = event.kind === 'progress' && event.isPlaying ? 'playing' : 'paused';
+    store.setState({ status, positionMs });
+    if (
+      status !== previous.status ||
+      Math.abs(positionMs - session.savedPositionMs) >= POSITION_SAVE_INTERVAL_MS
+    ) {
+      savePosition(session.note.id, positionMs);
+    }
+  }
+
+  /** Moves the track to the store's position, then plays unless the user paused meanwhile. */
+  async function applyPosition(session: PlaybackSession, track: AudioTrack) {
+    session.pendingSeekCount++;
+    await track.seekTo(store.getState().positionMs);
+    session.pendingSeekCount--;
+    if (session !== activeSession || session.pendingSeekCount > 0) return;
+    const { status, positionMs } = store.getState();
+    if (positionMs >= session.note.durationMs) pause();
+    else if (status !== 'paused') {
+      store.setState({ status: 'playing' });
+      track.play();
+    }
+  }
+
+  async function loadSession(session: PlaybackSession) {
+    const { note } = session;
+    const source = { uri: await getAudioUri(note.id), title: getNoteTitle(note) };
+    if (session !== activeSession) return;
+    const track = await audioOutput
+      .loadTrack(source, (event) => handleTrackEvent(session, event))
+      .catch((cause: unknown) => {
+        throw createPlaybackError('audio_unplayable', `mime ${note.audio?.mime} failed to load`, { cause });
+      });
+    if (session !== activeSession) return track.release();
+    session.track = track;
+    track.setRate(store.getState().rate);
+    await applyPosition(session, track);
+  }
+
+  /** Keeps playing or paused. For a note that is not loaded, it sets where playback will start. */
+  function seekTo(noteId: string, requestedMs: number) {
+    const note = notes.get(noteId);
+    if (!note) return;
+    const positionMs = clampPosition(requestedMs, note);
+    savePosition(noteId, positionMs);
+    if (store.getState().noteId !== noteId) return;
+    store.setState({ positionMs });
+    const session = activeSession;
+    if (session?.track)
+      applyPosition(session, session.track).catch((error: unknown) => failSession(session, error));
+  }
+
+  function playAt(noteId: string, startMs: number) {
+    const note = notes.get(noteId);
+    if (!note?.audio || note.status === 'recording') return;
+    if (activeSession?.note.id === noteId) {
+      store.setState({ status: activeSession.track ? 'playing' : 'loading' });
+      seekTo(noteId, startMs);
+      return;
+    }
+    closeSession();
+    const session = { note, track: null, pendingSeekCount: 0, savedPositionMs: startMs };
+    activeSession = session;
+    store.setState({ noteId, status: 'loading', positionMs: clampPosition(startMs, note), error: null });
+    loadSession(session).catch((error: unknown) => failSession(session, error));
+  }
+
+  function pause() {
+    if (!activeSession) return;
+    store.setState({ status: 'paused' });
+    activeSession.track?.pause();
+    savePosition(activeSession.note.id, store.getState().positionMs);
+  }
+
+  const unsubscribe = notes.subscribe((changedIds) => {
+    const { noteId } = store.getState();
+    if (noteId !== null && notes.get(noteId)?.deletedAt !== null) stop();
+    for (const id of changedIds) if (!notes.get(id) && positions.get(id)) savePosition(id, 0);
+  });
+
+  return {
+    store,
+    playAt,
+    pause,
+    seekTo,
+    stop,
+    /** Pauses `note`, or plays it from its remembered position (from the start once it has ended). */
+    togglePlayback(note: Note) {
+      const positionMs = getPosition(note.id);
+      if (activeSession?.note.id === note.id && store.getState().status !== 'paused') pause();
+      else playAt(note.id, positionMs < note.durationMs ? positionMs : 0);
+    },
+    skipBy: (noteId: string, deltaMs: number) => seekTo(noteId, getPosition(noteId) + deltaMs),
+    setRate(rate: number) {
+      store.setState({ rate });
+      activeSession?.track?.setRate(rate);
+      const write = database.write((transaction) =>
+        transaction.setLocal(PLAYBACK_SETTINGS, { id: 'rate', value: rate }),
+      );
+      runInBackground('Saving the playback rate', write);
+    },
+    dispose() {
+      unsubscribe();
+      stop();
+    },
+  };
+}
