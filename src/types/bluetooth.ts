@@ -12,6 +12,8 @@ export interface BluetoothConnection {
   /** The negotiated MTU less the ATT header: the longest packet that `write` accepts. */
   readonly maxPacketLength: number;
   write(packet: Uint8Array): Promise<void>;
+  /** Reads another characteristic of the same service. */
+  read(characteristicUuid: string): Promise<Uint8Array>;
   disconnect(): Promise<void>;
 }
 

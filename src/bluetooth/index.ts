@@ -1,0 +1,2 @@
+export * from './DeviceManager';
+export * from './deviceState';

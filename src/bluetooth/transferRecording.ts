@@ -1,0 +1,116 @@
+import {
+  type AppError,
+  createMediaError,
+  createNote,
+  MAX_MEDIA_SIZE_BYTES,
+  type MediaFile,
+} from '@cuemark/domain';
+import { buf as updateCrc32 } from 'crc-32';
+import { FILE_FORMATS, splitFileName } from '../importing/fileFormats';
+import { getMediaPath, type LocalDatabase, type LocalTableDefinition } from '../storage';
+import type { FileStore } from '../types';
+import { createBluetoothError } from './bluetoothErrors';
+import type { DeviceRecording } from './deviceRecordings';
+import { type DeviceDependencies, PAIRED_DEVICES, type PairedDevice } from './deviceState';
+import type { FileTransferClient } from './FileTransferClient';
+
+const CHECKSUM_BLOCK_LENGTH = 256 * 1024;
+
+/** Outlives the note, so that a deleted note does not return from a device that refused to delete its file. */
+const TRANSFERRED_RECORDINGS: LocalTableDefinition<{ id: string; sizeBytes: number }> = {
+  name: 'transferredRecordings',
+};
+
+export interface TransferContext extends Pick<DeviceDependencies, 'database' | 'files' | 'clock'> {
+  client: FileTransferClient;
+  device: PairedDevice;
+}
+
+type TransferResult = { kind: 'stored' } | { kind: 'refused' | 'corrupt'; error: AppError };
+
+async function computeCrc32(files: FileStore, path: string, sizeBytes: number): Promise<number> {
+  let crc32 = 0;
+  for (let offset = 0; offset < sizeBytes; offset += CHECKSUM_BLOCK_LENGTH) {
+    crc32 = updateCrc32(await files.read(path, { offset, length: CHECKSUM_BLOCK_LENGTH }), crc32);
+  }
+  return crc32 >>> 0;
+}
+
+function saveNote({ database, clock, device }: TransferContext, recording: DeviceRecording, file: MediaFile) {
+  const note = createNote({
+    id: recording.noteId,
+    ownerId: database.ownerId,
+    scenario: device.kind === 'card' ? 'meeting' : 'memo',
+    source: device.kind,
+    createdAt: recording.startedAt,
+    updatedAt: clock.now(),
+    timeZone: clock.getTimeZone(),
+    durationMs: recording.durationMs,
+    audio: { ...file, chunkCount: 1 },
+  });
+  return database.write((transaction) => {
+    // The note can have synced from another phone that copied the same file.
+    if (!database.getTable('notes').get(note.id)) transaction.create('notes', note);
+    transaction.setLocal(TRANSFERRED_RECORDINGS, { id: note.id, sizeBytes: file.sizeBytes });
+    if (database.getLocalTable(PAIRED_DEVICES).get(device.id)) {
+      transaction.setLocal(PAIRED_DEVICES, { ...device, lastTransfer: { noteId: note.id, at: clock.now() } });
+    }
+  });
+}
+
+export function isTransferred(database: LocalDatabase, recording: DeviceRecording): boolean {
+  return database.getLocalTable(TRANSFERRED_RECORDINGS).get(recording.noteId) !== undefined;
+}
+
+/** Downloads from the offset that an earlier attempt reached, verifies the file on disk, and stores the note. */
+export async function transferRecording(
+  context: TransferContext,
+  recording: DeviceRecording,
+  onProgress: (fraction: number) => void,
+): Promise<TransferResult> {
+  const { client, files } = context;
+  const { noteId, path, sizeBytes } = recording;
+  const refuse = (error: AppError) => ({ kind: 'refused', error }) as const;
+  const format = FILE_FORMATS.get(splitFileName(recording.fileName).extension);
+  if (!sizeBytes)
+    return refuse(createBluetoothError('device_metadata_invalid', `${path} is missing or empty`));
+  if (format?.kind !== 'audio')
+    return refuse(createBluetoothError('device_format_unsupported', `${path} has no audio extension`));
+  if (sizeBytes > MAX_MEDIA_SIZE_BYTES)
+    return refuse(createMediaError('file_too_large', `${path} has sizeBytes ${sizeBytes}`));
+
+  const partialPath = `transfers/${noteId}-${sizeBytes}.part`;
+  let offset = (await files.getSize(partialPath)) ?? 0;
+  if (sizeBytes - offset > (await files.getAvailableBytes())) {
+    return refuse(
+      createBluetoothError('device_storage_full', `${path} needs ${sizeBytes - offset} more bytes`),
+    );
+  }
+  onProgress(offset / sizeBytes);
+  await client.readFile({ path, sizeBytes }, offset, async (chunk) => {
+    await files.append(partialPath, chunk);
+    offset += chunk.length;
+    onProgress(offset / sizeBytes);
+  });
+
+  const crc32 = await computeCrc32(files, partialPath, sizeBytes);
+  if (crc32 !== recording.crc32) {
+    await files.remove(partialPath);
+    const message = `${path} has crc32 ${crc32}, expected ${recording.crc32}`;
+    return { kind: 'corrupt', error: createBluetoothError('device_checksum_mismatch', message) };
+  }
+  const mediaPath = getMediaPath(noteId, format);
+  await files.remove(mediaPath);
+  await files.move(partialPath, mediaPath);
+  await saveNote(context, recording, { extension: format.extension, mime: format.mime, sizeBytes });
+  return { kind: 'stored' };
+}
+
+/** Does nothing unless the recording is verified and stored. */
+export async function deleteFromDevice({ client, database }: TransferContext, recording: DeviceRecording) {
+  const transferred = database.getLocalTable(TRANSFERRED_RECORDINGS).get(recording.noteId);
+  if (!transferred) return;
+  // A different size means that the device reused the name for a new recording.
+  if (recording.sizeBytes === transferred.sizeBytes && !(await client.deleteFile(recording.path))) return;
+  await client.deleteFile(recording.metadataPath);
+}

@@ -1,0 +1,32 @@
+import { DeviceManager } from '../bluetooth';
+import { Recorder } from '../recording';
+import { runInBackground } from '../utils/logError';
+import type { AccountContext } from './accountContext';
+import type { NoteServices } from './noteServices';
+
+export interface CaptureServices {
+  recorder: Recorder;
+  devices: DeviceManager;
+}
+
+export function createCaptureServices(
+  context: AccountContext & Pick<NoteServices, 'player'>,
+): CaptureServices {
+  const { database, files, player, onDispose } = context;
+  const { audioCapture, bluetooth, clock, lifecycle, keyValueStorage } = context.dependencies;
+  const recorder = new Recorder({
+    database,
+    files,
+    clock,
+    lifecycle,
+    keyValueStorage,
+    capture: audioCapture,
+    captureFiles: audioCapture.files,
+    pausePlayback: () => player.pause(),
+  });
+  const devices = new DeviceManager({ database, files, clock, lifecycle, transport: bluetooth });
+  runInBackground('Recovering recordings', recorder.recover());
+  onDispose(() => recorder.dispose());
+  onDispose(() => devices.dispose());
+  return { recorder, devices };
+}
