@@ -1,0 +1,210 @@
+import {
+  MAX_COMIC_BUBBLE_LENGTH,
+  MAX_COMIC_CAPTION_LENGTH,
+  MAX_COMIC_PANEL_COUNT,
+  MIN_COMIC_PANEL_COUNT,
+  type AiItem,
+  type AiOutputDraft,
+  type AiSection,
+  type ComicPanel,
+  type MindMapNode,
+  type RecapContent,
+  type Scenario,
+  type SkillContent,
+  type SpeakerViewpoint,
+  type TranscriptSegment,
+} from '@cuemark/domain';
+import type { AnalysisInput, AnalysisResult } from './analyzer';
+import { MAX_LIST_LENGTH, sampleEvenly, sortByTime, toItem, type Findings, type Viewpoint } from './findings';
+import { KEY_POINTS_HEADING } from './summarySections';
+import { formatList, formatSentence, formatTitle, shortenSentence, truncateText } from './text/formatting';
+
+const UNTITLED = 'Recording';
+const MAX_SUMMARY_OUTCOME_COUNT = 8;
+const MAX_NODE_LENGTH = 140;
+const MAX_ITEMS_PER_STANCE = 5;
+
+const getTodoHeading = (scenario: Scenario) => (scenario === 'lecture' ? 'Assignments' : 'Next steps');
+const flattenSections = (sections: AiSection[]) => sections.flatMap(({ items }) => items);
+const flattenTree = (node: MindMapNode): AiItem[] => [toItem(node), ...node.children.flatMap(flattenTree)];
+
+function compactSections(sections: AiSection[]): AiSection[] {
+  return sections
+    .filter(({ items }) => items.length > 0)
+    .map(({ heading, items }) => ({ heading, items: items.map(toItem) }));
+}
+
+function buildSummarySections(
+  { sections, decisions, todos, chapters }: Findings,
+  scenario: Scenario,
+): AiSection[] {
+  const otherTodos = todos.filter((todo) => !decisions.some(({ text }) => text === todo.text));
+  const summarySections = compactSections([
+    ...sections,
+    { heading: 'Decisions', items: sampleEvenly(decisions, MAX_SUMMARY_OUTCOME_COUNT) },
+    { heading: getTodoHeading(scenario), items: sampleEvenly(otherTodos, MAX_SUMMARY_OUTCOME_COUNT) },
+  ]);
+  if (summarySections.length > 0) return summarySections;
+  return compactSections([
+    { heading: KEY_POINTS_HEADING, items: chapters.flatMap(({ keyPoints }) => keyPoints) },
+  ]);
+}
+
+function buildRecap(
+  { title, chapters, decisions, todos, openIssues }: Findings,
+  scenario: Scenario,
+): RecapContent {
+  const counts = Object.entries({ decision: decisions, 'to-do': todos, 'open point': openIssues })
+    .filter(([, items]) => items.length > 0)
+    .map(([noun, { length }]) => `${length} ${noun}${length === 1 ? '' : 's'}`);
+  const reportedTexts = new Set([...decisions, ...todos, ...openIssues].map(({ text }) => text));
+  const outline = chapters.flatMap((chapter) => {
+    const keyPoints = chapter.keyPoints.filter(({ text }) => !reportedTexts.has(text));
+    if (chapters.length === 1) return keyPoints;
+    return keyPoints.slice(0, 1).map((item) => ({ ...item, text: `${chapter.text}: ${item.text}` }));
+  });
+  const assignments = todos.map(({ owner, ...item }) =>
+    owner && scenario !== 'memo' && !item.text.toLowerCase().includes(owner.toLowerCase())
+      ? { ...item, text: `${owner}: ${item.text}` }
+      : item,
+  );
+  return {
+    headline: formatSentence([title, formatList(counts)].filter(Boolean).join(': ')),
+    sections: compactSections([
+      { heading: 'What was decided', items: decisions },
+      { heading: 'What was covered', items: outline },
+      { heading: 'What happens next', items: assignments },
+      { heading: 'Still open', items: openIssues },
+    ]),
+  };
+}
+
+function buildMindMap(
+  { title, chapters, decisions, todos, sections }: Findings,
+  { scenario, segments }: AnalysisInput,
+): MindMapNode {
+  const [firstSegment] = sortByTime(segments);
+  if (!firstSegment) throw new RangeError('segments must contain at least 1 segment, received 0');
+  const createNode = (item: AiItem, children: AiItem[] = []): MindMapNode => ({
+    ...toItem(item),
+    text: shortenSentence(item.text, MAX_NODE_LENGTH).replace(/\.$/, ''),
+    children: children.map((child) => createNode(child)),
+  });
+  const createBranch = ({ heading, items }: AiSection) =>
+    items[0] ? createNode({ ...items[0], text: heading }, items) : [];
+  const topicBranches =
+    chapters.length > 1
+      ? chapters.map((chapter) => createNode(chapter, sortByTime(chapter.keyPoints)))
+      : sections.flatMap(createBranch);
+  const outcomeBranches = [
+    { heading: 'Decisions', items: decisions },
+    { heading: getTodoHeading(scenario), items: todos },
+  ].flatMap(createBranch);
+  return {
+    text: title ?? UNTITLED,
+    startMs: firstSegment.startMs,
+    segmentIds: [firstSegment.id],
+    children: [...topicBranches, ...outcomeBranches],
+  };
+}
+
+function buildSpeakers(viewpoints: Viewpoint[], segments: TranscriptSegment[]): SpeakerViewpoint[] {
+  const totals = new Map<string, { startMs: number; talkMs: number }>();
+  for (const { speaker, startMs, endMs } of sortByTime(segments)) {
+    const total = totals.get(speaker) ?? { startMs, talkMs: 0 };
+    total.talkMs += Math.max(0, endMs - startMs);
+    totals.set(speaker, total);
+  }
+  const totalTalkMs = [...totals.values()].reduce((sum, { talkMs }) => sum + talkMs, 0);
+  return [...totals]
+    .map(([speaker, total]) => {
+      const getItems = (stance: Viewpoint['stance']) =>
+        sampleEvenly(
+          viewpoints.filter((item) => item.speaker === speaker && item.stance === stance),
+          MAX_ITEMS_PER_STANCE,
+        ).map(toItem);
+      const talkShare = total.talkMs / (totalTalkMs || 1);
+      return {
+        speaker,
+        ...total,
+        talkShare,
+        positions: getItems('position'),
+        agreements: getItems('agreement'),
+        concerns: getItems('concern'),
+      };
+    })
+    .sort((left, right) => right.talkMs - left.talkMs);
+}
+
+export function assembleOutputs(allFindings: Findings, input: AnalysisInput): AnalysisResult {
+  const decisions = sampleEvenly(allFindings.decisions, MAX_LIST_LENGTH).map((item) => ({
+    ...toItem(item),
+    speaker: item.speaker,
+  }));
+  const todos = sampleEvenly(allFindings.todos, MAX_LIST_LENGTH).map((item) => ({
+    ...toItem(item),
+    owner: item.owner,
+    dueDate: item.dueDate,
+  }));
+  const findings = { ...allFindings, decisions, todos };
+  const { title, overview, analyzer } = findings;
+  const sections = buildSummarySections(findings, input.scenario);
+  const chapters = findings.chapters.map((chapter) => ({
+    ...toItem(chapter),
+    summary: chapter.summary,
+    endMs: chapter.endMs,
+  }));
+  const recap = buildRecap(findings, input.scenario);
+  const root = buildMindMap(findings, input);
+  const speakers = buildSpeakers(findings.viewpoints, input.segments);
+  const speakerItems = speakers.flatMap(({ positions, agreements, concerns }) => [
+    ...positions,
+    ...agreements,
+    ...concerns,
+  ]);
+  return {
+    title,
+    outputs: {
+      summary: {
+        kind: 'summary',
+        content: { overview, sections, analyzer },
+        items: flattenSections(sections),
+      },
+      chapters: { kind: 'chapters', content: { chapters }, items: chapters.map(toItem) },
+      decisions: { kind: 'decisions', content: { decisions }, items: decisions.map(toItem) },
+      todos: { kind: 'todos', content: { todos }, items: todos.map(toItem) },
+      recap: { kind: 'recap', content: recap, items: flattenSections(recap.sections) },
+      mindmap: { kind: 'mindmap', content: { root }, items: root.children.flatMap(flattenTree) },
+      speakers: { kind: 'speakers', content: { speakers }, items: speakerItems },
+    },
+  };
+}
+
+export function assembleSkillOutput(content: SkillContent): AiOutputDraft<'skill'> {
+  if (content.format === 'markdown')
+    return { kind: 'skill', content, items: flattenSections(content.sections) };
+  return {
+    kind: 'skill',
+    content,
+    items: content.format === 'list' ? content.entries : content.rows.map(toItem),
+  };
+}
+
+export function assembleComic(
+  subject: string | null,
+  candidatePanels: ComicPanel[],
+): AiOutputDraft<'comic'> | null {
+  if (candidatePanels.length < MIN_COMIC_PANEL_COUNT) return null;
+  const panels = sampleEvenly(sortByTime(candidatePanels), MAX_COMIC_PANEL_COUNT).map((panel) => ({
+    ...toItem(panel),
+    text: shortenSentence(panel.text, MAX_COMIC_BUBBLE_LENGTH),
+    speaker: panel.speaker,
+    mood: panel.mood,
+    caption: truncateText(panel.caption, MAX_COMIC_CAPTION_LENGTH),
+  }));
+  return {
+    kind: 'comic',
+    content: { title: formatTitle(subject ?? UNTITLED), panels },
+    items: panels.map(toItem),
+  };
+}

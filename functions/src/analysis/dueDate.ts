@@ -1,0 +1,78 @@
+import { toCalendarDate, type CalendarDate } from '@cuemark/domain';
+import { casual } from 'chrono-node/en';
+import { addMonths } from 'date-fns/addMonths';
+import { addWeeks } from 'date-fns/addWeeks';
+import { endOfMonth } from 'date-fns/endOfMonth';
+import { endOfQuarter } from 'date-fns/endOfQuarter';
+import { endOfYear } from 'date-fns/endOfYear';
+import { isFriday } from 'date-fns/isFriday';
+import { lightFormat } from 'date-fns/lightFormat';
+import { nextFriday } from 'date-fns/nextFriday';
+import { setDate } from 'date-fns/setDate';
+import { setISODay } from 'date-fns/setISODay';
+import type { AnalysisInput } from './analyzer';
+
+const PERIOD_END = /\bend of (?:the |this )?(next )?(day|week|month|quarter|year)\b|\bthis (week|month)\b/i;
+const DAY_OF_MONTH = /\b(?:by|on|before|until|due) the (\d{1,2})(?:st|nd|rd|th)(?=[.,]|$| at\b)/i;
+// "The notes from Monday" and "for two weeks" describe the task, not its deadline.
+const DESCRIPTIVE_PREFIX = /\b(?:from|since|last|about|every|the|our|a) $/i;
+const DEADLINE_PREFIX = /\b(?:by|before|until|due|no later than)(?: the)?(?: end of)? $/i;
+
+function resolvePeriodEnd(text: string, today: Date): Date | null {
+  const match = PERIOD_END.exec(text);
+  if (!match) return null;
+  const offset = match[1] ? 1 : 0;
+  switch ((match[2] ?? match[3])?.toLowerCase()) {
+    case 'week':
+      if (offset > 0) return setISODay(addWeeks(today, 1), 5);
+      return isFriday(today) ? today : nextFriday(today);
+    case 'month':
+      return endOfMonth(addMonths(today, offset));
+    case 'quarter':
+      return endOfQuarter(addMonths(today, 3 * offset));
+    case 'year':
+      return endOfYear(addMonths(today, 12 * offset));
+    default:
+      return today;
+  }
+}
+
+function resolveDayOfMonth(text: string, today: Date): Date | null {
+  const day = Number(DAY_OF_MONTH.exec(text)?.[1]);
+  const date = setDate(addMonths(today, day < today.getDate() ? 1 : 0), day);
+  return date.getDate() === day ? date : null;
+}
+
+function resolveNamedDate(text: string, today: Date): Date | null {
+  const candidates = casual.parse(text, today, { forwardDate: true }).flatMap((result) => {
+    const prefix = text.slice(0, result.index);
+    const isDeadline = DEADLINE_PREFIX.test(prefix);
+    const isDescriptive =
+      (DESCRIPTIVE_PREFIX.test(prefix) && !/\bon the $/i.test(prefix)) ||
+      text.startsWith("'s", result.index + result.text.length) ||
+      /^(?:for|now|last)\b|\b(?:second|minute)s?$/i.test(result.text);
+    if (isDescriptive && !isDeadline) return [];
+    const { start } = result;
+    if (start.isCertain('day') || start.isCertain('weekday')) return { date: start.date(), isDeadline };
+    if (!start.isCertain('month')) return isDeadline ? { date: today, isDeadline } : [];
+    if (/\bend of $/i.test(prefix)) return { date: endOfMonth(start.date()), isDeadline };
+    return isDeadline ? { date: start.date(), isDeadline } : [];
+  });
+  return (candidates.find(({ isDeadline }) => isDeadline) ?? candidates[0])?.date ?? null;
+}
+
+/** The deadline spoken in `text`, relative to the recording's calendar date in its own time zone. */
+export function resolveDueDate(
+  text: string,
+  { recordedAt, timeZone }: Pick<AnalysisInput, 'recordedAt' | 'timeZone'>,
+): CalendarDate | null {
+  const recordingDate = toCalendarDate(recordedAt, timeZone);
+  // From here on only calendar arithmetic is needed, so the process's zone is used on both sides.
+  const today = new Date(`${recordingDate}T06:00:00`);
+  const date =
+    resolveNamedDate(text.replace(PERIOD_END, '').replace(/ +/g, ' '), today) ??
+    resolvePeriodEnd(text, today) ??
+    resolveDayOfMonth(text, today);
+  const dueDate = date && lightFormat(date, 'yyyy-MM-dd');
+  return dueDate?.length === recordingDate.length && dueDate >= recordingDate ? dueDate : null;
+}

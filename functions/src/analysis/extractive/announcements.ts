@@ -1,0 +1,41 @@
+import type { Sentence } from '../text/sentences';
+import { hasIncompleteEnd } from '../text/utterances';
+import { extractStems, splitWords } from '../text/words';
+
+const INTENT = String.raw`(?:let's|let us|let me|(?:we|I)(?:'ll| will| want to| need to|'d like to|(?:'re|'m| are| am)(?: going to| here to)?))(?: now| first| also| quickly)?`;
+const TOPIC_VERB = String.raw`(?:talk(?:ing)? about|discuss(?:ing)?|mov(?:e|ing) on to|turn(?:ing)? to|(?:start|begin|finish) with)`;
+const TOPIC_INTRODUCTIONS = [
+  String.raw`${INTENT} ${TOPIC_VERB}`,
+  String.raw`(?:(?:today|now|next|first|finally),? ${INTENT}|let's|here to) (?:look(?:ing)? at|cover(?:ing)?|go(?:ing)? (?:over|through)|review(?:ing)?|plan|study(?:ing)?|consider)`,
+  String.raw`(?:moving on|turning|brings (?:us|me)|now on) to`,
+  String.raw`(?:first|second|third|next|last|final|today's) (?:topic|item|subject|up)(?: on the agenda| today)?(?: is|,|:)`,
+  String.raw`(?:lecture|class|session|meeting|call|talk|lesson)(?: today)? is (?:about|on(?! \w+day))`,
+  String.raw`(?:calling|memo|notes?(?: to self)?|thoughts) (?:about|regarding)`,
+  String.raw`^(?:quick |a few |some )?(?:memo|notes?|thoughts|ideas?) (?:on|for|from|after)`,
+];
+const ANNOUNCEMENT = new RegExp(String.raw`\b(?:${TOPIC_INTRODUCTIONS.join('|')}) (.+)`, 'i');
+const TRANSITION =
+  /\b(?:let's move on|moving on|next (?:topic|item)|to (?:wrap|sum) up[.,]?$|switch(?:ing)? gears)/i;
+const SUBJECT_END =
+  /[,;:?!]|\.(?!\d)| (?:which|because|that|so|but|today|now|first|next|again|before|later|for a|a (?:little )?bit|and (?:then|how|why|what|I|we|see))\b/i;
+const MAX_SUBJECT_WORD_COUNT = 7;
+
+/** The subject that a sentence such as "Let's move on to the hiring plan" introduces. */
+export function findAnnouncedSubject({ spokenText }: Sentence): string | null {
+  const subject = ANNOUNCEMENT.exec(spokenText)?.[1]
+    ?.split(SUBJECT_END)[0]
+    ?.replace(/^(?:the|our|an?|some|your|my) /i, '');
+  if (
+    !subject ||
+    /\b(?:I|we|you|it|this|that|them|these|those)\b/i.test(subject) ||
+    hasIncompleteEnd(subject)
+  )
+    return null;
+  return splitWords(subject).length <= MAX_SUBJECT_WORD_COUNT && extractStems(subject).size > 0
+    ? subject
+    : null;
+}
+
+export function isTransition({ spokenText }: Sentence): boolean {
+  return TRANSITION.test(spokenText) || ANNOUNCEMENT.test(spokenText);
+}

@@ -1,0 +1,123 @@
+import { removeLeadIn } from '../text/disfluencies';
+import { capitalizeFirst, removeEndPunctuation } from '../text/formatting';
+import { TASK_VERBS } from '../text/lexicon';
+import type { Sentence } from '../text/sentences';
+import { hasTag } from '../text/tokens';
+import { isContentWord, splitWords } from '../text/words';
+
+export interface Commitment {
+  /** Who is to act: the speaker, the listener, the group, a named third party, or unstated (imperative). */
+  agent: 'speaker' | 'listener' | 'group' | 'named' | 'unstated';
+  /** The name or role that was said, as subject or as form of address. */
+  name: string | null;
+  /** The verb phrase, with any leading time phrase moved to its end. */
+  action: string;
+  clause: string;
+  /** Introduced as a task in so many words: "remind me to", "action item". */
+  isLabelled: boolean;
+}
+
+const ADVERBS = String.raw`(?:(?:also|just|still|then|really|definitely|certainly|all|both|each|now|please|go ahead and|try (?:to|and)|make sure to) )*`;
+const MODAL = String.raw`(?:'ll|(?:'m|'re|'s| am| are| is) ${ADVERBS}(?:going|supposed) to|(?:'ve|'s| have| has) got to| ${ADVERBS}(?:will|shall|must|should|can|needs? to|ha(?:ve|s) to|(?:agreed|promised|offered) to))(?: (?:have|need) to)?`;
+const createPattern = (opening: string) => new RegExp(String.raw`${opening} ${ADVERBS}(?<action>.+)`, 'i');
+
+const LABELLED = createPattern(
+  String.raw`(?:\bremind me to|(?:^|, |please |need to |must )(?:remember to|(?:don't|do not) forget to|make sure (?:to|you)|be sure to)|^(?:note to self|to-?do|action item|reminder)[:,]|\b(?:homework|assignment|action item|next step|your task)\b.{0,30}? is to|^for homework,?)`,
+);
+const AGENT_PATTERNS: [Commitment['agent'], RegExp][] = [
+  [
+    'listener',
+    createPattern(
+      String.raw`^(?:(?:can|could|would|will) you|I(?:'d like| would like| need| want) you(?: \w+)? to|you(?: two| guys)?${MODAL}|please)`,
+    ),
+  ],
+  ['speaker', createPattern(`^I${MODAL}`)],
+  ['group', createPattern(`^(?:(?:we|someone|somebody|everyone|everybody|he|she)${MODAL}|let's)`)],
+  ['named', createPattern(String.raw`^(?<subject>(?:[^\s,]+ ){0,3}?[^\s,']+),?(?: you)?${MODAL}`)],
+];
+const CLAUSE_BOUNDARY = new RegExp(
+  String.raw`(?:,? (?:and|but|so)|[,;])(?: then)? (?=(?:I|we|you|\p{Lu}\p{Ll}+)${MODAL} |remind me|don't forget)`,
+  'u',
+);
+const ACTION_BOUNDARY = new RegExp(
+  String.raw`(?<=\S+ \S+)(?:,? and|,)(?: then| also)? (?=(?:${[...TASK_VERBS].join('|')}|pick up) (?:the|an?|my|our|some|\p{Lu}\p{Ll}+)\b)`,
+  'u',
+);
+const TIME_PREFIX =
+  /^((?:(?:by|before|on|for|after|in) (?:the )?)?(?:tomorrow|today|tonight|(?:next|this) \w+|\w+day|meantime|meeting)(?: morning| afternoon| evening)?),? (?=\w)/i;
+const ADDRESS_PREFIX = /^(\p{Lu}\p{Ll}+)(?:, | (?=(?:can|could|would|will) you|please))/u;
+const ADDRESS_SUFFIX = /, (\p{Lu}\p{Ll}+)$/u;
+
+/** Whether `phrase` denotes a person, a role or a team. Unknown capitalised words count only before a task verb. */
+function isAgentName(phrase: string, { tokens }: Sentence, hasTaskVerb: boolean): boolean {
+  const words = splitWords(phrase);
+  const head = words.at(-1) ?? '';
+  const token = tokens.find(({ word }) => word === head);
+  if (
+    !isContentWord(head) ||
+    words.some((word) => /^(?:an?|if|that|when|what|i|we|you|users?|customers?)$/.test(word))
+  )
+    return false;
+  if (hasTag(token, 'Person') || /^(?:team|department)$/.test(head)) return true;
+  if (hasTag(token, 'Actor')) return !hasTag(token, 'Plural');
+  return hasTaskVerb && /^(?:\p{Lu}\S+ ?){1,2}$/u.test(phrase) && !hasTag(token, 'Plural', 'Date');
+}
+
+export function startsWithTaskVerb(action: string): boolean {
+  return (
+    TASK_VERBS.has(action.split(' ')[0]?.toLowerCase() ?? '') ||
+    /^(?:pick up|drop off|set up|write up|look into|find out|get back to|check with|(?:talk|speak) (?:to|with)|put together|take care of|hand in)\b/i.test(
+      action,
+    )
+  );
+}
+
+function parseClause(clause: string, sentence: Sentence, speakers: ReadonlySet<string>): Commitment[] {
+  const address = ADDRESS_PREFIX.exec(clause) ?? ADDRESS_SUFFIX.exec(clause);
+  const addressee =
+    address?.[1] && (speakers.has(address[1]) || isAgentName(address[1], sentence, true)) ? address[1] : null;
+  const statement = (address && addressee ? clause.replace(address[0], '') : clause).replace(
+    /^I (?:think|guess) (?:that )?/,
+    '',
+  );
+  const timePhrase = TIME_PREFIX.exec(statement)?.[1]?.replace(/^(?!\w+day)\w|^T(?=oday)/, (letter) =>
+    letter.toLowerCase(),
+  );
+  const labelledAction = LABELLED.exec(statement)?.groups?.action;
+  const body = labelledAction ?? statement.replace(TIME_PREFIX, '');
+
+  const createCommitments = (agent: Commitment['agent'], action: string, name: string | null) =>
+    (agent === 'named' ? [action] : action.split(ACTION_BOUNDARY)).map((part) => ({
+      agent,
+      name,
+      action: [part.replace(/,? please$/, ''), timePhrase].filter(Boolean).join(' '),
+      clause: labelledAction ?? clause,
+      isLabelled: labelledAction !== undefined,
+    }));
+  for (const [agent, pattern] of AGENT_PATTERNS) {
+    const { action, subject } = pattern.exec(body)?.groups ?? {};
+    if (!action) continue;
+    if (!subject) return createCommitments(agent, action, agent === 'listener' ? addressee : null);
+    if (speakers.has(subject) || isAgentName(subject, sentence, startsWithTaskVerb(action))) {
+      return createCommitments(agent, action, capitalizeFirst(subject.replace(/^(?:the|our) /i, '')));
+    }
+  }
+  const isImperative =
+    /^\S+ (?:up |off |out )?(?:the|an?|my|our|your|some|chapters?|pages?|\p{Lu}\p{Ll}+)\b/u.test(body) ||
+    hasTag(sentence.tokens[0], 'Imperative');
+  return labelledAction || isImperative ? createCommitments('unstated', body, addressee) : [];
+}
+
+/** The clauses of `sentence` that have the grammatical form of a promise, a request or an assignment. */
+export function parseCommitments(sentence: Sentence, speakers: ReadonlySet<string>): Commitment[] {
+  const text = removeEndPunctuation(sentence.text);
+  // "Tom and Maria will" and "Tom, you will" are one clause.
+  const clauses = text.split(CLAUSE_BOUNDARY);
+  const hasSplitSubject =
+    clauses.length > 1 &&
+    splitWords(clauses[0] ?? '').length <= 3 &&
+    isAgentName(clauses[0] ?? '', sentence, true);
+  return (hasSplitSubject ? [text] : clauses).flatMap((clause) =>
+    parseClause(removeLeadIn(clause), sentence, speakers),
+  );
+}

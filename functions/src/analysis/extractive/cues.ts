@@ -1,0 +1,35 @@
+/** English cue phrases that several extractors share. None names a subject. */
+
+export const NEGATION = /\b(?:not|never|no|nobody|nothing|neither|cannot)\b|n't\b/i;
+
+export const HEDGE =
+  /\b(?:maybe|perhaps|might|possibly|probably|hopefully|suppose|imagine|wonder|wish|not sure|don't know|whether|for example|for instance|let's say)\b/i;
+
+export const CONDITION = /\b(?:if|unless|once|until|when|before|after|assuming|in case)\b/i;
+
+export const AGREEMENT =
+  /\b(?:agreed|I (?:\w+ly )?agree|(?:sounds|that's|that is) (?:good|great|fine|perfect|fair|right|settled|decided|a plan|like a plan)|(?:good|great) (?:idea|point|plan|call)|let's do (?:it|that)|works for (?:me|us)|that works|makes sense|you're right|fine (?:by|with) me|I'm (?:fine|happy|on board) with)\b|^(?:absolutely|exactly|definitely|deal)\b/i;
+
+export const OBJECTION =
+  /^(?:no|nope|nah)\b(?! problem| worries)|\b(?:disagree|(?:don't|do not|can't) (?:think|agree)|not (?:sure|convinced|a good)|rather not|bad idea|won't work|I can't|I cannot)\b/i;
+
+export const WITHDRAWAL =
+  /\b(?:(?:scratch|scrap|forget|cancel|ignore|strike) (?:about )?(?:that|it)(?: idea| plan)?(?=[,.!]|$)|never ?mind|on second thoughts?|take (?:that|it) back|I withdraw|changed? (?:my|our) minds?|let's not|no longer|reversed? (?:that|the) decision)/i;
+
+export const CONCERN =
+  /(?<!\b(?:no|not|not a|don't|any) )\b(?:worr(?:y|ied|ies)|concern(?:s|ed)?|risk[sy]?|afraid|nervous|(?:problem|issue|trouble|downside|drawback) (?:is|with|was)|(?:a|biggest|main) problem|too (?:expensive|high|slow|late|small|big|long|much|many|tight|far|complicated|difficult)|not (?:convinced|happy|comfortable)|don't (?:like|think)|disagree|can't afford|blocker|blocked|frustrat\w+|complain\w*|struggl\w+)\b/i;
+
+export const OPINION =
+  /\b(?:I (?:\w+ )?(?:think|believe|feel|prefer|suggest|propose|recommend|want)|I(?:'d| would) (?:rather|prefer|say|like)|in my (?:view|opinion)|we (?:should|need|must|ought|have to|want))\b/i;
+
+export const NEED =
+  /\b(?:(?:I|we)(?: \w+ly| also| just)? (?:need|want|require|prefer|must have)|(?:I|we)(?:'d| would)(?: \w+)? (?:like|love|prefer|need|want)|looking (?:for|to)|(?:is|are) (?:a must|essential)|important (?:to|for) (?:us|me)|(?:has|have|needs?) to (?:be|have|work|support)|must|requirements?|priority|deal.?breaker|ideally)\b/i;
+
+export const MONEY =
+  /[$€£¥]|\b(?:budget|prices?|pricing|costs?|afford|spend|dollars?|euros?|pounds|discount|fees?|mortgage|deposit)\b/i;
+
+export const TIMING =
+  /\b(?:deadline|timeline|due|(?:by|before|until|within|in|on) (?:the end|next|(?:\w+ )(?:days|weeks|months)|(?:mon|tues|wednes|thurs|fri|satur|sun)day|january|february|march|april|may|june|july|august|september|october|november|december|(?:the )?(?:spring|summer|autumn|winter)))\b/i;
+
+export const DEFERRAL =
+  /\b(?:(?:haven't|hasn't|not|didn't) (?:yet |been )*(?:decided?|agreed?|settled?)|no decision|undecided|still (?:open|unclear|(?:need|have) to (?:decide|figure|work out))|open (?:question|issue)|(?:decide|discuss|revisit|come back to)\b.{0,40}\b(?:later|next (?:time|week|month|meeting))|(?:park|table|postpone) (?:that|this|it)|leave\b.{0,40}\bopen|to be (?:decided|confirmed))\b/i;

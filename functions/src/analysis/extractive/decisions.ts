@@ -1,0 +1,102 @@
+import type { DecisionItem } from '@cuemark/domain';
+import { MAX_LIST_LENGTH, toItem } from '../findings';
+import { formatSentence, removeEndPunctuation } from '../text/formatting';
+import { getNeighbors } from '../text/sentences';
+import { extractStems, removeDuplicates } from '../text/words';
+import { isTransition } from './announcements';
+import { CONDITION, DEFERRAL, HEDGE, NEGATION } from './cues';
+import { extractStatementFeatures, predictProbability } from './features';
+import { findWithdrawnSentences, getReplies, isAgreement, isRejected } from './replies';
+import { selectSentences, type RankedSentence } from './salience';
+import weights from './weights.json';
+
+export interface ExtractedDecision extends DecisionItem {
+  sentence: RankedSentence;
+}
+
+const MIN_PROBABILITY = 0.25;
+const MIN_IMPLICIT_CLARITY = 0.35;
+const ADVERBS = String.raw`(?:(?:have|has|had|all|both|also|already|just|now|\w+ly) )*`;
+const DECLARATION = new RegExp(
+  [
+    String.raw`\b(?:we|I|everyone|the (?:team|board|committee|group|client|council)|management)(?:'ve)? ${ADVERBS}(?:decided|agreed(?! with)|chosen?|settled on|approved|voted|opted|resolved to)\b`,
+    String.raw`\b(?:we|everyone)(?:'re| are)? ${ADVERBS}agree[sd]? (?:to|that|on)\b`,
+    String.raw`\b(?:the|our|my|final) decision (?:is|was) (?:to|that|we)\b|^(?:final )?decision(?: made)?[:,]`,
+    String.raw`\b(?:let's|we(?:'ll| will|(?:'re| are)(?: going to)?)) ${ADVERBS}(?:go(?:ing)? (?:ahead )?(?:with|for)|stick(?:ing)? (?:with|to))\b`,
+    String.raw`(?:\b(?:is|are|was|been)|'s) (?:decided|agreed|settled|approved)\b`,
+    String.raw`^agreed[,:] (?:we|let's)\b`,
+  ].join('|'),
+  'i',
+);
+const PROPOSAL =
+  /^(?:I (?:think|say) )?(?:let's|(?:maybe )?we (?:should|could|ought to|will)|we'll|I (?:propose|suggest|recommend)(?: that)? we|(?:how about|why don't|shall|should) we) (?:just |also )?(.+)/i;
+const PROCEDURE =
+  /^(?:see|say|start|begin|get (?:started|going)|move on|wrap|look|have a look|take a (?:look|break)|talk|discuss|think|hear|go (?:on|back|through|over)|not)\b/i;
+const CONFIRMATION_PREFIX =
+  /^(?:(?:agreed|(?:that's|it's) (?:settled|decided|agreed)(?: then)?|scratch that|on second thoughts?)[,:] )+/i;
+const COMMITMENT =
+  /\b(?:will|going (?:to|for|with)|should|must|(?:has|have|got|needs?) to|let's|we(?:'d)? (?:\w+ )?(?:want|need|like|use|go|keep|make|take|have|do))\b|'ll\b/i;
+
+function isDeclared({ text, isQuestion }: RankedSentence): boolean {
+  const match = DECLARATION.exec(text);
+  if (!match || isQuestion) return false;
+  const prefix = text.slice(0, match.index);
+  return ![NEGATION, CONDITION, HEDGE, /\bthought\b/].some((cue) =>
+    cue.test(/^after\b.*, $/i.test(prefix) ? '' : prefix),
+  );
+}
+
+/** Whether the fitted model may classify `sentence`: an affirmative, readable statement of intent. */
+export function isDecisionCandidate(sentence: RankedSentence): boolean {
+  const { text, isQuestion, clarity, stems, salience } = sentence;
+  return (
+    !isQuestion &&
+    salience > 0 &&
+    clarity >= MIN_IMPLICIT_CLARITY &&
+    stems.size >= 2 &&
+    COMMITMENT.test(text) &&
+    ![NEGATION, HEDGE, /\b(?:if|either|decide|discuss)\b/i].some((cue) => cue.test(text))
+  );
+}
+
+function describeExplicitDecision(sentences: RankedSentence[], sentence: RankedSentence): string | null {
+  if (sentence.clarity === 0 || DEFERRAL.test(sentence.text)) return null;
+  const text = formatSentence(sentence.text.replace(CONFIRMATION_PREFIX, ''));
+  if (isDeclared(sentence)) return extractStems(text.replace(DECLARATION, '')).size > 0 ? text : null;
+
+  const action = PROPOSAL.exec(text)?.[1];
+  if (!action || PROCEDURE.test(action) || isTransition(sentence) || extractStems(action).size < 2)
+    return null;
+  const isAccepted =
+    getReplies(sentences, sentence).some(isAgreement) ||
+    getNeighbors(sentences, sentence, 1, 2).some((next) => next.stems.size <= 1 && isDeclared(next));
+  return isAccepted && sentence.clarity >= MIN_IMPLICIT_CLARITY && !isRejected(sentences, sentence)
+    ? `Agreed to ${removeEndPunctuation(action)}.`
+    : null;
+}
+
+/** Declared decisions, accepted proposals and, in a discussion, statements that the fitted model selects. */
+export function extractDecisions(
+  sentences: RankedSentence[],
+  { isDiscussion, todoSentences }: { isDiscussion: boolean; todoSentences: ReadonlySet<RankedSentence> },
+): ExtractedDecision[] {
+  const withdrawnSentences = findWithdrawnSentences(sentences);
+  const eligibleSentences = sentences.filter(
+    (sentence) => !withdrawnSentences.has(sentence) && (!todoSentences.has(sentence) || isDeclared(sentence)),
+  );
+  const probableSentences = eligibleSentences.filter(
+    (sentence) =>
+      isDiscussion &&
+      isDecisionCandidate(sentence) &&
+      !isRejected(sentences, sentence) &&
+      predictProbability(weights.decision, extractStatementFeatures(sentences, sentence)) >= MIN_PROBABILITY,
+  );
+  const implicitSentences = new Set(selectSentences(probableSentences, MAX_LIST_LENGTH));
+  const decisions = eligibleSentences.flatMap((sentence) => {
+    const text =
+      describeExplicitDecision(sentences, sentence) ??
+      (implicitSentences.has(sentence) ? sentence.text : null);
+    return text ? { ...toItem(sentence), text, speaker: sentence.speaker, sentence } : [];
+  });
+  return removeDuplicates(decisions);
+}

@@ -1,0 +1,124 @@
+import { MINUTE_MS, SECOND_MS } from '@cuemark/domain';
+import { getNeighbors } from '../text/sentences';
+import { hasTag, type Token } from '../text/tokens';
+import { countOccurrences, isContentWord, splitWords } from '../text/words';
+import { isTransition } from './announcements';
+import { AGREEMENT, HEDGE, MONEY, NEGATION, OBJECTION } from './cues';
+import type { RankedSentence } from './salience';
+import { countStems } from './titles';
+
+/**
+ * Inputs of the logistic models in weights.json. A content word appears only as its part of speech,
+ * so a model cannot learn the subject of the meetings that it was fitted on.
+ */
+export type Features = Map<string, number>;
+
+const WORD_CLASSES = ['Person', 'Actor', 'Date', 'Value', 'Verb', 'Adjective', 'Noun'];
+
+export function predictProbability(weights: Record<string, number>, features: Features): number {
+  let logit = weights.bias ?? 0;
+  for (const [name, value] of features) logit += (weights[name] ?? 0) * value;
+  return 1 / (1 + Math.exp(-logit));
+}
+
+function maskToken(token: Token): string {
+  if (/^[a-z]+$/.test(token.word) && !isContentWord(token.word)) return token.word;
+  return WORD_CLASSES.find((tag) => hasTag(token, tag)) ?? 'Other';
+}
+
+function addWords(features: Features, prefix: string, sentences: RankedSentence[], value: number): void {
+  for (const { tokens } of sentences)
+    for (const token of tokens) features.set(`${prefix}:${maskToken(token)}`, value);
+}
+
+function getCosine(left: Map<string, number>, right: Map<string, number>): number {
+  const multiply = (first: Map<string, number>, second: Map<string, number>) =>
+    [...first].reduce((sum, [key, value]) => sum + value * (second.get(key) ?? 0), 0);
+  return multiply(left, right) / Math.sqrt(multiply(left, left) * multiply(right, right) || 1);
+}
+
+function countWordsBySpeaker(sentences: RankedSentence[]): Map<string, number> {
+  return countOccurrences(
+    sentences.flatMap(({ speaker, spokenWordCount }) => Array<string>(spokenWordCount).fill(speaker)),
+  );
+}
+
+function getTalkShare(speaker: string, sentences: RankedSentence[]): number {
+  const wordCount = sentences.reduce((sum, { spokenWordCount }) => sum + spokenWordCount, 0);
+  return (countWordsBySpeaker(sentences).get(speaker) ?? 0) / (wordCount || 1);
+}
+
+/** Features for classifying `sentence` as a decision or a to-do. */
+export function extractStatementFeatures(sentences: RankedSentence[], sentence: RankedSentence): Features {
+  const { text, speaker, tokens, index, stems } = sentence;
+  const context = getNeighbors(sentences, sentence, -6, 6);
+  const replies = getNeighbors(sentences, sentence, 1, 4).filter((reply) => reply.speaker !== speaker);
+  const remainingMs = (sentences.at(-1)?.startMs ?? 0) - sentence.startMs;
+  const getContextShare = (pattern: RegExp, radius: number) =>
+    getNeighbors(sentences, sentence, -radius, radius).filter(({ spokenText }) => pattern.test(spokenText))
+      .length / radius;
+  const features: Features = new Map([
+    [`position:${Math.floor((10 * index) / sentences.length)}`, 1],
+    ['closing', Math.exp(-remainingMs / (3 * MINUTE_MS))],
+    ['centrality', 2 * sentence.centrality],
+    ['contextCentrality', context.reduce((sum, { centrality }) => sum + centrality, 0) / 3],
+    ['clarity', sentence.clarity],
+    ['stemCount', Math.log(1 + stems.size)],
+    ['localTalkShare', getTalkShare(speaker, getNeighbors(sentences, sentence, -15, 15))],
+    ['chairTalkShare', getTalkShare(speaker, [...sentences.slice(0, 30), ...sentences.slice(-30)])],
+    ['hedge', Number(HEDGE.test(text))],
+    ['money', Number(MONEY.test(text))],
+    ['negation', Number(NEGATION.test(text))],
+    ['agreement', Number(replies.some(({ spokenText }) => AGREEMENT.test(spokenText)))],
+    ['objection', Number(replies.some(({ spokenText }) => OBJECTION.test(spokenText)))],
+    ['contextAssent', getContextShare(/^(?:okay|yeah|yes|right|alright)\b/i, 8)],
+    ['contextWe', getContextShare(/\bwe\b/i, 10)],
+    ['contextChoice', 4 * getContextShare(/\b(?:deci[ds]|agree|choose|go(?:ing)? (?:for|with))/i, 20)],
+    ['contextFuture', 2 * getContextShare(/\b(?:will|going to)\b|'ll\b/i, 6)],
+  ]);
+  const [firstWord = ''] = splitWords(sentence.spokenText);
+  if (!isContentWord(firstWord)) features.set(`first:${firstWord}`, 0.5);
+  addWords(features, 'word', [sentence], 0.5);
+  addWords(features, 'context', getNeighbors(sentences, sentence, -4, 3), 0.2);
+  const maskedWords = tokens.map(maskToken);
+  maskedWords
+    .slice(1)
+    .forEach((word, wordIndex) => features.set(`pair:${maskedWords[wordIndex]} ${word}`, 0.4));
+  return features;
+}
+
+/** Features for classifying `sentence` as the first of a chapter. */
+export function extractBoundaryFeatures(sentences: RankedSentence[], sentence: RankedSentence): Features {
+  const getWindow = (startOffset: number, endOffset: number) =>
+    getNeighbors(sentences, sentence, startOffset, endOffset);
+  const getLogSeconds = (durationMs: number) =>
+    Math.log(1 + Math.min(30, Math.max(0, durationMs) / SECOND_MS));
+  const getLogStemCount = (window: RankedSentence[]) => Math.log(1 + countStems(window).size);
+  const toStemVector = (window: RankedSentence[]) => countOccurrences(countStems(window).keys());
+  const features: Features = new Map([
+    ['pause', getLogSeconds(sentence.startMs - Math.max(0, ...getWindow(-3, -1).map(({ endMs }) => endMs)))],
+    ['transition', Number(getWindow(0, 1).some(isTransition))],
+    ['stemsBefore', getLogStemCount(getWindow(-5, -1))],
+    ['stemsAfter', getLogStemCount(getWindow(0, 4))],
+    ['talkShareBefore', getTalkShare(sentence.speaker, getWindow(-15, -1))],
+    ['talkShareAfter', getTalkShare(sentence.speaker, getWindow(0, 14))],
+    ['chairTalkShare', getTalkShare(sentence.speaker, [...sentences.slice(0, 30), ...sentences.slice(-30)])],
+  ]);
+  for (const radius of [10, 25, 50]) {
+    const [before, after] = [getWindow(-radius, -1), getWindow(0, radius - 1)];
+    features.set(`cohesion:${radius}`, 6 * getCosine(toStemVector(before), toStemVector(after)));
+    features.set(
+      `speakerOverlap:${radius}`,
+      2 * getCosine(countWordsBySpeaker(before), countWordsBySpeaker(after)),
+    );
+  }
+  for (const neighbor of getWindow(-2, 1)) {
+    for (const word of splitWords(neighbor.spokenText).slice(0, 2)) {
+      if (!isContentWord(word)) features.set(`leadIn${neighbor.index - sentence.index}:${word}`, 0.6);
+    }
+  }
+  addWords(features, 'word', [sentence], 0.4);
+  addWords(features, 'before', getWindow(-4, -1), 0.3);
+  addWords(features, 'after', getWindow(0, 3), 0.3);
+  return features;
+}

@@ -1,0 +1,94 @@
+import { SECOND_MS } from '@cuemark/domain';
+import type { AnalysisInput } from '../analyzer';
+import { isSmallTalk } from '../text/clarity';
+import { buildSentences, type Sentence } from '../text/sentences';
+import { hasTag } from '../text/tokens';
+import { countOccurrences, countSharedStems, extractStems, getSimilarity } from '../text/words';
+import { isTransition } from './announcements';
+
+export interface RankedSentence extends Sentence {
+  /** How much of the recording's recurring vocabulary the sentence contains, from 0 to 1. */
+  centrality: number;
+  /** Value as a quotation: centrality, clarity and emphasis combined. */
+  salience: number;
+  /** Texts of the user's markers that point at this sentence. */
+  markerTexts: string[];
+}
+
+export const MIN_CLARITY = 0.45;
+const MAX_SELECTION_SIMILARITY = 0.55;
+// A user adds a marker after hearing something, so the search extends further back than forward.
+const MARKER_LOOKBACK_MS = 20 * SECOND_MS;
+const MARKER_LOOKAHEAD_MS = 5 * SECOND_MS;
+const EMPHASIS =
+  /\b(?:important|key|main|crucial|essential|goal|aim|in (?:summary|short)|conclusion|found|shows?|results?|because|means|biggest|decided|agreed)\b/i;
+
+function attachMarker(sentences: RankedSentence[], { atMs, text }: AnalysisInput['markers'][number]): void {
+  const markerStems = extractStems(text);
+  const scoreMatch = ({ stems, salience, startMs, endMs }: RankedSentence) =>
+    countSharedStems(markerStems, stems) +
+    salience / 2 -
+    Math.max(0, atMs - endMs, 2 * (startMs - atMs)) / MARKER_LOOKBACK_MS;
+  const [sentence] = sentences
+    .filter(
+      ({ startMs, endMs }) => endMs >= atMs - MARKER_LOOKBACK_MS && startMs <= atMs + MARKER_LOOKAHEAD_MS,
+    )
+    .filter(({ stems, clarity }) => stems.size > 0 && clarity > 0)
+    .sort((left, right) => scoreMatch(right) - scoreMatch(left));
+  sentence?.markerTexts.push(text.trim());
+}
+
+export function rankSentences({
+  segments,
+  markers,
+}: Pick<AnalysisInput, 'segments' | 'markers'>): RankedSentence[] {
+  const sentences = buildSentences(segments);
+  const stemCounts = countOccurrences(sentences.flatMap(({ stems }) => [...stems]));
+  const weights = sentences.map(
+    ({ stems }) =>
+      [...stems].reduce((sum, stem) => sum + Math.log(1 + (stemCounts.get(stem) ?? 0)), 0) /
+      Math.sqrt(stems.size + 3),
+  );
+  const maxWeight = weights.reduce((maximum, weight) => Math.max(maximum, weight), Number.EPSILON);
+  const rankedSentences = sentences.map((sentence): RankedSentence => {
+    const { text, tokens, clarity, index } = sentence;
+    const centrality = (weights[index] ?? 0) / maxWeight;
+    const hasFigure = tokens.some(
+      (token) => hasTag(token, 'Cardinal', 'Money', 'Month') && token.word !== 'one',
+    );
+    const emphasis = 1 + (EMPHASIS.test(text) ? 0.3 : 0) + (hasFigure ? 0.3 : 0);
+    const relevance = isSmallTalk(text) || isTransition(sentence) ? 0 : 1;
+    return {
+      ...sentence,
+      centrality,
+      salience: centrality * clarity * emphasis * relevance,
+      markerTexts: [],
+    };
+  });
+  for (const marker of markers) if (marker.kind !== 'interruption') attachMarker(rankedSentences, marker);
+  for (const sentence of rankedSentences)
+    if (sentence.markerTexts.length > 0) sentence.salience += sentence.clarity;
+  return rankedSentences;
+}
+
+export function isQuotable({ clarity, isQuestion, salience, stems }: RankedSentence): boolean {
+  return clarity >= MIN_CLARITY && !isQuestion && salience > 0 && stems.size >= 2;
+}
+
+/** The `count` highest-scoring candidates that do not resemble each other, in spoken order. */
+export function selectSentences(
+  candidates: RankedSentence[],
+  count: number,
+  getScore: (sentence: RankedSentence) => number = ({ salience }) => salience,
+): RankedSentence[] {
+  const selection: RankedSentence[] = [];
+  for (const candidate of [...candidates].sort((left, right) => getScore(right) - getScore(left))) {
+    if (selection.length >= count) break;
+    const isRedundant = selection.some(
+      ({ stems, text }) =>
+        text === candidate.text || getSimilarity(stems, candidate.stems) > MAX_SELECTION_SIMILARITY,
+    );
+    if (!isRedundant) selection.push(candidate);
+  }
+  return selection.sort((left, right) => left.index - right.index);
+}

@@ -1,0 +1,126 @@
+import type { AiItem, AiSection, Scenario } from '@cuemark/domain';
+import { sampleEvenly, toItem } from '../findings';
+import {
+  KEY_POINTS_HEADING,
+  MARKERS_HEADING,
+  SECTION_HEADINGS,
+  type SectionHeading,
+} from '../summarySections';
+import { capitalizeFirst, formatList, removeEndPunctuation } from '../text/formatting';
+import { countSharedStems, extractStems, getSimilarity } from '../text/words';
+import type { ExtractedChapter } from './chapters';
+import { CONCERN, DEFERRAL, MONEY, NEED, TIMING } from './cues';
+import { isQuotable, MIN_CLARITY, selectSentences, type RankedSentence } from './salience';
+
+export const DEFINITION =
+  /\b(?:(?:is|are) (?:called|known as|defined as)|refers? to|we call|stands for|(?:states|says) that|definition)\b|^(?!(?:this|that|it|there|here|which|what|I|we|you|they|he|she|today)\b)(?:[\w'-]+ ){1,4}(?:(?:is|are) (?:simply |just )?(?:an?|the|when|what|how)|means|measures|describes|(?:happens|occurs) when)\b/i;
+export const EXAMPLE =
+  /\b(?:for (?:example|instance)|an? (?:\w+ )?example)\b|^(?:imagine|suppose|consider|think of)\b/i;
+
+/** In order of precedence: a sentence appears under the first heading that it matches. */
+const SECTION_CUES: [SectionHeading, RegExp[]][] = [
+  ['For the exam', [/\b(?:exam|midterm|quiz|on the (?:test|final))\b/i]],
+  ['Examples', [EXAMPLE]],
+  ['Key concepts', [DEFINITION]],
+  ['Concerns', [CONCERN]],
+  ['Budget and timing', [MONEY, TIMING]],
+  ['Needs', [NEED]],
+];
+
+const SCENARIO_NOUNS: Record<Scenario, string> = {
+  meeting: 'A meeting about',
+  lecture: 'A lecture on',
+  visit: 'A client conversation about',
+  memo: 'A memo about',
+  imported: 'A recording about',
+};
+const MAX_OVERVIEW_TOPIC_COUNT = 5;
+
+export function writeOverview(
+  scenario: Scenario,
+  subject: string | null,
+  chapters: ExtractedChapter[],
+): string {
+  if (!subject) return '';
+  const subjectStems = extractStems(subject);
+  const topics = chapters.flatMap(
+    ({ subjects }) =>
+      subjects.find(
+        (topic) => countSharedStems(extractStems(topic), subjectStems) < extractStems(topic).size,
+      ) ?? [],
+  );
+  const opening = `${SCENARIO_NOUNS[scenario]} ${subject}.`;
+  return chapters.length > 1 && topics.length > 0
+    ? `${opening} It covers ${formatList(sampleEvenly(topics, MAX_OVERVIEW_TOPIC_COUNT))}.`
+    : opening;
+}
+
+export function buildMarkerSection(sentences: RankedSentence[]): AiSection {
+  const items = sentences
+    .filter(({ markerTexts }) => markerTexts.length > 0)
+    .map((sentence) => {
+      const label = [...new Set(sentence.markerTexts.map(removeEndPunctuation))].filter(Boolean).join('; ');
+      return {
+        ...toItem(sentence),
+        text: label ? `${capitalizeFirst(label)}: “${sentence.text}”` : sentence.text,
+      };
+    });
+  return { heading: MARKERS_HEADING, items };
+}
+
+/** Gives each chapter's best sentence precedence, so that the key points span the whole recording. */
+function selectKeyPoints(
+  candidates: RankedSentence[],
+  chapters: ExtractedChapter[],
+  count: number,
+): RankedSentence[] {
+  const chapterLeaders = new Set(
+    chapters.flatMap((chapter) =>
+      selectSentences(
+        candidates.filter(({ startMs }) => startMs >= chapter.startMs && startMs < chapter.endMs),
+        1,
+      ),
+    ),
+  );
+  return selectSentences(
+    candidates,
+    Math.max(count, chapters.length),
+    (sentence) => sentence.salience * (chapterLeaders.has(sentence) ? 2 : 1),
+  );
+}
+
+/** `reportedSentences` are those that other parts of the summary already state. */
+export function extractSections(
+  sentences: RankedSentence[],
+  scenario: Scenario,
+  chapters: ExtractedChapter[],
+  reportedSentences: RankedSentence[],
+): AiSection[] {
+  const headings: SectionHeading[] = SECTION_HEADINGS[scenario];
+  let candidates = sentences.filter(
+    (sentence) =>
+      isQuotable(sentence) &&
+      sentence.markerTexts.length === 0 &&
+      !reportedSentences.some(({ stems }) => getSimilarity(stems, sentence.stems) > 0.7),
+  );
+  const itemCount = Math.min(15, 4 + Math.round(Math.sqrt(candidates.length) / 3));
+  const selections = new Map<SectionHeading, RankedSentence[]>();
+  for (const [heading, cues] of SECTION_CUES.filter(([name]) => headings.includes(name))) {
+    const matches = candidates.filter(({ text }) => cues.some((cue) => cue.test(text)));
+    const selection = selectSentences(
+      matches,
+      heading === headings[0] ? 2 * itemCount : Math.ceil(itemCount / 2),
+    );
+    selections.set(heading, selection);
+    candidates = candidates.filter(({ text }) => !selection.some((selected) => selected.text === text));
+  }
+  selections.set(KEY_POINTS_HEADING, selectKeyPoints(candidates, chapters, itemCount));
+  return headings.map((heading) => ({ heading, items: (selections.get(heading) ?? []).map(toItem) }));
+}
+
+export function extractOpenIssues(sentences: RankedSentence[]): AiItem[] {
+  const candidates = sentences.filter(
+    ({ text, clarity, phrases }) => DEFERRAL.test(text) && clarity >= MIN_CLARITY && phrases.length > 0,
+  );
+  return selectSentences(candidates, 5).map(toItem);
+}

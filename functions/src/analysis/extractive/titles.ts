@@ -1,0 +1,78 @@
+import { isSmallTalk } from '../text/clarity';
+import { formatList } from '../text/formatting';
+import type { Sentence } from '../text/sentences';
+import { countOccurrences, extractStems } from '../text/words';
+import { findAnnouncedSubject } from './announcements';
+
+const SECOND_PHRASE_SCORE_RATIO = 0.6;
+const LONG_PASSAGE_SENTENCE_COUNT = 40;
+
+export function countStems(sentences: Sentence[]): Map<string, number> {
+  return countOccurrences(sentences.flatMap(({ stems }) => [...stems]));
+}
+
+/** Noun phrases by frequency in `sentences`, weighted by how specific they are against `totalCounts`. */
+function rankPhrases(sentences: Sentence[], totalCounts: Map<string, number>) {
+  const stemCounts = countStems(sentences);
+  const phrases = sentences.filter(({ text }) => !isSmallTalk(text)).flatMap((sentence) => sentence.phrases);
+  const phraseCounts = countOccurrences(phrases.map(({ stems }) => stems.join(' ')));
+  const scoreStem = (stem: string) => {
+    const count = stemCounts.get(stem) ?? 0;
+    return Math.log(1 + count) * Math.sqrt(count / (totalCounts.get(stem) ?? 1));
+  };
+  return phrases
+    .map(({ text, stems }) => {
+      const meanStemScore = stems.reduce((sum, stem) => sum + scoreStem(stem), 0) / stems.length;
+      const lengthWeight = stems.length > 1 ? 2 : 1;
+      return {
+        text,
+        stems,
+        score: Math.log(1 + (phraseCounts.get(stems.join(' ')) ?? 0)) * meanStemScore * lengthWeight,
+      };
+    })
+    .sort((left, right) => right.score - left.score);
+}
+
+interface SubjectOptions {
+  /** Stem counts of the whole transcript. */
+  totalCounts: Map<string, number>;
+  /** Number of leading sentences in which an announcement names the whole passage. */
+  openingLength: number;
+  /** Lower-case subjects that earlier passages already have. */
+  excludedSubjects?: ReadonlySet<string>;
+}
+
+/** One or two phrases that name a passage: what a speaker announced, or else its key noun phrases. */
+export function findSubjects(
+  sentences: Sentence[],
+  { totalCounts, openingLength, excludedSubjects }: SubjectOptions,
+): string[] {
+  const isAvailable = (subject: string) => !excludedSubjects?.has(subject.toLowerCase());
+  const stemCounts = countStems(sentences);
+  const minMentionCount = Math.ceil(sentences.length / LONG_PASSAGE_SENTENCE_COUNT);
+  const announcedSubject = sentences
+    .slice(0, openingLength)
+    .flatMap((sentence) => findAnnouncedSubject(sentence) ?? [])
+    .find(
+      (subject) =>
+        isAvailable(subject) &&
+        [...extractStems(subject)].some((stem) => (stemCounts.get(stem) ?? 0) >= minMentionCount),
+    );
+  if (announcedSubject) return [announcedSubject];
+
+  const [first, ...others] = rankPhrases(sentences, totalCounts).filter(({ text }) => isAvailable(text));
+  if (!first) return [];
+  const second = others.find(({ stems }) => !stems.some((stem) => first.stems.includes(stem)));
+  return second && second.score >= first.score * SECOND_PHRASE_SCORE_RATIO
+    ? [first.text, second.text]
+    : [first.text];
+}
+
+export function findRecordingSubject(sentences: Sentence[]): string | null {
+  // "Let's start with X" names the first topic, not the recording.
+  const firstTopicIndex = sentences
+    .slice(0, 6)
+    .findIndex(({ spokenText }) => /\b(?:first|(?:start|begin) with|next|mov\w+ on)\b/i.test(spokenText));
+  const openingLength = firstTopicIndex < 0 ? 6 : firstTopicIndex;
+  return formatList(findSubjects(sentences, { totalCounts: countStems(sentences), openingLength })) || null;
+}

@@ -1,0 +1,170 @@
+import type { TodoItem } from '@cuemark/domain';
+import type { AnalysisInput } from '../analyzer';
+import { resolveDueDate } from '../dueDate';
+import { toItem } from '../findings';
+import { isSmallTalk } from '../text/clarity';
+import { formatSentence, lowerCaseFirst, removeEndPunctuation } from '../text/formatting';
+import { getNeighbors } from '../text/sentences';
+import { hasTag } from '../text/tokens';
+import { countSharedStems, extractStems, removeDuplicates, splitWords } from '../text/words';
+import { isTransition } from './announcements';
+import { parseCommitments, startsWithTaskVerb, type Commitment } from './commitments';
+import { DEFERRAL, HEDGE } from './cues';
+import { extractStatementFeatures, predictProbability } from './features';
+import { findWithdrawnSentences, getReplies, isRejected } from './replies';
+import type { RankedSentence } from './salience';
+import weights from './weights.json';
+
+export interface ExtractedTodo extends TodoItem {
+  sentence: RankedSentence;
+}
+
+const MIN_PROBABILITY = 0.12;
+const MIN_UNPARSED_PROBABILITY = 0.35;
+/** In a longer conversation, most promises with an ordinary verb concern the conversation itself. */
+const SHORT_TRANSCRIPT_SENTENCE_COUNT = 120;
+const NON_TASK_ACTION =
+  /^(?:not|never|be(?! \w+ing\b)|have(?! (?:\S+ ){1,4}(?:ready|done|finished|by))|need|want|like|know|see|say|admit|agree|think|hope|bet|mention|notice|recall|remember|imagine|understand|hear|lose|miss|repeat|hold|wait|spell|explain|(?:tell|give|show|help|walk) (?:me|us)|(?:go|stick) (?:with|for)|start with|get started|begin|stop (?:here|there)|leave it|wrap|move on|come back)\b/i;
+const PRONOUN_OBJECT =
+  /^(?:\w+|take care) (?:(?:on|into|of|at|you) )?(?:it|them|(?:that|this|those)(?= (?:by|to|on|for|with|today|tomorrow|this|next|over|out|up|right)\b|$))(?!\w)/i;
+const FUTURE =
+  /\b(?:will|going to|(?:have|has|need|supposed|you) to|should|work(?:ing)? (?:on|together))\b|'ll\b/i;
+
+/** Whether the fitted model may classify `sentence` as a to-do. */
+export function isTodoCandidate({ text, isQuestion, clarity, stems }: RankedSentence): boolean {
+  return !isQuestion && clarity >= 0.25 && stems.size > 0 && FUTURE.test(text) && !/\bnot\b|n't\b/.test(text);
+}
+
+function isActionable({ action, agent }: Commitment, sentence: RankedSentence): boolean {
+  if (sentence.isQuestion && agent !== 'listener') return false;
+  const [verb] = splitWords(action);
+  const isVerb = sentence.tokens.some(
+    (token) => token.word === verb && hasTag(token, agent === 'unstated' ? 'Infinitive' : 'Verb'),
+  );
+  return (isVerb || startsWithTaskVerb(action)) && !NON_TASK_ACTION.test(action);
+}
+
+function isEvidentTask(
+  commitment: Commitment,
+  hasDueDate: boolean,
+  { scenario }: AnalysisInput,
+  isShort: boolean,
+): boolean {
+  const { agent, action, isLabelled, name, clause } = commitment;
+  if (isLabelled) return true;
+  // A lecturer's "we will" and imperatives are exposition, unless they set a deadline for the audience.
+  if (scenario === 'lecture') {
+    return agent === 'speaker'
+      ? startsWithTaskVerb(action) && !/^(?:call|review|apply)/.test(action)
+      : agent !== 'group' && (hasDueDate || /^please/i.test(clause));
+  }
+  if (agent === 'group')
+    return (
+      (hasDueDate && (startsWithTaskVerb(action) || /\b(?:needs?|ha(?:ve|s)) to\b/.test(clause))) ||
+      (isShort && startsWithTaskVerb(action) && !/^(?:let's|we (?:should|can))/i.test(clause))
+    );
+  if (hasDueDate) return true;
+  if (/^you can\b/i.test(clause)) return false;
+  if (startsWithTaskVerb(action)) return isShort || agent === 'speaker' || name !== null;
+  if (/\bcan\b/.test(clause) && agent !== 'listener') return false;
+  return scenario === 'memo' ? agent !== 'listener' : isShort && (agent === 'speaker' || name !== null);
+}
+
+function findOwner(
+  { agent, name }: Commitment,
+  sentences: RankedSentence[],
+  sentence: RankedSentence,
+): string | null {
+  if (name) return name;
+  if (agent === 'speaker') return sentence.speaker;
+  const [reply] = agent === 'listener' ? getReplies(sentences, sentence) : [];
+  return reply &&
+    /^(?:sure|yes|of course|will do|absolutely|certainly|no problem|I(?:'ll| will| can))\b/i.test(
+      reply.spokenText,
+    )
+    ? reply.speaker
+    : null;
+}
+
+/** Merges "I'll do it by Friday" into the request that it answers; returns whether there was one. */
+function mergeAcceptance(
+  request: ExtractedTodo | undefined,
+  acceptance: ExtractedTodo,
+  hasPronounObject: boolean,
+): boolean {
+  if (!request || acceptance.sentence.index - request.sentence.index > 3) return false;
+  if (request.sentence.speaker === acceptance.sentence.speaker || request.owner === request.sentence.speaker)
+    return false;
+  if (!hasPronounObject && countSharedStems(request.sentence.stems, acceptance.sentence.stems) < 2)
+    return false;
+  if (!hasPronounObject) request.text = acceptance.text;
+  request.owner ??= acceptance.owner;
+  request.dueDate = acceptance.dueDate ?? request.dueDate;
+  request.segmentIds = [...new Set([...request.segmentIds, ...acceptance.segmentIds])];
+  return true;
+}
+
+/** "Fix it" is meaningless in a list, so the sentence that "it" refers to is quoted after it. */
+function addAntecedent(todo: ExtractedTodo, sentences: RankedSentence[]): ExtractedTodo[] {
+  const antecedent = getNeighbors(sentences, todo.sentence, -3, -1)
+    .filter(({ phrases, clarity }) => phrases.length > 0 && clarity > 0.3)
+    .at(-1);
+  if (!antecedent) return [];
+  const text = `${removeEndPunctuation(todo.text)} (${lowerCaseFirst(antecedent.text.replace(/\.$/, ''))}).`;
+  return [{ ...todo, text, segmentIds: [...new Set([...todo.segmentIds, ...antecedent.segmentIds])] }];
+}
+
+export function extractTodos(
+  sentences: RankedSentence[],
+  input: AnalysisInput,
+  isDiscussion: boolean,
+): ExtractedTodo[] {
+  const speakers = new Set(sentences.map(({ speaker }) => speaker));
+  const withdrawnSentences = findWithdrawnSentences(sentences);
+  const isShort = sentences.length <= SHORT_TRANSCRIPT_SENTENCE_COUNT;
+  const todos: ExtractedTodo[] = [];
+  for (const sentence of sentences) {
+    const { text, clarity } = sentence;
+    if (
+      clarity === 0 ||
+      withdrawnSentences.has(sentence) ||
+      isTransition(sentence) ||
+      /^(?:if|unless|suppose|imagine)\b/i.test(text)
+    )
+      continue;
+    const probability =
+      isDiscussion && !isShort && isTodoCandidate(sentence)
+        ? predictProbability(weights.todo, extractStatementFeatures(sentences, sentence))
+        : 0;
+    const commitments = parseCommitments(sentence, speakers).filter(
+      (commitment) =>
+        isActionable(commitment, sentence) &&
+        !isSmallTalk(commitment.clause) &&
+        !DEFERRAL.test(commitment.clause) &&
+        !HEDGE.test(commitment.clause.split(/\bwhether\b/)[0] ?? ''),
+    );
+    if (commitments.length === 0 && probability >= MIN_UNPARSED_PROBABILITY) {
+      todos.push({ ...toItem(sentence), owner: null, dueDate: resolveDueDate(text, input), sentence });
+    }
+    for (const commitment of commitments) {
+      const { action, agent, clause, isLabelled } = commitment;
+      const dueDate = resolveDueDate(isLabelled && commitments.length === 1 ? text : action, input);
+      const todo = {
+        ...toItem(sentence),
+        text: formatSentence(agent === 'named' || /^be\b/.test(action) ? clause : action),
+        owner: findOwner(commitment, sentences, sentence),
+        dueDate,
+        sentence,
+      };
+      const hasPronounObject = PRONOUN_OBJECT.test(action);
+      if (agent === 'speaker' && mergeAcceptance(todos.at(-1), todo, hasPronounObject)) continue;
+      if (agent !== 'speaker' && isRejected(sentences, sentence)) continue;
+      if (probability < MIN_PROBABILITY && !isEvidentTask(commitment, dueDate !== null, input, isShort))
+        continue;
+      if (!hasPronounObject) todos.push(todo);
+      else if (text.indexOf(clause) > 20) todos.push({ ...todo, text });
+      else todos.push(...addAntecedent(todo, sentences));
+    }
+  }
+  return removeDuplicates(todos.filter(({ text }) => extractStems(text).size > 0 && text.includes(' ')));
+}

@@ -1,0 +1,47 @@
+import { toItem, type Viewpoint } from '../findings';
+import { getNeighbors } from '../text/sentences';
+import { CONCERN, NEED, OPINION } from './cues';
+import { isAgreement } from './replies';
+import { isQuotable, selectSentences, type RankedSentence } from './salience';
+
+const ITEMS_PER_STANCE = 3;
+
+/** A bare "Agreed" is shown with the statement that it answers. */
+function describeAgreement(sentences: RankedSentence[], sentence: RankedSentence): RankedSentence[] {
+  if (isQuotable(sentence) && /\bagree/i.test(sentence.text)) return [sentence];
+  const statement = getNeighbors(sentences, sentence, -3, -1)
+    .filter(({ speaker, stems }) => speaker !== sentence.speaker && stems.size > 0)
+    .at(-1);
+  if (!statement || !isQuotable(statement)) return [];
+  const segmentIds = [...new Set([...statement.segmentIds, ...sentence.segmentIds])];
+  return [{ ...statement, segmentIds, text: `Agreed with “${statement.text}”` }];
+}
+
+export function extractViewpoints(sentences: RankedSentence[]): Viewpoint[] {
+  return [...new Set(sentences.map(({ speaker }) => speaker))].flatMap((speaker) => {
+    const ownSentences = sentences.filter((sentence) => sentence.speaker === speaker);
+    const statements = ownSentences.filter((sentence) => isQuotable(sentence) && !isAgreement(sentence));
+    const selectViewpoints = (stance: Viewpoint['stance'], candidates: RankedSentence[]) => {
+      const opinions = new Set(candidates.filter(({ text }) => OPINION.test(text) || NEED.test(text)));
+      return selectSentences(
+        candidates,
+        ITEMS_PER_STANCE,
+        (sentence) => sentence.salience * (opinions.has(sentence) ? 2 : 1),
+      ).map((sentence) => ({ ...toItem(sentence), speaker, stance }));
+    };
+    return [
+      ...selectViewpoints(
+        'position',
+        statements.filter(({ text }) => !CONCERN.test(text)),
+      ),
+      ...selectViewpoints(
+        'agreement',
+        ownSentences.filter(isAgreement).flatMap((sentence) => describeAgreement(sentences, sentence)),
+      ),
+      ...selectViewpoints(
+        'concern',
+        statements.filter(({ text }) => CONCERN.test(text)),
+      ),
+    ];
+  });
+}

@@ -1,0 +1,22 @@
+import type { LanguageModelConfiguration } from '../languageModel';
+import type { Analyzer } from './analyzer';
+
+export type { AnalysisInput, AnalysisResult, Analyzer, SkillDefinition } from './analyzer';
+
+export interface AnalyzerConfiguration {
+  /** From `readLanguageModelConfiguration`; null selects the extractive analyzer. */
+  languageModel: LanguageModelConfiguration | null;
+}
+
+// Imported on first use: the tagger and the date parser would add to every function's cold start.
+async function loadAnalyzer(_configuration: AnalyzerConfiguration): Promise<Analyzer> {
+  return (await import('./extractive/extractiveAnalyzer')).extractiveAnalyzer;
+}
+
+export function createAnalyzer(configuration: AnalyzerConfiguration): Analyzer {
+  return {
+    analyzeTranscript: async (input) => (await loadAnalyzer(configuration)).analyzeTranscript(input),
+    runSkill: async (input, skill) => (await loadAnalyzer(configuration)).runSkill(input, skill),
+    writeComic: async (input) => (await loadAnalyzer(configuration)).writeComic(input),
+  };
+}

@@ -1,0 +1,69 @@
+import { hasTag, type Token } from './tokens';
+import { hasIncompleteEnd } from './utterances';
+import { isContentWord } from './words';
+
+const FRAGMENT_START =
+  /^(?:which|because|whereas|than|of|to|with|like|not|just|as well|so that|that (?:we|you|the|it|I)|is|are|was|have|has|do|does|can|could|would|should|might|be)\b/i;
+const CONDITION_ONLY =
+  /^(?:if|when|although|unless|since|while|whether|where|how|what)\b(?!.*(?:,| then | is ))/i;
+const UNRESOLVED_START =
+  /^(?:I (?:think|guess) |maybe )?(?:it|that|they|he|she|those|these|this (?:is|one|would|will)|here)\b/i;
+const SMALL_TALK =
+  /\b(?:thanks? (?:you|for)|good (?:morning|afternoon|evening)|how are you|(?:nice|good|great) to (?:meet|see)|my name(?: is|'s)|(?:can|may) I help|anything else|have a (?:great|good|nice)|see you|hear me|my screen|next slide|welcome|get started|that's (?:all|it)|I don't know)\b/i;
+const DEICTIC_WORDS = new Set([
+  'it',
+  'this',
+  'that',
+  'these',
+  'those',
+  'they',
+  'them',
+  'here',
+  'thing',
+  'things',
+  'something',
+  'stuff',
+  'like',
+  'just',
+]);
+const SUBJECT_WORDS = new Set(['i', 'we', 'you']);
+
+function hasSubjectAndVerb(tokens: Token[]): boolean {
+  const subjectIndex = tokens.findIndex((token) =>
+    hasTag(token, 'Noun', 'Determiner', 'There', 'Value', 'Gerund'),
+  );
+  // The tagger often reads a present-tense verb as a plural noun: "Inflation erodes savings".
+  const isVerb = (token: Token, index: number) =>
+    (hasTag(token, 'Verb') && !hasTag(token, 'Gerund') && tokens[index - 1]?.word !== 'to') ||
+    (hasTag(token, 'Plural') &&
+      hasTag(tokens[index - 1], 'Noun') &&
+      token.separator === ' ' &&
+      hasTag(tokens[index + 1], 'Noun', 'Determiner', 'Adjective', 'Value'));
+  return subjectIndex >= 0 && tokens.some((token, index) => index > subjectIndex && isVerb(token, index));
+}
+
+export function isSmallTalk(text: string): boolean {
+  return SMALL_TALK.test(text);
+}
+
+/** How well a sentence reads out of context, from 0 (a fragment) to 1 (complete and self-contained). */
+export function scoreClarity(text: string, tokens: Token[], removedWordCount: number): number {
+  if (tokens.length < 3 || hasIncompleteEnd(text)) return 0;
+  const countTokens = (predicate: (token: Token) => boolean) => tokens.filter(predicate).length;
+  const wordFragmentCount = countTokens(
+    (token) => /^[b-z]$/.test(token.text) || (/^[a-z]{2}$/.test(token.text) && isContentWord(token.text)),
+  );
+  const factors = [
+    hasSubjectAndVerb(tokens) ? 1 : 0.25,
+    FRAGMENT_START.test(text) && !text.endsWith('?') ? 0.3 : 1,
+    CONDITION_ONLY.test(text) && !text.endsWith('?') ? 0.3 : 1,
+    UNRESOLVED_START.test(text) ? 0.55 : 1,
+    hasTag(tokens.at(-1), 'Modal', 'Conjunction', 'Auxiliary') ? 0.4 : 1,
+    Math.min(1, tokens.length / 6, (28 / tokens.length) ** 2),
+    0.5 ** wordFragmentCount,
+    0.95 ** removedWordCount,
+    0.88 ** countTokens(({ word }) => DEICTIC_WORDS.has(word)),
+    0.85 ** Math.max(0, countTokens(({ word }) => SUBJECT_WORDS.has(word)) - 2),
+  ];
+  return factors.reduce((product, factor) => product * factor);
+}

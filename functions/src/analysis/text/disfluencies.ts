@@ -1,0 +1,81 @@
+import { isContentWord } from './words';
+
+// Case-sensitive, so that "ER" and "UM" survive; "mm" after a number is a unit.
+const FILLER =
+  /(?:, )?(?<![\p{L}\d'-]|\d )(?:[MmUu][mh] ?- ?h(?:mm|uh)|[Uu][hm]+|[Ee]rm?|[Ee]h|[Aa]h|[Hh]m+|[Mm]h?m+|[Hh]uh)(?![\p{L}'-]),?/gu;
+const NUMBER_WORD =
+  /\d|\b(?:zero|oh|one|two|three|four|five|six|seven|eight|nine|ten|\w+teen|(?:twen|thir|for|fif|six|seven|eigh|nine)ty)\b/i;
+const REPETITION = /(?<![\p{L}'])((?:[\p{L}']+ ){0,3}[\p{L}']+)(?:,? \1(?![\p{L}]))+/giu;
+const RESTART = /(?<![\p{L}\d'-])([A-Za-z]?[a-z])-? (?=(?:\S+ )?(\p{L}+))/gu;
+
+const REPLACEMENTS: [RegExp, string][] = [
+  [/ (?=(?:'(?:s|re|ve|ll|d|m)|n't)\b)/g, ''],
+  [/\b(g)onna\b/gi, '$1oing to'],
+  [/\b(w)anna\b/gi, '$1ant to'],
+  [/\b(g)otta\b/gi, '$1ot to'],
+  [/\b(d)unno\b/gi, "$1on't know"],
+  [/\b(kind|sort)a\b/gi, '$1 of'],
+  [/(?<!\w)'cause\b/gi, 'because'],
+  [/(?<!\w)'em\b/gi, 'them'],
+  [/(?<!\w)'kay\b/gi, 'okay'],
+  [
+    /,? ?(?<!\b(?:do|did|don't|if|as|let|that|what) )\byou know\b(?! (?:what|how|where|who|why|when|about)\b),?/gi,
+    '',
+  ],
+  [/,? ?(?<!\bwhat )\bI mean\b,?/gi, ''],
+  [/, (?:like|well|say),/gi, ''],
+  [/(?<=\b(?:is|are|was|be|just|to|it|we|I|you|they|can|and|like)|'s|'re|'m) (?:kind|sort) of\b/gi, ''],
+  [/,? ?\b(?:basically|actually|obviously|literally)\b,?/gi, ''],
+  [/, (?:I think|I guess|I suppose|so|yeah|okay|then|like|but|and)(?=[.,]?$)/gi, ''],
+  [/,? (?:or something|or whatever|and stuff|and things)(?: like that)?(?=[.,?]|$)/gi, ''],
+  // An abandoned subject or article directly before its replacement: "it's we have", "a the case".
+  [
+    /\b(?:I|we|they|(?:it|that|there)'s|(?:I|we|you|they)'(?:m|re|ve|ll)),? (?=(?:I|we|they|it's|that's|there's)\b)/gi,
+    '',
+  ],
+  [/\b(?:an?|the),? (?=(?:an?|the|our|your|this) )/g, ''],
+];
+
+const LEAD_IN =
+  /^(?:[\s,.;:–—-]+|(?:okay|ok|yeah|yep|oh|alright|all right|anyway|and|but|then|also|or|so(?! far| many| much| that\b(?!'))|well(?!-| done)|now(?! that\b(?!')))(?![\p{L}'-])|(?:yes|no|right|great|good|sure|fine|perfect|like|look|plus|again|finally|lastly|first|second|third|next|first of all|of course|honestly|by the way|thanks|sorry|hi|hello),|(?:like|right|yes)(?= (?:I|we|you|if|it|so|okay)\b))+/iu;
+
+function normalizeSpacing(text: string): string {
+  return text
+    .replace(/\s+/g, ' ')
+    .replace(/ (?=[,.?!;](?!\d))/g, '')
+    .replace(/,(?=[,.?!])/g, '')
+    .trim();
+}
+
+function removeRestarts(text: string): string {
+  return text.replace(RESTART, (match, fragment: string, laterWord: string, offset: number) => {
+    const prefix = fragment.toLowerCase();
+    const isWord = prefix === 'a' || (prefix.length > 1 && !isContentWord(prefix));
+    const nextWord = text.slice(offset + match.length);
+    const isRestart = [nextWord, laterWord].some(
+      (word) => /^\p{L}{2}/u.test(word) && word.toLowerCase().startsWith(prefix),
+    );
+    return isRestart && !isWord ? '' : match;
+  });
+}
+
+/** Removes English fillers, stutters and noise tags without changing what is stated. */
+export function removeDisfluencies(rawText: string): string {
+  let text = normalizeSpacing(
+    rawText
+      .replaceAll('’', "'")
+      .replace(/\{\w+\}|\[[\w ]+\]/g, ' ')
+      .replace(/\b(?:[A-Z]_)+/g, (letters) => letters.replaceAll('_', ''))
+      .replace(FILLER, ' '),
+  );
+  text = removeRestarts(text);
+  for (const [pattern, replacement] of REPLACEMENTS) text = text.replace(pattern, replacement);
+  return normalizeSpacing(text).replace(REPETITION, (match, phrase: string) =>
+    NUMBER_WORD.test(phrase) ? match : phrase,
+  );
+}
+
+/** Removes discourse markers such as "Okay, so" from the start of `text`. */
+export function removeLeadIn(text: string): string {
+  return text.replace(LEAD_IN, '');
+}

@@ -1,0 +1,96 @@
+import type { AiItem, TranscriptSegment } from '@cuemark/domain';
+import { sortByTime } from '../findings';
+import { removeDisfluencies } from './disfluencies';
+import { lowerCaseFirst } from './formatting';
+import { splitWords } from './words';
+
+/** One sentence as spoken, which may be part of a segment or span several. */
+export interface Utterance extends AiItem {
+  speaker: string;
+  endMs: number;
+  /** Word count before disfluencies were removed. */
+  spokenWordCount: number;
+}
+
+const MAX_JOIN_GAP_MS = 3000;
+const MAX_JOINED_WORD_COUNT = 55;
+const MAX_JOINED_SEGMENT_COUNT = 6;
+const RUN_ON_LENGTH = 190;
+const MIN_CLAUSE_WORD_COUNT = 5;
+
+const SENTENCE_BOUNDARY =
+  /(?<=[.?!]["”]?)(?<!\b(?:Mr|Mrs|Ms|Dr|Prof|St|vs|e\.g|i\.e)\.) (?=[^\p{Ll}])|(?<=[\p{L}\d]{3}[.?!])(?<!Mrs\.|Prof\.|etc\.) |(?<=[。？！])/u;
+const CLAUSE_BOUNDARY = /(?<=.{40},) (?=(?:and|but|so) (?:then |also )?(?:I|we|you|it|they|there|the)\b)/;
+const BOUNDED_PIECE = /.{1,400}(?: |$)|.{1,400}/gu;
+const INCOMPLETE_END =
+  /\b(?:an?|the|and|or|but|of|to|for|with|by|from|at|into|if|because|than|my|our|your|their|whether|very|is|are|I|we|they|(?:I|we|you|they|it|that|there)'\w+)[\s.,…-]*$/;
+const NEW_CLAUSE =
+  /^[, ]*(?:(?:so|but|okay|yeah|well|oh|no)\b|(?:and |or )?(?:then |also |now |maybe )?(?:I|we|you|it|they|he|she|there|this|that's|let's|if|what|how)\b|and (?:then|the|that|so)\b)/i;
+const DEPENDENT_START =
+  /^(?:(?:and|but|so),? )?(?:if|when|since|although|as|in order|once|because)\b[^,]*,?$/i;
+const TRAILING_PHRASE = /^(?:By|Before|Until|To|With|For|Of|Into|From|Than)(?: [\w']+){1,4}\.$/;
+
+export function hasIncompleteEnd(text: string): boolean {
+  return INCOMPLETE_END.test(text);
+}
+
+function splitPieces(text: string): string[] {
+  return text
+    .replace(/\s+/g, ' ')
+    .split(SENTENCE_BOUNDARY)
+    .flatMap((sentence) => (sentence.length > RUN_ON_LENGTH ? sentence.split(CLAUSE_BOUNDARY) : sentence))
+    .flatMap((clause) => clause.match(BOUNDED_PIECE) ?? []);
+}
+
+function isContinuation(previous: Utterance, next: Utterance, isPunctuated: boolean): boolean {
+  if (
+    next.startMs - previous.endMs > MAX_JOIN_GAP_MS ||
+    previous.spokenWordCount + next.spokenWordCount > MAX_JOINED_WORD_COUNT ||
+    previous.segmentIds.length >= MAX_JOINED_SEGMENT_COUNT
+  ) {
+    return false;
+  }
+  const isNewClause = NEW_CLAUSE.test(next.text);
+  // A recogniser often ends a segment with a full stop although the sentence continues.
+  if (/[.?!。？！]["”]?$/.test(previous.text)) {
+    if (isNewClause || !previous.text.endsWith('.')) return false;
+    return hasIncompleteEnd(previous.text) || TRAILING_PHRASE.test(next.text);
+  }
+  if (hasIncompleteEnd(previous.text))
+    return !isNewClause || /\b(?:if|because|is|whether),?$/.test(previous.text);
+  if (!isPunctuated) return false;
+  if (DEPENDENT_START.test(previous.text) || /\b(?:that|think)$/.test(previous.text)) return true;
+  return !isNewClause && (previous.spokenWordCount >= MIN_CLAUSE_WORD_COUNT || !/^\p{Lu}/u.test(next.text));
+}
+
+/** Splits and joins segments into sentences. Another speaker's interjection does not end a sentence. */
+export function buildUtterances(segments: TranscriptSegment[], isEnglish: boolean): Utterance[] {
+  const isPunctuated = segments.filter(({ text }) => /[.?!。]/.test(text)).length > segments.length / 10;
+  const utterances: Utterance[] = [];
+  const lastBySpeaker = new Map<string, Utterance>();
+  for (const { id, speaker, startMs, endMs, text } of sortByTime(segments)) {
+    splitPieces(text).forEach((piece, pieceIndex) => {
+      const utterance = {
+        text: isEnglish ? removeDisfluencies(piece) : piece.trim(),
+        speaker,
+        startMs,
+        endMs,
+        segmentIds: [id],
+        spokenWordCount: splitWords(piece).length,
+      };
+      if (!/[\p{L}\p{N}]/u.test(utterance.text)) return;
+      const previous = pieceIndex === 0 ? lastBySpeaker.get(speaker) : undefined;
+      if (previous && isContinuation(previous, utterance, isPunctuated)) {
+        const joinedText = `${previous.text.replace(/[.…]{1,3}$/, '')} ${lowerCaseFirst(utterance.text)}`;
+        previous.text = isEnglish ? removeDisfluencies(joinedText) : joinedText;
+        previous.endMs = endMs;
+        previous.segmentIds.push(id);
+        previous.spokenWordCount += utterance.spokenWordCount;
+      } else {
+        utterances.push(utterance);
+        lastBySpeaker.set(speaker, utterance);
+      }
+    });
+  }
+  return utterances;
+}

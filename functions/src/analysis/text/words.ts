@@ -1,0 +1,66 @@
+import { normalizeText } from '@cuemark/domain';
+import { stemmer } from 'stemmer';
+import { CONVERSATION_WORDS, FUNCTION_WORDS } from './lexicon';
+
+// Scripts without spaces are split into character pairs, which approximate their word length.
+const WORD = /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}]{1,2}|[\p{L}\p{M}\p{N}]+(?:'\p{L}+)?/gu;
+
+export function splitWords(text: string): string[] {
+  return normalizeText(text).replaceAll('’', "'").match(WORD) ?? [];
+}
+
+export function isContentWord(word: string): boolean {
+  if (word.endsWith("n't")) return false;
+  const baseWord = word.replace(/'.*/, '');
+  return !/^[a-z]?$/.test(baseWord) && !FUNCTION_WORDS.has(baseWord) && !CONVERSATION_WORDS.has(baseWord);
+}
+
+/** Stems of the content words in `text`. */
+export function extractStems(text: string): Set<string> {
+  return new Set(
+    splitWords(text)
+      .filter(isContentWord)
+      .map((word) => stemmer(word.replace(/'.*/, ''))),
+  );
+}
+
+export function countSharedStems(left: ReadonlySet<string>, right: ReadonlySet<string>): number {
+  let sharedCount = 0;
+  for (const stem of left) if (right.has(stem)) sharedCount++;
+  return sharedCount;
+}
+
+/** Cosine similarity of two stem sets, from 0 to 1. */
+export function getSimilarity(left: ReadonlySet<string>, right: ReadonlySet<string>): number {
+  return countSharedStems(left, right) / Math.sqrt(left.size * right.size || 1);
+}
+
+export function countOccurrences(keys: Iterable<string>): Map<string, number> {
+  const counts = new Map<string, number>();
+  for (const key of keys) counts.set(key, (counts.get(key) ?? 0) + 1);
+  return counts;
+}
+
+const DUPLICATE_STEM_SHARE = 0.85;
+
+/** Removes each item whose content words another item in its group has too; the fuller item remains. */
+export function removeDuplicates<Item extends { text: string }>(
+  items: Item[],
+  getGroup: (item: Item) => unknown = () => null,
+): Item[] {
+  const entries = items
+    .map((item) => ({ item, stems: extractStems(item.text) }))
+    .sort((left, right) => right.stems.size - left.stems.size);
+  const keptEntries: typeof entries = [];
+  for (const { item, stems } of entries) {
+    const isDuplicate = keptEntries.some(
+      (kept) =>
+        getGroup(kept.item) === getGroup(item) &&
+        (kept.item.text === item.text ||
+          countSharedStems(stems, kept.stems) >= Math.max(1, DUPLICATE_STEM_SHARE * stems.size)),
+    );
+    if (!isDuplicate) keptEntries.push({ item, stems });
+  }
+  const keptItems = new Set(keptEntries.map(({ item }) => item));
+  return items.filter((item) => keptItems.delete(item));
+}
