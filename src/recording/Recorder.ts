@@ -33,7 +33,9 @@ export class Recorder {
   constructor(private readonly dependencies: RecordingDependencies & { pausePlayback: () => void }) {}
 
   async refreshPermission(): Promise<void> {
-    this.store.setState({ permission: await this.dependencies.capture.getPermission() });
+    const permission = await this.dependencies.capture.getPermission();
+    // Android reports a first refusal as undetermined; the explanation must stay on screen.
+    if (permission !== 'undetermined') this.store.setState({ permission });
   }
 
   /** A refused permission is reported in `store`, not as a rejection. */

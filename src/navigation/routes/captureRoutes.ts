@@ -1,3 +1,5 @@
+import { DevicesScreen } from '../../screens/DevicesScreen';
+import { RecorderScreen } from '../../screens/RecorderScreen';
 import type { RouteTable } from './routeTable';
 
-export const captureRoutes = {} satisfies RouteTable;
+export const captureRoutes = { Recorder: RecorderScreen, Devices: DevicesScreen } satisfies RouteTable;

@@ -1,0 +1,1 @@
+export { BluetoothBanner } from './BluetoothBanner';

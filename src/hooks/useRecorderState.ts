@@ -1,0 +1,7 @@
+import type { RecorderState } from '../recording';
+import { useObservable } from './useObservable';
+import { useServices } from './useServices';
+
+export function useRecorderState<Selection>(select: (state: RecorderState) => Selection): Selection {
+  return useObservable(useServices().recorder.store, select);
+}

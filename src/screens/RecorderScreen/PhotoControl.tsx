@@ -1,0 +1,46 @@
+import type { Note } from '@cuemark/domain';
+import Camera from 'lucide-react-native/icons/camera';
+import Images from 'lucide-react-native/icons/images';
+import { useState } from 'react';
+import { ActionSheet, IconButton, useAsyncAction } from '../../components';
+import { useFilePicker } from '../../components/useFilePicker';
+import { useServices } from '../../hooks/useServices';
+import { addAttachments } from '../../importing';
+import type { PickedFile } from '../../types';
+import { formatOffset } from '../../utils/format';
+import { LabeledControl } from './LabeledControl';
+
+export function PhotoControl({ note }: { note: Note }) {
+  const services = useServices();
+  const { takePhoto, pickPhotos } = useFilePicker();
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const [atMs, setAtMs] = useState(0);
+  const [addPhotos] = useAsyncAction(async (pickFiles: () => Promise<PickedFile[]>) => {
+    const scope = { userId: note.ownerId, orgId: note.orgId };
+    await addAttachments(services, { noteId: note.id, scope, atMs }, await pickFiles());
+  });
+
+  function openSheet() {
+    setAtMs(services.recorder.store.getState().positionMs);
+    setIsSheetVisible(true);
+  }
+
+  return (
+    <LabeledControl caption="Photo">
+      <IconButton icon={Camera} label="Add photo" variant="tinted" size={44} onPress={openSheet} />
+      <ActionSheet
+        visible={isSheetVisible}
+        title={`Photo at ${formatOffset(atMs)}`}
+        onClose={() => setIsSheetVisible(false)}
+        actions={[
+          { label: 'Take photo', icon: Camera, onPress: () => addPhotos(takePhoto) },
+          {
+            label: 'Choose from library',
+            icon: Images,
+            onPress: () => addPhotos(() => pickPhotos({ allowsMultiple: true })),
+          },
+        ]}
+      />
+    </LabeledControl>
+  );
+}

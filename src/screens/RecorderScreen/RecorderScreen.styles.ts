@@ -1,0 +1,22 @@
+import { createStyles } from '../../theme';
+
+export const WAVEFORM_HEIGHT = 88;
+const RECORD_BUTTON_SIZE = 72;
+
+export const useStyles = createStyles((theme) => ({
+  meter: { gap: theme.spacing.lg, paddingVertical: theme.spacing.xxl },
+  waveform: { height: WAVEFORM_HEIGHT },
+  controls: { flexDirection: 'row', alignItems: 'flex-start' },
+  controlGroup: { flex: 1, flexDirection: 'row', justifyContent: 'space-evenly' },
+  control: { alignItems: 'center', flexShrink: 1, gap: theme.spacing.xs },
+  controlButton: { height: RECORD_BUTTON_SIZE, justifyContent: 'center' },
+  recordButton: {
+    width: RECORD_BUTTON_SIZE,
+    height: RECORD_BUTTON_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: theme.radii.capsule,
+    backgroundColor: theme.colors.recordingIndicator,
+    boxShadow: theme.shadows.player,
+  },
+}));

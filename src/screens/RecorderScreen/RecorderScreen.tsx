@@ -1,0 +1,110 @@
+import { type Scenario, SCENARIO_LABELS } from '@cuemark/domain';
+import CreditCard from 'lucide-react-native/icons/credit-card';
+import MicOff from 'lucide-react-native/icons/mic-off';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import Watch from 'lucide-react-native/icons/watch';
+import { useState } from 'react';
+import { DEVICE_KIND_LABELS, type DeviceKind } from '../../bluetooth';
+import {
+  ChipGroup,
+  EmptyState,
+  Header,
+  type Option,
+  Screen,
+  SectionHeading,
+  Stack,
+  useAsyncAction,
+} from '../../components';
+import { useRecorderState } from '../../hooks/useRecorderState';
+import { useRecord } from '../../hooks/useRecords';
+import { useServices } from '../../hooks/useServices';
+import type { ScreenProps } from '../../types';
+import { DeviceSource } from './DeviceSource';
+import { InputMeter } from './InputMeter';
+import { MarkerList } from './MarkerList';
+import { RecorderBanners } from './RecorderBanners';
+import { RecorderControls } from './RecorderControls';
+import { useMicrophonePermission } from './useMicrophonePermission';
+import { useOpenSavedNote } from './useOpenSavedNote';
+
+type Source = 'mic' | DeviceKind;
+
+const SOURCE_OPTIONS: Option<Source>[] = [
+  { value: 'mic', label: 'Phone', icon: Smartphone },
+  { value: 'card', label: DEVICE_KIND_LABELS.card, icon: CreditCard },
+  { value: 'watch', label: DEVICE_KIND_LABELS.watch, icon: Watch },
+];
+
+const SCENARIOS: Scenario[] = ['meeting', 'lecture', 'visit', 'memo'];
+const SCENARIO_OPTIONS = SCENARIOS.map((value) => ({ value, label: SCENARIO_LABELS[value] }));
+
+export function RecorderScreen({ navigation, route }: ScreenProps<'Recorder'>) {
+  const { recorder, database, dependencies } = useServices();
+  const requestedClientId = route.params?.clientId ?? null;
+  const note = useRecord(
+    'notes',
+    useRecorderState((state) => state.noteId),
+  );
+  const client = useRecord('clients', note ? note.clientId : requestedClientId);
+  const isPermissionDenied = useMicrophonePermission() === 'denied' && !note;
+  const [selectedSource, setSelectedSource] = useState<Source>('mic');
+  const [scenario, setScenario] = useState<Scenario>(requestedClientId ? 'visit' : 'meeting');
+  const source = note ? 'mic' : selectedSource;
+  const canRecord = source === 'mic' && !isPermissionDenied;
+  useOpenSavedNote(navigation);
+
+  const [startRecording] = useAsyncAction(() => recorder.start({ scenario, clientId: client?.id ?? null }));
+  const [openSettings] = useAsyncAction(() => dependencies.system.openSettings());
+  const [changeScenario] = useAsyncAction(async (value: Scenario) => {
+    setScenario(value);
+    if (note)
+      await database.write((transaction) => transaction.update('notes', note.id, { scenario: value }));
+  });
+
+  return (
+    <Screen
+      scroll
+      header={
+        <Header
+          title="Recorder"
+          caption={client ? `With ${client.name}` : 'Private · works offline'}
+          onBack={navigation.goBack}
+        />
+      }
+      footer={canRecord && <RecorderControls note={note} onStart={startRecording} />}
+    >
+      <RecorderBanners />
+      {!note && (
+        <Stack gap="xs">
+          <SectionHeading title="Source" />
+          <ChipGroup label="Source" options={SOURCE_OPTIONS} value={source} onChange={setSelectedSource} />
+        </Stack>
+      )}
+      {source !== 'mic' && <DeviceSource kind={source} />}
+      {source === 'mic' && isPermissionDenied && (
+        <EmptyState
+          icon={MicOff}
+          title="Microphone access is off"
+          message="Cuemark needs the microphone to record. Turn on access in Settings, then come back."
+          action={{ label: 'Open settings', onPress: openSettings }}
+          secondaryAction={{ label: 'Try again', onPress: startRecording }}
+        />
+      )}
+      {canRecord && (
+        <>
+          <Stack gap="xs">
+            <SectionHeading title="Scenario" />
+            <ChipGroup
+              label="Scenario"
+              options={SCENARIO_OPTIONS}
+              value={note?.scenario ?? scenario}
+              onChange={changeScenario}
+            />
+          </Stack>
+          <InputMeter />
+        </>
+      )}
+      {note && <MarkerList note={note} />}
+    </Screen>
+  );
+}
