@@ -1,4 +1,4 @@
-import type { CollectionName, CollectionRecord } from '@cuemark/domain';
+import type { CollectionName, CollectionRecord, SyncRecord } from '@cuemark/domain';
 import type { Unsubscribe } from '../types';
 
 /** In-memory records. Results are immutable and keep their identity until their content changes. */
@@ -26,6 +26,14 @@ export interface WriteTransaction {
   removeLocal<Row extends { id: string }>(table: LocalTableDefinition<Row>, id: string): void;
 }
 
+/** For the sync engine. Reads see the transaction's own changes. */
+export interface ReplicaTransaction extends WriteTransaction {
+  getRecord(name: CollectionName, id: string): SyncRecord | undefined;
+  getLocal<Row extends { id: string }>(table: LocalTableDefinition<Row>, id: string): Row | undefined;
+  /** Stores `record`, or removes `id` when it is null, without validation or a sync-queue entry. */
+  setRecord(name: CollectionName, id: string, record: SyncRecord | null): void;
+}
+
 export interface LocalDatabase {
   /** The signed-in user's id, or `LOCAL_OWNER_ID`. */
   readonly ownerId: string;
@@ -36,4 +44,9 @@ export interface LocalDatabase {
    * entries atomically. Resolves once they are on disk and visible in the tables; a rejection changes nothing.
    */
   write(mutate: (transaction: WriteTransaction) => void): Promise<void>;
+  /** Like `write`, with the operations that store the server's state. */
+  writeReplica(mutate: (transaction: ReplicaTransaction) => void): Promise<void>;
+  listLocalTables(): LocalTableDefinition<{ id: string }>[];
+  /** Waits for earlier writes. Later writes reject; the tables stay readable. */
+  close(): Promise<void>;
 }

@@ -41,6 +41,16 @@ export const COLLECTION_SCHEMAS = {
 export type CollectionName = keyof typeof COLLECTION_SCHEMAS;
 export type CollectionRecord<Name extends CollectionName> = z.infer<(typeof COLLECTION_SCHEMAS)[Name]>;
 
+export const COLLECTION_NAMES = Object.keys(COLLECTION_SCHEMAS) as CollectionName[];
+
+/** A record of any collection, as the code that handles all of them sees it. */
+export interface SyncRecord {
+  id: string;
+  orgId?: string | null;
+  updatedAt?: number;
+  [field: string]: unknown;
+}
+
 /** Collections whose documents carry a `noteId`, and are moved and purged with that note. */
 export const NOTE_CHILD_COLLECTIONS = [
   'attachments',

@@ -1,0 +1,75 @@
+import { z } from 'zod';
+import { clientSchema, followUpSchema } from '../clients';
+import { defineCallable, idSchema, MINUTE_MS, timestampSchema } from '../common';
+import { COLLECTION_NAMES } from './collections';
+
+export const MAX_CALLABLE_BATCH_SIZE = 100;
+
+const refusedResultSchema = z.object({
+  id: idSchema,
+  outcome: z.literal('refused'),
+  code: z.string(),
+  userMessage: z.string(),
+});
+export type RefusedResult = z.infer<typeof refusedResultSchema>;
+
+function defineSaveCallable<Schema extends z.ZodType>(name: string, recordSchema: Schema) {
+  return defineCallable({
+    name,
+    input: z.object({ orgId: idSchema, records: z.array(recordSchema).min(1).max(MAX_CALLABLE_BATCH_SIZE) }),
+    output: z.object({
+      results: z.array(
+        z.discriminatedUnion('outcome', [
+          z.object({ id: idSchema, outcome: z.literal('saved'), record: recordSchema }),
+          /** The client was stored in the pool, because its creator is at the claim limit. */
+          z.object({ id: idSchema, outcome: z.literal('pooled') }),
+          refusedResultSchema,
+        ]),
+      ),
+    }),
+  });
+}
+
+/** Idempotent: a client that already exists is returned unchanged. */
+export const createOrganizationClientsContract = defineSaveCallable(
+  'createOrganizationClients',
+  clientSchema,
+);
+
+/** Idempotent: creates each follow-up, or replaces the caller's own. */
+export const saveOrganizationFollowUpsContract = defineSaveCallable(
+  'saveOrganizationFollowUps',
+  followUpSchema,
+);
+
+export const removeRecordsContract = defineCallable({
+  name: 'removeRecords',
+  input: z.object({
+    collection: z.enum(COLLECTION_NAMES),
+    orgId: idSchema.nullable(),
+    /** `updatedAt` identifies the version that the user removed. */
+    records: z
+      .array(z.object({ id: idSchema, updatedAt: timestampSchema }))
+      .min(1)
+      .max(MAX_CALLABLE_BATCH_SIZE),
+  }),
+  output: z.object({
+    results: z.array(
+      z.discriminatedUnion('outcome', [
+        z.object({ id: idSchema, outcome: z.literal('removed') }),
+        /** The record has an edit that the caller had not seen, so it was kept. */
+        z.object({ id: idSchema, outcome: z.literal('edited') }),
+        refusedResultSchema,
+      ]),
+    ),
+  }),
+});
+export type RemoveRecordsInput = z.infer<typeof removeRecordsContract.input>;
+export type RemovalResult = z.infer<typeof removeRecordsContract.output>['results'][number];
+
+export const deleteAccountContract = defineCallable({
+  name: 'deleteAccount',
+  input: z.null(),
+  output: z.null(),
+  timeoutMs: 9 * MINUTE_MS,
+});

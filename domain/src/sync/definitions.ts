@@ -1,0 +1,95 @@
+import { CLIENT_SERVER_FIELDS } from '../clients';
+import { ATTACHMENT_SERVER_FIELDS, NOTE_SERVER_FIELDS } from '../notes';
+import { PROFILE_DEFAULTS } from '../profile';
+import type { CollectionName, CollectionRecord, SyncRecord } from './collections';
+import { createOrganizationClientsContract, saveOrganizationFollowUpsContract } from './contracts';
+
+/**
+ * How concurrent changes of one field combine. Without a strategy, the later push wins.
+ * `text` and `line` merge three-way and keep both sides of a conflict, `line` without adding a line break.
+ */
+export type MergeStrategy = 'text' | 'line' | 'map' | 'set' | 'byId';
+
+export type Writer = 'owner' | 'server';
+
+export interface CollectionDefinition<Row = SyncRecord> {
+  /** Who writes the collection in each kind of workspace. It does not exist in an omitted kind. */
+  writers: { private?: Writer; org?: Writer };
+  /** In an organisation, this callable replaces the owner's direct creation, and optionally updates. */
+  orgCallable?: {
+    contract: typeof createOrganizationClientsContract | typeof saveOrganizationFollowUpsContract;
+    handlesUpdates: boolean;
+  };
+  /** Server-owned fields with the values that a new record must have. */
+  serverFields?: Partial<Row>;
+  /** Values that the user did not choose. They yield when two devices create the same id. */
+  defaults?: Partial<Row>;
+  merge?: { [Field in keyof Row]?: MergeStrategy };
+  /** Fields that refer to a record without which this one has no meaning. */
+  parents?: { [Field in keyof Row]?: CollectionName };
+}
+
+const OWNER_WRITTEN = { private: 'owner', org: 'owner' } as const;
+
+const COLLECTION_DEFINITIONS: { [Name in CollectionName]: CollectionDefinition<CollectionRecord<Name>> } = {
+  profiles: { writers: { private: 'owner' }, defaults: PROFILE_DEFAULTS, merge: { businessCard: 'map' } },
+  notes: {
+    writers: OWNER_WRITTEN,
+    serverFields: NOTE_SERVER_FIELDS,
+    merge: { title: 'line', body: 'text', tags: 'set', markers: 'byId', speakerNames: 'map' },
+  },
+  attachments: {
+    writers: OWNER_WRITTEN,
+    serverFields: ATTACHMENT_SERVER_FIELDS,
+    parents: { noteId: 'notes', productId: 'products' },
+  },
+  todos: { writers: OWNER_WRITTEN, merge: { text: 'line' }, parents: { noteId: 'notes' } },
+  corrections: { writers: OWNER_WRITTEN, merge: { text: 'line' }, parents: { noteId: 'notes' } },
+  clients: {
+    writers: OWNER_WRITTEN,
+    orgCallable: { contract: createOrganizationClientsContract, handlesUpdates: false },
+    serverFields: CLIENT_SERVER_FIELDS,
+    merge: { needs: 'text', preferredAreas: 'set', customFields: 'map' },
+  },
+  followUps: {
+    writers: OWNER_WRITTEN,
+    orgCallable: { contract: saveOrganizationFollowUpsContract, handlesUpdates: true },
+    merge: { summary: 'text' },
+    parents: { clientId: 'clients' },
+  },
+  suggestionDecisions: { writers: { private: 'owner' } },
+  products: { writers: OWNER_WRITTEN, merge: { description: 'text', attributes: 'map' } },
+  fieldDefs: { writers: { private: 'owner', org: 'server' }, merge: { options: 'set' } },
+  skills: { writers: { private: 'owner' }, merge: { prompt: 'text' } },
+  jobs: { writers: { private: 'server' } },
+  entitlements: { writers: { private: 'server' } },
+  creditLedger: { writers: { private: 'server' } },
+  assistantMessages: { writers: { private: 'server' } },
+  organizationLinks: { writers: { private: 'server' } },
+  organizations: { writers: { org: 'server' } },
+  units: { writers: { org: 'server' } },
+  memberships: { writers: { org: 'server' } },
+};
+
+/** Fields that are fixed at creation. Only the server changes them, when it moves or hands over a record. */
+export const IDENTITY_FIELDS: readonly string[] = [
+  'id',
+  'ownerId',
+  'authorId',
+  'workspace',
+  'orgId',
+  'createdAt',
+];
+
+export function getCollectionDefinition(name: CollectionName): CollectionDefinition {
+  return COLLECTION_DEFINITIONS[name];
+}
+
+export function getWriter(name: CollectionName, orgId: string | null): Writer | undefined {
+  return COLLECTION_DEFINITIONS[name].writers[orgId === null ? 'private' : 'org'];
+}
+
+export function isEditableField(name: CollectionName, field: string): boolean {
+  const { serverFields = {}, parents = {} } = getCollectionDefinition(name);
+  return !IDENTITY_FIELDS.includes(field) && !(field in serverFields) && !(field in parents);
+}

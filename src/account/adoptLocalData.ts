@@ -1,0 +1,64 @@
+import { COLLECTION_NAMES, getWriter, LOCAL_OWNER_ID, mergeRecords, type SyncRecord } from '@cuemark/domain';
+import {
+  createAccountFileStore,
+  createQueueEntry,
+  DATABASE_DIRECTORY,
+  getAccountDirectory,
+  type LocalDatabase,
+  openLocalDatabase,
+  type ReplicaTransaction,
+  SYNC_QUEUE,
+} from '../storage';
+import type { Clock, FileStore } from '../types';
+
+const LOCAL_DIRECTORY = getAccountDirectory(LOCAL_OWNER_ID);
+/** Present from the moment the account holds everything until the local directory is gone. */
+const MARKER_NAME = 'adopted';
+/** The database is copied by record, and the cache is derived. */
+const SKIPPED_PATHS = [DATABASE_DIRECTORY, 'cache'].map((name) => `${LOCAL_DIRECTORY}/${name}`);
+
+async function moveDirectory(files: FileStore, source: string, destination: string): Promise<void> {
+  for (const { name, isDirectory } of await files.list(source)) {
+    const [sourcePath, destinationPath] = [`${source}/${name}`, `${destination}/${name}`];
+    if (SKIPPED_PATHS.includes(sourcePath)) continue;
+    if (isDirectory) await moveDirectory(files, sourcePath, destinationPath);
+    else if ((await files.getSize(destinationPath)) === null) await files.move(sourcePath, destinationPath);
+  }
+}
+
+function copyRows(source: LocalDatabase, transaction: ReplicaTransaction, ownerId: string): void {
+  for (const name of COLLECTION_NAMES.filter((candidate) => getWriter(candidate, null) === 'owner')) {
+    for (const localRecord of source.getTable(name).getAll()) {
+      const record: SyncRecord = {
+        ...localRecord,
+        ownerId,
+        ...('authorId' in localRecord && { authorId: ownerId }),
+      };
+      const existing = transaction.getRecord(name, record.id) ?? null;
+      const entry = createQueueEntry(name, existing ?? record, existing);
+      transaction.setRecord(name, record.id, existing ? mergeRecords(name, null, record, existing) : record);
+      if (!transaction.getLocal(SYNC_QUEUE, entry.id)) transaction.setLocal(SYNC_QUEUE, entry);
+    }
+  }
+  for (const table of source.listLocalTables()) {
+    for (const row of source.getLocalTable(table).getAll()) transaction.setLocal(table, row);
+  }
+}
+
+/**
+ * Moves local-only records, local tables and files into the account of `database`. Every step can be
+ * repeated, and each start as that account calls this before any service runs, so a crash only delays it.
+ */
+export async function adoptLocalData(files: FileStore, database: LocalDatabase, clock: Clock): Promise<void> {
+  const names = (await files.list(LOCAL_DIRECTORY)).map(({ name }) => name);
+  if (names.length === 0) return;
+  const localFiles = createAccountFileStore(files, LOCAL_OWNER_ID);
+  if (!names.includes(MARKER_NAME)) {
+    const source = await openLocalDatabase({ files: localFiles, ownerId: LOCAL_OWNER_ID, clock });
+    await moveDirectory(files, LOCAL_DIRECTORY, getAccountDirectory(database.ownerId));
+    await database.writeReplica((transaction) => copyRows(source, transaction, database.ownerId));
+    await localFiles.write(MARKER_NAME, '');
+  }
+  for (const name of names) if (name !== MARKER_NAME) await localFiles.remove(name);
+  await files.remove(LOCAL_DIRECTORY);
+}

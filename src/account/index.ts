@@ -1,0 +1,3 @@
+export * from './accountErrors';
+export * from './adoptLocalData';
+export * from './storedAccount';

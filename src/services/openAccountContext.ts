@@ -1,0 +1,54 @@
+import { LOCAL_OWNER_ID } from '@cuemark/domain';
+import { adoptLocalData } from '../account';
+import { createAccountFileStore, openLocalDatabase } from '../storage';
+import { logError } from '../utils/logError';
+import type { AccountContext } from './accountContext';
+
+export interface OpenAccountContext {
+  context: AccountContext;
+  /** Stops the account's services, then closes its database. */
+  close(): Promise<void>;
+}
+
+export async function openAccountContext({
+  dependencies,
+  preferences,
+  account,
+}: Pick<AccountContext, 'dependencies' | 'preferences' | 'account'>): Promise<OpenAccountContext> {
+  const { backend, clock } = dependencies;
+  const ownerId = account?.userId ?? LOCAL_OWNER_ID;
+  const files = createAccountFileStore(dependencies.files, ownerId);
+  const database = await openLocalDatabase({ files, ownerId, clock });
+  const disposers: (() => void | Promise<void>)[] = [];
+
+  async function close(): Promise<void> {
+    for (const dispose of disposers.splice(0).reverse()) {
+      try {
+        await dispose();
+      } catch (error) {
+        logError('Service disposal', error);
+      }
+    }
+    await database.close();
+  }
+
+  try {
+    if (account) await adoptLocalData(dependencies.files, database, clock);
+  } catch (error) {
+    await close();
+    throw error;
+  }
+
+  return {
+    context: {
+      dependencies,
+      preferences,
+      account,
+      server: account && backend ? backend.connect(account.userId) : null,
+      files,
+      database,
+      onDispose: (dispose) => disposers.push(dispose),
+    },
+    close,
+  };
+}

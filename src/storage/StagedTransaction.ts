@@ -1,0 +1,128 @@
+import {
+  COLLECTION_SCHEMAS,
+  type CollectionName,
+  createCommonError,
+  getWriter,
+  LOCAL_OWNER_ID,
+  type SyncRecord,
+} from '@cuemark/domain';
+import { dequal } from 'dequal';
+import { z } from 'zod';
+import { mapInSlices } from '../utils/mapInSlices';
+import type { RowChange, StoredRow } from './fileFormat';
+import type { LocalTableDefinition, ReplicaTransaction } from './localDatabase';
+import type { RowStore } from './RowStore';
+import { createQueueEntry, getQueueEntryId, SYNC_QUEUE } from './syncQueue';
+
+/** Keeps the names of local tables apart from those of collections. */
+export const LOCAL_TABLE_PREFIX = 'local-';
+
+interface PendingValidation {
+  name: CollectionName;
+  record: SyncRecord;
+  /** An update is judged by its own fields only, so that an oversized merge result can still be edited. */
+  fields?: readonly PropertyKey[];
+}
+
+function validateRecord({ name, record, fields }: PendingValidation): void {
+  const schema = COLLECTION_SCHEMAS[name];
+  const unknownField = (fields ?? Object.keys(record)).find((field) => !(field in schema.shape));
+  if (unknownField) throw createCommonError('invalid_input', `${name} has no field ${String(unknownField)}`);
+  const issues = (schema.safeParse(record).error?.issues ?? []).filter(
+    ({ path: [field] }) => !fields || field === undefined || fields.includes(field),
+  );
+  if (issues.length > 0) {
+    throw createCommonError('invalid_input', `${name}/${record.id}: ${z.prettifyError({ issues })}`);
+  }
+}
+
+/** Collects the changes of one write, with their sync-queue entries, without touching the tables. */
+export class StagedTransaction implements ReplicaTransaction {
+  private readonly changes = new Map<string, RowChange>();
+  private readonly pendingValidations: PendingValidation[] = [];
+
+  constructor(
+    private readonly store: RowStore,
+    private readonly ownerId: string,
+    private readonly now: number,
+  ) {}
+
+  create(name: CollectionName, record: SyncRecord): void {
+    if (this.getRecord(name, record.id)) {
+      throw createCommonError('invalid_input', `${name}/${record.id} already exists`);
+    }
+    this.enqueueChange(name, record, null);
+    this.pendingValidations.push({ name, record });
+    this.setRecord(name, record.id, record);
+  }
+
+  update(name: CollectionName, id: string, changes: object): void {
+    const current = this.getRecord(name, id);
+    if (!current) throw createCommonError('not_found', `${name}/${id} does not exist`);
+    const changedEntries = Object.entries(changes).filter(
+      ([field, value]) => value !== undefined && !dequal(value, current[field]),
+    );
+    if (changedEntries.length === 0) return;
+    // `updatedAt` also identifies a version, so it must advance when the clock does not.
+    const updatedAt = Math.max(this.now, (current.updatedAt ?? 0) + 1);
+    const record = { ...current, ...Object.fromEntries(changedEntries), id, updatedAt };
+    this.enqueueChange(name, current, current);
+    this.pendingValidations.push({ name, record, fields: changedEntries.map(([field]) => field) });
+    this.setRecord(name, id, record);
+  }
+
+  remove(name: CollectionName, id: string): void {
+    const current = this.getRecord(name, id);
+    if (!current) return;
+    this.enqueueChange(name, current, current);
+    this.setRecord(name, id, null);
+    const entry = this.getLocal(SYNC_QUEUE, getQueueEntryId(name, id));
+    if (entry && !entry.base && !entry.sent) this.removeLocal(SYNC_QUEUE, entry.id);
+  }
+
+  getRecord(name: CollectionName, id: string): SyncRecord | undefined {
+    return this.getRow(name, id) as SyncRecord | undefined;
+  }
+
+  setRecord(name: CollectionName, id: string, record: SyncRecord | null): void {
+    this.setRow(name, id, record);
+  }
+
+  getLocal<Row extends StoredRow>({ name }: LocalTableDefinition<Row>, id: string): Row | undefined {
+    return this.getRow(LOCAL_TABLE_PREFIX + name, id) as Row | undefined;
+  }
+
+  setLocal<Row extends StoredRow>({ name }: LocalTableDefinition<Row>, row: Row): void {
+    this.setRow(LOCAL_TABLE_PREFIX + name, row.id, row);
+  }
+
+  removeLocal<Row extends StoredRow>({ name }: LocalTableDefinition<Row>, id: string): void {
+    this.setRow(LOCAL_TABLE_PREFIX + name, id, null);
+  }
+
+  async getValidatedChanges(): Promise<RowChange[]> {
+    await mapInSlices(this.pendingValidations, validateRecord);
+    return [...this.changes.values()];
+  }
+
+  private enqueueChange(name: CollectionName, record: SyncRecord, base: SyncRecord | null): void {
+    if (getWriter(name, record.orgId ?? null) !== 'owner' || record.ownerId !== this.ownerId) {
+      throw createCommonError('permission_denied', `${name}/${record.id} is not writable by ${this.ownerId}`);
+    }
+    // Sign-in queues local-only records when it adopts them.
+    if (this.ownerId === LOCAL_OWNER_ID) return;
+    const entry = this.getLocal(SYNC_QUEUE, getQueueEntryId(name, record.id));
+    this.setLocal(SYNC_QUEUE, entry ? { ...entry, refusal: null } : createQueueEntry(name, record, base));
+  }
+
+  private getRow(tableName: string, id: string): StoredRow | undefined {
+    const change = this.changes.get(`${tableName}/${id}`);
+    return change ? (change[2] ?? undefined) : this.store.getTable(tableName).get(id);
+  }
+
+  private setRow(tableName: string, id: string, row: StoredRow | null): void {
+    const key = `${tableName}/${id}`;
+    if (dequal(this.store.getTable(tableName).get(id) ?? null, row)) this.changes.delete(key);
+    else this.changes.set(key, [tableName, id, row]);
+  }
+}

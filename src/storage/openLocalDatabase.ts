@@ -1,0 +1,49 @@
+import { AppError } from '@cuemark/domain';
+import type { Clock, FileStore } from '../types';
+import type { LocalDatabase, ReplicaTransaction, Table } from './localDatabase';
+import { RowStore } from './RowStore';
+import { LOCAL_TABLE_PREFIX, StagedTransaction } from './StagedTransaction';
+import { createStorageError } from './storageErrors';
+
+export interface LocalDatabaseOptions {
+  /** Rooted at the account's directory. */
+  files: FileStore;
+  ownerId: string;
+  clock: Pick<Clock, 'now'>;
+}
+
+/** Opening never changes a file. Rejects with `database_unreadable` or `database_too_new`. */
+export async function openLocalDatabase({
+  files,
+  ownerId,
+  clock,
+}: LocalDatabaseOptions): Promise<LocalDatabase> {
+  const store = await RowStore.open(files).catch((cause: unknown) => {
+    if (cause instanceof AppError) throw cause;
+    throw createStorageError('database_unreadable', `Reading the database of ${ownerId} failed`, { cause });
+  });
+
+  // Rows were validated when they were written, so loading trusts their type.
+  const getTable = <Row>(name: string) => store.getTable(name) as unknown as Table<Row>;
+
+  const write = (mutate: (transaction: ReplicaTransaction) => void) =>
+    store.commit(() => {
+      const transaction = new StagedTransaction(store, ownerId, clock.now());
+      mutate(transaction);
+      return transaction.getValidatedChanges();
+    });
+
+  return {
+    ownerId,
+    getTable,
+    getLocalTable: ({ name }) => getTable(LOCAL_TABLE_PREFIX + name),
+    write,
+    writeReplica: write,
+    listLocalTables: () =>
+      store
+        .getTableNames()
+        .filter((name) => name.startsWith(LOCAL_TABLE_PREFIX))
+        .map((name) => ({ name: name.slice(LOCAL_TABLE_PREFIX.length) })),
+    close: () => store.close(),
+  };
+}
