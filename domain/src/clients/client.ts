@@ -8,7 +8,7 @@ import {
   timestampSchema,
   workspaceRecordSchema,
 } from '../common';
-import { fieldValuesSchema, templateIdSchema } from '../fields';
+import { fieldValuesSchema, formatMoney, templateIdSchema } from '../fields';
 
 export const MAX_NEEDS_LENGTH = 10_000;
 export const MAX_PREFERRED_AREA_COUNT = 50;
@@ -58,3 +58,21 @@ export const CLIENT_SERVER_FIELDS = {
   riskScore: 0,
   priority: 'low',
 } satisfies Partial<Client>;
+
+export const CLIENT_STATUS_LABELS: Record<ClientStatus, string> = {
+  lead: 'Lead',
+  active: 'Active',
+  won: 'Won',
+  lost: 'Lost',
+};
+
+export type Budget = Pick<Client, 'budgetMin' | 'budgetMax'>;
+
+/** Null when neither bound is set. */
+export function formatBudget({ budgetMin, budgetMax }: Budget, currency: string): string | null {
+  const minimum = budgetMin && formatMoney(budgetMin, currency);
+  const maximum = budgetMax && formatMoney(budgetMax, currency);
+  if (minimum && maximum) return minimum === maximum ? maximum : `${minimum} – ${maximum}`;
+  if (maximum) return `Up to ${maximum}`;
+  return minimum && `From ${minimum}`;
+}

@@ -15,3 +15,15 @@ export const followUpSchema = workspaceRecordSchema.extend({
   nextAt: calendarDateSchema.nullable(),
 });
 export type FollowUp = z.infer<typeof followUpSchema>;
+
+export const FOLLOW_UP_KIND_LABELS: Record<FollowUp['kind'], string> = {
+  call: 'Call',
+  visit: 'Visit',
+  message: 'Message',
+  other: 'Other',
+};
+
+export const FOLLOW_UP_OUTCOME_LABELS: Record<FollowUp['outcome'], string> = {
+  replied: 'Replied',
+  no_reply: 'No reply',
+};

@@ -1,3 +1,7 @@
 export * from './client';
+export * from './clientForm';
 export * from './followUp';
+export * from './followUpActivity';
+export * from './followUpForm';
+export * from './risk';
 export * from './suggestionDecision';

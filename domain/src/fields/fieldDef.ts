@@ -28,3 +28,21 @@ export type FieldValue = z.infer<typeof fieldValueSchema>;
 
 export const fieldValuesSchema = z.record(idSchema, fieldValueSchema);
 export type FieldValues = z.infer<typeof fieldValuesSchema>;
+
+export type FieldScope = FieldDef['scope'];
+export type FieldType = FieldDef['type'];
+
+/** What a form needs of a field, whether it belongs to a template or is a stored `FieldDef`. */
+export type FieldSpec = Pick<FieldDef, 'key' | 'label' | 'type' | 'options' | 'required'>;
+
+export const FIELD_TYPE_LABELS: Record<FieldType, string> = {
+  text: 'Text',
+  number: 'Number',
+  date: 'Date',
+  select: 'Select',
+  multiselect: 'Multi-select',
+};
+
+export function hasFieldOptions(type: FieldType): boolean {
+  return type === 'select' || type === 'multiselect';
+}

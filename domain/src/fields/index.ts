@@ -1,1 +1,7 @@
 export * from './fieldDef';
+export * from './fieldForm';
+export * from './money';
+export * from './starterSkills';
+export * from './templates';
+export * from './typedDate';
+export * from './typedDecimal';

@@ -15,3 +15,9 @@ export const productSchema = workspaceRecordSchema.extend({
   templateId: templateIdSchema,
 });
 export type Product = z.infer<typeof productSchema>;
+
+export const AVAILABILITY_LABELS: Record<Product['availability'], string> = {
+  available: 'Available',
+  sold: 'Sold',
+  withdrawn: 'Withdrawn',
+};

@@ -1,0 +1,65 @@
+import { z } from 'zod';
+import { createWorkspaceRecord, type Scope } from '../common';
+import {
+  createFieldInputsSchema,
+  createMoneyInputSchema,
+  createTextInputSchema,
+  type FieldSpec,
+  formatDecimalInput,
+  getFieldInputs,
+  mergeFieldValues,
+  nameInputSchema,
+  optionalTextInputSchema,
+  type TemplateId,
+} from '../fields';
+import { MAX_DESCRIPTION_LENGTH, type Product, productSchema } from './product';
+
+export const PRODUCT_FIELD_LABELS = {
+  name: 'Name',
+  category: 'Category',
+  area: 'Area',
+  price: 'Price',
+  availability: 'Availability',
+  description: 'Description',
+} satisfies Partial<Record<keyof Product, string>>;
+
+/** The rules for a typed or imported product. */
+export function createProductFormSchema(fields: readonly FieldSpec[], currency: string) {
+  return z.object({
+    name: nameInputSchema,
+    category: createTextInputSchema(),
+    area: optionalTextInputSchema,
+    price: createMoneyInputSchema(currency),
+    availability: productSchema.shape.availability,
+    description: createTextInputSchema(MAX_DESCRIPTION_LENGTH),
+    attributes: createFieldInputsSchema(fields),
+  });
+}
+export type ProductFormInput = z.input<ReturnType<typeof createProductFormSchema>>;
+export type ProductFormValues = z.output<ReturnType<typeof createProductFormSchema>>;
+
+export function getProductFormInput(fields: readonly FieldSpec[], product?: Product): ProductFormInput {
+  return {
+    name: product?.name ?? '',
+    category: product?.category ?? '',
+    area: product?.area ?? '',
+    price: formatDecimalInput(product?.price ?? ''),
+    availability: product?.availability ?? 'available',
+    description: product?.description ?? '',
+    attributes: getFieldInputs(fields, product?.attributes),
+  };
+}
+
+export function createProduct(
+  id: string,
+  workspace: Scope & { templateId: TemplateId },
+  values: ProductFormValues,
+  now: number,
+): Product {
+  return {
+    ...createWorkspaceRecord(id, workspace, now),
+    ...values,
+    attributes: mergeFieldValues({}, values.attributes),
+    templateId: workspace.templateId,
+  };
+}
