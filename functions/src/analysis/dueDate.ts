@@ -1,5 +1,5 @@
 import { toCalendarDate, type CalendarDate } from '@cuemark/domain';
-import { casual } from 'chrono-node/en';
+import { casual } from 'chrono-node';
 import { addMonths } from 'date-fns/addMonths';
 import { addWeeks } from 'date-fns/addWeeks';
 import { endOfMonth } from 'date-fns/endOfMonth';

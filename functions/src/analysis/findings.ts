@@ -8,6 +8,7 @@ export interface Viewpoint extends AiItem {
 }
 
 export interface ChapterFinding extends Chapter {
+  /** The most important first. */
   keyPoints: AiItem[];
 }
 
@@ -30,6 +31,10 @@ export const MAX_LIST_LENGTH = 100;
 
 export function toItem({ text, startMs, segmentIds }: AiItem): AiItem {
   return { text, startMs, segmentIds };
+}
+
+export function mergeSegmentIds(...items: AiItem[]): string[] {
+  return [...new Set(items.flatMap(({ segmentIds }) => segmentIds))];
 }
 
 export function sortByTime<Item extends { startMs: number }>(items: readonly Item[]): Item[] {

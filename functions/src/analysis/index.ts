@@ -9,8 +9,9 @@ export interface AnalyzerConfiguration {
 }
 
 // Imported on first use: the tagger and the date parser would add to every function's cold start.
-async function loadAnalyzer(_configuration: AnalyzerConfiguration): Promise<Analyzer> {
-  return (await import('./extractive/extractiveAnalyzer')).extractiveAnalyzer;
+async function loadAnalyzer({ languageModel }: AnalyzerConfiguration): Promise<Analyzer> {
+  if (!languageModel) return (await import('./extractive/extractiveAnalyzer')).extractiveAnalyzer;
+  return (await import('./generative/languageModelAnalyzer')).createLanguageModelAnalyzer(languageModel);
 }
 
 export function createAnalyzer(configuration: AnalyzerConfiguration): Analyzer {

@@ -24,7 +24,7 @@ const MAX_SUBJECT_WORD_COUNT = 7;
 export function findAnnouncedSubject({ spokenText }: Sentence): string | null {
   const subject = ANNOUNCEMENT.exec(spokenText)?.[1]
     ?.split(SUBJECT_END)[0]
-    ?.replace(/^(?:the|our|an?|some|your|my) /i, '');
+    ?.replace(/^(?:the|our|your|my) /i, 'the ');
   if (
     !subject ||
     /\b(?:I|we|you|it|this|that|them|these|those)\b/i.test(subject) ||

@@ -5,7 +5,7 @@ import { findAnnouncedSubject } from './announcements';
 import { DEFERRAL } from './cues';
 import { extractBoundaryFeatures, predictProbability } from './features';
 import { isQuotable, selectSentences, type RankedSentence } from './salience';
-import { countStems, findSubjects } from './titles';
+import { countStems, findSubjects, getSubjectKey } from './titles';
 import weights from './weights.json';
 
 export interface ExtractedChapter extends ChapterFinding {
@@ -60,7 +60,11 @@ function splitPassages(sentences: RankedSentence[]): RankedSentence[][] {
   return boundaries.slice(1).map((endIndex, index) => sentences.slice(boundaries[index], endIndex));
 }
 
-export function extractChapters(sentences: RankedSentence[]): ExtractedChapter[] {
+/** `outcomeSentences` (decisions and to-dos) are listed separately, so they are not key points. */
+export function extractChapters(
+  sentences: RankedSentence[],
+  outcomeSentences?: ReadonlySet<RankedSentence>,
+): ExtractedChapter[] {
   const totalCounts = countStems(sentences);
   const excludedSubjects = new Set<string>();
   return splitPassages(sentences).flatMap((passage, index, passages) => {
@@ -77,7 +81,7 @@ export function extractChapters(sentences: RankedSentence[]): ExtractedChapter[]
       openingLength: index === 0 ? 6 : 3,
       excludedSubjects,
     });
-    for (const subject of subjects) excludedSubjects.add(subject.toLowerCase());
+    for (const subject of subjects) excludedSubjects.add(getSubjectKey(subject));
     return {
       ...toItem(first),
       text: formatTitle(formatList(subjects) || summary),
@@ -86,7 +90,12 @@ export function extractChapters(sentences: RankedSentence[]): ExtractedChapter[]
         passage.reduce((maximum, { endMs }) => Math.max(maximum, endMs), 0),
       summary,
       subjects,
-      keyPoints: selectSentences(candidates, KEY_POINT_COUNT).map(toItem),
+      keyPoints: selectSentences(
+        candidates.filter((sentence) => !outcomeSentences?.has(sentence)),
+        KEY_POINT_COUNT,
+      )
+        .sort((left, right) => right.salience - left.salience)
+        .map(toItem),
     };
   });
 }

@@ -11,7 +11,6 @@ import { capitalizeFirst } from '../text/formatting';
 import { findAnnouncedSubject } from './announcements';
 import { AGREEMENT, CONCERN, DEFERRAL, NEED, OPINION } from './cues';
 import { extractOutcomes } from './outcomes';
-import { findWithdrawnSentences } from './replies';
 import { isQuotable, selectSentences, type RankedSentence } from './salience';
 import { DEFINITION, EXAMPLE } from './summary';
 
@@ -30,8 +29,7 @@ const CUE_STYLES: [RegExp, PanelStyle][] = [
 /** Selects an opening, a concern, decisions and a next step, then adds key statements from each part. */
 export function extractComicPanels(sentences: RankedSentence[], input: AnalysisInput): ComicPanel[] {
   const { decisions, todos } = extractOutcomes(sentences, input);
-  const withdrawnSentences = findWithdrawnSentences(sentences);
-  const validSentences = sentences.filter((sentence) => !withdrawnSentences.has(sentence));
+  const validSentences = sentences.filter((sentence) => !sentence.isWithdrawn);
   const statements = validSentences.filter(isQuotable);
   const openings = sentences.slice(0, 6).filter(findAnnouncedSubject).slice(0, 1);
   const decisionSentences = decisions.map(({ sentence }) => sentence);

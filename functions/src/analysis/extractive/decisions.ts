@@ -6,7 +6,7 @@ import { extractStems, removeDuplicates } from '../text/words';
 import { isTransition } from './announcements';
 import { CONDITION, DEFERRAL, HEDGE, NEGATION } from './cues';
 import { extractStatementFeatures, predictProbability } from './features';
-import { findWithdrawnSentences, getReplies, isAgreement, isRejected } from './replies';
+import { getReplies, isAgreement, isRejected } from './replies';
 import { selectSentences, type RankedSentence } from './salience';
 import weights from './weights.json';
 
@@ -16,6 +16,8 @@ export interface ExtractedDecision extends DecisionItem {
 
 const MIN_PROBABILITY = 0.25;
 const MIN_IMPLICIT_CLARITY = 0.35;
+const MIN_STEM_COUNT = 2;
+const MIN_EXPLICIT_CLARITY = 0.2;
 const ADVERBS = String.raw`(?:(?:have|has|had|all|both|also|already|just|now|\w+ly) )*`;
 const DECLARATION = new RegExp(
   [
@@ -35,7 +37,10 @@ const PROCEDURE =
 const CONFIRMATION_PREFIX =
   /^(?:(?:agreed|(?:that's|it's) (?:settled|decided|agreed)(?: then)?|scratch that|on second thoughts?)[,:] )+/i;
 const COMMITMENT =
-  /\b(?:will|going (?:to|for|with)|should|must|(?:has|have|got|needs?) to|let's|we(?:'d)? (?:\w+ )?(?:want|need|like|use|go|keep|make|take|have|do))\b|'ll\b/i;
+  /\b(?:will|going (?:to|for|with)|should|must|(?:has|have|got|needs?) to|let's|we(?:'d)? (?:also |just |only |\w+ly )?(?:want|need|like|use|go|keep|make|take))\b|'ll\b/i;
+const TENTATIVE = /\b(?:if|either|could|decide|discuss|think about|what|how)\b/i;
+const ABOUT_THE_CONVERSATION =
+  /\b(?:meeting|minutes|presentations?|agenda|I(?:'ll| will|'m| am| have to)|you(?:'ll| will|'re| are))\b/i;
 
 function isDeclared({ text, isQuestion }: RankedSentence): boolean {
   const match = DECLARATION.exec(text);
@@ -53,14 +58,14 @@ export function isDecisionCandidate(sentence: RankedSentence): boolean {
     !isQuestion &&
     salience > 0 &&
     clarity >= MIN_IMPLICIT_CLARITY &&
-    stems.size >= 2 &&
+    stems.size >= MIN_STEM_COUNT &&
     COMMITMENT.test(text) &&
-    ![NEGATION, HEDGE, /\b(?:if|either|decide|discuss)\b/i].some((cue) => cue.test(text))
+    ![NEGATION, HEDGE, TENTATIVE, ABOUT_THE_CONVERSATION].some((cue) => cue.test(text))
   );
 }
 
 function describeExplicitDecision(sentences: RankedSentence[], sentence: RankedSentence): string | null {
-  if (sentence.clarity === 0 || DEFERRAL.test(sentence.text)) return null;
+  if (sentence.clarity < MIN_EXPLICIT_CLARITY || DEFERRAL.test(sentence.text)) return null;
   const text = formatSentence(sentence.text.replace(CONFIRMATION_PREFIX, ''));
   if (isDeclared(sentence)) return extractStems(text.replace(DECLARATION, '')).size > 0 ? text : null;
 
@@ -80,9 +85,8 @@ export function extractDecisions(
   sentences: RankedSentence[],
   { isDiscussion, todoSentences }: { isDiscussion: boolean; todoSentences: ReadonlySet<RankedSentence> },
 ): ExtractedDecision[] {
-  const withdrawnSentences = findWithdrawnSentences(sentences);
   const eligibleSentences = sentences.filter(
-    (sentence) => !withdrawnSentences.has(sentence) && (!todoSentences.has(sentence) || isDeclared(sentence)),
+    (sentence) => !sentence.isWithdrawn && (!todoSentences.has(sentence) || isDeclared(sentence)),
   );
   const probableSentences = eligibleSentences.filter(
     (sentence) =>

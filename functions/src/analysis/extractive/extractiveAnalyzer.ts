@@ -14,11 +14,11 @@ import { extractViewpoints } from './viewpoints';
 function extractFindings(input: AnalysisInput): Findings {
   const sentences = rankSentences(input);
   const subject = findRecordingSubject(sentences);
-  const chapters = extractChapters(sentences);
-  const { decisions, todos } = extractOutcomes(sentences, input);
+  const { decisions, todos, todoSentences } = extractOutcomes(sentences, input);
   const reportedSentences = [decisions, todos].flatMap((items) =>
     items.slice(0, MAX_LIST_LENGTH).map(({ sentence }) => sentence),
   );
+  const chapters = extractChapters(sentences, new Set(reportedSentences));
   return {
     analyzer: 'extractive',
     title: subject && formatTitle(subject),
@@ -31,7 +31,7 @@ function extractFindings(input: AnalysisInput): Findings {
     decisions,
     todos,
     openIssues: extractOpenIssues(sentences),
-    viewpoints: extractViewpoints(sentences),
+    viewpoints: extractViewpoints(sentences, todoSentences),
   };
 }
 

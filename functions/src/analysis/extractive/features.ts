@@ -1,7 +1,7 @@
 import { MINUTE_MS, SECOND_MS } from '@cuemark/domain';
 import { getNeighbors } from '../text/sentences';
 import { hasTag, type Token } from '../text/tokens';
-import { countOccurrences, isContentWord, splitWords } from '../text/words';
+import { countOccurrences, countSharedStems, isContentWord, splitWords } from '../text/words';
 import { isTransition } from './announcements';
 import { AGREEMENT, HEDGE, MONEY, NEGATION, OBJECTION } from './cues';
 import type { RankedSentence } from './salience';
@@ -57,12 +57,23 @@ export function extractStatementFeatures(sentences: RankedSentence[], sentence: 
   const getContextShare = (pattern: RegExp, radius: number) =>
     getNeighbors(sentences, sentence, -radius, radius).filter(({ spokenText }) => pattern.test(spokenText))
       .length / radius;
+  const countMentions = (startOffset: number, endOffset: number) =>
+    Math.log(
+      1 +
+        getNeighbors(sentences, sentence, startOffset, endOffset).filter(
+          (other) => other.speaker !== speaker && countSharedStems(stems, other.stems) > 0,
+        ).length,
+    );
   const features: Features = new Map([
     [`position:${Math.floor((10 * index) / sentences.length)}`, 1],
     ['closing', Math.exp(-remainingMs / (3 * MINUTE_MS))],
     ['centrality', 2 * sentence.centrality],
     ['contextCentrality', context.reduce((sum, { centrality }) => sum + centrality, 0) / 3],
     ['clarity', sentence.clarity],
+    ['phraseCount', Math.log(1 + sentence.phrases.length)],
+    ['mentionsBefore', countMentions(-40, -1)],
+    ['mentionsAfter', countMentions(1, 15)],
+    ['mentionsLater', countMentions(16, 60)],
     ['stemCount', Math.log(1 + stems.size)],
     ['localTalkShare', getTalkShare(speaker, getNeighbors(sentences, sentence, -15, 15))],
     ['chairTalkShare', getTalkShare(speaker, [...sentences.slice(0, 30), ...sentences.slice(-30)])],

@@ -10,5 +10,5 @@ export function extractOutcomes(sentences: RankedSentence[], input: AnalysisInpu
     input.scenario !== 'lecture' && new Set(sentences.map(({ speaker }) => speaker)).size > 1;
   const todos = extractTodos(sentences, input, isDiscussion);
   const todoSentences = new Set(todos.map(({ sentence }) => sentence));
-  return { todos, decisions: extractDecisions(sentences, { isDiscussion, todoSentences }) };
+  return { todos, todoSentences, decisions: extractDecisions(sentences, { isDiscussion, todoSentences }) };
 }

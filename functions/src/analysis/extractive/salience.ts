@@ -1,16 +1,19 @@
 import { SECOND_MS } from '@cuemark/domain';
 import type { AnalysisInput } from '../analyzer';
-import { isSmallTalk } from '../text/clarity';
+import { isSmallTalk, startsWithPronoun } from '../text/clarity';
 import { buildSentences, type Sentence } from '../text/sentences';
 import { hasTag } from '../text/tokens';
 import { countOccurrences, countSharedStems, extractStems, getSimilarity } from '../text/words';
 import { isTransition } from './announcements';
+import { HEDGE } from './cues';
+import { findWithdrawnSentences } from './replies';
 
 export interface RankedSentence extends Sentence {
   /** How much of the recording's recurring vocabulary the sentence contains, from 0 to 1. */
   centrality: number;
   /** Value as a quotation: centrality, clarity and emphasis combined. */
   salience: number;
+  isWithdrawn: boolean;
   /** Texts of the user's markers that point at this sentence. */
   markerTexts: string[];
 }
@@ -50,18 +53,22 @@ export function rankSentences({
       Math.sqrt(stems.size + 3),
   );
   const maxWeight = weights.reduce((maximum, weight) => Math.max(maximum, weight), Number.EPSILON);
+  const withdrawnSentences = findWithdrawnSentences(sentences);
   const rankedSentences = sentences.map((sentence): RankedSentence => {
     const { text, tokens, clarity, index } = sentence;
     const centrality = (weights[index] ?? 0) / maxWeight;
     const hasFigure = tokens.some(
       (token) => hasTag(token, 'Cardinal', 'Money', 'Month') && token.word !== 'one',
     );
-    const emphasis = 1 + (EMPHASIS.test(text) ? 0.3 : 0) + (hasFigure ? 0.3 : 0);
-    const relevance = isSmallTalk(text) || isTransition(sentence) ? 0 : 1;
+    const emphasis =
+      1 + (EMPHASIS.test(text) ? 0.3 : 0) + (hasFigure ? 0.3 : 0) - (HEDGE.test(text) ? 0.4 : 0);
+    const isWithdrawn = withdrawnSentences.has(sentence);
+    const relevance = isWithdrawn || isSmallTalk(text) || isTransition(sentence) ? 0 : 1;
     return {
       ...sentence,
       centrality,
       salience: centrality * clarity * emphasis * relevance,
+      isWithdrawn,
       markerTexts: [],
     };
   });
@@ -71,8 +78,13 @@ export function rankSentences({
   return rankedSentences;
 }
 
-export function isQuotable({ clarity, isQuestion, salience, stems }: RankedSentence): boolean {
+export function isStatement({ clarity, isQuestion, salience, stems }: RankedSentence): boolean {
   return clarity >= MIN_CLARITY && !isQuestion && salience > 0 && stems.size >= 2;
+}
+
+/** Whether `sentence` is understandable without the sentences around it. */
+export function isQuotable(sentence: RankedSentence): boolean {
+  return isStatement(sentence) && !startsWithPronoun(sentence.text);
 }
 
 /** The `count` highest-scoring candidates that do not resemble each other, in spoken order. */

@@ -1,16 +1,17 @@
 import type { AiItem, AiSection, Scenario } from '@cuemark/domain';
-import { sampleEvenly, toItem } from '../findings';
+import { mergeSegmentIds, sampleEvenly, toItem } from '../findings';
 import {
   KEY_POINTS_HEADING,
   MARKERS_HEADING,
   SECTION_HEADINGS,
   type SectionHeading,
 } from '../summarySections';
+import { startsWithPronoun } from '../text/clarity';
 import { capitalizeFirst, formatList, removeEndPunctuation } from '../text/formatting';
 import { countSharedStems, extractStems, getSimilarity } from '../text/words';
 import type { ExtractedChapter } from './chapters';
 import { CONCERN, DEFERRAL, MONEY, NEED, TIMING } from './cues';
-import { isQuotable, MIN_CLARITY, selectSentences, type RankedSentence } from './salience';
+import { isQuotable, isStatement, MIN_CLARITY, selectSentences, type RankedSentence } from './salience';
 
 export const DEFINITION =
   /\b(?:(?:is|are) (?:called|known as|defined as)|refers? to|we call|stands for|(?:states|says) that|definition)\b|^(?!(?:this|that|it|there|here|which|what|I|we|you|they|he|she|today)\b)(?:[\w'-]+ ){1,4}(?:(?:is|are) (?:simply |just )?(?:an?|the|when|what|how)|means|measures|describes|(?:happens|occurs) when)\b/i;
@@ -35,6 +36,7 @@ const SCENARIO_NOUNS: Record<Scenario, string> = {
   imported: 'A recording about',
 };
 const MAX_OVERVIEW_TOPIC_COUNT = 5;
+const MAX_ELABORATED_LENGTH = 220;
 
 export function writeOverview(
   scenario: Scenario,
@@ -89,6 +91,17 @@ function selectKeyPoints(
   );
 }
 
+/** A sentence that starts with "It" or "That" cannot stand alone, but completes the one before it. */
+function appendElaboration(sentences: RankedSentence[], sentence: RankedSentence): AiItem {
+  const next = sentences[sentence.index + 1];
+  if (next?.speaker !== sentence.speaker || !startsWithPronoun(next.text) || !isStatement(next))
+    return toItem(sentence);
+  const text = `${sentence.text} ${next.text}`;
+  return text.length > MAX_ELABORATED_LENGTH
+    ? toItem(sentence)
+    : { text, startMs: sentence.startMs, segmentIds: mergeSegmentIds(sentence, next) };
+}
+
 /** `reportedSentences` are those that other parts of the summary already state. */
 export function extractSections(
   sentences: RankedSentence[],
@@ -115,7 +128,10 @@ export function extractSections(
     candidates = candidates.filter(({ text }) => !selection.some((selected) => selected.text === text));
   }
   selections.set(KEY_POINTS_HEADING, selectKeyPoints(candidates, chapters, itemCount));
-  return headings.map((heading) => ({ heading, items: (selections.get(heading) ?? []).map(toItem) }));
+  return headings.map((heading) => ({
+    heading,
+    items: (selections.get(heading) ?? []).map((sentence) => appendElaboration(sentences, sentence)),
+  }));
 }
 
 export function extractOpenIssues(sentences: RankedSentence[]): AiItem[] {

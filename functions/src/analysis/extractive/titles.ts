@@ -21,11 +21,11 @@ function rankPhrases(sentences: Sentence[], totalCounts: Map<string, number>) {
     return Math.log(1 + count) * Math.sqrt(count / (totalCounts.get(stem) ?? 1));
   };
   return phrases
-    .map(({ text, stems }) => {
+    .map(({ text, stems, hasDeterminer }) => {
       const meanStemScore = stems.reduce((sum, stem) => sum + scoreStem(stem), 0) / stems.length;
       const lengthWeight = stems.length > 1 ? 2 : 1;
       return {
-        text,
+        text: hasDeterminer && !/[^s]s$/.test(text) ? `the ${text}` : text,
         stems,
         score: Math.log(1 + (phraseCounts.get(stems.join(' ')) ?? 0)) * meanStemScore * lengthWeight,
       };
@@ -33,12 +33,16 @@ function rankPhrases(sentences: Sentence[], totalCounts: Map<string, number>) {
     .sort((left, right) => right.score - left.score);
 }
 
+export function getSubjectKey(subject: string): string {
+  return [...extractStems(subject)].join(' ');
+}
+
 interface SubjectOptions {
   /** Stem counts of the whole transcript. */
   totalCounts: Map<string, number>;
   /** Number of leading sentences in which an announcement names the whole passage. */
   openingLength: number;
-  /** Lower-case subjects that earlier passages already have. */
+  /** `getSubjectKey` of the subjects that earlier passages already have. */
   excludedSubjects?: ReadonlySet<string>;
 }
 
@@ -47,13 +51,13 @@ export function findSubjects(
   sentences: Sentence[],
   { totalCounts, openingLength, excludedSubjects }: SubjectOptions,
 ): string[] {
-  const isAvailable = (subject: string) => !excludedSubjects?.has(subject.toLowerCase());
+  const isAvailable = (subject: string) => !excludedSubjects?.has(getSubjectKey(subject));
   const stemCounts = countStems(sentences);
   const minMentionCount = Math.ceil(sentences.length / LONG_PASSAGE_SENTENCE_COUNT);
   const announcedSubject = sentences
     .slice(0, openingLength)
     .flatMap((sentence) => findAnnouncedSubject(sentence) ?? [])
-    .find(
+    .findLast(
       (subject) =>
         isAvailable(subject) &&
         [...extractStems(subject)].some((stem) => (stemCounts.get(stem) ?? 0) >= minMentionCount),

@@ -1,8 +1,8 @@
 import type { TodoItem } from '@cuemark/domain';
 import type { AnalysisInput } from '../analyzer';
 import { resolveDueDate } from '../dueDate';
-import { toItem } from '../findings';
-import { isSmallTalk } from '../text/clarity';
+import { mergeSegmentIds, toItem } from '../findings';
+import { hasBrokenSyntax, isSmallTalk } from '../text/clarity';
 import { formatSentence, lowerCaseFirst, removeEndPunctuation } from '../text/formatting';
 import { getNeighbors } from '../text/sentences';
 import { hasTag } from '../text/tokens';
@@ -11,32 +11,47 @@ import { isTransition } from './announcements';
 import { parseCommitments, startsWithTaskVerb, type Commitment } from './commitments';
 import { DEFERRAL, HEDGE } from './cues';
 import { extractStatementFeatures, predictProbability } from './features';
-import { findWithdrawnSentences, getReplies, isRejected } from './replies';
-import type { RankedSentence } from './salience';
+import { getReplies, isRejected } from './replies';
+import { isQuotable, type RankedSentence } from './salience';
 import weights from './weights.json';
 
 export interface ExtractedTodo extends TodoItem {
   sentence: RankedSentence;
 }
 
+const MIN_CLARITY = 0.2;
 const MIN_PROBABILITY = 0.12;
 const MIN_UNPARSED_PROBABILITY = 0.35;
 /** In a longer conversation, most promises with an ordinary verb concern the conversation itself. */
 const SHORT_TRANSCRIPT_SENTENCE_COUNT = 120;
 const NON_TASK_ACTION =
-  /^(?:not|never|be(?! \w+ing\b)|have(?! (?:\S+ ){1,4}(?:ready|done|finished|by))|need|want|like|know|see|say|admit|agree|think|hope|bet|mention|notice|recall|remember|imagine|understand|hear|lose|miss|repeat|hold|wait|spell|explain|(?:tell|give|show|help|walk) (?:me|us)|(?:go|stick) (?:with|for)|start with|get started|begin|stop (?:here|there)|leave it|wrap|move on|come back)\b/i;
+  /^(?:not|never|be(?! \w+ing\b)|have(?! (?:\S+ ){1,4}(?:ready|done|finished|by))|need|want|like|know|see|say|admit|agree|think|hope|bet|mention|notice|recall|remember|imagine|understand|hear|lose|miss|receive|conclude|meet (?:you|again)|start (?:in|again)|repeat|hold|wait|spell|explain|(?:tell|give|show|help|walk) (?:me|us)|(?:go|stick) (?:with|for)|start with|get started|begin|stop (?:here|there)|leave it|wrap|move on|come back)\b/i;
 const PRONOUN_OBJECT =
   /^(?:\w+|take care) (?:(?:on|into|of|at|you) )?(?:it|them|(?:that|this|those)(?= (?:by|to|on|for|with|today|tomorrow|this|next|over|out|up|right)\b|$))(?!\w)/i;
+const RECIPIENT_PRONOUN = /(?<=^(?:send|e-?mail|text|forward|bring)) (?:you|me|us)(?= (?:the|an?|some) )/i;
+const DEADLINE_STATEMENT = /\b(?:is|are) due (?!to\b)/;
 const FUTURE =
   /\b(?:will|going to|(?:have|has|need|supposed|you) to|should|work(?:ing)? (?:on|together))\b|'ll\b/i;
 
 /** Whether the fitted model may classify `sentence` as a to-do. */
 export function isTodoCandidate({ text, isQuestion, clarity, stems }: RankedSentence): boolean {
-  return !isQuestion && clarity >= 0.25 && stems.size > 0 && FUTURE.test(text) && !/\bnot\b|n't\b/.test(text);
+  return (
+    !isQuestion &&
+    clarity >= MIN_CLARITY &&
+    stems.size > 0 &&
+    FUTURE.test(text) &&
+    !/\bnot\b|n't\b/.test(text)
+  );
 }
 
-function isActionable({ action, agent }: Commitment, sentence: RankedSentence): boolean {
+function mentionsAssignee({ tokens, text }: RankedSentence): boolean {
+  const isPassive = /\b(?:get|receive|be (?:sent|\w+ed))\b/.test(text);
+  return !isPassive && tokens.some((token) => token.word === 'you' || hasTag(token, 'Person', 'Actor'));
+}
+
+function isActionable({ action, agent, clause }: Commitment, sentence: RankedSentence): boolean {
   if (sentence.isQuestion && agent !== 'listener') return false;
+  if (agent === 'listener' && /(?:'ll|will|going to) get (?!back)/.test(clause)) return false;
   const [verb] = splitWords(action);
   const isVerb = sentence.tokens.some(
     (token) => token.word === verb && hasTag(token, agent === 'unstated' ? 'Infinitive' : 'Verb'),
@@ -92,15 +107,14 @@ function mergeAcceptance(
   acceptance: ExtractedTodo,
   hasPronounObject: boolean,
 ): boolean {
-  if (!request || acceptance.sentence.index - request.sentence.index > 3) return false;
-  if (request.sentence.speaker === acceptance.sentence.speaker || request.owner === request.sentence.speaker)
-    return false;
+  if (!request) return false;
+  if (request.owner === request.sentence.speaker) return false;
   if (!hasPronounObject && countSharedStems(request.sentence.stems, acceptance.sentence.stems) < 2)
     return false;
   if (!hasPronounObject) request.text = acceptance.text;
   request.owner ??= acceptance.owner;
   request.dueDate = acceptance.dueDate ?? request.dueDate;
-  request.segmentIds = [...new Set([...request.segmentIds, ...acceptance.segmentIds])];
+  request.segmentIds = mergeSegmentIds(request, acceptance);
   return true;
 }
 
@@ -111,7 +125,7 @@ function addAntecedent(todo: ExtractedTodo, sentences: RankedSentence[]): Extrac
     .at(-1);
   if (!antecedent) return [];
   const text = `${removeEndPunctuation(todo.text)} (${lowerCaseFirst(antecedent.text.replace(/\.$/, ''))}).`;
-  return [{ ...todo, text, segmentIds: [...new Set([...todo.segmentIds, ...antecedent.segmentIds])] }];
+  return [{ ...todo, text, segmentIds: mergeSegmentIds(todo, antecedent) }];
 }
 
 export function extractTodos(
@@ -120,14 +134,13 @@ export function extractTodos(
   isDiscussion: boolean,
 ): ExtractedTodo[] {
   const speakers = new Set(sentences.map(({ speaker }) => speaker));
-  const withdrawnSentences = findWithdrawnSentences(sentences);
   const isShort = sentences.length <= SHORT_TRANSCRIPT_SENTENCE_COUNT;
   const todos: ExtractedTodo[] = [];
   for (const sentence of sentences) {
     const { text, clarity } = sentence;
     if (
       clarity === 0 ||
-      withdrawnSentences.has(sentence) ||
+      sentence.isWithdrawn ||
       isTransition(sentence) ||
       /^(?:if|unless|suppose|imagine)\b/i.test(text)
     )
@@ -143,7 +156,11 @@ export function extractTodos(
         !DEFERRAL.test(commitment.clause) &&
         !HEDGE.test(commitment.clause.split(/\bwhether\b/)[0] ?? ''),
     );
-    if (commitments.length === 0 && probability >= MIN_UNPARSED_PROBABILITY) {
+    if (
+      commitments.length === 0 &&
+      ((probability >= MIN_UNPARSED_PROBABILITY && mentionsAssignee(sentence)) ||
+        (isQuotable(sentence) && DEADLINE_STATEMENT.test(text)))
+    ) {
       todos.push({ ...toItem(sentence), owner: null, dueDate: resolveDueDate(text, input), sentence });
     }
     for (const commitment of commitments) {
@@ -151,16 +168,22 @@ export function extractTodos(
       const dueDate = resolveDueDate(isLabelled && commitments.length === 1 ? text : action, input);
       const todo = {
         ...toItem(sentence),
-        text: formatSentence(agent === 'named' || /^be\b/.test(action) ? clause : action),
+        text: formatSentence(
+          agent === 'named' || /^be\b/.test(action) ? clause : action.replace(RECIPIENT_PRONOUN, ''),
+        ),
         owner: findOwner(commitment, sentences, sentence),
         dueDate,
         sentence,
       };
       const hasPronounObject = PRONOUN_OBJECT.test(action);
-      if (agent === 'speaker' && mergeAcceptance(todos.at(-1), todo, hasPronounObject)) continue;
+      const request = todos
+        .slice(-1)
+        .find((previous) => getReplies(sentences, previous.sentence).includes(sentence));
+      if (agent === 'speaker' && mergeAcceptance(request, todo, hasPronounObject)) continue;
       if (agent !== 'speaker' && isRejected(sentences, sentence)) continue;
-      if (probability < MIN_PROBABILITY && !isEvidentTask(commitment, dueDate !== null, input, isShort))
-        continue;
+      const isEvident =
+        (isShort || !hasBrokenSyntax(action)) && isEvidentTask(commitment, dueDate !== null, input, isShort);
+      if (!isEvident && probability < MIN_PROBABILITY) continue;
       if (!hasPronounObject) todos.push(todo);
       else if (text.indexOf(clause) > 20) todos.push({ ...todo, text });
       else todos.push(...addAntecedent(todo, sentences));

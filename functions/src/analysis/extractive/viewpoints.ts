@@ -1,4 +1,4 @@
-import { toItem, type Viewpoint } from '../findings';
+import { mergeSegmentIds, toItem, type Viewpoint } from '../findings';
 import { getNeighbors } from '../text/sentences';
 import { CONCERN, NEED, OPINION } from './cues';
 import { isAgreement } from './replies';
@@ -13,14 +13,19 @@ function describeAgreement(sentences: RankedSentence[], sentence: RankedSentence
     .filter(({ speaker, stems }) => speaker !== sentence.speaker && stems.size > 0)
     .at(-1);
   if (!statement || !isQuotable(statement)) return [];
-  const segmentIds = [...new Set([...statement.segmentIds, ...sentence.segmentIds])];
+  const segmentIds = mergeSegmentIds(statement, sentence);
   return [{ ...statement, segmentIds, text: `Agreed with “${statement.text}”` }];
 }
 
-export function extractViewpoints(sentences: RankedSentence[]): Viewpoint[] {
+export function extractViewpoints(
+  sentences: RankedSentence[],
+  todoSentences: ReadonlySet<RankedSentence>,
+): Viewpoint[] {
   return [...new Set(sentences.map(({ speaker }) => speaker))].flatMap((speaker) => {
     const ownSentences = sentences.filter((sentence) => sentence.speaker === speaker);
-    const statements = ownSentences.filter((sentence) => isQuotable(sentence) && !isAgreement(sentence));
+    const statements = ownSentences.filter(
+      (sentence) => isQuotable(sentence) && !isAgreement(sentence) && !todoSentences.has(sentence),
+    );
     const selectViewpoints = (stance: Viewpoint['stance'], candidates: RankedSentence[]) => {
       const opinions = new Set(candidates.filter(({ text }) => OPINION.test(text) || NEED.test(text)));
       return selectSentences(

@@ -3,13 +3,13 @@ import { hasIncompleteEnd } from './utterances';
 import { isContentWord } from './words';
 
 const FRAGMENT_START =
-  /^(?:which|because|whereas|than|of|to|with|like|not|just|as well|so that|that (?:we|you|the|it|I)|is|are|was|have|has|do|does|can|could|would|should|might|be)\b/i;
+  /^(?:which|think|given|because|whereas|than|of|to|with|like|not|just|as well|so that|that (?:we|you|the|it|I)|is|are|was|have|has|do|does|can|could|would|should|might|be)\b/i;
 const CONDITION_ONLY =
   /^(?:if|when|although|unless|since|while|whether|where|how|what)\b(?!.*(?:,| then | is ))/i;
 const UNRESOLVED_START =
-  /^(?:I (?:think|guess) |maybe )?(?:it|that|they|he|she|those|these|this (?:is|one|would|will)|here)\b/i;
+  /^(?:I (?:think|guess) |maybe )?(?:it(?!(?:'s| is) (?:\w+ )?\w+ (?:to|that) )|that|they|he|she|those|these|this (?:is|one|would|will|means)|here)\b/i;
 const SMALL_TALK =
-  /\b(?:thanks? (?:you|for)|good (?:morning|afternoon|evening)|how are you|(?:nice|good|great) to (?:meet|see)|my name(?: is|'s)|(?:can|may) I help|anything else|have a (?:great|good|nice)|see you|hear me|my screen|next slide|welcome|get started|that's (?:all|it)|I don't know)\b/i;
+  /\b(?:thanks? (?:you|for)|good (?:morning|afternoon|evening)|how are you|(?:nice|good|great) to (?:meet|see)|my name(?: is|'s)|(?:can|may) I help|anything else|have a (?:great|good|nice)|see you|hear me|my screen|next slide|welcome|get started|that's (?:all|it)|I don't know|let me|sorry|(?:one|a) (?:moment|second)(?=[,.])|my presentation|as you can see)\b/i;
 const DEICTIC_WORDS = new Set([
   'it',
   'this',
@@ -26,6 +26,9 @@ const DEICTIC_WORDS = new Set([
   'like',
   'just',
 ]);
+// Traces of a sentence that was abandoned or changed course.
+const BROKEN_SYNTAX =
+  /[\w,] (?:okay|alright|oh|yeah|whatever)\b|\b(?:an?|the|to|of|our|your),? (?:I|we|they|so|and|but|if|is|an?(?<!(?:to|of) an?)|it's)\b|\b(?:will|should|could|would|can|have|want|need|just|I|we),? (?:I|we|they|it's|that's|there's)\b|\b(?:will|should|could|would|can|I|we) (?:an?|the|or|and the)\b|, (?:so|well|no|right),|\b(?:[b-z]|[B-HJ-Z](?<=^.))(?<!['-].)(?= |\.$)/g;
 const SUBJECT_WORDS = new Set(['i', 'we', 'you']);
 
 function hasSubjectAndVerb(tokens: Token[]): boolean {
@@ -42,25 +45,46 @@ function hasSubjectAndVerb(tokens: Token[]): boolean {
   return subjectIndex >= 0 && tokens.some((token, index) => index > subjectIndex && isVerb(token, index));
 }
 
+function isWordFragment({ text }: Token, nextTokens: Token[]): boolean {
+  if (!/^[a-z]{2,6}$/.test(text) || !isContentWord(text)) return false;
+  return (
+    text.length === 2 || nextTokens.some(({ word }) => word.length > text.length + 1 && word.startsWith(text))
+  );
+}
+
+export function startsWithPronoun(text: string): boolean {
+  return UNRESOLVED_START.test(text);
+}
+
+export function hasBrokenSyntax(text: string): boolean {
+  return text.search(BROKEN_SYNTAX) >= 0;
+}
+
 export function isSmallTalk(text: string): boolean {
   return SMALL_TALK.test(text);
 }
 
 /** How well a sentence reads out of context, from 0 (a fragment) to 1 (complete and self-contained). */
 export function scoreClarity(text: string, tokens: Token[], removedWordCount: number): number {
-  if (tokens.length < 3 || hasIncompleteEnd(text)) return 0;
-  const countTokens = (predicate: (token: Token) => boolean) => tokens.filter(predicate).length;
-  const wordFragmentCount = countTokens(
-    (token) => /^[b-z]$/.test(token.text) || (/^[a-z]{2}$/.test(token.text) && isContentWord(token.text)),
+  if (tokens.length < 2 || hasIncompleteEnd(text)) return 0;
+  const countTokens = (predicate: (token: Token, index: number) => boolean) =>
+    tokens.filter(predicate).length;
+  const wordFragmentCount = countTokens((token, index) =>
+    isWordFragment(token, tokens.slice(index + 1, index + 4)),
   );
+  const brokenSyntaxCount = text.endsWith('?') ? 0 : (text.match(BROKEN_SYNTAX)?.length ?? 0);
   const factors = [
     hasSubjectAndVerb(tokens) ? 1 : 0.25,
     FRAGMENT_START.test(text) && !text.endsWith('?') ? 0.3 : 1,
     CONDITION_ONLY.test(text) && !text.endsWith('?') ? 0.3 : 1,
-    UNRESOLVED_START.test(text) ? 0.55 : 1,
-    hasTag(tokens.at(-1), 'Modal', 'Conjunction', 'Auxiliary') ? 0.4 : 1,
+    startsWithPronoun(text) ? 0.7 : 1,
+    hasTag(tokens[0], 'Imperative') ? 0.8 : 1,
+    hasTag(tokens.at(-1), 'Modal', 'Conjunction', 'Auxiliary') ||
+    /\b(?:have|has|be|on|in|about|like)\.$/.test(text)
+      ? 0.4
+      : 1,
     Math.min(1, tokens.length / 6, (28 / tokens.length) ** 2),
-    0.5 ** wordFragmentCount,
+    0.5 ** (wordFragmentCount + brokenSyntaxCount),
     0.95 ** removedWordCount,
     0.88 ** countTokens(({ word }) => DEICTIC_WORDS.has(word)),
     0.85 ** Math.max(0, countTokens(({ word }) => SUBJECT_WORDS.has(word)) - 2),

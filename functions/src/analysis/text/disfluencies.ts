@@ -2,10 +2,13 @@ import { isContentWord } from './words';
 
 // Case-sensitive, so that "ER" and "UM" survive; "mm" after a number is a unit.
 const FILLER =
-  /(?:, )?(?<![\p{L}\d'-]|\d )(?:[MmUu][mh] ?- ?h(?:mm|uh)|[Uu][hm]+|[Ee]rm?|[Ee]h|[Aa]h|[Hh]m+|[Mm]h?m+|[Hh]uh)(?![\p{L}'-]),?/gu;
+  /(, )?(?<![\p{L}\d'-]|\d )(?:[MmUu][mh] ?- ?h(?:mm|uh)|[Uu][hm]+|[Ee]rm?|[Ee]h|[Aa]h|[Hh]m+|[Mm]h?m+|[Hh]uh)(?![\p{L}'-])(,)?/gu;
 const NUMBER_WORD =
   /\d|\b(?:zero|oh|one|two|three|four|five|six|seven|eight|nine|ten|\w+teen|(?:twen|thir|for|fif|six|seven|eigh|nine)ty)\b/i;
 const REPETITION = /(?<![\p{L}'])((?:[\p{L}']+ ){0,3}[\p{L}']+)(?:,? \1(?![\p{L}]))+/giu;
+// A clause abandoned and begun again with the same two words: "we could have we could make".
+const REPAIR =
+  /\b((?:I|we|you|it|they) [\w']+|(?:I|we|you|it|they|that|there)'\w+) (?:(?!(?:and|or|but|if|so|because|when|what|that|not|as|then|think|sure|know|say)\b)[\w']+ ){1,2}(?=\1\b)/gi;
 const RESTART = /(?<![\p{L}\d'-])([A-Za-z]?[a-z])-? (?=(?:\S+ )?(\p{L}+))/gu;
 
 const REPLACEMENTS: [RegExp, string][] = [
@@ -24,6 +27,7 @@ const REPLACEMENTS: [RegExp, string][] = [
   ],
   [/,? ?(?<!\bwhat )\bI mean\b,?/gi, ''],
   [/, (?:like|well|say),/gi, ''],
+  [/(?<=\w),? (?:yeah|yep)\b,?(?= )/g, ''],
   [/(?<=\b(?:is|are|was|be|just|to|it|we|I|you|they|can|and|like)|'s|'re|'m) (?:kind|sort) of\b/gi, ''],
   [/,? ?\b(?:basically|actually|obviously|literally)\b,?/gi, ''],
   [/, (?:I think|I guess|I suppose|so|yeah|okay|then|like|but|and)(?=[.,]?$)/gi, ''],
@@ -37,7 +41,7 @@ const REPLACEMENTS: [RegExp, string][] = [
 ];
 
 const LEAD_IN =
-  /^(?:[\s,.;:–—-]+|(?:okay|ok|yeah|yep|oh|alright|all right|anyway|and|but|then|also|or|so(?! far| many| much| that\b(?!'))|well(?!-| done)|now(?! that\b(?!')))(?![\p{L}'-])|(?:yes|no|right|great|good|sure|fine|perfect|like|look|plus|again|finally|lastly|first|second|third|next|first of all|of course|honestly|by the way|thanks|sorry|hi|hello),|(?:like|right|yes)(?= (?:I|we|you|if|it|so|okay)\b))+/iu;
+  /^(?:[\s,.;:–—-]+|(?:okay|ok|hi|hello|yeah|yep|oh|alright|all right|anyway|and|but|then|also|or|so(?! far| many| much| that\b(?!'))|well(?!-| done)|now(?! that\b(?!')))(?![\p{L}'-])|(?:yes|no|right|great|good|sure|fine|perfect|like|look|plus|again|finally|lastly|first|second|third|next|first of all|of course|honestly|by the way|thanks|sorry),|(?:like|right|yes)(?= (?:I|we|you|if|it|so|okay)\b))+/iu;
 
 function normalizeSpacing(text: string): string {
   return text
@@ -66,9 +70,11 @@ export function removeDisfluencies(rawText: string): string {
       .replaceAll('’', "'")
       .replace(/\{\w+\}|\[[\w ]+\]/g, ' ')
       .replace(/\b(?:[A-Z]_)+/g, (letters) => letters.replaceAll('_', ''))
-      .replace(FILLER, ' '),
+      .replace(FILLER, (_, commaBefore?: string, commaAfter?: string) =>
+        commaBefore && !commaAfter ? ', ' : ' ',
+      ),
   );
-  text = removeRestarts(text);
+  text = removeRestarts(text).replace(REPAIR, '');
   for (const [pattern, replacement] of REPLACEMENTS) text = text.replace(pattern, replacement);
   return normalizeSpacing(text).replace(REPETITION, (match, phrase: string) =>
     NUMBER_WORD.test(phrase) ? match : phrase,

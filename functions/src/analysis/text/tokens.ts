@@ -15,6 +15,7 @@ export interface Token {
 export interface NounPhrase {
   text: string;
   stems: string[];
+  hasDeterminer: boolean;
 }
 
 const MAX_PHRASE_WORD_COUNT = 3;
@@ -24,7 +25,7 @@ export function tagTokens(text: string): Token[] {
     .termList()
     .map((term) => ({
       text: term.text,
-      word: term.implicit ?? term.normal,
+      word: 'implicit' in term && typeof term.implicit === 'string' ? term.implicit : term.normal,
       tags: term.tags ?? new Set(),
       separator: term.post,
     }));
@@ -58,6 +59,7 @@ function isPhraseToken(token: Token): boolean {
 export function extractNounPhrases(tokens: Token[]): NounPhrase[] {
   const phrases: NounPhrase[] = [];
   let run: Token[] = [];
+  let precedingToken: Token | undefined;
   const formatToken = (token: Token) => {
     const hasSentenceCase =
       token === tokens[0] && !hasTag(token, 'ProperNoun') && !/.\p{Lu}/u.test(token.text);
@@ -71,12 +73,14 @@ export function extractNounPhrases(tokens: Token[]): NounPhrase[] {
     phrases.push({
       text: phraseTokens.map(formatToken).join('').slice(0, -1),
       stems: phraseTokens.map(({ word }) => stemmer(word)),
+      hasDeterminer: hasTag(precedingToken, 'Determiner', 'Possessive'),
     });
   };
   for (const token of tokens) {
-    const isIncluded = isPhraseToken(token);
+    const isIncluded = isPhraseToken(token) || token.separator === '-' || run.at(-1)?.separator === '-';
     if (isIncluded) run.push(token);
     if (!isIncluded || /[^\s-]/.test(token.separator)) closeRun();
+    if (run.length === 0) precedingToken = token;
   }
   closeRun();
   return phrases;

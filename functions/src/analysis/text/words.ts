@@ -57,7 +57,7 @@ export function removeDuplicates<Item extends { text: string }>(
       (kept) =>
         getGroup(kept.item) === getGroup(item) &&
         (kept.item.text === item.text ||
-          countSharedStems(stems, kept.stems) >= Math.max(1, DUPLICATE_STEM_SHARE * stems.size)),
+          countSharedStems(stems, kept.stems) >= Math.max(2, DUPLICATE_STEM_SHARE * stems.size)),
     );
     if (!isDuplicate) keptEntries.push({ item, stems });
   }
