@@ -3,7 +3,9 @@ import { DMSans_500Medium } from '@expo-google-fonts/dm-sans/500Medium';
 import { DMSans_600SemiBold } from '@expo-google-fonts/dm-sans/600SemiBold';
 import { JetBrainsMono_500Medium } from '@expo-google-fonts/jetbrains-mono/500Medium';
 import { Newsreader_400Regular } from '@expo-google-fonts/newsreader/400Regular';
+import { Newsreader_400Regular_Italic } from '@expo-google-fonts/newsreader/400Regular_Italic';
 import { Newsreader_500Medium } from '@expo-google-fonts/newsreader/500Medium';
+import { Newsreader_700Bold } from '@expo-google-fonts/newsreader/700Bold';
 
 /** The argument of expo-font's `useFonts`. Per-weight imports keep the other weights out of the bundle. */
 export const fontAssets = {
@@ -12,7 +14,9 @@ export const fontAssets = {
   DMSans_600SemiBold,
   JetBrainsMono_500Medium,
   Newsreader_400Regular,
+  Newsreader_400Regular_Italic,
   Newsreader_500Medium,
+  Newsreader_700Bold,
 };
 
 export type FontFamily = keyof typeof fontAssets;

@@ -7,6 +7,8 @@ export const typography = {
   headline: { fontFamily: 'Newsreader_500Medium', fontSize: 22, lineHeight: 28 },
   contentTitle: { fontFamily: 'Newsreader_500Medium', fontSize: 18, lineHeight: 24 },
   prose: { fontFamily: 'Newsreader_400Regular', fontSize: 17, lineHeight: 28 },
+  proseStrong: { fontFamily: 'Newsreader_700Bold', fontSize: 17, lineHeight: 28 },
+  proseItalic: { fontFamily: 'Newsreader_400Regular_Italic', fontSize: 17, lineHeight: 28 },
   title: { fontFamily: 'DMSans_600SemiBold', fontSize: 17, lineHeight: 22 },
   body: { fontFamily: 'DMSans_400Regular', fontSize: 15, lineHeight: 22 },
   rowTitle: { fontFamily: 'DMSans_500Medium', fontSize: 15, lineHeight: 22 },

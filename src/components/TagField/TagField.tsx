@@ -17,6 +17,8 @@ export interface TagFieldProps extends FieldProps {
   onChange: (tags: string[]) => void;
   suggestions?: readonly string[];
   placeholder?: string;
+  /** Maximum length of one tag. */
+  maxLength?: number;
 }
 
 /** The text being typed is already the last entry of `value`, so submitting the form never drops it. */

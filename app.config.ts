@@ -1,0 +1,92 @@
+import type { ExpoConfig } from 'expo/config';
+import { version } from './package.json';
+
+// Expo does not transpile this file's imports, so these repeat src/theme/colors.ts; a unit test compares them.
+const ACCENT_COLOR = '#17636B';
+const LIGHT_BACKGROUND_COLOR = '#F8F4EB';
+const DARK_BACKGROUND_COLOR = '#181511';
+
+/** Returns undefined when neither variable is set, which builds a local-only app. */
+function readServerSettings() {
+  const { FIREBASE_API_KEY: apiKey, FIREBASE_PROJECT_ID: projectId } = process.env;
+  if (apiKey && projectId) return { apiKey, projectId };
+  if (apiKey || projectId) throw new Error('FIREBASE_API_KEY and FIREBASE_PROJECT_ID must be set together');
+  return undefined;
+}
+
+function readBuildNumber(): number {
+  const buildNumber = Number(process.env.APP_BUILD_NUMBER || 1);
+  if (!Number.isInteger(buildNumber) || buildNumber < 1) {
+    throw new Error(`APP_BUILD_NUMBER "${process.env.APP_BUILD_NUMBER}" is not a positive integer`);
+  }
+  return buildNumber;
+}
+
+export default function createAppConfig(): ExpoConfig {
+  const applicationId = process.env.APP_ID || 'app.cuemark';
+  const buildNumber = readBuildNumber();
+  return {
+    name: 'Cuemark',
+    slug: 'cuemark',
+    version,
+    scheme: process.env.APP_SCHEME || 'cuemark',
+    platforms: ['ios', 'android'],
+    orientation: 'portrait',
+    userInterfaceStyle: 'automatic',
+    icon: './assets/icons/icon.png',
+    primaryColor: ACCENT_COLOR,
+    ios: {
+      bundleIdentifier: applicationId,
+      buildNumber: String(buildNumber),
+      config: { usesNonExemptEncryption: false },
+    },
+    android: {
+      package: applicationId,
+      versionCode: buildNumber,
+      adaptiveIcon: {
+        foregroundImage: './assets/icons/adaptive-foreground.png',
+        monochromeImage: './assets/icons/adaptive-monochrome.png',
+        backgroundColor: ACCENT_COLOR,
+      },
+      blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+    },
+    plugins: [
+      [
+        'expo-audio',
+        {
+          microphonePermission: 'Cuemark uses the microphone to record your meetings and memos.',
+          enableBackgroundRecording: true,
+          enableBackgroundPlayback: true,
+        },
+      ],
+      [
+        'expo-image-picker',
+        {
+          photosPermission: 'Cuemark adds the photos you choose to your notes, products and business card.',
+          cameraPermission:
+            'Cuemark uses the camera for photos you add to a note, a product or your business card.',
+        },
+      ],
+      [
+        'react-native-ble-plx',
+        {
+          neverForLocation: true,
+          modes: ['central'],
+          bluetoothAlwaysPermission:
+            'Cuemark uses Bluetooth to copy recordings from your recorder card or watch.',
+        },
+      ],
+      ['expo-notifications', { icon: './assets/icons/notification.png', color: ACCENT_COLOR }],
+      [
+        'expo-splash-screen',
+        {
+          image: './assets/icons/splash-light.png',
+          imageWidth: 180,
+          backgroundColor: LIGHT_BACKGROUND_COLOR,
+          dark: { image: './assets/icons/splash-dark.png', backgroundColor: DARK_BACKGROUND_COLOR },
+        },
+      ],
+    ],
+    extra: { server: readServerSettings() },
+  };
+}
