@@ -7,7 +7,7 @@ export { Card, ReadingCard } from './Card';
 export { Checkbox } from './Checkbox';
 export { Chip } from './Chip';
 export { ChipGroup } from './ChipGroup';
-export { useConfirm, useDiscardGuard, type ConfirmOptions } from './ConfirmDialog';
+export { DISCARD_CONFIRMATION, useConfirm, useDiscardGuard, type ConfirmOptions } from './ConfirmDialog';
 export { DateField } from './DateField';
 export { Dialog } from './Dialog';
 export { EmptyState, MinorEmptyState } from './EmptyState';

@@ -1,0 +1,49 @@
+import Camera from 'lucide-react-native/icons/camera';
+import Images from 'lucide-react-native/icons/images';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import { useState } from 'react';
+import { setBusinessCardPhoto } from '../../businessCard';
+import { ActionSheet, Button, useAsyncAction, type SheetAction } from '../../components';
+import { useFilePicker } from '../../components/useFilePicker';
+import { useServices } from '../../hooks/useServices';
+import type { PickedFile } from '../../types';
+
+export function PhotoButton({ hasPhoto }: { hasPhoto: boolean }) {
+  const services = useServices();
+  const { pickPhotos, takePhoto } = useFilePicker();
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const [removePhoto] = useAsyncAction(() => setBusinessCardPhoto(services, null));
+  const [replacePhoto, isReplacing] = useAsyncAction(async (pickFiles: () => Promise<PickedFile[]>) => {
+    const [pickedFile] = await pickFiles();
+    if (pickedFile) await setBusinessCardPhoto(services, pickedFile);
+  });
+
+  const actions: SheetAction[] = [
+    {
+      label: 'Choose from photos',
+      icon: Images,
+      onPress: () => replacePhoto(() => pickPhotos({ allowsMultiple: false })),
+    },
+    { label: 'Take a photo', icon: Camera, onPress: () => replacePhoto(takePhoto) },
+  ];
+  if (hasPhoto)
+    actions.push({ label: 'Remove photo', icon: Trash2, destructive: true, onPress: removePhoto });
+
+  return (
+    <>
+      <Button
+        variant="tinted"
+        icon={Camera}
+        label={hasPhoto ? 'Change photo' : 'Add photo'}
+        busy={isReplacing}
+        onPress={() => setIsSheetVisible(true)}
+      />
+      <ActionSheet
+        visible={isSheetVisible}
+        title="Photo"
+        actions={actions}
+        onClose={() => setIsSheetVisible(false)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,1 @@
+export { BusinessCardScreen } from './BusinessCardScreen';

@@ -1,0 +1,72 @@
+import { View } from 'react-native';
+import { Button, Card, SectionHeading, Stack, Text } from '../../components';
+import { sumAudioBytes, type StorageItem, type StorageUsage } from '../../storageUsage';
+import { useTheme } from '../../theme';
+import { formatFileSize } from '../../utils/format';
+import { useStyles } from './StorageScreen.styles';
+
+const CATEGORIES = [
+  { field: 'audioBytes', label: 'Recordings', color: 'accent' },
+  { field: 'attachmentBytes', label: 'Photos and documents', color: 'speaker2' },
+  { field: 'otherBytes', label: 'Text and other data', color: 'outline' },
+] as const;
+
+interface StorageSummaryProps {
+  usage: StorageUsage;
+  busy: boolean;
+  onRemoveAudio: (items: StorageItem[]) => void;
+}
+
+export function StorageSummary({ usage, busy, onRemoveAudio }: StorageSummaryProps) {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const removableItems = usage.items.filter((item) => item.isAudioRemovable);
+
+  return (
+    <View style={styles.summary}>
+      <Card>
+        <Stack gap="none">
+          <Text variant="figure">{formatFileSize(usage.totalBytes)}</Text>
+          <Text variant="supporting" color="textSecondary">
+            used on this phone · {formatFileSize(usage.availableBytes)} free
+          </Text>
+        </Stack>
+        <View aria-hidden style={styles.bar}>
+          {CATEGORIES.filter(({ field }) => usage[field] > 0).map(({ field, color }) => (
+            <View
+              key={field}
+              style={[styles.segment, { flexGrow: usage[field], backgroundColor: colors[color] }]}
+            />
+          ))}
+        </View>
+        <Stack gap="sm">
+          {CATEGORIES.map(({ field, label, color }) => (
+            <Stack key={field} direction="row" gap="sm">
+              <View style={[styles.swatch, { backgroundColor: colors[color] }]} />
+              <Text variant="supporting" style={styles.fill}>
+                {label}
+              </Text>
+              <Text variant="mono" color="textSecondary">
+                {formatFileSize(usage[field])}
+              </Text>
+            </Stack>
+          ))}
+        </Stack>
+        {removableItems.length > 0 && (
+          <Button
+            variant="tinted"
+            label={`Free up ${formatFileSize(sumAudioBytes(removableItems))}`}
+            busy={busy}
+            onPress={() => onRemoveAudio(removableItems)}
+          />
+        )}
+        {usage.audioBytes > 0 && (
+          <Text variant="supporting" color="textTertiary">
+            Only audio that is safely uploaded to your account can be removed here.
+          </Text>
+        )}
+      </Card>
+      {usage.items.length > 0 && <SectionHeading title="Largest first" />}
+    </View>
+  );
+}

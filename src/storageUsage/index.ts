@@ -1,0 +1,7 @@
+export {
+  measureStorageUsage,
+  sumAudioBytes,
+  type StorageItem,
+  type StorageUsage,
+} from './measureStorageUsage';
+export { removeUploadedAudio } from './removeUploadedAudio';
