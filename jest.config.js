@@ -3,6 +3,7 @@ const esModulePackages = [
   '@borewit',
   '@dicebear',
   '@tokenizer',
+  '@tus',
   'file-type',
   'jose',
   'llama-tokenizer-js',
@@ -10,6 +11,7 @@ const esModulePackages = [
   'mime',
   'music-metadata',
   'node-diff3',
+  'srvx',
   'stemmer',
   'strtok3',
   'token-types',
@@ -32,6 +34,7 @@ const modulePathIgnorePatterns = ['<rootDir>/.data/', '<rootDir>/(functions|medi
 const createNodeProject = (displayName, directory) => ({
   displayName,
   testEnvironment: 'node',
+  resolver: '<rootDir>/test/scripts/jestResolver.js',
   testMatch: [`<rootDir>/test/${directory}/**/*.test.ts`],
   transform: { '\\.m?[jt]s$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
   transformIgnorePatterns: createIgnorePatterns(esModulePackages),

@@ -1,9 +1,7 @@
-import path from 'node:path';
 import { buildSync } from 'esbuild';
-import { prepareServerBundle, ROOT_DIRECTORY } from './serverBundle';
+import { prepareReleaseBundle } from './serverBundle';
 
 for (const workspace of process.argv.slice(2)) {
-  const outputDirectory = path.join(ROOT_DIRECTORY, workspace, 'dist');
-  buildSync(prepareServerBundle({ workspace, entryFile: `${workspace}/src/index.ts`, outputDirectory }));
+  buildSync(prepareReleaseBundle(workspace));
   console.log(`Built ${workspace}/dist`);
 }

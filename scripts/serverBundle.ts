@@ -57,3 +57,9 @@ export function prepareServerBundle({ workspace, entryFile, outputDirectory }: S
     logLevel: 'warning',
   };
 }
+
+/** The production entry point of `workspace`, bundled into its `dist/`. */
+export function prepareReleaseBundle(workspace: string): BuildOptions {
+  const outputDirectory = path.join(ROOT_DIRECTORY, workspace, 'dist');
+  return prepareServerBundle({ workspace, entryFile: `${workspace}/src/index.ts`, outputDirectory });
+}

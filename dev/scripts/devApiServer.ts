@@ -1,6 +1,6 @@
-import { execa } from 'execa';
 import { DEV_API_PATH, type EmulatorPorts, type ReceivedMail } from '../devApi';
 import { startHttpServer } from './httpServer';
+import { runCommand } from './subprocess';
 
 const SAMPLE_SPEECH =
   'Thank you all for coming. We decided to launch the new website in March. Maria will send the contract by Friday.';
@@ -8,9 +8,10 @@ const SAMPLE_SPEECH =
 /** Synthesised speech as AAC in ADTS, the format that phones record. */
 async function synthesizeSampleSpeech(): Promise<Uint8Array> {
   const source = `flite=voice=slt:text='${SAMPLE_SPEECH}'`;
-  const { stdout } = await execa({
+  const outputArguments = ['-ar', '16000', '-ac', '1', '-b:a', '32k', '-f', 'adts', '-'];
+  const { stdout } = await runCommand('ffmpeg', ['-f', 'lavfi', '-i', source, ...outputArguments], {
     encoding: 'buffer',
-  })`ffmpeg -v error -f lavfi -i ${source} -ar 16000 -ac 1 -b:a 32k -f adts -`;
+  });
   return stdout;
 }
 

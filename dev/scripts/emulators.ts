@@ -1,3 +1,4 @@
+import { spawn } from 'node:child_process';
 import {
   createWriteStream,
   existsSync,
@@ -9,11 +10,11 @@ import {
 } from 'node:fs';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
-import { execa } from 'execa';
 import getPort from 'get-port';
 import { ROOT_DIRECTORY } from '../../scripts/serverBundle';
 import { LOOPBACK_HOST, PROJECT_ID } from '../devApi';
 import { addCleanup } from './cleanup';
+import { waitForExit } from './subprocess';
 
 const DEFAULT_PORTS = {
   auth: 9099,
@@ -88,30 +89,28 @@ export async function startEmulators(options: EmulatorOptions): Promise<void> {
   if (isPersistent) mkdirSync(path.join(directory, EXPORT_DIRECTORY_NAME), { recursive: true });
 
   // Detached, so that Ctrl-C reaches the CLI once, through `stop`: a second signal skips its export.
-  const subprocess = execa(
+  const subprocess = spawn(
     'firebase',
     ['emulators:start', '--project', PROJECT_ID, '--only', emulatorNames.join(','), ...persistenceArguments],
     {
       cwd: directory,
-      env: { ...environment, FUNCTIONS_DISCOVERY_TIMEOUT: '120', NO_UPDATE_NOTIFIER: '1' },
-      stdin: 'ignore',
-      all: true,
-      buffer: false,
+      env: { ...process.env, ...environment, FUNCTIONS_DISCOVERY_TIMEOUT: '120', NO_UPDATE_NOTIFIER: '1' },
+      stdio: ['ignore', 'pipe', 'pipe'],
       detached: true,
-      reject: false,
     },
   );
-  subprocess.all.pipe(createWriteStream(logPath));
+  const log = createWriteStream(logPath);
+  for (const output of [subprocess.stdout, subprocess.stderr]) output.pipe(log, { end: false });
 
   async function stop(): Promise<void> {
     subprocess.kill('SIGINT');
-    await subprocess;
+    await waitForExit(subprocess);
   }
 
   addCleanup(stop);
 
   const isReady = await new Promise<boolean>((resolve) => {
-    createInterface(subprocess.all)
+    createInterface(subprocess.stdout)
       .on('line', (line) => {
         if (line.includes(READY_MESSAGE)) resolve(true);
         if (line.includes(LOAD_FAILURE_MESSAGE)) resolve(false);

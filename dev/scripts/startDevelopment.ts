@@ -1,10 +1,12 @@
+import { spawn } from 'node:child_process';
 import path from 'node:path';
-import { execa } from 'execa';
 import { ROOT_DIRECTORY } from '../../scripts/serverBundle';
 import { addCleanup, runScript } from './cleanup';
 import { allocatePort } from './emulators';
+import { EXPO_ENVIRONMENT } from './expoEnvironment';
 import { startLocalBackend } from './localBackend';
 import { CHROMIUM_DESCRIPTION, findChromium } from './prerequisites';
+import { waitForExit } from './subprocess';
 
 const DATA_DIRECTORY = path.join('.data', 'dev');
 const DEFAULT_METRO_PORT = 8081;
@@ -20,15 +22,13 @@ runScript(async () => {
   Object.assign(process.env, environment);
 
   const metroPort = await allocatePort(DEFAULT_METRO_PORT);
-  const metro = execa(
+  const metro = spawn(
     'expo',
     ['start', 'dev', '--localhost', '--port', String(metroPort), ...process.argv.slice(2)],
     {
       cwd: ROOT_DIRECTORY,
-      env: { EXPO_PUBLIC_DEV_API_URL: environment.DEV_API_URL, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
-      preferLocal: true,
+      env: { ...process.env, EXPO_PUBLIC_DEV_API_URL: environment.DEV_API_URL, ...EXPO_ENVIRONMENT },
       stdio: ['ignore', 'inherit', 'inherit'],
-      reject: false,
     },
   );
   addCleanup(() => {
@@ -39,5 +39,5 @@ runScript(async () => {
   console.log(
     `\n  Cuemark: http://localhost:${metroPort}\n  Data and server logs: ${DATA_DIRECTORY}\n  Ctrl-C stops everything.\n`,
   );
-  return (await metro).exitCode ?? 0;
+  return waitForExit(metro);
 });

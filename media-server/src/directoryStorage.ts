@@ -13,6 +13,7 @@ export function createDirectoryStorage(directory: string, uploadLifetimeMs: numb
       return upload && upload.offset === upload.size ? upload.size : null;
     },
     read: async (mediaKey, range) => createReadStream(path.join(directory, mediaKey), range),
+    removeExpiredUploads: async () => void (await uploads.deleteExpired()),
     async remove(mediaKey) {
       await uploads.remove(mediaKey).catch(ignoreMissingFile);
     },

@@ -18,6 +18,25 @@ export function createS3Storage(config: S3Config, uploadLifetimeMs: number): Med
     expirationPeriodInMilliseconds: uploadLifetimeMs,
   });
 
+  // S3Store.remove reports a completed upload as missing and leaves its objects.
+  async function removeFile(mediaKey: string): Promise<void> {
+    await uploads.remove(mediaKey).catch(ignoreMissingFile);
+    await Promise.all(
+      [mediaKey, `${mediaKey}.info`].map((Key) => client.deleteObject({ Bucket: bucket, Key })),
+    );
+  }
+
+  // S3Store.deleteExpired needs the listing's `Initiated` date, which some S3-compatible servers omit.
+  async function removeExpiredUploads(KeyMarker?: string, UploadIdMarker?: string): Promise<void> {
+    const page = await client.listMultipartUploads({ Bucket: bucket, KeyMarker, UploadIdMarker });
+    for (const { Key } of page.Uploads ?? []) {
+      const upload = Key ? await uploads.getUpload(Key).catch(ignoreMissingFile) : null;
+      if (!upload?.creation_date || upload.offset === upload.size) continue;
+      if (Date.parse(upload.creation_date) + uploadLifetimeMs < Date.now()) await removeFile(upload.id);
+    }
+    if (page.IsTruncated) await removeExpiredUploads(page.NextKeyMarker, page.NextUploadIdMarker);
+  }
+
   return {
     uploads,
     // The object exists only once its multipart upload is complete.
@@ -37,12 +56,7 @@ export function createS3Storage(config: S3Config, uploadLifetimeMs: number): Med
       });
       return Body as Readable;
     },
-    // S3Store.remove reports a completed upload as missing and leaves its objects.
-    async remove(mediaKey) {
-      await uploads.remove(mediaKey).catch(ignoreMissingFile);
-      await Promise.all(
-        [mediaKey, `${mediaKey}.info`].map((Key) => client.deleteObject({ Bucket: bucket, Key })),
-      );
-    },
+    remove: removeFile,
+    removeExpiredUploads,
   };
 }

@@ -43,7 +43,7 @@ export async function startMediaServer(config: MediaServerConfig) {
   });
   await once(server.listen(config.port, config.host), 'listening');
 
-  const removeExpiredUploads = () => uploadServer.cleanUpExpiredUploads();
+  const { removeExpiredUploads } = storage;
   const expiryTimer = setInterval(() => {
     removeExpiredUploads().catch((error: unknown) => console.error('removeExpiredUploads failed:', error));
   }, HOUR_MS);

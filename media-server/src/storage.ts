@@ -9,6 +9,7 @@ export interface MediaStorage {
   read(mediaKey: string, range: Range): Promise<Readable>;
   /** Removes a complete or an incomplete file. A missing one is not an error. */
   remove(mediaKey: string): Promise<void>;
+  removeExpiredUploads(): Promise<void>;
 }
 
 export function ignoreMissingFile(error: unknown): null {

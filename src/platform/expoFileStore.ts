@@ -1,11 +1,9 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import type { FileStore } from '../types';
 
-const ROOT_DIRECTORY_NAME = 'cuemark';
-
 // Resolved on each call: the absolute path of the iOS document directory changes with each app update.
-const getFile = (path: string) => new File(Paths.document, ROOT_DIRECTORY_NAME, path);
-const getDirectory = (path: string) => new Directory(Paths.document, ROOT_DIRECTORY_NAME, path);
+const getFile = (path: string) => new File(Paths.document, path);
+const getDirectory = (path: string) => new Directory(Paths.document, path);
 
 function prepareDestination(path: string): File {
   const file = getFile(path);

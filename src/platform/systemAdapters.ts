@@ -17,6 +17,7 @@ import type {
   NetworkState,
   SystemActions,
 } from '../types';
+import { expoAudioOutput } from './expoAudioOutput';
 import { expoFilePicker } from './expoFilePicker';
 
 function createNetworkMonitor(): NetworkMonitor {
@@ -63,5 +64,6 @@ export function createSystemAdapters() {
     lifecycle,
     system: systemActions,
     filePicker: expoFilePicker,
+    audioOutput: expoAudioOutput,
   } satisfies Partial<AppDependencies>;
 }

@@ -1,5 +1,6 @@
 import type { CallableContract } from '@cuemark/domain';
 import type { z } from 'zod';
+import type { RemoteStore } from './remoteStore';
 import type { Unsubscribe } from './system';
 
 export interface Account {
@@ -29,6 +30,7 @@ export interface FunctionsClient {
 /** The server as one user. Rejects with `unauthenticated` once another user is signed in. */
 export interface ServerConnection {
   functions: FunctionsClient;
+  documents: RemoteStore;
 }
 
 export interface Backend {

@@ -1,7 +1,11 @@
+import type { AudioCapture } from './audioCapture';
+import type { AudioOutput } from './audioOutput';
 import type { Backend, ServerConnection } from './backend';
+import type { BluetoothTransport } from './bluetooth';
 import type { FilePicker } from './filePicker';
 import type { FileStore } from './fileStore';
 import type { MediaStore } from './mediaStore';
+import type { Reminders } from './reminders';
 import type { Sharing } from './sharing';
 import type { AppLifecycle, Clock, KeyValueStorage, NetworkMonitor, SystemActions } from './system';
 import type { UiAdapters } from './uiAdapters';
@@ -17,6 +21,10 @@ export interface AppDependencies {
   system: SystemActions;
   filePicker: FilePicker;
   sharing: Sharing;
+  reminders: Reminders;
+  audioCapture: AudioCapture;
+  audioOutput: AudioOutput;
+  bluetooth: BluetoothTransport;
   ui: UiAdapters;
   /** Null when no server is configured: the app then runs local-only. */
   backend: Backend | null;

@@ -1,9 +1,14 @@
+export type * from './audioCapture';
+export type * from './audioOutput';
 export type * from './backend';
+export type * from './bluetooth';
 export type * from './dependencies';
 export type * from './filePicker';
 export type * from './fileStore';
 export type * from './mediaStore';
 export type * from './preferences';
+export type * from './reminders';
+export type * from './remoteStore';
 export type * from './routes';
 export type * from './sharing';
 export type * from './system';

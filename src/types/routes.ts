@@ -39,11 +39,12 @@ export type StackParamList = {
   SkillForm: { skillId?: string } | undefined;
 
   ClientDetail: { clientId: string };
-  ClientForm: { clientId?: string } | undefined;
+  /** `noteId` is linked to the new client. */
+  ClientForm: { clientId?: string; noteId?: string } | undefined;
   FollowUpForm: { clientId: string };
   ProductDetail: { productId: string };
   ProductForm: { productId?: string } | undefined;
-  FindMatches: { clientId: string } | { productId: string };
+  FindMatches: ({ clientId: string } | { productId: string }) & { mode: 'matches' | 'find' };
   Templates: undefined;
   FieldForm: { scope: 'client' | 'product'; fieldDefId?: string };
   CsvImport: { scope: 'client' | 'product' };

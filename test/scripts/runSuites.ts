@@ -1,7 +1,8 @@
+import { spawn } from 'node:child_process';
 import { readFileSync } from 'node:fs';
-import { execa } from 'execa';
 import { runScript } from '../../dev/scripts/cleanup';
 import { CHROMIUM_DESCRIPTION, findChromium } from '../../dev/scripts/prerequisites';
+import { waitForExit } from '../../dev/scripts/subprocess';
 import { connectTestBackend } from './testBackend';
 import { exportWebApp, serveWebApp } from './webApp';
 
@@ -34,12 +35,8 @@ runScript(async () => {
   let hasFailure = false;
   for (const suiteName of suiteNames) {
     const [command, ...suiteArguments] = COMMAND_BY_SUITE[suiteName];
-    const { failed } = await execa(command, [...suiteArguments, ...runnerArguments], {
-      preferLocal: true,
-      stdio: 'inherit',
-      reject: false,
-    });
-    hasFailure ||= failed;
+    const runner = spawn(command, [...suiteArguments, ...runnerArguments], { stdio: 'inherit' });
+    if ((await waitForExit(runner)) !== 0) hasFailure = true;
   }
   if (hasFailure) printEmulatorLogTail();
   return hasFailure ? 1 : 0;

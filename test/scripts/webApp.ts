@@ -1,8 +1,9 @@
-import { execa } from 'execa';
 import sirv from 'sirv';
 import { DEV_API_PATH } from '../../dev/devApi';
 import { addCleanup } from '../../dev/scripts/cleanup';
+import { EXPO_ENVIRONMENT } from '../../dev/scripts/expoEnvironment';
 import { startHttpServer } from '../../dev/scripts/httpServer';
+import { runCommand } from '../../dev/scripts/subprocess';
 import { ROOT_DIRECTORY } from '../../scripts/serverBundle';
 import { createRunDirectory } from './testBackend';
 
@@ -10,10 +11,9 @@ import { createRunDirectory } from './testBackend';
 export async function exportWebApp(): Promise<string> {
   if (process.env.TEST_WEB_DIRECTORY) return process.env.TEST_WEB_DIRECTORY;
   const outputDirectory = createRunDirectory();
-  await execa('expo', ['export', 'dev', '--platform', 'web', '--output-dir', outputDirectory], {
+  await runCommand('expo', ['export', 'dev', '--platform', 'web', '--output-dir', outputDirectory], {
     cwd: ROOT_DIRECTORY,
-    env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
-    preferLocal: true,
+    env: { ...process.env, ...EXPO_ENVIRONMENT },
   });
   return outputDirectory;
 }

@@ -1,0 +1,69 @@
+import { useFonts } from 'expo-font';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { ErrorState, LoadingState, OverlayProvider, Screen } from './src/components';
+import { useObservable } from './src/hooks/useObservable';
+import { ServicesContext } from './src/hooks/useServices';
+import { SessionContext } from './src/hooks/useSession';
+import { RootNavigator } from './src/navigation';
+import { type AppRuntime, startAppRuntime } from './src/services/appRuntime';
+import { fontAssets, ThemeProvider, useTheme } from './src/theme';
+import type { AppDependencies } from './src/types';
+import { runInBackground } from './src/utils/logError';
+
+function ThemedStatusBar() {
+  return <StatusBar style={useTheme().isDark ? 'light' : 'dark'} />;
+}
+
+function SessionContent({ session }: Pick<AppRuntime, 'session'>) {
+  const state = useObservable(session.store, (sessionState) => sessionState);
+  if (state.status !== 'ready') {
+    return (
+      <Screen>
+        {state.status === 'loading' ? (
+          <LoadingState />
+        ) : (
+          <ErrorState
+            title="Your notes couldn't be opened"
+            message="Nothing has been deleted. Check that this device has free space and that Cuemark is up to date, then try again."
+            onRetry={() => void session.retry()}
+          />
+        )}
+      </Screen>
+    );
+  }
+  return (
+    <SessionContext value={session}>
+      <ServicesContext value={state.services}>
+        <OverlayProvider uiAdapters={state.services.dependencies.ui}>
+          <View testID={`account-${state.services.database.ownerId}`} style={StyleSheet.absoluteFill}>
+            <RootNavigator />
+          </View>
+        </OverlayProvider>
+      </ServicesContext>
+    </SessionContext>
+  );
+}
+
+function ThemedApp({ preferences, session }: AppRuntime) {
+  const appearance = useObservable(preferences, (state) => state.appearance);
+  return (
+    <ThemeProvider appearance={appearance}>
+      <SessionContent session={session} />
+      <ThemedStatusBar />
+    </ThemeProvider>
+  );
+}
+
+export function App({ dependencies }: { dependencies: AppDependencies }) {
+  const [areFontsLoaded, fontError] = useFonts(fontAssets);
+  const [runtime, setRuntime] = useState<AppRuntime | null>(null);
+  // State, not an effect: Fast Refresh reruns effects, and a second runtime would open the same database.
+  const [pendingRuntime] = useState(() => startAppRuntime(dependencies));
+  useEffect(() => runInBackground('App start', pendingRuntime.then(setRuntime)), [pendingRuntime]);
+
+  const isReady = runtime !== null && (areFontsLoaded || fontError !== null);
+  return <SafeAreaProvider>{isReady && <ThemedApp {...runtime} />}</SafeAreaProvider>;
+}

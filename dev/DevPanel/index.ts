@@ -1,0 +1,1 @@
+export { DevFrame } from './DevFrame';

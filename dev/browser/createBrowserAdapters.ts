@@ -1,0 +1,44 @@
+import { indexedDBLocalPersistence } from 'firebase/auth';
+import { createSystemAdapters } from '../../src/platform/systemAdapters';
+import { createBrowserAudioCapture } from './browserAudioCapture';
+import { createBrowserReminders } from './browserReminders';
+import { browserSharing } from './browserSharing';
+import { browserUiAdapters } from './browserUiAdapters';
+import { indexedDbStorage } from './indexedDbStorage';
+import { createOpfsFileStore } from './opfsFileStore';
+
+const LOCK_TIMEOUT_MS = 5000;
+
+/** A phone runs one instance of the app; two tabs would append to one journal. */
+function acquireInstanceLock(): Promise<void> {
+  return new Promise((resolve, reject) => {
+    navigator.locks
+      .request(
+        'cuemark',
+        { signal: AbortSignal.timeout(LOCK_TIMEOUT_MS) },
+        () => new Promise(() => resolve()),
+      )
+      .catch(() => reject(new Error('Cuemark is open in another tab. Close it, then reload.')));
+  });
+}
+
+export async function createBrowserAdapters() {
+  const files = createOpfsFileStore();
+  const systemAdapters = createSystemAdapters();
+  await acquireInstanceLock();
+  return {
+    ...systemAdapters,
+    system: {
+      ...systemAdapters.system,
+      openSettings: async () =>
+        window.alert("Change this site's permissions from the icon in the address bar."),
+    },
+    files,
+    keyValueStorage: indexedDbStorage,
+    audioCapture: createBrowserAudioCapture(files),
+    reminders: createBrowserReminders(),
+    sharing: browserSharing,
+    ui: browserUiAdapters,
+    authPersistence: indexedDBLocalPersistence,
+  };
+}

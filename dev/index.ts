@@ -1,0 +1,6 @@
+import '@expo/metro-runtime';
+import 'react-native-get-random-values';
+import { registerRootComponent } from 'expo';
+import { DevApp } from './DevApp';
+
+registerRootComponent(DevApp);

@@ -1,0 +1,20 @@
+import 'react-native-get-random-values';
+import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
+import { App } from './App';
+import { createFirebaseBackend, createFirebaseClients } from './src/api/firebaseBackend';
+import { createTusMediaStore } from './src/api/tusMediaStore';
+import { createPhoneAdapters } from './src/platform/createPhoneAdapters';
+import { readServerConfig } from './src/platform/readServerConfig';
+import type { AppDependencies } from './src/types';
+
+const { authPersistence, ...adapters } = createPhoneAdapters();
+const serverConfig = readServerConfig();
+
+const dependencies: AppDependencies = {
+  ...adapters,
+  backend: serverConfig && createFirebaseBackend(createFirebaseClients(serverConfig, authPersistence)),
+  createMediaStore: createTusMediaStore,
+};
+
+registerRootComponent(() => createElement(App, { dependencies }));

@@ -1,0 +1,60 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { type ComponentType, useMemo, useState } from 'react';
+import { useServices } from '../hooks/useServices';
+import { createNavigationTheme, useTheme } from '../theme';
+import type { StackParamList } from '../types';
+import { linkingConfig } from './linking';
+import { renderScreenLayout } from './renderScreenLayout';
+import { routes } from './routes';
+import type { StackRouteName } from './routes/routeTable';
+import { TabNavigator } from './TabNavigator';
+import { TAB_ICONS } from './tabs';
+
+const Stack = createNativeStackNavigator<StackParamList>();
+const STACK_ROUTE_NAMES = Object.keys(routes).filter((name) => !(name in TAB_ICONS)) as StackRouteName[];
+const DOCUMENT_TITLE = { enabled: false };
+
+/** Counts the accounts that were left. Sign-in keeps the open screens; sign-out must drop their state. */
+function useSignOutCount(userId: string | undefined): number {
+  const [state, setState] = useState({ userId, signOutCount: 0 });
+  if (state.userId !== userId)
+    setState({ userId, signOutCount: state.signOutCount + (state.userId ? 1 : 0) });
+  return state.signOutCount;
+}
+
+export function RootNavigator() {
+  const { account, dependencies, preferences } = useServices();
+  const theme = useTheme();
+  const signOutCount = useSignOutCount(account?.userId);
+  const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
+  const linking = useMemo(
+    () => ({
+      prefixes: [dependencies.system.createAppLink('')],
+      config: linkingConfig,
+      ...(signOutCount > 0 && { getInitialURL: () => null }),
+    }),
+    [dependencies, signOutCount],
+  );
+
+  return (
+    <NavigationContainer
+      key={signOutCount}
+      theme={navigationTheme}
+      linking={linking}
+      documentTitle={DOCUMENT_TITLE}
+    >
+      <Stack.Navigator
+        initialRouteName={preferences.getState().hasCompletedFirstRun || !routes.Welcome ? 'Tabs' : 'Welcome'}
+        screenOptions={{ headerShown: false }}
+        screenLayout={renderScreenLayout}
+      >
+        <Stack.Screen name="Tabs" component={TabNavigator} />
+        {STACK_ROUTE_NAMES.map((name) => (
+          // `RouteTable` has already matched each screen's props to its route.
+          <Stack.Screen key={name} name={name} component={routes[name] as ComponentType} />
+        ))}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,67 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import House from 'lucide-react-native/icons/house';
+import { Pressable, View } from 'react-native';
+import { Icon, type IconComponent, Text } from '../components';
+import { CompactPlayer } from '../components/CompactPlayer';
+import { RecordingBar } from '../components/RecordingBar';
+import { useWorkspace } from '../hooks/useWorkspace';
+import { useStyles } from './TabBar.styles';
+import { TAB_ICONS, type TabName } from './tabs';
+
+/** Five labels share one row, so they grow less than other text. */
+const MAX_LABEL_SCALE = 1.1;
+
+interface TabButtonProps {
+  label: string;
+  icon: IconComponent;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+function TabButton({ label, icon, isSelected, onPress }: TabButtonProps) {
+  const styles = useStyles();
+  const color = isSelected ? 'accent' : 'textSecondary';
+  return (
+    <Pressable
+      role="tab"
+      aria-selected={isSelected}
+      onPress={onPress}
+      style={({ pressed }) => [styles.tab, pressed && styles.pressed]}
+    >
+      <View collapsable={false} style={[styles.indicator, isSelected && styles.selectedIndicator]}>
+        <Icon icon={icon} size={22} color={color} />
+      </View>
+      <Text variant="caption" color={color} numberOfLines={1} maxFontSizeMultiplier={MAX_LABEL_SCALE}>
+        {label}
+      </Text>
+    </Pressable>
+  );
+}
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+  const styles = useStyles();
+  const { templateId } = useWorkspace();
+  return (
+    <View>
+      <CompactPlayer />
+      <RecordingBar />
+      <View role="tablist" aria-label="Sections" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+        {state.routes.map(({ key, name }, index) => {
+          const showsProperties = name === 'Products' && templateId === 'real_estate';
+          return (
+            <TabButton
+              key={key}
+              label={showsProperties ? 'Properties' : name}
+              icon={showsProperties ? House : TAB_ICONS[name as TabName]}
+              isSelected={state.index === index}
+              onPress={() => {
+                navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
+                navigation.navigate(name);
+              }}
+            />
+          );
+        })}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,18 @@
+import type { AccountContext } from './accountContext';
+import { createCaptureServices } from './captureServices';
+import { createClientServices } from './clientServices';
+import { createMediaServices } from './mediaServices';
+import { createNoteServices } from './noteServices';
+import { createProcessingServices } from './processingServices';
+import { createSyncServices } from './syncServices';
+
+export type AccountServices = ReturnType<typeof createAccountServices>;
+
+/** Each group of services can use the groups before it. */
+export function createAccountServices(context: AccountContext) {
+  const withSync = { ...context, ...createSyncServices(context) };
+  const withMedia = { ...withSync, ...createMediaServices(withSync) };
+  const withProcessing = { ...withMedia, ...createProcessingServices(withMedia) };
+  const withNotes = { ...withProcessing, ...createNoteServices(withProcessing) };
+  return { ...withNotes, ...createCaptureServices(withNotes), ...createClientServices(withNotes) };
+}

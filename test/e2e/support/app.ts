@@ -1,0 +1,42 @@
+import { expect, type BrowserContext, type Page } from '@playwright/test';
+import type { DevSettings } from '../../../dev/devSettings';
+import { createTestUser, type TestUser } from '../../support/emulatorAdmin';
+
+/** Hides the dev panel, and optionally marks the first run as done, before the app's first start. */
+export async function prepareContext(context: BrowserContext, { skipsFirstRun = true } = {}): Promise<void> {
+  await context.addInitScript((skipsFirstRun) => {
+    if (location.protocol !== 'http:' || localStorage.getItem('cuemark.devSettings')) return;
+    localStorage.setItem(
+      'cuemark.devSettings',
+      JSON.stringify({ state: { isPanelVisible: false }, version: 0 }),
+    );
+    if (!skipsFirstRun) return;
+    const request = indexedDB.open('keyval-store');
+    request.onupgradeneeded = () => {
+      const preferences = JSON.stringify({ state: { hasCompletedFirstRun: true }, version: 1 });
+      request.result.createObjectStore('keyval').put(preferences, 'cuemark.preferences');
+    };
+  }, skipsFirstRun);
+}
+
+/** Starts or restarts the app at a deep link of src/navigation/linking.ts. */
+export async function openApp(page: Page, path = '/notes'): Promise<void> {
+  await page.goto(path);
+  await expect(page.getByRole('button').first()).toBeVisible();
+}
+
+export async function openTab(page: Page, name: string): Promise<void> {
+  await page.getByRole('tablist', { name: 'Sections' }).getByRole('tab', { name }).click();
+}
+
+export async function setDevSettings(page: Page, settings: Partial<DevSettings>): Promise<void> {
+  await page.evaluate((settings) => void globalThis.cuemarkDev.settings.setState(settings), settings);
+}
+
+/** Signs the open app in without the e-mail step, as `existingUser` or as a new user. */
+export async function signIn(page: Page, existingUser?: TestUser): Promise<TestUser> {
+  const user = existingUser ?? (await createTestUser());
+  await page.evaluate((customToken) => globalThis.cuemarkDev.signInWithToken(customToken), user.customToken);
+  await expect(page.getByTestId(`account-${user.userId}`)).toBeAttached();
+  return user;
+}

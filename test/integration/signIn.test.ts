@@ -1,0 +1,83 @@
+import { MINUTE_MS } from '@cuemark/domain';
+import { issueCode, redeemCode } from '../../functions/src/auth/signInCodes';
+import { createTestEmail, getServerContext, readSignInCode } from '../support/emulatorAdmin';
+import { createEmulatorClient } from '../support/emulatorClient';
+
+const getWrongCode = (code: string) => (code === '000000' ? '000001' : '000000');
+const getContextAfter = (minutes: number) => ({
+  ...getServerContext(),
+  now: () => Date.now() + minutes * MINUTE_MS,
+});
+
+async function requestCode(email = createTestEmail()) {
+  const { auth } = createEmulatorClient().backend;
+  await auth.requestCode(email);
+  return { auth, email, code: await readSignInCode(email.trim().toLowerCase()) };
+}
+
+test('an e-mailed code signs in once, and any spelling of the address gives the same account', async () => {
+  const { auth, email, code } = await requestCode();
+  const storedStates = await getServerContext().firestore.collection('signInCodes').get();
+  expect(storedStates.docs.flatMap((document) => Object.values(document.data()))).not.toContain(code);
+
+  const account = await auth.verifyCode(email, `${code.slice(0, 3)} ${code.slice(3)}`);
+  expect(account.email).toBe(email);
+  await expect(auth.verifyCode(email, code)).rejects.toMatchObject({ code: 'code_expired' });
+
+  const second = await requestCode(` ${email.toUpperCase()} `);
+  expect(await second.auth.verifyCode(second.email, second.code)).toEqual(account);
+});
+
+test('a code expires after 10 minutes', async () => {
+  const email = createTestEmail();
+  const code = await issueCode(getServerContext(), email);
+  await expect(redeemCode(getContextAfter(10), email, code)).rejects.toMatchObject({ code: 'code_expired' });
+  await expect(redeemCode(getContextAfter(9), email, code)).resolves.toBeUndefined();
+});
+
+test('five wrong codes lock the e-mail for 15 minutes, and a new code does not reset the count', async () => {
+  const email = createTestEmail();
+  const errorCodes = [];
+  let code: string;
+  for (let attemptIndex = 0; attemptIndex < 5; attemptIndex++) {
+    code = await issueCode(getServerContext(), email);
+    errorCodes.push(
+      await redeemCode(getServerContext(), email, getWrongCode(code)).catch((error) => error.code),
+    );
+  }
+  expect(errorCodes).toEqual([...Array(4).fill('code_incorrect'), 'email_locked']);
+  await expect(redeemCode(getServerContext(), email, code)).rejects.toMatchObject({ code: 'email_locked' });
+  await expect(issueCode(getContextAfter(14), email)).rejects.toMatchObject({ code: 'email_locked' });
+  await expect(
+    redeemCode(getContextAfter(15), email, await issueCode(getContextAfter(15), email)),
+  ).resolves.toBeUndefined();
+});
+
+test('concurrent wrong codes are all counted', async () => {
+  const email = createTestEmail();
+  const code = await issueCode(getServerContext(), email);
+  const errorCodes = await Promise.all(
+    Array.from({ length: 7 }, () =>
+      redeemCode(getServerContext(), email, getWrongCode(code)).catch((error) => error.code),
+    ),
+  );
+  expect(errorCodes.sort()).toEqual([...Array(4).fill('code_incorrect'), ...Array(3).fill('email_locked')]);
+});
+
+test('the sixth request for one address is refused', async () => {
+  const { auth, email } = await requestCode();
+  for (let requestIndex = 1; requestIndex < 5; requestIndex++) await auth.requestCode(email);
+  await expect(auth.requestCode(email)).rejects.toMatchObject({ code: 'rate_limited' });
+});
+
+test('an address with a line break is refused', async () => {
+  await expect(requestCode('a@example.com\r\nBcc: b@example.com')).rejects.toMatchObject({
+    code: 'invalid_input',
+  });
+});
+
+test("an account that holds someone's address unverified does not receive their sign-in", async () => {
+  const { auth, email, code } = await requestCode();
+  const unverifiedUser = await getServerContext().auth.createUser({ email });
+  expect((await auth.verifyCode(email, code)).userId).not.toBe(unverifiedUser.uid);
+});
