@@ -1,15 +1,13 @@
 import { useState } from 'react';
-import { useMediaUri } from '../../hooks/useMediaUri';
 import { useProfile } from '../../hooks/useProfile';
+import { useProfilePhotoUri } from '../../hooks/useProfilePhotoUri';
 import type { ScreenProps } from '../../types';
 import { CardEditor } from './CardEditor';
 import { CardViewer } from './CardViewer';
 
 export function BusinessCardScreen({ navigation }: ScreenProps<'BusinessCard'>) {
-  const { photoAttachmentId, ...details } = useProfile().businessCard;
-  const { uri: photoUri } = useMediaUri(
-    photoAttachmentId ? { collection: 'attachments', recordId: photoAttachmentId } : null,
-  );
+  const details = useProfile().businessCard;
+  const photoUri = useProfilePhotoUri();
   const hasCard = details.name !== '';
   const [isEditing, setIsEditing] = useState(!hasCard);
   const closeEditor = () => setIsEditing(false);

@@ -1,0 +1,27 @@
+import { SettingsGroup, SettingsItem, Text, useAsyncAction } from '../../components';
+import { useServices } from '../../hooks/useServices';
+import { CREDITS_BY_CATEGORY } from './credits';
+
+export function LicenseList() {
+  const { system } = useServices().dependencies;
+  const [openUrl] = useAsyncAction((url: string) => system.openUrl(url));
+  return (
+    <>
+      <Text variant="prose" color="textSecondary">
+        Cuemark is built on open work. Tap an entry for its authors and its full licence.
+      </Text>
+      {Object.entries(CREDITS_BY_CATEGORY).map(([category, credits]) => (
+        <SettingsGroup key={category} title={category}>
+          {credits.map(({ name, attribution, license, url }) => (
+            <SettingsItem
+              key={name}
+              title={name}
+              description={attribution ? `${attribution} · ${license}` : license}
+              onPress={() => openUrl(url)}
+            />
+          ))}
+        </SettingsGroup>
+      ))}
+    </>
+  );
+}

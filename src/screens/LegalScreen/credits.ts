@@ -1,0 +1,113 @@
+export interface Credit {
+  name: string;
+  license: string;
+  url: string;
+  attribution?: string;
+  /** Set for npm packages; a unit test compares `license` with the installed package's. */
+  packageName?: string;
+}
+
+function createPackageCredit(name: string, license: string, packageName = name): Credit {
+  return { name, license, packageName, url: `https://www.npmjs.com/package/${packageName}` };
+}
+
+export const CREDITS_BY_CATEGORY: Record<string, Credit[]> = {
+  'Models and data': [
+    {
+      name: 'Moonshine',
+      attribution: 'English speech recognition, by Moonshine AI',
+      license: 'MIT',
+      url: 'https://github.com/moonshine-ai/moonshine-js',
+    },
+    {
+      name: 'Silero VAD',
+      attribution: 'Voice detection, by the Silero Team',
+      license: 'MIT',
+      url: 'https://github.com/snakers4/silero-vad',
+    },
+    {
+      name: 'Tesseract English data',
+      attribution: 'Reads the text in pictures',
+      license: 'Apache-2.0',
+      url: 'https://github.com/tesseract-ocr/tessdata',
+    },
+    {
+      name: 'libphonenumber metadata',
+      attribution: 'Phone number formats, by Google',
+      license: 'Apache-2.0',
+      url: 'https://github.com/google/libphonenumber',
+    },
+  ],
+  Fonts: [
+    {
+      name: 'DM Sans',
+      attribution: '© 2014 The DM Sans Project Authors',
+      license: 'OFL-1.1',
+      url: 'https://github.com/googlefonts/dm-fonts',
+    },
+    {
+      name: 'Newsreader',
+      attribution: '© 2020 The Newsreader Project Authors',
+      license: 'OFL-1.1',
+      url: 'https://github.com/productiontype/Newsreader',
+    },
+    {
+      name: 'JetBrains Mono',
+      attribution: '© 2020 The JetBrains Mono Project Authors',
+      license: 'OFL-1.1',
+      url: 'https://github.com/JetBrains/JetBrainsMono',
+    },
+  ],
+  Artwork: [
+    {
+      name: 'Open Peeps',
+      attribution: 'Comic characters, by Pablo Stanley',
+      license: 'CC0-1.0',
+      url: 'https://www.openpeeps.com',
+    },
+    {
+      name: 'Lucide',
+      attribution: 'Icons, by the Lucide contributors',
+      license: 'ISC',
+      url: 'https://lucide.dev/license',
+    },
+  ],
+  'In the app': [
+    createPackageCredit('React', 'MIT', 'react'),
+    createPackageCredit('React Native', 'MIT', 'react-native'),
+    createPackageCredit('Expo', 'MIT', 'expo'),
+    createPackageCredit('React Navigation', 'MIT', '@react-navigation/native'),
+    createPackageCredit('React Native Paper', 'MIT', 'react-native-paper'),
+    createPackageCredit('React Native SVG', 'MIT', 'react-native-svg'),
+    createPackageCredit('React Native BLE PLX', 'MIT', 'react-native-ble-plx'),
+    createPackageCredit('React Hook Form', 'MIT', 'react-hook-form'),
+    createPackageCredit('Firebase', 'Apache-2.0', 'firebase'),
+    createPackageCredit('FlashList', 'MIT', '@shopify/flash-list'),
+    createPackageCredit('Tamagui', 'MIT', '@tamagui/toast'),
+    createPackageCredit('Zustand', 'MIT', 'zustand'),
+    createPackageCredit('Zod', 'MIT', 'zod'),
+    createPackageCredit('date-fns', 'MIT'),
+    createPackageCredit('decimal.js', 'MIT'),
+    createPackageCredit('DiceBear', 'MIT', '@dicebear/core'),
+    createPackageCredit('fflate', 'MIT'),
+    createPackageCredit('libphonenumber-js', 'MIT'),
+    createPackageCredit('Marked', 'MIT', 'marked'),
+    createPackageCredit('MiniSearch', 'MIT', 'minisearch'),
+    createPackageCredit('music-metadata', 'MIT'),
+    createPackageCredit('node-diff3', 'MIT'),
+    createPackageCredit('Papa Parse', 'MIT', 'papaparse'),
+    createPackageCredit('QR Code Generator', 'MIT', 'qrcode-generator'),
+    createPackageCredit('tus', 'MIT', 'tus-js-client'),
+  ],
+  'On the server': [
+    createPackageCredit('ONNX Runtime', 'MIT', 'onnxruntime-node'),
+    createPackageCredit('sherpa-onnx', 'Apache-2.0', 'sherpa-onnx-node'),
+    createPackageCredit('Chrono', 'MIT', 'chrono-node'),
+    createPackageCredit('Tesseract.js', 'Apache-2.0', 'tesseract.js'),
+    createPackageCredit('unpdf', 'MIT'),
+    createPackageCredit('Mammoth', 'BSD-2-Clause', 'mammoth'),
+    createPackageCredit('sharp', 'Apache-2.0'),
+    createPackageCredit('Nodemailer', 'MIT-0', 'nodemailer'),
+    { name: 'FFmpeg', license: 'LGPL or GPL', url: 'https://ffmpeg.org/legal.html' },
+  ],
+};

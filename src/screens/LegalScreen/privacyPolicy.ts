@@ -1,0 +1,66 @@
+import type { LegalDocument } from './LegalArticle';
+
+export const PRIVACY_POLICY: LegalDocument = {
+  introduction: 'Your recordings stay on your phone until you ask for AI or share them with your team.',
+  revisionDate: '7 January 2027',
+  sections: [
+    {
+      heading: 'Without an account',
+      paragraphs: [
+        "Notes, recordings, clients and products are stored on this phone, and Cuemark sends none of them to its servers. Your phone's own backup may include them. Uninstalling the app deletes them.",
+      ],
+    },
+    {
+      heading: 'With an account',
+      paragraphs: [
+        'We keep your e-mail address to sign you in, and write to it only to send your sign-in codes.',
+        'The text of your notes, clients, follow-ups, products, Skills and business card is synced to our servers so that it reaches your other devices. That includes what was on this phone when you signed in.',
+        "A note's audio, photos and documents are uploaded only when you ask for AI on it, or when it belongs to an organisation.",
+      ],
+    },
+    {
+      heading: 'AI features',
+      paragraphs: [
+        'Transcripts, summaries and Assistant answers are made on servers that we run, with open models. Your content is not sent to an AI vendor and is not used to train models.',
+        'Speakers are told apart within one recording. Nobody is recognised by voice across recordings. Your questions to the Assistant and its answers are kept in your account.',
+      ],
+    },
+    {
+      heading: 'Organisations',
+      paragraphs: [
+        'Private notes and personal clients are never visible to an organisation, its managers or its admins.',
+        "Every member can read the notes and products in an organisation, and see your name, e-mail address and role. A note moved there can't be made private again.",
+        "An organisation's client is visible to its assignee, their managers and the admins, and to every member while it is in the pool. Managers also see how many of the organisation's clients, follow-ups and recorded minutes are yours.",
+      ],
+    },
+    {
+      heading: 'Purchases',
+      paragraphs: [
+        'The App Store or Google Play takes the payment, and we never see your card. We keep the purchase reference, your plan and the history of your AI minutes.',
+      ],
+    },
+    {
+      heading: 'Permissions',
+      paragraphs: [
+        'The microphone is used only while you record. The camera, photos and files are used only for what you choose to add. Bluetooth copies recordings from your recorder card or watch; older Android versions ask for location to allow that, and Cuemark never reads your position. Notifications show a running recording and your reminders.',
+      ],
+    },
+    {
+      heading: 'Who else handles your data',
+      paragraphs: [
+        "Sign-in, the database and processing run on Google's Firebase, and a mail service delivers your codes. Data is encrypted in transit, but not end to end. Cuemark has no advertising and no analytics, and we don't sell your data.",
+      ],
+    },
+    {
+      heading: 'Exporting and deleting',
+      paragraphs: [
+        'A deleted note stays in the trash for 30 days. Then it is removed, with its audio, from your phone and our servers.',
+        'In Me, "Export everything" gives you a copy of your data, and "Delete account" removes your account and its private data. Signing out keeps your data on this phone, hidden until you sign in again.',
+      ],
+    },
+    {
+      heading: 'Questions',
+      paragraphs: ["Write to the support address on Cuemark's page in the App Store or Google Play."],
+    },
+  ],
+};

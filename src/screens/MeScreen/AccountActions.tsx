@@ -1,0 +1,58 @@
+import LogOut from 'lucide-react-native/icons/log-out';
+import UserX from 'lucide-react-native/icons/user-x';
+import {
+  SettingsGroup,
+  SettingsItem,
+  useAsyncAction,
+  useConfirm,
+  useToast,
+  type ConfirmOptions,
+} from '../../components';
+import { useSession } from '../../hooks/useSession';
+
+const DELETION_CONFIRMATION: ConfirmOptions = {
+  title: 'Delete your account?',
+  message:
+    "Your private notes, recordings, clients, products and unused AI minutes are erased from this phone and our servers. This can't be undone, so export anything you want to keep first.\n\nA subscription keeps renewing until you cancel it in the App Store or Google Play.",
+  confirmLabel: 'Delete account for good',
+  destructive: true,
+};
+
+export function AccountActions() {
+  const session = useSession();
+  const confirm = useConfirm();
+  const { showToast } = useToast();
+
+  const [signOut, isSigningOut] = useAsyncAction(async () => {
+    const message = 'Your notes are hidden on this phone until you sign in again.';
+    if (!(await confirm({ title: 'Sign out?', message, confirmLabel: 'Sign out' }))) return;
+    await session.signOut();
+    showToast('Signed out');
+  });
+  const [deleteAccount, isDeleting] = useAsyncAction(async () => {
+    if (!(await confirm(DELETION_CONFIRMATION))) return;
+    await session.deleteAccount();
+    showToast('Your account was deleted');
+  });
+
+  return (
+    <SettingsGroup title="Account">
+      <SettingsItem
+        icon={LogOut}
+        title="Sign out"
+        chevron={false}
+        busy={isSigningOut}
+        disabled={isDeleting}
+        onPress={signOut}
+      />
+      <SettingsItem
+        icon={UserX}
+        title="Delete account"
+        destructive
+        busy={isDeleting}
+        disabled={isSigningOut}
+        onPress={deleteAccount}
+      />
+    </SettingsGroup>
+  );
+}

@@ -1,0 +1,40 @@
+import { useNavigation } from '@react-navigation/native';
+import HardDrive from 'lucide-react-native/icons/hard-drive';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import Wifi from 'lucide-react-native/icons/wifi';
+import { SettingsGroup, SettingsItem, SettingsSwitch } from '../../components';
+import { usePreference } from '../../hooks/usePreference';
+import { useServices } from '../../hooks/useServices';
+
+export function DataSection() {
+  const navigation = useNavigation();
+  const services = useServices();
+  const { account, preferences } = services;
+  const uploadsOnWifiOnly = usePreference('uploadsOnWifiOnly');
+
+  return (
+    <SettingsGroup title="Your data">
+      {account && (
+        <SettingsSwitch
+          icon={Wifi}
+          title="Upload on Wi-Fi only"
+          description="Applies to audio and files"
+          value={uploadsOnWifiOnly}
+          onChange={(value) => preferences.setState({ uploadsOnWifiOnly: value })}
+        />
+      )}
+      <SettingsItem
+        icon={HardDrive}
+        title="Storage"
+        description="See what takes up space, and free some"
+        onPress={() => navigation.navigate('Storage')}
+      />
+      <SettingsItem
+        icon={Trash2}
+        title="Trash"
+        description="Deleted notes are kept for 30 days"
+        onPress={() => navigation.navigate('Trash')}
+      />
+    </SettingsGroup>
+  );
+}
