@@ -13,6 +13,7 @@ import {
   type PairedDevice,
 } from './deviceState';
 import { FILE_TRANSFER_SERVICE_UUID } from './FileTransferClient';
+import { getTransferDirectory } from './transferRecording';
 
 /** Discovery, pairing, and one session per paired device. Leaves Bluetooth untouched until it is needed. */
 export class DeviceManager {
@@ -75,6 +76,7 @@ export class DeviceManager {
       transaction.removeLocal(PAIRED_DEVICES, deviceId),
     );
     await this.stopSession(deviceId);
+    await this.dependencies.files.remove(getTransferDirectory(deviceId));
   }
 
   async retryTransfers(deviceId: string): Promise<void> {

@@ -2,11 +2,13 @@ import {
   type AppError,
   createMediaError,
   createNote,
+  deriveId,
   MAX_MEDIA_SIZE_BYTES,
   type MediaFile,
 } from '@cuemark/domain';
 import { buf as updateCrc32 } from 'crc-32';
 import { FILE_FORMATS, splitFileName } from '../importing/fileFormats';
+import { MIN_AVAILABLE_BYTES } from '../recording/recordingLimits';
 import { getMediaPath, type LocalDatabase, type LocalTableDefinition } from '../storage';
 import type { FileStore } from '../types';
 import { createBluetoothError } from './bluetoothErrors';
@@ -58,6 +60,11 @@ function saveNote({ database, clock, device }: TransferContext, recording: Devic
   });
 }
 
+/** Holds a device's partial downloads. A peripheral id can contain characters that a path cannot. */
+export function getTransferDirectory(deviceId: string): string {
+  return `transfers/${deriveId(deviceId)}`;
+}
+
 export function isTransferred(database: LocalDatabase, recording: DeviceRecording): boolean {
   return database.getLocalTable(TRANSFERRED_RECORDINGS).get(recording.noteId) !== undefined;
 }
@@ -79,9 +86,10 @@ export async function transferRecording(
   if (sizeBytes > MAX_MEDIA_SIZE_BYTES)
     return refuse(createMediaError('file_too_large', `${path} has sizeBytes ${sizeBytes}`));
 
-  const partialPath = `transfers/${noteId}-${sizeBytes}.part`;
+  const partialPath = `${getTransferDirectory(context.device.id)}/${noteId}-${sizeBytes}.part`;
   let offset = (await files.getSize(partialPath)) ?? 0;
-  if (sizeBytes - offset > (await files.getAvailableBytes())) {
+  // The reserve keeps a transfer from ending or preventing a recording on the phone.
+  if (sizeBytes - offset + MIN_AVAILABLE_BYTES > (await files.getAvailableBytes())) {
     return refuse(
       createBluetoothError('device_storage_full', `${path} needs ${sizeBytes - offset} more bytes`),
     );

@@ -109,17 +109,19 @@ export class ChunkWriter {
     }
   }
 
-  /** Resumes after the last whole frame, in a new chunk because the last one can end in a truncated frame. */
+  /** Resumes after the last whole frame: in a new chunk if the last one ends in a truncated frame. */
   private async restoreCursor(): Promise<Cursor> {
     const { files } = this.storage;
     for (const chunk of (await listChunks(files, this.draft)).reverse()) {
       if (chunk.segmentIndex !== this.draft.segmentIndex) break;
       const content = await files.read(chunk.path);
-      const { byteLength } = CODECS[this.draft.format].measureFrames(content, Infinity);
+      const { byteLength, durationMs } = CODECS[this.draft.format].measureFrames(content, Infinity);
       if (byteLength > 0) {
         const copiedLength = chunk.payloadOffset + byteLength;
         const overlap = copyOverlap(content.subarray(0, byteLength));
-        return { copiedLength, overlap, chunkOffset: copiedLength, chunkDurationMs: 0 };
+        return byteLength === content.length
+          ? { copiedLength, overlap, chunkOffset: chunk.payloadOffset, chunkDurationMs: durationMs }
+          : { copiedLength, overlap, chunkOffset: copiedLength, chunkDurationMs: 0 };
       }
       await files.remove(chunk.path);
     }

@@ -1,0 +1,56 @@
+import { CODECS } from '../../src/recording/recordingDraft';
+import type { AudioCapture, CaptureFormat } from '../../src/types/audioCapture';
+
+/** What `observeAudioCapture` must return for every implementation and format. */
+export const EXPECTED_CAPTURE_BEHAVIOR = {
+  permission: 'granted',
+  durationBeforeStartMs: 0,
+  stateWhileFileGrows: 'recording',
+  stateAfterMaxDuration: 'finished',
+  finishCount: 1,
+  durationSeconds: 2,
+  usesNewPathPerSegment: true,
+  sizeAfterRemoval: null,
+};
+
+/** Free of test-runner globals, so that it also runs in a browser. `advanceTime` lets about 100 ms pass. */
+export async function observeAudioCapture(
+  capture: AudioCapture,
+  format: CaptureFormat,
+  advanceTime: () => Promise<unknown>,
+) {
+  const permission = await capture.requestPermission();
+  let finishCount = 0;
+  const segment = await capture.prepareSegment(format, () => finishCount++);
+
+  async function measureDurationMs() {
+    if (!(await capture.files.getSize(segment.path))) return 0;
+    const content = await capture.files.read(segment.path);
+    const payloadOffset = CODECS[format].findPayloadOffset(content) ?? content.length;
+    return CODECS[format].measureFrames(content.subarray(payloadOffset), Infinity).durationMs;
+  }
+
+  await advanceTime();
+  const durationBeforeStartMs = await measureDurationMs();
+  segment.start(2000);
+  while ((await measureDurationMs()) === 0) await advanceTime();
+  const stateWhileFileGrows = segment.getState();
+  while (segment.getState() === 'recording') await advanceTime();
+  const stateAfterMaxDuration = segment.getState();
+  await segment.stop();
+
+  const nextSegment = await capture.prepareSegment(format, () => finishCount++);
+  await nextSegment.stop();
+  const durationSeconds = Math.round((await measureDurationMs()) / 1000);
+  await capture.files.remove(segment.path);
+  return {
+    permission,
+    durationBeforeStartMs,
+    stateWhileFileGrows,
+    stateAfterMaxDuration,
+    finishCount,
+    durationSeconds,
+    usesNewPathPerSegment: nextSegment.path !== segment.path,
+    sizeAfterRemoval: await capture.files.getSize(segment.path),
+  };
+}

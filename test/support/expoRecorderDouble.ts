@@ -1,0 +1,212 @@
+import { adtsCodec } from '../../src/recording/adtsCodec';
+import { wavCodec } from '../../src/recording/wavCodec';
+import { MemoryFileStore } from './MemoryFileStore';
+
+// The recording half of expo-audio 57, with the behaviour of its Swift and Kotlin sources.
+
+export const Platform = { OS: 'ios', Version: 34 };
+export const AudioQuality = { HIGH: 0x60 };
+export const IOSOutputFormat = { MPEG4AAC: 'aac ', LINEARPCM: 'lpcm' };
+
+/** As Core Audio writes it: a filler subchunk aligns the samples to 4,096 bytes, and the lengths are unset. */
+function createIosWavHeader() {
+  const header = Buffer.alloc(4096);
+  header.write('RIFF');
+  header.write('WAVEfmt ', 8);
+  header.writeUInt32LE(16, 16);
+  header.write('FLLR', 36);
+  header.writeUInt32LE(4044, 40);
+  header.write('data', 4088);
+  return header;
+}
+
+export class SimulatedPhone {
+  readonly files = new MemoryFileStore();
+  readonly recorders = new Set<AudioRecorder>();
+  audioMode: Record<string, unknown> = {};
+  hasMicrophonePermission = true;
+  hasNotificationPermission = true;
+  buffersAacUntilStop = false;
+  isInCall = false;
+  isForeground = true;
+  levelDb = -20;
+  capturedMs = 0;
+  private readonly sourceOffsets = { aac: 0, wav: 0 };
+
+  /** Each source is consumed in order, so a gapless recording equals a prefix of it. */
+  constructor(private readonly sources: { aac: Uint8Array; wav: Uint8Array }) {}
+
+  /** Runs the native recorders, which do not depend on JavaScript timers. */
+  capture(durationMs: number) {
+    this.recorders.forEach((recorder) => recorder.capture(durationMs));
+  }
+
+  readSource(extension: 'aac' | 'wav', targetDurationMs: number) {
+    const remainder = this.sources[extension].subarray(this.sourceOffsets[extension]);
+    const span = (extension === 'aac' ? adtsCodec : wavCodec).measureFrames(remainder, targetDurationMs);
+    this.sourceOffsets[extension] += span.byteLength;
+    this.capturedMs += span.durationMs;
+    return { frames: remainder.subarray(0, span.byteLength), durationMs: span.durationMs };
+  }
+
+  startCall() {
+    this.isInCall = true;
+    if (Platform.OS === 'ios') this.recorders.forEach((recorder) => recorder.interrupt());
+  }
+
+  /** iOS restarts every prepared recorder that is not recording, and can truncate its file in doing so. */
+  endCall({ resumes = true, overwritesFile = false } = {}) {
+    this.isInCall = false;
+    for (const recorder of this.recorders) {
+      if (!resumes || !recorder.isPrepared || recorder.isRecording) continue;
+      if (overwritesFile) recorder.createFile();
+      recorder.isRecording = true;
+    }
+  }
+
+  resetMediaServices() {
+    for (const recorder of this.recorders) {
+      recorder.interrupt();
+      recorder.assignPath();
+      recorder.listener?.({ isFinished: true, hasError: false, mediaServicesDidReset: true });
+    }
+  }
+
+  pressNotificationStop() {
+    this.recorders.forEach((recorder) => recorder.finish());
+  }
+}
+
+let phone: SimulatedPhone;
+let fileCount = 0;
+
+export function installPhone(
+  os: 'ios' | 'android',
+  sources: ConstructorParameters<typeof SimulatedPhone>[0],
+) {
+  Platform.OS = os;
+  phone = new SimulatedPhone(sources);
+  return phone;
+}
+
+class AudioRecorder {
+  isRecording = false;
+  isPrepared = false;
+  listener: ((status: object) => void) | null = null;
+  private path = '';
+  private pendingFrames: Uint8Array[] = [];
+  private elapsedMs = 0;
+  private writtenMs = 0;
+  private maxDurationMs = Infinity;
+
+  constructor(private options: Record<string, any>) {
+    if (!options.outputFormat) throw new Error('The native constructor takes flattened options');
+    this.assignPath();
+    phone.recorders.add(this);
+  }
+
+  get uri() {
+    return `file:///container/${this.options.directory ?? 'cache'}/${this.path}`;
+  }
+
+  async prepareToRecordAsync(options?: Record<string, any>) {
+    if (Platform.OS === 'ios' && phone.isInCall) throw new Error('Failed to configure audio session');
+    if (
+      Platform.OS === 'android' &&
+      phone.audioMode.allowsBackgroundRecording &&
+      !phone.hasNotificationPermission
+    ) {
+      throw new Error('NotificationPermissionsException');
+    }
+    if (options) {
+      this.options = options;
+      this.assignPath();
+    }
+    if (this.options.directory !== 'document') throw new Error('The cache directory is not simulated');
+    this.createFile();
+    this.isPrepared = true;
+  }
+
+  record({ forDuration = Infinity } = {}) {
+    if (!phone.isForeground) throw new Error('Recording cannot start in the background');
+    this.maxDurationMs = forDuration * 1000;
+    this.isRecording = this.isPrepared && phone.audioMode.allowsRecording === true;
+  }
+
+  getStatus() {
+    return { isRecording: this.isPrepared, metering: phone.isInCall ? -160 : phone.levelDb };
+  }
+
+  addListener(_eventName: string, listener: (status: object) => void) {
+    this.listener = listener;
+    return { remove: () => (this.listener = null) };
+  }
+
+  async stop() {
+    this.finish();
+  }
+
+  release() {
+    phone.recorders.delete(this);
+  }
+
+  assignPath() {
+    this.path = `${Platform.OS === 'ios' ? 'ExpoAudio' : 'Audio'}/recording-${fileCount++}${this.options.extension}`;
+  }
+
+  createFile() {
+    void phone.files.write(this.path, this.options.extension === '.wav' ? createIosWavHeader() : '');
+  }
+
+  capture(durationMs: number) {
+    if (!this.isRecording || (!phone.isForeground && !phone.audioMode.allowsBackgroundRecording)) return;
+    this.elapsedMs = Math.min(this.elapsedMs + durationMs, this.maxDurationMs);
+    const span = phone.readSource(
+      this.options.extension.slice(1),
+      Math.max(0, this.elapsedMs - this.writtenMs),
+    );
+    this.writtenMs += span.durationMs;
+    this.pendingFrames.push(span.frames);
+    // The file of a running recorder ends in mid-frame.
+    if (!phone.buffersAacUntilStop || this.options.extension !== '.aac') this.flush(3);
+    if (this.elapsedMs >= this.maxDurationMs) this.finish();
+  }
+
+  interrupt() {
+    this.flush(0);
+    this.isRecording = false;
+  }
+
+  finish() {
+    if (!this.isPrepared) return;
+    this.flush(0);
+    this.isRecording = this.isPrepared = false;
+    this.listener?.({ isFinished: true, hasError: false });
+  }
+
+  private flush(retainedLength: number) {
+    const bytes = Buffer.concat(this.pendingFrames);
+    const length = Math.max(0, bytes.length - retainedLength);
+    if (length > 0) void phone.files.append(this.path, bytes.subarray(0, length));
+    this.pendingFrames = [bytes.subarray(length)];
+  }
+}
+
+export const AudioModule = { AudioRecorder };
+
+export async function setAudioModeAsync(audioMode: Record<string, unknown>) {
+  phone.audioMode = audioMode;
+  if (!audioMode.allowsRecording) phone.recorders.forEach((recorder) => recorder.finish());
+}
+
+export async function getRecordingPermissionsAsync() {
+  return { granted: phone.hasMicrophonePermission, canAskAgain: Platform.OS === 'android' };
+}
+
+export const requestRecordingPermissionsAsync = getRecordingPermissionsAsync;
+
+export async function requestNotificationPermissionsAsync() {
+  if (Platform.OS !== 'android')
+    throw new Error('requestNotificationPermissionsAsync is only available on Android');
+  return { granted: phone.hasNotificationPermission };
+}
