@@ -1,8 +1,10 @@
 import { AppError, createCommonError } from '@cuemark/domain';
 import {
   collection,
+  disableNetwork,
   doc,
   type DocumentSnapshot,
+  enableNetwork,
   type Firestore,
   type FirestoreError,
   getDocFromServer,
@@ -123,6 +125,11 @@ export function createFirestoreRemoteStore(firestore: Firestore, assertCurrentUs
         },
         error: (error) => notifyListener(listener, () => Promise.reject(error)),
       });
+    },
+
+    reconnect: async () => {
+      // Both calls enter the SDK's queue together, so no request finds the network disabled.
+      await Promise.all([disableNetwork(firestore), enableNetwork(firestore)]);
     },
 
     runTransaction: (paths, plan) =>

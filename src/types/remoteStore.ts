@@ -44,6 +44,8 @@ export interface RemoteStore {
   queryDocuments(query: RemoteQuery): Promise<RemoteDocument[]>;
   watchDocument(path: string, listener: RemoteListener): Unsubscribe;
   watchQuery(query: RemoteQuery, listener: RemoteListener): Unsubscribe;
+  /** Connects at once, without waiting for the backoff that an outage has built up. */
+  reconnect(): Promise<void>;
   /** Reads `paths` and commits the planned writes atomically. Calls `plan` again after a concurrent change. */
   runTransaction<Result>(
     paths: readonly string[],

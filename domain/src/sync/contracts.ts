@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { clientSchema, followUpSchema } from '../clients';
 import { defineCallable, idSchema, MINUTE_MS, timestampSchema } from '../common';
-import { COLLECTION_NAMES } from './collections';
+import { COLLECTION_NAMES, type SyncRecord } from './collections';
 
 export const MAX_CALLABLE_BATCH_SIZE = 100;
 
@@ -29,6 +29,8 @@ function defineSaveCallable<Schema extends z.ZodType>(name: string, recordSchema
     }),
   });
 }
+
+export type SaveContract = ReturnType<typeof defineSaveCallable<z.ZodType<SyncRecord, SyncRecord>>>;
 
 /** Idempotent: a client that already exists is returned unchanged. */
 export const createOrganizationClientsContract = defineSaveCallable(

@@ -2,7 +2,11 @@ import { CLIENT_SERVER_FIELDS } from '../clients';
 import { ATTACHMENT_SERVER_FIELDS, NOTE_SERVER_FIELDS } from '../notes';
 import { PROFILE_DEFAULTS } from '../profile';
 import type { CollectionName, CollectionRecord, SyncRecord } from './collections';
-import { createOrganizationClientsContract, saveOrganizationFollowUpsContract } from './contracts';
+import {
+  createOrganizationClientsContract,
+  type SaveContract,
+  saveOrganizationFollowUpsContract,
+} from './contracts';
 
 /**
  * How concurrent changes of one field combine. Without a strategy, the later push wins.
@@ -17,7 +21,7 @@ export interface CollectionDefinition<Row = SyncRecord> {
   writers: { private?: Writer; org?: Writer };
   /** In an organisation, this callable replaces the owner's direct creation, and optionally updates. */
   orgCallable?: {
-    contract: typeof createOrganizationClientsContract | typeof saveOrganizationFollowUpsContract;
+    contract: SaveContract;
     handlesUpdates: boolean;
   };
   /** Server-owned fields with the values that a new record must have. */
@@ -92,4 +96,14 @@ export function getWriter(name: CollectionName, orgId: string | null): Writer | 
 export function isEditableField(name: CollectionName, field: string): boolean {
   const { serverFields = {}, parents = {} } = getCollectionDefinition(name);
   return !IDENTITY_FIELDS.includes(field) && !(field in serverFields) && !(field in parents);
+}
+
+export function getParents(
+  name: CollectionName,
+  record: SyncRecord,
+): { collection: CollectionName; id: string }[] {
+  return Object.entries(getCollectionDefinition(name).parents ?? {}).flatMap(([field, collection]) => {
+    const id = record[field];
+    return collection && typeof id === 'string' ? [{ collection, id }] : [];
+  });
 }

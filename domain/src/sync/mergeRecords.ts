@@ -86,8 +86,6 @@ export function mergeRecords(
     );
   }
   if (getEditedFields(name, remote, merged).length === 0) return remote;
-  // `updatedAt` identifies a version, so a result that differs from both sides gets a value of its own.
-  const localIncrement = getEditedFields(name, local, merged).length > 0 ? 1 : 0;
-  merged.updatedAt = Math.max((local.updatedAt ?? 0) + localIncrement, (remote.updatedAt ?? 0) + 1);
-  return merged;
+  // `updatedAt` identifies a version, so it advances even when the local clock is behind.
+  return { ...merged, updatedAt: Math.max(local.updatedAt ?? 0, (remote.updatedAt ?? 0) + 1) };
 }

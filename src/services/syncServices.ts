@@ -1,0 +1,28 @@
+import { SyncEngine } from '../sync';
+import type { AccountContext } from './accountContext';
+
+export interface SyncServices {
+  sync: SyncEngine;
+}
+
+export function createSyncServices({
+  dependencies,
+  account,
+  server,
+  files,
+  database,
+  onDispose,
+}: AccountContext): SyncServices {
+  const { backend, network, lifecycle } = dependencies;
+  const sync = new SyncEngine({ database, files, server, network, lifecycle });
+  onDispose(() => sync.stop());
+  if (account && backend) {
+    // The account opens before Firebase Auth has restored its user.
+    onDispose(
+      backend.auth.subscribe((restoredAccount) => {
+        if (restoredAccount?.userId === account.userId) sync.start();
+      }),
+    );
+  }
+  return { sync };
+}

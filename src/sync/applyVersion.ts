@@ -1,0 +1,64 @@
+import { getEditedFields, mergeRecords, type SyncRecord } from '@cuemark/domain';
+import { getQueueEntryId, type QueueEntry, type ReplicaTransaction, SYNC_QUEUE } from '../storage';
+import type { RecordLocation, RemoteVersion } from './remoteVersion';
+import { REPLICATED_ORGANIZATIONS } from './syncTables';
+
+/** Whether `record` holds anything that the server's version lacks. */
+export function hasEdits({ collection, base }: QueueEntry, record: SyncRecord): boolean {
+  return !base || getEditedFields(collection, base, record).length > 0;
+}
+
+/** Follows a move in place: a row that left its table, even briefly, would lose its media file. */
+export function relocateRecord(
+  transaction: ReplicaTransaction,
+  { collection, recordId }: RecordLocation,
+  orgId: string,
+): void {
+  const relocate = (record: SyncRecord) => ({ ...record, workspace: 'org', orgId });
+  const record = transaction.getRecord(collection, recordId);
+  const entry = transaction.getLocal(SYNC_QUEUE, getQueueEntryId(collection, recordId));
+  if (!record && !entry) return;
+  if (record) transaction.setRecord(collection, recordId, relocate(record));
+  if (entry) {
+    const { base, sent } = entry;
+    transaction.setLocal(SYNC_QUEUE, {
+      ...entry,
+      orgId,
+      base: base && relocate(base),
+      sent: sent && { ...sent, record: relocate(sent.record) },
+    });
+  }
+  if (!transaction.getLocal(REPLICATED_ORGANIZATIONS, orgId)) {
+    transaction.setLocal(REPLICATED_ORGANIZATIONS, { id: orgId, linkSyncedAt: null });
+  }
+}
+
+/** One table holds every workspace. The only valid change of location is the owner's move to an organisation. */
+function concernsRecord(version: RemoteVersion, known: SyncRecord | null | undefined): boolean {
+  if (known?.orgId === undefined || known.orgId === version.orgId) return true;
+  return known.orgId === null && version.record?.ownerId === known.ownerId;
+}
+
+/** Rebases the local record and its queued change onto `version`. An edit outlasts a removal on either side. */
+export function applyVersion(transaction: ReplicaTransaction, version: RemoteVersion): void {
+  const { collection, recordId, orgId, record: remote, movedTo } = version;
+  const local = transaction.getRecord(collection, recordId);
+  const entry = transaction.getLocal(SYNC_QUEUE, getQueueEntryId(collection, recordId));
+  if (!concernsRecord(version, local ?? entry?.base)) return;
+  if (movedTo !== null) return relocateRecord(transaction, version, movedTo);
+
+  if (entry && remote) {
+    const merged = local ? mergeRecords(collection, entry.base, local, remote) : null;
+    const isStillPending = local ? merged !== remote : !hasEdits(entry, remote);
+    if (isStillPending) {
+      transaction.setRecord(collection, recordId, merged);
+      transaction.setLocal(SYNC_QUEUE, { ...entry, orgId, base: remote });
+      return;
+    }
+  } else if (entry && local && hasEdits(entry, local)) {
+    // The push restores the record.
+    return;
+  }
+  transaction.setRecord(collection, recordId, remote);
+  if (entry) transaction.removeLocal(SYNC_QUEUE, entry.id);
+}

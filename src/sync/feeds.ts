@@ -1,0 +1,220 @@
+import {
+  accessChangeSchema,
+  type Client,
+  COLLECTION_NAMES,
+  type CollectionName,
+  getAccessChangesPath,
+  getClientFilter,
+  getRecordPath,
+  getScopePath,
+  getWriter,
+  hasErrorCode,
+  isClientReplicated,
+  isScopeDocument,
+  type OrganizationLink,
+} from '@cuemark/domain';
+import { getQueueEntryId, SYNC_QUEUE } from '../storage';
+import { groupBy } from '../utils/groupBy';
+import { splitIntoBatches } from '../utils/mapInSlices';
+import { evictClients, getFollowUpFeedId, getWorkspaceRecords, removeSyncedFollowUps } from './eviction';
+import type { Feed, FeedReader } from './FeedReader';
+import { createVersion, getSyncedAt, parseVersion } from './remoteVersion';
+import type { SyncContext } from './syncContext';
+import { REPLICATED_ORGANIZATIONS } from './syncTables';
+
+const MAX_CONCURRENT_FETCH_COUNT = 20;
+
+interface SweepOptions {
+  /** Narrows the workspace's records to those that the feed selects. */
+  clientId?: string;
+  removeRecords?: (ids: string[]) => Promise<void>;
+}
+
+function createRecordFeed(
+  { database, replica }: SyncContext,
+  collection: CollectionName,
+  orgId: string | null,
+  sweep: SweepOptions = {},
+): Feed {
+  const scopePath = getScopePath({ userId: database.ownerId, orgId });
+  const isDocument = isScopeDocument(collection);
+  const path = isDocument ? scopePath : `${scopePath}/${collection}`;
+  const getLocation = (recordId: string) => ({ collection, recordId, orgId });
+  const {
+    clientId,
+    removeRecords = (ids) => replica.applyVersions(ids.map((id) => createVersion(getLocation(id), null))),
+  } = sweep;
+  return {
+    id: path,
+    orgId,
+    collection,
+    path,
+    isDocument,
+    applyDocuments: (documents) =>
+      replica.applyVersions(
+        documents.flatMap((item) => parseVersion(getLocation(String(item.data.id)), item) ?? []),
+      ),
+    prepareSweep() {
+      const queue = database.getLocalTable(SYNC_QUEUE);
+      const getEntry = (id: string) => queue.get(getQueueEntryId(collection, id));
+      const candidates = getWorkspaceRecords(database, collection, orgId)
+        .filter((record) => clientId === undefined || record.clientId === clientId)
+        .map((record) => ({ record, entry: getEntry(record.id) }))
+        .filter(({ entry }) => entry?.base !== null);
+      // A record that was pushed during the download can be missing from it and still exist.
+      return (seenIds) =>
+        removeRecords(
+          candidates
+            .filter(({ record }) => !seenIds.has(record.id))
+            .filter(
+              ({ record, entry }) =>
+                getEntry(record.id) ?? (!entry && database.getTable(collection).get(record.id) === record),
+            )
+            .map(({ record }) => record.id),
+        );
+    },
+  };
+}
+
+export function createFollowUpFeed(context: SyncContext, orgId: string, clientId: string): Feed {
+  return {
+    ...createRecordFeed(context, 'followUps', orgId, { clientId }),
+    id: getFollowUpFeedId(clientId),
+    filters: [{ field: 'clientId', operator: '==', value: clientId }],
+  };
+}
+
+function ignorePermissionError(error: unknown): null {
+  if (hasErrorCode(error, 'permission_denied')) return null;
+  throw error;
+}
+
+function createClientFeed(
+  context: SyncContext,
+  reader: FeedReader,
+  link: OrganizationLink,
+  linkSyncedAt: number,
+): Feed {
+  const { database } = context;
+  const { id: orgId, role, unitId } = link;
+  const feed = createRecordFeed(context, 'clients', orgId, {
+    removeRecords: (ids) => evictClients(context, orgId, ids),
+  });
+  return {
+    ...feed,
+    filters: [getClientFilter({ userId: database.ownerId, role, unitId })],
+    // `linkSyncedAt` also reveals a role that changed and changed back while the device was offline.
+    selection: `${role}/${unitId}/${linkSyncedAt}`,
+    async applyDocuments(documents, signal) {
+      await feed.applyDocuments(documents, signal);
+      await database.writeReplica((transaction) => {
+        for (const { id } of documents) {
+          if (!transaction.getRecord('clients', id)) removeSyncedFollowUps(database, transaction, id);
+        }
+      });
+      // The server stamps a client with each of its follow-ups, so the assignee needs no listener for them.
+      const ownClients = documents.filter(
+        ({ data }) => data.assigneeId === database.ownerId && !data.isTombstone,
+      );
+      for (const batch of splitIntoBatches(ownClients, MAX_CONCURRENT_FETCH_COUNT)) {
+        await Promise.all(
+          batch.map(({ id }) =>
+            reader.pullFeed(createFollowUpFeed(context, orgId, id), signal).catch(ignorePermissionError),
+          ),
+        );
+      }
+    },
+  };
+}
+
+/** Asks the server, because the client may have returned since the access change was written. */
+async function hasLostClient(
+  { database, server }: SyncContext,
+  orgId: string,
+  clientId: string,
+): Promise<boolean> {
+  const { ownerId: userId } = database;
+  const link = database.getTable('organizationLinks').get(orgId);
+  const isStored =
+    database.getTable('clients').get(clientId) ??
+    database.getLocalTable(SYNC_QUEUE).get(getQueueEntryId('clients', clientId));
+  if (!link || !isStored) return false;
+  const clientDocument = await server.documents
+    .getDocument(getRecordPath({ userId, orgId }, 'clients', clientId))
+    .catch(ignorePermissionError);
+  const client = parseVersion({ collection: 'clients', recordId: clientId, orgId }, clientDocument)?.record;
+  return !client || !isClientReplicated({ ...link, userId }, client as Client);
+}
+
+function createAccessChangeFeed(context: SyncContext): Feed {
+  const path = getAccessChangesPath(context.database.ownerId);
+  return {
+    id: path,
+    orgId: null,
+    collection: 'accessChanges',
+    path,
+    async applyDocuments(documents) {
+      const changes = documents.map((item) => ({
+        ...accessChangeSchema.parse(item.data),
+        syncedAt: getSyncedAt(item),
+      }));
+      await context.replica.ignoreEarlierVersions(
+        changes.map(({ orgId, clientId, syncedAt }) => ({
+          collection: 'clients',
+          recordId: clientId,
+          orgId,
+          syncedAt,
+        })),
+      );
+      const isLost = await Promise.all(
+        changes.map(({ orgId, clientId }) => hasLostClient(context, orgId, clientId)),
+      );
+      for (const [orgId, losses] of groupBy(
+        changes.filter((_, index) => isLost[index]),
+        (change) => change.orgId,
+      )) {
+        await evictClients(
+          context,
+          orgId,
+          losses.map(({ clientId }) => clientId),
+        );
+      }
+    },
+  };
+}
+
+function createLinkFeed(context: SyncContext): Feed {
+  const feed = createRecordFeed(context, 'organizationLinks', null);
+  return {
+    ...feed,
+    async applyDocuments(documents, signal) {
+      await feed.applyDocuments(documents, signal);
+      await context.database.write((transaction) => {
+        for (const link of documents.filter(({ data }) => !data.isTombstone)) {
+          transaction.setLocal(REPLICATED_ORGANIZATIONS, { id: link.id, linkSyncedAt: getSyncedAt(link) });
+        }
+      });
+    },
+  };
+}
+
+export function createPrivateFeeds(context: SyncContext): Feed[] {
+  const recordFeeds = COLLECTION_NAMES.filter((name) => getWriter(name, null)).map((name) =>
+    name === 'organizationLinks' ? createLinkFeed(context) : createRecordFeed(context, name, null),
+  );
+  return [...recordFeeds, createAccessChangeFeed(context)];
+}
+
+/** Follow-ups are readable only per client, so they have no feed for the whole organisation. */
+export function createOrganizationFeeds(
+  context: SyncContext,
+  reader: FeedReader,
+  link: OrganizationLink,
+  linkSyncedAt: number,
+): Feed[] {
+  return COLLECTION_NAMES.filter((name) => getWriter(name, link.id) && name !== 'followUps').map((name) =>
+    name === 'clients'
+      ? createClientFeed(context, reader, link, linkSyncedAt)
+      : createRecordFeed(context, name, link.id),
+  );
+}

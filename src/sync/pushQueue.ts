@@ -1,0 +1,138 @@
+import {
+  COLLECTION_NAMES,
+  createId,
+  getCollectionDefinition,
+  getParents,
+  MAX_CALLABLE_BATCH_SIZE,
+  type SyncRecord,
+} from '@cuemark/domain';
+import { getQueueEntryId, type LocalDatabase, type QueueEntry, SYNC_QUEUE } from '../storage';
+import { groupBy } from '../utils/groupBy';
+import { splitIntoBatches } from '../utils/mapInSlices';
+import { hasEdits, relocateRecord } from './applyVersion';
+import type { SentEntry } from './planWrite';
+import {
+  type BatchLocation,
+  removeByCallable,
+  saveByCallable,
+  sendBatch,
+  writeDocuments,
+} from './pushRequests';
+import type { SyncContext } from './syncContext';
+import { REPLICA_IDENTITY } from './syncTables';
+
+/** The rules may read 20 documents per commit: the membership, and one parent for each record. */
+const MAX_ORGANIZATION_WRITE_COUNT = 15;
+
+function getQueuedRecord(database: LocalDatabase, entry: QueueEntry): SyncRecord | undefined {
+  return database.getTable(entry.collection).get(entry.recordId);
+}
+
+function getQueuedParents(database: LocalDatabase, entry: QueueEntry) {
+  const record = getQueuedRecord(database, entry);
+  return record ? getParents(entry.collection, record) : [];
+}
+
+/** In an organisation, the server accepts a record only after the parent that it refers to. */
+export function findUncreatedParent(database: LocalDatabase, entry: QueueEntry): QueueEntry | undefined {
+  if (entry.orgId === null) return undefined;
+  return getQueuedParents(database, entry)
+    .map(({ collection, id }) => database.getLocalTable(SYNC_QUEUE).get(getQueueEntryId(collection, id)))
+    .find((parentEntry) => parentEntry?.base === null);
+}
+
+function isPushable(database: LocalDatabase, entry: QueueEntry): boolean {
+  const isRecording =
+    entry.collection === 'notes' && getQueuedRecord(database, entry)?.status === 'recording';
+  return !entry.refusal && !isRecording && !findUncreatedParent(database, entry);
+}
+
+/** A record that was added to a note before this device learned of the note's move goes where the note went. */
+function followMovedParents(database: LocalDatabase, entries: readonly QueueEntry[]): Promise<void> {
+  return database.writeReplica((transaction) => {
+    for (const entry of entries.filter(({ orgId, base, sent }) => orgId === null && !base && !sent)) {
+      for (const { collection, id } of getQueuedParents(database, entry)) {
+        const parent = collection === 'notes' ? transaction.getRecord(collection, id) : undefined;
+        if (parent?.orgId && parent.ownerId === database.ownerId)
+          relocateRecord(transaction, entry, parent.orgId);
+      }
+    }
+  });
+}
+
+/** Records on disk what is about to be sent, so that a retry after a crash repeats exactly this write. */
+async function markAsSent(database: LocalDatabase, entries: readonly QueueEntry[]) {
+  const saves: SentEntry[] = [];
+  const removals: QueueEntry[] = [];
+  await database.writeReplica((transaction) => {
+    const [identity = { id: createId() }] = database.getLocalTable(REPLICA_IDENTITY).getAll();
+    transaction.setLocal(REPLICA_IDENTITY, identity);
+    const writeId = `${identity.id}:${createId()}`;
+    for (const { id } of entries) {
+      const entry = transaction.getLocal(SYNC_QUEUE, id);
+      if (!entry) continue;
+      const record = getQueuedRecord(database, entry);
+      const sent = entry.sent ?? (record && { writeId, record });
+      if (sent) {
+        saves.push({ ...entry, sent });
+        transaction.setLocal(SYNC_QUEUE, { ...entry, sent });
+      } else if (entry.base) removals.push(entry);
+      else transaction.removeLocal(SYNC_QUEUE, id);
+    }
+  });
+  return { saves, removals };
+}
+
+async function pushBatch(
+  context: SyncContext,
+  location: BatchLocation,
+  entries: QueueEntry[],
+): Promise<void> {
+  const { collection, orgId } = location;
+  const { orgCallable } = getCollectionDefinition(collection);
+  const { saves, removals } = await markAsSent(context.database, entries);
+  const needsCallable = (entry: SentEntry) =>
+    orgId !== null &&
+    orgCallable &&
+    (orgCallable.handlesUpdates ? hasEdits(entry, entry.sent.record) : !entry.base);
+
+  const directSaves = saves.filter((entry) => !needsCallable(entry));
+  for (const batch of splitIntoBatches(
+    directSaves,
+    orgId === null ? entries.length : MAX_ORGANIZATION_WRITE_COUNT,
+  )) {
+    await sendBatch(context, batch, (items) => writeDocuments(context, items));
+  }
+  const callableSaves = saves.filter(needsCallable);
+  if (orgId !== null && orgCallable && callableSaves.length > 0) {
+    await sendBatch(context, callableSaves, (items) => saveByCallable(context, orgCallable, orgId, items));
+  }
+  // An entry that was relocated since the pass began waits for the next pass.
+  const localRemovals = removals.filter((entry) => entry.orgId === orgId);
+  if (localRemovals.length > 0) {
+    await sendBatch(context, localRemovals, (items) => removeByCallable(context, location, items));
+  }
+}
+
+/** One pass over the queue, parents first. A failing collection holds up no other; its error is thrown last. */
+export async function pushQueue(context: SyncContext, isConnected: () => boolean): Promise<void> {
+  const { database } = context;
+  const queue = database.getLocalTable(SYNC_QUEUE);
+  const errors: unknown[] = [];
+  for (const collection of COLLECTION_NAMES) {
+    if (queue.findBy('collection', collection).length === 0) continue;
+    await followMovedParents(database, queue.findBy('collection', collection));
+    const entries = queue.findBy('collection', collection).filter((entry) => isPushable(database, entry));
+    for (const [orgId, group] of groupBy(entries, (entry) => entry.orgId)) {
+      try {
+        for (const batch of splitIntoBatches(group, MAX_CALLABLE_BATCH_SIZE)) {
+          if (!isConnected()) return;
+          await pushBatch(context, { collection, orgId }, batch);
+        }
+      } catch (error) {
+        errors.push(error);
+      }
+    }
+  }
+  if (errors.length > 0) throw errors[0];
+}
