@@ -8,7 +8,8 @@ const DARK_BACKGROUND_COLOR = '#181511';
 
 /** Returns undefined when neither variable is set, which builds a local-only app. */
 function readServerSettings() {
-  const { FIREBASE_API_KEY: apiKey, FIREBASE_PROJECT_ID: projectId } = process.env;
+  const apiKey = process.env.FIREBASE_API_KEY;
+  const projectId = process.env.FIREBASE_PROJECT_ID;
   if (apiKey && projectId) return { apiKey, projectId };
   if (apiKey || projectId) throw new Error('FIREBASE_API_KEY and FIREBASE_PROJECT_ID must be set together');
   return undefined;

@@ -1,5 +1,5 @@
 import { createContext, useContext, useEffect, useMemo, useState, type PropsWithChildren } from 'react';
-import { AccessibilityInfo, useColorScheme } from 'react-native';
+import { AccessibilityInfo, Appearance as NativeAppearance, Platform, useColorScheme } from 'react-native';
 import { ThemeProvider as PaperThemeProvider } from 'react-native-paper';
 import { createPaperTheme } from './libraryThemes';
 import { darkTheme, lightTheme, type Theme } from './themes';
@@ -19,6 +19,12 @@ export function ThemeProvider({ appearance, children }: PropsWithChildren<{ appe
     const subscription = AccessibilityInfo.addEventListener('reduceMotionChanged', setIsMotionReduced);
     return () => subscription.remove();
   }, []);
+
+  // System pickers, menus and the share sheet follow the native colour scheme.
+  useEffect(() => {
+    if (Platform.OS !== 'web')
+      NativeAppearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance);
+  }, [appearance]);
 
   return (
     <ReducedMotionContext value={isMotionReduced}>

@@ -38,6 +38,38 @@ export const CREDITS_BY_CATEGORY: Record<string, Credit[]> = {
       url: 'https://github.com/google/libphonenumber',
     },
   ],
+  'Recordings used to tune and test the AI': [
+    {
+      name: 'AMI Meeting Corpus',
+      attribution: 'Carletta et al., 2005',
+      license: 'CC-BY-4.0',
+      url: 'https://groups.inf.ed.ac.uk/ami/corpus/',
+    },
+    {
+      name: 'ICSI Meeting Corpus',
+      attribution: 'Janin et al., 2003',
+      license: 'CC-BY-4.0',
+      url: 'https://groups.inf.ed.ac.uk/ami/icsi/',
+    },
+    {
+      name: 'Harper Valley',
+      attribution: 'Wu et al., 2020',
+      license: 'CC-BY-4.0',
+      url: 'https://github.com/cricketclub/gridspace-stanford-harper-valley',
+    },
+    {
+      name: 'FLEURS',
+      attribution: 'Conneau et al., 2022',
+      license: 'CC-BY-4.0',
+      url: 'https://huggingface.co/datasets/google/fleurs',
+    },
+    {
+      name: 'LibriSpeech',
+      attribution: 'Panayotov et al., 2015',
+      license: 'CC-BY-4.0',
+      url: 'https://www.openslr.org/12',
+    },
+  ],
   Fonts: [
     {
       name: 'DM Sans',
