@@ -1,4 +1,4 @@
-import { AppError, createCommonError } from '@cuemark/domain';
+import { AppError, createCommonError, toMicroseconds } from '@cuemark/domain';
 import {
   collection,
   disableNetwork,
@@ -50,10 +50,7 @@ function toQueryValue(field: string | undefined, value: unknown): unknown {
 
 function toDocument(snapshot: QueryDocumentSnapshot): RemoteDocument {
   const data = snapshot.data();
-  if (data.syncedAt instanceof Timestamp) {
-    data.syncedAt =
-      data.syncedAt.seconds * MICROSECONDS_PER_SECOND + Math.floor(data.syncedAt.nanoseconds / 1000);
-  }
+  if (data.syncedAt instanceof Timestamp) data.syncedAt = toMicroseconds(data.syncedAt);
   return { id: snapshot.id, data };
 }
 

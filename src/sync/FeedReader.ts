@@ -1,4 +1,4 @@
-import { getPurgeStatePath, SECOND_MS } from '@cuemark/domain';
+import { getPurgeStatePath, getScopePath, SECOND_MS } from '@cuemark/domain';
 import { Mutex } from 'async-mutex';
 import type { DocumentFields, QueryFilter, RemoteDocument, RemoteListener, RemoteQuery } from '../types';
 import { splitIntoBatches } from '../utils/mapInSlices';
@@ -167,7 +167,7 @@ export class FeedReader {
     const { database, server } = this.context;
     const purgeState =
       this.purgeStates.get(orgId) ??
-      server.documents.getDocument(getPurgeStatePath({ userId: database.ownerId, orgId })).then(
+      server.documents.getDocument(getPurgeStatePath(getScopePath({ userId: database.ownerId, orgId }))).then(
         (purgeDocument) => purgeDocument?.data ?? {},
         (error: unknown) => {
           this.purgeStates.delete(orgId);

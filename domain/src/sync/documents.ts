@@ -10,6 +10,11 @@ export const TOMBSTONE_RETENTION_MS = 30 * DAY_MS;
 /** Bounds a document's `lastWrites`, which holds the latest write id of each replica. */
 export const MAX_LAST_WRITE_COUNT = 16;
 
+/** A Firestore timestamp as one number, without loss of its precision. */
+export function toMicroseconds({ seconds, nanoseconds }: { seconds: number; nanoseconds: number }): number {
+  return seconds * 1_000_000 + Math.floor(nanoseconds / 1000);
+}
+
 /** Whether the collection's single record is the scope's own document. */
 export function isScopeDocument(name: string): boolean {
   return name === 'profiles' || name === 'organizations';
@@ -20,8 +25,8 @@ export function getRecordPath(scope: Scope, name: CollectionName, id: string): s
 }
 
 /** The document that maps each collection to the `syncedAt`, in microseconds, of its newest purged tombstone. */
-export function getPurgeStatePath(scope: Scope): string {
-  return `${getScopePath(scope)}/syncState/purge`;
+export function getPurgeStatePath(scopePath: string): string {
+  return `${scopePath}/syncState/purge`;
 }
 
 /** Tells one user's devices that a client has left their selection, which a cursor cannot observe. */

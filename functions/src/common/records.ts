@@ -4,6 +4,8 @@ import {
   type DocumentSnapshot,
   FieldValue,
   type Firestore,
+  type Query,
+  type QueryDocumentSnapshot,
   type QuerySnapshot,
 } from 'firebase-admin/firestore';
 import type { z } from 'zod';
@@ -17,9 +19,37 @@ export function addSyncStamp<Fields extends object>(fields: Fields) {
   return { ...fields, syncedAt: FieldValue.serverTimestamp() };
 }
 
-/** The document that replaces a removed record, so that devices learn of the removal. */
+/** What the rules and the devices' queries need in order to deliver a tombstone to the record's readers. */
+const TOMBSTONE_FIELDS = ['id', 'ownerId', 'assigneeId', 'unitPath', 'inPool', 'clientId', 'lastWrites'];
+
+function getTombstoneFields(record: object) {
+  const entries = Object.entries(record).filter(([field]) => TOMBSTONE_FIELDS.includes(field));
+  return addSyncStamp({ ...Object.fromEntries(entries), isTombstone: true });
+}
+
+/** The document that replaces a removed record, so that devices learn of the removal. Pass the whole record. */
 export function createTombstone(record: { id: string }) {
-  return addSyncStamp({ id: record.id, isTombstone: true });
+  return { ...getTombstoneFields(record), removedAt: FieldValue.serverTimestamp() };
+}
+
+/** Replaces a private record that moved to `orgId`. It redirects late edits, so it never expires. */
+export function createMoveTombstone(record: { id: string }, orgId: string) {
+  return { ...getTombstoneFields(record), movedTo: orgId };
+}
+
+export function isLiveRecord(snapshot: DocumentSnapshot): boolean {
+  return snapshot.exists && snapshot.get('isTombstone') !== true;
+}
+
+/** Reads `query` in bounded memory. The caller may change or delete each page before it asks for the next. */
+export async function* readPages(query: Query, pageSize = 200): AsyncGenerator<QueryDocumentSnapshot[]> {
+  let pageQuery = query.limit(pageSize);
+  for (;;) {
+    const { docs } = await pageQuery.get();
+    if (docs.length > 0) yield docs;
+    if (docs.length < pageSize) return;
+    pageQuery = query.startAfter(docs.at(-1)).limit(pageSize);
+  }
 }
 
 /** Null for a missing document or a tombstone. */
@@ -27,8 +57,7 @@ export function parseRecord<Schema extends z.ZodType>(
   schema: Schema,
   snapshot: DocumentSnapshot,
 ): z.output<Schema> | null {
-  const data = snapshot.data();
-  return data === undefined || data.isTombstone === true ? null : schema.parse(data);
+  return isLiveRecord(snapshot) ? schema.parse(snapshot.data()) : null;
 }
 
 export function parseRecords<Schema extends z.ZodType>(
