@@ -1,3 +1,4 @@
 export * from './accountErrors';
 export * from './adoptLocalData';
+export * from './exportEverything';
 export * from './storedAccount';

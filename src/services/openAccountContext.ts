@@ -1,7 +1,7 @@
 import { LOCAL_OWNER_ID } from '@cuemark/domain';
-import { adoptLocalData } from '../account';
+import { adoptLocalData, removeExportFiles } from '../account';
 import { createAccountFileStore, openLocalDatabase } from '../storage';
-import { logError } from '../utils/logError';
+import { logError, runInBackground } from '../utils/logError';
 import type { AccountContext } from './accountContext';
 
 export interface OpenAccountContext {
@@ -38,6 +38,7 @@ export async function openAccountContext({
     await close();
     throw error;
   }
+  runInBackground('Removing earlier exports', removeExportFiles(files));
 
   return {
     context: {

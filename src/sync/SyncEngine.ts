@@ -116,10 +116,12 @@ export class SyncEngine {
     this.updateConnection();
   }
 
-  retryChange(entryId: string): Promise<void> {
+  retryChanges(entryIds: readonly string[]): Promise<void> {
     return this.options.database.writeReplica((transaction) => {
-      const entry = transaction.getLocal(SYNC_QUEUE, entryId);
-      if (entry) transaction.setLocal(SYNC_QUEUE, { ...entry, refusal: null });
+      for (const entryId of entryIds) {
+        const entry = transaction.getLocal(SYNC_QUEUE, entryId);
+        if (entry) transaction.setLocal(SYNC_QUEUE, { ...entry, refusal: null });
+      }
     });
   }
 

@@ -1,5 +1,8 @@
 import { type CollectionName, getNoteTitle, type Note, type SyncRecord } from '@cuemark/domain';
+import type { LocalDatabase, QueueEntry } from '../storage';
+import { truncateText } from '../utils/truncateText';
 
+const MAX_TITLE_LENGTH = 60;
 const RECORD_LABELS: Partial<Record<CollectionName, string>> = {
   profiles: 'Profile',
   notes: 'Note',
@@ -15,12 +18,29 @@ const RECORD_LABELS: Partial<Record<CollectionName, string>> = {
 };
 const TITLE_FIELDS = ['name', 'fileName', 'label', 'text', 'summary', 'quote'];
 
-export function getRecordLabel(collection: CollectionName): string {
+function getRecordLabel(collection: CollectionName): string {
   return RECORD_LABELS[collection] ?? 'Item';
 }
 
 export function getRecordTitle(collection: CollectionName, record: SyncRecord): string {
-  if (collection === 'notes') return getNoteTitle(record as Note);
-  const title = TITLE_FIELDS.map((field) => record[field]).find(Boolean);
-  return typeof title === 'string' ? title : getRecordLabel(collection);
+  const title =
+    collection === 'notes'
+      ? getNoteTitle(record as Note)
+      : TITLE_FIELDS.map((field) => record[field]).find(Boolean);
+  if (typeof title !== 'string') return getRecordLabel(collection);
+  return title.length > MAX_TITLE_LENGTH ? `${truncateText(title, MAX_TITLE_LENGTH)}…` : title;
+}
+
+/** A queued change in the user's words. */
+export function describeChange(database: LocalDatabase, { collection, recordId, base, sent }: QueueEntry) {
+  const record: SyncRecord | undefined = database.getTable(collection).get(recordId);
+  const knownRecord = record ?? base ?? sent?.record;
+  const action = record ? (base ? 'edited' : 'added') : 'deleted';
+  return {
+    title: knownRecord ? getRecordTitle(collection, knownRecord) : getRecordLabel(collection),
+    summary:
+      record?.status === 'recording'
+        ? 'Syncs when the recording stops'
+        : `${getRecordLabel(collection)} ${action}`,
+  };
 }

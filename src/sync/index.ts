@@ -1,3 +1,3 @@
-export * from './describeRecord';
+export { describeChange } from './describeRecord';
 export * from './SyncEngine';
 export { SYNC_NOTICES, type SyncNotice } from './syncTables';

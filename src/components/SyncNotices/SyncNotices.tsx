@@ -1,0 +1,41 @@
+import pluralize from 'pluralize';
+import { Banner, useAsyncAction } from '..';
+import { useLocalRows } from '../../hooks/useRecords';
+import { useServices } from '../../hooks/useServices';
+import { SYNC_NOTICES, type SyncNotice } from '../../sync';
+import { groupBy } from '../../utils/groupBy';
+
+const MAX_NAMED_RECORD_COUNT = 2;
+
+function describeNotices(kind: SyncNotice['kind'], notices: SyncNotice[]) {
+  const titles = notices.slice(0, MAX_NAMED_RECORD_COUNT).map(({ recordTitle }) => recordTitle);
+  const otherCount = notices.length - titles.length;
+  const names = otherCount > 0 ? `${titles.join(', ')} and ${otherCount} more` : titles.join(' and ');
+  return kind === 'pooled'
+    ? {
+        title: `${pluralize('new client', notices.length, true)} went to the pool`,
+        message: `You've reached your claim limit, so ${names} couldn't be assigned to you.`,
+      }
+    : {
+        title: `${pluralize('item', notices.length, true)} kept in Personal`,
+        message: `You lost access before your work on ${names} had synced, so it's now private.`,
+      };
+}
+
+/** Tells the user what sync did to their records, until they dismiss it. Renders nothing otherwise. */
+export function SyncNotices({ inset }: { inset?: boolean }) {
+  const { database } = useServices();
+  const noticesByKind = groupBy(useLocalRows(SYNC_NOTICES), ({ kind }) => kind);
+  const [dismissNotices] = useAsyncAction((notices: SyncNotice[]) =>
+    database.write((transaction) => notices.forEach(({ id }) => transaction.removeLocal(SYNC_NOTICES, id))),
+  );
+  return [...noticesByKind].map(([kind, notices]) => (
+    <Banner
+      key={kind}
+      {...describeNotices(kind, notices)}
+      tone="warning"
+      inset={inset}
+      onClose={() => dismissNotices(notices)}
+    />
+  ));
+}

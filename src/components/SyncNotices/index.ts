@@ -1,0 +1,1 @@
+export { SyncNotices } from './SyncNotices';
