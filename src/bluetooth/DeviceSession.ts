@@ -1,9 +1,15 @@
 import { hasErrorCode, SECOND_MS } from '@cuemark/domain';
 import { logError } from '../utils/logError';
+import { isFileError } from './bluetoothErrors';
 import { listRecordings } from './deviceRecordings';
 import type { DeviceDependencies, DeviceLink, PairedDevice } from './deviceState';
 import { FileTransferClient } from './FileTransferClient';
-import { deleteFromDevice, isTransferred, transferRecording } from './transferRecording';
+import {
+  deleteFromDevice,
+  getTransferDirectory,
+  isTransferred,
+  transferRecording,
+} from './transferRecording';
 
 const RECONNECT_DELAY_MS = SECOND_MS;
 const CONNECT_RETRY_DELAY_MS = 5 * SECOND_MS;
@@ -97,14 +103,20 @@ export class DeviceSession {
         failures.push({ fileName, error: this.checksumErrorByNoteId.get(noteId) });
       } else if (!isTransferred(context.database, recording)) {
         const position = { fileIndex: newNoteIds.indexOf(noteId), fileCount: newNoteIds.length };
-        const result = await transferRecording(context, recording, (fraction) =>
-          this.updateLink({ progress: { ...position, fraction } }),
-        );
-        if (result.kind === 'corrupt') this.checksumErrorByNoteId.set(noteId, result.error);
-        if (result.kind !== 'stored') failures.push({ fileName, error: result.error });
+        try {
+          await transferRecording(context, recording, (fraction) =>
+            this.updateLink({ progress: { ...position, fraction } }),
+          );
+        } catch (error) {
+          if (!isFileError(error)) throw error;
+          if (hasErrorCode(error, 'device_checksum_mismatch')) this.checksumErrorByNoteId.set(noteId, error);
+          failures.push({ fileName, error });
+        }
       }
       await deleteFromDevice(context, recording);
     }
+    // Any partial download that remains belongs to a recording that is no longer on the device.
+    if (failures.length === 0) await context.files.remove(getTransferDirectory(this.device.id));
     this.updateLink({ progress: null, failures });
   }
 }

@@ -88,7 +88,7 @@ export class FileTransferClient {
     }
   }
 
-  /** After a rejection the device can be in mid-command, and only disconnecting resets it. */
+  /** Any rejection but `device_file_unreadable` leaves the device in mid-command until it disconnects. */
   async readFile(
     { path, sizeBytes }: { path: string; sizeBytes: number },
     startOffset: number,
@@ -102,12 +102,18 @@ export class FileTransferClient {
       );
       const header = await this.receiveHeader(RESPONSES.readData);
       const status = header.getUint8(1);
+      if (status !== STATUS_OK) {
+        throw createBluetoothError(
+          'device_file_unreadable',
+          `Reading ${path} at offset ${offset} returned status ${status}`,
+        );
+      }
       const chunkOffset = header.getUint32(4, true);
       const totalLength = header.getUint32(8, true);
       const chunkLength = header.getUint32(12, true);
       const isLengthValid = chunkLength > 0 && chunkLength <= Math.min(READ_CHUNK_LENGTH, sizeBytes - offset);
-      if (status !== STATUS_OK || chunkOffset !== offset || totalLength !== sizeBytes || !isLengthValid) {
-        const fields = JSON.stringify({ status, chunkOffset, totalLength, chunkLength });
+      if (chunkOffset !== offset || totalLength !== sizeBytes || !isLengthValid) {
+        const fields = JSON.stringify({ chunkOffset, totalLength, chunkLength });
         throw createBluetoothError(
           'device_incompatible',
           `Reading ${path} at offset ${offset} returned ${fields}`,

@@ -1,7 +1,7 @@
 import { deriveId, offsetMsSchema, timestampSchema } from '@cuemark/domain';
 import { z } from 'zod';
 import { concatBytes } from '../utils/concatBytes';
-import { createBluetoothError } from './bluetoothErrors';
+import { createBluetoothError, isFileError } from './bluetoothErrors';
 import type { TransferFailure } from './deviceState';
 import type { FileTransferClient } from './FileTransferClient';
 
@@ -53,11 +53,11 @@ export async function listRecordings(client: FileTransferClient) {
     if (!METADATA_NAME_PATTERN.test(name)) continue;
     const metadataPath = `${RECORDINGS_DIRECTORY}/${name}`;
     const chunks: Uint8Array[] = [];
-    // An oversized file is not read, and so fails to parse.
-    if (sizeBytes <= MAX_METADATA_SIZE_BYTES) {
-      await client.readFile({ path: metadataPath, sizeBytes }, 0, (chunk) => chunks.push(chunk));
-    }
     try {
+      // An oversized file is not read, and so fails to parse.
+      if (sizeBytes <= MAX_METADATA_SIZE_BYTES) {
+        await client.readFile({ path: metadataPath, sizeBytes }, 0, (chunk) => chunks.push(chunk));
+      }
       const metadata = parseMetadata(concatBytes(chunks));
       recordings.push({
         ...metadata,
@@ -67,6 +67,7 @@ export async function listRecordings(client: FileTransferClient) {
         sizeBytes: sizeByName.get(metadata.fileName) ?? null,
       });
     } catch (error) {
+      if (!isFileError(error)) throw error;
       failures.push({ fileName: name, error });
     }
   }

@@ -1,5 +1,4 @@
 import {
-  type AppError,
   createMediaError,
   createNote,
   deriveId,
@@ -27,8 +26,6 @@ export interface TransferContext extends Pick<DeviceDependencies, 'database' | '
   client: FileTransferClient;
   device: PairedDevice;
 }
-
-type TransferResult = { kind: 'stored' } | { kind: 'refused' | 'corrupt'; error: AppError };
 
 async function computeCrc32(files: FileStore, path: string, sizeBytes: number): Promise<number> {
   let crc32 = 0;
@@ -74,25 +71,21 @@ export async function transferRecording(
   context: TransferContext,
   recording: DeviceRecording,
   onProgress: (fraction: number) => void,
-): Promise<TransferResult> {
+): Promise<void> {
   const { client, files } = context;
   const { noteId, path, sizeBytes } = recording;
-  const refuse = (error: AppError) => ({ kind: 'refused', error }) as const;
   const format = FILE_FORMATS.get(splitFileName(recording.fileName).extension);
-  if (!sizeBytes)
-    return refuse(createBluetoothError('device_metadata_invalid', `${path} is missing or empty`));
+  if (!sizeBytes) throw createBluetoothError('device_file_unreadable', `${path} is missing or empty`);
   if (format?.kind !== 'audio')
-    return refuse(createBluetoothError('device_format_unsupported', `${path} has no audio extension`));
+    throw createBluetoothError('device_format_unsupported', `${path} has no audio extension`);
   if (sizeBytes > MAX_MEDIA_SIZE_BYTES)
-    return refuse(createMediaError('file_too_large', `${path} has sizeBytes ${sizeBytes}`));
+    throw createMediaError('file_too_large', `${path} has sizeBytes ${sizeBytes}`);
 
   const partialPath = `${getTransferDirectory(context.device.id)}/${noteId}-${sizeBytes}.part`;
   let offset = (await files.getSize(partialPath)) ?? 0;
   // The reserve keeps a transfer from ending or preventing a recording on the phone.
   if (sizeBytes - offset + MIN_AVAILABLE_BYTES > (await files.getAvailableBytes())) {
-    return refuse(
-      createBluetoothError('device_storage_full', `${path} needs ${sizeBytes - offset} more bytes`),
-    );
+    throw createBluetoothError('device_storage_full', `${path} needs ${sizeBytes - offset} more bytes`);
   }
   onProgress(offset / sizeBytes);
   await client.readFile({ path, sizeBytes }, offset, async (chunk) => {
@@ -105,13 +98,12 @@ export async function transferRecording(
   if (crc32 !== recording.crc32) {
     await files.remove(partialPath);
     const message = `${path} has crc32 ${crc32}, expected ${recording.crc32}`;
-    return { kind: 'corrupt', error: createBluetoothError('device_checksum_mismatch', message) };
+    throw createBluetoothError('device_checksum_mismatch', message);
   }
   const mediaPath = getMediaPath(noteId, format);
   await files.remove(mediaPath);
   await files.move(partialPath, mediaPath);
   await saveNote(context, recording, { extension: format.extension, mime: format.mime, sizeBytes });
-  return { kind: 'stored' };
 }
 
 /** Does nothing unless the recording is verified and stored. */

@@ -1,5 +1,4 @@
 import { SECOND_MS } from '@cuemark/domain';
-import { dequal } from 'dequal';
 import {
   CODECS,
   getChunkPath,
@@ -23,7 +22,9 @@ interface Cursor {
   chunkDurationMs: number;
 }
 
-const copyOverlap = (frames: Uint8Array) => new Uint8Array(frames.subarray(-OVERLAP_LENGTH));
+const copyOverlap = (frames: Uint8Array) => frames.slice(-OVERLAP_LENGTH);
+const startsWith = (bytes: Uint8Array, prefix: Uint8Array) =>
+  prefix.every((byte, index) => byte === bytes[index]);
 
 /**
  * Copies whole frames from the growing capture file into 10-second chunks. Its position follows from the
@@ -81,12 +82,20 @@ export class ChunkWriter {
       const { copiedLength, overlap } = cursor;
       const offset = this.headerLength + copiedLength - overlap.length;
       const block = await captureFiles.read(capturePath, { offset, length: READ_LENGTH });
-      if (!dequal(copyOverlap(block.subarray(0, overlap.length)), overlap)) return 'overwritten';
+      if (!startsWith(block, overlap) && (await this.isOverwritten(this.headerLength))) return 'overwritten';
       await this.appendFrames(cursor, block.subarray(overlap.length));
       if (block.length < READ_LENGTH || cursor.copiedLength === copiedLength) break;
     }
     this.cursor = cursor;
     return 'continuous';
+  }
+
+  /** A capture file that only lost its end, as in a power cut, still begins like its first chunk. */
+  private async isOverwritten(headerLength: number): Promise<boolean> {
+    const { files, captureFiles } = this.storage;
+    const firstChunk = await files.read(getChunkPath(this.draft, 0));
+    const range = { offset: headerLength, length: firstChunk.length };
+    return !startsWith(firstChunk, await captureFiles.read(this.draft.capturePath, range));
   }
 
   private async appendFrames(cursor: Cursor, payload: Uint8Array): Promise<void> {

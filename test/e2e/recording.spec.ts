@@ -54,8 +54,8 @@ for (const { name, capture } of CAPTURE_PATHS) {
     await expectPlayableLocalNote(page, 29);
   });
 
-  test(`a recording that is killed at 45 seconds keeps at least 40 (${name})`, async ({}, testInfo) => {
-    const profileDirectory = testInfo.outputPath('profile');
+  test(`a recording that is killed at 45 seconds keeps at least 40 (${name})`, async () => {
+    const profileDirectory = test.info().outputPath('profile');
     const { context, page } = await launchPersistentApp(profileDirectory);
     await setDevSettings(page, { capture });
     await openRecorder(page);
