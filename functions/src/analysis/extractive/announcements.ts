@@ -24,10 +24,10 @@ const MAX_SUBJECT_WORD_COUNT = 7;
 export function findAnnouncedSubject({ spokenText }: Sentence): string | null {
   const subject = ANNOUNCEMENT.exec(spokenText)?.[1]
     ?.split(SUBJECT_END)[0]
-    ?.replace(/^(?:the|our|your|my) /i, 'the ');
+    ?.replace(/\b(?:our|your|my) /g, 'the ');
   if (
     !subject ||
-    /\b(?:I|we|you|it|this|that|them|these|those)\b/i.test(subject) ||
+    /^(?:is|are|was|and|with|about|in|to)\b|\b(?:I|we|you|it|this|that|them|these|those)\b/i.test(subject) ||
     hasIncompleteEnd(subject)
   )
     return null;

@@ -13,9 +13,9 @@ export interface ExtractedChapter extends ChapterFinding {
   subjects: string[];
 }
 
-const MIN_BOUNDARY_PROBABILITY = 0.3;
+const MIN_BOUNDARY_PROBABILITY = 0.2;
 const ANNOUNCEMENT_BONUS = MIN_BOUNDARY_PROBABILITY;
-const MIN_CHAPTER_SHARE = 0.06;
+const MIN_CHAPTER_SHARE = 0.04;
 const MIN_CHAPTER_STATEMENT_COUNT = 2;
 const MAX_MIN_CHAPTER_MS = 4 * MINUTE_MS;
 const MAX_CHAPTER_MS = 20 * MINUTE_MS;

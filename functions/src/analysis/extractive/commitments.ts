@@ -17,24 +17,37 @@ export interface Commitment {
   isLabelled: boolean;
 }
 
-const ADVERBS = String.raw`(?:(?:also|just|still|then|really|definitely|certainly|all|both|each|now|please|go ahead and|try (?:to|and)|make sure to) )*`;
+const ADVERBS = String.raw`(?:(?:also|just|therefore|still|then|really|definitely|certainly|all|both|each|now|please|go ahead and|try (?:to|and)|make sure to) )*`;
 const MODAL = String.raw`(?:'ll|(?:'m|'re|'s| am| are| is) ${ADVERBS}(?:going|supposed) to|(?:'ve|'s| have| has) got to| ${ADVERBS}(?:will|shall|must|should|can|needs? to|ha(?:ve|s) to|(?:agreed|promised|offered) to))(?: (?:have|need) to)?`;
 const createPattern = (opening: string) => new RegExp(String.raw`${opening} ${ADVERBS}(?<action>.+)`, 'i');
 
 const LABELLED = createPattern(
-  String.raw`(?:\bremind me to|(?:^|, |please |need to |must )(?:remember to|(?:don't|do not) forget to|make sure (?:to|you)|be sure to)|^(?:note to self|to-?do|action item|reminder)[:,]|\b(?:homework|assignment|action item|next step|your task)\b.{0,30}? is to|^for homework,?)`,
+  String.raw`(?:\bremind me to|(?:^|, |please |need to |must )(?:remember to|(?:don't|do not) forget to|make sure (?:to|you)|be sure to)|^(?:note to self|to-?do|action item|reminder)(?: for (?<assignee>(?!me|us|you|\w+day|tomorrow)\w+))?[:,]|\b(?:homework|assignment|action item|next step|your task)\b.{0,30}? is to|^for homework,?)`,
 );
 const AGENT_PATTERNS: [Commitment['agent'], RegExp][] = [
   [
     'listener',
     createPattern(
-      String.raw`^(?:(?:can|could|would|will) you|I(?:'d like| would like| need| want) you(?: \w+)? to|you(?: two| guys)?${MODAL}|please)`,
+      String.raw`^(?:(?:can|could|would|will) you|I(?:'d like| would like| need| want) you(?: \w+)? to|you(?: two| guys)?${MODAL}|what I(?:'d like| would like| need| want) you(?: \w+)? to do is(?: to)?|please)`,
+    ),
+  ],
+  [
+    'named',
+    createPattern(
+      String.raw`^I(?:'d like| would like| need| want|'ve asked| asked) (?<subject>(?:\S+ ){0,3}?\S+) to`,
     ),
   ],
   ['speaker', createPattern(`^I${MODAL}`)],
   ['group', createPattern(`^(?:(?:we|someone|somebody|everyone|everybody|he|she)${MODAL}|let's)`)],
-  ['named', createPattern(String.raw`^(?<subject>(?:[^\s,]+ ){0,3}?[^\s,']+),?(?: you)?${MODAL}`)],
+  [
+    'named',
+    createPattern(
+      String.raw`^(?<subject>(?:[^\s,]+ ){0,3}?[^\s,']+),?(?:(?: you)?${MODAL}| (?:is|are|will be)(?= responsible for| in charge of))`,
+    ),
+  ],
 ];
+const FRAMING =
+  /^(?:I (?:think|guess)(?: that)?|we (?:agreed|decided) that|what we(?:'re going to|'ll) do\b.{0,30}? is) /i;
 const CLAUSE_BOUNDARY = new RegExp(
   String.raw`(?:,? (?:and|but|so)|[,;])(?: then)? (?=(?:I|we|you|\p{Lu}\p{Ll}+)${MODAL} |remind me|don't forget)`,
   'u',
@@ -76,14 +89,11 @@ function parseClause(clause: string, sentence: Sentence, speakers: ReadonlySet<s
   const address = ADDRESS_PREFIX.exec(clause) ?? ADDRESS_SUFFIX.exec(clause);
   const addressee =
     address?.[1] && (speakers.has(address[1]) || isAgentName(address[1], sentence, true)) ? address[1] : null;
-  const statement = (address && addressee ? clause.replace(address[0], '') : clause).replace(
-    /^I (?:think|guess) (?:that )?/,
-    '',
-  );
+  const statement = (address && addressee ? clause.replace(address[0], '') : clause).replace(FRAMING, '');
   const timePhrase = TIME_PREFIX.exec(statement)?.[1]?.replace(/^(?!\w+day)\w|^T(?=oday)/, (letter) =>
     letter.toLowerCase(),
   );
-  const labelledAction = LABELLED.exec(statement)?.groups?.action;
+  const { action: labelledAction, assignee } = LABELLED.exec(statement)?.groups ?? {};
   const body = labelledAction ?? statement.replace(TIME_PREFIX, '');
 
   const createCommitments = (agent: Commitment['agent'], action: string, name: string | null) =>
@@ -105,7 +115,7 @@ function parseClause(clause: string, sentence: Sentence, speakers: ReadonlySet<s
   const isImperative =
     /^\S+ (?:up |off |out )?(?:the|an?|my|our|your|some|chapters?|pages?|\p{Lu}\p{Ll}+)\b/u.test(body) ||
     hasTag(sentence.tokens[0], 'Imperative');
-  return labelledAction || isImperative ? createCommitments('unstated', body, addressee) : [];
+  return labelledAction || isImperative ? createCommitments('unstated', body, assignee ?? addressee) : [];
 }
 
 /** The clauses of `sentence` that have the grammatical form of a promise, a request or an assignment. */

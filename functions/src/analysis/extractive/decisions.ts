@@ -14,10 +14,12 @@ export interface ExtractedDecision extends DecisionItem {
   sentence: RankedSentence;
 }
 
-const MIN_PROBABILITY = 0.25;
-const MIN_IMPLICIT_CLARITY = 0.35;
+const MIN_THRESHOLD = 0.04;
+const MAX_THRESHOLD = 0.1;
+const MIN_PROBABILITY_SHARE = 0.009;
+const MIN_IMPLICIT_CLARITY = 0.45;
 const MIN_STEM_COUNT = 2;
-const MIN_EXPLICIT_CLARITY = 0.2;
+const MIN_EXPLICIT_CLARITY = 0.3;
 const ADVERBS = String.raw`(?:(?:have|has|had|all|both|also|already|just|now|\w+ly) )*`;
 const DECLARATION = new RegExp(
   [
@@ -32,12 +34,13 @@ const DECLARATION = new RegExp(
 );
 const PROPOSAL =
   /^(?:I (?:think|say) )?(?:let's|(?:maybe )?we (?:should|could|ought to|will)|we'll|I (?:propose|suggest|recommend)(?: that)? we|(?:how about|why don't|shall|should) we) (?:just |also )?(.+)/i;
+const ASSENT = /^(?:okay|ok|yes|sure|fine|alright|all right)[.!]?$/i;
 const PROCEDURE =
   /^(?:see|say|start|begin|get (?:started|going)|move on|wrap|look|have a look|take a (?:look|break)|talk|discuss|think|hear|go (?:on|back|through|over)|not)\b/i;
 const CONFIRMATION_PREFIX =
   /^(?:(?:agreed|(?:that's|it's) (?:settled|decided|agreed)(?: then)?|scratch that|on second thoughts?)[,:] )+/i;
 const COMMITMENT =
-  /\b(?:will|going (?:to|for|with)|should|must|(?:has|have|got|needs?) to|let's|we(?:'d)? (?:also |just |only |\w+ly )?(?:want|need|like|use|go|keep|make|take))\b|'ll\b/i;
+  /\b(?:will|going (?:to|for|with)|should|must|(?:has|have|got|needs?) to|let's|aim|target|goal|maximum|minimum|limit|requirements?|budget|supposed to|we(?:'re| are) \w+ing|we(?:'d)? (?:also |just |only |\w+ly )?(?:want|need|like|use|go|keep|make|take))\b|'ll\b/i;
 const TENTATIVE = /\b(?:if|either|could|decide|discuss|think about|what|how)\b/i;
 const ABOUT_THE_CONVERSATION =
   /\b(?:meeting|minutes|presentations?|agenda|I(?:'ll| will|'m| am| have to)|you(?:'ll| will|'re| are))\b/i;
@@ -52,7 +55,7 @@ function isDeclared({ text, isQuestion }: RankedSentence): boolean {
 }
 
 /** Whether the fitted model may classify `sentence`: an affirmative, readable statement of intent. */
-export function isDecisionCandidate(sentence: RankedSentence): boolean {
+function isDecisionCandidate(sentence: RankedSentence): boolean {
   const { text, isQuestion, clarity, stems, salience } = sentence;
   return (
     !isQuestion &&
@@ -73,34 +76,57 @@ function describeExplicitDecision(sentences: RankedSentence[], sentence: RankedS
   if (!action || PROCEDURE.test(action) || isTransition(sentence) || extractStems(action).size < 2)
     return null;
   const isAccepted =
-    getReplies(sentences, sentence).some(isAgreement) ||
-    getNeighbors(sentences, sentence, 1, 2).some((next) => next.stems.size <= 1 && isDeclared(next));
+    getReplies(sentences, sentence).some(
+      (reply) => isAgreement(reply) || (/^let's/i.test(text) && ASSENT.test(reply.spokenText)),
+    ) ||
+    getNeighbors(sentences, sentence, /^we(?:'ll| will)/i.test(text) ? -1 : 1, 2).some(
+      (neighbor) => neighbor.stems.size <= 1 && isDeclared(neighbor),
+    );
   return isAccepted && sentence.clarity >= MIN_IMPLICIT_CLARITY && !isRejected(sentences, sentence)
     ? `Agreed to ${removeEndPunctuation(action)}.`
     : null;
 }
 
-/** Declared decisions, accepted proposals and, in a discussion, statements that the fitted model selects. */
+/** Statements of intent that the fitted model ranks highest, for groups that decide without saying so. */
+function findImplicitDecisions(sentences: RankedSentence[]): RankedSentence[] {
+  const predictions = sentences
+    .filter(({ stems, clarity }) => stems.size > 0 && clarity > 0)
+    .map((sentence) => ({
+      sentence,
+      probability: predictProbability(weights.decision, extractStatementFeatures(sentences, sentence)),
+    }));
+  // Speaking styles shift all probabilities of a meeting together, so the threshold follows their sum.
+  const totalProbability = predictions.reduce((sum, { probability }) => sum + probability, 0);
+  const threshold = Math.min(
+    MAX_THRESHOLD,
+    Math.max(MIN_THRESHOLD, totalProbability * MIN_PROBABILITY_SHARE),
+  );
+  return predictions
+    .filter(
+      ({ sentence, probability }) =>
+        probability >= threshold && isDecisionCandidate(sentence) && !isRejected(sentences, sentence),
+    )
+    .map(({ sentence }) => sentence);
+}
+
+/** Declared decisions and accepted proposals; with `includesImplicit`, also the fitted model's selection. */
 export function extractDecisions(
   sentences: RankedSentence[],
-  { isDiscussion, todoSentences }: { isDiscussion: boolean; todoSentences: ReadonlySet<RankedSentence> },
+  {
+    includesImplicit,
+    todoSentences,
+  }: { includesImplicit: boolean; todoSentences: ReadonlySet<RankedSentence> },
 ): ExtractedDecision[] {
-  const eligibleSentences = sentences.filter(
-    (sentence) => !sentence.isWithdrawn && (!todoSentences.has(sentence) || isDeclared(sentence)),
+  const implicitSentences = new Set(
+    includesImplicit ? selectSentences(findImplicitDecisions(sentences), MAX_LIST_LENGTH) : [],
   );
-  const probableSentences = eligibleSentences.filter(
-    (sentence) =>
-      isDiscussion &&
-      isDecisionCandidate(sentence) &&
-      !isRejected(sentences, sentence) &&
-      predictProbability(weights.decision, extractStatementFeatures(sentences, sentence)) >= MIN_PROBABILITY,
-  );
-  const implicitSentences = new Set(selectSentences(probableSentences, MAX_LIST_LENGTH));
-  const decisions = eligibleSentences.flatMap((sentence) => {
-    const text =
-      describeExplicitDecision(sentences, sentence) ??
-      (implicitSentences.has(sentence) ? sentence.text : null);
-    return text ? { ...toItem(sentence), text, speaker: sentence.speaker, sentence } : [];
-  });
+  const decisions = sentences
+    .filter((sentence) => !sentence.isWithdrawn && (!todoSentences.has(sentence) || isDeclared(sentence)))
+    .flatMap((sentence) => {
+      const text =
+        describeExplicitDecision(sentences, sentence) ??
+        (implicitSentences.has(sentence) ? sentence.text : null);
+      return text ? { ...toItem(sentence), text, speaker: sentence.speaker, sentence } : [];
+    });
   return removeDuplicates(decisions);
 }

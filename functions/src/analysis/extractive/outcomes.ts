@@ -3,12 +3,21 @@ import { extractDecisions } from './decisions';
 import type { RankedSentence } from './salience';
 import { extractTodos } from './todos';
 
+const SHORT_TRANSCRIPT_SENTENCE_COUNT = 120;
+
 /** Decisions and to-dos together, since a sentence that assigns a task is not also an implicit decision. */
 export function extractOutcomes(sentences: RankedSentence[], input: AnalysisInput) {
-  // The models were fitted on meetings, so they do not apply to a lecture or to a single speaker.
+  const isShort = sentences.length <= SHORT_TRANSCRIPT_SENTENCE_COUNT;
+  // The models were fitted on long meetings, so they apply to no lecture, monologue or short exchange.
   const isDiscussion =
-    input.scenario !== 'lecture' && new Set(sentences.map(({ speaker }) => speaker)).size > 1;
-  const todos = extractTodos(sentences, input, isDiscussion);
+    !isShort && input.scenario !== 'lecture' && new Set(sentences.map(({ speaker }) => speaker)).size > 1;
+  const todos = extractTodos(sentences, input, { isDiscussion, isShort });
   const todoSentences = new Set(todos.map(({ sentence }) => sentence));
-  return { todos, todoSentences, decisions: extractDecisions(sentences, { isDiscussion, todoSentences }) };
+  // In a visit, "we want" and "it has to" state the client's needs, not decisions.
+  const includesImplicit = isDiscussion && input.scenario !== 'visit';
+  return {
+    todos,
+    todoSentences,
+    decisions: extractDecisions(sentences, { includesImplicit, todoSentences }),
+  };
 }

@@ -5,7 +5,7 @@ import { buildSentences, type Sentence } from '../text/sentences';
 import { hasTag } from '../text/tokens';
 import { countOccurrences, countSharedStems, extractStems, getSimilarity } from '../text/words';
 import { isTransition } from './announcements';
-import { HEDGE } from './cues';
+import { HEDGE, NEED, TIMING } from './cues';
 import { findWithdrawnSentences } from './replies';
 
 export interface RankedSentence extends Sentence {
@@ -67,7 +67,7 @@ export function rankSentences({
     return {
       ...sentence,
       centrality,
-      salience: centrality * clarity * emphasis * relevance,
+      salience: centrality * clarity ** 2 * emphasis * relevance,
       isWithdrawn,
       markerTexts: [],
     };
@@ -78,8 +78,16 @@ export function rankSentences({
   return rankedSentences;
 }
 
-export function isStatement({ clarity, isQuestion, salience, stems }: RankedSentence): boolean {
-  return clarity >= MIN_CLARITY && !isQuestion && salience > 0 && stems.size >= 2;
+export function isStatement({
+  text,
+  phrases,
+  clarity,
+  isQuestion,
+  salience,
+  stems,
+}: RankedSentence): boolean {
+  const hasContent = stems.size >= 2 || ((phrases.length > 0 || TIMING.test(text)) && NEED.test(text));
+  return clarity >= MIN_CLARITY && !isQuestion && salience > 0 && hasContent;
 }
 
 /** Whether `sentence` is understandable without the sentences around it. */

@@ -1,5 +1,5 @@
 import type { AiItem, AiSection, Scenario } from '@cuemark/domain';
-import { mergeSegmentIds, sampleEvenly, toItem } from '../findings';
+import { mergeSegmentIds, sortByTime, toItem } from '../findings';
 import {
   KEY_POINTS_HEADING,
   MARKERS_HEADING,
@@ -45,16 +45,17 @@ export function writeOverview(
 ): string {
   if (!subject) return '';
   const subjectStems = extractStems(subject);
-  const topics = chapters.flatMap(
+  const longestChapters = [...chapters]
+    .sort((left, right) => right.endMs - right.startMs - (left.endMs - left.startMs))
+    .slice(0, MAX_OVERVIEW_TOPIC_COUNT);
+  const topics = sortByTime(longestChapters).flatMap(
     ({ subjects }) =>
       subjects.find(
         (topic) => countSharedStems(extractStems(topic), subjectStems) < extractStems(topic).size,
       ) ?? [],
   );
   const opening = `${SCENARIO_NOUNS[scenario]} ${subject}.`;
-  return chapters.length > 1 && topics.length > 0
-    ? `${opening} It covers ${formatList(sampleEvenly(topics, MAX_OVERVIEW_TOPIC_COUNT))}.`
-    : opening;
+  return chapters.length > 1 && topics.length > 0 ? `${opening} It covers ${formatList(topics)}.` : opening;
 }
 
 export function buildMarkerSection(sentences: RankedSentence[]): AiSection {

@@ -1,10 +1,13 @@
 import { isSmallTalk } from '../text/clarity';
 import { formatList } from '../text/formatting';
 import type { Sentence } from '../text/sentences';
+import type { NounPhrase } from '../text/tokens';
 import { countOccurrences, extractStems } from '../text/words';
 import { findAnnouncedSubject } from './announcements';
+import { NEED } from './cues';
 
 const SECOND_PHRASE_SCORE_RATIO = 0.6;
+const PURPOSE_WEIGHT = 5;
 const LONG_PASSAGE_SENTENCE_COUNT = 40;
 
 export function countStems(sentences: Sentence[]): Map<string, number> {
@@ -12,9 +15,16 @@ export function countStems(sentences: Sentence[]): Map<string, number> {
 }
 
 /** Noun phrases by frequency in `sentences`, weighted by how specific they are against `totalCounts`. */
-function rankPhrases(sentences: Sentence[], totalCounts: Map<string, number>) {
+function rankPhrases(
+  sentences: Sentence[],
+  totalCounts: Map<string, number>,
+  purpose: NounPhrase | undefined,
+) {
   const stemCounts = countStems(sentences);
-  const phrases = sentences.filter(({ text }) => !isSmallTalk(text)).flatMap((sentence) => sentence.phrases);
+  const phrases = sentences
+    .filter(({ text }) => !isSmallTalk(text))
+    .flatMap((sentence) => sentence.phrases)
+    .filter(({ stems }) => new Set(stems).size === stems.length);
   const phraseCounts = countOccurrences(phrases.map(({ stems }) => stems.join(' ')));
   const scoreStem = (stem: string) => {
     const count = stemCounts.get(stem) ?? 0;
@@ -23,11 +33,11 @@ function rankPhrases(sentences: Sentence[], totalCounts: Map<string, number>) {
   return phrases
     .map(({ text, stems, hasDeterminer }) => {
       const meanStemScore = stems.reduce((sum, stem) => sum + scoreStem(stem), 0) / stems.length;
-      const lengthWeight = stems.length > 1 ? 2 : 1;
+      const weight = (stems.length > 1 ? 2 : 1) * (text === purpose?.text ? PURPOSE_WEIGHT : 1);
       return {
         text: hasDeterminer && !/[^s]s$/.test(text) ? `the ${text}` : text,
         stems,
-        score: Math.log(1 + (phraseCounts.get(stems.join(' ')) ?? 0)) * meanStemScore * lengthWeight,
+        score: Math.log(1 + (phraseCounts.get(stems.join(' ')) ?? 0)) * meanStemScore * weight,
       };
     })
     .sort((left, right) => right.score - left.score);
@@ -64,9 +74,23 @@ export function findSubjects(
     );
   if (announcedSubject) return [announcedSubject];
 
-  const [first, ...others] = rankPhrases(sentences, totalCounts).filter(({ text }) => isAvailable(text));
+  // In a short exchange, the first request states the purpose: "I need a new cheque book".
+  const request =
+    sentences.length < LONG_PASSAGE_SENTENCE_COUNT
+      ? sentences
+          .filter(({ text, phrases }) => phrases.length > 0 && !isSmallTalk(text))
+          .slice(0, 2)
+          .find(({ text }) => NEED.test(text))
+      : undefined;
+  const [first, ...others] = rankPhrases(sentences, totalCounts, request?.phrases[0]).filter(({ text }) =>
+    isAvailable(text),
+  );
   if (!first) return [];
-  const second = others.find(({ stems }) => !stems.some((stem) => first.stems.includes(stem)));
+  const second = others.find(
+    ({ stems }) =>
+      stems.every((stem) => !first.stems.includes(stem)) &&
+      (stems.length > 1 || stems.some((stem) => (stemCounts.get(stem) ?? 0) > minMentionCount + 1)),
+  );
   return second && second.score >= first.score * SECOND_PHRASE_SCORE_RATIO
     ? [first.text, second.text]
     : [first.text];

@@ -1,6 +1,6 @@
 import type { TodoItem } from '@cuemark/domain';
+import { resolveDueDate } from '@cuemark/domain/src/analysis/dueDate';
 import type { AnalysisInput } from '../analyzer';
-import { resolveDueDate } from '../dueDate';
 import { mergeSegmentIds, toItem } from '../findings';
 import { hasBrokenSyntax, isSmallTalk } from '../text/clarity';
 import { formatSentence, lowerCaseFirst, removeEndPunctuation } from '../text/formatting';
@@ -19,22 +19,24 @@ export interface ExtractedTodo extends TodoItem {
   sentence: RankedSentence;
 }
 
-const MIN_CLARITY = 0.2;
-const MIN_PROBABILITY = 0.12;
-const MIN_UNPARSED_PROBABILITY = 0.35;
-/** In a longer conversation, most promises with an ordinary verb concern the conversation itself. */
-const SHORT_TRANSCRIPT_SENTENCE_COUNT = 120;
+const MIN_CLARITY = 0.15;
+const MIN_PROBABILITY = 0.1;
+const MIN_UNPARSED_PROBABILITY = 0.22;
+/** A hedge after this many characters qualifies a detail of the task, not the commitment. */
+const HEDGE_SCOPE_LENGTH = 40;
 const NON_TASK_ACTION =
   /^(?:not|never|be(?! \w+ing\b)|have(?! (?:\S+ ){1,4}(?:ready|done|finished|by))|need|want|like|know|see|say|admit|agree|think|hope|bet|mention|notice|recall|remember|imagine|understand|hear|lose|miss|receive|conclude|meet (?:you|again)|start (?:in|again)|repeat|hold|wait|spell|explain|(?:tell|give|show|help|walk) (?:me|us)|(?:go|stick) (?:with|for)|start with|get started|begin|stop (?:here|there)|leave it|wrap|move on|come back)\b/i;
+const ASSIGNED_WORK =
+  /^(?:be \w+ing|responsible for|in charge of|work|do|handle|own|lead|take (?:on|over)|come up with|produce|write|check|test|build|create|look at|focus on|run|ask)\b/;
 const PRONOUN_OBJECT =
   /^(?:\w+|take care) (?:(?:on|into|of|at|you) )?(?:it|them|(?:that|this|those)(?= (?:by|to|on|for|with|today|tomorrow|this|next|over|out|up|right)\b|$))(?!\w)/i;
 const RECIPIENT_PRONOUN = /(?<=^(?:send|e-?mail|text|forward|bring)) (?:you|me|us)(?= (?:the|an?|some) )/i;
 const DEADLINE_STATEMENT = /\b(?:is|are) due (?!to\b)/;
 const FUTURE =
-  /\b(?:will|going to|(?:have|has|need|supposed|you) to|should|work(?:ing)? (?:on|together))\b|'ll\b/i;
+  /\b(?:will|going to|(?:have|has|need|supposed|you) to|should|assignments?|tasks?|get to|work(?:ing)? (?:on|together))\b|'ll\b/i;
 
 /** Whether the fitted model may classify `sentence` as a to-do. */
-export function isTodoCandidate({ text, isQuestion, clarity, stems }: RankedSentence): boolean {
+function isTodoCandidate({ text, isQuestion, clarity, stems }: RankedSentence): boolean {
   return (
     !isQuestion &&
     clarity >= MIN_CLARITY &&
@@ -45,20 +47,34 @@ export function isTodoCandidate({ text, isQuestion, clarity, stems }: RankedSent
 }
 
 function mentionsAssignee({ tokens, text }: RankedSentence): boolean {
-  const isPassive = /\b(?:get|receive|be (?:sent|\w+ed))\b/.test(text);
-  return !isPassive && tokens.some((token) => token.word === 'you' || hasTag(token, 'Person', 'Actor'));
+  const isPassive = /\b(?:get(?! to)|receive|be (?:sent|\w+ed))\b/.test(text.split(' and ')[0] ?? '');
+  return (
+    !isPassive &&
+    !HEDGE.test(text) &&
+    !/^(?:I'll|I will|how)\b/i.test(text) &&
+    tokens.some((token) => token.word === 'you' || hasTag(token, 'Person', 'Actor'))
+  );
 }
 
 function isActionable({ action, agent, clause }: Commitment, sentence: RankedSentence): boolean {
   if (sentence.isQuestion && agent !== 'listener') return false;
-  if (agent === 'listener' && /(?:'ll|will|going to) get (?!back)/.test(clause)) return false;
-  const [verb] = splitWords(action);
+  if (agent !== 'speaker' && agent !== 'named' && /(?:'ll|will|going to) get (?!back)/.test(clause))
+    return false;
+  const [verb, ...objectWords] = splitWords(action);
+  const hasObject = sentence.tokens.some(
+    (token) => hasTag(token, 'Noun', 'Determiner', 'Date', 'Gerund') && objectWords.includes(token.word),
+  );
   const isVerb = sentence.tokens.some(
     (token) => token.word === verb && hasTag(token, agent === 'unstated' ? 'Infinitive' : 'Verb'),
   );
-  return (isVerb || startsWithTaskVerb(action)) && !NON_TASK_ACTION.test(action);
+  return (
+    hasObject &&
+    (isVerb || startsWithTaskVerb(action) || ASSIGNED_WORK.test(action)) &&
+    !NON_TASK_ACTION.test(action)
+  );
 }
 
+/** Stricter unless `isShort`: in a long conversation, most promises concern the conversation itself. */
 function isEvidentTask(
   commitment: Commitment,
   hasDueDate: boolean,
@@ -80,8 +96,10 @@ function isEvidentTask(
     );
   if (hasDueDate) return true;
   if (/^you can\b/i.test(clause)) return false;
+  if (agent === 'named' && /\bcan\b/.test(clause)) return false;
   if (startsWithTaskVerb(action)) return isShort || agent === 'speaker' || name !== null;
   if (/\bcan\b/.test(clause) && agent !== 'listener') return false;
+  if ((name !== null || /^you (?:two|guys)/i.test(clause)) && ASSIGNED_WORK.test(action)) return true;
   return scenario === 'memo' ? agent !== 'listener' : isShort && (agent === 'speaker' || name !== null);
 }
 
@@ -131,10 +149,9 @@ function addAntecedent(todo: ExtractedTodo, sentences: RankedSentence[]): Extrac
 export function extractTodos(
   sentences: RankedSentence[],
   input: AnalysisInput,
-  isDiscussion: boolean,
+  { isDiscussion, isShort }: { isDiscussion: boolean; isShort: boolean },
 ): ExtractedTodo[] {
   const speakers = new Set(sentences.map(({ speaker }) => speaker));
-  const isShort = sentences.length <= SHORT_TRANSCRIPT_SENTENCE_COUNT;
   const todos: ExtractedTodo[] = [];
   for (const sentence of sentences) {
     const { text, clarity } = sentence;
@@ -146,7 +163,7 @@ export function extractTodos(
     )
       continue;
     const probability =
-      isDiscussion && !isShort && isTodoCandidate(sentence)
+      isDiscussion && isTodoCandidate(sentence)
         ? predictProbability(weights.todo, extractStatementFeatures(sentences, sentence))
         : 0;
     const commitments = parseCommitments(sentence, speakers).filter(
@@ -154,7 +171,7 @@ export function extractTodos(
         isActionable(commitment, sentence) &&
         !isSmallTalk(commitment.clause) &&
         !DEFERRAL.test(commitment.clause) &&
-        !HEDGE.test(commitment.clause.split(/\bwhether\b/)[0] ?? ''),
+        !HEDGE.test(commitment.clause.split(/,|\bwhether\b/)[0]?.slice(0, HEDGE_SCOPE_LENGTH) ?? ''),
     );
     if (
       commitments.length === 0 &&

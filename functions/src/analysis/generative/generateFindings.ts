@@ -1,6 +1,6 @@
 import type { AiItem } from '@cuemark/domain';
+import { resolveDueDate } from '@cuemark/domain/src/analysis/dueDate';
 import type { AnalysisInput } from '../analyzer';
-import { resolveDueDate } from '../dueDate';
 import { extractChapters } from '../extractive/chapters';
 import { rankSentences } from '../extractive/salience';
 import { buildMarkerSection } from '../extractive/summary';

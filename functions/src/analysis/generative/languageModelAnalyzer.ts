@@ -2,6 +2,7 @@ import type { LanguageModelConfiguration } from '../../languageModel';
 import type { Analyzer } from '../analyzer';
 import { assembleComic, assembleOutputs, assembleSkillOutput } from '../assembleOutputs';
 import { extractiveAnalyzer } from '../extractive/extractiveAnalyzer';
+import { removeDuplicates } from '../text/words';
 import { formatChunk, mapChunks, splitChunks } from './chunks';
 import { groundClaims, isSupported } from './evidence';
 import { generateFindings } from './generateFindings';

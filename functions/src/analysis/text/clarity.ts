@@ -3,13 +3,14 @@ import { hasIncompleteEnd } from './utterances';
 import { isContentWord } from './words';
 
 const FRAGMENT_START =
-  /^(?:which|think|given|because|whereas|than|of|to|with|like|not|just|as well|so that|that (?:we|you|the|it|I)|is|are|was|have|has|do|does|can|could|would|should|might|be)\b/i;
+  /^(?:which|think|guess|especially|given|because|whereas|than|of|to|with|like|not|just|as well|so that|that (?:we|you|the|it|I)|is|are|was|have|has|do|does|can|could|would|should|might|be)\b/i;
 const CONDITION_ONLY =
-  /^(?:if|when|although|unless|since|while|whether|where|how|what)\b(?!.*(?:,| then | is ))/i;
+  /^how (?:much|many)\b|^(?:if|when|although|unless|since|while|whether|where|how|what)\b(?!.*(?:,| then | is ))/i;
 const UNRESOLVED_START =
   /^(?:I (?:think|guess) |maybe )?(?:it(?!(?:'s| is) (?:\w+ )?\w+ (?:to|that) )|that|they|he|she|those|these|this (?:is|one|would|will|means)|here)\b/i;
 const SMALL_TALK =
-  /\b(?:thanks? (?:you|for)|good (?:morning|afternoon|evening)|how are you|(?:nice|good|great) to (?:meet|see)|my name(?: is|'s)|(?:can|may) I help|anything else|have a (?:great|good|nice)|see you|hear me|my screen|next slide|welcome|get started|that's (?:all|it)|I don't know|let me|sorry|(?:one|a) (?:moment|second)(?=[,.])|my presentation|as you can see)\b/i;
+  /\b(?:thanks? (?:you|for)|good (?:morning|afternoon|evening)|how are you|(?:nice|good|great) to (?:meet|see)|my name(?: is|'s)|(?:can|may) I help|anything else|have a (?:great|good|nice)|see you|hear me|my screen|next slide|welcome|get started|that's (?:all|it)|I don't know|let me|sorry|(?:one|a) (?:moment|second)(?=[,.])|(?:my|this) presentation|minutes (?:left|to go)|(?:the|our) agenda|as you can see)\b/i;
+const SELF_INTRODUCTION = /^(?:This is|I'm|It's) \p{Lu}\p{Ll}+\b(?!')/u;
 const DEICTIC_WORDS = new Set([
   'it',
   'this',
@@ -61,7 +62,7 @@ export function hasBrokenSyntax(text: string): boolean {
 }
 
 export function isSmallTalk(text: string): boolean {
-  return SMALL_TALK.test(text);
+  return SMALL_TALK.test(text) || SELF_INTRODUCTION.test(text);
 }
 
 /** How well a sentence reads out of context, from 0 (a fragment) to 1 (complete and self-contained). */
@@ -78,9 +79,9 @@ export function scoreClarity(text: string, tokens: Token[], removedWordCount: nu
     FRAGMENT_START.test(text) && !text.endsWith('?') ? 0.3 : 1,
     CONDITION_ONLY.test(text) && !text.endsWith('?') ? 0.3 : 1,
     startsWithPronoun(text) ? 0.7 : 1,
-    hasTag(tokens[0], 'Imperative') ? 0.8 : 1,
+    hasTag(tokens[0], 'Imperative') || tokens[0]?.word === 'you' ? 0.8 : 1,
     hasTag(tokens.at(-1), 'Modal', 'Conjunction', 'Auxiliary') ||
-    /\b(?:have|has|be|on|in|about|like)\.$/.test(text)
+    /\b(?:have|has|be|on|in|about|like|just \w+ly|something)\.$/.test(text)
       ? 0.4
       : 1,
     Math.min(1, tokens.length / 6, (28 / tokens.length) ** 2),

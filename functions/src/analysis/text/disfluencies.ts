@@ -41,7 +41,7 @@ const REPLACEMENTS: [RegExp, string][] = [
 ];
 
 const LEAD_IN =
-  /^(?:[\s,.;:–—-]+|(?:okay|ok|hi|hello|yeah|yep|oh|alright|all right|anyway|and|but|then|also|or|so(?! far| many| much| that\b(?!'))|well(?!-| done)|now(?! that\b(?!')))(?![\p{L}'-])|(?:yes|no|right|great|good|sure|fine|perfect|like|look|plus|again|finally|lastly|first|second|third|next|first of all|of course|honestly|by the way|thanks|sorry),|(?:like|right|yes)(?= (?:I|we|you|if|it|so|okay)\b))+/iu;
+  /^(?:[\s,.;:–—-]+|(?:okay|ok|hi|hello|yeah|yep|oh|alright|all right|anyway|finally|and|but|then|also|or|so(?! far| many| much| that\b(?!'))|well(?!-| done)|now(?! that\b(?!')))(?![\p{L}'-])|(?:yes|no|right|great|good|sure|fine|perfect|like|look|plus|again|lastly|first|second|third|next|first of all|of course|honestly|by the way|thanks|sorry),|(?:like|right|yes)(?= (?:I|we|you|if|it|so|okay)\b))+/iu;
 
 function normalizeSpacing(text: string): string {
   return text
@@ -49,6 +49,10 @@ function normalizeSpacing(text: string): string {
     .replace(/ (?=[,.?!;](?!\d))/g, '')
     .replace(/,(?=[,.?!])/g, '')
     .trim();
+}
+
+function removeRepetitions(text: string): string {
+  return text.replace(REPETITION, (match, phrase: string) => (NUMBER_WORD.test(phrase) ? match : phrase));
 }
 
 function removeRestarts(text: string): string {
@@ -74,11 +78,9 @@ export function removeDisfluencies(rawText: string): string {
         commaBefore && !commaAfter ? ', ' : ' ',
       ),
   );
-  text = removeRestarts(text).replace(REPAIR, '');
+  text = removeRepetitions(removeRestarts(text)).replace(REPAIR, '');
   for (const [pattern, replacement] of REPLACEMENTS) text = text.replace(pattern, replacement);
-  return normalizeSpacing(text).replace(REPETITION, (match, phrase: string) =>
-    NUMBER_WORD.test(phrase) ? match : phrase,
-  );
+  return removeRepetitions(normalizeSpacing(text));
 }
 
 /** Removes discourse markers such as "Okay, so" from the start of `text`. */

@@ -21,7 +21,7 @@ export interface Sentence extends Utterance {
 
 const MIN_ENGLISH_FUNCTION_WORD_SHARE = 0.2;
 const INVERTED_START =
-  /^(?:(?:what|which|how|when|where|who|why)(?: \w+)? )?(?:do|does|did|can|could|would|should|shall|will|is|are)(?:n't)? (?:I|we|you|they|there|he|she)\b/i;
+  /^(?:(?:what|which|how|when|where|who|why)(?: \w+)? )?(?:do|does|did|can|could|would|should|shall|will|is|are|have|has)(?:n't)? (?:I|we|you|they|there|he|she)\b/i;
 const TRAILING_CONJUNCTION = /(?:,? (?:and|but|or|because|and so|and then)){1,3}[.,]?$/;
 
 function isEnglishTranscript(segments: TranscriptSegment[]): boolean {

@@ -23,15 +23,18 @@ const SENTENCE_BOUNDARY =
 const CLAUSE_BOUNDARY = /(?<=.{40},) (?=(?:and|but|so) (?:then |also )?(?:I|we|you|it|they|there|the)\b)/;
 const BOUNDED_PIECE = /.{1,400}(?: |$)|.{1,400}/gu;
 const INCOMPLETE_END =
-  /\b(?:an?|the|and|or|but|of|to|for|with|by|from|at|into|if|because|than|my|our|your|their|whether|very|is|are|I|we|they|(?:I|we|you|they|it|that|there)'\w+)[\s.,…-]*$/;
+  /\b(?:an?|the|and|or|but|of|to|for|with|by|from|at|into|if|because|than|my|our|your|their|whether|where|which|very|is|are|I|we|they|(?:I|we|you|they|it|that|there)'\w+)[\s.,…-]*$/;
 const NEW_CLAUSE =
-  /^[, ]*(?:(?:so|but|okay|yeah|well|oh|no)\b|(?:and |or )?(?:then |also |now |maybe )?(?:I|we|you|it|they|he|she|there|this|that's|let's|if|what|how)\b|and (?:then|the|that|so)\b)/i;
+  /^[, ]*(?:(?:so|but|okay|yeah|yes|well|oh|no|alright|all right)\b|(?:and |or )?(?:then |also |now |maybe )?(?:I|we|you|it|they|he|she|there|this|that's|let's|if|what|how)\b|and (?:then|the|that|so)\b)/i;
+const NEW_SENTENCE =
+  /^(?!(?:And|Or|Which|That|Who|Because|To|For|With|Of)\b)\p{Lu}\S* (?:\S+ ){0,3}(?:is|are|was|were|has|have|will|can|should|needs?)\b/u;
+const STRANDED_PREPOSITION = /\b(?:to \w+ (?:at|with|for|from|into)|(?:looking|waiting) for|working with)\.$/;
 const DEPENDENT_START =
   /^(?:(?:and|but|so),? )?(?:if|when|since|although|as|in order|once|because)\b[^,]*,?$/i;
 const TRAILING_PHRASE = /^(?:By|Before|Until|To|With|For|Of|Into|From|Than)(?: [\w']+){1,4}\.$/;
 
 export function hasIncompleteEnd(text: string): boolean {
-  return INCOMPLETE_END.test(text);
+  return INCOMPLETE_END.test(text) && !STRANDED_PREPOSITION.test(text);
 }
 
 function splitPieces(text: string): string[] {
@@ -54,13 +57,19 @@ function isContinuation(previous: Utterance, next: Utterance, isPunctuated: bool
   // A recogniser often ends a segment with a full stop although the sentence continues.
   if (/[.?!。？！]["”]?$/.test(previous.text)) {
     if (isNewClause || !previous.text.endsWith('.')) return false;
-    return hasIncompleteEnd(previous.text) || TRAILING_PHRASE.test(next.text);
+    return (
+      (INCOMPLETE_END.test(previous.text) && !NEW_SENTENCE.test(next.text)) || TRAILING_PHRASE.test(next.text)
+    );
   }
   if (hasIncompleteEnd(previous.text))
     return !isNewClause || /\b(?:if|because|is|whether),?$/.test(previous.text);
   if (!isPunctuated) return false;
   if (DEPENDENT_START.test(previous.text) || /\b(?:that|think)$/.test(previous.text)) return true;
-  return !isNewClause && (previous.spokenWordCount >= MIN_CLAUSE_WORD_COUNT || !/^\p{Lu}/u.test(next.text));
+  return (
+    !isNewClause &&
+    !NEW_SENTENCE.test(next.text) &&
+    (previous.spokenWordCount >= MIN_CLAUSE_WORD_COUNT || !/^\p{Lu}/u.test(next.text))
+  );
 }
 
 /** Splits and joins segments into sentences. Another speaker's interjection does not end a sentence. */

@@ -1,4 +1,4 @@
-import { toCalendarDate, type CalendarDate } from '@cuemark/domain';
+// Not re-exported by the package index, so that only its importers load the date parser.
 import { casual } from 'chrono-node';
 import { addMonths } from 'date-fns/addMonths';
 import { addWeeks } from 'date-fns/addWeeks';
@@ -10,12 +10,16 @@ import { lightFormat } from 'date-fns/lightFormat';
 import { nextFriday } from 'date-fns/nextFriday';
 import { setDate } from 'date-fns/setDate';
 import { setISODay } from 'date-fns/setISODay';
-import type { AnalysisInput } from './analyzer';
+import type { CalendarDate } from '../common/primitives';
+import { toCalendarDate } from '../common/time';
 
 const PERIOD_END = /\bend of (?:the |this )?(next )?(day|week|month|quarter|year)\b|\bthis (week|month)\b/i;
 const DAY_OF_MONTH = /\b(?:by|on|before|until|due) the (\d{1,2})(?:st|nd|rd|th)(?=[.,]|$| at\b)/i;
 // "The notes from Monday" and "for two weeks" describe the task, not its deadline.
 const DESCRIPTIVE_PREFIX = /\b(?:from|since|last|about|every|the|our|a) $/i;
+// chrono also reads abbreviations that speech never contains: "sat", "sun".
+const DATE_WORD =
+  /\d|day|tomorrow|night|morning|noon|evening|hour|week|month|year|\b(?:jan|feb|mar|apr|may|ju[nl]|aug|sep|oct|nov|dec)/i;
 const DEADLINE_PREFIX = /\b(?:by|before|until|due|no later than)(?: the)?(?: end of)? $/i;
 
 function resolvePeriodEnd(text: string, today: Date): Date | null {
@@ -51,10 +55,11 @@ function resolveNamedDate(text: string, today: Date): Date | null {
       (DESCRIPTIVE_PREFIX.test(prefix) && !/\bon the $/i.test(prefix)) ||
       text.startsWith("'s", result.index + result.text.length) ||
       /^(?:for|now|last)\b|\b(?:second|minute)s?$/i.test(result.text);
-    if (isDescriptive && !isDeadline) return [];
+    if ((isDescriptive && !isDeadline) || !DATE_WORD.test(result.text)) return [];
     const { start } = result;
     if (start.isCertain('day') || start.isCertain('weekday')) return { date: start.date(), isDeadline };
-    if (!start.isCertain('month')) return isDeadline ? { date: today, isDeadline } : [];
+    if (!start.isCertain('month'))
+      return isDeadline || /^(?:this|tonight)/i.test(result.text) ? { date: today, isDeadline } : [];
     if (/\bend of $/i.test(prefix)) return { date: endOfMonth(start.date()), isDeadline };
     return isDeadline ? { date: start.date(), isDeadline } : [];
   });
@@ -64,7 +69,7 @@ function resolveNamedDate(text: string, today: Date): Date | null {
 /** The deadline spoken in `text`, relative to the recording's calendar date in its own time zone. */
 export function resolveDueDate(
   text: string,
-  { recordedAt, timeZone }: Pick<AnalysisInput, 'recordedAt' | 'timeZone'>,
+  { recordedAt, timeZone }: { recordedAt: number; timeZone: string },
 ): CalendarDate | null {
   const recordingDate = toCalendarDate(recordedAt, timeZone);
   // From here on only calendar arithmetic is needed, so the process's zone is used on both sides.

@@ -1,0 +1,116 @@
+import { spawn, type ChildProcess } from 'node:child_process';
+import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { z } from 'zod';
+import { createAnalyzer } from '../../functions/src/analysis';
+import { createLanguageModel, type LanguageModelConfiguration } from '../../functions/src/languageModel';
+import { createRandomModel } from '../support/randomLanguageModel';
+import { memo } from '../support/transcripts';
+
+const serverPath = process.env.LLAMA_SERVER_PATH;
+const API_KEY = 'test-key';
+const CONTEXT_TOKEN_COUNT = 12288;
+
+// The model has random weights: these tests cover the protocol and the schemas, not the output's quality.
+(serverPath ? describe : describe.skip)('llama.cpp server', () => {
+  let modelDirectory: string;
+  let server: ChildProcess;
+  let configuration: LanguageModelConfiguration;
+  const request = { instructions: 'Describe the data.', data: { text: 'Hello' }, maxTokenCount: 500 };
+
+  beforeAll(async () => {
+    modelDirectory = mkdtempSync(path.join(tmpdir(), 'cuemark-llama-'));
+    const modelPath = path.join(modelDirectory, 'random.gguf');
+    writeFileSync(modelPath, createRandomModel());
+    const options = {
+      model: modelPath,
+      host: '127.0.0.1',
+      port: 0,
+      'ctx-size': CONTEXT_TOKEN_COUNT,
+      parallel: 1,
+      threads: 1,
+      'api-key': API_KEY,
+    };
+    server = spawn(
+      serverPath!,
+      Object.entries(options).flatMap(([name, value]) => [`--${name}`, String(value)]),
+      { stdio: ['ignore', 'ignore', 'pipe'] },
+    );
+    const origin = await new Promise<string>((resolve, reject) => {
+      let log = '';
+      server.stderr!.on('data', (chunk) => {
+        log += chunk;
+        const match = /listening on (http:\/\/127\.0\.0\.1:\d+)\s/.exec(log);
+        if (match) resolve(match[1]);
+      });
+      server
+        .on('error', reject)
+        .on('exit', (code) => reject(new Error(`llama-server exited with code ${code}: ${log}`)));
+    });
+    configuration = {
+      baseUrl: `${origin}/v1`,
+      model: 'default',
+      apiKey: API_KEY,
+      contextTokenCount: CONTEXT_TOKEN_COUNT,
+      timeoutMs: 50_000,
+    };
+  });
+
+  afterAll(() => {
+    server.kill();
+    rmSync(modelDirectory, { recursive: true });
+  });
+
+  it('constrains a completion to the JSON schema', async () => {
+    const schema = z.object({
+      size: z.enum(['small', 'large']),
+      digits: z.array(z.int().min(0).max(9)).length(3),
+    });
+    const result = await createLanguageModel(configuration).generateJson({ ...request, schema });
+    expect(result.digits).toHaveLength(3);
+  });
+
+  it('streams text in several fragments', async () => {
+    const fragments: string[] = [];
+    for await (const fragment of createLanguageModel(configuration).streamText({
+      ...request,
+      maxTokenCount: 20,
+    }))
+      fragments.push(fragment);
+    expect(fragments.length).toBeGreaterThan(1);
+  });
+
+  it('reports a request that exceeds the context window', async () => {
+    const result = createLanguageModel(configuration).generateJson({
+      ...request,
+      schema: z.object({}),
+      data: 'x'.repeat(2 * CONTEXT_TOKEN_COUNT),
+    });
+    await expect(result).rejects.toMatchObject({ code: 'language_model_token_limit' });
+  });
+
+  it('reports a missing API key', async () => {
+    const result = createLanguageModel({ ...configuration, apiKey: null }).generateJson({
+      ...request,
+      schema: z.object({}),
+    });
+    await expect(result).rejects.toThrow('401');
+  });
+
+  it("accepts every analyzer schema, and none of the model's unsupported items reach the output", async () => {
+    const analyzer = createAnalyzer({ languageModel: configuration });
+    const { title, outputs } = await analyzer.analyzeTranscript(memo);
+    expect(title).toBe('Kitchen renovation');
+    expect(outputs.summary.content.analyzer).toBe('languageModel');
+    expect([...outputs.decisions.items, ...outputs.todos.items]).toEqual([]);
+    for (const outputFormat of ['list', 'table'] as const) {
+      expect(
+        (await analyzer.runSkill(memo, { name: 'Costs', prompt: 'List the costs', outputFormat })).items,
+      ).toEqual([]);
+    }
+    expect(await analyzer.writeComic(memo)).toEqual(
+      await createAnalyzer({ languageModel: null }).writeComic(memo),
+    );
+  });
+});

@@ -1,0 +1,42 @@
+import type { SkillOutputFormat } from '@cuemark/domain';
+import { createAnalyzer } from '../../../functions/src/analysis';
+import { meeting, SEGMENT_MS } from '../../support/transcripts';
+
+const runSkill = async (prompt: string, outputFormat: SkillOutputFormat) =>
+  (await createAnalyzer({ languageModel: null }).runSkill(meeting, { name: 'Test', prompt, outputFormat }))
+    .content;
+
+it('lists the passages that match the keywords of a prompt', async () => {
+  expect(await runSkill('What was said about parking spaces?', 'list')).toEqual({
+    skillName: 'Test',
+    analyzer: 'extractive',
+    format: 'list',
+    entries: [
+      {
+        text: "I'm worried that the warehouse has only 60 parking spaces.",
+        startMs: 3 * SEGMENT_MS,
+        segmentIds: ['s3'],
+      },
+    ],
+  });
+});
+
+it('finds a kind of passage that the transcript never names', async () => {
+  expect(await runSkill('List every objection', 'table')).toMatchObject({
+    columns: ['Topic', 'Speaker', 'What was said'],
+    rows: [
+      { cells: ['Concerns', 'Maria', expect.stringContaining('parking')] },
+      { cells: ['Concerns', 'Maria', expect.stringContaining('exams')] },
+    ],
+  });
+});
+
+it('gives a document one section for each kind requested', async () => {
+  expect(await runSkill('Write the decisions and the risks', 'markdown')).toMatchObject({
+    sections: [{ heading: 'Decisions' }, { heading: 'Concerns' }],
+  });
+});
+
+it('returns nothing when no passage answers the prompt', async () => {
+  expect(await runSkill('Which medication was prescribed?', 'list')).toMatchObject({ entries: [] });
+});

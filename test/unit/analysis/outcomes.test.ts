@@ -1,0 +1,84 @@
+import { extractOutcomes } from '../../../functions/src/analysis/extractive/outcomes';
+import { rankSentences } from '../../../functions/src/analysis/extractive/salience';
+import { createInput } from '../../support/transcripts';
+
+/** `|` separates the turns of two alternating speakers. */
+function extractFromDialogue(dialogue: string) {
+  const lines = dialogue.split(' | ').map((text, index) => `${index % 2 === 0 ? 'Ana' : 'Ben'}: ${text}`);
+  const input = createInput('meeting', lines.join('\n'));
+  return extractOutcomes(rankSentences(input), input);
+}
+
+it('finds a decision and a to-do in two sentences', () => {
+  expect(
+    extractFromDialogue('We decided to launch in March. Maria will send the contract by Friday.'),
+  ).toMatchObject({
+    decisions: [{ text: 'We decided to launch in March.' }],
+    todos: [{ text: 'Maria will send the contract by Friday.', owner: 'Maria', dueDate: '2026-03-06' }],
+  });
+});
+
+it.each([
+  ['Um, so we agreed to, uh, close the Leeds office.', 'We agreed to close the Leeds office.'],
+  ['We decided not to renew the lease.', 'We decided not to renew the lease.'],
+  ['The board approved the merger.', 'The board approved the merger.'],
+  ['After a long debate, we chose Postgres.', 'After a long debate, we chose Postgres.'],
+  ["Okay, that's settled, we'll hire two nurses.", "We'll hire two nurses."],
+  ["It's decided then. We will hire two nurses.", 'Agreed to hire two nurses.'],
+  ["Should we postpone the audit to June? | Yes, let's do that.", 'Agreed to postpone the audit to June.'],
+  ["Let's drop the Android tablet version. | Okay.", 'Agreed to drop the Android tablet version.'],
+  [
+    "Let's go with the red logo. Actually, scratch that. Let's go with the green one.",
+    "Let's go with the green one.",
+  ],
+])('finds the decision in: %s', (dialogue, expectedText) => {
+  expect(extractFromDialogue(dialogue).decisions).toMatchObject([{ text: expectedText }]);
+});
+
+it.each([
+  'Have we decided to launch in March?',
+  'have we decided to launch in march',
+  "We haven't decided on the supplier yet.",
+  "I don't think we agreed to the discount.",
+  'Nothing was decided about the budget.',
+  'If we go with the cheaper supplier, quality drops.',
+  'Maybe we should raise the price. | Hmm.',
+  'We should raise the price to 50 euros. | No, I disagree.',
+  "Let's raise the price to 50 euros. | Sounds good. | On second thought, forget that.",
+  'I agreed with the reviewer about the font.',
+  'We want to understand why sales fell by 20 percent. | The weather will be part of the answer.',
+])('finds no decision in: %s', (dialogue) => {
+  expect(extractFromDialogue(dialogue).decisions).toEqual([]);
+});
+
+it.each([
+  ['Can you book the room for Thursday? | Sure.', 'Book the room for Thursday.', 'Ben'],
+  ['Oluwaseun will prepare the forecast.', 'Oluwaseun will prepare the forecast.', 'Oluwaseun'],
+  ['Tom and Maria will review the budget.', 'Tom and Maria will review the budget.', 'Tom and Maria'],
+  ['The legal team needs to review the terms.', 'The legal team needs to review the terms.', 'Legal team'],
+  ['David, please update the roadmap.', 'Update the roadmap.', 'David'],
+  ["Tomorrow I'll call the supplier.", 'Call the supplier tomorrow.', 'Ana'],
+  ["I'll prepare the slides.", 'Prepare the slides.', 'Ana'],
+  ['Action item: renew the certificate.', 'Renew the certificate.', null],
+  ['Action item for Sarah: renew the certificate.', 'Renew the certificate.', 'Sarah'],
+  ['Sarah is responsible for the catering.', 'Sarah is responsible for the catering.', 'Sarah'],
+])('finds the to-do in: %s', (dialogue, text, owner) => {
+  expect(extractFromDialogue(dialogue).todos).toMatchObject([{ text, owner }]);
+});
+
+it.each([
+  "I won't send the contract.",
+  'Maria will not send the contract.',
+  'Maria sent the contract on Friday.',
+  'Will Maria send the contract?',
+  "Maybe I'll call the supplier.",
+  'It will rain on Friday.',
+  'The system will send an email to every customer.',
+  "Can you send the report today? | No, I can't.",
+  "I'll be honest, the numbers are bad.",
+  'Can you hear me?',
+  "I'll share my screen.",
+  "I'll order the banners. Actually, never mind.",
+])('finds no to-do in: %s', (dialogue) => {
+  expect(extractFromDialogue(dialogue).todos).toEqual([]);
+});
