@@ -45,3 +45,6 @@ export function splitFileName(fileName: string): { baseName: string; extension: 
   const [, baseName = fileName, extension = ''] = /^(.+)\.((?=\d*[a-z])[a-z0-9]{1,8})$/i.exec(fileName) ?? [];
   return { baseName, extension: extension.toLowerCase() };
 }
+
+/** System pickers derive a type from the extension, so any narrower filter would hide misnamed files. */
+export const ANY_MIME_TYPE = '*/*';

@@ -20,7 +20,6 @@ export function createImporter(context: ImportContext) {
   function importFiles(pickedFiles: readonly PickedFile[]): Promise<Note[]> {
     return mutex.runExclusive(async () => {
       const notes: Note[] = [];
-      store.setState({ failures: [] });
       for (const [fileIndex, pickedFile] of pickedFiles.entries()) {
         const { fileName } = pickedFile;
         store.setState({ progress: { fileName, fileIndex, fileCount: pickedFiles.length } });

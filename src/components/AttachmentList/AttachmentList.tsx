@@ -1,0 +1,78 @@
+import { useNavigation } from '@react-navigation/native';
+import Camera from 'lucide-react-native/icons/camera';
+import FileText from 'lucide-react-native/icons/file-text';
+import Images from 'lucide-react-native/icons/images';
+import Paperclip from 'lucide-react-native/icons/paperclip';
+import { useState } from 'react';
+import { useRecordsBy } from '../../hooks/useRecords';
+import { useServices } from '../../hooks/useServices';
+import { addAttachments, ANY_MIME_TYPE, type AttachmentParent } from '../../importing';
+import type { PickedFile } from '../../types';
+import { ActionSheet } from '../ActionSheet';
+import { SettingsGroup } from '../SettingsGroup';
+import { SettingsItem } from '../SettingsItem';
+import { useAsyncAction } from '../useAsyncAction';
+import { useFilePicker } from '../useFilePicker';
+import { AttachmentRow } from './AttachmentRow';
+
+interface AttachmentListProps {
+  /** Names a note or a product. */
+  parent: AttachmentParent;
+  title?: string;
+  readOnly?: boolean;
+}
+
+export function AttachmentList({ parent, title = 'Attachments', readOnly = false }: AttachmentListProps) {
+  const services = useServices();
+  const navigation = useNavigation();
+  const { takePhoto, pickPhotos, pickDocuments } = useFilePicker();
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const parentField = parent.noteId ? 'noteId' : 'productId';
+  const attachments = useRecordsBy('attachments', parentField, parent[parentField] ?? null);
+  const [attachFiles, isAttaching] = useAsyncAction(async (pickFiles: () => Promise<PickedFile[]>) =>
+    addAttachments(services, parent, await pickFiles()),
+  );
+  if (readOnly && attachments.length === 0) return null;
+
+  const sources = [
+    { label: 'Take photo', icon: Camera, pickFiles: takePhoto },
+    { label: 'Choose photos', icon: Images, pickFiles: () => pickPhotos({ allowsMultiple: true }) },
+    {
+      label: 'Choose files',
+      icon: FileText,
+      pickFiles: () => pickDocuments({ mimeTypes: [ANY_MIME_TYPE], allowsMultiple: true }),
+    },
+  ];
+  return (
+    <>
+      <SettingsGroup title={title}>
+        {[...attachments]
+          .sort((left, right) => left.createdAt - right.createdAt)
+          .map((attachment) => (
+            <AttachmentRow
+              key={attachment.id}
+              attachment={attachment}
+              onPress={() => navigation.navigate('Attachment', { attachmentId: attachment.id })}
+            />
+          ))}
+        {!readOnly && (
+          <SettingsItem
+            title="Add attachment"
+            icon={Paperclip}
+            busy={isAttaching}
+            onPress={() => setIsSheetVisible(true)}
+          />
+        )}
+      </SettingsGroup>
+      <ActionSheet
+        visible={isSheetVisible}
+        title="Add attachment"
+        onClose={() => setIsSheetVisible(false)}
+        actions={sources.map(({ pickFiles, ...action }) => ({
+          ...action,
+          onPress: () => attachFiles(pickFiles),
+        }))}
+      />
+    </>
+  );
+}

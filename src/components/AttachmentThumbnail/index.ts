@@ -1,0 +1,1 @@
+export { AttachmentThumbnail } from './AttachmentThumbnail';

@@ -1,0 +1,1 @@
+export { CompactPlayer } from './CompactPlayer';

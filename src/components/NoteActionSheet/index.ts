@@ -1,0 +1,1 @@
+export { NoteActionSheet } from './NoteActionSheet';

@@ -1,0 +1,63 @@
+import { getNoteTitle, type Note } from '@cuemark/domain';
+import { useNavigation } from '@react-navigation/native';
+import { memo, type ReactNode } from 'react';
+import { useRecord } from '../../hooks/useRecords';
+import { getBodyPreview } from '../../notes';
+import { formatDateTime, formatDuration } from '../../utils/format';
+import { ListRow } from '../ListRow';
+import { NoteStatusBadge } from '../NoteStatusBadge';
+import { NoteThumbnail } from '../NoteThumbnail';
+import { PlayButton } from '../PlayButton';
+import { Stack } from '../Stack';
+import { Text } from '../Text';
+import { WorkspaceBadge } from '../WorkspaceBadge';
+
+interface NoteRowProps {
+  note: Note;
+  /** Replaces the preview of the body. */
+  excerpt?: ReactNode;
+  /** Defaults to opening the note. */
+  onPress?: (note: Note) => void;
+  onLongPress?: (note: Note) => void;
+}
+
+export const NoteRow = memo(function NoteRow({ note, excerpt, onPress, onLongPress }: NoteRowProps) {
+  const navigation = useNavigation();
+  const client = useRecord('clients', note.clientId);
+  const title = getNoteTitle(note);
+  const isRecording = note.status === 'recording';
+  const isPlayable = note.audio !== null && !isRecording;
+  const details = [
+    formatDateTime(note.createdAt),
+    isPlayable && formatDuration(note.durationMs),
+    client?.name,
+  ];
+  const preview = excerpt ?? getBodyPreview(note.body);
+
+  function openNote() {
+    if (isRecording) navigation.navigate('Recorder');
+    else if (onPress) onPress(note);
+    else navigation.navigate('NoteDetail', { noteId: note.id });
+  }
+
+  return (
+    <ListRow
+      title={title}
+      subtitle={details.filter(Boolean).join(' · ')}
+      leading={<NoteThumbnail note={note} />}
+      trailing={isPlayable && <PlayButton note={note} size={36} variant="tinted" subject={title} />}
+      onPress={openNote}
+      onLongPress={onLongPress && !isRecording ? () => onLongPress(note) : undefined}
+    >
+      {preview ? (
+        <Text variant="supporting" color="textTertiary" numberOfLines={excerpt ? 2 : 1}>
+          {preview}
+        </Text>
+      ) : null}
+      <Stack direction="row" gap="xs" wrap>
+        <WorkspaceBadge workspace={note.workspace} />
+        {(isPlayable || isRecording) && <NoteStatusBadge note={note} />}
+      </Stack>
+    </ListRow>
+  );
+});

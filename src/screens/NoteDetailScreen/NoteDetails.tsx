@@ -1,0 +1,93 @@
+import { getMembershipId, type Note, type Scenario, SCENARIO_LABELS, scenarioSchema } from '@cuemark/domain';
+import { useNavigation } from '@react-navigation/native';
+import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
+import Building from 'lucide-react-native/icons/building';
+import Contact from 'lucide-react-native/icons/contact';
+import Lock from 'lucide-react-native/icons/lock';
+import Shapes from 'lucide-react-native/icons/shapes';
+import Tag from 'lucide-react-native/icons/tag';
+import User from 'lucide-react-native/icons/user';
+import { useState } from 'react';
+import { ActionSheet, IconButton, SettingsGroup, SettingsItem, useAsyncAction } from '../../components';
+import { ClientPickerSheet } from '../../components/ClientPickerSheet';
+import { useRecord } from '../../hooks/useRecords';
+import { useServices } from '../../hooks/useServices';
+import { updateNote } from '../../notes';
+import { TagSheet } from './TagSheet';
+
+type SheetName = 'client' | 'tags' | 'scenario';
+
+export function NoteDetails({ note, isEditable }: { note: Note; isEditable: boolean }) {
+  const navigation = useNavigation();
+  const { database } = useServices();
+  const client = useRecord('clients', note.clientId);
+  const organization = useRecord('organizations', note.orgId);
+  const author = useRecord('memberships', note.orgId && getMembershipId(note.orgId, note.ownerId));
+  const [visibleSheet, setVisibleSheet] = useState<SheetName | null>(null);
+  const [saveScenario] = useAsyncAction((scenario: Scenario) => updateNote(database, note.id, { scenario }));
+  const createSheetOpener = (name: SheetName) => (isEditable ? () => setVisibleSheet(name) : undefined);
+  const closeSheet = () => setVisibleSheet(null);
+
+  return (
+    <>
+      <SettingsGroup title="Details">
+        <SettingsItem
+          title={client || !isEditable ? 'Client' : 'Link to a client'}
+          icon={Contact}
+          description={client?.name ?? (isEditable ? undefined : 'None that you can see')}
+          onPress={createSheetOpener('client')}
+          trailing={
+            client && (
+              <IconButton
+                icon={ArrowUpRight}
+                label={`Open ${client.name}`}
+                color="accent"
+                onPress={() => navigation.navigate('ClientDetail', { clientId: client.id })}
+              />
+            )
+          }
+        />
+        <SettingsItem
+          title="Tags"
+          icon={Tag}
+          description={note.tags.join(', ') || 'None'}
+          onPress={createSheetOpener('tags')}
+        />
+        <SettingsItem
+          title="Type"
+          icon={Shapes}
+          description={SCENARIO_LABELS[note.scenario]}
+          onPress={createSheetOpener('scenario')}
+        />
+        <SettingsItem
+          title="Workspace"
+          icon={note.orgId ? Building : Lock}
+          description={
+            note.orgId
+              ? `Shared with everyone in ${organization?.name ?? 'your organisation'}`
+              : 'Private: only you can see this note'
+          }
+        />
+        {!isEditable && (
+          <SettingsItem
+            title="Author"
+            icon={User}
+            description={author ? author.displayName || author.email : 'A former member'}
+          />
+        )}
+      </SettingsGroup>
+      <ClientPickerSheet note={note} visible={visibleSheet === 'client'} onClose={closeSheet} />
+      <TagSheet note={note} visible={visibleSheet === 'tags'} onClose={closeSheet} />
+      <ActionSheet
+        title="Type of note"
+        visible={visibleSheet === 'scenario'}
+        onClose={closeSheet}
+        actions={scenarioSchema.options.map((scenario) => ({
+          label: SCENARIO_LABELS[scenario],
+          selected: scenario === note.scenario,
+          onPress: () => saveScenario(scenario),
+        }))}
+      />
+    </>
+  );
+}

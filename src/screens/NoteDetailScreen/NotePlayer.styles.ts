@@ -1,0 +1,11 @@
+import { createStyles } from '../../theme';
+
+export const useStyles = createStyles((theme) => ({
+  player: { paddingHorizontal: theme.spacing.lg, paddingBottom: 10 },
+  notice: { gap: theme.spacing.xs, paddingTop: 10 },
+  controls: { flexDirection: 'row', alignItems: 'center' },
+  side: { flex: 1, alignItems: 'flex-end' },
+  skip: { alignItems: 'center', justifyContent: 'center' },
+  skipOverlay: { position: 'absolute', pointerEvents: 'none' },
+  skipLabel: { fontSize: 10 },
+}));

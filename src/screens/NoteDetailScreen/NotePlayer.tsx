@@ -1,0 +1,99 @@
+import { type Note, SECOND_MS } from '@cuemark/domain';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { ActionSheet, Chip, IconButton, ProgressBar, Text } from '../../components';
+import { PlayButton } from '../../components/PlayButton';
+import { useObservable } from '../../hooks/useObservable';
+import { useServices } from '../../hooks/useServices';
+import { useTransferProgress } from '../../hooks/useTransferProgress';
+import { PLAYBACK_RATES, SKIP_INTERVAL_MS } from '../../playback';
+import { getErrorMessage } from '../../utils/getErrorMessage';
+import { useStyles } from './NotePlayer.styles';
+import { Scrubber } from './Scrubber';
+
+const SKIP_SECONDS = SKIP_INTERVAL_MS / SECOND_MS;
+
+function SkipButton({ noteId, direction }: { noteId: string; direction: 'back' | 'forward' }) {
+  const styles = useStyles();
+  const { player } = useServices();
+  const isBack = direction === 'back';
+  return (
+    <View style={styles.skip}>
+      <IconButton
+        icon={isBack ? RotateCcw : RotateCw}
+        label={`${isBack ? 'Rewind' : 'Skip'} ${SKIP_SECONDS} seconds`}
+        size={54}
+        color="textSecondary"
+        onPress={() => player.skipBy(noteId, isBack ? -SKIP_INTERVAL_MS : SKIP_INTERVAL_MS)}
+      />
+      <View aria-hidden style={styles.skipOverlay}>
+        <Text variant="label" color="textSecondary" allowFontScaling={false} style={styles.skipLabel}>
+          {SKIP_SECONDS}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+function PlayerNotice({ note }: { note: Note }) {
+  const styles = useStyles();
+  const error = useObservable(useServices().player.store, (state) =>
+    state.noteId === note.id ? state.error : null,
+  );
+  const transferProgress = useTransferProgress(note.id);
+  // A transfer of audio that is already on the server is a download.
+  if (transferProgress !== null && note.remoteUrl !== null) {
+    return (
+      <View style={styles.notice}>
+        <Text
+          variant="caption"
+          color="textSecondary"
+        >{`Downloading audio · ${Math.round(transferProgress * 100)}%`}</Text>
+        <ProgressBar label="Audio download" progress={transferProgress} />
+      </View>
+    );
+  }
+  return error ? (
+    <Text role="alert" variant="supporting" color="error" style={styles.notice}>
+      {getErrorMessage(error, "This recording couldn't be opened.")}
+    </Text>
+  ) : null;
+}
+
+export function NotePlayer({ note }: { note: Note }) {
+  const styles = useStyles();
+  const { player } = useServices();
+  const rate = useObservable(player.store, (state) => state.rate);
+  const [isRateSheetVisible, setIsRateSheetVisible] = useState(false);
+  return (
+    <View role="region" aria-label="Player" style={styles.player}>
+      <PlayerNotice note={note} />
+      <Scrubber note={note} />
+      <View style={styles.controls}>
+        <View style={styles.side} />
+        <SkipButton noteId={note.id} direction="back" />
+        <PlayButton note={note} size={56} variant="filled" />
+        <SkipButton noteId={note.id} direction="forward" />
+        <View style={styles.side}>
+          <Chip
+            label={`${rate}×`}
+            aria-label={`Speed ${rate}×`}
+            onPress={() => setIsRateSheetVisible(true)}
+          />
+        </View>
+      </View>
+      <ActionSheet
+        visible={isRateSheetVisible}
+        title="Playback speed"
+        onClose={() => setIsRateSheetVisible(false)}
+        actions={PLAYBACK_RATES.map((option) => ({
+          label: `${option}×`,
+          selected: option === rate,
+          onPress: () => player.setRate(option),
+        }))}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,77 @@
+import { type Attachment, getMarkerLabel, type Marker } from '@cuemark/domain';
+import { useNavigation } from '@react-navigation/native';
+import Bookmark from 'lucide-react-native/icons/bookmark';
+import PhoneCall from 'lucide-react-native/icons/phone-call';
+import { memo } from 'react';
+import { View } from 'react-native';
+import { Icon, Stack, Text, TimestampChip, Touchable } from '../../components';
+import { AttachmentThumbnail } from '../../components/AttachmentThumbnail';
+import type { TimelineSegment } from '../../notes';
+import { getSpeakerColorToken } from '../../theme';
+import { useStyles } from './Transcript.styles';
+
+interface RowProps {
+  onPlay: (startMs: number) => void;
+}
+
+interface SegmentRowProps extends RowProps {
+  row: TimelineSegment;
+  isActive: boolean;
+  isPlayed: boolean;
+}
+
+export const SegmentRow = memo(function SegmentRow({ row, isActive, isPlayed, onPlay }: SegmentRowProps) {
+  const styles = useStyles();
+  const { speaker, startMs, text } = row.segment;
+  return (
+    <View aria-current={isActive} style={[styles.segment, isActive && styles.activeSegment]}>
+      <Stack direction="row" gap="sm">
+        <TimestampChip offsetMs={startMs} onPress={onPlay} />
+        <Text
+          variant="label"
+          color={getSpeakerColorToken(row.speakerIndex)}
+          numberOfLines={1}
+          style={styles.speaker}
+        >
+          {speaker}
+        </Text>
+      </Stack>
+      <Text selectable variant="prose" color={isPlayed ? 'textSecondary' : 'textPrimary'}>
+        {text}
+      </Text>
+    </View>
+  );
+});
+
+export function MarkerRow({ marker, onPlay }: RowProps & { marker: Marker }) {
+  const styles = useStyles();
+  const isInterruption = marker.kind === 'interruption';
+  return (
+    <View style={styles.event}>
+      <Icon icon={isInterruption ? PhoneCall : Bookmark} size={16} color="warning" solid={!isInterruption} />
+      <Text style={styles.eventLabel}>{getMarkerLabel(marker)}</Text>
+      <TimestampChip offsetMs={marker.atMs} onPress={onPlay} />
+    </View>
+  );
+}
+
+export function PhotoRow({
+  attachment,
+  startMs,
+  onPlay,
+}: RowProps & { attachment: Attachment; startMs: number }) {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  return (
+    <View style={styles.event}>
+      <Touchable
+        aria-label={`Open ${attachment.fileName}`}
+        onPress={() => navigation.navigate('Attachment', { attachmentId: attachment.id })}
+      >
+        <AttachmentThumbnail attachment={attachment} size={72} />
+      </Touchable>
+      <Text style={styles.eventLabel}>Photo</Text>
+      <TimestampChip offsetMs={startMs} onPress={onPlay} />
+    </View>
+  );
+}

@@ -1,0 +1,1 @@
+export { NoteEditorScreen } from './NoteEditorScreen';

@@ -1,0 +1,47 @@
+import FolderOpen from 'lucide-react-native/icons/folder-open';
+import Images from 'lucide-react-native/icons/images';
+import pluralize from 'pluralize';
+import { ActionSheet, useAsyncAction, useToast } from '../../components';
+import { useFilePicker } from '../../components/useFilePicker';
+import { useServices } from '../../hooks/useServices';
+import { ANY_MIME_TYPE } from '../../importing';
+import type { PickedFile } from '../../types';
+import { runInBackground } from '../../utils/logError';
+
+export function ImportSheet(sheetProps: { visible: boolean; onClose: () => void }) {
+  const { importer } = useServices();
+  const { pickDocuments, pickPhotos } = useFilePicker();
+  const { showToast } = useToast();
+
+  async function importFiles(files: PickedFile[]) {
+    const notes = await importer.importFiles(files);
+    if (notes.length > 0) showToast(`Imported ${pluralize('file', notes.length, true)}`);
+  }
+
+  // The action ends with the picker, so more files can be queued during a long import.
+  const [startImport] = useAsyncAction(async (pickFiles: () => Promise<PickedFile[]>) => {
+    runInBackground('Importing files', importFiles(await pickFiles()));
+  });
+
+  return (
+    <ActionSheet
+      {...sheetProps}
+      title="Import"
+      actions={[
+        {
+          label: 'Choose files',
+          description: 'Audio, images, PDF, Word or text, up to 500 MB each',
+          icon: FolderOpen,
+          onPress: () =>
+            startImport(() => pickDocuments({ mimeTypes: [ANY_MIME_TYPE], allowsMultiple: true })),
+        },
+        {
+          label: 'Choose photos',
+          description: 'Whiteboards, slides and scans from your photo library',
+          icon: Images,
+          onPress: () => startImport(() => pickPhotos({ allowsMultiple: true })),
+        },
+      ]}
+    />
+  );
+}

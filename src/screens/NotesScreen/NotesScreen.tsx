@@ -1,0 +1,60 @@
+import { useNavigation } from '@react-navigation/native';
+import Import from 'lucide-react-native/icons/import';
+import Mic from 'lucide-react-native/icons/mic';
+import SquarePen from 'lucide-react-native/icons/square-pen';
+import Trash from 'lucide-react-native/icons/trash';
+import pluralize from 'pluralize';
+import { useMemo, useState } from 'react';
+import { EmptyState, FloatingButton, Header, Screen } from '../../components';
+import { useRecords } from '../../hooks/useRecords';
+import { useWorkspace } from '../../hooks/useWorkspace';
+import { listLibraryNotes } from '../../notes';
+import { ImportSheet } from './ImportSheet';
+import { ImportStatus } from './ImportStatus';
+import { NoteBrowser } from './NoteBrowser';
+
+export function NotesScreen() {
+  const navigation = useNavigation();
+  const workspace = useWorkspace();
+  const allNotes = useRecords('notes');
+  const notes = useMemo(() => listLibraryNotes(allNotes, workspace.orgId), [allNotes, workspace.orgId]);
+  const [isImportSheetVisible, setIsImportSheetVisible] = useState(false);
+  const showImportSheet = () => setIsImportSheetVisible(true);
+  const caption = [
+    notes.length > 0 && pluralize('note', notes.length, true),
+    workspace.orgId && workspace.name,
+  ];
+
+  return (
+    <Screen
+      header={
+        <Header
+          title="Notes"
+          caption={caption.filter(Boolean).join(' · ')}
+          actions={[
+            { icon: SquarePen, label: 'New text note', onPress: () => navigation.navigate('NoteEditor') },
+            { icon: Import, label: 'Import', onPress: showImportSheet },
+            { icon: Trash, label: 'Trash', onPress: () => navigation.navigate('Trash') },
+          ]}
+        />
+      }
+      floating={<FloatingButton icon={Mic} label="Record" onPress={() => navigation.navigate('Recorder')} />}
+    >
+      <ImportStatus />
+      {notes.length > 0 ? (
+        <NoteBrowser
+          key={`${workspace.userId}/${workspace.orgId}`}
+          notes={notes}
+          hasOrganization={workspace.orgId !== null}
+        />
+      ) : (
+        <EmptyState
+          title="No notes yet – tap Record"
+          message="Everything is saved on this device, with or without a connection."
+          secondaryAction={{ label: 'Add from your files', icon: Import, onPress: showImportSheet }}
+        />
+      )}
+      <ImportSheet visible={isImportSheetVisible} onClose={() => setIsImportSheetVisible(false)} />
+    </Screen>
+  );
+}

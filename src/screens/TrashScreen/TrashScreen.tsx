@@ -1,0 +1,107 @@
+import { getNoteTitle, type Note } from '@cuemark/domain';
+import { FlashList } from '@shopify/flash-list';
+import Trash from 'lucide-react-native/icons/trash';
+import Undo from 'lucide-react-native/icons/undo-2';
+import pluralize from 'pluralize';
+import { useMemo } from 'react';
+import {
+  Button,
+  Header,
+  IconButton,
+  ListRow,
+  MinorEmptyState,
+  Screen,
+  useAsyncAction,
+  useConfirm,
+  useToast,
+} from '../../components';
+import { NoteThumbnail } from '../../components/NoteThumbnail';
+import { useRecords } from '../../hooks/useRecords';
+import { useServices } from '../../hooks/useServices';
+import { getRemainingTrashDays, listTrashedNotes, removeTrashedNotes, updateNote } from '../../notes';
+import type { ScreenProps } from '../../types';
+
+function formatRemainingTime(note: Note, now: number): string {
+  const dayCount = getRemainingTrashDays(note, now);
+  return dayCount > 0 ? `${pluralize('day', dayCount, true)} left` : 'Will be deleted soon';
+}
+
+export function TrashScreen({ navigation }: ScreenProps<'Trash'>) {
+  const { database, dependencies } = useServices();
+  const confirm = useConfirm();
+  const { showToast } = useToast();
+  const allNotes = useRecords('notes');
+  const notes = useMemo(() => listTrashedNotes(allNotes, database.ownerId), [allNotes, database]);
+
+  const [restoreNote] = useAsyncAction(async (note: Note) => {
+    await updateNote(database, note.id, { deletedAt: null });
+    showToast('Note restored');
+  });
+  const [deleteForever] = useAsyncAction(async (targetNotes: readonly Note[]) => {
+    const isConfirmed = await confirm({
+      title: `Delete ${targetNotes.length === 1 ? 'this note' : `${targetNotes.length} notes`} forever?`,
+      message: "Audio, transcripts and attachments are deleted too. This can't be undone.",
+      confirmLabel: 'Delete forever',
+      destructive: true,
+    });
+    if (isConfirmed)
+      await removeTrashedNotes(
+        database,
+        targetNotes.map(({ id }) => id),
+      );
+  });
+
+  function renderNote({ item: note }: { item: Note }) {
+    const title = getNoteTitle(note);
+    return (
+      <ListRow
+        title={title}
+        subtitle={formatRemainingTime(note, dependencies.clock.now())}
+        leading={<NoteThumbnail note={note} shape="square" size={40} />}
+        trailing={
+          <>
+            <IconButton
+              icon={Undo}
+              label={`Restore ${title}`}
+              variant="tinted"
+              onPress={() => restoreNote(note)}
+            />
+            <IconButton
+              icon={Trash}
+              label={`Delete ${title} forever`}
+              color="error"
+              onPress={() => deleteForever([note])}
+            />
+          </>
+        }
+      />
+    );
+  }
+
+  return (
+    <Screen
+      header={
+        <Header
+          title="Trash"
+          caption="Kept for 30 days"
+          onBack={() => navigation.goBack()}
+          trailing={
+            notes.length > 0 && (
+              <Button label="Empty Trash" variant="text" size="small" onPress={() => deleteForever(notes)} />
+            )
+          }
+        />
+      }
+    >
+      {notes.length > 0 ? (
+        <FlashList data={notes} renderItem={renderNote} keyExtractor={(note) => note.id} />
+      ) : (
+        <MinorEmptyState
+          icon={Trash}
+          title="Trash is empty"
+          message="Notes that you delete can be restored from here."
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,3 @@
+export { createNoteSearch, type NoteSearch } from './noteSearch';
+export { createSearchSources } from './searchSources';
+export type { Snippet } from './snippet';

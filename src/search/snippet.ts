@@ -1,0 +1,72 @@
+import type { Passage } from './searchSources';
+import { foldText, tokenizeText, toTerm } from './terms';
+
+const LEADING_CONTEXT_LENGTH = 24;
+const UNSPACED_CONTEXT_LENGTH = 8;
+const MAX_SNIPPET_LENGTH = 160;
+
+export interface Snippet extends Omit<Passage, 'text'> {
+  parts: { text: string; isMatch: boolean }[];
+}
+
+type TextRange = { startIndex: number; endIndex: number };
+
+function findMatches(text: string, queryTerms: readonly string[]) {
+  const ranges: TextRange[] = [];
+  const matchedTerms = new Set<string>();
+  const tokens = tokenizeText(text);
+  tokens.forEach(({ text: tokenText, startIndex }, tokenIndex) => {
+    const term = toTerm(tokenText);
+    const prefixes = queryTerms.filter((queryTerm) => term.startsWith(queryTerm));
+    if (prefixes.length === 0) return;
+    for (const prefix of prefixes) matchedTerms.add(prefix);
+    // Character pairs overlap: a match of only the first character ends where the next pair starts.
+    const limitIndex = prefixes.includes(term) ? Infinity : (tokens[tokenIndex + 1]?.startIndex ?? Infinity);
+    const endIndex = Math.min(startIndex + tokenText.length, limitIndex);
+    const lastRange = ranges.at(-1);
+    if (lastRange && startIndex <= lastRange.endIndex) lastRange.endIndex = endIndex;
+    else ranges.push({ startIndex, endIndex });
+  });
+  return { ranges, termCount: matchedTerms.size };
+}
+
+function findContextStart(text: string, matchIndex: number): number {
+  if (matchIndex <= LEADING_CONTEXT_LENGTH) return 0;
+  const context = text.slice(matchIndex - LEADING_CONTEXT_LENGTH, matchIndex);
+  const wholeWords = /\s([^]*)/.exec(context)?.[1];
+  return matchIndex - (wholeWords ?? [...context].slice(-UNSPACED_CONTEXT_LENGTH).join('')).length;
+}
+
+function splitIntoParts(text: string, ranges: readonly TextRange[]): Snippet['parts'] {
+  let index = findContextStart(text, ranges[0]?.startIndex ?? 0);
+  const limitIndex = index + MAX_SNIPPET_LENGTH;
+  const parts = [{ text: index > 0 ? '…' : '', isMatch: false }];
+  for (const { startIndex, endIndex } of ranges.filter((range) => range.startIndex < limitIndex)) {
+    parts.push(
+      { text: text.slice(index, startIndex), isMatch: false },
+      { text: text.slice(startIndex, endIndex), isMatch: true },
+    );
+    index = endIndex;
+  }
+  parts.push({ text: text.slice(index, limitIndex), isMatch: false });
+  return parts.filter((part) => part.text);
+}
+
+/** An excerpt of the earliest passage with the most query terms; adjacent terms in order break a tie. */
+export function createSnippet(passages: readonly Passage[], queryTerms: readonly string[]): Snippet | null {
+  const phrase = queryTerms.join(' ');
+  let bestSnippet: Snippet | null = null;
+  let bestScore = 0;
+  for (const { text, ...location } of passages) {
+    if (bestScore > queryTerms.length) break;
+    const foldedText = foldText(text);
+    const phraseBonus = foldedText.includes(phrase) ? 0.5 : 0;
+    // Substring counts are an upper bound that spares most passages the tokenizer.
+    if (queryTerms.filter((term) => foldedText.includes(term)).length + phraseBonus <= bestScore) continue;
+    const { ranges, termCount } = findMatches(text, queryTerms);
+    if (termCount === 0 || termCount + phraseBonus <= bestScore) continue;
+    bestScore = termCount + phraseBonus;
+    bestSnippet = { ...location, parts: splitIntoParts(text, ranges) };
+  }
+  return bestSnippet;
+}

@@ -1,0 +1,58 @@
+import { createNoteSharing, type NoteSharing } from '../exporting';
+import { createImporter, type Importer, removeStagedImports } from '../importing';
+import { purgeExpiredNotes } from '../notes';
+import { createPlayer, type Player } from '../playback';
+import { createNoteSearch, createSearchSources, type NoteSearch } from '../search';
+import { runInBackground } from '../utils/logError';
+import type { AccountContext } from './accountContext';
+import type { MediaServices } from './mediaServices';
+import type { ProcessingServices } from './processingServices';
+
+type NoteContext = AccountContext & MediaServices & ProcessingServices;
+
+export interface NoteServices {
+  player: Player;
+  search: NoteSearch;
+  importer: Importer;
+  noteSharing: NoteSharing;
+}
+
+function startSearch({ database, files, noteResults, onDispose }: NoteContext): NoteSearch {
+  const sources = createSearchSources(database, noteResults);
+  const search = createNoteSearch({ notes: database.getTable('notes'), files, sources });
+  onDispose(() => search.dispose());
+  return search;
+}
+
+/** With an account, the server empties the Trash by its own clock and sync removes the local copies. */
+function startTrashPurge({
+  account,
+  database,
+  dependencies: { clock, lifecycle },
+  onDispose,
+}: AccountContext) {
+  if (account) return;
+  const purgeTrash = () => runInBackground('Purging the Trash', purgeExpiredNotes(database, clock.now()));
+  purgeTrash();
+  onDispose(lifecycle.subscribe(({ isForeground }) => isForeground && purgeTrash()));
+}
+
+export function createNoteServices(context: NoteContext): NoteServices {
+  const { database, files, mediaTransfers, noteResults, onDispose } = context;
+  const { audioOutput, sharing } = context.dependencies;
+  const getAudioUri = async (recordId: string) =>
+    files.getUri(await mediaTransfers.ensureLocalFile({ collection: 'notes', recordId }));
+
+  const player = createPlayer({ database, audioOutput, getAudioUri });
+  const importer = createImporter(context);
+  const noteSharing = createNoteSharing({ database, files, sharing, noteResults, getAudioUri });
+  onDispose(() => player.dispose());
+  onDispose(() => importer.waitUntilIdle());
+
+  startTrashPurge(context);
+  runInBackground(
+    'Removing temporary files',
+    Promise.all([removeStagedImports(files), noteSharing.removeSharedFiles()]),
+  );
+  return { player, importer, noteSharing, search: startSearch(context) };
+}

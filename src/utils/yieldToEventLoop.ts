@@ -1,0 +1,4 @@
+/** Lets input and rendering run between the slices of a long computation. */
+export function yieldToEventLoop(): Promise<void> {
+  return new Promise((resolve) => setTimeout(resolve, 0));
+}

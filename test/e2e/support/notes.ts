@@ -1,0 +1,52 @@
+import { expect, type FileChooser, type Locator, type Page } from '@playwright/test';
+
+type ChosenFiles = Parameters<FileChooser['setFiles']>[0];
+
+/** Presses "Choose files" in the open sheet and answers the picker. */
+export async function chooseFiles(page: Page, files: ChosenFiles): Promise<void> {
+  const fileChooser = page.waitForEvent('filechooser');
+  await page.getByRole('button', { name: 'Choose files' }).click();
+  await (await fileChooser).setFiles(files);
+}
+
+/** Starts and ends on the Notes tab. Each note's title is its file name without the extension. */
+export async function importFiles(page: Page, files: ChosenFiles): Promise<void> {
+  await page.getByRole('button', { name: 'Import', exact: true }).click();
+  await chooseFiles(page, files);
+  await expect(page.getByText(/^Imported \d+ files?$|files? not imported$/).first()).toBeVisible();
+}
+
+export function getNoteRow(page: Page, title: string): Locator {
+  return page
+    .getByRole('button')
+    .filter({ has: page.getByText(title, { exact: true }) })
+    .filter({ has: page.getByText(/^(Private|Org)$/) });
+}
+
+/** Starts on a list of notes and ends on Note detail. */
+export async function openNote(page: Page, title: string): Promise<void> {
+  await getNoteRow(page, title).click();
+  await expect(page.getByRole('heading', { name: title, exact: true })).toBeVisible();
+}
+
+/** Starts on the Notes tab and ends on Note detail. */
+export async function createTextNote(
+  page: Page,
+  { title, body = '' }: { title: string; body?: string },
+): Promise<void> {
+  await page.getByRole('button', { name: 'New text note' }).click();
+  await page.getByRole('textbox', { name: 'Title' }).fill(title);
+  await page.getByRole('textbox', { name: 'Note text' }).fill(body);
+  await page.getByRole('button', { name: 'Done' }).click();
+  await expect(page.getByRole('heading', { name: title, exact: true })).toBeVisible();
+}
+
+/** Chooses `label` from the overflow menu of Note detail. */
+export async function chooseNoteAction(page: Page, label: string): Promise<void> {
+  await page.getByRole('button', { name: 'More actions' }).click();
+  await page.getByRole('button', { name: label }).click();
+}
+
+export async function getPlaybackSeconds(page: Page): Promise<number> {
+  return Number(await page.getByRole('slider', { name: 'Playback position' }).getAttribute('aria-valuenow'));
+}
