@@ -1,2 +1,4 @@
+export * from './contracts';
 export * from './entitlement';
 export * from './ledgerEntry';
+export * from './plans';

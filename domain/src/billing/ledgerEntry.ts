@@ -1,6 +1,15 @@
 import { z } from 'zod';
 import { idSchema, timestampSchema } from '../common';
+import { planIdSchema } from './plans';
 
-/** One change of a user's minutes. Server-written. */
-export const ledgerEntrySchema = z.object({ id: idSchema, minutes: z.int(), at: timestampSchema });
+/** One change of a user's minutes. Server-written; the entries add up to the balance. */
+export const ledgerEntrySchema = z.object({
+  id: idSchema,
+  /** `refund` returns the minutes of a failed job; `revocation` follows a refund by the store. */
+  kind: z.enum(['purchase', 'renewal', 'charge', 'refund', 'expiry', 'revocation']),
+  minutes: z.int(),
+  planId: planIdSchema.nullable(),
+  noteId: idSchema.nullable(),
+  at: timestampSchema,
+});
 export type LedgerEntry = z.infer<typeof ledgerEntrySchema>;

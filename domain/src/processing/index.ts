@@ -1,1 +1,6 @@
+export * from './contracts';
+export * from './durationLimit';
 export * from './job';
+export * from './languages';
+export * from './statusMachine';
+export * from './transcriptPage';

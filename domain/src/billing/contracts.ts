@@ -1,0 +1,39 @@
+import { z } from 'zod';
+import { defineCallable, defineErrors, deriveId } from '../common';
+import { entitlementSchema } from './entitlement';
+
+const MAX_RECEIPT_LENGTH = 32_768;
+
+export const storeNameSchema = z.enum(['apple', 'google']);
+export type StoreName = z.infer<typeof storeNameSchema>;
+
+export const purchaseReceiptSchema = z.object({
+  store: storeNameSchema,
+  productId: z.string().max(200),
+  /** Apple's signed transaction (JWS) or Google's purchase token. */
+  receipt: z.string().min(1).max(MAX_RECEIPT_LENGTH),
+});
+export type PurchaseReceipt = z.infer<typeof purchaseReceiptSchema>;
+
+/** Idempotent: a transaction is granted once, however often it is sent. */
+export const redeemPurchaseContract = defineCallable({
+  name: 'redeemPurchase',
+  input: purchaseReceiptSchema,
+  output: z.object({ entitlements: z.array(entitlementSchema) }),
+});
+
+/** The UUID that the store records with a purchase, which binds the purchase to one account. */
+export function getAccountToken(userId: string): string {
+  return deriveId('storeAccount', userId);
+}
+
+export const createBillingError = defineErrors({
+  entitlement_required: 'This needs a plan or a pack.',
+  insufficient_minutes: "You don't have enough minutes left for this recording.",
+  store_unavailable: "Can't reach the store. Check your connection and try again.",
+  purchase_invalid: "The store couldn't confirm this purchase.",
+  purchase_other_account:
+    'This purchase belongs to another Cuemark account. Sign in with the account that bought it.',
+  purchase_undelivered:
+    "Your payment went through, but we can't reach the server. Your purchase will be added as soon as we can.",
+});

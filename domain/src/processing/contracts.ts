@@ -1,0 +1,40 @@
+import { z } from 'zod';
+import { defineCallable, defineErrors, idSchema, MINUTE_MS } from '../common';
+import { processingOptionsSchema } from './job';
+
+export const GENERATION_TIMEOUT_MS = 30 * MINUTE_MS;
+
+/** Idempotent per `requestId`. Every refusal precedes `upload_required`, so a refused note is never uploaded. */
+export const startProcessingContract = defineCallable({
+  name: 'startProcessing',
+  input: z.object({ noteId: idSchema, requestId: idSchema, options: processingOptionsSchema }),
+  output: z.object({ outcome: z.enum(['started', 'upload_required']) }),
+});
+
+export const generationRequestSchema = z.discriminatedUnion('kind', [
+  z.object({ kind: z.literal('analysis'), noteId: idSchema }),
+  z.object({ kind: z.literal('comic'), noteId: idSchema }),
+  z.object({ kind: z.literal('skill'), noteId: idSchema, skillId: idSchema }),
+]);
+export type GenerationRequest = z.infer<typeof generationRequestSchema>;
+
+/** Writes AI outputs from the corrected transcript of a processed note. Uses no minutes. */
+export const generateOutputsContract = defineCallable({
+  name: 'generateOutputs',
+  input: generationRequestSchema,
+  output: z.object({ outputsVersion: z.int() }),
+  timeoutMs: GENERATION_TIMEOUT_MS,
+});
+
+export const createProcessingError = defineErrors({
+  empty_file: 'The audio file is empty.',
+  corrupt_audio: "The audio file is damaged and can't be read.",
+  not_audio: 'This file has no audio in it.',
+  no_speech: 'No speech found',
+  unsupported_language: "The speech doesn't seem to be in the language you chose.",
+  recording_too_long: "Recordings over 4 hours can be played, but they can't be processed.",
+  processing_timeout: 'Processing took too long and was stopped.',
+  note_deleted: 'The note was deleted before processing finished.',
+  transcript_missing: 'Process this note with AI first.',
+  transcript_too_short: 'This recording is too short for a comic. It needs at least four things said.',
+});

@@ -1,0 +1,3 @@
+export * from './formatMinutes';
+export * from './purchaseRecovery';
+export * from './StoreBilling';

@@ -1,0 +1,102 @@
+import {
+  DEFAULT_PROCESSING_OPTIONS,
+  getLanguageName,
+  getRemainingRetryCount,
+  getRequiredMinutes,
+  type Job,
+  MAX_JOB_RETRY_COUNT,
+  type Note,
+} from '@cuemark/domain';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import pluralize from 'pluralize';
+import { useState } from 'react';
+import { formatMinutes } from '../../billing';
+import { useEntitlementGate } from '../../hooks/useEntitlementGate';
+import { type EntitlementSummary, useEntitlements } from '../../hooks/useEntitlements';
+import { useLocalRow, useRecord } from '../../hooks/useRecords';
+import { PROCESSING_REQUESTS } from '../../processing';
+import { Banner } from '../Banner';
+import { Button } from '../Button';
+import { Card } from '../Card';
+import { Chip } from '../Chip';
+import { Stack } from '../Stack';
+import { Text } from '../Text';
+import { useAsyncAction } from '../useAsyncAction';
+import { ProcessingOptionFields } from './ProcessingOptionFields';
+
+function describeCost(requiredMinutes: number, { hasAi, availableMinutes }: EntitlementSummary): string {
+  // An import can have no duration until the server has measured it.
+  const cost =
+    requiredMinutes > 0 ? `Uses ${formatMinutes(requiredMinutes)}` : "Uses the recording's length in minutes";
+  return hasAi ? `${cost} · ${formatMinutes(availableMinutes)} left` : `${cost} from a plan or a pack`;
+}
+
+function describeRetries(failedJob: Job | undefined): string {
+  if (!failedJob) return '';
+  const remainingRetryCount = getRemainingRetryCount(failedJob);
+  return remainingRetryCount > 0
+    ? ` ${pluralize('retry', remainingRetryCount, true)} left.`
+    : ` It still failed after ${MAX_JOB_RETRY_COUNT} retries; you can start again from the beginning.`;
+}
+
+export function ProcessingForm({ note }: { note: Note }) {
+  const request = useLocalRow(PROCESSING_REQUESTS, note.id);
+  const job = useRecord('jobs', note.id);
+  const entitlementSummary = useEntitlements();
+  const requireEntitlement = useEntitlementGate();
+  const failedJob = job?.status === 'failed' ? job : undefined;
+  const failure = request?.failure ?? failedJob?.failure;
+  const [options, setOptions] = useState(request?.options ?? job?.options ?? DEFAULT_PROCESSING_OPTIONS);
+  const [areOptionsExpanded, setOptionsExpanded] = useState(false);
+
+  const requiredMinutes = getRequiredMinutes(job?.durationMs ?? note.durationMs);
+  const isRetry = failedJob ? getRemainingRetryCount(failedJob) > 0 : Boolean(failure);
+  const [requestProcessing, isRequesting] = useAsyncAction(async () => {
+    const services = await requireEntitlement({ feature: 'ai', requiredMinutes });
+    await services?.processing.requestProcessing(note.id, options);
+  });
+
+  return (
+    <Card>
+      {failure ? (
+        <Banner
+          inset={false}
+          tone="error"
+          icon={CircleAlert}
+          title={failure.userMessage}
+          message={`Your recording is safe and no minutes were used.${describeRetries(failedJob)}`}
+        />
+      ) : (
+        <Stack gap="xs">
+          <Text variant="contentTitle">Turn this recording into notes</Text>
+          <Text variant="supporting" color="textSecondary">
+            Get a transcript, a summary, decisions and to-dos. Each one plays its moment.
+          </Text>
+        </Stack>
+      )}
+      {areOptionsExpanded || failure?.code === 'unsupported_language' ? (
+        <ProcessingOptionFields options={options} onChange={setOptions} />
+      ) : (
+        <Stack direction="row">
+          <Chip
+            icon={SlidersHorizontal}
+            label={`${getLanguageName(options.language)} · ${options.speakerCount ? pluralize('speaker', options.speakerCount, true) : 'Detect speakers'}`}
+            onPress={() => setOptionsExpanded(true)}
+          />
+        </Stack>
+      )}
+      <Button
+        label={isRetry ? 'Retry' : 'Process with AI'}
+        icon={isRetry ? RotateCw : Sparkles}
+        busy={isRequesting}
+        onPress={requestProcessing}
+      />
+      <Text variant="caption" color="textTertiary" align="center">
+        {describeCost(requiredMinutes, entitlementSummary)}
+      </Text>
+    </Card>
+  );
+}

@@ -1,0 +1,177 @@
+import {
+  type AiOutput,
+  aiOutputSchema,
+  getScopePath,
+  joinTranscriptPages,
+  type Note,
+  transcriptPageSchema,
+  type TranscriptSegment,
+} from '@cuemark/domain';
+import { Mutex } from 'async-mutex';
+import type { LocalDatabase, LocalTableDefinition, Table } from '../storage';
+import type { FileStore, NetworkMonitor, Unsubscribe } from '../types';
+import type { DocumentFields, RemoteStore } from '../types/remoteStore';
+import { createSerialTask } from '../utils/createSerialTask';
+import { logError } from '../utils/logError';
+
+const RESULTS_DIRECTORY = 'results';
+const PREFETCH_PRIORITY = 0;
+const ON_DEMAND_PRIORITY = 1;
+
+type ResultVersions = Pick<Note, 'id' | 'transcriptVersion' | 'outputsVersion'>;
+
+/** The versions of each note's result files on this device. */
+export const RESULT_VERSIONS: LocalTableDefinition<ResultVersions> = { name: 'noteResultVersions' };
+
+interface ResultKind {
+  collection: string;
+  versionField: Exclude<keyof ResultVersions, 'id'>;
+  parseDocuments(documents: DocumentFields[]): unknown[];
+}
+
+const TRANSCRIPT: ResultKind = {
+  collection: 'transcripts',
+  versionField: 'transcriptVersion',
+  parseDocuments: (documents) =>
+    joinTranscriptPages(documents.map((fields) => transcriptPageSchema.parse(fields))),
+};
+const OUTPUTS: ResultKind = {
+  collection: 'aiOutputs',
+  versionField: 'outputsVersion',
+  parseDocuments: (documents) => documents.map((fields) => aiOutputSchema.parse(fields)),
+};
+
+// Each version has its own file, so a crash during a write never damages the version in use.
+const getResultPath = (noteId: string, { collection }: ResultKind, version: number) =>
+  `${RESULTS_DIRECTORY}/${noteId}/${collection}.${version}.json`;
+
+export interface NoteResultsDependencies {
+  database: LocalDatabase;
+  files: FileStore;
+  network: NetworkMonitor;
+  /** Null when signed out. */
+  documents: Pick<RemoteStore, 'queryDocuments'> | null;
+}
+
+/** Keeps a local copy of every readable note's transcript and AI outputs, so that they open offline. */
+export class NoteResults {
+  private readonly versions: Table<ResultVersions>;
+  private readonly mutex = new Mutex();
+  private readonly prefetch = createSerialTask('Result prefetch', () => this.reconcileFiles());
+  private isStopped = false;
+
+  constructor(private readonly dependencies: NoteResultsDependencies) {
+    this.versions = dependencies.database.getLocalTable(RESULT_VERSIONS);
+  }
+
+  start(): Unsubscribe {
+    const { database, network } = this.dependencies;
+    const unsubscribers = [
+      database.getTable('notes').subscribe(this.prefetch.schedule),
+      network.subscribe(this.prefetch.schedule),
+      this.prefetch.stop,
+    ];
+    this.prefetch.schedule();
+    return () => {
+      this.isStopped = true;
+      unsubscribers.forEach((unsubscribe) => unsubscribe());
+    };
+  }
+
+  /** Version of the transcript on this device; 0 when there is none. */
+  getTranscriptVersion(noteId: string): number {
+    return this.getVersion(noteId, TRANSCRIPT);
+  }
+
+  /** The segments as transcribed, without corrections. */
+  readTranscript(noteId: string): Promise<TranscriptSegment[] | null> {
+    return this.readFile(noteId, TRANSCRIPT);
+  }
+
+  async readOutputs(noteId: string): Promise<AiOutput[]> {
+    return (await this.readFile<AiOutput>(noteId, OUTPUTS)) ?? [];
+  }
+
+  /** Calls `listener` after a note's local results have changed. */
+  subscribe(listener: (noteId: string) => void): Unsubscribe {
+    return this.versions.subscribe((noteIds) => noteIds.forEach((noteId) => listener(noteId)));
+  }
+
+  /** Downloads the results that are older than the versions in `note`, by default ahead of the prefetch. */
+  fetchResults(note: ResultVersions & Pick<Note, 'orgId'>, priority = ON_DEMAND_PRIORITY): Promise<void> {
+    return this.mutex.runExclusive(async () => {
+      await Promise.all(this.findStaleKinds(note).map((kind) => this.downloadFile(note, kind)));
+    }, priority);
+  }
+
+  private getVersion(noteId: string, { versionField }: ResultKind): number {
+    return this.versions.get(noteId)?.[versionField] ?? 0;
+  }
+
+  private setVersion(noteId: string, { versionField }: ResultKind, version: number): Promise<void> {
+    return this.dependencies.database.write((transaction) => {
+      const versions = this.versions.get(noteId) ?? { id: noteId, transcriptVersion: 0, outputsVersion: 0 };
+      transaction.setLocal(RESULT_VERSIONS, { ...versions, [versionField]: version });
+    });
+  }
+
+  private findStaleKinds(note: ResultVersions): ResultKind[] {
+    return [TRANSCRIPT, OUTPUTS].filter((kind) => note[kind.versionField] > this.getVersion(note.id, kind));
+  }
+
+  private async readFile<Item>(noteId: string, kind: ResultKind): Promise<Item[] | null> {
+    const version = this.getVersion(noteId, kind);
+    if (version === 0) return null;
+    try {
+      return JSON.parse(
+        await this.dependencies.files.readText(getResultPath(noteId, kind, version)),
+      ) as Item[];
+    } catch (error) {
+      if (this.getVersion(noteId, kind) !== version) return this.readFile(noteId, kind);
+      // The server has the original, so an unreadable copy is downloaded again.
+      logError(`Reading ${kind.collection} of noteId ${noteId}`, error);
+      await this.setVersion(noteId, kind, 0);
+      this.prefetch.schedule();
+      return null;
+    }
+  }
+
+  private async downloadFile(note: ResultVersions & Pick<Note, 'orgId'>, kind: ResultKind): Promise<void> {
+    const { database, documents, files } = this.dependencies;
+    if (!documents) return;
+    const collectionPath = `${getScopePath({ userId: database.ownerId, orgId: note.orgId })}/${kind.collection}`;
+    const matches = await documents.queryDocuments({
+      collectionPath,
+      filters: [{ field: 'noteId', operator: '==', value: note.id }],
+    });
+    if (this.isStopped) return;
+    // A note that is moving to an organisation has its version before it has its documents.
+    if (matches.length === 0) throw new Error(`${collectionPath} has no document for noteId ${note.id}`);
+
+    const previousVersion = this.getVersion(note.id, kind);
+    const version = note[kind.versionField];
+    await files.write(
+      getResultPath(note.id, kind, version),
+      JSON.stringify(kind.parseDocuments(matches.map(({ data }) => data))),
+    );
+    await this.setVersion(note.id, kind, version);
+    await files.remove(getResultPath(note.id, kind, previousVersion));
+  }
+
+  private async reconcileFiles(): Promise<void> {
+    const { database, files, network } = this.dependencies;
+    const notes = database.getTable('notes');
+    for (const { id } of this.versions.getAll().filter((versions) => !notes.get(versions.id))) {
+      await files.remove(`${RESULTS_DIRECTORY}/${id}`);
+      await database.write((transaction) => transaction.removeLocal(RESULT_VERSIONS, id));
+    }
+
+    const staleNotes = notes.getAll().filter((note) => this.findStaleKinds(note).length > 0);
+    const errors: unknown[] = [];
+    for (const note of staleNotes.sort((first, second) => second.createdAt - first.createdAt)) {
+      if (this.isStopped || !network.getState().isOnline) return;
+      await this.fetchResults(note, PREFETCH_PRIORITY).catch((error: unknown) => errors.push(error));
+    }
+    if (errors.length > 0) throw errors[0];
+  }
+}

@@ -1,0 +1,4 @@
+export * from './NoteResults';
+export * from './outputGeneration';
+export * from './ProcessingQueue';
+export * from './processingRequest';

@@ -1,0 +1,52 @@
+import { createCommonError, generateOutputsContract, type GenerationRequest } from '@cuemark/domain';
+import type { LocalDatabase } from '../storage';
+import type { FunctionsClient } from '../types';
+import type { NoteResults } from './NoteResults';
+
+export interface OutputGenerationDependencies {
+  database: LocalDatabase;
+  /** Null when signed out. */
+  functions: FunctionsClient | null;
+  noteResults: Pick<NoteResults, 'fetchResults'>;
+  flushRecord(collection: 'notes' | 'corrections' | 'todos' | 'skills', id: string): Promise<void>;
+}
+
+/** Each method resolves once its outputs are on this device. None uses minutes. */
+export interface OutputGeneration {
+  regenerateAnalysis(noteId: string): Promise<void>;
+  runSkill(noteId: string, skillId: string): Promise<void>;
+  generateComic(noteId: string): Promise<void>;
+}
+
+export function createOutputGeneration({
+  database,
+  functions,
+  noteResults,
+  flushRecord,
+}: OutputGenerationDependencies): OutputGeneration {
+  async function generateOutputs(request: GenerationRequest): Promise<void> {
+    if (!functions) throw createCommonError('unauthenticated', 'generateOutputs requires an account');
+    const { noteId } = request;
+    // The server reads its own copies of the speaker names, markers, corrections, to-dos and Skill.
+    await flushRecord('notes', noteId);
+    await Promise.all(
+      (['corrections', 'todos'] as const).flatMap((collection) =>
+        database
+          .getTable(collection)
+          .findBy('noteId', noteId)
+          .map(({ id }) => flushRecord(collection, id)),
+      ),
+    );
+    if (request.kind === 'skill') await flushRecord('skills', request.skillId);
+
+    const { outputsVersion } = await functions.call(generateOutputsContract, request);
+    const note = database.getTable('notes').get(noteId);
+    if (note) await noteResults.fetchResults({ ...note, outputsVersion });
+  }
+
+  return {
+    regenerateAnalysis: (noteId) => generateOutputs({ kind: 'analysis', noteId }),
+    runSkill: (noteId, skillId) => generateOutputs({ kind: 'skill', noteId, skillId }),
+    generateComic: (noteId) => generateOutputs({ kind: 'comic', noteId }),
+  };
+}

@@ -1,0 +1,45 @@
+import { startPurchaseRecovery } from '../billing';
+import { createOutputGeneration, NoteResults, type OutputGeneration, ProcessingQueue } from '../processing';
+import type { Billing } from '../types/billing';
+import type { AccountContext } from './accountContext';
+import type { MediaServices } from './mediaServices';
+import type { SyncServices } from './syncServices';
+
+export interface ProcessingServices {
+  billing: Billing;
+  processing: ProcessingQueue;
+  noteResults: NoteResults;
+  outputGeneration: OutputGeneration;
+}
+
+export function createProcessingServices(
+  context: AccountContext & SyncServices & MediaServices,
+): ProcessingServices {
+  const { dependencies, account, server, files, database, sync, mediaTransfers, onDispose } = context;
+  const functions = server?.functions ?? null;
+  const billing = dependencies.createBilling(account && server && { userId: account.userId, server });
+  const processing = new ProcessingQueue({
+    database,
+    functions,
+    mediaTransfers,
+    flushNote: (noteId) => sync.flushRecord('notes', noteId),
+  });
+  const noteResults = new NoteResults({
+    database,
+    files,
+    network: dependencies.network,
+    documents: server?.documents ?? null,
+  });
+  const outputGeneration = createOutputGeneration({
+    database,
+    functions,
+    noteResults,
+    flushRecord: (collection, id) => sync.flushRecord(collection, id),
+  });
+  if (server) {
+    onDispose(startPurchaseRecovery(billing, dependencies));
+    onDispose(processing.start());
+    onDispose(noteResults.start());
+  }
+  return { billing, processing, noteResults, outputGeneration };
+}
