@@ -1,3 +1,4 @@
+import path from 'node:path';
 import sirv from 'sirv';
 import { DEV_API_PATH } from '../../dev/devApi';
 import { addCleanup } from '../../dev/scripts/cleanup';
@@ -11,8 +12,8 @@ import { createRunDirectory } from './testBackend';
 export async function exportWebApp(): Promise<string> {
   if (process.env.TEST_WEB_DIRECTORY) return process.env.TEST_WEB_DIRECTORY;
   const outputDirectory = createRunDirectory();
-  await runCommand('expo', ['export', 'dev', '--platform', 'web', '--output-dir', outputDirectory], {
-    cwd: ROOT_DIRECTORY,
+  await runCommand('expo', ['export', '--platform', 'web', '--output-dir', outputDirectory], {
+    cwd: path.join(ROOT_DIRECTORY, 'dev'),
     env: { ...process.env, ...EXPO_ENVIRONMENT },
   });
   return outputDirectory;
