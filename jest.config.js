@@ -4,10 +4,12 @@ const esModulePackages = [
   '@dicebear',
   '@tokenizer',
   '@tus',
+  'content-type',
   'file-type',
   'jose',
   'llama-tokenizer-js',
   'marked',
+  'media-typer',
   'mime',
   'music-metadata',
   'node-diff3',
@@ -31,6 +33,9 @@ const reactNativePackages = [
 const createIgnorePatterns = (packageNames) => [`/node_modules/(?!(${packageNames.join('|')})/)`];
 const modulePathIgnorePatterns = ['<rootDir>/.data/', '<rootDir>/(functions|media-server|dev)/dist/'];
 
+// Jest 29 cannot match this package's `exports` pattern.
+const moduleNameMapper = { '^chrono-node/en$': require.resolve('chrono-node/en') };
+
 const createNodeProject = (displayName, directory) => ({
   displayName,
   testEnvironment: 'node',
@@ -39,6 +44,7 @@ const createNodeProject = (displayName, directory) => ({
   transform: { '\\.m?[jt]s$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
   transformIgnorePatterns: createIgnorePatterns(esModulePackages),
   modulePathIgnorePatterns,
+  moduleNameMapper,
 });
 
 const createPhoneProject = (platform, pattern) => {
@@ -50,6 +56,7 @@ const createPhoneProject = (platform, pattern) => {
     transform: { '\\.mjs$': transform['\\.[jt]sx?$'] },
     transformIgnorePatterns: createIgnorePatterns([...esModulePackages, ...reactNativePackages]),
     modulePathIgnorePatterns,
+    moduleNameMapper,
   };
 };
 

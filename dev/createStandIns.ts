@@ -6,6 +6,7 @@ import { createFakePeripherals } from './createFakePeripherals';
 import { DEV_API_URL } from './devApiClient';
 import { devSettings } from './devSettings';
 import { FakeAudioCapture } from './FakeAudioCapture';
+import { FakeBilling } from './FakeBilling';
 import { FakeBluetoothTransport } from './FakeBluetoothTransport';
 import { FakeMediaStore } from './FakeMediaStore';
 
@@ -50,6 +51,8 @@ export function createStandIns({
       () => devSettings.getState().bluetooth,
       () => createFakePeripherals(SPEECH_URL),
     ),
+    createBilling: (account) =>
+      new FakeBilling(account, () => devSettings.getState().billing, devSettings.subscribe),
     createMediaStore: (server, accountFiles) =>
       new FakeMediaStore(createTusMediaStore(server, accountFiles), () => devSettings.getState().mediaStore),
   } satisfies Partial<AppDependencies>;

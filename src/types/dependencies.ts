@@ -1,6 +1,7 @@
 import type { AudioCapture } from './audioCapture';
 import type { AudioOutput } from './audioOutput';
 import type { Backend, ServerConnection } from './backend';
+import type { Billing, BillingAccount } from './billing';
 import type { BluetoothTransport } from './bluetooth';
 import type { FilePicker } from './filePicker';
 import type { FileStore } from './fileStore';
@@ -28,5 +29,6 @@ export interface AppDependencies {
   ui: UiAdapters;
   /** Null when no server is configured: the app then runs local-only. */
   backend: Backend | null;
+  createBilling(account: BillingAccount | null): Billing;
   createMediaStore(server: ServerConnection, accountFiles: FileStore): MediaStore;
 }

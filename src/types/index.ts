@@ -1,6 +1,7 @@
 export type * from './audioCapture';
 export type * from './audioOutput';
 export type * from './backend';
+export type * from './billing';
 export type * from './bluetooth';
 export type * from './dependencies';
 export type * from './filePicker';
