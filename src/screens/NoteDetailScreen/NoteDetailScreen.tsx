@@ -5,6 +5,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import { useEffect, useState } from 'react';
 import { Header, Screen } from '../../components';
 import { NoteActionSheet } from '../../components/NoteActionSheet';
+import { NoteSuggestions } from '../../components/NoteSuggestions';
 import { useRecord } from '../../hooks/useRecords';
 import { useServices } from '../../hooks/useServices';
 import { isOwnNote } from '../../notes';
@@ -45,6 +46,7 @@ function NoteContent({ note }: { note: Note }) {
       footer={note.audio && <NotePlayer note={note} />}
       footerPadded={false}
     >
+      <NoteSuggestions note={note} />
       <NoteTabView note={note} />
       <NoteActionSheet
         note={note}
