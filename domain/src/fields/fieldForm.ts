@@ -87,7 +87,7 @@ export function getFieldInputs(fields: readonly FieldSpec[], values: FieldValues
 }
 
 /** Applies validated `inputs`. Values of hidden fields, which have no input, are kept. */
-export function mergeFieldValues(storedValues: FieldValues, inputs: FieldInputs): FieldValues {
+export function mergeFieldValues(storedValues: FieldValues, inputs: Partial<FieldInputs>): FieldValues {
   const values = { ...storedValues };
   for (const [key, value] of Object.entries(inputs)) {
     if (value?.length) values[key] = value;

@@ -76,7 +76,7 @@ export const TEMPLATES: Record<TemplateId, Template> = {
         defineField('intent', 'Looking to', 'select', ['Buy', 'Rent', 'Sell']),
         defineField('propertyTypes', 'Property types', 'multiselect', PROPERTY_TYPES),
         defineField('minimumBedrooms', 'Bedrooms', 'number'),
-        defineField('financing', 'Financing', 'select', ['Cash', 'Mortgage approved', 'Mortgage needed']),
+        defineField('financing', 'Financing', 'select', ['Cash', 'Mortgage', 'Mortgage approved']),
         defineField('moveInDate', 'Move-in date', 'date'),
         LEAD_SOURCE_FIELD,
       ],

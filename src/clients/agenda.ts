@@ -1,0 +1,48 @@
+import type { CalendarDate, Client, Note, Todo } from '@cuemark/domain';
+import { compareNames, compareText } from '../utils/compareText';
+
+/** A client's next follow-up, or an open to-do of one of its notes. */
+export interface AgendaItem {
+  id: string;
+  client: Client;
+  todo: Todo | null;
+  dueDate: CalendarDate | null;
+}
+
+interface AgendaSources {
+  userId: string;
+  clients: readonly Client[];
+  notes: readonly Note[];
+  todos: readonly Todo[];
+}
+
+/** Only the user's own follow-ups and to-dos: a manager's device also holds those of the team. */
+export function getAgenda({ userId, clients, notes, todos }: AgendaSources): AgendaItem[] {
+  const items: AgendaItem[] = clients
+    .filter((client) => client.ownerId === userId && client.nextFollowUpAt !== null)
+    .map((client) => ({ id: client.id, client, todo: null, dueDate: client.nextFollowUpAt }));
+
+  const clientById = new Map<string | null | undefined, Client>(clients.map((client) => [client.id, client]));
+  const clientIdByNoteId = new Map(
+    notes.filter((note) => note.deletedAt === null).map((note) => [note.id, note.clientId]),
+  );
+  for (const todo of todos) {
+    const client = clientById.get(clientIdByNoteId.get(todo.noteId));
+    if (client && !todo.done && todo.ownerId === userId)
+      items.push({ id: todo.id, client, todo, dueDate: todo.dueDate });
+  }
+  return items;
+}
+
+/** Overdue items, then today's, then to-dos without a date, newest first. */
+export function getDueItems(agenda: readonly AgendaItem[], today: CalendarDate): AgendaItem[] {
+  return agenda
+    .filter(({ dueDate }) => dueDate === null || dueDate <= today)
+    .sort(
+      (left, right) =>
+        Number(left.dueDate === null) - Number(right.dueDate === null) ||
+        compareText(left.dueDate ?? '', right.dueDate ?? '') ||
+        (right.todo?.createdAt ?? 0) - (left.todo?.createdAt ?? 0) ||
+        compareNames(left.client, right.client),
+    );
+}

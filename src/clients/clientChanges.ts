@@ -1,0 +1,61 @@
+import {
+  type Client,
+  type ClientFormValues,
+  createClient,
+  createId,
+  mergeFieldValues,
+} from '@cuemark/domain';
+import type { LocalDatabase } from '../storage';
+import { getChangedValues } from '../utils/getChangedValues';
+import type { Workspace } from '../workspaces';
+
+/** Returns the client's id. `noteId` links that note in the same write. */
+export async function addClient(
+  database: LocalDatabase,
+  workspace: Workspace,
+  values: ClientFormValues,
+  now: number,
+  noteId?: string,
+): Promise<string> {
+  const client = createClient(createId(), workspace, values, now);
+  await database.write((transaction) => {
+    transaction.create('clients', client);
+    if (noteId && database.getTable('notes').get(noteId)) {
+      transaction.update('notes', noteId, { clientId: client.id });
+    }
+  });
+  return client.id;
+}
+
+/** `initialClient` is the record as it was when the form opened. */
+export function updateClient(
+  database: LocalDatabase,
+  initialClient: Client,
+  { customFields, ...values }: ClientFormValues,
+): Promise<void> {
+  return database.write((transaction) => {
+    const storedValues = database.getTable('clients').get(initialClient.id)?.customFields ?? {};
+    transaction.update('clients', initialClient.id, {
+      ...getChangedValues(initialClient, values),
+      customFields: mergeFieldValues(
+        storedValues,
+        getChangedValues(initialClient.customFields, customFields),
+      ),
+    });
+  });
+}
+
+/** Notes are unlinked and kept. The server removes an organisation's follow-ups and other members' links. */
+export function deleteClient(database: LocalDatabase, clientId: string): Promise<void> {
+  return database.write((transaction) => {
+    for (const note of database.getTable('notes').findBy('clientId', clientId)) {
+      if (note.ownerId === database.ownerId) transaction.update('notes', note.id, { clientId: null });
+    }
+    for (const name of ['followUps', 'suggestionDecisions'] as const) {
+      for (const record of database.getTable(name).findBy('clientId', clientId)) {
+        if (record.orgId === null) transaction.remove(name, record.id);
+      }
+    }
+    transaction.remove('clients', clientId);
+  });
+}

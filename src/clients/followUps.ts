@@ -1,0 +1,80 @@
+import {
+  assertFollowUpNotInFuture,
+  type Client,
+  createCommonError,
+  createWorkspaceRecord,
+  type FollowUp,
+  type FollowUpActivity,
+  getFollowUpActivity,
+  getNextFollowUpDate,
+  NO_REPLY_LIMIT,
+} from '@cuemark/domain';
+import type { LocalDatabase, WriteTransaction } from '../storage';
+import type { Workspace } from '../workspaces';
+import { canAddFollowUp, canEditRecord } from './permissions';
+
+export type FollowUpDraft = Pick<
+  FollowUp,
+  'id' | 'clientId' | 'noteId' | 'kind' | 'outcome' | 'summary' | 'at' | 'nextAt'
+>;
+
+/**
+ * Extends the stored activity with the follow-ups that it does not include: all of a private client's,
+ * and the unsynced ones of an organisation's client.
+ */
+export function getClientActivity(client: Client, followUps: readonly FollowUp[]): FollowUpActivity {
+  const laterFollowUps = followUps.filter(({ at }) => at > (client.lastFollowUpAt ?? -1));
+  const { lastFollowUpAt, noReplyCount } = getFollowUpActivity(laterFollowUps);
+  const earlierNoReplyCount = noReplyCount === laterFollowUps.length ? client.noReplyCount : 0;
+  return {
+    lastFollowUpAt: lastFollowUpAt ?? client.lastFollowUpAt,
+    noReplyCount: Math.min(NO_REPLY_LIMIT, noReplyCount + earlierNoReplyCount),
+  };
+}
+
+export function getStoredClient(database: LocalDatabase, clientId: string): Client {
+  const client = database.getTable('clients').get(clientId);
+  if (!client) throw createCommonError('not_found', `clients/${clientId} does not exist`);
+  return client;
+}
+
+/** For a manager's follow-up the server sets the client's next date, as only the owner writes the client. */
+export function stageFollowUp(
+  transaction: WriteTransaction,
+  database: LocalDatabase,
+  workspace: Workspace,
+  draft: FollowUpDraft,
+  now: number,
+): void {
+  const client = getStoredClient(database, draft.clientId);
+  if (!canAddFollowUp(workspace, client)) {
+    throw createCommonError(
+      'permission_denied',
+      `${workspace.userId} cannot add a follow-up to ${client.id}`,
+    );
+  }
+  assertFollowUpNotInFuture(draft, now);
+  transaction.create('followUps', {
+    ...createWorkspaceRecord(draft.id, workspace, now),
+    ...draft,
+    authorId: workspace.userId,
+    // An organisation's follow-up must not reveal a private note.
+    noteId:
+      draft.noteId && database.getTable('notes').get(draft.noteId)?.orgId === client.orgId
+        ? draft.noteId
+        : null,
+  });
+  if (!canEditRecord(workspace, client)) return;
+  const activity = getClientActivity(client, database.getTable('followUps').findBy('clientId', client.id));
+  const nextFollowUpAt = getNextFollowUpDate({ ...client, ...activity }, draft, workspace.timeZone);
+  transaction.update('clients', client.id, { nextFollowUpAt });
+}
+
+export function addFollowUp(
+  database: LocalDatabase,
+  workspace: Workspace,
+  draft: FollowUpDraft,
+  now: number,
+): Promise<void> {
+  return database.write((transaction) => stageFollowUp(transaction, database, workspace, draft, now));
+}

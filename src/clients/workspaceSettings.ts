@@ -1,0 +1,71 @@
+import { createCommonError, createStarterSkills, type FieldDef, type TemplateId } from '@cuemark/domain';
+import type { LocalDatabase, LocalTableDefinition } from '../storage';
+import type { Clock } from '../types';
+import { updateProfile, type Workspace } from '../workspaces';
+
+/** Templates whose starter Skills this device has added, so that a deleted Skill does not return. */
+const INITIALIZED_TEMPLATES: LocalTableDefinition<{ id: TemplateId }> = { name: 'initializedTemplates' };
+
+/** The only writer of a workspace's template, currency and custom fields. */
+export interface WorkspaceSettings {
+  selectTemplate(workspace: Workspace, templateId: TemplateId): Promise<void>;
+  setCurrency(workspace: Workspace, currency: string): Promise<void>;
+  /** Creates or replaces all of `fieldDefs` atomically. */
+  saveFieldDefs(workspace: Workspace, fieldDefs: readonly FieldDef[]): Promise<void>;
+  /** Records keep their values for the field. */
+  removeFieldDef(workspace: Workspace, fieldDefId: string): Promise<void>;
+}
+
+interface SettingsWriter {
+  updateSettings(changes: Partial<Pick<Workspace, 'templateId' | 'currency'>>): Promise<void>;
+  saveFieldDefs(fieldDefs: readonly FieldDef[]): Promise<void>;
+  removeFieldDef(fieldDefId: string): Promise<void>;
+}
+
+export function canEditWorkspaceSettings({ role }: Workspace): boolean {
+  return role === null || role === 'admin';
+}
+
+function createPrivateWriter(database: LocalDatabase, clock: Clock): SettingsWriter {
+  return {
+    updateSettings: (changes) => updateProfile(database, clock, changes),
+    saveFieldDefs: (fieldDefs) =>
+      database.write((transaction) => {
+        for (const fieldDef of fieldDefs) {
+          if (database.getTable('fieldDefs').get(fieldDef.id))
+            transaction.update('fieldDefs', fieldDef.id, fieldDef);
+          else transaction.create('fieldDefs', fieldDef);
+        }
+      }),
+    removeFieldDef: (fieldDefId) =>
+      database.write((transaction) => transaction.remove('fieldDefs', fieldDefId)),
+  };
+}
+
+function addStarterSkills(database: LocalDatabase, templateId: TemplateId, now: number): Promise<void> {
+  return database.write((transaction) => {
+    if (database.getLocalTable(INITIALIZED_TEMPLATES).get(templateId)) return;
+    transaction.setLocal(INITIALIZED_TEMPLATES, { id: templateId });
+    const skills = createStarterSkills(templateId, database.ownerId, now);
+    // Another device of this account has added them.
+    if (skills.some(({ id }) => database.getTable('skills').get(id))) return;
+    for (const skill of skills) transaction.create('skills', skill);
+  });
+}
+
+export function createWorkspaceSettings(database: LocalDatabase, clock: Clock): WorkspaceSettings {
+  function getWriter({ orgId }: Workspace): SettingsWriter {
+    if (orgId === null) return createPrivateWriter(database, clock);
+    throw createCommonError('permission_denied', `Settings of organisation ${orgId} are server-written`);
+  }
+
+  return {
+    async selectTemplate(workspace, templateId) {
+      await getWriter(workspace).updateSettings({ templateId });
+      await addStarterSkills(database, templateId, clock.now());
+    },
+    setCurrency: async (workspace, currency) => getWriter(workspace).updateSettings({ currency }),
+    saveFieldDefs: async (workspace, fieldDefs) => getWriter(workspace).saveFieldDefs(fieldDefs),
+    removeFieldDef: async (workspace, fieldDefId) => getWriter(workspace).removeFieldDef(fieldDefId),
+  };
+}

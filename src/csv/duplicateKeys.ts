@@ -1,0 +1,37 @@
+import { type Client, normalizeText, type Product } from '@cuemark/domain';
+import { parsePhoneNumberFromString } from 'libphonenumber-js/min';
+import { normalizePhone } from '../clients';
+
+/** Two records are duplicates when they share an entry. `kind` is user-facing. */
+export type DuplicateKey = [kind: string, value: string];
+
+/** `+44 7700 900123`, `0044 7700 900123`, `07700 900123` and `7700900123` share a form. */
+function getPhoneForms(phone: string): string[] {
+  const number = normalizePhone(phone).replace(/^00/, '+');
+  const nationalNumber = number.startsWith('+') ? parsePhoneNumberFromString(number)?.nationalNumber : null;
+  // North American numbers are also written with their trunk prefix 1.
+  return [number, nationalNumber ?? number.replace(/^1(?=\d{10}$)/, '')]
+    .map((form) => form.replace(/^[+0]+/, ''))
+    .filter(Boolean);
+}
+
+const joinNormalized = (...parts: unknown[]) => normalizeText(parts.join('|'));
+
+function getClientKeys({ name, company, phone, email }: Client): DuplicateKey[] {
+  const keys = (phone ? getPhoneForms(phone) : []).map((form): DuplicateKey => ['phone number', form]);
+  if (email) keys.push(['e-mail address', email.toLowerCase()]);
+  return keys.length > 0 ? keys : [['name', joinNormalized(name, company)]];
+}
+
+function getProductKeys({ name, category, area, price, attributes }: Product): DuplicateKey[] {
+  const reference = attributes.sku ?? attributes.reference;
+  return [
+    reference
+      ? ['reference', joinNormalized(reference, attributes.variants)]
+      : ['details', joinNormalized(name, category, area, price, attributes.address, attributes.variants)],
+  ];
+}
+
+export function getDuplicateKeys(record: Client | Product): DuplicateKey[] {
+  return 'needs' in record ? getClientKeys(record) : getProductKeys(record);
+}

@@ -1,0 +1,45 @@
+import { createId, type FieldScope } from '@cuemark/domain';
+import type { LocalDatabase } from '../storage';
+import type { FileStore, PickedFile } from '../types';
+import { splitIntoBatches } from '../utils/mapInSlices';
+import { createCsvError, MAX_CSV_SIZE_BYTES } from './csvErrors';
+import { COLLECTION_BY_SCOPE } from './csvTarget';
+import type { ImportPlan } from './planImport';
+
+export const CSV_CACHE_DIRECTORY = 'cache/csv';
+const WRITE_BATCH_SIZE = 1000;
+
+function assertSizeWithinLimit(sizeBytes: number): void {
+  if (sizeBytes > MAX_CSV_SIZE_BYTES)
+    throw createCsvError('csv_too_large', `sizeBytes ${sizeBytes} exceeds ${MAX_CSV_SIZE_BYTES}`);
+}
+
+export async function readPickedCsv(files: FileStore, { uri, sizeBytes }: PickedFile): Promise<Uint8Array> {
+  assertSizeWithinLimit(sizeBytes);
+  const path = `${CSV_CACHE_DIRECTORY}/${createId()}.csv`;
+  try {
+    await files.copyFromUri(uri, path);
+    // Some document providers report no size.
+    assertSizeWithinLimit((await files.getSize(path)) ?? 0);
+    return await files.read(path);
+  } finally {
+    await files.remove(path);
+  }
+}
+
+/** After a failure, the batches that were written count as duplicates when the file is imported again. */
+export async function applyImportPlan(
+  database: LocalDatabase,
+  scope: FieldScope,
+  { records }: ImportPlan,
+  onProgress?: (fraction: number) => void,
+): Promise<void> {
+  let writtenCount = 0;
+  for (const batch of splitIntoBatches(records, WRITE_BATCH_SIZE)) {
+    await database.write((transaction) => {
+      for (const record of batch) transaction.create(COLLECTION_BY_SCOPE[scope], record);
+    });
+    writtenCount += batch.length;
+    onProgress?.(writtenCount / records.length);
+  }
+}

@@ -1,0 +1,7 @@
+export { type ColumnMapping, type CsvColumn, guessColumnMapping } from './csvColumns';
+export { type CsvTarget, getCsvTarget } from './csvTarget';
+export * from './exportCsv';
+export * from './importCsv';
+export type { ValueFormats } from './parseCell';
+export * from './parseCsvTable';
+export * from './planImport';

@@ -1,0 +1,74 @@
+import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
+import type { ReminderPermission, Reminders } from '../types/reminders';
+
+const CHANNEL_ID = 'reminders';
+
+/** Android 13 shows the permission prompt only after a channel exists. */
+async function createChannel(): Promise<void> {
+  if (Platform.OS !== 'android') return;
+  await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
+    name: 'Follow-ups and to-dos',
+    importance: Notifications.AndroidImportance.DEFAULT,
+  });
+}
+
+function toPermission({
+  granted,
+  canAskAgain,
+}: Notifications.NotificationPermissionsStatus): ReminderPermission {
+  if (granted) return 'granted';
+  return canAskAgain ? 'undetermined' : 'denied';
+}
+
+export function createExpoReminders(): Reminders {
+  // Without a handler, a notification is discarded while the app is in the foreground.
+  Notifications.setNotificationHandler({
+    handleNotification: async () => ({
+      shouldShowBanner: true,
+      shouldShowList: true,
+      shouldPlaySound: false,
+      shouldSetBadge: false,
+    }),
+  });
+
+  return {
+    getPermission: async () => toPermission(await Notifications.getPermissionsAsync()),
+
+    async requestPermission() {
+      await createChannel();
+      return toPermission(await Notifications.requestPermissionsAsync());
+    },
+
+    async replaceAll(reminders) {
+      const missingById = new Map(reminders.map((reminder) => [reminder.id, reminder]));
+      for (const { identifier } of await Notifications.getAllScheduledNotificationsAsync()) {
+        if (!missingById.delete(identifier)) await Notifications.cancelScheduledNotificationAsync(identifier);
+      }
+      if (missingById.size > 0) await createChannel();
+      for (const { id, clientId, title, body, triggerAt } of missingById.values()) {
+        await Notifications.scheduleNotificationAsync({
+          identifier: id,
+          content: { title, body, data: { clientId } },
+          trigger: {
+            type: Notifications.SchedulableTriggerInputTypes.DATE,
+            date: triggerAt,
+            channelId: CHANNEL_ID,
+          },
+        });
+      }
+    },
+
+    subscribeToTaps(listener) {
+      function handleResponse(response: Notifications.NotificationResponse | null) {
+        const clientId = response?.notification.request.content.data?.clientId;
+        if (typeof clientId !== 'string') return;
+        Notifications.clearLastNotificationResponse();
+        listener(clientId);
+      }
+      const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);
+      handleResponse(Notifications.getLastNotificationResponse());
+      return () => subscription.remove();
+    },
+  };
+}

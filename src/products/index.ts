@@ -1,0 +1,2 @@
+export * from './productChanges';
+export * from './productList';

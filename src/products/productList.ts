@@ -1,0 +1,53 @@
+import { deduplicateNames, type Client, type Product } from '@cuemark/domain';
+import { compareNames } from '../utils/compareText';
+import { createRecordSearch } from '../utils/createRecordSearch';
+
+export type ProductFilter = 'all' | Product['availability'];
+export type ProductSortOrder = 'name' | 'lowest_price' | 'highest_price' | 'newest';
+
+export interface ProductQuery {
+  text: string;
+  filter: ProductFilter;
+  sortOrder: ProductSortOrder;
+}
+
+/** Products without a price come last in either direction. Floats are precise enough for an order. */
+function comparePrices(left: Product, right: Product, direction: 1 | -1): number {
+  return (
+    Number(left.price === null) - Number(right.price === null) ||
+    direction * (Number(left.price) - Number(right.price))
+  );
+}
+
+const COMPARATORS: Record<ProductSortOrder, (left: Product, right: Product) => number> = {
+  name: () => 0,
+  lowest_price: (left, right) => comparePrices(left, right, 1),
+  highest_price: (left, right) => comparePrices(left, right, -1),
+  newest: (left, right) => right.createdAt - left.createdAt,
+};
+
+const createProductPredicate = createRecordSearch((product: Product) => [
+  product.name,
+  product.category,
+  product.area,
+  product.description,
+  ...Object.values(product.attributes),
+]);
+
+export function queryProducts(
+  products: readonly Product[],
+  { text, filter, sortOrder }: ProductQuery,
+): Product[] {
+  const matchesText = createProductPredicate(text);
+  return products
+    .filter((product) => (filter === 'all' || product.availability === filter) && matchesText(product))
+    .sort((left, right) => COMPARATORS[sortOrder](left, right) || compareNames(left, right));
+}
+
+/** Every area that the workspace already uses, in the products' spelling where they have one. */
+export function getKnownAreas(products: readonly Product[], clients: readonly Client[]): string[] {
+  return deduplicateNames([
+    ...products.map(({ area }) => area ?? ''),
+    ...clients.flatMap(({ preferredAreas }) => preferredAreas),
+  ]);
+}

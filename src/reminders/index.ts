@@ -1,0 +1,2 @@
+export * from './planReminders';
+export * from './reminderScheduler';

@@ -1,0 +1,83 @@
+import { createStore } from 'zustand/vanilla';
+import { getAgenda } from '../clients';
+import type { LocalDatabase } from '../storage';
+import type { AppLifecycle, Clock, Observable } from '../types';
+import type { ReminderPermission, Reminders } from '../types/reminders';
+import { createSerialTask } from '../utils/createSerialTask';
+import { planReminders } from './planReminders';
+
+/** Coalesces bursts of writes, and keeps the table loads out of start-up. */
+const REFRESH_DELAY_MS = 1500;
+
+interface ReminderState {
+  /** Null until it has been read. */
+  permission: ReminderPermission | null;
+  upcomingCount: number;
+}
+
+export interface ReminderScheduler {
+  store: Observable<ReminderState>;
+  requestPermission(): Promise<void>;
+  stop(): void;
+}
+
+interface SchedulerDependencies {
+  database: LocalDatabase;
+  reminders: Reminders;
+  lifecycle: AppLifecycle;
+  clock: Clock;
+}
+
+/** Keeps the pending notifications equal to this account's agenda, which also removes a previous account's. */
+export function startReminderScheduler({
+  database,
+  reminders,
+  lifecycle,
+  clock,
+}: SchedulerDependencies): ReminderScheduler {
+  const store = createStore<ReminderState>(() => ({ permission: null, upcomingCount: 0 }));
+  const clients = database.getTable('clients');
+  const notes = database.getTable('notes');
+  const todos = database.getTable('todos');
+  let timer: ReturnType<typeof setTimeout> | undefined;
+
+  const refreshTask = createSerialTask('Scheduling reminders', async () => {
+    const permission = await reminders.getPermission();
+    const agenda = getAgenda({
+      userId: database.ownerId,
+      clients: clients.getAll(),
+      notes: notes.getAll(),
+      todos: todos.getAll(),
+    });
+    const plannedReminders = planReminders(agenda, clock.getTimeZone(), clock.now());
+    await reminders.replaceAll(permission === 'granted' ? plannedReminders : []);
+    store.setState({ permission, upcomingCount: plannedReminders.length });
+  });
+
+  function scheduleRefresh() {
+    timer ??= setTimeout(() => {
+      timer = undefined;
+      refreshTask.schedule();
+    }, REFRESH_DELAY_MS);
+  }
+
+  const subscriptions = [
+    ...[clients, notes, todos].map((table) => table.subscribe(scheduleRefresh)),
+    // Without the delay, as the system is about to suspend an app that leaves the foreground.
+    lifecycle.subscribe(() => refreshTask.schedule()),
+  ];
+  scheduleRefresh();
+
+  return {
+    store,
+    async requestPermission() {
+      store.setState({ permission: await reminders.requestPermission() });
+      refreshTask.schedule();
+    },
+    stop() {
+      for (const unsubscribe of subscriptions) unsubscribe();
+      clearTimeout(timer);
+      refreshTask.stop();
+    },
+  };
+}

@@ -1,0 +1,24 @@
+import { createWorkspaceSettings, type WorkspaceSettings } from '../clients';
+import { CSV_CACHE_DIRECTORY } from '../csv';
+import { type ReminderScheduler, startReminderScheduler } from '../reminders';
+import { runInBackground } from '../utils/logError';
+import type { AccountContext } from './accountContext';
+
+export interface ClientServices {
+  workspaceSettings: WorkspaceSettings;
+  reminderScheduler: ReminderScheduler;
+}
+
+export function createClientServices({
+  database,
+  files,
+  dependencies,
+  onDispose,
+}: AccountContext): ClientServices {
+  const { clock, lifecycle, reminders } = dependencies;
+  const reminderScheduler = startReminderScheduler({ database, reminders, lifecycle, clock });
+  onDispose(() => reminderScheduler.stop());
+  // The receiving app can read an export after the share sheet closes, so it is removed at the next launch.
+  runInBackground('Removing CSV exports', files.remove(CSV_CACHE_DIRECTORY));
+  return { workspaceSettings: createWorkspaceSettings(database, clock), reminderScheduler };
+}

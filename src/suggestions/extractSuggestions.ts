@@ -1,0 +1,84 @@
+import {
+  type AiItem,
+  deriveId,
+  type FieldSpec,
+  MAX_FIELD_TEXT_LENGTH,
+  normalizeText,
+  type Note,
+  type SuggestionDecision,
+  type TranscriptSegment,
+} from '@cuemark/domain';
+import { truncateText } from '../utils/truncateText';
+import { findAreas } from './findAreas';
+import { findBudget } from './findBudget';
+import { findFieldValues } from './findFieldValues';
+import { findFollowUpDate } from './findFollowUpDate';
+import { findNeeds } from './findNeeds';
+import { type Finding, getSentences } from './sentences';
+
+const SUMMARY_SENTENCE_COUNT = 3;
+
+/** `id` depends only on the note, client, field and value, and is the id of its decision. */
+export type Suggestion = Pick<
+  SuggestionDecision,
+  'id' | 'clientId' | 'noteId' | 'fieldKey' | 'value' | 'quote' | 'startMs'
+>;
+
+export interface SuggestionSources {
+  note: Pick<Note, 'id' | 'createdAt' | 'timeZone'>;
+  clientId: string;
+  /** The corrected transcript. */
+  segments: readonly TranscriptSegment[];
+  summaryItems: readonly Pick<AiItem, 'text' | 'startMs'>[];
+  fields: readonly FieldSpec[];
+  /** Null when the template has no areas. */
+  knownAreas: readonly string[] | null;
+}
+
+/** Uses the note's summary; without one, the sentences behind the other findings. */
+function createFollowUpFinding(
+  { summaryItems, segments }: SuggestionSources,
+  findings: readonly Finding[],
+): Finding[] {
+  const items =
+    summaryItems.length > 0
+      ? summaryItems
+      : findings
+          .map(({ sentence: { quote, startMs } }) => ({ text: quote, startMs }))
+          .sort((left, right) => left.startMs - right.startMs);
+  const [firstItem] = items;
+  if (!firstItem) return [];
+  const summary = [...new Set(items.map(({ text }) => text))].slice(0, SUMMARY_SENTENCE_COUNT).join(' ');
+  const quote = segments.find(({ startMs }) => startMs === firstItem.startMs)?.text ?? firstItem.text;
+  return [
+    {
+      fieldKey: 'followUp',
+      value: truncateText(summary, MAX_FIELD_TEXT_LENGTH),
+      sentence: { quote, startMs: firstItem.startMs },
+    },
+  ];
+}
+
+/** Everything that an English transcript says about a client, whatever the client's record holds. */
+export function extractSuggestions(sources: SuggestionSources): Suggestion[] {
+  const { note, clientId, segments, fields, knownAreas } = sources;
+  const sentences = getSentences(segments);
+  const areaKeys = new Set(knownAreas?.map(normalizeText));
+  const findings = [
+    ...findBudget(sentences),
+    ...(knownAreas ? findAreas(sentences, knownAreas) : []),
+    ...findNeeds(sentences, (text) => areaKeys.has(text)),
+    ...findFieldValues(sentences, fields),
+    ...findFollowUpDate(sentences, note),
+  ];
+  return [...findings, ...createFollowUpFinding(sources, findings)].map(({ fieldKey, value, sentence }) => ({
+    // A regenerated summary must not offer the same follow-up again.
+    id: deriveId('suggestion', note.id, clientId, fieldKey, fieldKey === 'followUp' ? '' : String(value)),
+    clientId,
+    noteId: note.id,
+    fieldKey,
+    value,
+    quote: truncateText(sentence.quote, MAX_FIELD_TEXT_LENGTH),
+    startMs: sentence.startMs,
+  }));
+}

@@ -1,0 +1,120 @@
+import { type Budget, decimalSchema, isBudgetOrdered } from '@cuemark/domain';
+import Decimal from 'decimal.js';
+import {
+  CORRECTION_PATTERN,
+  type Finding,
+  hasNegation,
+  isMentionNegated,
+  PREFERENCE_PATTERN,
+  type Sentence,
+  splitClauses,
+} from './sentences';
+
+const EMPTY_BUDGET: Budget = { budgetMin: null, budgetMax: null };
+const RANGE_SEPARATOR = '..';
+/** Smaller figures are counts, not amounts. */
+const MIN_AMOUNT = 10;
+/** A figure this many times smaller than its neighbour was said without its scale: "three to four hundred thousand". */
+const OMITTED_SCALE_RATIO = 100;
+
+const BUDGET_PATTERN =
+  /\b(?:budget|afford|spend|price range|stretch|(?:can|could|to|would|'d|n't|cannot) pay|(?:go|going) (?:up to|above|over|beyond|higher|as high)|approved (?:us |me )?for|(?:our|my|their|her|his) (?:\w+ )?(?:limit|max|maximum|ceiling))\b/;
+const BOUND_PATTERN = /\b(?:up to|under|below|between|at most|no more than|maximum|tops)\b/;
+const OTHER_AMOUNT_PATTERN =
+  /\b(?:listed|asking|priced|costs?|sold|selling|paid|bought|on the market|worth|valued|deposit|down payment|saved|savings|salary|earns?|income|fees?|charge|renovations?|number|(?:this|that) (?:1|house|flat|apartment|property) is)\b/;
+const AMOUNT_PATTERN =
+  /(?<![\w.:])[$£€₹¥]?(\d+(?:\.\d+)?)(?:(?: dollars| pounds| euros)?(?: (?:to|and|or) | ?[-–] ?)[$£€₹¥]?(\d+(?:\.\d+)?))?(?![\w:]|\.\d)/g;
+const UNIT_PATTERN =
+  /^ ?(?:%|(?:percent|bed\w*|bath\w*|rooms?|square|sq|met\w+|miles?|kilomet\w+|minutes?|hours?|days?|weeks?|months?|years?|people|kids|children|lessons?|units?|pieces?|items?|o'clock|[ap]\.?m)\b)/;
+const YEAR_PREFIX_PATTERN = /\b(?:in|by|for|until|since|before|during) $/;
+const LOWER_BOUND_PATTERN = /\b(?:at least|minimum|starting|upwards of)\b[^,]*$/;
+const ABOVE_PATTERN = /\b(?:(?:more|higher) than|over|above|beyond|exceed|past) (?:about )?$/;
+const BELOW_PATTERN = /\b(?:(?:less|lower|cheaper) than|under|below) (?:about )?$/;
+
+export function encodeBudget({ budgetMin, budgetMax }: Budget): string {
+  return [budgetMin, budgetMax].join(RANGE_SEPARATOR);
+}
+
+export function decodeBudget(value: string): Budget {
+  const [budgetMin, budgetMax] = value.split(RANGE_SEPARATOR);
+  return { budgetMin: budgetMin || null, budgetMax: budgetMax || null };
+}
+
+/** A bound that `update` leaves open is kept, unless it contradicts the new one. */
+export function mergeBudgets(budget: Budget, update: Budget): Budget {
+  const merged = {
+    budgetMin: update.budgetMin ?? budget.budgetMin,
+    budgetMax: update.budgetMax ?? budget.budgetMax,
+  };
+  return isBudgetOrdered(merged) ? merged : update;
+}
+
+function restoreScale(amount: string, reference: string | null, round: (exponent: number) => number): string {
+  const ratio = Number(reference) / Number(amount);
+  const isScaleOmitted = Number(amount) > 0 && Number(amount) < 1000 && ratio >= OMITTED_SCALE_RATIO;
+  return new Decimal(amount).times(isScaleOmitted ? 10 ** round(Math.log10(ratio)) : 1).toFixed();
+}
+
+function getBoundKind(prefix: string, suffix: string): keyof Budget | null {
+  if (ABOVE_PATTERN.test(prefix)) return isMentionNegated(prefix, suffix) ? 'budgetMax' : 'budgetMin';
+  if (BELOW_PATTERN.test(prefix)) return hasNegation(prefix) ? 'budgetMin' : 'budgetMax';
+  if (isMentionNegated(prefix.split(CORRECTION_PATTERN).at(-1) ?? '', suffix)) return null;
+  const isLowerBound =
+    LOWER_BOUND_PATTERN.test(prefix) || /^ (?:minimum|or more|and up|upwards)\b/.test(suffix);
+  return isLowerBound ? 'budgetMin' : 'budgetMax';
+}
+
+/** Applies each figure of `clause` in turn, so a speaker's correction replaces the earlier figure. */
+function applyClause(initialBudget: Budget, clause: string): Budget {
+  let budget = initialBudget;
+  let prefixStart = 0;
+  for (const { 0: mention, 1: first = '', 2: second, index } of clause.matchAll(AMOUNT_PATTERN)) {
+    const prefix = clause.slice(prefixStart, index);
+    const suffix = clause.slice(index + mention.length).replace(/^ (?:dollars|pounds|euros|rupees)/, '');
+    const isYear = /^20\d\d$/.test(mention) && YEAR_PREFIX_PATTERN.test(prefix);
+    if (isYear || UNIT_PATTERN.test(suffix) || Number(second ?? first) < MIN_AMOUNT) continue;
+    prefixStart = index + mention.length;
+    if (
+      OTHER_AMOUNT_PATTERN.test(
+        `${prefix.split(BUDGET_PATTERN).at(-1)} ${suffix.split(/,| including | plus | with | and /)[0]}`,
+      )
+    )
+      continue;
+
+    const amount = restoreScale(second ?? first, budget.budgetMax ?? budget.budgetMin, Math.round);
+    const boundKind = getBoundKind(prefix, suffix);
+    if (!boundKind || !decimalSchema.safeParse(amount).success) continue;
+    // "From 400,000 to 350,000" is a change, not a range.
+    const isRange = second !== undefined && Number(first) <= Number(amount);
+    budget = mergeBudgets(
+      budget,
+      isRange
+        ? { budgetMin: restoreScale(first, amount, Math.floor), budgetMax: amount }
+        : { ...EMPTY_BUDGET, [boundKind]: amount },
+    );
+  }
+  return budget;
+}
+
+export function findBudget(sentences: readonly Sentence[]): Finding[] {
+  let budget = EMPTY_BUDGET;
+  let evidenceIndex = -Infinity;
+  sentences.forEach(({ text, question, isDenied }, index) => {
+    // The correction marker can be a sentence of its own: "Sorry. 420,000."
+    const distance = index - evidenceIndex;
+    const isCorrection =
+      distance <= 2 &&
+      [text, distance === 2 ? sentences[index - 1]?.text : ''].some((part) =>
+        CORRECTION_PATTERN.test(part ?? ''),
+      );
+    const isAboutBudget =
+      BUDGET_PATTERN.test(`${question} ${text}`) ||
+      (BOUND_PATTERN.test(text) && PREFERENCE_PATTERN.test(text));
+    if (isDenied || (!isAboutBudget && !isCorrection)) return;
+    const updatedBudget = splitClauses(text).reduce(applyClause, budget);
+    if (updatedBudget !== budget) evidenceIndex = index;
+    budget = updatedBudget;
+  });
+  const sentence = sentences[evidenceIndex];
+  return sentence ? [{ fieldKey: 'budget', value: encodeBudget(budget), sentence }] : [];
+}

@@ -1,0 +1,31 @@
+import { type Note, resolveDueDate } from '@cuemark/domain';
+import { CORRECTION_PATTERN, type Finding, hasNegation, type Sentence, splitClauses } from './sentences';
+
+const CONTACT_PATTERN =
+  /\b(?:call|ring|phone|follow up|get back|check in|in touch|touch base|meet|see you|speak|talk again|catch up|come (?:back|by)|next (?:lesson|session|viewing|visit|meeting|appointment))\b/;
+
+/** The last agreed date of contact, relative to the day of the recording. */
+export function findFollowUpDate(
+  sentences: readonly Sentence[],
+  { createdAt, timeZone }: Pick<Note, 'createdAt' | 'timeZone'>,
+): Finding[] {
+  let finding: Finding | undefined;
+  sentences.forEach((sentence, index) => {
+    const isCorrection =
+      finding && finding.sentence === sentences[index - 1] && CORRECTION_PATTERN.test(sentence.text);
+    if (
+      sentence.isDenied ||
+      (!isCorrection && !CONTACT_PATTERN.test(`${sentence.question} ${sentence.text}`))
+    )
+      return;
+    // The quote keeps ordinals such as "twenty first" intact.
+    const parts = splitClauses(sentence.quote.toLowerCase())
+      .flatMap((clause) => clause.split(CORRECTION_PATTERN))
+      .flatMap((part) => part.split(/,? (?=not )|\? /));
+    for (const part of parts) {
+      const date = hasNegation(part) ? null : resolveDueDate(part, { recordedAt: createdAt, timeZone });
+      if (date) finding = { fieldKey: 'nextFollowUpAt', value: date, sentence };
+    }
+  });
+  return finding ? [finding] : [];
+}

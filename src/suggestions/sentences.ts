@@ -1,0 +1,76 @@
+import { type FieldValue, normalizeText, type TranscriptSegment } from '@cuemark/domain';
+import { convertSpokenNumbers } from './spokenNumbers';
+
+export interface Sentence {
+  /** As transcribed. */
+  quote: string;
+  /** In lower case, without accents, and with numbers as numerals. */
+  text: string;
+  startMs: number;
+  /** The `text` of the question that this sentence answers; otherwise empty. */
+  question: string;
+  /** True for a question that was answered with "no". One answered with "yes" counts as a statement. */
+  isDenied: boolean;
+}
+
+/** A value that the transcript states, with the sentence that states it. */
+export interface Finding {
+  fieldKey: string;
+  value: FieldValue;
+  sentence: Pick<Sentence, 'quote' | 'startMs'>;
+}
+
+/** Bounds the cost of each pattern on a transcript without punctuation. */
+const SENTENCE_PATTERN = /\S.{0,600}?(?:[.!?]+(?=\s|$)|$)|\S.{0,600}(?=\s)/gs;
+const QUESTION_PATTERN =
+  /\?$|^(?:(?:and|so|okay|now),? )?(?:(?:what|which|where|how)\b(?! (?:i|we)\b)|(?:do|did|are|is|would|could|can|will|have|has) (?:you|your)\b)/;
+const AGREEMENT_PATTERN =
+  /^(?:oh,? )?(?:yes|yeah|yep|sure|definitely|absolutely|correct|exactly|of course|that's right|that works|sounds good)\b/;
+const DENIAL_PATTERN = /^(?:oh,? )?(?:no\b(?! more| less| problem)|nope|not really|not yet|definitely not)/;
+
+export const CORRECTION_PATTERN =
+  /\b(?:sorry|actually|i meant?|make (?:that|it)|no wait|scratch that|correction|let's say|or rather)\b|\bno,/;
+export const PREFERENCE_PATTERN =
+  /\b(?:wants?|needs?|likes?|loves?|prefer\w*|looking|interested|keen|hoping|consider\w*|ideal\w*|open to|thinking|mind|would (?:be|work|suit|do)|(?:is|are) (?:fine|good|great|perfect)|first choice)\b/;
+
+const NEGATION_PATTERN =
+  /\b(?:not|no(?!,)|never|nothing|nowhere|neither|nor|cannot|without|avoid|except|hate|dislike|rather than|instead of|other than|any(?:where|thing) but|rule[ds]? out)\b|n't\b/;
+const FALSE_NEGATION_PATTERN =
+  /(?:n't|\bnot) mind\b|\bnot (?:only|just)\b|\b(?:not|never) (?:too )?far\b|\bif not\b|\bwhy not\b/g;
+const REJECTION_PATTERN =
+  /^,? ?(?:(?:is|are|'s|was|would be|feels|seems) (?:\w+ ){0,2}(?:too|out|not)\b|(?:isn't|aren't|won't|wouldn't|doesn't)\b)/;
+const CLAUSE_BOUNDARY_PATTERN =
+  /(?<!any(?:where|thing)) (?:but|however|although|though|because|so) |[;:] |(?:,| and) (?=(?:i|we|it|she|he|they|my|our|just|only)\b)/;
+
+/** The statements of a transcript. An unanswered or open question states nothing, and gives its answer context. */
+export function getSentences(segments: readonly TranscriptSegment[]): Sentence[] {
+  const utterances = segments.flatMap(({ text, startMs }) =>
+    (text.match(SENTENCE_PATTERN) ?? []).map((quote) => {
+      const normalizedText = convertSpokenNumbers(normalizeText(quote).replace(/’/g, "'"));
+      return { quote, text: normalizedText, startMs, isQuestion: QUESTION_PATTERN.test(normalizedText) };
+    }),
+  );
+  return utterances.flatMap(({ isQuestion, ...utterance }, index) => {
+    const reply = utterances[index + 1];
+    if (!isQuestion) {
+      const previous = utterances[index - 1];
+      return { ...utterance, question: previous?.isQuestion ? previous.text : '', isDenied: false };
+    }
+    const isDenied = DENIAL_PATTERN.test(reply?.text ?? '');
+    if (!reply || (!isDenied && !AGREEMENT_PATTERN.test(reply.text))) return [];
+    return { ...utterance, quote: `${utterance.quote} ${reply.quote}`, question: '', isDenied };
+  });
+}
+
+export function splitClauses(text: string): string[] {
+  return text.split(CLAUSE_BOUNDARY_PATTERN);
+}
+
+export function hasNegation(text: string): boolean {
+  return NEGATION_PATTERN.test(text.replace(FALSE_NEGATION_PATTERN, ''));
+}
+
+/** Whether a clause rejects the mention between `prefix` and `suffix`: "not Riverside", "Riverside is too far". */
+export function isMentionNegated(prefix: string, suffix: string): boolean {
+  return hasNegation(prefix) || REJECTION_PATTERN.test(suffix);
+}

@@ -1,0 +1,22 @@
+import type { Unsubscribe } from './system';
+
+export interface Reminder {
+  /** Changes whenever another property does. */
+  id: string;
+  clientId: string;
+  title: string;
+  body: string;
+  triggerAt: number;
+}
+
+export type ReminderPermission = 'granted' | 'denied' | 'undetermined';
+
+/** Local notifications. They involve no server. */
+export interface Reminders {
+  getPermission(): Promise<ReminderPermission>;
+  requestPermission(): Promise<ReminderPermission>;
+  /** Afterwards exactly `reminders` are pending. */
+  replaceAll(reminders: readonly Reminder[]): Promise<void>;
+  /** Reports each tap once, including the one that launched the app. */
+  subscribeToTaps(listener: (clientId: string) => void): Unsubscribe;
+}

@@ -1,0 +1,18 @@
+import { memoizeByRecord, normalizeText } from '@cuemark/domain';
+
+const PADDED_DIGIT_COUNT = 12;
+
+/** Code unit order; `localeCompare` crosses into native code for each pair on Hermes. */
+export function compareText(left: string, right: string): number {
+  if (left === right) return 0;
+  return left < right ? -1 : 1;
+}
+
+const getNameKey = memoizeByRecord(({ name }: { name: string }) =>
+  normalizeText(name).replace(/\d+/g, (digits) => digits.padStart(PADDED_DIGIT_COUNT, '0')),
+);
+
+/** Ignores case and accents, and puts "Unit 2" before "Unit 10". */
+export function compareNames(left: { name: string }, right: { name: string }): number {
+  return compareText(getNameKey(left), getNameKey(right));
+}
