@@ -1,0 +1,1 @@
+export { ClientRow } from './ClientRow';

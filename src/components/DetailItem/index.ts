@@ -1,0 +1,1 @@
+export { DetailItem } from './DetailItem';

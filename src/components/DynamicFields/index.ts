@@ -1,0 +1,1 @@
+export { DynamicFields } from './DynamicFields';

@@ -1,0 +1,1 @@
+export { FieldValueGroup } from './FieldValueGroup';

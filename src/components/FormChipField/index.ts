@@ -1,0 +1,1 @@
+export { FormChipField } from './FormChipField';

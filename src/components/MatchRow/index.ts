@@ -1,0 +1,1 @@
+export { MatchRow } from './MatchRow';

@@ -1,0 +1,1 @@
+export { MatchSection } from './MatchSection';

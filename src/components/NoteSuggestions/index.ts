@@ -1,0 +1,1 @@
+export { NoteSuggestions } from './NoteSuggestions';

@@ -1,0 +1,1 @@
+export { PagedGroup } from './PagedGroup';

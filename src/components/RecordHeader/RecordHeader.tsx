@@ -1,0 +1,59 @@
+import { useNavigation } from '@react-navigation/native';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash';
+import { canEditRecord } from '../../clients';
+import { capitalize } from '../../utils/capitalize';
+import type { Workspace } from '../../workspaces';
+import { useConfirm } from '../ConfirmDialog';
+import { Header } from '../Header';
+import { useToast } from '../ToastHost';
+import { useAsyncAction } from '../useAsyncAction';
+
+interface RecordHeaderProps {
+  /** Singular and in lower case. */
+  noun: string;
+  record: { name: string; ownerId: string | null };
+  workspace: Workspace;
+  deletionConsequence: string;
+  onEdit: () => void;
+  onDelete: () => Promise<void>;
+}
+
+/** The header of a client or a product. Only the owner gets Edit and Delete. */
+export function RecordHeader({
+  noun,
+  record,
+  workspace,
+  deletionConsequence,
+  onEdit,
+  onDelete,
+}: RecordHeaderProps) {
+  const navigation = useNavigation();
+  const confirm = useConfirm();
+  const { showToast } = useToast();
+  const [confirmDeletion] = useAsyncAction(async () => {
+    const isConfirmed = await confirm({
+      title: `Delete ${record.name}?`,
+      message: `${deletionConsequence} This can't be undone.`,
+      confirmLabel: `Delete ${noun}`,
+      destructive: true,
+    });
+    if (!isConfirmed) return;
+    // Leaving first keeps the screen from flashing its "not available" state.
+    navigation.goBack();
+    await onDelete();
+    showToast(`${capitalize(noun)} deleted`);
+  });
+  const ownerActions = [
+    { icon: Pencil, label: 'Edit', onPress: onEdit },
+    { icon: Trash, label: 'Delete', onPress: confirmDeletion },
+  ];
+  return (
+    <Header
+      title={capitalize(noun)}
+      caption={workspace.orgId ? workspace.name : undefined}
+      onBack={() => navigation.goBack()}
+      actions={canEditRecord(workspace, record) ? ownerActions : []}
+    />
+  );
+}

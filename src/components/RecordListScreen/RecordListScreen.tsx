@@ -1,0 +1,103 @@
+import type { FieldScope } from '@cuemark/domain';
+import { useNavigation } from '@react-navigation/native';
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import Import from 'lucide-react-native/icons/import';
+import Plus from 'lucide-react-native/icons/plus';
+import Share from 'lucide-react-native/icons/share';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import pluralize from 'pluralize';
+import { type PropsWithChildren, type ReactNode, useState } from 'react';
+import { shareCsv } from '../../csv';
+import { useServices } from '../../hooks/useServices';
+import { useWorkspace } from '../../hooks/useWorkspace';
+import { capitalize } from '../../utils/capitalize';
+import { ActionSheet } from '../ActionSheet';
+import { EmptyState } from '../EmptyState';
+import { FloatingButton } from '../FloatingButton';
+import { Header } from '../Header';
+import { Screen } from '../Screen';
+import type { IconComponent } from '../types';
+import { useAsyncAction } from '../useAsyncAction';
+
+interface RecordListScreenProps extends PropsWithChildren {
+  scope: FieldScope;
+  /** Singular and in lower case. */
+  noun: string;
+  icon: IconComponent;
+  recordCount: number;
+  emptyMessage: string;
+  onAdd: () => void;
+  /** Shown below the header, also in the empty state. */
+  tabs?: ReactNode;
+  /** Whether the empty state replaces `children`. */
+  isEmpty?: boolean;
+}
+
+/** The frame of the Clients and Products tabs: header, CSV actions, add button and empty state. */
+export function RecordListScreen({
+  scope,
+  noun,
+  icon,
+  recordCount,
+  emptyMessage,
+  onAdd,
+  tabs,
+  isEmpty = recordCount === 0,
+  children,
+}: RecordListScreenProps) {
+  const services = useServices();
+  const navigation = useNavigation();
+  const workspace = useWorkspace();
+  const [isMenuVisible, setIsMenuVisible] = useState(false);
+  const title = capitalize(pluralize(noun));
+  const [exportRecords] = useAsyncAction(() => shareCsv(services, workspace, scope, title));
+  const caption = [recordCount > 0 && pluralize(noun, recordCount, true), workspace.orgId && workspace.name];
+  const addAction = { label: `Add ${noun}`, icon: Plus, onPress: onAdd };
+  const importAction = {
+    label: 'Import from CSV',
+    icon: Import,
+    onPress: () => navigation.navigate('CsvImport', { scope }),
+  };
+
+  return (
+    <Screen
+      header={
+        <Header
+          title={title}
+          caption={caption.filter(Boolean).join(' · ')}
+          actions={[
+            {
+              icon: SlidersHorizontal,
+              label: 'Template and fields',
+              onPress: () => navigation.navigate('Templates'),
+            },
+            { icon: EllipsisVertical, label: 'Import and export', onPress: () => setIsMenuVisible(true) },
+          ]}
+        />
+      }
+      floating={!isEmpty && <FloatingButton {...addAction} />}
+    >
+      {tabs}
+      {isEmpty ? (
+        <EmptyState
+          icon={icon}
+          title={`No ${pluralize(noun)} yet`}
+          message={emptyMessage}
+          action={addAction}
+          secondaryAction={importAction}
+        />
+      ) : (
+        children
+      )}
+      <ActionSheet
+        visible={isMenuVisible}
+        title="Import and export"
+        onClose={() => setIsMenuVisible(false)}
+        actions={[
+          importAction,
+          { label: 'Export as CSV', icon: Share, disabled: recordCount === 0, onPress: exportRecords },
+        ]}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,13 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { useServices } from './useServices';
+
+/** Opens the client of a tapped reminder. Call it once, in a screen that stays mounted. */
+export function useReminderNavigation(): void {
+  const { reminders } = useServices().dependencies;
+  const navigation = useNavigation();
+  useEffect(
+    () => reminders.subscribeToTaps((clientId) => navigation.navigate('ClientDetail', { clientId })),
+    [reminders, navigation],
+  );
+}

@@ -1,0 +1,26 @@
+import { type Client, type FieldScope, type FieldSpec, getActiveFields, type Product } from '@cuemark/domain';
+import { useMemo } from 'react';
+import { getKnownAreas } from '../products';
+import type { Workspace } from '../workspaces';
+import { useRecords, useRecordsBy } from './useRecords';
+
+/** Without the clients in the public pool. */
+export function useClients(orgId: string | null): readonly Client[] {
+  const clients = useRecordsBy('clients', 'orgId', orgId);
+  return useMemo(() => clients.filter(({ inPool }) => !inPool), [clients]);
+}
+
+export function useProducts(orgId: string | null): readonly Product[] {
+  return useRecordsBy('products', 'orgId', orgId);
+}
+
+export function useActiveFields(workspace: Workspace, scope: FieldScope): FieldSpec[] {
+  const fieldDefs = useRecords('fieldDefs');
+  return useMemo(() => getActiveFields(fieldDefs, workspace, scope), [fieldDefs, workspace, scope]);
+}
+
+export function useKnownAreas(orgId: string | null): string[] {
+  const clients = useClients(orgId);
+  const products = useProducts(orgId);
+  return useMemo(() => getKnownAreas(products, clients), [products, clients]);
+}

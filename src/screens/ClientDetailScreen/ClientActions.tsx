@@ -1,0 +1,59 @@
+import { useNavigation } from '@react-navigation/native';
+import Mail from 'lucide-react-native/icons/mail';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import Mic from 'lucide-react-native/icons/mic';
+import Phone from 'lucide-react-native/icons/phone';
+import Plus from 'lucide-react-native/icons/plus';
+import { canAddFollowUp, createEmailUrl, createPhoneUrl } from '../../clients';
+import { Button, Icon, Stack, Text, Touchable, useAsyncAction } from '../../components';
+import { useServices } from '../../hooks/useServices';
+import { useStyles } from './ClientDetailScreen.styles';
+import type { ClientSectionProps } from './types';
+
+export function ClientActions({ client, workspace }: ClientSectionProps) {
+  const { id: clientId, phone, email } = client;
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const { system } = useServices().dependencies;
+  const [openUrl] = useAsyncAction((url: string) => system.openUrl(url));
+  const bindUrl = (url: string | null) => ({ disabled: !url, onPress: () => url && openUrl(url) });
+  const actions = [
+    { label: 'Call', icon: Phone, ...bindUrl(phone && createPhoneUrl('tel', phone)) },
+    { label: 'Message', icon: MessageCircle, ...bindUrl(phone && createPhoneUrl('sms', phone)) },
+    { label: 'E-mail', icon: Mail, ...bindUrl(email && createEmailUrl(email)) },
+    {
+      label: 'Record',
+      icon: Mic,
+      disabled: false,
+      onPress: () => navigation.navigate('Recorder', { clientId }),
+    },
+  ];
+
+  return (
+    <Stack gap="sm">
+      <Stack direction="row" gap="sm" align="stretch">
+        {actions.map(({ label, icon, disabled, onPress }) => (
+          <Touchable
+            key={label}
+            disabled={disabled}
+            onPress={onPress}
+            style={styles.action}
+            contentStyle={[styles.actionContent, disabled && styles.disabled]}
+          >
+            <Icon icon={icon} size={20} color="accent" />
+            <Text variant="caption" color="accent" align="center">
+              {label}
+            </Text>
+          </Touchable>
+        ))}
+      </Stack>
+      {canAddFollowUp(workspace, client) && (
+        <Button
+          label="Add follow-up"
+          icon={Plus}
+          onPress={() => navigation.navigate('FollowUpForm', { clientId })}
+        />
+      )}
+    </Stack>
+  );
+}

@@ -1,0 +1,15 @@
+import { createStyles } from '../../theme';
+
+export const useStyles = createStyles((theme) => ({
+  identity: { flex: 1 },
+  action: {
+    flex: 1,
+    overflow: 'hidden',
+    borderRadius: theme.radii.md,
+    borderWidth: theme.borderWidth,
+    borderColor: theme.colors.divider,
+    backgroundColor: theme.colors.surface,
+  },
+  actionContent: { alignItems: 'center', gap: theme.spacing.xs, paddingVertical: theme.spacing.md },
+  disabled: theme.states.disabled,
+}));

@@ -1,0 +1,28 @@
+import type { Client, Note } from '@cuemark/domain';
+import { SuggestionList } from '../../components/SuggestionList';
+import { useSuggestions } from '../../hooks/useSuggestions';
+import { formatDate } from '../../utils/format';
+import type { ClientSectionProps } from './types';
+import { useLinkedNotes } from './useLinkedNotes';
+
+/** Older notes offer their suggestions on Note detail only. */
+const MAX_NOTE_COUNT = 2;
+
+function NoteSuggestionGroup({ note, client }: { note: Note; client: Client }) {
+  const suggestions = useSuggestions(note, client);
+  if (suggestions.length === 0) return null;
+  return (
+    <SuggestionList
+      title={`Suggestions from ${formatDate(note.createdAt)}`}
+      suggestions={suggestions}
+      client={client}
+    />
+  );
+}
+
+export function ClientSuggestions({ client }: ClientSectionProps) {
+  return useLinkedNotes(client)
+    .filter(({ transcriptVersion }) => transcriptVersion > 0)
+    .slice(0, MAX_NOTE_COUNT)
+    .map((note) => <NoteSuggestionGroup key={note.id} note={note} client={client} />);
+}

@@ -1,0 +1,101 @@
+import {
+  CLIENT_FIELD_LABELS,
+  FOLLOW_UP_KIND_LABELS,
+  FOLLOW_UP_OUTCOME_LABELS,
+  type FollowUp,
+  sortFollowUpsNewestFirst,
+} from '@cuemark/domain';
+import Trash from 'lucide-react-native/icons/trash';
+import { formatDueDate } from '../../clients';
+import { IconButton, SettingsGroup, SettingsItem, useAsyncAction, useConfirm } from '../../components';
+import { DetailItem } from '../../components/DetailItem';
+import { PagedGroup } from '../../components/PagedGroup';
+import { useMemberName } from '../../hooks/useMemberName';
+import { useRecordsBy } from '../../hooks/useRecords';
+import { useRiskContext } from '../../hooks/useRiskContext';
+import { useServices } from '../../hooks/useServices';
+import { getSuggestedFollowUpId } from '../../suggestions';
+import { capitalize } from '../../utils/capitalize';
+import { formatDate } from '../../utils/format';
+import { FieldEvidence } from './ClientFields';
+import { EvidenceChips } from './EvidenceChips';
+import type { ClientSectionProps } from './types';
+import { useClientRisk } from './useClientRisk';
+
+function FollowUpRow({ followUp }: { followUp: FollowUp }) {
+  const { database } = useServices();
+  const confirm = useConfirm();
+  const authorName = useMemberName(followUp.orgId, followUp.authorId);
+  const evidence = useRecordsBy('suggestionDecisions', 'clientId', followUp.clientId).filter(
+    ({ id, fieldKey }) => fieldKey === 'followUp' && getSuggestedFollowUpId(id) === followUp.id,
+  );
+  const [confirmDeletion] = useAsyncAction(async () => {
+    const isConfirmed = await confirm({
+      title: 'Delete this follow-up?',
+      message: "This can't be undone.",
+      confirmLabel: 'Delete follow-up',
+      destructive: true,
+    });
+    if (isConfirmed) await database.write((transaction) => transaction.remove('followUps', followUp.id));
+  });
+  const outcome = FOLLOW_UP_OUTCOME_LABELS[followUp.outcome];
+  const details = [
+    FOLLOW_UP_KIND_LABELS[followUp.kind],
+    formatDate(followUp.at),
+    followUp.summary && followUp.outcome === 'no_reply' && outcome,
+    authorName,
+  ];
+  return (
+    <DetailItem
+      label={details.filter(Boolean).join(' · ')}
+      value={followUp.summary || outcome}
+      trailing={
+        <>
+          <EvidenceChips decisions={evidence} />
+          {followUp.orgId === null && (
+            <IconButton
+              icon={Trash}
+              label="Remove follow-up"
+              size={32}
+              color="textTertiary"
+              onPress={confirmDeletion}
+            />
+          )}
+        </>
+      }
+    />
+  );
+}
+
+export function FollowUpSection({ client, workspace }: ClientSectionProps) {
+  const followUps = sortFollowUpsNewestFirst(useRecordsBy('followUps', 'clientId', client.id));
+  const { today } = useRiskContext(workspace);
+  const { riskScore, priority, reasons } = useClientRisk({ client, workspace });
+  return (
+    <>
+      <SettingsGroup title="Follow-up">
+        <DetailItem
+          label={CLIENT_FIELD_LABELS.nextFollowUpAt}
+          value={
+            client.nextFollowUpAt ? capitalize(formatDueDate(client.nextFollowUpAt, today)) : 'None planned'
+          }
+          trailing={<FieldEvidence client={client} fieldKey="nextFollowUpAt" />}
+        />
+        <SettingsItem
+          title={`Risk ${riskScore} of 100 · ${capitalize(priority)} priority`}
+          description={
+            reasons.map(({ text, points }) => `${text} (+${points})`).join('\n') ||
+            'Nothing is overdue or unanswered.'
+          }
+        />
+      </SettingsGroup>
+      {followUps.length > 0 && (
+        <PagedGroup
+          title="Timeline"
+          items={followUps}
+          renderItem={(followUp) => <FollowUpRow key={followUp.id} followUp={followUp} />}
+        />
+      )}
+    </>
+  );
+}

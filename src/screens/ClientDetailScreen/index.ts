@@ -1,0 +1,1 @@
+export { ClientDetailScreen } from './ClientDetailScreen';

@@ -1,0 +1,8 @@
+import type { Client } from '@cuemark/domain';
+import type { Workspace } from '../../workspaces';
+
+export interface ClientSectionProps {
+  client: Client;
+  /** The client's workspace, which need not be the selected one. */
+  workspace: Workspace;
+}

@@ -1,0 +1,98 @@
+import {
+  CLIENT_FIELD_LABELS,
+  CLIENT_STATUS_LABELS,
+  type ClientFormValues,
+  createClientFormSchema,
+  getClientFormInput,
+  TEMPLATES,
+} from '@cuemark/domain';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm } from 'react-hook-form';
+import { addClient, updateClient } from '../../clients';
+import { FormDateField, FormTagField, FormTextField, SectionHeading } from '../../components';
+import { DynamicFields } from '../../components/DynamicFields';
+import { FormChipField } from '../../components/FormChipField';
+import { RecordFormScreen } from '../../components/RecordFormScreen';
+import { UnavailableScreen } from '../../components/UnavailableScreen';
+import { useFormSnapshot } from '../../hooks/useFormSnapshot';
+import { useRecord } from '../../hooks/useRecords';
+import { useServices } from '../../hooks/useServices';
+import { useKnownAreas } from '../../hooks/useWorkspaceRecords';
+import type { ScreenProps } from '../../types';
+
+export function ClientFormScreen({ route, navigation }: ScreenProps<'ClientForm'>) {
+  const { clientId, noteId } = route.params ?? {};
+  const { database, dependencies } = useServices();
+  const { record: client, workspace, fields } = useFormSnapshot(useRecord('clients', clientId), 'client');
+  const knownAreas = useKnownAreas(workspace.orgId);
+  const form = useForm({
+    resolver: zodResolver(createClientFormSchema(fields, workspace.currency)),
+    defaultValues: getClientFormInput(fields, client),
+  });
+  if (clientId && !client) return <UnavailableScreen noun="client" />;
+
+  const { control } = form;
+  const template = TEMPLATES[workspace.templateId];
+  const bindField = (name: keyof typeof CLIENT_FIELD_LABELS) => ({
+    control,
+    name,
+    label: CLIENT_FIELD_LABELS[name],
+  });
+
+  async function saveClient(values: ClientFormValues) {
+    if (!client) return addClient(database, workspace, values, dependencies.clock.now(), noteId);
+    await updateClient(database, client, values);
+    return client.id;
+  }
+
+  return (
+    <RecordFormScreen
+      title={client ? 'Edit client' : 'New client'}
+      caption={workspace.orgId ? workspace.name : undefined}
+      form={form}
+      onSave={saveClient}
+      onSaved={client || noteId ? undefined : (id) => navigation.replace('ClientDetail', { clientId: id })}
+    >
+      <FormTextField {...bindField('name')} required autoCapitalize="words" autoFocus={!client} />
+      <FormTextField {...bindField('phone')} keyboardType="phone-pad" />
+      <FormTextField
+        {...bindField('email')}
+        keyboardType="email-address"
+        autoCapitalize="none"
+        autoCorrect={false}
+      />
+      <FormTextField {...bindField('company')} autoCapitalize="words" />
+      <FormChipField {...bindField('status')} optionLabels={CLIENT_STATUS_LABELS} />
+      <FormDateField {...bindField('nextFollowUpAt')} />
+
+      <SectionHeading title="Looking for" />
+      <FormTextField
+        {...bindField('needs')}
+        multiline
+        placeholder={template.needsExample}
+        hint={`Compared with the descriptions of your ${template.productNoun.plural}.`}
+      />
+      {template.usesAreas && (
+        <FormTagField {...bindField('preferredAreas')} suggestions={knownAreas} placeholder="Add an area" />
+      )}
+      <FormTextField
+        {...bindField('budgetMin')}
+        keyboardType="decimal-pad"
+        placeholder={workspace.currency}
+      />
+      <FormTextField
+        {...bindField('budgetMax')}
+        keyboardType="decimal-pad"
+        placeholder={workspace.currency}
+      />
+
+      <SectionHeading title="Details" />
+      <DynamicFields
+        control={control}
+        fields={fields}
+        getFieldName={(key) => `customFields.${key}` as const}
+        storedValues={client?.customFields}
+      />
+    </RecordFormScreen>
+  );
+}

@@ -1,0 +1,1 @@
+export { ClientFormScreen } from './ClientFormScreen';

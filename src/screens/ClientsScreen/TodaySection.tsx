@@ -1,0 +1,55 @@
+import type { CalendarDate, Client } from '@cuemark/domain';
+import { FlashList } from '@shopify/flash-list';
+import { useMemo, useState } from 'react';
+import { View } from 'react-native';
+import { getAgenda, getDueItems } from '../../clients';
+import { BottomSheet, SettingsGroup, SettingsItem } from '../../components';
+import { useRecords } from '../../hooks/useRecords';
+import { AgendaRow } from './AgendaRow';
+import { useStyles } from './ClientsScreen.styles';
+import { ReminderBanner } from './ReminderBanner';
+
+const PREVIEW_COUNT = 3;
+
+interface TodaySectionProps {
+  clients: readonly Client[];
+  userId: string;
+  today: CalendarDate;
+}
+
+export function TodaySection({ clients, userId, today }: TodaySectionProps) {
+  const styles = useStyles();
+  const notes = useRecords('notes');
+  const todos = useRecords('todos');
+  const items = useMemo(
+    () => getDueItems(getAgenda({ userId, clients, notes, todos }), today),
+    [userId, clients, notes, todos, today],
+  );
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const closeSheet = () => setIsSheetVisible(false);
+
+  return (
+    <>
+      <ReminderBanner />
+      {items.length > 0 && (
+        <View role="region" aria-label="Today" style={styles.today}>
+          <SettingsGroup title="Today">
+            {items.slice(0, PREVIEW_COUNT).map((item) => (
+              <AgendaRow key={item.id} item={item} today={today} />
+            ))}
+            {items.length > PREVIEW_COUNT && (
+              <SettingsItem title={`Show all ${items.length}`} onPress={() => setIsSheetVisible(true)} />
+            )}
+          </SettingsGroup>
+        </View>
+      )}
+      <BottomSheet visible={isSheetVisible} title="Today" onClose={closeSheet} scroll={false} padded={false}>
+        <FlashList
+          data={items}
+          keyExtractor={({ id }) => id}
+          renderItem={({ item }) => <AgendaRow item={item} today={today} onOpen={closeSheet} />}
+        />
+      </BottomSheet>
+    </>
+  );
+}

@@ -1,0 +1,1 @@
+export { FieldFormScreen } from './FieldFormScreen';

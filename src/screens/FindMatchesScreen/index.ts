@@ -1,0 +1,1 @@
+export { FindMatchesScreen } from './FindMatchesScreen';

@@ -1,0 +1,98 @@
+import {
+  createFollowUpFormSchema,
+  createId,
+  FOLLOW_UP_KIND_LABELS,
+  FOLLOW_UP_OUTCOME_LABELS,
+  getFollowUpTimestamp,
+} from '@cuemark/domain';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { addDays } from 'date-fns/addDays';
+import { lightFormat } from 'date-fns/lightFormat';
+import { parseISO } from 'date-fns/parseISO';
+import { useForm } from 'react-hook-form';
+import { addFollowUp } from '../../clients';
+import { Chip, FormDateField, FormTextField, Stack } from '../../components';
+import { FormChipField } from '../../components/FormChipField';
+import { RecordFormScreen } from '../../components/RecordFormScreen';
+import { UnavailableScreen } from '../../components/UnavailableScreen';
+import { useFormSnapshot } from '../../hooks/useFormSnapshot';
+import { useRecord } from '../../hooks/useRecords';
+import { useRiskContext } from '../../hooks/useRiskContext';
+import { useServices } from '../../hooks/useServices';
+import type { ScreenProps } from '../../types';
+import { formatCalendarDate } from '../../utils/format';
+
+const NEXT_DATE_PRESETS = [
+  { label: 'Tomorrow', dayCount: 1 },
+  { label: 'In 3 days', dayCount: 3 },
+  { label: 'In a week', dayCount: 7 },
+];
+
+export function FollowUpFormScreen({ route }: ScreenProps<'FollowUpForm'>) {
+  const { database, dependencies } = useServices();
+  const { record: client, workspace } = useFormSnapshot(
+    useRecord('clients', route.params.clientId),
+    'client',
+  );
+  const { today } = useRiskContext(workspace);
+  const form = useForm({
+    resolver: zodResolver(createFollowUpFormSchema(today)),
+    defaultValues: { kind: 'call', outcome: 'replied', summary: '', date: today, nextAt: null },
+  });
+  if (!client) return <UnavailableScreen noun="client" />;
+
+  const { control } = form;
+  const plannedDate = client.nextFollowUpAt && client.nextFollowUpAt > today ? client.nextFollowUpAt : null;
+  const setNextDate = (dayCount: number) =>
+    form.setValue('nextAt', lightFormat(addDays(parseISO(today), dayCount), 'yyyy-MM-dd'), {
+      shouldDirty: true,
+      shouldValidate: true,
+    });
+
+  return (
+    <RecordFormScreen
+      title="Add follow-up"
+      caption={client.name}
+      form={form}
+      onSave={({ date, ...values }) => {
+        const now = dependencies.clock.now();
+        const at = getFollowUpTimestamp(date, workspace.timeZone, now);
+        return addFollowUp(
+          database,
+          workspace,
+          { ...values, id: createId(), clientId: client.id, noteId: null, at },
+          now,
+        );
+      }}
+    >
+      <FormChipField control={control} name="kind" label="Type" optionLabels={FOLLOW_UP_KIND_LABELS} />
+      <FormChipField
+        control={control}
+        name="outcome"
+        label="Outcome"
+        optionLabels={FOLLOW_UP_OUTCOME_LABELS}
+      />
+      <FormTextField
+        control={control}
+        name="summary"
+        label="Summary"
+        placeholder="What did you talk about?"
+        multiline
+      />
+      <FormDateField control={control} name="date" label="Date" required />
+      <Stack gap="xs">
+        <FormDateField
+          control={control}
+          name="nextAt"
+          label="Next follow-up"
+          hint={plannedDate ? `Leave empty to keep ${formatCalendarDate(plannedDate)}.` : undefined}
+        />
+        <Stack direction="row" gap="sm" wrap>
+          {NEXT_DATE_PRESETS.map(({ label, dayCount }) => (
+            <Chip key={label} label={label} onPress={() => setNextDate(dayCount)} />
+          ))}
+        </Stack>
+      </Stack>
+    </RecordFormScreen>
+  );
+}

@@ -1,0 +1,48 @@
+import { TEMPLATES } from '@cuemark/domain';
+import { canEditRecord } from '../../clients';
+import { Screen } from '../../components';
+import { AttachmentList } from '../../components/AttachmentList';
+import { FieldValueGroup } from '../../components/FieldValueGroup';
+import { MatchSection } from '../../components/MatchSection';
+import { RecordHeader } from '../../components/RecordHeader';
+import { UnavailableScreen } from '../../components/UnavailableScreen';
+import { useRecord } from '../../hooks/useRecords';
+import { useServices } from '../../hooks/useServices';
+import { useWorkspaceById } from '../../hooks/useWorkspace';
+import { deleteProduct } from '../../products';
+import type { ScreenProps } from '../../types';
+import { ProductOverview } from './ProductOverview';
+
+export function ProductDetailScreen({ route, navigation }: ScreenProps<'ProductDetail'>) {
+  const { productId } = route.params;
+  const { database } = useServices();
+  const product = useRecord('products', productId);
+  const workspace = useWorkspaceById(product?.orgId ?? null);
+  const noun = TEMPLATES[workspace.templateId].productNoun.singular;
+  if (!product) return <UnavailableScreen noun={noun} />;
+
+  return (
+    <Screen
+      scroll
+      header={
+        <RecordHeader
+          noun={noun}
+          record={product}
+          workspace={workspace}
+          deletionConsequence="Its photos and documents are deleted too."
+          onEdit={() => navigation.navigate('ProductForm', { productId })}
+          onDelete={() => deleteProduct(database, productId)}
+        />
+      }
+    >
+      <ProductOverview product={product} workspace={workspace} />
+      <FieldValueGroup workspace={workspace} scope="product" values={product.attributes} />
+      <MatchSection record={product} workspace={workspace} />
+      <AttachmentList
+        title="Photos and documents"
+        parent={{ scope: workspace, productId }}
+        readOnly={!canEditRecord(workspace, product)}
+      />
+    </Screen>
+  );
+}
