@@ -8,6 +8,18 @@ export function hasEdits({ collection, base }: QueueEntry, record: SyncRecord): 
   return !base || getEditedFields(collection, base, record).length > 0;
 }
 
+/** A record that an edit saved from removal goes to Trash, if its collection has one and it was not restored from there. */
+export function moveToTrash(base: SyncRecord | null, record: SyncRecord): SyncRecord {
+  return base?.deletedAt === null && record.deletedAt === null
+    ? { ...record, deletedAt: record.updatedAt }
+    : record;
+}
+
+/** Null while the removal still applies. */
+function rebaseRemoval(entry: QueueEntry, remote: SyncRecord): SyncRecord | null {
+  return hasEdits(entry, remote) ? moveToTrash(entry.base, remote) : null;
+}
+
 /** Follows a move in place: a row that left its table, even briefly, would lose its media file. */
 export function relocateRecord(
   transaction: ReplicaTransaction,
@@ -48,9 +60,8 @@ export function applyVersion(transaction: ReplicaTransaction, version: RemoteVer
   if (movedTo !== null) return relocateRecord(transaction, version, movedTo);
 
   if (entry && remote) {
-    const merged = local ? mergeRecords(collection, entry.base, local, remote) : null;
-    const isStillPending = local ? merged !== remote : !hasEdits(entry, remote);
-    if (isStillPending) {
+    const merged = local ? mergeRecords(collection, entry.base, local, remote) : rebaseRemoval(entry, remote);
+    if (merged !== remote) {
       transaction.setRecord(collection, recordId, merged);
       transaction.setLocal(SYNC_QUEUE, { ...entry, orgId, base: remote });
       return;

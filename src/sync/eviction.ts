@@ -14,6 +14,7 @@ import {
   getMediaPath,
   getQueueEntryId,
   type LocalDatabase,
+  MEDIA_DIRECTORY,
   type ReplicaTransaction,
   SYNC_QUEUE,
 } from '../storage';
@@ -128,15 +129,21 @@ async function evictRecords(
 }
 
 /** Removes an organisation's data. Unsynced changes and media that is not uploaded become private. */
-export function evictOrganization(context: SyncContext, orgId: string): Promise<void> {
-  const { database } = context;
+export async function evictOrganization(context: SyncContext, orgId: string): Promise<void> {
+  const { database, files } = context;
+  const mediaPaths = new Set(
+    (await files.list(MEDIA_DIRECTORY)).map(({ name }) => `${MEDIA_DIRECTORY}/${name}`),
+  );
+  const hasOnlyCopyOfMedia = (record: SyncRecord) => {
+    const file = record.remoteUrl === null && getMediaFile(record);
+    return file && mediaPaths.has(getMediaPath(record.id, file));
+  };
   const getRecords = () =>
     COLLECTION_NAMES.filter((collection) => getWriter(collection, orgId)).flatMap((collection) =>
       getWorkspaceRecords(database, collection, orgId).map((record) => ({ collection, record })),
     );
   const isUnsynced = ({ collection, record }: StoredRecord) =>
-    getQueueEntry(database, collection, record.id) ??
-    (record.ownerId === database.ownerId && record.remoteUrl === null && getMediaFile(record));
+    getQueueEntry(database, collection, record.id) ?? hasOnlyCopyOfMedia(record);
 
   return evictRecords(
     context,

@@ -9,7 +9,7 @@ import {
 } from '@cuemark/domain';
 import type { QueueEntry, Refusal } from '../storage';
 import type { RemoteDocument, RemoteWrite } from '../types';
-import { hasEdits } from './applyVersion';
+import { hasEdits, moveToTrash } from './applyVersion';
 import { parseVersion } from './remoteVersion';
 import type { PushResult } from './Replica';
 import { createSyncError } from './syncErrors';
@@ -34,12 +34,9 @@ function addLastWrite(lastWrites: readonly string[], writeId: string): string[] 
   return [...lastWrites.filter((id) => !id.startsWith(replicaPrefix)), writeId].slice(-MAX_LAST_WRITE_COUNT);
 }
 
-/** The record to store where the server has none. One that was removed during the edit returns in Trash. */
+/** The record to store where the server has none, or no longer has one. */
 function createInitialRecord({ collection, base, sent }: SentEntry): SyncRecord {
-  const record = { ...sent.record, ...getCollectionDefinition(collection).serverFields };
-  return base?.deletedAt === null
-    ? { ...record, deletedAt: sent.record.deletedAt ?? record.updatedAt }
-    : record;
+  return moveToTrash(base, { ...sent.record, ...getCollectionDefinition(collection).serverFields });
 }
 
 /** Decides what to write for one queued change, given the document that the transaction read. */

@@ -1,7 +1,8 @@
+import { dequal } from 'dequal';
 import { diff3Merge } from 'node-diff3';
 
-/** diff3 is worse than quadratic in repeated tokens. Past this many equal pairs, both sides are kept whole. */
-const MAX_EQUAL_PAIR_COUNT = 20_000;
+/** diff3 is worse than quadratic in repeated tokens. Past this many equal pairs, the input is split first. */
+const MAX_EQUAL_PAIR_COUNT = 2000;
 
 interface Versions {
   base: string[];
@@ -9,17 +10,38 @@ interface Versions {
   remote: string[];
 }
 
-function countEqualPairs({ base, local, remote }: Versions): number {
+type ResolveConflict = (conflict: Versions) => string[];
+
+function countTokens(tokens: string[]): Map<string, number> {
   const countByToken = new Map<string, number>();
-  for (const token of base) countByToken.set(token, (countByToken.get(token) ?? 0) + 1);
+  for (const token of tokens) countByToken.set(token, (countByToken.get(token) ?? 0) + 1);
+  return countByToken;
+}
+
+function countEqualPairs({ base, local, remote }: Versions): number {
+  const countByToken = countTokens(base);
   return [...local, ...remote].reduce((total, token) => total + (countByToken.get(token) ?? 0), 0);
 }
 
+/** Splits at a token that occurs once in every version. Without one, the whole range is a conflict. */
+function mergeHalves({ base, local, remote }: Versions, resolveConflict: ResolveConflict): string[] {
+  const tokenCounts = [base, local, remote].map(countTokens);
+  const anchors = base.filter((token) => tokenCounts.every((counts) => counts.get(token) === 1));
+  const anchor = anchors[Math.floor(anchors.length / 2)];
+  if (anchor === undefined) return resolveConflict({ base, local, remote });
+  const mergeHalf = (getHalf: (tokens: string[]) => string[]) =>
+    mergeTokens({ base: getHalf(base), local: getHalf(local), remote: getHalf(remote) }, resolveConflict);
+  return [
+    ...mergeHalf((tokens) => tokens.slice(0, tokens.indexOf(anchor))),
+    anchor,
+    ...mergeHalf((tokens) => tokens.slice(tokens.indexOf(anchor) + 1)),
+  ];
+}
+
 /** Merges the changed middle of three token lists, and passes each conflict to `resolveConflict`. */
-function mergeTokens(
-  { base, local, remote }: Versions,
-  resolveConflict: (conflict: Versions) => string[],
-): string[] {
+function mergeTokens({ base, local, remote }: Versions, resolveConflict: ResolveConflict): string[] {
+  if (dequal(local, base)) return remote;
+  if (dequal(remote, base)) return local;
   const sharedLength = Math.min(base.length, local.length, remote.length);
   const isSharedAt = (index: number) =>
     base.at(index) === local.at(index) && base.at(index) === remote.at(index);
@@ -32,7 +54,7 @@ function mergeTokens(
   const middle = { base: getMiddle(base), local: getMiddle(local), remote: getMiddle(remote) };
   const mergedMiddle =
     countEqualPairs(middle) > MAX_EQUAL_PAIR_COUNT
-      ? resolveConflict(middle)
+      ? mergeHalves(middle, resolveConflict)
       : diff3Merge(middle.local, middle.base, middle.remote).flatMap(({ ok = [], conflict }) =>
           conflict ? resolveConflict({ base: conflict.o, local: conflict.a, remote: conflict.b }) : ok,
         );
@@ -63,8 +85,7 @@ function mergeWords({ base, local, remote }: Versions): string | null {
  * `conflictSeparator` between them, so nothing that was typed is discarded.
  */
 export function mergeText(base: string, local: string, remote: string, conflictSeparator = '\n'): string {
-  if (local === base || local === remote) return remote;
-  if (remote === base) return local;
+  if (local === remote) return remote;
   const lines = { base: base.split('\n'), local: local.split('\n'), remote: remote.split('\n') };
   return mergeTokens(lines, (conflict) => [
     mergeWords(conflict) ??

@@ -1,9 +1,10 @@
 import pluralize from 'pluralize';
-import { Banner, useAsyncAction } from '..';
 import { useLocalRows } from '../../hooks/useRecords';
 import { useServices } from '../../hooks/useServices';
 import { SYNC_NOTICES, type SyncNotice } from '../../sync';
 import { groupBy } from '../../utils/groupBy';
+import { Banner } from '../Banner';
+import { useAsyncAction } from '../useAsyncAction';
 
 const MAX_NAMED_RECORD_COUNT = 2;
 

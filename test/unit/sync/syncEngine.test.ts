@@ -1,0 +1,177 @@
+import { createCommonError, MAX_NOTE_BODY_LENGTH, MINUTE_MS } from '@cuemark/domain';
+import { MemorySyncServer } from '../../support/MemorySyncServer';
+import { createSampleRecord } from '../../support/sampleRecords';
+import { SyncDevice } from '../../support/SyncDevice';
+
+const NOTE_PATH = 'users/ana/notes/note';
+const scope = { userId: 'ana', orgId: null };
+const runSync = () => jest.advanceTimersByTimeAsync(MINUTE_MS);
+let server: MemorySyncServer;
+let phone: SyncDevice;
+let tablet: SyncDevice;
+
+beforeEach(async () => {
+  jest.useFakeTimers();
+  jest.spyOn(console, 'warn').mockImplementation();
+  server = new MemorySyncServer();
+  phone = await SyncDevice.start('ana', server.connect('ana'));
+  tablet = await SyncDevice.start('ana', server.connect('ana'));
+  await phone.createRecord('notes', { id: 'note', body: 'Agenda' });
+  await runSync();
+});
+afterEach(() => [phone, tablet].forEach(({ engine }) => engine.stop()));
+
+async function runWhileOffline(device: SyncDevice, action: () => unknown) {
+  device.setOnline(false);
+  await action();
+  await runSync();
+  device.setOnline(true);
+  await runSync();
+}
+
+function expectNote(expected: object) {
+  expect(phone.getRecord('notes', 'note')).toMatchObject(expected);
+  expect(tablet.getRecords('notes')).toEqual(phone.getRecords('notes'));
+}
+
+test('keeps edits from two devices and an AI result that arrived meanwhile', async () => {
+  await runWhileOffline(phone, async () => {
+    await phone.updateRecord('notes', 'note', { title: 'Budget', body: 'Agenda\nPhone' });
+    await tablet.updateRecord('notes', 'note', { tags: ['q3'], body: 'Agenda\nTablet' });
+    server.updateDocument(NOTE_PATH, { status: 'processed', suggestedTitle: 'Meeting' });
+  });
+  expectNote({ title: 'Budget', tags: ['q3'], body: 'Agenda\nTablet\nPhone', status: 'processed' });
+});
+
+test.each(['edit', 'removal'])(
+  'leaves the note in Trash with the edit when the %s syncs last',
+  async (lastChange) => {
+    await runWhileOffline(lastChange === 'edit' ? phone : tablet, async () => {
+      await tablet.updateRecord('notes', 'note', { deletedAt: 5 });
+      await tablet.removeRecord('notes', 'note');
+      await phone.updateRecord('notes', 'note', { body: 'Edited' });
+    });
+    expectNote({ body: 'Edited', deletedAt: expect.any(Number) });
+  },
+);
+
+test('does not apply a write twice when its reply was lost before a crash', async () => {
+  const { runTransaction } = phone.server.documents;
+  jest.spyOn(phone.server.documents, 'runTransaction').mockImplementationOnce(async (paths, plan) => {
+    phone.setOnline(false);
+    await runTransaction(paths, plan);
+    throw createCommonError('network_unavailable', 'Lost reply');
+  });
+  await phone.updateRecord('notes', 'note', { body: 'Agenda\nDraft', clientId: 'first' });
+  await runSync();
+  await tablet.updateRecord('notes', 'note', { body: 'Agenda\nFinal', clientId: 'second' });
+  await runWhileOffline(phone, () => phone.restart());
+  expectNote({ body: 'Agenda\nFinal', clientId: 'second' });
+});
+
+test('a refused write blocks no other, and can be retried or discarded', async () => {
+  server.isAllowed = (operation, path) => operation === 'read' || !/\/(note|refused)$/.test(path);
+  await phone.updateRecord('notes', 'note', { body: 'Refused' });
+  for (const id of ['first', 'refused', 'second']) await phone.createRecord('notes', { id });
+  await runSync();
+  expect(tablet.getRecords('notes').map(({ id }) => id)).toEqual(['first', 'note', 'second']);
+  expect(phone.engine.store.getState()).toMatchObject({ waitingCount: 0, refusedCount: 2 });
+  await expect(phone.engine.flushRecord('notes', 'note')).rejects.toMatchObject({
+    code: 'permission_denied',
+  });
+
+  await phone.engine.discardChange('notes/note');
+  server.isAllowed = () => true;
+  await phone.engine.retryChanges(['notes/refused']);
+  await runSync();
+  expectNote({ body: 'Agenda' });
+  expect(tablet.getRecord('notes', 'refused')).toBeDefined();
+  expect(phone.getQueue()).toEqual([]);
+});
+
+test('keeps an oversized merge on the device until the user shortens it', async () => {
+  const length = MAX_NOTE_BODY_LENGTH * 0.6;
+  await runWhileOffline(phone, async () => {
+    await phone.updateRecord('notes', 'note', { body: 'p'.repeat(length) });
+    await tablet.updateRecord('notes', 'note', { body: 't'.repeat(length) });
+  });
+  expect(phone.getQueue()[0].refusal.code).toBe('merge_too_large');
+  expect(phone.getRecord('notes', 'note').body.length).toBe(2 * length + 1);
+  await phone.updateRecord('notes', 'note', { body: 'Short' });
+  await runSync();
+  expectNote({ body: 'Short' });
+});
+
+test('does not push a note while it is recording', async () => {
+  await phone.createRecord('notes', { id: 'live', status: 'recording' });
+  await runSync();
+  expect(tablet.getRecord('notes', 'live')).toBeUndefined();
+  await phone.updateRecord('notes', 'live', { status: 'local' });
+  await Promise.all([phone.engine.flushRecord('notes', 'live'), runSync()]);
+  expect(tablet.getRecord('notes', 'live').status).toBe('local');
+});
+
+test('rejects a flush while offline or failing, and retries with backoff', async () => {
+  phone.setOnline(false);
+  await phone.updateRecord('notes', 'note', { body: 'Later' });
+  await expect(phone.engine.flushRecord('notes', 'note')).rejects.toMatchObject({
+    code: 'network_unavailable',
+  });
+
+  const request = jest
+    .spyOn(phone.server.documents, 'runTransaction')
+    .mockRejectedValue(createCommonError('server_error', 'Outage'));
+  phone.setOnline(true);
+  await Promise.all([
+    expect(phone.engine.flushRecord('notes', 'note')).rejects.toMatchObject({ code: 'server_error' }),
+    runSync(),
+  ]);
+  expect(request.mock.calls.length).toBeLessThan(8);
+  request.mockRestore();
+  await runSync();
+  await runSync();
+  expectNote({ body: 'Later' });
+});
+
+test('after tombstones expired, removes purged notes and restores an edited one to Trash', async () => {
+  await phone.createRecord('notes', { id: 'purged' });
+  await runSync();
+  await runWhileOffline(phone, async () => {
+    await phone.updateRecord('notes', 'note', { body: 'Edited' });
+    await phone.createRecord('notes', { id: 'offline' });
+    server.dataByPath.clear();
+    server.setDocument('users/ana/syncState/purge', { notes: server.syncedAt + 1 });
+  });
+  expect(phone.getRecords('notes')).toMatchObject([
+    { id: 'note', body: 'Edited', deletedAt: expect.any(Number) },
+    { id: 'offline', deletedAt: null },
+  ]);
+});
+
+test('receives a write that committed after one with a later timestamp', async () => {
+  server.updateDocument(NOTE_PATH, { title: 'Later stamp' });
+  await jest.advanceTimersByTimeAsync(10);
+  await runWhileOffline(phone, () =>
+    server.setDocument(
+      'users/ana/notes/slow',
+      createSampleRecord('notes', scope, { id: 'slow' }),
+      server.syncedAt - 1,
+    ),
+  );
+  expect(phone.getRecord('notes', 'slow')).toBeDefined();
+});
+
+test('a reconnect with nothing new costs the same reads at any size', async () => {
+  async function countReconnectReads() {
+    await runSync();
+    server.readCount = 0;
+    await runWhileOffline(phone, () => phone.restart());
+    return server.readCount;
+  }
+  const expectedReadCount = await countReconnectReads();
+  for (let index = 0; index < 450; index++) {
+    server.setDocument(`users/ana/notes/n${index}`, createSampleRecord('notes', scope, { id: `n${index}` }));
+  }
+  expect(await countReconnectReads()).toBe(expectedReadCount);
+  expect(phone.getRecords('notes')).toHaveLength(451);
+});
