@@ -16,7 +16,7 @@ import { createStorageError } from './storageErrors';
 export const DATABASE_DIRECTORY = 'database';
 
 const getPath = (fileName: string) => `${DATABASE_DIRECTORY}/${fileName}`;
-const getJournalName = (generation: number) => `journal.${generation}.log`;
+const getJournalName = (generation: number) => `changes.${generation}.journal`;
 
 /**
  * The database's files. The journal with the highest generation is current, and its header names the
@@ -34,7 +34,7 @@ export class Journal {
     const fileNames = (await files.list(DATABASE_DIRECTORY)).map(({ name }) => name);
     const generation = Math.max(
       0,
-      ...fileNames.map((name) => Number(/^journal\.(\d+)\.log$/.exec(name)?.[1] ?? 0)),
+      ...fileNames.map((name) => Number(/^changes\.(\d+)\.journal$/.exec(name)?.[1] ?? 0)),
     );
     if (generation > 0) {
       const path = getPath(getJournalName(generation));

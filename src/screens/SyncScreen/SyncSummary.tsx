@@ -1,72 +1,10 @@
-import CloudAlert from 'lucide-react-native/icons/cloud-alert';
-import CloudCheck from 'lucide-react-native/icons/cloud-check';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
-import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import pluralize from 'pluralize';
-import { Button, Card, type IconComponent, Stack, Text, Thumbnail } from '../../components';
-import { useIsOnline } from '../../hooks/useIsOnline';
-import { useObservable } from '../../hooks/useObservable';
+import { Button, Card, Stack, Text, Thumbnail } from '../../components';
+import { useSyncSummary } from '../../components/useSyncSummary';
 import { useServices } from '../../hooks/useServices';
-import type { SyncState } from '../../sync';
-import type { Tone } from '../../theme';
-
-interface Summary {
-  icon: IconComponent;
-  tone: Tone;
-  title: string;
-  message: string;
-  canRetry?: boolean;
-}
-
-function getSummary(
-  { waitingCount, refusedCount, pushError, pullStatus }: SyncState,
-  isOnline: boolean,
-): Summary {
-  if (!isOnline) {
-    const subject = waitingCount > 0 ? pluralize('change', waitingCount, true) : 'Anything you change';
-    return {
-      icon: CloudOff,
-      tone: 'neutral',
-      title: "You're offline",
-      message: `${subject} will sync when you reconnect.`,
-    };
-  }
-  if ((pushError && waitingCount > 0) || pullStatus === 'failed') {
-    return {
-      icon: CloudAlert,
-      tone: 'warning',
-      title: "Can't sync right now",
-      message: 'Your changes are safe on this device, and Cuemark keeps trying.',
-      canRetry: true,
-    };
-  }
-  if (refusedCount > 0) {
-    return {
-      icon: CloudAlert,
-      tone: 'error',
-      title: `${pluralize('change', refusedCount, true)} couldn't sync`,
-      message: 'Retry or discard below. Other changes sync as usual.',
-    };
-  }
-  if (waitingCount > 0 || pullStatus === 'pulling') {
-    const message =
-      waitingCount > 0
-        ? `Sending ${pluralize('change', waitingCount, true)}.`
-        : 'Checking for changes from your other devices.';
-    return { icon: RefreshCw, tone: 'accent', title: 'Syncing…', message };
-  }
-  return {
-    icon: CloudCheck,
-    tone: 'success',
-    title: 'Up to date',
-    message: 'Nothing is waiting on this device.',
-  };
-}
 
 export function SyncSummary() {
   const { sync } = useServices();
-  const state = useObservable(sync.store, (syncState) => syncState);
-  const { icon, tone, title, message, canRetry } = getSummary(state, useIsOnline());
+  const { icon, tone, title, message, canRetry } = useSyncSummary();
   return (
     <Card>
       <Stack gap="sm" align="center">

@@ -1,0 +1,162 @@
+import { createCommonError, MINUTE_MS } from '@cuemark/domain';
+import { createStore } from 'zustand/vanilla';
+import { createSession } from '../../../src/services/session';
+import { createSyncServices } from '../../../src/services/syncServices';
+import { CrashingFileStore } from '../../support/CrashingFileStore';
+import { MemorySyncServer } from '../../support/MemorySyncServer';
+import { createSampleRecord } from '../../support/sampleRecords';
+
+const runPendingWork = () => jest.advanceTimersByTimeAsync(MINUTE_MS);
+
+async function launchApp({
+  files = new CrashingFileStore(),
+  values = new Map(),
+  isAuthRestored = true,
+} = {}) {
+  const server = new MemorySyncServer();
+  const auth = createStore(() => ({ account: null }));
+  const network = createStore(() => ({ isOnline: true }));
+  const dependencies = {
+    clock: Date,
+    files,
+    network,
+    lifecycle: createStore(() => ({ isForeground: true })),
+    keyValueStorage: {
+      getItem: async (key) => values.get(key) ?? null,
+      setItem: async (key, value) => values.set(key, value),
+      removeItem: async (key) => values.delete(key),
+    },
+    backend: {
+      connect: (userId) => server.connect(userId),
+      auth: {
+        async verifyCode(email) {
+          auth.setState({ account: { userId: email, email } });
+          return auth.getState().account;
+        },
+        signOut: async () => auth.setState({ account: null }),
+        subscribe(listener) {
+          if (isAuthRestored) listener(auth.getState().account);
+          return auth.subscribe(({ account }) => listener(account));
+        },
+      },
+    },
+  };
+  const session = createSession(dependencies as never, null, (context) => ({
+    ...context,
+    ...createSyncServices(context),
+  }));
+  await runPendingWork();
+
+  function getServices() {
+    const state = session.store.getState();
+    if (state.status !== 'ready') throw new Error(`status is ${state.status}`);
+    return state.services;
+  }
+  function addNote(fields: object) {
+    const { database } = getServices();
+    const note = createSampleRecord('notes', { userId: database.ownerId, orgId: null }, fields);
+    return database.write((transaction) => transaction.create('notes', note));
+  }
+  const getNotes = () => getServices().database.getTable('notes').getAll();
+  return { session, server, auth, network, files, values, getServices, addNote, getNotes };
+}
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  jest.spyOn(console, 'warn').mockImplementation();
+});
+
+test('adopts local-only records, tables and files, whichever file operation a crash interrupts', async () => {
+  let crashCount = 0;
+  for (let hasCrashed = true; hasCrashed; crashCount++) {
+    const app = await launchApp();
+    await app.addNote({ id: 'note' });
+    await app.getServices().files.write('media/note.m4a', 'audio');
+    await app
+      .getServices()
+      .database.write((transaction) => transaction.setLocal({ name: 'devices' }, { id: 'card' }));
+    app.files.remainingChangeCount = crashCount;
+    hasCrashed = await app.session.signIn('ana', '123456').then(
+      () => false,
+      () => true,
+    );
+
+    // The account must also open before Firebase Auth has restored it.
+    const relaunchedApp = await launchApp({
+      files: app.files.restart(),
+      values: app.values,
+      isAuthRestored: false,
+    });
+    const { database, files, sync } = relaunchedApp.getServices();
+    expect(relaunchedApp.getNotes()).toMatchObject([{ id: 'note', ownerId: 'ana' }]);
+    expect(sync.store.getState().waitingCount).toBe(1);
+    expect(database.getLocalTable({ name: 'devices' }).getAll()).toEqual([{ id: 'card' }]);
+    expect(await files.readText('media/note.m4a')).toBe('audio');
+    expect(await relaunchedApp.files.list('accounts/local')).toEqual([]);
+    await app.session.dispose();
+  }
+  expect(crashCount).toBeGreaterThan(5);
+});
+
+test("keeps unsynced work through sign-out, out of another account's reach", async () => {
+  const { session, server, network, addNote, getNotes } = await launchApp();
+  await session.signIn('ana', '123456');
+  network.setState({ isOnline: false });
+  await addNote({ id: 'unsynced' });
+  await session.signOut();
+  expect(getNotes()).toEqual([]);
+
+  network.setState({ isOnline: true });
+  await session.signIn('ben', '123456');
+  await runPendingWork();
+  expect([getNotes(), server.dataByPath.size]).toEqual([[], 0]);
+
+  await session.signOut();
+  await session.signIn('ana', '123456');
+  await runPendingWork();
+  expect([...server.dataByPath.keys()]).toEqual(['users/ana/notes/unsynced']);
+});
+
+test('refuses sign-out during a recording, and defers a revoked sign-in until it stops', async () => {
+  const { session, auth, addNote, getServices } = await launchApp();
+  await session.signIn('ana', '123456');
+  await addNote({ id: 'live', status: 'recording' });
+  await expect(session.signOut()).rejects.toMatchObject({ code: 'recording_in_progress' });
+
+  auth.setState({ account: null });
+  await runPendingWork();
+  expect(getServices().account.userId).toBe('ana');
+  await getServices().database.write((transaction) =>
+    transaction.update('notes', 'live', { status: 'local' }),
+  );
+  await runPendingWork();
+  expect(getServices().account).toBeNull();
+});
+
+test("removes the account's directory only after the server deleted the account", async () => {
+  const { session, server, files, addNote, getNotes, getServices } = await launchApp();
+  await session.signIn('ana', '123456');
+  await addNote({});
+  server.callables.deleteAccount = () => {
+    throw createCommonError('network_unavailable', 'Offline');
+  };
+  await expect(session.deleteAccount()).rejects.toMatchObject({ code: 'network_unavailable' });
+  expect(getNotes()).toHaveLength(1);
+
+  server.callables.deleteAccount = () => null;
+  await session.deleteAccount();
+  expect([getServices().account, await files.list('accounts/ana')]).toEqual([null, []]);
+});
+
+test('reports an unreadable database, and opens it on retry', async () => {
+  const files = new CrashingFileStore();
+  jest.spyOn(files, 'list').mockRejectedValueOnce(new Error('EIO'));
+  const { session } = await launchApp({ files });
+  expect(session.store.getState()).toMatchObject({
+    status: 'failed',
+    error: { code: 'database_unreadable' },
+  });
+  session.retry();
+  await runPendingWork();
+  expect(session.store.getState().status).toBe('ready');
+});
