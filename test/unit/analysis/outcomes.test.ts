@@ -21,6 +21,8 @@ it('finds a decision and a to-do in two sentences', () => {
 it.each([
   ['Um, so we agreed to, uh, close the Leeds office.', 'We agreed to close the Leeds office.'],
   ['We decided not to renew the lease.', 'We decided not to renew the lease.'],
+  ["Okay, we're moving the release to Tuesday.", "We're moving the release to Tuesday."],
+  ['So the plan is to freeze the code on Thursday.', 'The plan is to freeze the code on Thursday.'],
   ['The board approved the merger.', 'The board approved the merger.'],
   ['After a long debate, we chose Postgres.', 'After a long debate, we chose Postgres.'],
   ["Okay, that's settled, we'll hire two nurses.", "We'll hire two nurses."],
@@ -56,6 +58,18 @@ it.each([
   ['Oluwaseun will prepare the forecast.', 'Oluwaseun will prepare the forecast.', 'Oluwaseun'],
   ['Tom and Maria will review the budget.', 'Tom and Maria will review the budget.', 'Tom and Maria'],
   ['The legal team needs to review the terms.', 'The legal team needs to review the terms.', 'Legal team'],
+  ['Buy milk, eggs and bread.', 'Buy milk, eggs and bread.', null],
+  ['Gotta renew my passport.', 'Renew my passport.', 'Ana'],
+  [
+    "Lisa, you take care of the paperwork, okay? | Yep, I'll get that done tomorrow.",
+    'Take care of the paperwork.',
+    'Lisa',
+  ],
+  [
+    "I'll write the cleanup script and run it. | Fine. Staging is idle. To recap, Sam will write the cleanup script.",
+    'Write the cleanup script and run it.',
+    'Ana',
+  ],
   ['David, please update the roadmap.', 'Update the roadmap.', 'David'],
   ["Tomorrow I'll call the supplier.", 'Call the supplier tomorrow.', 'Ana'],
   ["I'll prepare the slides.", 'Prepare the slides.', 'Ana'],

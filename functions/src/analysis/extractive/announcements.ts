@@ -8,10 +8,10 @@ const TOPIC_INTRODUCTIONS = [
   String.raw`${INTENT} ${TOPIC_VERB}`,
   String.raw`(?:(?:today|now|next|first|finally),? ${INTENT}|let's|here to) (?:look(?:ing)? at|cover(?:ing)?|go(?:ing)? (?:over|through)|review(?:ing)?|plan|study(?:ing)?|consider)`,
   String.raw`(?:moving on|turning|brings (?:us|me)|now on) to`,
-  String.raw`(?:first|second|third|next|last|final|today's) (?:topic|item|subject|up)(?: on the agenda| today)?(?: is|,|:)`,
+  String.raw`(?:first|second|third|next|last|final|today's) (?:(?:topic|item|subject|up)(?: on the agenda| today)?(?: is|,|:)|(?:thing|point)[,:])`,
   String.raw`(?:lecture|class|session|meeting|call|talk|lesson)(?: today)? is (?:about|on(?! \w+day))`,
   String.raw`(?:calling|memo|notes?(?: to self)?|thoughts) (?:about|regarding)`,
-  String.raw`^(?:quick |a few |some )?(?:memo|notes?|thoughts|ideas?) (?:on|for|from|after)`,
+  String.raw`^(?:quick |a few |some )?(?:memo|notes?|thoughts|ideas?) (?:on|for|from)`,
 ];
 const ANNOUNCEMENT = new RegExp(String.raw`\b(?:${TOPIC_INTRODUCTIONS.join('|')}) (.+)`, 'i');
 const TRANSITION =
@@ -36,6 +36,9 @@ export function findAnnouncedSubject({ spokenText }: Sentence): string | null {
     : null;
 }
 
-export function isTransition({ spokenText }: Sentence): boolean {
-  return TRANSITION.test(spokenText) || ANNOUNCEMENT.test(spokenText);
+/** Whether `sentence` changes the topic and says little else. */
+export function isTransition(sentence: Sentence): boolean {
+  if (!TRANSITION.test(sentence.spokenText) && !ANNOUNCEMENT.test(sentence.spokenText)) return false;
+  const subject = findAnnouncedSubject(sentence);
+  return !subject || sentence.stems.size - extractStems(subject).size < 3;
 }

@@ -28,7 +28,7 @@ const AGENT_PATTERNS: [Commitment['agent'], RegExp][] = [
   [
     'listener',
     createPattern(
-      String.raw`^(?:(?:can|could|would|will) you|I(?:'d like| would like| need| want) you(?: \w+)? to|you(?: two| guys)?${MODAL}|what I(?:'d like| would like| need| want) you(?: \w+)? to do is(?: to)?|please)`,
+      String.raw`^(?:(?:can|could|would|will) you|I(?:'d like| would like| need| want) you(?: \w+)? to|you(?: two| guys)?${MODAL}|you(?= take care of| handle)|what I(?:'d like| would like| need| want) you(?: \w+)? to do is(?: to)?|please)`,
     ),
   ],
   [
@@ -37,7 +37,7 @@ const AGENT_PATTERNS: [Commitment['agent'], RegExp][] = [
       String.raw`^I(?:'d like| would like| need| want|'ve asked| asked) (?<subject>(?:\S+ ){0,3}?\S+) to`,
     ),
   ],
-  ['speaker', createPattern(`^I${MODAL}`)],
+  ['speaker', createPattern(`^(?:I${MODAL}|(?:got|need|have) to|must)`)],
   ['group', createPattern(`^(?:(?:we|someone|somebody|everyone|everybody|he|she)${MODAL}|let's)`)],
   [
     'named',
@@ -114,13 +114,14 @@ function parseClause(clause: string, sentence: Sentence, speakers: ReadonlySet<s
   }
   const isImperative =
     /^\S+ (?:up |off |out )?(?:the|an?|my|our|your|some|chapters?|pages?|\p{Lu}\p{Ll}+)\b/u.test(body) ||
-    hasTag(sentence.tokens[0], 'Imperative');
+    hasTag(sentence.tokens[0], 'Imperative') ||
+    (startsWithTaskVerb(body) && !sentence.tokens.slice(1).some((token) => hasTag(token, 'Verb')));
   return labelledAction || isImperative ? createCommitments('unstated', body, assignee ?? addressee) : [];
 }
 
 /** The clauses of `sentence` that have the grammatical form of a promise, a request or an assignment. */
 export function parseCommitments(sentence: Sentence, speakers: ReadonlySet<string>): Commitment[] {
-  const text = removeEndPunctuation(sentence.text);
+  const text = removeEndPunctuation(sentence.text).replace(/, (?:okay|ok|alright|all right)$/i, '');
   // "Tom and Maria will" and "Tom, you will" are one clause.
   const clauses = text.split(CLAUSE_BOUNDARY);
   const hasSplitSubject =

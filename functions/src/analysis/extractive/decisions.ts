@@ -1,5 +1,6 @@
-import type { DecisionItem } from '@cuemark/domain';
+import type { DecisionItem, Scenario } from '@cuemark/domain';
 import { MAX_LIST_LENGTH, toItem } from '../findings';
+import { hasBrokenSyntax } from '../text/clarity';
 import { formatSentence, removeEndPunctuation } from '../text/formatting';
 import { getNeighbors } from '../text/sentences';
 import { extractStems, removeDuplicates } from '../text/words';
@@ -7,7 +8,7 @@ import { isTransition } from './announcements';
 import { CONDITION, DEFERRAL, HEDGE, NEGATION } from './cues';
 import { extractStatementFeatures, predictProbability } from './features';
 import { getReplies, isAgreement, isRejected } from './replies';
-import { selectSentences, type RankedSentence } from './salience';
+import { isQuotable, selectSentences, type RankedSentence } from './salience';
 import weights from './weights.json';
 
 export interface ExtractedDecision extends DecisionItem {
@@ -16,8 +17,8 @@ export interface ExtractedDecision extends DecisionItem {
 
 const MIN_THRESHOLD = 0.04;
 const MAX_THRESHOLD = 0.1;
-const MIN_PROBABILITY_SHARE = 0.009;
-const MIN_IMPLICIT_CLARITY = 0.45;
+const MIN_PROBABILITY_SHARE = 0.007;
+const MIN_IMPLICIT_CLARITY = 0.4;
 const MIN_STEM_COUNT = 2;
 const MIN_EXPLICIT_CLARITY = 0.3;
 const ADVERBS = String.raw`(?:(?:have|has|had|all|both|also|already|just|now|\w+ly) )*`;
@@ -26,10 +27,15 @@ const DECLARATION = new RegExp(
     String.raw`\b(?:we|I|everyone|the (?:team|board|committee|group|client|council)|management)(?:'ve)? ${ADVERBS}(?:decided|agreed(?! with)|chosen?|settled on|approved|voted|opted|resolved to)\b`,
     String.raw`\b(?:we|everyone)(?:'re| are)? ${ADVERBS}agree[sd]? (?:to|that|on)\b`,
     String.raw`\b(?:the|our|my|final) decision (?:is|was) (?:to|that|we)\b|^(?:final )?decision(?: made)?[:,]`,
-    String.raw`\b(?:let's|we(?:'ll| will|(?:'re| are)(?: going to)?)) ${ADVERBS}(?:go(?:ing)? (?:ahead )?(?:with|for)|stick(?:ing)? (?:with|to))\b`,
+    String.raw`\b(?:let's|we(?:'ll| will|(?:'re| are)(?: going to)?)) ${ADVERBS}(?:go(?:ing)? (?:ahead )?(?:with|for)|stick(?:ing)? (?:with|to))\b(?!.{0,12}(?:presentation|agenda|lunch|a (?:walk|break|coffee)\b))`,
     String.raw`(?:\b(?:is|are|was|been)|'s) (?:decided|agreed|settled|approved)\b`,
-    String.raw`^agreed[,:] (?:we|let's)\b`,
+    String.raw`^agreed[,:] (?:we|let's)\b|\bthat's final\b|^(?:the|our) plan is to\b`,
   ].join('|'),
+  'i',
+);
+// "We'll" with a verb that selects between options; other verbs usually predict or describe.
+const RESOLUTION = new RegExp(
+  String.raw`^we(?:(?:'ll| will|(?:'re| are) going to) ${ADVERBS}(?:keep|use|move(?! on)|drop|switch|launch|release|ship|cancel|postpone|delay|adopt|cut|raise|lower|skip|omit|offer|charge|replace|make \w+ an offer)|(?:'re| are) ${ADVERBS}(?:keeping|moving(?! on)|dropping|switching|cancell?ing|postponing|delaying))\b`,
   'i',
 );
 const PROPOSAL =
@@ -41,13 +47,14 @@ const CONFIRMATION_PREFIX =
   /^(?:(?:agreed|(?:that's|it's) (?:settled|decided|agreed)(?: then)?|scratch that|on second thoughts?)[,:] )+/i;
 const COMMITMENT =
   /\b(?:will|going (?:to|for|with)|should|must|(?:has|have|got|needs?) to|let's|aim|target|goal|maximum|minimum|limit|requirements?|budget|supposed to|we(?:'re| are) \w+ing|we(?:'d)? (?:also |just |only |\w+ly )?(?:want|need|like|use|go|keep|make|take))\b|'ll\b/i;
-const TENTATIVE = /\b(?:if|either|could|decide|discuss|think about|what|how)\b/i;
+const TENTATIVE = /\b(?:if|either|otherwise|could|decide|discuss|think about|what|how)\b/i;
 const ABOUT_THE_CONVERSATION =
   /\b(?:meeting|minutes|presentations?|agenda|I(?:'ll| will|'m| am| have to)|you(?:'ll| will|'re| are))\b/i;
 
 function isDeclared({ text, isQuestion }: RankedSentence): boolean {
   const match = DECLARATION.exec(text);
   if (!match || isQuestion) return false;
+  if (/that's final/i.test(match[0])) return true;
   const prefix = text.slice(0, match.index);
   return ![NEGATION, CONDITION, HEDGE, /\bthought\b/].some((cue) =>
     cue.test(/^after\b.*, $/i.test(prefix) ? '' : prefix),
@@ -67,13 +74,32 @@ function isDecisionCandidate(sentence: RankedSentence): boolean {
   );
 }
 
-function describeExplicitDecision(sentences: RankedSentence[], sentence: RankedSentence): string | null {
+function describeExplicitDecision(
+  sentences: RankedSentence[],
+  sentence: RankedSentence,
+  isLecture: boolean,
+): string | null {
   if (sentence.clarity < MIN_EXPLICIT_CLARITY || DEFERRAL.test(sentence.text)) return null;
   const text = formatSentence(sentence.text.replace(CONFIRMATION_PREFIX, ''));
   if (isDeclared(sentence)) return extractStems(text.replace(DECLARATION, '')).size > 0 ? text : null;
 
+  if (
+    !isLecture &&
+    isQuotable(sentence) &&
+    RESOLUTION.test(text) &&
+    !TENTATIVE.test(text) &&
+    !HEDGE.test(text)
+  )
+    return text;
+
   const action = PROPOSAL.exec(text)?.[1];
-  if (!action || PROCEDURE.test(action) || isTransition(sentence) || extractStems(action).size < 2)
+  if (
+    !action ||
+    hasBrokenSyntax(action) ||
+    PROCEDURE.test(action) ||
+    isTransition(sentence) ||
+    extractStems(action).size < 2
+  )
     return null;
   const isAccepted =
     getReplies(sentences, sentence).some(
@@ -109,22 +135,29 @@ function findImplicitDecisions(sentences: RankedSentence[]): RankedSentence[] {
     .map(({ sentence }) => sentence);
 }
 
-/** Declared decisions and accepted proposals; with `includesImplicit`, also the fitted model's selection. */
+/** Declared decisions and accepted proposals; in a discussion, also the fitted model's selection. */
 export function extractDecisions(
   sentences: RankedSentence[],
-  {
-    includesImplicit,
-    todoSentences,
-  }: { includesImplicit: boolean; todoSentences: ReadonlySet<RankedSentence> },
+  scenario: Scenario,
+  { isDiscussion, todoSentences }: { isDiscussion: boolean; todoSentences: ReadonlySet<RankedSentence> },
 ): ExtractedDecision[] {
+  // In a visit, "we want" and "it has to" state the client's needs, not decisions.
+  const includesImplicit = isDiscussion && scenario !== 'visit';
   const implicitSentences = new Set(
     includesImplicit ? selectSentences(findImplicitDecisions(sentences), MAX_LIST_LENGTH) : [],
   );
   const decisions = sentences
-    .filter((sentence) => !sentence.isWithdrawn && (!todoSentences.has(sentence) || isDeclared(sentence)))
+    .filter(
+      (sentence) =>
+        !sentence.isWithdrawn &&
+        (!todoSentences.has(sentence) ||
+          getNeighbors(sentences, sentence, -1, 0).some(
+            (neighbor) => isDeclared(neighbor) && (neighbor === sentence || neighbor.stems.size === 0),
+          )),
+    )
     .flatMap((sentence) => {
       const text =
-        describeExplicitDecision(sentences, sentence) ??
+        describeExplicitDecision(sentences, sentence, scenario === 'lecture') ??
         (implicitSentences.has(sentence) ? sentence.text : null);
       return text ? { ...toItem(sentence), text, speaker: sentence.speaker, sentence } : [];
     });

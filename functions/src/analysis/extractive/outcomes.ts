@@ -13,11 +13,9 @@ export function extractOutcomes(sentences: RankedSentence[], input: AnalysisInpu
     !isShort && input.scenario !== 'lecture' && new Set(sentences.map(({ speaker }) => speaker)).size > 1;
   const todos = extractTodos(sentences, input, { isDiscussion, isShort });
   const todoSentences = new Set(todos.map(({ sentence }) => sentence));
-  // In a visit, "we want" and "it has to" state the client's needs, not decisions.
-  const includesImplicit = isDiscussion && input.scenario !== 'visit';
   return {
     todos,
     todoSentences,
-    decisions: extractDecisions(sentences, { includesImplicit, todoSentences }),
+    decisions: extractDecisions(sentences, input.scenario, { isDiscussion, todoSentences }),
   };
 }

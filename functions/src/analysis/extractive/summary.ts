@@ -7,14 +7,20 @@ import {
   type SectionHeading,
 } from '../summarySections';
 import { startsWithPronoun } from '../text/clarity';
-import { capitalizeFirst, formatList, removeEndPunctuation } from '../text/formatting';
+import {
+  capitalizeFirst,
+  formatList,
+  removeEndPunctuation,
+  shortenSentence,
+  truncateText,
+} from '../text/formatting';
 import { countSharedStems, extractStems, getSimilarity } from '../text/words';
 import type { ExtractedChapter } from './chapters';
 import { CONCERN, DEFERRAL, MONEY, NEED, TIMING } from './cues';
 import { isQuotable, isStatement, MIN_CLARITY, selectSentences, type RankedSentence } from './salience';
 
 export const DEFINITION =
-  /\b(?:(?:is|are) (?:called|known as|defined as)|refers? to|we call|stands for|(?:states|says) that|definition)\b|^(?!(?:this|that|it|there|here|which|what|I|we|you|they|he|she|today)\b)(?:[\w'-]+ ){1,4}(?:(?:is|are) (?:simply |just )?(?:an?|the|when|what|how)|means|measures|describes|(?:happens|occurs) when)\b/i;
+  /\b(?:(?:is|are) (?:called|known as|defined as)|refers? to|we call|stands for|(?:states|says) that|definition)\b|^(?!(?:this|that|it|there|here|which|what|I|we|you|they|he|she|today)\b)(?:[\w'-]+ ){1,4}(?:(?:is|are) (?:simply |just )?(?:an?|the(?! most)|when|what|how)|means|measures|describes|(?:happens|occurs) when)\b/i;
 export const EXAMPLE =
   /\b(?:for (?:example|instance)|an? (?:\w+ )?example)\b|^(?:imagine|suppose|consider|think of)\b/i;
 
@@ -36,7 +42,8 @@ const SCENARIO_NOUNS: Record<Scenario, string> = {
   imported: 'A recording about',
 };
 const MAX_OVERVIEW_TOPIC_COUNT = 5;
-const MAX_ELABORATED_LENGTH = 220;
+const MAX_ITEM_LENGTH = 220;
+const MAX_MARKER_LABEL_LENGTH = 100;
 
 export function writeOverview(
   scenario: Scenario,
@@ -62,10 +69,11 @@ export function buildMarkerSection(sentences: RankedSentence[]): AiSection {
   const items = sentences
     .filter(({ markerTexts }) => markerTexts.length > 0)
     .map((sentence) => {
+      const quote = shortenSentence(sentence.text, MAX_ITEM_LENGTH);
       const label = [...new Set(sentence.markerTexts.map(removeEndPunctuation))].filter(Boolean).join('; ');
       return {
         ...toItem(sentence),
-        text: label ? `${capitalizeFirst(label)}: “${sentence.text}”` : sentence.text,
+        text: label ? `${truncateText(capitalizeFirst(label), MAX_MARKER_LABEL_LENGTH)}: “${quote}”` : quote,
       };
     });
   return { heading: MARKERS_HEADING, items };
@@ -98,7 +106,7 @@ function appendElaboration(sentences: RankedSentence[], sentence: RankedSentence
   if (next?.speaker !== sentence.speaker || !startsWithPronoun(next.text) || !isStatement(next))
     return toItem(sentence);
   const text = `${sentence.text} ${next.text}`;
-  return text.length > MAX_ELABORATED_LENGTH
+  return text.length > MAX_ITEM_LENGTH
     ? toItem(sentence)
     : { text, startMs: sentence.startMs, segmentIds: mergeSegmentIds(sentence, next) };
 }

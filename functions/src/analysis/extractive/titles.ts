@@ -100,7 +100,11 @@ export function findRecordingSubject(sentences: Sentence[]): string | null {
   // "Let's start with X" names the first topic, not the recording.
   const firstTopicIndex = sentences
     .slice(0, 6)
-    .findIndex(({ spokenText }) => /\b(?:first|(?:start|begin) with|next|mov\w+ on)\b/i.test(spokenText));
+    .findIndex(
+      (sentence) =>
+        findAnnouncedSubject(sentence) &&
+        /\b(?:first|(?:start|begin) with|next|mov\w+ on)\b/i.test(sentence.spokenText),
+    );
   const openingLength = firstTopicIndex < 0 ? 6 : firstTopicIndex;
   return formatList(findSubjects(sentences, { totalCounts: countStems(sentences), openingLength })) || null;
 }

@@ -29,7 +29,7 @@ const NON_TASK_ACTION =
 const ASSIGNED_WORK =
   /^(?:be \w+ing|responsible for|in charge of|work|do|handle|own|lead|take (?:on|over)|come up with|produce|write|check|test|build|create|look at|focus on|run|ask)\b/;
 const PRONOUN_OBJECT =
-  /^(?:\w+|take care) (?:(?:on|into|of|at|you) )?(?:it|them|(?:that|this|those)(?= (?:by|to|on|for|with|today|tomorrow|this|next|over|out|up|right)\b|$))(?!\w)/i;
+  /^(?:\w+|take care) (?:(?:on|into|of|at|you) )?(?:it|them|(?:that|this|those)(?= (?:done|by|to|on|for|with|today|tomorrow|this|next|over|out|up|right)\b|$))(?!\w)/i;
 const RECIPIENT_PRONOUN = /(?<=^(?:send|e-?mail|text|forward|bring)) (?:you|me|us)(?= (?:the|an?|some) )/i;
 const DEADLINE_STATEMENT = /\b(?:is|are) due (?!to\b)/;
 const FUTURE =
@@ -42,7 +42,7 @@ function isTodoCandidate({ text, isQuestion, clarity, stems }: RankedSentence): 
     clarity >= MIN_CLARITY &&
     stems.size > 0 &&
     FUTURE.test(text) &&
-    !/\bnot\b|n't\b/.test(text)
+    !/\bnot\b|n't\b|\b(?:was|were) (?:supposed|going)/.test(text)
   );
 }
 
@@ -146,6 +146,22 @@ function addAntecedent(todo: ExtractedTodo, sentences: RankedSentence[]): Extrac
   return [{ ...todo, text, segmentIds: mergeSegmentIds(todo, antecedent) }];
 }
 
+/** Drops "Sam will write it" after a speaker's "I'll write it", although that speaker's name is unknown. */
+function removeRestatements(todos: ExtractedTodo[]): ExtractedTodo[] {
+  const promises = todos.filter(({ owner, sentence }) => owner === sentence.speaker);
+  return todos.filter(({ text, owner, dueDate }) => {
+    if (!owner || !text.startsWith(owner)) return true;
+    const stems = extractStems(text.slice(owner.length));
+    return (
+      stems.size < 3 ||
+      !promises.some(
+        (promise) =>
+          promise.dueDate === dueDate && countSharedStems(stems, promise.sentence.stems) === stems.size,
+      )
+    );
+  });
+}
+
 export function extractTodos(
   sentences: RankedSentence[],
   input: AnalysisInput,
@@ -206,5 +222,5 @@ export function extractTodos(
       else todos.push(...addAntecedent(todo, sentences));
     }
   }
-  return removeDuplicates(todos.filter(({ text }) => extractStems(text).size > 0 && text.includes(' ')));
+  return removeRestatements(removeDuplicates(todos.filter(({ text }) => extractStems(text).size > 0)));
 }

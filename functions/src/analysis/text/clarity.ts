@@ -7,7 +7,7 @@ const FRAGMENT_START =
 const CONDITION_ONLY =
   /^how (?:much|many)\b|^(?:if|when|although|unless|since|while|whether|where|how|what)\b(?!.*(?:,| then | is ))/i;
 const UNRESOLVED_START =
-  /^(?:I (?:think|guess) |maybe )?(?:it(?!(?:'s| is) (?:\w+ )?\w+ (?:to|that) )|that|they|he|she|those|these|this (?:is|one|would|will|means)|here)\b/i;
+  /^(?:I (?:think|guess) |maybe )?(?:it(?!(?:'s| is) (?:\w+ )?\w+ (?:to|that) )|that|they|he|she|his|her|those|these|this (?:is|one|would|will|means)|here)\b/i;
 const SMALL_TALK =
   /\b(?:thanks? (?:you|for)|good (?:morning|afternoon|evening)|how are you|(?:nice|good|great) to (?:meet|see)|my name(?: is|'s)|(?:can|may) I help|anything else|have a (?:great|good|nice)|see you|hear me|my screen|next slide|welcome|get started|that's (?:all|it)|I don't know|let me|sorry|(?:one|a) (?:moment|second)(?=[,.])|(?:my|this) presentation|minutes (?:left|to go)|(?:the|our) agenda|as you can see)\b/i;
 const SELF_INTRODUCTION = /^(?:This is|I'm|It's) \p{Lu}\p{Ll}+\b(?!')/u;
@@ -29,7 +29,7 @@ const DEICTIC_WORDS = new Set([
 ]);
 // Traces of a sentence that was abandoned or changed course.
 const BROKEN_SYNTAX =
-  /[\w,] (?:okay|alright|oh|yeah|whatever)\b|\b(?:an?|the|to|of|our|your),? (?:I|we|they|so|and|but|if|is|an?(?<!(?:to|of) an?)|it's)\b|\b(?:will|should|could|would|can|have|want|need|just|I|we),? (?:I|we|they|it's|that's|there's)\b|\b(?:will|should|could|would|can|I|we) (?:an?|the|or|and the)\b|, (?:so|well|no|right),|\b(?:[b-z]|[B-HJ-Z](?<=^.))(?<!['-].)(?= |\.$)/g;
+  /[\w,] (?:okay|alright|oh|yeah|whatever)\b|\b(?:an?|the|to|of|our|your),? (?:I|we|they|so|and|but|if|is|an?(?<!(?:to|of) an?)|it's)\b|\b(?:will|should|could|would|can|have|want|need|just|don't|I|we),? (?:I|we|they|it's|that's|there's)\b|\b(?:will|should|could|would|can|I|we) (?:an?|the|or|and the)\b|, (?:so|well|no|right),|\bbecause (?:at|in|for|with)(?: \S+){1,3}\.$|\bthe (?:those|these|that)\b|^No (?:it|I|we|but)\b|\b(?:[b-z]|[B-HJ-Z](?<=^.))(?<!['-].)(?= |\.$)/g;
 const SUBJECT_WORDS = new Set(['i', 'we', 'you']);
 
 function hasSubjectAndVerb(tokens: Token[]): boolean {
@@ -84,7 +84,7 @@ export function scoreClarity(text: string, tokens: Token[], removedWordCount: nu
     /\b(?:have|has|be|on|in|about|like|just \w+ly|something)\.$/.test(text)
       ? 0.4
       : 1,
-    Math.min(1, tokens.length / 6, (28 / tokens.length) ** 2),
+    Math.min(1, tokens.length / 6, (26 / tokens.length) ** 2),
     0.5 ** (wordFragmentCount + brokenSyntaxCount),
     0.95 ** removedWordCount,
     0.88 ** countTokens(({ word }) => DEICTIC_WORDS.has(word)),

@@ -80,7 +80,7 @@ export function extractNounPhrases(tokens: Token[]): NounPhrase[] {
     const isIncluded = isPhraseToken(token) || token.separator === '-' || run.at(-1)?.separator === '-';
     if (isIncluded) run.push(token);
     if (!isIncluded || /[^\s-]/.test(token.separator)) closeRun();
-    if (run.length === 0) precedingToken = token;
+    if (run.length === 0 && !hasTag(token, 'Adjective')) precedingToken = token;
   }
   closeRun();
   return phrases;
