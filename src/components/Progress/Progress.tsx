@@ -1,7 +1,10 @@
 import { Platform, View, type ViewProps } from 'react-native';
-import { Bar, Circle } from 'react-native-progress';
+import { Bar } from 'react-native-progress';
+import Svg, { Circle } from 'react-native-svg';
 import { useReducedMotion, useTheme, type ColorToken } from '../../theme';
 import { Spinner } from '../Spinner';
+
+const RING_THICKNESS = 3;
 
 interface ProgressProps {
   label: string;
@@ -50,19 +53,22 @@ export function ProgressRing({
 }: ProgressProps & { size?: number }) {
   const { colors } = useTheme();
   if (progress === undefined) return <Spinner label={label} size={size} color={color} />;
+  const center = size / 2;
+  const radius = center - RING_THICKNESS / 2;
+  const circumference = 2 * Math.PI * radius;
+  const ringProps = { cx: center, cy: center, r: radius, fill: 'none', strokeWidth: RING_THICKNESS };
   return (
     <View {...getAccessibilityProps(label, progress)}>
-      <Circle
-        progress={progress}
-        animated={false}
-        size={size}
-        thickness={3}
-        borderWidth={0}
-        strokeCap="round"
-        fill="none"
-        color={colors[color]}
-        unfilledColor={colors.divider}
-      />
+      <Svg width={size} height={size}>
+        <Circle {...ringProps} stroke={colors.divider} />
+        <Circle
+          {...ringProps}
+          stroke={colors[color]}
+          strokeLinecap="round"
+          strokeDasharray={[circumference * progress, circumference]}
+          transform={`rotate(-90 ${center} ${center})`}
+        />
+      </Svg>
     </View>
   );
 }

@@ -52,6 +52,7 @@ export function TagField({ value, onChange, suggestions = [], ...fieldProps }: T
       onChangeText={changeDraft}
       onSubmitEditing={commitDraft}
       submitBehavior="submit"
+      blurOnSubmit={false}
       enterKeyHint="done"
       trailing={query !== '' && <IconButton icon={Plus} label="Add" color="accent" onPress={commitDraft} />}
     >

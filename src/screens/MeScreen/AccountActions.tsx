@@ -8,7 +8,9 @@ import {
   useToast,
   type ConfirmOptions,
 } from '../../components';
+import { useServices } from '../../hooks/useServices';
 import { useSession } from '../../hooks/useSession';
+import { describeSignOut } from './describeSignOut';
 
 const DELETION_CONFIRMATION: ConfirmOptions = {
   title: 'Delete your account?',
@@ -19,12 +21,16 @@ const DELETION_CONFIRMATION: ConfirmOptions = {
 };
 
 export function AccountActions() {
+  const { database, sync } = useServices();
   const session = useSession();
   const confirm = useConfirm();
   const { showToast } = useToast();
 
   const [signOut, isSigningOut] = useAsyncAction(async () => {
-    const message = 'Your notes are hidden on this phone until you sign in again.';
+    const message = describeSignOut(
+      sync.store.getState(),
+      database.getTable('notes').findBy('ownerId', database.ownerId),
+    );
     if (!(await confirm({ title: 'Sign out?', message, confirmLabel: 'Sign out' }))) return;
     await session.signOut();
     showToast('Signed out');

@@ -5,15 +5,17 @@ import Wifi from 'lucide-react-native/icons/wifi';
 import { SettingsGroup, SettingsItem, SettingsSwitch } from '../../components';
 import { usePreference } from '../../hooks/usePreference';
 import { useServices } from '../../hooks/useServices';
+import { ExportItem } from './ExportItem';
+import { SyncItem } from './SyncItem';
 
 export function DataSection() {
   const navigation = useNavigation();
-  const services = useServices();
-  const { account, preferences } = services;
+  const { account, preferences } = useServices();
   const uploadsOnWifiOnly = usePreference('uploadsOnWifiOnly');
 
   return (
     <SettingsGroup title="Your data">
+      {account && <SyncItem />}
       {account && (
         <SettingsSwitch
           icon={Wifi}
@@ -35,6 +37,7 @@ export function DataSection() {
         description="Deleted notes are kept for 30 days"
         onPress={() => navigation.navigate('Trash')}
       />
+      <ExportItem />
     </SettingsGroup>
   );
 }

@@ -11,6 +11,7 @@ import { AccountActions } from './AccountActions';
 import { AccountSection } from './AccountSection';
 import { AppearanceItem } from './AppearanceItem';
 import { DataSection } from './DataSection';
+import { PlanSection } from './PlanSection';
 import { WorkspaceSection } from './WorkspaceSection';
 
 const LEGAL_PAGES = [
@@ -25,6 +26,7 @@ export function MeScreen() {
   return (
     <Screen scroll header={<Header title="Me" />}>
       <AccountSection />
+      {dependencies.backend && <PlanSection />}
       {account && <WorkspaceSection />}
       <SettingsGroup title="Make it yours">
         <SettingsItem

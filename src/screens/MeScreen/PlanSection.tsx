@@ -1,0 +1,31 @@
+import { useNavigation } from '@react-navigation/native';
+import Clock from 'lucide-react-native/icons/clock';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import { formatMinutes } from '../../billing';
+import { SettingsGroup, SettingsItem } from '../../components';
+import { useEntitlements } from '../../hooks/useEntitlements';
+
+export function PlanSection() {
+  const navigation = useNavigation();
+  const { entitlements, hasAi, availableMinutes, ownedPlans } = useEntitlements();
+  const planNames = ownedPlans.map((plan) => plan.name).join(' and ');
+
+  return (
+    <SettingsGroup title="Plan">
+      <SettingsItem
+        icon={Sparkles}
+        title={planNames || (hasAi ? 'Minute packs' : 'Free plan')}
+        description={hasAi ? 'Change plan or add minutes' : 'Add transcripts, summaries and the Assistant'}
+        onPress={() => navigation.navigate('Paywall')}
+      />
+      {entitlements.length > 0 && (
+        <SettingsItem
+          icon={Clock}
+          title={`${formatMinutes(availableMinutes)} left`}
+          description="Usage history"
+          onPress={() => navigation.navigate('Usage')}
+        />
+      )}
+    </SettingsGroup>
+  );
+}
