@@ -27,7 +27,7 @@ class FileStoreTokenizer extends AbstractRandomAccessTokenizer {
 }
 
 /** Gives file-type and music-metadata buffered random access to `file`. */
-export function createTokenizer(file: StoredFile, mimeType?: string): IRandomAccessTokenizer {
-  const source = new FileStoreTokenizer(file, { size: file.sizeBytes, mimeType });
+export function createTokenizer(file: StoredFile, fileName?: string): IRandomAccessTokenizer {
+  const source = new FileStoreTokenizer(file, { size: file.sizeBytes, path: fileName });
   return new ReadAheadTokenizer(source, { maxWindowSize: MAX_WINDOW_SIZE_BYTES });
 }

@@ -31,12 +31,13 @@ async function detectExtension(file: StoredFile, fileName: string): Promise<stri
   return detectedType?.ext === 'cfb' && namedExtension === 'doc' ? 'doc' : detectedType?.ext;
 }
 
-async function measureDurationMs(file: StoredFile, { extension, mime }: FileFormat): Promise<number> {
+async function measureDurationMs(file: StoredFile, { extension }: FileFormat): Promise<number> {
   if (extension === 'amr') return measureAmrDurationMs(file);
   if (extension === 'caf') return measureCafDurationMs(file);
   if (extension === 'mp3') return measureMp3DurationMs(file);
 
-  const tokenizer = createTokenizer(file, extension === '3gp' ? 'audio/mp4' : mime);
+  // A file name selects the parser: the library's MIME lookup fails under Metro's module interop.
+  const tokenizer = createTokenizer(file, `audio.${extension === '3gp' ? 'm4a' : extension}`);
   const { format } = await parseFromTokenizer(tokenizer, { duration: true, skipCovers: true });
   if (format.hasVideo) throw createImportError('import_video', `${extension} container has a video track`);
   if (!format.duration && extension === 'webm') return measureWebmDurationMs(file);
