@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { defineCallable, defineErrors, deriveId } from '../common';
+import { defineCallable, deriveId } from '../common';
 import { entitlementSchema } from './entitlement';
 
 const MAX_RECEIPT_LENGTH = 32_768;
@@ -26,14 +26,3 @@ export const redeemPurchaseContract = defineCallable({
 export function getAccountToken(userId: string): string {
   return deriveId('storeAccount', userId);
 }
-
-export const createBillingError = defineErrors({
-  entitlement_required: 'This needs a plan or a pack.',
-  insufficient_minutes: "You don't have enough minutes left for this recording.",
-  store_unavailable: "Can't reach the store. Check your connection and try again.",
-  purchase_invalid: "The store couldn't confirm this purchase.",
-  purchase_other_account:
-    'This purchase belongs to another Cuemark account. Sign in with the account that bought it.',
-  purchase_undelivered:
-    "Your payment went through, but we can't reach the server. Your purchase will be added as soon as we can.",
-});

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { idSchema, MINUTE_MS, timestampSchema } from '../common';
+import { createBillingError } from './billingError';
 
 export const entitlementKeySchema = z.enum(['ai_basic', 'ai_pro', 'comic_pack']);
 export type EntitlementKey = z.infer<typeof entitlementKeySchema>;
@@ -68,4 +69,19 @@ export function meetsRequirement(
   now: number,
 ): boolean {
   return hasFeature(entitlements, feature, now) && getAvailableMinutes(entitlements, now) >= requiredMinutes;
+}
+
+export function assertRequirement(
+  entitlements: readonly Entitlement[],
+  requirement: EntitlementRequirement,
+  now: number,
+): void {
+  if (meetsRequirement(entitlements, requirement, now)) return;
+  const { feature, requiredMinutes } = requirement;
+  throw hasFeature(entitlements, feature, now)
+    ? createBillingError(
+        'insufficient_minutes',
+        `requiredMinutes ${requiredMinutes} exceeds availableMinutes ${getAvailableMinutes(entitlements, now)}`,
+      )
+    : createBillingError('entitlement_required', `No active entitlement covers feature ${feature}`);
 }

@@ -1,3 +1,4 @@
+export * from './billingError';
 export * from './contracts';
 export * from './entitlement';
 export * from './ledgerEntry';

@@ -6,7 +6,7 @@ import { useServices } from '../../hooks/useServices';
 import { useTransferProgress } from '../../hooks/useTransferProgress';
 import { Button } from '../Button';
 import { Card } from '../Card';
-import { ProgressBar } from '../ProgressBar';
+import { ProgressBar } from '../Progress';
 import { Stack } from '../Stack';
 import { Text } from '../Text';
 import { useAsyncAction } from '../useAsyncAction';

@@ -1,0 +1,12 @@
+import { defineErrors } from '../common';
+
+export const createBillingError = defineErrors({
+  entitlement_required: 'This needs a plan or a pack.',
+  insufficient_minutes: "You don't have enough minutes left for this recording.",
+  store_unavailable: "Can't reach the store. Check your connection and try again.",
+  purchase_invalid: "The store couldn't confirm this purchase.",
+  purchase_other_account:
+    'This purchase belongs to another Cuemark account. Sign in with the account that bought it.',
+  purchase_undelivered:
+    "Your payment went through, but we can't reach the server. Your purchase will be added as soon as we can.",
+});

@@ -1,0 +1,72 @@
+import {
+  generateOutputsContract,
+  GENERATION_TIMEOUT_MS,
+  SECOND_MS,
+  startProcessingContract,
+} from '@cuemark/domain';
+import { getFunctions } from 'firebase-admin/functions';
+import { onSchedule } from 'firebase-functions/scheduler';
+import { onTaskDispatched } from 'firebase-functions/tasks';
+import { createAnalyzer } from '../analysis';
+import { createCallable } from '../common/callable';
+import type { ServerContext } from '../common/context';
+import { readLanguageModelConfiguration } from '../languageModel/configuration';
+import type { TranscriptionEngine } from '../transcription';
+import { failTimedOutAttempts } from './failAttempt';
+import { generateOutputs } from './generateOutputs';
+import { type ProcessingContext, processingTaskSchema } from './processingContext';
+import { MAX_TASK_ERROR_COUNT, runProcessingTask } from './runProcessingTask';
+import { startProcessing } from './startProcessing';
+
+const TASK_TIMEOUT_SECONDS = 1800;
+/** Beyond the counted errors, leaves deliveries for a worker that was killed. */
+const MAX_DELIVERY_COUNT = MAX_TASK_ERROR_COUNT + 2;
+
+function createProcessingContext(context: ServerContext): ProcessingContext {
+  let engine: TranscriptionEngine | undefined;
+  return {
+    ...context,
+    getAnalyzer: () => createAnalyzer({ languageModel: readLanguageModelConfiguration(process.env) }),
+    async loadEngine() {
+      const { createTranscriptionEngine, readTranscriptionOptions } = await import('../transcription');
+      return (engine ??= createTranscriptionEngine(readTranscriptionOptions()));
+    },
+    enqueueTask: (task) =>
+      getFunctions()
+        .taskQueue('runProcessingTask')
+        .enqueue(task, { dispatchDeadlineSeconds: TASK_TIMEOUT_SECONDS }),
+  };
+}
+
+/** Each of the `maxConcurrentTaskCount` tasks has an instance to itself and uses all of its cores. */
+export function createProcessingFunctions(serverContext: ServerContext, maxConcurrentTaskCount: number) {
+  const context = createProcessingContext(serverContext);
+  return {
+    startProcessing: createCallable(startProcessingContract, (request, { userId }) =>
+      startProcessing(context, userId, request),
+    ),
+
+    runProcessingTask: onTaskDispatched(
+      {
+        memory: '2GiB',
+        cpu: 2,
+        concurrency: 1,
+        timeoutSeconds: TASK_TIMEOUT_SECONDS,
+        retryConfig: { maxAttempts: MAX_DELIVERY_COUNT, minBackoffSeconds: 10 },
+        rateLimits: { maxConcurrentDispatches: maxConcurrentTaskCount },
+      },
+      ({ data }) => runProcessingTask(context, processingTaskSchema.parse(data)),
+    ),
+
+    failTimedOutJobs: onSchedule('every 10 minutes', () => failTimedOutAttempts(context)),
+
+    generateOutputs: createCallable(
+      generateOutputsContract,
+      (request, { userId }) => generateOutputs(context, userId, request),
+      {
+        memory: '1GiB',
+        timeoutSeconds: GENERATION_TIMEOUT_MS / SECOND_MS,
+      },
+    ),
+  };
+}

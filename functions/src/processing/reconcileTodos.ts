@@ -1,0 +1,83 @@
+import {
+  createWorkspaceRecord,
+  deriveId,
+  MAX_NAME_LENGTH,
+  MAX_TODO_LENGTH,
+  normalizeText,
+  type Note,
+  type Todo,
+  type TodoItem,
+} from '@cuemark/domain';
+
+/** Share of words that two wordings of one to-do have in common (Jaccard index). */
+const MIN_TEXT_SIMILARITY = 0.75;
+
+function computeTextSimilarity(firstText: string, secondText: string): number {
+  const toWords = (text: string) => new Set(normalizeText(text).match(/[\p{L}\p{N}]+/gu));
+  const [firstWords, secondWords] = [toWords(firstText), toWords(secondText)];
+  const sharedCount = [...firstWords].filter((word) => secondWords.has(word)).length;
+  return sharedCount / Math.max(1, firstWords.size + secondWords.size - sharedCount);
+}
+
+/** The id names the moment of the recording, so it still identifies a to-do whose text has been rewritten. */
+const deriveTodoId = (noteId: string, startMs: number, ordinal: number) =>
+  deriveId(noteId, 'todo', startMs, ordinal);
+
+/** Removes from `items` the one that each kept to-do stands for: the same words, or else the same moment. */
+function omitKeptItems(
+  noteId: string,
+  items: readonly TodoItem[],
+  keptTodos: readonly Todo[],
+  todoCount: number,
+): TodoItem[] {
+  const remainingItems = new Set(items);
+  function claimBestItem(todo: Todo, isCandidate: (item: TodoItem, similarity: number) => boolean): boolean {
+    const [best] = [...remainingItems]
+      .map((item) => ({ item, similarity: computeTextSimilarity(item.text, todo.text) }))
+      .filter(({ item, similarity }) => isCandidate(item, similarity))
+      .sort((first, second) => second.similarity - first.similarity);
+    return best !== undefined && remainingItems.delete(best.item);
+  }
+  const wasGenerated = ({ id, startMs }: Todo) =>
+    Array.from({ length: todoCount + items.length }).some(
+      (_, ordinal) => deriveTodoId(noteId, startMs, ordinal) === id,
+    );
+
+  const unmatchedTodos = keptTodos.filter(
+    (todo) => !claimBestItem(todo, (_, similarity) => similarity >= MIN_TEXT_SIMILARITY),
+  );
+  for (const todo of unmatchedTodos.filter(wasGenerated))
+    claimBestItem(todo, ({ startMs }) => startMs === todo.startMs);
+  return [...remainingItems];
+}
+
+/** Plans the to-do records of a new analysis. Ticked, edited and added to-dos stay and are not duplicated. */
+export function reconcileTodos(
+  note: Pick<Note, 'id' | 'ownerId' | 'orgId'>,
+  existingTodos: readonly Todo[],
+  items: readonly TodoItem[],
+  now: number,
+) {
+  const keptTodos = existingTodos.filter(({ done, origin }) => done || origin === 'user');
+  const usedIds = new Set(keptTodos.map(({ id }) => id));
+
+  const writtenTodos = omitKeptItems(note.id, items, keptTodos, existingTodos.length).map(
+    ({ text, startMs, owner, dueDate }): Todo => {
+      let ordinal = 0;
+      while (usedIds.has(deriveTodoId(note.id, startMs, ordinal))) ordinal += 1;
+      const id = deriveTodoId(note.id, startMs, ordinal);
+      usedIds.add(id);
+      return {
+        ...createWorkspaceRecord(id, { userId: note.ownerId, orgId: note.orgId }, now),
+        noteId: note.id,
+        text: text.slice(0, MAX_TODO_LENGTH),
+        startMs,
+        done: false,
+        dueDate,
+        assignee: owner?.slice(0, MAX_NAME_LENGTH) ?? null,
+        origin: 'ai',
+      };
+    },
+  );
+  return { writtenTodos, removedTodos: existingTodos.filter(({ id }) => !usedIds.has(id)) };
+}
