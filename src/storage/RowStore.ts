@@ -78,15 +78,22 @@ export class RowStore {
     await this.compaction;
   }
 
-  /** Captures the rows synchronously, then writes them without holding up later commits. */
+  /** Captures the rows between two commits, then writes them without holding up later ones. */
   private async compactJournal(): Promise<void> {
-    const coveredLineCount = this.journal.lineCount;
-    const tableNames = [...this.dirtyTableNames];
-    this.dirtyTableNames.clear();
+    let tableNames: string[] = [];
     try {
-      const rows = new Map(tableNames.map((name) => [name, this.getTable(name).getAll()]));
-      const snapshots = await this.journal.writeSnapshots(rows);
-      await this.writeMutex.runExclusive(() => this.journal.commitSnapshots(snapshots, coveredLineCount));
+      while (this.journal.length > MAX_JOURNAL_LENGTH) {
+        const { rows, coveredLineCount } = await this.writeMutex.runExclusive(() => {
+          tableNames = [...this.dirtyTableNames];
+          this.dirtyTableNames.clear();
+          return {
+            rows: new Map(tableNames.map((name) => [name, this.getTable(name).getAll()])),
+            coveredLineCount: this.journal.lineCount,
+          };
+        });
+        const snapshots = await this.journal.writeSnapshots(rows);
+        await this.writeMutex.runExclusive(() => this.journal.commitSnapshots(snapshots, coveredLineCount));
+      }
     } catch (error) {
       for (const name of tableNames) this.dirtyTableNames.add(name);
       logError('Database compaction', error);

@@ -1,4 +1,4 @@
-import { getPurgeStatePath, getScopePath, SECOND_MS } from '@cuemark/domain';
+import { getPurgeStatePath, getScopePath, SCHEMA_REVISION, SECOND_MS } from '@cuemark/domain';
 import { Mutex } from 'async-mutex';
 import type { DocumentFields, QueryFilter, RemoteDocument, RemoteListener, RemoteQuery } from '../types';
 import { splitIntoBatches } from '../utils/mapInSlices';
@@ -152,14 +152,16 @@ export class FeedReader {
 
   private getCursor({ id, selection = '' }: Feed): number | undefined {
     const cursor = this.context.database.getLocalTable(FEED_CURSORS).get(id);
-    return cursor?.selection === selection ? cursor.syncedAt : undefined;
+    return cursor?.selection === selection && cursor.schemaRevision === SCHEMA_REVISION
+      ? cursor.syncedAt
+      : undefined;
   }
 
   private async saveCursor(feed: Feed, syncedAt: number, signal: AbortSignal): Promise<void> {
     if (signal.aborted || syncedAt <= (this.getCursor(feed) ?? -1)) return;
     const { id, orgId, selection = '' } = feed;
     await this.context.database.write((transaction) =>
-      transaction.setLocal(FEED_CURSORS, { id, orgId, selection, syncedAt }),
+      transaction.setLocal(FEED_CURSORS, { id, orgId, selection, schemaRevision: SCHEMA_REVISION, syncedAt }),
     );
   }
 

@@ -1,4 +1,10 @@
-import { type CollectionName, COLLECTION_NAMES, getClientFilter, getWriter } from '@cuemark/domain';
+import {
+  type CollectionName,
+  COLLECTION_NAMES,
+  createWorkspaceRecord,
+  getClientFilter,
+  getWriter,
+} from '@cuemark/domain';
 import type { QueryFilter, RemoteStore } from '../../src/types';
 import {
   commitWrites,
@@ -124,6 +130,7 @@ let environment: RulesEnvironment;
 let callers: Record<string, RulesCaller>;
 
 const getFields = ({ path, fields }: Row) => ({
+  ...createWorkspaceRecord('', { userId: 'owner', orgId: path.startsWith(ORG) ? 'acme' : null }, 1000),
   ...fields,
   id: path === USER ? 'profile' : path.split('/').at(-1),
   lastWrites: [],

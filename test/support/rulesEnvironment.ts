@@ -32,7 +32,7 @@ export function commitWrites(store: RemoteStore, writes: RemoteWrite[]): Promise
 export function isAllowed(request: Promise<unknown>): Promise<boolean> {
   return request.then(
     () => true,
-    (error) => (error.code === 'permission_denied' ? false : Promise.reject(error)),
+    (error) => (/^permission[_-]denied$/.test(error.code) ? false : Promise.reject(error)),
   );
 }
 

@@ -15,6 +15,9 @@ import { productSchema } from '../products';
 import { profileSchema } from '../profile';
 import { skillSchema } from '../skills';
 
+/** Increment when a released schema starts to accept more, so that devices download what they had to skip. */
+export const SCHEMA_REVISION = 1;
+
 /** Every collection that is replicated to the device. */
 export const COLLECTION_SCHEMAS = {
   profiles: profileSchema,

@@ -1,0 +1,152 @@
+import {
+  createCommonError,
+  createId,
+  DAY_MS,
+  deleteAccountContract,
+  removeRecordsContract,
+} from '@cuemark/domain';
+import { Timestamp } from 'firebase-admin/firestore';
+import { deleteAccount, finishAccountDeletions } from '../../functions/src/account/deleteAccount';
+import { addSyncStamp, isLiveRecord } from '../../functions/src/common/records';
+import { purgeExpiredRecords } from '../../functions/src/sync/purge';
+import { removeRecords } from '../../functions/src/sync/removeRecords';
+import { createTusMediaStore } from '../../src/api/tusMediaStore';
+import { getServerContext } from '../support/emulatorAdmin';
+import { connectTestUser } from '../support/emulatorClient';
+import { MemoryFileStore } from '../support/MemoryFileStore';
+import { createSampleRecord, SAMPLE_AUDIO } from '../support/sampleRecords';
+
+const context = getServerContext();
+const { firestore, mediaServer } = context;
+const NOTE_COLLECTIONS = [
+  'aiOutputs',
+  'attachmentTexts',
+  'attachments',
+  'corrections',
+  'notes',
+  'todos',
+  'transcripts',
+];
+const EVERYTHING = { collections: NOTE_COLLECTIONS, fileSizes: [5, 5] };
+const NOTHING = { collections: [], fileSizes: [null, null] };
+
+/** A user with one note that has uploaded audio, an uploaded attachment and every kind of child. */
+async function createUserWithNote() {
+  const { userId, server } = await connectTestUser();
+  const scope = { userId, orgId: null };
+  const user = firestore.doc(`users/${userId}`);
+  const note = user.collection('notes').doc('note');
+  await note.set(addSyncStamp(createSampleRecord('notes', scope, { id: 'note', audio: SAMPLE_AUDIO })));
+  for (const name of NOTE_COLLECTIONS.filter((candidate) => candidate !== 'notes')) {
+    await user
+      .collection(name)
+      .doc('child')
+      .set(addSyncStamp(createSampleRecord('attachments', scope, { id: 'child' })));
+  }
+  const files = new MemoryFileStore();
+  await files.write('file', 'bytes');
+  const store = createTusMediaStore(server, files);
+  const remoteUrls = [
+    await store.upload('file', { collection: 'notes', recordId: 'note' }),
+    await store.upload('file', { collection: 'attachments', recordId: 'child' }),
+  ];
+
+  async function getRemainingData() {
+    const snapshots = await Promise.all(NOTE_COLLECTIONS.map((name) => user.collection(name).get()));
+    return {
+      collections: NOTE_COLLECTIONS.filter((_, index) => snapshots[index].docs.some(isLiveRecord)),
+      fileSizes: await Promise.all(remoteUrls.map((remoteUrl) => mediaServer.getSize(remoteUrl))),
+    };
+  }
+  return { userId, server, note, getRemainingData };
+}
+
+afterEach(() => jest.restoreAllMocks());
+
+test("the purge removes a note with its children and media after 30 days by the server's clock", async () => {
+  const { note, getRemainingData } = await createUserWithNote();
+  const purgeAfter = async (dayCount: number, deletedAt: number | null) => {
+    await note.update({ deletedAt, syncedAt: Timestamp.fromMillis(Date.now() - dayCount * DAY_MS) });
+    await purgeExpiredRecords(context);
+    return getRemainingData();
+  };
+  expect(await purgeAfter(31, null)).toEqual(EVERYTHING);
+  expect(await purgeAfter(29, 0)).toEqual(EVERYTHING);
+  expect(await purgeAfter(31, Date.now() + 400 * DAY_MS)).toEqual(NOTHING);
+});
+
+test('removing an attachment removes its file and its text only', async () => {
+  const { server, getRemainingData } = await createUserWithNote();
+  await server.functions.call(removeRecordsContract, {
+    collection: 'attachments',
+    orgId: null,
+    records: [{ id: 'child', updatedAt: 1000 }],
+  });
+  expect(await getRemainingData()).toEqual({
+    collections: NOTE_COLLECTIONS.filter((name) => !name.startsWith('attachment')),
+    fileSizes: [5, null],
+  });
+});
+
+test('the purge finishes a removal that a media server outage interrupted', async () => {
+  const { userId, getRemainingData } = await createUserWithNote();
+  jest.spyOn(console, 'error').mockImplementation();
+  const remove = jest.spyOn(mediaServer, 'remove').mockRejectedValueOnce(new Error('Outage'));
+  await removeRecords(context, userId, {
+    collection: 'notes',
+    orgId: null,
+    records: [{ id: 'note', updatedAt: 1000 }],
+  });
+  expect(remove).toHaveBeenCalledTimes(1);
+  await purgeExpiredRecords(context);
+  expect(await getRemainingData()).toEqual(NOTHING);
+});
+
+test('only a member who owns a record and has seen its latest version removes it', async () => {
+  const orgId = createId();
+  const getReference = (path: string) => firestore.doc(`organizations/${orgId}/${path}`);
+  await getReference('memberships/admin').set({ role: 'admin' });
+  await getReference('clients/client').set(createSampleRecord('clients', { userId: 'owner', orgId }));
+  for (const path of ['followUps/call', 'notes/visit'])
+    await getReference(path).set({ clientId: 'client', ownerId: 'admin' });
+  const removeClient = async (userId: string, updatedAt = 1000) =>
+    (
+      await removeRecords(context, userId, {
+        collection: 'clients',
+        orgId,
+        records: [{ id: 'client', updatedAt }],
+      })
+    ).results[0].outcome;
+
+  await expect(removeClient('owner')).rejects.toMatchObject({ code: 'permission_denied' });
+  await getReference('memberships/owner').set({ role: 'member' });
+  expect([await removeClient('admin'), await removeClient('owner', 999)]).toEqual(['refused', 'edited']);
+  expect([await removeClient('owner'), await removeClient('owner')]).toEqual(['removed', 'removed']);
+  expect(isLiveRecord(await getReference('followUps/call').get())).toBe(false);
+  expect((await getReference('notes/visit').get()).get('clientId')).toBeNull();
+});
+
+test.each(['entitlements', 'creditLedger', 'organizationLinks', 'profiles'] as const)(
+  'nobody removes their own %s',
+  async (collection) => {
+    await expect(
+      removeRecords(context, 'owner', { collection, orgId: null, records: [{ id: 'id', updatedAt: 0 }] }),
+    ).rejects.toMatchObject({ code: 'permission_denied' });
+  },
+);
+
+test('Delete account obeys its hooks, then removes the user, the data, the media and late writes', async () => {
+  const { userId, server, note, getRemainingData } = await createUserWithNote();
+  const refuseDeletion = () => Promise.reject(createCommonError('permission_denied', 'Last admin'));
+  await expect(deleteAccount(context, userId, [refuseDeletion])).rejects.toThrow('Last admin');
+  expect(await getRemainingData()).toEqual(EVERYTHING);
+
+  await server.functions.call(deleteAccountContract, null);
+  expect(await getRemainingData()).toEqual(NOTHING);
+  await expect(context.auth.getUser(userId)).rejects.toMatchObject({ code: 'auth/user-not-found' });
+
+  await note.set({ body: 'Pushed by another device' });
+  await firestore.doc(`accountDeletions/${userId}`).update({ requestedAt: Date.now() - DAY_MS });
+  await finishAccountDeletions(context);
+  expect(await firestore.doc(`users/${userId}`).listCollections()).toEqual([]);
+});

@@ -1,0 +1,156 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { type ClientReader, createId, DAY_MS, getMembershipId } from '@cuemark/domain';
+import { Timestamp } from 'firebase-admin/firestore';
+import { signInWithCustomToken } from 'firebase/auth';
+import { addSyncStamp, createMoveTombstone, createTombstone } from '../../functions/src/common/records';
+import { recordAccessChanges } from '../../functions/src/sync/accessChanges';
+import { purgeExpiredRecords } from '../../functions/src/sync/purge';
+import { createTestUser, getServerContext, type TestUser } from '../support/emulatorAdmin';
+import { connectTestUser } from '../support/emulatorClient';
+import { createSampleRecord } from '../support/sampleRecords';
+import { SyncDevice } from '../support/SyncDevice';
+import { runSyncSimulation } from '../support/syncSimulation';
+import { waitUntil } from '../support/waitUntil';
+
+const { firestore } = getServerContext();
+const devices: SyncDevice[] = [];
+
+async function startDevice(user?: TestUser) {
+  const { userId, server, clients } = await connectTestUser(user);
+  const device = await SyncDevice.start(userId, server);
+  devices.push(device);
+  return Object.assign(device, { clients });
+}
+
+const seedDocument = (path: string, fields: object) => firestore.doc(path).set(addSyncStamp(fields));
+
+async function joinOrganization(orgId: string, { userId, role, unitId }: ClientReader) {
+  const membership = {
+    id: getMembershipId(orgId, userId),
+    userId,
+    orgId,
+    role,
+    unitId,
+    displayName: '',
+    email: '',
+  };
+  await seedDocument(`organizations/${orgId}/memberships/${userId}`, membership);
+  await seedDocument(`users/${userId}/organizationLinks/${orgId}`, { id: orgId, role, unitId });
+}
+
+beforeEach(() => jest.spyOn(console, 'warn').mockImplementation());
+afterEach(() => devices.splice(0).forEach(({ engine }) => engine.stop()));
+
+test.each([1, 2, 3])('three devices converge without losing typed text (seed %i)', async (seed) => {
+  const user = await createTestUser();
+  const connections = await Promise.all([1, 2, 3].map(async () => (await connectTestUser(user)).server));
+  await runSyncSimulation({ seed, userId: user.userId, connections, advanceTime: sleep });
+});
+
+test('a new device downloads several pages that share one timestamp, and merges its profile', async () => {
+  const user = await createTestUser();
+  const scope = { userId: user.userId, orgId: null };
+  const batch = firestore.batch();
+  for (let index = 0; index < 250; index++) {
+    const todo = createSampleRecord('todos', scope);
+    batch.set(firestore.doc(`users/${user.userId}/todos/${todo.id}`), addSyncStamp(todo));
+  }
+  await batch.commit();
+  await seedDocument(`users/${user.userId}`, createSampleRecord('profiles', scope, { currency: 'EUR' }));
+
+  const device = await startDevice(user);
+  await device.createRecord('profiles', { displayName: 'Ana' });
+  await waitUntil(() => device.isSynced);
+  expect(device.getRecords('todos')).toHaveLength(250);
+  expect(device.getRecords('profiles')).toMatchObject([{ currency: 'EUR', displayName: 'Ana' }]);
+  expect(device.getQueue()).toEqual([]);
+});
+
+test('a device that was away until a tombstone expired still drops the record', async () => {
+  const device = await startDevice();
+  for (const id of ['kept', 'removed']) await device.createRecord('notes', { id });
+  await waitUntil(() => device.isSynced);
+  device.setOnline(false);
+  const reference = firestore.doc(`users/${device.userId}/notes/removed`);
+  await reference.set({
+    ...createTombstone({ id: 'removed' }),
+    removedAt: Timestamp.fromMillis(Date.now() - 31 * DAY_MS),
+  });
+  await purgeExpiredRecords(getServerContext());
+  expect((await reference.get()).exists).toBe(false);
+
+  device.setOnline(true);
+  await waitUntil(() => device.isSynced);
+  expect(device.getRecords('notes')).toMatchObject([{ id: 'kept' }]);
+});
+
+test("a switch of account during a push neither uploads nor refuses the first account's work", async () => {
+  const device = await startDevice();
+  const otherUser = await createTestUser();
+  const { runTransaction } = device.server.documents;
+  jest.spyOn(device.server.documents, 'runTransaction').mockImplementationOnce(async (paths, plan) => {
+    await signInWithCustomToken(device.clients.auth, otherUser.customToken);
+    return runTransaction(paths, plan);
+  });
+  const { id } = await device.createRecord('notes');
+  await expect(device.engine.flushRecord('notes', id)).rejects.toMatchObject({ code: 'unauthenticated' });
+  expect(device.getQueue()).toMatchObject([{ recordId: id, refusal: null }]);
+  expect(await firestore.doc(`users/${otherUser.userId}`).listCollections()).toEqual([]);
+});
+
+test('organisation data follows assignment, a move and removal from the organisation', async () => {
+  const [member, manager] = [await startDevice(), await startDevice()];
+  const orgId = createId();
+  const orgPath = `organizations/${orgId}`;
+  const scope = { userId: member.userId, orgId };
+  const members: ClientReader[] = [
+    { userId: member.userId, role: 'member', unitId: 'root' },
+    { userId: manager.userId, role: 'manager', unitId: 'root' },
+  ];
+  const before = createSampleRecord('clients', scope, {
+    id: 'client',
+    assigneeId: member.userId,
+    unitPath: ['root'],
+  });
+  await seedDocument(`${orgPath}/clients/client`, before);
+  await seedDocument(`${orgPath}/followUps/call`, createSampleRecord('followUps', scope, { id: 'call' }));
+  for (const reader of members) await joinOrganization(orgId, reader);
+  await waitUntil(() => member.getRecord('followUps', 'call'));
+  await member.updateRecord('clients', 'client', { needs: 'A garden' });
+  await waitUntil(() => manager.getRecord('clients', 'client')?.needs === 'A garden' && member.isSynced);
+
+  const after = { ...before, ownerId: manager.userId, assigneeId: manager.userId };
+  const batch = firestore.batch().set(firestore.doc(`${orgPath}/clients/client`), addSyncStamp(after));
+  recordAccessChanges(firestore, batch, { orgId, clientId: 'client', before, after, members });
+  await batch.commit();
+  await waitUntil(() => !member.getRecord('clients', 'client') && manager.getRecord('followUps', 'call'));
+  expect(member.getRecords('followUps')).toEqual([]);
+
+  const note = await member.createRecord('notes', { id: 'note' });
+  await member.engine.flushRecord('notes', 'note');
+  member.setOnline(false);
+  await member.updateRecord('notes', 'note', { body: 'Late edit' });
+  await member.createRecord('todos', { id: 'todo' });
+  await seedDocument(`${orgPath}/notes/note`, { ...note, workspace: 'org', orgId });
+  await firestore.doc(`users/${member.userId}/notes/note`).set(createMoveTombstone(note, orgId));
+  member.setOnline(true);
+  await waitUntil(
+    () =>
+      manager.getRecord('notes', 'note')?.body === 'Late edit' &&
+      manager.getRecord('todos', 'todo') &&
+      member.isSynced,
+  );
+
+  member.setOnline(false);
+  await member.updateRecord('notes', 'note', { body: 'Unsynced' });
+  await firestore
+    .doc(`${orgPath}/memberships/${member.userId}`)
+    .set(createTombstone({ id: getMembershipId(orgId, member.userId) }));
+  await firestore
+    .doc(`users/${member.userId}/organizationLinks/${orgId}`)
+    .set(createTombstone({ id: orgId }));
+  member.setOnline(true);
+  await waitUntil(() => member.getRecords('memberships').length === 0 && member.isSynced);
+  expect(member.getRecords('notes')).toMatchObject([{ body: 'Unsynced', orgId: null }]);
+  expect([member.getRecords('todos'), member.getQueue()]).toEqual([[], []]);
+});
