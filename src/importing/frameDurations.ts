@@ -17,6 +17,8 @@ const MPEG_VERSIONS = [
   { sampleRates: [44100, 48000, 32000], bitrates: MPEG1_BITRATES_KBPS, sampleCount: 1152 },
 ];
 const LAYER_3_SYNC = { mask: 0xffe6, value: 0xffe2 };
+const XING_SEARCH_LENGTH = 40;
+const XING_DELAY_OFFSET = 141;
 const ID3_SIGNATURE = 0x494433;
 const ID3_HEADER_SIZE_BYTES = 10;
 
@@ -35,7 +37,16 @@ export async function measureAmrDurationMs(file: StoredFile): Promise<number> {
   return frameCount * AMR_FRAME_DURATION_MS;
 }
 
+/** A Xing or Info frame has no audio, and subtracts the delay and padding that the encoder added. */
+function getFirstFrameSampleCount(view: DataView, index: number, frameSampleCount: number): number {
+  const tagIndex = readAscii(view, index, XING_SEARCH_LENGTH).search(/Xing|Info/);
+  if (tagIndex < 0) return frameSampleCount;
+  const delayAndPadding = view.getUint32(index + tagIndex + XING_DELAY_OFFSET) >>> 8;
+  return -((delayAndPadding >>> 12) + (delayAndPadding & 0xfff));
+}
+
 export async function measureMp3DurationMs(file: StoredFile): Promise<number> {
+  let isFirstFrame = true;
   let durationMs = 0;
   await scanRecords(file, 0, (view, index) => {
     const header = view.getUint32(index);
@@ -48,7 +59,11 @@ export async function measureMp3DurationMs(file: StoredFile): Promise<number> {
     const bitrateKbps = version?.bitrates[(header >>> 12) & 0xf];
     const sampleRate = version?.sampleRates[(header >>> 10) & 3];
     if (!version || !bitrateKbps || !sampleRate) return 1;
-    durationMs += (version.sampleCount * SECOND_MS) / sampleRate;
+    const sampleCount = isFirstFrame
+      ? getFirstFrameSampleCount(view, index, version.sampleCount)
+      : version.sampleCount;
+    isFirstFrame = false;
+    durationMs += (sampleCount * SECOND_MS) / sampleRate;
     const paddingBytes = (header >>> 9) & 1;
     return Math.floor((version.sampleCount * bitrateKbps * 1000) / 8 / sampleRate) + paddingBytes;
   });

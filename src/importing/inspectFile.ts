@@ -14,6 +14,8 @@ const BINARY_BYTE_PATTERN = /[\x00-\x08\x0b\x0e-\x1a\x1c-\x1f]/;
 const BYTE_ORDER_MARK_PATTERN = /^(\xfe\xff|\xff\xfe|\xef\xbb\xbf)/;
 /** Formats whose first bytes can all be printable. */
 const PRINTABLE_SIGNATURE_PATTERN = /^(\xef\xbb\xbf)?(%PDF-|\{\\rtf|#!AMR)/;
+/** Extensions that music-metadata knows under another name. */
+const PARSER_EXTENSIONS: Record<string, string> = { '3gp': 'm4a', aiff: 'aif', webm: 'mka' };
 
 async function detectExtension(file: StoredFile, fileName: string): Promise<string | undefined> {
   const namedExtension = splitFileName(fileName).extension;
@@ -37,7 +39,7 @@ async function measureDurationMs(file: StoredFile, { extension }: FileFormat): P
   if (extension === 'mp3') return measureMp3DurationMs(file);
 
   // A file name selects the parser: the library's MIME lookup fails under Metro's module interop.
-  const tokenizer = createTokenizer(file, `audio.${extension === '3gp' ? 'm4a' : extension}`);
+  const tokenizer = createTokenizer(file, `audio.${PARSER_EXTENSIONS[extension] ?? extension}`);
   const { format } = await parseFromTokenizer(tokenizer, { duration: true, skipCovers: true });
   if (format.hasVideo) throw createImportError('import_video', `${extension} container has a video track`);
   if (!format.duration && extension === 'webm') return measureWebmDurationMs(file);

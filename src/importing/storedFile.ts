@@ -1,7 +1,7 @@
 import type { FileStore } from '../types';
 
 const BLOCK_SIZE_BYTES = 256 * 1024;
-const MAX_HEADER_SIZE_BYTES = 64;
+const MAX_HEADER_SIZE_BYTES = 256;
 
 export interface StoredFile {
   files: FileStore;
@@ -11,7 +11,7 @@ export interface StoredFile {
 
 /**
  * Visits consecutive records (frames, chunks or elements) with one block in memory. `visitRecord` returns
- * the distance to the next record. It can read 64 bytes from `index`; those past the end of the file are zero.
+ * the distance to the next record. It can read 256 bytes from `index`; those past the end of the file are zero.
  */
 export async function scanRecords(
   { files, path, sizeBytes }: StoredFile,

@@ -2,7 +2,7 @@ import { truncateText } from '../utils/truncateText';
 
 const PREVIEW_SOURCE_LENGTH = 300;
 const BLOCK_PREFIX_PATTERN = /^[ \t>]*(?:#{1,6} |(?:[-*+]|\d+[.)]) (?:\[[ xX]\] )?)?/gm;
-const INLINE_MARK_PATTERN = /\*{1,3}(?=\S)|(?<=\S)\*{1,3}|~~|`/g;
+const INLINE_MARK_PATTERN = /\*{1,3}(?=\S)|(?<=\S)\*{1,3}|\b_{1,2}|_{1,2}\b|~~|`/g;
 
 /** Drops the common marks for previews and snippets, line by line and far faster than parsing. */
 export function stripMarkdown(markdown: string): string {
@@ -10,5 +10,9 @@ export function stripMarkdown(markdown: string): string {
 }
 
 export function getBodyPreview(body: string): string {
-  return stripMarkdown(truncateText(body, PREVIEW_SOURCE_LENGTH)).replace(/\s+/g, ' ').trim();
+  const lines = stripMarkdown(truncateText(body, PREVIEW_SOURCE_LENGTH)).split('\n');
+  return lines
+    .map((line) => line.trim())
+    .filter(Boolean)
+    .join(' · ');
 }

@@ -5,9 +5,9 @@ import { logError } from '../utils/logError';
 import { yieldToEventLoop } from '../utils/yieldToEventLoop';
 
 /** Change the version whenever terms are extracted differently. */
-const CACHE_DIRECTORY = 'cache/search/v1';
+export const CACHE_DIRECTORY = 'cache/search/v1';
 /** Small enough that parsing or writing one shard never blocks a frame for long. */
-const SHARD_COUNT = 32;
+export const SHARD_COUNT = 32;
 
 const vocabularySchema = z.string().refine((vocabulary) => vocabulary === '' || vocabulary.endsWith('\n'));
 const noteEntrySchema = z.record(z.string(), z.object({ version: z.number(), vocabulary: vocabularySchema }));

@@ -7,7 +7,6 @@ import { Text } from '../Text';
 import { MarkdownInline } from './MarkdownInline';
 import { useStyles } from './MarkdownView.styles';
 
-const HEADING_VARIANTS = ['headline', 'contentTitle'] as const;
 /** Deeper blocks have no width left on a phone and are shown as typed. */
 const MAX_DEPTH = 8;
 
@@ -84,7 +83,7 @@ function MarkdownBlock({ token, depth = 0, onToggleTask }: BlockOptions & { toke
   switch (token.type) {
     case 'heading':
       return (
-        <Text selectable role="heading" variant={HEADING_VARIANTS[token.depth - 1] ?? 'proseStrong'}>
+        <Text selectable role="heading" variant={token.depth <= 2 ? 'headline' : 'proseStrong'}>
           <MarkdownInline tokens={token.tokens} />
         </Text>
       );

@@ -18,7 +18,7 @@ export const useStyles = createStyles((theme) => ({
     pointerEvents: 'none',
   },
   fill: { height: '100%', borderRadius: theme.radii.capsule, backgroundColor: theme.colors.accent },
-  event: { position: 'absolute', bottom: theme.spacing.sm, marginLeft: -EVENT_ICON_SIZE / 2 },
+  event: { position: 'absolute', bottom: 11, marginLeft: -EVENT_ICON_SIZE / 2 },
   thumb: {
     position: 'absolute',
     top: 2 - THUMB_SIZE / 2,
