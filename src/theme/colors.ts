@@ -53,7 +53,7 @@ const darkPalette: Palette = {
   textOnFill: '#14110D',
   outline: '#8D8371',
   divider: '#3B352C',
-  scrim: 'rgba(0, 0, 0, 0.32)',
+  scrim: 'rgba(0, 0, 0, 0.6)',
 };
 
 function addSemanticAliases(palette: Palette) {

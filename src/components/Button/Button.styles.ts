@@ -19,7 +19,7 @@ export const useStyles = createStyles((theme) => ({
   label: { flexShrink: 1 },
   small: { minHeight: 36, paddingHorizontal: theme.spacing.md, gap: 6 },
   medium: { minHeight: 48, paddingHorizontal: theme.spacing.lg },
-  large: { minHeight: 56, paddingHorizontal: theme.spacing.xxl, borderRadius: theme.radii.lg },
+  large: { minHeight: 56, paddingHorizontal: theme.spacing.lg, borderRadius: theme.radii.lg },
   filled: { backgroundColor: theme.colors.accent },
   tinted: { backgroundColor: theme.colors.accentContainer },
   outlined: { borderWidth: theme.borderWidth, borderColor: theme.colors.outline },

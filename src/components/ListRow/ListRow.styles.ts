@@ -24,7 +24,7 @@ export const useStyles = createStyles((theme) => ({
     minWidth: theme.sizes.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'center',
-    marginRight: theme.spacing.md,
+    justifyContent: 'flex-end',
+    marginRight: theme.spacing.lg,
   },
 }));

@@ -12,10 +12,11 @@ const useVariantStyles = createStyles((theme) => theme.typography);
 export function Text({ variant = 'body', color = 'textPrimary', align, style, ...textProps }: TextProps) {
   const { colors } = useTheme();
   const variantStyles = useVariantStyles();
+  // With `minWidth: 0`, a long word wraps inside a flex row in browsers as it does on phones.
   return (
     <NativeText
       {...textProps}
-      style={[variantStyles[variant], { color: colors[color], textAlign: align }, style]}
+      style={[variantStyles[variant], { color: colors[color], textAlign: align, minWidth: 0 }, style]}
     />
   );
 }

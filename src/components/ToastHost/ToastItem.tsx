@@ -26,7 +26,7 @@ export function ToastItem({ toast, index, handleClose }: ToastItemRenderProps) {
       left={0}
       right={0}
       alignItems="center"
-      pointerEvents={action ? 'auto' : 'none'}
+      pointerEvents={action ? 'box-none' : 'none'}
     >
       <View style={[styles.toast, isError && styles.error]}>
         <Icon icon={isError ? CircleAlert : CircleCheck} size={18} color="textOnFill" />

@@ -35,7 +35,12 @@ export function AccountSection() {
               <Text variant="headline" numberOfLines={2}>
                 {displayName || (account ? 'Your account' : 'Not signed in')}
               </Text>
-              <Text variant="supporting" color="textSecondary">
+              <Text
+                variant="supporting"
+                color="textSecondary"
+                numberOfLines={account ? 1 : undefined}
+                ellipsizeMode="middle"
+              >
                 {account?.email ?? 'Your notes stay on this phone'}
               </Text>
             </View>
@@ -56,9 +61,7 @@ export function AccountSection() {
         <SettingsItem
           icon={QrCode}
           title="Business card"
-          description={
-            businessCard.name ? 'Show your QR code or share it' : 'Make a card that people can scan'
-          }
+          description={businessCard.name ? 'Show or share your QR code' : 'Make a card that people can scan'}
           onPress={() => navigation.navigate('BusinessCard')}
         />
       </SettingsGroup>

@@ -15,7 +15,7 @@ export function PlanSection() {
       <SettingsItem
         icon={Sparkles}
         title={planNames || (hasAi ? 'Minute packs' : 'Free plan')}
-        description={hasAi ? 'Change plan or add minutes' : 'Add transcripts, summaries and the Assistant'}
+        description={hasAi ? 'Change plan or add minutes' : 'Add transcripts and AI notes'}
         onPress={() => navigation.navigate('Paywall')}
       />
       {entitlements.length > 0 && (

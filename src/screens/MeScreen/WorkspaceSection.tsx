@@ -40,38 +40,34 @@ export function WorkspaceSection() {
   const canManage = workspace.role === 'manager' || workspace.role === 'admin';
 
   return (
-    <>
-      <SettingsGroup title="Workspace">
-        {[null, ...orgIds].map((orgId) => (
-          <WorkspaceOption key={orgId ?? 'private'} orgId={orgId} selected={orgId === workspace.orgId} />
-        ))}
-      </SettingsGroup>
-      <SettingsGroup>
-        {canManage && (
-          <SettingsItem
-            icon={ChartColumn}
-            title="Manager dashboard"
-            description="Client risk, overdue follow-ups and workload"
-            onPress={() => navigation.navigate('Dashboard')}
-          />
-        )}
-        {canManage && (
-          <SettingsItem
-            icon={Network}
-            title="Organisation admin"
-            description="Units, members, invitations and pool rules"
-            onPress={() => navigation.navigate('OrganizationAdmin')}
-          />
-        )}
+    <SettingsGroup title="Workspace">
+      {[null, ...orgIds].map((orgId) => (
+        <WorkspaceOption key={orgId ?? 'private'} orgId={orgId} selected={orgId === workspace.orgId} />
+      ))}
+      {canManage && (
         <SettingsItem
-          icon={Users}
-          title="Organisations"
-          description={
-            orgIds.length > 0 ? 'Create, join or leave a team' : 'Create a team or join one with a code'
-          }
-          onPress={() => navigation.navigate('Organizations')}
+          icon={ChartColumn}
+          title="Manager dashboard"
+          description="Client risk, overdue follow-ups and workload"
+          onPress={() => navigation.navigate('Dashboard')}
         />
-      </SettingsGroup>
-    </>
+      )}
+      {canManage && (
+        <SettingsItem
+          icon={Network}
+          title="Organisation admin"
+          description="Units, members, invitations and pool rules"
+          onPress={() => navigation.navigate('OrganizationAdmin')}
+        />
+      )}
+      <SettingsItem
+        icon={Users}
+        title="Organisations"
+        description={
+          orgIds.length > 0 ? 'Create, join or leave a team' : 'Create a team or join one with a code'
+        }
+        onPress={() => navigation.navigate('Organizations')}
+      />
+    </SettingsGroup>
   );
 }
