@@ -4,7 +4,9 @@ import { createElement } from 'react';
 import { App } from './App';
 import { createFirebaseBackend, createFirebaseClients } from './src/api/firebaseBackend';
 import { createTusMediaStore } from './src/api/tusMediaStore';
+import { StoreBilling } from './src/billing';
 import { createPhoneAdapters } from './src/platform/createPhoneAdapters';
+import { nativeStoreClient } from './src/platform/nativeStoreClient';
 import { readServerConfig } from './src/platform/readServerConfig';
 import type { AppDependencies } from './src/types';
 
@@ -14,6 +16,7 @@ const serverConfig = readServerConfig();
 const dependencies: AppDependencies = {
   ...adapters,
   backend: serverConfig && createFirebaseBackend(createFirebaseClients(serverConfig, authPersistence)),
+  createBilling: (account) => new StoreBilling(nativeStoreClient, account),
   createMediaStore: createTusMediaStore,
 };
 

@@ -1,18 +1,25 @@
 import { createAccountFunctions } from './account';
 import { createAuthFunctions } from './auth';
+import { createBillingFunctions, type PurchaseVerifier } from './billing';
 import type { ServerContext } from './common/context';
 import { createMediaFunctions } from './media';
+import { createProcessingFunctions } from './processing';
 import { createSyncFunctions } from './sync';
 
 export interface FunctionDependencies {
   context: ServerContext;
+  purchaseVerifier: PurchaseVerifier;
+  /** Upper bound of processing tasks that run at once. */
+  maxConcurrentTaskCount: number;
 }
 
-export function createFunctions({ context }: FunctionDependencies) {
+export function createFunctions({ context, purchaseVerifier, maxConcurrentTaskCount }: FunctionDependencies) {
   return {
     ...createAuthFunctions(context),
     ...createAccountFunctions(context),
     ...createMediaFunctions(context),
+    ...createBillingFunctions(context, purchaseVerifier),
+    ...createProcessingFunctions(context, maxConcurrentTaskCount),
     ...createSyncFunctions(context),
   };
 }

@@ -1,8 +1,13 @@
 import { setGlobalOptions } from 'firebase-functions/options';
+import { createStoreVerifier } from './billing';
 import { createServerContext } from './common/createServerContext';
 import { createFunctions } from './createFunctions';
 
 setGlobalOptions({ memory: '512MiB', secrets: ['MEDIA_TOKEN_SECRET', 'SIGN_IN_CODE_SECRET', 'SMTP_URL'] });
 
 // Firebase deploys each property of the module's exports under its key.
-export = createFunctions({ context: createServerContext() });
+export = createFunctions({
+  context: createServerContext(),
+  purchaseVerifier: createStoreVerifier(),
+  maxConcurrentTaskCount: 100,
+});
