@@ -1,8 +1,8 @@
 import { type EntitlementRequirement, meetsRequirement } from '@cuemark/domain';
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useLayoutEffect, useRef } from 'react';
 import type { AccountServices } from '../services/createAccountServices';
-import { useServices } from './useServices';
+import { useNavigationGate } from './useNavigationGate';
+import { useSignInGate } from './useSignInGate';
 
 /**
  * Returns a function that opens sign-in and the Paywall as needed. It resolves to the current services once
@@ -12,41 +12,13 @@ export function useEntitlementGate(): (
   requirement: EntitlementRequirement,
 ) => Promise<AccountServices | null> {
   const navigation = useNavigation();
-  const services = useServices();
-  const servicesRef = useRef(services);
-  useLayoutEffect(() => {
-    servicesRef.current = services;
-  }, [services]);
-
-  return useCallback(
-    async (requirement) => {
-      const isEntitled = () => {
-        const { database, dependencies } = servicesRef.current;
-        return meetsRequirement(
-          database.getTable('entitlements').getAll(),
-          requirement,
-          dependencies.clock.now(),
-        );
-      };
-      const waitForFocus = () =>
-        new Promise<void>((resolve) => {
-          const unsubscribe = navigation.addListener('focus', () => {
-            unsubscribe();
-            resolve();
-          });
-        });
-
-      if (!servicesRef.current.account) {
-        navigation.navigate('SignIn');
-        await waitForFocus();
-        if (!servicesRef.current.account) return null;
-      }
-      if (!isEntitled()) {
-        navigation.navigate('Paywall', requirement);
-        await waitForFocus();
-      }
-      return isEntitled() ? servicesRef.current : null;
-    },
-    [navigation],
-  );
+  const requireAccount = useSignInGate();
+  const passGate = useNavigationGate();
+  return async (requirement) =>
+    (await requireAccount()) &&
+    passGate(
+      ({ database, dependencies }) =>
+        meetsRequirement(database.getTable('entitlements').getAll(), requirement, dependencies.clock.now()),
+      () => navigation.navigate('Paywall', requirement),
+    );
 }

@@ -1,0 +1,91 @@
+import { meetsRequirement, type PlanKind } from '@cuemark/domain';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { formatMinutes } from '../../billing';
+import { Banner, Button, Header, Screen, Stack, Text } from '../../components';
+import { type EntitlementSummary, useEntitlements } from '../../hooks/useEntitlements';
+import { useServices } from '../../hooks/useServices';
+import type { ScreenProps, StackParamList } from '../../types';
+import { PlanList } from './PlanList';
+import { RestoreButton } from './RestoreButton';
+
+interface Introduction {
+  headline: string;
+  message: string;
+  firstKind: PlanKind;
+}
+
+function getIntroduction(
+  { feature, requiredMinutes = 0 }: NonNullable<StackParamList['Paywall']>,
+  { hasAi, availableMinutes }: EntitlementSummary,
+): Introduction {
+  if (feature === 'comic') {
+    return {
+      headline: 'Tell it as a comic',
+      message: 'Four to six panels with a character for each speaker. Every panel plays its moment.',
+      firstKind: 'nonConsumable',
+    };
+  }
+  if (hasAi && requiredMinutes > availableMinutes) {
+    return {
+      headline: 'You need more minutes',
+      message: `This recording uses ${formatMinutes(requiredMinutes)}, and you have ${formatMinutes(availableMinutes)} left.`,
+      firstKind: 'consumable',
+    };
+  }
+  return {
+    headline: 'Never listen to it twice',
+    message:
+      'Get transcripts, summaries, decisions and to-dos that play their moment, and an Assistant that answers from your notes.',
+    firstKind: 'subscription',
+  };
+}
+
+/** Opened for a `feature`, it closes once the user is entitled to it, so that the interrupted action continues. */
+export function PaywallScreen({ navigation, route: { params = {} } }: ScreenProps<'Paywall'>) {
+  const { clock } = useServices().dependencies;
+  const summary = useEntitlements();
+  const isFocused = useIsFocused();
+  const { feature, requiredMinutes } = params;
+  const isSatisfied =
+    feature !== undefined &&
+    meetsRequirement(summary.entitlements, { feature, requiredMinutes }, clock.now());
+  useEffect(() => {
+    if (isSatisfied && isFocused) navigation.goBack();
+  }, [isSatisfied, isFocused, navigation]);
+
+  const { headline, message, firstKind } = getIntroduction(params, summary);
+  return (
+    <Screen scroll header={<Header title="Plans and packs" onBack={navigation.goBack} />}>
+      <Stack gap="sm">
+        <Text variant="figure">{headline}</Text>
+        <Text color="textSecondary">{message}</Text>
+      </Stack>
+      <PlanList firstKind={firstKind} />
+      <Banner
+        inset={false}
+        tone="success"
+        title="Always free"
+        message="Recording, playback, your own notes, import, clients and products. When a plan ends, you keep every note and everything AI wrote."
+      />
+      <RestoreButton />
+      <Text variant="caption" color="textTertiary" align="center">
+        Plans renew each month and are charged to your store account until you cancel them there.
+      </Text>
+      <Stack direction="row" justify="center" gap="sm" wrap>
+        <Button
+          label="Terms"
+          variant="text"
+          size="small"
+          onPress={() => navigation.navigate('Legal', { page: 'terms' })}
+        />
+        <Button
+          label="Privacy"
+          variant="text"
+          size="small"
+          onPress={() => navigation.navigate('Legal', { page: 'privacy' })}
+        />
+      </Stack>
+    </Screen>
+  );
+}

@@ -1,0 +1,60 @@
+import { hasErrorCode, type PlanId } from '@cuemark/domain';
+import { useState } from 'react';
+import { useAsyncAction, useToast } from '../../components';
+import { useRecords } from '../../hooks/useRecords';
+import { useSignInGate } from '../../hooks/useSignInGate';
+import type { Tone } from '../../theme';
+import type { PricedPlan } from '../../types';
+import { getErrorMessage } from '../../utils/getErrorMessage';
+
+export interface PurchaseNotice {
+  tone: Tone;
+  title: string;
+  message: string;
+}
+
+const NOTICES = {
+  pending: {
+    tone: 'warning',
+    title: 'Payment pending',
+    message:
+      'The store is waiting for approval or payment. Your purchase is added as soon as it goes through.',
+  },
+  cancelled: { tone: 'neutral', title: 'Purchase cancelled', message: "You haven't been charged." },
+} satisfies Record<string, PurchaseNotice>;
+
+function createErrorNotice(error: unknown): PurchaseNotice {
+  const message = getErrorMessage(error);
+  return hasErrorCode(error, 'purchase_undelivered')
+    ? { tone: 'warning', title: 'Almost there', message }
+    : { tone: 'error', title: "The purchase didn't go through", message };
+}
+
+export function usePurchase() {
+  const { showToast } = useToast();
+  const requireAccount = useSignInGate();
+  const ledger = useRecords('creditLedger');
+  const [purchase, setPurchase] = useState<{ planId: PlanId; entryCount: number; notice?: PurchaseNotice }>();
+  const countEntries = (planId: PlanId) => ledger.filter((entry) => entry.planId === planId).length;
+
+  const [purchasePlan, isPurchasing] = useAsyncAction(async ({ id: planId, name }: PricedPlan) => {
+    const startedPurchase = { planId, entryCount: countEntries(planId) };
+    setPurchase(startedPurchase);
+    try {
+      const result = await (await requireAccount())?.billing.purchase(planId);
+      if (result?.kind === 'purchased') showToast(`${name} added`);
+      else if (result) setPurchase({ ...startedPurchase, notice: NOTICES[result.kind] });
+    } catch (error) {
+      setPurchase({ ...startedPurchase, notice: createErrorNotice(error) });
+    }
+  });
+
+  // A new ledger entry means that a pending or undelivered purchase has been granted since.
+  const isGranted = purchase !== undefined && countEntries(purchase.planId) > purchase.entryCount;
+  return {
+    purchasePlan,
+    isPurchasing,
+    planId: purchase?.planId,
+    notice: isGranted ? undefined : purchase?.notice,
+  };
+}

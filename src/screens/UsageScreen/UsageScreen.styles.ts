@@ -1,0 +1,5 @@
+import { createStyles } from '../../theme';
+
+export const useStyles = createStyles((theme) => ({
+  summary: { padding: theme.spacing.lg, paddingBottom: theme.spacing.xs },
+}));

@@ -1,0 +1,41 @@
+import { FlashList } from '@shopify/flash-list';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import { useMemo } from 'react';
+import { Header, MinorEmptyState, Screen, SectionHeading, Stack } from '../../components';
+import { useRecords } from '../../hooks/useRecords';
+import type { ScreenProps } from '../../types';
+import { BalanceSummary } from './BalanceSummary';
+import { LedgerRow } from './LedgerRow';
+import { useStyles } from './UsageScreen.styles';
+
+export function UsageScreen({ navigation }: ScreenProps<'Usage'>) {
+  const styles = useStyles();
+  const ledger = useRecords('creditLedger');
+  // A renewal and the expiry that it causes share one timestamp; the renewal counts as the later.
+  const entries = useMemo(
+    () => [...ledger].sort((first, second) => second.at - first.at || second.minutes - first.minutes),
+    [ledger],
+  );
+  return (
+    <Screen header={<Header title="Usage" onBack={navigation.goBack} />}>
+      <FlashList
+        data={entries}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => <LedgerRow entry={item} />}
+        maintainVisibleContentPosition={{ disabled: true }}
+        ListHeaderComponent={
+          <Stack style={styles.summary}>
+            <BalanceSummary />
+            <SectionHeading title="History" />
+          </Stack>
+        }
+        ListEmptyComponent={
+          <MinorEmptyState
+            icon={ReceiptText}
+            message="Purchases and processed recordings will be listed here."
+          />
+        }
+      />
+    </Screen>
+  );
+}
