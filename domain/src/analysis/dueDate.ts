@@ -1,5 +1,5 @@
 // Not re-exported by the package index, so that only its importers load the date parser.
-import { casual } from 'chrono-node';
+import { casual } from 'chrono-node/en';
 import { addMonths } from 'date-fns/addMonths';
 import { addWeeks } from 'date-fns/addWeeks';
 import { endOfMonth } from 'date-fns/endOfMonth';

@@ -3,7 +3,8 @@ import { MAX_LIST_LENGTH, toItem } from '../findings';
 import { hasBrokenSyntax } from '../text/clarity';
 import { formatSentence, removeEndPunctuation } from '../text/formatting';
 import { getNeighbors } from '../text/sentences';
-import { extractStems, removeDuplicates } from '../text/words';
+import { hasTag } from '../text/tokens';
+import { extractStems, isContentWord, removeDuplicates, splitWords } from '../text/words';
 import { isTransition } from './announcements';
 import { CONDITION, DEFERRAL, HEDGE, NEGATION } from './cues';
 import { extractStatementFeatures, predictProbability } from './features';
@@ -46,10 +47,11 @@ const PROCEDURE =
 const CONFIRMATION_PREFIX =
   /^(?:(?:agreed|(?:that's|it's) (?:settled|decided|agreed)(?: then)?|scratch that|on second thoughts?)[,:] )+/i;
 const COMMITMENT =
-  /\b(?:will|going (?:to|for|with)|should|must|(?:has|have|got|needs?) to|let's|aim|target|goal|maximum|minimum|limit|requirements?|budget|supposed to|we(?:'re| are) \w+ing|we(?:'d)? (?:also |just |only |\w+ly )?(?:want|need|like|use|go|keep|make|take))\b|'ll\b/i;
-const TENTATIVE = /\b(?:if|either|otherwise|could|decide|discuss|think about|what|how)\b/i;
+  /\b(?:will|going (?:to|for|with)|should|must|(?:has|have|got|needs?) to|let's|aim|target|goal|maximum|minimum|limit|requirements?|budget|supposed to|(?:company|management|board) wants?|we(?:'re| are) \w+ing|we(?:'d)? (?:also |just |only |\w+ly )?(?:want|need|like|use|go|keep|make|take))\b|'ll\b/i;
+const TENTATIVE =
+  /\b(?:if|either|otherwise|could|decide|determine|discuss|hop(?:e|ing)|I expect|I think it will|think about|what|how)\b/i;
 const ABOUT_THE_CONVERSATION =
-  /\b(?:meeting|minutes|presentations?|agenda|I(?:'ll| will|'m| am| have to)|you(?:'ll| will|'re| are))\b/i;
+  /\b(?:meeting|minutes|instructions|to (?:close|finish|start)\b(?=\.)|presentations?|agenda|I(?:'ll| will|'m| am| have to)|you(?:'ll| will|'re| are))\b/i;
 
 function isDeclared({ text, isQuestion }: RankedSentence): boolean {
   const match = DECLARATION.exec(text);
@@ -74,6 +76,18 @@ function isDecisionCandidate(sentence: RankedSentence): boolean {
   );
 }
 
+/** False for "We decided that" and "Let's go with five", which mean nothing out of context. */
+function namesSubject({ tokens }: RankedSentence, text: string): boolean {
+  const words = splitWords(text.replace(DECLARATION, '')).filter(isContentWord);
+  return words.some(
+    (word) =>
+      !hasTag(
+        tokens.find((token) => token.word === word),
+        'Value',
+      ),
+  );
+}
+
 function describeExplicitDecision(
   sentences: RankedSentence[],
   sentence: RankedSentence,
@@ -81,7 +95,7 @@ function describeExplicitDecision(
 ): string | null {
   if (sentence.clarity < MIN_EXPLICIT_CLARITY || DEFERRAL.test(sentence.text)) return null;
   const text = formatSentence(sentence.text.replace(CONFIRMATION_PREFIX, ''));
-  if (isDeclared(sentence)) return extractStems(text.replace(DECLARATION, '')).size > 0 ? text : null;
+  if (isDeclared(sentence)) return namesSubject(sentence, text) ? text : null;
 
   if (
     !isLecture &&
