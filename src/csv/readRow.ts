@@ -35,9 +35,10 @@ export interface RowInputs {
 }
 
 export function getCellText(cells: readonly string[], { column, cellIndexes }: MappedColumn): string {
+  const isFreeText = column.type === 'text' && column.key !== 'phone' && column.key !== 'email';
   const texts = cellIndexes
     .map((index) => cells[index] ?? '')
-    .filter((text) => text && !MISSING_VALUE_PATTERN.test(text));
+    .filter((text) => text && (isFreeText || !MISSING_VALUE_PATTERN.test(text)));
   const separator = JOIN_SEPARATORS[column.key];
   return separator ? texts.join(separator) : (texts[0] ?? '');
 }
@@ -62,7 +63,8 @@ function splitBudgetRange(cell: string): [key: string, text: string][] {
 function findShapeProblem(cells: readonly string[], headingCount: number): string | null {
   if (cells.slice(headingCount).some(Boolean))
     return 'This row has more cells than there are headings. Put quotation marks around values that contain a comma.';
-  if (TOTAL_PATTERN.test(cells[0] ?? '')) return 'This looks like a row of totals.';
+  if (TOTAL_PATTERN.test(cells[0] ?? '') && !/\p{L}{4}/u.test(cells.slice(1).join(' ')))
+    return 'This looks like a row of totals.';
   return cells.length === 1 && headingCount > 1 ? `This row has 1 cell instead of ${headingCount}.` : null;
 }
 

@@ -2,6 +2,7 @@ import { type Client, type Note, TEMPLATES } from '@cuemark/domain';
 import { useEffect, useMemo, useState } from 'react';
 import { canAddFollowUp, canEditRecord } from '../clients';
 import { readCorrectedTranscript } from '../notes';
+import { getKnownAreas } from '../products';
 import { extractSuggestions, getPendingSuggestions, type Suggestion } from '../suggestions';
 import { runInBackground } from '../utils/logError';
 import { useRecordsBy } from './useRecords';
@@ -9,7 +10,6 @@ import { useRiskContext } from './useRiskContext';
 import { useServices } from './useServices';
 import { useWorkspaceById } from './useWorkspace';
 import { useActiveFields } from './useWorkspaceRecords';
-import { getKnownAreas } from '../products';
 
 /** The suggestions from `note` that await a decision and that the user may apply to `client`. */
 export function useSuggestions(note: Note, client: Client): Suggestion[] {

@@ -1,4 +1,5 @@
-import { type Note, resolveDueDate } from '@cuemark/domain';
+import type { Note } from '@cuemark/domain';
+import { resolveDueDate } from '@cuemark/domain/src/analysis/dueDate';
 import { CORRECTION_PATTERN, type Finding, hasNegation, type Sentence, splitClauses } from './sentences';
 
 const CONTACT_PATTERN =

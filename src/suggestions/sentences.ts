@@ -40,7 +40,7 @@ const FALSE_NEGATION_PATTERN =
 const REJECTION_PATTERN =
   /^,? ?(?:(?:is|are|'s|was|would be|feels|seems) (?:\w+ ){0,2}(?:too|out|not)\b|(?:isn't|aren't|won't|wouldn't|doesn't)\b)/;
 const CLAUSE_BOUNDARY_PATTERN =
-  /(?<!any(?:where|thing)) (?:but|however|although|though|because|so) |[;:] |(?:,| and) (?=(?:i|we|it|she|he|they|my|our|just|only)\b)/;
+  /(?<!any(?:where|thing)) (?:but|however|although|though|because|so) |[;:] |(?:,| and) (?=(?:i(?! mean)|we|it|she|he|they|my|our|just|only)\b)/;
 
 /** The statements of a transcript. An unanswered or open question states nothing, and gives its answer context. */
 export function getSentences(segments: readonly TranscriptSegment[]): Sentence[] {

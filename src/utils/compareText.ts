@@ -2,7 +2,7 @@ import { memoizeByRecord, normalizeText } from '@cuemark/domain';
 
 const PADDED_DIGIT_COUNT = 12;
 
-/** Code unit order; `localeCompare` crosses into native code for each pair on Hermes. */
+/** Code unit order, for ISO dates and precomputed sort keys. */
 export function compareText(left: string, right: string): number {
   if (left === right) return 0;
   return left < right ? -1 : 1;

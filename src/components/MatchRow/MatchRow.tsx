@@ -20,9 +20,11 @@ interface MatchRowProps {
   /** The half of the pair that the row shows and opens. */
   side: 'client' | 'product';
   currency: string;
+  /** Find scores on another scale, so it names the score differently. */
+  scoreLabel?: 'match' | 'fit';
 }
 
-export function MatchRow({ match, side, currency }: MatchRowProps) {
+export function MatchRow({ match, side, currency, scoreLabel = 'match' }: MatchRowProps) {
   const navigation = useNavigation();
   const { client, product } = match;
   const rowProps =
@@ -44,7 +46,7 @@ export function MatchRow({ match, side, currency }: MatchRowProps) {
   return (
     <ListRow {...rowProps}>
       <Stack direction="row" gap="xs" wrap>
-        <Badge label={`${Math.round(match.score * 100)}% match`} tone="accent" />
+        <Badge label={`${Math.round(match.score * 100)}% ${scoreLabel}`} tone="accent" />
         {getMatchReasons(match, currency).map(({ kind, text }) => (
           <Badge key={kind} label={text} tone={REASON_TONES[kind]} />
         ))}

@@ -39,9 +39,8 @@ export function RecordHeader({
       destructive: true,
     });
     if (!isConfirmed) return;
-    // Leaving first keeps the screen from flashing its "not available" state.
-    navigation.goBack();
     await onDelete();
+    navigation.goBack();
     showToast(`${capitalize(noun)} deleted`);
   });
   const ownerActions = [

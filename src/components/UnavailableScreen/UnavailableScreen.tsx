@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { MinorEmptyState } from '../EmptyState';
 import { Header } from '../Header';
@@ -8,6 +8,8 @@ import { Screen } from '../Screen';
 export function UnavailableScreen({ noun }: { noun: string }) {
   const navigation = useNavigation();
   const goBack = () => navigation.goBack();
+  // After the user's own deletion, the screen stays visible during its exit transition.
+  if (!useIsFocused()) return <Screen />;
   return (
     <Screen header={<Header title="Not available" onBack={goBack} />}>
       <MinorEmptyState

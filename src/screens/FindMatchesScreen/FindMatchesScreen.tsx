@@ -31,7 +31,12 @@ function MatchList({ record, mode }: { record: Client | Product; mode: 'matches'
         data={matches}
         keyExtractor={({ client, product }) => client.id + product.id}
         renderItem={({ item }) => (
-          <MatchRow match={item} side={isClient ? 'product' : 'client'} currency={currency} />
+          <MatchRow
+            match={item}
+            side={isClient ? 'product' : 'client'}
+            currency={currency}
+            scoreLabel={mode === 'find' ? 'fit' : 'match'}
+          />
         )}
         ListEmptyComponent={
           <MinorEmptyState

@@ -1,0 +1,123 @@
+import {
+  createNote,
+  createWorkspaceRecord,
+  DAY_MS,
+  HOUR_MS,
+  LOCAL_OWNER_ID,
+  type Note,
+  type Todo,
+  toCalendarDate,
+} from '@cuemark/domain';
+import { createStore } from 'zustand/vanilla';
+import { getAgenda, getDueItems } from '../../../src/clients';
+import { planReminders, startReminderScheduler } from '../../../src/reminders';
+import type { Reminder, ReminderPermission } from '../../../src/types';
+import { createTestClient, TEST_NOW, TEST_WORKSPACE } from '../../support/clientRecords';
+import { createTestDatabase, storePulledRecords } from '../../support/createTestDatabase';
+
+const createLinkedNote = (fields: Partial<Note>) =>
+  createNote({
+    ownerId: LOCAL_OWNER_ID,
+    scenario: 'visit',
+    source: 'mic',
+    createdAt: TEST_NOW,
+    timeZone: 'UTC',
+    clientId: 'today',
+    ...fields,
+  });
+
+function createTodo(id: string, fields: Partial<Todo> = {}): Todo {
+  return {
+    ...createWorkspaceRecord(id, TEST_WORKSPACE, TEST_NOW),
+    noteId: 'note',
+    text: id,
+    startMs: 0,
+    done: false,
+    dueDate: null,
+    assignee: null,
+    origin: 'ai',
+    ...fields,
+  };
+}
+
+const agenda = getAgenda({
+  userId: LOCAL_OWNER_ID,
+  clients: [
+    createTestClient({ id: 'today', nextFollowUpAt: '2027-01-07' }),
+    createTestClient({ id: 'overdue', nextFollowUpAt: '2027-01-01' }),
+    createTestClient({ id: 'later', nextFollowUpAt: '2027-01-09' }),
+    createTestClient({ id: 'teammate', nextFollowUpAt: '2027-01-07', ownerId: 'teammate' }),
+  ],
+  notes: [
+    createLinkedNote({ id: 'note' }),
+    createLinkedNote({ id: 'trashed', deletedAt: TEST_NOW }),
+    createLinkedNote({ id: 'unlinked', clientId: null }),
+  ],
+  todos: [
+    createTodo('undated'),
+    createTodo('done', { done: true }),
+    createTodo('inTrash', { noteId: 'trashed' }),
+    createTodo('noClient', { noteId: 'unlinked' }),
+  ],
+});
+
+test("Today lists the user's overdue, due and undated items in that order", () => {
+  expect(getDueItems(agenda, '2027-01-07').map(({ id }) => id)).toEqual(['overdue', 'today', 'undated']);
+});
+
+test('plans one reminder per item at 09:00 local time, and none in the past', () => {
+  const getTriggerTimes = (now: number) =>
+    planReminders(agenda, 'America/New_York', now).map(({ triggerAt }) =>
+      new Date(triggerAt).toISOString().slice(0, 16),
+    );
+  expect(getTriggerTimes(TEST_NOW)).toEqual(['2027-01-07T14:00', '2027-01-08T14:00', '2027-01-09T14:00']);
+  expect(getTriggerTimes(TEST_NOW + 27 * HOUR_MS)).toEqual(['2027-01-09T14:00']);
+});
+
+test('plans only the 64 earliest reminders', () => {
+  const clients = Array.from({ length: 100 }, (_, index) =>
+    createTestClient({
+      id: `day${100 - index}`,
+      nextFollowUpAt: toCalendarDate(TEST_NOW + (100 - index) * DAY_MS, 'UTC'),
+    }),
+  );
+  const reminders = planReminders(
+    getAgenda({ userId: LOCAL_OWNER_ID, clients, notes: [], todos: [] }),
+    'UTC',
+    TEST_NOW,
+  );
+  expect([reminders.length, reminders[0].clientId, reminders[63].clientId]).toEqual([64, 'day1', 'day64']);
+});
+
+test('the scheduler follows the permission and the records', async () => {
+  const database = await createTestDatabase();
+  await storePulledRecords(database, 'clients', [
+    createTestClient({ id: 'client', nextFollowUpAt: '2027-01-09' }),
+  ]);
+  let permission: ReminderPermission = 'undetermined';
+  let pendingReminders: readonly Reminder[] = [];
+  jest.useFakeTimers();
+  const scheduler = startReminderScheduler({
+    database,
+    clock: { now: () => TEST_NOW, getTimeZone: () => 'UTC' },
+    lifecycle: createStore(() => ({ isForeground: true })),
+    reminders: {
+      getPermission: async () => permission,
+      requestPermission: async () => (permission = 'granted'),
+      replaceAll: async (reminders) => void (pendingReminders = reminders),
+      subscribeToTaps: () => () => undefined,
+    },
+  });
+  await jest.runAllTimersAsync();
+  expect([scheduler.store.getState().upcomingCount, pendingReminders]).toEqual([1, []]);
+
+  await scheduler.requestPermission();
+  await jest.runAllTimersAsync();
+  expect(pendingReminders).toMatchObject([{ clientId: 'client' }]);
+
+  await database.write((transaction) => transaction.remove('clients', 'client'));
+  await jest.runAllTimersAsync();
+  expect(pendingReminders).toEqual([]);
+  scheduler.stop();
+  jest.useRealTimers();
+});

@@ -1,0 +1,149 @@
+import { type FieldSpec, suggestionDecisionSchema, TEMPLATES } from '@cuemark/domain';
+import fc from 'fast-check';
+import { extractSuggestions } from '../../../src/suggestions';
+import { convertSpokenNumbers } from '../../../src/suggestions/spokenNumbers';
+import { TEST_NOW } from '../../support/clientRecords';
+
+const LOAN_FIELD: FieldSpec = {
+  key: 'loan',
+  label: 'Loan approved',
+  type: 'select',
+  options: ['Yes', 'No'],
+  required: false,
+};
+
+/** A `|` separates segments, which start 5 seconds apart. */
+function extractFromText(transcript: string) {
+  return extractSuggestions({
+    note: { id: 'note', createdAt: TEST_NOW, timeZone: 'UTC' },
+    clientId: 'client',
+    segments: transcript
+      .split('|')
+      .map((text, index) => ({
+        id: `s${index}`,
+        speaker: 'Speaker 1',
+        startMs: index * 5000,
+        endMs: index * 5000 + 4000,
+        text,
+      })),
+    summaryItems: [],
+    fields: [...TEMPLATES.real_estate.fields.client, LOAN_FIELD],
+    knownAreas: ['Riverside', 'Hillcrest', 'Old Town'],
+  });
+}
+
+function extractValues(transcript: string, fieldKey: string) {
+  return extractFromText(transcript)
+    .filter((suggestion) => suggestion.fieldKey === fieldKey)
+    .flatMap(({ value }) => value);
+}
+
+test.each([
+  ['four hundred thousand', '400000'],
+  ['$400,000', '$400000'],
+  ['400 thousand', '400000'],
+  ['400k', '400000'],
+  ['400, 000', '400000'],
+  ['three hundred and seventy-five thousand five hundred', '375500'],
+  ['one point two five million', '1250000'],
+  ['a million and a half', '1500000'],
+  ['half a million', '500000'],
+  ['twelve hundred', '1200'],
+  ['four fifty thousand', '450000'],
+  ['three hundred and four hundred thousand', '300 and 400000'],
+  ['fifty thousand and sixty thousand', '50000 and 60000'],
+  ['someone often', 'someone often'],
+])('converts "%s" to "%s"', (text, expectedText) => {
+  expect(convertSpokenNumbers(text)).toBe(expectedText);
+});
+
+test.each([
+  ['Our budget is up to four hundred thousand dollars.', '..400000'],
+  ['What is your budget?|About $400,000.', '..400000'],
+  ['We can spend between three hundred and four hundred thousand.', '300000..400000'],
+  ['Our budget is three to four hundred thousand.', '300000..400000'],
+  ['Our price range is $800,000 to $1.2 million.', '800000..1200000'],
+  ['We would spend at least 250k and no more than 300k.', '250000..300000'],
+  ["We can't go above 450 thousand.", '..450000'],
+  ['Our budget is 400,000, sorry, I mean 420,000.', '..420000'],
+  ['Our budget is 400,000.|Actually, make that four twenty.', '..420000'],
+  ['Our budget is 400,000. Sorry. 380,000.', '..380000'],
+  ['The budget is 380,000, not 400,000.', '..380000'],
+  ["We can't afford 500,000, but we can spend 430,000.", '..430000'],
+  ['It is listed at 500,000 and our budget is 450,000 for 3 bedrooms in 2027.', '..450000'],
+  ['Our budget is 400,000 with a 40,000 deposit.', '..400000'],
+  ['Is your budget 500,000?|Yes.', '..500000'],
+  ['We can pay forty dollars an hour.', '..40'],
+  ['Is your budget 500,000?|No.', null],
+  ['The house next door sold for 400,000.', null],
+  ['We spend 45 minutes in traffic.', null],
+])('finds the budget of "%s"', (transcript, expectedBudget) => {
+  expect(extractValues(transcript, 'budget')).toEqual(expectedBudget ? [expectedBudget] : []);
+});
+
+test.each([
+  ['We would like Hillcrest, not Riverside.', ['Hillcrest'], ['Riverside']],
+  ['We like river side or old town.', ['Riverside', 'Old Town'], []],
+  ["We don't want Riverside or Old Town, but we love Hillcrest.", ['Hillcrest'], ['Riverside', 'Old Town']],
+  ['Anywhere but Riverside.', [], ['Riverside']],
+  ["We wouldn't mind Riverside.", ['Riverside'], []],
+  ['We like Riverside.|On second thought Riverside is too noisy.', [], ['Riverside']],
+  ['We prefer Riverside, sorry, Hillcrest.', ['Hillcrest'], []],
+  ['We prefer Riverside, sorry, I mean Hillcrest.', ['Hillcrest'], []],
+  ['Which areas do you like?|Old Town.', ['Old Town'], []],
+  ['Would you consider Riverside?|No, not really.', [], ['Riverside']],
+  ['We live in Riverside and we want a change.', [], []],
+  ['We want to live in Maple Grove or Hillcrest.', ['Maple Grove', 'Hillcrest'], []],
+  ['We want to buy in March.', [], []],
+])('finds the areas of "%s"', (transcript, expectedAreas, expectedExclusions) => {
+  expect([extractValues(transcript, 'preferredAreas'), extractValues(transcript, 'excludedArea')]).toEqual([
+    expectedAreas,
+    expectedExclusions,
+  ]);
+});
+
+test.each([
+  ['We need a garden and a garage.', 'needs', ['garden', 'garage']],
+  ["We're looking for a quiet street close to a school.", 'needs', ['quiet street', 'close to a school']],
+  ['A home office is a must.', 'needs', ['home office']],
+  ['My son needs help with algebra.', 'needs', ['algebra']],
+  ["We need a garage.|Actually we don't need a garage.", 'needs', []],
+  ['We need to think about it and call the bank.', 'needs', []],
+  ['We are looking to buy, not rent.', 'customFields.intent', ['Buy']],
+  ['We want a house or a bungalow, but no apartments.', 'customFields.propertyTypes', ['House', 'Bungalow']],
+  ['We need at least three bedrooms.', 'customFields.minimumBedrooms', ['3']],
+  ['Our mortgage has been approved.', 'customFields.financing', ['Mortgage approved']],
+  ['The loan was approved last week.', 'customFields.loan', ['Yes']],
+  ['Has your loan been approved?|Not yet.', 'customFields.loan', ['No']],
+  ['We will move once the loan is approved.', 'customFields.loan', []],
+  ['I will call you next Tuesday.', 'nextFollowUpAt', ['2027-01-12']],
+  ["Let's meet on Monday, sorry, I mean Wednesday.", 'nextFollowUpAt', ['2027-01-13']],
+  ['Call me in two weeks, not tomorrow.', 'nextFollowUpAt', ['2027-01-21']],
+  ['When should I call you?|Tomorrow.', 'nextFollowUpAt', ['2027-01-08']],
+  ['I called the bank on Monday.', 'nextFollowUpAt', []],
+])('finds in "%s" the %s %j', (transcript, fieldKey, expectedValues) => {
+  expect(extractValues(transcript, fieldKey)).toEqual(expectedValues);
+});
+
+test('quotes the sentence and takes the time from its segment', () => {
+  expect(extractFromText('Hello.|Well then. Our budget is $400,000.')[0]).toMatchObject({
+    quote: 'Our budget is $400,000.',
+    startMs: 5000,
+  });
+});
+
+test('returns storable suggestions with distinct ids for any word sequence', () => {
+  const words =
+    'our budget is we need want a house garden Riverside not and to point hundred million billion zero nine 0 0.00001 999999999999999 bedrooms sorry call tomorrow . ? , |'.split(
+      ' ',
+    );
+  const schema = suggestionDecisionSchema.partial();
+  fc.assert(
+    fc.property(fc.array(fc.constantFrom(...words), { maxLength: 40, size: 'max' }), (sequence) => {
+      const suggestions = extractFromText(sequence.join(' '));
+      for (const suggestion of suggestions) schema.parse(suggestion);
+      expect(new Set(suggestions.map(({ id }) => id)).size).toBe(suggestions.length);
+    }),
+    { seed: 1, numRuns: 300 },
+  );
+});
