@@ -1,0 +1,126 @@
+import { setImmediate as flushTasks } from 'node:timers/promises';
+import { createCommonError } from '@cuemark/domain';
+import fc from 'fast-check';
+import { trashNote } from '../../../src/notes';
+import { createPlayer } from '../../../src/playback';
+import { createTestDatabase } from '../../support/createTestDatabase';
+import { storeNote } from '../../support/noteFixtures';
+
+const AUDIO_FIELDS = {
+  durationMs: 60_000,
+  audio: { extension: 'm4a', mime: 'audio/mp4', sizeBytes: 9, chunkCount: 1 },
+};
+
+async function createFixture() {
+  const database = await createTestDatabase();
+  const note = await storeNote(database, { id: 'a', ...AUDIO_FIELDS });
+  await storeNote(database, { id: 'b', ...AUDIO_FIELDS });
+  const tracks = [];
+  const loadTrack = jest.fn(async ({ uri }, emitEvent) => {
+    const track = {
+      uri,
+      emitEvent,
+      isPlaying: false,
+      play: () => (track.isPlaying = true),
+      pause: () => (track.isPlaying = false),
+      seekTo: async (positionMs) => (track.positionMs = positionMs),
+      setRate: (rate) => (track.rate = rate),
+      release: () => Object.assign(track, { isReleased: true, isPlaying: false }),
+    };
+    tracks.push(track);
+    return track;
+  });
+  const getAudioUri = jest.fn(async (noteId) => noteId);
+  const startPlayer = () => createPlayer({ database, audioOutput: { loadTrack }, getAudioUri });
+  return { database, note, tracks, loadTrack, getAudioUri, startPlayer, player: startPlayer() };
+}
+
+test.each([
+  [12_345, 12_345, true],
+  [-5, 0, true],
+  [NaN, 0, true],
+  [90_000, 60_000, false],
+])('playAt(%d) seeks to %d', async (startMs, positionMs, isPlaying) => {
+  const { player, tracks } = await createFixture();
+  player.playAt('a', startMs);
+  await flushTasks();
+
+  expect(tracks).toMatchObject([{ positionMs, isPlaying }]);
+});
+
+test('remembers the position and the rate without a clean shutdown', async () => {
+  const { player, note, tracks, startPlayer } = await createFixture();
+  player.setRate(1.5);
+  player.togglePlayback(note);
+  await flushTasks();
+  tracks[0].emitEvent({ kind: 'progress', positionMs: 31_000, isPlaying: true });
+  await flushTasks();
+
+  startPlayer().togglePlayback(note);
+  await flushTasks();
+  expect(tracks[1]).toMatchObject({ positionMs: 31_000, rate: 1.5, isPlaying: true });
+});
+
+test('follows a lock-screen pause, and restarts after the end', async () => {
+  const { player, note, tracks } = await createFixture();
+  player.playAt('a', 5000);
+  await flushTasks();
+  tracks[0].emitEvent({ kind: 'progress', positionMs: 4990, isPlaying: false });
+  expect(player.store.getState()).toMatchObject({ status: 'paused', positionMs: 5000 });
+
+  tracks[0].emitEvent({ kind: 'ended' });
+  player.togglePlayback(note);
+  await flushTasks();
+  expect(tracks).toMatchObject([{ positionMs: 0, isPlaying: true }]);
+});
+
+test('reports a failed download or an unplayable format, and retries on the next play', async () => {
+  const { player, note, loadTrack, getAudioUri } = await createFixture();
+  getAudioUri.mockRejectedValueOnce(createCommonError('network_unavailable', 'offline'));
+  loadTrack.mockRejectedValueOnce(new Error('no decoder'));
+  for (const expectedState of [
+    { status: 'failed', error: { code: 'network_unavailable' } },
+    { status: 'failed', error: { code: 'audio_unplayable' } },
+    { status: 'playing', error: null },
+  ]) {
+    player.togglePlayback(note);
+    await flushTasks();
+    expect(player.store.getState()).toMatchObject(expectedState);
+  }
+});
+
+test('stops when its note is deleted', async () => {
+  const { player, database, note, tracks } = await createFixture();
+  player.playAt('a', 0);
+  await flushTasks();
+  await trashNote(database, note, Date.now());
+
+  expect(tracks[0].isReleased).toBe(true);
+  expect(player.store.getState().noteId).toBeNull();
+});
+
+test('after any interleaving of commands, one track is loaded and it matches the state', async () => {
+  const command = fc.tuple(
+    fc.constantFrom('playAt', 'seekTo', 'skipBy', 'pause', 'stop'),
+    fc.constantFrom('a', 'b'),
+    fc.integer({ min: -9000, max: 70_000 }),
+    fc.nat(6),
+  );
+  await fc.assert(
+    fc.asyncProperty(fc.array(command, { maxLength: 10 }), async (commands) => {
+      const { player, tracks } = await createFixture();
+      for (const [name, noteId, offsetMs, microtaskCount] of commands) {
+        player[name](noteId, offsetMs);
+        for (let index = 0; index < microtaskCount; index++) await Promise.resolve();
+      }
+      await flushTasks();
+
+      const { noteId, status, positionMs } = player.store.getState();
+      expect(status).not.toBe('loading');
+      expect(tracks.filter((track) => !track.isReleased)).toMatchObject(
+        noteId ? [{ uri: noteId, positionMs, isPlaying: status === 'playing' }] : [],
+      );
+    }),
+    { seed: 1, numRuns: 300 },
+  );
+});
