@@ -32,7 +32,7 @@ async function killBrowser(context: BrowserContext) {
 
 async function expectPlayableLocalNote(page: Page, minDurationSeconds: number) {
   const row = page.getByRole('button', { name: /^Meeting/ });
-  await expect(row).toContainText('On device');
+  await expect(row).toContainText('Local');
   const [, durationSeconds] = /· (\d+) s/.exec(await row.innerText())!;
   expect(Number(durationSeconds)).toBeGreaterThanOrEqual(minDurationSeconds);
   await page.getByRole('button', { name: 'Play Meeting' }).click();

@@ -79,7 +79,7 @@ export function DeviceCard({ device, onForget }: { device: PairedDevice; onForge
         {isBluetoothOn && !link.progress && (
           <Button label="Check now" variant="outlined" size="small" busy={isChecking} onPress={checkDevice} />
         )}
-        {onForget && <Button label="Forget" variant="text" size="small" onPress={onForget} />}
+        {onForget && <Button label="Forget" variant="outlined" size="small" onPress={onForget} />}
       </Stack>
     </OptionCard>
   );

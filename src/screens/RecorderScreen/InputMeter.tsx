@@ -1,6 +1,7 @@
+import Mic from 'lucide-react-native/icons/mic';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { Badge, Card, ProgressBar, Stack, Text } from '../../components';
+import { Badge, Card, Icon, ProgressBar, Stack, Text } from '../../components';
 import { useRecorderState } from '../../hooks/useRecorderState';
 import { LEVEL_HISTORY_LENGTH, RECORDER_STATUS_LABELS, type RecorderStatus } from '../../recording';
 import { type Tone, useReducedMotion, useTheme } from '../../theme';
@@ -49,7 +50,12 @@ function LevelMeter({ isRecording }: { isRecording: boolean }) {
           </Svg>
         </View>
       )}
-      <ProgressBar label="Input level" progress={isRecording ? (levels.at(-1) ?? 0) : 0} color={color} />
+      <Stack direction="row" justify="center" gap="sm">
+        <Icon icon={Mic} size={16} color="textTertiary" />
+        <View style={styles.levelBar}>
+          <ProgressBar label="Input level" progress={isRecording ? (levels.at(-1) ?? 0) : 0} color={color} />
+        </View>
+      </Stack>
     </>
   );
 }

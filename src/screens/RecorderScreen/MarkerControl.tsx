@@ -26,7 +26,7 @@ export function MarkerControl({ noteId }: { noteId: string }) {
 
   return (
     <LabeledControl caption="Marker">
-      <IconButton icon={Bookmark} label="Add marker" variant="tinted" size={44} onPress={openSheet} />
+      <IconButton icon={Bookmark} label="Add marker" variant="tinted" size={56} onPress={openSheet} />
       <BottomSheet
         visible={isSheetVisible}
         title={`Marker at ${formatOffset(atMs)}`}

@@ -2,13 +2,12 @@ import type { Note } from '@cuemark/domain';
 import Camera from 'lucide-react-native/icons/camera';
 import Images from 'lucide-react-native/icons/images';
 import { useState } from 'react';
-import { ActionSheet, IconButton, useAsyncAction } from '../../components';
+import { ActionSheet, Button, useAsyncAction } from '../../components';
 import { useFilePicker } from '../../components/useFilePicker';
 import { useServices } from '../../hooks/useServices';
 import { addAttachments } from '../../importing';
 import type { PickedFile } from '../../types';
 import { formatOffset } from '../../utils/format';
-import { LabeledControl } from './LabeledControl';
 
 export function PhotoControl({ note }: { note: Note }) {
   const services = useServices();
@@ -26,8 +25,8 @@ export function PhotoControl({ note }: { note: Note }) {
   }
 
   return (
-    <LabeledControl caption="Photo">
-      <IconButton icon={Camera} label="Add photo" variant="tinted" size={44} onPress={openSheet} />
+    <>
+      <Button icon={Camera} label="Add photo" variant="tinted" size="small" onPress={openSheet} />
       <ActionSheet
         visible={isSheetVisible}
         title={`Photo at ${formatOffset(atMs)}`}
@@ -41,6 +40,6 @@ export function PhotoControl({ note }: { note: Note }) {
           },
         ]}
       />
-    </LabeledControl>
+    </>
   );
 }

@@ -1,4 +1,3 @@
-import type { Note } from '@cuemark/domain';
 import Mic from 'lucide-react-native/icons/mic';
 import Pause from 'lucide-react-native/icons/pause';
 import Square from 'lucide-react-native/icons/square';
@@ -9,16 +8,16 @@ import { useServices } from '../../hooks/useServices';
 import { useTheme } from '../../theme';
 import { LabeledControl } from './LabeledControl';
 import { MarkerControl } from './MarkerControl';
-import { PhotoControl } from './PhotoControl';
 import { useStyles } from './RecorderScreen.styles';
 
-export function RecorderControls({ note, onStart }: { note: Note | undefined; onStart: () => void }) {
+export function RecorderControls({ onStart }: { onStart: () => void }) {
   const styles = useStyles();
   const { states } = useTheme();
   const uiAdapters = useUiAdapters();
   const { recorder } = useServices();
   const status = useRecorderState((state) => state.status);
-  const isActive = useRecorderState((state) => state.noteId !== null);
+  const noteId = useRecorderState((state) => state.noteId);
+  const isActive = noteId !== null;
   const isRecording = status === 'recording';
   const isBusy = status === 'starting' || status === 'saving';
   const [stopRecording] = useAsyncAction(() => recorder.stop());
@@ -32,14 +31,7 @@ export function RecorderControls({ note, onStart }: { note: Note | undefined; on
 
   return (
     <View style={styles.controls}>
-      <View style={styles.controlGroup}>
-        {note && (
-          <>
-            <PhotoControl note={note} />
-            <MarkerControl noteId={note.id} />
-          </>
-        )}
-      </View>
+      <View style={styles.controlGroup}>{noteId !== null && <MarkerControl noteId={noteId} />}</View>
       <LabeledControl caption={isActive ? 'Stop' : 'Tap to record'}>
         <Pressable
           role="button"

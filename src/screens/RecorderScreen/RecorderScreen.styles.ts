@@ -4,10 +4,12 @@ export const WAVEFORM_HEIGHT = 88;
 const RECORD_BUTTON_SIZE = 72;
 
 export const useStyles = createStyles((theme) => ({
-  meter: { gap: theme.spacing.lg, paddingVertical: theme.spacing.xxl },
+  chips: { marginHorizontal: -theme.spacing.lg },
+  levelBar: { width: 96 },
+  meter: { flexGrow: 1, justifyContent: 'center', gap: theme.spacing.lg },
   waveform: { height: WAVEFORM_HEIGHT },
   controls: { flexDirection: 'row', alignItems: 'flex-start' },
-  controlGroup: { flex: 1, flexDirection: 'row', justifyContent: 'space-evenly' },
+  controlGroup: { flex: 1, flexDirection: 'row', justifyContent: 'center' },
   control: { alignItems: 'center', flexShrink: 1, gap: theme.spacing.xs },
   controlButton: { height: RECORD_BUTTON_SIZE, justifyContent: 'center' },
   recordButton: {

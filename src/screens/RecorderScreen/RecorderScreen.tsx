@@ -5,23 +5,16 @@ import Smartphone from 'lucide-react-native/icons/smartphone';
 import Watch from 'lucide-react-native/icons/watch';
 import { useState } from 'react';
 import { DEVICE_KIND_LABELS, type DeviceKind } from '../../bluetooth';
-import {
-  ChipGroup,
-  EmptyState,
-  Header,
-  type Option,
-  Screen,
-  SectionHeading,
-  Stack,
-  useAsyncAction,
-} from '../../components';
+import { EmptyState, Header, type Option, Screen, useAsyncAction } from '../../components';
 import { useRecorderState } from '../../hooks/useRecorderState';
 import { useRecord } from '../../hooks/useRecords';
 import { useServices } from '../../hooks/useServices';
 import type { ScreenProps } from '../../types';
+import { ChipSection } from './ChipSection';
 import { DeviceSource } from './DeviceSource';
 import { InputMeter } from './InputMeter';
 import { MarkerList } from './MarkerList';
+import { PhotoControl } from './PhotoControl';
 import { RecorderBanners } from './RecorderBanners';
 import { RecorderControls } from './RecorderControls';
 import { useMicrophonePermission } from './useMicrophonePermission';
@@ -69,16 +62,14 @@ export function RecorderScreen({ navigation, route }: ScreenProps<'Recorder'>) {
           title="Recorder"
           caption={client ? `With ${client.name}` : 'Private · works offline'}
           onBack={navigation.goBack}
+          trailing={note && <PhotoControl note={note} />}
         />
       }
       footer={canRecord && <RecorderControls note={note} onStart={startRecording} />}
     >
       <RecorderBanners />
       {!note && (
-        <Stack gap="xs">
-          <SectionHeading title="Source" />
-          <ChipGroup label="Source" options={SOURCE_OPTIONS} value={source} onChange={setSelectedSource} />
-        </Stack>
+        <ChipSection label="Source" options={SOURCE_OPTIONS} value={source} onChange={setSelectedSource} />
       )}
       {source !== 'mic' && <DeviceSource kind={source} />}
       {source === 'mic' && isPermissionDenied && (
@@ -92,15 +83,12 @@ export function RecorderScreen({ navigation, route }: ScreenProps<'Recorder'>) {
       )}
       {canRecord && (
         <>
-          <Stack gap="xs">
-            <SectionHeading title="Scenario" />
-            <ChipGroup
-              label="Scenario"
-              options={SCENARIO_OPTIONS}
-              value={note?.scenario ?? scenario}
-              onChange={changeScenario}
-            />
-          </Stack>
+          <ChipSection
+            label="Scenario"
+            options={SCENARIO_OPTIONS}
+            value={note?.scenario ?? scenario}
+            onChange={changeScenario}
+          />
           <InputMeter />
         </>
       )}
