@@ -1,5 +1,6 @@
 import { MAX_PROCESSABLE_DURATION_MS, type Note } from '@cuemark/domain';
 import Clock from 'lucide-react-native/icons/clock';
+import { View } from 'react-native';
 import { useNoteStatus } from '../../hooks/useNoteStatus';
 import { useServices } from '../../hooks/useServices';
 import { Banner } from '../Banner';
@@ -28,9 +29,13 @@ export function ProcessingPanel({ note }: { note: Note }) {
       />
     );
   }
-  return status === 'local' || status === 'failed' ? (
-    <ProcessingForm key={note.id} note={note} />
-  ) : (
-    <ProcessingProgress note={note} status={status} />
+  return (
+    <View role="group" aria-label="AI processing">
+      {status === 'local' || status === 'failed' ? (
+        <ProcessingForm key={note.id} note={note} />
+      ) : (
+        <ProcessingProgress note={note} status={status} />
+      )}
+    </View>
   );
 }

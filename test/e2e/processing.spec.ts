@@ -1,0 +1,138 @@
+import { readFileSync } from 'node:fs';
+import type { Page } from '@playwright/test';
+import { createTestEmail, readSignInCode } from '../support/emulatorAdmin';
+import { synthesizeSignal, synthesizeSpeech } from '../support/speechFixtures';
+import { MICROPHONE_SPEECH } from './support/browserOptions';
+import { expect, openApp, signIn, test } from './support/fixtures';
+import { getNoteRow, getPlaybackSeconds, importFiles, openNote } from './support/notes';
+import { getProcessButton, getProcessingPanel, grantPlan, PROCESSING_TIMEOUT_MS } from './support/processing';
+import { parseOffsetSeconds, recordNote } from './support/recording';
+
+const expectAfterJob = expect.configure({ timeout: PROCESSING_TIMEOUT_MS });
+const getButton = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
+
+async function importAndOpen(
+  page: Page,
+  title: string,
+  audioPath = synthesizeSpeech([{ voice: 'slt', text: MICROPHONE_SPEECH }]),
+) {
+  await importFiles(page, { name: `${title}.wav`, mimeType: 'audio/wav', buffer: readFileSync(audioPath) });
+  await openNote(page, title);
+}
+
+async function openEntitledApp(page: Page) {
+  await openApp(page);
+  await grantPlan((await signIn(page)).userId);
+}
+
+test('a recording is transcribed after sign-in and a purchase, and a timestamp chip plays its moment (acceptance check 4)', async ({
+  page,
+}) => {
+  test.slow();
+  await openApp(page);
+  await recordNote(page, { scenario: 'Meeting', durationSeconds: 13 });
+  await getProcessButton(page).click();
+
+  const email = createTestEmail();
+  await page.getByRole('textbox', { name: 'E-mail' }).fill(email);
+  await getButton(page, 'Send code').click();
+  const codeField = page.getByRole('textbox', { name: 'Code' });
+  await expect(codeField).toBeVisible();
+  await codeField.fill(await readSignInCode(email));
+  await getButton(page, 'Subscribe to AI Basic').click();
+
+  await page.getByRole('tab', { name: 'Transcript' }).click();
+  await expectAfterJob(page.getByText(/launch the new website in March/i).first()).toBeVisible();
+  await expect(page.getByText(/send the contract by Friday/i).first()).toBeVisible();
+
+  const chip = page.getByRole('button', { name: /^Play from / }).last();
+  const startSeconds = parseOffsetSeconds((await chip.getAttribute('aria-label')).replace('Play from ', ''));
+  expect(startSeconds).toBeGreaterThan(0);
+  await chip.click();
+  await getButton(page, 'Pause').click();
+  expect(await getPlaybackSeconds(page)).toBeGreaterThanOrEqual(startSeconds);
+
+  await openApp(page, '/usage');
+  await expect(page.getByText('599 minutes left')).toBeVisible();
+  await expect(page.getByText('−1 min')).toHaveCount(1);
+});
+
+test('an offline request is queued, then processing, then processed (acceptance check 2)', async ({
+  page,
+  context,
+}) => {
+  test.slow();
+  await openEntitledApp(page);
+  await importAndOpen(page, 'Kickoff');
+  await expect(getProcessingPanel(page)).toContainText('Uses 1 minute · 600 minutes left');
+  await context.setOffline(true);
+  await getProcessButton(page).click();
+  await expect(getProcessingPanel(page)).toContainText('Waiting for a connection');
+  await getButton(page, 'Back').click();
+  const row = getNoteRow(page, 'Kickoff');
+  await expect(row).toContainText('Queued');
+
+  // Polling could miss a status that lasts only briefly.
+  const statusHistory = await row.evaluateHandle((element) => {
+    const statuses = new Set<string>();
+    const recordStatus = () =>
+      statuses.add(/Local|Queued|Uploading|Processing|Processed|Failed/.exec(element.textContent)[0]);
+    new MutationObserver(recordStatus).observe(element, {
+      subtree: true,
+      childList: true,
+      characterData: true,
+    });
+    return recordStatus();
+  });
+  await context.setOffline(false);
+  await expectAfterJob(row).toContainText('Processed');
+  expect(await statusHistory.evaluate((statuses) => [...statuses])).toEqual([
+    'Queued',
+    'Uploading',
+    'Processing',
+    'Processed',
+  ]);
+  await openNote(page, 'Kickoff');
+  await page.getByRole('tab', { name: 'Transcript' }).click();
+  await expect(page.getByText(/send the contract by Friday/i).filter({ visible: true })).toBeVisible();
+});
+
+test('without an entitlement the Paywall opens, and playback and editing still work (acceptance check 3)', async ({
+  page,
+}) => {
+  await openApp(page);
+  await signIn(page);
+  await importAndOpen(page, 'Kickoff');
+  await getProcessButton(page).click();
+  await expect(page.getByRole('heading', { name: 'Plans and packs' })).toBeVisible();
+  await expect(page.getByRole('group', { name: 'AI Basic' })).toContainText('$7.99');
+  await getButton(page, 'Back').click();
+  await expect(getProcessButton(page)).toBeEnabled();
+
+  await getButton(page, 'Play').click();
+  await expect.poll(() => getPlaybackSeconds(page)).toBeGreaterThan(0);
+  await getButton(page, 'Edit note').click();
+  await page.getByRole('textbox', { name: 'Title' }).fill('Website kickoff');
+  await getButton(page, 'Done').click();
+  await expect(page.getByRole('heading', { name: 'Website kickoff' })).toBeVisible();
+});
+
+test('an unsupported language and a silent recording fail with their reasons and use no minutes', async ({
+  page,
+}) => {
+  test.slow();
+  await openEntitledApp(page);
+  await importAndOpen(page, 'Silence', synthesizeSignal('anullsrc', 3000));
+  const panel = getProcessingPanel(page);
+  await expect(panel).toContainText('600 minutes left');
+  await getButton(page, 'English · Detect speakers').click();
+  await page.getByLabel('Spoken language').selectOption({ label: 'German' });
+  await getProcessButton(page).click();
+  await expectAfterJob(panel).toContainText("German can't be transcribed yet. Available: English.");
+
+  await page.getByLabel('Spoken language').selectOption({ label: 'English' });
+  await getButton(page, 'Retry').click();
+  await expectAfterJob(panel).toContainText('No speech found');
+  await expect(panel).toContainText('3 retries left');
+  await expect(panel).toContainText('600 minutes left');
+});
