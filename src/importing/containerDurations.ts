@@ -1,9 +1,12 @@
-// Durations that music-metadata does not report: CAF, and WebM that was written as a live stream.
+// Durations that music-metadata omits (CAF, WebM written as a live stream) or undercounts (fragmented MP4).
 import { SECOND_MS } from '@cuemark/domain';
 import { readAscii, scanRecords, type StoredFile } from './storedFile';
 
 const CAF_FILE_HEADER_SIZE_BYTES = 8;
 const CAF_CHUNK_HEADER_SIZE_BYTES = 12;
+
+const MP4_BOX_HEADER_SIZE_BYTES = 8;
+const MP4_PARENT_TYPES = new Set(['moov', 'trak', 'mdia', 'moof', 'traf']);
 
 const NANOSECONDS_PER_MS = 1_000_000;
 const EBML_IDS = { timestampScale: 0x2ad7b1, clusterTimestamp: 0xe7, simpleBlock: 0xa3, block: 0xa1 };
@@ -71,4 +74,33 @@ export async function measureWebmDurationMs(file: StoredFile): Promise<number> {
   });
   const meanBlockDuration = lastBlockTimestamp / Math.max(1, blockCount - 1);
   return ((lastBlockTimestamp + meanBlockDuration) * timestampScale) / NANOSECONDS_PER_MS;
+}
+
+/** Total duration of the fragments of a single-track MP4 file; 0 when it has none. */
+export async function measureMp4FragmentsMs(file: StoredFile): Promise<number> {
+  let timescale = 1;
+  let defaultSampleDuration = 0;
+  let totalDuration = 0;
+  let runEntries = { remainingCount: 0, sizeBytes: 0 };
+  await scanRecords(file, 0, (view, index, remainingBytes) => {
+    const readWord = (offset: number) => view.getUint32(index + offset);
+    if (runEntries.remainingCount > 0) {
+      runEntries.remainingCount--;
+      totalDuration += readWord(0);
+      return runEntries.sizeBytes;
+    }
+    const boxType = readAscii(view, index + 4, 4);
+    if (MP4_PARENT_TYPES.has(boxType)) return MP4_BOX_HEADER_SIZE_BYTES;
+    // Each optional field is one 4-byte word, present when its flag is set (ISO/IEC 14496-12).
+    const getFieldsSize = (...flags: number[]) => 4 * flags.filter((flag) => readWord(8) & flag).length;
+    if (boxType === 'mdhd') timescale = readWord(view.getUint8(index + 8) === 1 ? 28 : 20);
+    else if (boxType === 'tfhd' && getFieldsSize(0x8)) {
+      defaultSampleDuration = readWord(16 + 2 * getFieldsSize(0x1) + getFieldsSize(0x2));
+    } else if (boxType === 'trun' && getFieldsSize(0x100)) {
+      runEntries = { remainingCount: readWord(12), sizeBytes: getFieldsSize(0x100, 0x200, 0x400, 0x800) };
+      return 16 + getFieldsSize(0x1, 0x4);
+    } else if (boxType === 'trun') totalDuration += readWord(12) * defaultSampleDuration;
+    return readWord(0) === 1 ? readInt64(view, index + 8) : readWord(0) || remainingBytes;
+  });
+  return (totalDuration / Math.max(1, timescale)) * SECOND_MS;
 }

@@ -1,7 +1,7 @@
 import { AppError, SECOND_MS } from '@cuemark/domain';
 import { fileTypeFromTokenizer } from 'file-type/core';
 import { parseFromTokenizer } from 'music-metadata';
-import { measureCafDurationMs, measureWebmDurationMs } from './containerDurations';
+import { measureCafDurationMs, measureMp4FragmentsMs, measureWebmDurationMs } from './containerDurations';
 import { createTokenizer } from './createTokenizer';
 import { FILE_FORMATS, type FileFormat, splitFileName } from './fileFormats';
 import { measureAmrDurationMs, measureMp3DurationMs } from './frameDurations';
@@ -43,7 +43,11 @@ async function measureDurationMs(file: StoredFile, { extension }: FileFormat): P
   const { format } = await parseFromTokenizer(tokenizer, { duration: true, skipCovers: true });
   if (format.hasVideo) throw createImportError('import_video', `${extension} container has a video track`);
   if (!format.duration && extension === 'webm') return measureWebmDurationMs(file);
-  return (format.duration ?? 0) * SECOND_MS;
+  const isSingleTrackMp4 = extension === 'm4a' && format.trackInfo.length === 1;
+  return Math.max(
+    (format.duration ?? 0) * SECOND_MS,
+    isSingleTrackMp4 ? await measureMp4FragmentsMs(file) : 0,
+  );
 }
 
 /** Identifies `file` by its content. `durationMs` is 0 for anything but audio. */

@@ -27,6 +27,7 @@ export function NoteDetails({ note, isEditable }: { note: Note; isEditable: bool
   const [saveScenario] = useAsyncAction((scenario: Scenario) => updateNote(database, note.id, { scenario }));
   const createSheetOpener = (name: SheetName) => (isEditable ? () => setVisibleSheet(name) : undefined);
   const closeSheet = () => setVisibleSheet(null);
+  const missingClientLabel = note.clientId ? 'Assigned to a teammate' : 'None';
 
   return (
     <>
@@ -34,7 +35,7 @@ export function NoteDetails({ note, isEditable }: { note: Note; isEditable: bool
         <SettingsItem
           title={client || !isEditable ? 'Client' : 'Link to a client'}
           icon={Contact}
-          description={client?.name ?? (isEditable ? undefined : 'None that you can see')}
+          description={client?.name ?? (isEditable ? undefined : missingClientLabel)}
           onPress={createSheetOpener('client')}
           trailing={
             client && (
