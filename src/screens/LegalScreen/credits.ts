@@ -41,7 +41,7 @@ export const CREDITS_BY_CATEGORY: Record<string, Credit[]> = {
   'Recordings used to tune and test the AI': [
     {
       name: 'AMI Meeting Corpus',
-      attribution: 'Carletta et al., 2005',
+      attribution: 'Carletta et al., 2005; the analysis is fitted on it',
       license: 'CC-BY-4.0',
       url: 'https://groups.inf.ed.ac.uk/ami/corpus/',
     },
