@@ -1,1 +1,7 @@
+export * from './contracts';
+export * from './invitation';
 export * from './organization';
+export * from './organizationError';
+export * from './permissions';
+export * from './pool';
+export * from './units';

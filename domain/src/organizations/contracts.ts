@@ -1,0 +1,104 @@
+import { TZDate } from '@date-fns/tz';
+import { z } from 'zod';
+import { defineCallable, idSchema, MINUTE_MS, timeZoneSchema } from '../common';
+import { fieldDefSchema, nameInputSchema } from '../fields';
+import { inviteCodeInputSchema } from './invitation';
+import { organizationSchema, roleSchema } from './organization';
+import { poolRulesSchema } from './pool';
+
+export const MAX_ASSIGNMENT_BATCH_SIZE = 100;
+export const ACTIVITY_PERIOD_DAYS = 30;
+const MAX_FIELD_DEF_BATCH_SIZE = 200;
+
+const settingsSchema = organizationSchema.pick({ templateId: true, currency: true }).extend({
+  name: nameInputSchema,
+  timeZone: timeZoneSchema.refine((timeZone) => !Number.isNaN(new TZDate(0, timeZone).getTime())),
+});
+
+export const createOrganizationContract = defineCallable({
+  name: 'createOrganization',
+  /** A repeated `requestId` returns the same organisation. */
+  input: settingsSchema.extend({ requestId: idSchema, displayName: nameInputSchema }),
+  output: z.object({ orgId: idSchema }),
+});
+export type CreateOrganizationInput = z.infer<typeof createOrganizationContract.input>;
+
+export const joinOrganizationContract = defineCallable({
+  name: 'joinOrganization',
+  input: z.object({ inviteCode: inviteCodeInputSchema, displayName: nameInputSchema }),
+  output: z.object({ orgId: idSchema, name: z.string() }),
+});
+export type JoinOrganizationInput = z.infer<typeof joinOrganizationContract.input>;
+
+function defineChange<Kind extends string, Shape extends z.ZodRawShape>(kind: Kind, shape: Shape) {
+  return z.object({ kind: z.literal(kind), ...shape });
+}
+
+const organizationChangeSchema = z.discriminatedUnion('kind', [
+  defineChange('update_settings', { settings: settingsSchema.partial() }),
+  defineChange('update_pool_rules', { rules: poolRulesSchema }),
+  defineChange('rotate_invite_code', {}),
+  defineChange('save_field_defs', { fieldDefs: z.array(fieldDefSchema).max(MAX_FIELD_DEF_BATCH_SIZE) }),
+  defineChange('remove_field_def', { fieldDefId: idSchema }),
+  defineChange('add_unit', { unitId: idSchema, parentId: idSchema, name: nameInputSchema }),
+  defineChange('rename_unit', { unitId: idSchema, name: nameInputSchema }),
+  // The unit's members move to `targetUnitId` first.
+  defineChange('delete_unit', { unitId: idSchema, targetUnitId: idSchema }),
+  defineChange('update_member', { memberId: idSchema, role: roleSchema, unitId: idSchema }),
+  // Without a successor, the clients go to the pool and the products to the caller.
+  defineChange('remove_member', { memberId: idSchema, successorId: idSchema.nullable() }),
+  // Copies the name in the caller's profile to their membership.
+  defineChange('refresh_display_name', {}),
+  defineChange('leave', {}),
+  defineChange('delete_organization', {}),
+]);
+export type OrganizationChange = z.infer<typeof organizationChangeSchema>;
+export type OrganizationChangeOf<Kind extends OrganizationChange['kind']> = Omit<
+  Extract<OrganizationChange, { kind: Kind }>,
+  'kind'
+>;
+
+export const changeOrganizationContract = defineCallable({
+  name: 'changeOrganization',
+  input: z.object({ orgId: idSchema, change: organizationChangeSchema }),
+  output: z.null(),
+  timeoutMs: 9 * MINUTE_MS,
+});
+
+export const claimClientContract = defineCallable({
+  name: 'claimClient',
+  input: z.object({ orgId: idSchema, clientId: idSchema }),
+  output: z.null(),
+});
+
+/** Atomic. A null `assigneeId` releases the clients to the pool. */
+export const assignClientsContract = defineCallable({
+  name: 'assignClients',
+  input: z.object({
+    orgId: idSchema,
+    clientIds: z.array(idSchema).min(1).max(MAX_ASSIGNMENT_BATCH_SIZE),
+    assigneeId: idSchema.nullable(),
+  }),
+  output: z.null(),
+});
+export type AssignClientsInput = z.infer<typeof assignClientsContract.input>;
+
+export const moveNoteContract = defineCallable({
+  name: 'moveNote',
+  input: z.object({ orgId: idSchema, noteId: idSchema }),
+  output: z.null(),
+});
+
+/** Follow-ups of the last `ACTIVITY_PERIOD_DAYS`, for the members whom the caller manages. */
+export const countFollowUpsContract = defineCallable({
+  name: 'countFollowUps',
+  input: z.object({ orgId: idSchema }),
+  output: z.object({ countByMemberId: z.record(idSchema, z.int()) }),
+});
+
+/** The clients behind one member's figure in `countFollowUps`. */
+export const listContactedClientsContract = defineCallable({
+  name: 'listContactedClients',
+  input: z.object({ orgId: idSchema, memberId: idSchema }),
+  output: z.object({ clientIds: z.array(idSchema) }),
+});

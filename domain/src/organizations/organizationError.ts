@@ -1,0 +1,20 @@
+import { defineErrors } from '../common';
+import { MAX_UNIT_DEPTH } from './organization';
+import { MAX_UNIT_COUNT } from './units';
+
+export const createOrganizationError = defineErrors({
+  claim_limit_reached: 'Claim limit reached',
+  already_claimed: 'Already claimed',
+  invite_code_unknown: "That code isn't valid. Check it, or ask for the current one.",
+  last_admin: 'An organisation needs an admin. Make someone else an admin first.',
+  member_not_found: 'That person is no longer in this organisation.',
+  organization_not_empty: 'Remove the other members before you delete the organisation.',
+  unit_too_deep: `Units can be at most ${MAX_UNIT_DEPTH} levels deep.`,
+  unit_limit_reached: `An organisation can have at most ${MAX_UNIT_COUNT} units.`,
+  unit_name_taken: 'Another unit here already has this name.',
+  unit_has_children: 'Delete the units inside this one first.',
+  unit_has_members: 'Move the members of this unit first.',
+  note_already_moved: "A note that is in an organisation can't be moved out of it.",
+  note_processing: 'This note is being processed. Move it when that has finished.',
+  note_media_missing: "Some of this note's files are only on the device that added them. Move it from there.",
+});

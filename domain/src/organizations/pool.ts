@@ -1,0 +1,48 @@
+import { z } from 'zod';
+import type { Client } from '../clients';
+import { DAY_MS, idSchema, timestampSchema } from '../common';
+import { organizationSchema } from './organization';
+
+export const RELEASE_WARNING_DAYS = 3;
+
+/** A pooled client's `normalizeText(name)`, by which the pool is ordered and searched. Server-written. */
+export const POOL_SORT_FIELD = 'normalizedName';
+
+export const poolRulesSchema = organizationSchema.pick({
+  poolReleaseDays: true,
+  poolClaimLimit: true,
+  keepWonClients: true,
+});
+export type PoolRules = z.infer<typeof poolRulesSchema>;
+
+/** One entry of a client's assignment history. */
+export const assignmentSchema = z.object({
+  id: idSchema,
+  clientId: idSchema,
+  kind: z.enum(['created', 'claimed', 'assigned', 'released', 'expired', 'handed_over']),
+  /** Null for the daily job. */
+  actorId: idSchema.nullable(),
+  /** Null is the pool, in both fields. At creation, the previous assignee is the creator. */
+  previousAssigneeId: idSchema.nullable(),
+  assigneeId: idSchema.nullable(),
+  at: timestampSchema,
+});
+export type Assignment = z.infer<typeof assignmentSchema>;
+
+type IdleClient = Pick<Client, 'inPool' | 'status' | 'createdAt' | 'lastFollowUpAt' | 'reassignedAt'>;
+
+/** Days until the daily job may release the client, rounded up: 0 when it is due, null when it is exempt. */
+export function getDaysUntilRelease(client: IdleClient, rules: PoolRules, now: number): number | null {
+  if (client.inPool || (rules.keepWonClients && client.status === 'won')) return null;
+  const idleSince = Math.max(client.lastFollowUpAt ?? client.createdAt, client.reassignedAt ?? 0);
+  return Math.max(0, Math.ceil((idleSince + rules.poolReleaseDays * DAY_MS - now) / DAY_MS));
+}
+
+/** Never negative, although a lowered limit can leave a member above it. */
+export function getRemainingCapacity(clientCount: number, { poolClaimLimit }: PoolRules): number {
+  return Math.max(0, poolClaimLimit - clientCount);
+}
+
+export function getResourceUsePercent(clientCount: number, { poolClaimLimit }: PoolRules): number {
+  return Math.round((100 * clientCount) / poolClaimLimit);
+}

@@ -1,0 +1,13 @@
+import type { OrgUnit } from './organization';
+
+export const MAX_UNIT_COUNT = 500;
+
+/** Unit ids from the root to `unitId`; empty for an unknown unit. */
+export function getUnitPath(units: readonly OrgUnit[], unitId: string | null): string[] {
+  const unit = units.find(({ id }) => id === unitId);
+  return unit ? [...getUnitPath(units, unit.parentId), unit.id] : [];
+}
+
+export function isInSubtree(units: readonly OrgUnit[], unitId: string, subtreeRootId: string): boolean {
+  return getUnitPath(units, unitId).includes(subtreeRootId);
+}
