@@ -125,14 +125,14 @@ export class SyncEngine {
     });
   }
 
-  /** Returns a refused record to the server's version, or removes it when the server has none. */
+  /** Returns a queued record to the server's version, or removes it when the server has none. */
   discardChange(entryId: string): Promise<void> {
     return this.options.database.writeReplica((transaction) => {
       const entry = transaction.getLocal(SYNC_QUEUE, entryId);
-      if (!entry?.refusal) return;
+      if (!entry) return;
       transaction.setRecord(entry.collection, entry.recordId, entry.base);
       // Pushing an entry without edits reads the document, which refreshes a stale base.
-      if (entry.base) transaction.setLocal(SYNC_QUEUE, { ...entry, refusal: null });
+      if (entry.base || entry.sent) transaction.setLocal(SYNC_QUEUE, { ...entry, refusal: null });
       else transaction.removeLocal(SYNC_QUEUE, entryId);
     });
   }

@@ -114,7 +114,7 @@ const ROWS: Row[] = [
       filters: filterBy('clientId', 'client'),
       ...readableBy(CLIENT_READERS),
     },
-    { path: `${ORG}/${name}/unfiltered`, fields: { clientId: 'pooled' }, get: MEMBERS },
+    { path: `${ORG}/${name}/unfiltered`, fields: { clientId: 'pooled' }, get: MEMBERS, list: ['admin'] },
   ]),
   ...[
     'signInCodes',
