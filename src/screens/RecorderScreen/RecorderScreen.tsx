@@ -65,7 +65,7 @@ export function RecorderScreen({ navigation, route }: ScreenProps<'Recorder'>) {
           trailing={note && <PhotoControl note={note} />}
         />
       }
-      footer={canRecord && <RecorderControls note={note} onStart={startRecording} />}
+      footer={canRecord && <RecorderControls onStart={startRecording} />}
     >
       <RecorderBanners />
       {!note && (
