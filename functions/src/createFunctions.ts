@@ -3,6 +3,11 @@ import { createAuthFunctions } from './auth';
 import { createBillingFunctions, type PurchaseVerifier } from './billing';
 import type { ServerContext } from './common/context';
 import { createMediaFunctions } from './media';
+import {
+  createAccountDeletionHook,
+  createFollowUpRemovalHook,
+  createOrganizationFunctions,
+} from './organizations';
 import { createProcessingFunctions } from './processing';
 import { createSyncFunctions } from './sync';
 
@@ -16,10 +21,11 @@ export interface FunctionDependencies {
 export function createFunctions({ context, purchaseVerifier, maxConcurrentTaskCount }: FunctionDependencies) {
   return {
     ...createAuthFunctions(context),
-    ...createAccountFunctions(context),
+    ...createAccountFunctions(context, [createAccountDeletionHook(context)]),
     ...createMediaFunctions(context),
     ...createBillingFunctions(context, purchaseVerifier),
     ...createProcessingFunctions(context, maxConcurrentTaskCount),
-    ...createSyncFunctions(context),
+    ...createSyncFunctions(context, [createFollowUpRemovalHook(context)]),
+    ...createOrganizationFunctions(context),
   };
 }

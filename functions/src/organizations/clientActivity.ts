@@ -1,0 +1,59 @@
+import {
+  type Client,
+  computeRisk,
+  createRiskContext,
+  type FollowUp,
+  followUpSchema,
+  getFollowUpActivity,
+  NO_REPLY_LIMIT,
+} from '@cuemark/domain';
+import type { ServerContext } from '../common/context';
+import { addSyncStamp, parseRecords } from '../common/records';
+import type { RemovalHook } from '../sync/removeRecords';
+import { readClients } from './assignments';
+import { recountFollowUps } from './memberActivity';
+import { type OrganizationSession, runAsServer } from './session';
+
+export async function readLatestFollowUps(
+  session: OrganizationSession,
+  clientId: string,
+  count: number,
+): Promise<FollowUp[]> {
+  const query = session.getCollection('followUps').where('clientId', '==', clientId).orderBy('at', 'desc');
+  return parseRecords(followUpSchema, await session.transaction.get(query.limit(count)));
+}
+
+/** Always writes: the new stamp is what makes the assignee's devices fetch the client's follow-ups. */
+export function stageClientActivity(
+  session: OrganizationSession,
+  client: Client,
+  latestFollowUps: readonly FollowUp[],
+): void {
+  const activity = getFollowUpActivity(latestFollowUps);
+  const riskContext = createRiskContext(session.organization, session.now);
+  const { riskScore, priority } = computeRisk({ ...client, ...activity }, riskContext);
+  session.transaction.update(
+    session.getCollection('clients').doc(client.id),
+    addSyncStamp({ ...activity, nextFollowUpAt: client.nextFollowUpAt, riskScore, priority }),
+  );
+}
+
+export function createFollowUpRemovalHook(context: ServerContext): RemovalHook {
+  return async ({ scope: { orgId, userId }, collection, records }) => {
+    if (orgId === null || collection !== 'followUps' || records.length === 0) return;
+    await runAsServer(context, orgId, async (session) => {
+      const clients = await readClients(
+        session,
+        records.map(({ clientId }) => String(clientId)),
+      );
+      const updates = await Promise.all(
+        clients.map(async (client) => ({
+          client,
+          followUps: await readLatestFollowUps(session, client.id, NO_REPLY_LIMIT),
+        })),
+      );
+      await recountFollowUps(session, userId);
+      for (const { client, followUps } of updates) stageClientActivity(session, client, followUps);
+    });
+  };
+}

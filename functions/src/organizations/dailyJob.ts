@@ -1,0 +1,104 @@
+import {
+  clientSchema,
+  computeRisk,
+  createRiskContext,
+  getDaysUntilRelease,
+  type Organization,
+  organizationSchema,
+  type RiskContext,
+} from '@cuemark/domain';
+import type { z } from 'zod';
+import type { ServerContext } from '../common/context';
+import { addSyncStamp, parseRecord, readPages } from '../common/records';
+import { readClients, readSupervisors, stageReassignment } from './assignments';
+import { type Handover, HANDOVERS, runHandover } from './handover';
+import { getOrganizationCollection } from './membership';
+import { type OrganizationSession, runAsServer } from './session';
+
+const SCAN_PAGE_SIZE = 2000;
+/** A release also writes an access change per supervisor, and a commit holds at most 10 MiB. */
+const TRANSACTION_SIZE = 200;
+
+const scannedClientSchema = clientSchema.pick({
+  id: true,
+  status: true,
+  inPool: true,
+  createdAt: true,
+  reassignedAt: true,
+  lastFollowUpAt: true,
+  nextFollowUpAt: true,
+  noReplyCount: true,
+  riskScore: true,
+  priority: true,
+});
+
+function planRefresh(
+  client: z.infer<typeof scannedClientSchema>,
+  organization: Organization,
+  riskContext: RiskContext,
+) {
+  const { riskScore, priority } = computeRisk(client, riskContext);
+  return {
+    isReleased: getDaysUntilRelease(client, organization, riskContext.now) === 0,
+    changedRisk:
+      riskScore === client.riskScore && priority === client.priority ? null : { riskScore, priority },
+  };
+}
+
+/** Decides again on the locked documents, so that a follow-up or claim since the scan prevents the release. */
+async function refreshClients(session: OrganizationSession, clientIds: string[]): Promise<void> {
+  const { organization } = session;
+  const riskContext = createRiskContext(organization, session.now);
+  const [clients, supervisors] = await Promise.all([
+    readClients(session, clientIds),
+    readSupervisors(session),
+  ]);
+  for (const client of clients) {
+    const { isReleased, changedRisk } = planRefresh(client, organization, riskContext);
+    if (changedRisk)
+      session.transaction.update(session.getCollection('clients').doc(client.id), addSyncStamp(changedRisk));
+    if (isReleased)
+      stageReassignment(session, client, { assignee: null, supervisors, kind: 'expired', actorId: null });
+  }
+}
+
+/** Releases idle clients and refreshes risk. Writes only what changes, so a second run writes nothing. */
+export async function refreshOrganization(context: ServerContext, organization: Organization): Promise<void> {
+  const riskContext = createRiskContext(organization, context.now());
+  const query = getOrganizationCollection(context.firestore, organization.id, 'clients').select(
+    ...Object.keys(scannedClientSchema.shape),
+    'isTombstone',
+  );
+  for await (const page of readPages(query, SCAN_PAGE_SIZE)) {
+    const staleIds = page
+      .flatMap((snapshot) => parseRecord(scannedClientSchema, snapshot) ?? [])
+      .filter((client) => {
+        const { isReleased, changedRisk } = planRefresh(client, organization, riskContext);
+        return isReleased || changedRisk !== null;
+      })
+      .map(({ id }) => id);
+    while (staleIds.length > 0) {
+      const clientIds = staleIds.splice(0, TRANSACTION_SIZE);
+      await runAsServer(context, organization.id, (session) => refreshClients(session, clientIds));
+    }
+  }
+}
+
+/** One organisation's failure does not stop the others; the job rejects at the end, so that it is retried. */
+export async function refreshOrganizations(context: ServerContext): Promise<void> {
+  for await (const page of readPages(context.firestore.collection(HANDOVERS))) {
+    for (const snapshot of page) await runHandover(context, snapshot.data() as Handover);
+  }
+  const failedOrgIds: string[] = [];
+  for await (const page of readPages(context.firestore.collection('organizations'))) {
+    for (const snapshot of page) {
+      try {
+        await refreshOrganization(context, organizationSchema.parse(snapshot.data()));
+      } catch (error) {
+        console.error(`Refreshing orgId ${snapshot.id} failed:`, error);
+        failedOrgIds.push(snapshot.id);
+      }
+    }
+  }
+  if (failedOrgIds.length > 0) throw new Error(`Refreshing failed for orgIds ${failedOrgIds.join(', ')}`);
+}
