@@ -1,0 +1,82 @@
+import { spawn } from 'node:child_process';
+import { stat } from 'node:fs/promises';
+import path from 'node:path';
+import { TranscriptionError } from '../transcriptionError';
+
+/** A seekable local file, or an HTTP(S) URL whose server supports Range requests. */
+export type AudioSource = { filePath: string } | { url: string };
+
+// Playlist and script demuxers (hls, concat, dash) are absent because they open further files and URLs.
+const ALLOWED_DEMUXERS = 'aac,aiff,amr,asf,caf,flac,matroska,mov,mp3,ogg,w64,wav';
+const NETWORK_TIMEOUT_MS = 30_000;
+const PROCESS_TIMEOUT_MS = 8 * 60_000;
+const MAX_LOG_LENGTH = 4000;
+const TRANSPORT_FAILURE_PATTERN =
+  /^\[(https?|tcp|tls) @|Server returned|Connection (refused|reset|timed out)|Permission denied/m;
+
+function getInput(source: AudioSource) {
+  return 'url' in source
+    ? { location: source.url, protocols: 'http,https,tcp,tls' }
+    : { location: `file:${path.resolve(source.filePath)}`, protocols: 'file' };
+}
+
+async function isSourceEmpty(source: AudioSource): Promise<boolean> {
+  if ('filePath' in source) return (await stat(source.filePath)).size === 0;
+  const response = await fetch(source.url, { signal: AbortSignal.timeout(NETWORK_TIMEOUT_MS) });
+  await response.body?.cancel();
+  if (!response.ok) throw new Error(`The media server returned HTTP ${response.status}`);
+  return response.headers.get('content-length') === '0';
+}
+
+async function classifyFailure(source: AudioSource, log: string): Promise<Error> {
+  const detail = log.split('\n')[0]?.replace(/^\[.*?\] /, '');
+  if (await isSourceEmpty(source)) return new TranscriptionError('empty_file', 'The file is empty (0 bytes)');
+  if (TRANSPORT_FAILURE_PATTERN.test(log)) return new Error(`Reading the audio failed: ${detail}`);
+  if (/matches no streams/.test(log))
+    return new TranscriptionError('not_audio', 'The file has no audio stream');
+  const demuxerPattern = new RegExp(`^\\[(${ALLOWED_DEMUXERS.replaceAll(',', '|')})|decod`, 'im');
+  return demuxerPattern.test(log) && !/not on whitelist/.test(log)
+    ? new TranscriptionError('corrupt_audio', `The audio is corrupt: ${detail}`)
+    : new TranscriptionError('not_audio', 'The file is not in a supported audio format');
+}
+
+interface DecodeRequest {
+  inputOptions: string[];
+  outputOptions: string[];
+  onData(chunk: Buffer): void;
+}
+
+/** Streams the first audio track of an untrusted `source` through ffmpeg. */
+export async function runFfmpeg(
+  ffmpegPath: string,
+  source: AudioSource,
+  request: DecodeRequest,
+): Promise<void> {
+  const { location, protocols } = getInput(source);
+  const ffmpegArguments = [
+    ['-v', 'error', '-nostdin', '-threads', '1', '-rw_timeout', `${NETWORK_TIMEOUT_MS * 1000}`],
+    ['-protocol_whitelist', protocols, '-format_whitelist', ALLOWED_DEMUXERS],
+    [...request.inputOptions, '-i', location],
+    ['-map', '0:a:0', '-ac', '1', ...request.outputOptions, 'pipe:1'],
+  ].flat();
+  const child = spawn(ffmpegPath, ffmpegArguments, {
+    stdio: ['ignore', 'pipe', 'pipe'],
+    signal: AbortSignal.timeout(PROCESS_TIMEOUT_MS),
+    killSignal: 'SIGKILL',
+  });
+  let log = '';
+  child.stdout.on('data', request.onData);
+  child.stderr.setEncoding('utf8').on('data', (text: string) => {
+    // The URL holds an access token, which must not reach an error message.
+    log = (log + text).replaceAll(location, 'input').slice(-MAX_LOG_LENGTH);
+  });
+  const exitCode = await new Promise<number | null>((resolve, reject) => {
+    child.on('close', resolve);
+    child.on('error', (error) =>
+      reject(new Error(`Running ffmpeg at FFMPEG_PATH "${ffmpegPath}" failed: ${error.message}`)),
+    );
+  });
+  if (exitCode === null) throw new Error(`ffmpeg was terminated by ${child.signalCode}`);
+  // ffmpeg exits with 0 after a connection is lost in mid-stream.
+  if (exitCode !== 0 || TRANSPORT_FAILURE_PATTERN.test(log)) throw await classifyFailure(source, log);
+}

@@ -1,0 +1,119 @@
+/**
+ * Moonshine's decoder, rebuilt from its published weights. The published graph dequantises the whole
+ * vocabulary matrix and transposes the encoder's keys for every token, needs a copy of those keys for
+ * each beam, and hides the cross-attention from which word times are derived.
+ */
+import type { OnnxGraph } from '../onnx/modelFormat';
+import { HEAD_COUNT, HEAD_SIZE, LAYER_INDEXES, LayerBuilder, MODEL_WIDTH } from './layerBuilder';
+
+/** Next-token candidates that a step returns for each beam. */
+export const CANDIDATE_COUNT = 5;
+
+/** Per layer, the cross-attention heads whose peak follows the token being spoken. */
+const ALIGNMENT_HEADS = [[], [], [], [0, 2, 5, 6], [3, 6], []];
+
+/** `encoding` [1, frames, width] to every layer's cross-attention keys and values. Runs once per utterance. */
+export function buildProjectionGraph(publishedGraph: OnnxGraph): Uint8Array {
+  const graph = new LayerBuilder(publishedGraph);
+  const encoding = graph.addInput('encoding');
+  for (const layer of LAYER_INDEXES) {
+    const projectHeads = (name: string) =>
+      graph.addReshape(
+        graph.addLinear(encoding, `layers.${layer}/encoder_attn/${name}`),
+        -1,
+        HEAD_COUNT,
+        HEAD_SIZE,
+      );
+    graph.addOutput(
+      `audioKeys${layer}`,
+      graph.addTranspose(graph.addAttentionScaling(projectHeads('k_proj')), 1, 2, 0),
+    );
+    graph.addOutput(`audioValues${layer}`, graph.addTranspose(projectHeads('v_proj'), 1, 0, 2));
+  }
+  return graph.encodeModel();
+}
+
+function addSelfAttention(graph: LayerBuilder, layer: number, input: string): string {
+  const modulePath = `layers.${layer}/self_attn`;
+  const projectHeads = (name: string) =>
+    graph.addReshape(graph.addLinear(input, `${modulePath}/${name}`), -1, HEAD_COUNT, 1, HEAD_SIZE);
+  const rotateHeads = (heads: string) => graph.addNode('MatMul', [heads, 'rotation']);
+  const extendCache = (name: string, heads: string) => {
+    const parentCache = graph.addNode('Gather', [graph.addInput(`past.${name}`), 'parentIndexes']);
+    const cache = graph.addNode('Concat', [parentCache, heads], { axis: 2 });
+    graph.addOutput(name, cache);
+    return cache;
+  };
+  const keys = extendCache(`keys${layer}`, rotateHeads(projectHeads('k_proj')));
+  const values = extendCache(`values${layer}`, projectHeads('v_proj'));
+  const queries = graph.addAttentionScaling(rotateHeads(projectHeads('q_proj')));
+  const weights = graph.addNode('Softmax', [graph.addNode('FusedMatMul', [queries, keys], { transB: 1 })]);
+  return graph.addLinear(
+    graph.addReshape(graph.addNode('MatMul', [weights, values]), -1, MODEL_WIDTH),
+    `${modulePath}/dense`,
+  );
+}
+
+/** The beams are the rows of one query matrix, so they share the audio's keys and values. */
+function addCrossAttention(graph: LayerBuilder, layer: number, input: string) {
+  const modulePath = `layers.${layer}/encoder_attn`;
+  const queries = graph.addReshape(graph.addLinear(input, `${modulePath}/q_proj`), -1, HEAD_COUNT, HEAD_SIZE);
+  const scores = graph.addNode('MatMul', [
+    graph.addTranspose(queries, 1, 0, 2),
+    graph.addInput(`audioKeys${layer}`),
+  ]);
+  const weights = graph.addNode('Softmax', [scores]);
+  const context = graph.addNode('MatMul', [weights, graph.addInput(`audioValues${layer}`)]);
+  const output = graph.addLinear(
+    graph.addReshape(graph.addTranspose(context, 1, 0, 2), -1, MODEL_WIDTH),
+    `${modulePath}/dense`,
+  );
+  return { output, weights };
+}
+
+function addFeedForward(graph: LayerBuilder, layer: number, input: string): string {
+  const projectValue = (value: string, name: string) =>
+    graph.addLinear(value, `layers.${layer}/mlp/${name}`, `model.decoder.layers.${layer}.mlp.${name}.bias`);
+  const [hidden, gate] = graph.addTwoOutputNode('Split', [projectValue(input, 'up_proj')], { axis: -1 });
+  const activation = graph.addNode('Mul', [gate, graph.addNode('Sigmoid', [gate])]);
+  return projectValue(graph.addNode('Mul', [hidden, activation]), 'down_proj');
+}
+
+/** Advances every beam by one token. `parentIndexes` selects the cache row that each beam continues. */
+export function buildStepGraph(publishedGraph: OnnxGraph): Uint8Array {
+  const graph = new LayerBuilder(publishedGraph);
+  graph.addInput('rotation');
+  graph.addInput('parentIndexes', 'int32');
+  const [embeddings, ...quantization] = graph.addQuantizedWeight('model.decoder.embed_tokens.weight');
+  const tokenEmbeddings = graph.addNode('Gather', [embeddings, graph.addInput('tokens', 'int32')]);
+  let state = graph.addNode('DequantizeLinear', [tokenEmbeddings, ...quantization]);
+  const alignmentWeights: string[] = [];
+
+  for (const layer of LAYER_INDEXES) {
+    const normalizeState = (name: string) =>
+      graph.addLayerNorm(state, `model.decoder.layers.${layer}.${name}_layernorm`);
+    state = graph.addNode('Add', [state, addSelfAttention(graph, layer, normalizeState('input'))]);
+    const { output, weights } = addCrossAttention(graph, layer, normalizeState('post_attention'));
+    state = graph.addNode('Add', [state, output]);
+    state = graph.addNode('Add', [state, addFeedForward(graph, layer, normalizeState('final'))]);
+    const heads = ALIGNMENT_HEADS[layer];
+    if (heads?.length) alignmentWeights.push(graph.addNode('Gather', [weights, graph.addIntegers(...heads)]));
+  }
+
+  const logits = graph.addNode('DynamicQuantizeMatMul', [
+    graph.addLayerNorm(state, 'model.decoder.norm'),
+    graph.addTranspose(embeddings, 1, 0),
+    ...quantization,
+  ]);
+  const [scores, tokens] = graph.addTwoOutputNode('TopK', [
+    graph.addNode('LogSoftmax', [logits]),
+    graph.addIntegers(CANDIDATE_COUNT),
+  ]);
+  graph.addOutput('candidateScores', scores);
+  graph.addOutput('candidateTokens', tokens, 'int64');
+  graph.addOutput(
+    'attention',
+    graph.addNode('ReduceMean', [graph.addNode('Concat', alignmentWeights, { axis: 0 })], { axes: [0] }),
+  );
+  return graph.encodeModel();
+}

@@ -1,0 +1,68 @@
+import { readFile } from 'node:fs/promises';
+import { type InferenceSession, Tensor } from 'onnxruntime-node';
+import { resolveModelPath } from '../modelFiles';
+import { decodeGraph } from '../onnx/modelFormat';
+import { createSession, getFloatOutput } from '../onnx/session';
+import type { DecodeStep } from './beamSearch';
+import { buildProjectionGraph, buildStepGraph, CANDIDATE_COUNT } from './decoderGraphs';
+import { HEAD_COUNT, HEAD_SIZE, LAYER_INDEXES } from './layerBuilder';
+
+const ROTARY_SIZE = 32;
+const ROTARY_BASE = 10_000;
+const CACHE_NAMES = LAYER_INDEXES.flatMap((layer) => [`keys${layer}`, `values${layer}`]);
+
+/** The rotary position embedding as one matrix, which is possible because all beams share a position. */
+function createRotation(position: number): Tensor {
+  const matrix = new Float32Array(HEAD_SIZE * HEAD_SIZE);
+  for (let row = 0; row < HEAD_SIZE; row += 2) {
+    const angle = row < ROTARY_SIZE ? position * ROTARY_BASE ** (-row / ROTARY_SIZE) : 0;
+    matrix.set([Math.cos(angle), Math.sin(angle)], row * HEAD_SIZE + row);
+    matrix.set([-Math.sin(angle), Math.cos(angle)], (row + 1) * HEAD_SIZE + row);
+  }
+  return new Tensor(matrix, [HEAD_SIZE, HEAD_SIZE]);
+}
+
+function createDecodeStep(
+  stepSession: InferenceSession,
+  audioProjections: InferenceSession.ReturnType,
+): DecodeStep {
+  const emptyCache = new Tensor(new Float32Array(0), [1, HEAD_COUNT, 0, HEAD_SIZE]);
+  let outputs: InferenceSession.ReturnType = {};
+  let position = 0;
+  return async (beams) => {
+    outputs = await stepSession.run({
+      ...audioProjections,
+      ...Object.fromEntries(CACHE_NAMES.map((name) => [`past.${name}`, outputs[name] ?? emptyCache])),
+      tokens: new Tensor(Int32Array.from(beams, ({ token }) => token)),
+      parentIndexes: new Tensor(Int32Array.from(beams, ({ parentIndex }) => parentIndex)),
+      rotation: createRotation(position++),
+    });
+    const scores = getFloatOutput(outputs, 'candidateScores');
+    const tokens = outputs.candidateTokens!.data;
+    const attention = getFloatOutput(outputs, 'attention');
+    const frameCount = attention.length / beams.length;
+    return beams.map((_, beamIndex) => ({
+      attention: attention.subarray(beamIndex * frameCount, (beamIndex + 1) * frameCount),
+      candidates: Array.from({ length: CANDIDATE_COUNT }, (_, rank) => ({
+        token: Number(tokens[beamIndex * CANDIDATE_COUNT + rank]),
+        logProbability: scores[beamIndex * CANDIDATE_COUNT + rank]!,
+      })),
+    }));
+  };
+}
+
+/** Returns a function that encodes one utterance and gives the decoder's step function for it. */
+export async function loadMoonshineModel(): Promise<(samples: Float32Array) => Promise<DecodeStep>> {
+  const encoderSession = await createSession(await readFile(resolveModelPath('moonshineEncoder')));
+  const publishedDecoder = decodeGraph(await readFile(resolveModelPath('moonshineDecoder')));
+  const projectionSession = await createSession(buildProjectionGraph(publishedDecoder));
+  const stepSession = await createSession(buildStepGraph(publishedDecoder));
+
+  return async (samples) => {
+    const encoded = await encoderSession.run({ input_values: new Tensor(samples, [1, samples.length]) });
+    return createDecodeStep(
+      stepSession,
+      await projectionSession.run({ encoding: encoded.last_hidden_state! }),
+    );
+  };
+}

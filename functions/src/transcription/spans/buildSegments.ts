@@ -1,0 +1,46 @@
+import type { TranscriptSegment } from '@cuemark/domain';
+import { getEnclosingRange } from '../audio/samples';
+import type { Phrase } from './spanCheckpoint';
+import { endsSentence, limitDuration, splitWhere } from './splitWords';
+
+const MAX_SEGMENT_MS = 20_000;
+const SEGMENT_PAUSE_MS = 2000;
+/** Playback from `startMs` must include the onset of the first word. */
+const PADDING_MS = 150;
+
+/** Builds one segment per sentence and speaker. `speakerIndexes` holds one label per phrase. */
+export function buildSegments(
+  phrases: Phrase[],
+  speakerIndexes: number[],
+  durationMs: number,
+): TranscriptSegment[] {
+  const words = phrases.flatMap((phrase, index) => {
+    const speaker = `Speaker ${speakerIndexes[index]! + 1}`;
+    return phrase.words.map((word) => ({ ...word, speaker }));
+  });
+  const sentences = splitWhere(
+    words,
+    (previous, next) =>
+      previous.speaker !== next.speaker ||
+      endsSentence(previous) ||
+      next.startMs - previous.endMs > SEGMENT_PAUSE_MS,
+  ).flatMap((sentence) => limitDuration(sentence, MAX_SEGMENT_MS));
+
+  let endMs = 0;
+  return sentences.map((sentence, index) => {
+    const range = getEnclosingRange(sentence);
+    const nextStartMs = (sentences[index + 1]?.[0]?.startMs ?? Infinity) - PADDING_MS;
+    const startMs = Math.min(durationMs, Math.max(endMs, range.startMs - PADDING_MS));
+    endMs = Math.min(
+      durationMs,
+      Math.max(startMs, range.endMs, Math.min(range.endMs + PADDING_MS, nextStartMs)),
+    );
+    return {
+      id: `s${index}`,
+      speaker: sentence[0]!.speaker,
+      startMs,
+      endMs,
+      text: sentence.map(({ text }) => text).join(' '),
+    };
+  });
+}

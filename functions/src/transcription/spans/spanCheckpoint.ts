@@ -1,0 +1,25 @@
+import { z } from 'zod';
+
+const timeRangeSchema = z.object({ startMs: z.int().nonnegative(), endMs: z.int().nonnegative() });
+const spanSchema = timeRangeSchema.extend({ index: z.int().nonnegative() });
+
+/** A few consecutive words: the unit that receives a speaker label. */
+const phraseSchema = z.object({
+  words: z.array(timeRangeSchema.extend({ text: z.string() })).min(1),
+  /** `Recognition.confidence` of the utterance that holds the phrase. */
+  confidence: z.number().nullable(),
+  /** Base64 of signed bytes: cepstral frames, or one embedding from `SPEAKER_MODEL_PATH`. */
+  speakerFeatures: z.string(),
+});
+
+export const spanCheckpointSchema = z.object({
+  span: spanSchema,
+  speakerFeatureKind: z.enum(['cepstra', 'embedding']),
+  /** Times are relative to the recording and extend into the neighbouring spans. */
+  phrases: z.array(phraseSchema),
+});
+
+export type Span = z.infer<typeof spanSchema>;
+export type Phrase = z.infer<typeof phraseSchema>;
+export type SpanCheckpoint = z.infer<typeof spanCheckpointSchema>;
+export type SpeakerFeatureKind = SpanCheckpoint['speakerFeatureKind'];

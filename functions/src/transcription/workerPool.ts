@@ -1,0 +1,46 @@
+import { createRequire } from 'node:module';
+import { availableParallelism } from 'node:os';
+import path from 'node:path';
+import type { Piscina } from 'piscina';
+import type { TranscriptionOptions } from './options';
+import type { Tasks } from './speech.worker';
+
+/** Each worker holds its own copy of the models, so this bounds the memory. */
+const MAX_WORKER_COUNT = 4;
+const IDLE_TIMEOUT_MS = 60_000;
+
+export type RunTask = <Name extends keyof Tasks>(
+  name: Name,
+  input: Parameters<Tasks[Name]>[0],
+) => Promise<Awaited<ReturnType<Tasks[Name]>>>;
+
+async function createPool(options: TranscriptionOptions): Promise<Piscina> {
+  const { Piscina } = await import('piscina');
+  const extension = path.extname(__filename);
+  return new Piscina({
+    filename: path.join(__dirname, `speech.worker${extension}`),
+    // A thread does not inherit its parent's TypeScript loader.
+    execArgv: extension === '.ts' ? ['--require', createRequire(__filename).resolve('tsx/cjs')] : [],
+    workerData: options,
+    minThreads: 0,
+    maxThreads: Math.min(MAX_WORKER_COUNT, availableParallelism()),
+    idleTimeout: IDLE_TIMEOUT_MS,
+  });
+}
+
+/** Threads start on demand, and idle ones do not keep the process alive. */
+export function createTaskRunner(options: TranscriptionOptions): RunTask {
+  let currentPool: Promise<Piscina> | undefined;
+
+  async function startPool() {
+    const pool = await createPool(options);
+    // Queued tasks would wait forever for a thread that failed to start; `destroy` rejects them.
+    return pool.on('error', (error) => {
+      console.error('A speech worker failed', error);
+      currentPool = undefined;
+      void pool.destroy();
+    });
+  }
+
+  return (name, input) => (currentPool ??= startPool()).then((pool) => pool.run({ name, input }));
+}
