@@ -60,9 +60,10 @@ export function summarizeClient(
   context: RiskContext,
 ): ClientSummary {
   const { createdAt, nextFollowUpAt } = client;
+  const { lastFollowUpAt, noReplyCount } = getClientActivity(client, followUps);
   return {
     client,
-    risk: computeRisk({ createdAt, nextFollowUpAt, ...getClientActivity(client, followUps) }, context),
+    risk: computeRisk({ createdAt, nextFollowUpAt, lastFollowUpAt, noReplyCount }, context),
   };
 }
 

@@ -1,63 +1,62 @@
 import { type Client, type Note, TEMPLATES } from '@cuemark/domain';
-import { useEffect, useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { canAddFollowUp, canEditRecord } from '../clients';
-import { readCorrectedTranscript } from '../notes';
 import { getKnownAreas } from '../products';
 import { extractSuggestions, getPendingSuggestions, type Suggestion } from '../suggestions';
-import { runInBackground } from '../utils/logError';
+import { useAiOutputs } from './useAiOutputs';
 import { useRecordsBy } from './useRecords';
 import { useRiskContext } from './useRiskContext';
 import { useServices } from './useServices';
+import { useTranscript } from './useTranscript';
 import { useWorkspaceById } from './useWorkspace';
 import { useActiveFields } from './useWorkspaceRecords';
 
 /** The suggestions from `note` that await a decision and that the user may apply to `client`. */
 export function useSuggestions(note: Note, client: Client): Suggestion[] {
-  const { database, noteResults } = useServices();
-  const workspace = useWorkspaceById(client.orgId);
+  const { id: noteId, createdAt, timeZone } = note;
+  const { id: clientId, orgId } = client;
+  const { database } = useServices();
+  const workspace = useWorkspaceById(orgId);
   const fields = useActiveFields(workspace, 'client');
-  const corrections = useRecordsBy('corrections', 'noteId', note.id);
-  const decisions = useRecordsBy('suggestionDecisions', 'clientId', client.id);
+  const decisions = useRecordsBy('suggestionDecisions', 'clientId', clientId);
   const { today } = useRiskContext(workspace);
-  const [suggestions, setSuggestions] = useState<Suggestion[]>([]);
+  const { segments } = useTranscript(note);
+  const { outputs, isLoading } = useAiOutputs(note);
+  const { usesAreas } = TEMPLATES[workspace.templateId];
 
-  useEffect(() => {
-    let isCurrent = true;
-    async function loadSuggestions() {
-      const [segments, outputs] = await Promise.all([
-        readCorrectedTranscript(database, noteResults, note),
-        noteResults.readOutputs(note.id),
-      ]);
-      if (!isCurrent) return;
-      const { orgId, templateId } = workspace;
-      // Read once: a subscription would repeat the extraction after each change of any client.
-      const knownAreas = TEMPLATES[templateId].usesAreas
-        ? getKnownAreas(
-            database.getTable('products').findBy('orgId', orgId),
-            database.getTable('clients').findBy('orgId', orgId),
-          )
-        : null;
-      const summaryItems = outputs.find(({ kind }) => kind === 'summary')?.items ?? [];
-      setSuggestions(
-        extractSuggestions({ note, clientId: client.id, segments, summaryItems, fields, knownAreas }),
-      );
-    }
-    const refreshSuggestions = () => runInBackground('Extracting suggestions', loadSuggestions());
-    refreshSuggestions();
-    const unsubscribe = noteResults.subscribe((noteId) => noteId === note.id && refreshSuggestions());
-    return () => {
-      isCurrent = false;
-      unsubscribe();
-    };
-  }, [database, noteResults, note, corrections, client.id, workspace, fields]);
+  const suggestions = useMemo(() => {
+    if (isLoading || segments.length === 0) return [];
+    // Read without a subscription, which would repeat the extraction after each change of any client.
+    const knownAreas = usesAreas
+      ? getKnownAreas(
+          database.getTable('products').findBy('orgId', orgId),
+          database.getTable('clients').findBy('orgId', orgId),
+        )
+      : null;
+    const summaryItems = outputs.find(({ kind }) => kind === 'summary')?.items ?? [];
+    return extractSuggestions({
+      note: { id: noteId, createdAt, timeZone },
+      clientId,
+      segments,
+      summaryItems,
+      fields,
+      knownAreas,
+    });
+  }, [
+    database,
+    noteId,
+    createdAt,
+    timeZone,
+    clientId,
+    orgId,
+    segments,
+    outputs,
+    isLoading,
+    fields,
+    usesAreas,
+  ]);
 
-  return useMemo(
-    () =>
-      getPendingSuggestions(suggestions, client, decisions, today).filter(
-        ({ clientId, fieldKey }) =>
-          clientId === client.id &&
-          (fieldKey === 'followUp' ? canAddFollowUp : canEditRecord)(workspace, client),
-      ),
-    [suggestions, client, decisions, today, workspace],
+  return getPendingSuggestions(suggestions, client, decisions, today).filter(({ fieldKey }) =>
+    fieldKey === 'followUp' ? canAddFollowUp(workspace, client) : canEditRecord(workspace, client),
   );
 }

@@ -18,7 +18,7 @@ const MIN_AMOUNT = 10;
 const OMITTED_SCALE_RATIO = 100;
 
 const BUDGET_PATTERN =
-  /\b(?:budget|afford|spend|price range|stretch|(?:can|could|to|would|'d|n't|cannot) pay|(?:go|going) (?:up to|above|over|beyond|higher|as high)|approved (?:us |me )?for|(?:our|my|their|her|his) (?:\w+ )?(?:limit|max|maximum|ceiling))\b/;
+  /\b(?:budget|afford|spend(?:ing)?|price (?:range|in mind)|stretch|(?:can|could|to|would|'d|n't|cannot) pay|(?:go|going) (?:up to|above|over|beyond|higher|as high)|approved (?:us |me )?for|(?:our|my|their|her|his) (?:\w+ )?(?:limit|max|maximum|ceiling))\b/;
 const BOUND_PATTERN = /\b(?:up to|under|below|between|at most|no more than|maximum|tops)\b/;
 const OTHER_AMOUNT_PATTERN =
   /\b(?:listed|asking|priced|costs?|sold|selling|paid|bought|on the market|worth|valued|deposit|down payment|saved|savings|salary|earns?|income|fees?|charge|renovations?|number|(?:this|that) (?:1|house|flat|apartment|property) is)\b/;

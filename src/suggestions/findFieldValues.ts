@@ -9,6 +9,8 @@ const SELF_DESCRIPTION_PATTERN =
   /\b(?:pay(?:ing)?|buyers?|(?:found|saw|heard about) you|stud(?:y|ies|ying)|struggl\w+|(?:is|'s|'m|am) (?:in|at))\b/;
 const UNCERTAINTY_PATTERN =
   /\b(?:if|once|when|until|whether|hope|hoping|waiting|might|should|will|to get|to be)\b/;
+/** "Our house" and "this apartment" name one object, not a preferred kind. */
+const DEFINITE_PREFIX_PATTERN = /\b(?:our|my|their|this|that) $/;
 const COUNT_PATTERN = /\b(\d{1,6})(?: (?:or|to) \d+)? (\p{L}+)/gu;
 
 type Clause = { text: string; keywords: ReadonlyMap<string, string> };
@@ -49,7 +51,9 @@ function createOptionMatcher({ label, options }: FieldSpec) {
       findClause(sentence, labelStems);
     // Phrases come last, so that "mortgage approved" replaces "mortgage".
     return [
-      ...(isRelevant ? findMentions(sentence) : []),
+      ...(isRelevant
+        ? findMentions(sentence).filter(({ prefix }) => !DEFINITE_PREFIX_PATTERN.test(prefix))
+        : []),
       ...phraseOptions.flatMap(({ name, stems }) => {
         const clause = findClause(sentence, stems);
         if (!clause) return [];

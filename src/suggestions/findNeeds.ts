@@ -6,27 +6,34 @@ const MAX_NEED_WORD_COUNT = 5;
 const MAX_NEED_COUNT_PER_SENTENCE = 10;
 
 const NEED_PATTERNS = [
-  /\b(?:i|we|she|he|they|it|son|daughter|wife|husband|partner|client|customer)\b(?:'\w+)?(?: [\w']+){0,2}? (?:needs?|wants?|requires?|(?<=(?:would|'d)(?: \w+)? )(?:like|love|prefer)|(?:looking|hoping|searching) for|(?:must|should|has to|have to) have|struggles? with) (?:to (?:have|find|buy|rent|get|be(?= near| close)) |help (?:with|in) )?(.+)/,
+  /\b(?:i|we|she|he|they|it|son|daughter|wife|husband|partner|client|customer)\b(?:'\w+)?(?: [\w']+){0,2}? (?:needs?|wants?|requires?|(?<=(?:would|'d)(?: \w+)? )(?:like|love|prefer)|(?:looking|hoping|searching) for|(?:must|should|has to|have to) have|struggles? with|(?<=(?:'m|'re|am|are) )after) (?:to (?:have|find|buy|rent|get|be(?= near| close)) |help (?:with|in) )?(.+)/,
   /^(?:(?:and|also|well|oh),? )*(.+?) (?:is|are|would be)(?:n't| not)? (?:\w+ )?(?:a must|essential|important|a priority|necessary)\b/,
 ];
+const NEED_QUESTION_PATTERN =
+  /\b(?:live without|must haves?|matters most|most important|requirements|what (?:else )?(?:do you need|are you looking for))\b/;
+/** An answer to such a question can be a bare list: "Parking, and a second bathroom." */
+const BARE_LIST_PATTERN = /^(?!.*\b(?:i|we|it|is|are|no|not|nothing)\b)(.+)/;
 const NEED_END_PATTERN =
-  /[.!?]|,? (?:not|no|without|in|for|under|up to|by|before|if|when|that|which|where|as well|too|please|anymore|any more|after all)\b/;
+  /[.!?]|,? (?:not|no|without|in|for|under|up to|by|before|if|when|while|that|which|where|as well|too|please|anymore|any more|after all)\b/;
 const NEED_SEPARATOR_PATTERN = /,? (?:and|or|with|plus) |, | (?=near |close to )/;
 const LEADING_FILLER_PATTERN =
-  /^(?:(?:a|an|the|some|any|also|maybe|ideally|preferably|definitely|really|at least|something|somewhere|um|uh) )+/;
+  /^(?:(?:a|an|and|like|lots? of|kind of|the|some|any|also|maybe|ideally|preferably|definitely|really|at least|something|somewhere|um|uh) )+/;
 /** Actions, pronouns, amounts and conversational objects ("a minute") describe no product. */
 const NON_NEED_PATTERN =
-  /^(?:to|of|at|on)\b|\d{3}|\b(?:i|we|you|your|it|they|them|me|us|this|that|these|those|is|are|something|somewhere|anything|place|minute|moment|second|time|look|think|idea|answer|information|details|break|coffee|water|budget|mortgage|loan|call|viewing|appointment|sorry)\b/;
+  /^(?:to|of|at|on|in)\b|\d{3}| 1$|\b(?:i|we|you|your|it|they|them|me|us|this|that|these|those|is|are|something|somewhere|anything|place|minute|moment|second|time|look|think|idea|answer|information|details|break|coffee|water|budget|mortgage|loan|call|viewing|appointment|sorry|and|will|well|yes|yeah|yep|okay)\b/;
 
-function extractNeeds(clause: string): { needs: string[]; isNegated: boolean } {
-  const match = NEED_PATTERNS.map((pattern) => pattern.exec(clause)).find(Boolean);
+function extractNeeds(clause: string, question: string): { needs: string[]; isNegated: boolean } {
+  const patterns = NEED_QUESTION_PATTERN.test(question)
+    ? [...NEED_PATTERNS, BARE_LIST_PATTERN]
+    : NEED_PATTERNS;
+  const match = patterns.map((pattern) => pattern.exec(clause)).find(Boolean);
   const [statement = '', object = ''] = match ?? [];
   // "To view it and make an offer" is a list of actions.
   const phrases = object.startsWith('to ')
     ? []
     : (object.split(NEED_END_PATTERN)[0] ?? '').split(NEED_SEPARATOR_PATTERN);
   const needs = phrases
-    .map((phrase) => phrase.trim().replace(LEADING_FILLER_PATTERN, ''))
+    .map((phrase) => phrase.replace(/[, ]+$/, '').replace(LEADING_FILLER_PATTERN, ''))
     .filter(
       (need) =>
         /\p{L}{3}/u.test(need) &&
@@ -47,7 +54,9 @@ export function containsKeywords(text: string, phrase: string): boolean {
 export function findNeeds(sentences: readonly Sentence[], isAreaName: (text: string) => boolean): Finding[] {
   const sentenceByNeed = new Map<string, Sentence>();
   for (const sentence of sentences) {
-    for (const { needs, isNegated } of splitClauses(sentence.text).map(extractNeeds)) {
+    for (const { needs, isNegated } of splitClauses(sentence.text).map((clause) =>
+      extractNeeds(clause, sentence.question),
+    )) {
       for (const need of needs) {
         if (isNegated || sentence.isDenied) sentenceByNeed.delete(need);
         else if (!sentenceByNeed.has(need) && !isAreaName(need)) sentenceByNeed.set(need, sentence);

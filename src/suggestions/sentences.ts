@@ -24,14 +24,17 @@ export interface Finding {
 const SENTENCE_PATTERN = /\S.{0,600}?(?:[.!?]+(?=\s|$)|$)|\S.{0,600}(?=\s)/gs;
 const QUESTION_PATTERN =
   /\?$|^(?:(?:and|so|okay|now),? )?(?:(?:what|which|where|how)\b(?! (?:i|we)\b)|(?:do|did|are|is|would|could|can|will|have|has) (?:you|your)\b)/;
+/** A recogniser often ends an elliptical question with a full stop: "And the budget." */
+const PROMPT_PATTERN = /^(?:and|any|anything|tell me)\b\D{0,50}$/;
 const AGREEMENT_PATTERN =
   /^(?:oh,? )?(?:yes|yeah|yep|sure|definitely|absolutely|correct|exactly|of course|that's right|that works|sounds good)\b/;
 const DENIAL_PATTERN = /^(?:oh,? )?(?:no\b(?! more| less| problem)|nope|not really|not yet|definitely not)/;
 
+/** "No, wait" is also transcribed as "no weight". */
 export const CORRECTION_PATTERN =
-  /\b(?:sorry|actually|i meant?|make (?:that|it)|no wait|scratch that|correction|let's say|or rather)\b|\bno,/;
+  /\b(?:sorry|actually|i meant?|make (?:that|it)|no,? w(?:ait|eight)|scratch that|correction|let's say|or rather)\b|\bno,/;
 export const PREFERENCE_PATTERN =
-  /\b(?:wants?|needs?|likes?|loves?|prefer\w*|looking|interested|keen|hoping|consider\w*|ideal\w*|open to|thinking|mind|would (?:be|work|suit|do)|(?:is|are) (?:fine|good|great|perfect)|first choice)\b/;
+  /\b(?:wants?|needs?|likes?|loves?|prefer\w*|looking|interested|keen|hoping|consider\w*|ideal\w*|open to|thinking|mind|would (?:be|work|suit|do)|(?:is|are) (?:fine|good|great|perfect)|first choice|(?:would|'d) rather|after an?)\b/;
 
 const NEGATION_PATTERN =
   /\b(?:not|no(?!,)|never|nothing|nowhere|neither|nor|cannot|without|avoid|except|hate|dislike|rather than|instead of|other than|any(?:where|thing) but|rule[ds]? out)\b|n't\b/;
@@ -54,7 +57,8 @@ export function getSentences(segments: readonly TranscriptSegment[]): Sentence[]
     const reply = utterances[index + 1];
     if (!isQuestion) {
       const previous = utterances[index - 1];
-      return { ...utterance, question: previous?.isQuestion ? previous.text : '', isDenied: false };
+      const isAnswer = previous && (previous.isQuestion || PROMPT_PATTERN.test(previous.text));
+      return { ...utterance, question: isAnswer ? previous.text : '', isDenied: false };
     }
     const isDenied = DENIAL_PATTERN.test(reply?.text ?? '');
     if (!reply || (!isDenied && !AGREEMENT_PATTERN.test(reply.text))) return [];
@@ -72,5 +76,7 @@ export function hasNegation(text: string): boolean {
 
 /** Whether a clause rejects the mention between `prefix` and `suffix`: "not Riverside", "Riverside is too far". */
 export function isMentionNegated(prefix: string, suffix: string): boolean {
-  return hasNegation(prefix) || REJECTION_PATTERN.test(suffix);
+  // In "not Downtown, Riverside is our first choice" the mention is the subject of a new statement.
+  const isNewSubject = prefix.endsWith(', ') && /^ (?:is|are|would)\b/.test(suffix);
+  return (!isNewSubject && hasNegation(prefix)) || REJECTION_PATTERN.test(suffix);
 }

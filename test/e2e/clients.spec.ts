@@ -13,6 +13,7 @@ import {
 } from './support/clients';
 import { expect, openApp, openTab, setDevSettings, signIn, test } from './support/fixtures';
 import { getNoteRow, importFiles, openNote } from './support/notes';
+import { processOpenNote } from './support/processing';
 
 async function exportCsv(page: Page): Promise<string> {
   await page.getByRole('button', { name: 'Import and export' }).click();
@@ -114,8 +115,8 @@ test('a recorded visit gives suggestions that change the matches and play their 
   await getNoteRow(page, 'First visit').click();
   await expect(page.getByRole('dialog')).toBeHidden();
   await openNote(page, 'First visit');
-  await page.getByRole('button', { name: 'Process with AI' }).click();
-  await expect(page.getByText(/suggestions for Maya Chen/)).toBeVisible({ timeout: 90_000 });
+  await processOpenNote(page);
+  await expect(page.getByText(/suggestions for Maya Chen/)).toBeVisible();
   await page.getByRole('button', { name: 'Back', exact: true }).click();
 
   const match = page

@@ -21,6 +21,7 @@ export function PagedGroup<Item>({ items, renderItem, children, ...groupProps }:
       {hiddenCount > 0 && (
         <SettingsItem
           title={`Show ${Math.min(hiddenCount, PAGE_SIZE)} more`}
+          chevron={false}
           onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
         />
       )}

@@ -28,7 +28,7 @@ interface RecordListScreenProps extends PropsWithChildren {
   emptyMessage: string;
   onAdd: () => void;
   /** Shown below the header, also in the empty state. */
-  tabs?: ReactNode;
+  topContent?: ReactNode;
   /** Whether the empty state replaces `children`. */
   isEmpty?: boolean;
 }
@@ -41,7 +41,7 @@ export function RecordListScreen({
   recordCount,
   emptyMessage,
   onAdd,
-  tabs,
+  topContent,
   isEmpty = recordCount === 0,
   children,
 }: RecordListScreenProps) {
@@ -77,7 +77,7 @@ export function RecordListScreen({
       }
       floating={!isEmpty && <FloatingButton {...addAction} />}
     >
-      {tabs}
+      {topContent}
       {isEmpty ? (
         <EmptyState
           icon={icon}

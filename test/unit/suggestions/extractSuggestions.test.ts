@@ -17,15 +17,13 @@ function extractFromText(transcript: string) {
   return extractSuggestions({
     note: { id: 'note', createdAt: TEST_NOW, timeZone: 'UTC' },
     clientId: 'client',
-    segments: transcript
-      .split('|')
-      .map((text, index) => ({
-        id: `s${index}`,
-        speaker: 'Speaker 1',
-        startMs: index * 5000,
-        endMs: index * 5000 + 4000,
-        text,
-      })),
+    segments: transcript.split('|').map((text, index) => ({
+      id: `s${index}`,
+      speaker: 'Speaker 1',
+      startMs: index * 5000,
+      endMs: index * 5000 + 4000,
+      text,
+    })),
     summaryItems: [],
     fields: [...TEMPLATES.real_estate.fields.client, LOAN_FIELD],
     knownAreas: ['Riverside', 'Hillcrest', 'Old Town'],
@@ -74,6 +72,8 @@ test.each([
   ['Our budget is 400,000 with a 40,000 deposit.', '..400000'],
   ['Is your budget 500,000?|Yes.', '..500000'],
   ['We can pay forty dollars an hour.', '..40'],
+  ['And the budget.|Five hundred thousand, no weight, five hundred and fifty thousand.', '..550000'],
+  ['How much were you thinking of spending?|Around 350,000, maybe 380 at a push.', '..380000'],
   ['Is your budget 500,000?|No.', null],
   ['The house next door sold for 400,000.', null],
   ['We spend 45 minutes in traffic.', null],
@@ -85,6 +85,7 @@ test.each([
   ['We would like Hillcrest, not Riverside.', ['Hillcrest'], ['Riverside']],
   ['We like river side or old town.', ['Riverside', 'Old Town'], []],
   ["We don't want Riverside or Old Town, but we love Hillcrest.", ['Hillcrest'], ['Riverside', 'Old Town']],
+  ['Anywhere except Hillcrest, riverside is our first choice,', ['Riverside'], ['Hillcrest']],
   ['Anywhere but Riverside.', [], ['Riverside']],
   ["We wouldn't mind Riverside.", ['Riverside'], []],
   ['We like Riverside.|On second thought Riverside is too noisy.', [], ['Riverside']],
@@ -105,6 +106,12 @@ test.each([
 test.each([
   ['We need a garden and a garage.', 'needs', ['garden', 'garage']],
   ["We're looking for a quiet street close to a school.", 'needs', ['quiet street', 'close to a school']],
+  [
+    'Anything you cannot live without.|Parking, and a second bathroom.',
+    'needs',
+    ['parking', 'second bathroom'],
+  ],
+  ['We sold our house, so we are cash buyers.', 'customFields.propertyTypes', []],
   ['A home office is a must.', 'needs', ['home office']],
   ['My son needs help with algebra.', 'needs', ['algebra']],
   ["We need a garage.|Actually we don't need a garage.", 'needs', []],
