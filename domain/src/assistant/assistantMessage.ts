@@ -1,13 +1,69 @@
 import { z } from 'zod';
 import { idSchema, offsetMsSchema, timestampSchema } from '../common';
 
-export const assistantMessageSchema = z.object({
+export const assistantScopeSchema = z.enum(['notes', 'clients', 'products', 'organization']);
+export type AssistantScope = z.infer<typeof assistantScopeSchema>;
+
+/** Limits a question to one note, or to one client with its follow-ups and notes. */
+export const assistantFocusSchema = z.object({ kind: z.enum(['note', 'client']), id: idSchema });
+export type AssistantFocus = z.infer<typeof assistantFocusSchema>;
+
+/** What a question is asked of. `orgId` is the workspace whose clients and products apply. */
+export const assistantSelectionSchema = z.object({
+  scope: assistantScopeSchema,
+  orgId: idSchema.nullable(),
+  focus: assistantFocusSchema.nullable(),
+});
+export type AssistantSelection = z.infer<typeof assistantSelectionSchema>;
+
+export function isSameSelection(left: AssistantSelection, right: AssistantSelection): boolean {
+  return left.scope === right.scope && left.orgId === right.orgId && left.focus?.id === right.focus?.id;
+}
+
+const citationTargetSchema = z.discriminatedUnion('kind', [
+  /** `startMs` is null for written text. */
+  z.object({ kind: z.literal('note'), noteId: idSchema, startMs: offsetMsSchema.nullable() }),
+  z.object({ kind: z.literal('client'), clientId: idSchema }),
+  z.object({ kind: z.literal('product'), productId: idSchema }),
+  z.object({
+    kind: z.literal('document'),
+    attachmentId: idSchema,
+    pageNumber: z.int().positive().nullable(),
+  }),
+]);
+export type CitationTarget = z.infer<typeof citationTargetSchema>;
+
+/** `lineIndex` is the line of the message's `text` that the citation supports. */
+const citationSchema = citationTargetSchema.and(
+  z.object({ label: z.string(), lineIndex: z.int().nonnegative() }),
+);
+export type Citation = z.infer<typeof citationSchema>;
+
+/** What a follow-up question needs to know about the exchange before it. */
+const conversationStateSchema = z.object({
+  /** The question with its references to earlier questions resolved. */
+  question: z.string(),
+  /** The name that a pronoun in the next question stands for. */
+  subject: z.object({ kind: z.enum(['person', 'product']), name: z.string() }).nullable(),
+  /** How many results of `question` have been shown. */
+  resultCount: z.int().nonnegative(),
+});
+export type ConversationState = z.infer<typeof conversationStateSchema>;
+
+export const assistantMessageSchema = assistantSelectionSchema.extend({
   id: idSchema,
   userId: idSchema,
-  scope: z.enum(['notes', 'clients', 'products', 'organization']),
   role: z.enum(['user', 'assistant']),
   text: z.string(),
-  citations: z.array(z.object({ noteId: idSchema, startMs: offsetMsSchema })),
+  citations: z.array(citationSchema),
+  /** Document paths of the records that an answer draws on, and of their organisations. */
+  sourceIds: z.array(z.string()),
+  conversation: conversationStateSchema.nullable(),
   at: timestampSchema,
 });
 export type AssistantMessage = z.infer<typeof assistantMessageSchema>;
+
+export function parseSourceId(sourceId: string): { collection: string; id: string } {
+  const [collection = '', id = ''] = sourceId.split('/').slice(-2);
+  return { collection, id };
+}

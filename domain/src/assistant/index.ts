@@ -1,1 +1,4 @@
 export * from './assistantMessage';
+export * from './attachmentText';
+export * from './contracts';
+export * from './selection';
