@@ -1,6 +1,8 @@
 import { extractTerms } from './terms';
 
 const TERMINATOR = '\n';
+/** Below this length, one native scan rules a prefix out faster than a binary search. */
+const MAX_SCAN_LENGTH = 2048;
 
 /**
  * A document's distinct terms, sorted, each followed by a terminator. One flat string costs about
@@ -15,6 +17,7 @@ export function createVocabulary(text: string): Vocabulary {
 
 /** The first term of `vocabulary` that starts with `prefix`; it is `prefix` itself when that is a term. */
 export function findTerm(vocabulary: Vocabulary, prefix: string): string | null {
+  if (vocabulary.length < MAX_SCAN_LENGTH && !vocabulary.includes(prefix)) return null;
   let lowIndex = 0;
   let highIndex = vocabulary.length;
   let candidate = '';
