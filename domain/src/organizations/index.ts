@@ -4,4 +4,5 @@ export * from './organization';
 export * from './organizationError';
 export * from './permissions';
 export * from './pool';
+export * from './poolRulesForm';
 export * from './units';

@@ -5,6 +5,7 @@ import { MAX_UNIT_COUNT } from './units';
 export const createOrganizationError = defineErrors({
   claim_limit_reached: 'Claim limit reached',
   already_claimed: 'Already claimed',
+  connection_required: "This needs a connection. Try again when you're online.",
   invite_code_unknown: "That code isn't valid. Check it, or ask for the current one.",
   last_admin: 'An organisation needs an admin. Make someone else an admin first.',
   member_not_found: 'That person is no longer in this organisation.',
@@ -16,5 +17,6 @@ export const createOrganizationError = defineErrors({
   unit_has_members: 'Move the members of this unit first.',
   note_already_moved: "A note that is in an organisation can't be moved out of it.",
   note_processing: 'This note is being processed. Move it when that has finished.',
+  note_requires_wifi: "This note's files upload only on Wi-Fi. Connect to Wi-Fi, or change that under Me.",
   note_media_missing: "Some of this note's files are only on the device that added them. Move it from there.",
 });

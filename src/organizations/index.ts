@@ -1,0 +1,7 @@
+export * from './dashboard';
+export * from './displayNameSync';
+export * from './members';
+export * from './moveNote';
+export * from './OrganizationApi';
+export * from './releaseWarnings';
+export * from './unitTree';

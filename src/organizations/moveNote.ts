@@ -1,0 +1,59 @@
+import { createOrganizationError, type MediaTarget, type Note, type NoteStatus } from '@cuemark/domain';
+import type { MediaTransfers } from '../media';
+import { PROCESSING_REQUESTS, resolveNoteStatus } from '../processing';
+import type { LocalDatabase } from '../storage';
+import type { SyncEngine } from '../sync';
+import type { OrganizationApi } from './OrganizationApi';
+
+const MOVABLE_STATUSES: readonly NoteStatus[] = ['local', 'processed', 'failed'];
+
+interface MoveDependencies {
+  database: LocalDatabase;
+  sync: Pick<SyncEngine, 'flushRecord'>;
+  mediaTransfers: Pick<MediaTransfers, 'canUpload' | 'hasLocalFile' | 'upload'>;
+  organizationApi: OrganizationApi;
+}
+
+function findPendingMedia(database: LocalDatabase, note: Note): MediaTarget[] {
+  const attachments = database
+    .getTable('attachments')
+    .findBy('noteId', note.id)
+    .filter(({ remoteUrl }) => remoteUrl === null)
+    .map(({ id }): MediaTarget => ({ collection: 'attachments', recordId: id }));
+  return note.audio && note.remoteUrl === null
+    ? [{ collection: 'notes', recordId: note.id }, ...attachments]
+    : attachments;
+}
+
+/** Sends everything of the note to the private workspace first, so that the server moves all of it or nothing. */
+export async function moveNoteToOrganization(
+  { database, sync, mediaTransfers, organizationApi }: MoveDependencies,
+  note: Note,
+  orgId: string,
+): Promise<void> {
+  organizationApi.requireServer();
+  const status = resolveNoteStatus(note, database.getLocalTable(PROCESSING_REQUESTS).get(note.id));
+  if (!MOVABLE_STATUSES.includes(status)) {
+    throw createOrganizationError('note_processing', `noteId ${note.id} has status ${status}`);
+  }
+  const targets = findPendingMedia(database, note);
+  for (const target of targets) {
+    if (!(await mediaTransfers.hasLocalFile(target))) {
+      throw createOrganizationError('note_media_missing', `recordId ${target.recordId} has no local file`);
+    }
+    if (!mediaTransfers.canUpload())
+      throw createOrganizationError('note_requires_wifi', 'canUpload is false');
+  }
+
+  await sync.flushRecord('notes', note.id);
+  for (const target of targets) await mediaTransfers.upload(target);
+  for (const name of ['attachments', 'todos', 'corrections'] as const) {
+    await Promise.all(
+      database
+        .getTable(name)
+        .findBy('noteId', note.id)
+        .map(({ id }) => sync.flushRecord(name, id)),
+    );
+  }
+  await organizationApi.moveNote(orgId, note.id);
+}
