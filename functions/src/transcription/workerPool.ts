@@ -8,6 +8,8 @@ import type { Tasks } from './speech.worker';
 /** Each worker holds its own copy of the models, so this bounds the memory. */
 const MAX_WORKER_COUNT = 4;
 const IDLE_TIMEOUT_MS = 60_000;
+/** Small, so that frequent collections free the decoder's short-lived tensors. */
+const YOUNG_GENERATION_MB = 3;
 
 export type RunTask = <Name extends keyof Tasks>(
   name: Name,
@@ -15,13 +17,14 @@ export type RunTask = <Name extends keyof Tasks>(
 ) => Promise<Awaited<ReturnType<Tasks[Name]>>>;
 
 async function createPool(options: TranscriptionOptions): Promise<Piscina> {
-  const { Piscina } = await import('piscina');
+  const { default: Pool } = await import('piscina');
   const extension = path.extname(__filename);
-  return new Piscina({
+  return new Pool({
     filename: path.join(__dirname, `speech.worker${extension}`),
     // A thread does not inherit its parent's TypeScript loader.
     execArgv: extension === '.ts' ? ['--require', createRequire(__filename).resolve('tsx/cjs')] : [],
     workerData: options,
+    resourceLimits: { maxYoungGenerationSizeMb: YOUNG_GENERATION_MB },
     minThreads: 0,
     maxThreads: Math.min(MAX_WORKER_COUNT, availableParallelism()),
     idleTimeout: IDLE_TIMEOUT_MS,

@@ -47,6 +47,12 @@ export async function decodeSamples(
     ],
     onData: (chunk) => (byteCount += chunk.copy(pcmBytes, byteCount)),
   });
+  if (byteCount === 0) {
+    throw new TranscriptionError(
+      'corrupt_audio',
+      `The audio is corrupt: no samples at startMs ${range.startMs}`,
+    );
+  }
   const samples = new Float32Array(pcm.length);
   for (let index = 0; index < pcm.length; index++) samples[index] = pcm[index]! / 32_768;
   return samples;

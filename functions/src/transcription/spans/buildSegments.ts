@@ -3,8 +3,10 @@ import { getEnclosingRange } from '../audio/samples';
 import type { Phrase } from './spanCheckpoint';
 import { endsSentence, limitDuration, splitWhere } from './splitWords';
 
-const MAX_SEGMENT_MS = 20_000;
+const MAX_SEGMENT_MS = 15_000;
 const SEGMENT_PAUSE_MS = 2000;
+/** Models often omit a full stop but capitalise the next sentence. */
+const CAPITALIZED_PAUSE_MS = 900;
 /** Playback from `startMs` must include the onset of the first word. */
 const PADDING_MS = 150;
 
@@ -23,7 +25,7 @@ export function buildSegments(
     (previous, next) =>
       previous.speaker !== next.speaker ||
       endsSentence(previous) ||
-      next.startMs - previous.endMs > SEGMENT_PAUSE_MS,
+      next.startMs - previous.endMs > (/^\p{Lu}/u.test(next.text) ? CAPITALIZED_PAUSE_MS : SEGMENT_PAUSE_MS),
   ).flatMap((sentence) => limitDuration(sentence, MAX_SEGMENT_MS));
 
   let endMs = 0;
