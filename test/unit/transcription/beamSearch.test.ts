@@ -1,0 +1,39 @@
+import {
+  END_TOKEN,
+  searchBeams,
+  START_TOKEN,
+} from '../../../functions/src/transcription/moonshine/beamSearch';
+
+/** `probabilities[previous][next]` defines a bigram model. */
+async function decodeTokens(probabilities) {
+  const decodeStep = async (beams) =>
+    beams.map(({ token }) => ({
+      attention: new Float32Array(),
+      candidates: Object.entries(probabilities[token]).map(([next, probability]) => ({
+        token: Number(next),
+        logProbability: Math.log(probability),
+      })),
+    }));
+  return (await searchBeams(decodeStep, 80)).map(({ token }) => token);
+}
+
+describe('searchBeams', () => {
+  it('prefers the likelier sequence to the likelier first token', async () => {
+    const tokens = await decodeTokens({
+      [START_TOKEN]: { 10: 0.6, 20: 0.4 },
+      10: { [END_TOKEN]: 0.3 },
+      20: { [END_TOKEN]: 0.9 },
+    });
+    expect(tokens).toEqual([20, END_TOKEN]);
+  });
+
+  it('ends a repetition loop', async () => {
+    const tokens = await decodeTokens({
+      [START_TOKEN]: { 10: 1 },
+      10: { 11: 0.99, [END_TOKEN]: 0.01 },
+      11: { 10: 0.99, [END_TOKEN]: 0.01 },
+    });
+    expect(tokens.length).toBeLessThanOrEqual(13);
+    expect(tokens.at(-1)).toBe(END_TOKEN);
+  });
+});

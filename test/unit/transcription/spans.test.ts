@@ -1,0 +1,98 @@
+import fc from 'fast-check';
+import { buildSegments } from '../../../functions/src/transcription/spans/buildSegments';
+import { joinSpans } from '../../../functions/src/transcription/spans/joinSpans';
+import { planSpans, SPAN_OVERLAP_MS } from '../../../functions/src/transcription/spans/planSpans';
+import { selectSpeech } from '../../../functions/src/transcription/spans/selectSpeech';
+
+function createPhrase(text, startMs = 0, confidence = -0.1) {
+  const words = text
+    .split(' ')
+    .map((word, index) => ({
+      text: word,
+      startMs: startMs + 400 * index,
+      endMs: startMs + 400 * index + 350,
+    }));
+  return { words, confidence, speakerFeatures: '' };
+}
+
+describe('planSpans', () => {
+  it('covers any duration with contiguous spans of at most five minutes', () => {
+    fc.assert(
+      fc.property(fc.integer({ min: 1, max: 4 * 3_600_000 }), (durationMs) => {
+        const spans = planSpans(durationMs);
+        expect([...spans.map(({ startMs }) => startMs), durationMs]).toEqual([
+          0,
+          ...spans.map(({ endMs }) => endMs),
+        ]);
+        expect(Math.max(...spans.map(({ startMs, endMs }) => endMs - startMs))).toBeLessThanOrEqual(300_000);
+      }),
+      { seed: 1 },
+    );
+  });
+});
+
+describe('joinSpans', () => {
+  it('keeps every word once when the spans disagree on times', () => {
+    const offsets = fc.array(fc.integer({ min: -300, max: 300 }), { minLength: 3, maxLength: 3 });
+    fc.assert(
+      fc.property(offsets, fc.integer({ min: 400, max: 3000 }), (offsetsMs, intervalMs) => {
+        const spoken = Array.from({ length: Math.floor(60_000 / intervalMs) }, (_, index) => ({
+          text: `word${index}`,
+          timeMs: index * intervalMs,
+        }));
+        const checkpoints = offsetsMs.map((offsetMs, index) => {
+          const span = { index, startMs: index * 20_000, endMs: (index + 1) * 20_000 };
+          const heard = spoken.filter(
+            ({ timeMs }) => timeMs >= span.startMs - SPAN_OVERLAP_MS && timeMs < span.endMs + SPAN_OVERLAP_MS,
+          );
+          return { span, phrases: heard.map(({ text, timeMs }) => createPhrase(text, timeMs + offsetMs)) };
+        });
+        expect(joinSpans(checkpoints.reverse()).map(({ words }) => words[0].text)).toEqual(
+          spoken.map(({ text }) => text),
+        );
+      }),
+      { seed: 1 },
+    );
+  });
+
+  it('refuses a missing span', () => {
+    const [first, , third] = planSpans(900_000).map((span) => ({ span, phrases: [] }));
+    expect(() => joinSpans([first, third])).toThrow('Expected span index 1, found 2');
+  });
+});
+
+describe('buildSegments', () => {
+  it('breaks at sentence ends and speaker changes, but not after a title', () => {
+    const phrases = [createPhrase('Ask Dr. Lee. She knows'), createPhrase('I agree.', 2000)];
+    expect(buildSegments(phrases, [0, 1], 2700)).toMatchObject([
+      { speaker: 'Speaker 1', text: 'Ask Dr. Lee.', startMs: 0 },
+      { speaker: 'Speaker 1', text: 'She knows' },
+      { speaker: 'Speaker 2', text: 'I agree.', endMs: 2700 },
+    ]);
+  });
+
+  it('divides a minute without punctuation', () => {
+    const segments = buildSegments([createPhrase(Array(150).fill('word').join(' '))], [0], 60_000);
+    expect(Math.max(...segments.map(({ startMs, endMs }) => endMs - startMs))).toBeLessThan(16_000);
+  });
+});
+
+describe('selectSpeech', () => {
+  const sentence = 'one two three four five six seven eight nine ten';
+
+  it('refuses a recording that is uncertain throughout', () => {
+    expect(() => selectSpeech([createPhrase(sentence, 0, -1)])).toThrow(
+      expect.objectContaining({ code: 'unsupported_language' }),
+    );
+  });
+
+  it('drops a guessed word, and finds no speech when nothing else was said', () => {
+    const [speech, guess] = [createPhrase(sentence), createPhrase('Oh', 5000, -2)];
+    expect(selectSpeech([speech, guess])).toEqual([speech]);
+    expect(() => selectSpeech([guess])).toThrow('No speech found');
+  });
+
+  it('accepts a model that reports no confidence', () => {
+    expect(selectSpeech([createPhrase(sentence, 0, null)])).toHaveLength(1);
+  });
+});
