@@ -2,6 +2,7 @@ import { createAccountFunctions } from './account';
 import { createAuthFunctions } from './auth';
 import { createBillingFunctions, type PurchaseVerifier } from './billing';
 import type { ServerContext } from './common/context';
+import { createExtractionFunctions } from './extraction';
 import { createMediaFunctions } from './media';
 import {
   createAccountDeletionHook,
@@ -27,5 +28,6 @@ export function createFunctions({ context, purchaseVerifier, maxConcurrentTaskCo
     ...createProcessingFunctions(context, maxConcurrentTaskCount),
     ...createSyncFunctions(context, [createFollowUpRemovalHook(context)]),
     ...createOrganizationFunctions(context),
+    ...createExtractionFunctions(context),
   };
 }

@@ -1,11 +1,13 @@
 import {
   type Assignment,
   type Client,
+  type ClientAssignment,
   type ClientReader,
   clientSchema,
   createId,
   getRemainingCapacity,
   getUnitPath,
+  isClientReplicated,
   type Membership,
   normalizeText,
   type OrgUnit,
@@ -73,6 +75,25 @@ export function stageHistoryEntry(session: OrganizationSession, fields: Omit<Ass
   session.transaction.create(session.getCollection('assignments').doc(entry.id), entry);
 }
 
+export function stageAccessChanges(
+  session: OrganizationSession,
+  before: Client,
+  after: ClientAssignment,
+  supervisors: readonly ClientReader[],
+): void {
+  const { id: clientId, assigneeId, unitPath } = before;
+  const readers = [...supervisors];
+  if (assigneeId !== null && !readers.some(({ userId }) => userId === assigneeId)) {
+    readers.push({ userId: assigneeId, role: 'member', unitId: unitPath.at(-1) ?? '' });
+  }
+  const members = readers.filter(
+    (reader) => isClientReplicated(reader, before) && !isClientReplicated(reader, after),
+  );
+  const change = { orgId: session.organization.id, clientId, before, after, members };
+  recordAccessChanges(session.firestore, session.transaction, change);
+  for (const { userId } of members) session.restrictedUserIds.add(userId);
+}
+
 interface Reassignment extends Pick<Assignment, 'kind' | 'actorId'> {
   assignee: Assignee | null;
   supervisors: readonly ClientReader[];
@@ -91,16 +112,5 @@ export function stageReassignment(
     addSyncStamp({ ...fields, reassignedAt: session.now }),
   );
   stageHistoryEntry(session, { clientId, kind, actorId, previousAssigneeId, assigneeId: fields.assigneeId });
-
-  const members = [...supervisors];
-  if (previousAssigneeId !== null && !members.some(({ userId }) => userId === previousAssigneeId)) {
-    members.push({ userId: previousAssigneeId, role: 'member', unitId: client.unitPath.at(-1) ?? '' });
-  }
-  recordAccessChanges(session.firestore, session.transaction, {
-    orgId: session.organization.id,
-    clientId,
-    before: client,
-    after: fields,
-    members,
-  });
+  stageAccessChanges(session, client, fields, supervisors);
 }

@@ -5,6 +5,7 @@ import {
   MAX_ASSIGNMENT_BATCH_SIZE,
 } from '@cuemark/domain';
 import type { DocumentReference, Firestore } from 'firebase-admin/firestore';
+import { removeInaccessibleAnswers } from '../assistant/history';
 import type { ServerContext } from '../common/context';
 import { addSyncStamp, isLiveRecord, parseRecords, readPages } from '../common/records';
 import { MEDIA_COLLECTIONS, removeMedia } from '../sync/cleanupTasks';
@@ -98,6 +99,7 @@ async function removeOrganizationData(context: ServerContext, orgId: string): Pr
 /** Never rejects: a failed handover stays stored, and the daily job runs it again. */
 export async function runHandover(context: ServerContext, handover: Handover): Promise<void> {
   try {
+    await removeInaccessibleAnswers(context.firestore, { orgId: handover.orgId, userId: handover.memberId });
     if (handover.deletesOrganization) await removeOrganizationData(context, handover.orgId);
     else await handOverRecords(context, handover);
     await getHandoverReference(context.firestore, handover).delete();

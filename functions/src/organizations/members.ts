@@ -13,8 +13,7 @@ import {
 import type { Firestore } from 'firebase-admin/firestore';
 import type { ServerContext } from '../common/context';
 import { addSyncStamp, createTombstone, getScopeCollection, parseRecord, readPages } from '../common/records';
-import { recordAccessChanges } from '../sync/accessChanges';
-import { readClients, readSupervisors } from './assignments';
+import { readClients, readSupervisors, stageAccessChanges } from './assignments';
 import { assertPermitted, getOrganizationCollection, type MemberScope } from './membership';
 import {
   type OrganizationSession,
@@ -74,7 +73,7 @@ async function refreshUnitPaths(context: ServerContext, { orgId, userId }: Membe
   );
   for await (const page of readPages(query.select())) {
     await runAsServer(context, orgId, async (session) => {
-      const [member, units, members, clients] = await Promise.all([
+      const [member, units, supervisors, clients] = await Promise.all([
         readMember(session, userId),
         readUnits(session),
         readSupervisors(session),
@@ -90,14 +89,7 @@ async function refreshUnitPaths(context: ServerContext, { orgId, userId }: Membe
           session.getCollection('clients').doc(client.id),
           addSyncStamp({ unitPath }),
         );
-        const change = {
-          orgId,
-          clientId: client.id,
-          before: client,
-          after: { ...client, unitPath },
-          members,
-        };
-        recordAccessChanges(session.firestore, session.transaction, change);
+        stageAccessChanges(session, client, { ...client, unitPath }, supervisors);
       }
     });
   }
@@ -122,6 +114,7 @@ export async function updateMember(
     );
     if (member.role === 'admin' && role !== 'admin') await readOtherAdmin(session, memberId);
     if (member.role !== role || member.unitId !== unit.id) stageMembership(session, updatedMember);
+    session.restrictedUserIds.add(memberId);
   });
   await refreshUnitPaths(context, { orgId: scope.orgId, userId: memberId });
 }

@@ -11,6 +11,7 @@ import {
   type Role,
 } from '@cuemark/domain';
 import type { CollectionReference, Firestore, Transaction } from 'firebase-admin/firestore';
+import { removeInaccessibleAnswers } from '../assistant/history';
 import type { ServerContext } from '../common/context';
 import { parseRecord, parseRecords } from '../common/records';
 import { getOrganizationCollection, type MemberScope, requireMembership } from './membership';
@@ -24,19 +25,41 @@ export interface OrganizationSession {
   transaction: Transaction;
   organization: Organization;
   now: number;
+  /** Users who can read less after the commit. Their stored Assistant answers are then checked. */
+  restrictedUserIds: Set<string>;
   getCollection(name: string): CollectionReference;
 }
 
-async function openOrganizationSession(
+async function runSession<Actor, Result>(
   { firestore, now }: ServerContext,
-  transaction: Transaction,
   orgId: string,
-): Promise<OrganizationSession> {
-  const snapshot = await transaction.get(firestore.doc(getOrganizationPath(orgId)));
-  const organization = parseRecord(organizationSchema, snapshot);
-  if (!organization) throw createCommonError('not_found', `orgId ${orgId} does not exist`);
+  authorize: (transaction: Transaction) => Promise<Actor>,
+  run: (session: OrganizationSession, actor: Actor) => Result | Promise<Result>,
+): Promise<Result> {
+  const restrictedUserIds = new Set<string>();
   const getCollection = (name: string) => getOrganizationCollection(firestore, orgId, name);
-  return { firestore, transaction, organization, now: now(), getCollection };
+  const result = await firestore.runTransaction(
+    async (transaction) => {
+      const actor = await authorize(transaction);
+      const snapshot = await transaction.get(firestore.doc(getOrganizationPath(orgId)));
+      const organization = parseRecord(organizationSchema, snapshot);
+      if (!organization) throw createCommonError('not_found', `orgId ${orgId} does not exist`);
+      return run(
+        { firestore, transaction, organization, now: now(), restrictedUserIds, getCollection },
+        actor,
+      );
+    },
+    { maxAttempts: MAX_ATTEMPT_COUNT },
+  );
+  await Promise.all(
+    [...restrictedUserIds].map((userId) =>
+      // The change is committed, so this failure must not be reported as its refusal.
+      removeInaccessibleAnswers(firestore, { orgId, userId }).catch((error: unknown) =>
+        console.error(`Removing the answers of userId ${userId} in orgId ${orgId} failed:`, error),
+      ),
+    ),
+  );
+  return result;
 }
 
 /** Checks no permission. */
@@ -45,10 +68,7 @@ export function runAsServer<Result>(
   orgId: string,
   run: (session: OrganizationSession) => Promise<Result>,
 ): Promise<Result> {
-  return context.firestore.runTransaction(
-    async (transaction) => run(await openOrganizationSession(context, transaction, orgId)),
-    { maxAttempts: MAX_ATTEMPT_COUNT },
-  );
+  return runSession(context, orgId, async () => null, run);
 }
 
 /** The role is read in the transaction, so a removal or demotion cannot interleave with the change. */
@@ -58,13 +78,9 @@ export function runAsMember<Result>(
   minimumRole: Role,
   run: (session: OrganizationSession, actor: Membership) => Result | Promise<Result>,
 ): Promise<Result> {
-  return context.firestore.runTransaction(
-    async (transaction) => {
-      const actor = await requireMembership(context.firestore, scope, minimumRole, transaction);
-      return run(await openOrganizationSession(context, transaction, scope.orgId), actor);
-    },
-    { maxAttempts: MAX_ATTEMPT_COUNT },
-  );
+  const authorize = (transaction: Transaction) =>
+    requireMembership(context.firestore, scope, minimumRole, transaction);
+  return runSession(context, scope.orgId, authorize, run);
 }
 
 export async function readUnits(session: OrganizationSession): Promise<OrgUnit[]> {
