@@ -1,8 +1,9 @@
 import { type Client, type Note, TEMPLATES } from '@cuemark/domain';
-import { useMemo } from 'react';
+import { useEffect, useState } from 'react';
 import { canAddFollowUp, canEditRecord } from '../clients';
 import { getKnownAreas } from '../products';
 import { extractSuggestions, getPendingSuggestions, type Suggestion } from '../suggestions';
+import { runInBackground } from '../utils/logError';
 import { useAiOutputs } from './useAiOutputs';
 import { useRecordsBy } from './useRecords';
 import { useRiskContext } from './useRiskContext';
@@ -24,8 +25,10 @@ export function useSuggestions(note: Note, client: Client): Suggestion[] {
   const { outputs, isLoading } = useAiOutputs(note);
   const { usesAreas } = TEMPLATES[workspace.templateId];
 
-  const suggestions = useMemo(() => {
-    if (isLoading || segments.length === 0) return [];
+  const [suggestions, setSuggestions] = useState<Suggestion[]>([]);
+  useEffect(() => {
+    if (isLoading || segments.length === 0) return;
+    let isCurrent = true;
     // Read without a subscription, which would repeat the extraction after each change of any client.
     const knownAreas = usesAreas
       ? getKnownAreas(
@@ -34,7 +37,7 @@ export function useSuggestions(note: Note, client: Client): Suggestion[] {
         )
       : null;
     const summaryItems = outputs.find(({ kind }) => kind === 'summary')?.items ?? [];
-    return extractSuggestions({
+    const extraction = extractSuggestions({
       note: { id: noteId, createdAt, timeZone },
       clientId,
       segments,
@@ -42,6 +45,13 @@ export function useSuggestions(note: Note, client: Client): Suggestion[] {
       fields,
       knownAreas,
     });
+    runInBackground(
+      'Extracting suggestions',
+      extraction.then((result) => isCurrent && setSuggestions(result)),
+    );
+    return () => {
+      isCurrent = false;
+    };
   }, [
     database,
     noteId,
@@ -56,7 +66,9 @@ export function useSuggestions(note: Note, client: Client): Suggestion[] {
     usesAreas,
   ]);
 
-  return getPendingSuggestions(suggestions, client, decisions, today).filter(({ fieldKey }) =>
+  // After the note is linked to another client, the previous result remains until the next one arrives.
+  const clientSuggestions = suggestions.filter((suggestion) => suggestion.clientId === clientId);
+  return getPendingSuggestions(clientSuggestions, client, decisions, today).filter(({ fieldKey }) =>
     fieldKey === 'followUp' ? canAddFollowUp(workspace, client) : canEditRecord(workspace, client),
   );
 }

@@ -9,6 +9,7 @@ import {
   type TranscriptSegment,
 } from '@cuemark/domain';
 import { truncateText } from '../utils/truncateText';
+import { yieldToEventLoop } from '../utils/yieldToEventLoop';
 import { findAreas } from './findAreas';
 import { findBudget } from './findBudget';
 import { findFieldValues } from './findFieldValues';
@@ -17,6 +18,7 @@ import { findNeeds } from './findNeeds';
 import { type Finding, getSentences } from './sentences';
 
 const SUMMARY_SENTENCE_COUNT = 3;
+const MAX_UNINTERRUPTED_SENTENCE_COUNT = 250;
 
 /** `id` depends only on the note, client, field and value, and is the id of its decision. */
 export type Suggestion = Pick<
@@ -60,17 +62,23 @@ function createFollowUpFinding(
 }
 
 /** Everything that an English transcript says about a client, whatever the client's record holds. */
-export function extractSuggestions(sources: SuggestionSources): Suggestion[] {
+export async function extractSuggestions(sources: SuggestionSources): Promise<Suggestion[]> {
   const { note, clientId, segments, fields, knownAreas } = sources;
-  const sentences = getSentences(segments);
+  const sentences = await getSentences(segments);
   const areaKeys = new Set(knownAreas?.map(normalizeText));
-  const findings = [
-    ...findBudget(sentences),
-    ...(knownAreas ? findAreas(sentences, knownAreas) : []),
-    ...findNeeds(sentences, (text) => areaKeys.has(text)),
-    ...findFieldValues(sentences, fields),
-    ...findFollowUpDate(sentences, note),
+  const finders = [
+    () => findBudget(sentences),
+    () => (knownAreas ? findAreas(sentences, knownAreas) : []),
+    () => findNeeds(sentences, (text) => areaKeys.has(text)),
+    () => findFieldValues(sentences, fields),
+    () => findFollowUpDate(sentences, note),
   ];
+  const findings: Finding[] = [];
+  for (const runFinder of finders) {
+    // Keeps the screen responsive on a long transcript.
+    if (sentences.length > MAX_UNINTERRUPTED_SENTENCE_COUNT) await yieldToEventLoop();
+    findings.push(...(await runFinder()));
+  }
   return [...findings, ...createFollowUpFinding(sources, findings)].map(({ fieldKey, value, sentence }) => ({
     // A regenerated summary must not offer the same follow-up again.
     id: deriveId('suggestion', note.id, clientId, fieldKey, fieldKey === 'followUp' ? '' : String(value)),

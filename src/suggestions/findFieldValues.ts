@@ -1,4 +1,5 @@
 import { extractKeywords, type FieldSpec, normalizeText } from '@cuemark/domain';
+import { mapInSlices } from '../utils/mapInSlices';
 import { createMentionFinder, type Mention } from './mentions';
 import { type Finding, hasNegation, PREFERENCE_PATTERN, type Sentence, splitClauses } from './sentences';
 
@@ -90,8 +91,11 @@ function createMatcher(field: FieldSpec) {
 }
 
 /** Values of select, multiselect and number fields. For a single value, the last statement decides. */
-export function findFieldValues(sentences: readonly Sentence[], fields: readonly FieldSpec[]): Finding[] {
-  const parsedSentences = sentences.map((sentence) => ({
+export async function findFieldValues(
+  sentences: readonly Sentence[],
+  fields: readonly FieldSpec[],
+): Promise<Finding[]> {
+  const parsedSentences = await mapInSlices(sentences, (sentence) => ({
     ...sentence,
     clauses: splitClauses(sentence.text).map((text) => ({ text, keywords: extractKeywords(text) })),
   }));

@@ -5,28 +5,30 @@ import { CORRECTION_PATTERN, type Finding, hasNegation, type Sentence, splitClau
 const CONTACT_PATTERN =
   /\b(?:call|ring|phone|follow up|get back|check in|in touch|touch base|meet|see you|speak|talk again|catch up|come (?:back|by)|next (?:lesson|session|viewing|visit|meeting|appointment))\b/;
 
+function isAboutContact(sentence: Sentence | undefined): boolean {
+  return (
+    sentence !== undefined &&
+    !sentence.isDenied &&
+    CONTACT_PATTERN.test(`${sentence.question} ${sentence.text}`)
+  );
+}
+
 /** The last agreed date of contact, relative to the day of the recording. */
 export function findFollowUpDate(
   sentences: readonly Sentence[],
   { createdAt, timeZone }: Pick<Note, 'createdAt' | 'timeZone'>,
 ): Finding[] {
-  let finding: Finding | undefined;
-  sentences.forEach((sentence, index) => {
-    const isCorrection =
-      finding && finding.sentence === sentences[index - 1] && CORRECTION_PATTERN.test(sentence.text);
-    if (
-      sentence.isDenied ||
-      (!isCorrection && !CONTACT_PATTERN.test(`${sentence.question} ${sentence.text}`))
-    )
-      return;
+  for (const [index, sentence] of [...sentences.entries()].reverse()) {
+    const isCorrection = CORRECTION_PATTERN.test(sentence.text) && isAboutContact(sentences[index - 1]);
+    if (!isCorrection && !isAboutContact(sentence)) continue;
     // The quote keeps ordinals such as "twenty first" intact.
     const parts = splitClauses(sentence.quote.toLowerCase())
       .flatMap((clause) => clause.split(CORRECTION_PATTERN))
       .flatMap((part) => part.split(/,? (?=not )|\? /));
-    for (const part of parts) {
+    for (const part of parts.reverse()) {
       const date = hasNegation(part) ? null : resolveDueDate(part, { recordedAt: createdAt, timeZone });
-      if (date) finding = { fieldKey: 'nextFollowUpAt', value: date, sentence };
+      if (date) return [{ fieldKey: 'nextFollowUpAt', value: date, sentence }];
     }
-  });
-  return finding ? [finding] : [];
+  }
+  return [];
 }

@@ -20,7 +20,7 @@ const LEADING_FILLER_PATTERN =
   /^(?:(?:a|an|and|like|lots? of|kind of|the|some|any|also|maybe|ideally|preferably|definitely|really|at least|something|somewhere|um|uh) )+/;
 /** Actions, pronouns, amounts and conversational objects ("a minute") describe no product. */
 const NON_NEED_PATTERN =
-  /^(?:to|of|at|on|in)\b|\d{3}| 1$|\b(?:i|we|you|your|it|they|them|me|us|this|that|these|those|is|are|something|somewhere|anything|place|minute|moment|second|time|look|think|idea|answer|information|details|break|coffee|water|budget|mortgage|loan|call|viewing|appointment|sorry|and|will|well|yes|yeah|yep|okay)\b/;
+  /^(?:to|of|at|on|in)\b|\d{3}| 1$|\b(?:i|we|you|your|it|they|them|me|us|this|that|these|those|is|are|something|somewhere|anything|place|minute|moment|second$|time|look|think|idea|answer|information|details|break|coffee|water|budget|mortgage|loan|call|viewing|appointment|sorry|and|will|well|yes|yeah|yep|okay)\b/;
 
 function extractNeeds(clause: string, question: string): { needs: string[]; isNegated: boolean } {
   const patterns = NEED_QUESTION_PATTERN.test(question)

@@ -1,4 +1,5 @@
 import { type FieldValue, normalizeText, type TranscriptSegment } from '@cuemark/domain';
+import { mapInSlices } from '../utils/mapInSlices';
 import { convertSpokenNumbers } from './spokenNumbers';
 
 export interface Sentence {
@@ -46,13 +47,14 @@ const CLAUSE_BOUNDARY_PATTERN =
   /(?<!any(?:where|thing)) (?:but|however|although|though|because|so) |[;:] |(?:,| and) (?=(?:i(?! mean)|we|it|she|he|they|my|our|just|only)\b)/;
 
 /** The statements of a transcript. An unanswered or open question states nothing, and gives its answer context. */
-export function getSentences(segments: readonly TranscriptSegment[]): Sentence[] {
-  const utterances = segments.flatMap(({ text, startMs }) =>
+export async function getSentences(segments: readonly TranscriptSegment[]): Promise<Sentence[]> {
+  const segmentUtterances = await mapInSlices(segments, ({ text, startMs }) =>
     (text.match(SENTENCE_PATTERN) ?? []).map((quote) => {
       const normalizedText = convertSpokenNumbers(normalizeText(quote).replace(/’/g, "'"));
       return { quote, text: normalizedText, startMs, isQuestion: QUESTION_PATTERN.test(normalizedText) };
     }),
   );
+  const utterances = segmentUtterances.flat();
   return utterances.flatMap(({ isQuestion, ...utterance }, index) => {
     const reply = utterances[index + 1];
     if (!isQuestion) {

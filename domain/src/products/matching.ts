@@ -10,7 +10,7 @@ const BUDGET_WEIGHT = 0.3;
 const KEYWORD_WEIGHT = 0.2;
 const MATCH_THRESHOLD = 0.5;
 /** `budgetFit` reaches 0 at this fraction of the exceeded bound. */
-const BUDGET_TOLERANCE = '0.2';
+const BUDGET_TOLERANCE = new Decimal('0.2');
 
 export type MatchClient = Pick<Client, 'needs' | 'preferredAreas' | 'budgetMin' | 'budgetMax'>;
 export type MatchProduct = Pick<Product, 'area' | 'price' | 'description' | 'availability'>;
@@ -31,21 +31,16 @@ export interface Match<ClientRecord = Client, ProductRecord = Product> extends B
   matchedKeywords: string[];
 }
 
-function createBound(amount: string | null, direction: 1 | -1) {
-  if (amount === null) return null;
-  const value = new Decimal(amount);
-  const tolerance = value.times(BUDGET_TOLERANCE);
-  return { value, tolerance, cutoff: value.plus(tolerance.times(direction)) };
-}
+const toDecimal = (amount: string | null) => (amount === null ? null : new Decimal(amount));
 
 const getClientCriteria = memoizeByRecord((client: MatchClient) => ({
   areas: client.preferredAreas.map(normalizeText),
-  minimum: createBound(client.budgetMin, -1),
-  maximum: createBound(client.budgetMax, 1),
+  minimum: toDecimal(client.budgetMin),
+  maximum: toDecimal(client.budgetMax),
 }));
 const getProductCriteria = memoizeByRecord(({ area, price }: MatchProduct) => ({
   area: area ? normalizeText(area) : '',
-  price: price === null ? null : new Decimal(price),
+  price: toDecimal(price),
 }));
 const getNeedKeywords = memoizeByRecord((client: MatchClient) => [...extractKeywords(client.needs)]);
 const getDescriptionKeywords = memoizeByRecord((product: MatchProduct) =>
@@ -61,8 +56,8 @@ function getBudgetPosition(client: MatchClient, product: MatchProduct): BudgetRe
   const { minimum, maximum } = getClientCriteria(client);
   const { price } = getProductCriteria(product);
   if (!price || (!minimum && !maximum)) return 'unknown';
-  if (maximum && price.gt(maximum.value)) return 'over';
-  return minimum && price.lt(minimum.value) ? 'under' : 'within';
+  if (maximum && price.gt(maximum)) return 'over';
+  return minimum && price.lt(minimum) ? 'under' : 'within';
 }
 
 function computeBudgetFit(client: MatchClient, product: MatchProduct): BudgetResult {
@@ -70,10 +65,13 @@ function computeBudgetFit(client: MatchClient, product: MatchProduct): BudgetRes
   if (budgetPosition === 'within') return { budgetFit: 1, budgetPosition };
   const { price } = getProductCriteria(product);
   const bound = getClientCriteria(client)[budgetPosition === 'over' ? 'maximum' : 'minimum'];
-  if (!price || !bound || (budgetPosition === 'over' ? price.gte(bound.cutoff) : price.lte(bound.cutoff))) {
-    return { budgetFit: 0, budgetPosition };
-  }
-  return { budgetFit: price.minus(bound.cutoff).abs().div(bound.tolerance).toNumber(), budgetPosition };
+  if (!price || !bound) return { budgetFit: 0, budgetPosition };
+  const tolerance = bound.times(BUDGET_TOLERANCE);
+  const gap = price.minus(bound).abs();
+  return {
+    budgetFit: gap.lt(tolerance) ? tolerance.minus(gap).div(tolerance).toNumber() : 0,
+    budgetPosition,
+  };
 }
 
 export function scoreMatch<ClientRecord extends MatchClient, ProductRecord extends MatchProduct>(

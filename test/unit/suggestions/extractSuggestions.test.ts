@@ -30,8 +30,8 @@ function extractFromText(transcript: string) {
   });
 }
 
-function extractValues(transcript: string, fieldKey: string) {
-  return extractFromText(transcript)
+async function extractValues(transcript: string, fieldKey: string) {
+  return (await extractFromText(transcript))
     .filter((suggestion) => suggestion.fieldKey === fieldKey)
     .flatMap(({ value }) => value);
 }
@@ -77,8 +77,8 @@ test.each([
   ['Is your budget 500,000?|No.', null],
   ['The house next door sold for 400,000.', null],
   ['We spend 45 minutes in traffic.', null],
-])('finds the budget of "%s"', (transcript, expectedBudget) => {
-  expect(extractValues(transcript, 'budget')).toEqual(expectedBudget ? [expectedBudget] : []);
+])('finds the budget of "%s"', async (transcript, expectedBudget) => {
+  expect(await extractValues(transcript, 'budget')).toEqual(expectedBudget ? [expectedBudget] : []);
 });
 
 test.each([
@@ -96,11 +96,11 @@ test.each([
   ['We live in Riverside and we want a change.', [], []],
   ['We want to live in Maple Grove or Hillcrest.', ['Maple Grove', 'Hillcrest'], []],
   ['We want to buy in March.', [], []],
-])('finds the areas of "%s"', (transcript, expectedAreas, expectedExclusions) => {
-  expect([extractValues(transcript, 'preferredAreas'), extractValues(transcript, 'excludedArea')]).toEqual([
-    expectedAreas,
-    expectedExclusions,
-  ]);
+])('finds the areas of "%s"', async (transcript, expectedAreas, expectedExclusions) => {
+  expect([
+    await extractValues(transcript, 'preferredAreas'),
+    await extractValues(transcript, 'excludedArea'),
+  ]).toEqual([expectedAreas, expectedExclusions]);
 });
 
 test.each([
@@ -128,29 +128,32 @@ test.each([
   ['Call me in two weeks, not tomorrow.', 'nextFollowUpAt', ['2027-01-21']],
   ['When should I call you?|Tomorrow.', 'nextFollowUpAt', ['2027-01-08']],
   ['I called the bank on Monday.', 'nextFollowUpAt', []],
-])('finds in "%s" the %s %j', (transcript, fieldKey, expectedValues) => {
-  expect(extractValues(transcript, fieldKey)).toEqual(expectedValues);
+])('finds in "%s" the %s %j', async (transcript, fieldKey, expectedValues) => {
+  expect(await extractValues(transcript, fieldKey)).toEqual(expectedValues);
 });
 
-test('quotes the sentence and takes the time from its segment', () => {
-  expect(extractFromText('Hello.|Well then. Our budget is $400,000.')[0]).toMatchObject({
+test('quotes the sentence and takes the time from its segment', async () => {
+  expect((await extractFromText('Hello.|Well then. Our budget is $400,000.'))[0]).toMatchObject({
     quote: 'Our budget is $400,000.',
     startMs: 5000,
   });
 });
 
-test('returns storable suggestions with distinct ids for any word sequence', () => {
+test('returns storable suggestions with distinct ids for any word sequence', async () => {
   const words =
     'our budget is we need want a house garden Riverside not and to point hundred million billion zero nine 0 0.00001 999999999999999 bedrooms sorry call tomorrow . ? , |'.split(
       ' ',
     );
   const schema = suggestionDecisionSchema.partial();
-  fc.assert(
-    fc.property(fc.array(fc.constantFrom(...words), { maxLength: 40, size: 'max' }), (sequence) => {
-      const suggestions = extractFromText(sequence.join(' '));
-      for (const suggestion of suggestions) schema.parse(suggestion);
-      expect(new Set(suggestions.map(({ id }) => id)).size).toBe(suggestions.length);
-    }),
+  await fc.assert(
+    fc.asyncProperty(
+      fc.array(fc.constantFrom(...words), { maxLength: 40, size: 'max' }),
+      async (sequence) => {
+        const suggestions = await extractFromText(sequence.join(' '));
+        for (const suggestion of suggestions) schema.parse(suggestion);
+        expect(new Set(suggestions.map(({ id }) => id)).size).toBe(suggestions.length);
+      },
+    ),
     { seed: 1, numRuns: 300 },
   );
 });
