@@ -1,0 +1,81 @@
+import { createRiskContext, DAY_MS, MINUTE_MS } from '@cuemark/domain';
+import { summarizeClients } from '../../../src/clients';
+import {
+  buildDashboard,
+  describeHandover,
+  formatReleaseWarning,
+  getReleaseWarnings,
+} from '../../../src/organizations';
+import { createTestClient, createTestFollowUp, TEST_NOW, TEST_WORKSPACE } from '../../support/clientRecords';
+
+const rules = { poolReleaseDays: 30, poolClaimLimit: 20, keepWonClients: false };
+const createIdleClient = (name: string, dayCount: number, fields = {}) =>
+  createTestClient({ name, createdAt: TEST_NOW - dayCount * DAY_MS, ...fields });
+const getNames = (items) => items.map(({ client }) => client.name);
+
+test('the dashboard groups clients, orders overdue ones by priority and counts only organisation recordings', () => {
+  const riskContext = createRiskContext(TEST_WORKSPACE, TEST_NOW);
+  const clients = [
+    createIdleClient('Medium', 0, { assigneeId: 'noah', nextFollowUpAt: '2026-12-01' }),
+    createIdleClient('High', 30, { assigneeId: 'noah', nextFollowUpAt: '2027-01-06' }),
+    createIdleClient('Low', 0, { assigneeId: 'noah', nextFollowUpAt: riskContext.today }),
+  ];
+  const notes = [{ clientId: clients[0].id }, {}, { orgId: null }, { orgId: 'other' }, { deletedAt: 1 }].map(
+    (fields) => ({
+      orgId: 'org',
+      ownerId: 'noah',
+      clientId: null,
+      deletedAt: null,
+      durationMs: 2.25 * MINUTE_MS,
+      ...fields,
+    }),
+  );
+  const dashboard = buildDashboard({
+    orgId: 'org',
+    members: [{ userId: 'mia' }, { userId: 'noah' }],
+    clients: summarizeClients(clients, [], riskContext),
+    notes,
+    rules,
+    today: riskContext.today,
+  });
+
+  expect(Object.values(dashboard.clientsByRisk).map(getNames)).toEqual([['High'], ['Medium'], ['Low']]);
+  expect(getNames(dashboard.overdueClients)).toEqual(['High', 'Medium']);
+  expect(dashboard.workloads).toMatchObject([
+    {
+      member: { userId: 'noah' },
+      resourceUsePercent: 15,
+      recordingMinutes: 5,
+      recordedClientIds: [clients[0].id],
+    },
+    { member: { userId: 'mia' }, resourceUsePercent: 0, recordingMinutes: 0 },
+  ]);
+});
+
+test('the warning starts 3 days before a release, and an unsynced follow-up ends it', () => {
+  const clients = [26, 27, 35, 29].map((dayCount) => createIdleClient(String(dayCount), dayCount));
+  const warnings = getReleaseWarnings(
+    clients,
+    [createTestFollowUp({ clientId: clients[3].id })],
+    rules,
+    TEST_NOW,
+  );
+  expect(getNames(warnings)).toEqual(['35', '27']);
+  expect(warnings.map(formatReleaseWarning)).toEqual([
+    'Due to return to the pool',
+    'Returns to the pool in 3 days',
+  ]);
+});
+
+test.each([
+  [null, ['3 clients will go to the pool', '2 properties will go to you']],
+  [
+    { name: 'Sara', clientCount: 18 },
+    ['2 clients will go to Sara', '1 client will go to the pool', '2 properties will go to Sara'],
+  ],
+  [{ name: 'Sara', clientCount: 25 }, ['3 clients will go to the pool', '2 properties will go to Sara']],
+])('the handover preview with successor %j', (successor, expectedLines) => {
+  expect(
+    describeHandover({ clientCount: 3, productCount: 2, productNoun: 'property', successor, rules }),
+  ).toEqual(expectedLines);
+});
