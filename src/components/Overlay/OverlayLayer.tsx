@@ -63,14 +63,15 @@ export function OverlayLayer({
       style={[StyleSheet.absoluteFill, styles.layer, !visible && styles.inactive]}
     >
       <KeyboardDismissal />
+      {/* A backdrop blur has no effect inside a view whose opacity is animated. */}
+      {blurred && visible && (
+        <BlurView
+          intensity={BLUR_INTENSITY}
+          tint={isDark ? 'dark' : 'default'}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
       <Animated.View style={[StyleSheet.absoluteFill, { opacity: progress }]}>
-        {blurred && (
-          <BlurView
-            intensity={BLUR_INTENSITY}
-            tint={isDark ? 'dark' : 'default'}
-            style={StyleSheet.absoluteFill}
-          />
-        )}
         <Pressable
           aria-hidden
           accessible={false}

@@ -8,5 +8,7 @@ export const useStyles = createStyles((theme) => ({
     borderColor: theme.colors.divider,
     backgroundColor: theme.colors.surface,
   },
+  // Overlaps the bottom border of a preceding ListRow.
+  divider: { marginTop: -theme.borderWidth },
   footnote: { paddingHorizontal: theme.spacing.xs },
 }));

@@ -23,7 +23,7 @@ export function SettingsGroup({ title, action, footnote, children }: SettingsGro
         <View style={styles.group}>
           {rows.map((row, index) => (
             <Fragment key={row.key}>
-              {index > 0 && <Divider bold />}
+              {index > 0 && <Divider bold style={styles.divider} />}
               {row}
             </Fragment>
           ))}

@@ -31,7 +31,7 @@ export function MeScreen() {
       <SettingsGroup title="Make it yours">
         <SettingsItem
           icon={LayoutTemplate}
-          title="Templates and fields"
+          title="Template and fields"
           description="Fit clients and products to your industry"
           onPress={() => navigation.navigate('Templates')}
         />
