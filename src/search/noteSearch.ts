@@ -1,4 +1,4 @@
-import { type Note, SECOND_MS } from '@cuemark/domain';
+import { type Note, parseSearchQuery, SECOND_MS } from '@cuemark/domain';
 import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
 import type { Table } from '../storage';
@@ -7,7 +7,6 @@ import { logError, runInBackground } from '../utils/logError';
 import { yieldToEventLoop } from '../utils/yieldToEventLoop';
 import type { SearchSource } from './searchSources';
 import { createSnippet, type Snippet } from './snippet';
-import { parseQuery } from './terms';
 import { createVocabulary, findTerm } from './vocabulary';
 import { type NoteEntry, VocabularyCache } from './vocabularyCache';
 
@@ -134,7 +133,7 @@ export function createNoteSearch({ notes, files, sources }: NoteSearchDependenci
     },
     /** The `candidates` that match `query`, best first; equal matches keep their order. */
     searchNotes(candidates: readonly Note[], query: string): Note[] {
-      const queryTerms = parseQuery(query);
+      const queryTerms = parseSearchQuery(query);
       return candidates
         .map((note) => ({ note, score: scoreNote(note, queryTerms) }))
         .filter(({ score }) => score > 0)
@@ -143,7 +142,7 @@ export function createNoteSearch({ notes, files, sources }: NoteSearchDependenci
     },
     /** Can read the note's transcript, so call it only for visible results. */
     async readSnippet(note: Note, query: string): Promise<Snippet | null> {
-      const queryTerms = parseQuery(query);
+      const queryTerms = parseSearchQuery(query);
       const hasTerm = (source: SearchSource, term: string) =>
         scoreTerm(entries.get(note.id), source, term) > 0;
       const matchingSources = sources.filter(

@@ -1,6 +1,6 @@
-import { getNoteTitle, type Note } from '@cuemark/domain';
+import { getNoteTitle, type Note, stripMarkdown } from '@cuemark/domain';
 import { str as computeCrc32 } from 'crc-32';
-import { type NoteResultReader, readCorrectedTranscript, stripMarkdown } from '../notes';
+import { type NoteResultReader, readCorrectedTranscript } from '../notes';
 import type { LocalDatabase } from '../storage';
 import type { Unsubscribe } from '../types';
 

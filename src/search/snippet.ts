@@ -1,5 +1,5 @@
+import { foldText, tokenizeText, toTerm } from '@cuemark/domain';
 import type { Passage } from './searchSources';
-import { foldText, tokenizeText, toTerm } from './terms';
 
 const LEADING_CONTEXT_LENGTH = 24;
 const UNSPACED_CONTEXT_LENGTH = 8;

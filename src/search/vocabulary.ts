@@ -1,4 +1,4 @@
-import { extractTerms } from './terms';
+import { extractTerms } from '@cuemark/domain';
 
 const TERMINATOR = '\n';
 /** Below this length, one native scan rules a prefix out faster than a binary search. */

@@ -6,13 +6,15 @@ import { assistantMessageSchema, assistantSelectionSchema } from './assistantMes
 export const MAX_QUESTION_LENGTH = 500;
 export const ASSISTANT_TIMEOUT_MS = 5 * MINUTE_MS;
 
+export const questionSchema = z.string().trim().min(1).max(MAX_QUESTION_LENGTH);
+
 export const askAssistantContract = defineCallable({
   name: 'askAssistant',
   input: assistantSelectionSchema
     .extend({
       /** Repeating a request with the same id replaces its messages instead of adding more. */
       questionId: idSchema,
-      question: z.string().trim().min(1).max(MAX_QUESTION_LENGTH),
+      question: questionSchema,
       previousAnswerId: idSchema.nullable(),
       /** The device's; decides what is overdue in the private workspace. */
       timeZone: timeZoneSchema,

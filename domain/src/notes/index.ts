@@ -4,5 +4,6 @@ export * from './createNote';
 export * from './note';
 export * from './noteTitle';
 export * from './scenario';
+export * from './stripMarkdown';
 export * from './todo';
 export * from './transcriptSegment';

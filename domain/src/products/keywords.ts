@@ -17,7 +17,8 @@ const UNSPACED_RUN_PATTERN = /[\u3040-\u30ff\u3400-\u9fff]+/g;
 
 const stemByWord = new Map<string, string>();
 
-function getStem(word: string): string {
+/** `word` must be normalised. */
+export function getWordStem(word: string): string {
   let stem = stemByWord.get(word);
   if (stem === undefined) {
     stem = NUMBER_WORDS.includes(word) ? String(NUMBER_WORDS.indexOf(word)) : stemmer(word);
@@ -40,7 +41,7 @@ export function extractKeywords(text: string): Map<string, string> {
   const words = normalizeText(text).replace(UNSPACED_RUN_PATTERN, splitIntoBigrams).match(WORD_PATTERN);
   for (const word of words ?? []) {
     if (STOP_WORDS.has(word)) continue;
-    const stem = getStem(word);
+    const stem = getWordStem(word);
     if (!wordByStem.has(stem)) wordByStem.set(stem, word);
   }
   return wordByStem;

@@ -62,4 +62,5 @@ export const NOTE_CHILD_COLLECTIONS = [
   'transcripts',
   'aiOutputs',
   'attachmentTexts',
+  'assistantIndex',
 ] as const;

@@ -1,6 +1,8 @@
 import type { AttachmentKind } from '@cuemark/domain';
 import { ExtractionError, throwCorrupt } from './extractionError';
 import { assertWithinLimit } from './limits';
+import { readImage } from './readImage';
+import { readPdf } from './readPdf';
 
 /** The container of both a legacy `.doc` and a password-protected `.docx`. */
 const COMPOUND_FILE_SIGNATURE = 'd0cf11e0';
@@ -26,8 +28,8 @@ function readPlainText(content: Buffer): string {
 }
 
 const READERS: Record<AttachmentKind, (content: Buffer) => Promise<string[]>> = {
-  pdf: async (content) => (await import('./readPdf')).readPdf(content),
-  image: async (content) => [await (await import('./readImage')).readImage(content)],
+  pdf: readPdf,
+  image: async (content) => [await readImage(content)],
   doc: async (content) => [await readWordDocument(content)],
   text: (content) => Promise.resolve([readPlainText(content)]),
 };

@@ -1,6 +1,7 @@
 import { extractImages, extractText, getDocumentProxy } from 'unpdf';
 import { ExtractionError, throwCorrupt } from './extractionError';
 import { assertWithinLimit } from './limits';
+import { loadRgbaImage, TextRecognizer } from './TextRecognizer';
 
 /** A scan can carry a page number or a scanner app's watermark as real text. */
 const MAX_SCANNED_PAGE_TEXT_LENGTH = 40;
@@ -30,7 +31,6 @@ export async function readPdf(content: Buffer): Promise<string[]> {
   // A document that is a scan throughout is refused before any page is recognised.
   if (sparsePages.length === pages.length) assertWithinLimit('scannedPageCount', pages.length);
 
-  const { loadRgbaImage, TextRecognizer } = await import('./TextRecognizer');
   const recognizer = new TextRecognizer();
   let scannedPageCount = 0;
   for (const [pageIndex, text] of sparsePages) {

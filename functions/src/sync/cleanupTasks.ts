@@ -1,5 +1,13 @@
-import { COLLECTION_SCHEMAS, type CollectionName, NOTE_CHILD_COLLECTIONS, type Scope } from '@cuemark/domain';
+import {
+  COLLECTION_SCHEMAS,
+  type CollectionName,
+  getRecordPath,
+  NOTE_CHILD_COLLECTIONS,
+  type Scope,
+} from '@cuemark/domain';
 import type { DocumentReference, DocumentSnapshot, Query, Transaction } from 'firebase-admin/firestore';
+import { removeAnswersBySource } from '../assistant/history';
+import { getIndexReference } from '../assistant/workspace/indexEntries';
 import type { ServerContext } from '../common/context';
 import {
   addSyncStamp,
@@ -63,6 +71,12 @@ async function removeDependents(
   const removeAll = (queries: Query[]) =>
     Promise.all(queries.map((query) => removeDocuments(context, query)));
 
+  // An answer given before a note moved refers to its private path.
+  await removeAnswersBySource(
+    firestore,
+    [scope, privateScope].map((location) => getRecordPath(location, collection, recordId)),
+  );
+
   if (collection === 'notes') {
     // A child that was pushed while its note moved has stayed in the owner's private workspace.
     const scopes = scope.orgId === null ? [scope] : [scope, privateScope];
@@ -73,9 +87,12 @@ async function removeDependents(
       findBy('jobs', 'id', privateScope).where('status', 'in', ['processed', 'failed']),
     ]);
   } else if (collection === 'products') {
-    await removeAll([findBy('attachments', 'productId'), findBy('attachmentTexts', 'productId')]);
+    await removeAll(
+      ['attachments', 'attachmentTexts', 'assistantIndex'].map((name) => findBy(name, 'productId')),
+    );
   } else if (collection === 'attachments') {
     await getScopeCollection(firestore, scope, 'attachmentTexts').doc(recordId).delete();
+    await getIndexReference(firestore, scope, collection, recordId).delete();
   } else if (collection === 'clients') {
     await removeAll([findBy('followUps', 'clientId'), findBy('assignments', 'clientId')]);
     for await (const page of readPages(findBy('notes', 'clientId').select('isTombstone'))) {

@@ -1,8 +1,8 @@
+import { extractTerms, parseSearchQuery } from '@cuemark/domain';
 import { createWorkspaceRecord } from '@cuemark/domain';
 import fc from 'fast-check';
 import { updateNote } from '../../../src/notes';
 import { createNoteSearch, createSearchSources } from '../../../src/search';
-import { extractTerms, parseQuery } from '../../../src/search/terms';
 import { createVocabulary, findTerm } from '../../../src/search/vocabulary';
 import { createTestDatabase } from '../../support/createTestDatabase';
 import { MemoryFileStore } from '../../support/MemoryFileStore';
@@ -156,7 +156,7 @@ test('findTerm agrees with a linear scan', () => {
   fc.assert(
     fc.property(text, text, (document, query) => {
       const terms = [...extractTerms(document)].sort();
-      for (const prefix of parseQuery(query)) {
+      for (const prefix of parseSearchQuery(query)) {
         expect(findTerm(createVocabulary(document), prefix)).toBe(
           terms.find((term) => term.startsWith(prefix)) ?? null,
         );
@@ -169,7 +169,7 @@ test('findTerm agrees with a linear scan', () => {
 test('any text is found by itself', () => {
   fc.assert(
     fc.property(fc.string({ unit: 'grapheme' }), (text) =>
-      parseQuery(text).every((term) => findTerm(createVocabulary(text), term) !== null),
+      parseSearchQuery(text).every((term) => findTerm(createVocabulary(text), term) !== null),
     ),
     { seed: 1, numRuns: 500 },
   );

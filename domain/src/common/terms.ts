@@ -1,4 +1,4 @@
-import { normalizeText } from '@cuemark/domain';
+import { normalizeText } from './text';
 
 const MAX_TERM_LENGTH = 32;
 const MAX_QUERY_TERM_COUNT = 24;
@@ -27,7 +27,7 @@ const LETTER_FOLDS: Record<string, string> = {
 };
 const FOLDED_LETTER_PATTERN = new RegExp(`[${Object.keys(LETTER_FOLDS).join('')}]`, 'g');
 
-export interface Token {
+interface Token {
   text: string;
   startIndex: number;
 }
@@ -66,7 +66,7 @@ export function extractTerms(text: string): Set<string> {
 }
 
 /** The prefixes that a document must all contain. */
-export function parseQuery(query: string): string[] {
+export function parseSearchQuery(query: string): string[] {
   const tokens = (query.match(RUN_PATTERN) ?? []).flatMap((run) => {
     const runTokens = splitRun(run);
     // The last pair already contains the last character.

@@ -1,0 +1,61 @@
+import type {
+  AssistantSelection,
+  CitationTarget,
+  Client,
+  FieldDef,
+  FollowUp,
+  Note,
+  Organization,
+  Product,
+  Todo,
+} from '@cuemark/domain';
+
+/** The unit of retrieval: a few sentences, one on each line of `text`. */
+export interface Passage {
+  kind: 'speech' | 'text' | 'field' | 'summary' | 'decisions' | 'skill';
+  text: string;
+  speaker?: string;
+  startMs?: number;
+  pageNumber?: number;
+  /** Set when the text belongs to another record than its source, such as a client's follow-up. */
+  sourceId?: string;
+}
+
+/** What a line of an answer cites. */
+export interface Evidence {
+  target: CitationTarget;
+  label: string;
+  sourceIds: string[];
+}
+
+export interface IndexedText {
+  termVector: Uint32Array;
+  readPassages(): Promise<Passage[]>;
+}
+
+/** One searchable note, attachment, client or product. */
+export interface Source extends Evidence, IndexedText {
+  /** Names that apply to every passage: the title, the tags, the linked client or the parent record. */
+  heading: string;
+  createdAt: number;
+}
+
+export type WorkspaceSettings = Pick<
+  Organization,
+  'templateId' | 'currency' | 'timeZone' | 'poolReleaseDays'
+>;
+
+/** Everything that one question may draw on. Permissions have been applied; the engine checks none. */
+export interface Knowledge extends AssistantSelection, WorkspaceSettings {
+  userId: string;
+  now: number;
+  sources: Source[];
+  notes: Note[];
+  clients: Client[];
+  followUps: FollowUp[];
+  products: Product[];
+  fieldDefs: FieldDef[];
+  pooledClientCount: number;
+  /** The to-dos of `notes`. */
+  readTodos(): Promise<Todo[]>;
+}

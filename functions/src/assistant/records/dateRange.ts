@@ -1,0 +1,99 @@
+import { type CalendarDate, resolveDueDate, toCalendarDate } from '@cuemark/domain';
+import { TZDate } from '@date-fns/tz';
+import { add } from 'date-fns/add';
+import { startOfISOWeek } from 'date-fns/startOfISOWeek';
+import { startOfMonth } from 'date-fns/startOfMonth';
+import { startOfYear } from 'date-fns/startOfYear';
+import type { Knowledge } from '../knowledge';
+import { splitStems } from '../retrieval/stems';
+import type { QuestionScanner } from './QuestionScanner';
+
+/** Both dates are inclusive. */
+export interface DateRange {
+  startDate: CalendarDate;
+  endDate: CalendarDate;
+  description: string;
+}
+
+const EARLIEST_DATE = '0001-01-01';
+const OFFSET_BY_WORD: Record<string, number> = { yesterday: -1, last: -1, past: -1, tomorrow: 1, next: 1 };
+const PERIOD_STARTS: Record<string, (date: TZDate) => TZDate> = {
+  week: startOfISOWeek,
+  month: startOfMonth,
+  year: startOfYear,
+};
+const MONTH = '(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]*';
+const DAY_PATTERN = new RegExp(
+  `\\b(?:(by|before|until|on) )?((?:next )?(?:mon|tues|wednes|thurs|fri|satur|sun)day|\\d\\d?(?:st|nd|rd|th)? ${MONTH}|${MONTH} \\d\\d?)\\b`,
+);
+
+const dateFormat = new Intl.DateTimeFormat('en-GB', { dateStyle: 'medium', timeZone: 'UTC' });
+
+/** `7 Jan 2027`. Answers are stored, so a relative date would become wrong. */
+export function formatAbsoluteDate(date: CalendarDate): string {
+  return dateFormat.format(new Date(date));
+}
+
+export function isInRange(date: CalendarDate | null, { startDate, endDate }: DateRange): boolean {
+  return date !== null && date >= startDate && date <= endDate;
+}
+
+/** `3`, `three` or `a`; NaN for any other word. */
+export function parseCount(word: string): number {
+  return /^(?:an?|one)$/.test(word) ? 1 : Number(splitStems(word)[0]);
+}
+
+/** "today", "last week", "in the next 10 days" or "in two weeks" (counted back). A week starts on Monday. */
+export function consumeDateRange(scanner: QuestionScanner, { now, timeZone }: Knowledge): DateRange | null {
+  const today = new TZDate(now, timeZone);
+  const createRange = (description: string, ...dates: Date[]): DateRange => ({
+    startDate: toCalendarDate(Math.min(...dates.map(Number)), timeZone),
+    endDate: toCalendarDate(Math.max(...dates.map(Number)), timeZone),
+    description,
+  });
+  const defaultDirection = scanner.has(/\bdue\b/) ? 'next' : 'last';
+  return (
+    scanner.consumeValue(
+      /\b(?:(?:in|for|within|over) (?:over |the )?)?(?:(last|past|next) )?(\d{1,3}|[a-z]+) (day|week|month)s?\b/,
+      ([, direction = defaultDirection, countWord = '', unit = '']) => {
+        const count = parseCount(countWord);
+        if (Number.isNaN(count)) return null;
+        const description = `in the ${direction} ${count === 1 ? unit : `${count} ${unit}s`}`;
+        return createRange(
+          description,
+          today,
+          add(today, { [`${unit}s`]: count * (OFFSET_BY_WORD[direction] ?? 0) }),
+        );
+      },
+    ) ??
+    scanner.consumeValue(/\b(today|tomorrow|yesterday)(?:'s)?\b/, ([, word = '']) =>
+      createRange(word, add(today, { days: OFFSET_BY_WORD[word] ?? 0 })),
+    ) ??
+    scanner.consumeValue(/\b(this|last|past|next) (week|month|year)(?:'s)?\b/, ([, word = '', unit = '']) => {
+      const startDate = add(PERIOD_STARTS[unit]?.(today) ?? today, {
+        [`${unit}s`]: OFFSET_BY_WORD[word] ?? 0,
+      });
+      return createRange(`${word} ${unit}`, startDate, add(startDate, { [`${unit}s`]: 1, days: -1 }));
+    })
+  );
+}
+
+/** Also reads "by Friday" and "on 14 March", which for a due date lie ahead. */
+export function consumeDueRange(scanner: QuestionScanner, knowledge: Knowledge): DateRange | null {
+  return (
+    consumeDateRange(scanner, knowledge) ??
+    scanner.consumeValue(DAY_PATTERN, ([, preposition = 'on', day = '']) => {
+      const endDate = resolveDueDate(`by ${day}`, {
+        recordedAt: knowledge.now,
+        timeZone: knowledge.timeZone,
+      });
+      if (endDate === null) return null;
+      const isSingleDay = preposition === 'on';
+      return {
+        startDate: isSingleDay ? endDate : EARLIEST_DATE,
+        endDate,
+        description: `${isSingleDay ? 'on' : 'by'} ${formatAbsoluteDate(endDate)}`,
+      };
+    })
+  );
+}

@@ -1,0 +1,86 @@
+import {
+  type Client,
+  computeRisk,
+  createRiskContext,
+  type Product,
+  sortFollowUpsNewestFirst,
+} from '@cuemark/domain';
+import { truncateText } from '../../analysis/text/formatting';
+import { createRecordLine, type Findings } from '../answer';
+import { citeRecord } from '../evidence';
+import type { Knowledge } from '../knowledge';
+import { containsStems, splitStems } from '../retrieval/stems';
+import { formatAbsoluteDate } from './dateRange';
+import { type Fact, formatRisk, getFacts, getFollowUpFact } from './facts';
+import { consumeNames, findSubjects } from './names';
+import { QuestionScanner } from './QuestionScanner';
+
+const OVERVIEW_FACT_COUNT = 4;
+const MAX_VALUE_LENGTH = 240;
+/** Question forms that ask for a field without naming it. */
+const IMPLIED_FIELDS: [RegExp, string][] = [
+  [/\bhow much\b/, 'price'],
+  [/\bwhere\b/, 'location'],
+  [/\b(?:needs?|wants?|looking for|interested in)\b/, 'requirements'],
+];
+
+function getActivityFacts(knowledge: Knowledge, client: Client): Fact[] {
+  const [followUp] = sortFollowUpsNewestFirst(
+    knowledge.followUps.filter(({ clientId }) => clientId === client.id),
+  );
+  const followUpFact = followUp && getFollowUpFact(knowledge, followUp);
+  return [
+    {
+      label: 'Next follow-up',
+      value: client.nextFollowUpAt && formatAbsoluteDate(client.nextFollowUpAt),
+      keywords: 'followup due overdue date call contact',
+    },
+    {
+      label: 'Last follow-up',
+      value: followUpFact ? `${followUpFact.label} (${followUpFact.value})` : null,
+      keywords: 'followup latest recent time date call contact speak hear happen',
+      sourceId: followUpFact?.sourceId,
+    },
+    {
+      label: 'Priority',
+      value: formatRisk(computeRisk(client, createRiskContext(knowledge, knowledge.now))),
+      keywords: 'risk risky score level high medium low',
+    },
+  ];
+}
+
+/** The fields that the question asks for of a named client or product, or its overview. */
+export function describeRecords(knowledge: Knowledge, question: string): Findings | null {
+  const records = findSubjects(knowledge, question);
+  const scanner = new QuestionScanner(question);
+  consumeNames(scanner, records);
+  scanner.consume(
+    /\b(?:summar\w+|overview|describe|profile|info(?:rmation)?|brief|(?:this|the) (?:client|property|product))\b/,
+  );
+  const namedStems = scanner.getRemainingStems();
+  const stems =
+    namedStems.length > 0
+      ? namedStems
+      : splitStems(IMPLIED_FIELDS.find(([pattern]) => scanner.has(pattern))?.[1] ?? '');
+
+  function selectFacts(record: Client | Product): Fact[] {
+    const facts = getFacts(knowledge, record);
+    const activityFacts = 'needs' in record ? getActivityFacts(knowledge, record) : [];
+    if (stems.length === 0) return [...facts.slice(0, OVERVIEW_FACT_COUNT), ...activityFacts.slice(0, 1)];
+    return [...facts, ...activityFacts].filter(({ label, keywords = '' }) =>
+      containsStems(`${label} ${keywords}`, stems),
+    );
+  }
+
+  // An empty field gives no line, so that the notes and documents are searched instead.
+  const lines = records.flatMap((record) => {
+    const facts = selectFacts(record).filter(({ value }) => value);
+    const evidence = citeRecord(record);
+    evidence.sourceIds.push(...facts.flatMap(({ sourceId }) => sourceId ?? []));
+    const details = facts.map(
+      ({ label, value }) => `${label}: ${truncateText(value ?? '', MAX_VALUE_LENGTH)}`,
+    );
+    return facts.length > 0 ? [createRecordLine(evidence, details)] : [];
+  });
+  return lines.length > 0 ? { heading: null, lines } : null;
+}

@@ -1,0 +1,17 @@
+const SATURATION = 1.2;
+
+/** A synonym's occurrence counts as this fraction of the term's own. */
+export const SYNONYM_WEIGHT = 0.6;
+
+export function computeInverseFrequency(matchCount: number, totalCount: number): number {
+  return Math.log(1 + (totalCount - matchCount + 0.5) / (matchCount + 0.5));
+}
+
+/** 1 for one occurrence in a text of average length; approaches 2.2. */
+export function saturateFrequency(frequency: number, lengthFactor = 1): number {
+  return (frequency * (SATURATION + 1)) / (frequency + SATURATION * lengthFactor);
+}
+
+export function sumBy<Item>(items: readonly Item[], getValue: (item: Item, index: number) => number): number {
+  return items.reduce((sum, item, index) => sum + getValue(item, index), 0);
+}

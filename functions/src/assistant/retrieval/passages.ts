@@ -1,0 +1,81 @@
+import { type AiOutputDraft, type Marker, stripMarkdown, type TranscriptSegment } from '@cuemark/domain';
+import type { Passage } from '../knowledge';
+
+const MAX_PASSAGE_LENGTH = 360;
+const SENTENCE_END_PATTERN = /[.?!。？！]["”]?$/;
+const SENTENCE_BOUNDARY_PATTERN = /\n|(?<=[。？！])|(?<=[.?!])(?<!\b(?:Mrs?|Ms|Dr|St|No|[A-Z]|e\.g|i\.e)\.) /;
+/** Bounds text without punctuation, at a space where there is one. */
+const CHUNK_PATTERN = new RegExp(`.{1,${MAX_PASSAGE_LENGTH}}(?= |$)|.{${MAX_PASSAGE_LENGTH}}`, 'gu');
+/** A line break that the page width caused, and not the end of a heading or a list item. */
+const LINE_WRAP_PATTERN = /(?<=.)\n(?=\p{Ll})|\n(?<=.{60}[^.?!:\n]\n)(?=[\p{L}\p{N}\p{Sc}(])/gu;
+
+/** The other kinds restate these or the transcript; to-dos are read from their editable records. */
+export const INDEXED_OUTPUT_KINDS = ['summary', 'decisions', 'skill'] as const;
+
+export function splitPassages(text: string, fields: Omit<Passage, 'text'>): Passage[] {
+  const passages: Passage[] = [];
+  for (const chunk of text
+    .split(SENTENCE_BOUNDARY_PATTERN)
+    .flatMap((sentence) => sentence.match(CHUNK_PATTERN) ?? [])) {
+    const sentence = chunk.trim();
+    if (!sentence) continue;
+    const passage = passages.at(-1);
+    if (passage && passage.text.length + sentence.length < MAX_PASSAGE_LENGTH)
+      passage.text += `\n${sentence}`;
+    else passages.push({ ...fields, text: sentence });
+  }
+  return passages;
+}
+
+/** Rejoins a sentence that transcription cut at a pause. */
+function joinSegments(segments: readonly TranscriptSegment[]): TranscriptSegment[] {
+  const joinedSegments: TranscriptSegment[] = [];
+  for (const segment of segments) {
+    const previous = joinedSegments.at(-1);
+    const isContinuation =
+      previous?.speaker === segment.speaker &&
+      previous.text.length < MAX_PASSAGE_LENGTH &&
+      !SENTENCE_END_PATTERN.test(previous.text);
+    if (isContinuation) previous.text += ` ${segment.text.trim()}`;
+    else joinedSegments.push({ ...segment, text: segment.text.trim() });
+  }
+  return joinedSegments;
+}
+
+/** In the order of the recording, followed by the body. */
+export function createNotePassages(
+  { body, markers }: { body: string; markers: readonly Pick<Marker, 'atMs' | 'text'>[] },
+  segments: readonly TranscriptSegment[] = [],
+  outputs: readonly Pick<AiOutputDraft, 'kind' | 'items'>[] = [],
+): Passage[] {
+  const speakerBySegmentId = new Map<string | undefined, string>(
+    segments.map(({ id, speaker }) => [id, speaker]),
+  );
+  const timedPassages: Passage[] = [
+    ...joinSegments(segments).flatMap(({ text, speaker, startMs }) =>
+      splitPassages(text, { kind: 'speech', speaker, startMs }),
+    ),
+    ...markers.flatMap(({ text, atMs }) => splitPassages(text, { kind: 'text', startMs: atMs })),
+    ...INDEXED_OUTPUT_KINDS.flatMap((kind) =>
+      outputs
+        .flatMap((output) => (output.kind === kind ? output.items : []))
+        .map(({ text, startMs, segmentIds }) => ({
+          kind,
+          text,
+          startMs,
+          speaker: speakerBySegmentId.get(segmentIds[0]),
+        })),
+    ),
+  ];
+  timedPassages.sort((left, right) => (left.startMs ?? 0) - (right.startMs ?? 0));
+  return [...timedPassages, ...splitPassages(stripMarkdown(body), { kind: 'text' })];
+}
+
+export function createDocumentPassages(pages: readonly string[], isPaginated: boolean): Passage[] {
+  return pages.flatMap((page, pageIndex) =>
+    splitPassages(page.replace(LINE_WRAP_PATTERN, ' '), {
+      kind: 'text',
+      ...(isPaginated && { pageNumber: pageIndex + 1 }),
+    }),
+  );
+}

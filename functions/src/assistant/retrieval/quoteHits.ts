@@ -1,0 +1,95 @@
+import { removeDisfluencies, removeLeadIn } from '../../analysis/text/disfluencies';
+import { formatList, formatSentence } from '../../analysis/text/formatting';
+import { type AnswerLine, createRecordLine, type Findings } from '../answer';
+import { citePassage } from '../evidence';
+import type { Passage, Source } from '../knowledge';
+import { sumBy } from './bm25';
+import type { Query } from './query';
+import type { Hit } from './rankPassages';
+import { isSupported } from './searchPassages';
+import { containsStems, splitStems } from './stems';
+
+/** A hit below this fraction of the best score adds length and no information. */
+const MIN_RELATIVE_SCORE = 0.7;
+/** With fewer stems beyond the question's, a sentence is a heading or a label and needs its successor. */
+const MIN_NEW_STEM_COUNT = 2;
+const CONTINUATION_PATTERN = /^(?:it|that|they|this|he|she|but|because)\b/i;
+
+/** The best sentence, extended to those that add another term or that complete it. */
+function selectSentences({ text, kind }: Passage, { terms, valuePattern }: Query): string[] {
+  const sentences = text.split('\n').map((sentence, index) => {
+    const matchedTerms = terms.filter(({ stem }) => containsStems(sentence, [stem]));
+    const score = sumBy(matchedTerms, ({ weight }) => weight) * (valuePattern?.test(sentence) ? 1.5 : 1);
+    return { sentence, index, matchedTerms, score };
+  });
+  const best = sentences.reduce((left, right) => (right.score > left.score ? right : left));
+  const indexes = sentences
+    .filter(
+      ({ score, matchedTerms }) =>
+        score === best.score ||
+        matchedTerms.some((term) => term.isRequired && !best.matchedTerms.includes(term)),
+    )
+    .map(({ index }) => index);
+  const lines = sentences.map(({ sentence }) => sentence);
+  let startIndex = Math.min(...indexes);
+  let endIndex = Math.max(...indexes) + 1;
+  const lastSentence = lines[endIndex - 1] ?? '';
+  const newStemCount = splitStems(lastSentence).filter(
+    (stem) => !terms.some((term) => term.stem === stem),
+  ).length;
+  const isIncomplete =
+    newStemCount < (kind === 'speech' ? MIN_NEW_STEM_COUNT : 1) || /[?:]$/.test(lastSentence);
+  if (isIncomplete || CONTINUATION_PATTERN.test(lines[endIndex] ?? '')) endIndex++;
+  if (startIndex > 0 && CONTINUATION_PATTERN.test(lines[startIndex] ?? '')) startIndex--;
+  return lines.slice(startIndex, endIndex);
+}
+
+export function quotePassage(
+  source: Source,
+  passage: Passage,
+  sentences = passage.text.split('\n'),
+): AnswerLine {
+  const evidence = citePassage(source, passage);
+  if (passage.kind === 'field') return createRecordLine(evidence, [passage.text]);
+  if (passage.kind === 'speech') {
+    const quote = `“${formatSentence(removeDisfluencies(sentences.join(' ')))}”`;
+    return { text: passage.speaker ? `${passage.speaker}: ${quote}` : quote, evidence: [evidence] };
+  }
+  const text = sentences.join('\n').replace(/(?<![.?!:])\n/g, ' · ');
+  return { text: passage.kind === 'text' ? `“${text}”` : text, evidence: [evidence] };
+}
+
+function quoteHit({ source, passage, reply }: Hit, query: Query): [Passage, AnswerLine][] {
+  const [firstSentence = '', ...otherSentences] = selectSentences(passage, query);
+  const isSpeech = passage.kind === 'speech';
+  const sentences = [
+    (isSpeech && !/^(?:yes|no)\b/i.test(firstSentence) && removeLeadIn(firstSentence)) || firstSentence,
+    ...otherSentences,
+  ];
+  const endsWithQuestion = isSpeech && passage.text.endsWith('?') && sentences.at(-1)?.endsWith('?');
+  const quotes: [Passage, AnswerLine][] = [[passage, quotePassage(source, passage, sentences)]];
+  return reply && endsWithQuestion ? [...quotes, [reply, quotePassage(source, reply)]] : quotes;
+}
+
+/** The answer without a language model. Null when no passage supports one. */
+export function quoteHits(allHits: readonly Hit[], query: Query): Findings | null {
+  const supportedHits = allHits.filter(isSupported);
+  const speakerHits = supportedHits.filter(({ isByNamedSpeaker }) => isByNamedSpeaker);
+  const hits = speakerHits.length > 0 ? speakerHits : supportedHits;
+  const [bestHit] = hits;
+  if (!bestHit) return null;
+
+  const quotes = new Map(
+    hits
+      .filter(({ score }) => score >= MIN_RELATIVE_SCORE * bestHit.score)
+      .flatMap((hit) => quoteHit(hit, query)),
+  );
+  const missingWords = [...new Set(bestHit.missingWords)].map((word) => `“${word}”`);
+  return {
+    heading:
+      missingWords.length > 0
+        ? `This is the closest I found. It doesn't mention ${formatList(missingWords)}.`
+        : null,
+    lines: [...quotes.values()],
+  };
+}

@@ -1,0 +1,49 @@
+import type { Source } from '../knowledge';
+import { computeInverseFrequency, saturateFrequency, sumBy, SYNONYM_WEIGHT } from './bm25';
+import type { Query } from './query';
+import { splitStems } from './stems';
+import { createStemCounter } from './termVector';
+
+/** Bounds the Firestore reads of one question. */
+const MAX_CANDIDATE_COUNT = 16;
+const HEADING_FREQUENCY = 5;
+/** Having every term outweighs repeating one. */
+const PRESENCE_SCORE = 2;
+
+/** The sources whose passages are worth reading, chosen from the term vectors alone. */
+export function selectSources(sources: readonly Source[], { terms, person }: Query): Source[] {
+  const entries = sources.map((source) => ({ source, headingStems: splitStems(source.heading), score: 0 }));
+  const averageLength = sumBy(sources, ({ termVector }) => termVector.length) / sources.length || 1;
+
+  function countInEntries(stem: string): number[] {
+    const countStem = createStemCounter(stem);
+    return entries.map(
+      ({ source, headingStems }) =>
+        countStem(source.termVector) + (headingStems.includes(stem) ? HEADING_FREQUENCY : 0),
+    );
+  }
+
+  for (const { stem, synonyms, weight } of terms) {
+    const synonymCounts = synonyms.map(countInEntries);
+    const frequencies = countInEntries(stem).map(
+      (count, index) => count + SYNONYM_WEIGHT * sumBy(synonymCounts, (counts) => counts[index] ?? 0),
+    );
+    const inverseFrequency = computeInverseFrequency(frequencies.filter(Boolean).length, entries.length);
+    entries.forEach((entry, index) => {
+      const frequency = frequencies[index];
+      const lengthFactor = 0.5 + (0.5 * entry.source.termVector.length) / averageLength;
+      if (frequency)
+        entry.score +=
+          weight * inverseFrequency * (PRESENCE_SCORE + saturateFrequency(frequency, lengthFactor));
+    });
+  }
+
+  const personCounts = splitStems(person ?? '').map(countInEntries);
+  return entries
+    .filter(
+      ({ score }, index) => score > 0 && (person === null || personCounts.some((counts) => counts[index])),
+    )
+    .sort((left, right) => right.score - left.score || right.source.createdAt - left.source.createdAt)
+    .slice(0, MAX_CANDIDATE_COUNT)
+    .map(({ source }) => source);
+}
