@@ -1,4 +1,5 @@
-import { type CalendarDate, resolveDueDate, toCalendarDate } from '@cuemark/domain';
+import { type CalendarDate, toCalendarDate } from '@cuemark/domain';
+import { resolveDueDate } from '@cuemark/domain/src/analysis/dueDate';
 import { TZDate } from '@date-fns/tz';
 import { add } from 'date-fns/add';
 import { startOfISOWeek } from 'date-fns/startOfISOWeek';

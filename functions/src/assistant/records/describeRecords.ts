@@ -38,7 +38,7 @@ function getActivityFacts(knowledge: Knowledge, client: Client): Fact[] {
     {
       label: 'Last follow-up',
       value: followUpFact ? `${followUpFact.label} (${followUpFact.value})` : null,
-      keywords: 'followup latest recent time date call contact speak hear happen',
+      keywords: 'followup latest recent time date call contact speak talk hear happen',
       sourceId: followUpFact?.sourceId,
     },
     {

@@ -143,7 +143,7 @@ export function listClients(knowledge: Knowledge, question: string): Findings | 
   const hasNoun =
     scanner.consume(CLIENT_NOUN_PATTERN) !== null || scanner.has(/\b(?:leads|follow[- ]?ups|overdue)\b/);
   if (focus || !hasNoun) return null;
-  scanner.consume(/\b(?:(?:my|our|the) (?:team|organi[sz]ation|company)(?:'s)?|status|marked)\b/);
+  scanner.consume(/\b(?:(?:my|our|the) (?:team|organi[sz]ation|company)(?:'s)?|status|marked|paying)\b/);
   if (
     knowledge.orgId &&
     scanner.consume(/\bthe (?:public |client )?pool\b/) &&

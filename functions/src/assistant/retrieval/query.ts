@@ -22,6 +22,7 @@ export interface Query {
 }
 
 const MAX_TERM_COUNT = 24;
+const MIN_DERIVED_STEM_LENGTH = 8;
 const OPTIONAL_TERM_WEIGHT = 0.4;
 const SETTING_TERM_WEIGHT = 0.5;
 
@@ -36,6 +37,8 @@ const TITLE_PATTERN = /^(?:the (?=\p{Lu})|(?:[Mm]rs?|[Mm]s|[Dd]r)\.? )/u;
 /** "… when discussing the venue" locates the answer without being its subject. */
 const SETTING_PATTERN = /\b(?:when|while|during) (?:\w+ing|the discussion)\b[^,?]*/i;
 
+const DEFINITION_PATTERN =
+  /^(?:what(?:['’]s| is| are| does)|define|explain) (?:an? |the )?([\w-]+(?: [\w-]+){0,2}?)(?: mean)?\W*$/i;
 const NUMBER_PATTERN =
   /\d|\b(?:two|three|four|five|six|seven|eight|nine|ten|twelve|\w+teen|(?:twen|thir|for|fif|six|seven|eigh|nine)ty|hundred|thousand|million|half)\b/i;
 const VALUE_PATTERNS: [question: RegExp, value: RegExp][] = [
@@ -46,6 +49,16 @@ const VALUE_PATTERNS: [question: RegExp, value: RegExp][] = [
   [/^why\b/i, /\b(?:because|since|so that|reason|due to|cause)\b/i],
   [/\b(?:how (?:much|many|long|big|old|far)|price|cost|budget|number|age|code)\b/i, NUMBER_PATTERN],
 ];
+
+function findValuePattern(question: string): RegExp | null {
+  const valuePattern = VALUE_PATTERNS.find(([pattern]) => pattern.test(question))?.[1];
+  const definedWord = DEFINITION_PATTERN.exec(question)?.[1];
+  if (valuePattern || !definedWord) return valuePattern ?? null;
+  return new RegExp(
+    `${definedWord} (?:is (?:an?|the|when)|are|means|refers)\\b|(?:called|known as) (?:the |an? )?${definedWord}`,
+    'i',
+  );
+}
 
 function findPerson(question: string): string | null {
   const nameMatch = NAME_PATTERN.exec(question);
@@ -70,7 +83,8 @@ function createTerms(text: string, weight: number, isRequired: boolean): QueryTe
       .map((stem) => ({
         word: word.replace(/^\p{P}+|\p{P}+$/gu, ''),
         stem,
-        synonyms: getSynonyms(stem),
+        // A second pass relates derived words: "intentionality" stems to "intention", and that to "intent".
+        synonyms: [...getSynonyms(stem), ...(stem.length >= MIN_DERIVED_STEM_LENGTH ? splitStems(stem) : [])],
         weight: OPTIONAL_STEMS.has(stem) ? weight * OPTIONAL_TERM_WEIGHT : weight,
         isRequired: isRequired && !OPTIONAL_STEMS.has(stem),
       })),
@@ -89,7 +103,7 @@ export function parseQuestion(question: string): Query {
       .filter((term, index) => terms.findIndex(({ stem }) => stem === term.stem) === index)
       .slice(0, MAX_TERM_COUNT),
     person: findPerson(question),
-    valuePattern: VALUE_PATTERNS.find(([pattern]) => pattern.test(question))?.[1] ?? null,
+    valuePattern: findValuePattern(question),
     isAboutDecision: /\b(?:decid|decision|agree|cho(?:o?se)|conclu)/i.test(question),
   };
 }

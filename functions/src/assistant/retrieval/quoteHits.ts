@@ -11,6 +11,8 @@ import { containsStems, splitStems } from './stems';
 
 /** A hit below this fraction of the best score adds length and no information. */
 const MIN_RELATIVE_SCORE = 0.7;
+/** The same, once the best hit holds the amount, date or definition that was asked for. */
+const MIN_RELATIVE_VALUE_SCORE = 0.85;
 /** With fewer stems beyond the question's, a sentence is a heading or a label and needs its successor. */
 const MIN_NEW_STEM_COUNT = 2;
 const CONTINUATION_PATTERN = /^(?:it|that|they|this|he|she|but|because)\b/i;
@@ -59,7 +61,7 @@ export function quotePassage(
   return { text: passage.kind === 'text' ? `“${text}”` : text, evidence: [evidence] };
 }
 
-function quoteHit({ source, passage, reply }: Hit, query: Query): [Passage, AnswerLine][] {
+function quoteHit({ source, passage, reply }: Hit, query: Query): AnswerLine {
   const [firstSentence = '', ...otherSentences] = selectSentences(passage, query);
   const isSpeech = passage.kind === 'speech';
   const sentences = [
@@ -67,8 +69,18 @@ function quoteHit({ source, passage, reply }: Hit, query: Query): [Passage, Answ
     ...otherSentences,
   ];
   const endsWithQuestion = isSpeech && passage.text.endsWith('?') && sentences.at(-1)?.endsWith('?');
-  const quotes: [Passage, AnswerLine][] = [[passage, quotePassage(source, passage, sentences)]];
-  return reply && endsWithQuestion ? [...quotes, [reply, quotePassage(source, reply)]] : quotes;
+  const line = quotePassage(source, passage, sentences);
+  return reply && endsWithQuestion
+    ? { ...line, text: `${line.text} ${quotePassage(source, reply).text}` }
+    : line;
+}
+
+function describeShortfall({ missingWords, isByNamedSpeaker }: Hit, { person }: Query): string | null {
+  const words = [...new Set(missingWords)].map((word) => `“${word}”`);
+  if (words.length > 0) return `This is the closest I found. It doesn't mention ${formatList(words)}.`;
+  return person && isByNamedSpeaker === false
+    ? `I couldn't find that in ${person}'s words. This is the closest:`
+    : null;
 }
 
 /** The answer without a language model. Null when no passage supports one. */
@@ -79,17 +91,14 @@ export function quoteHits(allHits: readonly Hit[], query: Query): Findings | nul
   const [bestHit] = hits;
   if (!bestHit) return null;
 
-  const quotes = new Map(
-    hits
-      .filter(({ score }) => score >= MIN_RELATIVE_SCORE * bestHit.score)
-      .flatMap((hit) => quoteHit(hit, query)),
-  );
-  const missingWords = [...new Set(bestHit.missingWords)].map((word) => `“${word}”`);
-  return {
-    heading:
-      missingWords.length > 0
-        ? `This is the closest I found. It doesn't mention ${formatList(missingWords)}.`
-        : null,
-    lines: [...quotes.values()],
-  };
+  const minScore =
+    bestHit.score *
+    (query.valuePattern?.test(bestHit.passage.text) ? MIN_RELATIVE_VALUE_SCORE : MIN_RELATIVE_SCORE);
+  const goodHits = hits.filter(({ score }) => score >= minScore);
+  // A reply is quoted with its question.
+  const replies = goodHits.filter(({ passage }) => passage.text.endsWith('?')).map(({ reply }) => reply);
+  const lines = goodHits
+    .filter(({ passage }, index) => index === 0 || !replies.includes(passage))
+    .map((hit) => quoteHit(hit, query));
+  return { heading: describeShortfall(bestHit, query), lines };
 }

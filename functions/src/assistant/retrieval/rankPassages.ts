@@ -14,7 +14,8 @@ export interface Hit {
   coverage: number;
   /** Required words that the source lacks altogether. */
   missingWords: string[];
-  isByNamedSpeaker: boolean;
+  /** Null when the question names none of the source's speakers. */
+  isByNamedSpeaker: boolean | null;
 }
 
 interface Candidate {
@@ -23,6 +24,7 @@ interface Candidate {
 }
 
 const AVERAGE_STEM_COUNT = 15;
+const LENGTH_NORMALIZATION = 0.25;
 /** A term's influence on other passages halves with each run of this many stems: about a minute of speech. */
 const CONTEXT_HALF_LIFE = 60;
 const CONTEXT_WEIGHT = 1;
@@ -31,7 +33,7 @@ const MIN_NEARBY_FREQUENCY = 0.5;
 const PHRASE_WEIGHT = 0.5;
 const HEADING_TERM_WEIGHT = 0.5;
 const NAMED_SPEAKER_FACTOR = 1.5;
-const VALUE_FACTOR = 1.25;
+const VALUE_FACTOR = 1.3;
 const DECISION_FACTOR = 1.2;
 /** The speaker's own words rank above an AI output that restates them. */
 const OUTPUT_FACTOR = 0.8;
@@ -84,11 +86,19 @@ function rankCandidate(candidate: Candidate, query: Query): Hit[] {
   const terms = query.terms
     .filter(({ stem }) => !speakerStems.includes(stem))
     .map((term) => {
-      const frequencies = rows.map(({ stems }) => countTerm(stems, term));
+      const ownFrequencies = rows.map(({ stems }) => countTerm(stems, term));
+      const nearbyFrequencies = spreadFrequencies(ownFrequencies, decays);
+      // A decision rarely repeats its subject: "Let's go with the warehouse" concludes the talk about the venue.
+      const frequencies = ownFrequencies.map((frequency, index) => {
+        const inheritsSubject = query.isAboutDecision && rows[index]?.passage.kind === 'decisions';
+        return (
+          frequency || Number(inheritsSubject && (nearbyFrequencies[index] ?? 0) >= MIN_NEARBY_FREQUENCY)
+        );
+      });
       return {
         ...term,
         frequencies,
-        nearbyFrequencies: spreadFrequencies(frequencies, decays),
+        nearbyFrequencies,
         isInHeading: headingStems.includes(term.stem),
       };
     });
@@ -104,12 +114,13 @@ function rankCandidate(candidate: Candidate, query: Query): Hit[] {
     .map(({ word }) => word);
 
   return rows.flatMap(({ passage, stems }, index): Hit[] => {
-    const isByNamedSpeaker = speakers.includes(passage.speaker ?? '');
+    const isByNamedSpeaker = speakers.length > 0 ? speakers.includes(passage.speaker ?? '') : null;
     const isMatch =
       terms.length === 0 ? isByNamedSpeaker : subjectTerms.some(({ frequencies }) => frequencies[index]);
     if (!isMatch) return [];
 
-    const lengthFactor = 0.75 + (0.25 * stems.length) / AVERAGE_STEM_COUNT;
+    const lengthFactor =
+      1 - LENGTH_NORMALIZATION + (LENGTH_NORMALIZATION * stems.length) / AVERAGE_STEM_COUNT;
     const termScore = sumBy(
       terms,
       ({ stem, weight, frequencies, nearbyFrequencies, isInHeading }, termIndex) => {

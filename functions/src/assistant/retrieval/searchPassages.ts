@@ -8,15 +8,36 @@ import { selectSources } from './selectSources';
 
 const MAX_HIT_COUNT = 24;
 const MIN_COVERAGE = 0.55;
+const PROXIMITY_PENALTY = 0.4;
+const PROXIMITY_HALF_LIFE_MS = 120_000;
 
 export function isSupported({ coverage }: Hit): boolean {
   return coverage >= MIN_COVERAGE;
 }
 
-function isRepetition({ source, passage }: Hit, earlierHit: Hit): boolean {
-  if (source !== earlierHit.source)
-    return passage.kind === 'text' && passage.text === earlierHit.passage.text;
-  return passage.startMs !== undefined && passage.startMs === earlierHit.passage.startMs;
+/** From 0 for a repetition of `earlierHit` to 1 for a hit in an unrelated part of the recording. */
+function getNovelty({ source, passage }: Hit, earlierHit: Hit): number {
+  const { startMs, text } = earlierHit.passage;
+  if (passage.kind !== 'field' && passage.text === text) return 0;
+  if (source !== earlierHit.source || startMs === undefined || passage.startMs === undefined) return 1;
+  const distanceMs = Math.abs(passage.startMs - startMs);
+  return distanceMs === 0 ? 0 : 1 - PROXIMITY_PENALTY * 0.5 ** (distanceMs / PROXIMITY_HALF_LIFE_MS);
+}
+
+/** A citation plays on from its offset, so a second one is worth most at another point of the recording. */
+function selectDiverseHits(hits: readonly Hit[]): Hit[] {
+  const selectedHits: Hit[] = [];
+  let entries = hits.map((hit) => ({ hit, novelty: 1 }));
+  while (entries.length > 0 && selectedHits.length < MAX_HIT_COUNT) {
+    const { hit: bestHit } = entries.reduce((left, right) =>
+      right.hit.score * right.novelty > left.hit.score * left.novelty ? right : left,
+    );
+    selectedHits.push(bestHit);
+    entries = entries
+      .map(({ hit, novelty }) => ({ hit, novelty: Math.min(novelty, getNovelty(hit, bestHit)) }))
+      .filter(({ hit, novelty }) => hit !== bestHit && novelty > 0);
+  }
+  return selectedHits;
 }
 
 /** Supported hits first. With "yesterday" or "last week" in the question, that period's sources are tried first. */
@@ -31,10 +52,5 @@ export async function searchPassages(knowledge: Knowledge, query: Query): Promis
     ? datedHits
     : await rankPassages(selectSources(sources, query), query);
 
-  const distinctHits: Hit[] = [];
-  for (const hit of hits.sort((left, right) => Number(isSupported(right)) - Number(isSupported(left)))) {
-    if (distinctHits.length === MAX_HIT_COUNT) break;
-    if (!distinctHits.some((earlierHit) => isRepetition(hit, earlierHit))) distinctHits.push(hit);
-  }
-  return distinctHits;
+  return [hits.filter(isSupported), hits.filter((hit) => !isSupported(hit))].flatMap(selectDiverseHits);
 }

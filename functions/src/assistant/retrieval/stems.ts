@@ -15,11 +15,15 @@ const BASE_FORMS = new Map(
     .map((pair) => pair.split(':') as [string, string]),
 );
 
+/** Their stems are words with another meaning. */
+const UNSTEMMED_WORDS = new Set(['parking', 'evening', 'university']);
+
 const stemByToken = new Map<string, string>();
 
 function convertToken(token: string): string {
   const term = toTerm(token);
   if (FUNCTION_WORDS.has(term) || /^(?:[a-z]|u[hm]|[hm]+m)$/.test(term)) return '';
+  if (UNSTEMMED_WORDS.has(term)) return term;
   return getWordStem(BASE_FORMS.get(term) ?? term.replace(/(?<=\w{4})is(?=e[ds]?$|ing$|ations?$)/, 'iz'));
 }
 
@@ -45,7 +49,7 @@ export function containsStems(text: string, stems: readonly string[]): boolean {
 /** Words that frame a question and are not expected in its answer. */
 export const FRAMING_STEMS: ReadonlySet<string> = new Set(
   splitStems(`according advise ask comment conversation describe desire detail discuss discussion explain feel find
-  group happen information know meeting member mention note opinion overview participant point presentation propose
+  group happen hello hey hi thanks information know meeting member mention note opinion overview participant point presentation propose
   recap recommend recording regarding remind said say speak suggest summarise summary talk team tell think thought
   told`),
 );
@@ -62,7 +66,7 @@ const SYNONYM_GROUPS =
   child kid, flat apartment, house home, garden yard, parking garage, bedroom bed, phone telephone, screen display,
   salary wage, delay late postpone, deliver arrive ship, fix repair, capacity hold, venue location, pet dog cat,
   discount reduction, warranty guarantee, compute calculate, decide decision agree choose, exam test, loan mortgage,
-  allow permit, want need prefer`
+  allow permit, contract agreement, want need prefer`
     .split(',')
     .map(splitStems);
 
