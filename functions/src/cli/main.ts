@@ -7,6 +7,8 @@ interface Command {
 const COMMANDS = new Map<string, () => Promise<Command>>([
   ['transcribe-audio', () => import('./commands/transcribeAudio')],
   ['analyze-transcript', () => import('./commands/analyzeTranscript')],
+  ['extract-text', () => import('./commands/extractText')],
+  ['answer-questions', () => import('./commands/answerQuestions')],
 ]);
 
 /** A failed file still gets its line, so line N of the output always belongs to file N. */

@@ -1,7 +1,6 @@
-import { createRequire } from 'node:module';
 import { availableParallelism } from 'node:os';
-import path from 'node:path';
 import type { Piscina } from 'piscina';
+import { resolveWorkerOptions } from '../common/workerOptions';
 import type { TranscriptionOptions } from './options';
 import type { Tasks } from './speech.worker';
 
@@ -18,11 +17,8 @@ export type RunTask = <Name extends keyof Tasks>(
 
 async function createPool(options: TranscriptionOptions): Promise<Piscina> {
   const { default: Pool } = await import('piscina');
-  const extension = path.extname(__filename);
   return new Pool({
-    filename: path.join(__dirname, `speech.worker${extension}`),
-    // A thread does not inherit its parent's TypeScript loader.
-    execArgv: extension === '.ts' ? ['--require', createRequire(__filename).resolve('tsx/cjs')] : [],
+    ...resolveWorkerOptions(__filename, 'speech.worker'),
     workerData: options,
     resourceLimits: { maxYoungGenerationSizeMb: YOUNG_GENERATION_MB },
     minThreads: 0,

@@ -4,7 +4,7 @@ import { reassignPhrases } from './reassignPhrases';
 import { getSquaredDistance } from './vectors';
 
 /** Two large clusters are different voices when they share less than this fraction of the links that chance would give. */
-const MIN_OVERLAP = 0.62;
+const MIN_OVERLAP = 0.65;
 /** The overlap limit halves for a cluster of this many seconds, such as a few laughs. */
 const OVERLAP_HALVING_SECONDS = 1;
 /** They also are when the squared distance of their centroids exceeds this. */
