@@ -19,8 +19,8 @@ import { MAX_TASK_ERROR_COUNT, runProcessingTask } from './runProcessingTask';
 import { startProcessing } from './startProcessing';
 
 const TASK_TIMEOUT_SECONDS = 1800;
-/** Beyond the counted errors, leaves deliveries for a worker that was killed. */
-const MAX_DELIVERY_COUNT = MAX_TASK_ERROR_COUNT + 2;
+/** One delivery can run all three stages, and each stage counts its own errors. */
+const MAX_DELIVERY_COUNT = 3 * MAX_TASK_ERROR_COUNT;
 
 function createProcessingContext(context: ServerContext): ProcessingContext {
   let engine: TranscriptionEngine | undefined;
@@ -52,7 +52,7 @@ export function createProcessingFunctions(serverContext: ServerContext, maxConcu
         cpu: 2,
         concurrency: 1,
         timeoutSeconds: TASK_TIMEOUT_SECONDS,
-        retryConfig: { maxAttempts: MAX_DELIVERY_COUNT, minBackoffSeconds: 10 },
+        retryConfig: { maxAttempts: MAX_DELIVERY_COUNT, minBackoffSeconds: 10, maxBackoffSeconds: 120 },
         rateLimits: { maxConcurrentDispatches: maxConcurrentTaskCount },
       },
       ({ data }) => runProcessingTask(context, processingTaskSchema.parse(data)),

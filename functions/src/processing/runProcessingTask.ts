@@ -37,7 +37,7 @@ async function runStage(
 
 /** Derived from the job alone, so a redelivery repairs a worker that died between its commit and its enqueue. */
 function getNextTasks({ stage, attemptId }: ProcessingTask, job: Job): ProcessingTask[] {
-  if (stage === 'transcribing' && job.stage === 'analyzing') return [{ stage: 'analyzing', attemptId }];
+  if (job.stage === 'analyzing') return [{ stage: 'analyzing', attemptId }];
   if (stage !== 'measuring') return [];
   return Array.from({ length: job.spanCount }, (_, spanIndex) => ({
     stage: 'transcribing' as const,
@@ -63,23 +63,38 @@ function toAppError(error: unknown): AppError {
     : createCommonError('server_error', String(error));
 }
 
+async function handleTaskError(
+  context: ProcessingContext,
+  task: ProcessingTask,
+  error: unknown,
+): Promise<void> {
+  const isPermanent = error instanceof TranscriptionError || hasErrorCode(error, ...PERMANENT_ERROR_CODES);
+  if (!isPermanent) {
+    if ((await incrementErrorCount(context, task)) < MAX_TASK_ERROR_COUNT) throw error;
+    console.error(
+      `Stage ${task.stage} of attemptId ${task.attemptId} failed ${MAX_TASK_ERROR_COUNT} times:`,
+      error,
+    );
+  }
+  await failAttempt(context, task.attemptId, toAppError(error));
+}
+
 /** Idempotent. Rejects when the queue should deliver `task` again. */
 export async function runProcessingTask(context: ProcessingContext, task: ProcessingTask): Promise<void> {
   const state = await readAttempt(context.firestore, task.attemptId);
   if (!state) return;
+  let nextTasks: ProcessingTask[];
   try {
     assertRunnable(state);
     const job = await runStage(context, state, task);
-    if (job) await Promise.all(getNextTasks(task, job).map((nextTask) => context.enqueueTask(nextTask)));
-  } catch (error) {
-    const isPermanent = error instanceof TranscriptionError || hasErrorCode(error, ...PERMANENT_ERROR_CODES);
-    if (!isPermanent) {
-      if ((await incrementErrorCount(context, task)) < MAX_TASK_ERROR_COUNT) throw error;
-      console.error(
-        `Stage ${task.stage} of attemptId ${task.attemptId} failed ${MAX_TASK_ERROR_COUNT} times:`,
-        error,
-      );
+    nextTasks = job ? getNextTasks(task, job) : [];
+    if (nextTasks.length > 1) {
+      await Promise.all(nextTasks.map((nextTask) => context.enqueueTask(nextTask)));
+      return;
     }
-    await failAttempt(context, task.attemptId, toAppError(error));
+  } catch (error) {
+    return handleTaskError(context, task, error);
   }
+  // A sole successor runs in this delivery, which saves the queue's latency and a cold start.
+  if (nextTasks[0]) await runProcessingTask(context, nextTasks[0]);
 }
