@@ -13,7 +13,7 @@ import { Upload } from 'tus-js-client';
 import { toVerifiedPurchase } from '../../dev/FakePurchaseVerifier';
 import { extractiveAnalyzer } from '../../functions/src/analysis/extractive/extractiveAnalyzer';
 import { redeemPurchase } from '../../functions/src/billing/applyPurchase';
-import { addSyncStamp } from '../../functions/src/common/records';
+import { addSyncStamp, isLiveRecord } from '../../functions/src/common/records';
 import { createAnalysisInput, getNoteCollection } from '../../functions/src/processing/noteRecords';
 import { writeAnalysis, writeTranscript } from '../../functions/src/processing/writeResults';
 import { getServerContext } from './emulatorAdmin';
@@ -86,4 +86,24 @@ export async function seedProcessedNote(
     writeTranscript(context, transaction, note, segments);
   });
   return { ...note, suggestedTitle: analysis.title, transcriptVersion: 1, outputsVersion: 1 };
+}
+
+/** Makes `findRecord` search `orgId` for `userId`. */
+export async function linkOrganization(userId: string, orgId: string): Promise<void> {
+  await getServerContext()
+    .firestore.doc(`users/${userId}/organizationLinks/${orgId}`)
+    .set({ id: orgId, unitId: 'root', role: 'member' });
+}
+
+/** The user's ledger as sorted `kind minutes` lines. */
+export async function readLedger(userId: string): Promise<string[]> {
+  const { docs } = await getServerContext().firestore.collection(`users/${userId}/creditLedger`).get();
+  return docs.map((entry) => `${entry.get('kind')} ${entry.get('minutes')}`).sort();
+}
+
+export async function readNoteChildren(note: Note, collectionName: string) {
+  const { docs } = await getNoteCollection(getServerContext().firestore, note, collectionName)
+    .where('noteId', '==', note.id)
+    .get();
+  return docs.filter(isLiveRecord).map((document) => document.data());
 }

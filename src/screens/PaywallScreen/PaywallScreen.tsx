@@ -2,7 +2,8 @@ import { meetsRequirement, type PlanKind } from '@cuemark/domain';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { formatMinutes } from '../../billing';
-import { Banner, Button, Header, Screen, Stack, Text } from '../../components';
+import { Banner, Header, Screen, Stack, Text } from '../../components';
+import { LegalLinks } from '../../components/LegalLinks';
 import { type EntitlementSummary, useEntitlements } from '../../hooks/useEntitlements';
 import { useServices } from '../../hooks/useServices';
 import type { ScreenProps, StackParamList } from '../../types';
@@ -72,20 +73,7 @@ export function PaywallScreen({ navigation, route: { params = {} } }: ScreenProp
       <Text variant="caption" color="textTertiary" align="center">
         Plans renew each month and are charged to your store account until you cancel them there.
       </Text>
-      <Stack direction="row" justify="center" gap="sm" wrap>
-        <Button
-          label="Terms"
-          variant="text"
-          size="small"
-          onPress={() => navigation.navigate('Legal', { page: 'terms' })}
-        />
-        <Button
-          label="Privacy"
-          variant="text"
-          size="small"
-          onPress={() => navigation.navigate('Legal', { page: 'privacy' })}
-        />
-      </Stack>
+      <LegalLinks />
     </Screen>
   );
 }

@@ -1,0 +1,106 @@
+import {
+  AppError,
+  getAvailableMinutes,
+  getRequiredMinutes,
+  hasFeature,
+  type PlanId,
+  planIdSchema,
+  PLANS,
+} from '@cuemark/domain';
+import fc from 'fast-check';
+import { CreditAccount } from '../../../functions/src/billing/CreditAccount';
+
+const EXPIRY_TIME = 100;
+
+function createGrant(planId: PlanId, fields = {}) {
+  const { kind, minutes } = PLANS[planId];
+  return {
+    id: planId,
+    purchaseId: planId,
+    replacedPurchaseId: null,
+    planId,
+    expiresAt: kind === 'subscription' ? EXPIRY_TIME : null,
+    isRevoked: false,
+    remainingMinutes: minutes,
+    ...fields,
+  };
+}
+
+function createAccount(...planIds: PlanId[]) {
+  const account = new CreditAccount('user', [], 0);
+  planIds.forEach((planId) => account.applyGrant(createGrant(planId)));
+  return account;
+}
+
+test.each([
+  [1, 1],
+  [60_000, 1],
+  [60_001, 2],
+])('durationMs %i requires %i minutes', (durationMs, expectedMinutes) => {
+  expect(getRequiredMinutes(durationMs)).toBe(expectedMinutes);
+});
+
+test('subscription minutes are used first, and pack minutes outlast the subscription without a server write', () => {
+  const account = createAccount('minutes_120', 'ai_basic_monthly');
+  account.chargeMinutes(500, 'note');
+  const entitlements = account.getEntitlements();
+  expect(getAvailableMinutes(entitlements, EXPIRY_TIME - 1)).toBe(220);
+  expect(getAvailableMinutes(entitlements, EXPIRY_TIME)).toBe(120);
+  expect(hasFeature(entitlements, 'ai', EXPIRY_TIME)).toBe(true);
+});
+
+test('without minutes a subscription still covers AI until it expires, and a pack does not', () => {
+  const [subscriber, packOwner] = [createAccount('ai_basic_monthly'), createAccount('minutes_600')];
+  for (const account of [subscriber, packOwner]) account.chargeMinutes(600, 'note');
+  expect(hasFeature(subscriber.getEntitlements(), 'ai', 0)).toBe(true);
+  expect(hasFeature(subscriber.getEntitlements(), 'ai', EXPIRY_TIME)).toBe(false);
+  expect(hasFeature(packOwner.getEntitlements(), 'ai', 0)).toBe(false);
+  expect(() => subscriber.chargeMinutes(1, 'note')).toThrow('requiredMinutes 1 exceeds availableMinutes 0');
+});
+
+test('a grace period restores only the minutes that were left', () => {
+  const account = createAccount('ai_basic_monthly');
+  account.chargeMinutes(450, 'note');
+  const expiredAccount = new CreditAccount('user', account.grants, EXPIRY_TIME);
+  expiredAccount.applyGrant(createGrant('ai_basic_monthly', { expiresAt: 2 * EXPIRY_TIME }));
+  expect(expiredAccount.getEntitlements()).toMatchObject([{ active: true, creditsMinutes: 150 }]);
+});
+
+test('the ledger adds up to a non-negative balance after any sequence of operations', () => {
+  const operation = fc.record({
+    kind: fc.constantFrom('grant', 'revoke', 'charge', 'refund'),
+    planId: fc.constantFrom(...planIdSchema.options),
+    periodIndex: fc.nat(3),
+    minutes: fc.integer({ min: 1, max: 800 }),
+    elapsedMs: fc.nat(30),
+  });
+  fc.assert(
+    fc.property(fc.array(operation, { maxLength: 40, size: 'max' }), (operations) => {
+      const charges = [];
+      let [grants, now, ledgerTotal] = [[], 0, 0];
+      for (const { kind, planId, periodIndex, minutes, elapsedMs } of operations) {
+        now += elapsedMs;
+        const account = new CreditAccount('user', grants, now);
+        if (kind === 'refund') {
+          account.refundCharge(charges.pop() ?? [], 'note');
+        } else if (kind !== 'charge') {
+          const grant = createGrant(planId, { id: `${planId}${periodIndex}`, isRevoked: kind === 'revoke' });
+          account.applyGrant({ ...grant, expiresAt: grant.expiresAt && grant.expiresAt * (periodIndex + 1) });
+        } else if (minutes <= getAvailableMinutes(account.getEntitlements(), now)) {
+          charges.push(account.chargeMinutes(minutes, 'note'));
+        } else {
+          expect(() => account.chargeMinutes(minutes, 'note')).toThrow(AppError);
+        }
+        grants = account.grants;
+        ledgerTotal += account.newLedgerEntries.reduce((total, entry) => total + entry.minutes, 0);
+        expect(getAvailableMinutes(account.getEntitlements(), now)).toBe(ledgerTotal);
+        expect(
+          grants.every(
+            (grant) => grant.remainingMinutes >= 0 && grant.remainingMinutes <= PLANS[grant.planId].minutes,
+          ),
+        ).toBe(true);
+      }
+    }),
+    { seed: 1 },
+  );
+});

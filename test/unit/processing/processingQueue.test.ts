@@ -1,0 +1,142 @@
+import {
+  createBillingError,
+  createCommonError,
+  createNote,
+  DEFAULT_PROCESSING_OPTIONS,
+  HOUR_MS,
+} from '@cuemark/domain';
+import { createStore } from 'zustand/vanilla';
+import { PROCESSING_REQUESTS, ProcessingQueue, resolveNoteStatus } from '../../../src/processing';
+import { createTestDatabase, storePulledRecords } from '../../support/createTestDatabase';
+import { MemoryFileStore } from '../../support/MemoryFileStore';
+import { waitUntil } from '../../support/waitUntil';
+
+const audio = { extension: 'm4a', mime: 'audio/mp4', sizeBytes: 1, chunkCount: 1 };
+const note = createNote({
+  id: 'note',
+  ownerId: 'user',
+  scenario: 'memo',
+  source: 'mic',
+  createdAt: 1,
+  timeZone: 'UTC',
+  audio,
+});
+const stopCallbacks = [];
+
+beforeEach(() => void jest.spyOn(console, 'warn').mockImplementation(() => undefined));
+afterEach(() => stopCallbacks.splice(0).forEach((stop) => stop()));
+
+/** Passing the `files` of an earlier device restarts it. */
+async function startDevice({ isOnline = true, files = new MemoryFileStore() } = {}) {
+  stopCallbacks.splice(0).forEach((stop) => stop());
+  const database = await createTestDatabase({ ownerId: 'user', files });
+  await storePulledRecords(database, 'notes', [note]);
+  const network = createStore(() => ({ isOnline }));
+  let isUploaded = false;
+  const upload = jest.fn(async () => String((isUploaded = true)));
+  const call = jest.fn(async (_contract, _request) => ({
+    outcome: isUploaded ? 'started' : 'upload_required',
+  }));
+  const queue = new ProcessingQueue({
+    database,
+    functions: { call },
+    flushNote: async () => undefined,
+    mediaTransfers: {
+      upload,
+      hasLocalFile: async () => true,
+      canUpload: () => network.getState().isOnline,
+      subscribeToUploadConditions: network.subscribe,
+    },
+  });
+  const requests = database.getLocalTable(PROCESSING_REQUESTS);
+  const getRequest = () => requests.get(note.id);
+  const getStatus = () => resolveNoteStatus(database.getTable('notes').get(note.id), getRequest());
+  const statusHistory = [];
+  requests.subscribe(() => statusHistory.push(getStatus()));
+  stopCallbacks.push(queue.start());
+  return {
+    files,
+    database,
+    network,
+    upload,
+    call,
+    queue,
+    statusHistory,
+    getRequest,
+    getStatus,
+    requestProcessing: () => queue.requestProcessing(note.id, DEFAULT_PROCESSING_OPTIONS),
+    waitForStatus: (status: string) => waitUntil(() => getStatus() === status),
+  };
+}
+
+test('an offline request survives a restart and is submitted once the connection returns', async () => {
+  const firstRun = await startDevice({ isOnline: false });
+  await firstRun.requestProcessing();
+  const device = await startDevice({ isOnline: false, files: firstRun.files });
+  expect(device.getStatus()).toBe('queued');
+  device.network.setState({ isOnline: true });
+  await device.waitForStatus('processing');
+  await storePulledRecords(device.database, 'notes', [{ ...note, status: 'processed' }]);
+  await waitUntil(() => !device.getRequest());
+  expect(device.statusHistory).toEqual(['uploading', 'processing', 'processed']);
+});
+
+test('a restart during the upload repeats the request under the same requestId', async () => {
+  const firstRun = await startDevice();
+  firstRun.upload.mockReturnValue(new Promise(() => undefined));
+  await firstRun.requestProcessing();
+  await waitUntil(() => firstRun.upload.mock.calls.length > 0);
+
+  const device = await startDevice({ isOnline: false, files: firstRun.files });
+  await device.waitForStatus('queued');
+  device.network.setState({ isOnline: true });
+  await device.waitForStatus('processing');
+  expect(device.call.mock.lastCall[1].requestId).toBe(firstRun.getRequest().requestId);
+  expect((await startDevice({ files: firstRun.files })).getStatus()).toBe('processing');
+});
+
+test('a lost connection returns the note to queued', async () => {
+  const device = await startDevice();
+  device.upload.mockImplementationOnce(async () => {
+    device.network.setState({ isOnline: false });
+    throw createCommonError('network_unavailable', 'Connection lost');
+  });
+  await device.requestProcessing();
+  await device.waitForStatus('queued');
+  device.network.setState({ isOnline: true });
+  await device.waitForStatus('processing');
+  expect(device.statusHistory).toEqual(['uploading', 'queued', 'uploading', 'processing']);
+});
+
+test('a refusal fails the note before any upload, and a retry can succeed', async () => {
+  const device = await startDevice();
+  device.call.mockRejectedValueOnce(createBillingError('insufficient_minutes', 'availableMinutes is 0'));
+  await device.requestProcessing();
+  await device.waitForStatus('failed');
+  expect(device.getRequest().failure.code).toBe('insufficient_minutes');
+  expect(device.upload).not.toHaveBeenCalled();
+  await Promise.all([device.requestProcessing(), device.requestProcessing()]);
+  await device.waitForStatus('processing');
+  expect(device.upload).toHaveBeenCalledTimes(1);
+});
+
+test.each([
+  ['cancelled', ({ queue }) => queue.cancelRequest(note.id)],
+  [
+    'deleted',
+    ({ database }) => database.write((transaction) => transaction.update('notes', note.id, { deletedAt: 2 })),
+  ],
+])('a note that is %s during its upload starts no job', async (_name, withdrawRequest) => {
+  const device = await startDevice();
+  device.upload.mockImplementation(() => withdrawRequest(device));
+  await device.requestProcessing();
+  await waitUntil(() => !device.getRequest());
+  expect(device.getStatus()).toBe('local');
+  expect(device.call).toHaveBeenCalledTimes(1);
+});
+
+test('a recording over 4 hours is refused on the device', async () => {
+  const device = await startDevice();
+  await storePulledRecords(device.database, 'notes', [{ ...note, durationMs: 5 * HOUR_MS }]);
+  await expect(device.requestProcessing()).rejects.toMatchObject({ code: 'recording_too_long' });
+});

@@ -1,0 +1,66 @@
+import { reconcileTodos } from '../../../functions/src/processing/reconcileTodos';
+
+const note = { id: 'note', ownerId: 'user', orgId: null };
+const createItem = (text: string, startMs: number) => ({
+  text,
+  startMs,
+  segmentIds: ['s'],
+  owner: null,
+  dueDate: null,
+});
+const items = [
+  createItem('Email the school', 1000),
+  createItem('Draft the shift plan', 1000),
+  createItem('Fix the form', 9000),
+];
+const [emailTodo, planTodo, formTodo] = reconcileTodos(note, [], items, 1).writtenTodos;
+
+test.each([
+  ['a ticked to-do', [{ ...planTodo, done: true }], items, ['Email the school', 'Fix the form']],
+  [
+    'a rewritten to-do',
+    [{ ...formTodo, text: 'Ask Sam', origin: 'user' }],
+    items,
+    ['Email the school', 'Draft the shift plan'],
+  ],
+  [
+    'a ticked to-do whose segment was corrected',
+    [{ ...formTodo, done: true }],
+    [createItem('Fix the forum', 9000)],
+    [],
+  ],
+  [
+    'a ticked to-do that now cites another segment',
+    [{ ...formTodo, done: true }],
+    [createItem('Fix the form.', 12_000)],
+    [],
+  ],
+  [
+    'an added to-do with the same words',
+    [{ ...formTodo, id: 'added', startMs: 0, origin: 'user' }],
+    [items[2]],
+    [],
+  ],
+  [
+    'an added to-do at the same moment',
+    [{ ...formTodo, id: 'added', text: 'Buy milk', origin: 'user' }],
+    [items[2]],
+    ['Fix the form'],
+  ],
+])('keeps %s and writes only the other items', (_name, keptTodos, newItems, expectedTexts) => {
+  const { writtenTodos, removedTodos } = reconcileTodos(note, keptTodos, newItems, 2);
+  expect(writtenTodos.map(({ text }) => text)).toEqual(expectedTexts);
+  expect(writtenTodos.map(({ id }) => id)).not.toContain(keptTodos[0].id);
+  expect(removedTodos).toEqual([]);
+});
+
+test('removes the unchanged to-dos that the new analysis lacks, and keeps the ids of the others', () => {
+  const { writtenTodos, removedTodos } = reconcileTodos(
+    note,
+    [emailTodo, planTodo, formTodo],
+    items.slice(0, 2),
+    2,
+  );
+  expect(writtenTodos.map(({ id }) => id)).toEqual([emailTodo.id, planTodo.id]);
+  expect(removedTodos).toEqual([formTodo]);
+});
