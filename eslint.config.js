@@ -74,7 +74,17 @@ module.exports = defineConfig([
       'import/no-nodejs-modules': 'error',
       'no-restricted-globals': [
         'error',
-        ...['Buffer', 'WebAssembly', 'process', 'document', 'window', 'localStorage'].map((name) => ({
+        ...[
+          'Buffer',
+          'WebAssembly',
+          'CompressionStream',
+          'DecompressionStream',
+          'Worker',
+          'process',
+          'document',
+          'window',
+          'localStorage',
+        ].map((name) => ({
           name,
           message: HERMES_MESSAGE,
         })),

@@ -1,4 +1,5 @@
 import { AppError, SECOND_MS } from '@cuemark/domain';
+import { ZipHandler } from '@tokenizer/inflate';
 import { fileTypeFromTokenizer } from 'file-type/core';
 import { parseFromTokenizer } from 'music-metadata';
 import { measureCafDurationMs, measureMp4FragmentsMs, measureWebmDurationMs } from './containerDurations';
@@ -14,8 +15,18 @@ const BINARY_BYTE_PATTERN = /[\x00-\x08\x0b\x0e-\x1a\x1c-\x1f]/;
 const BYTE_ORDER_MARK_PATTERN = /^(\xfe\xff|\xff\xfe|\xef\xbb\xbf)/;
 /** Formats whose first bytes can all be printable. */
 const PRINTABLE_SIGNATURE_PATTERN = /^(\xef\xbb\xbf)?(%PDF-|\{\\rtf|#!AMR)/;
+const WORD_DOCUMENT_ENTRY_PATTERN = /^word\/document\d*\.xml$/;
 /** Extensions that music-metadata knows under another name. */
 const PARSER_EXTENSIONS: Record<string, string> = { '3gp': 'm4a', aiff: 'aif', webm: 'mka' };
+
+async function detectZipExtension(file: StoredFile): Promise<string> {
+  const entries = await new ZipHandler(createTokenizer(file))
+    .readCentralDirectory()
+    .catch((cause: unknown) => {
+      throw createImportError('import_unsupported', 'ZIP central directory is invalid', { cause });
+    });
+  return entries?.some(({ filename }) => WORD_DOCUMENT_ENTRY_PATTERN.test(filename ?? '')) ? 'docx' : 'zip';
+}
 
 async function detectExtension(file: StoredFile, fileName: string): Promise<string | undefined> {
   const namedExtension = splitFileName(fileName).extension;
@@ -28,6 +39,9 @@ async function detectExtension(file: StoredFile, fileName: string): Promise<stri
     return FILE_FORMATS.get(namedExtension)?.kind === 'text' ? namedExtension : 'txt';
   }
   if (sample.startsWith('caff')) return 'caf';
+  // file-type inflates these with `DecompressionStream`, which Hermes and Expo lack.
+  if (sample.startsWith('PK\x03\x04')) return detectZipExtension(file);
+  if (sample.startsWith('\x1f\x8b')) return 'gz';
   const detectedType = await fileTypeFromTokenizer(createTokenizer(file));
   // Every pre-2007 Office format has the same container signature.
   return detectedType?.ext === 'cfb' && namedExtension === 'doc' ? 'doc' : detectedType?.ext;

@@ -17,7 +17,11 @@ const DOCX_BYTES = zipSync({
   '[Content_Types].xml': strToU8(
     '<Types><Override ContentType="application/vnd.openxmlformats-officedocument.wordprocessingml.document.main+xml"/></Types>',
   ),
+  'word/document.xml': strToU8('<document/>'),
 });
+
+// Node has this global; a phone does not.
+delete globalThis.DecompressionStream;
 
 /** Starts with silence, which makes a variable bit rate look constant in the first frames. */
 function encodeAudio(extension, options = '') {
