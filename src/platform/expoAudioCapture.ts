@@ -9,7 +9,7 @@ import {
   requestNotificationPermissionsAsync,
   requestRecordingPermissionsAsync,
 } from 'expo-audio';
-import { Platform } from 'react-native';
+import { PermissionsAndroid, Platform } from 'react-native';
 import type {
   AudioCapture,
   CaptureFormat,
@@ -56,9 +56,16 @@ function toPermission({ granted, canAskAgain }: PermissionResponse): MicrophoneP
   return canAskAgain ? 'undetermined' : 'denied';
 }
 
+/** Checks first: on Android a request starts a system activity and pauses the app even when it is granted. */
+async function requestPermission(): Promise<MicrophonePermission> {
+  if ((await getRecordingPermissionsAsync()).granted) return 'granted';
+  return (await requestRecordingPermissionsAsync()).granted ? 'granted' : 'denied';
+}
+
 /** Android 13 and later refuse the foreground service without permission to show its notification. */
 async function requestBackgroundRecording(): Promise<boolean> {
   if (Platform.OS !== 'android' || Platform.Version < ANDROID_13_API_LEVEL) return true;
+  if (await PermissionsAndroid.check('android.permission.POST_NOTIFICATIONS')) return true;
   return (await requestNotificationPermissionsAsync()).granted;
 }
 
@@ -120,8 +127,7 @@ export function createExpoAudioCapture(documentFiles: FileStore): AudioCapture {
     formats: Platform.OS === 'ios' ? ['adts', 'wav'] : ['adts'],
     files: documentFiles,
     getPermission: async () => toPermission(await getRecordingPermissionsAsync()),
-    requestPermission: async () =>
-      (await requestRecordingPermissionsAsync()).granted ? 'granted' : 'denied',
+    requestPermission,
     prepareSegment,
   };
 }

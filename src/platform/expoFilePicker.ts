@@ -2,7 +2,12 @@ import { getDocumentAsync } from 'expo-document-picker';
 import * as ImagePicker from 'expo-image-picker';
 import type { FilePicker, PickResult } from '../types';
 
-const PHOTO_OPTIONS: ImagePicker.ImagePickerOptions = { mediaTypes: 'images', quality: 0.8 };
+const PHOTO_OPTIONS: ImagePicker.ImagePickerOptions = {
+  mediaTypes: 'images',
+  quality: 0.8,
+  // iOS otherwise returns HEIC, which not every Android phone can decode.
+  preferredAssetRepresentationMode: ImagePicker.UIImagePickerPreferredAssetRepresentationMode.Compatible,
+};
 
 function toPickResult({ assets }: ImagePicker.ImagePickerResult): PickResult {
   if (!assets) return { kind: 'cancelled' };

@@ -3,15 +3,18 @@ import { startActivityAsync } from 'expo-intent-launcher';
 import { shareAsync } from 'expo-sharing';
 import { Platform, Share } from 'react-native';
 import type { SharedFile, Sharing } from '../types';
+import { logError } from '../utils/logError';
 
 const FLAG_GRANT_READ_URI_PERMISSION = 1;
+/** expo-file-system does not escape `[`, `]` or `^`, and Android's URI parser rejects them. */
+const UNSAFE_NAME_PATTERN = /[\\/:*?"<>|#%[\]^]/g;
 
 /** Other apps show a file's name on disk, so they get a named copy. It replaces the previous one. */
 async function createNamedCopy({ uri, fileName }: SharedFile): Promise<File> {
   const directory = new Directory(Paths.cache, 'shared');
   if (directory.exists) directory.delete();
   directory.create();
-  const copy = new File(directory, fileName.replace(/[\\/:*?"<>|#%]/g, '_'));
+  const copy = new File(directory, fileName.replace(UNSAFE_NAME_PATTERN, '_'));
   await new File(uri).copy(copy);
   return copy;
 }
@@ -31,6 +34,10 @@ export const expoSharing: Sharing = {
       data: contentUri,
       type: file.mime,
       flags: FLAG_GRANT_READ_URI_PERMISSION,
+    }).catch((error: unknown) => {
+      // The intent rejects when no installed app views this type.
+      logError(`Viewing a file of type ${file.mime}`, error);
+      return expoSharing.shareFile(file);
     });
   },
 };

@@ -5,6 +5,7 @@ import { MemoryFileStore } from './MemoryFileStore';
 // The recording half of expo-audio 57, with the behaviour of its Swift and Kotlin sources.
 
 export const Platform = { OS: 'ios', Version: 34 };
+export const PermissionsAndroid = { check: async () => phone.hasNotificationPermission };
 export const AudioQuality = { HIGH: 0x60 };
 export const IOSOutputFormat = { MPEG4AAC: 'aac ', LINEARPCM: 'lpcm' };
 
@@ -26,6 +27,7 @@ export class SimulatedPhone {
   audioMode: Record<string, unknown> = {};
   hasMicrophonePermission = true;
   hasNotificationPermission = true;
+  permissionRequestCount = 0;
   buffersAacUntilStop = false;
   isInCall = false;
   isForeground = true;
@@ -203,10 +205,14 @@ export async function getRecordingPermissionsAsync() {
   return { granted: phone.hasMicrophonePermission, canAskAgain: Platform.OS === 'android' };
 }
 
-export const requestRecordingPermissionsAsync = getRecordingPermissionsAsync;
+export function requestRecordingPermissionsAsync() {
+  phone.permissionRequestCount++;
+  return getRecordingPermissionsAsync();
+}
 
 export async function requestNotificationPermissionsAsync() {
   if (Platform.OS !== 'android')
     throw new Error('requestNotificationPermissionsAsync is only available on Android');
+  phone.permissionRequestCount++;
   return { granted: phone.hasNotificationPermission };
 }

@@ -22,6 +22,16 @@ it.each([
   expect(behavior).toEqual(EXPECTED_CAPTURE_BEHAVIOR);
 });
 
+it('the expo-audio adapter requests no Android permission that is already granted', async () => {
+  const phone = installPhone('android', SOURCES);
+  const capture = createExpoAudioCapture(phone.files);
+  expect(await capture.requestPermission()).toBe('granted');
+  const segment = await capture.prepareSegment('adts', jest.fn());
+  await segment.stop();
+  expect(segment.runsInBackground).toBe(true);
+  expect(phone.permissionRequestCount).toBe(0);
+});
+
 it('FakeAudioCapture meets the contract', async () => {
   const capture = new FakeAudioCapture(
     new MemoryFileStore(),
