@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { withEntitlementsPlist } from 'expo/config-plugins';
 import { version } from './package.json';
 
 // Expo does not transpile this file's imports, so these repeat src/theme/colors.ts; a unit test compares them.
@@ -23,10 +24,18 @@ function readBuildNumber(): number {
   return buildNumber;
 }
 
+/** expo-notifications adds the push entitlement unconditionally; reminders are local notifications. */
+function removePushEntitlement(config: ExpoConfig): ExpoConfig {
+  return withEntitlementsPlist(config, (entitlementsConfig) => {
+    delete entitlementsConfig.modResults['aps-environment'];
+    return entitlementsConfig;
+  });
+}
+
 export default function createAppConfig(): ExpoConfig {
   const applicationId = process.env.APP_ID || 'app.cuemark';
   const buildNumber = readBuildNumber();
-  return {
+  return removePushEntitlement({
     name: 'Cuemark',
     slug: 'cuemark',
     version,
@@ -89,5 +98,5 @@ export default function createAppConfig(): ExpoConfig {
       ],
     ],
     extra: { server: readServerSettings() },
-  };
+  });
 }

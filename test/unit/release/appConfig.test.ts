@@ -68,6 +68,10 @@ describe('generated native configuration', () => {
     }
   });
 
+  test('iOS requests no entitlement', () => {
+    expect(nativeConfig.ios.entitlements).toEqual({});
+  });
+
   test('AndroidManifest.xml declares the permissions and foreground services', () => {
     const { manifest } = nativeConfig.android.manifest;
     const permissions = manifest['uses-permission']
