@@ -14,6 +14,8 @@ import { TAB_ICONS } from './tabs';
 const Stack = createNativeStackNavigator<StackParamList>();
 const STACK_ROUTE_NAMES = Object.keys(routes).filter((name) => !(name in TAB_ICONS)) as StackRouteName[];
 const DOCUMENT_TITLE = { enabled: false };
+// From iOS 26 the back swipe starts anywhere by default, and would cancel a drag on the scrubber.
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
 
 /** Counts the accounts that were left. Sign-in keeps the open screens; sign-out must drop their state. */
 function useSignOutCount(userId: string | undefined): number {
@@ -46,7 +48,7 @@ export function RootNavigator() {
     >
       <Stack.Navigator
         initialRouteName={preferences.getState().hasCompletedFirstRun || !routes.Welcome ? 'Tabs' : 'Welcome'}
-        screenOptions={{ headerShown: false }}
+        screenOptions={SCREEN_OPTIONS}
         screenLayout={renderScreenLayout}
       >
         <Stack.Screen name="Tabs" component={TabNavigator} />
