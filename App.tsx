@@ -1,4 +1,5 @@
 import { useFonts } from 'expo-font';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -8,7 +9,7 @@ import { useObservable } from './src/hooks/useObservable';
 import { ServicesContext } from './src/hooks/useServices';
 import { SessionContext } from './src/hooks/useSession';
 import { RootNavigator } from './src/navigation';
-import { type AppRuntime, startAppRuntime } from './src/services/appRuntime';
+import { type AppRuntime, getAppRuntime } from './src/services/appRuntime';
 import { fontAssets, ThemeProvider, useTheme } from './src/theme';
 import type { AppDependencies } from './src/types';
 import { runInBackground } from './src/utils/logError';
@@ -19,10 +20,15 @@ function ThemedStatusBar() {
 
 function SessionContent({ session }: Pick<AppRuntime, 'session'>) {
   const state = useObservable(session.store, (sessionState) => sessionState);
+  const isLoading = state.status === 'loading';
+  useEffect(() => {
+    if (!isLoading) hideSplashScreen();
+  }, [isLoading]);
+
   if (state.status !== 'ready') {
     return (
       <Screen>
-        {state.status === 'loading' ? (
+        {isLoading ? (
           <LoadingState />
         ) : (
           <ErrorState
@@ -60,8 +66,8 @@ function ThemedApp({ preferences, session }: AppRuntime) {
 export function App({ dependencies }: { dependencies: AppDependencies }) {
   const [areFontsLoaded, fontError] = useFonts(fontAssets);
   const [runtime, setRuntime] = useState<AppRuntime | null>(null);
-  // State, not an effect: Fast Refresh reruns effects, and a second runtime would open the same database.
-  const [pendingRuntime] = useState(() => startAppRuntime(dependencies));
+  // Held in state, which survives when Fast Refresh evaluates the runtime's module again.
+  const [pendingRuntime] = useState(() => getAppRuntime(dependencies));
   useEffect(() => runInBackground('App start', pendingRuntime.then(setRuntime)), [pendingRuntime]);
 
   const isReady = runtime !== null && (areFontsLoaded || fontError !== null);

@@ -5,8 +5,20 @@ import { createSession } from './session';
 
 export type AppRuntime = Awaited<ReturnType<typeof startAppRuntime>>;
 
-/** Starts what lives as long as the app, across accounts. */
-export async function startAppRuntime(dependencies: AppDependencies) {
+const runtimeByDependencies = new WeakMap<AppDependencies, Promise<AppRuntime>>();
+
+async function startAppRuntime(dependencies: AppDependencies) {
   const preferences = await loadPreferencesStore(dependencies.keyValueStorage);
   return { preferences, session: createSession(dependencies, preferences, createAccountServices) };
+}
+
+/**
+ * Returns what lives as long as the process, across accounts, and starts it on the first call. Android
+ * remounts the root component whenever it recreates the activity; a second runtime would open the same
+ * database and treat a running recording as a crashed one.
+ */
+export function getAppRuntime(dependencies: AppDependencies): Promise<AppRuntime> {
+  const runtime = runtimeByDependencies.get(dependencies) ?? startAppRuntime(dependencies);
+  runtimeByDependencies.set(dependencies, runtime);
+  return runtime;
 }
