@@ -1,6 +1,6 @@
 import { MAX_MARKER_LENGTH } from '@cuemark/domain';
 import Bookmark from 'lucide-react-native/icons/bookmark';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { BottomSheet, Button, IconButton, TextField, useAsyncAction, useUiAdapters } from '../../components';
 import { useServices } from '../../hooks/useServices';
 import { addMarker } from '../../recording';
@@ -8,16 +8,25 @@ import { formatOffset } from '../../utils/format';
 import { LabeledControl } from './LabeledControl';
 
 /** The marker takes the time of the tap, however long its text takes to type. */
-export function MarkerControl({ noteId }: { noteId: string }) {
+export function MarkerControl({ noteId, disabled }: { noteId: string; disabled: boolean }) {
   const { recorder, database } = useServices();
   const uiAdapters = useUiAdapters();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const [{ atMs, text }, setDraft] = useState({ atMs: 0, text: '' });
+  const hasUnsavedText = isSheetVisible && text.trim() !== '';
   const [saveMarker, isSaving] = useAsyncAction(async () => {
     await addMarker(database, noteId, { kind: 'text', atMs, text: text.trim() });
     uiAdapters.triggerHaptic('success');
     setIsSheetVisible(false);
   });
+
+  // A recording that ends by itself unmounts this control, so text that is still being typed is saved first.
+  useEffect(() => {
+    if (!hasUnsavedText) return;
+    return recorder.store.subscribe((state, previousState) => {
+      if (state.status === 'saving' && previousState.status !== 'saving') saveMarker();
+    });
+  }, [recorder, hasUnsavedText, saveMarker]);
 
   function openSheet() {
     setDraft({ atMs: recorder.store.getState().positionMs, text: '' });
@@ -26,11 +35,18 @@ export function MarkerControl({ noteId }: { noteId: string }) {
 
   return (
     <LabeledControl caption="Marker">
-      <IconButton icon={Bookmark} label="Add marker" variant="tinted" size={56} onPress={openSheet} />
+      <IconButton
+        icon={Bookmark}
+        label="Add marker"
+        variant="tinted"
+        size={56}
+        disabled={disabled}
+        onPress={openSheet}
+      />
       <BottomSheet
         visible={isSheetVisible}
         title={`Marker at ${formatOffset(atMs)}`}
-        dirty={text.trim() !== ''}
+        dirty={hasUnsavedText}
         onClose={() => setIsSheetVisible(false)}
         footer={<Button label="Save marker" busy={isSaving} onPress={saveMarker} />}
       >

@@ -31,7 +31,9 @@ export function RecorderControls({ onStart }: { onStart: () => void }) {
 
   return (
     <View style={styles.controls}>
-      <View style={styles.controlGroup}>{noteId !== null && <MarkerControl noteId={noteId} />}</View>
+      <View style={styles.controlGroup}>
+        {noteId !== null && <MarkerControl noteId={noteId} disabled={isBusy} />}
+      </View>
       <LabeledControl caption={isActive ? 'Stop' : 'Tap to record'}>
         <Pressable
           role="button"
