@@ -7,27 +7,35 @@ export const ROOT_DIRECTORY = path.resolve(__dirname, '..');
 
 export interface ServerBundle {
   workspace: string;
-  entryFile: string;
+  /** Source paths by output name; `index` is the package's main file. */
+  entryFiles: Record<string, string>;
   outputDirectory: string;
+}
+
+type LockedPackages = Record<string, { version: string; dependencies?: Record<string, string> }>;
+
+/** The workspace's npm dependencies, pinned to the versions that the tests ran on. */
+function readLockedDependencies(workspace: string) {
+  const lockText = readFileSync(path.join(ROOT_DIRECTORY, 'package-lock.json'), 'utf8');
+  const { packages } = JSON.parse(lockText) as { packages: LockedPackages };
+  const getVersion = (name: string) =>
+    (packages[`${workspace}/node_modules/${name}`] ?? packages[`node_modules/${name}`])?.version;
+  const names = Object.keys(packages[workspace]?.dependencies ?? {}).filter(
+    (name) => name !== '@cuemark/domain',
+  );
+  return Object.fromEntries(names.map((name) => [name, getVersion(name)]));
 }
 
 /**
  * Writes the bundle's standalone `package.json` and returns its esbuild options. A deploy does not follow npm
  * workspaces, so `domain/` is bundled and the workspace's other dependencies stay external.
  */
-export function prepareServerBundle({ workspace, entryFile, outputDirectory }: ServerBundle): BuildOptions {
+export function prepareServerBundle({ workspace, entryFiles, outputDirectory }: ServerBundle): BuildOptions {
   const workspaceDirectory = path.join(ROOT_DIRECTORY, workspace);
-  const { name, version, dependencies } = JSON.parse(
-    readFileSync(path.join(workspaceDirectory, 'package.json'), 'utf8'),
-  ) as {
-    name: string;
-    version: string;
-    dependencies: Record<string, string>;
-  };
-  delete dependencies['@cuemark/domain'];
-  const { overrides, allowScripts } = rootManifest;
+  const dependencies = readLockedDependencies(workspace);
+  const { version, overrides, allowScripts } = rootManifest;
   const manifest = {
-    name,
+    name: `cuemark-${workspace}`,
     version,
     private: true,
     main: 'index.js',
@@ -47,7 +55,13 @@ export function prepareServerBundle({ workspace, entryFile, outputDirectory }: S
     .map((filePath) => ({ in: path.join(sourceDirectory, filePath), out: path.basename(filePath, '.ts') }));
 
   return {
-    entryPoints: [{ in: path.join(ROOT_DIRECTORY, entryFile), out: 'index' }, ...workerEntries],
+    entryPoints: [
+      ...Object.entries(entryFiles).map(([out, filePath]) => ({
+        in: path.join(ROOT_DIRECTORY, filePath),
+        out,
+      })),
+      ...workerEntries,
+    ],
     outdir: outputDirectory,
     bundle: true,
     platform: 'node',
@@ -61,5 +75,9 @@ export function prepareServerBundle({ workspace, entryFile, outputDirectory }: S
 /** The production entry point of `workspace`, bundled into its `dist/`. */
 export function prepareReleaseBundle(workspace: string): BuildOptions {
   const outputDirectory = path.join(ROOT_DIRECTORY, workspace, 'dist');
-  return prepareServerBundle({ workspace, entryFile: `${workspace}/src/index.ts`, outputDirectory });
+  const entryFiles = {
+    index: `${workspace}/src/index.ts`,
+    ...(workspace === 'functions' && { cli: 'functions/src/cli/main.ts' }),
+  };
+  return prepareServerBundle({ workspace, entryFiles, outputDirectory });
 }

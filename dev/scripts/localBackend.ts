@@ -26,7 +26,11 @@ const createSecret = () => randomBytes(32).toString('hex');
 async function buildFunctions({ directory, isPersistent }: LocalBackendOptions): Promise<void> {
   const outputDirectory = path.join(directory, 'functions');
   const buildContext = await createBuildContext(
-    prepareServerBundle({ workspace: 'functions', entryFile: 'dev/functionsEntry.ts', outputDirectory }),
+    prepareServerBundle({
+      workspace: 'functions',
+      entryFiles: { index: 'dev/functionsEntry.ts' },
+      outputDirectory,
+    }),
   );
   await buildContext.rebuild();
   await (isPersistent ? buildContext.watch() : buildContext.dispose());
