@@ -1,3 +1,3 @@
 export { createNoteSearch, type NoteSearch } from './noteSearch';
-export { createSearchSources } from './searchSources';
+export { createSearchSources, type SearchSource } from './searchSources';
 export type { Snippet } from './snippet';

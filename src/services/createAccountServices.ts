@@ -1,4 +1,5 @@
 import type { AccountContext } from './accountContext';
+import { createAssistantServices } from './assistantServices';
 import { createCaptureServices } from './captureServices';
 import { createClientServices } from './clientServices';
 import { createMediaServices } from './mediaServices';
@@ -13,6 +14,7 @@ export function createAccountServices(context: AccountContext) {
   const withSync = { ...context, ...createSyncServices(context) };
   const withMedia = { ...withSync, ...createMediaServices(withSync) };
   const withProcessing = { ...withMedia, ...createProcessingServices(withMedia) };
-  const withNotes = { ...withProcessing, ...createNoteServices(withProcessing) };
+  const withAssistant = { ...withProcessing, ...createAssistantServices(withProcessing) };
+  const withNotes = { ...withAssistant, ...createNoteServices(withAssistant) };
   return { ...withNotes, ...createCaptureServices(withNotes), ...createClientServices(withNotes) };
 }

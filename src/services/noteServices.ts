@@ -1,3 +1,4 @@
+import { createAttachmentSearchSource } from '../assistant';
 import { createNoteSharing, type NoteSharing } from '../exporting';
 import { createImporter, type Importer, removeStagedImports } from '../importing';
 import { purgeExpiredNotes } from '../notes';
@@ -5,10 +6,11 @@ import { createPlayer, type Player } from '../playback';
 import { createNoteSearch, createSearchSources, type NoteSearch } from '../search';
 import { runInBackground } from '../utils/logError';
 import type { AccountContext } from './accountContext';
+import type { AssistantServices } from './assistantServices';
 import type { MediaServices } from './mediaServices';
 import type { ProcessingServices } from './processingServices';
 
-type NoteContext = AccountContext & MediaServices & ProcessingServices;
+type NoteContext = AccountContext & MediaServices & ProcessingServices & AssistantServices;
 
 export interface NoteServices {
   player: Player;
@@ -17,8 +19,11 @@ export interface NoteServices {
   noteSharing: NoteSharing;
 }
 
-function startSearch({ database, files, noteResults, onDispose }: NoteContext): NoteSearch {
-  const sources = createSearchSources(database, noteResults);
+function startSearch({ database, files, noteResults, attachmentTexts, onDispose }: NoteContext): NoteSearch {
+  const sources = [
+    ...createSearchSources(database, noteResults),
+    createAttachmentSearchSource(attachmentTexts),
+  ];
   const search = createNoteSearch({ notes: database.getTable('notes'), files, sources });
   onDispose(() => search.dispose());
   return search;

@@ -8,7 +8,7 @@ import {
   membershipSchema,
   parseSourceId,
 } from '@cuemark/domain';
-import type { DocumentSnapshot, Firestore, Query, Transaction } from 'firebase-admin/firestore';
+import type { DocumentSnapshot, Firestore, Query } from 'firebase-admin/firestore';
 import {
   addSyncStamp,
   createTombstone,
@@ -29,7 +29,7 @@ async function findInaccessibleSources(
   firestore: Firestore,
   userId: string,
   sourceIds: readonly string[],
-  reader: Pick<Transaction, 'getAll'> = firestore,
+  reader: Pick<Firestore, 'getAll'> = firestore,
 ): Promise<string[]> {
   if (sourceIds.length === 0) return [];
   const getPath = (sourceId: string) =>

@@ -5,7 +5,7 @@ import { createWorker, OEM, PSM, type Worker } from 'tesseract.js';
 import { throwCorrupt } from './extractionError';
 
 /** About 240 dpi for an A4 page. */
-const MAX_EDGE_LENGTH = 2800;
+export const MAX_EDGE_LENGTH = 2800;
 /** Tesseract reads foliage and brickwork as lines of low confidence. */
 const MIN_LINE_CONFIDENCE = 60;
 const MIN_REJECTED_LENGTH_FOR_ROTATION = 20;

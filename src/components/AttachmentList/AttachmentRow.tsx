@@ -1,4 +1,4 @@
-import type { Attachment } from '@cuemark/domain';
+import { type Attachment, getMissingTextReason } from '@cuemark/domain';
 import { View } from 'react-native';
 import { formatFileSize, formatOffset } from '../../utils/format';
 import { AttachmentThumbnail } from '../AttachmentThumbnail';
@@ -9,6 +9,7 @@ import { useStyles } from './AttachmentList.styles';
 export function AttachmentRow({ attachment, onPress }: { attachment: Attachment; onPress: () => void }) {
   const styles = useStyles();
   const { fileName, extension, sizeBytes, atMs } = attachment;
+  const missingTextReason = getMissingTextReason(attachment);
   const details = [
     extension.toUpperCase(),
     formatFileSize(sizeBytes),
@@ -24,6 +25,11 @@ export function AttachmentRow({ attachment, onPress }: { attachment: Attachment;
         <Text variant="supporting" color="textSecondary">
           {details.filter(Boolean).join(' · ')}
         </Text>
+        {missingTextReason && (
+          <Text variant="supporting" color="warning">
+            {missingTextReason}
+          </Text>
+        )}
       </View>
     </Touchable>
   );

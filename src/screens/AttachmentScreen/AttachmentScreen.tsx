@@ -1,9 +1,10 @@
-import type { Attachment } from '@cuemark/domain';
+import { type Attachment, getMissingTextReason } from '@cuemark/domain';
 import { useNavigation } from '@react-navigation/native';
 import FileX from 'lucide-react-native/icons/file-x';
 import Share from 'lucide-react-native/icons/share';
 import Trash from 'lucide-react-native/icons/trash';
 import {
+  Banner,
   ErrorState,
   Header,
   LoadingState,
@@ -53,6 +54,7 @@ function AttachmentContent({ attachment, pageNumber }: { attachment: Attachment;
       ? [{ icon: Trash, label: 'Remove attachment', onPress: removeAttachment }]
       : []),
   ];
+  const missingTextReason = getMissingTextReason(attachment);
   const caption = formatFileSize(sizeBytes) + (atMs === null ? '' : ` · at ${formatOffset(atMs)}`);
 
   function renderContent() {
@@ -70,6 +72,7 @@ function AttachmentContent({ attachment, pageNumber }: { attachment: Attachment;
         <Header title={fileName} caption={caption} onBack={() => navigation.goBack()} actions={actions} />
       }
     >
+      {missingTextReason && <Banner tone="warning" title="Not searchable" message={missingTextReason} />}
       {renderContent()}
     </Screen>
   );

@@ -7,6 +7,8 @@ import { Image } from 'react-native';
 import { Button, EmptyState, Stack, useAsyncAction } from '../../components';
 import { useServices } from '../../hooks/useServices';
 import { useStyles } from './AttachmentScreen.styles';
+import { DocumentText } from './DocumentText';
+import { useAttachmentPages } from './useAttachmentPages';
 
 interface AttachmentViewerProps {
   attachment: Attachment;
@@ -14,18 +16,27 @@ interface AttachmentViewerProps {
   pageNumber?: number;
 }
 
-/** Shows an image in the app and hands anything else to the system's viewer. */
+/** Shows an image or a document's extracted text, and hands the file itself to the system's viewer. */
 export function AttachmentViewer({
-  attachment: { kind, fileName, mime },
+  attachment: { id, kind, fileName, mime },
   uri,
   pageNumber,
 }: AttachmentViewerProps) {
   const styles = useStyles();
   const { sharing } = useServices().dependencies;
+  const pages = useAttachmentPages(id);
   const [hasImageFailed, setHasImageFailed] = useState(false);
   const [openFile, isOpening] = useAsyncAction(() => sharing.openFile({ uri, fileName, mime }));
   const openAction = { label: 'Open in viewer', icon: ExternalLink, busy: isOpening, onPress: openFile };
 
+  if (kind !== 'image' && pages.length > 0) {
+    return (
+      <Stack style={styles.viewer}>
+        <DocumentText pages={pages} initialPageNumber={pageNumber} />
+        <Button {...openAction} variant="tinted" />
+      </Stack>
+    );
+  }
   if (kind !== 'image') {
     const message = pageNumber
       ? `The cited passage is on page ${pageNumber}.`

@@ -1,4 +1,10 @@
-import { type AiOutputDraft, type Marker, stripMarkdown, type TranscriptSegment } from '@cuemark/domain';
+import {
+  type AiOutputDraft,
+  joinWrappedLines,
+  type Marker,
+  stripMarkdown,
+  type TranscriptSegment,
+} from '@cuemark/domain';
 import type { Passage } from '../knowledge';
 
 const MAX_PASSAGE_LENGTH = 360;
@@ -6,8 +12,6 @@ const SENTENCE_END_PATTERN = /[.?!。？！]["”]?$/;
 const SENTENCE_BOUNDARY_PATTERN = /\n|(?<=[。？！])|(?<=[.?!])(?<!\b(?:Mrs?|Ms|Dr|St|No|[A-Z]|e\.g|i\.e)\.) /;
 /** Bounds text without punctuation, at a space where there is one. */
 const CHUNK_PATTERN = new RegExp(`.{1,${MAX_PASSAGE_LENGTH}}(?= |$)|.{${MAX_PASSAGE_LENGTH}}`, 'gu');
-/** A line break that the page width caused, and not the end of a heading or a list item. */
-const LINE_WRAP_PATTERN = /(?<=.)\n(?=\p{Ll})|\n(?<=.{60}[^.?!:\n]\n)(?=[\p{L}\p{N}\p{Sc}(])/gu;
 
 /** The other kinds restate these or the transcript; to-dos are read from their editable records. */
 export const INDEXED_OUTPUT_KINDS = ['summary', 'decisions', 'skill'] as const;
@@ -73,7 +77,7 @@ export function createNotePassages(
 
 export function createDocumentPassages(pages: readonly string[], isPaginated: boolean): Passage[] {
   return pages.flatMap((page, pageIndex) =>
-    splitPassages(page.replace(LINE_WRAP_PATTERN, ' '), {
+    splitPassages(joinWrappedLines(page), {
       kind: 'text',
       ...(isPaginated && { pageNumber: pageIndex + 1 }),
     }),

@@ -6,11 +6,10 @@ import type { Passage, Source } from '../knowledge';
 import { sumBy } from './bm25';
 import type { Query } from './query';
 import type { Hit } from './rankPassages';
-import { isSupported } from './searchPassages';
 import { containsStems, splitStems } from './stems';
 
 /** A hit below this fraction of the best score adds length and no information. */
-const MIN_RELATIVE_SCORE = 0.7;
+const MIN_RELATIVE_SCORE = 0.5;
 /** The same, once the best hit holds the amount, date or definition that was asked for. */
 const MIN_RELATIVE_VALUE_SCORE = 0.85;
 /** With fewer stems beyond the question's, a sentence is a heading or a label and needs its successor. */
@@ -85,7 +84,7 @@ function describeShortfall({ missingWords, isByNamedSpeaker }: Hit, { person }: 
 
 /** The answer without a language model. Null when no passage supports one. */
 export function quoteHits(allHits: readonly Hit[], query: Query): Findings | null {
-  const supportedHits = allHits.filter(isSupported);
+  const supportedHits = allHits.filter(({ isSupported }) => isSupported);
   const speakerHits = supportedHits.filter(({ isByNamedSpeaker }) => isByNamedSpeaker);
   const hits = speakerHits.length > 0 ? speakerHits : supportedHits;
   const [bestHit] = hits;

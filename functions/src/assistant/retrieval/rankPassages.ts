@@ -10,8 +10,8 @@ export interface Hit {
   /** The speech that follows, which holds the answer when `passage` ends with a question. */
   reply: Passage | undefined;
   score: number;
-  /** The weighted share of the question's subject that occurs in or near the passage, from 0 to 1. */
-  coverage: number;
+  /** Whether enough of the question's subject occurs in or near the passage to quote it as an answer. */
+  isSupported: boolean;
   /** Required words that the source lacks altogether. */
   missingWords: string[];
   /** Null when the question names none of the source's speakers. */
@@ -25,11 +25,16 @@ interface Candidate {
 
 const AVERAGE_STEM_COUNT = 15;
 const LENGTH_NORMALIZATION = 0.25;
-/** A term's influence on other passages halves with each run of this many stems: about a minute of speech. */
-const CONTEXT_HALF_LIFE = 60;
+/** A term's influence on other passages halves with each run of this many stems: about two minutes of speech. */
+const CONTEXT_HALF_LIFE = 120;
 const CONTEXT_WEIGHT = 1;
 /** A term at most one half-life away counts towards a passage's coverage. */
 const MIN_NEARBY_FREQUENCY = 0.5;
+/** Weighted shares of the subject. Several terms together are less likely to be a coincidence than one. */
+const MIN_SINGLE_TERM_COVERAGE = 0.55;
+const MIN_MULTIPLE_TERM_COVERAGE = 0.35;
+/** A subject is explained where it first comes up; later mentions refer back to it. */
+const FIRST_MENTION_WEIGHT = 0;
 const PHRASE_WEIGHT = 0.5;
 const HEADING_TERM_WEIGHT = 0.5;
 const NAMED_SPEAKER_FACTOR = 1.5;
@@ -113,6 +118,7 @@ function rankCandidate(candidate: Candidate, query: Query): Hit[] {
     .filter((term) => !term.isInHeading && !term.frequencies.some(Boolean))
     .map(({ word }) => word);
 
+  let matchCount = 0;
   return rows.flatMap(({ passage, stems }, index): Hit[] => {
     const isByNamedSpeaker = speakers.length > 0 ? speakers.includes(passage.speaker ?? '') : null;
     const isMatch =
@@ -140,6 +146,7 @@ function rankCandidate(candidate: Candidate, query: Query): Hit[] {
     );
     const getTotalWeight = (selectedTerms: readonly QueryTerm[]) =>
       sumBy(selectedTerms, ({ weight }) => weight);
+    const minCoverage = nearbyTerms.length > 1 ? MIN_MULTIPLE_TERM_COVERAGE : MIN_SINGLE_TERM_COVERAGE;
     return [
       {
         source,
@@ -150,8 +157,9 @@ function rankCandidate(candidate: Candidate, query: Query): Hit[] {
         score:
           (terms.length === 0 ? Math.log1p(stems.length) : termScore) *
           getPassageFactor(passage, query) *
+          (1 + FIRST_MENTION_WEIGHT / Math.sqrt(++matchCount)) *
           (isByNamedSpeaker ? NAMED_SPEAKER_FACTOR : 1),
-        coverage: terms.length === 0 ? 1 : getTotalWeight(nearbyTerms) / getTotalWeight(subjectTerms),
+        isSupported: getTotalWeight(nearbyTerms) >= minCoverage * getTotalWeight(subjectTerms),
         missingWords,
         isByNamedSpeaker,
       },

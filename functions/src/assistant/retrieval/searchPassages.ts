@@ -7,13 +7,10 @@ import { type Hit, rankPassages } from './rankPassages';
 import { selectSources } from './selectSources';
 
 const MAX_HIT_COUNT = 24;
-const MIN_COVERAGE = 0.55;
 const PROXIMITY_PENALTY = 0.4;
 const PROXIMITY_HALF_LIFE_MS = 120_000;
 
-export function isSupported({ coverage }: Hit): boolean {
-  return coverage >= MIN_COVERAGE;
-}
+const isSupported = (hit: Hit) => hit.isSupported;
 
 /** From 0 for a repetition of `earlierHit` to 1 for a hit in an unrelated part of the recording. */
 function getNovelty({ source, passage }: Hit, earlierHit: Hit): number {

@@ -1,0 +1,101 @@
+import { type Attachment, extractAttachmentTextContract, meetsRequirement, SECOND_MS } from '@cuemark/domain';
+import { Semaphore } from 'async-mutex';
+import type { MediaTransfers } from '../media';
+import type { LocalDatabase } from '../storage';
+import type { Clock, FunctionsClient, NetworkMonitor, Unsubscribe } from '../types';
+import { createSerialTask } from '../utils/createSerialTask';
+
+const MAX_CONCURRENT_REQUEST_COUNT = 2;
+/** After this, a question is answered without the files that are still being read. */
+const MAX_QUESTION_DELAY_MS = 30 * SECOND_MS;
+
+interface TextExtractionDependencies {
+  database: LocalDatabase;
+  clock: Clock;
+  network: NetworkMonitor;
+  mediaTransfers: Pick<MediaTransfers, 'upload' | 'hasLocalFile'>;
+  /** Null when signed out. */
+  functions: FunctionsClient | null;
+}
+
+const getMediaTarget = ({ id }: Attachment) => ({ collection: 'attachments', recordId: id }) as const;
+
+/** Asks the server to read uploaded attachments. It uploads a file only in `includeFiles`. */
+export class TextExtraction {
+  private readonly requests = new Map<string, Promise<void>>();
+  private readonly semaphore = new Semaphore(MAX_CONCURRENT_REQUEST_COUNT);
+
+  constructor(private readonly dependencies: TextExtractionDependencies) {}
+
+  /** Covers only the user's own files, so that a team's devices do not all request the same one. */
+  start(): Unsubscribe[] {
+    const { database, clock, network } = this.dependencies;
+    const attachments = database.getTable('attachments');
+    const entitlements = database.getTable('entitlements');
+    const task = createSerialTask('Text extraction', async () => {
+      if (
+        !network.getState().isOnline ||
+        !meetsRequirement(entitlements.getAll(), { feature: 'ai' }, clock.now())
+      )
+        return;
+      await Promise.all(
+        this.requestTexts(
+          attachments.findBy('textStatus', 'none').filter(({ ownerId }) => ownerId === database.ownerId),
+        ),
+      );
+    });
+    task.schedule();
+    return [
+      attachments.subscribe(task.schedule),
+      entitlements.subscribe(task.schedule),
+      network.subscribe(task.schedule),
+      task.stop,
+    ];
+  }
+
+  /** Those of `attachments` whose file is on this device and not on the server. */
+  async findLocalOnlyFiles(attachments: readonly Attachment[]): Promise<Attachment[]> {
+    const candidates = attachments.filter(
+      ({ remoteUrl, textStatus }) => remoteUrl === null && textStatus === 'none',
+    );
+    const isLocal = await Promise.all(
+      candidates.map((attachment) =>
+        this.dependencies.mediaTransfers.hasLocalFile(getMediaTarget(attachment)),
+      ),
+    );
+    return candidates.filter((_, index) => isLocal[index]);
+  }
+
+  async includeFiles(attachments: readonly Attachment[]): Promise<void> {
+    await Promise.all(attachments.map((attachment) => this.requestText(attachment)));
+  }
+
+  /** Never rejects: a file that cannot be read must not block questions about the rest. */
+  async waitForTexts(attachments: readonly Attachment[]): Promise<void> {
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    const timeout = new Promise((resolve) => (timer = setTimeout(resolve, MAX_QUESTION_DELAY_MS)));
+    await Promise.race([Promise.allSettled(this.requestTexts(attachments)), timeout]);
+    clearTimeout(timer);
+  }
+
+  private requestTexts(attachments: readonly Attachment[]): Promise<void>[] {
+    return attachments
+      .filter(({ noteId, productId, textStatus }) => (noteId ?? productId) !== null && textStatus === 'none')
+      .filter(({ id, remoteUrl }) => remoteUrl !== null || this.requests.has(id))
+      .map((attachment) => this.requestText(attachment));
+  }
+
+  private requestText(attachment: Attachment): Promise<void> {
+    const { functions, mediaTransfers } = this.dependencies;
+    const request =
+      this.requests.get(attachment.id) ??
+      this.semaphore
+        .runExclusive(async () => {
+          if (attachment.remoteUrl === null) await mediaTransfers.upload(getMediaTarget(attachment));
+          await functions?.call(extractAttachmentTextContract, { attachmentId: attachment.id });
+        })
+        .finally(() => this.requests.delete(attachment.id));
+    this.requests.set(attachment.id, request);
+    return request;
+  }
+}

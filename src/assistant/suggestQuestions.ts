@@ -1,0 +1,49 @@
+import {
+  type AssistantSelection,
+  type Client,
+  type Product,
+  type TemplateId,
+  TEMPLATES,
+} from '@cuemark/domain';
+
+interface SuggestionSources {
+  templateId: TemplateId;
+  clients: readonly Client[];
+  products: readonly Product[];
+}
+
+function getLatest<Row extends { updatedAt: number }>(rows: readonly Row[]): Row | undefined {
+  return rows.reduce<Row | undefined>(
+    (latest, row) => (latest && latest.updatedAt >= row.updatedAt ? latest : row),
+    undefined,
+  );
+}
+
+/** Questions that the records can answer, using the names that the user worked with last. */
+export function suggestQuestions(
+  { scope, focus }: AssistantSelection,
+  { templateId, clients, products }: SuggestionSources,
+): string[] {
+  const { singular, plural } = TEMPLATES[templateId].productNoun;
+  if (focus?.kind === 'note')
+    return ['Summarise this note', 'What was decided?', 'What are the open to-dos?'];
+  if (focus) return ['Summarise this client', `Which ${plural} fit?`, 'When was the last follow-up?'];
+
+  const client = getLatest(clients);
+  const product = getLatest(products);
+  const questionsByScope = {
+    notes: ['Summarise my last note', 'What are my open to-dos?', 'What did we decide recently?'],
+    clients: [
+      'Who is overdue for a follow-up?',
+      'Which clients are at risk?',
+      client ? `Which ${plural} fit ${client.name}?` : 'Who should I call this week?',
+    ],
+    products: [
+      `Which ${plural} are available?`,
+      `What is the cheapest ${singular}?`,
+      ...(product ? [`Which clients match ${product.name}?`] : []),
+    ],
+    organization: ['What did we decide recently?', 'Which clients are at risk?', 'Which to-dos are overdue?'],
+  };
+  return questionsByScope[scope];
+}

@@ -1,0 +1,79 @@
+import type { Citation } from '@cuemark/domain';
+import { useNavigation } from '@react-navigation/native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import FileText from 'lucide-react-native/icons/file-text';
+import NotebookText from 'lucide-react-native/icons/notebook-text';
+import Package from 'lucide-react-native/icons/package';
+import Play from 'lucide-react-native/icons/play';
+import User from 'lucide-react-native/icons/user';
+import { View } from 'react-native';
+import { Chip, Icon, Text, Thumbnail, Touchable } from '../../components';
+import { formatOffset } from '../../utils/format';
+import { useStyles } from './AssistantScreen.styles';
+
+const ICON_BY_KIND = { note: NotebookText, client: User, product: Package, document: FileText };
+
+function useOpenCitation(): (citation: Citation) => void {
+  const { navigate } = useNavigation();
+  return (citation) => {
+    if (citation.kind === 'note')
+      navigate('NoteDetail', { noteId: citation.noteId, startMs: citation.startMs ?? undefined });
+    else if (citation.kind === 'client') navigate('ClientDetail', { clientId: citation.clientId });
+    else if (citation.kind === 'product') navigate('ProductDetail', { productId: citation.productId });
+    else
+      navigate('Attachment', {
+        attachmentId: citation.attachmentId,
+        pageNumber: citation.pageNumber ?? undefined,
+      });
+  };
+}
+
+/** The position comes first, so that a long title cannot truncate it. */
+function getChipProps(citation: Citation) {
+  const { kind, label } = citation;
+  if (kind === 'note' && citation.startMs !== null) {
+    const offset = formatOffset(citation.startMs);
+    return { icon: Play, label: `${offset} · ${label}`, 'aria-label': `Play ${label} from ${offset}` };
+  }
+  const text = kind === 'document' && citation.pageNumber ? `Page ${citation.pageNumber} · ${label}` : label;
+  return { icon: ICON_BY_KIND[kind], label: text, 'aria-label': `Open ${text}` };
+}
+
+/** A sentence with its citations, or a row when the line has the form `record name: details`. */
+export function AnswerLine({ text, citations }: { text: string; citations: readonly Citation[] }) {
+  const styles = useStyles();
+  const openCitation = useOpenCitation();
+  const [record] = citations;
+  const hasOffset = record?.kind === 'note' && record.startMs !== null;
+
+  if (record && citations.length === 1 && !hasOffset && text.startsWith(`${record.label}: `)) {
+    return (
+      <Touchable onPress={() => openCitation(record)} contentStyle={[styles.line, styles.recordRow]}>
+        {record.kind === 'client' ? (
+          <Thumbnail name={record.label} shape="circle" size={36} />
+        ) : (
+          <Thumbnail icon={ICON_BY_KIND[record.kind]} shape="square" size={36} />
+        )}
+        <View style={styles.fill}>
+          <Text variant="contentTitle">{record.label}</Text>
+          <Text variant="supporting" color="textSecondary">
+            {text.slice(`${record.label}: `.length)}
+          </Text>
+        </View>
+        <Icon icon={ChevronRight} size={18} color="textTertiary" />
+      </Touchable>
+    );
+  }
+  return (
+    <View style={styles.line}>
+      <Text variant="prose" selectable>
+        {text}
+      </Text>
+      <View style={citations.length > 0 && styles.citations}>
+        {citations.map((citation, index) => (
+          <Chip key={index} {...getChipProps(citation)} onPress={() => openCitation(citation)} />
+        ))}
+      </View>
+    </View>
+  );
+}
