@@ -144,6 +144,17 @@ test('a recorded visit gives suggestions that change the matches and play their 
   await expect(page.getByRole('region', { name: 'Now playing' })).toContainText(/Playing · 0:0[3-9]/);
 });
 
+test('a large import leaves the list virtualised', async ({ page }) => {
+  await openApp(page, '/clients');
+  await chooseCsvFile(
+    page,
+    ['Name', ...Array.from({ length: 1000 }, (_, index) => `Client ${index}`)].join('\n'),
+  );
+  await page.getByRole('button', { name: 'Import 1000 clients' }).click();
+  await expect(getClientRow(page, 'Client 0')).toBeVisible();
+  expect(await page.getByText('No follow-up planned').count()).toBeLessThan(50);
+});
+
 test('an exported CSV file imports unchanged on another device, and adds nothing on this one', async ({
   page,
   createDevice,

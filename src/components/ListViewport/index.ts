@@ -1,0 +1,1 @@
+export { ListViewport } from './ListViewport';
