@@ -2,6 +2,7 @@ import {
   COLLECTION_SCHEMAS,
   type CollectionName,
   createCommonError,
+  getParents,
   getWriter,
   LOCAL_OWNER_ID,
   type SyncRecord,
@@ -52,6 +53,7 @@ export class StagedTransaction implements ReplicaTransaction {
       throw createCommonError('invalid_input', `${name}/${record.id} already exists`);
     }
     this.enqueueChange(name, record, null);
+    this.enqueueParentNote(name, record);
     this.pendingValidations.push({ name, record });
     this.setRecord(name, record.id, record);
   }
@@ -67,6 +69,7 @@ export class StagedTransaction implements ReplicaTransaction {
     const updatedAt = Math.max(this.now, (current.updatedAt ?? 0) + 1);
     const record = { ...current, ...Object.fromEntries(changedEntries), id, updatedAt };
     this.enqueueChange(name, current, current);
+    this.enqueueParentNote(name, current);
     this.pendingValidations.push({ name, record, fields: changedEntries.map(([field]) => field) });
     this.setRecord(name, id, record);
   }
@@ -78,6 +81,7 @@ export class StagedTransaction implements ReplicaTransaction {
     this.setRecord(name, id, null);
     const entry = this.getLocal(SYNC_QUEUE, getQueueEntryId(name, id));
     if (entry && !entry.base && !entry.sent) this.removeLocal(SYNC_QUEUE, entry.id);
+    else if (entry) this.setLocal(SYNC_QUEUE, { ...entry, hasChildEdits: false });
   }
 
   getRecord(name: CollectionName, id: string): SyncRecord | undefined {
@@ -113,6 +117,15 @@ export class StagedTransaction implements ReplicaTransaction {
     if (this.ownerId === LOCAL_OWNER_ID) return;
     const entry = this.getLocal(SYNC_QUEUE, getQueueEntryId(name, record.id));
     this.setLocal(SYNC_QUEUE, entry ? { ...entry, refusal: null } : createQueueEntry(name, record, base));
+  }
+
+  private enqueueParentNote(name: CollectionName, record: SyncRecord): void {
+    const parent = getParents(name, record).find(({ collection }) => collection === 'notes');
+    const note = parent && this.getRecord('notes', parent.id);
+    if (note?.ownerId !== this.ownerId || this.ownerId === LOCAL_OWNER_ID) return;
+    const entry =
+      this.getLocal(SYNC_QUEUE, getQueueEntryId('notes', note.id)) ?? createQueueEntry('notes', note, note);
+    this.setLocal(SYNC_QUEUE, { ...entry, hasChildEdits: true });
   }
 
   private getRow(tableName: string, id: string): StoredRow | undefined {

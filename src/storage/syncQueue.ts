@@ -17,6 +17,8 @@ export interface QueueEntry {
   /** A push whose outcome is unknown. It is repeated unchanged until the server answers. */
   sent: { writeId: string; record: SyncRecord } | null;
   refusal: Refusal | null;
+  /** Set on a note whose attachment, to-do or correction changed, which counts as an edit against its removal. */
+  hasChildEdits?: boolean;
 }
 
 export const SYNC_QUEUE: LocalTableDefinition<QueueEntry> = { name: 'syncQueue' };

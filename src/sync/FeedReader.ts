@@ -26,8 +26,8 @@ export interface Feed {
   /** Changes when the same feed starts to select other documents, which invalidates its cursor. */
   selection?: string;
   applyDocuments(documents: RemoteDocument[], signal: AbortSignal): Promise<void>;
-  /** Called before a full download. The result removes the local records that the download lacked. */
-  prepareSweep?(): (seenIds: ReadonlySet<unknown>) => Promise<void>;
+  /** Called before a full download. The result removes the local records that it lacked; null without any. */
+  prepareSweep?(): ((seenIds: ReadonlySet<unknown>) => Promise<void>) | null;
 }
 
 function createQuery({ path, filters = [] }: Feed, cursor: number): RemoteQuery {
@@ -111,9 +111,17 @@ export class FeedReader {
   private async downloadIfNeeded(feed: Feed, signal: AbortSignal): Promise<boolean> {
     const purgedThrough = Number((await this.getPurgeState(feed.orgId))[feed.collection] ?? 0);
     if ((this.getCursor(feed) ?? -1) >= purgedThrough) return false;
-    const sweepRecords = feed.prepareSweep?.();
+    // The checkpoint of an interrupted download is a cursor that the next purge invalidates.
+    const partialFeed = { ...feed, selection: `${feed.selection ?? ''}/partial/${purgedThrough}` };
+    const checkpoint = this.getCursor(partialFeed);
+    const sweepRecords = checkpoint === undefined ? feed.prepareSweep?.() : null;
     const seenIds = new Set<unknown>();
-    const latest = await this.readPages(feed, 0, signal, seenIds);
+    const latest = await this.readPages(feed, checkpoint ?? 0, signal, async (page) => {
+      // A sweep needs the ids of one uninterrupted download.
+      if (sweepRecords) page.forEach(({ data }) => seenIds.add(data.id));
+      else if (page.length === PAGE_SIZE)
+        await this.saveCursor(partialFeed, subtractCommitWindow(getLatestSyncedAt(page, 0)), signal);
+    });
     if (!signal.aborted) await sweepRecords?.(seenIds);
     await this.saveCursor(feed, Math.max(subtractCommitWindow(latest), purgedThrough), signal);
     return true;
@@ -124,7 +132,7 @@ export class FeedReader {
     feed: Feed,
     cursor: number,
     signal: AbortSignal,
-    seenIds?: Set<unknown>,
+    onPageApplied?: (page: RemoteDocument[]) => Promise<void>,
   ): Promise<number> {
     let latest = cursor;
     let startAfter: unknown[] | undefined;
@@ -135,7 +143,7 @@ export class FeedReader {
         startAfter,
       });
       await this.applyDocuments(feed, page, signal);
-      for (const { data } of page) seenIds?.add(data.id);
+      await onPageApplied?.(page);
       latest = getLatestSyncedAt(page, latest);
       if (page.length < PAGE_SIZE) break;
       startAfter = [latest, page.at(-1)?.id];

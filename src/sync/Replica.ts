@@ -1,3 +1,4 @@
+import { getParents } from '@cuemark/domain';
 import {
   getQueueEntryId,
   type LocalDatabase,
@@ -70,7 +71,7 @@ export class Replica {
         // A record that was created again during its removal is now a creation.
         transaction.setLocal(SYNC_QUEUE, { ...entry, base: null });
       }
-      if (this.advanceSyncedAt(result.version) || entry.sent) applyVersion(transaction, result.version);
+      if (this.advanceSyncedAt(result.version) || entry.sent) this.rebaseRecord(transaction, result.version);
     }
   }
 
@@ -79,7 +80,22 @@ export class Replica {
     if (transaction.getLocal(SYNC_QUEUE, entryId)?.sent) {
       this.deferredVersions.set(entryId, [...(this.deferredVersions.get(entryId) ?? []), version]);
     } else if (this.advanceSyncedAt(version)) {
-      applyVersion(transaction, version);
+      this.rebaseRecord(transaction, version);
+    }
+  }
+
+  /** When another device's edit cancels a queued removal, the removals of the record's children end too. */
+  private rebaseRecord(transaction: ReplicaTransaction, version: RemoteVersion): void {
+    const isRemovalQueued = ({ collection, recordId }: RecordLocation) =>
+      transaction.getLocal(SYNC_QUEUE, getQueueEntryId(collection, recordId)) &&
+      !transaction.getRecord(collection, recordId);
+    const wasRemovalQueued = isRemovalQueued(version);
+    applyVersion(transaction, version);
+    if (!wasRemovalQueued || !transaction.getRecord(version.collection, version.recordId)) return;
+    for (const entry of this.database.getLocalTable(SYNC_QUEUE).getAll()) {
+      const { collection, recordId, base } = entry;
+      const isChild = base && getParents(collection, base).some(({ id }) => id === version.recordId);
+      if (isChild && isRemovalQueued(entry)) transaction.setRecord(collection, recordId, base);
     }
   }
 

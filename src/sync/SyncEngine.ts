@@ -132,7 +132,8 @@ export class SyncEngine {
       if (!entry) return;
       transaction.setRecord(entry.collection, entry.recordId, entry.base);
       // Pushing an entry without edits reads the document, which refreshes a stale base.
-      if (entry.base || entry.sent) transaction.setLocal(SYNC_QUEUE, { ...entry, refusal: null });
+      if (entry.base || entry.sent)
+        transaction.setLocal(SYNC_QUEUE, { ...entry, refusal: null, hasChildEdits: false });
       else transaction.removeLocal(SYNC_QUEUE, entryId);
     });
   }

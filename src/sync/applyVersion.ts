@@ -4,8 +4,8 @@ import type { RecordLocation, RemoteVersion } from './remoteVersion';
 import { REPLICATED_ORGANIZATIONS } from './syncTables';
 
 /** Whether `record` holds anything that the server's version lacks. */
-export function hasEdits({ collection, base }: QueueEntry, record: SyncRecord): boolean {
-  return !base || getEditedFields(collection, base, record).length > 0;
+export function hasEdits({ collection, base, hasChildEdits }: QueueEntry, record: SyncRecord): boolean {
+  return !base || hasChildEdits || getEditedFields(collection, base, record).length > 0;
 }
 
 /** A record that an edit saved from removal goes to Trash, if its collection has one and it was not restored from there. */

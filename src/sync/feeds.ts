@@ -61,6 +61,7 @@ function createRecordFeed(
         .filter((record) => clientId === undefined || record.clientId === clientId)
         .map((record) => ({ record, entry: getEntry(record.id) }))
         .filter(({ entry }) => entry?.base !== null);
+      if (candidates.length === 0) return null;
       // A record that was pushed during the download can be missing from it and still exist.
       return (seenIds) =>
         removeRecords(

@@ -127,6 +127,21 @@ test('redirects late edits of a moved note without its row ever leaving the tabl
   expect([...presence]).toEqual([true]);
 });
 
+test('an attachment added offline follows its moved note, also before any pull', async () => {
+  await device.createRecord('notes', { id: 'note' });
+  await runSync();
+  device.setOnline(false);
+  await device.createRecord('attachments', { id: 'photo' });
+  seedRecord('notes', 'note');
+  server.setDocument('users/ana/notes/note', { id: 'note', isTombstone: true, movedTo: 'acme' });
+  device.lifecycle.setState({ isForeground: false });
+  device.setOnline(true);
+  await runSync();
+  expect([...server.dataByPath.keys()].filter((path) => path.endsWith('/photo'))).toEqual([
+    'organizations/acme/attachments/photo',
+  ]);
+});
+
 test("never merges a private note into a colleague's note with the same derived id", async () => {
   await device.createRecord('notes', { id: 'card', body: 'Private' });
   seedRecord('notes', 'card', { ownerId: 'ben' });

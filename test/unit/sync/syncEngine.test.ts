@@ -1,4 +1,5 @@
 import { createCommonError, MAX_NOTE_BODY_LENGTH, MINUTE_MS } from '@cuemark/domain';
+import { removeTrashedNotes } from '../../../src/notes/trash';
 import { MemorySyncServer } from '../../support/MemorySyncServer';
 import { createSampleRecord } from '../../support/sampleRecords';
 import { SyncDevice } from '../../support/SyncDevice';
@@ -146,6 +147,94 @@ test('after tombstones expired, removes purged notes and restores an edited one 
     { id: 'note', body: 'Edited', deletedAt: expect.any(Number) },
     { id: 'offline', deletedAt: null },
   ]);
+});
+
+test.each([
+  ['a new attachment', () => phone.createRecord('attachments', { id: 'child' }), 'attachments'],
+  ['an edited to-do', () => phone.updateRecord('todos', 'child', { text: 'Typed offline' }), 'todos'],
+] as const)('%s restores its removed note to Trash', async (_name, editChild, collection) => {
+  await phone.createRecord('todos', { id: 'child' });
+  await runSync();
+  await runWhileOffline(phone, async () => {
+    await editChild();
+    await tablet.removeRecord('todos', 'child');
+    await tablet.removeRecord('notes', 'note');
+  });
+  expectNote({ body: 'Agenda', deletedAt: expect.any(Number) });
+  expect(tablet.getRecord(collection, 'child')).toMatchObject({ noteId: 'note' });
+});
+
+test("a child's edit neither writes its note nor outlasts a later removal on the same device", async () => {
+  const expectedData = server.dataByPath.get(NOTE_PATH);
+  await runWhileOffline(phone, () => phone.createRecord('todos', { id: 'child' }));
+  expect(server.dataByPath.get(NOTE_PATH)).toBe(expectedData);
+
+  await runWhileOffline(phone, async () => {
+    await phone.updateRecord('todos', 'child', { done: true });
+    await phone.removeRecord('notes', 'note');
+    server.updateDocument(NOTE_PATH, { suggestedTitle: 'Suggested' });
+  });
+  expect([phone.getRecords('notes'), tablet.getRecords('notes'), phone.getQueue()]).toEqual([[], [], []]);
+});
+
+test('emptying Trash offline keeps the children of a note that another device restored', async () => {
+  await phone.createRecord('attachments', { id: 'photo' });
+  await phone.createRecord('todos', { id: 'todo' });
+  await phone.updateRecord('notes', 'note', { deletedAt: 1 });
+  await runSync();
+  await runWhileOffline(tablet, async () => {
+    await phone.updateRecord('notes', 'note', { deletedAt: null });
+    await removeTrashedNotes(tablet.database, ['note']);
+  });
+  expectNote({ deletedAt: null });
+  for (const device of [phone, tablet]) {
+    expect([...device.getRecords('attachments'), ...device.getRecords('todos')]).toMatchObject([
+      { id: 'photo' },
+      { id: 'todo' },
+    ]);
+    expect(device.getQueue()).toEqual([]);
+  }
+});
+
+describe('an interrupted first download', () => {
+  /** Stores 500 notes a minute apart, and stops a new device after its second page. */
+  async function interruptDownload() {
+    tablet.engine.stop();
+    phone.engine.stop();
+    for (let index = 0; index < 499; index++) {
+      server.syncedAt += MINUTE_MS * 1000;
+      server.setDocument(
+        `users/ana/notes/n${index}`,
+        createSampleRecord('notes', scope, { id: `n${index}` }),
+      );
+    }
+    tablet = await SyncDevice.start('ana', server.connect('ana'));
+    tablet.database
+      .getTable('notes')
+      .subscribe(() => tablet.setOnline(tablet.getRecords('notes').length < 400));
+    await runSync();
+    expect(tablet.getRecords('notes')).toHaveLength(400);
+    await tablet.restart();
+  }
+
+  test('resumes after its last complete page', async () => {
+    await interruptDownload();
+    server.readCount = 0;
+    tablet.setOnline(true);
+    await runSync();
+    expect(tablet.getRecords('notes')).toHaveLength(500);
+    expect(server.readCount).toBeLessThan(350);
+  });
+
+  test('starts again when a tombstone was purged meanwhile', async () => {
+    await interruptDownload();
+    server.dataByPath.delete(NOTE_PATH);
+    server.setDocument('users/ana/syncState/purge', { notes: server.syncedAt + 1 });
+    tablet.setOnline(true);
+    await runSync();
+    expect(tablet.getRecords('notes')).toHaveLength(499);
+    expect(tablet.getRecord('notes', 'note')).toBeUndefined();
+  });
 });
 
 test('receives a write that committed after one with a later timestamp', async () => {
