@@ -73,6 +73,11 @@ export class MediaTransfers {
     });
   }
 
+  /** Makes a running `upload` reject. A later one resumes at the same offset. */
+  abortUpload(recordId: string): void {
+    this.uploads.get(recordId)?.abortController.abort();
+  }
+
   /** Returns the file's local path, downloading it first when this device lacks it. */
   async ensureLocalFile(target: MediaTarget): Promise<string> {
     const { mediaStore, network } = this.dependencies;

@@ -25,7 +25,7 @@ export interface ProcessingQueueDependencies {
   functions: FunctionsClient | null;
   mediaTransfers: Pick<
     MediaTransfers,
-    'canUpload' | 'hasLocalFile' | 'subscribeToUploadConditions' | 'upload'
+    'abortUpload' | 'canUpload' | 'hasLocalFile' | 'subscribeToUploadConditions' | 'upload'
   >;
   flushNote(noteId: string): Promise<void>;
 }
@@ -109,7 +109,9 @@ export class ProcessingQueue {
         await this.submitRequest(functions, request);
         await this.applyEvent(request, 'job_started');
       } catch (error) {
-        if (hasErrorCode(error, 'network_unavailable') || !mediaTransfers.canUpload()) {
+        if (!this.isCurrent(request)) continue;
+        // A request that a sign-out interrupts continues at the next sign-in.
+        if (hasErrorCode(error, 'network_unavailable', 'unauthenticated') || !mediaTransfers.canUpload()) {
           connectionError = error;
           await this.applyEvent(request, 'connection_lost');
         } else {
@@ -136,7 +138,10 @@ export class ProcessingQueue {
     if (!(await mediaTransfers.hasLocalFile(target))) {
       throw createMediaError('media_not_uploaded', `noteId ${noteId} has no local file and no remoteUrl`);
     }
-    await mediaTransfers.upload(target);
+    const unsubscribe = this.requests.subscribe(() => {
+      if (!this.isCurrent(request)) mediaTransfers.abortUpload(noteId);
+    });
+    await mediaTransfers.upload(target).finally(unsubscribe);
     if ((await startJob()) === 'upload_required') {
       throw createMediaError('media_transfer_failed', `noteId ${noteId} has no remoteUrl after its upload`);
     }

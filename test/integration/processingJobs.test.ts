@@ -108,8 +108,6 @@ test('a job charges the measured duration once and writes every result, however 
   expect(await readLedger(userId)).toEqual(CHARGED_LEDGER);
   expect(await readNote()).toMatchObject({
     status: 'processed',
-    transcriptVersion: 1,
-    outputsVersion: 1,
     title: '',
     suggestedTitle: expect.any(String),
   });
@@ -204,6 +202,18 @@ test('no speech returns the minutes; after 3 retries the next request starts a n
     await startJob();
     await drainQueue();
     expect(await readJob()).toMatchObject({ status: 'failed', retryCount });
+  }
+});
+
+test('processing a note again after its removal and restoration raises its result versions', async () => {
+  const { note, noteReference, startJob, drainQueue, readNote } = await createFixture();
+  const processNote = () => startJob().then(drainQueue).then(readNote);
+  const firstResult = await processNote();
+  await noteReference.set(note);
+  const secondResult = await processNote();
+  for (const field of ['transcriptVersion', 'outputsVersion']) {
+    expect(firstResult[field]).toBeGreaterThan(0);
+    expect(secondResult[field]).toBeGreaterThan(firstResult[field]);
   }
 });
 

@@ -4,6 +4,7 @@ import {
   formatMediaUrl,
   getAccountToken,
   type Note,
+  noteSchema,
   type PlanId,
   type TranscriptSegment,
 } from '@cuemark/domain';
@@ -85,7 +86,9 @@ export async function seedProcessedNote(
     await writeAnalysis(context, transaction, note, analysis);
     writeTranscript(context, transaction, note, segments);
   });
-  return { ...note, suggestedTitle: analysis.title, transcriptVersion: 1, outputsVersion: 1 };
+  return noteSchema.parse(
+    (await getNoteCollection(context.firestore, note, 'notes').doc(note.id).get()).data(),
+  );
 }
 
 /** Makes `findRecord` search `orgId` for `userId`. */

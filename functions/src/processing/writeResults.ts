@@ -17,6 +17,11 @@ import { reconcileTodos } from './reconcileTodos';
 
 // In this module `note` must have been read by `transaction`.
 
+/** Never repeats, although restoring a removed note resets its versions to 0 while devices keep its old results. */
+function getNextVersion({ now }: ServerContext, version: number): number {
+  return Math.max(now(), version + 1);
+}
+
 function updateNote(
   { firestore }: ServerContext,
   transaction: Transaction,
@@ -34,7 +39,9 @@ export function writeTranscript(
 ): void {
   const collection = getNoteCollection(context.firestore, note, 'transcripts');
   for (const page of splitTranscript(note.id, segments)) transaction.set(collection.doc(page.id), page);
-  updateNote(context, transaction, note, { transcriptVersion: note.transcriptVersion + 1 });
+  updateNote(context, transaction, note, {
+    transcriptVersion: getNextVersion(context, note.transcriptVersion),
+  });
 }
 
 /** Replaces the note's output of each draft's kind, or of the Skill `skillId`. Returns the new `outputsVersion`. */
@@ -53,7 +60,7 @@ export function writeOutputs(
       aiOutputSchema.parse({ ...draft, id, noteId: note.id, skillId, createdAt: context.now() }),
     );
   }
-  const outputsVersion = note.outputsVersion + 1;
+  const outputsVersion = getNextVersion(context, note.outputsVersion);
   updateNote(context, transaction, note, { outputsVersion });
   return outputsVersion;
 }

@@ -34,6 +34,7 @@ async function startDevice({ isOnline = true, files = new MemoryFileStore() } = 
   const network = createStore(() => ({ isOnline }));
   let isUploaded = false;
   const upload = jest.fn(async () => String((isUploaded = true)));
+  const abortUpload = jest.fn();
   const call = jest.fn(async (_contract, _request) => ({
     outcome: isUploaded ? 'started' : 'upload_required',
   }));
@@ -43,6 +44,7 @@ async function startDevice({ isOnline = true, files = new MemoryFileStore() } = 
     flushNote: async () => undefined,
     mediaTransfers: {
       upload,
+      abortUpload,
       hasLocalFile: async () => true,
       canUpload: () => network.getState().isOnline,
       subscribeToUploadConditions: network.subscribe,
@@ -59,6 +61,7 @@ async function startDevice({ isOnline = true, files = new MemoryFileStore() } = 
     database,
     network,
     upload,
+    abortUpload,
     call,
     queue,
     statusHistory,
@@ -108,6 +111,14 @@ test('a lost connection returns the note to queued', async () => {
   expect(device.statusHistory).toEqual(['uploading', 'queued', 'uploading', 'processing']);
 });
 
+test('a sign-out during the upload leaves the note queued', async () => {
+  const device = await startDevice();
+  device.upload.mockRejectedValue(createCommonError('unauthenticated', 'userId user is not signed in'));
+  await device.requestProcessing();
+  await waitUntil(() => device.statusHistory.length > 1);
+  expect(device.statusHistory[1]).toBe('queued');
+});
+
 test('a refusal fails the note before any upload, and a retry can succeed', async () => {
   const device = await startDevice();
   device.call.mockRejectedValueOnce(createBillingError('insufficient_minutes', 'availableMinutes is 0'));
@@ -126,11 +137,20 @@ test.each([
     'deleted',
     ({ database }) => database.write((transaction) => transaction.update('notes', note.id, { deletedAt: 2 })),
   ],
-])('a note that is %s during its upload starts no job', async (_name, withdrawRequest) => {
+])('a note that is %s during its upload aborts it and starts no job', async (_name, withdrawRequest) => {
   const device = await startDevice();
-  device.upload.mockImplementation(() => withdrawRequest(device));
+  device.upload.mockReturnValue(
+    new Promise((_resolve, reject) =>
+      device.abortUpload.mockImplementation(() =>
+        reject(createCommonError('network_unavailable', 'Aborted')),
+      ),
+    ),
+  );
   await device.requestProcessing();
+  await waitUntil(() => device.upload.mock.calls.length > 0);
+  await withdrawRequest(device);
   await waitUntil(() => !device.getRequest());
+  expect(device.abortUpload).toHaveBeenCalledWith(note.id);
   expect(device.getStatus()).toBe('local');
   expect(device.call).toHaveBeenCalledTimes(1);
 });
