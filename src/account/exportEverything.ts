@@ -9,6 +9,7 @@ import {
   toCalendarDate,
 } from '@cuemark/domain';
 import { formatNoteMarkdown, readNoteDocument } from '../exporting';
+import type { MediaTransfers } from '../media';
 import type { NoteResultReader } from '../notes';
 import type { LocalDatabase } from '../storage';
 import type { AppDependencies, FileStore } from '../types';
@@ -26,8 +27,8 @@ export interface ExportServices {
   dependencies: Pick<AppDependencies, 'clock' | 'sharing'>;
   database: LocalDatabase;
   files: FileStore;
-  noteResults: NoteResultReader;
-  mediaTransfers: { ensureLocalFile(target: MediaTarget): Promise<string> };
+  noteResults: NoteResultReader & { fetchResults(note: Note): Promise<void> };
+  mediaTransfers: Pick<MediaTransfers, 'ensureLocalFile' | 'hasLocalFile'>;
 }
 
 interface MediaEntry extends MediaTarget, Pick<MediaFile, 'sizeBytes'> {
@@ -94,6 +95,12 @@ async function writeArchives(
   let archive = createArchive();
   let missingFileCount = 0;
 
+  function countMissingFile(recordId: string, error: unknown): null {
+    logError(`Exporting a file of recordId ${recordId}`, error);
+    missingFileCount += 1;
+    return null;
+  }
+
   async function closeArchive(): Promise<void> {
     await archive.close();
     paths.push(archive.path);
@@ -110,6 +117,7 @@ async function writeArchives(
     if (records.length > 0) await archive.addText(`data/${name}.json`, JSON.stringify(records, null, 2));
   }
   for (const [index, note] of notes.entries()) {
+    await noteResults.fetchResults(note).catch((error: unknown) => countMissingFile(note.id, error));
     const noteDocument = await readNoteDocument(database, noteResults, note);
     await reserveSpace(0);
     await archive.addText(`${getNoteDirectory(note)}/note.md`, formatNoteMarkdown(noteDocument));
@@ -119,12 +127,8 @@ async function writeArchives(
   for (const [index, { collection, recordId, name, sizeBytes }] of mediaEntries.entries()) {
     const localPath = await mediaTransfers
       .ensureLocalFile({ collection, recordId })
-      .catch((error: unknown) => {
-        logError(`Exporting the file of ${collection}/${recordId}`, error);
-        return null;
-      });
-    if (localPath === null) missingFileCount += 1;
-    else {
+      .catch((error: unknown) => countMissingFile(recordId, error));
+    if (localPath !== null) {
       await reserveSpace(sizeBytes);
       await archive.addFile(name, localPath);
     }
@@ -136,7 +140,7 @@ async function writeArchives(
 
 /**
  * Writes the user's data as a zip of Markdown, JSON and media, and opens the share sheet for it.
- * `missingFileCount` counts media that is neither on this device nor downloadable now.
+ * `missingFileCount` counts the media and transcripts that are neither on this device nor downloadable now.
  */
 export async function exportEverything(
   services: ExportServices,
@@ -149,7 +153,11 @@ export async function exportEverything(
   } = services;
   await removeExportFiles(files);
   const mediaEntries = listMediaEntries(database);
-  const requiredBytes = mediaEntries.reduce((total, { sizeBytes }) => total + sizeBytes, 0);
+  let requiredBytes = 0;
+  for (const entry of mediaEntries) {
+    // A downloaded file takes space beside its copy in the archive.
+    requiredBytes += entry.sizeBytes * ((await services.mediaTransfers.hasLocalFile(entry)) ? 1 : 2);
+  }
   const availableBytes = await files.getAvailableBytes();
   if (requiredBytes > availableBytes) {
     throw createAccountError(

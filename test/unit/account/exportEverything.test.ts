@@ -34,16 +34,19 @@ async function createServices() {
         { id: 's', speaker: 'Speaker 1', startMs: 0, endMs: 1, text: 'Spoken text' },
       ],
       readOutputs: async () => [],
+      fetchResults: jest.fn(async () => undefined),
     },
     mediaTransfers: {
+      hasLocalFile: async ({ collection }) => collection === 'notes',
       ensureLocalFile: async ({ collection }) =>
         collection === 'notes' ? 'media/note.m4a' : Promise.reject(new Error('Offline')),
     },
   } satisfies ExportServices;
 }
 
+beforeEach(() => void jest.spyOn(console, 'warn').mockImplementation());
+
 test("shares the user's own Markdown, JSON and media, and counts unavailable files", async () => {
-  jest.spyOn(console, 'warn').mockImplementation();
   const services = await createServices();
   const append = jest.spyOn(services.files, 'append');
   expect(await exportEverything(services)).toEqual({ missingFileCount: 1 });
@@ -60,8 +63,35 @@ test("shares the user's own Markdown, JSON and media, and counts unavailable fil
   );
 });
 
-test('refuses an export that does not fit on the device', async () => {
+test('counts a transcript that cannot be downloaded as missing', async () => {
   const services = await createServices();
-  services.files.availableBytes = 1;
+  services.noteResults.fetchResults.mockRejectedValue(new Error('Offline'));
+  expect(await exportEverything(services)).toEqual({ missingFileCount: 2 });
+});
+
+test('starts another archive for a file that would exceed the size limit', async () => {
+  const services = await createServices();
+  const note = services.database.getTable('notes').get('note');
+  await storePulledRecords(services.database, 'notes', [
+    { ...note, audio: { ...SAMPLE_AUDIO, sizeBytes: 3.5 * 1024 ** 3 } },
+  ]);
+  await exportEverything(services);
+
+  const sharedFiles = services.dependencies.sharing.shareFile.mock.calls.map(([file]) => file);
+  expect(sharedFiles.map(({ fileName }) => fileName)).toEqual([
+    'Cuemark export 1970-01-01 (1 of 2).zip',
+    'Cuemark export 1970-01-01 (2 of 2).zip',
+  ]);
+  const [firstEntries, secondEntries] = await Promise.all(
+    sharedFiles.map(async ({ uri }) => unzipSync(await services.files.read(uri.replace('memory:', '')))),
+  );
+  expect(Object.keys(firstEntries)).toContain('data/notes.json');
+  expect(Object.values(secondEntries).map((bytes) => audioBytes.equals(bytes))).toEqual([true]);
+});
+
+test('refuses an export whose archive and downloads together do not fit on the device', async () => {
+  const services = await createServices();
+  const [attachment] = services.database.getTable('attachments').getAll();
+  services.files.availableBytes = SAMPLE_AUDIO.sizeBytes + 2 * attachment.sizeBytes - 1;
   await expect(exportEverything(services)).rejects.toMatchObject({ code: 'export_needs_space' });
 });
