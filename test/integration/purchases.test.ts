@@ -138,6 +138,34 @@ describe('App Store', () => {
     },
   );
 
+  test("a deleted account's subscription passes to one new account, with minutes from its next renewal", async () => {
+    const [receipt, newUserId] = [signTransaction(), createId()];
+    const expectRefusal = (callerId: string) =>
+      expect(redeemReceipt(receipt, callerId)).rejects.toMatchObject({ code: 'purchase_other_account' });
+    await redeemReceipt(receipt);
+    await expectRefusal(newUserId);
+
+    await context.firestore.recursiveDelete(context.firestore.doc(`users/${userId}`));
+    expect(await redeemReceipt(receipt, newUserId)).toMatchObject([{ active: true, creditsMinutes: 0 }]);
+    await expectRefusal(createId());
+
+    await sendNotification(
+      'DID_RENEW',
+      signTransaction({ transactionId: `${userId}-2`, expiresDate: addDays(60) }),
+    );
+    expect(await readLedger(newUserId)).toEqual(['purchase 0', 'renewal 600']);
+  });
+
+  test.each([
+    ['comic_pack', true],
+    ['minutes_120', false],
+  ])("restoring a deleted account's %s gives active %s and no minutes", async (productId, active) => {
+    const receipt = signTransaction({ productId, expiresDate: undefined });
+    await redeemReceipt(receipt);
+    await context.firestore.recursiveDelete(context.firestore.doc(`users/${userId}`));
+    expect(await redeemReceipt(receipt, createId())).toMatchObject([{ active, creditsMinutes: 0 }]);
+  });
+
   test('a renewal writes nothing to a deleted account', async () => {
     await redeemReceipt(signTransaction());
     const userReference = context.firestore.doc(`users/${userId}`);

@@ -1,9 +1,26 @@
 import { createBillingError, deriveId, type Entitlement, getAccountToken, PLANS } from '@cuemark/domain';
-import type { Firestore } from 'firebase-admin/firestore';
+import type { Firestore, Transaction } from 'firebase-admin/firestore';
+import { z } from 'zod';
 import type { ServerContext } from '../common/context';
-import type { Grant } from './CreditAccount';
+import { parseRecord } from '../common/records';
+import type { CreditAccount, Grant } from './CreditAccount';
 import { readCreditAccount, writeCreditAccount } from './creditAccountStore';
 import type { VerifiedPurchase } from './purchaseVerifier';
+
+/** The account that holds a purchase, and the transactions of it that have been granted to any account. */
+const bindingSchema = z.object({
+  userId: z.string(),
+  accountToken: z.string().nullable(),
+  grantIds: z.array(z.string()),
+});
+type Binding = z.infer<typeof bindingSchema>;
+
+/** False once the store account has subscribed again for another user. */
+const matchesBinding = (accountToken: string | null, binding: Binding) =>
+  accountToken === null || accountToken.toLowerCase() === binding.accountToken;
+
+/** A bound account has at least one grant until it is deleted. */
+const isDeleted = (boundAccount: CreditAccount) => boundAccount.grants.length === 0;
 
 function toGrant(purchase: VerifiedPurchase): Omit<Grant, 'isActive'> {
   const { store, planId, expiresAt, isRevoked, replacedTransactionId } = purchase;
@@ -31,11 +48,39 @@ function isEnvironmentAllowed({ isSandbox }: VerifiedPurchase, userId: string): 
   return !isSandbox || (process.env.STORE_SANDBOX_USER_IDS ?? '').split(/[\s,]+/).includes(userId);
 }
 
-/** The account token decides; a purchase without one belongs to the first user who redeemed it. */
-function isPurchaser({ accountToken }: VerifiedPurchase, userId: string, boundUserId: unknown): boolean {
-  return accountToken === null
-    ? (boundUserId ?? userId) === userId
-    : accountToken.toLowerCase() === getAccountToken(userId);
+/** The account token decides, unless it is absent or names a deleted account; the first redeemer then does. */
+async function isPurchaser(
+  context: ServerContext,
+  transaction: Transaction,
+  { accountToken }: VerifiedPurchase,
+  userId: string,
+  binding: Binding | null,
+): Promise<boolean> {
+  if (accountToken?.toLowerCase() === getAccountToken(userId)) return true;
+  if (!binding) return accountToken === null;
+  if (!matchesBinding(accountToken, binding)) return false;
+  return (
+    binding.userId === userId || isDeleted(await readCreditAccount(context, transaction, binding.userId))
+  );
+}
+
+/** Minutes are granted once per transaction, even when a second account takes the purchase over. */
+function writeGrant(
+  context: ServerContext,
+  transaction: Transaction,
+  account: CreditAccount,
+  purchase: VerifiedPurchase,
+  binding: Binding | null,
+): void {
+  const grant = toGrant(purchase);
+  const grantIds = new Set(binding?.grantIds);
+  account.applyGrant(grantIds.has(grant.id) ? { ...grant, remainingMinutes: 0 } : grant);
+  writeCreditAccount(context, transaction, account);
+  transaction.set(getStoreReferences(context.firestore, grant).bindingReference, {
+    userId: account.userId,
+    accountToken: purchase.accountToken?.toLowerCase() ?? binding?.accountToken ?? null,
+    grantIds: [...grantIds.add(grant.id)],
+  } satisfies Binding);
 }
 
 /** Grants `purchase` to `userId` once and returns the user's entitlements. */
@@ -51,16 +96,15 @@ export async function redeemPurchase(
   const { bindingReference, revocationReference } = getStoreReferences(context.firestore, grant);
   return context.firestore.runTransaction(async (transaction) => {
     const account = await readCreditAccount(context, transaction, userId);
-    const [binding, revocation] = await transaction.getAll(bindingReference, revocationReference);
-    if (!isPurchaser(purchase, userId, binding?.get('userId'))) {
+    const binding = parseRecord(bindingSchema, await transaction.get(bindingReference));
+    const isRevoked = purchase.isRevoked || (await transaction.get(revocationReference)).exists;
+    if (!(await isPurchaser(context, transaction, purchase, userId, binding))) {
       throw createBillingError(
         'purchase_other_account',
         `purchaseId ${grant.purchaseId} is not bound to userId ${userId}`,
       );
     }
-    account.applyGrant({ ...grant, isRevoked: grant.isRevoked || Boolean(revocation?.exists) });
-    transaction.set(bindingReference, { userId });
-    writeCreditAccount(context, transaction, account);
+    writeGrant(context, transaction, account, { ...purchase, isRevoked }, binding);
     return account.getEntitlements();
   });
 }
@@ -70,17 +114,14 @@ export async function applyPurchaseUpdate(context: ServerContext, purchase: Veri
   const grant = toGrant(purchase);
   const { bindingReference, revocationReference } = getStoreReferences(context.firestore, grant);
   await context.firestore.runTransaction(async (transaction) => {
-    const userId: unknown = (await transaction.get(bindingReference)).get('userId');
+    const binding = parseRecord(bindingSchema, await transaction.get(bindingReference));
     const isBound =
-      typeof userId === 'string' &&
-      isPurchaser(purchase, userId, userId) &&
-      isEnvironmentAllowed(purchase, userId);
-    const account = isBound ? await readCreditAccount(context, transaction, userId) : null;
+      binding &&
+      matchesBinding(purchase.accountToken, binding) &&
+      isEnvironmentAllowed(purchase, binding.userId);
+    const account = isBound ? await readCreditAccount(context, transaction, binding.userId) : null;
     // Recorded even without an account: a receipt signed before the refund must not be redeemable after it.
     if (grant.isRevoked) transaction.set(revocationReference, { revokedAt: context.now() });
-    // An account without grants has been deleted.
-    if (!account || account.grants.length === 0) return;
-    account.applyGrant(grant);
-    writeCreditAccount(context, transaction, account);
+    if (account && !isDeleted(account)) writeGrant(context, transaction, account, purchase, binding);
   });
 }
