@@ -7,7 +7,8 @@ import {
 } from '@cuemark/domain';
 import { Timestamp } from 'firebase-admin/firestore';
 import { deleteAccount, finishAccountDeletions } from '../../functions/src/account/deleteAccount';
-import { addSyncStamp, isLiveRecord } from '../../functions/src/common/records';
+import { addSyncStamp, createMoveTombstone, isLiveRecord } from '../../functions/src/common/records';
+import { confirmUpload } from '../../functions/src/media/confirmUpload';
 import { purgeExpiredRecords } from '../../functions/src/sync/purge';
 import { removeRecords } from '../../functions/src/sync/removeRecords';
 import { createTusMediaStore } from '../../src/api/tusMediaStore';
@@ -102,6 +103,17 @@ test('the purge finishes a removal that a media server outage interrupted', asyn
   expect(await getRemainingData()).toEqual(NOTHING);
 });
 
+test('a repeated confirmUpload that overlaps a move keeps the audio', async () => {
+  const { userId, note, getRemainingData } = await createUserWithNote();
+  await note.update({ remoteUrl: null });
+  jest.spyOn(mediaServer, 'getSize').mockImplementationOnce(async () => {
+    await note.set(createMoveTombstone({ id: 'note' }, 'agency'));
+    return SAMPLE_AUDIO.sizeBytes;
+  });
+  await confirmUpload(context, userId, { collection: 'notes', recordId: 'note' });
+  expect((await getRemainingData()).fileSizes).toEqual(EVERYTHING.fileSizes);
+});
+
 test('only a member who owns a record and has seen its latest version removes it', async () => {
   const orgId = createId();
   const getReference = (path: string) => firestore.doc(`organizations/${orgId}/${path}`);
@@ -144,6 +156,14 @@ test('Delete account obeys its hooks, then removes the user, the data, the media
   await server.functions.call(deleteAccountContract, null);
   expect(await getRemainingData()).toEqual(NOTHING);
   await expect(context.auth.getUser(userId)).rejects.toMatchObject({ code: 'auth/user-not-found' });
+  await expect(
+    server.functions.call(removeRecordsContract, {
+      collection: 'notes',
+      orgId: null,
+      records: [{ id: 'note', updatedAt: 0 }],
+    }),
+  ).rejects.toMatchObject({ code: 'unauthenticated', message: expect.stringContaining('is deleted') });
+  await expect(server.functions.call(deleteAccountContract, null)).resolves.toBeNull();
 
   await note.set({ body: 'Pushed by another device' });
   await firestore.doc(`accountDeletions/${userId}`).update({ requestedAt: Date.now() - DAY_MS });

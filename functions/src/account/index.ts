@@ -1,6 +1,6 @@
 import { deleteAccountContract } from '@cuemark/domain';
 import { onSchedule } from 'firebase-functions/scheduler';
-import { createCallable } from '../common/callable';
+import { createPublicCallable, requireIdToken } from '../common/callable';
 import type { ServerContext } from '../common/context';
 import { type AccountDeletionHook, deleteAccount, finishAccountDeletions } from './deleteAccount';
 
@@ -9,9 +9,10 @@ export function createAccountFunctions(
   deletionHooks: readonly AccountDeletionHook[] = [],
 ) {
   return {
-    deleteAccount: createCallable(
+    // A device that lost the reply repeats the call after its user is gone.
+    deleteAccount: createPublicCallable(
       deleteAccountContract,
-      (_input, { userId }) => deleteAccount(context, userId, deletionHooks),
+      (_input, request) => deleteAccount(context, requireIdToken(request).uid, deletionHooks),
       { timeoutSeconds: 540 },
     ),
     finishAccountDeletions: onSchedule({ schedule: 'every day 04:00', timeoutSeconds: 1800 }, () =>

@@ -1,4 +1,5 @@
 import { AppError, type CallableContract, createCommonError } from '@cuemark/domain';
+import { getAuth } from 'firebase-admin/auth';
 import {
   type CallableOptions,
   type CallableRequest,
@@ -55,7 +56,13 @@ export function createPublicCallable<Input extends z.ZodType, Output extends z.Z
   });
 }
 
-/** A callable that requires a signed-in user. */
+/** Accepts the token of a deleted or disabled user, which stays valid for up to an hour. */
+export function requireIdToken({ auth }: Pick<CallableRequest, 'auth'>) {
+  if (!auth) throw createCommonError('unauthenticated', 'The request has no ID token');
+  return auth;
+}
+
+/** A callable that requires a signed-in user whose account is neither deleted nor disabled. */
 export function createCallable<Input extends z.ZodType, Output extends z.ZodType>(
   contract: CallableContract<Input, Output>,
   handle: Handler<Input, Output, Caller>,
@@ -63,9 +70,12 @@ export function createCallable<Input extends z.ZodType, Output extends z.ZodType
 ) {
   return createPublicCallable(
     contract,
-    (input, { auth, sendChunk }) => {
-      if (!auth) throw createCommonError('unauthenticated', `${contract.name} requires an ID token`);
-      return handle(input, { userId: auth.uid, email: auth.token.email ?? '', sendChunk });
+    async (input, request) => {
+      const { uid, token } = requireIdToken(request);
+      const [user] = (await getAuth().getUsers([{ uid }])).users;
+      if (!user || user.disabled)
+        throw createCommonError('unauthenticated', `userId ${uid} is deleted or disabled`);
+      return handle(input, { userId: uid, email: token.email ?? '', sendChunk: request.sendChunk });
     },
     options,
   );

@@ -41,6 +41,11 @@ export function isLiveRecord(snapshot: DocumentSnapshot): boolean {
   return snapshot.exists && snapshot.get('isTombstone') !== true;
 }
 
+/** False for a move tombstone, whose media now belongs to the organisation's record. */
+export function isRemovedRecord(snapshot: DocumentSnapshot): boolean {
+  return !isLiveRecord(snapshot) && snapshot.get('movedTo') === undefined;
+}
+
 /** Reads `query` in bounded memory. The caller may change or delete each page before it asks for the next. */
 export async function* readPages(query: Query, pageSize = 200): AsyncGenerator<QueryDocumentSnapshot[]> {
   let pageQuery = query.limit(pageSize);

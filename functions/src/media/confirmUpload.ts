@@ -1,6 +1,6 @@
 import { createCommonError, createMediaError, type MediaTarget } from '@cuemark/domain';
 import type { ServerContext } from '../common/context';
-import { addSyncStamp } from '../common/records';
+import { addSyncStamp, isLiveRecord, isRemovedRecord } from '../common/records';
 import { findOwnedMediaRecord, resolveRemoteUrl } from './mediaRecords';
 
 /** Sets the record's `remoteUrl` once the media server holds a complete file of the record's size. */
@@ -22,13 +22,12 @@ export async function confirmUpload(
     );
   }
 
-  const isUpdated = await firestore.runTransaction(async (transaction) => {
+  const isRemoved = await firestore.runTransaction(async (transaction) => {
     const current = await transaction.get(snapshot.ref);
-    if (!current.exists || current.get('isTombstone') === true) return false;
-    transaction.update(snapshot.ref, addSyncStamp({ remoteUrl }));
-    return true;
+    if (isLiveRecord(current)) transaction.update(snapshot.ref, addSyncStamp({ remoteUrl }));
+    return isRemovedRecord(current);
   });
-  if (!isUpdated) {
+  if (isRemoved) {
     await mediaServer.remove(remoteUrl);
     throw createCommonError('not_found', `${snapshot.ref.path} was removed during its upload`);
   }

@@ -14,6 +14,7 @@ import {
   createTombstone,
   getScopeCollection,
   isLiveRecord,
+  isRemovedRecord,
   readPages,
 } from '../common/records';
 import { resolveRemoteUrl } from '../media/mediaRecords';
@@ -134,7 +135,7 @@ export async function runCleanupTask(
       .doc(task.recordId)
       .get();
     // An edit from another device can have restored the record since.
-    const isRestored = isLiveRecord(current);
+    const isRestored = !isRemovedRecord(current);
     if (task.remoteUrl !== null && !(isRestored && resolveRemoteUrl(current) === task.remoteUrl)) {
       await context.mediaServer.remove(task.remoteUrl);
     }
