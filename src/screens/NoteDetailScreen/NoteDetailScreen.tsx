@@ -5,22 +5,27 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import { useEffect, useState } from 'react';
 import { Header, Screen } from '../../components';
 import { NoteActionSheet } from '../../components/NoteActionSheet';
+import { NotePlayer } from '../../components/NotePlayer';
 import { NoteSuggestions } from '../../components/NoteSuggestions';
+import { useNoteAnalysis } from '../../hooks/useNoteAnalysis';
 import { useRecord } from '../../hooks/useRecords';
 import { useServices } from '../../hooks/useServices';
-import { isOwnNote } from '../../notes';
 import type { ScreenProps } from '../../types';
 import { formatDateTime } from '../../utils/format';
-import { NotePlayer } from './NotePlayer';
 import { NoteTabView } from './NoteTabView';
+import { RegenerationBanner } from './RegenerationBanner';
 import { UnavailableNote } from './UnavailableNote';
+import { useAnalysisActions } from './useAnalysisActions';
+import { useRegeneration } from './useRegeneration';
 
 function NoteContent({ note }: { note: Note }) {
   const navigation = useNavigation();
-  const { database } = useServices();
+  const analysis = useNoteAnalysis(note);
+  const [regenerateAnalysis, isRegenerating] = useRegeneration(note.id);
+  const analysisActions = useAnalysisActions(analysis, regenerateAnalysis);
   const organization = useRecord('organizations', note.orgId);
   const [isMenuVisible, setIsMenuVisible] = useState(false);
-  const isEditable = isOwnNote(database, note);
+  const { isEditable } = analysis;
   const caption = [
     formatDateTime(note.createdAt),
     !isEditable && 'Read-only',
@@ -47,9 +52,15 @@ function NoteContent({ note }: { note: Note }) {
       footerPadded={false}
     >
       <NoteSuggestions note={note} />
-      <NoteTabView note={note} />
+      <NoteTabView analysis={analysis} />
+      <RegenerationBanner
+        noteId={note.id}
+        isRegenerating={isRegenerating}
+        onRegenerate={regenerateAnalysis}
+      />
       <NoteActionSheet
         note={note}
+        leadingActions={analysisActions}
         visible={isMenuVisible}
         onClose={() => setIsMenuVisible(false)}
         onDeleted={() => navigation.goBack()}

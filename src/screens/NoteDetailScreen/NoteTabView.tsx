@@ -1,20 +1,33 @@
-import type { Note } from '@cuemark/domain';
 import { useState } from 'react';
 import { ScrollableTabs } from '../../components';
-import { NOTE_TABS, type NoteTabName } from './noteTabs';
+import { AnalysisGuard } from '../../components/AnalysisGuard';
+import type { AnalysisProps } from '../../hooks/useNoteAnalysis';
+import { NOTE_TABS, type NoteTab, type NoteTabName } from './noteTabs';
 
 const TAB_OPTIONS = Object.entries(NOTE_TABS).map(([name, { label }]) => ({
   value: name as NoteTabName,
   label,
 }));
 
-export function NoteTabView({ note }: { note: Note }) {
+export function NoteTabView({ analysis }: AnalysisProps) {
+  const { note } = analysis;
   const [tabName, setTabName] = useState<NoteTabName>(note.transcriptVersion > 0 ? 'transcript' : 'overview');
-  const { Content } = NOTE_TABS[tabName];
+  const { Content, result }: NoteTab = NOTE_TABS[tabName];
+  const content = <Content analysis={analysis} />;
   return (
     <>
       {note.audio && <ScrollableTabs tabs={TAB_OPTIONS} value={tabName} onChange={setTabName} />}
-      <Content note={note} />
+      {result ? (
+        <AnalysisGuard
+          analysis={analysis}
+          icon={result.icon}
+          unprocessedMessage={`${result.description} appears here once this recording is processed.`}
+        >
+          {content}
+        </AnalysisGuard>
+      ) : (
+        content
+      )}
     </>
   );
 }

@@ -1,19 +1,17 @@
-import type { Note } from '@cuemark/domain';
 import { ScrollContainer, SettingsGroup } from '../../components';
 import { AttachmentList } from '../../components/AttachmentList';
 import { ProcessingPanel } from '../../components/ProcessingPanel';
+import type { AnalysisProps } from '../../hooks/useNoteAnalysis';
 import { useServices } from '../../hooks/useServices';
-import { isOwnNote } from '../../notes';
 import { NoteBody } from './NoteBody';
 import { NoteDetails } from './NoteDetails';
 import { useStyles } from './NoteDetailScreen.styles';
 import { MarkerRow } from './TimelineRows';
 
 /** The user's own material: text, markers, attachments and details. */
-export function OverviewTab({ note }: { note: Note }) {
+export function OverviewTab({ analysis: { note, isEditable } }: AnalysisProps) {
   const styles = useStyles();
-  const { database, player } = useServices();
-  const isEditable = isOwnNote(database, note);
+  const { player } = useServices();
   return (
     <ScrollContainer contentStyle={styles.tabContent}>
       {note.audio && <ProcessingPanel note={note} />}

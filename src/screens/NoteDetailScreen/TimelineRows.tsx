@@ -1,40 +1,68 @@
-import { type Attachment, getMarkerLabel, type Marker } from '@cuemark/domain';
+import { type Attachment, getMarkerLabel, type Marker, type TranscriptSegment } from '@cuemark/domain';
 import { useNavigation } from '@react-navigation/native';
 import Bookmark from 'lucide-react-native/icons/bookmark';
+import Pencil from 'lucide-react-native/icons/pencil';
 import PhoneCall from 'lucide-react-native/icons/phone-call';
 import { memo } from 'react';
 import { View } from 'react-native';
-import { Icon, Stack, Text, TimestampChip, Touchable } from '../../components';
+import { Icon, IconButton, Stack, Text, TimestampChip, Touchable } from '../../components';
 import { AttachmentThumbnail } from '../../components/AttachmentThumbnail';
 import type { TimelineSegment } from '../../notes';
 import { getSpeakerColorToken } from '../../theme';
+import { formatOffset } from '../../utils/format';
 import { useStyles } from './Transcript.styles';
 
 interface RowProps {
   onPlay: (startMs: number) => void;
 }
 
-interface SegmentRowProps extends RowProps {
+/** Undefined for a read-only transcript. */
+export interface SegmentEditHandlers {
+  onEditSegment?: (segment: TranscriptSegment) => void;
+  onEditSpeaker?: (speaker: string) => void;
+}
+
+interface SegmentRowProps extends RowProps, SegmentEditHandlers {
   row: TimelineSegment;
   isActive: boolean;
   isPlayed: boolean;
 }
 
-export const SegmentRow = memo(function SegmentRow({ row, isActive, isPlayed, onPlay }: SegmentRowProps) {
+export const SegmentRow = memo(function SegmentRow({
+  row,
+  isActive,
+  isPlayed,
+  onPlay,
+  onEditSegment,
+  onEditSpeaker,
+}: SegmentRowProps) {
   const styles = useStyles();
   const { speaker, startMs, text } = row.segment;
   return (
     <View aria-current={isActive} style={[styles.segment, isActive && styles.activeSegment]}>
       <Stack direction="row" gap="sm">
         <TimestampChip offsetMs={startMs} onPress={onPlay} />
-        <Text
-          variant="label"
-          color={getSpeakerColorToken(row.speakerIndex)}
-          numberOfLines={1}
+        <Touchable
+          aria-label={`Rename or merge ${speaker}`}
+          onPress={onEditSpeaker && (() => onEditSpeaker(speaker))}
           style={styles.speaker}
+          contentStyle={styles.speakerContent}
         >
-          {speaker}
-        </Text>
+          <Text variant="label" color={getSpeakerColorToken(row.speakerIndex)} numberOfLines={1}>
+            {speaker}
+          </Text>
+        </Touchable>
+        {onEditSegment && (
+          <View style={styles.editButton}>
+            <IconButton
+              icon={Pencil}
+              label={`Correct the line at ${formatOffset(startMs)}`}
+              size={30}
+              color="textTertiary"
+              onPress={() => onEditSegment(row.segment)}
+            />
+          </View>
+        )}
       </Stack>
       <Text selectable variant="prose" color={isPlayed ? 'textSecondary' : 'textPrimary'}>
         {text}

@@ -15,7 +15,14 @@ export const useStyles = createStyles((theme) => ({
     backgroundColor: theme.colors.activeSegmentBackground,
     borderLeftColor: theme.colors.accent,
   },
-  speaker: { flexShrink: 1 },
+  // The negative margins let the 48 dp targets occupy one 24 dp line.
+  speaker: { flexShrink: 1, marginVertical: -theme.spacing.md },
+  speakerContent: {
+    minWidth: theme.sizes.touchTarget,
+    minHeight: theme.sizes.touchTarget,
+    justifyContent: 'center',
+  },
+  editButton: { marginVertical: -theme.spacing.md, marginLeft: 'auto', marginRight: -theme.spacing.lg },
   eventFrame: {
     overflow: 'hidden',
     marginVertical: theme.spacing.sm,

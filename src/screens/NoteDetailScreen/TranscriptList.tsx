@@ -9,7 +9,7 @@ import { useServices } from '../../hooks/useServices';
 import { useTimelineEvents } from '../../hooks/useTimelineEvents';
 import { buildTimeline, findActiveRowIndex, type TimelineRow } from '../../notes';
 import { useReducedMotion } from '../../theme';
-import { MarkerRow, PhotoRow, SegmentRow } from './TimelineRows';
+import { MarkerRow, PhotoRow, type SegmentEditHandlers, SegmentRow } from './TimelineRows';
 import { useStyles } from './Transcript.styles';
 
 const ACTIVE_ROW_TOP_OFFSET = 100;
@@ -17,7 +17,12 @@ const ACTIVE_ROW_TOP_OFFSET = 100;
 const getRowKey = (row: TimelineRow) => row.key;
 const getRowType = (row: TimelineRow) => row.kind;
 
-export function TranscriptList({ note, segments }: { note: Note; segments: readonly TranscriptSegment[] }) {
+interface TranscriptListProps extends SegmentEditHandlers {
+  note: Note;
+  segments: readonly TranscriptSegment[];
+}
+
+export function TranscriptList({ note, segments, onEditSegment, onEditSpeaker }: TranscriptListProps) {
   const styles = useStyles();
   const { player } = useServices();
   const isMotionReduced = useReducedMotion();
@@ -57,6 +62,8 @@ export function TranscriptList({ note, segments }: { note: Note; segments: reado
             isActive={index === activeIndex}
             isPlayed={index < activeIndex}
             onPlay={playFrom}
+            onEditSegment={onEditSegment}
+            onEditSpeaker={onEditSpeaker}
           />
         );
       return (
@@ -69,7 +76,7 @@ export function TranscriptList({ note, segments }: { note: Note; segments: reado
         </View>
       );
     },
-    [activeIndex, playFrom, styles],
+    [activeIndex, playFrom, onEditSegment, onEditSpeaker, styles],
   );
 
   // Browsers send touch and wheel events in place of a drag event.

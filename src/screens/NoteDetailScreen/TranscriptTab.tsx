@@ -1,31 +1,28 @@
-import type { Note } from '@cuemark/domain';
-import Captions from 'lucide-react-native/icons/captions';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
-import { LoadingState, MinorEmptyState, ScrollContainer } from '../../components';
-import { ProcessingPanel } from '../../components/ProcessingPanel';
-import { useTranscript } from '../../hooks/useTranscript';
-import { useStyles } from './NoteDetailScreen.styles';
+import type { TranscriptSegment } from '@cuemark/domain';
+import type { AnalysisProps } from '../../hooks/useNoteAnalysis';
+import { SegmentSheet } from './SegmentSheet';
+import { SpeakerSheet } from './SpeakerSheet';
 import { TranscriptList } from './TranscriptList';
+import { useSheetTarget } from './useSheetTarget';
 
-export function TranscriptTab({ note }: { note: Note }) {
-  const styles = useStyles();
-  const { segments, isLoading, isUnavailable } = useTranscript(note);
-  if (segments.length > 0) return <TranscriptList note={note} segments={segments} />;
-  if (isLoading) return <LoadingState label="Loading transcript" />;
-  if (isUnavailable)
-    return (
-      <MinorEmptyState
-        icon={CloudOff}
-        message="This transcript isn't on this device yet. Go online to download it."
-      />
-    );
+export function TranscriptTab({ analysis }: AnalysisProps) {
+  const { note, segments, isEditable } = analysis;
+  const segmentSheet = useSheetTarget<TranscriptSegment>();
+  const speakerSheet = useSheetTarget<string>();
   return (
-    <ScrollContainer contentStyle={styles.tabContent}>
-      <ProcessingPanel note={note} />
-      <MinorEmptyState
-        icon={Captions}
-        message="The transcript appears here once this recording is processed."
+    <>
+      <TranscriptList
+        note={note}
+        segments={segments}
+        onEditSegment={isEditable ? segmentSheet.open : undefined}
+        onEditSpeaker={isEditable ? speakerSheet.open : undefined}
       />
-    </ScrollContainer>
+      {segmentSheet.props && (
+        <SegmentSheet key={`segment-${segmentSheet.key}`} {...segmentSheet.props} analysis={analysis} />
+      )}
+      {speakerSheet.props && (
+        <SpeakerSheet key={`speaker-${speakerSheet.key}`} {...speakerSheet.props} analysis={analysis} />
+      )}
+    </>
   );
 }

@@ -3,13 +3,14 @@ import Bookmark from 'lucide-react-native/icons/bookmark';
 import Camera from 'lucide-react-native/icons/camera';
 import { memo, useRef, useState } from 'react';
 import { type GestureResponderEvent, View } from 'react-native';
-import { Icon, Text } from '../../components';
 import { usePlaybackPosition } from '../../hooks/usePlayback';
 import { useServices } from '../../hooks/useServices';
 import { useTimelineEvents } from '../../hooks/useTimelineEvents';
 import type { TimelineEvent } from '../../notes';
 import { clampPosition, SKIP_INTERVAL_MS } from '../../playback';
 import { formatOffset } from '../../utils/format';
+import { Icon } from '../Icon';
+import { Text } from '../Text';
 import { EVENT_ICON_SIZE, useStyles } from './Scrubber.styles';
 
 const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];

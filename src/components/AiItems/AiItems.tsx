@@ -1,0 +1,45 @@
+import type { AiItem, AiSection } from '@cuemark/domain';
+import { View } from 'react-native';
+import { useServices } from '../../hooks/useServices';
+import { SectionHeading } from '../SectionHeading';
+import { Stack } from '../Stack';
+import { Text } from '../Text';
+import { TimestampChip } from '../TimestampChip';
+import { useStyles } from './AiItems.styles';
+
+export function NoteTimestampChip({ noteId, startMs }: { noteId: string; startMs: number }) {
+  const { player } = useServices();
+  return <TimestampChip offsetMs={startMs} onPress={() => player.playAt(noteId, startMs)} />;
+}
+
+export function AiItemRow({ noteId, item }: { noteId: string; item: AiItem }) {
+  const styles = useStyles();
+  return (
+    <View role="listitem" style={styles.row}>
+      <Text selectable variant="prose" style={styles.text}>
+        {item.text}
+      </Text>
+      <NoteTimestampChip noteId={noteId} startMs={item.startMs} />
+    </View>
+  );
+}
+
+/** Omits the sections that have no items. */
+export function AiSections({ noteId, sections }: { noteId: string; sections: readonly AiSection[] }) {
+  return (
+    <Stack gap="xxl">
+      {sections
+        .filter(({ items }) => items.length > 0)
+        .map(({ heading, items }, sectionIndex) => (
+          <Stack key={sectionIndex} gap="sm">
+            {heading ? <SectionHeading title={heading} /> : null}
+            <Stack role="list" gap="md">
+              {items.map((item, index) => (
+                <AiItemRow key={index} noteId={noteId} item={item} />
+              ))}
+            </Stack>
+          </Stack>
+        ))}
+    </Stack>
+  );
+}

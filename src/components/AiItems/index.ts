@@ -1,0 +1,1 @@
+export { AiItemRow, AiSections, NoteTimestampChip } from './AiItems';

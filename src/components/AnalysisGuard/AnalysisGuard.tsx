@@ -1,0 +1,43 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import type { PropsWithChildren } from 'react';
+import type { AnalysisProps } from '../../hooks/useNoteAnalysis';
+import { useTheme } from '../../theme';
+import { MinorEmptyState } from '../EmptyState';
+import { LoadingState } from '../LoadingState';
+import { ProcessingPanel } from '../ProcessingPanel';
+import { ScrollContainer } from '../ScrollContainer';
+import type { IconComponent } from '../types';
+
+export interface AnalysisGuardProps extends AnalysisProps {
+  icon: IconComponent;
+  unprocessedMessage: string;
+}
+
+/** Renders `children` once the note's transcript and outputs are loaded, and otherwise says why they are not. */
+export function AnalysisGuard({
+  analysis,
+  icon,
+  unprocessedMessage,
+  children,
+}: PropsWithChildren<AnalysisGuardProps>) {
+  const { spacing } = useTheme();
+  const { note, isEditable } = analysis;
+  if (analysis.isUnavailable)
+    return (
+      <MinorEmptyState
+        icon={CloudOff}
+        message="These AI notes aren't on this device yet. Go online to download them."
+      />
+    );
+  if (analysis.isLoading) return <LoadingState label="Loading AI notes" />;
+  if (note.transcriptVersion > 0) return children;
+  return (
+    <ScrollContainer contentStyle={{ padding: spacing.lg }}>
+      <ProcessingPanel note={note} />
+      <MinorEmptyState
+        icon={icon}
+        message={isEditable ? unprocessedMessage : "Its author hasn't processed this recording yet."}
+      />
+    </ScrollContainer>
+  );
+}

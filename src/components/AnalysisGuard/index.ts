@@ -1,0 +1,1 @@
+export { AnalysisGuard, type AnalysisGuardProps } from './AnalysisGuard';

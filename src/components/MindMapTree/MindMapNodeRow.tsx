@@ -1,0 +1,62 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { View } from 'react-native';
+import type { MindMapRow } from '../../analysis';
+import { getSpeakerColorToken, type TextVariant, useTheme } from '../../theme';
+import { NoteTimestampChip } from '../AiItems';
+import { Icon } from '../Icon';
+import { Text } from '../Text';
+import { Touchable } from '../Touchable';
+import { useStyles } from './MindMapTree.styles';
+
+const VARIANT_BY_DEPTH: TextVariant[] = ['headline', 'contentTitle'];
+
+export function MindMapNodeRow({
+  noteId,
+  row,
+  onToggle,
+}: {
+  noteId: string;
+  row: MindMapRow;
+  onToggle: () => void;
+}) {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const { node, branchIndex, hasNextSiblingByLevel, isExpanded } = row;
+  const color = colors[branchIndex === null ? 'accent' : getSpeakerColorToken(branchIndex)];
+  const depth = hasNextSiblingByLevel.length;
+  const hasChildren = node.children.length > 0;
+  const getLineStyle = (level: number) => ({ borderColor: level === 0 ? colors.outline : color });
+
+  return (
+    <View role="listitem" style={styles.row}>
+      {hasNextSiblingByLevel.map((hasNextSibling, level) => (
+        <View key={level} style={styles.indent}>
+          {hasNextSibling && <View style={[styles.line, getLineStyle(level)]} />}
+          {level === depth - 1 && <View style={[styles.connector, getLineStyle(level)]} />}
+        </View>
+      ))}
+      <Touchable
+        aria-expanded={isExpanded}
+        onPress={hasChildren ? onToggle : undefined}
+        style={styles.fill}
+        contentStyle={styles.node}
+      >
+        {isExpanded && <View style={[styles.line, styles.childLine, getLineStyle(depth)]} />}
+        <View style={styles.marker}>
+          <View style={[hasChildren ? styles.branch : styles.leaf, { backgroundColor: color }]}>
+            {hasChildren && (
+              <Icon icon={isExpanded ? ChevronDown : ChevronRight} size={14} color="textOnFill" />
+            )}
+          </View>
+        </View>
+        <Text variant={VARIANT_BY_DEPTH[depth]} style={styles.text}>
+          {node.text}
+        </Text>
+      </Touchable>
+      <View style={styles.chip}>
+        <NoteTimestampChip noteId={noteId} startMs={node.startMs} />
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,1 @@
+export { MindMapTree } from './MindMapTree';

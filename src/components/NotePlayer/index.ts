@@ -1,0 +1,1 @@
+export { NotePlayer } from './NotePlayer';

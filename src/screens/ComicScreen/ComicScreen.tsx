@@ -1,0 +1,63 @@
+import BookImage from 'lucide-react-native/icons/book-image';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import { lazy, Suspense } from 'react';
+import { findOutput } from '../../analysis';
+import { EmptyState, LoadingState, MinorEmptyState, useAsyncAction } from '../../components';
+import { AnalysisScreen } from '../../components/AnalysisScreen';
+import { useEntitlementGate } from '../../hooks/useEntitlementGate';
+import { useEntitlements } from '../../hooks/useEntitlements';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import type { AnalysisProps } from '../../hooks/useNoteAnalysis';
+import type { ScreenProps } from '../../types';
+
+// The viewer imports 250 KB of illustrations, which the app's start must not evaluate.
+const ComicViewer = lazy(async () => ({ default: (await import('./ComicViewer')).ComicViewer }));
+
+function ComicContent({ analysis }: AnalysisProps) {
+  const { note, outputs, isEditable } = analysis;
+  const isOnline = useIsOnline();
+  const { hasComic } = useEntitlements();
+  const requireEntitlement = useEntitlementGate();
+  const [generateComic, isGenerating] = useAsyncAction(async () => {
+    const services = await requireEntitlement({ feature: 'comic' });
+    await services?.outputGeneration.generateComic(note.id);
+  });
+  const generateAction = { icon: Sparkles, busy: isGenerating, disabled: !isOnline, onPress: generateComic };
+  const comic = findOutput(outputs, 'comic')?.content;
+
+  if (comic)
+    return (
+      <Suspense fallback={<LoadingState label="Drawing the comic" />}>
+        <ComicViewer
+          analysis={analysis}
+          comic={comic}
+          regenerateAction={
+            isEditable ? { ...generateAction, label: 'Update from the transcript' } : undefined
+          }
+        />
+      </Suspense>
+    );
+  if (!isEditable)
+    return <MinorEmptyState icon={BookImage} message="Its author hasn't made a comic of this note." />;
+  const requirement = hasComic ? 'It uses no minutes.' : 'It needs the Comic pack, a one-off purchase.';
+  return (
+    <EmptyState
+      icon={BookImage}
+      title="Tell it as a comic"
+      message={`The key moments in four to six panels, ready to share. ${isOnline ? requirement : 'Go online to make one.'}`}
+      action={{ ...generateAction, label: 'Generate comic' }}
+    />
+  );
+}
+
+export function ComicScreen({ route }: ScreenProps<'Comic'>) {
+  return (
+    <AnalysisScreen
+      noteId={route.params.noteId}
+      title="Comic"
+      icon={BookImage}
+      unprocessedMessage="Process this recording to turn it into a comic."
+      Content={ComicContent}
+    />
+  );
+}

@@ -1,0 +1,95 @@
+import { type ComicContent, SCENARIO_LABELS } from '@cuemark/domain';
+import Share from 'lucide-react-native/icons/share';
+import { useRef } from 'react';
+import { View } from 'react-native';
+import type { CastMember } from '../../comic';
+import {
+  Button,
+  type ButtonProps,
+  ScrollContainer,
+  SectionHeading,
+  Stack,
+  Text,
+  useAsyncAction,
+} from '../../components';
+import type { AnalysisProps } from '../../hooks/useNoteAnalysis';
+import { useServices } from '../../hooks/useServices';
+import { lightTheme, ThemeOverride } from '../../theme';
+import { createFileName } from '../../utils/createFileName';
+import { formatDate } from '../../utils/format';
+import { CastPicker } from './CastPicker';
+import { ComicPage } from './ComicPage';
+import { useStyles } from './ComicScreen.styles';
+import type { Scene } from './Panel';
+
+interface ComicViewerProps extends AnalysisProps {
+  comic: ComicContent;
+  regenerateAction?: ButtonProps;
+}
+
+export function ComicViewer({
+  analysis: { note, speakers, findSpeaker },
+  comic,
+  regenerateAction,
+}: ComicViewerProps) {
+  const styles = useStyles();
+  const { ui, sharing } = useServices().dependencies;
+  const pageRef = useRef<View>(null);
+  const title = note.title.trim() || comic.title;
+  const [shareImage, isSharing] = useAsyncAction(async () => {
+    if (pageRef.current)
+      await sharing.shareFile({
+        uri: await ui.captureView(pageRef.current),
+        fileName: createFileName(title, 'png'),
+        mime: 'image/png',
+      });
+  });
+
+  const createMember = (name: string): CastMember => ({
+    noteId: note.id,
+    name,
+    speakerIndex: Math.max(0, speakers.indexOf(name)),
+  });
+  const panels = comic.panels.map((panel) => ({ ...panel, speaker: findSpeaker(panel) ?? panel.speaker }));
+  const panelSpeakers = panels.map(({ speaker }) => speaker);
+  const scenes = panels.map((panel, index): Scene => {
+    // The listener is whoever speaks next.
+    const listener = [...panelSpeakers.slice(index), ...panelSpeakers].find((name) => name !== panel.speaker);
+    return {
+      panel,
+      speaker: createMember(panel.speaker),
+      listener: listener ? createMember(listener) : undefined,
+      isMirrored: index > 0 && index % 2 === 0,
+    };
+  });
+
+  return (
+    <ScrollContainer contentStyle={styles.content}>
+      <Stack direction="row" gap="md" style={styles.toolbar}>
+        <Text variant="supporting" color="textSecondary" style={styles.fill}>
+          Tap a panel to hear it
+        </Text>
+        <Button label="Share as image" icon={Share} size="small" busy={isSharing} onPress={shareImage} />
+      </Stack>
+      <View style={styles.pageFrame}>
+        <ThemeOverride theme={lightTheme}>
+          <ComicPage
+            ref={pageRef}
+            title={title}
+            caption={`${SCENARIO_LABELS[note.scenario]} · ${formatDate(note.createdAt)}`}
+            scenes={scenes}
+          />
+        </ThemeOverride>
+      </View>
+      <Stack gap="sm">
+        <SectionHeading title="Cast · tap to change" />
+        <Stack direction="row" gap="sm" wrap>
+          {[...new Set(panelSpeakers)].map((name) => (
+            <CastPicker key={name} member={createMember(name)} />
+          ))}
+        </Stack>
+      </Stack>
+      {regenerateAction && <Button {...regenerateAction} variant="outlined" />}
+    </ScrollContainer>
+  );
+}

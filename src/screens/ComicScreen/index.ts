@@ -1,0 +1,1 @@
+export { ComicScreen } from './ComicScreen';

@@ -1,0 +1,13 @@
+import { useNavigation } from '@react-navigation/native';
+import { MindMapTree } from '../../components/MindMapTree';
+import type { AnalysisProps } from '../../hooks/useNoteAnalysis';
+
+export function MindMapTab({ analysis }: AnalysisProps) {
+  const navigation = useNavigation();
+  return (
+    <MindMapTree
+      analysis={analysis}
+      onOpenFullScreen={() => navigation.navigate('MindMap', { noteId: analysis.note.id })}
+    />
+  );
+}

@@ -1,0 +1,82 @@
+import { MAX_SEGMENT_TEXT_LENGTH, type TranscriptSegment } from '@cuemark/domain';
+import { zodResolver } from '@hookform/resolvers/zod';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import { useForm, useWatch } from 'react-hook-form';
+import { z } from 'zod';
+import { correctSegment, createSpeakerLabel } from '../../analysis';
+import { Button, FormTextField, Stack, Text } from '../../components';
+import { NoteTimestampChip } from '../../components/AiItems';
+import { FormChipField } from '../../components/FormChipField';
+import { FormSheet } from '../../components/FormSheet';
+import type { AnalysisProps } from '../../hooks/useNoteAnalysis';
+import { useServices } from '../../hooks/useServices';
+import { getChangedValues } from '../../utils/getChangedValues';
+import type { TargetSheetProps } from './useSheetTarget';
+
+const segmentFormSchema = z.object({
+  text: z
+    .string()
+    .trim()
+    .min(1, 'Enter what was said')
+    .max(MAX_SEGMENT_TEXT_LENGTH, `Use at most ${MAX_SEGMENT_TEXT_LENGTH} characters`),
+  speaker: z.string(),
+});
+
+export function SegmentSheet({
+  analysis: { note, originalSegments, speakers },
+  target: segment,
+  ...sheetProps
+}: AnalysisProps & TargetSheetProps<TranscriptSegment>) {
+  const { database, dependencies } = useServices();
+  const form = useForm({
+    resolver: zodResolver(segmentFormSchema),
+    defaultValues: { text: segment.text, speaker: segment.speaker },
+  });
+  const text = useWatch({ control: form.control, name: 'text' });
+  const originalSegment = originalSegments.find(({ id }) => id === segment.id) ?? segment;
+  const speakerOptions = {
+    ...Object.fromEntries(speakers.map((speaker) => [speaker, speaker])),
+    [createSpeakerLabel(speakers, note.speakerNames)]: 'Someone else',
+  };
+
+  return (
+    <FormSheet
+      {...sheetProps}
+      title="Correct this line"
+      form={form}
+      onSave={(values) =>
+        correctSegment(
+          database,
+          note,
+          originalSegment,
+          getChangedValues(segment, values),
+          dependencies.clock.now(),
+        )
+      }
+    >
+      <Stack direction="row" gap="sm">
+        <NoteTimestampChip noteId={note.id} startMs={segment.startMs} />
+        <Text variant="supporting" color="textSecondary">
+          Listen again
+        </Text>
+      </Stack>
+      <FormTextField control={form.control} name="text" label="What was said" multiline />
+      <FormChipField
+        control={form.control}
+        name="speaker"
+        label="Who said it"
+        optionLabels={speakerOptions}
+      />
+      {segment.text !== originalSegment.text && text !== originalSegment.text && (
+        <Button
+          label="Restore original text"
+          icon={Undo2}
+          variant="text"
+          onPress={() =>
+            form.setValue('text', originalSegment.text, { shouldDirty: true, shouldValidate: true })
+          }
+        />
+      )}
+    </FormSheet>
+  );
+}

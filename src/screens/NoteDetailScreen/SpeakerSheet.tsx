@@ -1,0 +1,65 @@
+import { MAX_NAME_LENGTH } from '@cuemark/domain';
+import { zodResolver } from '@hookform/resolvers/zod';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import { useForm, useWatch } from 'react-hook-form';
+import { z } from 'zod';
+import { renameSpeaker, resetSpeakerName } from '../../analysis';
+import { Button, ChipGroup, Field, FormTextField, useAsyncAction } from '../../components';
+import { FormSheet } from '../../components/FormSheet';
+import type { AnalysisProps } from '../../hooks/useNoteAnalysis';
+import { useServices } from '../../hooks/useServices';
+import type { TargetSheetProps } from './useSheetTarget';
+
+const speakerFormSchema = z.object({ newName: z.string().trim().min(1, 'Enter a name') });
+
+export function SpeakerSheet({
+  analysis: { note, originalSegments, speakers },
+  target: name,
+  ...sheetProps
+}: AnalysisProps & TargetSheetProps<string>) {
+  const { database } = useServices();
+  const form = useForm({ resolver: zodResolver(speakerFormSchema), defaultValues: { newName: name } });
+  const enteredName = useWatch({ control: form.control, name: 'newName' }).trim();
+  const otherSpeakers = speakers.filter((speaker) => speaker !== name);
+  const [resetName] = useAsyncAction(() => resetSpeakerName(database, note, name).then(sheetProps.onClose));
+
+  return (
+    <FormSheet
+      {...sheetProps}
+      title="Edit speaker"
+      form={form}
+      onSave={({ newName }) => renameSpeaker(database, note, originalSegments, { name, newName })}
+    >
+      <FormTextField
+        control={form.control}
+        name="newName"
+        label="Name"
+        maxLength={MAX_NAME_LENGTH}
+        autoCapitalize="words"
+        selectTextOnFocus
+      />
+      {otherSpeakers.length > 0 && (
+        <Field
+          label="Merge with"
+          hint={
+            otherSpeakers.includes(enteredName)
+              ? `Every line by ${name} will be shown as ${enteredName}.`
+              : 'For one person who was heard as two speakers.'
+          }
+        >
+          <ChipGroup
+            label="Merge with"
+            options={otherSpeakers.map((speaker) => ({ value: speaker, label: speaker }))}
+            value={enteredName}
+            onChange={(speaker: string) =>
+              form.setValue('newName', speaker, { shouldDirty: true, shouldValidate: true })
+            }
+          />
+        </Field>
+      )}
+      {Object.values(note.speakerNames).includes(name) && (
+        <Button label="Undo renaming and merging" icon={Undo2} variant="text" onPress={resetName} />
+      )}
+    </FormSheet>
+  );
+}

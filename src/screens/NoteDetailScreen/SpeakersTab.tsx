@@ -1,0 +1,93 @@
+import type { SpeakerViewpoint } from '@cuemark/domain';
+import UserPen from 'lucide-react-native/icons/user-pen';
+import { useMemo } from 'react';
+import { View } from 'react-native';
+import { findOutput, regroupViewpoints } from '../../analysis';
+import { Card, IconButton, ProgressBar, ScrollContainer, Stack, Text } from '../../components';
+import { AiSections, NoteTimestampChip } from '../../components/AiItems';
+import type { AnalysisProps } from '../../hooks/useNoteAnalysis';
+import { type ColorToken, getSpeakerColorToken } from '../../theme';
+import { formatDuration } from '../../utils/format';
+import { useStyles } from './NoteDetailScreen.styles';
+import { SpeakerSheet } from './SpeakerSheet';
+import { useSheetTarget } from './useSheetTarget';
+
+interface SpeakerCardProps {
+  noteId: string;
+  viewpoint: SpeakerViewpoint;
+  color: ColorToken;
+  onEdit?: () => void;
+}
+
+function SpeakerCard({ noteId, viewpoint, color, onEdit }: SpeakerCardProps) {
+  const styles = useStyles();
+  const { speaker, startMs, talkMs, talkShare } = viewpoint;
+  const sections = [
+    { heading: 'Positions', items: viewpoint.positions },
+    { heading: 'Agreements', items: viewpoint.agreements },
+    { heading: 'Concerns', items: viewpoint.concerns },
+  ];
+  return (
+    <View role="group" aria-label={speaker}>
+      <Card>
+        <Stack gap="xl">
+          <Stack gap="md">
+            <Stack direction="row" gap="xl">
+              <Text role="heading" variant="headline" color={color} style={styles.fill}>
+                {speaker}
+              </Text>
+              {onEdit && (
+                <View style={styles.inlineIconButton}>
+                  <IconButton
+                    icon={UserPen}
+                    label={`Rename or merge ${speaker}`}
+                    size={36}
+                    color="textSecondary"
+                    onPress={onEdit}
+                  />
+                </View>
+              )}
+              <NoteTimestampChip noteId={noteId} startMs={startMs} />
+            </Stack>
+            <Stack gap="sm">
+              <ProgressBar label="Share of speaking time" progress={talkShare} color={color} />
+              <Text
+                variant="supporting"
+                color="textSecondary"
+              >{`${Math.round(talkShare * 100)}% of speaking time · ${formatDuration(talkMs)}`}</Text>
+            </Stack>
+          </Stack>
+          {sections.some(({ items }) => items.length > 0) ? (
+            <AiSections noteId={noteId} sections={sections} />
+          ) : (
+            <Text color="textSecondary">No positions or concerns found.</Text>
+          )}
+        </Stack>
+      </Card>
+    </View>
+  );
+}
+
+export function SpeakersTab({ analysis }: AnalysisProps) {
+  const styles = useStyles();
+  const { note, outputs, segments, isEditable } = analysis;
+  const sheet = useSheetTarget<string>();
+  const viewpoints = useMemo(
+    () => regroupViewpoints(findOutput(outputs, 'speakers')?.content.speakers ?? [], segments),
+    [outputs, segments],
+  );
+  return (
+    <ScrollContainer contentStyle={styles.tabContent}>
+      {viewpoints.map((viewpoint, index) => (
+        <SpeakerCard
+          key={viewpoint.speaker}
+          noteId={note.id}
+          viewpoint={viewpoint}
+          color={getSpeakerColorToken(index)}
+          onEdit={isEditable ? () => sheet.open(viewpoint.speaker) : undefined}
+        />
+      ))}
+      {sheet.props && <SpeakerSheet key={sheet.key} {...sheet.props} analysis={analysis} />}
+    </ScrollContainer>
+  );
+}

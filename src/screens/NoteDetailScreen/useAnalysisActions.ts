@@ -1,0 +1,42 @@
+import { useNavigation } from '@react-navigation/native';
+import BookImage from 'lucide-react-native/icons/book-image';
+import MessageCircleQuestionMark from 'lucide-react-native/icons/message-circle-question-mark';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
+import { findOutput } from '../../analysis';
+import type { SheetAction } from '../../components';
+import type { NoteAnalysis } from '../../hooks/useNoteAnalysis';
+
+/** The AI entries of the overflow menu. A teammate gets only those that show existing results. */
+export function useAnalysisActions(
+  { note, outputs, isEditable }: NoteAnalysis,
+  onRegenerate: () => void,
+): SheetAction[] {
+  const navigation = useNavigation();
+  const params = { noteId: note.id };
+  const canGenerate = isEditable && note.audio !== null;
+  const hasComic = findOutput(outputs, 'comic') !== undefined;
+
+  const actions: SheetAction[] = [
+    {
+      label: 'Ask about this',
+      icon: MessageCircleQuestionMark,
+      onPress: () => navigation.navigate('Tabs', { screen: 'Assistant', params }, { pop: true }),
+    },
+  ];
+  if (canGenerate || findOutput(outputs, 'skill'))
+    actions.push({
+      label: isEditable ? 'Run a Skill' : 'Skill results',
+      icon: WandSparkles,
+      onPress: () => navigation.navigate('NoteSkills', params),
+    });
+  if (canGenerate || hasComic)
+    actions.push({
+      label: hasComic ? 'View comic' : 'Generate comic',
+      icon: BookImage,
+      onPress: () => navigation.navigate('Comic', params),
+    });
+  if (canGenerate && note.transcriptVersion > 0)
+    actions.push({ label: 'Regenerate AI notes', icon: RefreshCw, onPress: onRegenerate });
+  return actions;
+}

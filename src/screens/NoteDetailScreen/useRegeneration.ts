@@ -1,0 +1,16 @@
+import { resolveUnanalyzedEdit } from '../../analysis';
+import { useAsyncAction, useToast } from '../../components';
+import { useEntitlementGate } from '../../hooks/useEntitlementGate';
+
+export function useRegeneration(noteId: string) {
+  const requireEntitlement = useEntitlementGate();
+  const { showToast } = useToast();
+  return useAsyncAction(async () => {
+    const services = await requireEntitlement({ feature: 'ai' });
+    if (!services) return;
+    await resolveUnanalyzedEdit(services.database, noteId, () =>
+      services.outputGeneration.regenerateAnalysis(noteId),
+    );
+    showToast('AI notes updated');
+  });
+}

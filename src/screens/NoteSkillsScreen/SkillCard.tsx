@@ -1,0 +1,63 @@
+import { useNavigation } from '@react-navigation/native';
+import Pencil from 'lucide-react-native/icons/pencil';
+import { View } from 'react-native';
+import type { NoteSkill } from '../../analysis';
+import { Button, Card, IconButton, Stack, Text, useAsyncAction } from '../../components';
+import { useEntitlementGate } from '../../hooks/useEntitlementGate';
+import { useStyles } from './NoteSkillsScreen.styles';
+import { SkillResult } from './SkillResult';
+
+interface SkillCardProps {
+  noteId: string;
+  noteSkill: NoteSkill;
+  isOnline: boolean;
+}
+
+export function SkillCard({ noteId, noteSkill: { id, name, skill, output }, isOnline }: SkillCardProps) {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const requireEntitlement = useEntitlementGate();
+  const [runSkill, isRunning] = useAsyncAction(async () => {
+    const services = await requireEntitlement({ feature: 'ai' });
+    await services?.outputGeneration.runSkill(noteId, id);
+  });
+
+  return (
+    <View role="group" aria-label={name}>
+      <Card>
+        <View>
+          <Stack direction="row" gap="xs">
+            <Text role="heading" variant="contentTitle" style={styles.fill}>
+              {name}
+            </Text>
+            {skill && (
+              <>
+                <IconButton
+                  icon={Pencil}
+                  label={`Edit ${name}`}
+                  size={34}
+                  color="textSecondary"
+                  onPress={() => navigation.navigate('SkillForm', { skillId: id })}
+                />
+                <Button
+                  label={output ? 'Run again' : 'Run'}
+                  size="small"
+                  variant={output ? 'tinted' : 'filled'}
+                  busy={isRunning}
+                  disabled={!isOnline}
+                  onPress={runSkill}
+                />
+              </>
+            )}
+          </Stack>
+          {skill && (
+            <Text variant="supporting" color="textSecondary" numberOfLines={2}>
+              {skill.prompt}
+            </Text>
+          )}
+        </View>
+        {output && <SkillResult output={output} />}
+      </Card>
+    </View>
+  );
+}

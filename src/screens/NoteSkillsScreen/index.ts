@@ -1,0 +1,1 @@
+export { NoteSkillsScreen } from './NoteSkillsScreen';

@@ -1,0 +1,106 @@
+import { MAX_SKILL_PROMPT_LENGTH, type Skill, type SkillOutputFormat } from '@cuemark/domain';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation } from '@react-navigation/native';
+import Trash from 'lucide-react-native/icons/trash';
+import { useEffect, useState } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { removeSkill, saveSkill, SKILL_FORMAT_LABELS, skillFormSchema } from '../../analysis';
+import { Button, FormTextField, Screen, Text, useAsyncAction, useConfirm } from '../../components';
+import { FormChipField } from '../../components/FormChipField';
+import { RecordFormScreen } from '../../components/RecordFormScreen';
+import { UnavailableScreen } from '../../components/UnavailableScreen';
+import { useRecord } from '../../hooks/useRecords';
+import { useServices } from '../../hooks/useServices';
+import type { ScreenProps } from '../../types';
+
+const FORMAT_HINTS: Record<SkillOutputFormat, string> = {
+  markdown: 'A short document with headings.',
+  list: 'One point after another.',
+  table: 'One row for each finding.',
+};
+
+function SkillForm({ skill }: { skill: Skill | undefined }) {
+  const navigation = useNavigation();
+  const { database, dependencies } = useServices();
+  const confirm = useConfirm();
+  const [isDeleted, setIsDeleted] = useState(false);
+  const form = useForm({
+    resolver: zodResolver(skillFormSchema),
+    defaultValues: {
+      name: skill?.name ?? '',
+      prompt: skill?.prompt ?? '',
+      outputFormat: skill?.outputFormat ?? 'list',
+    },
+  });
+  const { control } = form;
+  const [prompt, outputFormat] = useWatch({ control, name: ['prompt', 'outputFormat'] });
+  const promptLength = prompt.trim().length;
+
+  const [deleteSkill, isDeleting] = useAsyncAction(async ({ id }: Skill) => {
+    if (
+      !(await confirm({
+        title: 'Delete this Skill?',
+        message: 'Its results stay on your notes.',
+        confirmLabel: 'Delete',
+        destructive: true,
+      }))
+    )
+      return;
+    await removeSkill(database, id);
+    setIsDeleted(true);
+  });
+  // The form unmounts first, so that its discard guard does not intercept this navigation.
+  useEffect(() => {
+    if (isDeleted) navigation.goBack();
+  }, [isDeleted, navigation]);
+  if (isDeleted) return <Screen />;
+
+  return (
+    <RecordFormScreen
+      title={skill ? 'Edit Skill' : 'New Skill'}
+      form={form}
+      onSave={(values) => saveSkill(database, skill, values, dependencies.clock.now())}
+    >
+      <FormTextField control={control} name="name" label="Name" placeholder="Objections" required />
+      <FormTextField
+        control={control}
+        name="prompt"
+        label="Prompt"
+        placeholder="List the concerns and objections that the client raised."
+        multiline
+        required
+      >
+        <Text
+          variant="mono"
+          color={promptLength > MAX_SKILL_PROMPT_LENGTH ? 'error' : 'textTertiary'}
+          align="right"
+        >
+          {`${promptLength.toLocaleString('en')} / ${MAX_SKILL_PROMPT_LENGTH.toLocaleString('en')}`}
+        </Text>
+      </FormTextField>
+      <FormChipField
+        control={control}
+        name="outputFormat"
+        label="Output format"
+        optionLabels={SKILL_FORMAT_LABELS}
+        hint={FORMAT_HINTS[outputFormat]}
+      />
+      {skill && (
+        <Button
+          label="Delete Skill"
+          icon={Trash}
+          variant="outlined"
+          busy={isDeleting}
+          onPress={() => deleteSkill(skill)}
+        />
+      )}
+    </RecordFormScreen>
+  );
+}
+
+export function SkillFormScreen({ route }: ScreenProps<'SkillForm'>) {
+  const skillId = route.params?.skillId;
+  // The record as of the first render, so that sync cannot change or close an open form.
+  const [skill] = useState(useRecord('skills', skillId));
+  return skillId && !skill ? <UnavailableScreen noun="Skill" /> : <SkillForm skill={skill} />;
+}
