@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs';
-import { MAX_NOTE_BODY_LENGTH } from '@cuemark/domain';
+import { MAX_NOTE_BODY_LENGTH, MEDIA_FILES_PATH } from '@cuemark/domain';
 import type { Page } from '@playwright/test';
 import { strFromU8, unzipSync } from 'fflate';
 import { createTusMediaStore } from '../../src/api/tusMediaStore';
@@ -37,6 +37,16 @@ async function editNote(page: Page, valueByLabel: Record<string, string>) {
 async function chooseMeItem(page: Page, name: RegExp) {
   await openTab(page, 'Me');
   await getButton(page, name).click();
+}
+
+/** Holds the media request until its progress is shown. */
+async function expectDownloadOnPlay(page: Page) {
+  const progress = getVisibleText(page, /^Downloading audio/);
+  await page.route(`**${MEDIA_FILES_PATH}/*`, (route) => progress.waitFor().then(() => route.continue()));
+  const response = page.waitForResponse(`**${MEDIA_FILES_PATH}/*`);
+  await getButton(page, 'Play').click();
+  expect((await response).status()).toBe(206);
+  await expect.poll(() => getPlaybackSeconds(page)).toBeGreaterThan(0);
 }
 
 test('two devices keep both offline edits, and an edit against a delete ends in Trash', async ({
@@ -77,7 +87,7 @@ test('two devices keep both offline edits, and an edit against a delete ends in 
   await expect(getButton(phone, 'Restore')).toBeVisible();
 });
 
-test('a second device gets the transcript and downloads the audio on demand', async ({
+test('a second device gets the transcript, and audio downloads on demand there and after freeing space', async ({
   page,
   createDevice,
 }) => {
@@ -101,8 +111,16 @@ test('a second device gets the transcript and downloads the audio on demand', as
   await openNote(tablet, 'Visit');
   await tablet.getByRole('tab', { name: 'Transcript' }).click();
   await expect(getVisibleText(tablet, 'The garden faces south')).toBeVisible();
-  await getButton(tablet, 'Play').click();
-  await expect.poll(() => getPlaybackSeconds(tablet)).toBeGreaterThan(0);
+  await expectDownloadOnPlay(tablet);
+
+  await openApp(page);
+  await chooseMeItem(page, /^Storage/);
+  await getButton(page, /^Free up/).click();
+  await getButton(page, 'Remove from this phone').click();
+  await expect(getButton(page, /^Free up/)).toBeHidden();
+  await openApp(page);
+  await openNote(page, 'Visit');
+  await expectDownloadOnPlay(page);
 });
 
 test('the Sync screen shows what waits and what was refused, with retry and discard', async ({

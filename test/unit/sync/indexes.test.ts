@@ -1,0 +1,27 @@
+import { COLLECTION_NAMES, getClientFilter, isScopeDocument } from '@cuemark/domain';
+import { fieldOverrides, indexes } from '../../../firestore.indexes.json';
+
+// The emulator answers a query that lacks its index; hosted Firestore refuses it.
+
+test("every purged collection has a collection-group index on its tombstones' removedAt", () => {
+  const indexedNames = fieldOverrides
+    .filter(({ fieldPath }) => fieldPath === 'removedAt')
+    .filter((override) => override.indexes.some(({ queryScope }) => queryScope === 'COLLECTION_GROUP'))
+    .map(({ collectionGroup }) => collectionGroup);
+  expect(indexedNames.sort()).toEqual(COLLECTION_NAMES.filter((name) => !isScopeDocument(name)).sort());
+});
+
+test.each(['member', 'manager', 'admin'] as const)(
+  'the client feed of role %s has a composite index',
+  (role) => {
+    const { field, operator } = getClientFilter({ userId: 'ana', role, unitId: 'root' });
+    expect(indexes).toContainEqual({
+      collectionGroup: 'clients',
+      queryScope: 'COLLECTION',
+      fields: [
+        { fieldPath: field, ...(operator === '==' ? { order: 'ASCENDING' } : { arrayConfig: 'CONTAINS' }) },
+        { fieldPath: 'syncedAt', order: 'ASCENDING' },
+      ],
+    });
+  },
+);
