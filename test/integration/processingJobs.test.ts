@@ -43,7 +43,6 @@ async function createFixture(noteFields: NoteSeed = {}, planId: PlanId = 'ai_bas
     transcribeSpan: jest.fn(async (_source, span) => ({
       span,
       speakerFeatureKind: 'cepstra',
-      frameScatter: [],
       phrases: [],
     })),
     mergeCheckpoints: jest.fn(async (_checkpoints) => meeting.segments),
