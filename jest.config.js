@@ -24,6 +24,7 @@ const esModulePackages = [
 const reactNativePackages = [
   '@?react-native[^/]*',
   '@?expo[^/]*',
+  '@?firebase',
   '@react-navigation',
   '@shopify',
   '@tamagui',
@@ -48,15 +49,18 @@ const createNodeProject = (displayName, directory) => ({
 });
 
 const createPhoneProject = (platform, pattern) => {
-  const { transform } = require(`jest-expo/${platform}/jest-preset`);
+  const [transformer, options] = require(`jest-expo/${platform}/jest-preset`).transform['\\.[jt]sx?$'];
+  // The preset leaves `import()` for Metro to compile.
+  const babelTransform = [transformer, { ...options, plugins: ['@babel/plugin-transform-dynamic-import'] }];
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: [`<rootDir>/test/unit/${pattern}`],
-    transform: { '\\.mjs$': transform['\\.[jt]sx?$'] },
+    transform: { '\\.[jt]sx?$': babelTransform, '\\.mjs$': babelTransform },
     transformIgnorePatterns: createIgnorePatterns([...esModulePackages, ...reactNativePackages]),
     modulePathIgnorePatterns,
-    moduleNameMapper,
+    // Metro follows this package's `browser` field; Jest does not.
+    moduleNameMapper: { ...moduleNameMapper, '^tus-js-client$': 'tus-js-client/lib.es5/browser' },
   };
 };
 
