@@ -4,6 +4,7 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Mic from 'lucide-react-native/icons/mic';
 import Phone from 'lucide-react-native/icons/phone';
 import Plus from 'lucide-react-native/icons/plus';
+import Sparkles from 'lucide-react-native/icons/sparkles';
 import { canAddFollowUp, createEmailUrl, createPhoneUrl } from '../../clients';
 import { Button, Icon, Stack, Text, Touchable, useAsyncAction } from '../../components';
 import { useServices } from '../../hooks/useServices';
@@ -54,6 +55,14 @@ export function ClientActions({ client, workspace }: ClientSectionProps) {
           onPress={() => navigation.navigate('FollowUpForm', { clientId })}
         />
       )}
+      <Button
+        label="Ask about this client"
+        icon={Sparkles}
+        variant="outlined"
+        onPress={() =>
+          navigation.navigate('Tabs', { screen: 'Assistant', params: { clientId } }, { pop: true })
+        }
+      />
     </Stack>
   );
 }
