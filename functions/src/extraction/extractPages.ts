@@ -15,7 +15,7 @@ export async function extractPages(
 ): Promise<string[]> {
   assertWithinLimit('sizeBytes', input.content.length);
   // sharp requires the main thread to load it first, or its shared libraries are unloaded with the worker.
-  const [{ Piscina }] = await Promise.all([import('piscina'), import('sharp')]);
+  const [{ default: Piscina }] = await Promise.all([import('piscina'), import('sharp')]);
   const pool = new Piscina({
     ...resolveWorkerOptions(__filename, 'extraction.worker'),
     name: 'runExtraction',

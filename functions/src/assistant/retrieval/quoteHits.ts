@@ -4,7 +4,7 @@ import { type AnswerLine, createRecordLine, type Findings } from '../answer';
 import { citePassage } from '../evidence';
 import type { Passage, Source } from '../knowledge';
 import { sumBy } from './bm25';
-import type { Query } from './query';
+import { type Query, SPEECH_VERB_PATTERN } from './query';
 import type { Hit } from './rankPassages';
 import { containsStems, splitStems } from './stems';
 
@@ -90,9 +90,9 @@ export function quoteHits(allHits: readonly Hit[], query: Query): Findings | nul
   const [bestHit] = hits;
   if (!bestHit) return null;
 
-  const minScore =
-    bestHit.score *
-    (query.valuePattern?.test(bestHit.passage.text) ? MIN_RELATIVE_VALUE_SCORE : MIN_RELATIVE_SCORE);
+  const isFactFound =
+    !SPEECH_VERB_PATTERN.test(query.question) && query.valuePattern?.test(bestHit.passage.text);
+  const minScore = bestHit.score * (isFactFound ? MIN_RELATIVE_VALUE_SCORE : MIN_RELATIVE_SCORE);
   const goodHits = hits.filter(({ score }) => score >= minScore);
   // A reply is quoted with its question.
   const replies = goodHits.filter(({ passage }) => passage.text.endsWith('?')).map(({ reply }) => reply);

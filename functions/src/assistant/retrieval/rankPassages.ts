@@ -33,8 +33,10 @@ const MIN_NEARBY_FREQUENCY = 0.5;
 /** Weighted shares of the subject. Several terms together are less likely to be a coincidence than one. */
 const MIN_SINGLE_TERM_COVERAGE = 0.55;
 const MIN_MULTIPLE_TERM_COVERAGE = 0.35;
-/** A subject is explained where it first comes up; later mentions refer back to it. */
-const FIRST_MENTION_WEIGHT = 0;
+/** Above 1, a question's one rare word outweighs several common ones. */
+const RARITY_EXPONENT = 1.5;
+/** Speech with fewer stems, such as an echo of one word, ranks lower in proportion. */
+const MIN_STATEMENT_STEM_COUNT = 3;
 const PHRASE_WEIGHT = 0.5;
 const HEADING_TERM_WEIGHT = 0.5;
 const NAMED_SPEAKER_FACTOR = 1.5;
@@ -48,7 +50,8 @@ function findNamedSpeakers({ rows }: Candidate, { question, person }: Query): st
   const personWords = splitWords(person ?? '');
   const paddedQuestion = ` ${question.replace(/\p{P}/gu, ' ')} `;
   return [...new Set(rows.flatMap(({ passage }) => passage.speaker || []))].filter((speaker) => {
-    if (person === null) return paddedQuestion.includes(` ${speaker} `);
+    if (paddedQuestion.includes(` ${speaker} `)) return true;
+    if (person === null) return false;
     const words = splitWords(speaker);
     return (
       personWords.every((word) => words.includes(word)) || words.every((word) => personWords.includes(word))
@@ -75,10 +78,15 @@ function spreadFrequencies(frequencies: readonly number[], decays: readonly numb
   return spread;
 }
 
-function getPassageFactor({ kind, text }: Passage, { valuePattern, isAboutDecision }: Query): number {
+function getPassageFactor(
+  { kind, text }: Passage,
+  stemCount: number,
+  { valuePattern, isAboutDecision }: Query,
+): number {
   const valueFactor = valuePattern?.test(text) ? VALUE_FACTOR : 1;
   if (kind === 'decisions' && isAboutDecision) return valueFactor * DECISION_FACTOR;
-  return ['speech', 'text', 'field'].includes(kind) ? valueFactor : valueFactor * OUTPUT_FACTOR;
+  if (kind === 'speech') return valueFactor * Math.min(1, stemCount / MIN_STATEMENT_STEM_COUNT);
+  return kind === 'text' || kind === 'field' ? valueFactor : valueFactor * OUTPUT_FACTOR;
 }
 
 function rankCandidate(candidate: Candidate, query: Query): Hit[] {
@@ -118,7 +126,6 @@ function rankCandidate(candidate: Candidate, query: Query): Hit[] {
     .filter((term) => !term.isInHeading && !term.frequencies.some(Boolean))
     .map(({ word }) => word);
 
-  let matchCount = 0;
   return rows.flatMap(({ passage, stems }, index): Hit[] => {
     const isByNamedSpeaker = speakers.length > 0 ? speakers.includes(passage.speaker ?? '') : null;
     const isMatch =
@@ -138,7 +145,9 @@ function rankCandidate(candidate: Candidate, query: Query): Hit[] {
           saturateFrequency(frequencies[index] ?? 0, lengthFactor) +
           CONTEXT_WEIGHT * saturateFrequency(nearbyFrequencies[index] ?? 0) +
           (startsPhrase ? PHRASE_WEIGHT : 0);
-        return weight * (isInHeading ? 1 + CONTEXT_WEIGHT + HEADING_TERM_WEIGHT * score : score);
+        return (
+          weight ** RARITY_EXPONENT * (isInHeading ? 1 + CONTEXT_WEIGHT + HEADING_TERM_WEIGHT * score : score)
+        );
       },
     );
     const nearbyTerms = subjectTerms.filter(
@@ -156,8 +165,7 @@ function rankCandidate(candidate: Candidate, query: Query): Hit[] {
         // "What did Maria say?" has no subject, so her fullest statements rank first.
         score:
           (terms.length === 0 ? Math.log1p(stems.length) : termScore) *
-          getPassageFactor(passage, query) *
-          (1 + FIRST_MENTION_WEIGHT / Math.sqrt(++matchCount)) *
+          getPassageFactor(passage, stems.length, query) *
           (isByNamedSpeaker ? NAMED_SPEAKER_FACTOR : 1),
         isSupported: getTotalWeight(nearbyTerms) >= minCoverage * getTotalWeight(subjectTerms),
         missingWords,

@@ -1,0 +1,54 @@
+import sharp from 'sharp';
+import { extractPages } from '../../../functions/src/extraction/extractPages';
+import { RESOURCE_LIMITS } from '../../../functions/src/extraction/limits';
+import { createDocx, createPdf, createTextImage } from '../../support/documentFixtures';
+
+jest.setTimeout(120_000);
+
+const SENTENCE = 'The boiler was replaced in March and has a warranty of seven years.';
+const ENCRYPTION_ENTRIES = `/ID [<00> <00>] /Encrypt << /Filter /Standard /V 1 /R 2 /P -4 /O <${'ab'.repeat(32)}> /U <${'cd'.repeat(32)}> >>`;
+
+test('reads a PDF page by page, with OCR for a scanned page', async () => {
+  const content = createPdf([SENTENCE, '', await createTextImage('The deposit is 5000 euros.')]);
+  expect(await extractPages({ content, kind: 'pdf' })).toEqual([SENTENCE, '', 'The deposit is 5000 euros.']);
+});
+
+test('reads a photo that is upside down', async () => {
+  const content = await sharp(await createTextImage(SENTENCE))
+    .rotate(180)
+    .toBuffer();
+  expect((await extractPages({ content, kind: 'image' }))[0]).toContain('The boiler was replaced in March');
+});
+
+test('reads Word and plain text', async () => {
+  expect(await extractPages({ content: createDocx(['Offer', 'Café 预算']), kind: 'doc' })).toEqual([
+    'Offer\n\nCafé 预算',
+  ]);
+  expect(await extractPages({ content: Buffer.from('\ufeffOffer\r\nCafé'), kind: 'text' })).toEqual([
+    'Offer\nCafé',
+  ]);
+});
+
+test.each([
+  ['a truncated PDF', 'pdf', createPdf([SENTENCE]).subarray(0, 60), 'corrupt'],
+  ['a PDF with a password', 'pdf', createPdf([SENTENCE], ENCRYPTION_ENTRIES), 'encrypted'],
+  ['a truncated DOCX', 'doc', createDocx([SENTENCE]).subarray(0, 80), 'corrupt'],
+  ['UTF-16 text', 'text', Buffer.from(SENTENCE, 'utf16le'), 'unsupported'],
+  ['a file over 50 MiB', 'text', Buffer.alloc(50 * 1024 * 1024 + 1), 'too_large'],
+] as const)('rejects %s with its reason', async (_name, kind, content, expectedCode) => {
+  await expect(extractPages({ content, kind })).rejects.toMatchObject({ code: expectedCode });
+});
+
+test.each([
+  ['timeoutMs', 1],
+  ['memoryBytes', -Infinity],
+])('terminates the worker past %s', async (name, limit) => {
+  const extraction = extractPages(
+    { content: createPdf([SENTENCE]), kind: 'pdf' },
+    { ...RESOURCE_LIMITS, [name]: limit },
+  );
+  await expect(extraction).rejects.toMatchObject({
+    code: 'too_large',
+    message: expect.stringContaining(name),
+  });
+});
