@@ -98,6 +98,7 @@ describe('probeAudio', () => {
   it.each([
     ['empty.m4a', '', 'empty_file'],
     ['truncated.m4a', m4aBytes.subarray(0, 5000), 'corrupt_audio'],
+    ['photo.heic', '\0\0\0\x18ftypheic\0\0\0\0mif1heic', 'not_audio'],
     ['text.wav', 'Minutes of the meeting', 'not_audio'],
     ['playlist.wav', 'ffconcat version 1.0\nfile other.wav\n', 'not_audio'],
   ])('names the fault of %s', async (fileName, content, code) => {

@@ -1,5 +1,5 @@
 import { spawn } from 'node:child_process';
-import { stat } from 'node:fs/promises';
+import { createReadStream } from 'node:fs';
 import path from 'node:path';
 import { TranscriptionError } from '../transcriptionError';
 
@@ -11,6 +11,9 @@ const ALLOWED_DEMUXERS = 'aac,aiff,amr,asf,caf,flac,matroska,mov,mp3,ogg,w64,wav
 const NETWORK_TIMEOUT_MS = 30_000;
 const PROCESS_TIMEOUT_MS = 8 * 60_000;
 const MAX_LOG_LENGTH = 4000;
+const SIGNATURE_LENGTH = 12;
+// HEIF and AVIF pictures use the MP4 container, so ffmpeg reports them as damaged MP4 files.
+const PICTURE_SIGNATURE_PATTERN = /^.{4}ftyp(?:hei[cxms]|hev[cx]|m[is]f1|avi[fs])/s;
 const TRANSPORT_FAILURE_PATTERN =
   /^\[(https?|tcp|tls) @|Server returned|Connection (refused|reset|timed out)|Permission denied/m;
 
@@ -20,19 +23,30 @@ function getInput(source: AudioSource) {
     : { location: `file:${path.resolve(source.filePath)}`, protocols: 'file' };
 }
 
-async function isSourceEmpty(source: AudioSource): Promise<boolean> {
-  if ('filePath' in source) return (await stat(source.filePath)).size === 0;
+async function openSource(source: AudioSource): Promise<AsyncIterable<Uint8Array> | Uint8Array[]> {
+  if ('filePath' in source) return createReadStream(source.filePath);
   const response = await fetch(source.url, { signal: AbortSignal.timeout(NETWORK_TIMEOUT_MS) });
+  if (response.ok) return response.body ?? [];
   await response.body?.cancel();
-  if (!response.ok) throw new Error(`The media server returned HTTP ${response.status}`);
-  return response.headers.get('content-length') === '0';
+  throw new Error(`The media server returned HTTP ${response.status}`);
+}
+
+/** The first `SIGNATURE_LENGTH` bytes as Latin-1 text; shorter for a shorter file. */
+async function readSignature(source: AudioSource): Promise<string> {
+  let signature = '';
+  for await (const chunk of await openSource(source)) {
+    signature += Buffer.from(chunk.subarray(0, SIGNATURE_LENGTH)).toString('latin1');
+    if (signature.length >= SIGNATURE_LENGTH) break;
+  }
+  return signature;
 }
 
 async function classifyFailure(source: AudioSource, log: string): Promise<Error> {
   const detail = log.split('\n')[0]?.replace(/^\[.*?\] /, '');
-  if (await isSourceEmpty(source)) return new TranscriptionError('empty_file', 'The file is empty (0 bytes)');
+  const signature = await readSignature(source);
+  if (!signature) return new TranscriptionError('empty_file', 'The file is empty (0 bytes)');
   if (TRANSPORT_FAILURE_PATTERN.test(log)) return new Error(`Reading the audio failed: ${detail}`);
-  if (/matches no streams/.test(log))
+  if (/matches no streams/.test(log) || PICTURE_SIGNATURE_PATTERN.test(signature))
     return new TranscriptionError('not_audio', 'The file has no audio stream');
   const demuxerPattern = new RegExp(`^\\[(${ALLOWED_DEMUXERS.replaceAll(',', '|')})|decod`, 'im');
   return demuxerPattern.test(log) && !/not on whitelist/.test(log)
