@@ -14,7 +14,8 @@ import type { CalendarDate } from '../common/primitives';
 import { toCalendarDate } from '../common/time';
 
 const PERIOD_END = /\bend of (?:the |this )?(next )?(day|week|month|quarter|year)\b|\bthis (week|month)\b/i;
-const DAY_OF_MONTH = /\b(?:by|on|before|until|due) the (\d{1,2})(?:st|nd|rd|th)(?=[.,]|$| at\b)/i;
+const DAY_OF_MONTH = /\b(?:by|on|before|until|due) the ((?:\w+ty[ -])?\w+(?:st|nd|rd|th))(?=[.,?]|$| at\b)/i;
+const WEEKS_AFTER_DAY = /\b(?:(two) weeks|(?:a|one) week) (?:on|from) (?=\w+day|tomorrow)/i;
 // "The notes from Monday" and "for two weeks" describe the task, not its deadline.
 const DESCRIPTIVE_PREFIX = /\b(?:from|since|last|about|every|the|our|a) $/i;
 // chrono also reads abbreviations that speech never contains: "sat", "sun".
@@ -42,12 +43,21 @@ function resolvePeriodEnd(text: string, today: Date): Date | null {
 }
 
 function resolveDayOfMonth(text: string, today: Date): Date | null {
-  const day = Number(DAY_OF_MONTH.exec(text)?.[1]);
+  const ordinal = DAY_OF_MONTH.exec(text)?.[1];
+  // chrono reads an ordinal, in digits or words, only beside a month.
+  const [result] = ordinal ? casual.parse(`${ordinal} of January`) : [];
+  if (!result?.start.isCertain('day')) return null;
+  const day = result.start.date().getDate();
   const date = setDate(addMonths(today, day < today.getDate() ? 1 : 0), day);
   return date.getDate() === day ? date : null;
 }
 
 function resolveNamedDate(text: string, today: Date): Date | null {
+  const weekOffset = WEEKS_AFTER_DAY.exec(text);
+  if (weekOffset) {
+    const day = resolveNamedDate(text.slice(weekOffset.index + weekOffset[0].length), today);
+    return day && addWeeks(day, weekOffset[1] ? 2 : 1);
+  }
   const candidates = casual.parse(text, today, { forwardDate: true }).flatMap((result) => {
     const prefix = text.slice(0, result.index);
     const isDeadline = DEADLINE_PREFIX.test(prefix);
@@ -75,7 +85,13 @@ export function resolveDueDate(
   // From here on only calendar arithmetic is needed, so the process's zone is used on both sides.
   const today = new Date(`${recordingDate}T06:00:00`);
   const date =
-    resolveNamedDate(text.replace(PERIOD_END, '').replace(/ +/g, ' '), today) ??
+    resolveNamedDate(
+      text
+        .replace(PERIOD_END, '')
+        .replace(/\ba fortnight/gi, 'two weeks')
+        .replace(/ +/g, ' '),
+      today,
+    ) ??
     resolvePeriodEnd(text, today) ??
     resolveDayOfMonth(text, today);
   const dueDate = date && lightFormat(date, 'yyyy-MM-dd');

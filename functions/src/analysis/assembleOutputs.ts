@@ -16,7 +16,7 @@ import {
 } from '@cuemark/domain';
 import type { AnalysisInput, AnalysisResult } from './analyzer';
 import { MAX_LIST_LENGTH, sampleEvenly, sortByTime, toItem, type Findings, type Viewpoint } from './findings';
-import { KEY_POINTS_HEADING } from './summarySections';
+import { getTodoHeading, KEY_POINTS_HEADING } from './summarySections';
 import { formatList, formatSentence, formatTitle, shortenSentence, truncateText } from './text/formatting';
 
 const UNTITLED = 'Recording';
@@ -24,7 +24,6 @@ const MAX_SUMMARY_OUTCOME_COUNT = 8;
 const MAX_NODE_LENGTH = 140;
 const MAX_ITEMS_PER_STANCE = 5;
 
-const getTodoHeading = (scenario: Scenario) => (scenario === 'lecture' ? 'Assignments' : 'Next steps');
 const flattenSections = (sections: AiSection[]) => sections.flatMap(({ items }) => items);
 const flattenTree = (node: MindMapNode): AiItem[] => [toItem(node), ...node.children.flatMap(flattenTree)];
 
@@ -94,7 +93,9 @@ function buildMindMap(
     items[0] ? createNode({ ...items[0], text: heading }, items) : [];
   const topicBranches =
     chapters.length > 1
-      ? chapters.map((chapter) => createNode(chapter, sortByTime(chapter.keyPoints)))
+      ? chapters
+          .filter(({ text }) => text !== getTodoHeading(scenario))
+          .map((chapter) => createNode(chapter, sortByTime(chapter.keyPoints)))
       : sections.flatMap(createBranch);
   const outcomeBranches = [
     { heading: 'Decisions', items: decisions },

@@ -13,3 +13,7 @@ export const SECTION_HEADINGS = {
 } as const satisfies Record<Scenario, string[]>;
 
 export type SectionHeading = (typeof SECTION_HEADINGS)[Scenario][number];
+
+export function getTodoHeading(scenario: Scenario): string {
+  return scenario === 'lecture' ? 'Assignments' : 'Next steps';
+}

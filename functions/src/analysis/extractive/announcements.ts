@@ -1,4 +1,5 @@
-import type { Sentence } from '../text/sentences';
+import { isSmallTalk } from '../text/clarity';
+import { getNeighbors, type Sentence } from '../text/sentences';
 import { hasIncompleteEnd } from '../text/utterances';
 import { extractStems, splitWords } from '../text/words';
 
@@ -6,10 +7,12 @@ const INTENT = String.raw`(?:let's|let us|let me|(?:we|I)(?:'ll| will| want to| 
 const TOPIC_VERB = String.raw`(?:talk(?:ing)? about|discuss(?:ing)?|mov(?:e|ing) on to|turn(?:ing)? to|(?:start|begin|finish) with)`;
 const TOPIC_INTRODUCTIONS = [
   String.raw`${INTENT} ${TOPIC_VERB}`,
-  String.raw`(?:(?:today|now|next|first|finally),? ${INTENT}|let's|here to) (?:look(?:ing)? at|cover(?:ing)?|go(?:ing)? (?:over|through)|review(?:ing)?|plan|study(?:ing)?|consider)`,
+  String.raw`(?:(?:today|this week|now|next|first|finally),? ${INTENT}|let's|here to) (?:look(?:ing)? at|cover(?:ing)?|go(?:ing)? (?:over|through)|review(?:ing)?|plan|study(?:ing)?|consider)`,
   String.raw`(?:moving on|turning|brings (?:us|me)|now on) to`,
   String.raw`(?:first|second|third|next|last|final|today's) (?:(?:topic|item|subject|up)(?: on the agenda| today)?(?: is|,|:)|(?:thing|point)[,:])`,
   String.raw`(?:lecture|class|session|meeting|call|talk|lesson)(?: today)? is (?:about|on(?! \w+day))`,
+  String.raw`(?:today|this week) is (?:all )?about|call (?:this|the) meeting of`,
+  String.raw`^(?:and |okay, |so,? )?(?:next is|(?:next|finally|lastly),(?= the(?: [\w-]+){1,2}\.$))`,
   String.raw`(?:calling|memo|notes?(?: to self)?|thoughts) (?:about|regarding)`,
   String.raw`^(?:quick |a few |some )?(?:memo|notes?|thoughts|ideas?) (?:on|for|from)`,
 ];
@@ -17,7 +20,7 @@ const ANNOUNCEMENT = new RegExp(String.raw`\b(?:${TOPIC_INTRODUCTIONS.join('|')}
 const TRANSITION =
   /\b(?:let's move on|moving on|next (?:topic|item)|to (?:wrap|sum) up[.,]?$|switch(?:ing)? gears)/i;
 const SUBJECT_END =
-  /[,;:?!]|\.(?!\d)| (?:which|because|that|so|but|today|now|first|next|again|before|later|for a|a (?:little )?bit|and (?:then|how|why|what|I|we|see))\b/i;
+  /[,;:?!]|\.(?!\d)| (?:which|because|that|so|but|today|now|first|next|again|before|later|to order(?=\.)|for a|a (?:little )?bit|and (?:then|how|why|what|I|we|see))\b/i;
 const MAX_SUBJECT_WORD_COUNT = 7;
 
 /** The subject that a sentence such as "Let's move on to the hiring plan" introduces. */
@@ -34,6 +37,14 @@ export function findAnnouncedSubject({ spokenText }: Sentence): string | null {
   return splitWords(subject).length <= MAX_SUBJECT_WORD_COUNT && extractStems(subject).size > 0
     ? subject
     : null;
+}
+
+/** Whether `sentence` is the first answer with content to "How can I help you?". */
+export function isReasonForCall(sentences: Sentence[], sentence: Sentence): boolean {
+  const prompt = getNeighbors(sentences, sentence, -4, -1).findLast(
+    ({ text, stems, speaker }) => speaker !== sentence.speaker || (stems.size > 0 && !isSmallTalk(text)),
+  );
+  return /\b(?:how (?:can|may) I help|what can I do for you|what brings you)\b/i.test(prompt?.text ?? '');
 }
 
 /** Whether `sentence` changes the topic and says little else. */

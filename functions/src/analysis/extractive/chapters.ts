@@ -14,7 +14,8 @@ export interface ExtractedChapter extends ChapterFinding {
 }
 
 const MIN_BOUNDARY_PROBABILITY = 0.2;
-const ANNOUNCEMENT_BONUS = MIN_BOUNDARY_PROBABILITY;
+// Above any probability, so that a chapter starts at its announcement and not a sentence earlier.
+const ANNOUNCEMENT_BONUS = 1;
 const MIN_CHAPTER_SHARE = 0.04;
 const MIN_CHAPTER_STATEMENT_COUNT = 2;
 const MAX_MIN_CHAPTER_MS = 4 * MINUTE_MS;

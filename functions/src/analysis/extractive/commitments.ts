@@ -18,7 +18,7 @@ export interface Commitment {
 }
 
 const ADVERBS = String.raw`(?:(?:also|just|therefore|still|then|really|definitely|certainly|all|both|each|now|please|go ahead and|try (?:to|and)|make sure to) )*`;
-const MODAL = String.raw`(?:'ll|(?:'m|'re|'s| am| are| is) ${ADVERBS}(?:going|supposed) to|(?:'ve|'s| have| has) got to| ${ADVERBS}(?:will|shall|must|should|can|needs? to|ha(?:ve|s) to|(?:agreed|promised|offered) to))(?: (?:have|need) to)?`;
+const MODAL = String.raw`(?:'ll|(?:'m|'re|'s| am| are| is) ${ADVERBS}(?:going|supposed) to|(?:'ve|'s| have| has) got to| ${ADVERBS}(?:will|shall|must|should|can|needs? to|ha(?:ve|s) to|(?:agreed|promised|offered) to|(?:said|says) s?he(?:'d|'ll| would| will)))(?: (?:have|need) to)?`;
 const createPattern = (opening: string) => new RegExp(String.raw`${opening} ${ADVERBS}(?<action>.+)`, 'i');
 
 const LABELLED = createPattern(
@@ -49,7 +49,7 @@ const AGENT_PATTERNS: [Commitment['agent'], RegExp][] = [
 const FRAMING =
   /^(?:I (?:think|guess)(?: that)?|we (?:agreed|decided) that|what we(?:'re going to|'ll) do\b.{0,30}? is) /i;
 const CLAUSE_BOUNDARY = new RegExp(
-  String.raw`(?:,? (?:and|but|so)|[,;])(?: then)? (?=(?:I|we|you|\p{Lu}\p{Ll}+)${MODAL} |remind me|don't forget)`,
+  String.raw`(?:,? (?:and|but|so)|[,;])(?: then)? (?=(?:(?:today|tomorrow|tonight) )?(?:I|we|you|\p{Lu}\p{Ll}+)${MODAL} |remind me|don't forget)`,
   'u',
 );
 const ACTION_BOUNDARY = new RegExp(

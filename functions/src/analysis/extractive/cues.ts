@@ -23,10 +23,13 @@ export const OPINION =
   /\b(?:I (?:\w+ )?(?:think|believe|feel|prefer|suggest|propose|recommend|want)|I(?:'d| would) (?:rather|prefer|say|like)|in my (?:view|opinion)|we (?:should|need|must|ought|have to|want))\b/i;
 
 export const NEED =
-  /\b(?:(?:I|we)(?: \w+ly| also| just)? (?:need|want|require|prefer|must have)|(?:I|we)(?:'d| would)(?: \w+)? (?:like|love|prefer|need|want)|looking (?:for|to)|(?:is|are) (?:a must|essential)|important (?:to|for) (?:us|me)|(?:has|have|needs?) to (?:be|have|work|support)|must|requirements?|priority|deal.?breaker|ideally)\b/i;
+  /\b(?:(?:I|we|he|she|(?:my|our) \w+)(?: \w+ly| also| just)? (?:needs?|wants?|requires?|prefers?|must have)|(?:I|we)(?:'d| would)(?: \w+)? (?:like|love|prefer|need|want)|looking (?:for|to)|(?:is|are) (?:a must|essential)|important (?:to|for) (?:us|me)|(?:has|have|needs?) to (?:be|have|work|support)|must|requirements?|priority|deal.?breaker|ideally)\b/i;
 
 export const MONEY =
   /[$€£¥]|\b(?:budget|prices?|pricing|costs?|afford|spend|dollars?|euros?|pounds|discount|fees?|mortgage|deposit)\b/i;
+
+export const SPENDING_LIMIT =
+  /\b(?:(?:can't|cannot|can|could) (?:go (?:over|above|beyond|up to)|(?:afford|spend) (?:more than|up to|about))|at a (?:push|stretch))\b/i;
 
 export const TIMING =
   /\b(?:deadline|timeline|due|(?:by|before|until|within|in|on) (?:the end|next|(?:\w+ )(?:days|weeks|months)|(?:mon|tues|wednes|thurs|fri|satur|sun)day|january|february|march|april|may|june|july|august|september|october|november|december|(?:the )?(?:spring|summer|autumn|winter)))\b/i;

@@ -36,14 +36,21 @@ const DECLARATION = new RegExp(
 );
 // "We'll" with a verb that selects between options; other verbs usually predict or describe.
 const RESOLUTION = new RegExp(
-  String.raw`^we(?:(?:'ll| will|(?:'re| are) going to) ${ADVERBS}(?:keep|use|move(?! on)|drop|switch|launch|release|ship|cancel|postpone|delay|adopt|cut|raise|lower|skip|omit|offer|charge|replace|make \w+ an offer)|(?:'re| are) ${ADVERBS}(?:keeping|moving(?! on)|dropping|switching|cancell?ing|postponing|delaying))\b`,
+  String.raw`^we(?:(?:'ll| will|(?:'re| are) going to) ${ADVERBS}(?:keep|use|move(?! on)|drop|switch|launch|release|ship|cancel|postpone|delay|adopt|cut|raise|lower|skip(?! through| ahead)|omit|offer|charge|replace|make \w+ an offer)|(?:'re| are) ${ADVERBS}(?:keeping|moving(?! on)|dropping|switching|cancell?ing|postponing|delaying))\b`,
   'i',
 );
 const PROPOSAL =
-  /^(?:I (?:think|say) )?(?:let's|(?:maybe )?we (?:should|could|ought to|will)|we'll|I (?:propose|suggest|recommend)(?: that)? we|(?:how about|why don't|shall|should) we) (?:just |also )?(.+)/i;
-const ASSENT = /^(?:okay|ok|yes|sure|fine|alright|all right)[.!]?$/i;
+  /^(?:I (?:think|say) )?(?:let's|(?:maybe )?we (?:should|could|ought to|will)|we'll|I (?:propose|move|suggest|recommend)(?: that)? we|(?:how about|why don't|shall|should) we) (?:just |also )?(.+)/i;
+const ASSENT = /^(?:okay|ok|yes|sure|fine|perfect|great|alright|all right)[.!]?$/i;
+const MOTION = /^I (?:propose|move)\b/i;
+const MOTION_CARRIED =
+  /^(?:(?:the )?motion(?: is)?|that(?:'s| is)?|it's) (?:carried|carries|passed|passes)(?: unanimously)?\.|^carried(?: unanimously)?\./i;
+const MOTION_LOOKAHEAD_COUNT = 60;
+// "Fair enough, the release stays on Tuesday then" closes a debate.
+const CONCESSION =
+  /^(?:fair enough|fine|agreed|okay|alright), .*\b(?:stays?|remains?|moves?|goes) .* then\.$/i;
 const PROCEDURE =
-  /^(?:see|say|start|begin|get (?:started|going)|move on|wrap|look|have a look|take a (?:look|break)|talk|discuss|think|hear|go (?:on|back|through|over)|not)\b/i;
+  /^(?:see|say|start|begin|get (?:started|going)|move on|(?:go ahead and )?wrap|stay here|look|have a (?:look|discussion|chat)|take a (?:look|break)|talk|discuss|think|hear|go (?:on|back|through|over)|not)\b/i;
 const CONFIRMATION_PREFIX =
   /^(?:(?:agreed|(?:that's|it's) (?:settled|decided|agreed)(?: then)?|scratch that|on second thoughts?)[,:] )+/i;
 const COMMITMENT =
@@ -51,7 +58,7 @@ const COMMITMENT =
 const TENTATIVE =
   /\b(?:if|either|otherwise|could|decide|determine|discuss|hop(?:e|ing)|I expect|I think it will|think about|what|how)\b/i;
 const ABOUT_THE_CONVERSATION =
-  /\b(?:meeting|minutes|instructions|to (?:close|finish|start)\b(?=\.)|presentations?|agenda|I(?:'ll| will|'m| am| have to)|you(?:'ll| will|'re| are))\b/i;
+  /\b(?:meeting|minutes|instructions|we'll see|out of time|go(?:ing)? (?:through|to the)|white ?board|to present|to (?:close|finish|start)\b(?=\.)|presentations?|agenda|I(?:'ll| will|'m| am| have to)|you(?:'ll| will|'re| are))\b/i;
 
 function isDeclared({ text, isQuestion }: RankedSentence): boolean {
   const match = DECLARATION.exec(text);
@@ -72,6 +79,7 @@ function isDecisionCandidate(sentence: RankedSentence): boolean {
     clarity >= MIN_IMPLICIT_CLARITY &&
     stems.size >= MIN_STEM_COUNT &&
     COMMITMENT.test(text) &&
+    !hasBrokenSyntax(text) &&
     ![NEGATION, HEDGE, TENTATIVE, ABOUT_THE_CONVERSATION].some((cue) => cue.test(text))
   );
 }
@@ -88,6 +96,15 @@ function namesSubject({ tokens }: RankedSentence, text: string): boolean {
   );
 }
 
+function isCarriedMotion(sentences: RankedSentence[], sentence: RankedSentence): boolean {
+  if (!MOTION.test(sentence.text)) return false;
+  const outcome = getNeighbors(sentences, sentence, 1, MOTION_LOOKAHEAD_COUNT).find(
+    ({ text }) =>
+      MOTION.test(text) || MOTION_CARRIED.test(text) || /\bmotion\b.*\b(?:fail|defeated|lost)/i.test(text),
+  );
+  return MOTION_CARRIED.test(outcome?.text ?? '');
+}
+
 function describeExplicitDecision(
   sentences: RankedSentence[],
   sentence: RankedSentence,
@@ -100,7 +117,7 @@ function describeExplicitDecision(
   if (
     !isLecture &&
     isQuotable(sentence) &&
-    RESOLUTION.test(text) &&
+    (RESOLUTION.test(text) || CONCESSION.test(sentence.spokenText)) &&
     !TENTATIVE.test(text) &&
     !HEDGE.test(text)
   )
@@ -110,6 +127,7 @@ function describeExplicitDecision(
   if (
     !action ||
     hasBrokenSyntax(action) ||
+    /\blet's\b/.test(action) ||
     PROCEDURE.test(action) ||
     isTransition(sentence) ||
     extractStems(action).size < 2
@@ -122,7 +140,8 @@ function describeExplicitDecision(
     getNeighbors(sentences, sentence, /^we(?:'ll| will)/i.test(text) ? -1 : 1, 2).some(
       (neighbor) => neighbor.stems.size <= 1 && isDeclared(neighbor),
     );
-  return isAccepted && sentence.clarity >= MIN_IMPLICIT_CLARITY && !isRejected(sentences, sentence)
+  return isCarriedMotion(sentences, sentence) ||
+    (isAccepted && sentence.clarity >= MIN_IMPLICIT_CLARITY && !isRejected(sentences, sentence))
     ? `Agreed to ${removeEndPunctuation(action)}.`
     : null;
 }

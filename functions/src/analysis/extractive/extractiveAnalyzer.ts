@@ -1,7 +1,9 @@
 import type { AnalysisInput, Analyzer } from '../analyzer';
 import { assembleComic, assembleOutputs, assembleSkillOutput } from '../assembleOutputs';
 import { MAX_LIST_LENGTH, type Findings } from '../findings';
+import { getTodoHeading } from '../summarySections';
 import { formatTitle } from '../text/formatting';
+import { extractStems } from '../text/words';
 import { extractChapters } from './chapters';
 import { extractComicPanels } from './comic';
 import { extractOutcomes } from './outcomes';
@@ -18,11 +20,22 @@ function extractFindings(input: AnalysisInput): Findings {
   const reportedSentences = [decisions, todos].flatMap((items) =>
     items.slice(0, MAX_LIST_LENGTH).map(({ sentence }) => sentence),
   );
-  const chapters = extractChapters(sentences, new Set(reportedSentences));
+  // One noun says less than the only sentence of a recording does.
+  const [statement, ...otherStatements] = sentences.filter(({ stems }) => stems.size > 0);
+  const sentenceTitle =
+    statement && subject && otherStatements.length === 0 && extractStems(subject).size === 1
+      ? formatTitle(todos[0]?.text ?? statement.text)
+      : null;
+  const chapters = extractChapters(sentences, new Set(reportedSentences)).map((chapter, index) => {
+    const hasOnlyTodos =
+      index > 0 && chapter.keyPoints.length === 0 && todos.some(({ startMs }) => startMs === chapter.startMs);
+    const text = hasOnlyTodos ? getTodoHeading(input.scenario) : sentenceTitle;
+    return text ? { ...chapter, text, subjects: [] } : chapter;
+  });
   return {
     analyzer: 'extractive',
-    title: subject && formatTitle(subject),
-    overview: writeOverview(input.scenario, subject, chapters),
+    title: sentenceTitle ?? (subject && formatTitle(subject)),
+    overview: sentenceTitle ? '' : writeOverview(input.scenario, subject, chapters),
     sections: [
       ...extractSections(sentences, input.scenario, chapters, reportedSentences),
       buildMarkerSection(sentences),

@@ -1,9 +1,7 @@
 import type { AnalysisInput } from '../analyzer';
 import { extractDecisions } from './decisions';
-import type { RankedSentence } from './salience';
+import { SHORT_TRANSCRIPT_SENTENCE_COUNT, type RankedSentence } from './salience';
 import { extractTodos } from './todos';
-
-const SHORT_TRANSCRIPT_SENTENCE_COUNT = 120;
 
 /** Decisions and to-dos together, since a sentence that assigns a task is not also an implicit decision. */
 export function extractOutcomes(sentences: RankedSentence[], input: AnalysisInput) {

@@ -21,14 +21,33 @@ export function isRejected(sentences: Sentence[], sentence: Sentence): boolean {
   return getReplies(sentences, sentence).some(({ spokenText }) => OBJECTION.test(spokenText));
 }
 
+/** Whether a listener accepts the speaker's offer to do something. */
+export function isOfferAccepted(sentences: Sentence[], sentence: Sentence): boolean {
+  const [reply] = getReplies(sentences, sentence);
+  return /^(?:please do|yes,? please|(?:great|perfect),? thank|that(?: would|'d) be (?:great|good|helpful))/i.test(
+    reply?.spokenText ?? '',
+  );
+}
+
+/** Whether a listener declines the speaker's offer, or the date that it names. */
+function isOfferDeclined(sentences: Sentence[], sentence: Sentence): boolean {
+  const [reply] = /^I(?:'ll| will| can)\b/.test(sentence.text) ? getReplies(sentences, sentence) : [];
+  if (!reply) return false;
+  const subject = /^(\w+)(?: (?:doesn't|won't) work|(?:'s| is) no good)/i.exec(reply.text)?.[1];
+  return subject
+    ? subject === 'That' ||
+        (/day$|^Tomorrow$/.test(subject) && sentence.text.toLowerCase().includes(subject.toLowerCase()))
+    : /^(?:(?:there's )?no need|don't bother|please don't)[,.!]/i.test(reply.text);
+}
+
 const WITHDRAWAL_LOOKBACK_COUNT = 200;
 
-/** Sentences that a later "scratch that" retracts: those that it names, or else the statement before it. */
+/** Declined offers, and what a later "scratch that" retracts: the sentences that it names, or else the one before it. */
 export function findWithdrawnSentences(sentences: Sentence[]): Set<Sentence> {
   return new Set(
     sentences.flatMap((sentence) => {
       const cue = WITHDRAWAL.exec(sentence.text)?.[0];
-      if (!cue) return [];
+      if (!cue) return isOfferDeclined(sentences, sentence) ? [sentence] : [];
       const earlierSentences = getNeighbors(sentences, sentence, -WITHDRAWAL_LOOKBACK_COUNT, -1).filter(
         ({ stems }) => stems.size > 0,
       );

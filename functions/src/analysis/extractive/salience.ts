@@ -19,6 +19,7 @@ export interface RankedSentence extends Sentence {
 }
 
 export const MIN_CLARITY = 0.45;
+export const SHORT_TRANSCRIPT_SENTENCE_COUNT = 120;
 const MAX_SELECTION_SIMILARITY = 0.55;
 // A user adds a marker after hearing something, so the search extends further back than forward.
 const MARKER_LOOKBACK_MS = 20 * SECOND_MS;
@@ -54,6 +55,8 @@ export function rankSentences({
   );
   const maxWeight = weights.reduce((maximum, weight) => Math.max(maximum, weight), Number.EPSILON);
   const withdrawnSentences = findWithdrawnSentences(sentences);
+  // A long recording says most things more than once, so its quotations can be held to a higher clarity.
+  const clarityExponent = sentences.length > SHORT_TRANSCRIPT_SENTENCE_COUNT ? 3 : 2;
   const rankedSentences = sentences.map((sentence): RankedSentence => {
     const { text, tokens, clarity, index } = sentence;
     const centrality = (weights[index] ?? 0) / maxWeight;
@@ -67,7 +70,7 @@ export function rankSentences({
     return {
       ...sentence,
       centrality,
-      salience: centrality * clarity ** 2 * emphasis * relevance,
+      salience: centrality * clarity ** clarityExponent * emphasis * relevance,
       isWithdrawn,
       markerTexts: [],
     };

@@ -6,7 +6,7 @@ import {
   SECTION_HEADINGS,
   type SectionHeading,
 } from '../summarySections';
-import { startsWithPronoun } from '../text/clarity';
+import { hasBrokenSyntax, startsWithPronoun } from '../text/clarity';
 import {
   capitalizeFirst,
   formatList,
@@ -16,19 +16,21 @@ import {
 } from '../text/formatting';
 import { countSharedStems, extractStems, getSimilarity } from '../text/words';
 import type { ExtractedChapter } from './chapters';
-import { CONCERN, DEFERRAL, MONEY, NEED, TIMING } from './cues';
+import { CONCERN, DEFERRAL, MONEY, NEED, SPENDING_LIMIT, TIMING } from './cues';
 import { isQuotable, isStatement, MIN_CLARITY, selectSentences, type RankedSentence } from './salience';
 
 export const DEFINITION =
-  /\b(?:(?:is|are) (?:called|known as|defined as)|refers? to|we call|stands for|(?:states|says) that|definition)\b|^(?!(?:this|that|it|there|here|which|what|I|we|you|they|he|she|today)\b)(?:[\w'-]+ ){1,4}(?:(?:is|are) (?:simply |just )?(?:an?|the(?! most)|when|what|how)|means|measures|describes|(?:happens|occurs) when)\b/i;
+  /\b(?:(?:is|are|was|were) (?:called|known as|defined as)|refers? to|we call|stands for|(?:states|says) that|definition)\b|^(?!(?:this|that|it|there|here|which|what|I|we|you|they|he|she|today)\b)(?:[\w'-]+ ){1,4}(?:(?:is|are) (?:simply |just )?(?:an?|the(?! most)|when|what|how)|(?:was|were) (?:an?|everyone|anyone|the)(?: [\w-]+){0,4} (?:that|who|which|whose)|means|meant|measures|describes|(?:happens|occurs) when)\b/i;
 export const EXAMPLE =
-  /\b(?:for (?:example|instance)|an? (?:\w+ )?example)\b|^(?:imagine|suppose|consider|think of)\b/i;
+  /\b(?:for (?:example|instance)|an? (?:\w+ )?example)\b|^(?:imagine|suppose|consider|think of|let's say)\b/i;
 
 /** In order of precedence: a sentence appears under the first heading that it matches. */
 const SECTION_CUES: [SectionHeading, RegExp[]][] = [
   ['For the exam', [/\b(?:exam|midterm|quiz|on the (?:test|final))\b/i]],
   ['Examples', [EXAMPLE]],
   ['Key concepts', [DEFINITION]],
+  ['Budget and timing', [SPENDING_LIMIT]],
+  ['Needs', [/\b(?:struggl\w+|help) with\b/i]],
   ['Concerns', [CONCERN]],
   ['Budget and timing', [MONEY, TIMING]],
   ['Needs', [NEED]],
@@ -42,6 +44,7 @@ const SCENARIO_NOUNS: Record<Scenario, string> = {
   imported: 'A recording about',
 };
 const MAX_OVERVIEW_TOPIC_COUNT = 5;
+const MIN_DICTATED_STEM_COUNT = 4;
 const MAX_ITEM_LENGTH = 220;
 const MAX_MARKER_LABEL_LENGTH = 100;
 
@@ -101,14 +104,39 @@ function selectKeyPoints(
 }
 
 /** A sentence that starts with "It" or "That" cannot stand alone, but completes the one before it. */
-function appendElaboration(sentences: RankedSentence[], sentence: RankedSentence): AiItem {
+function appendElaboration(
+  sentences: RankedSentence[],
+  sentence: RankedSentence,
+  listedSentences: ReadonlySet<RankedSentence>,
+): AiItem {
   const next = sentences[sentence.index + 1];
-  if (next?.speaker !== sentence.speaker || !startsWithPronoun(next.text) || !isStatement(next))
+  if (
+    next?.speaker !== sentence.speaker ||
+    !startsWithPronoun(next.text) ||
+    !isStatement(next) ||
+    listedSentences.has(next)
+  )
     return toItem(sentence);
   const text = `${sentence.text} ${next.text}`;
   return text.length > MAX_ITEM_LENGTH
     ? toItem(sentence)
     : { text, startMs: sentence.startMs, segmentIds: mergeSegmentIds(sentence, next) };
+}
+
+function isSummaryCandidate(sentence: RankedSentence, scenario: Scenario): boolean {
+  if (isQuotable(sentence)) return true;
+  const { text, stems, salience, isQuestion } = sentence;
+  // A client often speaks for someone else, as a parent does for a pupil.
+  if (scenario === 'visit') return isStatement(sentence) && /^(?:he|she|his|her)\b/i.test(text);
+  // People dictate lists and notes without a verb.
+  return (
+    scenario === 'memo' &&
+    salience > 0 &&
+    !isQuestion &&
+    stems.size >= MIN_DICTATED_STEM_COUNT &&
+    !hasBrokenSyntax(text) &&
+    !startsWithPronoun(text)
+  );
 }
 
 /** `reportedSentences` are those that other parts of the summary already state. */
@@ -119,27 +147,34 @@ export function extractSections(
   reportedSentences: RankedSentence[],
 ): AiSection[] {
   const headings: SectionHeading[] = SECTION_HEADINGS[scenario];
-  let candidates = sentences.filter(
+  const candidates = sentences.filter(
     (sentence) =>
-      isQuotable(sentence) &&
+      isSummaryCandidate(sentence, scenario) &&
       sentence.markerTexts.length === 0 &&
       !reportedSentences.some(({ stems }) => getSimilarity(stems, sentence.stems) > 0.7),
   );
   const itemCount = Math.min(15, 4 + Math.round(Math.sqrt(candidates.length) / 3));
-  const selections = new Map<SectionHeading, RankedSentence[]>();
-  for (const [heading, cues] of SECTION_CUES.filter(([name]) => headings.includes(name))) {
-    const matches = candidates.filter(({ text }) => cues.some((cue) => cue.test(text)));
-    const selection = selectSentences(
-      matches,
-      heading === headings[0] ? 2 * itemCount : Math.ceil(itemCount / 2),
-    );
-    selections.set(heading, selection);
-    candidates = candidates.filter(({ text }) => !selection.some((selected) => selected.text === text));
-  }
-  selections.set(KEY_POINTS_HEADING, selectKeyPoints(candidates, chapters, itemCount));
+  const sectionCues = SECTION_CUES.filter(([heading]) => headings.includes(heading));
+  const findHeading = ({ text }: RankedSentence) =>
+    sectionCues.find(([, cues]) => cues.some((cue) => cue.test(text)))?.[0];
+  const selections = new Map(
+    headings.map((heading, index) => [
+      heading,
+      selectSentences(
+        candidates.filter((sentence) => findHeading(sentence) === heading),
+        index === 0 ? 2 * itemCount : Math.ceil(itemCount / (heading === 'Budget and timing' ? 1 : 2)),
+      ),
+    ]),
+  );
+  const cuedSentences = [...selections.values()].flat();
+  const otherCandidates = candidates.filter(({ text }) => !cuedSentences.some((cued) => cued.text === text));
+  selections.set(KEY_POINTS_HEADING, selectKeyPoints(otherCandidates, chapters, itemCount));
+  const listedSentences = new Set([...reportedSentences, ...[...selections.values()].flat()]);
   return headings.map((heading) => ({
     heading,
-    items: (selections.get(heading) ?? []).map((sentence) => appendElaboration(sentences, sentence)),
+    items: (selections.get(heading) ?? []).map((sentence) =>
+      appendElaboration(sentences, sentence, listedSentences),
+    ),
   }));
 }
 

@@ -3,12 +3,16 @@ import { formatList } from '../text/formatting';
 import type { Sentence } from '../text/sentences';
 import type { NounPhrase } from '../text/tokens';
 import { countOccurrences, extractStems } from '../text/words';
-import { findAnnouncedSubject } from './announcements';
+import { findAnnouncedSubject, isReasonForCall } from './announcements';
 import { NEED } from './cues';
 
 const SECOND_PHRASE_SCORE_RATIO = 0.6;
-const PURPOSE_WEIGHT = 5;
+const PURPOSE_WEIGHT = 8;
 const LONG_PASSAGE_SENTENCE_COUNT = 40;
+/** Nouns of quantity and of a meeting's own procedure, which name no subject. */
+const GENERIC_PHRASE =
+  /\b(?:majority|minority|amount|bunch|rest|recap|overview|summary|comments?|suggestions?)$|^(?:lunch|break|number)$/i;
+const OWN_TASK = /\bI(?:'ll| will|'m| am)(?: going to)? (?:look|review|go)/;
 
 export function countStems(sentences: Sentence[]): Map<string, number> {
   return countOccurrences(sentences.flatMap(({ stems }) => [...stems]));
@@ -24,7 +28,7 @@ function rankPhrases(
   const phrases = sentences
     .filter(({ text }) => !isSmallTalk(text))
     .flatMap((sentence) => sentence.phrases)
-    .filter(({ stems }) => new Set(stems).size === stems.length);
+    .filter(({ text, stems }) => new Set(stems).size === stems.length && !GENERIC_PHRASE.test(text));
   const phraseCounts = countOccurrences(phrases.map(({ stems }) => stems.join(' ')));
   const scoreStem = (stem: string) => {
     const count = stemCounts.get(stem) ?? 0;
@@ -34,10 +38,12 @@ function rankPhrases(
     .map(({ text, stems, hasDeterminer }) => {
       const meanStemScore = stems.reduce((sum, stem) => sum + scoreStem(stem), 0) / stems.length;
       const weight = (stems.length > 1 ? 2 : 1) * (text === purpose?.text ? PURPOSE_WEIGHT : 1);
+      const mentionCount = phraseCounts.get(stems.join(' ')) ?? 0;
       return {
+        mentionCount,
         text: hasDeterminer && !/[^s]s$/.test(text) ? `the ${text}` : text,
         stems,
-        score: Math.log(1 + (phraseCounts.get(stems.join(' ')) ?? 0)) * meanStemScore * weight,
+        score: Math.log(1 + mentionCount) * meanStemScore * weight,
       };
     })
     .sort((left, right) => right.score - left.score);
@@ -66,6 +72,8 @@ export function findSubjects(
   const minMentionCount = Math.ceil(sentences.length / LONG_PASSAGE_SENTENCE_COUNT);
   const announcedSubject = sentences
     .slice(0, openingLength)
+    // From anyone but the opening speaker, "Today I'll look at X" is a status report.
+    .filter(({ speaker, text }) => speaker === sentences[0]?.speaker || !OWN_TASK.test(text))
     .flatMap((sentence) => findAnnouncedSubject(sentence) ?? [])
     .findLast(
       (subject) =>
@@ -80,14 +88,18 @@ export function findSubjects(
       ? sentences
           .filter(({ text, phrases }) => phrases.length > 0 && !isSmallTalk(text))
           .slice(0, 2)
-          .find(({ text }) => NEED.test(text))
+          .find(
+            (sentence) =>
+              NEED.test(sentence.text) || (sentences[0]?.index === 0 && isReasonForCall(sentences, sentence)),
+          )
       : undefined;
   const [first, ...others] = rankPhrases(sentences, totalCounts, request?.phrases[0]).filter(({ text }) =>
     isAvailable(text),
   );
   if (!first) return [];
   const second = others.find(
-    ({ stems }) =>
+    ({ stems, mentionCount }) =>
+      mentionCount >= Math.min(2, minMentionCount) &&
       stems.every((stem) => !first.stems.includes(stem)) &&
       (stems.length > 1 || stems.some((stem) => (stemCounts.get(stem) ?? 0) > minMentionCount + 1)),
   );

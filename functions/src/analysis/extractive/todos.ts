@@ -3,15 +3,15 @@ import { resolveDueDate } from '@cuemark/domain/src/analysis/dueDate';
 import type { AnalysisInput } from '../analyzer';
 import { mergeSegmentIds, toItem } from '../findings';
 import { hasBrokenSyntax, isSmallTalk } from '../text/clarity';
-import { formatSentence, lowerCaseFirst, removeEndPunctuation } from '../text/formatting';
-import { getNeighbors } from '../text/sentences';
+import { formatSentence } from '../text/formatting';
 import { hasTag } from '../text/tokens';
 import { countSharedStems, extractStems, removeDuplicates, splitWords } from '../text/words';
-import { isTransition } from './announcements';
+import { isReasonForCall, isTransition } from './announcements';
+import { addAntecedent, resolvePersonalObject } from './antecedents';
 import { parseCommitments, startsWithTaskVerb, type Commitment } from './commitments';
 import { DEFERRAL, HEDGE } from './cues';
 import { extractStatementFeatures, predictProbability } from './features';
-import { getReplies, isRejected } from './replies';
+import { getReplies, isOfferAccepted, isRejected } from './replies';
 import { isQuotable, type RankedSentence } from './salience';
 import weights from './weights.json';
 
@@ -25,7 +25,7 @@ const MIN_UNPARSED_PROBABILITY = 0.22;
 /** A hedge after this many characters qualifies a detail of the task, not the commitment. */
 const HEDGE_SCOPE_LENGTH = 40;
 const NON_TASK_ACTION =
-  /^(?:not|never|be(?! \w+ing\b)|have(?! (?:\S+ ){1,4}(?:ready|done|finished|by))|need|want|like|know|see|say|admit|agree|think|hope|bet|mention|notice|recall|remember|imagine|understand|hear|lose|miss|receive|conclude|meet (?:you|again)|start (?:in|again)|repeat|hold|wait|spell|explain|(?:tell|give|show|help|walk) (?:me|us)|(?:go|stick) (?:with|for)|start with|get started|begin|stop (?:here|there)|leave it|wrap|move on|come back)\b/i;
+  /^(?:not|never|be(?! \w+ing\b)|have(?! (?:\S+ ){1,4}(?:ready|done|finished|by))|need|want|like|know|see|say|admit|agree|think|hope|bet|mention|notice|recall|remember|imagine|understand|hear|lose|miss|receive|conclude|meet (?:you|again)|start (?:in|again)|repeat|hold|wait|spell|explain|(?:tell|give|show|help|walk) (?:me|us)|(?:go|stick) (?:with|for)|start with|get started|begin|stop (?:here|there)|leave it|wrap|move on|come back|(?:do|make(?: it)?) (?:next )?(?:\w+day|tomorrow|week))\b/i;
 const ASSIGNED_WORK =
   /^(?:be \w+ing|responsible for|in charge of|work|do|handle|own|lead|take (?:on|over)|come up with|produce|write|check|test|build|create|look at|focus on|run|ask)\b/;
 const PRONOUN_OBJECT =
@@ -58,7 +58,11 @@ function mentionsAssignee({ tokens, text }: RankedSentence): boolean {
 
 function isActionable({ action, agent, clause }: Commitment, sentence: RankedSentence): boolean {
   if (sentence.isQuestion && agent !== 'listener') return false;
-  if (agent !== 'speaker' && agent !== 'named' && /(?:'ll|will|going to) get (?!back)/.test(clause))
+  if (
+    agent !== 'speaker' &&
+    agent !== 'named' &&
+    /(?:'ll|will|going to) (?:all |also |each )?get (?!back)/.test(clause)
+  )
     return false;
   const [verb, ...objectWords] = splitWords(action);
   const hasObject = sentence.tokens.some(
@@ -136,16 +140,6 @@ function mergeAcceptance(
   return true;
 }
 
-/** "Fix it" is meaningless in a list, so the sentence that "it" refers to is quoted after it. */
-function addAntecedent(todo: ExtractedTodo, sentences: RankedSentence[]): ExtractedTodo[] {
-  const antecedent = getNeighbors(sentences, todo.sentence, -3, -1)
-    .filter(({ phrases, clarity }) => phrases.length > 0 && clarity > 0.3)
-    .at(-1);
-  if (!antecedent) return [];
-  const text = `${removeEndPunctuation(todo.text)} (${lowerCaseFirst(antecedent.text.replace(/\.$/, ''))}).`;
-  return [{ ...todo, text, segmentIds: mergeSegmentIds(todo, antecedent) }];
-}
-
 /** Drops "Sam will write it" after a speaker's "I'll write it", although that speaker's name is unknown. */
 function removeRestatements(todos: ExtractedTodo[]): ExtractedTodo[] {
   const promises = todos.filter(({ owner, sentence }) => owner === sentence.speaker);
@@ -214,12 +208,15 @@ export function extractTodos(
         .find((previous) => getReplies(sentences, previous.sentence).includes(sentence));
       if (agent === 'speaker' && mergeAcceptance(request, todo, hasPronounObject)) continue;
       if (agent !== 'speaker' && isRejected(sentences, sentence)) continue;
+      if (dueDate === null && isReasonForCall(sentences, sentence)) continue;
       const isEvident =
-        (isShort || !hasBrokenSyntax(action)) && isEvidentTask(commitment, dueDate !== null, input, isShort);
+        (isShort || !hasBrokenSyntax(action)) &&
+        (isEvidentTask(commitment, dueDate !== null, input, isShort) ||
+          (agent === 'speaker' && isOfferAccepted(sentences, sentence)));
       if (!isEvident && probability < MIN_PROBABILITY) continue;
-      if (!hasPronounObject) todos.push(todo);
+      if (!hasPronounObject) todos.push(resolvePersonalObject(todo, sentences));
       else if (text.indexOf(clause) > 20) todos.push({ ...todo, text });
-      else todos.push(...addAntecedent(todo, sentences));
+      else todos.push(...addAntecedent(todo, sentences, todos));
     }
   }
   return removeRestatements(removeDuplicates(todos.filter(({ text }) => extractStems(text).size > 0)));

@@ -8,7 +8,10 @@ const ITEMS_PER_STANCE = 3;
 
 /** A bare "Agreed" is shown with the statement that it answers. */
 function describeAgreement(sentences: RankedSentence[], sentence: RankedSentence): RankedSentence[] {
-  if (isQuotable(sentence) && /\bagree/i.test(sentence.text)) return [sentence];
+  if (isQuotable(sentence) && /^agreed|\b(?:I|we)(?:'\w+)?(?: \w+){0,2} agree/i.test(sentence.text))
+    return [sentence];
+  // "The deputies agreed" reports other people's agreement.
+  if (/\w agreed/.test(sentence.text) && sentence.stems.size > 1) return [];
   const statement = getNeighbors(sentences, sentence, -3, -1)
     .filter(({ speaker, stems }) => speaker !== sentence.speaker && stems.size > 0)
     .at(-1);

@@ -1,3 +1,4 @@
+import { applyCorrections } from './corrections';
 import { isContentWord } from './words';
 
 // Case-sensitive, so that "ER" and "UM" survive; "mm" after a number is a unit.
@@ -13,6 +14,8 @@ const RESTART = /(?<![\p{L}\d'-])([A-Za-z]?[a-z])-? (?=(?:\S+ )?(\p{L}+))/gu;
 
 const REPLACEMENTS: [RegExp, string][] = [
   [/ (?=(?:'(?:s|re|ve|ll|d|m)|n't)\b)/g, ''],
+  // A restarted acronym: "L LCD".
+  [/(?<=^| )([B-HJ-Z]) (?=\1[A-Z]+\b)/g, ''],
   [/\b(g)onna\b/gi, '$1oing to'],
   [/\b(w)anna\b/gi, '$1ant to'],
   [/\b(g)otta\b/gi, '$1ot to'],
@@ -30,18 +33,18 @@ const REPLACEMENTS: [RegExp, string][] = [
   [/(?<=\w),? (?:yeah|yep)\b,?(?= )/g, ''],
   [/(?<=\b(?:is|are|was|be|just|to|it|we|I|you|they|can|and|like)|'s|'re|'m) (?:kind|sort) of\b/gi, ''],
   [/,? ?\b(?:basically|actually|obviously|literally)\b,?/gi, ''],
-  [/, (?:I think|I guess|I suppose|so|yeah|okay|then|like|but|and)(?=[.,]?$)/gi, ''],
+  [/, (?:I think|I guess|I suppose|so|yeah|okay|(?<!left, )right|also|then|like|but|and)(?=[.,]?$)/gi, ''],
   [/,? (?:or something|or whatever|and stuff|and things)(?: like that)?(?=[.,?]|$)/gi, ''],
   // An abandoned subject or article directly before its replacement: "it's we have", "a the case".
   [
-    /\b(?:I|we|they|(?:it|that|there)'s|(?:I|we|you|they)'(?:m|re|ve|ll)),? (?=(?:I|we|they|it's|that's|there's)\b)/gi,
+    /\b(?:I|we|they|(?:it|that|there)'s|(?:I|we|you|they)'(?:m|re|ve|ll))(?: just)?,? (?=(?:I|we|they|it's|that's|there's)\b)/gi,
     '',
   ],
   [/\b(?:an?|the),? (?=(?:an?|the|our|your|this) )/g, ''],
 ];
 
 const LEAD_IN =
-  /^(?:[\s,.;:–—-]+|(?:okay|ok|hi|hello|yeah|yep|oh|alright|all right|anyway|finally|and|but|then|also|or|so(?! far| many| much| that\b(?!'))|well(?!-| done)|now(?! that\b(?!')))(?![\p{L}'-])|(?:yes|no|right|great|good|sure|fine|perfect|like|look|plus|again|lastly|first|second|third|next|first of all|of course|honestly|by the way|thanks|sorry),|(?:like|right|yes)(?= (?:I|we|you|if|it|so|okay)\b))+/iu;
+  /^(?:[\s,.;:–—-]+|(?:okay|ok|hi|hello|yeah|yep|oh|alright|all right|anyway|finally|and|but|then|also|or|so(?! far| many| much| that\b(?!'))|well(?!-| done)|now(?! that\b(?!')))(?![\p{L}'-])|(?:yes|no|right|great|good|sure|fine|perfect|like|look|plus|again|lastly|first|second|third|next|first of all|of course|honestly|by the way|fair enough|thanks|sorry),|my name is(?: \p{L}+){1,3},? and(?= )|(?:like|right|yes)(?= (?:I|we|you|if|it|so|okay)\b))+/iu;
 
 function normalizeSpacing(text: string): string {
   return text
@@ -67,7 +70,7 @@ function removeRestarts(text: string): string {
   });
 }
 
-/** Removes English fillers, stutters and noise tags without changing what is stated. */
+/** Removes English fillers, stutters, corrected slips and noise tags without changing what is stated. */
 export function removeDisfluencies(rawText: string): string {
   let text = normalizeSpacing(
     rawText
@@ -78,7 +81,7 @@ export function removeDisfluencies(rawText: string): string {
         commaBefore && !commaAfter ? ', ' : ' ',
       ),
   );
-  text = removeRepetitions(removeRestarts(text)).replace(REPAIR, '');
+  text = removeRepetitions(removeRestarts(applyCorrections(text))).replace(REPAIR, '');
   for (const [pattern, replacement] of REPLACEMENTS) text = text.replace(pattern, replacement);
   return removeRepetitions(normalizeSpacing(text));
 }

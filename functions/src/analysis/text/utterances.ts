@@ -1,7 +1,9 @@
 import type { AiItem, TranscriptSegment } from '@cuemark/domain';
 import { sortByTime } from '../findings';
+import { applyCorrections } from './corrections';
 import { removeDisfluencies } from './disfluencies';
 import { lowerCaseFirst } from './formatting';
+import { hasTag, tagTokens } from './tokens';
 import { splitWords } from './words';
 
 /** One sentence as spoken, which may be part of a segment or span several. */
@@ -21,17 +23,25 @@ const MIN_CLAUSE_WORD_COUNT = 5;
 const SENTENCE_BOUNDARY =
   /(?<=[.?!]["”]?)(?<!\b(?:Mr|Mrs|Ms|Dr|Prof|St|vs|e\.g|i\.e)\.) (?=[^\p{Ll}])|(?<=[\p{L}\d]{3}[.?!])(?<!Mrs\.|Prof\.|etc\.) |(?<=[。？！])/u;
 const CLAUSE_BOUNDARY = /(?<=.{40},) (?=(?:and|but|so) (?:then |also )?(?:I|we|you|it|they|there|the)\b)/;
+const RETRACTION = '(?:(?:scratch|scrap|forget) that|never ?mind)';
+// A retraction becomes a sentence of its own, which separates the withdrawn clause from its replacement.
+const RETRACTION_BOUNDARY = new RegExp(
+  `(?<=,) (?=(?:(?:but|no|actually),? ){0,2}${RETRACTION}[,.])|(?<=${RETRACTION},) `,
+  'i',
+);
 const BOUNDED_PIECE = /.{1,400}(?: |$)|.{1,400}/gu;
 const INCOMPLETE_END =
   /\b(?:an?|the|and|or|but|of|to|for|with|by|from|at|into|if|because|than|my|our|your|their|whether|where|which|very|is|are|I|we|they|(?:I|we|you|they|it|that|there)'\w+)[\s.,…-]*$/;
 const NEW_CLAUSE =
   /^[, ]*(?:(?:so|but|okay|yeah|yes|well|oh|no|alright|all right)\b|(?:and |or )?(?:then |also |now |maybe )?(?:I|we|you|it|they|he|she|there|this|that's|let's|if|what|how)\b|and (?:then|the|that|so)\b)/i;
 const NEW_SENTENCE =
-  /^(?!(?:And|Or|Which|That|Who|Because|To|For|With|Of)\b)\p{Lu}\S* (?:\S+ ){0,3}(?:is|are|was|were|has|have|will|can|should|needs?)\b/u;
+  /^(?!(?:And|Or|Which|That|Who|Because|To|For|With|Of)\b)\p{Lu}\S* (?:\S+ ){0,3}(?:is|are|was|were|has|have|will|can|should|needs?|\w+n't)\b/u;
 const STRANDED_PREPOSITION = /\b(?:to \w+ (?:at|with|for|from|into)|(?:looking|waiting) for|working with)\.$/;
 const DEPENDENT_START =
   /^(?:(?:and|but|so),? )?(?:if|when|since|although|as|in order|once|because)\b[^,]*,?$/i;
 const TRAILING_PHRASE = /^(?:By|Before|Until|To|With|For|Of|Into|From|Than)(?: [\w']+){1,4}\.$/;
+// "And a garden." extends a list, whereas "And the budget." opens a topic.
+const ADDITION = /^And(?! (?:the|then|now|your|finally)\b)(?: [\w-]+){1,7}\.$/;
 
 export function hasIncompleteEnd(text: string): boolean {
   return INCOMPLETE_END.test(text) && !STRANDED_PREPOSITION.test(text);
@@ -41,18 +51,20 @@ function splitPieces(text: string): string[] {
   return text
     .replace(/\s+/g, ' ')
     .split(SENTENCE_BOUNDARY)
+    .flatMap((sentence) => sentence.split(RETRACTION_BOUNDARY))
     .flatMap((sentence) => (sentence.length > RUN_ON_LENGTH ? sentence.split(CLAUSE_BOUNDARY) : sentence))
     .flatMap((clause) => clause.match(BOUNDED_PIECE) ?? []);
 }
 
+function isWithinJoinLimits(previous: Utterance, next: Utterance): boolean {
+  return (
+    next.startMs - previous.endMs <= MAX_JOIN_GAP_MS &&
+    previous.spokenWordCount + next.spokenWordCount <= MAX_JOINED_WORD_COUNT &&
+    previous.segmentIds.length < MAX_JOINED_SEGMENT_COUNT
+  );
+}
+
 function isContinuation(previous: Utterance, next: Utterance, isPunctuated: boolean): boolean {
-  if (
-    next.startMs - previous.endMs > MAX_JOIN_GAP_MS ||
-    previous.spokenWordCount + next.spokenWordCount > MAX_JOINED_WORD_COUNT ||
-    previous.segmentIds.length >= MAX_JOINED_SEGMENT_COUNT
-  ) {
-    return false;
-  }
   const isNewClause = NEW_CLAUSE.test(next.text);
   // A recogniser often ends a segment with a full stop although the sentence continues.
   if (/[.?!。？！]["”]?$/.test(previous.text)) {
@@ -72,6 +84,27 @@ function isContinuation(previous: Utterance, next: Utterance, isPunctuated: bool
   );
 }
 
+function isNounPhrase(text: string): boolean {
+  const tokens = tagTokens(text);
+  return hasTag(tokens.at(-1), 'Noun') && !tokens.some((token) => hasTag(token, 'Verb', 'Pronoun'));
+}
+
+/** `previousText` with a `piece` that only corrects or extends it; null when `piece` stands alone. */
+function amendSentence(previousText: string, piece: string): string | null {
+  if (!previousText.endsWith('.')) return null;
+  const correctedText = applyCorrections(`${previousText} ${piece}`);
+  if (!correctedText.startsWith(previousText)) return correctedText;
+  return ADDITION.test(piece) && isNounPhrase(piece)
+    ? `${previousText.slice(0, -1)}, ${lowerCaseFirst(piece)}`
+    : null;
+}
+
+function joinSentences(previous: Utterance, next: Utterance, isPunctuated: boolean): string | null {
+  return isContinuation(previous, next, isPunctuated)
+    ? `${previous.text.replace(/[.…]{1,3}$/, '')} ${lowerCaseFirst(next.text)}`
+    : null;
+}
+
 /** Splits and joins segments into sentences. Another speaker's interjection does not end a sentence. */
 export function buildUtterances(segments: TranscriptSegment[], isEnglish: boolean): Utterance[] {
   const isPunctuated = segments.filter(({ text }) => /[.?!。]/.test(text)).length > segments.length / 10;
@@ -88,12 +121,16 @@ export function buildUtterances(segments: TranscriptSegment[], isEnglish: boolea
         spokenWordCount: splitWords(piece).length,
       };
       if (!/[\p{L}\p{N}]/u.test(utterance.text)) return;
-      const previous = pieceIndex === 0 ? lastBySpeaker.get(speaker) : undefined;
-      if (previous && isContinuation(previous, utterance, isPunctuated)) {
-        const joinedText = `${previous.text.replace(/[.…]{1,3}$/, '')} ${lowerCaseFirst(utterance.text)}`;
+      const previous = lastBySpeaker.get(speaker);
+      const joinedText =
+        previous &&
+        isWithinJoinLimits(previous, utterance) &&
+        (amendSentence(previous.text, piece.trim()) ??
+          (pieceIndex === 0 && joinSentences(previous, utterance, isPunctuated)));
+      if (joinedText) {
         previous.text = isEnglish ? removeDisfluencies(joinedText) : joinedText;
         previous.endMs = endMs;
-        previous.segmentIds.push(id);
+        if (!previous.segmentIds.includes(id)) previous.segmentIds.push(id);
         previous.spokenWordCount += utterance.spokenWordCount;
       } else {
         utterances.push(utterance);

@@ -1,0 +1,30 @@
+const VALUE_KINDS = [
+  String.raw`[$€£]?\d+(?:[.,:]\d+)*(?:st|nd|rd|th|%)?|one(?! second)|two|three|four|five|six|seven|eight|nine|ten|eleven|twelve|\w{3,5}teen(?:th)?|(?:twen|thir|for|fif|six|seven|eigh|nine)t(?:y|ieth)|first|second|third|(?:four|fif|six|seven|eigh|nin|ten|eleven|twelf)th`,
+  'hundred',
+  'thousand|million',
+  '(?:mon|tues|wednes|thurs|fri|satur|sun|to)day|tomorrow|tonight',
+  'january|february|march|april|may|june|july|august|september|october|november|december',
+];
+const VALUE_KIND_PATTERNS = VALUE_KINDS.map((words) => new RegExp(String.raw`\b(?:${words})\b`, 'i'));
+const VALUE_WORD = String.raw`(?:${VALUE_KINDS.join('|')})(?![\w'])`;
+const VALUE = `(?:(?:the|next|this) )?${VALUE_WORD}(?:[ -](?:of |(?<=(?:hundred|thousand) )and )?${VALUE_WORD}){0,6}`;
+const PREPOSITION = '(?:by|on|at|in|to|for|before|until) ';
+const MARKER = '[,.] (?:(?:no|oh|actually),? )?(?:(?:sorry|I meant?|no,? wait|make that|or rather),? ){1,2}';
+const HAS_MARKER = new RegExp(MARKER, 'i');
+// The new value must end its phrase: in "Sorry, Monday is a holiday" it starts another statement.
+const PHRASE_END = String.raw`(?:[,.?!](?!\d)|$| (?:and|but|so|because) | ${PREPOSITION})`;
+const CORRECTION = new RegExp(
+  String.raw`(?<![\w'])(${PREPOSITION})?(${VALUE})((?: \w+){0,3})${MARKER}(${PREPOSITION})?(?=(${VALUE})\3${PHRASE_END})`,
+  'gi',
+);
+
+/** Keeps only the corrected date or figure: "by Friday, sorry, Monday" becomes "by Monday". */
+export function applyCorrections(text: string): string {
+  if (!HAS_MARKER.test(text)) return text;
+  return text.replace(CORRECTION, (slip, ...groups: (string | undefined)[]) => {
+    const [oldPreposition = '', oldValue = '', , newPreposition, newValue = ''] = groups;
+    // "The fourth of July, sorry, the fifth" corrects only a part, and would lose its month.
+    const isReplacement = VALUE_KIND_PATTERNS.every((kind) => kind.test(oldValue) === kind.test(newValue));
+    return isReplacement ? (newPreposition?.toLowerCase() ?? oldPreposition) : slip;
+  });
+}
