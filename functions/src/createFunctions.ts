@@ -1,4 +1,5 @@
 import { createAccountFunctions } from './account';
+import { createAnswerRemovalHook, createAssistantFunctions } from './assistant';
 import { createAuthFunctions } from './auth';
 import { createBillingFunctions, type PurchaseVerifier } from './billing';
 import type { ServerContext } from './common/context';
@@ -26,8 +27,9 @@ export function createFunctions({ context, purchaseVerifier, maxConcurrentTaskCo
     ...createMediaFunctions(context),
     ...createBillingFunctions(context, purchaseVerifier),
     ...createProcessingFunctions(context, maxConcurrentTaskCount),
-    ...createSyncFunctions(context, [createFollowUpRemovalHook(context)]),
+    ...createSyncFunctions(context, [createFollowUpRemovalHook(context), createAnswerRemovalHook(context)]),
     ...createOrganizationFunctions(context),
     ...createExtractionFunctions(context),
+    ...createAssistantFunctions(context),
   };
 }
