@@ -30,11 +30,9 @@ export function useSuggestions(note: Note, client: Client): Suggestion[] {
     if (isLoading || segments.length === 0) return;
     let isCurrent = true;
     // Read without a subscription, which would repeat the extraction after each change of any client.
+    const products = database.getTable('products').findBy('orgId', orgId);
     const knownAreas = usesAreas
-      ? getKnownAreas(
-          database.getTable('products').findBy('orgId', orgId),
-          database.getTable('clients').findBy('orgId', orgId),
-        )
+      ? getKnownAreas(products, database.getTable('clients').findBy('orgId', orgId))
       : null;
     const summaryItems = outputs.find(({ kind }) => kind === 'summary')?.items ?? [];
     const extraction = extractSuggestions({
@@ -44,6 +42,7 @@ export function useSuggestions(note: Note, client: Client): Suggestion[] {
       summaryItems,
       fields,
       knownAreas,
+      productPrices: products.flatMap(({ price }) => (price ? Number(price) : [])),
     });
     runInBackground(
       'Extracting suggestions',

@@ -10,8 +10,9 @@ import {
 } from '@cuemark/domain';
 import { truncateText } from '../utils/truncateText';
 import { yieldToEventLoop } from '../utils/yieldToEventLoop';
+import { selectClientSentences } from './clientSentences';
 import { findAreas } from './findAreas';
-import { findBudget } from './findBudget';
+import { findBudget, findLargeAmounts } from './findBudget';
 import { findFieldValues } from './findFieldValues';
 import { findFollowUpDate } from './findFollowUpDate';
 import { findNeeds } from './findNeeds';
@@ -35,6 +36,8 @@ export interface SuggestionSources {
   fields: readonly FieldSpec[];
   /** Null when the template has no areas. */
   knownAreas: readonly string[] | null;
+  /** The prices of the workspace's products, which tell whether "four fifty" means thousands. */
+  productPrices?: readonly number[];
 }
 
 /** Uses the note's summary; without one, the sentences behind the other findings. */
@@ -63,14 +66,15 @@ function createFollowUpFinding(
 
 /** Everything that an English transcript says about a client, whatever the client's record holds. */
 export async function extractSuggestions(sources: SuggestionSources): Promise<Suggestion[]> {
-  const { note, clientId, segments, fields, knownAreas } = sources;
+  const { note, clientId, segments, fields, knownAreas, productPrices = [] } = sources;
   const sentences = await getSentences(segments);
+  const clientSentences = selectClientSentences(sentences);
   const areaKeys = new Set(knownAreas?.map(normalizeText));
   const finders = [
-    () => findBudget(sentences),
-    () => (knownAreas ? findAreas(sentences, knownAreas) : []),
-    () => findNeeds(sentences, (text) => areaKeys.has(text)),
-    () => findFieldValues(sentences, fields),
+    () => findBudget(clientSentences, [...findLargeAmounts(sentences), ...productPrices]),
+    () => (knownAreas ? findAreas(clientSentences, knownAreas) : []),
+    () => findNeeds(clientSentences, (text) => areaKeys.has(text)),
+    () => findFieldValues(clientSentences, fields),
     () => findFollowUpDate(sentences, note),
   ];
   const findings: Finding[] = [];

@@ -3,7 +3,7 @@ import { createMentionFinder } from './mentions';
 import { CORRECTION_PATTERN, type Finding, PREFERENCE_PATTERN, type Sentence } from './sentences';
 
 const AREA_TOPIC_PATTERN =
-  /\b(?:where(?:abouts)?|areas?|neighbou?rhoods?|locations?|districts?|part of town|somewhere|anywhere|move to|to (?:live|be|buy|rent) in)\b/;
+  /\b(?:(?:how|what) about|where(?:abouts)?|areas?|neighbou?rhoods?|locations?|districts?|part of town|somewhere|anywhere|move to|to (?:live|be|buy|rent) in)\b/;
 /** Where someone lives or works, or where a listing is, is no preference. */
 const OTHER_LOCATION_PATTERN =
   /\b(?:(?<!to )(?:lives?|rent)|living|lived|works?|working|grew up|office|job|commute|parents|coming|came|(?:this|that) (?:1|house|flat|apartment|property) is)\b(?: \w+){0,3} $/;

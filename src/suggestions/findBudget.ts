@@ -16,17 +16,25 @@ const RANGE_SEPARATOR = '..';
 const MIN_AMOUNT = 10;
 /** A figure this many times smaller than its neighbour was said without its scale: "three to four hundred thousand". */
 const OMITTED_SCALE_RATIO = 100;
+/** "Four fifty" means thousands when a known price is within this factor of 450,000. */
+const MAX_PRICE_RATIO = 4;
 
 const BUDGET_PATTERN =
-  /\b(?:budget|afford|spend(?:ing)?|price (?:range|in mind)|stretch|(?:can|could|to|would|'d|n't|cannot) pay|(?:go|going) (?:up to|above|over|beyond|higher|as high)|approved (?:us |me )?for|(?:our|my|their|her|his) (?:\w+ )?(?:limit|max|maximum|ceiling))\b/;
+  /\b(?:budget|afford|spending|price (?:range|in mind)|(?<=\d{3} )range|looking (?:at|around)(?: about| around)?(?= \D?\d{4})|to (?:play|work) with(?=[,.!]|$)|at a push|nothing (?:over|above)|max(?= \D?\d{3})|(?<=\d{3},? )(?:max|tops)|stretch|(?:can|could|to|would|will|not|cannot|\w+'(?:d|t|ll))(?: \w+)? (?:pay|spend)|(?:go|going) (?:up to|above|over|beyond|higher|as high)|approved (?:us |me )?for|(?:our|my|their|her|his) (?:\w+ )?(?:limit|max|maximum|ceiling))\b/;
 const BOUND_PATTERN = /\b(?:up to|under|below|between|at most|no more than|maximum|tops)\b/;
+const MONEY_PATTERN = /[$£€₹¥]|\d{3}|\d (?:dollars|pounds|euros|rupees|an hour|a lesson|per)\b/;
 const OTHER_AMOUNT_PATTERN =
-  /\b(?:listed|asking|priced|costs?|sold|selling|paid|bought|on the market|worth|valued|deposit|down payment|saved|savings|salary|earns?|income|fees?|charge|renovations?|number|(?:this|that) (?:1|house|flat|apartment|property) is)\b/;
+  /\b(?:listed|asking|priced|costs?|sold|selling|paid|bought|on the market|worth|valued|deposit|down payment|saved|savings|salary|earns?|income|fees?|charge|renovations?|number|ages?|aged|(?:this|that) (?:1|house|flat|apartment|property) is)\b/;
 const AMOUNT_PATTERN =
   /(?<![\w.:])[$£€₹¥]?(\d+(?:\.\d+)?)(?:(?: dollars| pounds| euros)?(?: (?:to|and|or) | ?[-–] ?)[$£€₹¥]?(\d+(?:\.\d+)?))?(?![\w:]|\.\d)/g;
 const UNIT_PATTERN =
   /^ ?(?:%|(?:percent|bed\w*|bath\w*|rooms?|square|sq|met\w+|miles?|kilomet\w+|minutes?|hours?|days?|weeks?|months?|years?|people|kids|children|lessons?|units?|pieces?|items?|o'clock|[ap]\.?m)\b)/;
 const YEAR_PREFIX_PATTERN = /\b(?:in|by|for|until|since|before|during) $/;
+const CHANGE_PREFIX_PATTERN = /\b(?:up|raised?|increased?|changed?|grown|risen)\b.* from $/;
+/** A correction is a figure on its own, unlike "42 Elm Road". */
+const STANDALONE_AMOUNT_PATTERN =
+  /\d(?:[,.!](?!\d)|$| (?:dollars|pounds|euros|rupees|then|instead|at|is|would|an?|per)\b)/;
+const EXACT_AMOUNT_PATTERN = /^ (?:dollars|pounds|euros|rupees|(?:an?|per|each) \w+|monthly|weekly)\b/;
 const LOWER_BOUND_PATTERN = /\b(?:at least|minimum|starting|upwards of)\b[^,]*$/;
 const ABOVE_PATTERN = /\b(?:(?:more|higher) than|over|above|beyond|exceed|past) (?:about )?$/;
 const BELOW_PATTERN = /\b(?:(?:less|lower|cheaper) than|under|below) (?:about )?$/;
@@ -55,6 +63,15 @@ function restoreScale(amount: string, reference: string | null, round: (exponent
   return new Decimal(amount).times(isScaleOmitted ? 10 ** round(Math.log10(ratio)) : 1).toFixed();
 }
 
+function restoreThousands(amount: string, prices: readonly number[]): string {
+  const isNearPrice = (value: number) =>
+    prices.some((price) => value <= price * MAX_PRICE_RATIO && value >= price / MAX_PRICE_RATIO);
+  const value = Number(amount);
+  return value < 1000 && !isNearPrice(value) && isNearPrice(value * 1000)
+    ? new Decimal(amount).times(1000).toFixed()
+    : amount;
+}
+
 function getBoundKind(prefix: string, suffix: string): keyof Budget | null {
   if (ABOVE_PATTERN.test(prefix)) return isMentionNegated(prefix, suffix) ? 'budgetMax' : 'budgetMin';
   if (BELOW_PATTERN.test(prefix)) return hasNegation(prefix) ? 'budgetMin' : 'budgetMax';
@@ -65,7 +82,7 @@ function getBoundKind(prefix: string, suffix: string): keyof Budget | null {
 }
 
 /** Applies each figure of `clause` in turn, so a speaker's correction replaces the earlier figure. */
-function applyClause(initialBudget: Budget, clause: string): Budget {
+function applyClause(initialBudget: Budget, clause: string, prices: readonly number[]): Budget {
   let budget = initialBudget;
   let prefixStart = 0;
   for (const { 0: mention, 1: first = '', 2: second, index } of clause.matchAll(AMOUNT_PATTERN)) {
@@ -81,11 +98,14 @@ function applyClause(initialBudget: Budget, clause: string): Budget {
     )
       continue;
 
-    const amount = restoreScale(second ?? first, budget.budgetMax ?? budget.budgetMin, Math.round);
+    const spokenAmount = restoreScale(second ?? first, budget.budgetMax ?? budget.budgetMin, Math.round);
+    const isExact = EXACT_AMOUNT_PATTERN.test(clause.slice(prefixStart));
+    const amount = isExact ? spokenAmount : restoreThousands(spokenAmount, prices);
     const boundKind = getBoundKind(prefix, suffix);
     if (!boundKind || !decimalSchema.safeParse(amount).success) continue;
     // "From 400,000 to 350,000" is a change, not a range.
-    const isRange = second !== undefined && Number(first) <= Number(amount);
+    const isRange =
+      second !== undefined && Number(first) <= Number(amount) && !CHANGE_PREFIX_PATTERN.test(prefix);
     budget = mergeBudgets(
       budget,
       isRange
@@ -96,7 +116,13 @@ function applyClause(initialBudget: Budget, clause: string): Budget {
   return budget;
 }
 
-export function findBudget(sentences: readonly Sentence[]): Finding[] {
+/** Round figures of 10,000 or more, which excludes years and most codes. */
+export function findLargeAmounts(sentences: readonly Sentence[]): number[] {
+  return [...new Set(sentences.flatMap(({ text }) => text.match(/\b[1-9]\d{2,}00\b/g) ?? []))].map(Number);
+}
+
+/** `prices` give the scale of a budget that is said without one. */
+export function findBudget(sentences: readonly Sentence[], prices: readonly number[]): Finding[] {
   let budget = EMPTY_BUDGET;
   let evidenceIndex = -Infinity;
   sentences.forEach(({ text, question, isDenied }, index) => {
@@ -104,14 +130,18 @@ export function findBudget(sentences: readonly Sentence[]): Finding[] {
     const distance = index - evidenceIndex;
     const isCorrection =
       distance <= 2 &&
+      STANDALONE_AMOUNT_PATTERN.test(text) &&
       [text, distance === 2 ? sentences[index - 1]?.text : ''].some((part) =>
         CORRECTION_PATTERN.test(part ?? ''),
       );
     const isAboutBudget =
       BUDGET_PATTERN.test(`${question} ${text}`) ||
-      (BOUND_PATTERN.test(text) && PREFERENCE_PATTERN.test(text));
+      [BOUND_PATTERN, PREFERENCE_PATTERN, MONEY_PATTERN].every((pattern) => pattern.test(text));
     if (isDenied || (!isAboutBudget && !isCorrection)) return;
-    const updatedBudget = splitClauses(text).reduce(applyClause, budget);
+    const updatedBudget = splitClauses(text).reduce(
+      (result, clause) => applyClause(result, clause, prices),
+      budget,
+    );
     if (updatedBudget !== budget) evidenceIndex = index;
     budget = updatedBudget;
   });

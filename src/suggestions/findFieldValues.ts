@@ -7,11 +7,11 @@ export const CUSTOM_FIELD_PREFIX = 'customFields.';
 
 /** Besides preferences, people state how they pay, study and found the business. */
 const SELF_DESCRIPTION_PATTERN =
-  /\b(?:pay(?:ing)?|buyers?|(?:found|saw|heard about) you|stud(?:y|ies|ying)|struggl\w+|(?:is|'s|'m|am) (?:in|at))\b/;
+  /\b(?:(?:i|we|you|he|she|they)\b.{0,20}\bpay(?:ing)?|buyers?|(?:found|saw|heard about) you|stud(?:y|ies|ying)|struggl\w+|(?:is|'s|'m|am) (?:in|at))\b/;
 const UNCERTAINTY_PATTERN =
   /\b(?:if|once|when|until|whether|hope|hoping|waiting|might|should|will|to get|to be)\b/;
 /** "Our house" and "this apartment" name one object, not a preferred kind. */
-const DEFINITE_PREFIX_PATTERN = /\b(?:our|my|their|this|that) $/;
+const DEFINITE_PREFIX_PATTERN = /\b(?:our|my|his|her|their|this|that|other) $/;
 const COUNT_PATTERN = /\b(\d{1,6})(?: (?:or|to) \d+)? (\p{L}+)/gu;
 
 type Clause = { text: string; keywords: ReadonlyMap<string, string> };

@@ -5,10 +5,11 @@ import { convertSpokenNumbers } from './spokenNumbers';
 const MAX_NAME_WORD_COUNT = 5;
 const WORD_PATTERN = /[\p{L}\p{N}]+/gu;
 const RETRACTION_PATTERN = new RegExp(`^[,. ]*(?:${CORRECTION_PATTERN.source})[, ]+\\w`);
+const PAST_WISH_PATTERN = /\b(?:used to|at first|originally)\b/;
 
 export interface Mention {
   name: string;
-  /** `retracted` is a slip that the speaker corrects at once: "Riverside, sorry, Hillcrest". */
+  /** `retracted` is a slip that the speaker corrects at once ("Riverside, sorry, Hillcrest") or a past wish. */
   polarity: 'affirmed' | 'negated' | 'retracted';
   /** The clause up to the name. */
   prefix: string;
@@ -43,7 +44,8 @@ export function createMentionFinder(names: readonly string[]): (sentence: Senten
         const prefix = clause.slice(0, matches[firstIndex]?.index);
         const suffix = clause.slice(lastMatch.index + lastMatch[0].length);
         const polarity = isDenied || isMentionNegated(prefix, suffix) ? 'negated' : 'affirmed';
-        mentions.push({ name, prefix, polarity: RETRACTION_PATTERN.test(suffix) ? 'retracted' : polarity });
+        const isRetracted = RETRACTION_PATTERN.test(suffix) || PAST_WISH_PATTERN.test(prefix);
+        mentions.push({ name, prefix, polarity: isRetracted ? 'retracted' : polarity });
         firstIndex = lastIndex;
         break;
       }

@@ -8,6 +8,8 @@ export interface Sentence {
   /** In lower case, without accents, and with numbers as numerals. */
   text: string;
   startMs: number;
+  /** For an answered question, the speaker of the answer. */
+  speaker: string;
   /** The `text` of the question that this sentence answers; otherwise empty. */
   question: string;
   /** True for a question that was answered with "no". One answered with "yes" counts as a statement. */
@@ -28,8 +30,12 @@ const QUESTION_PATTERN =
 /** A recogniser often ends an elliptical question with a full stop: "And the budget." */
 const PROMPT_PATTERN = /^(?:and|any|anything|tell me)\b\D{0,50}$/;
 const AGREEMENT_PATTERN =
-  /^(?:oh,? )?(?:yes|yeah|yep|sure|definitely|absolutely|correct|exactly|of course|that's right|that works|sounds good)\b/;
-const DENIAL_PATTERN = /^(?:oh,? )?(?:no\b(?! more| less| problem)|nope|not really|not yet|definitely not)/;
+  /^(?:oh,? )?(?:yes|yeah|yep|sure|definitely|absolutely|correct|exactly|of course|that's right|sounds good|(?:that|\w+day|tomorrow)(?: works|(?:'s| is) (?:fine|good|perfect))|(?:we|i) (?:love|like) it)\b/;
+const DENIAL_PATTERN =
+  /^(?:oh,? )?(?:no\b(?! more| less| problem)|nope|not really|not yet|definitely not|(?:(?:that's|it's|way|much) )*too \w+[.!]?$)/;
+/** Separates a question from its answer without stating anything. */
+const HESITATION_PATTERN =
+  /^(?:(?:u[hm]+|erm?|hm+|oh|well|(?:that's a )?good question|let(?: me|'s) (?:think|see))(?:[,.! ]+|$))+$/;
 
 /** "No, wait" is also transcribed as "no weight". */
 export const CORRECTION_PATTERN =
@@ -38,23 +44,29 @@ export const PREFERENCE_PATTERN =
   /\b(?:wants?|needs?|likes?|loves?|prefer\w*|looking|interested|keen|hoping|consider\w*|ideal\w*|open to|thinking|mind|would (?:be|work|suit|do)|(?:is|are) (?:fine|good|great|perfect)|first choice|(?:would|'d) rather|after an?)\b/;
 
 const NEGATION_PATTERN =
-  /\b(?:not|no(?!,)|never|nothing|nowhere|neither|nor|cannot|without|avoid|except|hate|dislike|rather than|instead of|other than|any(?:where|thing) but|rule[ds]? out)\b|n't\b/;
+  /\b(?:not|no(?!,)|never|nothing|nowhere|neither|nor|cannot|without|avoid|except|hate|dislike|rather than|instead of|other than|any(?:where|thing) but|rule[ds]? out|gone off|forget)\b|n't\b/;
 const FALSE_NEGATION_PATTERN =
-  /(?:n't|\bnot) mind\b|\bnot (?:only|just)\b|\b(?:not|never) (?:too )?far\b|\bif not\b|\bwhy not\b/g;
+  /(?:n't|\bnot) (?:mind|forget|(?:live|do) without)\b|\bcannot (?:live|do) without\b|\bi forget\b|\bnot (?:only|just)\b|\b(?:not|never) (?:too )?far\b|\bif not\b|\bwhy not\b/g;
 const REJECTION_PATTERN =
   /^,? ?(?:(?:is|are|'s|was|would be|feels|seems) (?:\w+ ){0,2}(?:too|out|not)\b|(?:isn't|aren't|won't|wouldn't|doesn't)\b)/;
 const CLAUSE_BOUNDARY_PATTERN =
-  /(?<!any(?:where|thing)) (?:but|however|although|though|because|so) |[;:] |(?:,| and) (?=(?:i(?! mean)|we|it|she|he|they|my|our|just|only)\b)/;
+  /(?<!any(?:where|thing)) (?:but|however|although|though|because|(?<!not |n't )so) |[;:] |(?:,| and) (?=(?:i(?! mean)|we|it|she|he|they|my|our|just|only)\b)/;
 
 /** The statements of a transcript. An unanswered or open question states nothing, and gives its answer context. */
 export async function getSentences(segments: readonly TranscriptSegment[]): Promise<Sentence[]> {
-  const segmentUtterances = await mapInSlices(segments, ({ text, startMs }) =>
+  const segmentUtterances = await mapInSlices(segments, ({ text, startMs, speaker }) =>
     (text.match(SENTENCE_PATTERN) ?? []).map((quote) => {
       const normalizedText = convertSpokenNumbers(normalizeText(quote).replace(/’/g, "'"));
-      return { quote, text: normalizedText, startMs, isQuestion: QUESTION_PATTERN.test(normalizedText) };
+      return {
+        quote,
+        text: normalizedText,
+        startMs,
+        speaker,
+        isQuestion: QUESTION_PATTERN.test(normalizedText),
+      };
     }),
   );
-  const utterances = segmentUtterances.flat();
+  const utterances = segmentUtterances.flat().filter(({ text }) => !HESITATION_PATTERN.test(text));
   return utterances.flatMap(({ isQuestion, ...utterance }, index) => {
     const reply = utterances[index + 1];
     if (!isQuestion) {
@@ -64,7 +76,13 @@ export async function getSentences(segments: readonly TranscriptSegment[]): Prom
     }
     const isDenied = DENIAL_PATTERN.test(reply?.text ?? '');
     if (!reply || (!isDenied && !AGREEMENT_PATTERN.test(reply.text))) return [];
-    return { ...utterance, quote: `${utterance.quote} ${reply.quote}`, question: '', isDenied };
+    return {
+      ...utterance,
+      quote: `${utterance.quote} ${reply.quote}`,
+      speaker: reply.speaker,
+      question: '',
+      isDenied,
+    };
   });
 }
 

@@ -22,11 +22,13 @@ const REWRITES: [RegExp, string][] = [
   [/(\d)(?:,(?=\d{3}\b)|,? (?=000\b))/g, '$1'],
   [/(\d)([km])\b/g, '$1 $2'],
   [/([a-z\d])-(?=[a-z])/g, '$1 '],
+  [/\bmil\b/g, 'million'],
   [/\bhalf a million\b/g, '500000'],
   [/\bthree quarters of a million\b/g, '750000'],
   [/\b(?:a )?quarter (?:of a )?million\b/g, '250000'],
   [/\ba (?=hundred|thousand|million)/g, 'one '],
-  [/ (?:and a half million|million and a half)\b/g, ' point five million'],
+  [/ million and a half\b/g, ' point five million'],
+  [/ and a half (?=thousand|grand|million)/g, ' point five '],
 ];
 
 function getDigit(token = ''): number | null {

@@ -12,19 +12,20 @@ const LOAN_FIELD: FieldSpec = {
   required: false,
 };
 
-/** A `|` separates segments, which start 5 seconds apart. */
-function extractFromText(transcript: string) {
+/** A `|` separates segments, which start 5 seconds apart and alternate between two speakers. */
+function extractFromText(transcript: string, productPrices: number[] = []) {
   return extractSuggestions({
     note: { id: 'note', createdAt: TEST_NOW, timeZone: 'UTC' },
     clientId: 'client',
     segments: transcript.split('|').map((text, index) => ({
       id: `s${index}`,
-      speaker: 'Speaker 1',
+      speaker: `Speaker ${(index % 2) + 1}`,
       startMs: index * 5000,
       endMs: index * 5000 + 4000,
       text,
     })),
     summaryItems: [],
+    productPrices,
     fields: [...TEMPLATES.real_estate.fields.client, LOAN_FIELD],
     knownAreas: ['Riverside', 'Hillcrest', 'Old Town'],
   });
@@ -74,6 +75,16 @@ test.each([
   ['We can pay forty dollars an hour.', '..40'],
   ['And the budget.|Five hundred thousand, no weight, five hundred and fifty thousand.', '..550000'],
   ['How much were you thinking of spending?|Around 350,000, maybe 380 at a push.', '..380000'],
+  ["The asking price is 460,000.|We can't go over four twenty. Well, four thirty at a push.", '..430000'],
+  ['The asking price is 460,000.|We can pay 900 a month.', '..900'],
+  ["We've got three hundred grand to play with.", '..300000'],
+  ["We're looking in the three to four hundred thousand range.", '300000..400000'],
+  ["What's your budget?|Um, good question. Around 1.2 mil.", '..1200000'],
+  ['Our budget is two and a half thousand a month.', '..2500'],
+  ['Our budget has gone up from 400,000 to 450,000.', '..450000'],
+  ['Our budget is 400,000.|Sorry, the flat on 42 Elm Road is gone.', '..400000'],
+  ['We spend 200 pounds a month on the train.', null],
+  ['We want buyers between fifteen and thirty five.', null],
   ['Is your budget 500,000?|No.', null],
   ['The house next door sold for 400,000.', null],
   ['We spend 45 minutes in traffic.', null],
@@ -96,6 +107,12 @@ test.each([
   ['We live in Riverside and we want a change.', [], []],
   ['We want to live in Maple Grove or Hillcrest.', ['Maple Grove', 'Hillcrest'], []],
   ['We want to buy in March.', [], []],
+  ['We like Riverside, not so much Hillcrest.', ['Riverside'], ['Hillcrest']],
+  ['We used to like Riverside, but now we prefer Old Town.', ['Old Town'], []],
+  ['What about Hillcrest?|Too far.', [], ['Hillcrest']],
+  ['How about Hillcrest?|Oh, we love it there.', ['Hillcrest'], []],
+  ['My sister loves Hillcrest.', [], []],
+  ['I have a flat in Hillcrest you might like.', [], []],
 ])('finds the areas of "%s"', async (transcript, expectedAreas, expectedExclusions) => {
   expect([
     await extractValues(transcript, 'preferredAreas'),
@@ -113,6 +130,21 @@ test.each([
   ],
   ['We sold our house, so we are cash buyers.', 'customFields.propertyTypes', []],
   ['A home office is a must.', 'needs', ['home office']],
+  [
+    'We need two bedrooms, sorry, three bedrooms, with the baby coming. And a garden.',
+    'needs',
+    ['3 bedrooms', 'garden'],
+  ],
+  ["A balcony would be nice. We can't live without a dishwasher.", 'needs', ['balcony', 'dishwasher']],
+  ['The owner wants a quick sale. It needs new wiring.', 'needs', []],
+  [
+    "Thanks for coming. I'd recommend a survey. I need a quick decision.|We need a garden.",
+    'needs',
+    ['garden'],
+  ],
+  ["I'll email you tonight and call you next Tuesday.", 'nextFollowUpAt', ['2027-01-12']],
+  ["I'll call you on Friday.|Friday's no good. Monday?|Monday it is.", 'nextFollowUpAt', ['2027-01-11']],
+  ['I have to call the bank tomorrow.', 'nextFollowUpAt', []],
   ['My son needs help with algebra.', 'needs', ['algebra']],
   ["We need a garage.|Actually we don't need a garage.", 'needs', []],
   ['We need to think about it and call the bank.', 'needs', []],
@@ -130,6 +162,15 @@ test.each([
   ['I called the bank on Monday.', 'nextFollowUpAt', []],
 ])('finds in "%s" the %s %j', async (transcript, fieldKey, expectedValues) => {
   expect(await extractValues(transcript, fieldKey)).toEqual(expectedValues);
+});
+
+test.each([
+  [[350_000], '..450000'],
+  [[600, 350_000], '..450'],
+  [[], '..450'],
+])('scales "four fifty" by the product prices %j', async (productPrices, expectedBudget) => {
+  const [suggestion] = await extractFromText('Our budget is about four fifty.', productPrices);
+  expect(suggestion.value).toBe(expectedBudget);
 });
 
 test('quotes the sentence and takes the time from its segment', async () => {
