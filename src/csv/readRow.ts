@@ -2,12 +2,11 @@ import type { FieldValue } from '@cuemark/domain';
 import { truncateText } from '../utils/truncateText';
 import type { CsvColumn } from './csvColumns';
 import { parseCell, type ValueFormats } from './parseCell';
+import { splitBudgetRange } from './splitBudgetRange';
 
 const MAX_QUOTED_CELL_LENGTH = 40;
 const MISSING_VALUE_PATTERN = /^(?:[-–—]|#?n\/a|null)$/i;
 const TOTAL_PATTERN = /^(?:(?:grand |sub)?totals?|sum):?$/i;
-const RANGE_PATTERN = /^(.*\d[^-–]*?)(?:[-–]| to )(.+)$/;
-const MAX_RANGE_LENGTH = 60;
 /** Columns that share one of these fields are joined; for other fields the first value is taken. */
 const JOIN_SEPARATORS: Record<string, string> = {
   name: ' ',
@@ -45,19 +44,6 @@ export function getCellText(cells: readonly string[], { column, cellIndexes }: M
 
 export function formatCellProblem(label: string, cell: string, message: string): string {
   return cell ? `${label} "${truncateText(cell, MAX_QUOTED_CELL_LENGTH)}": ${message}` : message;
-}
-
-/** `300-400k` is 300k to 400k; a single amount is the maximum. */
-function splitBudgetRange(cell: string): [key: string, text: string][] {
-  const [, minimum, maximum] = (cell.length <= MAX_RANGE_LENGTH && RANGE_PATTERN.exec(cell)) || [];
-  if (!minimum || !maximum) return [['budgetMax', cell.replace(/^(?:up to|under|max\.?) /i, '')]];
-  const scale = /^\D*\d{1,3}(?:\.\d{1,2})? ?$/.test(minimum)
-    ? (/\d ?([km])\b/i.exec(maximum)?.[1] ?? '')
-    : '';
-  return [
-    ['budgetMin', minimum.trim() + scale],
-    ['budgetMax', maximum],
-  ];
 }
 
 function findShapeProblem(cells: readonly string[], headingCount: number): string | null {

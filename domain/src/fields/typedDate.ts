@@ -36,7 +36,7 @@ export function parseCalendarDate(
     .replace(WEEKDAY_PREFIX_PATTERN, '')
     .replace(TIME_SUFFIX_PATTERN, '')
     .replace(/^((?:19|20)\d\d)(\d\d)(\d\d)$/, '$1-$2-$3')
-    .split(/[-/., ]+/)
+    .split(/ of |[-/., ]+/)
     .filter(Boolean);
   if (!first || !second || !third || extraParts.length > 0) return invalidResult;
 

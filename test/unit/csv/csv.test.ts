@@ -52,6 +52,26 @@ describe('import', () => {
     });
   });
 
+  test.each([
+    ['300-400,000', '300000', '400000'],
+    ['300 to 400 thousand', '300000', '400000'],
+    ['1,2-1,5m', '1200000', '1500000'],
+    ['800-1.2m', '800000', '1200000'],
+    ['500-2k', '500', '2000'],
+    ['500-1,000', '500', '1000'],
+    ['between $300k and $400k', '300000', '400000'],
+    ['350k+', '350000', null],
+    ['<400k', null, '400000'],
+    ['up to 400k', null, '400000'],
+  ])('reads the budget "%s"', async (cell, budgetMin, budgetMax) => {
+    expect((await planFile(`Name;Budget\nZoë;${cell}`)).records).toMatchObject([{ budgetMin, budgetMax }]);
+  });
+
+  test('reads a date in words', async () => {
+    const { records } = await planFile('Name;Next follow-up\nZoë;5th of May 2027');
+    expect(records).toMatchObject([{ nextFollowUpAt: '2027-05-05' }]);
+  });
+
   test('splits a budget range, and follows a mapping that the user chose', async () => {
     const { records } = await planFile('Kunde,Rahmen\nZoë,300-400k', 'client', {
       mapping: ['name', 'budget'],
