@@ -2,6 +2,7 @@ import { useStore } from 'zustand';
 import { ChipGroup, SectionHeading, Stack } from '../../src/components';
 import { DEV_SETTING_OPTIONS, type DevSettingName, devSettings } from '../devSettings';
 import { LatestMail } from './LatestMail';
+import { ServerActions } from './ServerActions';
 
 const SETTING_LABELS: Record<DevSettingName, string> = {
   billing: 'Billing',
@@ -17,6 +18,7 @@ export function DevPanel() {
   return (
     <Stack>
       <LatestMail />
+      <ServerActions />
       {(Object.keys(SETTING_LABELS) as DevSettingName[]).map((name) => (
         <Stack key={name} gap="none">
           <SectionHeading title={SETTING_LABELS[name]} />

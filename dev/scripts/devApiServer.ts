@@ -1,5 +1,8 @@
+import path from 'node:path';
+import { Mutex } from 'async-mutex';
 import { DEV_API_PATH, type EmulatorPorts, type ReceivedMail } from '../devApi';
 import { startHttpServer } from './httpServer';
+import type { ServerTaskName } from './runServerTask';
 import { runCommand } from './subprocess';
 
 const SAMPLE_SPEECH =
@@ -15,12 +18,30 @@ async function synthesizeSampleSpeech(): Promise<Uint8Array> {
   return stdout;
 }
 
+async function runServerTask(name: ServerTaskName, environment: Record<string, string>): Promise<unknown> {
+  const nodeArguments = ['--import', 'tsx', path.join(__dirname, 'runServerTask.ts'), name];
+  const { stdout } = await runCommand(process.execPath, nodeArguments, {
+    env: { ...process.env, ...environment },
+  });
+  return JSON.parse(stdout);
+}
+
 /** Serves what the dev entry point and its panel need from the local backend. */
-export function startDevApiServer(port: number, emulatorPorts: EmulatorPorts, inbox: ReceivedMail[]) {
+export function startDevApiServer(
+  port: number,
+  emulatorPorts: EmulatorPorts,
+  inbox: ReceivedMail[],
+  backendEnvironment: Record<string, string>,
+) {
+  const taskMutex = new Mutex();
+  const bindTask = (name: ServerTaskName) => () =>
+    taskMutex.runExclusive(() => runServerTask(name, backendEnvironment));
   let sampleSpeech: Promise<Uint8Array> | undefined;
   const handlerByPath: Record<string, (query: URLSearchParams) => Promise<unknown>> = {
     '/emulators': async () => emulatorPorts,
     '/latest-mail': async (query) => inbox.findLast(({ to }) => to === (query.get('to') ?? to)) ?? null,
+    '/demo-logins': bindTask('createDemoLogins'),
+    '/daily-jobs': bindTask('runDailyJobs'),
     '/speech.aac': () => (sampleSpeech ??= synthesizeSampleSpeech()),
   };
 

@@ -55,12 +55,7 @@ export async function startLocalBackend(options: LocalBackendOptions) {
     }),
   );
   const mailServer = await startMailServer();
-  const devApiServer = await startDevApiServer(
-    isPersistent ? await allocatePort(DEFAULT_DEV_API_PORT) : 0,
-    ports,
-    mailServer.inbox,
-  );
-  for (const server of [mediaServer, mailServer, devApiServer]) addCleanup(server.stop);
+  for (const server of [mediaServer, mailServer]) addCleanup(server.stop);
 
   const environment = {
     // Stops Google's auth library from probing for a metadata server.
@@ -73,13 +68,16 @@ export async function startLocalBackend(options: LocalBackendOptions) {
   };
   await startEmulators({ directory, ports, environment, isPersistent, emulatorNames });
 
-  return {
+  const backendEnvironment = {
     ...environment,
     GCLOUD_PROJECT: PROJECT_ID,
     FIREBASE_AUTH_EMULATOR_HOST: `${LOOPBACK_HOST}:${ports.auth}`,
     FIRESTORE_EMULATOR_HOST: `${LOOPBACK_HOST}:${ports.firestore}`,
     FUNCTIONS_EMULATOR_HOST: `${LOOPBACK_HOST}:${ports.functions}`,
     CLOUD_TASKS_EMULATOR_HOST: `${LOOPBACK_HOST}:${ports.tasks}`,
-    DEV_API_URL: devApiServer.url + DEV_API_PATH,
   };
+  const devApiPort = isPersistent ? await allocatePort(DEFAULT_DEV_API_PORT) : 0;
+  const devApiServer = await startDevApiServer(devApiPort, ports, mailServer.inbox, backendEnvironment);
+  addCleanup(devApiServer.stop);
+  return { ...backendEnvironment, DEV_API_URL: devApiServer.url + DEV_API_PATH };
 }

@@ -1,4 +1,4 @@
-import type { Client } from '@cuemark/domain';
+import { type Client, hasMinimumRole } from '@cuemark/domain';
 import type { Workspace } from '../workspaces';
 
 export function canEditRecord({ userId }: Workspace, { ownerId }: { ownerId: string | null }): boolean {
@@ -6,6 +6,5 @@ export function canEditRecord({ userId }: Workspace, { ownerId }: { ownerId: str
 }
 
 export function canAddFollowUp(workspace: Workspace, client: Client): boolean {
-  const isManager = workspace.role === 'manager' || workspace.role === 'admin';
-  return canEditRecord(workspace, client) || (isManager && !client.inPool);
+  return canEditRecord(workspace, client) || (hasMinimumRole(workspace, 'manager') && !client.inPool);
 }

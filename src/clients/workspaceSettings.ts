@@ -1,4 +1,9 @@
-import { createCommonError, createStarterSkills, type FieldDef, type TemplateId } from '@cuemark/domain';
+import {
+  createStarterSkills,
+  type FieldDef,
+  type OrganizationChange,
+  type TemplateId,
+} from '@cuemark/domain';
 import type { LocalDatabase, LocalTableDefinition } from '../storage';
 import type { Clock } from '../types';
 import { updateProfile, type Workspace } from '../workspaces';
@@ -22,6 +27,10 @@ interface SettingsWriter {
   removeFieldDef(fieldDefId: string): Promise<void>;
 }
 
+interface OrganizationWriter {
+  applyChange(orgId: string, change: OrganizationChange): Promise<void>;
+}
+
 export function canEditWorkspaceSettings({ role }: Workspace): boolean {
   return role === null || role === 'admin';
 }
@@ -42,6 +51,15 @@ function createPrivateWriter(database: LocalDatabase, clock: Clock): SettingsWri
   };
 }
 
+function createServerWriter(organizations: OrganizationWriter, orgId: string): SettingsWriter {
+  const applyChange = (change: OrganizationChange) => organizations.applyChange(orgId, change);
+  return {
+    updateSettings: (settings) => applyChange({ kind: 'update_settings', settings }),
+    saveFieldDefs: (fieldDefs) => applyChange({ kind: 'save_field_defs', fieldDefs: [...fieldDefs] }),
+    removeFieldDef: (fieldDefId) => applyChange({ kind: 'remove_field_def', fieldDefId }),
+  };
+}
+
 function addStarterSkills(database: LocalDatabase, templateId: TemplateId, now: number): Promise<void> {
   return database.write((transaction) => {
     if (database.getLocalTable(INITIALIZED_TEMPLATES).get(templateId)) return;
@@ -53,10 +71,13 @@ function addStarterSkills(database: LocalDatabase, templateId: TemplateId, now: 
   });
 }
 
-export function createWorkspaceSettings(database: LocalDatabase, clock: Clock): WorkspaceSettings {
+export function createWorkspaceSettings(
+  database: LocalDatabase,
+  clock: Clock,
+  organizations: OrganizationWriter,
+): WorkspaceSettings {
   function getWriter({ orgId }: Workspace): SettingsWriter {
-    if (orgId === null) return createPrivateWriter(database, clock);
-    throw createCommonError('permission_denied', `Settings of organisation ${orgId} are server-written`);
+    return orgId === null ? createPrivateWriter(database, clock) : createServerWriter(organizations, orgId);
   }
 
   return {

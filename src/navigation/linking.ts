@@ -37,8 +37,10 @@ export const linkingConfig: LinkingOptions<StackParamList>['config'] = {
     FieldForm: 'field-form/:scope(client|product)/:fieldDefId?',
     CsvImport: 'csv-import/:scope(client|product)',
     Organizations: 'organizations',
+    CreateOrganization: 'create-organization',
     JoinOrganization: 'join/:inviteCode?',
     OrganizationAdmin: 'organization-admin',
+    AssignClients: 'assign-clients',
     Dashboard: 'dashboard',
   },
 };

@@ -3,6 +3,7 @@ import { CSV_CACHE_DIRECTORY } from '../csv';
 import { type ReminderScheduler, startReminderScheduler } from '../reminders';
 import { runInBackground } from '../utils/logError';
 import type { AccountContext } from './accountContext';
+import type { OrganizationServices } from './organizationServices';
 
 export interface ClientServices {
   workspaceSettings: WorkspaceSettings;
@@ -13,12 +14,13 @@ export function createClientServices({
   database,
   files,
   dependencies,
+  organizationApi,
   onDispose,
-}: AccountContext): ClientServices {
+}: AccountContext & OrganizationServices): ClientServices {
   const { clock, lifecycle, reminders } = dependencies;
   const reminderScheduler = startReminderScheduler({ database, reminders, lifecycle, clock });
   onDispose(() => reminderScheduler.stop());
   // The receiving app can read an export after the share sheet closes, so it is removed at the next launch.
   runInBackground('Removing CSV exports', files.remove(CSV_CACHE_DIRECTORY));
-  return { workspaceSettings: createWorkspaceSettings(database, clock), reminderScheduler };
+  return { workspaceSettings: createWorkspaceSettings(database, clock, organizationApi), reminderScheduler };
 }

@@ -4,6 +4,7 @@ import { createCaptureServices } from './captureServices';
 import { createClientServices } from './clientServices';
 import { createMediaServices } from './mediaServices';
 import { createNoteServices } from './noteServices';
+import { createOrganizationServices } from './organizationServices';
 import { createProcessingServices } from './processingServices';
 import { createSyncServices } from './syncServices';
 
@@ -12,7 +13,8 @@ export type AccountServices = ReturnType<typeof createAccountServices>;
 /** Each group of services can use the groups before it. */
 export function createAccountServices(context: AccountContext) {
   const withSync = { ...context, ...createSyncServices(context) };
-  const withMedia = { ...withSync, ...createMediaServices(withSync) };
+  const withOrganizations = { ...withSync, ...createOrganizationServices(withSync) };
+  const withMedia = { ...withOrganizations, ...createMediaServices(withOrganizations) };
   const withProcessing = { ...withMedia, ...createProcessingServices(withMedia) };
   const withAssistant = { ...withProcessing, ...createAssistantServices(withProcessing) };
   const withNotes = { ...withAssistant, ...createNoteServices(withAssistant) };

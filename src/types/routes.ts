@@ -50,8 +50,10 @@ export type StackParamList = {
   CsvImport: { scope: 'client' | 'product' };
 
   Organizations: undefined;
+  CreateOrganization: undefined;
   JoinOrganization: { inviteCode?: string } | undefined;
   OrganizationAdmin: undefined;
+  AssignClients: undefined;
   Dashboard: undefined;
 };
 

@@ -1,21 +1,13 @@
 import { randomUUID } from 'node:crypto';
+import { getServerContext } from '../../dev/demo/serverContext';
 import type { ReceivedMail } from '../../dev/devApi';
-import type { ServerContext } from '../../functions/src/common/context';
-import { createServerContext } from '../../functions/src/common/createServerContext';
+
+export { getServerContext };
 
 export interface TestUser {
   userId: string;
   email: string;
   customToken: string;
-}
-
-let serverContext: ServerContext | undefined;
-
-/** The functions' own context on the running emulators: for seeding, and for calling handlers directly. */
-export function getServerContext(): ServerContext {
-  if (!process.env.FIRESTORE_EMULATOR_HOST)
-    throw new Error('FIRESTORE_EMULATOR_HOST is not set; run through npm test');
-  return (serverContext ??= createServerContext());
 }
 
 export function createTestEmail(name = 'user'): string {

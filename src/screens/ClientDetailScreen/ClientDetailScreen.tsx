@@ -10,6 +10,7 @@ import { useRecord } from '../../hooks/useRecords';
 import { useServices } from '../../hooks/useServices';
 import { useWorkspaceById } from '../../hooks/useWorkspace';
 import type { ScreenProps } from '../../types';
+import { AssignmentSection, ReleaseWarningBanner } from './AssignmentSection';
 import { ClientActions } from './ClientActions';
 import { ClientDetails, ClientRequirements } from './ClientFields';
 import { ClientOverview } from './ClientOverview';
@@ -46,6 +47,7 @@ export function ClientDetailScreen({ route, navigation }: ScreenProps<'ClientDet
       footerPadded={false}
     >
       <ClientOverview {...sectionProps} />
+      {orgId && <ReleaseWarningBanner {...sectionProps} />}
       <ClientActions {...sectionProps} />
       <ClientSuggestions {...sectionProps} />
       <ClientRequirements {...sectionProps} />
@@ -53,6 +55,7 @@ export function ClientDetailScreen({ route, navigation }: ScreenProps<'ClientDet
       <FollowUpSection {...sectionProps} />
       <LinkedNotes {...sectionProps} />
       <ClientDetails {...sectionProps} />
+      {orgId && <AssignmentSection client={client} orgId={orgId} />}
     </Screen>
   );
 }

@@ -52,7 +52,7 @@ function FollowUpRow({ followUp }: { followUp: FollowUp }) {
       trailing={
         <>
           <EvidenceChips decisions={evidence} />
-          {followUp.orgId === null && (
+          {followUp.ownerId === database.ownerId && (
             <IconButton
               icon={Trash}
               label="Remove follow-up"

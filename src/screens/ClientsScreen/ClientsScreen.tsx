@@ -1,15 +1,29 @@
 import { useNavigation } from '@react-navigation/native';
 import Users from 'lucide-react-native/icons/users';
+import { useState } from 'react';
+import { ScrollableTabs } from '../../components';
 import { RecordListScreen } from '../../components/RecordListScreen';
 import { SyncNotices } from '../../components/SyncNotices';
+import { useRecord } from '../../hooks/useRecords';
 import { useWorkspace } from '../../hooks/useWorkspace';
 import { useClients } from '../../hooks/useWorkspaceRecords';
 import { ClientBrowser } from './ClientBrowser';
+import { PoolBrowser } from './PoolBrowser';
+import { ReleaseBanner } from './ReleaseBanner';
+
+const ORGANIZATION_TABS = [
+  { value: 'assigned', label: 'Assigned' },
+  { value: 'pool', label: 'Pool' },
+] as const;
 
 export function ClientsScreen() {
   const navigation = useNavigation();
   const workspace = useWorkspace();
   const clients = useClients(workspace.orgId);
+  const organization = useRecord('organizations', workspace.orgId);
+  const [tab, setTab] = useState<'assigned' | 'pool'>('assigned');
+  const isPoolVisible = organization !== undefined && tab === 'pool';
+  const workspaceKey = `${workspace.userId}/${workspace.orgId}`;
   return (
     <RecordListScreen
       scope="client"
@@ -17,10 +31,21 @@ export function ClientsScreen() {
       icon={Users}
       recordCount={clients.length}
       emptyMessage="Add a client, record a visit, and keep every need and follow-up in one place."
-      topContent={<SyncNotices />}
+      isEmpty={clients.length === 0 && !isPoolVisible}
+      topContent={
+        <>
+          {organization && <ScrollableTabs tabs={ORGANIZATION_TABS} value={tab} onChange={setTab} />}
+          <SyncNotices />
+          {organization && !isPoolVisible && <ReleaseBanner />}
+        </>
+      }
       onAdd={() => navigation.navigate('ClientForm')}
     >
-      <ClientBrowser key={`${workspace.userId}/${workspace.orgId}`} clients={clients} workspace={workspace} />
+      {isPoolVisible ? (
+        <PoolBrowser key={workspaceKey} organization={organization} />
+      ) : (
+        <ClientBrowser key={workspaceKey} clients={clients} workspace={workspace} />
+      )}
     </RecordListScreen>
   );
 }

@@ -1,9 +1,7 @@
 import { getMembershipId, type Note, type Scenario, SCENARIO_LABELS, scenarioSchema } from '@cuemark/domain';
 import { useNavigation } from '@react-navigation/native';
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
-import Building from 'lucide-react-native/icons/building';
 import Contact from 'lucide-react-native/icons/contact';
-import Lock from 'lucide-react-native/icons/lock';
 import Shapes from 'lucide-react-native/icons/shapes';
 import Tag from 'lucide-react-native/icons/tag';
 import User from 'lucide-react-native/icons/user';
@@ -14,6 +12,7 @@ import { useRecord } from '../../hooks/useRecords';
 import { useServices } from '../../hooks/useServices';
 import { updateNote } from '../../notes';
 import { TagSheet } from './TagSheet';
+import { WorkspaceItem } from './WorkspaceItem';
 
 type SheetName = 'client' | 'tags' | 'scenario';
 
@@ -21,7 +20,6 @@ export function NoteDetails({ note, isEditable }: { note: Note; isEditable: bool
   const navigation = useNavigation();
   const { database } = useServices();
   const client = useRecord('clients', note.clientId);
-  const organization = useRecord('organizations', note.orgId);
   const author = useRecord('memberships', note.orgId && getMembershipId(note.orgId, note.ownerId));
   const [visibleSheet, setVisibleSheet] = useState<SheetName | null>(null);
   const [saveScenario] = useAsyncAction((scenario: Scenario) => updateNote(database, note.id, { scenario }));
@@ -60,15 +58,7 @@ export function NoteDetails({ note, isEditable }: { note: Note; isEditable: bool
           description={SCENARIO_LABELS[note.scenario]}
           onPress={createSheetOpener('scenario')}
         />
-        <SettingsItem
-          title="Workspace"
-          icon={note.orgId ? Building : Lock}
-          description={
-            note.orgId
-              ? `Shared with everyone in ${organization?.name ?? 'your organisation'}`
-              : 'Private: only you can see this note'
-          }
-        />
+        <WorkspaceItem note={note} />
         {!isEditable && (
           <SettingsItem
             title="Author"

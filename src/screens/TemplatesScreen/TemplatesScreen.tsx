@@ -1,4 +1,4 @@
-import { CURRENCIES, type TemplateId, templateIdSchema, TEMPLATES } from '@cuemark/domain';
+import { type TemplateId, templateIdSchema, TEMPLATES } from '@cuemark/domain';
 import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
 import { canEditWorkspaceSettings } from '../../clients';
 import {
@@ -10,14 +10,13 @@ import {
   SettingsItem,
   useAsyncAction,
 } from '../../components';
+import { CURRENCY_OPTIONS } from '../../components/currencyOptions';
 import { TEMPLATE_ICONS } from '../../components/templateIcons';
 import { useRecords } from '../../hooks/useRecords';
 import { useServices } from '../../hooks/useServices';
 import { useWorkspace } from '../../hooks/useWorkspace';
 import type { ScreenProps } from '../../types';
 import { FieldList } from './FieldList';
-
-const CURRENCY_OPTIONS = CURRENCIES.map(({ code, name }) => ({ value: code, label: `${name} (${code})` }));
 
 export function TemplatesScreen({ navigation }: ScreenProps<'Templates'>) {
   const { workspaceSettings } = useServices();

@@ -167,7 +167,11 @@ describe('addFollowUp', () => {
 
 describe('workspace settings', () => {
   const createSettings = () =>
-    createWorkspaceSettings(database, { now: () => TEST_NOW, getTimeZone: () => 'UTC' });
+    createWorkspaceSettings(
+      database,
+      { now: () => TEST_NOW, getTimeZone: () => 'UTC' },
+      { applyChange: jest.fn() },
+    );
   const getFields = () => getCustomFields(database.getTable('fieldDefs').getAll(), TEST_WORKSPACE, 'client');
   const addField = (label: string) =>
     createSettings().saveFieldDefs(TEST_WORKSPACE, [

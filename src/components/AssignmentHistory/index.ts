@@ -1,0 +1,1 @@
+export { AssignmentHistory } from './AssignmentHistory';

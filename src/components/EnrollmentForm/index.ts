@@ -1,0 +1,1 @@
+export { DISPLAY_NAME_FIELD_PROPS, EnrollmentForm } from './EnrollmentForm';

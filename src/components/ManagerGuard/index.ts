@@ -1,0 +1,1 @@
+export { ManagerGuard } from './ManagerGuard';

@@ -1,0 +1,1 @@
+export { PoolList } from './PoolList';

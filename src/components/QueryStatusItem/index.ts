@@ -1,0 +1,1 @@
+export { QueryStatusItem } from './QueryStatusItem';

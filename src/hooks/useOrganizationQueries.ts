@@ -1,0 +1,42 @@
+import { useIsFocused } from '@react-navigation/native';
+import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import type { OrganizationApi, PoolPage } from '../organizations';
+import { useIsOnline } from './useIsOnline';
+import { useServices } from './useServices';
+
+/** A query reads again each time it is enabled: on return to its screen, and after an outage. */
+function useIsQueryEnabled(): boolean {
+  const isOnline = useIsOnline();
+  return useIsFocused() && isOnline;
+}
+
+export function useOrganizationQuery<Result>(
+  queryKey: readonly unknown[],
+  readResult: (api: OrganizationApi) => Promise<Result>,
+) {
+  const { organizationApi, queryClient } = useServices();
+  return useQuery(
+    { queryKey, queryFn: () => readResult(organizationApi), enabled: useIsQueryEnabled() },
+    queryClient,
+  );
+}
+
+const joinPages = ({ pages }: { pages: PoolPage[] }) => pages.flatMap(({ clients }) => clients);
+
+export function usePoolQuery(orgId: string, namePrefix: string) {
+  const { organizationApi, queryClient } = useServices();
+  return useInfiniteQuery(
+    {
+      queryKey: ['pool', orgId, namePrefix],
+      queryFn: ({ pageParam }) => organizationApi.readPoolPage(orgId, namePrefix, pageParam),
+      initialPageParam: null as PoolPage['nextCursor'],
+      getNextPageParam: ({ nextCursor }) => nextCursor,
+      placeholderData: keepPreviousData,
+      select: joinPages,
+      enabled: useIsQueryEnabled(),
+    },
+    queryClient,
+  );
+}
+
+export type PoolQuery = ReturnType<typeof usePoolQuery>;

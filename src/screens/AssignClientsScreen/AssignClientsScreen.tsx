@@ -1,0 +1,92 @@
+import type { Client } from '@cuemark/domain';
+import { useNavigation } from '@react-navigation/native';
+import { useDeferredValue, useState } from 'react';
+import { Button, Header, Screen, SelectField, Stack } from '../../components';
+import { AssignSheet } from '../../components/AssignSheet';
+import { ManagerGuard } from '../../components/ManagerGuard';
+import { SearchBar } from '../../components/SearchBar';
+import { useReleaseClients } from '../../components/useReleaseClients';
+import type { OrganizationView } from '../../hooks/useOrganization';
+import { useServices } from '../../hooks/useServices';
+import { getMemberName } from '../../organizations';
+import { useStyles } from './AssignClientsScreen.styles';
+import { AssignedClientSelector, PooledClientSelector } from './ClientSelectors';
+
+const TITLE = 'Assign clients';
+// Neither is a valid user id.
+const POOL_SOURCE = '_pool';
+const ALL_MEMBERS_SOURCE = '_all';
+
+function AssignmentTool({ view }: { view: OrganizationView }) {
+  const { id: orgId } = view.organization;
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const { queryClient } = useServices();
+  const [source, setSource] = useState(ALL_MEMBERS_SOURCE);
+  const [query, setQuery] = useState('');
+  const [selection, setSelection] = useState<readonly Client[]>([]);
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const selectorProps = { orgId, query: useDeferredValue(query), selection, onChange: setSelection };
+  const sourceOptions = [
+    { value: ALL_MEMBERS_SOURCE, label: 'All members' },
+    { value: POOL_SOURCE, label: 'The pool' },
+    ...view.managedMembers.map((member) => ({ value: member.userId, label: getMemberName(member) })),
+  ];
+
+  function selectSource(value: string) {
+    setSource(value);
+    setSelection([]);
+  }
+
+  function finishAssignment() {
+    setSelection([]);
+    void queryClient.invalidateQueries();
+  }
+  const [releaseClients, isReleasing] = useReleaseClients(orgId, finishAssignment);
+  const buttonProps = { disabled: selection.length === 0, style: styles.button };
+
+  return (
+    <Screen
+      header={
+        <Header title={TITLE} caption={`${selection.length} selected`} onBack={() => navigation.goBack()} />
+      }
+      footer={
+        <Stack direction="row" gap="sm" align="stretch">
+          {source !== POOL_SOURCE && (
+            <Button
+              {...buttonProps}
+              label="Release"
+              variant="outlined"
+              busy={isReleasing}
+              onPress={() => releaseClients(selection.map(({ id }) => id))}
+            />
+          )}
+          <Button {...buttonProps} label="Assign to…" onPress={() => setIsSheetVisible(true)} />
+        </Stack>
+      }
+    >
+      <SearchBar label="Search clients" value={query} onChangeText={setQuery}>
+        <SelectField label="From" options={sourceOptions} value={source} onChange={selectSource} />
+      </SearchBar>
+      {source === POOL_SOURCE ? (
+        <PooledClientSelector {...selectorProps} />
+      ) : (
+        <AssignedClientSelector
+          {...selectorProps}
+          assigneeId={source === ALL_MEMBERS_SOURCE ? null : source}
+        />
+      )}
+      <AssignSheet
+        visible={isSheetVisible}
+        view={view}
+        clients={selection}
+        onAssigned={finishAssignment}
+        onClose={() => setIsSheetVisible(false)}
+      />
+    </Screen>
+  );
+}
+
+export function AssignClientsScreen() {
+  return <ManagerGuard title={TITLE} screen={AssignmentTool} />;
+}

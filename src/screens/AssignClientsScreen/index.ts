@@ -1,0 +1,1 @@
+export { AssignClientsScreen } from './AssignClientsScreen';

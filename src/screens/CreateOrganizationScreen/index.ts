@@ -1,0 +1,1 @@
+export { CreateOrganizationScreen } from './CreateOrganizationScreen';

@@ -1,0 +1,44 @@
+import type { CalendarDate } from '@cuemark/domain';
+import { useCallback } from 'react';
+import { type ClientSummary, queryClients } from '../../clients';
+import { ClientRow } from '../../components/ClientRow';
+import { PickerSheet } from '../../components/PickerSheet';
+
+export interface DrillDown {
+  title: string;
+  clientIds: readonly string[];
+}
+
+interface DrillDownSheetProps {
+  /** The sheet is open while this is set. */
+  drillDown: DrillDown | null;
+  clients: readonly ClientSummary[];
+  today: CalendarDate;
+  onClose: () => void;
+}
+
+/** The clients behind a figure, the highest risk first. */
+export function DrillDownSheet({ drillDown, clients, today, onClose }: DrillDownSheetProps) {
+  const findClients = useCallback(
+    (text: string) => {
+      const clientIds = new Set(drillDown?.clientIds);
+      const summaries = clients.filter(({ client }) => clientIds.has(client.id));
+      return queryClients(summaries, { text, filter: 'all', sortOrder: 'risk' }).map((summary) => ({
+        ...summary,
+        id: summary.client.id,
+      }));
+    },
+    [drillDown, clients],
+  );
+  return (
+    <PickerSheet
+      visible={drillDown !== null}
+      title={drillDown?.title ?? ''}
+      searchLabel="Search clients"
+      emptyMessage="None of your team's current clients is behind this figure."
+      findItems={findClients}
+      renderItem={({ client, risk }) => <ClientRow client={client} priority={risk.priority} today={today} />}
+      onClose={onClose}
+    />
+  );
+}

@@ -1,0 +1,1 @@
+export { JoinOrganizationScreen } from './JoinOrganizationScreen';

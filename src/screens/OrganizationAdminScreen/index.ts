@@ -1,0 +1,1 @@
+export { OrganizationAdminScreen } from './OrganizationAdminScreen';

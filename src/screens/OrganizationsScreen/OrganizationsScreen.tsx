@@ -1,0 +1,53 @@
+import Building2 from 'lucide-react-native/icons/building-2';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import Plus from 'lucide-react-native/icons/plus';
+import { EmptyState, Header, Screen, SettingsGroup, SettingsItem } from '../../components';
+import { WorkspaceGroup } from '../../components/WorkspaceGroup';
+import { useRecords } from '../../hooks/useRecords';
+import type { ScreenProps } from '../../types';
+import { compareNames } from '../../utils/compareText';
+import { LeaveItem } from './LeaveItem';
+
+export function OrganizationsScreen({ navigation }: ScreenProps<'Organizations'>) {
+  const organizations = [...useRecords('organizations')].sort(compareNames);
+  const header = <Header title="Organisations" onBack={() => navigation.goBack()} />;
+  const createAction = {
+    label: 'Create an organisation',
+    icon: Plus,
+    onPress: () => navigation.navigate('CreateOrganization'),
+  };
+  const joinAction = {
+    label: 'Join with a code',
+    icon: KeyRound,
+    onPress: () => navigation.navigate('JoinOrganization'),
+  };
+
+  if (organizations.length === 0) {
+    return (
+      <Screen header={header}>
+        <EmptyState
+          icon={Building2}
+          title="Work as a team"
+          message="Share clients, products and the notes that you choose. Everything else stays private."
+          action={createAction}
+          secondaryAction={joinAction}
+        />
+      </Screen>
+    );
+  }
+  return (
+    <Screen scroll header={header}>
+      <WorkspaceGroup />
+      <SettingsGroup title="Add">
+        {[createAction, joinAction].map(({ label, ...action }) => (
+          <SettingsItem key={label} title={label} {...action} />
+        ))}
+      </SettingsGroup>
+      <SettingsGroup title="Leave">
+        {organizations.map((organization) => (
+          <LeaveItem key={organization.id} organization={organization} />
+        ))}
+      </SettingsGroup>
+    </Screen>
+  );
+}
