@@ -3,11 +3,13 @@ import {
   createWriteStream,
   existsSync,
   mkdirSync,
+  mkdtempSync,
   readFileSync,
   rmSync,
   symlinkSync,
   writeFileSync,
 } from 'node:fs';
+import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
 import getPort from 'get-port';
@@ -88,13 +90,23 @@ export async function startEmulators(options: EmulatorOptions): Promise<void> {
   const persistenceArguments = isPersistent ? ['--import', EXPORT_DIRECTORY_NAME, '--export-on-exit'] : [];
   if (isPersistent) mkdirSync(path.join(directory, EXPORT_DIRECTORY_NAME), { recursive: true });
 
+  // The CLI finds its hub through a file in TMPDIR; a shared one would make it export another instance's data.
+  const temporaryDirectory = mkdtempSync(path.join(tmpdir(), 'cuemark-'));
+  addCleanup(() => rmSync(temporaryDirectory, { recursive: true, force: true }));
+
   // Detached, so that Ctrl-C reaches the CLI once, through `stop`: a second signal skips its export.
   const subprocess = spawn(
     'firebase',
     ['emulators:start', '--project', PROJECT_ID, '--only', emulatorNames.join(','), ...persistenceArguments],
     {
       cwd: directory,
-      env: { ...process.env, ...environment, FUNCTIONS_DISCOVERY_TIMEOUT: '120', NO_UPDATE_NOTIFIER: '1' },
+      env: {
+        ...process.env,
+        ...environment,
+        TMPDIR: temporaryDirectory,
+        FUNCTIONS_DISCOVERY_TIMEOUT: '120',
+        NO_UPDATE_NOTIFIER: '1',
+      },
       stdio: ['ignore', 'pipe', 'pipe'],
       detached: true,
     },
