@@ -41,6 +41,9 @@ async function callWithStream(
     const { stream, data } = await callable.stream(input, { signal: abortController.signal });
     const readChunks = async () => {
       for await (const chunk of stream) onChunk(chunk);
+      // The SDK never settles `data` when the response ends without a result, as a gateway's error page does.
+      const error = createCommonError('network_unavailable', 'stream ended without a result');
+      await Promise.race([data, Promise.reject(error)]);
     };
     const [result] = await Promise.all([data, readChunks()]);
     return result;

@@ -1,5 +1,4 @@
-import { extractTerms, parseSearchQuery } from '@cuemark/domain';
-import { createWorkspaceRecord } from '@cuemark/domain';
+import { createWorkspaceRecord, extractTerms, parseSearchQuery } from '@cuemark/domain';
 import fc from 'fast-check';
 import { updateNote } from '../../../src/notes';
 import { createNoteSearch, createSearchSources } from '../../../src/search';

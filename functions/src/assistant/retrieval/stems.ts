@@ -4,7 +4,7 @@ import { CONVERSATION_WORDS, FUNCTION_WORDS } from '../../analysis/text/lexicon'
 const MAX_CACHED_STEM_COUNT = 100_000;
 const CONTRACTION_PATTERN = /\b[a-z]{1,6}n['’]t\b|['’](?:s|re|ve|ll|d|m)\b/gi;
 /** `350,000` and `350000` are one term, as are `L_C_D_` and `LCD`, `e-mail` and `email`. */
-const INNER_SEPARATOR_PATTERN = /(?<=\d),(?=\d{3})|(?<=(?:\b|_)[a-z])_|(?<=\b(?:e|wi))-(?=mail|fi)/gi;
+const INNER_SEPARATOR_PATTERN = /,(?<=\d,)(?=\d{3})|_(?<=(?:\b|_)[a-z]_)|-(?<=\b(?:e|wi)-)(?=mail|fi)/gi;
 
 /** Irregular forms and British spellings, which the stemmer does not relate. */
 const BASE_FORMS = new Map(
@@ -20,6 +20,13 @@ const UNSTEMMED_WORDS = new Set(['parking', 'evening', 'university']);
 
 const stemByToken = new Map<string, string>();
 
+/** ASCII text gives the same tokens without the Unicode classes, which dominate the time of a question. */
+function splitTokens(text: string): string[] {
+  return /[^\n -~]/.test(text)
+    ? tokenizeText(text).map((token) => token.text)
+    : (text.match(/[A-Za-z\d]+/g) ?? []);
+}
+
 function convertToken(token: string): string {
   const term = toTerm(token);
   if (FUNCTION_WORDS.has(term) || /^(?:[a-z]|u[hm]|[hm]+m)$/.test(term)) return '';
@@ -31,11 +38,11 @@ function convertToken(token: string): string {
 export function splitStems(text: string): string[] {
   if (stemByToken.size > MAX_CACHED_STEM_COUNT) stemByToken.clear();
   const stems: string[] = [];
-  for (const token of tokenizeText(
+  for (const token of splitTokens(
     text.replace(CONTRACTION_PATTERN, '').replace(INNER_SEPARATOR_PATTERN, ''),
   )) {
-    let stem = stemByToken.get(token.text);
-    if (stem === undefined) stemByToken.set(token.text, (stem = convertToken(token.text)));
+    let stem = stemByToken.get(token);
+    if (stem === undefined) stemByToken.set(token, (stem = convertToken(token)));
     if (stem) stems.push(stem);
   }
   return stems;
