@@ -1,8 +1,10 @@
 import { signInWithCustomToken } from 'firebase/auth';
 import { Platform } from 'react-native';
 import { createFirebaseBackend } from '../src/api/firebaseBackend';
+import { navigationRef } from '../src/navigation';
 import type { AppDependencies } from '../src/types';
 import { createBrowserAdapters } from './browser/createBrowserAdapters';
+import { preserveCoveredLayout } from './browser/preserveCoveredLayout';
 import { connectEmulators } from './connectEmulators';
 import { createStandIns } from './createStandIns';
 import type { EmulatorPorts } from './devApi';
@@ -13,6 +15,7 @@ import { devSettings } from './devSettings';
 export interface DevControls {
   settings: typeof devSettings;
   dependencies: AppDependencies;
+  navigation: typeof navigationRef;
   signInWithToken(customToken: string): Promise<void>;
 }
 
@@ -21,7 +24,10 @@ declare global {
 }
 
 async function createPlatformAdapters() {
-  if (Platform.OS === 'web') return createBrowserAdapters();
+  if (Platform.OS === 'web') {
+    preserveCoveredLayout();
+    return createBrowserAdapters();
+  }
   // Imported on demand: native modules throw when a browser evaluates them.
   const { createPhoneAdapters } = await import('../src/platform/createPhoneAdapters');
   return createPhoneAdapters();
@@ -42,6 +48,7 @@ export async function createDevDependencies(): Promise<AppDependencies> {
   globalThis.cuemarkDev = {
     settings: devSettings,
     dependencies,
+    navigation: navigationRef,
     signInWithToken: async (customToken) =>
       void (await signInWithCustomToken(firebaseClients.auth, customToken)),
   };

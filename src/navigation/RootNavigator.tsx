@@ -5,6 +5,7 @@ import { useServices } from '../hooks/useServices';
 import { createNavigationTheme, useTheme } from '../theme';
 import type { StackParamList } from '../types';
 import { linkingConfig } from './linking';
+import { navigationRef } from './navigationRef';
 import { renderScreenLayout } from './renderScreenLayout';
 import { routes } from './routes';
 import type { StackRouteName } from './routes/routeTable';
@@ -42,6 +43,7 @@ export function RootNavigator() {
   return (
     <NavigationContainer
       key={signOutCount}
+      ref={navigationRef}
       theme={navigationTheme}
       linking={linking}
       documentTitle={DOCUMENT_TITLE}

@@ -1,1 +1,2 @@
+export { navigationRef } from './navigationRef';
 export { RootNavigator } from './RootNavigator';

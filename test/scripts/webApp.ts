@@ -23,6 +23,9 @@ export async function exportWebApp(): Promise<string> {
 export async function serveWebApp(directory: string): Promise<void> {
   const serveFile = sirv(directory, { single: true, dev: true });
   const server = await startHttpServer((request, response) => {
+    // These file names contain a content hash. Chromium keeps the compiled code only of cacheable scripts.
+    if (/^\/(_expo\/static|assets)\//.test(request.url))
+      response.setHeader('Cache-Control', 'max-age=31536000, immutable');
     if (!request.url.startsWith(DEV_API_PATH)) return serveFile(request, response);
     response.writeHead(307, { Location: request.url.replace(DEV_API_PATH, process.env.DEV_API_URL) }).end();
   });

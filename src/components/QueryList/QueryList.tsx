@@ -2,7 +2,6 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactElement, useEffect, useRef } from 'react';
 import { MinorEmptyState } from '../EmptyState';
-import { ListViewport } from '../ListViewport';
 import { ListControls, type ListControlsProps } from './ListControls';
 import { useStyles } from './QueryList.styles';
 
@@ -35,28 +34,26 @@ export function QueryList<Item, Filter extends string, SortOrder extends string>
   return (
     <>
       <ListControls {...controlProps} />
-      <ListViewport>
-        <FlashList
-          ref={listRef}
-          data={items}
-          keyExtractor={getKey}
-          renderItem={({ item }) => renderItem(item)}
-          ListHeaderComponent={!query.text && query.filter === 'all' ? unfilteredHeader : null}
-          ListEmptyComponent={
-            <MinorEmptyState
-              icon={SearchX}
-              message={`No ${noun} found.`}
-              action={{
-                label: `Show all ${noun}`,
-                onPress: () => onQueryChange({ ...query, text: '', filter: 'all' }),
-              }}
-            />
-          }
-          contentContainerStyle={styles.list}
-          maintainVisibleContentPosition={{ disabled: true }}
-          keyboardShouldPersistTaps="handled"
-        />
-      </ListViewport>
+      <FlashList
+        ref={listRef}
+        data={items}
+        keyExtractor={getKey}
+        renderItem={({ item }) => renderItem(item)}
+        ListHeaderComponent={!query.text && query.filter === 'all' ? unfilteredHeader : null}
+        ListEmptyComponent={
+          <MinorEmptyState
+            icon={SearchX}
+            message={`No ${noun} found.`}
+            action={{
+              label: `Show all ${noun}`,
+              onPress: () => onQueryChange({ ...query, text: '', filter: 'all' }),
+            }}
+          />
+        }
+        contentContainerStyle={styles.list}
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+      />
     </>
   );
 }

@@ -1,3 +1,0 @@
-import { createStyles } from '../../theme';
-
-export const useStyles = createStyles(() => ({ viewport: { flex: 1 } }));

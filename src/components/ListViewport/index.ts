@@ -1,1 +1,0 @@
-export { ListViewport } from './ListViewport';
