@@ -48,6 +48,11 @@ export class SyncEngine {
     this.context = server && { database, files, server, replica: new Replica(database) };
     this.unsubscribers = [
       this.queue.subscribe(() => this.handleQueueChange()),
+      // The end of a recording makes its note pushable without changing its queue entry.
+      database.getTable('notes').subscribe((noteIds) => {
+        if (noteIds.some((id) => this.queue.get(getQueueEntryId('notes', id))?.base === null))
+          this.handleQueueChange();
+      }),
       network.subscribe(() => this.updateConnection()),
       lifecycle.subscribe(() => this.updateConnection()),
     ];
