@@ -1,4 +1,10 @@
-import type { AiItem, Note, SpeakerViewpoint, TranscriptSegment } from '@cuemark/domain';
+import {
+  type AiItem,
+  getSpeakerName,
+  type Note,
+  type SpeakerViewpoint,
+  type TranscriptSegment,
+} from '@cuemark/domain';
 
 /** In order of first appearance, which also assigns the speaker colours. */
 export function listSpeakers(segments: readonly TranscriptSegment[]): string[] {
@@ -16,23 +22,30 @@ export function createSpeakerLabel(speakers: readonly string[], speakerNames: No
 /** Outputs hold the names from when they were generated; the corrected `segments` hold the current ones. */
 export function createSpeakerLookup(
   segments: readonly TranscriptSegment[],
-): (item: AiItem) => string | undefined {
+): (item: AiItem & { speaker: string }) => string {
   const segmentById = new Map(segments.map((segment) => [segment.id, segment]));
-  return ({ segmentIds, startMs }) => {
+  return ({ segmentIds, startMs, speaker }) => {
     const citedSegments = segmentIds.flatMap((id) => segmentById.get(id) ?? []);
-    return (citedSegments.find((segment) => segment.startMs === startMs) ?? citedSegments[0])?.speaker;
+    if (citedSegments.some((segment) => segment.speaker === speaker)) return speaker;
+    return citedSegments.find((segment) => segment.startMs === startMs)?.speaker ?? speaker;
   };
 }
 
-/** Regroups `viewpoints` by the corrected `segments`, so that a merge or reassignment applies without regeneration. */
+interface CorrectedTranscript {
+  segments: readonly TranscriptSegment[];
+  originalSegments: readonly TranscriptSegment[];
+  speakerNames: Note['speakerNames'];
+}
+
+/** Applies renames and merges to `viewpoints`, and takes talk shares from the corrected `segments`. */
 export function regroupViewpoints(
   viewpoints: readonly SpeakerViewpoint[],
-  segments: readonly TranscriptSegment[],
+  { segments, originalSegments, speakerNames }: CorrectedTranscript,
 ): SpeakerViewpoint[] {
-  const viewpointBySpeaker = new Map<string, Omit<SpeakerViewpoint, 'talkShare'>>();
+  const groupBySpeaker = new Map<string, Omit<SpeakerViewpoint, 'talkShare'>>();
   let totalTalkMs = 0;
   for (const { speaker, startMs, endMs } of segments) {
-    const viewpoint = viewpointBySpeaker.get(speaker) ?? {
+    const group = groupBySpeaker.get(speaker) ?? {
       speaker,
       startMs,
       talkMs: 0,
@@ -40,19 +53,31 @@ export function regroupViewpoints(
       agreements: [],
       concerns: [],
     };
-    viewpoint.talkMs += endMs - startMs;
+    group.talkMs += endMs - startMs;
     totalTalkMs += endMs - startMs;
-    viewpointBySpeaker.set(speaker, viewpoint);
+    groupBySpeaker.set(speaker, group);
   }
-  const findSpeaker = createSpeakerLookup(segments);
-  for (const field of ['positions', 'agreements', 'concerns'] as const) {
-    const items = viewpoints
-      .flatMap((viewpoint) => viewpoint[field])
-      .sort((left, right) => left.startMs - right.startMs);
-    for (const item of items) viewpointBySpeaker.get(findSpeaker(item) ?? '')?.[field].push(item);
+
+  // The speaker's first segment has their current name, unless that segment was reassigned.
+  function findGroup({ speaker, startMs }: SpeakerViewpoint) {
+    const index = segments.findIndex((segment) => segment.startMs === startMs);
+    const name = getSpeakerName(speaker, speakerNames);
+    const isNameCurrent = name === getSpeakerName(originalSegments[index]?.speaker ?? speaker, speakerNames);
+    return (
+      (isNameCurrent && groupBySpeaker.get(name)) || groupBySpeaker.get(segments[index]?.speaker ?? name)
+    );
   }
-  return [...viewpointBySpeaker.values()].map((viewpoint) => ({
-    ...viewpoint,
-    talkShare: viewpoint.talkMs / Math.max(1, totalTalkMs),
+
+  for (const viewpoint of viewpoints) {
+    const group = findGroup(viewpoint);
+    if (!group) continue;
+    for (const field of ['positions', 'agreements', 'concerns'] as const)
+      group[field] = [...group[field], ...viewpoint[field]].sort(
+        (left, right) => left.startMs - right.startMs,
+      );
+  }
+  return [...groupBySpeaker.values()].map((group) => ({
+    ...group,
+    talkShare: group.talkMs / Math.max(1, totalTalkMs),
   }));
 }

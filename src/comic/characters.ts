@@ -26,8 +26,8 @@ const CLOTHING_COLORS = ['6f9fe0', 'ee9a62', 'ad8be3', 'aebd5c', 'ea86b4', '8fa9
 
 const FACES: Record<ComicMood, Record<CharacterPose['role'], Face>> = {
   neutral: { speaker: 'explaining', listener: 'smile' },
-  happy: { speaker: 'calm', listener: 'smile' },
-  excited: { speaker: 'smileBig', listener: 'calm' },
+  happy: { speaker: 'smile', listener: 'calm' },
+  excited: { speaker: 'calm', listener: 'smile' },
   curious: { speaker: 'suspicious', listener: 'smile' },
   worried: { speaker: 'concerned', listener: 'solemn' },
   determined: { speaker: 'driven', listener: 'calm' },

@@ -1,7 +1,6 @@
 import type { AiItem, AiSection } from '@cuemark/domain';
 import { View } from 'react-native';
 import { useServices } from '../../hooks/useServices';
-import { SectionHeading } from '../SectionHeading';
 import { Stack } from '../Stack';
 import { Text } from '../Text';
 import { TimestampChip } from '../TimestampChip';
@@ -32,7 +31,11 @@ export function AiSections({ noteId, sections }: { noteId: string; sections: rea
         .filter(({ items }) => items.length > 0)
         .map(({ heading, items }, sectionIndex) => (
           <Stack key={sectionIndex} gap="sm">
-            {heading ? <SectionHeading title={heading} /> : null}
+            {heading ? (
+              <Text role="heading" variant="sectionHeading" color="textTertiary">
+                {heading}
+              </Text>
+            ) : null}
             <Stack role="list" gap="md">
               {items.map((item, index) => (
                 <AiItemRow key={index} noteId={noteId} item={item} />

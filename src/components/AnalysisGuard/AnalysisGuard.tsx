@@ -1,5 +1,5 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
-import type { PropsWithChildren } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import type { AnalysisProps } from '../../hooks/useNoteAnalysis';
 import { useTheme } from '../../theme';
 import { MinorEmptyState } from '../EmptyState';
@@ -11,6 +11,8 @@ import type { IconComponent } from '../types';
 export interface AnalysisGuardProps extends AnalysisProps {
   icon: IconComponent;
   unprocessedMessage: string;
+  /** Shown above `unprocessedMessage`. */
+  unprocessedContent?: ReactNode;
 }
 
 /** Renders `children` once the note's transcript and outputs are loaded, and otherwise says why they are not. */
@@ -18,6 +20,7 @@ export function AnalysisGuard({
   analysis,
   icon,
   unprocessedMessage,
+  unprocessedContent,
   children,
 }: PropsWithChildren<AnalysisGuardProps>) {
   const { spacing } = useTheme();
@@ -32,8 +35,9 @@ export function AnalysisGuard({
   if (analysis.isLoading) return <LoadingState label="Loading AI notes" />;
   if (note.transcriptVersion > 0) return children;
   return (
-    <ScrollContainer contentStyle={{ padding: spacing.lg }}>
+    <ScrollContainer contentStyle={{ padding: spacing.lg, gap: spacing.lg }}>
       <ProcessingPanel note={note} />
+      {unprocessedContent}
       <MinorEmptyState
         icon={icon}
         message={isEditable ? unprocessedMessage : "Its author hasn't processed this recording yet."}

@@ -4,6 +4,7 @@ export const useStyles = createStyles((theme) => ({
   player: { paddingHorizontal: theme.spacing.lg, paddingBottom: 10 },
   notice: { gap: theme.spacing.xs, paddingTop: 10 },
   controls: { flexDirection: 'row', alignItems: 'center' },
+  leadingSide: { flex: 1, alignItems: 'flex-start' },
   side: { flex: 1, alignItems: 'flex-end' },
   skip: { alignItems: 'center', justifyContent: 'center' },
   skipOverlay: { position: 'absolute', pointerEvents: 'none' },

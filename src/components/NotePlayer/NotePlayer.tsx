@@ -1,4 +1,4 @@
-import { type Note, SECOND_MS } from '@cuemark/domain';
+import { hasErrorCode, type Note, SECOND_MS } from '@cuemark/domain';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { useState } from 'react';
@@ -14,12 +14,13 @@ import { IconButton } from '../IconButton';
 import { PlayButton } from '../PlayButton';
 import { ProgressBar } from '../Progress';
 import { Text } from '../Text';
+import { MarkerButton } from './MarkerButton';
 import { useStyles } from './NotePlayer.styles';
 import { Scrubber } from './Scrubber';
 
 const SKIP_SECONDS = SKIP_INTERVAL_MS / SECOND_MS;
 
-function SkipButton({ noteId, direction }: { noteId: string; direction: 'back' | 'forward' }) {
+export function SkipButton({ noteId, direction }: { noteId: string; direction: 'back' | 'forward' }) {
   const styles = useStyles();
   const { player } = useServices();
   const isBack = direction === 'back';
@@ -61,7 +62,9 @@ function PlayerNotice({ note }: { note: Note }) {
   }
   return error ? (
     <Text role="alert" variant="supporting" color="error" style={styles.notice}>
-      {getErrorMessage(error, "This recording couldn't be opened.")}
+      {hasErrorCode(error, 'network_unavailable')
+        ? "This audio isn't on this device yet. Go online to play it."
+        : getErrorMessage(error, "This recording couldn't be opened.")}
     </Text>
   ) : null;
 }
@@ -76,7 +79,9 @@ export function NotePlayer({ note }: { note: Note }) {
       <PlayerNotice note={note} />
       <Scrubber note={note} />
       <View style={styles.controls}>
-        <View style={styles.side} />
+        <View style={styles.leadingSide}>
+          <MarkerButton note={note} />
+        </View>
         <SkipButton noteId={note.id} direction="back" />
         <PlayButton note={note} size={56} variant="filled" />
         <SkipButton noteId={note.id} direction="forward" />

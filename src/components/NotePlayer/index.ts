@@ -1,1 +1,1 @@
-export { NotePlayer } from './NotePlayer';
+export { NotePlayer, SkipButton } from './NotePlayer';

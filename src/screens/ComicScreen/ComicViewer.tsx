@@ -50,7 +50,7 @@ export function ComicViewer({
     name,
     speakerIndex: Math.max(0, speakers.indexOf(name)),
   });
-  const panels = comic.panels.map((panel) => ({ ...panel, speaker: findSpeaker(panel) ?? panel.speaker }));
+  const panels = comic.panels.map((panel) => ({ ...panel, speaker: findSpeaker(panel) }));
   const panelSpeakers = panels.map(({ speaker }) => speaker);
   const scenes = panels.map((panel, index): Scene => {
     // The listener is whoever speaks next.

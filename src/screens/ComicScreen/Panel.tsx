@@ -27,7 +27,7 @@ const MOOD_SYMBOLS: Record<ComicMood, IconComponent> = {
 };
 
 /** Sizes in dp. `tailInset` moves the bubble's tail from the centre, away from the speaker's side. */
-const WIDE_LAYOUT = { speakerSize: 128, symbolSize: 56, tailInset: -36 };
+const WIDE_LAYOUT = { speakerSize: 128, symbolSize: 56, tailInset: -56 };
 const NARROW_LAYOUT = { speakerSize: 108, symbolSize: 26, tailInset: 52 };
 const LISTENER_SIZE = 110;
 

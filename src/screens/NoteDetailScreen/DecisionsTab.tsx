@@ -33,7 +33,7 @@ export function DecisionsTab({ analysis: { note, outputs, speakers, findSpeaker 
         <View role="list">
           <SettingsGroup>
             {decisions.map((decision, index) => {
-              const speaker = findSpeaker(decision) ?? decision.speaker;
+              const speaker = findSpeaker(decision);
               return (
                 <View key={index} role="listitem" style={styles.row}>
                   <Stack direction="row" gap="md">

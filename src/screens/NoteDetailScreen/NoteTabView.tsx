@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { ScrollableTabs } from '../../components';
 import { AnalysisGuard } from '../../components/AnalysisGuard';
 import type { AnalysisProps } from '../../hooks/useNoteAnalysis';
+import { MarkerGroup } from './MarkerGroup';
 import { NOTE_TABS, type NoteTab, type NoteTabName } from './noteTabs';
 
 const TAB_OPTIONS = Object.entries(NOTE_TABS).map(([name, { label }]) => ({
@@ -22,6 +23,7 @@ export function NoteTabView({ analysis }: AnalysisProps) {
           analysis={analysis}
           icon={result.icon}
           unprocessedMessage={`${result.description} appears here once this recording is processed.`}
+          unprocessedContent={tabName === 'transcript' && <MarkerGroup analysis={analysis} />}
         >
           {content}
         </AnalysisGuard>

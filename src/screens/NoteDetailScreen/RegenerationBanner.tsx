@@ -20,8 +20,8 @@ export function RegenerationBanner({ noteId, isRegenerating, onRegenerate }: Reg
   return (
     <Banner
       icon={RefreshCw}
-      title={isRegenerating ? 'Updating the AI notes…' : 'Use your corrections in the AI notes?'}
-      message={isOnline ? 'Uses no minutes. Ticked to-dos stay.' : 'Go online to regenerate them.'}
+      title={isRegenerating ? 'Updating the AI notes…' : 'Update the AI notes?'}
+      message={isOnline ? 'It uses no minutes.' : 'Go online to regenerate them.'}
       action={isOnline ? { label: 'Regenerate', busy: isRegenerating, onPress: onRegenerate } : undefined}
       onClose={isRegenerating ? undefined : dismissBanner}
     />

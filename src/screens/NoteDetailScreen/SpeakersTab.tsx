@@ -70,11 +70,17 @@ function SpeakerCard({ noteId, viewpoint, color, onEdit }: SpeakerCardProps) {
 
 export function SpeakersTab({ analysis }: AnalysisProps) {
   const styles = useStyles();
-  const { note, outputs, segments, isEditable } = analysis;
+  const { note, outputs, segments, originalSegments, isEditable } = analysis;
+  const { speakerNames } = note;
   const sheet = useSheetTarget<string>();
   const viewpoints = useMemo(
-    () => regroupViewpoints(findOutput(outputs, 'speakers')?.content.speakers ?? [], segments),
-    [outputs, segments],
+    () =>
+      regroupViewpoints(findOutput(outputs, 'speakers')?.content.speakers ?? [], {
+        segments,
+        originalSegments,
+        speakerNames,
+      }),
+    [outputs, segments, originalSegments, speakerNames],
   );
   return (
     <ScrollContainer contentStyle={styles.tabContent}>

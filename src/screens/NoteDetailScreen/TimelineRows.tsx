@@ -28,6 +28,15 @@ interface SegmentRowProps extends RowProps, SegmentEditHandlers {
   isPlayed: boolean;
 }
 
+function EditButton(buttonProps: { label: string; onPress: () => void }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.editButton}>
+      <IconButton {...buttonProps} icon={Pencil} size={30} color="textTertiary" />
+    </View>
+  );
+}
+
 export const SegmentRow = memo(function SegmentRow({
   row,
   isActive,
@@ -53,15 +62,10 @@ export const SegmentRow = memo(function SegmentRow({
           </Text>
         </Touchable>
         {onEditSegment && (
-          <View style={styles.editButton}>
-            <IconButton
-              icon={Pencil}
-              label={`Correct the line at ${formatOffset(startMs)}`}
-              size={30}
-              color="textTertiary"
-              onPress={() => onEditSegment(row.segment)}
-            />
-          </View>
+          <EditButton
+            label={`Correct the line at ${formatOffset(startMs)}`}
+            onPress={() => onEditSegment(row.segment)}
+          />
         )}
       </Stack>
       <Text selectable variant="prose" color={isPlayed ? 'textSecondary' : 'textPrimary'}>
@@ -71,7 +75,11 @@ export const SegmentRow = memo(function SegmentRow({
   );
 });
 
-export function MarkerRow({ marker, onPlay }: RowProps & { marker: Marker }) {
+export function MarkerRow({
+  marker,
+  onPlay,
+  onEdit,
+}: RowProps & { marker: Marker; onEdit?: (marker: Marker) => void }) {
   const styles = useStyles();
   const isInterruption = marker.kind === 'interruption';
   return (
@@ -79,6 +87,9 @@ export function MarkerRow({ marker, onPlay }: RowProps & { marker: Marker }) {
       <Icon icon={isInterruption ? PhoneCall : Bookmark} size={16} color="warning" solid={!isInterruption} />
       <Text style={styles.eventLabel}>{getMarkerLabel(marker)}</Text>
       <TimestampChip offsetMs={marker.atMs} onPress={onPlay} />
+      {onEdit && (
+        <EditButton label={`Edit the ${formatOffset(marker.atMs)} marker`} onPress={() => onEdit(marker)} />
+      )}
     </View>
   );
 }

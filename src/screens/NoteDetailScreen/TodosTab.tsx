@@ -7,7 +7,6 @@ import { ProcessingPanel } from '../../components/ProcessingPanel';
 import type { AnalysisProps } from '../../hooks/useNoteAnalysis';
 import { useRecordsBy } from '../../hooks/useRecords';
 import { useServices } from '../../hooks/useServices';
-import { PLAYBACK_POSITIONS } from '../../playback';
 import { useStyles } from './NoteDetailScreen.styles';
 import { TodoRow } from './TodoRow';
 import { TodoSheet, type TodoTarget } from './TodoSheet';
@@ -16,17 +15,12 @@ import { useSheetTarget } from './useSheetTarget';
 /** To-dos are records rather than outputs, so they work offline and before processing. */
 export function TodosTab({ analysis }: AnalysisProps) {
   const styles = useStyles();
-  const { database, player } = useServices();
+  const { player } = useServices();
   const { note, isEditable } = analysis;
   const todos = sortTodos(useRecordsBy('todos', 'noteId', note.id));
   const sheet = useSheetTarget<TodoTarget>();
 
-  function openNewTodo() {
-    const playerState = player.store.getState();
-    const position =
-      playerState.noteId === note.id ? playerState : database.getLocalTable(PLAYBACK_POSITIONS).get(note.id);
-    sheet.open({ startMs: Math.round(position?.positionMs ?? 0) });
-  }
+  const openNewTodo = () => sheet.open({ startMs: Math.round(player.getPosition(note.id)) });
   const addAction = isEditable ? { label: 'Add to-do', icon: Plus, onPress: openNewTodo } : undefined;
 
   return (

@@ -1,12 +1,14 @@
 import { HOUR_MS, type SkillRow } from '@cuemark/domain';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
-import { Text } from '../../components';
+import { Stack, Text } from '../../components';
 import { NoteTimestampChip } from '../../components/AiItems';
+import { useTheme } from '../../theme';
 import { useStyles } from './NoteSkillsScreen.styles';
 
 const CHARACTER_WIDTH = 8;
 const MIN_COLUMN_WIDTH = 48;
-const MAX_COLUMN_WIDTH = 220;
+/** A column with longer text wraps, and shares the remaining width with the others that do. */
+const MIN_WRAPPED_COLUMN_WIDTH = 140;
 
 interface SkillTableProps {
   noteId: string;
@@ -16,15 +18,26 @@ interface SkillTableProps {
 
 export function SkillTable({ noteId, columns, rows }: SkillTableProps) {
   const styles = useStyles();
-  const { fontScale } = useWindowDimensions();
-  const timeStyle = { width: fontScale * (rows.some(({ startMs }) => startMs >= HOUR_MS) ? 82 : 68) };
+  const { spacing, borderWidth } = useTheme();
+  const { width: windowWidth, fontScale } = useWindowDimensions();
+  const chipWidth = rows.some(({ startMs }) => startMs >= HOUR_MS) ? 82 : 68;
   // Each row is laid out separately, so a column's width is estimated from its longest text.
-  const columnStyles = columns.map((column, index) => {
+  const minWidths = columns.map((column, index) => {
     const maxLength = Math.max(column.length, ...rows.map(({ cells }) => cells[index]?.length ?? 0));
-    return {
-      width: fontScale * Math.min(MAX_COLUMN_WIDTH, Math.max(MIN_COLUMN_WIDTH, maxLength * CHARACTER_WIDTH)),
-    };
+    return Math.min(
+      MIN_WRAPPED_COLUMN_WIDTH,
+      Math.max(index === 0 ? chipWidth : MIN_COLUMN_WIDTH, maxLength * CHARACTER_WIDTH),
+    );
   });
+  const availableWidth = windowWidth - 4 * spacing.lg - 2 * borderWidth - (columns.length - 1) * spacing.md;
+  const remainingWidth = Math.max(
+    0,
+    availableWidth - fontScale * minWidths.reduce((sum, width) => sum + width, 0),
+  );
+  const wrappedCount = minWidths.filter((width) => width === MIN_WRAPPED_COLUMN_WIDTH).length;
+  const columnStyles = minWidths.map((width) => ({
+    width: fontScale * width + (width === MIN_WRAPPED_COLUMN_WIDTH ? remainingWidth / wrappedCount : 0),
+  }));
 
   return (
     <ScrollView
@@ -36,9 +49,6 @@ export function SkillTable({ noteId, columns, rows }: SkillTableProps) {
     >
       <View role="table" style={styles.tableContent}>
         <View role="row" style={[styles.tableRow, styles.tableHeader]}>
-          <Text role="columnheader" variant="label" style={timeStyle}>
-            Time
-          </Text>
           {columns.map((column, index) => (
             <Text key={index} role="columnheader" variant="label" style={columnStyles[index]}>
               {column}
@@ -47,13 +57,13 @@ export function SkillTable({ noteId, columns, rows }: SkillTableProps) {
         </View>
         {rows.map(({ cells, startMs }, rowIndex) => (
           <View key={rowIndex} role="row" style={styles.tableRow}>
-            <View role="cell" style={timeStyle}>
-              <NoteTimestampChip noteId={noteId} startMs={startMs} />
-            </View>
             {columnStyles.map((columnStyle, index) => (
-              <Text key={index} role="cell" selectable variant="supporting" style={columnStyle}>
-                {cells[index]}
-              </Text>
+              <Stack key={index} role="cell" gap="xs" style={columnStyle}>
+                <Text selectable variant="supporting">
+                  {cells[index]}
+                </Text>
+                {index === 0 && <NoteTimestampChip noteId={noteId} startMs={startMs} />}
+              </Stack>
             ))}
           </View>
         ))}

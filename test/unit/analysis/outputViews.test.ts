@@ -1,5 +1,6 @@
 import { applyCorrections } from '@cuemark/domain';
 import {
+  createSpeakerLookup,
   flattenMindMap,
   listCollapsiblePaths,
   listNoteSkills,
@@ -7,22 +8,48 @@ import {
 } from '../../../src/analysis';
 import { createInput } from '../../support/transcripts';
 
-test('viewpoints and talk shares follow a merge and a reassignment', () => {
-  const { segments } = createInput('meeting', 'A: One.\nB: Two.\nC: Three.\nC: Four.');
-  const viewpoints = segments.map(({ id, speaker, text, startMs }) => ({
-    speaker,
-    positions: [{ text, startMs, segmentIds: [id] }],
-    agreements: [],
-    concerns: [],
-  }));
-  const correctedSegments = applyCorrections(segments, [{ segmentId: 's3', text: null, speaker: 'A' }], {
-    A: 'Ann',
-    B: 'Ann',
+describe('current speakers', () => {
+  const { segments: originalSegments } = createInput('meeting', 'A: One.\nB: Yes.\nC: Three.\nC: Four.');
+  const agreement = { text: 'Agreed with One.', startMs: 0, segmentIds: ['s0', 's1'] };
+  const viewpoints = originalSegments
+    .slice(0, 3)
+    .map(({ id, speaker, text, startMs }) => ({
+      speaker,
+      startMs,
+      positions: [{ text, startMs, segmentIds: [id] }],
+      agreements: speaker === 'B' ? [agreement] : [],
+      concerns: [],
+    }));
+  const createTranscript = (speakerNames, corrections = []) => ({
+    segments: applyCorrections(originalSegments, corrections, speakerNames),
+    originalSegments,
+    speakerNames,
   });
-  expect(regroupViewpoints(viewpoints, correctedSegments)).toMatchObject([
-    { speaker: 'Ann', talkShare: 0.75, positions: [{ text: 'One.' }, { text: 'Two.' }, { text: 'Four.' }] },
-    { speaker: 'C', talkShare: 0.25, startMs: 16_000, positions: [{ text: 'Three.' }] },
-  ]);
+
+  test('an agreement that starts at the proposal stays with the speaker who agreed', () => {
+    expect(regroupViewpoints(viewpoints, createTranscript({}))).toMatchObject(viewpoints);
+    expect(createSpeakerLookup(originalSegments)({ ...agreement, speaker: 'B' })).toBe('B');
+  });
+
+  test('a merge joins viewpoints, and a reassignment changes only the talk shares', () => {
+    const transcript = createTranscript({ A: 'Ann', B: 'Ann', C: 'Cy' }, [
+      { segmentId: 's2', text: null, speaker: 'A' },
+    ]);
+    expect(regroupViewpoints(viewpoints, transcript)).toMatchObject([
+      { speaker: 'Ann', talkShare: 0.75, positions: [{ text: 'One.' }, { text: 'Yes.' }] },
+      { speaker: 'Cy', talkShare: 0.25, positions: [{ text: 'Three.' }] },
+    ]);
+  });
+
+  test('an output that was generated under an earlier name follows the rename', () => {
+    const transcript = createTranscript({ A: 'Anna', B: 'Ann' });
+    const [{ positions }] = viewpoints;
+    expect(regroupViewpoints([{ ...viewpoints[0], speaker: 'Ann' }], transcript)[0]).toMatchObject({
+      speaker: 'Anna',
+      positions,
+    });
+    expect(createSpeakerLookup(transcript.segments)({ ...positions[0], speaker: 'Ann' })).toBe('Anna');
+  });
 });
 
 test('a collapsed mind map node hides only its descendants', () => {
