@@ -23,27 +23,37 @@ function computeTextSimilarity(firstText: string, secondText: string): number {
 const deriveTodoId = (noteId: string, startMs: number, ordinal: number) =>
   deriveId(noteId, 'todo', startMs, ordinal);
 
-/** Removes from `items` the one that each kept to-do stands for: the same words, or else the same moment. */
-function omitKeptItems(
+/** A record, or an item of an earlier analysis, which has no `id`. */
+type TodoReference = Pick<Todo, 'text' | 'startMs'> & { id?: string };
+
+/** Removes from `items` the one that each of `todos` stands for: the same words, or else the same moment. */
+function omitMatchedItems(
   noteId: string,
   items: readonly TodoItem[],
-  keptTodos: readonly Todo[],
+  todos: readonly TodoReference[],
   todoCount: number,
 ): TodoItem[] {
   const remainingItems = new Set(items);
-  function claimBestItem(todo: Todo, isCandidate: (item: TodoItem, similarity: number) => boolean): boolean {
+  function claimBestItem(
+    todo: TodoReference,
+    isCandidate: (item: TodoItem, similarity: number) => boolean,
+  ): boolean {
     const [best] = [...remainingItems]
-      .map((item) => ({ item, similarity: computeTextSimilarity(item.text, todo.text) }))
+      .map((item) => ({
+        item,
+        similarity: computeTextSimilarity(item.text, todo.text),
+        distanceMs: Math.abs(item.startMs - todo.startMs),
+      }))
       .filter(({ item, similarity }) => isCandidate(item, similarity))
-      .sort((first, second) => second.similarity - first.similarity);
+      .sort((first, second) => second.similarity - first.similarity || first.distanceMs - second.distanceMs);
     return best !== undefined && remainingItems.delete(best.item);
   }
-  const wasGenerated = ({ id, startMs }: Todo) =>
+  const wasGenerated = ({ id, startMs }: TodoReference) =>
     Array.from({ length: todoCount + items.length }).some(
       (_, ordinal) => deriveTodoId(noteId, startMs, ordinal) === id,
     );
 
-  const unmatchedTodos = keptTodos.filter(
+  const unmatchedTodos = todos.filter(
     (todo) => !claimBestItem(todo, (_, similarity) => similarity >= MIN_TEXT_SIMILARITY),
   );
   for (const todo of unmatchedTodos.filter(wasGenerated))
@@ -51,33 +61,37 @@ function omitKeptItems(
   return [...remainingItems];
 }
 
-/** Plans the to-do records of a new analysis. Ticked, edited and added to-dos stay and are not duplicated. */
+/**
+ * Plans the to-do records of a new analysis. Ticked, edited and added to-dos stay and are not duplicated.
+ * One of `previousItems` that has no record was deleted by the user, and is not written again.
+ */
 export function reconcileTodos(
   note: Pick<Note, 'id' | 'ownerId' | 'orgId'>,
   existingTodos: readonly Todo[],
   items: readonly TodoItem[],
   now: number,
+  previousItems: readonly TodoItem[] = [],
 ) {
   const keptTodos = existingTodos.filter(({ done, origin }) => done || origin === 'user');
   const usedIds = new Set(keptTodos.map(({ id }) => id));
+  const deletedItems = omitMatchedItems(note.id, previousItems, existingTodos, existingTodos.length);
+  const newItems = omitMatchedItems(note.id, items, [...keptTodos, ...deletedItems], existingTodos.length);
 
-  const writtenTodos = omitKeptItems(note.id, items, keptTodos, existingTodos.length).map(
-    ({ text, startMs, owner, dueDate }): Todo => {
-      let ordinal = 0;
-      while (usedIds.has(deriveTodoId(note.id, startMs, ordinal))) ordinal += 1;
-      const id = deriveTodoId(note.id, startMs, ordinal);
-      usedIds.add(id);
-      return {
-        ...createWorkspaceRecord(id, { userId: note.ownerId, orgId: note.orgId }, now),
-        noteId: note.id,
-        text: text.slice(0, MAX_TODO_LENGTH),
-        startMs,
-        done: false,
-        dueDate,
-        assignee: owner?.slice(0, MAX_NAME_LENGTH) ?? null,
-        origin: 'ai',
-      };
-    },
-  );
+  const writtenTodos = newItems.map(({ text, startMs, owner, dueDate }): Todo => {
+    let ordinal = 0;
+    while (usedIds.has(deriveTodoId(note.id, startMs, ordinal))) ordinal += 1;
+    const id = deriveTodoId(note.id, startMs, ordinal);
+    usedIds.add(id);
+    return {
+      ...createWorkspaceRecord(id, { userId: note.ownerId, orgId: note.orgId }, now),
+      noteId: note.id,
+      text: text.slice(0, MAX_TODO_LENGTH),
+      startMs,
+      done: false,
+      dueDate,
+      assignee: owner?.slice(0, MAX_NAME_LENGTH) ?? null,
+      origin: 'ai',
+    };
+  });
   return { writtenTodos, removedTodos: existingTodos.filter(({ id }) => !usedIds.has(id)) };
 }

@@ -1,5 +1,6 @@
 import {
   type AiOutputDraft,
+  type AiOutputKind,
   aiOutputSchema,
   deriveId,
   MAX_NAME_LENGTH,
@@ -11,7 +12,7 @@ import {
 import type { Transaction } from 'firebase-admin/firestore';
 import type { AnalysisResult } from '../analysis';
 import type { ServerContext } from '../common/context';
-import { addSyncStamp, createTombstone, parseRecords } from '../common/records';
+import { addSyncStamp, createTombstone, parseRecord, parseRecords } from '../common/records';
 import { getNoteCollection } from './noteRecords';
 import { reconcileTodos } from './reconcileTodos';
 
@@ -21,6 +22,9 @@ import { reconcileTodos } from './reconcileTodos';
 function getNextVersion({ now }: ServerContext, version: number): number {
   return Math.max(now(), version + 1);
 }
+
+const deriveOutputId = (noteId: string, kind: AiOutputKind, skillId: string | null = null) =>
+  deriveId(noteId, kind, skillId ?? '');
 
 function updateNote(
   { firestore }: ServerContext,
@@ -54,7 +58,7 @@ export function writeOutputs(
 ): number {
   const collection = getNoteCollection(context.firestore, note, 'aiOutputs');
   for (const draft of drafts) {
-    const id = deriveId(note.id, draft.kind, skillId ?? '');
+    const id = deriveOutputId(note.id, draft.kind, skillId);
     transaction.set(
       collection.doc(id),
       aiOutputSchema.parse({ ...draft, id, noteId: note.id, skillId, createdAt: context.now() }),
@@ -77,11 +81,18 @@ export async function writeAnalysis(
     todoSchema,
     await transaction.get(collection.where('noteId', '==', note.id)),
   );
+  const previousOutput = parseRecord(
+    aiOutputSchema,
+    await transaction.get(
+      getNoteCollection(context.firestore, note, 'aiOutputs').doc(deriveOutputId(note.id, 'todos')),
+    ),
+  );
   const { writtenTodos, removedTodos } = reconcileTodos(
     note,
     existingTodos,
     outputs.todos.content.todos,
     context.now(),
+    previousOutput?.kind === 'todos' ? previousOutput.content.todos : [],
   );
   for (const todo of writtenTodos) transaction.set(collection.doc(todo.id), addSyncStamp(todo));
   for (const todo of removedTodos) transaction.set(collection.doc(todo.id), createTombstone(todo));

@@ -64,3 +64,20 @@ test('removes the unchanged to-dos that the new analysis lacks, and keeps the id
   expect(writtenTodos.map(({ id }) => id)).toEqual([emailTodo.id, planTodo.id]);
   expect(removedTodos).toEqual([formTodo]);
 });
+
+test('does not write a deleted to-do again, but writes a new item', () => {
+  const newItems = [...items, createItem('Book the hall', 1000)];
+  const { writtenTodos } = reconcileTodos(note, [planTodo, formTodo], newItems, 2, items);
+  expect(writtenTodos.map(({ text }) => text)).toEqual([
+    'Draft the shift plan',
+    'Fix the form',
+    'Book the hall',
+  ]);
+  expect(reconcileTodos(note, writtenTodos, newItems, 2, newItems).writtenTodos).toEqual(writtenTodos);
+});
+
+test('keeps the remaining to-do after its duplicate was deleted', () => {
+  const duplicateItems = [createItem('Fix the form', 2000), items[2]];
+  const { writtenTodos } = reconcileTodos(note, [formTodo], duplicateItems, 1, duplicateItems);
+  expect(writtenTodos).toEqual([formTodo]);
+});
