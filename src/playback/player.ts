@@ -183,6 +183,7 @@ export function createPlayer({ database, audioOutput, getAudioUri }: PlayerDepen
 
   return {
     store,
+    getPosition,
     playAt,
     pause,
     seekTo,

@@ -1,4 +1,4 @@
-export { addMarker } from './markers';
+export { addMarker, removeMarker } from './markers';
 export * from './Recorder';
 export type * from './recorderState';
 export * from './recorderMessages';

@@ -5,13 +5,19 @@ import { createRecordingError } from './recordingErrors';
 /** One call can be detected twice: when capture stops and when the capture file restarts. */
 const INTERRUPTION_MERGE_WINDOW_MS = 2 * SECOND_MS;
 
+function getOtherMarkers(database: LocalDatabase, noteId: string, excludedId?: string): Marker[] {
+  return (database.getTable('notes').get(noteId)?.markers ?? []).filter(({ id }) => id !== excludedId);
+}
+
+/** An edit replaces the marker `replacedId` under a new id, so that sync keeps both of two concurrent edits. */
 export function addMarker(
   database: LocalDatabase,
   noteId: string,
   marker: Omit<Marker, 'id'>,
+  replacedId?: string,
 ): Promise<void> {
   return database.write((transaction) => {
-    const markers = database.getTable('notes').get(noteId)?.markers ?? [];
+    const markers = getOtherMarkers(database, noteId, replacedId);
     if (markers.length >= MAX_MARKER_COUNT) {
       throw createRecordingError('too_many_markers', `Note ${noteId} already has ${markers.length} markers`);
     }
@@ -20,6 +26,12 @@ export function addMarker(
       markers: [...markers, newMarker].sort((left, right) => left.atMs - right.atMs),
     });
   });
+}
+
+export function removeMarker(database: LocalDatabase, noteId: string, markerId: string): Promise<void> {
+  return database.write((transaction) =>
+    transaction.update('notes', noteId, { markers: getOtherMarkers(database, noteId, markerId) }),
+  );
 }
 
 export async function addInterruptionMarker(database: LocalDatabase, noteId: string, atMs: number) {

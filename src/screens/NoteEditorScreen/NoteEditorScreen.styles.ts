@@ -1,6 +1,13 @@
 import { createStyles } from '../../theme';
 
 export const useStyles = createStyles((theme) => ({
+  playbackBar: {
+    paddingLeft: theme.spacing.xl,
+    paddingRight: theme.spacing.md,
+    borderBottomWidth: theme.borderWidth,
+    borderBottomColor: theme.colors.divider,
+  },
+  playbackPosition: { flex: 1 },
   title: {
     ...theme.typography.headline,
     flex: 0,

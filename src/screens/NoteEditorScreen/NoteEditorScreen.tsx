@@ -20,6 +20,7 @@ import type { ScreenProps } from '../../types';
 import { getErrorMessage } from '../../utils/getErrorMessage';
 import { FormattingBar } from './FormattingBar';
 import { useStyles } from './NoteEditorScreen.styles';
+import { PlaybackBar } from './PlaybackBar';
 import { useNoteDraft } from './useNoteDraft';
 
 const STATUS_CAPTIONS = {
@@ -33,6 +34,7 @@ export function NoteEditorScreen({ route, navigation }: ScreenProps<'NoteEditor'
   const styles = useStyles();
   const isNew = !route.params?.noteId;
   const draft = useNoteDraft(route.params?.noteId);
+  const storedNote = draft.getNote();
   const { title, body, status, error } = useObservable(draft.store, (state) => state);
   const [isPreviewing, setIsPreviewing] = useState(false);
   // Set only after formatting: a permanently controlled selection makes the cursor jump on Android.
@@ -79,6 +81,7 @@ export function NoteEditorScreen({ route, navigation }: ScreenProps<'NoteEditor'
       footer={!isPreviewing && <FormattingBar onFormat={applyFormat} />}
       footerPadded={false}
     >
+      {storedNote?.audio && <PlaybackBar note={storedNote} />}
       {error !== null && (
         <Banner
           tone="error"
@@ -89,7 +92,7 @@ export function NoteEditorScreen({ route, navigation }: ScreenProps<'NoteEditor'
       )}
       <TextInput
         aria-label="Title"
-        placeholder={draft.getNote()?.suggestedTitle ?? 'Title'}
+        placeholder={storedNote?.suggestedTitle ?? 'Title'}
         value={title}
         onChangeText={(text) => draft.editDraft({ title: text })}
         maxLength={MAX_NAME_LENGTH}

@@ -1,24 +1,15 @@
-import { MAX_MARKER_LENGTH } from '@cuemark/domain';
 import Bookmark from 'lucide-react-native/icons/bookmark';
-import { useEffect, useState } from 'react';
-import { BottomSheet, Button, IconButton, TextField, useAsyncAction, useUiAdapters } from '../../components';
+import { useEffect } from 'react';
+import { IconButton } from '../../components';
+import { MarkerSheet, useMarkerEditor } from '../../components/MarkerSheet';
 import { useServices } from '../../hooks/useServices';
-import { addMarker } from '../../recording';
-import { formatOffset } from '../../utils/format';
 import { LabeledControl } from './LabeledControl';
 
 /** The marker takes the time of the tap, however long its text takes to type. */
 export function MarkerControl({ noteId, disabled }: { noteId: string; disabled: boolean }) {
-  const { recorder, database } = useServices();
-  const uiAdapters = useUiAdapters();
-  const [isSheetVisible, setIsSheetVisible] = useState(false);
-  const [{ atMs, text }, setDraft] = useState({ atMs: 0, text: '' });
-  const hasUnsavedText = isSheetVisible && text.trim() !== '';
-  const [saveMarker, isSaving] = useAsyncAction(async () => {
-    await addMarker(database, noteId, { kind: 'text', atMs, text: text.trim() });
-    uiAdapters.triggerHaptic('success');
-    setIsSheetVisible(false);
-  });
+  const { recorder } = useServices();
+  const editor = useMarkerEditor(noteId);
+  const { hasUnsavedText, saveMarker } = editor;
 
   // A recording that ends by itself unmounts this control, so text that is still being typed is saved first.
   useEffect(() => {
@@ -28,11 +19,6 @@ export function MarkerControl({ noteId, disabled }: { noteId: string; disabled: 
     });
   }, [recorder, hasUnsavedText, saveMarker]);
 
-  function openSheet() {
-    setDraft({ atMs: recorder.store.getState().positionMs, text: '' });
-    setIsSheetVisible(true);
-  }
-
   return (
     <LabeledControl caption="Marker">
       <IconButton
@@ -41,26 +27,9 @@ export function MarkerControl({ noteId, disabled }: { noteId: string; disabled: 
         variant="tinted"
         size={56}
         disabled={disabled}
-        onPress={openSheet}
+        onPress={() => editor.openNewMarker(recorder.store.getState().positionMs)}
       />
-      <BottomSheet
-        visible={isSheetVisible}
-        title={`Marker at ${formatOffset(atMs)}`}
-        dirty={hasUnsavedText}
-        onClose={() => setIsSheetVisible(false)}
-        footer={<Button label="Save marker" busy={isSaving} onPress={saveMarker} />}
-      >
-        <TextField
-          label="Marker text"
-          hint="Optional. Leave it empty to mark just the moment."
-          value={text}
-          onChangeText={(value) => setDraft({ atMs, text: value })}
-          onSubmitEditing={() => saveMarker()}
-          maxLength={MAX_MARKER_LENGTH}
-          returnKeyType="done"
-          autoFocus
-        />
-      </BottomSheet>
+      <MarkerSheet editor={editor} />
     </LabeledControl>
   );
 }

@@ -1,0 +1,2 @@
+export * from './MarkerSheet';
+export * from './useMarkerEditor';
