@@ -1,4 +1,4 @@
-import type { Reminder, ReminderPermission, Reminders } from '../../src/types/reminders';
+import type { Reminder, ReminderPermission, Reminders, ReminderTarget } from '../../src/types/reminders';
 
 /** A longer `setTimeout` delay overflows and fires immediately. */
 const MAX_TIMER_DELAY_MS = 2 ** 31 - 1;
@@ -9,14 +9,14 @@ function toPermission(permission: NotificationPermission): ReminderPermission {
 
 /** Browsers cannot schedule notifications, so these fire only while the page is open. */
 export function createBrowserReminders(): Reminders {
-  const listeners = new Set<(clientId: string) => void>();
+  const listeners = new Set<(target: ReminderTarget) => void>();
   let timers: ReturnType<typeof setTimeout>[] = [];
 
-  function showNotification({ id, clientId, title, body }: Reminder) {
+  function showNotification({ id, target, title, body }: Reminder) {
     const notification = new Notification(title, { body, tag: id });
     notification.onclick = () => {
       notification.close();
-      for (const listener of listeners) listener(clientId);
+      for (const listener of listeners) listener(target);
     };
   }
 

@@ -9,7 +9,7 @@ export interface AgendaItem {
   dueDate: CalendarDate | null;
 }
 
-interface AgendaSources {
+export interface AgendaSources {
   userId: string;
   clients: readonly Client[];
   notes: readonly Note[];

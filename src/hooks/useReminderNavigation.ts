@@ -2,12 +2,16 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useServices } from './useServices';
 
-/** Opens the client of a tapped reminder. Call it once, in a screen that stays mounted. */
+/** Opens the client or note of a tapped reminder. Call it once, in a screen that stays mounted. */
 export function useReminderNavigation(): void {
   const { reminders } = useServices().dependencies;
   const navigation = useNavigation();
   useEffect(
-    () => reminders.subscribeToTaps((clientId) => navigation.navigate('ClientDetail', { clientId })),
+    () =>
+      reminders.subscribeToTaps((target) => {
+        if ('clientId' in target) navigation.navigate('ClientDetail', target);
+        else navigation.navigate('NoteDetail', target);
+      }),
     [reminders, navigation],
   );
 }

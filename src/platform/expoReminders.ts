@@ -46,10 +46,10 @@ export function createExpoReminders(): Reminders {
         if (!missingById.delete(identifier)) await Notifications.cancelScheduledNotificationAsync(identifier);
       }
       if (missingById.size > 0) await createChannel();
-      for (const { id, clientId, title, body, triggerAt } of missingById.values()) {
+      for (const { id, target, title, body, triggerAt } of missingById.values()) {
         await Notifications.scheduleNotificationAsync({
           identifier: id,
-          content: { title, body, data: { clientId } },
+          content: { title, body, data: target },
           trigger: {
             type: Notifications.SchedulableTriggerInputTypes.DATE,
             date: triggerAt,
@@ -61,10 +61,11 @@ export function createExpoReminders(): Reminders {
 
     subscribeToTaps(listener) {
       function handleResponse(response: Notifications.NotificationResponse | null) {
-        const clientId = response?.notification.request.content.data?.clientId;
-        if (typeof clientId !== 'string') return;
+        if (!response) return;
+        const { clientId, noteId } = response.notification.request.content.data ?? {};
         Notifications.clearLastNotificationResponse();
-        listener(clientId);
+        if (typeof clientId === 'string') listener({ clientId });
+        else if (typeof noteId === 'string') listener({ noteId });
       }
       const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);
       handleResponse(Notifications.getLastNotificationResponse());

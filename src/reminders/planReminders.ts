@@ -1,9 +1,9 @@
-import { type CalendarDate, deriveId, toCalendarDate } from '@cuemark/domain';
+import { type CalendarDate, deriveId, getNoteTitle, toCalendarDate } from '@cuemark/domain';
 import { tz } from '@date-fns/tz';
 import { addDays } from 'date-fns/addDays';
 import { parseISO } from 'date-fns/parseISO';
 import { subDays } from 'date-fns/subDays';
-import type { AgendaItem } from '../clients';
+import { type AgendaItem, type AgendaSources, getAgenda } from '../clients';
 import type { Reminder } from '../types/reminders';
 import { compareText } from '../utils/compareText';
 
@@ -11,8 +11,29 @@ import { compareText } from '../utils/compareText';
 const MAX_REMINDER_COUNT = 64;
 const REMINDER_TIME = '09:00';
 
+type ReminderItem = Omit<AgendaItem, 'client'> & Pick<Reminder, 'title' | 'target'>;
+
+/** The agenda, and the user's open to-dos that have a due date but no client. */
+function listReminderItems(sources: AgendaSources): ReminderItem[] {
+  const items = getAgenda(sources).map(({ client, ...item }): ReminderItem => ({
+    ...item,
+    title: client.name,
+    target: { clientId: client.id },
+  }));
+  const agendaIds = new Set(items.map(({ id }) => id));
+  const noteById = new Map(sources.notes.map((note) => [note.id, note]));
+  for (const todo of sources.todos) {
+    const { id, noteId, dueDate } = todo;
+    if (dueDate === null || todo.done || todo.ownerId !== sources.userId || agendaIds.has(id)) continue;
+    const note = noteById.get(noteId);
+    if (note?.deletedAt === null)
+      items.push({ id, todo, dueDate, title: getNoteTitle(note), target: { noteId } });
+  }
+  return items;
+}
+
 /** One reminder per item on the morning of its due date; for a to-do without a date, the morning after its creation. */
-export function planReminders(agenda: readonly AgendaItem[], timeZone: string, now: number): Reminder[] {
+export function planReminders(sources: AgendaSources, timeZone: string, now: number): Reminder[] {
   const inTimeZone = { in: tz(timeZone) };
   const getTriggerTime = (date: CalendarDate) => parseISO(`${date}T${REMINDER_TIME}`, inTimeZone).getTime();
   const getNextDate = (timestamp: number) =>
@@ -22,7 +43,7 @@ export function planReminders(agenda: readonly AgendaItem[], timeZone: string, n
   // Time zone conversion is slow, so it is skipped for to-dos whose reminder has certainly passed.
   const earliestCreationTime = subDays(now, 2).getTime();
 
-  return agenda
+  return listReminderItems(sources)
     .flatMap((item) => {
       const createdAt = item.todo?.createdAt ?? 0;
       const date = item.dueDate ?? (createdAt > earliestCreationTime ? getNextDate(createdAt) : null);
@@ -30,13 +51,16 @@ export function planReminders(agenda: readonly AgendaItem[], timeZone: string, n
     })
     .sort((left, right) => compareText(left.date, right.date))
     .slice(0, MAX_REMINDER_COUNT)
-    .map(({ id, client, todo, date }) => {
+    .map(({ id, title, target, todo, date }) => {
       const content = {
-        clientId: client.id,
-        title: client.name,
+        title,
         body: todo ? `To do: ${todo.text}` : 'Follow-up due today',
         triggerAt: getTriggerTime(date),
       };
-      return { id: deriveId('reminder', id, ...Object.values(content)), ...content };
+      return {
+        id: deriveId('reminder', id, ...Object.values({ ...target, ...content })),
+        target,
+        ...content,
+      };
     });
 }

@@ -1,5 +1,4 @@
 import { createStore } from 'zustand/vanilla';
-import { getAgenda } from '../clients';
 import type { LocalDatabase } from '../storage';
 import type { AppLifecycle, Clock, Observable } from '../types';
 import type { ReminderPermission, Reminders } from '../types/reminders';
@@ -43,13 +42,13 @@ export function startReminderScheduler({
 
   const refreshTask = createSerialTask('Scheduling reminders', async () => {
     const permission = await reminders.getPermission();
-    const agenda = getAgenda({
+    const sources = {
       userId: database.ownerId,
       clients: clients.getAll(),
       notes: notes.getAll(),
       todos: todos.getAll(),
-    });
-    const plannedReminders = planReminders(agenda, clock.getTimeZone(), clock.now());
+    };
+    const plannedReminders = planReminders(sources, clock.getTimeZone(), clock.now());
     await reminders.replaceAll(permission === 'granted' ? plannedReminders : []);
     store.setState({ permission, upcomingCount: plannedReminders.length });
   });

@@ -1,9 +1,12 @@
 import type { Unsubscribe } from './system';
 
+/** The record that a tap opens. */
+export type ReminderTarget = { clientId: string } | { noteId: string };
+
 export interface Reminder {
   /** Changes whenever another property does. */
   id: string;
-  clientId: string;
+  target: ReminderTarget;
   title: string;
   body: string;
   triggerAt: number;
@@ -18,5 +21,5 @@ export interface Reminders {
   /** Afterwards exactly `reminders` are pending. */
   replaceAll(reminders: readonly Reminder[]): Promise<void>;
   /** Reports each tap once, including the one that launched the app. */
-  subscribeToTaps(listener: (clientId: string) => void): Unsubscribe;
+  subscribeToTaps(listener: (target: ReminderTarget) => void): Unsubscribe;
 }

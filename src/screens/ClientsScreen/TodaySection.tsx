@@ -1,13 +1,13 @@
 import type { CalendarDate, Client } from '@cuemark/domain';
 import { FlashList } from '@shopify/flash-list';
-import { useMemo, useState } from 'react';
+import { memo, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { getAgenda, getDueItems } from '../../clients';
 import { BottomSheet, SettingsGroup, SettingsItem } from '../../components';
+import { ReminderBanner } from '../../components/ReminderBanner';
 import { useRecords } from '../../hooks/useRecords';
 import { AgendaRow } from './AgendaRow';
 import { useStyles } from './ClientsScreen.styles';
-import { ReminderBanner } from './ReminderBanner';
 
 const PREVIEW_COUNT = 3;
 
@@ -17,7 +17,7 @@ interface TodaySectionProps {
   today: CalendarDate;
 }
 
-export function TodaySection({ clients, userId, today }: TodaySectionProps) {
+export const TodaySection = memo(function TodaySection({ clients, userId, today }: TodaySectionProps) {
   const styles = useStyles();
   const notes = useRecords('notes');
   const todos = useRecords('todos');
@@ -52,4 +52,4 @@ export function TodaySection({ clients, userId, today }: TodaySectionProps) {
       </BottomSheet>
     </>
   );
-}
+});

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { sortTodos } from '../../analysis';
 import { MinorEmptyState, ScrollContainer, SectionHeading, SettingsGroup, Stack } from '../../components';
 import { ProcessingPanel } from '../../components/ProcessingPanel';
+import { ReminderBanner } from '../../components/ReminderBanner';
 import type { AnalysisProps } from '../../hooks/useNoteAnalysis';
 import { useRecordsBy } from '../../hooks/useRecords';
 import { useServices } from '../../hooks/useServices';
@@ -55,6 +56,9 @@ export function TodosTab({ analysis }: AnalysisProps) {
             </SettingsGroup>
           </View>
         </Stack>
+      )}
+      {isEditable && todos.some(({ done, dueDate }) => !done && dueDate !== null) && (
+        <ReminderBanner inset={false} />
       )}
       {sheet.props && <TodoSheet key={sheet.key} {...sheet.props} analysis={analysis} />}
     </ScrollContainer>

@@ -40,7 +40,7 @@ function createTodo(id: string, fields: Partial<Todo> = {}): Todo {
   };
 }
 
-const agenda = getAgenda({
+const sources = {
   userId: LOCAL_OWNER_ID,
   clients: [
     createTestClient({ id: 'today', nextFollowUpAt: '2027-01-07' }),
@@ -59,19 +59,29 @@ const agenda = getAgenda({
     createTodo('inTrash', { noteId: 'trashed' }),
     createTodo('noClient', { noteId: 'unlinked' }),
   ],
-});
+};
 
 test("Today lists the user's overdue, due and undated items in that order", () => {
-  expect(getDueItems(agenda, '2027-01-07').map(({ id }) => id)).toEqual(['overdue', 'today', 'undated']);
+  expect(getDueItems(getAgenda(sources), '2027-01-07').map(({ id }) => id)).toEqual([
+    'overdue',
+    'today',
+    'undated',
+  ]);
 });
 
 test('plans one reminder per item at 09:00 local time, and none in the past', () => {
   const getTriggerTimes = (now: number) =>
-    planReminders(agenda, 'America/New_York', now).map(({ triggerAt }) =>
+    planReminders(sources, 'America/New_York', now).map(({ triggerAt }) =>
       new Date(triggerAt).toISOString().slice(0, 16),
     );
   expect(getTriggerTimes(TEST_NOW)).toEqual(['2027-01-07T14:00', '2027-01-08T14:00', '2027-01-09T14:00']);
   expect(getTriggerTimes(TEST_NOW + 27 * HOUR_MS)).toEqual(['2027-01-09T14:00']);
+});
+
+test('a dated to-do has one reminder, which opens its client or else its note', () => {
+  const todos = sources.todos.map((todo) => ({ ...todo, dueDate: '2027-01-20' }));
+  const reminders = planReminders({ ...sources, todos }, 'UTC', TEST_NOW + 5 * DAY_MS);
+  expect(reminders.map(({ target }) => target)).toEqual([{ clientId: 'today' }, { noteId: 'unlinked' }]);
 });
 
 test('plans only the 64 earliest reminders', () => {
@@ -81,12 +91,12 @@ test('plans only the 64 earliest reminders', () => {
       nextFollowUpAt: toCalendarDate(TEST_NOW + (100 - index) * DAY_MS, 'UTC'),
     }),
   );
-  const reminders = planReminders(
-    getAgenda({ userId: LOCAL_OWNER_ID, clients, notes: [], todos: [] }),
-    'UTC',
-    TEST_NOW,
-  );
-  expect([reminders.length, reminders[0].clientId, reminders[63].clientId]).toEqual([64, 'day1', 'day64']);
+  const reminders = planReminders({ userId: LOCAL_OWNER_ID, clients, notes: [], todos: [] }, 'UTC', TEST_NOW);
+  expect([reminders.length, reminders[0].target, reminders[63].target]).toEqual([
+    64,
+    { clientId: 'day1' },
+    { clientId: 'day64' },
+  ]);
 });
 
 test('the scheduler follows the permission and the records', async () => {
@@ -113,7 +123,7 @@ test('the scheduler follows the permission and the records', async () => {
 
   await scheduler.requestPermission();
   await jest.runAllTimersAsync();
-  expect(pendingReminders).toMatchObject([{ clientId: 'client' }]);
+  expect(pendingReminders).toMatchObject([{ target: { clientId: 'client' } }]);
 
   await database.write((transaction) => transaction.remove('clients', 'client'));
   await jest.runAllTimersAsync();

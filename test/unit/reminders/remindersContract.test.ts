@@ -57,7 +57,7 @@ jest.useFakeTimers();
 
 const createReminder = (name: string): Reminder => ({
   id: name,
-  clientId: name,
+  target: name === 'b' ? { noteId: name } : { clientId: name },
   title: name,
   body: '',
   triggerAt: Date.now() + 1000,
@@ -86,9 +86,9 @@ describe.each([
 
     const listener = jest.fn();
     const unsubscribe = reminders.subscribeToTaps(listener);
-    mockDisplayed[1].onclick?.();
+    for (const notification of mockDisplayed) notification.onclick?.();
     unsubscribe();
     reminders.subscribeToTaps(listener)();
-    expect(listener.mock.calls).toEqual([['c']]);
+    expect(listener.mock.calls).toEqual([[{ noteId: 'b' }], [{ clientId: 'c' }]]);
   });
 });
