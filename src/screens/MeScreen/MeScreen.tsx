@@ -27,7 +27,7 @@ export function MeScreen() {
     <Screen scroll header={<Header title="Me" />}>
       <AccountSection />
       {dependencies.backend && <PlanSection />}
-      {account && <WorkspaceSection />}
+      {dependencies.backend && <WorkspaceSection />}
       <SettingsGroup title="Make it yours">
         <SettingsItem
           icon={LayoutTemplate}
