@@ -72,3 +72,22 @@ it("does not report other people's agreement as the speaker's", async () => {
   const { outputs } = await analyzeLines('lecture', ['A: The deputies agreed to abolish feudal privileges.']);
   expect(outputs.speakers.content.speakers).toMatchObject([{ agreements: [] }]);
 });
+
+it('names a chapter of only to-dos after them, and shows that branch once in the mind map', async () => {
+  const input = createInput(
+    'lecture',
+    `A: The harvest of 1788 was destroyed by hail.
+    A: The price of bread almost doubled in Paris.
+    A: You need to read chapter four of Doyle by Friday.
+    A: Your essays are due on the twentieth of March.`,
+  );
+  // Over four minutes, a recording has at least two chapters.
+  const segments = input.segments.map((segment) => ({
+    ...segment,
+    startMs: segment.startMs * 10,
+    endMs: segment.endMs * 10,
+  }));
+  const { outputs } = await extractiveAnalyzer.analyzeTranscript({ ...input, segments });
+  expect(outputs.chapters.items[1].text).toBe('Assignments');
+  expect(outputs.mindmap.items.filter(({ text }) => text === 'Assignments')).toHaveLength(1);
+});

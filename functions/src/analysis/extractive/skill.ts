@@ -4,7 +4,7 @@ import type { AnalysisInput, SkillDefinition } from '../analyzer';
 import { groupByHeading, sortByTime, toItem } from '../findings';
 import { hasTag } from '../text/tokens';
 import { extractStems } from '../text/words';
-import { CONCERN, MONEY, NEED, OPINION, TIMING } from './cues';
+import { CONCERN, MONEY, NEED, OPINION, SPENDING_LIMIT, TIMING } from './cues';
 import { extractOutcomes } from './outcomes';
 import { isQuotable, selectSentences, type RankedSentence } from './salience';
 import { DEFINITION, EXAMPLE } from './summary';
@@ -51,7 +51,7 @@ const INTENTS: Intent[] = [
   {
     heading: 'Money',
     request: /\b(?:budgets?|prices?|pricing|costs?|money|financ\w+)\b/gi,
-    findPassages: matchCue(MONEY),
+    findPassages: matchCue(new RegExp(`${MONEY.source}|${SPENDING_LIMIT.source}`, 'i')),
   },
   {
     heading: 'Dates',

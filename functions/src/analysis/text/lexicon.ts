@@ -30,9 +30,9 @@ export const CONVERSATION_WORDS = createWordSet(`
   questions quick quickly ready real reason remember right said say saying says second see seem seems seen
   self sense show side slide slides small sorry sort sounds start started stuff suppose supposed sure take
   takes taking talk talked talking tell terms thank thanks thing things think thinking third thought time
-  times today told tomorrow topic topics true try trying turn type understand use used uses using wait
-  want wanted wants way ways week weeks welcome well went whole work working works wow wrong yeah year
-  years yep yes yesterday`);
+  times today told tomorrow tonight topic topics true try trying turn type understand use used uses using
+  wait want wanted wants way ways week weeks welcome well went whole work working works wow wrong yeah
+  year years yep yes yesterday`);
 
 /** Verbs that name work done outside the conversation, whatever its subject. */
 export const TASK_VERBS = createWordSet(`
