@@ -6,7 +6,7 @@ import {
   type Risk,
   type RiskContext,
 } from '@cuemark/domain';
-import { compareNames, compareText } from '../utils/compareText';
+import { compareNames, compareText, getNameKey } from '../utils/compareText';
 import { createRecordSearch } from '../utils/createRecordSearch';
 import { groupBy } from '../utils/groupBy';
 import { getClientActivity } from './followUps';
@@ -39,7 +39,7 @@ const COMPARATORS: Record<ClientSortOrder, (left: ClientSummary, right: ClientSu
 
 const getDigits = (text: string) => text.replace(/\D/g, '');
 
-const createTextPredicate = createRecordSearch((client: Client) => [
+const clientSearch = createRecordSearch((client: Client) => [
   client.name,
   client.company,
   client.email,
@@ -49,9 +49,15 @@ const createTextPredicate = createRecordSearch((client: Client) => [
   ...Object.values(client.customFields),
 ]);
 
+/** Computes ahead of time what sorting and searching read from `client`. */
+export function cacheClientListKeys(client: Client): void {
+  getNameKey(client);
+  clientSearch.getSearchText(client);
+}
+
 /** A phone number matches whatever its punctuation. */
 export function createClientPredicate(query: string): (client: Client) => boolean {
-  return createTextPredicate(PHONE_QUERY_PATTERN.test(query) ? getDigits(query) : query);
+  return clientSearch.createPredicate(PHONE_QUERY_PATTERN.test(query) ? getDigits(query) : query);
 }
 
 export function summarizeClient(
@@ -67,13 +73,22 @@ export function summarizeClient(
   };
 }
 
+/** Each risk is computed when it is first read, which in most lists is only for the visible rows. */
 export function summarizeClients(
   clients: readonly Client[],
   followUps: readonly FollowUp[],
   context: RiskContext,
 ): ClientSummary[] {
   const followUpsByClientId = groupBy(followUps, ({ clientId }) => clientId);
-  return clients.map((client) => summarizeClient(client, followUpsByClientId.get(client.id) ?? [], context));
+  return clients.map((client) => {
+    let risk: Risk | undefined;
+    return {
+      client,
+      get risk() {
+        return (risk ??= summarizeClient(client, followUpsByClientId.get(client.id) ?? [], context).risk);
+      },
+    };
+  });
 }
 
 export function queryClients(
@@ -81,8 +96,9 @@ export function queryClients(
   { text, filter, sortOrder }: ClientQuery,
 ): ClientSummary[] {
   const matchesText = createClientPredicate(text);
-  const matchesFilter = ({ client, risk }: ClientSummary) =>
-    filter === 'all' || (filter === 'at_risk' ? risk.priority !== 'low' : client.status === filter);
+  const matchesFilter = (summary: ClientSummary) =>
+    filter === 'all' ||
+    (filter === 'at_risk' ? summary.risk.priority !== 'low' : summary.client.status === filter);
   return summaries
     .filter((summary) => matchesFilter(summary) && matchesText(summary.client))
     .sort((left, right) => COMPARATORS[sortOrder](left, right) || compareNames(left.client, right.client));

@@ -54,4 +54,3 @@ export type { Action, IconComponent, Option } from './types';
 export { useAsyncAction } from './useAsyncAction';
 export { useUiAdapters } from './useUiAdapters';
 export { WaveformArtwork } from './WaveformArtwork';
-export { Divider } from 'react-native-paper';

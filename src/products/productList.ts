@@ -1,5 +1,5 @@
 import { deduplicateNames, type Client, type Product } from '@cuemark/domain';
-import { compareNames } from '../utils/compareText';
+import { compareNames, getNameKey } from '../utils/compareText';
 import { createRecordSearch } from '../utils/createRecordSearch';
 
 export type ProductFilter = 'all' | Product['availability'];
@@ -26,7 +26,7 @@ const COMPARATORS: Record<ProductSortOrder, (left: Product, right: Product) => n
   newest: (left, right) => right.createdAt - left.createdAt,
 };
 
-const createProductPredicate = createRecordSearch((product: Product) => [
+const productSearch = createRecordSearch((product: Product) => [
   product.name,
   product.category,
   product.area,
@@ -34,11 +34,17 @@ const createProductPredicate = createRecordSearch((product: Product) => [
   ...Object.values(product.attributes),
 ]);
 
+/** Computes ahead of time what sorting and searching read from `product`. */
+export function cacheProductListKeys(product: Product): void {
+  getNameKey(product);
+  productSearch.getSearchText(product);
+}
+
 export function queryProducts(
   products: readonly Product[],
   { text, filter, sortOrder }: ProductQuery,
 ): Product[] {
-  const matchesText = createProductPredicate(text);
+  const matchesText = productSearch.createPredicate(text);
   return products
     .filter((product) => (filter === 'all' || product.availability === filter) && matchesText(product))
     .sort((left, right) => COMPARATORS[sortOrder](left, right) || compareNames(left, right));

@@ -109,7 +109,8 @@ export function createNoteSearch({ notes, files, sources }: NoteSearchDependenci
     const entry = entries.get(note.id);
     let score = 0;
     for (const queryTerm of queryTerms) {
-      const termScore = sources.reduce((sum, source) => sum + scoreTerm(entry, source, queryTerm), 0);
+      let termScore = 0;
+      for (const source of sources) termScore += scoreTerm(entry, source, queryTerm);
       if (termScore === 0) return 0;
       score += termScore;
     }

@@ -7,6 +7,7 @@ import { createNoteServices } from './noteServices';
 import { createOrganizationServices } from './organizationServices';
 import { createProcessingServices } from './processingServices';
 import { createSyncServices } from './syncServices';
+import { scheduleCacheWarmUp } from './warmCaches';
 
 export type AccountServices = ReturnType<typeof createAccountServices>;
 
@@ -18,5 +19,6 @@ export function createAccountServices(context: AccountContext) {
   const withProcessing = { ...withMedia, ...createProcessingServices(withMedia) };
   const withAssistant = { ...withProcessing, ...createAssistantServices(withProcessing) };
   const withNotes = { ...withAssistant, ...createNoteServices(withAssistant) };
+  scheduleCacheWarmUp(withNotes);
   return { ...withNotes, ...createCaptureServices(withNotes), ...createClientServices(withNotes) };
 }

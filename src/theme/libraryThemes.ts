@@ -1,14 +1,15 @@
 import type { Theme as NavigationTheme } from '@react-navigation/native';
-import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import { configureFonts, DefaultTheme, type MD3Theme } from 'react-native-paper';
 import type { Theme } from './themes';
 
+/** Paper's Babel plugin cannot rewrite an import of `MD3DarkTheme`, which would bundle all of Paper. */
 export function createPaperTheme({ colors, typography, isDark }: Theme): MD3Theme {
-  const baseTheme = isDark ? MD3DarkTheme : MD3LightTheme;
   return {
-    ...baseTheme,
+    ...DefaultTheme,
+    dark: isDark,
     fonts: configureFonts({ config: { fontFamily: typography.body.fontFamily } }),
     colors: {
-      ...baseTheme.colors,
+      ...DefaultTheme.colors,
       primary: colors.accent,
       onPrimary: colors.textOnFill,
       primaryContainer: colors.accentContainer,

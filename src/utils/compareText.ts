@@ -8,7 +8,7 @@ export function compareText(left: string, right: string): number {
   return left < right ? -1 : 1;
 }
 
-const getNameKey = memoizeByRecord(({ name }: { name: string }) =>
+export const getNameKey = memoizeByRecord(({ name }: { name: string }) =>
   normalizeText(name).replace(/\d+/g, (digits) => digits.padStart(PADDED_DIGIT_COUNT, '0')),
 );
 

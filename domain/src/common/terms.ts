@@ -12,6 +12,8 @@ const RUN_PATTERN = new RegExp(
   `[${UNSPACED_RANGES}]+|[^\\p{P}\\p{S}\\p{Z}\\p{C}\\ufe0f${UNSPACED_RANGES}]+`,
   'gu',
 );
+/** A word that folding would leave unchanged, as most are. */
+const PLAIN_TERM_PATTERN = new RegExp(`^[a-z0-9]{1,${MAX_TERM_LENGTH}}$`);
 const CHARACTER_PATTERN = /.\p{M}*/gu;
 
 /** Letters that Unicode does not decompose but that people type without their mark. */
@@ -59,7 +61,8 @@ export function tokenizeText(text: string): Token[] {
 export function extractTerms(text: string): Set<string> {
   const terms = new Set<string>();
   for (const run of new Set(text.match(RUN_PATTERN))) {
-    for (const token of splitRun(run)) terms.add(toTerm(token.text));
+    if (PLAIN_TERM_PATTERN.test(run)) terms.add(run);
+    else for (const token of splitRun(run)) terms.add(toTerm(token.text));
   }
   terms.delete('');
   return terms;

@@ -47,6 +47,18 @@ const getDescriptionKeywords = memoizeByRecord((product: MatchProduct) =>
   extractKeywords(product.description),
 );
 
+/** Computes ahead of time what matching reads from `client`. */
+export function cacheClientCriteria(client: MatchClient): void {
+  getClientCriteria(client);
+  getNeedKeywords(client);
+}
+
+export function cacheProductCriteria(product: MatchProduct): void {
+  if (product.availability !== 'available') return;
+  getProductCriteria(product);
+  getDescriptionKeywords(product);
+}
+
 function hasAreaMatch(client: MatchClient, product: MatchProduct): boolean {
   const { area } = getProductCriteria(product);
   return area !== '' && getClientCriteria(client).areas.includes(area);

@@ -29,11 +29,13 @@ const SORT_LABELS: Record<ClientSortOrder, string> = {
 export function ClientBrowser({ clients, workspace }: { clients: readonly Client[]; workspace: Workspace }) {
   const [query, setQuery] = useState<ClientQuery>({ text: '', filter: 'all', sortOrder: 'name' });
   const deferredQuery = useDeferredValue(query);
+  // A save on a covering screen is then shown before this list is updated.
+  const deferredClients = useDeferredValue(clients);
   const followUps = useRecordsBy('followUps', 'orgId', workspace.orgId);
   const riskContext = useRiskContext(workspace);
   const summaries = useMemo(
-    () => summarizeClients(clients, followUps, riskContext),
-    [clients, followUps, riskContext],
+    () => summarizeClients(deferredClients, followUps, riskContext),
+    [deferredClients, followUps, riskContext],
   );
   const results = useMemo(() => queryClients(summaries, deferredQuery), [summaries, deferredQuery]);
 
@@ -50,7 +52,7 @@ export function ClientBrowser({ clients, workspace }: { clients: readonly Client
         <ClientRow client={client} priority={risk.priority} today={riskContext.today} />
       )}
       unfilteredHeader={
-        <TodaySection clients={clients} userId={workspace.userId} today={riskContext.today} />
+        <TodaySection clients={deferredClients} userId={workspace.userId} today={riskContext.today} />
       }
     />
   );

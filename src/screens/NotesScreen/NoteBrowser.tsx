@@ -31,7 +31,8 @@ export function NoteBrowser({
   const [menu, setMenu] = useState({ noteId: '', isVisible: false });
   const menuNote = useRecord('notes', menu.noteId);
   const query = useDeferredValue(searchText.trim());
-  const filteredNotes = useMemo(() => filterNotes(notes, filter), [notes, filter]);
+  const deferredNotes = useDeferredValue(notes);
+  const filteredNotes = useMemo(() => filterNotes(deferredNotes, filter), [deferredNotes, filter]);
   const { results, isIndexing } = useNoteSearch(filteredNotes, query);
 
   useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [query, filter]);
@@ -57,7 +58,12 @@ export function NoteBrowser({
           onChangeText={setSearchText}
         />
       </View>
-      <NoteFilterBar notes={notes} filter={filter} onChange={setFilter} hasOrganization={hasOrganization} />
+      <NoteFilterBar
+        notes={deferredNotes}
+        filter={filter}
+        onChange={setFilter}
+        hasOrganization={hasOrganization}
+      />
       {query !== '' && (isIndexing || results.length > 0) && (
         <Text variant="caption" color="textTertiary" aria-live="polite" style={styles.summary}>
           {isIndexing ? 'Searching…' : pluralize('result', results.length, true)}

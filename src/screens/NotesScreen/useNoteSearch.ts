@@ -8,7 +8,7 @@ import { runInBackground } from '../../utils/logError';
 /** Rows that scroll past, and queries that the next keystroke replaces, read no transcript. */
 const SNIPPET_DELAY_MS = 60;
 
-/** With an empty `query`, `results` is `notes` and the index stays closed. */
+/** With an empty `query`, `results` is `notes`. */
 export function useNoteSearch(notes: readonly Note[], query: string) {
   const { search } = useServices();
   const hasQuery = query !== '';

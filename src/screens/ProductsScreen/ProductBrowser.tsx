@@ -22,7 +22,11 @@ export function ProductBrowser({
 }) {
   const [query, setQuery] = useState<ProductQuery>({ text: '', filter: 'all', sortOrder: 'name' });
   const deferredQuery = useDeferredValue(query);
-  const results = useMemo(() => queryProducts(products, deferredQuery), [products, deferredQuery]);
+  const deferredProducts = useDeferredValue(products);
+  const results = useMemo(
+    () => queryProducts(deferredProducts, deferredQuery),
+    [deferredProducts, deferredQuery],
+  );
   return (
     <QueryList
       noun={TEMPLATES[workspace.templateId].productNoun.plural}
