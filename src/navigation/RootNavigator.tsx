@@ -2,7 +2,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ComponentType, useMemo, useState } from 'react';
 import { useServices } from '../hooks/useServices';
-import { createNavigationTheme, useTheme } from '../theme';
+import { createNavigationTheme, useReducedMotion, useTheme } from '../theme';
 import type { StackParamList } from '../types';
 import { linkingConfig } from './linking';
 import { navigationRef } from './navigationRef';
@@ -29,6 +29,7 @@ function useSignOutCount(userId: string | undefined): number {
 export function RootNavigator() {
   const { account, dependencies, preferences } = useServices();
   const theme = useTheme();
+  const isMotionReduced = useReducedMotion();
   const signOutCount = useSignOutCount(account?.userId);
   const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
   const linking = useMemo(
@@ -50,7 +51,7 @@ export function RootNavigator() {
     >
       <Stack.Navigator
         initialRouteName={preferences.getState().hasCompletedFirstRun || !routes.Welcome ? 'Tabs' : 'Welcome'}
-        screenOptions={SCREEN_OPTIONS}
+        screenOptions={{ ...SCREEN_OPTIONS, animation: isMotionReduced ? 'fade' : 'default' }}
         screenLayout={renderScreenLayout}
       >
         <Stack.Screen name="Tabs" component={TabNavigator} />

@@ -5,4 +5,5 @@ export { createNavigationTheme } from './libraryThemes';
 export type { SpacingToken } from './metrics';
 export { ThemeOverride, ThemeProvider, useReducedMotion, useTheme, type Appearance } from './ThemeProvider';
 export { lightTheme, type Theme } from './themes';
-export type { TextVariant } from './typography';
+export { MAX_FONT_SCALES, type TextVariant } from './typography';
+export { useIsLargeText } from './useIsLargeText';

@@ -28,3 +28,10 @@ export const typography = {
 } as const satisfies Record<string, TextStyle & { fontFamily: FontFamily }>;
 
 export type TextVariant = keyof typeof typography;
+
+/** As in both platforms' own type scales, text that is already large grows less than body text. */
+export const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  timer: 1.15,
+  figure: 1.4,
+  headline: 1.7,
+};

@@ -8,5 +8,6 @@ export const useStyles = createStyles((theme) => ({
     gap: theme.spacing.md,
     minHeight: theme.sizes.touchTarget - theme.spacing.md,
   },
+  stackedRow: { flexDirection: 'column-reverse', gap: theme.spacing.xs },
   text: { flex: 1 },
 }));

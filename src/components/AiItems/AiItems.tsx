@@ -1,6 +1,7 @@
 import type { AiItem, AiSection } from '@cuemark/domain';
 import { View } from 'react-native';
 import { useServices } from '../../hooks/useServices';
+import { useIsLargeText } from '../../theme';
 import { Stack } from '../Stack';
 import { Text } from '../Text';
 import { TimestampChip } from '../TimestampChip';
@@ -13,9 +14,10 @@ export function NoteTimestampChip({ noteId, startMs }: { noteId: string; startMs
 
 export function AiItemRow({ noteId, item }: { noteId: string; item: AiItem }) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   return (
-    <View role="listitem" style={styles.row}>
-      <Text selectable variant="prose" style={styles.text}>
+    <View role="listitem" style={isLargeText ? styles.stackedRow : styles.row}>
+      <Text selectable variant="prose" style={!isLargeText && styles.text}>
         {item.text}
       </Text>
       <NoteTimestampChip noteId={noteId} startMs={item.startMs} />

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { TONE_TOKENS, useTheme, type Tone } from '../../theme';
+import { useIsLargeText, TONE_TOKENS, useTheme, type Tone } from '../../theme';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 import type { IconComponent } from '../types';
@@ -13,13 +13,14 @@ interface BadgeProps {
 
 export function Badge({ label, tone = 'neutral', icon }: BadgeProps) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const { tones } = useTheme();
   const color = TONE_TOKENS[tone].foreground;
   return (
     <View style={styles.container}>
       <View style={[styles.badge, { backgroundColor: tones[tone].background }]}>
         {icon && <Icon icon={icon} size={12} color={color} />}
-        <Text variant="caption" color={color} numberOfLines={1} style={styles.label}>
+        <Text variant="caption" color={color} numberOfLines={isLargeText ? 2 : 1} style={styles.label}>
           {label}
         </Text>
       </View>

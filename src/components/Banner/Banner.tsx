@@ -4,7 +4,7 @@ import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import X from 'lucide-react-native/icons/x';
 import { View } from 'react-native';
-import { TONE_TOKENS, useTheme, type Tone } from '../../theme';
+import { useIsLargeText, TONE_TOKENS, useTheme, type Tone } from '../../theme';
 import { Button, type ButtonProps } from '../Button';
 import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
@@ -41,6 +41,7 @@ export function Banner({
   inset = true,
 }: BannerProps) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const { tones } = useTheme();
   return (
     <View
@@ -48,7 +49,7 @@ export function Banner({
       aria-live="polite"
       style={[styles.banner, inset && styles.inset, { backgroundColor: tones[tone].background }]}
     >
-      <Icon icon={icon} size={20} color={TONE_TOKENS[tone].foreground} />
+      {!isLargeText && <Icon icon={icon} size={20} color={TONE_TOKENS[tone].foreground} />}
       <View style={styles.body}>
         <View style={styles.texts}>
           <Text variant="label">{title}</Text>

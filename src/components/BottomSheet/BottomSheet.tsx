@@ -59,7 +59,7 @@ export function BottomSheet({
         <View {...dragHandlers}>
           <View style={styles.handle} />
           <View style={styles.header}>
-            <Text role="heading" variant="title" numberOfLines={2} selectable={false} style={styles.fill}>
+            <Text role="heading" variant="title" numberOfLines={2} selectable={false} style={styles.title}>
               {title}
             </Text>
             <IconButton icon={X} label="Close" color="textSecondary" onPress={requestClose} />

@@ -11,9 +11,8 @@ export const useStyles = createStyles((theme) => ({
   },
   content: { gap: theme.spacing.md, padding: theme.spacing.lg },
   readingContent: {
-    gap: theme.spacing.lg,
-    paddingTop: theme.spacing.xxxl,
-    paddingHorizontal: theme.spacing.xxl,
-    paddingBottom: 40,
+    gap: theme.spacing.xxl,
+    paddingVertical: theme.spacing.xxl,
+    paddingHorizontal: theme.spacing.xl,
   },
 }));

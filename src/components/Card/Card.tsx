@@ -20,7 +20,7 @@ export function Card({ tone, style, ...touchableProps }: CardProps) {
   );
 }
 
-export function ReadingCard({ style, children }: Pick<CardProps, 'style' | 'children'>) {
+export function ReadingCard({ children }: PropsWithChildren) {
   const styles = useStyles();
-  return <View style={[styles.card, styles.readingContent, style]}>{children}</View>;
+  return <View style={[styles.card, styles.readingContent]}>{children}</View>;
 }

@@ -1,4 +1,5 @@
 import { Pressable, View } from 'react-native';
+import { useIsLargeText } from '../../theme';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 import type { Action, IconComponent } from '../types';
@@ -23,6 +24,7 @@ export function Chip({
   'aria-label': accessibleName = label,
 }: ChipProps) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const color = selected ? 'accent' : 'textSecondary';
   return (
     <Pressable
@@ -43,7 +45,7 @@ export function Chip({
           ]}
         >
           {icon && <Icon icon={icon} size={15} color={color} />}
-          <Text variant="supporting" color={color} numberOfLines={2} style={styles.label}>
+          <Text variant="supporting" color={color} numberOfLines={isLargeText ? 3 : 2} style={styles.label}>
             {label}
           </Text>
           {trailingIcon && <Icon icon={trailingIcon} size={15} color={color} />}

@@ -6,6 +6,9 @@ import { Text } from '../Text';
 import type { IconComponent } from '../types';
 import { useStyles } from './Header.styles';
 
+/** The title shares one line with up to four buttons, so it grows less than other text. */
+const MAX_TITLE_SCALE = 1.3;
+
 interface HeaderProps {
   title: string;
   caption?: string;
@@ -30,11 +33,22 @@ export function Header({
     <View style={styles.header}>
       {onBack && <IconButton icon={backIcon} label={backLabel} size={44} onPress={onBack} />}
       <View style={[styles.titles, !onBack && styles.titlesAtGutter]}>
-        <Text role="heading" variant="title" numberOfLines={1}>
+        <Text
+          role="heading"
+          variant="title"
+          align="left"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_TITLE_SCALE}
+        >
           {title}
         </Text>
         {caption ? (
-          <Text variant="caption" color="textTertiary" numberOfLines={1}>
+          <Text
+            variant="caption"
+            color="textTertiary"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_TITLE_SCALE}
+          >
             {caption}
           </Text>
         ) : null}

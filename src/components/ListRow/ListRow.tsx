@@ -1,11 +1,13 @@
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
+import { useIsLargeText } from '../../theme';
 import { Text } from '../Text';
 import { useStyles } from './ListRow.styles';
 
 interface ListRowProps {
   title: string;
   subtitle?: ReactNode;
+  /** Decoration, omitted at large text sizes. */
   leading?: ReactNode;
   /** Rendered beside the pressable area, so it can be a control of its own. */
   trailing?: ReactNode;
@@ -29,18 +31,19 @@ export function ListRow({
   children,
 }: PropsWithChildren<ListRowProps>) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   // The pressed tint spans `trailing` too, which is outside the Pressable.
   const [isPressed, setIsPressed] = useState(false);
   const contentStyle = [styles.content, Boolean(trailing) && styles.contentBeforeTrailing];
   const content = (
     <>
-      {leading}
+      {!isLargeText && leading}
       <View style={styles.body}>
-        <Text variant="contentTitle" numberOfLines={1}>
+        <Text variant="contentTitle" align="left" numberOfLines={isLargeText ? 2 : 1}>
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="supporting" color="textSecondary" numberOfLines={2}>
+          <Text variant="supporting" color="textSecondary" numberOfLines={isLargeText ? 3 : 2}>
             {subtitle}
           </Text>
         ) : null}

@@ -2,7 +2,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { View } from 'react-native';
 import type { MindMapRow } from '../../analysis';
-import { getSpeakerColorToken, type TextVariant, useTheme } from '../../theme';
+import { useIsLargeText, getSpeakerColorToken, type TextVariant, useTheme } from '../../theme';
 import { NoteTimestampChip } from '../AiItems';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
@@ -21,6 +21,7 @@ export function MindMapNodeRow({
   onToggle: () => void;
 }) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const { colors } = useTheme();
   const { node, branchIndex, hasNextSiblingByLevel, isExpanded } = row;
   const color = colors[branchIndex === null ? 'accent' : getSpeakerColorToken(branchIndex)];
@@ -36,26 +37,28 @@ export function MindMapNodeRow({
           {level === depth - 1 && <View style={[styles.connector, getLineStyle(level)]} />}
         </View>
       ))}
-      <Touchable
-        aria-expanded={isExpanded}
-        onPress={hasChildren ? onToggle : undefined}
-        style={styles.fill}
-        contentStyle={styles.node}
-      >
+      <View style={[styles.fill, !isLargeText && styles.row]}>
         {isExpanded && <View style={[styles.line, styles.childLine, getLineStyle(depth)]} />}
-        <View style={styles.marker}>
-          <View style={[hasChildren ? styles.branch : styles.leaf, { backgroundColor: color }]}>
-            {hasChildren && (
-              <Icon icon={isExpanded ? ChevronDown : ChevronRight} size={14} color="textOnFill" />
-            )}
+        <Touchable
+          aria-expanded={isExpanded}
+          onPress={hasChildren ? onToggle : undefined}
+          style={!isLargeText && styles.fill}
+          contentStyle={styles.node}
+        >
+          <View style={styles.marker}>
+            <View style={[hasChildren ? styles.branch : styles.leaf, { backgroundColor: color }]}>
+              {hasChildren && (
+                <Icon icon={isExpanded ? ChevronDown : ChevronRight} size={14} color="textOnFill" />
+              )}
+            </View>
           </View>
+          <Text variant={VARIANT_BY_DEPTH[depth]} style={styles.text}>
+            {node.text}
+          </Text>
+        </Touchable>
+        <View style={isLargeText ? styles.stackedChip : styles.chip}>
+          <NoteTimestampChip noteId={noteId} startMs={node.startMs} />
         </View>
-        <Text variant={VARIANT_BY_DEPTH[depth]} style={styles.text}>
-          {node.text}
-        </Text>
-      </Touchable>
-      <View style={styles.chip}>
-        <NoteTimestampChip noteId={noteId} startMs={node.startMs} />
       </View>
     </View>
   );

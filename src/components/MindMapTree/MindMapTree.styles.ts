@@ -42,6 +42,7 @@ export const useStyles = createStyles((theme) => {
     },
     leaf: { width: LEAF_SIZE, height: LEAF_SIZE, borderRadius: theme.radii.capsule },
     text: { flex: 1, paddingVertical: theme.spacing.md },
+    stackedChip: { paddingLeft: INDENT_WIDTH + theme.spacing.sm, paddingBottom: theme.spacing.md },
     chip: { paddingTop: theme.spacing.md, paddingLeft: theme.spacing.sm },
   };
 });

@@ -7,10 +7,10 @@ import { formatDateTime, formatDuration } from '../../utils/format';
 import { ListRow } from '../ListRow';
 import { NoteStatusBadge } from '../NoteStatusBadge';
 import { NoteThumbnail } from '../NoteThumbnail';
-import { PlayButton } from '../PlayButton';
 import { Stack } from '../Stack';
 import { Text } from '../Text';
 import { WorkspaceBadge } from '../WorkspaceBadge';
+import { RowControl } from './RowControl';
 
 interface NoteRowProps {
   note: Note;
@@ -24,7 +24,6 @@ interface NoteRowProps {
 export const NoteRow = memo(function NoteRow({ note, excerpt, onPress, onLongPress }: NoteRowProps) {
   const navigation = useNavigation();
   const client = useRecord('clients', note.clientId);
-  const title = getNoteTitle(note);
   const isRecording = note.status === 'recording';
   const isPlayable = note.audio !== null && !isRecording;
   const details = [
@@ -42,10 +41,10 @@ export const NoteRow = memo(function NoteRow({ note, excerpt, onPress, onLongPre
 
   return (
     <ListRow
-      title={title}
+      title={getNoteTitle(note)}
       subtitle={details.filter(Boolean).join(' · ')}
       leading={<NoteThumbnail note={note} />}
-      trailing={isPlayable && <PlayButton note={note} size={36} variant="tinted" subject={title} />}
+      trailing={isPlayable && <RowControl note={note} />}
       onPress={openNote}
       onLongPress={onLongPress && !isRecording ? () => onLongPress(note) : undefined}
     >

@@ -1,6 +1,7 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
+import { useIsLargeText } from '../../theme';
 import { Icon } from '../Icon';
 import { Stack } from '../Stack';
 import { Text } from '../Text';
@@ -25,10 +26,11 @@ export function OptionCard({
   children,
 }: OptionCardProps) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   return (
     <View role="group" aria-label={title} style={[styles.card, active && styles.active]}>
-      <Stack direction="row" align="flex-start" gap="md">
-        <Stack gap="xs" style={styles.heading}>
+      <Stack direction={isLargeText ? 'column' : 'row'} align="stretch" gap="md">
+        <Stack gap="xs" style={!isLargeText && styles.heading}>
           <Stack direction="row" gap="sm">
             <Text variant="title" style={styles.title}>
               {title}
@@ -41,7 +43,7 @@ export function OptionCard({
             </Text>
           ) : null}
         </Stack>
-        <Stack gap="none" align="flex-end">
+        <Stack gap="none" align={isLargeText ? 'flex-start' : 'flex-end'}>
           {figure ? <Text variant="headline">{figure}</Text> : null}
           {figureCaption ? (
             <Text variant="caption" color="textTertiary">

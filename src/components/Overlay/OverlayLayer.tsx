@@ -1,5 +1,5 @@
 import { BlurView } from 'expo-blur';
-import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
 import {
   Animated,
   BackHandler,
@@ -17,6 +17,7 @@ import { useTransitionProgress } from '../useTransitionProgress';
 import { KeyboardDismissal } from './KeyboardDismissal';
 import { useStyles } from './Overlay.styles';
 import { useIsTopmostOverlay } from './overlayStack';
+import { useFocusTrap } from './useFocusTrap';
 
 const BLUR_INTENSITY = 18;
 
@@ -46,6 +47,8 @@ export function OverlayLayer({
   const isTopmost = useIsTopmostOverlay(visible);
   const progress = useTransitionProgress(visible ? 1 : 0, durationMs, visible ? undefined : onExit);
   const requestClose = useEffectEvent(onClose);
+  const layerRef = useRef<View>(null);
+  useFocusTrap(layerRef, isTopmost, onClose);
 
   useEffect(() => {
     if (!isTopmost || Platform.OS !== 'android') return;
@@ -58,6 +61,7 @@ export function OverlayLayer({
 
   return (
     <View
+      ref={layerRef}
       aria-hidden={!isTopmost}
       onAccessibilityEscape={onClose}
       style={[StyleSheet.absoluteFill, styles.layer, !visible && styles.inactive]}

@@ -1,9 +1,8 @@
-import { canTransition, getJobProgress, type Job, type Note } from '@cuemark/domain';
+import { canTransition, type Job, type Note } from '@cuemark/domain';
 import { useObservable } from '../../hooks/useObservable';
 import { usePreference } from '../../hooks/usePreference';
-import { useRecord } from '../../hooks/useRecords';
+import { useProcessingProgress } from '../../hooks/useProcessingProgress';
 import { useServices } from '../../hooks/useServices';
-import { useTransferProgress } from '../../hooks/useTransferProgress';
 import { Button } from '../Button';
 import { Card } from '../Card';
 import { ProgressBar } from '../Progress';
@@ -24,34 +23,28 @@ interface ProcessingProgressProps {
 
 export function ProcessingProgress({ note, status }: ProcessingProgressProps) {
   const { dependencies, processing } = useServices();
-  const job = useRecord('jobs', note.id);
-  const uploadProgress = useTransferProgress(note.id);
+  const { stage, progress } = useProcessingProgress(note.id, status);
   const isOnCellular = useObservable(
     dependencies.network,
     ({ isOnline, isCellular }) => isOnline && isCellular,
   );
   const isWaitingForWifi = usePreference('uploadsOnWifiOnly') && isOnCellular;
   const [cancelRequest] = useAsyncAction(() => processing.cancelRequest(note.id));
-  // The note's status can arrive before its job does.
-  const activeJob = job?.status === 'failed' ? undefined : job;
 
-  const { title, message, progress } = {
+  const { title, message } = {
     queued: {
       title: isWaitingForWifi ? 'Waiting for Wi-Fi' : 'Waiting for a connection',
       message: isWaitingForWifi
         ? 'Processing starts by itself on Wi-Fi. To use mobile data, change the upload setting in Me.'
         : 'Processing starts by itself as soon as Cuemark is back online.',
-      progress: 0,
     },
     uploading: {
       title: 'Sending the recording',
       message: 'If the connection drops, it carries on from where it stopped.',
-      progress: uploadProgress,
     },
     processing: {
-      title: STAGE_TITLES[activeJob?.stage ?? 'measuring'],
+      title: STAGE_TITLES[stage],
       message: 'You can close the app. Your notes will be here when they are ready.',
-      progress: activeJob && getJobProgress(activeJob),
     },
   }[status];
 
@@ -65,7 +58,7 @@ export function ProcessingProgress({ note, status }: ProcessingProgressProps) {
           {message}
         </Text>
       </Stack>
-      {status !== 'queued' && <ProgressBar label={title} progress={progress || undefined} />}
+      {status !== 'queued' && <ProgressBar label={title} progress={progress} />}
       {canTransition(status, 'request_cancelled') && (
         <Button label="Cancel" variant="outlined" onPress={cancelRequest} />
       )}

@@ -3,11 +3,12 @@ import { createStyles } from '../../theme';
 export const useStyles = createStyles((theme) => ({
   row: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: theme.spacing.sm,
+    gap: theme.spacing.md,
     paddingTop: theme.spacing.xs,
     paddingLeft: theme.spacing.xs,
   },
-  title: { flex: 1 },
+  title: { flexGrow: 1, maxWidth: '100%' },
   action: { marginVertical: -theme.spacing.md },
 }));

@@ -1,7 +1,8 @@
 import Check from 'lucide-react-native/icons/check';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import type { ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
+import { useIsLargeText } from '../../theme';
 import { Icon } from '../Icon';
 import { Spinner } from '../Spinner';
 import { Text } from '../Text';
@@ -18,6 +19,8 @@ export interface SettingsItemProps {
   onPress?: () => void;
   /** When defined, the row is a radio option. */
   selected?: boolean;
+  role?: 'button' | 'radio' | 'switch';
+  checked?: boolean;
   destructive?: boolean;
   disabled?: boolean;
   busy?: boolean;
@@ -33,24 +36,30 @@ export function SettingsItem({
   value,
   onPress,
   selected,
+  role = selected === undefined ? 'button' : 'radio',
+  checked = selected,
   destructive = false,
   disabled = false,
   busy = false,
   trailing,
   chevron = Boolean(onPress) && selected === undefined && !destructive && !trailing,
-}: SettingsItemProps) {
+  children,
+}: PropsWithChildren<SettingsItemProps>) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   return (
     <View style={[styles.row, selected && styles.selected]}>
       <Touchable
-        role={selected === undefined ? 'button' : 'radio'}
-        aria-checked={selected}
+        role={role}
+        aria-checked={checked}
         onPress={onPress}
         disabled={disabled || busy}
         style={styles.touchable}
         contentStyle={[styles.content, disabled && styles.disabled]}
       >
-        {icon && <Thumbnail icon={icon} shape="circle" size={36} tone={destructive ? 'error' : 'accent'} />}
+        {icon && !isLargeText && (
+          <Thumbnail icon={icon} shape="circle" size={36} tone={destructive ? 'error' : 'accent'} />
+        )}
         <View style={styles.body}>
           <Text variant="rowTitle" color={destructive ? 'error' : 'textPrimary'}>
             {title}
@@ -60,12 +69,14 @@ export function SettingsItem({
               {description}
             </Text>
           ) : null}
+          {value && isLargeText ? <Text color="textSecondary">{value}</Text> : null}
         </View>
-        {value ? (
+        {value && !isLargeText ? (
           <Text color="textSecondary" align="right" style={styles.value}>
             {value}
           </Text>
         ) : null}
+        {children}
         {busy && <Spinner label="Working" />}
         {selected && <Icon icon={Check} size={20} color="accent" />}
         {chevron && !busy && <Icon icon={ChevronRight} size={18} color="textTertiary" />}

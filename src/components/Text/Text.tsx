@@ -1,5 +1,5 @@
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
-import { createStyles, useTheme, type ColorToken, type TextVariant } from '../../theme';
+import { createStyles, MAX_FONT_SCALES, useTheme, type ColorToken, type TextVariant } from '../../theme';
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -15,6 +15,7 @@ export function Text({ variant = 'body', color = 'textPrimary', align, style, ..
   // With `minWidth: 0`, a long word wraps inside a flex row in browsers as it does on phones.
   return (
     <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
       {...textProps}
       style={[variantStyles[variant], { color: colors[color], textAlign: align, minWidth: 0 }, style]}
     />

@@ -8,12 +8,14 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import { canAddFollowUp, createEmailUrl, createPhoneUrl } from '../../clients';
 import { Button, Icon, Stack, Text, Touchable, useAsyncAction } from '../../components';
 import { useServices } from '../../hooks/useServices';
+import { useIsLargeText } from '../../theme';
 import { useStyles } from './ClientDetailScreen.styles';
 import type { ClientSectionProps } from './types';
 
 export function ClientActions({ client, workspace }: ClientSectionProps) {
   const { id: clientId, phone, email } = client;
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const navigation = useNavigation();
   const { system } = useServices().dependencies;
   const [openUrl] = useAsyncAction((url: string) => system.openUrl(url));
@@ -32,13 +34,13 @@ export function ClientActions({ client, workspace }: ClientSectionProps) {
 
   return (
     <Stack gap="sm">
-      <Stack direction="row" gap="sm" align="stretch">
+      <Stack direction="row" gap="sm" align="stretch" wrap={isLargeText}>
         {actions.map(({ label, icon, disabled, onPress }) => (
           <Touchable
             key={label}
             disabled={disabled}
             onPress={onPress}
-            style={styles.action}
+            style={[styles.action, isLargeText && styles.halfWidth]}
             contentStyle={[styles.actionContent, disabled && styles.disabled]}
           >
             <Icon icon={icon} size={20} color="accent" />

@@ -10,6 +10,7 @@ export const useStyles = createStyles((theme) => ({
     borderColor: theme.colors.divider,
     backgroundColor: theme.colors.surface,
   },
+  halfWidth: { minWidth: '45%' },
   actionContent: { alignItems: 'center', gap: theme.spacing.xs, paddingVertical: theme.spacing.md },
   disabled: theme.states.disabled,
 }));

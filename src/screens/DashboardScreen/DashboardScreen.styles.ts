@@ -15,6 +15,7 @@ export const useStyles = createStyles((theme) => ({
     backgroundColor: theme.colors.divider,
   },
   fill: { flex: 1 },
+  halfWidth: { width: '50%' },
   workload: {
     paddingTop: theme.spacing.md,
     paddingBottom: theme.spacing.xs,

@@ -1,5 +1,6 @@
 import { Stack, Text, Touchable } from '../../components';
 import { getMemberName, type MemberWorkload } from '../../organizations';
+import { useIsLargeText } from '../../theme';
 import { useStyles } from './DashboardScreen.styles';
 
 interface WorkloadRowProps {
@@ -22,6 +23,7 @@ export function WorkloadRow({
 }: WorkloadRowProps) {
   const { member, clients, resourceUsePercent, recordingMinutes } = workload;
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const name = getMemberName(member);
   const figures = [
     { label: 'Clients', value: clients.length, onPress: onOpenClients },
@@ -40,13 +42,13 @@ export function WorkloadRow({
         {name}
         <Text variant="supporting" color="textSecondary">{` · ${unitName}`}</Text>
       </Text>
-      <Stack direction="row" gap="none" align="stretch" style={styles.figures}>
+      <Stack direction="row" gap="none" align="stretch" wrap={isLargeText} style={styles.figures}>
         {figures.map(({ label, value, onPress, isAtLimit }) => (
           <Touchable
             key={label}
             aria-label={`${label}: ${value}`}
             onPress={onPress}
-            style={styles.fill}
+            style={isLargeText ? styles.halfWidth : styles.fill}
             contentStyle={styles.figure}
           >
             <Text variant="title" color={isAtLimit ? 'warning' : 'accent'} style={styles.figureValue}>

@@ -22,7 +22,7 @@ function Brief({
   const isExtractive = findOutput(analysis.outputs, 'summary')?.content.analyzer === 'extractive';
   return (
     <ScrollContainer contentStyle={styles.tabContent}>
-      <ReadingCard style={styles.readingCard}>
+      <ReadingCard>
         {lead ? (
           <Text selectable variant="headline">
             {lead}

@@ -45,7 +45,7 @@ export function ChaptersTab({ analysis: { note, outputs } }: AnalysisProps) {
                 {text}
               </Text>
               {summary ? (
-                <Text selectable color="textSecondary">
+                <Text selectable variant="prose" color="textSecondary">
                   {summary}
                 </Text>
               ) : null}

@@ -6,7 +6,7 @@ import { findOutput, regroupViewpoints } from '../../analysis';
 import { Card, IconButton, ProgressBar, ScrollContainer, Stack, Text } from '../../components';
 import { AiSections, NoteTimestampChip } from '../../components/AiItems';
 import type { AnalysisProps } from '../../hooks/useNoteAnalysis';
-import { type ColorToken, getSpeakerColorToken } from '../../theme';
+import { useIsLargeText, type ColorToken, getSpeakerColorToken } from '../../theme';
 import { formatDuration } from '../../utils/format';
 import { useStyles } from './NoteDetailScreen.styles';
 import { SpeakerSheet } from './SpeakerSheet';
@@ -21,6 +21,7 @@ interface SpeakerCardProps {
 
 function SpeakerCard({ noteId, viewpoint, color, onEdit }: SpeakerCardProps) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const { speaker, startMs, talkMs, talkShare } = viewpoint;
   const sections = [
     { heading: 'Positions', items: viewpoint.positions },
@@ -32,8 +33,13 @@ function SpeakerCard({ noteId, viewpoint, color, onEdit }: SpeakerCardProps) {
       <Card>
         <Stack gap="xl">
           <Stack gap="md">
-            <Stack direction="row" gap="xl">
-              <Text role="heading" variant="headline" color={color} style={styles.fill}>
+            <Stack direction="row" gap="xl" wrap>
+              <Text
+                role="heading"
+                variant="headline"
+                color={color}
+                style={isLargeText ? styles.fullWidth : styles.fill}
+              >
                 {speaker}
               </Text>
               {onEdit && (

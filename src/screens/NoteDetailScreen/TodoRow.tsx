@@ -7,6 +7,7 @@ import { Badge, Checkbox, Stack, Text, Touchable, useAsyncAction } from '../../c
 import { NoteTimestampChip } from '../../components/AiItems';
 import type { AnalysisProps } from '../../hooks/useNoteAnalysis';
 import { useServices } from '../../hooks/useServices';
+import { useIsLargeText } from '../../theme';
 import { formatCalendarDate } from '../../utils/format';
 import { useStyles } from './TodoRow.styles';
 
@@ -16,6 +17,7 @@ export function TodoRow({
   onEdit,
 }: AnalysisProps & { todo: Todo; onEdit: () => void }) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const { database, dependencies } = useServices();
   const { clock, ui } = dependencies;
   const { text, done, assignee, dueDate } = todo;
@@ -26,7 +28,7 @@ export function TodoRow({
   });
 
   return (
-    <View role="listitem" style={styles.row}>
+    <View role="listitem" style={[styles.row, isLargeText && styles.wrappedRow]}>
       <Checkbox label={text} labelHidden checked={done} disabled={!isEditable} onChange={saveDone} />
       <Touchable
         accessibilityHint="Edits this to-do"
@@ -54,7 +56,7 @@ export function TodoRow({
           </Stack>
         ) : null}
       </Touchable>
-      <View style={styles.chip}>
+      <View style={isLargeText ? styles.wrappedChip : styles.chip}>
         <NoteTimestampChip noteId={note.id} startMs={todo.startMs} />
       </View>
     </View>

@@ -2,7 +2,8 @@ import { createStyles } from '../../theme';
 
 export const useStyles = createStyles((theme) => ({
   content: { gap: theme.spacing.lg, padding: theme.spacing.lg },
-  fill: { flex: 1 },
+  // A long name takes the whole line and pushes the buttons to the next.
+  skillName: { flexGrow: 1, maxWidth: '100%' },
   table: { flexGrow: 0, marginHorizontal: -theme.spacing.lg },
   tableRow: {
     flexDirection: 'row',

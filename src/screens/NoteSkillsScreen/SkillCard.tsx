@@ -26,12 +26,12 @@ export function SkillCard({ noteId, noteSkill: { id, name, skill, output }, isOn
     <View role="group" aria-label={name}>
       <Card>
         <View>
-          <Stack direction="row" gap="xs">
-            <Text role="heading" variant="contentTitle" style={styles.fill}>
+          <Stack direction="row" gap="xs" wrap>
+            <Text role="heading" variant="contentTitle" style={styles.skillName}>
               {name}
             </Text>
             {skill && (
-              <>
+              <Stack direction="row" gap="xs">
                 <IconButton
                   icon={Pencil}
                   label={`Edit ${name}`}
@@ -47,7 +47,7 @@ export function SkillCard({ noteId, noteSkill: { id, name, skill, output }, isOn
                   disabled={!isOnline}
                   onPress={runSkill}
                 />
-              </>
+              </Stack>
             )}
           </Stack>
           {skill && (

@@ -84,7 +84,7 @@ export function RecorderScreen({ navigation, route }: ScreenProps<'Recorder'>) {
       {canRecord && (
         <>
           <ChipSection
-            label="Scenario"
+            label="Type"
             options={SCENARIO_OPTIONS}
             value={note?.scenario ?? scenario}
             onChange={changeScenario}

@@ -1,0 +1,159 @@
+import { expect, type Page } from '@playwright/test';
+import type { SeededIds } from './seedLongText';
+
+type Name = string | RegExp;
+
+interface RouteCase {
+  route: string;
+  getParams?: (ids: SeededIds) => object;
+  /** Visible only once the screen has loaded its content. */
+  expectedText: Name;
+  /** Buttons that open a sheet or a dialog. */
+  overlayButtons?: Name[];
+  /** When set, every tab of the screen is visited, whether or not it is listed. */
+  overlayButtonsByTab?: Record<string, Name[]>;
+}
+
+const getNoteParams = ({ noteId }: SeededIds) => ({ noteId });
+const getClientParams = ({ clientId }: SeededIds) => ({ clientId });
+const getProductParams = ({ productId }: SeededIds) => ({ productId });
+
+export const ROUTE_CASES_BY_AREA: Record<string, RouteCase[]> = {
+  notes: [
+    { route: 'Notes', expectedText: 'Quarterly planning', overlayButtons: ['Import', /^Filter by type/] },
+    {
+      route: 'NoteDetail',
+      getParams: getNoteParams,
+      expectedText: 'good morning everyone',
+      overlayButtons: ['More actions'],
+      overlayButtonsByTab: {
+        Overview: [/^Tags/, /^Link to a client/],
+        Transcript: [/^Correct the line/],
+        'To-dos': ['Add to-do'],
+        Speakers: [/^Rename or merge/],
+      },
+    },
+    {
+      route: 'NoteDetail',
+      getParams: (ids) => ({ noteId: ids.unprocessedNoteId }),
+      expectedText: 'Process with AI',
+    },
+    {
+      route: 'NoteDetail',
+      getParams: (ids) => ({ noteId: ids.textNoteId }),
+      expectedText: 'Garden and parking',
+    },
+    { route: 'NoteEditor', getParams: (ids) => ({ noteId: ids.textNoteId }), expectedText: 'Done' },
+    { route: 'Attachment', getParams: ({ attachmentId }) => ({ attachmentId }), expectedText: '.txt' },
+    { route: 'MindMap', getParams: getNoteParams, expectedText: '14 euros' },
+    { route: 'Comic', getParams: getNoteParams, expectedText: 'Share as image' },
+    { route: 'NoteSkills', getParams: getNoteParams, expectedText: 'Run again' },
+    { route: 'Trash', expectedText: 'Quarterly planning' },
+    { route: 'Recorder', expectedText: 'Lecture' },
+  ],
+  clients: [
+    {
+      route: 'Clients',
+      expectedText: 'Maximiliane',
+      overlayButtons: ['Sort'],
+      overlayButtonsByTab: { Pool: [] },
+    },
+    {
+      route: 'ClientDetail',
+      getParams: getClientParams,
+      expectedText: 'Timeline',
+      overlayButtons: ['Delete'],
+    },
+    { route: 'ClientForm', getParams: getClientParams, expectedText: 'Preferred areas' },
+    { route: 'FollowUpForm', getParams: getClientParams, expectedText: 'Summary' },
+    {
+      route: 'FindMatches',
+      getParams: ({ clientId }) => ({ clientId, mode: 'find' }),
+      expectedText: 'Quarterly planning',
+    },
+    { route: 'Products', expectedText: 'Quarterly planning', overlayButtons: ['Import and export'] },
+    { route: 'ProductDetail', getParams: getProductParams, expectedText: 'Maximiliane' },
+    { route: 'ProductForm', getParams: getProductParams, expectedText: 'Bedrooms' },
+    { route: 'Templates', expectedText: 'Real estate' },
+    { route: 'FieldForm', getParams: () => ({ scope: 'client' }), expectedText: 'Required' },
+    { route: 'CsvImport', getParams: () => ({ scope: 'client' }), expectedText: 'Choose CSV file' },
+    { route: 'Assistant', expectedText: '14 euros' },
+    { route: 'Skills', expectedText: 'Maximiliane' },
+    { route: 'SkillForm', getParams: ({ skillId }) => ({ skillId }), expectedText: 'Delete Skill' },
+  ],
+  account: [
+    {
+      route: 'Me',
+      expectedText: 'Manager dashboard',
+      overlayButtons: ['Edit your name', /^Appearance/, /^Delete account/],
+    },
+    { route: 'Welcome', expectedText: 'Cuemark' },
+    { route: 'SignIn', expectedText: 'Send code' },
+    { route: 'Storage', expectedText: 'Storage' },
+    { route: 'BusinessCard', expectedText: 'Business card' },
+    { route: 'Legal', getParams: () => ({ page: 'privacy' }), expectedText: 'Privacy policy' },
+    { route: 'Sync', expectedText: 'Sync' },
+    { route: 'Devices', expectedText: 'Devices' },
+    { route: 'Paywall', expectedText: 'Comic pack' },
+    { route: 'Usage', expectedText: 'AI Basic' },
+    { route: 'Organizations', expectedText: 'Harbour Homes' },
+    { route: 'CreateOrganization', expectedText: 'Organisation name' },
+    { route: 'JoinOrganization', expectedText: 'Invitation code' },
+    {
+      route: 'OrganizationAdmin',
+      expectedText: /^[A-Z0-9]{8}$/,
+      overlayButtons: [/^Pool rules/],
+      overlayButtonsByTab: { Members: [/^Maximiliane/] },
+    },
+    { route: 'AssignClients', expectedText: 'From' },
+    { route: 'Dashboard', expectedText: 'Minutes', overlayButtons: [/^High risk: /] },
+  ],
+};
+
+/** Shows `name` above the tabs, or selects it when it is a tab, without restarting the app. */
+export async function openRoute(page: Page, name: string, params?: object): Promise<void> {
+  await page.evaluate(
+    (route) => {
+      const { navigation } = globalThis.cuemarkDev;
+      const [tabs] = navigation.getRootState().routes;
+      const isTab = tabs.state.routeNames.includes(route.name);
+      navigation.resetRoot({ routes: isTab ? [tabs] : [tabs, route] } as never);
+      if (isTab) navigation.navigate('Tabs', { screen: route.name } as never);
+    },
+    { name, params },
+  );
+}
+
+/** Calls `inspectView` on the route's screen, on each of its tabs and on each of its overlays. */
+export async function visitRoute(
+  page: Page,
+  ids: SeededIds,
+  { route, getParams, expectedText, overlayButtons, overlayButtonsByTab }: RouteCase,
+  inspectView: (viewName: string) => Promise<void>,
+): Promise<void> {
+  async function visitView(viewName: string, buttonNames: Name[] = []) {
+    await expect(page.getByRole('progressbar', { name: /^Loading/ })).toHaveCount(0);
+    await inspectView(viewName);
+    for (const name of buttonNames) {
+      await page.getByRole('button', { name, exact: true }).first().click();
+      await expect(page.getByRole('dialog')).toBeInViewport({ ratio: 0.99 });
+      await inspectView(`${viewName} > ${name}`);
+      await page.keyboard.press('Escape');
+      await expect(page.getByRole('dialog', { includeHidden: true })).toHaveCount(0);
+    }
+  }
+
+  await openRoute(page, route, getParams?.(ids));
+  const exposedElements = page.locator(':not([aria-hidden="true"] *)');
+  await expect(page.getByText(expectedText).and(exposedElements).first(), route).toBeVisible();
+  await visitView(route, overlayButtons);
+  if (!overlayButtonsByTab) return;
+
+  const tabs = page.getByRole('tablist').and(page.locator(':not([aria-label="Sections"])')).getByRole('tab');
+  const labels = (await tabs.allInnerTexts()).map((text) => text.replace(/\s*\d+$/, ''));
+  expect(labels).toEqual(expect.arrayContaining(Object.keys(overlayButtonsByTab)));
+  for (const [index, label] of labels.entries()) {
+    await tabs.nth(index).click();
+    await visitView(`${route} > ${label}`, overlayButtonsByTab[label]);
+  }
+}
