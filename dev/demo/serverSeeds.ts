@@ -6,6 +6,7 @@ import {
   formatMediaUrl,
   getAccountToken,
   type Note,
+  noteSchema,
   type PlanId,
   type TranscriptSegment,
 } from '@cuemark/domain';
@@ -89,5 +90,6 @@ export async function seedProcessedNote(
     await writeAnalysis(context, transaction, note, analysis);
     writeTranscript(context, transaction, note, segments);
   });
-  return { ...note, suggestedTitle: analysis.title, transcriptVersion: 1, outputsVersion: 1 };
+  const snapshot = await getNoteCollection(context.firestore, note, 'notes').doc(note.id).get();
+  return noteSchema.parse(snapshot.data());
 }

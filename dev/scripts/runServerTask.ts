@@ -1,5 +1,6 @@
 import { finishAccountDeletions } from '../../functions/src/account/deleteAccount';
 import { refreshOrganizations } from '../../functions/src/organizations/dailyJob';
+import { failTimedOutAttempts } from '../../functions/src/processing/failAttempt';
 import { purgeExpiredRecords } from '../../functions/src/sync/purge';
 import { createDemoLogins } from '../demo/seedDemo';
 import { getServerContext } from '../demo/serverContext';
@@ -8,7 +9,12 @@ import { getServerContext } from '../demo/serverContext';
 
 /** The emulator does not run schedules. */
 async function runDailyJobs(): Promise<null> {
-  for (const runJob of [refreshOrganizations, purgeExpiredRecords, finishAccountDeletions]) {
+  for (const runJob of [
+    refreshOrganizations,
+    purgeExpiredRecords,
+    finishAccountDeletions,
+    failTimedOutAttempts,
+  ]) {
     await runJob(getServerContext());
   }
   return null;

@@ -1,95 +1,9 @@
-import {
-  createId,
-  createNote,
-  formatMediaUrl,
-  getAccountToken,
-  type Note,
-  noteSchema,
-  type PlanId,
-  type TranscriptSegment,
-} from '@cuemark/domain';
-import { readFile } from 'node:fs/promises';
-import path from 'node:path';
-import { Upload } from 'tus-js-client';
-import { toVerifiedPurchase } from '../../dev/FakePurchaseVerifier';
-import { extractiveAnalyzer } from '../../functions/src/analysis/extractive/extractiveAnalyzer';
-import { redeemPurchase } from '../../functions/src/billing/applyPurchase';
-import { addSyncStamp, isLiveRecord } from '../../functions/src/common/records';
-import { createAnalysisInput, getNoteCollection } from '../../functions/src/processing/noteRecords';
-import { writeAnalysis, writeTranscript } from '../../functions/src/processing/writeResults';
+import type { Note } from '@cuemark/domain';
+import { isLiveRecord } from '../../functions/src/common/records';
+import { getNoteCollection } from '../../functions/src/processing/noteRecords';
 import { getServerContext } from './emulatorAdmin';
 
-/** Grants a plan through the credit ledger, as a verified purchase does. */
-export function grantPlan(userId: string, planId: PlanId = 'ai_basic_monthly') {
-  const transactionId = createId();
-  const receipt = {
-    planId,
-    transactionId,
-    originalTransactionId: transactionId,
-    accountToken: getAccountToken(userId),
-    purchasedAt: Date.now(),
-  };
-  return redeemPurchase(getServerContext(), userId, toVerifiedPurchase(receipt));
-}
-
-async function uploadAudio(noteId: string, audioPath: string): Promise<Pick<Note, 'audio' | 'remoteUrl'>> {
-  const content = await readFile(audioPath);
-  const mediaKey = createId();
-  const { endpoint, token } = await getServerContext().mediaServer.grantUpload(mediaKey);
-  await new Promise((onSuccess, onError) => {
-    new Upload(content, {
-      endpoint,
-      headers: { Authorization: `Bearer ${token}` },
-      onSuccess,
-      onError,
-    }).start();
-  });
-  const extension = path.extname(audioPath).slice(1);
-  return {
-    audio: { extension, mime: `audio/${extension}`, sizeBytes: content.length, chunkCount: 0 },
-    remoteUrl: formatMediaUrl({ collection: 'notes', recordId: noteId, mediaKey }),
-  };
-}
-
-export type NoteSeed = Partial<Note> & { audioPath?: string };
-
-/** Stores a note on the server. With `audioPath` its audio is uploaded; with `orgId` it is an organisation's. */
-export async function seedNote(
-  userId: string,
-  { audioPath, id = createId(), ...fields }: NoteSeed = {},
-): Promise<Note> {
-  const note = createNote({
-    id,
-    ownerId: userId,
-    workspace: fields.orgId ? 'org' : 'private',
-    scenario: 'meeting',
-    source: 'mic',
-    createdAt: Date.now(),
-    timeZone: 'UTC',
-    ...(audioPath && (await uploadAudio(id, audioPath))),
-    ...fields,
-  });
-  await getNoteCollection(getServerContext().firestore, note, 'notes').doc(id).set(addSyncStamp(note));
-  return note;
-}
-
-/** Stores a processed note without transcribing: `segments` is its transcript, and the real analyzer writes its outputs and to-dos. */
-export async function seedProcessedNote(
-  userId: string,
-  segments: TranscriptSegment[],
-  fields: NoteSeed = {},
-): Promise<Note> {
-  const context = getServerContext();
-  const note = await seedNote(userId, { status: 'processed', durationMs: segments.at(-1).endMs, ...fields });
-  const analysis = await extractiveAnalyzer.analyzeTranscript(createAnalysisInput(note, segments));
-  await context.firestore.runTransaction(async (transaction) => {
-    await writeAnalysis(context, transaction, note, analysis);
-    writeTranscript(context, transaction, note, segments);
-  });
-  return noteSchema.parse(
-    (await getNoteCollection(context.firestore, note, 'notes').doc(note.id).get()).data(),
-  );
-}
+export * from '../../dev/demo/serverSeeds';
 
 /** Makes `findRecord` search `orgId` for `userId`. */
 export async function linkOrganization(userId: string, orgId: string): Promise<void> {
