@@ -1,11 +1,11 @@
 import { adtsCodec } from '../src/recording/adtsCodec';
-import type { FileStore } from '../src/types';
 import type {
   AudioCapture,
   CaptureFormat,
   CaptureSegment,
+  FileStore,
   MicrophonePermission,
-} from '../src/types/audioCapture';
+} from '../src/types';
 import { CaptureFile } from './CaptureFile';
 
 /** `call` interrupts capture as on iOS; `silent` reports digital silence on the level meter. */

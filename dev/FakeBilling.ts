@@ -1,6 +1,6 @@
 import { getAccountToken, LOCAL_OWNER_ID } from '@cuemark/domain';
 import { StoreBilling } from '../src/billing';
-import type { BillingAccount, StoreClient } from '../src/types/billing';
+import type { BillingAccount, StoreClient } from '../src/types';
 import { type FakeBillingMode, FakeStoreClient } from './FakeStoreClient';
 
 /** The billing logic that ships, over a simulated store. Its receipts pass only `FakePurchaseVerifier`. */

@@ -1,5 +1,5 @@
 import { buf as computeCrc32 } from 'crc-32';
-import type { BluetoothConnection, BluetoothConnectOptions } from '../src/types/bluetooth';
+import type { BluetoothConnection, BluetoothConnectOptions } from '../src/types';
 import { concatBytes } from '../src/utils/concatBytes';
 
 // Transcribed from the protocol's README, not imported from the client, so that the two check each other.

@@ -1,11 +1,11 @@
-import type { Unsubscribe } from '../src/types';
 import type {
   BluetoothConnection,
   BluetoothConnectOptions,
   BluetoothPeripheral,
   BluetoothState,
   BluetoothTransport,
-} from '../src/types/bluetooth';
+  Unsubscribe,
+} from '../src/types';
 import { type FakeBluetoothPeripheral, SERVICE_UUID } from './FakeBluetoothPeripheral';
 
 /** In `out_of_range` Bluetooth is on, but no peripheral answers. */

@@ -1,5 +1,5 @@
 import { createId, type PlanId, planIdSchema, PLANS } from '@cuemark/domain';
-import type { StoreClient, StoreProduct, StorePurchaseResult, StoreTransaction } from '../src/types/billing';
+import type { StoreClient, StoreProduct, StorePurchaseResult, StoreTransaction } from '../src/types';
 import type { FakeReceipt } from './fakeReceipt';
 
 /**

@@ -1,7 +1,6 @@
 import { SECOND_MS } from '@cuemark/domain';
 import { createWavHeader, PCM_SAMPLE_RATE } from '../../src/recording/wavCodec';
-import type { FileStore } from '../../src/types';
-import type { AudioCapture, CaptureSegment, MicrophonePermission } from '../../src/types/audioCapture';
+import type { AudioCapture, CaptureSegment, FileStore, MicrophonePermission } from '../../src/types';
 import { CaptureFile } from '../CaptureFile';
 
 const PROCESSOR_NAME = 'pcm-capture';

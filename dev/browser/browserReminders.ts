@@ -1,4 +1,4 @@
-import type { Reminder, ReminderPermission, Reminders, ReminderTarget } from '../../src/types/reminders';
+import type { Reminder, ReminderPermission, Reminders, ReminderTarget } from '../../src/types';
 
 /** A longer `setTimeout` delay overflows and fires immediately. */
 const MAX_TIMER_DELAY_MS = 2 ** 31 - 1;

@@ -2,7 +2,7 @@ import { createAnimations } from '@tamagui/animations-css/extras';
 import type { CSSProperties } from 'react';
 import { View } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
-import type { DateInputProps, UiAdapters } from '../../src/types/uiAdapters';
+import type { DateInputProps, UiAdapters } from '../../src/types';
 
 const TRANSPARENT_OVERLAY: CSSProperties = {
   position: 'absolute',

@@ -21,7 +21,7 @@ import {
   Timestamp,
   where,
 } from 'firebase/firestore';
-import type { RemoteDocument, RemoteListener, RemoteQuery, RemoteStore } from '../types/remoteStore';
+import type { RemoteDocument, RemoteListener, RemoteQuery, RemoteStore } from '../types';
 
 const MICROSECONDS_PER_SECOND = 1_000_000;
 const LISTEN_OPTIONS = { includeMetadataChanges: true };

@@ -1,7 +1,6 @@
 import { type Attachment, attachmentTextSchema, getScopePath } from '@cuemark/domain';
 import type { LocalDatabase, LocalTableDefinition, Table } from '../storage';
-import type { FileStore, NetworkMonitor, Unsubscribe } from '../types';
-import type { RemoteStore } from '../types/remoteStore';
+import type { FileStore, NetworkMonitor, RemoteStore, Unsubscribe } from '../types';
 import { createSerialTask } from '../utils/createSerialTask';
 import { logError } from '../utils/logError';
 

@@ -13,7 +13,6 @@ import {
   redeemPurchaseContract,
   type StoreName,
 } from '@cuemark/domain';
-import type { Unsubscribe } from '../types';
 import type {
   Billing,
   BillingAccount,
@@ -22,7 +21,8 @@ import type {
   StoreClient,
   StoreProduct,
   StoreTransaction,
-} from '../types/billing';
+  Unsubscribe,
+} from '../types';
 import { logError } from '../utils/logError';
 
 const SUBSCRIPTIONS_URLS: Record<StoreName, string> = {

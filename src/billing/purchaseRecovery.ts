@@ -1,5 +1,4 @@
-import type { AppLifecycle, NetworkMonitor, Unsubscribe } from '../types';
-import type { Billing } from '../types/billing';
+import type { AppLifecycle, Billing, NetworkMonitor, Unsubscribe } from '../types';
 import { createSerialTask } from '../utils/createSerialTask';
 
 /** Redeems renewals, approved pending payments, and purchases that a crash or a lost connection interrupted. */

@@ -1,6 +1,5 @@
 import { createStore } from 'zustand/vanilla';
-import type { Unsubscribe } from '../types';
-import type { BluetoothPeripheral, BluetoothState } from '../types/bluetooth';
+import type { BluetoothPeripheral, BluetoothState, Unsubscribe } from '../types';
 import { logError, runInBackground } from '../utils/logError';
 import { DeviceSession } from './DeviceSession';
 import {

@@ -1,5 +1,5 @@
 import { strFromU8, strToU8 } from 'fflate';
-import type { BluetoothConnection, BluetoothTransport } from '../types/bluetooth';
+import type { BluetoothConnection, BluetoothTransport } from '../types';
 import { concatBytes } from '../utils/concatBytes';
 import { runInBackground } from '../utils/logError';
 import { createBluetoothError } from './bluetoothErrors';

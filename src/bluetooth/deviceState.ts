@@ -1,6 +1,12 @@
 import type { LocalDatabase, LocalTableDefinition } from '../storage';
-import type { AppLifecycle, Clock, FileStore } from '../types';
-import type { BluetoothPeripheral, BluetoothState, BluetoothTransport } from '../types/bluetooth';
+import type {
+  AppLifecycle,
+  BluetoothPeripheral,
+  BluetoothState,
+  BluetoothTransport,
+  Clock,
+  FileStore,
+} from '../types';
 
 export type DeviceKind = 'card' | 'watch';
 

@@ -3,12 +3,12 @@ import {
   type ClientStatus,
   computeRisk,
   type FollowUp,
+  groupBy,
   type Risk,
   type RiskContext,
 } from '@cuemark/domain';
 import { compareNames, compareText, getNameKey } from '../utils/compareText';
 import { createRecordSearch } from '../utils/createRecordSearch';
-import { groupBy } from '../utils/groupBy';
 import { getClientActivity } from './followUps';
 
 export interface ClientSummary {

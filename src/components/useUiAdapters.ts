@@ -1,5 +1,5 @@
 import { createContext, useContext } from 'react';
-import type { UiAdapters } from '../types/uiAdapters';
+import type { UiAdapters } from '../types';
 
 export const UiAdaptersContext = createContext<UiAdapters | null>(null);
 

@@ -1,7 +1,13 @@
-import { type Actor, canManageUnit, type Membership, type Organization, type OrgUnit } from '@cuemark/domain';
+import {
+  type Actor,
+  canManageUnit,
+  groupBy,
+  type Membership,
+  type Organization,
+  type OrgUnit,
+} from '@cuemark/domain';
 import { useMemo } from 'react';
 import { sortMembers, sortUnitTree } from '../organizations';
-import { groupBy } from '../utils/groupBy';
 import { useRecord, useRecordsBy } from './useRecords';
 import { useServices } from './useServices';
 

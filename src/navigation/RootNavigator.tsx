@@ -50,7 +50,7 @@ export function RootNavigator() {
       documentTitle={DOCUMENT_TITLE}
     >
       <Stack.Navigator
-        initialRouteName={preferences.getState().hasCompletedFirstRun || !routes.Welcome ? 'Tabs' : 'Welcome'}
+        initialRouteName={preferences.getState().hasCompletedFirstRun ? 'Tabs' : 'Welcome'}
         screenOptions={{ ...SCREEN_OPTIONS, animation: isMotionReduced ? 'fade' : 'default' }}
         screenLayout={renderScreenLayout}
       >

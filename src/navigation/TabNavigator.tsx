@@ -16,9 +16,9 @@ export function TabNavigator() {
       screenLayout={renderScreenLayout}
       tabBar={(props) => <TabBar {...props} />}
     >
-      {TAB_NAMES.map(
-        (name) => routes[name] && <Tabs.Screen key={name} name={name} component={routes[name]} />,
-      )}
+      {TAB_NAMES.map((name) => (
+        <Tabs.Screen key={name} name={name} component={routes[name]} />
+      ))}
     </Tabs.Navigator>
   );
 }

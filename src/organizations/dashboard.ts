@@ -1,6 +1,7 @@
 import {
   type CalendarDate,
   getResourceUsePercent,
+  groupBy,
   isFollowUpOverdue,
   type Membership,
   MINUTE_MS,
@@ -10,7 +11,6 @@ import {
 } from '@cuemark/domain';
 import type { ClientSummary } from '../clients';
 import { compareText } from '../utils/compareText';
-import { groupBy } from '../utils/groupBy';
 
 export type PriorityGroups = Record<Priority, ClientSummary[]>;
 

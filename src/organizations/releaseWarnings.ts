@@ -2,12 +2,12 @@ import {
   type Client,
   type FollowUp,
   getDaysUntilRelease,
+  groupBy,
   type PoolRules,
   RELEASE_WARNING_DAYS,
 } from '@cuemark/domain';
 import pluralize from 'pluralize';
 import { getClientActivity } from '../clients';
-import { groupBy } from '../utils/groupBy';
 
 export interface ReleaseWarning {
   client: Client;

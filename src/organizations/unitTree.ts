@@ -1,6 +1,5 @@
-import { getUnitPath, type OrgUnit } from '@cuemark/domain';
+import { getUnitPath, groupBy, type OrgUnit } from '@cuemark/domain';
 import { compareNames } from '../utils/compareText';
-import { groupBy } from '../utils/groupBy';
 
 /** Depth-first, with siblings by name. */
 export function sortUnitTree(units: readonly OrgUnit[]): OrgUnit[] {

@@ -6,7 +6,7 @@ import type {
   BluetoothConnectOptions,
   BluetoothState,
   BluetoothTransport,
-} from '../types/bluetooth';
+} from '../types';
 import { runInBackground } from '../utils/logError';
 
 const ANDROID_12_API_LEVEL = 31;

@@ -10,13 +10,7 @@ import {
   requestRecordingPermissionsAsync,
 } from 'expo-audio';
 import { PermissionsAndroid, Platform } from 'react-native';
-import type {
-  AudioCapture,
-  CaptureFormat,
-  CaptureSegment,
-  MicrophonePermission,
-} from '../types/audioCapture';
-import type { FileStore } from '../types/fileStore';
+import type { AudioCapture, CaptureFormat, CaptureSegment, FileStore, MicrophonePermission } from '../types';
 import { acquireRecordingMode } from './audioMode';
 
 const ANDROID_13_API_LEVEL = 33;

@@ -1,6 +1,6 @@
 import { SECOND_MS } from '@cuemark/domain';
 import { createAudioPlayer } from 'expo-audio';
-import type { AudioOutput, AudioTrack } from '../types/audioOutput';
+import type { AudioOutput, AudioTrack } from '../types';
 import { applyAudioMode } from './audioMode';
 
 const STATUS_INTERVAL_MS = 200;

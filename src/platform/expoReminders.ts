@@ -1,6 +1,6 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
-import type { ReminderPermission, Reminders } from '../types/reminders';
+import type { ReminderPermission, Reminders } from '../types';
 
 const CHANNEL_ID = 'reminders';
 

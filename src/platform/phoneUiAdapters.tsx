@@ -6,7 +6,7 @@ import { startOfToday } from 'date-fns/startOfToday';
 import * as Haptics from 'expo-haptics';
 import { Keyboard, Platform, Pressable } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
-import type { DateInputProps, UiAdapters } from '../types/uiAdapters';
+import type { DateInputProps, UiAdapters } from '../types';
 import { runInBackground } from '../utils/logError';
 
 const HAPTIC_EFFECTS = {

@@ -1,7 +1,7 @@
 import { defineErrors, getNoteTitle, type Note, SECOND_MS } from '@cuemark/domain';
 import { createStore } from 'zustand/vanilla';
 import type { LocalDatabase, LocalTableDefinition } from '../storage';
-import type { AudioOutput, AudioTrack, AudioTrackEvent } from '../types/audioOutput';
+import type { AudioOutput, AudioTrack, AudioTrackEvent } from '../types';
 import { runInBackground } from '../utils/logError';
 import { clampPosition, PLAYBACK_POSITIONS } from './playbackPositions';
 

@@ -9,8 +9,7 @@ import {
 } from '@cuemark/domain';
 import { Mutex } from 'async-mutex';
 import type { LocalDatabase, LocalTableDefinition, Table } from '../storage';
-import type { FileStore, NetworkMonitor, Unsubscribe } from '../types';
-import type { DocumentFields, RemoteStore } from '../types/remoteStore';
+import type { DocumentFields, FileStore, NetworkMonitor, RemoteStore, Unsubscribe } from '../types';
 import { createSerialTask } from '../utils/createSerialTask';
 import { logError } from '../utils/logError';
 

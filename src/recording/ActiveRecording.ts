@@ -1,6 +1,12 @@
 import { createNote, MAX_RECORDING_DURATION_MS, SECOND_MS } from '@cuemark/domain';
-import type { AppLifecycle, Clock, KeyValueStorage } from '../types';
-import type { AudioCapture, CaptureFormat, CaptureSegment } from '../types/audioCapture';
+import type {
+  AppLifecycle,
+  AudioCapture,
+  CaptureFormat,
+  CaptureSegment,
+  Clock,
+  KeyValueStorage,
+} from '../types';
 import { logError, runInBackground } from '../utils/logError';
 import { ChunkWriter } from './ChunkWriter';
 import { InputMonitor } from './InputMonitor';

@@ -1,5 +1,5 @@
 import type { Scenario } from '@cuemark/domain';
-import type { MicrophonePermission } from '../types/audioCapture';
+import type { MicrophonePermission } from '../types';
 
 export interface RecordingRequest {
   scenario: Scenario;

@@ -1,6 +1,5 @@
 import type { LocalDatabase, LocalTableDefinition } from '../storage';
-import type { AudioCapture, CaptureFormat } from '../types/audioCapture';
-import type { FileStore } from '../types/fileStore';
+import type { AudioCapture, CaptureFormat, FileStore } from '../types';
 import { adtsCodec } from './adtsCodec';
 import type { AudioCodec } from './audioCodec';
 import { wavCodec } from './wavCodec';

@@ -4,7 +4,7 @@ import { addDays } from 'date-fns/addDays';
 import { parseISO } from 'date-fns/parseISO';
 import { subDays } from 'date-fns/subDays';
 import { type AgendaItem, type AgendaSources, getAgenda } from '../clients';
-import type { Reminder } from '../types/reminders';
+import type { Reminder } from '../types';
 import { compareText } from '../utils/compareText';
 
 /** iOS keeps only the 64 earliest pending notifications of an app. */

@@ -1,7 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 import type { LocalDatabase } from '../storage';
-import type { AppLifecycle, Clock, Observable } from '../types';
-import type { ReminderPermission, Reminders } from '../types/reminders';
+import type { AppLifecycle, Clock, Observable, ReminderPermission, Reminders } from '../types';
 import { createSerialTask } from '../utils/createSerialTask';
 import { planReminders } from './planReminders';
 

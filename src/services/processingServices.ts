@@ -1,6 +1,6 @@
 import { startPurchaseRecovery } from '../billing';
 import { createOutputGeneration, NoteResults, type OutputGeneration, ProcessingQueue } from '../processing';
-import type { Billing } from '../types/billing';
+import type { Billing } from '../types';
 import type { AccountContext } from './accountContext';
 import type { MediaServices } from './mediaServices';
 import type { SyncServices } from './syncServices';

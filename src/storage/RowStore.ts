@@ -1,6 +1,6 @@
+import { groupBy } from '@cuemark/domain';
 import { Mutex } from 'async-mutex';
 import type { FileStore } from '../types';
-import { groupBy } from '../utils/groupBy';
 import { logError } from '../utils/logError';
 import { decodeSnapshot, type RowChange, type StoredRow } from './fileFormat';
 import { Journal } from './Journal';

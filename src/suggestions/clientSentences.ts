@@ -1,4 +1,4 @@
-import { groupBy } from '../utils/groupBy';
+import { groupBy } from '@cuemark/domain';
 import type { Sentence } from './sentences';
 
 const MIN_SELLER_CUE_COUNT = 2;

@@ -1,5 +1,4 @@
-import { extractKeywords, MAX_NAME_LENGTH } from '@cuemark/domain';
-import { groupBy } from '../utils/groupBy';
+import { extractKeywords, groupBy, MAX_NAME_LENGTH } from '@cuemark/domain';
 import { type Finding, hasNegation, type Sentence, splitClauses } from './sentences';
 
 const MAX_NEED_WORD_COUNT = 5;

@@ -8,13 +8,13 @@ import {
   getRecordPath,
   getScopePath,
   getWriter,
+  groupBy,
   hasErrorCode,
   isClientReplicated,
   isScopeDocument,
   type OrganizationLink,
 } from '@cuemark/domain';
 import { getQueueEntryId, SYNC_QUEUE } from '../storage';
-import { groupBy } from '../utils/groupBy';
 import { splitIntoBatches } from '../utils/mapInSlices';
 import { evictClients, getFollowUpFeedId, getWorkspaceRecords, removeSyncedFollowUps } from './eviction';
 import type { Feed, FeedReader } from './FeedReader';

@@ -3,11 +3,11 @@ import {
   createId,
   getCollectionDefinition,
   getParents,
+  groupBy,
   MAX_CALLABLE_BATCH_SIZE,
   type SyncRecord,
 } from '@cuemark/domain';
 import { getQueueEntryId, type LocalDatabase, type QueueEntry, SYNC_QUEUE } from '../storage';
-import { groupBy } from '../utils/groupBy';
 import { splitIntoBatches } from '../utils/mapInSlices';
 import { hasEdits, relocateRecord } from './applyVersion';
 import type { SentEntry } from './planWrite';

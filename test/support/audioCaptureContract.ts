@@ -1,5 +1,5 @@
 import { CODECS } from '../../src/recording/recordingDraft';
-import type { AudioCapture, CaptureFormat } from '../../src/types/audioCapture';
+import type { AudioCapture, CaptureFormat } from '../../src/types';
 
 /** What `observeAudioCapture` must return for every implementation and format. */
 export const EXPECTED_CAPTURE_BEHAVIOR = {

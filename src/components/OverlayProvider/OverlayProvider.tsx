@@ -1,7 +1,7 @@
 import { useCallback, useState, type PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
-import type { UiAdapters } from '../../types/uiAdapters';
+import type { UiAdapters } from '../../types';
 import { ConfirmContext, ConfirmDialog, type ConfirmOptions, type ConfirmRequest } from '../ConfirmDialog';
 import { OverlayStackContext } from '../Overlay';
 import { ToastHost } from '../ToastHost';

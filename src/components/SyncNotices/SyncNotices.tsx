@@ -1,8 +1,8 @@
+import { groupBy } from '@cuemark/domain';
 import pluralize from 'pluralize';
 import { useLocalRows } from '../../hooks/useRecords';
 import { useServices } from '../../hooks/useServices';
 import { SYNC_NOTICES, type SyncNotice } from '../../sync';
-import { groupBy } from '../../utils/groupBy';
 import { Banner } from '../Banner';
 import { useAsyncAction } from '../useAsyncAction';
 

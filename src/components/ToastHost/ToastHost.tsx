@@ -3,7 +3,7 @@ import { Toast } from '@tamagui/toast';
 import { memo, useState } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useReducedMotion, useTheme } from '../../theme';
-import type { UiAdapters } from '../../types/uiAdapters';
+import type { UiAdapters } from '../../types';
 import { ToastItem } from './ToastItem';
 
 // Tamagui supplies only toast behaviour here, so its configuration holds no design tokens.

@@ -9,7 +9,7 @@ import { organizationRoutes } from './organizationRoutes';
 import type { RouteTable } from './routeTable';
 import { syncRoutes } from './syncRoutes';
 
-export const routes: RouteTable = {
+export const routes: Required<RouteTable> = {
   ...accountRoutes,
   ...analysisRoutes,
   ...assistantRoutes,

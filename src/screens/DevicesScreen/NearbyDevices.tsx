@@ -7,7 +7,7 @@ import { DEVICE_KIND_LABELS, type DeviceKind, type PairedDevice } from '../../bl
 import { ActionSheet, Button, SettingsGroup, SettingsItem, useAsyncAction } from '../../components';
 import { useObservable } from '../../hooks/useObservable';
 import { useServices } from '../../hooks/useServices';
-import type { BluetoothPeripheral } from '../../types/bluetooth';
+import type { BluetoothPeripheral } from '../../types';
 
 const getDisplayName = (peripheral: BluetoothPeripheral | null) => peripheral?.name || 'Unnamed device';
 

@@ -1,7 +1,6 @@
-import type { PlanKind } from '@cuemark/domain';
+import { groupBy, type PlanKind } from '@cuemark/domain';
 import { ErrorState, LoadingState, SectionHeading, Stack } from '../../components';
 import { getErrorMessage } from '../../utils/getErrorMessage';
-import { groupBy } from '../../utils/groupBy';
 import { PlanCard } from './PlanCard';
 import { usePlans } from './usePlans';
 import { usePurchase } from './usePurchase';

@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { useObservable } from '../../hooks/useObservable';
 import { useRecorderState } from '../../hooks/useRecorderState';
 import { useServices } from '../../hooks/useServices';
-import type { MicrophonePermission } from '../../types/audioCapture';
+import type { MicrophonePermission } from '../../types';
 import { runInBackground } from '../../utils/logError';
 
 /** Read again whenever the user returns to the app, as they do from Settings. */

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { parseMetadata } from '../../../src/bluetooth/deviceRecordings';
 import { FileTransferClient } from '../../../src/bluetooth/FileTransferClient';
-import type { BluetoothTransport } from '../../../src/types/bluetooth';
+import type { BluetoothTransport } from '../../../src/types';
 
 // The hexadecimal packets are written by hand from the protocol's README, one group per field.
 

@@ -6,7 +6,7 @@ import {
 } from '../../../dev/FakeBluetoothPeripheral';
 import { FakeBluetoothTransport } from '../../../dev/FakeBluetoothTransport';
 import { createBlePlxTransport } from '../../../src/platform/blePlxTransport';
-import type { BluetoothTransport } from '../../../src/types/bluetooth';
+import type { BluetoothTransport } from '../../../src/types';
 import { PermissionsAndroid, Platform, radio } from '../../support/blePlxDouble';
 
 jest.mock('react-native-ble-plx', () => jest.requireActual('../../support/blePlxDouble'));
