@@ -1,7 +1,7 @@
 import { createId, type FieldScope } from '@cuemark/domain';
 import type { LocalDatabase } from '../storage';
 import type { FileStore, PickedFile } from '../types';
-import { splitIntoBatches } from '../utils/mapInSlices';
+import { splitIntoBatches } from '../utils/splitIntoBatches';
 import { createCsvError, MAX_CSV_SIZE_BYTES } from './csvErrors';
 import { COLLECTION_BY_SCOPE } from './csvTarget';
 import type { ImportPlan } from './planImport';

@@ -25,7 +25,7 @@ import {
 } from '@cuemark/domain';
 import type { SyncEngine } from '../sync';
 import type { NetworkMonitor, ServerConnection } from '../types';
-import { splitIntoBatches } from '../utils/mapInSlices';
+import { splitIntoBatches } from '../utils/splitIntoBatches';
 
 const POOL_PAGE_SIZE = 50;
 const LAST_CODE_POINT = '\u{10FFFF}';

@@ -8,6 +8,7 @@ import {
   type Note,
   type PoolRules,
   type Priority,
+  sumBy,
 } from '@cuemark/domain';
 import type { ClientSummary } from '../clients';
 import { compareText } from '../utils/compareText';
@@ -69,9 +70,7 @@ export function buildDashboard({ orgId, members, clients, notes, rules, today }:
       member,
       clients: assignedClients,
       resourceUsePercent: getResourceUsePercent(assignedClients.length, rules),
-      recordingMinutes: Math.ceil(
-        recordings.reduce((total, { durationMs }) => total + durationMs, 0) / MINUTE_MS,
-      ),
+      recordingMinutes: Math.ceil(sumBy(recordings, ({ durationMs }) => durationMs) / MINUTE_MS),
       recordedClientIds: recordings.flatMap(({ clientId }) => clientId ?? []),
     };
   });

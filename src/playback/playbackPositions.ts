@@ -1,4 +1,4 @@
-import type { Note } from '@cuemark/domain';
+import { clampValue, type Note } from '@cuemark/domain';
 import type { LocalTableDefinition } from '../storage';
 
 /** Where playback of each note resumes, by note id. */
@@ -7,5 +7,5 @@ export const PLAYBACK_POSITIONS: LocalTableDefinition<{ id: string; positionMs: 
 };
 
 export function clampPosition(positionMs: number, { durationMs }: Pick<Note, 'durationMs'>): number {
-  return Math.min(Math.max(0, Math.round(positionMs) || 0), durationMs);
+  return clampValue(Math.round(positionMs) || 0, 0, durationMs);
 }

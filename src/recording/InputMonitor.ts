@@ -1,4 +1,4 @@
-import { SECOND_MS } from '@cuemark/domain';
+import { clampValue, SECOND_MS } from '@cuemark/domain';
 
 /** Below the noise floor of any working microphone, so that a quiet room is not reported. */
 const SILENCE_THRESHOLD_DB = -85;
@@ -38,7 +38,7 @@ export class InputMonitor {
 
   /** The captured duration, extrapolated across one polling interval so that the timer runs evenly. */
   getPositionMs(now: number): number {
-    return this.capturedMs + Math.min(Math.max(0, now - this.lastGrowthAt), MAX_EXTRAPOLATION_MS);
+    return this.capturedMs + clampValue(now - this.lastGrowthAt, 0, MAX_EXTRAPOLATION_MS);
   }
 
   hasNoInput(now: number): boolean {

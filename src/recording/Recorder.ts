@@ -1,4 +1,4 @@
-import { hasErrorCode, SECOND_MS } from '@cuemark/domain';
+import { clampValue, hasErrorCode, SECOND_MS } from '@cuemark/domain';
 import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
 import { logError, runInBackground } from '../utils/logError';
@@ -148,7 +148,7 @@ export class Recorder {
   private updateMeter(recording: ActiveRecording): void {
     const progress = recording.getProgress();
     if (progress.state !== 'recording') return;
-    const level = Math.min(Math.max(1 + recording.sampleLevelDb() / METER_RANGE_DB, 0), 1);
+    const level = clampValue(1 + recording.sampleLevelDb() / METER_RANGE_DB, 0, 1);
     // iOS keeps timers running in the background, where rendering would only drain the battery.
     if (!this.dependencies.lifecycle.getState().isForeground) return;
     this.store.setState(({ levels, positionMs }) => ({

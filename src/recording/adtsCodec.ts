@@ -1,4 +1,4 @@
-import { SECOND_MS } from '@cuemark/domain';
+import { SECOND_MS, sumValues } from '@cuemark/domain';
 import { concatBytes } from '../utils/concatBytes';
 import type { AudioCodec, AudioSpan, Muxer } from './audioCodec';
 import {
@@ -70,7 +70,7 @@ function measureFrames(payload: Uint8Array, targetDurationMs: number): AudioSpan
  * removed ADTS headers leave (about 4%) is padded; an exact size would require reading every chunk twice.
  */
 function createMuxer(chunkSizes: readonly number[], maxDurationMs: number): Muxer {
-  const mediaLength = chunkSizes.reduce((sum, size) => sum + size, 0);
+  const mediaLength = sumValues(chunkSizes);
   const header = createM4aHeader(mediaLength);
   const chunks: Mp4Chunk[] = [];
   const frameSizes: number[] = [];

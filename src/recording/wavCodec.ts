@@ -1,4 +1,4 @@
-import { SECOND_MS } from '@cuemark/domain';
+import { SECOND_MS, sumBy } from '@cuemark/domain';
 import { strFromU8, strToU8 } from 'fflate';
 import type { AudioCodec, AudioSpan, Muxer } from './audioCodec';
 
@@ -50,7 +50,7 @@ function measureFrames(payload: Uint8Array, targetDurationMs: number): AudioSpan
 }
 
 function createMuxer(chunkSizes: readonly number[], maxDurationMs: number): Muxer {
-  const inputLength = chunkSizes.reduce((sum, size) => sum + alignToSample(size), 0);
+  const inputLength = sumBy(chunkSizes, (size) => alignToSample(size));
   const dataLength = Math.min(inputLength, maxDurationMs * BYTES_PER_MS);
   let remainingLength = dataLength;
   return {

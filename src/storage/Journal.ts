@@ -1,3 +1,4 @@
+import { sumBy } from '@cuemark/domain';
 import type { FileStore } from '../types';
 import { logError } from '../utils/logError';
 import {
@@ -51,7 +52,7 @@ export class Journal {
   }
 
   get length(): number {
-    return this.content.lines.reduce((total, line) => total + line.length, 0);
+    return sumBy(this.content.lines, (line) => line.length);
   }
 
   readChanges(): RowChange[] {

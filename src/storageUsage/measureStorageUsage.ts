@@ -1,4 +1,4 @@
-import { getNoteTitle, type Note } from '@cuemark/domain';
+import { getNoteTitle, type Note, sumValues } from '@cuemark/domain';
 import { getMediaPath, type LocalDatabase } from '../storage';
 import type { FileStore } from '../types';
 
@@ -30,15 +30,13 @@ export interface StorageUsage {
   items: StorageItem[];
 }
 
-const sumBytes = (sizes: readonly number[]) => sizes.reduce((total, sizeBytes) => total + sizeBytes, 0);
-
 /** The server sets `remoteUrl` only after it has verified the uploaded file. */
 export function isUploadVerified(note: Note): boolean {
   return note.remoteUrl !== null;
 }
 
 export function sumAudioBytes(items: readonly StorageItem[]): number {
-  return sumBytes(items.map((item) => item.audioBytes));
+  return sumValues(items.map((item) => item.audioBytes));
 }
 
 async function collectFileSizes(
@@ -67,7 +65,7 @@ export async function measureStorageUsage({ files, database }: StorageContext): 
 
   function measureRecord(kind: StorageItem['kind'], id: string, audioBytes: number) {
     const attachments = database.getTable('attachments').findBy(`${kind}Id`, id);
-    const attachmentBytes = sumBytes(
+    const attachmentBytes = sumValues(
       attachments.map((attachment) => getLocalSize(attachment.id, attachment)),
     );
     return { kind, id, audioBytes, attachmentBytes, totalBytes: audioBytes + attachmentBytes };
@@ -94,9 +92,9 @@ export async function measureStorageUsage({ files, database }: StorageContext): 
     .filter((item) => item.totalBytes > 0)
     .sort((left, right) => right.totalBytes - left.totalBytes);
 
-  const totalBytes = sumBytes([...sizeByPath.values()]);
+  const totalBytes = sumValues([...sizeByPath.values()]);
   const audioBytes = sumAudioBytes(items);
-  const attachmentBytes = sumBytes(items.map((item) => item.attachmentBytes));
+  const attachmentBytes = sumValues(items.map((item) => item.attachmentBytes));
   const otherBytes = totalBytes - audioBytes - attachmentBytes;
   return { totalBytes, audioBytes, attachmentBytes, otherBytes, availableBytes, items };
 }

@@ -1,7 +1,7 @@
 import { getPurgeStatePath, getScopePath, SCHEMA_REVISION, SECOND_MS } from '@cuemark/domain';
 import { Mutex } from 'async-mutex';
 import type { DocumentFields, QueryFilter, RemoteDocument, RemoteListener, RemoteQuery } from '../types';
-import { splitIntoBatches } from '../utils/mapInSlices';
+import { splitIntoBatches } from '../utils/splitIntoBatches';
 import { yieldToEventLoop } from '../utils/yieldToEventLoop';
 import { getSyncedAt } from './remoteVersion';
 import type { SyncContext } from './syncContext';

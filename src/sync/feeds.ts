@@ -15,7 +15,7 @@ import {
   type OrganizationLink,
 } from '@cuemark/domain';
 import { getQueueEntryId, SYNC_QUEUE } from '../storage';
-import { splitIntoBatches } from '../utils/mapInSlices';
+import { splitIntoBatches } from '../utils/splitIntoBatches';
 import { evictClients, getFollowUpFeedId, getWorkspaceRecords, removeSyncedFollowUps } from './eviction';
 import type { Feed, FeedReader } from './FeedReader';
 import { createVersion, getSyncedAt, parseVersion } from './remoteVersion';

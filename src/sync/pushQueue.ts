@@ -8,7 +8,7 @@ import {
   type SyncRecord,
 } from '@cuemark/domain';
 import { getQueueEntryId, type LocalDatabase, type QueueEntry, SYNC_QUEUE } from '../storage';
-import { splitIntoBatches } from '../utils/mapInSlices';
+import { splitIntoBatches } from '../utils/splitIntoBatches';
 import { hasEdits, relocateRecord } from './applyVersion';
 import type { SentEntry } from './planWrite';
 import {

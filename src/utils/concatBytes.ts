@@ -1,5 +1,7 @@
+import { sumBy } from '@cuemark/domain';
+
 export function concatBytes(parts: readonly ArrayLike<number>[]): Uint8Array {
-  const result = new Uint8Array(parts.reduce((length, part) => length + part.length, 0));
+  const result = new Uint8Array(sumBy(parts, (part) => part.length));
   let offset = 0;
   for (const part of parts) {
     result.set(part, offset);

@@ -15,7 +15,7 @@ import { refreshOrganization } from '../../functions/src/organizations/dailyJob'
 import { createOrganization } from '../../functions/src/organizations/enrollment';
 import { stageMembership } from '../../functions/src/organizations/members';
 import { getOrganizationCollection } from '../../functions/src/organizations/membership';
-import { splitIntoBatches } from '../../src/utils/mapInSlices';
+import { splitIntoBatches } from '../../src/utils/splitIntoBatches';
 import { createTestClient, TEST_WORKSPACE } from './clientRecords';
 import { getServerContext } from './emulatorAdmin';
 

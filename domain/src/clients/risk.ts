@@ -1,4 +1,4 @@
-import { type CalendarDate, DAY_MS, toCalendarDate } from '../common';
+import { type CalendarDate, DAY_MS, sumBy, toCalendarDate } from '../common';
 import type { Client, Priority } from './client';
 import { NO_REPLY_LIMIT } from './followUpActivity';
 
@@ -66,6 +66,6 @@ export function computeRisk(
     const text = `No reply to the last ${NO_REPLY_LIMIT} follow-ups`;
     reasons.push({ kind: 'no_reply', points: NO_REPLY_POINTS, text });
   }
-  const riskScore = reasons.reduce((total, { points }) => total + points, 0);
+  const riskScore = sumBy(reasons, ({ points }) => points);
   return { riskScore, priority: getPriority(riskScore), reasons };
 }

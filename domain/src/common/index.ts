@@ -1,5 +1,7 @@
 export * from './appError';
+export * from './arithmetic';
 export * from './callable';
+export * from './countOccurrences';
 export * from './groupBy';
 export * from './ids';
 export * from './primitives';

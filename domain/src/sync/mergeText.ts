@@ -1,5 +1,6 @@
 import { dequal } from 'dequal';
 import { diff3Merge } from 'node-diff3';
+import { countOccurrences, sumBy } from '../common';
 
 /** diff3 is worse than quadratic in repeated tokens. Past this many equal pairs, the input is split first. */
 const MAX_EQUAL_PAIR_COUNT = 2000;
@@ -12,20 +13,14 @@ interface Versions {
 
 type ResolveConflict = (conflict: Versions) => string[];
 
-function countTokens(tokens: string[]): Map<string, number> {
-  const countByToken = new Map<string, number>();
-  for (const token of tokens) countByToken.set(token, (countByToken.get(token) ?? 0) + 1);
-  return countByToken;
-}
-
 function countEqualPairs({ base, local, remote }: Versions): number {
-  const countByToken = countTokens(base);
-  return [...local, ...remote].reduce((total, token) => total + (countByToken.get(token) ?? 0), 0);
+  const countByToken = countOccurrences(base);
+  return sumBy([...local, ...remote], (token) => countByToken.get(token) ?? 0);
 }
 
 /** Splits at a token that occurs once in every version. Without one, the whole range is a conflict. */
 function mergeHalves({ base, local, remote }: Versions, resolveConflict: ResolveConflict): string[] {
-  const tokenCounts = [base, local, remote].map(countTokens);
+  const tokenCounts = [base, local, remote].map(countOccurrences);
   const anchors = base.filter((token) => tokenCounts.every((counts) => counts.get(token) === 1));
   const anchor = anchors[Math.floor(anchors.length / 2)];
   if (anchor === undefined) return resolveConflict({ base, local, remote });

@@ -1,17 +1,18 @@
 import {
-  MAX_COMIC_BUBBLE_LENGTH,
-  MAX_COMIC_CAPTION_LENGTH,
-  MAX_COMIC_PANEL_COUNT,
-  MIN_COMIC_PANEL_COUNT,
   type AiItem,
   type AiOutputDraft,
   type AiSection,
   type ComicPanel,
+  MAX_COMIC_BUBBLE_LENGTH,
+  MAX_COMIC_CAPTION_LENGTH,
+  MAX_COMIC_PANEL_COUNT,
+  MIN_COMIC_PANEL_COUNT,
   type MindMapNode,
   type RecapContent,
   type Scenario,
   type SkillContent,
   type SpeakerViewpoint,
+  sumBy,
   type TranscriptSegment,
 } from '@cuemark/domain';
 import type { AnalysisInput, AnalysisResult } from './analyzer';
@@ -116,7 +117,7 @@ function buildSpeakers(viewpoints: Viewpoint[], segments: TranscriptSegment[]): 
     total.talkMs += Math.max(0, endMs - startMs);
     totals.set(speaker, total);
   }
-  const totalTalkMs = [...totals.values()].reduce((sum, { talkMs }) => sum + talkMs, 0);
+  const totalTalkMs = sumBy([...totals.values()], ({ talkMs }) => talkMs);
   return [...totals]
     .map(([speaker, total]) => {
       const getItems = (stance: Viewpoint['stance']) =>

@@ -6,6 +6,7 @@ import {
   type LedgerEntry,
   planIdSchema,
   PLANS,
+  sumBy,
 } from '@cuemark/domain';
 import { z } from 'zod';
 
@@ -28,7 +29,7 @@ export type Grant = z.infer<typeof grantSchema>;
 export const chargeSchema = z.array(z.object({ grantId: z.string(), minutes: z.int() }));
 export type Charge = z.infer<typeof chargeSchema>;
 
-const sumMinutes = (grants: Grant[]) => grants.reduce((total, grant) => total + grant.remainingMinutes, 0);
+const sumMinutes = (grants: Grant[]) => sumBy(grants, (grant) => grant.remainingMinutes);
 const getExpiry = (grant: Grant) => grant.expiresAt ?? Number.MAX_SAFE_INTEGER;
 
 /** One user's grants at the time `now`. Every change of the balance adds a ledger entry. */

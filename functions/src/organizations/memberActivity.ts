@@ -5,6 +5,7 @@ import {
   HOUR_MS,
   membershipSchema,
   orgUnitSchema,
+  sumValues,
 } from '@cuemark/domain';
 import type { CollectionReference, DocumentSnapshot, Query } from 'firebase-admin/firestore';
 import type { ServerContext } from '../common/context';
@@ -89,7 +90,7 @@ export async function countFollowUps(context: ServerContext, userId: string, { o
     .filter(({ id }) => memberIds.has(id))
     .map((snapshot) => {
       const counts = Object.values(parseFollowUpCounts(snapshot, context.now()));
-      return [snapshot.id, counts.reduce((total, count) => total + count, 0)] as const;
+      return [snapshot.id, sumValues(counts)] as const;
     });
   return { countByMemberId: Object.fromEntries(entries) };
 }

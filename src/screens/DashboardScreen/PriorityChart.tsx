@@ -1,4 +1,4 @@
-import { type Priority, prioritySchema } from '@cuemark/domain';
+import { type Priority, prioritySchema, sumBy } from '@cuemark/domain';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import pluralize from 'pluralize';
 import { View } from 'react-native';
@@ -22,7 +22,7 @@ interface PriorityChartProps {
 export function PriorityChart({ title, noun, groups, onOpen }: PriorityChartProps) {
   const styles = useStyles();
   const { colors } = useTheme();
-  const totalCount = Object.values(groups).reduce((total, group) => total + group.length, 0);
+  const totalCount = sumBy(Object.values(groups), (group) => group.length);
 
   function renderBar(priority: Priority) {
     const group = groups[priority];

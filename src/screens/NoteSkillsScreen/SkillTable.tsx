@@ -1,4 +1,4 @@
-import { HOUR_MS, type SkillRow } from '@cuemark/domain';
+import { HOUR_MS, type SkillRow, sumValues } from '@cuemark/domain';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { Stack, Text } from '../../components';
 import { NoteTimestampChip } from '../../components/AiItems';
@@ -30,10 +30,7 @@ export function SkillTable({ noteId, columns, rows }: SkillTableProps) {
     );
   });
   const availableWidth = windowWidth - 4 * spacing.lg - 2 * borderWidth - (columns.length - 1) * spacing.md;
-  const remainingWidth = Math.max(
-    0,
-    availableWidth - fontScale * minWidths.reduce((sum, width) => sum + width, 0),
-  );
+  const remainingWidth = Math.max(0, availableWidth - fontScale * sumValues(minWidths));
   const wrappedCount = minWidths.filter((width) => width === MIN_WRAPPED_COLUMN_WIDTH).length;
   const columnStyles = minWidths.map((width) => ({
     width: fontScale * width + (width === MIN_WRAPPED_COLUMN_WIDTH ? remainingWidth / wrappedCount : 0),

@@ -1,3 +1,4 @@
+import { sumBy } from '@cuemark/domain';
 import { useNavigation } from '@react-navigation/native';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
@@ -13,7 +14,7 @@ export function BalanceSummary() {
   const navigation = useNavigation();
   const { billing, dependencies } = useServices();
   const { entitlements, availableMinutes, ownedPlans } = useEntitlements();
-  const packMinutes = entitlements.reduce((total, entitlement) => total + entitlement.packMinutes, 0);
+  const packMinutes = sumBy(entitlements, (entitlement) => entitlement.packMinutes);
   const [openSubscriptions] = useAsyncAction(() => dependencies.system.openUrl(billing.subscriptionsUrl));
 
   const planItems = ownedPlans.map(({ id, name, entitlementKey }) => {

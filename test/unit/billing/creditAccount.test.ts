@@ -6,6 +6,7 @@ import {
   type PlanId,
   planIdSchema,
   PLANS,
+  sumBy,
 } from '@cuemark/domain';
 import fc from 'fast-check';
 import { CreditAccount } from '../../../functions/src/billing/CreditAccount';
@@ -92,7 +93,7 @@ test('the ledger adds up to a non-negative balance after any sequence of operati
           expect(() => account.chargeMinutes(minutes, 'note')).toThrow(AppError);
         }
         grants = account.grants;
-        ledgerTotal += account.newLedgerEntries.reduce((total, entry) => total + entry.minutes, 0);
+        ledgerTotal += sumBy(account.newLedgerEntries, (entry) => entry.minutes);
         expect(getAvailableMinutes(account.getEntitlements(), now)).toBe(ledgerTotal);
         expect(
           grants.every(

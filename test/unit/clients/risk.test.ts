@@ -5,6 +5,7 @@ import {
   getFollowUpActivity,
   getFollowUpTimestamp,
   getNextFollowUpDate,
+  sumBy,
   toCalendarDate,
 } from '@cuemark/domain';
 import fc from 'fast-check';
@@ -30,7 +31,7 @@ describe('computeRisk', () => {
   ])('scores %j as %d (%s)', (fields, riskScore, priority) => {
     const risk = computeRisk(createTestClient(fields), context);
     expect(risk).toMatchObject({ riskScore, priority });
-    expect(risk.reasons.reduce((total, { points }) => total + points, 0)).toBe(riskScore);
+    expect(sumBy(risk.reasons, ({ points }) => points)).toBe(riskScore);
   });
 
   test("decides overdue in the workspace's time zone", () => {

@@ -1,4 +1,4 @@
-import type { DecisionItem, Scenario } from '@cuemark/domain';
+import { type DecisionItem, type Scenario, sumBy } from '@cuemark/domain';
 import { MAX_LIST_LENGTH, toItem } from '../findings';
 import { hasBrokenSyntax } from '../text/clarity';
 import { formatSentence, removeEndPunctuation } from '../text/formatting';
@@ -155,7 +155,7 @@ function findImplicitDecisions(sentences: RankedSentence[]): RankedSentence[] {
       probability: predictProbability(weights.decision, extractStatementFeatures(sentences, sentence)),
     }));
   // Speaking styles shift all probabilities of a meeting together, so the threshold follows their sum.
-  const totalProbability = predictions.reduce((sum, { probability }) => sum + probability, 0);
+  const totalProbability = sumBy(predictions, ({ probability }) => probability);
   const threshold = Math.min(
     MAX_THRESHOLD,
     Math.max(MIN_THRESHOLD, totalProbability * MIN_PROBABILITY_SHARE),

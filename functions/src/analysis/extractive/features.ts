@@ -1,7 +1,7 @@
-import { MINUTE_MS, SECOND_MS } from '@cuemark/domain';
+import { countOccurrences, MINUTE_MS, SECOND_MS, sumBy } from '@cuemark/domain';
 import { getNeighbors } from '../text/sentences';
 import { hasTag, type Token } from '../text/tokens';
-import { countOccurrences, countSharedStems, isContentWord, splitWords } from '../text/words';
+import { countSharedStems, isContentWord, splitWords } from '../text/words';
 import { isTransition } from './announcements';
 import { AGREEMENT, HEDGE, MONEY, NEGATION, OBJECTION } from './cues';
 import type { RankedSentence } from './salience';
@@ -33,7 +33,7 @@ function addWords(features: Features, prefix: string, sentences: RankedSentence[
 
 function getCosine(left: Map<string, number>, right: Map<string, number>): number {
   const multiply = (first: Map<string, number>, second: Map<string, number>) =>
-    [...first].reduce((sum, [key, value]) => sum + value * (second.get(key) ?? 0), 0);
+    sumBy([...first], ([key, value]) => value * (second.get(key) ?? 0));
   return multiply(left, right) / Math.sqrt(multiply(left, left) * multiply(right, right) || 1);
 }
 
@@ -44,7 +44,7 @@ function countWordsBySpeaker(sentences: RankedSentence[]): Map<string, number> {
 }
 
 function getTalkShare(speaker: string, sentences: RankedSentence[]): number {
-  const wordCount = sentences.reduce((sum, { spokenWordCount }) => sum + spokenWordCount, 0);
+  const wordCount = sumBy(sentences, ({ spokenWordCount }) => spokenWordCount);
   return (countWordsBySpeaker(sentences).get(speaker) ?? 0) / (wordCount || 1);
 }
 
@@ -68,7 +68,7 @@ export function extractStatementFeatures(sentences: RankedSentence[], sentence: 
     [`position:${Math.floor((10 * index) / sentences.length)}`, 1],
     ['closing', Math.exp(-remainingMs / (3 * MINUTE_MS))],
     ['centrality', 2 * sentence.centrality],
-    ['contextCentrality', context.reduce((sum, { centrality }) => sum + centrality, 0) / 3],
+    ['contextCentrality', sumBy(context, ({ centrality }) => centrality) / 3],
     ['clarity', sentence.clarity],
     ['phraseCount', Math.log(1 + sentence.phrases.length)],
     ['mentionsBefore', countMentions(-40, -1)],

@@ -1,9 +1,9 @@
-import { SECOND_MS } from '@cuemark/domain';
+import { countOccurrences, SECOND_MS, sumBy } from '@cuemark/domain';
 import type { AnalysisInput } from '../analyzer';
 import { isSmallTalk, startsWithPronoun } from '../text/clarity';
 import { buildSentences, type Sentence } from '../text/sentences';
 import { hasTag } from '../text/tokens';
-import { countOccurrences, countSharedStems, extractStems, getSimilarity } from '../text/words';
+import { countSharedStems, extractStems, getSimilarity } from '../text/words';
 import { isTransition } from './announcements';
 import { HEDGE, NEED, TIMING } from './cues';
 import { findWithdrawnSentences } from './replies';
@@ -50,8 +50,7 @@ export function rankSentences({
   const stemCounts = countOccurrences(sentences.flatMap(({ stems }) => [...stems]));
   const weights = sentences.map(
     ({ stems }) =>
-      [...stems].reduce((sum, stem) => sum + Math.log(1 + (stemCounts.get(stem) ?? 0)), 0) /
-      Math.sqrt(stems.size + 3),
+      sumBy([...stems], (stem) => Math.log(1 + (stemCounts.get(stem) ?? 0))) / Math.sqrt(stems.size + 3),
   );
   const maxWeight = weights.reduce((maximum, weight) => Math.max(maximum, weight), Number.EPSILON);
   const withdrawnSentences = findWithdrawnSentences(sentences);

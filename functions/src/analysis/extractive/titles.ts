@@ -1,8 +1,9 @@
+import { countOccurrences, sumBy } from '@cuemark/domain';
 import { isSmallTalk } from '../text/clarity';
 import { formatList } from '../text/formatting';
 import type { Sentence } from '../text/sentences';
 import type { NounPhrase } from '../text/tokens';
-import { countOccurrences, extractStems } from '../text/words';
+import { extractStems } from '../text/words';
 import { findAnnouncedSubject, isReasonForCall } from './announcements';
 import { NEED } from './cues';
 
@@ -36,7 +37,7 @@ function rankPhrases(
   };
   return phrases
     .map(({ text, stems, hasDeterminer }) => {
-      const meanStemScore = stems.reduce((sum, stem) => sum + scoreStem(stem), 0) / stems.length;
+      const meanStemScore = sumBy(stems, (stem) => scoreStem(stem)) / stems.length;
       const weight = (stems.length > 1 ? 2 : 1) * (text === purpose?.text ? PURPOSE_WEIGHT : 1);
       const mentionCount = phraseCounts.get(stems.join(' ')) ?? 0;
       return {

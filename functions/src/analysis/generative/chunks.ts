@@ -1,4 +1,4 @@
-import { hasErrorCode, type TranscriptSegment } from '@cuemark/domain';
+import { hasErrorCode, sumValues, type TranscriptSegment } from '@cuemark/domain';
 import { sortByTime } from '../findings';
 
 /** Consecutive segments that fit one request. The model cites a segment by its index in the chunk. */
@@ -19,7 +19,7 @@ export function formatChunk(chunk: Chunk): [index: number, speaker: string, text
 export function splitChunks(segments: TranscriptSegment[], maxTokenCount: number): Chunk[] {
   const spokenSegments = sortByTime(segments).filter(({ text }) => text.trim());
   const tokenCounts = spokenSegments.map((segment) => estimateTokenCount(formatChunk([segment])));
-  const totalTokenCount = tokenCounts.reduce((sum, count) => sum + count, 0);
+  const totalTokenCount = sumValues(tokenCounts);
   // Chunks of equal size, so that the last one is not a remainder without context.
   const chunkTokenCount = totalTokenCount / Math.ceil(totalTokenCount / maxTokenCount);
   const chunks: Chunk[] = [];

@@ -35,12 +35,6 @@ export function getSimilarity(left: ReadonlySet<string>, right: ReadonlySet<stri
   return countSharedStems(left, right) / Math.sqrt(left.size * right.size || 1);
 }
 
-export function countOccurrences(keys: Iterable<string>): Map<string, number> {
-  const counts = new Map<string, number>();
-  for (const key of keys) counts.set(key, (counts.get(key) ?? 0) + 1);
-  return counts;
-}
-
 const DUPLICATE_STEM_SHARE = 0.85;
 
 /** Removes each item whose content words another item in its group has too; the fuller item remains. */

@@ -11,7 +11,3 @@ export function computeInverseFrequency(matchCount: number, totalCount: number):
 export function saturateFrequency(frequency: number, lengthFactor = 1): number {
   return (frequency * (SATURATION + 1)) / (frequency + SATURATION * lengthFactor);
 }
-
-export function sumBy<Item>(items: readonly Item[], getValue: (item: Item, index: number) => number): number {
-  return items.reduce((sum, item, index) => sum + getValue(item, index), 0);
-}

@@ -1,9 +1,9 @@
+import { sumBy } from '@cuemark/domain';
 import { removeDisfluencies, removeLeadIn } from '../../analysis/text/disfluencies';
 import { formatList, formatSentence } from '../../analysis/text/formatting';
 import { type AnswerLine, createRecordLine, type Findings } from '../answer';
 import { citePassage } from '../evidence';
 import type { Passage, Source } from '../knowledge';
-import { sumBy } from './bm25';
 import { type Query, SPEECH_VERB_PATTERN } from './query';
 import type { Hit } from './rankPassages';
 import { containsStems, splitStems } from './stems';

@@ -1,6 +1,7 @@
+import { sumBy } from '@cuemark/domain';
 import { splitWords } from '../../analysis/text/words';
 import type { Passage, Source } from '../knowledge';
-import { computeInverseFrequency, saturateFrequency, sumBy, SYNONYM_WEIGHT } from './bm25';
+import { computeInverseFrequency, saturateFrequency, SYNONYM_WEIGHT } from './bm25';
 import type { Query, QueryTerm } from './query';
 import { splitStems } from './stems';
 

@@ -1,5 +1,6 @@
+import { sumBy } from '@cuemark/domain';
 import type { Source } from '../knowledge';
-import { computeInverseFrequency, saturateFrequency, sumBy, SYNONYM_WEIGHT } from './bm25';
+import { computeInverseFrequency, saturateFrequency, SYNONYM_WEIGHT } from './bm25';
 import type { Query } from './query';
 import { splitStems } from './stems';
 import { createStemCounter } from './termVector';

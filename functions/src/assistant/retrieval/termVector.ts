@@ -1,5 +1,5 @@
+import { countOccurrences } from '@cuemark/domain';
 import { crc32 } from 'node:zlib';
-import { countOccurrences } from '../../analysis/text/words';
 import type { IndexedText, Passage } from '../knowledge';
 import { splitStems } from './stems';
 

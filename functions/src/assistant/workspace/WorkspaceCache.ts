@@ -5,10 +5,10 @@ import {
   getScopePath,
   HOUR_MS,
   type Scope,
+  sumBy,
 } from '@cuemark/domain';
 import type { Firestore } from 'firebase-admin/firestore';
 import { getScopeCollection } from '../../common/records';
-import { sumBy } from '../retrieval/bm25';
 import { CollectionMirror, type Versioned } from './CollectionMirror';
 import { TextIndex } from './TextIndex';
 
