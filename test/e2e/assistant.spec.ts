@@ -9,7 +9,7 @@ import { SEGMENT_MS, visit } from '../support/transcripts';
 import { expect, openApp, openTab, signIn, test } from './support/fixtures';
 import { createTextNote, getNoteRow, getPlaybackSeconds, importFiles, openNote } from './support/notes';
 import { openOrganization } from './support/organizations';
-import { grantPlan, seedNote, seedProcessedNote } from './support/processing';
+import { grantPlan, PROCESSING_TIMEOUT_MS, seedNote, seedProcessedNote } from './support/processing';
 
 const getButton = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 const getQuestionField = (page: Page) => page.getByRole('textbox', { name: 'Question' });
@@ -159,6 +159,8 @@ test('a private document is read once included, then cited by page and found by 
   );
 
   await getButton(page, 'Include').click();
+  await expect(page.getByText('Reading your files…')).toBeVisible();
+  await expect(page.getByText('Reading your files…')).toBeHidden({ timeout: PROCESSING_TIMEOUT_MS });
   await expect(await askQuestion(page, 'When was the boiler replaced?')).toContainText('in March');
   await getButton(page, 'Open Page 2 · Survey.pdf').click();
   await expect(page.getByText('Page 2 of 2')).toBeVisible();

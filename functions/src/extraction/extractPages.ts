@@ -1,50 +1,45 @@
+import { fork } from 'node:child_process';
 import { resolveWorkerOptions } from '../common/workerOptions';
 import type { ExtractionInput, WorkerResult } from './extraction.worker';
 import { ExtractionError } from './extractionError';
 import { assertWithinLimit, RESOURCE_LIMITS } from './limits';
 
-const POLL_INTERVAL_MS = 50;
-
 /**
  * The text of each page. Rejects with an `ExtractionError` for a file that cannot be read. Each file gets a
- * thread of its own, which is terminated at a limit and releases the parsers' memory when it ends.
+ * process and not a thread, because a crash in a native decoder would take the whole instance with it.
  */
 export async function extractPages(
   input: ExtractionInput,
   { timeoutMs, memoryBytes } = RESOURCE_LIMITS,
 ): Promise<string[]> {
   assertWithinLimit('sizeBytes', input.content.length);
-  // sharp requires the main thread to load it first, or its shared libraries are unloaded with the worker.
-  const [{ default: Piscina }] = await Promise.all([import('piscina'), import('sharp')]);
-  const pool = new Piscina({
-    ...resolveWorkerOptions(__filename, 'extraction.worker'),
-    name: 'runExtraction',
-    minThreads: 0,
-    maxThreads: 1,
+  const { filename, execArgv } = resolveWorkerOptions(__filename, 'extraction.worker');
+  const worker = fork(filename, {
+    execArgv,
+    serialization: 'advanced',
+    stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
+    timeout: timeoutMs,
+    killSignal: 'SIGKILL',
   });
-  const abortController = new AbortController();
-  const { signal } = abortController;
-  const abortAtLimit = (limit: string) =>
-    abortController.abort(new ExtractionError('too_large', `Extraction exceeds ${limit}`));
-  pool.on('error', (error) => abortController.abort(error));
-
-  const timeout = setTimeout(() => abortAtLimit(`timeoutMs ${timeoutMs}`), timeoutMs);
-  // A thread's `resourceLimits` omit buffers and WebAssembly memory, which is where decompressed data goes.
-  const initialBytes = process.memoryUsage.rss();
-  const memoryPoll = setInterval(() => {
-    if (process.memoryUsage.rss() - initialBytes > memoryBytes) abortAtLimit(`memoryBytes ${memoryBytes}`);
-  }, POLL_INTERVAL_MS);
-
   try {
-    const result = (await pool.run(input, { signal })) as WorkerResult;
+    const result = await new Promise<WorkerResult>((resolve, reject) => {
+      worker.once('message', resolve).on('error', reject);
+      worker.once('exit', (exitCode, signal) =>
+        reject(
+          signal === 'SIGKILL'
+            ? new ExtractionError(
+                'too_large',
+                `Extraction exceeds timeoutMs ${timeoutMs} or memoryBytes ${memoryBytes}`,
+              )
+            : new Error(`The extraction worker ended with exitCode ${exitCode} and signal ${signal}`),
+        ),
+      );
+      // A failed send means that the worker is gone, and its exit reports the cause.
+      worker.send({ ...input, memoryBytes }, (error) => error && worker.kill());
+    });
     if ('code' in result) throw new ExtractionError(result.code, result.message);
     return result.pages;
-  } catch (error) {
-    signal.throwIfAborted();
-    throw error;
   } finally {
-    clearTimeout(timeout);
-    clearInterval(memoryPoll);
-    await pool.destroy();
+    worker.kill('SIGKILL');
   }
 }

@@ -1,3 +1,5 @@
+import { once } from 'node:events';
+import { Worker } from 'node:worker_threads';
 import type { AttachmentKind } from '@cuemark/domain';
 import { ExtractionError, type FailureStatus } from './extractionError';
 import { readDocument } from './readDocument';
@@ -7,10 +9,27 @@ export interface ExtractionInput {
   kind: AttachmentKind;
 }
 
-/** An error's class and `code` do not survive the transfer between threads. */
+type WorkerInput = ExtractionInput & { memoryBytes: number };
+
+/** An error's class and `code` do not survive the transfer between processes. */
 export type WorkerResult = { pages: string[] } | { code: FailureStatus; message: string };
 
-export async function runExtraction({ content, kind }: ExtractionInput): Promise<WorkerResult> {
+/**
+ * Runs in a thread, because a parser can block the event loop. A heap limit would not do: it omits buffers and
+ * WebAssembly memory, which is where decompressed data goes.
+ */
+const MEMORY_WATCHDOG_SOURCE = `
+  const { parentPort, workerData: memoryBytes } = require('node:worker_threads');
+  const checkMemory = () => process.memoryUsage.rss() > memoryBytes && process.kill(process.pid, 'SIGKILL');
+  checkMemory();
+  setInterval(checkMemory, 50);
+  parentPort.postMessage('started');`;
+
+async function runExtraction({ content, kind, memoryBytes }: WorkerInput): Promise<WorkerResult> {
+  await once(
+    new Worker(MEMORY_WATCHDOG_SOURCE, { eval: true, execArgv: [], workerData: memoryBytes }),
+    'message',
+  );
   try {
     return {
       pages: await readDocument(Buffer.from(content.buffer, content.byteOffset, content.length), kind),
@@ -20,3 +39,9 @@ export async function runExtraction({ content, kind }: ExtractionInput): Promise
     throw error;
   }
 }
+
+process.once(
+  'message',
+  (input: WorkerInput) => void runExtraction(input).then((result) => process.send?.(result)),
+);
+process.once('disconnect', () => process.exit());

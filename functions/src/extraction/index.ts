@@ -10,7 +10,7 @@ export function createExtractionFunctions(context: ServerContext) {
       async ({ attachmentId }, { userId }) => ({
         textStatus: await extractAttachmentText(context, userId, attachmentId),
       }),
-      // The memory limit is measured on the whole process, so an instance reads one file at a time.
+      // One file can use most of the memory of an instance.
       { memory: '2GiB', concurrency: 1, timeoutSeconds: ASSISTANT_TIMEOUT_MS / SECOND_MS },
     ),
   };

@@ -9,8 +9,10 @@ import User from 'lucide-react-native/icons/user';
 import { View } from 'react-native';
 import { Chip, Icon, Text, Thumbnail, Touchable } from '../../components';
 import { formatOffset } from '../../utils/format';
+import { truncateText } from '../../utils/truncateText';
 import { useStyles } from './AssistantScreen.styles';
 
+const MAX_CHIP_LABEL_LENGTH = 26;
 const ICON_BY_KIND = { note: NotebookText, client: User, product: Package, document: FileText };
 
 function useOpenCitation(): (citation: Citation) => void {
@@ -31,12 +33,14 @@ function useOpenCitation(): (citation: Citation) => void {
 /** The position comes first, so that a long title cannot truncate it. */
 function getChipProps(citation: Citation) {
   const { kind, label } = citation;
+  const shortLabel =
+    label.length > MAX_CHIP_LABEL_LENGTH ? `${truncateText(label, MAX_CHIP_LABEL_LENGTH).trimEnd()}…` : label;
   if (kind === 'note' && citation.startMs !== null) {
     const offset = formatOffset(citation.startMs);
-    return { icon: Play, label: `${offset} · ${label}`, 'aria-label': `Play ${label} from ${offset}` };
+    return { icon: Play, label: `${offset} · ${shortLabel}`, 'aria-label': `Play ${label} from ${offset}` };
   }
-  const text = kind === 'document' && citation.pageNumber ? `Page ${citation.pageNumber} · ${label}` : label;
-  return { icon: ICON_BY_KIND[kind], label: text, 'aria-label': `Open ${text}` };
+  const prefix = kind === 'document' && citation.pageNumber ? `Page ${citation.pageNumber} · ` : '';
+  return { icon: ICON_BY_KIND[kind], label: prefix + shortLabel, 'aria-label': `Open ${prefix}${label}` };
 }
 
 /** A sentence with its citations, or a row when the line has the form `record name: details`. */

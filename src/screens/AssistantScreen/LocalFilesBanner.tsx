@@ -51,7 +51,7 @@ export function LocalFilesBanner({ selection }: { selection: AssistantSelection 
     <Banner
       icon={FileUp}
       title={`${pluralize('file', files.length, true)} ${pluralize('is', files.length)} only on this device`}
-      message={`Upload ${files.length === 1 ? 'it' : 'them'} (${size}) so that answers and search can use the text. Only you can see ${files.length === 1 ? 'it' : 'them'}.`}
+      message={`Upload ${files.length === 1 ? 'it' : 'them'} (${size}) so that answers and search can use the text. Nothing is shared.`}
       action={{ label: 'Include', onPress: includeFiles }}
       onClose={
         selection.focus ? undefined : () => setDismissedIds([...dismissedIds, ...files.map(({ id }) => id)])

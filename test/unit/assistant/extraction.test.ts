@@ -41,7 +41,7 @@ test.each([
 
 test.each([
   ['timeoutMs', 1],
-  ['memoryBytes', -Infinity],
+  ['memoryBytes', 1],
 ])('terminates the worker past %s', async (name, limit) => {
   const extraction = extractPages(
     { content: createPdf([SENTENCE]), kind: 'pdf' },
@@ -49,6 +49,6 @@ test.each([
   );
   await expect(extraction).rejects.toMatchObject({
     code: 'too_large',
-    message: expect.stringContaining(name),
+    message: expect.stringContaining(`${name} ${limit}`),
   });
 });
