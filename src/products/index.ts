@@ -1,2 +1,3 @@
+export * from './documentTexts';
 export * from './productChanges';
 export * from './productList';

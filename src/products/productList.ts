@@ -43,8 +43,9 @@ export function cacheProductListKeys(product: Product): void {
 export function queryProducts(
   products: readonly Product[],
   { text, filter, sortOrder }: ProductQuery,
+  documentTextByProductId?: ReadonlyMap<string, string>,
 ): Product[] {
-  const matchesText = productSearch.createPredicate(text);
+  const matchesText = productSearch.createPredicate(text, ({ id }) => documentTextByProductId?.get(id));
   return products
     .filter((product) => (filter === 'all' || product.availability === filter) && matchesText(product))
     .sort((left, right) => COMPARATORS[sortOrder](left, right) || compareNames(left, right));

@@ -4,6 +4,7 @@ import { QueryList } from '../../components/QueryList';
 import { type ProductFilter, type ProductQuery, type ProductSortOrder, queryProducts } from '../../products';
 import type { Workspace } from '../../workspaces';
 import { ProductRow } from './ProductRow';
+import { useDocumentTexts } from './useDocumentTexts';
 
 const FILTER_LABELS: Record<ProductFilter, string> = { all: 'All', ...AVAILABILITY_LABELS };
 const SORT_LABELS: Record<ProductSortOrder, string> = {
@@ -23,9 +24,10 @@ export function ProductBrowser({
   const [query, setQuery] = useState<ProductQuery>({ text: '', filter: 'all', sortOrder: 'name' });
   const deferredQuery = useDeferredValue(query);
   const deferredProducts = useDeferredValue(products);
+  const documentTexts = useDocumentTexts(workspace.orgId, query.text !== '');
   const results = useMemo(
-    () => queryProducts(deferredProducts, deferredQuery),
-    [deferredProducts, deferredQuery],
+    () => queryProducts(deferredProducts, deferredQuery, documentTexts),
+    [deferredProducts, deferredQuery, documentTexts],
   );
   return (
     <QueryList
