@@ -1,13 +1,14 @@
 import { readFile } from 'node:fs/promises';
 import type { Locator, Page } from '@playwright/test';
 import { PNG } from 'pngjs';
+import { grantPlan, seedProcessedNote } from '../../dev/demo/serverSeeds';
 import { createTestUser } from '../support/emulatorAdmin';
 import { seedOrganization } from '../support/organizationSeeds';
 import { synthesizeSignal } from '../support/speechFixtures';
 import { meeting } from '../support/transcripts';
 import { expect, openApp, signIn, test } from './support/fixtures';
 import { chooseNoteAction, getPlaybackSeconds, openNote } from './support/notes';
-import { getProcessButton, grantPlan, seedProcessedNote } from './support/processing';
+import { getProcessButton } from './support/processing';
 import {
   parseOffsetSeconds,
   startRecording,

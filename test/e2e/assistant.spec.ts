@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { grantPlan, seedNote, seedProcessedNote } from '../../dev/demo/serverSeeds';
 import { seedRecord } from '../support/assistantSeeds';
 import { createTestClient, createTestProduct, TEST_WORKSPACE } from '../support/clientRecords';
 import { createPdf } from '../support/documentFixtures';
@@ -9,7 +10,7 @@ import { SEGMENT_MS, visit } from '../support/transcripts';
 import { expect, openApp, openTab, signIn, test } from './support/fixtures';
 import { createTextNote, getNoteRow, getPlaybackSeconds, importFiles, openNote } from './support/notes';
 import { openOrganization } from './support/organizations';
-import { grantPlan, PROCESSING_TIMEOUT_MS, seedNote, seedProcessedNote } from './support/processing';
+import { PROCESSING_TIMEOUT_MS } from './support/processing';
 
 const getButton = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 const getQuestionField = (page: Page) => page.getByRole('textbox', { name: 'Question' });

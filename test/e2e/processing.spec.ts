@@ -1,11 +1,12 @@
 import { readFileSync } from 'node:fs';
 import type { Page } from '@playwright/test';
+import { grantPlan } from '../../dev/demo/serverSeeds';
 import { createTestEmail, readSignInCode } from '../support/emulatorAdmin';
 import { synthesizeSignal, synthesizeSpeech } from '../support/speechFixtures';
 import { MICROPHONE_SPEECH } from './support/browserOptions';
 import { expect, openApp, signIn, test } from './support/fixtures';
 import { getNoteRow, getPlaybackSeconds, importFiles, openNote } from './support/notes';
-import { getProcessButton, getProcessingPanel, grantPlan, PROCESSING_TIMEOUT_MS } from './support/processing';
+import { getProcessButton, getProcessingPanel, PROCESSING_TIMEOUT_MS } from './support/processing';
 import { parseOffsetSeconds, recordNote } from './support/recording';
 
 const expectAfterJob = expect.configure({ timeout: PROCESSING_TIMEOUT_MS });

@@ -1,4 +1,5 @@
 import { askAssistantContract, createId, createWorkspaceRecord, MAX_QUESTION_LENGTH } from '@cuemark/domain';
+import { grantPlan, seedNote, seedProcessedNote } from '../../dev/demo/serverSeeds';
 import { createAnswerRemovalHook } from '../../functions/src/assistant';
 import { QUESTION_RATE_LIMIT } from '../../functions/src/assistant/askAssistant';
 import { consumeRateLimit } from '../../functions/src/common/rateLimit';
@@ -18,7 +19,7 @@ import {
 import { getServerContext } from '../support/emulatorAdmin';
 import { connectTestUser } from '../support/emulatorClient';
 import { createSeedUser, seedTeam } from '../support/organizationSeeds';
-import { grantPlan, readNoteChildren, seedNote, seedProcessedNote } from '../support/processingSeeds';
+import { readNoteChildren } from '../support/processingSeeds';
 import { createInput } from '../support/transcripts';
 
 const QUESTION = 'What is the passphrase?';

@@ -1,4 +1,5 @@
 import { createId, createWorkspaceRecord, type OrganizationChange } from '@cuemark/domain';
+import { seedNote, seedProcessedNote } from '../../dev/demo/serverSeeds';
 import { changeOrganization } from '../../functions/src/organizations/changeOrganization';
 import { joinOrganization } from '../../functions/src/organizations/enrollment';
 import { moveNote } from '../../functions/src/organizations/moveNote';
@@ -6,7 +7,6 @@ import { createAccountDeletionHook } from '../../functions/src/organizations/rem
 import { createTestProduct } from '../support/clientRecords';
 import { getServerContext } from '../support/emulatorAdmin';
 import { createSeedUser, type SeededTeam, seedOrganization, seedTeam } from '../support/organizationSeeds';
-import { seedNote, seedProcessedNote } from '../support/processingSeeds';
 import { synthesizeSignal } from '../support/speechFixtures';
 
 const context = getServerContext();

@@ -1,4 +1,5 @@
 import { DAY_MS, type FollowUp, HOUR_MS } from '@cuemark/domain';
+import { seedNote } from '../../dev/demo/serverSeeds';
 import { createFollowUpRemovalHook } from '../../functions/src/organizations/clientActivity';
 import { changeOrganization } from '../../functions/src/organizations/changeOrganization';
 import { createOrganizationClients } from '../../functions/src/organizations/createClients';
@@ -9,7 +10,6 @@ import { removeRecords } from '../../functions/src/sync/removeRecords';
 import { createTestClient, createTestFollowUp } from '../support/clientRecords';
 import { getServerContext } from '../support/emulatorAdmin';
 import { createSeedUser, type SeededTeam, seedTeam } from '../support/organizationSeeds';
-import { seedNote } from '../support/processingSeeds';
 
 const context = getServerContext();
 let team: SeededTeam;

@@ -1,4 +1,5 @@
 import { createId, createWorkspaceRecord, type OrganizationChange } from '@cuemark/domain';
+import { seedNote } from '../../dev/demo/serverSeeds';
 import { changeOrganization } from '../../functions/src/organizations/changeOrganization';
 import { createOrganizationClients } from '../../functions/src/organizations/createClients';
 import { countFollowUps, listContactedClients } from '../../functions/src/organizations/memberActivity';
@@ -8,7 +9,6 @@ import { saveOrganizationFollowUps } from '../../functions/src/organizations/sav
 import { createTestClient, createTestFollowUp } from '../support/clientRecords';
 import { getServerContext } from '../support/emulatorAdmin';
 import { createSeedUser, type SeededTeam, seedTeam } from '../support/organizationSeeds';
-import { seedNote } from '../support/processingSeeds';
 
 const context = getServerContext();
 const ADMINS = ['admin'];

@@ -1,8 +1,9 @@
 import { createId, createWorkspaceRecord, type PlanId } from '@cuemark/domain';
+import { grantPlan, seedProcessedNote } from '../../dev/demo/serverSeeds';
 import { extractiveAnalyzer } from '../../functions/src/analysis/extractive/extractiveAnalyzer';
 import { generateOutputs } from '../../functions/src/processing/generateOutputs';
 import { getServerContext } from '../support/emulatorAdmin';
-import { grantPlan, readLedger, readNoteChildren, seedProcessedNote } from '../support/processingSeeds';
+import { readLedger, readNoteChildren } from '../support/processingSeeds';
 import { meeting } from '../support/transcripts';
 
 async function createFixture(planId: PlanId) {

@@ -3,7 +3,7 @@ import { isLiveRecord } from '../../functions/src/common/records';
 import { getNoteCollection } from '../../functions/src/processing/noteRecords';
 import { getServerContext } from './emulatorAdmin';
 
-export * from '../../dev/demo/serverSeeds';
+export { grantPlan, seedNote, seedProcessedNote } from '../../dev/demo/serverSeeds';
 
 /** Makes `findRecord` search `orgId` for `userId`. */
 export async function linkOrganization(userId: string, orgId: string): Promise<void> {

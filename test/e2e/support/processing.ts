@@ -1,7 +1,5 @@
 import { expect, type Page } from '@playwright/test';
 
-export { grantPlan, seedNote, seedProcessedNote } from '../../support/processingSeeds';
-
 export const PROCESSING_TIMEOUT_MS = 90_000;
 
 export function getProcessingPanel(page: Page) {

@@ -1,11 +1,11 @@
 import { DAY_MS } from '@cuemark/domain';
+import { grantPlan, seedNote, seedProcessedNote } from '../../../dev/demo/serverSeeds';
 import { extractiveAnalyzer } from '../../../functions/src/analysis/extractive/extractiveAnalyzer';
 import { generateOutputs } from '../../../functions/src/processing/generateOutputs';
 import { createAssistantInstance, seedRecord } from '../../support/assistantSeeds';
 import { createTestFollowUp, createTestProduct } from '../../support/clientRecords';
 import { createTestUser, getServerContext } from '../../support/emulatorAdmin';
 import { createSeedUser, seedOrganization } from '../../support/organizationSeeds';
-import { grantPlan, seedNote, seedProcessedNote } from '../../support/processingSeeds';
 import { createSampleRecord, SAMPLE_AUDIO } from '../../support/sampleRecords';
 import { meeting } from '../../support/transcripts';
 
