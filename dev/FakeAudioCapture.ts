@@ -9,7 +9,7 @@ import type {
 import { CaptureFile } from './CaptureFile';
 
 /** `call` interrupts capture as on iOS; `silent` reports digital silence on the level meter. */
-export type FakeMicrophoneMode = 'working' | 'denied' | 'call' | 'silent';
+type FakeMicrophoneMode = 'working' | 'denied' | 'call' | 'silent';
 
 const FRAME_INTERVAL_MS = 100;
 

@@ -11,7 +11,7 @@ const STATUS = { ok: 0x01, error: 0x02, readOnly: 0x05 };
 const HEADER_LENGTHS: Record<number, number> = { 0x10: 12, 0x12: 12, 0x30: 4, 0x50: 4 };
 const ATT_HEADER_LENGTH = 3;
 
-export interface FakeRecording {
+interface FakeRecording {
   fileName: string;
   startedAt: number;
   durationMs: number;

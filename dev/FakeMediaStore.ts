@@ -7,7 +7,7 @@ import {
 } from '@cuemark/domain';
 import type { FileStore, MediaStore, TransferOptions } from '../src/types';
 
-export type FakeMediaStoreMode = 'normal' | 'slow' | 'failing';
+type FakeMediaStoreMode = 'normal' | 'slow' | 'failing';
 
 const TEMPORARY_DIRECTORY = 'fake-media-store';
 const SLOW_STEP_COUNT = 10;

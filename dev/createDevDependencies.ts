@@ -12,7 +12,7 @@ import { fetchDevApi } from './devApiClient';
 import { devSettings } from './devSettings';
 
 /** What the dev panel, the browser's console and end-to-end tests can reach. */
-export interface DevControls {
+interface DevControls {
   settings: typeof devSettings;
   dependencies: AppDependencies;
   navigation: typeof navigationRef;

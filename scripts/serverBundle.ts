@@ -5,7 +5,7 @@ import rootManifest from '../package.json';
 
 export const ROOT_DIRECTORY = path.resolve(__dirname, '..');
 
-export interface ServerBundle {
+interface ServerBundle {
   workspace: string;
   /** Source paths by output name; `index` is the package's main file. */
   entryFiles: Record<string, string>;

@@ -31,9 +31,9 @@ const READY_MESSAGE = 'All emulators ready';
 const LOAD_FAILURE_MESSAGE = 'Failed to load function definition';
 const EXPORT_DIRECTORY_NAME = 'emulator-data';
 
-export type Ports = typeof DEFAULT_PORTS;
+type Ports = typeof DEFAULT_PORTS;
 
-export interface EmulatorOptions {
+interface EmulatorOptions {
   /** Holds the generated `firebase.json`, the functions bundle and the logs. */
   directory: string;
   ports: Ports;

@@ -14,7 +14,7 @@ import { assertPrerequisites } from './prerequisites';
 const DEFAULT_MEDIA_PORT = 1080;
 const DEFAULT_DEV_API_PORT = 8090;
 
-export interface LocalBackendOptions {
+interface LocalBackendOptions {
   directory: string;
   /** Keeps data between runs, prefers the default ports and rebuilds the functions when their source changes. */
   isPersistent: boolean;

@@ -13,7 +13,7 @@ import {
 import { createProcessingFunctions } from './processing';
 import { createSyncFunctions } from './sync';
 
-export interface FunctionDependencies {
+interface FunctionDependencies {
   context: ServerContext;
   purchaseVerifier: PurchaseVerifier;
   /** Upper bound of processing tasks that run at once. */

@@ -33,7 +33,7 @@ export const skillFormSchema = z.object({
     .max(MAX_SKILL_PROMPT_LENGTH, `Use at most ${MAX_SKILL_PROMPT_LENGTH.toLocaleString('en')} characters`),
   outputFormat: skillOutputFormatSchema,
 });
-export type SkillFormValues = z.infer<typeof skillFormSchema>;
+type SkillFormValues = z.infer<typeof skillFormSchema>;
 
 /** Creates a private Skill, or writes the fields that differ from `skill`. */
 export function saveSkill(

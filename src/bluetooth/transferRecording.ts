@@ -22,7 +22,7 @@ const TRANSFERRED_RECORDINGS: LocalTableDefinition<{ id: string; sizeBytes: numb
   name: 'transferredRecordings',
 };
 
-export interface TransferContext extends Pick<DeviceDependencies, 'database' | 'files' | 'clock'> {
+interface TransferContext extends Pick<DeviceDependencies, 'database' | 'files' | 'clock'> {
   client: FileTransferClient;
   device: PairedDevice;
 }

@@ -1,7 +1,7 @@
 import { strFromU8, strToU8 } from 'fflate';
 import createQrCode from 'qrcode-generator';
 
-export interface QrCode {
+interface QrCode {
   /** Modules per side, without the quiet zone. */
   moduleCount: number;
   /** SVG path data of the dark modules, one unit per module. */

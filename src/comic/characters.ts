@@ -36,7 +36,7 @@ const FACES: Record<ComicMood, Record<CharacterPose['role'], Face>> = {
 /** Larger than the library's square, to include the shoulders. */
 export const CHARACTER_BOUNDS = { x: -30, y: 0, width: 764, height: 800 };
 
-export interface Character {
+interface Character {
   characterIndex: number;
   speakerIndex: number;
 }

@@ -15,22 +15,15 @@ export { ErrorBoundary } from './ErrorBoundary';
 export { ErrorState } from './ErrorState';
 export { Field } from './Field';
 export { FloatingButton } from './FloatingButton';
-export {
-  FormDateField,
-  FormMultiSelectField,
-  FormSelectField,
-  FormTagField,
-  FormTextField,
-} from './FormFields';
+export { FormDateField, FormSelectField, FormTagField, FormTextField } from './FormFields';
 export { Header } from './Header';
 export { Icon } from './Icon';
-export { IconButton, type IconButtonProps } from './IconButton';
+export { IconButton } from './IconButton';
 export { ListRow } from './ListRow';
 export { LoadingState } from './LoadingState';
-export { MultiSelectField } from './MultiSelectField';
 export { OptionCard } from './OptionCard';
 export { OverlayProvider } from './OverlayProvider';
-export { ProgressBar, ProgressRing } from './Progress';
+export { ProgressBar } from './Progress';
 export { Screen } from './Screen';
 export { ScrollableTabs } from './ScrollableTabs';
 export { ScrollContainer } from './ScrollContainer';
@@ -50,7 +43,7 @@ export { Thumbnail } from './Thumbnail';
 export { TimestampChip } from './TimestampChip';
 export { useToast } from './ToastHost';
 export { Touchable } from './Touchable';
-export type { Action, IconComponent, Option } from './types';
+export type { IconComponent, Option } from './types';
 export { useAsyncAction } from './useAsyncAction';
 export { useUiAdapters } from './useUiAdapters';
 export { WaveformArtwork } from './WaveformArtwork';

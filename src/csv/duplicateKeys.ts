@@ -3,7 +3,7 @@ import { parsePhoneNumberFromString } from 'libphonenumber-js/min';
 import { normalizePhone } from '../clients';
 
 /** Two records are duplicates when they share an entry. `kind` is user-facing. */
-export type DuplicateKey = [kind: string, value: string];
+type DuplicateKey = [kind: string, value: string];
 
 /** `+44 7700 900123`, `0044 7700 900123`, `07700 900123` and `7700900123` share a form. */
 function getPhoneForms(phone: string): string[] {

@@ -11,7 +11,7 @@ import type {
   Unsubscribe,
 } from '../types';
 
-export interface MediaTransfersDependencies {
+interface MediaTransfersDependencies {
   database: LocalDatabase;
   files: FileStore;
   /** Null when signed out. */

@@ -19,7 +19,7 @@ const createDraftError = defineErrors({
 
 type DraftFields = Pick<Note, 'title' | 'body'>;
 
-export interface DraftState extends DraftFields {
+interface DraftState extends DraftFields {
   status: 'unchanged' | 'pending' | 'saved' | 'failed';
   error: unknown;
 }

@@ -44,7 +44,7 @@ const OUTPUTS: ResultKind = {
 const getResultPath = (noteId: string, { collection }: ResultKind, version: number) =>
   `${RESULTS_DIRECTORY}/${noteId}/${collection}.${version}.json`;
 
-export interface NoteResultsDependencies {
+interface NoteResultsDependencies {
   database: LocalDatabase;
   files: FileStore;
   network: NetworkMonitor;

@@ -19,7 +19,7 @@ import { createSerialTask } from '../utils/createSerialTask';
 import { logError } from '../utils/logError';
 import { PROCESSING_REQUESTS, type ProcessingRequest, resolveNoteStatus } from './processingRequest';
 
-export interface ProcessingQueueDependencies {
+interface ProcessingQueueDependencies {
   database: LocalDatabase;
   /** Null when signed out. */
   functions: FunctionsClient | null;

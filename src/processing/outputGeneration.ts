@@ -3,7 +3,7 @@ import type { LocalDatabase } from '../storage';
 import type { FunctionsClient } from '../types';
 import type { NoteResults } from './NoteResults';
 
-export interface OutputGenerationDependencies {
+interface OutputGenerationDependencies {
   database: LocalDatabase;
   /** Null when signed out. */
   functions: FunctionsClient | null;

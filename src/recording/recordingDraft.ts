@@ -25,7 +25,7 @@ export interface RecordingStorage {
   captureFiles: AudioCapture['files'];
 }
 
-export interface ChunkFile {
+interface ChunkFile {
   path: string;
   sizeBytes: number;
   segmentIndex: number;

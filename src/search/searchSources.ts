@@ -25,7 +25,7 @@ export interface SearchSource {
   isAlwaysVisible?: boolean;
 }
 
-export interface TranscriptReader extends NoteResultReader {
+interface TranscriptReader extends NoteResultReader {
   getTranscriptVersion(noteId: string): number;
   subscribe(listener: (noteId: string) => void): Unsubscribe;
 }

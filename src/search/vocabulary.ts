@@ -8,7 +8,7 @@ const MAX_SCAN_LENGTH = 2048;
  * A document's distinct terms, sorted, each followed by a terminator. One flat string costs about
  * a byte per character, needs no parsing when it is loaded, and supports binary search.
  */
-export type Vocabulary = string;
+type Vocabulary = string;
 
 export function createVocabulary(text: string): Vocabulary {
   const terms = [...extractTerms(text)].sort();

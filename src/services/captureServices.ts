@@ -4,7 +4,7 @@ import { runInBackground } from '../utils/logError';
 import type { AccountContext } from './accountContext';
 import type { NoteServices } from './noteServices';
 
-export interface CaptureServices {
+interface CaptureServices {
   recorder: Recorder;
   devices: DeviceManager;
 }

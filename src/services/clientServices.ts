@@ -5,7 +5,7 @@ import { runInBackground } from '../utils/logError';
 import type { AccountContext } from './accountContext';
 import type { OrganizationServices } from './organizationServices';
 
-export interface ClientServices {
+interface ClientServices {
   workspaceSettings: WorkspaceSettings;
   reminderScheduler: ReminderScheduler;
 }

@@ -6,7 +6,7 @@ import type { Suggestion } from './extractSuggestions';
 import { CUSTOM_FIELD_PREFIX } from './findFieldValues';
 import { getSuggestedValues } from './suggestionChanges';
 
-export interface SuggestionDescription {
+interface SuggestionDescription {
   label: string;
   valueText: string;
   /** The current value that accepting would replace. */

@@ -27,7 +27,7 @@ export type Suggestion = Pick<
   'id' | 'clientId' | 'noteId' | 'fieldKey' | 'value' | 'quote' | 'startMs'
 >;
 
-export interface SuggestionSources {
+interface SuggestionSources {
   note: Pick<Note, 'id' | 'createdAt' | 'timeZone'>;
   clientId: string;
   /** The corrected transcript. */

@@ -39,7 +39,7 @@ const LOWER_BOUND_PATTERN = /\b(?:at least|minimum|starting|upwards of)\b[^,]*$/
 const ABOVE_PATTERN = /\b(?:(?:more|higher) than|over|above|beyond|exceed|past) (?:about )?$/;
 const BELOW_PATTERN = /\b(?:(?:less|lower|cheaper) than|under|below) (?:about )?$/;
 
-export function encodeBudget({ budgetMin, budgetMax }: Budget): string {
+function encodeBudget({ budgetMin, budgetMax }: Budget): string {
   return [budgetMin, budgetMax].join(RANGE_SEPARATOR);
 }
 

@@ -18,7 +18,7 @@ export interface SyncState {
   pullStatus: PullStatus;
 }
 
-export interface SyncEngineOptions {
+interface SyncEngineOptions {
   database: LocalDatabase;
   files: FileStore;
   /** Null in local-only mode. */

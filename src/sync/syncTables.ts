@@ -1,7 +1,7 @@
 import type { LocalTableDefinition } from '../storage';
 
 /** Every document of the feed with a `syncedAt` up to this one has been applied. */
-export interface FeedCursor {
+interface FeedCursor {
   id: string;
   orgId: string | null;
   /** A cursor is valid only for the `Feed.selection` and `SCHEMA_REVISION` that it was read with. */
@@ -12,7 +12,7 @@ export interface FeedCursor {
 export const FEED_CURSORS: LocalTableDefinition<FeedCursor> = { name: 'syncCursors' };
 
 /** An organisation that has data on this device. It outlives the link until that data is evicted. */
-export interface ReplicatedOrganization {
+interface ReplicatedOrganization {
   id: string;
   /** Null until the link has been pulled. */
   linkSyncedAt: number | null;

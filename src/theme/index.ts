@@ -4,6 +4,6 @@ export { fontAssets } from './fontAssets';
 export { createNavigationTheme } from './libraryThemes';
 export type { SpacingToken } from './metrics';
 export { ThemeOverride, ThemeProvider, useReducedMotion, useTheme, type Appearance } from './ThemeProvider';
-export { lightTheme, type Theme } from './themes';
+export { lightTheme } from './themes';
 export { MAX_FONT_SCALES, type TextVariant } from './typography';
 export { useIsLargeText } from './useIsLargeText';

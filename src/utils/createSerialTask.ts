@@ -3,7 +3,7 @@ import { logError } from './logError';
 const MIN_RETRY_DELAY_MS = 2000;
 const MAX_RETRY_DELAY_MS = 5 * 60 * 1000;
 
-export interface SerialTask {
+interface SerialTask {
   /** Runs the task soon. Requests made during a run coalesce into one more run. */
   schedule(): void;
   /** Cancels later runs. */

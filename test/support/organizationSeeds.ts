@@ -24,7 +24,7 @@ interface SeedUser {
   email: string;
 }
 
-export interface SeededMember extends SeedUser {
+interface SeededMember extends SeedUser {
   unitPath: string[];
 }
 
@@ -117,8 +117,6 @@ export async function seedOrganization<Admin extends SeedUser>(admin: Admin) {
     },
   };
 }
-
-export type SeededOrganization = Awaited<ReturnType<typeof seedOrganization>>;
 
 /** Units North and South. `manager` and `member` are in North; `otherManager` and `otherMember` in South. */
 export async function seedTeam() {

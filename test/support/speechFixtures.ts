@@ -4,7 +4,7 @@ import { existsSync, mkdirSync, mkdtempSync, renameSync, rmSync, writeFileSync }
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
-export interface SpeechTurn {
+interface SpeechTurn {
   /** A flite voice: `slt` is female, the others male. `slt` and `rms` are transcribed best. */
   voice: 'slt' | 'rms' | 'awb' | 'kal16';
   text: string;

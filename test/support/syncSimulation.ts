@@ -11,7 +11,7 @@ const CLOCK_OFFSETS_MS = [0, -400 * DAY_MS, 400 * DAY_MS];
 /** Returns an integer from 0 to `bound - 1`. */
 type GetRandom = (bound: number) => number;
 
-export interface SimulationOptions {
+interface SimulationOptions {
   seed: number;
   userId: string;
   /** One per device. */

@@ -12,7 +12,6 @@ export const summaryContentSchema = z.object({
   sections: z.array(aiSectionSchema),
   analyzer: analyzerKindSchema,
 });
-export type SummaryContent = z.infer<typeof summaryContentSchema>;
 
 /** `text` is the title. */
 export const chapterSchema = aiItemSchema.extend({ summary: z.string(), endMs: offsetMsSchema });

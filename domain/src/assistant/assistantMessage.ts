@@ -5,8 +5,7 @@ export const assistantScopeSchema = z.enum(['notes', 'clients', 'products', 'org
 export type AssistantScope = z.infer<typeof assistantScopeSchema>;
 
 /** Limits a question to one note, or to one client with its follow-ups and notes. */
-export const assistantFocusSchema = z.object({ kind: z.enum(['note', 'client']), id: idSchema });
-export type AssistantFocus = z.infer<typeof assistantFocusSchema>;
+const assistantFocusSchema = z.object({ kind: z.enum(['note', 'client']), id: idSchema });
 
 /** What a question is asked of. `orgId` is the workspace whose clients and products apply. */
 export const assistantSelectionSchema = z.object({

@@ -22,7 +22,7 @@ export type Entitlement = z.infer<typeof entitlementSchema>;
 
 export type PaidFeature = 'ai' | 'comic';
 
-export const FEATURE_BY_ENTITLEMENT_KEY: Record<EntitlementKey, PaidFeature> = {
+const FEATURE_BY_ENTITLEMENT_KEY: Record<EntitlementKey, PaidFeature> = {
   ai_basic: 'ai',
   ai_pro: 'ai',
   comic_pack: 'comic',

@@ -70,7 +70,7 @@ export function createClientFormSchema(fields: readonly FieldSpec[], currency: s
     })
     .refine(isBudgetOrdered, { path: ['budgetMax'], message: "The maximum can't be below the minimum." });
 }
-export type ClientFormInput = z.input<ReturnType<typeof createClientFormSchema>>;
+type ClientFormInput = z.input<ReturnType<typeof createClientFormSchema>>;
 export type ClientFormValues = z.output<ReturnType<typeof createClientFormSchema>>;
 
 export function getClientFormInput(fields: readonly FieldSpec[], client?: Client): ClientFormInput {

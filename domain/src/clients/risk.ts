@@ -34,7 +34,7 @@ export function createRiskContext(
   return { now, today: toCalendarDate(now, timeZone), poolReleaseDays };
 }
 
-export function getPriority(riskScore: number): Priority {
+function getPriority(riskScore: number): Priority {
   if (riskScore >= HIGH_PRIORITY_SCORE) return 'high';
   return riskScore >= MEDIUM_PRIORITY_SCORE ? 'medium' : 'low';
 }

@@ -16,7 +16,7 @@ export const workspaceRecordSchema = z.object({
   createdAt: timestampSchema,
   updatedAt: timestampSchema,
 });
-export type WorkspaceRecord = z.infer<typeof workspaceRecordSchema>;
+type WorkspaceRecord = z.infer<typeof workspaceRecordSchema>;
 
 /** The private workspace of `userId` when `orgId` is null, otherwise that organisation's. */
 export interface Scope {

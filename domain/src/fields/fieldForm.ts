@@ -13,7 +13,7 @@ import { parseMoney } from './money';
 import { formatDecimalInput, parseDecimal, type ParseResult } from './typedDecimal';
 
 /** Form values by field key. Null, an empty string and an empty array all mean no value. */
-export type FieldInputs = Record<string, FieldValue | null>;
+type FieldInputs = Record<string, FieldValue | null>;
 
 export function createTextInputSchema(maxLength = MAX_NAME_LENGTH) {
   return z.string().trim().max(maxLength, `Use at most ${maxLength} characters.`);

@@ -1,7 +1,7 @@
 import Decimal from 'decimal.js';
 import { type DecimalSeparator, formatDecimal, parseDecimal, type ParseResult } from './typedDecimal';
 
-export interface Currency {
+interface Currency {
   code: string;
   name: string;
   symbol: string;

@@ -1,6 +1,6 @@
 import type { FieldDef, FieldScope, FieldSpec, FieldType, TemplateId } from './fieldDef';
 
-export interface Template {
+interface Template {
   name: string;
   description: string;
   /** Lower-case nouns for a product. */

@@ -12,7 +12,7 @@ export type MediaTarget = z.infer<typeof mediaTargetSchema>;
 export const mediaKeySchema = z.uuid();
 
 const mediaLocationSchema = mediaTargetSchema.extend({ mediaKey: mediaKeySchema });
-export type MediaLocation = z.infer<typeof mediaLocationSchema>;
+type MediaLocation = z.infer<typeof mediaLocationSchema>;
 
 /** A `remoteUrl` names no host or workspace, so it outlives a move of the media server or of the record. */
 export function formatMediaUrl({ collection, recordId, mediaKey }: MediaLocation): string {

@@ -31,8 +31,7 @@ export const noteStatusSchema = z.enum([
 ]);
 export type NoteStatus = z.infer<typeof noteStatusSchema>;
 
-export const noteSourceSchema = z.enum(['mic', 'card', 'watch', 'import']);
-export type NoteSource = z.infer<typeof noteSourceSchema>;
+const noteSourceSchema = z.enum(['mic', 'card', 'watch', 'import']);
 
 export const markerSchema = z.object({
   id: idSchema,
@@ -42,8 +41,7 @@ export const markerSchema = z.object({
 });
 export type Marker = z.infer<typeof markerSchema>;
 
-export const audioAssetSchema = mediaFileSchema.extend({ chunkCount: z.int().nonnegative() });
-export type AudioAsset = z.infer<typeof audioAssetSchema>;
+const audioAssetSchema = mediaFileSchema.extend({ chunkCount: z.int().nonnegative() });
 
 export const noteSchema = workspaceRecordSchema.extend({
   /** Empty until the user types one; screens then show `suggestedTitle` or a default. */

@@ -9,7 +9,7 @@ export const transcriptPageSchema = z.object({
   pageIndex: z.int().nonnegative(),
   segments: z.array(transcriptSegmentSchema),
 });
-export type TranscriptPage = z.infer<typeof transcriptPageSchema>;
+type TranscriptPage = z.infer<typeof transcriptPageSchema>;
 
 const SEGMENTS_PER_PAGE = 250;
 

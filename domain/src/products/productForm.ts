@@ -35,7 +35,7 @@ export function createProductFormSchema(fields: readonly FieldSpec[], currency: 
     attributes: createFieldInputsSchema(fields),
   });
 }
-export type ProductFormInput = z.input<ReturnType<typeof createProductFormSchema>>;
+type ProductFormInput = z.input<ReturnType<typeof createProductFormSchema>>;
 export type ProductFormValues = z.output<ReturnType<typeof createProductFormSchema>>;
 
 export function getProductFormInput(fields: readonly FieldSpec[], product?: Product): ProductFormInput {

@@ -11,7 +11,7 @@ import { templateIdSchema } from '../fields';
 /** Id of the single record in `profiles`, which is the `users/{uid}` document. */
 export const PROFILE_ID = 'profile';
 
-export const businessCardSchema = z.object({
+const businessCardSchema = z.object({
   name: shortTextSchema,
   title: shortTextSchema,
   company: shortTextSchema,
@@ -19,7 +19,6 @@ export const businessCardSchema = z.object({
   email: shortTextSchema,
   photoAttachmentId: idSchema.nullable(),
 });
-export type BusinessCard = z.infer<typeof businessCardSchema>;
 
 export const profileSchema = workspaceRecordSchema.extend({
   displayName: shortTextSchema,

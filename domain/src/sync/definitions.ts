@@ -76,14 +76,7 @@ const COLLECTION_DEFINITIONS: { [Name in CollectionName]: CollectionDefinition<C
 };
 
 /** Fields that are fixed at creation. Only the server changes them, when it moves or hands over a record. */
-export const IDENTITY_FIELDS: readonly string[] = [
-  'id',
-  'ownerId',
-  'authorId',
-  'workspace',
-  'orgId',
-  'createdAt',
-];
+const IDENTITY_FIELDS: readonly string[] = ['id', 'ownerId', 'authorId', 'workspace', 'orgId', 'createdAt'];
 
 export function getCollectionDefinition(name: CollectionName): CollectionDefinition {
   return COLLECTION_DEFINITIONS[name];

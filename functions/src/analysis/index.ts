@@ -1,9 +1,9 @@
 import type { LanguageModelConfiguration } from '../languageModel';
 import type { Analyzer } from './analyzer';
 
-export type { AnalysisInput, AnalysisResult, Analyzer, SkillDefinition } from './analyzer';
+export type { AnalysisInput, AnalysisResult, Analyzer } from './analyzer';
 
-export interface AnalyzerConfiguration {
+interface AnalyzerConfiguration {
   /** From `readLanguageModelConfiguration`; null selects the extractive analyzer. */
   languageModel: LanguageModelConfiguration | null;
 }

@@ -18,7 +18,7 @@ import type { AnswerWriter } from './writeAnswer';
 
 export const QUESTION_RATE_LIMIT = { name: 'askAssistant', maxCount: 60, windowMs: 5 * MINUTE_MS };
 
-export interface AssistantContext extends ServerContext {
+interface AssistantContext extends ServerContext {
   cache: WorkspaceCache;
   /** Null without a language model. */
   writer: AnswerWriter | null;

@@ -27,7 +27,7 @@ export type Grant = z.infer<typeof grantSchema>;
 
 /** The minutes that a job took from each grant. */
 export const chargeSchema = z.array(z.object({ grantId: z.string(), minutes: z.int() }));
-export type Charge = z.infer<typeof chargeSchema>;
+type Charge = z.infer<typeof chargeSchema>;
 
 const sumMinutes = (grants: Grant[]) => sumBy(grants, (grant) => grant.remainingMinutes);
 const getExpiry = (grant: Grant) => grant.expiresAt ?? Number.MAX_SAFE_INTEGER;

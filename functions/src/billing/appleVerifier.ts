@@ -9,7 +9,7 @@ import { createBillingError, findPlan } from '@cuemark/domain';
 import { z } from 'zod';
 import type { PurchaseVerifier, VerifiedPurchase } from './purchaseVerifier';
 
-export interface AppleSettings {
+interface AppleSettings {
   /** DER-encoded. */
   rootCertificates: Buffer[];
   bundleId: string;

@@ -2,7 +2,7 @@ import { createBillingError, findPlan, type PlanId } from '@cuemark/domain';
 import { z } from 'zod';
 import type { PurchaseVerifier, VerifiedPurchase } from './purchaseVerifier';
 
-export interface GoogleSettings {
+interface GoogleSettings {
   /** Origin of the Google Play Developer API. */
   apiUrl: string;
   packageName: string;

@@ -8,7 +8,7 @@ import { handleStoreNotification } from './handleStoreNotification';
 import type { PurchaseVerifier } from './purchaseVerifier';
 
 export { createStoreVerifier } from './createStoreVerifier';
-export { type Charge, chargeSchema } from './CreditAccount';
+export { chargeSchema } from './CreditAccount';
 export { assertEntitled, readCreditAccount, writeCreditAccount } from './creditAccountStore';
 export type { PurchaseVerifier, VerifiedPurchase } from './purchaseVerifier';
 

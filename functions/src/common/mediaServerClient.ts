@@ -12,7 +12,7 @@ import { SignJWT } from 'jose/jwt/sign';
 const TOKEN_LIFETIME = '30m';
 const REQUEST_TIMEOUT_MS = 30_000;
 
-export interface MediaServerSettings {
+interface MediaServerSettings {
   baseUrl: string;
   tokenSecret: string;
 }

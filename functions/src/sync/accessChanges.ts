@@ -13,7 +13,7 @@ interface DocumentWriter {
   set(reference: DocumentReference, data: DocumentData): unknown;
 }
 
-export interface ClientReassignment extends AccessChange {
+interface ClientReassignment extends AccessChange {
   before: ClientAssignment;
   after: ClientAssignment;
   /** At least the previous assignee, the managers and the admins. */

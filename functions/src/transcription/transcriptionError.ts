@@ -1,4 +1,4 @@
-export type TranscriptionErrorCode =
+type TranscriptionErrorCode =
   'empty_file' | 'corrupt_audio' | 'not_audio' | 'no_speech' | 'unsupported_language';
 
 /** A failure that the recording itself causes, so a retry gives the same result. */

@@ -10,7 +10,7 @@ const IDLE_TIMEOUT_MS = 60_000;
 /** Small, so that frequent collections free the decoder's short-lived tensors. */
 const YOUNG_GENERATION_MB = 3;
 
-export type RunTask = <Name extends keyof Tasks>(
+type RunTask = <Name extends keyof Tasks>(
   name: Name,
   input: Parameters<Tasks[Name]>[0],
 ) => Promise<Awaited<ReturnType<Tasks[Name]>>>;

@@ -12,7 +12,7 @@ export function NoteTimestampChip({ noteId, startMs }: { noteId: string; startMs
   return <TimestampChip offsetMs={startMs} onPress={() => player.playAt(noteId, startMs)} />;
 }
 
-export function AiItemRow({ noteId, item }: { noteId: string; item: AiItem }) {
+function AiItemRow({ noteId, item }: { noteId: string; item: AiItem }) {
   const styles = useStyles();
   const isLargeText = useIsLargeText();
   return (

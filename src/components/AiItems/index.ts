@@ -1,1 +1,1 @@
-export { AiItemRow, AiSections, NoteTimestampChip } from './AiItems';
+export { AiSections, NoteTimestampChip } from './AiItems';

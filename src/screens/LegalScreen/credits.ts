@@ -1,4 +1,4 @@
-export interface Credit {
+interface Credit {
   name: string;
   license: string;
   url: string;

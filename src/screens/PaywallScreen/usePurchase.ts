@@ -7,7 +7,7 @@ import type { Tone } from '../../theme';
 import type { PricedPlan } from '../../types';
 import { getErrorMessage } from '../../utils/getErrorMessage';
 
-export interface PurchaseNotice {
+interface PurchaseNotice {
   tone: Tone;
   title: string;
   message: string;

@@ -35,7 +35,7 @@ export const SOURCES = {
   aac: readFileSync(transcodeFixture(noisePath, 'aac', ['-ar', '24000', '-b:a', '32k'])),
   wav: decodeAudio(readFileSync(noisePath)),
 };
-export const SOURCE_SAMPLES = {
+const SOURCE_SAMPLES = {
   adts: { samples: decodeAudio(SOURCES.aac), bytesPerMs: 48 },
   wav: { samples: SOURCES.wav, bytesPerMs: 32 },
 };

@@ -12,7 +12,7 @@ import { getReplies, isAgreement, isRejected } from './replies';
 import { isQuotable, selectSentences, type RankedSentence } from './salience';
 import weights from './weights.json';
 
-export interface ExtractedDecision extends DecisionItem {
+interface ExtractedDecision extends DecisionItem {
   sentence: RankedSentence;
 }
 

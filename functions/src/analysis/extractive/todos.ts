@@ -15,7 +15,7 @@ import { getReplies, isOfferAccepted, isRejected } from './replies';
 import { isQuotable, type RankedSentence } from './salience';
 import weights from './weights.json';
 
-export interface ExtractedTodo extends TodoItem {
+interface ExtractedTodo extends TodoItem {
   sentence: RankedSentence;
 }
 

@@ -4,7 +4,7 @@ import { removeLeadIn } from '../text/disfluencies';
 import { countSharedStems, extractStems, splitWords } from '../text/words';
 import type { Chunk } from './chunks';
 
-export interface Claim {
+interface Claim {
   text: string;
   segments: number[];
 }

@@ -10,7 +10,7 @@ import { splitStems } from '../retrieval/stems';
 import type { QuestionScanner } from './QuestionScanner';
 
 /** Both dates are inclusive. */
-export interface DateRange {
+interface DateRange {
   startDate: CalendarDate;
   endDate: CalendarDate;
   description: string;

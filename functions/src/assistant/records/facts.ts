@@ -29,7 +29,7 @@ export interface Fact {
   sourceId?: string;
 }
 
-export type FactSettings = WorkspaceSettings & Pick<Knowledge, 'orgId' | 'fieldDefs'>;
+type FactSettings = WorkspaceSettings & Pick<Knowledge, 'orgId' | 'fieldDefs'>;
 
 /** Values of a deleted field definition stay hidden. */
 function getCustomFacts(settings: FactSettings, scope: FieldScope, values: FieldValues): Fact[] {

@@ -2,7 +2,7 @@ import { EXPONENT_BY_SCALE_WORD, foldText, formatMoney, parseMoney } from '@cuem
 import Decimal from 'decimal.js';
 import type { Filter, QuestionScanner } from './QuestionScanner';
 
-export interface Noun {
+interface Noun {
   singular: string;
   plural: string;
 }

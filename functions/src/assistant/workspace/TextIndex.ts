@@ -31,7 +31,7 @@ interface IndexTarget {
   readOriginal(): Promise<Passage[]>;
 }
 
-export interface IndexedRecords {
+interface IndexedRecords {
   notes: readonly Versioned<Note>[];
   attachments: readonly Versioned<Attachment>[];
   corrections: readonly Versioned<Correction>[];

@@ -18,7 +18,7 @@ interface Prediction {
 /** Feeds each beam's last token; `parentIndex` is the beam's index in the previous call. */
 export type DecodeStep = (beams: { token: number; parentIndex: number }[]) => Promise<Prediction[]>;
 
-export interface DecodedToken {
+interface DecodedToken {
   token: number;
   logProbability: number;
   attention: Float32Array;
