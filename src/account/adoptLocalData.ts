@@ -12,7 +12,7 @@ import {
 import type { Clock, FileStore } from '../types';
 
 const LOCAL_DIRECTORY = getAccountDirectory(LOCAL_OWNER_ID);
-/** Present from the moment the account holds everything until the local directory is gone. */
+/** Present from the moment the account holds all records and files until the local directory is removed. */
 const MARKER_NAME = 'adopted';
 /** The database is copied by record, and the cache is derived. */
 const SKIPPED_PATHS = [DATABASE_DIRECTORY, 'cache'].map((name) => `${LOCAL_DIRECTORY}/${name}`);

@@ -15,7 +15,7 @@ export function getSelectedAttachments(database: LocalDatabase, selection: Assis
   }).attachments;
 }
 
-/** False while a source is in the Trash, or is gone and the server's removal of the answer has not arrived. */
+/** False while a source is in the Trash, or is deleted and the server's removal of the answer has not arrived. */
 export function areSourcesAvailable(database: LocalDatabase, sourceIds: readonly string[]): boolean {
   return sourceIds.map(parseSourceId).every(({ collection, id }) => {
     const name = REPLICATED_SOURCE_COLLECTIONS.find((candidate) => candidate === collection);

@@ -12,7 +12,7 @@ interface SuggestionSources {
   products: readonly Product[];
 }
 
-function getLatest<Row extends { updatedAt: number }>(rows: readonly Row[]): Row | undefined {
+function findLatestRecord<Row extends { updatedAt: number }>(rows: readonly Row[]): Row | undefined {
   return rows.reduce<Row | undefined>(
     (latest, row) => (latest && latest.updatedAt >= row.updatedAt ? latest : row),
     undefined,
@@ -29,8 +29,8 @@ export function suggestQuestions(
     return ['Summarise this note', 'What was decided?', 'What are the open to-dos?'];
   if (focus) return ['Summarise this client', `Which ${plural} fit?`, 'When was the last follow-up?'];
 
-  const client = getLatest(clients);
-  const product = getLatest(products);
+  const client = findLatestRecord(clients);
+  const product = findLatestRecord(products);
   const questionsByScope = {
     notes: ['Summarise my last note', 'What are my open to-dos?', 'What did we decide recently?'],
     clients: [

@@ -103,7 +103,7 @@ export function getCsvColumns(
 const getHeadingKey = (heading: string) => normalizeText(heading).replace(/[^\p{L}\p{N}]/gu, '');
 
 /** A field's own label takes precedence over another field's alias. A unit, as in "Price (USD)", is ignored. */
-export function guessColumnMapping(
+export function inferColumnMapping(
   headings: readonly string[],
   columns: readonly CsvColumn[],
 ): ColumnMapping {

@@ -1,4 +1,4 @@
-export { type ColumnMapping, type CsvColumn, guessColumnMapping } from './csvColumns';
+export { type ColumnMapping, type CsvColumn, inferColumnMapping } from './csvColumns';
 export { type CsvTarget, getCsvTarget } from './csvTarget';
 export * from './exportCsv';
 export * from './importCsv';

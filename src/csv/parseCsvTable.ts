@@ -1,6 +1,6 @@
 import { AppError } from '@cuemark/domain';
 import { parse } from 'papaparse';
-import { type CsvColumn, guessColumnMapping } from './csvColumns';
+import { type CsvColumn, inferColumnMapping } from './csvColumns';
 import { createCsvError, MAX_CSV_COLUMN_COUNT, MAX_CSV_ROW_COUNT } from './csvErrors';
 import { unescapeTextCell } from './textCells';
 
@@ -29,7 +29,7 @@ function locateHeader(text: string, columns: readonly CsvColumn[]) {
     parse<string[]>(text, { delimiter, preview: HEADER_SEARCH_ROW_COUNT, fastMode: false }).data.forEach(
       (cells, rowIndex) => {
         const filledCells = cells.slice(0, MAX_CSV_COLUMN_COUNT).filter((cell) => cell.trim());
-        const knownCount = guessColumnMapping(filledCells, columns).filter(Boolean).length;
+        const knownCount = inferColumnMapping(filledCells, columns).filter(Boolean).length;
         // A lone known word can be a title, so width decides unless both rows have several cells.
         const knownDifference =
           Math.min(filledCells.length, best.filledCount) > 1 ? knownCount - best.knownCount : 0;

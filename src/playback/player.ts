@@ -9,7 +9,7 @@ export const PLAYBACK_RATES = [0.75, 1, 1.25, 1.5, 1.75, 2];
 export const SKIP_INTERVAL_MS = 15 * SECOND_MS;
 
 const POSITION_SAVE_INTERVAL_MS = 10 * SECOND_MS;
-/** Decoders land on a sample boundary, which can lie just before the requested offset. */
+/** Decoders seek to a sample boundary, which can lie just before the requested offset. */
 const SEEK_TOLERANCE_MS = 100;
 const PLAYBACK_SETTINGS: LocalTableDefinition<{ id: 'rate'; value: number }> = { name: 'playbackSettings' };
 

@@ -50,7 +50,7 @@ function measureFrames(payload: Uint8Array, targetDurationMs: number): AudioSpan
 }
 
 function createMuxer(chunkSizes: readonly number[], maxDurationMs: number): Muxer {
-  const inputLength = sumBy(chunkSizes, (size) => alignToSample(size));
+  const inputLength = sumBy(chunkSizes, alignToSample);
   const dataLength = Math.min(inputLength, maxDurationMs * BYTES_PER_MS);
   let remainingLength = dataLength;
   return {

@@ -73,10 +73,13 @@ export function decodeJournal(text: string, path: string): JournalContent {
     throw createStorageError('database_too_new', `formatVersion ${formatVersion} exceeds ${FORMAT_VERSION}`);
   }
 
-  const damagedIndex = lines.findIndex((line) => !isIntact(line));
-  if (damagedIndex === -1) return { snapshots, lines, hasTornLine: false };
-  if (damagedIndex < lines.length - 1) {
-    throw createStorageError('database_unreadable', `${path} line ${damagedIndex + 2} fails its checksum`);
+  const corruptLineIndex = lines.findIndex((line) => !isIntact(line));
+  if (corruptLineIndex === -1) return { snapshots, lines, hasTornLine: false };
+  if (corruptLineIndex < lines.length - 1) {
+    throw createStorageError(
+      'database_unreadable',
+      `${path} line ${corruptLineIndex + 2} fails its checksum`,
+    );
   }
   return { snapshots, lines: lines.slice(0, -1), hasTornLine: true };
 }

@@ -36,7 +36,7 @@ export function isUploadVerified(note: Note): boolean {
 }
 
 export function sumAudioBytes(items: readonly StorageItem[]): number {
-  return sumValues(items.map((item) => item.audioBytes));
+  return sumBy(items, (item) => item.audioBytes);
 }
 
 async function collectFileSizes(
@@ -94,7 +94,7 @@ export async function measureStorageUsage({ files, database }: StorageContext): 
 
   const totalBytes = sumValues([...sizeByPath.values()]);
   const audioBytes = sumAudioBytes(items);
-  const attachmentBytes = sumValues(items.map((item) => item.attachmentBytes));
+  const attachmentBytes = sumBy(items, (item) => item.attachmentBytes);
   const otherBytes = totalBytes - audioBytes - attachmentBytes;
   return { totalBytes, audioBytes, attachmentBytes, otherBytes, availableBytes, items };
 }

@@ -16,7 +16,8 @@ const BARE_LIST_PATTERN = /^(?!.*\b(?:i|we|it|is|are|no|not|nothing)\b)(.+)/;
 const CONTINUATION_PATTERN =
   /^(?:oh,? )?(?:and|plus) (?!.*\b(?:i|we|it|is|are|was|no|not)\b)((?:an?|some|\d+) .+)/;
 /** A slip with its correction marker: the first part of "2 bedrooms, sorry, 3 bedrooms". */
-const SLIP_PATTERN = /(?<=^|, | and )(?:(?! and )[^,])+, (?:(?:sorry|i mean|no,? wait|make that),? )+/g;
+const SELF_CORRECTION_PATTERN =
+  /(?<=^|, | and )(?:(?! and )[^,])+, (?:(?:sorry|i mean|no,? wait|make that),? )+/g;
 const NEED_END_PATTERN =
   /[.!?]|,? with (?=the |our |my )|,? (?:not|no|without|in|for|under|up to|by|before|if|when|while|that|which|where|as well|too|please|anymore|any more|after all)\b/;
 const NEED_SEPARATOR_PATTERN = /,? (?:and|or|with|plus) |, | (?=near |close to )/;
@@ -32,7 +33,9 @@ function extractNeeds(clause: string, patterns: RegExp[]): { needs: string[]; is
   // "To view it and make an offer" is a list of actions.
   const phrases = object.startsWith('to ')
     ? []
-    : (object.replace(SLIP_PATTERN, '').split(NEED_END_PATTERN)[0] ?? '').split(NEED_SEPARATOR_PATTERN);
+    : (object.replace(SELF_CORRECTION_PATTERN, '').split(NEED_END_PATTERN)[0] ?? '').split(
+        NEED_SEPARATOR_PATTERN,
+      );
   const needs = phrases
     .map((phrase) => phrase.replace(/[, ]+$/, '').replace(LEADING_FILLER_PATTERN, ''))
     .filter(

@@ -5,7 +5,7 @@ import { convertSpokenNumbers } from './spokenNumbers';
 const MAX_NAME_WORD_COUNT = 5;
 const WORD_PATTERN = /[\p{L}\p{N}]+/gu;
 const RETRACTION_PATTERN = new RegExp(`^[,. ]*(?:${CORRECTION_PATTERN.source})[, ]+\\w`);
-const PAST_WISH_PATTERN = /\b(?:used to|at first|originally)\b/;
+const PAST_PREFERENCE_PATTERN = /\b(?:used to|at first|originally)\b/;
 
 export interface Mention {
   name: string;
@@ -44,7 +44,7 @@ export function createMentionFinder(names: readonly string[]): (sentence: Senten
         const prefix = clause.slice(0, matches[firstIndex]?.index);
         const suffix = clause.slice(lastMatch.index + lastMatch[0].length);
         const polarity = isDenied || isMentionNegated(prefix, suffix) ? 'negated' : 'affirmed';
-        const isRetracted = RETRACTION_PATTERN.test(suffix) || PAST_WISH_PATTERN.test(prefix);
+        const isRetracted = RETRACTION_PATTERN.test(suffix) || PAST_PREFERENCE_PATTERN.test(prefix);
         mentions.push({ name, prefix, polarity: isRetracted ? 'retracted' : polarity });
         firstIndex = lastIndex;
         break;

@@ -46,7 +46,7 @@ export class Replica {
       for (const result of results) {
         const deferredVersions = this.deferredVersions.get(result.entryId) ?? [];
         this.deferredVersions.delete(result.entryId);
-        // The entry is gone when its record was evicted during the push.
+        // The entry is absent when its record was evicted during the push.
         const entry = transaction.getLocal(SYNC_QUEUE, result.entryId);
         if (!entry) continue;
         this.applyPushResult(transaction, entry, result);

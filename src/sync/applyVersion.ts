@@ -46,7 +46,7 @@ export function relocateRecord(
 }
 
 /** One table holds every workspace. The only valid change of location is the owner's move to an organisation. */
-function concernsRecord(version: RemoteVersion, known: SyncRecord | null | undefined): boolean {
+function isVersionOfRecord(version: RemoteVersion, known: SyncRecord | null | undefined): boolean {
   if (known?.orgId === undefined || known.orgId === version.orgId) return true;
   return known.orgId === null && version.record?.ownerId === known.ownerId;
 }
@@ -56,7 +56,7 @@ export function applyVersion(transaction: ReplicaTransaction, version: RemoteVer
   const { collection, recordId, orgId, record: remote, movedTo } = version;
   const local = transaction.getRecord(collection, recordId);
   const entry = transaction.getLocal(SYNC_QUEUE, getQueueEntryId(collection, recordId));
-  if (!concernsRecord(version, local ?? entry?.base)) return;
+  if (!isVersionOfRecord(version, local ?? entry?.base)) return;
   if (movedTo !== null) return relocateRecord(transaction, version, movedTo);
 
   if (entry && remote) {

@@ -20,10 +20,10 @@ export function createSerialTask(name: string, run: () => Promise<void>): Serial
 
   function startTimer(delayMs: number): void {
     clearTimeout(timer);
-    if (!isStopped) timer = setTimeout(() => void execute(), delayMs);
+    if (!isStopped) timer = setTimeout(() => void executeTask(), delayMs);
   }
 
-  async function execute(): Promise<void> {
+  async function executeTask(): Promise<void> {
     isRunning = true;
     isRequested = false;
     try {

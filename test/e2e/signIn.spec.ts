@@ -3,7 +3,7 @@ import { createTestEmail, readSignInCode } from '../support/emulatorAdmin';
 import { expect, openApp, openTab, test } from './support/fixtures';
 
 const getCodeField = (page: Page) => page.getByRole('textbox', { name: 'Code' });
-const createWrongCode = (code: string, offset: number) =>
+const createIncorrectCode = (code: string, offset: number) =>
   String((Number(code) + offset) % 1e6).padStart(6, '0');
 
 async function submitEmail(page: Page, email: string) {
@@ -37,7 +37,7 @@ test('a resent code signs in, leads to Notes and persists across a restart', asy
   await page.clock.install();
   await openApp(page, '/me');
   await page.getByRole('button', { name: 'Sign in', exact: true }).click();
-  await getCodeField(page).fill(createWrongCode(await requestCode(page, email), 1));
+  await getCodeField(page).fill(createIncorrectCode(await requestCode(page, email), 1));
   await expect(page.getByRole('alert')).toContainText("That code isn't right");
 
   await expect(page.getByRole('button', { name: 'Send a new code' })).toBeDisabled();
@@ -56,10 +56,10 @@ test('five wrong codes lock the address, also for the correct code', async ({ pa
   await openApp(page, '/sign-in');
   const code = await requestCode(page, createTestEmail());
   for (const offset of [1, 2, 3, 4]) {
-    await getCodeField(page).fill(createWrongCode(code, offset));
+    await getCodeField(page).fill(createIncorrectCode(code, offset));
     await expect(page.getByRole('alert')).toContainText("That code isn't right");
   }
-  for (const lockedCode of [createWrongCode(code, 5), code]) {
+  for (const lockedCode of [createIncorrectCode(code, 5), code]) {
     await getCodeField(page).fill(lockedCode);
     await expect(page.getByRole('alert')).toHaveText('Too many wrong codes. Try again in 15 minutes.');
   }

@@ -28,8 +28,8 @@ const NOTE_COLLECTIONS = [
   'todos',
   'transcripts',
 ];
-const EVERYTHING = { collections: NOTE_COLLECTIONS, fileSizes: [5, 5] };
-const NOTHING = { collections: [], fileSizes: [null, null] };
+const COMPLETE_NOTE_DATA = { collections: NOTE_COLLECTIONS, fileSizes: [5, 5] };
+const EMPTY_NOTE_DATA = { collections: [], fileSizes: [null, null] };
 
 /** A user with one note that has uploaded audio, an uploaded attachment and every kind of child. */
 async function createUserWithNote() {
@@ -71,9 +71,9 @@ test("the purge removes a note with its children and media after 30 days by the 
     await purgeExpiredRecords(context);
     return getRemainingData();
   };
-  expect(await purgeAfter(31, null)).toEqual(EVERYTHING);
-  expect(await purgeAfter(29, 0)).toEqual(EVERYTHING);
-  expect(await purgeAfter(31, Date.now() + 400 * DAY_MS)).toEqual(NOTHING);
+  expect(await purgeAfter(31, null)).toEqual(COMPLETE_NOTE_DATA);
+  expect(await purgeAfter(29, 0)).toEqual(COMPLETE_NOTE_DATA);
+  expect(await purgeAfter(31, Date.now() + 400 * DAY_MS)).toEqual(EMPTY_NOTE_DATA);
 });
 
 test('removing an attachment removes its file and its text only', async () => {
@@ -100,7 +100,7 @@ test('the purge finishes a removal that a media server outage interrupted', asyn
   });
   expect(remove).toHaveBeenCalledTimes(1);
   await purgeExpiredRecords(context);
-  expect(await getRemainingData()).toEqual(NOTHING);
+  expect(await getRemainingData()).toEqual(EMPTY_NOTE_DATA);
 });
 
 test('a repeated confirmUpload that overlaps a move keeps the audio', async () => {
@@ -111,7 +111,7 @@ test('a repeated confirmUpload that overlaps a move keeps the audio', async () =
     return SAMPLE_AUDIO.sizeBytes;
   });
   await confirmUpload(context, userId, { collection: 'notes', recordId: 'note' });
-  expect((await getRemainingData()).fileSizes).toEqual(EVERYTHING.fileSizes);
+  expect((await getRemainingData()).fileSizes).toEqual(COMPLETE_NOTE_DATA.fileSizes);
 });
 
 test('only a member who owns a record and has seen its latest version removes it', async () => {
@@ -151,10 +151,10 @@ test('Delete account obeys its hooks, then removes the user, the data, the media
   const { userId, server, note, getRemainingData } = await createUserWithNote();
   const refuseDeletion = () => Promise.reject(createCommonError('permission_denied', 'Last admin'));
   await expect(deleteAccount(context, userId, [refuseDeletion])).rejects.toThrow('Last admin');
-  expect(await getRemainingData()).toEqual(EVERYTHING);
+  expect(await getRemainingData()).toEqual(COMPLETE_NOTE_DATA);
 
   await server.functions.call(deleteAccountContract, null);
-  expect(await getRemainingData()).toEqual(NOTHING);
+  expect(await getRemainingData()).toEqual(EMPTY_NOTE_DATA);
   await expect(context.auth.getUser(userId)).rejects.toMatchObject({ code: 'auth/user-not-found' });
   await expect(
     server.functions.call(removeRecordsContract, {

@@ -3,7 +3,7 @@ import { issueCode, redeemCode } from '../../functions/src/auth/signInCodes';
 import { createTestEmail, getServerContext, readSignInCode } from '../support/emulatorAdmin';
 import { createEmulatorClient } from '../support/emulatorClient';
 
-const getWrongCode = (code: string) => (code === '000000' ? '000001' : '000000');
+const createIncorrectCode = (code: string) => (code === '000000' ? '000001' : '000000');
 const getContextAfter = (minutes: number) => ({
   ...getServerContext(),
   now: () => Date.now() + minutes * MINUTE_MS,
@@ -42,7 +42,7 @@ test('five wrong codes lock the e-mail for 15 minutes, and a new code does not r
   for (let attemptIndex = 0; attemptIndex < 5; attemptIndex++) {
     code = await issueCode(getServerContext(), email);
     errorCodes.push(
-      await redeemCode(getServerContext(), email, getWrongCode(code)).catch((error) => error.code),
+      await redeemCode(getServerContext(), email, createIncorrectCode(code)).catch((error) => error.code),
     );
   }
   expect(errorCodes).toEqual([...Array(4).fill('code_incorrect'), 'email_locked']);
@@ -58,7 +58,7 @@ test('concurrent wrong codes are all counted', async () => {
   const code = await issueCode(getServerContext(), email);
   const errorCodes = await Promise.all(
     Array.from({ length: 7 }, () =>
-      redeemCode(getServerContext(), email, getWrongCode(code)).catch((error) => error.code),
+      redeemCode(getServerContext(), email, createIncorrectCode(code)).catch((error) => error.code),
     ),
   );
   expect(errorCodes.sort()).toEqual([...Array(4).fill('code_incorrect'), ...Array(3).fill('email_locked')]);

@@ -44,7 +44,7 @@ interface Row {
 const getSample = (name: SampleCollection, orgId: string | null, overrides = {}) =>
   createSampleRecord(name, { userId: 'owner', orgId }, overrides);
 const filterBy = (field: string, value: unknown): QueryFilter[] => [{ field, operator: '==', value }];
-const readableBy = (callers: string[]) => ({ get: callers, list: callers });
+const createReadPermissions = (callers: string[]) => ({ get: callers, list: callers });
 const OWNER_WRITES = { create: OWNER, update: OWNER };
 
 const ROWS: Row[] = [
@@ -65,7 +65,7 @@ const ROWS: Row[] = [
   ).map((name) => ({
     path: `${USER}/${name}/item`,
     fields: getSample(name, null),
-    ...readableBy(OWNER),
+    ...createReadPermissions(OWNER),
     ...OWNER_WRITES,
   })),
   ...[
@@ -79,19 +79,28 @@ const ROWS: Row[] = [
     'organizationLinks',
     'accessChanges',
     'syncState',
-  ].map((name) => ({ path: `${USER}/${name}/item`, ...readableBy(OWNER) })),
+  ].map((name) => ({ path: `${USER}/${name}/item`, ...createReadPermissions(OWNER) })),
   { path: ORG, get: MEMBERS },
   ...['units', 'memberships', 'transcripts', 'aiOutputs', 'attachmentTexts', 'syncState'].map((name) => ({
     path: `${ORG}/${name}/item`,
-    ...readableBy(MEMBERS),
+    ...createReadPermissions(MEMBERS),
   })),
-  { path: `${ORG}/fieldDefs/item`, fields: getSample('fieldDefs', 'acme'), ...readableBy(MEMBERS) },
+  {
+    path: `${ORG}/fieldDefs/item`,
+    fields: getSample('fieldDefs', 'acme'),
+    ...createReadPermissions(MEMBERS),
+  },
   { path: `${ORG}/settings/invitation`, get: ['manager', 'otherManager', 'admin'] },
-  { path: `${ORG}/notes/note`, fields: getSample('notes', 'acme'), ...readableBy(MEMBERS), update: OWNER },
+  {
+    path: `${ORG}/notes/note`,
+    fields: getSample('notes', 'acme'),
+    ...createReadPermissions(MEMBERS),
+    update: OWNER,
+  },
   ...(['attachments', 'todos', 'corrections', 'products'] as const).map((name) => ({
     path: `${ORG}/${name}/item`,
     fields: getSample(name, 'acme'),
-    ...readableBy(MEMBERS),
+    ...createReadPermissions(MEMBERS),
     ...OWNER_WRITES,
   })),
   {
@@ -105,14 +114,14 @@ const ROWS: Row[] = [
     path: `${ORG}/clients/pooled`,
     fields: getSample('clients', 'acme', { ownerId: null, inPool: true }),
     filters: filterBy('inPool', true),
-    ...readableBy(MEMBERS),
+    ...createReadPermissions(MEMBERS),
   },
   ...['followUps', 'assignments'].flatMap((name) => [
     {
       path: `${ORG}/${name}/item`,
       fields: getSample('followUps', 'acme'),
       filters: filterBy('clientId', 'client'),
-      ...readableBy(CLIENT_READERS),
+      ...createReadPermissions(CLIENT_READERS),
     },
     { path: `${ORG}/${name}/unfiltered`, fields: { clientId: 'pooled' }, get: MEMBERS, list: ['admin'] },
   ]),

@@ -7,7 +7,7 @@ function assertConnected() {
   if (storeState.getMode() === 'failing') throw new Error('startConnection returned responseCode 2');
 }
 
-/** The native module as the stores' documentation describes it: a pending payment is not listed, and a finished consumable is gone. */
+/** The native module as the stores' documentation describes it: a pending payment is not listed, and a finished consumable is removed. */
 export const storeBillingModule = {
   async getPrices(subscriptionIds: string[], oneTimeProductIds: string[]) {
     assertConnected();

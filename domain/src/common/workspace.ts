@@ -7,7 +7,7 @@ export const LOCAL_OWNER_ID = 'local';
 export const workspaceKindSchema = z.enum(['private', 'org']);
 export type WorkspaceKind = z.infer<typeof workspaceKindSchema>;
 
-/** Fields of every record that lives in a private or an organisation workspace. */
+/** Fields of every record stored in a private or an organisation workspace. */
 export const workspaceRecordSchema = z.object({
   id: idSchema,
   ownerId: idSchema,

@@ -20,7 +20,7 @@ async function removePrivateData(context: ServerContext, userId: string): Promis
   await firestore.recursiveDelete(firestore.doc(getUserPath(userId)));
 }
 
-/** Idempotent. Once the user is gone from Firebase Auth, `finishAccountDeletions` completes what fails here. */
+/** Idempotent. Once the user is deleted from Firebase Auth, `finishAccountDeletions` completes what fails here. */
 export async function deleteAccount(
   context: ServerContext,
   userId: string,
@@ -28,7 +28,7 @@ export async function deleteAccount(
 ): Promise<null> {
   for (const runHook of hooks) await runHook(userId);
   await context.firestore.collection(ACCOUNT_DELETIONS).doc(userId).set({ requestedAt: context.now() });
-  // Unlike `deleteUser`, this accepts a user that is already gone.
+  // Unlike `deleteUser`, this accepts a user that is already deleted.
   const [failure] = (await context.auth.deleteUsers([userId])).errors;
   if (failure) throw new Error(`Deleting userId ${userId} failed`, { cause: failure.error });
   await removePrivateData(context, userId).catch((error: unknown) =>

@@ -9,7 +9,7 @@ export function createAccountFunctions(
   deletionHooks: readonly AccountDeletionHook[] = [],
 ) {
   return {
-    // A device that lost the reply repeats the call after its user is gone.
+    // A device that lost the reply repeats the call after its user is deleted.
     deleteAccount: createPublicCallable(
       deleteAccountContract,
       (_input, request) => deleteAccount(context, requireIdToken(request).uid, deletionHooks),

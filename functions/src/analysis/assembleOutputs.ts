@@ -18,7 +18,7 @@ import {
 import type { AnalysisInput, AnalysisResult } from './analyzer';
 import { MAX_LIST_LENGTH, sampleEvenly, sortByTime, toItem, type Findings, type Viewpoint } from './findings';
 import { getTodoHeading, KEY_POINTS_HEADING } from './summarySections';
-import { formatList, formatSentence, formatTitle, shortenSentence, truncateText } from './text/formatting';
+import { formatList, formatSentence, formatTitle, shortenSentence, truncateAtWord } from './text/formatting';
 
 const UNTITLED = 'Recording';
 const MAX_SUMMARY_OUTCOME_COUNT = 8;
@@ -202,7 +202,7 @@ export function assembleComic(
     text: shortenSentence(panel.text, MAX_COMIC_BUBBLE_LENGTH),
     speaker: panel.speaker,
     mood: panel.mood,
-    caption: truncateText(panel.caption, MAX_COMIC_CAPTION_LENGTH),
+    caption: truncateAtWord(panel.caption, MAX_COMIC_CAPTION_LENGTH),
   }));
   return {
     kind: 'comic',

@@ -27,7 +27,7 @@ interface Transition {
 const INITIAL_STATE: SignInState = { codeHash: null, expiresAt: 0, failureCount: 0, lockedUntil: 0 };
 
 /** Keyed, because an unkeyed hash of six digits is reversed by enumeration. */
-function hashCode(email: string, code: string): string {
+function hashSignInCode(email: string, code: string): string {
   return createHmac('sha256', getRequiredSetting('SIGN_IN_CODE_SECRET'))
     .update(`${email}:${code}`)
     .digest('hex');
@@ -55,7 +55,7 @@ async function applyTransition(
 export async function issueCode(context: ServerContext, email: string): Promise<string> {
   const code = String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(SIGN_IN_CODE_LENGTH, '0');
   await applyTransition(context, email, () => ({
-    changes: { codeHash: hashCode(email, code), expiresAt: context.now() + SIGN_IN_CODE_LIFETIME_MS },
+    changes: { codeHash: hashSignInCode(email, code), expiresAt: context.now() + SIGN_IN_CODE_LIFETIME_MS },
   }));
   return code;
 }
@@ -64,7 +64,7 @@ export async function issueCode(context: ServerContext, email: string): Promise<
 export function redeemCode(context: ServerContext, email: string, code: string): Promise<void> {
   return applyTransition(context, email, ({ codeHash, expiresAt, failureCount }) => {
     if (codeHash === null || expiresAt <= context.now()) return { errorCode: 'code_expired' };
-    if (timingSafeEqual(Buffer.from(codeHash), Buffer.from(hashCode(email, code))))
+    if (timingSafeEqual(Buffer.from(codeHash), Buffer.from(hashSignInCode(email, code))))
       return { changes: INITIAL_STATE };
     if (failureCount + 1 < MAX_SIGN_IN_FAILURE_COUNT) {
       return { changes: { failureCount: failureCount + 1 }, errorCode: 'code_incorrect' };

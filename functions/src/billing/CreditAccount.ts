@@ -65,10 +65,10 @@ export class CreditAccount {
     const charge: Charge = [];
     let unpaidMinutes = minutes;
     for (const grant of grants) {
-      const takenMinutes = Math.min(unpaidMinutes, grant.remainingMinutes);
-      grant.remainingMinutes -= takenMinutes;
-      unpaidMinutes -= takenMinutes;
-      if (takenMinutes > 0) charge.push({ grantId: grant.id, minutes: takenMinutes });
+      const deductedMinutes = Math.min(unpaidMinutes, grant.remainingMinutes);
+      grant.remainingMinutes -= deductedMinutes;
+      unpaidMinutes -= deductedMinutes;
+      if (deductedMinutes > 0) charge.push({ grantId: grant.id, minutes: deductedMinutes });
     }
     this.addLedgerEntry({ kind: 'charge', minutes: -minutes, noteId });
     return charge;

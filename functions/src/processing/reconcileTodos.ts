@@ -12,7 +12,7 @@ import {
 /** Share of words that two wordings of one to-do have in common (Jaccard index). */
 const MIN_TEXT_SIMILARITY = 0.75;
 
-function computeTextSimilarity(firstText: string, secondText: string): number {
+function computeJaccardSimilarity(firstText: string, secondText: string): number {
   const toWords = (text: string) => new Set(normalizeText(text).match(/[\p{L}\p{N}]+/gu));
   const [firstWords, secondWords] = [toWords(firstText), toWords(secondText)];
   const sharedCount = [...firstWords].filter((word) => secondWords.has(word)).length;
@@ -41,7 +41,7 @@ function omitMatchedItems(
     const [best] = [...remainingItems]
       .map((item) => ({
         item,
-        similarity: computeTextSimilarity(item.text, todo.text),
+        similarity: computeJaccardSimilarity(item.text, todo.text),
         distanceMs: Math.abs(item.startMs - todo.startMs),
       }))
       .filter(({ item, similarity }) => isCandidate(item, similarity))
@@ -72,10 +72,15 @@ export function reconcileTodos(
   now: number,
   previousItems: readonly TodoItem[] = [],
 ) {
-  const keptTodos = existingTodos.filter(({ done, origin }) => done || origin === 'user');
-  const usedIds = new Set(keptTodos.map(({ id }) => id));
+  const retainedTodos = existingTodos.filter(({ done, origin }) => done || origin === 'user');
+  const usedIds = new Set(retainedTodos.map(({ id }) => id));
   const deletedItems = omitMatchedItems(note.id, previousItems, existingTodos, existingTodos.length);
-  const newItems = omitMatchedItems(note.id, items, [...keptTodos, ...deletedItems], existingTodos.length);
+  const newItems = omitMatchedItems(
+    note.id,
+    items,
+    [...retainedTodos, ...deletedItems],
+    existingTodos.length,
+  );
 
   const writtenTodos = newItems.map(({ text, startMs, owner, dueDate }): Todo => {
     let ordinal = 0;

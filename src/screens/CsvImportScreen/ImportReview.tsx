@@ -7,7 +7,7 @@ import {
   applyImportPlan,
   type CsvTable,
   getCsvTarget,
-  guessColumnMapping,
+  inferColumnMapping,
   type ValueFormats,
 } from '../../csv';
 import { useServices } from '../../hooks/useServices';
@@ -30,7 +30,7 @@ export function ImportReview({ header, table, workspace, scope, noun }: ImportRe
   const navigation = useNavigation();
   const { showToast } = useToast();
   const [target, setTarget] = useState(() => getCsvTarget(database, workspace, scope));
-  const [mapping, setMapping] = useState(() => guessColumnMapping(table.headings, target.columns));
+  const [mapping, setMapping] = useState(() => inferColumnMapping(table.headings, target.columns));
   const [formats, setFormats] = useState<Partial<ValueFormats>>({});
   const [writeProgress, setWriteProgress] = useState(0);
   const { plan, isCurrent, progress } = useImportPlan(table, target, mapping, formats);

@@ -20,7 +20,7 @@ export function getLaunchOptions(
     args: [
       '--disable-gpu',
       '--disable-quic',
-      // Firestore probes www.google.com when its connection fails; tests stay on this machine.
+      // Firestore probes www.google.com when its connection fails; tests connect only to localhost.
       '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost',
       '--use-fake-device-for-media-stream',
       `--use-file-for-fake-audio-capture=${microphoneFile}`,

@@ -5,7 +5,7 @@ import {
   applyImportPlan,
   formatCsv,
   getCsvTarget,
-  guessColumnMapping,
+  inferColumnMapping,
   type ImportOptions,
   parseCsvTable,
   planImport,
@@ -29,7 +29,7 @@ async function planFile(
   const target = getCsvTarget(database, TEST_WORKSPACE, scope);
   const table = parseCsvTable(Buffer.from(content), target.columns);
   return planImport(table, target, {
-    mapping: guessColumnMapping(table.headings, target.columns),
+    mapping: inferColumnMapping(table.headings, target.columns),
     now: TEST_NOW,
     ...options,
   });

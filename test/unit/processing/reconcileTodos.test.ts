@@ -47,10 +47,10 @@ test.each([
     [items[2]],
     ['Fix the form'],
   ],
-])('keeps %s and writes only the other items', (_name, keptTodos, newItems, expectedTexts) => {
-  const { writtenTodos, removedTodos } = reconcileTodos(note, keptTodos, newItems, 2);
+])('keeps %s and writes only the other items', (_name, retainedTodos, newItems, expectedTexts) => {
+  const { writtenTodos, removedTodos } = reconcileTodos(note, retainedTodos, newItems, 2);
   expect(writtenTodos.map(({ text }) => text)).toEqual(expectedTexts);
-  expect(writtenTodos.map(({ id }) => id)).not.toContain(keptTodos[0].id);
+  expect(writtenTodos.map(({ id }) => id)).not.toContain(retainedTodos[0].id);
   expect(removedTodos).toEqual([]);
 });
 

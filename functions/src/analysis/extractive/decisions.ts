@@ -1,6 +1,6 @@
 import { type DecisionItem, type Scenario, sumBy } from '@cuemark/domain';
 import { MAX_LIST_LENGTH, toItem } from '../findings';
-import { hasBrokenSyntax } from '../text/clarity';
+import { hasInvalidSyntax } from '../text/clarity';
 import { formatSentence, removeEndPunctuation } from '../text/formatting';
 import { getNeighbors } from '../text/sentences';
 import { hasTag } from '../text/tokens';
@@ -79,13 +79,13 @@ function isDecisionCandidate(sentence: RankedSentence): boolean {
     clarity >= MIN_IMPLICIT_CLARITY &&
     stems.size >= MIN_STEM_COUNT &&
     COMMITMENT.test(text) &&
-    !hasBrokenSyntax(text) &&
+    !hasInvalidSyntax(text) &&
     ![NEGATION, HEDGE, TENTATIVE, ABOUT_THE_CONVERSATION].some((cue) => cue.test(text))
   );
 }
 
 /** False for "We decided that" and "Let's go with five", which mean nothing out of context. */
-function namesSubject({ tokens }: RankedSentence, text: string): boolean {
+function hasExplicitSubject({ tokens }: RankedSentence, text: string): boolean {
   const words = splitWords(text.replace(DECLARATION, '')).filter(isContentWord);
   return words.some(
     (word) =>
@@ -112,7 +112,7 @@ function describeExplicitDecision(
 ): string | null {
   if (sentence.clarity < MIN_EXPLICIT_CLARITY || DEFERRAL.test(sentence.text)) return null;
   const text = formatSentence(sentence.text.replace(CONFIRMATION_PREFIX, ''));
-  if (isDeclared(sentence)) return namesSubject(sentence, text) ? text : null;
+  if (isDeclared(sentence)) return hasExplicitSubject(sentence, text) ? text : null;
 
   if (
     !isLecture &&
@@ -126,7 +126,7 @@ function describeExplicitDecision(
   const action = PROPOSAL.exec(text)?.[1];
   if (
     !action ||
-    hasBrokenSyntax(action) ||
+    hasInvalidSyntax(action) ||
     /\blet's\b/.test(action) ||
     PROCEDURE.test(action) ||
     isTransition(sentence) ||

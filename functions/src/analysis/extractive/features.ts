@@ -31,10 +31,13 @@ function addWords(features: Features, prefix: string, sentences: RankedSentence[
     for (const token of tokens) features.set(`${prefix}:${maskToken(token)}`, value);
 }
 
-function getCosine(left: Map<string, number>, right: Map<string, number>): number {
-  const multiply = (first: Map<string, number>, second: Map<string, number>) =>
+function computeCosineSimilarity(left: Map<string, number>, right: Map<string, number>): number {
+  const computeDotProduct = (first: Map<string, number>, second: Map<string, number>) =>
     sumBy([...first], ([key, value]) => value * (second.get(key) ?? 0));
-  return multiply(left, right) / Math.sqrt(multiply(left, left) * multiply(right, right) || 1);
+  return (
+    computeDotProduct(left, right) /
+    Math.sqrt(computeDotProduct(left, left) * computeDotProduct(right, right) || 1)
+  );
 }
 
 function countWordsBySpeaker(sentences: RankedSentence[]): Map<string, number> {
@@ -117,10 +120,13 @@ export function extractBoundaryFeatures(sentences: RankedSentence[], sentence: R
   ]);
   for (const radius of [10, 25, 50]) {
     const [before, after] = [getWindow(-radius, -1), getWindow(0, radius - 1)];
-    features.set(`cohesion:${radius}`, 6 * getCosine(toStemVector(before), toStemVector(after)));
+    features.set(
+      `cohesion:${radius}`,
+      6 * computeCosineSimilarity(toStemVector(before), toStemVector(after)),
+    );
     features.set(
       `speakerOverlap:${radius}`,
-      2 * getCosine(countWordsBySpeaker(before), countWordsBySpeaker(after)),
+      2 * computeCosineSimilarity(countWordsBySpeaker(before), countWordsBySpeaker(after)),
     );
   }
   for (const neighbor of getWindow(-2, 1)) {

@@ -3,7 +3,7 @@ import type { AnalysisInput } from '../analyzer';
 import { isSmallTalk, startsWithPronoun } from '../text/clarity';
 import { buildSentences, type Sentence } from '../text/sentences';
 import { hasTag } from '../text/tokens';
-import { countSharedStems, extractStems, getSimilarity } from '../text/words';
+import { countSharedStems, extractStems, computeStemSimilarity } from '../text/words';
 import { isTransition } from './announcements';
 import { HEDGE, NEED, TIMING } from './cues';
 import { findWithdrawnSentences } from './replies';
@@ -54,16 +54,16 @@ export function rankSentences({
   );
   const maxWeight = weights.reduce((maximum, weight) => Math.max(maximum, weight), Number.EPSILON);
   const withdrawnSentences = findWithdrawnSentences(sentences);
-  // A long recording says most things more than once, so its quotations can be held to a higher clarity.
+  // A long recording repeats most of its content, so its quotations get a higher clarity threshold.
   const clarityExponent = sentences.length > SHORT_TRANSCRIPT_SENTENCE_COUNT ? 3 : 2;
   const rankedSentences = sentences.map((sentence): RankedSentence => {
     const { text, tokens, clarity, index } = sentence;
     const centrality = (weights[index] ?? 0) / maxWeight;
-    const hasFigure = tokens.some(
+    const hasNumber = tokens.some(
       (token) => hasTag(token, 'Cardinal', 'Money', 'Month') && token.word !== 'one',
     );
     const emphasis =
-      1 + (EMPHASIS.test(text) ? 0.3 : 0) + (hasFigure ? 0.3 : 0) - (HEDGE.test(text) ? 0.4 : 0);
+      1 + (EMPHASIS.test(text) ? 0.3 : 0) + (hasNumber ? 0.3 : 0) - (HEDGE.test(text) ? 0.4 : 0);
     const isWithdrawn = withdrawnSentences.has(sentence);
     const relevance = isWithdrawn || isSmallTalk(text) || isTransition(sentence) ? 0 : 1;
     return {
@@ -108,7 +108,7 @@ export function selectSentences(
     if (selection.length >= count) break;
     const isRedundant = selection.some(
       ({ stems, text }) =>
-        text === candidate.text || getSimilarity(stems, candidate.stems) > MAX_SELECTION_SIMILARITY,
+        text === candidate.text || computeStemSimilarity(stems, candidate.stems) > MAX_SELECTION_SIMILARITY,
     );
     if (!isRedundant) selection.push(candidate);
   }

@@ -6,15 +6,15 @@ import {
   SECTION_HEADINGS,
   type SectionHeading,
 } from '../summarySections';
-import { hasBrokenSyntax, startsWithPronoun } from '../text/clarity';
+import { hasInvalidSyntax, startsWithPronoun } from '../text/clarity';
 import {
   capitalizeFirst,
   formatList,
   removeEndPunctuation,
   shortenSentence,
-  truncateText,
+  truncateAtWord,
 } from '../text/formatting';
-import { countSharedStems, extractStems, getSimilarity } from '../text/words';
+import { countSharedStems, extractStems, computeStemSimilarity } from '../text/words';
 import type { ExtractedChapter } from './chapters';
 import { CONCERN, DEFERRAL, MONEY, NEED, SPENDING_LIMIT, TIMING } from './cues';
 import { isQuotable, isStatement, MIN_CLARITY, selectSentences, type RankedSentence } from './salience';
@@ -76,7 +76,9 @@ export function buildMarkerSection(sentences: RankedSentence[]): AiSection {
       const label = [...new Set(sentence.markerTexts.map(removeEndPunctuation))].filter(Boolean).join('; ');
       return {
         ...toItem(sentence),
-        text: label ? `${truncateText(capitalizeFirst(label), MAX_MARKER_LABEL_LENGTH)}: “${quote}”` : quote,
+        text: label
+          ? `${truncateAtWord(capitalizeFirst(label), MAX_MARKER_LABEL_LENGTH)}: “${quote}”`
+          : quote,
       };
     });
   return { heading: MARKERS_HEADING, items };
@@ -134,7 +136,7 @@ function isSummaryCandidate(sentence: RankedSentence, scenario: Scenario): boole
     salience > 0 &&
     !isQuestion &&
     stems.size >= MIN_DICTATED_STEM_COUNT &&
-    !hasBrokenSyntax(text) &&
+    !hasInvalidSyntax(text) &&
     !startsWithPronoun(text)
   );
 }
@@ -151,7 +153,7 @@ export function extractSections(
     (sentence) =>
       isSummaryCandidate(sentence, scenario) &&
       sentence.markerTexts.length === 0 &&
-      !reportedSentences.some(({ stems }) => getSimilarity(stems, sentence.stems) > 0.7),
+      !reportedSentences.some(({ stems }) => computeStemSimilarity(stems, sentence.stems) > 0.7),
   );
   const itemCount = Math.min(15, 4 + Math.round(Math.sqrt(candidates.length) / 3));
   const sectionCues = SECTION_CUES.filter(([heading]) => headings.includes(heading));

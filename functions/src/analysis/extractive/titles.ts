@@ -37,7 +37,7 @@ function rankPhrases(
   };
   return phrases
     .map(({ text, stems, hasDeterminer }) => {
-      const meanStemScore = sumBy(stems, (stem) => scoreStem(stem)) / stems.length;
+      const meanStemScore = sumBy(stems, scoreStem) / stems.length;
       const weight = (stems.length > 1 ? 2 : 1) * (text === purpose?.text ? PURPOSE_WEIGHT : 1);
       const mentionCount = phraseCounts.get(stems.join(' ')) ?? 0;
       return {

@@ -2,7 +2,7 @@ import type { TodoItem } from '@cuemark/domain';
 import { resolveDueDate } from '@cuemark/domain/src/analysis/dueDate';
 import type { AnalysisInput } from '../analyzer';
 import { mergeSegmentIds, toItem } from '../findings';
-import { hasBrokenSyntax, isSmallTalk } from '../text/clarity';
+import { hasInvalidSyntax, isSmallTalk } from '../text/clarity';
 import { formatSentence } from '../text/formatting';
 import { hasTag } from '../text/tokens';
 import { countSharedStems, extractStems, removeDuplicates, splitWords } from '../text/words';
@@ -210,7 +210,7 @@ export function extractTodos(
       if (agent !== 'speaker' && isRejected(sentences, sentence)) continue;
       if (dueDate === null && isReasonForCall(sentences, sentence)) continue;
       const isEvident =
-        (isShort || !hasBrokenSyntax(action)) &&
+        (isShort || !hasInvalidSyntax(action)) &&
         (isEvidentTask(commitment, dueDate !== null, input, isShort) ||
           (agent === 'speaker' && isOfferAccepted(sentences, sentence)));
       if (!isEvident && probability < MIN_PROBABILITY) continue;

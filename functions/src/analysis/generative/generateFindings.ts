@@ -22,7 +22,7 @@ import {
 const MAX_SECTION_LENGTH = 20;
 const MAX_KEY_POINT_COUNT = 4;
 
-function keepIfSpoken(phrase: string | null, { evidence }: GroundedItem): string | null {
+function getSupportedPhrase(phrase: string | null, { evidence }: GroundedItem): string | null {
   const words = splitWords(phrase ?? '');
   return words.length > 0 && containsWords(evidence, words) ? phrase : null;
 }
@@ -52,8 +52,8 @@ async function analyzeChunk(
       .filter(isAffirmed)
       .map((todo) => ({
         ...todo,
-        owner: keepIfSpoken(todo.owner, todo),
-        dueDate: resolveDueDate(keepIfSpoken(todo.deadline, todo) ?? '', input),
+        owner: getSupportedPhrase(todo.owner, todo),
+        dueDate: resolveDueDate(getSupportedPhrase(todo.deadline, todo) ?? '', input),
       })),
     openIssues: groundClaims(response.openIssues, chunk),
     viewpoints: groundClaims(response.viewpoints, chunk)

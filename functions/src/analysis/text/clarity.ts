@@ -29,7 +29,7 @@ const DEICTIC_WORDS = new Set([
   'just',
 ]);
 // Traces of a sentence that was abandoned or changed course.
-const BROKEN_SYNTAX =
+const INVALID_SYNTAX =
   /[\w,] (?:okay|alright|oh|yeah|whatever)\b|\b(?:an?|the|to|of|our|your),? (?:I|we|they|so|and|but|because|if|is|an?(?<!(?:to|of) an?)|it's)\b|\b(?:will|should|could|would|can|have|want|need|just|don't|I|we),? (?:I|we|they|it's|that's|there's)\b|\b(?:will|should|could|would|can|I|we) (?:an?|the|or|and the)\b|, (?:so|well|no|right),|\bbecause (?:at|in|for|with)(?: \S+){1,3}\.$|\bthe (?:those|these|that|of)\b|\babout I\b|^No (?:it|I|we|but)\b|\b(?:[b-z]|[B-HJ-Z](?<=^.))(?<!['-].)(?= |\.$)/g;
 // Words said again after an interruption: "I tried to the screen I tried to draw", "material materials".
 const REPEATED_WORDS = /\b((?:I|we|you|they) \w+ \w+)\b.{1,30}\b\1\b|\b(\w{3,}) \2\w|\b(\w{3,}) to \3\b/i;
@@ -67,8 +67,8 @@ export function startsWithPronoun(text: string): boolean {
   return UNRESOLVED_START.test(text);
 }
 
-export function hasBrokenSyntax(text: string): boolean {
-  return text.search(BROKEN_SYNTAX) >= 0;
+export function hasInvalidSyntax(text: string): boolean {
+  return text.search(INVALID_SYNTAX) >= 0;
 }
 
 export function isSmallTalk(text: string): boolean {
@@ -83,7 +83,7 @@ export function scoreClarity(text: string, tokens: Token[], removedWordCount: nu
   const wordFragmentCount = countTokens((token, index) =>
     isWordFragment(token, tokens.slice(index + 1, index + 4)),
   );
-  const brokenSyntaxCount = text.endsWith('?') ? 0 : (text.match(BROKEN_SYNTAX)?.length ?? 0);
+  const invalidSyntaxCount = text.endsWith('?') ? 0 : (text.match(INVALID_SYNTAX)?.length ?? 0);
   const factors = [
     hasSubjectAndVerb(tokens) ? 1 : 0.25,
     FRAGMENT_START.test(text) && !text.endsWith('?') ? 0.3 : 1,
@@ -95,7 +95,7 @@ export function scoreClarity(text: string, tokens: Token[], removedWordCount: nu
       ? 0.4
       : 1,
     Math.min(1, tokens.length / 6, (26 / tokens.length) ** 2),
-    0.5 ** (wordFragmentCount + brokenSyntaxCount),
+    0.5 ** (wordFragmentCount + invalidSyntaxCount),
     REPEATED_WORDS.test(text) ? 0.7 : 1,
     0.95 ** removedWordCount,
     0.88 ** countTokens(({ word }) => DEICTIC_WORDS.has(word)),

@@ -1,4 +1,4 @@
-import { applyCorrections } from './corrections';
+import { resolveSelfCorrections } from './selfCorrections';
 import { isContentWord } from './words';
 
 // Case-sensitive, so that "ER" and "UM" survive; "mm" after a number is a unit.
@@ -81,7 +81,7 @@ export function removeDisfluencies(rawText: string): string {
         commaBefore && !commaAfter ? ', ' : ' ',
       ),
   );
-  text = removeRepetitions(removeRestarts(applyCorrections(text))).replace(REPAIR, '');
+  text = removeRepetitions(removeRestarts(resolveSelfCorrections(text))).replace(REPAIR, '');
   for (const [pattern, replacement] of REPLACEMENTS) text = text.replace(pattern, replacement);
   return removeRepetitions(normalizeSpacing(text));
 }

@@ -27,7 +27,7 @@ export function formatList(phrases: string[]): string {
 }
 
 /** Cuts at a word boundary; the result, with its ellipsis, has at most `maxLength` characters. */
-export function truncateText(text: string, maxLength: number): string {
+export function truncateAtWord(text: string, maxLength: number): string {
   if (text.length <= maxLength) return text;
   const spaceIndex = text.lastIndexOf(' ', maxLength - 1);
   const prefix = text.slice(0, spaceIndex > 0 ? spaceIndex : maxLength - 1).replace(/\p{Surrogate}$/u, '');
@@ -38,7 +38,7 @@ export function truncateText(text: string, maxLength: number): string {
 export function shortenSentence(text: string, maxLength: number): string {
   if (text.length <= maxLength) return text;
   const mainClause = /^(.{25,}?)(?:,? (?:because|so that)|, (?:which|so|and|since)|;) /.exec(text)?.[1];
-  return truncateText(mainClause ? formatSentence(mainClause) : text, maxLength);
+  return truncateAtWord(mainClause ? formatSentence(mainClause) : text, maxLength);
 }
 
 const MAX_TITLE_LENGTH = 60;
@@ -46,5 +46,5 @@ const MAX_TITLE_LENGTH = 60;
 /** A subject as a heading: "the budget and the launch" becomes "Budget and launch". */
 export function formatTitle(subject: string): string {
   const title = removeEndPunctuation(subject.trim()).replace(/(?<=^| and )(?:the|an?) /g, '');
-  return truncateText(capitalizeFirst(title), MAX_TITLE_LENGTH);
+  return truncateAtWord(capitalizeFirst(title), MAX_TITLE_LENGTH);
 }

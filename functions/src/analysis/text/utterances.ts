@@ -1,8 +1,8 @@
 import type { AiItem, TranscriptSegment } from '@cuemark/domain';
 import { sortByTime } from '../findings';
-import { applyCorrections } from './corrections';
 import { removeDisfluencies } from './disfluencies';
 import { lowerCaseFirst } from './formatting';
+import { resolveSelfCorrections } from './selfCorrections';
 import { hasTag, tagTokens } from './tokens';
 import { splitWords } from './words';
 
@@ -29,7 +29,7 @@ const RETRACTION_BOUNDARY = new RegExp(
   `(?<=,) (?=(?:(?:but|no|actually),? ){0,2}${RETRACTION}[,.])|(?<=${RETRACTION},) `,
   'i',
 );
-const BOUNDED_PIECE = /.{1,400}(?: |$)|.{1,400}/gu;
+const BOUNDED_FRAGMENT = /.{1,400}(?: |$)|.{1,400}/gu;
 const INCOMPLETE_END =
   /\b(?:an?|the|and|or|but|of|to|for|with|by|from|at|into|if|because|than|my|our|your|their|whether|where|which|very|is|are|I|we|they|(?:I|we|you|they|it|that|there)'\w+)[\s.,…-]*$/;
 const NEW_CLAUSE =
@@ -47,13 +47,13 @@ export function hasIncompleteEnd(text: string): boolean {
   return INCOMPLETE_END.test(text) && !STRANDED_PREPOSITION.test(text);
 }
 
-function splitPieces(text: string): string[] {
+function splitFragments(text: string): string[] {
   return text
     .replace(/\s+/g, ' ')
     .split(SENTENCE_BOUNDARY)
     .flatMap((sentence) => sentence.split(RETRACTION_BOUNDARY))
     .flatMap((sentence) => (sentence.length > RUN_ON_LENGTH ? sentence.split(CLAUSE_BOUNDARY) : sentence))
-    .flatMap((clause) => clause.match(BOUNDED_PIECE) ?? []);
+    .flatMap((clause) => clause.match(BOUNDED_FRAGMENT) ?? []);
 }
 
 function isWithinJoinLimits(previous: Utterance, next: Utterance): boolean {
@@ -89,13 +89,13 @@ function isNounPhrase(text: string): boolean {
   return hasTag(tokens.at(-1), 'Noun') && !tokens.some((token) => hasTag(token, 'Verb', 'Pronoun'));
 }
 
-/** `previousText` with a `piece` that only corrects or extends it; null when `piece` stands alone. */
-function amendSentence(previousText: string, piece: string): string | null {
+/** `previousText` with a `fragment` that only corrects or extends it; null when `fragment` stands alone. */
+function amendSentence(previousText: string, fragment: string): string | null {
   if (!previousText.endsWith('.')) return null;
-  const correctedText = applyCorrections(`${previousText} ${piece}`);
+  const correctedText = resolveSelfCorrections(`${previousText} ${fragment}`);
   if (!correctedText.startsWith(previousText)) return correctedText;
-  return ADDITION.test(piece) && isNounPhrase(piece)
-    ? `${previousText.slice(0, -1)}, ${lowerCaseFirst(piece)}`
+  return ADDITION.test(fragment) && isNounPhrase(fragment)
+    ? `${previousText.slice(0, -1)}, ${lowerCaseFirst(fragment)}`
     : null;
 }
 
@@ -111,22 +111,22 @@ export function buildUtterances(segments: TranscriptSegment[], isEnglish: boolea
   const utterances: Utterance[] = [];
   const lastBySpeaker = new Map<string, Utterance>();
   for (const { id, speaker, startMs, endMs, text } of sortByTime(segments)) {
-    splitPieces(text).forEach((piece, pieceIndex) => {
+    splitFragments(text).forEach((fragment, fragmentIndex) => {
       const utterance = {
-        text: isEnglish ? removeDisfluencies(piece) : piece.trim(),
+        text: isEnglish ? removeDisfluencies(fragment) : fragment.trim(),
         speaker,
         startMs,
         endMs,
         segmentIds: [id],
-        spokenWordCount: splitWords(piece).length,
+        spokenWordCount: splitWords(fragment).length,
       };
       if (!/[\p{L}\p{N}]/u.test(utterance.text)) return;
       const previous = lastBySpeaker.get(speaker);
       const joinedText =
         previous &&
         isWithinJoinLimits(previous, utterance) &&
-        (amendSentence(previous.text, piece.trim()) ??
-          (pieceIndex === 0 && joinSentences(previous, utterance, isPunctuated)));
+        (amendSentence(previous.text, fragment.trim()) ??
+          (fragmentIndex === 0 && joinSentences(previous, utterance, isPunctuated)));
       if (joinedText) {
         previous.text = isEnglish ? removeDisfluencies(joinedText) : joinedText;
         previous.endMs = endMs;

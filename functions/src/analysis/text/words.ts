@@ -31,7 +31,7 @@ export function countSharedStems(left: ReadonlySet<string>, right: ReadonlySet<s
 }
 
 /** Cosine similarity of two stem sets, from 0 to 1. */
-export function getSimilarity(left: ReadonlySet<string>, right: ReadonlySet<string>): number {
+export function computeStemSimilarity(left: ReadonlySet<string>, right: ReadonlySet<string>): number {
   return countSharedStems(left, right) / Math.sqrt(left.size * right.size || 1);
 }
 
@@ -45,16 +45,16 @@ export function removeDuplicates<Item extends { text: string }>(
   const entries = items
     .map((item) => ({ item, stems: extractStems(item.text) }))
     .sort((left, right) => right.stems.size - left.stems.size);
-  const keptEntries: typeof entries = [];
+  const retainedEntries: typeof entries = [];
   for (const { item, stems } of entries) {
-    const isDuplicate = keptEntries.some(
+    const isDuplicate = retainedEntries.some(
       (kept) =>
         getGroup(kept.item) === getGroup(item) &&
         (kept.item.text === item.text ||
           countSharedStems(stems, kept.stems) >= Math.max(2, DUPLICATE_STEM_SHARE * stems.size)),
     );
-    if (!isDuplicate) keptEntries.push({ item, stems });
+    if (!isDuplicate) retainedEntries.push({ item, stems });
   }
-  const keptItems = new Set(keptEntries.map(({ item }) => item));
-  return items.filter((item) => keptItems.delete(item));
+  const retainedItems = new Set(retainedEntries.map(({ item }) => item));
+  return items.filter((item) => retainedItems.delete(item));
 }

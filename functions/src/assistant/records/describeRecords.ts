@@ -5,7 +5,7 @@ import {
   type Product,
   sortFollowUpsNewestFirst,
 } from '@cuemark/domain';
-import { truncateText } from '../../analysis/text/formatting';
+import { truncateAtWord } from '../../analysis/text/formatting';
 import { createRecordLine, type Findings } from '../answer';
 import { citeRecord } from '../evidence';
 import type { Knowledge } from '../knowledge';
@@ -78,7 +78,7 @@ export function describeRecords(knowledge: Knowledge, question: string): Finding
     const evidence = citeRecord(record);
     evidence.sourceIds.push(...facts.flatMap(({ sourceId }) => sourceId ?? []));
     const details = facts.map(
-      ({ label, value }) => `${label}: ${truncateText(value ?? '', MAX_VALUE_LENGTH)}`,
+      ({ label, value }) => `${label}: ${truncateAtWord(value ?? '', MAX_VALUE_LENGTH)}`,
     );
     return facts.length > 0 ? [createRecordLine(evidence, details)] : [];
   });

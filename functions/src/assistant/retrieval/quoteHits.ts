@@ -93,10 +93,10 @@ export function quoteHits(allHits: readonly Hit[], query: Query): Findings | nul
   const isFactFound =
     !SPEECH_VERB_PATTERN.test(query.question) && query.valuePattern?.test(bestHit.passage.text);
   const minScore = bestHit.score * (isFactFound ? MIN_RELATIVE_VALUE_SCORE : MIN_RELATIVE_SCORE);
-  const goodHits = hits.filter(({ score }) => score >= minScore);
+  const relevantHits = hits.filter(({ score }) => score >= minScore);
   // A reply is quoted with its question.
-  const replies = goodHits.filter(({ passage }) => passage.text.endsWith('?')).map(({ reply }) => reply);
-  const lines = goodHits
+  const replies = relevantHits.filter(({ passage }) => passage.text.endsWith('?')).map(({ reply }) => reply);
+  const lines = relevantHits
     .filter(({ passage }, index) => index === 0 || !replies.includes(passage))
     .map((hit) => quoteHit(hit, query));
   return { heading: describeShortfall(bestHit, query), lines };

@@ -67,16 +67,16 @@ function countTerm(stems: readonly string[], term: QueryTerm): number {
 }
 
 /** Each row's frequency plus that of the other rows, decayed by their distance. */
-function spreadFrequencies(frequencies: readonly number[], decays: readonly number[]): number[] {
-  const spread = [...frequencies];
+function smoothFrequencies(frequencies: readonly number[], decays: readonly number[]): number[] {
+  const smoothedFrequencies = [...frequencies];
   for (const indexes of [[...frequencies.keys()], [...frequencies.keys()].reverse()]) {
     let carriedFrequency = 0;
     for (const index of indexes) {
-      spread[index] = (spread[index] ?? 0) + carriedFrequency;
+      smoothedFrequencies[index] = (smoothedFrequencies[index] ?? 0) + carriedFrequency;
       carriedFrequency = (carriedFrequency + (frequencies[index] ?? 0)) * (decays[index] ?? 0);
     }
   }
-  return spread;
+  return smoothedFrequencies;
 }
 
 function getPassageFactor(
@@ -101,7 +101,7 @@ function rankCandidate(candidate: Candidate, query: Query): Hit[] {
     .filter(({ stem }) => !speakerStems.includes(stem))
     .map((term) => {
       const ownFrequencies = rows.map(({ stems }) => countTerm(stems, term));
-      const nearbyFrequencies = spreadFrequencies(ownFrequencies, decays);
+      const nearbyFrequencies = smoothFrequencies(ownFrequencies, decays);
       // A decision rarely repeats its subject: "Let's go with the warehouse" concludes the talk about the venue.
       const frequencies = ownFrequencies.map((frequency, index) => {
         const inheritsSubject = query.isAboutDecision && rows[index]?.passage.kind === 'decisions';

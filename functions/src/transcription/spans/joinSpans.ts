@@ -55,9 +55,11 @@ export function joinSpans(checkpoints: SpanCheckpoint[]): Phrase[] {
     .slice(1)
     .map(({ span }, index) => findCut(wordsBySpan[index]!, wordsBySpan[index + 1]!, span.startMs));
   return ordered.flatMap(({ phrases }, index) => {
-    const keptWords = new Set(wordsBySpan[index]!.slice(cuts[index - 1]?.rightStart, cuts[index]?.leftEnd));
+    const retainedWords = new Set(
+      wordsBySpan[index]!.slice(cuts[index - 1]?.rightStart, cuts[index]?.leftEnd),
+    );
     return phrases
-      .map((phrase) => ({ ...phrase, words: phrase.words.filter((word) => keptWords.has(word)) }))
+      .map((phrase) => ({ ...phrase, words: phrase.words.filter((word) => retainedWords.has(word)) }))
       .filter(({ words }) => words.length > 0);
   });
 }

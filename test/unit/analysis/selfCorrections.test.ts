@@ -1,4 +1,4 @@
-import { applyCorrections } from '../../../functions/src/analysis/text/corrections';
+import { resolveSelfCorrections } from '../../../functions/src/analysis/text/selfCorrections';
 
 it.each([
   ['Send it by Friday, sorry, Monday.', 'Send it by Monday.'],
@@ -7,7 +7,7 @@ it.each([
   ['The limit is $400,000. Sorry, I mean $420,000.', 'The limit is $420,000.'],
   ['Meet on Monday at three, no wait, at four.', 'Meet on Monday at four.'],
 ])('applies the correction in: %s', (text, expectedText) => {
-  expect(applyCorrections(text)).toBe(expectedText);
+  expect(resolveSelfCorrections(text)).toBe(expectedText);
 });
 
 it.each([
@@ -17,5 +17,5 @@ it.each([
   'It is due on the fourth of July, sorry, the fifth.',
   'We can spend four hundred thousand, sorry, four twenty.',
 ])('leaves unchanged: %s', (text) => {
-  expect(applyCorrections(text)).toBe(text);
+  expect(resolveSelfCorrections(text)).toBe(text);
 });

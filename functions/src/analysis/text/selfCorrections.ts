@@ -19,12 +19,12 @@ const CORRECTION = new RegExp(
 );
 
 /** Keeps only the corrected date or figure: "by Friday, sorry, Monday" becomes "by Monday". */
-export function applyCorrections(text: string): string {
+export function resolveSelfCorrections(text: string): string {
   if (!HAS_MARKER.test(text)) return text;
-  return text.replace(CORRECTION, (slip, ...groups: (string | undefined)[]) => {
+  return text.replace(CORRECTION, (match, ...groups: (string | undefined)[]) => {
     const [oldPreposition = '', oldValue = '', , newPreposition, newValue = ''] = groups;
     // "The fourth of July, sorry, the fifth" corrects only a part, and would lose its month.
     const isReplacement = VALUE_KIND_PATTERNS.every((kind) => kind.test(oldValue) === kind.test(newValue));
-    return isReplacement ? (newPreposition?.toLowerCase() ?? oldPreposition) : slip;
+    return isReplacement ? (newPreposition?.toLowerCase() ?? oldPreposition) : match;
   });
 }
