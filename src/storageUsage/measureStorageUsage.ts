@@ -1,4 +1,4 @@
-import { getNoteTitle, type Note, sumValues } from '@cuemark/domain';
+import { getNoteTitle, type Note, sumBy, sumValues } from '@cuemark/domain';
 import { getMediaPath, type LocalDatabase } from '../storage';
 import type { FileStore } from '../types';
 

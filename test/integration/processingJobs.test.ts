@@ -1,5 +1,5 @@
 import { createId, DEFAULT_PROCESSING_OPTIONS, HOUR_MS, MINUTE_MS, type PlanId } from '@cuemark/domain';
-import { grantPlan, seedNote } from '../../dev/demo/serverSeeds';
+import { grantPlan, type NoteSeed, seedNote } from '../../dev/demo/serverSeeds';
 import { extractiveAnalyzer } from '../../functions/src/analysis/extractive/extractiveAnalyzer';
 import { createTombstone } from '../../functions/src/common/records';
 import { failTimedOutAttempts } from '../../functions/src/processing/failAttempt';
@@ -10,7 +10,7 @@ import { startProcessing } from '../../functions/src/processing/startProcessing'
 import { planSpans } from '../../functions/src/transcription/spans/planSpans';
 import { TranscriptionError } from '../../functions/src/transcription/transcriptionError';
 import { getServerContext } from '../support/emulatorAdmin';
-import { linkOrganization, type NoteSeed, readLedger, readNoteChildren } from '../support/processingSeeds';
+import { linkOrganization, readLedger, readNoteChildren } from '../support/processingSeeds';
 import { meeting } from '../support/transcripts';
 
 const DURATION_MS = 10.5 * MINUTE_MS;
