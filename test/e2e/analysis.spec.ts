@@ -15,7 +15,7 @@ import {
   stopRecording,
   waitForRecordedSeconds,
 } from './support/recording';
-import { seedNote } from './support/seedNote';
+import { updateSyncedNote } from './support/updateSyncedNote';
 
 const TITLE = 'Spring food festival';
 
@@ -277,7 +277,7 @@ test('markers and photos appear on the scrubber, and in the transcript once ther
   await expect(page.getByText(/appears here once this recording is processed/)).toBeVisible();
   await expect(getProcessButton(page)).toBeVisible();
 
-  await seedNote(userId, '', { segments: meeting.segments.slice(0, 1) });
+  await updateSyncedNote(userId, '', { segments: meeting.segments.slice(0, 1) });
   await selectTab(page, 'Transcript');
   const transcript = page.getByRole('region', { name: 'Transcript' });
   await expect(transcript).toContainText(/good morning everyone.*Check the venue.*Photo/);

@@ -14,7 +14,7 @@ import {
   importFiles,
   openNote,
 } from './support/notes';
-import { seedNote } from './support/seedNote';
+import { updateSyncedNote } from './support/updateSyncedNote';
 
 const createFile = (name: string, content: Buffer | string) => ({
   name,
@@ -159,7 +159,7 @@ test('offline search opens a transcript hit at its moment, and the transcript fo
   await openApp(page);
   const { userId } = await signIn(page);
   await importFiles(page, createFile('Visit.m4a', encodeAudio('m4a', 120_000)));
-  await seedNote(userId, 'Visit', {
+  await updateSyncedNote(userId, 'Visit', {
     segments: buildSegments(texts, 1000),
     markers: [{ id: 'm1', kind: 'text', atMs: 82_500, text: 'Check parking' }],
   });
@@ -189,7 +189,7 @@ test('an edit from another device joins the open editor', async ({ page }) => {
   const { userId } = await signIn(page);
   await createTextNote(page, { title: 'Shared', body: 'first' });
   await getButton(page, 'Edit note').click();
-  await seedNote(userId, 'Shared', { body: 'synced\nfirst' });
+  await updateSyncedNote(userId, 'Shared', { body: 'synced\nfirst' });
   const editor = page.getByRole('textbox', { name: 'Note text' });
   await expect(editor).toHaveValue('synced\nfirst');
 

@@ -16,7 +16,7 @@ import {
   importFiles,
   openNote,
 } from './support/notes';
-import { seedNote } from './support/seedNote';
+import { updateSyncedNote } from './support/updateSyncedNote';
 
 const getButton = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
 const getVisibleText = (page: Page, text: string | RegExp) => page.getByText(text).filter({ visible: true });
@@ -64,7 +64,7 @@ test('two devices keep both offline edits, and an edit against a delete ends in 
   await phone.context().setOffline(true);
   await editNote(phone, { Title: 'Riverside viewing', 'Note text': 'Agenda\n\nBring the keys' });
   await editNote(tablet, { 'Note text': 'Agenda\n\nAsk about parking' });
-  await seedNote(user.userId, 'Viewing', {
+  await updateSyncedNote(user.userId, 'Viewing', {
     suggestedTitle: 'Suggested title',
   });
   await phone.context().setOffline(false);
@@ -95,7 +95,7 @@ test('a second device gets the transcript, and audio downloads on demand there a
   await openApp(page);
   const user = await signIn(page);
   await importFiles(page, { name: 'Visit.wav', mimeType: 'audio/wav', buffer: audio });
-  await seedNote(user.userId, 'Visit', {
+  await updateSyncedNote(user.userId, 'Visit', {
     segments: [{ id: 's1', speaker: 'Speaker 1', startMs: 0, endMs: 1000, text: 'The garden faces south' }],
   });
   const [{ id: recordId }] = await readServerNotes(user.userId);
@@ -130,7 +130,7 @@ test('the Sync screen shows what waits and what was refused, with retry and disc
   await openApp(page);
   const { userId } = await signIn(page);
   await createTextNote(page, { title: 'Lecture' });
-  await seedNote(userId, 'Lecture', {});
+  await updateSyncedNote(userId, 'Lecture', {});
   await context.setOffline(true);
   await editNote(page, { 'Note text': 'Does not fit' });
   await getButton(page, 'Back').click();
@@ -140,7 +140,7 @@ test('the Sync screen shows what waits and what was refused, with retry and disc
   await expect(getVisibleText(page, '2 changes will sync when you reconnect.')).toBeVisible();
   await expect(getVisibleText(page, 'Note added')).toBeVisible();
 
-  await seedNote(userId, 'Lecture', { body: 'word '.repeat(MAX_NOTE_BODY_LENGTH / 5) });
+  await updateSyncedNote(userId, 'Lecture', { body: 'word '.repeat(MAX_NOTE_BODY_LENGTH / 5) });
   await context.setOffline(false);
   await expect(getVisibleText(page, /this is too long/)).toBeVisible();
   await expect.poll(() => readServerNotes(userId)).toHaveLength(2);

@@ -68,33 +68,35 @@ test('no kind of hidden record reaches another reader, from a cache that holds t
   const { member, otherMember, manager, otherManager, orgId, askQuestion, selection, ...team } =
     await seedEntitledTeam();
   const workspace = getPrivateWorkspace(member);
-  const describe = (kind: string) => `The ${kind} passphrase is sentinel${kind}.`;
+  const createSentinelText = (kind: string) => `The ${kind} passphrase is sentinel${kind}.`;
   const note = await seedProcessedNote(
     member.userId,
-    createInput('meeting', `Ana: ${describe('transcript')}`).segments,
+    createInput('meeting', `Ana: ${createSentinelText('transcript')}`).segments,
     {
-      body: describe('body'),
-      markers: [{ id: 'marker', kind: 'text', atMs: 5, text: describe('marker') }],
+      body: createSentinelText('body'),
+      markers: [{ id: 'marker', kind: 'text', atMs: 5, text: createSentinelText('marker') }],
     },
   );
   const privateClient = await seedRecord(
     workspace,
     'clients',
-    createTestClient({ needs: describe('buyer') }, workspace),
+    createTestClient({ needs: createSentinelText('buyer') }, workspace),
   );
   const product = await seedRecord(
     workspace,
     'products',
-    createTestProduct({ description: describe('stock') }, workspace),
+    createTestProduct({ description: createSentinelText('stock') }, workspace),
   );
-  const [client] = await team.addClients(member, [{ name: 'Zoe Quill', needs: describe('assigned') }]);
+  const [client] = await team.addClients(member, [
+    { name: 'Zoe Quill', needs: createSentinelText('assigned') },
+  ]);
   await Promise.all([
-    seedDocument(workspace, { noteId: note.id }, describe('scan')),
-    seedDocument(workspace, { productId: product.id }, describe('brochure')),
+    seedDocument(workspace, { noteId: note.id }, createSentinelText('scan')),
+    seedDocument(workspace, { productId: product.id }, createSentinelText('brochure')),
     seedRecord(workspace, 'todos', {
       ...createWorkspaceRecord(createId(), workspace, 1),
       noteId: note.id,
-      text: describe('errand'),
+      text: createSentinelText('errand'),
       startMs: 0,
       done: false,
       dueDate: null,
@@ -104,14 +106,17 @@ test('no kind of hidden record reaches another reader, from a cache that holds t
     seedRecord(
       workspace,
       'followUps',
-      createTestFollowUp({ clientId: privateClient.id, summary: describe('voicemail') }, workspace),
+      createTestFollowUp({ clientId: privateClient.id, summary: createSentinelText('voicemail') }, workspace),
     ),
     team.addRecords('followUps', [
-      createTestFollowUp({ clientId: client.id, summary: describe('viewing') }, team.getWorkspace(member)),
+      createTestFollowUp(
+        { clientId: client.id, summary: createSentinelText('viewing') },
+        team.getWorkspace(member),
+      ),
     ]),
-    seedNote(member.userId, { clientId: client.id, body: describe('linked') }),
-    seedNote(member.userId, { orgId, body: describe('trashed'), deletedAt: Date.now() }),
-    seedNote(member.userId, { orgId, body: describe('shared') }),
+    seedNote(member.userId, { clientId: client.id, body: createSentinelText('linked') }),
+    seedNote(member.userId, { orgId, body: createSentinelText('trashed'), deletedAt: Date.now() }),
+    seedNote(member.userId, { orgId, body: createSentinelText('shared') }),
   ]);
 
   /** Pages through every result of a question that all the records match, and through the to-dos. */

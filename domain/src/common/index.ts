@@ -4,6 +4,7 @@ export * from './callable';
 export * from './countOccurrences';
 export * from './groupBy';
 export * from './ids';
+export * from './memoizeByRecord';
 export * from './primitives';
 export * from './terms';
 export * from './text';

@@ -1,8 +1,7 @@
 import Decimal from 'decimal.js';
 import type { Client } from '../clients';
-import { normalizeText } from '../common';
+import { memoizeByRecord, normalizeText } from '../common';
 import { extractKeywords } from './keywords';
-import { memoizeByRecord } from './memoizeByRecord';
 import type { Product } from './product';
 
 const AREA_WEIGHT = 0.5;

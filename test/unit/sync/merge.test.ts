@@ -26,16 +26,16 @@ describe('mergeText', () => {
   });
 
   test('keeps every word that either side added', () => {
-    const words = (extraWords: string[]) =>
+    const createTextArbitrary = (extraWords: string[]) =>
       fc
         .array(
           fc.tuple(fc.constantFrom('a', 'b', 'c', '', ...extraWords), fc.constantFrom(' ', '\n', '\r\n')),
         )
         .map((pairs) => pairs.flat().join(''));
     const property = fc.property(
-      words([]),
-      words(['L1', 'L2']),
-      words(['R1', 'R2']),
+      createTextArbitrary([]),
+      createTextArbitrary(['L1', 'L2']),
+      createTextArbitrary(['R1', 'R2']),
       (base, local, remote) => {
         const merged = mergeText(base, local, remote).split(/\s+/);
         for (const word of `${local} ${remote}`.match(/[LR]\d/g) ?? []) expect(merged).toContain(word);

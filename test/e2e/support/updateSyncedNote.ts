@@ -4,7 +4,7 @@ import { addSyncStamp } from '../../../functions/src/common/records';
 import { getServerContext } from '../../support/emulatorAdmin';
 
 /** Waits until the user's private note `title` is synced, then changes it as the server would. */
-export async function seedNote(
+export async function updateSyncedNote(
   userId: string,
   title: string,
   { segments, ...fields }: Partial<Note> & { segments?: TranscriptSegment[] },
