@@ -3,10 +3,7 @@ import pluralize from 'pluralize';
 import { compareNames } from '../utils/compareText';
 import { createRecordSearch } from '../utils/createRecordSearch';
 
-const createMemberPredicate = createRecordSearch(({ displayName, email }: Membership) => [
-  displayName,
-  email,
-]);
+const memberSearch = createRecordSearch(({ displayName, email }: Membership) => [displayName, email]);
 
 export function getMemberName({ displayName, email }: Membership): string {
   return displayName || email;
@@ -20,7 +17,7 @@ export function sortMembers(members: readonly Membership[]): Membership[] {
 }
 
 export function searchMembers(members: readonly Membership[], query: string): Membership[] {
-  return members.filter(createMemberPredicate(query));
+  return members.filter(memberSearch.createPredicate(query));
 }
 
 interface HandoverPreview {

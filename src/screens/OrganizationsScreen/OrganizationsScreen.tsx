@@ -1,15 +1,18 @@
 import Building2 from 'lucide-react-native/icons/building-2';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Plus from 'lucide-react-native/icons/plus';
-import { EmptyState, Header, Screen, SettingsGroup, SettingsItem } from '../../components';
+import { EmptyState, Header, LoadingState, Screen, SettingsGroup, SettingsItem } from '../../components';
 import { WorkspaceGroup } from '../../components/WorkspaceGroup';
+import { useObservable } from '../../hooks/useObservable';
 import { useRecords } from '../../hooks/useRecords';
+import { useServices } from '../../hooks/useServices';
 import type { ScreenProps } from '../../types';
 import { compareNames } from '../../utils/compareText';
 import { LeaveItem } from './LeaveItem';
 
 export function OrganizationsScreen({ navigation }: ScreenProps<'Organizations'>) {
   const organizations = [...useRecords('organizations')].sort(compareNames);
+  const isPulling = useObservable(useServices().sync.store, ({ pullStatus }) => pullStatus === 'pulling');
   const header = <Header title="Organisations" onBack={() => navigation.goBack()} />;
   const createAction = {
     label: 'Create an organisation',
@@ -25,13 +28,17 @@ export function OrganizationsScreen({ navigation }: ScreenProps<'Organizations'>
   if (organizations.length === 0) {
     return (
       <Screen header={header}>
-        <EmptyState
-          icon={Building2}
-          title="Work as a team"
-          message="Share clients, products and the notes that you choose. Everything else stays private."
-          action={createAction}
-          secondaryAction={joinAction}
-        />
+        {isPulling ? (
+          <LoadingState />
+        ) : (
+          <EmptyState
+            icon={Building2}
+            title="Work as a team"
+            message="Share clients, products and the notes that you choose. Everything else stays private."
+            action={createAction}
+            secondaryAction={joinAction}
+          />
+        )}
       </Screen>
     );
   }
