@@ -3,7 +3,7 @@ import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
 import type { PickedFile } from '../types';
 import { importNote } from './importNote';
-import type { ImportContext } from './storePickedFile';
+import { type ImportContext, removeStagedImports } from './storePickedFile';
 
 interface ImportState {
   progress: { fileName: string; fileIndex: number; fileCount: number } | null;
@@ -38,6 +38,8 @@ export function createImporter(context: ImportContext) {
     store,
     importFiles,
     dismissFailures: () => store.setState({ failures: [] }),
+    /** Holds the mutex, so that it cannot remove the copy of an import that starts meanwhile. */
+    removeStagedImports: () => mutex.runExclusive(() => removeStagedImports(context.files)),
     waitUntilIdle: () => mutex.waitForUnlock(),
   };
 }

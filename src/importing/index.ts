@@ -1,4 +1,3 @@
 export { addAttachments, type AttachmentParent } from './addAttachments';
 export { ANY_MIME_TYPE } from './fileFormats';
 export { createImporter, type Importer } from './importer';
-export { removeStagedImports } from './storePickedFile';

@@ -1,6 +1,6 @@
 import { createAttachmentSearchSource } from '../assistant';
 import { createNoteSharing, type NoteSharing } from '../exporting';
-import { createImporter, type Importer, removeStagedImports } from '../importing';
+import { createImporter, type Importer } from '../importing';
 import { purgeExpiredNotes } from '../notes';
 import { createPlayer, type Player } from '../playback';
 import { createNoteSearch, createSearchSources, type NoteSearch } from '../search';
@@ -57,7 +57,7 @@ export function createNoteServices(context: NoteContext): NoteServices {
   startTrashPurge(context);
   runInBackground(
     'Removing temporary files',
-    Promise.all([removeStagedImports(files), noteSharing.removeSharedFiles()]),
+    Promise.all([importer.removeStagedImports(), noteSharing.removeSharedFiles()]),
   );
   return { player, importer, noteSharing, search: startSearch(context) };
 }
