@@ -67,7 +67,9 @@ export function useSuggestions(note: Note, client: Client): Suggestion[] {
 
   // After the note is linked to another client, the previous result remains until the next one arrives.
   const clientSuggestions = suggestions.filter((suggestion) => suggestion.clientId === clientId);
+  // Decisions are private, so a teammate would be offered the follow-up that the author has already logged.
+  const canLogFollowUp = note.ownerId === workspace.userId && canAddFollowUp(workspace, client);
   return getPendingSuggestions(clientSuggestions, client, decisions, today).filter(({ fieldKey }) =>
-    fieldKey === 'followUp' ? canAddFollowUp(workspace, client) : canEditRecord(workspace, client),
+    fieldKey === 'followUp' ? canLogFollowUp : canEditRecord(workspace, client),
   );
 }

@@ -1,22 +1,52 @@
 import type { Client } from '@cuemark/domain';
-import type { Suggestion } from '../../suggestions';
+import CheckCheck from 'lucide-react-native/icons/check-check';
+import { useServices } from '../../hooks/useServices';
+import { useWorkspaceById } from '../../hooks/useWorkspace';
+import { decideSuggestion, type Suggestion } from '../../suggestions';
 import { PagedGroup } from '../PagedGroup';
+import { SettingsGroup } from '../SettingsGroup';
+import { SettingsItem } from '../SettingsItem';
+import { useAsyncAction } from '../useAsyncAction';
 import { SuggestionRow } from './SuggestionRow';
 
 interface SuggestionListProps {
   title?: string;
   suggestions: readonly Suggestion[];
   client: Client;
+  /** Shows only the first rows, and therefore no "Accept all". */
+  paged?: boolean;
 }
 
-export function SuggestionList({ title, suggestions, client }: SuggestionListProps) {
+export function SuggestionList({ title, suggestions, client, paged }: SuggestionListProps) {
+  const { database, dependencies } = useServices();
+  const workspace = useWorkspaceById(client.orgId);
+  const [acceptSuggestions, isAccepting] = useAsyncAction(async () => {
+    for (const suggestion of suggestions)
+      await decideSuggestion(database, workspace, suggestion, 'accepted', dependencies.clock.now());
+  });
+  const groupProps = {
+    title,
+    footnote: client.orgId
+      ? `What you accept is saved to this client in ${workspace.name}. A private note stays private.`
+      : undefined,
+  };
+  const renderRow = (suggestion: Suggestion) => (
+    <SuggestionRow key={suggestion.id} suggestion={suggestion} client={client} />
+  );
+
+  if (paged) return <PagedGroup {...groupProps} items={suggestions} renderItem={renderRow} />;
   return (
-    <PagedGroup
-      title={title}
-      items={suggestions}
-      renderItem={(suggestion) => (
-        <SuggestionRow key={suggestion.id} suggestion={suggestion} client={client} />
+    <SettingsGroup {...groupProps}>
+      {suggestions.map(renderRow)}
+      {suggestions.length > 1 && (
+        <SettingsItem
+          icon={CheckCheck}
+          title={`Accept all ${suggestions.length}`}
+          chevron={false}
+          busy={isAccepting}
+          onPress={acceptSuggestions}
+        />
       )}
-    />
+    </SettingsGroup>
   );
 }

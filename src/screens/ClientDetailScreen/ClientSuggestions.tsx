@@ -13,6 +13,7 @@ function NoteSuggestionGroup({ note, client }: { note: Note; client: Client }) {
   if (suggestions.length === 0) return null;
   return (
     <SuggestionList
+      paged
       title={`Suggestions from ${formatDate(note.createdAt)}`}
       suggestions={suggestions}
       client={client}
