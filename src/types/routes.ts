@@ -1,3 +1,4 @@
+import type { FollowUp } from '@cuemark/domain';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
@@ -41,7 +42,7 @@ export type StackParamList = {
   ClientDetail: { clientId: string };
   /** `noteId` is linked to the new client. */
   ClientForm: { clientId?: string; noteId?: string } | undefined;
-  FollowUpForm: { clientId: string };
+  FollowUpForm: { clientId: string; kind?: FollowUp['kind'] };
   ProductDetail: { productId: string };
   ProductForm: { productId?: string } | undefined;
   FindMatches: ({ clientId: string } | { productId: string }) & { mode: 'matches' | 'find' };

@@ -1,3 +1,4 @@
+import type { FollowUp } from '@cuemark/domain';
 import { useNavigation } from '@react-navigation/native';
 import Mail from 'lucide-react-native/icons/mail';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
@@ -5,8 +6,9 @@ import Mic from 'lucide-react-native/icons/mic';
 import Phone from 'lucide-react-native/icons/phone';
 import Plus from 'lucide-react-native/icons/plus';
 import Sparkles from 'lucide-react-native/icons/sparkles';
-import { canAddFollowUp, createEmailUrl, createPhoneUrl } from '../../clients';
-import { Button, Icon, Stack, Text, Touchable, useAsyncAction } from '../../components';
+import { useState } from 'react';
+import { canAddFollowUp, canEditRecord, createEmailUrl, createPhoneUrl } from '../../clients';
+import { Button, Icon, Stack, Text, Touchable, useAsyncAction, useToast } from '../../components';
 import { useServices } from '../../hooks/useServices';
 import { useIsLargeText } from '../../theme';
 import { useStyles } from './ClientDetailScreen.styles';
@@ -19,11 +21,39 @@ export function ClientActions({ client, workspace }: ClientSectionProps) {
   const navigation = useNavigation();
   const { system } = useServices().dependencies;
   const [openUrl] = useAsyncAction((url: string) => system.openUrl(url));
-  const bindUrl = (url: string | null) => ({ disabled: !url, onPress: () => url && openUrl(url) });
+  const { showErrorToast } = useToast();
+  // Preselects the type of the follow-up that records this contact.
+  const [contactKind, setContactKind] = useState<FollowUp['kind']>();
+
+  function bindUrl(kind: FollowUp['kind'], fieldName: string, url: string | null) {
+    function contactClient() {
+      if (url) {
+        setContactKind(kind);
+        openUrl(url);
+      } else {
+        showErrorToast(`Add ${fieldName} first.`);
+        navigation.navigate('ClientForm', { clientId });
+      }
+    }
+    return { disabled: !url && !canEditRecord(workspace, client), onPress: contactClient };
+  }
+
   const actions = [
-    { label: 'Call', icon: Phone, ...bindUrl(phone && createPhoneUrl('tel', phone)) },
-    { label: 'Message', icon: MessageCircle, ...bindUrl(phone && createPhoneUrl('sms', phone)) },
-    { label: 'E-mail', icon: Mail, ...bindUrl(email && createEmailUrl(email)) },
+    {
+      label: 'Call',
+      icon: Phone,
+      ...bindUrl('call', 'a phone number', phone && createPhoneUrl('tel', phone)),
+    },
+    {
+      label: 'Message',
+      icon: MessageCircle,
+      ...bindUrl('message', 'a phone number', phone && createPhoneUrl('sms', phone)),
+    },
+    {
+      label: 'E-mail',
+      icon: Mail,
+      ...bindUrl('message', 'an e-mail address', email && createEmailUrl(email)),
+    },
     {
       label: 'Record',
       icon: Mic,
@@ -54,7 +84,7 @@ export function ClientActions({ client, workspace }: ClientSectionProps) {
         <Button
           label="Add follow-up"
           icon={Plus}
-          onPress={() => navigation.navigate('FollowUpForm', { clientId })}
+          onPress={() => navigation.navigate('FollowUpForm', { clientId, kind: contactKind })}
         />
       )}
       <Button

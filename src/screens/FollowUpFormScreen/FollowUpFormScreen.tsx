@@ -37,7 +37,13 @@ export function FollowUpFormScreen({ route }: ScreenProps<'FollowUpForm'>) {
   const { today } = useRiskContext(workspace);
   const form = useForm({
     resolver: zodResolver(createFollowUpFormSchema(today)),
-    defaultValues: { kind: 'call', outcome: 'replied', summary: '', date: today, nextAt: null },
+    defaultValues: {
+      kind: route.params.kind ?? 'call',
+      outcome: 'replied',
+      summary: '',
+      date: today,
+      nextAt: null,
+    },
   });
   if (!client) return <UnavailableScreen noun="client" />;
 
