@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import pluralize from 'pluralize';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { Header, Screen, useAsyncAction } from '../../components';
 import { ManagerGuard } from '../../components/ManagerGuard';
 import type { OrganizationView } from '../../hooks/useOrganization';
@@ -15,17 +15,26 @@ import { useDashboard } from './useDashboard';
 import { WorkloadRow } from './WorkloadRow';
 
 const TITLE = 'Manager dashboard';
+const FOLLOW_UP_QUERY_KEY = 'followUpCounts';
 
 function ManagerDashboard({ view }: { view: OrganizationView }) {
   const { organization, actor, units } = view;
   const styles = useStyles();
   const navigation = useNavigation();
-  const { organizationApi } = useServices();
+  const { organizationApi, queryClient } = useServices();
   const { dashboard, clients, today } = useDashboard(view);
-  const followUpQuery = useOrganizationQuery(['followUpCounts', organization.id], (api) =>
+  const followUpQuery = useOrganizationQuery([FOLLOW_UP_QUERY_KEY, organization.id], (api) =>
     api.countFollowUps(organization.id),
   );
   const { data: followUpCounts } = followUpQuery;
+  // The counts are not replicated, but a new follow-up also changes its client.
+  const latestFollowUpAt = clients.reduce(
+    (latest, { client }) => Math.max(latest, client.lastFollowUpAt ?? 0),
+    0,
+  );
+  useEffect(() => {
+    void queryClient.invalidateQueries({ queryKey: [FOLLOW_UP_QUERY_KEY] });
+  }, [queryClient, latestFollowUpAt]);
   const [drillDown, setDrillDown] = useState<DrillDown | null>(null);
   const [openContactedClients] = useAsyncAction(async (title: string, memberId: string) =>
     setDrillDown({

@@ -1,5 +1,6 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useState } from 'react';
-import { ScrollableTabs } from '../../components';
+import { Banner, ScrollableTabs } from '../../components';
 import { AnalysisGuard } from '../../components/AnalysisGuard';
 import type { AnalysisProps } from '../../hooks/useNoteAnalysis';
 import { MarkerGroup } from './MarkerGroup';
@@ -12,12 +13,23 @@ const TAB_OPTIONS = Object.entries(NOTE_TABS).map(([name, { label }]) => ({
 
 export function NoteTabView({ analysis }: AnalysisProps) {
   const { note } = analysis;
-  const [tabName, setTabName] = useState<NoteTabName>(note.transcriptVersion > 0 ? 'transcript' : 'overview');
+  const isProcessed = note.transcriptVersion > 0;
+  const [hasOpenedResults, setHasOpenedResults] = useState(false);
+  const [tabName, setTabName] = useState<NoteTabName>(isProcessed ? 'transcript' : 'overview');
   const { Content, result }: NoteTab = NOTE_TABS[tabName];
   const content = <Content analysis={analysis} />;
+  if (isProcessed && tabName !== 'overview' && !hasOpenedResults) setHasOpenedResults(true);
   return (
     <>
       {note.audio && <ScrollableTabs tabs={TAB_OPTIONS} value={tabName} onChange={setTabName} />}
+      {isProcessed && !hasOpenedResults && (
+        <Banner
+          tone="success"
+          icon={CircleCheck}
+          title="Your AI notes are ready"
+          action={{ label: 'Read', onPress: () => setTabName('summary') }}
+        />
+      )}
       {result ? (
         <AnalysisGuard
           analysis={analysis}

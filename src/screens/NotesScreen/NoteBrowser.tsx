@@ -48,6 +48,14 @@ export function NoteBrowser({
     setFilter(EMPTY_NOTE_FILTER);
   }
 
+  // Every note starts private. An earlier search or filter must not hide the one that was just made.
+  const latestCreatedAt = notes.find(({ orgId }) => orgId === null)?.createdAt ?? 0;
+  const [seenCreatedAt, setSeenCreatedAt] = useState(latestCreatedAt);
+  if (latestCreatedAt > seenCreatedAt) {
+    setSeenCreatedAt(latestCreatedAt);
+    resetCriteria();
+  }
+
   return (
     <>
       <View style={styles.search}>
