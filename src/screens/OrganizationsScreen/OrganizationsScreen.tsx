@@ -3,6 +3,7 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import Plus from 'lucide-react-native/icons/plus';
 import { EmptyState, Header, LoadingState, Screen, SettingsGroup, SettingsItem } from '../../components';
 import { WorkspaceGroup } from '../../components/WorkspaceGroup';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { useObservable } from '../../hooks/useObservable';
 import { useRecords } from '../../hooks/useRecords';
 import { useServices } from '../../hooks/useServices';
@@ -12,7 +13,9 @@ import { LeaveItem } from './LeaveItem';
 
 export function OrganizationsScreen({ navigation }: ScreenProps<'Organizations'>) {
   const organizations = [...useRecords('organizations')].sort(compareNames);
-  const isPulling = useObservable(useServices().sync.store, ({ pullStatus }) => pullStatus === 'pulling');
+  const { account, sync } = useServices();
+  const pullStatus = useObservable(sync.store, (state) => state.pullStatus);
+  const isPulling = useIsOnline() && account !== null && pullStatus === 'pulling';
   const header = <Header title="Organisations" onBack={() => navigation.goBack()} />;
   const createAction = {
     label: 'Create an organisation',
