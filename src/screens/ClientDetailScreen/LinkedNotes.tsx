@@ -12,7 +12,7 @@ import { createRecordSearch } from '../../utils/createRecordSearch';
 import type { ClientSectionProps } from './types';
 import { useLinkedNotes } from './useLinkedNotes';
 
-const createNotePredicate = createRecordSearch((note: Note) => [getNoteTitle(note), note.tags]);
+const noteSearch = createRecordSearch((note: Note) => [getNoteTitle(note), note.tags]);
 
 export function LinkedNotes({ client }: ClientSectionProps) {
   const { database } = useServices();
@@ -23,7 +23,7 @@ export function LinkedNotes({ client }: ClientSectionProps) {
     (query: string) =>
       listLibraryNotes(unlinkedNotes, client.orgId)
         .filter((note) => isOwnNote(database, note))
-        .filter(createNotePredicate(query)),
+        .filter(noteSearch.createPredicate(query)),
     [database, unlinkedNotes, client.orgId],
   );
   const [linkNote] = useAsyncAction(async (note: Note) => {
