@@ -7,12 +7,10 @@ import { addSyncStamp } from '../../functions/src/common/records';
 import { decodeQrCode } from '../support/decodeQrCode';
 import { getServerContext } from '../support/emulatorAdmin';
 import { synthesizeSignal } from '../support/speechFixtures';
-import { expect, openApp, openTab, setDevSettings, signIn, test } from './support/fixtures';
+import { expect, getButton, openApp, openTab, setDevSettings, signIn, test } from './support/fixtures';
 import { createTextNote, getNoteRow, importFiles } from './support/notes';
 
 const PHOTO_PIXEL = Buffer.from([200, 30, 160, 255]);
-
-const getButton = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
 
 async function downloadFile(page: Page, buttonName: string | RegExp) {
   const [download] = await Promise.all([page.waitForEvent('download'), getButton(page, buttonName).click()]);

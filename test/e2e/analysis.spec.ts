@@ -6,7 +6,7 @@ import { createTestUser } from '../support/emulatorAdmin';
 import { seedOrganization } from '../support/organizationSeeds';
 import { synthesizeSignal } from '../support/speechFixtures';
 import { meeting } from '../support/transcripts';
-import { expect, openApp, signIn, test } from './support/fixtures';
+import { expect, getButton, openApp, signIn, test } from './support/fixtures';
 import { chooseNoteAction, getPlaybackSeconds, openNote } from './support/notes';
 import { getProcessButton } from './support/processing';
 import {
@@ -19,8 +19,6 @@ import { updateSyncedNote } from './support/updateSyncedNote';
 
 const TITLE = 'Spring food festival';
 
-const getButton = (parent: Page | Locator, name: string | RegExp) =>
-  parent.getByRole('button', { name, exact: true });
 const getItem = (parent: Page | Locator, text: string | RegExp) =>
   parent.getByRole('listitem').filter({ hasText: text });
 const getGroup = (page: Page, name: string) => page.getByRole('group', { name, exact: true });

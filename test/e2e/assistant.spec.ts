@@ -7,12 +7,11 @@ import { createTestUser } from '../support/emulatorAdmin';
 import { seedOrganization } from '../support/organizationSeeds';
 import { synthesizeSignal } from '../support/speechFixtures';
 import { SEGMENT_MS, visit } from '../support/transcripts';
-import { expect, openApp, openTab, signIn, test } from './support/fixtures';
+import { expect, getButton, openApp, openTab, signIn, test } from './support/fixtures';
 import { createTextNote, getNoteRow, getPlaybackSeconds, importFiles, openNote } from './support/notes';
 import { openOrganization } from './support/organizations';
 import { PROCESSING_TIMEOUT_MS } from './support/processing';
 
-const getButton = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 const getQuestionField = (page: Page) => page.getByRole('textbox', { name: 'Question' });
 const getAnswers = (page: Page) => page.getByRole('article', { name: 'Answer' });
 

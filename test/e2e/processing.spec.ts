@@ -4,13 +4,12 @@ import { grantPlan } from '../../dev/demo/serverSeeds';
 import { createTestEmail, readSignInCode } from '../support/emulatorAdmin';
 import { synthesizeSignal, synthesizeSpeech } from '../support/speechFixtures';
 import { MICROPHONE_SPEECH } from './support/browserOptions';
-import { expect, openApp, signIn, test } from './support/fixtures';
+import { expect, getButton, openApp, signIn, test } from './support/fixtures';
 import { getNoteRow, getPlaybackSeconds, importFiles, openNote } from './support/notes';
 import { getProcessButton, getProcessingPanel, PROCESSING_TIMEOUT_MS } from './support/processing';
 import { parseOffsetSeconds, recordNote } from './support/recording';
 
 const expectAfterJob = expect.configure({ timeout: PROCESSING_TIMEOUT_MS });
-const getButton = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 
 async function importAndOpen(
   page: Page,

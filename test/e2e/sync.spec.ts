@@ -7,7 +7,7 @@ import { getServerContext } from '../support/emulatorAdmin';
 import { connectTestUser } from '../support/emulatorClient';
 import { MemoryFileStore } from '../support/MemoryFileStore';
 import { synthesizeSignal } from '../support/speechFixtures';
-import { expect, openApp, openTab, signIn, test } from './support/fixtures';
+import { expect, getButton, openApp, openTab, signIn, test } from './support/fixtures';
 import {
   chooseNoteAction,
   createTextNote,
@@ -18,7 +18,6 @@ import {
 } from './support/notes';
 import { updateSyncedNote } from './support/updateSyncedNote';
 
-const getButton = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
 const getVisibleText = (page: Page, text: string | RegExp) => page.getByText(text).filter({ visible: true });
 
 async function readServerNotes(userId: string) {

@@ -1,11 +1,11 @@
 import { randomBytes } from 'node:crypto';
-import { createNote } from '@cuemark/domain';
 import { createDirectoryMediaStore, FakeMediaStore } from '../../dev/FakeMediaStore';
 import { createTusMediaStore } from '../../src/api/tusMediaStore';
 import { TRANSFER_CHUNK_BYTES } from '../../src/api/tusUpload';
 import { getServerContext } from '../support/emulatorAdmin';
 import { connectTestUser } from '../support/emulatorClient';
 import { MemoryFileStore } from '../support/MemoryFileStore';
+import { buildNote } from '../support/noteFixtures';
 
 async function createRecording(sizeBytes = 1000) {
   const { userId, server } = await connectTestUser();
@@ -13,14 +13,7 @@ async function createRecording(sizeBytes = 1000) {
   const content = randomBytes(sizeBytes);
   await files.write('audio.m4a', content);
   const audio = { extension: 'm4a', mime: 'audio/mp4', sizeBytes, chunkCount: 1 };
-  const note = createNote({
-    ownerId: userId,
-    scenario: 'memo',
-    source: 'mic',
-    createdAt: 1,
-    timeZone: 'UTC',
-    audio,
-  });
+  const note = buildNote({ ownerId: userId, scenario: 'memo', createdAt: 1, audio });
   const reference = getServerContext().firestore.doc(`users/${userId}/notes/${note.id}`);
   await reference.set(note);
   return {

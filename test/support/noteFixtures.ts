@@ -1,14 +1,15 @@
 import { createNote, LOCAL_OWNER_ID, type Note, type TranscriptSegment } from '@cuemark/domain';
 import type { LocalDatabase } from '../../src/storage';
+import { TEST_NOW } from './clientRecords';
 
-export const TEST_CLOCK = { now: () => Date.UTC(2027, 0, 7, 12), getTimeZone: () => 'UTC' };
+export const TEST_CLOCK = { now: () => TEST_NOW, getTimeZone: () => 'UTC' };
 
 export function buildNote(fields: Partial<Note> = {}): Note {
   return createNote({
     ownerId: LOCAL_OWNER_ID,
     scenario: 'meeting',
     source: 'mic',
-    createdAt: TEST_CLOCK.now(),
+    createdAt: TEST_NOW,
     timeZone: 'UTC',
     ...fields,
   });

@@ -1,4 +1,4 @@
-import { expect, type BrowserContext, type Page } from '@playwright/test';
+import { type BrowserContext, expect, type Locator, type Page } from '@playwright/test';
 import type { DevSettings } from '../../../dev/devSettings';
 import { createTestUser, type TestUser } from '../../support/emulatorAdmin';
 
@@ -39,4 +39,8 @@ export async function signIn(page: Page, existingUser?: TestUser): Promise<TestU
   await page.evaluate((customToken) => globalThis.cuemarkDev.signInWithToken(customToken), user.customToken);
   await expect(page.getByTestId(`account-${user.userId}`)).toBeAttached();
   return user;
+}
+
+export function getButton(parent: Page | Locator, name: string | RegExp): Locator {
+  return parent.getByRole('button', { name, exact: true });
 }

@@ -1,4 +1,4 @@
-import { applyCorrections, createNote } from '@cuemark/domain';
+import { applyCorrections } from '@cuemark/domain';
 import {
   addTodo,
   correctSegment,
@@ -15,6 +15,7 @@ import {
   UNANALYZED_EDITS,
 } from '../../../src/analysis';
 import { createTestDatabase } from '../../support/createTestDatabase';
+import { buildNote } from '../../support/noteFixtures';
 import { createInput } from '../../support/transcripts';
 
 const { segments } = createInput('meeting', 'Speaker 1: One.\nSpeaker 2: Two.\nSpeaker 3: Three.');
@@ -22,13 +23,7 @@ const TODO_VALUES = { text: 'Call the venue', assignee: 'Ann', dueDate: null };
 
 async function createFixture() {
   const database = await createTestDatabase();
-  const note = createNote({
-    ownerId: database.ownerId,
-    scenario: 'meeting',
-    source: 'mic',
-    createdAt: 1,
-    timeZone: 'UTC',
-  });
+  const note = buildNote({ ownerId: database.ownerId, createdAt: 1 });
   await database.write((transaction) => transaction.create('notes', note));
   const getNote = () => database.getTable('notes').get(note.id);
   const getTranscript = () =>

@@ -2,7 +2,6 @@ import {
   type Client,
   createClientFormSchema,
   createId,
-  createNote,
   DAY_MS,
   type FieldSpec,
   getActiveFields,
@@ -24,6 +23,7 @@ import type { LocalDatabase } from '../../../src/storage';
 import type { Workspace } from '../../../src/workspaces';
 import { createTestClient, TEST_NOW, TEST_WORKSPACE } from '../../support/clientRecords';
 import { createTestDatabase, storePulledRecords } from '../../support/createTestDatabase';
+import { buildNote, TEST_CLOCK } from '../../support/noteFixtures';
 
 const LOAN_FIELD: FieldSpec = {
   key: 'loan',
@@ -54,14 +54,7 @@ async function storeClient(fields: Partial<Client> = {}, workspace = TEST_WORKSP
 }
 
 async function storeNote(clientId: string) {
-  const note = createNote({
-    ownerId: LOCAL_OWNER_ID,
-    scenario: 'visit',
-    source: 'mic',
-    createdAt: TEST_NOW,
-    timeZone: 'UTC',
-    clientId,
-  });
+  const note = buildNote({ scenario: 'visit', clientId });
   await storePulledRecords(database, 'notes', [note]);
   return note;
 }
@@ -166,12 +159,7 @@ describe('addFollowUp', () => {
 });
 
 describe('workspace settings', () => {
-  const createSettings = () =>
-    createWorkspaceSettings(
-      database,
-      { now: () => TEST_NOW, getTimeZone: () => 'UTC' },
-      { applyChange: jest.fn() },
-    );
+  const createSettings = () => createWorkspaceSettings(database, TEST_CLOCK, { applyChange: jest.fn() });
   const getFields = () => getCustomFields(database.getTable('fieldDefs').getAll(), TEST_WORKSPACE, 'client');
   const addField = (label: string) =>
     createSettings().saveFieldDefs(TEST_WORKSPACE, [

@@ -1,7 +1,6 @@
 import {
   ATTACHMENT_SERVER_FIELDS,
   createCommonError,
-  createNote,
   createWorkspaceRecord,
   type Note,
 } from '@cuemark/domain';
@@ -11,6 +10,7 @@ import { MediaTransfers, startAutomaticUploads, startFileCleanup } from '../../.
 import { getMediaPath } from '../../../src/storage';
 import { createTestDatabase, storePulledRecords } from '../../support/createTestDatabase';
 import { MemoryFileStore } from '../../support/MemoryFileStore';
+import { buildNote } from '../../support/noteFixtures';
 
 const OWNER_ID = 'owner';
 const AUDIO = { extension: 'm4a', mime: 'audio/mp4', sizeBytes: 5, chunkCount: 1 };
@@ -34,15 +34,7 @@ async function createFixture() {
   });
 
   async function addNote(fields: Partial<Note> = {}) {
-    const note = createNote({
-      ownerId: OWNER_ID,
-      scenario: 'memo',
-      source: 'mic',
-      createdAt: 1,
-      timeZone: 'UTC',
-      audio: AUDIO,
-      ...fields,
-    });
+    const note = buildNote({ ownerId: OWNER_ID, scenario: 'memo', createdAt: 1, audio: AUDIO, ...fields });
     const localPath = getMediaPath(note.id, AUDIO);
     await files.write(localPath, 'audio');
     await storePulledRecords(database, 'notes', [note]);

@@ -1,17 +1,16 @@
-import { createNote, splitTranscript } from '@cuemark/domain';
+import { splitTranscript } from '@cuemark/domain';
 import { createStore } from 'zustand/vanilla';
 import { createOutputGeneration, NoteResults } from '../../../src/processing';
 import { createTestDatabase, storePulledRecords } from '../../support/createTestDatabase';
 import { MemoryFileStore } from '../../support/MemoryFileStore';
+import { buildNote } from '../../support/noteFixtures';
 import { waitUntil } from '../../support/waitUntil';
 
-const note = createNote({
+const note = buildNote({
   id: 'note',
   ownerId: 'user',
   scenario: 'memo',
-  source: 'mic',
   createdAt: 1,
-  timeZone: 'UTC',
   status: 'processed',
   transcriptVersion: 1,
 });

@@ -1,26 +1,13 @@
-import {
-  createBillingError,
-  createCommonError,
-  createNote,
-  DEFAULT_PROCESSING_OPTIONS,
-  HOUR_MS,
-} from '@cuemark/domain';
+import { createBillingError, createCommonError, DEFAULT_PROCESSING_OPTIONS, HOUR_MS } from '@cuemark/domain';
 import { createStore } from 'zustand/vanilla';
 import { PROCESSING_REQUESTS, ProcessingQueue, resolveNoteStatus } from '../../../src/processing';
 import { createTestDatabase, storePulledRecords } from '../../support/createTestDatabase';
 import { MemoryFileStore } from '../../support/MemoryFileStore';
+import { buildNote } from '../../support/noteFixtures';
 import { waitUntil } from '../../support/waitUntil';
 
 const audio = { extension: 'm4a', mime: 'audio/mp4', sizeBytes: 1, chunkCount: 1 };
-const note = createNote({
-  id: 'note',
-  ownerId: 'user',
-  scenario: 'memo',
-  source: 'mic',
-  createdAt: 1,
-  timeZone: 'UTC',
-  audio,
-});
+const note = buildNote({ id: 'note', ownerId: 'user', scenario: 'memo', createdAt: 1, audio });
 const stopCallbacks = [];
 
 beforeEach(() => void jest.spyOn(console, 'warn').mockImplementation(() => undefined));

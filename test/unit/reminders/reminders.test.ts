@@ -1,12 +1,11 @@
 import {
-  createNote,
   createWorkspaceRecord,
   DAY_MS,
   HOUR_MS,
   LOCAL_OWNER_ID,
   type Note,
-  type Todo,
   toCalendarDate,
+  type Todo,
 } from '@cuemark/domain';
 import { createStore } from 'zustand/vanilla';
 import { getAgenda, getDueItems } from '../../../src/clients';
@@ -14,17 +13,10 @@ import { planReminders, startReminderScheduler } from '../../../src/reminders';
 import type { Reminder, ReminderPermission } from '../../../src/types';
 import { createTestClient, TEST_NOW, TEST_WORKSPACE } from '../../support/clientRecords';
 import { createTestDatabase, storePulledRecords } from '../../support/createTestDatabase';
+import { buildNote, TEST_CLOCK } from '../../support/noteFixtures';
 
 const createLinkedNote = (fields: Partial<Note>) =>
-  createNote({
-    ownerId: LOCAL_OWNER_ID,
-    scenario: 'visit',
-    source: 'mic',
-    createdAt: TEST_NOW,
-    timeZone: 'UTC',
-    clientId: 'today',
-    ...fields,
-  });
+  buildNote({ scenario: 'visit', clientId: 'today', ...fields });
 
 function createTodo(id: string, fields: Partial<Todo> = {}): Todo {
   return {
@@ -109,7 +101,7 @@ test('the scheduler follows the permission and the records', async () => {
   jest.useFakeTimers();
   const scheduler = startReminderScheduler({
     database,
-    clock: { now: () => TEST_NOW, getTimeZone: () => 'UTC' },
+    clock: TEST_CLOCK,
     lifecycle: createStore(() => ({ isForeground: true })),
     reminders: {
       getPermission: async () => permission,

@@ -1,4 +1,4 @@
-import { type Client, createNote, createId, type FieldValue, LOCAL_OWNER_ID } from '@cuemark/domain';
+import { type Client, createId, type FieldValue } from '@cuemark/domain';
 import {
   decideSuggestion,
   getFieldEvidence,
@@ -8,6 +8,7 @@ import {
 import type { Workspace } from '../../../src/workspaces';
 import { createTestClient, TEST_NOW, TEST_WORKSPACE } from '../../support/clientRecords';
 import { createTestDatabase, storePulledRecords } from '../../support/createTestDatabase';
+import { buildNote } from '../../support/noteFixtures';
 
 const TODAY = '2027-01-07';
 
@@ -19,13 +20,7 @@ async function createFixture(
 ) {
   const database = await createTestDatabase();
   const client = createTestClient(fields, workspace);
-  const note = createNote({
-    ownerId: LOCAL_OWNER_ID,
-    scenario: 'visit',
-    source: 'mic',
-    createdAt: TEST_NOW,
-    timeZone: 'UTC',
-  });
+  const note = buildNote({ scenario: 'visit' });
   await storePulledRecords(database, 'clients', [client]);
   await storePulledRecords(database, 'notes', [note]);
   const suggestion: Suggestion = {
