@@ -1,4 +1,5 @@
 import type { AssistantSelection, Attachment } from '@cuemark/domain';
+import { useIsFocused } from '@react-navigation/native';
 import FileUp from 'lucide-react-native/icons/file-up';
 import pluralize from 'pluralize';
 import { useEffect, useState } from 'react';
@@ -15,7 +16,10 @@ function useLocalOnlyFiles(selection: AssistantSelection): readonly Attachment[]
   const attachments = useRecords('attachments');
   const notes = useRecords('notes');
   const [files, setFiles] = useState<readonly Attachment[]>([]);
+  const isFocused = useIsFocused();
   useEffect(() => {
+    // The lookup accesses every attachment's file, which would delay the saves of other screens.
+    if (!isFocused) return;
     let isCurrent = true;
     const lookup = textExtraction.findLocalOnlyFiles(getSelectedAttachments(database, selection));
     runInBackground(
@@ -25,7 +29,7 @@ function useLocalOnlyFiles(selection: AssistantSelection): readonly Attachment[]
     return () => {
       isCurrent = false;
     };
-  }, [database, textExtraction, selection, attachments, notes]);
+  }, [database, textExtraction, selection, attachments, notes, isFocused]);
   return files;
 }
 
