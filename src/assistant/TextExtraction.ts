@@ -53,10 +53,10 @@ export class TextExtraction {
     ];
   }
 
-  /** Those of `attachments` whose file is on this device and not on the server. */
+  /** The private `attachments` whose file is only on this device. An organisation's files upload by themselves. */
   async findLocalOnlyFiles(attachments: readonly Attachment[]): Promise<Attachment[]> {
     const candidates = attachments.filter(
-      ({ remoteUrl, textStatus }) => remoteUrl === null && textStatus === 'none',
+      ({ orgId, remoteUrl, textStatus }) => orgId === null && remoteUrl === null && textStatus === 'none',
     );
     const isLocal = await Promise.all(
       candidates.map((attachment) =>

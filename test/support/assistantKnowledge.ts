@@ -176,6 +176,7 @@ export async function createSampleWorkspace() {
       followUps,
       fieldDefs: [],
       pooledClientCount: 0,
+      assignees: [],
       readTodos: async () => todos,
     };
     return {

@@ -38,12 +38,17 @@ const citationSchema = citationTargetSchema.and(
 );
 export type Citation = z.infer<typeof citationSchema>;
 
+/** The names, separated by commas, that a pronoun in the next question can stand for. */
+const subjectSchema = z.object({ kind: z.enum(['person', 'product']), name: z.string() }).nullable();
+
 /** What a follow-up question needs to know about the exchange before it. */
 const conversationStateSchema = z.object({
   /** The question with its references to earlier questions resolved. */
   question: z.string(),
-  /** The name that a pronoun in the next question stands for. */
-  subject: z.object({ kind: z.enum(['person', 'product']), name: z.string() }).nullable(),
+  /** Named by the question. */
+  subject: subjectSchema,
+  /** Listed by the answer. */
+  listedSubject: subjectSchema,
   /** How many results of `question` have been shown. */
   resultCount: z.int().nonnegative(),
 });

@@ -12,6 +12,8 @@ export interface Findings {
   /** The record that the heading names. */
   headingEvidence?: Evidence;
   lines: AnswerLine[];
+  /** The requested fields are empty, so the notes and documents can add to `lines`. */
+  isIncomplete?: boolean;
 }
 
 export type Answer = Pick<AssistantMessage, 'text' | 'citations' | 'sourceIds'>;

@@ -1,13 +1,14 @@
 import { AppError, type AssistantScope, type ConversationState, MAX_QUESTION_LENGTH } from '@cuemark/domain';
 import { type Answer, type AnswerLine, assembleAnswer, type Findings } from './answer';
 import type { Knowledge } from './knowledge';
-import { describeNotes, listNotes } from './records/describeNotes';
+import { describeNotes, describeRecordings, listNotes } from './records/describeNotes';
 import { describeRecords } from './records/describeRecords';
+import { describeUsage } from './records/describeUsage';
 import { listClients } from './records/listClients';
-import { listMatches } from './records/listMatches';
+import { listAffordableMatches, listMatches } from './records/listMatches';
 import { listProducts } from './records/listProducts';
 import { listTodos } from './records/listTodos';
-import { findSubject, resolveFollowUp } from './resolveFollowUp';
+import { findListedSubject, findSubject, resolveFollowUp, resolveImpliedFollowUp } from './resolveFollowUp';
 import { parseQuestion } from './retrieval/query';
 import { quoteHits } from './retrieval/quoteHits';
 import { searchPassages } from './retrieval/searchPassages';
@@ -25,7 +26,10 @@ const FOCUS_PHRASES = { note: 'in this note', client: 'for this client' };
 
 /** Each returns null unless it understands the whole question. */
 const RECORD_ANSWERERS = [
+  describeUsage,
   listTodos,
+  describeRecordings,
+  listAffordableMatches,
   listClients,
   listMatches,
   listProducts,
@@ -67,16 +71,43 @@ async function findInPassages(
   return quoteHits(hits, query);
 }
 
+/** An implied follow-up counts only when the records answer it, because a search of the text finds something for any words. */
+async function resolveQuestion(
+  knowledge: Knowledge,
+  typedQuestion: string,
+  previous: ConversationState | null,
+) {
+  const resolution = resolveFollowUp(knowledge, typedQuestion, previous);
+  const impliedQuestion =
+    previous &&
+    resolution.question === typedQuestion &&
+    resolveImpliedFollowUp(knowledge, typedQuestion, previous);
+  // A chain of follow-ups would otherwise grow without bound.
+  const limitLength = (text: string) => text.slice(0, 2 * MAX_QUESTION_LENGTH);
+  const impliedFindings = impliedQuestion && (await findInRecords(knowledge, limitLength(impliedQuestion)));
+  const question = limitLength(impliedFindings ? impliedQuestion : resolution.question);
+  return {
+    ...resolution,
+    question,
+    recordFindings: impliedFindings || (await findInRecords(knowledge, question)),
+  };
+}
+
 export async function answerQuestion(
   knowledge: Knowledge,
   typedQuestion: string,
   { previous = null, writer = null }: AnswerOptions = {},
 ): Promise<Answer & { conversation: ConversationState }> {
-  const resolution = resolveFollowUp(knowledge, typedQuestion.replace(/\s+/g, ' ').trim(), previous);
-  const { resultOffset } = resolution;
-  // A chain of follow-ups would otherwise grow without bound.
-  const question = resolution.question.slice(0, 2 * MAX_QUESTION_LENGTH);
-  const recordFindings = await findInRecords(knowledge, question);
+  const { question, resultOffset, recordFindings } = await resolveQuestion(
+    knowledge,
+    typedQuestion.replace(/\s+/g, ' ').trim(),
+    previous,
+  );
+  if (recordFindings?.isIncomplete) {
+    const quotations = await findInPassages(knowledge, question, null);
+    if (quotations?.heading === null)
+      recordFindings.lines.push(...quotations.lines.slice(0, QUOTE_PAGE_SIZE));
+  }
   const findings =
     recordFindings ?? (await findInPassages(knowledge, question, resultOffset === 0 ? writer : null));
   const page =
@@ -105,6 +136,11 @@ export async function answerQuestion(
   }
   return {
     ...assembleAnswer(lines),
-    conversation: { question, subject: findSubject(knowledge, question, page), resultCount },
+    conversation: {
+      question,
+      subject: findSubject(knowledge, question),
+      listedSubject: findListedSubject(page),
+      resultCount,
+    },
   };
 }

@@ -35,6 +35,7 @@ export async function createTranscriptKnowledge(input: AnalysisInput): Promise<K
     products: [],
     fieldDefs: [],
     pooledClientCount: 0,
+    assignees: [],
     readTodos: () => Promise.resolve(writtenTodos),
   };
   const text = indexPassages(createNotePassages({ body: '', markers }, segments, Object.values(outputs)));

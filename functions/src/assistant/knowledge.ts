@@ -56,6 +56,8 @@ export interface Knowledge extends AssistantSelection, WorkspaceSettings {
   products: Product[];
   fieldDefs: FieldDef[];
   pooledClientCount: number;
+  /** The members who hold `clients`. Empty in the private workspace. */
+  assignees: { userId: string; name: string }[];
   /** The to-dos of `notes`. */
   readTodos(): Promise<Todo[]>;
 }

@@ -4,8 +4,13 @@ import { containsStems, splitStems } from '../retrieval/stems';
 const NEGATION = "(?:\\b(?:not|no|never|without|outside|except|excluding)|n't)";
 const NEGATION_PATTERN = new RegExp(`${NEGATION}\\b`);
 const PRECEDING_NEGATION_PATTERN = new RegExp(
-  `${NEGATION}(?: +(?:yet|been|be|in|at|of|an?|the|for|i|we))* *$`,
+  `${NEGATION}(?: +(?:yet|been|be|looking|interested|located|currently|in|at|of|an?|the|for|i|we))* *$`,
 );
+const NEGATED_CLAUSE_PATTERN = new RegExp(
+  `\\w*${NEGATION}\\b(?: (?:have|want|need|come with))?.*?(?=\\b(?:but|with|ha(?:ve|s)|that|which|wants?|needs?)\\b|$)`,
+);
+/** Function words that state a condition, although they have no stem. */
+const COMPARISON_PATTERN = /\b(?:most|least|fewest|than)\b/;
 
 /** Words of a request that select no records. */
 const REQUEST_STEMS = new Set(
@@ -20,6 +25,34 @@ export interface Filter<Row> {
   test(row: Row): boolean;
 }
 
+function splitSelectingStems(text: string): string[] {
+  return splitStems(text).filter((stem) => !REQUEST_STEMS.has(stem));
+}
+
+/** Null when no row has the words of `clause`. */
+function createClauseFilters<Row>(
+  clause: string,
+  rows: readonly Row[],
+  getText: (row: Row) => string,
+): Filter<Row>[] | null {
+  const stems = splitSelectingStems(clause);
+  const isNegated = NEGATION_PATTERN.test(clause);
+  if (stems.length === 0) return isNegated ? null : [];
+  const hasAlternatives = (isNegated ? /\b(?:n?or|and)\b/ : /\bor\b/).test(clause);
+  const alternatives = hasAlternatives ? stems.map((stem) => [stem]) : [stems];
+  const matchingRows = new Set(
+    rows.filter((row) => {
+      // "No parking" in a description does not offer parking.
+      const text = getText(row).replace(/\b(?:no|without(?: an?)?) \S+/gi, '');
+      return alternatives.some((requiredStems) => containsStems(text, requiredStems));
+    }),
+  );
+  if (matchingRows.size === 0) return null;
+  const words = clause.split(/[\s?.,!]+/).filter((word) => splitSelectingStems(word).length > 0);
+  const description = `${isNegated ? 'without' : 'matching'} “${words.join(hasAlternatives ? '” or “' : ' ')}”`;
+  return [{ description, test: (row) => matchingRows.has(row) !== isNegated }];
+}
+
 /**
  * Removes the recognised phrases from a question one by one. What remains shows whether the question was
  * understood as a whole: ignoring a condition would give a wrong list.
@@ -28,7 +61,9 @@ export class QuestionScanner {
   private text: string;
 
   constructor(question: string) {
-    this.text = foldText(question).replaceAll('’', "'");
+    this.text = foldText(question)
+      .replaceAll('’', "'")
+      .replace(/\b(half )?a million\b/g, (_, half) => (half ? '500k' : '1m'));
   }
 
   has(pattern: RegExp): boolean {
@@ -73,27 +108,15 @@ export class QuestionScanner {
   }
 
   getRemainingStems(): string[] {
-    return splitStems(this.text).filter((stem) => !REQUEST_STEMS.has(stem));
+    return splitSelectingStems(this.text);
   }
 
   /** The remaining words as a filter. Null when no row has them, as the question is then about something else. */
   createKeywordFilters<Row>(rows: readonly Row[], getText: (row: Row) => string): Filter<Row>[] | null {
-    const stems = this.getRemainingStems();
-    const isNegated = this.hasNegation();
-    if (stems.length === 0) return isNegated ? null : [];
-    const alternatives = this.has(/\bor\b/) ? stems.map((stem) => [stem]) : [stems];
-    const matchingRows = new Set(
-      rows.filter((row) => {
-        // "No parking" in a description does not offer parking.
-        const text = getText(row).replace(/\b(?:no|without(?: an?)?) \S+/gi, '');
-        return alternatives.some((requiredStems) => containsStems(text, requiredStems));
-      }),
-    );
-    if (matchingRows.size === 0) return null;
-    const words = this.text
-      .split(/[\s?.,!]+/)
-      .filter((word) => splitStems(word).some((stem) => stems.includes(stem)));
-    const description = `${isNegated ? 'without' : 'matching'} “${words.join(alternatives.length > 1 ? '” or “' : ' ')}”`;
-    return [{ description, test: (row) => matchingRows.has(row) !== isNegated }];
+    if (this.has(COMPARISON_PATTERN)) return null;
+    const negatedClause = NEGATED_CLAUSE_PATTERN.exec(this.text)?.[0] ?? '';
+    const requirements = createClauseFilters(this.text.replace(negatedClause, ' '), rows, getText);
+    const exclusions = createClauseFilters(negatedClause, rows, getText);
+    return requirements && exclusions && [...requirements, ...exclusions];
   }
 }

@@ -23,6 +23,14 @@ const PERIOD_STARTS: Record<string, (date: TZDate) => TZDate> = {
   month: startOfMonth,
   year: startOfYear,
 };
+const WEEKDAY_NAMES = 'sunday monday tuesday wednesday thursday friday saturday'.split(' ');
+const MONTH_NAMES =
+  'january february march april may june july august september october november december'.split(' ');
+const PAST_WEEKDAY_PATTERN = new RegExp(`\\b(?:(since) )?(last )?(${WEEKDAY_NAMES.join('|')})(?:'s)?\\b`);
+const ORDINAL = '(\\d\\d?)(?:st|nd|rd|th)?';
+const PAST_DATE_PATTERN = new RegExp(
+  `\\b(?:(since)|in|on|from) (?:(?:the )?${ORDINAL} (?:of )?)?([a-z]{3,9})(?: ${ORDINAL})?(?:,? (20\\d\\d))?\\b`,
+);
 const MONTH = '(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]*';
 const DAY_PATTERN = new RegExp(
   `\\b(?:(by|before|until|on) )?((?:next )?(?:mon|tues|wednes|thurs|fri|satur|sun)day|\\d\\d?(?:st|nd|rd|th)? ${MONTH}|${MONTH} \\d\\d?)\\b`,
@@ -44,15 +52,18 @@ export function parseCount(word: string): number {
   return /^(?:an?|one)$/.test(word) ? 1 : Number(splitStems(word)[0]);
 }
 
-/** "today", "last week", "in the next 10 days" or "in two weeks" (counted back). A week starts on Monday. */
-export function consumeDateRange(scanner: QuestionScanner, { now, timeZone }: Knowledge): DateRange | null {
+/** "today", "last week", "in the next 10 days" or "in two weeks". A week starts on Monday. */
+export function consumeDateRange(
+  scanner: QuestionScanner,
+  { now, timeZone }: Knowledge,
+  defaultDirection = 'last',
+): DateRange | null {
   const today = new TZDate(now, timeZone);
   const createRange = (description: string, ...dates: Date[]): DateRange => ({
     startDate: toCalendarDate(Math.min(...dates.map(Number)), timeZone),
     endDate: toCalendarDate(Math.max(...dates.map(Number)), timeZone),
     description,
   });
-  const defaultDirection = scanner.has(/\bdue\b/) ? 'next' : 'last';
   return (
     scanner.consumeValue(
       /\b(?:(?:in|for|within|over) (?:over |the )?)?(?:(last|past|next) )?(\d{1,3}|[a-z]+) (day|week|month)s?\b/,
@@ -67,8 +78,9 @@ export function consumeDateRange(scanner: QuestionScanner, { now, timeZone }: Kn
         );
       },
     ) ??
-    scanner.consumeValue(/\b(today|tomorrow|yesterday)(?:'s)?\b/, ([, word = '']) =>
-      createRange(word, add(today, { days: OFFSET_BY_WORD[word] ?? 0 })),
+    scanner.consumeValue(
+      /\b(today|tonight|this (?:morning|afternoon|evening)|tomorrow|yesterday)(?: (?:morning|afternoon|evening))?(?:'s)?\b/,
+      ([, word = '']) => createRange(word, add(today, { days: OFFSET_BY_WORD[word] ?? 0 })),
     ) ??
     scanner.consumeValue(/\b(this|last|past|next) (week|month|year)(?:'s)?\b/, ([, word = '', unit = '']) => {
       const startDate = add(PERIOD_STARTS[unit]?.(today) ?? today, {
@@ -79,10 +91,36 @@ export function consumeDateRange(scanner: QuestionScanner, { now, timeZone }: Kn
   );
 }
 
+/** Also reads "on Tuesday", "since 5 January" and "in December", as their latest occurrence up to today. */
+export function consumePastRange(scanner: QuestionScanner, knowledge: Knowledge): DateRange | null {
+  const { now, timeZone } = knowledge;
+  const today = new TZDate(now, timeZone);
+  function createRange(isOpenEnded: boolean, firstDay: Date, lastDay = firstDay): DateRange {
+    const startDate = toCalendarDate(firstDay.getTime(), timeZone);
+    const endDate = toCalendarDate(isOpenEnded ? now : lastDay.getTime(), timeZone);
+    const [start, end] = [startDate, endDate].map(formatAbsoluteDate);
+    return { startDate, endDate, description: start === end ? `on ${start}` : `from ${start} to ${end}` };
+  }
+  return (
+    consumeDateRange(scanner, knowledge) ??
+    scanner.consumeValue(PAST_WEEKDAY_PATTERN, ([, since, last, weekday = '']) => {
+      const dayCount = (today.getDay() - WEEKDAY_NAMES.indexOf(weekday) + 7) % 7 || (last ? 7 : 0);
+      return createRange(Boolean(since), add(today, { days: -dayCount }));
+    }) ??
+    scanner.consumeValue(PAST_DATE_PATTERN, ([, since, leadingDay, month = '', day = leadingDay, year]) => {
+      const monthIndex = MONTH_NAMES.findIndex((name) => name === month || name.slice(0, 3) === month);
+      if (monthIndex === -1) return null;
+      const date = new TZDate(Number(year ?? today.getFullYear()), monthIndex, Number(day ?? 1), timeZone);
+      const firstDay = !year && date > today ? add(date, { years: -1 }) : date;
+      return createRange(Boolean(since), firstDay, day ? firstDay : add(firstDay, { months: 1, days: -1 }));
+    })
+  );
+}
+
 /** Also reads "by Friday" and "on 14 March", which for a due date lie ahead. */
 export function consumeDueRange(scanner: QuestionScanner, knowledge: Knowledge): DateRange | null {
   return (
-    consumeDateRange(scanner, knowledge) ??
+    consumeDateRange(scanner, knowledge, scanner.has(/\bago\b/) ? 'last' : 'next') ??
     scanner.consumeValue(DAY_PATTERN, ([, preposition = 'on', day = '']) => {
       const endDate = resolveDueDate(`by ${day}`, {
         recordedAt: knowledge.now,

@@ -1,4 +1,5 @@
-import { toCalendarDate } from '@cuemark/domain';
+import { MINUTE_MS, toCalendarDate } from '@cuemark/domain';
+import { formatList } from '../../analysis/text/formatting';
 import { createRecordLine, type Findings } from '../answer';
 import type { Knowledge, Passage, Source } from '../knowledge';
 import { quotePassage } from '../retrieval/quoteHits';
@@ -48,6 +49,35 @@ export async function describeNotes(knowledge: Knowledge, question: string): Pro
       ? `From the latest ${MAX_NOTE_COUNT} of ${noteSources.length} notes:`
       : null;
   return lines.length > 0 ? { heading, lines } : null;
+}
+
+async function readSpeakerList(source: Source): Promise<string> {
+  const passages = await source.readPassages();
+  return formatList([...new Set(passages.flatMap(({ speaker }) => speaker || []))]);
+}
+
+function formatNoteDuration({ notes }: Knowledge, { target }: Source): string {
+  const note = notes.find(({ id }) => target.kind === 'note' && id === target.noteId);
+  return note?.durationMs ? `${Math.max(1, Math.round(note.durationMs / MINUTE_MS))} min` : '';
+}
+
+/** "Who was in the festival meeting?", "How long was my last lecture?". */
+export async function describeRecordings(knowledge: Knowledge, question: string): Promise<Findings | null> {
+  const scanner = new QuestionScanner(question);
+  const match = scanner.consume(
+    /^(?:(how long)|who (?:spoke|attended|took part|was (?:there|present|in|at|on)))\b/,
+  );
+  const namesNote =
+    scanner.has(NOTE_NOUN_PATTERN) ||
+    (knowledge.focus?.kind === 'note' && scanner.getRemainingStems().length === 0);
+  const selection = match && namesNote && consumeNoteSelection(scanner, knowledge);
+  if (!selection) return null;
+  const lineLists = selection.noteSources.slice(0, MAX_NOTE_COUNT).map(async (source) => {
+    const detail = match[1] ? formatNoteDuration(knowledge, source) : await readSpeakerList(source);
+    return detail ? [createRecordLine(source, [detail])] : [];
+  });
+  const lines = (await Promise.all(lineLists)).flat();
+  return lines.length > 0 ? { heading: null, lines } : null;
 }
 
 /** "How many meetings did I record this week?", "When was my last visit with Maria?". */

@@ -2,6 +2,7 @@ import {
   type Client,
   computeRisk,
   createRiskContext,
+  includesProducts,
   type Product,
   sortFollowUpsNewestFirst,
 } from '@cuemark/domain';
@@ -46,6 +47,13 @@ function getActivityFacts(knowledge: Knowledge, client: Client): Fact[] {
       value: formatRisk(computeRisk(client, createRiskContext(knowledge, knowledge.now))),
       keywords: 'risk risky score level high medium low',
     },
+    ...knowledge.assignees
+      .filter(({ userId }) => userId === client.assigneeId)
+      .map(({ name }) => ({
+        label: 'Assigned to',
+        value: name,
+        keywords: 'assignee owner agent handle manage responsible',
+      })),
   ];
 }
 
@@ -55,7 +63,7 @@ export function describeRecords(knowledge: Knowledge, question: string): Finding
   const scanner = new QuestionScanner(question);
   consumeNames(scanner, records);
   scanner.consume(
-    /\b(?:summar\w+|overview|describe|profile|info(?:rmation)?|brief|(?:this|the) (?:client|property|product))\b/,
+    /\b(?:summar\w+|overview|describe|compare|profile|info(?:rmation)?|brief|(?:this|the) (?:client|property|product))\b/,
   );
   const namedStems = scanner.getRemainingStems();
   const stems =
@@ -67,20 +75,24 @@ export function describeRecords(knowledge: Knowledge, question: string): Finding
     const facts = getFacts(knowledge, record);
     const activityFacts = 'needs' in record ? getActivityFacts(knowledge, record) : [];
     if (stems.length === 0) return [...facts.slice(0, OVERVIEW_FACT_COUNT), ...activityFacts.slice(0, 1)];
-    return [...facts, ...activityFacts].filter(({ label, keywords = '' }) =>
-      containsStems(`${label} ${keywords}`, stems),
+    // After a list of matches, "Does it have parking?" is asked in a scope that does not search products.
+    const searchesValues =
+      'price' in record && !includesProducts(knowledge) && /^(?:does|has)\b/i.test(question);
+    return [...facts, ...activityFacts].filter(({ label, value, keywords = '' }) =>
+      containsStems([label, keywords, searchesValues ? value : ''].join(' '), stems),
     );
   }
 
-  // An empty field gives no line, so that the notes and documents are searched instead.
-  const lines = records.flatMap((record) => {
-    const facts = selectFacts(record).filter(({ value }) => value);
+  const entries = records.map((record) => ({ record, facts: selectFacts(record) }));
+  const isIncomplete = !entries.some(({ facts }) => facts.some(({ value }) => value));
+  const lines = entries.flatMap(({ record, facts }) => {
+    const filledFacts = facts.filter(({ value }) => value);
     const evidence = citeRecord(record);
-    evidence.sourceIds.push(...facts.flatMap(({ sourceId }) => sourceId ?? []));
-    const details = facts.map(
-      ({ label, value }) => `${label}: ${truncateAtWord(value ?? '', MAX_VALUE_LENGTH)}`,
+    evidence.sourceIds.push(...filledFacts.flatMap(({ sourceId }) => sourceId ?? []));
+    const details = (filledFacts.length > 0 ? filledFacts : facts).map(
+      ({ label, value }) => `${label}: ${truncateAtWord(value || 'none saved', MAX_VALUE_LENGTH)}`,
     );
     return facts.length > 0 ? [createRecordLine(evidence, details)] : [];
   });
-  return lines.length > 0 ? { heading: null, lines } : null;
+  return lines.length > 0 ? { heading: null, lines, isIncomplete } : null;
 }

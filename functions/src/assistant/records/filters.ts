@@ -2,14 +2,21 @@ import { EXPONENT_BY_SCALE_WORD, foldText, formatMoney, parseMoney } from '@cuem
 import Decimal from 'decimal.js';
 import type { Filter, QuestionScanner } from './QuestionScanner';
 
-interface Noun {
+export interface Noun {
   singular: string;
   plural: string;
 }
 
 const SCALE = `(?: ?(?:${[...EXPONENT_BY_SCALE_WORD.keys()].join('|')})\\b)?`;
 const AMOUNT = `(\\p{Sc}?\\d(?:[\\d.,]*\\d)?(?: \\d{3}\\b)*)(${SCALE})(?: (?:dollars|euros|pounds))?`;
-const RANGE_PATTERN = new RegExp(`\\b(?:between|from) ${AMOUNT} ?(?:and|to|-|–) ?${AMOUNT}`, 'u');
+/** Without "between" or "from", only a scale or a currency symbol tells a range from a phone number. */
+const RANGE_START = `\\b(?:between|from) |(?<!\\S)(?=\\p{Sc}|[\\d.]+[km]? ?(?:to|-|–) ?[\\d.]+[km]\\b)`;
+const RANGE_PATTERN = new RegExp(`(?:${RANGE_START})${AMOUNT} ?(?:and|to|-|–) ?${AMOUNT}`, 'u');
+const APPROXIMATION_PATTERN = new RegExp(
+  `\\b(?:around|about|roughly|approximately|(?<=budget )of|(?<=priced )at) (?=\\p{Sc}|[\\d.,]+ ?(?:k|m|thousand|million)\\b|[\\d,]{5})${AMOUNT}`,
+  'u',
+);
+const APPROXIMATION_TOLERANCE = 0.1;
 
 /** Inclusive forms come first, because "no more than" contains "more than". */
 export const COMPARISONS = [
@@ -41,7 +48,7 @@ export function formatCountHeading(
   return `There ${count === 1 ? 'is' : 'are'} ${phrase}${count > 0 ? ':' : '.'}`;
 }
 
-/** "under 400k", "at least $1.2m" or "between 300 and 400 thousand". */
+/** "under 400k", "at least $1.2m", "around 500k" or "between 300 and 400 thousand". */
 export function consumeAmountFilters<Row>(
   scanner: QuestionScanner,
   currency: string,
@@ -67,6 +74,14 @@ export function consumeAmountFilters<Row>(
       if (!minimum || !maximum) return null;
       const description = `between ${formatMoney(minimum, currency)} and ${formatMoney(maximum, currency)}`;
       return createFilter(description, (amount) => amount.gte(minimum) && amount.lte(maximum));
+    }),
+    ...scanner.consumeFilter(APPROXIMATION_PATTERN, ([, digits, scale]) => {
+      const target = parseAmount(digits, scale);
+      if (target === null) return null;
+      const tolerance = Decimal.mul(target, APPROXIMATION_TOLERANCE);
+      return createFilter(`around ${formatMoney(target, currency)}`, (amount) =>
+        amount.sub(target).abs().lte(tolerance),
+      );
     }),
     ...COMPARISONS.flatMap(({ phrases, label, method }) =>
       scanner.consumeFilter(new RegExp(`\\b(?:${phrases}) ${AMOUNT}`, 'u'), ([, digits, scale]) => {
@@ -98,22 +113,4 @@ export function consumeAreaFilters<Row>(
       test: (row: Row) => getAreas(row).some((name) => keys.includes(foldText(name))),
     };
   });
-}
-
-/** Sorts by an amount for "cheapest" or "biggest"; rows without one are dropped. Null without such a word. */
-export function consumeAmountOrder<Row>(scanner: QuestionScanner, getAmount: (row: Row) => string | null) {
-  const match = scanner.consume(
-    /\b(?:(cheapest|least expensive|(?:lowest|smallest)(?= price| budget))|most expensive|priciest|(?:highest|biggest|largest)(?= price| budget))\b/,
-  );
-  if (!match) return null;
-  const direction = match[1] ? 1 : -1;
-  return {
-    label: match[1] ? 'lowest' : 'highest',
-    sortRows: (rows: readonly Row[]) =>
-      rows
-        .filter((row) => getAmount(row) !== null)
-        .sort(
-          (left, right) => direction * new Decimal(getAmount(left) ?? 0).comparedTo(getAmount(right) ?? 0),
-        ),
-  };
 }

@@ -10,45 +10,82 @@ import {
   applyFilters,
   COMPARISONS,
   consumeAmountFilters,
-  consumeAmountOrder,
   consumeAreaFilters,
+  escapePattern,
   formatCountHeading,
 } from './filters';
-import { CLIENT_NOUN_PATTERN, PRODUCT_NOUN_PATTERN, PRODUCT_TYPE_PATTERN } from './names';
+import {
+  CLIENT_NOUN_PATTERN,
+  consumeNames,
+  findNamedRecords,
+  PRODUCT_NOUN_PATTERN,
+  PRODUCT_TYPE_PATTERN,
+} from './names';
 import { type Filter, QuestionScanner } from './QuestionScanner';
+import { consumeAggregate, consumeAmountRanking, consumeRanking, type Measure } from './rankings';
 
 const QUANTITY_PATTERN = new RegExp(
   `\\b(?:(${COMPARISONS.map(({ phrases }) => phrases).join('|')}) )?(\\d+|one|two|three|four|five|six|seven|eight|nine|ten)(\\+| or more)?[ -]([a-z]+)( or more)?`,
 );
 
-/** "3 bedrooms" or "at least two bathrooms", for each number field. An empty field defers to the description. */
+/** "The biggest house" is about the product's size, and "the biggest garden" is not. */
+const PRODUCT_LOOKAHEAD = `(?=\\W*(?:$|(?:ones?|in|with|under)\\b|${PRODUCT_NOUN_PATTERN.source}|${PRODUCT_TYPE_PATTERN.source}))`;
+const PRICE: Measure<Product> = { name: 'price', getValue: ({ price }) => price };
+
+const isUnitOf = (name: string, word = '') =>
+  splitStems(word).length > 0 && containsStems(name, splitStems(word));
+
+/** One measure for each number field. An empty field defers to the description. */
+function getQuantityMeasures(knowledge: Knowledge): Measure<Product>[] {
+  return getActiveFields(knowledge.fieldDefs, knowledge, 'product')
+    .filter(({ type }) => type === 'number')
+    .map(({ key, label }) => ({
+      name: label.toLowerCase(),
+      getValue({ attributes, description }) {
+        const mentions = [...description.toLowerCase().matchAll(new RegExp(QUANTITY_PATTERN, 'g'))];
+        const countWord = mentions.find((mention) => isUnitOf(label, mention[4]))?.[2] ?? '';
+        const quantity = Number(attributes[key] || parseCount(countWord));
+        return Number.isNaN(quantity) ? null : quantity;
+      },
+    }));
+}
+
+/** "3 bedrooms" or "at least two bathrooms". */
 function consumeQuantityFilters(scanner: QuestionScanner, knowledge: Knowledge): Filter<Product>[] {
-  const fields = getActiveFields(knowledge.fieldDefs, knowledge, 'product').filter(
-    ({ type }) => type === 'number',
-  );
-  return fields.flatMap(({ key, label }) => {
-    const isUnit = (word = '') => splitStems(word).length > 0 && containsStems(label, splitStems(word));
-    const getQuantity = ({ attributes, description }: Product) => {
-      const mentions = [...description.toLowerCase().matchAll(new RegExp(QUANTITY_PATTERN, 'g'))];
-      return Number(attributes[key] || parseCount(mentions.find((mention) => isUnit(mention[4]))?.[2] ?? ''));
-    };
-    return scanner.consumeFilter<Product>(
+  return getQuantityMeasures(knowledge).flatMap(({ name, getValue }) =>
+    scanner.consumeFilter<Product>(
       QUANTITY_PATTERN,
       ([, phrase = '', countWord = '', infix, unit, suffix]) => {
-        if (!isUnit(unit)) return null;
+        if (!isUnitOf(name, unit)) return null;
         const count = parseCount(countWord);
         const comparison = COMPARISONS.find(({ phrases }) =>
           new RegExp(phrases).test(infix || suffix ? 'at least' : phrase),
         );
         return {
-          description: ['with', comparison?.label, String(count), label.toLowerCase()]
-            .filter(Boolean)
-            .join(' '),
-          test: (product) => new Decimal(getQuantity(product))[comparison?.method ?? 'eq'](count),
+          description: ['with', comparison?.label, String(count), name].filter(Boolean).join(' '),
+          test: (product) => new Decimal(getValue(product) ?? NaN)[comparison?.method ?? 'eq'](count),
         };
       },
-    );
-  });
+    ),
+  );
+}
+
+/** "The most bedrooms". "The biggest" compares a size field that is filled in, or else the number of rooms. */
+function consumeQuantityRanking(scanner: QuestionScanner, knowledge: Knowledge) {
+  if (!scanner.has(/est\b|most|least/)) return null;
+  const measures = getQuantityMeasures(knowledge).filter(({ getValue }) =>
+    knowledge.products.some((product) => getValue(product) !== null),
+  );
+  const sizeMeasure =
+    measures.find(({ name }) => /area|size/.test(name)) ?? measures.find(({ name }) => name.includes('room'));
+  for (const measure of measures) {
+    const name = escapePattern(measure.name);
+    const size = measure === sizeMeasure ? `(?: ${name}|${PRODUCT_LOOKAHEAD})` : ` ${name}`;
+    const pattern = `((?:fewest|least|lowest) ${name}|smallest${size})|(?:most|highest) ${name}|(?:biggest|largest)${size}`;
+    const ranking = consumeRanking(scanner, new RegExp(`\\b(?:${pattern})\\b`), measure);
+    if (ranking) return ranking;
+  }
+  return null;
 }
 
 /** The conditions on area, quantity, price and keywords. Null when part of the question is not understood. */
@@ -70,23 +107,38 @@ export function consumeProductFilters(
   return keywordFilters && [...filters, ...keywordFilters];
 }
 
+/** Rewrites "cheaper than 12 Mill Lane" with that product's price. */
+function replacePriceReference({ products }: Knowledge, question: string): string {
+  return question.replace(/\b(?:(cheaper)|more expensive) than (.+)/i, (phrase, cheaper, names: string) => {
+    const namedProducts = findNamedRecords(products, names);
+    const scanner = new QuestionScanner(names);
+    consumeNames(scanner, namedProducts);
+    const prices = namedProducts.flatMap(({ price }) => price ?? []);
+    if (prices.length === 0 || scanner.getRemainingStems().length > 0) return phrase;
+    return cheaper
+      ? `under ${Decimal.min(...prices).toFixed(2)}`
+      : `over ${Decimal.max(...prices).toFixed(2)}`;
+  });
+}
+
 /** Lists and counts of products by availability, area, price, number fields and keyword. */
 export function listProducts(knowledge: Knowledge, question: string): Findings | null {
   const { products, currency, templateId, scope, focus } = knowledge;
-  const scanner = new QuestionScanner(question);
+  const scanner = new QuestionScanner(replacePriceReference(knowledge, question));
   if (focus || scanner.has(CLIENT_NOUN_PATTERN) || (scope !== 'products' && products.length === 0))
     return null;
   // "Does the house have a garden?" is about one product.
   if (scanner.has(/^(?:does|is (?!there|any)|when|where|why|how (?!many))/) && !scanner.has(/est\b|most/))
     return null;
   const hasNoun = scanner.has(PRODUCT_NOUN_PATTERN) || scanner.has(PRODUCT_TYPE_PATTERN);
-  const isPlural = scanner.has(
-    /\b(?:properties|(?:product|listing|home|house|flat|apartment|course|item|one)s)\b/,
-  );
+  const isPlural =
+    !scanner.has(/\b(?:is|has) the\b/) &&
+    scanner.has(/\b(?:properties|(?:product|listing|home|house|flat|apartment|course|item|one)s)\b/);
 
-  const order = consumeAmountOrder<Product>(scanner, ({ price }) => price);
+  const ranking = consumeAmountRanking(scanner, PRICE) ?? consumeQuantityRanking(scanner, knowledge);
+  const formatAggregate = consumeAggregate(scanner, PRICE, currency);
   const availabilityFilters = scanner.consumeFilter<Product>(
-    /\b(?:(sold|withdrawn)|available|on the market)\b/,
+    /\b(?:(sold|withdrawn)|available|for sale|on the market)\b/,
     ([, state = 'available']) => ({
       description: state,
       test: ({ availability }) => availability === state,
@@ -94,7 +146,7 @@ export function listProducts(knowledge: Knowledge, question: string): Findings |
   );
   const conditions = consumeProductFilters(scanner, knowledge);
   if (!conditions) return null;
-  const isSearch = conditions.length > 0 || order !== null;
+  const isSearch = conditions.length > 0 || ranking !== null || formatAggregate !== null;
   if (
     !hasNoun &&
     (scanner.getRemainingStems().length > 0 ||
@@ -114,14 +166,17 @@ export function listProducts(knowledge: Knowledge, question: string): Findings |
   const selectedProducts = applyFilters(products, filters).sort((left, right) =>
     left.name.localeCompare(right.name),
   );
-  const lines = (order?.sortRows(selectedProducts) ?? selectedProducts).map((product) =>
-    createRecordLine(citeRecord(product), [
-      product.price ? formatMoney(product.price, currency) : 'No price',
-      product.area,
-      product.availability !== 'available' && AVAILABILITY_LABELS[product.availability],
-    ]),
+  const lines = (ranking?.selectRows(selectedProducts, isPlural ? Infinity : 1) ?? selectedProducts).map(
+    (product) =>
+      createRecordLine(citeRecord(product), [
+        ranking !== null && ranking.name !== PRICE.name && `${ranking.getValue(product)} ${ranking.name}`,
+        product.price ? formatMoney(product.price, currency) : 'No price',
+        product.area,
+        product.availability !== 'available' && AVAILABILITY_LABELS[product.availability],
+      ]),
   );
-  if (order && !isPlural && lines.length > 0)
-    return { heading: `The ${order.label} price:`, lines: lines.slice(0, 1) };
-  return { heading: formatCountHeading(lines.length, TEMPLATES[templateId].productNoun, filters), lines };
+  const { productNoun } = TEMPLATES[templateId];
+  const heading =
+    formatAggregate?.(selectedProducts, productNoun) ?? (lines.length > 0 ? ranking?.heading : null);
+  return { heading: heading ?? formatCountHeading(lines.length, productNoun, filters), lines };
 }

@@ -3,23 +3,30 @@ import { removeEndPunctuation } from '../../analysis/text/formatting';
 import type { Findings } from '../answer';
 import { citePassage, getSourceId } from '../evidence';
 import type { Knowledge } from '../knowledge';
-import { consumeDueRange, formatAbsoluteDate, isInRange } from './dateRange';
+import { consumeDueRange, consumePastRange, formatAbsoluteDate, isInRange } from './dateRange';
 import { applyFilters, formatCountHeading } from './filters';
 import { type Filter, QuestionScanner } from './QuestionScanner';
 import { consumeNoteKind } from './selectNotes';
 
 const TODO_PATTERN =
   /\b(?:to-?dos?|to dos|tasks?|action (?:items?|points?)|actions|next steps|(?:needs?|ha(?:ve|s)|left|supposed|promised?) to (?:do|be done)|should (?:i|we) do)\b/;
+/** These ask for to-dos only when there are any; a transcript or a client can answer them too. */
+const IMPLIED_TODO_PATTERN =
+  /^(?:what(?:'s| is)?|(?:is (?:there )?)?anything)(?= (?:over)?due\b)|\b(?:deadlines|promised?)\b/;
 const LATEST_DATE = '9999-12-31';
 
 /** To-dos by state, due date, note, person and keyword; the open ones unless the question asks otherwise. */
 export async function listTodos(knowledge: Knowledge, question: string): Promise<Findings | null> {
   const { now, timeZone, notes, scope } = knowledge;
   const scanner = new QuestionScanner(question);
-  if (scope === 'products' || !scanner.consume(TODO_PATTERN)) return null;
+  const isExplicit = scanner.consume(TODO_PATTERN) !== null;
+  const requiresDueDate = scanner.has(/\bdeadlines\b/);
+  const isImplied =
+    scanner.consume(IMPLIED_TODO_PATTERN) !== null && (scope !== 'clients' || !scanner.has(/due\b/));
+  if (scope === 'products' || !(isExplicit || isImplied)) return null;
   const today = toCalendarDate(now, timeZone);
   const isDueQuestion = scanner.has(/\bdue\b/) || !scanner.has(/\b(?:from|yesterday|last|past)\b/);
-  const range = consumeDueRange(scanner, knowledge);
+  const range = (isDueQuestion ? consumeDueRange : consumePastRange)(scanner, knowledge);
   const { isLatest, noteSources } = consumeNoteKind(scanner, knowledge);
   const sourceByNoteId = new Map(
     noteSources
@@ -70,13 +77,14 @@ export async function listTodos(knowledge: Knowledge, question: string): Promise
   filters.push(...keywordFilters);
 
   const selectedTodos = applyFilters(todos, filters)
-    .filter(({ done }) => done === isDone)
+    .filter(({ done, dueDate }) => done === isDone && (dueDate !== null || !requiresDueDate))
     .sort(
       (left, right) =>
         (left.dueDate ?? LATEST_DATE).localeCompare(right.dueDate ?? LATEST_DATE) ||
         right.source.createdAt - left.source.createdAt ||
         left.startMs - right.startMs,
     );
+  if (!isExplicit && selectedTodos.length === 0) return null;
   const noun = `${isDone ? 'completed' : 'open'} to-do`;
   return {
     heading: formatCountHeading(selectedTodos.length, { singular: noun, plural: `${noun}s` }, filters),

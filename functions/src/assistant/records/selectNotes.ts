@@ -1,7 +1,7 @@
 import { toCalendarDate } from '@cuemark/domain';
 import type { Knowledge, Source } from '../knowledge';
 import { containsStems } from '../retrieval/stems';
-import { consumeDateRange, isInRange } from './dateRange';
+import { consumeDateRange, consumePastRange, isInRange } from './dateRange';
 import { applyFilters } from './filters';
 import type { Filter, QuestionScanner } from './QuestionScanner';
 
@@ -13,7 +13,8 @@ export function consumeNoteKind(scanner: QuestionScanner, { sources, notes, focu
   const noun = scanner.consume(NOTE_NOUN_PATTERN)?.[1];
   const isLatest =
     noun !== undefined &&
-    scanner.consume(/\b(?:last(?! (?:week|month|year|\d))|latest|most recent|newest|previous)\b/) !== null;
+    scanner.consume(/\b(?:last(?! (?:week|month|year|\w+day|\d))|latest|most recent|newest|previous)\b/) !==
+      null;
   // People call any recorded conversation a meeting.
   const scenarios =
     noun === 'meeting'
@@ -36,10 +37,16 @@ export function consumeNoteKind(scanner: QuestionScanner, { sources, notes, focu
 
 /** Also applies a period and the words of a title, tag or client. Null when no note has those words. */
 export function consumeNoteSelection(scanner: QuestionScanner, knowledge: Knowledge) {
-  const range = consumeDateRange(scanner, knowledge);
+  const relativeRange = consumeDateRange(scanner, knowledge);
   const { noun, isLatest, noteSources } = consumeNoteKind(scanner, knowledge);
+  const findNamedSources = (stems: readonly string[]) =>
+    noteSources.filter(({ heading }) => containsStems(heading, stems));
+  // In "the Monday meeting", the weekday can be part of a title.
+  const isTitle =
+    findNamedSources(scanner.getRemainingStems()).length > 0 && !scanner.has(/\b(?:on|since)\b/);
+  const range = relativeRange ?? (isTitle ? null : consumePastRange(scanner, knowledge));
   const stems = scanner.getRemainingStems();
-  const namedSources = noteSources.filter(({ heading }) => containsStems(heading, stems));
+  const namedSources = findNamedSources(stems);
   if (scanner.hasNegation() || (stems.length > 0 && namedSources.length === 0)) return null;
   const filters: Filter<Source>[] = range
     ? [

@@ -14,6 +14,7 @@ const MIN_RELATIVE_SCORE = 0.5;
 const MIN_RELATIVE_VALUE_SCORE = 0.85;
 /** With fewer stems beyond the question's, a sentence is a heading or a label and needs its successor. */
 const MIN_NEW_STEM_COUNT = 2;
+const VALUE_QUESTION_PATTERN = /^(?:when (?:is|was|will)|how (?:much|many))\b/i;
 const CONTINUATION_PATTERN = /^(?:it|that|they|this|he|she|but|because)\b/i;
 
 /** The best sentence, extended to those that add another term or that complete it. */
@@ -99,5 +100,10 @@ export function quoteHits(allHits: readonly Hit[], query: Query): Findings | nul
   const lines = relevantHits
     .filter(({ passage }, index) => index === 0 || !replies.includes(passage))
     .map((hit) => quoteHit(hit, query));
-  return { heading: describeShortfall(bestHit, query), lines };
+  const lacksValue =
+    VALUE_QUESTION_PATTERN.test(query.question) && !lines.some(({ text }) => query.valuePattern?.test(text));
+  return {
+    heading: describeShortfall(bestHit, query) ?? (lacksValue ? 'This is the closest I found:' : null),
+    lines,
+  };
 }

@@ -64,7 +64,7 @@ export const FRAMING_STEMS: ReadonlySet<string> = new Set(
 /** Words that improve a match but that an answer can do without. */
 export const OPTIONAL_STEMS: ReadonlySet<string> = new Set(
   splitStems(`${[...CONVERSATION_WORDS].join(' ')} client customer current define definition document expect
-  latest list number plan prefer recent remain step`),
+  latest list number pick plan prefer recent remain step`),
 );
 
 const SYNONYM_GROUPS =

@@ -45,12 +45,13 @@ async function readClientRecords(
   { focus }: AssistantRequest,
 ) {
   if (focus?.kind === 'note')
-    return { clients: [], followUps: [], products: [], fieldDefs: [], pooledClientCount: 0 };
-  const [allClients, allFollowUps, products, fieldDefs] = await Promise.all([
+    return { clients: [], followUps: [], products: [], fieldDefs: [], pooledClientCount: 0, assignees: [] };
+  const [allClients, allFollowUps, products, fieldDefs, members] = await Promise.all([
     workspace.readRecords('clients'),
     workspace.readRecords('followUps'),
     workspace.readRecords('products'),
     workspace.readRecords('fieldDefs'),
+    membership ? workspace.readRecords('memberships') : [],
   ]);
   const followUpsByClientId = groupBy(allFollowUps, ({ clientId }) => clientId);
   const getFollowUps = ({ id }: { id: string }) => followUpsByClientId.get(id) ?? [];
@@ -61,12 +62,16 @@ async function readClientRecords(
   // The server stores no activity for a private client. Assigning it keeps the identity that caches use.
   if (!membership)
     for (const client of clients) Object.assign(client, getFollowUpActivity(getFollowUps(client)));
+  const assigneeIds = new Set(clients.map(({ assigneeId }) => assigneeId));
   return {
     clients,
     followUps: clients.flatMap(getFollowUps),
     products,
     fieldDefs,
     pooledClientCount: allClients.filter(({ inPool }) => inPool).length,
+    assignees: members
+      .filter(({ userId }) => assigneeIds.has(userId))
+      .map(({ userId, displayName }) => ({ userId, name: displayName })),
   };
 }
 
