@@ -1,11 +1,5 @@
 import { adtsCodec } from '../src/recording/adtsCodec';
-import type {
-  AudioCapture,
-  CaptureFormat,
-  CaptureSegment,
-  FileStore,
-  MicrophonePermission,
-} from '../src/types';
+import type { AudioCapture, CaptureFormat, CaptureSegment, FileStore, SystemPermission } from '../src/types';
 import { CaptureFile } from './CaptureFile';
 
 /** `call` interrupts capture as on iOS; `silent` reports digital silence on the level meter. */
@@ -35,11 +29,11 @@ export class FakeAudioCapture implements AudioCapture {
     return this.source;
   }
 
-  async getPermission(): Promise<MicrophonePermission> {
+  async getPermission(): Promise<SystemPermission> {
     return this.getMode() === 'denied' ? 'denied' : 'granted';
   }
 
-  requestPermission(): Promise<MicrophonePermission> {
+  requestPermission(): Promise<SystemPermission> {
     return this.getPermission();
   }
 

@@ -1,6 +1,6 @@
 import { SECOND_MS } from '@cuemark/domain';
 import { createWavHeader, PCM_SAMPLE_RATE } from '../../src/recording/wavCodec';
-import type { AudioCapture, CaptureSegment, FileStore, MicrophonePermission } from '../../src/types';
+import type { AudioCapture, CaptureSegment, FileStore, SystemPermission } from '../../src/types';
 import { CaptureFile } from '../CaptureFile';
 
 const PROCESSOR_NAME = 'pcm-capture';
@@ -29,12 +29,12 @@ function getLevelDb(samples: Int16Array): number {
   return 10 * Math.log10(meanSquare);
 }
 
-async function getPermission(): Promise<MicrophonePermission> {
+async function getPermission(): Promise<SystemPermission> {
   const { state } = await navigator.permissions.query({ name: 'microphone' });
   return state === 'prompt' ? 'undetermined' : state;
 }
 
-async function requestPermission(): Promise<MicrophonePermission> {
+async function requestPermission(): Promise<SystemPermission> {
   const permission = await getPermission();
   if (permission !== 'undetermined') return permission;
   try {

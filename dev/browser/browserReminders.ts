@@ -1,9 +1,9 @@
-import type { Reminder, ReminderPermission, Reminders, ReminderTarget } from '../../src/types';
+import type { Reminder, Reminders, ReminderTarget, SystemPermission } from '../../src/types';
 
 /** A longer `setTimeout` delay overflows and fires immediately. */
 const MAX_TIMER_DELAY_MS = 2 ** 31 - 1;
 
-function toPermission(permission: NotificationPermission): ReminderPermission {
+function toPermission(permission: NotificationPermission): SystemPermission {
   return permission === 'default' ? 'undetermined' : permission;
 }
 

@@ -4,14 +4,14 @@ import {
   type AudioRecorder,
   getRecordingPermissionsAsync,
   IOSOutputFormat,
-  type PermissionResponse,
   type RecordingOptions,
   requestNotificationPermissionsAsync,
   requestRecordingPermissionsAsync,
 } from 'expo-audio';
 import { PermissionsAndroid, Platform } from 'react-native';
-import type { AudioCapture, CaptureFormat, CaptureSegment, FileStore, MicrophonePermission } from '../types';
+import type { AudioCapture, CaptureFormat, CaptureSegment, FileStore, SystemPermission } from '../types';
 import { acquireRecordingMode } from './audioMode';
+import { toSystemPermission } from './toSystemPermission';
 
 const ANDROID_13_API_LEVEL = 33;
 
@@ -45,13 +45,8 @@ const RECORDING_OPTIONS: Record<CaptureFormat, RecordingOptions> = {
   },
 };
 
-function toPermission({ granted, canAskAgain }: PermissionResponse): MicrophonePermission {
-  if (granted) return 'granted';
-  return canAskAgain ? 'undetermined' : 'denied';
-}
-
 /** Checks first: on Android a request starts a system activity and pauses the app even when it is granted. */
-async function requestPermission(): Promise<MicrophonePermission> {
+async function requestPermission(): Promise<SystemPermission> {
   if ((await getRecordingPermissionsAsync()).granted) return 'granted';
   return (await requestRecordingPermissionsAsync()).granted ? 'granted' : 'denied';
 }
@@ -120,7 +115,7 @@ export function createExpoAudioCapture(documentFiles: FileStore): AudioCapture {
     // Android's MediaRecorder cannot write PCM.
     formats: Platform.OS === 'ios' ? ['adts', 'wav'] : ['adts'],
     files: documentFiles,
-    getPermission: async () => toPermission(await getRecordingPermissionsAsync()),
+    getPermission: async () => toSystemPermission(await getRecordingPermissionsAsync()),
     requestPermission,
     prepareSegment,
   };

@@ -1,6 +1,7 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
-import type { ReminderPermission, Reminders } from '../types';
+import type { Reminders } from '../types';
+import { toSystemPermission } from './toSystemPermission';
 
 const CHANNEL_ID = 'reminders';
 
@@ -11,14 +12,6 @@ async function createChannel(): Promise<void> {
     name: 'Follow-ups and to-dos',
     importance: Notifications.AndroidImportance.DEFAULT,
   });
-}
-
-function toPermission({
-  granted,
-  canAskAgain,
-}: Notifications.NotificationPermissionsStatus): ReminderPermission {
-  if (granted) return 'granted';
-  return canAskAgain ? 'undetermined' : 'denied';
 }
 
 export function createExpoReminders(): Reminders {
@@ -33,11 +26,11 @@ export function createExpoReminders(): Reminders {
   });
 
   return {
-    getPermission: async () => toPermission(await Notifications.getPermissionsAsync()),
+    getPermission: async () => toSystemPermission(await Notifications.getPermissionsAsync()),
 
     async requestPermission() {
       await createChannel();
-      return toPermission(await Notifications.requestPermissionsAsync());
+      return toSystemPermission(await Notifications.requestPermissionsAsync());
     },
 
     async replaceAll(reminders) {

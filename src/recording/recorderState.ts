@@ -1,5 +1,5 @@
 import type { Scenario } from '@cuemark/domain';
-import type { MicrophonePermission } from '../types';
+import type { SystemPermission } from '../types';
 
 export interface RecordingRequest {
   scenario: Scenario;
@@ -15,7 +15,7 @@ export type AutoSaveReason = 'duration_limit' | 'low_storage' | 'system_stop' | 
 
 export interface RecorderState {
   status: RecorderStatus;
-  permission: MicrophonePermission;
+  permission: SystemPermission;
   noteId: string | null;
   /** Follows the captured audio, not the clock. */
   positionMs: number;

@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 import type { LocalDatabase } from '../storage';
-import type { AppLifecycle, Clock, Observable, ReminderPermission, Reminders } from '../types';
+import type { AppLifecycle, Clock, Observable, Reminders, SystemPermission } from '../types';
 import { createSerialTask } from '../utils/createSerialTask';
 import { planReminders } from './planReminders';
 
@@ -9,7 +9,7 @@ const REFRESH_DELAY_MS = 1500;
 
 interface ReminderState {
   /** Null until it has been read. */
-  permission: ReminderPermission | null;
+  permission: SystemPermission | null;
   upcomingCount: number;
 }
 

@@ -1,9 +1,8 @@
 import type { FileStore } from './fileStore';
+import type { SystemPermission } from './system';
 
 /** Both survive truncation: `adts` is AAC-LC in ADTS frames, `wav` is 16 kHz mono 16-bit PCM. */
 export type CaptureFormat = 'adts' | 'wav';
-
-export type MicrophonePermission = 'granted' | 'denied' | 'undetermined';
 
 /** One continuous run of the microphone into one growing file. */
 export interface CaptureSegment {
@@ -24,8 +23,8 @@ export interface AudioCapture {
   /** In order of preference. */
   readonly formats: readonly [CaptureFormat, ...CaptureFormat[]];
   readonly files: Pick<FileStore, 'getSize' | 'read' | 'remove'>;
-  getPermission(): Promise<MicrophonePermission>;
-  requestPermission(): Promise<MicrophonePermission>;
+  getPermission(): Promise<SystemPermission>;
+  requestPermission(): Promise<SystemPermission>;
   /** `onFinish` reports the `finished` state, also while the system has suspended JavaScript timers. */
   prepareSegment(format: CaptureFormat, onFinish: () => void): Promise<CaptureSegment>;
 }

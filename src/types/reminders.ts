@@ -1,4 +1,4 @@
-import type { Unsubscribe } from './system';
+import type { SystemPermission, Unsubscribe } from './system';
 
 /** The record that a tap opens. */
 export type ReminderTarget = { clientId: string } | { noteId: string };
@@ -12,12 +12,10 @@ export interface Reminder {
   triggerAt: number;
 }
 
-export type ReminderPermission = 'granted' | 'denied' | 'undetermined';
-
 /** Local notifications. They involve no server. */
 export interface Reminders {
-  getPermission(): Promise<ReminderPermission>;
-  requestPermission(): Promise<ReminderPermission>;
+  getPermission(): Promise<SystemPermission>;
+  requestPermission(): Promise<SystemPermission>;
   /** Afterwards exactly `reminders` are pending. */
   replaceAll(reminders: readonly Reminder[]): Promise<void>;
   /** Reports each tap once, including the one that launched the app. */

@@ -1,5 +1,7 @@
 export type Unsubscribe = () => void;
 
+export type SystemPermission = 'granted' | 'denied' | 'undetermined';
+
 export interface Clock {
   /** Milliseconds since the Unix epoch. A device's clock can be wrong. */
   now(): number;

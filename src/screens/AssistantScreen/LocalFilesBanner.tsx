@@ -1,4 +1,4 @@
-import type { AssistantSelection, Attachment } from '@cuemark/domain';
+import { type AssistantSelection, type Attachment, sumBy } from '@cuemark/domain';
 import { useIsFocused } from '@react-navigation/native';
 import FileUp from 'lucide-react-native/icons/file-up';
 import pluralize from 'pluralize';
@@ -50,7 +50,7 @@ export function LocalFilesBanner({ selection }: { selection: AssistantSelection 
       <Banner icon={FileUp} title="Reading your files…" message="Scans and photos take a little longer." />
     );
   if (!hasAi || files.every(({ id }) => !selection.focus && dismissedIds.includes(id))) return null;
-  const size = formatFileSize(files.reduce((total, { sizeBytes }) => total + sizeBytes, 0));
+  const size = formatFileSize(sumBy(files, ({ sizeBytes }) => sizeBytes));
   return (
     <Banner
       icon={FileUp}

@@ -10,7 +10,7 @@ import {
 import { createStore } from 'zustand/vanilla';
 import { getAgenda, getDueItems } from '../../../src/clients';
 import { planReminders, startReminderScheduler } from '../../../src/reminders';
-import type { Reminder, ReminderPermission } from '../../../src/types';
+import type { Reminder, SystemPermission } from '../../../src/types';
 import { createTestClient, TEST_NOW, TEST_WORKSPACE } from '../../support/clientRecords';
 import { createTestDatabase, storePulledRecords } from '../../support/createTestDatabase';
 import { buildNote, TEST_CLOCK } from '../../support/noteFixtures';
@@ -96,7 +96,7 @@ test('the scheduler follows the permission and the records', async () => {
   await storePulledRecords(database, 'clients', [
     createTestClient({ id: 'client', nextFollowUpAt: '2027-01-09' }),
   ]);
-  let permission: ReminderPermission = 'undetermined';
+  let permission: SystemPermission = 'undetermined';
   let pendingReminders: readonly Reminder[] = [];
   jest.useFakeTimers();
   const scheduler = startReminderScheduler({
