@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import House from 'lucide-react-native/icons/house';
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 import { Icon, type IconComponent, Text } from '../components';
 import { CompactPlayer } from '../components/CompactPlayer';
 import { RecordingBar } from '../components/RecordingBar';
@@ -8,8 +8,8 @@ import { useWorkspace } from '../hooks/useWorkspace';
 import { useStyles } from './TabBar.styles';
 import { TAB_ICONS, type TabName } from './tabs';
 
-/** Five labels share one row, so they grow less than other text. */
-const MAX_LABEL_SCALE = 1.1;
+/** The five labels fill a window this wide at the default text size, and grow only with the spare width. */
+const MIN_WINDOW_WIDTH = 320;
 
 interface TabButtonProps {
   label: string;
@@ -20,6 +20,7 @@ interface TabButtonProps {
 
 function TabButton({ label, icon, isSelected, onPress }: TabButtonProps) {
   const styles = useStyles();
+  const maxLabelScale = Math.max(1, useWindowDimensions().width / MIN_WINDOW_WIDTH);
   const color = isSelected ? 'accent' : 'textSecondary';
   return (
     <Pressable
@@ -31,7 +32,7 @@ function TabButton({ label, icon, isSelected, onPress }: TabButtonProps) {
       <View collapsable={false} style={[styles.indicator, isSelected && styles.selectedIndicator]}>
         <Icon icon={icon} size={22} color={color} />
       </View>
-      <Text variant="caption" color={color} numberOfLines={1} maxFontSizeMultiplier={MAX_LABEL_SCALE}>
+      <Text variant="caption" color={color} numberOfLines={1} maxFontSizeMultiplier={maxLabelScale}>
         {label}
       </Text>
     </Pressable>

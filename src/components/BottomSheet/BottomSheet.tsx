@@ -12,6 +12,8 @@ import { useDragToClose } from './useDragToClose';
 
 const TRANSITION_DURATION_MS = 280;
 const MAX_HEIGHT_RATIO = 0.78;
+/** The title does not scroll, so it must leave room for the content above the keyboard. */
+const MAX_TITLE_SCALE = 1.5;
 
 interface BottomSheetProps extends PropsWithChildren {
   visible: boolean;
@@ -59,7 +61,14 @@ export function BottomSheet({
         <View {...dragHandlers}>
           <View style={styles.handle} />
           <View style={styles.header}>
-            <Text role="heading" variant="title" numberOfLines={2} selectable={false} style={styles.title}>
+            <Text
+              role="heading"
+              variant="title"
+              numberOfLines={2}
+              maxFontSizeMultiplier={MAX_TITLE_SCALE}
+              selectable={false}
+              style={styles.title}
+            >
               {title}
             </Text>
             <IconButton icon={X} label="Close" color="textSecondary" onPress={requestClose} />

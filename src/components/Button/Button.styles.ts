@@ -20,6 +20,7 @@ export const useStyles = createStyles((theme) => ({
   small: { minHeight: 36, paddingHorizontal: theme.spacing.md, gap: 6 },
   medium: { minHeight: 48, paddingHorizontal: theme.spacing.lg },
   large: { minHeight: 56, paddingHorizontal: theme.spacing.lg, borderRadius: theme.radii.lg },
+  narrowPadding: { paddingHorizontal: theme.spacing.sm },
   filled: { backgroundColor: theme.colors.accent },
   tinted: { backgroundColor: theme.colors.accentContainer },
   outlined: { borderWidth: theme.borderWidth, borderColor: theme.colors.outline },

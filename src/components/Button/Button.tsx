@@ -1,4 +1,5 @@
 import { Pressable, View, type StyleProp, type ViewStyle } from 'react-native';
+import { useIsLargeText } from '../../theme';
 import { Icon } from '../Icon';
 import { Spinner } from '../Spinner';
 import { Text } from '../Text';
@@ -40,6 +41,7 @@ export function Button({
   style,
 }: ButtonProps) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const color = CONTENT_COLORS[variant];
   const { iconSize, textVariant } = CONTENT_SIZES[size];
   return (
@@ -57,6 +59,7 @@ export function Button({
             styles.container,
             styles[size],
             styles[variant],
+            isLargeText && styles.narrowPadding,
             pressed && styles.pressed,
             pressed && variant === 'text' && styles.tinted,
             disabled && styles.disabled,
@@ -65,7 +68,7 @@ export function Button({
           {busy ? (
             <Spinner label="Working" size={iconSize} color={color} />
           ) : (
-            icon && <Icon icon={icon} size={iconSize} color={color} />
+            icon && !isLargeText && <Icon icon={icon} size={iconSize} color={color} />
           )}
           <Text variant={textVariant} color={color} align="center" style={styles.label}>
             {label}

@@ -6,9 +6,11 @@ import { ActionSheet, Banner } from '../../components';
 import { useReleaseWarnings } from '../../hooks/useReleaseWarnings';
 import { useWorkspace } from '../../hooks/useWorkspace';
 import { formatReleaseWarning } from '../../organizations';
+import { useIsLargeText } from '../../theme';
 
 export function ReleaseBanner() {
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
   const workspace = useWorkspace();
   const warnings = useReleaseWarnings(workspace, workspace.userId);
   const [isSheetVisible, setIsSheetVisible] = useState(false);
@@ -19,7 +21,8 @@ export function ReleaseBanner() {
         tone="warning"
         icon={Hourglass}
         title={`${pluralize('client', warnings.length, true)} will soon return to the pool`}
-        message="Add a follow-up to keep them."
+        // The banner does not scroll, so it must leave room for the list.
+        message={isLargeText ? undefined : 'Add a follow-up to keep them.'}
         action={{ label: 'Review', onPress: () => setIsSheetVisible(true) }}
       />
       <ActionSheet

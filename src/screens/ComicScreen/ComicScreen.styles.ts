@@ -3,7 +3,6 @@ import { createStyles } from '../../theme';
 export const useStyles = createStyles((theme) => ({
   content: { gap: theme.spacing.lg, padding: theme.spacing.md, paddingBottom: theme.spacing.xxl },
   toolbar: { paddingHorizontal: theme.spacing.xs, marginVertical: -theme.spacing.sm },
-  fill: { flex: 1 },
   pageFrame: {
     overflow: 'hidden',
     borderRadius: theme.radii.md,

@@ -65,8 +65,8 @@ export function ComicViewer({
 
   return (
     <ScrollContainer contentStyle={styles.content}>
-      <Stack direction="row" gap="md" style={styles.toolbar}>
-        <Text variant="supporting" color="textSecondary" style={styles.fill}>
+      <Stack direction="row" gap="xs" justify="space-between" wrap style={styles.toolbar}>
+        <Text variant="supporting" color="textSecondary">
           Tap a panel to hear it
         </Text>
         <Button label="Share as image" icon={Share} size="small" busy={isSharing} onPress={shareImage} />

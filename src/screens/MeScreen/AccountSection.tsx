@@ -8,11 +8,13 @@ import { Button, IconButton, SettingsGroup, SettingsItem, Stack, Text, Thumbnail
 import { useProfile } from '../../hooks/useProfile';
 import { useProfilePhotoUri } from '../../hooks/useProfilePhotoUri';
 import { useServices } from '../../hooks/useServices';
+import { useIsLargeText } from '../../theme';
 import { useStyles } from './AccountSection.styles';
 import { DisplayNameSheet } from './DisplayNameSheet';
 
 export function AccountSection() {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const navigation = useNavigation();
   const { account, dependencies } = useServices();
   const { displayName, businessCard } = useProfile();
@@ -24,13 +26,15 @@ export function AccountSection() {
       <SettingsGroup>
         <View style={styles.identity}>
           <Stack direction="row" gap="md">
-            <Thumbnail
-              imageUri={photoUri}
-              icon={displayName ? undefined : User}
-              name={displayName}
-              shape="circle"
-              size={56}
-            />
+            {!isLargeText && (
+              <Thumbnail
+                imageUri={photoUri}
+                icon={displayName ? undefined : User}
+                name={displayName}
+                shape="circle"
+                size={56}
+              />
+            )}
             <View style={styles.texts}>
               <Text variant="headline" numberOfLines={2}>
                 {displayName || (account ? 'Your account' : 'Not signed in')}
