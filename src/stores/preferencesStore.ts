@@ -6,6 +6,7 @@ const DEFAULT_PREFERENCES: Preferences = {
   appearance: 'system',
   hasCompletedFirstRun: false,
   uploadsOnWifiOnly: false,
+  scenario: 'meeting',
   selectedOrgId: null,
 };
 

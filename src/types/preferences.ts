@@ -1,8 +1,12 @@
+import type { Scenario } from '@cuemark/domain';
+
 /** Settings of this device, shared by its accounts. */
 export interface Preferences {
   appearance: 'system' | 'light' | 'dark';
   hasCompletedFirstRun: boolean;
   uploadsOnWifiOnly: boolean;
+  /** The Recorder's last chosen scenario. */
+  scenario: Scenario;
   /** The selected workspace. Null, or an organisation that the account is not in, means the private one. */
   selectedOrgId: string | null;
 }

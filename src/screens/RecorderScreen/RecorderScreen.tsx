@@ -32,7 +32,7 @@ const SCENARIOS: Scenario[] = ['meeting', 'lecture', 'visit', 'memo'];
 const SCENARIO_OPTIONS = SCENARIOS.map((value) => ({ value, label: SCENARIO_LABELS[value] }));
 
 export function RecorderScreen({ navigation, route }: ScreenProps<'Recorder'>) {
-  const { recorder, database, dependencies } = useServices();
+  const { recorder, database, dependencies, preferences } = useServices();
   const requestedClientId = route.params?.clientId ?? null;
   const note = useRecord(
     'notes',
@@ -41,7 +41,9 @@ export function RecorderScreen({ navigation, route }: ScreenProps<'Recorder'>) {
   const client = useRecord('clients', note ? note.clientId : requestedClientId);
   const isPermissionDenied = useMicrophonePermission() === 'denied' && !note;
   const [selectedSource, setSelectedSource] = useState<Source>('mic');
-  const [scenario, setScenario] = useState<Scenario>(requestedClientId ? 'visit' : 'meeting');
+  const [scenario, setScenario] = useState<Scenario>(
+    requestedClientId ? 'visit' : preferences.getState().scenario,
+  );
   const source = note ? 'mic' : selectedSource;
   const canRecord = source === 'mic' && !isPermissionDenied;
   useOpenSavedNote(navigation);
@@ -50,6 +52,7 @@ export function RecorderScreen({ navigation, route }: ScreenProps<'Recorder'>) {
   const [openSettings] = useAsyncAction(() => dependencies.system.openSettings());
   const [changeScenario] = useAsyncAction(async (value: Scenario) => {
     setScenario(value);
+    if (!client) preferences.setState({ scenario: value });
     if (note)
       await database.write((transaction) => transaction.update('notes', note.id, { scenario: value }));
   });
