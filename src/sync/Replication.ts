@@ -1,10 +1,10 @@
-import { getRecordPath } from '@cuemark/domain';
+import { getRecordPath, hasErrorCode } from '@cuemark/domain';
 import { getQueueEntryId, SYNC_QUEUE } from '../storage';
 import type { Unsubscribe } from '../types';
 import { createSerialTask } from '../utils/createSerialTask';
 import { evictOrganization } from './eviction';
 import { type Feed, FeedReader } from './FeedReader';
-import { createFollowUpFeed, createOrganizationFeeds, createPrivateFeeds } from './feeds';
+import { createFollowUpFeed, createLinkFeed, createOrganizationFeeds, createPrivateFeeds } from './feeds';
 import type { SyncContext } from './syncContext';
 import { REPLICATED_ORGANIZATIONS } from './syncTables';
 
@@ -27,6 +27,7 @@ export class Replication {
   private readonly evictionTask = createSerialTask('Organisation eviction', () =>
     this.evictUnlinkedOrganizations(),
   );
+  private readonly abortController = new AbortController();
   private readonly unsubscribers: Unsubscribe[];
 
   constructor(
@@ -61,6 +62,7 @@ export class Replication {
     for (const unsubscribe of this.unsubscribers) unsubscribe();
     for (const activeFeed of this.activeFeeds.values()) activeFeed.stop();
     this.evictionTask.stop();
+    this.abortController.abort();
   }
 
   private selectFeeds(): Feed[] {
@@ -91,8 +93,9 @@ export class Replication {
     const task = createSerialTask(`Pulling ${feed.id}`, () =>
       this.reader
         .watchFeed(feed, controller.signal, () => setStatus('current'))
-        .catch((error: unknown) => {
+        .catch(async (error: unknown) => {
           setStatus('failed');
+          if (feed.orgId !== null && hasErrorCode(error, 'permission_denied')) await this.pullLinks();
           throw error;
         }),
     );
@@ -105,6 +108,11 @@ export class Replication {
     };
     task.schedule();
     return activeFeed;
+  }
+
+  /** A refusal can mean that a membership ended, and the link's listener does not always report that commit. */
+  private pullLinks(): Promise<void> {
+    return this.reader.pullFeed(createLinkFeed(this.context), this.abortController.signal);
   }
 
   private reportStatus(): void {

@@ -184,7 +184,7 @@ function createAccessChangeFeed(context: SyncContext): Feed {
   };
 }
 
-function createLinkFeed(context: SyncContext): Feed {
+export function createLinkFeed(context: SyncContext): Feed {
   const feed = createRecordFeed(context, 'organizationLinks', null);
   return {
     ...feed,
