@@ -2,6 +2,8 @@ import Decimal from 'decimal.js';
 import { formatMoney } from '../fields';
 import type { Match, MatchClient, MatchProduct } from './matching';
 
+/** A count stays with the next keyword: "3 bedrooms", not "3, bedrooms". */
+const COUNT_SEPARATOR_PATTERN = /\b(\d+), (?=\D)/g;
 const MAX_LISTED_KEYWORD_COUNT = 4;
 
 export interface MatchReason {
@@ -30,7 +32,10 @@ export function getMatchReasons(match: Match<MatchClient, MatchProduct>, currenc
     reasons.push({ kind: 'under_budget', text: `${formatGap(client.budgetMin)} under budget` });
   }
   if (matchedKeywords.length > 0) {
-    const listedKeywords = matchedKeywords.slice(0, MAX_LISTED_KEYWORD_COUNT).join(', ');
+    const listedKeywords = matchedKeywords
+      .slice(0, MAX_LISTED_KEYWORD_COUNT)
+      .join(', ')
+      .replace(COUNT_SEPARATOR_PATTERN, '$1 ');
     const remainingCount = matchedKeywords.length - MAX_LISTED_KEYWORD_COUNT;
     const suffix = remainingCount > 0 ? ` and ${remainingCount} more` : '';
     reasons.push({ kind: 'keywords', text: `Mentions ${listedKeywords}${suffix}` });

@@ -39,9 +39,11 @@ export function SuggestionRow({ suggestion, client }: { suggestion: Suggestion; 
           </Text>
         ) : null}
       </View>
-      <Text variant="supporting" color="textSecondary" numberOfLines={4} style={styles.quote}>
-        “{suggestion.quote}”
-      </Text>
+      {!valueText.includes(suggestion.quote) && (
+        <Text variant="supporting" color="textSecondary" numberOfLines={4} style={styles.quote}>
+          “{suggestion.quote}”
+        </Text>
+      )}
       <Stack direction="row" gap="sm" justify="space-between" wrap>
         <TimestampChip
           offsetMs={suggestion.startMs}
