@@ -199,3 +199,33 @@ test('an edit from another device joins the open editor', async ({ page }) => {
   await expect(getButton(page, 'Edit note')).toBeVisible();
   await expect(page.getByText('synced first typed').filter({ visible: true })).toBeVisible();
 });
+
+test('an imported recording is marked during playback, and a new note is not hidden by a search', async ({
+  page,
+}) => {
+  const pressButton = (name: string) => page.getByRole('button', { name, exact: true }).click();
+  const buffer = readFileSync(synthesizeSignal('anoisesrc', 20_000));
+  await openApp(page);
+  await importFiles(page, { name: 'Lecture.wav', mimeType: 'audio/wav', buffer });
+  await openNote(page, 'Lecture');
+  await pressButton('Skip 15 seconds');
+  await expect.poll(() => getPlaybackSeconds(page)).toBe(15);
+  await pressButton('Add marker');
+  await pressButton('Save marker');
+  await expect(page.getByLabel('Marker text')).toHaveCount(0);
+  await pressButton('Edit the 0:15 marker');
+  await page.getByLabel('Marker text').fill('Exam topic');
+  await pressButton('Save marker');
+  await page.getByRole('tab', { name: 'Transcript' }).click();
+  await pressButton('Edit the 0:15 marker');
+  await pressButton('Delete marker');
+  await expect(page.getByRole('heading', { name: 'Markers' })).toBeHidden();
+  await pressButton('Undo');
+  await pressButton('Back');
+
+  await page.getByRole('searchbox').fill('exam');
+  await expect(getNoteRow(page, 'Lecture')).toContainText(/0:15\s+Exam topic/);
+  await createTextNote(page, { title: 'Reading list' });
+  await pressButton('Back');
+  await expect(getNoteRow(page, 'Reading list')).toBeVisible();
+});
