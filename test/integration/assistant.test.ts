@@ -5,6 +5,7 @@ import { QUESTION_RATE_LIMIT } from '../../functions/src/assistant/askAssistant'
 import { consumeRateLimit } from '../../functions/src/common/rateLimit';
 import { readSupervisors, stageReassignment } from '../../functions/src/organizations/assignments';
 import { moveNote } from '../../functions/src/organizations/moveNote';
+import { assignClients } from '../../functions/src/organizations/pool';
 import { leaveOrganization } from '../../functions/src/organizations/removeMember';
 import { runAsServer } from '../../functions/src/organizations/session';
 import { removeRecords } from '../../functions/src/sync/removeRecords';
@@ -185,6 +186,20 @@ test('the end of access removes stored answers and empties later ones', async ()
   expect(await readStoredTokens(member)).toEqual([]);
 });
 
+test('the daily job removes the answers whose removal failed after a release', async () => {
+  const { member, orgId, askQuestion, selection, ...team } = await seedEntitledTeam();
+  const [client] = await team.addClients(member, [{ needs: 'A cellar called sentinelclient' }]);
+  await askQuestion(member, 'What is the cellar called?', selection);
+  jest.spyOn(getServerContext().firestore, 'getAll').mockRejectedValue(new Error('UNAVAILABLE'));
+  jest.spyOn(console, 'error').mockImplementation(() => undefined);
+  await assignClients(getServerContext(), member.userId, { orgId, clientIds: [client.id], assigneeId: null });
+  jest.restoreAllMocks();
+  expect(await readStoredTokens(member)).toEqual(['sentinelclient']);
+
+  await team.runDailyJob();
+  expect(await readStoredTokens(member)).toEqual([]);
+});
+
 test('the index follows a correction, a move, the Trash and a purge', async () => {
   const { member, otherMember, orgId, askQuestion, selection, getWorkspace } = await seedEntitledTeam();
   const workspace = getPrivateWorkspace(member);
@@ -226,6 +241,16 @@ test('the index follows a correction, a move, the Trash and a purge', async () =
     await readNoteChildren(note, 'assistantIndex'),
     await readNoteChildren(trashedNote, 'assistantIndex'),
   ]).toEqual([[], []]);
+});
+
+test('an answer from before a note moved is removed when its user leaves the organisation', async () => {
+  const { member, orgId, askQuestion } = await seedEntitledTeam();
+  const note = await seedProcessedNote(member.userId, createSegments('sentinelmoved'), { title: 'Vault' });
+  await askQuestion(member, QUESTION);
+  await moveNote(getServerContext(), member.userId, { orgId, noteId: note.id });
+  expect(await readStoredTokens(member)).toEqual(['sentinelmoved']);
+  await leaveOrganization(getServerContext(), { orgId, userId: member.userId });
+  expect(await readStoredTokens(member)).toEqual([]);
 });
 
 test('removing an attachment or a follow-up removes its answers and its index entry', async () => {

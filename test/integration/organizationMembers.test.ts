@@ -77,9 +77,27 @@ describe('units', () => {
       reassignedAt: null,
     });
   });
+
+  test('the daily job moves the clients that an interrupted unit change left behind', async () => {
+    const [client] = await team.addClients(team.member);
+    await team.addMember(team.member, 'Noah North', 'member', team.southId);
+    await team.runDailyJob();
+
+    expect((await team.readRecord('clients', client.id)).unitPath).toEqual([team.rootUnitId, team.southId]);
+    expect((await getPrivateCollection(team.manager, 'accessChanges').get()).size).toBe(1);
+  });
 });
 
 describe('leaving and removal', () => {
+  test("a leaver's products go to an admin after the creator has stepped down", async () => {
+    const { admin, manager, member, rootUnitId: unitId } = team;
+    const [product] = await team.addRecords('products', [createTestProduct({}, team.getWorkspace(member))]);
+    await applyChange(admin, { kind: 'update_member', memberId: manager.userId, role: 'admin', unitId });
+    await applyChange(admin, { kind: 'update_member', memberId: admin.userId, role: 'member', unitId });
+    await applyChange(member, { kind: 'leave' });
+    expect(await team.readRecord('products', product.id)).toMatchObject({ ownerId: manager.userId });
+  });
+
   test('removal hands over clients up to the limit and products with their attachments', async () => {
     const { member, otherMember: successor } = team;
     const [inviteCode, clients] = await Promise.all([

@@ -180,6 +180,29 @@ describe('follow-ups', () => {
     });
   });
 
+  test("one that the former assignee's manager or an admin wrote before a release is kept", async () => {
+    const [{ id: clientId }] = await team.addClients(team.member, [{ createdAt: getPastTime(31) }]);
+    await team.runDailyJob();
+    const outcomes = [];
+    for (const author of [team.manager, team.admin, team.otherManager, team.otherMember])
+      outcomes.push((await saveFollowUps(author, { clientId, at: getPastTime(1) }))[0].outcome);
+    expect(outcomes).toEqual(['saved', 'saved', 'refused', 'refused']);
+  });
+
+  test("the dashboard's count drops the follow-ups of a deleted client, for every author", async () => {
+    const { member, manager } = team;
+    const [client, otherClient] = await team.addClients(member, 2);
+    await saveFollowUps(member, { clientId: client.id }, { clientId: otherClient.id });
+    await saveFollowUps(manager, { clientId: client.id });
+    await removeRecords(context, member.userId, { collection: 'clients', orgId, records: [client] }, [
+      createFollowUpRemovalHook(context),
+    ]);
+    expect((await countFollowUps(context, manager.userId, team)).countByMemberId).toEqual({
+      [member.userId]: 1,
+      [manager.userId]: 0,
+    });
+  });
+
   test("a private note's id is dropped, and a future date or another author's id is refused", async () => {
     const [{ id: clientId }] = await team.addClients(team.member);
     const [privateNote, sharedNote] = await Promise.all([

@@ -8,7 +8,7 @@ import {
   membershipSchema,
   parseSourceId,
 } from '@cuemark/domain';
-import type { DocumentSnapshot, Firestore, Query } from 'firebase-admin/firestore';
+import type { DocumentSnapshot, Firestore, Query, Transaction } from 'firebase-admin/firestore';
 import {
   addSyncStamp,
   createTombstone,
@@ -19,6 +19,8 @@ import {
 } from '../common/records';
 
 const MESSAGES = 'assistantMessages';
+
+const getSourceIds = (answer: DocumentSnapshot) => answer.get('sourceIds') as string[];
 
 function getMessageCollection(firestore: Firestore, userId: string) {
   return getScopeCollection(firestore, { userId, orgId: null }, MESSAGES);
@@ -100,12 +102,33 @@ export async function removeAnswersBySource(
   );
 }
 
+/**
+ * Reads, then writes. Points the user's answers at the new paths of the records that move to `orgId`, so that
+ * they are removed with those records or with the membership. `movedRecords` begins with their note.
+ */
+export async function relocateAnswerSources(
+  transaction: Transaction,
+  { orgId, userId }: { orgId: string; userId: string },
+  movedRecords: readonly [DocumentSnapshot, ...DocumentSnapshot[]],
+): Promise<void> {
+  const { firestore, path: notePath } = movedRecords[0].ref;
+  const query = getMessageCollection(firestore, userId).where('sourceIds', 'array-contains', notePath);
+  const { docs: answers } = await transaction.get(query.select('sourceIds'));
+  const organizationPath = getOrganizationPath(orgId);
+  const newPathByPath = new Map(
+    movedRecords.map(({ ref }) => [ref.path, `${organizationPath}/${ref.parent.id}/${ref.id}`]),
+  );
+  for (const answer of answers) {
+    const paths = getSourceIds(answer).map((sourceId) => newPathByPath.get(sourceId) ?? sourceId);
+    transaction.update(answer.ref, addSyncStamp({ sourceIds: [...new Set([...paths, organizationPath])] }));
+  }
+}
+
 /** Call it after a commit that ends the user's membership, changes their role or unit, or takes a client from them. */
 export async function removeInaccessibleAnswers(
   firestore: Firestore,
   { orgId, userId }: { orgId: string; userId: string },
 ): Promise<void> {
-  const getSourceIds = (answer: DocumentSnapshot) => answer.get('sourceIds') as string[];
   const answers = getMessageCollection(firestore, userId).where(
     'sourceIds',
     'array-contains',

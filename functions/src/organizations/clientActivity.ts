@@ -12,6 +12,7 @@ import { addSyncStamp, parseRecords } from '../common/records';
 import type { RemovalHook } from '../sync/removeRecords';
 import { readClients } from './assignments';
 import { recountFollowUps } from './memberActivity';
+import { getOrganizationCollection } from './membership';
 import { type OrganizationSession, runAsServer } from './session';
 
 export async function readLatestFollowUps(
@@ -38,9 +39,32 @@ export function stageClientActivity(
   );
 }
 
+/** A removed client's follow-ups are tombstones, which keep `clientId` and `ownerId`. */
+async function recountAuthorsOfClients(
+  context: ServerContext,
+  orgId: string,
+  clientIds: readonly string[],
+): Promise<void> {
+  const followUps = getOrganizationCollection(context.firestore, orgId, 'followUps');
+  const snapshots = await Promise.all(
+    clientIds.map((clientId) => followUps.where('clientId', '==', clientId).select('ownerId').get()),
+  );
+  const authorIds = snapshots.flatMap(({ docs }) => docs.map((followUp) => String(followUp.get('ownerId'))));
+  for (const authorId of new Set(authorIds)) {
+    await runAsServer(context, orgId, (session) => recountFollowUps(session, authorId));
+  }
+}
+
 export function createFollowUpRemovalHook(context: ServerContext): RemovalHook {
   return async ({ scope: { orgId, userId }, collection, records }) => {
-    if (orgId === null || collection !== 'followUps' || records.length === 0) return;
+    if (orgId === null || records.length === 0) return;
+    if (collection === 'clients')
+      await recountAuthorsOfClients(
+        context,
+        orgId,
+        records.map(({ id }) => String(id)),
+      );
+    if (collection !== 'followUps') return;
     await runAsServer(context, orgId, async (session) => {
       const clients = await readClients(
         session,

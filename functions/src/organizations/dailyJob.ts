@@ -3,15 +3,19 @@ import {
   computeRisk,
   createRiskContext,
   getDaysUntilRelease,
+  type Membership,
+  membershipSchema,
   type Organization,
   organizationSchema,
   type RiskContext,
 } from '@cuemark/domain';
 import type { z } from 'zod';
 import type { ServerContext } from '../common/context';
-import { addSyncStamp, parseRecord, readPages } from '../common/records';
+import { addSyncStamp, parseRecord, parseRecords, readPages } from '../common/records';
+import { ANSWER_CHECKS, type AnswerCheck, runAnswerCheck } from './answerChecks';
 import { readClients, readSupervisors, stageReassignment } from './assignments';
 import { type Handover, HANDOVERS, runHandover } from './handover';
+import { refreshUnitPaths } from './members';
 import { getOrganizationCollection } from './membership';
 import { type OrganizationSession, runAsServer } from './session';
 
@@ -23,6 +27,8 @@ const scannedClientSchema = clientSchema.pick({
   id: true,
   status: true,
   inPool: true,
+  assigneeId: true,
+  unitPath: true,
   createdAt: true,
   reassignedAt: true,
   lastFollowUpAt: true,
@@ -62,16 +68,24 @@ async function refreshClients(session: OrganizationSession, clientIds: string[])
   }
 }
 
-/** Releases idle clients and refreshes risk. Writes only what changes, so a second run writes nothing. */
+/**
+ * Releases idle clients, refreshes risk and completes interrupted changes. Writes only what changes, so a
+ * second run writes nothing.
+ */
 export async function refreshOrganization(context: ServerContext, organization: Organization): Promise<void> {
   const riskContext = createRiskContext(organization, context.now());
-  const query = getOrganizationCollection(context.firestore, organization.id, 'clients').select(
-    ...Object.keys(scannedClientSchema.shape),
-    'isTombstone',
-  );
+  const getCollection = (name: string) => getOrganizationCollection(context.firestore, organization.id, name);
+  const members = parseRecords(membershipSchema, await getCollection('memberships').get());
+  const memberById = new Map<string | null, Membership>(members.map((member) => [member.userId, member]));
+  const movedMembers = new Set<Membership>();
+  const query = getCollection('clients').select(...Object.keys(scannedClientSchema.shape), 'isTombstone');
   for await (const page of readPages(query, SCAN_PAGE_SIZE)) {
-    const staleIds = page
-      .flatMap((snapshot) => parseRecord(scannedClientSchema, snapshot) ?? [])
+    const clients = page.flatMap((snapshot) => parseRecord(scannedClientSchema, snapshot) ?? []);
+    for (const { assigneeId, unitPath } of clients) {
+      const member = memberById.get(assigneeId);
+      if (member && unitPath.at(-1) !== member.unitId) movedMembers.add(member);
+    }
+    const staleIds = clients
       .filter((client) => {
         const { isReleased, changedRisk } = planRefresh(client, organization, riskContext);
         return isReleased || changedRisk !== null;
@@ -81,6 +95,11 @@ export async function refreshOrganization(context: ServerContext, organization: 
       const clientIds = staleIds.splice(0, TRANSACTION_SIZE);
       await runAsServer(context, organization.id, (session) => refreshClients(session, clientIds));
     }
+  }
+  for (const member of movedMembers) await refreshUnitPaths(context, member);
+  const answerChecks = context.firestore.collection(ANSWER_CHECKS).where('orgId', '==', organization.id);
+  for await (const page of readPages(answerChecks)) {
+    for (const snapshot of page) await runAnswerCheck(snapshot.ref, snapshot.data() as AnswerCheck);
   }
 }
 

@@ -23,6 +23,7 @@ import {
   runAsMember,
   runAsServer,
 } from './session';
+import { stageOwnerChange } from './settings';
 
 type Writer = Pick<OrganizationSession, 'firestore' | 'transaction'>;
 
@@ -65,7 +66,10 @@ export async function readOtherAdmin(session: OrganizationSession, userId: strin
   return admin;
 }
 
-async function refreshUnitPaths(context: ServerContext, { orgId, userId }: MemberScope): Promise<void> {
+export async function refreshUnitPaths(
+  context: ServerContext,
+  { orgId, userId }: MemberScope,
+): Promise<void> {
   const query = getOrganizationCollection(context.firestore, orgId, 'clients').where(
     'assigneeId',
     '==',
@@ -95,7 +99,7 @@ async function refreshUnitPaths(context: ServerContext, { orgId, userId }: Membe
   }
 }
 
-/** The member's clients follow them to the unit. A repeated call completes an interrupted one. */
+/** The member's clients follow them to the unit. The daily job completes an interrupted call. */
 export async function updateMember(
   context: ServerContext,
   scope: MemberScope,
@@ -112,7 +116,8 @@ export async function updateMember(
       actor,
       `give memberId ${memberId} role ${role} in unitId ${unit.id}`,
     );
-    if (member.role === 'admin' && role !== 'admin') await readOtherAdmin(session, memberId);
+    if (member.role === 'admin' && role !== 'admin')
+      stageOwnerChange(session, member, await readOtherAdmin(session, memberId));
     if (member.role !== role || member.unitId !== unit.id) stageMembership(session, updatedMember);
     session.restrictedUserIds.add(memberId);
   });

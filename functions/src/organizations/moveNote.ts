@@ -7,6 +7,7 @@ import {
   noteSchema,
 } from '@cuemark/domain';
 import type { DocumentData, DocumentSnapshot } from 'firebase-admin/firestore';
+import { relocateAnswerSources } from '../assistant/history';
 import type { ServerContext } from '../common/context';
 import {
   addSyncStamp,
@@ -75,6 +76,7 @@ export function moveNote(
     // Only a link to one of this organisation's clients is kept.
     const [client] = note.clientId === null ? [] : await readClients(session, [note.clientId]);
 
+    await relocateAnswerSources(session.transaction, { orgId, userId }, [snapshot, ...children]);
     stageMove(session, snapshot, { clientId: client?.id ?? null });
     for (const child of children)
       stageMove(session, child, child.get('productId') ? { productId: null } : {});

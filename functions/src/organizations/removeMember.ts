@@ -23,7 +23,7 @@ import {
   readUnits,
   runAsMember,
 } from './session';
-import { stageOrganizationUpdate } from './settings';
+import { stageOwnerChange } from './settings';
 
 /** Access ends with this commit. Pass the result to `runHandover` afterwards. */
 function stageRemoval(
@@ -43,12 +43,6 @@ function stageRemoval(
   stageMembershipRemoval(session, member);
   session.transaction.set(getHandoverReference(session.firestore, handover), handover);
   return handover;
-}
-
-/** Keeps `Organization.ownerId` a member, because it receives the products that have no other recipient. */
-function stageOwnerChange(session: OrganizationSession, member: Membership, admin: Membership): void {
-  if (session.organization.ownerId === member.userId)
-    stageOrganizationUpdate(session, { ownerId: admin.userId });
 }
 
 export async function removeMember(

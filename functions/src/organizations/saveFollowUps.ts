@@ -2,6 +2,7 @@ import {
   AppError,
   assertFollowUpNotInFuture,
   assignmentSchema,
+  canManageUnit,
   type Client,
   createCommonError,
   type FollowUp,
@@ -20,7 +21,7 @@ import { readClients } from './assignments';
 import { readLatestFollowUps, stageClientActivity } from './clientActivity';
 import { addFollowUpCount, readFollowUpCounts, stageFollowUpCounts } from './memberActivity';
 import { assertPermitted } from './membership';
-import { type OrganizationSession, runAsMember } from './session';
+import { findMember, type OrganizationSession, readUnits, runAsMember } from './session';
 import { createRefusal, readSubmissions, type Submission } from './submissions';
 
 type Contract = typeof saveOrganizationFollowUpsContract;
@@ -30,9 +31,19 @@ type Result = z.infer<Contract['output']>['results'][number];
 interface ClientState {
   client: Client;
   followUpById: Map<string, FollowUp>;
-  /** The latest `at` that the author may use: for a former assignee, the end of their assignment. */
+  /** The latest `at` that the author may use: for a former assignee or their manager, the assignment's end. */
   permittedUntil: number;
   isChanged: boolean;
+}
+
+async function isOrManagesUser(
+  session: OrganizationSession,
+  author: Membership,
+  userId: string,
+): Promise<boolean> {
+  if (author.userId === userId || author.role === 'admin') return true;
+  const member = author.role === 'manager' ? await findMember(session, userId) : null;
+  return member !== null && canManageUnit(author, member.unitId, await readUnits(session));
 }
 
 async function readPermittedUntil(
@@ -41,12 +52,13 @@ async function readPermittedUntil(
   client: Client,
 ): Promise<number> {
   if (isResponsibleForClient(author, client)) return Infinity;
-  const query = session
-    .getCollection('assignments')
-    .where('clientId', '==', client.id)
-    .where('previousAssigneeId', '==', author.userId);
+  const query = session.getCollection('assignments').where('clientId', '==', client.id);
   const entries = parseRecords(assignmentSchema, await session.transaction.get(query));
-  return Math.max(-Infinity, ...entries.map(({ at }) => at));
+  for (const { previousAssigneeId, at } of entries.sort((left, right) => right.at - left.at)) {
+    if (previousAssigneeId !== null && (await isOrManagesUser(session, author, previousAssigneeId)))
+      return at;
+  }
+  return -Infinity;
 }
 
 async function readClientStates(

@@ -11,9 +11,9 @@ import {
   type Role,
 } from '@cuemark/domain';
 import type { CollectionReference, Firestore, Transaction } from 'firebase-admin/firestore';
-import { removeInaccessibleAnswers } from '../assistant/history';
 import type { ServerContext } from '../common/context';
 import { parseRecord, parseRecords } from '../common/records';
+import { ANSWER_CHECKS, runAnswerCheck } from './answerChecks';
 import { getOrganizationCollection, type MemberScope, requireMembership } from './membership';
 
 /** Simultaneous claims abort each other, and each round of retries may commit only one. */
@@ -36,29 +36,26 @@ async function runSession<Actor, Result>(
   authorize: (transaction: Transaction) => Promise<Actor>,
   run: (session: OrganizationSession, actor: Actor) => Result | Promise<Result>,
 ): Promise<Result> {
-  const restrictedUserIds = new Set<string>();
+  const checkReference = firestore.collection(ANSWER_CHECKS).doc();
   const getCollection = (name: string) => getOrganizationCollection(firestore, orgId, name);
-  const result = await firestore.runTransaction(
+  const { result, answerCheck } = await firestore.runTransaction(
     async (transaction) => {
       const actor = await authorize(transaction);
       const snapshot = await transaction.get(firestore.doc(getOrganizationPath(orgId)));
       const organization = parseRecord(organizationSchema, snapshot);
       if (!organization) throw createCommonError('not_found', `orgId ${orgId} does not exist`);
-      return run(
+      const restrictedUserIds = new Set<string>();
+      const result = await run(
         { firestore, transaction, organization, now: now(), restrictedUserIds, getCollection },
         actor,
       );
+      const answerCheck = restrictedUserIds.size > 0 ? { orgId, userIds: [...restrictedUserIds] } : null;
+      if (answerCheck) transaction.set(checkReference, answerCheck);
+      return { result, answerCheck };
     },
     { maxAttempts: MAX_ATTEMPT_COUNT },
   );
-  await Promise.all(
-    [...restrictedUserIds].map((userId) =>
-      // The change is committed, so this failure must not be reported as its refusal.
-      removeInaccessibleAnswers(firestore, { orgId, userId }).catch((error: unknown) =>
-        console.error(`Removing the answers of userId ${userId} in orgId ${orgId} failed:`, error),
-      ),
-    ),
-  );
+  if (answerCheck) await runAnswerCheck(checkReference, answerCheck);
   return result;
 }
 

@@ -17,6 +17,12 @@ export function stageOrganizationUpdate(
   transaction.update(firestore.doc(getOrganizationPath(organization.id)), addSyncStamp(changes));
 }
 
+/** Keeps `Organization.ownerId` an admin, because it receives the products that have no other recipient. */
+export function stageOwnerChange(session: OrganizationSession, member: Membership, admin: Membership): void {
+  if (session.organization.ownerId === member.userId)
+    stageOrganizationUpdate(session, { ownerId: admin.userId });
+}
+
 export async function updatePoolRules(
   session: OrganizationSession,
   actor: Membership,

@@ -72,11 +72,7 @@ async function removeDependents(
   const removeAll = (queries: Query[]) =>
     Promise.all(queries.map((query) => removeDocuments(context, query)));
 
-  // An answer given before a note moved refers to its private path.
-  await removeAnswersBySource(
-    firestore,
-    [scope, privateScope].map((location) => getRecordPath(location, collection, recordId)),
-  );
+  await removeAnswersBySource(firestore, [getRecordPath(scope, collection, recordId)]);
 
   if (collection === 'notes') {
     // A child that was pushed while its note moved has stayed in the owner's private workspace.
