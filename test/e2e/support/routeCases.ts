@@ -1,6 +1,8 @@
 import { expect, type Page } from '@playwright/test';
 import type { SeededIds } from './seedLongText';
 
+export const RECOVERY_TITLE = "This screen couldn't be shown";
+
 type Name = string | RegExp;
 
 interface RouteCase {
@@ -134,6 +136,7 @@ export async function visitRoute(
   async function visitView(viewName: string, buttonNames: Name[] = []) {
     await expect(page.getByRole('progressbar', { name: /^Loading/ })).toHaveCount(0);
     await inspectView(viewName);
+    await expect(page.getByText(RECOVERY_TITLE), viewName).toHaveCount(0);
     for (const name of buttonNames) {
       await page.getByRole('button', { name, exact: true }).first().click();
       await expect(page.getByRole('dialog')).toBeInViewport({ ratio: 0.99 });

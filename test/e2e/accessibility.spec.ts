@@ -1,0 +1,123 @@
+import type { Page } from '@playwright/test';
+import axe, { type RunOptions } from 'axe-core';
+import { linkingConfig } from '../../src/navigation/linking';
+import { expect, openApp, test } from './support/fixtures';
+import { findLayoutProblems } from './support/layoutChecks';
+import { openOrganization } from './support/organizations';
+import {
+  getRecordedSeconds,
+  startRecording,
+  stopRecording,
+  waitForRecordedSeconds,
+} from './support/recording';
+import { openRoute, RECOVERY_TITLE, ROUTE_CASES_BY_AREA, visitRoute } from './support/routeCases';
+import { seedLongText } from './support/seedLongText';
+
+declare global {
+  interface Window {
+    axe: typeof axe;
+  }
+}
+
+// Colours do not depend on the width, nor layout on the scheme, so two passes cover all four pairs.
+const DISPLAYS = [
+  { colorScheme: 'dark', viewport: { width: 430, height: 932 } },
+  { colorScheme: 'light', viewport: { width: 320, height: 640 } },
+] as const;
+const COLOR_RULE_IDS = ['color-contrast', 'link-in-text-block'];
+
+test.use({ contextOptions: { reducedMotion: 'reduce' } });
+
+// Injected once per page load: parsing axe for every check costs more than the checks.
+test.beforeEach(async ({ context }) => {
+  await context.addInitScript(axe.source);
+});
+
+async function findAxeViolations(page: Page, ruleIds?: string[]): Promise<string[]> {
+  const options: RunOptions = {
+    resultTypes: ['violations'],
+    preload: false,
+    selectors: false,
+    ...(ruleIds && { runOnly: ruleIds }),
+  };
+  const violations = await page.evaluate(
+    async (options) => (await window.axe.run(options)).violations,
+    options,
+  );
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) =>
+      nodes.map(({ html }) => `${id}: ${html.replace(/ class="[^"]*"/g, '').slice(0, 160)}`),
+    );
+}
+
+async function expectAccessibleView(page: Page, viewName: string): Promise<void> {
+  for (const { colorScheme, viewport } of DISPLAYS) {
+    await page.emulateMedia({ colorScheme });
+    await page.setViewportSize(viewport);
+    await page.evaluate(
+      () => new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve))),
+    );
+    const ruleIds = colorScheme === 'dark' ? COLOR_RULE_IDS : undefined;
+    const problems = [
+      ...(await findAxeViolations(page, ruleIds)),
+      ...(await page.evaluate(findLayoutProblems)),
+    ];
+    expect.soft(problems, `${viewName}, ${colorScheme}, ${viewport.width} dp`).toEqual([]);
+  }
+}
+
+test('every route has a case', () => {
+  const { Tabs: tabs, ...stackScreens } = linkingConfig.screens;
+  const expectedRoutes = Object.keys({ ...stackScreens, ...(tabs as { screens: object }).screens });
+  const coveredRoutes = Object.values(ROUTE_CASES_BY_AREA).flatMap((cases) =>
+    cases.map(({ route }) => route),
+  );
+  expect(new Set(coveredRoutes)).toEqual(new Set(expectedRoutes));
+});
+
+for (const [area, routeCases] of Object.entries(ROUTE_CASES_BY_AREA)) {
+  test(`the ${area} screens pass axe, have 48 dp targets and fit 320 and 430 dp`, async ({ page }) => {
+    test.slow();
+    const ids = await seedLongText();
+    await openOrganization(page, ids.user);
+    for (const routeCase of routeCases)
+      await visitRoute(page, ids, routeCase, (viewName) => expectAccessibleView(page, viewName));
+  });
+}
+
+test('a sheet holds the keyboard focus, closes on Escape and returns the focus', async ({ page }) => {
+  await openApp(page);
+  const importButton = page.getByRole('button', { name: 'Import', exact: true });
+  await importButton.press('Enter');
+  const dialog = page.getByRole('dialog', { name: 'Import' });
+  const focusedDialog = dialog.and(page.locator(':focus-within'));
+  await expect(focusedDialog).toBeVisible();
+  for (const key of ['Shift+Tab', 'Tab', 'Tab', 'Tab', 'Tab', 'Tab', 'Tab']) {
+    await page.keyboard.press(key);
+    await expect(focusedDialog).toBeVisible();
+  }
+  await page.keyboard.press('Escape');
+  await expect(dialog).toBeHidden();
+  await expect(importButton).toBeFocused();
+});
+
+test('a rendering error shows the recovery view and the recording continues', async ({ page }) => {
+  await openApp(page, '/recorder');
+  await startRecording(page);
+  await expectAccessibleView(page, 'Recorder while recording');
+  const secondsBeforeError = await getRecordedSeconds(page);
+
+  // The screen destructures its required params, so it throws while rendering without them.
+  await openRoute(page, 'Legal');
+  await expect(page.getByText(RECOVERY_TITLE)).toBeVisible();
+  await expectAccessibleView(page, 'Recovery view');
+  await page.getByRole('button', { name: 'Back' }).click();
+  await expectAccessibleView(page, 'Notes while recording');
+
+  await openRoute(page, 'Recorder');
+  await waitForRecordedSeconds(page, Math.max(secondsBeforeError, await getRecordedSeconds(page)) + 1);
+  await stopRecording(page);
+  const scrubber = page.getByRole('slider', { name: 'Playback position' });
+  expect(Number(await scrubber.getAttribute('aria-valuemax'))).toBeGreaterThan(secondsBeforeError);
+});
