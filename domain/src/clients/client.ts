@@ -46,6 +46,7 @@ export const clientSchema = workspaceRecordSchema.extend({
   priority: prioritySchema,
 });
 export type Client = z.infer<typeof clientSchema>;
+export type ClientAssignment = Pick<Client, 'assigneeId' | 'unitPath' | 'inPool'>;
 
 /** Maintained by the server for organisation clients. A private client's activity and risk are derived on the device. */
 export const CLIENT_SERVER_FIELDS = {

@@ -1,9 +1,8 @@
-import type { Client } from '../clients';
+import type { ClientAssignment } from '../clients';
 import { type Membership, type OrgUnit, type Role, roleSchema } from './organization';
 import { isInSubtree } from './units';
 
 export type Actor = Pick<Membership, 'userId' | 'role' | 'unitId'>;
-type ClientAccess = Pick<Client, 'assigneeId' | 'unitPath' | 'inPool'>;
 
 export const ROLE_LABELS: Record<Role, string> = { member: 'Member', manager: 'Manager', admin: 'Admin' };
 
@@ -36,7 +35,7 @@ export function canEditPoolRules(actor: Actor, units: readonly OrgUnit[]): boole
 }
 
 /** Whether `actor` is the client's assignee or manages the assignee. False for a pooled client. */
-export function isResponsibleForClient(actor: Actor, client: ClientAccess): boolean {
+export function isResponsibleForClient(actor: Actor, client: ClientAssignment): boolean {
   return (
     client.assigneeId === actor.userId ||
     (actor.role === 'admin' && !client.inPool) ||
@@ -45,6 +44,6 @@ export function isResponsibleForClient(actor: Actor, client: ClientAccess): bool
 }
 
 /** Equal to `canReadClient` in firestore.rules. */
-export function canReadClient(actor: Actor, client: ClientAccess): boolean {
+export function canReadClient(actor: Actor, client: ClientAssignment): boolean {
   return client.inPool || isResponsibleForClient(actor, client);
 }

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import type { Client } from '../clients';
+import type { ClientAssignment } from '../clients';
 import { DAY_MS, getScopePath, getUserPath, idSchema, type Scope } from '../common';
 import type { OrganizationLink } from '../organizations';
 import type { CollectionName } from './collections';
@@ -38,7 +38,6 @@ export function getAccessChangesPath(userId: string): string {
 }
 
 export type ClientReader = Pick<OrganizationLink, 'role' | 'unitId'> & { userId: string };
-export type ClientAssignment = Pick<Client, 'assigneeId' | 'unitPath' | 'inPool'>;
 
 /** Selects the organisation clients that a member's devices replicate. The pool is never among them. */
 export function getClientFilter({ userId, role, unitId }: ClientReader) {
