@@ -4,7 +4,7 @@ import type { Page } from '@playwright/test';
 import { PNG } from 'pngjs';
 import { buildSegments } from '../support/noteFixtures';
 import { synthesizeSignal, transcodeFixture } from '../support/speechFixtures';
-import { expect, openApp, signIn, test } from './support/fixtures';
+import { expect, getButton, openApp, signIn, test } from './support/fixtures';
 import {
   chooseFiles,
   chooseNoteAction,
@@ -24,7 +24,6 @@ const createFile = (name: string, content: Buffer | string) => ({
 const encodeAudio = (extension: string, durationMs: number) =>
   readFileSync(transcodeFixture(synthesizeSignal('anullsrc', durationMs), extension));
 const encodeImage = () => PNG.sync.write(new PNG({ width: 8, height: 8 }));
-const getButton = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 
 async function shareNote(page: Page, label: string) {
   const pendingDownload = page.waitForEvent('download');
