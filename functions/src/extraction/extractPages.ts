@@ -1,8 +1,8 @@
 import { fork } from 'node:child_process';
 import { resolveWorkerOptions } from '../common/workerOptions';
-import type { ExtractionInput, WorkerResult } from './extraction.worker';
 import { ExtractionError } from './extractionError';
 import { assertWithinLimit, RESOURCE_LIMITS } from './limits';
+import type { ExtractionInput, WorkerResult } from './workerMessages';
 
 /**
  * The text of each page. Rejects with an `ExtractionError` for a file that cannot be read. Each file gets a

@@ -1,18 +1,10 @@
 import { once } from 'node:events';
 import { Worker } from 'node:worker_threads';
-import type { AttachmentKind } from '@cuemark/domain';
-import { ExtractionError, type FailureStatus } from './extractionError';
+import { ExtractionError } from './extractionError';
 import { readDocument } from './readDocument';
-
-export interface ExtractionInput {
-  content: Uint8Array;
-  kind: AttachmentKind;
-}
+import type { ExtractionInput, WorkerResult } from './workerMessages';
 
 type WorkerInput = ExtractionInput & { memoryBytes: number };
-
-/** An error's class and `code` do not survive the transfer between processes. */
-export type WorkerResult = { pages: string[] } | { code: FailureStatus; message: string };
 
 /**
  * Runs in a thread, because a parser can block the event loop. A heap limit would not do: it omits buffers and
