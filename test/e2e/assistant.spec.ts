@@ -53,7 +53,7 @@ test('after the Paywall, an answer from a note plays its moment; history reads o
   await getButton(page, 'Subscribe to AI Basic').click();
   await expect(getAnswers(page)).toContainText('Our budget is between 350,000 and 400,000.');
 
-  await getButton(page, 'Play First visit from 0:32').click();
+  await getButton(page, 'Play from 0:32 · First visit').click();
   await expect(getButton(page, 'Pause')).toBeVisible();
   await expect.poll(() => getPlaybackSeconds(page)).toBeGreaterThanOrEqual((4 * SEGMENT_MS) / 1000);
   await getButton(page, 'More actions').click();

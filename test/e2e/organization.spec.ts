@@ -241,7 +241,7 @@ test('a manager assigns many clients, and the dashboard shows only their subtree
     '12Minutes',
   ]);
   await expect(page.getByRole('group', { name: 'Ada Admin' })).toHaveCount(0);
-  await pressButton(page, 'High risk: 1 client');
+  await pressButton(page, /^High risk: \d+%, 1 client$/);
   await getClientRow(page, 'Maya Chen').click();
   await addFollowUp(page, { Summary: 'Called on behalf of Noah' });
   await expect.poll(async () => (await agency.getCollection('followUps').get()).size).toBe(1);

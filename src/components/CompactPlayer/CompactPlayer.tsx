@@ -45,7 +45,7 @@ function PlayerCard({ note }: { note: Note }) {
       style={[styles.card, { transform: [{ translateX }] }]}
     >
       <Touchable
-        aria-label={`Open ${title}`}
+        accessibilityHint="Opens the note"
         onPress={() => navigation.navigate('NoteDetail', { noteId: note.id })}
         style={styles.link}
         contentStyle={styles.linkContent}

@@ -37,7 +37,7 @@ function RecordingCard({ note }: { note: Note }) {
   return (
     <View role="region" aria-label="Active recording" style={styles.card}>
       <Touchable
-        aria-label="Return to the recording"
+        accessibilityHint="Returns to the recording"
         onPress={() => navigation.navigate('Recorder')}
         style={styles.link}
         contentStyle={styles.linkContent}

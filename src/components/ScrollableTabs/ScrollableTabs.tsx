@@ -46,7 +46,7 @@ export function ScrollableTabs<Value extends string>({ tabs, value, onChange }: 
             <TouchableRipple
               key={tab.value}
               role="tab"
-              aria-label={tab.label}
+              aria-label={tab.count ? `${tab.label}, ${tab.count}` : tab.label}
               aria-selected={isSelected}
               onPress={() => onChange(tab.value)}
               onLayout={(event) => storeCenter(tab.value, event.nativeEvent.layout)}

@@ -37,10 +37,18 @@ function getChipProps(citation: Citation) {
     label.length > MAX_CHIP_LABEL_LENGTH ? `${truncateText(label, MAX_CHIP_LABEL_LENGTH).trimEnd()}…` : label;
   if (kind === 'note' && citation.startMs !== null) {
     const offset = formatOffset(citation.startMs);
-    return { icon: Play, label: `${offset} · ${shortLabel}`, 'aria-label': `Play ${label} from ${offset}` };
+    return {
+      icon: Play,
+      label: `${offset} · ${shortLabel}`,
+      'aria-label': `Play from ${offset} · ${shortLabel}`,
+    };
   }
   const prefix = kind === 'document' && citation.pageNumber ? `Page ${citation.pageNumber} · ` : '';
-  return { icon: ICON_BY_KIND[kind], label: prefix + shortLabel, 'aria-label': `Open ${prefix}${label}` };
+  return {
+    icon: ICON_BY_KIND[kind],
+    label: prefix + shortLabel,
+    'aria-label': `Open ${prefix}${shortLabel}`,
+  };
 }
 
 /** A sentence with its citations, or a row when the line has the form `record name: details`. */

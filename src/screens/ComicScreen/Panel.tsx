@@ -72,7 +72,8 @@ export function Panel({
   return (
     <Pressable
       role="button"
-      aria-label={`${caption}. ${speaker.name}: ${text} Play from ${timestamp}`}
+      aria-label={`${caption}. ${text} ${speaker.name}, ${timestamp}`}
+      accessibilityHint="Plays this moment"
       onPress={() => player.playAt(speaker.noteId, startMs)}
       style={({ pressed }) => [styles.panel, pressed && styles.pressed]}
     >

@@ -31,7 +31,7 @@ export function PriorityChart({ title, noun, groups, onOpen }: PriorityChartProp
     return (
       <Touchable
         key={priority}
-        aria-label={`${label}: ${pluralize('client', group.length, true)}`}
+        aria-label={`${label}: ${Math.round(percent)}%, ${pluralize('client', group.length, true)}`}
         contentStyle={styles.bar}
         onPress={() =>
           onOpen(
