@@ -3,8 +3,6 @@ import { isLiveRecord } from '../../functions/src/common/records';
 import { getNoteCollection } from '../../functions/src/processing/noteRecords';
 import { getServerContext } from './emulatorAdmin';
 
-export { grantPlan, seedNote, seedProcessedNote } from '../../dev/demo/serverSeeds';
-
 /** Makes `findRecord` search `orgId` for `userId`. */
 export async function linkOrganization(userId: string, orgId: string): Promise<void> {
   await getServerContext()
