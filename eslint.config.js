@@ -46,8 +46,14 @@ module.exports = defineConfig([
       'import/no-restricted-paths': ['error', { basePath: __dirname, zones: importZones }],
       'import/no-cycle': ['error', { ignoreExternal: true }],
       'no-empty': 'error',
+      'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }],
       'prefer-const': 'error',
     },
+  },
+  {
+    // These rules concern Metro's inlining of variables, which does not apply to Node code.
+    files: ['{functions,media-server,scripts,test,bench}/**', 'dev/scripts/**'],
+    rules: { 'expo/no-dynamic-env-var': 'off', 'expo/no-env-var-destructuring': 'off' },
   },
   {
     files: ['**/*.config.js'],
