@@ -117,6 +117,7 @@ export const CREDITS_BY_CATEGORY: Record<string, Credit[]> = {
     createPackageCredit('FlashList', 'MIT', '@shopify/flash-list'),
     createPackageCredit('Tamagui', 'MIT', '@tamagui/toast'),
     createPackageCredit('Zustand', 'MIT', 'zustand'),
+    createPackageCredit('TanStack Query', 'MIT', '@tanstack/react-query'),
     createPackageCredit('Zod', 'MIT', 'zod'),
     createPackageCredit('date-fns', 'MIT'),
     createPackageCredit('decimal.js', 'MIT'),
