@@ -3,6 +3,7 @@ import type { CSSProperties } from 'react';
 import { View } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
 import type { DateInputProps, UiAdapters } from '../../src/types';
+import { trapFocus } from './trapFocus';
 
 const TRANSPARENT_OVERLAY: CSSProperties = {
   position: 'absolute',
@@ -38,5 +39,6 @@ export const browserUiAdapters: UiAdapters = {
   DateInput,
   toastAnimations: createAnimations({}),
   triggerHaptic: () => undefined,
+  trapFocus,
   captureView: (view) => captureRef(view, { format: 'png', result: 'data-uri' }),
 };

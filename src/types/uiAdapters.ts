@@ -26,4 +26,6 @@ export interface UiAdapters {
   triggerHaptic(kind: 'selection' | 'impact' | 'success' | 'warning'): void;
   /** Renders `view` to a PNG and returns its URI. */
   captureView(view: View): Promise<string>;
+  /** Keeps the keyboard focus inside `view` until the returned function is called. Browsers only. */
+  trapFocus?(view: View, onEscape: () => void): () => void;
 }

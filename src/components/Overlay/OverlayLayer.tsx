@@ -14,10 +14,10 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../../theme';
 import { useTransitionProgress } from '../useTransitionProgress';
+import { useUiAdapters } from '../useUiAdapters';
 import { KeyboardDismissal } from './KeyboardDismissal';
 import { useStyles } from './Overlay.styles';
 import { useIsTopmostOverlay } from './overlayStack';
-import { useFocusTrap } from './useFocusTrap';
 
 const BLUR_INTENSITY = 18;
 
@@ -48,7 +48,12 @@ export function OverlayLayer({
   const progress = useTransitionProgress(visible ? 1 : 0, durationMs, visible ? undefined : onExit);
   const requestClose = useEffectEvent(onClose);
   const layerRef = useRef<View>(null);
-  useFocusTrap(layerRef, isTopmost, onClose);
+  const uiAdapters = useUiAdapters();
+
+  useEffect(() => {
+    if (!isTopmost || !layerRef.current) return;
+    return uiAdapters.trapFocus?.(layerRef.current, () => requestClose());
+  }, [isTopmost, uiAdapters]);
 
   useEffect(() => {
     if (!isTopmost || Platform.OS !== 'android') return;
