@@ -10,7 +10,6 @@ const esModulePackages = [
   'llama-tokenizer-js',
   'marked',
   'media-typer',
-  'mime',
   'music-metadata',
   'node-diff3',
   'srvx',
