@@ -11,15 +11,13 @@ import { createInput } from '../../support/transcripts';
 describe('current speakers', () => {
   const { segments: originalSegments } = createInput('meeting', 'A: One.\nB: Yes.\nC: Three.\nC: Four.');
   const agreement = { text: 'Agreed with One.', startMs: 0, segmentIds: ['s0', 's1'] };
-  const viewpoints = originalSegments
-    .slice(0, 3)
-    .map(({ id, speaker, text, startMs }) => ({
-      speaker,
-      startMs,
-      positions: [{ text, startMs, segmentIds: [id] }],
-      agreements: speaker === 'B' ? [agreement] : [],
-      concerns: [],
-    }));
+  const viewpoints = originalSegments.slice(0, 3).map(({ id, speaker, text, startMs }) => ({
+    speaker,
+    startMs,
+    positions: [{ text, startMs, segmentIds: [id] }],
+    agreements: speaker === 'B' ? [agreement] : [],
+    concerns: [],
+  }));
   const createTranscript = (speakerNames, corrections = []) => ({
     segments: applyCorrections(originalSegments, corrections, speakerNames),
     originalSegments,

@@ -5,13 +5,11 @@ import { planSpans, SPAN_OVERLAP_MS } from '../../../functions/src/transcription
 import { selectSpeech } from '../../../functions/src/transcription/spans/selectSpeech';
 
 function createPhrase(text, startMs = 0, confidence = -0.1) {
-  const words = text
-    .split(' ')
-    .map((word, index) => ({
-      text: word,
-      startMs: startMs + 400 * index,
-      endMs: startMs + 400 * index + 350,
-    }));
+  const words = text.split(' ').map((word, index) => ({
+    text: word,
+    startMs: startMs + 400 * index,
+    endMs: startMs + 400 * index + 350,
+  }));
   return { words, confidence, speakerFeatures: '' };
 }
 
