@@ -16,7 +16,7 @@ export function MultiSelectField<Value extends string>({
 }: MultiSelectFieldProps<Value>) {
   return (
     <Field {...fieldProps}>
-      <ChipGroup
+      <ChipGroup<Value>
         multiple
         label={fieldProps.label}
         disabled={fieldProps.disabled}
