@@ -4,7 +4,7 @@ import { createFirebaseBackend } from '../src/api/firebaseBackend';
 import { navigationRef } from '../src/navigation';
 import type { AppDependencies } from '../src/types';
 import { createBrowserAdapters } from './browser/createBrowserAdapters';
-import { preserveCoveredLayout } from './browser/preserveCoveredLayout';
+import { detachHiddenScreens } from './browser/detachHiddenScreens';
 import { connectEmulators } from './connectEmulators';
 import { createStandIns } from './createStandIns';
 import type { EmulatorPorts } from './devApi';
@@ -25,7 +25,7 @@ declare global {
 
 async function createPlatformAdapters() {
   if (Platform.OS === 'web') {
-    preserveCoveredLayout();
+    detachHiddenScreens();
     return createBrowserAdapters();
   }
   // Imported on demand: native modules throw when a browser evaluates them.

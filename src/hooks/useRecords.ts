@@ -1,11 +1,10 @@
 import type { CollectionName, CollectionRecord } from '@cuemark/domain';
-import { useCallback, useSyncExternalStore } from 'react';
 import type { LocalTableDefinition, Table } from '../storage';
 import { useServices } from './useServices';
+import { useSubscription } from './useSubscription';
 
 function useTableQuery<Row, Result>(table: Table<Row>, query: (table: Table<Row>) => Result): Result {
-  const subscribe = useCallback((listener: () => void) => table.subscribe(listener), [table]);
-  return useSyncExternalStore(subscribe, () => query(table));
+  return useSubscription(table, () => query(table));
 }
 
 /** All records of a collection, from every workspace. */

@@ -1,7 +1,7 @@
 import { type Client, type Note, TEMPLATES } from '@cuemark/domain';
 import { useEffect, useState } from 'react';
 import { canAddFollowUp, canEditRecord } from '../clients';
-import { getKnownAreas } from '../products';
+import { readKnownAreas } from '../products/readKnownAreas';
 import { extractSuggestions, getPendingSuggestions, type Suggestion } from '../suggestions';
 import { runInBackground } from '../utils/logError';
 import { useAiOutputs } from './useAiOutputs';
@@ -31,9 +31,7 @@ export function useSuggestions(note: Note, client: Client): Suggestion[] {
     let isCurrent = true;
     // Read without a subscription, which would repeat the extraction after each change of any client.
     const products = database.getTable('products').findBy('orgId', orgId);
-    const knownAreas = usesAreas
-      ? getKnownAreas(products, database.getTable('clients').findBy('orgId', orgId))
-      : null;
+    const knownAreas = usesAreas ? readKnownAreas(database, orgId) : null;
     const summaryItems = outputs.find(({ kind }) => kind === 'summary')?.items ?? [];
     const extraction = extractSuggestions({
       note: { id: noteId, createdAt, timeZone },

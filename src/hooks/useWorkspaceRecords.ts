@@ -1,6 +1,5 @@
 import { type Client, type FieldScope, type FieldSpec, getActiveFields, type Product } from '@cuemark/domain';
 import { useMemo } from 'react';
-import { getKnownAreas } from '../products';
 import type { Workspace } from '../workspaces';
 import { useRecords, useRecordsBy } from './useRecords';
 
@@ -17,10 +16,4 @@ export function useProducts(orgId: string | null): readonly Product[] {
 export function useActiveFields(workspace: Workspace, scope: FieldScope): FieldSpec[] {
   const fieldDefs = useRecords('fieldDefs');
   return useMemo(() => getActiveFields(fieldDefs, workspace, scope), [fieldDefs, workspace, scope]);
-}
-
-export function useKnownAreas(orgId: string | null): string[] {
-  const clients = useClients(orgId);
-  const products = useProducts(orgId);
-  return useMemo(() => getKnownAreas(products, clients), [products, clients]);
 }

@@ -6,9 +6,9 @@ import { createNavigationTheme, useReducedMotion, useTheme } from '../theme';
 import type { StackParamList } from '../types';
 import { linkingConfig } from './linking';
 import { navigationRef } from './navigationRef';
-import { renderScreenLayout } from './renderScreenLayout';
 import { routes } from './routes';
 import type { StackRouteName } from './routes/routeTable';
+import { ScreenLayout } from './ScreenLayout';
 import { TabNavigator } from './TabNavigator';
 import { TAB_ICONS } from './tabs';
 
@@ -52,12 +52,12 @@ export function RootNavigator() {
       <Stack.Navigator
         initialRouteName={preferences.getState().hasCompletedFirstRun ? 'Tabs' : 'Welcome'}
         screenOptions={{ ...SCREEN_OPTIONS, animation: isMotionReduced ? 'fade' : 'default' }}
-        screenLayout={renderScreenLayout}
+        screenLayout={(props) => <ScreenLayout {...props} />}
       >
         <Stack.Screen name="Tabs" component={TabNavigator} />
         {STACK_ROUTE_NAMES.map((name) => (
           // `RouteTable` has already matched each screen's props to its route.
-          <Stack.Screen key={name} name={name} component={routes[name] as ComponentType} />
+          <Stack.Screen key={name} name={name} getComponent={routes[name] as () => ComponentType} />
         ))}
       </Stack.Navigator>
     </NavigationContainer>

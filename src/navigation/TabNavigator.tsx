@@ -1,8 +1,9 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useReminderNavigation } from '../hooks/useReminderNavigation';
 import type { TabParamList } from '../types';
-import { renderScreenLayout } from './renderScreenLayout';
+import { PreloadedTab } from './PreloadedTab';
 import { routes } from './routes';
+import { ScreenLayout } from './ScreenLayout';
 import { TabBar } from './TabBar';
 import { TAB_NAMES } from './tabs';
 
@@ -12,12 +13,16 @@ export function TabNavigator() {
   useReminderNavigation();
   return (
     <Tabs.Navigator
-      screenOptions={{ headerShown: false }}
-      screenLayout={renderScreenLayout}
+      screenOptions={{ headerShown: false, lazy: false }}
+      screenLayout={({ children, ...props }) => (
+        <ScreenLayout {...props}>
+          <PreloadedTab tabIndex={TAB_NAMES.indexOf(props.route.name)}>{children}</PreloadedTab>
+        </ScreenLayout>
+      )}
       tabBar={(props) => <TabBar {...props} />}
     >
       {TAB_NAMES.map((name) => (
-        <Tabs.Screen key={name} name={name} component={routes[name]} />
+        <Tabs.Screen key={name} name={name} getComponent={routes[name]} />
       ))}
     </Tabs.Navigator>
   );

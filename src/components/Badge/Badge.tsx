@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { useIsLargeText, TONE_TOKENS, useTheme, type Tone } from '../../theme';
 import { Icon } from '../Icon';
@@ -11,7 +12,7 @@ interface BadgeProps {
   icon?: IconComponent;
 }
 
-export function Badge({ label, tone = 'neutral', icon }: BadgeProps) {
+export const Badge = memo(function Badge({ label, tone = 'neutral', icon }: BadgeProps) {
   const styles = useStyles();
   const isLargeText = useIsLargeText();
   const { tones } = useTheme();
@@ -26,4 +27,4 @@ export function Badge({ label, tone = 'neutral', icon }: BadgeProps) {
       </View>
     </View>
   );
-}
+});

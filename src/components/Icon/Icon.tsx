@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { useTheme, type ColorToken } from '../../theme';
 import type { IconComponent } from '../types';
@@ -9,7 +10,12 @@ interface IconProps {
   solid?: boolean;
 }
 
-export function Icon({ icon: Glyph, size = 24, color = 'textSecondary', solid = false }: IconProps) {
+export const Icon = memo(function Icon({
+  icon: Glyph,
+  size = 24,
+  color = 'textSecondary',
+  solid = false,
+}: IconProps) {
   const { colors, iconStrokeWidth } = useTheme();
   return (
     <View aria-hidden>
@@ -21,4 +27,4 @@ export function Icon({ icon: Glyph, size = 24, color = 'textSecondary', solid = 
       />
     </View>
   );
-}
+});

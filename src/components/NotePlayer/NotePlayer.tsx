@@ -1,7 +1,7 @@
 import { hasErrorCode, type Note, SECOND_MS } from '@cuemark/domain';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { View } from 'react-native';
 import { useObservable } from '../../hooks/useObservable';
 import { useServices } from '../../hooks/useServices';
@@ -69,7 +69,7 @@ function PlayerNotice({ note }: { note: Note }) {
   ) : null;
 }
 
-export function NotePlayer({ note }: { note: Note }) {
+export const NotePlayer = memo(function NotePlayer({ note }: { note: Note }) {
   const styles = useStyles();
   const { player } = useServices();
   const rate = useObservable(player.store, (state) => state.rate);
@@ -105,4 +105,4 @@ export function NotePlayer({ note }: { note: Note }) {
       />
     </View>
   );
-}
+});

@@ -1,10 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import Search from 'lucide-react-native/icons/search';
 import { type ReactElement, type ReactNode, useDeferredValue, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { BottomSheet } from '../BottomSheet';
 import { MinorEmptyState } from '../EmptyState';
 import { SearchField } from '../SearchField';
+import { VirtualList } from '../VirtualList';
 import { useStyles } from './PickerSheet.styles';
 
 interface PickerListProps<Item> {
@@ -38,11 +38,10 @@ function PickerList<Item extends { id: string }>({
       <View style={styles.search}>
         <SearchField label={searchLabel} value={query} onChangeText={setQuery} />
       </View>
-      <FlashList
+      <VirtualList
         data={items}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => renderItem(item)}
-        keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}
         ListEmptyComponent={
           <MinorEmptyState

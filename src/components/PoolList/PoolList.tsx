@@ -1,5 +1,4 @@
 import type { Client } from '@cuemark/domain';
-import { FlashList } from '@shopify/flash-list';
 import Inbox from 'lucide-react-native/icons/inbox';
 import SearchX from 'lucide-react-native/icons/search-x';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
@@ -12,6 +11,7 @@ import { MinorEmptyState } from '../EmptyState';
 import { ErrorState } from '../ErrorState';
 import { LoadingState } from '../LoadingState';
 import { useAsyncAction } from '../useAsyncAction';
+import { VirtualList } from '../VirtualList';
 
 interface PoolStatusProps {
   query: PoolQuery;
@@ -47,7 +47,7 @@ export function PoolList({ query, isSearching, renderClient }: PoolListProps) {
   const { sizes } = useTheme();
   const [refreshPool, isRefreshing] = useAsyncAction(() => query.refetch());
   return (
-    <FlashList
+    <VirtualList
       data={query.data ?? []}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => renderClient(item)}
@@ -59,7 +59,6 @@ export function PoolList({ query, isSearching, renderClient }: PoolListProps) {
       onRefresh={refreshPool}
       contentContainerStyle={{ paddingBottom: sizes.listBottomPadding }}
       maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
     />
   );
 }

@@ -1,5 +1,5 @@
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
-import { useState } from 'react';
+import { type Dispatch, type SetStateAction, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { getOptions } from '../../utils/getOptions';
 import { ActionSheet } from '../ActionSheet';
@@ -8,19 +8,25 @@ import { IconButton } from '../IconButton';
 import { SearchField } from '../SearchField';
 import { useStyles } from './QueryList.styles';
 
-interface ListQuery<Filter, SortOrder> {
+export interface ListQuery<Filter, SortOrder> {
   text: string;
   filter: Filter;
   sortOrder: SortOrder;
 }
 
-export interface ListControlsProps<Filter extends string, SortOrder extends string> {
+export interface ListLabels<Filter extends string, SortOrder extends string> {
   /** Plural and in lower case. */
   noun: string;
   filterLabels: Record<Filter, string>;
   sortLabels: Record<SortOrder, string>;
+}
+
+interface ListControlsProps<Filter extends string, SortOrder extends string> extends ListLabels<
+  Filter,
+  SortOrder
+> {
   query: ListQuery<Filter, SortOrder>;
-  onQueryChange: (query: ListQuery<Filter, SortOrder>) => void;
+  onQueryChange: Dispatch<SetStateAction<ListQuery<Filter, SortOrder>>>;
 }
 
 /** Search, sort and filter above a list. */
@@ -33,6 +39,18 @@ export function ListControls<Filter extends string, SortOrder extends string>({
 }: ListControlsProps<Filter, SortOrder>) {
   const styles = useStyles();
   const [isSortSheetVisible, setIsSortSheetVisible] = useState(false);
+  const filterChips = useMemo(
+    () => (
+      <ChipGroup<Filter>
+        label="Filter"
+        options={getOptions(filterLabels)}
+        value={query.filter}
+        onChange={(filter: Filter) => onQueryChange((current) => ({ ...current, filter }))}
+        scroll
+      />
+    ),
+    [filterLabels, query.filter, onQueryChange],
+  );
   return (
     <View style={styles.container}>
       <View style={styles.searchRow}>
@@ -45,13 +63,7 @@ export function ListControls<Filter extends string, SortOrder extends string>({
         </View>
         <IconButton icon={ArrowUpDown} label="Sort" onPress={() => setIsSortSheetVisible(true)} />
       </View>
-      <ChipGroup<Filter>
-        label="Filter"
-        options={getOptions(filterLabels)}
-        value={query.filter}
-        onChange={(filter: Filter) => onQueryChange({ ...query, filter })}
-        scroll
-      />
+      {filterChips}
       <ActionSheet
         visible={isSortSheetVisible}
         title="Sort by"

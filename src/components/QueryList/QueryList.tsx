@@ -1,59 +1,75 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef, ListRenderItem } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { type ReactElement, useEffect, useRef } from 'react';
+import { type ReactElement, useDeferredValue, useEffect, useMemo, useRef, useState } from 'react';
 import { MinorEmptyState } from '../EmptyState';
-import { ListControls, type ListControlsProps } from './ListControls';
+import { VirtualList } from '../VirtualList';
+import { ListControls, type ListLabels, type ListQuery } from './ListControls';
 import { useStyles } from './QueryList.styles';
 
-interface QueryListProps<Item, Filter extends string, SortOrder extends string> extends ListControlsProps<
+interface QueryListProps<Item, Filter extends string, SortOrder extends string> extends ListLabels<
   Filter | 'all',
-  SortOrder
+  SortOrder | 'name'
 > {
-  items: readonly Item[];
+  findItems: (query: ListQuery<Filter | 'all', SortOrder | 'name'>) => readonly Item[];
   getKey: (item: Item) => string;
-  renderItem: (item: Item) => ReactElement;
+  renderItem: ListRenderItem<Item>;
   /** Shown above the items while there is neither a search nor a filter. */
   unfilteredHeader?: ReactElement;
+  onSearchingChange?: (isSearching: boolean) => void;
 }
 
-/** The results of a query, below its controls. */
+/** The results of a query, below its controls. With memoized props, a keystroke is shown before its results. */
 export function QueryList<Item, Filter extends string, SortOrder extends string>({
-  items,
+  findItems,
   getKey,
   renderItem,
   unfilteredHeader,
-  ...controlProps
+  onSearchingChange,
+  ...labels
 }: QueryListProps<Item, Filter, SortOrder>) {
-  const { noun, query, onQueryChange } = controlProps;
+  const { noun } = labels;
   const styles = useStyles();
   const listRef = useRef<FlashListRef<Item>>(null);
+  const [query, setQuery] = useState<Parameters<typeof findItems>[0]>({
+    text: '',
+    filter: 'all',
+    sortOrder: 'name',
+  });
+  const deferredQuery = useDeferredValue(query);
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [query]);
+    onSearchingChange?.(deferredQuery.text !== '');
+  }, [deferredQuery, onSearchingChange]);
 
-  return (
-    <>
-      <ListControls {...controlProps} />
-      <FlashList
+  const list = useMemo(
+    () => (
+      <VirtualList
         ref={listRef}
-        data={items}
+        data={findItems(deferredQuery)}
         keyExtractor={getKey}
-        renderItem={({ item }) => renderItem(item)}
-        ListHeaderComponent={!query.text && query.filter === 'all' ? unfilteredHeader : null}
+        renderItem={renderItem}
+        ListHeaderComponent={!deferredQuery.text && deferredQuery.filter === 'all' ? unfilteredHeader : null}
         ListEmptyComponent={
           <MinorEmptyState
             icon={SearchX}
             message={`No ${noun} found.`}
             action={{
               label: `Show all ${noun}`,
-              onPress: () => onQueryChange({ ...query, text: '', filter: 'all' }),
+              onPress: () => setQuery({ ...deferredQuery, text: '', filter: 'all' }),
             }}
           />
         }
         contentContainerStyle={styles.list}
         maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
       />
+    ),
+    [findItems, getKey, renderItem, unfilteredHeader, deferredQuery, noun, styles],
+  );
+
+  return (
+    <>
+      <ListControls {...labels} query={query} onQueryChange={setQuery} />
+      {list}
     </>
   );
 }

@@ -17,9 +17,10 @@ export function ScrollableTabs<Value extends string>({ tabs, value, onChange }: 
   const { width: windowWidth } = useWindowDimensions();
   const scrollViewRef = useRef<ScrollView>(null);
   const [centerByTab, setCenterByTab] = useState<Record<string, number>>({});
-  const selectedCenter = centerByTab[value] ?? 0;
+  const selectedCenter = centerByTab[value];
 
   useEffect(() => {
+    if (selectedCenter === undefined) return;
     scrollViewRef.current?.scrollTo({
       x: Math.max(0, selectedCenter - windowWidth / 2),
       animated: !isMotionReduced,

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import { TONE_TOKENS, useTheme, type Tone } from '../../theme';
 import { Icon } from '../Icon';
@@ -20,7 +20,7 @@ interface ThumbnailProps {
   size?: number;
 }
 
-export function Thumbnail({
+export const Thumbnail = memo(function Thumbnail({
   imageUri,
   icon,
   name = '',
@@ -69,4 +69,4 @@ export function Thumbnail({
       {renderContent()}
     </View>
   );
-}
+});

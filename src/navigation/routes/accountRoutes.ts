@@ -7,10 +7,10 @@ import { WelcomeScreen } from '../../screens/WelcomeScreen';
 import type { RouteTable } from './routeTable';
 
 export const accountRoutes = {
-  Me: MeScreen,
-  Welcome: WelcomeScreen,
-  SignIn: SignInScreen,
-  Storage: StorageScreen,
-  BusinessCard: BusinessCardScreen,
-  Legal: LegalScreen,
+  Me: () => MeScreen,
+  Welcome: () => WelcomeScreen,
+  SignIn: () => SignInScreen,
+  Storage: () => StorageScreen,
+  BusinessCard: () => BusinessCardScreen,
+  Legal: () => LegalScreen,
 } satisfies RouteTable;

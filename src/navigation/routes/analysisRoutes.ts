@@ -6,9 +6,9 @@ import { SkillsScreen } from '../../screens/SkillsScreen';
 import type { RouteTable } from './routeTable';
 
 export const analysisRoutes = {
-  MindMap: MindMapScreen,
-  Comic: ComicScreen,
-  NoteSkills: NoteSkillsScreen,
-  Skills: SkillsScreen,
-  SkillForm: SkillFormScreen,
+  MindMap: () => MindMapScreen,
+  Comic: () => ComicScreen,
+  NoteSkills: () => NoteSkillsScreen,
+  Skills: () => SkillsScreen,
+  SkillForm: () => SkillFormScreen,
 } satisfies RouteTable;

@@ -12,15 +12,15 @@ import { TemplatesScreen } from '../../screens/TemplatesScreen';
 import type { RouteTable } from './routeTable';
 
 export const clientRoutes = {
-  ClientDetail: ClientDetailScreen,
-  ClientForm: ClientFormScreen,
-  Clients: ClientsScreen,
-  CsvImport: CsvImportScreen,
-  FieldForm: FieldFormScreen,
-  FindMatches: FindMatchesScreen,
-  FollowUpForm: FollowUpFormScreen,
-  ProductDetail: ProductDetailScreen,
-  ProductForm: ProductFormScreen,
-  Products: ProductsScreen,
-  Templates: TemplatesScreen,
+  ClientDetail: () => ClientDetailScreen,
+  ClientForm: () => ClientFormScreen,
+  Clients: () => ClientsScreen,
+  CsvImport: () => CsvImportScreen,
+  FieldForm: () => FieldFormScreen,
+  FindMatches: () => FindMatchesScreen,
+  FollowUpForm: () => FollowUpFormScreen,
+  ProductDetail: () => ProductDetailScreen,
+  ProductForm: () => ProductFormScreen,
+  Products: () => ProductsScreen,
+  Templates: () => TemplatesScreen,
 } satisfies RouteTable;

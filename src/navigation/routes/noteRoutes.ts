@@ -6,9 +6,9 @@ import { TrashScreen } from '../../screens/TrashScreen';
 import type { RouteTable } from './routeTable';
 
 export const noteRoutes = {
-  Notes: NotesScreen,
-  NoteDetail: NoteDetailScreen,
-  NoteEditor: NoteEditorScreen,
-  Attachment: AttachmentScreen,
-  Trash: TrashScreen,
+  Notes: () => NotesScreen,
+  NoteDetail: () => NoteDetailScreen,
+  NoteEditor: () => NoteEditorScreen,
+  Attachment: () => AttachmentScreen,
+  Trash: () => TrashScreen,
 } satisfies RouteTable;

@@ -7,10 +7,10 @@ import { OrganizationsScreen } from '../../screens/OrganizationsScreen';
 import type { RouteTable } from './routeTable';
 
 export const organizationRoutes = {
-  AssignClients: AssignClientsScreen,
-  CreateOrganization: CreateOrganizationScreen,
-  Dashboard: DashboardScreen,
-  JoinOrganization: JoinOrganizationScreen,
-  OrganizationAdmin: OrganizationAdminScreen,
-  Organizations: OrganizationsScreen,
+  AssignClients: () => AssignClientsScreen,
+  CreateOrganization: () => CreateOrganizationScreen,
+  Dashboard: () => DashboardScreen,
+  JoinOrganization: () => JoinOrganizationScreen,
+  OrganizationAdmin: () => OrganizationAdminScreen,
+  Organizations: () => OrganizationsScreen,
 } satisfies RouteTable;

@@ -3,6 +3,7 @@ import type { ScreenProps, StackParamList, TabParamList } from '../../types';
 
 export type StackRouteName = Exclude<keyof StackParamList, 'Tabs'>;
 
-export type RouteTable = { [Name in StackRouteName]?: ComponentType<ScreenProps<Name>> } & {
-  [Name in keyof TabParamList]?: ComponentType;
+/** Functions, so that a screen's module is evaluated when the screen is first opened. */
+export type RouteTable = { [Name in StackRouteName]?: () => ComponentType<ScreenProps<Name>> } & {
+  [Name in keyof TabParamList]?: () => ComponentType;
 };

@@ -1,11 +1,11 @@
 import type { Client } from '@cuemark/domain';
-import { FlashList } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useMemo } from 'react';
 import { View } from 'react-native';
 import { createClientPredicate } from '../../clients';
 import { Checkbox, ListRow, MinorEmptyState } from '../../components';
 import { PoolList } from '../../components/PoolList';
+import { VirtualList } from '../../components/VirtualList';
 import { useMemberName } from '../../hooks/useMemberName';
 import { usePoolQuery } from '../../hooks/useOrganizationQueries';
 import { useClients } from '../../hooks/useWorkspaceRecords';
@@ -92,7 +92,7 @@ export function AssignedClientSelector({
   return (
     <>
       <SelectAllRow clients={clients} {...selectionProps} />
-      <FlashList
+      <VirtualList
         data={clients}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <SelectableRow client={item} {...selectionProps} />}
@@ -100,7 +100,6 @@ export function AssignedClientSelector({
           <MinorEmptyState icon={SearchX} message="No clients found. Try another member, or the pool." />
         }
         maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
       />
     </>
   );

@@ -1,9 +1,9 @@
 import { joinWrappedLines } from '@cuemark/domain';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState } from 'react';
 import { IconButton, Stack, Text } from '../../components';
+import { VirtualList } from '../../components/VirtualList';
 import { useStyles } from './AttachmentScreen.styles';
 
 /** The extracted text, one page at a time. The system's viewer cannot be opened at a page. */
@@ -41,7 +41,7 @@ export function DocumentText({
           />
         </Stack>
       )}
-      <FlashList
+      <VirtualList
         key={pageNumber}
         data={lines}
         renderItem={({ item }) => (

@@ -7,6 +7,7 @@ import {
   TEMPLATES,
 } from '@cuemark/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { addClient, updateClient } from '../../clients';
 import { FormDateField, FormTagField, FormTextField, SectionHeading } from '../../components';
@@ -15,16 +16,15 @@ import { FormChipField } from '../../components/FormChipField';
 import { RecordFormScreen } from '../../components/RecordFormScreen';
 import { UnavailableScreen } from '../../components/UnavailableScreen';
 import { useFormSnapshot } from '../../hooks/useFormSnapshot';
-import { useRecord } from '../../hooks/useRecords';
 import { useServices } from '../../hooks/useServices';
-import { useKnownAreas } from '../../hooks/useWorkspaceRecords';
+import { readKnownAreas } from '../../products/readKnownAreas';
 import type { ScreenProps } from '../../types';
 
 export function ClientFormScreen({ route, navigation }: ScreenProps<'ClientForm'>) {
   const { clientId, noteId } = route.params ?? {};
   const { database, dependencies } = useServices();
-  const { record: client, workspace, fields } = useFormSnapshot(useRecord('clients', clientId), 'client');
-  const knownAreas = useKnownAreas(workspace.orgId);
+  const { record: client, workspace, fields } = useFormSnapshot('clients', clientId, 'client');
+  const [knownAreas] = useState(() => readKnownAreas(database, workspace.orgId));
   const form = useForm({
     resolver: zodResolver(createClientFormSchema(fields, workspace.currency)),
     defaultValues: getClientFormInput(fields, client),

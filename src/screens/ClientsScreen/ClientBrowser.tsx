@@ -1,9 +1,10 @@
 import { type Client, CLIENT_STATUS_LABELS } from '@cuemark/domain';
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useCallback, useDeferredValue, useMemo } from 'react';
 import {
   type ClientFilter,
   type ClientQuery,
   type ClientSortOrder,
+  type ClientSummary,
   queryClients,
   summarizeClients,
 } from '../../clients';
@@ -26,10 +27,9 @@ const SORT_LABELS: Record<ClientSortOrder, string> = {
   newest: 'Newest',
 };
 
+const getClientKey = ({ client }: ClientSummary) => client.id;
+
 export function ClientBrowser({ clients, workspace }: { clients: readonly Client[]; workspace: Workspace }) {
-  const [query, setQuery] = useState<ClientQuery>({ text: '', filter: 'all', sortOrder: 'name' });
-  const deferredQuery = useDeferredValue(query);
-  // A save on a covering screen is then shown before this list is updated.
   const deferredClients = useDeferredValue(clients);
   const followUps = useRecordsBy('followUps', 'orgId', workspace.orgId);
   const riskContext = useRiskContext(workspace);
@@ -37,23 +37,28 @@ export function ClientBrowser({ clients, workspace }: { clients: readonly Client
     () => summarizeClients(deferredClients, followUps, riskContext),
     [deferredClients, followUps, riskContext],
   );
-  const results = useMemo(() => queryClients(summaries, deferredQuery), [summaries, deferredQuery]);
+  const { today } = riskContext;
+  const findClients = useCallback((query: ClientQuery) => queryClients(summaries, query), [summaries]);
+  const renderClient = useCallback(
+    ({ item }: { item: ClientSummary }) => (
+      <ClientRow client={item.client} priority={item.risk.priority} today={today} />
+    ),
+    [today],
+  );
+  const todaySection = useMemo(
+    () => <TodaySection clients={deferredClients} userId={workspace.userId} today={today} />,
+    [deferredClients, workspace.userId, today],
+  );
 
   return (
     <QueryList
       noun="clients"
       filterLabels={FILTER_LABELS}
       sortLabels={SORT_LABELS}
-      query={query}
-      onQueryChange={setQuery}
-      items={results}
-      getKey={({ client }) => client.id}
-      renderItem={({ client, risk }) => (
-        <ClientRow client={client} priority={risk.priority} today={riskContext.today} />
-      )}
-      unfilteredHeader={
-        <TodaySection clients={deferredClients} userId={workspace.userId} today={riskContext.today} />
-      }
+      findItems={findClients}
+      getKey={getClientKey}
+      renderItem={renderClient}
+      unfilteredHeader={todaySection}
     />
   );
 }

@@ -1,10 +1,10 @@
 import type { CalendarDate, Client } from '@cuemark/domain';
-import { FlashList } from '@shopify/flash-list';
-import { memo, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { getAgenda, getDueItems } from '../../clients';
 import { BottomSheet, SettingsGroup, SettingsItem } from '../../components';
 import { ReminderBanner } from '../../components/ReminderBanner';
+import { VirtualList } from '../../components/VirtualList';
 import { useRecords } from '../../hooks/useRecords';
 import { AgendaRow } from './AgendaRow';
 import { useStyles } from './ClientsScreen.styles';
@@ -17,7 +17,7 @@ interface TodaySectionProps {
   today: CalendarDate;
 }
 
-export const TodaySection = memo(function TodaySection({ clients, userId, today }: TodaySectionProps) {
+export function TodaySection({ clients, userId, today }: TodaySectionProps) {
   const styles = useStyles();
   const notes = useRecords('notes');
   const todos = useRecords('todos');
@@ -44,7 +44,7 @@ export const TodaySection = memo(function TodaySection({ clients, userId, today 
         </View>
       )}
       <BottomSheet visible={isSheetVisible} title="Today" onClose={closeSheet} scroll={false} padded={false}>
-        <FlashList
+        <VirtualList
           data={items}
           keyExtractor={({ id }) => id}
           renderItem={({ item }) => <AgendaRow item={item} today={today} onOpen={closeSheet} />}
@@ -52,4 +52,4 @@ export const TodaySection = memo(function TodaySection({ clients, userId, today 
       </BottomSheet>
     </>
   );
-});
+}

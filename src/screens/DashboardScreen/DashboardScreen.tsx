@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import pluralize from 'pluralize';
 import { useEffect, useState } from 'react';
 import { Header, Screen, useAsyncAction } from '../../components';
 import { ManagerGuard } from '../../components/ManagerGuard';
+import { VirtualList } from '../../components/VirtualList';
 import type { OrganizationView } from '../../hooks/useOrganization';
 import { useOrganizationQuery } from '../../hooks/useOrganizationQueries';
 import { useServices } from '../../hooks/useServices';
@@ -76,7 +76,7 @@ function ManagerDashboard({ view }: { view: OrganizationView }) {
         />
       }
     >
-      <FlashList
+      <VirtualList
         data={dashboard.workloads}
         keyExtractor={({ member }) => member.id}
         renderItem={({ item }) => renderWorkload(item)}

@@ -25,7 +25,7 @@ import { FormChipField } from '../../components/FormChipField';
 import { RecordFormScreen } from '../../components/RecordFormScreen';
 import { UnavailableScreen } from '../../components/UnavailableScreen';
 import { useFormSnapshot } from '../../hooks/useFormSnapshot';
-import { useRecord, useRecords } from '../../hooks/useRecords';
+import { useRecords } from '../../hooks/useRecords';
 import { useServices } from '../../hooks/useServices';
 import type { ScreenProps } from '../../types';
 
@@ -34,7 +34,7 @@ export function FieldFormScreen({ route, navigation }: ScreenProps<'FieldForm'>)
   const { workspaceSettings, dependencies } = useServices();
   const confirm = useConfirm();
   const fieldDefs = useRecords('fieldDefs');
-  const { record: fieldDef, workspace, fields } = useFormSnapshot(useRecord('fieldDefs', fieldDefId), scope);
+  const { record: fieldDef, workspace, fields } = useFormSnapshot('fieldDefs', fieldDefId, scope);
   const usedLabels = [
     ...Object.values(scope === 'client' ? CLIENT_FIELD_LABELS : PRODUCT_FIELD_LABELS),
     ...fields.filter(({ key }) => key !== fieldDef?.key).map((field) => field.label),

@@ -1,10 +1,10 @@
 import { type Client, type Product, TEMPLATES } from '@cuemark/domain';
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { Header, MinorEmptyState, Screen } from '../../components';
 import { MatchRow } from '../../components/MatchRow';
 import { UnavailableScreen } from '../../components/UnavailableScreen';
+import { VirtualList } from '../../components/VirtualList';
 import { useMatches } from '../../hooks/useMatches';
 import { useRecord } from '../../hooks/useRecords';
 import { useWorkspaceById } from '../../hooks/useWorkspace';
@@ -27,7 +27,7 @@ function MatchList({ record, mode }: { record: Client | Product; mode: 'matches'
         />
       }
     >
-      <FlashList
+      <VirtualList
         data={matches}
         keyExtractor={({ client, product }) => client.id + product.id}
         renderItem={({ item }) => (

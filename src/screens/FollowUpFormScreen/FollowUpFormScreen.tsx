@@ -16,7 +16,6 @@ import { FormChipField } from '../../components/FormChipField';
 import { RecordFormScreen } from '../../components/RecordFormScreen';
 import { UnavailableScreen } from '../../components/UnavailableScreen';
 import { useFormSnapshot } from '../../hooks/useFormSnapshot';
-import { useRecord } from '../../hooks/useRecords';
 import { useRiskContext } from '../../hooks/useRiskContext';
 import { useServices } from '../../hooks/useServices';
 import type { ScreenProps } from '../../types';
@@ -30,10 +29,7 @@ const NEXT_DATE_PRESETS = [
 
 export function FollowUpFormScreen({ route }: ScreenProps<'FollowUpForm'>) {
   const { database, dependencies } = useServices();
-  const { record: client, workspace } = useFormSnapshot(
-    useRecord('clients', route.params.clientId),
-    'client',
-  );
+  const { record: client, workspace } = useFormSnapshot('clients', route.params.clientId, 'client');
   const { today } = useRiskContext(workspace);
   const form = useForm({
     resolver: zodResolver(createFollowUpFormSchema(today)),

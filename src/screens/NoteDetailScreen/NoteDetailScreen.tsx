@@ -2,7 +2,7 @@ import { getNoteTitle, type Note } from '@cuemark/domain';
 import { useNavigation } from '@react-navigation/native';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import Pencil from 'lucide-react-native/icons/pencil';
-import { useEffect, useState } from 'react';
+import { useDeferredValue, useEffect, useState } from 'react';
 import { Header, Screen } from '../../components';
 import { NoteActionSheet } from '../../components/NoteActionSheet';
 import { NotePlayer } from '../../components/NotePlayer';
@@ -26,6 +26,8 @@ function NoteContent({ note }: { note: Note }) {
   const organization = useRecord('organizations', note.orgId);
   const [isMenuVisible, setIsMenuVisible] = useState(false);
   const { isEditable } = analysis;
+  // Suggestions scan the whole transcript, so they wait until it is shown.
+  const areResultsShown = useDeferredValue(analysis.segments.length > 0);
   const caption = [
     formatDateTime(note.createdAt),
     !isEditable && 'Read-only',
@@ -51,7 +53,7 @@ function NoteContent({ note }: { note: Note }) {
       footer={note.audio && <NotePlayer note={note} />}
       footerPadded={false}
     >
-      <NoteSuggestions note={note} />
+      {areResultsShown && <NoteSuggestions note={note} />}
       <NoteTabView analysis={analysis} />
       <RegenerationBanner
         noteId={note.id}

@@ -1,9 +1,10 @@
 import type { Note, TranscriptSegment } from '@cuemark/domain';
-import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
+import type { FlashListRef, ListRenderItem } from '@shopify/flash-list';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { Chip } from '../../components';
+import { VirtualList } from '../../components/VirtualList';
 import { useObservable } from '../../hooks/useObservable';
 import { useServices } from '../../hooks/useServices';
 import { useTimelineEvents } from '../../hooks/useTimelineEvents';
@@ -89,7 +90,7 @@ export function TranscriptList({ note, segments, onEditSegment, onEditSpeaker }:
 
   return (
     <View role="region" aria-label="Transcript" style={styles.transcript}>
-      <FlashList
+      <VirtualList
         {...userScrollHandlers}
         ref={listRef}
         data={rows}

@@ -1,9 +1,9 @@
 import { canManageMember, type Membership, ROLE_LABELS } from '@cuemark/domain';
-import { FlashList } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
 import { Badge, ListRow, MinorEmptyState, Stack, Thumbnail } from '../../components';
 import { SearchBar } from '../../components/SearchBar';
+import { VirtualList } from '../../components/VirtualList';
 import type { OrganizationView } from '../../hooks/useOrganization';
 import { formatUnitPath, getMemberName, searchMembers } from '../../organizations';
 import { MemberSheet } from './MemberSheet';
@@ -39,13 +39,12 @@ export function MemberList({ view }: { view: OrganizationView }) {
   return (
     <>
       <SearchBar label="Search members" value={query} onChangeText={setQuery} />
-      <FlashList
+      <VirtualList
         data={searchMembers(managedMembers, query)}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => renderMember(item)}
         ListEmptyComponent={<MinorEmptyState icon={SearchX} message="No members found. Try fewer letters." />}
         maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
       />
       <MemberSheet
         view={view}

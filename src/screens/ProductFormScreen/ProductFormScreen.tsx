@@ -14,7 +14,6 @@ import { FormChipField } from '../../components/FormChipField';
 import { RecordFormScreen } from '../../components/RecordFormScreen';
 import { UnavailableScreen } from '../../components/UnavailableScreen';
 import { useFormSnapshot } from '../../hooks/useFormSnapshot';
-import { useRecord } from '../../hooks/useRecords';
 import { useServices } from '../../hooks/useServices';
 import { addProduct, updateProduct } from '../../products';
 import type { ScreenProps } from '../../types';
@@ -22,7 +21,7 @@ import type { ScreenProps } from '../../types';
 export function ProductFormScreen({ route, navigation }: ScreenProps<'ProductForm'>) {
   const productId = route.params?.productId;
   const { database, dependencies } = useServices();
-  const { record: product, workspace, fields } = useFormSnapshot(useRecord('products', productId), 'product');
+  const { record: product, workspace, fields } = useFormSnapshot('products', productId, 'product');
   const form = useForm({
     resolver: zodResolver(createProductFormSchema(fields, workspace.currency)),
     defaultValues: getProductFormInput(fields, product),

@@ -1,5 +1,5 @@
 import { AVAILABILITY_LABELS, type Product, TEMPLATES } from '@cuemark/domain';
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useCallback, useDeferredValue, useState } from 'react';
 import { QueryList } from '../../components/QueryList';
 import { type ProductFilter, type ProductQuery, type ProductSortOrder, queryProducts } from '../../products';
 import type { Workspace } from '../../workspaces';
@@ -14,6 +14,8 @@ const SORT_LABELS: Record<ProductSortOrder, string> = {
   newest: 'Newest',
 };
 
+const getProductKey = ({ id }: Product) => id;
+
 export function ProductBrowser({
   products,
   workspace,
@@ -21,24 +23,26 @@ export function ProductBrowser({
   products: readonly Product[];
   workspace: Workspace;
 }) {
-  const [query, setQuery] = useState<ProductQuery>({ text: '', filter: 'all', sortOrder: 'name' });
-  const deferredQuery = useDeferredValue(query);
+  const [isSearching, setIsSearching] = useState(false);
   const deferredProducts = useDeferredValue(products);
-  const documentTexts = useDocumentTexts(workspace.orgId, query.text !== '');
-  const results = useMemo(
-    () => queryProducts(deferredProducts, deferredQuery, documentTexts),
-    [deferredProducts, deferredQuery, documentTexts],
+  const documentTexts = useDocumentTexts(workspace.orgId, isSearching);
+  const findProducts = useCallback(
+    (query: ProductQuery) => queryProducts(deferredProducts, query, documentTexts),
+    [deferredProducts, documentTexts],
+  );
+  const renderProduct = useCallback(
+    ({ item }: { item: Product }) => <ProductRow product={item} workspace={workspace} />,
+    [workspace],
   );
   return (
     <QueryList
       noun={TEMPLATES[workspace.templateId].productNoun.plural}
       filterLabels={FILTER_LABELS}
       sortLabels={SORT_LABELS}
-      query={query}
-      onQueryChange={setQuery}
-      items={results}
-      getKey={({ id }) => id}
-      renderItem={(product) => <ProductRow product={product} workspace={workspace} />}
+      findItems={findProducts}
+      getKey={getProductKey}
+      renderItem={renderProduct}
+      onSearchingChange={setIsSearching}
     />
   );
 }

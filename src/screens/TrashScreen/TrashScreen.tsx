@@ -1,5 +1,4 @@
 import { getNoteTitle, type Note } from '@cuemark/domain';
-import { FlashList } from '@shopify/flash-list';
 import Trash from 'lucide-react-native/icons/trash';
 import Undo from 'lucide-react-native/icons/undo-2';
 import pluralize from 'pluralize';
@@ -16,6 +15,7 @@ import {
   useToast,
 } from '../../components';
 import { NoteThumbnail } from '../../components/NoteThumbnail';
+import { VirtualList } from '../../components/VirtualList';
 import { useRecords } from '../../hooks/useRecords';
 import { useServices } from '../../hooks/useServices';
 import { getRemainingTrashDays, listTrashedNotes, removeTrashedNotes, updateNote } from '../../notes';
@@ -94,7 +94,7 @@ export function TrashScreen({ navigation }: ScreenProps<'Trash'>) {
       }
     >
       {notes.length > 0 ? (
-        <FlashList data={notes} renderItem={renderNote} keyExtractor={(note) => note.id} />
+        <VirtualList data={notes} renderItem={renderNote} keyExtractor={(note) => note.id} />
       ) : (
         <MinorEmptyState
           icon={Trash}

@@ -1,7 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { useMemo } from 'react';
 import { Header, MinorEmptyState, Screen, SectionHeading, Stack } from '../../components';
+import { VirtualList } from '../../components/VirtualList';
 import { useRecords } from '../../hooks/useRecords';
 import type { ScreenProps } from '../../types';
 import { BalanceSummary } from './BalanceSummary';
@@ -18,7 +18,7 @@ export function UsageScreen({ navigation }: ScreenProps<'Usage'>) {
   );
   return (
     <Screen header={<Header title="Usage" onBack={navigation.goBack} />}>
-      <FlashList
+      <VirtualList
         data={entries}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <LedgerRow entry={item} />}

@@ -117,7 +117,7 @@ test('the splash screen stays until the first run is on screen, with no server',
 
   await flushUpdates();
   expect(SplashScreen.hide).toHaveBeenCalled();
-  expect(screen.UNSAFE_queryAllByType(routes.Welcome)).toHaveLength(1);
+  expect(screen.UNSAFE_queryAllByType(routes.Welcome())).toHaveLength(1);
   expect(screen.UNSAFE_getByType(App).props.dependencies.backend).toBeNull();
 });
 
@@ -127,7 +127,9 @@ test.each(Object.keys(routes))('%s opens from its link', async (routeName) => {
   await openLink(path, orgId);
 
   expect(screen.queryAllByText(FAILURE_TEXT_PATTERN).length).toBe(0);
-  expect(within(screen.UNSAFE_getByType(routes[routeName])).getAllByText(expectedText)[0]).toBeOnTheScreen();
+  expect(
+    within(screen.UNSAFE_getByType(routes[routeName]())).getAllByText(expectedText)[0],
+  ).toBeOnTheScreen();
 });
 
 test('every tab of a processed note renders', async () => {
