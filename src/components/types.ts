@@ -1,6 +1,13 @@
-import type { LucideIcon } from 'lucide-react-native';
+import type { ComponentType } from 'react';
 
-export type IconComponent = LucideIcon;
+export interface GlyphProps {
+  size: number;
+  color: string;
+  fill?: string;
+  strokeWidth?: number;
+}
+
+export type IconComponent = ComponentType<GlyphProps>;
 
 export interface Action {
   label: string;

@@ -1,5 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import House from 'lucide-react-native/icons/house';
+import { memo, useCallback } from 'react';
 import { Pressable, useWindowDimensions, View } from 'react-native';
 import { Icon, type IconComponent, Text } from '../components';
 import { CompactPlayer } from '../components/CompactPlayer';
@@ -11,14 +12,24 @@ import { TAB_ICONS, type TabName } from './tabs';
 /** The five labels fill a window this wide at the default text size, and grow only with the spare width. */
 const MIN_WINDOW_WIDTH = 320;
 
+const MEDIA_BARS = (
+  <>
+    <CompactPlayer />
+    <RecordingBar />
+  </>
+);
+
+type TabRoute = BottomTabBarProps['state']['routes'][number];
+
 interface TabButtonProps {
   label: string;
   icon: IconComponent;
   isSelected: boolean;
-  onPress: () => void;
+  route: TabRoute;
+  onPress: (route: TabRoute) => void;
 }
 
-function TabButton({ label, icon, isSelected, onPress }: TabButtonProps) {
+const TabButton = memo(function TabButton({ label, icon, isSelected, route, onPress }: TabButtonProps) {
   const styles = useStyles();
   const maxLabelScale = Math.max(1, useWindowDimensions().width / MIN_WINDOW_WIDTH);
   const color = isSelected ? 'accent' : 'textSecondary';
@@ -26,7 +37,7 @@ function TabButton({ label, icon, isSelected, onPress }: TabButtonProps) {
     <Pressable
       role="tab"
       aria-selected={isSelected}
-      onPress={onPress}
+      onPress={() => onPress(route)}
       style={({ pressed }) => [styles.tab, pressed && styles.pressed]}
     >
       <View collapsable={false} style={[styles.indicator, isSelected && styles.selectedIndicator]}>
@@ -37,17 +48,24 @@ function TabButton({ label, icon, isSelected, onPress }: TabButtonProps) {
       </Text>
     </Pressable>
   );
-}
+});
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const styles = useStyles();
   const { templateId } = useWorkspace();
+  const selectTab = useCallback(
+    ({ key, name }: TabRoute) => {
+      navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
+      navigation.navigate(name);
+    },
+    [navigation],
+  );
   return (
     <View>
-      <CompactPlayer />
-      <RecordingBar />
+      {MEDIA_BARS}
       <View role="tablist" aria-label="Sections" style={[styles.bar, { paddingBottom: insets.bottom }]}>
-        {state.routes.map(({ key, name }, index) => {
+        {state.routes.map((route, index) => {
+          const { key, name } = route;
           const showsProperties = name === 'Products' && templateId === 'real_estate';
           return (
             <TabButton
@@ -55,10 +73,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
               label={showsProperties ? 'Properties' : name}
               icon={showsProperties ? House : TAB_ICONS[name as TabName]}
               isSelected={state.index === index}
-              onPress={() => {
-                navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
-                navigation.navigate(name);
-              }}
+              route={route}
+              onPress={selectTab}
             />
           );
         })}

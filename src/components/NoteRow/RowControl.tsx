@@ -5,6 +5,7 @@ import { useProcessingProgress } from '../../hooks/useProcessingProgress';
 import { PlayButton } from '../PlayButton';
 import { ProgressRing } from '../Progress';
 import { useStyles } from './NoteRow.styles';
+import { PlayingBars } from './PlayingBars';
 
 function ProcessingRing({ note, status }: { note: Note; status: NoteStatus }) {
   const styles = useStyles();
@@ -21,5 +22,13 @@ export function RowControl({ note }: { note: Note }) {
   const status = useNoteStatus(note);
   if (status === 'uploading' || status === 'processing')
     return <ProcessingRing note={note} status={status} />;
-  return <PlayButton note={note} size={36} variant="tinted" subject={getNoteTitle(note)} />;
+  return (
+    <PlayButton
+      note={note}
+      size={36}
+      variant="tinted"
+      playingIcon={PlayingBars}
+      subject={getNoteTitle(note)}
+    />
+  );
 }

@@ -6,6 +6,7 @@ import { usePlaybackStatus } from '../../hooks/usePlayback';
 import { useServices } from '../../hooks/useServices';
 import { IconButton, type IconButtonProps } from '../IconButton';
 import { Spinner } from '../Spinner';
+import type { IconComponent } from '../types';
 import { useStyles } from './PlayButton.styles';
 
 const LOADING_ARC_MARGIN = 12;
@@ -13,15 +14,17 @@ const LOADING_ARC_MARGIN = 12;
 interface PlayButtonProps extends Pick<IconButtonProps, 'variant'> {
   note: Note;
   size: number;
+  playingIcon?: IconComponent;
   /** Completes the accessible name where a screen has several of these buttons. */
   subject?: string;
 }
 
-export function PlayButton({ note, size, variant, subject = '' }: PlayButtonProps) {
+export function PlayButton({ note, size, variant, playingIcon = Pause, subject = '' }: PlayButtonProps) {
   const styles = useStyles();
   const { player } = useServices();
   const status = usePlaybackStatus(note.id);
   const isActive = status === 'playing' || status === 'loading';
+  const activeIcon = status === 'playing' ? playingIcon : Pause;
   return (
     <View style={styles.frame}>
       {status === 'loading' && (
@@ -31,7 +34,7 @@ export function PlayButton({ note, size, variant, subject = '' }: PlayButtonProp
       )}
       <IconButton
         solid
-        icon={isActive ? Pause : Play}
+        icon={isActive ? activeIcon : Play}
         label={`${isActive ? 'Pause' : 'Play'} ${subject}`.trim()}
         variant={isActive ? 'filled' : variant}
         size={size}
