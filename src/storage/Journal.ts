@@ -8,6 +8,7 @@ import {
   encodeLine,
   type JournalContent,
   type RowChange,
+  SNAPSHOT_ROW_SEPARATOR,
   type SnapshotReferences,
   type StoredRow,
   stringifyArray,
@@ -93,7 +94,7 @@ export class Journal {
     const snapshots: SnapshotReferences = {};
     for (const [tableName, rows] of rowsByTableName) {
       const fileName = `${encodeURIComponent(tableName)}.${this.generation + 1}.snapshot`;
-      const text = await stringifyArray(rows);
+      const text = await stringifyArray(rows, SNAPSHOT_ROW_SEPARATOR);
       await this.files.write(getPath(fileName), text);
       snapshots[tableName] = { fileName, length: text.length };
     }

@@ -1,6 +1,8 @@
 import type { Unsubscribe } from '../types';
 import { logError } from '../utils/logError';
+import { TimeSlicer } from '../utils/TimeSlicer';
 import type { Table } from './localDatabase';
+import type { SnapshotReader } from './SnapshotReader';
 
 const NO_ROWS: readonly never[] = [];
 
@@ -28,24 +30,34 @@ function setIndexedRow<Row extends { id: string }>(
   id: string,
   row: Row | null,
 ) {
-  const bucket = index.get(key) ?? new RowSet<Row>();
+  let bucket = index.get(key);
+  if (!bucket) index.set(key, (bucket = new RowSet<Row>()));
   bucket.setRow(id, row);
-  if (bucket.rowById.size > 0) index.set(key, bucket);
-  else index.delete(key);
+  if (bucket.rowById.size === 0) index.delete(key);
 }
 
-/** A table that calls `loadRows` on first use, so that start-up parses only what the first screen reads. */
+interface StoredContent<Row extends { id: string }> {
+  snapshot: SnapshotReader<Row>;
+  /** Journalled after the snapshot, oldest first. A null row is a removal. */
+  changes: readonly { id: string; row: Row | null }[];
+}
+
+/** A table that is parsed on demand, so that start-up parses only what the first screen reads. */
 export class MemoryTable<Row extends { id: string }> implements Table<Row> {
-  private content: RowSet<Row> | (() => Iterable<[string, Row | null]>);
+  private readonly content = new RowSet<Row>();
   private readonly indexes = new Map<keyof Row, Index<Row>>();
   private readonly listeners = new Set<(changedIds: readonly string[]) => void>();
 
-  constructor(loadRows: () => Iterable<[string, Row | null]>) {
-    this.content = loadRows;
-  }
+  /** `unloadedContent` becomes null once every row is in `content`. */
+  constructor(private unloadedContent: StoredContent<Row> | null) {}
 
   get(id: string): Row | undefined {
-    return this.loadContent().rowById.get(id);
+    if (!this.unloadedContent) return this.content.rowById.get(id);
+    const { snapshot, changes } = this.unloadedContent;
+    if (!snapshot.isLookupCheaper(id)) return this.loadContent().rowById.get(id);
+    const lastChange = changes.filter((change) => change.id === id).at(-1);
+    if (lastChange) return lastChange.row ?? undefined;
+    return this.content.rowById.get(id) ?? snapshot.findRow(id);
   }
 
   getAll(): readonly Row[] {
@@ -67,9 +79,14 @@ export class MemoryTable<Row extends { id: string }> implements Table<Row> {
     return () => this.listeners.delete(listener);
   }
 
+  async preload(): Promise<void> {
+    const slicer = new TimeSlicer();
+    while (this.loadBatch()) await slicer.yieldIfDue();
+  }
+
   setRow(id: string, row: Row | null): void {
-    const previousRow = this.get(id);
-    this.loadContent().setRow(id, row);
+    const previousRow = this.loadContent().rowById.get(id);
+    this.content.setRow(id, row);
     for (const [field, index] of this.indexes) {
       if (previousRow && (!row || previousRow[field] !== row[field])) {
         setIndexedRow(index, previousRow[field], id, null);
@@ -90,11 +107,18 @@ export class MemoryTable<Row extends { id: string }> implements Table<Row> {
   }
 
   private loadContent(): RowSet<Row> {
-    if (typeof this.content === 'function') {
-      const rows = new RowSet<Row>();
-      for (const [id, row] of this.content()) rows.setRow(id, row);
-      this.content = rows;
-    }
+    while (this.unloadedContent) this.loadBatch();
     return this.content;
+  }
+
+  /** Returns whether batches remain. */
+  private loadBatch(): boolean {
+    if (!this.unloadedContent) return false;
+    const { snapshot, changes } = this.unloadedContent;
+    for (const row of snapshot.readBatch()) this.content.setRow(row.id, row);
+    if (!snapshot.isFinished) return true;
+    for (const { id, row } of changes) this.content.setRow(id, row);
+    this.unloadedContent = null;
+    return false;
   }
 }

@@ -2,9 +2,10 @@ import { groupBy } from '@cuemark/domain';
 import { Mutex } from 'async-mutex';
 import type { FileStore } from '../types';
 import { logError } from '../utils/logError';
-import { decodeSnapshot, type RowChange, type StoredRow } from './fileFormat';
+import type { RowChange, StoredRow } from './fileFormat';
 import { Journal } from './Journal';
 import { MemoryTable } from './MemoryTable';
+import { SnapshotReader } from './SnapshotReader';
 import { createStorageError } from './storageErrors';
 
 /** Bounds the text that start-up has to checksum and parse. */
@@ -13,10 +14,10 @@ const MAX_JOURNAL_LENGTH = 256 * 1024;
 const groupByTableName = (changes: readonly RowChange[]) => groupBy(changes, ([tableName]) => tableName);
 
 function createTable(name: string, snapshot = '[]', changes: readonly RowChange[] = []) {
-  return new MemoryTable<StoredRow>(() => [
-    ...decodeSnapshot(snapshot, name).map((row): [string, StoredRow] => [row.id, row]),
-    ...changes.map(([, id, row]): [string, StoredRow | null] => [id, row]),
-  ]);
+  return new MemoryTable<StoredRow>({
+    snapshot: new SnapshotReader(name, snapshot),
+    changes: changes.map(([, id, row]) => ({ id, row })),
+  });
 }
 
 /** Named in-memory tables whose changes are journalled before they become visible. */

@@ -4,6 +4,8 @@ import { createStorageError } from './storageErrors';
 
 const FORMAT_VERSION = 1;
 const CHECKSUM_LENGTH = 8;
+/** `JSON.stringify` escapes line breaks, so this occurs only between rows. A plain comma is also valid. */
+export const SNAPSHOT_ROW_SEPARATOR = ',\n';
 
 export interface StoredRow {
   id: string;
@@ -51,9 +53,9 @@ export function encodeHeader(snapshots: SnapshotReferences): string {
   return encodeLine(JSON.stringify({ formatVersion: FORMAT_VERSION, snapshots } satisfies JournalHeader));
 }
 
-/** Equals `JSON.stringify(items)`, without blocking the event loop for a long array. */
-export async function stringifyArray(items: readonly unknown[]): Promise<string> {
-  return `[${(await mapInSlices(items, (item) => JSON.stringify(item))).join(',')}]`;
+/** Encodes `items` as JSON without blocking the event loop for a long array. */
+export async function stringifyArray(items: readonly unknown[], separator = ','): Promise<string> {
+  return `[${(await mapInSlices(items, (item) => JSON.stringify(item))).join(separator)}]`;
 }
 
 export function decodeChanges(line: string): RowChange[] {
