@@ -1,20 +1,24 @@
-import { type Note, parseSearchQuery, SECOND_MS } from '@cuemark/domain';
+import { groupBy, memoizeByRecord, type Note, parseSearchQuery, SECOND_MS } from '@cuemark/domain';
 import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
 import type { Table } from '../storage';
 import type { FileStore } from '../types';
 import { logError, runInBackground } from '../utils/logError';
-import { yieldToEventLoop } from '../utils/yieldToEventLoop';
+import { sortByScore } from '../utils/sortByScore';
+import { TimeSlicer } from '../utils/TimeSlicer';
+import { allocateSlot, scoreNotes, updateBlock } from './indexBlock';
+import { createCachedPassageReader } from './passageCache';
 import type { SearchSource } from './searchSources';
 import { createSnippet, type Snippet } from './snippet';
-import { createVocabulary, findTerm } from './vocabulary';
-import { type NoteEntry, VocabularyCache } from './vocabularyCache';
+import { findPrefixMatches } from './vocabulary';
+import { getShardIndex, SHARD_COUNT, VocabularyCache } from './vocabularyCache';
 
-const TIME_SLICE_MS = 12;
-const PUBLISH_INTERVAL_MS = 400;
+/** Doubles after each partial result, because rendering one takes time from indexing. */
+const FIRST_PUBLISH_INTERVAL_MS = 500;
+const MAX_PUBLISH_INTERVAL_MS = 4 * SECOND_MS;
 const SAVE_DELAY_MS = 5 * SECOND_MS;
-/** A query term that only begins a word ranks below one that is the whole word. */
-const PREFIX_MATCH_FACTOR = 0.6;
+/** These notes are indexed ahead of the others, which are indexed a shard at a time. */
+const PRIORITY_NOTE_COUNT = 100;
 
 interface NoteSearchDependencies {
   notes: Table<Note>;
@@ -30,37 +34,29 @@ export function createNoteSearch({ notes, files, sources }: NoteSearchDependenci
   /** A new state means that results can differ. `pendingCount` notes are not searchable yet. */
   const store = createStore(() => ({ isOpen: false, pendingCount: 0 }));
   const cache = new VocabularyCache(files);
-  const entries = new Map<string, NoteEntry>();
+  const getPassageReader = memoizeByRecord(createCachedPassageReader);
   const pendingIds = new Set<string>();
   const mutex = new Mutex();
   let saveTimeout: ReturnType<typeof setTimeout> | undefined;
 
-  async function indexNote(noteId: string) {
-    const cachedEntry = (await cache.readEntry(noteId)) ?? {};
-    const note = notes.get(noteId);
-    if (!note) {
-      entries.delete(noteId);
-      return cache.setEntry(noteId, null);
+  async function indexShard(shardIndex: number, noteIds: readonly string[], slicer: TimeSlicer) {
+    const blocks = cache.getShard(shardIndex);
+    const allocatedIds = new Set(blocks.flatMap((block) => block.noteIds));
+    const noteById = new Map<string | null, Note | undefined>();
+    for (const noteId of noteIds) {
+      // `dispose` cancels the remaining notes.
+      if (!pendingIds.delete(noteId)) continue;
+      const note = notes.get(noteId);
+      noteById.set(noteId, note);
+      if (note && !allocatedIds.has(noteId)) allocateSlot(blocks, noteId);
     }
-    const entry: NoteEntry = {};
-    for (const source of sources) {
-      const version = source.getVersion(note);
-      const cachedField = cachedEntry[source.name];
-      if (cachedField?.version === version) entry[source.name] = cachedField;
-      else if (version !== null) {
-        try {
-          const passages = await source.readPassages(note);
-          entry[source.name] = {
-            version,
-            vocabulary: createVocabulary(passages.map(({ text }) => text).join('\n')),
-          };
-        } catch (error) {
-          logError(`Indexing the ${source.name} of note ${noteId}`, error);
-        }
-      }
+
+    for (const block of blocks) {
+      const updates = block.noteIds.flatMap((noteId, slotIndex) =>
+        noteById.has(noteId) ? { slotIndex, note: noteById.get(noteId) } : [],
+      );
+      if (await updateBlock(block, sources, updates, slicer)) cache.markDirty(shardIndex);
     }
-    entries.set(noteId, entry);
-    if (sources.some(({ name }) => entry[name] !== cachedEntry[name])) await cache.setEntry(noteId, entry);
   }
 
   function saveCache() {
@@ -72,22 +68,36 @@ export function createNoteSearch({ notes, files, sources }: NoteSearchDependenci
 
   async function indexPendingNotes() {
     if (pendingIds.size === 0) return;
-    let yieldedAt = performance.now();
-    let publishedAt = yieldedAt;
-    for (const noteId of pendingIds) {
-      pendingIds.delete(noteId);
-      await indexNote(noteId);
-      if (performance.now() - yieldedAt < TIME_SLICE_MS) continue;
-      if (yieldedAt - publishedAt >= PUBLISH_INTERVAL_MS) {
-        store.setState({ pendingCount: pendingIds.size });
-        publishedAt = yieldedAt;
+    const slicer = new TimeSlicer();
+    let publishIntervalMs = FIRST_PUBLISH_INTERVAL_MS;
+    let publishedAt = performance.now();
+    while (pendingIds.size > 0) {
+      const noteIds = [...pendingIds];
+      const batches = [
+        ...groupBy(noteIds.slice(0, PRIORITY_NOTE_COUNT), getShardIndex),
+        ...groupBy(noteIds.slice(PRIORITY_NOTE_COUNT), getShardIndex),
+      ];
+      await cache.loadShards([...new Map(batches).keys()], slicer);
+      for (const [shardIndex, shardNoteIds] of batches) {
+        if (performance.now() - publishedAt >= publishIntervalMs) {
+          store.setState({ pendingCount: pendingIds.size });
+          publishedAt = performance.now();
+          publishIntervalMs = Math.min(2 * publishIntervalMs, MAX_PUBLISH_INTERVAL_MS);
+        }
+        await indexShard(shardIndex, shardNoteIds, slicer);
       }
-      await yieldToEventLoop();
-      yieldedAt = performance.now();
     }
     store.setState({ pendingCount: 0 });
     clearTimeout(saveTimeout);
     saveTimeout = setTimeout(() => void saveCache(), SAVE_DELAY_MS);
+  }
+
+  /** Also queues the cached notes whose removal was not saved before the app last stopped. */
+  async function loadCache() {
+    await cache.loadShards([...Array(SHARD_COUNT).keys()], new TimeSlicer());
+    for (const { noteIds } of cache.getLoadedBlocks())
+      for (const noteId of noteIds) if (noteId && !notes.get(noteId)) pendingIds.add(noteId);
+    for (const source of sources) await source.preload?.();
   }
 
   /** Until the index is open, only removals matter: a deleted note's words must leave the cache. */
@@ -98,30 +108,21 @@ export function createNoteSearch({ notes, files, sources }: NoteSearchDependenci
       runInBackground('Updating the search index', mutex.runExclusive(indexPendingNotes));
   }
 
-  function scoreTerm(entry: NoteEntry | undefined, source: SearchSource, queryTerm: string): number {
-    const field = entry?.[source.name];
-    const term = field && findTerm(field.vocabulary, queryTerm);
-    return term ? source.weight * (term === queryTerm ? 1 : PREFIX_MATCH_FACTOR) : 0;
-  }
-
-  /** 0 unless every term occurs in some source. */
-  function scoreNote(note: Note, queryTerms: readonly string[]): number {
-    const entry = entries.get(note.id);
-    let score = 0;
-    for (const queryTerm of queryTerms) {
-      let termScore = 0;
-      for (const source of sources) termScore += scoreTerm(entry, source, queryTerm);
-      if (termScore === 0) return 0;
-      score += termScore;
-    }
-    return score;
+  function findSnippetSources(noteId: string, queryTerms: readonly string[]): SearchSource[] {
+    const block = cache.findBlock(noteId);
+    if (!block) return [];
+    const slotIndex = block.noteIds.indexOf(noteId);
+    return sources.filter(
+      ({ name, isAlwaysVisible }) =>
+        !isAlwaysVisible &&
+        queryTerms.some((term) => findPrefixMatches(block.fields[name]?.vocabulary ?? '', term)?.[slotIndex]),
+    );
   }
 
   const subscriptions = [notes.subscribe(invalidateNotes)];
 
   return {
     store,
-    invalidateNotes,
     /** Resolves once every note is searchable. The newest notes are indexed first. */
     openIndex(): Promise<void> {
       if (!store.getState().isOpen) {
@@ -129,32 +130,26 @@ export function createNoteSearch({ notes, files, sources }: NoteSearchDependenci
         const newestFirst = [...notes.getAll()].sort((left, right) => right.createdAt - left.createdAt);
         for (const { id } of newestFirst) pendingIds.add(id);
         store.setState({ isOpen: true, pendingCount: pendingIds.size });
+        runInBackground('Loading the search index', mutex.runExclusive(loadCache));
       }
       return mutex.runExclusive(indexPendingNotes);
     },
     /** The `candidates` that match `query`, best first; equal matches keep their order. */
     searchNotes(candidates: readonly Note[], query: string): Note[] {
-      const queryTerms = parseSearchQuery(query);
-      return candidates
-        .map((note) => ({ note, score: scoreNote(note, queryTerms) }))
-        .filter(({ score }) => score > 0)
-        .sort((left, right) => right.score - left.score)
-        .map(({ note }) => note);
+      const scoreByNoteId = scoreNotes(cache.getLoadedBlocks(), sources, parseSearchQuery(query));
+      const matches = candidates.filter(({ id }) => scoreByNoteId.has(id));
+      return sortByScore(matches, ({ id }) => scoreByNoteId.get(id) ?? 0);
     },
     /** Can read the note's transcript, so call it only for visible results. */
     async readSnippet(note: Note, query: string): Promise<Snippet | null> {
       const queryTerms = parseSearchQuery(query);
-      const hasTerm = (source: SearchSource, term: string) =>
-        scoreTerm(entries.get(note.id), source, term) > 0;
-      const matchingSources = sources.filter(
-        (source) => !source.isAlwaysVisible && queryTerms.some((term) => hasTerm(source, term)),
-      );
-      const passages = await Promise.all(matchingSources.map(async (source) => source.readPassages(note)));
-      return createSnippet(passages.flat(), queryTerms);
+      const reads = findSnippetSources(note.id, queryTerms).map((source) => getPassageReader(source)(note));
+      return createSnippet((await Promise.all(reads)).flat(), queryTerms);
     },
     dispose(): Promise<void> {
       for (const unsubscribe of subscriptions) unsubscribe();
-      pendingIds.clear();
+      // Removals are still applied, before the cache is saved.
+      for (const noteId of pendingIds) if (notes.get(noteId)) pendingIds.delete(noteId);
       return saveCache();
     },
   };

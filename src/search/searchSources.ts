@@ -19,6 +19,8 @@ export interface SearchSource {
   /** Differs whenever the text does, and reads no file. Null when the note has no such text. */
   getVersion(note: Note): number | null;
   readPassages(note: Note): Passage[] | Promise<Passage[]>;
+  /** Loads in time slices the tables that `getVersion` reads. */
+  preload?(): Promise<void>;
   /** Reports changes that leave the note's own record untouched. */
   subscribe?(invalidateNotes: (noteIds: string[]) => void): Unsubscribe[];
   /** True for text that every row shows, which needs no snippet. */
@@ -51,6 +53,7 @@ function createClientSource(database: LocalDatabase): SearchSource {
       .map(({ id }) => id);
   return {
     ...createFieldSource('client', 4, ({ clientId }) => (clientId && clients.get(clientId)?.name) ?? ''),
+    preload: () => clients.preload(),
     subscribe: (invalidateNotes) => [clients.subscribe((ids) => invalidateNotes(ids.flatMap(getNoteIds)))],
     isAlwaysVisible: true,
   };
@@ -71,10 +74,7 @@ function createTranscriptSource(database: LocalDatabase, noteResults: Transcript
       for (const { id } of noteCorrections) noteIdByCorrectionId.set(id, note.id);
       return computeCrc32(JSON.stringify([version, noteCorrections]));
     },
-    async readPassages(note) {
-      const segments = await readCorrectedTranscript(database, noteResults, note);
-      return segments.map(({ text, startMs }) => ({ text, startMs }));
-    },
+    readPassages: (note) => readCorrectedTranscript(database, noteResults, note),
     subscribe: (invalidateNotes) => [
       noteResults.subscribe((noteId) => invalidateNotes([noteId])),
       corrections.subscribe((ids) => invalidateNotes(ids.flatMap(getNoteId))),

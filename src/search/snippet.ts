@@ -1,4 +1,4 @@
-import { foldText, tokenizeText, toTerm } from '@cuemark/domain';
+import { foldText, memoizeByRecord, tokenizeText, toTerm } from '@cuemark/domain';
 import type { Passage } from './searchSources';
 
 const LEADING_CONTEXT_LENGTH = 24;
@@ -10,6 +10,8 @@ export interface Snippet extends Omit<Passage, 'text'> {
 }
 
 type TextRange = { startIndex: number; endIndex: number };
+
+const getFoldedText = memoizeByRecord(({ text }: Passage) => foldText(text));
 
 function findMatches(text: string, queryTerms: readonly string[]) {
   const ranges: TextRange[] = [];
@@ -57,16 +59,17 @@ export function createSnippet(passages: readonly Passage[], queryTerms: readonly
   const phrase = queryTerms.join(' ');
   let bestSnippet: Snippet | null = null;
   let bestScore = 0;
-  for (const { text, ...location } of passages) {
+  for (const passage of passages) {
     if (bestScore > queryTerms.length) break;
-    const foldedText = foldText(text);
+    const foldedText = getFoldedText(passage);
     const phraseBonus = foldedText.includes(phrase) ? 0.5 : 0;
     // Substring counts are an upper bound that spares most passages the tokenizer.
     if (queryTerms.filter((term) => foldedText.includes(term)).length + phraseBonus <= bestScore) continue;
+    const { text, startMs } = passage;
     const { ranges, termCount } = findMatches(text, queryTerms);
     if (termCount === 0 || termCount + phraseBonus <= bestScore) continue;
     bestScore = termCount + phraseBonus;
-    bestSnippet = { ...location, parts: splitIntoParts(text, ranges) };
+    bestSnippet = { startMs, parts: splitIntoParts(text, ranges) };
   }
   return bestSnippet;
 }

@@ -2,67 +2,88 @@ import { str as computeCrc32 } from 'crc-32';
 import { z } from 'zod';
 import type { FileStore } from '../types';
 import { logError } from '../utils/logError';
-import { yieldToEventLoop } from '../utils/yieldToEventLoop';
+import { TimeSlicer } from '../utils/TimeSlicer';
+import { type IndexBlock, indexBlockSchema } from './indexBlock';
 
-/** Change the version whenever terms are extracted differently. */
-export const CACHE_DIRECTORY = 'cache/search/v1';
+const PARENT_DIRECTORY = 'cache/search';
+/** Change it whenever terms are extracted or stored differently. */
+const CACHE_VERSION = 'v2';
+export const CACHE_DIRECTORY = `${PARENT_DIRECTORY}/${CACHE_VERSION}`;
 /** Small enough that parsing or writing one shard never blocks a frame for long. */
 export const SHARD_COUNT = 32;
 
-const vocabularySchema = z.string().refine((vocabulary) => vocabulary === '' || vocabulary.endsWith('\n'));
-const noteEntrySchema = z.record(z.string(), z.object({ version: z.number(), vocabulary: vocabularySchema }));
-const shardSchema = z.array(z.tuple([z.string(), noteEntrySchema]));
+const shardSchema = z.array(indexBlockSchema);
 
-/** The vocabularies of one note, by source name. */
-export type NoteEntry = z.infer<typeof noteEntrySchema>;
-
-const getShardIndex = (noteId: string) => (computeCrc32(noteId) >>> 0) % SHARD_COUNT;
+export const getShardIndex = (noteId: string) => (computeCrc32(noteId) >>> 0) % SHARD_COUNT;
 const getShardPath = (shardIndex: number) => `${CACHE_DIRECTORY}/${shardIndex}.json`;
 
 /** Derived data: a missing, torn or outdated entry is rebuilt from the note. Calls must not overlap. */
 export class VocabularyCache {
-  private readonly shards = new Map<number, Map<string, NoteEntry>>();
+  private readonly shards = new Map<number, IndexBlock[]>();
   private readonly dirtyShardIndexes = new Set<number>();
 
   constructor(private readonly files: FileStore) {}
 
-  async readEntry(noteId: string): Promise<NoteEntry | undefined> {
-    return (await this.loadShard(getShardIndex(noteId))).get(noteId);
+  /** Reads the files concurrently and parses them one at a time. */
+  async loadShards(shardIndexes: readonly number[], slicer: TimeSlicer): Promise<void> {
+    const reads = shardIndexes
+      .filter((shardIndex) => !this.shards.has(shardIndex))
+      .map((shardIndex) => ({ shardIndex, json: this.readShardJson(shardIndex) }));
+    if (this.shards.size === 0)
+      await this.removeOtherVersions().catch((error: unknown) => logError('Removing old indexes', error));
+    for (const { shardIndex, json } of reads) {
+      try {
+        this.shards.set(shardIndex, shardSchema.parse(JSON.parse(await json)));
+      } catch (error) {
+        logError(`Parsing ${getShardPath(shardIndex)}`, error);
+        this.shards.set(shardIndex, []);
+        this.markDirty(shardIndex);
+      }
+      await slicer.yieldIfDue();
+    }
   }
 
-  /** A null `entry` removes the note. */
-  async setEntry(noteId: string, entry: NoteEntry | null): Promise<void> {
-    const shardIndex = getShardIndex(noteId);
-    const shard = await this.loadShard(shardIndex);
-    if (entry) shard.set(noteId, entry);
-    else if (!shard.delete(noteId)) return;
+  /** The caller may change the blocks, and then calls `markDirty`. */
+  getShard(shardIndex: number): IndexBlock[] {
+    const blocks = this.shards.get(shardIndex);
+    if (!blocks) throw new Error(`shardIndex ${shardIndex} is not loaded`);
+    return blocks;
+  }
+
+  getLoadedBlocks(): IndexBlock[] {
+    return [...this.shards.values()].flat();
+  }
+
+  findBlock(noteId: string): IndexBlock | undefined {
+    return this.shards.get(getShardIndex(noteId))?.find(({ noteIds }) => noteIds.includes(noteId));
+  }
+
+  markDirty(shardIndex: number): void {
     this.dirtyShardIndexes.add(shardIndex);
   }
 
   async saveChanges(): Promise<void> {
+    const slicer = new TimeSlicer();
     for (const shardIndex of this.dirtyShardIndexes) {
-      await this.files.write(
-        getShardPath(shardIndex),
-        JSON.stringify([...(await this.loadShard(shardIndex))]),
-      );
+      await this.files.write(getShardPath(shardIndex), JSON.stringify(this.getShard(shardIndex)));
       this.dirtyShardIndexes.delete(shardIndex);
-      await yieldToEventLoop();
+      await slicer.yieldIfDue();
     }
   }
 
-  private async loadShard(shardIndex: number): Promise<Map<string, NoteEntry>> {
-    const shard = this.shards.get(shardIndex) ?? new Map(await this.readShard(getShardPath(shardIndex)));
-    this.shards.set(shardIndex, shard);
-    return shard;
-  }
-
-  private async readShard(path: string) {
+  private async readShardJson(shardIndex: number): Promise<string> {
+    const path = getShardPath(shardIndex);
     try {
-      if ((await this.files.getSize(path)) === null) return [];
-      return shardSchema.parse(JSON.parse(await this.files.readText(path)));
+      if ((await this.files.getSize(path)) !== null) return await this.files.readText(path);
     } catch (error) {
       logError(`Reading ${path}`, error);
-      return [];
     }
+    return '[]';
+  }
+
+  /** They would keep the words of deleted notes. */
+  private async removeOtherVersions(): Promise<void> {
+    for (const { name } of await this.files.list(PARENT_DIRECTORY))
+      if (name !== CACHE_VERSION) await this.files.remove(`${PARENT_DIRECTORY}/${name}`);
   }
 }

@@ -14,6 +14,8 @@ const RUN_PATTERN = new RegExp(
 );
 /** A word that folding would leave unchanged, as most are. */
 const PLAIN_TERM_PATTERN = new RegExp(`^[a-z0-9]{1,${MAX_TERM_LENGTH}}$`);
+/** Text without a match is printable ASCII with single spaces, which needs no Unicode normalization. */
+const SLOW_FOLD_PATTERN = /[^ -~]| {2}/;
 const CHARACTER_PATTERN = /.\p{M}*/gu;
 
 /** Letters that Unicode does not decompose but that people type without their mark. */
@@ -35,6 +37,7 @@ interface Token {
 }
 
 export function foldText(text: string): string {
+  if (!SLOW_FOLD_PATTERN.test(text)) return text.toLowerCase().trim();
   return normalizeText(text).replace(FOLDED_LETTER_PATTERN, (letter) => LETTER_FOLDS[letter] ?? letter);
 }
 
@@ -57,15 +60,13 @@ export function tokenizeText(text: string): Token[] {
   return [...text.matchAll(RUN_PATTERN)].flatMap((match) => splitRun(match[0], match.index));
 }
 
-/** The distinct terms of a document. Repeated words are dropped first, so each is folded once. */
-export function extractTerms(text: string): Set<string> {
-  const terms = new Set<string>();
-  for (const run of new Set(text.match(RUN_PATTERN))) {
-    if (PLAIN_TERM_PATTERN.test(run)) terms.add(run);
-    else for (const token of splitRun(run)) terms.add(toTerm(token.text));
-  }
-  terms.delete('');
-  return terms;
+/** The terms of `text` in order, with repetitions. */
+export function extractTerms(text: string): string[] {
+  if (PLAIN_TERM_PATTERN.test(text)) return [text];
+  const terms: string[] = [];
+  for (const run of text.match(RUN_PATTERN) ?? [])
+    for (const token of splitRun(run)) terms.push(toTerm(token.text));
+  return terms.filter(Boolean);
 }
 
 /** The prefixes that a document must all contain. */
