@@ -1,3 +1,4 @@
+export { measureNonMediaBytes } from './measureNonMediaBytes';
 export {
   measureStorageUsage,
   sumAudioBytes,

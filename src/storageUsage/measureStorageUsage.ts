@@ -1,5 +1,5 @@
-import { getNoteTitle, type Note, sumBy, sumValues } from '@cuemark/domain';
-import { getMediaPath, type LocalDatabase } from '../storage';
+import { getNoteTitle, type Note, sumBy } from '@cuemark/domain';
+import { getMediaPath, type LocalDatabase, MEDIA_DIRECTORY } from '../storage';
 import type { FileStore } from '../types';
 
 export interface StorageContext {
@@ -20,11 +20,10 @@ export interface StorageItem {
 }
 
 export interface StorageUsage {
-  totalBytes: number;
+  /** Includes files that belong to no item, such as the business card's photo. */
+  mediaBytes: number;
   audioBytes: number;
   attachmentBytes: number;
-  /** The database, transcripts, AI outputs, caches and a recording in progress. */
-  otherBytes: number;
   availableBytes: number;
   /** Sorted by `totalBytes`, descending. */
   items: StorageItem[];
@@ -39,62 +38,49 @@ export function sumAudioBytes(items: readonly StorageItem[]): number {
   return sumBy(items, (item) => item.audioBytes);
 }
 
-async function collectFileSizes(
-  files: FileStore,
-  directory: string,
-  sizeByPath: Map<string, number>,
-): Promise<void> {
-  const subdirectories: string[] = [];
-  for (const { name, isDirectory, sizeBytes } of await files.list(directory)) {
-    const path = directory === '' ? name : `${directory}/${name}`;
-    if (isDirectory) subdirectories.push(path);
-    else sizeByPath.set(path, sizeBytes);
-  }
-  await Promise.all(subdirectories.map((path) => collectFileSizes(files, path, sizeByPath)));
-}
-
-/** Measures the files on disk, so media that has not been downloaded is not counted. */
+/** Measures the media directory, so media that has not been downloaded is not counted. */
 export async function measureStorageUsage({ files, database }: StorageContext): Promise<StorageUsage> {
-  const sizeByPath = new Map<string, number>();
-  const [availableBytes] = await Promise.all([
+  const [availableBytes, entries] = await Promise.all([
     files.getAvailableBytes(),
-    collectFileSizes(files, '', sizeByPath),
+    files.list(MEDIA_DIRECTORY),
   ]);
+  const sizeByPath = new Map(entries.map(({ name, sizeBytes }) => [`${MEDIA_DIRECTORY}/${name}`, sizeBytes]));
   const getLocalSize = (recordId: string, file: { extension: string } | null) =>
     (file && sizeByPath.get(getMediaPath(recordId, file))) ?? 0;
 
-  function measureRecord(kind: StorageItem['kind'], id: string, audioBytes: number) {
-    const attachments = database.getTable('attachments').findBy(`${kind}Id`, id);
-    const attachmentBytes = sumValues(
-      attachments.map((attachment) => getLocalSize(attachment.id, attachment)),
+  const attachmentBytesByParentId = new Map<string | null, number>();
+  const getAttachmentBytes = (parentId: string | null) => attachmentBytesByParentId.get(parentId) ?? 0;
+  for (const attachment of database.getTable('attachments').getAll()) {
+    const parentId = attachment.noteId ?? attachment.productId;
+    attachmentBytesByParentId.set(
+      parentId,
+      getAttachmentBytes(parentId) + getLocalSize(attachment.id, attachment),
     );
+  }
+
+  function measureRecord(kind: StorageItem['kind'], id: string, audioBytes: number) {
+    const attachmentBytes = getAttachmentBytes(id);
     return { kind, id, audioBytes, attachmentBytes, totalBytes: audioBytes + attachmentBytes };
   }
 
-  const noteItems = database
-    .getTable('notes')
-    .getAll()
-    .map((note) => {
-      const sizes = measureRecord('note', note.id, getLocalSize(note.id, note.audio));
-      const isAudioRemovable = sizes.audioBytes > 0 && isUploadVerified(note);
-      return { ...sizes, title: getNoteTitle(note), isAudioRemovable, isTrashed: note.deletedAt !== null };
-    });
-  const productItems = database
-    .getTable('products')
-    .getAll()
-    .map(({ id, name }) => ({
-      ...measureRecord('product', id, 0),
-      title: name,
-      isAudioRemovable: false,
-      isTrashed: false,
-    }));
-  const items = [...noteItems, ...productItems]
-    .filter((item) => item.totalBytes > 0)
-    .sort((left, right) => right.totalBytes - left.totalBytes);
+  const items: StorageItem[] = [];
+  for (const note of database.getTable('notes').getAll()) {
+    const sizes = measureRecord('note', note.id, getLocalSize(note.id, note.audio));
+    if (sizes.totalBytes === 0) continue;
+    const isAudioRemovable = sizes.audioBytes > 0 && isUploadVerified(note);
+    items.push({ ...sizes, title: getNoteTitle(note), isAudioRemovable, isTrashed: note.deletedAt !== null });
+  }
+  for (const { id, name } of database.getTable('products').getAll()) {
+    const sizes = measureRecord('product', id, 0);
+    if (sizes.totalBytes > 0)
+      items.push({ ...sizes, title: name, isAudioRemovable: false, isTrashed: false });
+  }
 
-  const totalBytes = sumValues([...sizeByPath.values()]);
-  const audioBytes = sumAudioBytes(items);
-  const attachmentBytes = sumBy(items, (item) => item.attachmentBytes);
-  const otherBytes = totalBytes - audioBytes - attachmentBytes;
-  return { totalBytes, audioBytes, attachmentBytes, otherBytes, availableBytes, items };
+  return {
+    mediaBytes: sumBy(entries, ({ sizeBytes }) => sizeBytes),
+    audioBytes: sumAudioBytes(items),
+    attachmentBytes: sumBy(items, (item) => item.attachmentBytes),
+    availableBytes,
+    items: items.sort((left, right) => right.totalBytes - left.totalBytes),
+  };
 }

@@ -4,12 +4,15 @@ import { sumAudioBytes, type StorageItem, type StorageUsage } from '../../storag
 import { useTheme } from '../../theme';
 import { formatFileSize } from '../../utils/format';
 import { useStyles } from './StorageScreen.styles';
+import { useNonMediaBytes } from './useNonMediaBytes';
 
 const CATEGORIES = [
   { field: 'audioBytes', label: 'Recordings', color: 'accent' },
   { field: 'attachmentBytes', label: 'Photos and documents', color: 'speaker2' },
   { field: 'otherBytes', label: 'Text and other data', color: 'outline' },
 ] as const;
+
+const UNMEASURED_LABELS = { loading: 'Measuring…', failed: 'Unavailable' };
 
 interface StorageSummaryProps {
   usage: StorageUsage;
@@ -21,21 +24,26 @@ export function StorageSummary({ usage, busy, onRemoveAudio }: StorageSummaryPro
   const styles = useStyles();
   const { colors } = useTheme();
   const removableItems = usage.items.filter((item) => item.isAudioRemovable);
+  const nonMediaBytes = useNonMediaBytes();
+  const isComplete = typeof nonMediaBytes === 'number';
+  const totalBytes = usage.mediaBytes + (isComplete ? nonMediaBytes : 0);
+  const sizes = { ...usage, otherBytes: totalBytes - usage.audioBytes - usage.attachmentBytes };
 
   return (
     <View style={styles.summary}>
       <Card>
         <Stack gap="none">
-          <Text variant="figure">{formatFileSize(usage.totalBytes)}</Text>
+          <Text variant="figure">{formatFileSize(totalBytes)}</Text>
           <Text variant="supporting" color="textSecondary">
-            used on this phone · {formatFileSize(usage.availableBytes)} free
+            {isComplete ? 'used on this phone' : 'counted so far'} · {formatFileSize(usage.availableBytes)}{' '}
+            free
           </Text>
         </Stack>
         <View aria-hidden style={styles.bar}>
-          {CATEGORIES.filter(({ field }) => usage[field] > 0).map(({ field, color }) => (
+          {CATEGORIES.filter(({ field }) => sizes[field] > 0).map(({ field, color }) => (
             <View
               key={field}
-              style={[styles.segment, { flexGrow: usage[field], backgroundColor: colors[color] }]}
+              style={[styles.segment, { flexGrow: sizes[field], backgroundColor: colors[color] }]}
             />
           ))}
         </View>
@@ -47,7 +55,9 @@ export function StorageSummary({ usage, busy, onRemoveAudio }: StorageSummaryPro
                 {label}
               </Text>
               <Text variant="mono" color="textSecondary">
-                {formatFileSize(usage[field])}
+                {field === 'otherBytes' && !isComplete
+                  ? UNMEASURED_LABELS[nonMediaBytes]
+                  : formatFileSize(sizes[field])}
               </Text>
             </Stack>
           ))}

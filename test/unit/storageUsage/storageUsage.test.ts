@@ -1,4 +1,4 @@
-import { measureStorageUsage, removeUploadedAudio } from '../../../src/storageUsage';
+import { measureNonMediaBytes, measureStorageUsage, removeUploadedAudio } from '../../../src/storageUsage';
 import { createTestDatabase, storePulledRecords } from '../../support/createTestDatabase';
 import { MemoryFileStore } from '../../support/MemoryFileStore';
 
@@ -31,6 +31,7 @@ beforeEach(async () => {
     'media/photo.jpg': 150,
     'media/brochure.pdf': 40,
     'results/uploaded/transcript.json': 7,
+    'cache/search/v2/0.json': 5,
   };
   for (const [path, sizeBytes] of Object.entries(sizeByPath))
     await context.files.write(path, new Uint8Array(sizeBytes));
@@ -38,16 +39,24 @@ beforeEach(async () => {
 
 test('usage counts only files on disk and lists items largest first', async () => {
   expect(await measureStorageUsage(context)).toMatchObject({
-    totalBytes: 697,
+    mediaBytes: 690,
     audioBytes: 500,
     attachmentBytes: 190,
-    otherBytes: 7,
     items: [
       { id: 'localOnly', totalBytes: 350, isAudioRemovable: false },
       { id: 'uploaded', totalBytes: 300, isAudioRemovable: true },
       { id: 'product', title: 'Riverside flat', totalBytes: 40, isAudioRemovable: false },
     ],
   });
+});
+
+test('the other files are measured separately, and an aborted measurement has no result', async () => {
+  const controller = new AbortController();
+  expect(await measureNonMediaBytes(context.files, controller.signal)).toBe(12);
+
+  const measurement = measureNonMediaBytes(context.files, controller.signal);
+  controller.abort();
+  expect(await measurement).toBeNull();
 });
 
 test('only audio with a verified upload is removed', async () => {
