@@ -1,9 +1,16 @@
 // Synchronous access handles exist only in workers. They append in place, where a writable stream copies the file.
 
+// A handle refers to a path, so it remains usable after its directory is removed and created again.
+const directoryByPath = new Map();
+
 async function getDirectory(segments, create) {
-  let directory = await navigator.storage.getDirectory();
-  for (const segment of segments) directory = await directory.getDirectoryHandle(segment, { create });
-  return directory;
+  if (segments.length === 0) return navigator.storage.getDirectory();
+  const path = segments.join('/');
+  if (create || !directoryByPath.has(path)) {
+    const parent = await getDirectory(segments.slice(0, -1), create);
+    directoryByPath.set(path, await parent.getDirectoryHandle(segments.at(-1), { create }));
+  }
+  return directoryByPath.get(path);
 }
 
 const splitPath = (path) => path.split('/').filter(Boolean);
@@ -18,8 +25,8 @@ async function getFileHandle(path, create = false) {
   return directory.getFileHandle(name, { create });
 }
 
-async function accessFile(path, create, operation) {
-  const accessHandle = await (await getFileHandle(path, create)).createSyncAccessHandle();
+async function writeFile(path, operation) {
+  const accessHandle = await (await getFileHandle(path, true)).createSyncAccessHandle();
   try {
     return operation(accessHandle);
   } finally {
@@ -37,23 +44,23 @@ const returnWhenMissing = (fallback) => (error) => {
 const operations = {
   getFile: async (path) => (await getFileHandle(path)).getFile(),
   getSize: (path) => operations.getFile(path).then((file) => file.size, returnWhenMissing(null)),
-  read: (path, { offset, length } = { offset: 0, length: Infinity }) =>
-    accessFile(path, false, (file) => {
-      const bytes = new Uint8Array(Math.max(0, Math.min(length, file.getSize() - offset)));
-      file.read(bytes, { at: offset });
-      return bytes;
-    }),
+  async read(path, range) {
+    const file = await operations.getFile(path);
+    const blob = range ? file.slice(range.offset, range.offset + range.length) : file;
+    return new Uint8Array(await blob.arrayBuffer());
+  },
   readText: async (path) => new TextDecoder().decode(await operations.read(path)),
   write: (path, content) =>
-    accessFile(path, true, (file) => {
+    writeFile(path, (file) => {
       file.truncate(0);
       file.write(toBytes(content), { at: 0 });
     }),
   append: (path, content) =>
-    accessFile(path, true, (file) => void file.write(toBytes(content), { at: file.getSize() })),
+    writeFile(path, (file) => void file.write(toBytes(content), { at: file.getSize() })),
   async list(path) {
-    const directory = await getDirectory(splitPath(path), false).catch(returnWhenMissing(null));
-    const handles = await Array.fromAsync(directory?.values() ?? []);
+    const handles = await getDirectory(splitPath(path), false)
+      .then((directory) => Array.fromAsync(directory.values()))
+      .catch(returnWhenMissing([]));
     return Promise.all(
       handles.map(async (handle) => ({
         name: handle.name,
@@ -75,12 +82,16 @@ const operations = {
       .catch(returnWhenMissing(undefined)),
 };
 
-// An access handle locks its file, so operations run one at a time.
+// Consecutive reads run concurrently. Any other operation runs alone, since an access handle locks its file.
+const READ_OPERATION_NAMES = new Set(['getFile', 'getSize', 'read', 'readText', 'list']);
 let queueTail = Promise.resolve();
+let lastWrite = queueTail;
 
 function enqueueOperation(name, ...parameters) {
-  const result = queueTail.then(() => operations[name](...parameters));
-  queueTail = Promise.allSettled([result]);
+  const isRead = READ_OPERATION_NAMES.has(name);
+  const result = (isRead ? lastWrite : queueTail).then(() => operations[name](...parameters));
+  queueTail = Promise.allSettled([queueTail, result]).then(() => undefined);
+  if (!isRead) lastWrite = queueTail;
   return result;
 }
 
