@@ -22,14 +22,20 @@ export function getAgenda({ userId, clients, notes, todos }: AgendaSources): Age
     .filter((client) => client.ownerId === userId && client.nextFollowUpAt !== null)
     .map((client) => ({ id: client.id, client, todo: null, dueDate: client.nextFollowUpAt }));
 
-  const clientById = new Map<string | null | undefined, Client>(clients.map((client) => [client.id, client]));
+  const openTodos = todos.filter((todo) => !todo.done && todo.ownerId === userId);
+  const noteIds = new Set(openTodos.map(({ noteId }) => noteId));
   const clientIdByNoteId = new Map(
-    notes.filter((note) => note.deletedAt === null).map((note) => [note.id, note.clientId]),
+    notes
+      .filter((note) => noteIds.has(note.id) && note.deletedAt === null)
+      .map((note) => [note.id, note.clientId]),
   );
-  for (const todo of todos) {
+  const clientIds = new Set(clientIdByNoteId.values());
+  const clientById = new Map<string | null | undefined, Client>(
+    clients.filter(({ id }) => clientIds.has(id)).map((client) => [client.id, client]),
+  );
+  for (const todo of openTodos) {
     const client = clientById.get(clientIdByNoteId.get(todo.noteId));
-    if (client && !todo.done && todo.ownerId === userId)
-      items.push({ id: todo.id, client, todo, dueDate: todo.dueDate });
+    if (client) items.push({ id: todo.id, client, todo, dueDate: todo.dueDate });
   }
   return items;
 }

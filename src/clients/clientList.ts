@@ -1,21 +1,9 @@
-import {
-  type Client,
-  type ClientStatus,
-  computeRisk,
-  type FollowUp,
-  groupBy,
-  type Risk,
-  type RiskContext,
-} from '@cuemark/domain';
+import { type Client, type ClientStatus, memoizeByRecord } from '@cuemark/domain';
 import { compareNames, compareText, getNameKey } from '../utils/compareText';
+import { createIncrementalSort, filterInOrder } from '../utils/createIncrementalSort';
 import { createRecordSearch } from '../utils/createRecordSearch';
-import { getClientActivity } from './followUps';
-
-export interface ClientSummary {
-  client: Client;
-  /** Current, unlike the stored `riskScore`, which only the server refreshes. */
-  risk: Risk;
-}
+import { sortByScore } from '../utils/sortByScore';
+import type { ClientSummary } from './clientSummaries';
 
 export type ClientFilter = 'all' | 'at_risk' | ClientStatus;
 export type ClientSortOrder = 'name' | 'risk' | 'next_follow_up' | 'newest';
@@ -29,13 +17,20 @@ export interface ClientQuery {
 const LAST_DATE = '9999-12-31';
 const PHONE_QUERY_PATTERN = /^[\d\s().+-]+$/;
 
-const COMPARATORS: Record<ClientSortOrder, (left: ClientSummary, right: ClientSummary) => number> = {
-  name: () => 0,
-  risk: (left, right) => right.risk.riskScore - left.risk.riskScore,
-  next_follow_up: (left, right) =>
-    compareText(left.client.nextFollowUpAt ?? LAST_DATE, right.client.nextFollowUpAt ?? LAST_DATE),
-  newest: (left, right) => right.client.createdAt - left.client.createdAt,
+const createClientSort = (compareClients: (left: Client, right: Client) => number) =>
+  createIncrementalSort<Client>((left, right) => compareClients(left, right) || compareNames(left, right));
+
+const SORTS = {
+  name: createClientSort(() => 0),
+  next_follow_up: createClientSort((left, right) =>
+    compareText(left.nextFollowUpAt ?? LAST_DATE, right.nextFollowUpAt ?? LAST_DATE),
+  ),
+  newest: createClientSort((left, right) => right.createdAt - left.createdAt),
 };
+
+const getClients = memoizeByRecord((summaries: readonly ClientSummary[]) =>
+  summaries.map(({ client }) => client),
+);
 
 const getDigits = (text: string) => text.replace(/\D/g, '');
 
@@ -55,40 +50,14 @@ export function cacheClientListKeys(client: Client): void {
   clientSearch.getSearchText(client);
 }
 
+/** Sorts `clients` ahead of time in the list's initial order. */
+export function cacheClientOrder(clients: readonly Client[]): void {
+  SORTS.name(clients);
+}
+
 /** A phone number matches whatever its punctuation. */
 export function createClientPredicate(query: string): (client: Client) => boolean {
   return clientSearch.createPredicate(PHONE_QUERY_PATTERN.test(query) ? getDigits(query) : query);
-}
-
-export function summarizeClient(
-  client: Client,
-  followUps: readonly FollowUp[],
-  context: RiskContext,
-): ClientSummary {
-  const { createdAt, nextFollowUpAt } = client;
-  const { lastFollowUpAt, noReplyCount } = getClientActivity(client, followUps);
-  return {
-    client,
-    risk: computeRisk({ createdAt, nextFollowUpAt, lastFollowUpAt, noReplyCount }, context),
-  };
-}
-
-/** Each risk is computed when it is first read, which in most lists is only for the visible rows. */
-export function summarizeClients(
-  clients: readonly Client[],
-  followUps: readonly FollowUp[],
-  context: RiskContext,
-): ClientSummary[] {
-  const followUpsByClientId = groupBy(followUps, ({ clientId }) => clientId);
-  return clients.map((client) => {
-    let risk: Risk | undefined;
-    return {
-      client,
-      get risk() {
-        return (risk ??= summarizeClient(client, followUpsByClientId.get(client.id) ?? [], context).risk);
-      },
-    };
-  });
 }
 
 export function queryClients(
@@ -99,7 +68,11 @@ export function queryClients(
   const matchesFilter = (summary: ClientSummary) =>
     filter === 'all' ||
     (filter === 'at_risk' ? summary.risk.priority !== 'low' : summary.client.status === filter);
-  return summaries
-    .filter((summary) => matchesFilter(summary) && matchesText(summary.client))
-    .sort((left, right) => COMPARATORS[sortOrder](left, right) || compareNames(left.client, right.client));
+  const order = SORTS[sortOrder === 'risk' ? 'name' : sortOrder](getClients(summaries));
+  const results = filterInOrder(
+    summaries,
+    order,
+    (summary) => matchesText(summary.client) && matchesFilter(summary),
+  );
+  return sortOrder === 'risk' ? sortByScore(results, ({ risk }) => risk.riskScore) : results;
 }

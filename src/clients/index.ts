@@ -1,6 +1,7 @@
 export * from './agenda';
 export * from './clientChanges';
 export * from './clientList';
+export * from './clientSummaries';
 export * from './contactLinks';
 export * from './fieldDefs';
 export * from './followUps';

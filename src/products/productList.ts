@@ -1,5 +1,6 @@
 import { deduplicateNames, type Client, type Product } from '@cuemark/domain';
 import { compareNames, getNameKey } from '../utils/compareText';
+import { createIncrementalSort, filterInOrder } from '../utils/createIncrementalSort';
 import { createRecordSearch } from '../utils/createRecordSearch';
 
 export type ProductFilter = 'all' | Product['availability'];
@@ -19,11 +20,14 @@ function comparePrices(left: Product, right: Product, direction: 1 | -1): number
   );
 }
 
-const COMPARATORS: Record<ProductSortOrder, (left: Product, right: Product) => number> = {
-  name: () => 0,
-  lowest_price: (left, right) => comparePrices(left, right, 1),
-  highest_price: (left, right) => comparePrices(left, right, -1),
-  newest: (left, right) => right.createdAt - left.createdAt,
+const createProductSort = (compareProducts: (left: Product, right: Product) => number) =>
+  createIncrementalSort<Product>((left, right) => compareProducts(left, right) || compareNames(left, right));
+
+const SORTS = {
+  name: createProductSort(() => 0),
+  lowest_price: createProductSort((left, right) => comparePrices(left, right, 1)),
+  highest_price: createProductSort((left, right) => comparePrices(left, right, -1)),
+  newest: createProductSort((left, right) => right.createdAt - left.createdAt),
 };
 
 const productSearch = createRecordSearch((product: Product) => [
@@ -40,15 +44,22 @@ export function cacheProductListKeys(product: Product): void {
   productSearch.getSearchText(product);
 }
 
+/** Sorts `products` ahead of time in the list's initial order. */
+export function cacheProductOrder(products: readonly Product[]): void {
+  SORTS.name(products);
+}
+
 export function queryProducts(
   products: readonly Product[],
   { text, filter, sortOrder }: ProductQuery,
   documentTextByProductId?: ReadonlyMap<string, string>,
 ): Product[] {
   const matchesText = productSearch.createPredicate(text, ({ id }) => documentTextByProductId?.get(id));
-  return products
-    .filter((product) => (filter === 'all' || product.availability === filter) && matchesText(product))
-    .sort((left, right) => COMPARATORS[sortOrder](left, right) || compareNames(left, right));
+  return filterInOrder(
+    products,
+    SORTS[sortOrder](products),
+    (product) => (filter === 'all' || product.availability === filter) && matchesText(product),
+  );
 }
 
 /** Every area that the workspace already uses, in the products' spelling where they have one. */

@@ -1,35 +1,51 @@
 import { cacheClientCriteria, cacheProductCriteria, SECOND_MS } from '@cuemark/domain';
-import { cacheClientListKeys } from '../clients';
-import { cacheProductListKeys } from '../products';
+import { cacheClientListKeys, cacheClientOrder, groupFollowUpsByClientId } from '../clients';
+import { cacheProductListKeys, cacheProductOrder } from '../products';
 import type { LocalDatabase } from '../storage';
 import { runInBackground } from '../utils/logError';
-import { mapInSlices } from '../utils/mapInSlices';
-import { yieldToEventLoop } from '../utils/yieldToEventLoop';
+import { TimeSlicer } from '../utils/TimeSlicer';
 import type { AccountContext } from './accountContext';
 import type { NoteServices } from './noteServices';
 
-/** Keeps this work out of start-up. */
-const WARM_UP_DELAY_MS = 2 * SECOND_MS;
+/** Keeps this work out of start-up, yet ahead of the reminder scheduler, which reads clients and to-dos. */
+const WARM_UP_DELAY_MS = SECOND_MS;
+const RECORD_BATCH_SIZE = 16;
 
-async function warmRecordCaches(database: LocalDatabase): Promise<void> {
-  // A table is parsed, and an index built, when it is first read.
-  for (const name of ['clients', 'followUps', 'todos', 'products'] as const) {
+async function loadTables(database: LocalDatabase, slicer: TimeSlicer): Promise<void> {
+  for (const name of ['clients', 'todos', 'followUps', 'products'] as const) {
+    await database.getTable(name).preload();
+    await slicer.yieldIfDue();
+    // An index is built when it is first used.
     database.getTable(name).findBy('orgId', null);
-    await yieldToEventLoop();
+    await slicer.yieldIfDue();
   }
-  const clients = database.getTable('clients').getAll();
-  const products = database.getTable('products').getAll();
-  await mapInSlices(clients, cacheClientListKeys);
-  await mapInSlices(products, cacheProductListKeys);
-  await mapInSlices(clients, cacheClientCriteria);
-  await mapInSlices(products, cacheProductCriteria);
+}
+
+async function warmRecordCaches(database: LocalDatabase, slicer: TimeSlicer): Promise<void> {
+  const clients = database.getTable('clients');
+  const products = database.getTable('products');
+  await slicer.visitItems(clients.getAll(), RECORD_BATCH_SIZE, cacheClientListKeys);
+  await slicer.visitItems(products.getAll(), RECORD_BATCH_SIZE, cacheProductListKeys);
+  const organizations = database.getTable('organizations').getAll();
+  for (const orgId of [null, ...organizations.map(({ id }) => id)]) {
+    groupFollowUpsByClientId(database.getTable('followUps').findBy('orgId', orgId));
+    await slicer.yieldIfDue();
+    cacheClientOrder(clients.findBy('orgId', orgId).filter(({ inPool }) => !inPool));
+    await slicer.yieldIfDue();
+    cacheProductOrder(products.findBy('orgId', orgId));
+    await slicer.yieldIfDue();
+  }
+  await slicer.visitItems(clients.getAll(), RECORD_BATCH_SIZE, cacheClientCriteria);
+  await slicer.visitItems(products.getAll(), RECORD_BATCH_SIZE, cacheProductCriteria);
 }
 
 /** Computes in short slices what the first search, list or match would otherwise compute all at once. */
 export function scheduleCacheWarmUp({ database, search, onDispose }: AccountContext & NoteServices): void {
-  const timeout = setTimeout(
-    () => runInBackground('Warming caches', Promise.all([search.openIndex(), warmRecordCaches(database)])),
-    WARM_UP_DELAY_MS,
-  );
+  async function warmCaches() {
+    const slicer = new TimeSlicer();
+    await Promise.all([loadTables(database, slicer), search.openIndex()]);
+    await warmRecordCaches(database, slicer);
+  }
+  const timeout = setTimeout(() => runInBackground('Warming caches', warmCaches()), WARM_UP_DELAY_MS);
   onDispose(() => clearTimeout(timeout));
 }

@@ -9,7 +9,9 @@ const BUDGET_WEIGHT = 0.3;
 const KEYWORD_WEIGHT = 0.2;
 const MATCH_THRESHOLD = 0.5;
 /** `budgetFit` reaches 0 at this fraction of the exceeded bound. */
-const BUDGET_TOLERANCE = new Decimal('0.2');
+const BUDGET_TOLERANCE = 0.2;
+/** Exceeds `BUDGET_TOLERANCE` by far more than any floating-point error. */
+const CERTAIN_MISS_FRACTION = BUDGET_TOLERANCE + 0.001;
 
 export type MatchClient = Pick<Client, 'needs' | 'preferredAreas' | 'budgetMin' | 'budgetMax'>;
 export type MatchProduct = Pick<Product, 'area' | 'price' | 'description' | 'availability'>;
@@ -30,18 +32,31 @@ export interface Match<ClientRecord = Client, ProductRecord = Product> extends B
   matchedKeywords: string[];
 }
 
-const toDecimal = (amount: string | null) => (amount === null ? null : new Decimal(amount));
+/** `approximate` settles most comparisons, which spares them decimal arithmetic. */
+interface Amount {
+  exact: Decimal;
+  approximate: number;
+}
+
+const parseAmount = (text: string | null): Amount | null =>
+  text === null ? null : { exact: new Decimal(text), approximate: Number(text) };
+
+/** Rounding preserves order, so only equal approximations need the exact values. */
+const isGreater = (left: Amount, right: Amount) =>
+  left.approximate === right.approximate ? left.exact.gt(right.exact) : left.approximate > right.approximate;
 
 const getClientCriteria = memoizeByRecord((client: MatchClient) => ({
   areas: client.preferredAreas.map(normalizeText),
-  minimum: toDecimal(client.budgetMin),
-  maximum: toDecimal(client.budgetMax),
+  minimum: parseAmount(client.budgetMin),
+  maximum: parseAmount(client.budgetMax),
 }));
 const getProductCriteria = memoizeByRecord(({ area, price }: MatchProduct) => ({
   area: area ? normalizeText(area) : '',
-  price: toDecimal(price),
+  price: parseAmount(price),
 }));
-const getNeedKeywords = memoizeByRecord((client: MatchClient) => [...extractKeywords(client.needs)]);
+const getNeedKeywords = memoizeByRecord((client: MatchClient) =>
+  Array.from(extractKeywords(client.needs), ([stem, word]) => ({ stem, word })),
+);
 const getDescriptionKeywords = memoizeByRecord((product: MatchProduct) =>
   extractKeywords(product.description),
 );
@@ -58,43 +73,65 @@ export function cacheProductCriteria(product: MatchProduct): void {
   getDescriptionKeywords(product);
 }
 
-function hasAreaMatch(client: MatchClient, product: MatchProduct): boolean {
-  const { area } = getProductCriteria(product);
-  return area !== '' && getClientCriteria(client).areas.includes(area);
+type ClientCriteria = ReturnType<typeof getClientCriteria>;
+type ProductCriteria = ReturnType<typeof getProductCriteria>;
+
+function hasAreaMatch({ areas }: ClientCriteria, { area }: ProductCriteria): boolean {
+  return area !== '' && areas.includes(area);
 }
 
-function getBudgetPosition(client: MatchClient, product: MatchProduct): BudgetResult['budgetPosition'] {
-  const { minimum, maximum } = getClientCriteria(client);
-  const { price } = getProductCriteria(product);
+function getBudgetPosition(
+  { minimum, maximum }: ClientCriteria,
+  { price }: ProductCriteria,
+): BudgetResult['budgetPosition'] {
   if (!price || (!minimum && !maximum)) return 'unknown';
-  if (maximum && price.gt(maximum)) return 'over';
-  return minimum && price.lt(minimum) ? 'under' : 'within';
+  if (maximum && isGreater(price, maximum)) return 'over';
+  return minimum && isGreater(minimum, price) ? 'under' : 'within';
 }
 
-function computeBudgetFit(client: MatchClient, product: MatchProduct): BudgetResult {
+function computeBudgetFit(client: ClientCriteria, product: ProductCriteria): BudgetResult {
   const budgetPosition = getBudgetPosition(client, product);
   if (budgetPosition === 'within') return { budgetFit: 1, budgetPosition };
-  const { price } = getProductCriteria(product);
-  const bound = getClientCriteria(client)[budgetPosition === 'over' ? 'maximum' : 'minimum'];
-  if (!price || !bound) return { budgetFit: 0, budgetPosition };
-  const tolerance = bound.times(BUDGET_TOLERANCE);
-  const gap = price.minus(bound).abs();
+  const { price } = product;
+  const bound = client[budgetPosition === 'over' ? 'maximum' : 'minimum'];
+  if (
+    !price ||
+    !bound ||
+    Math.abs(price.approximate - bound.approximate) > bound.approximate * CERTAIN_MISS_FRACTION
+  )
+    return { budgetFit: 0, budgetPosition };
+  const tolerance = bound.exact.times(BUDGET_TOLERANCE);
+  const gap = price.exact.minus(bound.exact).abs();
   return {
     budgetFit: gap.lt(tolerance) ? tolerance.minus(gap).div(tolerance).toNumber() : 0,
     budgetPosition,
   };
 }
 
+/** Outside the areas, the threshold takes the full score of both other parts. */
+function canReachThreshold(client: MatchClient, product: MatchProduct): boolean {
+  const clientCriteria = getClientCriteria(client);
+  const productCriteria = getProductCriteria(product);
+  if (hasAreaMatch(clientCriteria, productCriteria)) return true;
+  return (
+    getBudgetPosition(clientCriteria, productCriteria) === 'within' &&
+    getNeedKeywords(client).every(({ stem }) => getDescriptionKeywords(product).has(stem))
+  );
+}
+
 export function scoreMatch<ClientRecord extends MatchClient, ProductRecord extends MatchProduct>(
   client: ClientRecord,
   product: ProductRecord,
 ): Match<ClientRecord, ProductRecord> {
-  const areaMatch = hasAreaMatch(client, product) ? 1 : 0;
-  const { budgetFit, budgetPosition } = computeBudgetFit(client, product);
+  const clientCriteria = getClientCriteria(client);
+  const productCriteria = getProductCriteria(product);
+  const areaMatch = hasAreaMatch(clientCriteria, productCriteria) ? 1 : 0;
+  const { budgetFit, budgetPosition } = computeBudgetFit(clientCriteria, productCriteria);
   const needKeywords = getNeedKeywords(client);
+  const descriptionKeywords = needKeywords.length > 0 ? getDescriptionKeywords(product) : null;
   const matchedKeywords = needKeywords
-    .filter(([stem]) => getDescriptionKeywords(product).has(stem))
-    .map(([, word]) => word);
+    .filter(({ stem }) => descriptionKeywords?.has(stem))
+    .map(({ word }) => word);
   const keywordOverlap = needKeywords.length > 0 ? matchedKeywords.length / needKeywords.length : 0;
   const score = AREA_WEIGHT * areaMatch + BUDGET_WEIGHT * budgetFit + KEYWORD_WEIGHT * keywordOverlap;
   return { client, product, score, areaMatch, budgetFit, budgetPosition, keywordOverlap, matchedKeywords };
@@ -106,8 +143,7 @@ export function findMatches<ClientRecord extends MatchClient, ProductRecord exte
   products: readonly ProductRecord[],
 ): Match<ClientRecord, ProductRecord>[] {
   return collectMatches(clients, products, (client, product) => {
-    // Outside both the areas and the budget the threshold is unreachable, so the texts need no tokenising.
-    if (!hasAreaMatch(client, product) && getBudgetPosition(client, product) !== 'within') return null;
+    if (!canReachThreshold(client, product)) return null;
     const match = scoreMatch(client, product);
     return match.score >= MATCH_THRESHOLD ? match : null;
   });

@@ -15,6 +15,7 @@ test.each([
   ['300000', null, '9000000', 1],
   [null, null, '350000', 0],
   ['300000', '400000', null, 0],
+  [null, '400000', '479920', 0.001],
   [null, '0', '1', 0],
   [null, '0.3', '0.33', 0.5],
 ])('budget %s to %s and price %s give budgetFit %d', (budgetMin, budgetMax, price, expectedFit) => {
@@ -41,6 +42,13 @@ test('compares areas without case, accents or extra spaces', () => {
     createTestProduct({ area: ' sao paulo' }),
   );
   expect(match.score).toBe(0.5);
+});
+
+test('tells apart amounts that round to the same floating-point number', () => {
+  const client = createTestClient({ budgetMax: '999999999999999.0001' });
+  expect(scoreMatch(client, createTestProduct({ price: '999999999999999.0002' })).budgetPosition).toBe(
+    'over',
+  );
 });
 
 test('marks a match that is over budget', () => {
