@@ -1,8 +1,9 @@
 import { type Client, type ClientStatus, memoizeByRecord } from '@cuemark/domain';
 import { compareNames, compareText, getNameKey } from '../utils/compareText';
-import { createIncrementalSort, filterInOrder } from '../utils/createIncrementalSort';
+import { createIncrementalSort, filterInOrder, sortInSlices } from '../utils/createIncrementalSort';
 import { createRecordSearch } from '../utils/createRecordSearch';
 import { sortByScore } from '../utils/sortByScore';
+import type { TimeSlicer } from '../utils/TimeSlicer';
 import type { ClientSummary } from './clientSummaries';
 
 export type ClientFilter = 'all' | 'at_risk' | ClientStatus;
@@ -51,8 +52,8 @@ export function cacheClientListKeys(client: Client): void {
 }
 
 /** Sorts `clients` ahead of time in the list's initial order. */
-export function cacheClientOrder(clients: readonly Client[]): void {
-  SORTS.name(clients);
+export function cacheClientOrder(clients: readonly Client[], slicer: TimeSlicer): Promise<void> {
+  return sortInSlices(SORTS.name, clients, slicer);
 }
 
 /** A phone number matches whatever its punctuation. */

@@ -1,7 +1,8 @@
 import { deduplicateNames, type Client, type Product } from '@cuemark/domain';
 import { compareNames, getNameKey } from '../utils/compareText';
-import { createIncrementalSort, filterInOrder } from '../utils/createIncrementalSort';
+import { createIncrementalSort, filterInOrder, sortInSlices } from '../utils/createIncrementalSort';
 import { createRecordSearch } from '../utils/createRecordSearch';
+import type { TimeSlicer } from '../utils/TimeSlicer';
 
 export type ProductFilter = 'all' | Product['availability'];
 export type ProductSortOrder = 'name' | 'lowest_price' | 'highest_price' | 'newest';
@@ -45,8 +46,8 @@ export function cacheProductListKeys(product: Product): void {
 }
 
 /** Sorts `products` ahead of time in the list's initial order. */
-export function cacheProductOrder(products: readonly Product[]): void {
-  SORTS.name(products);
+export function cacheProductOrder(products: readonly Product[], slicer: TimeSlicer): Promise<void> {
+  return sortInSlices(SORTS.name, products, slicer);
 }
 
 export function queryProducts(

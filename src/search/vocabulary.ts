@@ -15,16 +15,21 @@ const PREFIX_MATCH = 1;
 export const WORD_MATCH = 2;
 
 const INSERT_BATCH_SIZE = 256;
+const INSERT_FIRST_STEP = 4;
 const REMOVAL_BLOCK_LENGTH = 8192;
 
 /** Key of the entry with the slots of every term that starts with `initial`. It sorts directly after `initial`. */
 export const getInitialKey = (initial: string) => `${initial}\t`;
 
-/** Offset of the first entry from `lowOffset` on whose term is not less than `term`. */
-function findEntryOffset(vocabulary: Vocabulary, term: string, lowOffset = 0): number {
+/**
+ * Offset of the first entry from `lowOffset` on whose term is not less than `term`. A small `firstStep` turns
+ * the binary search into an exponential search, for a term that is expected near `lowOffset`.
+ */
+function findEntryOffset(vocabulary: Vocabulary, term: string, lowOffset = 0, firstStep = Infinity): number {
   let highOffset = vocabulary.length;
-  while (lowOffset < highOffset) {
-    const offset = vocabulary.lastIndexOf('}', ((lowOffset + highOffset) >> 1) - 1) + 1;
+  for (let step = firstStep; lowOffset < highOffset; step *= 4) {
+    const probeOffset = lowOffset + Math.min(step, (highOffset - lowOffset) >> 1);
+    const offset = vocabulary.lastIndexOf('}', probeOffset - 1) + 1;
     if (vocabulary.slice(offset, vocabulary.indexOf('{', offset)) < term)
       lowOffset = vocabulary.indexOf('}', offset) + 1;
     else highOffset = offset;
@@ -60,7 +65,7 @@ export async function insertTerms(
   let copiedLength = 0;
   await slicer.visitItems(sortedTerms, INSERT_BATCH_SIZE, (term) => {
     const slots = slotsByTerm.get(term) ?? '';
-    const offset = findEntryOffset(vocabulary, term, copiedLength);
+    const offset = findEntryOffset(vocabulary, term, copiedLength, INSERT_FIRST_STEP);
     if (vocabulary[offset + term.length] === '{' && vocabulary.startsWith(term, offset)) {
       const endOffset = vocabulary.indexOf('}', offset);
       parts.push(`${vocabulary.slice(copiedLength, endOffset)}${slots}}`);

@@ -30,10 +30,11 @@ async function warmRecordCaches(database: LocalDatabase, slicer: TimeSlicer): Pr
   for (const orgId of [null, ...organizations.map(({ id }) => id)]) {
     groupFollowUpsByClientId(database.getTable('followUps').findBy('orgId', orgId));
     await slicer.yieldIfDue();
-    cacheClientOrder(clients.findBy('orgId', orgId).filter(({ inPool }) => !inPool));
-    await slicer.yieldIfDue();
-    cacheProductOrder(products.findBy('orgId', orgId));
-    await slicer.yieldIfDue();
+    await cacheClientOrder(
+      clients.findBy('orgId', orgId).filter(({ inPool }) => !inPool),
+      slicer,
+    );
+    await cacheProductOrder(products.findBy('orgId', orgId), slicer);
   }
   await slicer.visitItems(clients.getAll(), RECORD_BATCH_SIZE, cacheClientCriteria);
   await slicer.visitItems(products.getAll(), RECORD_BATCH_SIZE, cacheProductCriteria);

@@ -1,5 +1,7 @@
+import type { TimeSlicer } from './TimeSlicer';
+
 /** With more changed records than this, the list is sorted from scratch. */
-const MAX_INSERTION_COUNT = 64;
+const MAX_INSERTION_COUNT = 250;
 
 interface SortState<Row> {
   records: readonly Row[];
@@ -70,6 +72,18 @@ export function createIncrementalSort<Row extends object>(
     for (const record of getEndRecords(records)) stateByEndRecord.set(record, state);
     return state.order;
   };
+}
+
+/** Primes an incremental `sort` with growing prefixes of `records`, so that no task sorts them all. */
+export async function sortInSlices<Row>(
+  sort: (records: readonly Row[]) => unknown,
+  records: readonly Row[],
+  slicer: TimeSlicer,
+): Promise<void> {
+  for (let sortedCount = 0; sortedCount < records.length; sortedCount += MAX_INSERTION_COUNT) {
+    sort(records.slice(0, sortedCount + MAX_INSERTION_COUNT));
+    await slicer.yieldIfDue();
+  }
 }
 
 /** The `items` that satisfy `predicate`, arranged by the indexes in `order`. */
