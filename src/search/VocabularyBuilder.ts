@@ -9,7 +9,10 @@ const PASSAGE_BATCH_SIZE = 1200;
 const WORD_BATCH_SIZE = 256;
 
 function mergeSlots(slots: string | undefined, addedSlots: string): string {
-  return slots ? slots + [...addedSlots].filter((slot) => !slots.includes(slot)).join('') : addedSlots;
+  if (!slots) return addedSlots;
+  let mergedSlots = slots;
+  for (const slot of addedSlots) if (!slots.includes(slot)) mergedSlots += slot;
+  return mergedSlots;
 }
 
 /** Splits texts at spaces only, so that the tokenizer runs once per distinct word, not once per occurrence. */

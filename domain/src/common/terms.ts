@@ -64,8 +64,10 @@ export function tokenizeText(text: string): Token[] {
 export function extractTerms(text: string): string[] {
   if (PLAIN_TERM_PATTERN.test(text)) return [text];
   const terms: string[] = [];
-  for (const run of text.match(RUN_PATTERN) ?? [])
-    for (const token of splitRun(run)) terms.push(toTerm(token.text));
+  for (const run of text.match(RUN_PATTERN) ?? []) {
+    if (PLAIN_TERM_PATTERN.test(run)) terms.push(run);
+    else for (const token of splitRun(run)) terms.push(toTerm(token.text));
+  }
   return terms.filter(Boolean);
 }
 
