@@ -1,4 +1,5 @@
 import { groupBy } from '@cuemark/domain';
+import { isConsultation } from './isConsultation';
 import type { Sentence } from './sentences';
 
 const MIN_SELLER_CUE_COUNT = 2;
@@ -11,23 +12,31 @@ const CLIENT_CUE_PATTERN =
 const RECAP_PATTERN =
   /\byour (?:budget|mortgage|loan)\b|\byou(?:'d|'re| would| are| can| don't)? (?:want|need|like|prefer|looking|spend|afford)\b/;
 const THIRD_PARTY_PATTERN =
-  /^(?:\S+ ){0,3}(?:(?:owner|seller|vendor|landlord|neighbou?r)s? (?:says?|said|wants?|needs?)|(?:sister|brother|friend|colleague)s? (?:loves?|likes?|prefers?))\b(?!.*\b(?:i|we|our)\b)/;
+  /^(?:\S+ ){0,3}(?:(?:owner|seller|vendor|landlord|neighbou?r)s? (?:says?|said|wants?|needs?)|(?:sister|brother|friend|colleague)s? (?:loves?|likes?|prefers?|wants?))\b(?!.*\b(?:i|we|our)\b)/;
 const OFFER_PATTERN =
   /\b(?:i|we)(?: have|'ve got)\b.*\b(?:you (?:might|may) like|(?:show|suit|interest) you)\b/;
+
+const HYPOTHESIS_PATTERN = /\b(?:i wish|if only|if (?:i|we) (?:won|had(?! to)|were rich))\b(?!.*\bbut\b)/;
+/** Counts in any recording. */
+const EXPLICIT_BUDGET_PATTERN =
+  /\b(?:(?:our|my) budget(?:'s| is)|your budget|(?:i|we) can (?:only )?(?:afford|go up to))\b/;
 
 function isSeller(sentences: readonly Sentence[]): boolean {
   const countMatches = (pattern: RegExp) => sentences.filter(({ text }) => pattern.test(text)).length;
   return countMatches(SELLER_CUE_PATTERN) >= MIN_SELLER_CUE_COUNT * (1 + countMatches(CLIENT_CUE_PATTERN));
 }
 
-/** Removes what the seller says about their own offer, and what other people want. */
+/** Removes what the seller says about their own offer, what other people want, and counterfactuals. */
 export function selectClientSentences(sentences: readonly Sentence[]): Sentence[] {
+  if (!isConsultation(sentences))
+    return sentences.filter(({ question, text }) => EXPLICIT_BUDGET_PATTERN.test(`${question} ${text}`));
   const groups = [...groupBy(sentences, ({ speaker }) => speaker)];
   const sellers = new Set(groups.filter(([, group]) => isSeller(group)).map(([speaker]) => speaker));
   // The speaker labels did not separate the two sides.
   if (sellers.size === groups.length) sellers.clear();
   return sentences.filter(({ speaker, text, question }) => {
-    if (THIRD_PARTY_PATTERN.test(text) || OFFER_PATTERN.test(text)) return false;
+    if ([THIRD_PARTY_PATTERN, OFFER_PATTERN, HYPOTHESIS_PATTERN].some((pattern) => pattern.test(text)))
+      return false;
     // A speaker label can be wrong, so a sentence in a client's words counts under any label.
     return (
       !sellers.has(speaker) ||

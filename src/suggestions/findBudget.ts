@@ -19,21 +19,30 @@ const OMITTED_SCALE_RATIO = 100;
 /** "Four fifty" means thousands when a known price is within this factor of 450,000. */
 const MAX_PRICE_RATIO = 4;
 
+const MIN_SIDE_COST_RATIO = 5;
+
 const BUDGET_PATTERN =
-  /\b(?:budget|afford|spending|price (?:range|in mind)|(?<=\d{3} )range|looking (?:at|around)(?: about| around)?(?= \D?\d{4})|to (?:play|work) with(?=[,.!]|$)|at a push|nothing (?:over|above)|max(?= \D?\d{3})|(?<=\d{3},? )(?:max|tops)|stretch|(?:can|could|to|would|will|not|cannot|\w+'(?:d|t|ll))(?: \w+)? (?:pay|spend)|(?:go|going) (?:up to|above|over|beyond|higher|as high)|approved (?:us |me )?for|(?:our|my|their|her|his) (?:\w+ )?(?:limit|max|maximum|ceiling))\b/;
+  /\b(?:budget|afford|spending|price range|(?:price|figure)(?: \w+){0,3} in mind|most (?:i|we) (?:can|could)|how high (?:can|could)|comfortable (?:up to|at)|lend (?:us|me)|(?<=\d{3} )range|looking (?:at|around)(?: about| around)?(?= \D?\d{4})|to (?:play|work) with(?=[,.!]|$)|at a push|nothing (?:over|above)|max(?= \D?\d{3})|(?<=\d{3},? )(?:max|tops)|stretch|(?:can|could|to|would|will|not|cannot|\w+'(?:d|t|ll))(?: \w+)? (?:pay|spend)|(?:go|going) (?:up to|above|over|beyond|higher|as high)|approved (?:us |me )?for|(?:our|my|their|her|his) (?:\w+ )?(?:limit|max|maximum|ceiling))\b/;
 const BOUND_PATTERN = /\b(?:up to|under|below|between|at most|no more than|maximum|tops)\b/;
 const MONEY_PATTERN = /[$£€₹¥]|\d{3}|\d (?:dollars|pounds|euros|rupees|an hour|a lesson|per)\b/;
 const OTHER_AMOUNT_PATTERN =
   /\b(?:listed|asking|priced|costs?|sold|selling|paid|bought|on the market|worth|valued|deposit|down payment|saved|savings|salary|earns?|income|fees?|charge|renovations?|number|ages?|aged|(?:this|that) (?:1|house|flat|apartment|property) is)\b/;
+/** Someone else's budget, or one that no longer applies. */
+const OTHER_BUDGET_PATTERN =
+  /\b(?:(?:sister|brother|friend|colleague|neighbou?r|other (?:buyer|couple|bidder|family))s?(?:'s?| ha[sd]| have| can| could| would| will)|people (?:can|could|would|will)|used to)(?!\w)/;
+/** After a far larger budget, "10,000 on furniture" and "1,500 a month" are side costs. */
+const OTHER_PURPOSE_PATTERN = /^ (?:on|for|(?:a|per) (?:month|year)|monthly)\b/;
+const EXCESS_PATTERN = /^ (?:is|would be) (?:\w+ ){0,2}(?:over|above|beyond|outside|more than)\b/;
 const AMOUNT_PATTERN =
-  /(?<![\w.:])[$£€₹¥]?(\d+(?:\.\d+)?)(?:(?: dollars| pounds| euros)?(?: (?:to|and|or) | ?[-–] ?)[$£€₹¥]?(\d+(?:\.\d+)?))?(?![\w:]|\.\d)/g;
+  /(?<![\w.:]|\d{3} )[$£€₹¥]?(\d+(?:\.\d+)?)(?:(?: dollars| pounds| euros)?(?: (?:to|and|or) | ?[-–] ?)[$£€₹¥]?(\d+(?:\.\d+)?))?(?![\w:]|\.\d)/g;
 const UNIT_PATTERN =
-  /^ ?(?:%|(?:percent|bed\w*|bath\w*|rooms?|square|sq|met\w+|miles?|kilomet\w+|minutes?|hours?|days?|weeks?|months?|years?|people|kids|children|lessons?|units?|pieces?|items?|o'clock|[ap]\.?m)\b)/;
+  /^ ?(?:%|(?:per ?cent|out of|bed\w*|bath\w*|rooms?|square|sq|met\w+|miles?|kilomet\w+|minutes?|hours?|days?|weeks?|months?|years?|people|kids|children|lessons?|units?|pieces?|items?|o'clock|[ap]\.?m)\b)/;
 const YEAR_PREFIX_PATTERN = /\b(?:in|by|for|until|since|before|during) $/;
 const CHANGE_PREFIX_PATTERN = /\b(?:up|raised?|increased?|changed?|grown|risen)\b.* from $/;
 /** A correction is a figure on its own, unlike "42 Elm Road". */
 const STANDALONE_AMOUNT_PATTERN =
   /\d(?:[,.!](?!\d)|$| (?:dollars|pounds|euros|rupees|then|instead|at|is|would|an?|per)\b)/;
+const UPDATE_PATTERN = /\b(?:now it(?:'s| is)|it(?:'s| is) now)\b/;
 const EXACT_AMOUNT_PATTERN = /^ (?:dollars|pounds|euros|rupees|(?:an?|per|each) \w+|monthly|weekly)\b/;
 const LOWER_BOUND_PATTERN = /\b(?:at least|minimum|starting|upwards of)\b[^,]*$/;
 const ABOVE_PATTERN = /\b(?:(?:more|higher) than|over|above|beyond|exceed|past) (?:about )?$/;
@@ -83,6 +92,7 @@ function getBoundKind(prefix: string, suffix: string): keyof Budget | null {
 
 /** Applies each figure of `clause` in turn, so a speaker's correction replaces the earlier figure. */
 function applyClause(initialBudget: Budget, clause: string, prices: readonly number[]): Budget {
+  if (OTHER_BUDGET_PATTERN.test(clause)) return initialBudget;
   let budget = initialBudget;
   let prefixStart = 0;
   for (const { 0: mention, 1: first = '', 2: second, index } of clause.matchAll(AMOUNT_PATTERN)) {
@@ -101,6 +111,10 @@ function applyClause(initialBudget: Budget, clause: string, prices: readonly num
     const spokenAmount = restoreScale(second ?? first, budget.budgetMax ?? budget.budgetMin, Math.round);
     const isExact = EXACT_AMOUNT_PATTERN.test(clause.slice(prefixStart));
     const amount = isExact ? spokenAmount : restoreThousands(spokenAmount, prices);
+    const isSideCost =
+      OTHER_PURPOSE_PATTERN.test(suffix) &&
+      Number(budget.budgetMax) >= MIN_SIDE_COST_RATIO * Number(isExact ? (second ?? first) : amount);
+    if (isSideCost || EXCESS_PATTERN.test(suffix)) continue;
     const boundKind = getBoundKind(prefix, suffix);
     if (!boundKind || !decimalSchema.safeParse(amount).success) continue;
     // "From 400,000 to 350,000" is a change, not a range.
@@ -136,6 +150,7 @@ export function findBudget(sentences: readonly Sentence[], prices: readonly numb
       );
     const isAboutBudget =
       BUDGET_PATTERN.test(`${question} ${text}`) ||
+      (UPDATE_PATTERN.test(text) && BUDGET_PATTERN.test(sentences[index - 1]?.text ?? '')) ||
       [BOUND_PATTERN, PREFERENCE_PATTERN, MONEY_PATTERN].every((pattern) => pattern.test(text));
     if (isDenied || (!isAboutBudget && !isCorrection)) return;
     const updatedBudget = splitClauses(text).reduce(

@@ -11,7 +11,7 @@ const SELF_DESCRIPTION_PATTERN =
 const UNCERTAINTY_PATTERN =
   /\b(?:if|once|when|until|whether|hope|hoping|waiting|might|should|will|to get|to be)\b/;
 /** "Our house" and "this apartment" name one object, not a preferred kind. */
-const DEFINITE_PREFIX_PATTERN = /\b(?:our|my|his|her|their|this|that|other) $/;
+const DEFINITE_PREFIX_PATTERN = /\b(?:our|my|his|her|their|this|that|other|(?:in|of) the) $/;
 const COUNT_PATTERN = /\b(\d{1,6})(?: (?:or|to) \d+)? (\p{L}+)/gu;
 
 type Clause = { text: string; keywords: ReadonlyMap<string, string> };

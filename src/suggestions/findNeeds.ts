@@ -5,11 +5,11 @@ const MAX_NEED_WORD_COUNT = 5;
 const MAX_NEED_COUNT_PER_SENTENCE = 10;
 
 const NEED_PATTERNS = [
-  /\b(?:i|we|she|he|they|it(?!(?: \w+)? needs (?!to have))|son|daughter|wife|husband|partner|client|customer)\b(?:'\w+)?(?: [\w']+){0,2}? (?:needs?|wants?|requires?|(?<=(?:would|'d)(?: \w+)? )(?:like|love|prefer)|(?:looking|hoping|searching) for|(?:must|should|has to|have to) have|struggl(?:es?|ing) with|(?<=can't |cannot |couldn't )(?:live|do) without|(?<=(?:'m|'re|am|are) )after) (?:to (?:have|find|buy|rent|get|be(?= near| close)) |help (?:with|in) )?(.+)/,
+  /\b(?:i|we|she|he|they|do you(?= need)|it(?!(?: \w+)? needs (?!to have))|son|daughter|wife|husband|partner|mother|father|kids|children|client|customer)\b(?:'\w+)?(?: [\w']+){0,2}? (?:needs?|wants?|requires?|(?<=(?:would|'d)(?: \w+)? )(?:like|love|prefer)|(?:looking|hoping|searching) for|(?:must|should|has to|have to) have|struggl(?:es?|ing) with|(?<=can't |cannot |couldn't )(?:live|do) without|(?<=(?:'m|'re|am|are) )after) (?:to (?:have|find|buy|rent|get|be(?= near| close)) |help (?:with|in) )?(.+)/,
   /^(?:(?:and|also|well|oh),? )*(.+?) (?:is|are|would be)(?:n't| not)? (?:\w+ )?(?:a must|essential|important|a priority|necessary|(?<=^an? .*would be (?:\w+ )?)(?:nice|great|ideal|lovely))\b/,
 ];
 const NEED_QUESTION_PATTERN =
-  /\b(?:live without|must haves?|matters most|most important|requirements|what (?:else )?(?:do you need|are you looking for))\b/;
+  /\b(?:live without|must haves?|matters most|most important|requirements|(?:what|how much \w+) (?:else )?(?:do you need|are you looking for))\b/;
 /** An answer to such a question can be a bare list: "Parking, and a second bathroom." */
 const BARE_LIST_PATTERN = /^(?!.*\b(?:i|we|it|is|are|no|not|nothing)\b)(.+)/;
 /** Continues the previous sentence's list: "And a garden for the dog." */
@@ -19,13 +19,13 @@ const CONTINUATION_PATTERN =
 const SELF_CORRECTION_PATTERN =
   /(?<=^|, | and )(?:(?! and )[^,])+, (?:(?:sorry|i mean|no,? wait|make that),? )+/g;
 const NEED_END_PATTERN =
-  /[.!?]|,? with (?=the |our |my )|,? (?:not|no|without|in|for|under|up to|by|before|if|when|while|that|which|where|as well|too|please|anymore|any more|after all)\b/;
+  /[.!?]|,? with (?=the |our |my )|,? (?:not|no|without|in|for|under|up to|by|before|if|when|while|that|which|where|minimum|as well|too|please|anymore|any more|after all)\b/;
 const NEED_SEPARATOR_PATTERN = /,? (?:and|or|with|plus) |, | (?=near |close to )/;
 const LEADING_FILLER_PATTERN =
   /^(?:(?:a|an|and|like|lots? of|kind of|the|some|any|also|maybe|especially|ideally|preferably|definitely|really|at least|something|somewhere|um|uh) )+/;
 /** Actions, pronouns, amounts and conversational objects ("a minute") describe no product. */
 const NON_NEED_PATTERN =
-  /^(?:to|not|of|at|on|in|make|see|do|go|get|be)\b|\d{3}| 1$|\b(?:i|we|you|your|it|they|them|him|her|what|how|me|us|this|that|these|those|is|are|something|somewhere|anything|place|minute|moment|second$|time|look|think|idea|answer|information|details|break|coffee|water|budget|mortgage|loan|call|viewing|signature|proof|copy|appointment|sorry|and|will|well|yes|yeah|yep|okay)\b/;
+  /^(?:to|not|of|at|on|in|make|see|do|go|get|be|been|then|now)\b|\d{3}| 1$|\b(?:i|we|you|your|it|they|them|him|her|what|how|me|us|this|that|these|those|is|are|something|somewhere|anything|place|minute|moment|second$|time|look|think|idea|answer|information|details|break|coffee|tea|drink|opinion|keys|solicitor|lawyer|water|budget|mortgage|loan|call|viewing|signature|proof|copy|appointment|sorry|and|will|well|yes|yeah|yep|okay)\b/;
 
 function extractNeeds(clause: string, patterns: RegExp[]): { needs: string[]; isNegated: boolean } {
   const match = patterns.map((pattern) => pattern.exec(clause)).find(Boolean);

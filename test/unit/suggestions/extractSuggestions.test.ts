@@ -83,6 +83,18 @@ test.each([
   ['Our budget is two and a half thousand a month.', '..2500'],
   ['Our budget has gone up from 400,000 to 450,000.', '..450000'],
   ['Our budget is 400,000.|Sorry, the flat on 42 Elm Road is gone.', '..400000'],
+  ['The most we can do is 375,000.', '..375000'],
+  ['What figure did you have in mind?|Around 380,000.', '..380000'],
+  ["Last time our budget was 300,000. Now it's 380,000.", '..380000'],
+  ['Our budget is 400,000.|The other buyers can go up to 450,000.', '..400000'],
+  ['Our budget is 400,000. We could spend ten thousand on furniture.', '..400000'],
+  ['Our budget is 400,000. We can pay 900 a month.', '..400000'],
+  ['Our budget is 400,000. We could go up to four twenty for the right house.', '..420000'],
+  ['My friend has a budget of 500,000.', null],
+  ['Our budget used to be 500,000.', null],
+  ['I wish we could afford 600,000.', null],
+  ['500,000 is over our budget.', null],
+  ["What is your budget?|I'm not sure, my number is 07700 900412.", null],
   ['We spend 200 pounds a month on the train.', null],
   ['We want buyers between fifteen and thirty five.', null],
   ['Is your budget 500,000?|No.', null],
@@ -160,6 +172,11 @@ test.each([
   ['Call me in two weeks, not tomorrow.', 'nextFollowUpAt', ['2027-01-21']],
   ['When should I call you?|Tomorrow.', 'nextFollowUpAt', ['2027-01-08']],
   ['I called the bank on Monday.', 'nextFollowUpAt', []],
+  ['It was nice to meet you today.', 'nextFollowUpAt', []],
+  ["I'll call you later today.", 'nextFollowUpAt', ['2027-01-07']],
+  ['Do you need parking?|Yes, definitely.', 'needs', ['parking']],
+  ['Do you need parking?|No.', 'needs', []],
+  ["If we had a dog we would need a garden. I'd love a cup of tea.", 'needs', []],
 ])('finds in "%s" the %s %j', async (transcript, fieldKey, expectedValues) => {
   expect(await extractValues(transcript, fieldKey)).toEqual(expectedValues);
 });
@@ -171,6 +188,17 @@ test.each([
 ])('scales "four fifty" by the product prices %j', async (productPrices, expectedBudget) => {
   const [suggestion] = await extractFromText('Our budget is about four fifty.', productPrices);
   expect(suggestion.value).toBe(expectedBudget);
+});
+
+test.each([
+  ['We need a new logo. Shoppers would spend 80 euros.', []],
+  ['We need a new logo. Our budget is 5,000 euros.', ['..5000']],
+  ['What are you looking for?|We need a balcony.|I can book a viewing.', ['balcony']],
+])('in a long recording, "%s" suggests %j', async (transcript, expectedValues) => {
+  const suggestions = await extractFromText('That took a while.|'.repeat(100) + transcript);
+  expect(suggestions.filter(({ fieldKey }) => fieldKey !== 'followUp').flatMap(({ value }) => value)).toEqual(
+    expectedValues,
+  );
 });
 
 test('quotes the sentence and takes the time from its segment', async () => {
