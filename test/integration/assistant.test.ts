@@ -2,6 +2,7 @@ import { askAssistantContract, createId, createWorkspaceRecord, MAX_QUESTION_LEN
 import { grantPlan, seedNote, seedProcessedNote } from '../../dev/demo/serverSeeds';
 import { createAnswerRemovalHook } from '../../functions/src/assistant';
 import { QUESTION_RATE_LIMIT } from '../../functions/src/assistant/askAssistant';
+import { indexNote } from '../../functions/src/assistant/workspace/indexNote';
 import { consumeRateLimit } from '../../functions/src/common/rateLimit';
 import { readSupervisors, stageReassignment } from '../../functions/src/organizations/assignments';
 import { moveNote } from '../../functions/src/organizations/moveNote';
@@ -241,6 +242,21 @@ test('the index follows a correction, a move, the Trash and a purge', async () =
     await readNoteChildren(note, 'assistantIndex'),
     await readNoteChildren(trashedNote, 'assistantIndex'),
   ]).toEqual([[], []]);
+});
+
+test('an entry from processing is reused after a new title and rebuilt after a new body', async () => {
+  const { member, askQuestion } = await seedEntitledTeam();
+  const workspace = getPrivateWorkspace(member);
+  const note = await seedProcessedNote(member.userId, createSegments('sentinelspoken'), { title: 'Vault' });
+  await indexNote(getServerContext().firestore, note);
+  const entries = await readNoteChildren(note, 'assistantIndex');
+
+  await seedRecord(workspace, 'notes', { ...note, title: 'Safe' });
+  expect(findTokens(await askQuestion(member, QUESTION))).toEqual(['sentinelspoken']);
+  expect(await readNoteChildren(note, 'assistantIndex')).toEqual(entries);
+
+  await seedRecord(workspace, 'notes', { ...note, body: 'The username is sentineltyped.' });
+  expect(findTokens(await askQuestion(member, 'What is the username?'))).toEqual(['sentineltyped']);
 });
 
 test('an answer from before a note moved is removed when its user leaves the organisation', async () => {

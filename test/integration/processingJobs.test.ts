@@ -125,6 +125,7 @@ test('a job charges the measured duration once and writes every result, however 
   expect(await readNoteChildren(note, 'todos')).toHaveLength(
     outputs.find(({ kind }) => kind === 'todos').items.length,
   );
+  expect(await readNoteChildren(note, 'assistantIndex')).toHaveLength(1);
   await expectAttemptRemoved(attemptId);
 });
 

@@ -7,6 +7,7 @@ import {
   MAX_PROCESSABLE_DURATION_MS,
 } from '@cuemark/domain';
 import type { Transaction } from 'firebase-admin/firestore';
+import { indexNote } from '../assistant/workspace/indexNote';
 import { readCreditAccount, writeCreditAccount } from '../billing';
 import { addSyncStamp } from '../common/records';
 import { planSpans } from '../transcription/spans/planSpans';
@@ -105,7 +106,7 @@ export async function analyzeAndComplete(
   const segments = await (await context.loadEngine()).mergeCheckpoints(checkpoints, state.job.options);
   const analysis = await context.getAnalyzer().analyzeTranscript(createAnalysisInput(state.note, segments));
 
-  return commitStage(context, state, async (transaction, current) => {
+  await commitStage(context, state, async (transaction, current) => {
     const { note, references } = current;
     const attemptDocuments = await listAttemptDocuments(transaction, current);
     await writeAnalysis(context, transaction, note, analysis);
@@ -118,4 +119,6 @@ export async function analyzeAndComplete(
     attemptDocuments.forEach((reference) => transaction.delete(reference));
     return null;
   });
+  await indexNote(context.firestore, state.note);
+  return null;
 }

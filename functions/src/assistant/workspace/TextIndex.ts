@@ -19,7 +19,7 @@ import { getIndexReference } from './indexEntries';
 import { readAttachmentPassages, readNotePassages } from './readPassages';
 
 /** Increment when stems, passages or term vectors are computed differently. */
-const INDEX_FORMAT_VERSION = 1;
+const INDEX_FORMAT_VERSION = 2;
 const MAX_CONCURRENT_BUILD_COUNT = 16;
 
 interface IndexTarget {
@@ -32,12 +32,21 @@ interface IndexTarget {
 }
 
 interface IndexedRecords {
-  notes: readonly Versioned<Note>[];
+  notes: readonly Note[];
   attachments: readonly Versioned<Attachment>[];
   corrections: readonly Versioned<Correction>[];
 }
 
 const indexWrittenNote = memoizeByRecord((note: Note) => indexPassages(createNotePassages(note)));
+/** Covers only the fields that passages depend on, so a new title, tag or client keeps the entry. */
+const hashIndexedFields = memoizeByRecord(
+  ({ transcriptVersion, outputsVersion, body, markers, speakerNames }: Note) =>
+    deriveId(
+      transcriptVersion,
+      outputsVersion,
+      JSON.stringify([body, markers, Object.entries(speakerNames).sort()]),
+    ),
+);
 
 /**
  * One server-only document for each transcribed note and each attachment with text. It holds the term vector,
@@ -75,32 +84,30 @@ export class TextIndex {
     const correctionsByNoteId = groupBy(corrections, ({ noteId }) => noteId);
     const locateEntry = (
       collection: IndexTarget['collection'],
-      record: Versioned<Note | Attachment>,
-      dependencies: readonly Versioned<object>[] = [],
-    ) => {
-      const revisions = dependencies.map(({ revision }) => revision).sort();
-      const version = `${INDEX_FORMAT_VERSION}/${record.revision}/${revisions.length > 0 ? deriveId(...revisions) : ''}`;
-      return {
-        record,
-        collection,
-        version,
-        reference: getIndexReference(firestore, scope, collection, record.id),
-      };
-    };
+      record: Note | Attachment,
+      textVersion: string | number,
+    ) => ({
+      record,
+      collection,
+      version: `${INDEX_FORMAT_VERSION}/${textVersion}`,
+      reference: getIndexReference(firestore, scope, collection, record.id),
+    });
     return [
       ...notes
         .filter(({ transcriptVersion }) => transcriptVersion > 0)
         .map((note) => {
           const noteCorrections = correctionsByNoteId.get(note.id) ?? [];
+          const revisions = noteCorrections.map(({ revision }) => revision).sort();
+          const correctionsHash = revisions.length > 0 ? deriveId(...revisions) : '';
           return {
-            ...locateEntry('notes', note, noteCorrections),
+            ...locateEntry('notes', note, `${hashIndexedFields(note)}/${correctionsHash}`),
             readOriginal: () => readNotePassages(firestore, note, noteCorrections),
           };
         }),
       ...attachments
         .filter(({ textStatus }) => textStatus === 'extracted')
         .map((attachment) => ({
-          ...locateEntry('attachments', attachment),
+          ...locateEntry('attachments', attachment, attachment.revision),
           readOriginal: () => readAttachmentPassages(firestore, attachment),
         })),
     ];
