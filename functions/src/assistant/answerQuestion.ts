@@ -1,5 +1,6 @@
 import { AppError, type AssistantScope, type ConversationState, MAX_QUESTION_LENGTH } from '@cuemark/domain';
 import { type Answer, type AnswerLine, assembleAnswer, type Findings } from './answer';
+import { correctSpelling } from './correctSpelling';
 import type { Knowledge } from './knowledge';
 import { describeNotes, describeRecordings, listNotes } from './records/describeNotes';
 import { describeRecords } from './records/describeRecords';
@@ -100,7 +101,7 @@ export async function answerQuestion(
 ): Promise<Answer & { conversation: ConversationState }> {
   const { question, resultOffset, recordFindings } = await resolveQuestion(
     knowledge,
-    typedQuestion.replace(/\s+/g, ' ').trim(),
+    await correctSpelling(knowledge, typedQuestion.replace(/\s+/g, ' ').trim()),
     previous,
   );
   if (recordFindings?.isIncomplete) {

@@ -1,14 +1,20 @@
 import { FUNCTION_WORDS } from '../../analysis/text/lexicon';
+import { findValuePattern } from './answerTypes';
+import { PARAPHRASE_WEIGHT, SYNONYM_WEIGHT } from './bm25';
+import { getParaphrases } from './paraphrases';
 import { FRAMING_STEMS, getSynonyms, OPTIONAL_STEMS, splitStems } from './stems';
 
 export interface QueryTerm {
   /** As typed. */
   word: string;
   stem: string;
-  synonyms: string[];
+  /** What one occurrence of the stem, a synonym or a related word counts as. */
+  weightByVariant: ReadonlyMap<string, number>;
+  phrasePattern: RegExp | null;
   weight: number;
   /** Whether a passage without this term is weaker evidence. */
   isRequired: boolean;
+  isPredicate: boolean;
 }
 
 export interface Query {
@@ -19,6 +25,10 @@ export interface Query {
   /** Matches the kind of value that the question asks for. */
   valuePattern: RegExp | null;
   isAboutDecision: boolean;
+  /** "What did Maria say?", unlike "What is Maria's job?", which anyone can answer. */
+  isAboutSpeech: boolean;
+  /** The stems of each part of a list such as "the venue and the catering". An answer can cover one part. */
+  conjuncts: string[][];
 }
 
 const MAX_TERM_COUNT = 24;
@@ -37,28 +47,9 @@ const TITLE_PATTERN = /^(?:the (?=\p{Lu})|(?:[Mm]rs?|[Mm]s|[Dd]r)\.? )/u;
 /** "… when discussing the venue" locates the answer without being its subject. */
 const SETTING_PATTERN = /\b(?:when|while|during) (?:\w+ing|the discussion)\b[^,?]*/i;
 
-const DEFINITION_PATTERN =
-  /^(?:what(?:['’]s| is| are| does)|define|explain) (?:an? |the )?([\w-]+(?: [\w-]+){0,2}?)(?: mean)?\W*$/i;
-const NUMBER_PATTERN =
-  /\d|\b(?:two|three|four|five|six|seven|eight|nine|ten|twelve|\w+teen|(?:twen|thir|for|fif|six|seven|eigh|nine)ty|hundred|thousand|million|half)\b/i;
-const VALUE_PATTERNS: [question: RegExp, value: RegExp][] = [
-  [
-    /^when (?!\w+ing)|\b(?:what (?:time|day|date)|deadline|by when)\b/i,
-    /\b(?:\w+day|tomorrow|tonight|week|month|noon|o'clock|january|february|march|april|(?:in|of|\d) may|june|july|august|\w+ember|october|\d+(?:st|nd|rd|th|:\d\d| ?[ap]m)|20\d\d)\b/i,
-  ],
-  [/^why\b/i, /\b(?:because|since|so that|reason|due to|cause)\b/i],
-  [/\b(?:how (?:much|many|long|big|old|far)|price|cost|budget|number|age|code)\b/i, NUMBER_PATTERN],
-];
-
-function findValuePattern(question: string): RegExp | null {
-  const valuePattern = VALUE_PATTERNS.find(([pattern]) => pattern.test(question))?.[1];
-  const definedWord = DEFINITION_PATTERN.exec(question)?.[1];
-  if (valuePattern || !definedWord) return valuePattern ?? null;
-  return new RegExp(
-    `${definedWord} (?:is (?:an?|the|when)|are|means|refers)\\b|(?:called|known as) (?:the |an? )?${definedWord}`,
-    'i',
-  );
-}
+/** A verb or adjective, which an answer often words differently: "orders were affected", "did we compensate". */
+const PREDICATE_PATTERN =
+  /(?<=\b(?:i|we|you|they|he|she|who) )\w+|(?<=^how much .*)\bcost\b|\bdue\b|(?<!\b(?:the|an?|about|of|for|on|in|with|and|or|any|ha(?:s|ve))|['’]s) [a-z]{2,}(?:[^e\W]ed|ing|ous|able|ful)\b/g;
 
 function findPerson(question: string): string | null {
   const nameMatch = NAME_PATTERN.exec(question);
@@ -76,17 +67,33 @@ function findPerson(question: string): string | null {
   return names.find(isName) ?? null;
 }
 
+function findVariants(stem: string): Pick<QueryTerm, 'weightByVariant' | 'phrasePattern'> {
+  const { relatedStems, phrasePattern } = getParaphrases(stem);
+  // A second pass relates derived words: "intentionality" stems to "intention", and that to "intent".
+  const synonyms = [
+    ...getSynonyms(stem),
+    ...(stem.length >= MIN_DERIVED_STEM_LENGTH ? splitStems(stem) : []),
+  ];
+  const weightByVariant = new Map([
+    ...relatedStems.map((variant) => [variant, PARAPHRASE_WEIGHT] as const),
+    ...synonyms.map((variant) => [variant, SYNONYM_WEIGHT] as const),
+    [stem, 1],
+  ]);
+  return { weightByVariant, phrasePattern };
+}
+
 function createTerms(text: string, weight: number, isRequired: boolean): QueryTerm[] {
+  const predicateStems = splitStems(text.toLowerCase().match(PREDICATE_PATTERN)?.join(' ') ?? '');
   return text.split(/\s+/).flatMap((word) =>
     splitStems(word)
       .filter((stem) => !FRAMING_STEMS.has(stem))
       .map((stem) => ({
         word: word.replace(/^\p{P}+|\p{P}+$/gu, ''),
         stem,
-        // A second pass relates derived words: "intentionality" stems to "intention", and that to "intent".
-        synonyms: [...getSynonyms(stem), ...(stem.length >= MIN_DERIVED_STEM_LENGTH ? splitStems(stem) : [])],
+        ...findVariants(stem),
         weight: OPTIONAL_STEMS.has(stem) ? weight * OPTIONAL_TERM_WEIGHT : weight,
         isRequired: isRequired && !OPTIONAL_STEMS.has(stem),
+        isPredicate: predicateStems.includes(stem),
       })),
   );
 }
@@ -104,6 +111,8 @@ export function parseQuestion(question: string): Query {
       .slice(0, MAX_TERM_COUNT),
     person: findPerson(question),
     valuePattern: findValuePattern(question),
+    isAboutSpeech: SPEECH_VERB_PATTERN.test(question),
+    conjuncts: question.split(/,(?=.* (?:and|or) )| (?:and|or) /).map(splitStems),
     isAboutDecision: /\b(?:decid|decision|agree|cho(?:o?se)|conclu)/i.test(question),
   };
 }

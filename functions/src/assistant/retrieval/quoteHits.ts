@@ -4,9 +4,11 @@ import { formatList, formatSentence } from '../../analysis/text/formatting';
 import { type AnswerLine, createRecordLine, type Findings } from '../answer';
 import { citePassage } from '../evidence';
 import type { Passage, Source } from '../knowledge';
-import { type Query, SPEECH_VERB_PATTERN } from './query';
+import { CONTINUATION_PATTERN } from './answerTypes';
+import type { Query } from './query';
 import type { Hit } from './rankPassages';
-import { containsStems, splitStems } from './stems';
+import { splitStems } from './stems';
+import { countTerm } from './termFrequencies';
 
 /** A hit below this fraction of the best score adds length and no information. */
 const MIN_RELATIVE_SCORE = 0.5;
@@ -15,12 +17,11 @@ const MIN_RELATIVE_VALUE_SCORE = 0.85;
 /** With fewer stems beyond the question's, a sentence is a heading or a label and needs its successor. */
 const MIN_NEW_STEM_COUNT = 2;
 const VALUE_QUESTION_PATTERN = /^(?:when (?:is|was|will)|how (?:much|many))\b/i;
-const CONTINUATION_PATTERN = /^(?:it|that|they|this|he|she|but|because)\b/i;
 
 /** The best sentence, extended to those that add another term or that complete it. */
 function selectSentences({ text, kind }: Passage, { terms, valuePattern }: Query): string[] {
   const sentences = text.split('\n').map((sentence, index) => {
-    const matchedTerms = terms.filter(({ stem }) => containsStems(sentence, [stem]));
+    const matchedTerms = terms.filter((term) => countTerm(sentence, splitStems(sentence), term) > 0);
     const score = sumBy(matchedTerms, ({ weight }) => weight) * (valuePattern?.test(sentence) ? 1.5 : 1);
     return { sentence, index, matchedTerms, score };
   });
@@ -42,7 +43,11 @@ function selectSentences({ text, kind }: Passage, { terms, valuePattern }: Query
   const isIncomplete =
     newStemCount < (kind === 'speech' ? MIN_NEW_STEM_COUNT : 1) || /[?:]$/.test(lastSentence);
   if (isIncomplete || CONTINUATION_PATTERN.test(lines[endIndex] ?? '')) endIndex++;
-  if (startIndex > 0 && CONTINUATION_PATTERN.test(lines[startIndex] ?? '')) startIndex--;
+  const valueIndex = lines.findIndex((line, index) => index >= startIndex && valuePattern?.test(line));
+  endIndex = Math.max(endIndex, valueIndex + 1);
+  // In "Around 380,000. We could go up to 410", the first value explains the second.
+  const followsValue = kind === 'speech' && valuePattern?.test(lines[startIndex - 1] ?? '');
+  if (startIndex > 0 && (followsValue || CONTINUATION_PATTERN.test(lines[startIndex] ?? ''))) startIndex--;
   return lines.slice(startIndex, endIndex);
 }
 
@@ -61,24 +66,32 @@ export function quotePassage(
   return { text: passage.kind === 'text' ? `“${text}”` : text, evidence: [evidence] };
 }
 
-function quoteHit({ source, passage, reply }: Hit, query: Query): AnswerLine {
+function quoteHit({ source, passage, completion }: Hit, query: Query): AnswerLine {
   const [firstSentence = '', ...otherSentences] = selectSentences(passage, query);
   const isSpeech = passage.kind === 'speech';
   const sentences = [
     (isSpeech && !/^(?:yes|no)\b/i.test(firstSentence) && removeLeadIn(firstSentence)) || firstSentence,
     ...otherSentences,
   ];
-  const endsWithQuestion = isSpeech && passage.text.endsWith('?') && sentences.at(-1)?.endsWith('?');
   const line = quotePassage(source, passage, sentences);
-  return reply && endsWithQuestion
-    ? { ...line, text: `${line.text} ${quotePassage(source, reply).text}` }
-    : line;
+  // A completion follows on from the last sentence, unless it supplies the requested value.
+  const isRelevant =
+    passage.text.endsWith(sentences.at(-1)?.slice(1) ?? '') ||
+    completion.some(({ text }) => query.valuePattern?.test(text));
+  if (!isRelevant) return line;
+  return {
+    ...line,
+    text: [line, ...completion.map((next) => quotePassage(source, next))].map(({ text }) => text).join(' '),
+  };
 }
 
-function describeShortfall({ missingWords, isByNamedSpeaker }: Hit, { person }: Query): string | null {
+function describeShortfall(
+  { missingWords, isByNamedSpeaker }: Hit,
+  { person, isAboutSpeech }: Query,
+): string | null {
   const words = [...new Set(missingWords)].map((word) => `“${word}”`);
   if (words.length > 0) return `This is the closest I found. It doesn't mention ${formatList(words)}.`;
-  return person && isByNamedSpeaker === false
+  return person && isAboutSpeech && isByNamedSpeaker === false
     ? `I couldn't find that in ${person}'s words. This is the closest:`
     : null;
 }
@@ -91,19 +104,22 @@ export function quoteHits(allHits: readonly Hit[], query: Query): Findings | nul
   const [bestHit] = hits;
   if (!bestHit) return null;
 
-  const isFactFound =
-    !SPEECH_VERB_PATTERN.test(query.question) && query.valuePattern?.test(bestHit.passage.text);
+  const isFactFound = !query.isAboutSpeech && query.valuePattern?.test(bestHit.passage.text);
   const minScore = bestHit.score * (isFactFound ? MIN_RELATIVE_VALUE_SCORE : MIN_RELATIVE_SCORE);
   const relevantHits = hits.filter(({ score }) => score >= minScore);
-  // A reply is quoted with its question.
-  const replies = relevantHits.filter(({ passage }) => passage.text.endsWith('?')).map(({ reply }) => reply);
-  const lines = relevantHits
-    .filter(({ passage }, index) => index === 0 || !replies.includes(passage))
-    .map((hit) => quoteHit(hit, query));
+  const quotedPassages = new Set<Passage>();
+  const lines = relevantHits.flatMap((hit) => {
+    const passages = [hit.passage, ...hit.completion];
+    if (passages.some((passage) => quotedPassages.has(passage))) return [];
+    for (const passage of passages) quotedPassages.add(passage);
+    return quoteHit(hit, query);
+  });
   const lacksValue =
     VALUE_QUESTION_PATTERN.test(query.question) && !lines.some(({ text }) => query.valuePattern?.test(text));
   return {
-    heading: describeShortfall(bestHit, query) ?? (lacksValue ? 'This is the closest I found:' : null),
+    heading:
+      describeShortfall(bestHit, query) ??
+      (lacksValue || bestHit.isParaphrase ? 'This is the closest I found:' : null),
     lines,
   };
 }

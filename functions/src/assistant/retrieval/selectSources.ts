@@ -1,6 +1,6 @@
 import { sumBy } from '@cuemark/domain';
 import type { Source } from '../knowledge';
-import { computeInverseFrequency, saturateFrequency, SYNONYM_WEIGHT } from './bm25';
+import { computeInverseFrequency, saturateFrequency } from './bm25';
 import type { Query } from './query';
 import { splitStems } from './stems';
 import { createStemCounter } from './termVector';
@@ -24,11 +24,11 @@ export function selectSources(sources: readonly Source[], { terms, person }: Que
     );
   }
 
-  for (const { stem, synonyms, weight } of terms) {
-    const synonymCounts = synonyms.map(countInEntries);
-    const frequencies = countInEntries(stem).map(
-      (count, index) => count + SYNONYM_WEIGHT * sumBy(synonymCounts, (counts) => counts[index] ?? 0),
+  for (const { weightByVariant, weight } of terms) {
+    const variantFrequencies = [...weightByVariant].map(([stem, variantWeight]) =>
+      countInEntries(stem).map((count) => count * variantWeight),
     );
+    const frequencies = entries.map((_, index) => sumBy(variantFrequencies, (values) => values[index] ?? 0));
     const inverseFrequency = computeInverseFrequency(frequencies.filter(Boolean).length, entries.length);
     entries.forEach((entry, index) => {
       const frequency = frequencies[index];
@@ -40,9 +40,12 @@ export function selectSources(sources: readonly Source[], { terms, person }: Que
   }
 
   const personCounts = splitStems(person ?? '').map(countInEntries);
+  // Term vectors hold no phrases, so the latest sources fill the remaining candidates.
+  const hasPhrases = terms.some(({ phrasePattern, isRequired }) => phrasePattern && isRequired);
   return entries
     .filter(
-      ({ score }, index) => score > 0 && (person === null || personCounts.some((counts) => counts[index])),
+      ({ score }, index) =>
+        (score > 0 || hasPhrases) && (person === null || personCounts.some((counts) => counts[index])),
     )
     .sort((left, right) => right.score - left.score || right.source.createdAt - left.source.createdAt)
     .slice(0, MAX_CANDIDATE_COUNT)

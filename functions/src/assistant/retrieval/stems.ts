@@ -4,7 +4,8 @@ import { CONVERSATION_WORDS, FUNCTION_WORDS } from '../../analysis/text/lexicon'
 const MAX_CACHED_STEM_COUNT = 100_000;
 const CONTRACTION_PATTERN = /\b[a-z]{1,6}n['’]t\b|['’](?:s|re|ve|ll|d|m)\b/gi;
 /** `350,000` and `350000` are one term, as are `L_C_D_` and `LCD`, `e-mail` and `email`. */
-const INNER_SEPARATOR_PATTERN = /,(?<=\d,)(?=\d{3})|_(?<=(?:\b|_)[a-z]_)|-(?<=\b(?:e|wi)-)(?=mail|fi)/gi;
+const INNER_SEPARATOR_PATTERN =
+  /,(?<=\d,)(?=\d{3})|_(?<=(?:\b|_)[a-z]_)|-(?<=\b(?:e|wi|off|on)-)(?=mail|fi|site|line)/gi;
 
 /** Irregular forms and British spellings, which the stemmer does not relate. */
 const BASE_FORMS = new Map(
@@ -16,7 +17,7 @@ const BASE_FORMS = new Map(
 );
 
 /** Their stems are words with another meaning. */
-const UNSTEMMED_WORDS = new Set(['parking', 'evening', 'university']);
+const UNSTEMMED_WORDS = new Set(['parking', 'evening', 'university', 'takings', 'living']);
 
 const stemByToken = new Map<string, string>();
 
@@ -63,13 +64,14 @@ export const FRAMING_STEMS: ReadonlySet<string> = new Set(
 
 /** Words that improve a match but that an answer can do without. */
 export const OPTIONAL_STEMS: ReadonlySet<string> = new Set(
-  splitStems(`${[...CONVERSATION_WORDS].join(' ')} client customer current define definition document expect
-  latest list number pick plan prefer recent remain step`),
+  splitStems(`${[...CONVERSATION_WORDS].join(' ')} activity amount approach cause client current customer
+  date define definition document exercise expect latest list method number old option pick plan policy prefer process
+  project rate recent remain situation status step true`),
 );
 
 const SYNONYM_GROUPS =
   `budget afford spend, price cost fee charge expensive cheap, deadline due, buy purchase,
-  hire recruit, begin start launch, end expire finish, concern worry afraid objection, problem issue trouble fault,
+  hire recruit, begin start, end expire finish, concern worry afraid objection, problem issue trouble fault,
   child kid, flat apartment, house home, garden yard, parking garage, bedroom bed, phone telephone, screen display,
   salary wage, delay late postpone, deliver arrive ship, fix repair, capacity hold, venue location, pet dog cat,
   discount reduction, warranty guarantee, compute calculate, decide decision agree choose, exam test, loan mortgage,

@@ -1,0 +1,97 @@
+import { splitStems } from './stems';
+
+export interface Paraphrases {
+  relatedStems: string[];
+  /** Matches phrases of function words or digits, which have no stem to search for. */
+  phrasePattern: RegExp | null;
+}
+
+/** The words of a question, and what people say instead. Unlike synonyms, these apply in one direction and never to filters. */
+const PARAPHRASES: [questionWords: string, answerWords: string, answerPhrases?: RegExp][] = [
+  [
+    'budget afford spend',
+    'ceiling finance financial',
+    /\bgo (?:up to|above|over|beyond|as high)\b|\bprice range\b|\b(?:figure|price)\b.{0,20} in mind\b|\bat a push\b/,
+  ],
+  ['price cost fee charge rate', 'pay quote', /[$£€]\d|\b(?:dollars?|pounds|euros?|sold for|sells for)\b/],
+  ['deposit', 'upfront', /\b(?:put(?:ting)? down|down payment)\b/],
+  ['mortgage loan bank lender financing', 'mortgage loan bank lender preapproved', /\bin principle\b/],
+  ['revenue sales turnover income', 'revenue sales turnover takings earnings'],
+  ['salary wage earn income', 'salary wage earn income'],
+  ['discount compensate', 'voucher coupon rebate', /\b(?:percent|\d%) off\b/],
+  [
+    'area neighbourhood location live',
+    'area neighbourhood neighborhood district suburb whereabouts',
+    /\bpart of town\b/,
+  ],
+  [
+    'viewing visit appointment',
+    'viewing visit appointment tour',
+    /\b(?:(?:could|can) you see it|show you (?:a?round|it)|come and see)\b/,
+  ],
+  ['child kid family', 'son daughter baby twins toddler teenager'],
+  ['pet', 'puppy kitten rabbit'],
+  ['partner spouse', 'wife husband partner'],
+  [
+    'job profession occupation',
+    'job profession career employer',
+    /\b(?:works? (?:as|at(?! all)|for an?)|what do you (?:\w+ )?do(?=\?)|for a living|by trade)\b/,
+  ],
+  ['phone telephone mobile', 'mobile', /(?:\b0|\+)\d[\d -]{7,}\d|\b\d{3}[ -]\d{3}[ -]\d{4}\b/],
+  ['email', '', /\w@\w/],
+  ['contact', '', /\b(?:reach|text|call|ring|write to|e-?mail) (?:me|us)\b/],
+  ['available availability', 'suit convenient', /\b(?:i'm|we're|are you) free\b/],
+  ['concern worry afraid objection', 'hesitation nervous anxious scare fear doubt bother uneasy'],
+  ['problem issue trouble wrong', 'broken fail bug fault problem'],
+  ['struggle difficulty', 'struggle difficult hardest weak stuck'],
+  ['complaint complain unhappy', 'complaint complain unhappy annoyed frustrated'],
+  ['exam test', 'midterm quiz examination assessment'],
+  ['homework assignment coursework', 'homework assignment coursework essay worksheet', /\bproblem sets?\b/],
+  ['deadline due', 'submit', /\b(?:hand|turn)(?:ed)? (?:it |them )?in\b/],
+  ['grade mark score', 'grade mark score'],
+  ['book textbook', 'textbook workbook'],
+  ['class lesson', 'class lesson seminar tutorial'],
+  ['penalty', 'lose deduct'],
+  ['effect impact consequence', 'effect impact consequence result', /\ble(?:d|ads?) to\b/],
+  ['discover invent', 'discover invent', /\b(?:worked out|came up with)\b/],
+  ['release launch', 'release launch rollout', /\bgo(?:es|ing)? live\b/],
+  [
+    'delay postpone reschedule',
+    'slip reschedule',
+    /\bpush(?:ed|ing)? (?:\w+ ){0,3}(?:back|to)\b|\bmoved to\b|\bbehind schedule\b|(?:not going to|won't) make (?:it|the)\b/,
+  ],
+  ['end expire', '', /\b(?:runs?|ran) out\b/],
+  ['outage downtime', 'outage downtime offline', /\b(?:was|went|been) down\b/],
+  ['leave quit resign', 'leave quit resign', /\b(?:his|her|their|my) (?:notice|last day)\b/],
+  [
+    'holiday vacation absent',
+    'holiday vacation',
+    /(?:'m|'s|\bbe|\bis) (?:off|away)\b|\bon leave\b|\b(?:days?|time) off\b/,
+  ],
+  ['role responsibility', 'role responsible position', /\bin charge\b/],
+  ['supplier vendor', 'supplier vendor provider'],
+  ['goal aim objective purpose', 'goal aim objective purpose'],
+  ['requirement spec specification', 'requirement spec specification criteria'],
+  ['evaluation assessment review', 'evaluate assess review criteria'],
+  ['introduction', 'introduce'],
+  ['audience demographic target', 'audience demographic target', /\b(?:aim(?:ed|ing)? at|age group)\b/],
+  ['advantage benefit', 'advantage benefit upside'],
+  ['disadvantage drawback downside', 'disadvantage drawback downside'],
+  ['increase rise grow', 'increase rise rose raise grow', /\b(?:go(?:es|ne|ing)?|went) up\b/],
+  ['decrease fall drop reduce', 'decrease fall fell drop reduce', /\b(?:go(?:es|ne|ing)?|went) down\b/],
+];
+
+const ENTRIES = PARAPHRASES.map(([questionWords, answerWords, answerPhrases]) => ({
+  questionStems: splitStems(questionWords),
+  answerStems: splitStems(answerWords),
+  answerPhrases,
+}));
+
+export function getParaphrases(stem: string): Paraphrases {
+  const entries = ENTRIES.filter(({ questionStems }) => questionStems.includes(stem));
+  const phrases = entries.flatMap(({ answerPhrases }) => answerPhrases?.source ?? []);
+  return {
+    relatedStems: entries.flatMap(({ answerStems }) => answerStems),
+    phrasePattern: phrases.length > 0 ? new RegExp(phrases.join('|'), 'i') : null,
+  };
+}
