@@ -42,13 +42,20 @@ function containsStem({ sources }: Knowledge, stem: string): boolean {
   return sources.some(({ termVector }) => countStem(termVector) > 0);
 }
 
-function isKnownWord(knowledge: Knowledge, word: string): boolean {
+function findUnknownWords(knowledge: Knowledge, question: string): string[] {
   const { sources, clients, products, assignees } = knowledge;
-  return (
-    splitStems(word).every((stem) => containsStem(knowledge, stem)) ||
-    sources.some(({ heading }) => foldText(heading).includes(word)) ||
-    [...clients, ...products, ...assignees].some(({ name }) => foldText(name).includes(word))
+  const words = (question.match(CORRECTABLE_WORD_PATTERN) ?? [])
+    .map((word) => word.toLowerCase())
+    .filter((word) => !splitStems(word).every((stem) => containsStem(knowledge, stem)));
+  if (words.length === 0) return [];
+  const names = foldText(
+    [
+      parseQuestion(question).person,
+      ...sources.map(({ heading }) => heading),
+      ...[...clients, ...products, ...assignees].map(({ name }) => name),
+    ].join('\n'),
   );
+  return words.filter((word) => !names.includes(word));
 }
 
 /** Prefers a word that would find something in `knowledge`, then the more common one. */
@@ -67,10 +74,7 @@ function findCorrection(knowledge: Knowledge, dictionary: Map<string, number>, w
 /** Replaces each word that is neither English nor in `knowledge` with an English word one edit away. */
 export async function correctSpelling(knowledge: Knowledge, typedQuestion: string): Promise<string> {
   const question = typedQuestion.replace(OMITTED_APOSTROPHE_PATTERN, "'");
-  const person = parseQuestion(question).person?.toLowerCase();
-  const unknownWords = (question.match(CORRECTABLE_WORD_PATTERN) ?? [])
-    .map((word) => word.toLowerCase())
-    .filter((word) => !person?.includes(word) && !isKnownWord(knowledge, word));
+  const unknownWords = findUnknownWords(knowledge, question);
   if (unknownWords.length === 0) return question;
   const dictionary = await (dictionaryPromise ??= loadDictionary());
   return question.replace(CORRECTABLE_WORD_PATTERN, (typedWord) => {

@@ -49,7 +49,7 @@ const SETTING_PATTERN = /\b(?:when|while|during) (?:\w+ing|the discussion)\b[^,?
 
 /** A verb or adjective, which an answer often words differently: "orders were affected", "did we compensate". */
 const PREDICATE_PATTERN =
-  /(?<=\b(?:i|we|you|they|he|she|who) )\w+|(?<=^how much .*)\bcost\b|\bdue\b|(?<!\b(?:the|an?|about|of|for|on|in|with|and|or|any|ha(?:s|ve))|['’]s) [a-z]{2,}(?:[^e\W]ed|ing|ous|able|ful)\b/g;
+  /(?<=\b(?:i|we|you|they|he|she|who|(?:have|need|want) to) )\w+|(?<=^how much .*)\bcost\b|\bdue\b|(?<!\b(?:the|an?|about|of|for|on|in|with|and|or|any|ha(?:s|ve))|['’]s) [a-z]{2,}(?:[^e\W]ed|ing|ous|able|ful)\b/g;
 
 function findPerson(question: string): string | null {
   const nameMatch = NAME_PATTERN.exec(question);

@@ -38,7 +38,7 @@ function selectSentences({ text, kind }: Passage, { terms, valuePattern }: Query
   let endIndex = Math.max(...indexes) + 1;
   const lastSentence = lines[endIndex - 1] ?? '';
   const newStemCount = splitStems(lastSentence).filter(
-    (stem) => !terms.some((term) => term.stem === stem),
+    (stem) => !terms.some(({ weightByVariant }) => weightByVariant.has(stem)),
   ).length;
   const isIncomplete =
     newStemCount < (kind === 'speech' ? MIN_NEW_STEM_COUNT : 1) || /[?:]$/.test(lastSentence);

@@ -74,7 +74,7 @@ function getPassageFactor(
     : 1;
   if (kind === 'decisions' && isAboutDecision) return valueFactor * DECISION_FACTOR;
   if (kind === 'text' || kind === 'field') return valueFactor;
-  if (kind !== 'speech') return valueFactor * OUTPUT_FACTOR;
+  if (kind !== 'speech') return OUTPUT_FACTOR;
   const lengthFactor =
     completion.length > 0 ? 1 : Math.min(1, new Set(stems).size / MIN_STATEMENT_STEM_COUNT);
   return (
