@@ -9,6 +9,8 @@ const MAX_WORKER_COUNT = 4;
 const IDLE_TIMEOUT_MS = 60_000;
 /** Small, so that frequent collections free the decoder's short-lived tensors. */
 const YOUNG_GENERATION_MB = 3;
+/** With its default limit, V8 lets a heap grow to several times its live size between collections. */
+const OLD_GENERATION_MB = 384;
 
 type RunTask = <Name extends keyof Tasks>(
   name: Name,
@@ -20,7 +22,10 @@ async function createPool(options: TranscriptionOptions): Promise<Piscina> {
   return new Pool({
     ...resolveWorkerOptions(__filename, 'speech.worker'),
     workerData: options,
-    resourceLimits: { maxYoungGenerationSizeMb: YOUNG_GENERATION_MB },
+    resourceLimits: {
+      maxYoungGenerationSizeMb: YOUNG_GENERATION_MB,
+      maxOldGenerationSizeMb: OLD_GENERATION_MB,
+    },
     minThreads: 0,
     maxThreads: Math.min(MAX_WORKER_COUNT, availableParallelism()),
     idleTimeout: IDLE_TIMEOUT_MS,
