@@ -2,6 +2,7 @@ import { normalizeLevel, SAMPLE_RATE, type TimeRange } from '../audio/samples';
 import type { Recognizer } from '../recognizer';
 import { alignTokens } from './alignTokens';
 import { END_TOKEN, searchBeams } from './beamSearch';
+import { joinInitialisms } from './joinInitialisms';
 import { loadMoonshineModel } from './model';
 
 const TARGET_RMS = 0.03;
@@ -37,12 +38,14 @@ export async function loadMoonshineRecognizer(): Promise<Recognizer> {
     });
 
     return {
-      words: words
-        .map(({ tokenIds, ...range }) => ({
-          ...range,
-          text: tokenizer.decode(tokenIds, false, false).trim(),
-        }))
-        .filter(({ text }) => text !== ''),
+      words: joinInitialisms(
+        words
+          .map(({ tokenIds, ...range }) => ({
+            ...range,
+            text: tokenizer.decode(tokenIds, false, false).trim(),
+          }))
+          .filter(({ text }) => text !== ''),
+      ),
       confidence: tokens.reduce((sum, { logProbability }) => sum + logProbability, 0) / tokens.length,
     };
   };
