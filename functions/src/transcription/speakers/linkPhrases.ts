@@ -5,7 +5,8 @@ import type { Phrase } from '../spans/spanCheckpoint';
 import { CEPSTRUM_SIZE } from './cepstra';
 import { createRepetitionFinder } from './repetitions';
 
-const NEIGHBOR_COUNT = 3;
+const NEIGHBOR_COUNT = 2;
+const PAIR_SIZE = 2 * CEPSTRUM_SIZE;
 /** A long recording is searched against evenly sampled phrases, which keeps the time linear. */
 const MAX_REFERENCE_FRAME_COUNT = 12_000;
 /** Between raw coefficients (0) and unit variances (0.5), which overweight the noisy high orders. */
@@ -47,7 +48,14 @@ function createNormalizer(phraseFrames: Int8Array[], frameCount: number) {
   };
 }
 
-const toTensor = (values: Float32Array) => new Tensor(values, [values.length / CEPSTRUM_SIZE, CEPSTRUM_SIZE]);
+/** One row per frame, holding it and its successor: a pair identifies a sound better than one frame. */
+function pairFrames(values: Float32Array): Tensor {
+  const pairs = new Float32Array(2 * values.length);
+  for (let offset = 0; offset < values.length; offset += CEPSTRUM_SIZE)
+    pairs.set(values.subarray(offset, offset + PAIR_SIZE), 2 * offset);
+  pairs.set(values.subarray(-CEPSTRUM_SIZE), pairs.length - CEPSTRUM_SIZE);
+  return new Tensor(pairs, [pairs.length / PAIR_SIZE, PAIR_SIZE]);
+}
 
 /**
  * Lists, for each phrase, the index of the phrase that holds each of its frames' nearest neighbours.
@@ -65,7 +73,7 @@ export async function linkPhrases(phrases: Phrase[], phraseFrames: Int8Array[]):
   if (owners.length < NEIGHBOR_COUNT) return links;
 
   const normalizeFrames = createNormalizer(phraseFrames, totalFrameCount);
-  const references = toTensor(
+  const references = pairFrames(
     normalizeFrames(
       Int8Array.from(phraseFrames.flatMap((frames, index) => (isReference(index) ? [...frames] : []))),
     ),
@@ -81,7 +89,7 @@ export async function linkPhrases(phrases: Phrase[], phraseFrames: Int8Array[]):
       if (endFrame) mask.fill(-Infinity, endFrame - frameCounts[excluded]!, endFrame);
     }
     const { indexes } = await session.run({
-      queries: toTensor(normalizeFrames(frames)),
+      queries: pairFrames(normalizeFrames(frames)),
       references,
       mask: new Tensor(mask),
     });

@@ -3,16 +3,12 @@ import type { Observation } from './observations';
 import { reassignPhrases } from './reassignPhrases';
 import { getSquaredDistance } from './vectors';
 
-/** Two large clusters are different voices when they share less than this fraction of the links that chance would give. */
-const MIN_OVERLAP = 0.65;
-/** The overlap limit halves for a cluster of this many seconds, such as a few laughs. */
-const OVERLAP_HALVING_SECONDS = 1;
-/** They also are when the squared distance of their centroids exceeds this. */
-const MAX_DISTANCE = 11;
+/** Two large clusters that share as many links as chance would give are one voice up to this squared distance. */
+const MAX_DISTANCE = 7.25;
 /** Added to that limit per reciprocal second, because a small cluster's centroid is noisy. */
-const CENTROID_NOISE = 10;
+const CENTROID_NOISE = 9.5;
 
-/** Above 1 for different voices. */
+/** Above 1 for different voices. `overlap` is 1 when links ignore the clusters and 0 when none is shared. */
 function getSeparation(left: Cluster, right: Cluster): number {
   const noise = 1 / left.weight + 1 / right.weight;
   const sharedCount = left.linkCounts[right.index]!;
@@ -20,9 +16,8 @@ function getSeparation(left: Cluster, right: Cluster): number {
     (sum, { index, linkCounts }) => sum + sharedCount / (sharedCount + linkCounts[index]!),
     0,
   );
-  return Math.hypot(
-    MIN_OVERLAP / (1 + OVERLAP_HALVING_SECONDS * noise) / overlap,
-    getSquaredDistance(left.vector, right.vector) / (MAX_DISTANCE + CENTROID_NOISE * noise),
+  return (
+    getSquaredDistance(left.vector, right.vector) / (MAX_DISTANCE + CENTROID_NOISE * noise) / overlap ** 2
   );
 }
 

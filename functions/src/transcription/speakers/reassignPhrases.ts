@@ -1,5 +1,5 @@
 import { compactLabels, describeClusters } from './clusters';
-import type { Observation } from './observations';
+import type { Observation, WeightedVector } from './observations';
 import { findMinimumIndex, getSquaredDistance } from './vectors';
 
 /** Links of neighbouring frames are correlated, so each counts as a fraction of an observation. */
@@ -10,6 +10,18 @@ const DISTANCE_SCALE = 4;
 const SPEAKER_CHANGE_COST = 3;
 const MID_SENTENCE_CHANGE_COST = 8;
 
+/** A member is compared with the centroid of the other members, or a small cluster would attract its own. */
+function getDistanceCost(
+  { vector, weight }: WeightedVector,
+  cluster: WeightedVector,
+  isMember: boolean,
+): number {
+  const otherWeight = cluster.weight - weight;
+  const scale = isMember && otherWeight > 0 ? cluster.weight / otherWeight : 1;
+  const squaredDistance = scale ** 2 * getSquaredDistance(vector, cluster.vector);
+  return DISTANCE_WEIGHT * Math.log1p((weight * squaredDistance) / DISTANCE_SCALE);
+}
+
 /** Relabels all phrases by Viterbi decoding over the current clusters; costs are negative log likelihoods. */
 export function reassignPhrases(observations: Observation[], labels: number[]): number[] {
   const clusters = describeClusters(observations, labels);
@@ -19,7 +31,8 @@ export function reassignPhrases(observations: Observation[], labels: number[]): 
   });
 
   let costs = clusters.map(() => 0);
-  const predecessors = observations.map(({ vector, weight, links, continuesSentence }) => {
+  const predecessors = observations.map((observation, index) => {
+    const { links, continuesSentence } = observation;
     const linkCounts = clusters.map(() => 0);
     for (const link of links) linkCounts[labels[link]!]!++;
     const bestLabel = findMinimumIndex(costs);
@@ -30,8 +43,7 @@ export function reassignPhrases(observations: Observation[], labels: number[]): 
       (cost, label) =>
         Math.min(cost, changeCost) +
         linkCosts[label]!.reduce((sum, linkCost, target) => sum + linkCost * linkCounts[target]!, 0) +
-        DISTANCE_WEIGHT *
-          Math.log1p((weight * getSquaredDistance(vector, clusters[label]!.vector)) / DISTANCE_SCALE),
+        getDistanceCost(observation, clusters[label]!, label === labels[index]),
     );
     return row;
   });
