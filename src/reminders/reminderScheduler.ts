@@ -41,6 +41,8 @@ export function startReminderScheduler({
 
   const refreshTask = createSerialTask('Scheduling reminders', async () => {
     const permission = await reminders.getPermission();
+    await clients.preload();
+    await todos.preload();
     const sources = {
       userId: database.ownerId,
       clients: clients.getAll(),

@@ -1,5 +1,6 @@
 import { formatBudget, formatMoney, getMatchReasons, type Match, type MatchReason } from '@cuemark/domain';
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import type { Tone } from '../../theme';
 import { Badge } from '../Badge';
 import { ListRow } from '../ListRow';
@@ -24,7 +25,12 @@ interface MatchRowProps {
   scoreLabel?: 'match' | 'fit';
 }
 
-export function MatchRow({ match, side, currency, scoreLabel = 'match' }: MatchRowProps) {
+export const MatchRow = memo(function MatchRow({
+  match,
+  side,
+  currency,
+  scoreLabel = 'match',
+}: MatchRowProps) {
   const navigation = useNavigation();
   const { client, product } = match;
   const rowProps =
@@ -53,4 +59,4 @@ export function MatchRow({ match, side, currency, scoreLabel = 'match' }: MatchR
       </Stack>
     </ListRow>
   );
-}
+});

@@ -11,6 +11,8 @@ import { useServices } from '../../hooks/useServices';
 import { formatFileSize } from '../../utils/format';
 import { runInBackground } from '../../utils/logError';
 
+const LOOKUP_DELAY_MS = 200;
+
 function useLocalOnlyFiles(selection: AssistantSelection): readonly Attachment[] {
   const { database, textExtraction } = useServices();
   const attachments = useRecords('attachments');
@@ -18,16 +20,17 @@ function useLocalOnlyFiles(selection: AssistantSelection): readonly Attachment[]
   const [files, setFiles] = useState<readonly Attachment[]>([]);
   const isFocused = useIsFocused();
   useEffect(() => {
-    // The lookup accesses every attachment's file, which would delay the saves of other screens.
+    // The lookup accesses every attachment's file, which would delay a tab switch or another screen's save.
     if (!isFocused) return;
     let isCurrent = true;
-    const lookup = textExtraction.findLocalOnlyFiles(getSelectedAttachments(database, selection));
-    runInBackground(
-      'Listing local files',
-      lookup.then((localFiles) => isCurrent && setFiles(localFiles)),
-    );
+    async function listFiles() {
+      const localFiles = await textExtraction.findLocalOnlyFiles(getSelectedAttachments(database, selection));
+      if (isCurrent) setFiles(localFiles);
+    }
+    const timeout = setTimeout(() => runInBackground('Listing local files', listFiles()), LOOKUP_DELAY_MS);
     return () => {
       isCurrent = false;
+      clearTimeout(timeout);
     };
   }, [database, textExtraction, selection, attachments, notes, isFocused]);
   return files;

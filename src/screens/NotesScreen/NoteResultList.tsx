@@ -14,8 +14,6 @@ import { useNoteSearch } from './useNoteSearch';
 /** FlashList would otherwise keep the old first row in view and hide a new note above it. */
 const UNANCHORED = { disabled: true };
 const getNoteKey = (note: Note) => note.id;
-/** A recycled row then keeps its play button and status badge mounted. */
-const getRowType = (note: Note) => (note.audio ? 'audio' : 'text');
 
 interface NoteResultListProps {
   notes: readonly Note[];
@@ -56,7 +54,6 @@ export const NoteResultList = memo(function NoteResultList({
         data={results}
         renderItem={renderNote}
         keyExtractor={getNoteKey}
-        getItemType={getRowType}
         maintainVisibleContentPosition={UNANCHORED}
         onScrollBeginDrag={Keyboard.dismiss}
         contentContainerStyle={styles.list}

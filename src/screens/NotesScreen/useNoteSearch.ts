@@ -1,5 +1,5 @@
 import type { Note } from '@cuemark/domain';
-import { useEffect, useMemo, useState } from 'react';
+import { startTransition, useEffect, useMemo, useState } from 'react';
 import { useObservable } from '../../hooks/useObservable';
 import { useServices } from '../../hooks/useServices';
 import type { Snippet } from '../../search';
@@ -40,7 +40,8 @@ export function useSnippet(note: Note, query: string): Snippet | null {
     let isCurrent = true;
     async function loadSnippet() {
       const snippet = await search.readSnippet(note, query);
-      if (isCurrent) setLoaded({ noteId: note.id, snippet });
+      // Transitions are batched, so the list is laid out once for several rows.
+      if (isCurrent) startTransition(() => setLoaded({ noteId: note.id, snippet }));
     }
     const timeout = setTimeout(
       () => runInBackground('Reading a search snippet', loadSnippet()),

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import AudioLines from 'lucide-react-native/icons/audio-lines';
 import HardDrive from 'lucide-react-native/icons/hard-drive';
 import Package from 'lucide-react-native/icons/package';
@@ -18,6 +17,7 @@ import {
   useConfirm,
   useToast,
 } from '../../components';
+import { VirtualList } from '../../components/VirtualList';
 import { useServices } from '../../hooks/useServices';
 import { useStorageUsage } from '../../hooks/useStorageUsage';
 import { removeUploadedAudio, sumAudioBytes, type StorageItem } from '../../storageUsage';
@@ -81,7 +81,7 @@ export function StorageScreen({ navigation }: ScreenProps<'Storage'>) {
         <ErrorState message="Storage couldn't be measured." onRetry={refreshUsage} />
       )}
       {result.status === 'ready' && (
-        <FlashList
+        <VirtualList
           data={result.usage.items}
           keyExtractor={(item) => item.id}
           renderItem={renderItem}
