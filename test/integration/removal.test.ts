@@ -6,9 +6,11 @@ import {
   removeRecordsContract,
 } from '@cuemark/domain';
 import { Timestamp } from 'firebase-admin/firestore';
+import { seedNote } from '../../dev/demo/serverSeeds';
 import { deleteAccount, finishAccountDeletions } from '../../functions/src/account/deleteAccount';
 import { addSyncStamp, createMoveTombstone, isLiveRecord } from '../../functions/src/common/records';
 import { confirmUpload } from '../../functions/src/media/confirmUpload';
+import { resolveRemoteUrl } from '../../functions/src/media/mediaRecords';
 import { purgeExpiredRecords } from '../../functions/src/sync/purge';
 import { removeRecords } from '../../functions/src/sync/removeRecords';
 import { createTusMediaStore } from '../../src/api/tusMediaStore';
@@ -112,6 +114,58 @@ test('a repeated confirmUpload that overlaps a move keeps the audio', async () =
   });
   await confirmUpload(context, userId, { collection: 'notes', recordId: 'note' });
   expect((await getRemainingData()).fileSizes).toEqual(COMPLETE_NOTE_DATA.fileSizes);
+});
+
+describe('expired upload grants', () => {
+  async function purgeAfterExpiry(recordPath: string) {
+    const grants = firestore.collection('uploadGrants').where('recordPath', '==', recordPath);
+    const { docs } = await grants.get();
+    expect(docs).toHaveLength(1);
+    await docs[0].ref.update({ grantedAt: Date.now() - DAY_MS });
+    await purgeExpiredRecords(context);
+    expect((await grants.get()).size).toBe(0);
+  }
+
+  test('the purge removes a file whose upload started after its record was removed', async () => {
+    const { userId, server } = await connectTestUser();
+    const { id, updatedAt } = await seedNote(userId, { audio: SAMPLE_AUDIO });
+    const note = firestore.doc(`users/${userId}/notes/${id}`);
+    const remoteUrl = resolveRemoteUrl(await note.get());
+    const functions = {
+      async call(contract, input) {
+        const grant = await server.functions.call(contract, input);
+        await removeRecords(context, userId, {
+          collection: 'notes',
+          orgId: null,
+          records: [{ id, updatedAt }],
+        });
+        return grant;
+      },
+    };
+    const files = new MemoryFileStore();
+    await files.write('file', 'bytes');
+    await expect(
+      createTusMediaStore({ ...server, functions }, files).upload('file', {
+        collection: 'notes',
+        recordId: id,
+      }),
+    ).rejects.toMatchObject({ code: 'not_found' });
+    expect(await mediaServer.getSize(remoteUrl)).toBe(5);
+
+    await purgeAfterExpiry(note.path);
+    expect(await mediaServer.getSize(remoteUrl)).toBeNull();
+  });
+
+  test.each(['live', 'moved'])('the purge keeps the file of a %s note', async (state) => {
+    const { note, getRemainingData } = await createUserWithNote();
+    if (state === 'moved') {
+      const orgId = createId();
+      await firestore.doc(`organizations/${orgId}/notes/note`).set((await note.get()).data());
+      await note.set(createMoveTombstone({ id: 'note' }, orgId));
+    }
+    await purgeAfterExpiry(note.path);
+    expect((await getRemainingData()).fileSizes).toEqual(COMPLETE_NOTE_DATA.fileSizes);
+  });
 });
 
 test('only a member who owns a record and has seen its latest version removes it', async () => {

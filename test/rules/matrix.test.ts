@@ -129,6 +129,7 @@ const ROWS: Row[] = [
     'signInCodes',
     'rateLimits',
     'cleanupTasks',
+    'uploadGrants',
     'accountDeletions',
     `${USER}/unknown`,
     `${ORG}/unknown`,

@@ -7,6 +7,7 @@ import {
   type Query,
   type QueryDocumentSnapshot,
   type QuerySnapshot,
+  type Timestamp,
 } from 'firebase-admin/firestore';
 import type { z } from 'zod';
 
@@ -17,6 +18,10 @@ export function getScopeCollection(firestore: Firestore, scope: Scope, name: str
 /** Adds the timestamp that devices pull by. Every server write to a replicated document needs it. */
 export function addSyncStamp<Fields extends object>(fields: Fields) {
   return { ...fields, syncedAt: FieldValue.serverTimestamp() };
+}
+
+export function getSyncedAt(snapshot: DocumentSnapshot): Timestamp {
+  return snapshot.get('syncedAt') as Timestamp;
 }
 
 /** What the rules and the devices' queries need in order to deliver a tombstone to the record's readers. */

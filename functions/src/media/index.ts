@@ -3,7 +3,6 @@ import {
   authorizeUploadContract,
   confirmUploadContract,
   createMediaError,
-  mediaUrlSchema,
   removeMediaContract,
 } from '@cuemark/domain';
 import { createCallable } from '../common/callable';
@@ -11,16 +10,15 @@ import type { ServerContext } from '../common/context';
 import { addSyncStamp } from '../common/records';
 import { confirmUpload } from './confirmUpload';
 import { findMediaRecord, findOwnedMediaRecord, resolveRemoteUrl } from './mediaRecords';
+import { authorizeUpload } from './uploadGrants';
 
 /** Each function takes the media key from the stored record, never from the caller. */
 export function createMediaFunctions(context: ServerContext) {
   const { firestore, mediaServer } = context;
   return {
-    authorizeUpload: createCallable(authorizeUploadContract, async (target, { userId }) => {
-      const remoteUrl = resolveRemoteUrl((await findOwnedMediaRecord(firestore, userId, target)).snapshot);
-      const isComplete = (await mediaServer.getSize(remoteUrl)) !== null;
-      return isComplete ? null : mediaServer.grantUpload(mediaUrlSchema.parse(remoteUrl).mediaKey);
-    }),
+    authorizeUpload: createCallable(authorizeUploadContract, (target, { userId }) =>
+      authorizeUpload(context, userId, target),
+    ),
 
     confirmUpload: createCallable(confirmUploadContract, (target, { userId }) =>
       confirmUpload(context, userId, target),

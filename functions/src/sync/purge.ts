@@ -9,12 +9,9 @@ import {
 } from '@cuemark/domain';
 import { type DocumentReference, type DocumentSnapshot, Timestamp } from 'firebase-admin/firestore';
 import type { ServerContext } from '../common/context';
-import { readPages } from '../common/records';
+import { getSyncedAt, readPages } from '../common/records';
+import { removeOrphanedUploads } from '../media/uploadGrants';
 import { CLEANUP_TASKS, type CleanupTask, runCleanupTask, stageRemoval } from './cleanupTasks';
-
-function getSyncedAt(snapshot: DocumentSnapshot): Timestamp {
-  return snapshot.get('syncedAt') as Timestamp;
-}
 
 /** Counts from the server's last write, because `deletedAt` comes from a device's clock, which can be wrong. */
 function isExpired(note: DocumentSnapshot, now: number): boolean {
@@ -90,4 +87,5 @@ export async function purgeExpiredRecords(context: ServerContext): Promise<void>
   for (const collection of COLLECTION_NAMES.filter((name) => !isScopeDocument(name)))
     await purgeTombstones(context, collection);
   await purgeTrash(context);
+  await removeOrphanedUploads(context);
 }
