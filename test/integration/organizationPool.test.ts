@@ -1,5 +1,7 @@
 import { DAY_MS, type FollowUp, HOUR_MS } from '@cuemark/domain';
 import { seedNote } from '../../dev/demo/serverSeeds';
+import { enqueueRefresh } from '../../functions/src/organizations/dailyFunctions';
+import { refreshOrganizations } from '../../functions/src/organizations/dailyJob';
 import { createFollowUpRemovalHook } from '../../functions/src/organizations/clientActivity';
 import { changeOrganization } from '../../functions/src/organizations/changeOrganization';
 import { createOrganizationClients } from '../../functions/src/organizations/createClients';
@@ -9,7 +11,8 @@ import { saveOrganizationFollowUps } from '../../functions/src/organizations/sav
 import { removeRecords } from '../../functions/src/sync/removeRecords';
 import { createTestClient, createTestFollowUp } from '../support/clientRecords';
 import { getServerContext } from '../support/emulatorAdmin';
-import { createSeedUser, type SeededTeam, seedTeam } from '../support/organizationSeeds';
+import { createSeedUser, type SeededTeam, seedOrganization, seedTeam } from '../support/organizationSeeds';
+import { waitUntil } from '../support/waitUntil';
 
 const context = getServerContext();
 let team: SeededTeam;
@@ -110,6 +113,21 @@ describe('claims', () => {
 });
 
 describe('the daily job', () => {
+  test("refreshes an organisation in a task of its own, although another one's dispatch fails", async () => {
+    const otherTeam = await seedOrganization(createSeedUser());
+    await team.addClients(team.member, [{ createdAt: getPastTime(31) }]);
+    const logError = jest.spyOn(console, 'error').mockImplementation();
+    // The emulator also holds the organisations of concurrent tests.
+    const dispatchRefresh = async (id: string) => {
+      if (id === otherTeam.orgId) throw new Error('Outage');
+      if (id === orgId) await enqueueRefresh(id);
+    };
+    await expect(refreshOrganizations(context, dispatchRefresh)).rejects.toThrow(otherTeam.orgId);
+    logError.mockRestore();
+    await waitUntil(() => team.countClients(null));
+    expect(await team.countClients(team.member)).toBe(0);
+  });
+
   test('releases idle clients and refreshes risk, and a second run writes nothing', async () => {
     const createdAt = getPastTime(90);
     const [idle, active, reassigned] = await team.addClients(team.member, [

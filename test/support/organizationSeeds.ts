@@ -80,7 +80,7 @@ export async function seedOrganization<Admin extends SeedUser>(admin: Admin) {
           .where('workspace', '==', 'org')
           .get()
       ).size,
-    runDailyJob: async () => refreshOrganization(context, await readOrganization()),
+    runDailyJob: () => refreshOrganization(context, orgId),
 
     async addUnit(name: string, parentId = rootUnitId): Promise<string> {
       const unit = { id: createId(), orgId, parentId, name, depth: getUnitPath(units, parentId).length + 1 };

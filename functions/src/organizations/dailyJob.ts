@@ -3,6 +3,7 @@ import {
   computeRisk,
   createRiskContext,
   getDaysUntilRelease,
+  getOrganizationPath,
   type Membership,
   membershipSchema,
   type Organization,
@@ -19,6 +20,7 @@ import { refreshUnitPaths } from './members';
 import { getOrganizationCollection } from './membership';
 import { type OrganizationSession, runAsServer } from './session';
 
+const DISPATCH_PAGE_SIZE = 50;
 const SCAN_PAGE_SIZE = 2000;
 /** A release also writes an access change per supervisor, and a commit holds at most 10 MiB. */
 const TRANSACTION_SIZE = 200;
@@ -72,9 +74,15 @@ async function refreshClients(session: OrganizationSession, clientIds: string[])
  * Releases idle clients, refreshes risk and completes interrupted changes. Writes only what changes, so a
  * second run writes nothing.
  */
-export async function refreshOrganization(context: ServerContext, organization: Organization): Promise<void> {
+export async function refreshOrganization(context: ServerContext, orgId: string): Promise<void> {
+  const organization = parseRecord(
+    organizationSchema,
+    await context.firestore.doc(getOrganizationPath(orgId)).get(),
+  );
+  // The organisation was deleted after its task was enqueued.
+  if (!organization) return;
   const riskContext = createRiskContext(organization, context.now());
-  const getCollection = (name: string) => getOrganizationCollection(context.firestore, organization.id, name);
+  const getCollection = (name: string) => getOrganizationCollection(context.firestore, orgId, name);
   const members = parseRecords(membershipSchema, await getCollection('memberships').get());
   const memberById = new Map<string | null, Membership>(members.map((member) => [member.userId, member]));
   const movedMembers = new Set<Membership>();
@@ -93,31 +101,41 @@ export async function refreshOrganization(context: ServerContext, organization: 
       .map(({ id }) => id);
     while (staleIds.length > 0) {
       const clientIds = staleIds.splice(0, TRANSACTION_SIZE);
-      await runAsServer(context, organization.id, (session) => refreshClients(session, clientIds));
+      await runAsServer(context, orgId, (session) => refreshClients(session, clientIds));
     }
   }
   for (const member of movedMembers) await refreshUnitPaths(context, member);
-  const answerChecks = context.firestore.collection(ANSWER_CHECKS).where('orgId', '==', organization.id);
+  const answerChecks = context.firestore.collection(ANSWER_CHECKS).where('orgId', '==', orgId);
   for await (const page of readPages(answerChecks)) {
     for (const snapshot of page) await runAnswerCheck(snapshot.ref, snapshot.data() as AnswerCheck);
   }
 }
 
-/** One organisation's failure does not stop the others; the job rejects at the end, so that it is retried. */
-export async function refreshOrganizations(context: ServerContext): Promise<void> {
+/**
+ * Completes interrupted handovers, then calls `dispatchRefresh` for each organisation. One organisation's failure
+ * does not stop the others; the job rejects at the end, so that it is retried.
+ */
+export async function refreshOrganizations(
+  context: ServerContext,
+  dispatchRefresh = (orgId: string) => refreshOrganization(context, orgId),
+): Promise<void> {
   for await (const page of readPages(context.firestore.collection(HANDOVERS))) {
     for (const snapshot of page) await runHandover(context, snapshot.data() as Handover);
   }
   const failedOrgIds: string[] = [];
-  for await (const page of readPages(context.firestore.collection('organizations'))) {
-    for (const snapshot of page) {
-      try {
-        await refreshOrganization(context, organizationSchema.parse(snapshot.data()));
-      } catch (error) {
-        console.error(`Refreshing orgId ${snapshot.id} failed:`, error);
-        failedOrgIds.push(snapshot.id);
-      }
-    }
+  for await (const page of readPages(
+    context.firestore.collection('organizations').select(),
+    DISPATCH_PAGE_SIZE,
+  )) {
+    await Promise.all(
+      page.map(({ id: orgId }) =>
+        dispatchRefresh(orgId).catch((error: unknown) => {
+          console.error(`dispatchRefresh failed for orgId ${orgId}:`, error);
+          failedOrgIds.push(orgId);
+        }),
+      ),
+    );
   }
-  if (failedOrgIds.length > 0) throw new Error(`Refreshing failed for orgIds ${failedOrgIds.join(', ')}`);
+  if (failedOrgIds.length > 0)
+    throw new Error(`dispatchRefresh failed for orgIds ${failedOrgIds.join(', ')}`);
 }

@@ -10,12 +10,11 @@ import {
   moveNoteContract,
   saveOrganizationFollowUpsContract,
 } from '@cuemark/domain';
-import { onSchedule } from 'firebase-functions/scheduler';
 import { type Caller, createCallable } from '../common/callable';
 import type { ServerContext } from '../common/context';
 import { changeOrganization } from './changeOrganization';
 import { createOrganizationClients } from './createClients';
-import { refreshOrganizations } from './dailyJob';
+import { createDailyFunctions } from './dailyFunctions';
 import { createOrganization, joinOrganization } from './enrollment';
 import { countFollowUps, listContactedClients } from './memberActivity';
 import { moveNote } from './moveNote';
@@ -57,9 +56,6 @@ export function createOrganizationFunctions(context: ServerContext) {
     moveNote: createCallable(moveNoteContract, bindHandler(moveNote)),
     countFollowUps: createCallable(countFollowUpsContract, bindHandler(countFollowUps)),
     listContactedClients: createCallable(listContactedClientsContract, bindHandler(listContactedClients)),
-    refreshOrganizations: onSchedule(
-      { schedule: 'every day 02:00', timeoutSeconds: 1800, retryCount: 2 },
-      () => refreshOrganizations(context),
-    ),
+    ...createDailyFunctions(context),
   };
 }
