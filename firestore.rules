@@ -91,7 +91,7 @@ service cloud.firestore {
       return changesOnly(data,
           ['title', 'scenario', 'source', 'body', 'clientId', 'durationMs', 'deletedAt', 'timeZone', 'tags',
             'markers', 'audio', 'speakerNames'],
-          ['status', 'remoteUrl', 'suggestedTitle', 'transcriptVersion', 'outputsVersion'])
+          ['status', 'remoteUrl', 'suggestedTitle', 'transcriptVersion', 'outputsVersion', 'isHandedOver'])
         && (!isCreation()
           || (data.status == 'local' && data.remoteUrl == null && data.suggestedTitle == null
             && data.transcriptVersion == 0 && data.outputsVersion == 0))
@@ -106,7 +106,8 @@ service cloud.firestore {
         && isTextList(data.tags, 30, 40)
         && isList(data.markers, 300)
         && isOptionalAudio(data.audio)
-        && data.speakerNames is map;
+        && data.speakerNames is map
+        && data.get('isHandedOver', true) == true;
     }
     function isValidAttachment(data) {
       return changesOnly(data,

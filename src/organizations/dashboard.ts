@@ -38,7 +38,7 @@ interface DashboardInput {
   /** The members of the manager's subtree, and their clients. */
   members: readonly Membership[];
   clients: readonly ClientSummary[];
-  /** Only this organisation's notes outside the trash count. */
+  /** Only this organisation's notes outside the trash count, and none that a former member recorded. */
   notes: readonly Note[];
   rules: PoolRules;
   today: CalendarDate;
@@ -60,7 +60,9 @@ export function buildDashboard({ orgId, members, clients, notes, rules, today }:
     );
   const clientsByAssigneeId = groupBy(clients, ({ client }) => client.assigneeId);
   const recordingsByOwnerId = groupBy(
-    notes.filter((note) => note.orgId === orgId && note.deletedAt === null && note.durationMs > 0),
+    notes.filter(
+      (note) => note.orgId === orgId && note.deletedAt === null && note.durationMs > 0 && !note.isHandedOver,
+    ),
     ({ ownerId }) => ownerId,
   );
   const workloads = members.map((member): MemberWorkload => {

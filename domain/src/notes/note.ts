@@ -67,6 +67,8 @@ export const noteSchema = workspaceRecordSchema.extend({
   transcriptVersion: z.int().nonnegative(),
   /** Incremented with each change of the AI outputs; 0 means none. */
   outputsVersion: z.int().nonnegative(),
+  /** Present once the server has given a former member's note to `ownerId`. */
+  isHandedOver: z.literal(true).optional(),
 });
 export type Note = z.infer<typeof noteSchema>;
 

@@ -3,11 +3,12 @@ import {
   getMembershipId,
   getOrganizationPath,
   MAX_ASSIGNMENT_BATCH_SIZE,
+  type Note,
 } from '@cuemark/domain';
 import type { DocumentReference, Firestore } from 'firebase-admin/firestore';
 import { removeInaccessibleAnswers } from '../assistant/history';
 import type { ServerContext } from '../common/context';
-import { addSyncStamp, isLiveRecord, parseRecords, readPages } from '../common/records';
+import { addSyncStamp, parseRecords, readPages } from '../common/records';
 import { MEDIA_COLLECTIONS, removeMedia } from '../sync/cleanupTasks';
 import { queryAssignedClients, readAssignee, readSupervisors, stageReassignment } from './assignments';
 import { getOrganizationCollection } from './membership';
@@ -15,14 +16,25 @@ import { findMember, type OrganizationSession, readUnits, runAsServer } from './
 
 export const HANDOVERS = 'handovers';
 /** Firestore's limit of values in an `in` filter. */
-const PRODUCT_PAGE_SIZE = 30;
+const PARENT_PAGE_SIZE = 30;
+const TOMBSTONE_PAGE_SIZE = 500;
+
+/** Records that change their owner together with their children, which only the parent's owner may write. */
+const PARENT_COLLECTIONS = {
+  products: { parentField: 'productId', childNames: ['attachments'], changes: {} },
+  notes: {
+    parentField: 'noteId',
+    childNames: ['attachments', 'todos', 'corrections'],
+    changes: { isHandedOver: true } satisfies Partial<Note>,
+  },
+};
 
 /** What remains to be done after a membership ended. Stored until it has succeeded. */
 export interface Handover {
   orgId: string;
   memberId: string;
   actorId: string;
-  /** Receives the products, and the clients up to the claim limit. */
+  /** Receives the products and notes, and the clients up to the claim limit. */
   successorId: string | null;
   /** The member was the last one, so the organisation's data is deleted. */
   deletesOrganization: boolean;
@@ -49,34 +61,67 @@ async function handOverClientPage(
   return clients.length === MAX_ASSIGNMENT_BATCH_SIZE;
 }
 
-/** Returns whether products may remain. */
-async function handOverProductPage(
+async function readNewOwnerId(
   session: OrganizationSession,
-  { memberId, actorId, successorId }: Handover,
-): Promise<boolean> {
-  const { transaction, organization } = session;
-  const ownProducts = session
-    .getCollection('products')
-    .where('ownerId', '==', memberId)
-    .where('workspace', '==', 'org');
-  const { docs: products } = await transaction.get(ownProducts.limit(PRODUCT_PAGE_SIZE).select());
-  if (products.length === 0) return false;
-  const { docs: attachments } = await transaction.get(
-    session.getCollection('attachments').where(
-      'productId',
-      'in',
-      products.map(({ id }) => id),
-    ),
-  );
-  const ownerId = (await findMember(session, successorId ?? actorId))?.userId ?? organization.ownerId;
-  for (const { ref } of [...products, ...attachments].filter(isLiveRecord)) {
-    transaction.update(ref, addSyncStamp({ ownerId }));
-  }
-  return products.length === PRODUCT_PAGE_SIZE;
+  { actorId, successorId }: Handover,
+): Promise<string> {
+  return (await findMember(session, successorId ?? actorId))?.userId ?? session.organization.ownerId;
 }
 
+/** Returns whether records of `name` may remain. */
+async function handOverParentPage(
+  session: OrganizationSession,
+  handover: Handover,
+  name: keyof typeof PARENT_COLLECTIONS,
+): Promise<boolean> {
+  const { transaction } = session;
+  const { parentField, childNames, changes } = PARENT_COLLECTIONS[name];
+  const query = session
+    .getCollection(name)
+    .where('ownerId', '==', handover.memberId)
+    .where('workspace', '==', 'org');
+  const { docs: parents } = await transaction.get(query.limit(PARENT_PAGE_SIZE).select());
+  if (parents.length === 0) return false;
+  const parentIds = parents.map(({ id }) => id);
+  const childSnapshots = await Promise.all(
+    childNames.map((childName) =>
+      transaction.get(session.getCollection(childName).where(parentField, 'in', parentIds).select()),
+    ),
+  );
+  const ownerId = await readNewOwnerId(session, handover);
+  for (const { ref } of parents) transaction.update(ref, addSyncStamp({ ...changes, ownerId }));
+  for (const { ref } of childSnapshots.flatMap(({ docs }) => docs))
+    transaction.update(ref, addSyncStamp({ ownerId }));
+  return parents.length === PARENT_PAGE_SIZE;
+}
+
+/**
+ * A correction's id derives from its segment, and only a tombstone's owner can write over it. Returns whether
+ * tombstones may remain.
+ */
+async function handOverCorrectionTombstonePage(
+  session: OrganizationSession,
+  handover: Handover,
+): Promise<boolean> {
+  const query = session
+    .getCollection('corrections')
+    .where('ownerId', '==', handover.memberId)
+    .where('isTombstone', '==', true);
+  const { docs: tombstones } = await session.transaction.get(query.limit(TOMBSTONE_PAGE_SIZE).select());
+  const ownerId = await readNewOwnerId(session, handover);
+  for (const { ref } of tombstones) session.transaction.update(ref, { ownerId });
+  return tombstones.length === TOMBSTONE_PAGE_SIZE;
+}
+
+const HANDOVER_STEPS: (typeof handOverClientPage)[] = [
+  handOverClientPage,
+  (session, handover) => handOverParentPage(session, handover, 'products'),
+  (session, handover) => handOverParentPage(session, handover, 'notes'),
+  handOverCorrectionTombstonePage,
+];
+
 async function handOverRecords(context: ServerContext, handover: Handover): Promise<void> {
-  for (const handOverPage of [handOverClientPage, handOverProductPage]) {
+  for (const handOverPage of HANDOVER_STEPS) {
     let hasNextPage = true;
     while (hasNextPage) {
       hasNextPage = await runAsServer(context, handover.orgId, async (session) => {

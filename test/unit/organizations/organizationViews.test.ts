@@ -20,16 +20,21 @@ test('the dashboard groups clients, orders overdue ones by priority and counts o
     createIdleClient('High', 30, { assigneeId: 'noah', nextFollowUpAt: '2027-01-06' }),
     createIdleClient('Low', 0, { assigneeId: 'noah', nextFollowUpAt: riskContext.today }),
   ];
-  const notes = [{ clientId: clients[0].id }, {}, { orgId: null }, { orgId: 'other' }, { deletedAt: 1 }].map(
-    (fields) => ({
-      orgId: 'org',
-      ownerId: 'noah',
-      clientId: null,
-      deletedAt: null,
-      durationMs: 2.25 * MINUTE_MS,
-      ...fields,
-    }),
-  );
+  const notes = [
+    { clientId: clients[0].id },
+    {},
+    { orgId: null },
+    { orgId: 'other' },
+    { deletedAt: 1 },
+    { isHandedOver: true },
+  ].map((fields) => ({
+    orgId: 'org',
+    ownerId: 'noah',
+    clientId: null,
+    deletedAt: null,
+    durationMs: 2.25 * MINUTE_MS,
+    ...fields,
+  }));
   const dashboard = buildDashboard({
     orgId: 'org',
     members: [{ userId: 'mia' }, { userId: 'noah' }],
