@@ -11,6 +11,7 @@ import {
   createOrganizationContract,
   createOrganizationError,
   type CreateOrganizationInput,
+  type Enrollment,
   getInvitationPath,
   getOrganizationPath,
   invitationSchema,
@@ -41,7 +42,7 @@ export class OrganizationApi {
   constructor(
     private readonly server: ServerConnection | null,
     private readonly network: NetworkMonitor,
-    private readonly sync: Pick<SyncEngine, 'flushRecord'>,
+    private readonly sync: Pick<SyncEngine, 'applyEnrollment' | 'flushRecord'>,
   ) {}
 
   requireServer(): ServerConnection {
@@ -52,11 +53,11 @@ export class OrganizationApi {
   }
 
   async createOrganization(input: CreateOrganizationInput) {
-    return this.requireServer().functions.call(createOrganizationContract, input);
+    return this.storeEnrollment(await this.requireServer().functions.call(createOrganizationContract, input));
   }
 
   async joinOrganization(input: JoinOrganizationInput) {
-    return this.requireServer().functions.call(joinOrganizationContract, input);
+    return this.storeEnrollment(await this.requireServer().functions.call(joinOrganizationContract, input));
   }
 
   async applyChange(orgId: string, change: OrganizationChange): Promise<void> {
@@ -126,5 +127,10 @@ export class OrganizationApi {
       clients: documents.flatMap(({ data }) => clientSchema.safeParse(data).data ?? []),
       nextCursor: lastDocument ? [lastDocument.data[POOL_SORT_FIELD], lastDocument.id] : null,
     };
+  }
+
+  private async storeEnrollment(enrollment: Enrollment): Promise<{ orgId: string; name: string }> {
+    await this.sync.applyEnrollment(enrollment);
+    return { orgId: enrollment.orgId, name: enrollment.organization.name };
   }
 }

@@ -43,6 +43,14 @@ const getLatestSyncedAt = (documents: RemoteDocument[], minimum: number) =>
 
 const subtractCommitWindow = (syncedAt: number) => syncedAt - COMMIT_WINDOW_MS * 1000;
 
+/** Undefined until the feed's first download is complete. */
+export function getCursor({ database }: SyncContext, { id, selection = '' }: Feed): number | undefined {
+  const cursor = database.getLocalTable(FEED_CURSORS).get(id);
+  return cursor?.selection === selection && cursor.schemaRevision === SCHEMA_REVISION
+    ? cursor.syncedAt
+    : undefined;
+}
+
 /** Reads feeds incrementally during one period of connectivity. */
 export class FeedReader {
   private readonly purgeStates = new Map<string | null, Promise<DocumentFields>>();
@@ -52,7 +60,7 @@ export class FeedReader {
   /** Applies what is new once, without a listener. */
   async pullFeed(feed: Feed, signal: AbortSignal): Promise<void> {
     if (await this.downloadIfNeeded(feed, signal)) return;
-    const latest = await this.readPages(feed, this.getCursor(feed) ?? 0, signal);
+    const latest = await this.readPages(feed, getCursor(this.context, feed) ?? 0, signal);
     await this.saveCursor(feed, subtractCommitWindow(latest), signal);
   }
 
@@ -63,7 +71,7 @@ export class FeedReader {
 
     const { documents: remoteStore } = this.context.server;
     const mutex = new Mutex();
-    let latest = this.getCursor(feed) ?? 0;
+    let latest = getCursor(this.context, feed) ?? 0;
     let isEnded = false;
     let timer: ReturnType<typeof setTimeout> | undefined;
 
@@ -82,7 +90,7 @@ export class FeedReader {
         void mutex.runExclusive(() => (isEnded ? undefined : step().catch(onError)));
 
       const closeCommitWindow = async (syncedAt: number) => {
-        await this.readPages(feed, this.getCursor(feed) ?? 0, signal);
+        await this.readPages(feed, getCursor(this.context, feed) ?? 0, signal);
         await this.saveCursor(feed, syncedAt, signal);
       };
       const applySnapshot = async (documents: RemoteDocument[]) => {
@@ -110,10 +118,10 @@ export class FeedReader {
   /** Downloads the whole feed when it has no cursor, or when a tombstone after its cursor has been purged. */
   private async downloadIfNeeded(feed: Feed, signal: AbortSignal): Promise<boolean> {
     const purgedThrough = Number((await this.getPurgeState(feed.orgId))[feed.collection] ?? 0);
-    if ((this.getCursor(feed) ?? -1) >= purgedThrough) return false;
+    if ((getCursor(this.context, feed) ?? -1) >= purgedThrough) return false;
     // The checkpoint of an interrupted download is a cursor that the next purge invalidates.
     const partialFeed = { ...feed, selection: `${feed.selection ?? ''}/partial/${purgedThrough}` };
-    const checkpoint = this.getCursor(partialFeed);
+    const checkpoint = getCursor(this.context, partialFeed);
     const sweepRecords = checkpoint === undefined ? feed.prepareSweep?.() : null;
     const seenIds = new Set<unknown>();
     const latest = await this.readPages(feed, checkpoint ?? 0, signal, async (page) => {
@@ -158,15 +166,8 @@ export class FeedReader {
     }
   }
 
-  private getCursor({ id, selection = '' }: Feed): number | undefined {
-    const cursor = this.context.database.getLocalTable(FEED_CURSORS).get(id);
-    return cursor?.selection === selection && cursor.schemaRevision === SCHEMA_REVISION
-      ? cursor.syncedAt
-      : undefined;
-  }
-
   private async saveCursor(feed: Feed, syncedAt: number, signal: AbortSignal): Promise<void> {
-    if (signal.aborted || syncedAt <= (this.getCursor(feed) ?? -1)) return;
+    if (signal.aborted || syncedAt <= (getCursor(this.context, feed) ?? -1)) return;
     const { id, orgId, selection = '' } = feed;
     await this.context.database.write((transaction) =>
       transaction.setLocal(FEED_CURSORS, { id, orgId, selection, schemaRevision: SCHEMA_REVISION, syncedAt }),

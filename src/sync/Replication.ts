@@ -20,6 +20,8 @@ interface ActiveFeed {
   stop(): void;
 }
 
+const getFeedKey = ({ id, selection }: Feed) => `${id}?${selection}`;
+
 /** Keeps the feeds running that the account's organisations and open screens need, until `stop`. */
 export class Replication {
   private readonly reader: FeedReader;
@@ -45,7 +47,7 @@ export class Replication {
   }
 
   updateFeeds(): void {
-    const feedByKey = new Map(this.selectFeeds().map((feed) => [`${feed.id}?${feed.selection}`, feed]));
+    const feedByKey = new Map(this.selectFeeds().map((feed) => [getFeedKey(feed), feed]));
     for (const [key, activeFeed] of this.activeFeeds) {
       if (feedByKey.has(key)) continue;
       activeFeed.stop();
@@ -56,6 +58,10 @@ export class Replication {
     }
     this.evictionTask.schedule();
     this.reportStatus();
+  }
+
+  isFeedCurrent(feed: Feed): boolean {
+    return this.activeFeeds.get(getFeedKey(feed))?.status === 'current';
   }
 
   stop(): void {
@@ -110,7 +116,7 @@ export class Replication {
     return activeFeed;
   }
 
-  /** A refusal can mean that a membership ended, and the link's listener does not always report that commit. */
+  /** A refusal can mean that a membership ended. The link's listener reports that only with the next snapshot. */
   private pullLinks(): Promise<void> {
     return this.reader.pullFeed(createLinkFeed(this.context), this.abortController.signal);
   }

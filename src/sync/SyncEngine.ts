@@ -1,10 +1,18 @@
-import { AppError, type Client, type CollectionName, createCommonError } from '@cuemark/domain';
+import {
+  AppError,
+  type Client,
+  type CollectionName,
+  createCommonError,
+  type Enrollment,
+} from '@cuemark/domain';
 import { createStore } from 'zustand/vanilla';
 import { getQueueEntryId, type LocalDatabase, SYNC_QUEUE } from '../storage';
 import type { AppLifecycle, FileStore, NetworkMonitor, ServerConnection, Unsubscribe } from '../types';
 import { createSerialTask } from '../utils/createSerialTask';
 import { runInBackground } from '../utils/logError';
 import { removeSyncedFollowUps } from './eviction';
+import { getCursor } from './FeedReader';
+import { applyEnrollment, createRecordFeed } from './feeds';
 import { findUncreatedParent, pushQueue } from './pushQueue';
 import { Replica } from './Replica';
 import { type PullStatus, Replication, type WatchedClient } from './Replication';
@@ -91,6 +99,21 @@ export class SyncEngine {
       const unsubscribe = this.store.subscribe(checkEntry);
       this.handleQueueChange();
     });
+  }
+
+  /** Stores the result of creating or joining an organisation, without waiting for a listener to deliver it. */
+  async applyEnrollment(enrollment: Enrollment): Promise<void> {
+    if (this.context) await applyEnrollment(this.context, enrollment);
+  }
+
+  /**
+   * Whether the device has every membership of the organisation; while offline, as of the last connection.
+   * `store` notifies when a pull changes the result.
+   */
+  hasAllMemberships(orgId: string): boolean {
+    if (!this.context) return false;
+    const feed = createRecordFeed(this.context, 'memberships', orgId);
+    return this.replication?.isFeedCurrent(feed) ?? getCursor(this.context, feed) !== undefined;
   }
 
   /** Keeps an organisation client's follow-ups current, for an open screen. */

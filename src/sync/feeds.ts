@@ -3,6 +3,7 @@ import {
   type Client,
   COLLECTION_NAMES,
   type CollectionName,
+  type Enrollment,
   getAccessChangesPath,
   getClientFilter,
   getRecordPath,
@@ -15,6 +16,7 @@ import {
   type OrganizationLink,
 } from '@cuemark/domain';
 import { getQueueEntryId, SYNC_QUEUE } from '../storage';
+import type { RemoteDocument } from '../types';
 import { splitIntoBatches } from '../utils/splitIntoBatches';
 import { evictClients, getFollowUpFeedId, getWorkspaceRecords, removeSyncedFollowUps } from './eviction';
 import type { Feed, FeedReader } from './FeedReader';
@@ -30,12 +32,26 @@ interface SweepOptions {
   removeRecords?: (ids: string[]) => Promise<void>;
 }
 
-function createRecordFeed(
-  { database, replica }: SyncContext,
+function applyRecords(
+  { replica }: SyncContext,
+  collection: CollectionName,
+  orgId: string | null,
+  documents: RemoteDocument[],
+): Promise<void> {
+  return replica.applyVersions(
+    documents.flatMap(
+      (item) => parseVersion({ collection, recordId: String(item.data.id), orgId }, item) ?? [],
+    ),
+  );
+}
+
+export function createRecordFeed(
+  context: SyncContext,
   collection: CollectionName,
   orgId: string | null,
   sweep: SweepOptions = {},
 ): Feed {
+  const { database, replica } = context;
   const scopePath = getScopePath({ userId: database.ownerId, orgId });
   const isDocument = isScopeDocument(collection);
   const path = isDocument ? scopePath : `${scopePath}/${collection}`;
@@ -50,10 +66,7 @@ function createRecordFeed(
     collection,
     path,
     isDocument,
-    applyDocuments: (documents) =>
-      replica.applyVersions(
-        documents.flatMap((item) => parseVersion(getLocation(String(item.data.id)), item) ?? []),
-      ),
+    applyDocuments: (documents) => applyRecords(context, collection, orgId, documents),
     prepareSweep() {
       const queue = database.getLocalTable(SYNC_QUEUE);
       const getEntry = (id: string) => queue.get(getQueueEntryId(collection, id));
@@ -184,18 +197,30 @@ function createAccessChangeFeed(context: SyncContext): Feed {
   };
 }
 
+async function applyLinks(context: SyncContext, documents: RemoteDocument[]): Promise<void> {
+  await applyRecords(context, 'organizationLinks', null, documents);
+  await context.database.write((transaction) => {
+    for (const link of documents.filter(({ data }) => !data.isTombstone)) {
+      const knownSyncedAt = transaction.getLocal(REPLICATED_ORGANIZATIONS, link.id)?.linkSyncedAt ?? 0;
+      const linkSyncedAt = Math.max(knownSyncedAt, getSyncedAt(link));
+      transaction.setLocal(REPLICATED_ORGANIZATIONS, { id: link.id, linkSyncedAt });
+    }
+  });
+}
+
+/** The link goes last, because it opens the workspace and starts its feeds. */
+export async function applyEnrollment(
+  context: SyncContext,
+  { orgId, organization, link }: Enrollment,
+): Promise<void> {
+  await applyRecords(context, 'organizations', orgId, [{ id: orgId, data: organization }]);
+  await applyLinks(context, [{ id: orgId, data: link }]);
+}
+
 export function createLinkFeed(context: SyncContext): Feed {
-  const feed = createRecordFeed(context, 'organizationLinks', null);
   return {
-    ...feed,
-    async applyDocuments(documents, signal) {
-      await feed.applyDocuments(documents, signal);
-      await context.database.write((transaction) => {
-        for (const link of documents.filter(({ data }) => !data.isTombstone)) {
-          transaction.setLocal(REPLICATED_ORGANIZATIONS, { id: link.id, linkSyncedAt: getSyncedAt(link) });
-        }
-      });
-    },
+    ...createRecordFeed(context, 'organizationLinks', null),
+    applyDocuments: (documents) => applyLinks(context, documents),
   };
 }
 

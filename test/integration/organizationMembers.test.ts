@@ -1,13 +1,19 @@
 import { createId, createWorkspaceRecord, type OrganizationChange } from '@cuemark/domain';
 import { seedNote, seedProcessedNote } from '../../dev/demo/serverSeeds';
+import { createTombstone } from '../../functions/src/common/records';
 import { changeOrganization } from '../../functions/src/organizations/changeOrganization';
 import { joinOrganization } from '../../functions/src/organizations/enrollment';
 import { moveNote } from '../../functions/src/organizations/moveNote';
 import { createAccountDeletionHook } from '../../functions/src/organizations/removeMember';
+import { removeRecords } from '../../functions/src/sync/removeRecords';
+import { OrganizationApi } from '../../src/organizations';
 import { createTestProduct } from '../support/clientRecords';
 import { getServerContext } from '../support/emulatorAdmin';
+import { connectTestUser } from '../support/emulatorClient';
 import { createSeedUser, type SeededTeam, seedOrganization, seedTeam } from '../support/organizationSeeds';
+import { createSampleRecord } from '../support/sampleRecords';
 import { synthesizeSignal } from '../support/speechFixtures';
+import { SyncDevice } from '../support/SyncDevice';
 
 const context = getServerContext();
 let team: SeededTeam;
@@ -36,6 +42,31 @@ describe('joining', () => {
 
     await applyChange(team.admin, { kind: 'rotate_invite_code' });
     await expectRefusal(joinWithCode(createSeedUser(), inviteCode), 'invite_code_unknown');
+  });
+
+  test('creating and joining store the workspace on a device whose listeners deliver nothing', async () => {
+    const { userId, server } = await connectTestUser();
+    const ignoreListener = () => () => undefined;
+    const documents = { ...server.documents, watchQuery: ignoreListener, watchDocument: ignoreListener };
+    const device = await SyncDevice.start(userId, { ...server, documents });
+    const api = new OrganizationApi(server, device.network, device.engine);
+    const created = await api.createOrganization({
+      ...(await team.readOrganization()),
+      name: 'Hill Homes',
+      requestId: createId(),
+      displayName: 'Jo',
+    });
+    const joined = await api.joinOrganization({ inviteCode: await team.readInviteCode(), displayName: 'Jo' });
+    device.engine.stop();
+
+    const workspaces = [created, joined].map(({ orgId }) => [
+      device.getRecord('organizations', orgId).name,
+      device.getRecord('organizationLinks', orgId).role,
+    ]);
+    expect(workspaces).toEqual([
+      ['Hill Homes', 'admin'],
+      ['Harbour Homes', 'member'],
+    ]);
   });
 
   test('after 10 wrong guesses the right code is refused too', async () => {
@@ -126,6 +157,54 @@ describe('leaving and removal', () => {
     expect(await team.readRecord('attachments', 'plan')).toMatchObject({ ownerId: successor.userId });
     expect(await readLink(member)).toMatchObject({ isTombstone: true });
     await expectRefusal(joinWithCode(member, inviteCode), 'invite_code_unknown');
+  });
+
+  test("the successor, and nobody else, edits and deletes a former member's notes", async () => {
+    const { orgId, member } = team;
+    const [successor, colleague] = await Promise.all(
+      ['Sam', 'Cleo'].map(async (name) => team.addMember(await connectTestUser(), name)),
+    );
+    const createRecord = (name, id: string, { userId } = member) =>
+      createSampleRecord(name, { userId, orgId }, { id });
+    const noteIds = ['note', ...Array.from({ length: 30 }, () => createId())];
+    await team.addRecords(
+      'notes',
+      noteIds.map((id) => createRecord('notes', id)),
+    );
+    const childNames = ['attachments', 'todos', 'corrections'];
+    for (const name of childNames) await team.addRecords(name, [createRecord(name, 'child')]);
+    await team.addRecords('corrections', [createTombstone(createRecord('corrections', 'reverted'))]);
+    await applyChange(team.admin, {
+      kind: 'remove_member',
+      memberId: member.userId,
+      successorId: successor.userId,
+    });
+
+    const writeRecord = ({ server }, path: string, kind = 'update', fields: object = { updatedAt: 2000 }) =>
+      server.documents.runTransaction([], () => ({
+        writes: [{ path: `organizations/${orgId}/${path}`, kind, fields: { ...fields, lastWrites: [] } }],
+      }));
+    for (const path of ['notes/note', ...childNames.map((name) => `${name}/child`)]) {
+      await writeRecord(successor, path);
+      await expectRefusal(writeRecord(colleague, path), 'permission_denied');
+    }
+    await writeRecord(
+      successor,
+      'corrections/reverted',
+      'set',
+      createRecord('corrections', 'reverted', successor),
+    );
+    const handedOverNotes = team
+      .getCollection('notes')
+      .where('ownerId', '==', successor.userId)
+      .where('isHandedOver', '==', true);
+    expect((await handedOverNotes.get()).size).toBe(31);
+    const removal = { collection: 'notes' as const, orgId, records: [{ id: 'note', updatedAt: 2000 }] };
+    expect((await removeRecords(context, colleague.userId, removal)).results).toMatchObject([
+      { outcome: 'refused' },
+    ]);
+    await removeRecords(context, successor.userId, removal);
+    expect(await team.readRecord('todos', 'child')).toMatchObject({ isTombstone: true });
   });
 
   test('the last admin cannot leave, step down or delete the account until there is a successor', async () => {

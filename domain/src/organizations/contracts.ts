@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { defineCallable, idSchema, MINUTE_MS, timeZoneSchema } from '../common';
 import { fieldDefSchema, nameInputSchema } from '../fields';
 import { inviteCodeInputSchema } from './invitation';
-import { organizationSchema, roleSchema } from './organization';
+import { organizationLinkSchema, organizationSchema, roleSchema } from './organization';
 import { poolRulesSchema } from './pool';
 
 export const MAX_ASSIGNMENT_BATCH_SIZE = 100;
@@ -15,18 +15,28 @@ const settingsSchema = organizationSchema.pick({ templateId: true, currency: tru
   timeZone: timeZoneSchema.refine((timeZone) => !Number.isNaN(new TZDate(0, timeZone).getTime())),
 });
 
+const syncStampShape = { syncedAt: z.int() };
+
+/** The documents that a device needs in order to open the workspace, as sync would deliver them. */
+const enrollmentSchema = z.object({
+  orgId: idSchema,
+  organization: organizationSchema.extend(syncStampShape),
+  link: organizationLinkSchema.extend(syncStampShape),
+});
+export type Enrollment = z.infer<typeof enrollmentSchema>;
+
 export const createOrganizationContract = defineCallable({
   name: 'createOrganization',
   /** A repeated `requestId` returns the same organisation. */
   input: settingsSchema.extend({ requestId: idSchema, displayName: nameInputSchema }),
-  output: z.object({ orgId: idSchema }),
+  output: enrollmentSchema,
 });
 export type CreateOrganizationInput = z.infer<typeof createOrganizationContract.input>;
 
 export const joinOrganizationContract = defineCallable({
   name: 'joinOrganization',
   input: z.object({ inviteCode: inviteCodeInputSchema, displayName: nameInputSchema }),
-  output: z.object({ orgId: idSchema, name: z.string() }),
+  output: enrollmentSchema,
 });
 export type JoinOrganizationInput = z.infer<typeof joinOrganizationContract.input>;
 

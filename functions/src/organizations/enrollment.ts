@@ -4,20 +4,26 @@ import {
   DEFAULT_POOL_CLAIM_LIMIT,
   DEFAULT_POOL_RELEASE_DAYS,
   deriveId,
+  type Enrollment,
   getOrganizationPath,
   getRootUnitId,
   type JoinOrganizationInput,
   MINUTE_MS,
   type Organization,
+  organizationLinkSchema,
+  organizationSchema,
   type OrgUnit,
+  toMicroseconds,
 } from '@cuemark/domain';
+import type { DocumentReference } from 'firebase-admin/firestore';
+import type { z } from 'zod';
 import type { Caller } from '../common/callable';
 import type { ServerContext } from '../common/context';
 import { consumeRateLimit } from '../common/rateLimit';
-import { addSyncStamp } from '../common/records';
+import { addSyncStamp, getSyncedAt, parseRecord } from '../common/records';
 import { getInviteCodeReference, stageNewInviteCode } from './invitations';
-import { stageMembership } from './members';
-import { getOrganizationCollection } from './membership';
+import { getMemberReferences, stageMembership } from './members';
+import { assertPermitted, getOrganizationCollection, type MemberScope } from './membership';
 import { findMember, runAsServer } from './session';
 
 const CREATION_RATE_LIMIT = { name: 'createOrganization', maxCount: 10, windowMs: 15 * MINUTE_MS };
@@ -26,11 +32,28 @@ const JOIN_RATE_LIMIT = { name: 'joinOrganization', maxCount: 10, windowMs: 15 *
 
 type User = Pick<Caller, 'userId' | 'email'>;
 
+async function readEnrollment({ firestore }: ServerContext, scope: MemberScope): Promise<Enrollment> {
+  async function readDocument<Fields extends object>(
+    schema: z.ZodType<Fields>,
+    reference: DocumentReference,
+  ) {
+    const snapshot = await reference.get();
+    const record = parseRecord(schema, snapshot);
+    assertPermitted(record !== null, scope, `read ${reference.path}`);
+    return { ...record, syncedAt: toMicroseconds(getSyncedAt(snapshot)) };
+  }
+  const [organization, link] = await Promise.all([
+    readDocument(organizationSchema, firestore.doc(getOrganizationPath(scope.orgId))),
+    readDocument(organizationLinkSchema, getMemberReferences(firestore, scope).link),
+  ]);
+  return { orgId: scope.orgId, organization, link };
+}
+
 export async function createOrganization(
   context: ServerContext,
   { userId, email }: User,
   { requestId, displayName, ...settings }: CreateOrganizationInput,
-): Promise<{ orgId: string }> {
+): Promise<Enrollment> {
   const { firestore } = context;
   await consumeRateLimit(context, CREATION_RATE_LIMIT, userId);
   const orgId = deriveId('organization', userId, requestId);
@@ -65,7 +88,7 @@ export async function createOrganization(
     );
     stageNewInviteCode(firestore, transaction, orgId);
   });
-  return { orgId };
+  return readEnrollment(context, { orgId, userId });
 }
 
 /** A new member starts in the root unit. An existing member keeps their role and unit. */
@@ -73,7 +96,7 @@ export async function joinOrganization(
   context: ServerContext,
   { userId, email }: User,
   { inviteCode, displayName }: JoinOrganizationInput,
-): Promise<{ orgId: string; name: string }> {
+): Promise<Enrollment> {
   await consumeRateLimit(context, JOIN_RATE_LIMIT, userId);
   const refusal = createOrganizationError(
     'invite_code_unknown',
@@ -83,7 +106,7 @@ export async function joinOrganization(
   const orgId: unknown = (await codeReference.get()).get('orgId');
   if (typeof orgId !== 'string') throw refusal;
 
-  return runAsServer(context, orgId, async (session) => {
+  await runAsServer(context, orgId, async (session) => {
     if (!(await session.transaction.get(codeReference)).exists) throw refusal;
     if (!(await findMember(session, userId))) {
       stageMembership(session, {
@@ -95,6 +118,6 @@ export async function joinOrganization(
         email,
       });
     }
-    return { orgId, name: session.organization.name };
   });
+  return readEnrollment(context, { orgId, userId });
 }

@@ -27,7 +27,7 @@ import { stageOwnerChange } from './settings';
 
 type Writer = Pick<OrganizationSession, 'firestore' | 'transaction'>;
 
-function getMemberReferences(firestore: Firestore, { orgId, userId }: MemberScope) {
+export function getMemberReferences(firestore: Firestore, { orgId, userId }: MemberScope) {
   return {
     membership: getOrganizationCollection(firestore, orgId, 'memberships').doc(userId),
     link: getScopeCollection(firestore, { userId, orgId: null }, 'organizationLinks').doc(orgId),
