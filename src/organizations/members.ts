@@ -23,9 +23,10 @@ export function searchMembers(members: readonly Membership[], query: string): Me
 interface HandoverPreview {
   clientCount: number;
   productCount: number;
+  noteCount: number;
   /** Singular and in lower case. */
   productNoun: string;
-  /** Without one, the clients go to the pool and the products to the user. */
+  /** Without one, the clients go to the pool and the other records to the user. */
   successor: { name: string; clientCount: number } | null;
   rules: PoolRules;
 }
@@ -34,6 +35,7 @@ interface HandoverPreview {
 export function describeHandover({
   clientCount,
   productCount,
+  noteCount,
   productNoun,
   successor,
   rules,
@@ -45,6 +47,7 @@ export function describeHandover({
     { noun: 'client', count: assignedCount, destination: successor?.name },
     { noun: 'client', count: clientCount - assignedCount, destination: 'the pool' },
     { noun: productNoun, count: productCount, destination: successor?.name ?? 'you' },
+    { noun: 'shared note', count: noteCount, destination: successor?.name ?? 'you' },
   ];
   return groups
     .filter(({ count }) => count > 0)

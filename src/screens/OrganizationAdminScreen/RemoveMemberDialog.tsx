@@ -2,6 +2,7 @@ import { type Membership, TEMPLATES } from '@cuemark/domain';
 import { useState } from 'react';
 import { Card, Dialog, SelectField, Text, useAsyncAction, useToast } from '../../components';
 import { type OrganizationView, useClientCounter } from '../../hooks/useOrganization';
+import { useRecordsBy } from '../../hooks/useRecords';
 import { useServices } from '../../hooks/useServices';
 import { useProducts } from '../../hooks/useWorkspaceRecords';
 import { describeHandover, getMemberName } from '../../organizations';
@@ -22,6 +23,7 @@ export function RemoveMemberDialog({
   const { showToast } = useToast();
   const countClients = useClientCounter(organization.id);
   const products = useProducts(organization.id);
+  const notes = useRecordsBy('notes', 'orgId', organization.id);
   const [successorId, setSuccessorId] = useState<string | null>(null);
   const memberId = member?.userId ?? '';
   const memberName = member ? getMemberName(member) : '';
@@ -30,6 +32,7 @@ export function RemoveMemberDialog({
   const previewLines = describeHandover({
     clientCount: countClients(memberId),
     productCount: products.filter(({ ownerId }) => ownerId === memberId).length,
+    noteCount: notes.filter(({ ownerId }) => ownerId === memberId).length,
     productNoun: TEMPLATES[organization.templateId].productNoun.singular,
     successor: successor
       ? { name: getMemberName(successor), clientCount: countClients(successor.userId) }

@@ -11,7 +11,7 @@ const LEAVE_ACTION = {
   verb: 'Leave',
   result: 'You left',
   message:
-    'Your clients go to the pool and your products to an admin. Notes that you moved there stay with the organisation, and its data is removed from your devices.',
+    "Your clients go to the pool. Your products and the notes that you moved there go to an admin, and the organisation's data is removed from your devices.",
 } as const;
 
 const DELETE_ACTION = {

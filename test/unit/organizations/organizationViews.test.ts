@@ -73,14 +73,29 @@ test('the warning starts 3 days before a release, and an unsynced follow-up ends
 });
 
 test.each([
-  [null, ['3 clients will go to the pool', '2 properties will go to you']],
+  [null, ['3 clients will go to the pool', '2 properties will go to you', '1 shared note will go to you']],
   [
     { name: 'Sara', clientCount: 18 },
-    ['2 clients will go to Sara', '1 client will go to the pool', '2 properties will go to Sara'],
+    [
+      '2 clients will go to Sara',
+      '1 client will go to the pool',
+      '2 properties will go to Sara',
+      '1 shared note will go to Sara',
+    ],
   ],
-  [{ name: 'Sara', clientCount: 25 }, ['3 clients will go to the pool', '2 properties will go to Sara']],
+  [
+    { name: 'Sara', clientCount: 25 },
+    ['3 clients will go to the pool', '2 properties will go to Sara', '1 shared note will go to Sara'],
+  ],
 ])('the handover preview with successor %j', (successor, expectedLines) => {
   expect(
-    describeHandover({ clientCount: 3, productCount: 2, productNoun: 'property', successor, rules }),
+    describeHandover({
+      clientCount: 3,
+      productCount: 2,
+      noteCount: 1,
+      productNoun: 'property',
+      successor,
+      rules,
+    }),
   ).toEqual(expectedLines);
 });
