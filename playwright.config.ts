@@ -5,8 +5,6 @@ export default defineConfig({
   testDir: 'test/e2e',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
-  // Under heavy load, a Firestore listener's update has missed the timeout on the emulator.
-  retries: process.env.CI ? 1 : 0,
   workers: '100%',
   timeout: 180_000,
   expect: { timeout: 30_000 },

@@ -1,11 +1,11 @@
 import { signInWithCustomToken } from 'firebase/auth';
 import { Platform } from 'react-native';
-import { createFirebaseBackend } from '../src/api/firebaseBackend';
 import { navigationRef } from '../src/navigation';
 import type { AppDependencies } from '../src/types';
 import { createBrowserAdapters } from './browser/createBrowserAdapters';
 import { detachHiddenScreens } from './browser/detachHiddenScreens';
 import { connectEmulators } from './connectEmulators';
+import { createEmulatorBackend } from './createEmulatorBackend';
 import { createStandIns } from './createStandIns';
 import type { EmulatorPorts } from './devApi';
 import { fetchDevApi } from './devApiClient';
@@ -43,7 +43,7 @@ export async function createDevDependencies(): Promise<AppDependencies> {
   const dependencies: AppDependencies = {
     ...adapters,
     ...createStandIns(adapters),
-    backend: createFirebaseBackend(firebaseClients),
+    backend: createEmulatorBackend(firebaseClients),
   };
   globalThis.cuemarkDev = {
     settings: devSettings,

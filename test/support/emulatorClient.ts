@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { inMemoryPersistence, signInWithCustomToken } from 'firebase/auth';
 import { connectEmulators } from '../../dev/connectEmulators';
-import { createFirebaseBackend } from '../../src/api/firebaseBackend';
+import { createEmulatorBackend } from '../../dev/createEmulatorBackend';
 import { createTestUser, type TestUser } from './emulatorAdmin';
 
 const getPort = (variableName: string) => Number(process.env[variableName].split(':')[1]);
@@ -14,7 +14,7 @@ export function createEmulatorClient() {
     functions: getPort('FUNCTIONS_EMULATOR_HOST'),
   };
   const clients = connectEmulators(ports, inMemoryPersistence, randomUUID());
-  return { clients, backend: createFirebaseBackend(clients) };
+  return { clients, backend: createEmulatorBackend(clients) };
 }
 
 /** A new device signed in as `existingUser`, or as a new user. */
