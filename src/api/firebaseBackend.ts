@@ -1,16 +1,16 @@
 import { createCommonError } from '@cuemark/domain';
 import { initializeApp } from 'firebase/app';
 import { type Auth, initializeAuth, type Persistence } from 'firebase/auth';
-import { type Firestore, getFirestore } from 'firebase/firestore';
+import { getFirestore } from 'firebase/firestore';
+import { getFirestore as getLiteFirestore } from 'firebase/firestore/lite';
 import { type Functions, getFunctions } from 'firebase/functions';
 import type { Backend, ServerConfig } from '../types';
 import { createAuthClient } from './authClient';
-import { createFirestoreRemoteStore } from './firestoreRemoteStore';
+import { createFirestoreRemoteStore, type FirestoreClients } from './firestoreRemoteStore';
 import { createFunctionsClient } from './functionsClient';
 
-export interface FirebaseClients {
+export interface FirebaseClients extends FirestoreClients {
   auth: Auth;
-  firestore: Firestore;
   functions: Functions;
 }
 
@@ -23,11 +23,12 @@ export function createFirebaseClients(
   return {
     auth: initializeAuth(app, { persistence }),
     firestore: getFirestore(app),
+    liteFirestore: getLiteFirestore(app),
     functions: getFunctions(app),
   };
 }
 
-export function createFirebaseBackend({ auth, firestore, functions }: FirebaseClients): Backend {
+export function createFirebaseBackend({ auth, functions, ...firestoreClients }: FirebaseClients): Backend {
   return {
     auth: createAuthClient(auth, createFunctionsClient(functions)),
     connect(userId) {
@@ -43,7 +44,7 @@ export function createFirebaseBackend({ auth, firestore, functions }: FirebaseCl
       }
       return {
         functions: createFunctionsClient(functions, authorize),
-        documents: createFirestoreRemoteStore(firestore, assertCurrentUser),
+        documents: createFirestoreRemoteStore(firestoreClients, assertCurrentUser),
       };
     },
   };

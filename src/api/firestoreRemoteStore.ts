@@ -1,32 +1,21 @@
-import { AppError, createCommonError, toMicroseconds } from '@cuemark/domain';
-import {
-  collection,
-  disableNetwork,
-  doc,
-  type DocumentSnapshot,
-  enableNetwork,
-  type Firestore,
-  type FirestoreError,
-  getDocFromServer,
-  getDocsFromServer,
-  limit,
-  onSnapshot,
-  orderBy,
-  query,
-  type QueryConstraint,
-  type QueryDocumentSnapshot,
-  runTransaction,
-  serverTimestamp,
-  startAfter,
-  Timestamp,
-  where,
-} from 'firebase/firestore';
-import type { RemoteDocument, RemoteListener, RemoteQuery, RemoteStore } from '../types';
+import { AppError, createCommonError, MINUTE_MS } from '@cuemark/domain';
+import * as sdk from 'firebase/firestore';
+import * as liteSdk from 'firebase/firestore/lite';
+import type { RemoteDocument, RemoteListener, RemoteStore } from '../types';
+import { mapInSlices } from '../utils/mapInSlices';
+import { buildQuery, toDocument } from './firestoreQueries';
 
-const MICROSECONDS_PER_SECOND = 1_000_000;
+export interface FirestoreClients {
+  firestore: sdk.Firestore;
+  /** For single reads. The full SDK reads through a listener and its cache, which takes one long task per result. */
+  liteFirestore: liteSdk.Firestore;
+}
+
+const CONVERSION_SLICE_SIZE = 50;
+const READ_TIMEOUT_MS = 2 * MINUTE_MS;
 const LISTEN_OPTIONS = { includeMetadataChanges: true };
 
-const ERROR_CODES: Partial<Record<FirestoreError['code'], Parameters<typeof createCommonError>[0]>> = {
+const ERROR_CODES: Partial<Record<sdk.FirestoreError['code'], Parameters<typeof createCommonError>[0]>> = {
   cancelled: 'network_unavailable',
   'deadline-exceeded': 'network_unavailable',
   unavailable: 'network_unavailable',
@@ -39,42 +28,29 @@ const ERROR_CODES: Partial<Record<FirestoreError['code'], Parameters<typeof crea
 
 function toAppError(cause: unknown): AppError {
   if (cause instanceof AppError) return cause;
-  const { code, message } = cause as FirestoreError;
+  const { code, message } = cause as sdk.FirestoreError;
   return createCommonError(ERROR_CODES[code] ?? 'server_error', `Firestore ${code}: ${message}`, { cause });
 }
 
-function toQueryValue(field: string | undefined, value: unknown): unknown {
-  if (field !== 'syncedAt' || typeof value !== 'number') return value;
-  return new Timestamp(Math.floor(value / MICROSECONDS_PER_SECOND), (value % MICROSECONDS_PER_SECOND) * 1000);
-}
-
-function toDocument(snapshot: QueryDocumentSnapshot): RemoteDocument {
-  const data = snapshot.data();
-  if (data.syncedAt instanceof Timestamp) data.syncedAt = toMicroseconds(data.syncedAt);
-  return { id: snapshot.id, data };
-}
-
-function toOptionalDocument(snapshot: DocumentSnapshot): RemoteDocument | null {
-  return snapshot.exists() ? toDocument(snapshot) : null;
-}
-
-function buildQuery(firestore: Firestore, request: RemoteQuery) {
-  const { filters = [], orderBy: ordering = [] } = request;
-  const constraints: QueryConstraint[] = [
-    ...filters.map(({ field, operator, value }) => where(field, operator, toQueryValue(field, value))),
-    ...ordering.map(({ field, direction }) => orderBy(field, direction)),
-  ];
-  if (request.startAfter) {
-    constraints.push(
-      startAfter(...request.startAfter.map((value, index) => toQueryValue(ordering[index]?.field, value))),
+/** The lite SDK has no timeout, and a request without a response would stop its feed. */
+function limitReadDuration<Result>(request: Promise<Result>): Promise<Result> {
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(
+      () =>
+        reject(
+          createCommonError('network_unavailable', `Firestore read exceeded timeoutMs ${READ_TIMEOUT_MS}`),
+        ),
+      READ_TIMEOUT_MS,
     );
-  }
-  if (request.limit !== undefined) constraints.push(limit(request.limit));
-  return query(collection(firestore, request.collectionPath), ...constraints);
+    void request.then(resolve, reject).finally(() => clearTimeout(timer));
+  });
 }
 
 /** `assertCurrentUser` throws `unauthenticated` when the SDK would send another user's credentials. */
-export function createFirestoreRemoteStore(firestore: Firestore, assertCurrentUser: () => void): RemoteStore {
+export function createFirestoreRemoteStore(
+  { firestore, liteFirestore }: FirestoreClients,
+  assertCurrentUser: () => void,
+): RemoteStore {
   async function runAsUser<Result>(operation: () => Promise<Result>): Promise<Result> {
     assertCurrentUser();
     try {
@@ -93,31 +69,45 @@ export function createFirestoreRemoteStore(firestore: Firestore, assertCurrentUs
 
   return {
     getDocument: (path) =>
-      runAsUser(async () => toOptionalDocument(await getDocFromServer(doc(firestore, path)))),
+      runAsUser(async () => {
+        const snapshot = await limitReadDuration(liteSdk.getDoc(liteSdk.doc(liteFirestore, path)));
+        return snapshot.exists() ? toDocument(liteSdk, snapshot) : null;
+      }),
 
     queryDocuments: (request) =>
-      runAsUser(async () => (await getDocsFromServer(buildQuery(firestore, request))).docs.map(toDocument)),
+      runAsUser(async () => {
+        const query = buildQuery<liteSdk.Firestore, liteSdk.Query, liteSdk.QueryConstraint>(
+          liteSdk,
+          liteFirestore,
+          request,
+        );
+        const { docs } = await limitReadDuration(liteSdk.getDocs(query));
+        return mapInSlices(docs, (snapshot) => toDocument(liteSdk, snapshot), CONVERSION_SLICE_SIZE);
+      }),
 
     watchDocument: (path, listener) =>
-      onSnapshot(doc(firestore, path), LISTEN_OPTIONS, {
+      sdk.onSnapshot(sdk.doc(firestore, path), LISTEN_OPTIONS, {
         next: (snapshot) => {
           if (snapshot.metadata.fromCache) return;
-          notifyListener(listener, async () => (snapshot.exists() ? [toDocument(snapshot)] : []));
+          notifyListener(listener, async () => (snapshot.exists() ? [toDocument(sdk, snapshot)] : []));
         },
         error: (error) => notifyListener(listener, () => Promise.reject(error)),
       }),
 
     watchQuery: (request, listener) => {
       // A snapshot from the cache can be incomplete, so its changes wait for the next one from the server.
-      const changedById = new Map<string, QueryDocumentSnapshot>();
-      return onSnapshot(buildQuery(firestore, request), LISTEN_OPTIONS, {
+      const changedById = new Map<string, sdk.QueryDocumentSnapshot>();
+      const query = buildQuery<sdk.Firestore, sdk.Query, sdk.QueryConstraint>(sdk, firestore, request);
+      return sdk.onSnapshot(query, LISTEN_OPTIONS, {
         next: (snapshot) => {
           for (const change of snapshot.docChanges()) {
             if (change.type === 'removed') changedById.delete(change.doc.id);
             else changedById.set(change.doc.id, change.doc);
           }
           if (snapshot.metadata.fromCache) return;
-          notifyListener(listener, async () => [...changedById.values()].map(toDocument));
+          notifyListener(listener, async () =>
+            [...changedById.values()].map((item) => toDocument(sdk, item)),
+          );
           changedById.clear();
         },
         error: (error) => notifyListener(listener, () => Promise.reject(error)),
@@ -126,19 +116,21 @@ export function createFirestoreRemoteStore(firestore: Firestore, assertCurrentUs
 
     reconnect: async () => {
       // Both calls enter the SDK's queue together, so no request finds the network disabled.
-      await Promise.all([disableNetwork(firestore), enableNetwork(firestore)]);
+      await Promise.all([sdk.disableNetwork(firestore), sdk.enableNetwork(firestore)]);
     },
 
     runTransaction: (paths, plan) =>
       runAsUser(() =>
-        runTransaction(firestore, async (transaction) => {
-          const snapshots = await Promise.all(paths.map((path) => transaction.get(doc(firestore, path))));
+        sdk.runTransaction(firestore, async (transaction) => {
+          const snapshots = await Promise.all(paths.map((path) => transaction.get(sdk.doc(firestore, path))));
           assertCurrentUser();
-          const { writes, result } = plan(snapshots.map(toOptionalDocument));
+          const { writes, result } = plan(
+            snapshots.map((item) => (item.exists() ? toDocument(sdk, item) : null)),
+          );
           for (const { path, kind, fields } of writes) {
-            const stampedFields = { ...fields, syncedAt: serverTimestamp() };
-            if (kind === 'set') transaction.set(doc(firestore, path), stampedFields);
-            else transaction.update(doc(firestore, path), stampedFields);
+            const stampedFields = { ...fields, syncedAt: sdk.serverTimestamp() };
+            if (kind === 'set') transaction.set(sdk.doc(firestore, path), stampedFields);
+            else transaction.update(sdk.doc(firestore, path), stampedFields);
           }
           return result;
         }),

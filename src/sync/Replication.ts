@@ -3,7 +3,8 @@ import { getQueueEntryId, SYNC_QUEUE } from '../storage';
 import type { Unsubscribe } from '../types';
 import { createSerialTask } from '../utils/createSerialTask';
 import { evictOrganization } from './eviction';
-import { type Feed, FeedReader } from './FeedReader';
+import type { Feed } from './feedCursor';
+import { FeedReader } from './FeedReader';
 import { createFollowUpFeed, createLinkFeed, createOrganizationFeeds, createPrivateFeeds } from './feeds';
 import type { SyncContext } from './syncContext';
 import { REPLICATED_ORGANIZATIONS } from './syncTables';
@@ -116,7 +117,7 @@ export class Replication {
     return activeFeed;
   }
 
-  /** A refusal can mean that a membership ended. The link's listener reports that only with the next snapshot. */
+  /** A refusal can mean that a membership ended, so it does not wait for the link's listener. */
   private pullLinks(): Promise<void> {
     return this.reader.pullFeed(createLinkFeed(this.context), this.abortController.signal);
   }

@@ -11,7 +11,7 @@ import type { AppLifecycle, FileStore, NetworkMonitor, ServerConnection, Unsubsc
 import { createSerialTask } from '../utils/createSerialTask';
 import { runInBackground } from '../utils/logError';
 import { removeSyncedFollowUps } from './eviction';
-import { getCursor } from './FeedReader';
+import { getCursor } from './feedCursor';
 import { applyEnrollment, createRecordFeed } from './feeds';
 import { findUncreatedParent, pushQueue } from './pushQueue';
 import { Replica } from './Replica';

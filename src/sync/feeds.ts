@@ -17,14 +17,18 @@ import {
 } from '@cuemark/domain';
 import { getQueueEntryId, SYNC_QUEUE } from '../storage';
 import type { RemoteDocument } from '../types';
+import { mapInSlices } from '../utils/mapInSlices';
 import { splitIntoBatches } from '../utils/splitIntoBatches';
+import { yieldToEventLoop } from '../utils/yieldToEventLoop';
 import { evictClients, getFollowUpFeedId, getWorkspaceRecords, removeSyncedFollowUps } from './eviction';
-import type { Feed, FeedReader } from './FeedReader';
-import { createVersion, getSyncedAt, parseVersion } from './remoteVersion';
+import type { Feed } from './feedCursor';
+import type { FeedReader } from './FeedReader';
+import { createVersion, getSyncedAt, parseVersion, type RecordLocation } from './remoteVersion';
 import type { SyncContext } from './syncContext';
 import { REPLICATED_ORGANIZATIONS } from './syncTables';
 
 const MAX_CONCURRENT_FETCH_COUNT = 20;
+const PARSE_SLICE_SIZE = 50;
 
 interface SweepOptions {
   /** Narrows the workspace's records to those that the feed selects. */
@@ -32,17 +36,21 @@ interface SweepOptions {
   removeRecords?: (ids: string[]) => Promise<void>;
 }
 
-function applyRecords(
+/** A large batch is parsed in slices, which share no task with reading or storing it. */
+async function applyRecords(
   { replica }: SyncContext,
-  collection: CollectionName,
-  orgId: string | null,
+  { collection, orgId }: Omit<RecordLocation, 'recordId'>,
   documents: RemoteDocument[],
+  signal?: AbortSignal,
 ): Promise<void> {
-  return replica.applyVersions(
-    documents.flatMap(
-      (item) => parseVersion({ collection, recordId: String(item.data.id), orgId }, item) ?? [],
-    ),
-  );
+  const isSliced = documents.length > PARSE_SLICE_SIZE;
+  const parseDocument = (item: RemoteDocument) =>
+    parseVersion({ collection, recordId: String(item.data.id), orgId }, item);
+  if (isSliced) await yieldToEventLoop();
+  const versions = await mapInSlices(documents, parseDocument, PARSE_SLICE_SIZE);
+  if (isSliced) await yieldToEventLoop();
+  // The workspace may have been evicted meanwhile.
+  if (!signal?.aborted) await replica.applyVersions(versions.filter((version) => version !== null));
 }
 
 export function createRecordFeed(
@@ -66,7 +74,7 @@ export function createRecordFeed(
     collection,
     path,
     isDocument,
-    applyDocuments: (documents) => applyRecords(context, collection, orgId, documents),
+    applyDocuments: (documents, signal) => applyRecords(context, { collection, orgId }, documents, signal),
     prepareSweep() {
       const queue = database.getLocalTable(SYNC_QUEUE);
       const getEntry = (id: string) => queue.get(getQueueEntryId(collection, id));
@@ -198,8 +206,8 @@ function createAccessChangeFeed(context: SyncContext): Feed {
 }
 
 async function applyLinks(context: SyncContext, documents: RemoteDocument[]): Promise<void> {
-  await applyRecords(context, 'organizationLinks', null, documents);
-  await context.database.write((transaction) => {
+  await applyRecords(context, { collection: 'organizationLinks', orgId: null }, documents);
+  await context.database.writeReplica((transaction) => {
     for (const link of documents.filter(({ data }) => !data.isTombstone)) {
       const knownSyncedAt = transaction.getLocal(REPLICATED_ORGANIZATIONS, link.id)?.linkSyncedAt ?? 0;
       const linkSyncedAt = Math.max(knownSyncedAt, getSyncedAt(link));
@@ -213,7 +221,7 @@ export async function applyEnrollment(
   context: SyncContext,
   { orgId, organization, link }: Enrollment,
 ): Promise<void> {
-  await applyRecords(context, 'organizations', orgId, [{ id: orgId, data: organization }]);
+  await applyRecords(context, { collection: 'organizations', orgId }, [{ id: orgId, data: organization }]);
   await applyLinks(context, [{ id: orgId, data: link }]);
 }
 

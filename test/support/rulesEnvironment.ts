@@ -1,6 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
-import { initializeTestEnvironment, type RulesTestContext } from '@firebase/rules-unit-testing';
+import {
+  initializeTestEnvironment,
+  type RulesTestContext,
+  type RulesTestEnvironment,
+} from '@firebase/rules-unit-testing';
+import { initializeApp } from 'firebase/app';
 import {
   collectionGroup,
   deleteDoc,
@@ -9,14 +14,27 @@ import {
   getDocsFromServer,
   setLogLevel,
 } from 'firebase/firestore';
+import * as liteSdk from 'firebase/firestore/lite';
 import { createFirestoreRemoteStore } from '../../src/api/firestoreRemoteStore';
 import type { RemoteStore, RemoteWrite } from '../../src/types';
 
+function connectLiteFirestore({ projectId, emulators }: RulesTestEnvironment, userId: string | null) {
+  const liteFirestore = liteSdk.getFirestore(initializeApp({ projectId }, randomUUID()));
+  const { host, port } = emulators.firestore;
+  liteSdk.connectFirestoreEmulator(
+    liteFirestore,
+    host,
+    port,
+    userId ? { mockUserToken: { sub: userId } } : {},
+  );
+  return liteFirestore;
+}
+
 /** The app's own `RemoteStore`, plus the operations that the app never uses. */
-function createCaller(context: RulesTestContext) {
+function createCaller(context: RulesTestContext, liteFirestore: liteSdk.Firestore) {
   const firestore = context.firestore() as unknown as Firestore;
   return {
-    ...createFirestoreRemoteStore(firestore, () => undefined),
+    ...createFirestoreRemoteStore({ firestore, liteFirestore }, () => undefined),
     deleteDocument: (path: string) => deleteDoc(doc(firestore, path)),
     queryCollectionGroup: (name: string) => getDocsFromServer(collectionGroup(firestore, name)),
   };
@@ -39,13 +57,17 @@ export function isAllowed(request: Promise<unknown>): Promise<boolean> {
 /** firestore.rules in a project of its own. */
 export async function createRulesEnvironment() {
   setLogLevel('silent');
+  liteSdk.setLogLevel('silent');
   const environment = await initializeTestEnvironment({
     projectId: `demo-rules-${randomUUID().slice(0, 8)}`,
     firestore: { rules: readFileSync('firestore.rules', 'utf8') },
   });
   return {
     connect: (userId: string | null) =>
-      createCaller(userId ? environment.authenticatedContext(userId) : environment.unauthenticatedContext()),
+      createCaller(
+        userId ? environment.authenticatedContext(userId) : environment.unauthenticatedContext(),
+        connectLiteFirestore(environment, userId),
+      ),
     seedDocuments: (fieldsByPath: Record<string, object>) =>
       environment.withSecurityRulesDisabled(async (context) => {
         const writes = Object.entries(fieldsByPath).map(([path, fields]): RemoteWrite => ({
@@ -53,7 +75,7 @@ export async function createRulesEnvironment() {
           kind: 'set',
           fields: { ...fields },
         }));
-        await commitWrites(createCaller(context), writes);
+        await commitWrites(createCaller(context, connectLiteFirestore(environment, null)), writes);
       }),
     dispose: () => environment.cleanup(),
   };

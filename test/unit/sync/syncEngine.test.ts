@@ -1,5 +1,6 @@
 import { createCommonError, MAX_NOTE_BODY_LENGTH, MINUTE_MS } from '@cuemark/domain';
 import { removeTrashedNotes } from '../../../src/notes/trash';
+import { FEED_CURSORS } from '../../../src/sync/syncTables';
 import { MemorySyncServer } from '../../support/MemorySyncServer';
 import { createSampleRecord } from '../../support/sampleRecords';
 import { SyncDevice } from '../../support/SyncDevice';
@@ -248,6 +249,41 @@ test('receives a write that committed after one with a later timestamp', async (
     ),
   );
   expect(phone.getRecord('notes', 'slow')).toBeDefined();
+});
+
+describe('after more changes than a listener holds', () => {
+  const addNote = (id: string, syncedAt?: number) =>
+    server.setDocument(`users/ana/notes/${id}`, createSampleRecord('notes', scope, { id }), syncedAt);
+  async function addNotes(prefix: string, count: number) {
+    for (let index = 0; index < count; index++) addNote(`${prefix}${index}`);
+    await jest.advanceTimersByTimeAsync(100);
+  }
+
+  test('stores them in bounded batches, reads each a bounded number of times, and stays live', async () => {
+    tablet.engine.stop();
+    const batchSizes: number[] = [];
+    phone.database.getTable('notes').subscribe((ids) => batchSizes.push(ids.length));
+    server.readCount = 0;
+    for (const prefix of 'abcd') await addNotes(prefix, 225);
+    await addNotes('single', 1);
+    expect(phone.getRecords('notes')).toHaveLength(902);
+    await runSync();
+    expect(Math.max(...batchSizes)).toBe(200);
+    expect(server.readCount).toBeLessThan(2.5 * 900);
+  });
+
+  test.each([false, true])('receives a late commit among them (restart: %s)', async (restarts) => {
+    await addNotes('a', 60);
+    addNote('late', server.syncedAt - 1);
+    // Later changes must not move the cursor past it.
+    server.syncedAt += MINUTE_MS * 1000;
+    await addNotes('single', 1);
+    await addNotes('b', 60);
+    if (restarts) await phone.restart();
+    await runSync();
+    expect(phone.getRecords('notes')).toHaveLength(123);
+    expect(phone.database.getLocalTable(FEED_CURSORS).get('users/ana/notes').syncedAt).toBe(server.syncedAt);
+  });
 });
 
 test('a reconnect with nothing new costs the same reads at any size', async () => {

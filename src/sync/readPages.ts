@@ -1,0 +1,30 @@
+import type { RemoteDocument } from '../types';
+import { createQuery, type Feed, getLatestSyncedAt } from './feedCursor';
+import type { SyncContext } from './syncContext';
+
+export const PAGE_SIZE = 200;
+
+/** Applies the feed's documents after `cursor`. Returns the newest `syncedAt` that it read. */
+export async function readPages(
+  { server }: SyncContext,
+  feed: Feed,
+  cursor: number,
+  signal: AbortSignal,
+  onPageApplied?: (page: RemoteDocument[]) => Promise<void>,
+): Promise<number> {
+  let latest = cursor;
+  let startAfter: unknown[] | undefined;
+  while (!signal.aborted) {
+    const page = await server.documents.queryDocuments({
+      ...createQuery(feed, cursor),
+      limit: PAGE_SIZE,
+      startAfter,
+    });
+    if (!signal.aborted) await feed.applyDocuments(page, signal);
+    await onPageApplied?.(page);
+    latest = getLatestSyncedAt(page, latest);
+    if (page.length < PAGE_SIZE) break;
+    startAfter = [latest, page.at(-1)?.id];
+  }
+  return latest;
+}
