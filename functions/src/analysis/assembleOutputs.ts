@@ -21,7 +21,7 @@ import { getTodoHeading, KEY_POINTS_HEADING } from './summarySections';
 import { formatList, formatSentence, formatTitle, shortenSentence, truncateAtWord } from './text/formatting';
 
 const UNTITLED = 'Recording';
-const MAX_SUMMARY_OUTCOME_COUNT = 8;
+const MAX_SUMMARY_OUTCOME_COUNT = 5;
 const MAX_NODE_LENGTH = 140;
 const MAX_ITEMS_PER_STANCE = 5;
 

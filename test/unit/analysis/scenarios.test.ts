@@ -8,6 +8,12 @@ function analyzeLines(scenario: Scenario, lines: string[]) {
 
 it.each<[string, Scenario, string[]]>([
   ['Call the dentist tomorrow', 'memo', ['A: Remind me to call the dentist tomorrow.']],
+  ['Request to renew the permit', 'meeting', ['A: How can I help you?', "B: I'd like to renew my permit."]],
+  [
+    'Loft conversion',
+    'meeting',
+    ['A: I wanted to follow up on the loft conversion.', 'B: The budget is tight. The budget is fixed.'],
+  ],
   ['Enzymes', 'lecture', ['A: Today is all about enzymes.', 'A: The substrate binds to the active site.']],
   [
     'Checkbook and zip code',

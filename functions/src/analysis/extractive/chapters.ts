@@ -1,10 +1,11 @@
 import { MINUTE_MS } from '@cuemark/domain';
 import { toItem, type ChapterFinding } from '../findings';
 import { formatList, formatTitle } from '../text/formatting';
+import { countSharedStems, extractStems } from '../text/words';
 import { findAnnouncedSubject } from './announcements';
 import { DEFERRAL } from './cues';
-import { extractBoundaryFeatures, predictProbability } from './features';
-import { isQuotable, selectSentences, type RankedSentence } from './salience';
+import { extractBoundaryFeatures, getTalkShare, predictProbability } from './features';
+import { isKeyStatement, isQuotable, selectSentences, type RankedSentence } from './salience';
 import { countStems, findSubjects, getSubjectKey } from './titles';
 import weights from './weights.json';
 
@@ -13,20 +14,33 @@ export interface ExtractedChapter extends ChapterFinding {
   subjects: string[];
 }
 
-const MIN_BOUNDARY_PROBABILITY = 0.2;
+const MIN_BOUNDARY_PROBABILITY = 0.25;
 // Above any probability, so that a chapter starts at its announcement and not a sentence earlier.
 const ANNOUNCEMENT_BONUS = 1;
-const MIN_CHAPTER_SHARE = 0.04;
-const MIN_CHAPTER_STATEMENT_COUNT = 2;
+const DISCUSSION_ANNOUNCEMENT_BONUS = 0.1;
+const MIN_LEADING_TALK_SHARE = 0.6;
+const MIN_CHAPTER_SHARE = 0.025;
 const MAX_MIN_CHAPTER_MS = 4 * MINUTE_MS;
 const MAX_CHAPTER_MS = 20 * MINUTE_MS;
 const KEY_POINT_COUNT = 3;
+const OUTCOME_WEIGHT = 0.6;
+const TITLE_MATCH_WEIGHT = 1.5;
+
+/** A lecturer's announcement starts a topic, whereas a free discussion often does not follow one. */
+function scoreAnnouncement(sentences: RankedSentence[], sentence: RankedSentence): number {
+  if (!findAnnouncedSubject(sentence) || DEFERRAL.test(sentence.text)) return 0;
+  return sentence.style.isFluent || getTalkShare(sentence.speaker, sentences) >= MIN_LEADING_TALK_SHARE
+    ? ANNOUNCEMENT_BONUS
+    : DISCUSSION_ANNOUNCEMENT_BONUS;
+}
 
 function splitPassages(sentences: RankedSentence[]): RankedSentence[][] {
   const getTimeMs = (index: number) => sentences[index]?.startMs ?? sentences.at(-1)?.endMs ?? 0;
   const durationMs = getTimeMs(sentences.length) - getTimeMs(0);
   const minDurationMs = Math.max(1, Math.min(MAX_MIN_CHAPTER_MS, durationMs * MIN_CHAPTER_SHARE));
   const minChapterCount = Math.min(3, Math.ceil(durationMs / (4 * MINUTE_MS)));
+  // Few sentences of spontaneous speech are quotable.
+  const minStatementCount = sentences[0]?.style.isFluent ? 2 : 1;
   let statementCount = 0;
   const statementCounts = [
     0,
@@ -34,14 +48,14 @@ function splitPassages(sentences: RankedSentence[]): RankedSentence[][] {
   ];
   const isValidChapter = (startIndex: number, endIndex: number) =>
     getTimeMs(endIndex) - getTimeMs(startIndex) >= minDurationMs &&
-    (statementCounts[endIndex] ?? 0) - (statementCounts[startIndex] ?? 0) >= MIN_CHAPTER_STATEMENT_COUNT;
+    (statementCounts[endIndex] ?? 0) - (statementCounts[startIndex] ?? 0) >= minStatementCount;
 
   const candidates = sentences
     .map((sentence) => ({
       index: sentence.index,
       score:
         predictProbability(weights.boundary, extractBoundaryFeatures(sentences, sentence)) +
-        (findAnnouncedSubject(sentence) && !DEFERRAL.test(sentence.text) ? ANNOUNCEMENT_BONUS : 0),
+        scoreAnnouncement(sentences, sentence),
     }))
     .sort((left, right) => right.score - left.score);
   const boundaries = [0, sentences.length];
@@ -61,27 +75,42 @@ function splitPassages(sentences: RankedSentence[]): RankedSentence[][] {
   return boundaries.slice(1).map((endIndex, index) => sentences.slice(boundaries[index], endIndex));
 }
 
+function findSummaryCandidates(passage: RankedSentence[]): RankedSentence[] {
+  const keyStatements = passage.filter(isKeyStatement);
+  if (keyStatements.length > 0) return keyStatements;
+  const quotableSentences = selectSentences(passage.filter(isQuotable), 1);
+  return quotableSentences.length > 0 ? quotableSentences : passage.filter(({ stems }) => stems.size > 0);
+}
+
 /** `outcomeSentences` (decisions and to-dos) are listed separately, so they are not key points. */
 export function extractChapters(
   sentences: RankedSentence[],
-  outcomeSentences?: ReadonlySet<RankedSentence>,
+  recordingSubject?: string,
+  outcomeSentences: ReadonlySet<RankedSentence> = new Set(),
 ): ExtractedChapter[] {
   const totalCounts = countStems(sentences);
-  const excludedSubjects = new Set<string>();
-  return splitPassages(sentences).flatMap((passage, index, passages) => {
-    const quotableSentences = passage.filter(isQuotable);
-    const candidates =
-      quotableSentences.length > 0 ? quotableSentences : passage.filter(({ stems }) => stems.size > 0);
-    const summary = selectSentences(candidates, 2)
-      .map(({ text }) => text)
-      .join(' ');
+  const passages = splitPassages(sentences);
+  // The subject of the whole recording distinguishes none of several chapters.
+  const excludedSubjects = new Set(
+    recordingSubject && passages.length > 3 ? [getSubjectKey(recordingSubject)] : [],
+  );
+  return passages.flatMap((passage, index) => {
     const [first] = passage;
-    if (!first || !summary) return [];
     const subjects = findSubjects(passage, {
       totalCounts,
       openingLength: index === 0 ? 6 : 3,
       excludedSubjects,
     });
+    const titleStems = extractStems(subjects.join(' '));
+    const getScore = (sentence: RankedSentence) =>
+      sentence.salience *
+      (countSharedStems(titleStems, sentence.stems) > 0 ? TITLE_MATCH_WEIGHT : 1) *
+      (outcomeSentences.has(sentence) ? OUTCOME_WEIGHT : 1);
+    const candidates = findSummaryCandidates(passage);
+    const summary = selectSentences(candidates, 2, getScore)
+      .map(({ text }) => text)
+      .join(' ');
+    if (!first || !summary) return [];
     for (const subject of subjects) excludedSubjects.add(getSubjectKey(subject));
     return {
       ...toItem(first),
@@ -92,10 +121,11 @@ export function extractChapters(
       summary,
       subjects,
       keyPoints: selectSentences(
-        candidates.filter((sentence) => !outcomeSentences?.has(sentence)),
+        candidates.filter((sentence) => !outcomeSentences.has(sentence)),
         KEY_POINT_COUNT,
+        getScore,
       )
-        .sort((left, right) => right.salience - left.salience)
+        .sort((left, right) => getScore(right) - getScore(left))
         .map(toItem),
     };
   });

@@ -11,7 +11,7 @@ import { capitalizeFirst } from '../text/formatting';
 import { findAnnouncedSubject } from './announcements';
 import { AGREEMENT, CONCERN, DEFERRAL, NEED, OPINION } from './cues';
 import { extractOutcomes } from './outcomes';
-import { isQuotable, selectSentences, type RankedSentence } from './salience';
+import { isKeyStatement, isQuotable, isReadable, selectSentences, type RankedSentence } from './salience';
 import { DEFINITION, EXAMPLE } from './summary';
 
 type PanelStyle = [caption: string, mood: ComicMood];
@@ -30,10 +30,10 @@ const CUE_STYLES: [RegExp, PanelStyle][] = [
 export function extractComicPanels(sentences: RankedSentence[], input: AnalysisInput): ComicPanel[] {
   const { decisions, todos } = extractOutcomes(sentences, input);
   const validSentences = sentences.filter((sentence) => !sentence.isWithdrawn);
-  const statements = validSentences.filter(isQuotable);
-  const openings = sentences.slice(0, 6).filter(findAnnouncedSubject).slice(0, 1);
+  const statements = validSentences.filter(isKeyStatement);
+  const openings = sentences.slice(0, 6).filter(findAnnouncedSubject).filter(isReadable).slice(0, 1);
   const decisionSentences = decisions.map(({ sentence }) => sentence);
-  const todoSentences = todos.map(({ sentence }) => sentence);
+  const todoSentences = todos.map(({ sentence }) => sentence).filter(isReadable);
   const scoreBubble = ({ salience, text }: RankedSentence) =>
     salience * (text.length <= MAX_COMIC_BUBBLE_LENGTH ? 1 : 0.2);
 
@@ -58,11 +58,7 @@ export function extractComicPanels(sentences: RankedSentence[], input: AnalysisI
     (isQuotable(sentence) ? 2 : 0);
   let moments = selectSentences([...keyMoments, ...statements], MAX_COMIC_PANEL_COUNT, scoreMoment);
   if (moments.length < MIN_COMIC_PANEL_COUNT) {
-    moments = selectSentences(
-      validSentences.filter(({ clarity }) => clarity > 0),
-      MIN_COMIC_PANEL_COUNT,
-      scoreMoment,
-    );
+    moments = selectSentences(validSentences.filter(isReadable), MIN_COMIC_PANEL_COUNT, scoreMoment);
   }
 
   const getStyle = (sentence: RankedSentence): PanelStyle | undefined => {

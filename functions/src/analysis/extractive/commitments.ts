@@ -1,6 +1,8 @@
+import { trimAction } from '../text/clauses';
 import { removeLeadIn } from '../text/disfluencies';
 import { capitalizeFirst, removeEndPunctuation } from '../text/formatting';
 import { TASK_VERBS } from '../text/lexicon';
+import { hasAbandonedPhrase, hasRestart } from '../text/restarts';
 import type { Sentence } from '../text/sentences';
 import { hasTag } from '../text/tokens';
 import { isContentWord, splitWords } from '../text/words';
@@ -17,8 +19,9 @@ export interface Commitment {
   isLabelled: boolean;
 }
 
+const MAX_DATED_WORD_COUNT = 14;
 const ADVERBS = String.raw`(?:(?:also|just|therefore|still|then|really|definitely|certainly|all|both|each|now|please|go ahead and|try (?:to|and)|make sure to) )*`;
-const MODAL = String.raw`(?:'ll|(?:'m|'re|'s| am| are| is) ${ADVERBS}(?:going|supposed) to|(?:'ve|'s| have| has) got to| ${ADVERBS}(?:will|shall|must|should|can|needs? to|ha(?:ve|s) to|(?:agreed|promised|offered) to|(?:said|says) s?he(?:'d|'ll| would| will)))(?: (?:have|need) to)?`;
+const MODAL = String.raw`(?:'ll|(?:'m|'re|'s| am| are| is) ${ADVERBS}(?:going|supposed) to|(?:'ve|'s| have| has)? got to| ${ADVERBS}(?:will|shall|must|should|can|needs? to|ha(?:ve|s) to|(?:agreed|promised|offered) to|(?:said|says) s?he(?:'d|'ll| would| will)))(?: (?:have|need) to)?`;
 const createPattern = (opening: string) => new RegExp(String.raw`${opening} ${ADVERBS}(?<action>.+)`, 'i');
 
 const LABELLED = createPattern(
@@ -28,7 +31,7 @@ const AGENT_PATTERNS: [Commitment['agent'], RegExp][] = [
   [
     'listener',
     createPattern(
-      String.raw`^(?:(?:can|could|would|will) you|I(?:'d like| would like| need| want) you(?: \w+)? to|you(?: two| guys)?${MODAL}|you(?= take care of| handle)|what I(?:'d like| would like| need| want) you(?: \w+)? to do is(?: to)?|please)`,
+      String.raw`^(?:(?:can|could|would|will) you|I(?:'d like| would like| need| want) you(?: \w+)? to|(?:the two of |both of )?you(?: two| guys)?(?:${MODAL}| get to)|you(?= take care of| handle)|what I(?:'d like| would like| need| want) you(?: \w+)? to do is(?: to)?|please)`,
     ),
   ],
   [
@@ -71,7 +74,7 @@ function isAgentName(phrase: string, { tokens }: Sentence, hasTaskVerb: boolean)
     words.some((word) => /^(?:an?|if|that|when|what|i|we|you|users?|customers?)$/.test(word))
   )
     return false;
-  if (hasTag(token, 'Person') || /^(?:team|department)$/.test(head)) return true;
+  if (hasTag(token, 'Person') || /^(?:team|department|expert|specialist)$/.test(head)) return true;
   if (hasTag(token, 'Actor')) return !hasTag(token, 'Plural');
   return hasTaskVerb && /^(?:\p{Lu}\S+ ?){1,2}$/u.test(phrase) && !hasTag(token, 'Plural', 'Date');
 }
@@ -83,6 +86,17 @@ export function startsWithTaskVerb(action: string): boolean {
       action,
     )
   );
+}
+
+/** In spontaneous speech an action must parse, unless it is short and either has a date or has no slip. */
+function getReadableAction(action: string, { style, isClean, tokens }: Sentence): string | null {
+  const words = splitWords(action);
+  const isDated =
+    words.length <= MAX_DATED_WORD_COUNT &&
+    tokens.some((token) => hasTag(token, 'Date') && words.includes(token.word));
+  if (isClean || ((style.isFluent || isDated) && !hasAbandonedPhrase(action))) return action;
+  const clause = trimAction(action);
+  return clause && !hasRestart(clause.text, clause.tokens, style.wordCounts) ? clause.text : null;
 }
 
 function parseClause(clause: string, sentence: Sentence, speakers: ReadonlySet<string>): Commitment[] {
@@ -97,13 +111,17 @@ function parseClause(clause: string, sentence: Sentence, speakers: ReadonlySet<s
   const body = labelledAction ?? statement.replace(TIME_PREFIX, '');
 
   const createCommitments = (agent: Commitment['agent'], action: string, name: string | null) =>
-    (agent === 'named' ? [action] : action.split(ACTION_BOUNDARY)).map((part) => ({
-      agent,
-      name,
-      action: [part.replace(/,? please$/, ''), timePhrase].filter(Boolean).join(' '),
-      clause: labelledAction ?? clause,
-      isLabelled: labelledAction !== undefined,
-    }));
+    (agent === 'named' ? [action] : action.split(ACTION_BOUNDARY)).flatMap((part) => {
+      const readablePart = getReadableAction(part.replace(/,? please$/, ''), sentence);
+      if (!readablePart) return [];
+      return {
+        agent,
+        name,
+        action: [readablePart, timePhrase].filter(Boolean).join(' '),
+        clause: (labelledAction ?? clause).replace(part, () => readablePart),
+        isLabelled: labelledAction !== undefined,
+      };
+    });
   for (const [agent, pattern] of AGENT_PATTERNS) {
     const { action, subject } = pattern.exec(body)?.groups ?? {};
     if (!action) continue;

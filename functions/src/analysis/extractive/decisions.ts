@@ -1,6 +1,6 @@
-import { type DecisionItem, type Scenario, sumBy } from '@cuemark/domain';
+import { type DecisionItem, type Scenario, SECOND_MS, sumBy } from '@cuemark/domain';
 import { MAX_LIST_LENGTH, toItem } from '../findings';
-import { hasInvalidSyntax } from '../text/clarity';
+import { isPlausible, MIN_CLARITY, startsWithPronoun } from '../text/clarity';
 import { formatSentence, removeEndPunctuation } from '../text/formatting';
 import { getNeighbors } from '../text/sentences';
 import { hasTag } from '../text/tokens';
@@ -16,17 +16,15 @@ interface ExtractedDecision extends DecisionItem {
   sentence: RankedSentence;
 }
 
-const MIN_THRESHOLD = 0.04;
-const MAX_THRESHOLD = 0.1;
-const MIN_PROBABILITY_SHARE = 0.007;
-const MIN_IMPLICIT_CLARITY = 0.4;
-const MIN_STEM_COUNT = 2;
-const MIN_EXPLICIT_CLARITY = 0.3;
-const ADVERBS = String.raw`(?:(?:have|has|had|all|both|also|already|just|now|\w+ly) )*`;
+const MIN_SCORE = 0.11;
+const NEIGHBOR_WEIGHT = 0.5;
+const NEIGHBORHOOD_MS = 5 * SECOND_MS;
+const MIN_EXPLICIT_CLARITY = 0.2;
+const ADVERBS = String.raw`(?:(?:have|has|had|all|both|also|already|just|now|pretty much|\w+ly) )*`;
 const DECLARATION = new RegExp(
   [
     String.raw`\b(?:we|I|everyone|the (?:team|board|committee|group|client|council)|management)(?:'ve)? ${ADVERBS}(?:decided|agreed(?! with)|chosen?|settled on|approved|voted|opted|resolved to)\b`,
-    String.raw`\b(?:we|everyone)(?:'re| are)? ${ADVERBS}agree[sd]? (?:to|that|on)\b`,
+    String.raw`\b(?:we|everyone)(?:'re| are)? ${ADVERBS}(?:agree[sd]?|decided) (?:to|that|on)\b`,
     String.raw`\b(?:the|our|my|final) decision (?:is|was) (?:to|that|we)\b|^(?:final )?decision(?: made)?[:,]`,
     String.raw`\b(?:let's|we(?:'ll| will|(?:'re| are)(?: going to)?)) ${ADVERBS}(?:go(?:ing)? (?:ahead )?(?:with|for)|stick(?:ing)? (?:with|to))\b(?!.{0,12}(?:presentation|agenda|lunch|a (?:walk|break|coffee)\b))`,
     String.raw`(?:\b(?:is|are|was|been)|'s) (?:decided|agreed|settled|approved)\b`,
@@ -41,6 +39,10 @@ const RESOLUTION = new RegExp(
 );
 const PROPOSAL =
   /^(?:I (?:think|say) )?(?:let's|(?:maybe )?we (?:should|could|ought to|will)|we'll|I (?:propose|move|suggest|recommend)(?: that)? we|(?:how about|why don't|shall|should) we) (?:just |also )?(.+)/i;
+// In a discussion, "I decided" reports on the speaker's own work.
+const OWN_PAST_CHOICE = /\bI (?:\w+ )?(?<!have )(?:decided|chose|agreed|opted)\b/;
+// "We've decided on the colour" does not say what was decided.
+const TOPIC_ONLY = /\b(?:decided|agreed?) on the \w+\.$/;
 const ASSENT = /^(?:okay|ok|yes|sure|fine|perfect|great|alright|all right)[.!]?$/i;
 const MOTION = /^I (?:propose|move)\b/i;
 const MOTION_CARRIED =
@@ -53,12 +55,19 @@ const PROCEDURE =
   /^(?:see|say|start|begin|get (?:started|going)|move on|(?:go ahead and )?wrap|stay here|look|have a (?:look|discussion|chat)|take a (?:look|break)|talk|discuss|think|hear|go (?:on|back|through|over)|not)\b/i;
 const CONFIRMATION_PREFIX =
   /^(?:(?:agreed|(?:that's|it's) (?:settled|decided|agreed)(?: then)?|scratch that|on second thoughts?)[,:] )+/i;
-const COMMITMENT =
-  /\b(?:will|going (?:to|for|with)|should|must|(?:has|have|got|needs?) to|let's|aim|target|goal|maximum|minimum|limit|requirements?|budget|supposed to|(?:company|management|board) wants?|we(?:'re| are) \w+ing|we(?:'d)? (?:also |just |only |\w+ly )?(?:want|need|like|use|go|keep|make|take))\b|'ll\b/i;
+// The main clause commits the group ("We want a garden") or specifies its work ("The door has to be red").
+const COMMITMENT = new RegExp(
+  String.raw`^(?:I think(?: that)? |[^,]+, |(?:for|in|on|with) (?:\w+ ){1,4})?(?:${[
+    String.raw`let's`,
+    String.raw`we(?:'d|'ve| would)? ${ADVERBS}(?:will|should|must|(?:have|got) to|do need|want|need|like|use|go|keep|make|take|choose|stick)`,
+    String.raw`we(?:'ll|(?:'re| are) ${ADVERBS}(?:going (?:to|for|with)|looking for|aiming|targeting|using|having|doing|making|keeping))`,
+    String.raw`(?!(?:I|we|you|most|some|people)\b)(?:(?!(?:I|you|it|that|and|so)\b)[\w-]+ ){1,7}(?:should|must|(?:has|have|needs?) to|will|(?:is|are) (?:going|supposed) to)`,
+    String.raw`(?:[\w-]+ ){0,3}(?:aim|target|goal|maximum|minimum|limit|requirement|budget) (?:\w+ ){0,4}(?:is|would be)`,
+  ].join('|')})\b`,
+  'i',
+);
 const TENTATIVE =
-  /\b(?:if|either|otherwise|could|decide|determine|discuss|hop(?:e|ing)|I expect|I think it will|think about|what|how)\b/i;
-const ABOUT_THE_CONVERSATION =
-  /\b(?:meeting|minutes|instructions|we'll see|out of time|go(?:ing)? (?:through|to the)|white ?board|to present|to (?:close|finish|start)\b(?=\.)|presentations?|agenda|I(?:'ll| will|'m| am| have to)|you(?:'ll| will|'re| are))\b/i;
+  /\b(?:if|either|otherwise|could|decide|decisions?|determine|discuss\w*|consider|explore|see|say|guess|later|presumably|instructions|things?|something|hop(?:e|ing)|I expect|I think it will|think (?:about|of)|what|how)\b/i;
 
 function isDeclared({ text, isQuestion }: RankedSentence): boolean {
   const match = DECLARATION.exec(text);
@@ -72,15 +81,11 @@ function isDeclared({ text, isQuestion }: RankedSentence): boolean {
 
 /** Whether the fitted model may classify `sentence`: an affirmative, readable statement of intent. */
 function isDecisionCandidate(sentence: RankedSentence): boolean {
-  const { text, isQuestion, clarity, stems, salience } = sentence;
+  const { text } = sentence;
   return (
-    !isQuestion &&
-    salience > 0 &&
-    clarity >= MIN_IMPLICIT_CLARITY &&
-    stems.size >= MIN_STEM_COUNT &&
+    isQuotable(sentence) &&
     COMMITMENT.test(text) &&
-    !hasInvalidSyntax(text) &&
-    ![NEGATION, HEDGE, TENTATIVE, ABOUT_THE_CONVERSATION].some((cue) => cue.test(text))
+    ![NEGATION, HEDGE, TENTATIVE].some((cue) => cue.test(text))
   );
 }
 
@@ -110,9 +115,15 @@ function describeExplicitDecision(
   sentence: RankedSentence,
   isLecture: boolean,
 ): string | null {
-  if (sentence.clarity < MIN_EXPLICIT_CLARITY || DEFERRAL.test(sentence.text)) return null;
+  const isReadable = sentence.style.isFluent
+    ? sentence.clarity >= MIN_EXPLICIT_CLARITY
+    : (sentence.clarity >= MIN_CLARITY ||
+        (sentence.isClean && sentence.clarity >= MIN_EXPLICIT_CLARITY && isPlausible(sentence))) &&
+      sentence.salience > 0 &&
+      !startsWithPronoun(sentence.text);
+  if (!isReadable || DEFERRAL.test(sentence.text)) return null;
   const text = formatSentence(sentence.text.replace(CONFIRMATION_PREFIX, ''));
-  if (isDeclared(sentence)) return hasExplicitSubject(sentence, text) ? text : null;
+  if (isDeclared(sentence)) return hasExplicitSubject(sentence, text) && !TOPIC_ONLY.test(text) ? text : null;
 
   if (
     !isLecture &&
@@ -126,7 +137,6 @@ function describeExplicitDecision(
   const action = PROPOSAL.exec(text)?.[1];
   if (
     !action ||
-    hasInvalidSyntax(action) ||
     /\blet's\b/.test(action) ||
     PROCEDURE.test(action) ||
     isTransition(sentence) ||
@@ -141,31 +151,33 @@ function describeExplicitDecision(
       (neighbor) => neighbor.stems.size <= 1 && isDeclared(neighbor),
     );
   return isCarriedMotion(sentences, sentence) ||
-    (isAccepted && sentence.clarity >= MIN_IMPLICIT_CLARITY && !isRejected(sentences, sentence))
+    (isAccepted && sentence.clarity >= MIN_CLARITY && !isRejected(sentences, sentence))
     ? `Agreed to ${removeEndPunctuation(action)}.`
     : null;
 }
 
 /** Statements of intent that the fitted model ranks highest, for groups that decide without saying so. */
 function findImplicitDecisions(sentences: RankedSentence[]): RankedSentence[] {
-  const predictions = sentences
-    .filter(({ stems, clarity }) => stems.size > 0 && clarity > 0)
-    .map((sentence) => ({
-      sentence,
-      probability: predictProbability(weights.decision, extractStatementFeatures(sentences, sentence)),
-    }));
-  // Speaking styles shift all probabilities of a meeting together, so the threshold follows their sum.
-  const totalProbability = sumBy(predictions, ({ probability }) => probability);
-  const threshold = Math.min(
-    MAX_THRESHOLD,
-    Math.max(MIN_THRESHOLD, totalProbability * MIN_PROBABILITY_SHARE),
+  // A group settles a point over several sentences, of which only some are well formed.
+  const scoreNeighborhood = (candidate: RankedSentence) =>
+    sumBy(
+      getNeighbors(sentences, candidate, -8, 8).filter(
+        ({ stems, clarity, startMs, endMs }) =>
+          stems.size > 0 &&
+          clarity > 0 &&
+          startMs - NEIGHBORHOOD_MS <= candidate.startMs &&
+          endMs + NEIGHBORHOOD_MS >= candidate.startMs,
+      ),
+      (sentence) =>
+        predictProbability(weights.decision, extractStatementFeatures(sentences, sentence)) *
+        (sentence === candidate ? 1 : NEIGHBOR_WEIGHT),
+    );
+  return sentences.filter(
+    (sentence) =>
+      isDecisionCandidate(sentence) &&
+      !isRejected(sentences, sentence) &&
+      scoreNeighborhood(sentence) >= MIN_SCORE,
   );
-  return predictions
-    .filter(
-      ({ sentence, probability }) =>
-        probability >= threshold && isDecisionCandidate(sentence) && !isRejected(sentences, sentence),
-    )
-    .map(({ sentence }) => sentence);
 }
 
 /** Declared decisions and accepted proposals; in a discussion, also the fitted model's selection. */
@@ -185,12 +197,14 @@ export function extractDecisions(
         !sentence.isWithdrawn &&
         (!todoSentences.has(sentence) ||
           getNeighbors(sentences, sentence, -1, 0).some(
-            (neighbor) => isDeclared(neighbor) && (neighbor === sentence || neighbor.stems.size === 0),
+            (neighbor) => isDeclared(neighbor) && (neighbor === sentence || neighbor.stems.size <= 1),
           )),
     )
     .flatMap((sentence) => {
       const text =
-        describeExplicitDecision(sentences, sentence, scenario === 'lecture') ??
+        (isDiscussion && OWN_PAST_CHOICE.test(sentence.text)
+          ? null
+          : describeExplicitDecision(sentences, sentence, scenario === 'lecture')) ??
         (implicitSentences.has(sentence) ? sentence.text : null);
       return text ? { ...toItem(sentence), text, speaker: sentence.speaker, sentence } : [];
     });

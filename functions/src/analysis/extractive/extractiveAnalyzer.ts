@@ -2,20 +2,21 @@ import type { AnalysisInput, Analyzer } from '../analyzer';
 import { assembleComic, assembleOutputs, assembleSkillOutput } from '../assembleOutputs';
 import { MAX_LIST_LENGTH, type Findings } from '../findings';
 import { getTodoHeading } from '../summarySections';
-import { formatTitle } from '../text/formatting';
+import { formatList, formatTitle } from '../text/formatting';
 import { extractStems } from '../text/words';
 import { extractChapters } from './chapters';
 import { extractComicPanels } from './comic';
 import { extractOutcomes } from './outcomes';
 import { rankSentences } from './salience';
 import { extractSkillContent } from './skill';
-import { buildMarkerSection, extractOpenIssues, extractSections, writeOverview } from './summary';
-import { findRecordingSubject } from './titles';
+import { buildMarkerSection, extractOpenIssues, extractSections, listTopics, writeOverview } from './summary';
+import { findRecordingSubject, findRecordingSubjects, writeTitle } from './titles';
 import { extractViewpoints } from './viewpoints';
 
 function extractFindings(input: AnalysisInput): Findings {
   const sentences = rankSentences(input);
-  const subject = findRecordingSubject(sentences);
+  const subjects = findRecordingSubjects(sentences);
+  const subject = formatList(subjects) || null;
   const { decisions, todos, todoSentences } = extractOutcomes(sentences, input);
   const reportedSentences = [decisions, todos].flatMap((items) =>
     items.slice(0, MAX_LIST_LENGTH).map(({ sentence }) => sentence),
@@ -26,16 +27,27 @@ function extractFindings(input: AnalysisInput): Findings {
     statement && subject && otherStatements.length === 0 && extractStems(subject).size === 1
       ? formatTitle(todos[0]?.text ?? statement.text)
       : null;
-  const chapters = extractChapters(sentences, new Set(reportedSentences)).map((chapter, index) => {
-    const hasOnlyTodos =
-      index > 0 && chapter.keyPoints.length === 0 && todos.some(({ startMs }) => startMs === chapter.startMs);
-    const text = hasOnlyTodos ? getTodoHeading(input.scenario) : sentenceTitle;
-    return text ? { ...chapter, text, subjects: [] } : chapter;
-  });
+  const chapters = extractChapters(sentences, subjects[0], new Set(reportedSentences)).map(
+    (chapter, index) => {
+      const hasOnlyTodos =
+        index > 0 &&
+        chapter.keyPoints.length === 0 &&
+        todos.some(({ startMs }) => startMs === chapter.startMs);
+      const text = hasOnlyTodos ? getTodoHeading(input.scenario) : sentenceTitle;
+      return text ? { ...chapter, text, subjects: [] } : chapter;
+    },
+  );
   return {
     analyzer: 'extractive',
-    title: sentenceTitle ?? (subject && formatTitle(subject)),
-    overview: sentenceTitle ? '' : writeOverview(input.scenario, subject, chapters),
+    title:
+      sentenceTitle ??
+      (subject &&
+        writeTitle(
+          subjects,
+          sentences,
+          listTopics(subject, chapters).map(({ text }) => text),
+        )),
+    overview: sentenceTitle || !subject ? '' : writeOverview(input.scenario, subject, chapters),
     sections: [
       ...extractSections(sentences, input.scenario, chapters, reportedSentences),
       buildMarkerSection(sentences),

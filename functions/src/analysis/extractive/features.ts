@@ -41,12 +41,13 @@ function computeCosineSimilarity(left: Map<string, number>, right: Map<string, n
 }
 
 function countWordsBySpeaker(sentences: RankedSentence[]): Map<string, number> {
-  return countOccurrences(
-    sentences.flatMap(({ speaker, spokenWordCount }) => Array<string>(spokenWordCount).fill(speaker)),
-  );
+  const wordCounts = new Map<string, number>();
+  for (const { speaker, spokenWordCount } of sentences)
+    wordCounts.set(speaker, (wordCounts.get(speaker) ?? 0) + spokenWordCount);
+  return wordCounts;
 }
 
-function getTalkShare(speaker: string, sentences: RankedSentence[]): number {
+export function getTalkShare(speaker: string, sentences: RankedSentence[]): number {
   const wordCount = sumBy(sentences, ({ spokenWordCount }) => spokenWordCount);
   return (countWordsBySpeaker(sentences).get(speaker) ?? 0) / (wordCount || 1);
 }
@@ -108,10 +109,17 @@ export function extractBoundaryFeatures(sentences: RankedSentence[], sentence: R
   const getLogSeconds = (durationMs: number) =>
     Math.log(1 + Math.min(30, Math.max(0, durationMs) / SECOND_MS));
   const getLogStemCount = (window: RankedSentence[]) => Math.log(1 + countStems(window).size);
+  const getLogProceduralCount = (window: RankedSentence[]) =>
+    Math.log(1 + window.filter(({ isProcedural }) => isProcedural).length);
+  const getLogNewNounCount = (window: RankedSentence[]) =>
+    Math.log(2 + sumBy(window, ({ newNounCount }) => newNounCount));
   const toStemVector = (window: RankedSentence[]) => countOccurrences(countStems(window).keys());
   const features: Features = new Map([
     ['pause', getLogSeconds(sentence.startMs - Math.max(0, ...getWindow(-3, -1).map(({ endMs }) => endMs)))],
     ['transition', Number(getWindow(0, 1).some(isTransition))],
+    ['procedure', getLogProceduralCount(getWindow(-2, 3))],
+    ['contextProcedure', getLogProceduralCount(getWindow(-10, 9))],
+    ['newNouns', getLogNewNounCount(getWindow(0, 24)) - getLogNewNounCount(getWindow(-25, -1))],
     ['stemsBefore', getLogStemCount(getWindow(-5, -1))],
     ['stemsAfter', getLogStemCount(getWindow(0, 4))],
     ['talkShareBefore', getTalkShare(sentence.speaker, getWindow(-15, -1))],

@@ -1,7 +1,9 @@
 import { countOccurrences, SECOND_MS, sumBy } from '@cuemark/domain';
 import type { AnalysisInput } from '../analyzer';
-import { isSmallTalk, startsWithPronoun } from '../text/clarity';
+import { MIN_CLARITY, startsWithPronoun } from '../text/clarity';
+import { isUnknownWord } from '../text/restarts';
 import { buildSentences, type Sentence } from '../text/sentences';
+import { isSmallTalk } from '../text/smallTalk';
 import { hasTag } from '../text/tokens';
 import { countSharedStems, extractStems, computeStemSimilarity } from '../text/words';
 import { isTransition } from './announcements';
@@ -13,19 +15,27 @@ export interface RankedSentence extends Sentence {
   centrality: number;
   /** Value as a quotation: centrality, clarity and emphasis combined. */
   salience: number;
+  /** Number of nouns that the recording mentions here for the first time. */
+  newNounCount: number;
   isWithdrawn: boolean;
   /** Texts of the user's markers that point at this sentence. */
   markerTexts: string[];
 }
 
-export const MIN_CLARITY = 0.45;
 export const SHORT_TRANSCRIPT_SENTENCE_COUNT = 120;
+// Beyond this count a word is the recording's subject, and no longer marks a sentence as informative.
+const MAX_STEM_COUNT = 12;
+const MIN_TOPIC_COUNT = 3;
+const MIN_KEY_STATEMENT_SALIENCE = 0.25;
 const MAX_SELECTION_SIMILARITY = 0.55;
 // A user adds a marker after hearing something, so the search extends further back than forward.
 const MARKER_LOOKBACK_MS = 20 * SECOND_MS;
 const MARKER_LOOKAHEAD_MS = 5 * SECOND_MS;
 const EMPHASIS =
   /\b(?:important|key|main|crucial|essential|goal|aim|in (?:summary|short)|conclusion|found|shows?|results?|because|means|biggest|decided|agreed)\b/i;
+
+const NARRATION =
+  /\b(?:your?|me|my|asked)\b|^(?:if|when|because|since|for example)\b|\bI\b(?! (?:don't )?(?:think|believe|suggest|propose|prefer))/i;
 
 function attachMarker(sentences: RankedSentence[], { atMs, text }: AnalysisInput['markers'][number]): void {
   const markerStems = extractStems(text);
@@ -42,6 +52,22 @@ function attachMarker(sentences: RankedSentence[], { atMs, text }: AnalysisInput
   sentence?.markerTexts.push(text.trim());
 }
 
+/** 0 for talk about the conversation itself, and low for what informs only those who were present. */
+function scoreRelevance(sentence: Sentence, stemCounts: ReadonlyMap<string, number>): number {
+  const { text, style, phrases, tokens, isProcedural } = sentence;
+  if (isSmallTalk(text) || isTransition(sentence)) return 0;
+  if (style.isFluent) return isProcedural ? 0.5 : 1;
+  if (isProcedural) return 0;
+  const isOnTopic = phrases.some(({ stems }) =>
+    stems.some((stem) => (stemCounts.get(stem) ?? 0) >= MIN_TOPIC_COUNT),
+  );
+  // An unknown word that occurs once is often a recognition error.
+  const hasRareWord = tokens.some(
+    ({ text: word }) => /^[a-z]+$/.test(word) && style.wordCounts.get(word) === 1 && isUnknownWord(word),
+  );
+  return (NARRATION.test(text) ? 0.3 : 1) * (isOnTopic ? 1 : 0.4) * (hasRareWord ? 0.7 : 1);
+}
+
 export function rankSentences({
   segments,
   markers,
@@ -50,12 +76,14 @@ export function rankSentences({
   const stemCounts = countOccurrences(sentences.flatMap(({ stems }) => [...stems]));
   const weights = sentences.map(
     ({ stems }) =>
-      sumBy([...stems], (stem) => Math.log(1 + (stemCounts.get(stem) ?? 0))) / Math.sqrt(stems.size + 3),
+      sumBy([...stems], (stem) => Math.log(1 + Math.min(MAX_STEM_COUNT, stemCounts.get(stem) ?? 0))) /
+      Math.sqrt(stems.size + 3),
   );
   const maxWeight = weights.reduce((maximum, weight) => Math.max(maximum, weight), Number.EPSILON);
   const withdrawnSentences = findWithdrawnSentences(sentences);
   // A long recording repeats most of its content, so its quotations get a higher clarity threshold.
   const clarityExponent = sentences.length > SHORT_TRANSCRIPT_SENTENCE_COUNT ? 3 : 2;
+  const mentionedNouns = new Set<string>();
   const rankedSentences = sentences.map((sentence): RankedSentence => {
     const { text, tokens, clarity, index } = sentence;
     const centrality = (weights[index] ?? 0) / maxWeight;
@@ -63,13 +91,23 @@ export function rankSentences({
       (token) => hasTag(token, 'Cardinal', 'Money', 'Month') && token.word !== 'one',
     );
     const emphasis =
-      1 + (EMPHASIS.test(text) ? 0.3 : 0) + (hasNumber ? 0.3 : 0) - (HEDGE.test(text) ? 0.4 : 0);
+      1 +
+      (EMPHASIS.test(text) ? 0.3 : 0) +
+      (hasNumber ? 0.3 : 0) +
+      (NEED.test(text) ? 0.2 : 0) -
+      (HEDGE.test(text) ? 0.4 : 0);
     const isWithdrawn = withdrawnSentences.has(sentence);
-    const relevance = isWithdrawn || isSmallTalk(text) || isTransition(sentence) ? 0 : 1;
+    const knownNounCount = mentionedNouns.size;
+    for (const { stems } of sentence.phrases) for (const stem of stems) mentionedNouns.add(stem);
     return {
       ...sentence,
       centrality,
-      salience: centrality * clarity ** clarityExponent * emphasis * relevance,
+      newNounCount: mentionedNouns.size - knownNounCount,
+      salience:
+        centrality *
+        clarity ** clarityExponent *
+        emphasis *
+        (isWithdrawn ? 0 : scoreRelevance(sentence, stemCounts)),
       isWithdrawn,
       markerTexts: [],
     };
@@ -80,6 +118,10 @@ export function rankSentences({
   return rankedSentences;
 }
 
+export function isReadable({ clarity }: RankedSentence): boolean {
+  return clarity >= MIN_CLARITY;
+}
+
 export function isStatement({
   text,
   phrases,
@@ -87,14 +129,29 @@ export function isStatement({
   isQuestion,
   salience,
   stems,
+  style,
 }: RankedSentence): boolean {
-  const hasContent = stems.size >= 2 || ((phrases.length > 0 || TIMING.test(text)) && NEED.test(text));
+  const hasContent =
+    (stems.size >= 2 && (style.isFluent || phrases.length > 0)) ||
+    ((phrases.length > 0 || TIMING.test(text)) && NEED.test(text));
   return clarity >= MIN_CLARITY && !isQuestion && salience > 0 && hasContent;
 }
 
 /** Whether `sentence` is understandable without the sentences around it. */
 export function isQuotable(sentence: RankedSentence): boolean {
   return isStatement(sentence) && !startsWithPronoun(sentence.text);
+}
+
+/** Whether `sentence` is worth listing although it states no decision or task. */
+export function isKeyStatement(sentence: RankedSentence): boolean {
+  return isQuotable(sentence) && (sentence.style.isFluent || sentence.salience >= MIN_KEY_STATEMENT_SALIENCE);
+}
+
+export function isRedundant(candidate: RankedSentence, selection: RankedSentence[]): boolean {
+  return selection.some(
+    ({ stems, text }) =>
+      text === candidate.text || computeStemSimilarity(stems, candidate.stems) > MAX_SELECTION_SIMILARITY,
+  );
 }
 
 /** The `count` highest-scoring candidates that do not resemble each other, in spoken order. */
@@ -106,11 +163,7 @@ export function selectSentences(
   const selection: RankedSentence[] = [];
   for (const candidate of [...candidates].sort((left, right) => getScore(right) - getScore(left))) {
     if (selection.length >= count) break;
-    const isRedundant = selection.some(
-      ({ stems, text }) =>
-        text === candidate.text || computeStemSimilarity(stems, candidate.stems) > MAX_SELECTION_SIMILARITY,
-    );
-    if (!isRedundant) selection.push(candidate);
+    if (!isRedundant(candidate, selection)) selection.push(candidate);
   }
   return selection.sort((left, right) => left.index - right.index);
 }

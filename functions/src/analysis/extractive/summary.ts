@@ -6,7 +6,7 @@ import {
   SECTION_HEADINGS,
   type SectionHeading,
 } from '../summarySections';
-import { hasInvalidSyntax, startsWithPronoun } from '../text/clarity';
+import { MIN_CLARITY, startsWithPronoun } from '../text/clarity';
 import {
   capitalizeFirst,
   formatList,
@@ -14,10 +14,11 @@ import {
   shortenSentence,
   truncateAtWord,
 } from '../text/formatting';
+import { hasAbandonedPhrase } from '../text/restarts';
 import { countSharedStems, extractStems, computeStemSimilarity } from '../text/words';
 import type { ExtractedChapter } from './chapters';
 import { CONCERN, DEFERRAL, MONEY, NEED, SPENDING_LIMIT, TIMING } from './cues';
-import { isQuotable, isStatement, MIN_CLARITY, selectSentences, type RankedSentence } from './salience';
+import { isKeyStatement, isRedundant, isStatement, selectSentences, type RankedSentence } from './salience';
 
 export const DEFINITION =
   /\b(?:(?:is|are|was|were) (?:called|known as|defined as)|refers? to|we call|stands for|(?:states|says) that|definition)\b|^(?!(?:this|that|it|there|here|which|what|I|we|you|they|he|she|today)\b)(?:[\w'-]+ ){1,4}(?:(?:is|are) (?:simply |just )?(?:an?|the(?! most)|when|what|how)|(?:was|were) (?:an?|everyone|anyone|the)(?: [\w-]+){0,4} (?:that|who|which|whose)|means|meant|measures|describes|(?:happens|occurs) when)\b/i;
@@ -48,24 +49,22 @@ const MIN_DICTATED_STEM_COUNT = 4;
 const MAX_ITEM_LENGTH = 220;
 const MAX_MARKER_LABEL_LENGTH = 100;
 
-export function writeOverview(
-  scenario: Scenario,
-  subject: string | null,
-  chapters: ExtractedChapter[],
-): string {
-  if (!subject) return '';
+/** What the longest chapters add to the recording's `subject`, the longest first. */
+export function listTopics(subject: string, chapters: ExtractedChapter[]) {
   const subjectStems = extractStems(subject);
-  const longestChapters = [...chapters]
+  return (chapters.length > 1 ? [...chapters] : [])
     .sort((left, right) => right.endMs - right.startMs - (left.endMs - left.startMs))
+    .flatMap(({ subjects, startMs }) => {
+      const text = subjects.find((topic) => countSharedStems(extractStems(topic), subjectStems) === 0);
+      return text ? { text, startMs } : [];
+    })
     .slice(0, MAX_OVERVIEW_TOPIC_COUNT);
-  const topics = sortByTime(longestChapters).flatMap(
-    ({ subjects }) =>
-      subjects.find(
-        (topic) => countSharedStems(extractStems(topic), subjectStems) < extractStems(topic).size,
-      ) ?? [],
-  );
+}
+
+export function writeOverview(scenario: Scenario, subject: string, chapters: ExtractedChapter[]): string {
+  const topics = sortByTime(listTopics(subject, chapters)).map(({ text }) => text);
   const opening = `${SCENARIO_NOUNS[scenario]} ${subject}.`;
-  return chapters.length > 1 && topics.length > 0 ? `${opening} It covers ${formatList(topics)}.` : opening;
+  return topics.length > 0 ? `${opening} It covers ${formatList(topics)}.` : opening;
 }
 
 export function buildMarkerSection(sentences: RankedSentence[]): AiSection {
@@ -100,7 +99,7 @@ function selectKeyPoints(
   );
   return selectSentences(
     candidates,
-    Math.max(count, chapters.length),
+    count,
     (sentence) => sentence.salience * (chapterLeaders.has(sentence) ? 2 : 1),
   );
 }
@@ -115,6 +114,7 @@ function appendElaboration(
   if (
     next?.speaker !== sentence.speaker ||
     !startsWithPronoun(next.text) ||
+    !next.style.isFluent ||
     !isStatement(next) ||
     listedSentences.has(next)
   )
@@ -126,8 +126,8 @@ function appendElaboration(
 }
 
 function isSummaryCandidate(sentence: RankedSentence, scenario: Scenario): boolean {
-  if (isQuotable(sentence)) return true;
-  const { text, stems, salience, isQuestion } = sentence;
+  if (isKeyStatement(sentence)) return true;
+  const { text, stems, salience, clarity, isQuestion, style } = sentence;
   // A client often speaks for someone else, as a parent does for a pupil.
   if (scenario === 'visit') return isStatement(sentence) && /^(?:he|she|his|her)\b/i.test(text);
   // People dictate lists and notes without a verb.
@@ -136,7 +136,9 @@ function isSummaryCandidate(sentence: RankedSentence, scenario: Scenario): boole
     salience > 0 &&
     !isQuestion &&
     stems.size >= MIN_DICTATED_STEM_COUNT &&
-    !hasInvalidSyntax(text) &&
+    style.isFluent &&
+    clarity > 0 &&
+    !hasAbandonedPhrase(text) &&
     !startsWithPronoun(text)
   );
 }
@@ -155,7 +157,7 @@ export function extractSections(
       sentence.markerTexts.length === 0 &&
       !reportedSentences.some(({ stems }) => computeStemSimilarity(stems, sentence.stems) > 0.7),
   );
-  const itemCount = Math.min(15, 4 + Math.round(Math.sqrt(candidates.length) / 3));
+  const itemCount = Math.min(12, 4 + Math.round(Math.sqrt(candidates.length) / 8));
   const sectionCues = SECTION_CUES.filter(([heading]) => headings.includes(heading));
   const findHeading = ({ text }: RankedSentence) =>
     sectionCues.find(([, cues]) => cues.some((cue) => cue.test(text)))?.[0];
@@ -164,12 +166,12 @@ export function extractSections(
       heading,
       selectSentences(
         candidates.filter((sentence) => findHeading(sentence) === heading),
-        index === 0 ? 2 * itemCount : Math.ceil(itemCount / (heading === 'Budget and timing' ? 1 : 2)),
+        index === 0 ? 2 * itemCount : Math.floor(itemCount / (heading === 'Budget and timing' ? 1 : 2)),
       ),
     ]),
   );
   const cuedSentences = [...selections.values()].flat();
-  const otherCandidates = candidates.filter(({ text }) => !cuedSentences.some((cued) => cued.text === text));
+  const otherCandidates = candidates.filter((sentence) => !isRedundant(sentence, cuedSentences));
   selections.set(KEY_POINTS_HEADING, selectKeyPoints(otherCandidates, chapters, itemCount));
   const listedSentences = new Set([...reportedSentences, ...[...selections.values()].flat()]);
   return headings.map((heading) => ({

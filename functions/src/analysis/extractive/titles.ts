@@ -1,18 +1,23 @@
 import { countOccurrences, sumBy } from '@cuemark/domain';
-import { isSmallTalk } from '../text/clarity';
-import { formatList } from '../text/formatting';
+import { isSmallTalk } from '../text/smallTalk';
+import { formatList, formatTitle, MAX_TITLE_LENGTH, removeArticles } from '../text/formatting';
 import type { Sentence } from '../text/sentences';
 import type { NounPhrase } from '../text/tokens';
 import { extractStems } from '../text/words';
-import { findAnnouncedSubject, isReasonForCall } from './announcements';
+import { findAnnouncedSubject, findMeetingName, isReasonForCall } from './announcements';
 import { NEED } from './cues';
+import { SHORT_TRANSCRIPT_SENTENCE_COUNT } from './salience';
 
 const SECOND_PHRASE_SCORE_RATIO = 0.6;
 const PURPOSE_WEIGHT = 8;
+const COMPOUND_WEIGHT = 2.2;
+const PART_COUNT = 12;
 const LONG_PASSAGE_SENTENCE_COUNT = 40;
 /** Nouns of quantity and of a meeting's own procedure, which name no subject. */
 const GENERIC_PHRASE =
-  /\b(?:majority|minority|amount|bunch|rest|recap|overview|summary|comments?|suggestions?)$|^(?:lunch|break|number)$/i;
+  /\b(?:majority|minority|amount|bunch|rest|recap|overview|summary|comments?|suggestions?|details)$|^(?:lunch|break|number|information|options?|place|top|bottom|middle|base|case|words?)$/i;
+const REQUESTED_ACTION =
+  /^I(?:'d like| would like| need| want) to (\w+ (?:an?|the|my|our|your)(?: [\w-]+){1,2})\.$/;
 const OWN_TASK = /\bI(?:'ll| will|'m| am)(?: going to)? (?:look|review|go)/;
 
 export function countStems(sentences: Sentence[]): Map<string, number> {
@@ -26,25 +31,46 @@ function rankPhrases(
   purpose: NounPhrase | undefined,
 ) {
   const stemCounts = countStems(sentences);
-  const phrases = sentences
-    .filter(({ text }) => !isSmallTalk(text))
-    .flatMap((sentence) => sentence.phrases)
-    .filter(({ text, stems }) => new Set(stems).size === stems.length && !GENERIC_PHRASE.test(text));
-  const phraseCounts = countOccurrences(phrases.map(({ stems }) => stems.join(' ')));
+  const mentions = sentences.flatMap(({ text, phrases, style, isProcedural }, index) =>
+    isSmallTalk(text) || (!style.isFluent && isProcedural)
+      ? []
+      : phrases
+          .filter(
+            (phrase) =>
+              new Set(phrase.stems).size === phrase.stems.length && !GENERIC_PHRASE.test(phrase.text),
+          )
+          .map((phrase) => ({ ...phrase, partIndex: Math.floor((PART_COUNT * index) / sentences.length) })),
+  );
+  const mentionsByPhrase = new Map<string, typeof mentions>();
+  for (const mention of mentions) {
+    const key = mention.stems.join(' ');
+    mentionsByPhrase.set(key, [...(mentionsByPhrase.get(key) ?? []), mention]);
+  }
   const scoreStem = (stem: string) => {
     const count = stemCounts.get(stem) ?? 0;
     return Math.log(1 + count) * Math.sqrt(count / (totalCounts.get(stem) ?? 1));
   };
-  return phrases
-    .map(({ text, stems, hasDeterminer }) => {
-      const meanStemScore = sumBy(stems, scoreStem) / stems.length;
-      const weight = (stems.length > 1 ? 2 : 1) * (text === purpose?.text ? PURPOSE_WEIGHT : 1);
-      const mentionCount = phraseCounts.get(stems.join(' ')) ?? 0;
+  return [...mentionsByPhrase]
+    .map(([key, group]) => {
+      const stems = key.split(' ');
+      const [text = ''] =
+        [...countOccurrences(group.map((mention) => mention.text))].sort(
+          (left, right) => right[1] - left[1],
+        )[0] ?? [];
+      const hasDeterminer = 2 * group.filter((mention) => mention.hasDeterminer).length >= group.length;
+      // In spontaneous speech, a compound that is said once is more often a slip than a term.
+      const isTerm = stems.length > 1 && (group.length > 1 || sentences[0]?.style.isFluent);
+      // A subject recurs throughout the passage, whereas a digression is confined to one part of it.
+      const partCount = new Set(group.map(({ partIndex }) => partIndex)).size;
       return {
-        mentionCount,
+        mentionCount: group.length,
         text: hasDeterminer && !/[^s]s$/.test(text) ? `the ${text}` : text,
         stems,
-        score: Math.log(1 + mentionCount) * meanStemScore * weight,
+        score:
+          Math.log(1 + partCount) *
+          (sumBy(stems, scoreStem) / stems.length) *
+          (isTerm ? COMPOUND_WEIGHT : 1) *
+          (key === purpose?.stems.join(' ') ? PURPOSE_WEIGHT : 1),
       };
     })
     .sort((left, right) => right.score - left.score);
@@ -79,6 +105,7 @@ export function findSubjects(
     .findLast(
       (subject) =>
         isAvailable(subject) &&
+        !GENERIC_PHRASE.test(subject) &&
         [...extractStems(subject)].some((stem) => (stemCounts.get(stem) ?? 0) >= minMentionCount),
     );
   if (announcedSubject) return [announcedSubject];
@@ -94,6 +121,12 @@ export function findSubjects(
               NEED.test(sentence.text) || (sentences[0]?.index === 0 && isReasonForCall(sentences, sentence)),
           )
       : undefined;
+  const requestedAction =
+    request &&
+    sentences[0]?.index === 0 &&
+    isReasonForCall(sentences, request) &&
+    REQUESTED_ACTION.exec(request.text)?.[1];
+  if (requestedAction) return [`a request to ${requestedAction.replace(/\b(?:my|our|your)\b/, 'the')}`];
   const [first, ...others] = rankPhrases(sentences, totalCounts, request?.phrases[0]).filter(({ text }) =>
     isAvailable(text),
   );
@@ -109,7 +142,7 @@ export function findSubjects(
     : [first.text];
 }
 
-export function findRecordingSubject(sentences: Sentence[]): string | null {
+export function findRecordingSubjects(sentences: Sentence[]): string[] {
   // "Let's start with X" names the first topic, not the recording.
   const firstTopicIndex = sentences
     .slice(0, 6)
@@ -119,5 +152,29 @@ export function findRecordingSubject(sentences: Sentence[]): string | null {
         /\b(?:first|(?:start|begin) with|next|mov\w+ on)\b/i.test(sentence.spokenText),
     );
   const openingLength = firstTopicIndex < 0 ? 6 : firstTopicIndex;
-  return formatList(findSubjects(sentences, { totalCounts: countStems(sentences), openingLength })) || null;
+  return findSubjects(sentences, { totalCounts: countStems(sentences), openingLength });
+}
+
+export function findRecordingSubject(sentences: Sentence[]): string | null {
+  return formatList(findRecordingSubjects(sentences)) || null;
+}
+
+/**
+ * Every meeting of a long project has the same most frequent noun, so that alone is not a title. It is
+ * qualified by the name that the meeting was given, or else by the subjects of its longest chapters.
+ */
+export function writeTitle(subjects: string[], sentences: Sentence[], topics: string[]): string {
+  const title = formatTitle(formatList(subjects));
+  if (sentences.length <= SHORT_TRANSCRIPT_SENTENCE_COUNT) return title;
+  const otherTopics = [...subjects.slice(1), ...topics];
+  const [name] = sentences
+    .slice(0, LONG_PASSAGE_SENTENCE_COUNT)
+    .flatMap((sentence) => findMeetingName(sentence) ?? []);
+  return (
+    [name && `${name} meeting`, formatList(otherTopics.slice(0, 2)), otherTopics[0]]
+      .flatMap((qualifier) =>
+        qualifier ? `${formatTitle(subjects[0] ?? '')}: ${removeArticles(qualifier)}` : [],
+      )
+      .find(({ length }) => length <= MAX_TITLE_LENGTH) ?? title
+  );
 }

@@ -2,9 +2,9 @@ import type { TodoItem } from '@cuemark/domain';
 import { resolveDueDate } from '@cuemark/domain/src/analysis/dueDate';
 import type { AnalysisInput } from '../analyzer';
 import { mergeSegmentIds, toItem } from '../findings';
-import { hasInvalidSyntax, isSmallTalk } from '../text/clarity';
 import { formatSentence } from '../text/formatting';
-import { hasTag } from '../text/tokens';
+import { isSmallTalk } from '../text/smallTalk';
+import { getInfinitive, hasTag } from '../text/tokens';
 import { countSharedStems, extractStems, removeDuplicates, splitWords } from '../text/words';
 import { isReasonForCall, isTransition } from './announcements';
 import { addAntecedent, resolvePersonalObject } from './antecedents';
@@ -12,7 +12,7 @@ import { parseCommitments, startsWithTaskVerb, type Commitment } from './commitm
 import { DEFERRAL, HEDGE } from './cues';
 import { extractStatementFeatures, predictProbability } from './features';
 import { getReplies, isOfferAccepted, isRejected } from './replies';
-import { isQuotable, type RankedSentence } from './salience';
+import { isQuotable, isReadable, type RankedSentence } from './salience';
 import weights from './weights.json';
 
 interface ExtractedTodo extends TodoItem {
@@ -25,12 +25,15 @@ const MIN_UNPARSED_PROBABILITY = 0.22;
 /** A hedge after this many characters qualifies a detail of the task, not the commitment. */
 const HEDGE_SCOPE_LENGTH = 40;
 const NON_TASK_ACTION =
-  /^(?:not|never|be(?! \w+ing\b)|have(?! (?:\S+ ){1,4}(?:ready|done|finished|by))|need|want|like|know|see|say|admit|agree|think|hope|bet|mention|notice|recall|remember|imagine|understand|hear|lose|miss|receive|conclude|meet (?:you|again)|start (?:in|again)|repeat|hold|wait|spell|explain|(?:tell|give|show|help|walk) (?:me|us)|(?:go|stick) (?:with|for)|start with|get started|begin|stop (?:here|there)|leave it|wrap|move on|come back|(?:do|make(?: it)?) (?:next )?(?:\w+day|tomorrow|week))\b/i;
+  /^(?:not|never|be(?! \w+ing\b)|have(?! (?:\S+ ){1,4}(?:ready|done|finished|by))|need|want|like|know|see|say|admit|agree|think|hope|bet|mention|notice|recall|remember|imagine|understand|hear|lose|miss|receive|conclude|meet (?:you|again)|start (?:in|again)|repeat|hold|wait|spell|explain|(?:tell|give|show|help|walk) (?:me|us)|(?:go|stick) (?:with|for)|start with|get started|begin|(?:stop|stay) (?:here|there)|leave it|wrap|move on|(?:come|go) (?:back|on|home)|(?:do|make(?: it)?) (?:next )?(?:\w+day|tomorrow|week))\b/i;
 const ASSIGNED_WORK =
   /^(?:be \w+ing|responsible for|in charge of|work|do|handle|own|lead|take (?:on|over)|come up with|produce|write|check|test|build|create|look at|focus on|run|ask)\b/;
 const PRONOUN_OBJECT =
-  /^(?:\w+|take care) (?:(?:on|into|of|at|you) )?(?:it|them|(?:that|this|those)(?= (?:done|by|to|on|for|with|today|tomorrow|this|next|over|out|up|right)\b|$))(?!\w)/i;
-const RECIPIENT_PRONOUN = /(?<=^(?:send|e-?mail|text|forward|bring)) (?:you|me|us)(?= (?:the|an?|some) )/i;
+  /^(?:\w+|take care) (?:(?:on|into|of|at|you) )?(?:it|them|an?(?:other| \w+) one$|(?:that|this|those)(?= (?:done|by|to|on|for|with|today|tomorrow|this|next|over|out|up|right)\b|$))(?!\w)/i;
+const RECIPIENT_PRONOUN =
+  /(?<=^(?:send|e-?mail|text|forward|bring)) (?:you|me|us)(?= (?:the|an?|some|this|my|our) )/i;
+const PROGRESSIVE = /^be (\w+ing)\b(?!.* (?:and|or) \w+ing\b)/;
+const RETURN_CALL = /^(?:(?:call|ring|phone) you|give you a (?:call|ring))(?: back)?\b/i;
 const DEADLINE_STATEMENT = /\b(?:is|are) due (?!to\b)/;
 const FUTURE =
   /\b(?:will|going to|(?:have|has|need|supposed|you) to|should|assignments?|tasks?|get to|work(?:ing)? (?:on|together))\b|'ll\b/i;
@@ -46,8 +49,17 @@ function isTodoCandidate({ text, isQuestion, clarity, stems }: RankedSentence): 
   );
 }
 
+/** A task as an imperative that is addressed to no one: "I'll be sending you the quote" gives "send the quote". */
+function describeTask({ agent, action, clause }: Commitment): string {
+  const imperative = action.replace(PROGRESSIVE, (_, gerund: string) => getInfinitive(gerund));
+  if (agent === 'named' || /^be\b/.test(imperative)) return clause;
+  return imperative.replace(RECIPIENT_PRONOUN, '').replace(RETURN_CALL, 'call back');
+}
+
 function mentionsAssignee({ tokens, text }: RankedSentence): boolean {
-  const isPassive = /\b(?:get(?! to)|receive|be (?:sent|\w+ed))\b/.test(text.split(' and ')[0] ?? '');
+  const isPassive = /\b(?:get(?! to| a chance)|give you|receive|be (?:sent|\w+ed))\b/.test(
+    text.split(' and ')[0] ?? '',
+  );
   return (
     !isPassive &&
     !HEDGE.test(text) &&
@@ -58,6 +70,8 @@ function mentionsAssignee({ tokens, text }: RankedSentence): boolean {
 
 function isActionable({ action, agent, clause }: Commitment, sentence: RankedSentence): boolean {
   if (sentence.isQuestion && agent !== 'listener') return false;
+  // In spontaneous speech, a verb alone ("Share with you") is seldom a task.
+  if (!sentence.style.isFluent && extractStems(action.replace(/^\S+/, '')).size === 0) return false;
   if (
     agent !== 'speaker' &&
     agent !== 'named' &&
@@ -185,7 +199,10 @@ export function extractTodos(
     );
     if (
       commitments.length === 0 &&
-      ((probability >= MIN_UNPARSED_PROBABILITY && mentionsAssignee(sentence)) ||
+      ((probability >= MIN_UNPARSED_PROBABILITY &&
+        sentence.syntax === 'complete' &&
+        isReadable(sentence) &&
+        mentionsAssignee(sentence)) ||
         (isQuotable(sentence) && DEADLINE_STATEMENT.test(text)))
     ) {
       todos.push({ ...toItem(sentence), owner: null, dueDate: resolveDueDate(text, input), sentence });
@@ -195,9 +212,7 @@ export function extractTodos(
       const dueDate = resolveDueDate(isLabelled && commitments.length === 1 ? text : action, input);
       const todo = {
         ...toItem(sentence),
-        text: formatSentence(
-          agent === 'named' || /^be\b/.test(action) ? clause : action.replace(RECIPIENT_PRONOUN, ''),
-        ),
+        text: formatSentence(describeTask(commitment)),
         owner: findOwner(commitment, sentences, sentence),
         dueDate,
         sentence,
@@ -210,9 +225,8 @@ export function extractTodos(
       if (agent !== 'speaker' && isRejected(sentences, sentence)) continue;
       if (dueDate === null && isReasonForCall(sentences, sentence)) continue;
       const isEvident =
-        (isShort || !hasInvalidSyntax(action)) &&
-        (isEvidentTask(commitment, dueDate !== null, input, isShort) ||
-          (agent === 'speaker' && isOfferAccepted(sentences, sentence)));
+        isEvidentTask(commitment, dueDate !== null, input, isShort) ||
+        (agent === 'speaker' && isOfferAccepted(sentences, sentence));
       if (!isEvident && probability < MIN_PROBABILITY) continue;
       if (!hasPronounObject) todos.push(resolvePersonalObject(todo, sentences));
       else if (text.indexOf(clause) > 20) todos.push({ ...todo, text });

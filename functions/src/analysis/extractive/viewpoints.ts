@@ -2,7 +2,7 @@ import { mergeSegmentIds, toItem, type Viewpoint } from '../findings';
 import { getNeighbors } from '../text/sentences';
 import { CONCERN, NEED, OPINION } from './cues';
 import { isAgreement } from './replies';
-import { isQuotable, selectSentences, type RankedSentence } from './salience';
+import { isKeyStatement, isQuotable, selectSentences, type RankedSentence } from './salience';
 
 const ITEMS_PER_STANCE = 3;
 
@@ -15,7 +15,7 @@ function describeAgreement(sentences: RankedSentence[], sentence: RankedSentence
   const statement = getNeighbors(sentences, sentence, -3, -1)
     .filter(({ speaker, stems }) => speaker !== sentence.speaker && stems.size > 0)
     .at(-1);
-  if (!statement || !isQuotable(statement)) return [];
+  if (!statement || !isKeyStatement(statement)) return [];
   const segmentIds = mergeSegmentIds(statement, sentence);
   return [{ ...statement, segmentIds, text: `Agreed with “${statement.text}”` }];
 }
@@ -27,7 +27,7 @@ export function extractViewpoints(
   return [...new Set(sentences.map(({ speaker }) => speaker))].flatMap((speaker) => {
     const ownSentences = sentences.filter((sentence) => sentence.speaker === speaker);
     const statements = ownSentences.filter(
-      (sentence) => isQuotable(sentence) && !isAgreement(sentence) && !todoSentences.has(sentence),
+      (sentence) => isKeyStatement(sentence) && !isAgreement(sentence) && !todoSentences.has(sentence),
     );
     const selectViewpoints = (stance: Viewpoint['stance'], candidates: RankedSentence[]) => {
       const opinions = new Set(candidates.filter(({ text }) => OPINION.test(text) || NEED.test(text)));

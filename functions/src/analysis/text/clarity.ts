@@ -1,105 +1,77 @@
-import { TASK_VERBS } from './lexicon';
+import type { Clause } from './clauses';
+import { hasAbandonedPhrase, hasRestart } from './restarts';
 import { hasTag, type Token } from './tokens';
 import { hasIncompleteEnd } from './utterances';
 import { isContentWord } from './words';
 
-const FRAGMENT_START =
-  /^(?:(?:in )?which|got(?! to)|think|guess|especially|given|because|whereas|than|of|to|with|like|not|just|as well|so that|that (?:we|you|the|it|I)|is|are|was|have|has|do|does|can|could|would|should|might|be)\b/i;
-const CONDITION_ONLY =
-  /^how (?:much|many)\b|^(?:if|when|although|unless|since|while|whether|where|how|what)\b(?!.*(?:,(?! like| which| because| and| or )| then | is ))/i;
+export interface SpeechStyle {
+  /** Most sentences parse, so one that does not is more often beyond the grammar than garbled. */
+  isFluent: boolean;
+  wordCounts: ReadonlyMap<string, number>;
+}
+
+/** A sentence below this clarity is not displayed as a statement. */
+export const MIN_CLARITY = 0.45;
+const FRAGMENT_FACTOR = 0.25;
 const UNRESOLVED_START =
-  /^(?:I (?:think|guess) |maybe )?(?:it(?!(?:'s| is) (?:\w+ )?\w+ (?:to|that) )|that|they|he|she|his|her|those|these|this (?:is|one|would|will|means|again)|one would be|the same we|(?:some|all|most) of them|here)\b/i;
-const SMALL_TALK =
-  /\b(?:thanks? (?:you|for)|good (?:morning|afternoon|evening)|how are you|(?:nice|good|great) to (?:meet|see)|my name(?: is|'s)|(?:can|may) I help|anything else|have a (?:great|good|nice)|see you|hear me|my screen|next slide|welcome|get started|that's (?:all|it)|I don't know|let me|sorry|(?:one|a) (?:moment|second)(?=[,.])|(?:my|this) presentation|minutes (?:left|to go)|(?:the|our) agenda|as you can see|(?:draw|write|put)\b.{0,30} on the (?:white|black)?board|call (?:this|the) meeting\b.{0,60} to order|I (?:second|withdraw) the|meeting is (?:closed|adjourned)|minutes to wrap)\b/i;
-const SELF_INTRODUCTION = /^(?:This is|I'm|It's) \p{Lu}\p{Ll}+\b(?!')/u;
-const DEICTIC_WORDS = new Set([
-  'it',
-  'this',
-  'that',
-  'these',
-  'those',
-  'they',
-  'them',
-  'here',
-  'thing',
-  'things',
-  'something',
-  'stuff',
-  'like',
-  'just',
-]);
-// Traces of a sentence that was abandoned or changed course.
-const INVALID_SYNTAX =
-  /[\w,] (?:okay|alright|oh|yeah|whatever)\b|\b(?:an?|the|to|of|our|your),? (?:I|we|they|so|and|but|because|if|is|an?(?<!(?:to|of) an?)|it's)\b|\b(?:will|should|could|would|can|have|want|need|just|don't|I|we),? (?:I|we|they|it's|that's|there's)\b|\b(?:will|should|could|would|can|I|we) (?:an?|the|or|and the)\b|, (?:so|well|no|right),|\bbecause (?:at|in|for|with)(?: \S+){1,3}\.$|\bthe (?:those|these|that|of)\b|\babout I\b|^No (?:it|I|we|but)\b|\b(?:[b-z]|[B-HJ-Z](?<=^.))(?<!['-].)(?= |\.$)/g;
-// Words said again after an interruption: "I tried to the screen I tried to draw", "material materials".
-const REPEATED_WORDS = /\b((?:I|we|you|they) \w+ \w+)\b.{1,30}\b\1\b|\b(\w{3,}) \2\w|\b(\w{3,}) to \3\b/i;
-const SUBJECT_WORDS = new Set(['i', 'we', 'you']);
-
-function hasSubjectAndVerb(tokens: Token[]): boolean {
-  const subjectIndex = tokens.findIndex((token) =>
-    hasTag(token, 'Noun', 'Determiner', 'There', 'Value', 'Gerund'),
-  );
-  // The tagger often reads a present-tense verb as a plural noun: "Inflation erodes savings".
-  const isVerb = (token: Token, index: number) =>
-    (hasTag(token, 'Verb') &&
-      !hasTag(token, 'Gerund') &&
-      tokens[index - 1]?.word !== 'to' &&
-      !(
-        hasTag(token, 'Infinitive') &&
-        tokens[index - 1]?.separator.includes(',') &&
-        !TASK_VERBS.has(token.word)
-      )) ||
-    (hasTag(token, 'Plural') &&
-      hasTag(tokens[index - 1], 'Noun') &&
-      token.separator === ' ' &&
-      hasTag(tokens[index + 1], 'Noun', 'Determiner', 'Adjective', 'Value'));
-  return subjectIndex >= 0 && tokens.some((token, index) => index > subjectIndex && isVerb(token, index));
-}
-
-function isWordFragment({ text }: Token, nextTokens: Token[]): boolean {
-  if (!/^[a-z]{2,6}$/.test(text) || !isContentWord(text)) return false;
-  return (
-    text.length === 2 || nextTokens.some(({ word }) => word.length > text.length + 1 && word.startsWith(text))
-  );
-}
+  /^(?:I (?:don't )?(?:think|guess)(?: that)?,? |(?:maybe|because|otherwise|\w+ly),? )?(?:it(?!(?:'s| is| takes| (?:would|will|might) be) (?:\w+ ){1,3}(?:to|that) )|that(?! (?:the|we|an?|our)\b)|they|he|she|his|her|their|those|these|this (?:is|was|one|would|will|could|can|should|has|means|again)|one (?:is|would be)|the (?:\w+ ones?|same|other|first|second|third|last)(?:'s| is| was| would)|\w+ of (?:them|those|these)|here|there(?=,)|which|otherwise|so that|(?:after|with) that)\b/i;
+const SUBJECT_START =
+  /^(?:if|when|although|unless|since|while|because)\b.*, (?!like|which|because|and|or)|^(?!(?:if|when|although|unless|since|while|whether|whereas|where|how|what|(?:in )?which|that|because|especially|than|of|to|with|like|not|just|as|so)\b)/i;
+const VAGUE_WORDS = /^(?:things?|something|anything|stuff|whatever|just|bit|kind|sort|here|ones?)$/;
+const PREPOSITION = /^(?:after|at|for|from|in|into|of|on|to|with)$/;
+const ANAPHORS = /^(?:it|they|them|this|that|these|those)$/;
 
 export function startsWithPronoun(text: string): boolean {
   return UNRESOLVED_START.test(text);
 }
 
-export function hasInvalidSyntax(text: string): boolean {
-  return text.search(INVALID_SYNTAX) >= 0;
+/** Pronouns before the first noun, which can refer only to something outside the sentence. */
+function countUnresolvedPronouns(tokens: Token[]): number {
+  const nounIndex = tokens.findIndex((token) => hasTag(token, 'Noun') && isContentWord(token.word));
+  return tokens.filter(({ word }, index) => {
+    if (!ANAPHORS.test(word)) return false;
+    if (/^(?:it|they|them)$/.test(word)) return nounIndex < 0 || index < nounIndex;
+    if (/^th[eo]se$/.test(word) || (word === 'that' && PREPOSITION.test(tokens[index - 1]?.word ?? '')))
+      return true;
+    const isRelative = word === 'that' && hasTag(tokens[index - 1], 'Noun') && index < tokens.length - 1;
+    return !isRelative && !hasTag(tokens[index + 1], 'Noun', 'Adjective', 'Determiner', 'Value', 'There');
+  }).length;
 }
 
-export function isSmallTalk(text: string): boolean {
-  return SMALL_TALK.test(text) || SELF_INTRODUCTION.test(text);
+/** The grammar may read any ambiguous word as a verb; this is whether the tagger agrees about one. */
+function hasTaggedVerb(tokens: Token[]): boolean {
+  return tokens.some((token, index) => {
+    const previous = tokens[index - 1];
+    return (
+      previous &&
+      previous.word !== 'to' &&
+      previous.separator !== '-' &&
+      hasTag(token, 'Verb') &&
+      !hasTag(token, 'Gerund')
+    );
+  });
 }
 
-/** How well a sentence reads out of context, from 0 (a fragment) to 1 (complete and self-contained). */
-export function scoreClarity(text: string, tokens: Token[], removedWordCount: number): number {
-  if (tokens.length < 2 || hasIncompleteEnd(text)) return 0;
-  const countTokens = (predicate: (token: Token, index: number) => boolean) =>
-    tokens.filter(predicate).length;
-  const wordFragmentCount = countTokens((token, index) =>
-    isWordFragment(token, tokens.slice(index + 1, index + 4)),
+/** Whether a clause that does not parse still has a subject, a verb and no sign of being abandoned. */
+export function isPlausible({ text, tokens, syntax }: Omit<Clause, 'leadIn'>): boolean {
+  const hasSubjectAndVerb =
+    syntax !== 'fragment' ||
+    (hasTaggedVerb(tokens) && SUBJECT_START.test(text) && !hasTag(tokens[0], 'Verb'));
+  return hasSubjectAndVerb && !hasAbandonedPhrase(text);
+}
+
+/** How well a clause reads out of context, from 0 (unfinished) to 1 (complete and self-contained). */
+export function scoreClarity(clause: Clause, style: SpeechStyle): number {
+  const { text, tokens, syntax } = clause;
+  if (tokens.length < 2 || (hasIncompleteEnd(text) && !(style.isFluent && syntax === 'complete'))) return 0;
+  const isWellFormed =
+    syntax === 'complete'
+      ? style.isFluent || (hasTaggedVerb(tokens) && !hasRestart(text, tokens, style.wordCounts))
+      : style.isFluent && (text.endsWith('?') || isPlausible(clause));
+  return (
+    (isWellFormed ? 1 : FRAGMENT_FACTOR) *
+    Math.min(1, tokens.length / 6, ((style.isFluent ? 32 : 24) / tokens.length) ** 2) *
+    (style.isFluent ? 0.75 : 0.5) ** countUnresolvedPronouns(tokens) *
+    (style.isFluent ? 0.9 : 0.7) ** tokens.filter(({ word }) => VAGUE_WORDS.test(word)).length
   );
-  const invalidSyntaxCount = text.endsWith('?') ? 0 : (text.match(INVALID_SYNTAX)?.length ?? 0);
-  const factors = [
-    hasSubjectAndVerb(tokens) ? 1 : 0.25,
-    FRAGMENT_START.test(text) && !text.endsWith('?') ? 0.3 : 1,
-    CONDITION_ONLY.test(text) && !text.endsWith('?') ? 0.3 : 1,
-    startsWithPronoun(text) ? 0.7 : 1,
-    hasTag(tokens[0], 'Imperative') || tokens[0]?.word === 'you' ? 0.8 : 1,
-    hasTag(tokens.at(-1), 'Modal', 'Conjunction', 'Auxiliary') ||
-    /\b(?:have|has|be|on|in|about|like|just \w+ly|is probably|something)\.$/.test(text)
-      ? 0.4
-      : 1,
-    Math.min(1, tokens.length / 6, (26 / tokens.length) ** 2),
-    0.5 ** (wordFragmentCount + invalidSyntaxCount),
-    REPEATED_WORDS.test(text) ? 0.7 : 1,
-    0.95 ** removedWordCount,
-    0.88 ** countTokens(({ word }) => DEICTIC_WORDS.has(word)),
-    0.85 ** Math.max(0, countTokens(({ word }) => SUBJECT_WORDS.has(word)) - 2),
-  ];
-  return factors.reduce((product, factor) => product * factor);
 }

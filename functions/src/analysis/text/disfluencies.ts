@@ -14,6 +14,7 @@ const RESTART = /(?<![\p{L}\d'-])([A-Za-z]?[a-z])-? (?=(?:\S+ )?(\p{L}+))/gu;
 
 const REPLACEMENTS: [RegExp, string][] = [
   [/ (?=(?:'(?:s|re|ve|ll|d|m)|n't)\b)/g, ''],
+  [/(?<![\p{L}.-])i(?=[ ']|$)/gu, 'I'],
   // A restarted acronym: "L LCD".
   [/(?<=^| )([B-HJ-Z]) (?=\1[A-Z]+\b)/g, ''],
   [/\b(g)onna\b/gi, '$1oing to'],
@@ -30,21 +31,33 @@ const REPLACEMENTS: [RegExp, string][] = [
   ],
   [/,? ?(?<!\bwhat )\bI mean\b,?/gi, ''],
   [/, (?:like|well|say),/gi, ''],
+  [/(?<=\b(?:have|has|get|got|need|want|use|with|of|for|in|on|an?|any|some)) like(?= (?!buttons?\b))/gi, ''],
+  [/(?<!left), (?:right|okay)(?=,)/gi, ''],
   [/(?<=\w),? (?:yeah|yep)\b,?(?= )/g, ''],
   [/(?<=\b(?:is|are|was|be|just|to|it|we|I|you|they|can|and|like)|'s|'re|'m) (?:kind|sort) of\b/gi, ''],
-  [/,? ?\b(?:basically|actually|obviously|literally)\b,?/gi, ''],
-  [/, (?:I think|I guess|I suppose|so|yeah|okay|(?<!left, )right|also|then|like|but|and)(?=[.,]?$)/gi, ''],
+  [/,? ?\b(?:basically|honestly|actually|obviously|literally)\b,?/gi, ''],
+  [
+    /(?:, which)?, (?:I think|I guess|I suppose|to be honest|please|of course|hey|so|yeah|okay|(?<!left, )right|also|then|like|but|and)(?=[.,]?$)/gi,
+    '',
+  ],
   [/,? (?:or something|or whatever|and stuff|and things)(?: like that)?(?=[.,?]|$)/gi, ''],
   // An abandoned subject or article directly before its replacement: "it's we have", "a the case".
   [
     /\b(?:I|we|they|(?:it|that|there)'s|(?:I|we|you|they)'(?:m|re|ve|ll))(?: just)?,? (?=(?:I|we|they|it's|that's|there's)\b)/gi,
     '',
   ],
+  [/(?<=\w)(?<!\b(?:change|matter|kind|type|sort)) of course\b/g, ''],
+  [/\b(on|in|for|with|to|of) (?:an?|the) (?=\1 )/g, ''],
+  [/(?<=\w{3})(?<!\b(?:what|that|than|how|way)) I (?:think|guess|suppose)(?=\.?$)/g, ''],
   [/\b(?:an?|the),? (?=(?:an?|the|our|your|this) )/g, ''],
+  [
+    /(?<=\b(?:need|want|have|use|is|for|with) )a(?= (?!one|once|eu|and|also|after|instead)[aeio]\w{4})/g,
+    'an',
+  ],
 ];
 
 const LEAD_IN =
-  /^(?:[\s,.;:–—-]+|(?:okay|ok|hi|hello|yeah|yep|oh|alright|all right|anyway|finally|and|but|then|also|or|so(?! far| many| much| that\b(?!'))|well(?!-| done)|now(?! that\b(?!')))(?![\p{L}'-])|(?:yes|no|right|great|good|sure|fine|perfect|like|look|plus|again|lastly|first|second|third|next|first of all|of course|honestly|by the way|fair enough|thanks|sorry),|my name is(?: \p{L}+){1,3},? and(?= )|(?:like|right|yes)(?= (?:I|we|you|if|it|so|okay)\b))+/iu;
+  /^(?:[\s,.;:–—-]+|(?:okay|ok|hi|hello|yeah|yep|oh|alright|all right|anyway|finally|furthermore|moreover|[b-hj-z](?= (?:we|I|you|but|so) )|and|but|then|also|or|so(?! far| many| much| that\b(?!'))|well(?!-| done)|now(?! that\b(?!')))(?![\p{L}'-])|(?:yes|no|right|great|good|sure|fine|perfect|like|look|plus|again|lastly|first|second|third|next|first of all|of course|honestly|by the way|fair enough|thanks|sorry),|my name is(?: \p{L}+){1,3},? and(?= )|(?:like|right|yes)(?= (?:I|we|you|if|it|so|okay)\b))+/iu;
 
 function normalizeSpacing(text: string): string {
   return text

@@ -41,10 +41,14 @@ export function shortenSentence(text: string, maxLength: number): string {
   return truncateAtWord(mainClause ? formatSentence(mainClause) : text, maxLength);
 }
 
-const MAX_TITLE_LENGTH = 60;
+export const MAX_TITLE_LENGTH = 60;
+
+export function removeArticles(subject: string): string {
+  return subject.replace(/(?<=^| and )(?:the|an?) /g, '');
+}
 
 /** A subject as a heading: "the budget and the launch" becomes "Budget and launch". */
 export function formatTitle(subject: string): string {
-  const title = removeEndPunctuation(subject.trim()).replace(/(?<=^| and )(?:the|an?) /g, '');
+  const title = removeArticles(removeEndPunctuation(subject.trim()));
   return truncateAtWord(capitalizeFirst(title), MAX_TITLE_LENGTH);
 }

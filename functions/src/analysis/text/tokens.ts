@@ -8,6 +8,10 @@ export interface Token {
   word: string;
   /** Part-of-speech tags as compromise names them. */
   tags: ReadonlySet<string>;
+  /** The word's tags out of context, such as "Noun|Verb"; empty for a word that the tagger does not know. */
+  lexiconTags: string;
+  /** Index of the token's first character in the tagged text. */
+  offset: number;
   /** Whitespace and punctuation after the token. */
   separator: string;
 }
@@ -20,15 +24,38 @@ export interface NounPhrase {
 
 const MAX_PHRASE_WORD_COUNT = 3;
 
+const { one, two } = nlp.model() as {
+  one: { lexicon: Record<string, string | string[]> };
+  two: { switches: Record<string, string> };
+};
+
+export function getLexiconTags(word: string): string {
+  return [two.switches, one.lexicon]
+    .flatMap((entries) => (Object.hasOwn(entries, word) ? entries[word] : []))
+    .join('|');
+}
+
 export function tagTokens(text: string): Token[] {
+  let nextOffset = 0;
   return nlp(text)
     .termList()
-    .map((term) => ({
-      text: term.text,
-      word: 'implicit' in term && typeof term.implicit === 'string' ? term.implicit : term.normal,
-      tags: term.tags ?? new Set(),
-      separator: term.post,
-    }));
+    .map((term) => {
+      const word = 'implicit' in term && typeof term.implicit === 'string' ? term.implicit : term.normal;
+      const offset = nextOffset;
+      nextOffset += term.pre.length + term.text.length + term.post.length;
+      return {
+        text: term.text,
+        word,
+        tags: term.tags ?? new Set(),
+        lexiconTags: getLexiconTags(word),
+        offset,
+        separator: term.post,
+      };
+    });
+}
+
+export function getInfinitive(gerund: string): string {
+  return nlp(gerund).tag('Gerund').compute('root').text('root');
 }
 
 export function hasTag(token: Token | undefined, ...tags: string[]): boolean {
@@ -55,6 +82,17 @@ function isPhraseToken(token: Token): boolean {
   );
 }
 
+/** The tagger reads some verbs as nouns: "to reset my password", "they all book appointments". */
+function isInVerbPosition(tokens: Token[], index: number): boolean {
+  const context = `${tokens[index - 2]?.word} ${tokens[index - 1]?.word}`;
+  return (
+    /\b(?:i|we|they)(?: all| both)?$/.test(context) ||
+    (context.endsWith(' to') &&
+      tokens[index]?.separator === ' ' &&
+      /^(?:an?|the|my|our|your)$/.test(tokens[index + 1]?.word ?? ''))
+  );
+}
+
 /** Runs of adjectives and nouns that end in a noun. Names of people, dates and amounts are excluded. */
 export function extractNounPhrases(tokens: Token[]): NounPhrase[] {
   const phrases: NounPhrase[] = [];
@@ -69,15 +107,20 @@ export function extractNounPhrases(tokens: Token[]): NounPhrase[] {
     while (run.length > 0 && !hasTag(run.at(-1), 'Noun')) run.pop();
     const phraseTokens = run.slice(-MAX_PHRASE_WORD_COUNT);
     run = [];
-    if (phraseTokens.length === 0) return;
+    const isPhrasePart = (token: Token) =>
+      isPhraseToken(token) || (token.separator === '-' && token !== phraseTokens.at(-1));
+    if (phraseTokens.length === 0 || !phraseTokens.every(isPhrasePart)) return;
     phrases.push({
       text: phraseTokens.map(formatToken).join('').slice(0, -1),
       stems: phraseTokens.map(({ word }) => stemmer(word)),
       hasDeterminer: hasTag(precedingToken, 'Determiner', 'Possessive'),
     });
   };
-  for (const token of tokens) {
-    const isIncluded = isPhraseToken(token) || token.separator === '-' || run.at(-1)?.separator === '-';
+  for (const [index, token] of tokens.entries()) {
+    const isIncluded =
+      (isPhraseToken(token) && !isInVerbPosition(tokens, index)) ||
+      token.separator === '-' ||
+      run.at(-1)?.separator === '-';
     if (isIncluded) run.push(token);
     if (!isIncluded || /[^\s-]/.test(token.separator)) closeRun();
     if (run.length === 0 && !hasTag(token, 'Adjective')) precedingToken = token;

@@ -12,12 +12,16 @@ export interface Utterance extends AiItem {
   endMs: number;
   /** Word count before disfluencies were removed. */
   spokenWordCount: number;
+  /** Whether the transcript marks the ends of its sentences. */
+  isPunctuated: boolean;
+  /** The joined segments, each with the index in `text` at which its words begin. */
+  sources: { id: string; startMs: number; offset: number }[];
 }
 
 const MAX_JOIN_GAP_MS = 3000;
 const MAX_JOINED_WORD_COUNT = 55;
 const MAX_JOINED_SEGMENT_COUNT = 6;
-const RUN_ON_LENGTH = 190;
+const MAX_FRAGMENT_LENGTH = 400;
 const MIN_CLAUSE_WORD_COUNT = 5;
 
 const SENTENCE_BOUNDARY =
@@ -47,12 +51,19 @@ export function hasIncompleteEnd(text: string): boolean {
   return INCOMPLETE_END.test(text) && !STRANDED_PREPOSITION.test(text);
 }
 
+/** Some transcripts put spaces around hyphens and inside quotation marks. */
+function detokenizeText(text: string): string {
+  return text.replace(/(?<=\w) - (?=\w)/g, '-').replace(/" ([^"]{1,200}) "/g, '"$1"');
+}
+
 function splitFragments(text: string): string[] {
   return text
     .replace(/\s+/g, ' ')
     .split(SENTENCE_BOUNDARY)
     .flatMap((sentence) => sentence.split(RETRACTION_BOUNDARY))
-    .flatMap((sentence) => (sentence.length > RUN_ON_LENGTH ? sentence.split(CLAUSE_BOUNDARY) : sentence))
+    .flatMap((sentence) =>
+      sentence.length > MAX_FRAGMENT_LENGTH ? sentence.split(CLAUSE_BOUNDARY) : sentence,
+    )
     .flatMap((clause) => clause.match(BOUNDED_FRAGMENT) ?? []);
 }
 
@@ -105,13 +116,28 @@ function joinSentences(previous: Utterance, next: Utterance, isPunctuated: boole
     : null;
 }
 
+/** The evidence of the clause that begins at `offset` in the utterance's text. */
+export function locateClause({ sources, startMs }: Utterance, offset: number): Omit<AiItem, 'text'> {
+  const clauseSources = sources.slice(
+    Math.max(
+      0,
+      sources.findLastIndex((source) => source.offset <= offset),
+    ),
+  );
+  return {
+    startMs: clauseSources[0]?.startMs ?? startMs,
+    segmentIds: [...new Set(clauseSources.map(({ id }) => id))],
+  };
+}
+
 /** Splits and joins segments into sentences. Another speaker's interjection does not end a sentence. */
 export function buildUtterances(segments: TranscriptSegment[], isEnglish: boolean): Utterance[] {
   const isPunctuated = segments.filter(({ text }) => /[.?!。]/.test(text)).length > segments.length / 10;
+  const isTokenized = segments.some(({ text }) => text.includes(" 's "));
   const utterances: Utterance[] = [];
   const lastBySpeaker = new Map<string, Utterance>();
   for (const { id, speaker, startMs, endMs, text } of sortByTime(segments)) {
-    splitFragments(text).forEach((fragment, fragmentIndex) => {
+    splitFragments(isTokenized ? detokenizeText(text) : text).forEach((fragment, fragmentIndex) => {
       const utterance = {
         text: isEnglish ? removeDisfluencies(fragment) : fragment.trim(),
         speaker,
@@ -119,6 +145,8 @@ export function buildUtterances(segments: TranscriptSegment[], isEnglish: boolea
         endMs,
         segmentIds: [id],
         spokenWordCount: splitWords(fragment).length,
+        isPunctuated,
+        sources: [{ id, startMs, offset: 0 }],
       };
       if (!/[\p{L}\p{N}]/u.test(utterance.text)) return;
       const previous = lastBySpeaker.get(speaker);
@@ -128,6 +156,7 @@ export function buildUtterances(segments: TranscriptSegment[], isEnglish: boolea
         (amendSentence(previous.text, fragment.trim()) ??
           (fragmentIndex === 0 && joinSentences(previous, utterance, isPunctuated)));
       if (joinedText) {
+        previous.sources.push({ id, startMs, offset: previous.text.length - 1 });
         previous.text = isEnglish ? removeDisfluencies(joinedText) : joinedText;
         previous.endMs = endMs;
         if (!previous.segmentIds.includes(id)) previous.segmentIds.push(id);

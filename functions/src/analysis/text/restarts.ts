@@ -1,0 +1,44 @@
+import { getLexiconTags, type Token } from './tokens';
+import { isContentWord } from './words';
+
+const TRUNCATED_WORD = /(?<=^| )(?:([a-z]{3,})-? (?=\1[a-z])|(?:th|wh|sh) )/g;
+// Words said again after an interruption: "in a big in a shed", "invoice invoices".
+const REPEATED_WORDS =
+  /\b(\w+ \w+) (?:\w+ )?(?<!\b(?:and|or|of|to) )\1\b|\b(\w{3,}) \2\w|\b(\w{4,})\w+ \3\b|^(\w+) \4\b/i;
+
+// Function words that are never adjacent in a finished sentence: "the for", "should we" in a statement.
+const ABANDONED_PHRASE =
+  /\b(?:an?|the|our|your|my)(?:,| (?:I|we|they|it|so|and|but|because|if|is|for|of|with|that)(?![\w-]))|\b(?:to|of|is,|will|should|could|would|can|I|we),? (?:I|we|they|it's|that's)\b|\b(?:I|we|will|should|could|would) (?:an?|the)\b|[\w,] (?:oh|yeah)\b/i;
+
+export function hasAbandonedPhrase(text: string): boolean {
+  // "Plan A is" has no article.
+  return ABANDONED_PHRASE.test(text.replace(/ A\b/g, ' B'));
+}
+
+export function isUnknownWord(word: string): boolean {
+  return isContentWord(word) && !getLexiconTags(word);
+}
+
+/** Removes a word that the speaker broke off and said again: "the irrig irrigation pump". */
+export function removeTruncatedWords(text: string): string {
+  return text.replace(TRUNCATED_WORD, (match, word?: string) => (word && !isUnknownWord(word) ? match : ''));
+}
+
+/** Whether a restart remains that parses by accident, as a word fragment does in a compound noun. */
+export function hasRestart(text: string, tokens: Token[], wordCounts: ReadonlyMap<string, number>): boolean {
+  const isWordFragment = ({ text: word, separator }: Token, index: number) => {
+    if (!/^[a-z]{2,}$/.test(word) || separator === '-' || !isUnknownWord(word)) return false;
+    const isRestarted = tokens
+      .slice(index + 1, index + 5)
+      .some((next) => next.word.startsWith(word) && next.word.length > word.length + 2);
+    if (word.length === 2 || isRestarted) return true;
+    return (
+      wordCounts.get(word) === 1 &&
+      (!/[aeiouy]/.test(word) ||
+        tokens
+          .slice(index + 1, index + 3)
+          .some((next) => next.word.startsWith(word.slice(0, Math.max(2, word.length - 4)))))
+    );
+  };
+  return REPEATED_WORDS.test(text) || tokens.some(isWordFragment);
+}

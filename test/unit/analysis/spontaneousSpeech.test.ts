@@ -1,0 +1,35 @@
+import { extractiveAnalyzer } from '../../../functions/src/analysis/extractive/extractiveAnalyzer';
+import { createInput } from '../../support/transcripts';
+
+// Model-written. Every sentence that must not be displayed contains "pond".
+const SCRIPT = `
+  A: Okay, this is our spring planning meeting.
+  A: The pond is the second item on the agenda.
+  B: So the community garden has, um, forty plots and a wait waiting list of sixty families.
+  C: A pond, demographically, for the garden plots.
+  B: We have to the whole pond in the garden gets the plots.
+  C: The community garden needs a new irrig irrigation pump before the summer.
+  A: Which is the pond by the garden plots, the the ones that.
+  B: It floods the pond and the garden plots.
+  C: If the pond near the garden pump.
+  A: The families with the pond is are they for the plots.
+  B: The old pump loses half of the water that the garden plots need.
+  C: I'll order the pump by Friday, the pond one that we the other.
+  A: I'll email the for the pond of by Monday.`;
+
+it('displays only the well-formed, self-contained statements of a rambling meeting', async () => {
+  const { outputs } = await extractiveAnalyzer.analyzeTranscript(createInput('meeting', SCRIPT));
+  const { summary, recap, speakers, chapters, todos } = outputs;
+  const texts = [
+    ...[summary, recap, speakers].flatMap(({ items }) => items.map(({ text }) => text)),
+    ...chapters.content.chapters.map((chapter) => chapter.summary),
+  ];
+  expect(texts).toContain('The community garden needs a new irrigation pump before the summer.');
+  expect(texts.filter((text) => text.includes('pond'))).toEqual([]);
+  expect(todos.content.todos).toMatchObject([{ text: 'Order the pump by Friday.', dueDate: '2026-03-06' }]);
+});
+
+it('qualifies the title of a long meeting with the name that it was given', async () => {
+  const { title } = await extractiveAnalyzer.analyzeTranscript(createInput('meeting', SCRIPT.repeat(10)));
+  expect(title).toBe('Garden plots: spring planning meeting');
+});
