@@ -1,4 +1,4 @@
-import { getOrganizationPath, HOUR_MS, type MediaTarget, mediaUrlSchema } from '@cuemark/domain';
+import { HOUR_MS, type MediaTarget, mediaUrlSchema } from '@cuemark/domain';
 import type { Firestore } from 'firebase-admin/firestore';
 import type { ServerContext } from '../common/context';
 import { isLiveRecord, readPages } from '../common/records';
@@ -35,10 +35,10 @@ async function isFileReferenced(
   remoteUrl: string,
 ): Promise<boolean> {
   const snapshot = await firestore.doc(recordPath).get();
-  const movedTo: unknown = snapshot.get('movedTo');
-  if (typeof movedTo !== 'string') return isLiveRecord(snapshot) && resolveRemoteUrl(snapshot) === remoteUrl;
-  const movedPath = `${getOrganizationPath(movedTo)}/${snapshot.ref.parent.id}/${snapshot.id}`;
-  return isFileReferenced(firestore, movedPath, remoteUrl);
+  if (isLiveRecord(snapshot) && resolveRemoteUrl(snapshot) === remoteUrl) return true;
+  // A moved record keeps its `remoteUrl`, whereas its move tombstone is deleted with its author's account.
+  const movedRecords = firestore.collectionGroup(snapshot.ref.parent.id).where('remoteUrl', '==', remoteUrl);
+  return !(await movedRecords.limit(1).select().get()).empty;
 }
 
 /** Removes the files that were uploaded after their record, account or organisation had been removed. */
