@@ -11,11 +11,15 @@ export interface FirestoreClients {
   liteFirestore: liteSdk.Firestore;
 }
 
-const CONVERSION_SLICE_SIZE = 50;
+const CONVERSION_BATCH_SIZE = 50;
 const READ_TIMEOUT_MS = 2 * MINUTE_MS;
 const LISTEN_OPTIONS = { includeMetadataChanges: true };
 
-const ERROR_CODES: Partial<Record<sdk.FirestoreError['code'], Parameters<typeof createCommonError>[0]>> = {
+type SdkErrorCode = sdk.FirestoreErrorCode | 'auth/network-request-failed';
+
+const ERROR_CODES: Partial<Record<SdkErrorCode, Parameters<typeof createCommonError>[0]>> = {
+  // A request that has to refresh its ID token first rejects with Auth's error.
+  'auth/network-request-failed': 'network_unavailable',
   cancelled: 'network_unavailable',
   'deadline-exceeded': 'network_unavailable',
   unavailable: 'network_unavailable',
@@ -82,7 +86,7 @@ export function createFirestoreRemoteStore(
           request,
         );
         const { docs } = await limitReadDuration(liteSdk.getDocs(query));
-        return mapInSlices(docs, (snapshot) => toDocument(liteSdk, snapshot), CONVERSION_SLICE_SIZE);
+        return mapInSlices(docs, (snapshot) => toDocument(liteSdk, snapshot), CONVERSION_BATCH_SIZE);
       }),
 
     watchDocument: (path, listener) =>
