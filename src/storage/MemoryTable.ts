@@ -57,7 +57,8 @@ export class MemoryTable<Row extends { id: string }> implements Table<Row> {
     if (!snapshot.isLookupCheaper(id)) return this.loadContent().rowById.get(id);
     const lastChange = changes.filter((change) => change.id === id).at(-1);
     if (lastChange) return lastChange.row ?? undefined;
-    return this.content.rowById.get(id) ?? snapshot.findRow(id);
+    // Only parsing the whole snapshot distinguishes an absent row from a damaged one.
+    return this.content.rowById.get(id) ?? snapshot.findRow(id) ?? this.loadContent().rowById.get(id);
   }
 
   getAll(): readonly Row[] {
@@ -106,8 +107,13 @@ export class MemoryTable<Row extends { id: string }> implements Table<Row> {
     }
   }
 
-  private loadContent(): RowSet<Row> {
+  /** Throws `database_unreadable` for a damaged snapshot. */
+  loadRows(): void {
     while (this.unloadedContent) this.loadBatch();
+  }
+
+  private loadContent(): RowSet<Row> {
+    this.loadRows();
     return this.content;
   }
 

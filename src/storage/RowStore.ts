@@ -59,6 +59,8 @@ export class RowStore {
     await this.writeMutex.runExclusive(async () => {
       const changes = await prepareChanges();
       if (changes.length === 0) return;
+      // A damaged snapshot must refuse the transaction before it is journalled.
+      for (const [name] of changes) this.getTable(name).loadRows();
       await this.journal.appendChanges(changes).catch((cause: unknown) => {
         throw createStorageError('save_failed', `Appending ${changes.length} changes failed`, { cause });
       });

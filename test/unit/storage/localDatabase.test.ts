@@ -74,6 +74,46 @@ test.each([
   expect(files.contentByPath).toEqual(expectedContent);
 });
 
+describe('a snapshot of several batches', () => {
+  const drafts = Array.from({ length: 60 }, (_, index) => ({ id: `d${index}`, text: '},\n{'.padEnd(5000) }));
+  const setDraft = (database: LocalDatabase, id: string, text: string) =>
+    database.write((transaction) => transaction.setLocal(DRAFTS, { id, text }));
+  let files: MemoryFileStore;
+
+  beforeEach(async () => {
+    files = new MemoryFileStore();
+    const database = await openDatabase(files);
+    await database.write((transaction) => drafts.forEach((draft) => transaction.setLocal(DRAFTS, draft)));
+    await database.close();
+  });
+
+  test('reports a damaged row instead of a missing one, and refuses a write before it changes a file', async () => {
+    const path = 'database/local-drafts.2.snapshot';
+    await files.write(path, (await files.readText(path)).replace('"d30"', '\0'.repeat(5)));
+    const expectedContent = new Map(files.contentByPath);
+    const expectedError = expect.objectContaining({ code: 'database_unreadable' });
+    const database = await openDatabase(files);
+    expect(() => database.getLocalTable(DRAFTS).get('d30')).toThrow(expectedError);
+    await expect(setDraft(database, 'd0', 'Edited')).rejects.toEqual(expectedError);
+    expect(files.contentByPath).toEqual(expectedContent);
+  });
+
+  test('keeps every row through a write and a compaction during a preload', async () => {
+    const database = await openDatabase(files);
+    // Ends the time slice after every batch.
+    let nowMs = 0;
+    jest.spyOn(performance, 'now').mockImplementation(() => (nowMs += 100));
+    const text = 'x'.repeat(300_000);
+    await Promise.all([database.getLocalTable(DRAFTS).preload(), setDraft(database, 'd59', text)]);
+    await database.close();
+    expect(files.contentByPath.has('database/local-drafts.3.snapshot')).toBe(true);
+    expect((await openDatabase(files)).getLocalTable(DRAFTS).getAll()).toEqual([
+      ...drafts.slice(0, -1),
+      { id: 'd59', text },
+    ]);
+  });
+});
+
 test('refuses a newer format', async () => {
   const files = new MemoryFileStore();
   await files.write(JOURNAL_PATH, encodeLine('{"formatVersion":2}'));
