@@ -33,11 +33,20 @@ export class FeedReader {
     const checkpoint = getCursor(this.context, partialFeed);
     const sweepRecords = checkpoint === undefined ? feed.prepareSweep?.() : null;
     const seenIds = new Set<unknown>();
-    const latest = await readPages(this.context, feed, checkpoint ?? 0, signal, async (page) => {
-      // A sweep needs the ids of one uninterrupted download.
-      if (sweepRecords) page.forEach(({ data }) => seenIds.add(data.id));
-      else if (page.length === PAGE_SIZE)
-        await saveCursor(this.context, partialFeed, subtractCommitWindow(getLatestSyncedAt(page, 0)), signal);
+    const latest = await readPages(this.context, feed, checkpoint ?? 0, signal, {
+      // No listener recovers a document below `purgedThrough`, where the cursor starts.
+      untilEmptyPage: purgedThrough > 0,
+      onPageApplied: async (page) => {
+        // A sweep needs the ids of one uninterrupted download.
+        if (sweepRecords) page.forEach(({ data }) => seenIds.add(data.id));
+        else if (page.length === PAGE_SIZE)
+          await saveCursor(
+            this.context,
+            partialFeed,
+            subtractCommitWindow(getLatestSyncedAt(page, 0)),
+            signal,
+          );
+      },
     });
     if (!signal.aborted) await sweepRecords?.(seenIds);
     await saveCursor(this.context, feed, Math.max(subtractCommitWindow(latest), purgedThrough), signal);

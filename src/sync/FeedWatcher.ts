@@ -98,9 +98,11 @@ export class FeedWatcher {
     const { context, feed, signal } = this;
     this.unsubscribe?.();
     const startsAtCursor = this.latestSyncedAt === this.cursor;
-    this.latestSyncedAt = await readPages(context, feed, this.latestSyncedAt, signal, async (page) => {
-      if (startsAtCursor)
-        await saveCursor(context, feed, subtractCommitWindow(getLatestSyncedAt(page, 0)), signal);
+    this.latestSyncedAt = await readPages(context, feed, this.latestSyncedAt, signal, {
+      onPageApplied: async (page) => {
+        if (startsAtCursor)
+          await saveCursor(context, feed, subtractCommitWindow(getLatestSyncedAt(page, 0)), signal);
+      },
     });
     if (signal.aborted) return;
     this.scheduleWindowClosure();

@@ -28,7 +28,7 @@ import type { SyncContext } from './syncContext';
 import { REPLICATED_ORGANIZATIONS } from './syncTables';
 
 const MAX_CONCURRENT_FETCH_COUNT = 20;
-const PARSE_SLICE_SIZE = 50;
+const PARSE_BATCH_SIZE = 50;
 
 interface SweepOptions {
   /** Narrows the workspace's records to those that the feed selects. */
@@ -43,11 +43,11 @@ async function applyRecords(
   documents: RemoteDocument[],
   signal?: AbortSignal,
 ): Promise<void> {
-  const isSliced = documents.length > PARSE_SLICE_SIZE;
+  const isSliced = documents.length > PARSE_BATCH_SIZE;
   const parseDocument = (item: RemoteDocument) =>
     parseVersion({ collection, recordId: String(item.data.id), orgId }, item);
   if (isSliced) await yieldToEventLoop();
-  const versions = await mapInSlices(documents, parseDocument, PARSE_SLICE_SIZE);
+  const versions = await mapInSlices(documents, parseDocument, PARSE_BATCH_SIZE);
   if (isSliced) await yieldToEventLoop();
   // The workspace may have been evicted meanwhile.
   if (!signal?.aborted) await replica.applyVersions(versions.filter((version) => version !== null));

@@ -4,13 +4,19 @@ import type { SyncContext } from './syncContext';
 
 export const PAGE_SIZE = 200;
 
+interface ReadOptions {
+  onPageApplied?: (page: RemoteDocument[]) => Promise<void>;
+  /** Firestore Lite drops an error that follows some documents in a response, so a short page can be incomplete. */
+  untilEmptyPage?: boolean;
+}
+
 /** Applies the feed's documents after `cursor`. Returns the newest `syncedAt` that it read. */
 export async function readPages(
   { server }: SyncContext,
   feed: Feed,
   cursor: number,
   signal: AbortSignal,
-  onPageApplied?: (page: RemoteDocument[]) => Promise<void>,
+  { onPageApplied, untilEmptyPage = false }: ReadOptions = {},
 ): Promise<number> {
   let latest = cursor;
   let startAfter: unknown[] | undefined;
@@ -23,7 +29,7 @@ export async function readPages(
     if (!signal.aborted) await feed.applyDocuments(page, signal);
     await onPageApplied?.(page);
     latest = getLatestSyncedAt(page, latest);
-    if (page.length < PAGE_SIZE) break;
+    if (page.length < (untilEmptyPage ? 1 : PAGE_SIZE)) break;
     startAfter = [latest, page.at(-1)?.id];
   }
   return latest;

@@ -78,14 +78,16 @@ export class MemorySyncServer {
   }
 
   private runQuery({ collectionPath, filters = [], startAfter, limit }: RemoteQuery): RemoteDocument[] {
+    const comparePosition = ({ id, data }: RemoteDocument, [syncedAt, otherId]: readonly unknown[]) =>
+      Number(data.syncedAt) - Number(syncedAt) || id.localeCompare(String(otherId));
     return [...this.dataByPath]
       .map(([path, data]) => ({ path, id: path.split('/').at(-1), data }))
       .filter(({ path, id }) => path === `${collectionPath}/${id}`)
       .filter(({ data }) =>
         filters.every(({ field, operator, value }) => FILTERS[operator](data[field], value)),
       )
-      .filter(({ data }) => !startAfter || data.syncedAt > startAfter[0])
-      .sort((left, right) => Number(left.data.syncedAt) - Number(right.data.syncedAt))
+      .filter((item) => !startAfter || comparePosition(item, startAfter) > 0)
+      .sort((left, right) => comparePosition(left, [right.data.syncedAt, right.id]))
       .slice(0, limit);
   }
 

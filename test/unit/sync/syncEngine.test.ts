@@ -150,6 +150,20 @@ test('after tombstones expired, removes purged notes and restores an edited one 
   ]);
 });
 
+test('a download after a purge does not mistake a truncated page for the last one', async () => {
+  await phone.createRecord('notes', { id: 'second' });
+  await runSync();
+  server.setDocument('users/ana/syncState/purge', { notes: server.syncedAt + 1 });
+  const connection = server.connect('ana');
+  const { documents } = connection;
+  const queryDocuments = documents.queryDocuments.bind(documents);
+  documents.queryDocuments = async (query) => (await queryDocuments(query)).slice(0, 1);
+  const laptop = await SyncDevice.start('ana', connection);
+  await runSync();
+  laptop.engine.stop();
+  expect(laptop.getRecords('notes')).toHaveLength(2);
+});
+
 test.each([
   ['a new attachment', () => phone.createRecord('attachments', { id: 'child' }), 'attachments'],
   ['an edited to-do', () => phone.updateRecord('todos', 'child', { text: 'Typed offline' }), 'todos'],
@@ -270,6 +284,30 @@ describe('after more changes than a listener holds', () => {
     await runSync();
     expect(Math.max(...batchSizes)).toBe(200);
     expect(server.readCount).toBeLessThan(2.5 * 900);
+  });
+
+  test('receives every document of commits that share a timestamp across listeners and pages', async () => {
+    const syncedAt = (server.syncedAt += 1);
+    for (const [prefix, count] of Object.entries({ a: 10, b: 230, c: 30 })) {
+      for (let index = 0; index < count; index++) addNote(`${prefix}${index}`, syncedAt);
+      await jest.advanceTimersByTimeAsync(100);
+    }
+    await runSync();
+    expect(phone.getRecords('notes')).toHaveLength(271);
+  });
+
+  test('ends with the last of repeated edits, also after a restart between two pages', async () => {
+    let restart: Promise<void> | undefined;
+    phone.database.getTable('notes').subscribe((ids) => {
+      if (ids.length === 200) restart ??= phone.restart();
+    });
+    server.updateDocument(NOTE_PATH, { title: 'First' });
+    await addNotes('a', 450);
+    server.updateDocument(NOTE_PATH, { title: 'Second' });
+    await runSync();
+    await expect(restart).resolves.toBeUndefined();
+    expect(phone.getRecords('notes')).toHaveLength(451);
+    expectNote({ title: 'Second' });
   });
 
   test.each([false, true])('receives a late commit among them (restart: %s)', async (restarts) => {
