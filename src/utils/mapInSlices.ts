@@ -1,18 +1,15 @@
-import { splitIntoBatches } from './splitIntoBatches';
-import { yieldToEventLoop } from './yieldToEventLoop';
+import { TimeSlicer } from './TimeSlicer';
 
-const DEFAULT_SLICE_SIZE = 250;
+const DEFAULT_BATCH_SIZE = 250;
 
-/** Maps `items` and yields to the event loop between slices. A single slice needs no timer. */
+/** Maps `items` in time slices. A single batch never waits for a timer, which Android stops in the background. */
 export async function mapInSlices<Item, Result>(
   items: readonly Item[],
   mapItem: (item: Item) => Result,
-  sliceSize = DEFAULT_SLICE_SIZE,
+  batchSize = DEFAULT_BATCH_SIZE,
 ): Promise<Result[]> {
+  if (items.length <= batchSize) return items.map((item) => mapItem(item));
   const results: Result[] = [];
-  for (const slice of splitIntoBatches(items, sliceSize)) {
-    if (results.length > 0) await yieldToEventLoop();
-    for (const item of slice) results.push(mapItem(item));
-  }
+  await new TimeSlicer().visitItems(items, batchSize, (item) => results.push(mapItem(item)));
   return results;
 }
