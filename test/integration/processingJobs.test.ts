@@ -1,6 +1,7 @@
 import { createId, DEFAULT_PROCESSING_OPTIONS, HOUR_MS, MINUTE_MS, type PlanId } from '@cuemark/domain';
 import { grantPlan, type NoteSeed, seedNote } from '../../dev/demo/serverSeeds';
 import { extractiveAnalyzer } from '../../functions/src/analysis/extractive/extractiveAnalyzer';
+import { TextIndex } from '../../functions/src/assistant/workspace/TextIndex';
 import { createTombstone } from '../../functions/src/common/records';
 import { failTimedOutAttempts } from '../../functions/src/processing/failAttempt';
 import { getNoteCollection, readCorrectedTranscript } from '../../functions/src/processing/noteRecords';
@@ -127,6 +128,18 @@ test('a job charges the measured duration once and writes every result, however 
   );
   expect(await readNoteChildren(note, 'assistantIndex')).toHaveLength(1);
   await expectAttemptRemoved(attemptId);
+});
+
+test("a failure of the Assistant's index leaves the job processed and charged once", async () => {
+  const { userId, startJob, drainQueue, readJob } = await createFixture();
+  const warn = jest.spyOn(console, 'warn').mockImplementation();
+  const readTexts = jest.spyOn(TextIndex.prototype, 'readTexts').mockRejectedValueOnce(new Error('Outage'));
+  await startJob();
+  await drainQueue();
+  expect(readTexts).toHaveBeenCalledTimes(1);
+  expect(await readJob()).toMatchObject({ status: 'processed' });
+  expect(await readLedger(userId)).toEqual(CHARGED_LEDGER);
+  for (const spy of [warn, readTexts]) spy.mockRestore();
 });
 
 test('a redelivery continues a job whose worker stopped between its commit and its enqueue', async () => {

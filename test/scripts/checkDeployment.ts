@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { cpSync, mkdtempSync, rmSync } from 'node:fs';
+import { cpSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { buildSync } from 'esbuild';
@@ -44,8 +44,15 @@ async function checkFunctions(): Promise<void> {
     options,
   );
   assert.match(transcript, /launch the new website/i);
+
+  // A misspelled word makes the bundle import its word list.
+  const segments = [{ startMs: 0, endMs: 4000, text: 'The budget is 500 dollars.' }];
+  const questionFile = path.join(options.cwd, 'questions.json');
+  writeFileSync(questionFile, JSON.stringify({ segments, questions: ['What is the bugdet?'] }));
+  const { stdout: answers } = await runCommand('node', ['cli.js', 'answer-questions', questionFile], options);
+  assert.match(answers, /500 dollars/);
   console.log(
-    `functions: installed, loaded ${functionNames.split(',').length} functions and transcribed a file`,
+    `functions: installed, loaded ${functionNames.split(',').length} functions, transcribed a file and answered a question`,
   );
 }
 
