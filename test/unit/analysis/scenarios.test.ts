@@ -14,6 +14,11 @@ it.each<[string, Scenario, string[]]>([
     'meeting',
     ['A: I wanted to follow up on the loft conversion.', 'B: The budget is tight. The budget is fixed.'],
   ],
+  [
+    'Garden shed',
+    'memo',
+    ['A: The garden shed leaks.', 'A: The builder checked the roof fenlatu.', 'A: The garden shed is old.'],
+  ],
   ['Enzymes', 'lecture', ['A: Today is all about enzymes.', 'A: The substrate binds to the active site.']],
   [
     'Checkbook and zip code',

@@ -1,7 +1,7 @@
 import { countOccurrences, SECOND_MS, sumBy } from '@cuemark/domain';
 import type { AnalysisInput } from '../analyzer';
 import { MIN_CLARITY, startsWithPronoun } from '../text/clarity';
-import { isUnknownWord } from '../text/restarts';
+import { hasNonWord } from '../text/restarts';
 import { buildSentences, type Sentence } from '../text/sentences';
 import { isSmallTalk } from '../text/smallTalk';
 import { hasTag } from '../text/tokens';
@@ -35,7 +35,7 @@ const EMPHASIS =
   /\b(?:important|key|main|crucial|essential|goal|aim|in (?:summary|short)|conclusion|found|shows?|results?|because|means|biggest|decided|agreed)\b/i;
 
 const NARRATION =
-  /\b(?:your?|me|my|asked)\b|^(?:if|when|because|since|for example)\b|\bI\b(?! (?:don't )?(?:think|believe|suggest|propose|prefer))/i;
+  /\b(?:your?|me|my|asked)\b|^(?:if|when|because|since|like|for example)\b|\bI\b(?! (?:don't )?(?:think|believe|suggest|propose|prefer))/i;
 
 function attachMarker(sentences: RankedSentence[], { atMs, text }: AnalysisInput['markers'][number]): void {
   const markerStems = extractStems(text);
@@ -54,18 +54,16 @@ function attachMarker(sentences: RankedSentence[], { atMs, text }: AnalysisInput
 
 /** 0 for talk about the conversation itself, and low for what informs only those who were present. */
 function scoreRelevance(sentence: Sentence, stemCounts: ReadonlyMap<string, number>): number {
-  const { text, style, phrases, tokens, isProcedural } = sentence;
+  const { text, style, phrases, isProcedural } = sentence;
   if (isSmallTalk(text) || isTransition(sentence)) return 0;
   if (style.isFluent) return isProcedural ? 0.5 : 1;
   if (isProcedural) return 0;
   const isOnTopic = phrases.some(({ stems }) =>
     stems.some((stem) => (stemCounts.get(stem) ?? 0) >= MIN_TOPIC_COUNT),
   );
-  // An unknown word that occurs once is often a recognition error.
-  const hasRareWord = tokens.some(
-    ({ text: word }) => /^[a-z]+$/.test(word) && style.wordCounts.get(word) === 1 && isUnknownWord(word),
+  return (
+    (NARRATION.test(text) ? 0.3 : 1) * (isOnTopic ? 1 : 0.4) * (hasNonWord(text, style.wordCounts) ? 0.25 : 1)
   );
-  return (NARRATION.test(text) ? 0.3 : 1) * (isOnTopic ? 1 : 0.4) * (hasRareWord ? 0.7 : 1);
 }
 
 export function rankSentences({

@@ -1,4 +1,4 @@
-import type { AiItem, AiSection, Scenario } from '@cuemark/domain';
+import { type AiItem, type AiSection, MINUTE_MS, type Scenario } from '@cuemark/domain';
 import { mergeSegmentIds, sortByTime, toItem } from '../findings';
 import {
   KEY_POINTS_HEADING,
@@ -46,6 +46,9 @@ const SCENARIO_NOUNS: Record<Scenario, string> = {
 };
 const MAX_OVERVIEW_TOPIC_COUNT = 5;
 const MIN_DICTATED_STEM_COUNT = 4;
+const MIN_KEY_POINT_COUNT = 4;
+const MAX_KEY_POINT_COUNT = 12;
+const DURATION_PER_KEY_POINT_MS = 15 * MINUTE_MS;
 const MAX_ITEM_LENGTH = 220;
 const MAX_MARKER_LABEL_LENGTH = 100;
 
@@ -157,7 +160,11 @@ export function extractSections(
       sentence.markerTexts.length === 0 &&
       !reportedSentences.some(({ stems }) => computeStemSimilarity(stems, sentence.stems) > 0.7),
   );
-  const itemCount = Math.min(12, 4 + Math.round(Math.sqrt(candidates.length) / 8));
+  const durationMs = sentences.at(-1)?.endMs ?? 0;
+  const itemCount = Math.min(
+    MAX_KEY_POINT_COUNT,
+    MIN_KEY_POINT_COUNT + Math.round(durationMs / DURATION_PER_KEY_POINT_MS),
+  );
   const sectionCues = SECTION_CUES.filter(([heading]) => headings.includes(heading));
   const findHeading = ({ text }: RankedSentence) =>
     sectionCues.find(([, cues]) => cues.some((cue) => cue.test(text)))?.[0];

@@ -1,6 +1,7 @@
 import { countOccurrences, sumBy } from '@cuemark/domain';
 import { isSmallTalk } from '../text/smallTalk';
 import { formatList, formatTitle, MAX_TITLE_LENGTH, removeArticles } from '../text/formatting';
+import { hasNonWord } from '../text/restarts';
 import type { Sentence } from '../text/sentences';
 import type { NounPhrase } from '../text/tokens';
 import { extractStems } from '../text/words';
@@ -37,7 +38,9 @@ function rankPhrases(
       : phrases
           .filter(
             (phrase) =>
-              new Set(phrase.stems).size === phrase.stems.length && !GENERIC_PHRASE.test(phrase.text),
+              new Set(phrase.stems).size === phrase.stems.length &&
+              !GENERIC_PHRASE.test(phrase.text) &&
+              !hasNonWord(phrase.text, style.wordCounts),
           )
           .map((phrase) => ({ ...phrase, partIndex: Math.floor((PART_COUNT * index) / sentences.length) })),
   );

@@ -57,7 +57,7 @@ function describeTask({ agent, action, clause }: Commitment): string {
 }
 
 function mentionsAssignee({ tokens, text }: RankedSentence): boolean {
-  const isPassive = /\b(?:get(?! to| a chance)|give you|receive|be (?:sent|\w+ed))\b/.test(
+  const isPassive = /\b(?:(?:get|have)(?! to| a chance)|(?:give|send) you|receive|be (?:sent|\w+ed))\b/.test(
     text.split(' and ')[0] ?? '',
   );
   return (

@@ -1,3 +1,4 @@
+import { FREQUENCY_LEVEL_BY_WORD } from '../../common/englishDictionary';
 import { getLexiconTags, type Token } from './tokens';
 import { isContentWord } from './words';
 
@@ -15,8 +16,15 @@ export function hasAbandonedPhrase(text: string): boolean {
   return ABANDONED_PHRASE.test(text.replace(/ A\b/g, ' B'));
 }
 
-export function isUnknownWord(word: string): boolean {
+function isUnknownWord(word: string): boolean {
   return isContentWord(word) && !getLexiconTags(word);
+}
+
+/** A word that is in no dictionary and occurs once is more often a recognition error than jargon. */
+export function hasNonWord(text: string, wordCounts: ReadonlyMap<string, number>): boolean {
+  return (text.match(/(?<=^| )[a-z]+(?=[ ,.?]|$)/g) ?? []).some(
+    (word) => wordCounts.get(word) === 1 && isUnknownWord(word) && !FREQUENCY_LEVEL_BY_WORD.has(word),
+  );
 }
 
 /** Removes a word that the speaker broke off and said again: "the irrig irrigation pump". */
