@@ -25,3 +25,11 @@ test.each(['member', 'manager', 'admin'] as const)(
     });
   },
 );
+
+test.each(['notes', 'attachments'])('%s have a collection-group index on remoteUrl', (collectionGroup) => {
+  expect(fieldOverrides).toContainEqual({
+    collectionGroup,
+    fieldPath: 'remoteUrl',
+    indexes: [{ order: 'ASCENDING', queryScope: 'COLLECTION_GROUP' }],
+  });
+});
