@@ -69,7 +69,9 @@ function buildRecap(
       : item,
   );
   return {
-    headline: formatSentence([title, formatList(counts)].filter(Boolean).join(': ')),
+    headline: formatSentence(
+      [title, formatList(counts)].filter(Boolean).join(title?.includes(':') ? ', with ' : ': '),
+    ),
     sections: compactSections([
       { heading: 'What was decided', items: decisions },
       { heading: 'What was covered', items: outline },

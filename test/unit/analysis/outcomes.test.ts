@@ -27,6 +27,13 @@ it.each([
     "We talked to the printer, we decided to delay the catalogue, the photos aren't ready.",
     'We decided to delay the catalogue.',
   ],
+  ['Decision: we close on Mondays.', 'Decision: we close on Mondays.'],
+  ["The fee rises to ten euros, that's decided.", 'The fee rises to ten euros.'],
+  ['The choir stays in the chapel. Is everyone happy with that? | Yes.', 'The choir stays in the chapel.'],
+  ['We agreed that Tom pays half and we pay the rest.', 'We agreed that Tom pays half and we pay the rest.'],
+  ['The partners have decided to sell the annex.', 'The partners have decided to sell the annex.'],
+  ["I'm going with the oak worktop.", "I'm going with the oak worktop."],
+  ["Let's keep the van. | Fine.", 'Agreed to keep the van.'],
   ['The board approved the merger.', 'The board approved the merger.'],
   [
     "I propose that we raise the service charge. | I'm not convinced. | All in favour? That's carried.",
@@ -57,6 +64,11 @@ it.each([
   "I don't think we agreed to the discount.",
   "We've decided on the colour.",
   'Nothing was decided about the budget.',
+  "In case it rains, we'll move the party indoors.",
+  "It's not true that we decided to close the shop and we agreed to sell the van.",
+  "Option one is we keep the shop and we'll drop the website.",
+  'We decided to sell the van, but we changed our minds.',
+  'The choir stays in the chapel. Is everyone happy with that? | No.',
   'I move that we cancel the gala dinner. | The motion fails.',
   'If we go with the cheaper supplier, quality drops.',
   'Maybe we should raise the price. | Hmm.',
@@ -125,4 +137,41 @@ it.each([
   "I'll order the banners. Actually, never mind.",
 ])('finds no to-do in: %s', (dialogue) => {
   expect(extractFromDialogue(dialogue).todos).toEqual([]);
+});
+
+it.each([
+  ["By Friday, I'll send the contract.", 'Send the contract by Friday.', 'Ana', '2026-03-06'],
+  ["I'll send the contract, it has to be there by Friday.", 'Send the contract.', 'Ana', '2026-03-06'],
+  ['Let me ring the fitter on Friday.', 'Ring the fitter on Friday.', 'Ana', '2026-03-06'],
+  ["Somebody should warn the pharmacy. | I'll do that by Friday.", 'Warn the pharmacy.', 'Ben', '2026-03-06'],
+  ['Could you borrow a projector? | Yeah, no problem.', 'Borrow a projector.', 'Ben', null],
+])('finds the task, owner and due date in: %s', (dialogue, text, owner, dueDate) => {
+  expect(extractFromDialogue(dialogue).todos).toMatchObject([{ text, owner, dueDate }]);
+});
+
+it.each([
+  'I will present the site plan.',
+  'Today we need to sort out the Easter menu.',
+  'Let me check the calendar.',
+  'Could you remind us how long the harvest takes? | Sure.',
+  'Can you check the pressure gauge for me? | Sure.',
+])('finds no to-do in what is done during the conversation: %s', (dialogue) => {
+  expect(extractFromDialogue(dialogue).todos).toEqual([]);
+});
+
+it('lists no historical decision of a lecture', () => {
+  const input = createInput('lecture', 'A: In 1902 the committee decided to abandon the canal.');
+  expect(extractOutcomes(rankSentences(input), input).decisions).toEqual([]);
+});
+
+it('keeps the tasks and takes no forecast for a decision in a fluent meeting of over 120 sentences', () => {
+  const reports = 'The clinic had ninety bookings in May. | The nurses saw forty patients. | '.repeat(61);
+  expect(
+    extractFromDialogue(
+      `${reports}We decided to hire a second nurse. | The treatment room will be crowded with two nurses. | Please order three thousand doses. | Will do.`,
+    ),
+  ).toMatchObject({
+    decisions: [{ text: 'We decided to hire a second nurse.' }],
+    todos: [{ text: 'Order three thousand doses.', owner: 'Ben' }],
+  });
 });

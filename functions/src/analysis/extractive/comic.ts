@@ -71,7 +71,9 @@ export function extractComicPanels(sentences: RankedSentence[], input: AnalysisI
   const usedCaptions = new Set<string>();
   return moments.map((sentence, index) => {
     const [styleCaption, mood = 'neutral'] = getStyle(sentence) ?? [];
-    const phraseCaptions = [...sentence.phrases]
+    // A plural before another word is usually a subject or verb that the tagger misread: "policy covers theft".
+    const phraseCaptions = sentence.phrases
+      .filter(({ text }) => !/[^su]s /.test(text))
       .sort((left, right) => right.stems.length - left.stems.length)
       .map(({ text }) => capitalizeFirst(text));
     const caption =

@@ -4,7 +4,7 @@ import { capitalizeFirst, removeEndPunctuation } from '../text/formatting';
 import { TASK_VERBS } from '../text/lexicon';
 import { hasAbandonedPhrase, hasRestart } from '../text/restarts';
 import type { Sentence } from '../text/sentences';
-import { hasTag } from '../text/tokens';
+import { hasTag, isRoleNoun } from '../text/tokens';
 import { isContentWord, splitWords } from '../text/words';
 
 export interface Commitment {
@@ -40,7 +40,7 @@ const AGENT_PATTERNS: [Commitment['agent'], RegExp][] = [
       String.raw`^I(?:'d like| would like| need| want|'ve asked| asked) (?<subject>(?:\S+ ){0,3}?\S+) to`,
     ),
   ],
-  ['speaker', createPattern(`^(?:I${MODAL}|(?:got|need|have) to|must)`)],
+  ['speaker', createPattern(`^(?:I${MODAL}|(?:got|need|have) to|must|let me)`)],
   ['group', createPattern(`^(?:(?:we|someone|somebody|everyone|everybody|he|she)${MODAL}|let's)`)],
   [
     'named',
@@ -60,7 +60,7 @@ const ACTION_BOUNDARY = new RegExp(
   'u',
 );
 const TIME_PREFIX =
-  /^((?:(?:by|before|on|for|after|in) (?:the )?)?(?:tomorrow|today|tonight|(?:next|this) \w+|\w+day|meantime|meeting)(?: morning| afternoon| evening)?),? (?=\w)/i;
+  /^((?:(?:by|before|on|for|after|in) (?:the )?)?(?:tomorrow|today|tonight|(?:next|this|end of (?:the|next)) \w+|\w+day|meantime|meeting)(?: morning| afternoon| evening)?),? (?=\w)/i;
 const ADDRESS_PREFIX = /^(\p{Lu}\p{Ll}+)(?:, | (?=(?:can|could|would|will) you|please))/u;
 const ADDRESS_SUFFIX = /, (\p{Lu}\p{Ll}+)$/u;
 
@@ -74,8 +74,7 @@ function isAgentName(phrase: string, { tokens }: Sentence, hasTaskVerb: boolean)
     words.some((word) => /^(?:an?|if|that|when|what|i|we|you|users?|customers?)$/.test(word))
   )
     return false;
-  if (hasTag(token, 'Person') || /^(?:team|department|expert|specialist)$/.test(head)) return true;
-  if (hasTag(token, 'Actor')) return !hasTag(token, 'Plural');
+  if (hasTag(token, 'Person') || isRoleNoun(token) || /^(?:team|department)$/.test(head)) return true;
   return hasTaskVerb && /^(?:\p{Lu}\S+ ?){1,2}$/u.test(phrase) && !hasTag(token, 'Plural', 'Date');
 }
 
@@ -140,8 +139,8 @@ function parseClause(clause: string, sentence: Sentence, speakers: ReadonlySet<s
 /** The clauses of `sentence` that have the grammatical form of a promise, a request or an assignment. */
 export function parseCommitments(sentence: Sentence, speakers: ReadonlySet<string>): Commitment[] {
   const text = removeEndPunctuation(sentence.text).replace(/, (?:okay|ok|alright|all right)$/i, '');
-  // "Tom and Maria will" and "Tom, you will" are one clause.
-  const clauses = text.split(CLAUSE_BOUNDARY);
+  // "By Friday, I will", "Tom and Maria will" and "Tom, you will" are one clause each.
+  const clauses = text.replace(TIME_PREFIX, '$1 ').split(CLAUSE_BOUNDARY);
   const hasSplitSubject =
     clauses.length > 1 &&
     splitWords(clauses[0] ?? '').length <= 3 &&

@@ -2,6 +2,7 @@ import { type DecisionItem, type Scenario, SECOND_MS, sumBy } from '@cuemark/dom
 import { MAX_LIST_LENGTH, toItem } from '../findings';
 import { isPlausible, MIN_CLARITY, startsWithPronoun } from '../text/clarity';
 import { formatSentence, removeEndPunctuation } from '../text/formatting';
+import { hasRestart } from '../text/restarts';
 import { getNeighbors } from '../text/sentences';
 import { hasTag } from '../text/tokens';
 import { extractStems, isContentWord, removeDuplicates, splitWords } from '../text/words';
@@ -20,13 +21,14 @@ const MIN_SCORE = 0.11;
 const NEIGHBOR_WEIGHT = 0.5;
 const NEIGHBORHOOD_MS = 5 * SECOND_MS;
 const MIN_EXPLICIT_CLARITY = 0.2;
+const MAX_TERSE_TOKEN_COUNT = 12;
 const ADVERBS = String.raw`(?:(?:have|has|had|all|both|also|already|just|now|pretty much|\w+ly) )*`;
 const DECLARATION = new RegExp(
   [
-    String.raw`\b(?:we|I|everyone|the (?:team|board|committee|group|client|council)|management)(?:'ve)? ${ADVERBS}(?:decided|agreed(?! with)|chosen?|settled on|approved|voted|opted|resolved to)\b`,
+    String.raw`\b(?:we|I|everyone|the (?:team|board|committee|group|client|council|\w+(?= ha(?:s|ve) ))|management)(?:'ve)? ${ADVERBS}(?:decided|agreed(?! with)|chosen?|settled on|approved|voted|opted|resolved to)\b`,
     String.raw`\b(?:we|everyone)(?:'re| are)? ${ADVERBS}(?:agree[sd]?|decided) (?:to|that|on)\b`,
-    String.raw`\b(?:the|our|my|final) decision (?:is|was) (?:to|that|we)\b|^(?:final )?decision(?: made)?[:,]`,
-    String.raw`\b(?:let's|we(?:'ll| will|(?:'re| are)(?: going to)?)) ${ADVERBS}(?:go(?:ing)? (?:ahead )?(?:with|for)|stick(?:ing)? (?:with|to))\b(?!.{0,12}(?:presentation|agenda|lunch|a (?:walk|break|coffee)\b))`,
+    String.raw`\b(?:the|our|my|final) decision (?:is|was),? (?:to|that|we)\b|^(?:final )?decision(?: made)?[:,]`,
+    String.raw`\b(?:let's|I'm(?= \w+ with the )|we(?:'ll| will|(?:'re| are)(?: going to)?)) ${ADVERBS}(?:go(?:ing)? (?:ahead )?(?:with|for)|stick(?:ing)? (?:with|to))\b(?!.{0,12}(?:presentation|agenda|lunch|a (?:walk|break|coffee)\b))`,
     String.raw`(?:\b(?:is|are|was|been)|'s) (?:decided|agreed|settled|approved)\b`,
     String.raw`^agreed[,:] (?:we|let's)\b|\bthat's final\b|^(?:the|our) plan is to\b`,
   ].join('|'),
@@ -43,6 +45,12 @@ const PROPOSAL =
 const OWN_PAST_CHOICE = /\bI (?:\w+ )?(?<!have )(?:decided|chose|agreed|opted)\b/;
 // "We've decided on the colour" does not say what was decided.
 const TOPIC_ONLY = /\b(?:decided|agreed?) on the \w+\.$/;
+const CONFIRMATION = /^that(?:'s| is) (?:decided|agreed|settled|final)(?: then)?[.!]$/i;
+const CONSENT_QUESTION =
+  /^(?:(?:is |are )?(?:everyone|everybody|we all|all) (?:happy|okay|fine|agreed)(?: with that)?|agreed)\?$/i;
+const SELECTION = /^(?:keep|use) (?:the|our|everything)\b/;
+const REVERSAL = /\bbut (?:then\b|(?:\w+ ){1,2}changed (?:my|our|their) minds?)/;
+const OWN_DECLARATION = /^we(?:'ve| have)? (?:decided|agreed)\b(?! that)/i;
 const ASSENT = /^(?:okay|ok|yes|sure|fine|perfect|great|alright|all right)[.!]?$/i;
 const MOTION = /^I (?:propose|move)\b/i;
 const MOTION_CARRIED =
@@ -71,7 +79,7 @@ const TENTATIVE =
 
 function isDeclared({ text, isQuestion }: RankedSentence): boolean {
   const match = DECLARATION.exec(text);
-  if (!match || isQuestion) return false;
+  if (!match || isQuestion || REVERSAL.test(text.slice(match.index))) return false;
   if (/that's final/i.test(match[0])) return true;
   const prefix = text.slice(0, match.index);
   return ![NEGATION, CONDITION, HEDGE, /\bthought\b/].some((cue) =>
@@ -110,18 +118,49 @@ function isCarriedMotion(sentences: RankedSentence[], sentence: RankedSentence):
   return MOTION_CARRIED.test(outcome?.text ?? '');
 }
 
+/** Whether the speaker closes the statement with "That's decided", or asks for consent and gets it. */
+function isConfirmed(sentences: RankedSentence[], sentence: RankedSentence): boolean {
+  const [next, afterNext] = getNeighbors(sentences, sentence, 1, 2);
+  if (next?.speaker !== sentence.speaker) return false;
+  if (CONSENT_QUESTION.test(next.text))
+    return (
+      !isRejected(sentences, next) &&
+      getReplies(sentences, next).some((reply) => isAgreement(reply) || ASSENT.test(reply.spokenText))
+    );
+  // In "That's settled, we'll hire two nurses", the decision follows the confirmation.
+  return (
+    CONFIRMATION.test(next.text) &&
+    !(
+      afterNext?.speaker === next.speaker &&
+      (next.spokenText.endsWith(',') || /^we(?:'ll| will)/i.test(afterNext.text))
+    )
+  );
+}
+
+/** In spontaneous speech, a sentence that does not parse must be clean, or terse: "We've agreed ten euros each". */
+function isReadableDecision(sentence: RankedSentence): boolean {
+  const { text, tokens, clarity, salience, style, isClean } = sentence;
+  if (clarity < MIN_EXPLICIT_CLARITY) return false;
+  if (style.isFluent) return true;
+  const isTerse =
+    OWN_DECLARATION.test(text) &&
+    tokens.length <= MAX_TERSE_TOKEN_COUNT &&
+    !hasRestart(text, tokens, style.wordCounts);
+  return (
+    (clarity >= MIN_CLARITY || ((isClean || isTerse) && isPlausible(sentence))) &&
+    salience > 0 &&
+    !startsWithPronoun(text)
+  );
+}
+
 function describeExplicitDecision(
   sentences: RankedSentence[],
   sentence: RankedSentence,
   isLecture: boolean,
 ): string | null {
-  const isReadable = sentence.style.isFluent
-    ? sentence.clarity >= MIN_EXPLICIT_CLARITY
-    : (sentence.clarity >= MIN_CLARITY ||
-        (sentence.isClean && sentence.clarity >= MIN_EXPLICIT_CLARITY && isPlausible(sentence))) &&
-      sentence.salience > 0 &&
-      !startsWithPronoun(sentence.text);
-  if (!isReadable || DEFERRAL.test(sentence.text)) return null;
+  if (!isReadableDecision(sentence) || DEFERRAL.test(sentence.text)) return null;
+  // What other people decided is a lecture's subject matter.
+  if (isLecture && !/\b(?:I|we|my|our|let's)\b/i.test(sentence.text)) return null;
   const text = formatSentence(sentence.text.replace(CONFIRMATION_PREFIX, ''));
   if (isDeclared(sentence)) return hasExplicitSubject(sentence, text) && !TOPIC_ONLY.test(text) ? text : null;
 
@@ -135,12 +174,13 @@ function describeExplicitDecision(
     return text;
 
   const action = PROPOSAL.exec(text)?.[1];
+  if (!action && isQuotable(sentence) && isConfirmed(sentences, sentence)) return text;
   if (
     !action ||
     /\blet's\b/.test(action) ||
     PROCEDURE.test(action) ||
     isTransition(sentence) ||
-    extractStems(action).size < 2
+    extractStems(action).size < (SELECTION.test(action) ? 1 : 2)
   )
     return null;
   const isAccepted =

@@ -10,7 +10,7 @@ import { extractOutcomes } from './outcomes';
 import { rankSentences } from './salience';
 import { extractSkillContent } from './skill';
 import { buildMarkerSection, extractOpenIssues, extractSections, listTopics, writeOverview } from './summary';
-import { findRecordingSubject, findRecordingSubjects, writeTitle } from './titles';
+import { findRecordingSubject, findRecordingSubjects, isAgenda, writeTitle } from './titles';
 import { extractViewpoints } from './viewpoints';
 
 function extractFindings(input: AnalysisInput): Findings {
@@ -27,7 +27,8 @@ function extractFindings(input: AnalysisInput): Findings {
     statement && subject && otherStatements.length === 0 && extractStems(subject).size === 1
       ? formatTitle(todos[0]?.text ?? statement.text)
       : null;
-  const chapters = extractChapters(sentences, subjects[0], new Set(reportedSentences)).map(
+  const commonSubject = isAgenda(subjects) ? undefined : subjects[0];
+  const chapters = extractChapters(sentences, commonSubject, new Set(reportedSentences)).map(
     (chapter, index) => {
       const hasOnlyTodos =
         index > 0 &&

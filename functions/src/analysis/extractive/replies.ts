@@ -21,6 +21,16 @@ export function isRejected(sentences: Sentence[], sentence: Sentence): boolean {
   return getReplies(sentences, sentence).some(({ spokenText }) => OBJECTION.test(spokenText));
 }
 
+const ACCEPTANCE =
+  /^(?:(?:yeah|yep|okay|ok),? )?(?:sure|yes|of course|will do|absolutely|certainly|no problem|I(?:'ll| will| can)(?!'t| not))\b|^(?:okay|yep)\.$/i;
+
+/** The reply with which a listener accepts the request `sentence`. */
+export function findAcceptance(sentences: Sentence[], sentence: Sentence): Sentence | undefined {
+  return getReplies(sentences, sentence)
+    .slice(0, 1)
+    .find(({ spokenText }) => ACCEPTANCE.test(spokenText));
+}
+
 /** Whether a listener accepts the speaker's offer to do something. */
 export function isOfferAccepted(sentences: Sentence[], sentence: Sentence): boolean {
   const [reply] = getReplies(sentences, sentence);

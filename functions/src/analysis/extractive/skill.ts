@@ -1,23 +1,25 @@
 import type { AiItem, SkillContent } from '@cuemark/domain';
 import MiniSearch from 'minisearch';
 import type { AnalysisInput, SkillDefinition } from '../analyzer';
-import { groupByHeading, sortByTime, toItem } from '../findings';
+import { groupByHeading, mergeSegmentIds, sortByTime, toItem } from '../findings';
+import { startsWithPronoun } from '../text/clarity';
 import { hasTag } from '../text/tokens';
 import { extractStems } from '../text/words';
 import { CONCERN, MONEY, NEED, OPINION, SPENDING_LIMIT, TIMING } from './cues';
 import { extractOutcomes } from './outcomes';
-import { isQuotable, selectSentences, type RankedSentence } from './salience';
+import { isQuotable, isReadable, isStatement, selectSentences, type RankedSentence } from './salience';
 import { DEFINITION, EXAMPLE } from './summary';
 
 interface Intent {
   heading: string;
   /** Words of a prompt that ask for this kind of passage. */
   request: RegExp;
+  /** Decisions and to-dos have passed their own readability checks, so `isPassage` does not apply. */
+  isOutcome?: boolean;
   findPassages(sentences: RankedSentence[], input: AnalysisInput): RankedSentence[];
 }
 
 const MAX_PASSAGES_PER_SECTION = 8;
-const MIN_PASSAGE_CLARITY = 0.2;
 const MIN_RELATIVE_SEARCH_SCORE = 0.3;
 const INSTRUCTION_WORDS =
   /\b(?:list|extract|identify|write|create|table|bullets?|markdown|columns?|mention\w*|raised?|transcript|recording|conversation|speakers?|clients?|customers?|include|quotes?|short|brief)\b/gi;
@@ -29,19 +31,58 @@ const matchTags =
   (sentences: RankedSentence[]) =>
     sentences.filter(({ tokens }) => tokens.some((token) => token.word !== 'one' && hasTag(token, ...tags)));
 
+/** The sentence as spoken, or the item's own wording where that sentence is not well formed. */
+function quoteOutcome({ sentence, text }: { sentence: RankedSentence; text: string }): RankedSentence {
+  return isReadable(sentence) ? sentence : { ...sentence, text };
+}
+
+function isPastEvent({ tokens }: RankedSentence): boolean {
+  return (
+    hasTag(
+      tokens.find((token) => hasTag(token, 'Verb')),
+      'PastTense',
+    ) && !tokens.some(({ word }) => /^(?:by|until|due|deadline)$/.test(word))
+  );
+}
+
+/** The sentence that an initial pronoun refers to. In spontaneous speech it is seldom the previous one. */
+function findContext(sentences: RankedSentence[], sentence: RankedSentence): RankedSentence | undefined {
+  const previous = sentences[sentence.index - 1];
+  return previous?.speaker === sentence.speaker &&
+    sentence.style.isFluent &&
+    startsWithPronoun(sentence.text) &&
+    isStatement(previous)
+    ? previous
+    : undefined;
+}
+
+function isPassage(sentence: RankedSentence): boolean {
+  if (sentence.isQuestion) return isReadable(sentence) && sentence.salience > 0;
+  return sentence.style.isFluent ? isStatement(sentence) : isQuotable(sentence);
+}
+
 const INTENTS: Intent[] = [
   {
     heading: 'Decisions',
     request: /\b(?:decisions?|decided|agreed|agreements?|outcomes?)\b/gi,
-    findPassages: (sentences, input) =>
-      extractOutcomes(sentences, input).decisions.map(({ sentence }) => sentence),
+    isOutcome: true,
+    findPassages: (sentences, input) => extractOutcomes(sentences, input).decisions.map(quoteOutcome),
   },
   {
     heading: 'Next steps',
     request:
       /\b(?:actions?|to-?dos?|tasks?|next steps?|follow[- ]?ups?|commitments?|promise[sd]?|homework|assignments?)\b/gi,
+    isOutcome: true,
+    findPassages: (sentences, input) => extractOutcomes(sentences, input).todos.map(quoteOutcome),
+  },
+  {
+    heading: 'Dates',
+    request: /\b(?:dates?|deadlines?|timelines?|timing)\b/gi,
+    isOutcome: true,
     findPassages: (sentences, input) =>
-      extractOutcomes(sentences, input).todos.map(({ sentence }) => sentence),
+      extractOutcomes(sentences, input)
+        .todos.filter(({ dueDate }) => dueDate)
+        .map(quoteOutcome),
   },
   {
     heading: 'Concerns',
@@ -55,8 +96,13 @@ const INTENTS: Intent[] = [
   },
   {
     heading: 'Dates',
-    request: /\b(?:dates?|deadlines?|timelines?|timing)\b/gi,
+    request: /\b(?:dates?|timelines?|timing)\b/gi,
     findPassages: matchCue(TIMING),
+  },
+  {
+    heading: 'Dates',
+    request: /\bdeadlines?\b/gi,
+    findPassages: (sentences) => matchCue(TIMING)(sentences).filter((sentence) => !isPastEvent(sentence)),
   },
   {
     heading: 'Needs',
@@ -126,21 +172,16 @@ export function extractSkillContent(
   const query = intents
     .reduce((text, { request }) => text.replace(request, ' '), skill.prompt)
     .replace(INSTRUCTION_WORDS, ' ');
-  const unusedSentences = new Set(
-    sentences.filter(({ clarity, salience }) => clarity >= MIN_PASSAGE_CLARITY && salience > 0),
-  );
-  const passages: (AiItem & { heading: string; speaker: string })[] = [];
+  const selections = new Map<number, { heading: string; sentence: RankedSentence }>();
+  const isUnused = ({ index }: RankedSentence) => !selections.has(index);
   const addPassages = (heading: string, selection: RankedSentence[]) => {
-    for (const sentence of selection) {
-      unusedSentences.delete(sentence);
-      passages.push({ ...toItem(sentence), heading, speaker: sentence.speaker });
-    }
+    for (const sentence of selection) selections.set(sentence.index, { heading, sentence });
   };
-  const keywordMatches = searchPassages([...unusedSentences], query);
+  const keywordMatches = searchPassages(sentences.filter(isPassage), query);
   for (const intent of intents) {
     const candidates = intent
       .findPassages(sentences, input)
-      .filter((sentence) => unusedSentences.has(sentence));
+      .filter((sentence) => isUnused(sentence) && (intent.isOutcome ?? isPassage(sentence)));
     addPassages(
       intent.heading,
       selectSentences(
@@ -150,10 +191,19 @@ export function extractSkillContent(
       ),
     );
   }
-  addPassages(
-    'Matching passages',
-    keywordMatches.filter((sentence) => unusedSentences.has(sentence)),
-  );
+  addPassages('Matching passages', keywordMatches.filter(isUnused));
+  const passages = [...selections.values()].map(({ heading, sentence }) => {
+    const context = findContext(sentences, sentence);
+    const item: AiItem =
+      context && isUnused(context)
+        ? {
+            text: `${context.text} ${sentence.text}`,
+            startMs: context.startMs,
+            segmentIds: mergeSegmentIds(context, sentence),
+          }
+        : toItem(sentence);
+    return { ...item, heading, speaker: sentence.speaker };
+  });
 
   const result = { skillName: skill.name, analyzer: 'extractive' } as const;
   switch (skill.outputFormat) {

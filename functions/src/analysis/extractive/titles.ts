@@ -4,7 +4,7 @@ import { formatList, formatTitle, MAX_TITLE_LENGTH, removeArticles } from '../te
 import { hasNonWord } from '../text/restarts';
 import type { Sentence } from '../text/sentences';
 import type { NounPhrase } from '../text/tokens';
-import { extractStems } from '../text/words';
+import { countSharedStems, extractStems } from '../text/words';
 import { findAnnouncedSubject, findMeetingName, isReasonForCall } from './announcements';
 import { NEED } from './cues';
 import { SHORT_TRANSCRIPT_SENTENCE_COUNT } from './salience';
@@ -12,11 +12,15 @@ import { SHORT_TRANSCRIPT_SENTENCE_COUNT } from './salience';
 const SECOND_PHRASE_SCORE_RATIO = 0.6;
 const PURPOSE_WEIGHT = 8;
 const COMPOUND_WEIGHT = 2.2;
+// A role more often names a participant than a subject.
+const ROLE_WEIGHT = 0.2;
 const PART_COUNT = 12;
+const AGENDA_TOPIC_COUNT = 3;
+const OPENING_SENTENCE_COUNT = 6;
 const LONG_PASSAGE_SENTENCE_COUNT = 40;
 /** Nouns of quantity and of a meeting's own procedure, which name no subject. */
 const GENERIC_PHRASE =
-  /\b(?:majority|minority|amount|bunch|rest|recap|overview|summary|comments?|suggestions?|details)$|^(?:lunch|break|number|information|options?|place|top|bottom|middle|base|case|words?)$/i;
+  /\b(?:majority|minority|amount|bunch|rest|recap|overview|summary|comments?|suggestions?|details)$|^(?:lunch|break|number|information|options?|place|top|bottom|middle|base|case|words?)$|^(?:particular|specific) /i;
 const REQUESTED_ACTION =
   /^I(?:'d like| would like| need| want) to (\w+ (?:an?|the|my|our|your)(?: [\w-]+){1,2})\.$/;
 const OWN_TASK = /\bI(?:'ll| will|'m| am)(?: going to)? (?:look|review|go)/;
@@ -73,6 +77,7 @@ function rankPhrases(
           Math.log(1 + partCount) *
           (sumBy(stems, scoreStem) / stems.length) *
           (isTerm ? COMPOUND_WEIGHT : 1) *
+          (group.some(({ isRole }) => isRole) ? ROLE_WEIGHT : 1) *
           (key === purpose?.stems.join(' ') ? PURPOSE_WEIGHT : 1),
       };
     })
@@ -145,17 +150,44 @@ export function findSubjects(
     : [first.text];
 }
 
+/** The first announced topics, if there are several and some of them never mention `subjectStems`. */
+function findAgenda(sentences: Sentence[], subjectStems: ReadonlySet<string>): string[] | null {
+  const topics = sentences.flatMap((sentence) => {
+    const text = findAnnouncedSubject(sentence);
+    return text ? { text, startIndex: sentence.index } : [];
+  });
+  const hasCommonSubject = topics.every(({ startIndex }, index) =>
+    sentences
+      .slice(startIndex, topics[index + 1]?.startIndex)
+      .some(({ stems }) => countSharedStems(subjectStems, stems) > 0),
+  );
+  const agenda = [...new Set(topics.map(({ text }) => text))];
+  return agenda.length < AGENDA_TOPIC_COUNT || hasCommonSubject ? null : agenda.slice(0, AGENDA_TOPIC_COUNT);
+}
+
+/** Whether `findRecordingSubjects` returned separate topics rather than one common subject. */
+export function isAgenda(subjects: string[]): boolean {
+  return subjects.length === AGENDA_TOPIC_COUNT;
+}
+
 export function findRecordingSubjects(sentences: Sentence[]): string[] {
+  const firstContentIndex = sentences.findIndex(
+    ({ text, phrases }) => phrases.length > 0 && !isSmallTalk(text),
+  );
+  const maxOpeningLength = Math.max(OPENING_SENTENCE_COUNT, firstContentIndex + 1);
   // "Let's start with X" names the first topic, not the recording.
   const firstTopicIndex = sentences
-    .slice(0, 6)
+    .slice(0, maxOpeningLength)
     .findIndex(
       (sentence) =>
         findAnnouncedSubject(sentence) &&
         /\b(?:first|(?:start|begin) with|next|mov\w+ on)\b/i.test(sentence.spokenText),
     );
-  const openingLength = firstTopicIndex < 0 ? 6 : firstTopicIndex;
-  return findSubjects(sentences, { totalCounts: countStems(sentences), openingLength });
+  const openingLength = firstTopicIndex < 0 ? maxOpeningLength : firstTopicIndex;
+  const subjects = findSubjects(sentences, { totalCounts: countStems(sentences), openingLength });
+  if (!sentences[0]?.style.isFluent || sentences.slice(0, openingLength).some(findAnnouncedSubject))
+    return subjects;
+  return findAgenda(sentences, extractStems(subjects[0] ?? '')) ?? subjects;
 }
 
 export function findRecordingSubject(sentences: Sentence[]): string | null {
@@ -168,7 +200,7 @@ export function findRecordingSubject(sentences: Sentence[]): string | null {
  */
 export function writeTitle(subjects: string[], sentences: Sentence[], topics: string[]): string {
   const title = formatTitle(formatList(subjects));
-  if (sentences.length <= SHORT_TRANSCRIPT_SENTENCE_COUNT) return title;
+  if (sentences.length <= SHORT_TRANSCRIPT_SENTENCE_COUNT || isAgenda(subjects)) return title;
   const otherTopics = [...subjects.slice(1), ...topics];
   const [name] = sentences
     .slice(0, LONG_PASSAGE_SENTENCE_COUNT)

@@ -11,7 +11,7 @@ import { addAntecedent, resolvePersonalObject } from './antecedents';
 import { parseCommitments, startsWithTaskVerb, type Commitment } from './commitments';
 import { DEFERRAL, HEDGE } from './cues';
 import { extractStatementFeatures, predictProbability } from './features';
-import { getReplies, isOfferAccepted, isRejected } from './replies';
+import { findAcceptance, getReplies, isOfferAccepted, isRejected } from './replies';
 import { isQuotable, isReadable, type RankedSentence } from './salience';
 import weights from './weights.json';
 
@@ -25,7 +25,7 @@ const MIN_UNPARSED_PROBABILITY = 0.22;
 /** A hedge after this many characters qualifies a detail of the task, not the commitment. */
 const HEDGE_SCOPE_LENGTH = 40;
 const NON_TASK_ACTION =
-  /^(?:not|never|be(?! \w+ing\b)|have(?! (?:\S+ ){1,4}(?:ready|done|finished|by))|need|want|like|know|see|say|admit|agree|think|hope|bet|mention|notice|recall|remember|imagine|understand|hear|lose|miss|receive|conclude|meet (?:you|again)|start (?:in|again)|repeat|hold|wait|spell|explain|(?:tell|give|show|help|walk) (?:me|us)|(?:go|stick) (?:with|for)|start with|get started|begin|(?:stop|stay) (?:here|there)|leave it|wrap|move on|(?:come|go) (?:back|on|home)|(?:do|make(?: it)?) (?:next )?(?:\w+day|tomorrow|week))\b/i;
+  /^(?:not|never|be(?! \w+ing\b)|have(?! (?:\S+ ){1,4}(?:ready|done|finished|by))|need|want|like|know|see|say|admit|agree|think|hope|bet|mention|notice|recall|remember|imagine|understand|hear|lose|miss|receive|conclude|meet (?:you|again)|start (?:in|again)|repeat|hold|wait|spell|explain|keep (?:it|this) (?:short|brief)|(?:tell|give|show|help|walk|remind) (?:me|us)|(?:go|stick) (?:with|for)|start with|get started|begin|stay|stop (?:here|there)|leave it|wrap|move on|(?:come|go) (?:back|on|home)|(?:do|make(?: it)?) (?:next )?(?:\w+day|tomorrow|week))\b/i;
 const ASSIGNED_WORK =
   /^(?:be \w+ing|responsible for|in charge of|work|do|handle|own|lead|take (?:on|over)|come up with|produce|write|check|test|build|create|look at|focus on|run|ask)\b/;
 const PRONOUN_OBJECT =
@@ -35,6 +35,11 @@ const RECIPIENT_PRONOUN =
 const PROGRESSIVE = /^be (\w+ing)\b(?!.* (?:and|or) \w+ing\b)/;
 const RETURN_CALL = /^(?:(?:call|ring|phone) you|give you a (?:call|ring))(?: back)?\b/i;
 const DEADLINE_STATEMENT = /\b(?:is|are) due (?!to\b)/;
+const ADDED_DEADLINE =
+  /^(?:It|That)(?: (?:has to|needs to|must) .*\b(?:by|before)|(?:'s| is) due(?! to\b)) .*\.$/;
+// A request to move, show or say something is carried out during the conversation.
+const REQUEST =
+  /\b(?:(?:can|could|would|will) you|I(?:'d like| need| want) you to) (?!(?:\w+ )?(?:go|move|scroll|zoom|click|press|open|close|pass|turn|read|describe|speak|put|come|sit|take a)\b|.*\b(?:for me|here|now|again)\b)/i;
 const FUTURE =
   /\b(?:will|going to|(?:have|has|need|supposed|you) to|should|assignments?|tasks?|get to|work(?:ing)? (?:on|together))\b|'ll\b/i;
 
@@ -92,12 +97,12 @@ function isActionable({ action, agent, clause }: Commitment, sentence: RankedSen
   );
 }
 
-/** Stricter unless `isShort`: in a long conversation, most promises concern the conversation itself. */
+/** Stricter if `isUnstructured`: in a long spontaneous conversation, most promises concern the conversation itself. */
 function isEvidentTask(
   commitment: Commitment,
   hasDueDate: boolean,
   { scenario }: AnalysisInput,
-  isShort: boolean,
+  isUnstructured: boolean,
 ): boolean {
   const { agent, action, isLabelled, name, clause } = commitment;
   if (isLabelled) return true;
@@ -110,15 +115,17 @@ function isEvidentTask(
   if (agent === 'group')
     return (
       (hasDueDate && (startsWithTaskVerb(action) || /\b(?:needs?|ha(?:ve|s)) to\b/.test(clause))) ||
-      (isShort && startsWithTaskVerb(action) && !/^(?:let's|we (?:should|can))/i.test(clause))
+      (!isUnstructured && startsWithTaskVerb(action) && !/^(?:let's|we (?:should|can))/i.test(clause))
     );
   if (hasDueDate) return true;
   if (/^you can\b/i.test(clause)) return false;
   if (agent === 'named' && /\bcan\b/.test(clause)) return false;
-  if (startsWithTaskVerb(action)) return isShort || agent === 'speaker' || name !== null;
+  if (startsWithTaskVerb(action)) return !isUnstructured || agent === 'speaker' || name !== null;
   if (/\bcan\b/.test(clause) && agent !== 'listener') return false;
   if ((name !== null || /^you (?:two|guys)/i.test(clause)) && ASSIGNED_WORK.test(action)) return true;
-  return scenario === 'memo' ? agent !== 'listener' : isShort && (agent === 'speaker' || name !== null);
+  return scenario === 'memo'
+    ? agent !== 'listener'
+    : !isUnstructured && (agent === 'speaker' || name !== null);
 }
 
 function findOwner(
@@ -128,22 +135,23 @@ function findOwner(
 ): string | null {
   if (name) return name;
   if (agent === 'speaker') return sentence.speaker;
-  const [reply] = agent === 'listener' ? getReplies(sentences, sentence) : [];
-  return reply &&
-    /^(?:sure|yes|of course|will do|absolutely|certainly|no problem|I(?:'ll| will| can))\b/i.test(
-      reply.spokenText,
-    )
-    ? reply.speaker
+  return agent === 'listener' ? (findAcceptance(sentences, sentence)?.speaker ?? null) : null;
+}
+
+/** The deadline that the speaker adds in the next sentence: "It has to be there by Friday". */
+function findAddedDueDate(sentences: RankedSentence[], sentence: RankedSentence, input: AnalysisInput) {
+  const next = sentences[sentence.index + 1];
+  return next?.speaker === sentence.speaker && ADDED_DEADLINE.test(next.text)
+    ? resolveDueDate(next.text, input)
     : null;
 }
 
 /** Merges "I'll do it by Friday" into the request that it answers; returns whether there was one. */
 function mergeAcceptance(
-  request: ExtractedTodo | undefined,
+  request: ExtractedTodo,
   acceptance: ExtractedTodo,
   hasPronounObject: boolean,
 ): boolean {
-  if (!request) return false;
   if (request.owner === request.sentence.speaker) return false;
   if (!hasPronounObject && countSharedStems(request.sentence.stems, acceptance.sentence.stems) < 2)
     return false;
@@ -173,10 +181,12 @@ function removeRestatements(todos: ExtractedTodo[]): ExtractedTodo[] {
 export function extractTodos(
   sentences: RankedSentence[],
   input: AnalysisInput,
-  { isDiscussion, isShort }: { isDiscussion: boolean; isShort: boolean },
+  { isDiscussion, isUnstructured }: { isDiscussion: boolean; isUnstructured: boolean },
 ): ExtractedTodo[] {
   const speakers = new Set(sentences.map(({ speaker }) => speaker));
   const todos: ExtractedTodo[] = [];
+  // "Somebody should warn the neighbours" becomes a to-do only when a listener volunteers.
+  let suggestion: ExtractedTodo | undefined;
   for (const sentence of sentences) {
     const { text, clarity } = sentence;
     if (
@@ -193,7 +203,8 @@ export function extractTodos(
     const commitments = parseCommitments(sentence, speakers).filter(
       (commitment) =>
         isActionable(commitment, sentence) &&
-        !isSmallTalk(commitment.clause) &&
+        // "Let me check" is done at once, unless it has a date.
+        !isSmallTalk(resolveDueDate(commitment.action, input) ? commitment.action : commitment.clause) &&
         !DEFERRAL.test(commitment.clause) &&
         !HEDGE.test(commitment.clause.split(/,|\bwhether\b/)[0]?.slice(0, HEDGE_SCOPE_LENGTH) ?? ''),
     );
@@ -209,7 +220,9 @@ export function extractTodos(
     }
     for (const commitment of commitments) {
       const { action, agent, clause, isLabelled } = commitment;
-      const dueDate = resolveDueDate(isLabelled && commitments.length === 1 ? text : action, input);
+      const dueDate =
+        resolveDueDate(isLabelled && commitments.length === 1 ? text : action, input) ??
+        findAddedDueDate(sentences, sentence, input);
       const todo = {
         ...toItem(sentence),
         text: formatSentence(describeTask(commitment)),
@@ -218,16 +231,22 @@ export function extractTodos(
         sentence,
       };
       const hasPronounObject = PRONOUN_OBJECT.test(action);
-      const request = todos
-        .slice(-1)
-        .find((previous) => getReplies(sentences, previous.sentence).includes(sentence));
-      if (agent === 'speaker' && mergeAcceptance(request, todo, hasPronounObject)) continue;
+      const request = [suggestion, todos.at(-1)].find(
+        (previous) => previous && getReplies(sentences, previous.sentence).includes(sentence),
+      );
+      if (request && agent === 'speaker' && mergeAcceptance(request, todo, hasPronounObject)) {
+        if (!todos.includes(request)) todos.push(request);
+        continue;
+      }
       if (agent !== 'speaker' && isRejected(sentences, sentence)) continue;
       if (dueDate === null && isReasonForCall(sentences, sentence)) continue;
       const isEvident =
-        isEvidentTask(commitment, dueDate !== null, input, isShort) ||
-        (agent === 'speaker' && isOfferAccepted(sentences, sentence));
-      if (!isEvident && probability < MIN_PROBABILITY) continue;
+        isEvidentTask(commitment, dueDate !== null, input, isUnstructured) ||
+        (agent === 'speaker' && isOfferAccepted(sentences, sentence)) ||
+        (REQUEST.test(clause) && !hasPronounObject && findAcceptance(sentences, sentence) !== undefined);
+      const isTask = isEvident || probability >= MIN_PROBABILITY;
+      suggestion = isTask || hasPronounObject || agent === 'speaker' ? undefined : todo;
+      if (!isTask) continue;
       if (!hasPronounObject) todos.push(resolvePersonalObject(todo, sentences));
       else if (text.indexOf(clause) > 20) todos.push({ ...todo, text });
       else todos.push(...addAntecedent(todo, sentences, todos));

@@ -13,9 +13,9 @@ function describeAgreement(sentences: RankedSentence[], sentence: RankedSentence
   // "The deputies agreed" reports other people's agreement.
   if (/\w agreed/.test(sentence.text) && sentence.stems.size > 1) return [];
   const statement = getNeighbors(sentences, sentence, -3, -1)
-    .filter(({ speaker, stems }) => speaker !== sentence.speaker && stems.size > 0)
+    .filter(({ speaker, stems }) => stems.size > (speaker === sentence.speaker ? 1 : 0))
     .at(-1);
-  if (!statement || !isKeyStatement(statement)) return [];
+  if (!statement || statement.speaker === sentence.speaker || !isKeyStatement(statement)) return [];
   const segmentIds = mergeSegmentIds(statement, sentence);
   return [{ ...statement, segmentIds, text: `Agreed with “${statement.text}”` }];
 }

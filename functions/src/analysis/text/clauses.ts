@@ -25,10 +25,22 @@ const LEAD_IN = /^(?:and|but|so|then|okay|ok|oh|yeah|well)$/;
 const CLAUSE_START =
   /^(?:(?:i|we|you|it|he|she|they|let|because|which|remind)\b|(?:there|that) (?:is|are|was|will|would)\b|(?:can|could|will|would|do|did|should|shall) (?:you|we)$)/;
 const SIGN_OFF = /^(?:thanks |no \w+[^s]s$)/;
-const UNPUNCTUATED_START = /^(?:i|we|you|it|he|she|they|there|that|let|the|my|our|remind|please|can|could)$/;
-/** What follows one of these words may be conditional, hypothetical or reported, so it cannot stand alone. */
-const SCOPE_OPERATOR =
-  /^(?:if|unless|when|whether|once|suppose|imagine|assuming|provided|providing|maybe|perhaps|either|says?|said|thought|doubt|hope|wish)$/;
+const UNPUNCTUATED_START =
+  /^(?:i|we|you|it|he|she|they|there|that|let|the|my|our|many|most|remind|please|can|could)$/;
+/** What follows may be conditional, hypothetical, reported or negated, so it cannot stand alone. */
+const SCOPE_OPERATOR = new RegExp(
+  String.raw`\b(?:${[
+    'if|unless|when|whether|once|assuming|provided|providing|in case|as (?:long|soon) as|^(?:until|before|after)',
+    'suppose|imagine|maybe|perhaps|either|hope|wish|(?:scenario|situation) where',
+    String.raw`(?:option|alternative|worry|fear|risk)(?: \w+)? is (?:that|we)`,
+    'says?|said|claims|claimed|thought|doubt',
+    '(?:not|never) (?:think|believe|true|promised?|agreed?)',
+  ].join('|')})\b`,
+);
+/** These words introduce the clause after them: "Decision: we close on Mondays". */
+const CLAUSE_LABEL = /(?:^(?:final )?decision(?: made)?|\bwe (?:have )?(?:decided|agreed))$/;
+/** "We agreed that Tom pays half and we pay the rest" is one decision. */
+const AGREED_TERMS = /\b(?:agreed|decided) (?:that|is)\b/;
 const COMPLEMENT_TAKER =
   /^(?:sure|true|case|that|because|or|is|was|not|what|how|where|why|which|as|than|before|after|until|since|while|although|though|do|did|can|could|should|shall|will|would|are|have)$/;
 
@@ -50,17 +62,20 @@ function isSplitAllowed(tokens: Token[], index: number, isPunctuated: boolean): 
   const [previous, token] = [tokens[index - 1], tokens[index]];
   if (!previous || !token?.text || LEAD_IN.test(previous.word) || COMPLEMENT_TAKER.test(previous.word))
     return false;
-  // "I never agreed we would pay" is one statement.
+  // "I never agreed we would pay" and "from there pipes fed the baths" are one statement each.
   if (
     previous.separator === ' ' &&
-    getWordClasses(previous).includes('Reporting') &&
+    (getWordClasses(previous).includes('Reporting') || /^(?:from|of|at|into)$/.test(previous.word)) &&
     !LEAD_IN.test(token.word)
   )
     return false;
-  const isInScope = tokens
+  const precedingWords = tokens
     .slice(Math.max(0, index - MAX_PREFERRED_TOKEN_COUNT), index)
-    .some(({ word }) => SCOPE_OPERATOR.test(word));
-  if (isInScope && !/^(?:but|okay|oh)$/.test(token.word)) return false;
+    .map(({ word }) => word)
+    .join(' ');
+  if (CLAUSE_LABEL.test(precedingWords)) return false;
+  if (token.word === 'and' && previous.separator === ' ' && AGREED_TERMS.test(precedingWords)) return false;
+  if (SCOPE_OPERATOR.test(precedingWords) && !/^(?:but|okay|oh)$/.test(token.word)) return false;
   return (
     /[,;]/.test(previous.separator) ||
     /^(?:and|but|because|i|we)$/.test(token.word) ||

@@ -30,7 +30,7 @@ const REPLACEMENTS: [RegExp, string][] = [
     '',
   ],
   [/,? ?(?<!\bwhat )\bI mean\b,?/gi, ''],
-  [/, (?:like|well|say),/gi, ''],
+  [/, (?:like|well|say),|, like(?= by | before )/gi, ''],
   [/(?<=\b(?:have|has|get|got|need|want|use|with|of|for|in|on|an?|any|some)) like(?= (?!buttons?\b))/gi, ''],
   [/(?<!left), (?:right|okay)(?=,)/gi, ''],
   [/(?<=\w),? (?:yeah|yep)\b,?(?= )/g, ''],
@@ -57,7 +57,7 @@ const REPLACEMENTS: [RegExp, string][] = [
 ];
 
 const LEAD_IN =
-  /^(?:[\s,.;:–—-]+|(?:okay|ok|hi|hello|yeah|yep|oh|alright|all right|anyway|finally|furthermore|moreover|[b-hj-z](?= (?:we|I|you|but|so) )|and|but|then|also|or|so(?! far| many| much| that\b(?!'))|well(?!-| done)|now(?! that\b(?!')))(?![\p{L}'-])|(?:yes|no|right|great|good|sure|fine|perfect|like|look|plus|again|lastly|first|second|third|next|first of all|of course|honestly|by the way|fair enough|thanks|sorry),|my name is(?: \p{L}+){1,3},? and(?= )|(?:like|right|yes)(?= (?:I|we|you|if|it|so|okay)\b))+/iu;
+  /^(?:[\s,.;:–—-]+|(?:okay|ok|hi|hello|yeah|yep|oh|alright|all right|anyway|finally|furthermore|moreover|[b-hj-z](?= (?:we|I|you|but|so) )|and|but|then|also|or|so(?! far| many| much| that\b(?!'))|well(?!-| done)|now(?! that\b(?!')))(?![\p{L}'-])|(?:yes|no|nah|nope|right|great|good|sure|fine|perfect|like|look|plus|again|lastly|first|second|third|next|first of all|of course|honestly|by the way|fair enough|thanks|sorry),|my name is(?: \p{L}+){1,3},? and(?= )|(?:like|right|yes)(?= (?:I|we|you|if|it|so|okay)\b))+/iu;
 
 function normalizeSpacing(text: string): string {
   return text

@@ -44,7 +44,7 @@ export function shortenSentence(text: string, maxLength: number): string {
 export const MAX_TITLE_LENGTH = 60;
 
 export function removeArticles(subject: string): string {
-  return subject.replace(/(?<=^| and )(?:the|an?) /g, '');
+  return subject.replace(/(?<=^|, | and )(?:the|an?) /g, '');
 }
 
 /** A subject as a heading: "the budget and the launch" becomes "Budget and launch". */

@@ -20,6 +20,8 @@ export interface NounPhrase {
   text: string;
   stems: string[];
   hasDeterminer: boolean;
+  /** Whether it denotes one person by their occupation: "the treasurer". */
+  isRole: boolean;
 }
 
 const MAX_PHRASE_WORD_COUNT = 3;
@@ -62,6 +64,12 @@ export function hasTag(token: Token | undefined, ...tags: string[]): boolean {
   return tags.some((tag) => token?.tags.has(tag));
 }
 
+export function isRoleNoun(token: Token | undefined): boolean {
+  return (
+    (hasTag(token, 'Actor') && !hasTag(token, 'Plural')) || /^(?:expert|specialist)$/.test(token?.word ?? '')
+  );
+}
+
 function isPhraseToken(token: Token): boolean {
   return (
     hasTag(token, 'Noun', 'Adjective') &&
@@ -101,7 +109,8 @@ export function extractNounPhrases(tokens: Token[]): NounPhrase[] {
   const formatToken = (token: Token) => {
     const hasSentenceCase =
       token === tokens[0] && !hasTag(token, 'ProperNoun') && !/.\p{Lu}/u.test(token.text);
-    return (hasSentenceCase ? token.text.toLowerCase() : token.text) + (token.separator === '-' ? '-' : ' ');
+    const noun = token.text.replace(/'(?:s|ll|d)$/, '');
+    return (hasSentenceCase ? noun.toLowerCase() : noun) + (token.separator === '-' ? '-' : ' ');
   };
   const closeRun = () => {
     while (run.length > 0 && !hasTag(run.at(-1), 'Noun')) run.pop();
@@ -114,6 +123,7 @@ export function extractNounPhrases(tokens: Token[]): NounPhrase[] {
       text: phraseTokens.map(formatToken).join('').slice(0, -1),
       stems: phraseTokens.map(({ word }) => stemmer(word)),
       hasDeterminer: hasTag(precedingToken, 'Determiner', 'Possessive'),
+      isRole: isRoleNoun(phraseTokens.at(-1)),
     });
   };
   for (const [index, token] of tokens.entries()) {
