@@ -1,9 +1,11 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { Pressable, View } from 'react-native';
+import { Icon } from '../Icon';
 import { IconButton, type IconButtonProps } from '../IconButton';
 import { Text } from '../Text';
-import type { IconComponent } from '../types';
+import type { Action, IconComponent } from '../types';
 import { useStyles } from './Header.styles';
 
 /** The title shares one line with up to four buttons, so it grows less than other text. */
@@ -12,6 +14,8 @@ const MAX_TITLE_SCALE = 1.3;
 interface HeaderProps {
   title: string;
   caption?: string;
+  /** Makes the title and caption a button that opens a menu. */
+  titleAction?: Action;
   onBack?: () => void;
   backIcon?: IconComponent;
   backLabel?: string;
@@ -22,6 +26,7 @@ interface HeaderProps {
 export function Header({
   title,
   caption,
+  titleAction,
   onBack,
   backIcon = ChevronLeft,
   backLabel = 'Back',
@@ -33,15 +38,19 @@ export function Header({
     <View style={styles.header}>
       {onBack && <IconButton icon={backIcon} label={backLabel} size={44} onPress={onBack} />}
       <View style={[styles.titles, !onBack && styles.titlesAtGutter]}>
-        <Text
-          role="heading"
-          variant="title"
-          align="left"
-          numberOfLines={1}
-          maxFontSizeMultiplier={MAX_TITLE_SCALE}
-        >
-          {title}
-        </Text>
+        <View style={styles.titleRow}>
+          <Text
+            role="heading"
+            variant="title"
+            align="left"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_TITLE_SCALE}
+            style={styles.title}
+          >
+            {title}
+          </Text>
+          {titleAction && <Icon icon={ChevronDown} size={16} />}
+        </View>
         {caption ? (
           <Text
             variant="caption"
@@ -52,6 +61,15 @@ export function Header({
             {caption}
           </Text>
         ) : null}
+        {titleAction && (
+          // A sibling of the heading, because screen readers flatten a button's children.
+          <Pressable
+            role="button"
+            aria-label={titleAction.label}
+            onPress={() => titleAction.onPress()}
+            style={({ pressed }) => [styles.titleButton, pressed && styles.pressed]}
+          />
+        )}
       </View>
       {actions?.map((action) => (
         <IconButton key={action.label} {...action} />

@@ -14,10 +14,11 @@ import { capitalize } from '../../utils/capitalize';
 import { ActionSheet } from '../ActionSheet';
 import { EmptyState } from '../EmptyState';
 import { FloatingButton } from '../FloatingButton';
-import { Header } from '../Header';
 import { Screen } from '../Screen';
 import type { IconComponent } from '../types';
 import { useAsyncAction } from '../useAsyncAction';
+import { useWorkspaceOptions } from '../useWorkspaceOptions';
+import { WorkspaceHeader } from '../WorkspaceHeader';
 
 interface RecordListScreenProps extends PropsWithChildren {
   scope: FieldScope;
@@ -48,23 +49,35 @@ export function RecordListScreen({
   const services = useServices();
   const navigation = useNavigation();
   const workspace = useWorkspace();
+  const [, organizationOption] = useWorkspaceOptions();
   const [isMenuVisible, setIsMenuVisible] = useState(false);
   const title = capitalize(pluralize(noun));
   const [exportRecords] = useAsyncAction(() => shareCsv(services, workspace, scope, title));
-  const caption = [recordCount > 0 && pluralize(noun, recordCount, true), workspace.orgId && workspace.name];
   const addAction = { label: `Add ${noun}`, icon: Plus, onPress: onAdd };
   const importAction = {
     label: 'Import from CSV',
     icon: Import,
     onPress: () => navigation.navigate('CsvImport', { scope }),
   };
+  // On a new device a member starts in the private workspace, which is usually empty.
+  const emptyStateProps =
+    organizationOption && workspace.orgId === null
+      ? {
+          message: `This is your personal list. Your team's ${pluralize(noun)} are in ${organizationOption.label}.`,
+          secondaryAction: {
+            label: `Show team ${pluralize(noun)}`,
+            icon: organizationOption.icon,
+            onPress: organizationOption.onPress,
+          },
+        }
+      : { message: emptyMessage, secondaryAction: importAction };
 
   return (
     <Screen
       header={
-        <Header
-          title={title}
-          caption={caption.filter(Boolean).join(' · ')}
+        <WorkspaceHeader
+          noun={noun}
+          recordCount={recordCount}
           actions={[
             {
               icon: SlidersHorizontal,
@@ -79,13 +92,7 @@ export function RecordListScreen({
     >
       {topContent}
       {isEmpty ? (
-        <EmptyState
-          icon={icon}
-          title={`No ${pluralize(noun)} yet`}
-          message={emptyMessage}
-          action={addAction}
-          secondaryAction={importAction}
-        />
+        <EmptyState icon={icon} title={`No ${pluralize(noun)} yet`} action={addAction} {...emptyStateProps} />
       ) : (
         children
       )}

@@ -3,9 +3,9 @@ import Import from 'lucide-react-native/icons/import';
 import Mic from 'lucide-react-native/icons/mic';
 import SquarePen from 'lucide-react-native/icons/square-pen';
 import Trash from 'lucide-react-native/icons/trash';
-import pluralize from 'pluralize';
 import { useMemo, useState } from 'react';
-import { EmptyState, FloatingButton, Header, Screen } from '../../components';
+import { EmptyState, FloatingButton, Screen } from '../../components';
+import { WorkspaceHeader } from '../../components/WorkspaceHeader';
 import { useRecords } from '../../hooks/useRecords';
 import { useWorkspace } from '../../hooks/useWorkspace';
 import { listLibraryNotes } from '../../notes';
@@ -20,17 +20,13 @@ export function NotesScreen() {
   const notes = useMemo(() => listLibraryNotes(allNotes, workspace.orgId), [allNotes, workspace.orgId]);
   const [isImportSheetVisible, setIsImportSheetVisible] = useState(false);
   const showImportSheet = () => setIsImportSheetVisible(true);
-  const caption = [
-    notes.length > 0 && pluralize('note', notes.length, true),
-    workspace.orgId && workspace.name,
-  ];
 
   return (
     <Screen
       header={
-        <Header
-          title="Notes"
-          caption={caption.filter(Boolean).join(' · ')}
+        <WorkspaceHeader
+          noun="note"
+          recordCount={notes.length}
           actions={[
             { icon: SquarePen, label: 'New text note', onPress: () => navigation.navigate('NoteEditor') },
             { icon: Import, label: 'Import', onPress: showImportSheet },
