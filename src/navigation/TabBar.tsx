@@ -54,9 +54,9 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const styles = useStyles();
   const { templateId } = useWorkspace();
   const selectTab = useCallback(
-    ({ key, name }: TabRoute) => {
+    ({ key, name, params }: TabRoute) => {
       navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
-      navigation.navigate(name);
+      navigation.navigate(name, params);
     },
     [navigation],
   );

@@ -1,3 +1,4 @@
+import { useScrollToTop } from '@react-navigation/native';
 import type { FlashListRef, ListRenderItem } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactElement, useDeferredValue, useEffect, useMemo, useRef, useState } from 'react';
@@ -36,6 +37,7 @@ export function QueryList<Item, Filter extends string, SortOrder extends string>
     sortOrder: 'name',
   });
   const deferredQuery = useDeferredValue(query);
+  useScrollToTop(listRef);
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
     onSearchingChange?.(deferredQuery.text !== '');

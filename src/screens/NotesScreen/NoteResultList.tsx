@@ -1,4 +1,5 @@
 import type { Note } from '@cuemark/domain';
+import { useScrollToTop } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
 import pluralize from 'pluralize';
@@ -35,6 +36,7 @@ export const NoteResultList = memo(function NoteResultList({
   const filteredNotes = useMemo(() => filterNotes(notes, filter), [notes, filter]);
   const { results, isIndexing } = useNoteSearch(filteredNotes, query);
 
+  useScrollToTop(listRef);
   useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [query, filter]);
 
   const renderNote = useCallback(
