@@ -26,7 +26,7 @@ function NoteContent({ note }: { note: Note }) {
   const organization = useRecord('organizations', note.orgId);
   const [isMenuVisible, setIsMenuVisible] = useState(false);
   const { isEditable } = analysis;
-  // Suggestions scan the whole transcript, so they wait until it is shown.
+  // Suggestions scan the whole transcript, so they wait until it is shown, and appear below it.
   const areResultsShown = useDeferredValue(analysis.segments.length > 0);
   const caption = [
     formatDateTime(note.createdAt),
@@ -53,8 +53,8 @@ function NoteContent({ note }: { note: Note }) {
       footer={note.audio && <NotePlayer note={note} />}
       footerPadded={false}
     >
-      {areResultsShown && <NoteSuggestions note={note} />}
       <NoteTabView analysis={analysis} />
+      {areResultsShown && <NoteSuggestions note={note} />}
       <RegenerationBanner
         noteId={note.id}
         isRegenerating={isRegenerating}
