@@ -13,6 +13,7 @@ export const useStyles = createStyles((theme) => ({
   // The action wraps below the text when the text would be narrower than its flex basis.
   body: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: theme.spacing.sm },
   texts: { flexGrow: 1, flexShrink: 1, flexBasis: 170, gap: theme.spacing.xxs },
+  titleOnly: { flexBasis: 140 },
   action: { marginVertical: -6 },
   close: { margin: -theme.spacing.md },
 }));

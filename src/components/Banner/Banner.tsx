@@ -51,7 +51,7 @@ export function Banner({
     >
       {!isLargeText && <Icon icon={icon} size={20} color={TONE_TOKENS[tone].foreground} />}
       <View style={styles.body}>
-        <View style={styles.texts}>
+        <View style={[styles.texts, !message && !isLargeText && styles.titleOnly]}>
           <Text variant="label">{title}</Text>
           {message ? (
             <Text variant="supporting" color="textSecondary">

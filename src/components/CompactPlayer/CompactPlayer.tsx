@@ -19,7 +19,7 @@ import { useSwipeToDismiss } from './useSwipeToDismiss';
 function StatusLine({ noteId }: { noteId: string }) {
   const progress = useTransferProgress(noteId);
   const label = useObservable(useServices().player.store, ({ status, positionMs }) => {
-    if (status === 'failed') return "Can't play · tap for details";
+    if (status === 'failed') return "Can't play · see why";
     if (status === 'loading')
       return progress === null ? 'Loading…' : `Downloading ${Math.round(progress * 100)}%`;
     return `${status === 'playing' ? 'Playing' : 'Paused'} · ${formatOffset(positionMs)}`;

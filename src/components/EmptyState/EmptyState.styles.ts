@@ -10,6 +10,7 @@ export const useStyles = createStyles((theme) => ({
     paddingVertical: theme.spacing.xxxl,
     paddingHorizontal: theme.spacing.xl,
   },
+  compact: { gap: theme.spacing.lg, paddingTop: 0 },
   column: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, gap: 10 },
   minor: {
     flexGrow: 1,

@@ -1,4 +1,4 @@
-import { Animated, View } from 'react-native';
+import { Animated, useWindowDimensions, View } from 'react-native';
 import type { ColorToken } from '../../theme';
 import { Button, type ButtonProps } from '../Button';
 import { Icon } from '../Icon';
@@ -11,6 +11,7 @@ import { WaveformArtwork } from '../WaveformArtwork';
 import { useStyles } from './EmptyState.styles';
 
 const REVEAL_DURATION_MS = 500;
+const MAX_COMPACT_WINDOW_HEIGHT = 700;
 
 interface EmptyStateProps {
   title: string;
@@ -22,6 +23,7 @@ interface EmptyStateProps {
 
 export function EmptyState({ title, message, icon, action, secondaryAction }: EmptyStateProps) {
   const styles = useStyles();
+  const isCompact = useWindowDimensions().height <= MAX_COMPACT_WINDOW_HEIGHT;
   const progress = useTransitionProgress(1, REVEAL_DURATION_MS);
   const artworkStyle = {
     opacity: progress,
@@ -30,7 +32,7 @@ export function EmptyState({ title, message, icon, action, secondaryAction }: Em
   const textOpacity = progress.interpolate({ inputRange: [0, 0.5, 1], outputRange: [0, 0, 1] });
 
   return (
-    <ScrollContainer contentStyle={styles.large}>
+    <ScrollContainer contentStyle={[styles.large, isCompact && styles.compact]}>
       <Animated.View style={artworkStyle}>
         <WaveformArtwork icon={icon} />
       </Animated.View>

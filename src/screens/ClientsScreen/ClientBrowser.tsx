@@ -11,8 +11,10 @@ import {
 import { ClientRow } from '../../components/ClientRow';
 import { QueryList } from '../../components/QueryList';
 import { useRecordsBy } from '../../hooks/useRecords';
+import { useReleaseWarnings } from '../../hooks/useReleaseWarnings';
 import { useRiskContext } from '../../hooks/useRiskContext';
 import type { Workspace } from '../../workspaces';
+import { ReleaseBanner } from './ReleaseBanner';
 import { TodaySection } from './TodaySection';
 
 const FILTER_LABELS: Record<ClientFilter, string> = {
@@ -45,9 +47,15 @@ export function ClientBrowser({ clients, workspace }: { clients: readonly Client
     ),
     [today],
   );
-  const todaySection = useMemo(
-    () => <TodaySection clients={deferredClients} userId={workspace.userId} today={today} />,
-    [deferredClients, workspace.userId, today],
+  const releaseWarnings = useDeferredValue(useReleaseWarnings(workspace, workspace.userId));
+  const listHeader = useMemo(
+    () => (
+      <>
+        <ReleaseBanner warnings={releaseWarnings} />
+        <TodaySection clients={deferredClients} userId={workspace.userId} today={today} />
+      </>
+    ),
+    [releaseWarnings, deferredClients, workspace.userId, today],
   );
 
   return (
@@ -58,7 +66,7 @@ export function ClientBrowser({ clients, workspace }: { clients: readonly Client
       findItems={findClients}
       getKey={getClientKey}
       renderItem={renderClient}
-      unfilteredHeader={todaySection}
+      unfilteredHeader={listHeader}
     />
   );
 }

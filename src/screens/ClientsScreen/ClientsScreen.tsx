@@ -9,7 +9,6 @@ import { useWorkspace } from '../../hooks/useWorkspace';
 import { useClients } from '../../hooks/useWorkspaceRecords';
 import { ClientBrowser } from './ClientBrowser';
 import { PoolBrowser } from './PoolBrowser';
-import { ReleaseBanner } from './ReleaseBanner';
 
 const ORGANIZATION_TABS = [
   { value: 'assigned', label: 'Assigned' },
@@ -36,7 +35,6 @@ export function ClientsScreen() {
         <>
           {organization && <ScrollableTabs tabs={ORGANIZATION_TABS} value={tab} onChange={setTab} />}
           <SyncNotices />
-          {organization && !isPoolVisible && <ReleaseBanner />}
         </>
       }
       onAdd={() => navigation.navigate('ClientForm')}

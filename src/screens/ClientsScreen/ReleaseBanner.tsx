@@ -3,16 +3,10 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import pluralize from 'pluralize';
 import { useState } from 'react';
 import { ActionSheet, Banner } from '../../components';
-import { useReleaseWarnings } from '../../hooks/useReleaseWarnings';
-import { useWorkspace } from '../../hooks/useWorkspace';
-import { formatReleaseWarning } from '../../organizations';
-import { useIsLargeText } from '../../theme';
+import { formatReleaseWarning, type ReleaseWarning } from '../../organizations';
 
-export function ReleaseBanner() {
+export function ReleaseBanner({ warnings }: { warnings: readonly ReleaseWarning[] }) {
   const navigation = useNavigation();
-  const isLargeText = useIsLargeText();
-  const workspace = useWorkspace();
-  const warnings = useReleaseWarnings(workspace, workspace.userId);
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   if (warnings.length === 0) return null;
   return (
@@ -21,8 +15,7 @@ export function ReleaseBanner() {
         tone="warning"
         icon={Hourglass}
         title={`${pluralize('client', warnings.length, true)} will soon return to the pool`}
-        // The banner does not scroll, so it must leave room for the list.
-        message={isLargeText ? undefined : 'Add a follow-up to keep them.'}
+        message="Add a follow-up to keep them."
         action={{ label: 'Review', onPress: () => setIsSheetVisible(true) }}
       />
       <ActionSheet

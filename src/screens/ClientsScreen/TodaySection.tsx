@@ -30,7 +30,6 @@ export function TodaySection({ clients, userId, today }: TodaySectionProps) {
 
   return (
     <>
-      <ReminderBanner />
       {items.length > 0 && (
         <View role="region" aria-label="Today" style={styles.today}>
           <SettingsGroup title="Today">
@@ -43,6 +42,7 @@ export function TodaySection({ clients, userId, today }: TodaySectionProps) {
           </SettingsGroup>
         </View>
       )}
+      <ReminderBanner />
       <BottomSheet visible={isSheetVisible} title="Today" onClose={closeSheet} scroll={false} padded={false}>
         <VirtualList
           data={items}
