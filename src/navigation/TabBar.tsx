@@ -3,21 +3,13 @@ import House from 'lucide-react-native/icons/house';
 import { memo, useCallback } from 'react';
 import { Pressable, useWindowDimensions, View } from 'react-native';
 import { Icon, type IconComponent, Text } from '../components';
-import { CompactPlayer } from '../components/CompactPlayer';
-import { RecordingBar } from '../components/RecordingBar';
+import { MediaBars } from '../components/MediaBars';
 import { useWorkspace } from '../hooks/useWorkspace';
 import { useStyles } from './TabBar.styles';
 import { TAB_ICONS, type TabName } from './tabs';
 
 /** The five labels fill a window this wide at the default text size, and grow only with the spare width. */
 const MIN_WINDOW_WIDTH = 320;
-
-const MEDIA_BARS = (
-  <>
-    <CompactPlayer />
-    <RecordingBar />
-  </>
-);
 
 type TabRoute = BottomTabBarProps['state']['routes'][number];
 
@@ -62,7 +54,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   );
   return (
     <View>
-      {MEDIA_BARS}
+      <MediaBars />
       <View role="tablist" aria-label="Sections" style={[styles.bar, { paddingBottom: insets.bottom }]}>
         {state.routes.map((route, index) => {
           const { key, name } = route;

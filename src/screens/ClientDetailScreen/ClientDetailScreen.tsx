@@ -1,11 +1,10 @@
 import { useEffect } from 'react';
 import { deleteClient } from '../../clients';
 import { Screen } from '../../components';
-import { CompactPlayer } from '../../components/CompactPlayer';
 import { MatchSection } from '../../components/MatchSection';
+import { MediaBars, useHasActiveMedia } from '../../components/MediaBars';
 import { RecordHeader } from '../../components/RecordHeader';
 import { UnavailableScreen } from '../../components/UnavailableScreen';
-import { useObservable } from '../../hooks/useObservable';
 import { useRecord } from '../../hooks/useRecords';
 import { useServices } from '../../hooks/useServices';
 import { useWorkspaceById } from '../../hooks/useWorkspace';
@@ -20,10 +19,10 @@ import { LinkedNotes } from './LinkedNotes';
 
 export function ClientDetailScreen({ route, navigation }: ScreenProps<'ClientDetail'>) {
   const { clientId } = route.params;
-  const { database, sync, player } = useServices();
+  const { database, sync } = useServices();
   const client = useRecord('clients', clientId);
   const workspace = useWorkspaceById(client?.orgId ?? null);
-  const isPlayerLoaded = useObservable(player.store, ({ noteId }) => noteId !== null);
+  const hasActiveMedia = useHasActiveMedia();
   const { orgId } = workspace;
   useEffect(() => sync.watchFollowUps({ id: clientId, orgId }), [sync, orgId, clientId]);
   if (!client) return <UnavailableScreen noun="client" />;
@@ -43,7 +42,7 @@ export function ClientDetailScreen({ route, navigation }: ScreenProps<'ClientDet
           onDelete={() => deleteClient(database, clientId)}
         />
       }
-      footer={isPlayerLoaded && <CompactPlayer />}
+      footer={hasActiveMedia && <MediaBars />}
       footerPadded={false}
     >
       <ClientOverview {...sectionProps} />

@@ -4,6 +4,7 @@ import { Screen } from '../../components';
 import { AttachmentList } from '../../components/AttachmentList';
 import { FieldValueGroup } from '../../components/FieldValueGroup';
 import { MatchSection } from '../../components/MatchSection';
+import { MediaBars, useHasActiveMedia } from '../../components/MediaBars';
 import { RecordHeader } from '../../components/RecordHeader';
 import { UnavailableScreen } from '../../components/UnavailableScreen';
 import { useRecord } from '../../hooks/useRecords';
@@ -18,6 +19,7 @@ export function ProductDetailScreen({ route, navigation }: ScreenProps<'ProductD
   const { database } = useServices();
   const product = useRecord('products', productId);
   const workspace = useWorkspaceById(product?.orgId ?? null);
+  const hasActiveMedia = useHasActiveMedia();
   const noun = TEMPLATES[workspace.templateId].productNoun.singular;
   if (!product) return <UnavailableScreen noun={noun} />;
 
@@ -34,6 +36,8 @@ export function ProductDetailScreen({ route, navigation }: ScreenProps<'ProductD
           onDelete={() => deleteProduct(database, productId)}
         />
       }
+      footer={hasActiveMedia && <MediaBars />}
+      footerPadded={false}
     >
       <ProductOverview product={product} workspace={workspace} />
       <FieldValueGroup workspace={workspace} scope="product" values={product.attributes} />

@@ -22,7 +22,11 @@ const getProductParams = ({ productId }: SeededIds) => ({ productId });
 
 export const ROUTE_CASES_BY_AREA: Record<string, RouteCase[]> = {
   notes: [
-    { route: 'Notes', expectedText: 'Quarterly planning', overlayButtons: ['Import', /^Filter by type/] },
+    {
+      route: 'Notes',
+      expectedText: 'Quarterly planning',
+      overlayButtons: ['Import', 'Switch workspace', /^Filter by type/],
+    },
     {
       route: 'NoteDetail',
       getParams: getNoteParams,

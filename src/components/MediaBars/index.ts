@@ -1,0 +1,1 @@
+export { MediaBars, useHasActiveMedia } from './MediaBars';
