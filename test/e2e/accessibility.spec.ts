@@ -55,9 +55,12 @@ async function expectAccessibleView(page: Page, viewName: string): Promise<void>
   for (const { colorScheme, viewport } of DISPLAYS) {
     await page.emulateMedia({ colorScheme });
     await page.setViewportSize(viewport);
-    await page.evaluate(
-      () => new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve))),
-    );
+    await page.evaluate(async () => {
+      await new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve)));
+      // Paper fades a touchable's background for 150 ms, and axe would measure an intermediate colour.
+      for (const animation of document.getAnimations())
+        if (animation instanceof CSSTransition) animation.finish();
+    });
     const ruleIds = colorScheme === 'dark' ? COLOR_RULE_IDS : undefined;
     const problems = [
       ...(await findAxeViolations(page, ruleIds)),
