@@ -27,6 +27,7 @@ it.each([
     "We talked to the printer, we decided to delay the catalogue, the photos aren't ready.",
     'We decided to delay the catalogue.',
   ],
+  ['Agreed, we close on Mondays.', 'We close on Mondays.'],
   ['Decision: we close on Mondays.', 'Decision: we close on Mondays.'],
   ["The fee rises to ten euros, that's decided.", 'The fee rises to ten euros.'],
   ['The choir stays in the chapel. Is everyone happy with that? | Yes.', 'The choir stays in the chapel.'],
@@ -64,6 +65,8 @@ it.each([
   "I don't think we agreed to the discount.",
   "We've decided on the colour.",
   'Nothing was decided about the budget.',
+  'The printer has decided to stop working again.',
+  "I'm going with the kids to the zoo.",
   "In case it rains, we'll move the party indoors.",
   "It's not true that we decided to close the shop and we agreed to sell the van.",
   "Option one is we keep the shop and we'll drop the website.",
@@ -144,6 +147,7 @@ it.each([
   ["I'll send the contract, it has to be there by Friday.", 'Send the contract.', 'Ana', '2026-03-06'],
   ['Let me ring the fitter on Friday.', 'Ring the fitter on Friday.', 'Ana', '2026-03-06'],
   ["Somebody should warn the pharmacy. | I'll do that by Friday.", 'Warn the pharmacy.', 'Ben', '2026-03-06'],
+  ["I'll introduce you to our lawyer.", 'Introduce you to our lawyer.', 'Ana', null],
   ['Could you borrow a projector? | Yeah, no problem.', 'Borrow a projector.', 'Ben', null],
 ])('finds the task, owner and due date in: %s', (dialogue, text, owner, dueDate) => {
   expect(extractFromDialogue(dialogue).todos).toMatchObject([{ text, owner, dueDate }]);
@@ -153,6 +157,7 @@ it.each([
   'I will present the site plan.',
   'Today we need to sort out the Easter menu.',
   'Let me check the calendar.',
+  'Let me show you the figures for next week.',
   'Could you remind us how long the harvest takes? | Sure.',
   'Can you check the pressure gauge for me? | Sure.',
 ])('finds no to-do in what is done during the conversation: %s', (dialogue) => {

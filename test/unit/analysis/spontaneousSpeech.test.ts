@@ -33,3 +33,12 @@ it('qualifies the title of a long meeting with the name that it was given', asyn
   const { title } = await extractiveAnalyzer.analyzeTranscript(createInput('meeting', SCRIPT.repeat(10)));
   expect(title).toBe('Garden plots: spring planning meeting');
 });
+
+it("does not name a meeting after a participant's role", async () => {
+  const introductions = '\nA: Omar is the landscape designer.\nB: We have a landscape designer.'.repeat(2);
+  const { title } = await extractiveAnalyzer.analyzeTranscript(
+    createInput('meeting', (introductions + SCRIPT + introductions).repeat(3)),
+  );
+  expect(title).toMatch(/garden/i);
+  expect(title).not.toMatch(/designer/i);
+});

@@ -5,7 +5,7 @@ it.each([
   ['Note to myself about the loft conversion.', 'Loft conversion'],
   ["Hey Priya, it's Sam from Delta Roofing, I'm calling about the loft conversion.", 'Loft conversion'],
   ['I will present the staircase.', 'Staircase'],
-  ['The designer sits beside the window. The designer has met another designer.', 'Staircase'],
+  ['Hello. Thank you. Can you hear me? Good. Okay. Yes. Right. This memo is a note about the loft.', 'Loft'],
 ])('names the subject after the opening: %s', async (opening, expectedTitle) => {
   const { title, outputs } = await extractiveAnalyzer.analyzeTranscript(
     createInput('memo', `A: ${opening} The staircase is too steep. A new staircase would be expensive.`),

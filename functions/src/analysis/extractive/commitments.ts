@@ -22,6 +22,7 @@ export interface Commitment {
 const MAX_DATED_WORD_COUNT = 14;
 const ADVERBS = String.raw`(?:(?:also|just|therefore|still|then|really|definitely|certainly|all|both|each|now|please|go ahead and|try (?:to|and)|make sure to) )*`;
 const MODAL = String.raw`(?:'ll|(?:'m|'re|'s| am| are| is) ${ADVERBS}(?:going|supposed) to|(?:'ve|'s| have| has)? got to| ${ADVERBS}(?:will|shall|must|should|can|needs? to|ha(?:ve|s) to|(?:agreed|promised|offered) to|(?:said|says) s?he(?:'d|'ll| would| will)))(?: (?:have|need) to)?`;
+const TASK_VERB = [...TASK_VERBS].join('|');
 const createPattern = (opening: string) => new RegExp(String.raw`${opening} ${ADVERBS}(?<action>.+)`, 'i');
 
 const LABELLED = createPattern(
@@ -40,7 +41,7 @@ const AGENT_PATTERNS: [Commitment['agent'], RegExp][] = [
       String.raw`^I(?:'d like| would like| need| want|'ve asked| asked) (?<subject>(?:\S+ ){0,3}?\S+) to`,
     ),
   ],
-  ['speaker', createPattern(`^(?:I${MODAL}|(?:got|need|have) to|must|let me)`)],
+  ['speaker', createPattern(`^(?:I${MODAL}|(?:got|need|have) to|must|let me(?= (?:ring|${TASK_VERB}) ))`)],
   ['group', createPattern(`^(?:(?:we|someone|somebody|everyone|everybody|he|she)${MODAL}|let's)`)],
   [
     'named',
@@ -56,11 +57,11 @@ const CLAUSE_BOUNDARY = new RegExp(
   'u',
 );
 const ACTION_BOUNDARY = new RegExp(
-  String.raw`(?<=\S+ \S+)(?:,? and|,)(?: then| also)? (?=(?:${[...TASK_VERBS].join('|')}|pick up) (?:the|an?|my|our|some|\p{Lu}\p{Ll}+)\b)`,
+  String.raw`(?<=\S+ \S+)(?:,? and|,)(?: then| also)? (?=(?:${TASK_VERB}|pick up) (?:the|an?|my|our|some|\p{Lu}\p{Ll}+)\b)`,
   'u',
 );
 const TIME_PREFIX =
-  /^((?:(?:by|before|on|for|after|in) (?:the )?)?(?:tomorrow|today|tonight|(?:next|this|end of (?:the|next)) \w+|\w+day|meantime|meeting)(?: morning| afternoon| evening)?),? (?=\w)/i;
+  /^((?:(?:by|before|on|for|after|in) (?:the )?)?(?:tomorrow|today|tonight|(?:next|this|end of (?:the|next)) \w+|\w+day|meantime|meeting|lunch)(?: morning| afternoon| evening)?),? (?=\w)/i;
 const ADDRESS_PREFIX = /^(\p{Lu}\p{Ll}+)(?:, | (?=(?:can|could|would|will) you|please))/u;
 const ADDRESS_SUFFIX = /, (\p{Lu}\p{Ll}+)$/u;
 

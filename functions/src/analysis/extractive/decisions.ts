@@ -25,10 +25,10 @@ const MAX_TERSE_TOKEN_COUNT = 12;
 const ADVERBS = String.raw`(?:(?:have|has|had|all|both|also|already|just|now|pretty much|\w+ly) )*`;
 const DECLARATION = new RegExp(
   [
-    String.raw`\b(?:we|I|everyone|the (?:team|board|committee|group|client|council|\w+(?= ha(?:s|ve) ))|management)(?:'ve)? ${ADVERBS}(?:decided|agreed(?! with)|chosen?|settled on|approved|voted|opted|resolved to)\b`,
+    String.raw`\b(?:we|I|everyone|the (?:team|board|committee|group|client|council|partners|trustees|directors|owners)|management)(?:'ve)? ${ADVERBS}(?:decided|agreed(?! with)|chosen?|settled on|approved|voted|opted|resolved to)\b`,
     String.raw`\b(?:we|everyone)(?:'re| are)? ${ADVERBS}(?:agree[sd]?|decided) (?:to|that|on)\b`,
     String.raw`\b(?:the|our|my|final) decision (?:is|was),? (?:to|that|we)\b|^(?:final )?decision(?: made)?[:,]`,
-    String.raw`\b(?:let's|I'm(?= \w+ with the )|we(?:'ll| will|(?:'re| are)(?: going to)?)) ${ADVERBS}(?:go(?:ing)? (?:ahead )?(?:with|for)|stick(?:ing)? (?:with|to))\b(?!.{0,12}(?:presentation|agenda|lunch|a (?:walk|break|coffee)\b))`,
+    String.raw`\b(?:let's|I'm(?= \w+ with the (?!.* to ))|we(?:'ll| will|(?:'re| are)(?: going to)?)) ${ADVERBS}(?:go(?:ing)? (?:ahead )?(?:with|for)|stick(?:ing)? (?:with|to))\b(?!.{0,12}(?:presentation|agenda|lunch|a (?:walk|break|coffee)\b))`,
     String.raw`(?:\b(?:is|are|was|been)|'s) (?:decided|agreed|settled|approved)\b`,
     String.raw`^agreed[,:] (?:we|let's)\b|\bthat's final\b|^(?:the|our) plan is to\b`,
   ].join('|'),
@@ -45,7 +45,7 @@ const PROPOSAL =
 const OWN_PAST_CHOICE = /\bI (?:\w+ )?(?<!have )(?:decided|chose|agreed|opted)\b/;
 // "We've decided on the colour" does not say what was decided.
 const TOPIC_ONLY = /\b(?:decided|agreed?) on the \w+\.$/;
-const CONFIRMATION = /^that(?:'s| is) (?:decided|agreed|settled|final)(?: then)?[.!]$/i;
+const CONFIRMATION = /^that(?:'s| is) (?:decided|agreed|settled|final)[.!]$/i;
 const CONSENT_QUESTION =
   /^(?:(?:is |are )?(?:everyone|everybody|we all|all) (?:happy|okay|fine|agreed)(?: with that)?|agreed)\?$/i;
 const SELECTION = /^(?:keep|use) (?:the|our|everything)\b/;
@@ -130,10 +130,7 @@ function isConfirmed(sentences: RankedSentence[], sentence: RankedSentence): boo
   // In "That's settled, we'll hire two nurses", the decision follows the confirmation.
   return (
     CONFIRMATION.test(next.text) &&
-    !(
-      afterNext?.speaker === next.speaker &&
-      (next.spokenText.endsWith(',') || /^we(?:'ll| will)/i.test(afterNext.text))
-    )
+    !(afterNext?.speaker === next.speaker && (next.spokenText.endsWith(',') || PROPOSAL.test(afterNext.text)))
   );
 }
 

@@ -26,9 +26,14 @@ const ACCEPTANCE =
 
 /** The reply with which a listener accepts the request `sentence`. */
 export function findAcceptance(sentences: Sentence[], sentence: Sentence): Sentence | undefined {
-  return getReplies(sentences, sentence)
-    .slice(0, 1)
-    .find(({ spokenText }) => ACCEPTANCE.test(spokenText));
+  return (
+    getReplies(sentences, sentence)
+      .slice(0, 1)
+      // In spontaneous speech, "Yeah" is more often a backchannel.
+      .find(
+        ({ spokenText, style }) => ACCEPTANCE.test(spokenText) || (style.isFluent && spokenText === 'Yeah.'),
+      )
+  );
 }
 
 /** Whether a listener accepts the speaker's offer to do something. */

@@ -12,7 +12,7 @@ import { SHORT_TRANSCRIPT_SENTENCE_COUNT } from './salience';
 const SECOND_PHRASE_SCORE_RATIO = 0.6;
 const PURPOSE_WEIGHT = 8;
 const COMPOUND_WEIGHT = 2.2;
-// A role more often names a participant than a subject.
+// In spontaneous speech, a role more often names a participant than a subject.
 const ROLE_WEIGHT = 0.2;
 const PART_COUNT = 12;
 const AGENDA_TOPIC_COUNT = 3;
@@ -20,7 +20,7 @@ const OPENING_SENTENCE_COUNT = 6;
 const LONG_PASSAGE_SENTENCE_COUNT = 40;
 /** Nouns of quantity and of a meeting's own procedure, which name no subject. */
 const GENERIC_PHRASE =
-  /\b(?:majority|minority|amount|bunch|rest|recap|overview|summary|comments?|suggestions?|details)$|^(?:lunch|break|number|information|options?|place|top|bottom|middle|base|case|words?)$|^(?:particular|specific) /i;
+  /\b(?:majority|minority|amount|bunch|rest|recap|overview|summary|comments?|suggestions?|details)$|^(?:lunch|break|number|information|options?|place|top|bottom|middle|base|case|words?|names?|participants?|white-?board)$|^(?:particular|specific) /i;
 const REQUESTED_ACTION =
   /^I(?:'d like| would like| need| want) to (\w+ (?:an?|the|my|our|your)(?: [\w-]+){1,2})\.$/;
 const OWN_TASK = /\bI(?:'ll| will|'m| am)(?: going to)? (?:look|review|go)/;
@@ -77,7 +77,7 @@ function rankPhrases(
           Math.log(1 + partCount) *
           (sumBy(stems, scoreStem) / stems.length) *
           (isTerm ? COMPOUND_WEIGHT : 1) *
-          (group.some(({ isRole }) => isRole) ? ROLE_WEIGHT : 1) *
+          (!sentences[0]?.style.isFluent && group.some(({ isRole }) => isRole) ? ROLE_WEIGHT : 1) *
           (key === purpose?.stems.join(' ') ? PURPOSE_WEIGHT : 1),
       };
     })
@@ -105,6 +105,7 @@ export function findSubjects(
   const isAvailable = (subject: string) => !excludedSubjects?.has(getSubjectKey(subject));
   const stemCounts = countStems(sentences);
   const minMentionCount = Math.ceil(sentences.length / LONG_PASSAGE_SENTENCE_COUNT);
+  const minAnnouncedCount = sentences[0]?.style.isFluent ? Math.min(2, minMentionCount) : minMentionCount;
   const announcedSubject = sentences
     .slice(0, openingLength)
     // From anyone but the opening speaker, "Today I'll look at X" is a status report.
@@ -114,7 +115,7 @@ export function findSubjects(
       (subject) =>
         isAvailable(subject) &&
         !GENERIC_PHRASE.test(subject) &&
-        [...extractStems(subject)].some((stem) => (stemCounts.get(stem) ?? 0) >= minMentionCount),
+        [...extractStems(subject)].some((stem) => (stemCounts.get(stem) ?? 0) >= minAnnouncedCount),
     );
   if (announcedSubject) return [announcedSubject];
 

@@ -30,7 +30,7 @@ const UNPUNCTUATED_START =
 /** What follows may be conditional, hypothetical, reported or negated, so it cannot stand alone. */
 const SCOPE_OPERATOR = new RegExp(
   String.raw`\b(?:${[
-    'if|unless|when|whether|once|assuming|provided|providing|in case|as (?:long|soon) as|^(?:until|before|after)',
+    'if|unless|when|whether|once|assuming|provided|providing|in case|as (?:long|soon) as|^until',
     'suppose|imagine|maybe|perhaps|either|hope|wish|(?:scenario|situation) where',
     String.raw`(?:option|alternative|worry|fear|risk)(?: \w+)? is (?:that|we)`,
     'says?|said|claims|claimed|thought|doubt',
@@ -38,7 +38,7 @@ const SCOPE_OPERATOR = new RegExp(
   ].join('|')})\b`,
 );
 /** These words introduce the clause after them: "Decision: we close on Mondays". */
-const CLAUSE_LABEL = /(?:^(?:final )?decision(?: made)?|\bwe (?:have )?(?:decided|agreed))$/;
+const CLAUSE_LABEL = /(?:^agreed|^(?:final )?decision(?: made)?|\bwe (?:have )?(?:decided|agreed))$/;
 /** "We agreed that Tom pays half and we pay the rest" is one decision. */
 const AGREED_TERMS = /\b(?:agreed|decided) (?:that|is)\b/;
 const COMPLEMENT_TAKER =

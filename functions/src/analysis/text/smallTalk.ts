@@ -4,7 +4,7 @@ const SELF_INTRODUCTION =
   /^(?:(?:Hey )?\p{Lu}\p{Ll}+, )?(?:[Tt]his is|I(?:'m| am)(?: your| the)?|[Ii]t's) \p{Lu}\p{Ll}+\b(?!')/u;
 // With a date or another audience, presenting is a task.
 const PREVIEW =
-  /^I(?:'ll| will|(?:'m| am) going to)(?: now| first| just| briefly)? (?:present|describe|outline|introduce)\b(?!.*(?:day|tomorrow|\bnext|\bby|\bto the)\b)/;
+  /^I(?:'ll| will|(?:'m| am) going to)(?: now| first| just| briefly)? (?:present|describe|outline|introduce)\b(?!.*\b(?:\w+day|tomorrow|next|by|at the|to the|you to|in [A-Z]\w+)\b)/;
 const PROCEDURE =
   /\b(?:(?<!(?:re|be|is|not) )meeting(?! with| room)|presentations?|agenda|make (?:an?|the|some) decisions?|(?:lunch|coffee) break|discussions?|go on with|slides?|white ?board|power ?point|(?:the|take|taking|more|few) minutes|(?:out of|enough|more) time|wrap(?:ping)? up|(?:going|want|like) to (?:talk|discuss|present|describe|explain|show|tell|hear|go (?:over|through))|(?:talk(?:ed|ing)?|said|saying|mentioned) (?:about|earlier|before)|(?:I|you|we) (?:just |were |was )?(?:said|saying|mentioned)|(?:go|get|come|move)(?:ing)? (?:back|on) to|let's (?:go to|see|say|start|look))\b/i;
 
