@@ -23,9 +23,10 @@ export function createSpeakerLabel(speakers: readonly string[], speakerNames: No
 export function createSpeakerLookup(
   segments: readonly TranscriptSegment[],
 ): (item: AiItem & { speaker: string }) => string {
-  const segmentById = new Map(segments.map((segment) => [segment.id, segment]));
+  let segmentById: Map<string, TranscriptSegment> | undefined;
   return ({ segmentIds, startMs, speaker }) => {
-    const citedSegments = segmentIds.flatMap((id) => segmentById.get(id) ?? []);
+    segmentById ??= new Map(segments.map((segment) => [segment.id, segment]));
+    const citedSegments = segmentIds.flatMap((id) => segmentById?.get(id) ?? []);
     if (citedSegments.some((segment) => segment.speaker === speaker)) return speaker;
     return citedSegments.find((segment) => segment.startMs === startMs)?.speaker ?? speaker;
   };

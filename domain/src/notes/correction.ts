@@ -27,10 +27,8 @@ export function applyCorrections(
   const correctionBySegmentId = new Map(corrections.map((correction) => [correction.segmentId, correction]));
   return segments.map((segment) => {
     const correction = correctionBySegmentId.get(segment.id);
-    return {
-      ...segment,
-      text: correction?.text ?? segment.text,
-      speaker: getSpeakerName(correction?.speaker ?? segment.speaker, speakerNames),
-    };
+    const text = correction?.text ?? segment.text;
+    const speaker = getSpeakerName(correction?.speaker ?? segment.speaker, speakerNames);
+    return text === segment.text && speaker === segment.speaker ? segment : { ...segment, text, speaker };
   });
 }

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef } from 'react';
 import { ScrollView, useWindowDimensions, View, type LayoutRectangle } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 import { useReducedMotion } from '../../theme';
@@ -16,19 +16,21 @@ export function ScrollableTabs<Value extends string>({ tabs, value, onChange }: 
   const isMotionReduced = useReducedMotion();
   const { width: windowWidth } = useWindowDimensions();
   const scrollViewRef = useRef<ScrollView>(null);
-  const [centerByTab, setCenterByTab] = useState<Record<string, number>>({});
-  const selectedCenter = centerByTab[value];
+  const centerByTabRef = useRef(new Map<Value, number>());
 
-  useEffect(() => {
+  const scrollToSelectedTab = useCallback(() => {
+    const selectedCenter = centerByTabRef.current.get(value);
     if (selectedCenter === undefined) return;
     scrollViewRef.current?.scrollTo({
       x: Math.max(0, selectedCenter - windowWidth / 2),
       animated: !isMotionReduced,
     });
-  }, [selectedCenter, windowWidth, isMotionReduced]);
+  }, [value, windowWidth, isMotionReduced]);
+  useEffect(scrollToSelectedTab, [scrollToSelectedTab]);
 
   function storeCenter(tabValue: Value, { x, width }: LayoutRectangle) {
-    setCenterByTab((centers) => ({ ...centers, [tabValue]: x + width / 2 }));
+    centerByTabRef.current.set(tabValue, x + width / 2);
+    if (tabValue === value) scrollToSelectedTab();
   }
 
   return (

@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { memo, useDeferredValue, useEffect } from 'react';
 import { deleteClient } from '../../clients';
 import { Screen } from '../../components';
 import { MatchSection } from '../../components/MatchSection';
@@ -16,18 +16,38 @@ import { ClientOverview } from './ClientOverview';
 import { ClientSuggestions } from './ClientSuggestions';
 import { FollowUpSection } from './FollowUpSection';
 import { LinkedNotes } from './LinkedNotes';
+import type { ClientSectionProps } from './types';
+
+const ClientSections = memo(function ClientSections(sectionProps: ClientSectionProps) {
+  const { client, workspace } = sectionProps;
+  const { orgId } = workspace;
+  return (
+    <>
+      {orgId && <ReleaseWarningBanner {...sectionProps} />}
+      <ClientActions {...sectionProps} />
+      <ClientSuggestions {...sectionProps} />
+      <ClientRequirements {...sectionProps} />
+      <MatchSection record={client} workspace={workspace} />
+      <FollowUpSection {...sectionProps} />
+      <LinkedNotes {...sectionProps} />
+      <ClientDetails {...sectionProps} />
+      {orgId && <AssignmentSection client={client} orgId={orgId} />}
+    </>
+  );
+});
 
 export function ClientDetailScreen({ route, navigation }: ScreenProps<'ClientDetail'>) {
   const { clientId } = route.params;
   const { database, sync } = useServices();
   const client = useRecord('clients', clientId);
+  // After a save, the top of the screen is painted before the sections are updated.
+  const deferredClient = useDeferredValue(client);
   const workspace = useWorkspaceById(client?.orgId ?? null);
   const hasActiveMedia = useHasActiveMedia();
   const { orgId } = workspace;
   useEffect(() => sync.watchFollowUps({ id: clientId, orgId }), [sync, orgId, clientId]);
   if (!client) return <UnavailableScreen noun="client" />;
 
-  const sectionProps = { client, workspace };
   return (
     <Screen
       key={clientId}
@@ -45,16 +65,11 @@ export function ClientDetailScreen({ route, navigation }: ScreenProps<'ClientDet
       footer={hasActiveMedia && <MediaBars />}
       footerPadded={false}
     >
-      <ClientOverview {...sectionProps} />
-      {orgId && <ReleaseWarningBanner {...sectionProps} />}
-      <ClientActions {...sectionProps} />
-      <ClientSuggestions {...sectionProps} />
-      <ClientRequirements {...sectionProps} />
-      <MatchSection record={client} workspace={workspace} />
-      <FollowUpSection {...sectionProps} />
-      <LinkedNotes {...sectionProps} />
-      <ClientDetails {...sectionProps} />
-      {orgId && <AssignmentSection client={client} orgId={orgId} />}
+      <ClientOverview client={client} workspace={workspace} />
+      <ClientSections
+        client={deferredClient?.id === clientId ? deferredClient : client}
+        workspace={workspace}
+      />
     </Screen>
   );
 }
