@@ -13,6 +13,7 @@ const SCRIPT = `
   B: It floods the pond and the garden plots.
   C: If the pond near the garden pump.
   A: The families with the pond is are they for the plots.
+  A: For the pond we want for the pond.
   B: The old pump loses half of the water that the garden plots need.
   C: I'll order the pump by Friday, the pond one that we the other.
   A: I'll email the for the pond of by Monday.`;
@@ -27,6 +28,17 @@ it('displays only the well-formed, self-contained statements of a rambling meeti
   expect(texts).toContain('The community garden needs a new irrigation pump before the summer.');
   expect(texts.filter((text) => text.includes('pond'))).toEqual([]);
   expect(todos.content.todos).toMatchObject([{ text: 'Order the pump by Friday.', dueDate: '2026-03-06' }]);
+});
+
+it('gives a chapter no summary when it holds only fragments and recognition errors', async () => {
+  const lines = SCRIPT.split('\n').filter((line) => line.includes('pond') && !line.includes("I'll"));
+  const { outputs } = await extractiveAnalyzer.analyzeTranscript(
+    createInput('meeting', [...lines, 'B: We found our fenlatu at the garden plots.'].join('\n')),
+  );
+  expect(outputs.chapters.content.chapters).toMatchObject([
+    { text: expect.stringMatching(/garden/i), summary: '' },
+  ]);
+  expect(outputs.summary.items).toEqual([]);
 });
 
 it('qualifies the title of a long meeting with the name that it was given', async () => {

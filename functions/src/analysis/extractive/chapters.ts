@@ -1,6 +1,7 @@
 import { MINUTE_MS } from '@cuemark/domain';
 import { toItem, type ChapterFinding } from '../findings';
 import { formatList, formatTitle } from '../text/formatting';
+import { hasNonWord } from '../text/restarts';
 import { countSharedStems, extractStems } from '../text/words';
 import { findAnnouncedSubject } from './announcements';
 import { DEFERRAL } from './cues';
@@ -78,8 +79,12 @@ function splitPassages(sentences: RankedSentence[]): RankedSentence[][] {
 function findSummaryCandidates(passage: RankedSentence[]): RankedSentence[] {
   const keyStatements = passage.filter(isKeyStatement);
   if (keyStatements.length > 0) return keyStatements;
-  const quotableSentences = selectSentences(passage.filter(isQuotable), 1);
-  return quotableSentences.length > 0 ? quotableSentences : passage.filter(({ stems }) => stems.size > 0);
+  const quotableSentences = passage.filter(
+    (sentence) => isQuotable(sentence) && !hasNonWord(sentence.text, sentence.style.wordCounts),
+  );
+  if (quotableSentences.length > 0) return selectSentences(quotableSentences, 1);
+  // What remains of spontaneous speech is fragments, which are worse than no summary.
+  return passage.filter(({ stems, style }) => style.isFluent && stems.size > 0);
 }
 
 /** `outcomeSentences` (decisions and to-dos) are listed separately, so they are not key points. */
@@ -110,7 +115,7 @@ export function extractChapters(
     const summary = selectSentences(candidates, 2, getScore)
       .map(({ text }) => text)
       .join(' ');
-    if (!first || !summary) return [];
+    if (!first || (!summary && subjects.length === 0)) return [];
     for (const subject of subjects) excludedSubjects.add(getSubjectKey(subject));
     return {
       ...toItem(first),

@@ -62,7 +62,7 @@ function scoreRelevance(sentence: Sentence, stemCounts: ReadonlyMap<string, numb
     stems.some((stem) => (stemCounts.get(stem) ?? 0) >= MIN_TOPIC_COUNT),
   );
   return (
-    (NARRATION.test(text) ? 0.3 : 1) * (isOnTopic ? 1 : 0.4) * (hasNonWord(text, style.wordCounts) ? 0.25 : 1)
+    (NARRATION.test(text) ? 0.3 : 1) * (isOnTopic ? 1 : 0.4) * (hasNonWord(text, style.wordCounts) ? 0.1 : 1)
   );
 }
 

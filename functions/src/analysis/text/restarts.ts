@@ -7,6 +7,9 @@ const TRUNCATED_WORD = /(?<=^| )(?:([a-z]{3,})-? (?=\1[a-z])|(?:th|wh|sh) )/g;
 const REPEATED_WORDS =
   /\b(\w+ \w+) (?:\w+ )?(?<!\b(?:and|or|of|to) )\1\b|\b(\w{3,}) \2\w|\b(\w{4,})\w+ \3\b|^(\w+) \4\b/i;
 
+// A phrase repeated within one clause: "for the price we want for the price".
+const REPEATED_PHRASE = /\b(\w+ \w+ \w+) (?:(?!(?:and|or|but|than) )\w+ ){1,3}\1\b/i;
+
 // Function words that are never adjacent in a finished sentence: "the for", "should we" in a statement.
 const ABANDONED_PHRASE =
   /\b(?:an?|the|our|your|my)(?:,| (?:I|we|they|it|so|and|but|because|if|is|for|of|with|that)(?![\w-]))|\b(?:to|of|is,|will|should|could|would|can|I|we),? (?:I|we|they|it's|that's)\b|\b(?:I|we|will|should|could|would) (?:an?|the)\b|[\w,] (?:oh|yeah)\b/i;
@@ -48,5 +51,5 @@ export function hasRestart(text: string, tokens: Token[], wordCounts: ReadonlyMa
           .some((next) => next.word.startsWith(word.slice(0, Math.max(2, word.length - 4)))))
     );
   };
-  return REPEATED_WORDS.test(text) || tokens.some(isWordFragment);
+  return REPEATED_WORDS.test(text) || REPEATED_PHRASE.test(text) || tokens.some(isWordFragment);
 }

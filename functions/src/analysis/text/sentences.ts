@@ -75,8 +75,11 @@ function splitUtterance(utterance: Utterance, isEnglish: boolean) {
 function measureSpeechStyle(clauses: Clause[]): SpeechStyle {
   const statements = clauses.filter(({ text, tokens }) => tokens.length >= 6 && !text.endsWith('?'));
   const failureCount = statements.filter(({ syntax }) => syntax !== 'complete').length;
+  const isMostlyFragments = failureCount > Math.max(FLUENT_FAILURE_ALLOWANCE, statements.length / 2);
   return {
-    isFluent: failureCount <= FLUENT_FAILURE_ALLOWANCE + MAX_FLUENT_FAILURE_SHARE * statements.length,
+    isFluent:
+      !isMostlyFragments &&
+      failureCount <= FLUENT_FAILURE_ALLOWANCE + MAX_FLUENT_FAILURE_SHARE * statements.length,
     wordCounts: countOccurrences(clauses.flatMap(({ tokens }) => tokens.map(({ word }) => word))),
   };
 }
