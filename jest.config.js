@@ -71,6 +71,10 @@ module.exports = {
     createPhoneProject('ios', '**/*.test.tsx'),
     createPhoneProject('android', 'entry/*.test.tsx'),
     createNodeProject('rules', 'rules'),
-    createNodeProject('integration', 'integration'),
+    {
+      ...createNodeProject('integration', 'integration'),
+      resolver: '<rootDir>/test/scripts/webChannelResolver.js',
+      setupFiles: ['<rootDir>/test/scripts/setUpWebChannel.js'],
+    },
   ],
 };

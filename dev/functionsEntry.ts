@@ -1,10 +1,9 @@
-import { createServerContext } from '../functions/src/common/createServerContext';
 import { createFunctions } from '../functions/src/createFunctions';
-import { EMULATOR_APP_OPTIONS } from './emulatorAppOptions';
+import { createEmulatorContext } from './createEmulatorContext';
 import { FakePurchaseVerifier } from './FakePurchaseVerifier';
 
 export = createFunctions({
-  context: createServerContext(EMULATOR_APP_OPTIONS),
+  context: createEmulatorContext(),
   purchaseVerifier: new FakePurchaseVerifier(),
   maxConcurrentTaskCount: 2,
 });

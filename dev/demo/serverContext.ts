@@ -1,6 +1,5 @@
 import type { ServerContext } from '../../functions/src/common/context';
-import { createServerContext } from '../../functions/src/common/createServerContext';
-import { EMULATOR_APP_OPTIONS } from '../emulatorAppOptions';
+import { createEmulatorContext } from '../createEmulatorContext';
 
 let serverContext: ServerContext | undefined;
 
@@ -9,5 +8,5 @@ export function getServerContext(): ServerContext {
   if (!process.env.FIRESTORE_EMULATOR_HOST) {
     throw new Error('FIRESTORE_EMULATOR_HOST is not set; run through npm test or npm run dev');
   }
-  return (serverContext ??= createServerContext(EMULATOR_APP_OPTIONS));
+  return (serverContext ??= createEmulatorContext());
 }

@@ -8,7 +8,8 @@ import { exportWebApp, serveWebApp } from './webApp';
 
 const COMMAND_BY_SUITE = {
   rules: ['jest', '--selectProjects', 'rules', '--forceExit'],
-  integration: ['jest', '--selectProjects', 'integration', '--forceExit'],
+  // In the emulator, transactions of different organisations time out on each other's locks.
+  integration: ['jest', '--selectProjects', 'integration', '--forceExit', '--runInBand'],
   e2e: ['playwright', 'test'],
 };
 const ROUTINE_LOG_LINE = /Beginning execution|Finished "|verification passed|function initialized/;
