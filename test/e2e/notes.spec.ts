@@ -228,3 +228,26 @@ test('an imported recording is marked during playback, and a new note is not hid
   await pressButton('Back');
   await expect(getNoteRow(page, 'Reading list')).toBeVisible();
 });
+
+test('the list survives a resize, as by the keyboard, while it renders search results', async ({
+  page,
+  context,
+}) => {
+  await openApp(page);
+  await importFiles(
+    page,
+    Array.from({ length: 8 }, (_, index) => createFile(`Note ${index}.txt`, 'Text')),
+  );
+  await (await context.newCDPSession(page)).send('Emulation.setCPUThrottlingRate', { rate: 3 });
+  await page.getByRole('searchbox').evaluate(async (input: HTMLInputElement) => {
+    const sleep = (durationMs: number) => new Promise((resolve) => setTimeout(resolve, durationMs));
+    for (let index = 0; index < 30; index++) {
+      input.select();
+      document.execCommand('insertText', false, index % 2 ? 'note' : 'note 3');
+      await sleep(15 + index * 4);
+      document.getElementById('root').style.height = `${700 + index * 3}px`;
+      await sleep(150);
+    }
+  });
+  await expect(page.getByText('8 results')).toBeVisible();
+});
