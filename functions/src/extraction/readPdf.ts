@@ -55,7 +55,8 @@ async function renderPage(document: PDFDocumentProxy, page: PDFPageProxy) {
   const { canvas } = (document.canvasFactory as CanvasFactory).create(width, height);
   await page.render({ canvas, viewport }).promise;
   page.cleanup();
-  return loadRgbaImage({ data: canvas.data(), width, height });
+  // Copied, because `data()` points at native memory that is freed when the canvas is collected.
+  return loadRgbaImage({ data: Buffer.from(canvas.data()), width, height });
 }
 
 /** The text of each page, by OCR where a page has images instead of a text layer. */
