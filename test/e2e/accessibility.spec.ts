@@ -26,8 +26,6 @@ const DISPLAYS = [
 ] as const;
 const COLOR_RULE_IDS = ['color-contrast', 'link-in-text-block'];
 
-test.use({ contextOptions: { reducedMotion: 'reduce' } });
-
 // Injected once per page load: parsing axe for every check costs more than the checks.
 test.beforeEach(async ({ context }) => {
   await context.addInitScript(axe.source);
@@ -62,11 +60,10 @@ async function expectAccessibleView(page: Page, viewName: string): Promise<void>
         if (animation instanceof CSSTransition) animation.finish();
     });
     const ruleIds = colorScheme === 'dark' ? COLOR_RULE_IDS : undefined;
-    const problems = [
-      ...(await findAxeViolations(page, ruleIds)),
-      ...(await page.evaluate(findLayoutProblems)),
-    ];
-    expect.soft(problems, `${viewName}, ${colorScheme}, ${viewport.width} dp`).toEqual([]);
+    const message = `${viewName}, ${colorScheme}, ${viewport.width} dp`;
+    expect.soft(await findAxeViolations(page, ruleIds), message).toEqual([]);
+    // A list lays its rows out again some time after a resize.
+    await expect.poll(() => page.evaluate(findLayoutProblems), { message }).toEqual([]);
   }
 }
 
