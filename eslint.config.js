@@ -3,6 +3,7 @@ const path = require('node:path');
 const expoConfig = require('eslint-config-expo/flat');
 const { defineConfig } = require('eslint/config');
 const tseslint = require('typescript-eslint');
+const noDirectoryCycle = require('./scripts/noDirectoryCycle');
 
 const UPPER_LAYERS = ['navigation', 'screens', 'components', 'hooks', 'services', 'stores'];
 const LOWER_LAYERS = ['storage', 'api', 'platform', 'theme', 'utils', 'types'];
@@ -15,14 +16,27 @@ const toSourcePaths = (directories) => directories.map((directory) => `./src/${d
 const APP_PATHS = ['./index.ts', './App.tsx', './src', './modules'];
 const SERVER_PATHS = ['./functions', './media-server'];
 
+const SERVER_LAYERS = [['features', 'cli'], ['data'], ['engines']].map((layer) =>
+  layer.map((directory) => `./functions/src/${directory}`),
+);
+
+/** `layers` lists groups of paths from the highest to the lowest. */
+const createLayerZones = (layers) =>
+  layers.slice(1).map((target, index) => ({
+    target,
+    from: layers.slice(0, index + 1).flat(),
+    message: 'Imports must point to a lower layer (docs/architecture.md).',
+  }));
+
 const importZones = [
-  ...LAYERS.slice(1).flatMap((layer, index) =>
-    toSourcePaths(layer).map((target) => ({
-      target,
-      from: toSourcePaths(LAYERS.slice(0, index + 1).flat()),
-      message: 'Imports inside src/ must point to a lower layer (docs/architecture.md).',
-    })),
-  ),
+  ...createLayerZones(LAYERS.map(toSourcePaths)),
+  ...createLayerZones(SERVER_LAYERS),
+  {
+    target: ['./App.tsx', './dev', ...toSourcePaths(['navigation', 'screens'])],
+    from: './src/components',
+    except: ['./index.ts'],
+    message: 'Import shared components from the index of src/components.',
+  },
   {
     target: ['./App.tsx', ...toSourcePaths(LAYERS.flat().filter((name) => name !== 'platform'))],
     from: './src/platform',
@@ -72,6 +86,22 @@ module.exports = defineConfig([
       '@typescript-eslint/no-explicit-any': 'error',
       '@typescript-eslint/no-floating-promises': 'error',
       '@typescript-eslint/no-misused-promises': 'error',
+    },
+  },
+  {
+    files: ['functions/src/**/*.ts'],
+    plugins: { cuemark: { rules: { 'no-directory-cycle': noDirectoryCycle } } },
+    rules: { 'cuemark/no-directory-cycle': ['error', path.join(__dirname, 'functions/src')] },
+  },
+  {
+    files: ['functions/src/{engines,cli}/**/*.ts'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          patterns: [{ regex: '^(firebase|@google-cloud/)', message: 'Engines import no Firebase module.' }],
+        },
+      ],
     },
   },
   {

@@ -20,20 +20,20 @@ export class CaptureFile {
     this.path = `capture/${createId()}.${extension}`;
   }
 
-  write(block: Uint8Array): void {
+  writeBytes(block: Uint8Array): void {
     this.pendingBlocks.push(block);
     this.flushTimer ??= setTimeout(
-      () => runInBackground(`Writing ${this.path}`, this.flush()),
+      () => runInBackground(`Writing ${this.path}`, this.flushBuffer()),
       FLUSH_DELAY_MS,
     );
   }
 
-  flush(): Promise<void> {
+  flushBuffer(): Promise<void> {
     clearTimeout(this.flushTimer);
     this.flushTimer = undefined;
     return this.mutex.runExclusive(async () => {
       const blocks = this.pendingBlocks.splice(0);
-      if (blocks.length > 0) await this.files.append(this.path, concatBytes(blocks));
+      if (blocks.length > 0) await this.files.appendFile(this.path, concatBytes(blocks));
     });
   }
 }

@@ -50,7 +50,7 @@ export class FakeAudioCapture implements AudioCapture {
       while (writtenMs < targetMs) {
         const remainder = source.subarray(sourceOffset);
         const { byteLength, durationMs } = adtsCodec.measureFrames(remainder, targetMs - writtenMs);
-        file.write(remainder.subarray(0, byteLength));
+        file.writeBytes(remainder.subarray(0, byteLength));
         sourceOffset = (sourceOffset + byteLength) % source.length;
         writtenMs += durationMs;
       }
@@ -81,7 +81,7 @@ export class FakeAudioCapture implements AudioCapture {
       stop: () => {
         clearInterval(timer);
         advance?.();
-        return file.flush();
+        return file.flushBuffer();
       },
     };
   }

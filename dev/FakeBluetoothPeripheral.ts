@@ -79,7 +79,7 @@ export class FakeBluetoothPeripheral {
 
     return {
       maxPacketLength,
-      write: async (packet) => {
+      writePacket: async (packet) => {
         assertConnected();
         if (packet.length > maxPacketLength)
           throw new Error(`Packet length ${packet.length} exceeds ${maxPacketLength}`);
@@ -89,7 +89,7 @@ export class FakeBluetoothPeripheral {
         request = new Uint8Array(0);
         setTimeout(() => sendResponse(response), this.responseDelayMs);
       },
-      read: async (characteristicUuid) => {
+      readCharacteristic: async (characteristicUuid) => {
         assertConnected();
         if (characteristicUuid !== VERSION_UUID)
           throw new Error(`Characteristic ${characteristicUuid} is not readable`);

@@ -39,7 +39,7 @@ export class FakeBluetoothTransport implements BluetoothTransport {
     return () => clearInterval(timer);
   }
 
-  scan(
+  scanPeripherals(
     serviceUuid: string,
     onPeripheral: (peripheral: BluetoothPeripheral) => void,
     onError: (error: unknown) => void,

@@ -26,7 +26,7 @@ export function createDirectoryMediaStore(files: FileStore): MediaStore {
       return remoteUrl;
     },
     download: (remoteUrl, localPath) => copyFile(getStoredPath(remoteUrl), localPath),
-    remove: (remoteUrl) => files.remove(getStoredPath(remoteUrl)),
+    remove: (remoteUrl) => files.removePath(getStoredPath(remoteUrl)),
   };
 }
 

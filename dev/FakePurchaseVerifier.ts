@@ -1,5 +1,5 @@
 import { createBillingError, DAY_MS, PLANS, type PurchaseReceipt } from '@cuemark/domain';
-import type { PurchaseVerifier, VerifiedPurchase } from '../functions/src/billing';
+import type { PurchaseVerifier, VerifiedPurchase } from '../functions/src/features/billing';
 import { type FakeReceipt, fakeReceiptSchema } from './fakeReceipt';
 
 const SUBSCRIPTION_PERIOD_MS = 30 * DAY_MS;

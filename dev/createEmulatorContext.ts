@@ -1,6 +1,6 @@
 import { GrpcStatus } from 'firebase-admin/firestore';
-import type { ServerContext } from '../functions/src/common/context';
-import { createServerContext } from '../functions/src/common/createServerContext';
+import type { ServerContext } from '../functions/src/data/common/context';
+import { createServerContext } from '../functions/src/data/common/createServerContext';
 import { PROJECT_ID } from './devApi';
 
 /** Without `serviceAccountId`, the Admin SDK asks the metadata server for one when it enqueues a task. */

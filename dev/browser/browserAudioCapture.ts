@@ -73,10 +73,10 @@ async function prepareSegment(files: FileStore, onFinish: () => void): Promise<C
     runsInBackground: true,
     start(maxDurationMs) {
       let remainingSampleCount = (maxDurationMs / SECOND_MS) * PCM_SAMPLE_RATE;
-      file.write(createWavHeader(0));
+      file.writeBytes(createWavHeader(0));
       processor.port.onmessage = ({ data: samples }: MessageEvent<Int16Array>) => {
         if (isFinished) return;
-        file.write(new Uint8Array(samples.buffer));
+        file.writeBytes(new Uint8Array(samples.buffer));
         levelDb = getLevelDb(samples);
         remainingSampleCount -= samples.length;
         isFinished = remainingSampleCount <= 0;
@@ -93,7 +93,7 @@ async function prepareSegment(files: FileStore, onFinish: () => void): Promise<C
       stopTracks(stream);
       await context.close();
       processor.port.close();
-      await file.flush();
+      await file.flushBuffer();
     },
   };
 }

@@ -30,13 +30,13 @@ export function createOpfsFileStore(): FileStore {
 
   return {
     getSize: bindOperation('getSize'),
-    read: bindOperation('read'),
+    readBytes: bindOperation('readBytes'),
     readText: bindOperation('readText'),
-    write: bindOperation('write'),
-    append: bindOperation('append'),
-    list: bindOperation('list'),
-    move: bindOperation('move'),
-    remove: bindOperation('remove'),
+    writeFile: bindOperation('writeFile'),
+    appendFile: bindOperation('appendFile'),
+    listDirectory: bindOperation('listDirectory'),
+    moveFile: bindOperation('moveFile'),
+    removePath: bindOperation('removePath'),
     copyFromUri: bindOperation('copyFromUri'),
     getUri: async (path) => URL.createObjectURL(await bindOperation<File>('getFile')(path)),
     async getAvailableBytes() {

@@ -13,15 +13,15 @@ import {
   getUserPath,
   toCalendarDate,
 } from '@cuemark/domain';
-import type { ServerContext } from '../../functions/src/common/context';
-import { addSyncStamp } from '../../functions/src/common/records';
-import { changeOrganization } from '../../functions/src/organizations/changeOrganization';
-import { createOrganizationClients } from '../../functions/src/organizations/createClients';
-import { createOrganization } from '../../functions/src/organizations/enrollment';
-import { stageMembership } from '../../functions/src/organizations/members';
-import { getOrganizationCollection } from '../../functions/src/organizations/membership';
-import { assignClients } from '../../functions/src/organizations/pool';
-import { saveOrganizationFollowUps } from '../../functions/src/organizations/saveFollowUps';
+import type { ServerContext } from '../../functions/src/data/common/context';
+import { addSyncStamp } from '../../functions/src/data/common/records';
+import { changeOrganization } from '../../functions/src/features/organizations/changeOrganization';
+import { createOrganizationClients } from '../../functions/src/features/organizations/createClients';
+import { createOrganization } from '../../functions/src/features/organizations/enrollment';
+import { stageMembership } from '../../functions/src/features/organizations/members';
+import { getOrganizationCollection } from '../../functions/src/data/organizations/membership';
+import { assignClients } from '../../functions/src/features/organizations/pool';
+import { saveOrganizationFollowUps } from '../../functions/src/features/organizations/saveFollowUps';
 import { DEMO_NOTES, type DemoNote } from './demoNotes';
 import { DEMO_CLIENTS, DEMO_PROPERTIES, DEMO_UNITS, type DemoClient } from './demoRecords';
 import { DEMO_USER_NAMES, DEMO_USERS, type DemoLogins, type DemoUserName } from './demoUsers';

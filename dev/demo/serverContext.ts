@@ -1,4 +1,4 @@
-import type { ServerContext } from '../../functions/src/common/context';
+import type { ServerContext } from '../../functions/src/data/common/context';
 import { createEmulatorContext } from '../createEmulatorContext';
 
 let serverContext: ServerContext | undefined;

@@ -11,11 +11,11 @@ import {
   type TranscriptSegment,
 } from '@cuemark/domain';
 import { Upload } from 'tus-js-client';
-import { extractiveAnalyzer } from '../../functions/src/analysis/extractive/extractiveAnalyzer';
-import { redeemPurchase } from '../../functions/src/billing/applyPurchase';
-import { addSyncStamp } from '../../functions/src/common/records';
-import { createAnalysisInput, getNoteCollection } from '../../functions/src/processing/noteRecords';
-import { writeAnalysis, writeTranscript } from '../../functions/src/processing/writeResults';
+import { extractiveAnalyzer } from '../../functions/src/engines/analysis/extractive/extractiveAnalyzer';
+import { redeemPurchase } from '../../functions/src/features/billing/applyPurchase';
+import { addSyncStamp } from '../../functions/src/data/common/records';
+import { createAnalysisInput, getNoteCollection } from '../../functions/src/data/notes/noteRecords';
+import { writeAnalysis, writeTranscript } from '../../functions/src/features/processing/writeResults';
 import { toVerifiedPurchase } from '../FakePurchaseVerifier';
 import { getServerContext } from './serverContext';
 

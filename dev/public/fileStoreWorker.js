@@ -44,20 +44,20 @@ const returnWhenMissing = (fallback) => (error) => {
 const operations = {
   getFile: async (path) => (await getFileHandle(path)).getFile(),
   getSize: (path) => operations.getFile(path).then((file) => file.size, returnWhenMissing(null)),
-  async read(path, range) {
+  async readBytes(path, range) {
     const file = await operations.getFile(path);
     const blob = range ? file.slice(range.offset, range.offset + range.length) : file;
     return new Uint8Array(await blob.arrayBuffer());
   },
-  readText: async (path) => new TextDecoder().decode(await operations.read(path)),
-  write: (path, content) =>
+  readText: async (path) => new TextDecoder().decode(await operations.readBytes(path)),
+  writeFile: (path, content) =>
     writeFile(path, (file) => {
       file.truncate(0);
       file.write(toBytes(content), { at: 0 });
     }),
-  append: (path, content) =>
+  appendFile: (path, content) =>
     writeFile(path, (file) => void file.write(toBytes(content), { at: file.getSize() })),
-  async list(path) {
+  async listDirectory(path) {
     const handles = await getDirectory(splitPath(path), false)
       .then((directory) => Array.fromAsync(directory.values()))
       .catch(returnWhenMissing([]));
@@ -69,21 +69,21 @@ const operations = {
       })),
     );
   },
-  async move(sourcePath, destinationPath) {
+  async moveFile(sourcePath, destinationPath) {
     if ((await operations.getSize(destinationPath)) !== null)
       throw new Error(`destinationPath ${destinationPath} exists`);
     const source = await getFileHandle(sourcePath);
     const { directory, name } = await resolveParent(destinationPath, true);
     await source.move(directory, name);
   },
-  remove: (path) =>
+  removePath: (path) =>
     resolveParent(path)
       .then(({ directory, name }) => directory.removeEntry(name, { recursive: true }))
       .catch(returnWhenMissing(undefined)),
 };
 
 // Consecutive reads run concurrently. Any other operation runs alone, since an access handle locks its file.
-const READ_OPERATION_NAMES = new Set(['getFile', 'getSize', 'read', 'readText', 'list']);
+const READ_OPERATION_NAMES = new Set(['getFile', 'getSize', 'readBytes', 'readText', 'listDirectory']);
 let queueTail = Promise.resolve();
 let lastWrite = queueTail;
 
@@ -98,8 +98,8 @@ function enqueueOperation(name, ...parameters) {
 /** Enqueued chunk by chunk, so that a large import does not delay a recording. */
 async function copyFromUri(sourceUri, destinationPath) {
   const { body } = await fetch(sourceUri);
-  await enqueueOperation('write', destinationPath, '');
-  for await (const chunk of body) await enqueueOperation('append', destinationPath, chunk);
+  await enqueueOperation('writeFile', destinationPath, '');
+  for await (const chunk of body) await enqueueOperation('appendFile', destinationPath, chunk);
 }
 
 self.onmessage = ({ data: { requestId, name, parameters } }) => {

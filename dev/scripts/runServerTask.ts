@@ -1,7 +1,7 @@
-import { finishAccountDeletions } from '../../functions/src/account/deleteAccount';
-import { refreshOrganizations } from '../../functions/src/organizations/dailyJob';
-import { failTimedOutAttempts } from '../../functions/src/processing/failAttempt';
-import { purgeExpiredRecords } from '../../functions/src/sync/purge';
+import { finishAccountDeletions } from '../../functions/src/features/account/deleteAccount';
+import { refreshOrganizations } from '../../functions/src/features/organizations/dailyJob';
+import { failTimedOutAttempts } from '../../functions/src/features/processing/failAttempt';
+import { purgeExpiredRecords } from '../../functions/src/features/sync/purge';
 import { createDemoLogins } from '../demo/seedDemo';
 import { getServerContext } from '../demo/serverContext';
 

@@ -1,17 +1,17 @@
-import { createAccountFunctions } from './account';
-import { createAnswerRemovalHook, createAssistantFunctions } from './assistant';
-import { createAuthFunctions } from './auth';
-import { createBillingFunctions, type PurchaseVerifier } from './billing';
-import type { ServerContext } from './common/context';
-import { createExtractionFunctions } from './extraction';
-import { createMediaFunctions } from './media';
+import { createAccountFunctions } from './features/account';
+import { createAnswerRemovalHook, createAssistantFunctions } from './features/assistant';
+import { createAuthFunctions } from './features/auth';
+import { createBillingFunctions, type PurchaseVerifier } from './features/billing';
+import type { ServerContext } from './data/common/context';
+import { createExtractionFunctions } from './features/extraction';
+import { createMediaFunctions } from './features/media';
 import {
   createAccountDeletionHook,
   createFollowUpRemovalHook,
   createOrganizationFunctions,
-} from './organizations';
-import { createProcessingFunctions } from './processing';
-import { createSyncFunctions } from './sync';
+} from './features/organizations';
+import { createProcessingFunctions } from './features/processing';
+import { createSyncFunctions } from './features/sync';
 
 interface FunctionDependencies {
   context: ServerContext;

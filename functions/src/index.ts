@@ -1,6 +1,6 @@
 import { setGlobalOptions } from 'firebase-functions/options';
-import { createStoreVerifier } from './billing';
-import { createServerContext } from './common/createServerContext';
+import { createStoreVerifier } from './features/billing';
+import { createServerContext } from './data/common/createServerContext';
 import { createFunctions } from './createFunctions';
 
 setGlobalOptions({ memory: '512MiB', secrets: ['MEDIA_TOKEN_SECRET', 'SIGN_IN_CODE_SECRET', 'SMTP_URL'] });

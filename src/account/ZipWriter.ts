@@ -34,7 +34,7 @@ export class ZipWriter {
   /** Stores the file without compression, as media is already compressed. */
   addFile(name: string, sourcePath: string): Promise<void> {
     return this.addEntry(new ZipPassThrough(name), (offset) =>
-      this.files.read(sourcePath, { offset, length: FILE_CHUNK_BYTES }),
+      this.files.readBytes(sourcePath, { offset, length: FILE_CHUNK_BYTES }),
     );
   }
 
@@ -61,6 +61,6 @@ export class ZipWriter {
 
   private flushChunks(): Promise<void> {
     this.flushedBytes = this.sizeBytes;
-    return this.files.append(this.path, concatBytes(this.pendingChunks.splice(0)));
+    return this.files.appendFile(this.path, concatBytes(this.pendingChunks.splice(0)));
   }
 }

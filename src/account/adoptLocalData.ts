@@ -18,11 +18,12 @@ const MARKER_NAME = 'adopted';
 const SKIPPED_PATHS = [DATABASE_DIRECTORY, 'cache'].map((name) => `${LOCAL_DIRECTORY}/${name}`);
 
 async function moveDirectory(files: FileStore, source: string, destination: string): Promise<void> {
-  for (const { name, isDirectory } of await files.list(source)) {
+  for (const { name, isDirectory } of await files.listDirectory(source)) {
     const [sourcePath, destinationPath] = [`${source}/${name}`, `${destination}/${name}`];
     if (SKIPPED_PATHS.includes(sourcePath)) continue;
     if (isDirectory) await moveDirectory(files, sourcePath, destinationPath);
-    else if ((await files.getSize(destinationPath)) === null) await files.move(sourcePath, destinationPath);
+    else if ((await files.getSize(destinationPath)) === null)
+      await files.moveFile(sourcePath, destinationPath);
   }
 }
 
@@ -50,15 +51,15 @@ function copyRows(source: LocalDatabase, transaction: ReplicaTransaction, ownerI
  * repeated, and each start as that account calls this before any service runs, so a crash only delays it.
  */
 export async function adoptLocalData(files: FileStore, database: LocalDatabase, clock: Clock): Promise<void> {
-  const names = (await files.list(LOCAL_DIRECTORY)).map(({ name }) => name);
+  const names = (await files.listDirectory(LOCAL_DIRECTORY)).map(({ name }) => name);
   if (names.length === 0) return;
   const localFiles = createAccountFileStore(files, LOCAL_OWNER_ID);
   if (!names.includes(MARKER_NAME)) {
     const source = await openLocalDatabase({ files: localFiles, ownerId: LOCAL_OWNER_ID, clock });
     await moveDirectory(files, LOCAL_DIRECTORY, getAccountDirectory(database.ownerId));
-    await database.writeReplica((transaction) => copyRows(source, transaction, database.ownerId));
-    await localFiles.write(MARKER_NAME, '');
+    await database.runReplicaTransaction((transaction) => copyRows(source, transaction, database.ownerId));
+    await localFiles.writeFile(MARKER_NAME, '');
   }
-  for (const name of names) if (name !== MARKER_NAME) await localFiles.remove(name);
-  await files.remove(LOCAL_DIRECTORY);
+  for (const name of names) if (name !== MARKER_NAME) await localFiles.removePath(name);
+  await files.removePath(LOCAL_DIRECTORY);
 }

@@ -79,7 +79,7 @@ function listMediaEntries(database: LocalDatabase): MediaEntry[] {
 
 /** The receiving app can read an archive after the share sheet closes, so this runs at the next launch. */
 export function removeExportFiles(files: FileStore): Promise<void> {
-  return files.remove(EXPORT_DIRECTORY);
+  return files.removePath(EXPORT_DIRECTORY);
 }
 
 async function writeArchives(

@@ -22,6 +22,6 @@ export async function removeDeletedAccount(storage: KeyValueStorage, files: File
   const userId = await storage.getItem(DELETED_USER_KEY);
   if (userId === null) return;
   await writeStoredAccount(storage, null);
-  await files.remove(getAccountDirectory(userId));
+  await files.removePath(getAccountDirectory(userId));
   await storage.removeItem(DELETED_USER_KEY);
 }

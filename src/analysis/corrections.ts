@@ -26,7 +26,7 @@ export async function resolveUnanalyzedEdit(
   const getEditId = () => database.getLocalTable(UNANALYZED_EDITS).get(noteId)?.editId;
   const editId = getEditId();
   await operation?.();
-  await database.write((transaction) => {
+  await database.runTransaction((transaction) => {
     if (editId !== undefined && getEditId() === editId) transaction.removeLocal(UNANALYZED_EDITS, noteId);
   });
 }
@@ -52,7 +52,7 @@ export function correctSegment(
       speaker: speaker === originalName ? null : findSpeakerLabel(speaker, note.speakerNames),
     }),
   };
-  return database.write((transaction) => {
+  return database.runTransaction((transaction) => {
     if (Object.keys(changes).length === 0) return;
     if (database.getTable('corrections').get(id)) transaction.update('corrections', id, changes);
     else
@@ -75,7 +75,7 @@ export function renameSpeaker(
   originalSegments: readonly TranscriptSegment[],
   { name, newName }: { name: string; newName: string },
 ): Promise<void> {
-  return database.write((transaction) => {
+  return database.runTransaction((transaction) => {
     if (name === newName) return;
     const speakerNames = new Map(Object.entries(note.speakerNames));
     const corrections = database.getTable('corrections').findBy('noteId', note.id);
@@ -97,7 +97,7 @@ export function renameSpeaker(
 /** Restores the labels that are shown as `name`, which also reverts a merge. */
 export function resetSpeakerName(database: LocalDatabase, note: Note, name: string): Promise<void> {
   const entries = Object.entries(note.speakerNames).filter(([, displayName]) => displayName !== name);
-  return database.write((transaction) => {
+  return database.runTransaction((transaction) => {
     transaction.update('notes', note.id, { speakerNames: Object.fromEntries(entries) });
     markAnalysisStale(transaction, note.id);
   });

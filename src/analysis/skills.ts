@@ -42,7 +42,7 @@ export function saveSkill(
   values: SkillFormValues,
   now: number,
 ): Promise<void> {
-  return database.write((transaction) => {
+  return database.runTransaction((transaction) => {
     // Another device can remove the record while its form is open.
     if (skill && database.getTable('skills').get(skill.id))
       transaction.update('skills', skill.id, getChangedValues(skill, values));
@@ -55,7 +55,7 @@ export function saveSkill(
 }
 
 export function removeSkill(database: LocalDatabase, skillId: string): Promise<void> {
-  return database.write((transaction) => transaction.remove('skills', skillId));
+  return database.runTransaction((transaction) => transaction.remove('skills', skillId));
 }
 
 export interface NoteSkill {

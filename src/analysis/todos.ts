@@ -49,7 +49,7 @@ export function addTodo(
   values: TodoFormValues & { startMs: number },
   now: number,
 ): Promise<void> {
-  return database.write((transaction) =>
+  return database.runTransaction((transaction) =>
     transaction.create('todos', {
       ...createWorkspaceRecord(createId(), { userId: note.ownerId, orgId: note.orgId }, now),
       ...values,
@@ -73,7 +73,7 @@ export function editTodo(
   if (!database.getTable('todos').get(todo.id))
     return addTodo(database, note, { ...values, startMs: todo.startMs }, now);
   const changes = getChangedValues(getTodoFormValues(todo, note.speakerNames), values);
-  return database.write((transaction) => {
+  return database.runTransaction((transaction) => {
     if (Object.keys(changes).length === 0) return;
     transaction.update('todos', todo.id, {
       ...changes,
@@ -84,9 +84,9 @@ export function editTodo(
 }
 
 export function setTodoDone(database: LocalDatabase, todoId: string, done: boolean): Promise<void> {
-  return database.write((transaction) => transaction.update('todos', todoId, { done }));
+  return database.runTransaction((transaction) => transaction.update('todos', todoId, { done }));
 }
 
 export function removeTodo(database: LocalDatabase, todoId: string): Promise<void> {
-  return database.write((transaction) => transaction.remove('todos', todoId));
+  return database.runTransaction((transaction) => transaction.remove('todos', todoId));
 }

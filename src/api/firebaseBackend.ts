@@ -36,14 +36,14 @@ export function createFirebaseBackend({ auth, functions, ...firestoreClients }: 
         if (auth.currentUser?.uid !== userId)
           throw createCommonError('unauthenticated', `userId ${userId} is not signed in`);
       }
-      async function authorize(): Promise<void> {
+      async function assertAuthenticated(): Promise<void> {
         await auth.authStateReady();
         // The functions SDK sends a request without a token when the token's refresh fails.
         await auth.currentUser?.getIdToken();
         assertCurrentUser();
       }
       return {
-        functions: createFunctionsClient(functions, authorize),
+        functions: createFunctionsClient(functions, assertAuthenticated),
         documents: createFirestoreRemoteStore(firestoreClients, assertCurrentUser),
       };
     },

@@ -52,15 +52,15 @@ async function callWithStream(
   }
 }
 
-/** `authorize` runs before each request and rejects to prevent it. */
+/** `assertAuthenticated` runs before each request and rejects to prevent it. */
 export function createFunctionsClient(
   functions: Functions,
-  authorize?: () => Promise<void>,
+  assertAuthenticated?: () => Promise<void>,
 ): FunctionsClient {
   return {
     async call({ name, output, timeoutMs = DEFAULT_TIMEOUT_MS }, input, { onChunk } = {}) {
       try {
-        await authorize?.();
+        await assertAuthenticated?.();
         const callable = httpsCallable(functions, name, { timeout: timeoutMs });
         return output.parse(
           onChunk ? await callWithStream(callable, input, timeoutMs, onChunk) : (await callable(input)).data,

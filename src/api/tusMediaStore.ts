@@ -32,7 +32,7 @@ async function fetchChunk(
 /** A long transfer outlives its token: repeats `transfer`, which gets a new one, while it makes progress. */
 async function runWithTokenRenewal(
   options: TransferOptions,
-  transfer: (options: TransferOptions) => Promise<void>,
+  runTransfer: (options: TransferOptions) => Promise<void>,
 ): Promise<void> {
   let hasProgressed = false;
   const onProgress = (fraction: number) => {
@@ -40,10 +40,10 @@ async function runWithTokenRenewal(
     options.onProgress?.(fraction);
   };
   try {
-    await transfer({ ...options, onProgress });
+    await runTransfer({ ...options, onProgress });
   } catch (error) {
     if (!hasProgressed || !hasErrorCode(error, 'media_token_expired')) throw error;
-    await runWithTokenRenewal(options, transfer);
+    await runWithTokenRenewal(options, runTransfer);
   }
 }
 
@@ -62,17 +62,17 @@ export function createTusMediaStore({ functions }: ServerConnection, files: File
 
     async download(remoteUrl, localPath, options = {}) {
       const partialPath = `${localPath}.download`;
-      await files.append(partialPath, '');
+      await files.appendFile(partialPath, '');
       await runWithTokenRenewal(options, async ({ onProgress, signal }) => {
         const grant = await functions.call(authorizeDownloadContract, { remoteUrl });
         for (let offset = (await files.getSize(partialPath)) ?? 0; offset < grant.sizeBytes;) {
           const chunk = await fetchChunk(grant, offset, signal);
-          await files.append(partialPath, chunk);
+          await files.appendFile(partialPath, chunk);
           offset += chunk.length;
           onProgress?.(offset / grant.sizeBytes);
         }
       });
-      await files.move(partialPath, localPath);
+      await files.moveFile(partialPath, localPath);
     },
 
     async remove(remoteUrl) {

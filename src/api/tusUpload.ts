@@ -28,7 +28,7 @@ function createFileReader({ files, localPath, sizeBytes }: TusUploadOptions): Up
     openFile: async () => ({
       size: sizeBytes,
       async slice(start, end) {
-        const bytes = await files.read(localPath, { offset: start, length: end - start });
+        const bytes = await files.readBytes(localPath, { offset: start, length: end - start });
         return { value: Object.assign(bytes, { size: bytes.length }), done: end >= sizeBytes };
       },
       close: () => undefined,

@@ -53,8 +53,10 @@ export class AttachmentTexts {
 
   private async removeText(attachmentId: string): Promise<void> {
     const { database, files } = this.dependencies;
-    await files.remove(getTextPath(attachmentId));
-    await database.write((transaction) => transaction.removeLocal(STORED_ATTACHMENT_TEXTS, attachmentId));
+    await files.removePath(getTextPath(attachmentId));
+    await database.runTransaction((transaction) =>
+      transaction.removeLocal(STORED_ATTACHMENT_TEXTS, attachmentId),
+    );
   }
 
   private async reconcileFiles(): Promise<void> {
@@ -69,8 +71,10 @@ export class AttachmentTexts {
       );
       // The attachment has been moved or removed, and its next change runs this again.
       if (!document) continue;
-      await files.write(getTextPath(id), JSON.stringify(attachmentTextSchema.parse(document.data).pages));
-      await database.write((transaction) => transaction.setLocal(STORED_ATTACHMENT_TEXTS, { id, noteId }));
+      await files.writeFile(getTextPath(id), JSON.stringify(attachmentTextSchema.parse(document.data).pages));
+      await database.runTransaction((transaction) =>
+        transaction.setLocal(STORED_ATTACHMENT_TEXTS, { id, noteId }),
+      );
     }
   }
 }

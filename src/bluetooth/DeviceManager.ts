@@ -62,7 +62,9 @@ export class DeviceManager {
     const session = this.createSession(device);
     try {
       await session.connect();
-      await this.dependencies.database.write((transaction) => transaction.setLocal(PAIRED_DEVICES, device));
+      await this.dependencies.database.runTransaction((transaction) =>
+        transaction.setLocal(PAIRED_DEVICES, device),
+      );
     } catch (error) {
       await this.stopSession(device.id);
       throw error;
@@ -71,11 +73,11 @@ export class DeviceManager {
   }
 
   async forgetDevice(deviceId: string): Promise<void> {
-    await this.dependencies.database.write((transaction) =>
+    await this.dependencies.database.runTransaction((transaction) =>
       transaction.removeLocal(PAIRED_DEVICES, deviceId),
     );
     await this.stopSession(deviceId);
-    await this.dependencies.files.remove(getTransferDirectory(deviceId));
+    await this.dependencies.files.removePath(getTransferDirectory(deviceId));
   }
 
   async retryTransfers(deviceId: string): Promise<void> {
@@ -121,7 +123,7 @@ export class DeviceManager {
       this.store.setState({ discovered: [], hasScanFailed: false });
       return;
     }
-    this.stopScan ??= transport.scan(
+    this.stopScan ??= transport.scanPeripherals(
       FILE_TRANSFER_SERVICE_UUID,
       (peripheral) => this.addDiscovered(peripheral),
       (error) => {

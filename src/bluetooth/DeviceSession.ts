@@ -116,7 +116,7 @@ export class DeviceSession {
       await deleteFromDevice(context, recording);
     }
     // Any partial download that remains belongs to a recording that is no longer on the device.
-    if (failures.length === 0) await context.files.remove(getTransferDirectory(this.device.id));
+    if (failures.length === 0) await context.files.removePath(getTransferDirectory(this.device.id));
     this.updateLink({ progress: null, failures });
   }
 }

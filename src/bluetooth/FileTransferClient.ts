@@ -61,7 +61,9 @@ export class FileTransferClient {
     const client = new FileTransferClient(connection, responses);
     try {
       // The low byte suffices, whether the value has Adafruit's 32 bits or InfiniTime's 16.
-      const [version = 0] = await connection.read(VERSION_CHARACTERISTIC_UUID).catch(throwUnreachable);
+      const [version = 0] = await connection
+        .readCharacteristic(VERSION_CHARACTERISTIC_UUID)
+        .catch(throwUnreachable);
       if (version >= MIN_PROTOCOL_VERSION) return client;
       throw createBluetoothError(
         'device_incompatible',
@@ -75,7 +77,7 @@ export class FileTransferClient {
 
   /** The size of each file by name. Empty when `directory` does not exist. */
   async listFiles(directory: string): Promise<Map<string, number>> {
-    await this.send(encodePathCommand(COMMANDS.list, directory));
+    await this.sendCommand(encodePathCommand(COMMANDS.list, directory));
     const sizeByName = new Map<string, number>();
     for (;;) {
       const header = await this.receiveHeader(RESPONSES.listEntry);
@@ -95,7 +97,7 @@ export class FileTransferClient {
     onChunk: (chunk: Uint8Array) => unknown,
   ): Promise<void> {
     for (let offset = startOffset; offset < sizeBytes;) {
-      await this.send(
+      await this.sendCommand(
         offset === startOffset
           ? encodePathCommand(COMMANDS.read, path, encodeReadRange(offset))
           : concatBytes([[COMMANDS.continueRead, STATUS_OK, 0, 0], encodeReadRange(offset)]),
@@ -126,7 +128,7 @@ export class FileTransferClient {
 
   /** False when the device refuses, as it does while its file system is read-only. */
   async deleteFile(path: string): Promise<boolean> {
-    await this.send(encodePathCommand(COMMANDS.delete, path));
+    await this.sendCommand(encodePathCommand(COMMANDS.delete, path));
     return (await this.receiveHeader(RESPONSES.deleteStatus)).getUint8(1) === STATUS_OK;
   }
 
@@ -136,10 +138,12 @@ export class FileTransferClient {
   }
 
   /** Every header fits the smallest packet of 20 bytes, so only a path is ever split. */
-  private async send(command: Uint8Array): Promise<void> {
+  private async sendCommand(command: Uint8Array): Promise<void> {
     const { maxPacketLength } = this.connection;
     for (let offset = 0; offset < command.length; offset += maxPacketLength) {
-      await this.connection.write(command.subarray(offset, offset + maxPacketLength)).catch(throwUnreachable);
+      await this.connection
+        .writePacket(command.subarray(offset, offset + maxPacketLength))
+        .catch(throwUnreachable);
     }
   }
 

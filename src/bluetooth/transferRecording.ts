@@ -30,7 +30,7 @@ interface TransferContext extends Pick<DeviceDependencies, 'database' | 'files' 
 async function computeCrc32(files: FileStore, path: string, sizeBytes: number): Promise<number> {
   let crc32 = 0;
   for (let offset = 0; offset < sizeBytes; offset += CHECKSUM_BLOCK_LENGTH) {
-    crc32 = updateCrc32(await files.read(path, { offset, length: CHECKSUM_BLOCK_LENGTH }), crc32);
+    crc32 = updateCrc32(await files.readBytes(path, { offset, length: CHECKSUM_BLOCK_LENGTH }), crc32);
   }
   return crc32 >>> 0;
 }
@@ -47,7 +47,7 @@ function saveNote({ database, clock, device }: TransferContext, recording: Devic
     durationMs: recording.durationMs,
     audio: { ...file, chunkCount: 1 },
   });
-  return database.write((transaction) => {
+  return database.runTransaction((transaction) => {
     // The note can have synced from another phone that copied the same file.
     if (!database.getTable('notes').get(note.id)) transaction.create('notes', note);
     transaction.setLocal(TRANSFERRED_RECORDINGS, { id: note.id, sizeBytes: file.sizeBytes });
@@ -89,20 +89,20 @@ export async function transferRecording(
   }
   onProgress(offset / sizeBytes);
   await client.readFile({ path, sizeBytes }, offset, async (chunk) => {
-    await files.append(partialPath, chunk);
+    await files.appendFile(partialPath, chunk);
     offset += chunk.length;
     onProgress(offset / sizeBytes);
   });
 
   const crc32 = await computeCrc32(files, partialPath, sizeBytes);
   if (crc32 !== recording.crc32) {
-    await files.remove(partialPath);
+    await files.removePath(partialPath);
     const message = `${path} has crc32 ${crc32}, expected ${recording.crc32}`;
     throw createBluetoothError('device_checksum_mismatch', message);
   }
   const mediaPath = getMediaPath(noteId, format);
-  await files.remove(mediaPath);
-  await files.move(partialPath, mediaPath);
+  await files.removePath(mediaPath);
+  await files.moveFile(partialPath, mediaPath);
   await saveNote(context, recording, { extension: format.extension, mime: format.mime, sizeBytes });
 }
 

@@ -20,7 +20,7 @@ const getProfile = (database: LocalDatabase) =>
 
 async function removeAttachment(database: LocalDatabase, attachmentId: string | null): Promise<void> {
   if (!attachmentId || !database.getTable('attachments').get(attachmentId)) return;
-  await database.write((transaction) => transaction.remove('attachments', attachmentId));
+  await database.runTransaction((transaction) => transaction.remove('attachments', attachmentId));
 }
 
 /** Also initialises an empty `displayName` from the card. */

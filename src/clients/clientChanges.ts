@@ -18,7 +18,7 @@ export async function addClient(
   noteId?: string,
 ): Promise<string> {
   const client = createClient(createId(), workspace, values, now);
-  await database.write((transaction) => {
+  await database.runTransaction((transaction) => {
     transaction.create('clients', client);
     if (noteId && database.getTable('notes').get(noteId)) {
       transaction.update('notes', noteId, { clientId: client.id });
@@ -33,7 +33,7 @@ export function updateClient(
   initialClient: Client,
   { customFields, ...values }: ClientFormValues,
 ): Promise<void> {
-  return database.write((transaction) => {
+  return database.runTransaction((transaction) => {
     const storedValues = database.getTable('clients').get(initialClient.id)?.customFields ?? {};
     transaction.update('clients', initialClient.id, {
       ...getChangedValues(initialClient, values),
@@ -47,7 +47,7 @@ export function updateClient(
 
 /** Notes are unlinked and kept. The server removes an organisation's follow-ups and other members' links. */
 export function deleteClient(database: LocalDatabase, clientId: string): Promise<void> {
-  return database.write((transaction) => {
+  return database.runTransaction((transaction) => {
     for (const note of database.getTable('notes').findBy('clientId', clientId)) {
       if (note.ownerId === database.ownerId) transaction.update('notes', note.id, { clientId: null });
     }

@@ -76,5 +76,7 @@ export function addFollowUp(
   draft: FollowUpDraft,
   now: number,
 ): Promise<void> {
-  return database.write((transaction) => stageFollowUp(transaction, database, workspace, draft, now));
+  return database.runTransaction((transaction) =>
+    stageFollowUp(transaction, database, workspace, draft, now),
+  );
 }

@@ -39,7 +39,7 @@ function createPrivateWriter(database: LocalDatabase, clock: Clock): SettingsWri
   return {
     updateSettings: (changes) => updateProfile(database, clock, changes),
     saveFieldDefs: (fieldDefs) =>
-      database.write((transaction) => {
+      database.runTransaction((transaction) => {
         for (const fieldDef of fieldDefs) {
           if (database.getTable('fieldDefs').get(fieldDef.id))
             transaction.update('fieldDefs', fieldDef.id, fieldDef);
@@ -47,7 +47,7 @@ function createPrivateWriter(database: LocalDatabase, clock: Clock): SettingsWri
         }
       }),
     removeFieldDef: (fieldDefId) =>
-      database.write((transaction) => transaction.remove('fieldDefs', fieldDefId)),
+      database.runTransaction((transaction) => transaction.remove('fieldDefs', fieldDefId)),
   };
 }
 
@@ -61,7 +61,7 @@ function createServerWriter(organizations: OrganizationWriter, orgId: string): S
 }
 
 function addStarterSkills(database: LocalDatabase, templateId: TemplateId, now: number): Promise<void> {
-  return database.write((transaction) => {
+  return database.runTransaction((transaction) => {
     if (database.getLocalTable(INITIALIZED_TEMPLATES).get(templateId)) return;
     transaction.setLocal(INITIALIZED_TEMPLATES, { id: templateId });
     const skills = createStarterSkills(templateId, database.ownerId, now);

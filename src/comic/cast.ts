@@ -22,7 +22,7 @@ export function chooseCharacter(
   member: CastMember,
   characterIndex: number,
 ): Promise<void> {
-  return database.write((transaction) =>
+  return database.runTransaction((transaction) =>
     transaction.setLocal(CHARACTER_CHOICES, { id: getCharacterChoiceId(member), characterIndex }),
   );
 }

@@ -54,7 +54,7 @@ export async function shareCsv(
   title: string,
 ): Promise<void> {
   const path = `${CSV_CACHE_DIRECTORY}/${scope}.csv`;
-  await files.write(path, await formatCsv(getCsvTarget(database, workspace, scope)));
+  await files.writeFile(path, await formatCsv(getCsvTarget(database, workspace, scope)));
   await dependencies.sharing.shareFile({
     uri: await files.getUri(path),
     fileName: createFileName(title, 'csv'),

@@ -21,9 +21,9 @@ export async function readPickedCsv(files: FileStore, { uri, sizeBytes }: Picked
     await files.copyFromUri(uri, path);
     // Some document providers report no size.
     assertSizeWithinLimit((await files.getSize(path)) ?? 0);
-    return await files.read(path);
+    return await files.readBytes(path);
   } finally {
-    await files.remove(path);
+    await files.removePath(path);
   }
 }
 
@@ -36,7 +36,7 @@ export async function applyImportPlan(
 ): Promise<void> {
   let writtenCount = 0;
   for (const batch of splitIntoBatches(records, WRITE_BATCH_SIZE)) {
-    await database.write((transaction) => {
+    await database.runTransaction((transaction) => {
       for (const record of batch) transaction.create(COLLECTION_BY_SCOPE[scope], record);
     });
     writtenCount += batch.length;

@@ -40,7 +40,7 @@ export function createNoteSharing({
 
   async function shareContent(note: Note, content: string, fileType: FileType) {
     const path = `${EXPORT_DIRECTORY}/${note.id}.${fileType.extension}`;
-    await files.write(path, content);
+    await files.writeFile(path, content);
     await shareUri(note, await files.getUri(path), fileType);
   }
 
@@ -59,6 +59,6 @@ export function createNoteSharing({
       await shareUri(note, await getAudioUri(note.id), audio);
     },
     /** The receiving app can read a file after the share sheet closes, so this runs at the next launch. */
-    removeSharedFiles: () => files.remove(EXPORT_DIRECTORY),
+    removeSharedFiles: () => files.removePath(EXPORT_DIRECTORY),
   };
 }

@@ -49,7 +49,7 @@ export async function addAttachments(
   for (const pickedFile of pickedFiles) {
     await storePickedFile(files, pickedFile, async (media) => {
       const attachment = createAttachment(media, parent, dependencies.clock.now());
-      await database.write((transaction) => transaction.create('attachments', attachment));
+      await database.runTransaction((transaction) => transaction.create('attachments', attachment));
       attachments.push(attachment);
     }).catch((error: unknown) => errors.push(error));
   }

@@ -19,7 +19,7 @@ class FileStoreTokenizer extends AbstractRandomAccessTokenizer {
   }
 
   protected async readAt(target: Uint8Array, { position, length, mayBeLess }: INormalizedReadChunkOptions) {
-    const bytes = await this.file.files.read(this.file.path, { offset: position, length });
+    const bytes = await this.file.files.readBytes(this.file.path, { offset: position, length });
     if (bytes.length < length && !mayBeLess) throw new EndOfStreamError();
     target.set(bytes);
     return bytes.length;

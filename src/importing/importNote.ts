@@ -9,7 +9,7 @@ import { type ImportContext, type StoredMedia, storePickedFile } from './storePi
 /** UTF-8 prose that fits also becomes the body, so it can be read, edited and searched in the app. */
 async function readBody(files: FileStore, { recordId, kind, file }: StoredMedia): Promise<string> {
   if (kind !== 'text' || file.extension === 'csv' || file.sizeBytes > MAX_NOTE_BODY_LENGTH) return '';
-  const text = new TextDecoder().decode(await files.read(getMediaPath(recordId, file)));
+  const text = new TextDecoder().decode(await files.readBytes(getMediaPath(recordId, file)));
   return text.includes('\ufffd') ? '' : text.replace(/\r\n?/g, '\n');
 }
 
@@ -33,7 +33,7 @@ export function importNote(
         audio: { ...media.file, chunkCount: 1 },
       }),
     });
-    await database.write((transaction) => {
+    await database.runTransaction((transaction) => {
       transaction.create('notes', note);
       if (note.audio) return;
       const parent = { noteId: note.id, scope: { userId: note.ownerId, orgId: null } };

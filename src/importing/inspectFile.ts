@@ -31,7 +31,7 @@ async function detectZipExtension(file: StoredFile): Promise<string> {
 async function detectExtension(file: StoredFile, fileName: string): Promise<string | undefined> {
   const namedExtension = splitFileName(fileName).extension;
   const sample = String.fromCharCode(
-    ...(await file.files.read(file.path, { offset: 0, length: SAMPLE_SIZE_BYTES })),
+    ...(await file.files.readBytes(file.path, { offset: 0, length: SAMPLE_SIZE_BYTES })),
   );
   // Text is tested first because short signatures also begin ordinary words ("BMW", "GIFT").
   const isText = BYTE_ORDER_MARK_PATTERN.test(sample) || !BINARY_BYTE_PATTERN.test(sample);

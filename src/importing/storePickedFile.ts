@@ -61,16 +61,16 @@ export async function storePickedFile<Result>(
     const { inspectFile } = await import('./inspectFile');
     const { kind, durationMs, ...format } = await inspectFile({ files, path, sizeBytes }, fileName);
     const mediaPath = getMediaPath(recordId, format);
-    await files.move(path, mediaPath);
+    await files.moveFile(path, mediaPath);
     path = mediaPath;
     return await saveRecord({ recordId, kind, file: { ...format, sizeBytes }, fileName, durationMs });
   } catch (error) {
-    await files.remove(path);
+    await files.removePath(path);
     throw error;
   }
 }
 
 /** Removes the partial copies of imports that a crash interrupted. */
 export function removeStagedImports(files: FileStore): Promise<void> {
-  return files.remove(STAGING_DIRECTORY);
+  return files.removePath(STAGING_DIRECTORY);
 }

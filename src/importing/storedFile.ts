@@ -21,7 +21,7 @@ export async function scanRecords(
   const block = new Uint8Array(BLOCK_SIZE_BYTES + MAX_HEADER_SIZE_BYTES);
   const view = new DataView(block.buffer);
   for (let offset = startOffset; offset < sizeBytes;) {
-    const bytes = await files.read(path, { offset, length: block.length });
+    const bytes = await files.readBytes(path, { offset, length: block.length });
     block.fill(0, bytes.length).set(bytes);
     const endIndex = Math.min(BLOCK_SIZE_BYTES, sizeBytes - offset);
     let index = 0;

@@ -10,9 +10,10 @@ export function startFileCleanup(database: LocalDatabase, files: FileStore): Uns
   async function removeFiles(changedIds: readonly string[]): Promise<void> {
     const removedIds = new Set(changedIds.filter(isRemoved));
     if (removedIds.size === 0) return;
-    for (const { name } of await files.list(MEDIA_DIRECTORY)) {
+    for (const { name } of await files.listDirectory(MEDIA_DIRECTORY)) {
       const [recordId = ''] = name.split('.');
-      if (removedIds.has(recordId) && isRemoved(recordId)) await files.remove(`${MEDIA_DIRECTORY}/${name}`);
+      if (removedIds.has(recordId) && isRemoved(recordId))
+        await files.removePath(`${MEDIA_DIRECTORY}/${name}`);
     }
   }
 

@@ -79,7 +79,7 @@ export function createNoteDraft(database: LocalDatabase, clock: Clock, initialNo
       if (store.getState().status === 'unchanged') return true;
       let previousBase: DraftFields | undefined;
       try {
-        await database.write((transaction) => {
+        await database.runTransaction((transaction) => {
           mergeStoredNote();
           if (!isDirty()) return;
           const { title, body } = store.getState();

@@ -22,7 +22,7 @@ export function getRemainingTrashDays({ deletedAt }: Note, now: number): number 
 export function trashNote(database: LocalDatabase, note: Note, now: number): Promise<void> {
   // A clock that is behind would otherwise shorten the retention once it is corrected.
   const deletedAt = Math.max(now, note.updatedAt);
-  return database.write((transaction) => transaction.update('notes', note.id, { deletedAt }));
+  return database.runTransaction((transaction) => transaction.update('notes', note.id, { deletedAt }));
 }
 
 function removeNoteRecords(database: LocalDatabase, transaction: WriteTransaction, noteId: string) {
@@ -34,7 +34,7 @@ function removeNoteRecords(database: LocalDatabase, transaction: WriteTransactio
 
 /** Skips a note that another device restored in the meantime. */
 export function removeTrashedNotes(database: LocalDatabase, noteIds: readonly string[]): Promise<void> {
-  return database.write((transaction) => {
+  return database.runTransaction((transaction) => {
     for (const noteId of noteIds) {
       const note = database.getTable('notes').get(noteId);
       if (note && note.deletedAt !== null) removeNoteRecords(database, transaction, noteId);
@@ -44,7 +44,7 @@ export function removeTrashedNotes(database: LocalDatabase, noteIds: readonly st
 
 /** Removes notes that are expired at two checks a day apart, so a clock that is briefly ahead removes nothing. */
 export function purgeExpiredNotes(database: LocalDatabase, now: number): Promise<void> {
-  return database.write((transaction) => {
+  return database.runTransaction((transaction) => {
     const expiries = database.getLocalTable(TRASH_EXPIRIES);
     const expiredIds = new Set(
       listTrashedNotes(database.getTable('notes').getAll(), database.ownerId)

@@ -63,14 +63,14 @@ function createConnection(device: Device, options: BluetoothConnectOptions): Blu
 
   return {
     maxPacketLength: device.mtu - ATT_HEADER_LENGTH,
-    async write(packet) {
+    async writePacket(packet) {
       await device.writeCharacteristicWithoutResponseForService(
         serviceUuid,
         characteristicUuid,
         fromByteArray(packet),
       );
     },
-    read: async (uuid) =>
+    readCharacteristic: async (uuid) =>
       toByteArray((await device.readCharacteristicForService(serviceUuid, uuid)).value ?? ''),
     disconnect,
   };
@@ -103,7 +103,7 @@ export function createBlePlxTransport(): BluetoothTransport {
         subscription.remove();
       };
     },
-    scan(serviceUuid, onPeripheral, onError) {
+    scanPeripherals(serviceUuid, onPeripheral, onError) {
       getManager()
         .startDeviceScan([serviceUuid], null, (error, device) => {
           if (device) onPeripheral({ id: device.id, name: device.localName ?? device.name });

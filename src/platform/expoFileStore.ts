@@ -22,7 +22,7 @@ export const expoFileStore: FileStore = {
     const file = getFile(path);
     return file.exists ? file.size : null;
   },
-  async read(path, range) {
+  async readBytes(path, range) {
     if (!range) return getFile(path).bytes();
     const handle = getFile(path).open(FileMode.ReadOnly);
     try {
@@ -35,9 +35,9 @@ export const expoFileStore: FileStore = {
     }
   },
   readText: (path) => getFile(path).text(),
-  write: async (path, content) => writeFile(path, content, false),
-  append: async (path, content) => writeFile(path, content, true),
-  async list(path) {
+  writeFile: async (path, content) => writeFile(path, content, false),
+  appendFile: async (path, content) => writeFile(path, content, true),
+  async listDirectory(path) {
     const directory = getDirectory(path);
     return (directory.exists ? directory.list() : []).map((entry) => ({
       name: entry.name,
@@ -45,8 +45,9 @@ export const expoFileStore: FileStore = {
       sizeBytes: entry instanceof File ? entry.size : 0,
     }));
   },
-  move: async (sourcePath, destinationPath) => getFile(sourcePath).move(prepareDestination(destinationPath)),
-  async remove(path) {
+  moveFile: async (sourcePath, destinationPath) =>
+    getFile(sourcePath).move(prepareDestination(destinationPath)),
+  async removePath(path) {
     const file = getFile(path);
     const entry = Paths.info(file.uri).isDirectory ? getDirectory(path) : file;
     if (entry.exists) entry.delete();

@@ -57,7 +57,7 @@ export function createPlayer({ database, audioOutput, getAudioUri }: PlayerDepen
 
   function savePosition(id: string, positionMs: number) {
     if (activeSession?.note.id === id) activeSession.savedPositionMs = positionMs;
-    const write = database.write((transaction) => {
+    const write = database.runTransaction((transaction) => {
       if (positionMs > 0 && notes.get(id)) transaction.setLocal(PLAYBACK_POSITIONS, { id, positionMs });
       else if (positions.get(id)) transaction.removeLocal(PLAYBACK_POSITIONS, id);
     });
@@ -198,7 +198,7 @@ export function createPlayer({ database, audioOutput, getAudioUri }: PlayerDepen
     setRate(rate: number) {
       store.setState({ rate });
       activeSession?.track?.setRate(rate);
-      const write = database.write((transaction) =>
+      const write = database.runTransaction((transaction) =>
         transaction.setLocal(PLAYBACK_SETTINGS, { id: 'rate', value: rate }),
       );
       runInBackground('Saving the playback rate', write);

@@ -108,7 +108,7 @@ export class NoteResults {
   }
 
   private setVersion(noteId: string, { versionField }: ResultKind, version: number): Promise<void> {
-    return this.dependencies.database.write((transaction) => {
+    return this.dependencies.database.runTransaction((transaction) => {
       const versions = this.versions.get(noteId) ?? { id: noteId, transcriptVersion: 0, outputsVersion: 0 };
       transaction.setLocal(RESULT_VERSIONS, { ...versions, [versionField]: version });
     });
@@ -149,20 +149,20 @@ export class NoteResults {
 
     const previousVersion = this.getVersion(note.id, kind);
     const version = note[kind.versionField];
-    await files.write(
+    await files.writeFile(
       getResultPath(note.id, kind, version),
       JSON.stringify(kind.parseDocuments(matches.map(({ data }) => data))),
     );
     await this.setVersion(note.id, kind, version);
-    await files.remove(getResultPath(note.id, kind, previousVersion));
+    await files.removePath(getResultPath(note.id, kind, previousVersion));
   }
 
   private async reconcileFiles(): Promise<void> {
     const { database, files, network } = this.dependencies;
     const notes = database.getTable('notes');
     for (const { id } of this.versions.getAll().filter((versions) => !notes.get(versions.id))) {
-      await files.remove(`${RESULTS_DIRECTORY}/${id}`);
-      await database.write((transaction) => transaction.removeLocal(RESULT_VERSIONS, id));
+      await files.removePath(`${RESULTS_DIRECTORY}/${id}`);
+      await database.runTransaction((transaction) => transaction.removeLocal(RESULT_VERSIONS, id));
     }
 
     const staleNotes = notes.getAll().filter((note) => this.findStaleKinds(note).length > 0);

@@ -67,7 +67,7 @@ export class ProcessingQueue {
   async requestProcessing(noteId: string, options: ProcessingOptions): Promise<void> {
     const { database, functions, mediaTransfers } = this.dependencies;
     if (!functions) throw createCommonError('unauthenticated', 'requestProcessing requires an account');
-    await database.write((transaction) => {
+    await database.runTransaction((transaction) => {
       const note = database.getTable('notes').get(noteId);
       if (!note?.audio) throw createCommonError('not_found', `noteId ${noteId} has no audio`);
       assertProcessableDuration(note.durationMs);
@@ -88,7 +88,7 @@ export class ProcessingQueue {
 
   /** Withdraws a request whose job has not started. */
   cancelRequest(noteId: string): Promise<void> {
-    return this.dependencies.database.write((transaction) => {
+    return this.dependencies.database.runTransaction((transaction) => {
       const request = this.requests.get(noteId);
       if (request && canTransition(request.status, 'request_cancelled'))
         transaction.removeLocal(PROCESSING_REQUESTS, noteId);
@@ -168,7 +168,7 @@ export class ProcessingQueue {
     event: NoteStatusEvent,
     failure: ProcessingFailure | null = null,
   ): Promise<void> {
-    return this.dependencies.database.write((transaction) => {
+    return this.dependencies.database.runTransaction((transaction) => {
       const request = this.requests.get(id);
       if (request?.requestId !== requestId || !canTransition(request.status, event)) return;
       transaction.setLocal(PROCESSING_REQUESTS, {
@@ -182,7 +182,7 @@ export class ProcessingQueue {
   private async removeObsoleteRequests(): Promise<void> {
     const findObsoleteRequests = () => this.requests.getAll().filter((request) => this.isObsolete(request));
     if (findObsoleteRequests().length === 0) return;
-    await this.dependencies.database.write((transaction) => {
+    await this.dependencies.database.runTransaction((transaction) => {
       for (const { id } of findObsoleteRequests()) transaction.removeLocal(PROCESSING_REQUESTS, id);
     });
   }

@@ -17,7 +17,7 @@ export async function addProduct(
   now: number,
 ): Promise<string> {
   const product = createProduct(createId(), workspace, values, now);
-  await database.write((transaction) => transaction.create('products', product));
+  await database.runTransaction((transaction) => transaction.create('products', product));
   return product.id;
 }
 
@@ -27,7 +27,7 @@ export function updateProduct(
   initialProduct: Product,
   { attributes, ...values }: ProductFormValues,
 ): Promise<void> {
-  return database.write((transaction) => {
+  return database.runTransaction((transaction) => {
     const storedValues = database.getTable('products').get(initialProduct.id)?.attributes ?? {};
     transaction.update('products', initialProduct.id, {
       ...getChangedValues(initialProduct, values),
@@ -37,7 +37,7 @@ export function updateProduct(
 }
 
 export function deleteProduct(database: LocalDatabase, productId: string): Promise<void> {
-  return database.write((transaction) => {
+  return database.runTransaction((transaction) => {
     for (const attachment of database.getTable('attachments').findBy('productId', productId)) {
       if (attachment.ownerId === database.ownerId) transaction.remove('attachments', attachment.id);
     }

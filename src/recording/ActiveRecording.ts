@@ -67,7 +67,7 @@ export class ActiveRecording {
     const draft = { id: note.id, format, segmentIndex: 0, capturePath: segment.path };
     const recording = new ActiveRecording(dependencies, onFinish, draft);
     await recording.startSegment(segment, () =>
-      database.write((transaction) => {
+      database.runTransaction((transaction) => {
         transaction.create('notes', note);
         transaction.setLocal(RECORDING_DRAFTS, draft);
       }),
@@ -101,7 +101,7 @@ export class ActiveRecording {
   /** Stops the segment, because iOS restarts a recorder that is merely paused when a call ends. */
   async pause(): Promise<void> {
     await this.releaseMicrophone();
-    await this.flush();
+    await this.flushFrames();
   }
 
   /** Prepares first: during a call that fails, and the interrupted segment stays open for iOS to resume. */
@@ -120,12 +120,12 @@ export class ActiveRecording {
   }
 
   /** Copies new frames to chunks, and restarts capture where it has stopped working. */
-  async poll(): Promise<void> {
+  async pollCapture(): Promise<void> {
     if (!this.current) return;
     const { capture, clock, lifecycle } = this.dependencies;
     const { segment, monitor } = this.current;
     const elapsedMs = clock.now() - monitor.startedAt;
-    await this.flush();
+    await this.flushFrames();
 
     const state = segment.getState();
     if (state === 'interrupted') {
@@ -138,9 +138,9 @@ export class ActiveRecording {
     }
   }
 
-  private async flush(): Promise<void> {
+  private async flushFrames(): Promise<void> {
     const previousDurationMs = this.writer.durationMs;
-    if ((await this.writer.flush()) === 'overwritten') this.markInterruption(previousDurationMs);
+    if ((await this.writer.flushFrames()) === 'overwritten') this.markInterruption(previousDurationMs);
     this.current?.monitor.updateDuration(this.dependencies.clock.now(), this.writer.durationMs);
   }
 
@@ -152,12 +152,12 @@ export class ActiveRecording {
     await this.startSegment(segment, async () => {
       await this.releaseMicrophone();
       const draft = { ...this.draft, format, capturePath: segment.path };
-      await database.write((transaction) => transaction.setLocal(RECORDING_DRAFTS, draft));
+      await database.runTransaction((transaction) => transaction.setLocal(RECORDING_DRAFTS, draft));
       this.writer = new ChunkWriter(this.dependencies, draft);
     });
     // Frames that appear only at Stop identify the encoder, not the microphone, as the cause.
     if (await captureFiles.getSize(previousPath)) await keyValueStorage.setItem(CAPTURE_FORMAT_KEY, format);
-    await captureFiles.remove(previousPath);
+    await captureFiles.removePath(previousPath);
   }
 
   /** `persistPath` runs before capture starts, so that recovery can always find the file. */
@@ -167,7 +167,7 @@ export class ActiveRecording {
       segment.start(MAX_RECORDING_DURATION_MS - this.writer.durationMs);
     } catch (error) {
       await stopSegment(segment);
-      await this.dependencies.captureFiles.remove(segment.path);
+      await this.dependencies.captureFiles.removePath(segment.path);
       throw error;
     }
     this.current = {

@@ -42,7 +42,7 @@ export class ChunkWriter {
   ) {}
 
   /** `overwritten`: iOS restarted the capture file after a call, and its new content became a new segment. */
-  async flush(): Promise<'continuous' | 'overwritten'> {
+  async flushFrames(): Promise<'continuous' | 'overwritten'> {
     const result = await this.copyFrames();
     if (result === 'overwritten') {
       await this.saveNextSegment(this.draft.capturePath);
@@ -53,14 +53,16 @@ export class ChunkWriter {
 
   /** Continues with another capture file. The current one must be closed. */
   async switchCaptureFile(capturePath: string): Promise<void> {
-    await this.flush();
-    await this.storage.captureFiles.remove(this.draft.capturePath);
+    await this.flushFrames();
+    await this.storage.captureFiles.removePath(this.draft.capturePath);
     await this.saveNextSegment(capturePath);
   }
 
   private async saveNextSegment(capturePath: string): Promise<void> {
     const draft = { ...this.draft, segmentIndex: this.draft.segmentIndex + 1, capturePath };
-    await this.storage.database.write((transaction) => transaction.setLocal(RECORDING_DRAFTS, draft));
+    await this.storage.database.runTransaction((transaction) =>
+      transaction.setLocal(RECORDING_DRAFTS, draft),
+    );
     this.draft = draft;
     this.cursor = null;
     this.headerLength = null;
@@ -71,7 +73,7 @@ export class ChunkWriter {
     const { capturePath, format } = this.draft;
     if (!(await captureFiles.getSize(capturePath))) return 'continuous';
     this.headerLength ??= CODECS[format].findPayloadOffset(
-      await captureFiles.read(capturePath, { offset: 0, length: MAX_FILE_HEADER_LENGTH }),
+      await captureFiles.readBytes(capturePath, { offset: 0, length: MAX_FILE_HEADER_LENGTH }),
     );
     if (this.headerLength === null) return 'continuous';
 
@@ -81,7 +83,7 @@ export class ChunkWriter {
     for (;;) {
       const { copiedLength, overlap } = cursor;
       const offset = this.headerLength + copiedLength - overlap.length;
-      const block = await captureFiles.read(capturePath, { offset, length: READ_LENGTH });
+      const block = await captureFiles.readBytes(capturePath, { offset, length: READ_LENGTH });
       if (!startsWith(block, overlap) && (await this.isOverwritten(this.headerLength))) return 'overwritten';
       await this.appendFrames(cursor, block.subarray(overlap.length));
       if (block.length < READ_LENGTH || cursor.copiedLength === copiedLength) break;
@@ -93,9 +95,9 @@ export class ChunkWriter {
   /** A capture file that only lost its end, as in a power cut, still begins like its first chunk. */
   private async isOverwritten(headerLength: number): Promise<boolean> {
     const { files, captureFiles } = this.storage;
-    const firstChunk = await files.read(getChunkPath(this.draft, 0));
+    const firstChunk = await files.readBytes(getChunkPath(this.draft, 0));
     const range = { offset: headerLength, length: firstChunk.length };
-    return !startsWith(firstChunk, await captureFiles.read(this.draft.capturePath, range));
+    return !startsWith(firstChunk, await captureFiles.readBytes(this.draft.capturePath, range));
   }
 
   private async appendFrames(cursor: Cursor, payload: Uint8Array): Promise<void> {
@@ -109,7 +111,7 @@ export class ChunkWriter {
       const span = codec.measureFrames(remainder, CHUNK_DURATION_MS - cursor.chunkDurationMs);
       if (span.byteLength === 0) return;
       const frames = remainder.subarray(0, span.byteLength);
-      await this.storage.files.append(getChunkPath(this.draft, cursor.chunkOffset), frames);
+      await this.storage.files.appendFile(getChunkPath(this.draft, cursor.chunkOffset), frames);
       cursor.copiedLength += span.byteLength;
       cursor.chunkDurationMs += span.durationMs;
       cursor.overlap = copyOverlap(frames);
@@ -123,7 +125,7 @@ export class ChunkWriter {
     const { files } = this.storage;
     for (const chunk of (await listChunks(files, this.draft)).reverse()) {
       if (chunk.segmentIndex !== this.draft.segmentIndex) break;
-      const content = await files.read(chunk.path);
+      const content = await files.readBytes(chunk.path);
       const { byteLength, durationMs } = CODECS[this.draft.format].measureFrames(content, Infinity);
       if (byteLength > 0) {
         const copiedLength = chunk.payloadOffset + byteLength;
@@ -132,7 +134,7 @@ export class ChunkWriter {
           ? { copiedLength, overlap, chunkOffset: chunk.payloadOffset, chunkDurationMs: durationMs }
           : { copiedLength, overlap, chunkOffset: copiedLength, chunkDurationMs: 0 };
       }
-      await files.remove(chunk.path);
+      await files.removePath(chunk.path);
     }
     return { copiedLength: 0, overlap: new Uint8Array(0), chunkOffset: 0, chunkDurationMs: 0 };
   }

@@ -109,20 +109,20 @@ export class Recorder {
     }
 
     pausePlayback();
-    const recording = await ActiveRecording.start(this.dependencies, request, () => this.poll());
+    const recording = await ActiveRecording.start(this.dependencies, request, () => this.pollCapture());
     this.recording = recording;
     this.timers = [
       setInterval(() => this.updateMeter(recording), METER_INTERVAL_MS),
       setInterval(() => {
-        if (!this.mutex.isLocked()) this.poll();
+        if (!this.mutex.isLocked()) this.pollCapture();
       }, POLL_INTERVAL_MS),
     ];
     const warning = getWarning(recording.getProgress(), availableBytes);
     this.store.setState({ status: 'recording', noteId: recording.draft.id, warning });
   }
 
-  private poll(): void {
-    this.updateRecording((recording) => recording.poll()).catch((error: unknown) => {
+  private pollCapture(): void {
+    this.updateRecording((recording) => recording.pollCapture()).catch((error: unknown) => {
       // The microphone is unavailable for as long as a call lasts; the next poll tries again.
       if (!hasErrorCode(error, 'microphone_unavailable')) logError('Polling the recording', error);
     });

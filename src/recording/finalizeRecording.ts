@@ -21,20 +21,20 @@ function createBufferedWriter(files: FileStore, path: string) {
   let bufferedLength = 0;
   let totalLength = 0;
 
-  async function flush(): Promise<void> {
-    await files.append(path, buffer.subarray(0, bufferedLength));
+  async function flushBuffer(): Promise<void> {
+    await files.appendFile(path, buffer.subarray(0, bufferedLength));
     bufferedLength = 0;
   }
 
-  async function write(bytes: Uint8Array): Promise<void> {
+  async function writeBytes(bytes: Uint8Array): Promise<void> {
     totalLength += bytes.length;
-    if (bufferedLength + bytes.length > buffer.length) await flush();
-    if (bytes.length > buffer.length) return files.append(path, bytes);
+    if (bufferedLength + bytes.length > buffer.length) await flushBuffer();
+    if (bytes.length > buffer.length) return files.appendFile(path, bytes);
     buffer.set(bytes, bufferedLength);
     bufferedLength += bytes.length;
   }
 
-  return { write, flush, getLength: () => totalLength };
+  return { writeBytes, flushBuffer, getLength: () => totalLength };
 }
 
 async function assembleAudio(files: FileStore, draft: RecordingDraft): Promise<AssembledAudio> {
@@ -46,17 +46,17 @@ async function assembleAudio(files: FileStore, draft: RecordingDraft): Promise<A
   const temporaryPath = `${getDraftDirectory(draft)}/output.${extension}`;
   const mediaPath = getMediaPath(draft.id, { extension });
   // Either file can remain from an attempt that was killed.
-  await files.remove(temporaryPath);
-  await files.remove(mediaPath);
+  await files.removePath(temporaryPath);
+  await files.removePath(mediaPath);
 
   const output = createBufferedWriter(files, temporaryPath);
-  await output.write(muxer.header);
-  for (const chunk of chunks) await output.write(muxer.addChunk(await files.read(chunk.path)));
+  await output.writeBytes(muxer.header);
+  for (const chunk of chunks) await output.writeBytes(muxer.addChunk(await files.readBytes(chunk.path)));
   const { trailer, durationMs } = muxer.finish();
   if (durationMs === 0) return { audio: null, durationMs };
-  await output.write(trailer);
-  await output.flush();
-  await files.move(temporaryPath, mediaPath);
+  await output.writeBytes(trailer);
+  await output.flushBuffer();
+  await files.moveFile(temporaryPath, mediaPath);
   return {
     audio: { extension, mime, sizeBytes: output.getLength(), chunkCount: chunks.length },
     durationMs: Math.round(durationMs),
@@ -73,7 +73,7 @@ function hasUserContent(database: LocalDatabase, note: Note): boolean {
 }
 
 function completeNote(database: LocalDatabase, noteId: string, { audio, durationMs }: AssembledAudio) {
-  return database.write((transaction) => {
+  return database.runTransaction((transaction) => {
     const note = database.getTable('notes').get(noteId);
     if (!note) return;
     if (!audio && !hasUserContent(database, note)) return transaction.remove('notes', noteId);
@@ -89,10 +89,10 @@ function completeNote(database: LocalDatabase, noteId: string, { audio, duration
 export async function finalizeRecording(storage: RecordingStorage, draft: RecordingDraft): Promise<void> {
   const { database, files, captureFiles } = storage;
   const isIncomplete = database.getTable('notes').get(draft.id)?.status === 'recording';
-  if (isIncomplete) await new ChunkWriter(storage, draft).flush();
+  if (isIncomplete) await new ChunkWriter(storage, draft).flushFrames();
   // Removed before assembly, so that a nearly full disk has room for the output.
-  await captureFiles.remove(draft.capturePath);
+  await captureFiles.removePath(draft.capturePath);
   if (isIncomplete) await completeNote(database, draft.id, await assembleAudio(files, draft));
-  await files.remove(getDraftDirectory(draft));
-  await database.write((transaction) => transaction.removeLocal(RECORDING_DRAFTS, draft.id));
+  await files.removePath(getDraftDirectory(draft));
+  await database.runTransaction((transaction) => transaction.removeLocal(RECORDING_DRAFTS, draft.id));
 }

@@ -16,7 +16,7 @@ export function addMarker(
   marker: Omit<Marker, 'id'>,
   replacedId?: string,
 ): Promise<void> {
-  return database.write((transaction) => {
+  return database.runTransaction((transaction) => {
     const markers = getOtherMarkers(database, noteId, replacedId);
     if (markers.length >= MAX_MARKER_COUNT) {
       throw createRecordingError('too_many_markers', `Note ${noteId} already has ${markers.length} markers`);
@@ -29,7 +29,7 @@ export function addMarker(
 }
 
 export function removeMarker(database: LocalDatabase, noteId: string, markerId: string): Promise<void> {
-  return database.write((transaction) =>
+  return database.runTransaction((transaction) =>
     transaction.update('notes', noteId, { markers: getOtherMarkers(database, noteId, markerId) }),
   );
 }

@@ -44,7 +44,7 @@ export function getChunkPath(draft: RecordingDraft, payloadOffset: number): stri
 /** The chunks of every segment, in playback order. */
 export async function listChunks(files: FileStore, draft: RecordingDraft): Promise<ChunkFile[]> {
   const directory = getDraftDirectory(draft);
-  return (await files.list(directory))
+  return (await files.listDirectory(directory))
     .flatMap(({ name, sizeBytes }) => {
       const match = /^(\d+)-(\d+)\.chunk$/.exec(name);
       if (!match) return [];

@@ -65,7 +65,7 @@ export class VocabularyCache {
   async saveChanges(): Promise<void> {
     const slicer = new TimeSlicer();
     for (const shardIndex of this.dirtyShardIndexes) {
-      await this.files.write(getShardPath(shardIndex), JSON.stringify(this.getShard(shardIndex)));
+      await this.files.writeFile(getShardPath(shardIndex), JSON.stringify(this.getShard(shardIndex)));
       this.dirtyShardIndexes.delete(shardIndex);
       await slicer.yieldIfDue();
     }
@@ -83,7 +83,7 @@ export class VocabularyCache {
 
   /** They would keep the words of deleted notes. */
   private async removeOtherVersions(): Promise<void> {
-    for (const { name } of await this.files.list(PARENT_DIRECTORY))
-      if (name !== CACHE_VERSION) await this.files.remove(`${PARENT_DIRECTORY}/${name}`);
+    for (const { name } of await this.files.listDirectory(PARENT_DIRECTORY))
+      if (name !== CACHE_VERSION) await this.files.removePath(`${PARENT_DIRECTORY}/${name}`);
   }
 }

@@ -21,6 +21,6 @@ export function createClientServices({
   const reminderScheduler = startReminderScheduler({ database, reminders, lifecycle, clock });
   onDispose(() => reminderScheduler.stop());
   // The receiving app can read an export after the share sheet closes, so it is removed at the next launch.
-  runInBackground('Removing CSV exports', files.remove(CSV_CACHE_DIRECTORY));
+  runInBackground('Removing CSV exports', files.removePath(CSV_CACHE_DIRECTORY));
   return { workspaceSettings: createWorkspaceSettings(database, clock, organizationApi), reminderScheduler };
 }

@@ -33,7 +33,7 @@ export class Journal {
   ) {}
 
   static async open(files: FileStore): Promise<Journal> {
-    const fileNames = (await files.list(DATABASE_DIRECTORY)).map(({ name }) => name);
+    const fileNames = (await files.listDirectory(DATABASE_DIRECTORY)).map(({ name }) => name);
     const generation = Math.max(
       0,
       ...fileNames.map((name) => Number(/^changes\.(\d+)\.journal$/.exec(name)?.[1] ?? 0)),
@@ -79,7 +79,7 @@ export class Journal {
     const line = encodeLine(await stringifyArray(changes));
     if (this.generation === 0 || this.content.hasTornLine) await this.startGeneration();
     try {
-      await this.files.append(getPath(getJournalName(this.generation)), line);
+      await this.files.appendFile(getPath(getJournalName(this.generation)), line);
     } catch (error) {
       // The file may now end with any part of the line, and FileStore cannot truncate.
       this.content.hasTornLine = true;
@@ -95,7 +95,7 @@ export class Journal {
     for (const [tableName, rows] of rowsByTableName) {
       const fileName = `${encodeURIComponent(tableName)}.${this.generation + 1}.snapshot`;
       const text = await stringifyArray(rows, SNAPSHOT_ROW_SEPARATOR);
-      await this.files.write(getPath(fileName), text);
+      await this.files.writeFile(getPath(fileName), text);
       snapshots[tableName] = { fileName, length: text.length };
     }
     return snapshots;
@@ -109,8 +109,8 @@ export class Journal {
     );
     const currentNames = new Set(Object.values(this.content.snapshots).map(({ fileName }) => fileName));
     currentNames.add(getJournalName(this.generation));
-    for (const { name } of await this.files.list(DATABASE_DIRECTORY)) {
-      if (!currentNames.has(name)) await this.files.remove(getPath(name));
+    for (const { name } of await this.files.listDirectory(DATABASE_DIRECTORY)) {
+      if (!currentNames.has(name)) await this.files.removePath(getPath(name));
     }
   }
 
@@ -119,8 +119,8 @@ export class Journal {
     lines = this.content.lines,
   ): Promise<void> {
     const temporaryPath = getPath('journal.tmp');
-    await this.files.write(temporaryPath, encodeHeader(snapshots) + lines.join(''));
-    await this.files.move(temporaryPath, getPath(getJournalName(this.generation + 1)));
+    await this.files.writeFile(temporaryPath, encodeHeader(snapshots) + lines.join(''));
+    await this.files.moveFile(temporaryPath, getPath(getJournalName(this.generation + 1)));
     this.generation += 1;
     this.content = { snapshots, lines, hasTornLine: false };
   }

@@ -14,14 +14,14 @@ export function createAccountFileStore(files: FileStore, ownerId: string): FileS
   };
   return {
     getSize: async (path) => files.getSize(resolvePath(path)),
-    read: async (path, range) => files.read(resolvePath(path), range),
+    readBytes: async (path, range) => files.readBytes(resolvePath(path), range),
     readText: async (path) => files.readText(resolvePath(path)),
-    write: async (path, content) => files.write(resolvePath(path), content),
-    append: async (path, content) => files.append(resolvePath(path), content),
-    list: async (path) => files.list(resolvePath(path)),
-    move: async (sourcePath, destinationPath) =>
-      files.move(resolvePath(sourcePath), resolvePath(destinationPath)),
-    remove: async (path) => files.remove(resolvePath(path)),
+    writeFile: async (path, content) => files.writeFile(resolvePath(path), content),
+    appendFile: async (path, content) => files.appendFile(resolvePath(path), content),
+    listDirectory: async (path) => files.listDirectory(resolvePath(path)),
+    moveFile: async (sourcePath, destinationPath) =>
+      files.moveFile(resolvePath(sourcePath), resolvePath(destinationPath)),
+    removePath: async (path) => files.removePath(resolvePath(path)),
     copyFromUri: async (sourceUri, path) => files.copyFromUri(sourceUri, resolvePath(path)),
     getUri: async (path) => files.getUri(resolvePath(path)),
     getAvailableBytes: () => files.getAvailableBytes(),

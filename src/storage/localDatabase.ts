@@ -42,12 +42,12 @@ export interface LocalDatabase {
   getTable<Name extends CollectionName>(name: Name): Table<CollectionRecord<Name>>;
   getLocalTable<Row extends { id: string }>(table: LocalTableDefinition<Row>): Table<Row>;
   /**
-   * Runs `mutate` after all earlier writes, validates its changes, and stores them with their sync-queue
+   * Runs `stageChanges` after all earlier writes, validates its changes, and stores them with their sync-queue
    * entries atomically. Resolves once they are on disk and visible in the tables; a rejection changes nothing.
    */
-  write(mutate: (transaction: WriteTransaction) => void): Promise<void>;
-  /** Like `write`, with the operations that store the server's state. */
-  writeReplica(mutate: (transaction: ReplicaTransaction) => void): Promise<void>;
+  runTransaction(stageChanges: (transaction: WriteTransaction) => void): Promise<void>;
+  /** Like `runTransaction`, with the operations that store the server's state. */
+  runReplicaTransaction(stageChanges: (transaction: ReplicaTransaction) => void): Promise<void>;
   listLocalTables(): LocalTableDefinition<{ id: string }>[];
   /** Waits for earlier writes. Later writes reject; the tables stay readable. */
   close(): Promise<void>;

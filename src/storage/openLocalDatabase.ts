@@ -26,10 +26,10 @@ export async function openLocalDatabase({
   // Rows were validated when they were written, so loading trusts their type.
   const getTable = <Row>(name: string) => store.getTable(name) as unknown as Table<Row>;
 
-  const write = (mutate: (transaction: ReplicaTransaction) => void) =>
+  const runTransaction = (stageChanges: (transaction: ReplicaTransaction) => void) =>
     store.commit(() => {
       const transaction = new StagedTransaction(store, ownerId, clock.now());
-      mutate(transaction);
+      stageChanges(transaction);
       return transaction.getValidatedChanges();
     });
 
@@ -37,8 +37,8 @@ export async function openLocalDatabase({
     ownerId,
     getTable,
     getLocalTable: ({ name }) => getTable(LOCAL_TABLE_PREFIX + name),
-    write,
-    writeReplica: write,
+    runTransaction,
+    runReplicaTransaction: runTransaction,
     listLocalTables: () =>
       store
         .getTableNames()

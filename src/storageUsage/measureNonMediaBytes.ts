@@ -15,7 +15,7 @@ export async function measureNonMediaBytes(files: FileStore, signal: AbortSignal
   let totalBytes = 0;
 
   async function measureDirectory(directory: string) {
-    for (const { name, isDirectory, sizeBytes } of await files.list(directory)) {
+    for (const { name, isDirectory, sizeBytes } of await files.listDirectory(directory)) {
       const path = directory === '' ? name : `${directory}/${name}`;
       if (isDirectory && path !== MEDIA_DIRECTORY) pendingDirectories.push(path);
       totalBytes += sizeBytes;

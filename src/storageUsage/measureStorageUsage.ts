@@ -42,7 +42,7 @@ export function sumAudioBytes(items: readonly StorageItem[]): number {
 export async function measureStorageUsage({ files, database }: StorageContext): Promise<StorageUsage> {
   const [availableBytes, entries] = await Promise.all([
     files.getAvailableBytes(),
-    files.list(MEDIA_DIRECTORY),
+    files.listDirectory(MEDIA_DIRECTORY),
   ]);
   const sizeByPath = new Map(entries.map(({ name, sizeBytes }) => [`${MEDIA_DIRECTORY}/${name}`, sizeBytes]));
   const getLocalSize = (recordId: string, file: { extension: string } | null) =>

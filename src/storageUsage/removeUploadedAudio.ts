@@ -15,7 +15,7 @@ export async function removeUploadedAudio(
     if (!note?.audio || !isUploadVerified(note)) continue;
     const path = getMediaPath(noteId, note.audio);
     if ((await files.getSize(path)) !== note.audio.sizeBytes) continue;
-    await files.remove(path);
+    await files.removePath(path);
     freedBytes += note.audio.sizeBytes;
   }
   return freedBytes;

@@ -19,7 +19,7 @@ export function decideSuggestion(
   now: number,
 ): Promise<void> {
   const { id, clientId, noteId, fieldKey, value } = suggestion;
-  return database.write((transaction) => {
+  return database.runTransaction((transaction) => {
     if (database.getTable('suggestionDecisions').get(id)) return;
     const client = getStoredClient(database, clientId);
     transaction.create('suggestionDecisions', {

@@ -15,7 +15,7 @@ const BARE_LIST_PATTERN = /^(?!.*\b(?:i|we|it|is|are|no|not|nothing)\b)(.+)/;
 /** Continues the previous sentence's list: "And a garden for the dog." */
 const CONTINUATION_PATTERN =
   /^(?:oh,? )?(?:and|plus) (?!.*\b(?:i|we|it|is|are|was|no|not)\b)((?:an?|some|\d+) .+)/;
-/** A slip with its correction marker: the first part of "2 bedrooms, sorry, 3 bedrooms". */
+/** A speech error with its correction marker: the first part of "2 bedrooms, sorry, 3 bedrooms". */
 const SELF_CORRECTION_PATTERN =
   /(?<=^|, | and )(?:(?! and )[^,])+, (?:(?:sorry|i mean|no,? wait|make that),? )+/g;
 const NEED_END_PATTERN =

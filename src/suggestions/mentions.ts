@@ -9,7 +9,7 @@ const PAST_PREFERENCE_PATTERN = /\b(?:used to|at first|originally)\b/;
 
 export interface Mention {
   name: string;
-  /** `retracted` is a slip that the speaker corrects at once ("Riverside, sorry, Hillcrest") or a past wish. */
+  /** `retracted` is a speech error that the speaker corrects at once ("Riverside, sorry, Hillcrest") or a past wish. */
   polarity: 'affirmed' | 'negated' | 'retracted';
   /** The clause up to the name. */
   prefix: string;

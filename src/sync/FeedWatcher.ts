@@ -40,12 +40,12 @@ export class FeedWatcher {
   async watchUntil(signal: AbortSignal): Promise<void> {
     if (signal.aborted) return;
     await new Promise<void>((resolve, reject) => {
-      const endWatch = (settle: () => void) => {
+      const endWatch = (settlePromise: () => void) => {
         this.abortController.abort();
         clearTimeout(this.timer);
         this.unsubscribe?.();
         signal.removeEventListener('abort', onAbort);
-        settle();
+        settlePromise();
       };
       const onAbort = () => endWatch(resolve);
       this.onError = (error) => endWatch(() => reject(error));
@@ -81,8 +81,8 @@ export class FeedWatcher {
   }
 
   /** After a failure no later step runs, so the cursor cannot pass a document that was not applied. */
-  private enqueueStep(step: () => Promise<void>): void {
-    void this.mutex.runExclusive(() => (this.signal.aborted ? undefined : step().catch(this.onError)));
+  private enqueueStep(runStep: () => Promise<void>): void {
+    void this.mutex.runExclusive(() => (this.signal.aborted ? undefined : runStep().catch(this.onError)));
   }
 
   private async applySnapshot(documents: RemoteDocument[]): Promise<void> {

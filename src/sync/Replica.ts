@@ -31,18 +31,18 @@ export class Replica {
   constructor(private readonly database: LocalDatabase) {}
 
   applyVersions(versions: readonly RemoteVersion[]): Promise<void> {
-    return this.database.writeReplica((transaction) => {
+    return this.database.runReplicaTransaction((transaction) => {
       for (const version of versions) this.applyPulledVersion(transaction, version);
     });
   }
 
   /** Keeps a page that was read before a revocation from bringing the record back. Waits for earlier writes. */
   ignoreEarlierVersions(stamps: readonly VersionStamp[]): Promise<void> {
-    return this.database.writeReplica(() => stamps.forEach((stamp) => this.advanceSyncedAt(stamp)));
+    return this.database.runReplicaTransaction(() => stamps.forEach((stamp) => this.advanceSyncedAt(stamp)));
   }
 
   async applyPushResults(results: readonly PushResult[]): Promise<void> {
-    await this.database.writeReplica((transaction) => {
+    await this.database.runReplicaTransaction((transaction) => {
       for (const result of results) {
         const deferredVersions = this.deferredVersions.get(result.entryId) ?? [];
         this.deferredVersions.delete(result.entryId);

@@ -89,7 +89,7 @@ export class SyncEngine {
     const { pushError: earlierError } = this.store.getState();
     return new Promise((resolve, reject) => {
       const checkEntry = ({ pushError }: SyncState) => {
-        const error = this.findPushObstacle(entryId) ?? (pushError === earlierError ? null : pushError);
+        const error = this.findPushError(entryId) ?? (pushError === earlierError ? null : pushError);
         const isFlushed = this.context && !this.queue.get(entryId);
         if (!isFlushed && !error) return;
         unsubscribe();
@@ -132,7 +132,7 @@ export class SyncEngine {
       if (isNeeded || this.phase === 'stopped') return;
       runInBackground(
         'Follow-up eviction',
-        database.writeReplica((transaction) => removeSyncedFollowUps(database, transaction, id)),
+        database.runReplicaTransaction((transaction) => removeSyncedFollowUps(database, transaction, id)),
       );
     };
   }
@@ -145,7 +145,7 @@ export class SyncEngine {
   }
 
   retryChanges(entryIds: readonly string[]): Promise<void> {
-    return this.options.database.writeReplica((transaction) => {
+    return this.options.database.runReplicaTransaction((transaction) => {
       for (const entryId of entryIds) {
         const entry = transaction.getLocal(SYNC_QUEUE, entryId);
         if (entry) transaction.setLocal(SYNC_QUEUE, { ...entry, refusal: null });
@@ -155,7 +155,7 @@ export class SyncEngine {
 
   /** Returns a queued record to the server's version, or removes it when the server has none. */
   discardChange(entryId: string): Promise<void> {
-    return this.options.database.writeReplica((transaction) => {
+    return this.options.database.runReplicaTransaction((transaction) => {
       const entry = transaction.getLocal(SYNC_QUEUE, entryId);
       if (!entry) return;
       transaction.setRecord(entry.collection, entry.recordId, entry.base);
@@ -174,7 +174,7 @@ export class SyncEngine {
     return this.phase === 'started' && this.options.network.getState().isOnline;
   }
 
-  private findPushObstacle(entryId: string): AppError | null {
+  private findPushError(entryId: string): AppError | null {
     if (!this.context || this.phase === 'stopped')
       return createCommonError('unauthenticated', `${entryId} has no account to sync with`);
     const entry = this.queue.get(entryId);

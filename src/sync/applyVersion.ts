@@ -21,23 +21,23 @@ function rebaseRemoval(entry: QueueEntry, remote: SyncRecord): SyncRecord | null
 }
 
 /** Follows a move in place: a row that left its table, even briefly, would lose its media file. */
-export function relocateRecord(
+export function moveRecordToOrganization(
   transaction: ReplicaTransaction,
   { collection, recordId }: RecordLocation,
   orgId: string,
 ): void {
-  const relocate = (record: SyncRecord) => ({ ...record, workspace: 'org', orgId });
+  const toOrganizationRecord = (record: SyncRecord) => ({ ...record, workspace: 'org', orgId });
   const record = transaction.getRecord(collection, recordId);
   const entry = transaction.getLocal(SYNC_QUEUE, getQueueEntryId(collection, recordId));
   if (!record && !entry) return;
-  if (record) transaction.setRecord(collection, recordId, relocate(record));
+  if (record) transaction.setRecord(collection, recordId, toOrganizationRecord(record));
   if (entry) {
     const { base, sent } = entry;
     transaction.setLocal(SYNC_QUEUE, {
       ...entry,
       orgId,
-      base: base && relocate(base),
-      sent: sent && { ...sent, record: relocate(sent.record) },
+      base: base && toOrganizationRecord(base),
+      sent: sent && { ...sent, record: toOrganizationRecord(sent.record) },
     });
   }
   if (!transaction.getLocal(REPLICATED_ORGANIZATIONS, orgId)) {
@@ -57,7 +57,7 @@ export function applyVersion(transaction: ReplicaTransaction, version: RemoteVer
   const local = transaction.getRecord(collection, recordId);
   const entry = transaction.getLocal(SYNC_QUEUE, getQueueEntryId(collection, recordId));
   if (!isVersionOfRecord(version, local ?? entry?.base)) return;
-  if (movedTo !== null) return relocateRecord(transaction, version, movedTo);
+  if (movedTo !== null) return moveRecordToOrganization(transaction, version, movedTo);
 
   if (entry && remote) {
     const merged = local ? mergeRecords(collection, entry.base, local, remote) : rebaseRemoval(entry, remote);

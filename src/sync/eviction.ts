@@ -51,23 +51,23 @@ function getMediaFile(record: SyncRecord) {
   return mediaFileSchema.safeParse(record.audio ?? record).data;
 }
 
-/** Adds the parents without which `work` could not be shown. The result is keyed by record id. */
-function addParents(database: LocalDatabase, work: StoredRecord[]): Map<string, StoredRecord> {
-  const parents = work
+/** Adds the parents without which `unsyncedRecords` could not be shown. The result is keyed by record id. */
+function addParents(database: LocalDatabase, unsyncedRecords: StoredRecord[]): Map<string, StoredRecord> {
+  const parents = unsyncedRecords
     .flatMap(({ collection, record }) => getParents(collection, record))
     .flatMap(({ collection, id }) => {
       const record = database.getTable(collection).get(id);
       return record ? [{ collection, record }] : [];
     });
-  return new Map([...parents, ...work].map((item) => [item.record.id, item]));
+  return new Map([...parents, ...unsyncedRecords].map((item) => [item.record.id, item]));
 }
 
 function storePrivateCopies(
   transaction: ReplicaTransaction,
   ownerId: string,
-  work: Map<string, StoredRecord>,
+  unsyncedRecords: Map<string, StoredRecord>,
 ): void {
-  for (const { collection, record } of work.values()) {
+  for (const { collection, record } of unsyncedRecords.values()) {
     const copy: SyncRecord = {
       ...record,
       ...getCollectionDefinition(collection).serverFields,
@@ -76,7 +76,7 @@ function storePrivateCopies(
       orgId: null,
     };
     for (const field of ['id', 'noteId', 'productId', 'clientId']) {
-      const target = work.get(String(record[field]));
+      const target = unsyncedRecords.get(String(record[field]));
       if (target) copy[field] = getCopyId(target.record);
     }
     if (transaction.getRecord(collection, copy.id)) continue;
@@ -92,17 +92,17 @@ function storePrivateCopies(
   }
 }
 
-/** Runs `removeRecords` in the transaction that turns the result of `findWork` into private records. */
+/** Runs `removeRecords` in the transaction that turns the result of `findUnsyncedRecords` into private records. */
 async function evictRecords(
   { database, files }: SyncContext,
-  findWork: () => StoredRecord[],
+  findUnsyncedRecords: () => StoredRecord[],
   removeRecords: (transaction: ReplicaTransaction) => void,
 ): Promise<void> {
   const preparedCopyIds = new Set<string>();
   let isEvicted = false;
-  // Work that is saved while the files are being copied causes another round.
+  // A record that is saved while the files are being copied causes another round.
   while (!isEvicted) {
-    for (const { record } of addParents(database, findWork()).values()) {
+    for (const { record } of addParents(database, findUnsyncedRecords()).values()) {
       const file = getMediaFile(record);
       const copyId = getCopyId(record);
       if (
@@ -110,7 +110,7 @@ async function evictRecords(
         !preparedCopyIds.has(copyId) &&
         (await files.getSize(getMediaPath(record.id, file))) !== null
       ) {
-        await files.remove(getMediaPath(copyId, file));
+        await files.removePath(getMediaPath(copyId, file));
         await files.copyFromUri(
           await files.getUri(getMediaPath(record.id, file)),
           getMediaPath(copyId, file),
@@ -118,11 +118,11 @@ async function evictRecords(
       }
       preparedCopyIds.add(copyId);
     }
-    await database.writeReplica((transaction) => {
-      const work = addParents(database, findWork());
-      isEvicted = [...work.values()].every(({ record }) => preparedCopyIds.has(getCopyId(record)));
+    await database.runReplicaTransaction((transaction) => {
+      const unsyncedRecords = addParents(database, findUnsyncedRecords());
+      isEvicted = [...unsyncedRecords.values()].every(({ record }) => preparedCopyIds.has(getCopyId(record)));
       if (!isEvicted) return;
-      storePrivateCopies(transaction, database.ownerId, work);
+      storePrivateCopies(transaction, database.ownerId, unsyncedRecords);
       removeRecords(transaction);
     });
   }
@@ -132,7 +132,7 @@ async function evictRecords(
 export async function evictOrganization(context: SyncContext, orgId: string): Promise<void> {
   const { database, files } = context;
   const mediaPaths = new Set(
-    (await files.list(MEDIA_DIRECTORY)).map(({ name }) => `${MEDIA_DIRECTORY}/${name}`),
+    (await files.listDirectory(MEDIA_DIRECTORY)).map(({ name }) => `${MEDIA_DIRECTORY}/${name}`),
   );
   const hasOnlyCopyOfMedia = (record: SyncRecord) => {
     const file = record.remoteUrl === null && getMediaFile(record);
@@ -184,7 +184,7 @@ export function evictClients(
 ): Promise<void> {
   const { database } = context;
   const clients = database.getTable('clients');
-  const findWork = () =>
+  const findUnsyncedRecords = () =>
     clientIds.flatMap((id): StoredRecord[] => {
       const record = clients.get(id);
       const entry = getQueueEntry(database, 'clients', id);
@@ -196,7 +196,7 @@ export function evictClients(
       return isEdited ? [{ collection: 'clients', record }] : [];
     });
 
-  return evictRecords(context, findWork, (transaction) => {
+  return evictRecords(context, findUnsyncedRecords, (transaction) => {
     for (const id of clientIds) {
       if ((clients.get(id) ?? getQueueEntry(database, 'clients', id))?.orgId !== orgId) continue;
       transaction.setRecord('clients', id, null);

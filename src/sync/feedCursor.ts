@@ -54,7 +54,7 @@ export async function saveCursor(
 ): Promise<void> {
   if (signal.aborted || syncedAt <= (getCursor(context, feed) ?? -1)) return;
   const { id, orgId, selection = '' } = feed;
-  await context.database.write((transaction) =>
+  await context.database.runTransaction((transaction) =>
     transaction.setLocal(FEED_CURSORS, { id, orgId, selection, schemaRevision: SCHEMA_REVISION, syncedAt }),
   );
 }

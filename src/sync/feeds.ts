@@ -129,7 +129,7 @@ function createClientFeed(
     selection: `${role}/${unitId}/${linkSyncedAt}`,
     async applyDocuments(documents, signal) {
       await feed.applyDocuments(documents, signal);
-      await database.writeReplica((transaction) => {
+      await database.runReplicaTransaction((transaction) => {
         for (const { id } of documents) {
           if (!transaction.getRecord('clients', id)) removeSyncedFollowUps(database, transaction, id);
         }
@@ -207,7 +207,7 @@ function createAccessChangeFeed(context: SyncContext): Feed {
 
 async function applyLinks(context: SyncContext, documents: RemoteDocument[]): Promise<void> {
   await applyRecords(context, { collection: 'organizationLinks', orgId: null }, documents);
-  await context.database.writeReplica((transaction) => {
+  await context.database.runReplicaTransaction((transaction) => {
     for (const link of documents.filter(({ data }) => !data.isTombstone)) {
       const knownSyncedAt = transaction.getLocal(REPLICATED_ORGANIZATIONS, link.id)?.linkSyncedAt ?? 0;
       const linkSyncedAt = Math.max(knownSyncedAt, getSyncedAt(link));

@@ -9,7 +9,7 @@ import {
 } from '@cuemark/domain';
 import { getQueueEntryId, type LocalDatabase, type QueueEntry, SYNC_QUEUE } from '../storage';
 import { splitIntoBatches } from '../utils/splitIntoBatches';
-import { hasEdits, relocateRecord } from './applyVersion';
+import { hasEdits, moveRecordToOrganization } from './applyVersion';
 import type { SentEntry } from './planWrite';
 import {
   type BatchLocation,
@@ -49,12 +49,12 @@ function isPushable(database: LocalDatabase, entry: QueueEntry): boolean {
 
 /** A record that was added to a note before this device learned of the note's move goes where the note went. */
 function followMovedParents(database: LocalDatabase, entries: readonly QueueEntry[]): Promise<void> {
-  return database.writeReplica((transaction) => {
+  return database.runReplicaTransaction((transaction) => {
     for (const entry of entries.filter(({ orgId, base, sent }) => orgId === null && !base && !sent)) {
       for (const { collection, id } of getQueuedParents(database, entry)) {
         const parent = collection === 'notes' ? transaction.getRecord(collection, id) : undefined;
         if (parent?.orgId && parent.ownerId === database.ownerId)
-          relocateRecord(transaction, entry, parent.orgId);
+          moveRecordToOrganization(transaction, entry, parent.orgId);
       }
     }
   });
@@ -64,7 +64,7 @@ function followMovedParents(database: LocalDatabase, entries: readonly QueueEntr
 async function markAsSent(database: LocalDatabase, entries: readonly QueueEntry[]) {
   const saves: SentEntry[] = [];
   const removals: QueueEntry[] = [];
-  await database.writeReplica((transaction) => {
+  await database.runReplicaTransaction((transaction) => {
     const [identity = { id: createId() }] = database.getLocalTable(REPLICA_IDENTITY).getAll();
     transaction.setLocal(REPLICA_IDENTITY, identity);
     const writeId = `${identity.id}:${createId()}`;
@@ -107,7 +107,7 @@ async function pushBatch(
   if (orgId !== null && orgCallable && callableSaves.length > 0) {
     await sendBatch(context, callableSaves, (items) => saveByCallable(context, orgCallable, orgId, items));
   }
-  // An entry that was relocated since the pass began waits for the next pass.
+  // An entry that moved to an organisation since the pass began waits for the next pass.
   const localRemovals = removals.filter((entry) => entry.orgId === orgId);
   if (localRemovals.length > 0) {
     await sendBatch(context, localRemovals, (items) => removeByCallable(context, location, items));

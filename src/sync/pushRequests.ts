@@ -33,18 +33,18 @@ function findResult<Result extends { id: string }>(results: Result[], { recordId
 export async function sendBatch<Entry extends QueueEntry>(
   context: SyncContext,
   entries: Entry[],
-  send: (entries: Entry[]) => Promise<PushResult[]>,
+  sendRequest: (entries: Entry[]) => Promise<PushResult[]>,
 ): Promise<void> {
   let results: PushResult[];
   try {
-    results = await send(entries);
+    results = await sendRequest(entries);
   } catch (error) {
     if (!(error instanceof AppError) || !hasErrorCode(error, 'permission_denied', 'invalid_input'))
       throw error;
     if (entries.length > 1) {
       const middleIndex = Math.floor(entries.length / 2);
-      await sendBatch(context, entries.slice(0, middleIndex), send);
-      return sendBatch(context, entries.slice(middleIndex), send);
+      await sendBatch(context, entries.slice(0, middleIndex), sendRequest);
+      return sendBatch(context, entries.slice(middleIndex), sendRequest);
     }
     results = entries.map((entry) => createRefusedResult(entry, error));
   }
@@ -76,7 +76,7 @@ export async function saveByCallable(
 
   const pooledEntries = entries.filter((entry) => findResult(results, entry).outcome === 'pooled');
   if (pooledEntries.length > 0) {
-    await context.database.write((transaction) => {
+    await context.database.runTransaction((transaction) => {
       for (const { id, collection, sent } of pooledEntries) {
         transaction.setLocal(SYNC_NOTICES, {
           id,

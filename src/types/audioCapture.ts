@@ -22,7 +22,7 @@ export interface CaptureSegment {
 export interface AudioCapture {
   /** In order of preference. */
   readonly formats: readonly [CaptureFormat, ...CaptureFormat[]];
-  readonly files: Pick<FileStore, 'getSize' | 'read' | 'remove'>;
+  readonly files: Pick<FileStore, 'getSize' | 'readBytes' | 'removePath'>;
   getPermission(): Promise<SystemPermission>;
   requestPermission(): Promise<SystemPermission>;
   /** `onFinish` reports the `finished` state, also while the system has suspended JavaScript timers. */

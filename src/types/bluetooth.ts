@@ -9,11 +9,11 @@ export interface BluetoothPeripheral {
 
 /** A link to one characteristic, written without response and read through notifications. */
 export interface BluetoothConnection {
-  /** The negotiated MTU less the ATT header: the longest packet that `write` accepts. */
+  /** The negotiated MTU less the ATT header: the longest packet that `writePacket` accepts. */
   readonly maxPacketLength: number;
-  write(packet: Uint8Array): Promise<void>;
+  writePacket(packet: Uint8Array): Promise<void>;
   /** Reads another characteristic of the same service. */
-  read(characteristicUuid: string): Promise<Uint8Array>;
+  readCharacteristic(characteristicUuid: string): Promise<Uint8Array>;
   disconnect(): Promise<void>;
 }
 
@@ -31,7 +31,7 @@ export interface BluetoothTransport {
   /** Reports the current state, then each change. On iOS the first call shows the permission prompt. */
   subscribeToState(listener: (state: BluetoothState) => void): Unsubscribe;
   /** One scan runs at a time. A peripheral can be reported more than once. */
-  scan(
+  scanPeripherals(
     serviceUuid: string,
     onPeripheral: (peripheral: BluetoothPeripheral) => void,
     onError: (error: unknown) => void,

@@ -15,17 +15,17 @@ export interface FileStore {
   /** Null when the file does not exist. */
   getSize(path: string): Promise<number | null>;
   /** A `range` past the end returns the bytes that exist. Rejects when the file does not exist. */
-  read(path: string, range?: ByteRange): Promise<Uint8Array>;
+  readBytes(path: string, range?: ByteRange): Promise<Uint8Array>;
   readText(path: string): Promise<string>;
   /** Replaces the content. Not atomic: a crash can leave the file empty or truncated. */
-  write(path: string, content: Uint8Array | string): Promise<void>;
-  append(path: string, content: Uint8Array | string): Promise<void>;
+  writeFile(path: string, content: Uint8Array | string): Promise<void>;
+  appendFile(path: string, content: Uint8Array | string): Promise<void>;
   /** Empty when the directory does not exist. */
-  list(directory: string): Promise<FileEntry[]>;
+  listDirectory(directory: string): Promise<FileEntry[]>;
   /** Renames a file atomically. Rejects when `destinationPath` exists. */
-  move(sourcePath: string, destinationPath: string): Promise<void>;
+  moveFile(sourcePath: string, destinationPath: string): Promise<void>;
   /** Removes a file or a directory tree. A missing path is not an error. */
-  remove(path: string): Promise<void>;
+  removePath(path: string): Promise<void>;
   /** Copies a picked or captured file into the store without loading it into memory. */
   copyFromUri(sourceUri: string, destinationPath: string): Promise<void>;
   /** A URI for players, images and the share sheet. Valid for this launch only: never persist it. */

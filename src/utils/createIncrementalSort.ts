@@ -76,12 +76,12 @@ export function createIncrementalSort<Row extends object>(
 
 /** Primes an incremental `sort` with growing prefixes of `records`, so that no task sorts them all. */
 export async function sortInSlices<Row>(
-  sort: (records: readonly Row[]) => unknown,
+  sortRows: (records: readonly Row[]) => unknown,
   records: readonly Row[],
   slicer: TimeSlicer,
 ): Promise<void> {
   for (let sortedCount = 0; sortedCount < records.length; sortedCount += MAX_INSERTION_COUNT) {
-    sort(records.slice(0, sortedCount + MAX_INSERTION_COUNT));
+    sortRows(records.slice(0, sortedCount + MAX_INSERTION_COUNT));
     await slicer.yieldIfDue();
   }
 }

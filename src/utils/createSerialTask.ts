@@ -11,7 +11,7 @@ interface SerialTask {
 }
 
 /** Background work that never overlaps itself and retries a failure with exponential backoff. */
-export function createSerialTask(name: string, run: () => Promise<void>): SerialTask {
+export function createSerialTask(name: string, runTask: () => Promise<void>): SerialTask {
   let timer: ReturnType<typeof setTimeout> | undefined;
   let retryDelayMs = MIN_RETRY_DELAY_MS;
   let isRunning = false;
@@ -27,7 +27,7 @@ export function createSerialTask(name: string, run: () => Promise<void>): Serial
     isRunning = true;
     isRequested = false;
     try {
-      await run();
+      await runTask();
       retryDelayMs = MIN_RETRY_DELAY_MS;
     } catch (error) {
       if (!isStopped) logError(name, error);

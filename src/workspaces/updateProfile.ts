@@ -8,7 +8,7 @@ export function updateProfile(
   clock: Clock,
   changes: Partial<Profile>,
 ): Promise<void> {
-  return database.write((transaction) => {
+  return database.runTransaction((transaction) => {
     if (database.getTable('profiles').get(PROFILE_ID)) transaction.update('profiles', PROFILE_ID, changes);
     else transaction.create('profiles', { ...createProfile(database.ownerId, clock.now()), ...changes });
   });

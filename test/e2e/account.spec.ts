@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs';
 import type { Page } from '@playwright/test';
 import { strFromU8, unzipSync } from 'fflate';
 import { PNG } from 'pngjs';
-import { addSyncStamp } from '../../functions/src/common/records';
+import { addSyncStamp } from '../../functions/src/data/common/records';
 import { decodeQrCode } from '../support/decodeQrCode';
 import { getServerContext } from '../support/emulatorAdmin';
 import { synthesizeSignal } from '../support/speechFixtures';

@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 import { DAY_MS, MINUTE_MS } from '@cuemark/domain';
 import type { Page } from '@playwright/test';
 import { seedNote } from '../../dev/demo/serverSeeds';
-import { claimClient } from '../../functions/src/organizations/pool';
+import { claimClient } from '../../functions/src/features/organizations/pool';
 import { createTestProduct } from '../support/clientRecords';
 import { createTestUser, getServerContext } from '../support/emulatorAdmin';
 import { seedOrganization } from '../support/organizationSeeds';

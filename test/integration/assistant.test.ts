@@ -1,15 +1,15 @@
 import { askAssistantContract, createId, createWorkspaceRecord, MAX_QUESTION_LENGTH } from '@cuemark/domain';
 import { grantPlan, seedNote, seedProcessedNote } from '../../dev/demo/serverSeeds';
-import { createAnswerRemovalHook } from '../../functions/src/assistant';
-import { QUESTION_RATE_LIMIT } from '../../functions/src/assistant/askAssistant';
-import { indexNote } from '../../functions/src/assistant/workspace/indexNote';
-import { consumeRateLimit } from '../../functions/src/common/rateLimit';
-import { readSupervisors, stageReassignment } from '../../functions/src/organizations/assignments';
-import { moveNote } from '../../functions/src/organizations/moveNote';
-import { assignClients } from '../../functions/src/organizations/pool';
-import { leaveOrganization } from '../../functions/src/organizations/removeMember';
-import { runAsServer } from '../../functions/src/organizations/session';
-import { removeRecords } from '../../functions/src/sync/removeRecords';
+import { createAnswerRemovalHook } from '../../functions/src/features/assistant';
+import { QUESTION_RATE_LIMIT } from '../../functions/src/features/assistant/askAssistant';
+import { indexNote } from '../../functions/src/data/assistant/indexNote';
+import { consumeRateLimit } from '../../functions/src/data/common/rateLimit';
+import { readSupervisors, stageReassignment } from '../../functions/src/features/organizations/assignments';
+import { moveNote } from '../../functions/src/features/organizations/moveNote';
+import { assignClients } from '../../functions/src/features/organizations/pool';
+import { leaveOrganization } from '../../functions/src/features/organizations/removeMember';
+import { runAsServer } from '../../functions/src/features/organizations/session';
+import { removeRecords } from '../../functions/src/features/sync/removeRecords';
 import { createTestAttachment } from '../support/assistantKnowledge';
 import { createAssistantInstance, createAssistantRequest, seedRecord } from '../support/assistantSeeds';
 import {

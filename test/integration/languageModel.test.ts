@@ -3,8 +3,11 @@ import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { z } from 'zod';
-import { createAnalyzer } from '../../functions/src/analysis';
-import { createLanguageModel, type LanguageModelConfiguration } from '../../functions/src/languageModel';
+import { createAnalyzer } from '../../functions/src/engines/analysis';
+import {
+  createLanguageModel,
+  type LanguageModelConfiguration,
+} from '../../functions/src/engines/languageModel';
 import { createRandomModel } from '../support/randomLanguageModel';
 import { memo } from '../support/transcripts';
 

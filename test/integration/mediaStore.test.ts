@@ -11,7 +11,7 @@ async function createRecording(sizeBytes = 1000) {
   const { userId, server } = await connectTestUser();
   const files = new MemoryFileStore();
   const content = randomBytes(sizeBytes);
-  await files.write('audio.m4a', content);
+  await files.writeFile('audio.m4a', content);
   const audio = { extension: 'm4a', mime: 'audio/mp4', sizeBytes, chunkCount: 1 };
   const note = buildNote({ ownerId: userId, scenario: 'memo', createdAt: 1, audio });
   const reference = getServerContext().firestore.doc(`users/${userId}/notes/${note.id}`);
@@ -40,7 +40,7 @@ test.each(['tus', 'fake'])('the %s store uploads, downloads and removes a file',
   expect(await store.upload('audio.m4a', target)).toBe(remoteUrl);
 
   await store.download(remoteUrl, 'copy.m4a');
-  expect(content.equals(await files.read('copy.m4a'))).toBe(true);
+  expect(content.equals(await files.readBytes('copy.m4a'))).toBe(true);
 
   await store.remove(remoteUrl);
   await expect(store.download(remoteUrl, 'second.m4a')).rejects.toThrow();
@@ -54,7 +54,7 @@ test('interrupted transfers resume at their offsets', async () => {
   });
   expect((await reference.get()).get('remoteUrl')).toBeNull();
 
-  const readSpy = jest.spyOn(files, 'read');
+  const readSpy = jest.spyOn(files, 'readBytes');
   const remoteUrl = await store.upload('audio.m4a', target);
   expect(readSpy.mock.calls[0][1].offset).toBeGreaterThanOrEqual(TRANSFER_CHUNK_BYTES);
   expect((await reference.get()).get('remoteUrl')).toBe(remoteUrl);
@@ -65,12 +65,12 @@ test('interrupted transfers resume at their offsets', async () => {
   const onProgress = jest.fn();
   await store.download(remoteUrl, 'copy.m4a', { onProgress });
   expect(onProgress.mock.calls).toEqual([[1]]);
-  expect(content.equals(await files.read('copy.m4a'))).toBe(true);
+  expect(content.equals(await files.readBytes('copy.m4a'))).toBe(true);
 });
 
 test("a file whose size differs from its record's is not confirmed", async () => {
   const { files, target, reference, store } = await createRecording();
-  await files.write('audio.m4a', 'truncated');
+  await files.writeFile('audio.m4a', 'truncated');
   await expect(store.upload('audio.m4a', target)).rejects.toMatchObject({ code: 'media_transfer_failed' });
   expect((await reference.get()).get('remoteUrl')).toBeNull();
 });

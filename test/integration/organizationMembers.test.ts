@@ -1,11 +1,11 @@
 import { createId, createWorkspaceRecord, type OrganizationChange } from '@cuemark/domain';
 import { seedNote, seedProcessedNote } from '../../dev/demo/serverSeeds';
-import { createTombstone } from '../../functions/src/common/records';
-import { changeOrganization } from '../../functions/src/organizations/changeOrganization';
-import { joinOrganization } from '../../functions/src/organizations/enrollment';
-import { moveNote } from '../../functions/src/organizations/moveNote';
-import { createAccountDeletionHook } from '../../functions/src/organizations/removeMember';
-import { removeRecords } from '../../functions/src/sync/removeRecords';
+import { createTombstone } from '../../functions/src/data/common/records';
+import { changeOrganization } from '../../functions/src/features/organizations/changeOrganization';
+import { joinOrganization } from '../../functions/src/features/organizations/enrollment';
+import { moveNote } from '../../functions/src/features/organizations/moveNote';
+import { createAccountDeletionHook } from '../../functions/src/features/organizations/removeMember';
+import { removeRecords } from '../../functions/src/features/sync/removeRecords';
 import { OrganizationApi } from '../../src/organizations';
 import { createTestProduct } from '../support/clientRecords';
 import { getServerContext } from '../support/emulatorAdmin';

@@ -1,14 +1,17 @@
 import { DAY_MS, type FollowUp, HOUR_MS } from '@cuemark/domain';
 import { seedNote } from '../../dev/demo/serverSeeds';
-import { enqueueRefresh } from '../../functions/src/organizations/dailyFunctions';
-import { refreshOrganizations } from '../../functions/src/organizations/dailyJob';
-import { createFollowUpRemovalHook } from '../../functions/src/organizations/clientActivity';
-import { changeOrganization } from '../../functions/src/organizations/changeOrganization';
-import { createOrganizationClients } from '../../functions/src/organizations/createClients';
-import { countFollowUps, listContactedClients } from '../../functions/src/organizations/memberActivity';
-import { assignClients, claimClient } from '../../functions/src/organizations/pool';
-import { saveOrganizationFollowUps } from '../../functions/src/organizations/saveFollowUps';
-import { removeRecords } from '../../functions/src/sync/removeRecords';
+import { enqueueRefresh } from '../../functions/src/features/organizations/dailyFunctions';
+import { refreshOrganizations } from '../../functions/src/features/organizations/dailyJob';
+import { createFollowUpRemovalHook } from '../../functions/src/features/organizations/clientActivity';
+import { changeOrganization } from '../../functions/src/features/organizations/changeOrganization';
+import { createOrganizationClients } from '../../functions/src/features/organizations/createClients';
+import {
+  countFollowUps,
+  listContactedClients,
+} from '../../functions/src/features/organizations/memberActivity';
+import { assignClients, claimClient } from '../../functions/src/features/organizations/pool';
+import { saveOrganizationFollowUps } from '../../functions/src/features/organizations/saveFollowUps';
+import { removeRecords } from '../../functions/src/features/sync/removeRecords';
 import { createTestClient, createTestFollowUp } from '../support/clientRecords';
 import { getServerContext } from '../support/emulatorAdmin';
 import { createSeedUser, type SeededTeam, seedOrganization, seedTeam } from '../support/organizationSeeds';

@@ -1,11 +1,14 @@
 import { createId, createWorkspaceRecord, type OrganizationChange } from '@cuemark/domain';
 import { seedNote } from '../../dev/demo/serverSeeds';
-import { changeOrganization } from '../../functions/src/organizations/changeOrganization';
-import { createOrganizationClients } from '../../functions/src/organizations/createClients';
-import { countFollowUps, listContactedClients } from '../../functions/src/organizations/memberActivity';
-import { moveNote } from '../../functions/src/organizations/moveNote';
-import { assignClients, claimClient } from '../../functions/src/organizations/pool';
-import { saveOrganizationFollowUps } from '../../functions/src/organizations/saveFollowUps';
+import { changeOrganization } from '../../functions/src/features/organizations/changeOrganization';
+import { createOrganizationClients } from '../../functions/src/features/organizations/createClients';
+import {
+  countFollowUps,
+  listContactedClients,
+} from '../../functions/src/features/organizations/memberActivity';
+import { moveNote } from '../../functions/src/features/organizations/moveNote';
+import { assignClients, claimClient } from '../../functions/src/features/organizations/pool';
+import { saveOrganizationFollowUps } from '../../functions/src/features/organizations/saveFollowUps';
 import { createTestClient, createTestFollowUp } from '../support/clientRecords';
 import { getServerContext } from '../support/emulatorAdmin';
 import { createSeedUser, type SeededTeam, seedTeam } from '../support/organizationSeeds';

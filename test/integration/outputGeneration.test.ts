@@ -1,7 +1,7 @@
 import { createId, createWorkspaceRecord, type PlanId } from '@cuemark/domain';
 import { grantPlan, seedProcessedNote } from '../../dev/demo/serverSeeds';
-import { extractiveAnalyzer } from '../../functions/src/analysis/extractive/extractiveAnalyzer';
-import { generateOutputs } from '../../functions/src/processing/generateOutputs';
+import { extractiveAnalyzer } from '../../functions/src/engines/analysis/extractive/extractiveAnalyzer';
+import { generateOutputs } from '../../functions/src/features/processing/generateOutputs';
 import { getServerContext } from '../support/emulatorAdmin';
 import { readLedger, readNoteChildren } from '../support/processingSeeds';
 import { meeting } from '../support/transcripts';

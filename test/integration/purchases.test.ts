@@ -1,10 +1,10 @@
 import { createId, DAY_MS, getAccountToken } from '@cuemark/domain';
 import { startHttpServer } from '../../dev/scripts/httpServer';
-import { createAppleVerifier } from '../../functions/src/billing/appleVerifier';
-import { redeemPurchase } from '../../functions/src/billing/applyPurchase';
-import { assertEntitled } from '../../functions/src/billing/creditAccountStore';
-import { createGoogleVerifier } from '../../functions/src/billing/googleVerifier';
-import { handleStoreNotification } from '../../functions/src/billing/handleStoreNotification';
+import { createAppleVerifier } from '../../functions/src/features/billing/appleVerifier';
+import { redeemPurchase } from '../../functions/src/features/billing/applyPurchase';
+import { assertEntitled } from '../../functions/src/data/ledgers/creditAccountStore';
+import { createGoogleVerifier } from '../../functions/src/features/billing/googleVerifier';
+import { handleStoreNotification } from '../../functions/src/features/billing/handleStoreNotification';
 import { createAppStoreSigner } from '../support/appStoreSigner';
 import { getServerContext } from '../support/emulatorAdmin';
 import { readLedger } from '../support/processingSeeds';

@@ -7,12 +7,12 @@ import {
 } from '@cuemark/domain';
 import { Timestamp } from 'firebase-admin/firestore';
 import { seedNote } from '../../dev/demo/serverSeeds';
-import { deleteAccount, finishAccountDeletions } from '../../functions/src/account/deleteAccount';
-import { addSyncStamp, createMoveTombstone, isLiveRecord } from '../../functions/src/common/records';
-import { confirmUpload } from '../../functions/src/media/confirmUpload';
-import { resolveRemoteUrl } from '../../functions/src/media/mediaRecords';
-import { purgeExpiredRecords } from '../../functions/src/sync/purge';
-import { removeRecords } from '../../functions/src/sync/removeRecords';
+import { deleteAccount, finishAccountDeletions } from '../../functions/src/features/account/deleteAccount';
+import { addSyncStamp, createMoveTombstone, isLiveRecord } from '../../functions/src/data/common/records';
+import { confirmUpload } from '../../functions/src/features/media/confirmUpload';
+import { resolveRemoteUrl } from '../../functions/src/data/media/mediaRecords';
+import { purgeExpiredRecords } from '../../functions/src/features/sync/purge';
+import { removeRecords } from '../../functions/src/features/sync/removeRecords';
 import { createTusMediaStore } from '../../src/api/tusMediaStore';
 import { getServerContext } from '../support/emulatorAdmin';
 import { connectTestUser } from '../support/emulatorClient';
@@ -47,7 +47,7 @@ async function createUserWithNote() {
       .set(addSyncStamp(createSampleRecord('attachments', scope, { id: 'child' })));
   }
   const files = new MemoryFileStore();
-  await files.write('file', 'bytes');
+  await files.writeFile('file', 'bytes');
   const store = createTusMediaStore(server, files);
   const remoteUrls = [
     await store.upload('file', { collection: 'notes', recordId: 'note' }),
@@ -94,7 +94,7 @@ test('removing an attachment removes its file and its text only', async () => {
 test('the purge finishes a removal that a media server outage interrupted', async () => {
   const { userId, getRemainingData } = await createUserWithNote();
   jest.spyOn(console, 'error').mockImplementation();
-  const remove = jest.spyOn(mediaServer, 'remove').mockRejectedValueOnce(new Error('Outage'));
+  const remove = jest.spyOn(mediaServer, 'removeFile').mockRejectedValueOnce(new Error('Outage'));
   await removeRecords(context, userId, {
     collection: 'notes',
     orgId: null,
@@ -143,7 +143,7 @@ describe('expired upload grants', () => {
       },
     };
     const files = new MemoryFileStore();
-    await files.write('file', 'bytes');
+    await files.writeFile('file', 'bytes');
     await expect(
       createTusMediaStore({ ...server, functions }, files).upload('file', {
         collection: 'notes',

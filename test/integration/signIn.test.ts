@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '@cuemark/domain';
-import { issueCode, redeemCode } from '../../functions/src/auth/signInCodes';
+import { issueCode, redeemCode } from '../../functions/src/features/auth/signInCodes';
 import { createTestEmail, getServerContext, readSignInCode } from '../support/emulatorAdmin';
 import { createEmulatorClient } from '../support/emulatorClient';
 

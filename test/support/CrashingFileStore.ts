@@ -16,20 +16,20 @@ export class CrashingFileStore extends MemoryFileStore {
     return new CrashingFileStore(new Map(this.contentByPath));
   }
 
-  override write(path: string, content: Uint8Array | string) {
-    return this.changeFile((fraction) => super.write(path, truncateContent(content, fraction)));
+  override writeFile(path: string, content: Uint8Array | string) {
+    return this.changeFile((fraction) => super.writeFile(path, truncateContent(content, fraction)));
   }
 
-  override append(path: string, content: Uint8Array | string) {
-    return this.changeFile((fraction) => super.append(path, truncateContent(content, fraction)));
+  override appendFile(path: string, content: Uint8Array | string) {
+    return this.changeFile((fraction) => super.appendFile(path, truncateContent(content, fraction)));
   }
 
-  override move(sourcePath: string, destinationPath: string) {
-    return this.changeFile((fraction) => fraction === 1 && super.move(sourcePath, destinationPath));
+  override moveFile(sourcePath: string, destinationPath: string) {
+    return this.changeFile((fraction) => fraction === 1 && super.moveFile(sourcePath, destinationPath));
   }
 
-  override remove(path: string) {
-    return this.changeFile((fraction) => fraction === 1 && super.remove(path));
+  override removePath(path: string) {
+    return this.changeFile((fraction) => fraction === 1 && super.removePath(path));
   }
 
   private async changeFile(applyChange: (fraction: number) => unknown): Promise<void> {

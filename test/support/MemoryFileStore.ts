@@ -13,7 +13,7 @@ export class MemoryFileStore implements FileStore {
     return this.contentByPath.get(path)?.length ?? null;
   }
 
-  async read(path: string, range?: ByteRange) {
+  async readBytes(path: string, range?: ByteRange) {
     return this.getContent(path).slice(range?.offset, range && range.offset + range.length);
   }
 
@@ -21,11 +21,11 @@ export class MemoryFileStore implements FileStore {
     return new TextDecoder().decode(this.getContent(path));
   }
 
-  async write(path: string, content: Uint8Array | string) {
+  async writeFile(path: string, content: Uint8Array | string) {
     this.contentByPath.set(path, toBytes(content));
   }
 
-  async append(path: string, content: Uint8Array | string) {
+  async appendFile(path: string, content: Uint8Array | string) {
     const head = this.contentByPath.get(path) ?? new Uint8Array();
     const tail = toBytes(content);
     const combined = new Uint8Array(head.length + tail.length);
@@ -34,7 +34,7 @@ export class MemoryFileStore implements FileStore {
     this.contentByPath.set(path, combined);
   }
 
-  async list(directory: string) {
+  async listDirectory(directory: string) {
     const prefix = directory === '' ? '' : `${directory}/`;
     const entryByName = new Map<string, FileEntry>();
     for (const [path, content] of this.contentByPath) {
@@ -46,13 +46,13 @@ export class MemoryFileStore implements FileStore {
     return [...entryByName.values()];
   }
 
-  async move(sourcePath: string, destinationPath: string) {
+  async moveFile(sourcePath: string, destinationPath: string) {
     if (this.contentByPath.has(destinationPath)) throw new Error(`destinationPath ${destinationPath} exists`);
     this.contentByPath.set(destinationPath, this.getContent(sourcePath));
     this.contentByPath.delete(sourcePath);
   }
 
-  async remove(path: string) {
+  async removePath(path: string) {
     if (this.contentByPath.delete(path)) return;
     for (const candidatePath of this.contentByPath.keys()) {
       if (candidatePath.startsWith(`${path}/`)) this.contentByPath.delete(candidatePath);
@@ -61,7 +61,10 @@ export class MemoryFileStore implements FileStore {
 
   async copyFromUri(sourceUri: string, destinationPath: string) {
     const [, sourcePath] = /^memory:(.*)/.exec(sourceUri) ?? [];
-    await this.write(destinationPath, sourcePath ? this.getContent(sourcePath) : await readFile(sourceUri));
+    await this.writeFile(
+      destinationPath,
+      sourcePath ? this.getContent(sourcePath) : await readFile(sourceUri),
+    );
   }
 
   async getUri(path: string) {

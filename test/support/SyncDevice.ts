@@ -64,15 +64,15 @@ export class SyncDevice {
     fields: { orgId?: string; [field: string]: unknown } = {},
   ) {
     const record = createSampleRecord(name, { userId: this.userId, orgId: fields.orgId ?? null }, fields);
-    await this.database.write((transaction) => transaction.create(name, record));
+    await this.database.runTransaction((transaction) => transaction.create(name, record));
     return record;
   }
 
   updateRecord(name: CollectionName, id: string, changes: object): Promise<void> {
-    return this.database.write((transaction) => transaction.update(name, id, changes));
+    return this.database.runTransaction((transaction) => transaction.update(name, id, changes));
   }
 
   removeRecord(name: CollectionName, id: string): Promise<void> {
-    return this.database.write((transaction) => transaction.remove(name, id));
+    return this.database.runTransaction((transaction) => transaction.remove(name, id));
   }
 }

@@ -5,12 +5,15 @@ import {
   getFollowUpActivity,
   selectDocuments,
 } from '@cuemark/domain';
-import { extractiveAnalyzer } from '../../functions/src/analysis/extractive/extractiveAnalyzer';
-import { createSources } from '../../functions/src/assistant/createSources';
-import type { Knowledge } from '../../functions/src/assistant/knowledge';
-import { createDocumentPassages, createNotePassages } from '../../functions/src/assistant/retrieval/passages';
-import { indexPassages } from '../../functions/src/assistant/retrieval/termVector';
-import { reconcileTodos } from '../../functions/src/processing/reconcileTodos';
+import { extractiveAnalyzer } from '../../functions/src/engines/analysis/extractive/extractiveAnalyzer';
+import { createSources } from '../../functions/src/engines/answering/createSources';
+import type { Knowledge } from '../../functions/src/engines/answering/knowledge';
+import {
+  createDocumentPassages,
+  createNotePassages,
+} from '../../functions/src/engines/answering/retrieval/passages';
+import { indexPassages } from '../../functions/src/engines/answering/retrieval/termVector';
+import { reconcileTodos } from '../../functions/src/engines/analysis/reconcileTodos';
 import {
   createTestClient,
   createTestFollowUp,

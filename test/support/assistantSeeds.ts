@@ -1,7 +1,7 @@
 import { type AssistantRequest, createId, type Scope } from '@cuemark/domain';
-import { askAssistant } from '../../functions/src/assistant/askAssistant';
-import { WorkspaceCache } from '../../functions/src/assistant/workspace/WorkspaceCache';
-import { addSyncStamp, getScopeCollection } from '../../functions/src/common/records';
+import { askAssistant } from '../../functions/src/features/assistant/askAssistant';
+import { WorkspaceCache } from '../../functions/src/data/assistant/WorkspaceCache';
+import { addSyncStamp, getScopeCollection } from '../../functions/src/data/common/records';
 import { getServerContext } from './emulatorAdmin';
 
 export function createAssistantRequest(

@@ -25,7 +25,7 @@ export async function observeAudioCapture(
 
   async function measureDurationMs() {
     if (!(await capture.files.getSize(segment.path))) return 0;
-    const content = await capture.files.read(segment.path);
+    const content = await capture.files.readBytes(segment.path);
     const payloadOffset = CODECS[format].findPayloadOffset(content) ?? content.length;
     return CODECS[format].measureFrames(content.subarray(payloadOffset), Infinity).durationMs;
   }
@@ -42,7 +42,7 @@ export async function observeAudioCapture(
   const nextSegment = await capture.prepareSegment(format, () => finishCount++);
   await nextSegment.stop();
   const durationSeconds = Math.round((await measureDurationMs()) / 1000);
-  await capture.files.remove(segment.path);
+  await capture.files.removePath(segment.path);
   return {
     permission,
     durationBeforeStartMs,

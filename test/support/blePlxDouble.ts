@@ -68,11 +68,11 @@ function connectDevice(peripheral: FakeBluetoothPeripheral) {
     },
     async writeCharacteristicWithoutResponseForService(serviceUuid: string, _uuid: string, value: string) {
       assertService(serviceUuid);
-      await connection.write(Buffer.from(value, 'base64'));
+      await connection.writePacket(Buffer.from(value, 'base64'));
     },
     async readCharacteristicForService(serviceUuid: string, uuid: string) {
       assertService(serviceUuid);
-      return toCharacteristic(await connection.read(uuid));
+      return toCharacteristic(await connection.readCharacteristic(uuid));
     },
     async cancelConnection() {
       if (!isConnected) throw new Error('DeviceNotConnected');

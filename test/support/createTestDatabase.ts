@@ -18,7 +18,7 @@ export function storePulledRecords<Name extends CollectionName>(
   name: Name,
   records: readonly CollectionRecord<Name>[],
 ): Promise<void> {
-  return database.writeReplica((transaction) => {
+  return database.runReplicaTransaction((transaction) => {
     for (const record of records) transaction.setRecord(name, record.id, record);
   });
 }

@@ -157,7 +157,7 @@ class AudioRecorder {
   }
 
   createFile() {
-    void phone.files.write(this.path, this.options.extension === '.wav' ? createIosWavHeader() : '');
+    void phone.files.writeFile(this.path, this.options.extension === '.wav' ? createIosWavHeader() : '');
   }
 
   capture(durationMs: number) {
@@ -170,26 +170,26 @@ class AudioRecorder {
     this.writtenMs += span.durationMs;
     this.pendingFrames.push(span.frames);
     // The file of a running recorder ends in mid-frame.
-    if (!phone.buffersAacUntilStop || this.options.extension !== '.aac') this.flush(3);
+    if (!phone.buffersAacUntilStop || this.options.extension !== '.aac') this.flushFrames(3);
     if (this.elapsedMs >= this.maxDurationMs) this.finish();
   }
 
   interrupt() {
-    this.flush(0);
+    this.flushFrames(0);
     this.isRecording = false;
   }
 
   finish() {
     if (!this.isPrepared) return;
-    this.flush(0);
+    this.flushFrames(0);
     this.isRecording = this.isPrepared = false;
     this.listener?.({ isFinished: true, hasError: false });
   }
 
-  private flush(retainedLength: number) {
+  private flushFrames(retainedLength: number) {
     const bytes = Buffer.concat(this.pendingFrames);
     const length = Math.max(0, bytes.length - retainedLength);
-    if (length > 0) void phone.files.append(this.path, bytes.subarray(0, length));
+    if (length > 0) void phone.files.appendFile(this.path, bytes.subarray(0, length));
     this.pendingFrames = [bytes.subarray(length)];
   }
 }

@@ -8,15 +8,17 @@ export async function observeFileStore(files: FileStore) {
       () => true,
     );
   const listSorted = async (directory: string) =>
-    (await files.list(directory)).sort((left, right) => left.name.localeCompare(right.name));
+    (await files.listDirectory(directory)).sort((left, right) => left.name.localeCompare(right.name));
 
-  await files.write('contract/text.txt', 'longer original content');
-  await files.write('contract/text.txt', 'caf');
-  await files.append('contract/text.txt', 'é 会议');
-  await files.append('contract/nested/bytes.bin', new Uint8Array([9, 1, 2, 3]).subarray(1));
-  await Promise.all([4, 5].map((byte) => files.append('contract/nested/bytes.bin', new Uint8Array([byte]))));
+  await files.writeFile('contract/text.txt', 'longer original content');
+  await files.writeFile('contract/text.txt', 'caf');
+  await files.appendFile('contract/text.txt', 'é 会议');
+  await files.appendFile('contract/nested/bytes.bin', new Uint8Array([9, 1, 2, 3]).subarray(1));
+  await Promise.all(
+    [4, 5].map((byte) => files.appendFile('contract/nested/bytes.bin', new Uint8Array([byte]))),
+  );
   const readRange = async (offset: number, length: number) =>
-    Array.from(await files.read('contract/nested/bytes.bin', { offset, length }));
+    Array.from(await files.readBytes('contract/nested/bytes.bin', { offset, length }));
   const afterWrites = {
     text: await files.readText('contract/text.txt'),
     ranges: [await readRange(1, 2), await readRange(3, 100), await readRange(50, 1)],
@@ -24,23 +26,23 @@ export async function observeFileStore(files: FileStore) {
   };
 
   const refusesOverwritingMove = await isRejected(
-    files.move('contract/text.txt', 'contract/nested/bytes.bin'),
+    files.moveFile('contract/text.txt', 'contract/nested/bytes.bin'),
   );
-  await files.move('contract/nested/bytes.bin', 'contract/moved/bytes.bin');
+  await files.moveFile('contract/nested/bytes.bin', 'contract/moved/bytes.bin');
   await files.copyFromUri(await files.getUri('contract/moved/bytes.bin'), 'contract/copied/bytes.bin');
   const afterMove = {
     refusesOverwritingMove,
     sourceSize: await files.getSize('contract/nested/bytes.bin'),
-    copiedBytes: Array.from(await files.read('contract/copied/bytes.bin')),
+    copiedBytes: Array.from(await files.readBytes('contract/copied/bytes.bin')),
   };
 
-  await files.remove('contract/text.txt');
-  await files.remove('contract');
-  await files.remove('contract/missing');
+  await files.removePath('contract/text.txt');
+  await files.removePath('contract');
+  await files.removePath('contract/missing');
   const afterRemoval = {
     entries: await listSorted('contract'),
     size: await files.getSize('contract/moved/bytes.bin'),
-    refusesRead: await isRejected(files.read('contract/moved/bytes.bin')),
+    refusesRead: await isRejected(files.readBytes('contract/moved/bytes.bin')),
   };
   return { afterWrites, afterMove, afterRemoval, hasFreeSpace: (await files.getAvailableBytes()) > 0 };
 }

@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { createServer, type IncomingHttpHeaders } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { json } from 'node:stream/consumers';
-import type { LanguageModelConfiguration } from '../../functions/src/languageModel';
+import type { LanguageModelConfiguration } from '../../functions/src/engines/languageModel';
 
 export interface StubRequest {
   path: string | undefined;

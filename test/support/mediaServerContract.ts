@@ -1,6 +1,6 @@
 import { createHmac, randomBytes, randomUUID } from 'node:crypto';
 import { formatMediaUrl, MAX_MEDIA_SIZE_BYTES, MEDIA_TOKEN_AUDIENCE } from '@cuemark/domain';
-import { MediaServerClient } from '../../functions/src/common/mediaServerClient';
+import { MediaServerClient } from '../../functions/src/data/common/mediaServerClient';
 import { readConfig } from '../../media-server/src/config';
 import { startMediaServer } from '../../media-server/src/startMediaServer';
 
@@ -140,8 +140,8 @@ export function testMediaServer(getStorageSettings: () => Promise<Record<string,
 
   test('removes a file, and accepts a repeated removal', async () => {
     const { remoteUrl, url, token } = await uploadFile(Buffer.from('obsolete'));
-    await client.remove(remoteUrl);
-    await client.remove(remoteUrl);
+    await client.removeFile(remoteUrl);
+    await client.removeFile(remoteUrl);
     expect(await client.getSize(remoteUrl)).toBeNull();
     expect((await sendRequest('HEAD', url, token)).status).toBe(404);
   });

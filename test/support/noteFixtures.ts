@@ -17,7 +17,7 @@ export function buildNote(fields: Partial<Note> = {}): Note {
 
 export async function storeNote(database: LocalDatabase, fields: Partial<Note> = {}): Promise<Note> {
   const note = buildNote({ ownerId: database.ownerId, ...fields });
-  await database.write((transaction) => transaction.create('notes', note));
+  await database.runTransaction((transaction) => transaction.create('notes', note));
   return note;
 }
 

@@ -9,12 +9,12 @@ import {
   type OrgUnit,
   type Role,
 } from '@cuemark/domain';
-import { addSyncStamp } from '../../functions/src/common/records';
-import { getAssignmentFields } from '../../functions/src/organizations/assignments';
-import { refreshOrganization } from '../../functions/src/organizations/dailyJob';
-import { createOrganization } from '../../functions/src/organizations/enrollment';
-import { stageMembership } from '../../functions/src/organizations/members';
-import { getOrganizationCollection } from '../../functions/src/organizations/membership';
+import { addSyncStamp } from '../../functions/src/data/common/records';
+import { getAssignmentFields } from '../../functions/src/features/organizations/assignments';
+import { refreshOrganization } from '../../functions/src/features/organizations/dailyJob';
+import { createOrganization } from '../../functions/src/features/organizations/enrollment';
+import { stageMembership } from '../../functions/src/features/organizations/members';
+import { getOrganizationCollection } from '../../functions/src/data/organizations/membership';
 import { splitIntoBatches } from '../../src/utils/splitIntoBatches';
 import { createTestClient, TEST_WORKSPACE } from './clientRecords';
 import { getServerContext } from './emulatorAdmin';

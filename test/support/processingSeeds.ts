@@ -1,6 +1,6 @@
 import type { Note } from '@cuemark/domain';
-import { isLiveRecord } from '../../functions/src/common/records';
-import { getNoteCollection } from '../../functions/src/processing/noteRecords';
+import { isLiveRecord } from '../../functions/src/data/common/records';
+import { getNoteCollection } from '../../functions/src/data/notes/noteRecords';
 import { getServerContext } from './emulatorAdmin';
 
 /** Makes `findRecord` search `orgId` for `userId`. */

@@ -136,7 +136,7 @@ export async function runSyncSimulation({ seed, userId, connections, advanceTime
       const device = pickItem(devices);
       if (device.files.hasCrashed) await device.restart();
       // Lets pulls that are being saved become visible, as the step edits what the device shows.
-      await device.database.write(() => undefined);
+      await device.database.runTransaction(() => undefined);
       await runStep(device, `w${stepIndex}`).catch((error) => {
         if (!hasErrorCode(error, 'save_failed')) throw error;
       });

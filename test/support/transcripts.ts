@@ -1,6 +1,6 @@
 // Model-written and model-labelled transcripts, segmented and punctuated as a speech recogniser would.
 import type { Scenario } from '@cuemark/domain';
-import type { AnalysisInput } from '../../functions/src/analysis';
+import type { AnalysisInput } from '../../functions/src/engines/analysis';
 
 export const SEGMENT_MS = 8000;
 

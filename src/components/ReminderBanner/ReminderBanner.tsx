@@ -19,7 +19,7 @@ export function ReminderBanner({ inset }: { inset?: boolean }) {
     isDenied ? dependencies.system.openSettings() : reminderScheduler.requestPermission(),
   );
   const [dismissBanner] = useAsyncAction(() =>
-    database.write((transaction) => transaction.setLocal(DISMISSED_BANNERS, { id: BANNER_ID })),
+    database.runTransaction((transaction) => transaction.setLocal(DISMISSED_BANNERS, { id: BANNER_ID })),
   );
 
   if (permission === 'granted' || upcomingCount === 0 || isDismissed) return null;

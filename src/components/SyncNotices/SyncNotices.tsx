@@ -28,7 +28,9 @@ export function SyncNotices({ inset }: { inset?: boolean }) {
   const { database } = useServices();
   const noticesByKind = groupBy(useLocalRows(SYNC_NOTICES), ({ kind }) => kind);
   const [dismissNotices] = useAsyncAction((notices: SyncNotice[]) =>
-    database.write((transaction) => notices.forEach(({ id }) => transaction.removeLocal(SYNC_NOTICES, id))),
+    database.runTransaction((transaction) =>
+      notices.forEach(({ id }) => transaction.removeLocal(SYNC_NOTICES, id)),
+    ),
   );
   return [...noticesByKind].map(([kind, notices]) => (
     <Banner

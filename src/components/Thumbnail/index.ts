@@ -1,1 +1,2 @@
 export { Thumbnail } from './Thumbnail';
+export { getInitials } from './getInitials';

@@ -1,11 +1,17 @@
 import type { Client } from '@cuemark/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useDeferredValue, useState } from 'react';
-import { Button, Header, Screen, SelectField, Stack } from '../../components';
-import { AssignSheet } from '../../components/AssignSheet';
-import { ManagerGuard } from '../../components/ManagerGuard';
-import { SearchBar } from '../../components/SearchBar';
-import { useReleaseClients } from '../../components/useReleaseClients';
+import {
+  AssignSheet,
+  Button,
+  Header,
+  ManagerGuard,
+  Screen,
+  SearchBar,
+  SelectField,
+  Stack,
+  useReleaseClients,
+} from '../../components';
 import type { OrganizationView } from '../../hooks/useOrganization';
 import { useServices } from '../../hooks/useServices';
 import { getMemberName } from '../../organizations';

@@ -44,7 +44,7 @@ function AttachmentContent({ attachment, pageNumber }: { attachment: Attachment;
       }))
     )
       return;
-    await database.write((transaction) => transaction.remove('attachments', id));
+    await database.runTransaction((transaction) => transaction.remove('attachments', id));
     navigation.goBack();
   });
 

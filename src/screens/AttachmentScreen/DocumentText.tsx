@@ -2,8 +2,7 @@ import { joinWrappedLines } from '@cuemark/domain';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useMemo, useState } from 'react';
-import { IconButton, Stack, Text } from '../../components';
-import { VirtualList } from '../../components/VirtualList';
+import { IconButton, Stack, Text, VirtualList } from '../../components';
 import { useStyles } from './AttachmentScreen.styles';
 
 /** The extracted text, one page at a time. The system's viewer cannot be opened at a page. */

@@ -3,8 +3,7 @@ import Images from 'lucide-react-native/icons/images';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState } from 'react';
 import { setBusinessCardPhoto } from '../../businessCard';
-import { ActionSheet, Button, useAsyncAction, type SheetAction } from '../../components';
-import { useFilePicker } from '../../components/useFilePicker';
+import { ActionSheet, Button, type SheetAction, useAsyncAction, useFilePicker } from '../../components';
 import { useServices } from '../../hooks/useServices';
 import type { PickedFile } from '../../types';
 

@@ -4,10 +4,14 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import Inbox from 'lucide-react-native/icons/inbox';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useState } from 'react';
-import { Banner, SettingsGroup, SettingsItem } from '../../components';
-import { AssignmentHistory } from '../../components/AssignmentHistory';
-import { AssignSheet } from '../../components/AssignSheet';
-import { useReleaseClients } from '../../components/useReleaseClients';
+import {
+  AssignmentHistory,
+  AssignSheet,
+  Banner,
+  SettingsGroup,
+  SettingsItem,
+  useReleaseClients,
+} from '../../components';
 import { useMemberName } from '../../hooks/useMemberName';
 import { useOrganization } from '../../hooks/useOrganization';
 import { useReleaseWarnings } from '../../hooks/useReleaseWarnings';

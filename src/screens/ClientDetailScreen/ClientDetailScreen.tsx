@@ -1,10 +1,13 @@
 import { memo, useDeferredValue, useEffect } from 'react';
 import { deleteClient } from '../../clients';
-import { Screen } from '../../components';
-import { MatchSection } from '../../components/MatchSection';
-import { MediaBars, useHasActiveMedia } from '../../components/MediaBars';
-import { RecordHeader } from '../../components/RecordHeader';
-import { UnavailableScreen } from '../../components/UnavailableScreen';
+import {
+  MatchSection,
+  MediaBars,
+  RecordHeader,
+  Screen,
+  UnavailableScreen,
+  useHasActiveMedia,
+} from '../../components';
 import { useRecord } from '../../hooks/useRecords';
 import { useServices } from '../../hooks/useServices';
 import { useWorkspaceById } from '../../hooks/useWorkspace';

@@ -1,7 +1,5 @@
 import { type Client, CLIENT_FIELD_LABELS, formatBudget, TEMPLATES } from '@cuemark/domain';
-import { SettingsGroup } from '../../components';
-import { DetailItem } from '../../components/DetailItem';
-import { FieldValueGroup } from '../../components/FieldValueGroup';
+import { DetailItem, FieldValueGroup, SettingsGroup } from '../../components';
 import { useRecordsBy } from '../../hooks/useRecords';
 import { CUSTOM_FIELD_PREFIX, getFieldEvidence } from '../../suggestions';
 import { EvidenceChips } from './EvidenceChips';

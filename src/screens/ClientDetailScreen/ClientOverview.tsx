@@ -1,5 +1,4 @@
-import { Stack, Text, Thumbnail } from '../../components';
-import { ClientBadges } from '../../components/ClientBadges';
+import { ClientBadges, Stack, Text, Thumbnail } from '../../components';
 import { useIsLargeText } from '../../theme';
 import { useStyles } from './ClientDetailScreen.styles';
 import type { ClientSectionProps } from './types';

@@ -1,5 +1,5 @@
 import type { Client, Note } from '@cuemark/domain';
-import { SuggestionList } from '../../components/SuggestionList';
+import { SuggestionList } from '../../components';
 import { useSuggestions } from '../../hooks/useSuggestions';
 import { formatDate } from '../../utils/format';
 import type { ClientSectionProps } from './types';

@@ -7,9 +7,15 @@ import {
 } from '@cuemark/domain';
 import Trash from 'lucide-react-native/icons/trash';
 import { formatDueDate } from '../../clients';
-import { IconButton, SettingsGroup, SettingsItem, useAsyncAction, useConfirm } from '../../components';
-import { DetailItem } from '../../components/DetailItem';
-import { PagedGroup } from '../../components/PagedGroup';
+import {
+  DetailItem,
+  IconButton,
+  PagedGroup,
+  SettingsGroup,
+  SettingsItem,
+  useAsyncAction,
+  useConfirm,
+} from '../../components';
 import { useMemberName } from '../../hooks/useMemberName';
 import { useRecordsBy } from '../../hooks/useRecords';
 import { useRiskContext } from '../../hooks/useRiskContext';
@@ -36,7 +42,8 @@ function FollowUpRow({ followUp }: { followUp: FollowUp }) {
       confirmLabel: 'Delete follow-up',
       destructive: true,
     });
-    if (isConfirmed) await database.write((transaction) => transaction.remove('followUps', followUp.id));
+    if (isConfirmed)
+      await database.runTransaction((transaction) => transaction.remove('followUps', followUp.id));
   });
   const outcome = FOLLOW_UP_OUTCOME_LABELS[followUp.outcome];
   const details = [

@@ -1,10 +1,7 @@
 import { getNoteTitle, type Note } from '@cuemark/domain';
 import Link from 'lucide-react-native/icons/link';
 import { useCallback, useState } from 'react';
-import { SettingsItem, useAsyncAction } from '../../components';
-import { NoteRow } from '../../components/NoteRow';
-import { PagedGroup } from '../../components/PagedGroup';
-import { PickerSheet } from '../../components/PickerSheet';
+import { NoteRow, PagedGroup, PickerSheet, SettingsItem, useAsyncAction } from '../../components';
 import { useRecordsBy } from '../../hooks/useRecords';
 import { useServices } from '../../hooks/useServices';
 import { isOwnNote, listLibraryNotes, updateNote } from '../../notes';

@@ -10,11 +10,16 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { addClient, updateClient } from '../../clients';
-import { FormDateField, FormTagField, FormTextField, SectionHeading } from '../../components';
-import { DynamicFields } from '../../components/DynamicFields';
-import { FormChipField } from '../../components/FormChipField';
-import { RecordFormScreen } from '../../components/RecordFormScreen';
-import { UnavailableScreen } from '../../components/UnavailableScreen';
+import {
+  DynamicFields,
+  FormChipField,
+  FormDateField,
+  FormTagField,
+  FormTextField,
+  RecordFormScreen,
+  SectionHeading,
+  UnavailableScreen,
+} from '../../components';
 import { useFormSnapshot } from '../../hooks/useFormSnapshot';
 import { useServices } from '../../hooks/useServices';
 import { readKnownAreas } from '../../products/readKnownAreas';

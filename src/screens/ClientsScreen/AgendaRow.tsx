@@ -17,7 +17,7 @@ export function AgendaRow({ item: { client, todo, dueDate }, today, onOpen }: Ag
   const navigation = useNavigation();
   const { showToast } = useToast();
   const setTodoDone = (todoId: string, done: boolean) =>
-    database.write((transaction) => transaction.update('todos', todoId, { done }));
+    database.runTransaction((transaction) => transaction.update('todos', todoId, { done }));
   const [reopenTodo] = useAsyncAction((todoId: string) => setTodoDone(todoId, false));
   const [completeTodo] = useAsyncAction(async (todoId: string) => {
     await setTodoDone(todoId, true);

@@ -8,8 +8,7 @@ import {
   queryClients,
   summarizeClients,
 } from '../../clients';
-import { ClientRow } from '../../components/ClientRow';
-import { QueryList } from '../../components/QueryList';
+import { ClientRow, QueryList } from '../../components';
 import { useRecordsBy } from '../../hooks/useRecords';
 import { useReleaseWarnings } from '../../hooks/useReleaseWarnings';
 import { useRiskContext } from '../../hooks/useRiskContext';

@@ -1,9 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
-import { ScrollableTabs } from '../../components';
-import { RecordListScreen } from '../../components/RecordListScreen';
-import { SyncNotices } from '../../components/SyncNotices';
+import { RecordListScreen, ScrollableTabs, SyncNotices } from '../../components';
 import { useRecord } from '../../hooks/useRecords';
 import { useWorkspace } from '../../hooks/useWorkspace';
 import { useClients } from '../../hooks/useWorkspaceRecords';

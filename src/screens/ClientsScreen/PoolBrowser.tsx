@@ -8,20 +8,20 @@ import {
 import { useNavigation } from '@react-navigation/native';
 import { useDeferredValue, useState } from 'react';
 import {
+  AssignmentHistory,
   BottomSheet,
   Button,
+  ClientBadges,
+  DetailItem,
   ListRow,
+  PoolList,
+  SearchBar,
   SettingsGroup,
   Text,
   Thumbnail,
   useAsyncAction,
   useToast,
 } from '../../components';
-import { AssignmentHistory } from '../../components/AssignmentHistory';
-import { ClientBadges } from '../../components/ClientBadges';
-import { DetailItem } from '../../components/DetailItem';
-import { PoolList } from '../../components/PoolList';
-import { SearchBar } from '../../components/SearchBar';
 import { useClientCounter } from '../../hooks/useOrganization';
 import { usePoolQuery } from '../../hooks/useOrganizationQueries';
 import { useRiskContext } from '../../hooks/useRiskContext';

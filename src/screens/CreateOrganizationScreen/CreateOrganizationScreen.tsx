@@ -2,9 +2,13 @@ import { createId, createOrganizationContract, templateIdSchema, TEMPLATES } fro
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { FormSelectField, FormTextField } from '../../components';
-import { CURRENCY_OPTIONS } from '../../components/currencyOptions';
-import { DISPLAY_NAME_FIELD_PROPS, EnrollmentForm } from '../../components/EnrollmentForm';
+import {
+  CURRENCY_OPTIONS,
+  DISPLAY_NAME_FIELD_PROPS,
+  EnrollmentForm,
+  FormSelectField,
+  FormTextField,
+} from '../../components';
 import { useProfile } from '../../hooks/useProfile';
 import { useServices } from '../../hooks/useServices';
 

@@ -1,6 +1,5 @@
 import { type Client, formatBudget, formatMoney, type Product } from '@cuemark/domain';
-import { Banner, SettingsItem } from '../../components';
-import { PagedGroup } from '../../components/PagedGroup';
+import { Banner, PagedGroup, SettingsItem } from '../../components';
 import type { ImportPlan, SkippedRow } from '../../csv';
 import { formatCalendarDate } from '../../utils/format';
 

@@ -1,9 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import pluralize from 'pluralize';
 import { useEffect, useState } from 'react';
-import { Header, Screen, useAsyncAction } from '../../components';
-import { ManagerGuard } from '../../components/ManagerGuard';
-import { VirtualList } from '../../components/VirtualList';
+import { Header, ManagerGuard, Screen, useAsyncAction, VirtualList } from '../../components';
 import type { OrganizationView } from '../../hooks/useOrganization';
 import { useOrganizationQuery } from '../../hooks/useOrganizationQueries';
 import { useServices } from '../../hooks/useServices';

@@ -1,8 +1,7 @@
 import type { CalendarDate } from '@cuemark/domain';
 import { useCallback } from 'react';
 import { type ClientSummary, queryClients } from '../../clients';
-import { ClientRow } from '../../components/ClientRow';
-import { PickerSheet } from '../../components/PickerSheet';
+import { ClientRow, PickerSheet } from '../../components';
 
 export interface DrillDown {
   title: string;

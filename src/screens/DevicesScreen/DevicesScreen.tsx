@@ -1,9 +1,15 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { PAIRED_DEVICES, type PairedDevice } from '../../bluetooth';
-import { Header, Screen, Text, useAsyncAction, useConfirm } from '../../components';
-import { BluetoothBanner } from '../../components/BluetoothBanner';
-import { DeviceCard } from '../../components/DeviceCard';
+import {
+  BluetoothBanner,
+  DeviceCard,
+  Header,
+  Screen,
+  Text,
+  useAsyncAction,
+  useConfirm,
+} from '../../components';
 import { useLocalRows } from '../../hooks/useRecords';
 import { useServices } from '../../hooks/useServices';
 import type { ScreenProps } from '../../types';

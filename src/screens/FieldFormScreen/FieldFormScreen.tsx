@@ -13,17 +13,17 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useController, useForm, useWatch } from 'react-hook-form';
 import { createFieldDef } from '../../clients';
 import {
+  FormChipField,
   FormTagField,
   FormTextField,
+  RecordFormScreen,
   SettingsGroup,
   SettingsItem,
   SettingsSwitch,
+  UnavailableScreen,
   useAsyncAction,
   useConfirm,
 } from '../../components';
-import { FormChipField } from '../../components/FormChipField';
-import { RecordFormScreen } from '../../components/RecordFormScreen';
-import { UnavailableScreen } from '../../components/UnavailableScreen';
 import { useFormSnapshot } from '../../hooks/useFormSnapshot';
 import { useRecords } from '../../hooks/useRecords';
 import { useServices } from '../../hooks/useServices';

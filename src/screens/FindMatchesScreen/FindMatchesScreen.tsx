@@ -1,10 +1,7 @@
 import { type Client, type Product, TEMPLATES } from '@cuemark/domain';
 import { useNavigation } from '@react-navigation/native';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { Header, MinorEmptyState, Screen } from '../../components';
-import { MatchRow } from '../../components/MatchRow';
-import { UnavailableScreen } from '../../components/UnavailableScreen';
-import { VirtualList } from '../../components/VirtualList';
+import { Header, MatchRow, MinorEmptyState, Screen, UnavailableScreen, VirtualList } from '../../components';
 import { useMatches } from '../../hooks/useMatches';
 import { useRecord } from '../../hooks/useRecords';
 import { useWorkspaceById } from '../../hooks/useWorkspace';

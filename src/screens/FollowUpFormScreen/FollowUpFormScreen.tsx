@@ -11,10 +11,15 @@ import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
 import { useForm } from 'react-hook-form';
 import { addFollowUp } from '../../clients';
-import { Chip, FormDateField, FormTextField, Stack } from '../../components';
-import { FormChipField } from '../../components/FormChipField';
-import { RecordFormScreen } from '../../components/RecordFormScreen';
-import { UnavailableScreen } from '../../components/UnavailableScreen';
+import {
+  Chip,
+  FormChipField,
+  FormDateField,
+  FormTextField,
+  RecordFormScreen,
+  Stack,
+  UnavailableScreen,
+} from '../../components';
 import { useFormSnapshot } from '../../hooks/useFormSnapshot';
 import { useRiskContext } from '../../hooks/useRiskContext';
 import { useServices } from '../../hooks/useServices';

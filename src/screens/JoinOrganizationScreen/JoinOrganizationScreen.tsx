@@ -6,8 +6,7 @@ import {
 } from '@cuemark/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
-import { FormTextField } from '../../components';
-import { DISPLAY_NAME_FIELD_PROPS, EnrollmentForm } from '../../components/EnrollmentForm';
+import { DISPLAY_NAME_FIELD_PROPS, EnrollmentForm, FormTextField } from '../../components';
 import { useProfile } from '../../hooks/useProfile';
 import type { OrganizationApi } from '../../organizations';
 import type { ScreenProps } from '../../types';

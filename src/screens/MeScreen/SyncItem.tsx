@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { SettingsItem } from '../../components';
-import { useSyncSummary } from '../../components/useSyncSummary';
+import { SettingsItem, useSyncSummary } from '../../components';
 
 export function SyncItem() {
   const navigation = useNavigation();

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Users from 'lucide-react-native/icons/users';
-import { SettingsItem } from '../../components';
-import { WorkspaceGroup } from '../../components/WorkspaceGroup';
+import { SettingsItem, WorkspaceGroup } from '../../components';
 import { useRecords } from '../../hooks/useRecords';
 
 export function WorkspaceSection() {

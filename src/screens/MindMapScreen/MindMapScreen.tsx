@@ -1,6 +1,5 @@
 import Network from 'lucide-react-native/icons/network';
-import { AnalysisScreen } from '../../components/AnalysisScreen';
-import { MindMapTree } from '../../components/MindMapTree';
+import { AnalysisScreen, MindMapTree } from '../../components';
 import type { ScreenProps } from '../../types';
 
 export function MindMapScreen({ route }: ScreenProps<'MindMap'>) {

@@ -1,8 +1,7 @@
 import type { AiSection } from '@cuemark/domain';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import { findOutput } from '../../analysis';
-import { MinorEmptyState, ReadingCard, ScrollContainer, Text } from '../../components';
-import { AiSections } from '../../components/AiItems';
+import { AiSections, MinorEmptyState, ReadingCard, ScrollContainer, Text } from '../../components';
 import type { AnalysisProps } from '../../hooks/useNoteAnalysis';
 import { useStyles } from './NoteDetailScreen.styles';
 

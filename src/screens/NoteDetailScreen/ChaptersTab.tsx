@@ -1,8 +1,14 @@
 import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import { View } from 'react-native';
 import { findOutput } from '../../analysis';
-import { MinorEmptyState, ScrollContainer, SettingsGroup, Stack, Text } from '../../components';
-import { NoteTimestampChip } from '../../components/AiItems';
+import {
+  MinorEmptyState,
+  NoteTimestampChip,
+  ScrollContainer,
+  SettingsGroup,
+  Stack,
+  Text,
+} from '../../components';
 import type { AnalysisProps } from '../../hooks/useNoteAnalysis';
 import { useObservable } from '../../hooks/useObservable';
 import { useServices } from '../../hooks/useServices';

@@ -4,13 +4,13 @@ import { View } from 'react-native';
 import { findOutput } from '../../analysis';
 import {
   MinorEmptyState,
+  NoteTimestampChip,
   ScrollContainer,
   SectionHeading,
   SettingsGroup,
   Stack,
   Text,
 } from '../../components';
-import { NoteTimestampChip } from '../../components/AiItems';
 import type { AnalysisProps } from '../../hooks/useNoteAnalysis';
 import { getSpeakerColorToken } from '../../theme';
 import { useStyles } from './NoteDetailScreen.styles';

@@ -1,5 +1,4 @@
-import { SettingsGroup } from '../../components';
-import { MarkerSheet, useMarkerEditor } from '../../components/MarkerSheet';
+import { MarkerSheet, SettingsGroup, useMarkerEditor } from '../../components';
 import type { AnalysisProps } from '../../hooks/useNoteAnalysis';
 import { useServices } from '../../hooks/useServices';
 import { MarkerRow } from './TimelineRows';

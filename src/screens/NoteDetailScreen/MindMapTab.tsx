@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { MindMapTree } from '../../components/MindMapTree';
+import { MindMapTree } from '../../components';
 import type { AnalysisProps } from '../../hooks/useNoteAnalysis';
 
 export function MindMapTab({ analysis }: AnalysisProps) {

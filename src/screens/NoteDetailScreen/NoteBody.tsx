@@ -1,8 +1,7 @@
 import type { Note } from '@cuemark/domain';
 import { useNavigation } from '@react-navigation/native';
 import PenLine from 'lucide-react-native/icons/pen-line';
-import { Button, Card, useAsyncAction } from '../../components';
-import { MarkdownView } from '../../components/MarkdownView';
+import { Button, Card, MarkdownView, useAsyncAction } from '../../components';
 import { useServices } from '../../hooks/useServices';
 import { updateNoteBody } from '../../notes';
 

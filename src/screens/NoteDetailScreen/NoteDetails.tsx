@@ -6,8 +6,14 @@ import Shapes from 'lucide-react-native/icons/shapes';
 import Tag from 'lucide-react-native/icons/tag';
 import User from 'lucide-react-native/icons/user';
 import { useState } from 'react';
-import { ActionSheet, IconButton, SettingsGroup, SettingsItem, useAsyncAction } from '../../components';
-import { ClientPickerSheet } from '../../components/ClientPickerSheet';
+import {
+  ActionSheet,
+  ClientPickerSheet,
+  IconButton,
+  SettingsGroup,
+  SettingsItem,
+  useAsyncAction,
+} from '../../components';
 import { useRecord } from '../../hooks/useRecords';
 import { useServices } from '../../hooks/useServices';
 import { updateNote } from '../../notes';

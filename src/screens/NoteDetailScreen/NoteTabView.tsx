@@ -1,7 +1,6 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useState } from 'react';
-import { Banner, ScrollableTabs } from '../../components';
-import { AnalysisGuard } from '../../components/AnalysisGuard';
+import { AnalysisGuard, Banner, ScrollableTabs } from '../../components';
 import type { AnalysisProps } from '../../hooks/useNoteAnalysis';
 import { MarkerGroup } from './MarkerGroup';
 import { NOTE_TABS, type NoteTab, type NoteTabName } from './noteTabs';

@@ -1,7 +1,5 @@
 import { useState } from 'react';
-import { ScrollContainer, Text } from '../../components';
-import { AttachmentList } from '../../components/AttachmentList';
-import { ProcessingPanel } from '../../components/ProcessingPanel';
+import { AttachmentList, ProcessingPanel, ScrollContainer, Text } from '../../components';
 import type { AnalysisProps } from '../../hooks/useNoteAnalysis';
 import { useServices } from '../../hooks/useServices';
 import { MarkerGroup } from './MarkerGroup';

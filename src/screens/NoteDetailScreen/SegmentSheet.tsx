@@ -4,10 +4,15 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useForm, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { correctSegment, createSpeakerLabel } from '../../analysis';
-import { Button, FormTextField, Stack, Text } from '../../components';
-import { NoteTimestampChip } from '../../components/AiItems';
-import { FormChipField } from '../../components/FormChipField';
-import { FormSheet } from '../../components/FormSheet';
+import {
+  Button,
+  FormChipField,
+  FormSheet,
+  FormTextField,
+  NoteTimestampChip,
+  Stack,
+  Text,
+} from '../../components';
 import type { AnalysisProps } from '../../hooks/useNoteAnalysis';
 import { useServices } from '../../hooks/useServices';
 import { getChangedValues } from '../../utils/getChangedValues';

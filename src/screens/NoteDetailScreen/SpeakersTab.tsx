@@ -3,8 +3,16 @@ import UserPen from 'lucide-react-native/icons/user-pen';
 import { useMemo } from 'react';
 import { View } from 'react-native';
 import { findOutput, regroupViewpoints } from '../../analysis';
-import { Card, IconButton, ProgressBar, ScrollContainer, Stack, Text } from '../../components';
-import { AiSections, NoteTimestampChip } from '../../components/AiItems';
+import {
+  AiSections,
+  Card,
+  IconButton,
+  NoteTimestampChip,
+  ProgressBar,
+  ScrollContainer,
+  Stack,
+  Text,
+} from '../../components';
 import type { AnalysisProps } from '../../hooks/useNoteAnalysis';
 import { useIsLargeText, type ColorToken, getSpeakerColorToken } from '../../theme';
 import { formatDuration } from '../../utils/format';

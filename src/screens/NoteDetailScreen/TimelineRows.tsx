@@ -5,8 +5,15 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import PhoneCall from 'lucide-react-native/icons/phone-call';
 import { memo } from 'react';
 import { View } from 'react-native';
-import { Icon, IconButton, Stack, Text, TimestampChip, Touchable } from '../../components';
-import { AttachmentThumbnail } from '../../components/AttachmentThumbnail';
+import {
+  AttachmentThumbnail,
+  Icon,
+  IconButton,
+  Stack,
+  Text,
+  TimestampChip,
+  Touchable,
+} from '../../components';
 import type { TimelineSegment } from '../../notes';
 import { getSpeakerColorToken } from '../../theme';
 import { formatOffset } from '../../utils/format';

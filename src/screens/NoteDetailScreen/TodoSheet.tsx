@@ -14,11 +14,11 @@ import {
   Button,
   ChipGroup,
   FormDateField,
+  FormSheet,
   FormTextField,
   useAsyncAction,
   useConfirm,
 } from '../../components';
-import { FormSheet } from '../../components/FormSheet';
 import type { AnalysisProps } from '../../hooks/useNoteAnalysis';
 import { useServices } from '../../hooks/useServices';
 import { formatOffset } from '../../utils/format';

@@ -2,9 +2,15 @@ import ListChecks from 'lucide-react-native/icons/list-checks';
 import Plus from 'lucide-react-native/icons/plus';
 import { View } from 'react-native';
 import { sortTodos } from '../../analysis';
-import { MinorEmptyState, ScrollContainer, SectionHeading, SettingsGroup, Stack } from '../../components';
-import { ProcessingPanel } from '../../components/ProcessingPanel';
-import { ReminderBanner } from '../../components/ReminderBanner';
+import {
+  MinorEmptyState,
+  ProcessingPanel,
+  ReminderBanner,
+  ScrollContainer,
+  SectionHeading,
+  SettingsGroup,
+  Stack,
+} from '../../components';
 import type { AnalysisProps } from '../../hooks/useNoteAnalysis';
 import { useRecordsBy } from '../../hooks/useRecords';
 import { useServices } from '../../hooks/useServices';

@@ -7,13 +7,13 @@ import {
   Banner,
   Button,
   Header,
+  MarkdownView,
   MinorEmptyState,
   Screen,
   ScrollContainer,
   TextInput,
   useAsyncAction,
 } from '../../components';
-import { MarkdownView } from '../../components/MarkdownView';
 import { useObservable } from '../../hooks/useObservable';
 import type { EditorText, TextSelection } from '../../notes';
 import type { ScreenProps } from '../../types';

@@ -1,7 +1,5 @@
 import type { Note } from '@cuemark/domain';
-import { Stack, Text } from '../../components';
-import { SkipButton } from '../../components/NotePlayer';
-import { PlayButton } from '../../components/PlayButton';
+import { PlayButton, SkipButton, Stack, Text } from '../../components';
 import { usePlaybackPosition, usePlaybackStatus } from '../../hooks/usePlayback';
 import { formatOffset } from '../../utils/format';
 import { useStyles } from './NoteEditorScreen.styles';

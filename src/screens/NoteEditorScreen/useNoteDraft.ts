@@ -1,8 +1,7 @@
 import { createId } from '@cuemark/domain';
 import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useMemo, useState } from 'react';
-import { useAsyncAction } from '../../components';
-import { DISCARD_CONFIRMATION, useConfirm } from '../../components/ConfirmDialog';
+import { DISCARD_CONFIRMATION, useAsyncAction, useConfirm } from '../../components';
 import { useObservable } from '../../hooks/useObservable';
 import { useServices } from '../../hooks/useServices';
 import { createNoteDraft, type NoteDraft } from '../../notes';

@@ -3,8 +3,14 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Plus from 'lucide-react-native/icons/plus';
 import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
 import { listNoteSkills } from '../../analysis';
-import { Banner, Button, EmptyState, MinorEmptyState, ScrollContainer } from '../../components';
-import { AnalysisScreen } from '../../components/AnalysisScreen';
+import {
+  AnalysisScreen,
+  Banner,
+  Button,
+  EmptyState,
+  MinorEmptyState,
+  ScrollContainer,
+} from '../../components';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import type { AnalysisProps } from '../../hooks/useNoteAnalysis';
 import { useRecords } from '../../hooks/useRecords';

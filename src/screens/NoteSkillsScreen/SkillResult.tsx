@@ -1,7 +1,6 @@
 import type { AiOutputOf } from '@cuemark/domain';
 import Quote from 'lucide-react-native/icons/quote';
-import { Banner, Text } from '../../components';
-import { AiSections } from '../../components/AiItems';
+import { AiSections, Banner, Text } from '../../components';
 import { formatDateTime } from '../../utils/format';
 import { SkillTable } from './SkillTable';
 

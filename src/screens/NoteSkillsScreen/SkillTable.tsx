@@ -1,7 +1,6 @@
 import { HOUR_MS, type SkillRow, sumValues } from '@cuemark/domain';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
-import { Stack, Text } from '../../components';
-import { NoteTimestampChip } from '../../components/AiItems';
+import { NoteTimestampChip, Stack, Text } from '../../components';
 import { useTheme } from '../../theme';
 import { useStyles } from './NoteSkillsScreen.styles';
 

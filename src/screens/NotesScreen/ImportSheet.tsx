@@ -1,8 +1,7 @@
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import Images from 'lucide-react-native/icons/images';
 import pluralize from 'pluralize';
-import { ActionSheet, useAsyncAction, useToast } from '../../components';
-import { useFilePicker } from '../../components/useFilePicker';
+import { ActionSheet, useAsyncAction, useFilePicker, useToast } from '../../components';
 import { useServices } from '../../hooks/useServices';
 import { ANY_MIME_TYPE } from '../../importing';
 import type { PickedFile } from '../../types';

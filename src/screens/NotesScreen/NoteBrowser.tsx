@@ -1,8 +1,7 @@
 import type { Note } from '@cuemark/domain';
 import { useCallback, useDeferredValue, useState } from 'react';
 import { View } from 'react-native';
-import { SearchField } from '../../components';
-import { NoteActionSheet } from '../../components/NoteActionSheet';
+import { NoteActionSheet, SearchField } from '../../components';
 import { useRecord } from '../../hooks/useRecords';
 import { EMPTY_NOTE_FILTER } from '../../notes';
 import { NoteFilterBar } from './NoteFilterBar';

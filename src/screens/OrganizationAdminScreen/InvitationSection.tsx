@@ -4,6 +4,7 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Share from 'lucide-react-native/icons/share';
 import {
   Button,
+  QueryStatusItem,
   SettingsGroup,
   SettingsItem,
   Stack,
@@ -12,7 +13,6 @@ import {
   useConfirm,
   useToast,
 } from '../../components';
-import { QueryStatusItem } from '../../components/QueryStatusItem';
 import { useOrganizationQuery } from '../../hooks/useOrganizationQueries';
 import { useServices } from '../../hooks/useServices';
 import { useStyles } from './OrganizationAdminScreen.styles';

@@ -1,9 +1,7 @@
 import { canManageMember, type Membership, ROLE_LABELS } from '@cuemark/domain';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
-import { Badge, ListRow, MinorEmptyState, Stack, Thumbnail } from '../../components';
-import { SearchBar } from '../../components/SearchBar';
-import { VirtualList } from '../../components/VirtualList';
+import { Badge, ListRow, MinorEmptyState, SearchBar, Stack, Thumbnail, VirtualList } from '../../components';
 import type { OrganizationView } from '../../hooks/useOrganization';
 import { formatUnitPath, getMemberName, searchMembers } from '../../organizations';
 import { MemberSheet } from './MemberSheet';

@@ -1,8 +1,7 @@
 import { hasMinimumRole, type Membership, type Role, ROLE_LABELS, roleSchema } from '@cuemark/domain';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import { useController, useForm } from 'react-hook-form';
-import { FormSelectField, SettingsGroup, SettingsItem } from '../../components';
-import { FormSheet } from '../../components/FormSheet';
+import { FormSelectField, FormSheet, SettingsGroup, SettingsItem } from '../../components';
 import type { OrganizationView } from '../../hooks/useOrganization';
 import { useServices } from '../../hooks/useServices';
 import { getMemberName } from '../../organizations';

@@ -2,8 +2,7 @@ import { nameInputSchema } from '@cuemark/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
-import { FormTextField } from '../../components';
-import { FormSheet } from '../../components/FormSheet';
+import { FormSheet, FormTextField } from '../../components';
 
 const nameFormSchema = z.object({ name: nameInputSchema });
 

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { Header, Screen, ScrollableTabs } from '../../components';
-import { ManagerGuard } from '../../components/ManagerGuard';
+import { Header, ManagerGuard, Screen, ScrollableTabs } from '../../components';
 import type { OrganizationView } from '../../hooks/useOrganization';
 import { InvitationSection } from './InvitationSection';
 import { MemberList } from './MemberList';

@@ -1,8 +1,7 @@
 import { type Organization, poolRulesFormSchema, RELEASE_WARNING_DAYS } from '@cuemark/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useController, useForm } from 'react-hook-form';
-import { FormTextField, SettingsGroup, SettingsSwitch } from '../../components';
-import { FormSheet } from '../../components/FormSheet';
+import { FormSheet, FormTextField, SettingsGroup, SettingsSwitch } from '../../components';
 import { useServices } from '../../hooks/useServices';
 
 interface PoolRulesSheetProps {

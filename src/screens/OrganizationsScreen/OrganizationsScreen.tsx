@@ -1,8 +1,15 @@
 import Building2 from 'lucide-react-native/icons/building-2';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Plus from 'lucide-react-native/icons/plus';
-import { EmptyState, Header, LoadingState, Screen, SettingsGroup, SettingsItem } from '../../components';
-import { WorkspaceGroup } from '../../components/WorkspaceGroup';
+import {
+  EmptyState,
+  Header,
+  LoadingState,
+  Screen,
+  SettingsGroup,
+  SettingsItem,
+  WorkspaceGroup,
+} from '../../components';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useObservable } from '../../hooks/useObservable';
 import { useRecords } from '../../hooks/useRecords';

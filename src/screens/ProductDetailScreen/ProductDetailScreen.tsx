@@ -1,12 +1,15 @@
 import { TEMPLATES } from '@cuemark/domain';
 import { canEditRecord } from '../../clients';
-import { Screen } from '../../components';
-import { AttachmentList } from '../../components/AttachmentList';
-import { FieldValueGroup } from '../../components/FieldValueGroup';
-import { MatchSection } from '../../components/MatchSection';
-import { MediaBars, useHasActiveMedia } from '../../components/MediaBars';
-import { RecordHeader } from '../../components/RecordHeader';
-import { UnavailableScreen } from '../../components/UnavailableScreen';
+import {
+  AttachmentList,
+  FieldValueGroup,
+  MatchSection,
+  MediaBars,
+  RecordHeader,
+  Screen,
+  UnavailableScreen,
+  useHasActiveMedia,
+} from '../../components';
 import { useRecord } from '../../hooks/useRecords';
 import { useServices } from '../../hooks/useServices';
 import { useWorkspaceById } from '../../hooks/useWorkspace';

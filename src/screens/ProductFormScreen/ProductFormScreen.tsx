@@ -8,11 +8,14 @@ import {
 } from '@cuemark/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
-import { FormTextField, SectionHeading } from '../../components';
-import { DynamicFields } from '../../components/DynamicFields';
-import { FormChipField } from '../../components/FormChipField';
-import { RecordFormScreen } from '../../components/RecordFormScreen';
-import { UnavailableScreen } from '../../components/UnavailableScreen';
+import {
+  DynamicFields,
+  FormChipField,
+  FormTextField,
+  RecordFormScreen,
+  SectionHeading,
+  UnavailableScreen,
+} from '../../components';
 import { useFormSnapshot } from '../../hooks/useFormSnapshot';
 import { useServices } from '../../hooks/useServices';
 import { addProduct, updateProduct } from '../../products';

@@ -1,6 +1,6 @@
 import { AVAILABILITY_LABELS, type Product, TEMPLATES } from '@cuemark/domain';
 import { useCallback, useDeferredValue, useState } from 'react';
-import { QueryList } from '../../components/QueryList';
+import { QueryList } from '../../components';
 import { type ProductFilter, type ProductQuery, type ProductSortOrder, queryProducts } from '../../products';
 import type { Workspace } from '../../workspaces';
 import { ProductRow } from './ProductRow';

@@ -1,8 +1,7 @@
 import { AVAILABILITY_LABELS, formatMoney, type Product, TEMPLATES } from '@cuemark/domain';
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { Badge, ListRow, Stack, Text } from '../../components';
-import { ProductThumbnail } from '../../components/ProductThumbnail';
+import { Badge, ListRow, ProductThumbnail, Stack, Text } from '../../components';
 import type { Workspace } from '../../workspaces';
 
 export const ProductRow = memo(function ProductRow({

@@ -1,7 +1,6 @@
 import { TEMPLATES } from '@cuemark/domain';
 import { useNavigation } from '@react-navigation/native';
-import { RecordListScreen } from '../../components/RecordListScreen';
-import { TEMPLATE_ICONS } from '../../components/templateIcons';
+import { RecordListScreen, TEMPLATE_ICONS } from '../../components';
 import { useWorkspace } from '../../hooks/useWorkspace';
 import { useProducts } from '../../hooks/useWorkspaceRecords';
 import { ProductBrowser } from './ProductBrowser';

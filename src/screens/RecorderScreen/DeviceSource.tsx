@@ -2,9 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import Watch from 'lucide-react-native/icons/watch';
 import { type DeviceKind, PAIRED_DEVICES } from '../../bluetooth';
-import { Button, EmptyState, Text } from '../../components';
-import { BluetoothBanner } from '../../components/BluetoothBanner';
-import { DeviceCard } from '../../components/DeviceCard';
+import { BluetoothBanner, Button, DeviceCard, EmptyState, Text } from '../../components';
 import { useLocalRows } from '../../hooks/useRecords';
 
 const CONTENT = {

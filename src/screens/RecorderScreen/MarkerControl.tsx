@@ -1,7 +1,6 @@
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import { useEffect } from 'react';
-import { IconButton } from '../../components';
-import { MarkerSheet, useMarkerEditor } from '../../components/MarkerSheet';
+import { IconButton, MarkerSheet, useMarkerEditor } from '../../components';
 import { useServices } from '../../hooks/useServices';
 import { LabeledControl } from './LabeledControl';
 

@@ -1,7 +1,6 @@
 import PhoneCall from 'lucide-react-native/icons/phone-call';
 import { useEffect } from 'react';
-import { Banner, useAsyncAction, useUiAdapters } from '../../components';
-import { UnsavedRecordingBanner } from '../../components/RecordingBar';
+import { Banner, UnsavedRecordingBanner, useAsyncAction, useUiAdapters } from '../../components';
 import { useRecorderState } from '../../hooks/useRecorderState';
 import { useServices } from '../../hooks/useServices';
 import { RECORDER_WARNINGS } from '../../recording';

@@ -54,7 +54,9 @@ export function RecorderScreen({ navigation, route }: ScreenProps<'Recorder'>) {
     setScenario(value);
     if (!client) preferences.setState({ scenario: value });
     if (note)
-      await database.write((transaction) => transaction.update('notes', note.id, { scenario: value }));
+      await database.runTransaction((transaction) =>
+        transaction.update('notes', note.id, { scenario: value }),
+      );
   });
 
   return (

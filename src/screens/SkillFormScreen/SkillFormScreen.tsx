@@ -5,10 +5,17 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useEffect, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { removeSkill, saveSkill, SKILL_FORMAT_LABELS, skillFormSchema } from '../../analysis';
-import { Button, FormTextField, Screen, Text, useAsyncAction, useConfirm } from '../../components';
-import { FormChipField } from '../../components/FormChipField';
-import { RecordFormScreen } from '../../components/RecordFormScreen';
-import { UnavailableScreen } from '../../components/UnavailableScreen';
+import {
+  Button,
+  FormChipField,
+  FormTextField,
+  RecordFormScreen,
+  Screen,
+  Text,
+  UnavailableScreen,
+  useAsyncAction,
+  useConfirm,
+} from '../../components';
 import { useRecord } from '../../hooks/useRecords';
 import { useServices } from '../../hooks/useServices';
 import type { ScreenProps } from '../../types';

@@ -16,8 +16,8 @@ import {
   useAsyncAction,
   useConfirm,
   useToast,
+  VirtualList,
 } from '../../components';
-import { VirtualList } from '../../components/VirtualList';
 import { useServices } from '../../hooks/useServices';
 import { useStorageUsage } from '../../hooks/useStorageUsage';
 import { removeUploadedAudio, sumAudioBytes, type StorageItem } from '../../storageUsage';

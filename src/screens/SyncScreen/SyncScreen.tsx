@@ -1,6 +1,5 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
-import { EmptyState, Header, Screen, Text } from '../../components';
-import { SyncNotices } from '../../components/SyncNotices';
+import { EmptyState, Header, Screen, SyncNotices, Text } from '../../components';
 import { useServices } from '../../hooks/useServices';
 import type { ScreenProps } from '../../types';
 import { RefusedChanges } from './RefusedChanges';

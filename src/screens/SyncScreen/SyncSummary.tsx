@@ -1,5 +1,4 @@
-import { Button, Card, Stack, Text, Thumbnail } from '../../components';
-import { useSyncSummary } from '../../components/useSyncSummary';
+import { Button, Card, Stack, Text, Thumbnail, useSyncSummary } from '../../components';
 import { useServices } from '../../hooks/useServices';
 
 export function SyncSummary() {

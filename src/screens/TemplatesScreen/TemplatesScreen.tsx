@@ -3,15 +3,15 @@ import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
 import { canEditWorkspaceSettings } from '../../clients';
 import {
   Banner,
+  CURRENCY_OPTIONS,
   Header,
   Screen,
   SelectField,
   SettingsGroup,
   SettingsItem,
+  TEMPLATE_ICONS,
   useAsyncAction,
 } from '../../components';
-import { CURRENCY_OPTIONS } from '../../components/currencyOptions';
-import { TEMPLATE_ICONS } from '../../components/templateIcons';
 import { useRecords } from '../../hooks/useRecords';
 import { useServices } from '../../hooks/useServices';
 import { useWorkspace } from '../../hooks/useWorkspace';

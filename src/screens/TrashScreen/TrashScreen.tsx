@@ -9,13 +9,13 @@ import {
   IconButton,
   ListRow,
   MinorEmptyState,
+  NoteThumbnail,
   Screen,
   useAsyncAction,
   useConfirm,
   useToast,
+  VirtualList,
 } from '../../components';
-import { NoteThumbnail } from '../../components/NoteThumbnail';
-import { VirtualList } from '../../components/VirtualList';
 import { useRecords } from '../../hooks/useRecords';
 import { useServices } from '../../hooks/useServices';
 import { getRemainingTrashDays, listTrashedNotes, removeTrashedNotes, updateNote } from '../../notes';

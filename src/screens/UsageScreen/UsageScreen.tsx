@@ -1,7 +1,6 @@
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { useMemo } from 'react';
-import { Header, MinorEmptyState, Screen, SectionHeading, Stack } from '../../components';
-import { VirtualList } from '../../components/VirtualList';
+import { Header, MinorEmptyState, Screen, SectionHeading, Stack, VirtualList } from '../../components';
 import { useRecords } from '../../hooks/useRecords';
 import type { ScreenProps } from '../../types';
 import { BalanceSummary } from './BalanceSummary';

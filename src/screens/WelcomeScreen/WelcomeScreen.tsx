@@ -1,8 +1,7 @@
 import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { Button, Screen, Stack, Text, WaveformArtwork } from '../../components';
-import { LegalLinks } from '../../components/LegalLinks';
+import { Button, LegalLinks, Screen, Stack, Text, WaveformArtwork } from '../../components';
 import { useServices } from '../../hooks/useServices';
 import type { ScreenProps } from '../../types';
 import { useStyles } from './WelcomeScreen.styles';

@@ -1,7 +1,7 @@
 import { DAY_MS } from '@cuemark/domain';
 import { grantPlan, seedNote, seedProcessedNote } from '../../../dev/demo/serverSeeds';
-import { extractiveAnalyzer } from '../../../functions/src/analysis/extractive/extractiveAnalyzer';
-import { generateOutputs } from '../../../functions/src/processing/generateOutputs';
+import { extractiveAnalyzer } from '../../../functions/src/engines/analysis/extractive/extractiveAnalyzer';
+import { generateOutputs } from '../../../functions/src/features/processing/generateOutputs';
 import { createAssistantInstance, seedRecord } from '../../support/assistantSeeds';
 import { createTestFollowUp, createTestProduct } from '../../support/clientRecords';
 import { createTestUser, getServerContext } from '../../support/emulatorAdmin';

@@ -1,6 +1,6 @@
 import { getScopePath, type Note, splitTranscript, type TranscriptSegment } from '@cuemark/domain';
 import { expect } from '@playwright/test';
-import { addSyncStamp } from '../../../functions/src/common/records';
+import { addSyncStamp } from '../../../functions/src/data/common/records';
 import { getServerContext } from '../../support/emulatorAdmin';
 
 /** Waits until the user's private note `title` is synced, then changes it as the server would. */

@@ -21,7 +21,7 @@ async function createServices() {
     createSampleRecord('notes', { userId: 'ben', orgId: 'acme' }),
   ]);
   await storePulledRecords(database, 'attachments', [createSampleRecord('attachments', scope)]);
-  await files.write('media/note.m4a', audioBytes);
+  await files.writeFile('media/note.m4a', audioBytes);
   return {
     files,
     database,
@@ -48,11 +48,11 @@ beforeEach(() => void jest.spyOn(console, 'warn').mockImplementation());
 
 test("shares the user's own Markdown, JSON and media, and counts unavailable files", async () => {
   const services = await createServices();
-  const append = jest.spyOn(services.files, 'append');
+  const append = jest.spyOn(services.files, 'appendFile');
   expect(await exportEverything(services)).toEqual({ missingFileCount: 1 });
 
   const [[{ uri, fileName }]] = services.dependencies.sharing.shareFile.mock.calls;
-  const entries = unzipSync(await services.files.read(uri.replace('memory:', '')));
+  const entries = unzipSync(await services.files.readBytes(uri.replace('memory:', '')));
   const directory = 'notes/1970-01-01 .. 会议 Q3.note';
   expect(fileName).toBe('Cuemark export 1970-01-01.zip');
   expect(JSON.parse(strFromU8(entries['data/notes.json']))).toMatchObject([{ id: 'note' }]);
@@ -83,7 +83,7 @@ test('starts another archive for a file that would exceed the size limit', async
     'Cuemark export 1970-01-01 (2 of 2).zip',
   ]);
   const [firstEntries, secondEntries] = await Promise.all(
-    sharedFiles.map(async ({ uri }) => unzipSync(await services.files.read(uri.replace('memory:', '')))),
+    sharedFiles.map(async ({ uri }) => unzipSync(await services.files.readBytes(uri.replace('memory:', '')))),
   );
   expect(Object.keys(firstEntries)).toContain('data/notes.json');
   expect(Object.values(secondEntries).map((bytes) => audioBytes.equals(bytes))).toEqual([true]);

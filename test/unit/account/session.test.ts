@@ -55,7 +55,7 @@ async function launchApp({
   function addNote(fields: object) {
     const { database } = getServices();
     const note = createSampleRecord('notes', { userId: database.ownerId, orgId: null }, fields);
-    return database.write((transaction) => transaction.create('notes', note));
+    return database.runTransaction((transaction) => transaction.create('notes', note));
   }
   const getNotes = () => getServices().database.getTable('notes').getAll();
   return { session, server, auth, network, files, values, getServices, addNote, getNotes };
@@ -71,10 +71,10 @@ test('adopts local-only records, tables and files, whichever file operation a cr
   for (let hasCrashed = true; hasCrashed; crashCount++) {
     const app = await launchApp();
     await app.addNote({ id: 'note' });
-    await app.getServices().files.write('media/note.m4a', 'audio');
+    await app.getServices().files.writeFile('media/note.m4a', 'audio');
     await app
       .getServices()
-      .database.write((transaction) => transaction.setLocal({ name: 'devices' }, { id: 'card' }));
+      .database.runTransaction((transaction) => transaction.setLocal({ name: 'devices' }, { id: 'card' }));
     app.files.remainingChangeCount = crashCount;
     hasCrashed = await app.session.signIn('ana', '123456').then(
       () => false,
@@ -92,7 +92,7 @@ test('adopts local-only records, tables and files, whichever file operation a cr
     expect(sync.store.getState().waitingCount).toBe(1);
     expect(database.getLocalTable({ name: 'devices' }).getAll()).toEqual([{ id: 'card' }]);
     expect(await files.readText('media/note.m4a')).toBe('audio');
-    expect(await relaunchedApp.files.list('accounts/local')).toEqual([]);
+    expect(await relaunchedApp.files.listDirectory('accounts/local')).toEqual([]);
     await app.session.dispose();
   }
   expect(crashCount).toBeGreaterThan(5);
@@ -126,7 +126,7 @@ test('refuses sign-out during a recording, and defers a revoked sign-in until it
   auth.setState({ account: null });
   await runPendingWork();
   expect(getServices().account.userId).toBe('ana');
-  await getServices().database.write((transaction) =>
+  await getServices().database.runTransaction((transaction) =>
     transaction.update('notes', 'live', { status: 'local' }),
   );
   await runPendingWork();
@@ -145,12 +145,12 @@ test("removes the account's directory only after the server deleted the account"
 
   server.callables.deleteAccount = () => null;
   await session.deleteAccount();
-  expect([getServices().account, await files.list('accounts/ana')]).toEqual([null, []]);
+  expect([getServices().account, await files.listDirectory('accounts/ana')]).toEqual([null, []]);
 });
 
 test('reports an unreadable database, and opens it on retry', async () => {
   const files = new CrashingFileStore();
-  jest.spyOn(files, 'list').mockRejectedValueOnce(new Error('EIO'));
+  jest.spyOn(files, 'listDirectory').mockRejectedValueOnce(new Error('EIO'));
   const { session } = await launchApp({ files });
   expect(session.store.getState()).toMatchObject({
     status: 'failed',

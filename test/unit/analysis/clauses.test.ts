@@ -1,5 +1,5 @@
-import { trimAction } from '../../../functions/src/analysis/text/clauses';
-import { buildSentences } from '../../../functions/src/analysis/text/sentences';
+import { trimAction } from '../../../functions/src/engines/analysis/text/clauses';
+import { buildSentences } from '../../../functions/src/engines/analysis/text/sentences';
 import { createInput } from '../../support/transcripts';
 
 const buildFromLines = (...lines: string[]) =>

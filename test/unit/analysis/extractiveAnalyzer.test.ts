@@ -1,6 +1,10 @@
 import { aiOutputSchema, HOUR_MS, MAX_COMIC_BUBBLE_LENGTH, MINUTE_MS, scenarioSchema } from '@cuemark/domain';
 import fc from 'fast-check';
-import { createAnalyzer, type AnalysisInput, type AnalysisResult } from '../../../functions/src/analysis';
+import {
+  createAnalyzer,
+  type AnalysisInput,
+  type AnalysisResult,
+} from '../../../functions/src/engines/analysis';
 import { call, createInput, lecture, meeting, memo, SEGMENT_MS, visit } from '../../support/transcripts';
 
 const analyzer = createAnalyzer({ languageModel: null });

@@ -1,5 +1,5 @@
 import type { SkillOutputFormat } from '@cuemark/domain';
-import { createAnalyzer } from '../../../functions/src/analysis';
+import { createAnalyzer } from '../../../functions/src/engines/analysis';
 import { createInput, meeting, SEGMENT_MS } from '../../support/transcripts';
 
 const runSkill = async (prompt: string, outputFormat: SkillOutputFormat, input = meeting) =>

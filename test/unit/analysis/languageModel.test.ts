@@ -1,6 +1,9 @@
 import { z } from 'zod';
-import { createAnalyzer } from '../../../functions/src/analysis';
-import { createLanguageModel, readLanguageModelConfiguration } from '../../../functions/src/languageModel';
+import { createAnalyzer } from '../../../functions/src/engines/analysis';
+import {
+  createLanguageModel,
+  readLanguageModelConfiguration,
+} from '../../../functions/src/engines/languageModel';
 import {
   startLanguageModelServer,
   type StubRequest,

@@ -24,7 +24,7 @@ const TODO_VALUES = { text: 'Call the venue', assignee: 'Ann', dueDate: null };
 async function createFixture() {
   const database = await createTestDatabase();
   const note = buildNote({ ownerId: database.ownerId, createdAt: 1 });
-  await database.write((transaction) => transaction.create('notes', note));
+  await database.runTransaction((transaction) => transaction.create('notes', note));
   const getNote = () => database.getTable('notes').get(note.id);
   const getTranscript = () =>
     applyCorrections(segments, database.getTable('corrections').getAll(), getNote().speakerNames);
@@ -94,7 +94,7 @@ describe('to-dos', () => {
     const { database, note, getTodos } = await createFixture();
     await addTodo(database, note, { ...TODO_VALUES, startMs: 5 }, 2);
     const [todo] = getTodos();
-    await database.write((transaction) =>
+    await database.runTransaction((transaction) =>
       transaction.update('todos', todo.id, { origin: 'ai', dueDate: '2027-01-31' }),
     );
     await setTodoDone(database, todo.id, true);

@@ -1,5 +1,5 @@
-import { extractOutcomes } from '../../../functions/src/analysis/extractive/outcomes';
-import { rankSentences } from '../../../functions/src/analysis/extractive/salience';
+import { extractOutcomes } from '../../../functions/src/engines/analysis/extractive/outcomes';
+import { rankSentences } from '../../../functions/src/engines/analysis/extractive/salience';
 import { createInput } from '../../support/transcripts';
 
 /** `|` separates the turns of two alternating speakers. */

@@ -1,5 +1,5 @@
 import type { Scenario } from '@cuemark/domain';
-import { extractiveAnalyzer } from '../../../functions/src/analysis/extractive/extractiveAnalyzer';
+import { extractiveAnalyzer } from '../../../functions/src/engines/analysis/extractive/extractiveAnalyzer';
 import { createInput } from '../../support/transcripts';
 
 function analyzeLines(scenario: Scenario, lines: string[]) {

@@ -1,4 +1,4 @@
-import { resolveSelfCorrections } from '../../../functions/src/analysis/text/selfCorrections';
+import { resolveSelfCorrections } from '../../../functions/src/engines/analysis/text/selfCorrections';
 
 it.each([
   ['Send it by Friday, sorry, Monday.', 'Send it by Monday.'],

@@ -1,4 +1,4 @@
-import { buildSentences } from '../../../functions/src/analysis/text/sentences';
+import { buildSentences } from '../../../functions/src/engines/analysis/text/sentences';
 import { createInput } from '../../support/transcripts';
 
 const buildTexts = (script: string) =>

@@ -1,4 +1,4 @@
-import { extractiveAnalyzer } from '../../../functions/src/analysis/extractive/extractiveAnalyzer';
+import { extractiveAnalyzer } from '../../../functions/src/engines/analysis/extractive/extractiveAnalyzer';
 import { createInput } from '../../support/transcripts';
 
 it.each([

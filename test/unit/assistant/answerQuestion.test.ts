@@ -1,6 +1,6 @@
 import fc from 'fast-check';
-import { answerQuestion } from '../../../functions/src/assistant/answerQuestion';
-import { createLanguageModel } from '../../../functions/src/languageModel';
+import { answerQuestion } from '../../../functions/src/engines/answering/answerQuestion';
+import { createLanguageModel } from '../../../functions/src/engines/languageModel';
 import { suggestQuestions } from '../../../src/assistant';
 import { createSampleWorkspace } from '../../support/assistantKnowledge';
 import { startLanguageModelServer, type StubResponse } from '../../support/languageModelServer';

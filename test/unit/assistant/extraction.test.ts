@@ -1,6 +1,6 @@
 import sharp from 'sharp';
-import { extractPages } from '../../../functions/src/extraction/extractPages';
-import { RESOURCE_LIMITS } from '../../../functions/src/extraction/limits';
+import { extractPages } from '../../../functions/src/engines/extraction/extractPages';
+import { RESOURCE_LIMITS } from '../../../functions/src/engines/extraction/limits';
 import { createDocx, createPdf, createTextImage } from '../../support/documentFixtures';
 
 jest.setTimeout(120_000);

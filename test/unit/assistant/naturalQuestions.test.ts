@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '@cuemark/domain';
-import { answerQuestion } from '../../../functions/src/assistant/answerQuestion';
+import { answerQuestion } from '../../../functions/src/engines/answering/answerQuestion';
 import { createSampleWorkspace } from '../../support/assistantKnowledge';
 import { createTestClient, createTestProduct } from '../../support/clientRecords';
 

@@ -1,6 +1,6 @@
-import { answerQuestion } from '../../../functions/src/assistant/answerQuestion';
-import { correctSpelling } from '../../../functions/src/assistant/correctSpelling';
-import { createTranscriptKnowledge } from '../../../functions/src/assistant/createTranscriptKnowledge';
+import { answerQuestion } from '../../../functions/src/engines/answering/answerQuestion';
+import { correctSpelling } from '../../../functions/src/engines/answering/correctSpelling';
+import { createTranscriptKnowledge } from '../../../functions/src/engines/answering/createTranscriptKnowledge';
 import { createInput } from '../../support/transcripts';
 
 let knowledge;

@@ -8,7 +8,7 @@ import {
 import { FakeBilling } from '../../../dev/FakeBilling';
 import { FakePurchaseVerifier } from '../../../dev/FakePurchaseVerifier';
 import type { FakeBillingMode } from '../../../dev/FakeStoreClient';
-import { CreditAccount } from '../../../functions/src/billing/CreditAccount';
+import { CreditAccount } from '../../../functions/src/data/ledgers/CreditAccount';
 import { StoreBilling } from '../../../src/billing';
 import { nativeStoreClient } from '../../../src/platform/nativeStoreClient';
 import { storeState } from '../../support/storeBillingDouble';

@@ -9,7 +9,7 @@ import {
   sumBy,
 } from '@cuemark/domain';
 import fc from 'fast-check';
-import { CreditAccount } from '../../../functions/src/billing/CreditAccount';
+import { CreditAccount } from '../../../functions/src/data/ledgers/CreditAccount';
 
 const EXPIRY_TIME = 100;
 

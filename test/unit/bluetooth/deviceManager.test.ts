@@ -46,7 +46,9 @@ async function launchApp(card: FakeBluetoothPeripheral, files = new MemoryFileSt
     async expectOneIntactNote() {
       const [note, ...otherNotes] = getNotes();
       expect(otherNotes).toEqual([]);
-      expect(Buffer.compare(await files.read(getMediaPath(note.id, note.audio!)), RECORDING.content)).toBe(0);
+      expect(
+        Buffer.compare(await files.readBytes(getMediaPath(note.id, note.audio!)), RECORDING.content),
+      ).toBe(0);
     },
   };
 }
@@ -159,7 +161,7 @@ it('makes one note of a file that is listed under two names', async () => {
 it('does not bring a deleted note back from a read-only device', async () => {
   const card = createCard({ isReadOnly: true });
   const app = await pairCard(card);
-  await app.database.write((transaction) => transaction.remove('notes', app.getNotes()[0].id));
+  await app.database.runTransaction((transaction) => transaction.remove('notes', app.getNotes()[0].id));
   await jest.advanceTimersByTimeAsync(30_000);
   expect([app.getNotes(), getAudioReadOffsets(card), card.contentByPath.size]).toEqual([[], [0], 2]);
 });
@@ -183,7 +185,7 @@ it('deletes nothing from the device until the note is stored', async () => {
   jest.spyOn(console, 'warn').mockImplementation(() => {});
   const card = createCard();
   const app = await pairCard(card, 0);
-  jest.spyOn(app.database, 'write').mockRejectedValueOnce(new Error('ENOSPC'));
+  jest.spyOn(app.database, 'runTransaction').mockRejectedValueOnce(new Error('ENOSPC'));
   await jest.advanceTimersByTimeAsync(1000);
   expect([app.getNotes(), card.contentByPath.size]).toEqual([[], 2]);
   expect(app.getLink().error).toMatchObject({ message: 'ENOSPC' });
@@ -237,5 +239,5 @@ it('stops copying from a forgotten device and removes its partial file', async (
     app.database.getLocalTable(PAIRED_DEVICES).getAll(),
     card.contentByPath.size,
   ]).toEqual([[], [], 2]);
-  expect(await app.files.list('transfers')).toEqual([]);
+  expect(await app.files.listDirectory('transfers')).toEqual([]);
 });

@@ -11,9 +11,9 @@ async function connectToScript(responses: string[], { packetLength = 20, version
   const requests: string[] = [];
   const connect: BluetoothTransport['connect'] = async (_peripheralId, { onPacket }) => ({
     maxPacketLength: 20,
-    read: async () => Uint8Array.from(version),
+    readCharacteristic: async () => Uint8Array.from(version),
     disconnect: async () => {},
-    async write(packet) {
+    async writePacket(packet) {
       const response = Buffer.from(removeSpaces(responses[requests.length] ?? ''), 'hex');
       requests.push(Buffer.from(packet).toString('hex'));
       for (let offset = 0; offset < response.length; offset += packetLength) {

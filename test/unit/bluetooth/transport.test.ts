@@ -54,7 +54,7 @@ describe.each([
 
   it('finds the peripherals that advertise a service', async () => {
     const onPeripheral = jest.fn();
-    const stopScan = createTransport().scan(SERVICE_UUID, onPeripheral, jest.fn());
+    const stopScan = createTransport().scanPeripherals(SERVICE_UUID, onPeripheral, jest.fn());
     await jest.advanceTimersByTimeAsync(500);
     stopScan();
     expect(onPeripheral).toHaveBeenCalledWith({ id: 'card', name: 'Card' });
@@ -64,8 +64,8 @@ describe.each([
     const transport = createTransport();
     const { connection, onPacket, onDisconnect } = await connectToCard(transport);
     expect(connection.maxPacketLength).toBe(20);
-    expect(await connection.read(VERSION_UUID)).toEqual(Uint8Array.of(4, 0, 0, 0));
-    await connection.write(Uint8Array.of(0x30, 0, 2, 0, 0x2f, 0x61));
+    expect(await connection.readCharacteristic(VERSION_UUID)).toEqual(Uint8Array.of(4, 0, 0, 0));
+    await connection.writePacket(Uint8Array.of(0x30, 0, 2, 0, 0x2f, 0x61));
     await jest.advanceTimersByTimeAsync(1);
     expect(onPacket.mock.calls).toEqual([[Uint8Array.of(0x31, 0x02)]]);
 
@@ -77,7 +77,7 @@ describe.each([
   it('reports a lost link once, then rejects writes', async () => {
     const { connection, onDisconnect } = await connectToCard(createTransport());
     card.dropConnection();
-    await expect(connection.write(Uint8Array.of(0x50, 0, 1, 0, 0x2f))).rejects.toThrow('not connected');
+    await expect(connection.writePacket(Uint8Array.of(0x50, 0, 1, 0, 0x2f))).rejects.toThrow('not connected');
     await connection.disconnect();
     expect(onDisconnect).toHaveBeenCalledTimes(1);
   });

@@ -27,7 +27,7 @@ const getAttachmentIds = () =>
 
 beforeEach(async () => {
   const files = new MemoryFileStore();
-  files.copyFromUri = (uri, path) => files.write(path, new Uint8Array(CONTENT_BY_FILE_NAME[uri]));
+  files.copyFromUri = (uri, path) => files.writeFile(path, new Uint8Array(CONTENT_BY_FILE_NAME[uri]));
   context = {
     files,
     database: await createTestDatabase({ files }),

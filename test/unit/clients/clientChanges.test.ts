@@ -176,7 +176,7 @@ describe('workspace settings', () => {
     const skills = database.getTable('skills');
     await createSettings().selectTemplate(TEST_WORKSPACE, 'retail');
     expect(skills.getAll()).toHaveLength(3);
-    await database.write((transaction) =>
+    await database.runTransaction((transaction) =>
       skills.getAll().forEach(({ id }) => transaction.remove('skills', id)),
     );
     await createSettings().selectTemplate(TEST_WORKSPACE, 'retail');

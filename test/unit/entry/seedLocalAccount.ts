@@ -1,5 +1,5 @@
 import { getMembershipId, LOCAL_OWNER_ID } from '@cuemark/domain';
-import { extractiveAnalyzer } from '../../../functions/src/analysis/extractive/extractiveAnalyzer';
+import { extractiveAnalyzer } from '../../../functions/src/engines/analysis/extractive/extractiveAnalyzer';
 import { NoteResults } from '../../../src/processing/NoteResults';
 import { createAccountFileStore, getMediaPath, type LocalDatabase } from '../../../src/storage';
 import type { FileStore } from '../../../src/types';
@@ -34,7 +34,7 @@ async function seedProcessedNote(database: LocalDatabase, files: FileStore) {
     transcriptVersion: 1,
     outputsVersion: 1,
   });
-  await files.write(getMediaPath(note.id, SAMPLE_AUDIO), 'audio');
+  await files.writeFile(getMediaPath(note.id, SAMPLE_AUDIO), 'audio');
   await storePulledRecords(database, 'notes', [note]);
 
   const { outputs } = await extractiveAnalyzer.analyzeTranscript(visit);
@@ -86,7 +86,7 @@ async function seedOrganization(database: LocalDatabase) {
 export async function seedLocalAccount(deviceFiles: FileStore): Promise<void> {
   const files = createAccountFileStore(deviceFiles, LOCAL_OWNER_ID);
   const database = await createTestDatabase({ files });
-  await files.write(getMediaPath(RECORD_IDS.attachments, { extension: 'txt' }), 'Hello');
+  await files.writeFile(getMediaPath(RECORD_IDS.attachments, { extension: 'txt' }), 'Hello');
   for (const [name, id] of Object.entries(RECORD_IDS)) {
     await storePulledRecords(database, name, [createSampleRecord(name, PRIVATE_SCOPE, { id })]);
   }

@@ -140,7 +140,7 @@ test('measures a long file in bounded reads', async () => {
   const { importer, files, pickFile } = await createFixture();
   const part = encodeAudio('mp3', '-q:a 2 -write_xing 0');
   const [partNote] = await importer.importFiles([pickFile('part.mp3', part)]);
-  const read = jest.spyOn(files, 'read');
+  const read = jest.spyOn(files, 'readBytes');
   const [note] = await importer.importFiles([pickFile('long.mp3', Buffer.concat(Array(100).fill(part)))]);
 
   expect(note.durationMs).toBe(partNote.durationMs * 100);
@@ -149,7 +149,7 @@ test('measures a long file in bounded reads', async () => {
 
 test('removes the copy when the record cannot be saved', async () => {
   const { importer, database, pickFile, listStoredPaths } = await createFixture();
-  jest.spyOn(database, 'write').mockRejectedValue(new Error('disk full'));
+  jest.spyOn(database, 'runTransaction').mockRejectedValue(new Error('disk full'));
 
   expect(await importer.importFiles([pickFile('a.png', PNG_BYTES)])).toEqual([]);
   expect(listStoredPaths()).toEqual([]);

@@ -36,7 +36,7 @@ async function createFixture() {
   async function addNote(fields: Partial<Note> = {}) {
     const note = buildNote({ ownerId: OWNER_ID, scenario: 'memo', createdAt: 1, audio: AUDIO, ...fields });
     const localPath = getMediaPath(note.id, AUDIO);
-    await files.write(localPath, 'audio');
+    await files.writeFile(localPath, 'audio');
     await storePulledRecords(database, 'notes', [note]);
     return { note, localPath, target: { collection: 'notes' as const, recordId: note.id } };
   }
@@ -80,7 +80,7 @@ test('ensureLocalFile downloads a missing file, and names why it cannot', async 
   const { transfers, addNote, files, database, network } = await createFixture();
   const { note, target, localPath } = await addNote();
   const remoteUrl = await transfers.upload(target);
-  await files.remove(localPath);
+  await files.removePath(localPath);
   await expect(transfers.ensureLocalFile(target)).rejects.toMatchObject({ code: 'media_not_uploaded' });
 
   await storePulledRecords(database, 'notes', [{ ...note, remoteUrl }]);
@@ -120,7 +120,7 @@ test('removing a record removes its file and no other', async () => {
   const { addNote, database, files } = await createFixture();
   const [removed, edited] = [await addNote(), await addNote()];
   startFileCleanup(database, files);
-  await database.write((transaction) => {
+  await database.runTransaction((transaction) => {
     transaction.remove('notes', removed.note.id);
     transaction.update('notes', edited.note.id, { deletedAt: 1 });
   });

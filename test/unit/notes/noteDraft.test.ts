@@ -42,7 +42,7 @@ test('merges an edit that arrives while there is unsaved text', async () => {
 
 test('keeps the text after a failed save and stores it on retry', async () => {
   const { files, draft, notes } = await createFixture({ body: 'old' });
-  jest.spyOn(files, 'append').mockRejectedValueOnce(new Error('disk full'));
+  jest.spyOn(files, 'appendFile').mockRejectedValueOnce(new Error('disk full'));
   draft.editDraft({ body: 'new' });
 
   expect(await draft.saveDraft()).toBe(false);
@@ -63,7 +63,7 @@ test('refuses text over the limit without cutting it', async () => {
 test('saves under a new id when the note was removed elsewhere', async () => {
   const { database, draft, notes } = await createFixture({ body: 'old' });
   draft.editDraft({ body: 'old and new' });
-  await database.write((transaction) => transaction.remove('notes', 'a'));
+  await database.runTransaction((transaction) => transaction.remove('notes', 'a'));
   await draft.saveDraft();
 
   expect(notes.get('a')).toBeUndefined();
@@ -87,7 +87,7 @@ test('no interleaving of typing, saving and sync loses or repeats a line', async
         else if (operation === 'save') writes.push(draft.saveDraft());
         else
           writes.push(
-            database.write((transaction) =>
+            database.runTransaction((transaction) =>
               transaction.update('notes', 'a', { body: `${line}\n${notes.get('a').body}` }),
             ),
           );

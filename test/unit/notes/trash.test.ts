@@ -40,7 +40,7 @@ test('a clock that was reset at deletion counts from the last edit', async () =>
 test('permanent removal takes the child records, and skips a restored note', async () => {
   const { database, getNote } = await createTrashedNote();
   const record = createWorkspaceRecord('c', { userId: database.ownerId, orgId: null }, 1);
-  await database.write((transaction) =>
+  await database.runTransaction((transaction) =>
     transaction.create('corrections', { ...record, noteId: 'a', segmentId: 's0', text: 'x', speaker: null }),
   );
   await updateNote(database, 'a', { deletedAt: null });

@@ -63,7 +63,7 @@ test('a prefetched transcript is in order and readable offline after a restart',
 test('a truncated file is downloaded again', async () => {
   const { files, noteResults } = await startDevice();
   jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
-  await files.write('results/note/transcripts.1.json', '[{"id"');
+  await files.writeFile('results/note/transcripts.1.json', '[{"id"');
   expect(await noteResults.readTranscript(note.id)).toBeNull();
   await waitUntil(() => noteResults.getTranscriptVersion(note.id) === 1);
   expect(await noteResults.readTranscript(note.id)).toHaveLength(segments.length);
@@ -71,9 +71,9 @@ test('a truncated file is downloaded again', async () => {
 
 test('the files of a removed note are deleted', async () => {
   const { database, files, noteResults } = await startDevice();
-  await database.write((transaction) => transaction.remove('notes', note.id));
+  await database.runTransaction((transaction) => transaction.remove('notes', note.id));
   await waitUntil(() => noteResults.getTranscriptVersion(note.id) === 0);
-  expect(await files.list('results/note')).toEqual([]);
+  expect(await files.listDirectory('results/note')).toEqual([]);
 });
 
 test('generation flushes its inputs first and resolves with the outputs on the device', async () => {

@@ -122,7 +122,8 @@ test.each([
   ['cancelled', ({ queue }) => queue.cancelRequest(note.id)],
   [
     'deleted',
-    ({ database }) => database.write((transaction) => transaction.update('notes', note.id, { deletedAt: 2 })),
+    ({ database }) =>
+      database.runTransaction((transaction) => transaction.update('notes', note.id, { deletedAt: 2 })),
   ],
 ])('a note that is %s during its upload aborts it and starts no job', async (_name, withdrawRequest) => {
   const device = await startDevice();

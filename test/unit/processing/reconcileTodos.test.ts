@@ -1,4 +1,4 @@
-import { reconcileTodos } from '../../../functions/src/processing/reconcileTodos';
+import { reconcileTodos } from '../../../functions/src/engines/analysis/reconcileTodos';
 
 const note = { id: 'note', ownerId: 'user', orgId: null };
 const createItem = (text: string, startMs: number) => ({

@@ -11,7 +11,7 @@ jest.mock('react-native', () => jest.requireActual('../../support/expoRecorderDo
 /** Only the frame that the native recorder had partly written can be missing. */
 const MAX_LOSS_MS = 50;
 // A kill during a read leaves the same files as a kill after the preceding mutation.
-const MUTATIONS = ['write', 'append', 'move', 'remove'];
+const MUTATIONS = ['writeFile', 'appendFile', 'moveFile', 'removePath'];
 
 type App = Awaited<ReturnType<typeof launchRecorder>>;
 
@@ -38,12 +38,13 @@ async function runUntilKilled(
   const takeCompleted = (items: any) => items.slice(0, Math.round((items.length * completedPercent) / 100));
 
   async function applyPartially(name: string, path: string, argument: any) {
-    if (name === 'write' || name === 'append') return phone.files[name](path, takeCompleted(argument));
-    if (name === 'move') return completedPercent >= 50 && phone.files.move(path, argument);
+    if (name === 'writeFile' || name === 'appendFile')
+      return phone.files[name](path, takeCompleted(argument));
+    if (name === 'moveFile') return completedPercent >= 50 && phone.files.moveFile(path, argument);
     const paths = [...phone.files.contentByPath.keys()].filter((candidate) =>
       `${candidate}/`.startsWith(`${path}/`),
     );
-    for (const removedPath of takeCompleted(paths)) await phone.files.remove(removedPath);
+    for (const removedPath of takeCompleted(paths)) await phone.files.removePath(removedPath);
   }
 
   const files = new Proxy(phone.files as any, {
@@ -150,7 +151,7 @@ describe.each(['adts', 'wav'] as const)('format %s', (format) => {
     await app.advanceTime(12_000);
     jest.clearAllTimers();
     const capturePath = app.listAudioPaths().find((path) => path.startsWith('ExpoAudio/'))!;
-    await phone.files.write(capturePath, (await phone.files.read(capturePath)).slice(0, -5000));
+    await phone.files.writeFile(capturePath, (await phone.files.readBytes(capturePath)).slice(0, -5000));
     await expectRecovery(phone, format);
   });
 

@@ -51,7 +51,7 @@ describe.each(['adts', 'wav'] as const)('format %s', (format) => {
       app
         .listAudioPaths()
         .filter((path) => path.endsWith('.chunk'))
-        .map((path) => phone.files.read(path)),
+        .map((path) => phone.files.readBytes(path)),
     );
     const spans = chunks.map((chunk) => CODECS[format].measureFrames(chunk, Infinity));
     expect(spans.map((span) => Math.round(span.durationMs / 100))).toEqual([
@@ -282,8 +282,8 @@ describe('limits', () => {
     await startRecording('ios');
     await app.advanceTime(2000);
     phone.capture(1000);
-    jest.spyOn(phone.files, 'append').mockImplementationOnce(async (path, content) => {
-      await phone.files.append(path, content.slice(0, 1001));
+    jest.spyOn(phone.files, 'appendFile').mockImplementationOnce(async (path, content) => {
+      await phone.files.appendFile(path, content.slice(0, 1001));
       throw new Error('ENOSPC');
     });
     await jest.advanceTimersByTimeAsync(1000);
@@ -295,7 +295,7 @@ describe('limits', () => {
   it('keeps the chunks of a failed save for a retry', async () => {
     await startRecording('ios');
     await app.advanceTime(3000);
-    jest.spyOn(phone.files, 'move').mockRejectedValueOnce(new Error('ENOSPC'));
+    jest.spyOn(phone.files, 'moveFile').mockRejectedValueOnce(new Error('ENOSPC'));
     await expect(app.recorder.stop()).rejects.toMatchObject({ code: 'recording_not_saved' });
     expect(app.getState()).toMatchObject({ status: 'idle', hasUnsavedRecording: true });
     await app.recorder.recover();

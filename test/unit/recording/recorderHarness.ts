@@ -79,7 +79,7 @@ export async function launchRecorder(
     pausePlayback,
     getNotes,
     getState: recorder.store.getState,
-    readAudio: (note = getNotes()[0]) => files.read(getMediaPath(note.id, note.audio!)),
+    readAudio: (note = getNotes()[0]) => files.readBytes(getMediaPath(note.id, note.audio!)),
     listAudioPaths: () =>
       [...phone.files.contentByPath.keys()].filter((name) => !name.startsWith(DATABASE_DIRECTORY)),
     /** Runs both the native recorder and JavaScript timers. */

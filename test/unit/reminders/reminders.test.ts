@@ -117,7 +117,7 @@ test('the scheduler follows the permission and the records', async () => {
   await jest.runAllTimersAsync();
   expect(pendingReminders).toMatchObject([{ target: { clientId: 'client' } }]);
 
-  await database.write((transaction) => transaction.remove('clients', 'client'));
+  await database.runTransaction((transaction) => transaction.remove('clients', 'client'));
   await jest.runAllTimersAsync();
   expect(pendingReminders).toEqual([]);
   scheduler.stop();

@@ -96,7 +96,7 @@ test('follows edits, new transcripts and corrections', async () => {
   expect([await findIds('first'), await findIds('second smyth')]).toEqual([[], [id]]);
 
   const record = createWorkspaceRecord('c1', { userId: database.ownerId, orgId: null }, 1);
-  await database.write((transaction) =>
+  await database.runTransaction((transaction) =>
     transaction.create('corrections', {
       ...record,
       noteId: id,
@@ -107,7 +107,7 @@ test('follows edits, new transcripts and corrections', async () => {
   );
   expect([await findIds('smyth'), await findIds('smith')]).toEqual([[], [id]]);
 
-  await database.write((transaction) => transaction.remove('corrections', 'c1'));
+  await database.runTransaction((transaction) => transaction.remove('corrections', 'c1'));
   expect(await findIds('smyth')).toEqual([id]);
 });
 
@@ -145,7 +145,7 @@ test('rebuilds a torn cache and survives an unreadable transcript', async () => 
   storeTranscript((await storeNote(database, { id: 'a', body: 'kept' })).id, ['spoken']);
   await findIds('kept');
   await search.dispose();
-  for (const [path, content] of files.contentByPath) await files.write(path, content.slice(0, -5));
+  for (const [path, content] of files.contentByPath) await files.writeFile(path, content.slice(0, -5));
   noteResults.readTranscript.mockRejectedValue(new Error('unreadable'));
 
   expect(await startSearch().findIds('kept')).toEqual(['a']);
@@ -161,7 +161,7 @@ test("drops a removed note's words from the cache even while the index is closed
   expect(readCache()).toContain('confidential');
 
   const restarted = startSearch();
-  await database.write((transaction) => transaction.remove('notes', id));
+  await database.runTransaction((transaction) => transaction.remove('notes', id));
   await restarted.search.dispose();
   expect(readCache()).not.toContain('confidential');
 });
@@ -171,8 +171,8 @@ test('drops an older cache version and the words of notes that were removed unob
   const { id } = await storeNote(database, { body: 'confidential' });
   await findIds('confidential');
   await search.dispose();
-  await database.write((transaction) => transaction.remove('notes', id));
-  await files.write('cache/search/v1/0.json', 'confidential');
+  await database.runTransaction((transaction) => transaction.remove('notes', id));
+  await files.writeFile('cache/search/v1/0.json', 'confidential');
 
   const restarted = startSearch();
   await restarted.search.openIndex();

@@ -21,7 +21,7 @@ const openDatabase = (files = new MemoryFileStore()) => createTestDatabase({ fil
 const createSampleNote = (fields: object) =>
   createSampleRecord('notes', { userId: 'ana', orgId: null }, fields);
 const addNote = (database: LocalDatabase, fields: object) =>
-  database.write((transaction) => transaction.create('notes', createSampleNote(fields)));
+  database.runTransaction((transaction) => transaction.create('notes', createSampleNote(fields)));
 const getNoteIds = (database: LocalDatabase) =>
   database
     .getTable('notes')
@@ -68,7 +68,7 @@ test.each([
   ['a missing snapshot', SNAPSHOT_PATH, null],
 ])('reports %s and keeps the files', async (_name, path, damageText) => {
   const files = loadFormat1Files();
-  await (damageText ? files.write(path, damageText(await files.readText(path))) : files.remove(path));
+  await (damageText ? files.writeFile(path, damageText(await files.readText(path))) : files.removePath(path));
   const expectedContent = new Map(files.contentByPath);
   await expect(openDatabase(files)).rejects.toMatchObject({ code: 'database_unreadable' });
   expect(files.contentByPath).toEqual(expectedContent);
@@ -77,19 +77,21 @@ test.each([
 describe('a snapshot of several batches', () => {
   const drafts = Array.from({ length: 60 }, (_, index) => ({ id: `d${index}`, text: '},\n{'.padEnd(5000) }));
   const setDraft = (database: LocalDatabase, id: string, text: string) =>
-    database.write((transaction) => transaction.setLocal(DRAFTS, { id, text }));
+    database.runTransaction((transaction) => transaction.setLocal(DRAFTS, { id, text }));
   let files: MemoryFileStore;
 
   beforeEach(async () => {
     files = new MemoryFileStore();
     const database = await openDatabase(files);
-    await database.write((transaction) => drafts.forEach((draft) => transaction.setLocal(DRAFTS, draft)));
+    await database.runTransaction((transaction) =>
+      drafts.forEach((draft) => transaction.setLocal(DRAFTS, draft)),
+    );
     await database.close();
   });
 
   test('reports a damaged row instead of a missing one, and refuses a write before it changes a file', async () => {
     const path = 'database/local-drafts.2.snapshot';
-    await files.write(path, (await files.readText(path)).replace('"d30"', '\0'.repeat(5)));
+    await files.writeFile(path, (await files.readText(path)).replace('"d30"', '\0'.repeat(5)));
     const expectedContent = new Map(files.contentByPath);
     const expectedError = expect.objectContaining({ code: 'database_unreadable' });
     const database = await openDatabase(files);
@@ -116,7 +118,7 @@ describe('a snapshot of several batches', () => {
 
 test('refuses a newer format', async () => {
   const files = new MemoryFileStore();
-  await files.write(JOURNAL_PATH, encodeLine('{"formatVersion":2}'));
+  await files.writeFile(JOURNAL_PATH, encodeLine('{"formatVersion":2}'));
   await expect(openDatabase(files)).rejects.toMatchObject({ code: 'database_too_new' });
 });
 
@@ -149,7 +151,7 @@ test('keeps every acknowledged write, with its queue entry, through crashes at a
         if (files.hasCrashed) break;
         const fields = { id, title: `语 ${launchIndex}.${index}`, body: 'x'.repeat(length) };
         attempted = { ...acknowledged, [id]: length > 0 ? fields.title : undefined };
-        const write = database.write((transaction) => {
+        const write = database.runTransaction((transaction) => {
           if (length === 0) transaction.remove('notes', id);
           else if (acknowledged[id]) transaction.update('notes', id, fields);
           else transaction.create('notes', createSampleNote(fields));
@@ -175,9 +177,9 @@ test('keeps every acknowledged write, with its queue entry, through crashes at a
 test('reports a full disk, changes nothing, and saves again once there is space', async () => {
   const files = loadFormat1Files();
   const database = await openDatabase(files);
-  const appendContent = files.append.bind(files);
-  jest.spyOn(files, 'write').mockRejectedValueOnce(new Error('ENOSPC'));
-  jest.spyOn(files, 'append').mockImplementationOnce(async (path, content) => {
+  const appendContent = files.appendFile.bind(files);
+  jest.spyOn(files, 'writeFile').mockRejectedValueOnce(new Error('ENOSPC'));
+  jest.spyOn(files, 'appendFile').mockImplementationOnce(async (path, content) => {
     await appendContent(path, content.slice(0, 40));
     throw new Error('ENOSPC');
   });
@@ -190,7 +192,7 @@ test('reports a full disk, changes nothing, and saves again once there is space'
 test('saves during a compaction, and leaves no obsolete file', async () => {
   const files = loadFormat1Files();
   const database = await openDatabase(files);
-  await database.write((transaction) => {
+  await database.runTransaction((transaction) => {
     for (let index = 0; index < 1000; index++) transaction.create('notes', createSampleNote({}));
   });
   await addNote(database, { id: 'concurrent' });
@@ -208,7 +210,7 @@ test.each([
   ['permission_denied', { ownerId: 'ben' }],
 ])('rejects a whole transaction with %s (case %#)', async (code, fields) => {
   const database = await openDatabase();
-  const write = database.write((transaction) => {
+  const write = database.runTransaction((transaction) => {
     transaction.create('notes', createSampleNote({ id: 'valid' }));
     transaction.create('notes', createSampleNote(fields));
   });
@@ -222,7 +224,7 @@ test('keeps the identity of a query result until its rows change', async () => {
   await addNote(database, { id: 'a', clientId: 'first' });
   await addNote(database, { id: 'b', clientId: 'second' });
   const expectedRows = notes.findBy('clientId', 'first');
-  await database.write((transaction) => transaction.update('notes', 'b', { clientId: 'third' }));
+  await database.runTransaction((transaction) => transaction.update('notes', 'b', { clientId: 'third' }));
   expect(notes.findBy('clientId', 'first')).toBe(expectedRows);
   expect(notes.findBy('clientId', 'second')).toEqual([]);
   expect(notes.findBy('clientId', 'third')).toEqual([notes.get('b')]);
@@ -230,8 +232,8 @@ test('keeps the identity of a query result until its rows change', async () => {
 
 test("an account's files cannot reach another account's", async () => {
   const files = new MemoryFileStore();
-  await createAccountFileStore(files, 'ana').write('media/a', 'private');
+  await createAccountFileStore(files, 'ana').writeFile('media/a', 'private');
   const otherFiles = createAccountFileStore(files, 'ben');
-  expect(await otherFiles.list('')).toEqual([]);
-  await expect(otherFiles.read('../ana/media/a')).rejects.toThrow('leaves directory');
+  expect(await otherFiles.listDirectory('')).toEqual([]);
+  await expect(otherFiles.readBytes('../ana/media/a')).rejects.toThrow('leaves directory');
 });

@@ -34,7 +34,7 @@ beforeEach(async () => {
     'cache/search/v2/0.json': 5,
   };
   for (const [path, sizeBytes] of Object.entries(sizeByPath))
-    await context.files.write(path, new Uint8Array(sizeBytes));
+    await context.files.writeFile(path, new Uint8Array(sizeBytes));
 });
 
 test('usage counts only files on disk and lists items largest first', async () => {
@@ -61,12 +61,12 @@ test('the other files are measured separately, and an aborted measurement has no
 
 test('only audio with a verified upload is removed', async () => {
   expect(await removeUploadedAudio(context, ['uploaded', 'localOnly', 'remoteOnly', 'unknown'])).toBe(300);
-  const fileNames = (await context.files.list('media')).map(({ name }) => name);
+  const fileNames = (await context.files.listDirectory('media')).map(({ name }) => name);
   expect(fileNames.sort()).toEqual(['brochure.pdf', 'localOnly.m4a', 'photo.jpg']);
 });
 
 test('a local file whose size differs from the uploaded size is kept', async () => {
-  await context.files.append('media/uploaded.m4a', new Uint8Array(1));
+  await context.files.appendFile('media/uploaded.m4a', new Uint8Array(1));
   expect(await removeUploadedAudio(context, ['uploaded'])).toBe(0);
   expect(await context.files.getSize('media/uploaded.m4a')).toBe(301);
 });

@@ -156,7 +156,7 @@ test('clears an organisation that was left, keeping unsynced work and local audi
   seedRecord('notes', 'recorded', { audio: SAMPLE_AUDIO, title: 'Not uploaded' });
   seedRecord('notes', 'elsewhere', { audio: SAMPLE_AUDIO, title: 'Audio on another device' });
   seedRecord('notes', 'note', { title: 'Has a new to-do' });
-  await device.files.write(getMediaPath('recorded', SAMPLE_AUDIO), 'audio');
+  await device.files.writeFile(getMediaPath('recorded', SAMPLE_AUDIO), 'audio');
   await runSync();
   device.setOnline(false);
   await device.createRecord('todos', { orgId: 'acme' });

@@ -2,7 +2,7 @@ import {
   END_TOKEN,
   searchBeams,
   START_TOKEN,
-} from '../../../functions/src/transcription/moonshine/beamSearch';
+} from '../../../functions/src/engines/transcription/moonshine/beamSearch';
 
 /** `probabilities[previous][next]` defines a bigram model. */
 async function decodeTokens(probabilities) {

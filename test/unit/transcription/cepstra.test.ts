@@ -1,5 +1,5 @@
-import { SAMPLE_RATE } from '../../../functions/src/transcription/audio/samples';
-import { CEPSTRUM_SIZE, extractCepstra } from '../../../functions/src/transcription/speakers/cepstra';
+import { SAMPLE_RATE } from '../../../functions/src/engines/transcription/audio/samples';
+import { CEPSTRUM_SIZE, extractCepstra } from '../../../functions/src/engines/transcription/speakers/cepstra';
 
 /** The first cepstral frame of a harmonic series that passes through the resonances of a uniform tube. */
 function getVowelCepstrum(pitchHertz, firstFormantHertz) {

@@ -1,9 +1,9 @@
 import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { readModelDirectory } from '../../../functions/src/transcription/sherpa/modelDirectory';
-import { createSherpaRecognizer } from '../../../functions/src/transcription/sherpa/recognizer';
-import { labelSpeakers } from '../../../functions/src/transcription/speakers/labelSpeakers';
+import { readModelDirectory } from '../../../functions/src/engines/transcription/sherpa/modelDirectory';
+import { createSherpaRecognizer } from '../../../functions/src/engines/transcription/sherpa/recognizer';
+import { labelSpeakers } from '../../../functions/src/engines/transcription/speakers/labelSpeakers';
 
 const rootDirectory = mkdtempSync(path.join(tmpdir(), 'cuemark-models-'));
 afterAll(() => rmSync(rootDirectory, { recursive: true }));

@@ -7,7 +7,7 @@ import {
   readTranscriptionOptions,
   spanCheckpointSchema,
   TranscriptionError,
-} from '../../../functions/src/transcription';
+} from '../../../functions/src/engines/transcription';
 import { synthesizeSignal, synthesizeSpeech, transcodeFixture } from '../../support/speechFixtures';
 
 const SENTENCES = [

@@ -1,4 +1,4 @@
-import { joinInitialisms } from '../../../functions/src/transcription/moonshine/joinInitialisms';
+import { joinInitialisms } from '../../../functions/src/engines/transcription/moonshine/joinInitialisms';
 
 const createWords = (text) =>
   text.split(' ').map((word, index) => ({ text: word, startMs: 400 * index, endMs: 400 * index + 350 }));

@@ -1,8 +1,8 @@
 import fc from 'fast-check';
-import { buildSegments } from '../../../functions/src/transcription/spans/buildSegments';
-import { joinSpans } from '../../../functions/src/transcription/spans/joinSpans';
-import { planSpans, SPAN_OVERLAP_MS } from '../../../functions/src/transcription/spans/planSpans';
-import { selectSpeech } from '../../../functions/src/transcription/spans/selectSpeech';
+import { buildSegments } from '../../../functions/src/engines/transcription/spans/buildSegments';
+import { joinSpans } from '../../../functions/src/engines/transcription/spans/joinSpans';
+import { planSpans, SPAN_OVERLAP_MS } from '../../../functions/src/engines/transcription/spans/planSpans';
+import { selectSpeech } from '../../../functions/src/engines/transcription/spans/selectSpeech';
 
 function createPhrase(text, startMs = 0, confidence = -0.1) {
   const words = text.split(' ').map((word, index) => ({
@@ -40,10 +40,13 @@ describe('joinSpans', () => {
         }));
         const checkpoints = offsetsMs.map((offsetMs, index) => {
           const span = { index, startMs: index * 20_000, endMs: (index + 1) * 20_000 };
-          const heard = spoken.filter(
+          const recognizedPhrases = spoken.filter(
             ({ timeMs }) => timeMs >= span.startMs - SPAN_OVERLAP_MS && timeMs < span.endMs + SPAN_OVERLAP_MS,
           );
-          return { span, phrases: heard.map(({ text, timeMs }) => createPhrase(text, timeMs + offsetMs)) };
+          return {
+            span,
+            phrases: recognizedPhrases.map(({ text, timeMs }) => createPhrase(text, timeMs + offsetMs)),
+          };
         });
         expect(joinSpans(checkpoints.reverse()).map(({ words }) => words[0].text)).toEqual(
           spoken.map(({ text }) => text),

@@ -1,5 +1,5 @@
-import { createAnalyzer } from '../../analysis';
-import { readLanguageModelConfiguration } from '../../languageModel';
+import { createAnalyzer } from '../../engines/analysis';
+import { readLanguageModelConfiguration } from '../../engines/languageModel';
 import { readTranscriptFile, transcriptFileSchema } from '../transcriptFile';
 
 /** Returns each kind's items under its own name, and the structured form of every kind under `content`. */

@@ -1,8 +1,8 @@
 import { questionSchema } from '@cuemark/domain';
 import { z } from 'zod';
-import { answerQuestion } from '../../assistant/answerQuestion';
-import { createTranscriptKnowledge } from '../../assistant/createTranscriptKnowledge';
-import { createLanguageModel, readLanguageModelConfiguration } from '../../languageModel';
+import { answerQuestion } from '../../engines/answering/answerQuestion';
+import { createTranscriptKnowledge } from '../../engines/answering/createTranscriptKnowledge';
+import { createLanguageModel, readLanguageModelConfiguration } from '../../engines/languageModel';
 import { readTranscriptFile, transcriptFileSchema } from '../transcriptFile';
 
 const questionFileSchema = transcriptFileSchema.extend({ questions: z.array(questionSchema) });

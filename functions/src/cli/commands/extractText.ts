@@ -1,7 +1,7 @@
 import { readFile, stat } from 'node:fs/promises';
 import type { AttachmentKind } from '@cuemark/domain';
-import { extractPages } from '../../extraction/extractPages';
-import { assertWithinLimit } from '../../extraction/limits';
+import { extractPages } from '../../engines/extraction/extractPages';
+import { assertWithinLimit } from '../../engines/extraction/limits';
 
 function getKind(filePath: string): AttachmentKind {
   if (/\.pdf$/i.test(filePath)) return 'pdf';

@@ -1,4 +1,4 @@
-import { createTranscriptionEngine, readTranscriptionOptions } from '../../transcription';
+import { createTranscriptionEngine, readTranscriptionOptions } from '../../engines/transcription';
 
 const engine = createTranscriptionEngine(readTranscriptionOptions());
 

@@ -1,0 +1,44 @@
+import {
+  authorizeDownloadContract,
+  authorizeUploadContract,
+  confirmUploadContract,
+  createMediaError,
+  removeMediaContract,
+} from '@cuemark/domain';
+import { createCallable } from '../callable';
+import type { ServerContext } from '../../data/common/context';
+import { addSyncStamp } from '../../data/common/records';
+import { confirmUpload } from './confirmUpload';
+import { findMediaRecord, findOwnedMediaRecord, resolveRemoteUrl } from '../../data/media/mediaRecords';
+import { authorizeUpload } from '../../data/media/uploadGrants';
+
+/** Each function takes the media key from the stored record, never from the caller. */
+export function createMediaFunctions(context: ServerContext) {
+  const { firestore, mediaServer } = context;
+  return {
+    authorizeUpload: createCallable(authorizeUploadContract, (target, { userId }) =>
+      authorizeUpload(context, userId, target),
+    ),
+
+    confirmUpload: createCallable(confirmUploadContract, (target, { userId }) =>
+      confirmUpload(context, userId, target),
+    ),
+
+    authorizeDownload: createCallable(
+      authorizeDownloadContract,
+      async ({ remoteUrl: target }, { userId }) => {
+        const { remoteUrl, sizeBytes } = await findMediaRecord(firestore, userId, target);
+        if (remoteUrl === null)
+          throw createMediaError('media_not_uploaded', `recordId ${target.recordId} has no remoteUrl`);
+        return { ...(await mediaServer.grantDownload(remoteUrl)), sizeBytes };
+      },
+    ),
+
+    removeMedia: createCallable(removeMediaContract, async ({ remoteUrl: target }, { userId }) => {
+      const { snapshot } = await findOwnedMediaRecord(firestore, userId, target);
+      await snapshot.ref.update(addSyncStamp({ remoteUrl: null }), { lastUpdateTime: snapshot.updateTime });
+      await mediaServer.removeFile(resolveRemoteUrl(snapshot));
+      return null;
+    }),
+  };
+}

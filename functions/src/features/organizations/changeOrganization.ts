@@ -1,0 +1,49 @@
+import type { Membership, OrganizationChange, Role } from '@cuemark/domain';
+import type { ServerContext } from '../../data/common/context';
+import { rotateInviteCode } from './invitations';
+import { refreshDisplayName, updateMember } from './members';
+import { deleteOrganization, leaveOrganization, removeMember } from './removeMember';
+import { type OrganizationSession, runAsMember } from './session';
+import { removeFieldDef, saveFieldDefs, stageOrganizationUpdate, updatePoolRules } from './settings';
+import { addUnit, deleteUnit, renameUnit } from './units';
+
+export function changeOrganization(
+  context: ServerContext,
+  userId: string,
+  { orgId, change }: { orgId: string; change: OrganizationChange },
+): Promise<void> {
+  const scope = { orgId, userId };
+  const runAs = (
+    role: Role,
+    runOperation: (session: OrganizationSession, actor: Membership) => void | Promise<void>,
+  ) => runAsMember(context, scope, role, runOperation);
+
+  switch (change.kind) {
+    case 'update_settings':
+      return runAs('admin', (session) => stageOrganizationUpdate(session, change.settings));
+    case 'update_pool_rules':
+      return runAs('manager', (session, actor) => updatePoolRules(session, actor, change.rules));
+    case 'rotate_invite_code':
+      return runAs('manager', rotateInviteCode);
+    case 'save_field_defs':
+      return runAs('admin', (session, actor) => saveFieldDefs(session, actor, change.fieldDefs));
+    case 'remove_field_def':
+      return runAs('admin', (session) => removeFieldDef(session, change.fieldDefId));
+    case 'add_unit':
+      return runAs('manager', (session, actor) => addUnit(session, actor, change));
+    case 'rename_unit':
+      return runAs('manager', (session, actor) => renameUnit(session, actor, change));
+    case 'delete_unit':
+      return deleteUnit(context, scope, change);
+    case 'update_member':
+      return updateMember(context, scope, change.memberId, { role: change.role, unitId: change.unitId });
+    case 'remove_member':
+      return removeMember(context, scope, change);
+    case 'refresh_display_name':
+      return runAs('member', refreshDisplayName);
+    case 'leave':
+      return leaveOrganization(context, scope);
+    case 'delete_organization':
+      return deleteOrganization(context, scope);
+  }
+}

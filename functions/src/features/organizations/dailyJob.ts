@@ -1,0 +1,141 @@
+import {
+  clientSchema,
+  computeRisk,
+  createRiskContext,
+  getDaysUntilRelease,
+  getOrganizationPath,
+  type Membership,
+  membershipSchema,
+  type Organization,
+  organizationSchema,
+  type RiskContext,
+} from '@cuemark/domain';
+import type { z } from 'zod';
+import type { ServerContext } from '../../data/common/context';
+import { addSyncStamp, parseRecord, parseRecords, readPages } from '../../data/common/records';
+import { ANSWER_CHECKS, type AnswerCheck, runAnswerCheck } from './answerChecks';
+import { readClients, readSupervisors, stageReassignment } from './assignments';
+import { type Handover, HANDOVERS, runHandover } from './handover';
+import { refreshUnitPaths } from './members';
+import { getOrganizationCollection } from '../../data/organizations/membership';
+import { type OrganizationSession, runAsServer } from './session';
+
+const DISPATCH_PAGE_SIZE = 50;
+const SCAN_PAGE_SIZE = 2000;
+/** A release also writes an access change per supervisor, and a commit holds at most 10 MiB. */
+const TRANSACTION_SIZE = 200;
+
+const scannedClientSchema = clientSchema.pick({
+  id: true,
+  status: true,
+  inPool: true,
+  assigneeId: true,
+  unitPath: true,
+  createdAt: true,
+  reassignedAt: true,
+  lastFollowUpAt: true,
+  nextFollowUpAt: true,
+  noReplyCount: true,
+  riskScore: true,
+  priority: true,
+});
+
+function planRefresh(
+  client: z.infer<typeof scannedClientSchema>,
+  organization: Organization,
+  riskContext: RiskContext,
+) {
+  const { riskScore, priority } = computeRisk(client, riskContext);
+  return {
+    isReleased: getDaysUntilRelease(client, organization, riskContext.now) === 0,
+    changedRisk:
+      riskScore === client.riskScore && priority === client.priority ? null : { riskScore, priority },
+  };
+}
+
+/** Decides again on the locked documents, so that a follow-up or claim since the scan prevents the release. */
+async function refreshClients(session: OrganizationSession, clientIds: string[]): Promise<void> {
+  const { organization } = session;
+  const riskContext = createRiskContext(organization, session.now);
+  const [clients, supervisors] = await Promise.all([
+    readClients(session, clientIds),
+    readSupervisors(session),
+  ]);
+  for (const client of clients) {
+    const { isReleased, changedRisk } = planRefresh(client, organization, riskContext);
+    if (changedRisk)
+      session.transaction.update(session.getCollection('clients').doc(client.id), addSyncStamp(changedRisk));
+    if (isReleased)
+      stageReassignment(session, client, { assignee: null, supervisors, kind: 'expired', actorId: null });
+  }
+}
+
+/**
+ * Releases idle clients, refreshes risk and completes interrupted changes. Writes only what changes, so a
+ * second run writes nothing.
+ */
+export async function refreshOrganization(context: ServerContext, orgId: string): Promise<void> {
+  const organization = parseRecord(
+    organizationSchema,
+    await context.firestore.doc(getOrganizationPath(orgId)).get(),
+  );
+  // The organisation was deleted after its task was enqueued.
+  if (!organization) return;
+  const riskContext = createRiskContext(organization, context.now());
+  const getCollection = (name: string) => getOrganizationCollection(context.firestore, orgId, name);
+  const members = parseRecords(membershipSchema, await getCollection('memberships').get());
+  const memberById = new Map<string | null, Membership>(members.map((member) => [member.userId, member]));
+  const movedMembers = new Set<Membership>();
+  const query = getCollection('clients').select(...Object.keys(scannedClientSchema.shape), 'isTombstone');
+  for await (const page of readPages(query, SCAN_PAGE_SIZE)) {
+    const clients = page.flatMap((snapshot) => parseRecord(scannedClientSchema, snapshot) ?? []);
+    for (const { assigneeId, unitPath } of clients) {
+      const member = memberById.get(assigneeId);
+      if (member && unitPath.at(-1) !== member.unitId) movedMembers.add(member);
+    }
+    const staleIds = clients
+      .filter((client) => {
+        const { isReleased, changedRisk } = planRefresh(client, organization, riskContext);
+        return isReleased || changedRisk !== null;
+      })
+      .map(({ id }) => id);
+    while (staleIds.length > 0) {
+      const clientIds = staleIds.splice(0, TRANSACTION_SIZE);
+      await runAsServer(context, orgId, (session) => refreshClients(session, clientIds));
+    }
+  }
+  for (const member of movedMembers) await refreshUnitPaths(context, member);
+  const answerChecks = context.firestore.collection(ANSWER_CHECKS).where('orgId', '==', orgId);
+  for await (const page of readPages(answerChecks)) {
+    for (const snapshot of page) await runAnswerCheck(snapshot.ref, snapshot.data() as AnswerCheck);
+  }
+}
+
+/**
+ * Completes interrupted handovers, then calls `dispatchRefresh` for each organisation. One organisation's failure
+ * does not stop the others; the job rejects at the end, so that it is retried.
+ */
+export async function refreshOrganizations(
+  context: ServerContext,
+  dispatchRefresh = (orgId: string) => refreshOrganization(context, orgId),
+): Promise<void> {
+  for await (const page of readPages(context.firestore.collection(HANDOVERS))) {
+    for (const snapshot of page) await runHandover(context, snapshot.data() as Handover);
+  }
+  const failedOrgIds: string[] = [];
+  for await (const page of readPages(
+    context.firestore.collection('organizations').select(),
+    DISPATCH_PAGE_SIZE,
+  )) {
+    await Promise.all(
+      page.map(({ id: orgId }) =>
+        dispatchRefresh(orgId).catch((error: unknown) => {
+          console.error(`dispatchRefresh failed for orgId ${orgId}:`, error);
+          failedOrgIds.push(orgId);
+        }),
+      ),
+    );
+  }
+  if (failedOrgIds.length > 0)
+    throw new Error(`dispatchRefresh failed for orgIds ${failedOrgIds.join(', ')}`);
+}

@@ -1,0 +1,61 @@
+import {
+  assignClientsContract,
+  changeOrganizationContract,
+  claimClientContract,
+  countFollowUpsContract,
+  createOrganizationClientsContract,
+  createOrganizationContract,
+  joinOrganizationContract,
+  listContactedClientsContract,
+  moveNoteContract,
+  saveOrganizationFollowUpsContract,
+} from '@cuemark/domain';
+import { type Caller, createCallable } from '../callable';
+import type { ServerContext } from '../../data/common/context';
+import { changeOrganization } from './changeOrganization';
+import { createOrganizationClients } from './createClients';
+import { createDailyFunctions } from './dailyFunctions';
+import { createOrganization, joinOrganization } from './enrollment';
+import { countFollowUps, listContactedClients } from './memberActivity';
+import { moveNote } from './moveNote';
+import { assignClients, claimClient } from './pool';
+import { saveOrganizationFollowUps } from './saveFollowUps';
+
+export { createFollowUpRemovalHook } from './clientActivity';
+export { createAccountDeletionHook } from './removeMember';
+
+export function createOrganizationFunctions(context: ServerContext) {
+  function bindHandler<Input, Output>(
+    handleRequest: (context: ServerContext, userId: string, input: Input) => Output,
+  ) {
+    return (input: Input, { userId }: Caller) => handleRequest(context, userId, input);
+  }
+
+  return {
+    createOrganization: createCallable(createOrganizationContract, (input, caller) =>
+      createOrganization(context, caller, input),
+    ),
+    joinOrganization: createCallable(joinOrganizationContract, (input, caller) =>
+      joinOrganization(context, caller, input),
+    ),
+    changeOrganization: createCallable(
+      changeOrganizationContract,
+      (input, { userId }) => changeOrganization(context, userId, input).then(() => null),
+      { timeoutSeconds: 540 },
+    ),
+    createOrganizationClients: createCallable(
+      createOrganizationClientsContract,
+      bindHandler(createOrganizationClients),
+    ),
+    saveOrganizationFollowUps: createCallable(
+      saveOrganizationFollowUpsContract,
+      bindHandler(saveOrganizationFollowUps),
+    ),
+    claimClient: createCallable(claimClientContract, bindHandler(claimClient)),
+    assignClients: createCallable(assignClientsContract, bindHandler(assignClients)),
+    moveNote: createCallable(moveNoteContract, bindHandler(moveNote)),
+    countFollowUps: createCallable(countFollowUpsContract, bindHandler(countFollowUps)),
+    listContactedClients: createCallable(listContactedClientsContract, bindHandler(listContactedClients)),
+    ...createDailyFunctions(context),
+  };
+}

@@ -1,0 +1,181 @@
+import {
+  AppError,
+  assertFollowUpNotInFuture,
+  assignmentSchema,
+  canManageUnit,
+  type Client,
+  createCommonError,
+  type FollowUp,
+  followUpSchema,
+  getFollowUpActivity,
+  getNextFollowUpDate,
+  isResponsibleForClient,
+  type Membership,
+  NO_REPLY_LIMIT,
+  type saveOrganizationFollowUpsContract,
+} from '@cuemark/domain';
+import type { z } from 'zod';
+import type { ServerContext } from '../../data/common/context';
+import { addSyncStamp, isLiveRecord, parseRecord, parseRecords } from '../../data/common/records';
+import { readClients } from './assignments';
+import { readLatestFollowUps, stageClientActivity } from './clientActivity';
+import { addFollowUpCount, readFollowUpCounts, stageFollowUpCounts } from './memberActivity';
+import { assertPermitted } from '../../data/organizations/membership';
+import { findMember, type OrganizationSession, readUnits, runAsMember } from './session';
+import { createRefusal, readSubmissions, type Submission } from './submissions';
+
+type Contract = typeof saveOrganizationFollowUpsContract;
+type Result = z.infer<Contract['output']>['results'][number];
+
+/** A client as it changes while a batch is applied. */
+interface ClientState {
+  client: Client;
+  followUpById: Map<string, FollowUp>;
+  /** The latest `at` that the author may use: for a former assignee or their manager, the assignment's end. */
+  permittedUntil: number;
+  isChanged: boolean;
+}
+
+async function isOrManagesUser(
+  session: OrganizationSession,
+  author: Membership,
+  userId: string,
+): Promise<boolean> {
+  if (author.userId === userId || author.role === 'admin') return true;
+  const member = author.role === 'manager' ? await findMember(session, userId) : null;
+  return member !== null && canManageUnit(author, member.unitId, await readUnits(session));
+}
+
+async function readPermittedUntil(
+  session: OrganizationSession,
+  author: Membership,
+  client: Client,
+): Promise<number> {
+  if (isResponsibleForClient(author, client)) return Infinity;
+  const query = session.getCollection('assignments').where('clientId', '==', client.id);
+  const entries = parseRecords(assignmentSchema, await session.transaction.get(query));
+  for (const { previousAssigneeId, at } of entries.sort((left, right) => right.at - left.at)) {
+    if (previousAssigneeId !== null && (await isOrManagesUser(session, author, previousAssigneeId)))
+      return at;
+  }
+  return -Infinity;
+}
+
+async function readClientStates(
+  session: OrganizationSession,
+  author: Membership,
+  records: readonly FollowUp[],
+) {
+  const clients = await readClients(
+    session,
+    records.map(({ clientId }) => clientId),
+  );
+  return Promise.all(
+    clients.map(async (client): Promise<ClientState> => {
+      // Each submitted record can back-date one of the latest follow-ups.
+      const count = NO_REPLY_LIMIT + records.filter(({ clientId }) => clientId === client.id).length;
+      const followUps = await readLatestFollowUps(session, client.id, count);
+      return {
+        client,
+        followUpById: new Map(followUps.map((followUp) => [followUp.id, followUp])),
+        permittedUntil: await readPermittedUntil(session, author, client),
+        isChanged: false,
+      };
+    }),
+  );
+}
+
+async function readOrganizationNoteIds(
+  session: OrganizationSession,
+  records: readonly FollowUp[],
+): Promise<string[]> {
+  const noteIds = new Set(records.flatMap(({ noteId }) => noteId ?? []));
+  if (noteIds.size === 0) return [];
+  const references = [...noteIds].map((id) => session.getCollection('notes').doc(id));
+  const notes = await session.transaction.getAll(...references, { fieldMask: ['isTombstone'] });
+  return notes.filter(isLiveRecord).map(({ id }) => id);
+}
+
+function assertAcceptable(
+  { record, snapshot }: Submission<FollowUp>,
+  state: ClientState,
+  author: Membership,
+  now: number,
+): void {
+  assertPermitted(
+    !snapshot.exists ||
+      (snapshot.get('ownerId') === author.userId && snapshot.get('clientId') === record.clientId),
+    author,
+    `replace followUpId ${record.id}`,
+  );
+  assertPermitted(
+    record.at <= state.permittedUntil,
+    author,
+    `add a follow-up to clientId ${record.clientId}`,
+  );
+  assertFollowUpNotInFuture(record, now);
+}
+
+function applyFollowUp(state: ClientState, followUp: FollowUp, isNew: boolean, timeZone: string): void {
+  const { client, followUpById } = state;
+  // The assignee's device writes the next date itself.
+  if (isNew && client.assigneeId !== followUp.authorId) {
+    const activity = getFollowUpActivity([...followUpById.values()]);
+    client.nextFollowUpAt = getNextFollowUpDate({ ...client, ...activity }, followUp, timeZone);
+  }
+  followUpById.set(followUp.id, followUp);
+  state.isChanged = true;
+}
+
+export function saveOrganizationFollowUps(
+  context: ServerContext,
+  userId: string,
+  { orgId, records }: z.infer<Contract['input']>,
+): Promise<{ results: Result[] }> {
+  return runAsMember(context, { orgId, userId }, 'member', async (session, author) => {
+    const [submissions, states, noteIds, counts] = await Promise.all([
+      readSubmissions(session, 'followUps', records),
+      readClientStates(session, author, records),
+      readOrganizationNoteIds(session, records),
+      readFollowUpCounts(session, userId),
+    ]);
+
+    function stageFollowUp(submission: Submission<FollowUp>): FollowUp {
+      const { record, snapshot } = submission;
+      const state = states.find(({ client }) => client.id === record.clientId);
+      if (!state) throw createCommonError('not_found', `clientId ${record.clientId} does not exist`);
+      assertAcceptable(submission, state, author, session.now);
+      const stored = parseRecord(followUpSchema, snapshot);
+      const followUp: FollowUp = {
+        ...record,
+        ownerId: userId,
+        authorId: userId,
+        workspace: 'org',
+        orgId,
+        createdAt: stored?.createdAt ?? record.createdAt,
+        // The id of a private note must not reach the organisation.
+        noteId: noteIds.find((id) => id === record.noteId) ?? null,
+      };
+      session.transaction.set(snapshot.ref, addSyncStamp(followUp));
+      applyFollowUp(state, followUp, stored === null, session.organization.timeZone);
+      if (stored) addFollowUpCount(counts, stored.at, -1);
+      addFollowUpCount(counts, followUp.at, 1);
+      return followUp;
+    }
+
+    const results = submissions.map((submission): Result => {
+      const { id } = submission.record;
+      try {
+        return { id, outcome: 'saved', record: stageFollowUp(submission) };
+      } catch (error) {
+        if (error instanceof AppError) return createRefusal(id, error);
+        throw error;
+      }
+    });
+    for (const { client, followUpById } of states.filter(({ isChanged }) => isChanged)) {
+      stageClientActivity(session, client, [...followUpById.values()]);
+    }
+    stageFollowUpCounts(session, userId, counts);
+    return { results };
+  });
+}

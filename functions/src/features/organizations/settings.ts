@@ -1,0 +1,58 @@
+import {
+  canEditPoolRules,
+  type FieldDef,
+  getOrganizationPath,
+  type Membership,
+  type Organization,
+  type PoolRules,
+} from '@cuemark/domain';
+import { addSyncStamp, createTombstone } from '../../data/common/records';
+import { assertPermitted } from '../../data/organizations/membership';
+import { type OrganizationSession, readUnits } from './session';
+
+export function stageOrganizationUpdate(
+  { firestore, transaction, organization }: OrganizationSession,
+  changes: Partial<Organization>,
+): void {
+  transaction.update(firestore.doc(getOrganizationPath(organization.id)), addSyncStamp(changes));
+}
+
+/** Keeps `Organization.ownerId` an admin, because it receives the products that have no other recipient. */
+export function stageOwnerChange(session: OrganizationSession, member: Membership, admin: Membership): void {
+  if (session.organization.ownerId === member.userId)
+    stageOrganizationUpdate(session, { ownerId: admin.userId });
+}
+
+export async function updatePoolRules(
+  session: OrganizationSession,
+  actor: Membership,
+  rules: PoolRules,
+): Promise<void> {
+  assertPermitted(
+    canEditPoolRules(actor, await readUnits(session)),
+    actor,
+    `change the pool rules of orgId ${actor.orgId}`,
+  );
+  stageOrganizationUpdate(session, rules);
+}
+
+export function saveFieldDefs(
+  session: OrganizationSession,
+  { userId, orgId }: Membership,
+  fieldDefs: readonly FieldDef[],
+): void {
+  for (const fieldDef of fieldDefs) {
+    const record: FieldDef = {
+      ...fieldDef,
+      ownerId: userId,
+      workspace: 'org',
+      orgId,
+      updatedAt: session.now,
+    };
+    session.transaction.set(session.getCollection('fieldDefs').doc(record.id), addSyncStamp(record));
+  }
+}
+
+export function removeFieldDef(session: OrganizationSession, id: string): void {
+  session.transaction.set(session.getCollection('fieldDefs').doc(id), createTombstone({ id }));
+}

@@ -1,0 +1,98 @@
+import {
+  createProcessingError,
+  HOUR_MS,
+  idSchema,
+  type Job,
+  jobSchema,
+  type Note,
+  noteSchema,
+  type Scope,
+} from '@cuemark/domain';
+import type { DocumentReference, Firestore, Transaction } from 'firebase-admin/firestore';
+import { z } from 'zod';
+import { chargeSchema } from '../../data/ledgers/CreditAccount';
+import type { ServerContext } from '../../data/common/context';
+import { addSyncStamp, getScopeCollection, parseRecord } from '../../data/common/records';
+
+export const ATTEMPTS_COLLECTION = 'processingAttempts';
+
+/** An attempt that records no progress for this long has timed out. Twice the longest run of one task. */
+export const PROGRESS_TIMEOUT_MS = HOUR_MS;
+
+/** The server's private state of one run of a job. It exists only during the run, so a late task finds nothing to do. */
+const attemptSchema = z.object({
+  scope: z.object({ userId: idSchema, orgId: idSchema.nullable() }),
+  noteId: idSchema,
+  remoteUrl: z.string(),
+  /** Null until the duration has been measured. */
+  charge: chargeSchema.nullable(),
+  errorCountByTask: z.record(z.string(), z.int()),
+  deadlineAt: z.int(),
+});
+export type Attempt = z.infer<typeof attemptSchema>;
+
+export interface AttemptState {
+  attempt: Attempt;
+  /** Null once the account is deleted. */
+  job: Job | null;
+  /** Null once the note is removed. */
+  note: Note | null;
+  references: Record<'attempt' | 'job' | 'note', DocumentReference>;
+}
+
+export type RunnableAttempt = AttemptState & { job: Job; note: Note };
+
+export function assertRunnable(state: AttemptState): asserts state is RunnableAttempt {
+  if (!state.job || !state.note || state.note.deletedAt !== null) {
+    throw createProcessingError('note_deleted', `noteId ${state.attempt.noteId} or its account was deleted`);
+  }
+}
+
+/** A job belongs to the user who pays for it, also when its note is in an organisation. */
+export function getJobReference(firestore: Firestore, { userId }: Scope, noteId: string): DocumentReference {
+  return getScopeCollection(firestore, { userId, orgId: null }, 'jobs').doc(noteId);
+}
+
+export function getCheckpointCollection({ references }: AttemptState) {
+  return references.attempt.collection('checkpoints');
+}
+
+/** Null when the attempt has ended. */
+export async function readAttempt(
+  firestore: Firestore,
+  attemptId: string,
+  transaction?: Transaction,
+): Promise<AttemptState | null> {
+  const readDocument = (reference: DocumentReference) => transaction?.get(reference) ?? reference.get();
+  const attemptReference = firestore.collection(ATTEMPTS_COLLECTION).doc(attemptId);
+  const attempt = parseRecord(attemptSchema, await readDocument(attemptReference));
+  if (!attempt) return null;
+  const references = {
+    attempt: attemptReference,
+    job: getJobReference(firestore, attempt.scope, attempt.noteId),
+    note: getScopeCollection(firestore, attempt.scope, 'notes').doc(attempt.noteId),
+  };
+  const [job, note] = await Promise.all([readDocument(references.job), readDocument(references.note)]);
+  return { attempt, job: parseRecord(jobSchema, job), note: parseRecord(noteSchema, note), references };
+}
+
+/** Updates the job and restarts the attempt's timeout. Returns the updated job. */
+export function recordProgress(
+  { now }: ServerContext,
+  transaction: Transaction,
+  { job, references }: RunnableAttempt,
+  changes: Partial<Job>,
+): Job {
+  transaction.update(references.job, addSyncStamp({ ...changes, updatedAt: now() }));
+  transaction.update(references.attempt, { deadlineAt: now() + PROGRESS_TIMEOUT_MS });
+  return { ...job, ...changes };
+}
+
+/** The attempt and its checkpoints, for deletion by the transaction that ends it. */
+export async function listAttemptDocuments(
+  transaction: Transaction,
+  state: AttemptState,
+): Promise<DocumentReference[]> {
+  const checkpoints = await transaction.get(getCheckpointCollection(state).select());
+  return [state.references.attempt, ...checkpoints.docs.map(({ ref }) => ref)];
+}

@@ -1,0 +1,22 @@
+import { idSchema } from '@cuemark/domain';
+import { z } from 'zod';
+import type { Analyzer } from '../../engines/analysis';
+import type { ServerContext } from '../../data/common/context';
+import type { TranscriptionEngine } from '../../engines/transcription';
+
+export const processingTaskSchema = z.discriminatedUnion('stage', [
+  z.object({ stage: z.literal('measuring'), attemptId: idSchema }),
+  z.object({ stage: z.literal('transcribing'), attemptId: idSchema, spanIndex: z.int().nonnegative() }),
+  z.object({ stage: z.literal('analyzing'), attemptId: idSchema }),
+]);
+export type ProcessingTask = z.infer<typeof processingTaskSchema>;
+
+export interface AnalysisContext extends ServerContext {
+  getAnalyzer(): Analyzer;
+}
+
+export interface ProcessingContext extends AnalysisContext {
+  loadEngine(): Promise<Omit<TranscriptionEngine, 'transcribeAudio'>>;
+  /** Delivery is at least once, in any order. */
+  enqueueTask(task: ProcessingTask): Promise<void>;
+}

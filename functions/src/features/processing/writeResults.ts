@@ -1,0 +1,101 @@
+import {
+  type AiOutputDraft,
+  type AiOutputKind,
+  aiOutputSchema,
+  deriveId,
+  MAX_NAME_LENGTH,
+  type Note,
+  splitTranscript,
+  todoSchema,
+  type TranscriptSegment,
+} from '@cuemark/domain';
+import type { Transaction } from 'firebase-admin/firestore';
+import type { AnalysisResult } from '../../engines/analysis';
+import type { ServerContext } from '../../data/common/context';
+import { addSyncStamp, createTombstone, parseRecord, parseRecords } from '../../data/common/records';
+import { getNoteCollection } from '../../data/notes/noteRecords';
+import { reconcileTodos } from '../../engines/analysis/reconcileTodos';
+
+// In this module `note` must have been read by `transaction`.
+
+/** Never repeats, although restoring a removed note resets its versions to 0 while devices keep its old results. */
+function getNextVersion({ now }: ServerContext, version: number): number {
+  return Math.max(now(), version + 1);
+}
+
+const deriveOutputId = (noteId: string, kind: AiOutputKind, skillId: string | null = null) =>
+  deriveId(noteId, kind, skillId ?? '');
+
+function updateNote(
+  { firestore }: ServerContext,
+  transaction: Transaction,
+  note: Note,
+  changes: Partial<Note>,
+): void {
+  transaction.update(getNoteCollection(firestore, note, 'notes').doc(note.id), addSyncStamp(changes));
+}
+
+export function writeTranscript(
+  context: ServerContext,
+  transaction: Transaction,
+  note: Note,
+  segments: readonly TranscriptSegment[],
+): void {
+  const collection = getNoteCollection(context.firestore, note, 'transcripts');
+  for (const page of splitTranscript(note.id, segments)) transaction.set(collection.doc(page.id), page);
+  updateNote(context, transaction, note, {
+    transcriptVersion: getNextVersion(context, note.transcriptVersion),
+  });
+}
+
+/** Replaces the note's output of each draft's kind, or of the Skill `skillId`. Returns the new `outputsVersion`. */
+export function writeOutputs(
+  context: ServerContext,
+  transaction: Transaction,
+  note: Note,
+  drafts: readonly AiOutputDraft[],
+  skillId: string | null = null,
+): number {
+  const collection = getNoteCollection(context.firestore, note, 'aiOutputs');
+  for (const draft of drafts) {
+    const id = deriveOutputId(note.id, draft.kind, skillId);
+    transaction.set(
+      collection.doc(id),
+      aiOutputSchema.parse({ ...draft, id, noteId: note.id, skillId, createdAt: context.now() }),
+    );
+  }
+  const outputsVersion = getNextVersion(context, note.outputsVersion);
+  updateNote(context, transaction, note, { outputsVersion });
+  return outputsVersion;
+}
+
+/** Reads the to-dos, so it must precede the transaction's other writes. Returns the new `outputsVersion`. */
+export async function writeAnalysis(
+  context: ServerContext,
+  transaction: Transaction,
+  note: Note,
+  { title, outputs }: AnalysisResult,
+): Promise<number> {
+  const collection = getNoteCollection(context.firestore, note, 'todos');
+  const existingTodos = parseRecords(
+    todoSchema,
+    await transaction.get(collection.where('noteId', '==', note.id)),
+  );
+  const previousOutput = parseRecord(
+    aiOutputSchema,
+    await transaction.get(
+      getNoteCollection(context.firestore, note, 'aiOutputs').doc(deriveOutputId(note.id, 'todos')),
+    ),
+  );
+  const { writtenTodos, removedTodos } = reconcileTodos(
+    note,
+    existingTodos,
+    outputs.todos.content.todos,
+    context.now(),
+    previousOutput?.kind === 'todos' ? previousOutput.content.todos : [],
+  );
+  for (const todo of writtenTodos) transaction.set(collection.doc(todo.id), addSyncStamp(todo));
+  for (const todo of removedTodos) transaction.set(collection.doc(todo.id), createTombstone(todo));
+  updateNote(context, transaction, note, { suggestedTitle: title?.slice(0, MAX_NAME_LENGTH) ?? null });
+  return writeOutputs(context, transaction, note, Object.values(outputs));
+}

@@ -1,0 +1,60 @@
+import {
+  createCommonError,
+  getWriter,
+  isScopeDocument,
+  type RemovalResult,
+  type RemoveRecordsInput,
+} from '@cuemark/domain';
+import type { DocumentData } from 'firebase-admin/firestore';
+import type { ServerContext } from '../../data/common/context';
+import { getScopeCollection, isLiveRecord } from '../../data/common/records';
+import { runCleanupTask, stageRemoval, type StoredCleanupTask } from '../../data/cleanup/cleanupTasks';
+import type { RemovalHook } from '../hooks';
+
+/** Idempotent. Removes the caller's own records with their media and dependents. */
+export async function removeRecords(
+  context: ServerContext,
+  userId: string,
+  { collection, orgId, records }: RemoveRecordsInput,
+  hooks: readonly RemovalHook[] = [],
+): Promise<{ results: RemovalResult[] }> {
+  const { firestore } = context;
+  const scope = { userId, orgId };
+  const refusal = createCommonError(
+    'permission_denied',
+    `userId ${userId} cannot remove ${collection} in orgId ${orgId}`,
+  );
+  if (getWriter(collection, orgId) !== 'owner' || isScopeDocument(collection)) throw refusal;
+  const updatedAtById = new Map(records.map(({ id, updatedAt }) => [id, updatedAt]));
+  const references = [...updatedAtById.keys()].map((id) =>
+    getScopeCollection(firestore, scope, collection).doc(id),
+  );
+
+  const { results, tasks, removed } = await firestore.runTransaction(async (transaction) => {
+    if (orgId !== null) {
+      const membership = await transaction.get(
+        getScopeCollection(firestore, scope, 'memberships').doc(userId),
+      );
+      if (!isLiveRecord(membership)) throw refusal;
+    }
+    const tasks: (StoredCleanupTask | null)[] = [];
+    const removed: DocumentData[] = [];
+    const results = (await transaction.getAll(...references)).map((snapshot): RemovalResult => {
+      const { id } = snapshot;
+      const data = snapshot.data();
+      if (data && isLiveRecord(snapshot)) {
+        if (data.ownerId !== userId)
+          return { id, outcome: 'refused', code: refusal.code, userMessage: refusal.userMessage };
+        if (data.updatedAt !== updatedAtById.get(id)) return { id, outcome: 'edited' };
+        tasks.push(stageRemoval(transaction, snapshot, scope, collection));
+      }
+      if (data?.ownerId === userId) removed.push(data);
+      return { id, outcome: 'removed' };
+    });
+    return { results, tasks, removed };
+  });
+
+  await Promise.all(tasks.filter((task) => task !== null).map((task) => runCleanupTask(context, task)));
+  for (const runHook of hooks) await runHook({ scope, collection, records: removed });
+  return { results };
+}
