@@ -1,7 +1,7 @@
-import { createRequire } from 'node:module';
 import path from 'node:path';
 import sharp, { type Sharp } from 'sharp';
 import { createWorker, OEM, PSM, type Worker } from 'tesseract.js';
+import { PACKAGED_MODELS, readPackagedModel } from '../common/packagedModels';
 import { throwCorrupt } from './extractionError';
 
 /** About 240 dpi for an A4 page. */
@@ -13,10 +13,10 @@ const ALTERNATIVE_ANGLES = [90, 270, 180];
 const WORD_PATTERN = /[\p{L}\p{N}]{3}/u;
 
 async function startWorker(): Promise<Worker> {
-  const dataDirectory = path.dirname(createRequire(__filename).resolve('@tesseract.js-data/eng'));
+  const { filePath } = await readPackagedModel(PACKAGED_MODELS.tesseractEnglish);
   // Without `langPath` the library downloads its model, and without `cacheMethod` it writes a copy.
   const worker = await createWorker('eng', OEM.LSTM_ONLY, {
-    langPath: path.join(dataDirectory, '4.0.0_best_int'),
+    langPath: path.dirname(filePath),
     cacheMethod: 'none',
   });
   await worker.setParameters({ tessedit_pageseg_mode: PSM.AUTO, debug_file: '/dev/null' });

@@ -2,6 +2,7 @@ import { availableParallelism } from 'node:os';
 import type { Piscina } from 'piscina';
 import { resolveWorkerOptions } from '../common/workerOptions';
 import type { TranscriptionOptions } from './options';
+import { loadSherpaOnnx } from './sherpa/sherpaOnnx';
 import type { Tasks } from './speech.worker';
 
 /** Each worker holds its own copy of the models, so this bounds the memory. */
@@ -17,7 +18,9 @@ type RunTask = <Name extends keyof Tasks>(
   input: Parameters<Tasks[Name]>[0],
 ) => Promise<Awaited<ReturnType<Tasks[Name]>>>;
 
-async function createPool(options: TranscriptionOptions): Promise<Piscina> {
+async function createPool(options: TranscriptionOptions, idleTimeoutMs: number): Promise<Piscina> {
+  // Node 22 cannot load the addon again once every thread that loaded it has exited, so this thread holds it.
+  if (options.speechModelDirectory || options.speakerModelPath) loadSherpaOnnx();
   const { default: Pool } = await import('piscina');
   return new Pool({
     ...resolveWorkerOptions(__filename, 'speech.worker'),
@@ -28,16 +31,16 @@ async function createPool(options: TranscriptionOptions): Promise<Piscina> {
     },
     minThreads: 0,
     maxThreads: Math.min(MAX_WORKER_COUNT, availableParallelism()),
-    idleTimeout: IDLE_TIMEOUT_MS,
+    idleTimeout: idleTimeoutMs,
   });
 }
 
 /** Threads start on demand, and idle ones do not keep the process alive. */
-export function createTaskRunner(options: TranscriptionOptions): RunTask {
+export function createTaskRunner(options: TranscriptionOptions, idleTimeoutMs = IDLE_TIMEOUT_MS): RunTask {
   let currentPool: Promise<Piscina> | undefined;
 
   async function startPool() {
-    const pool = await createPool(options);
+    const pool = await createPool(options, idleTimeoutMs);
     // Queued tasks would wait forever for a thread that failed to start; `destroy` rejects them.
     return pool.on('error', (error) => {
       console.error('A speech worker failed', error);

@@ -1,6 +1,5 @@
-import { readFile } from 'node:fs/promises';
 import { type InferenceSession, Tensor } from 'onnxruntime-node';
-import { resolveModelPath } from '../modelFiles';
+import { PACKAGED_MODELS, readPackagedModel } from '../../common/packagedModels';
 import { decodeGraph } from '../onnx/modelFormat';
 import { createSession, getFloatOutput } from '../onnx/session';
 import type { DecodeStep } from './beamSearch';
@@ -53,8 +52,10 @@ function createDecodeStep(
 
 /** Returns a function that encodes one utterance and gives the decoder's step function for it. */
 export async function loadMoonshineModel(): Promise<(samples: Float32Array) => Promise<DecodeStep>> {
-  const encoderSession = await createSession(await readFile(resolveModelPath('moonshineEncoder')));
-  const publishedDecoder = decodeGraph(await readFile(resolveModelPath('moonshineDecoder')));
+  const encoderSession = await createSession(
+    (await readPackagedModel(PACKAGED_MODELS.moonshineEncoder)).bytes,
+  );
+  const publishedDecoder = decodeGraph((await readPackagedModel(PACKAGED_MODELS.moonshineDecoder)).bytes);
   const projectionSession = await createSession(buildProjectionGraph(publishedDecoder));
   const stepSession = await createSession(buildStepGraph(publishedDecoder));
 

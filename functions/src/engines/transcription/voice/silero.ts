@@ -1,7 +1,6 @@
-import { readFile } from 'node:fs/promises';
 import { Tensor } from 'onnxruntime-node';
 import { normalizeLevel, SAMPLE_RATE, SAMPLES_PER_MS } from '../audio/samples';
-import { resolveModelPath } from '../modelFiles';
+import { PACKAGED_MODELS, readPackagedModel } from '../../common/packagedModels';
 import { createSession, getFloatOutput } from '../onnx/session';
 import { VOICE_FRAME_MS } from './planUtterances';
 
@@ -19,7 +18,7 @@ const MAX_GAIN = 30;
  * audio is cut into overlapping 10-second sequences that run as one batch, at a third of the cost.
  */
 export async function loadVoiceDetector(): Promise<(samples: Float32Array) => Promise<Float32Array>> {
-  const session = await createSession(await readFile(resolveModelPath('silero')));
+  const session = await createSession((await readPackagedModel(PACKAGED_MODELS.silero)).bytes);
   const sampleRate = new Tensor(BigInt64Array.of(BigInt(SAMPLE_RATE)), []);
 
   return async (samples) => {
