@@ -1,3 +1,4 @@
+import { QueryClientProvider } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
@@ -53,11 +54,13 @@ function SessionContent({ session }: Pick<AppRuntime, 'session'>) {
   );
 }
 
-function ThemedApp({ preferences, session }: AppRuntime) {
+function ThemedApp({ preferences, session, queryClient }: AppRuntime) {
   const appearance = useObservable(preferences, (state) => state.appearance);
   return (
     <ThemeProvider appearance={appearance}>
-      <SessionContent session={session} />
+      <QueryClientProvider client={queryClient}>
+        <SessionContent session={session} />
+      </QueryClientProvider>
       <ThemedStatusBar />
     </ThemeProvider>
   );

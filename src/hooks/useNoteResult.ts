@@ -1,7 +1,9 @@
 import type { Note } from '@cuemark/domain';
-import { useEffect, useState } from 'react';
+import { useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { type NoteResults, RESULT_VERSIONS } from '../processing';
 import { runInBackground } from '../utils/logError';
+import { keepRecordData } from '../utils/queryOptions';
 import { useIsOnline } from './useIsOnline';
 import { useLocalRow } from './useRecords';
 import { useServices } from './useServices';
@@ -13,16 +15,15 @@ export interface NoteResultState {
 }
 
 /** Reads one of a note's result files. The previous version stays visible while a newer one downloads. */
-export function useNoteResult<Value>(
+export function useNoteResult<Item>(
   { id, orgId, transcriptVersion, outputsVersion }: Note,
   versionField: 'transcriptVersion' | 'outputsVersion',
-  readResult: (noteResults: NoteResults, noteId: string) => Promise<Value | null>,
-): NoteResultState & { value: Value | null } {
+  readResult: (noteResults: NoteResults, noteId: string) => Promise<Item[] | null>,
+): NoteResultState & { value: Item[] | null } {
   const { noteResults } = useServices();
   const isOnline = useIsOnline();
   const localVersion = useLocalRow(RESULT_VERSIONS, id)?.[versionField] ?? 0;
   const remoteVersion = { transcriptVersion, outputsVersion }[versionField];
-  const [result, setResult] = useState<{ noteId: string; value: Value | null }>();
 
   const shouldFetch = isOnline && remoteVersion > localVersion;
   useEffect(() => {
@@ -33,21 +34,14 @@ export function useNoteResult<Value>(
       );
   }, [shouldFetch, noteResults, id, orgId, transcriptVersion, outputsVersion]);
 
-  useEffect(() => {
-    if (localVersion === 0) return;
-    let isCurrent = true;
-    runInBackground(
-      'Result read',
-      readResult(noteResults, id).then((value) => {
-        if (isCurrent) setResult({ noteId: id, value });
-      }),
-    );
-    return () => {
-      isCurrent = false;
-    };
-  }, [noteResults, id, localVersion, readResult]);
-
-  const value = result?.noteId === id ? result.value : null;
+  const { data: value = null } = useQuery<Item[] | null>({
+    queryKey: ['noteResult', id, versionField, localVersion],
+    queryFn: () => readResult(noteResults, id),
+    enabled: localVersion > 0,
+    placeholderData: keepRecordData(id),
+    // A version never changes, but an unreadable file reads as empty until it is downloaded again.
+    staleTime: ({ state }) => (state.data?.length ? Infinity : 0),
+  });
   const isMissing = value === null && remoteVersion > 0;
   const isUnavailable = isMissing && localVersion === 0 && !isOnline;
   return { value, isLoading: isMissing && !isUnavailable, isUnavailable };

@@ -14,29 +14,23 @@ export function useOrganizationQuery<Result>(
   queryKey: readonly unknown[],
   readResult: (api: OrganizationApi) => Promise<Result>,
 ) {
-  const { organizationApi, queryClient } = useServices();
-  return useQuery(
-    { queryKey, queryFn: () => readResult(organizationApi), enabled: useIsQueryEnabled() },
-    queryClient,
-  );
+  const { organizationApi } = useServices();
+  return useQuery({ queryKey, queryFn: () => readResult(organizationApi), enabled: useIsQueryEnabled() });
 }
 
 const joinPages = ({ pages }: { pages: PoolPage[] }) => pages.flatMap(({ clients }) => clients);
 
 export function usePoolQuery(orgId: string, namePrefix: string) {
-  const { organizationApi, queryClient } = useServices();
-  return useInfiniteQuery(
-    {
-      queryKey: ['pool', orgId, namePrefix],
-      queryFn: ({ pageParam }) => organizationApi.readPoolPage(orgId, namePrefix, pageParam),
-      initialPageParam: null as PoolPage['nextCursor'],
-      getNextPageParam: ({ nextCursor }) => nextCursor,
-      placeholderData: keepPreviousData,
-      select: joinPages,
-      enabled: useIsQueryEnabled(),
-    },
-    queryClient,
-  );
+  const { organizationApi } = useServices();
+  return useInfiniteQuery({
+    queryKey: ['pool', orgId, namePrefix],
+    queryFn: ({ pageParam }) => organizationApi.readPoolPage(orgId, namePrefix, pageParam),
+    initialPageParam: null as PoolPage['nextCursor'],
+    getNextPageParam: ({ nextCursor }) => nextCursor,
+    placeholderData: keepPreviousData,
+    select: joinPages,
+    enabled: useIsQueryEnabled(),
+  });
 }
 
 export type PoolQuery = ReturnType<typeof usePoolQuery>;

@@ -1,9 +1,9 @@
 import { type Client, type Note, TEMPLATES } from '@cuemark/domain';
-import { useEffect, useState } from 'react';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { canAddFollowUp, canEditRecord } from '../clients';
 import { readKnownAreas } from '../products/readKnownAreas';
 import { extractSuggestions, getPendingSuggestions, type Suggestion } from '../suggestions';
-import { runInBackground } from '../utils/logError';
+import { getObjectId } from '../utils/getObjectId';
 import { useAiOutputs } from './useAiOutputs';
 import { useRecordsBy } from './useRecords';
 import { useRiskContext } from './useRiskContext';
@@ -25,43 +25,27 @@ export function useSuggestions(note: Note, client: Client): Suggestion[] {
   const { outputs, isLoading } = useAiOutputs(note);
   const { usesAreas } = TEMPLATES[workspace.templateId];
 
-  const [suggestions, setSuggestions] = useState<Suggestion[]>([]);
-  useEffect(() => {
-    if (isLoading || segments.length === 0) return;
-    let isCurrent = true;
-    // Read without a subscription, which would repeat the extraction after each change of any client.
-    const products = database.getTable('products').findBy('orgId', orgId);
-    const knownAreas = usesAreas ? readKnownAreas(database, orgId) : null;
-    const summaryItems = outputs.find(({ kind }) => kind === 'summary')?.items ?? [];
-    const extraction = extractSuggestions({
-      note: { id: noteId, createdAt, timeZone },
-      clientId,
-      segments,
-      summaryItems,
-      fields,
-      knownAreas,
-      productPrices: products.flatMap(({ price }) => (price ? Number(price) : [])),
-    });
-    runInBackground(
-      'Extracting suggestions',
-      extraction.then((result) => isCurrent && setSuggestions(result)),
-    );
-    return () => {
-      isCurrent = false;
-    };
-  }, [
-    database,
-    noteId,
-    createdAt,
-    timeZone,
-    clientId,
-    orgId,
-    segments,
-    outputs,
-    isLoading,
-    fields,
-    usesAreas,
-  ]);
+  const inputIds = [segments, outputs, fields].map(getObjectId);
+  const { data: suggestions = [] } = useQuery({
+    queryKey: ['suggestions', noteId, createdAt, timeZone, clientId, orgId, usesAreas, inputIds],
+    queryFn: () => {
+      // Read without a subscription, which would repeat the extraction after each change of any client.
+      const products = database.getTable('products').findBy('orgId', orgId);
+      const knownAreas = usesAreas ? readKnownAreas(database, orgId) : null;
+      const summaryItems = outputs.find(({ kind }) => kind === 'summary')?.items ?? [];
+      return extractSuggestions({
+        note: { id: noteId, createdAt, timeZone },
+        clientId,
+        segments,
+        summaryItems,
+        fields,
+        knownAreas,
+        productPrices: products.flatMap(({ price }) => (price ? Number(price) : [])),
+      });
+    },
+    enabled: !isLoading && segments.length > 0,
+    placeholderData: keepPreviousData,
+  });
 
   // After the note is linked to another client, the previous result remains until the next one arrives.
   const clientSuggestions = suggestions.filter((suggestion) => suggestion.clientId === clientId);

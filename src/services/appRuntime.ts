@@ -1,6 +1,7 @@
 import { loadPreferencesStore } from '../stores/preferencesStore';
 import type { AppDependencies } from '../types';
 import { createAccountServices } from './createAccountServices';
+import { createQueryClient } from './createQueryClient';
 import { createSession } from './session';
 
 export type AppRuntime = Awaited<ReturnType<typeof startAppRuntime>>;
@@ -9,7 +10,8 @@ const runtimeByDependencies = new WeakMap<AppDependencies, Promise<AppRuntime>>(
 
 async function startAppRuntime(dependencies: AppDependencies) {
   const preferences = await loadPreferencesStore(dependencies.keyValueStorage);
-  return { preferences, session: createSession(dependencies, preferences, createAccountServices) };
+  const session = createSession(dependencies, preferences, createAccountServices);
+  return { preferences, session, queryClient: createQueryClient(session.store, dependencies.network) };
 }
 
 /**

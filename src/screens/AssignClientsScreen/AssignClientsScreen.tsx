@@ -1,5 +1,6 @@
 import type { Client } from '@cuemark/domain';
 import { useNavigation } from '@react-navigation/native';
+import { useQueryClient } from '@tanstack/react-query';
 import { useDeferredValue, useState } from 'react';
 import {
   AssignSheet,
@@ -13,7 +14,6 @@ import {
   useReleaseClients,
 } from '../../components';
 import type { OrganizationView } from '../../hooks/useOrganization';
-import { useServices } from '../../hooks/useServices';
 import { getMemberName } from '../../organizations';
 import { useStyles } from './AssignClientsScreen.styles';
 import { AssignedClientSelector, PooledClientSelector } from './ClientSelectors';
@@ -27,7 +27,7 @@ function AssignmentTool({ view }: { view: OrganizationView }) {
   const { id: orgId } = view.organization;
   const styles = useStyles();
   const navigation = useNavigation();
-  const { queryClient } = useServices();
+  const queryClient = useQueryClient();
   const [source, setSource] = useState(ALL_MEMBERS_SOURCE);
   const [query, setQuery] = useState('');
   const [selection, setSelection] = useState<readonly Client[]>([]);

@@ -1,15 +1,17 @@
 import { type AssistantSelection, type Attachment, sumBy } from '@cuemark/domain';
 import { useIsFocused } from '@react-navigation/native';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import FileUp from 'lucide-react-native/icons/file-up';
 import pluralize from 'pluralize';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { getSelectedAttachments } from '../../assistant';
 import { Banner, useAsyncAction, useToast } from '../../components';
 import { useEntitlements } from '../../hooks/useEntitlements';
 import { useRecords } from '../../hooks/useRecords';
 import { useServices } from '../../hooks/useServices';
 import { formatFileSize } from '../../utils/format';
-import { runInBackground } from '../../utils/logError';
+import { getObjectId } from '../../utils/getObjectId';
+import { debounceQuery } from '../../utils/queryOptions';
 
 const LOOKUP_DELAY_MS = 200;
 
@@ -17,22 +19,15 @@ function useLocalOnlyFiles(selection: AssistantSelection): readonly Attachment[]
   const { database, textExtraction } = useServices();
   const attachments = useRecords('attachments');
   const notes = useRecords('notes');
-  const [files, setFiles] = useState<readonly Attachment[]>([]);
-  const isFocused = useIsFocused();
-  useEffect(() => {
+  const { data: files = [] } = useQuery({
+    queryKey: ['localOnlyFiles', selection, getObjectId(attachments), getObjectId(notes)],
     // The lookup accesses every attachment's file, which would delay a tab switch or another screen's save.
-    if (!isFocused) return;
-    let isCurrent = true;
-    async function listFiles() {
-      const localFiles = await textExtraction.findLocalOnlyFiles(getSelectedAttachments(database, selection));
-      if (isCurrent) setFiles(localFiles);
-    }
-    const timeout = setTimeout(() => runInBackground('Listing local files', listFiles()), LOOKUP_DELAY_MS);
-    return () => {
-      isCurrent = false;
-      clearTimeout(timeout);
-    };
-  }, [database, textExtraction, selection, attachments, notes, isFocused]);
+    queryFn: debounceQuery(LOOKUP_DELAY_MS, () =>
+      textExtraction.findLocalOnlyFiles(getSelectedAttachments(database, selection)),
+    ),
+    enabled: useIsFocused(),
+    placeholderData: keepPreviousData,
+  });
   return files;
 }
 

@@ -1,17 +1,18 @@
-import { useEffect, useState } from 'react';
+import { useQuery } from '@tanstack/react-query';
 import { STORED_ATTACHMENT_TEXTS } from '../../assistant';
 import { useLocalRow } from '../../hooks/useRecords';
 import { useServices } from '../../hooks/useServices';
-import { runInBackground } from '../../utils/logError';
+
+const NO_PAGES: readonly string[] = [];
 
 /** Empty until this device has the attachment's extracted text. */
 export function useAttachmentPages(attachmentId: string): readonly string[] {
   const { attachmentTexts } = useServices();
   const isStored = useLocalRow(STORED_ATTACHMENT_TEXTS, attachmentId) !== undefined;
-  const [pages, setPages] = useState<readonly string[]>([]);
-  useEffect(() => {
-    if (isStored)
-      runInBackground('Reading attachment text', attachmentTexts.readPages(attachmentId).then(setPages));
-  }, [attachmentTexts, attachmentId, isStored]);
+  const { data: pages = NO_PAGES } = useQuery({
+    queryKey: ['attachmentPages', attachmentId],
+    queryFn: () => attachmentTexts.readPages(attachmentId),
+    enabled: isStored,
+  });
   return pages;
 }

@@ -6,6 +6,7 @@ import {
   type Organization,
 } from '@cuemark/domain';
 import { useNavigation } from '@react-navigation/native';
+import { useQueryClient } from '@tanstack/react-query';
 import { useDeferredValue, useState } from 'react';
 import {
   AssignmentHistory,
@@ -52,7 +53,8 @@ function PooledClientDetails({ client, organization }: { client: Client; organiz
 export function PoolBrowser({ organization }: { organization: Organization }) {
   const { id: orgId, currency, poolClaimLimit } = organization;
   const navigation = useNavigation();
-  const { organizationApi, queryClient } = useServices();
+  const { organizationApi } = useServices();
+  const queryClient = useQueryClient();
   const { showToast } = useToast();
   const workspace = useWorkspaceById(orgId);
   const riskContext = useRiskContext(workspace);

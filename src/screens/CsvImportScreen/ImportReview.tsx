@@ -33,7 +33,7 @@ export function ImportReview({ header, table, workspace, scope, noun }: ImportRe
   const [mapping, setMapping] = useState(() => inferColumnMapping(table.headings, target.columns));
   const [formats, setFormats] = useState<Partial<ValueFormats>>({});
   const [writeProgress, setWriteProgress] = useState(0);
-  const { plan, isCurrent, progress } = useImportPlan(table, target, mapping, formats);
+  const { plan, isUpToDate, progress } = useImportPlan(table, target, mapping, formats);
   const recordCount = plan?.records.length ?? 0;
 
   const [importRecords, isImporting] = useAsyncAction(async () => {
@@ -55,12 +55,12 @@ export function ImportReview({ header, table, workspace, scope, noun }: ImportRe
       header={header}
       footer={
         <Stack gap="sm">
-          {!isCurrent && <ProgressBar label="Checking rows" progress={progress} />}
+          {!isUpToDate && <ProgressBar label="Checking rows" progress={progress} />}
           {isImporting && <ProgressBar label="Importing" progress={writeProgress} />}
           <Button
             label={plan ? `Import ${pluralize(noun, recordCount, true)}` : 'Checking rows'}
             busy={isImporting}
-            disabled={!isCurrent || recordCount === 0}
+            disabled={!isUpToDate || recordCount === 0}
             onPress={importRecords}
           />
         </Stack>

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useQueryClient } from '@tanstack/react-query';
 import pluralize from 'pluralize';
 import { useEffect, useState } from 'react';
 import { Header, ManagerGuard, Screen, useAsyncAction, VirtualList } from '../../components';
@@ -19,7 +20,8 @@ function ManagerDashboard({ view }: { view: OrganizationView }) {
   const { organization, actor, units } = view;
   const styles = useStyles();
   const navigation = useNavigation();
-  const { organizationApi, queryClient } = useServices();
+  const { organizationApi } = useServices();
+  const queryClient = useQueryClient();
   const { dashboard, clients, today } = useDashboard(view);
   const followUpQuery = useOrganizationQuery([FOLLOW_UP_QUERY_KEY, organization.id], (api) =>
     api.countFollowUps(organization.id),

@@ -1,9 +1,12 @@
 import type { Note } from '@cuemark/domain';
-import { startTransition, useEffect, useMemo, useState } from 'react';
+import { useQuery } from '@tanstack/react-query';
+import { useDeferredValue, useEffect, useMemo } from 'react';
 import { useObservable } from '../../hooks/useObservable';
 import { useServices } from '../../hooks/useServices';
 import type { Snippet } from '../../search';
+import { getObjectId } from '../../utils/getObjectId';
 import { runInBackground } from '../../utils/logError';
+import { debounceQuery, keepRecordData } from '../../utils/queryOptions';
 
 /** Rows that scroll past, and queries that the next keystroke replaces, read no transcript. */
 const SNIPPET_DELAY_MS = 60;
@@ -33,25 +36,13 @@ export function useNoteSearch(notes: readonly Note[], query: string) {
 /** Keeps the previous query's snippet until the new one is read, so rows hold their height while typing. */
 export function useSnippet(note: Note, query: string): Snippet | null {
   const { search } = useServices();
-  const [loaded, setLoaded] = useState<{ noteId: string; snippet: Snippet | null } | null>(null);
-
-  useEffect(() => {
-    if (query === '') return;
-    let isCurrent = true;
-    async function loadSnippet() {
-      const snippet = await search.readSnippet(note, query);
-      // Transitions are batched, so the list is laid out once for several rows.
-      if (isCurrent) startTransition(() => setLoaded({ noteId: note.id, snippet }));
-    }
-    const timeout = setTimeout(
-      () => runInBackground('Reading a search snippet', loadSnippet()),
-      SNIPPET_DELAY_MS,
-    );
-    return () => {
-      isCurrent = false;
-      clearTimeout(timeout);
-    };
-  }, [search, note, query]);
-
-  return query !== '' && loaded?.noteId === note.id ? loaded.snippet : null;
+  const { data: snippet = null } = useQuery<Snippet | null>({
+    queryKey: ['snippet', note.id, getObjectId(note), query],
+    queryFn: debounceQuery(SNIPPET_DELAY_MS, () => search.readSnippet(note, query)),
+    enabled: query !== '',
+    placeholderData: query === '' ? undefined : keepRecordData(note.id),
+  });
+  // Deferred renders are batched, so the list is laid out once for several rows.
+  const deferredSnippet = useDeferredValue(snippet);
+  return snippet && deferredSnippet;
 }

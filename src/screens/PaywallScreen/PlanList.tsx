@@ -1,8 +1,9 @@
 import { groupBy, type PlanKind } from '@cuemark/domain';
+import { useQuery } from '@tanstack/react-query';
 import { ErrorState, LoadingState, SectionHeading, Stack } from '../../components';
+import { useServices } from '../../hooks/useServices';
 import { getErrorMessage } from '../../utils/getErrorMessage';
 import { PlanCard } from './PlanCard';
-import { usePlans } from './usePlans';
 import { usePurchase } from './usePurchase';
 
 const SECTION_TITLES: Record<PlanKind, string> = {
@@ -13,19 +14,24 @@ const SECTION_TITLES: Record<PlanKind, string> = {
 
 /** The section of `firstKind` comes first. */
 export function PlanList({ firstKind }: { firstKind: PlanKind }) {
-  const [state, reloadPlans] = usePlans();
+  const { billing } = useServices();
+  const {
+    data: pricedPlans,
+    error,
+    refetch,
+  } = useQuery({ queryKey: ['plans'], queryFn: () => billing.getPlans(), refetchOnReconnect: true });
   const purchase = usePurchase();
-  if (state.status === 'loading') return <LoadingState label="Loading prices" />;
-  if (state.status === 'failed')
+  if (!pricedPlans && !error) return <LoadingState label="Loading prices" />;
+  if (!pricedPlans)
     return (
       <ErrorState
         title="Plans aren't available right now"
-        message={getErrorMessage(state.error)}
-        onRetry={reloadPlans}
+        message={getErrorMessage(error)}
+        onRetry={() => void refetch()}
       />
     );
 
-  const sections = [...groupBy(state.plans, (plan) => plan.kind)].sort(
+  const sections = [...groupBy(pricedPlans, (plan) => plan.kind)].sort(
     ([first], [second]) => Number(second === firstKind) - Number(first === firstKind),
   );
   return sections.map(([kind, plans]) => (

@@ -1,29 +1,21 @@
-import { useEffect, useState } from 'react';
+import { useQuery } from '@tanstack/react-query';
 import { STORED_ATTACHMENT_TEXTS } from '../../assistant';
 import { useLocalRows } from '../../hooks/useRecords';
 import { useServices } from '../../hooks/useServices';
 import { readDocumentTexts } from '../../products';
-import { runInBackground } from '../../utils/logError';
+import { getObjectId } from '../../utils/getObjectId';
 
-/** The text of the workspace's product attachments. The files are read only while `isSearching`. */
+/** The text of the workspace's product attachments. The texts are in memory only while `isSearching`. */
 export function useDocumentTexts(orgId: string | null, isSearching: boolean) {
   const { database, attachmentTexts } = useServices();
   const storedTexts = useLocalRows(STORED_ATTACHMENT_TEXTS);
-  const [texts, setTexts] = useState<ReadonlyMap<string, string>>();
-  useEffect(() => {
-    if (!isSearching || storedTexts.length === 0) return;
-    let isCurrent = true;
-    const attachments = database.getTable('attachments').findBy('orgId', orgId);
-    runInBackground(
-      'Reading the text of product attachments',
-      readDocumentTexts(attachments, (id) => attachmentTexts.readPages(id)).then(
-        (result) => isCurrent && setTexts(result),
+  const { data: texts } = useQuery({
+    queryKey: ['documentTexts', orgId, getObjectId(storedTexts), isSearching],
+    queryFn: () =>
+      readDocumentTexts(database.getTable('attachments').findBy('orgId', orgId), (id) =>
+        attachmentTexts.readPages(id),
       ),
-    );
-    return () => {
-      isCurrent = false;
-      setTexts(undefined);
-    };
-  }, [database, attachmentTexts, orgId, isSearching, storedTexts]);
+    enabled: isSearching && storedTexts.length > 0,
+  });
   return texts;
 }

@@ -40,7 +40,8 @@ export function StorageScreen({ navigation }: ScreenProps<'Storage'>) {
   const services = useServices();
   const confirm = useConfirm();
   const { showToast } = useToast();
-  const { result, refreshUsage } = useStorageUsage();
+  const { data: usage, status, refetch } = useStorageUsage();
+  const refreshUsage = () => void refetch();
   const [selectedItem, setSelectedItem] = useState<StorageItem | null>(null);
 
   const [removeAudio, isRemoving] = useAsyncAction(async (items: StorageItem[]) => {
@@ -76,19 +77,15 @@ export function StorageScreen({ navigation }: ScreenProps<'Storage'>) {
 
   return (
     <Screen header={<Header title="Storage" onBack={navigation.goBack} />}>
-      {result.status === 'loading' && <LoadingState label="Measuring…" />}
-      {result.status === 'failed' && (
-        <ErrorState message="Storage couldn't be measured." onRetry={refreshUsage} />
-      )}
-      {result.status === 'ready' && (
+      {status === 'pending' && <LoadingState label="Measuring…" />}
+      {status === 'error' && <ErrorState message="Storage couldn't be measured." onRetry={refreshUsage} />}
+      {status === 'success' && (
         <VirtualList
-          data={result.usage.items}
+          data={usage.items}
           keyExtractor={(item) => item.id}
           renderItem={renderItem}
           maintainVisibleContentPosition={{ disabled: true }}
-          ListHeaderComponent={
-            <StorageSummary usage={result.usage} busy={isRemoving} onRemoveAudio={removeAudio} />
-          }
+          ListHeaderComponent={<StorageSummary usage={usage} busy={isRemoving} onRemoveAudio={removeAudio} />}
           ListEmptyComponent={
             <MinorEmptyState
               icon={HardDrive}
