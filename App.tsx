@@ -35,7 +35,7 @@ function SessionContent({ session }: Pick<AppRuntime, 'session'>) {
           <ErrorState
             title="Your notes couldn't be opened"
             message="Nothing has been deleted. Check that this device has free space and that Cuemark is up to date, then try again."
-            onRetry={() => void session.retry()}
+            onRetry={() => void session.reopenAccount()}
           />
         )}
       </Screen>

@@ -44,11 +44,11 @@ export class FakeBluetoothTransport implements BluetoothTransport {
     onPeripheral: (peripheral: BluetoothPeripheral) => void,
     onError: (error: unknown) => void,
   ): Unsubscribe {
-    const advertise = async () => {
+    const advertisePeripherals = async () => {
       if (serviceUuid !== SERVICE_UUID) return;
       for (const { id, name } of await this.getReachablePeripherals()) onPeripheral({ id, name });
     };
-    const timer = setInterval(() => void advertise().catch(onError), POLL_INTERVAL_MS);
+    const timer = setInterval(() => void advertisePeripherals().catch(onError), POLL_INTERVAL_MS);
     return () => clearInterval(timer);
   }
 

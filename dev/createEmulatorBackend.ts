@@ -13,7 +13,7 @@ function watchWithReread(
   const deliveredKeys = new Set<string>();
   let state: 'starting' | 'listening' | 'stopped' = 'starting';
 
-  async function deliverLostDocuments() {
+  async function deliverMissedDocuments() {
     const documents = (await readDocuments()).filter((item) => !deliveredKeys.has(getVersionKey(item)));
     if (state === 'listening' && documents.length > 0) listener.onDocuments(documents);
   }
@@ -25,7 +25,7 @@ function watchWithReread(
       listener.onDocuments(documents);
       if (state !== 'starting') return;
       state = 'listening';
-      runInBackground('Rereading a listener', deliverLostDocuments());
+      runInBackground('Rereading a listener', deliverMissedDocuments());
     },
   });
   return () => {
@@ -35,7 +35,7 @@ function watchWithReread(
 }
 
 /** The Firestore emulator loses a commit that lands while it adds a listener. */
-export function recoverLostCommits(store: RemoteStore): RemoteStore {
+export function recoverMissedCommits(store: RemoteStore): RemoteStore {
   return {
     ...store,
     watchQuery: (query, listener) =>
@@ -60,7 +60,7 @@ export function createEmulatorBackend(clients: FirebaseClients): Backend {
     ...backend,
     connect(userId) {
       const server = backend.connect(userId);
-      return { ...server, documents: recoverLostCommits(server.documents) };
+      return { ...server, documents: recoverMissedCommits(server.documents) };
     },
   };
 }

@@ -12,9 +12,9 @@ export function createDirectoryStorage(directory: string, uploadLifetimeMs: numb
       const upload = await uploads.getUpload(mediaKey).catch(ignoreMissingFile);
       return upload && upload.offset === upload.size ? upload.size : null;
     },
-    read: async (mediaKey, range) => createReadStream(path.join(directory, mediaKey), range),
+    readFile: async (mediaKey, range) => createReadStream(path.join(directory, mediaKey), range),
     removeExpiredUploads: async () => void (await uploads.deleteExpired()),
-    async remove(mediaKey) {
+    async removeFile(mediaKey) {
       await uploads.remove(mediaKey).catch(ignoreMissingFile);
     },
   };

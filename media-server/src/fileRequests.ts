@@ -26,7 +26,8 @@ async function sendFile(
   }
   const range = Array.isArray(ranges) && ranges.length === 1 ? ranges[0] : undefined;
   const { start, end } = range ?? { start: 0, end: sizeBytes - 1 };
-  const body = request.method === 'GET' && sizeBytes > 0 ? await storage.read(mediaKey, { start, end }) : [];
+  const body =
+    request.method === 'GET' && sizeBytes > 0 ? await storage.readFile(mediaKey, { start, end }) : [];
 
   response.writeHead(range ? 206 : 200, {
     'Accept-Ranges': 'bytes',
@@ -62,7 +63,7 @@ export function createFileHandler(storage: MediaStorage, verifier: TokenVerifier
         return sendFile(storage, mediaKey, request, response);
       case 'DELETE':
         await verifier.assertAllows(token, { operation: 'remove', mediaKey });
-        await storage.remove(mediaKey);
+        await storage.removeFile(mediaKey);
         response.writeHead(204).end();
         return;
       default:

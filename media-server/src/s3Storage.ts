@@ -48,7 +48,7 @@ export function createS3Storage(config: S3Config, uploadLifetimeMs: number): Med
         throw error;
       }
     },
-    async read(mediaKey, { start, end }) {
+    async readFile(mediaKey, { start, end }) {
       const { Body } = await client.getObject({
         Bucket: bucket,
         Key: mediaKey,
@@ -56,7 +56,7 @@ export function createS3Storage(config: S3Config, uploadLifetimeMs: number): Med
       });
       return Body as Readable;
     },
-    remove: removeFile,
+    removeFile,
     removeExpiredUploads,
   };
 }

@@ -6,9 +6,9 @@ export interface MediaStorage {
   uploads: DataStore;
   /** Null unless the upload is complete. */
   getSize(mediaKey: string): Promise<number | null>;
-  read(mediaKey: string, range: Range): Promise<Readable>;
+  readFile(mediaKey: string, range: Range): Promise<Readable>;
   /** Removes a complete or an incomplete file. A missing one is not an error. */
-  remove(mediaKey: string): Promise<void>;
+  removeFile(mediaKey: string): Promise<void>;
   removeExpiredUploads(): Promise<void>;
 }
 

@@ -72,7 +72,7 @@ export class DeviceManager {
     void session.checkForRecordings();
   }
 
-  async forgetDevice(deviceId: string): Promise<void> {
+  async unpairDevice(deviceId: string): Promise<void> {
     await this.dependencies.database.runTransaction((transaction) =>
       transaction.removeLocal(PAIRED_DEVICES, deviceId),
     );

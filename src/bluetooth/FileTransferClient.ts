@@ -51,7 +51,7 @@ export class FileTransferClient {
       .connect(peripheralId, {
         serviceUuid: FILE_TRANSFER_SERVICE_UUID,
         characteristicUuid: TRANSFER_CHARACTERISTIC_UUID,
-        onPacket: (packet) => responses.push(packet),
+        onPacket: (packet) => responses.appendPacket(packet),
         onDisconnect() {
           responses.close();
           onDisconnect?.();
@@ -82,7 +82,7 @@ export class FileTransferClient {
     for (;;) {
       const header = await this.receiveHeader(RESPONSES.listEntry);
       if (header.getUint8(1) !== STATUS_OK) return sizeByName;
-      const name = strFromU8(await this.responses.read(header.getUint16(2, true)));
+      const name = strFromU8(await this.responses.readBytes(header.getUint16(2, true)));
       const entryIndex = header.getUint32(4, true);
       const entryCount = header.getUint32(8, true);
       if (entryIndex >= entryCount) return sizeByName;
@@ -121,7 +121,7 @@ export class FileTransferClient {
           `Reading ${path} at offset ${offset} returned ${fields}`,
         );
       }
-      await onChunk(await this.responses.read(chunkLength));
+      await onChunk(await this.responses.readBytes(chunkLength));
       offset += chunkLength;
     }
   }
@@ -148,7 +148,7 @@ export class FileTransferClient {
   }
 
   private async receiveHeader(expected: { command: number; headerLength: number }): Promise<DataView> {
-    const header = await this.responses.read(expected.headerLength);
+    const header = await this.responses.readBytes(expected.headerLength);
     if (header[0] !== expected.command) {
       throw createBluetoothError(
         'device_incompatible',

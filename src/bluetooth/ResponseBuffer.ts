@@ -10,7 +10,7 @@ export class ResponseBuffer {
   private isClosed = false;
   private notifyReader: (() => void) | null = null;
 
-  push(packet: Uint8Array): void {
+  appendPacket(packet: Uint8Array): void {
     this.packets.push(packet);
     this.bufferedLength += packet.length;
     this.notifyReader?.();
@@ -22,7 +22,7 @@ export class ResponseBuffer {
   }
 
   /** Supports one pending call at a time. */
-  async read(length: number): Promise<Uint8Array> {
+  async readBytes(length: number): Promise<Uint8Array> {
     while (this.bufferedLength < length) {
       if (this.isClosed) {
         throw createBluetoothError(

@@ -25,10 +25,10 @@ export type FollowUpDraft = Pick<
 export function getClientActivity(client: Client, followUps: readonly FollowUp[]): FollowUpActivity {
   const laterFollowUps = followUps.filter(({ at }) => at > (client.lastFollowUpAt ?? -1));
   const { lastFollowUpAt, noReplyCount } = getFollowUpActivity(laterFollowUps);
-  const earlierNoReplyCount = noReplyCount === laterFollowUps.length ? client.noReplyCount : 0;
+  const previousNoReplyCount = noReplyCount === laterFollowUps.length ? client.noReplyCount : 0;
   return {
     lastFollowUpAt: lastFollowUpAt ?? client.lastFollowUpAt,
-    noReplyCount: Math.min(NO_REPLY_LIMIT, noReplyCount + earlierNoReplyCount),
+    noReplyCount: Math.min(NO_REPLY_LIMIT, noReplyCount + previousNoReplyCount),
   };
 }
 

@@ -28,7 +28,7 @@ export function chooseCharacter(
 }
 
 /** Splits `panels` into rows: one wide opening panel, then pairs, then a wide closing panel if one remains. */
-export function arrangePanels<Panel>(panels: readonly Panel[], columnCount: 1 | 2): Panel[][] {
+export function splitPanelsIntoRows<Panel>(panels: readonly Panel[], columnCount: 1 | 2): Panel[][] {
   const rows = [panels.slice(0, 1)];
   for (let index = 1; index < panels.length; index += columnCount)
     rows.push(panels.slice(index, index + columnCount));

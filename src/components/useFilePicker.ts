@@ -31,6 +31,6 @@ export function useFilePicker() {
       resolveFiles(filePicker.pickDocuments(options), 'files'),
     pickPhotos: (options: PickOptions<'pickPhotos'>) =>
       resolveFiles(filePicker.pickPhotos(options), 'photos'),
-    takePhoto: () => resolveFiles(filePicker.takePhoto(), 'camera'),
+    capturePhoto: () => resolveFiles(filePicker.capturePhoto(), 'camera'),
   };
 }

@@ -7,12 +7,12 @@ function formatCueTime(offsetMs: number): string {
 }
 
 export function formatTranscriptSrt(segments: readonly TranscriptSegment[]): string {
-  const hasSeveralSpeakers = new Set(segments.map((segment) => segment.speaker)).size > 1;
+  const hasMultipleSpeakers = new Set(segments.map((segment) => segment.speaker)).size > 1;
   const cues = segments
     .filter((segment) => segment.text.trim())
     .map(({ speaker, startMs, endMs, text }, index) => {
       // SRT has no escaping: a blank line would end the cue and an arrow would start another.
-      const line = (hasSeveralSpeakers ? `${speaker}: ${text}` : text)
+      const line = (hasMultipleSpeakers ? `${speaker}: ${text}` : text)
         .replace(/\s+/g, ' ')
         .replace(/-->/g, '→');
       return `${index + 1}\n${formatCueTime(startMs)} --> ${formatCueTime(endMs)}\n${line.trim()}\n\n`;

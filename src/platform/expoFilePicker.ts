@@ -48,7 +48,7 @@ export const expoFilePicker: FilePicker = {
       }),
     );
   },
-  async takePhoto() {
+  async capturePhoto() {
     if (!(await ImagePicker.requestCameraPermissionsAsync()).granted) return { kind: 'permission_denied' };
     return toPickResult(await ImagePicker.launchCameraAsync(PHOTO_OPTIONS));
   },

@@ -48,7 +48,7 @@ export class Recorder {
       } catch (error) {
         this.store.setState(IDLE_STATE);
         // The note can have been stored before the microphone failed.
-        runInBackground('Removing an empty recording', this.recover());
+        runInBackground('Removing an empty recording', this.recoverRecordings());
         throw error;
       }
     });
@@ -71,7 +71,7 @@ export class Recorder {
   }
 
   /** Saves every recording that a crash or a failed save left unfinished. */
-  recover(): Promise<void> {
+  recoverRecordings(): Promise<void> {
     return this.recoveryMutex.runExclusive(async () => {
       const table = this.dependencies.database.getLocalTable(RECORDING_DRAFTS);
       const drafts = await this.mutex.runExclusive(() =>

@@ -10,7 +10,7 @@ const REFRESH_DELAY_MS = 1500;
 interface ReminderState {
   /** Null until it has been read. */
   permission: SystemPermission | null;
-  upcomingCount: number;
+  plannedCount: number;
 }
 
 export interface ReminderScheduler {
@@ -33,7 +33,7 @@ export function startReminderScheduler({
   lifecycle,
   clock,
 }: SchedulerDependencies): ReminderScheduler {
-  const store = createStore<ReminderState>(() => ({ permission: null, upcomingCount: 0 }));
+  const store = createStore<ReminderState>(() => ({ permission: null, plannedCount: 0 }));
   const clients = database.getTable('clients');
   const notes = database.getTable('notes');
   const todos = database.getTable('todos');
@@ -51,7 +51,7 @@ export function startReminderScheduler({
     };
     const plannedReminders = planReminders(sources, clock.getTimeZone(), clock.now());
     await reminders.replaceAll(permission === 'granted' ? plannedReminders : []);
-    store.setState({ permission, upcomingCount: plannedReminders.length });
+    store.setState({ permission, plannedCount: plannedReminders.length });
   });
 
   function scheduleRefresh() {

@@ -25,7 +25,7 @@ export function createCaptureServices(
     pausePlayback: () => player.pause(),
   });
   const devices = new DeviceManager({ database, files, clock, lifecycle, transport: bluetooth });
-  runInBackground('Recovering recordings', recorder.recover());
+  runInBackground('Recovering recordings', recorder.recoverRecordings());
   onDispose(() => recorder.dispose());
   onDispose(() => devices.dispose());
   return { recorder, devices };

@@ -19,7 +19,7 @@ export type SessionState<Services> =
 export interface Session<Services = AccountContext> {
   /** Stays `ready` with the previous services while the account changes. */
   store: StoreApi<SessionState<Services>>;
-  retry(): void;
+  reopenAccount(): void;
   /** Resolves when the account's services are ready. */
   signIn(email: string, code: string): Promise<void>;
   /** Keeps the account's directory, with its unsynced work, for the next sign-in. */
@@ -90,9 +90,9 @@ export function createSession<Services>(
     });
   }
 
-  const retry = () => runInBackground('Opening the account', mutex.runExclusive(openStoredAccount));
+  const reopenAccount = () => runInBackground('Opening the account', mutex.runExclusive(openStoredAccount));
 
-  retry();
+  reopenAccount();
   const unsubscribe = backend?.auth.subscribe((account) => {
     pendingReport = { account };
     applyPendingReport();
@@ -100,7 +100,7 @@ export function createSession<Services>(
 
   return {
     store,
-    retry,
+    reopenAccount,
     signIn: (email, code) =>
       changeAccount(() => {
         if (!backend) throw createAuthError('sign_in_unavailable', 'No backend is configured');

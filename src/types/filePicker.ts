@@ -12,5 +12,5 @@ export type PickResult =
 export interface FilePicker {
   pickDocuments(options: { mimeTypes: string[]; allowsMultiple: boolean }): Promise<PickResult>;
   pickPhotos(options: { allowsMultiple: boolean }): Promise<PickResult>;
-  takePhoto(): Promise<PickResult>;
+  capturePhoto(): Promise<PickResult>;
 }

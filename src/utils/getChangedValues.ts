@@ -8,8 +8,8 @@ export function getChangedValues<Values extends object>(
   const changedValues: Partial<Values> = {};
   for (const key in values) {
     const value = values[key];
-    const isStillEmpty = !Object.hasOwn(initialValues, key) && (!value || dequal(value, []));
-    if (!isStillEmpty && !dequal(initialValues[key], value)) changedValues[key] = value;
+    const isUnsetAndEmpty = !Object.hasOwn(initialValues, key) && (!value || dequal(value, []));
+    if (!isUnsetAndEmpty && !dequal(initialValues[key], value)) changedValues[key] = value;
   }
   return changedValues;
 }

@@ -109,7 +109,7 @@ describe('units', () => {
     });
   });
 
-  test('the daily job moves the clients that an interrupted unit change left behind', async () => {
+  test('the daily job moves the clients that an interrupted unit change skipped', async () => {
     const [client] = await team.addClients(team.member);
     await team.addMember(team.member, 'Noah North', 'member', team.southId);
     await team.runDailyJob();
@@ -120,7 +120,7 @@ describe('units', () => {
 });
 
 describe('leaving and removal', () => {
-  test("a leaver's products go to an admin after the creator has stepped down", async () => {
+  test("a removed member's products are transferred to an admin after the creator is demoted", async () => {
     const { admin, manager, member, rootUnitId: unitId } = team;
     const [product] = await team.addRecords('products', [createTestProduct({}, team.getWorkspace(member))]);
     await applyChange(admin, { kind: 'update_member', memberId: manager.userId, role: 'admin', unitId });
@@ -251,7 +251,7 @@ describe('moving a note', () => {
   const moveToTeam = (noteId: string, orgId = team.orgId) =>
     moveNote(context, team.member.userId, { orgId, noteId });
 
-  test('takes the transcript, outputs and to-dos along, drops a private client, and cannot be reversed', async () => {
+  test('moves the transcript, outputs and to-dos too, drops a private client, and cannot be reversed', async () => {
     const note = await seedProcessedNote(team.member.userId, SEGMENTS, { clientId: 'privateClient' });
     const countLiveRecords = (getCollection) =>
       Promise.all(

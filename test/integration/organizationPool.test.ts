@@ -43,7 +43,7 @@ async function saveFollowUps({ userId }, ...fieldSets: Partial<FollowUp>[]) {
 }
 
 describe('claims', () => {
-  test('20 simultaneous claims on one client give exactly one winner', async () => {
+  test('exactly one of 20 concurrent claims on one client succeeds', async () => {
     const members = await Promise.all(
       Array.from({ length: 20 }, () => team.addMember(createSeedUser(), 'Claimant')),
     );

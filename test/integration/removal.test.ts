@@ -206,7 +206,7 @@ test.each(['entitlements', 'creditLedger', 'organizationLinks', 'profiles'] as c
   },
 );
 
-test('Delete account obeys its hooks, then removes the user, the data, the media and late writes', async () => {
+test('Delete account runs its hooks, then removes the user, the data, the media and late writes', async () => {
   const { userId, server, note, getRemainingData } = await createUserWithNote();
   const refuseDeletion = () => Promise.reject(createCommonError('permission_denied', 'Last admin'));
   await expect(deleteAccount(context, userId, [refuseDeletion])).rejects.toThrow('Last admin');

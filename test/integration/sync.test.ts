@@ -66,7 +66,7 @@ test('a new device downloads several pages that share one timestamp, and merges 
   expect(device.getQueue()).toEqual([]);
 });
 
-test('a device that was away until a tombstone expired still drops the record', async () => {
+test('a device that was offline until a tombstone expired still drops the record', async () => {
   const device = await startDevice();
   for (const id of ['kept', 'removed']) await device.createRecord('notes', { id });
   await waitUntil(() => device.isSynced);

@@ -45,8 +45,8 @@ export class MemorySyncServer {
         getDocument: async (path) => this.countReads([this.getDocument(path)])[0],
         queryDocuments: async (query) => this.countReads(this.runQuery(query)),
         watchDocument: (path, listener) =>
-          this.watch(() => [this.getDocument(path)].filter(Boolean), listener),
-        watchQuery: (query, listener) => this.watch(() => this.runQuery(query), listener),
+          this.watchResults(() => [this.getDocument(path)].filter(Boolean), listener),
+        watchQuery: (query, listener) => this.watchResults(() => this.runQuery(query), listener),
         reconnect: async () => undefined,
         runTransaction: async (paths, plan) => {
           const { writes, result } = plan(this.countReads(paths.map((path) => this.getDocument(path))));
@@ -91,7 +91,7 @@ export class MemorySyncServer {
       .slice(0, limit);
   }
 
-  private watch(getDocuments: () => RemoteDocument[], listener: RemoteListener) {
+  private watchResults(getDocuments: () => RemoteDocument[], listener: RemoteListener) {
     const delivered = new Set<DocumentFields>();
     const deliverChanges = (isInitial = false) => {
       if (!this.watchers.has(deliverChanges)) return;

@@ -146,16 +146,16 @@ export function testMediaServer(getStorageSettings: () => Promise<Record<string,
     expect((await sendRequest('HEAD', url, token)).status).toBe(404);
   });
 
-  test('expires abandoned uploads and keeps complete ones', async () => {
-    const abandonedUpload = await uploadFile(Buffer.from('half'), 8);
+  test('expires incomplete uploads and keeps complete ones', async () => {
+    const incompleteUpload = await uploadFile(Buffer.from('half'), 8);
     const completeUpload = await uploadFile(Buffer.from('complete'));
     const expiringServer = await startMediaServer({ ...config, uploadLifetimeMs: 1 });
     try {
       await expiringServer.removeExpiredUploads();
       const response = await sendRequest(
         'HEAD',
-        abandonedUpload.url.replace(server.url, expiringServer.url),
-        abandonedUpload.token,
+        incompleteUpload.url.replace(server.url, expiringServer.url),
+        incompleteUpload.token,
       );
       expect(response.status).toBe(404);
       expect(await client.getSize(completeUpload.remoteUrl)).toBe(8);

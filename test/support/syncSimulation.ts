@@ -28,14 +28,14 @@ function addFaults(
   isFaulty: () => boolean,
 ): ServerConnection {
   const hasFault = () => isFaulty() && getRandom(6) === 0;
-  async function crossNetwork() {
+  async function simulateTransmission() {
     if (hasFault()) await new Promise((resolve) => setTimeout(resolve, getRandom(60)));
     if (hasFault()) throw createCommonError('network_unavailable', 'Simulated loss');
   }
   async function sendRequest<Result>(request: () => Promise<Result>) {
-    await crossNetwork();
+    await simulateTransmission();
     const result = await request();
-    await crossNetwork();
+    await simulateTransmission();
     return result;
   }
   return {
@@ -160,8 +160,8 @@ export async function runSyncSimulation({ seed, userId, connections, advanceTime
       seed,
       notes: devices.map((device) => device.getRecords('notes')),
       queue: devices.flatMap((device) => device.getQueue()),
-      lostTokens: [...expectedTokens].filter((token) => !actualTokens.has(token)),
-    }).toEqual({ seed, notes: devices.map(() => notes), queue: [], lostTokens: [] });
+      missingTokens: [...expectedTokens].filter((token) => !actualTokens.has(token)),
+    }).toEqual({ seed, notes: devices.map(() => notes), queue: [], missingTokens: [] });
   } finally {
     for (const device of devices) device.engine.stop();
   }

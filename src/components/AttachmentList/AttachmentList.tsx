@@ -25,7 +25,7 @@ interface AttachmentListProps {
 export function AttachmentList({ parent, title = 'Attachments', readOnly = false }: AttachmentListProps) {
   const services = useServices();
   const navigation = useNavigation();
-  const { takePhoto, pickPhotos, pickDocuments } = useFilePicker();
+  const { capturePhoto, pickPhotos, pickDocuments } = useFilePicker();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const parentField = parent.noteId ? 'noteId' : 'productId';
   const attachments = useRecordsBy('attachments', parentField, parent[parentField] ?? null);
@@ -35,7 +35,7 @@ export function AttachmentList({ parent, title = 'Attachments', readOnly = false
   if (readOnly && attachments.length === 0) return null;
 
   const sources = [
-    { label: 'Take photo', icon: Camera, pickFiles: takePhoto },
+    { label: 'Take photo', icon: Camera, pickFiles: capturePhoto },
     { label: 'Choose photos', icon: Images, pickFiles: () => pickPhotos({ allowsMultiple: true }) },
     {
       label: 'Choose files',

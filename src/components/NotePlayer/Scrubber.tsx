@@ -54,18 +54,18 @@ export function Scrubber({ note }: { note: Note }) {
   const positionMs = previewMs ?? playbackMs;
   const percentage = toPercentage(positionMs, note.durationMs);
 
-  function getTouchedOffset({ nativeEvent }: GestureResponderEvent): number {
+  function getOffsetAtTouch({ nativeEvent }: GestureResponderEvent): number {
     const { pageLeft, width } = boundsRef.current;
     return clampPosition(((nativeEvent.pageX - pageLeft) / width) * note.durationMs, note);
   }
 
   function startDrag(event: GestureResponderEvent) {
     boundsRef.current.pageLeft = event.nativeEvent.pageX - event.nativeEvent.locationX;
-    setPreviewMs(getTouchedOffset(event));
+    setPreviewMs(getOffsetAtTouch(event));
   }
 
   function finishDrag(event: GestureResponderEvent) {
-    player.seekTo(note.id, getTouchedOffset(event));
+    player.seekTo(note.id, getOffsetAtTouch(event));
     setPreviewMs(null);
   }
 
@@ -92,7 +92,7 @@ export function Scrubber({ note }: { note: Note }) {
         onStartShouldSetResponder={() => true}
         onResponderTerminationRequest={() => false}
         onResponderGrant={startDrag}
-        onResponderMove={(event) => setPreviewMs(getTouchedOffset(event))}
+        onResponderMove={(event) => setPreviewMs(getOffsetAtTouch(event))}
         onResponderRelease={finishDrag}
         onResponderTerminate={() => setPreviewMs(null)}
         style={styles.slider}

@@ -6,7 +6,7 @@ import { useAsyncAction } from '../useAsyncAction';
 export function UnsavedRecordingBanner({ inset }: { inset?: boolean }) {
   const { recorder } = useServices();
   const hasUnsavedRecording = useRecorderState((state) => state.hasUnsavedRecording);
-  const [retrySave, isSaving] = useAsyncAction(() => recorder.recover());
+  const [retrySave, isSaving] = useAsyncAction(() => recorder.recoverRecordings());
   if (!hasUnsavedRecording) return null;
   return (
     <Banner

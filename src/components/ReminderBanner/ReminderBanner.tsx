@@ -12,7 +12,7 @@ const BANNER_ID = 'reminders';
 /** Asks for the notification permission once there is something to be reminded of. */
 export function ReminderBanner({ inset }: { inset?: boolean }) {
   const { reminderScheduler, database, dependencies } = useServices();
-  const { permission, upcomingCount } = useObservable(reminderScheduler.store, (state) => state);
+  const { permission, plannedCount } = useObservable(reminderScheduler.store, (state) => state);
   const isDismissed = useLocalRow(DISMISSED_BANNERS, BANNER_ID) !== undefined;
   const isDenied = permission === 'denied';
   const [enableReminders] = useAsyncAction(() =>
@@ -22,7 +22,7 @@ export function ReminderBanner({ inset }: { inset?: boolean }) {
     database.runTransaction((transaction) => transaction.setLocal(DISMISSED_BANNERS, { id: BANNER_ID })),
   );
 
-  if (permission === 'granted' || upcomingCount === 0 || isDismissed) return null;
+  if (permission === 'granted' || plannedCount === 0 || isDismissed) return null;
   return (
     <Banner
       inset={inset}

@@ -23,7 +23,7 @@ export function WorkspaceHeader({ noun, recordCount, actions }: WorkspaceHeaderP
   const workspace = useWorkspace();
   const options = useWorkspaceOptions();
   const canPull = useIsOnline() && account !== null;
-  const isAwaitingRecords = useObservable(
+  const isInitialSyncPending = useObservable(
     sync.store,
     ({ pullStatus }) => recordCount === 0 && canPull && pullStatus === 'pulling',
   );
@@ -32,7 +32,7 @@ export function WorkspaceHeader({ noun, recordCount, actions }: WorkspaceHeaderP
   const caption = [
     canSwitch && workspace.name,
     recordCount > 0 && pluralize(noun, recordCount, true),
-    isAwaitingRecords && 'Syncing…',
+    isInitialSyncPending && 'Syncing…',
   ];
   return (
     <>

@@ -25,8 +25,8 @@ export function AssistantScreen() {
   const { selection, setScope, clearFocus } = useSelection();
   const { draft, setDraft, failure, dismissFailure, sendQuestion, isSending } = useQuestionDraft(selection);
   const workspace = useWorkspaceById(selection.orgId);
-  const lacksOrganization = selection.scope === 'organization' && selection.orgId === null;
-  const askSuggestion = isOnline ? sendQuestion : (question: string) => setDraft(draft || question);
+  const isOrganizationMissing = selection.scope === 'organization' && selection.orgId === null;
+  const submitSuggestion = isOnline ? sendQuestion : (question: string) => setDraft(draft || question);
 
   const [clearHistory, isClearing] = useAsyncAction(async () => {
     const message =
@@ -66,7 +66,7 @@ export function AssistantScreen() {
   }
 
   function renderContent() {
-    if (lacksOrganization) {
+    if (isOrganizationMissing) {
       return (
         <EmptyState
           icon={Building}
@@ -77,7 +77,7 @@ export function AssistantScreen() {
       );
     }
     if (messages.length === 0 && !pendingQuestion)
-      return <Introduction selection={selection} onAsk={askSuggestion} />;
+      return <Introduction selection={selection} onAsk={submitSuggestion} />;
     return (
       <>
         <MessageList messages={messages} pendingQuestion={pendingQuestion} />
@@ -100,7 +100,7 @@ export function AssistantScreen() {
       footer={
         <Composer
           draft={draft}
-          canSend={isOnline && !isSending && !lacksOrganization}
+          canSend={isOnline && !isSending && !isOrganizationMissing}
           onChangeDraft={setDraft}
           onSend={sendQuestion}
         />

@@ -9,7 +9,7 @@ import type { PickedFile } from '../../types';
 
 export function PhotoButton({ hasPhoto }: { hasPhoto: boolean }) {
   const services = useServices();
-  const { pickPhotos, takePhoto } = useFilePicker();
+  const { pickPhotos, capturePhoto } = useFilePicker();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const [removePhoto] = useAsyncAction(() => setBusinessCardPhoto(services, null));
   const [replacePhoto, isReplacing] = useAsyncAction(async (pickFiles: () => Promise<PickedFile[]>) => {
@@ -23,7 +23,7 @@ export function PhotoButton({ hasPhoto }: { hasPhoto: boolean }) {
       icon: Images,
       onPress: () => replacePhoto(() => pickPhotos({ allowsMultiple: false })),
     },
-    { label: 'Take a photo', icon: Camera, onPress: () => replacePhoto(takePhoto) },
+    { label: 'Take a photo', icon: Camera, onPress: () => replacePhoto(capturePhoto) },
   ];
   if (hasPhoto)
     actions.push({ label: 'Remove photo', icon: Trash2, destructive: true, onPress: removePhoto });

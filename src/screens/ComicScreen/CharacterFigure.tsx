@@ -35,9 +35,9 @@ export function CharacterFigure({
   role = 'listener',
   isFacingLeft = false,
 }: CharacterFigureProps) {
-  const chosenIndex = useCharacterIndex(member);
+  const selectedIndex = useCharacterIndex(member);
   const markup = drawCharacter(
-    { characterIndex: characterIndex ?? chosenIndex, speakerIndex: member.speakerIndex },
+    { characterIndex: characterIndex ?? selectedIndex, speakerIndex: member.speakerIndex },
     { mood, role, isFacingLeft },
   );
   return (

@@ -1,6 +1,6 @@
 import type { Ref } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { arrangePanels } from '../../comic';
+import { splitPanelsIntoRows } from '../../comic';
 import { Stack, Text } from '../../components';
 import { useStyles } from './ComicScreen.styles';
 import { Panel, type Scene } from './Panel';
@@ -19,7 +19,7 @@ interface ComicPageProps {
 export function ComicPage({ ref, title, caption, scenes }: ComicPageProps) {
   const styles = useStyles();
   const { width, fontScale } = useWindowDimensions();
-  const rows = arrangePanels(scenes, width / fontScale < MIN_TWO_COLUMN_WIDTH ? 1 : 2);
+  const rows = splitPanelsIntoRows(scenes, width / fontScale < MIN_TWO_COLUMN_WIDTH ? 1 : 2);
   return (
     <View ref={ref} collapsable={false} role="group" aria-label="Comic" style={styles.page}>
       <View style={styles.masthead}>

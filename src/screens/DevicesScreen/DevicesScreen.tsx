@@ -28,14 +28,14 @@ export function DevicesScreen({ navigation }: ScreenProps<'Devices'>) {
     }, [devices]),
   );
 
-  const [forgetDevice] = useAsyncAction(async (device: PairedDevice) => {
+  const [unpairDevice] = useAsyncAction(async (device: PairedDevice) => {
     const isConfirmed = await confirm({
       title: `Forget ${device.name}?`,
       message: 'Your notes stay. New recordings stay on the device until you pair it again.',
       confirmLabel: 'Forget device',
       destructive: true,
     });
-    if (isConfirmed) await devices.forgetDevice(device.id);
+    if (isConfirmed) await devices.unpairDevice(device.id);
   });
 
   return (
@@ -45,7 +45,7 @@ export function DevicesScreen({ navigation }: ScreenProps<'Devices'>) {
     >
       <BluetoothBanner />
       {pairedDevices.map((device) => (
-        <DeviceCard key={device.id} device={device} onForget={() => forgetDevice(device)} />
+        <DeviceCard key={device.id} device={device} onForget={() => unpairDevice(device)} />
       ))}
       <NearbyDevices pairedDevices={pairedDevices} />
       <Text variant="supporting" color="textTertiary">

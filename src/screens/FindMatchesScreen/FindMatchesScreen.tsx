@@ -13,7 +13,7 @@ function MatchList({ record, mode }: { record: Client | Product; mode: 'matches'
   const matches = useMatches(record, mode);
   const isClient = 'needs' in record;
   const noun = isClient ? TEMPLATES[templateId].productNoun.plural : 'clients';
-  const advice = isClient ? "Check this client's budget and needs" : 'Check the price and the description';
+  const hint = isClient ? "Check this client's budget and needs" : 'Check the price and the description';
   return (
     <Screen
       header={
@@ -36,10 +36,7 @@ function MatchList({ record, mode }: { record: Client | Product; mode: 'matches'
           />
         )}
         ListEmptyComponent={
-          <MinorEmptyState
-            icon={SearchX}
-            message={`No ${noun} come close. ${advice}, or add more ${noun}.`}
-          />
+          <MinorEmptyState icon={SearchX} message={`No ${noun} come close. ${hint}, or add more ${noun}.`} />
         }
       />
     </Screen>

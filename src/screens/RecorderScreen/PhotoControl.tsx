@@ -10,7 +10,7 @@ import { formatOffset } from '../../utils/format';
 
 export function PhotoControl({ note }: { note: Note }) {
   const services = useServices();
-  const { takePhoto, pickPhotos } = useFilePicker();
+  const { capturePhoto, pickPhotos } = useFilePicker();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const [atMs, setAtMs] = useState(0);
   const [addPhotos] = useAsyncAction(async (pickFiles: () => Promise<PickedFile[]>) => {
@@ -31,7 +31,7 @@ export function PhotoControl({ note }: { note: Note }) {
         title={`Photo at ${formatOffset(atMs)}`}
         onClose={() => setIsSheetVisible(false)}
         actions={[
-          { label: 'Take photo', icon: Camera, onPress: () => addPhotos(takePhoto) },
+          { label: 'Take photo', icon: Camera, onPress: () => addPhotos(capturePhoto) },
           {
             label: 'Choose from library',
             icon: Images,

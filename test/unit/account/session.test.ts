@@ -156,7 +156,7 @@ test('reports an unreadable database, and opens it on retry', async () => {
     status: 'failed',
     error: { code: 'database_unreadable' },
   });
-  session.retry();
+  session.reopenAccount();
   await runPendingWork();
   expect(session.store.getState().status).toBe('ready');
 });

@@ -41,7 +41,7 @@ test.each([
   expect(getRequiredMinutes(durationMs)).toBe(expectedMinutes);
 });
 
-test('subscription minutes are used first, and pack minutes outlast the subscription without a server write', () => {
+test('subscription minutes are used first, and pack minutes persist after the subscription expires, without a server write', () => {
   const account = createAccount('minutes_120', 'ai_basic_monthly');
   account.chargeMinutes(500, 'note');
   const entitlements = account.getEntitlements();

@@ -158,7 +158,7 @@ it('makes one note of a file that is listed under two names', async () => {
   expect(card.contentByPath.size).toBe(0);
 });
 
-it('does not bring a deleted note back from a read-only device', async () => {
+it('does not reimport a deleted note from a read-only device', async () => {
   const card = createCard({ isReadOnly: true });
   const app = await pairCard(card);
   await app.database.runTransaction((transaction) => transaction.remove('notes', app.getNotes()[0].id));
@@ -229,10 +229,10 @@ it('does not pair a device with an older protocol version', async () => {
   expect(app.database.getLocalTable(PAIRED_DEVICES).getAll()).toEqual([]);
 });
 
-it('stops copying from a forgotten device and removes its partial file', async () => {
+it('stops copying from an unpaired device and removes its partial file', async () => {
   const card = createCard();
   const app = await pairCard(card, 35);
-  await app.devices.forgetDevice('card');
+  await app.devices.unpairDevice('card');
   await jest.advanceTimersByTimeAsync(30_000);
   expect([
     app.getNotes(),

@@ -44,7 +44,7 @@ test('compares areas without case, accents or extra spaces', () => {
   expect(match.score).toBe(0.5);
 });
 
-test('tells apart amounts that round to the same floating-point number', () => {
+test('distinguishes amounts that round to the same floating-point number', () => {
   const client = createTestClient({ budgetMax: '999999999999999.0001' });
   expect(scoreMatch(client, createTestProduct({ price: '999999999999999.0002' })).budgetPosition).toBe(
     'over',

@@ -1,7 +1,7 @@
 import { comicMoodSchema } from '@cuemark/domain';
 import { render } from '@testing-library/react-native';
 import { SvgXml } from 'react-native-svg';
-import { arrangePanels, CHARACTER_COUNT, drawCharacter } from '../../../src/comic';
+import { splitPanelsIntoRows, CHARACTER_COUNT, drawCharacter } from '../../../src/comic';
 
 const drawSpeaker = (characterIndex, mood = 'neutral', isFacingLeft = false) =>
   drawCharacter({ characterIndex, speakerIndex: 0 }, { mood, role: 'speaker', isFacingLeft });
@@ -36,5 +36,5 @@ test.each([
   [6, 2, [[0], [1, 2], [3, 4], [5]]],
   [4, 1, [[0], [1], [2], [3]]],
 ])('%i panels fill %i columns in order', (panelCount, columnCount, expectedRows) => {
-  expect(arrangePanels([...Array(panelCount).keys()], columnCount)).toEqual(expectedRows);
+  expect(splitPanelsIntoRows([...Array(panelCount).keys()], columnCount)).toEqual(expectedRows);
 });

@@ -72,7 +72,7 @@ describe('import', () => {
     expect(records).toMatchObject([{ nextFollowUpAt: '2027-05-05' }]);
   });
 
-  test('splits a budget range, and follows a mapping that the user chose', async () => {
+  test('splits a budget range, and applies a user-selected mapping', async () => {
     const { records } = await planFile('Kunde,Rahmen\nZoë,300-400k', 'client', {
       mapping: ['name', 'budget'],
     });

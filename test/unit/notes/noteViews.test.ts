@@ -34,7 +34,7 @@ test("lists private notes with the selected organisation's, newest first, and fi
   expect(listTags(notes)).toEqual(['Café', 'zoning']);
 });
 
-test('the timeline places events after their segment, and only segments become active', () => {
+test('the timeline orders events after their segment, and only segments become active', () => {
   const events = listTimelineEvents(
     [{ id: 'marker', atMs: 5000 }],
     [

@@ -22,7 +22,7 @@ test("the shared copy's name has no character that java.net.URI rejects", async 
   expect(getSharedCopy().name).toBe('_Draft_ m_2.md');
 });
 
-test('a file that no Android app can view goes to the share sheet', async () => {
+test('a file that no Android app can view falls back to the share sheet', async () => {
   jest.mocked(startActivityAsync).mockRejectedValueOnce(new Error('No Activity found to handle Intent'));
   await expoSharing.openFile(sharedFile);
   expect(await getSharedCopy().text()).toBe('Text');

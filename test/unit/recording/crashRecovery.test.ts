@@ -90,7 +90,7 @@ const decodedDigests = new Set<string>();
 
 async function expectRecovery(phone: SimulatedPhone, format: 'adts' | 'wav') {
   const app = await launchRecorder(phone);
-  await app.recorder.recover();
+  await app.recorder.recoverRecordings();
   if (phone.capturedMs === 0) return expect(app.getNotes()).toEqual([]);
 
   expect(app.getNotes()).toMatchObject([{ status: 'local' }]);
@@ -161,7 +161,7 @@ describe.each(['adts', 'wav'] as const)('format %s', (format) => {
         createRecordingSteps(phone, app, scenario),
       );
       return runUntilKilled(phone, { ...scenario, format, killIndex }, (app) => [
-        () => app.recorder.recover(),
+        () => app.recorder.recoverRecordings(),
       ]);
     }));
 });

@@ -197,7 +197,7 @@ describe('interruptions', () => {
 });
 
 describe('input', () => {
-  it('warns of a silent microphone within 5 s, but not of a quiet room', async () => {
+  it('warns of a silent microphone within 5 s, but not of a low input level', async () => {
     await startRecording('android', { levelDb: -65 });
     await app.advanceTime(8500);
     expect(app.getState().warning).toBeNull();
@@ -206,7 +206,7 @@ describe('input', () => {
     expect(app.getState().warning).toBe('no_input');
   });
 
-  it('warns of a dead microphone within 5 s and holds the timer', async () => {
+  it('warns within 5 s of a microphone that delivers no frames, and stops the timer', async () => {
     await startRecording('android');
     await app.advanceTime(3100);
     await jest.advanceTimersByTimeAsync(5000);
@@ -277,7 +277,7 @@ describe('limits', () => {
     await expectOneCompleteNote();
   });
 
-  it('loses nothing when a chunk write fails part-way', async () => {
+  it('loses nothing when a chunk write is partial', async () => {
     jest.spyOn(console, 'warn').mockImplementation(() => {});
     await startRecording('ios');
     await app.advanceTime(2000);
@@ -298,7 +298,7 @@ describe('limits', () => {
     jest.spyOn(phone.files, 'moveFile').mockRejectedValueOnce(new Error('ENOSPC'));
     await expect(app.recorder.stop()).rejects.toMatchObject({ code: 'recording_not_saved' });
     expect(app.getState()).toMatchObject({ status: 'idle', hasUnsavedRecording: true });
-    await app.recorder.recover();
+    await app.recorder.recoverRecordings();
     expect(app.getState().hasUnsavedRecording).toBe(false);
     await expectOneCompleteNote();
   });

@@ -111,7 +111,7 @@ test('the scheduler follows the permission and the records', async () => {
     },
   });
   await jest.runAllTimersAsync();
-  expect([scheduler.store.getState().upcomingCount, pendingReminders]).toEqual([1, []]);
+  expect([scheduler.store.getState().plannedCount, pendingReminders]).toEqual([1, []]);
 
   await scheduler.requestPermission();
   await jest.runAllTimersAsync();

@@ -1,4 +1,4 @@
-import { recoverLostCommits } from '../../../dev/createEmulatorBackend';
+import { recoverMissedCommits } from '../../../dev/createEmulatorBackend';
 import { MemorySyncServer } from '../../support/MemorySyncServer';
 
 test.each([
@@ -11,7 +11,7 @@ test.each([
   async function getDeliveredIds(firstSnapshot) {
     const watch = (_target, listener) => listener.onDocuments(firstSnapshot);
     const onDocuments = jest.fn();
-    recoverLostCommits({ ...documents, [method]: watch })[method](target, { onDocuments });
+    recoverMissedCommits({ ...documents, [method]: watch })[method](target, { onDocuments });
     await new Promise(setImmediate);
     return onDocuments.mock.calls.map(([snapshot]) => snapshot.map(({ id }) => id));
   }

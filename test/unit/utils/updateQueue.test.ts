@@ -17,7 +17,7 @@ test('calls a listener at once unless it is deferring', () => {
   expect(listener).toHaveBeenCalledTimes(1);
 });
 
-test('coalesces deferred calls, and later ones do not postpone the first', () => {
+test('coalesces deferred calls, and later ones do not delay the first', () => {
   const queue = createDeferringQueue();
   const listener = jest.fn();
   queue.notifyListener(listener);
