@@ -1,4 +1,4 @@
-import { type Client, type ClientStatus, memoizeByRecord } from '@cuemark/domain';
+import { type Client, type ClientStatus, getClientSearchTexts, memoizeByRecord } from '@cuemark/domain';
 import { compareNames, compareText, getNameKey } from '../utils/compareText';
 import { createIncrementalSort, filterInOrder, sortInSlices } from '../utils/createIncrementalSort';
 import { createRecordSearch } from '../utils/createRecordSearch';
@@ -16,7 +16,6 @@ export interface ClientQuery {
 }
 
 const LAST_DATE = '9999-12-31';
-const PHONE_QUERY_PATTERN = /^[\d\s().+-]+$/;
 
 const createClientSort = (compareClients: (left: Client, right: Client) => number) =>
   createIncrementalSort<Client>((left, right) => compareClients(left, right) || compareNames(left, right));
@@ -33,17 +32,7 @@ const getClients = memoizeByRecord((summaries: readonly ClientSummary[]) =>
   summaries.map(({ client }) => client),
 );
 
-const getDigits = (text: string) => text.replace(/\D/g, '');
-
-const clientSearch = createRecordSearch((client: Client) => [
-  client.name,
-  client.company,
-  client.email,
-  client.phone && getDigits(client.phone),
-  client.needs,
-  client.preferredAreas,
-  ...Object.values(client.customFields),
-]);
+const clientSearch = createRecordSearch(getClientSearchTexts);
 
 /** Computes ahead of time what sorting and searching read from `client`. */
 export function cacheClientListKeys(client: Client): void {
@@ -56,10 +45,7 @@ export function cacheClientOrder(clients: readonly Client[], slicer: TimeSlicer)
   return sortInSlices(SORTS.name, clients, slicer);
 }
 
-/** A phone number matches whatever its punctuation. */
-export function createClientPredicate(query: string): (client: Client) => boolean {
-  return clientSearch.createPredicate(PHONE_QUERY_PATTERN.test(query) ? getDigits(query) : query);
-}
+export const createClientPredicate = clientSearch.createPredicate;
 
 export function queryClients(
   summaries: readonly ClientSummary[],

@@ -5,7 +5,7 @@ import {
   type FieldDef,
   type FieldDefFormValues,
   type FieldScope,
-  normalizeText,
+  toStoredKey,
 } from '@cuemark/domain';
 import type { Workspace } from '../workspaces';
 
@@ -18,7 +18,7 @@ export function createFieldDef(
   now: number,
 ): FieldDef {
   const id = createId();
-  const key = deriveId('fieldKey', normalizeText(values.label), values.type);
+  const key = deriveId('fieldKey', toStoredKey(values.label), values.type);
   return {
     ...createWorkspaceRecord(id, workspace, now),
     ...values,

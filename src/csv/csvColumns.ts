@@ -5,7 +5,7 @@ import {
   type FieldScope,
   type FieldSpec,
   type FieldType,
-  normalizeText,
+  foldText,
   PRODUCT_FIELD_LABELS,
   type TemplateId,
   TEMPLATES,
@@ -100,7 +100,7 @@ export function getCsvColumns(
   ];
 }
 
-const getHeadingKey = (heading: string) => normalizeText(heading).replace(/[^\p{L}\p{N}]/gu, '');
+const getHeadingKey = (heading: string) => foldText(heading).replace(/[^\p{L}\p{N}]/gu, '');
 
 /** A field's own label takes precedence over another field's alias. A unit, as in "Price (USD)", is ignored. */
 export function inferColumnMapping(

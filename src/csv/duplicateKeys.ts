@@ -1,21 +1,14 @@
-import { type Client, normalizeText, type Product } from '@cuemark/domain';
-import { parsePhoneNumberFromString } from 'libphonenumber-js/min';
-import { normalizePhone } from '../clients';
+import { type Client, foldText, getNationalNumber, normalizePhone, type Product } from '@cuemark/domain';
 
 /** Two records are duplicates when they share an entry. `kind` is user-facing. */
 type DuplicateKey = [kind: string, value: string];
 
 /** `+44 7700 900123`, `0044 7700 900123`, `07700 900123` and `7700900123` share a form. */
 function getPhoneForms(phone: string): string[] {
-  const number = normalizePhone(phone).replace(/^00/, '+');
-  const nationalNumber = number.startsWith('+') ? parsePhoneNumberFromString(number)?.nationalNumber : null;
-  // North American numbers are also written with their trunk prefix 1.
-  return [number, nationalNumber ?? number.replace(/^1(?=\d{10}$)/, '')]
-    .map((form) => form.replace(/^[+0]+/, ''))
-    .filter(Boolean);
+  return [normalizePhone(phone).replace(/^[+0]+/, ''), getNationalNumber(phone)].filter(Boolean);
 }
 
-const joinNormalized = (...parts: unknown[]) => normalizeText(parts.join('|'));
+const joinNormalized = (...parts: unknown[]) => foldText(parts.join('|'));
 
 function getClientKeys({ name, company, phone, email }: Client): DuplicateKey[] {
   const keys = (phone ? getPhoneForms(phone) : []).map((form): DuplicateKey => ['phone number', form]);

@@ -2,11 +2,12 @@ import {
   type DateOrder,
   type DecimalSeparator,
   type FieldValue,
+  foldText,
   formatDecimalInput,
-  normalizeText,
   parseCalendarDate,
   parseDecimal,
   parseMoney,
+  parseMoneyRange,
   type ParseResult,
 } from '@cuemark/domain';
 import type { CsvColumn } from './csvColumns';
@@ -58,7 +59,7 @@ function parseOptions(items: string[], { type, options }: CsvColumn): ParseResul
   for (const item of items) {
     const option =
       options.find(({ label }) => label === item) ??
-      options.find(({ label }) => normalizeText(label) === normalizeText(item));
+      options.find(({ label }) => foldText(label) === foldText(item));
     if (!option)
       return { kind: 'invalid', message: `Use one of: ${options.map(({ label }) => label).join(', ')}.` };
     values.push(option.value);
@@ -70,8 +71,7 @@ function toDecimalInput(result: ParseResult<string>): ParseResult<string> {
   return result.kind === 'parsed' ? { kind: 'parsed', value: formatDecimalInput(result.value) } : result;
 }
 
-/** Converts a cell that is not empty to the value of its form field. */
-export function parseCell(
+function parseValue(
   cell: string,
   column: CsvColumn,
   currency: string,
@@ -94,4 +94,24 @@ export function parseCell(
     case 'money_range':
       return toDecimalInput(parseMoney(cell, currency, formats.decimalSeparator));
   }
+}
+
+/** Converts a cell that is not empty to the values of its form fields, by key. A range fills two. */
+export function parseCell(
+  cell: string,
+  column: CsvColumn,
+  currency: string,
+  formats: ValueFormats,
+): ParseResult<Record<string, FieldValue>> {
+  if (column.type !== 'money_range') {
+    const result = parseValue(cell, column, currency, formats);
+    return result.kind === 'parsed' ? { kind: 'parsed', value: { [column.key]: result.value } } : result;
+  }
+  const range = parseMoneyRange(cell, currency, formats.decimalSeparator);
+  if (range.kind !== 'parsed') return range;
+  const { minimum, maximum } = range.value;
+  return {
+    kind: 'parsed',
+    value: { budgetMin: formatDecimalInput(minimum ?? ''), budgetMax: formatDecimalInput(maximum ?? '') },
+  };
 }

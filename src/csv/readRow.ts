@@ -2,7 +2,6 @@ import type { FieldValue } from '@cuemark/domain';
 import { truncateText } from '../utils/truncateText';
 import type { CsvColumn } from './csvColumns';
 import { parseCell, type ValueFormats } from './parseCell';
-import { splitBudgetRange } from './splitBudgetRange';
 
 const MAX_QUOTED_CELL_LENGTH = 40;
 const MISSING_VALUE_PATTERN = /^(?:[-–—]|#?n\/a|null)$/i;
@@ -69,18 +68,14 @@ export function readRow(
     const { column } = mappedColumn;
     const cell = getCellText(cells, mappedColumn);
     if (!cell) continue;
-    for (const [key, text] of column.type === 'money_range'
-      ? splitBudgetRange(cell)
-      : [[column.key, cell] as const]) {
-      const result = parseCell(text, column, currency, formats);
-      if (result.kind !== 'parsed') {
-        const reason = formatCellProblem(column.label, cell, result.message);
-        return result.kind === 'invalid'
-          ? { reason }
-          : { reason, ambiguousFormat: column.type === 'date' ? 'dateOrder' : 'decimalSeparator' };
-      }
-      inputs[column.isDynamic ? 'dynamicInputs' : 'standardInputs'][key] = result.value;
+    const result = parseCell(cell, column, currency, formats);
+    if (result.kind !== 'parsed') {
+      const reason = formatCellProblem(column.label, cell, result.message);
+      return result.kind === 'invalid'
+        ? { reason }
+        : { reason, ambiguousFormat: column.type === 'date' ? 'dateOrder' : 'decimalSeparator' };
     }
+    Object.assign(inputs[column.isDynamic ? 'dynamicInputs' : 'standardInputs'], result.value);
   }
   return inputs;
 }

@@ -20,11 +20,11 @@ export function useOrganizationQuery<Result>(
 
 const joinPages = ({ pages }: { pages: PoolPage[] }) => pages.flatMap(({ clients }) => clients);
 
-export function usePoolQuery(orgId: string, namePrefix: string) {
+export function usePoolQuery(orgId: string, searchText: string) {
   const { organizationApi } = useServices();
   return useInfiniteQuery({
-    queryKey: ['pool', orgId, namePrefix],
-    queryFn: ({ pageParam }) => organizationApi.readPoolPage(orgId, namePrefix, pageParam),
+    queryKey: ['pool', orgId, searchText],
+    queryFn: ({ pageParam }) => organizationApi.readPoolPage(orgId, searchText, pageParam),
     initialPageParam: null as PoolPage['nextCursor'],
     getNextPageParam: ({ nextCursor }) => nextCursor,
     placeholderData: keepPreviousData,

@@ -1,4 +1,4 @@
-import { normalizeText, type Note, type Scenario, type WorkspaceKind } from '@cuemark/domain';
+import { foldText, type Note, type Scenario, type WorkspaceKind } from '@cuemark/domain';
 
 /** A null field matches every note. */
 export interface NoteFilter {
@@ -17,19 +17,19 @@ export function listLibraryNotes(notes: readonly Note[], orgId: string | null): 
 }
 
 export function filterNotes(notes: readonly Note[], { workspace, scenario, tag }: NoteFilter): Note[] {
-  const normalizedTag = tag === null ? null : normalizeText(tag);
+  const normalizedTag = tag === null ? null : foldText(tag);
   return notes.filter(
     (note) =>
       (workspace === null || note.workspace === workspace) &&
       (scenario === null || note.scenario === scenario) &&
-      (normalizedTag === null || note.tags.some((noteTag) => normalizeText(noteTag) === normalizedTag)),
+      (normalizedTag === null || note.tags.some((noteTag) => foldText(noteTag) === normalizedTag)),
   );
 }
 
 /** The tags of `notes` in alphabetical order. Spellings that differ in case or accents are one tag. */
 export function listTags(notes: readonly Note[]): string[] {
   const spellings = [...new Set(notes.flatMap((note) => note.tags))];
-  return [...new Map(spellings.map((tag) => [normalizeText(tag), tag]))]
+  return [...new Map(spellings.map((tag) => [foldText(tag), tag]))]
     .sort(([left], [right]) => (left < right ? -1 : 1))
     .map(([, tag]) => tag);
 }

@@ -12,24 +12,28 @@ import {
   createOrganizationError,
   type CreateOrganizationInput,
   type Enrollment,
+  getClientSearchTexts,
   getInvitationPath,
   getOrganizationPath,
+  getPoolSearchPrefix,
   invitationSchema,
   joinOrganizationContract,
   type JoinOrganizationInput,
   listContactedClientsContract,
   MAX_ASSIGNMENT_BATCH_SIZE,
   moveNoteContract,
-  normalizeText,
   type OrganizationChange,
+  POOL_SEARCH_FIELD,
   POOL_SORT_FIELD,
 } from '@cuemark/domain';
 import type { SyncEngine } from '../sync';
 import type { NetworkMonitor, ServerConnection } from '../types';
+import { createRecordSearch } from '../utils/createRecordSearch';
 import { splitIntoBatches } from '../utils/splitIntoBatches';
 
 const POOL_PAGE_SIZE = 50;
-const LAST_CODE_POINT = '\u{10FFFF}';
+
+const poolSearch = createRecordSearch(getClientSearchTexts);
 
 export interface PoolPage {
   clients: Client[];
@@ -109,24 +113,27 @@ export class OrganizationApi {
     return entries.map(({ data }) => assignmentSchema.parse(data)).sort((left, right) => right.at - left.at);
   }
 
-  async readPoolPage(orgId: string, namePrefix: string, cursor: PoolPage['nextCursor']): Promise<PoolPage> {
-    const prefix = normalizeText(namePrefix);
+  /** The server narrows a search by one prefix and the device applies the rest, so pages without a match are skipped. */
+  async readPoolPage(orgId: string, searchText: string, cursor: PoolPage['nextCursor']): Promise<PoolPage> {
+    const prefix = getPoolSearchPrefix(searchText);
     const documents = await this.requireServer().documents.queryDocuments({
       collectionPath: `${getOrganizationPath(orgId)}/clients`,
       filters: [
         { field: 'inPool', operator: '==', value: true },
-        { field: POOL_SORT_FIELD, operator: '>=', value: prefix },
-        { field: POOL_SORT_FIELD, operator: '<', value: prefix + LAST_CODE_POINT },
+        ...(prefix ? [{ field: POOL_SEARCH_FIELD, operator: 'array-contains', value: prefix } as const] : []),
       ],
       orderBy: [{ field: POOL_SORT_FIELD }, { field: '__name__' }],
       limit: POOL_PAGE_SIZE,
       startAfter: cursor ?? undefined,
     });
     const lastDocument = documents[POOL_PAGE_SIZE - 1];
-    return {
-      clients: documents.flatMap(({ data }) => clientSchema.safeParse(data).data ?? []),
-      nextCursor: lastDocument ? [lastDocument.data[POOL_SORT_FIELD], lastDocument.id] : null,
-    };
+    const nextCursor = lastDocument ? [lastDocument.data[POOL_SORT_FIELD], lastDocument.id] : null;
+    const clients = documents
+      .flatMap(({ data }) => clientSchema.safeParse(data).data ?? [])
+      .filter(poolSearch.createPredicate(searchText));
+    return clients.length === 0 && nextCursor
+      ? this.readPoolPage(orgId, searchText, nextCursor)
+      : { clients, nextCursor };
   }
 
   private async storeEnrollment(enrollment: Enrollment): Promise<{ orgId: string; name: string }> {

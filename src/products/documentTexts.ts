@@ -1,4 +1,4 @@
-import { type Attachment, foldCaseAndAccents } from '@cuemark/domain';
+import { type Attachment, toSearchText } from '@cuemark/domain';
 
 /** The extracted text of each product's attachments by product id, folded for search. */
 export async function readDocumentTexts(
@@ -8,7 +8,7 @@ export async function readDocumentTexts(
   const textByProductId = new Map<string, string>();
   for (const { id, productId } of attachments) {
     if (productId === null) continue;
-    const text = foldCaseAndAccents((await readPages(id)).join(' '));
+    const text = toSearchText((await readPages(id)).join(' '));
     textByProductId.set(productId, `${textByProductId.get(productId) ?? ''} ${text}`);
   }
   return textByProductId;

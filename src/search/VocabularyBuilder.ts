@@ -1,4 +1,4 @@
-import { extractTerms, groupBy } from '@cuemark/domain';
+import { extractTerms, groupBy, splitAtSpaces } from '@cuemark/domain';
 import { splitIntoBatches } from '../utils/splitIntoBatches';
 import type { TimeSlicer } from '../utils/TimeSlicer';
 import type { Passage } from './searchSources';
@@ -30,7 +30,7 @@ export class VocabularyBuilder {
     this.addedSlots.push(slot);
     const texts = passages.map(({ text }) => text);
     return this.slicer.visitItems(splitIntoBatches(texts, PASSAGE_BATCH_SIZE), 1, (batch) => {
-      for (const word of new Set(batch.join(' ').split(' ')))
+      for (const word of new Set(splitAtSpaces(batch.join(' '))))
         slotsByKey.set(word, (slotsByKey.get(word) ?? '') + slot);
     });
   }

@@ -1,4 +1,4 @@
-import { foldText, memoizeByRecord, tokenizeText, toTerm } from '@cuemark/domain';
+import { isUnspacedText, memoizeByRecord, tokenizeText, toSearchText, toTerm } from '@cuemark/domain';
 import type { Passage } from './searchSources';
 
 const LEADING_CONTEXT_LENGTH = 24;
@@ -11,7 +11,7 @@ export interface Snippet extends Omit<Passage, 'text'> {
 
 type TextRange = { startIndex: number; endIndex: number };
 
-const getFoldedText = memoizeByRecord(({ text }: Passage) => foldText(text));
+const getFoldedText = memoizeByRecord(({ text }: Passage) => toSearchText(text));
 
 function findMatches(text: string, queryTerms: readonly string[]) {
   const ranges: TextRange[] = [];
@@ -23,10 +23,12 @@ function findMatches(text: string, queryTerms: readonly string[]) {
     if (prefixes.length === 0) return;
     for (const prefix of prefixes) matchedTerms.add(prefix);
     // Character pairs overlap: a match of only the first character ends where the next pair starts.
-    const limitIndex = prefixes.includes(term) ? Infinity : (tokens[tokenIndex + 1]?.startIndex ?? Infinity);
+    const isPartialPair = isUnspacedText(tokenText) && !prefixes.includes(term);
+    const limitIndex = isPartialPair ? (tokens[tokenIndex + 1]?.startIndex ?? Infinity) : Infinity;
     const endIndex = Math.min(startIndex + tokenText.length, limitIndex);
     const lastRange = ranges.at(-1);
-    if (lastRange && startIndex <= lastRange.endIndex) lastRange.endIndex = endIndex;
+    if (lastRange && startIndex <= lastRange.endIndex)
+      lastRange.endIndex = Math.max(lastRange.endIndex, endIndex);
     else ranges.push({ startIndex, endIndex });
   });
   return { ranges, termCount: matchedTerms.size };

@@ -7,7 +7,7 @@ import { type IndexBlock, indexBlockSchema } from './indexBlock';
 
 const PARENT_DIRECTORY = 'cache/search';
 /** Change it whenever terms are extracted or stored differently. */
-const CACHE_VERSION = 'v2';
+const CACHE_VERSION = 'v3';
 export const CACHE_DIRECTORY = `${PARENT_DIRECTORY}/${CACHE_VERSION}`;
 /** Small enough that parsing or writing one shard never blocks a frame for long. */
 export const SHARD_COUNT = 32;

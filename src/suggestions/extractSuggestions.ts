@@ -2,8 +2,8 @@ import {
   type AiItem,
   deriveId,
   type FieldSpec,
+  foldText,
   MAX_FIELD_TEXT_LENGTH,
-  normalizeText,
   type Note,
   type SuggestionDecision,
   type TranscriptSegment,
@@ -69,7 +69,7 @@ export async function extractSuggestions(sources: SuggestionSources): Promise<Su
   const { note, clientId, segments, fields, knownAreas, productPrices = [] } = sources;
   const sentences = await getSentences(segments);
   const clientSentences = selectClientSentences(sentences);
-  const areaKeys = new Set(knownAreas?.map(normalizeText));
+  const areaKeys = new Set(knownAreas?.map(foldText));
   const finders = [
     () => findBudget(clientSentences, [...findLargeAmounts(sentences), ...productPrices]),
     () => (knownAreas ? findAreas(clientSentences, knownAreas) : []),

@@ -1,4 +1,4 @@
-import { extractKeywords, type FieldSpec, normalizeText } from '@cuemark/domain';
+import { extractKeywords, type FieldSpec, foldText } from '@cuemark/domain';
 import { mapInSlices } from '../utils/mapInSlices';
 import { createMentionFinder, type Mention } from './mentions';
 import { type Finding, hasNegation, PREFERENCE_PATTERN, type Sentence, splitClauses } from './sentences';
@@ -85,7 +85,7 @@ function createCountMatcher({ label }: FieldSpec) {
 function createMatcher(field: FieldSpec) {
   if (field.type === 'number') return createCountMatcher(field);
   const [yesOption, noOption] = ['yes', 'no'].map((word) =>
-    field.options.find((option) => normalizeText(option) === word),
+    field.options.find((option) => foldText(option) === word),
   );
   return yesOption && noOption ? createYesNoMatcher(field, yesOption, noOption) : createOptionMatcher(field);
 }

@@ -1,5 +1,5 @@
 import { type Note, toCalendarDate } from '@cuemark/domain';
-import { resolveDueDate } from '@cuemark/domain/src/analysis/dueDate';
+import { resolveDueDate } from '@cuemark/domain/src/language/dueDate';
 import { CORRECTION_PATTERN, type Finding, hasNegation, type Sentence, splitClauses } from './sentences';
 
 const CONTACT_PATTERN =

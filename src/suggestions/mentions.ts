@@ -1,6 +1,10 @@
-import { normalizeText } from '@cuemark/domain';
-import { CORRECTION_PATTERN, isMentionNegated, type Sentence, splitClauses } from './sentences';
-import { convertSpokenNumbers } from './spokenNumbers';
+import {
+  CORRECTION_PATTERN,
+  isMentionNegated,
+  normalizeSpeech,
+  type Sentence,
+  splitClauses,
+} from './sentences';
 
 const MAX_NAME_WORD_COUNT = 5;
 const WORD_PATTERN = /[\p{L}\p{N}]+/gu;
@@ -21,10 +25,7 @@ const getNameKey = (words: readonly string[]) => words.join('').replace(/s$/, ''
 /** Returns a function that finds `names` in a sentence, preferring the longest. Of two spellings, the later is reported. */
 export function createMentionFinder(names: readonly string[]): (sentence: Sentence) => Mention[] {
   const nameByKey = new Map(
-    names.map((name) => [
-      getNameKey(convertSpokenNumbers(normalizeText(name)).match(WORD_PATTERN) ?? []),
-      name,
-    ]),
+    names.map((name) => [getNameKey(normalizeSpeech(name).match(WORD_PATTERN) ?? []), name]),
   );
   nameByKey.delete('');
 

@@ -1,6 +1,11 @@
-import { type FieldValue, normalizeText, type TranscriptSegment } from '@cuemark/domain';
+import {
+  convertSpokenNumbers,
+  type FieldValue,
+  foldText,
+  splitSentences,
+  type TranscriptSegment,
+} from '@cuemark/domain';
 import { mapInSlices } from '../utils/mapInSlices';
-import { convertSpokenNumbers } from './spokenNumbers';
 
 export interface Sentence {
   /** As transcribed. */
@@ -23,8 +28,6 @@ export interface Finding {
   sentence: Pick<Sentence, 'quote' | 'startMs'>;
 }
 
-/** Bounds the cost of each pattern on a transcript without punctuation. */
-const SENTENCE_PATTERN = /\S.{0,600}?(?:[.!?]+(?=\s|$)|$)|\S.{0,600}(?=\s)/gs;
 const QUESTION_PATTERN =
   /\?$|^(?:(?:and|so|okay|now),? )?(?:(?:what|which|where|how)\b(?! (?:i|we)\b)|(?:do|did|are|is|would|could|can|will|have|has) (?:you|your)\b)/;
 /** A recogniser often ends an elliptical question with a full stop: "And the budget." */
@@ -52,11 +55,14 @@ const REJECTION_PATTERN =
 const CLAUSE_BOUNDARY_PATTERN =
   /(?<!any(?:where|thing)) (?:but|however|although|though|because|(?<!not |n't )so) |[;:] |(?:,| and) (?=(?:i(?! mean)|we|it|she|he|they|my|our|just|only)\b)/;
 
+export const normalizeSpeech = (text: string) =>
+  convertSpokenNumbers(foldText(text).replace(/\b-(?=[a-z])/g, ' ')).replace(/\bone\b/g, '1');
+
 /** The statements of a transcript. An unanswered or open question states nothing, and gives its answer context. */
 export async function getSentences(segments: readonly TranscriptSegment[]): Promise<Sentence[]> {
   const segmentUtterances = await mapInSlices(segments, ({ text, startMs, speaker }) =>
-    (text.match(SENTENCE_PATTERN) ?? []).map((quote) => {
-      const normalizedText = convertSpokenNumbers(normalizeText(quote).replace(/’/g, "'"));
+    splitSentences(text).map((quote) => {
+      const normalizedText = normalizeSpeech(quote);
       return {
         quote,
         text: normalizedText,

@@ -2,7 +2,7 @@ import {
   type CalendarDate,
   type Client,
   deduplicateNames,
-  normalizeText,
+  foldText,
   type SuggestionDecision,
 } from '@cuemark/domain';
 import { capitalize } from '../utils/capitalize';
@@ -40,7 +40,7 @@ export function getSuggestedValues(
       return { preferredAreas: deduplicateNames([...client.preferredAreas, text]) };
     case 'excludedArea':
       return {
-        preferredAreas: client.preferredAreas.filter((area) => normalizeText(area) !== normalizeText(text)),
+        preferredAreas: client.preferredAreas.filter((area) => foldText(area) !== foldText(text)),
       };
     case 'needs':
       return { needs: appendNeeds(client.needs, [value].flat()) };

@@ -1,4 +1,4 @@
-import { memoizeByRecord, normalizeText } from '@cuemark/domain';
+import { foldText, memoizeByRecord } from '@cuemark/domain';
 
 const PADDED_DIGIT_COUNT = 12;
 
@@ -9,7 +9,7 @@ export function compareText(left: string, right: string): number {
 }
 
 export const getNameKey = memoizeByRecord(({ name }: { name: string }) =>
-  normalizeText(name).replace(/\d+/g, (digits) => digits.padStart(PADDED_DIGIT_COUNT, '0')),
+  foldText(name).replace(/\d+/g, (digits) => digits.padStart(PADDED_DIGIT_COUNT, '0')),
 );
 
 /** Ignores case and accents, and puts "Unit 2" before "Unit 10". */

@@ -1,15 +1,15 @@
-import { foldCaseAndAccents, memoizeByRecord, normalizeText } from '@cuemark/domain';
+import { memoizeByRecord, parseSearchQuery, toSearchText } from '@cuemark/domain';
 
-/** A record matches when its texts contain every word of the query. */
+/** A record matches when its texts contain every term of the query. */
 export function createRecordSearch<Row extends object>(
   getTexts: (record: Row) => (string | string[] | null)[],
 ) {
-  const getSearchText = memoizeByRecord((record: Row) => foldCaseAndAccents(getTexts(record).join(' ')));
-  /** `getExtraText` returns folded text that is stored outside the record. */
+  const getSearchText = memoizeByRecord((record: Row) => toSearchText(getTexts(record).join('|')));
+  /** `getExtraText` returns the `toSearchText` of what is stored outside the record. */
   function createPredicate(query: string, getExtraText?: (record: Row) => string | undefined) {
-    const words = normalizeText(query).split(' ').filter(Boolean);
+    const terms = parseSearchQuery(query);
     return (record: Row) =>
-      words.every((word) => getSearchText(record).includes(word) || getExtraText?.(record)?.includes(word));
+      terms.every((term) => getSearchText(record).includes(term) || getExtraText?.(record)?.includes(term));
   }
   return { getSearchText, createPredicate };
 }

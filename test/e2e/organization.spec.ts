@@ -150,7 +150,13 @@ test('acceptance 8: a claim is refused at the limit, when it is too late and off
 }) => {
   const agency = await seedAgency();
   await agency.addClients(agency.member, 19);
-  const [takenClient] = await agency.addClients(null, [{ name: 'Omar Haddad' }, { name: 'Élise Roy' }]);
+  const [takenClient, unindexedClient] = await agency.addClients(null, [
+    { name: 'Omar Haddad' },
+    { name: "Søren O'Brien", phone: '202 555 0102' },
+    { name: 'Élise Roy' },
+  ]);
+  await agency.getCollection('clients').doc(unindexedClient.id).update({ searchPrefixes: null });
+  await agency.runDailyJob();
   await agency.addClients(null, 50);
   await openOrganization(page, agency.member);
   await createClient(page, { Name: 'Twentieth' });
@@ -158,6 +164,12 @@ test('acceptance 8: a claim is refused at the limit, when it is too late and off
   await openApp(page, '/clients');
   await page.getByRole('tab', { name: 'Pool' }).click();
 
+  for (const searchText of ['obrien soren', '+1 202 555 0102']) {
+    await page.getByRole('searchbox').fill('client xyz');
+    await expectText(page, 'No client in the pool matches');
+    await page.getByRole('searchbox').fill(searchText);
+    await expectText(page, "Søren O'Brien");
+  }
   await page.getByRole('searchbox').fill('omar');
   await expectText(page, 'Omar Haddad');
   await claimClient(getServerContext(), agency.admin.userId, {

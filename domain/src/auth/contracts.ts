@@ -1,17 +1,12 @@
 import { z } from 'zod';
 import { defineCallable, defineErrors, MINUTE_MS, SECOND_MS } from '../common';
+import { emailSchema } from '../language';
 
 export const SIGN_IN_CODE_LENGTH = 6;
 export const SIGN_IN_CODE_LIFETIME_MS = 10 * MINUTE_MS;
 export const SIGN_IN_LOCK_DURATION_MS = 15 * MINUTE_MS;
 export const MAX_SIGN_IN_FAILURE_COUNT = 5;
 const SIGN_IN_TIMEOUT_MS = 20 * SECOND_MS;
-
-export const emailSchema = z
-  .string()
-  .trim()
-  .toLowerCase()
-  .pipe(z.email('Enter an e-mail address like name@example.com').max(254, 'This address is too long'));
 
 export const signInCodeSchema = z
   .string()

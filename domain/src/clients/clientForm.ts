@@ -7,13 +7,13 @@ import {
   createNameListInputSchema,
   createTextInputSchema,
   type FieldSpec,
-  formatDecimalInput,
   getFieldInputs,
   mergeFieldValues,
   nameInputSchema,
   optionalTextInputSchema,
   type TemplateId,
 } from '../fields';
+import { emailInputSchema, formatDecimalInput, phoneInputSchema } from '../language';
 import {
   type Budget,
   type Client,
@@ -36,9 +36,6 @@ export const CLIENT_FIELD_LABELS = {
   nextFollowUpAt: 'Next follow-up',
 } satisfies Partial<Record<keyof Client, string>>;
 
-const PHONE_PATTERN = /^\(?\+?(?:[\s().\p{Pd}/]*\d){3,20}\)?(?:\s*(?:x|ext\.?|#)\s*\d{1,6})?$/iu;
-const EMAIL_PATTERN = /^[^\s@,;<>]+@[^\s@,;<>.]+(?:\.[^\s@,;<>.]+)+$/;
-
 export function isBudgetOrdered({ budgetMin, budgetMax }: Budget): boolean {
   return budgetMin === null || budgetMax === null || new Decimal(budgetMin).lte(budgetMax);
 }
@@ -48,17 +45,8 @@ export function createClientFormSchema(fields: readonly FieldSpec[], currency: s
   return z
     .object({
       name: nameInputSchema,
-      // Contact apps wrap a copied number in invisible direction marks.
-      phone: createTextInputSchema()
-        .transform((phone) => phone.replace(/\p{Cf}/gu, '') || null)
-        .refine(
-          (phone) => !phone || PHONE_PATTERN.test(phone),
-          'Enter a phone number, such as +1 202 555 0143.',
-        ),
-      email: optionalTextInputSchema.refine(
-        (email) => !email || EMAIL_PATTERN.test(email),
-        'Enter an e-mail address, such as name@example.com.',
-      ),
+      phone: phoneInputSchema.pipe(optionalTextInputSchema),
+      email: emailInputSchema.pipe(optionalTextInputSchema),
       company: optionalTextInputSchema,
       status: clientStatusSchema,
       needs: createTextInputSchema(MAX_NEEDS_LENGTH),

@@ -1,5 +1,6 @@
 export * from './client';
 export * from './clientForm';
+export * from './clientSearch';
 export * from './followUp';
 export * from './followUpActivity';
 export * from './followUpForm';

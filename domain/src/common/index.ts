@@ -6,7 +6,5 @@ export * from './groupBy';
 export * from './ids';
 export * from './memoizeByRecord';
 export * from './primitives';
-export * from './terms';
-export * from './text';
 export * from './time';
 export * from './workspace';

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { calendarDateSchema, MAX_NAME_LENGTH, normalizeText } from '../common';
+import { calendarDateSchema, MAX_NAME_LENGTH } from '../common';
 import {
   fieldDefSchema,
   type FieldSpec,
@@ -10,7 +10,7 @@ import {
   MAX_FIELD_TEXT_LENGTH,
 } from './fieldDef';
 import { parseMoney } from './money';
-import { formatDecimalInput, parseDecimal, type ParseResult } from './typedDecimal';
+import { foldText, formatDecimalInput, parseDecimal, type ParseResult } from '../language';
 
 /** Form values by field key. Null, an empty string and an empty array all mean no value. */
 type FieldInputs = Record<string, FieldValue | null>;
@@ -26,7 +26,7 @@ export const optionalTextInputSchema = createTextInputSchema().transform((text) 
 export function deduplicateNames(names: readonly string[]): string[] {
   const nameByKey = new Map<string, string>();
   for (const name of new Set(names)) {
-    const key = normalizeText(name);
+    const key = foldText(name);
     if (key && !nameByKey.has(key)) nameByKey.set(key, name);
   }
   return [...nameByKey.values()];
@@ -98,11 +98,11 @@ export function mergeFieldValues(storedValues: FieldValues, inputs: Partial<Fiel
 
 /** `usedLabels` are the labels of the form's other fields; CSV columns are mapped by label. */
 export function createFieldDefFormSchema(usedLabels: readonly string[]) {
-  const usedKeys = new Set(usedLabels.map(normalizeText));
+  const usedKeys = new Set(usedLabels.map(foldText));
   return z
     .object({
       label: nameInputSchema.refine(
-        (label) => !usedKeys.has(normalizeText(label)),
+        (label) => !usedKeys.has(foldText(label)),
         'Another field already has this name.',
       ),
       type: fieldDefSchema.shape.type,

@@ -3,5 +3,3 @@ export * from './fieldForm';
 export * from './money';
 export * from './starterSkills';
 export * from './templates';
-export * from './typedDate';
-export * from './typedDecimal';

@@ -1,5 +1,12 @@
 import Decimal from 'decimal.js';
-import { type DecimalSeparator, formatDecimal, parseDecimal, type ParseResult } from './typedDecimal';
+import {
+  type DecimalSeparator,
+  findAmounts,
+  formatDecimal,
+  getAmountBounds,
+  parseDecimal,
+  type ParseResult,
+} from '../language';
 
 interface Currency {
   code: string;
@@ -35,6 +42,7 @@ export const CURRENCIES: readonly Currency[] = [
   { code: 'AED', name: 'UAE dirham', symbol: 'AED' },
 ];
 
+const MAX_RANGE_LENGTH = 60;
 const CURRENCY_MARKERS = new Set(
   CURRENCIES.flatMap(({ code, symbol }) => [code.toLowerCase(), symbol.toLowerCase()]),
 );
@@ -43,31 +51,58 @@ function getCurrencySymbol(currency: string): string {
   return CURRENCIES.find(({ code }) => code === currency)?.symbol ?? currency;
 }
 
-/** Like `parseDecimal`, with an optional symbol or code. An amount in another currency is refused, not converted. */
+/** Removes the symbol or code of `currency`. An amount in another currency is refused, not converted. */
+function removeCurrency(text: string, currency: string): ParseResult<string> {
+  const symbol = getCurrencySymbol(currency);
+  // The third form is a country prefix, as in `US$`.
+  const ownMarkers = [currency, symbol, currency.slice(0, 2) + symbol].map((marker) => marker.toLowerCase());
+  let foreignMarker: string | undefined;
+  const value = text.normalize('NFKC').replace(/[\p{L}\p{Sc}]+/gu, (token) => {
+    if (ownMarkers.includes(token.toLowerCase())) return '';
+    if (CURRENCY_MARKERS.has(token.toLowerCase())) foreignMarker = token;
+    return token;
+  });
+  return foreignMarker
+    ? { kind: 'invalid', message: `This amount is in ${foreignMarker}, but the workspace uses ${currency}.` }
+    : { kind: 'parsed', value };
+}
+
+/** Like `parseDecimal`, with an optional symbol or code. */
 export function parseMoney(
   text: string,
   currency: string,
   decimalSeparator: DecimalSeparator | null = null,
 ): ParseResult<string> {
-  const symbol = getCurrencySymbol(currency);
-  // The third form is a country prefix, as in `US$`.
-  const ownMarkers = [currency, symbol, currency.slice(0, 2) + symbol].map((marker) => marker.toLowerCase());
-  let foreignMarker: string | undefined;
-  const amountText = text.normalize('NFKC').replace(/[\p{L}\p{Sc}]+/gu, (token) => {
-    if (ownMarkers.includes(token.toLowerCase())) return '';
-    if (CURRENCY_MARKERS.has(token.toLowerCase())) foreignMarker = token;
-    return token;
-  });
-  if (foreignMarker) {
-    return {
-      kind: 'invalid',
-      message: `This amount is in ${foreignMarker}, but the workspace uses ${currency}.`,
-    };
-  }
-  const result = parseDecimal(amountText, decimalSeparator);
+  const amountText = removeCurrency(text, currency);
+  const result = amountText.kind === 'parsed' ? parseDecimal(amountText.value, decimalSeparator) : amountText;
   return result.kind === 'parsed' && result.value.startsWith('-')
     ? { kind: 'invalid', message: "An amount can't be negative." }
     : result;
+}
+
+/** Parses `300-400k`, `up to $400,000` or `350k+`. A single amount is the maximum. */
+export function parseMoneyRange(
+  text: string,
+  currency: string,
+  decimalSeparator: DecimalSeparator | null = null,
+): ParseResult<{ minimum: string | null; maximum: string | null }> {
+  const singleAmount = parseMoney(text, currency, decimalSeparator);
+  if (singleAmount.kind === 'parsed')
+    return { kind: 'parsed', value: { minimum: null, maximum: singleAmount.value } };
+  const amountText = removeCurrency(text, currency);
+  if (amountText.kind !== 'parsed' || text.length > MAX_RANGE_LENGTH) return singleAmount;
+  const rangeText = amountText.value
+    .replace(/\s+/g, ' ')
+    .replace(/(?<=\d) (?=\d{3}\b)/g, '\u00a0')
+    .trim();
+  const [amount] = findAmounts(rangeText, decimalSeparator);
+  if (amount?.startIndex === 0 && amount.endIndex === rangeText.length)
+    return { kind: 'parsed', value: getAmountBounds(amount) };
+  for (const numeral of rangeText.match(/\d[\d.,]*\d/g) ?? []) {
+    const result = parseDecimal(numeral, decimalSeparator);
+    if (result.kind === 'ambiguous') return result;
+  }
+  return singleAmount;
 }
 
 /** `$350,000` or `$19.90`. */

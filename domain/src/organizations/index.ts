@@ -5,4 +5,5 @@ export * from './organizationError';
 export * from './permissions';
 export * from './pool';
 export * from './poolRulesForm';
+export * from './poolSearch';
 export * from './units';

@@ -5,9 +5,6 @@ import { organizationSchema } from './organization';
 
 export const RELEASE_WARNING_DAYS = 3;
 
-/** A pooled client's `normalizeText(name)`, by which the pool is ordered and searched. Server-written. */
-export const POOL_SORT_FIELD = 'normalizedName';
-
 export const poolRulesSchema = organizationSchema.pick({
   poolReleaseDays: true,
   poolClaimLimit: true,

@@ -1,6 +1,7 @@
 import Decimal from 'decimal.js';
 import type { Client } from '../clients';
-import { memoizeByRecord, normalizeText } from '../common';
+import { memoizeByRecord } from '../common';
+import { foldText } from '../language';
 import { extractKeywords } from './keywords';
 import type { Product } from './product';
 
@@ -46,12 +47,12 @@ const isGreater = (left: Amount, right: Amount) =>
   left.approximate === right.approximate ? left.exact.gt(right.exact) : left.approximate > right.approximate;
 
 const getClientCriteria = memoizeByRecord((client: MatchClient) => ({
-  areas: client.preferredAreas.map(normalizeText),
+  areas: client.preferredAreas.map(foldText),
   minimum: parseAmount(client.budgetMin),
   maximum: parseAmount(client.budgetMax),
 }));
 const getProductCriteria = memoizeByRecord(({ area, price }: MatchProduct) => ({
-  area: area ? normalizeText(area) : '',
+  area: area ? foldText(area) : '',
   price: parseAmount(price),
 }));
 const getNeedKeywords = memoizeByRecord((client: MatchClient) =>

@@ -5,13 +5,13 @@ import {
   createMoneyInputSchema,
   createTextInputSchema,
   type FieldSpec,
-  formatDecimalInput,
   getFieldInputs,
   mergeFieldValues,
   nameInputSchema,
   optionalTextInputSchema,
   type TemplateId,
 } from '../fields';
+import { formatDecimalInput } from '../language';
 import { MAX_DESCRIPTION_LENGTH, type Product, productSchema } from './product';
 
 export const PRODUCT_FIELD_LABELS = {

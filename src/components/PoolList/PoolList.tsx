@@ -33,7 +33,10 @@ function PoolStatus({ query, isSearching }: PoolStatusProps) {
     return <ErrorState message={getErrorMessage(query.error)} onRetry={() => void query.refetch()} />;
   if (query.data.length > 0) return null;
   return isSearching ? (
-    <MinorEmptyState icon={SearchX} message="No name in the pool starts with that." />
+    <MinorEmptyState
+      icon={SearchX}
+      message="No client in the pool matches. Try a name, phone number or area."
+    />
   ) : (
     <MinorEmptyState
       icon={Inbox}

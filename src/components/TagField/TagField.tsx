@@ -1,3 +1,4 @@
+import { foldText } from '@cuemark/domain';
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
@@ -28,7 +29,7 @@ export function TagField({ value, onChange, suggestions = [], ...fieldProps }: T
   const query = draft.text.trim();
   const committedTags = draft.isInValue ? value.filter((tag) => tag !== query) : value;
   const matchingSuggestions = suggestions
-    .filter((tag) => !includesTag(committedTags, tag) && tag.toLowerCase().includes(query.toLowerCase()))
+    .filter((tag) => !includesTag(committedTags, tag) && foldText(tag).includes(foldText(query)))
     .slice(0, MAX_SUGGESTION_COUNT);
   const commitDraft = () => setDraft(EMPTY_DRAFT);
 

@@ -1,10 +1,12 @@
+import { foldText } from '@cuemark/domain';
+
 export const TAG_SEPARATOR = /[,，、\n]/;
 
 export function includesTag(tags: readonly string[], tag: string): boolean {
-  return tags.some((existingTag) => existingTag.toLowerCase() === tag.toLowerCase());
+  return tags.some((existingTag) => foldText(existingTag) === foldText(tag));
 }
 
-/** Appends the comma-separated entries of `text`, skipping blanks and case-insensitive duplicates. */
+/** Appends the comma-separated entries of `text`, skipping blanks and duplicates that differ in case or accents. */
 export function appendTags(tags: readonly string[], text: string): string[] {
   const result = [...tags];
   for (const entry of text.split(TAG_SEPARATOR)) {

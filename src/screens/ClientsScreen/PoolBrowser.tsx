@@ -59,8 +59,8 @@ export function PoolBrowser({ organization }: { organization: Organization }) {
   const workspace = useWorkspaceById(orgId);
   const riskContext = useRiskContext(workspace);
   const clientCount = useClientCounter(orgId)(workspace.userId);
-  const [namePrefix, setNamePrefix] = useState('');
-  const query = usePoolQuery(orgId, useDeferredValue(namePrefix));
+  const [searchText, setSearchText] = useState('');
+  const query = usePoolQuery(orgId, useDeferredValue(searchText));
   const [openClient, setOpenClient] = useState<Client | null>(null);
   const [claimedClientId, setClaimedClientId] = useState<string | null>(null);
   const [claimClient, isClaiming] = useAsyncAction(async ({ id: clientId, name }: Client) => {
@@ -87,7 +87,7 @@ export function PoolBrowser({ organization }: { organization: Organization }) {
 
   return (
     <>
-      <SearchBar label="Search the pool by name" value={namePrefix} onChangeText={setNamePrefix}>
+      <SearchBar label="Search the pool" value={searchText} onChangeText={setSearchText}>
         <Text
           variant="supporting"
           color="textSecondary"
@@ -95,7 +95,7 @@ export function PoolBrowser({ organization }: { organization: Organization }) {
       </SearchBar>
       <PoolList
         query={query}
-        isSearching={namePrefix !== ''}
+        isSearching={searchText !== ''}
         renderClient={(client) => (
           <ListRow
             title={client.name}

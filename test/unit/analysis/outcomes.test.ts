@@ -20,6 +20,9 @@ it('finds a decision and a to-do in two sentences', () => {
 
 it.each([
   ['Um, so we agreed to, uh, close the Leeds office.', 'We agreed to close the Leeds office.'],
+  ["We'll ship the manual with every kettle.", "We'll ship the manual with every kettle."],
+  ["We'll ship the instructions with every kettle.", "We'll ship the instructions with every kettle."],
+  ["We'll replace the whiteboard in every classroom.", "We'll replace the whiteboard in every classroom."],
   ['We decided not to renew the lease.', 'We decided not to renew the lease.'],
   ["Okay, we're moving the release to Tuesday.", "We're moving the release to Tuesday."],
   ['So the plan is to freeze the code on Thursday.', 'The plan is to freeze the code on Thursday.'],

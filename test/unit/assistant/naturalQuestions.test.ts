@@ -55,6 +55,8 @@ test.each([
   ['organization', 'Which clients does Noah have?', 'will'],
   ['products', 'Anything around half a million?', 'cottage'],
   ['products', 'Properties 300-500k', 'mill cottage'],
+  ['products', 'Properties under four hundred thousand', 'mill flat'],
+  ['clients', 'Which client has the phone number 4155550999?', 'wei'],
   ['products', 'Which properties are cheaper than 12 Mill Lane?', 'flat'],
   ['clients', 'Who can afford Riverside Cottage?', 'cottage novak'],
   ['clients', 'What can Maya afford?', 'chen mill flat'],

@@ -36,10 +36,13 @@ test.each([
   );
 });
 
-test('compares areas without case, accents or extra spaces', () => {
+test.each([
+  ['São  Paulo', ' sao paulo'],
+  ['Norrebro', 'Nørrebro'],
+])('treats %s and %s as one area', (preferredArea, area) => {
   const match = scoreMatch(
-    createTestClient({ preferredAreas: ['São  Paulo'] }),
-    createTestProduct({ area: ' sao paulo' }),
+    createTestClient({ preferredAreas: [preferredArea] }),
+    createTestProduct({ area }),
   );
   expect(match.score).toBe(0.5);
 });

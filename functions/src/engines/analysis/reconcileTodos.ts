@@ -3,8 +3,8 @@ import {
   deriveId,
   MAX_NAME_LENGTH,
   MAX_TODO_LENGTH,
-  normalizeText,
   type Note,
+  splitWords,
   type Todo,
   type TodoItem,
 } from '@cuemark/domain';
@@ -13,7 +13,7 @@ import {
 const MIN_TEXT_SIMILARITY = 0.75;
 
 function computeJaccardSimilarity(firstText: string, secondText: string): number {
-  const toWords = (text: string) => new Set(normalizeText(text).match(/[\p{L}\p{N}]+/gu));
+  const toWords = (text: string) => new Set(splitWords(text));
   const [firstWords, secondWords] = [toWords(firstText), toWords(secondText)];
   const sharedCount = [...firstWords].filter((word) => secondWords.has(word)).length;
   return sharedCount / Math.max(1, firstWords.size + secondWords.size - sharedCount);

@@ -1,7 +1,6 @@
-import { foldText, sumBy } from '@cuemark/domain';
+import { foldText, splitStems, sumBy } from '@cuemark/domain';
 import type { Knowledge } from './knowledge';
 import { parseQuestion } from './retrieval/query';
-import { splitStems } from './retrieval/stems';
 import { createStemCounter } from './retrieval/termVector';
 
 /** Five letters or more. A capital after the first word marks a name, which is never corrected. */

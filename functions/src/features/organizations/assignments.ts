@@ -5,13 +5,12 @@ import {
   type ClientReader,
   clientSchema,
   createId,
+  getPoolIndexFields,
   getRemainingCapacity,
   getUnitPath,
   isClientReplicated,
   type Membership,
-  normalizeText,
   type OrgUnit,
-  POOL_SORT_FIELD,
 } from '@cuemark/domain';
 import type { Query } from 'firebase-admin/firestore';
 import { addSyncStamp, parseRecord } from '../../data/common/records';
@@ -59,14 +58,14 @@ export function readSupervisors(session: OrganizationSession): Promise<Membershi
 }
 
 /** A null `assignee` is the pool. */
-export function getAssignmentFields({ name }: Pick<Client, 'name'>, assignee: Assignee | null) {
+export function getAssignmentFields(client: Client, assignee: Assignee | null) {
   const assigneeId = assignee?.userId ?? null;
   return {
     ownerId: assigneeId,
     assigneeId,
     unitPath: assignee?.unitPath ?? [],
     inPool: assignee === null,
-    [POOL_SORT_FIELD]: assignee ? null : normalizeText(name),
+    ...getPoolIndexFields(client, assignee === null),
   };
 }
 

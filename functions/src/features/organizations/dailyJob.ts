@@ -4,10 +4,12 @@ import {
   createRiskContext,
   getDaysUntilRelease,
   getOrganizationPath,
+  getPoolIndexFields,
   type Membership,
   membershipSchema,
   type Organization,
   organizationSchema,
+  POOL_SEARCH_FIELD,
   type RiskContext,
 } from '@cuemark/domain';
 import type { z } from 'zod';
@@ -54,7 +56,11 @@ function planRefresh(
 }
 
 /** Decides again on the locked documents, so that a follow-up or claim since the scan prevents the release. */
-async function refreshClients(session: OrganizationSession, clientIds: string[]): Promise<void> {
+async function refreshClients(
+  session: OrganizationSession,
+  clientIds: string[],
+  unindexedIds: ReadonlySet<string>,
+): Promise<void> {
   const { organization } = session;
   const riskContext = createRiskContext(organization, session.now);
   const [clients, supervisors] = await Promise.all([
@@ -67,6 +73,11 @@ async function refreshClients(session: OrganizationSession, clientIds: string[])
       session.transaction.update(session.getCollection('clients').doc(client.id), addSyncStamp(changedRisk));
     if (isReleased)
       stageReassignment(session, client, { assignee: null, supervisors, kind: 'expired', actorId: null });
+    else if (client.inPool && unindexedIds.has(client.id))
+      session.transaction.update(
+        session.getCollection('clients').doc(client.id),
+        getPoolIndexFields(client, true),
+      );
   }
 }
 
@@ -86,22 +97,32 @@ export async function refreshOrganization(context: ServerContext, orgId: string)
   const members = parseRecords(membershipSchema, await getCollection('memberships').get());
   const memberById = new Map<string | null, Membership>(members.map((member) => [member.userId, member]));
   const movedMembers = new Set<Membership>();
-  const query = getCollection('clients').select(...Object.keys(scannedClientSchema.shape), 'isTombstone');
+  const query = getCollection('clients').select(
+    ...Object.keys(scannedClientSchema.shape),
+    'isTombstone',
+    POOL_SEARCH_FIELD,
+  );
   for await (const page of readPages(query, SCAN_PAGE_SIZE)) {
     const clients = page.flatMap((snapshot) => parseRecord(scannedClientSchema, snapshot) ?? []);
     for (const { assigneeId, unitPath } of clients) {
       const member = memberById.get(assigneeId);
       if (member && unitPath.at(-1) !== member.unitId) movedMembers.add(member);
     }
+    // Version 1.0 pooled clients without search prefixes.
+    const unindexedIds = new Set(
+      page
+        .filter((snapshot) => snapshot.get('inPool') && !snapshot.get(POOL_SEARCH_FIELD))
+        .map(({ id }) => id),
+    );
     const staleIds = clients
       .filter((client) => {
         const { isReleased, changedRisk } = planRefresh(client, organization, riskContext);
-        return isReleased || changedRisk !== null;
+        return isReleased || changedRisk !== null || unindexedIds.has(client.id);
       })
       .map(({ id }) => id);
     while (staleIds.length > 0) {
       const clientIds = staleIds.splice(0, TRANSACTION_SIZE);
-      await runAsServer(context, orgId, (session) => refreshClients(session, clientIds));
+      await runAsServer(context, orgId, (session) => refreshClients(session, clientIds, unindexedIds));
     }
   }
   for (const member of movedMembers) await refreshUnitPaths(context, member);

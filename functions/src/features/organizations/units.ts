@@ -3,11 +3,11 @@ import {
   canManageMember,
   canManageUnit,
   createOrganizationError,
+  foldText,
   MAX_UNIT_COUNT,
   MAX_UNIT_DEPTH,
   type Membership,
   membershipSchema,
-  normalizeText,
   type OrganizationChangeOf,
   type OrgUnit,
 } from '@cuemark/domain';
@@ -19,7 +19,7 @@ import { type OrganizationSession, readUnits, runAsMember } from './session';
 
 function stageUnit(session: OrganizationSession, unit: OrgUnit, units: readonly OrgUnit[]): void {
   const siblings = units.filter(({ id, parentId }) => parentId === unit.parentId && id !== unit.id);
-  if (siblings.some(({ name }) => normalizeText(name) === normalizeText(unit.name))) {
+  if (siblings.some(({ name }) => foldText(name) === foldText(unit.name))) {
     throw createOrganizationError(
       'unit_name_taken',
       `parentId ${unit.parentId} already has a unit with this name`,

@@ -1,8 +1,9 @@
+import { splitWords } from '@cuemark/domain';
 import { isSmallTalk } from '../text/smallTalk';
 import { getNeighbors, type Sentence } from '../text/sentences';
 import { hasTag } from '../text/tokens';
 import { hasIncompleteEnd } from '../text/utterances';
-import { extractStems, isContentWord, splitWords } from '../text/words';
+import { extractStems, isContentWord } from '../text/words';
 
 const INTENT = String.raw`(?:let's|let us|let me|(?:we|I)(?:'ll| will| want(?:ed)? to| need to|'d like to|(?:'re|'m| are| am)(?: going to| here to)?))(?: now| first| also| quickly)?`;
 const TOPIC_VERB = String.raw`(?:talk(?:ing)? about|discuss(?:ing)?|mov(?:e|ing) on to|turn(?:ing)? to|(?:start|begin|finish) with|follow(?:ing)? up on)`;

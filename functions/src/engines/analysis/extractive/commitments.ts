@@ -1,3 +1,4 @@
+import { splitWords } from '@cuemark/domain';
 import { trimAction } from '../text/clauses';
 import { removeLeadIn } from '../text/disfluencies';
 import { capitalizeFirst, removeEndPunctuation } from '../text/formatting';
@@ -5,7 +6,7 @@ import { TASK_VERBS } from '../text/lexicon';
 import { hasAbandonedPhrase, hasRestart } from '../text/restarts';
 import type { Sentence } from '../text/sentences';
 import { hasTag, isRoleNoun } from '../text/tokens';
-import { isContentWord, splitWords } from '../text/words';
+import { isContentWord } from '../text/words';
 
 export interface Commitment {
   /** Who is to act: the speaker, the listener, the group, a named third party, or unstated (imperative). */

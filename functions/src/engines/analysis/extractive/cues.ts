@@ -1,3 +1,5 @@
+import { MONTH_SOURCE, WEEKDAY_SOURCE } from '@cuemark/domain';
+
 /** English cue phrases that several extractors share. None names a subject. */
 
 export const NEGATION = /\b(?:not|never|no|nobody|nothing|neither|cannot)\b|n't\b/i;
@@ -31,8 +33,10 @@ export const MONEY =
 export const SPENDING_LIMIT =
   /\b(?:(?:can't|cannot|can|could) (?:go (?:over|above|beyond|up to)|(?:afford|spend) (?:more than|up to|about))|at a (?:push|stretch))\b/i;
 
-export const TIMING =
-  /\b(?:deadline|timeline|due|(?:by|before|until|within|in|on) (?:the end|end of|next|tomorrow|tonight|(?:\w+ )(?:days|weeks|months)|(?:mon|tues|wednes|thurs|fri|satur|sun)day|january|february|march|april|may|june|july|august|september|october|november|december|(?:the )?(?:spring|summer|autumn|winter)))\b/i;
+export const TIMING = new RegExp(
+  String.raw`\b(?:deadline|timeline|due|(?:by|before|until|within|in|on) (?:the end|end of|next|tomorrow|tonight|(?:\w+ )(?:days|weeks|months)|${WEEKDAY_SOURCE}|${MONTH_SOURCE}|(?:the )?(?:spring|summer|autumn|winter)))\b`,
+  'i',
+);
 
 export const DEFERRAL =
   /\b(?:(?:haven't|hasn't|not|didn't) (?:yet |been )*(?:decided?|agreed?|settled?)|no decision|undecided|still (?:open|unclear|(?:need|have) to (?:decide|figure|work out))|open (?:question|issue)|(?:decide|discuss|revisit|come back to)\b.{0,40}\b(?:later|next (?:time|week|month|meeting))|(?:park|table|postpone) (?:that|this|it)|leave\b.{0,40}\bopen|to be (?:decided|confirmed))\b/i;

@@ -1,11 +1,11 @@
-import { type DecisionItem, type Scenario, SECOND_MS, sumBy } from '@cuemark/domain';
+import { type DecisionItem, type Scenario, SECOND_MS, splitWords, sumBy } from '@cuemark/domain';
 import { MAX_LIST_LENGTH, toItem } from '../findings';
 import { isPlausible, MIN_CLARITY, startsWithPronoun } from '../text/clarity';
 import { formatSentence, removeEndPunctuation } from '../text/formatting';
 import { hasRestart } from '../text/restarts';
 import { getNeighbors } from '../text/sentences';
 import { hasTag } from '../text/tokens';
-import { extractStems, isContentWord, removeDuplicates, splitWords } from '../text/words';
+import { extractStems, isContentWord, removeDuplicates } from '../text/words';
 import { isTransition } from './announcements';
 import { CONDITION, DEFERRAL, HEDGE, NEGATION } from './cues';
 import { extractStatementFeatures, predictProbability } from './features';
@@ -75,7 +75,7 @@ const COMMITMENT = new RegExp(
   'i',
 );
 const TENTATIVE =
-  /\b(?:if|either|otherwise|could|decide|decisions?|determine|discuss\w*|consider|explore|see|say|guess|later|presumably|instructions|things?|something|hop(?:e|ing)|I expect|I think it will|think (?:about|of)|what|how)\b/i;
+  /\b(?:if|either|otherwise|could|decide|decisions?|determine|discuss\w*|consider|explore|see|say|guess|later|presumably|things?|something|hop(?:e|ing)|I expect|I think it will|think (?:about|of)|what|how)\b/i;
 
 function isDeclared({ text, isQuestion }: RankedSentence): boolean {
   const match = DECLARATION.exec(text);

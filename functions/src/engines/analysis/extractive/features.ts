@@ -1,15 +1,24 @@
-import { countOccurrences, MINUTE_MS, SECOND_MS, sumBy } from '@cuemark/domain';
+import {
+  countOccurrences,
+  createWordSet,
+  FUNCTION_WORDS,
+  MINUTE_MS,
+  removeClitic,
+  SECOND_MS,
+  splitWords,
+  sumBy,
+} from '@cuemark/domain';
 import { getNeighbors } from '../text/sentences';
 import { hasTag, type Token } from '../text/tokens';
-import { countSharedStems, isContentWord, splitWords } from '../text/words';
+import { countSharedStems } from '../text/words';
 import { isTransition } from './announcements';
 import { AGREEMENT, HEDGE, MONEY, NEGATION, OBJECTION } from './cues';
 import type { RankedSentence } from './salience';
 import { countStems } from './titles';
 
 /**
- * Inputs of the logistic models in weights.json. A content word appears only as its part of speech,
- * so a model cannot learn the subject of the meetings that it was fitted on.
+ * Inputs of the logistic models in weights.json. Any word but a function word or a cue word appears only as
+ * its part of speech, so a model cannot learn the subject of the meetings that it was fitted on.
  */
 export type Features = Map<string, number>;
 
@@ -21,8 +30,19 @@ export function predictProbability(weights: Record<string, number>, features: Fe
   return 1 / (1 + Math.exp(-logit));
 }
 
+/** Words of agreeing, proposing and changing the topic, in any meeting. */
+const CUE_WORDS = createWordSet(`
+  agenda agree agreed alright choose decide decided decision definitely discuss discussion finished first get
+  go going good got great guess keep know last like make meeting move need needs next oh okay point
+  presentation probably question questions right say sorry start sure take thank thanks think try use want
+  well work yeah yep yes`);
+
+function isFeatureWord(word: string): boolean {
+  return FUNCTION_WORDS.has(removeClitic(word)) || CUE_WORDS.has(word);
+}
+
 function maskToken(token: Token): string {
-  if (/^[a-z]+$/.test(token.word) && !isContentWord(token.word)) return token.word;
+  if (isFeatureWord(token.word)) return token.word;
   return WORD_CLASSES.find((tag) => hasTag(token, tag)) ?? 'Other';
 }
 
@@ -92,7 +112,7 @@ export function extractStatementFeatures(sentences: RankedSentence[], sentence: 
     ['contextFuture', 2 * getContextShare(/\b(?:will|going to)\b|'ll\b/i, 6)],
   ]);
   const [firstWord = ''] = splitWords(sentence.spokenText);
-  if (!isContentWord(firstWord)) features.set(`first:${firstWord}`, 0.5);
+  if (isFeatureWord(firstWord)) features.set(`first:${firstWord}`, 0.5);
   addWords(features, 'word', [sentence], 0.5);
   addWords(features, 'context', getNeighbors(sentences, sentence, -4, 3), 0.2);
   const maskedWords = tokens.map(maskToken);
@@ -139,7 +159,7 @@ export function extractBoundaryFeatures(sentences: RankedSentence[], sentence: R
   }
   for (const neighbor of getWindow(-2, 1)) {
     for (const word of splitWords(neighbor.spokenText).slice(0, 2)) {
-      if (!isContentWord(word)) features.set(`leadIn${neighbor.index - sentence.index}:${word}`, 0.6);
+      if (isFeatureWord(word)) features.set(`leadIn${neighbor.index - sentence.index}:${word}`, 0.6);
     }
   }
   addWords(features, 'word', [sentence], 0.4);

@@ -20,7 +20,7 @@ const OPENING_SENTENCE_COUNT = 6;
 const LONG_PASSAGE_SENTENCE_COUNT = 40;
 /** Nouns of quantity and of a meeting's own procedure, which name no subject. */
 const GENERIC_PHRASE =
-  /\b(?:majority|minority|amount|bunch|rest|recap|overview|summary|comments?|suggestions?|details)$|^(?:lunch|break|number|information|options?|place|top|bottom|middle|base|case|words?|names?|participants?|white-?board)$|^(?:particular|specific) /i;
+  /\b(?:majority|minority|amount|bunch|rest|recap|overview|summary|comments?|suggestions?|details)$|^(?:lunch|break|number|information|options?|place|top|bottom|middle|words?|names?|participants?)$|^(?:particular|specific) /i;
 const REQUESTED_ACTION =
   /^I(?:'d like| would like| need| want) to (\w+ (?:an?|the|my|our|your)(?: [\w-]+){1,2})\.$/;
 const OWN_TASK = /\bI(?:'ll| will|'m| am)(?: going to)? (?:look|review|go)/;

@@ -1,11 +1,11 @@
-import type { TodoItem } from '@cuemark/domain';
-import { resolveDueDate } from '@cuemark/domain/src/analysis/dueDate';
+import { splitWords, type TodoItem } from '@cuemark/domain';
+import { resolveDueDate } from '@cuemark/domain/src/language/dueDate';
 import type { AnalysisInput } from '../analyzer';
 import { mergeSegmentIds, toItem } from '../findings';
 import { formatSentence } from '../text/formatting';
 import { isSmallTalk } from '../text/smallTalk';
 import { getInfinitive, hasTag } from '../text/tokens';
-import { countSharedStems, extractStems, removeDuplicates, splitWords } from '../text/words';
+import { countSharedStems, extractStems, removeDuplicates } from '../text/words';
 import { isReasonForCall, isTransition } from './announcements';
 import { addAntecedent, resolvePersonalObject } from './antecedents';
 import { parseCommitments, startsWithTaskVerb, type Commitment } from './commitments';

@@ -1,7 +1,14 @@
-import type { AiItem, TranscriptSegment } from '@cuemark/domain';
+import {
+  type AiItem,
+  CARDINAL_WORD_SOURCE,
+  MONTH_SOURCE,
+  splitWords,
+  type TranscriptSegment,
+  WEEKDAY_SOURCE,
+} from '@cuemark/domain';
 import { AGREEMENT, NEGATION } from '../extractive/cues';
 import { removeLeadIn } from '../text/disfluencies';
-import { countSharedStems, extractStems, splitWords } from '../text/words';
+import { countSharedStems, extractStems } from '../text/words';
 import type { Chunk } from './chunks';
 
 interface Claim {
@@ -16,8 +23,9 @@ export interface GroundedItem extends AiItem {
 
 // Below 1, because a written sentence paraphrases.
 const MIN_SUPPORTED_STEM_SHARE = 0.5;
-const EXACT_WORD =
-  /\d|^(?:(?:mon|tues|wednes|thurs|fri|satur|sun)day|january|february|march|april|june|july|august|september|october|november|december|two|three|four|five|six|seven|eight|nine|ten|eleven|twelve|\w{3,5}teen|(?:twen|thir|for|fif|six|seven|eigh|nine)ty|hundred|thousand|[mb]illion)$/;
+const EXACT_WORD = new RegExp(
+  String.raw`\d|^(?:${WEEKDAY_SOURCE}|(?!may)${MONTH_SOURCE}|${CARDINAL_WORD_SOURCE})$`,
+);
 
 function joinEvidence(evidence: TranscriptSegment[]): string {
   return [...evidence.map(({ text }) => text), ...new Set(evidence.map(({ speaker }) => speaker))].join(' ');

@@ -1,5 +1,5 @@
-import type { AiItem } from '@cuemark/domain';
-import { resolveDueDate } from '@cuemark/domain/src/analysis/dueDate';
+import { type AiItem, splitWords } from '@cuemark/domain';
+import { resolveDueDate } from '@cuemark/domain/src/language/dueDate';
 import type { AnalysisInput } from '../analyzer';
 import { extractChapters } from '../extractive/chapters';
 import { rankSentences } from '../extractive/salience';
@@ -8,7 +8,7 @@ import { findRecordingSubject } from '../extractive/titles';
 import { MAX_LIST_LENGTH, sampleEvenly, sortByTime, type ChapterFinding, type Findings } from '../findings';
 import { SECTION_HEADINGS } from '../summarySections';
 import { formatTitle } from '../text/formatting';
-import { removeDuplicates, splitWords } from '../text/words';
+import { removeDuplicates } from '../text/words';
 import { estimateTokenCount, formatChunk, mapChunks, splitChunks, type Chunk } from './chunks';
 import { containsWords, groundClaims, isAffirmed, isSupported, type GroundedItem } from './evidence';
 import type { JsonGenerator } from './generator';

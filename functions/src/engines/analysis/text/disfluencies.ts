@@ -1,11 +1,11 @@
+import { CARDINAL_WORD_SOURCE } from '@cuemark/domain';
 import { resolveSelfCorrections } from './selfCorrections';
 import { isContentWord } from './words';
 
 // Case-sensitive, so that "ER" and "UM" survive; "mm" after a number is a unit.
 const FILLER =
   /(, )?(?<![\p{L}\d'-]|\d )(?:[MmUu][mh] ?- ?h(?:mm|uh)|[Uu][hm]+|[Ee]rm?|[Ee]h|[Aa]h|[Hh]m+|[Mm]h?m+|[Hh]uh)(?![\p{L}'-])(,)?/gu;
-const NUMBER_WORD =
-  /\d|\b(?:zero|oh|one|two|three|four|five|six|seven|eight|nine|ten|\w+teen|(?:twen|thir|for|fif|six|seven|eigh|nine)ty)\b/i;
+const NUMBER_WORD = new RegExp(String.raw`\d|\b(?:oh|one|${CARDINAL_WORD_SOURCE})\b`, 'i');
 const REPETITION = /(?<![\p{L}'])((?:[\p{L}']+ ){0,3}[\p{L}']+)(?:,? \1(?![\p{L}]))+/giu;
 // A clause abandoned and begun again with the same two words: "we could have we could make".
 const REPAIR =
@@ -13,9 +13,8 @@ const REPAIR =
 const RESTART = /(?<![\p{L}\d'-])([A-Za-z]?[a-z])-? (?=(?:\S+ )?(\p{L}+))/gu;
 
 const REPLACEMENTS: [RegExp, string][] = [
-  [/ (?=(?:'(?:s|re|ve|ll|d|m)|n't)\b)/g, ''],
   [/(?<![\p{L}.-])i(?=[ ']|$)/gu, 'I'],
-  // A restarted acronym: "L LCD".
+  // A restarted acronym: "P PDF".
   [/(?<=^| )([B-HJ-Z]) (?=\1[A-Z]+\b)/g, ''],
   [/\b(g)onna\b/gi, '$1oing to'],
   [/\b(w)anna\b/gi, '$1ant to'],
@@ -24,14 +23,13 @@ const REPLACEMENTS: [RegExp, string][] = [
   [/\b(kind|sort)a\b/gi, '$1 of'],
   [/(?<!\w)'cause\b/gi, 'because'],
   [/(?<!\w)'em\b/gi, 'them'],
-  [/(?<!\w)'kay\b/gi, 'okay'],
   [
     /,? ?(?<!\b(?:do|did|don't|if|as|let|that|what) )\byou know\b(?! (?:what|how|where|who|why|when|about)\b),?/gi,
     '',
   ],
   [/,? ?(?<!\bwhat )\bI mean\b,?/gi, ''],
   [/, (?:like|well|say),|, like(?= by | before )/gi, ''],
-  [/(?<=\b(?:have|has|get|got|need|want|use|with|of|for|in|on|an?|any|some)) like(?= (?!buttons?\b))/gi, ''],
+  [/(?<=\b(?:have|has|get|got|need|want|use|with|of|for|in|on|an?|any|some)) like(?= )/gi, ''],
   [/(?<!left), (?:right|okay)(?=,)/gi, ''],
   [/(?<=\w),? (?:yeah|yep)\b,?(?= )/g, ''],
   [/(?<=\b(?:is|are|was|be|just|to|it|we|I|you|they|can|and|like)|'s|'re|'m) (?:kind|sort) of\b/gi, ''],
@@ -83,13 +81,12 @@ function removeRestarts(text: string): string {
   });
 }
 
-/** Removes English fillers, stutters, self-corrections and noise tags without changing what is stated. */
+/** Removes English fillers, stutters, self-corrections and captions such as "[music]" without changing what is stated. */
 export function removeDisfluencies(rawText: string): string {
   let text = normalizeSpacing(
     rawText
       .replaceAll('’', "'")
-      .replace(/\{\w+\}|\[[\w ]+\]/g, ' ')
-      .replace(/\b(?:[A-Z]_)+/g, (letters) => letters.replaceAll('_', ''))
+      .replace(/\[[\w ]+\]/g, ' ')
       .replace(FILLER, (_, commaBefore?: string, commaAfter?: string) =>
         commaBefore && !commaAfter ? ', ' : ' ',
       ),

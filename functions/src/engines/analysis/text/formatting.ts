@@ -1,4 +1,5 @@
-import { isContentWord, splitWords } from './words';
+import { splitWords } from '@cuemark/domain';
+import { isContentWord } from './words';
 
 const listFormat = new Intl.ListFormat('en-GB');
 

@@ -1,9 +1,11 @@
+import { CARDINAL_WORD_SOURCE, MONTH_SOURCE, ORDINAL_WORD_SOURCE, WEEKDAY_SOURCE } from '@cuemark/domain';
+
 const VALUE_KINDS = [
-  String.raw`[$€£]?\d+(?:[.,:]\d+)*(?:st|nd|rd|th|%)?|one(?! second)|two|three|four|five|six|seven|eight|nine|ten|eleven|twelve|\w{3,5}teen(?:th)?|(?:twen|thir|for|fif|six|seven|eigh|nine)t(?:y|ieth)|first|second|third|(?:four|fif|six|seven|eigh|nin|ten|eleven|twelf)th`,
+  String.raw`[$€£]?\d+(?:[.,:]\d+)*(?:st|nd|rd|th|%)?|one(?! second)|(?!hundred|thousand|.illion)${CARDINAL_WORD_SOURCE}|${ORDINAL_WORD_SOURCE}`,
   'hundred',
   'thousand|million',
-  '(?:mon|tues|wednes|thurs|fri|satur|sun|to)day|tomorrow|tonight',
-  'january|february|march|april|may|june|july|august|september|october|november|december',
+  `${WEEKDAY_SOURCE}|today|tomorrow|tonight`,
+  MONTH_SOURCE,
 ];
 const VALUE_KIND_PATTERNS = VALUE_KINDS.map((words) => new RegExp(String.raw`\b(?:${words})\b`, 'i'));
 const VALUE_WORD = String.raw`(?:${VALUE_KINDS.join('|')})(?![\w'])`;

@@ -1,14 +1,13 @@
-import { countOccurrences, type TranscriptSegment } from '@cuemark/domain';
+import { countOccurrences, FUNCTION_WORDS, splitWords, type TranscriptSegment } from '@cuemark/domain';
 import { scoreClarity, type SpeechStyle } from './clarity';
 import { splitClauses, type Clause, type Syntax } from './clauses';
 import { removeLeadIn } from './disfluencies';
 import { formatSentence, removeEndPunctuation } from './formatting';
-import { FUNCTION_WORDS } from './lexicon';
 import { hasAbandonedPhrase, hasRestart, removeTruncatedWords } from './restarts';
 import { isProcedural } from './smallTalk';
 import { extractNounPhrases, tagTokens, type NounPhrase, type Token } from './tokens';
 import { buildUtterances, locateClause, type Utterance } from './utterances';
-import { extractStems, splitWords } from './words';
+import { extractStems } from './words';
 
 /** `text` is the display form: capitalised, punctuated and without its lead-in. */
 export interface Sentence extends Omit<Utterance, 'sources' | 'isPunctuated'> {

@@ -1,5 +1,5 @@
+import { getWordStem } from '@cuemark/domain';
 import nlp from 'compromise/two';
-import { stemmer } from 'stemmer';
 import { isContentWord } from './words';
 
 export interface Token {
@@ -121,7 +121,7 @@ export function extractNounPhrases(tokens: Token[]): NounPhrase[] {
     if (phraseTokens.length === 0 || !phraseTokens.every(isPhrasePart)) return;
     phrases.push({
       text: phraseTokens.map(formatToken).join('').slice(0, -1),
-      stems: phraseTokens.map(({ word }) => stemmer(word)),
+      stems: phraseTokens.map(({ word }) => getWordStem(word)),
       hasDeterminer: hasTag(precedingToken, 'Determiner', 'Possessive'),
       isRole: isRoleNoun(phraseTokens.at(-1)),
     });

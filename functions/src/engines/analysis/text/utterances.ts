@@ -1,10 +1,16 @@
-import type { AiItem, TranscriptSegment } from '@cuemark/domain';
+import {
+  type AiItem,
+  endsSentence,
+  splitAtLength,
+  splitSentences,
+  splitWords,
+  type TranscriptSegment,
+} from '@cuemark/domain';
 import { sortByTime } from '../findings';
 import { removeDisfluencies } from './disfluencies';
 import { lowerCaseFirst } from './formatting';
 import { resolveSelfCorrections } from './selfCorrections';
 import { hasTag, tagTokens } from './tokens';
-import { splitWords } from './words';
 
 /** One sentence as spoken, which may be part of a segment or span several. */
 export interface Utterance extends AiItem {
@@ -24,8 +30,6 @@ const MAX_JOINED_SEGMENT_COUNT = 6;
 const MAX_FRAGMENT_LENGTH = 400;
 const MIN_CLAUSE_WORD_COUNT = 5;
 
-const SENTENCE_BOUNDARY =
-  /(?<=[.?!]["”]?)(?<!\b(?:Mr|Mrs|Ms|Dr|Prof|St|vs|e\.g|i\.e)\.) (?=[^\p{Ll}])|(?<=[\p{L}\d]{3}[.?!])(?<!Mrs\.|Prof\.|etc\.) |(?<=[。？！])/u;
 const CLAUSE_BOUNDARY = /(?<=.{40},) (?=(?:and|but|so) (?:then |also )?(?:I|we|you|it|they|there|the)\b)/;
 const RETRACTION = '(?:(?:scratch|scrap|forget) that|never ?mind)';
 // A retraction becomes a sentence of its own, which separates the withdrawn clause from its replacement.
@@ -33,7 +37,6 @@ const RETRACTION_BOUNDARY = new RegExp(
   `(?<=,) (?=(?:(?:but|no|actually),? ){0,2}${RETRACTION}[,.])|(?<=${RETRACTION},) `,
   'i',
 );
-const BOUNDED_FRAGMENT = /.{1,400}(?: |$)|.{1,400}/gu;
 const INCOMPLETE_END =
   /\b(?:an?|the|and|or|but|of|to|for|with|by|from|at|into|if|because|than|my|our|your|their|whether|where|which|very|is|are|I|we|they|(?:I|we|you|they|it|that|there)'\w+)[\s.,…-]*$/;
 const NEW_CLAUSE =
@@ -51,20 +54,13 @@ export function hasIncompleteEnd(text: string): boolean {
   return INCOMPLETE_END.test(text) && !STRANDED_PREPOSITION.test(text);
 }
 
-/** Some transcripts put spaces around hyphens and inside quotation marks. */
-function detokenizeText(text: string): string {
-  return text.replace(/(?<=\w) - (?=\w)/g, '-').replace(/" ([^"]{1,200}) "/g, '"$1"');
-}
-
 function splitFragments(text: string): string[] {
-  return text
-    .replace(/\s+/g, ' ')
-    .split(SENTENCE_BOUNDARY)
+  return splitSentences(text.replace(/\s+/g, ' '), Infinity)
     .flatMap((sentence) => sentence.split(RETRACTION_BOUNDARY))
     .flatMap((sentence) =>
       sentence.length > MAX_FRAGMENT_LENGTH ? sentence.split(CLAUSE_BOUNDARY) : sentence,
     )
-    .flatMap((clause) => clause.match(BOUNDED_FRAGMENT) ?? []);
+    .flatMap((clause) => splitAtLength(clause, MAX_FRAGMENT_LENGTH));
 }
 
 function isWithinJoinLimits(previous: Utterance, next: Utterance): boolean {
@@ -78,7 +74,7 @@ function isWithinJoinLimits(previous: Utterance, next: Utterance): boolean {
 function isContinuation(previous: Utterance, next: Utterance, isPunctuated: boolean): boolean {
   const isNewClause = NEW_CLAUSE.test(next.text);
   // A recogniser often ends a segment with a full stop although the sentence continues.
-  if (/[.?!。？！]["”]?$/.test(previous.text)) {
+  if (endsSentence(previous.text)) {
     if (isNewClause || !previous.text.endsWith('.')) return false;
     return (
       (INCOMPLETE_END.test(previous.text) && !NEW_SENTENCE.test(next.text)) || TRAILING_PHRASE.test(next.text)
@@ -133,11 +129,10 @@ export function locateClause({ sources, startMs }: Utterance, offset: number): O
 /** Splits and joins segments into sentences. Another speaker's interjection does not end a sentence. */
 export function buildUtterances(segments: TranscriptSegment[], isEnglish: boolean): Utterance[] {
   const isPunctuated = segments.filter(({ text }) => /[.?!。]/.test(text)).length > segments.length / 10;
-  const isTokenized = segments.some(({ text }) => text.includes(" 's "));
   const utterances: Utterance[] = [];
   const lastBySpeaker = new Map<string, Utterance>();
   for (const { id, speaker, startMs, endMs, text } of sortByTime(segments)) {
-    splitFragments(isTokenized ? detokenizeText(text) : text).forEach((fragment, fragmentIndex) => {
+    splitFragments(text).forEach((fragment, fragmentIndex) => {
       const utterance = {
         text: isEnglish ? removeDisfluencies(fragment) : fragment.trim(),
         speaker,

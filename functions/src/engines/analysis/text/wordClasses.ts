@@ -1,4 +1,4 @@
-import { stemmer } from 'stemmer';
+import { getWordStem } from '@cuemark/domain';
 import { TASK_VERBS } from './lexicon';
 import { getLexiconTags, hasTag, type Token } from './tokens';
 import { isContentWord } from './words';
@@ -74,7 +74,7 @@ const VERB_CLASSES = indexClasses(
     Transitive: `have has had need want make made get got put take took give gave use like say said think mean
       look seem keep find found bring include require go do does did let`,
   },
-  stemmer,
+  getWordStem,
 );
 
 const CLASSES_BY_TAG = {
@@ -104,7 +104,11 @@ function getVerbForms({ word, tags }: Token): string[] {
 /** Every class that `token` can have. The grammar, not the tagger, resolves an ambiguous word. */
 export function getWordClasses(token: Token): string[] {
   const { word, text, lexiconTags } = token;
-  const classes = [word, ...(ADDITIONAL_CLASSES.get(word) ?? []), ...(VERB_CLASSES.get(stemmer(word)) ?? [])];
+  const classes = [
+    word,
+    ...(ADDITIONAL_CLASSES.get(word) ?? []),
+    ...(VERB_CLASSES.get(getWordStem(word)) ?? []),
+  ];
   const isAcronym = /^\p{Lu}{2,5}s?$/u.test(text);
   const closedClasses = isAcronym ? undefined : CLOSED_CLASSES.get(word);
   if (closedClasses) return [...classes, ...closedClasses];

@@ -1,27 +1,13 @@
-import { normalizeText } from '@cuemark/domain';
-import { stemmer } from 'stemmer';
-import { CONVERSATION_WORDS, FUNCTION_WORDS } from './lexicon';
-
-// Scripts without spaces are split into character pairs, which approximate their word length.
-const WORD = /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}]{1,2}|[\p{L}\p{M}\p{N}]+(?:'\p{L}+)?/gu;
-
-export function splitWords(text: string): string[] {
-  return normalizeText(text).replaceAll('’', "'").match(WORD) ?? [];
-}
+import { getWordStem, isFunctionWord, removeClitic, splitWords } from '@cuemark/domain';
+import { CONVERSATION_WORDS } from './lexicon';
 
 export function isContentWord(word: string): boolean {
-  if (word.endsWith("n't")) return false;
-  const baseWord = word.replace(/'.*/, '');
-  return !/^[a-z]?$/.test(baseWord) && !FUNCTION_WORDS.has(baseWord) && !CONVERSATION_WORDS.has(baseWord);
+  return !isFunctionWord(word) && !CONVERSATION_WORDS.has(removeClitic(word));
 }
 
 /** Stems of the content words in `text`. */
 export function extractStems(text: string): Set<string> {
-  return new Set(
-    splitWords(text)
-      .filter(isContentWord)
-      .map((word) => stemmer(word.replace(/'.*/, ''))),
-  );
+  return new Set(splitWords(text).filter(isContentWord).map(removeClitic).map(getWordStem));
 }
 
 export function countSharedStems(left: ReadonlySet<string>, right: ReadonlySet<string>): number {

@@ -1,5 +1,5 @@
-import { foldText } from '@cuemark/domain';
-import { containsStems, splitStems } from '../retrieval/stems';
+import { type AmountMention, findAmounts, foldText, joinCompounds, splitStems } from '@cuemark/domain';
+import { containsStems } from '../retrieval/stems';
 
 const NEGATION = "(?:\\b(?:not|no|never|without|outside|except|excluding)|n't)";
 const NEGATION_PATTERN = new RegExp(`${NEGATION}\\b`);
@@ -24,6 +24,9 @@ export interface Filter<Row> {
   description: string;
   test(row: Row): boolean;
 }
+
+/** The form of the scanned text, in which a name must be searched for. */
+export const normalizePhrase = (text: string) => joinCompounds(foldText(text));
 
 function splitSelectingStems(text: string): string[] {
   return splitStems(text).filter((stem) => !REQUEST_STEMS.has(stem));
@@ -61,9 +64,7 @@ export class QuestionScanner {
   private text: string;
 
   constructor(question: string) {
-    this.text = foldText(question)
-      .replaceAll('’', "'")
-      .replace(/\b(half )?a million\b/g, (_, half) => (half ? '500k' : '1m'));
+    this.text = normalizePhrase(question);
   }
 
   has(pattern: RegExp): boolean {
@@ -101,6 +102,10 @@ export class QuestionScanner {
       prefix.replace(/\w+(?=n't)/g, ' ').replace(PRECEDING_NEGATION_PATTERN, ' ') +
       this.text.slice(matchIndex);
     return [{ description: `not ${filter.description}`, test: (row) => !filter.test(row) }];
+  }
+
+  findAmounts(): AmountMention[] {
+    return findAmounts(this.text);
   }
 
   hasNegation(): boolean {

@@ -5,11 +5,12 @@ import {
   computeRisk,
   DAY_MS,
   isFollowUpOverdue,
+  parseNumber,
   type RiskContext,
   toCalendarDate,
 } from '@cuemark/domain';
 import type { Knowledge } from '../knowledge';
-import { consumeDueRange, consumePastRange, isInRange, parseCount } from './dateRange';
+import { consumeDueRange, consumePastRange, isInRange } from './dateRange';
 import { consumeNames, findNamedRecords } from './names';
 import type { Filter, QuestionScanner } from './QuestionScanner';
 
@@ -47,7 +48,7 @@ export function consumeFollowUpFilters(
     OVERDUE_PATTERN,
     ([, comparison = '', countWord, unit]) => {
       const dayCount =
-        parseCount(countWord ?? 'one') * (unit === 'week' ? 7 : 1) + Number(/more|over/.test(comparison));
+        parseNumber(countWord ?? 'one') * (unit === 'week' ? 7 : 1) + Number(/more|over/.test(comparison));
       if (Number.isNaN(dayCount)) return null;
       return {
         description: unit ? `overdue by ${dayCount} days or more` : 'overdue for a follow-up',

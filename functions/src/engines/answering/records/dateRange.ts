@@ -1,12 +1,19 @@
-import { type CalendarDate, toCalendarDate } from '@cuemark/domain';
-import { resolveDueDate } from '@cuemark/domain/src/analysis/dueDate';
+import {
+  type CalendarDate,
+  MONTH_NAMES,
+  MONTH_PREFIX_SOURCE,
+  parseNumber,
+  toCalendarDate,
+  WEEKDAY_NAMES,
+  WEEKDAY_SOURCE,
+} from '@cuemark/domain';
+import { resolveDueDate } from '@cuemark/domain/src/language/dueDate';
 import { TZDate } from '@date-fns/tz';
 import { add } from 'date-fns/add';
 import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 import { startOfMonth } from 'date-fns/startOfMonth';
 import { startOfYear } from 'date-fns/startOfYear';
 import type { Knowledge } from '../knowledge';
-import { splitStems } from '../retrieval/stems';
 import type { QuestionScanner } from './QuestionScanner';
 
 /** Both dates are inclusive. */
@@ -23,17 +30,14 @@ const PERIOD_STARTS: Record<string, (date: TZDate) => TZDate> = {
   month: startOfMonth,
   year: startOfYear,
 };
-const WEEKDAY_NAMES = 'sunday monday tuesday wednesday thursday friday saturday'.split(' ');
-const MONTH_NAMES =
-  'january february march april may june july august september october november december'.split(' ');
-const PAST_WEEKDAY_PATTERN = new RegExp(`\\b(?:(since) )?(last )?(${WEEKDAY_NAMES.join('|')})(?:'s)?\\b`);
+const PAST_WEEKDAY_PATTERN = new RegExp(`\\b(?:(since) )?(last )?(${WEEKDAY_SOURCE})(?:'s)?\\b`);
 const ORDINAL = '(\\d\\d?)(?:st|nd|rd|th)?';
 const PAST_DATE_PATTERN = new RegExp(
   `\\b(?:(since)|in|on|from) (?:(?:the )?${ORDINAL} (?:of )?)?([a-z]{3,9})(?: ${ORDINAL})?(?:,? (20\\d\\d))?\\b`,
 );
-const MONTH = '(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]*';
+const MONTH = `${MONTH_PREFIX_SOURCE}[a-z]*`;
 const DAY_PATTERN = new RegExp(
-  `\\b(?:(by|before|until|on) )?((?:next )?(?:mon|tues|wednes|thurs|fri|satur|sun)day|\\d\\d?(?:st|nd|rd|th)? ${MONTH}|${MONTH} \\d\\d?)\\b`,
+  `\\b(?:(by|before|until|on) )?((?:next )?${WEEKDAY_SOURCE}|\\d\\d?(?:st|nd|rd|th)? ${MONTH}|${MONTH} \\d\\d?)\\b`,
 );
 
 const dateFormat = new Intl.DateTimeFormat('en-GB', { dateStyle: 'medium', timeZone: 'UTC' });
@@ -45,11 +49,6 @@ export function formatAbsoluteDate(date: CalendarDate): string {
 
 export function isInRange(date: CalendarDate | null, { startDate, endDate }: DateRange): boolean {
   return date !== null && date >= startDate && date <= endDate;
-}
-
-/** `3`, `three` or `a`; NaN for any other word. */
-export function parseCount(word: string): number {
-  return /^(?:an?|one)$/.test(word) ? 1 : Number(splitStems(word)[0]);
 }
 
 /** "today", "last week", "in the next 10 days" or "in two weeks". A week starts on Monday. */
@@ -68,7 +67,7 @@ export function consumeDateRange(
     scanner.consumeValue(
       /\b(?:(?:in|for|within|over) (?:over |the )?)?(?:(last|past|next) )?(\d{1,3}|[a-z]+) (day|week|month)s?\b/,
       ([, direction = defaultDirection, countWord = '', unit = '']) => {
-        const count = parseCount(countWord);
+        const count = parseNumber(countWord);
         if (Number.isNaN(count)) return null;
         const description = `in the ${direction} ${count === 1 ? unit : `${count} ${unit}s`}`;
         return createRange(

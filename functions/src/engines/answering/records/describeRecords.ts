@@ -5,12 +5,13 @@ import {
   includesProducts,
   type Product,
   sortFollowUpsNewestFirst,
+  splitStems,
 } from '@cuemark/domain';
 import { truncateAtWord } from '../../analysis/text/formatting';
 import { createRecordLine, type Findings } from '../answer';
 import { citeRecord } from '../evidence';
 import type { Knowledge } from '../knowledge';
-import { containsStems, splitStems } from '../retrieval/stems';
+import { containsStems } from '../retrieval/stems';
 import { formatAbsoluteDate } from './dateRange';
 import { type Fact, formatRisk, getFacts, getFollowUpFact } from './facts';
 import { consumeNames, findSubjects } from './names';

@@ -1,22 +1,17 @@
-import { EXPONENT_BY_SCALE_WORD, foldText, formatMoney, parseMoney } from '@cuemark/domain';
+import { type AmountMention, formatMoney, parseMoney } from '@cuemark/domain';
 import Decimal from 'decimal.js';
-import type { Filter, QuestionScanner } from './QuestionScanner';
+import { type Filter, normalizePhrase, type QuestionScanner } from './QuestionScanner';
 
 export interface Noun {
   singular: string;
   plural: string;
 }
 
-const SCALE = `(?: ?(?:${[...EXPONENT_BY_SCALE_WORD.keys()].join('|')})\\b)?`;
-const AMOUNT = `(\\p{Sc}?\\d(?:[\\d.,]*\\d)?(?: \\d{3}\\b)*)(${SCALE})(?: (?:dollars|euros|pounds))?`;
-/** Without "between" or "from", only a scale or a currency symbol tells a range from a phone number. */
-const RANGE_START = `\\b(?:between|from) |(?<!\\S)(?=\\p{Sc}|[\\d.]+[km]? ?(?:to|-|–) ?[\\d.]+[km]\\b)`;
-const RANGE_PATTERN = new RegExp(`(?:${RANGE_START})${AMOUNT} ?(?:and|to|-|–) ?${AMOUNT}`, 'u');
-const APPROXIMATION_PATTERN = new RegExp(
-  `\\b(?:around|about|roughly|approximately|(?<=budget )of|(?<=priced )at) (?=\\p{Sc}|[\\d.,]+ ?(?:k|m|thousand|million)\\b|[\\d,]{5})${AMOUNT}`,
-  'u',
-);
 const APPROXIMATION_TOLERANCE = 0.1;
+/** A smaller number without a currency is money only in a comparison. */
+const MIN_UNMARKED_AMOUNT = 1000;
+/** These give a relation to an amount that has none. */
+const AMOUNT_PREFIX = String.raw`(?:(afford|spend) |((?<=budget )of|(?<=priced )at) )?`;
 
 /** Inclusive forms come first, because "no more than" contains "more than". */
 export const COMPARISONS = [
@@ -48,50 +43,50 @@ export function formatCountHeading(
   return `There ${count === 1 ? 'is' : 'are'} ${phrase}${count > 0 ? ':' : '.'}`;
 }
 
-/** "under 400k", "at least $1.2m", "around 500k" or "between 300 and 400 thousand". */
+function createAmountFilter(
+  { relation, value, lowerValue }: AmountMention,
+  currency: string,
+): Filter<Decimal> | null {
+  const money = formatMoney(value, currency);
+  if (lowerValue !== null) {
+    const description = `between ${formatMoney(lowerValue, currency)} and ${money}`;
+    return { description, test: (amount) => amount.gte(lowerValue) && amount.lte(value) };
+  }
+  if (relation === 'around') {
+    const tolerance = Decimal.mul(value, APPROXIMATION_TOLERANCE);
+    return { description: `around ${money}`, test: (amount) => amount.sub(value).abs().lte(tolerance) };
+  }
+  const comparison = COMPARISONS.find(({ label }) => label === relation.replace('_', ' '));
+  return comparison
+    ? { description: `${comparison.label} ${money}`, test: (amount) => amount[comparison.method](value) }
+    : null;
+}
+
+/** "under 400k", "at least $1.2m", "around half a million" or "between 300 and 400 thousand". */
 export function consumeAmountFilters<Row>(
   scanner: QuestionScanner,
   currency: string,
   getAmount: (row: Row) => string | null,
 ): Filter<Row>[] {
-  function parseAmount(digits = '', scale = '') {
-    const result = parseMoney(digits + scale, currency);
-    return result.kind === 'parsed' ? result.value : null;
-  }
-  const createFilter = (description: string, test: (amount: Decimal) => boolean): Filter<Row> => ({
-    description,
-    test(row) {
-      const amount = getAmount(row);
-      return amount !== null && test(new Decimal(amount));
-    },
-  });
-  return [
-    ...scanner.consumeFilter(RANGE_PATTERN, ([, lowDigits, lowScale, highDigits, highScale]) => {
-      const maximum = parseAmount(highDigits, highScale);
-      const minimum = [lowScale || highScale, lowScale]
-        .map((scale) => parseAmount(lowDigits, scale))
-        .find((amount) => amount && maximum && new Decimal(amount).lte(maximum));
-      if (!minimum || !maximum) return null;
-      const description = `between ${formatMoney(minimum, currency)} and ${formatMoney(maximum, currency)}`;
-      return createFilter(description, (amount) => amount.gte(minimum) && amount.lte(maximum));
-    }),
-    ...scanner.consumeFilter(APPROXIMATION_PATTERN, ([, digits, scale]) => {
-      const target = parseAmount(digits, scale);
-      if (target === null) return null;
-      const tolerance = Decimal.mul(target, APPROXIMATION_TOLERANCE);
-      return createFilter(`around ${formatMoney(target, currency)}`, (amount) =>
-        amount.sub(target).abs().lte(tolerance),
-      );
-    }),
-    ...COMPARISONS.flatMap(({ phrases, label, method }) =>
-      scanner.consumeFilter(new RegExp(`\\b(?:${phrases}) ${AMOUNT}`, 'u'), ([, digits, scale]) => {
-        const limit = parseAmount(digits, scale);
-        return limit === null
-          ? null
-          : createFilter(`${label} ${formatMoney(limit, currency)}`, (amount) => amount[method](limit));
-      }),
+  return scanner.findAmounts().flatMap((mention) =>
+    scanner.consumeFilter<Row>(
+      new RegExp(AMOUNT_PREFIX + escapePattern(mention.text)),
+      ([, verb, preposition]) => {
+        const { currencyMarker, value, text } = mention;
+        const impliedRelation = verb ? 'at_least' : preposition ? 'around' : 'exactly';
+        const relation = mention.relation === 'exactly' ? impliedRelation : mention.relation;
+        const isMoney =
+          currencyMarker !== null ||
+          Number(value) >= MIN_UNMARKED_AMOUNT ||
+          (relation === 'between' ? text.startsWith('between') : relation !== 'around');
+        const isForeign =
+          /\p{Sc}/u.test(currencyMarker ?? '') &&
+          parseMoney(`${currencyMarker}1`, currency).kind !== 'parsed';
+        const filter = isMoney && !isForeign ? createAmountFilter({ ...mention, relation }, currency) : null;
+        return filter && { ...filter, test: (row) => filter.test(new Decimal(getAmount(row) ?? NaN)) };
+      },
     ),
-  ];
+  );
 }
 
 /** Selects the rows in any of the `knownAreas` that the question names. */
@@ -101,7 +96,7 @@ export function consumeAreaFilters<Row>(
   getAreas: (row: Row) => readonly string[],
   preposition: string,
 ): Filter<Row>[] {
-  const areaByKey = new Map([...new Set(knownAreas)].map((area) => [foldText(area), area]));
+  const areaByKey = new Map([...new Set(knownAreas)].map((area) => [normalizePhrase(area), area]));
   areaByKey.delete('');
   if (areaByKey.size === 0) return [];
   const longestFirst = [...areaByKey.keys()].sort((left, right) => right.length - left.length);
@@ -110,7 +105,7 @@ export function consumeAreaFilters<Row>(
     const keys: string[] = phrase.match(new RegExp(area, 'gu')) ?? [];
     return {
       description: `${preposition} ${keys.map((key) => areaByKey.get(key)).join(' or ')}`,
-      test: (row: Row) => getAreas(row).some((name) => keys.includes(foldText(name))),
+      test: (row: Row) => getAreas(row).some((name) => keys.includes(normalizePhrase(name))),
     };
   });
 }

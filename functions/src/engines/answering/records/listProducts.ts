@@ -1,10 +1,18 @@
-import { AVAILABILITY_LABELS, formatMoney, getActiveFields, type Product, TEMPLATES } from '@cuemark/domain';
+import {
+  AVAILABILITY_LABELS,
+  CARDINAL_WORD_SOURCE,
+  formatMoney,
+  getActiveFields,
+  parseNumber,
+  type Product,
+  splitStems,
+  TEMPLATES,
+} from '@cuemark/domain';
 import Decimal from 'decimal.js';
 import { createRecordLine, type Findings } from '../answer';
 import { citeRecord } from '../evidence';
 import type { Knowledge } from '../knowledge';
-import { containsStems, splitStems } from '../retrieval/stems';
-import { parseCount } from './dateRange';
+import { containsStems } from '../retrieval/stems';
 import { getKnownAreas, getRecordText } from './facts';
 import {
   applyFilters,
@@ -25,7 +33,7 @@ import { type Filter, QuestionScanner } from './QuestionScanner';
 import { consumeAggregate, consumeAmountRanking, consumeRanking, type Measure } from './rankings';
 
 const QUANTITY_PATTERN = new RegExp(
-  `\\b(?:(${COMPARISONS.map(({ phrases }) => phrases).join('|')}) )?(\\d+|one|two|three|four|five|six|seven|eight|nine|ten)(\\+| or more)?[ -]([a-z]+)( or more)?`,
+  `\\b(?:(${COMPARISONS.map(({ phrases }) => phrases).join('|')}) )?(\\d+|one|${CARDINAL_WORD_SOURCE})(\\+| or more)?[ -]([a-z]+)( or more)?`,
 );
 
 /** "The biggest house" is about the product's size, and "the biggest garden" is not. */
@@ -44,7 +52,7 @@ function getQuantityMeasures(knowledge: Knowledge): Measure<Product>[] {
       getValue({ attributes, description }) {
         const mentions = [...description.toLowerCase().matchAll(new RegExp(QUANTITY_PATTERN, 'g'))];
         const countWord = mentions.find((mention) => isUnitOf(label, mention[4]))?.[2] ?? '';
-        const quantity = Number(attributes[key] || parseCount(countWord));
+        const quantity = Number(attributes[key] || parseNumber(countWord));
         return Number.isNaN(quantity) ? null : quantity;
       },
     }));
@@ -57,7 +65,7 @@ function consumeQuantityFilters(scanner: QuestionScanner, knowledge: Knowledge):
       QUANTITY_PATTERN,
       ([, phrase = '', countWord = '', infix, unit, suffix]) => {
         if (!isUnitOf(name, unit)) return null;
-        const count = parseCount(countWord);
+        const count = parseNumber(countWord);
         const comparison = COMPARISONS.find(({ phrases }) =>
           new RegExp(phrases).test(infix || suffix ? 'at least' : phrase),
         );

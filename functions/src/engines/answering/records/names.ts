@@ -1,5 +1,5 @@
-import { type Client, memoizeByRecord, type Product } from '@cuemark/domain';
-import { isContentWord, splitWords } from '../../analysis/text/words';
+import { type Client, memoizeByRecord, type Product, splitWords } from '@cuemark/domain';
+import { isContentWord } from '../../analysis/text/words';
 import type { Knowledge } from '../knowledge';
 import { escapePattern } from './filters';
 import type { QuestionScanner } from './QuestionScanner';

@@ -1,10 +1,9 @@
-import { formatMoney } from '@cuemark/domain';
+import { CARDINAL_WORD_SOURCE, formatMoney, parseNumber } from '@cuemark/domain';
 import Decimal from 'decimal.js';
-import { parseCount } from './dateRange';
 import type { Noun } from './filters';
 import type { QuestionScanner } from './QuestionScanner';
 
-const COUNT = '(\\d\\d?|two|three|four|five|six|seven|eight|nine|ten)';
+const COUNT = `(\\d\\d?|${CARDINAL_WORD_SOURCE})`;
 const RANK_COUNT_PATTERN = new RegExp(`\\btop ${COUNT}\\b|\\b${COUNT} (?=\\w+est\\b|most|least)`);
 
 /** A numeric property of a row. */
@@ -27,7 +26,7 @@ export function consumeRanking<Row>(
 ): Ranking<Row> | null {
   if (!scanner.has(pattern)) return null;
   const count = scanner.consumeValue(RANK_COUNT_PATTERN, ([, topCount, word = topCount]) =>
-    parseCount(word ?? ''),
+    parseNumber(word ?? ''),
   );
   const isAscending = Boolean(scanner.consume(pattern)?.[1]);
   const direction = isAscending ? 1 : -1;

@@ -1,18 +1,21 @@
+import { CARDINAL_WORD_SOURCE, MONTH_SOURCE, splitStems, WEEKDAY_SOURCE } from '@cuemark/domain';
 import type { Passage } from '../knowledge';
-import { splitStems } from './stems';
 
 /** Speech with at most this many stems announces a subject and says nothing about it. */
 const MAX_ANNOUNCEMENT_STEM_COUNT = 4;
 
 const DEFINITION_PATTERN =
   /^(?:what(?:['’]?s| is| are| does)|define|explain) (?:an? |the )?([\w-]+(?: [\w-]+){0,2}?)(?: mean)?\W*$/i;
-const NUMBER_PATTERN =
-  /\d(?!\d*(?:st|nd|rd|th))|\b(?:two|three|four|five|six|seven|eight|nine|ten|eleven|twelve|\w+teen|(?:twen|thir|for|fif|six|seven|eigh|nine)ty|hundred|thousand|million|half)\b/i;
+const NUMBER_PATTERN = new RegExp(
+  String.raw`\d(?!\d*(?:st|nd|rd|th))|\b(?:${CARDINAL_WORD_SOURCE}|half)\b`,
+  'i',
+);
+const DATE_PATTERN = new RegExp(
+  String.raw`\b(?:${WEEKDAY_SOURCE}s?|today|yesterday|tomorrow|tonight|(?:next|last|this|the) (?:week|month|year)|in \w+ (?:day|week|month|year)s?|ago|noon|o'clock|(?!may)${MONTH_SOURCE}|(?:in|of|\d) may|may \d+|\d+(?:st|nd|rd|th|:\d\d| ?[ap]m)|(?:1\d|20)\d\d)\b`,
+  'i',
+);
 const VALUE_PATTERNS: [question: RegExp, value: RegExp][] = [
-  [
-    /^when(?:['’]?s)? (?!\w+ing)|\b(?:what (?:time|day|year)|date|deadline|by when)\b/i,
-    /\b(?:(?:mon|tues|wednes|thurs|fri|satur|sun|to|yester)days?|tomorrow|tonight|(?:next|last|this|the) (?:week|month|year)|in \w+ (?:day|week|month|year)s?|ago|noon|o'clock|january|february|march|april|(?:in|of|\d) may|may \d+|june|july|august|(?:sept|nov|dec)ember|october|\d+(?:st|nd|rd|th|:\d\d| ?[ap]m)|(?:1\d|20)\d\d)\b/i,
-  ],
+  [/^when(?:['’]?s)? (?!\w+ing)|\b(?:what (?:time|day|year)|date|deadline|by when)\b/i, DATE_PATTERN],
   [/^why\b|\b(?:caused?|reason)\b/i, /\b(?:because|since|so that|reason|due to|cause)\b/i],
   [/\bhow long\b/i, /\b(?:second|minute|hour|day|week|month|year|word|page)s?\b/i],
   [/^where/i, /\b(?:in|at|near) (?:the )?\p{Lu}|\b(?:takes? place|located|room \d)/u],

@@ -1,4 +1,4 @@
-import { splitStems } from './stems';
+import { splitStems } from '@cuemark/domain';
 
 export interface Paraphrases {
   relatedStems: string[];
@@ -72,9 +72,9 @@ const PARAPHRASES: [questionWords: string, answerWords: string, answerPhrases?: 
   ['supplier vendor', 'supplier vendor provider'],
   ['goal aim objective purpose', 'goal aim objective purpose'],
   ['requirement spec specification', 'requirement spec specification criteria'],
-  ['evaluation assessment review', 'evaluate assess review criteria'],
+  ['evaluation assessment review', 'evaluate assess review'],
   ['introduction', 'introduce'],
-  ['audience demographic target', 'audience demographic target', /\b(?:aim(?:ed|ing)? at|age group)\b/],
+  ['audience demographic target', 'audience demographic target', /\baim(?:ed|ing)? at\b/],
   ['advantage benefit', 'advantage benefit upside'],
   ['disadvantage drawback downside', 'disadvantage drawback downside'],
   ['increase rise grow', 'increase rise rose raise grow', /\b(?:go(?:es|ne|ing)?|went) up\b/],

@@ -1,28 +1,22 @@
 import {
   type AiOutputDraft,
+  endsSentence,
   joinWrappedLines,
   type Marker,
+  splitSentences,
   stripMarkdown,
   type TranscriptSegment,
 } from '@cuemark/domain';
 import type { Passage } from '../knowledge';
 
 const MAX_PASSAGE_LENGTH = 360;
-const SENTENCE_END_PATTERN = /[.?!。？！]["”]?$/;
-const SENTENCE_BOUNDARY_PATTERN = /\n|(?<=[。？！])|(?<=[.?!])(?<!\b(?:Mrs?|Ms|Dr|St|No|[A-Z]|e\.g|i\.e)\.) /;
-/** Bounds text without punctuation, at a space where there is one. */
-const CHUNK_PATTERN = new RegExp(`.{1,${MAX_PASSAGE_LENGTH}}(?= |$)|.{${MAX_PASSAGE_LENGTH}}`, 'gu');
 
 /** The other kinds restate these or the transcript; to-dos are read from their editable records. */
 export const INDEXED_OUTPUT_KINDS = ['summary', 'decisions', 'skill'] as const;
 
 export function splitPassages(text: string, fields: Omit<Passage, 'text'>): Passage[] {
   const passages: Passage[] = [];
-  for (const chunk of text
-    .split(SENTENCE_BOUNDARY_PATTERN)
-    .flatMap((sentence) => sentence.match(CHUNK_PATTERN) ?? [])) {
-    const sentence = chunk.trim();
-    if (!sentence) continue;
+  for (const sentence of splitSentences(text, MAX_PASSAGE_LENGTH)) {
     const passage = passages.at(-1);
     if (passage && passage.text.length + sentence.length < MAX_PASSAGE_LENGTH)
       passage.text += `\n${sentence}`;
@@ -39,7 +33,7 @@ function joinSegments(segments: readonly TranscriptSegment[]): TranscriptSegment
     const isContinuation =
       previous?.speaker === segment.speaker &&
       previous.text.length < MAX_PASSAGE_LENGTH &&
-      !SENTENCE_END_PATTERN.test(previous.text);
+      !endsSentence(previous.text, segment.text);
     if (isContinuation) previous.text += ` ${segment.text.trim()}`;
     else joinedSegments.push({ ...segment, text: segment.text.trim() });
   }

@@ -1,8 +1,8 @@
-import { FUNCTION_WORDS } from '../../analysis/text/lexicon';
+import { FUNCTION_WORDS, splitStems } from '@cuemark/domain';
 import { findValuePattern } from './answerTypes';
 import { PARAPHRASE_WEIGHT, SYNONYM_WEIGHT } from './bm25';
 import { getParaphrases } from './paraphrases';
-import { FRAMING_STEMS, getSynonyms, OPTIONAL_STEMS, splitStems } from './stems';
+import { FRAMING_STEMS, getSynonyms, OPTIONAL_STEMS } from './stems';
 
 export interface QueryTerm {
   /** As typed. */

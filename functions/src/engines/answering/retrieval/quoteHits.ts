@@ -1,4 +1,4 @@
-import { sumBy } from '@cuemark/domain';
+import { splitStems, sumBy } from '@cuemark/domain';
 import { removeDisfluencies, removeLeadIn } from '../../analysis/text/disfluencies';
 import { formatList, formatSentence } from '../../analysis/text/formatting';
 import { type AnswerLine, createRecordLine, type Findings } from '../answer';
@@ -7,7 +7,6 @@ import type { Passage, Source } from '../knowledge';
 import { CONTINUATION_PATTERN } from './answerTypes';
 import type { Query } from './query';
 import type { Hit } from './rankPassages';
-import { splitStems } from './stems';
 import { countTerm } from './termFrequencies';
 
 /** A hit below this fraction of the best score adds length and no information. */

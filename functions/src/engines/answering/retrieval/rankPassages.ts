@@ -1,10 +1,8 @@
-import { sumBy } from '@cuemark/domain';
-import { splitWords } from '../../analysis/text/words';
+import { splitStems, splitWords, sumBy } from '@cuemark/domain';
 import type { Passage, Source } from '../knowledge';
 import { selectCompletion } from './answerTypes';
 import { computeInverseFrequency, saturateFrequency } from './bm25';
 import type { Query } from './query';
-import { splitStems } from './stems';
 import { assessCoverage } from './subjectCoverage';
 import { countTerm, locateTerms, type PassageRow, type SourceTerm } from './termFrequencies';
 

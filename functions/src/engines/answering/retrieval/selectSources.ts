@@ -1,8 +1,7 @@
-import { sumBy } from '@cuemark/domain';
+import { splitStems, sumBy } from '@cuemark/domain';
 import type { Source } from '../knowledge';
 import { computeInverseFrequency, saturateFrequency } from './bm25';
 import type { Query } from './query';
-import { splitStems } from './stems';
 import { createStemCounter } from './termVector';
 
 /** Bounds the Firestore reads of one question. */

@@ -1,53 +1,5 @@
-import { getWordStem, tokenizeText, toTerm } from '@cuemark/domain';
-import { CONVERSATION_WORDS, FUNCTION_WORDS } from '../../analysis/text/lexicon';
-
-const MAX_CACHED_STEM_COUNT = 100_000;
-const CONTRACTION_PATTERN = /\b[a-z]{1,6}n['’]t\b|['’](?:s|re|ve|ll|d|m)\b/gi;
-/** `350,000` and `350000` are one term, as are `L_C_D_` and `LCD`, `e-mail` and `email`. */
-const INNER_SEPARATOR_PATTERN =
-  /,(?<=\d,)(?=\d{3})|_(?<=(?:\b|_)[a-z]_)|-(?<=\b(?:e|wi|off|on)-)(?=mail|fi|site|line)/gi;
-
-/** Irregular forms and British spellings, which the stemmer does not relate. */
-const BASE_FORMS = new Map(
-  `bought:buy sold:sell paid:pay spent:spend sent:send built:build chose:choose chosen:choose met:meet held:hold
-  wrote:write written:write broke:break broken:break began:begin grew:grow taught:teach brought:bring spoke:speak
-  children:child colour:color colours:color centre:center licence:license programme:program`
-    .split(/\s+/)
-    .map((pair) => pair.split(':') as [string, string]),
-);
-
-/** Their stems are words with another meaning. */
-const UNSTEMMED_WORDS = new Set(['parking', 'evening', 'university', 'takings', 'living']);
-
-const stemByToken = new Map<string, string>();
-
-/** ASCII text gives the same tokens without the Unicode classes, which dominate the time of a question. */
-function splitTokens(text: string): string[] {
-  return /[^\n -~]/.test(text)
-    ? tokenizeText(text).map((token) => token.text)
-    : (text.match(/[A-Za-z\d]+/g) ?? []);
-}
-
-function convertToken(token: string): string {
-  const term = toTerm(token);
-  if (FUNCTION_WORDS.has(term) || /^(?:[a-z]|u[hm]|[hm]+m)$/.test(term)) return '';
-  if (UNSTEMMED_WORDS.has(term)) return term;
-  return getWordStem(BASE_FORMS.get(term) ?? term.replace(/(?<=\w{4})is(?=e[ds]?$|ing$|ations?$)/, 'iz'));
-}
-
-/** The stems of `text` in order, without function words. Change `INDEX_FORMAT_VERSION` with this rule. */
-export function splitStems(text: string): string[] {
-  if (stemByToken.size > MAX_CACHED_STEM_COUNT) stemByToken.clear();
-  const stems: string[] = [];
-  for (const token of splitTokens(
-    text.replace(CONTRACTION_PATTERN, '').replace(INNER_SEPARATOR_PATTERN, ''),
-  )) {
-    let stem = stemByToken.get(token);
-    if (stem === undefined) stemByToken.set(token, (stem = convertToken(token)));
-    if (stem) stems.push(stem);
-  }
-  return stems;
-}
+import { splitStems } from '@cuemark/domain';
+import { CONVERSATION_WORDS } from '../../analysis/text/lexicon';
 
 export function containsStems(text: string, stems: readonly string[]): boolean {
   const textStems = stems.length > 0 ? splitStems(text) : [];

@@ -1,7 +1,6 @@
-import { sumBy } from '@cuemark/domain';
+import { splitStems, sumBy } from '@cuemark/domain';
 import { PARAPHRASE_WEIGHT } from './bm25';
 import type { Query } from './query';
-import { splitStems } from './stems';
 import { MIN_NEARBY_FREQUENCY, type PassageRow, type SourceTerm } from './termFrequencies';
 
 /** Weighted shares of the subject. Several terms together are less likely to be a coincidence than one. */

@@ -1,8 +1,7 @@
-import { sumBy } from '@cuemark/domain';
+import { splitStems, sumBy } from '@cuemark/domain';
 import type { Passage } from '../knowledge';
 import { PARAPHRASE_WEIGHT } from './bm25';
 import type { Query, QueryTerm } from './query';
-import { splitStems } from './stems';
 
 export interface PassageRow {
   passage: Passage;

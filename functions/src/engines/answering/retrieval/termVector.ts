@@ -1,7 +1,6 @@
-import { countOccurrences } from '@cuemark/domain';
+import { countOccurrences, splitStems } from '@cuemark/domain';
 import { crc32 } from 'node:zlib';
 import type { IndexedText, Passage } from '../knowledge';
-import { splitStems } from './stems';
 
 const MAX_OCCURRENCE_COUNT = 0xff;
 /** 200 kB, which fits in a Firestore document beside the largest text. */

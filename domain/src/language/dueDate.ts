@@ -12,6 +12,7 @@ import { setDate } from 'date-fns/setDate';
 import { setISODay } from 'date-fns/setISODay';
 import type { CalendarDate } from '../common/primitives';
 import { toCalendarDate } from '../common/time';
+import { MONTH_PREFIX_SOURCE } from './calendarNames';
 
 const PERIOD_END = /\bend of (?:the |this )?(next )?(day|week|month|quarter|year)\b|\bthis (week|month)\b/i;
 const DAY_OF_MONTH = /\b(?:by|on|before|until|due) the ((?:\w+ty[ -])?\w+(?:st|nd|rd|th))(?=[.,?]|$| at\b)/i;
@@ -19,8 +20,10 @@ const WEEKS_AFTER_DAY = /\b(?:(two) weeks|(?:a|one) week) (?:on|from) (?=\w+day|
 // "The notes from Monday" and "for two weeks" describe the task, not its deadline.
 const DESCRIPTIVE_PREFIX = /\b(?:from|since|last|about|every|the|our|a) $/i;
 // chrono also reads abbreviations that speech never contains: "sat", "sun".
-const DATE_WORD =
-  /\d|day|tomorrow|night|morning|noon|evening|hour|week|month|year|\b(?:jan|feb|mar|apr|may|ju[nl]|aug|sep|oct|nov|dec)/i;
+const DATE_WORD = new RegExp(
+  String.raw`\d|day|tomorrow|night|morning|noon|evening|hour|week|month|year|\b${MONTH_PREFIX_SOURCE}`,
+  'i',
+);
 const DEADLINE_PREFIX = /\b(?:by|before|until|due|no later than)(?: the)?(?: end of)? $/i;
 
 function resolvePeriodEnd(text: string, today: Date): Date | null {
@@ -88,6 +91,7 @@ export function resolveDueDate(
     resolveNamedDate(
       text
         .replace(PERIOD_END, '')
+        .replace(/\bto-(?=morrow|day|night)/gi, 'to')
         .replace(/\ba fortnight/gi, 'two weeks')
         .replace(/ +/g, ' '),
       today,

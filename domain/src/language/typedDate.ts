@@ -1,11 +1,11 @@
-import { type CalendarDate, calendarDateSchema, normalizeText } from '../common';
+import { type CalendarDate, calendarDateSchema } from '../common';
+import { MONTH_NAMES } from './calendarNames';
+import { foldText } from './folding';
 import type { ParseResult } from './typedDecimal';
 
 export type DateOrder = 'day_first' | 'month_first';
 
 const MAX_INPUT_LENGTH = 60;
-const MONTH_NAMES =
-  'january february march april may june july august september october november december'.split(' ');
 /** Two-digit years below this are in the 21st century. */
 const CENTURY_PIVOT_YEAR = 50;
 
@@ -32,7 +32,7 @@ export function parseCalendarDate(
 ): ParseResult<CalendarDate> {
   const invalidResult = { kind: 'invalid', message: 'Write the date like 2027-01-31.' } as const;
   if (text.length > MAX_INPUT_LENGTH) return invalidResult;
-  const [first, second, third, ...extraParts] = normalizeText(text)
+  const [first, second, third, ...extraParts] = foldText(text)
     .replace(WEEKDAY_PREFIX_PATTERN, '')
     .replace(TIME_SUFFIX_PATTERN, '')
     .replace(/^((?:19|20)\d\d)(\d\d)(\d\d)$/, '$1-$2-$3')

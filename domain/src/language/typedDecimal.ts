@@ -1,4 +1,5 @@
 import Decimal from 'decimal.js';
+import { EXPONENT_BY_SCALE_WORD } from './numberWords';
 
 /** `message` is user-facing. `ambiguous` input has two readings, which a format setting can resolve. */
 export type ParseResult<Value> =
@@ -9,10 +10,6 @@ export type DecimalSeparator = '.' | ',';
 const MAX_INPUT_LENGTH = 60;
 const MAX_INTEGER_DIGIT_COUNT = 15;
 const MAX_FRACTION_DIGIT_COUNT = 4;
-
-export const EXPONENT_BY_SCALE_WORD: ReadonlyMap<string, number> = new Map(
-  Object.entries({ k: 3, thousand: 3, grand: 3, lakh: 5, m: 6, million: 6, crore: 7, bn: 9, billion: 9 }),
-);
 
 const NUMBER_PATTERN = /^([-+]?) ?([.,]?\d[\d.,' ]*?)(?:e([-+]?\d{1,2})| ?([a-z]+))?$/;
 /** Groups of three digits, or the Indian grouping (`3,50,000`), with one separator throughout. */

@@ -1,4 +1,4 @@
-import { resolveDueDate } from '@cuemark/domain/src/analysis/dueDate';
+import { resolveDueDate } from '@cuemark/domain/src/language/dueDate';
 
 const tuesday = { recordedAt: Date.UTC(2026, 2, 3, 9), timeZone: 'Europe/Berlin' };
 

@@ -1,0 +1,13 @@
+export * from './amounts';
+export * from './calendarNames';
+export * from './contactDetails';
+export * from './folding';
+export * from './functionWords';
+export * from './numbers';
+export * from './numberWords';
+export * from './searchTerms';
+export * from './sentences';
+export * from './stems';
+export * from './typedDate';
+export * from './typedDecimal';
+export { isUnspacedText, joinCompounds, splitWords } from './words';
