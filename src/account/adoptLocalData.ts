@@ -5,11 +5,11 @@ import {
   DATABASE_DIRECTORY,
   getAccountDirectory,
   type LocalDatabase,
-  openLocalDatabase,
   type ReplicaTransaction,
   SYNC_QUEUE,
 } from '../storage';
 import type { Clock, FileStore } from '../types';
+import { openAccountDatabase } from './openAccountDatabase';
 
 const LOCAL_DIRECTORY = getAccountDirectory(LOCAL_OWNER_ID);
 /** Present from the moment the account holds all records and files until the local directory is removed. */
@@ -55,7 +55,7 @@ export async function adoptLocalData(files: FileStore, database: LocalDatabase, 
   if (names.length === 0) return;
   const localFiles = createAccountFileStore(files, LOCAL_OWNER_ID);
   if (!names.includes(MARKER_NAME)) {
-    const source = await openLocalDatabase({ files: localFiles, ownerId: LOCAL_OWNER_ID, clock });
+    const source = await openAccountDatabase({ files: localFiles, ownerId: LOCAL_OWNER_ID, clock });
     await moveDirectory(files, LOCAL_DIRECTORY, getAccountDirectory(database.ownerId));
     await database.runReplicaTransaction((transaction) => copyRows(source, transaction, database.ownerId));
     await localFiles.writeFile(MARKER_NAME, '');

@@ -1,4 +1,5 @@
 export * from './accountErrors';
 export * from './adoptLocalData';
 export * from './exportEverything';
+export * from './openAccountDatabase';
 export * from './storedAccount';

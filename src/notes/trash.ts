@@ -1,8 +1,12 @@
 import { DAY_MS, type Note, TRASH_RETENTION_MS } from '@cuemark/domain';
-import type { LocalDatabase, LocalTableDefinition, WriteTransaction } from '../storage';
+import {
+  findChildren,
+  type LocalDatabase,
+  type LocalTableDefinition,
+  type WriteTransaction,
+} from '../storage';
 
 const EXPIRY_CONFIRMATION_MS = DAY_MS;
-const NOTE_CHILD_TABLES = ['attachments', 'todos', 'corrections'] as const;
 
 /** When this device first saw each trashed note as expired. */
 const TRASH_EXPIRIES: LocalTableDefinition<{ id: string; observedAt: number }> = { name: 'trashExpiries' };
@@ -26,8 +30,9 @@ export function trashNote(database: LocalDatabase, note: Note, now: number): Pro
 }
 
 function removeNoteRecords(database: LocalDatabase, transaction: WriteTransaction, noteId: string) {
-  for (const name of NOTE_CHILD_TABLES) {
-    for (const { id } of database.getTable(name).findBy('noteId', noteId)) transaction.remove(name, id);
+  for (const { collection, record } of findChildren(database, 'notes', noteId)) {
+    // The server removes the others.
+    if (record.ownerId === database.ownerId) transaction.remove(collection, record.id);
   }
   transaction.remove('notes', noteId);
 }

@@ -1,7 +1,7 @@
 import { createOrganizationError, type MediaTarget, type Note, type NoteStatus } from '@cuemark/domain';
 import type { MediaTransfers } from '../media';
 import { PROCESSING_REQUESTS, resolveNoteStatus } from '../processing';
-import type { LocalDatabase } from '../storage';
+import { findChildren, type LocalDatabase } from '../storage';
 import type { SyncEngine } from '../sync';
 import type { OrganizationApi } from './OrganizationApi';
 
@@ -47,13 +47,10 @@ export async function moveNoteToOrganization(
 
   await sync.flushRecord('notes', note.id);
   for (const target of targets) await mediaTransfers.upload(target);
-  for (const name of ['attachments', 'todos', 'corrections'] as const) {
-    await Promise.all(
-      database
-        .getTable(name)
-        .findBy('noteId', note.id)
-        .map(({ id }) => sync.flushRecord(name, id)),
-    );
-  }
+  await Promise.all(
+    findChildren(database, 'notes', note.id).map(({ collection, record }) =>
+      sync.flushRecord(collection, record.id),
+    ),
+  );
   await organizationApi.moveNote(orgId, note.id);
 }

@@ -1,4 +1,5 @@
 import {
+  AI_OUTPUT_COLLECTIONS,
   type AiOutput,
   aiOutputSchema,
   getScopePath,
@@ -23,26 +24,30 @@ type ResultVersions = Pick<Note, 'id' | 'transcriptVersion' | 'outputsVersion'>;
 export const RESULT_VERSIONS: LocalTableDefinition<ResultVersions> = { name: 'noteResultVersions' };
 
 interface ResultKind {
-  collection: string;
+  name: string;
+  collections: readonly string[];
   versionField: Exclude<keyof ResultVersions, 'id'>;
   parseDocuments(documents: DocumentFields[]): unknown[];
 }
 
 const TRANSCRIPT: ResultKind = {
-  collection: 'transcripts',
+  name: 'transcripts',
+  collections: ['transcripts'],
   versionField: 'transcriptVersion',
   parseDocuments: (documents) =>
     joinTranscriptPages(documents.map((fields) => transcriptPageSchema.parse(fields))),
 };
 const OUTPUTS: ResultKind = {
-  collection: 'aiOutputs',
+  name: 'aiOutputs',
+  collections: AI_OUTPUT_COLLECTIONS,
   versionField: 'outputsVersion',
-  parseDocuments: (documents) => documents.map((fields) => aiOutputSchema.parse(fields)),
+  // Stored unparsed, so that an output of a later release appears once the app is updated.
+  parseDocuments: (documents) => documents,
 };
 
 // Each version has its own file, so a crash during a write never damages the version in use.
-const getResultPath = (noteId: string, { collection }: ResultKind, version: number) =>
-  `${RESULTS_DIRECTORY}/${noteId}/${collection}.${version}.json`;
+const getResultPath = (noteId: string, { name }: ResultKind, version: number) =>
+  `${RESULTS_DIRECTORY}/${noteId}/${name}.${version}.json`;
 
 interface NoteResultsDependencies {
   database: LocalDatabase;
@@ -87,8 +92,10 @@ export class NoteResults {
     return this.readFile(noteId, TRANSCRIPT);
   }
 
+  /** Skips an output that this release cannot parse, such as one of an unknown kind. */
   async readOutputs(noteId: string): Promise<AiOutput[]> {
-    return (await this.readFile<AiOutput>(noteId, OUTPUTS)) ?? [];
+    const documents = (await this.readFile(noteId, OUTPUTS)) ?? [];
+    return documents.flatMap((fields) => aiOutputSchema.safeParse(fields).data ?? []);
   }
 
   /** Calls `listener` after a note's local results have changed. */
@@ -128,7 +135,7 @@ export class NoteResults {
     } catch (error) {
       if (this.getVersion(noteId, kind) !== version) return this.readFile(noteId, kind);
       // The server has the original, so an unreadable copy is downloaded again.
-      logError(`Reading ${kind.collection} of noteId ${noteId}`, error);
+      logError(`Reading ${kind.name} of noteId ${noteId}`, error);
       await this.setVersion(noteId, kind, 0);
       this.prefetch.schedule();
       return null;
@@ -138,14 +145,17 @@ export class NoteResults {
   private async downloadFile(note: ResultVersions & Pick<Note, 'orgId'>, kind: ResultKind): Promise<void> {
     const { database, documents, files } = this.dependencies;
     if (!documents) return;
-    const collectionPath = `${getScopePath({ userId: database.ownerId, orgId: note.orgId })}/${kind.collection}`;
-    const matches = await documents.queryDocuments({
-      collectionPath,
-      filters: [{ field: 'noteId', operator: '==', value: note.id }],
-    });
+    const scopePath = getScopePath({ userId: database.ownerId, orgId: note.orgId });
+    const queries = kind.collections.map((collection) =>
+      documents.queryDocuments({
+        collectionPath: `${scopePath}/${collection}`,
+        filters: [{ field: 'noteId', operator: '==', value: note.id }],
+      }),
+    );
+    const matches = (await Promise.all(queries)).flat();
     if (this.isStopped) return;
     // A note that is moving to an organisation has its version before it has its documents.
-    if (matches.length === 0) throw new Error(`${collectionPath} has no document for noteId ${note.id}`);
+    if (matches.length === 0) throw new Error(`${scopePath} has no ${kind.name} for noteId ${note.id}`);
 
     const previousVersion = this.getVersion(note.id, kind);
     const version = note[kind.versionField];

@@ -1,5 +1,10 @@
-import { createCommonError, generateOutputsContract, type GenerationRequest } from '@cuemark/domain';
-import type { LocalDatabase } from '../storage';
+import {
+  type CollectionName,
+  createCommonError,
+  generateOutputsContract,
+  type GenerationRequest,
+} from '@cuemark/domain';
+import { findChildren, type LocalDatabase } from '../storage';
 import type { FunctionsClient } from '../types';
 import type { NoteResults } from './NoteResults';
 
@@ -8,7 +13,7 @@ interface OutputGenerationDependencies {
   /** Null when signed out. */
   functions: FunctionsClient | null;
   noteResults: Pick<NoteResults, 'fetchResults'>;
-  flushRecord(collection: 'notes' | 'corrections' | 'todos' | 'skills', id: string): Promise<void>;
+  flushRecord(collection: CollectionName, id: string): Promise<void>;
 }
 
 /** Each method resolves once its outputs are on this device. None uses minutes. */
@@ -27,14 +32,11 @@ export function createOutputGeneration({
   async function generateOutputs(request: GenerationRequest): Promise<void> {
     if (!functions) throw createCommonError('unauthenticated', 'generateOutputs requires an account');
     const { noteId } = request;
-    // The server reads its own copies of the speaker names, markers, corrections, to-dos and Skill.
+    // The server reads its own copies of the note, its children and the Skill.
     await flushRecord('notes', noteId);
     await Promise.all(
-      (['corrections', 'todos'] as const).flatMap((collection) =>
-        database
-          .getTable(collection)
-          .findBy('noteId', noteId)
-          .map(({ id }) => flushRecord(collection, id)),
+      findChildren(database, 'notes', noteId).map(({ collection, record }) =>
+        flushRecord(collection, record.id),
       ),
     );
     if (request.kind === 'skill') await flushRecord('skills', request.skillId);

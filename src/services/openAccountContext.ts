@@ -1,6 +1,6 @@
 import { LOCAL_OWNER_ID } from '@cuemark/domain';
-import { adoptLocalData, removeExportFiles } from '../account';
-import { createAccountFileStore, openLocalDatabase } from '../storage';
+import { adoptLocalData, openAccountDatabase, removeExportFiles } from '../account';
+import { createAccountFileStore } from '../storage';
 import { logError, runInBackground } from '../utils/logError';
 import type { AccountContext } from './accountContext';
 
@@ -18,7 +18,7 @@ export async function openAccountContext({
   const { backend, clock } = dependencies;
   const ownerId = account?.userId ?? LOCAL_OWNER_ID;
   const files = createAccountFileStore(dependencies.files, ownerId);
-  const database = await openLocalDatabase({ files, ownerId, clock });
+  const database = await openAccountDatabase({ files, ownerId, clock });
   const disposers: (() => void | Promise<void>)[] = [];
 
   async function close(): Promise<void> {

@@ -1,4 +1,5 @@
 import {
+  addFieldDefaults,
   COLLECTION_SCHEMAS,
   type CollectionName,
   createCommonError,
@@ -12,11 +13,9 @@ import { z } from 'zod';
 import { mapInSlices } from '../utils/mapInSlices';
 import type { RowChange, StoredRow } from './fileFormat';
 import type { LocalTableDefinition, ReplicaTransaction } from './localDatabase';
+import { LOCAL_TABLE_PREFIX } from './localTableNames';
 import type { RowStore } from './RowStore';
 import { createQueueEntry, getQueueEntryId, SYNC_QUEUE } from './syncQueue';
-
-/** Keeps the names of local tables apart from those of collections. */
-export const LOCAL_TABLE_PREFIX = 'local-';
 
 interface PendingValidation {
   name: CollectionName;
@@ -89,7 +88,7 @@ export class StagedTransaction implements ReplicaTransaction {
   }
 
   setRecord(name: CollectionName, id: string, record: SyncRecord | null): void {
-    this.setRow(name, id, record);
+    this.setRow(name, id, record && addFieldDefaults(name, record));
   }
 
   getLocal<Row extends StoredRow>({ name }: LocalTableDefinition<Row>, id: string): Row | undefined {

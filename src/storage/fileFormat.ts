@@ -1,5 +1,6 @@
 import { str as computeCrc32 } from 'crc-32';
 import { mapInSlices } from '../utils/mapInSlices';
+import { addRowDefaults } from './rowDefaults';
 import { createStorageError } from './storageErrors';
 
 const FORMAT_VERSION = 1;
@@ -59,7 +60,8 @@ export async function stringifyArray(items: readonly unknown[], separator = ',')
 }
 
 export function decodeChanges(line: string): RowChange[] {
-  return JSON.parse(getPayload(line)) as RowChange[];
+  const changes = JSON.parse(getPayload(line)) as RowChange[];
+  return changes.map(([tableName, id, row]) => [tableName, id, row && addRowDefaults(tableName, row)]);
 }
 
 /** A crash can damage only the last line. Damage anywhere else throws `database_unreadable`. */
@@ -88,7 +90,7 @@ export function decodeJournal(text: string, path: string): JournalContent {
 
 export function decodeSnapshot(text: string, tableName: string): StoredRow[] {
   try {
-    return JSON.parse(text) as StoredRow[];
+    return (JSON.parse(text) as StoredRow[]).map((row) => addRowDefaults(tableName, row));
   } catch (cause) {
     throw createStorageError('database_unreadable', `Snapshot of ${tableName} is not valid JSON`, { cause });
   }

@@ -1,8 +1,9 @@
 import { AppError } from '@cuemark/domain';
 import type { Clock, FileStore } from '../types';
 import type { LocalDatabase, ReplicaTransaction, Table } from './localDatabase';
+import { LOCAL_TABLE_PREFIX } from './localTableNames';
 import { RowStore } from './RowStore';
-import { LOCAL_TABLE_PREFIX, StagedTransaction } from './StagedTransaction';
+import { StagedTransaction } from './StagedTransaction';
 import { createStorageError } from './storageErrors';
 
 export interface LocalDatabaseOptions {

@@ -5,7 +5,7 @@ import { createSerialTask } from '../utils/createSerialTask';
 import { evictOrganization } from './eviction';
 import type { Feed } from './feedCursor';
 import { FeedReader } from './FeedReader';
-import { createFollowUpFeed, createLinkFeed, createOrganizationFeeds, createPrivateFeeds } from './feeds';
+import { createClientChildFeeds, createLinkFeed, createOrganizationFeeds, createPrivateFeeds } from './feeds';
 import type { SyncContext } from './syncContext';
 import { REPLICATED_ORGANIZATIONS } from './syncTables';
 
@@ -83,10 +83,10 @@ export class Replication {
       .flatMap(({ id: orgId, linkSyncedAt }) => {
         const link = database.getTable('organizationLinks').get(orgId);
         if (!link || linkSyncedAt === null) return [];
-        const followUpFeeds = [...this.watchedClients]
+        const childFeeds = [...this.watchedClients]
           .filter((client) => client.orgId === orgId && isOnServer(client.id))
-          .map((client) => createFollowUpFeed(context, orgId, client.id));
-        return [...createOrganizationFeeds(context, reader, link, linkSyncedAt), ...followUpFeeds];
+          .flatMap((client) => createClientChildFeeds(context, orgId, client.id));
+        return [...createOrganizationFeeds(context, reader, link, linkSyncedAt), ...childFeeds];
       });
     return [...createPrivateFeeds(context), ...organizationFeeds];
   }

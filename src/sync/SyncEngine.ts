@@ -10,7 +10,7 @@ import { getQueueEntryId, type LocalDatabase, SYNC_QUEUE } from '../storage';
 import type { AppLifecycle, FileStore, NetworkMonitor, ServerConnection, Unsubscribe } from '../types';
 import { createSerialTask } from '../utils/createSerialTask';
 import { runInBackground } from '../utils/logError';
-import { removeSyncedFollowUps } from './eviction';
+import { removeSyncedClientChildren } from './eviction';
 import { getCursor } from './feedCursor';
 import { applyEnrollment, createRecordFeed } from './feeds';
 import { findUncreatedParent, pushQueue } from './pushQueue';
@@ -116,8 +116,8 @@ export class SyncEngine {
     return this.replication?.isFeedCurrent(feed) ?? getCursor(this.context, feed) !== undefined;
   }
 
-  /** Keeps an organisation client's follow-ups current, for an open screen. */
-  watchFollowUps({ id, orgId }: Pick<Client, 'id' | 'orgId'>): Unsubscribe {
+  /** Keeps an organisation client's follow-ups and other children current, for an open screen. */
+  watchClientChildren({ id, orgId }: Pick<Client, 'id' | 'orgId'>): Unsubscribe {
     if (orgId === null) return () => undefined;
     const { database } = this.options;
     const client = { id, orgId };
@@ -126,13 +126,15 @@ export class SyncEngine {
     return () => {
       this.watchedClients.delete(client);
       this.replication?.updateFeeds();
-      // A pooled client is not replicated, so nothing else would remove its follow-ups.
+      // A pooled client is not replicated, so nothing else would remove its children.
       const isNeeded =
         database.getTable('clients').get(id) ?? [...this.watchedClients].some((other) => other.id === id);
       if (isNeeded || this.phase === 'stopped') return;
       runInBackground(
-        'Follow-up eviction',
-        database.runReplicaTransaction((transaction) => removeSyncedFollowUps(database, transaction, id)),
+        'Client child eviction',
+        database.runReplicaTransaction((transaction) =>
+          removeSyncedClientChildren(database, transaction, id),
+        ),
       );
     };
   }

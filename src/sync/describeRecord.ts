@@ -1,9 +1,15 @@
-import { type CollectionName, getNoteTitle, type Note, type SyncRecord } from '@cuemark/domain';
+import {
+  type CollectionName,
+  getNoteTitle,
+  type Note,
+  type OwnerWrittenName,
+  type SyncRecord,
+} from '@cuemark/domain';
 import type { LocalDatabase, QueueEntry } from '../storage';
 import { truncateText } from '../utils/truncateText';
 
 const MAX_TITLE_LENGTH = 60;
-const RECORD_LABELS: Partial<Record<CollectionName, string>> = {
+const RECORD_LABELS: Partial<Record<CollectionName, string>> & Record<OwnerWrittenName, string> = {
   profiles: 'Profile',
   notes: 'Note',
   attachments: 'Attachment',

@@ -1,4 +1,5 @@
 import {
+  CLIENT_CHILD_COLLECTIONS,
   COLLECTION_NAMES,
   type CollectionName,
   deriveId,
@@ -11,6 +12,7 @@ import {
 } from '@cuemark/domain';
 import {
   createQueueEntry,
+  findChildren,
   getMediaPath,
   getQueueEntryId,
   type LocalDatabase,
@@ -30,7 +32,8 @@ interface StoredRecord {
 /** A private copy needs its own id: the organisation keeps the original, and access can return. */
 const getCopyId = ({ id, updatedAt = 0 }: SyncRecord) => deriveId('private-copy', id, updatedAt);
 
-export const getFollowUpFeedId = (clientId: string) => `followUps/${clientId}`;
+export const getClientChildFeedId = (collection: CollectionName, clientId: string) =>
+  `${collection}/${clientId}`;
 
 export function getWorkspaceRecords(
   database: LocalDatabase,
@@ -159,17 +162,18 @@ export async function evictOrganization(context: SyncContext, orgId: string): Pr
   );
 }
 
-/** Queued follow-ups stay, because the server accepts them from a former assignee. */
-export function removeSyncedFollowUps(
+/** Queued children stay, because the server accepts a follow-up from a former assignee. */
+export function removeSyncedClientChildren(
   database: LocalDatabase,
   transaction: ReplicaTransaction,
   clientId: string,
 ): void {
-  for (const { id, orgId } of database.getTable('followUps').findBy('clientId', clientId)) {
-    if (orgId !== null && !getQueueEntry(database, 'followUps', id))
-      transaction.setRecord('followUps', id, null);
+  for (const { collection, record } of findChildren(database, 'clients', clientId)) {
+    if (record.orgId && !getQueueEntry(database, collection, record.id))
+      transaction.setRecord(collection, record.id, null);
   }
-  transaction.removeLocal(FEED_CURSORS, getFollowUpFeedId(clientId));
+  for (const collection of CLIENT_CHILD_COLLECTIONS)
+    transaction.removeLocal(FEED_CURSORS, getClientChildFeedId(collection, clientId));
 }
 
 /**
@@ -201,7 +205,7 @@ export function evictClients(
       if ((clients.get(id) ?? getQueueEntry(database, 'clients', id))?.orgId !== orgId) continue;
       transaction.setRecord('clients', id, null);
       transaction.removeLocal(SYNC_QUEUE, getQueueEntryId('clients', id));
-      removeSyncedFollowUps(database, transaction, id);
+      removeSyncedClientChildren(database, transaction, id);
     }
   });
 }

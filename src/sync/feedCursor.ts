@@ -1,4 +1,4 @@
-import { SCHEMA_REVISION, SECOND_MS } from '@cuemark/domain';
+import { getSchemaRevision, SECOND_MS } from '@cuemark/domain';
 import type { QueryFilter, RemoteDocument, RemoteQuery } from '../types';
 import { getSyncedAt } from './remoteVersion';
 import type { SyncContext } from './syncContext';
@@ -39,9 +39,12 @@ export const getLatestSyncedAt = (documents: RemoteDocument[], minimum: number) 
 export const subtractCommitWindow = (syncedAt: number) => syncedAt - COMMIT_WINDOW_MS * 1000;
 
 /** Undefined until the feed's first download is complete. */
-export function getCursor({ database }: SyncContext, { id, selection = '' }: Feed): number | undefined {
+export function getCursor(
+  { database }: SyncContext,
+  { id, collection, selection = '' }: Feed,
+): number | undefined {
   const cursor = database.getLocalTable(FEED_CURSORS).get(id);
-  return cursor?.selection === selection && cursor.schemaRevision === SCHEMA_REVISION
+  return cursor?.selection === selection && cursor.schemaRevision === getSchemaRevision(collection)
     ? cursor.syncedAt
     : undefined;
 }
@@ -54,7 +57,8 @@ export async function saveCursor(
 ): Promise<void> {
   if (signal.aborted || syncedAt <= (getCursor(context, feed) ?? -1)) return;
   const { id, orgId, selection = '' } = feed;
+  const schemaRevision = getSchemaRevision(feed.collection);
   await context.database.runTransaction((transaction) =>
-    transaction.setLocal(FEED_CURSORS, { id, orgId, selection, schemaRevision: SCHEMA_REVISION, syncedAt }),
+    transaction.setLocal(FEED_CURSORS, { id, orgId, selection, schemaRevision, syncedAt }),
   );
 }

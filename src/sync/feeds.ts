@@ -1,14 +1,14 @@
 import {
   accessChangeSchema,
   type Client,
-  COLLECTION_NAMES,
+  CLIENT_CHILD_COLLECTIONS,
   type CollectionName,
   type Enrollment,
   getAccessChangesPath,
   getClientFilter,
   getRecordPath,
   getScopePath,
-  getWriter,
+  getWorkspaceCollections,
   groupBy,
   hasErrorCode,
   isClientReplicated,
@@ -20,7 +20,12 @@ import type { RemoteDocument } from '../types';
 import { mapInSlices } from '../utils/mapInSlices';
 import { splitIntoBatches } from '../utils/splitIntoBatches';
 import { yieldToEventLoop } from '../utils/yieldToEventLoop';
-import { evictClients, getFollowUpFeedId, getWorkspaceRecords, removeSyncedFollowUps } from './eviction';
+import {
+  evictClients,
+  getClientChildFeedId,
+  getWorkspaceRecords,
+  removeSyncedClientChildren,
+} from './eviction';
 import type { Feed } from './feedCursor';
 import type { FeedReader } from './FeedReader';
 import { createVersion, getSyncedAt, parseVersion, type RecordLocation } from './remoteVersion';
@@ -98,12 +103,12 @@ export function createRecordFeed(
   };
 }
 
-export function createFollowUpFeed(context: SyncContext, orgId: string, clientId: string): Feed {
-  return {
-    ...createRecordFeed(context, 'followUps', orgId, { clientId }),
-    id: getFollowUpFeedId(clientId),
+export function createClientChildFeeds(context: SyncContext, orgId: string, clientId: string): Feed[] {
+  return CLIENT_CHILD_COLLECTIONS.map((collection) => ({
+    ...createRecordFeed(context, collection, orgId, { clientId }),
+    id: getClientChildFeedId(collection, clientId),
     filters: [{ field: 'clientId', operator: '==', value: clientId }],
-  };
+  }));
 }
 
 function ignorePermissionError(error: unknown): null {
@@ -131,7 +136,7 @@ function createClientFeed(
       await feed.applyDocuments(documents, signal);
       await database.runReplicaTransaction((transaction) => {
         for (const { id } of documents) {
-          if (!transaction.getRecord('clients', id)) removeSyncedFollowUps(database, transaction, id);
+          if (!transaction.getRecord('clients', id)) removeSyncedClientChildren(database, transaction, id);
         }
       });
       // The server stamps a client with each of its follow-ups, so the assignee needs no listener for them.
@@ -140,9 +145,9 @@ function createClientFeed(
       );
       for (const batch of splitIntoBatches(ownClients, MAX_CONCURRENT_FETCH_COUNT)) {
         await Promise.all(
-          batch.map(({ id }) =>
-            reader.pullFeed(createFollowUpFeed(context, orgId, id), signal).catch(ignorePermissionError),
-          ),
+          batch
+            .flatMap(({ id }) => createClientChildFeeds(context, orgId, id))
+            .map((childFeed) => reader.pullFeed(childFeed, signal).catch(ignorePermissionError)),
         );
       }
     },
@@ -233,20 +238,19 @@ export function createLinkFeed(context: SyncContext): Feed {
 }
 
 export function createPrivateFeeds(context: SyncContext): Feed[] {
-  const recordFeeds = COLLECTION_NAMES.filter((name) => getWriter(name, null)).map((name) =>
+  const recordFeeds = getWorkspaceCollections(null).map((name) =>
     name === 'organizationLinks' ? createLinkFeed(context) : createRecordFeed(context, name, null),
   );
   return [...recordFeeds, createAccessChangeFeed(context)];
 }
 
-/** Follow-ups are readable only per client, so they have no feed for the whole organisation. */
 export function createOrganizationFeeds(
   context: SyncContext,
   reader: FeedReader,
   link: OrganizationLink,
   linkSyncedAt: number,
 ): Feed[] {
-  return COLLECTION_NAMES.filter((name) => getWriter(name, link.id) && name !== 'followUps').map((name) =>
+  return getWorkspaceCollections(link.id).map((name) =>
     name === 'clients'
       ? createClientFeed(context, reader, link, linkSyncedAt)
       : createRecordFeed(context, name, link.id),

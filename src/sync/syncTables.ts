@@ -4,9 +4,9 @@ import type { LocalTableDefinition } from '../storage';
 interface FeedCursor {
   id: string;
   orgId: string | null;
-  /** A cursor is valid only for the `Feed.selection` and `SCHEMA_REVISION` that it was read with. */
+  /** A cursor is valid only for the `Feed.selection` and schema that it was read with. */
   selection: string;
-  schemaRevision: number;
+  schemaRevision: string;
   syncedAt: number;
 }
 export const FEED_CURSORS: LocalTableDefinition<FeedCursor> = { name: 'syncCursors' };

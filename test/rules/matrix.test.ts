@@ -4,6 +4,7 @@ import {
   createWorkspaceRecord,
   getClientFilter,
   getWriter,
+  type Writer,
 } from '@cuemark/domain';
 import type { QueryFilter, RemoteStore } from '../../src/types';
 import {
@@ -45,43 +46,25 @@ const getSample = (name: SampleCollection, orgId: string | null, overrides = {})
   createSampleRecord(name, { userId: 'owner', orgId }, overrides);
 const filterBy = (field: string, value: unknown): QueryFilter[] => [{ field, operator: '==', value }];
 const createReadPermissions = (callers: string[]) => ({ get: callers, list: callers });
+const getPrivateNames = (writer: Writer) =>
+  COLLECTION_NAMES.filter((name) => getWriter(name, null) === writer && name !== 'profiles');
+const ON_DEMAND_NAMES = ['transcripts', 'aiOutputs', 'extendedAiOutputs', 'attachmentTexts', 'syncState'];
 const OWNER_WRITES = { create: OWNER, update: OWNER };
 
 const ROWS: Row[] = [
   { path: USER, fields: getSample('profiles', null), get: OWNER, update: OWNER },
-  ...(
-    [
-      'notes',
-      'attachments',
-      'todos',
-      'corrections',
-      'clients',
-      'followUps',
-      'suggestionDecisions',
-      'products',
-      'fieldDefs',
-      'skills',
-    ] as const
-  ).map((name) => ({
+  ...getPrivateNames('owner').map((name: SampleCollection) => ({
     path: `${USER}/${name}/item`,
     fields: getSample(name, null),
     ...createReadPermissions(OWNER),
     ...OWNER_WRITES,
   })),
-  ...[
-    'transcripts',
-    'aiOutputs',
-    'attachmentTexts',
-    'jobs',
-    'entitlements',
-    'creditLedger',
-    'assistantMessages',
-    'organizationLinks',
-    'accessChanges',
-    'syncState',
-  ].map((name) => ({ path: `${USER}/${name}/item`, ...createReadPermissions(OWNER) })),
+  ...[...getPrivateNames('server'), ...ON_DEMAND_NAMES, 'accessChanges'].map((name) => ({
+    path: `${USER}/${name}/item`,
+    ...createReadPermissions(OWNER),
+  })),
   { path: ORG, get: MEMBERS },
-  ...['units', 'memberships', 'transcripts', 'aiOutputs', 'attachmentTexts', 'syncState'].map((name) => ({
+  ...['units', 'memberships', ...ON_DEMAND_NAMES].map((name) => ({
     path: `${ORG}/${name}/item`,
     ...createReadPermissions(MEMBERS),
   })),
@@ -192,6 +175,12 @@ test('has a row for every replicated collection', () => {
   );
   // These two are the documents USER and ORG themselves.
   expect(missingNames).toEqual(['profiles', 'organizations']);
+});
+
+test('leaves paid features and roles to the server', () => {
+  expect(getPrivateNames('server')).toEqual(
+    expect.arrayContaining(['entitlements', 'creditLedger', 'jobs', 'organizationLinks']),
+  );
 });
 
 test('allows each role the client query that its devices replicate with', async () => {

@@ -16,13 +16,22 @@ import {
   type RulesCaller,
   type RulesEnvironment,
 } from '../support/rulesEnvironment';
-import { createSampleRecord, SAMPLE_AUDIO, type SampleCollection } from '../support/sampleRecords';
+import { createSampleRecord, type SampleCollection } from '../support/sampleRecords';
 
 const scope = { userId: 'owner', orgId: null };
 const OWNER_WRITTEN_NAMES = COLLECTION_NAMES.filter(
   (name) => getWriter(name, null) === 'owner',
 ) as SampleCollection[];
-const PATTERN_CANDIDATES = ['a/b', 'm4a', 'EUR', '12.50', '2027-01-31', '2027-13-01', 'a'.repeat(129)];
+const PATTERN_CANDIDATES = [
+  'a/b',
+  'm4a',
+  'EUR',
+  '12.50',
+  '2027-01-31',
+  '2027-02-31',
+  '10:30',
+  'a'.repeat(129),
+];
 
 let environment: RulesEnvironment;
 let owner: RulesCaller;
@@ -30,12 +39,39 @@ let owner: RulesCaller;
 beforeAll(async () => {
   environment = await createRulesEnvironment();
   owner = environment.connect('owner');
+  await environment.seedDocuments({
+    'organizations/acme/memberships/owner': { role: 'admin' },
+    'organizations/acme/notes/note': { ownerId: 'owner' },
+    'organizations/acme/clients/client': { ownerId: 'owner' },
+    'organizations/acme/products/product': { ownerId: 'owner' },
+  });
 });
 afterAll(() => environment.dispose());
 
+/** A valid value in which every optional part is present. */
+function createFullValue(schema): unknown {
+  const options = schema.anyOf ?? schema.oneOf;
+  if (options) return createFullValue(options[0]);
+  if (schema.pattern)
+    return PATTERN_CANDIDATES.find((candidate) => new RegExp(schema.pattern).test(candidate));
+  if (schema.items) return [createFullValue(schema.items)];
+  if (schema.type === 'object') {
+    const entries = Object.entries(schema.properties ?? {});
+    return Object.fromEntries(entries.map(([key, property]) => [key, createFullValue(property)]));
+  }
+  const defaultByType = { string: 'x'.repeat(schema.minLength ?? 1), boolean: true };
+  return (
+    schema.enum?.at(-1) ??
+    schema.const ??
+    defaultByType[[schema.type].flat()[0]] ??
+    Math.max(1, schema.minimum ?? 1)
+  );
+}
+
 /** Values on both sides of each limit. Rules cannot iterate, so the items of lists and maps stay valid. */
-function createBoundaryValues(schema, sampleValue): unknown[] {
-  if (schema.anyOf) return schema.anyOf.flatMap((option) => createBoundaryValues(option, sampleValue));
+function createBoundaryValues(schema): unknown[] {
+  const options = schema.anyOf ?? schema.oneOf;
+  if (options) return options.flatMap(createBoundaryValues);
   if (schema.enum) return [...schema.enum, 'unlisted'];
   if (schema.pattern) return PATTERN_CANDIDATES;
   if (schema.maxLength) return [0, 1].map((excess) => '語'.repeat(schema.maxLength + excess));
@@ -47,16 +83,14 @@ function createBoundaryValues(schema, sampleValue): unknown[] {
     ];
   if (schema.type === 'array') {
     const { items, maxItems = 0 } = schema;
-    const item =
-      items.type === 'string'
-        ? 'x'.repeat(items.maxLength ?? 1)
-        : { id: 'm', kind: 'text', atMs: 0, text: '' };
+    const item = items.maxLength ? 'x'.repeat(items.maxLength) : createFullValue(items);
     return [0, 1].map((excess) => Array(maxItems + excess).fill(item));
   }
-  if (!schema.properties) return [{ key: 'value' }, 'text', true];
-  const sampleObject = sampleValue ?? SAMPLE_AUDIO;
+  if (schema.additionalProperties) return [{ key: createFullValue(schema.additionalProperties) }, 'text'];
+  if (!schema.properties) return [{}, 'text', true];
+  const fullObject = createFullValue(schema) as object;
   return Object.entries(schema.properties).flatMap(([key, property]) =>
-    createBoundaryValues(property, sampleObject[key]).map((value) => ({ ...sampleObject, [key]: value })),
+    createBoundaryValues(property).map((value) => ({ ...fullObject, [key]: value })),
   );
 }
 
@@ -64,15 +98,16 @@ describe.each(OWNER_WRITTEN_NAMES)('%s', (name) => {
   const schema = COLLECTION_SCHEMAS[name];
   const record = createSampleRecord(name, scope);
   const path = getRecordPath(scope, name, record.id);
-  const changes = Object.entries(z.toJSONSchema(schema).properties).flatMap(([field, property]) =>
-    [null, '', 1.5, ...createBoundaryValues(property, record[field])]
+  const { properties, required: requiredFields } = z.toJSONSchema(schema, { io: 'input' });
+  const changes = Object.entries(properties).flatMap(([field, property]) =>
+    [null, '', 1.5, ...createBoundaryValues(property)]
       .filter((value) => !dequal(value, record[field]))
       .map((value) => ({ field, value })),
   );
   const canWrite = (kind: RemoteWrite['kind'], fields: object) =>
     isAllowed(commitWrites(owner, [{ path, kind, fields: { lastWrites: [], ...fields } }]));
 
-  test('a creation needs exactly the fields of the schema, with unforged server and identity fields', async () => {
+  test('a creation needs the required fields and no unknown one, with unforged server and identity fields', async () => {
     const fixedFields = [
       'id',
       'ownerId',
@@ -84,7 +119,7 @@ describe.each(OWNER_WRITTEN_NAMES)('%s', (name) => {
     const invalidRecords = [
       { ...record, unknownField: 1 },
       { ...record, lastWrites: Array(17).fill('write') },
-      ...Object.keys(record).map((missingField) =>
+      ...requiredFields.map((missingField) =>
         Object.fromEntries(Object.entries(record).filter(([field]) => field !== missingField)),
       ),
       ...changes
@@ -96,7 +131,23 @@ describe.each(OWNER_WRITTEN_NAMES)('%s', (name) => {
     for (const invalidRecord of invalidRecords)
       if (await canWrite('set', invalidRecord)) acceptedRecords.push(invalidRecord);
     expect(acceptedRecords).toEqual([]);
-    expect(await canWrite('set', record)).toBe(true);
+    const requiredEntries = requiredFields.map((field) => [field, record[field]]);
+    expect(await canWrite('set', Object.fromEntries(requiredEntries))).toBe(true);
+  });
+
+  test('a record with a value in every field stays within the limit of 1,000 expressions', async () => {
+    const editableEntries = Object.entries(properties)
+      .filter(([field]) => isEditableField(name, field))
+      .map(([field, property]) => [field, createFullValue(property)]);
+    const { writers, orgCallable } = getCollectionDefinition(name);
+    for (const orgId of writers.org === 'owner' && !orgCallable?.handlesUpdates ? [null, 'acme'] : [null]) {
+      const fields = createSampleRecord(name, { ...scope, orgId }, Object.fromEntries(editableEntries));
+      const fullPath = getRecordPath({ ...scope, orgId }, name, fields.id);
+      const tombstone = { isTombstone: true, ownerId: 'owner' };
+      await environment.seedDocuments({ [fullPath]: orgId && orgCallable ? fields : tombstone });
+      await commitWrites(owner, [{ path: fullPath, kind: 'set', fields: { ...fields, lastWrites: [] } }]);
+      expect((await owner.getDocument(fullPath)).data).toMatchObject(fields);
+    }
   });
 
   test('an update is allowed exactly when the field is editable and the schema accepts the value', async () => {

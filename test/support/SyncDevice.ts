@@ -11,7 +11,6 @@ import { createSampleRecord, type SampleCollection } from './sampleRecords';
 export class SyncDevice {
   readonly network = createStore(() => ({ isOnline: true, isCellular: false }));
   readonly lifecycle = createStore(() => ({ isForeground: true }));
-  files = new CrashingFileStore();
   clockOffsetMs = 0;
   database: LocalDatabase;
   engine: SyncEngine;
@@ -19,10 +18,15 @@ export class SyncDevice {
   private constructor(
     readonly userId: string,
     readonly server: ServerConnection,
+    public files: CrashingFileStore,
   ) {}
 
-  static async start(userId: string, server: ServerConnection): Promise<SyncDevice> {
-    const device = new SyncDevice(userId, server);
+  static async start(
+    userId: string,
+    server: ServerConnection,
+    files = new CrashingFileStore(),
+  ): Promise<SyncDevice> {
+    const device = new SyncDevice(userId, server, files);
     await device.restart();
     return device;
   }

@@ -1,4 +1,5 @@
 import {
+  addFieldDefaults,
   ATTACHMENT_SERVER_FIELDS,
   CLIENT_SERVER_FIELDS,
   type CollectionRecord,
@@ -101,9 +102,9 @@ export function createSampleRecord<Name extends SampleCollection>(
   overrides: object = {},
 ): CollectionRecord<Name> {
   const id = name === 'profiles' ? 'profile' : createId();
-  return {
+  return addFieldDefaults(name, {
     ...createSampleFields(scope.userId)[name],
     ...createWorkspaceRecord(id, scope, 1000),
     ...overrides,
-  } as CollectionRecord<Name>;
+  }) as CollectionRecord<Name>;
 }

@@ -41,6 +41,25 @@ export type AiOutput = z.infer<typeof aiOutputSchema>;
 export type AiOutputKind = AiOutput['kind'];
 export type AiOutputOf<Kind extends AiOutputKind> = Extract<AiOutput, { kind: Kind }>;
 
+const FORMAT_1_KINDS: readonly AiOutputKind[] = [
+  'summary',
+  'chapters',
+  'decisions',
+  'todos',
+  'recap',
+  'mindmap',
+  'speakers',
+  'comic',
+  'skill',
+];
+
+export const AI_OUTPUT_COLLECTIONS = ['aiOutputs', 'extendedAiOutputs'] as const;
+
+/** Release 1.0 downloads none of a note's `aiOutputs` when one has an unknown kind, so later kinds are apart. */
+export function getOutputCollection(kind: AiOutputKind): (typeof AI_OUTPUT_COLLECTIONS)[number] {
+  return FORMAT_1_KINDS.includes(kind) ? 'aiOutputs' : 'extendedAiOutputs';
+}
+
 /** What an analyzer produces; the caller adds `id`, `noteId`, `skillId` and `createdAt`. */
 export type AiOutputDraft<Kind extends AiOutputKind = AiOutputKind> = {
   [Key in Kind]: Pick<AiOutputOf<Key>, 'kind' | 'content' | 'items'>;

@@ -1,6 +1,6 @@
 import { TZDate } from '@date-fns/tz';
 import { z } from 'zod';
-import { defineCallable, idSchema, MINUTE_MS, timeZoneSchema } from '../common';
+import { createSubmissionSchema, defineCallable, idSchema, MINUTE_MS, timeZoneSchema } from '../common';
 import { fieldDefSchema, nameInputSchema } from '../fields';
 import { inviteCodeInputSchema } from './invitation';
 import { organizationLinkSchema, organizationSchema, roleSchema } from './organization';
@@ -48,7 +48,9 @@ const organizationChangeSchema = z.discriminatedUnion('kind', [
   defineChange('update_settings', { settings: settingsSchema.partial() }),
   defineChange('update_pool_rules', { rules: poolRulesSchema }),
   defineChange('rotate_invite_code', {}),
-  defineChange('save_field_defs', { fieldDefs: z.array(fieldDefSchema).max(MAX_FIELD_DEF_BATCH_SIZE) }),
+  defineChange('save_field_defs', {
+    fieldDefs: z.array(createSubmissionSchema(fieldDefSchema)).max(MAX_FIELD_DEF_BATCH_SIZE),
+  }),
   defineChange('remove_field_def', { fieldDefId: idSchema }),
   defineChange('add_unit', { unitId: idSchema, parentId: idSchema, name: nameInputSchema }),
   defineChange('rename_unit', { unitId: idSchema, name: nameInputSchema }),

@@ -15,20 +15,17 @@ import { productSchema } from '../products';
 import { profileSchema } from '../profile';
 import { skillSchema } from '../skills';
 
-/** Increment when a released schema starts to accept more, so that devices download what they had to skip. */
-export const SCHEMA_REVISION = 1;
-
-/** Every collection that is replicated to the device. */
+/** Every collection that is replicated to the device, each after its parents. */
 export const COLLECTION_SCHEMAS = {
   profiles: profileSchema,
   notes: noteSchema,
+  products: productSchema,
   attachments: attachmentSchema,
   todos: todoSchema,
   corrections: correctionSchema,
   clients: clientSchema,
   followUps: followUpSchema,
   suggestionDecisions: suggestionDecisionSchema,
-  products: productSchema,
   fieldDefs: fieldDefSchema,
   skills: skillSchema,
   jobs: jobSchema,
@@ -46,6 +43,10 @@ export type CollectionRecord<Name extends CollectionName> = z.infer<(typeof COLL
 
 export const COLLECTION_NAMES = Object.keys(COLLECTION_SCHEMAS) as CollectionName[];
 
+export function isCollectionName(name: string): name is CollectionName {
+  return Object.hasOwn(COLLECTION_SCHEMAS, name);
+}
+
 /** A record of any collection, as the code that handles all of them sees it. */
 export interface SyncRecord {
   id: string;
@@ -53,14 +54,3 @@ export interface SyncRecord {
   updatedAt?: number;
   [field: string]: unknown;
 }
-
-/** Collections whose documents carry a `noteId`, and are moved and purged with that note. */
-export const NOTE_CHILD_COLLECTIONS = [
-  'attachments',
-  'todos',
-  'corrections',
-  'transcripts',
-  'aiOutputs',
-  'attachmentTexts',
-  'assistantIndex',
-] as const;

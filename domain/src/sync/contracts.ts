@@ -1,6 +1,13 @@
 import { z } from 'zod';
 import { clientSchema, followUpSchema } from '../clients';
-import { defineCallable, idSchema, MINUTE_MS, timestampSchema } from '../common';
+import {
+  type CallableContract,
+  createSubmissionSchema,
+  defineCallable,
+  idSchema,
+  MINUTE_MS,
+  timestampSchema,
+} from '../common';
 import { COLLECTION_NAMES, type SyncRecord } from './collections';
 
 export const MAX_CALLABLE_BATCH_SIZE = 100;
@@ -13,24 +20,36 @@ const refusedResultSchema = z.object({
 });
 export type RefusedResult = z.infer<typeof refusedResultSchema>;
 
-function defineSaveCallable<Schema extends z.ZodType>(name: string, recordSchema: Schema) {
-  return defineCallable({
-    name,
-    input: z.object({ orgId: idSchema, records: z.array(recordSchema).min(1).max(MAX_CALLABLE_BATCH_SIZE) }),
-    output: z.object({
-      results: z.array(
-        z.discriminatedUnion('outcome', [
-          z.object({ id: idSchema, outcome: z.literal('saved'), record: recordSchema }),
-          /** The client was stored in the pool, because its creator is at the claim limit. */
-          z.object({ id: idSchema, outcome: z.literal('pooled') }),
-          refusedResultSchema,
-        ]),
-      ),
-    }),
+function createSaveInputSchema<Schema extends z.ZodType>(recordSchema: Schema) {
+  return z.object({ orgId: idSchema, records: z.array(recordSchema).min(1).max(MAX_CALLABLE_BATCH_SIZE) });
+}
+
+function createSaveOutputSchema<Schema extends z.ZodType>(recordSchema: Schema) {
+  return z.object({
+    results: z.array(
+      z.discriminatedUnion('outcome', [
+        z.object({ id: idSchema, outcome: z.literal('saved'), record: recordSchema }),
+        /** The client was stored in the pool, because its creator is at the claim limit. */
+        z.object({ id: idSchema, outcome: z.literal('pooled') }),
+        refusedResultSchema,
+      ]),
+    ),
   });
 }
 
-export type SaveContract = ReturnType<typeof defineSaveCallable<z.ZodType<SyncRecord, SyncRecord>>>;
+function defineSaveCallable<Schema extends z.ZodObject>(name: string, recordSchema: Schema) {
+  return defineCallable({
+    name,
+    input: createSaveInputSchema(createSubmissionSchema(recordSchema)),
+    output: createSaveOutputSchema(recordSchema),
+  });
+}
+
+type SyncRecordSchema = z.ZodType<SyncRecord, SyncRecord>;
+export type SaveContract = CallableContract<
+  ReturnType<typeof createSaveInputSchema<SyncRecordSchema>>,
+  ReturnType<typeof createSaveOutputSchema<SyncRecordSchema>>
+>;
 
 /** Idempotent: a client that already exists is returned unchanged. */
 export const createOrganizationClientsContract = defineSaveCallable(

@@ -29,18 +29,28 @@ export interface CollectionDefinition<Row = SyncRecord> {
   /** Values that the user did not choose. They yield when two devices create the same id. */
   defaults?: Partial<Row>;
   merge?: { [Field in keyof Row]?: MergeStrategy };
-  /** Fields that refer to a record without which this one has no meaning. */
-  parents?: { [Field in keyof Row]?: CollectionName };
+  /**
+   * Fields that refer to a record without which this one has no meaning: it is moved, handed over and removed
+   * with that parent. Null marks a mere link.
+   */
+  parents?: { [Field in keyof Row]?: CollectionName | null };
 }
+
+type ReferenceField<Row> = keyof Row & ('noteId' | 'productId' | 'clientId');
+/** Makes a reference that is missing from `parents` a compile error. */
+type DeclaredReferences<Row> = [ReferenceField<Row>] extends [never]
+  ? unknown
+  : { parents: Record<ReferenceField<Row>, unknown> };
 
 const OWNER_WRITTEN = { private: 'owner', org: 'owner' } as const;
 
-const COLLECTION_DEFINITIONS: { [Name in CollectionName]: CollectionDefinition<CollectionRecord<Name>> } = {
+const COLLECTION_DEFINITIONS = {
   profiles: { writers: { private: 'owner' }, defaults: PROFILE_DEFAULTS, merge: { businessCard: 'map' } },
   notes: {
     writers: OWNER_WRITTEN,
     serverFields: NOTE_SERVER_FIELDS,
     merge: { title: 'line', body: 'text', tags: 'set', markers: 'byId', speakerNames: 'map' },
+    parents: { clientId: null },
   },
   attachments: {
     writers: OWNER_WRITTEN,
@@ -59,36 +69,52 @@ const COLLECTION_DEFINITIONS: { [Name in CollectionName]: CollectionDefinition<C
     writers: OWNER_WRITTEN,
     orgCallable: { contract: saveOrganizationFollowUpsContract, handlesUpdates: true },
     merge: { summary: 'text' },
-    parents: { clientId: 'clients' },
+    parents: { clientId: 'clients', noteId: null },
   },
-  suggestionDecisions: { writers: { private: 'owner' } },
+  suggestionDecisions: { writers: { private: 'owner' }, parents: { clientId: null, noteId: null } },
   products: { writers: OWNER_WRITTEN, merge: { description: 'text', attributes: 'map' } },
   fieldDefs: { writers: { private: 'owner', org: 'server' }, merge: { options: 'set' } },
   skills: { writers: { private: 'owner' }, merge: { prompt: 'text' } },
   jobs: { writers: { private: 'server' } },
   entitlements: { writers: { private: 'server' } },
-  creditLedger: { writers: { private: 'server' } },
+  creditLedger: { writers: { private: 'server' }, parents: { noteId: null } },
   assistantMessages: { writers: { private: 'server' } },
   organizationLinks: { writers: { private: 'server' } },
   organizations: { writers: { org: 'server' } },
   units: { writers: { org: 'server' } },
   memberships: { writers: { org: 'server' } },
+} satisfies {
+  [Name in CollectionName]: CollectionDefinition<CollectionRecord<Name>> &
+    DeclaredReferences<CollectionRecord<Name>>;
 };
 
+type Writers<Name extends CollectionName> = (typeof COLLECTION_DEFINITIONS)[Name]['writers'];
+export type OwnerWrittenName = {
+  [Name in CollectionName]: 'owner' extends Writers<Name>[keyof Writers<Name>] ? Name : never;
+}[CollectionName];
+
 /** Fields that are fixed at creation. Only the server changes them, when it moves or hands over a record. */
-const IDENTITY_FIELDS: readonly string[] = ['id', 'ownerId', 'authorId', 'workspace', 'orgId', 'createdAt'];
+const IDENTITY_FIELDS: readonly string[] = [
+  'id',
+  'ownerId',
+  'authorId',
+  'workspace',
+  'orgId',
+  'createdAt',
+  'isHandedOver',
+];
 
 export function getCollectionDefinition(name: CollectionName): CollectionDefinition {
   return COLLECTION_DEFINITIONS[name];
 }
 
 export function getWriter(name: CollectionName, orgId: string | null): Writer | undefined {
-  return COLLECTION_DEFINITIONS[name].writers[orgId === null ? 'private' : 'org'];
+  return getCollectionDefinition(name).writers[orgId === null ? 'private' : 'org'];
 }
 
 export function isEditableField(name: CollectionName, field: string): boolean {
   const { serverFields = {}, parents = {} } = getCollectionDefinition(name);
-  return !IDENTITY_FIELDS.includes(field) && !(field in serverFields) && !(field in parents);
+  return !IDENTITY_FIELDS.includes(field) && !(field in serverFields) && !parents[field];
 }
 
 export function getParents(

@@ -48,7 +48,7 @@ export function ClientDetailScreen({ route, navigation }: ScreenProps<'ClientDet
   const workspace = useWorkspaceById(client?.orgId ?? null);
   const hasActiveMedia = useHasActiveMedia();
   const { orgId } = workspace;
-  useEffect(() => sync.watchFollowUps({ id: clientId, orgId }), [sync, orgId, clientId]);
+  useEffect(() => sync.watchClientChildren({ id: clientId, orgId }), [sync, orgId, clientId]);
   if (!client) return <UnavailableScreen noun="client" />;
 
   return (

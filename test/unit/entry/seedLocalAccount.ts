@@ -42,6 +42,7 @@ async function seedProcessedNote(database: LocalDatabase, files: FileStore) {
   const resultsByCollection = {
     transcripts: [{ id: 'page', pageIndex: 0, segments: visit.segments }],
     aiOutputs: drafts.map((draft) => ({ ...draft, id: draft.kind, skillId: null, createdAt: 0 })),
+    extendedAiOutputs: [],
   };
   const queryDocuments = async ({ collectionPath }) =>
     resultsByCollection[collectionPath.split('/').at(-1)].map((result) => ({

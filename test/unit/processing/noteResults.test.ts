@@ -39,8 +39,13 @@ async function startDevice({ isOnline = true, files = new MemoryFileStore() } = 
   await storePulledRecords(database, 'notes', [note]);
   // Firestore returns documents in the lexicographic order of their ids.
   const pages = splitTranscript(note.id, segments).sort((first, second) => (first.id < second.id ? -1 : 1));
+  const documentsByPath = {
+    'users/user/transcripts': pages,
+    'users/user/aiOutputs': [{ ...output, id: 'unknown', kind: 'unknown' }, output],
+    'users/user/extendedAiOutputs': [{ ...output, id: 'extended', kind: 'unknown' }],
+  };
   const queryDocuments = async ({ collectionPath }) =>
-    (collectionPath === 'users/user/transcripts' ? pages : [output]).map((data) => ({ id: data.id, data }));
+    documentsByPath[collectionPath].map((data) => ({ id: data.id, data }));
   const noteResults = new NoteResults({
     database,
     files,
@@ -58,6 +63,13 @@ test('a prefetched transcript is in order and readable offline after a restart',
   const { noteResults } = await startDevice({ isOnline: false, files });
   expect(await noteResults.readTranscript(note.id)).toEqual(segments);
   expect(await noteResults.readOutputs(note.id)).toEqual([]);
+});
+
+test('an output of an unknown kind is skipped, and stored for a later release', async () => {
+  const { files, noteResults } = await startDevice();
+  await noteResults.fetchResults({ ...note, outputsVersion: 1 });
+  expect(await noteResults.readOutputs(note.id)).toEqual([output]);
+  expect(JSON.parse(await files.readText('results/note/aiOutputs.1.json'))).toHaveLength(3);
 });
 
 test('a truncated file is downloaded again', async () => {

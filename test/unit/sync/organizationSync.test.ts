@@ -63,7 +63,7 @@ test('replicates clients by role, and evicts them after a demotion', async () =>
 
 test('fetches follow-ups of a newly assigned client, and of a watched one while it is open', async () => {
   server.updateDocument('organizations/acme/clients/north', { ownerId: 'ana', assigneeId: 'ana' });
-  const stopWatching = device.engine.watchFollowUps({ id: 'pooled', orgId: 'acme' });
+  const stopWatching = device.engine.watchClientChildren({ id: 'pooled', orgId: 'acme' });
   await runSync();
   expect(getIds('followUps')).toEqual(['north', 'own', 'pooled']);
   stopWatching();

@@ -1,8 +1,8 @@
 import {
-  COLLECTION_SCHEMAS,
   type CollectionName,
+  getDependentCollections,
   getRecordPath,
-  NOTE_CHILD_COLLECTIONS,
+  isCollectionName,
   type Scope,
 } from '@cuemark/domain';
 import type { DocumentReference, DocumentSnapshot, Query, Transaction } from 'firebase-admin/firestore';
@@ -53,7 +53,7 @@ async function removeDocuments(context: ServerContext, query: Query): Promise<vo
     await removeMedia(context, page);
     const batch = context.firestore.batch();
     for (const snapshot of page.filter(isLiveRecord)) {
-      if (snapshot.ref.parent.id in COLLECTION_SCHEMAS)
+      if (isCollectionName(snapshot.ref.parent.id))
         batch.set(snapshot.ref, createTombstone({ ...snapshot.data(), id: snapshot.id }));
       else batch.delete(snapshot.ref);
     }
@@ -69,29 +69,26 @@ async function removeDependents(
   const privateScope = { ...scope, orgId: null };
   const findBy = (name: string, field: string, location: Scope = scope) =>
     getScopeCollection(firestore, location, name).where(field, '==', recordId);
+  const findDependents = (location: Scope) =>
+    getDependentCollections(collection).map((child) => findBy(child.collection, child.field, location));
   const removeAll = (queries: Query[]) =>
     Promise.all(queries.map((query) => removeDocuments(context, query)));
 
   await removeAnswersBySource(firestore, [getRecordPath(scope, collection, recordId)]);
+  await removeAll(findDependents(scope));
 
   if (collection === 'notes') {
-    // A child that was pushed while its note moved has stayed in the owner's private workspace.
-    const scopes = scope.orgId === null ? [scope] : [scope, privateScope];
     await removeAll([
-      ...scopes.flatMap((location) => NOTE_CHILD_COLLECTIONS.map((name) => findBy(name, 'noteId', location))),
+      // A child that was pushed while its note moved has stayed in the owner's private workspace.
+      ...(scope.orgId === null ? [] : findDependents(privateScope)),
       findBy('suggestionDecisions', 'noteId', privateScope),
       // A running job still has to return its credits.
       findBy('jobs', 'id', privateScope).where('status', 'in', ['processed', 'failed']),
     ]);
-  } else if (collection === 'products') {
-    await removeAll(
-      ['attachments', 'attachmentTexts', 'assistantIndex'].map((name) => findBy(name, 'productId')),
-    );
   } else if (collection === 'attachments') {
     await getScopeCollection(firestore, scope, 'attachmentTexts').doc(recordId).delete();
     await getIndexReference(firestore, scope, collection, recordId).delete();
   } else if (collection === 'clients') {
-    await removeAll([findBy('followUps', 'clientId'), findBy('assignments', 'clientId')]);
     for await (const page of readPages(findBy('notes', 'clientId').select('isTombstone'))) {
       await Promise.all(
         page.filter(isLiveRecord).map(({ ref }) => ref.update(addSyncStamp({ clientId: null }))),
@@ -109,7 +106,7 @@ export function stageRemoval(
 ): StoredCleanupTask | null {
   transaction.set(snapshot.ref, createTombstone({ ...snapshot.data(), id: snapshot.id }));
   const hasMedia = MEDIA_COLLECTIONS.includes(collection);
-  if (!hasMedia && collection !== 'products' && collection !== 'clients') return null;
+  if (!hasMedia && getDependentCollections(collection).length === 0) return null;
   const task = {
     scope,
     collection,

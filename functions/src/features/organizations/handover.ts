@@ -1,5 +1,6 @@
 import {
   clientSchema,
+  getChildCollections,
   getMembershipId,
   getOrganizationPath,
   MAX_ASSIGNMENT_BATCH_SIZE,
@@ -20,14 +21,7 @@ const PARENT_PAGE_SIZE = 30;
 const TOMBSTONE_PAGE_SIZE = 500;
 
 /** Records that change their owner together with their children, which only the parent's owner may write. */
-const PARENT_COLLECTIONS = {
-  products: { parentField: 'productId', childNames: ['attachments'], changes: {} },
-  notes: {
-    parentField: 'noteId',
-    childNames: ['attachments', 'todos', 'corrections'],
-    changes: { isHandedOver: true } satisfies Partial<Note>,
-  },
-};
+const CHANGES_BY_PARENT_NAME = { products: {}, notes: { isHandedOver: true } satisfies Partial<Note> };
 
 /** What remains to be done after a membership ended. Stored until it has succeeded. */
 export interface Handover {
@@ -72,10 +66,10 @@ async function readNewOwnerId(
 async function handOverParentPage(
   session: OrganizationSession,
   handover: Handover,
-  name: keyof typeof PARENT_COLLECTIONS,
+  name: keyof typeof CHANGES_BY_PARENT_NAME,
 ): Promise<boolean> {
   const { transaction } = session;
-  const { parentField, childNames, changes } = PARENT_COLLECTIONS[name];
+  const changes = CHANGES_BY_PARENT_NAME[name];
   const query = session
     .getCollection(name)
     .where('ownerId', '==', handover.memberId)
@@ -84,14 +78,15 @@ async function handOverParentPage(
   if (parents.length === 0) return false;
   const parentIds = parents.map(({ id }) => id);
   const childSnapshots = await Promise.all(
-    childNames.map((childName) =>
-      transaction.get(session.getCollection(childName).where(parentField, 'in', parentIds).select()),
+    getChildCollections(name).map(({ collection, field }) =>
+      transaction.get(session.getCollection(collection).where(field, 'in', parentIds).select('ownerId')),
     ),
   );
   const ownerId = await readNewOwnerId(session, handover);
   for (const { ref } of parents) transaction.update(ref, addSyncStamp({ ...changes, ownerId }));
-  for (const { ref } of childSnapshots.flatMap(({ docs }) => docs))
-    transaction.update(ref, addSyncStamp({ ownerId }));
+  for (const child of childSnapshots.flatMap(({ docs }) => docs)) {
+    if (child.get('ownerId') === handover.memberId) transaction.update(child.ref, addSyncStamp({ ownerId }));
+  }
   return parents.length === PARENT_PAGE_SIZE;
 }
 

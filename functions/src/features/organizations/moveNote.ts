@@ -1,9 +1,9 @@
 import {
-  COLLECTION_SCHEMAS,
   createCommonError,
   createOrganizationError,
+  getDependentCollections,
+  isCollectionName,
   type Note,
-  NOTE_CHILD_COLLECTIONS,
   noteSchema,
 } from '@cuemark/domain';
 import type { DocumentData, DocumentSnapshot } from 'firebase-admin/firestore';
@@ -45,7 +45,7 @@ function stageMove(session: OrganizationSession, snapshot: DocumentSnapshot, cha
   const data = { ...snapshot.data(), ...changes };
   // The owner chooses private ids, so `create` prevents a move from replacing a teammate's document.
   const target = session.getCollection(collection).doc(snapshot.id);
-  if (collection in COLLECTION_SCHEMAS) {
+  if (isCollectionName(collection)) {
     transaction.create(target, addSyncStamp({ ...data, workspace: 'org', orgId }));
     transaction.set(snapshot.ref, createMoveTombstone({ ...data, id: snapshot.id }, orgId));
   } else {
@@ -67,8 +67,8 @@ export function moveNote(
     if (snapshot.get('movedTo') === orgId) return null;
     const note = parseMovableNote(snapshot);
     const childSnapshots = await Promise.all(
-      NOTE_CHILD_COLLECTIONS.map((name) =>
-        session.transaction.get(getPrivateCollection(name).where('noteId', '==', noteId)),
+      getDependentCollections('notes').map(({ collection, field }) =>
+        session.transaction.get(getPrivateCollection(collection).where(field, '==', noteId)),
       ),
     );
     const children = childSnapshots.flatMap(({ docs }) => docs).filter(isLiveRecord);

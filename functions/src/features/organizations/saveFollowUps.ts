@@ -22,7 +22,7 @@ import { readLatestFollowUps, stageClientActivity } from './clientActivity';
 import { addFollowUpCount, readFollowUpCounts, stageFollowUpCounts } from './memberActivity';
 import { assertPermitted } from '../../data/organizations/membership';
 import { findMember, type OrganizationSession, readUnits, runAsMember } from './session';
-import { createRefusal, readSubmissions, type Submission } from './submissions';
+import { createRefusal, readSubmissions, type Submission, type SubmittedRecord } from './submissions';
 
 type Contract = typeof saveOrganizationFollowUpsContract;
 type Result = z.infer<Contract['output']>['results'][number];
@@ -64,7 +64,7 @@ async function readPermittedUntil(
 async function readClientStates(
   session: OrganizationSession,
   author: Membership,
-  records: readonly FollowUp[],
+  records: readonly SubmittedRecord<'followUps'>[],
 ) {
   const clients = await readClients(
     session,
@@ -87,7 +87,7 @@ async function readClientStates(
 
 async function readOrganizationNoteIds(
   session: OrganizationSession,
-  records: readonly FollowUp[],
+  records: readonly SubmittedRecord<'followUps'>[],
 ): Promise<string[]> {
   const noteIds = new Set(records.flatMap(({ noteId }) => noteId ?? []));
   if (noteIds.size === 0) return [];

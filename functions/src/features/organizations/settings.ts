@@ -9,6 +9,7 @@ import {
 import { addSyncStamp, createTombstone } from '../../data/common/records';
 import { assertPermitted } from '../../data/organizations/membership';
 import { type OrganizationSession, readUnits } from './session';
+import { readSubmissions, type SubmittedRecord } from './submissions';
 
 export function stageOrganizationUpdate(
   { firestore, transaction, organization }: OrganizationSession,
@@ -36,12 +37,12 @@ export async function updatePoolRules(
   stageOrganizationUpdate(session, rules);
 }
 
-export function saveFieldDefs(
+export async function saveFieldDefs(
   session: OrganizationSession,
   { userId, orgId }: Membership,
-  fieldDefs: readonly FieldDef[],
-): void {
-  for (const fieldDef of fieldDefs) {
+  fieldDefs: readonly SubmittedRecord<'fieldDefs'>[],
+): Promise<void> {
+  for (const { record: fieldDef, snapshot } of await readSubmissions(session, 'fieldDefs', fieldDefs)) {
     const record: FieldDef = {
       ...fieldDef,
       ownerId: userId,
@@ -49,7 +50,7 @@ export function saveFieldDefs(
       orgId,
       updatedAt: session.now,
     };
-    session.transaction.set(session.getCollection('fieldDefs').doc(record.id), addSyncStamp(record));
+    session.transaction.set(snapshot.ref, addSyncStamp(record));
   }
 }
 

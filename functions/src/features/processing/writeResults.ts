@@ -3,6 +3,7 @@ import {
   type AiOutputKind,
   aiOutputSchema,
   deriveId,
+  getOutputCollection,
   MAX_NAME_LENGTH,
   type Note,
   splitTranscript,
@@ -56,11 +57,10 @@ export function writeOutputs(
   drafts: readonly AiOutputDraft[],
   skillId: string | null = null,
 ): number {
-  const collection = getNoteCollection(context.firestore, note, 'aiOutputs');
   for (const draft of drafts) {
     const id = deriveOutputId(note.id, draft.kind, skillId);
     transaction.set(
-      collection.doc(id),
+      getNoteCollection(context.firestore, note, getOutputCollection(draft.kind)).doc(id),
       aiOutputSchema.parse({ ...draft, id, noteId: note.id, skillId, createdAt: context.now() }),
     );
   }
