@@ -97,6 +97,20 @@ service cloud.firestore {
         && data.speakerNames is map
         && (!('isHandedOver' in data) || data.isHandedOver == true);
     }
+    function isValidProductsRecord(data) {
+      return changesOnly(data,
+          ['name', 'category', 'area', 'price', 'availability', 'attributes', 'description',
+           'templateId'],
+          [])
+        && isText(data.name, 200) && data.name.size() >= 1
+        && isText(data.category, 200)
+        && (data.area == null || isText(data.area, 200))
+        && (data.price == null || isDecimal(data.price))
+        && data.availability in ['available', 'sold', 'withdrawn']
+        && data.attributes is map
+        && isText(data.description, 10000)
+        && data.templateId in ['general', 'real_estate', 'education', 'retail'];
+    }
     function isValidAttachmentsRecord(data) {
       return changesOnly(data,
           ['extension', 'mime', 'sizeBytes', 'kind', 'fileName', 'atMs'],
@@ -185,20 +199,6 @@ service cloud.firestore {
         && data.startMs is int && data.startMs >= 0
         && data.decision in ['accepted', 'dismissed'];
     }
-    function isValidProductsRecord(data) {
-      return changesOnly(data,
-          ['name', 'category', 'area', 'price', 'availability', 'attributes', 'description',
-           'templateId'],
-          [])
-        && isText(data.name, 200) && data.name.size() >= 1
-        && isText(data.category, 200)
-        && (data.area == null || isText(data.area, 200))
-        && (data.price == null || isDecimal(data.price))
-        && data.availability in ['available', 'sold', 'withdrawn']
-        && data.attributes is map
-        && isText(data.description, 10000)
-        && data.templateId in ['general', 'real_estate', 'education', 'retail'];
-    }
     function isValidFieldDefsRecord(data) {
       return changesOnly(data,
           ['scope', 'templateId', 'key', 'label', 'type', 'options', 'required', 'order'],
@@ -222,23 +222,23 @@ service cloud.firestore {
     }
     function isValidPrivateRecord(collection, data) {
       return (collection == 'notes' && isValidNotesRecord(data))
+        || (collection == 'products' && isValidProductsRecord(data))
         || (collection == 'attachments' && isValidAttachmentsRecord(data))
         || (collection == 'todos' && isValidTodosRecord(data))
         || (collection == 'corrections' && isValidCorrectionsRecord(data))
         || (collection == 'clients' && isValidClientsRecord(data))
         || (collection == 'followUps' && isValidFollowUpsRecord(data))
         || (collection == 'suggestionDecisions' && isValidSuggestionDecisionsRecord(data))
-        || (collection == 'products' && isValidProductsRecord(data))
         || (collection == 'fieldDefs' && isValidFieldDefsRecord(data))
         || (collection == 'skills' && isValidSkillsRecord(data));
     }
     function isReplicatedForUser(collection) {
-      return collection in ['notes', 'attachments', 'todos', 'corrections', 'clients', 'followUps',
-           'suggestionDecisions', 'products', 'fieldDefs', 'skills', 'jobs', 'entitlements', 'creditLedger',
+      return collection in ['notes', 'products', 'attachments', 'todos', 'corrections', 'clients',
+           'followUps', 'suggestionDecisions', 'fieldDefs', 'skills', 'jobs', 'entitlements', 'creditLedger',
            'assistantMessages', 'organizationLinks'];
     }
     function isReplicatedForMembers(collection) {
-      return collection in ['notes', 'attachments', 'todos', 'corrections', 'products', 'fieldDefs',
+      return collection in ['notes', 'products', 'attachments', 'todos', 'corrections', 'fieldDefs',
            'units', 'memberships'];
     }
     function isReplicatedByClient(collection) {
