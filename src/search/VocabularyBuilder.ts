@@ -1,11 +1,9 @@
 import { extractTerms, groupBy, splitAtSpaces } from '@cuemark/domain';
-import { splitIntoBatches } from '../utils/splitIntoBatches';
 import type { TimeSlicer } from '../utils/TimeSlicer';
-import type { Passage } from './searchSources';
 import { FIRST_SLOT_CODE, getInitialKey, insertTerms } from './vocabulary';
 
-/** About two hours of transcript. */
-const PASSAGE_BATCH_SIZE = 1200;
+/** Over an hour of transcript. */
+const TEXT_BATCH_LENGTH = 72 * 1024;
 const WORD_BATCH_SIZE = 256;
 
 function mergeSlots(slots: string | undefined, addedSlots: string): string {
@@ -24,18 +22,20 @@ export class VocabularyBuilder {
   constructor(private readonly slicer: TimeSlicer) {}
 
   /** A word gets the slot once for each batch that contains it; a repeated slot has no effect. */
-  addPassages(slotIndex: number, passages: readonly Passage[]): Promise<void> {
+  async addText(slotIndex: number, text: string): Promise<void> {
     const { slotsByKey } = this;
     const slot = String.fromCharCode(FIRST_SLOT_CODE + slotIndex);
     this.addedSlots.push(slot);
-    const texts = passages.map(({ text }) => text);
-    return this.slicer.visitItems(splitIntoBatches(texts, PASSAGE_BATCH_SIZE), 1, (batch) => {
-      for (const word of new Set(splitAtSpaces(batch.join(' '))))
+    for (let offset = 0; offset < text.length;) {
+      const endOffset = text.indexOf('\n', offset + TEXT_BATCH_LENGTH) + 1 || text.length;
+      for (const word of new Set(splitAtSpaces(text.slice(offset, endOffset))))
         slotsByKey.set(word, (slotsByKey.get(word) ?? '') + slot);
-    });
+      offset = endOffset;
+      await this.slicer.yieldIfDue();
+    }
   }
 
-  /** Call it once, after the last `addPassages`. */
+  /** Call it once, after the last `addText`. */
   async insertInto(vocabulary: string): Promise<string> {
     await this.replaceWordsWithTerms();
     // Sorting the terms of each initial separately keeps every sort short.

@@ -6,12 +6,12 @@ const MAX_NOTE_COUNT = 24;
 
 interface CachedPassages {
   note: Note;
-  version: number | null;
-  passages: Passage[];
+  version: string;
+  passages: readonly Passage[];
 }
 
 /** Keeps the passages of the most recently used notes, so that the next keystroke reads no file for them. */
-export function createCachedPassageReader(source: SearchSource): (note: Note) => Promise<Passage[]> {
+export function createCachedPassageReader(source: SearchSource): (note: Note) => Promise<readonly Passage[]> {
   const entryByNoteId = new Map<string, CachedPassages>();
   return async (note) => {
     const version = source.getVersion(note);

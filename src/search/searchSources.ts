@@ -1,8 +1,8 @@
 import { getNoteTitle, type Note, stripMarkdown } from '@cuemark/domain';
-import { str as computeCrc32 } from 'crc-32';
 import { type NoteResultReader, readCorrectedTranscript } from '../notes';
-import type { LocalDatabase } from '../storage';
+import type { LocalDatabase, Table } from '../storage';
 import type { Unsubscribe } from '../types';
+import { trackNoteChildren } from './noteChildren';
 
 export interface Passage {
   text: string;
@@ -16,9 +16,9 @@ export interface SearchSource {
   name: string;
   /** Rank of a match in this source. */
   weight: number;
-  /** Differs whenever the text does, and reads no file. Null when the note has no such text. */
-  getVersion(note: Note): number | null;
-  readPassages(note: Note): Passage[] | Promise<Passage[]>;
+  /** Differs whenever the text does, and reads no file. Empty when the note has no such text. */
+  getVersion(note: Note): string;
+  readPassages(note: Note): readonly Passage[] | Promise<readonly Passage[]>;
   /** Loads in time slices the tables that `getVersion` reads. */
   preload?(): Promise<void>;
   /** Reports changes that leave the note's own record untouched. */
@@ -32,15 +32,26 @@ interface TranscriptReader extends NoteResultReader {
   subscribe(listener: (noteId: string) => void): Unsubscribe;
 }
 
+const joinPassages = (passages: readonly Passage[]) => passages.map(({ text }) => text).join('\n');
+
 function createFieldSource(name: string, weight: number, getText: (note: Note) => string): SearchSource {
+  return { name, weight, getVersion: getText, readPassages: (note) => [{ text: getText(note) }] };
+}
+
+function createChildSource<Row extends { id: string; noteId: string | null }>(
+  name: string,
+  table: Table<Row>,
+  toPassage: (row: Row) => Passage,
+): SearchSource {
+  const children = trackNoteChildren(table);
+  const readPassages = (note: Note) => children.findRows(note.id).map(toPassage);
   return {
     name,
-    weight,
-    getVersion(note) {
-      const text = getText(note);
-      return text ? computeCrc32(text) : null;
-    },
-    readPassages: (note) => [{ text: getText(note) }],
+    weight: 2,
+    getVersion: (note) => joinPassages(readPassages(note)),
+    readPassages,
+    preload: () => table.preload(),
+    subscribe: children.subscribe,
   };
 }
 
@@ -60,24 +71,22 @@ function createClientSource(database: LocalDatabase): SearchSource {
 }
 
 function createTranscriptSource(database: LocalDatabase, noteResults: TranscriptReader): SearchSource {
-  const corrections = database.getTable('corrections');
-  /** A removed correction no longer names its note. */
-  const noteIdByCorrectionId = new Map<string, string>();
-  const getNoteId = (id: string) => corrections.get(id)?.noteId ?? noteIdByCorrectionId.get(id) ?? [];
+  const corrections = trackNoteChildren(database.getTable('corrections'));
   return {
     name: 'transcript',
     weight: 1,
-    getVersion(note) {
-      const version = noteResults.getTranscriptVersion(note.id);
-      if (version === 0) return null;
-      const noteCorrections = corrections.findBy('noteId', note.id);
-      for (const { id } of noteCorrections) noteIdByCorrectionId.set(id, note.id);
-      return computeCrc32(JSON.stringify([version, noteCorrections]));
+    getVersion({ id }) {
+      const version = noteResults.getTranscriptVersion(id);
+      return version === 0 ? '' : JSON.stringify([version, corrections.findRows(id)]);
     },
-    readPassages: (note) => readCorrectedTranscript(database, noteResults, note),
+    // Applying no corrections would still visit every segment.
+    readPassages: async (note) =>
+      corrections.findRows(note.id).length > 0
+        ? readCorrectedTranscript(database, noteResults, note)
+        : ((await noteResults.readTranscript(note.id)) ?? []),
     subscribe: (invalidateNotes) => [
       noteResults.subscribe((noteId) => invalidateNotes([noteId])),
-      corrections.subscribe((ids) => invalidateNotes(ids.flatMap(getNoteId))),
+      ...corrections.subscribe(invalidateNotes),
     ],
   };
 }
@@ -88,7 +97,7 @@ export function createSearchSources(database: LocalDatabase, noteResults: Transc
     createClientSource(database),
     createTranscriptSource(database, noteResults),
     {
-      ...createFieldSource('markers', 2, (note) => note.markers.map(({ text }) => text).join('\n')),
+      ...createFieldSource('markers', 2, (note) => joinPassages(note.markers)),
       readPassages: (note) => note.markers.map(({ text, atMs }) => ({ text, startMs: atMs })),
     },
     {
@@ -98,6 +107,10 @@ export function createSearchSources(database: LocalDatabase, noteResults: Transc
           .split('\n')
           .map((text) => ({ text })),
     },
+    createChildSource('todos', database.getTable('todos'), ({ text, startMs }) => ({ text, startMs })),
+    createChildSource('attachmentNames', database.getTable('attachments'), ({ fileName }) => ({
+      text: fileName,
+    })),
     createFieldSource('tags', 4, (note) => note.tags.map((tag) => `#${tag}`).join(' ')),
   ];
 }

@@ -11,8 +11,9 @@ type Vocabulary = string;
 export const FIRST_SLOT_CODE = 33;
 export const SLOT_COUNT = 90;
 
-const PREFIX_MATCH = 1;
-export const WORD_MATCH = 2;
+/** Score factors: a query term that only begins a word ranks below one that is the whole word. */
+export const PREFIX_MATCH = 0.6;
+export const WORD_MATCH = 1;
 
 const INSERT_BATCH_SIZE = 256;
 const INSERT_FIRST_STEP = 4;
@@ -37,11 +38,15 @@ function findEntryOffset(vocabulary: Vocabulary, term: string, lowOffset = 0, fi
   return lowOffset;
 }
 
-/** By slot index, `WORD_MATCH`, `PREFIX_MATCH` or 0. Null when no term starts with `prefix`. */
+export function listTerms(vocabulary: Vocabulary): string[] {
+  return vocabulary.split(/\{[^}]*\}/);
+}
+
+/** A sparse array of `WORD_MATCH` or `PREFIX_MATCH` by slot index. Null when no term starts with `prefix`. */
 export function findPrefixMatches(vocabulary: Vocabulary, prefix: string): number[] | null {
   let offset = findEntryOffset(vocabulary, prefix);
   if (!vocabulary.startsWith(prefix, offset)) return null;
-  const matches = new Array<number>(SLOT_COUNT).fill(0);
+  const matches = new Array<number>(SLOT_COUNT);
   do {
     const termEndOffset = vocabulary.indexOf('{', offset);
     const endOffset = vocabulary.indexOf('}', offset);
@@ -65,6 +70,7 @@ export async function insertTerms(
   let copiedLength = 0;
   await slicer.visitItems(sortedTerms, INSERT_BATCH_SIZE, (term) => {
     const slots = slotsByTerm.get(term) ?? '';
+    if (copiedLength === vocabulary.length) return void parts.push(`${term}{${slots}}`);
     const offset = findEntryOffset(vocabulary, term, copiedLength, INSERT_FIRST_STEP);
     if (vocabulary[offset + term.length] === '{' && vocabulary.startsWith(term, offset)) {
       const endOffset = vocabulary.indexOf('}', offset);

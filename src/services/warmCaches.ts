@@ -44,7 +44,8 @@ async function warmRecordCaches(database: LocalDatabase, slicer: TimeSlicer): Pr
 export function scheduleCacheWarmUp({ database, search, onDispose }: AccountContext & NoteServices): void {
   async function warmCaches() {
     const slicer = new TimeSlicer();
-    await Promise.all([loadTables(database, slicer), search.openIndex()]);
+    runInBackground('Opening the search index', search.openIndex());
+    await loadTables(database, slicer);
     await warmRecordCaches(database, slicer);
   }
   const timeout = setTimeout(() => runInBackground('Warming caches', warmCaches()), WARM_UP_DELAY_MS);

@@ -52,13 +52,7 @@ export class MemoryTable<Row extends { id: string }> implements Table<Row> {
   constructor(private unloadedContent: StoredContent<Row> | null) {}
 
   get(id: string): Row | undefined {
-    if (!this.unloadedContent) return this.content.rowById.get(id);
-    const { snapshot, changes } = this.unloadedContent;
-    if (!snapshot.isLookupCheaper(id)) return this.loadContent().rowById.get(id);
-    const lastChange = changes.filter((change) => change.id === id).at(-1);
-    if (lastChange) return lastChange.row ?? undefined;
-    // Only parsing the whole snapshot distinguishes an absent row from a damaged one.
-    return this.content.rowById.get(id) ?? snapshot.findRow(id) ?? this.loadContent().rowById.get(id);
+    return this.loadContent().rowById.get(id);
   }
 
   getAll(): readonly Row[] {

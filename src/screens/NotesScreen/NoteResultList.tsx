@@ -33,7 +33,7 @@ export const NoteResultList = memo(function NoteResultList({
   const styles = useStyles();
   const listRef = useRef<FlashListRef<Note>>(null);
   const filteredNotes = useMemo(() => filterNotes(notes, filter), [notes, filter]);
-  const { results, isIndexing } = useNoteSearch(filteredNotes, query);
+  const { results, isApproximate, isIndexing } = useNoteSearch(filteredNotes, query);
 
   useScrollToTop(listRef);
   useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [query, filter]);
@@ -47,7 +47,9 @@ export const NoteResultList = memo(function NoteResultList({
     <>
       {query !== '' && (isIndexing || results.length > 0) && (
         <Text variant="caption" color="textTertiary" aria-live="polite" style={styles.summary}>
-          {isIndexing ? 'Searching…' : pluralize('result', results.length, true)}
+          {isIndexing
+            ? 'Searching…'
+            : pluralize(isApproximate ? 'close match' : 'result', results.length, true)}
         </Text>
       )}
       <VirtualList

@@ -25,10 +25,10 @@ export function useNoteSearch(notes: readonly Note[], query: string) {
     () =>
       indexState
         ? {
-            results: search.searchNotes(notes, query),
+            ...search.searchNotes(notes, query),
             isIndexing: !indexState.isOpen || indexState.pendingCount > 0,
           }
-        : { results: notes, isIndexing: false },
+        : { results: notes, isApproximate: false, isIndexing: false },
     [search, notes, query, indexState],
   );
 }

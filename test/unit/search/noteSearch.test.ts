@@ -2,12 +2,14 @@ import { createWorkspaceRecord, parseSearchQuery, tokenizeText, toTerm } from '@
 import fc from 'fast-check';
 import { updateNote } from '../../../src/notes';
 import { createNoteSearch, createSearchSources } from '../../../src/search';
-import { allocateSlot, scoreNotes, updateBlock } from '../../../src/search/indexBlock';
+import { createScannableText } from '../../../src/search/scannableText';
+import { SourceIndex } from '../../../src/search/SourceIndex';
 import { SLOT_COUNT } from '../../../src/search/vocabulary';
 import { TimeSlicer } from '../../../src/utils/TimeSlicer';
 import { createTestDatabase } from '../../support/createTestDatabase';
 import { MemoryFileStore } from '../../support/MemoryFileStore';
 import { buildSegments, storeNote } from '../../support/noteFixtures';
+import { createSampleRecord } from '../../support/sampleRecords';
 
 const openSearches = [];
 afterEach(() => Promise.all(openSearches.splice(0).map((search) => search.dispose())));
@@ -35,7 +37,7 @@ async function createFixture() {
     openSearches.push(search);
     async function findIds(query) {
       await search.openIndex();
-      return search.searchNotes(notes.getAll(), query).map(({ id }) => id);
+      return search.searchNotes(notes.getAll(), query).results.map(({ id }) => id);
     }
     return { search, findIds };
   }
@@ -77,6 +79,81 @@ test('requires every term and ranks titles, tags, bodies and transcripts in that
   expect(await findIds('.*(')).toEqual([]);
 });
 
+test.each([
+  ['budgte', 'the [budget] for John'],
+  ['budgt', 'the [budget] for John'],
+  ['buddget', 'the [budget] for John'],
+  ['budgets', 'the [budget] for John'],
+  ['vudget', 'the [budget] for John'],
+  ['jonh budget', 'the [budget] for [John]'],
+  ['aparm', 'an [apartment] at 350000'],
+])('corrects the typo in %s', async (query, expectedSnippet) => {
+  const { database, search, storeTranscript, startSearch } = await createFixture();
+  const note = await storeNote(database);
+  storeTranscript(note.id, ['the budget for John', 'an apartment at 350000']);
+  await search.openIndex();
+  await search.dispose();
+
+  for (const openSearch of [search, startSearch().search]) {
+    await openSearch.openIndex();
+    expect(openSearch.searchNotes([note], query)).toEqual({ results: [note], isApproximate: true });
+    expect(formatSnippet(await openSearch.readSnippet(note, query))).toBe(expectedSnippet);
+  }
+});
+
+test('corrects no number, no short word, and no word that a candidate contains', async () => {
+  const { database, search, findIds } = await createFixture();
+  const note = await storeNote(database, { body: 'tax lease 350000' });
+  await storeNote(database, { id: 'other', body: 'least' });
+
+  expect([await findIds('360000'), await findIds('tux'), await findIds('lxxse')]).toEqual([[], [], []]);
+  expect(await findIds('least')).toEqual(['other']);
+  expect(await findIds('tax least')).toEqual([]);
+  expect(search.searchNotes([note], 'least').results).toEqual([note]);
+});
+
+test.each([
+  ['todos', 'text', 'Send the floor plan', 'Send the [floor] [plan]'],
+  ['attachments', 'fileName', 'Floor_plan.pdf', '[Floor]_[plan].pdf'],
+])('follows the %s of a note', async (name, field, text, expectedSnippet) => {
+  const { database, search, findIds } = await createFixture();
+  const note = await storeNote(database);
+  const record = createSampleRecord(
+    name,
+    { userId: database.ownerId, orgId: null },
+    { noteId: note.id, [field]: text },
+  );
+  expect(await findIds('floor plan')).toEqual([]);
+
+  await database.runTransaction((transaction) => transaction.create(name, record));
+  expect(await findIds('floor plan')).toEqual([note.id]);
+  expect(formatSnippet(await search.readSnippet(note, 'floor plan'))).toBe(expectedSnippet);
+
+  await database.runTransaction((transaction) => transaction.update(name, record.id, { [field]: 'Survey' }));
+  expect([await findIds('floor'), await findIds('survey')]).toEqual([[], [note.id]]);
+
+  await database.runTransaction((transaction) => transaction.remove(name, record.id));
+  expect(await findIds('survey')).toEqual([]);
+});
+
+test('every note is searchable when pendingCount reaches 0, before any block is merged', async () => {
+  const { database, search, storeTranscript } = await createFixture();
+  for (let index = 0; index < 40; index++) storeTranscript((await storeNote(database)).id, ["Call O'Brien."]);
+  const mergeBlock = jest.spyOn(SourceIndex.prototype, 'mergeBlock');
+  const observations = [];
+  search.store.subscribe(({ pendingCount }) => {
+    const { results } = search.searchNotes(database.getTable('notes').getAll(), 'call obrien');
+    if (pendingCount === 0) observations.push([results.length, mergeBlock.mock.calls.length]);
+  });
+  await search.openIndex();
+
+  expect(observations).toEqual([
+    [40, 0],
+    [40, 2],
+  ]);
+  mergeBlock.mockRestore();
+});
+
 test('a transcript hit points at the segment that contains the phrase', async () => {
   const { database, search, storeTranscript, findIds } = await createFixture();
   const note = await storeNote(database);
@@ -92,8 +169,8 @@ test('follows edits, new transcripts and corrections', async () => {
   expect(await findIds('first')).toEqual([id]);
 
   await updateNote(database, id, { body: 'second' });
-  storeTranscript(id, ['call mister smyth']);
-  expect([await findIds('first'), await findIds('second smyth')]).toEqual([[], [id]]);
+  storeTranscript(id, ['call mister smythe']);
+  expect([await findIds('first'), await findIds('second smythe')]).toEqual([[], [id]]);
 
   const record = createWorkspaceRecord('c1', { userId: database.ownerId, orgId: null }, 1);
   await database.runTransaction((transaction) =>
@@ -105,10 +182,10 @@ test('follows edits, new transcripts and corrections', async () => {
       speaker: null,
     }),
   );
-  expect([await findIds('smyth'), await findIds('smith')]).toEqual([[], [id]]);
+  expect([await findIds('smythe'), await findIds('smith')]).toEqual([[], [id]]);
 
   await database.runTransaction((transaction) => transaction.remove('corrections', 'c1'));
-  expect(await findIds('smyth')).toEqual([id]);
+  expect(await findIds('smythe')).toEqual([id]);
 });
 
 test('snippets read a transcript once while it is unchanged', async () => {
@@ -152,7 +229,7 @@ test('rebuilds a torn cache and survives an unreadable transcript', async () => 
   warn.mockRestore();
 });
 
-test("drops a removed note's words from the cache even while the index is closed", async () => {
+test("drops a removed note's words from the cache", async () => {
   const { files, database, search, findIds, startSearch } = await createFixture();
   const readCache = () => Buffer.concat([...files.contentByPath.values()]).toString();
   const { id } = await storeNote(database, { body: 'confidential' });
@@ -161,6 +238,7 @@ test("drops a removed note's words from the cache even while the index is closed
   expect(readCache()).toContain('confidential');
 
   const restarted = startSearch();
+  await restarted.search.openIndex();
   await database.runTransaction((transaction) => transaction.remove('notes', id));
   await restarted.search.dispose();
   expect(readCache()).not.toContain('confidential');
@@ -192,83 +270,80 @@ test('indexes an edit that is made while the same note is being indexed', async 
   expect([await findIds('second spoken'), await findIds('first')]).toEqual([[id], []]);
 });
 
-describe('index blocks', () => {
-  const versionByText = new Map();
-  const sources = Object.entries({ title: 8, body: 1 }).map(([name, weight]) => ({
-    name,
-    weight,
-    getVersion(note) {
-      if (!versionByText.has(note[name])) versionByText.set(note[name], versionByText.size);
-      return note[name] ? versionByText.get(note[name]) : null;
-    },
-    readPassages: (note) => note[name].split('\n').map((text) => ({ text })),
-  }));
+describe('SourceIndex', () => {
+  const createIndex = (files = new MemoryFileStore()) => new SourceIndex({ name: 'body', weight: 1 }, files);
 
-  /** An undefined note is a removal. */
-  async function applyChanges(blocks, noteById) {
-    for (const id of noteById.keys())
-      if (!blocks.some(({ noteIds }) => noteIds.includes(id))) allocateSlot(blocks, id);
-    for (const block of blocks) {
-      const updates = block.noteIds.flatMap((id, slotIndex) =>
-        noteById.has(id) ? { slotIndex, note: noteById.get(id) } : [],
-      );
-      await updateBlock(block, sources, updates, new TimeSlicer());
+  /** An undefined text is a removal. */
+  function applyChanges(index, changes) {
+    for (const [noteId, text] of changes) {
+      if (text === undefined) index.removeText(noteId);
+      else index.setText(noteId, { version: text, ...createScannableText(text.split('\n'), new Map()) });
     }
   }
 
-  function scoreByLinearScan(note, queryTerms) {
-    const termScores = queryTerms.map((queryTerm) =>
-      sources.reduce((score, { name, weight }) => {
-        const terms = tokenizeText(note[name]).map(({ text }) => toTerm(text));
-        if (terms.includes(queryTerm)) return score + weight;
-        return score + (terms.some((term) => term.startsWith(queryTerm)) ? weight * 0.6 : 0);
-      }, 0),
-    );
-    return termScores.includes(0) ? 0 : termScores.reduce((sum, score) => sum + score, 0);
+  async function mergeBlocks(index) {
+    while (index.needsMerge) await index.mergeBlock(new TimeSlicer());
   }
 
-  test('score like a linear scan through additions, edits and removals', async () => {
-    const unit = fc.constantFrom(...'aaabbAé1ß⒈ﷺ项目𠀀{}\\,  \t\n');
-    const text = fc.string({ unit, maxLength: 120, size: 'max' });
-    const changes = fc.array(
-      fc.tuple(
-        fc.nat(2 * SLOT_COUNT).map(String),
-        fc.option(fc.record({ title: text, body: text }), { nil: undefined }),
-      ),
-      { maxLength: 300, size: 'max' },
-    );
+  function getScores(index, prefix) {
+    const scoreByNoteId = new Map();
+    index.addScores(prefix, scoreByNoteId);
+    return Object.fromEntries(scoreByNoteId);
+  }
+
+  function scoreByLinearScan(textById, prefix) {
+    const entries = [...textById].flatMap(([noteId, text = '']) => {
+      const terms = tokenizeText(text).map((token) => toTerm(token.text));
+      return terms.some((term) => term.startsWith(prefix))
+        ? [[noteId, terms.includes(prefix) ? 1 : 0.6]]
+        : [];
+    });
+    return Object.fromEntries(entries);
+  }
+
+  test('matches like a linear scan, before and after merging, through additions, edits and removals', async () => {
+    const unit = fc.constantFrom(..."aaabbAé110ßﷺ项目𠀀{}\\,.'-(   \t\n");
+    const text = fc.option(fc.string({ unit, maxLength: 120, size: 'max' }), { nil: undefined });
+    const changes = fc.array(fc.tuple(fc.nat(2 * SLOT_COUNT).map(String), text), {
+      maxLength: 300,
+      size: 'max',
+    });
     const queries = fc.array(fc.string({ unit, maxLength: 5 }), { minLength: 6, maxLength: 6 });
     await fc.assert(
       fc.asyncProperty(fc.array(fc.tuple(changes, queries), { maxLength: 4 }), async (steps) => {
-        const blocks = [];
-        let noteById = new Map();
+        const files = new MemoryFileStore();
+        const index = createIndex(files);
+        let textById = new Map();
         for (const [stepChanges, stepQueries] of steps) {
-          await applyChanges(blocks, new Map(stepChanges));
-          noteById = new Map([...noteById, ...stepChanges]);
-          for (const queryTerms of stepQueries.map(parseSearchQuery)) {
-            const expectedScores = [...noteById]
-              .map(([id, note]) => [id, note ? scoreByLinearScan(note, queryTerms) : 0])
-              .filter(([, score]) => score > 0);
-            expect(Object.fromEntries(scoreNotes(blocks, sources, queryTerms))).toEqual(
-              Object.fromEntries(expectedScores),
-            );
-          }
+          applyChanges(index, stepChanges);
+          textById = new Map([...textById, ...stepChanges]);
+          const prefixes = stepQueries.flatMap((query) => parseSearchQuery(query));
+          const expectedScores = prefixes.map((prefix) => scoreByLinearScan(textById, prefix));
+          expect(prefixes.map((prefix) => Object.keys(getScores(index, prefix)))).toEqual(
+            expectedScores.map(Object.keys),
+          );
+          await mergeBlocks(index);
+          expect(prefixes.map((prefix) => getScores(index, prefix))).toEqual(expectedScores);
         }
-        await applyChanges(blocks, new Map([...noteById.keys()].map((id) => [id, undefined])));
-        expect(
-          blocks.flatMap(({ fields }) => Object.values(fields).filter(({ vocabulary }) => vocabulary)),
-        ).toEqual([]);
+        for (const noteId of textById.keys()) index.removeText(noteId);
+        await mergeBlocks(index);
+        await index.saveBlocks(new TimeSlicer());
+        const savedBlocks = await createIndex(files).loadBlocks(new TimeSlicer());
+        expect(savedBlocks.filter(({ vocabulary }) => vocabulary)).toEqual([]);
       }),
-      { seed: 1, numRuns: 8 },
+      { seed: 1, numRuns: 20 },
     );
   }, 60_000);
 
-  test('find any text by itself', async () => {
+  test('finds any text by itself', async () => {
     await fc.assert(
-      fc.asyncProperty(fc.string({ unit: 'grapheme' }), async (body) => {
-        const blocks = [];
-        await applyChanges(blocks, new Map([['note', { title: '', body }]]));
-        return parseSearchQuery(body).every((term) => scoreNotes(blocks, sources, [term]).has('note'));
+      fc.asyncProperty(fc.string({ unit: 'grapheme' }), async (text) => {
+        const index = createIndex();
+        const findMissingTerms = () => parseSearchQuery(text).filter((term) => !index.hasMatch('note', term));
+        applyChanges(index, [['note', text]]);
+        expect(findMissingTerms()).toEqual([]);
+        await mergeBlocks(index);
+        expect(findMissingTerms()).toEqual([]);
       }),
       { seed: 1, numRuns: 500 },
     );

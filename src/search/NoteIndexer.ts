@@ -1,0 +1,173 @@
+import { type Note, SECOND_MS, sumBy } from '@cuemark/domain';
+import { Mutex } from 'async-mutex';
+import { createStore } from 'zustand/vanilla';
+import type { Table } from '../storage';
+import type { FileStore, Unsubscribe } from '../types';
+import { logError, runInBackground } from '../utils/logError';
+import { TimeSlicer } from '../utils/TimeSlicer';
+import { removeOtherCacheVersions } from './blockFiles';
+import type { IndexBlock } from './indexBlock';
+import { createScannableText } from './scannableText';
+import type { Passage, SearchSource } from './searchSources';
+import { SourceIndex } from './SourceIndex';
+import { TermDictionary } from './TermDictionary';
+import { listTerms } from './vocabulary';
+
+/** Doubles after each partial result, because rendering one takes time from indexing. */
+const FIRST_PUBLISH_INTERVAL_MS = 500;
+const MAX_PUBLISH_INTERVAL_MS = 4 * SECOND_MS;
+export const INDEX_SAVE_DELAY_MS = 5 * SECOND_MS;
+/** The files of this many notes are read concurrently. */
+const NOTE_BATCH_SIZE = 32;
+/** Bounds the memory and the scan time of the pending lists: over 1,000 hours of speech. */
+const MAX_PENDING_LENGTH = 64 * 1024 ** 2;
+
+async function readPassagesOrNull(source: SearchSource, note: Note): Promise<readonly Passage[] | null> {
+  try {
+    return await source.readPassages(note);
+  } catch (error) {
+    logError(`Indexing the ${source.name} of note ${note.id}`, error);
+    return null;
+  }
+}
+
+/** Keeps the indexes equal to the notes, in short time slices. Reads nothing until `openIndex` is called. */
+export class NoteIndexer {
+  /** A new state means that results can differ. `pendingCount` notes are not searchable yet. */
+  readonly store = createStore(() => ({ isOpen: false, pendingCount: 0 }));
+  readonly indexes: readonly SourceIndex[];
+  readonly dictionary = new TermDictionary();
+  private readonly queuedNoteIds = new Set<string>();
+  /** Their terms are not in `dictionary` yet. */
+  private readonly queuedBlocks: IndexBlock[] = [];
+  private readonly updateMutex = new Mutex();
+  private readonly saveMutex = new Mutex();
+  private readonly subscriptions: Unsubscribe[] = [];
+  private saveTimeout: ReturnType<typeof setTimeout> | undefined;
+  private isDisposed = false;
+
+  constructor(
+    private readonly notes: Table<Note>,
+    private readonly files: FileStore,
+    sources: readonly SearchSource[],
+  ) {
+    this.indexes = sources.map((source) => new SourceIndex(source, files));
+  }
+
+  /** Resolves once every text is merged. Notes are searchable earlier, the newest first: see `store`. */
+  openIndex(): Promise<void> {
+    if (!this.store.getState().isOpen && !this.isDisposed) {
+      const invalidateNotes = (noteIds: readonly string[]) => this.invalidateNotes(noteIds);
+      this.subscriptions.push(
+        this.notes.subscribe(invalidateNotes),
+        ...this.indexes.flatMap(({ source }) => source.subscribe?.(invalidateNotes) ?? []),
+      );
+      const newestFirst = [...this.notes.getAll()].sort((left, right) => right.createdAt - left.createdAt);
+      for (const { id } of newestFirst) this.queuedNoteIds.add(id);
+      this.store.setState({ isOpen: true, pendingCount: this.queuedNoteIds.size });
+      runInBackground(
+        'Loading the search index',
+        this.updateMutex.runExclusive(() => this.loadIndexes()),
+      );
+    }
+    return this.updateMutex.runExclusive(() => this.updateIndexes());
+  }
+
+  /** The words of removed notes still leave the files; other unfinished work is left to the next opening. */
+  async dispose(): Promise<void> {
+    this.isDisposed = true;
+    for (const unsubscribe of this.subscriptions) unsubscribe();
+    for (const noteId of this.queuedNoteIds) if (this.notes.get(noteId)) this.queuedNoteIds.delete(noteId);
+    await this.updateMutex.runExclusive(() => this.saveIndexes());
+  }
+
+  private invalidateNotes(noteIds: readonly string[]): void {
+    for (const noteId of noteIds) this.queuedNoteIds.add(noteId);
+    if (noteIds.length > 0) runInBackground('Updating the search index', this.openIndex());
+  }
+
+  /** Also queues the notes that were removed while the index was closed. */
+  private async loadIndexes(): Promise<void> {
+    const slicer = new TimeSlicer();
+    for (const index of this.indexes) {
+      const [blocks] = await Promise.all([index.loadBlocks(slicer), index.source.preload?.()]);
+      this.queuedBlocks.push(...blocks);
+      for (const noteId of index.getMergedNoteIds())
+        if (!this.notes.get(noteId)) this.queuedNoteIds.add(noteId);
+    }
+    await removeOtherCacheVersions(this.files);
+  }
+
+  /** Reading has priority over merging, because it is what makes a note searchable. */
+  private async updateIndexes(): Promise<void> {
+    const slicer = new TimeSlicer();
+    const termsByWord = new Map<string, string>();
+    let publishIntervalMs = FIRST_PUBLISH_INTERVAL_MS;
+    let publishedAt = performance.now();
+    let hasAddedTerms = false;
+    for (;;) {
+      if (this.isDisposed) {
+        this.queuedBlocks.length = 0;
+        for (const index of this.indexes) index.clearPendingTexts();
+      }
+      const pendingLength = sumBy(this.indexes, (index) => index.pendingLength);
+      if (this.queuedNoteIds.size > 0 && pendingLength < MAX_PENDING_LENGTH) {
+        await this.readNoteBatch(termsByWord, slicer);
+        if (this.queuedNoteIds.size > 0 && performance.now() - publishedAt < publishIntervalMs) continue;
+        this.store.setState({ pendingCount: this.queuedNoteIds.size });
+        publishedAt = performance.now();
+        publishIntervalMs = Math.min(2 * publishIntervalMs, MAX_PUBLISH_INTERVAL_MS);
+      } else {
+        const block = this.queuedBlocks.pop() ?? (await this.mergeBlock(slicer));
+        if (!block) break;
+        await this.dictionary.addTerms(listTerms(block.vocabulary), slicer);
+        hasAddedTerms = true;
+      }
+    }
+    if (hasAddedTerms) this.store.setState({ pendingCount: this.queuedNoteIds.size });
+  }
+
+  /** Reads only the texts whose version differs from the indexed one. */
+  private async readNoteBatch(termsByWord: Map<string, string>, slicer: TimeSlicer): Promise<void> {
+    const reads = [];
+    let noteCount = 0;
+    for (const noteId of this.queuedNoteIds) {
+      if (noteCount++ === NOTE_BATCH_SIZE) break;
+      this.queuedNoteIds.delete(noteId);
+      const note = this.notes.get(noteId);
+      for (const index of this.indexes) {
+        const version = note ? index.source.getVersion(note) : '';
+        if (index.hasVersion(noteId, version)) continue;
+        const read = note && version ? readPassagesOrNull(index.source, note) : null;
+        reads.push({ index, noteId, version, read });
+      }
+    }
+    for (const { index, noteId, version, read } of reads) {
+      const texts = (await read)?.map(({ text }) => text);
+      if (texts) index.setText(noteId, { version, ...createScannableText(texts, termsByWord) });
+      else index.removeText(noteId);
+      await slicer.yieldIfDue();
+    }
+    await slicer.yieldIfDue();
+  }
+
+  /** Resolves to null when nothing is left to merge. */
+  private async mergeBlock(slicer: TimeSlicer): Promise<IndexBlock | null> {
+    const index = this.indexes.find(({ needsMerge }) => needsMerge);
+    if (!index) return null;
+    const block = await index.mergeBlock(slicer);
+    this.saveTimeout ??= setTimeout(() => void this.saveIndexes(), INDEX_SAVE_DELAY_MS);
+    return block;
+  }
+
+  private saveIndexes(): Promise<void> {
+    clearTimeout(this.saveTimeout);
+    this.saveTimeout = undefined;
+    return this.saveMutex
+      .runExclusive(async () => {
+        const slicer = new TimeSlicer();
+        for (const index of this.indexes) await index.saveBlocks(slicer);
+      })
+      .catch((error: unknown) => logError('Saving the search index', error));
+  }
+}
