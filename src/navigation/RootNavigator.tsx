@@ -4,6 +4,7 @@ import { type ComponentType, useMemo, useState } from 'react';
 import { useServices } from '../hooks/useServices';
 import { createNavigationTheme, useReducedMotion, useTheme } from '../theme';
 import type { StackParamList } from '../types';
+import { BlockedPlaybackPrompt } from './BlockedPlaybackPrompt';
 import { linkingConfig } from './linking';
 import { navigationRef } from './navigationRef';
 import { routes } from './routes';
@@ -60,6 +61,7 @@ export function RootNavigator() {
           <Stack.Screen key={name} name={name} getComponent={routes[name] as () => ComponentType} />
         ))}
       </Stack.Navigator>
+      <BlockedPlaybackPrompt />
     </NavigationContainer>
   );
 }

@@ -1,4 +1,5 @@
 export * from './correctedTranscript';
+export * from './formatNoteDetails';
 export * from './markdownEditing';
 export * from './markdownText';
 export * from './markdownTokens';

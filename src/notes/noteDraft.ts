@@ -28,7 +28,8 @@ export type NoteDraft = ReturnType<typeof createNoteDraft>;
 
 /**
  * The editor's text with autosave. Changes that arrive by sync are merged into it. When the note does
- * not exist (it is new, or was removed elsewhere), the first save with text creates it.
+ * not exist (it is new, or was removed elsewhere), the first save with text creates it. A new note that is
+ * emptied is removed.
  */
 export function createNoteDraft(database: LocalDatabase, clock: Clock, initialNoteId: string) {
   const notes = database.getTable('notes');
@@ -36,7 +37,8 @@ export function createNoteDraft(database: LocalDatabase, clock: Clock, initialNo
   let noteId = initialNoteId;
   /** The stored text that the draft was derived from. */
   let base: DraftFields = notes.get(noteId) ?? { title: '', body: '' };
-  let isStored = notes.get(noteId) !== undefined;
+  const isNew = notes.get(noteId) === undefined;
+  let isStored = !isNew;
   let saveTimeout: ReturnType<typeof setTimeout> | undefined;
   const store = createStore<DraftState>(() => ({
     title: base.title,
@@ -61,7 +63,13 @@ export function createNoteDraft(database: LocalDatabase, clock: Clock, initialNo
   }
 
   function writeFields(transaction: WriteTransaction, fields: DraftFields) {
-    if (notes.get(noteId)) return transaction.update('notes', noteId, fields);
+    const isBlank = (fields.title + fields.body).trim() === '';
+    if (notes.get(noteId)) {
+      const hasAttachments = () => database.getTable('attachments').findBy('noteId', noteId).length > 0;
+      if (isNew && isBlank && !hasAttachments()) return transaction.remove('notes', noteId);
+      return transaction.update('notes', noteId, fields);
+    }
+    if (isBlank) return;
     // The id of a removed note has a tombstone on the server.
     if (isStored) noteId = createId();
     const origin = { ownerId: database.ownerId, createdAt: clock.now(), timeZone: clock.getTimeZone() };

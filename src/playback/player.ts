@@ -26,6 +26,8 @@ export interface PlayerState {
   positionMs: number;
   rate: number;
   error: unknown;
+  /** The latest request that was refused because the microphone was live. */
+  blockedRequest: { noteId: string; startMs: number } | null;
 }
 
 interface PlayerDependencies {
@@ -52,8 +54,9 @@ export function createPlayer({ database, audioOutput, getAudioUri }: PlayerDepen
   const notes = database.getTable('notes');
   const positions = database.getLocalTable(PLAYBACK_POSITIONS);
   const initialRate = database.getLocalTable(PLAYBACK_SETTINGS).get('rate')?.value ?? 1;
-  const store = createStore<PlayerState>(() => ({ ...IDLE_STATE, rate: initialRate }));
+  const store = createStore<PlayerState>(() => ({ ...IDLE_STATE, rate: initialRate, blockedRequest: null }));
   let activeSession: PlaybackSession | null = null;
+  let isBlocked = false;
 
   function savePosition(id: string, positionMs: number) {
     if (activeSession?.note.id === id) activeSession.savedPositionMs = positionMs;
@@ -156,6 +159,7 @@ export function createPlayer({ database, audioOutput, getAudioUri }: PlayerDepen
   function playAt(noteId: string, startMs: number) {
     const note = notes.get(noteId);
     if (!note?.audio || note.status === 'recording') return;
+    if (isBlocked) return store.setState({ blockedRequest: { noteId, startMs } });
     if (activeSession?.note.id === noteId) {
       store.setState({ status: activeSession.track ? 'playing' : 'loading' });
       seekTo(noteId, startMs);
@@ -173,6 +177,12 @@ export function createPlayer({ database, audioOutput, getAudioUri }: PlayerDepen
     store.setState({ status: 'paused' });
     activeSession.track?.pause();
     savePosition(activeSession.note.id, store.getState().positionMs);
+  }
+
+  /** Pauses, and releases the track so that the system cannot resume it. */
+  function unloadTrack() {
+    pause();
+    closeSession();
   }
 
   const unsubscribe = notes.subscribe((changedIds) => {
@@ -193,6 +203,11 @@ export function createPlayer({ database, audioOutput, getAudioUri }: PlayerDepen
       const positionMs = getPosition(note.id);
       if (activeSession?.note.id === note.id && store.getState().status !== 'paused') pause();
       else playAt(note.id, positionMs < note.durationMs ? positionMs : 0);
+    },
+    /** Playback would be recorded, so it is blocked while the microphone is live. */
+    setBlocked(shouldBlock: boolean) {
+      isBlocked = shouldBlock;
+      if (isBlocked) unloadTrack();
     },
     skipBy: (noteId: string, deltaMs: number) => seekTo(noteId, getPosition(noteId) + deltaMs),
     setRate(rate: number) {

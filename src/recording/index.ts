@@ -1,4 +1,4 @@
 export { addMarker, removeMarker } from './markers';
 export * from './Recorder';
-export type * from './recorderState';
+export * from './recorderState';
 export * from './recorderMessages';

@@ -34,3 +34,8 @@ export const IDLE_STATE = {
   levels: [],
   warning: null,
 } satisfies Partial<RecorderState>;
+
+/** An interrupted recording counts, because it continues without a tap. */
+export function isMicrophoneLive({ status }: RecorderState): boolean {
+  return status === 'recording' || status === 'interrupted';
+}

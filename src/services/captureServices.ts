@@ -1,5 +1,5 @@
 import { DeviceManager } from '../bluetooth';
-import { Recorder } from '../recording';
+import { isMicrophoneLive, Recorder } from '../recording';
 import { runInBackground } from '../utils/logError';
 import type { AccountContext } from './accountContext';
 import type { NoteServices } from './noteServices';
@@ -24,6 +24,7 @@ export function createCaptureServices(
     captureFiles: audioCapture.files,
     pausePlayback: () => player.pause(),
   });
+  recorder.store.subscribe((state) => player.setBlocked(isMicrophoneLive(state)));
   const devices = new DeviceManager({ database, files, clock, lifecycle, transport: bluetooth });
   runInBackground('Recovering recordings', recorder.recoverRecordings());
   onDispose(() => recorder.dispose());

@@ -1,6 +1,9 @@
 import { createStyles } from '../../theme';
 
 export const useStyles = createStyles((theme) => ({
+  item: { flexDirection: 'row', alignItems: 'center' },
+  link: { flex: 1 },
+  timestamp: { paddingHorizontal: theme.spacing.lg, paddingVertical: theme.spacing.md, alignSelf: 'center' },
   row: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,1 +1,2 @@
 export { AttachmentList } from './AttachmentList';
+export { AttachmentTimestamp } from './AttachmentTimestamp';

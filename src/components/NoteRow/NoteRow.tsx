@@ -2,8 +2,7 @@ import { getNoteTitle, type Note } from '@cuemark/domain';
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactNode } from 'react';
 import { useRecord } from '../../hooks/useRecords';
-import { getBodyPreview } from '../../notes';
-import { formatDateTime, formatDuration } from '../../utils/format';
+import { formatNoteDetails, getBodyPreview } from '../../notes';
 import { ListRow } from '../ListRow';
 import { NoteStatusBadge } from '../NoteStatusBadge';
 import { NoteThumbnail } from '../NoteThumbnail';
@@ -26,11 +25,7 @@ export const NoteRow = memo(function NoteRow({ note, excerpt, onPress, onLongPre
   const client = useRecord('clients', note.clientId);
   const isRecording = note.status === 'recording';
   const isPlayable = note.audio !== null && !isRecording;
-  const details = [
-    formatDateTime(note.createdAt),
-    isPlayable && formatDuration(note.durationMs),
-    client?.name,
-  ];
+  const details = [formatNoteDetails(note), client?.name];
   const preview = excerpt ?? getBodyPreview(note.body);
 
   function openNote() {

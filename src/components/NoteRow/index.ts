@@ -1,1 +1,2 @@
+export { NotePreview } from './NotePreview';
 export { NoteRow } from './NoteRow';

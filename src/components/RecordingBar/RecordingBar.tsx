@@ -102,16 +102,22 @@ function AutoSaveBanner() {
   );
 }
 
-/** The active recording outside its own screen, or the outcome of one that the user did not stop. */
-export function RecordingBar() {
+/** Null while nothing is being recorded. */
+export function ActiveRecordingBar() {
   const note = useRecord(
     'notes',
     useRecorderState((state) => state.noteId),
   );
+  return note ? <RecordingCard note={note} /> : null;
+}
+
+/** The active recording outside its own screen, or the outcome of one that the user did not stop. */
+export function RecordingBar() {
+  const isActive = useRecorderState((state) => state.noteId !== null);
   return (
     <>
       <UnsavedRecordingBanner />
-      {note ? <RecordingCard note={note} /> : <AutoSaveBanner />}
+      {isActive ? <ActiveRecordingBar /> : <AutoSaveBanner />}
     </>
   );
 }

@@ -1,2 +1,2 @@
-export { RecordingBar } from './RecordingBar';
+export { ActiveRecordingBar, RecordingBar } from './RecordingBar';
 export { UnsavedRecordingBanner } from './UnsavedRecordingBanner';

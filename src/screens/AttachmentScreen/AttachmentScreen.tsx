@@ -4,31 +4,35 @@ import FileX from 'lucide-react-native/icons/file-x';
 import Share from 'lucide-react-native/icons/share';
 import Trash from 'lucide-react-native/icons/trash';
 import {
+  AttachmentTimestamp,
   Banner,
   ErrorState,
   Header,
   LoadingState,
+  MediaBars,
   MinorEmptyState,
   Screen,
   useAsyncAction,
   useConfirm,
+  useHasActiveMedia,
 } from '../../components';
 import { useMediaUri } from '../../hooks/useMediaUri';
 import { useRecord } from '../../hooks/useRecords';
 import { useServices } from '../../hooks/useServices';
 import { useTransferProgress } from '../../hooks/useTransferProgress';
 import type { ScreenProps } from '../../types';
-import { formatFileSize, formatOffset } from '../../utils/format';
+import { formatFileSize } from '../../utils/format';
 import { getErrorMessage } from '../../utils/getErrorMessage';
 import { AttachmentViewer } from './AttachmentViewer';
 
 function AttachmentContent({ attachment, pageNumber }: { attachment: Attachment; pageNumber?: number }) {
-  const { id, fileName, mime, sizeBytes, atMs } = attachment;
+  const { id, fileName, mime, sizeBytes } = attachment;
   const navigation = useNavigation();
   const confirm = useConfirm();
   const { database, dependencies } = useServices();
   const { uri, error, retry } = useMediaUri({ collection: 'attachments', recordId: id });
   const progress = useTransferProgress(id);
+  const hasActiveMedia = useHasActiveMedia();
 
   const [shareFile] = useAsyncAction((fileUri: string) =>
     dependencies.sharing.shareFile({ uri: fileUri, fileName, mime }),
@@ -55,7 +59,6 @@ function AttachmentContent({ attachment, pageNumber }: { attachment: Attachment;
       : []),
   ];
   const missingTextReason = getMissingTextReason(attachment);
-  const caption = formatFileSize(sizeBytes) + (atMs === null ? '' : ` · at ${formatOffset(atMs)}`);
 
   function renderContent() {
     if (uri) return <AttachmentViewer attachment={attachment} uri={uri} pageNumber={pageNumber} />;
@@ -69,10 +72,18 @@ function AttachmentContent({ attachment, pageNumber }: { attachment: Attachment;
   return (
     <Screen
       header={
-        <Header title={fileName} caption={caption} onBack={() => navigation.goBack()} actions={actions} />
+        <Header
+          title={fileName}
+          caption={formatFileSize(sizeBytes)}
+          onBack={() => navigation.goBack()}
+          actions={actions}
+        />
       }
+      footer={hasActiveMedia && <MediaBars />}
+      footerPadded={false}
     >
       {missingTextReason && <Banner tone="warning" title="Not searchable" message={missingTextReason} />}
+      <AttachmentTimestamp attachment={attachment} />
       {renderContent()}
     </Screen>
   );

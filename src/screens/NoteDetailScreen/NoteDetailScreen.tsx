@@ -3,7 +3,14 @@ import { useNavigation } from '@react-navigation/native';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useDeferredValue, useEffect, useState } from 'react';
-import { Header, NoteActionSheet, NotePlayer, NoteSuggestions, Screen } from '../../components';
+import {
+  ActiveRecordingBar,
+  Header,
+  NoteActionSheet,
+  NotePlayer,
+  NoteSuggestions,
+  Screen,
+} from '../../components';
 import { useNoteAnalysis } from '../../hooks/useNoteAnalysis';
 import { useRecord } from '../../hooks/useRecords';
 import { useServices } from '../../hooks/useServices';
@@ -57,6 +64,7 @@ function NoteContent({ note }: { note: Note }) {
         isRegenerating={isRegenerating}
         onRegenerate={regenerateAnalysis}
       />
+      <ActiveRecordingBar />
       <NoteActionSheet
         note={note}
         leadingActions={analysisActions}

@@ -15,7 +15,7 @@ import {
   useAsyncAction,
 } from '../../components';
 import { useObservable } from '../../hooks/useObservable';
-import type { EditorText, TextSelection } from '../../notes';
+import { continueLinePrefix, type EditorText, type TextSelection } from '../../notes';
 import type { ScreenProps } from '../../types';
 import { getErrorMessage } from '../../utils/getErrorMessage';
 import { FormattingBar } from './FormattingBar';
@@ -50,15 +50,23 @@ export function NoteEditorScreen({ route, navigation }: ScreenProps<'NoteEditor'
     else navigation.goBack();
   });
 
+  function getEditorText(): EditorText {
+    return { text: body, selection: selectionRef.current ?? { start: body.length, end: body.length } };
+  }
+
   function applyFormat(formatText: (editorText: EditorText) => EditorText) {
-    const { text, selection } = formatText({
-      text: body,
-      selection: selectionRef.current ?? { start: body.length, end: body.length },
-    });
+    const { text, selection } = formatText(getEditorText());
     draft.editDraft({ body: text });
     selectionRef.current = selection;
     setRequestedSelection(selection);
     bodyInputRef.current?.focus();
+  }
+
+  function continueList(typedText: string): string {
+    const result = continueLinePrefix(getEditorText(), typedText);
+    if (result) selectionRef.current = result.selection;
+    setRequestedSelection(result?.selection);
+    return result?.text ?? typedText;
   }
 
   return (
@@ -117,10 +125,8 @@ export function NoteEditorScreen({ route, navigation }: ScreenProps<'NoteEditor'
           aria-label="Note text"
           placeholder="Write here. Markdown works too."
           value={body}
-          onChangeText={(text) => {
-            setRequestedSelection(undefined);
-            draft.editDraft({ body: text });
-          }}
+          transformText={continueList}
+          onChangeText={(text) => draft.editDraft({ body: text })}
           selection={requestedSelection}
           onSelectionChange={({ nativeEvent }) => {
             selectionRef.current = nativeEvent.selection;

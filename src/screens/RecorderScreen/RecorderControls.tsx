@@ -10,6 +10,9 @@ import { LabeledControl } from './LabeledControl';
 import { MarkerControl } from './MarkerControl';
 import { useStyles } from './RecorderScreen.styles';
 
+/** Start and Stop share one button, so the second tap of a double tap must not reach Stop. */
+const STOP_DELAY_MS = 700;
+
 export function RecorderControls({ onStart }: { onStart: () => void }) {
   const styles = useStyles();
   const { states } = useTheme();
@@ -20,6 +23,7 @@ export function RecorderControls({ onStart }: { onStart: () => void }) {
   const isActive = noteId !== null;
   const isRecording = status === 'recording';
   const isBusy = status === 'starting' || status === 'saving';
+  const hasJustStarted = useRecorderState((state) => state.positionMs < STOP_DELAY_MS) && isRecording;
   const [stopRecording] = useAsyncAction(() => recorder.stop());
   const [togglePause] = useAsyncAction(() => (isRecording ? recorder.pause() : recorder.resume()));
 
@@ -38,7 +42,7 @@ export function RecorderControls({ onStart }: { onStart: () => void }) {
         <Pressable
           role="button"
           aria-label={isActive ? 'Stop' : 'Start recording'}
-          disabled={isBusy}
+          disabled={isBusy || hasJustStarted}
           onPress={toggleRecording}
           style={({ pressed }) => [styles.recordButton, pressed && states.pressed]}
         >

@@ -2,15 +2,18 @@ import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useState } from 'react';
 import { Header, MinorEmptyState, Screen, useToast } from '../../components';
+import { useRecorderState } from '../../hooks/useRecorderState';
 import { useServices } from '../../hooks/useServices';
 import { useSession } from '../../hooks/useSession';
 import type { ScreenProps } from '../../types';
 import { CodeStep } from './CodeStep';
 import { EmailStep } from './EmailStep';
+import { RecordingStep } from './RecordingStep';
 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
   const { backend } = useServices().dependencies;
   const session = useSession();
+  const isRecording = useRecorderState((state) => state.noteId !== null);
   const { showToast } = useToast();
   const [email, setEmail] = useState('');
   const [step, setStep] = useState<'email' | 'code'>('email');
@@ -45,6 +48,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
         />
       );
     }
+    if (isRecording) return <RecordingStep onCancel={closeScreen} />;
     if (step === 'email')
       return <EmailStep initialEmail={email} onSubmit={requestCode} onSkip={closeScreen} />;
     return (

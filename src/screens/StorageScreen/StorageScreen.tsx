@@ -1,18 +1,11 @@
-import AudioLines from 'lucide-react-native/icons/audio-lines';
 import HardDrive from 'lucide-react-native/icons/hard-drive';
-import Package from 'lucide-react-native/icons/package';
-import Paperclip from 'lucide-react-native/icons/paperclip';
-import pluralize from 'pluralize';
 import { useState } from 'react';
 import {
   ErrorState,
   Header,
-  ListRow,
   LoadingState,
   MinorEmptyState,
   Screen,
-  Text,
-  Thumbnail,
   useAsyncAction,
   useConfirm,
   useToast,
@@ -24,17 +17,8 @@ import { removeUploadedAudio, sumAudioBytes, type StorageItem } from '../../stor
 import type { ScreenProps } from '../../types';
 import { formatFileSize } from '../../utils/format';
 import { StorageItemSheet } from './StorageItemSheet';
+import { StorageRow } from './StorageRow';
 import { StorageSummary } from './StorageSummary';
-
-function describeItem({ kind, audioBytes, isAudioRemovable, isTrashed }: StorageItem) {
-  if (kind === 'product') return { icon: Package, subtitle: 'Product files' };
-  const prefix = isTrashed ? 'In the trash · ' : '';
-  if (audioBytes === 0) return { icon: Paperclip, subtitle: `${prefix}Attachments` };
-  return {
-    icon: AudioLines,
-    subtitle: prefix + (isAudioRemovable ? 'Also in your account' : 'Only on this phone'),
-  };
-}
 
 export function StorageScreen({ navigation }: ScreenProps<'Storage'>) {
   const services = useServices();
@@ -45,9 +29,10 @@ export function StorageScreen({ navigation }: ScreenProps<'Storage'>) {
   const [selectedItem, setSelectedItem] = useState<StorageItem | null>(null);
 
   const [removeAudio, isRemoving] = useAsyncAction(async (items: StorageItem[]) => {
+    const subject = items.length === 1 ? `“${items[0]?.title}”` : `${items.length} notes`;
     const isConfirmed = await confirm({
       title: `Free up ${formatFileSize(sumAudioBytes(items))}?`,
-      message: `The audio of ${pluralize('note', items.length, true)} leaves this phone and stays in your account. It downloads again when you play it, which needs a connection.`,
+      message: `The audio of ${subject} leaves this phone and stays in your account. It downloads again when you play it, which needs a connection.`,
       confirmLabel: 'Remove from this phone',
     });
     if (!isConfirmed) return;
@@ -58,23 +43,6 @@ export function StorageScreen({ navigation }: ScreenProps<'Storage'>) {
     showToast(`Freed ${formatFileSize(freedBytes)}`);
   });
 
-  function renderItem({ item }: { item: StorageItem }) {
-    const { icon, subtitle } = describeItem(item);
-    return (
-      <ListRow
-        title={item.title}
-        subtitle={subtitle}
-        leading={<Thumbnail icon={icon} shape="square" size={44} />}
-        trailing={
-          <Text variant="mono" color="textSecondary">
-            {formatFileSize(item.totalBytes)}
-          </Text>
-        }
-        onPress={() => setSelectedItem(item)}
-      />
-    );
-  }
-
   return (
     <Screen header={<Header title="Storage" onBack={navigation.goBack} />}>
       {status === 'pending' && <LoadingState label="Measuring…" />}
@@ -83,7 +51,7 @@ export function StorageScreen({ navigation }: ScreenProps<'Storage'>) {
         <VirtualList
           data={usage.items}
           keyExtractor={(item) => item.id}
-          renderItem={renderItem}
+          renderItem={({ item }) => <StorageRow item={item} onPress={() => setSelectedItem(item)} />}
           maintainVisibleContentPosition={{ disabled: true }}
           ListHeaderComponent={<StorageSummary usage={usage} busy={isRemoving} onRemoveAudio={removeAudio} />}
           ListEmptyComponent={

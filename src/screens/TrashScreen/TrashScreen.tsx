@@ -9,8 +9,10 @@ import {
   IconButton,
   ListRow,
   MinorEmptyState,
+  NotePreview,
   NoteThumbnail,
   Screen,
+  Text,
   useAsyncAction,
   useConfirm,
   useToast,
@@ -18,12 +20,29 @@ import {
 } from '../../components';
 import { useRecords } from '../../hooks/useRecords';
 import { useServices } from '../../hooks/useServices';
-import { getRemainingTrashDays, listTrashedNotes, removeTrashedNotes, updateNote } from '../../notes';
+import {
+  formatNoteDetails,
+  getRemainingTrashDays,
+  listTrashedNotes,
+  removeTrashedNotes,
+  updateNote,
+} from '../../notes';
 import type { ScreenProps } from '../../types';
 
 function formatRemainingTime(note: Note, now: number): string {
   const dayCount = getRemainingTrashDays(note, now);
   return dayCount > 0 ? `${pluralize('day', dayCount, true)} left` : 'Will be deleted soon';
+}
+
+function describeDeletion(notes: readonly Note[]) {
+  const consequence = "Audio, transcripts and attachments are deleted too. This can't be undone.";
+  const [note] = notes;
+  return note && notes.length === 1
+    ? {
+        title: `Delete “${getNoteTitle(note)}” forever?`,
+        message: `${formatNoteDetails(note)}\n${consequence}`,
+      }
+    : { title: `Delete ${notes.length} notes forever?`, message: consequence };
 }
 
 export function TrashScreen({ navigation }: ScreenProps<'Trash'>) {
@@ -39,8 +58,7 @@ export function TrashScreen({ navigation }: ScreenProps<'Trash'>) {
   });
   const [deleteForever] = useAsyncAction(async (targetNotes: readonly Note[]) => {
     const isConfirmed = await confirm({
-      title: `Delete ${targetNotes.length === 1 ? 'this note' : `${targetNotes.length} notes`} forever?`,
-      message: "Audio, transcripts and attachments are deleted too. This can't be undone.",
+      ...describeDeletion(targetNotes),
       confirmLabel: 'Delete forever',
       destructive: true,
     });
@@ -56,7 +74,7 @@ export function TrashScreen({ navigation }: ScreenProps<'Trash'>) {
     return (
       <ListRow
         title={title}
-        subtitle={formatRemainingTime(note, dependencies.clock.now())}
+        subtitle={formatNoteDetails(note)}
         leading={<NoteThumbnail note={note} shape="square" size={40} />}
         trailing={
           <>
@@ -74,7 +92,12 @@ export function TrashScreen({ navigation }: ScreenProps<'Trash'>) {
             />
           </>
         }
-      />
+      >
+        <NotePreview note={note} />
+        <Text variant="caption" color="textTertiary">
+          {formatRemainingTime(note, dependencies.clock.now())}
+        </Text>
+      </ListRow>
     );
   }
 

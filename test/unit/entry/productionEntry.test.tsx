@@ -146,6 +146,7 @@ test('a recording continues when Android recreates the activity and remounts the
   screen.unmount();
 
   await openLink('recorder');
+  await act(() => jest.advanceTimersByTimeAsync(1000));
   await pressControl('button', 'Stop');
   expect(database.getTable('notes').get(noteId)).toMatchObject({
     status: 'local',

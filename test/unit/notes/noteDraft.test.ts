@@ -100,3 +100,20 @@ test('no interleaving of typing, saving and sync loses or repeats a line', async
     { seed: 1, numRuns: 150 },
   );
 });
+
+test('a new note that is emptied is removed, and later text creates another', async () => {
+  const { draft, notes } = await createFixture(null);
+  const saveBody = (body: string) => (draft.editDraft({ body }), draft.saveDraft());
+  await saveBody('Call');
+  await saveBody(' \n');
+  expect(notes.getAll()).toEqual([]);
+  await saveBody('Visit');
+  expect(notes.getAll()).toMatchObject([{ id: expect.not.stringMatching(/^a$/), body: 'Visit' }]);
+});
+
+test('an existing note that is emptied is kept', async () => {
+  const { draft, notes } = await createFixture({ body: 'Call' });
+  draft.editDraft({ title: '', body: '' });
+  await draft.saveDraft();
+  expect(notes.getAll()).toMatchObject([{ id: 'a', body: '' }]);
+});

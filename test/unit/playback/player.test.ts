@@ -124,3 +124,24 @@ test('after any interleaving of commands, one track is loaded and it matches the
     { seed: 1, numRuns: 300 },
   );
 });
+
+test('while blocked, releases its track, keeps the position and reports a request without playing it', async () => {
+  const { player, tracks } = await createFixture();
+  player.playAt('a', 5000);
+  await flushTasks();
+  player.setBlocked(true);
+  player.playAt('b', 700);
+  await flushTasks();
+  expect(tracks).toMatchObject([{ isReleased: true }]);
+  expect(player.store.getState()).toMatchObject({
+    noteId: 'a',
+    status: 'paused',
+    positionMs: 5000,
+    blockedRequest: { noteId: 'b', startMs: 700 },
+  });
+
+  player.setBlocked(false);
+  player.playAt('a', 5000);
+  await flushTasks();
+  expect(tracks[1]).toMatchObject({ isPlaying: true, positionMs: 5000 });
+});
