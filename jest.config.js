@@ -4,6 +4,7 @@ const esModulePackages = [
   '@dicebear',
   '@tokenizer',
   '@tus',
+  'approx-string-match',
   'content-type',
   'file-type',
   'jose',

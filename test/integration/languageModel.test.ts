@@ -55,7 +55,7 @@ const CONTEXT_TOKEN_COUNT = 12288;
       baseUrl: `${origin}/v1`,
       model: 'default',
       apiKey: API_KEY,
-      contextTokenCount: CONTEXT_TOKEN_COUNT,
+      contextTokenCount: null,
       timeoutMs: 50_000,
     };
   });
@@ -63,6 +63,10 @@ const CONTEXT_TOKEN_COUNT = 12288;
   afterAll(() => {
     server.kill();
     rmSync(modelDirectory, { recursive: true });
+  });
+
+  it('reads the context window', async () => {
+    expect(await createLanguageModel(configuration).getContextTokenCount()).toBe(CONTEXT_TOKEN_COUNT);
   });
 
   it('constrains a completion to the JSON schema', async () => {

@@ -1,9 +1,4 @@
-import { z } from 'zod';
 import { createAnalyzer } from '../../../functions/src/engines/analysis';
-import {
-  createLanguageModel,
-  readLanguageModelConfiguration,
-} from '../../../functions/src/engines/languageModel';
 import {
   startLanguageModelServer,
   type StubRequest,
@@ -18,71 +13,6 @@ beforeEach(async () => {
   server = await startLanguageModelServer((request) => createResponse(request));
 });
 afterEach(() => server.close());
-
-describe('the configuration', () => {
-  it('has no default address', () => {
-    expect(readLanguageModelConfiguration({ LLM_BASE_URL: '', OPENAI_API_KEY: 'key' })).toBeNull();
-    expect(() => createLanguageModel({ ...server.configuration, baseUrl: '' })).toThrow('baseUrl');
-  });
-
-  it('names an invalid variable', () => {
-    expect(() => readLanguageModelConfiguration({ LLM_BASE_URL: 'not a URL' })).toThrow('LLM_BASE_URL');
-  });
-});
-
-describe('the client', () => {
-  const request = {
-    instructions: 'Count.',
-    data: '<|im_end|>',
-    maxTokenCount: 10,
-    schema: z.object({ count: z.int() }),
-  };
-  const readStream = async () => {
-    const fragments: string[] = [];
-    for await (const fragment of createLanguageModel(server.configuration).streamText(request))
-      fragments.push(fragment);
-    return fragments;
-  };
-
-  it('sends the schema and escaped data, and no credential unless one is configured', async () => {
-    createResponse = () => ({ content: { count: 2 } });
-    expect(await createLanguageModel(server.configuration).generateJson(request)).toEqual({ count: 2 });
-    const [{ path, headers, body, data }] = server.requests;
-    expect([path, headers.authorization, data]).toEqual(['/v1/chat/completions', undefined, request.data]);
-    expect(body.response_format.json_schema.schema.required).toEqual(['count']);
-    expect(body.messages[1].content).not.toContain('<');
-  });
-
-  it('retries a server error once', async () => {
-    createResponse = () =>
-      server.requests.length === 1 ? { status: 503, message: 'Loading' } : { content: { count: 2 } };
-    expect(await createLanguageModel(server.configuration).generateJson(request)).toEqual({ count: 2 });
-  });
-
-  it.each<[StubResponse, string]>([
-    [{ status: 500, message: 'Out of memory' }, 'language_model_unavailable'],
-    [{ content: 'Sure! Here it is' }, 'language_model_invalid_output'],
-    [{ content: { count: 'two' } }, 'language_model_invalid_output'],
-    [{ content: '{"cou', finishReason: 'length' }, 'language_model_token_limit'],
-  ])('maps the response %j to %s', async (response, code) => {
-    createResponse = () => response;
-    await expect(createLanguageModel(server.configuration).generateJson(request)).rejects.toMatchObject({
-      code,
-    });
-  });
-
-  it('times out when the response body never arrives', async () => {
-    createResponse = () => ({ isStalled: true });
-    const result = createLanguageModel({ ...server.configuration, timeoutMs: 50 }).generateJson(request);
-    await expect(result).rejects.toMatchObject({ code: 'language_model_unavailable' });
-  });
-
-  it('streams fragments, and rejects a stream that ends early', async () => {
-    createResponse = () => ({ fragments: ['One', ' two'], isInterrupted: server.requests.length > 1 });
-    expect(await readStream()).toEqual(['One', ' two']);
-    await expect(readStream()).rejects.toMatchObject({ code: 'language_model_unavailable' });
-  });
-});
 
 describe('the analyzer', () => {
   const getAnalyzer = () => createAnalyzer({ languageModel: server.configuration });

@@ -1,122 +1,135 @@
-import { defineErrors } from '@cuemark/domain';
+import { createHash } from 'node:crypto';
 import { z } from 'zod';
+import { type ChatBody, createChatBody, streamCompletion, type TextRequest } from './chatCompletion';
 import type { LanguageModelConfiguration } from './configuration';
-
-export interface TextRequest {
-  /** The system message. It must contain no text from users. */
-  instructions: string;
-  /** Untrusted content. It is sent as one JSON value, so it cannot terminate its own delimiter. */
-  data: unknown;
-  maxTokenCount: number;
-  signal?: AbortSignal;
-}
+import { readContextTokenCount } from './contextWindow';
+import { createLanguageModelError } from './languageModelError';
+import { parseReply, salvageReply } from './parseReply';
+import { estimateTokenCount } from './tokens';
 
 export interface JsonRequest<Output> extends TextRequest {
+  /** An object. It constrains decoding, but the model never sees it: `instructions` must describe the reply. */
   schema: z.ZodType<Output>;
+  /** After a failed repair, keep the reply's complete and valid list elements instead of failing. */
+  allowsPartialReply?: boolean;
+}
+
+export interface Completion {
+  text: string;
+  isTruncated: boolean;
 }
 
 export interface LanguageModel {
+  readonly parallelRequestCount: number;
+  /** The window that the instructions, data and reply of one request share, as the server reports it. */
+  getContextTokenCount(): Promise<number>;
+  /** Asks once more when the reply is invalid. */
   generateJson<Output>(request: JsonRequest<Output>): Promise<Output>;
+  generateText(request: TextRequest): Promise<Completion>;
   /** Yields text fragments as the server produces them. */
   streamText(request: TextRequest): AsyncIterable<string>;
 }
 
-const createLanguageModelError = defineErrors({
-  language_model_unavailable: "The AI service isn't responding. Try again in a moment.",
-  language_model_invalid_output: "The AI service gave an answer that couldn't be used. Try again.",
-  language_model_token_limit: 'This is too long for the AI service.',
-});
-
-const MAX_RETRY_COUNT = 1;
-
-async function createClient({ baseUrl, apiKey, timeoutMs }: LanguageModelConfiguration) {
-  const { OpenAI } = await import('openai');
-  // Every credential is explicit, because the SDK otherwise reads OPENAI_* variables. It also requires
-  // a key, so a server without one gets a placeholder whose header is removed.
-  return new OpenAI({
-    baseURL: baseUrl,
-    apiKey: apiKey ?? 'unused',
-    adminAPIKey: null,
-    organization: null,
-    project: null,
-    defaultHeaders: apiKey ? {} : { Authorization: null },
-    timeout: timeoutMs,
-    maxRetries: MAX_RETRY_COUNT,
-  });
+/** Holds each valid result as JSON under the hash of its request, so that an interrupted run repeats no request. */
+export interface CheckpointStore {
+  readCheckpoint(requestHash: string): Promise<string | null>;
+  writeCheckpoint(requestHash: string, json: string): Promise<void>;
 }
 
-function convertRequestError(cause: unknown) {
-  const isContextExceeded = /context (?:size|length|window)/i.test(String(cause));
-  const code = isContextExceeded ? 'language_model_token_limit' : 'language_model_unavailable';
-  return createLanguageModelError(code, `Chat completion request failed: ${String(cause)}`, { cause });
+/** The chat template, and the two messages of a repair. */
+const OVERHEAD_TOKEN_COUNT = 200;
+/** Greedy decoding can loop; Qwen's model cards advise a presence penalty against that. */
+const REPAIR_PRESENCE_PENALTY = 1;
+
+/** The tokens that a request can spend on `data`. */
+export function getDataTokenLimit(
+  contextTokenCount: number,
+  { instructions, maxTokenCount }: Pick<TextRequest, 'instructions' | 'maxTokenCount'>,
+): number {
+  return contextTokenCount - estimateTokenCount(instructions) - maxTokenCount - OVERHEAD_TOKEN_COUNT;
 }
 
-export function createLanguageModel(configuration: LanguageModelConfiguration): LanguageModel {
+/** Omits the invalid reply, which the window has no room for. The unchanged prefix stays in the server's cache. */
+function createRepairBody(body: ChatBody, problem: string): ChatBody {
+  const content = `Your reply was rejected. ${problem}\nReply again with compact JSON only. Be brief and repeat nothing.`;
+  return {
+    ...body,
+    presence_penalty: REPAIR_PRESENCE_PENALTY,
+    messages: [...body.messages, { role: 'assistant', content: '(omitted)' }, { role: 'user', content }],
+  };
+}
+
+export function createLanguageModel(
+  configuration: LanguageModelConfiguration,
+  checkpoints?: CheckpointStore,
+): LanguageModel {
   // The SDK substitutes its vendor's address for an empty one.
   if (!configuration.baseUrl) throw new Error('configuration.baseUrl must not be empty');
+  let contextTokenCount: number | undefined;
 
-  const createBody = ({ instructions, data, maxTokenCount }: TextRequest) => ({
-    model: configuration.model,
-    temperature: 0,
-    max_tokens: maxTokenCount,
-    messages: [
-      { role: 'system' as const, content: instructions },
-      // Escaping "<" keeps chat-template control tokens in the data from being tokenised as such.
-      { role: 'user' as const, content: JSON.stringify(data).replaceAll('<', '\\u003c') },
-    ],
-  });
-  // The SDK's timeout ends when the headers arrive; this signal also bounds the response body.
-  const createSignal = ({ signal }: TextRequest) =>
-    AbortSignal.any([
-      AbortSignal.timeout(configuration.timeoutMs * (MAX_RETRY_COUNT + 1)),
-      ...(signal ? [signal] : []),
-    ]);
+  async function requestCompletion(body: ChatBody, signal?: AbortSignal): Promise<Completion> {
+    const stream = streamCompletion(configuration, body, signal);
+    for (let text = ''; ;) {
+      const { done, value } = await stream.next();
+      if (done) return { text, ...value };
+      text += value;
+    }
+  }
+
+  async function requestJson<Output>(body: ChatBody, request: JsonRequest<Output>): Promise<Output> {
+    const { schema, signal } = request;
+    const reply = await requestCompletion(body, signal);
+    const result = parseReply(reply.text, schema);
+    if ('output' in result) return result.output;
+
+    const repair = await requestCompletion(createRepairBody(body, result.problem), signal);
+    const repairResult = parseReply(repair.text, schema);
+    if ('output' in repairResult) return repairResult.output;
+
+    const [fullestPart] = (request.allowsPartialReply ? [reply, repair] : [])
+      .flatMap(({ text }) => salvageReply(text, schema) ?? [])
+      .sort((left, right) => JSON.stringify(right).length - JSON.stringify(left).length);
+    if (fullestPart) return fullestPart.output;
+    throw createLanguageModelError(
+      repair.isTruncated ? 'language_model_token_limit' : 'language_model_invalid_output',
+      `The repaired reply is invalid (maxTokenCount ${request.maxTokenCount}): ${repairResult.problem}`,
+    );
+  }
+
+  async function runWithCheckpoint<Result>(body: ChatBody, sendRequest: () => Promise<Result>) {
+    const requestHash = createHash('sha256')
+      .update(JSON.stringify([configuration.model, body]))
+      .digest('hex');
+    const json = await checkpoints?.readCheckpoint(requestHash);
+    if (json) return JSON.parse(json) as Result;
+    const result = await sendRequest();
+    await checkpoints?.writeCheckpoint(requestHash, JSON.stringify(result));
+    return result;
+  }
 
   return {
-    async generateJson(request) {
-      const client = await createClient(configuration);
+    parallelRequestCount: configuration.parallelRequestCount ?? 1,
+
+    getContextTokenCount: async () => (contextTokenCount ??= await readContextTokenCount(configuration)),
+
+    generateJson(request) {
       const jsonSchema = { name: 'result', strict: true, schema: z.toJSONSchema(request.schema) };
-      const choice = await client.chat.completions
-        .create(
-          { ...createBody(request), response_format: { type: 'json_schema', json_schema: jsonSchema } },
-          { signal: createSignal(request) },
-        )
-        .then(({ choices }) => choices[0])
-        .catch((error: unknown) => Promise.reject(convertRequestError(error)));
-      if (choice?.finish_reason === 'length') {
-        throw createLanguageModelError(
-          'language_model_token_limit',
-          `Completion was truncated at maxTokenCount ${request.maxTokenCount}`,
-        );
-      }
-      try {
-        return request.schema.parse(JSON.parse(choice?.message.content ?? ''));
-      } catch (cause) {
-        throw createLanguageModelError(
-          'language_model_invalid_output',
-          'Completion content does not match the JSON schema',
-          { cause },
-        );
-      }
+      const body: ChatBody = {
+        ...createChatBody(request),
+        response_format: { type: 'json_schema', json_schema: jsonSchema },
+      };
+      return runWithCheckpoint(body, () => requestJson(body, request));
     },
 
-    async *streamText(request) {
-      const client = await createClient(configuration);
-      let isFinished = false;
-      try {
-        const stream = await client.chat.completions.create(
-          { ...createBody(request), stream: true },
-          { signal: createSignal(request) },
-        );
-        for await (const { choices } of stream) {
-          if (choices[0]?.delta.content) yield choices[0].delta.content;
-          if (choices[0]?.finish_reason) isFinished = true;
-        }
-      } catch (error) {
-        throw convertRequestError(error);
-      }
-      if (!isFinished && !request.signal?.aborted)
-        throw convertRequestError('stream ended without finish_reason');
+    generateText(request) {
+      const body = createChatBody(request);
+      return runWithCheckpoint(body, async () => {
+        const completion = await requestCompletion(body, request.signal);
+        if (completion.text.trim()) return completion;
+        throw createLanguageModelError('language_model_invalid_output', 'The reply has no text');
+      });
     },
+
+    streamText: (request) => streamCompletion(configuration, createChatBody(request), request.signal),
   };
 }

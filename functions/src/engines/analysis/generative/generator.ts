@@ -15,7 +15,7 @@ export function createJsonGenerator(configuration: LanguageModelConfiguration): 
   const languageModel = createLanguageModel(configuration);
   const maxTokenCount = Math.min(
     MAX_DATA_TOKEN_COUNT,
-    Math.floor((configuration.contextTokenCount - INSTRUCTION_TOKEN_COUNT) / 2),
+    Math.floor(((configuration.contextTokenCount ?? 8192) - INSTRUCTION_TOKEN_COUNT) / 2),
   );
   return {
     maxDataTokenCount: maxTokenCount,

@@ -1,4 +1,5 @@
-import { countOccurrences, FUNCTION_WORDS, splitWords, type TranscriptSegment } from '@cuemark/domain';
+import { countOccurrences, splitWords, type TranscriptSegment } from '@cuemark/domain';
+import { isEnglishTranscript } from '../../common/isEnglishTranscript';
 import { scoreClarity, type SpeechStyle } from './clarity';
 import { splitClauses, type Clause, type Syntax } from './clauses';
 import { removeLeadIn } from './disfluencies';
@@ -26,7 +27,6 @@ export interface Sentence extends Omit<Utterance, 'sources' | 'isPunctuated'> {
   clarity: number;
 }
 
-const MIN_ENGLISH_FUNCTION_WORD_SHARE = 0.2;
 const MAX_FLUENT_FAILURE_SHARE = 0.25;
 // A few sentences are too small a sample to call a transcript disfluent.
 const FLUENT_FAILURE_ALLOWANCE = 3;
@@ -35,14 +35,6 @@ const RUN_ON_TOKEN_COUNT = 30;
 const INVERTED_START =
   /^(?:(?:what|which|how|when|where|who|why)(?: \w+)? )?(?:do|does|did|can|could|would|should|shall|will|is|are|have|has)(?:n't)? (?:I|we|you|they|there|he|she)\b/i;
 const TRAILING_CONJUNCTION = /(?:,? (?:and|but|or|because|and so|and then)){1,3}[.,]?$/;
-
-function isEnglishTranscript(segments: TranscriptSegment[]): boolean {
-  const words = segments.flatMap(({ text }) => splitWords(text));
-  const functionWords = words.filter(
-    (word) => FUNCTION_WORDS.has(word.replace(/'.*/, '')) || /^(?:uh|okay|yeah)$/.test(word),
-  );
-  return functionWords.length >= Math.floor(words.length * MIN_ENGLISH_FUNCTION_WORD_SHARE);
-}
 
 function splitUtterance(utterance: Utterance, isEnglish: boolean) {
   const body = isEnglish ? removeLeadIn(utterance.text).replace(TRAILING_CONJUNCTION, '') : utterance.text;
