@@ -50,9 +50,10 @@ export function prepareServerBundle({ workspace, entryFiles, outputDirectory }: 
   writeFileSync(path.join(outputDirectory, '.npmrc'), 'ignore-scripts=true\n');
 
   const sourceDirectory = path.join(workspaceDirectory, 'src');
-  const workerEntries = readdirSync(sourceDirectory, { recursive: true, encoding: 'utf8' })
-    .filter((filePath) => filePath.endsWith('.worker.ts'))
-    .map((filePath) => ({ in: path.join(sourceDirectory, filePath), out: path.basename(filePath, '.ts') }));
+  // Files that the code opens by name, beside its own module.
+  const siblingEntries = readdirSync(sourceDirectory, { recursive: true, encoding: 'utf8' })
+    .filter((filePath) => /\.(worker\.ts|opus)$/.test(filePath))
+    .map((filePath) => ({ in: path.join(sourceDirectory, filePath), out: path.parse(filePath).name }));
 
   return {
     entryPoints: [
@@ -60,13 +61,14 @@ export function prepareServerBundle({ workspace, entryFiles, outputDirectory }: 
         in: path.join(ROOT_DIRECTORY, filePath),
         out,
       })),
-      ...workerEntries,
+      ...siblingEntries,
     ],
     outdir: outputDirectory,
     bundle: true,
     platform: 'node',
     target: 'node20',
     format: 'cjs',
+    loader: { '.opus': 'copy' },
     external: Object.keys(dependencies),
     logLevel: 'warning',
   };

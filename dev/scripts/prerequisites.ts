@@ -11,10 +11,16 @@ const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
 export const CHROMIUM_DESCRIPTION =
   'Chromium, for the end-to-end tests (put it on PATH or set CHROMIUM_PATH)';
 
+export const LLAMA_SERVER_DESCRIPTION = "llama.cpp's llama-server (put it on PATH or set LLAMA_SERVER_PATH)";
+
 const findCommand = (command: string) => which.sync(command, { nothrow: true });
 
 export function findChromium(): string | undefined {
   return process.env.CHROMIUM_PATH ?? CHROMIUM_COMMANDS.map(findCommand).find((path) => path !== null);
+}
+
+export function findLlamaServer(environment: Record<string, string | undefined>): string | null {
+  return findCommand(environment.LLAMA_SERVER_PATH || 'llama-server');
 }
 
 export function assertPrerequisites(): void {

@@ -1,41 +1,32 @@
-import path from 'node:path';
+import { type FileProcessor, processFiles, UsageError } from './processFiles';
 
 interface Command {
-  processFile(filePath: string): Promise<unknown>;
+  runCommand(commandArguments: string[]): Promise<void>;
 }
 
-const COMMANDS = new Map<string, () => Promise<Command>>([
-  ['transcribe-audio', () => import('./commands/transcribeAudio')],
-  ['analyze-transcript', () => import('./commands/analyzeTranscript')],
-  ['extract-text', () => import('./commands/extractText')],
-  ['answer-questions', () => import('./commands/answerQuestions')],
-]);
+const createFileCommand = ({ processFile }: { processFile: FileProcessor }): Command => ({
+  runCommand: (filePaths) => processFiles(filePaths, processFile),
+});
 
-/** A failed file still gets its line, so line N of the output always belongs to file N. */
-function reportFailure(filePath: string, error: unknown) {
-  const message = error instanceof Error ? error.message : String(error);
-  const code = error instanceof Error && 'code' in error ? error.code : undefined;
-  console.error(`${filePath}: ${message}`);
-  process.exitCode = 1;
-  return { error: message, code };
+const COMMANDS: [name: string, syntax: string, loadCommand: () => Promise<Command>][] = [
+  ['transcribe-audio', '[--language CODE] FILE...', () => import('./commands/transcribeAudio')],
+  ['analyze-transcript', 'FILE...', () => import('./commands/analyzeTranscript').then(createFileCommand)],
+  ['extract-text', 'FILE...', () => import('./commands/extractText').then(createFileCommand)],
+  ['answer-questions', 'FILE...', () => import('./commands/answerQuestions').then(createFileCommand)],
+  ['download-models', '[ID...]', () => import('./commands/downloadModels')],
+  ['check-models', '', () => import('./commands/checkModels')],
+];
+
+async function dispatchCommand([commandName = '', ...commandArguments]: string[]): Promise<void> {
+  const [, , loadCommand] = COMMANDS.find(([name]) => name === commandName) ?? [];
+  if (!loadCommand) throw new UsageError(`Unknown command "${commandName}"`);
+  await (await loadCommand()).runCommand(commandArguments);
 }
 
-async function runCommand([commandName = '', ...filePaths]: string[]) {
-  const loadCommand = COMMANDS.get(commandName);
-  if (!loadCommand || filePaths.length === 0) {
-    console.error(`Usage: npm run -s ai -- ${[...COMMANDS.keys()].join('|')} FILE...`);
-    process.exitCode = 2;
-    return;
+dispatchCommand(process.argv.slice(2)).catch((error: unknown) => {
+  console.error(error instanceof Error ? error.message : error);
+  process.exitCode = error instanceof UsageError ? 2 : 1;
+  if (error instanceof UsageError) {
+    for (const [name, syntax] of COMMANDS) console.error(`Usage: npm run -s ai -- ${name} ${syntax}`);
   }
-  const { processFile } = await loadCommand();
-  // npm runs scripts in the project root and passes the caller's directory as INIT_CWD.
-  const baseDirectory = process.env.INIT_CWD ?? '';
-  for (const filePath of filePaths) {
-    const result = await processFile(path.resolve(baseDirectory, filePath)).catch((error: unknown) =>
-      reportFailure(filePath, error),
-    );
-    console.log(JSON.stringify(result));
-  }
-}
-
-void runCommand(process.argv.slice(2));
+});

@@ -82,18 +82,18 @@ describe('selectSpeech', () => {
   const sentence = 'one two three four five six seven eight nine ten';
 
   it('refuses a recording that is uncertain throughout', () => {
-    expect(() => selectSpeech([createPhrase(sentence, 0, -1)])).toThrow(
+    expect(() => selectSpeech([createPhrase(sentence, 0, -1)], 'moonshine')).toThrow(
       expect.objectContaining({ code: 'unsupported_language' }),
     );
   });
 
   it('drops a guessed word, and finds no speech when nothing else was said', () => {
     const [speech, guess] = [createPhrase(sentence), createPhrase('Oh', 5000, -2)];
-    expect(selectSpeech([speech, guess])).toEqual([speech]);
-    expect(() => selectSpeech([guess])).toThrow('No speech found');
+    expect(selectSpeech([speech, guess], 'moonshine')).toEqual([speech]);
+    expect(() => selectSpeech([guess], 'moonshine')).toThrow('No speech found');
   });
 
   it('accepts a model that reports no confidence', () => {
-    expect(selectSpeech([createPhrase(sentence, 0, null)])).toHaveLength(1);
+    expect(selectSpeech([createPhrase(sentence, 0, null)], 'senseVoice')).toHaveLength(1);
   });
 });

@@ -1,11 +1,19 @@
+import { parseArgs } from 'node:util';
 import { createTranscriptionEngine, readTranscriptionOptions } from '../../engines/transcription';
+import { processFiles } from '../processFiles';
 
-const engine = createTranscriptionEngine(readTranscriptionOptions());
-
-export async function processFile(filePath: string) {
-  const { durationMs, segments } = await engine.transcribeAudio({ filePath });
-  return {
-    durationMs,
-    segments: segments.map(({ speaker, startMs, endMs, text }) => ({ speaker, startMs, endMs, text })),
-  };
+export function runCommand(args: string[]): Promise<void> {
+  const { values, positionals } = parseArgs({
+    args,
+    options: { language: { type: 'string' } },
+    allowPositionals: true,
+  });
+  const engine = createTranscriptionEngine(readTranscriptionOptions());
+  return processFiles(positionals, async (filePath) => {
+    const { durationMs, segments } = await engine.transcribeAudio({ filePath }, values);
+    return {
+      durationMs,
+      segments: segments.map(({ speaker, startMs, endMs, text }) => ({ speaker, startMs, endMs, text })),
+    };
+  });
 }

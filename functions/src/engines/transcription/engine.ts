@@ -4,17 +4,24 @@ import { decodeSamples, measureAudioDurationMs } from './audio/decodeAudio';
 import type { AudioSource } from './audio/ffmpeg';
 import { SAMPLES_PER_MS, sliceSamples } from './audio/samples';
 import type { TranscriptionOptions } from './options';
-import { readModelDirectory } from './sherpa/modelDirectory';
+import type { SpeechModelKind } from './recognizer';
 import { buildSegments } from './spans/buildSegments';
 import { selectSpeech } from './spans/selectSpeech';
 import { joinSpans } from './spans/joinSpans';
 import { planSpans, SPAN_OVERLAP_MS } from './spans/planSpans';
 import type { Span, SpanCheckpoint } from './spans/spanCheckpoint';
-import { TranscriptionError } from './transcriptionError';
+import type { Utterance } from './speech.worker';
+import { createSpeechModels, type SpeechModel } from './speechModels';
 import { planUtterances, VOICE_FRAME_MS } from './voice/planUtterances';
 import { createTaskRunner } from './workerPool';
 
-const BUILT_IN_LANGUAGES = ['en'];
+/** The length that each model decodes best. Whisper's word times are interpolated, so its utterances stay short. */
+const MAX_UTTERANCE_MS: Record<SpeechModelKind, number> = {
+  moonshine: 10_000,
+  transducer: 20_000,
+  senseVoice: 20_000,
+  whisper: 10_000,
+};
 const VOICE_TASK_MS = 2560 * VOICE_FRAME_MS;
 /** One span is decoded by ffmpeg while another occupies the workers; more would only hold memory. */
 const MAX_CONCURRENT_SPAN_COUNT = 2;
@@ -34,20 +41,14 @@ export type TranscriptionEngine = ReturnType<typeof createTranscriptionEngine>;
 export function createTranscriptionEngine(options: TranscriptionOptions) {
   const runTask = createTaskRunner(options);
   const limitSpans = pLimit(MAX_CONCURRENT_SPAN_COUNT);
-
-  /** ISO 639-1 codes. Loads no model. */
-  async function listLanguages(): Promise<string[]> {
-    return options.speechModelDirectory
-      ? (await readModelDirectory(options.speechModelDirectory)).languages
-      : BUILT_IN_LANGUAGES;
-  }
+  const { listLanguages, selectModel } = createSpeechModels(options.speechModels);
 
   /** A recording longer than `maxDurationMs` is decoded, and reported, only to just past that limit. */
   async function probeAudio(source: AudioSource, { maxDurationMs }: { maxDurationMs?: number } = {}) {
     return { durationMs: await measureAudioDurationMs(options.ffmpegPath, source, maxDurationMs) };
   }
 
-  async function findUtterances(samples: Float32Array) {
+  async function findUtterances(samples: Float32Array, { kind }: SpeechModel) {
     const blocks = await Promise.all(
       Array.from({ length: Math.ceil(samples.length / SAMPLES_PER_MS / VOICE_TASK_MS) }, (_, index) =>
         runTask(
@@ -56,7 +57,16 @@ export function createTranscriptionEngine(options: TranscriptionOptions) {
         ),
       ),
     );
-    return planUtterances(Float32Array.from(blocks.flatMap((probabilities) => [...probabilities])));
+    return planUtterances(
+      Float32Array.from(blocks.flatMap((probabilities) => [...probabilities])),
+      MAX_UTTERANCE_MS[kind],
+    );
+  }
+
+  async function transcribeUtterance({ recognizer }: SpeechModel, utterance: Utterance) {
+    return recognizer
+      ? runTask('createPhrases', { ...utterance, ...(await recognizer(utterance)) })
+      : runTask('transcribeUtterance', utterance);
   }
 
   /** Deterministic: a repeated call gives an identical checkpoint. */
@@ -65,12 +75,7 @@ export function createTranscriptionEngine(options: TranscriptionOptions) {
     span: Span,
     { language = null }: LanguageOption = {},
   ): Promise<SpanCheckpoint> {
-    if (language !== null && !(await listLanguages()).includes(language)) {
-      throw new TranscriptionError(
-        'unsupported_language',
-        `The speech model does not support language "${language}"`,
-      );
-    }
+    const model = await selectModel(language);
     return limitSpans(async () => {
       const range = {
         startMs: Math.max(0, span.startMs - SPAN_OVERLAP_MS),
@@ -78,8 +83,8 @@ export function createTranscriptionEngine(options: TranscriptionOptions) {
       };
       const samples = await decodeSamples(options.ffmpegPath, source, range);
       const phrases = await Promise.all(
-        (await findUtterances(samples)).map((utterance) =>
-          runTask('transcribeUtterance', {
+        (await findUtterances(samples, model)).map((utterance) =>
+          transcribeUtterance(model, {
             samples: sliceSamples(samples, utterance),
             startMs: range.startMs + utterance.startMs,
             language,
@@ -88,6 +93,7 @@ export function createTranscriptionEngine(options: TranscriptionOptions) {
       );
       return {
         span,
+        speechModelKind: model.kind,
         speakerFeatureKind: options.speakerModelPath ? 'embedding' : 'cepstra',
         phrases: phrases.flat(),
       } as const;
@@ -99,13 +105,17 @@ export function createTranscriptionEngine(options: TranscriptionOptions) {
     checkpoints: SpanCheckpoint[],
     { speakerCount = null }: SpeakerOption = {},
   ): Promise<TranscriptSegment[]> {
-    const phrases = selectSpeech(joinSpans(checkpoints));
-    const featureKind = checkpoints[0]!.speakerFeatureKind;
-    if (checkpoints.some(({ speakerFeatureKind }) => speakerFeatureKind !== featureKind)) {
+    const { speechModelKind, speakerFeatureKind: featureKind } = checkpoints[0]!;
+    if (
+      checkpoints.some(
+        (other) => other.speechModelKind !== speechModelKind || other.speakerFeatureKind !== featureKind,
+      )
+    ) {
       throw new Error(
-        'The checkpoints differ in speakerFeatureKind: SPEAKER_MODEL_PATH changed during the job',
+        'The checkpoints differ in speechModelKind or speakerFeatureKind: a model changed during the job',
       );
     }
+    const phrases = selectSpeech(joinSpans(checkpoints), speechModelKind);
     const speakerIndexes = await runTask('labelSpeakers', { phrases, featureKind, speakerCount });
     return buildSegments(phrases, speakerIndexes, Math.max(...checkpoints.map(({ span }) => span.endMs)));
   }

@@ -3,10 +3,7 @@ import { workerData } from 'node:worker_threads';
 import { getEnclosingRange, shiftRange, sliceSamples } from './audio/samples';
 import { loadMoonshineRecognizer } from './moonshine/recognizer';
 import type { TranscriptionOptions } from './options';
-import type { Recognizer } from './recognizer';
-import { readModelDirectory } from './sherpa/modelDirectory';
-import { createSherpaRecognizer } from './sherpa/recognizer';
-import { loadSherpaOnnx } from './sherpa/sherpaOnnx';
+import type { Recognition, RecognitionRequest, Recognizer } from './recognizer';
 import { createEmbeddingExtractor } from './sherpa/speakerEmbedding';
 import { extractCepstra } from './speakers/cepstra';
 import { labelSpeakers } from './speakers/labelSpeakers';
@@ -14,10 +11,15 @@ import type { Phrase } from './spans/spanCheckpoint';
 import { splitPhrases } from './spans/splitWords';
 import { loadVoiceDetector } from './voice/silero';
 
-const { speechModelDirectory, speakerModelPath } = workerData as TranscriptionOptions;
+export interface Utterance extends RecognitionRequest {
+  /** Time of the first sample in the recording. */
+  startMs: number;
+}
+
+const { speakerModelPath } = workerData as TranscriptionOptions;
 
 let voiceDetector: ReturnType<typeof loadVoiceDetector> | undefined;
-let recognizer: Recognizer | undefined;
+let builtInRecognizer: Recognizer | undefined;
 let extractSpeakerFeatures: typeof extractCepstra | undefined;
 
 async function detectVoice(samples: Float32Array): Promise<Float32Array> {
@@ -25,23 +27,10 @@ async function detectVoice(samples: Float32Array): Promise<Float32Array> {
   return (await voiceDetector)(samples);
 }
 
-async function transcribeUtterance({
-  samples,
-  startMs,
-  language,
-}: {
-  samples: Float32Array;
-  startMs: number;
-  language: string | null;
-}): Promise<Phrase[]> {
-  recognizer ??= speechModelDirectory
-    ? createSherpaRecognizer(loadSherpaOnnx(), await readModelDirectory(speechModelDirectory))
-    : await loadMoonshineRecognizer();
+function createPhrases({ samples, startMs, words, confidence }: Utterance & Recognition): Phrase[] {
   const extractFeatures = (extractSpeakerFeatures ??= speakerModelPath
-    ? createEmbeddingExtractor(loadSherpaOnnx(), speakerModelPath)
+    ? createEmbeddingExtractor(speakerModelPath)
     : extractCepstra);
-
-  const { words, confidence } = await recognizer(samples, language);
   return splitPhrases(words).map((phraseWords) => ({
     words: phraseWords.map((word) => shiftRange(word, startMs)),
     confidence,
@@ -51,7 +40,13 @@ async function transcribeUtterance({
   }));
 }
 
-const tasks = { detectVoice, transcribeUtterance, labelSpeakers };
+/** Recognises with the built-in model. */
+async function transcribeUtterance(utterance: Utterance): Promise<Phrase[]> {
+  builtInRecognizer ??= await loadMoonshineRecognizer();
+  return createPhrases({ ...utterance, ...(await builtInRecognizer(utterance)) });
+}
+
+const tasks = { detectVoice, createPhrases, transcribeUtterance, labelSpeakers };
 export type Tasks = typeof tasks;
 
 // Piscina requires a default export. `RunTask` checks that `input` suits `name`.

@@ -5,7 +5,7 @@ import type { TranscriptionOptions } from './options';
 import { loadSherpaOnnx } from './sherpa/sherpaOnnx';
 import type { Tasks } from './speech.worker';
 
-/** Each worker holds its own copy of the models, so this bounds the memory. */
+/** Each worker holds its own copy of the built-in and speaker models, so this bounds the memory. */
 const MAX_WORKER_COUNT = 4;
 const IDLE_TIMEOUT_MS = 60_000;
 /** Small, so that frequent collections free the decoder's short-lived tensors. */
@@ -20,7 +20,7 @@ type RunTask = <Name extends keyof Tasks>(
 
 async function createPool(options: TranscriptionOptions, idleTimeoutMs: number): Promise<Piscina> {
   // Node 22 cannot load the addon again once every thread that loaded it has exited, so this thread holds it.
-  if (options.speechModelDirectory || options.speakerModelPath) loadSherpaOnnx();
+  if (options.speakerModelPath) loadSherpaOnnx();
   const { default: Pool } = await import('piscina');
   return new Pool({
     ...resolveWorkerOptions(__filename, 'speech.worker'),

@@ -14,7 +14,7 @@ export async function loadMoonshineRecognizer(): Promise<Recognizer> {
   const { default: tokenizer } = await import('llama-tokenizer-js');
   const encodeSamples = await loadMoonshineModel();
 
-  return async (samples) => {
+  return async ({ samples }) => {
     const decodeStep = await encodeSamples(normalizeLevel(samples, TARGET_RMS, MAX_GAIN));
     const tokens = await searchBeams(
       decodeStep,

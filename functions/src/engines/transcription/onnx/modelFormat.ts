@@ -1,9 +1,13 @@
 import { parse } from 'protobufjs';
 
-// The subset of onnx.proto that is needed to read weights and write a graph.
+// The subset of onnx.proto that is needed to read weights and metadata, and to write a graph.
 const modelType = parse(`
   syntax = "proto2";
-  message Model { optional int64 irVersion = 1; optional Graph graph = 7; repeated OperatorSet operatorSets = 8; }
+  message Model {
+    optional int64 irVersion = 1; optional Graph graph = 7; repeated OperatorSet operatorSets = 8;
+    repeated Entry metadata = 14;
+  }
+  message Entry { optional string key = 1; optional string value = 2; }
   message OperatorSet { optional string domain = 1; optional int64 version = 2; }
   message Graph {
     repeated Node nodes = 1; optional string name = 2; repeated Tensor initializers = 5;
@@ -69,6 +73,13 @@ export interface OnnxGraph {
 
 export function decodeGraph(modelBytes: Uint8Array): OnnxGraph {
   return (modelType.decode(modelBytes) as unknown as { graph: OnnxGraph }).graph;
+}
+
+export function decodeMetadata(modelBytes: Uint8Array): Record<string, string> {
+  const { metadata } = modelType.decode(modelBytes) as unknown as {
+    metadata: { key: string; value: string }[];
+  };
+  return Object.fromEntries(metadata.map(({ key, value }) => [key, value]));
 }
 
 export function encodeGraph(graph: OnnxGraph): Uint8Array {

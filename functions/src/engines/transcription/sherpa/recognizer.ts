@@ -1,59 +1,73 @@
+import { availableParallelism } from 'node:os';
+import { sumBy } from '@cuemark/domain';
+import pLimit from 'p-limit';
 import { SAMPLE_RATE, SAMPLES_PER_MS } from '../audio/samples';
-import type { Recognizer, Word } from '../recognizer';
-import type { SpeechModel } from './modelDirectory';
-import type { SherpaOnnx, SherpaResult } from './sherpaOnnx';
+import type { RecognitionRequest, Recognition, Recognizer } from '../recognizer';
+import { UTTERANCE_PADDING_MS } from '../voice/planUtterances';
+import { alignWords } from './alignWords';
+import type { SpeechModelFiles } from './modelFiles';
+import { createWaveform, loadSherpaOnnx, type SherpaRecognizer } from './sherpaOnnx';
 
-/** Tokens have only start times, so a word's last token is assumed to last no longer than this. */
-const MAX_TOKEN_MS = 320;
+/** Shorter input can yield no feature frames, which fails inference. */
+const MIN_INPUT_MS = 100;
+/** libuv's default. More decodes than threads would delay every file read and DNS lookup behind them. */
+const THREAD_POOL_SIZE = 4;
 
-function createConfiguration({ encoder, decoder, joiner, tokens }: SpeechModel, language: string | null) {
-  const modelFiles = joiner
-    ? { transducer: { encoder, decoder, joiner }, modelType: 'nemo_transducer' }
-    : { whisper: { encoder, decoder, language: language ?? '', task: 'transcribe' } };
-  return {
-    featConfig: { sampleRate: SAMPLE_RATE, featureDim: 80 },
-    modelConfig: { ...modelFiles, tokens, numThreads: 1 },
-  };
+const limitDecodes = pLimit(Math.min(THREAD_POOL_SIZE, availableParallelism()));
+
+function createModelConfiguration({ kind, graphs }: SpeechModelFiles, language: string | null) {
+  switch (kind) {
+    case 'transducer':
+      return { transducer: graphs, modelType: 'nemo_transducer' };
+    case 'senseVoice':
+      return { senseVoice: { ...graphs, language: language ?? 'auto', useInverseTextNormalization: 1 } };
+    case 'whisper':
+      return { whisper: { ...graphs, task: 'transcribe' } };
+  }
 }
 
-function groupTimedTokens({ tokens, timestamps }: SherpaResult, durationMs: number): Word[] {
-  const words: Word[] = [];
-  const startTimesMs = timestamps.map((seconds) => Math.min(durationMs, Math.round(seconds * 1000)));
-  tokens.forEach((token, index) => {
-    const startMs = startTimesMs[index]!;
-    const endMs = Math.min(startTimesMs[index + 1] ?? durationMs, startMs + MAX_TOKEN_MS);
-    const text = token.replace(/^[ ▁]/, '');
-    const word = words.at(-1);
-    if (word && text === token) Object.assign(word, { text: word.text + text, endMs });
-    else words.push({ text, startMs, endMs });
-  });
-  return words.filter(({ text }) => text !== '');
-}
+/** Loads the model on first use. One copy decodes on all cores, so call this in the main thread. */
+export function createSherpaRecognizer(files: SpeechModelFiles): Recognizer {
+  const recognizerByConfiguration = new Map<string, Promise<SherpaRecognizer>>();
 
-function interpolateWords(text: string, durationMs: number): Word[] {
-  const getTimeMs = (characterIndex: number) => Math.round((characterIndex / text.length) * durationMs);
-  return [...text.matchAll(/\S+/g)].map(({ 0: word, index }) => ({
-    text: word,
-    startMs: getTimeMs(index),
-    endMs: getTimeMs(index + word.length),
-  }));
-}
+  // SenseVoice is loaded once per language: `setConfig` would also reset its feature settings.
+  function loadRecognizer(language: string | null): Promise<SherpaRecognizer> {
+    const modelConfig = { ...createModelConfiguration(files, language), tokens: files.tokens, numThreads: 1 };
+    const key = JSON.stringify(modelConfig);
+    let recognizer = recognizerByConfiguration.get(key);
+    if (!recognizer) {
+      // A model's metadata overrides `featureDim`.
+      const featConfig = { sampleRate: SAMPLE_RATE, featureDim: 80 };
+      recognizer = loadSherpaOnnx().OfflineRecognizer.createAsync({ featConfig, modelConfig });
+      recognizerByConfiguration.set(key, recognizer);
+      recognizer.catch(() => recognizerByConfiguration.delete(key));
+    }
+    return recognizer;
+  }
 
-export function createSherpaRecognizer(sherpaOnnx: SherpaOnnx, model: SpeechModel): Recognizer {
-  const recognizer = new sherpaOnnx.OfflineRecognizer(createConfiguration(model, null));
-  return async (samples, language) => {
-    if (!model.joiner) recognizer.setConfig(createConfiguration(model, language));
-    const stream = recognizer.createStream();
-    stream.acceptWaveform({ samples, sampleRate: SAMPLE_RATE });
-    recognizer.decode(stream);
-    const result = recognizer.getResult(stream);
+  async function decodeUtterance({ samples, language }: RecognitionRequest): Promise<Recognition> {
     const durationMs = Math.floor(samples.length / SAMPLES_PER_MS);
-    const hasTokenTimes = result.timestamps.length === result.tokens.length;
+    if (durationMs < MIN_INPUT_MS) return { words: [], confidence: null };
+    const recognizer = await loadRecognizer(language);
+    const result = await limitDecodes(() => {
+      const stream = recognizer.createStream();
+      if (files.kind === 'whisper' && language) stream.setOption('language', language);
+      stream.acceptWaveform(createWaveform(samples));
+      return recognizer.decodeAsync(stream);
+    });
+    const logProbabilities = result.ys_log_probs;
     return {
-      words: hasTokenTimes
-        ? groupTimedTokens(result, durationMs)
-        : interpolateWords(result.text.trim(), durationMs),
-      confidence: null,
+      words: alignWords(result, durationMs),
+      confidence:
+        logProbabilities.length > 0 ? sumBy(logProbabilities, Number) / logProbabilities.length : null,
     };
+  }
+
+  return async (request) => {
+    const recognition = await decodeUtterance(request);
+    if (recognition.words.length > 0 || files.kind !== 'transducer') return recognition;
+    // Trailing silence can make Parakeet return nothing for a short utterance.
+    const samples = request.samples.subarray(0, -UTTERANCE_PADDING_MS * SAMPLES_PER_MS);
+    return decodeUtterance({ ...request, samples });
   };
 }

@@ -1,5 +1,6 @@
 import type { TranscriptSegment } from '@cuemark/domain';
 import { getEnclosingRange } from '../audio/samples';
+import { joinWords } from '../wordSpacing';
 import type { Phrase } from './spanCheckpoint';
 import { endsSentence, limitDuration, splitWhere } from './splitWords';
 
@@ -42,7 +43,7 @@ export function buildSegments(
       speaker: sentence[0]!.speaker,
       startMs,
       endMs,
-      text: sentence.map(({ text }) => text).join(' '),
+      text: joinWords(sentence),
     };
   });
 }

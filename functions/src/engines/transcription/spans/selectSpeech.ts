@@ -1,13 +1,26 @@
+import type { SpeechModelKind } from '../recognizer';
 import { TranscriptionError } from '../transcriptionError';
 import type { Phrase } from './spanCheckpoint';
 
-/** English meetings and calls average -0.1 to -0.45; other languages forced into English -0.6 to -1.3. */
-const MIN_ENGLISH_CONFIDENCE = -0.62;
+interface ConfidenceLimits {
+  /** Below this mean, the recording is in a language that the model lacks. */
+  recording: number;
+  /** Below this, the decoder was guessing at a cough, a laugh or music. */
+  utterance: number;
+}
+
+const NO_LIMITS: ConfidenceLimits = { recording: -Infinity, utterance: -Infinity };
+const CONFIDENCE_LIMITS: Record<SpeechModelKind, ConfidenceLimits> = {
+  // English meetings and calls average -0.1 to -0.45; other languages forced into English -0.6 to -1.3.
+  moonshine: { recording: -0.62, utterance: -1.1 },
+  // Not fitted to trained weights, so low enough to keep unclear speech: probabilities of 0.37 and 0.17.
+  transducer: { recording: -1, utterance: -1.8 },
+  senseVoice: NO_LIMITS,
+  whisper: NO_LIMITS,
+};
 /** A few uncertain words prove little, so the mean starts from this many words of typical English. */
 const PRIOR_WORD_COUNT = 5;
 const PRIOR_CONFIDENCE = -0.2;
-/** Below this, the decoder was guessing at a cough, a laugh or music. */
-const MIN_SPEECH_CONFIDENCE = -1.1;
 
 function getMeanConfidence(phrases: Phrase[]): number {
   const confidences = phrases.flatMap(({ words, confidence }) =>
@@ -19,18 +32,17 @@ function getMeanConfidence(phrases: Phrase[]): number {
   );
 }
 
-/** Drops guessed phrases. Throws if the English-only model heard another language, or if nothing remains. */
-export function selectSpeech(phrases: Phrase[]): Phrase[] {
+/** Drops guessed phrases. Throws if the speech is in a language that the model lacks, or if nothing remains. */
+export function selectSpeech(phrases: Phrase[], modelKind: SpeechModelKind): Phrase[] {
+  const limits = CONFIDENCE_LIMITS[modelKind];
   const meanConfidence = getMeanConfidence(phrases);
-  if (meanConfidence < MIN_ENGLISH_CONFIDENCE) {
+  if (meanConfidence < limits.recording) {
     throw new TranscriptionError(
       'unsupported_language',
-      `The speech is not English, or is too unclear to transcribe (confidence ${meanConfidence.toFixed(2)} is below ${MIN_ENGLISH_CONFIDENCE})`,
+      `The speech is in another language, or is too unclear to transcribe (confidence ${meanConfidence.toFixed(2)} is below ${limits.recording})`,
     );
   }
-  const speech = phrases.filter(
-    ({ confidence }) => confidence === null || confidence >= MIN_SPEECH_CONFIDENCE,
-  );
+  const speech = phrases.filter(({ confidence }) => confidence === null || confidence >= limits.utterance);
   if (speech.length === 0) throw new TranscriptionError('no_speech', 'No speech found');
   return speech;
 }

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { SPEECH_MODEL_KINDS } from '../recognizer';
 
 const timeRangeSchema = z.object({ startMs: z.int().nonnegative(), endMs: z.int().nonnegative() });
 const spanSchema = timeRangeSchema.extend({ index: z.int().nonnegative() });
@@ -8,12 +9,13 @@ const phraseSchema = z.object({
   words: z.array(timeRangeSchema.extend({ text: z.string() })).min(1),
   /** `Recognition.confidence` of the utterance that holds the phrase. */
   confidence: z.number().nullable(),
-  /** Base64 of signed bytes: cepstral frames, or one embedding from `SPEAKER_MODEL_PATH`. */
+  /** Base64 of signed bytes: cepstral frames, or one embedding from a speaker model. */
   speakerFeatures: z.string(),
 });
 
 export const spanCheckpointSchema = z.object({
   span: spanSchema,
+  speechModelKind: z.enum(SPEECH_MODEL_KINDS).default('moonshine'),
   speakerFeatureKind: z.enum(['cepstra', 'embedding']),
   /** Times are relative to the recording and extend into the neighbouring spans. */
   phrases: z.array(phraseSchema),

@@ -7,6 +7,17 @@ export interface Cluster extends WeightedVector {
   linkCounts: number[];
 }
 
+/** How one kind of speaker feature is compared. */
+export interface SpeakerMetric {
+  /** Above 1 for different voices. */
+  getSeparation(left: Cluster, right: Cluster): number;
+  /**
+   * Returns a phrase's negative log likelihood in `cluster`. A member is compared with the centroid of the other
+   * members, or a small cluster would attract its own.
+   */
+  createPhraseCost(cluster: Cluster): (phrase: WeightedVector, isMember: boolean) => number;
+}
+
 /** Renumbers labels from 0 in order of first appearance. */
 export function compactLabels(labels: number[]): number[] {
   const distinctLabels = [...new Set(labels)];

@@ -1,5 +1,7 @@
 import type { Phrase, SpeakerFeatureKind } from '../spans/spanCheckpoint';
+import { cepstralMetric } from './cepstralMetric';
 import { compactLabels, getCentroids } from './clusters';
+import { embeddingMetric } from './embeddingMetric';
 import { mergeClusters } from './mergeClusters';
 import { createObservations, type Observation } from './observations';
 import { findMinimumIndex, getSquaredDistance } from './vectors';
@@ -70,9 +72,15 @@ export async function labelSpeakers({
     2 * (speakerCount ?? 1),
     Math.min(MAX_CLUSTER_COUNT, Math.ceil(CLUSTERS_PER_ROOT_PHRASE * Math.sqrt(seeds.length))),
   );
+  const metric = featureKind === 'cepstra' ? cepstralMetric : embeddingMetric;
   return selectConsensus(
     Array.from({ length: RUN_COUNT }, (_, runIndex) =>
-      mergeClusters(observations, createClusters(observations, seeds, clusterCount, runIndex), speakerCount),
+      mergeClusters(
+        observations,
+        createClusters(observations, seeds, clusterCount, runIndex),
+        speakerCount,
+        metric,
+      ),
     ),
   );
 }

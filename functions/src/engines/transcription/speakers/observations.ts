@@ -4,14 +4,12 @@ import type { Phrase, SpeakerFeatureKind } from '../spans/spanCheckpoint';
 import { endsSentence } from '../spans/splitWords';
 import { CEPSTRUM_FRAME_MS, CEPSTRUM_SIZE } from './cepstra';
 import { linkPhrases } from './linkPhrases';
-import { addScaled, getDotProduct } from './vectors';
+import { addScaled, getDotProduct, normalizeLength } from './vectors';
 
 /** A phrase's frames share its tone of voice, so its weight saturates at this many seconds. */
 const MAX_WEIGHT = 3;
 /** Shrinks the covariance of a short recording toward its diagonal. */
 const PRIOR_FRAME_COUNT = 100;
-/** Gives a model's embeddings about the spread of whitened cepstra, so the same distance limit applies. */
-const EMBEDDING_LENGTH = 4.5;
 const MAX_SENTENCE_PAUSE_MS = 500;
 
 export interface WeightedVector {
@@ -53,11 +51,6 @@ function getWhitenedMeans(phraseFrames: Int8Array[]): Float64Array[] {
   return means.map((mean) => Float64Array.from(rows, (row) => getDotProduct(row, mean)));
 }
 
-function scaleEmbedding(values: Int8Array): Float64Array {
-  const scale = EMBEDDING_LENGTH / (Math.hypot(...values) || 1);
-  return Float64Array.from(values, (value) => value * scale);
-}
-
 export async function createObservations(
   phrases: Phrase[],
   featureKind: SpeakerFeatureKind,
@@ -66,7 +59,9 @@ export async function createObservations(
     ({ speakerFeatures }) => new Int8Array(Buffer.from(speakerFeatures, 'base64')),
   );
   const hasFrames = featureKind === 'cepstra';
-  const vectors = hasFrames ? getWhitenedMeans(features) : features.map(scaleEmbedding);
+  const vectors = hasFrames
+    ? getWhitenedMeans(features)
+    : features.map((values) => normalizeLength(new Float64Array(values)));
   const links = hasFrames ? await linkPhrases(phrases, features) : [];
 
   return phrases.map(({ words }, index) => {

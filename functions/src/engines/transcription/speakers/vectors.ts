@@ -1,4 +1,4 @@
-// Allocation-free inner loops over vectors of equal length.
+// Inner loops over vectors of equal length.
 
 export function addScaled(target: Float64Array, source: Float64Array, scale: number): void {
   for (let index = 0; index < source.length; index++) target[index]! += source[index]! * scale;
@@ -14,6 +14,13 @@ export function getSquaredDistance(left: Float64Array, right: Float64Array): num
   let sum = 0;
   for (let index = 0; index < left.length; index++) sum += (left[index]! - right[index]!) ** 2;
   return sum;
+}
+
+/** A copy of length 1. The zero vector stays zero. */
+export function normalizeLength(vector: Float64Array): Float64Array {
+  const result = new Float64Array(vector.length);
+  addScaled(result, vector, 1 / (Math.sqrt(getDotProduct(vector, vector)) || 1));
+  return result;
 }
 
 export function findMinimumIndex(values: number[]): number {

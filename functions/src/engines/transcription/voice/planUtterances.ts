@@ -1,14 +1,13 @@
 import { getDurationMs, type TimeRange } from '../audio/samples';
 
 export const VOICE_FRAME_MS = 32;
+export const UTTERANCE_PADDING_MS = 384;
 
 const ONSET_PROBABILITY = 0.5;
 const CONTINUATION_PROBABILITY = 0.25;
 const MIN_SPEECH_MS = 160;
 const MAX_PAUSE_MS = 1500;
-const MAX_UTTERANCE_MS = 10_000;
 const MIN_PART_MS = 2000;
-const PADDING_MS = 384;
 const SPLIT_RADIUS_FRAMES = 8;
 
 /** Runs of frames above the continuation threshold that reach the onset threshold. */
@@ -41,8 +40,8 @@ function joinNearbyRegions(regions: TimeRange[]): TimeRange[] {
 }
 
 /** Splits recursively where the triangle-weighted speech probability is lowest: the middle of the longest pause. */
-function splitAtPauses(range: TimeRange, probabilities: Float32Array): TimeRange[] {
-  if (getDurationMs(range) <= MAX_UTTERANCE_MS) return [range];
+function splitAtPauses(range: TimeRange, probabilities: Float32Array, maxDurationMs: number): TimeRange[] {
+  if (getDurationMs(range) <= maxDurationMs) return [range];
   let splitMs = range.startMs;
   let lowestCost = Infinity;
   for (
@@ -60,17 +59,17 @@ function splitAtPauses(range: TimeRange, probabilities: Float32Array): TimeRange
     }
   }
   return [
-    ...splitAtPauses({ startMs: range.startMs, endMs: splitMs }, probabilities),
-    ...splitAtPauses({ startMs: splitMs, endMs: range.endMs }, probabilities),
+    ...splitAtPauses({ startMs: range.startMs, endMs: splitMs }, probabilities, maxDurationMs),
+    ...splitAtPauses({ startMs: splitMs, endMs: range.endMs }, probabilities, maxDurationMs),
   ];
 }
 
-/** Cuts speech into ordered, disjoint ranges of the length that a speech model decodes best. */
-export function planUtterances(probabilities: Float32Array): TimeRange[] {
+/** Cuts speech into ordered, disjoint ranges of at most `maxDurationMs`. */
+export function planUtterances(probabilities: Float32Array, maxDurationMs: number): TimeRange[] {
   return joinNearbyRegions(findSpeechRegions(probabilities))
     .map(({ startMs, endMs }) => ({
-      startMs: Math.max(0, startMs - PADDING_MS),
-      endMs: Math.min(probabilities.length * VOICE_FRAME_MS, endMs + PADDING_MS),
+      startMs: Math.max(0, startMs - UTTERANCE_PADDING_MS),
+      endMs: Math.min(probabilities.length * VOICE_FRAME_MS, endMs + UTTERANCE_PADDING_MS),
     }))
-    .flatMap((range) => splitAtPauses(range, probabilities));
+    .flatMap((range) => splitAtPauses(range, probabilities, maxDurationMs));
 }

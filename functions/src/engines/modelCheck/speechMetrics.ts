@@ -29,15 +29,19 @@ export function countWordErrors(referenceText: string, predictedText: string): E
   const predictedWords = normalizeWords(predictedText);
   let distances = Array.from({ length: predictedWords.length + 1 }, (_, index) => index);
   for (const referenceWord of referenceWords) {
-    const row = [distances[0] + 1];
+    const row = [distances[0]! + 1];
     predictedWords.forEach((word, index) => {
       row.push(
-        Math.min(row[index] + 1, distances[index + 1] + 1, distances[index] + Number(word !== referenceWord)),
+        Math.min(
+          row[index]! + 1,
+          distances[index + 1]! + 1,
+          distances[index]! + Number(word !== referenceWord),
+        ),
       );
     });
     distances = row;
   }
-  return { errorCount: distances[predictedWords.length], totalCount: referenceWords.length };
+  return { errorCount: distances[predictedWords.length]!, totalCount: referenceWords.length };
 }
 
 function findBestAssignmentTotal([row, ...otherRows]: number[][], usedColumns: number[] = []): number {
@@ -63,9 +67,9 @@ export function countSpeakerErrors(referenceTurns: SpeakerTurn[], predictedTurns
     const activeSpeakers = listSpeakers(referenceTurns.filter(isActive));
     const predictedTurn = predictedTurns.find(isActive);
     if (activeSpeakers.length !== 1 || !predictedTurn) continue;
-    frameCounts[referenceSpeakers.indexOf(activeSpeakers[0])][
+    frameCounts[referenceSpeakers.indexOf(activeSpeakers[0]!)]![
       predictedSpeakers.indexOf(predictedTurn.speaker)
-    ]++;
+    ]!++;
     totalCount++;
   }
   return { errorCount: totalCount - findBestAssignmentTotal(frameCounts), totalCount };

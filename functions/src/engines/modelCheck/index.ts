@@ -1,0 +1,2 @@
+export { checkModel } from './checkModel';
+export { listConfiguredModels } from './listConfiguredModels';
