@@ -2,6 +2,7 @@ import { createAccountFunctions } from './features/account';
 import { createAnswerRemovalHook, createAssistantFunctions } from './features/assistant';
 import { createAuthFunctions } from './features/auth';
 import { createBillingFunctions, type PurchaseVerifier } from './features/billing';
+import { createCapabilityFunctions } from './features/capabilities';
 import type { ServerContext } from './data/common/context';
 import { createExtractionFunctions } from './features/extraction';
 import { createMediaFunctions } from './features/media';
@@ -23,6 +24,7 @@ interface FunctionDependencies {
 export function createFunctions({ context, purchaseVerifier, maxConcurrentTaskCount }: FunctionDependencies) {
   return {
     ...createAuthFunctions(context),
+    ...createCapabilityFunctions(),
     ...createAccountFunctions(context, [createAccountDeletionHook(context)]),
     ...createMediaFunctions(context),
     ...createBillingFunctions(context, purchaseVerifier),

@@ -29,8 +29,10 @@ export function createFirebaseClients(
 }
 
 export function createFirebaseBackend({ auth, functions, ...firestoreClients }: FirebaseClients): Backend {
+  const publicFunctions = createFunctionsClient(functions);
   return {
-    auth: createAuthClient(auth, createFunctionsClient(functions)),
+    auth: createAuthClient(auth, publicFunctions),
+    publicFunctions,
     connect(userId) {
       function assertCurrentUser(): void {
         if (auth.currentUser?.uid !== userId)

@@ -1,5 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useReminderNavigation } from '../hooks/useReminderNavigation';
+import { useServerCapabilities } from '../hooks/useServerCapabilities';
+import { useServices } from '../hooks/useServices';
 import type { TabParamList } from '../types';
 import { PreloadedTab } from './PreloadedTab';
 import { routes } from './routes';
@@ -11,6 +13,8 @@ const Tabs = createBottomTabNavigator<TabParamList>();
 
 export function TabNavigator() {
   useReminderNavigation();
+  // Stores the report before it is needed offline. Without an account, only a screen that shows it asks.
+  useServerCapabilities({ shouldRefresh: useServices().account !== null });
   return (
     <Tabs.Navigator
       screenOptions={{ headerShown: false, lazy: false }}

@@ -1,3 +1,4 @@
+import { BUILT_IN_CAPABILITIES, DEFAULT_PROCESSING_OPTIONS } from '@cuemark/domain';
 import { createJSONStorage, persist } from 'zustand/middleware';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { KeyValueStorage, Preferences } from '../types';
@@ -8,6 +9,8 @@ const DEFAULT_PREFERENCES: Preferences = {
   uploadsOnWifiOnly: false,
   scenario: 'meeting',
   selectedOrgId: null,
+  serverCapabilities: BUILT_IN_CAPABILITIES,
+  spokenLanguage: DEFAULT_PROCESSING_OPTIONS.language,
 };
 
 export async function loadPreferencesStore(storage: KeyValueStorage): Promise<StoreApi<Preferences>> {

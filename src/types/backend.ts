@@ -35,6 +35,8 @@ export interface ServerConnection {
 
 export interface Backend {
   auth: AuthClient;
+  /** For the callables that need no account. */
+  publicFunctions: FunctionsClient;
   connect(userId: string): ServerConnection;
 }
 

@@ -1,4 +1,4 @@
-import type { Scenario } from '@cuemark/domain';
+import type { Scenario, ServerCapabilities } from '@cuemark/domain';
 
 /** Settings of this device, shared by its accounts. */
 export interface Preferences {
@@ -9,4 +9,8 @@ export interface Preferences {
   scenario: Scenario;
   /** The selected workspace. Null, or an organisation that the account is not in, means the private one. */
   selectedOrgId: string | null;
+  /** The server's last report. Read it through `useServerCapabilities`. */
+  serverCapabilities: ServerCapabilities;
+  /** The language last chosen for processing. */
+  spokenLanguage: string;
 }

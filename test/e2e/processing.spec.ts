@@ -125,21 +125,13 @@ test('without an entitlement the Paywall opens, and playback and editing still w
   await expect(page.getByRole('heading', { name: 'Website kickoff' })).toBeVisible();
 });
 
-test('an unsupported language and a silent recording fail with their reasons and use no minutes', async ({
-  page,
-}) => {
+test('a silent recording fails with its reason and uses no minutes', async ({ page }) => {
   test.slow();
   await openEntitledApp(page);
   await importAndOpen(page, 'Silence', synthesizeSignal('anullsrc', 3000));
   const panel = getProcessingPanel(page);
   await expect(panel).toContainText('600 minutes left');
-  await getButton(page, 'English · Detect speakers').click();
-  await page.getByLabel('Spoken language').selectOption({ label: 'German' });
   await getProcessButton(page).click();
-  await expectAfterJob(panel).toContainText("German can't be transcribed yet. Available: English.");
-
-  await page.getByLabel('Spoken language').selectOption({ label: 'English' });
-  await getButton(page, 'Retry').click();
   await expectAfterJob(panel).toContainText('No speech found');
   await expect(panel).toContainText('3 retries left');
   await expect(panel).toContainText('600 minutes left');

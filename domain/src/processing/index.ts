@@ -1,3 +1,4 @@
+export * from './capabilities';
 export * from './contracts';
 export * from './durationLimit';
 export * from './job';

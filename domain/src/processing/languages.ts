@@ -1,4 +1,4 @@
-/** The spoken languages that the app offers, by ISO 639-1 code. The server's model decides which it accepts. */
+/** The languages that the app can name, by ISO 639-1 code, in display order. */
 export const LANGUAGE_NAMES: Readonly<Record<string, string>> = {
   en: 'English',
   ar: 'Arabic',
@@ -37,6 +37,11 @@ export const LANGUAGE_NAMES: Readonly<Record<string, string>> = {
   uk: 'Ukrainian',
   vi: 'Vietnamese',
 };
+
+/** Those of `languages` that the app can name, in display order. */
+export function listNamedLanguages(languages: readonly string[]): string[] {
+  return Object.keys(LANGUAGE_NAMES).filter((language) => languages.includes(language));
+}
 
 export function getLanguageName(language: string): string {
   return LANGUAGE_NAMES[language] ?? language;

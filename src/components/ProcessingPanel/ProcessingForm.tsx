@@ -16,7 +16,9 @@ import { useState } from 'react';
 import { formatMinutes } from '../../billing';
 import { useEntitlementGate } from '../../hooks/useEntitlementGate';
 import { type EntitlementSummary, useEntitlements } from '../../hooks/useEntitlements';
+import { usePreference } from '../../hooks/usePreference';
 import { useLocalRow, useRecord } from '../../hooks/useRecords';
+import { useServerCapabilities } from '../../hooks/useServerCapabilities';
 import { PROCESSING_REQUESTS } from '../../processing';
 import { Banner } from '../Banner';
 import { Button } from '../Button';
@@ -49,13 +51,20 @@ export function ProcessingForm({ note }: { note: Note }) {
   const requireEntitlement = useEntitlementGate();
   const failedJob = job?.status === 'failed' ? job : undefined;
   const failure = request?.failure ?? failedJob?.failure;
-  const [options, setOptions] = useState(request?.options ?? job?.options ?? DEFAULT_PROCESSING_OPTIONS);
   const [areOptionsExpanded, setOptionsExpanded] = useState(false);
+  const showsOptions = areOptionsExpanded || failure?.code === 'unsupported_language';
+  const { languages } = useServerCapabilities({ shouldRefresh: showsOptions });
+  const defaultOptions = { ...DEFAULT_PROCESSING_OPTIONS, language: usePreference('spokenLanguage') };
+  const [selectedOptions, setOptions] = useState(request?.options ?? job?.options ?? defaultOptions);
+  const options = languages.includes(selectedOptions.language)
+    ? selectedOptions
+    : { ...selectedOptions, language: DEFAULT_PROCESSING_OPTIONS.language };
 
   const requiredMinutes = getRequiredMinutes(job?.durationMs ?? note.durationMs);
   const isRetry = failedJob ? getRemainingRetryCount(failedJob) > 0 : Boolean(failure);
   const [requestProcessing, isRequesting] = useAsyncAction(async () => {
     const services = await requireEntitlement({ feature: 'ai', requiredMinutes });
+    services?.preferences.setState({ spokenLanguage: options.language });
     await services?.processing.requestProcessing(note.id, options);
   });
 
@@ -77,8 +86,8 @@ export function ProcessingForm({ note }: { note: Note }) {
           </Text>
         </Stack>
       )}
-      {areOptionsExpanded || failure?.code === 'unsupported_language' ? (
-        <ProcessingOptionFields options={options} onChange={setOptions} />
+      {showsOptions ? (
+        <ProcessingOptionFields languages={languages} options={options} onChange={setOptions} />
       ) : (
         <Stack direction="row">
           <Chip

@@ -1,26 +1,37 @@
-import { LANGUAGE_NAMES, MAX_SPEAKER_COUNT_HINT, type ProcessingOptions } from '@cuemark/domain';
+import {
+  getLanguageName,
+  listNamedLanguages,
+  MAX_SPEAKER_COUNT_HINT,
+  type ProcessingOptions,
+} from '@cuemark/domain';
 import pluralize from 'pluralize';
 import { SelectField } from '../SelectField';
 
-const LANGUAGE_OPTIONS = Object.entries(LANGUAGE_NAMES).map(([value, label]) => ({ value, label }));
 const SPEAKER_COUNT_OPTIONS = Array.from({ length: MAX_SPEAKER_COUNT_HINT + 1 }, (_, speakerCount) => ({
   value: String(speakerCount),
   label: speakerCount === 0 ? 'Detect automatically' : pluralize('speaker', speakerCount, true),
 }));
 
 interface ProcessingOptionFieldsProps {
+  /** The languages that the server transcribes. */
+  languages: string[];
   options: ProcessingOptions;
   onChange: (options: ProcessingOptions) => void;
 }
 
-export function ProcessingOptionFields({ options, onChange }: ProcessingOptionFieldsProps) {
+export function ProcessingOptionFields({ languages, options, onChange }: ProcessingOptionFieldsProps) {
+  const languageOptions = listNamedLanguages(languages).map((value) => ({
+    value,
+    label: getLanguageName(value),
+  }));
   return (
     <>
       <SelectField
         label="Spoken language"
-        options={LANGUAGE_OPTIONS}
+        options={languageOptions}
+        hint={languageOptions.length === 1 ? "Other languages can't be transcribed yet." : undefined}
         value={options.language}
-        onChange={(language) => onChange({ ...options, language: language ?? options.language })}
+        onChange={(language) => onChange({ ...options, language })}
       />
       <SelectField
         label="Number of speakers"

@@ -1,9 +1,10 @@
-import { meetsRequirement, type PlanKind } from '@cuemark/domain';
+import { getLanguageName, listNamedLanguages, meetsRequirement, type PlanKind } from '@cuemark/domain';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { formatMinutes } from '../../billing';
 import { Banner, Header, LegalLinks, Screen, Stack, Text } from '../../components';
 import { type EntitlementSummary, useEntitlements } from '../../hooks/useEntitlements';
+import { useServerCapabilities } from '../../hooks/useServerCapabilities';
 import { useServices } from '../../hooks/useServices';
 import type { ScreenProps, StackParamList } from '../../types';
 import { PlanList } from './PlanList';
@@ -18,6 +19,7 @@ interface Introduction {
 function getIntroduction(
   { feature, requiredMinutes = 0 }: NonNullable<StackParamList['Paywall']>,
   { hasAi, availableMinutes }: EntitlementSummary,
+  canWrite: boolean,
 ): Introduction {
   if (feature === 'comic') {
     return {
@@ -35,16 +37,25 @@ function getIntroduction(
   }
   return {
     headline: 'Never listen to it twice',
-    message:
-      'Get transcripts, summaries, decisions and to-dos that play their moment, and an Assistant that answers from your notes.',
+    message: canWrite
+      ? 'Get transcripts, written summaries, decisions and to-dos that play their moment, Skills that draft and translate, and an Assistant that answers from your notes.'
+      : "Get transcripts, with summaries, decisions and to-dos in the speakers' own words. Each plays its moment, and the Assistant finds what was said.",
     firstKind: 'subscription',
   };
+}
+
+function describeLanguages(languages: string[]): string {
+  const names = listNamedLanguages(languages).map(getLanguageName);
+  return names.length === 1
+    ? `AI works on recordings in ${names[0]} only.`
+    : `AI works on recordings in ${names.slice(0, -1).join(', ')} and ${names.at(-1)}.`;
 }
 
 /** Opened for a `feature`, it closes once the user is entitled to it, so that the interrupted action continues. */
 export function PaywallScreen({ navigation, route: { params = {} } }: ScreenProps<'Paywall'>) {
   const { clock } = useServices().dependencies;
   const summary = useEntitlements();
+  const { languages, canWrite } = useServerCapabilities();
   const isFocused = useIsFocused();
   const { feature, requiredMinutes } = params;
   const isSatisfied =
@@ -54,12 +65,15 @@ export function PaywallScreen({ navigation, route: { params = {} } }: ScreenProp
     if (isSatisfied && isFocused) navigation.goBack();
   }, [isSatisfied, isFocused, navigation]);
 
-  const { headline, message, firstKind } = getIntroduction(params, summary);
+  const { headline, message, firstKind } = getIntroduction(params, summary, canWrite);
   return (
     <Screen scroll header={<Header title="Plans and packs" onBack={navigation.goBack} />}>
       <Stack gap="sm">
         <Text variant="figure">{headline}</Text>
         <Text color="textSecondary">{message}</Text>
+        <Text variant="supporting" color="textTertiary">
+          {describeLanguages(languages)}
+        </Text>
       </Stack>
       <PlanList firstKind={firstKind} />
       <Banner

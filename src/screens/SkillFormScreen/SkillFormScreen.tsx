@@ -6,6 +6,7 @@ import { useEffect, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { removeSkill, saveSkill, SKILL_FORMAT_LABELS, skillFormSchema } from '../../analysis';
 import {
+  Banner,
   Button,
   FormChipField,
   FormTextField,
@@ -17,6 +18,7 @@ import {
   useConfirm,
 } from '../../components';
 import { useRecord } from '../../hooks/useRecords';
+import { useServerCapabilities } from '../../hooks/useServerCapabilities';
 import { useServices } from '../../hooks/useServices';
 import type { ScreenProps } from '../../types';
 
@@ -29,6 +31,7 @@ const FORMAT_HINTS: Record<SkillOutputFormat, string> = {
 function SkillForm({ skill }: { skill: Skill | undefined }) {
   const navigation = useNavigation();
   const { database, dependencies } = useServices();
+  const { canWrite } = useServerCapabilities();
   const confirm = useConfirm();
   const [isDeleted, setIsDeleted] = useState(false);
   const form = useForm({
@@ -68,12 +71,22 @@ function SkillForm({ skill }: { skill: Skill | undefined }) {
       form={form}
       onSave={(values) => saveSkill(database, skill, values, dependencies.clock.now())}
     >
-      <FormTextField control={control} name="name" label="Name" placeholder="Objections" required />
+      <FormTextField
+        control={control}
+        name="name"
+        label="Name"
+        placeholder={canWrite ? 'Follow-up e-mail' : 'Objections'}
+        required
+      />
       <FormTextField
         control={control}
         name="prompt"
         label="Prompt"
-        placeholder="List the concerns and objections that the client raised."
+        placeholder={
+          canWrite
+            ? 'Draft a short e-mail to the client with what we agreed.'
+            : 'List the concerns and objections that the client raised.'
+        }
         multiline
         required
       >
@@ -85,6 +98,13 @@ function SkillForm({ skill }: { skill: Skill | undefined }) {
           {`${promptLength.toLocaleString('en')} / ${MAX_SKILL_PROMPT_LENGTH.toLocaleString('en')}`}
         </Text>
       </FormTextField>
+      {!canWrite && (
+        <Banner
+          inset={false}
+          title="Skills find what was said"
+          message="Name what to look for, and you get the speakers' own words. Your own Skills can't draft, rewrite or translate yet."
+        />
+      )}
       <FormChipField
         control={control}
         name="outputFormat"

@@ -1,3 +1,4 @@
+import { BUILT_IN_CAPABILITIES } from '@cuemark/domain';
 import type { SpeechModelLocation } from './options';
 import type { Recognizer, SpeechModelKind } from './recognizer';
 import { findModelFiles } from './sherpa/modelFiles';
@@ -17,7 +18,7 @@ interface ModelSource {
 }
 
 const BUILT_IN_SOURCE: ModelSource = {
-  listLanguages: async () => ['en'],
+  listLanguages: async () => BUILT_IN_CAPABILITIES.languages,
   openModel: async () => ({ kind: 'moonshine', recognizer: null }),
 };
 
