@@ -1,4 +1,4 @@
-/** Chinese and Japanese characters and their full-width punctuation. Korean is written with spaces. */
+/** Chinese and Japanese characters and their full-width punctuation. Korean and Thai spaces carry meaning. */
 const UNSPACED_CHARACTER = String.raw`[\p{sc=Han}\u3001-\u30ff\uff01-\uff9f]`;
 const UNSPACED_START = new RegExp(`^${UNSPACED_CHARACTER}`, 'u');
 const UNSPACED_END = new RegExp(`${UNSPACED_CHARACTER}$`, 'u');

@@ -1,8 +1,9 @@
 import type { TranscriptSegment } from '@cuemark/domain';
+import { endsSentence } from '@cuemark/domain/src/language/sentences';
 import { getEnclosingRange } from '../audio/samples';
 import { joinWords } from '../wordSpacing';
 import type { Phrase } from './spanCheckpoint';
-import { endsSentence, limitDuration, splitWhere } from './splitWords';
+import { limitDuration, splitWhere } from './splitWords';
 
 const MAX_SEGMENT_MS = 15_000;
 const SEGMENT_PAUSE_MS = 2000;
@@ -25,7 +26,7 @@ export function buildSegments(
     words,
     (previous, next) =>
       previous.speaker !== next.speaker ||
-      endsSentence(previous) ||
+      endsSentence(previous.text, next.text) ||
       next.startMs - previous.endMs > (/^\p{Lu}/u.test(next.text) ? CAPITALIZED_PAUSE_MS : SEGMENT_PAUSE_MS),
   ).flatMap((sentence) => limitDuration(sentence, MAX_SEGMENT_MS));
 

@@ -1,3 +1,4 @@
+import { endsSentence } from '@cuemark/domain/src/language/sentences';
 import { getDurationMs, getEnclosingRange, getMidpointMs } from '../audio/samples';
 import type { Word } from '../recognizer';
 
@@ -7,9 +8,6 @@ const CLAUSE_END_BONUS_MS = 300;
 const IMBALANCE_PENALTY_MS = 600;
 
 export const normalizeWord = ({ text }: Word) => text.toLowerCase().replace(/[^\p{L}\p{N}]/gu, '');
-
-export const endsSentence = ({ text }: Word) =>
-  /[.?!。？！]["'”]?$/.test(text) && !/^(Mrs?|Ms|Dr|Prof|St|vs|(\p{L}\.)+\p{L})\.$/u.test(text);
 
 export function splitWhere<Item>(
   items: Item[],
@@ -47,6 +45,7 @@ export function limitDuration<Item extends Word>(words: Item[], maxDurationMs: n
 export function splitPhrases(words: Word[]): Word[][] {
   return splitWhere(
     words,
-    (previous, next) => endsSentence(previous) || next.startMs - previous.endMs > PHRASE_PAUSE_MS,
+    (previous, next) =>
+      endsSentence(previous.text, next.text) || next.startMs - previous.endMs > PHRASE_PAUSE_MS,
   ).flatMap((group) => limitDuration(group, MAX_PHRASE_MS));
 }

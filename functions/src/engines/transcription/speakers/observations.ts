@@ -1,7 +1,7 @@
+import { endsSentence } from '@cuemark/domain/src/language/sentences';
 import { CholeskyDecomposition, inverse, Matrix } from 'ml-matrix';
 import { getDurationMs, getEnclosingRange } from '../audio/samples';
 import type { Phrase, SpeakerFeatureKind } from '../spans/spanCheckpoint';
-import { endsSentence } from '../spans/splitWords';
 import { CEPSTRUM_FRAME_MS, CEPSTRUM_SIZE } from './cepstra';
 import { linkPhrases } from './linkPhrases';
 import { addScaled, getDotProduct, normalizeLength } from './vectors';
@@ -77,7 +77,7 @@ export async function createObservations(
       links: links[index] ?? [],
       continuesSentence:
         previousWord !== undefined &&
-        !endsSentence(previousWord) &&
+        !endsSentence(previousWord.text, words[0]!.text) &&
         range.startMs - previousWord.endMs < MAX_SENTENCE_PAUSE_MS,
     };
   });
