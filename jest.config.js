@@ -7,6 +7,7 @@ const esModulePackages = [
   'approx-string-match',
   'content-type',
   'file-type',
+  'get-port',
   'jose',
   'llama-tokenizer-js',
   'marked',

@@ -19,6 +19,8 @@ interface LlamaServerOptions {
   modelPath: string;
   logPath: string;
   contextTokenCount?: number;
+  /** llama.cpp reads further options from its `LLAMA_ARG_*` variables. */
+  environment: Record<string, string | undefined>;
   /** Receives the function that ends the server, before the model has loaded. */
   addCleanup: (cleanup: () => unknown) => void;
 }
@@ -46,7 +48,7 @@ export async function startLlamaServer(options: LlamaServerOptions) {
   const server = spawn(
     executablePath,
     Object.entries(flags).flatMap(([name, value]) => [`--${name}`, String(value)]),
-    { env: { ...process.env, LLAMA_API_KEY: apiKey }, stdio: ['ignore', log, log] },
+    { env: { ...process.env, ...options.environment, LLAMA_API_KEY: apiKey }, stdio: ['ignore', log, log] },
   );
   closeSync(log);
   await once(server, 'spawn');

@@ -38,6 +38,7 @@ async function startCheckedModel(model: StandardModel, options: StandardModelOpt
           modelPath: getModelFilePath(readModelSettings(environment).modelDirectory, model),
           logPath: path.join(dataDirectory, 'llama-server.log'),
           contextTokenCount: Number(environment.LLM_CONTEXT_TOKENS) || undefined,
+          environment,
           addCleanup,
         })
       : null;

@@ -1,24 +1,24 @@
-import { spawn, type ChildProcess } from 'node:child_process';
 import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { z } from 'zod';
+import { startLlamaServer } from '../../dev/scripts/llamaServer';
 import { createAnalyzer } from '../../functions/src/engines/analysis';
 import {
   createLanguageModel,
   type LanguageModelConfiguration,
+  readLanguageModelConfiguration,
 } from '../../functions/src/engines/languageModel';
-import { createRandomModel } from '../support/randomLanguageModel';
+import { createRandomModel } from '../support/generatedModels/languageModel';
 import { memo } from '../support/transcripts';
 
 const serverPath = process.env.LLAMA_SERVER_PATH;
-const API_KEY = 'test-key';
 const CONTEXT_TOKEN_COUNT = 12288;
 
 // The model has random weights: these tests cover the protocol and the schemas, not the output's quality.
 (serverPath ? describe : describe.skip)('llama.cpp server', () => {
   let modelDirectory: string;
-  let server: ChildProcess;
+  let stopServer: () => unknown;
   let configuration: LanguageModelConfiguration;
   const request = { instructions: 'Describe the data.', data: { text: 'Hello' }, maxTokenCount: 500 };
 
@@ -26,42 +26,19 @@ const CONTEXT_TOKEN_COUNT = 12288;
     modelDirectory = mkdtempSync(path.join(tmpdir(), 'cuemark-llama-'));
     const modelPath = path.join(modelDirectory, 'random.gguf');
     writeFileSync(modelPath, createRandomModel());
-    const options = {
-      model: modelPath,
-      host: '127.0.0.1',
-      port: 0,
-      'ctx-size': CONTEXT_TOKEN_COUNT,
-      parallel: 1,
-      threads: 1,
-      'api-key': API_KEY,
-    };
-    server = spawn(
-      serverPath!,
-      Object.entries(options).flatMap(([name, value]) => [`--${name}`, String(value)]),
-      { stdio: ['ignore', 'ignore', 'pipe'] },
-    );
-    const origin = await new Promise<string>((resolve, reject) => {
-      let log = '';
-      server.stderr!.on('data', (chunk) => {
-        log += chunk;
-        const match = /listening on (http:\/\/127\.0\.0\.1:\d+)\s/.exec(log);
-        if (match) resolve(match[1]);
-      });
-      server
-        .on('error', reject)
-        .on('exit', (code) => reject(new Error(`llama-server exited with code ${code}: ${log}`)));
+    const { environment } = await startLlamaServer({
+      executablePath: serverPath,
+      modelPath,
+      logPath: path.join(modelDirectory, 'server.log'),
+      contextTokenCount: CONTEXT_TOKEN_COUNT,
+      environment: { ...process.env, LLAMA_ARG_THREADS: '1' },
+      addCleanup: (cleanup) => (stopServer = cleanup),
     });
-    configuration = {
-      baseUrl: `${origin}/v1`,
-      model: 'default',
-      apiKey: API_KEY,
-      contextTokenCount: null,
-      timeoutMs: 50_000,
-    };
+    configuration = readLanguageModelConfiguration(environment);
   });
 
-  afterAll(() => {
-    server.kill();
+  afterAll(async () => {
+    await stopServer();
     rmSync(modelDirectory, { recursive: true });
   });
 

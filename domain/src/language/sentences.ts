@@ -8,6 +8,9 @@ const ABBREVIATION_PATTERN = /\b(?:Mrs?|Ms|Dr|Prof|St|vs|approx|e\.g|i\.e)\.$/;
 /** "J.", "a.m.", "U.S.", "etc." and an ellipsis occur both inside and at the end of a sentence. */
 const AMBIGUOUS_END_PATTERN =
   /(?:(?:^|[\s(])[A-Z]|\b[A-Za-z]\.[A-Za-z]|\b(?:etc|Inc|Ltd|Co|Ave|Rd|sq|ft))\.$/;
+/** German and Danish write the day as an ordinal: "am 3. März". */
+const ORDINAL_DATE_PATTERN =
+  /\b\d{1,2}\.\n(?:januar|februar|märz|marts|april|ma[ij]|ju[nl]i|august|september|oktober|november|de[cz]ember)\b/i;
 const SENTENCE_START_PATTERN =
   /^(?:I|We|You|He|She|It|They|The|This|That|There|Then|And|But|So|Or|If|Is|Are|Do|Does|Can|Could|Would|What|Wh(?:en|ere|o|y|ich)|How|Let|Please|Okay|Yes|Yeah|No|Our|My|An?|Thanks?)\b(?!\.)/;
 
@@ -18,6 +21,7 @@ export function endsSentence(text: string, nextText?: string): boolean {
   const head = nextText?.trimStart().slice(0, CONTEXT_LENGTH);
   if (!head) return true;
   if (AMBIGUOUS_END_PATTERN.test(tail)) return SENTENCE_START_PATTERN.test(head);
+  if (ORDINAL_DATE_PATTERN.test(`${tail.slice(-4)}\n${head}`)) return false;
   if (/\bNo\.$/.test(tail)) return !/^\d{1,3}(?![\d,.])/.test(head);
   // Some recognisers write no capitals, so only an ellipsis or a quotation continues in lower case.
   return !/^\p{Ll}/u.test(head) || !/(?:\.\.|["'”’)])$/.test(tail);

@@ -66,6 +66,7 @@ test.each([
   ['We close at 5 p.m.|Then Dr. Lee and J. Smith lock up.'],
   ['It costs 1.5 million.|is that okay?|No.|400,000.'],
   ['She said "no."|Well... maybe No. 5 is.'],
+  ['Wir liefern am 3. März.|Das sind 12.|Maike prüft es.'],
   ['我们决定了。|你同意吗？！|「はい。」|好的'],
 ])('splits the sentences of %s', (markedText) => {
   const text = markedText.replace(/(?<=[ -~])\|/g, ' ').replaceAll('|', '');
