@@ -71,8 +71,8 @@ service cloud.firestore {
     }
     function isValidNotesRecord(data) {
       return changesOnly(data,
-          ['title', 'scenario', 'source', 'body', 'clientId', 'durationMs', 'deletedAt', 'timeZone',
-           'tags', 'markers', 'audio', 'speakerNames'],
+          ['title', 'scenario', 'source', 'deviceName', 'body', 'clientId', 'durationMs', 'deletedAt',
+           'timeZone', 'tags', 'markers', 'audio', 'speakerNames'],
           ['status', 'remoteUrl', 'suggestedTitle', 'transcriptVersion', 'outputsVersion',
            'isHandedOver'])
         && (!isCreation() || (data.status == 'local'
@@ -83,6 +83,7 @@ service cloud.firestore {
         && isText(data.title, 200)
         && data.scenario in ['lecture', 'meeting', 'visit', 'memo', 'imported']
         && data.source in ['mic', 'card', 'watch', 'import']
+        && (!('deviceName' in data) || (data.deviceName == null || isText(data.deviceName, 200)))
         && isText(data.body, 200000)
         && (data.clientId == null || isId(data.clientId))
         && data.durationMs is int && data.durationMs >= 0

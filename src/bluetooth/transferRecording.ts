@@ -3,6 +3,7 @@ import {
   createNote,
   deriveId,
   MAX_MEDIA_SIZE_BYTES,
+  MAX_NAME_LENGTH,
   type MediaFile,
 } from '@cuemark/domain';
 import { buf as updateCrc32 } from 'crc-32';
@@ -10,6 +11,7 @@ import { FILE_FORMATS, splitFileName } from '../importing/fileFormats';
 import { MIN_AVAILABLE_BYTES } from '../recording/recordingLimits';
 import { getMediaPath, type LocalDatabase, type LocalTableDefinition } from '../storage';
 import type { FileStore } from '../types';
+import { truncateText } from '../utils/truncateText';
 import { createBluetoothError } from './bluetoothErrors';
 import type { DeviceRecording } from './deviceRecordings';
 import { type DeviceDependencies, PAIRED_DEVICES, type PairedDevice } from './deviceState';
@@ -41,6 +43,7 @@ function saveNote({ database, clock, device }: TransferContext, recording: Devic
     ownerId: database.ownerId,
     scenario: device.kind === 'card' ? 'meeting' : 'memo',
     source: device.kind,
+    deviceName: truncateText(device.name, MAX_NAME_LENGTH),
     createdAt: recording.startedAt,
     updatedAt: clock.now(),
     timeZone: clock.getTimeZone(),

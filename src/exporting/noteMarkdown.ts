@@ -9,6 +9,7 @@ import {
   type Todo,
   type TranscriptSegment,
 } from '@cuemark/domain';
+import { escapeOperators } from '../notes';
 import { formatDuration, formatOffset } from '../utils/format';
 import { escapeMarkdown, formatList, formatSection, joinBlocks } from './markdownSyntax';
 import { formatOutputMarkdown, formatTodoList, OUTPUT_TITLES } from './outputMarkdown';
@@ -59,7 +60,7 @@ export function formatNoteMarkdown(noteDocument: NoteDocument): string {
   const blocks = [
     `# ${escapeMarkdown(getNoteTitle(note))}`,
     formatDetails(noteDocument),
-    formatSection(2, 'Notes', note.body.trimEnd()),
+    formatSection(2, 'Notes', escapeOperators(note.body.trimEnd())),
     ...formatOutputs(noteDocument),
     formatSection(2, 'Markers', formatList(markers)),
     formatSection(

@@ -1,8 +1,9 @@
 export * from './correctedTranscript';
 export * from './formatNoteDetails';
+export * from './markdownBlocks';
 export * from './markdownEditing';
+export type { MarkdownSpan } from './markdownSpans';
 export * from './markdownText';
-export * from './markdownTokens';
 export * from './noteChanges';
 export * from './noteDraft';
 export * from './noteFilter';

@@ -1,5 +1,10 @@
-import { type CalendarDate, deriveId, getNoteTitle, toCalendarDate } from '@cuemark/domain';
-import { tz } from '@date-fns/tz';
+import {
+  type CalendarDate,
+  createTimeZoneContext,
+  deriveId,
+  getNoteTitle,
+  toCalendarDate,
+} from '@cuemark/domain';
 import { addDays } from 'date-fns/addDays';
 import { parseISO } from 'date-fns/parseISO';
 import { subDays } from 'date-fns/subDays';
@@ -34,7 +39,7 @@ function listReminderItems(sources: AgendaSources): ReminderItem[] {
 
 /** One reminder per item on the morning of its due date; for a to-do without a date, the morning after its creation. */
 export function planReminders(sources: AgendaSources, timeZone: string, now: number): Reminder[] {
-  const inTimeZone = { in: tz(timeZone) };
+  const inTimeZone = { in: createTimeZoneContext(timeZone) };
   const getTriggerTime = (date: CalendarDate) => parseISO(`${date}T${REMINDER_TIME}`, inTimeZone).getTime();
   const getNextDate = (timestamp: number) =>
     toCalendarDate(addDays(timestamp, 1, inTimeZone).getTime(), timeZone);

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { PNG } from 'pngjs';
 import { expect, getButton, openApp, openTab, test } from './support/fixtures';
-import { chooseNoteAction, getPlaybackSeconds, openNote } from './support/notes';
+import { chooseNoteAction, createTextNote, getNoteRow, getPlaybackSeconds, openNote } from './support/notes';
 import {
   openRecorder,
   recordNote,
@@ -108,4 +108,28 @@ test('a recording survives a double tap, and playback and sign-in ask before the
   await getButton(page, /^Sign in/).click();
   await getButton(page, 'Stop and sign in').click();
   await expect(page.getByRole('textbox', { name: /mail/ })).toBeVisible();
+});
+
+test('measurements and ranges read as typed in a note, its row and a search result', async ({ page }) => {
+  const text = 'Bedroom 3*4 m, kitchen 2*3 m, 300~400k in 2~3 months';
+  await openApp(page);
+  await createTextNote(page, { title: 'Flat', body: text });
+  await expect(page.getByText(text).filter({ visible: true })).toBeVisible();
+  await getButton(page, 'Back').click();
+  await expect(getNoteRow(page, 'Flat')).toContainText(text);
+  await page.getByLabel('Search notes').fill('kitchen');
+  await expect(getNoteRow(page, 'Flat').getByText('kitchen', { exact: true })).toBeVisible();
+  await expect(getNoteRow(page, 'Flat')).toContainText(text);
+});
+
+test("a card's note names its device", async ({ page }) => {
+  await openApp(page, '/devices');
+  await getButton(page, 'Pair Slate Card').click();
+  await getButton(page.getByRole('dialog'), 'Recorder card').click();
+  await expect(page.getByText('Up to date')).toBeVisible();
+  await getButton(page, 'Back').click();
+  await getButton(page, /^Meeting.*Slate Card/)
+    .first()
+    .click();
+  await expect(page.getByText('Recorded onSlate Card')).toBeVisible();
 });

@@ -1,7 +1,6 @@
-import { tz } from '@date-fns/tz';
 import { parseISO } from 'date-fns/parseISO';
 import { z } from 'zod';
-import { type CalendarDate, calendarDateSchema, toCalendarDate } from '../common';
+import { type CalendarDate, calendarDateSchema, createTimeZoneContext, toCalendarDate } from '../common';
 import { createTextInputSchema } from '../fields';
 import { followUpSchema, MAX_FOLLOW_UP_SUMMARY_LENGTH } from './followUp';
 
@@ -30,5 +29,5 @@ export function createFollowUpFormSchema(today: CalendarDate) {
 /** `now` for today; noon in `timeZone` for an earlier `date`. */
 export function getFollowUpTimestamp(date: CalendarDate, timeZone: string, now: number): number {
   if (date === toCalendarDate(now, timeZone)) return now;
-  return parseISO(`${date}T12:00`, { in: tz(timeZone) }).getTime();
+  return parseISO(`${date}T12:00`, { in: createTimeZoneContext(timeZone) }).getTime();
 }

@@ -10,6 +10,7 @@ export function createNote(fields: Pick<Note, RequiredField> & Partial<Note>): N
     ...NOTE_SERVER_FIELDS,
     title: '',
     body: '',
+    deviceName: null,
     clientId: null,
     durationMs: 0,
     deletedAt: null,

@@ -1,6 +1,7 @@
 export * from './attachment';
 export * from './correction';
 export * from './createNote';
+export * from './markdownParser';
 export * from './note';
 export * from './noteTitle';
 export * from './scenario';

@@ -48,6 +48,8 @@ export const noteSchema = workspaceRecordSchema.extend({
   title: shortTextSchema,
   scenario: scenarioSchema,
   source: noteSourceSchema,
+  /** The name of the card or watch that recorded the note. */
+  deviceName: shortTextSchema.nullable().default(null),
   body: z.string().max(MAX_NOTE_BODY_LENGTH),
   clientId: idSchema.nullable(),
   durationMs: offsetMsSchema,

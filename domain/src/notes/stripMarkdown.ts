@@ -1,7 +1,19 @@
-const BLOCK_PREFIX_PATTERN = /^[ \t>]*(?:#{1,6} |(?:[-*+]|\d+[.)]) (?:\[[ xX]\] )?)?/gm;
-const INLINE_MARK_PATTERN = /\*{1,3}(?=\S)|(?<=\S)\*{1,3}|\b_{1,2}|_{1,2}\b|~~|`/g;
+import { COMPARISON_PATTERN, getMarkdownParser } from './markdownParser';
 
-/** Drops the common marks for previews and snippets, line by line and far faster than parsing. */
+const BLOCK_PREFIX_PATTERN = /^[ \t>]*(?:#{1,6} |[-*+] (?:\[[ xX]\](?: |$))?|(?:```\w*|[-*_]{3,})$)?/;
+const INLINE_MARK_PATTERN = /[*_`\\]|~~|\]\(/;
+
+function stripLine(line: string): string {
+  const text = COMPARISON_PATTERN.test(line) ? line : line.replace(BLOCK_PREFIX_PATTERN, '');
+  if (!INLINE_MARK_PATTERN.test(text)) return text;
+  const [inlineToken] = getMarkdownParser().parseInline(text, {});
+  return (inlineToken?.children ?? []).map(({ content }) => content).join('');
+}
+
+/** Drops the marks for previews, snippets and passages. Only lines with inline marks are parsed. */
 export function stripMarkdown(markdown: string): string {
-  return markdown.replace(BLOCK_PREFIX_PATTERN, '').replace(INLINE_MARK_PATTERN, '');
+  return markdown
+    .split(/\r\n?|\n/)
+    .map(stripLine)
+    .join('\n');
 }

@@ -1,67 +1,61 @@
-import type { MarkedToken, Token, Tokens } from 'marked';
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
-import { narrowTokens } from '../../notes';
+import type { MarkdownBlock, MarkdownCell, MarkdownListItem, MarkdownTask } from '../../notes';
 import { Checkbox } from '../Checkbox';
 import { Text } from '../Text';
 import { MarkdownInline } from './MarkdownInline';
 import { useStyles } from './MarkdownView.styles';
 
-/** Deeper blocks have no width left on a phone and are shown as typed. */
-const MAX_DEPTH = 8;
-
-interface BlockOptions {
-  depth?: number;
-  onToggleTask?: (task: Tokens.ListItem) => void;
+interface TaskProps {
+  onToggleTask?: (task: MarkdownTask) => void;
 }
 
-function MarkdownList({ token, ...options }: BlockOptions & { token: Tokens.List }) {
+function ListItemView({
+  item: { task, blocks },
+  bullet,
+  onToggleTask,
+}: TaskProps & { item: MarkdownListItem; bullet: string }) {
   const styles = useStyles();
-  const { onToggleTask } = options;
   return (
-    <View role="list">
-      {token.items.map((item, index) => (
-        <View key={index} role="listitem" style={styles.listItem}>
-          {item.task ? (
-            <View style={styles.taskBox}>
-              <Checkbox
-                labelHidden
-                label={item.text}
-                checked={item.checked === true}
-                disabled={!onToggleTask}
-                onChange={() => onToggleTask?.(item)}
-              />
-            </View>
-          ) : (
-            <Text variant="prose" color="textTertiary" style={styles.bullet}>
-              {token.ordered ? `${Number(token.start) + index}.` : '•'}
-            </Text>
-          )}
-          <View style={[styles.listContent, item.task && styles.taskContent]}>
-            <MarkdownBlocks {...options} tokens={item.tokens} />
-          </View>
+    <View role="listitem" style={styles.listItem}>
+      {task ? (
+        <View style={styles.taskBox}>
+          <Checkbox
+            labelHidden
+            label={task.label || 'Empty item'}
+            checked={task.isChecked}
+            disabled={!onToggleTask}
+            onChange={() => onToggleTask?.(task)}
+          />
         </View>
-      ))}
+      ) : (
+        <Text variant="prose" color="textTertiary" style={styles.bullet}>
+          {bullet}
+        </Text>
+      )}
+      <View style={[styles.listContent, task && styles.taskContent]}>
+        <MarkdownBlocks blocks={blocks} onToggleTask={onToggleTask} />
+      </View>
     </View>
   );
 }
 
-function MarkdownTable({ token }: { token: Tokens.Table }) {
+function TableView({ rows }: { rows: readonly MarkdownCell[][] }) {
   const styles = useStyles();
   return (
     <ScrollView horizontal tabIndex={0}>
       <View role="table">
-        {[token.header, ...token.rows].map((cells, rowIndex) => (
+        {rows.map((cells, rowIndex) => (
           <View key={rowIndex} role="row" style={styles.tableRow}>
-            {cells.map((cell, columnIndex) => (
+            {cells.map(({ spans, align }, columnIndex) => (
               <Text
                 key={columnIndex}
-                role={cell.header ? 'columnheader' : 'cell'}
-                variant={cell.header ? 'label' : 'body'}
-                align={cell.align ?? undefined}
+                role={rowIndex === 0 ? 'columnheader' : 'cell'}
+                variant={rowIndex === 0 ? 'label' : 'body'}
+                align={align}
                 style={styles.tableCell}
               >
-                <MarkdownInline tokens={cell.tokens} />
+                <MarkdownInline spans={spans} />
               </Text>
             ))}
           </View>
@@ -71,58 +65,57 @@ function MarkdownTable({ token }: { token: Tokens.Table }) {
   );
 }
 
-function MarkdownBlock({ token, depth = 0, onToggleTask }: BlockOptions & { token: MarkedToken }) {
+function BlockView({ block, onToggleTask }: TaskProps & { block: MarkdownBlock }) {
   const styles = useStyles();
-  const childOptions = { depth: depth + 1, onToggleTask };
-  const rawText = (
-    <Text selectable variant="prose">
-      {token.raw.trim()}
-    </Text>
-  );
-  if (depth > MAX_DEPTH) return rawText;
-  switch (token.type) {
+  switch (block.kind) {
     case 'heading':
       return (
-        <Text selectable role="heading" variant={token.depth <= 2 ? 'headline' : 'proseStrong'}>
-          <MarkdownInline tokens={token.tokens} />
+        <Text selectable role="heading" variant={block.level <= 2 ? 'headline' : 'proseStrong'}>
+          <MarkdownInline spans={block.spans} />
         </Text>
       );
     case 'paragraph':
-    case 'text':
+    case 'source':
       return (
         <Text selectable variant="prose">
-          <MarkdownInline tokens={(token.tokens ?? [token]).filter(({ type }) => type !== 'checkbox')} />
+          {block.kind === 'paragraph' ? <MarkdownInline spans={block.spans} /> : block.text}
         </Text>
       );
     case 'list':
-      return <MarkdownList {...childOptions} token={token} />;
-    case 'blockquote':
+      return (
+        <View role="list">
+          {block.items.map((item, index) => (
+            <ListItemView
+              key={index}
+              item={item}
+              bullet={block.startNumber === null ? '•' : `${block.startNumber + index}.`}
+              onToggleTask={onToggleTask}
+            />
+          ))}
+        </View>
+      );
+    case 'quote':
       return (
         <View style={styles.quote}>
-          <MarkdownBlocks {...childOptions} tokens={token.tokens} />
+          <MarkdownBlocks blocks={block.blocks} onToggleTask={onToggleTask} />
         </View>
       );
     case 'code':
       return (
         <Text selectable variant="mono" style={styles.codeBlock}>
-          {token.text}
+          {block.text}
         </Text>
       );
     case 'table':
-      return <MarkdownTable token={token} />;
-    case 'hr':
+      return <TableView rows={block.rows} />;
+    case 'rule':
       return <View style={styles.rule} />;
-    case 'space':
-    case 'checkbox':
-      return null;
-    default:
-      return rawText;
   }
 }
 
 export function MarkdownBlocks({
-  tokens,
-  ...options
-}: BlockOptions & { tokens: readonly Token[] }): ReactNode {
-  return narrowTokens(tokens).map((token, index) => <MarkdownBlock key={index} {...options} token={token} />);
+  blocks,
+  onToggleTask,
+}: TaskProps & { blocks: readonly MarkdownBlock[] }): ReactNode {
+  return blocks.map((block, index) => <BlockView key={index} block={block} onToggleTask={onToggleTask} />);
 }

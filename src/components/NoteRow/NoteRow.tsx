@@ -25,7 +25,7 @@ export const NoteRow = memo(function NoteRow({ note, excerpt, onPress, onLongPre
   const client = useRecord('clients', note.clientId);
   const isRecording = note.status === 'recording';
   const isPlayable = note.audio !== null && !isRecording;
-  const details = [formatNoteDetails(note), client?.name];
+  const details = [formatNoteDetails(note), client?.name, note.deviceName];
   const preview = excerpt ?? getBodyPreview(note.body);
 
   function openNote() {

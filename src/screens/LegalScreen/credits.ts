@@ -130,7 +130,7 @@ export const CREDITS_BY_CATEGORY: Record<string, Credit[]> = {
     createPackageCredit('DiceBear', 'MIT', '@dicebear/core'),
     createPackageCredit('fflate', 'MIT'),
     createPackageCredit('libphonenumber-js', 'MIT'),
-    createPackageCredit('Marked', 'MIT', 'marked'),
+    createPackageCredit('markdown-it', 'MIT', 'markdown-it'),
     createPackageCredit('music-metadata', 'MIT'),
     createPackageCredit('node-diff3', 'MIT'),
     createPackageCredit('Papa Parse', 'MIT', 'papaparse'),

@@ -2,10 +2,13 @@ import { getMembershipId, type Note, type Scenario, SCENARIO_LABELS, scenarioSch
 import { useNavigation } from '@react-navigation/native';
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import Contact from 'lucide-react-native/icons/contact';
+import CreditCard from 'lucide-react-native/icons/credit-card';
 import Shapes from 'lucide-react-native/icons/shapes';
 import Tag from 'lucide-react-native/icons/tag';
 import User from 'lucide-react-native/icons/user';
+import Watch from 'lucide-react-native/icons/watch';
 import { useState } from 'react';
+import { DEVICE_KIND_LABELS } from '../../bluetooth';
 import {
   ActionSheet,
   ClientPickerSheet,
@@ -64,6 +67,13 @@ export function NoteDetails({ note, isEditable }: { note: Note; isEditable: bool
           description={SCENARIO_LABELS[note.scenario]}
           onPress={createSheetOpener('scenario')}
         />
+        {(note.source === 'card' || note.source === 'watch') && (
+          <SettingsItem
+            title="Recorded on"
+            icon={note.source === 'card' ? CreditCard : Watch}
+            description={note.deviceName ?? DEVICE_KIND_LABELS[note.source]}
+          />
+        )}
         <WorkspaceItem note={note} />
         {!isEditable && (
           <SettingsItem

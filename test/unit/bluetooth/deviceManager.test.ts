@@ -81,6 +81,7 @@ it.each(['card', 'watch'] as const)('discovers, pairs and copies from a %s', asy
   expect(app.getNotes()).toMatchObject([
     {
       source: kind,
+      deviceName: expect.stringMatching(/\w/),
       status: 'local',
       createdAt: RECORDING.startedAt,
       durationMs: 61_000,

@@ -3,14 +3,11 @@ import {
   EMPTY_NOTE_FILTER,
   filterNotes,
   findActiveRowIndex,
-  getBodyPreview,
   listLibraryNotes,
   listTags,
   listTimelineEvents,
-  parseMarkdown,
   toggleInlineMark,
   toggleLinePrefix,
-  toggleTask,
 } from '../../../src/notes';
 import { buildNote, buildSegments } from '../../support/noteFixtures';
 
@@ -63,19 +60,4 @@ test('line prefixes replace each other on every selected line, and toggle off', 
 
   expect(text).toBe('a\n- [ ] b\n- [ ] c\nd');
   expect(toggleLinePrefix({ text, selection: { start: 2, end: 12 } }, '- [ ] ').text).toBe('a\nb\nc\nd');
-});
-
-test('toggleTask changes the tapped item, not an equal line in code or in another item', () => {
-  const markdown = '```\n- [ ] call\n```\n- [ ] call\n- [ ] call';
-  const tokens = parseMarkdown(markdown);
-
-  expect(toggleTask(markdown, tokens, tokens.at(-1).items[1])).toBe(
-    '```\n- [ ] call\n```\n- [ ] call\n- [x] call',
-  );
-});
-
-test('the preview drops Markdown marks and keeps other symbols', () => {
-  expect(getBodyPreview('## Plan\n- [x] **Buy** 2 * 3 _tiles_\n> file_name')).toBe(
-    'Plan · Buy 2 * 3 tiles · file_name',
-  );
 });
