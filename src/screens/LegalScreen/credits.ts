@@ -14,6 +14,30 @@ function createPackageCredit(name: string, license: string, packageName = name):
 export const CREDITS_BY_CATEGORY: Record<string, Credit[]> = {
   'Models and data': [
     {
+      name: 'Parakeet TDT 0.6B v3',
+      attribution: 'Speech recognition, by NVIDIA; converted and quantised by sherpa-onnx',
+      license: 'CC-BY-4.0',
+      url: 'https://huggingface.co/nvidia/parakeet-tdt-0.6b-v3',
+    },
+    {
+      name: 'SenseVoice Small',
+      attribution: 'Chinese, Japanese and Korean speech recognition, by FunAudioLLM',
+      license: 'FunASR Model 1.1',
+      url: 'https://huggingface.co/FunAudioLLM/SenseVoiceSmall',
+    },
+    {
+      name: 'TitaNet Small',
+      attribution: 'Tells speakers apart, by NVIDIA',
+      license: 'See model card',
+      url: 'https://catalog.ngc.nvidia.com/orgs/nvidia/teams/nemo/models/titanet_small',
+    },
+    {
+      name: 'Qwen3 4B Instruct',
+      attribution: 'Writes notes and answers, by the Qwen team',
+      license: 'Apache-2.0',
+      url: 'https://huggingface.co/Qwen/Qwen3-4B-Instruct-2507',
+    },
+    {
       name: 'Moonshine',
       attribution: 'English speech recognition, by Moonshine AI',
       license: 'MIT',
