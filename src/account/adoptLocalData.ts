@@ -1,4 +1,4 @@
-import { COLLECTION_NAMES, getWriter, LOCAL_OWNER_ID, mergeRecords, type SyncRecord } from '@cuemark/domain';
+import { COLLECTION_NAMES, getWriter, LOCAL_OWNER_ID, type SyncRecord } from '@cuemark/domain';
 import {
   createAccountFileStore,
   createQueueEntry,
@@ -8,6 +8,7 @@ import {
   type ReplicaTransaction,
   SYNC_QUEUE,
 } from '../storage';
+import { mergeAndStoreConflicts } from '../sync';
 import type { Clock, FileStore } from '../types';
 import { openAccountDatabase } from './openAccountDatabase';
 
@@ -37,7 +38,11 @@ function copyRows(source: LocalDatabase, transaction: ReplicaTransaction, ownerI
       };
       const existing = transaction.getRecord(name, record.id) ?? null;
       const entry = createQueueEntry(name, existing ?? record, existing);
-      transaction.setRecord(name, record.id, existing ? mergeRecords(name, null, record, existing) : record);
+      transaction.setRecord(
+        name,
+        record.id,
+        existing ? mergeAndStoreConflicts(transaction, name, null, record, existing) : record,
+      );
       if (!transaction.getLocal(SYNC_QUEUE, entry.id)) transaction.setLocal(SYNC_QUEUE, entry);
     }
   }

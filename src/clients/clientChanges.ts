@@ -3,6 +3,7 @@ import {
   type ClientFormValues,
   createClient,
   createId,
+  isBudgetOrdered,
   mergeFieldValues,
 } from '@cuemark/domain';
 import type { LocalDatabase } from '../storage';
@@ -34,11 +35,15 @@ export function updateClient(
   { customFields, ...values }: ClientFormValues,
 ): Promise<void> {
   return database.runTransaction((transaction) => {
-    const storedValues = database.getTable('clients').get(initialClient.id)?.customFields ?? {};
+    const storedClient = database.getTable('clients').get(initialClient.id) ?? initialClient;
+    const changes = getChangedValues(initialClient, values);
+    const { budgetMin, budgetMax } = values;
     transaction.update('clients', initialClient.id, {
-      ...getChangedValues(initialClient, values),
+      ...changes,
+      // Sync can have changed the other bound while the form was open.
+      ...(!isBudgetOrdered({ ...storedClient, ...changes }) && { budgetMin, budgetMax }),
       customFields: mergeFieldValues(
-        storedValues,
+        storedClient.customFields,
         getChangedValues(initialClient.customFields, customFields),
       ),
     });

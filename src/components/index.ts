@@ -19,6 +19,7 @@ export { ClientBadges } from './ClientBadges';
 export { ClientPickerSheet } from './ClientPickerSheet';
 export { ClientRow } from './ClientRow';
 export { type ConfirmOptions, DISCARD_CONFIRMATION, useConfirm, useDiscardGuard } from './ConfirmDialog';
+export { ConflictBanner } from './ConflictBanner';
 export { CURRENCY_OPTIONS } from './currencyOptions';
 export { DateField } from './DateField';
 export { DetailItem } from './DetailItem';

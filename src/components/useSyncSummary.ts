@@ -5,8 +5,9 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import pluralize from 'pluralize';
 import { useIsOnline } from '../hooks/useIsOnline';
 import { useObservable } from '../hooks/useObservable';
+import { useLocalRows } from '../hooks/useRecords';
 import { useServices } from '../hooks/useServices';
-import type { SyncState } from '../sync';
+import { SYNC_CONFLICTS, type SyncState } from '../sync';
 import type { Tone } from '../theme';
 import type { IconComponent } from './types';
 
@@ -21,6 +22,7 @@ interface Summary {
 function getSummary(
   { waitingCount, refusedCount, pushError, pullStatus }: SyncState,
   isOnline: boolean,
+  conflictCount: number,
 ): Summary {
   if (!isOnline) {
     const subject = waitingCount > 0 ? pluralize('change', waitingCount, true) : 'Anything you change';
@@ -48,6 +50,14 @@ function getSummary(
       message: 'Retry or discard below. Other changes sync as usual.',
     };
   }
+  if (conflictCount > 0) {
+    return {
+      icon: CloudAlert,
+      tone: 'warning',
+      title: `${pluralize('change', conflictCount, true)} to review`,
+      message: 'Everything else syncs as usual.',
+    };
+  }
   if (waitingCount > 0 || pullStatus === 'pulling') {
     const message =
       waitingCount > 0
@@ -68,5 +78,6 @@ export function useSyncSummary(): Summary {
   return getSummary(
     useObservable(useServices().sync.store, (state) => state),
     useIsOnline(),
+    useLocalRows(SYNC_CONFLICTS).length,
   );
 }

@@ -5,6 +5,7 @@ import { useServices } from '../hooks/useServices';
 import { createNavigationTheme, useReducedMotion, useTheme } from '../theme';
 import type { StackParamList } from '../types';
 import { BlockedPlaybackPrompt } from './BlockedPlaybackPrompt';
+import { ConflictPrompt } from './ConflictPrompt';
 import { linkingConfig } from './linking';
 import { navigationRef } from './navigationRef';
 import { routes } from './routes';
@@ -62,6 +63,7 @@ export function RootNavigator() {
         ))}
       </Stack.Navigator>
       <BlockedPlaybackPrompt />
+      <ConflictPrompt />
     </NavigationContainer>
   );
 }

@@ -14,6 +14,7 @@ export const linkingConfig: LinkingOptions<StackParamList>['config'] = {
     BusinessCard: 'business-card',
     Legal: 'legal/:page(privacy|terms|licenses)',
     Sync: 'sync',
+    Conflicts: 'sync/conflicts',
     Recorder: 'recorder',
     Devices: 'devices',
     NoteDetail: { path: 'notes/:noteId', parse: { startMs: Number } },

@@ -4,6 +4,7 @@ import {
   type CollectionName,
   createCommonError,
   getParents,
+  getVersionKey,
   getWriter,
   LOCAL_OWNER_ID,
   type SyncRecord,
@@ -12,6 +13,7 @@ import { dequal } from 'dequal';
 import { z } from 'zod';
 import { mapInSlices } from '../utils/mapInSlices';
 import type { RowChange, StoredRow } from './fileFormat';
+import { findChildren } from './findChildren';
 import type { LocalTableDefinition, ReplicaTransaction } from './localDatabase';
 import { LOCAL_TABLE_PREFIX } from './localTableNames';
 import type { RowStore } from './RowStore';
@@ -52,7 +54,7 @@ export class StagedTransaction implements ReplicaTransaction {
       throw createCommonError('invalid_input', `${name}/${record.id} already exists`);
     }
     this.enqueueChange(name, record, null);
-    this.enqueueParentNote(name, record);
+    this.enqueueParents(name, record);
     this.pendingValidations.push({ name, record });
     this.setRecord(name, record.id, record);
   }
@@ -68,7 +70,7 @@ export class StagedTransaction implements ReplicaTransaction {
     const updatedAt = Math.max(this.now, (current.updatedAt ?? 0) + 1);
     const record = { ...current, ...Object.fromEntries(changedEntries), id, updatedAt };
     this.enqueueChange(name, current, current);
-    this.enqueueParentNote(name, current);
+    this.enqueueParents(name, current);
     this.pendingValidations.push({ name, record, fields: changedEntries.map(([field]) => field) });
     this.setRecord(name, id, record);
   }
@@ -80,7 +82,10 @@ export class StagedTransaction implements ReplicaTransaction {
     this.setRecord(name, id, null);
     const entry = this.getLocal(SYNC_QUEUE, getQueueEntryId(name, id));
     if (entry && !entry.base && !entry.sent) this.removeLocal(SYNC_QUEUE, entry.id);
-    else if (entry) this.setLocal(SYNC_QUEUE, { ...entry, hasChildEdits: false });
+    else if (entry) {
+      const childVersions = findChildren(this.store, name, id).map(({ record }) => getVersionKey(record));
+      this.setLocal(SYNC_QUEUE, { ...entry, hasChildEdits: false, childVersions });
+    }
   }
 
   getRecord(name: CollectionName, id: string): SyncRecord | undefined {
@@ -118,13 +123,16 @@ export class StagedTransaction implements ReplicaTransaction {
     this.setLocal(SYNC_QUEUE, entry ? { ...entry, refusal: null } : createQueueEntry(name, record, base));
   }
 
-  private enqueueParentNote(name: CollectionName, record: SyncRecord): void {
-    const parent = getParents(name, record).find(({ collection }) => collection === 'notes');
-    const note = parent && this.getRecord('notes', parent.id);
-    if (note?.ownerId !== this.ownerId || this.ownerId === LOCAL_OWNER_ID) return;
-    const entry =
-      this.getLocal(SYNC_QUEUE, getQueueEntryId('notes', note.id)) ?? createQueueEntry('notes', note, note);
-    this.setLocal(SYNC_QUEUE, { ...entry, hasChildEdits: true });
+  enqueueParents(name: CollectionName, record: SyncRecord): void {
+    if (this.ownerId === LOCAL_OWNER_ID) return;
+    for (const { collection, id } of getParents(name, record)) {
+      const parent = this.getRecord(collection, id);
+      if (parent?.ownerId !== this.ownerId) continue;
+      const entry =
+        this.getLocal(SYNC_QUEUE, getQueueEntryId(collection, id)) ??
+        createQueueEntry(collection, parent, parent);
+      this.setLocal(SYNC_QUEUE, { ...entry, hasChildEdits: true });
+    }
   }
 
   private getRow(tableName: string, id: string): StoredRow | undefined {

@@ -1,9 +1,9 @@
 import { type CollectionName, getChildCollections, type SyncRecord } from '@cuemark/domain';
-import type { LocalDatabase, Table } from './localDatabase';
+import type { Table } from './localDatabase';
 
 /** The stored records whose parent is `parentId` of the collection `parent`. */
 export function findChildren(
-  database: LocalDatabase,
+  database: { getTable(name: CollectionName): unknown },
   parent: CollectionName,
   parentId: string,
 ): { collection: CollectionName; record: SyncRecord }[] {

@@ -34,6 +34,8 @@ export interface ReplicaTransaction extends WriteTransaction {
   getLocal<Row extends { id: string }>(table: LocalTableDefinition<Row>, id: string): Row | undefined;
   /** Stores `record`, or removes `id` when it is null, without validation or a sync-queue entry. */
   setRecord(name: CollectionName, id: string, record: SyncRecord | null): void;
+  /** Queues the user's own parents of `record`, so that a push restores one that another device has removed. */
+  enqueueParents(name: CollectionName, record: SyncRecord): void;
 }
 
 export interface LocalDatabase {

@@ -17,8 +17,10 @@ export interface QueueEntry {
   /** A push whose outcome is unknown. It is repeated unchanged until the server answers. */
   sent: { writeId: string; record: SyncRecord } | null;
   refusal: Refusal | null;
-  /** Set on a note whose attachment, to-do or correction changed, which counts as an edit against its removal. */
+  /** Set when a child was added or changed, which counts as an edit against the record's removal. */
   hasChildEdits?: boolean;
+  /** Set by a removal: the `getVersionKey` of each child that the record had. */
+  childVersions?: string[];
 }
 
 export const SYNC_QUEUE: LocalTableDefinition<QueueEntry> = { name: 'syncQueue' };

@@ -1,5 +1,6 @@
-import { getParents } from '@cuemark/domain';
+import { getParents, type SyncRecord } from '@cuemark/domain';
 import {
+  findChildren,
   getQueueEntryId,
   type LocalDatabase,
   type QueueEntry,
@@ -7,19 +8,30 @@ import {
   type ReplicaTransaction,
   SYNC_QUEUE,
 } from '../storage';
-import { applyVersion, hasEdits } from './applyVersion';
+import { applyVersion, hasEdits, moveToTrash } from './applyVersion';
+import { getRecordTitle } from './describeRecord';
+import { restoreChildren } from './queuedRemovals';
 import type { RecordLocation, RemoteVersion } from './remoteVersion';
+import { SYNC_NOTICES } from './syncTables';
 
 export type PushResult = { entryId: string } & (
   | { outcome: 'accepted'; version: RemoteVersion }
   /** Nothing was written; the change is rebased onto `version` and pushed again. */
   | { outcome: 'outdated'; version: RemoteVersion }
+  /** The removal is cancelled, because a child has an edit that this device had not seen. */
+  | { outcome: 'child_edited'; version: RemoteVersion }
   /** The edited record was removed, and only a callable can create it again. */
   | { outcome: 'needs_creation' }
   | { outcome: 'refused'; refusal: Refusal }
 );
 
 type VersionStamp = RecordLocation & Pick<RemoteVersion, 'syncedAt'>;
+
+/** A child only follows the move of its parent. */
+function isMovedByOwner(base: SyncRecord, { collection, orgId, record, movedTo }: RemoteVersion): boolean {
+  const isMoved = movedTo !== null || (orgId !== null && record?.ownerId === base.ownerId);
+  return isMoved && base.orgId === null && getParents(collection, base).length === 0;
+}
 
 /** Stores the server's state locally, in the right order although pulls and push results race. */
 export class Replica {
@@ -67,11 +79,19 @@ export class Replica {
     } else {
       if (result.outcome === 'accepted' && entry.sent) {
         transaction.setLocal(SYNC_QUEUE, { ...entry, base: entry.sent.record, sent: null });
+        // The parent can have been removed since its own push.
+        if (hasEdits(entry, entry.sent.record))
+          transaction.enqueueParents(entry.collection, entry.sent.record);
       } else if (result.outcome === 'accepted') {
         // A record that was created again during its removal is now a creation.
         transaction.setLocal(SYNC_QUEUE, { ...entry, base: null });
+      } else if (result.version.record) {
+        // The record's `lastWrites` show that no attempt was committed. After a move, the next push reads them.
+        transaction.setLocal(SYNC_QUEUE, { ...entry, sent: null });
       }
-      if (this.advanceSyncedAt(result.version) || entry.sent) this.rebaseRecord(transaction, result.version);
+      const isChildEdited = result.outcome === 'child_edited';
+      if (this.advanceSyncedAt(result.version) || entry.sent)
+        this.rebaseRecord(transaction, result.version, isChildEdited);
     }
   }
 
@@ -84,18 +104,30 @@ export class Replica {
     }
   }
 
-  /** When another device's edit cancels a queued removal, the removals of the record's children end too. */
-  private rebaseRecord(transaction: ReplicaTransaction, version: RemoteVersion): void {
-    const isRemovalQueued = ({ collection, recordId }: RecordLocation) =>
-      transaction.getLocal(SYNC_QUEUE, getQueueEntryId(collection, recordId)) &&
-      !transaction.getRecord(collection, recordId);
-    const wasRemovalQueued = isRemovalQueued(version);
+  /** Another device's edit or move cancels a queued removal, and with it the removals of the record's children. */
+  private rebaseRecord(transaction: ReplicaTransaction, version: RemoteVersion, isChildEdited = false): void {
+    const { collection, recordId } = version;
+    if (!version.record) this.enqueueParentOfEditedChildren(transaction, version);
+    const entry = transaction.getLocal(SYNC_QUEUE, getQueueEntryId(collection, recordId));
+    if (!entry?.base || transaction.getRecord(collection, recordId))
+      return applyVersion(transaction, version);
+
+    if (isChildEdited || isMovedByOwner(entry.base, version))
+      transaction.setRecord(collection, recordId, moveToTrash(entry.base, entry.base));
     applyVersion(transaction, version);
-    if (!wasRemovalQueued || !transaction.getRecord(version.collection, version.recordId)) return;
-    for (const entry of this.database.getLocalTable(SYNC_QUEUE).getAll()) {
-      const { collection, recordId, base } = entry;
-      const isChild = base && getParents(collection, base).some(({ id }) => id === version.recordId);
-      if (isChild && isRemovalQueued(entry)) transaction.setRecord(collection, recordId, base);
+    const record = transaction.getRecord(collection, recordId);
+    if (!record) return;
+    restoreChildren(this.database, transaction, recordId);
+    if (getParents(collection, record).length === 0) {
+      const recordTitle = getRecordTitle(collection, record);
+      transaction.setLocal(SYNC_NOTICES, { id: entry.id, kind: 'removal_cancelled', recordTitle });
+    }
+  }
+
+  private enqueueParentOfEditedChildren(transaction: ReplicaTransaction, parent: RecordLocation): void {
+    for (const { collection, record } of findChildren(this.database, parent.collection, parent.recordId)) {
+      const entry = transaction.getLocal(SYNC_QUEUE, getQueueEntryId(collection, record.id));
+      if (entry && hasEdits(entry, record)) transaction.enqueueParents(collection, record);
     }
   }
 

@@ -10,10 +10,12 @@ import { getQueueEntryId, type LocalDatabase, SYNC_QUEUE } from '../storage';
 import type { AppLifecycle, FileStore, NetworkMonitor, ServerConnection, Unsubscribe } from '../types';
 import { createSerialTask } from '../utils/createSerialTask';
 import { runInBackground } from '../utils/logError';
+import { startConflictCleanup } from './conflicts';
 import { removeSyncedClientChildren } from './eviction';
 import { getCursor } from './feedCursor';
 import { applyEnrollment, createRecordFeed } from './feeds';
-import { findUncreatedParent, pushQueue } from './pushQueue';
+import { findBlockingParent, pushQueue } from './pushQueue';
+import { restoreChildren } from './queuedRemovals';
 import { Replica } from './Replica';
 import { type PullStatus, Replication, type WatchedClient } from './Replication';
 import type { SyncContext } from './syncContext';
@@ -61,6 +63,7 @@ export class SyncEngine {
         if (noteIds.some((id) => this.queue.get(getQueueEntryId('notes', id))?.base === null))
           this.handleQueueChange();
       }),
+      ...(server ? startConflictCleanup(database) : []),
       network.subscribe(() => this.updateConnection()),
       lifecycle.subscribe(() => this.updateConnection()),
     ];
@@ -160,6 +163,8 @@ export class SyncEngine {
     return this.options.database.runReplicaTransaction((transaction) => {
       const entry = transaction.getLocal(SYNC_QUEUE, entryId);
       if (!entry) return;
+      if (!transaction.getRecord(entry.collection, entry.recordId))
+        restoreChildren(this.options.database, transaction, entry.recordId);
       transaction.setRecord(entry.collection, entry.recordId, entry.base);
       // Pushing an entry without edits reads the document, which refreshes a stale base.
       if (entry.base || entry.sent)
@@ -180,7 +185,7 @@ export class SyncEngine {
     if (!this.context || this.phase === 'stopped')
       return createCommonError('unauthenticated', `${entryId} has no account to sync with`);
     const entry = this.queue.get(entryId);
-    const refusal = entry && (entry.refusal ?? findUncreatedParent(this.options.database, entry)?.refusal);
+    const refusal = entry && (entry.refusal ?? findBlockingParent(this.options.database, entry)?.refusal);
     if (refusal) return new AppError(refusal.code, `${entryId} was refused`, refusal.userMessage);
     return this.options.network.getState().isOnline
       ? null

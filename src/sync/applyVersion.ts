@@ -1,5 +1,7 @@
-import { getEditedFields, mergeRecords, type SyncRecord } from '@cuemark/domain';
+import { getEditedFields, type SyncRecord } from '@cuemark/domain';
+import { dequal } from 'dequal';
 import { getQueueEntryId, type QueueEntry, type ReplicaTransaction, SYNC_QUEUE } from '../storage';
+import { mergeAndStoreConflicts } from './conflicts';
 import type { RecordLocation, RemoteVersion } from './remoteVersion';
 import { REPLICATED_ORGANIZATIONS } from './syncTables';
 
@@ -36,6 +38,7 @@ export function moveRecordToOrganization(
     transaction.setLocal(SYNC_QUEUE, {
       ...entry,
       orgId,
+      refusal: null,
       base: base && toOrganizationRecord(base),
       sent: sent && { ...sent, record: toOrganizationRecord(sent.record) },
     });
@@ -51,7 +54,10 @@ function isVersionOfRecord(version: RemoteVersion, known: SyncRecord | null | un
   return known.orgId === null && version.record?.ownerId === known.ownerId;
 }
 
-/** Rebases the local record and its queued change onto `version`. An edit outlasts a removal on either side. */
+/**
+ * Rebases the local record and its queued change onto `version`. An edit outlasts a removal on either side.
+ * A refused change is retried, because the rules also refuse a push that races the write of `version`.
+ */
 export function applyVersion(transaction: ReplicaTransaction, version: RemoteVersion): void {
   const { collection, recordId, orgId, record: remote, movedTo } = version;
   const local = transaction.getRecord(collection, recordId);
@@ -60,14 +66,18 @@ export function applyVersion(transaction: ReplicaTransaction, version: RemoteVer
   if (movedTo !== null) return moveRecordToOrganization(transaction, version, movedTo);
 
   if (entry && remote) {
-    const merged = local ? mergeRecords(collection, entry.base, local, remote) : rebaseRemoval(entry, remote);
+    const merged = local
+      ? mergeAndStoreConflicts(transaction, collection, entry.base, local, remote)
+      : rebaseRemoval(entry, remote);
     if (merged !== remote) {
       transaction.setRecord(collection, recordId, merged);
-      transaction.setLocal(SYNC_QUEUE, { ...entry, orgId, base: remote });
+      const refusal = dequal(entry.base, remote) ? entry.refusal : null;
+      transaction.setLocal(SYNC_QUEUE, { ...entry, orgId, base: remote, refusal });
       return;
     }
   } else if (entry && local && hasEdits(entry, local)) {
     // The push restores the record.
+    transaction.setLocal(SYNC_QUEUE, { ...entry, refusal: null });
     return;
   }
   transaction.setRecord(collection, recordId, remote);

@@ -24,7 +24,7 @@ const RECORD_LABELS: Partial<Record<CollectionName, string>> & Record<OwnerWritt
 };
 const TITLE_FIELDS = ['name', 'fileName', 'label', 'text', 'summary', 'quote'];
 
-function getRecordLabel(collection: CollectionName): string {
+export function getRecordLabel(collection: CollectionName): string {
   return RECORD_LABELS[collection] ?? 'Item';
 }
 

@@ -1,3 +1,4 @@
-export { describeChange } from './describeRecord';
+export * from './conflicts';
+export { describeChange, getRecordLabel, getRecordTitle } from './describeRecord';
 export * from './SyncEngine';
 export { SYNC_NOTICES, type SyncNotice } from './syncTables';

@@ -4,6 +4,7 @@ import {
   getCollectionDefinition,
   getEditedFields,
   MAX_LAST_WRITE_COUNT,
+  type MergeConflict,
   mergeRecords,
   type SyncRecord,
 } from '@cuemark/domain';
@@ -12,6 +13,7 @@ import type { RemoteDocument, RemoteWrite } from '../types';
 import { hasEdits, moveToTrash } from './applyVersion';
 import { parseVersion } from './remoteVersion';
 import type { PushResult } from './Replica';
+import { estimateByteCount } from './requestSize';
 import { createSyncError } from './syncErrors';
 
 export type SentEntry = QueueEntry & { sent: NonNullable<QueueEntry['sent']> };
@@ -39,8 +41,12 @@ function createInitialRecord({ collection, base, sent }: SentEntry): SyncRecord 
   return moveToTrash(base, { ...sent.record, ...getCollectionDefinition(collection).serverFields });
 }
 
-/** Decides what to write for one queued change, given the document that the transaction read. */
-export function planWrite(entry: SentEntry, remoteDocument: RemoteDocument | null): PlannedWrite {
+/** Decides what to write for one queued change, given the document that the transaction read and the commit's room. */
+export function planWrite(
+  entry: SentEntry,
+  remoteDocument: RemoteDocument | null,
+  remainingByteCount: number,
+): PlannedWrite {
   const { id: entryId, collection, base, sent } = entry;
   const version = parseVersion(entry, remoteDocument);
   if (!version) {
@@ -53,13 +59,19 @@ export function planWrite(entry: SentEntry, remoteDocument: RemoteDocument | nul
   const unchanged: PlannedWrite = { result: { entryId, outcome: 'accepted', version } };
   // The server committed an earlier attempt whose reply was lost.
   if (lastWrites.includes(sent.writeId) || !hasEdits(entry, sent.record)) return unchanged;
-  if (version.movedTo !== null) return { result: { entryId, outcome: 'outdated', version } };
+  const outdated: PlannedWrite = { result: { entryId, outcome: 'outdated', version } };
+  if (version.movedTo !== null) return outdated;
 
   const remote = version.record;
   if (!remote && entry.orgId !== null && getCollectionDefinition(collection).orgCallable) {
     return { result: { entryId, outcome: 'needs_creation' } };
   }
-  const record = remote ? mergeRecords(collection, base, sent.record, remote) : createInitialRecord(entry);
+  const conflicts: MergeConflict[] = [];
+  const record = remote
+    ? mergeRecords(collection, base, sent.record, remote, (conflict) => conflicts.push(conflict))
+    : createInitialRecord(entry);
+  // The device stores a conflict before it writes, so that a lost reply cannot drop its side.
+  if (conflicts.length > 0) return outdated;
   if (record === remote) return unchanged;
   if (!COLLECTION_SCHEMAS[collection].safeParse(record).success) {
     return {
@@ -71,6 +83,8 @@ export function planWrite(entry: SentEntry, remoteDocument: RemoteDocument | nul
     ? [...getEditedFields(collection, remote, record), 'updatedAt']
     : Object.keys(record);
   const fields = Object.fromEntries(fieldNames.map((field) => [field, record[field]]));
+  // The batch was sized before the merge, which can have added text.
+  if (remote && estimateByteCount(fields) > remainingByteCount) return outdated;
   return {
     write: {
       kind: remote ? 'update' : 'set',

@@ -4,7 +4,6 @@ import {
   getCollectionDefinition,
   getParents,
   groupBy,
-  MAX_CALLABLE_BATCH_SIZE,
   type SyncRecord,
 } from '@cuemark/domain';
 import { getQueueEntryId, type LocalDatabase, type QueueEntry, SYNC_QUEUE } from '../storage';
@@ -18,6 +17,7 @@ import {
   sendBatch,
   writeDocuments,
 } from './pushRequests';
+import { splitIntoRequests } from './requestSize';
 import type { SyncContext } from './syncContext';
 import { REPLICA_IDENTITY } from './syncTables';
 
@@ -33,18 +33,26 @@ function getQueuedParents(database: LocalDatabase, entry: QueueEntry) {
   return record ? getParents(entry.collection, record) : [];
 }
 
-/** In an organisation, the server accepts a record only after the parent that it refers to. */
-export function findUncreatedParent(database: LocalDatabase, entry: QueueEntry): QueueEntry | undefined {
-  if (entry.orgId === null) return undefined;
-  return getQueuedParents(database, entry)
-    .map(({ collection, id }) => database.getLocalTable(SYNC_QUEUE).get(getQueueEntryId(collection, id)))
-    .find((parentEntry) => parentEntry?.base === null);
+/**
+ * The parent's change that `entry` waits for. In an organisation, the server accepts a record only after its
+ * parent. A removal waits for that of its parent, which another device's edit can cancel.
+ */
+export function findBlockingParent(database: LocalDatabase, entry: QueueEntry): QueueEntry | undefined {
+  const record = getQueuedRecord(database, entry);
+  const knownRecord = record ?? entry.base;
+  return (knownRecord ? getParents(entry.collection, knownRecord) : [])
+    .flatMap(
+      ({ collection, id }) => database.getLocalTable(SYNC_QUEUE).get(getQueueEntryId(collection, id)) ?? [],
+    )
+    .find((parent) =>
+      record ? entry.orgId !== null && parent.base === null : !getQueuedRecord(database, parent),
+    );
 }
 
 function isPushable(database: LocalDatabase, entry: QueueEntry): boolean {
   const isRecording =
     entry.collection === 'notes' && getQueuedRecord(database, entry)?.status === 'recording';
-  return !entry.refusal && !isRecording && !findUncreatedParent(database, entry);
+  return !entry.refusal && !isRecording && !findBlockingParent(database, entry);
 }
 
 /** A record that was added to a note before this device learned of the note's move goes where the note went. */
@@ -107,8 +115,10 @@ async function pushBatch(
   if (orgId !== null && orgCallable && callableSaves.length > 0) {
     await sendBatch(context, callableSaves, (items) => saveByCallable(context, orgCallable, orgId, items));
   }
-  // An entry that moved to an organisation since the pass began waits for the next pass.
-  const localRemovals = removals.filter((entry) => entry.orgId === orgId);
+  // An entry that moved to an organisation or was blocked since the pass began waits for the next pass.
+  const localRemovals = removals.filter(
+    (entry) => entry.orgId === orgId && !findBlockingParent(context.database, entry),
+  );
   if (localRemovals.length > 0) {
     await sendBatch(context, localRemovals, (items) => removeByCallable(context, location, items));
   }
@@ -118,6 +128,8 @@ async function pushBatch(
 export async function pushQueue(context: SyncContext, isConnected: () => boolean): Promise<void> {
   const { database } = context;
   const queue = database.getLocalTable(SYNC_QUEUE);
+  const getPayload = (entry: QueueEntry) =>
+    entry.sent?.record ?? getQueuedRecord(database, entry) ?? entry.childVersions;
   const errors: unknown[] = [];
   for (const collection of COLLECTION_NAMES) {
     if (queue.findBy('collection', collection).length === 0) continue;
@@ -125,7 +137,7 @@ export async function pushQueue(context: SyncContext, isConnected: () => boolean
     const entries = queue.findBy('collection', collection).filter((entry) => isPushable(database, entry));
     for (const [orgId, group] of groupBy(entries, (entry) => entry.orgId)) {
       try {
-        for (const batch of splitIntoBatches(group, MAX_CALLABLE_BATCH_SIZE)) {
+        for (const batch of splitIntoRequests(group, getPayload)) {
           if (!isConnected()) return;
           await pushBatch(context, { collection, orgId }, batch);
         }

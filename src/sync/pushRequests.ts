@@ -10,8 +10,10 @@ import type { QueueEntry } from '../storage';
 import { getRecordTitle } from './describeRecord';
 import { evictClients } from './eviction';
 import { createRefusedResult, planWrite, type SentEntry } from './planWrite';
+import { getRemovedChildVersions, groupEntriesByParentId } from './queuedRemovals';
 import { createVersion, parseVersion, type RecordLocation } from './remoteVersion';
 import type { PushResult } from './Replica';
+import { estimateByteCount, MAX_REQUEST_BYTES } from './requestSize';
 import type { SyncContext } from './syncContext';
 import { createSyncError } from './syncErrors';
 import { SYNC_NOTICES } from './syncTables';
@@ -54,10 +56,12 @@ export async function sendBatch<Entry extends QueueEntry>(
 export function writeDocuments(context: SyncContext, entries: SentEntry[]): Promise<PushResult[]> {
   const paths = entries.map((entry) => getEntryPath(context, entry));
   return context.server.documents.runTransaction(paths, (documents) => {
-    const plans = entries.map((entry, index) => ({
-      path: getEntryPath(context, entry),
-      ...planWrite(entry, documents[index] ?? null),
-    }));
+    let remainingByteCount = MAX_REQUEST_BYTES;
+    const plans = entries.map((entry, index) => {
+      const plan = planWrite(entry, documents[index] ?? null, index === 0 ? Infinity : remainingByteCount);
+      remainingByteCount -= estimateByteCount(plan.write?.fields);
+      return { path: getEntryPath(context, entry), ...plan };
+    });
     return {
       writes: plans.flatMap(({ path, write }) => (write ? [{ path, ...write }] : [])),
       result: plans.map(({ result }) => result),
@@ -107,7 +111,12 @@ export async function removeByCallable(
   entries: QueueEntry[],
 ): Promise<PushResult[]> {
   const { functions, documents } = context.server;
-  const records = entries.map(({ recordId, base }) => ({ id: recordId, updatedAt: base?.updatedAt ?? 0 }));
+  const entriesByParentId = groupEntriesByParentId(context.database);
+  const records = entries.map((entry) => ({
+    id: entry.recordId,
+    updatedAt: entry.base?.updatedAt ?? 0,
+    childVersions: getRemovedChildVersions(entry, entriesByParentId.get(entry.recordId)),
+  }));
   const { results } = await functions.call(removeRecordsContract, { ...location, records });
   return Promise.all(
     entries.map(async (entry): Promise<PushResult> => {
@@ -116,7 +125,8 @@ export async function removeByCallable(
       if (result.outcome === 'removed')
         return { entryId: entry.id, outcome: 'accepted', version: createVersion(entry, null) };
       const version = parseVersion(entry, await documents.getDocument(getEntryPath(context, entry)));
-      if (version) return { entryId: entry.id, outcome: 'outdated', version };
+      const isUnchanged = version?.record?.updatedAt === entry.base?.updatedAt;
+      if (version) return { entryId: entry.id, outcome: isUnchanged ? 'child_edited' : 'outdated', version };
       return createRefusedResult(entry, createSyncError('update_required', `${entry.id} is unparsable`));
     }),
   );

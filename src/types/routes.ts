@@ -20,6 +20,7 @@ export type StackParamList = {
   BusinessCard: undefined;
   Legal: { page: 'privacy' | 'terms' | 'licenses' };
   Sync: undefined;
+  Conflicts: { recordId?: string } | undefined;
 
   Recorder: { clientId?: string } | undefined;
   Devices: undefined;

@@ -1,4 +1,13 @@
-import { createCommonError, getRecordPath, type RemoveRecordsInput } from '@cuemark/domain';
+import {
+  type CollectionName,
+  createCommonError,
+  getChildCollections,
+  getRecordPath,
+  getScopePath,
+  getVersionKey,
+  type Scope,
+  type RemoveRecordsInput,
+} from '@cuemark/domain';
 import type {
   DocumentFields,
   RemoteDocument,
@@ -7,6 +16,7 @@ import type {
   ServerConnection,
 } from '../../src/types';
 
+const MAX_COMMIT_BYTES = 10 * 1024 * 1024;
 const FILTERS = {
   '==': (actual, expected) => actual === expected,
   '>': (actual, expected) => actual > expected,
@@ -35,6 +45,22 @@ export class MemorySyncServer {
     this.setDocument(path, { ...this.dataByPath.get(path), ...fields });
   }
 
+  /** Moves a private note that is not in Trash to `orgId`, with its children. */
+  moveNote(userId: string, noteId: string, orgId: string): void {
+    const scope = { userId, orgId: null };
+    const notePath = getRecordPath(scope, 'notes', noteId);
+    if (this.dataByPath.get(notePath)?.deletedAt !== null) return;
+    for (const path of [notePath, ...this.findChildPaths(scope, 'notes', noteId)]) {
+      const data = this.dataByPath.get(path);
+      this.setDocument(path.replace(getScopePath(scope), getScopePath({ userId, orgId })), {
+        ...data,
+        workspace: 'org',
+        orgId,
+      });
+      this.setTombstone(path, { movedTo: orgId });
+    }
+  }
+
   connect(userId: string): ServerConnection {
     return {
       functions: {
@@ -50,6 +76,8 @@ export class MemorySyncServer {
         reconnect: async () => undefined,
         runTransaction: async (paths, plan) => {
           const { writes, result } = plan(this.countReads(paths.map((path) => this.getDocument(path))));
+          if (Buffer.byteLength(JSON.stringify(writes)) > MAX_COMMIT_BYTES)
+            throw createCommonError('network_unavailable', 'The commit exceeds MAX_COMMIT_BYTES');
           for (const { path } of writes) this.assertAllowed('write', path);
           for (const { path, kind, fields } of writes) {
             if (kind === 'set') this.setDocument(path, fields);
@@ -104,13 +132,31 @@ export class MemorySyncServer {
     return () => this.watchers.delete(deliverChanges);
   }
 
+  private findChildPaths(scope: Scope, parent: CollectionName, parentId: string): string[] {
+    return getChildCollections(parent).flatMap(({ collection, field }) =>
+      [...this.dataByPath]
+        .filter(
+          ([path, data]) => path.startsWith(getRecordPath(scope, collection, '')) && data[field] === parentId,
+        )
+        .map(([path]) => path),
+    );
+  }
+
+  private setTombstone(path: string, fields: object = {}): void {
+    const { id, lastWrites } = this.dataByPath.get(path);
+    this.setDocument(path, { id, isTombstone: true, lastWrites, ...fields });
+  }
+
   private removeRecords({ collection, orgId, records }: RemoveRecordsInput, userId: string) {
-    const results = records.map(({ id, updatedAt }) => {
+    const results = records.map(({ id, updatedAt, childVersions }) => {
       const path = getRecordPath({ userId, orgId }, collection, id);
       const data = this.dataByPath.get(path);
-      if (!data || data.isTombstone) return { id, outcome: 'removed' };
-      if (data.updatedAt !== updatedAt) return { id, outcome: 'edited' };
-      this.setDocument(path, { id, isTombstone: true, lastWrites: data.lastWrites });
+      if (!data || data.isTombstone) return { id, outcome: data?.movedTo ? 'edited' : 'removed' };
+      const childPaths = this.findChildPaths({ userId, orgId }, collection, id);
+      const isUnseen = (childPath: string) =>
+        childVersions?.includes(getVersionKey(this.dataByPath.get(childPath))) === false;
+      if (data.updatedAt !== updatedAt || childPaths.some(isUnseen)) return { id, outcome: 'edited' };
+      for (const removedPath of [path, ...childPaths]) this.setTombstone(removedPath);
       return { id, outcome: 'removed' };
     });
     return { results };

@@ -1,7 +1,7 @@
 import type { CollectionName } from '@cuemark/domain';
 import { createStore } from 'zustand/vanilla';
 import { type LocalDatabase, SYNC_QUEUE } from '../../src/storage';
-import { SyncEngine } from '../../src/sync';
+import { SYNC_CONFLICTS, SyncEngine } from '../../src/sync';
 import type { ServerConnection } from '../../src/types';
 import { CrashingFileStore } from './CrashingFileStore';
 import { createTestDatabase } from './createTestDatabase';
@@ -53,6 +53,10 @@ export class SyncDevice {
 
   getQueue() {
     return this.database.getLocalTable(SYNC_QUEUE).getAll();
+  }
+
+  getConflicts() {
+    return this.database.getLocalTable(SYNC_CONFLICTS).getAll();
   }
 
   getRecord<Name extends CollectionName>(name: Name, id: string) {

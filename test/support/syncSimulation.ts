@@ -1,15 +1,20 @@
-import { createCommonError, DAY_MS, hasErrorCode, type Note } from '@cuemark/domain';
+import { createCommonError, DAY_MS, hasErrorCode, isBudgetOrdered } from '@cuemark/domain';
 import { dequal } from 'dequal';
 import fc from 'fast-check';
 import type { RemoteDocument, ServerConnection } from '../../src/types';
 import { SyncDevice } from './SyncDevice';
+import {
+  CLIENT_ACTIONS,
+  createRecord,
+  findTokens,
+  type GetRandom,
+  NOTE_ACTIONS,
+} from './syncSimulationActions';
 
-const STEP_COUNT = 60;
+const STEP_COUNT = 80;
+const COLLECTION_NAMES = ['notes', 'todos', 'clients', 'followUps'] as const;
 const RANDOM_VALUE_COUNT = 997;
 const CLOCK_OFFSETS_MS = [0, -400 * DAY_MS, 400 * DAY_MS];
-
-/** Returns an integer from 0 to `bound - 1`. */
-type GetRandom = (bound: number) => number;
 
 interface SimulationOptions {
   seed: number;
@@ -17,9 +22,9 @@ interface SimulationOptions {
   /** One per device. */
   connections: ServerConnection[];
   advanceTime(durationMs: number): Promise<unknown>;
+  /** Moves a note to an organisation on the server. */
+  moveNote?(noteId: string): unknown;
 }
-
-const getTokens = ({ title, body }: Note) => `${title} ${body}`.match(/w\d+/g) ?? [];
 
 /** Delays and drops requests, loses replies after the commit, and delivers old snapshots again. */
 function addFaults(
@@ -61,10 +66,16 @@ function addFaults(
 }
 
 /**
- * Three devices type unique tokens while they disconnect and crash. Asserts that they converge, and that
- * every saved token survives unless a user who could see it deleted it.
+ * Three devices type unique tokens while they disconnect and crash. Asserts that they converge on valid
+ * records, and that every saved token survives, in a record or a conflict, unless a user who could see it deleted it.
  */
-export async function runSyncSimulation({ seed, userId, connections, advanceTime }: SimulationOptions) {
+export async function runSyncSimulation({
+  seed,
+  userId,
+  connections,
+  advanceTime,
+  moveNote,
+}: SimulationOptions) {
   const randomValues = fc.sample(fc.noBias(fc.nat()), { seed, numRuns: RANDOM_VALUE_COUNT });
   let randomIndex = 0;
   const getRandom: GetRandom = (bound) => randomValues[randomIndex++ % RANDOM_VALUE_COUNT] % bound;
@@ -79,56 +90,22 @@ export async function runSyncSimulation({ seed, userId, connections, advanceTime
     ),
   );
   devices.forEach((device, index) => (device.clockOffsetMs = CLOCK_OFFSETS_MS[index]));
-  const expectedTokens = new Set<string>();
-
-  async function saveToken(token: string, write: Promise<unknown>) {
-    await write;
-    expectedTokens.add(token);
-  }
-
-  function insertToken(device: SyncDevice, note: Note, token: string) {
-    const words = note.body.match(/\s*\S+/g) ?? [];
-    words.splice(getRandom(words.length + 1), 0, `${pickItem([' ', '\n'])}${token}${pickItem([' ', '\n'])}`);
-    return saveToken(token, device.updateRecord('notes', note.id, { body: words.join('') }));
-  }
-
-  const noteActions: ((device: SyncDevice, note: Note, token: string) => Promise<unknown>)[] = [
-    insertToken,
-    insertToken,
-    (device, { id, body }, token) =>
-      saveToken(token, device.updateRecord('notes', id, { body: `${body} ${token}` })),
-    (device, { id, title }, token) => {
-      for (const replacedToken of title.match(/w\d+/g) ?? []) expectedTokens.delete(replacedToken);
-      return saveToken(token, device.updateRecord('notes', id, { title: token }));
-    },
-    (device, { id, body }, token) => {
-      const replacedToken = pickItem(body.match(/w\d+/g));
-      expectedTokens.delete(replacedToken);
-      return saveToken(
-        token,
-        device.updateRecord('notes', id, {
-          body: body.replace(new RegExp(`${replacedToken}(?!\\d)`), token),
-        }),
-      );
-    },
-    (device, note) => {
-      if (note.deletedAt === null)
-        return device.updateRecord('notes', note.id, { deletedAt: note.updatedAt });
-      for (const token of getTokens(note)) expectedTokens.delete(token);
-      return device.removeRecord('notes', note.id);
-    },
-  ];
+  const recordIdByToken = new Map<string, string>();
 
   async function runStep(device: SyncDevice, token: string) {
-    const note = pickItem(device.getRecords('notes'));
-    const choice = getRandom(20);
-    if (choice < 3) device.setOnline(!device.network.getState().isOnline);
-    else if (choice === 3) await device.restart();
-    else if (choice === 4)
+    const step = { device, token, getRandom, recordIdByToken, moveNote };
+    const [note, client] = [pickItem(device.getRecords('notes')), pickItem(device.getRecords('clients'))];
+    const choice = getRandom(28);
+    if (choice < 4) device.setOnline(!device.network.getState().isOnline);
+    else if (choice === 4) await device.restart();
+    else if (choice === 5)
       Object.assign(device.files, { remainingChangeCount: getRandom(3), writtenFraction: getRandom(3) / 2 });
-    else if (choice === 5 || !note)
-      await saveToken(token, device.createRecord('notes', { id: token, body: token }));
-    else await pickItem(noteActions)(device, note, token);
+    else if (choice < 14)
+      await (client
+        ? pickItem(CLIENT_ACTIONS)(step, client)
+        : createRecord(step, 'clients', { phone: token }));
+    else if (choice === 14 || !note) await createRecord(step, 'notes', { body: token });
+    else await pickItem(NOTE_ACTIONS)(step, note);
   }
 
   try {
@@ -148,20 +125,35 @@ export async function runSyncSimulation({ seed, userId, connections, advanceTime
       await device.restart();
       device.setOnline(true);
     }
+    const getTables = (device: SyncDevice) => COLLECTION_NAMES.map((name) => device.getRecords(name));
     const hasConverged = () =>
-      devices.every(
-        (device) => device.isSynced && dequal(device.getRecords('notes'), devices[0].getRecords('notes')),
-      );
+      devices.every((device) => device.isSynced && dequal(getTables(device), getTables(devices[0])));
     for (let pollCount = 0; pollCount < 400 && !hasConverged(); pollCount++) await advanceTime(100);
 
-    const notes = devices[0].getRecords('notes');
-    const actualTokens = new Set(notes.flatMap(getTokens));
+    const [notes, todos, clients, followUps] = getTables(devices[0]);
+    const parentIds = [...notes, ...clients].map(({ id }) => id);
+    const visibleChildren = [...todos, ...followUps].filter((child) =>
+      parentIds.includes(child.noteId ?? child.clientId),
+    );
+    const actualTokens = findTokens([
+      notes,
+      clients,
+      visibleChildren,
+      devices.map((device) => device.getConflicts()),
+    ]);
     expect({
       seed,
-      notes: devices.map((device) => device.getRecords('notes')),
+      tables: devices.map(getTables),
       queue: devices.flatMap((device) => device.getQueue()),
-      missingTokens: [...expectedTokens].filter((token) => !actualTokens.has(token)),
-    }).toEqual({ seed, notes: devices.map(() => notes), queue: [], missingTokens: [] });
+      lostTokens: [...recordIdByToken.keys()].filter((token) => !actualTokens.includes(token)),
+      invalidClients: clients.filter((client) => !isBudgetOrdered(client)),
+    }).toEqual({
+      seed,
+      tables: devices.map(() => getTables(devices[0])),
+      queue: [],
+      lostTokens: [],
+      invalidClients: [],
+    });
   } finally {
     for (const device of devices) device.engine.stop();
   }

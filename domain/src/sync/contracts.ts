@@ -63,22 +63,26 @@ export const saveOrganizationFollowUpsContract = defineSaveCallable(
   followUpSchema,
 );
 
+/** What the user saw when they removed a record. */
+const removedVersionSchema = z.object({
+  id: idSchema,
+  updatedAt: timestampSchema,
+  /** The `getVersionKey` of each child. Without it, the children are not compared. */
+  childVersions: z.array(z.string()).nullish(),
+});
+
 export const removeRecordsContract = defineCallable({
   name: 'removeRecords',
   input: z.object({
     collection: z.enum(COLLECTION_NAMES),
     orgId: idSchema.nullable(),
-    /** `updatedAt` identifies the version that the user removed. */
-    records: z
-      .array(z.object({ id: idSchema, updatedAt: timestampSchema }))
-      .min(1)
-      .max(MAX_CALLABLE_BATCH_SIZE),
+    records: z.array(removedVersionSchema).min(1).max(MAX_CALLABLE_BATCH_SIZE),
   }),
   output: z.object({
     results: z.array(
       z.discriminatedUnion('outcome', [
         z.object({ id: idSchema, outcome: z.literal('removed') }),
-        /** The record has an edit that the caller had not seen, so it was kept. */
+        /** The record has moved, or it or a child has an edit that the caller had not seen, so it was kept. */
         z.object({ id: idSchema, outcome: z.literal('edited') }),
         refusedResultSchema,
       ]),

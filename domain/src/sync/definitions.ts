@@ -1,6 +1,5 @@
-import { CLIENT_SERVER_FIELDS } from '../clients';
+import { CLIENT_SERVER_FIELDS, isBudgetOrdered } from '../clients';
 import { ATTACHMENT_SERVER_FIELDS, NOTE_SERVER_FIELDS } from '../notes';
-import { PROFILE_DEFAULTS } from '../profile';
 import type { CollectionName, CollectionRecord, SyncRecord } from './collections';
 import {
   createOrganizationClientsContract,
@@ -9,10 +8,11 @@ import {
 } from './contracts';
 
 /**
- * How concurrent changes of one field combine. Without a strategy, the later push wins.
+ * How concurrent changes of one field combine. Without a strategy, the server's value stays and the user is asked.
  * `text` and `line` merge three-way and keep both sides of a conflict, `line` without adding a line break.
+ * `latest` is for a value that the user does not enter: the later push wins.
  */
-export type MergeStrategy = 'text' | 'line' | 'map' | 'set' | 'byId';
+export type MergeStrategy = 'text' | 'line' | 'map' | 'set' | 'byId' | 'latest';
 
 export type Writer = 'owner' | 'server';
 
@@ -26,9 +26,11 @@ export interface CollectionDefinition<Row = SyncRecord> {
   };
   /** Server-owned fields with the values that a new record must have. */
   serverFields?: Partial<Row>;
-  /** Values that the user did not choose. They yield when two devices create the same id. */
-  defaults?: Partial<Row>;
   merge?: { [Field in keyof Row]?: MergeStrategy };
+  /** A merge that would violate one of these is a conflict of all its `fields`. */
+  constraints?: { fields: (keyof Row & string)[]; isMet(record: Row): boolean }[];
+  /** Whether a new `record` only fills the blank values of one that the account already has under its id. */
+  isProvisional?(this: void, record: Row): boolean;
   /**
    * Fields that refer to a record without which this one has no meaning: it is moved, handed over and removed
    * with that parent. Null marks a mere link.
@@ -45,11 +47,22 @@ type DeclaredReferences<Row> = [ReferenceField<Row>] extends [never]
 const OWNER_WRITTEN = { private: 'owner', org: 'owner' } as const;
 
 const COLLECTION_DEFINITIONS = {
-  profiles: { writers: { private: 'owner' }, defaults: PROFILE_DEFAULTS, merge: { businessCard: 'map' } },
+  profiles: { writers: { private: 'owner' }, isProvisional: () => true, merge: { businessCard: 'map' } },
   notes: {
     writers: OWNER_WRITTEN,
     serverFields: NOTE_SERVER_FIELDS,
-    merge: { title: 'line', body: 'text', tags: 'set', markers: 'byId', speakerNames: 'map' },
+    merge: {
+      title: 'line',
+      body: 'text',
+      tags: 'set',
+      markers: 'byId',
+      speakerNames: 'map',
+      audio: 'latest',
+      deletedAt: 'latest',
+      durationMs: 'latest',
+      source: 'latest',
+      timeZone: 'latest',
+    },
     parents: { clientId: null },
   },
   attachments: {
@@ -64,6 +77,7 @@ const COLLECTION_DEFINITIONS = {
     orgCallable: { contract: createOrganizationClientsContract, handlesUpdates: false },
     serverFields: CLIENT_SERVER_FIELDS,
     merge: { needs: 'text', preferredAreas: 'set', customFields: 'map' },
+    constraints: [{ fields: ['budgetMin', 'budgetMax'], isMet: (client) => isBudgetOrdered(client) }],
   },
   followUps: {
     writers: OWNER_WRITTEN,
@@ -71,10 +85,19 @@ const COLLECTION_DEFINITIONS = {
     merge: { summary: 'text' },
     parents: { clientId: 'clients', noteId: null },
   },
-  suggestionDecisions: { writers: { private: 'owner' }, parents: { clientId: null, noteId: null } },
+  suggestionDecisions: {
+    writers: { private: 'owner' },
+    merge: { decision: 'latest', value: 'latest', quote: 'latest', startMs: 'latest' },
+    parents: { clientId: null, noteId: null },
+  },
   products: { writers: OWNER_WRITTEN, merge: { description: 'text', attributes: 'map' } },
-  fieldDefs: { writers: { private: 'owner', org: 'server' }, merge: { options: 'set' } },
-  skills: { writers: { private: 'owner' }, merge: { prompt: 'text' } },
+  fieldDefs: { writers: { private: 'owner', org: 'server' }, merge: { options: 'set', order: 'latest' } },
+  skills: {
+    writers: { private: 'owner' },
+    merge: { prompt: 'text' },
+    // Each device adds a template's starter Skills under the same ids.
+    isProvisional: ({ createdAt, updatedAt }) => updatedAt === createdAt,
+  },
   jobs: { writers: { private: 'server' } },
   entitlements: { writers: { private: 'server' } },
   creditLedger: { writers: { private: 'server' }, parents: { noteId: null } },

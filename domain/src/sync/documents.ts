@@ -15,6 +15,11 @@ export function toMicroseconds({ seconds, nanoseconds }: { seconds: number; nano
   return seconds * 1_000_000 + Math.floor(nanoseconds / 1000);
 }
 
+/** Identifies one version of a record. */
+export function getVersionKey({ id, updatedAt }: { id: string; updatedAt?: number }): string {
+  return `${id}/${updatedAt}`;
+}
+
 /** Whether the collection's single record is the scope's own document. */
 export function isScopeDocument(name: string): boolean {
   return name === 'profiles' || name === 'organizations';

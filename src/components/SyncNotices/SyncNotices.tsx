@@ -12,15 +12,21 @@ function describeNotices(kind: SyncNotice['kind'], notices: SyncNotice[]) {
   const titles = notices.slice(0, MAX_NAMED_RECORD_COUNT).map(({ recordTitle }) => recordTitle);
   const otherCount = notices.length - titles.length;
   const names = otherCount > 0 ? `${titles.join(', ')} and ${otherCount} more` : titles.join(' and ');
-  return kind === 'pooled'
-    ? {
-        title: `${pluralize('new client', notices.length, true)} went to the pool`,
-        message: `You've reached your claim limit, so ${names} couldn't be assigned to you.`,
-      }
-    : {
-        title: `${pluralize('item', notices.length, true)} kept in Personal`,
-        message: `You lost access before your work on ${names} had synced, so it's now private.`,
-      };
+  const itemCount = pluralize('item', notices.length, true);
+  return {
+    pooled: {
+      title: `${pluralize('new client', notices.length, true)} went to the pool`,
+      message: `You've reached your claim limit, so ${names} couldn't be assigned to you.`,
+    },
+    made_private: {
+      title: `${itemCount} kept in Personal`,
+      message: `You lost access before your work on ${names} had synced, so it's now private.`,
+    },
+    removal_cancelled: {
+      title: `${itemCount} not deleted`,
+      message: `${names} changed on another device before your deletion had synced.`,
+    },
+  }[kind];
 }
 
 /** Tells the user what sync did to their records, until they dismiss it. Renders nothing otherwise. */

@@ -1,6 +1,7 @@
 import { memo, useDeferredValue, useEffect } from 'react';
 import { deleteClient } from '../../clients';
 import {
+  ConflictBanner,
   MatchSection,
   MediaBars,
   RecordHeader,
@@ -68,6 +69,7 @@ export function ClientDetailScreen({ route, navigation }: ScreenProps<'ClientDet
       footer={hasActiveMedia && <MediaBars />}
       footerPadded={false}
     >
+      <ConflictBanner recordId={clientId} />
       <ClientOverview client={client} workspace={workspace} />
       <ClientSections
         client={deferredClient?.id === clientId ? deferredClient : client}

@@ -5,6 +5,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import { useDeferredValue, useEffect, useState } from 'react';
 import {
   ActiveRecordingBar,
+  ConflictBanner,
   Header,
   NoteActionSheet,
   NotePlayer,
@@ -59,6 +60,7 @@ function NoteContent({ note }: { note: Note }) {
     >
       <NoteTabView analysis={analysis} />
       {areResultsShown && <NoteSuggestions note={note} />}
+      <ConflictBanner recordId={note.id} inset />
       <RegenerationBanner
         noteId={note.id}
         isRegenerating={isRegenerating}

@@ -2,6 +2,7 @@ import { TEMPLATES } from '@cuemark/domain';
 import { canEditRecord } from '../../clients';
 import {
   AttachmentList,
+  ConflictBanner,
   FieldValueGroup,
   MatchSection,
   MediaBars,
@@ -42,6 +43,7 @@ export function ProductDetailScreen({ route, navigation }: ScreenProps<'ProductD
       footer={hasActiveMedia && <MediaBars />}
       footerPadded={false}
     >
+      <ConflictBanner recordId={productId} />
       <ProductOverview product={product} workspace={workspace} />
       <FieldValueGroup workspace={workspace} scope="product" values={product.attributes} />
       <MatchSection record={product} workspace={workspace} />

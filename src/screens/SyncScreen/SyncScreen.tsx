@@ -1,5 +1,5 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
-import { EmptyState, Header, Screen, SyncNotices, Text } from '../../components';
+import { ConflictBanner, EmptyState, Header, Screen, SyncNotices, Text } from '../../components';
 import { useServices } from '../../hooks/useServices';
 import type { ScreenProps } from '../../types';
 import { RefusedChanges } from './RefusedChanges';
@@ -25,6 +25,7 @@ export function SyncScreen({ navigation }: ScreenProps<'Sync'>) {
   return (
     <Screen scroll header={header}>
       <SyncSummary />
+      <ConflictBanner />
       <SyncNotices inset={false} />
       <RefusedChanges />
       <WaitingChanges />

@@ -99,6 +99,7 @@ export const ROUTE_CASES_BY_AREA: Record<string, RouteCase[]> = {
     { route: 'BusinessCard', expectedText: 'Business card' },
     { route: 'Legal', getParams: () => ({ page: 'privacy' }), expectedText: 'Privacy policy' },
     { route: 'Sync', expectedText: 'Sync' },
+    { route: 'Conflicts', expectedText: 'Nothing left to choose' },
     { route: 'Devices', expectedText: 'Devices' },
     { route: 'Paywall', expectedText: 'Comic pack' },
     { route: 'Usage', expectedText: 'AI Basic' },

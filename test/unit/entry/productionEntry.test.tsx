@@ -28,6 +28,7 @@ const ROUTE_CASES = {
   BusinessCard: { path: 'business-card' },
   Legal: { path: 'legal/licenses' },
   Sync: { path: 'sync' },
+  Conflicts: { path: 'sync/conflicts' },
   Recorder: { path: 'recorder' },
   Devices: { path: 'devices' },
   NoteDetail: { path: 'notes/note', expectedText: 'Riverside visit' },

@@ -25,6 +25,122 @@ describe('mergeText', () => {
     expect(mergeText(base, local, remote)).toBe(expected);
   });
 
+  test.each([
+    [
+      'a line added after an edited one',
+      'Call the bank on Monday',
+      'Call the bank on Monday\nBuy milk',
+      'Call the bank on Tuesday',
+      'Call the bank on Tuesday\nBuy milk',
+    ],
+    [
+      'a line added before an edited one',
+      'Call the bank',
+      'Buy milk\nCall the bank',
+      'Ring the bank',
+      'Buy milk\nRing the bank',
+    ],
+    [
+      'words added after a changed one',
+      'Call on Monday',
+      'Call on Monday at 5',
+      'Call on Tuesday',
+      'Call on Tuesday at 5',
+    ],
+    [
+      'a tick beside an inserted item',
+      '- [ ] Milk\n- [ ] Eggs',
+      '- [ ] Milk\n- [ ] Tea\n- [ ] Eggs',
+      '- [ ] Milk\n- [x] Eggs',
+      '- [ ] Milk\n- [ ] Tea\n- [x] Eggs',
+    ],
+    [
+      'a tick of an item that was edited below a similar new one',
+      '- [ ] Call the bank',
+      '- [ ] Call the notary\n- [ ] Call the bank today',
+      '- [x] Call the bank',
+      '- [ ] Call the notary\n- [x] Call the bank today',
+    ],
+    [
+      'an item inserted between two ticked ones',
+      '- [ ] Milk\n- [ ] Eggs',
+      '- [ ] Milk\n- [ ] Tea\n- [ ] Eggs',
+      '- [x] Milk\n- [x] Eggs',
+      '- [x] Milk\n- [ ] Tea\n- [x] Eggs',
+    ],
+    [
+      'a tick beside a removed item',
+      '- [ ] Milk\n- [ ] Eggs',
+      '- [ ] Eggs',
+      '- [ ] Milk\n- [x] Eggs',
+      '- [x] Eggs',
+    ],
+    [
+      'an edit of a renumbered item',
+      '1. Milk\n2. Eggs',
+      '1. Tea\n2. Milk\n3. Eggs',
+      '1. Milk\n2. Eggs (six)',
+      '1. Tea\n2. Milk\n3. Eggs (six)',
+    ],
+    [
+      'an edit of a paragraph that was split',
+      'Call Ana. She is in on Monday.',
+      'Call Ana.\nShe is in on Monday.',
+      'Ring Ana. She is in on Friday.',
+      'Ring Ana.\nShe is in on Friday.',
+    ],
+    [
+      'one edited line of a removed section',
+      'Keep\nRent due\nBank call\nKeys',
+      'Keep',
+      'Keep\nRent due\nBank call today\nKeys',
+      'Keep\nBank call today',
+    ],
+    ['a line that both added', 'List', 'List\nMilk', 'List\nMilk\nEggs', 'List\nMilk\nEggs'],
+    [
+      'words that both added',
+      'Call on Monday',
+      'Call on Monday at 5',
+      'Call on Tuesday at 5',
+      'Call on Tuesday at 5',
+    ],
+    [
+      'different clauses without spaces',
+      '周一开会，带合同',
+      '周二开会，带合同',
+      '周一开会，带钥匙',
+      '周二开会，带钥匙',
+    ],
+  ])('merges %s, whichever side syncs first', (_name, base, first, second, expected) => {
+    expect([mergeText(base, first, second), mergeText(base, second, first)]).toEqual([expected, expected]);
+  });
+
+  test('applies ticks of one side and edits, insertions and removals of the other exactly once', () => {
+    const itemArbitrary = fc.record({
+      isTicked: fc.boolean(),
+      isEdited: fc.boolean(),
+      hasInsertion: fc.boolean(),
+      isRemoved: fc.boolean(),
+    });
+    const property = fc.property(fc.array(itemArbitrary, { maxLength: 12 }), (items) => {
+      const formatList = (hasTicks: boolean, hasEdits: boolean) =>
+        [
+          'Tasks',
+          ...items.flatMap(({ isTicked, isEdited, hasInsertion, isRemoved }, index) => [
+            hasEdits && hasInsertion && `- [ ] Call the agent${index}`,
+            !(hasEdits && isRemoved && !isTicked) &&
+              `- [${hasTicks && isTicked ? 'x' : ' '}] Call the bank${index}${hasEdits && isEdited ? ' today' : ''}`,
+          ]),
+        ]
+          .filter(Boolean)
+          .join('\n');
+      expect(mergeText(formatList(false, false), formatList(true, false), formatList(false, true))).toBe(
+        formatList(true, true),
+      );
+    });
+    fc.assert(property, { seed: 1, numRuns: 1000 });
+  });
+
   test('keeps every word that either side added', () => {
     const createTextArbitrary = (extraWords: string[]) =>
       fc
@@ -85,19 +201,25 @@ describe('mergeRecords', () => {
     });
   });
 
-  test("a second device's profile defaults do not overwrite the server's values", () => {
+  test("a profile made before sign-in only fills the blanks of the account's", () => {
     const defaults = createSampleRecord('profiles', scope);
     const remote = { ...defaults, currency: 'EUR', businessCard: { ...defaults.businessCard, name: 'Ana' } };
     const local = {
       ...defaults,
       templateId: 'retail',
-      businessCard: { ...defaults.businessCard, phone: '555' },
+      businessCard: { ...defaults.businessCard, name: 'Test', phone: '555' },
     };
     expect(mergeRecords('profiles', null, local, remote)).toMatchObject({
       currency: 'EUR',
-      templateId: 'retail',
+      templateId: 'general',
       businessCard: { name: 'Ana', phone: '555' },
     });
+  });
+
+  test("an unedited starter Skill leaves the account's edited one unchanged", () => {
+    const local = createSampleRecord('skills', scope);
+    const remote = { ...local, name: 'Dangers', prompt: 'Name each danger', updatedAt: 2000 };
+    expect(mergeRecords('skills', null, local, remote)).toBe(remote);
   });
 
   test('a repeated creation of a derived id leaves the edited record unchanged', () => {

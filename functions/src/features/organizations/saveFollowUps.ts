@@ -1,6 +1,5 @@
 import {
   AppError,
-  assertFollowUpNotInFuture,
   assignmentSchema,
   canManageUnit,
   type Client,
@@ -100,7 +99,6 @@ function assertAcceptable(
   { record, snapshot }: Submission<FollowUp>,
   state: ClientState,
   author: Membership,
-  now: number,
 ): void {
   assertPermitted(
     !snapshot.exists ||
@@ -113,7 +111,6 @@ function assertAcceptable(
     author,
     `add a follow-up to clientId ${record.clientId}`,
   );
-  assertFollowUpNotInFuture(record, now);
 }
 
 function applyFollowUp(state: ClientState, followUp: FollowUp, isNew: boolean, timeZone: string): void {
@@ -130,9 +127,15 @@ function applyFollowUp(state: ClientState, followUp: FollowUp, isNew: boolean, t
 export function saveOrganizationFollowUps(
   context: ServerContext,
   userId: string,
-  { orgId, records }: z.infer<Contract['input']>,
+  { orgId, records: submittedRecords }: z.infer<Contract['input']>,
 ): Promise<{ results: Result[] }> {
   return runAsMember(context, { orgId, userId }, 'member', async (session, author) => {
+    // A device whose clock is ahead dates them in the future.
+    const records = submittedRecords.map((record) => ({
+      ...record,
+      at: Math.min(record.at, session.now),
+      createdAt: Math.min(record.createdAt, session.now),
+    }));
     const [submissions, states, noteIds, counts] = await Promise.all([
       readSubmissions(session, 'followUps', records),
       readClientStates(session, author, records),
@@ -144,7 +147,7 @@ export function saveOrganizationFollowUps(
       const { record, snapshot } = submission;
       const state = states.find(({ client }) => client.id === record.clientId);
       if (!state) throw createCommonError('not_found', `clientId ${record.clientId} does not exist`);
-      assertAcceptable(submission, state, author, session.now);
+      assertAcceptable(submission, state, author);
       const stored = parseRecord(followUpSchema, snapshot);
       const followUp: FollowUp = {
         ...record,

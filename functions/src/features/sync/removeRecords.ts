@@ -1,24 +1,52 @@
 import {
   createCommonError,
+  getChildCollections,
+  getVersionKey,
   getWriter,
   isScopeDocument,
   type RemovalResult,
   type RemoveRecordsInput,
+  type Scope,
 } from '@cuemark/domain';
-import type { DocumentData } from 'firebase-admin/firestore';
+import type { DocumentData, Firestore, Transaction } from 'firebase-admin/firestore';
 import type { ServerContext } from '../../data/common/context';
 import { getScopeCollection, isLiveRecord } from '../../data/common/records';
 import { runCleanupTask, stageRemoval, type StoredCleanupTask } from '../../data/cleanup/cleanupTasks';
 import type { RemovalHook } from '../hooks';
 
+/** The ids among `records` that have a child in a version that the caller had not seen. */
+async function findParentsOfUnseenChildren(
+  firestore: Firestore,
+  transaction: Transaction,
+  scope: Scope,
+  { collection, records }: RemoveRecordsInput,
+): Promise<string[]> {
+  const children = getChildCollections(collection).filter(
+    (child) => getWriter(child.collection, scope.orgId) === 'owner',
+  );
+  const checks = records.flatMap(({ id, childVersions }) =>
+    (childVersions ? children : []).map(async (child) => {
+      const query = getScopeCollection(firestore, scope, child.collection).where(child.field, '==', id);
+      const { docs } = await transaction.get(query.select('updatedAt', 'isTombstone'));
+      const seenVersions = new Set(childVersions);
+      const isSeen = docs
+        .filter(isLiveRecord)
+        .every((snapshot) => seenVersions.has(getVersionKey({ ...snapshot.data(), id: snapshot.id })));
+      return isSeen ? [] : [id];
+    }),
+  );
+  return (await Promise.all(checks)).flat();
+}
+
 /** Idempotent. Removes the caller's own records with their media and dependents. */
 export async function removeRecords(
   context: ServerContext,
   userId: string,
-  { collection, orgId, records }: RemoveRecordsInput,
+  input: RemoveRecordsInput,
   hooks: readonly RemovalHook[] = [],
 ): Promise<{ results: RemovalResult[] }> {
   const { firestore } = context;
+  const { collection, orgId, records } = input;
   const scope = { userId, orgId };
   const refusal = createCommonError(
     'permission_denied',
@@ -37,15 +65,18 @@ export async function removeRecords(
       );
       if (!isLiveRecord(membership)) throw refusal;
     }
+    const editedParentIds = await findParentsOfUnseenChildren(firestore, transaction, scope, input);
     const tasks: (StoredCleanupTask | null)[] = [];
     const removed: DocumentData[] = [];
     const results = (await transaction.getAll(...references)).map((snapshot): RemovalResult => {
       const { id } = snapshot;
       const data = snapshot.data();
+      if (data?.movedTo !== undefined) return { id, outcome: 'edited' };
       if (data && isLiveRecord(snapshot)) {
         if (data.ownerId !== userId)
           return { id, outcome: 'refused', code: refusal.code, userMessage: refusal.userMessage };
-        if (data.updatedAt !== updatedAtById.get(id)) return { id, outcome: 'edited' };
+        if (data.updatedAt !== updatedAtById.get(id) || editedParentIds.includes(id))
+          return { id, outcome: 'edited' };
         tasks.push(stageRemoval(transaction, snapshot, scope, collection));
       }
       if (data?.ownerId === userId) removed.push(data);

@@ -1,0 +1,104 @@
+import { type Client, isBudgetOrdered, type Note } from '@cuemark/domain';
+import { deleteClient } from '../../src/clients/clientChanges';
+import { removeTrashedNotes } from '../../src/notes/trash';
+import { findChildren } from '../../src/storage';
+import { resolveConflict } from '../../src/sync';
+import type { SyncDevice } from './SyncDevice';
+
+/** Returns an integer from 0 to `bound - 1`. */
+export type GetRandom = (bound: number) => number;
+
+interface Step {
+  device: SyncDevice;
+  /** Unique in the run. */
+  token: string;
+  getRandom: GetRandom;
+  /** The tokens that must survive, each with the id of the record that it was saved in. */
+  recordIdByToken: Map<string, string>;
+  moveNote?(noteId: string): unknown;
+}
+type Action<Row> = (step: Step, record: Row) => unknown;
+
+export const findTokens = (value: unknown): string[] => JSON.stringify(value).match(/w\d+/g) ?? [];
+
+/** For what the user deletes or overwrites knowingly. */
+function excludeTokens({ recordIdByToken }: Step, value: unknown): void {
+  for (const token of findTokens(value)) recordIdByToken.delete(token);
+}
+
+async function updateRecord({ device, token, recordIdByToken }: Step, name, id: string, changes: object) {
+  await device.updateRecord(name, id, changes);
+  recordIdByToken.set(token, id);
+}
+
+export async function createRecord({ device, token, recordIdByToken }: Step, name, fields: object) {
+  const { id } = await device.createRecord(name, { id: token.replace('w', 'id'), ...fields });
+  recordIdByToken.set(token, id);
+}
+
+const insertToken: Action<Note> = (step, { id, body }) => {
+  const getSeparator = () => [' ', '\n'][step.getRandom(2)];
+  const words = body.match(/\s*\S+/g) ?? [];
+  words.splice(step.getRandom(words.length + 1), 0, `${getSeparator()}${step.token}${getSeparator()}`);
+  return updateRecord(step, 'notes', id, { body: words.join('') });
+};
+
+export const NOTE_ACTIONS: Action<Note>[] = [
+  insertToken,
+  insertToken,
+  (step, { id, body }) => updateRecord(step, 'notes', id, { body: `${body} ${step.token}` }),
+  (step, { id, title }) => {
+    excludeTokens(step, title);
+    return updateRecord(step, 'notes', id, { title: step.token });
+  },
+  (step, { id, body }) => {
+    const tokens = findTokens(body);
+    const replacedToken = tokens[step.getRandom(tokens.length)];
+    excludeTokens(step, replacedToken);
+    return updateRecord(step, 'notes', id, {
+      body: body.replace(new RegExp(`${replacedToken}(?!\\d)`), step.token),
+    });
+  },
+  (step, { id }) => createRecord(step, 'todos', { noteId: id, text: step.token }),
+  ({ moveNote }, { id }) => moveNote?.(id),
+  async (step, note) => {
+    const { device } = step;
+    await device.updateRecord('notes', note.id, { deletedAt: note.deletedAt ?? note.updatedAt });
+    if (note.deletedAt === null && step.getRandom(2) === 0) return;
+    excludeTokens(step, [
+      device.getRecord('notes', note.id),
+      findChildren(device.database, 'notes', note.id),
+    ]);
+    await removeTrashedNotes(device.database, [note.id]);
+  },
+];
+
+const findConflicts = ({ device }: Step, id: string) =>
+  device.getConflicts().filter(({ recordId }) => recordId === id);
+
+const changePhone: Action<Client> = (step, { id, phone }) => {
+  excludeTokens(step, [phone, findConflicts(step, id)]);
+  return updateRecord(step, 'clients', id, { phone: step.token });
+};
+
+export const CLIENT_ACTIONS: Action<Client>[] = [
+  changePhone,
+  changePhone,
+  ...['budgetMin', 'budgetMax'].map((field): Action<Client> => ({ device, getRandom }, client) => {
+    const changes = { [field]: String(getRandom(100)) };
+    return isBudgetOrdered({ ...client, ...changes }) && device.updateRecord('clients', client.id, changes);
+  }),
+  (step, { id }) => createRecord(step, 'followUps', { clientId: id, summary: step.token }),
+  (step, { id, phone }) => {
+    const [conflict] = findConflicts(step, id);
+    if (!conflict) return undefined;
+    excludeTokens(step, [phone, findConflicts(step, id).slice(1)]);
+    return resolveConflict(step.device.database, conflict, 'local');
+  },
+  (step, { id }) => {
+    // The unresolved conflicts of other devices end with the client.
+    const ownTokens = [...step.recordIdByToken].filter(([, recordId]) => recordId === id);
+    excludeTokens(step, [ownTokens, findChildren(step.device.database, 'clients', id)]);
+    return deleteClient(step.device.database, id);
+  },
+];

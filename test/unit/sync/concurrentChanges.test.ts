@@ -1,0 +1,206 @@
+import { createCommonError, MINUTE_MS } from '@cuemark/domain';
+import { deleteClient, updateClient } from '../../../src/clients/clientChanges';
+import { removeTrashedNotes } from '../../../src/notes/trash';
+import { resolveConflict, SYNC_NOTICES } from '../../../src/sync';
+import { MemorySyncServer } from '../../support/MemorySyncServer';
+import { SyncDevice } from '../../support/SyncDevice';
+
+const runSync = () => jest.advanceTimersByTimeAsync(MINUTE_MS);
+let server: MemorySyncServer;
+let phone: SyncDevice;
+let tablet: SyncDevice;
+
+beforeEach(async () => {
+  jest.useFakeTimers();
+  jest.spyOn(console, 'warn').mockImplementation();
+  server = new MemorySyncServer();
+  server.setDocument('users/ana/organizationLinks/acme', { id: 'acme', role: 'member', unitId: 'root' });
+  phone = await SyncDevice.start('ana', server.connect('ana'));
+  tablet = await SyncDevice.start('ana', server.connect('ana'));
+  await phone.createRecord('clients', { id: 'client', phone: '1', budgetMin: '300000', budgetMax: '400000' });
+  await phone.createRecord('notes', { id: 'note', body: 'Agenda\nDue on Monday' });
+  await phone.createRecord('todos', { id: 'todo' });
+  await phone.createRecord('attachments', { id: 'photo' });
+  await runSync();
+});
+afterEach(() => [phone, tablet].forEach(({ engine }) => engine.stop()));
+
+/** The tablet's change syncs first. */
+async function runConcurrently(changePhone: () => unknown, changeTablet: () => unknown) {
+  phone.setOnline(false);
+  await changePhone();
+  await changeTablet();
+  await runSync();
+  phone.setOnline(true);
+  await runSync();
+  phone.lifecycle.setState({ isForeground: true });
+  await runSync();
+}
+
+const editClientConcurrently = (phoneChanges: object, tabletChanges: object) =>
+  runConcurrently(
+    () => phone.updateRecord('clients', 'client', phoneChanges),
+    () => tablet.updateRecord('clients', 'client', tabletChanges),
+  );
+
+function expectRecords(name, expected: object[]) {
+  for (const device of [phone, tablet]) {
+    expect(device.getRecords(name)).toMatchObject(expected);
+    expect(device.getQueue()).toEqual([]);
+  }
+}
+
+// In the background a device pushes without pulling.
+describe.each([true, false])('with isForeground %s', (isForeground) => {
+  beforeEach(() => phone.lifecycle.setState({ isForeground }));
+
+  test.each([
+    ['one phone number', { phone: '2' }, { phone: '3' }, { phone: '2' }],
+    [
+      'one custom field',
+      { customFields: { loan: 'A' } },
+      { customFields: { loan: 'B' } },
+      { customFields: { loan: 'A' } },
+    ],
+    [
+      'crossing budget bounds',
+      { budgetMin: '380000' },
+      { budgetMin: '300000', budgetMax: '350000' },
+      { budgetMin: '380000', budgetMax: '400000' },
+    ],
+  ])(
+    'two changes of %s are a conflict that the user resolves',
+    async (_name, phoneChanges, tabletChanges, expected) => {
+      await editClientConcurrently({ ...phoneChanges, company: 'Acme' }, tabletChanges);
+      expectRecords('clients', [{ ...tabletChanges, company: 'Acme' }]);
+      await phone.restart();
+      expect(phone.getConflicts()).toHaveLength(1);
+
+      await resolveConflict(phone.database, phone.getConflicts()[0], 'local');
+      await runSync();
+      expectRecords('clients', [{ ...expected, company: 'Acme' }]);
+      expect(phone.getConflicts()).toEqual([]);
+    },
+  );
+
+  test.each(['phone', 'tablet'])(
+    "a follow-up added on the %s outlasts the other's deletion of its client",
+    async (author) => {
+      const addFollowUp = (device: SyncDevice) => device.createRecord('followUps', { id: 'call' });
+      const changeDevice = (device: SyncDevice, name: string) => () =>
+        name === author ? addFollowUp(device) : deleteClient(device.database, 'client');
+      await runConcurrently(changeDevice(phone, 'phone'), changeDevice(tablet, 'tablet'));
+      expectRecords('clients', [{ id: 'client', phone: '1' }]);
+      expectRecords('followUps', [{ id: 'call' }]);
+    },
+  );
+
+  test('a note that is deleted for ever while it moves ends whole in Trash', async () => {
+    await runConcurrently(
+      async () => {
+        await phone.updateRecord('notes', 'note', { deletedAt: 5 });
+        await removeTrashedNotes(phone.database, ['note']);
+        jest
+          .spyOn(phone.server.functions, 'call')
+          .mockRejectedValueOnce(createCommonError('server_error', 'Outage'));
+      },
+      () => server.moveNote('ana', 'note', 'acme'),
+    );
+    expectRecords('notes', [{ orgId: 'acme', deletedAt: expect.any(Number) }]);
+    expectRecords('todos', [{ orgId: 'acme' }]);
+    expectRecords('attachments', [{ orgId: 'acme' }]);
+    expect(phone.database.getLocalTable(SYNC_NOTICES).getAll()).toMatchObject([
+      { kind: 'removal_cancelled' },
+    ]);
+  });
+});
+
+test('budget bounds that stay in order merge without a conflict', async () => {
+  await editClientConcurrently({ budgetMin: '320000' }, { budgetMax: '350000' });
+  expectRecords('clients', [{ budgetMin: '320000', budgetMax: '350000' }]);
+  expect(phone.getConflicts()).toEqual([]);
+});
+
+test('a form saves both budget bounds when sync has moved one past the other', async () => {
+  const initialClient = phone.getRecord('clients', 'client');
+  await tablet.updateRecord('clients', 'client', { budgetMax: '350000' });
+  await runSync();
+  await updateClient(phone.database, initialClient, { ...initialClient, budgetMin: '380000' });
+  expect(phone.getRecord('clients', 'client')).toMatchObject({ budgetMin: '380000', budgetMax: '400000' });
+});
+
+test('a lost reply does not drop a conflict', async () => {
+  phone.lifecycle.setState({ isForeground: false });
+  const { runTransaction } = phone.server.documents;
+  jest.spyOn(phone.server.documents, 'runTransaction').mockImplementationOnce(async (paths, plan) => {
+    await runTransaction(paths, plan);
+    throw createCommonError('network_unavailable', 'Lost reply');
+  });
+  await editClientConcurrently({ phone: '2', company: 'Acme' }, { phone: '3' });
+  expect(phone.getConflicts()).toMatchObject([{ conflict: { local: { phone: '2' } } }]);
+});
+
+test.each([
+  ['an edit of its field', 0, () => phone.updateRecord('clients', 'client', { phone: '4' })],
+  ['the removal of its record', 0, () => tablet.removeRecord('clients', 'client')],
+  ['an edit of another field', 1, () => phone.updateRecord('clients', 'client', { company: 'Acme' })],
+  ["the other device's next edit", 1, () => tablet.updateRecord('clients', 'client', { phone: '4' })],
+])('after %s, %i conflicts remain', async (_name, expectedCount, applyChange) => {
+  await editClientConcurrently({ phone: '2' }, { phone: '3' });
+  await applyChange();
+  await runSync();
+  expect(phone.getConflicts()).toHaveLength(expectedCount);
+});
+
+test.each([
+  ['local', 'Agenda\nDue on Tuesday'],
+  ['remote', 'Agenda\nDue on Friday'],
+  ['both', 'Agenda\nDue on Friday\nDue on Tuesday'],
+] as const)('a line that both rewrote is resolved with %s', async (choice, body) => {
+  await runConcurrently(
+    () => phone.updateRecord('notes', 'note', { body: 'Agenda\nDue on Tuesday' }),
+    () => tablet.updateRecord('notes', 'note', { body: 'Agenda\nDue on Friday' }),
+  );
+  await resolveConflict(phone.database, phone.getConflicts()[0], choice);
+  await runSync();
+  expectRecords('notes', [{ body }]);
+});
+
+test('an edit that the rules refused because it raced a move is retried', async () => {
+  jest.spyOn(phone.server.documents, 'runTransaction').mockImplementationOnce(async () => {
+    server.moveNote('ana', 'note', 'acme');
+    throw createCommonError('permission_denied', 'The document has movedTo');
+  });
+  await phone.updateRecord('notes', 'note', { body: 'Edited' });
+  await runSync();
+  expectRecords('notes', [{ orgId: 'acme', body: 'Edited' }]);
+});
+
+describe('60 notes of 196,000 characters', () => {
+  const ids = Array.from({ length: 60 }, (_, index) => `long${index}`);
+  const body = 'x'.repeat(196_000);
+  const countNotes = (text: string) => tablet.getRecords('notes').filter((note) => note.body === text).length;
+  const forEachNote = (changeNote: (id: string) => Promise<unknown>) => () =>
+    Promise.all(ids.map(changeNote));
+
+  test('are pushed in commits that Firestore accepts', async () => {
+    await runConcurrently(
+      forEachNote((id) => phone.createRecord('notes', { id, body })),
+      jest.fn(),
+    );
+    expect(countNotes(body)).toBe(60);
+  });
+
+  test('also when only the merge makes them that long', async () => {
+    await runConcurrently(
+      forEachNote((id) => phone.createRecord('notes', { id })),
+      jest.fn(),
+    );
+    phone.lifecycle.setState({ isForeground: false });
+    await runConcurrently(
+      forEachNote((id) => phone.updateRecord('notes', id, { body: 'Short' })),
+      () => ids.forEach((id) => server.updateDocument(`users/ana/notes/${id}`, { body })),
+    );
+    expect(countNotes(`${body}\nShort`)).toBe(60);
+  });
+});
