@@ -1,9 +1,11 @@
 import { type Client, type Note, TEMPLATES } from '@cuemark/domain';
+import { findClientValues } from '@cuemark/domain/src/suggestions/findClientValues';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { canAddFollowUp, canEditRecord } from '../clients';
 import { readKnownAreas } from '../products/readKnownAreas';
-import { extractSuggestions, getPendingSuggestions, type Suggestion } from '../suggestions';
+import { createSuggestions, getPendingSuggestions, type Suggestion } from '../suggestions';
 import { getObjectId } from '../utils/getObjectId';
+import { TimeSlicer } from '../utils/TimeSlicer';
 import { useAiOutputs } from './useAiOutputs';
 import { useRecordsBy } from './useRecords';
 import { useRiskContext } from './useRiskContext';
@@ -28,20 +30,18 @@ export function useSuggestions(note: Note, client: Client): Suggestion[] {
   const inputIds = [segments, outputs, fields].map(getObjectId);
   const { data: suggestions = [] } = useQuery({
     queryKey: ['suggestions', noteId, createdAt, timeZone, clientId, orgId, usesAreas, inputIds],
-    queryFn: () => {
+    queryFn: async () => {
       // Read without a subscription, which would repeat the extraction after each change of any client.
       const products = database.getTable('products').findBy('orgId', orgId);
       const knownAreas = usesAreas ? readKnownAreas(database, orgId) : null;
       const summaryItems = outputs.find(({ kind }) => kind === 'summary')?.items ?? [];
-      return extractSuggestions({
-        note: { id: noteId, createdAt, timeZone },
-        clientId,
-        segments,
-        summaryItems,
-        fields,
-        knownAreas,
-        productPrices: products.flatMap(({ price }) => (price ? Number(price) : [])),
-      });
+      const productPrices = products.flatMap(({ price }) => (price ? Number(price) : []));
+      const slicer = new TimeSlicer();
+      const values = await findClientValues(
+        { segments, recordedAt: createdAt, timeZone, fields, knownAreas, productPrices },
+        () => slicer.yieldIfDue(),
+      );
+      return createSuggestions({ noteId, clientId, values, segments, summaryItems });
     },
     enabled: !isLoading && segments.length > 0,
     placeholderData: keepPreviousData,

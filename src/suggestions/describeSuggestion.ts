@@ -1,9 +1,14 @@
-import { type Client, CLIENT_FIELD_LABELS, type FieldSpec, formatBudget } from '@cuemark/domain';
+import {
+  type Client,
+  CLIENT_FIELD_LABELS,
+  CUSTOM_FIELD_PREFIX,
+  type FieldSpec,
+  formatBudget,
+} from '@cuemark/domain';
 import { formatFieldValue } from '../clients';
 import { capitalize } from '../utils/capitalize';
 import { formatCalendarDate } from '../utils/format';
-import type { Suggestion } from './extractSuggestions';
-import { CUSTOM_FIELD_PREFIX } from './findFieldValues';
+import type { Suggestion } from './createSuggestions';
 import { getSuggestedValues } from './suggestionChanges';
 
 interface SuggestionDescription {
@@ -44,10 +49,11 @@ export function describeSuggestion(
     default: {
       const key = suggestion.fieldKey.slice(CUSTOM_FIELD_PREFIX.length);
       const currentValue = client.customFields[key];
+      const { label = '', type = 'text' } = fields.find((field) => field.key === key) ?? {};
       return {
-        label: fields.find((field) => field.key === key)?.label ?? '',
-        valueText,
-        replacedText: typeof currentValue === 'string' ? currentValue : null,
+        label,
+        valueText: formatFieldValue(type, suggestion.value),
+        replacedText: typeof currentValue === 'string' ? formatFieldValue(type, currentValue) : null,
       };
     }
   }

@@ -1,5 +1,5 @@
+export * from './createSuggestions';
 export * from './decideSuggestion';
 export * from './describeSuggestion';
-export * from './extractSuggestions';
-export { CUSTOM_FIELD_PREFIX } from './findFieldValues';
 export * from './suggestionChanges';
+export * from './suggestionForm';

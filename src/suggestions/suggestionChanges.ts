@@ -1,19 +1,23 @@
 import {
   type CalendarDate,
   type Client,
+  CUSTOM_FIELD_PREFIX,
+  decodeBudget,
   deduplicateNames,
+  extractKeywords,
   foldText,
+  mergeBudgets,
   type SuggestionDecision,
 } from '@cuemark/domain';
 import { capitalize } from '../utils/capitalize';
 import { getChangedValues } from '../utils/getChangedValues';
-import type { Suggestion } from './extractSuggestions';
-import { decodeBudget, mergeBudgets } from './findBudget';
-import { CUSTOM_FIELD_PREFIX } from './findFieldValues';
-import { containsKeywords } from './findNeeds';
+import type { Suggestion } from './createSuggestions';
 
 function appendNeeds(currentNeeds: string, needs: readonly string[]): string {
-  const missingNeeds = needs.filter((need) => !containsKeywords(currentNeeds, need)).join(', ');
+  const keywords = extractKeywords(currentNeeds);
+  const missingNeeds = needs
+    .filter((need) => [...extractKeywords(need).keys()].some((stem) => !keywords.has(stem)))
+    .join(', ');
   if (!missingNeeds) return currentNeeds;
   return /[^.!?\s]$/.test(currentNeeds)
     ? `${currentNeeds}, ${missingNeeds}`
@@ -49,6 +53,18 @@ export function getSuggestedValues(
     default:
       return {};
   }
+}
+
+/** Whether accepting would replace or remove a value that `client` has. */
+export function overwritesValue(client: Client, suggestion: Suggestion): boolean {
+  const listValues = ({ budgetMin, budgetMax, preferredAreas, nextFollowUpAt, customFields }: Client) =>
+    [{ budgetMin, budgetMax, preferredAreas, nextFollowUpAt }, customFields].flatMap((values) =>
+      Object.entries(values).flatMap(([key, value]) =>
+        [value ?? []].flat().map((item) => `${key}=${foldText(item)}`),
+      ),
+    );
+  const newValues = new Set(listValues({ ...client, ...getSuggestedValues(client, suggestion) }));
+  return listValues(client).some((value) => !newValues.has(value));
 }
 
 function isReflectedInClient(client: Client, suggestion: Suggestion): boolean {

@@ -125,7 +125,11 @@ test('a recorded visit gives suggestions that change the matches and play their 
   const budgetSuggestion = page.getByRole('group', { name: 'Suggestion: Budget' });
   await expect(budgetSuggestion).toContainText('Up to $400,000');
   await expect(match).toBeHidden();
-  await budgetSuggestion.getByRole('button', { name: 'Accept' }).click();
+  await budgetSuggestion.getByRole('button', { name: 'Edit' }).click();
+  const editSheet = page.getByRole('dialog', { name: 'Edit suggestion' });
+  await editSheet.getByRole('textbox', { name: 'Budget' }).fill('410k');
+  await editSheet.getByRole('button', { name: 'Accept' }).click();
+  await expect(page.getByRole('group', { name: 'Budget', exact: true })).toContainText('Up to $410,000');
   await page
     .getByRole('group', { name: 'Suggestion: Add preferred area' })
     .getByRole('button', { name: 'Accept' })

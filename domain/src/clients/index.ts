@@ -1,6 +1,7 @@
 export * from './client';
 export * from './clientForm';
 export * from './clientSearch';
+export * from './clientValue';
 export * from './followUp';
 export * from './followUpActivity';
 export * from './followUpForm';

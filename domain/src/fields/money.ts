@@ -95,14 +95,16 @@ export function parseMoneyRange(
     .replace(/\s+/g, ' ')
     .replace(/(?<=\d) (?=\d{3}\b)/g, '\u00a0')
     .trim();
-  const [amount] = findAmounts(rangeText, decimalSeparator);
+  const [amount, otherAmount] = findAmounts(rangeText, decimalSeparator);
   if (amount?.startIndex === 0 && amount.endIndex === rangeText.length)
     return { kind: 'parsed', value: getAmountBounds(amount) };
   for (const numeral of rangeText.match(/\d[\d.,]*\d/g) ?? []) {
     const result = parseDecimal(numeral, decimalSeparator);
     if (result.kind === 'ambiguous') return result;
   }
-  return singleAmount;
+  return otherAmount
+    ? { kind: 'invalid', message: 'Write a range from low to high, such as 300-400k.' }
+    : singleAmount;
 }
 
 /** `$350,000` or `$19.90`. */

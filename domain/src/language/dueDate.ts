@@ -16,7 +16,7 @@ import { MONTH_PREFIX_SOURCE } from './calendarNames';
 
 const PERIOD_END = /\bend of (?:the |this )?(next )?(day|week|month|quarter|year)\b|\bthis (week|month)\b/i;
 const DAY_OF_MONTH = /\b(?:by|on|before|until|due) the ((?:\w+ty[ -])?\w+(?:st|nd|rd|th))(?=[.,?]|$| at\b)/i;
-const WEEKS_AFTER_DAY = /\b(?:(two) weeks|(?:a|one) week) (?:on|from) (?=\w+day|tomorrow)/i;
+const WEEKS_AFTER_DAY = /\b(?:(two|2) weeks|(?:a|one) week) (?:on |from )?(?=\w+day|tomorrow)/i;
 // "The notes from Monday" and "for two weeks" describe the task, not its deadline.
 const DESCRIPTIVE_PREFIX = /\b(?:from|since|last|about|every|the|our|a) $/i;
 // chrono also reads abbreviations that speech never contains: "sat", "sun".

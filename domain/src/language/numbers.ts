@@ -1,4 +1,4 @@
-import { EXPONENT_BY_SCALE_WORD, VALUE_BY_NUMBER_WORD } from './numberWords';
+import { EXPONENT_BY_SCALE_WORD, ORDINAL_WORD_SOURCE, VALUE_BY_NUMBER_WORD } from './numberWords';
 import { type DecimalSeparator, parseDecimal } from './typedDecimal';
 
 export interface NumberMention {
@@ -16,6 +16,7 @@ type ParsedNumber = Omit<NumberMention, 'startIndex'>;
 type NumberToken = number | string | undefined;
 
 const SIGNIFICANT_DIGIT_COUNT = 15;
+const MAX_ORDINAL_LENGTH = 10;
 const HAN_DIGITS = '零一二三四五六七八九';
 const HAN_UNITS: Record<string, number> = { 十: 10, 百: 100, 千: 1e3, 万: 1e4, 萬: 1e4, 亿: 1e8, 億: 1e8 };
 const FRACTIONS: Record<string, number> = { half: 0.5, quarter: 0.25, 'three quarters': 0.75 };
@@ -33,6 +34,8 @@ const RUN_PATTERN = new RegExp(
   String.raw`(${HAN_NUMBER})|\b(?:${HEAD})(?:(?: |-(?=[a-z])|(?<=\d)(?=[a-z]))(?:${TAIL})){0,30}`,
   'gi',
 );
+/** From the last character of a cardinal: `3rd`, `twenty-first`. */
+const ORDINAL_END_PATTERN = new RegExp(String.raw`^(?:\d(?:st|nd|rd|th)|y[ -]${ORDINAL_WORD_SOURCE})\b`, 'i');
 const TOKEN_PATTERN = new RegExp(TAIL, 'gi');
 
 const roundFigure = (value: number) => Number(value.toPrecision(SIGNIFICANT_DIGIT_COUNT));
@@ -170,7 +173,7 @@ export function findNumbers(text: string, decimalSeparator: DecimalSeparator | n
     .filter(
       ({ value, endIndex }) =>
         value < 10 ** SIGNIFICANT_DIGIT_COUNT &&
-        !/^(?:st|nd|rd|th)/i.test(text.slice(endIndex, endIndex + 2)),
+        !ORDINAL_END_PATTERN.test(text.slice(endIndex - 1, endIndex + MAX_ORDINAL_LENGTH)),
     )
     .map(({ value, multiplier, ...range }) => ({
       ...range,
@@ -202,15 +205,13 @@ export function convertSpokenNumbers(text: string): string {
   return result + text.slice(copiedLength);
 }
 
-/** `first` with the scale that it leaves to `second`: "three" in "three to four hundred thousand", "800" in "800-1.2m". */
-export function inheritScale(first: NumberMention, second: NumberMention): number {
-  const multiplier = [second.multiplier, 1e6, 1e4, 1e3].find(
-    (candidate) =>
-      candidate <= second.multiplier &&
-      (candidate !== 1e4 || [1e4, 1e8].includes(second.multiplier)) &&
-      first.value * candidate <= second.value,
-  );
-  return first.multiplier < 1e3 && first.value < 1e4
-    ? roundFigure(first.value * (multiplier ?? 1))
-    : first.value;
+/** `first` with the scale that it leaves to `second`, as in "three to four hundred thousand", "3-400k" and "800-1.2m". */
+export function inheritScale(first: NumberMention, { value, multiplier }: NumberMention): number {
+  if (first.multiplier >= 1e3 || multiplier === 1) return first.value;
+  // Han numbers are grouped by four digits.
+  const smallerScales = [1e4, 1e8].includes(multiplier)
+    ? [1e4]
+    : [1e6, 1e3].filter((scale) => scale < multiplier);
+  const scales = [first.value < 10 ? 100 * multiplier : multiplier, multiplier, ...smallerScales];
+  return roundFigure(first.value * (scales.find((scale) => first.value * scale <= value) ?? 1));
 }

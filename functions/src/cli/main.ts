@@ -12,6 +12,7 @@ const COMMANDS: [name: string, syntax: string, loadCommand: () => Promise<Comman
   ['transcribe-audio', '[--language CODE] FILE...', () => import('./commands/transcribeAudio')],
   ['analyze-transcript', 'FILE...', () => import('./commands/analyzeTranscript').then(createFileCommand)],
   ['extract-text', 'FILE...', () => import('./commands/extractText').then(createFileCommand)],
+  ['suggest-fields', 'FILE...', () => import('./commands/suggestFields').then(createFileCommand)],
   ['answer-questions', 'FILE...', () => import('./commands/answerQuestions').then(createFileCommand)],
   ['download-models', '[ID...]', () => import('./commands/downloadModels')],
   ['check-models', '', () => import('./commands/checkModels')],

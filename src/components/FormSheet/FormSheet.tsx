@@ -7,6 +7,7 @@ import { useAsyncAction } from '../useAsyncAction';
 interface FormSheetProps<Values extends FieldValues, Output> extends PropsWithChildren {
   visible: boolean;
   title: string;
+  saveLabel?: string;
   form: UseFormReturn<Values, unknown, Output>;
   onSave: (values: Output) => Promise<unknown>;
   onClose: () => void;
@@ -15,6 +16,7 @@ interface FormSheetProps<Values extends FieldValues, Output> extends PropsWithCh
 /** A sheet with a Save button. It stays open after a failure, and asks before it discards changes. */
 export function FormSheet<Values extends FieldValues, Output>({
   form,
+  saveLabel = 'Save',
   onSave,
   onClose,
   ...sheetProps
@@ -34,7 +36,7 @@ export function FormSheet<Values extends FieldValues, Output>({
       {...sheetProps}
       dirty={isDirty}
       onClose={closeSheet}
-      footer={<Button label="Save" busy={isSaving} onPress={submitForm} />}
+      footer={<Button label={saveLabel} busy={isSaving} onPress={submitForm} />}
     />
   );
 }

@@ -8,7 +8,7 @@ export const useStyles = createStyles((theme) => ({
     paddingHorizontal: theme.spacing.lg,
   },
   quote: {
-    marginTop: theme.spacing.xs,
+    marginVertical: theme.spacing.xs,
     paddingLeft: theme.spacing.sm,
     borderLeftWidth: 2 * theme.borderWidth,
     borderLeftColor: theme.colors.divider,

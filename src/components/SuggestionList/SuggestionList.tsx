@@ -2,7 +2,7 @@ import type { Client } from '@cuemark/domain';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import { useServices } from '../../hooks/useServices';
 import { useWorkspaceById } from '../../hooks/useWorkspace';
-import { decideSuggestion, type Suggestion } from '../../suggestions';
+import { acceptAdditions, isAddition, type Suggestion } from '../../suggestions';
 import { PagedGroup } from '../PagedGroup';
 import { SettingsGroup } from '../SettingsGroup';
 import { SettingsItem } from '../SettingsItem';
@@ -20,10 +20,9 @@ interface SuggestionListProps {
 export function SuggestionList({ title, suggestions, client, paged }: SuggestionListProps) {
   const { database, dependencies } = useServices();
   const workspace = useWorkspaceById(client.orgId);
-  const [acceptSuggestions, isAccepting] = useAsyncAction(async () => {
-    for (const suggestion of suggestions)
-      await decideSuggestion(database, workspace, suggestion, 'accepted', dependencies.clock.now());
-  });
+  const [acceptSuggestions, isAccepting] = useAsyncAction(() =>
+    acceptAdditions(database, workspace, suggestions, dependencies.clock.now()),
+  );
   const groupProps = {
     title,
     footnote: client.orgId
@@ -35,13 +34,20 @@ export function SuggestionList({ title, suggestions, client, paged }: Suggestion
   );
 
   if (paged) return <PagedGroup {...groupProps} items={suggestions} renderItem={renderRow} />;
+  const additionCount = suggestions.filter((suggestion) =>
+    isAddition(database, workspace, client, suggestion, dependencies.clock.now()),
+  ).length;
+  const hasReplacements = additionCount < suggestions.length;
   return (
     <SettingsGroup {...groupProps}>
       {suggestions.map(renderRow)}
-      {suggestions.length > 1 && (
+      {(additionCount > 1 || isAccepting) && (
         <SettingsItem
           icon={CheckCheck}
-          title={`Accept all ${suggestions.length}`}
+          title={`Accept all ${additionCount}${hasReplacements ? ' additions' : ''}`}
+          description={
+            hasReplacements ? 'Changes to existing values stay here for you to decide.' : undefined
+          }
           chevron={false}
           busy={isAccepting}
           onPress={acceptSuggestions}

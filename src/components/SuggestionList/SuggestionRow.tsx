@@ -1,14 +1,21 @@
 import type { Client, SuggestionDecision } from '@cuemark/domain';
+import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { useServices } from '../../hooks/useServices';
 import { useWorkspaceById } from '../../hooks/useWorkspace';
 import { useActiveFields } from '../../hooks/useWorkspaceRecords';
-import { decideSuggestion, describeSuggestion, type Suggestion } from '../../suggestions';
+import {
+  createSuggestionForm,
+  decideSuggestion,
+  describeSuggestion,
+  type Suggestion,
+} from '../../suggestions';
 import { Button } from '../Button';
 import { Stack } from '../Stack';
 import { Text } from '../Text';
 import { TimestampChip } from '../TimestampChip';
 import { useAsyncAction } from '../useAsyncAction';
+import { SuggestionEditSheet } from './SuggestionEditSheet';
 import { useStyles } from './SuggestionList.styles';
 
 export function SuggestionRow({ suggestion, client }: { suggestion: Suggestion; client: Client }) {
@@ -22,9 +29,14 @@ export function SuggestionRow({ suggestion, client }: { suggestion: Suggestion; 
     fields,
     workspace.currency,
   );
-  const [saveDecision] = useAsyncAction((decision: SuggestionDecision['decision']) =>
-    decideSuggestion(database, workspace, suggestion, decision, dependencies.clock.now()),
+  const form = useMemo(
+    () => createSuggestionForm(suggestion, fields, workspace.currency),
+    [suggestion, fields, workspace.currency],
   );
+  const [isEditing, setIsEditing] = useState(false);
+  const storeDecision = (decision: SuggestionDecision['decision'], decidedSuggestion = suggestion) =>
+    decideSuggestion(database, workspace, decidedSuggestion, decision, dependencies.clock.now());
+  const [saveDecision] = useAsyncAction(storeDecision);
 
   return (
     <View role="group" aria-label={`Suggestion: ${label}`} style={styles.row}>
@@ -49,11 +61,21 @@ export function SuggestionRow({ suggestion, client }: { suggestion: Suggestion; 
           offsetMs={suggestion.startMs}
           onPress={(offsetMs) => player.playAt(suggestion.noteId, offsetMs)}
         />
-        <Stack direction="row" gap="xs">
+        <Stack direction="row" gap="xs" wrap>
           <Button label="Dismiss" variant="text" size="small" onPress={() => saveDecision('dismissed')} />
+          {form && <Button label="Edit" variant="text" size="small" onPress={() => setIsEditing(true)} />}
           <Button label="Accept" variant="tinted" size="small" onPress={() => saveDecision('accepted')} />
         </Stack>
       </Stack>
+      {form && (
+        <SuggestionEditSheet
+          {...form}
+          visible={isEditing}
+          suggestion={suggestion}
+          onAccept={(editedSuggestion) => storeDecision('accepted', editedSuggestion)}
+          onClose={() => setIsEditing(false)}
+        />
+      )}
     </View>
   );
 }

@@ -1,7 +1,13 @@
-import { type Client, CLIENT_FIELD_LABELS, formatBudget, TEMPLATES } from '@cuemark/domain';
+import {
+  type Client,
+  CLIENT_FIELD_LABELS,
+  CUSTOM_FIELD_PREFIX,
+  formatBudget,
+  TEMPLATES,
+} from '@cuemark/domain';
 import { DetailItem, FieldValueGroup, SettingsGroup } from '../../components';
 import { useRecordsBy } from '../../hooks/useRecords';
-import { CUSTOM_FIELD_PREFIX, getFieldEvidence } from '../../suggestions';
+import { getFieldEvidence } from '../../suggestions';
 import { EvidenceChips } from './EvidenceChips';
 import type { ClientSectionProps } from './types';
 

@@ -26,10 +26,16 @@ test.each([
   expect(convertSpokenNumbers(text)).toBe(expectedText);
 });
 
-test.each(['someone often', 'which one', '202 555 0102', '9:30 on the 3rd', '1.250', '4 50', '一起'])(
-  'leaves "%s" unchanged',
-  (text) => expect(convertSpokenNumbers(text)).toBe(text),
-);
+test.each([
+  'someone often',
+  'which one',
+  'the twenty-first',
+  '202 555 0102',
+  '9:30 on the 3rd',
+  '1.250',
+  '4 50',
+  '一起',
+])('leaves "%s" unchanged', (text) => expect(convertSpokenNumbers(text)).toBe(text));
 
 test.each([
   ['under 400k', 'under', null, '400000'],
@@ -42,6 +48,7 @@ test.each([
   ['between three fifty and four hundred thousand', 'between', '350000', '400000'],
   ['twelve or fifteen hundred', 'between', '1200', '1500'],
   ['from $800 to $1.2 million', 'between', '800000', '1200000'],
+  ['3-400k', 'between', '300000', '400000'],
   ['500-1,500', 'between', '500', '1500'],
   ['300到400万元', 'between', '3000000', '4000000'],
   ['5000万円以内', 'up_to', null, '50000000'],

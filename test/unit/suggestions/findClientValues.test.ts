@@ -1,6 +1,6 @@
-import { type FieldSpec, suggestionDecisionSchema, TEMPLATES } from '@cuemark/domain';
+import { clientValueSchema, type FieldSpec, TEMPLATES } from '@cuemark/domain';
+import { findClientValues } from '@cuemark/domain/src/suggestions/findClientValues';
 import fc from 'fast-check';
-import { extractSuggestions } from '../../../src/suggestions';
 import { TEST_NOW } from '../../support/clientRecords';
 
 const LOAN_FIELD: FieldSpec = {
@@ -13,17 +13,14 @@ const LOAN_FIELD: FieldSpec = {
 
 /** A `|` separates segments, which start 5 seconds apart and alternate between two speakers. */
 function extractFromText(transcript: string, productPrices: number[] = []) {
-  return extractSuggestions({
-    note: { id: 'note', createdAt: TEST_NOW, timeZone: 'UTC' },
-    clientId: 'client',
+  return findClientValues({
+    recordedAt: TEST_NOW,
+    timeZone: 'UTC',
     segments: transcript.split('|').map((text, index) => ({
-      id: `s${index}`,
       speaker: `Speaker ${(index % 2) + 1}`,
       startMs: index * 5000,
-      endMs: index * 5000 + 4000,
       text,
     })),
-    summaryItems: [],
     productPrices,
     fields: [...TEMPLATES.real_estate.fields.client, LOAN_FIELD],
     knownAreas: ['Riverside', 'Hillcrest', 'Old Town'],
@@ -70,6 +67,15 @@ test.each([
   ['Our budget is 400,000. We could spend ten thousand on furniture.', '..400000'],
   ['Our budget is 400,000. We can pay 900 a month.', '..400000'],
   ['Our budget is 400,000. We could go up to four twenty for the right house.', '..420000'],
+  [
+    "What's your budget?|Around four hundred thousand, and we're paying fifteen hundred in rent now.",
+    '..400000',
+  ],
+  ['Our budget is 500,000.|Good.|We can pay 100,000 up front.', '..500000'],
+  ['We can pay 100,000 up front.', null],
+  ['Our budget is between 315,350,000 dollars.', null],
+  ['What is your budget?|About 315,350,000 dollars.', null],
+  ['How much do you pay at the moment?|About fifteen hundred.', null],
   ['My friend has a budget of 500,000.', null],
   ['Our budget used to be 500,000.', null],
   ['I wish we could afford 600,000.', null],
@@ -103,6 +109,12 @@ test.each([
   ['We used to like Riverside, but now we prefer Old Town.', ['Old Town'], []],
   ['What about Hillcrest?|Too far.', [], ['Hillcrest']],
   ['How about Hillcrest?|Oh, we love it there.', ['Hillcrest'], []],
+  ["We can't wait to move to Riverside.", ['Riverside'], []],
+  ["Where would you like to live?|I don't know, probably Riverside.", ['Riverside'], []],
+  ["I don't know, probably Riverside.", [], []],
+  ["We don't want to move to Riverside.", [], ['Riverside']],
+  ["We're renting an apartment in Hillcrest, and it's too small.", [], []],
+  ['Where do you live?|Hillcrest.', [], []],
   ['My sister loves Hillcrest.', [], []],
   ['I have a flat in Hillcrest you might like.', [], []],
 ])('finds the areas of "%s"', async (transcript, expectedAreas, expectedExclusions) => {
@@ -156,6 +168,31 @@ test.each([
   ["I'll call you later today.", 'nextFollowUpAt', ['2027-01-07']],
   ['Do you need parking?|Yes, definitely.', 'needs', ['parking']],
   ['Do you need parking?|No.', 'needs', []],
+  ['We want to buy a house. We need to sell our apartment first.', 'customFields.intent', ['Buy']],
+  ['We want to buy a house. We need to sell our apartment first.', 'customFields.propertyTypes', ['House']],
+  [
+    "What are you looking for?|We're renting an apartment in Hillcrest, and it's too small.",
+    'customFields.propertyTypes',
+    [],
+  ],
+  [
+    "What are you looking for?|We're renting an apartment in Hillcrest, and it's too small.",
+    'customFields.intent',
+    [],
+  ],
+  [
+    'How many bedrooms do you need?|Four. We only have two bedrooms now.',
+    'customFields.minimumBedrooms',
+    ['4'],
+  ],
+  ['How many bedrooms do you need?|At least three.', 'customFields.minimumBedrooms', ['3']],
+  ['We need three bedrooms.|How many children do you have?|Two.', 'customFields.minimumBedrooms', ['3']],
+  [
+    "I'll call you on Tuesday.|I'm away on Tuesday, can we do Wednesday?|Of course.",
+    'nextFollowUpAt',
+    ['2027-01-13'],
+  ],
+  ["I'll call you on Tuesday.|I'm away on Tuesday.", 'nextFollowUpAt', []],
   ["If we had a dog we would need a garden. I'd love a cup of tea.", 'needs', []],
 ])('finds in "%s" the %s %j', async (transcript, fieldKey, expectedValues) => {
   expect(await extractValues(transcript, fieldKey)).toEqual(expectedValues);
@@ -176,9 +213,7 @@ test.each([
   ['What are you looking for?|We need a balcony.|I can book a viewing.', ['balcony']],
 ])('in a long recording, "%s" suggests %j', async (transcript, expectedValues) => {
   const suggestions = await extractFromText('That took a while.|'.repeat(100) + transcript);
-  expect(suggestions.filter(({ fieldKey }) => fieldKey !== 'followUp').flatMap(({ value }) => value)).toEqual(
-    expectedValues,
-  );
+  expect(suggestions.flatMap(({ value }) => value)).toEqual(expectedValues);
 });
 
 test('quotes the sentence and takes the time from its segment', async () => {
@@ -188,21 +223,50 @@ test('quotes the sentence and takes the time from its segment', async () => {
   });
 });
 
-test('returns storable suggestions with distinct ids for any word sequence', async () => {
+test('returns distinct, storable values for any word sequence', async () => {
   const words =
     'our budget is we need want a house garden Riverside not and to point hundred million billion zero nine 0 0.00001 999999999999999 bedrooms sorry call tomorrow . ? , |'.split(
       ' ',
     );
-  const schema = suggestionDecisionSchema.partial();
   await fc.assert(
     fc.asyncProperty(
       fc.array(fc.constantFrom(...words), { maxLength: 40, size: 'max' }),
       async (sequence) => {
         const suggestions = await extractFromText(sequence.join(' '));
-        for (const suggestion of suggestions) schema.parse(suggestion);
-        expect(new Set(suggestions.map(({ id }) => id)).size).toBe(suggestions.length);
+        for (const suggestion of suggestions) clientValueSchema.parse(suggestion);
+        expect(new Set(suggestions.map(({ fieldKey, value }) => `${fieldKey}=${value}`)).size).toBe(
+          suggestions.length,
+        );
       },
     ),
     { seed: 1, numRuns: 300 },
   );
 });
+
+// Work that grew faster than the text would take minutes on these inputs and exceed the test's timeout.
+test('bounds its work and output for a long, repetitive correction', async () => {
+  const unit = fc.constantFrom(
+    '.',
+    ',',
+    ' ',
+    '1',
+    'a',
+    '?',
+    'um ',
+    'not ',
+    'we need ',
+    'Riverside or ',
+    'call on Friday ',
+    'budget 400k ',
+  );
+  await fc.assert(
+    fc.asyncProperty(fc.string({ unit, minLength: 1, maxLength: 3 }), async (period) => {
+      const values = await extractFromText(
+        `We like Old Town, sorry${period.repeat(20_000 / period.length)}|We prefer Hillcrest.`,
+      );
+      expect(values).toContainEqual(expect.objectContaining({ value: 'Hillcrest' }));
+      expect(JSON.stringify(values).length).toBeLessThan(10_000);
+    }),
+    { seed: 1, numRuns: 25, examples: [['.'], ['. '], ['Riverside or '], ['1, ']] },
+  );
+}, 60_000);

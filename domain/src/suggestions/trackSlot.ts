@@ -1,0 +1,115 @@
+import type { Utterance } from './dialogue';
+import type { SettledValue } from './selectValues';
+import {
+  type Context,
+  getContext,
+  isElliptical,
+  readFact,
+  readPreference,
+  REMOTE_PATTERN,
+  type Stance,
+} from './stance';
+
+/** A possible value of a field, at a position in an utterance's `text`. */
+export interface Mention {
+  value: string;
+  /** What a rejection of `value` states, where there are only two. */
+  oppositeValue?: string;
+  startIndex: number;
+  endIndex: number;
+  /** True when only the conversation can tell that it belongs to this field, as for a number or a date. */
+  isAmbiguous?: boolean;
+  /** True when its words state the value, and need no wish as evidence. */
+  isFact?: boolean;
+}
+
+/** One subject of a conversation, such as the budget. */
+export interface Slot {
+  fieldKey: string;
+  /** Matches a sentence that raises the subject. */
+  topicPattern: RegExp;
+  findMentions(utterance: Utterance, lastValue?: string): Mention[];
+  /** Reads the cues that are particular to this field. They count whatever the conversation is about. */
+  readStance?: (context: Context) => Stance | undefined;
+  /** True when the seller's own statement counts, as for the date of a call. */
+  isJoint?: boolean;
+}
+
+/** A subject stays open for this many sentences after it was last mentioned. */
+const MAX_TOPIC_DISTANCE = 3;
+const LIST_GAP_PATTERN = /^(?:,| or| and| nor| maybe| possibly| even| in| an?| the)* ?$/;
+/** After a value: "Riverside, sorry, Hillcrest" or "Riverside, but we can't afford it". */
+const WITHDRAWAL_PATTERN =
+  /^[,. ]*(?:sorry|i meant?|no,? w(?:ait|eight)|scratch that|or rather|make that)[, ]+\w|^[^,]{0,20},? but (?:\w+ ){0,3}(?:not(?: afford it)?\W*$|too \w+|decided against)/;
+const ACCEPTANCE_PATTERN =
+  /^(?:(?:yes|yeah|yep|sure|definitely|absolutely|correct|exactly|of course|perfect|great|lovely|fine|brilliant|okay|go on|either|both|please|no problem|no worries|will do|sounds (?:good|great)|see you|speak (?:to you )?then)\b(?!,? (?:no|not|but)\b)|(?:\S+ ){1,3}(?:works|suits|it is|(?:is|would be) (?:fine|good|great|perfect|right|better))\b|(?:we|i) (?:(?:love|like) it|would|do|can)(?! not)\b)/;
+const REFUSAL_PATTERN =
+  /^(?:\w+,? )?(?:no\b(?! more| less| problem| worries| idea)|nope|not (?:really|yet|for|at all)|definitely not|(?:(?:that is|it is|way|much|a bit) )*too \w+)/;
+
+/** The items of a list share the context of the whole list: "we don't want Riverside or Old Town". */
+function getListContext(text: string, mentions: readonly Mention[], index: number): Context {
+  const isLinked = (left?: Mention, right?: Mention) => {
+    if (!left || !right) return false;
+    const gap = text.slice(left.endIndex, right.startIndex);
+    // "Not physics, chemistry" and "except Hillcrest, Riverside is fine" are contrasts.
+    const isContrast = text.endsWith('not ', left.startIndex) || text.startsWith(' is ', right.endIndex);
+    return LIST_GAP_PATTERN.test(gap) && !(isContrast && gap === ', ');
+  };
+  let [firstIndex, lastIndex] = [index, index];
+  while (isLinked(mentions[firstIndex - 1], mentions[firstIndex])) firstIndex--;
+  while (isLinked(mentions[lastIndex], mentions[lastIndex + 1])) lastIndex++;
+  return getContext(text, mentions[firstIndex]?.startIndex ?? 0, mentions[lastIndex]?.endIndex ?? 0);
+}
+
+/** A question, or what the seller says, is a proposal: the reply settles it. A recap stands unless it is refused. */
+function applyReply(stance: Stance, { text, isQuestion, isBySeller, reply }: Utterance, slot: Slot) {
+  if (!isQuestion && !isBySeller) return stance;
+  if (REFUSAL_PATTERN.test(reply?.text ?? '')) return isQuestion ? 'rejected' : undefined;
+  const isAccepted = ACCEPTANCE_PATTERN.test(reply?.text ?? '');
+  if (isQuestion) return isAccepted ? stance : undefined;
+  const isRecap = /\byour? (?!might|may|could|will)/.test(text) && !/\bi\b/.test(text);
+  return slot.isJoint || isRecap || (isAccepted && /^(?:\w+, )?so\b/.test(text)) ? stance : undefined;
+}
+
+/** Follows one subject through the conversation. Returns each value that was affirmed or rejected, in order. */
+export function trackSlot(utterances: readonly Utterance[], slot: Slot): SettledValue[] {
+  const settledValues: SettledValue[] = [];
+  let lastValue: string | undefined;
+  let topicIndex = -Infinity;
+  utterances.forEach((utterance, index) => {
+    const { text, isQuestion, question, reply } = utterance;
+    const mentions = slot.findMentions(utterance, lastValue);
+    if (slot.topicPattern.test(text)) topicIndex = index;
+    else if (isQuestion && mentions.length === 0) topicIndex = -Infinity;
+    const isOpen = index - topicIndex <= MAX_TOPIC_DISTANCE;
+    let previousStance: Stance | undefined;
+    mentions.forEach((mention, mentionIndex) => {
+      const { oppositeValue, startIndex, endIndex, isAmbiguous, isFact } = mention;
+      const [phrase, context] = [
+        text.slice(startIndex, endIndex),
+        getListContext(text, mentions, mentionIndex),
+      ];
+      if (REMOTE_PATTERN.test(context.prefix + phrase)) return;
+      const readStance = (words: Context) =>
+        slot.readStance?.(words) ?? (isOpen || !isAmbiguous ? readPreference(words) : undefined);
+      let stance = isFact ? readFact(context, phrase) : readStance(context);
+      // A value on its own completes the sentence before it: "Is there anywhere you don't want?" "Hillcrest."
+      const isAnswer = !stance && previousStance !== 'unrelated' && isElliptical(context);
+      if (isAnswer) stance = question && readStance({ prefix: question.text, suffix: '' });
+      if (isAnswer && (isOpen || index === topicIndex || (isQuestion && !isAmbiguous))) stance ??= 'affirmed';
+      previousStance = stance ?? 'unrelated';
+      if (!stance || stance === 'unrelated') return;
+      topicIndex = index;
+      // "Three, maybe?" answers a question and asks none.
+      if (!isAnswer || !question?.isBySeller || slot.isJoint) stance = applyReply(stance, utterance, slot);
+      if (!stance || WITHDRAWAL_PATTERN.test(text.slice(endIndex))) return;
+      const quotes = [isAnswer && question?.reply === utterance && question.quote, utterance.quote];
+      const quote = [...quotes, isQuestion && reply?.quote].filter(Boolean).join(' ');
+      const value = (stance === 'rejected' && oppositeValue) || mention.value;
+      const isAffirmed = stance === 'affirmed' || value === oppositeValue;
+      settledValues.push({ fieldKey: slot.fieldKey, value, isAffirmed, quote, startMs: utterance.startMs });
+      if (isAffirmed) lastValue = value;
+    });
+  });
+  return settledValues;
+}

@@ -1,0 +1,21 @@
+import { TEMPLATES, templateIdSchema } from '@cuemark/domain';
+import { findClientValues } from '@cuemark/domain/src/suggestions/findClientValues';
+import { z } from 'zod';
+import { readTranscriptFile, transcriptFileSchema } from '../transcriptFile';
+
+const inputSchema = transcriptFileSchema.extend({
+  templateId: templateIdSchema.default('general'),
+  knownAreas: z.array(z.string()).nullish(),
+  productPrices: z.array(z.coerce.number()).default([]),
+});
+
+export async function processFile(filePath: string): Promise<unknown> {
+  const input = await readTranscriptFile(filePath, inputSchema);
+  const { fields, usesAreas } = TEMPLATES[input.templateId];
+  const conversation = {
+    ...input,
+    fields: fields.client,
+    knownAreas: usesAreas ? (input.knownAreas ?? []) : null,
+  };
+  return { suggestions: await findClientValues(conversation) };
+}
