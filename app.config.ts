@@ -49,6 +49,8 @@ export default function createAppConfig(): ExpoConfig {
       bundleIdentifier: applicationId,
       buildNumber: String(buildNumber),
       config: { usesNonExemptEncryption: false },
+      // The share sheet's Save Image runs in the app's process, which iOS ends without this key.
+      infoPlist: { NSPhotoLibraryAddUsageDescription: 'Cuemark saves the images you choose to your photos.' },
     },
     android: {
       package: applicationId,
@@ -61,6 +63,8 @@ export default function createAppConfig(): ExpoConfig {
       blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
     },
     plugins: [
+      // An app that is built with Xcode 27 asserts at launch without the scene life cycle.
+      ['expo-build-properties', { ios: { enableSceneSupport: true } }],
       [
         'expo-audio',
         {

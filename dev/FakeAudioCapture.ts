@@ -2,10 +2,14 @@ import { adtsCodec } from '../src/recording/adtsCodec';
 import type { AudioCapture, CaptureFormat, CaptureSegment, FileStore, SystemPermission } from '../src/types';
 import { CaptureFile } from './CaptureFile';
 
-/** `call` interrupts capture as on iOS; `silent` reports digital silence on the level meter. */
-type FakeMicrophoneMode = 'working' | 'denied' | 'call' | 'silent';
+/** `call` interrupts capture as on iOS; `silent` reports digital silence on the level meter; `headset` adds an input. */
+type FakeMicrophoneMode = 'working' | 'denied' | 'call' | 'silent' | 'headset';
 
 const FRAME_INTERVAL_MS = 100;
+const INPUTS = [
+  { id: 'built-in', name: 'Built-in microphone', isBuiltIn: true },
+  { id: 'headset', name: 'Wireless earbuds', isBuiltIn: false },
+];
 
 /** Streams the ADTS file at `sourceUrl` in real time and in a loop, as a phone's recorder would write it. */
 export class FakeAudioCapture implements AudioCapture {
@@ -60,6 +64,10 @@ export class FakeAudioCapture implements AudioCapture {
     return {
       path: file.path,
       runsInBackground: true,
+      inputs: {
+        listInputs: () => INPUTS.filter(({ isBuiltIn }) => isBuiltIn || this.getMode() === 'headset'),
+        selectInput: () => undefined,
+      },
       start: (maxDurationMs) => {
         const startedAt = Date.now();
         advance = () => {

@@ -29,6 +29,7 @@ function createSwitchableCapture(deviceCapture: AudioCapture, files: FileStore):
     devSettings.getState().capture === 'adts' ? fakeCapture : deviceCapture;
   return {
     files,
+    pauseNotification: deviceCapture.pauseNotification,
     get formats() {
       return getCapture().formats;
     },

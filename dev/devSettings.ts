@@ -7,7 +7,7 @@ export const DEV_SETTING_OPTIONS = {
   billing: ['unentitled', 'entitled', 'cancelled', 'pending', 'failing'],
   mediaStore: ['normal', 'slow', 'failing'],
   capture: ['device', 'adts'],
-  microphone: ['working', 'denied', 'call', 'silent'],
+  microphone: ['working', 'denied', 'call', 'silent', 'headset'],
   bluetooth: ['on', 'out_of_range', 'off', 'denied'],
   connection: ['wifi', 'cellular'],
 } as const;

@@ -8,9 +8,13 @@ import {
   requestNotificationPermissionsAsync,
   requestRecordingPermissionsAsync,
 } from 'expo-audio';
-import { PermissionsAndroid, Platform } from 'react-native';
+import { AppState, PermissionsAndroid, Platform } from 'react-native';
+import { audioEventsModule } from '../../modules/audio-events';
 import type { AudioCapture, CaptureFormat, CaptureSegment, FileStore, SystemPermission } from '../types';
-import { acquireRecordingMode } from './audioMode';
+import { createSessionLease } from './audioSession';
+import { expoPauseNotification } from './expoPauseNotification';
+import { keepScreenAwake } from './keepScreenAwake';
+import { createRecorderInputs } from './recorderInputs';
 import { toSystemPermission } from './toSystemPermission';
 
 const ANDROID_13_API_LEVEL = 33;
@@ -76,34 +80,58 @@ async function prepareRecorder(options: RecordingOptions): Promise<{ recorder: A
 
 async function prepareSegment(format: CaptureFormat, onFinish: () => void): Promise<CaptureSegment> {
   const runsInBackground = await requestBackgroundRecording();
-  const releaseMode = await acquireRecordingMode(runsInBackground);
-  const { recorder, uri } = await prepareRecorder(RECORDING_OPTIONS[format]).catch(async (error: unknown) => {
-    await releaseMode();
-    throw error;
-  });
+  const lease = createSessionLease(runsInBackground ? 'backgroundRecording' : 'foregroundRecording');
+  const { recorder, uri } = await lease
+    .acquireSession()
+    .then(() => prepareRecorder(RECORDING_OPTIONS[format]))
+    .catch(async (error: unknown) => {
+      await lease.releaseSession();
+      throw error;
+    });
+  const inputs = createRecorderInputs(recorder);
 
   let finalState: 'finished' | 'interrupted' | null = null;
-  const subscription = recorder.addListener('recordingStatusUpdate', (status) => {
-    if (!status.isFinished) return;
-    finalState ??= status.hasError || status.mediaServicesDidReset ? 'interrupted' : 'finished';
-    if (finalState === 'finished') onFinish();
-  });
+  let isSilenced = false;
+  const subscriptions: ({ remove(): void } | undefined)[] = [
+    recorder.addListener('recordingStatusUpdate', (status) => {
+      if (!status.isFinished) return;
+      finalState ??= status.hasError || status.mediaServicesDidReset ? 'interrupted' : 'finished';
+      if (finalState === 'finished') onFinish();
+    }),
+  ];
 
   return {
     // Relative, because the iOS document directory changes with each app update.
     path: uri.split('/').slice(-2).join('/'),
     runsInBackground,
-    start: (maxDurationMs) => recorder.record({ forDuration: maxDurationMs / 1000 }),
+    inputs,
+    start(maxDurationMs, onInterruption) {
+      recorder.record({ forDuration: maxDurationMs / 1000 });
+      subscriptions.push(
+        audioEventsModule?.addListener('onInputSilenced', (event) => {
+          if (event.isSilenced && !isSilenced) onInterruption?.();
+          isSilenced = event.isSilenced;
+        }),
+      );
+      if (runsInBackground) return;
+      // Without its foreground service, expo-audio pauses the recorder whenever the activity pauses.
+      subscriptions.push(
+        { remove: keepScreenAwake() },
+        AppState.addEventListener('change', (state) => state === 'background' && onInterruption?.()),
+      );
+    },
     // iOS sends no interruption event, and `getStatus().isRecording` is cached.
     getState: () => finalState ?? (recorder.isRecording ? 'recording' : 'interrupted'),
-    getLevelDb: () => recorder.getStatus().metering ?? -Infinity,
+    // Android's level is the peak since the previous read, which can precede the silence.
+    getLevelDb: () => (isSilenced ? -Infinity : (recorder.getStatus().metering ?? -Infinity)),
     async stop() {
-      subscription.remove();
+      subscriptions.forEach((subscription) => subscription?.remove());
       try {
         await recorder.stop();
+        inputs?.resetInput();
       } finally {
         recorder.release();
-        await releaseMode();
+        await lease.releaseSession();
       }
     },
   };
@@ -115,6 +143,7 @@ export function createExpoAudioCapture(documentFiles: FileStore): AudioCapture {
     // Android's MediaRecorder cannot write PCM.
     formats: Platform.OS === 'ios' ? ['adts', 'wav'] : ['adts'],
     files: documentFiles,
+    pauseNotification: Platform.OS === 'ios' ? expoPauseNotification : undefined,
     getPermission: async () => toSystemPermission(await getRecordingPermissionsAsync()),
     requestPermission,
     prepareSegment,

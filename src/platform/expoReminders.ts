@@ -1,6 +1,7 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import type { Reminders } from '../types';
+import { PAUSE_NOTIFICATION_ID } from './expoPauseNotification';
 import { toSystemPermission } from './toSystemPermission';
 
 const CHANNEL_ID = 'reminders';
@@ -36,6 +37,7 @@ export function createExpoReminders(): Reminders {
     async replaceAll(reminders) {
       const missingById = new Map(reminders.map((reminder) => [reminder.id, reminder]));
       for (const { identifier } of await Notifications.getAllScheduledNotificationsAsync()) {
+        if (identifier === PAUSE_NOTIFICATION_ID) continue;
         if (!missingById.delete(identifier)) await Notifications.cancelScheduledNotificationAsync(identifier);
       }
       if (missingById.size > 0) await createChannel();

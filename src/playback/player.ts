@@ -92,6 +92,10 @@ export function createPlayer({ database, audioOutput, getAudioUri }: PlayerDepen
 
   function handleTrackEvent(session: PlaybackSession, event: AudioTrackEvent) {
     if (session !== activeSession || !session.track) return;
+    if (event.kind === 'output_disconnected') {
+      // Android resumes a track that a call has paused, on whichever output remains.
+      return store.getState().status === 'playing' ? pause() : unloadTrack();
+    }
     if (event.kind === 'failed') {
       failSession(session, createPlaybackError('playback_failed', event.error.message));
       return;

@@ -10,12 +10,15 @@ import type {
 import { logError, runInBackground } from '../utils/logError';
 import { ChunkWriter } from './ChunkWriter';
 import { InputMonitor } from './InputMonitor';
+import { type InputSelection, InputSelector } from './InputSelector';
 import { addInterruptionMarker } from './markers';
 import type { RecordingRequest } from './recorderState';
 import { RECORDING_DRAFTS, type RecordingDraft, type RecordingStorage } from './recordingDraft';
 import { createRecordingError } from './recordingErrors';
 
 const FIRST_FRAME_TIMEOUT_MS = 3 * SECOND_MS;
+/** A change of format discards the audio so far, so it is never made later than this. */
+const MAX_FORMAT_CHANGE_DELAY_MS = 5 * SECOND_MS;
 const CAPTURE_FORMAT_KEY = 'cuemark.captureFormat';
 
 export interface RecordingDependencies extends RecordingStorage {
@@ -42,20 +45,27 @@ function stopSegment(segment: CaptureSegment): Promise<void> {
 export class ActiveRecording {
   private current: { segment: CaptureSegment; monitor: InputMonitor } | null = null;
   private writer: ChunkWriter;
+  private readonly inputSelector = new InputSelector();
+  private hasUnmarkedInterruption = false;
 
   private constructor(
     private readonly dependencies: RecordingDependencies,
-    private readonly onFinish: () => void,
+    private readonly requestPoll: () => void,
     draft: RecordingDraft,
   ) {
     this.writer = new ChunkWriter(dependencies, draft);
   }
 
-  static async start(dependencies: RecordingDependencies, request: RecordingRequest, onFinish: () => void) {
+  /** `requestPoll` asks the caller to run `pollCapture` without waiting for a timer. */
+  static async start(
+    dependencies: RecordingDependencies,
+    request: RecordingRequest,
+    requestPoll: () => void,
+  ) {
     const { capture, clock, database, keyValueStorage } = dependencies;
     const storedFormat = await keyValueStorage.getItem(CAPTURE_FORMAT_KEY);
     const format = capture.formats.find((candidate) => candidate === storedFormat) ?? capture.formats[0];
-    const segment = await prepareSegment(capture, format, onFinish);
+    const segment = await prepareSegment(capture, format, requestPoll);
     const note = createNote({
       ...request,
       ownerId: database.ownerId,
@@ -65,7 +75,7 @@ export class ActiveRecording {
       timeZone: clock.getTimeZone(),
     });
     const draft = { id: note.id, format, segmentIndex: 0, capturePath: segment.path };
-    const recording = new ActiveRecording(dependencies, onFinish, draft);
+    const recording = new ActiveRecording(dependencies, requestPoll, draft);
     await recording.startSegment(segment, () =>
       database.runTransaction((transaction) => {
         transaction.create('notes', note);
@@ -79,11 +89,20 @@ export class ActiveRecording {
     return this.writer.draft;
   }
 
+  get inputSelection(): InputSelection {
+    return this.inputSelector.selection;
+  }
+
+  selectInput(inputId: string): void {
+    this.inputSelector.requestInput(inputId, this.current?.segment);
+  }
+
   getProgress() {
     const now = this.dependencies.clock.now();
     return {
       state: this.current?.segment.getState() ?? ('paused' as const),
       capturedMs: this.writer.durationMs,
+      capturedBytes: this.writer.sizeBytes,
       positionMs: this.current?.monitor.getPositionMs(now) ?? this.writer.durationMs,
       hasNoInput: this.current?.monitor.hasNoInput(now) ?? false,
       runsInBackground: this.current?.segment.runsInBackground ?? true,
@@ -106,7 +125,7 @@ export class ActiveRecording {
 
   /** Prepares first: during a call that fails, and the interrupted segment stays open for iOS to resume. */
   async resume(): Promise<void> {
-    const segment = await prepareSegment(this.dependencies.capture, this.draft.format, this.onFinish);
+    const segment = await prepareSegment(this.dependencies.capture, this.draft.format, this.requestPoll);
     await this.startSegment(segment, async () => {
       await this.releaseMicrophone();
       await this.writer.switchCaptureFile(segment.path);
@@ -127,14 +146,23 @@ export class ActiveRecording {
     const elapsedMs = clock.now() - monitor.startedAt;
     await this.flushFrames();
 
+    if (this.hasUnmarkedInterruption) {
+      this.hasUnmarkedInterruption = false;
+      monitor.ignoreDropout();
+      this.markInterruption(this.writer.durationMs);
+    }
     const state = segment.getState();
+    // Neither system lets an app start the microphone from the background.
+    const { isForeground } = lifecycle.getState();
     if (state === 'interrupted') {
       this.markInterruption(this.writer.durationMs);
-      // Neither system lets an app start the microphone from the background.
-      if (lifecycle.getState().isForeground) await this.resume();
-    } else if (state === 'recording' && this.writer.durationMs === 0 && elapsedMs >= FIRST_FRAME_TIMEOUT_MS) {
+      if (isForeground) await this.resume();
+    } else if (state === 'recording') {
+      this.inputSelector.applySelection(segment);
       const fallbackFormat = capture.formats[capture.formats.indexOf(this.draft.format) + 1];
-      if (fallbackFormat) await this.restartInFormat(fallbackFormat);
+      if (!fallbackFormat || this.writer.durationMs > 0 || elapsedMs < FIRST_FRAME_TIMEOUT_MS) return;
+      monitor.isOutputBuffered = true;
+      if (isForeground && elapsedMs <= MAX_FORMAT_CHANGE_DELAY_MS) await this.restartInFormat(fallbackFormat);
     }
   }
 
@@ -144,17 +172,25 @@ export class ActiveRecording {
     this.current?.monitor.updateDuration(this.dependencies.clock.now(), this.writer.durationMs);
   }
 
-  /** An encoder that buffers until Stop would lose everything in a crash. Formats cannot share one file. */
+  /**
+   * An encoder that buffers until Stop would lose everything in a crash. Formats cannot share one file.
+   * The running segment is stopped only once its replacement records.
+   */
   private async restartInFormat(format: CaptureFormat): Promise<void> {
     const { capture, captureFiles, database, keyValueStorage } = this.dependencies;
     const previousPath = this.draft.capturePath;
-    const segment = await prepareSegment(capture, format, this.onFinish);
-    await this.startSegment(segment, async () => {
-      await this.releaseMicrophone();
-      const draft = { ...this.draft, format, capturePath: segment.path };
+    const segment = await prepareSegment(capture, format, this.requestPoll);
+    const draft = { ...this.draft, format, capturePath: segment.path };
+    const replacement = await this.discardOnFailure(segment, async () => {
+      const started = this.startCapture(segment);
+      if (segment.getState() !== 'recording')
+        throw createRecordingError('microphone_unavailable', `Capture in format ${format} did not start`);
       await database.runTransaction((transaction) => transaction.setLocal(RECORDING_DRAFTS, draft));
-      this.writer = new ChunkWriter(this.dependencies, draft);
+      return started;
     });
+    await this.releaseMicrophone();
+    this.current = replacement;
+    this.writer = new ChunkWriter(this.dependencies, draft);
     // Frames that appear only at Stop identify the encoder, not the microphone, as the cause.
     if (await captureFiles.getSize(previousPath)) await keyValueStorage.setItem(CAPTURE_FORMAT_KEY, format);
     await captureFiles.removePath(previousPath);
@@ -162,18 +198,32 @@ export class ActiveRecording {
 
   /** `persistPath` runs before capture starts, so that recovery can always find the file. */
   private async startSegment(segment: CaptureSegment, persistPath: () => Promise<void>): Promise<void> {
-    try {
+    this.current = await this.discardOnFailure(segment, async () => {
       await persistPath();
-      segment.start(MAX_RECORDING_DURATION_MS - this.writer.durationMs);
+      return this.startCapture(segment);
+    });
+  }
+
+  private startCapture(segment: CaptureSegment) {
+    this.inputSelector.applySelection(segment);
+    segment.start(MAX_RECORDING_DURATION_MS - this.writer.durationMs, () => {
+      this.hasUnmarkedInterruption = true;
+      this.requestPoll();
+    });
+    return { segment, monitor: new InputMonitor(this.dependencies.clock.now(), this.writer.durationMs) };
+  }
+
+  private async discardOnFailure<Result>(
+    segment: CaptureSegment,
+    runOperation: () => Promise<Result>,
+  ): Promise<Result> {
+    try {
+      return await runOperation();
     } catch (error) {
       await stopSegment(segment);
       await this.dependencies.captureFiles.removePath(segment.path);
       throw error;
     }
-    this.current = {
-      segment,
-      monitor: new InputMonitor(this.dependencies.clock.now(), this.writer.durationMs),
-    };
   }
 
   private markInterruption(atMs: number): void {

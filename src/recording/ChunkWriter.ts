@@ -31,8 +31,9 @@ const startsWith = (bytes: Uint8Array, prefix: Uint8Array) =>
  * chunk files alone, so recording, retry after a failed write and crash recovery share one code path.
  */
 export class ChunkWriter {
-  /** Duration of the audio that this instance has copied. */
+  /** Duration and size of the audio that this instance has copied. */
   durationMs = 0;
+  sizeBytes = 0;
   private cursor: Cursor | null = null;
   private headerLength: number | null = null;
 
@@ -116,6 +117,7 @@ export class ChunkWriter {
       cursor.chunkDurationMs += span.durationMs;
       cursor.overlap = copyOverlap(frames);
       this.durationMs += span.durationMs;
+      this.sizeBytes += span.byteLength;
       remainder = remainder.subarray(span.byteLength);
     }
   }

@@ -7,6 +7,8 @@ const MAX_EXTRAPOLATION_MS = SECOND_MS;
 
 /** Watches one capture segment for a microphone that delivers silence or no frames. */
 export class InputMonitor {
+  /** The encoder writes its frames late, so the file's growth says nothing about the microphone. */
+  isOutputBuffered = false;
   private silence: { startedAt: number; positionMs: number } | null = null;
   private hasDetectedSignal = false;
   private lastGrowthAt: number;
@@ -30,6 +32,11 @@ export class InputMonitor {
     return dropout?.positionMs ?? null;
   }
 
+  /** Keeps `updateLevel` from reporting a dropout that the caller already knows of. */
+  ignoreDropout(): void {
+    this.hasDetectedSignal = false;
+  }
+
   updateDuration(now: number, capturedMs: number): void {
     if (capturedMs <= this.capturedMs) return;
     this.capturedMs = capturedMs;
@@ -38,11 +45,14 @@ export class InputMonitor {
 
   /** The captured duration, extrapolated across one polling interval so that the timer runs evenly. */
   getPositionMs(now: number): number {
-    return this.capturedMs + clampValue(now - this.lastGrowthAt, 0, MAX_EXTRAPOLATION_MS);
+    return (
+      this.capturedMs +
+      clampValue(now - this.lastGrowthAt, 0, this.isOutputBuffered ? Infinity : MAX_EXTRAPOLATION_MS)
+    );
   }
 
   hasNoInput(now: number): boolean {
-    return this.isSilent(now) || now - this.lastGrowthAt >= INPUT_TIMEOUT_MS;
+    return this.isSilent(now) || (!this.isOutputBuffered && now - this.lastGrowthAt >= INPUT_TIMEOUT_MS);
   }
 
   private isSilent(now: number): boolean {

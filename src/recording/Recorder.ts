@@ -4,6 +4,7 @@ import { createStore } from 'zustand/vanilla';
 import { logError, runInBackground } from '../utils/logError';
 import { ActiveRecording, type RecordingDependencies } from './ActiveRecording';
 import { finalizeRecording } from './finalizeRecording';
+import { PauseNotifier } from './PauseNotifier';
 import { type AutoSaveReason, IDLE_STATE, type RecorderState, type RecordingRequest } from './recorderState';
 import { RECORDING_DRAFTS, type RecordingDraft } from './recordingDraft';
 import { createRecordingError } from './recordingErrors';
@@ -27,10 +28,14 @@ export class Recorder {
   private readonly mutex = new Mutex();
   /** Separate from `mutex`, so that recovering a long recording never delays a new one. */
   private readonly recoveryMutex = new Mutex();
+  private readonly pauseNotifier: PauseNotifier | undefined;
   private recording: ActiveRecording | null = null;
   private timers: ReturnType<typeof setInterval>[] = [];
 
-  constructor(private readonly dependencies: RecordingDependencies & { pausePlayback: () => void }) {}
+  constructor(private readonly dependencies: RecordingDependencies & { pausePlayback: () => void }) {
+    const { pauseNotification } = dependencies.capture;
+    this.pauseNotifier = pauseNotification && new PauseNotifier(pauseNotification);
+  }
 
   async refreshPermission(): Promise<void> {
     const permission = await this.dependencies.capture.getPermission();
@@ -64,6 +69,11 @@ export class Recorder {
       this.dependencies.pausePlayback();
       await recording.resume();
     });
+  }
+
+  /** The choice lasts for this recording. */
+  selectInput(inputId: string): Promise<void> {
+    return this.updateRecording(async (recording) => recording.selectInput(inputId));
   }
 
   stop(): Promise<void> {
@@ -118,7 +128,13 @@ export class Recorder {
       }, POLL_INTERVAL_MS),
     ];
     const warning = getWarning(recording.getProgress(), availableBytes);
-    this.store.setState({ status: 'recording', noteId: recording.draft.id, warning });
+    this.store.setState({
+      status: 'recording',
+      noteId: recording.draft.id,
+      warning,
+      ...recording.inputSelection,
+    });
+    this.pauseNotifier?.requestPermission();
   }
 
   private pollCapture(): void {
@@ -141,8 +157,22 @@ export class Recorder {
     const progress = recording.getProgress();
     const reason = getAutoSaveReason(progress, availableBytes);
     if (reason || progress.state === 'finished') return this.endRecording(reason);
-    this.store.setState({ status: progress.state, warning: getWarning(progress, availableBytes) });
+    this.store.setState({
+      status: progress.state,
+      warning: getWarning(progress, availableBytes),
+      ...recording.inputSelection,
+    });
+    this.updatePauseNotifier();
     if (progress.state !== 'recording') this.store.setState({ positionMs: Math.round(progress.capturedMs) });
+  }
+
+  private updatePauseNotifier(): void {
+    const { clock, lifecycle } = this.dependencies;
+    this.pauseNotifier?.updateStatus(
+      this.store.getState().status,
+      lifecycle.getState().isForeground,
+      clock.now(),
+    );
   }
 
   private updateMeter(recording: ActiveRecording): void {
@@ -162,6 +192,7 @@ export class Recorder {
     if (!recording) return;
     this.timers.forEach((timer) => clearInterval(timer));
     this.store.setState({ status: 'saving', warning: null });
+    this.updatePauseNotifier();
     try {
       await recording.releaseMicrophone();
       await this.saveDraft(recording.draft, reason);

@@ -1,5 +1,5 @@
 import { createId, type Marker, MAX_MARKER_COUNT, SECOND_MS } from '@cuemark/domain';
-import type { LocalDatabase } from '../storage';
+import type { LocalDatabase, WriteTransaction } from '../storage';
 import { createRecordingError } from './recordingErrors';
 
 /** One call can be detected twice: when capture stops and when the capture file restarts. */
@@ -9,6 +9,21 @@ function getOtherMarkers(database: LocalDatabase, noteId: string, excludedId?: s
   return (database.getTable('notes').get(noteId)?.markers ?? []).filter(({ id }) => id !== excludedId);
 }
 
+function insertMarker(
+  transaction: WriteTransaction,
+  noteId: string,
+  markers: readonly Marker[],
+  marker: Omit<Marker, 'id'>,
+): void {
+  if (markers.length >= MAX_MARKER_COUNT) {
+    throw createRecordingError('too_many_markers', `Note ${noteId} already has ${markers.length} markers`);
+  }
+  const newMarker = { ...marker, id: createId(), atMs: Math.round(marker.atMs) };
+  transaction.update('notes', noteId, {
+    markers: [...markers, newMarker].sort((left, right) => left.atMs - right.atMs),
+  });
+}
+
 /** An edit replaces the marker `replacedId` under a new id, so that sync keeps both of two concurrent edits. */
 export function addMarker(
   database: LocalDatabase,
@@ -16,16 +31,9 @@ export function addMarker(
   marker: Omit<Marker, 'id'>,
   replacedId?: string,
 ): Promise<void> {
-  return database.runTransaction((transaction) => {
-    const markers = getOtherMarkers(database, noteId, replacedId);
-    if (markers.length >= MAX_MARKER_COUNT) {
-      throw createRecordingError('too_many_markers', `Note ${noteId} already has ${markers.length} markers`);
-    }
-    const newMarker = { ...marker, id: createId(), atMs: Math.round(marker.atMs) };
-    transaction.update('notes', noteId, {
-      markers: [...markers, newMarker].sort((left, right) => left.atMs - right.atMs),
-    });
-  });
+  return database.runTransaction((transaction) =>
+    insertMarker(transaction, noteId, getOtherMarkers(database, noteId, replacedId), marker),
+  );
 }
 
 export function removeMarker(database: LocalDatabase, noteId: string, markerId: string): Promise<void> {
@@ -34,9 +42,16 @@ export function removeMarker(database: LocalDatabase, noteId: string, markerId: 
   );
 }
 
-export async function addInterruptionMarker(database: LocalDatabase, noteId: string, atMs: number) {
+export function addInterruptionMarker(database: LocalDatabase, noteId: string, atMs: number) {
   const isDuplicate = (marker: Marker) =>
     marker.kind === 'interruption' && Math.abs(marker.atMs - atMs) < INTERRUPTION_MERGE_WINDOW_MS;
-  if (database.getTable('notes').get(noteId)?.markers.some(isDuplicate)) return;
-  await addMarker(database, noteId, { kind: 'interruption', atMs, text: 'Recording interrupted' });
+  return database.runTransaction((transaction) => {
+    const markers = getOtherMarkers(database, noteId);
+    if (!markers.some(isDuplicate))
+      insertMarker(transaction, noteId, markers, {
+        kind: 'interruption',
+        atMs,
+        text: 'Recording interrupted',
+      });
+  });
 }

@@ -24,7 +24,8 @@ export const RECORDER_WARNINGS: Record<RecorderWarning, { title: string; message
   },
   foreground_only: {
     title: 'Keep Cuemark open',
-    message: 'Allow notifications to keep recording with the screen locked or in another app.',
+    message:
+      'Recording pauses when you lock the screen, take a photo or use another app. Allow notifications to keep it going.',
   },
 };
 

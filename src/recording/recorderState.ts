@@ -1,5 +1,6 @@
 import type { Scenario } from '@cuemark/domain';
 import type { SystemPermission } from '../types';
+import { type InputSelection, NO_INPUT_SELECTION } from './InputSelector';
 
 export interface RecordingRequest {
   scenario: Scenario;
@@ -13,7 +14,7 @@ export type RecorderWarning = 'no_input' | 'low_storage' | 'duration_limit' | 'f
 /** Why a recording was saved without the user tapping Stop in the app. */
 export type AutoSaveReason = 'duration_limit' | 'low_storage' | 'system_stop' | 'recovered';
 
-export interface RecorderState {
+export interface RecorderState extends InputSelection {
   status: RecorderStatus;
   permission: SystemPermission;
   noteId: string | null;
@@ -28,6 +29,7 @@ export interface RecorderState {
 }
 
 export const IDLE_STATE = {
+  ...NO_INPUT_SELECTION,
   status: 'idle',
   noteId: null,
   positionMs: 0,

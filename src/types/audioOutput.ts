@@ -1,6 +1,7 @@
 export type AudioTrackEvent =
   | { kind: 'progress'; positionMs: number; isPlaying: boolean }
   | { kind: 'ended' }
+  | { kind: 'output_disconnected' }
   | { kind: 'failed'; error: Error };
 
 /** A loaded audio file. It owns the lock-screen controls until it is released. */
@@ -15,8 +16,8 @@ export interface AudioTrack {
 
 export interface AudioOutput {
   /**
-   * Rejects when the device cannot decode the file. `onEvent` also reports what the system does:
-   * lock-screen commands, calls and unplugged headphones.
+   * Releases the previous track. Rejects when the device cannot decode the file.
+   * `onEvent` also reports what the system does: lock-screen commands, calls and unplugged headphones.
    */
   loadTrack(
     source: { uri: string; title: string },

@@ -106,3 +106,12 @@ test('a silent microphone shows a warning until sound returns', async ({ page })
   await setDevSettings(page, { microphone: 'working' });
   await expect(page.getByRole('alert')).toBeHidden();
 });
+
+test('a connected headset is offered, and the phone records until it is chosen', async ({ page }) => {
+  await openApp(page, '/recorder');
+  await setDevSettings(page, { capture: 'adts', microphone: 'headset' });
+  await startRecording(page);
+  await expect(page.getByRole('radio', { name: 'Phone' })).toBeChecked();
+  await page.getByRole('radio', { name: 'Wireless earbuds' }).click();
+  await expect(page.getByRole('radio', { name: 'Wireless earbuds' })).toBeChecked();
+});

@@ -1,3 +1,4 @@
+import { EventEmitter } from 'node:events';
 import { adtsCodec } from '../../src/recording/adtsCodec';
 import { wavCodec } from '../../src/recording/wavCodec';
 import { MemoryFileStore } from './MemoryFileStore';
@@ -6,8 +7,22 @@ import { MemoryFileStore } from './MemoryFileStore';
 
 export const Platform = { OS: 'ios', Version: 34 };
 export const PermissionsAndroid = { check: async () => phone.hasNotificationPermission };
+export const AppState = { addEventListener: (name: string, listener) => addPhoneListener(name, listener) };
+/** modules/audio-events. Only an Android phone emits its events. */
+export const audioEventsModule = {
+  addListener: (name: string, listener) => addPhoneListener(name, listener),
+};
 export const AudioQuality = { HIGH: 0x60 };
 export const IOSOutputFormat = { MPEG4AAC: 'aac ', LINEARPCM: 'lpcm' };
+
+export const BUILT_IN_INPUT = { uid: '1', name: 'Phone microphone', type: 'MicrophoneBuiltIn' };
+export const HEADSET_INPUT = { uid: '2', name: 'AirPods', type: 'BluetoothHFP' };
+
+function addPhoneListener(name: string, listener) {
+  const { events } = phone;
+  events.on(name, listener);
+  return { remove: () => events.off(name, listener) };
+}
 
 /** As Core Audio writes it: a filler subchunk aligns the samples to 4,096 bytes, and the lengths are unset. */
 function createIosWavHeader() {
@@ -24,7 +39,13 @@ function createIosWavHeader() {
 export class SimulatedPhone {
   readonly files = new MemoryFileStore();
   readonly recorders = new Set<AudioRecorder>();
+  readonly events = new EventEmitter();
   audioMode: Record<string, unknown> = {};
+  isSessionActive = false;
+  /** Android's `setIsAudioActiveAsync(false)` makes `play` do nothing. */
+  isAudioEnabled = true;
+  inputs = [BUILT_IN_INPUT];
+  preferredInputId: string | null = null;
   hasMicrophonePermission = true;
   hasNotificationPermission = true;
   permissionRequestCount = 0;
@@ -51,14 +72,47 @@ export class SimulatedPhone {
     return { frames: remainder.subarray(0, span.byteLength), durationMs: span.durationMs };
   }
 
+  /** iOS routes to the input that was connected last. */
+  get activeInput() {
+    const defaultInput = this.inputs.at(Platform.OS === 'ios' ? -1 : 0);
+    return this.inputs.find(({ uid }) => uid === this.preferredInputId) ?? defaultInput;
+  }
+
+  setInputs(inputs: (typeof BUILT_IN_INPUT)[]) {
+    this.inputs = inputs;
+    this.preferredInputId = null;
+  }
+
+  /** Without `allowsBackgroundRecording`, the library pauses and resumes each recorder and sends no event. */
+  setForeground(isForeground: boolean) {
+    this.isForeground = isForeground;
+    if (!this.audioMode.allowsBackgroundRecording) {
+      for (const recorder of this.recorders) {
+        if (isForeground) recorder.isRecording = recorder.isPrepared;
+        else recorder.interrupt();
+      }
+    }
+    this.events.emit('change', isForeground ? 'active' : 'background');
+  }
+
+  /** iOS interrupts a session that does not mix, and reports no end of that interruption. */
+  playOtherApp() {
+    if (Platform.OS === 'ios' && this.audioMode.interruptionMode === 'doNotMix')
+      this.recorders.forEach((recorder) => recorder.interrupt());
+  }
+
   startCall() {
     this.isInCall = true;
     if (Platform.OS === 'ios') this.recorders.forEach((recorder) => recorder.interrupt());
+    else this.events.emit('onInputSilenced', { isSilenced: true });
+    this.events.emit('callStarted');
   }
 
   /** iOS restarts every prepared recorder that is not recording, and can truncate its file in doing so. */
   endCall({ resumes = true, overwritesFile = false } = {}) {
     this.isInCall = false;
+    this.events.emit('callEnded');
+    if (Platform.OS === 'android') return void this.events.emit('onInputSilenced', { isSilenced: false });
     for (const recorder of this.recorders) {
       if (!resumes || !recorder.isPrepared || recorder.isRecording) continue;
       if (overwritesFile) recorder.createFile();
@@ -79,7 +133,7 @@ export class SimulatedPhone {
   }
 }
 
-let phone: SimulatedPhone;
+export let phone: SimulatedPhone;
 let fileCount = 0;
 
 export function installPhone(
@@ -127,16 +181,30 @@ class AudioRecorder {
     if (this.options.directory !== 'document') throw new Error('The cache directory is not simulated');
     this.createFile();
     this.isPrepared = true;
+    phone.isSessionActive = true;
   }
 
   record({ forDuration = Infinity } = {}) {
-    if (!phone.isForeground) throw new Error('Recording cannot start in the background');
+    // The library ignores the failure of AVAudioRecorder's `record`.
+    if (!phone.isForeground && Platform.OS === 'ios') return;
+    if (!phone.isForeground) throw new Error('ForegroundServiceStartNotAllowedException');
     this.maxDurationMs = forDuration * 1000;
     this.isRecording = this.isPrepared && phone.audioMode.allowsRecording === true;
   }
 
   getStatus() {
     return { isRecording: this.isPrepared, metering: phone.isInCall ? -160 : phone.levelDb };
+  }
+
+  getAvailableInputs() {
+    return phone.inputs;
+  }
+
+  setInput(inputId: string) {
+    if (Platform.OS === 'android' && Platform.Version <= 28)
+      throw new Error('SetAudioInputNotSupportedException');
+    if (!phone.inputs.some(({ uid }) => uid === inputId)) throw new Error('PreferredInputNotFoundException');
+    phone.preferredInputId = inputId;
   }
 
   addListener(_eventName: string, listener: (status: object) => void) {
@@ -199,6 +267,14 @@ export const AudioModule = { AudioRecorder };
 export async function setAudioModeAsync(audioMode: Record<string, unknown>) {
   phone.audioMode = audioMode;
   if (!audioMode.allowsRecording) phone.recorders.forEach((recorder) => recorder.finish());
+}
+
+export async function setIsAudioActiveAsync(isActive: boolean) {
+  phone.isSessionActive = isActive;
+  if (Platform.OS === 'android') phone.isAudioEnabled = isActive;
+  if (isActive) return;
+  phone.events.emit('sessionDeactivated');
+  if (Platform.OS === 'ios') phone.recorders.forEach((recorder) => recorder.interrupt());
 }
 
 export async function getRecordingPermissionsAsync() {

@@ -14,6 +14,7 @@ import { ChipSection } from './ChipSection';
 import { DeviceSource } from './DeviceSource';
 import { InputMeter } from './InputMeter';
 import { MarkerList } from './MarkerList';
+import { MicrophoneSection } from './MicrophoneSection';
 import { PhotoControl } from './PhotoControl';
 import { RecorderBanners } from './RecorderBanners';
 import { RecorderControls } from './RecorderControls';
@@ -76,6 +77,7 @@ export function RecorderScreen({ navigation, route }: ScreenProps<'Recorder'>) {
       {!note && (
         <ChipSection label="Source" options={SOURCE_OPTIONS} value={source} onChange={setSelectedSource} />
       )}
+      <MicrophoneSection />
       {source !== 'mic' && <DeviceSource kind={source} />}
       {source === 'mic' && isPermissionDenied && (
         <EmptyState

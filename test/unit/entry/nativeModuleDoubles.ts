@@ -36,6 +36,7 @@ jest.mock('expo-splash-screen', () => ({ preventAutoHideAsync: jest.fn(async () 
 jest.mock('expo-notifications', () => ({
   setNotificationHandler: jest.fn(),
   getPermissionsAsync: async () => ({ granted: false, canAskAgain: true }),
+  requestPermissionsAsync: async () => ({ granted: false, canAskAgain: false }),
   getAllScheduledNotificationsAsync: async () => [],
   getLastNotificationResponse: () => null,
   addNotificationResponseReceivedListener: () => ({ remove: jest.fn() }),
@@ -57,6 +58,7 @@ jest.mock('react-native/Libraries/PermissionsAndroid/NativePermissionsAndroid', 
   default: { checkPermission: async () => true, requestMultiplePermissions: async () => ({}) },
 }));
 
+jest.mock('../../../modules/audio-events', () => jest.requireActual('../../support/expoRecorderDouble'));
 jest.mock('../../../modules/store-billing', () => ({
   storeBillingModule: {
     getPrices: async (...productIdLists) =>

@@ -1,12 +1,10 @@
+import '../../support/audioModuleDoubles';
 import { FakeAudioCapture } from '../../../dev/FakeAudioCapture';
 import { createExpoAudioCapture } from '../../../src/platform/expoAudioCapture';
 import { EXPECTED_CAPTURE_BEHAVIOR, observeAudioCapture } from '../../support/audioCaptureContract';
 import { installPhone } from '../../support/expoRecorderDouble';
 import { MemoryFileStore } from '../../support/MemoryFileStore';
 import { SOURCES } from './recorderHarness';
-
-jest.mock('expo-audio', () => jest.requireActual('../../support/expoRecorderDouble'));
-jest.mock('react-native', () => jest.requireActual('../../support/expoRecorderDouble'));
 
 beforeEach(() => void jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask'] }));
 

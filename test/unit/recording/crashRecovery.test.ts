@@ -5,9 +5,6 @@ import type { FileStore } from '../../../src/types';
 import { installPhone, type SimulatedPhone } from '../../support/expoRecorderDouble';
 import { expectGaplessAudio, launchRecorder, REQUEST, SOURCES } from './recorderHarness';
 
-jest.mock('expo-audio', () => jest.requireActual('../../support/expoRecorderDouble'));
-jest.mock('react-native', () => jest.requireActual('../../support/expoRecorderDouble'));
-
 /** Only the frame that the native recorder had partly written can be missing. */
 const MAX_LOSS_MS = 50;
 // A kill during a read leaves the same files as a kill after the preceding mutation.

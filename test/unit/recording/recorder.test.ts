@@ -1,12 +1,14 @@
 import { HOUR_MS, MAX_RECORDING_DURATION_MS, MINUTE_MS } from '@cuemark/domain';
-import { applyAudioMode } from '../../../src/platform/audioMode';
 import { addMarker } from '../../../src/recording';
 import { CODECS } from '../../../src/recording/recordingDraft';
-import { installPhone, type SimulatedPhone } from '../../support/expoRecorderDouble';
+import { keepAwake, notifications } from '../../support/audioModuleDoubles';
+import {
+  BUILT_IN_INPUT,
+  HEADSET_INPUT,
+  installPhone,
+  type SimulatedPhone,
+} from '../../support/expoRecorderDouble';
 import { decodeAudio, expectGaplessAudio, launchRecorder, REQUEST, SOURCES } from './recorderHarness';
-
-jest.mock('expo-audio', () => jest.requireActual('../../support/expoRecorderDouble'));
-jest.mock('react-native', () => jest.requireActual('../../support/expoRecorderDouble'));
 
 const MEGABYTE = 1024 * 1024;
 
@@ -101,14 +103,13 @@ it('writes an M4A file that seeks', async () => {
   );
 });
 
-it('pauses the player, and keeps recording when the player applies the audio mode', async () => {
+it('pauses the player, and releases the audio session at Stop', async () => {
   await startRecording('ios');
   expect(app.pausePlayback).toHaveBeenCalledTimes(1);
-  await applyAudioMode();
   await app.advanceTime(2000);
   expect(app.getState().status).toBe('recording');
   await app.recorder.stop();
-  expect(phone.audioMode.allowsRecording).toBe(false);
+  expect(phone).toMatchObject({ isSessionActive: false, audioMode: { allowsRecording: false } });
 });
 
 it('ignores repeated starts and stops', async () => {
@@ -228,7 +229,139 @@ describe('input', () => {
   });
 });
 
+describe('microphone choice', () => {
+  it('uses the built-in microphone with a headset connected before or during the recording', async () => {
+    await startRecording('ios', { inputs: [BUILT_IN_INPUT, HEADSET_INPUT] });
+    expect(phone.activeInput).toBe(BUILT_IN_INPUT);
+    for (const inputs of [[BUILT_IN_INPUT], [BUILT_IN_INPUT, HEADSET_INPUT]]) {
+      phone.setInputs(inputs);
+      await app.advanceTime(1000);
+      expect(phone.activeInput).toBe(BUILT_IN_INPUT);
+      expect(app.getState().inputs).toHaveLength(inputs.length);
+    }
+  });
+
+  it.each(['ios', 'android'] as const)('keeps a choice for one recording on %s', async (os) => {
+    await startRecording(os, { inputs: [BUILT_IN_INPUT, HEADSET_INPUT] });
+    await app.recorder.pause();
+    await app.recorder.selectInput(HEADSET_INPUT.uid);
+    expect(app.getState().inputId).toBe(HEADSET_INPUT.uid);
+    await app.recorder.resume();
+    expect(phone.activeInput).toBe(HEADSET_INPUT);
+
+    await app.recorder.stop();
+    if (os === 'android') expect(phone.activeInput).toBe(BUILT_IN_INPUT);
+    await app.recorder.start(REQUEST);
+    expect(phone.activeInput).toBe(BUILT_IN_INPUT);
+    await app.recorder.selectInput(HEADSET_INPUT.uid);
+    expect(phone.activeInput).toBe(HEADSET_INPUT);
+  });
+});
+
+describe('iOS background', () => {
+  async function recordInBackground(phoneSettings = {}, foregroundMs = 5000) {
+    await startRecording('ios', phoneSettings);
+    await app.advanceTime(foregroundMs);
+    phone.setForeground(false);
+  }
+
+  it("records through another app's audio without a notification", async () => {
+    await recordInBackground();
+    phone.playOtherApp();
+    await app.advanceTime(50_000);
+    expect(notifications.listDeliveredTitles()).toEqual([]);
+    await app.recorder.stop();
+    await jest.advanceTimersByTimeAsync(MINUTE_MS);
+    expect(notifications.listDeliveredTitles()).toEqual([]);
+    await expectOneCompleteNote();
+    expect(app.getNotes()[0]).toMatchObject({ durationMs: expect.closeTo(55_000, -2), markers: [] });
+  });
+
+  it('posts "Recording paused" when the system does not resume, and continues in the foreground', async () => {
+    await recordInBackground();
+    phone.startCall();
+    phone.endCall({ resumes: false });
+    await app.advanceTime(3000);
+    expect(notifications.listDeliveredTitles()).toEqual(['Recording paused']);
+    phone.setForeground(true);
+    await app.advanceTime(1000);
+    expect(app.getState().status).toBe('recording');
+    expect(notifications.listDeliveredTitles()).toEqual([]);
+  });
+
+  it('posts it when the app is suspended before its next poll, and removes it when the system resumes', async () => {
+    await recordInBackground();
+    await app.advanceTime(1000);
+    phone.startCall();
+    jest.setSystemTime(Date.now() + 30_000);
+    expect(notifications.listDeliveredTitles()).toEqual(['Recording paused']);
+    phone.endCall();
+    await app.advanceTime(1000);
+    expect(notifications.listDeliveredTitles()).toEqual([]);
+  });
+
+  it('keeps a buffering AAC recorder and all of its audio, also after a return to the foreground', async () => {
+    await recordInBackground({ buffersAacUntilStop: true }, 1000);
+    await app.advanceTime(19_000);
+    phone.setForeground(true);
+    await app.advanceTime(5000);
+    expect(app.getState()).toMatchObject({ status: 'recording', warning: null, positionMs: 25_000 });
+    await app.recorder.stop();
+    await expectOneCompleteNote();
+    expect(phone.capturedMs).toBeCloseTo(25_000, -2);
+  });
+
+  it('keeps it when the app leaves the foreground while the WAV recorder is prepared', async () => {
+    await startRecording('ios', { buffersAacUntilStop: true });
+    const { writeFile } = Object.getPrototypeOf(phone.files);
+    jest.spyOn(phone.files, 'writeFile').mockImplementation((path, content) => {
+      if (path.endsWith('.wav')) phone.setForeground(false);
+      return writeFile.call(phone.files, path, content);
+    });
+    await app.advanceTime(8000);
+    expect(phone.isForeground).toBe(false);
+    await app.recorder.stop();
+    await expectOneCompleteNote();
+    expect(phone.capturedMs).toBeCloseTo(8000, -2);
+  });
+});
+
 describe('Android background', () => {
+  it('marks a call once, without timers, when the app returns during it', async () => {
+    await startRecording('android');
+    await app.advanceTime(2000);
+    phone.setForeground(false);
+    phone.capture(8000);
+    phone.startCall();
+    await jest.advanceTimersByTimeAsync(0);
+    phone.capture(10_000);
+    phone.setForeground(true);
+    await app.advanceTime(5000);
+    phone.endCall();
+    await app.advanceTime(1000);
+    await app.recorder.stop();
+    expectInterruptionNear(10_000);
+  });
+
+  it('keeps the screen awake and marks each gap when notifications are denied', async () => {
+    await startRecording('android', { hasNotificationPermission: false });
+    for (let gapIndex = 0; gapIndex < 2; gapIndex++) {
+      await app.advanceTime(4000);
+      expect(keepAwake.isWindowFlagSet).toBe(true);
+      phone.setForeground(false);
+      await jest.advanceTimersByTimeAsync(0);
+      phone.capture(9000);
+      // A recreated activity has a new window.
+      keepAwake.isWindowFlagSet = false;
+      phone.setForeground(true);
+    }
+    await app.advanceTime(1000);
+    await app.recorder.stop();
+    await expectOneCompleteNote();
+    expect(app.getNotes()[0].markers.map(({ atMs }) => Math.round(atMs / 1000))).toEqual([4, 8]);
+    expect(keepAwake.isWindowFlagSet).toBe(false);
+  });
+
   it("saves without timers when the notification's Stop button is pressed", async () => {
     await startRecording('android');
     phone.isForeground = false;

@@ -63,9 +63,14 @@ describe('generated native configuration', () => {
   test('Info.plist declares the background modes and describes each permission', () => {
     const { infoPlist } = nativeConfig.ios;
     expect([...infoPlist.UIBackgroundModes].sort()).toEqual(['audio', 'bluetooth-central']);
-    for (const resource of ['Microphone', 'Camera', 'PhotoLibrary', 'BluetoothAlways']) {
+    for (const resource of ['Microphone', 'Camera', 'PhotoLibrary', 'PhotoLibraryAdd', 'BluetoothAlways']) {
       expect(infoPlist[`NS${resource}UsageDescription`]).toMatch(/^Cuemark /);
     }
+  });
+
+  test('Info.plist adopts the scene life cycle', () => {
+    const { UISceneConfigurations } = nativeConfig.ios.infoPlist.UIApplicationSceneManifest;
+    expect(UISceneConfigurations.UIWindowSceneSessionRoleApplication).toHaveLength(1);
   });
 
   test('iOS requests no entitlement', () => {
