@@ -258,19 +258,28 @@ service cloud.firestore {
       function isUser() {
         return request.auth != null && request.auth.uid == userId;
       }
+      // An ID token stays valid for up to an hour after its user is deleted.
+      function isDeleted() {
+        return exists(/databases/$(database)/documents/deletedAccounts/$(userId));
+      }
 
       allow get: if isUser();
-      allow create, update: if isUser()
+      allow create, update: if isUser() && !isDeleted()
         && isOwnRecord(request.resource.data, 'profile', null)
         && isValidProfilesRecord(request.resource.data);
 
       match /{collection}/{id} {
         allow read: if isUser() && (isReplicatedForUser(collection) || isReadOnDemand(collection)
           || collection == 'accessChanges');
-        allow create, update: if isUser()
+        allow create, update: if isUser() && !isDeleted()
           && isOwnRecord(request.resource.data, id, null)
           && isValidPrivateRecord(collection, request.resource.data);
       }
+    }
+
+    // A signed-out device asks by the random user id whether it has to erase that account.
+    match /deletedAccounts/{userId} {
+      allow get: if true;
     }
 
     // Organisations

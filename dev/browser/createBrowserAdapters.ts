@@ -39,6 +39,8 @@ export async function createBrowserAdapters() {
     reminders: createBrowserReminders(),
     sharing: browserSharing,
     ui: browserUiAdapters,
+    // The browser's picker and downloads make no copies.
+    removeTemporaryFiles: async () => undefined,
     authPersistence: indexedDBLocalPersistence,
   };
 }

@@ -1,5 +1,6 @@
 export * from './accountErrors';
 export * from './adoptLocalData';
+export * from './deletedAccounts';
 export * from './exportEverything';
 export * from './openAccountDatabase';
 export * from './storedAccount';

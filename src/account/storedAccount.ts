@@ -1,5 +1,6 @@
 import { getAccountDirectory } from '../storage';
-import type { Account, FileStore, KeyValueStorage } from '../types';
+import type { Account, AppDependencies, KeyValueStorage } from '../types';
+import { logError } from '../utils/logError';
 
 const ACCOUNT_KEY = 'cuemark.account';
 const DELETED_USER_KEY = 'cuemark.deletedUserId';
@@ -14,14 +15,18 @@ export function writeStoredAccount(storage: KeyValueStorage, account: Account | 
 }
 
 /** Schedules `removeDeletedAccount`, so that a crash cannot leave a deleted account's files behind. */
-export function markAccountDeleted(storage: KeyValueStorage, { userId }: Account): Promise<void> {
+export function markAccountDeleted(storage: KeyValueStorage, userId: string): Promise<void> {
   return storage.setItem(DELETED_USER_KEY, userId);
 }
 
-export async function removeDeletedAccount(storage: KeyValueStorage, files: FileStore): Promise<void> {
+export async function removeDeletedAccount(dependencies: AppDependencies): Promise<void> {
+  const { files, keyValueStorage: storage } = dependencies;
   const userId = await storage.getItem(DELETED_USER_KEY);
   if (userId === null) return;
-  await writeStoredAccount(storage, null);
+  if ((await readStoredAccount(storage))?.userId === userId) await writeStoredAccount(storage, null);
   await files.removePath(getAccountDirectory(userId));
+  await dependencies
+    .removeTemporaryFiles()
+    .catch((error: unknown) => logError('Removing temporary files', error));
   await storage.removeItem(DELETED_USER_KEY);
 }

@@ -1,10 +1,11 @@
-import { createCommonError } from '@cuemark/domain';
+import { createCommonError, getDeletedAccountPath } from '@cuemark/domain';
 import { initializeApp } from 'firebase/app';
-import { type Auth, initializeAuth, type Persistence } from 'firebase/auth';
-import { getFirestore } from 'firebase/firestore';
+import { type Auth, initializeAuth, onIdTokenChanged, type Persistence } from 'firebase/auth';
+import { doc, getFirestore, onSnapshot } from 'firebase/firestore';
 import { getFirestore as getLiteFirestore } from 'firebase/firestore/lite';
 import { type Functions, getFunctions } from 'firebase/functions';
 import type { Backend, ServerConfig } from '../types';
+import { logError, runInBackground } from '../utils/logError';
 import { createAuthClient } from './authClient';
 import { createFirestoreRemoteStore, type FirestoreClients } from './firestoreRemoteStore';
 import { createFunctionsClient } from './functionsClient';
@@ -33,6 +34,16 @@ export function createFirebaseBackend({ auth, functions, ...firestoreClients }: 
   return {
     auth: createAuthClient(auth, publicFunctions),
     publicFunctions,
+    watchAccountDeletion: (userId, onDeleted) =>
+      onSnapshot(doc(firestoreClients.firestore, getDeletedAccountPath(userId)), {
+        next: (snapshot) => snapshot.exists() && onDeleted(),
+        error: (error) => logError('Watching for account deletion', error),
+      }),
+    watchServerTime: (onTime) =>
+      onIdTokenChanged(auth, (user) => {
+        const report = user?.getIdTokenResult().then(({ issuedAtTime }) => onTime(Date.parse(issuedAtTime)));
+        if (report) runInBackground('Reading the server time', report);
+      }),
     connect(userId) {
       function assertCurrentUser(): void {
         if (auth.currentUser?.uid !== userId)

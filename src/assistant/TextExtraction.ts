@@ -2,6 +2,7 @@ import { type Attachment, extractAttachmentTextContract, meetsRequirement, SECON
 import { Semaphore } from 'async-mutex';
 import type { MediaTransfers } from '../media';
 import type { LocalDatabase } from '../storage';
+import { getServerTime } from '../sync';
 import type { Clock, FunctionsClient, NetworkMonitor, Unsubscribe } from '../types';
 import { createSerialTask } from '../utils/createSerialTask';
 
@@ -35,7 +36,7 @@ export class TextExtraction {
     const task = createSerialTask('Text extraction', async () => {
       if (
         !network.getState().isOnline ||
-        !meetsRequirement(entitlements.getAll(), { feature: 'ai' }, clock.now())
+        !meetsRequirement(entitlements.getAll(), { feature: 'ai' }, getServerTime(database, clock))
       )
         return;
       await Promise.all(

@@ -1,6 +1,7 @@
 import { type EntitlementRequirement, meetsRequirement } from '@cuemark/domain';
 import { useNavigation } from '@react-navigation/native';
 import type { AccountServices } from '../services/createAccountServices';
+import { getServerTime } from '../sync';
 import { useNavigationGate } from './useNavigationGate';
 import { useSignInGate } from './useSignInGate';
 
@@ -18,7 +19,11 @@ export function useEntitlementGate(): (
     (await requireAccount()) &&
     passGate(
       ({ database, dependencies }) =>
-        meetsRequirement(database.getTable('entitlements').getAll(), requirement, dependencies.clock.now()),
+        meetsRequirement(
+          database.getTable('entitlements').getAll(),
+          requirement,
+          getServerTime(database, dependencies.clock),
+        ),
       () => navigation.navigate('Paywall', requirement),
     );
 }

@@ -7,7 +7,7 @@ import {
   PLANS,
 } from '@cuemark/domain';
 import { useRecords } from './useRecords';
-import { useServices } from './useServices';
+import { useServerTime } from './useServerTime';
 
 export interface EntitlementSummary {
   entitlements: readonly Entitlement[];
@@ -21,7 +21,7 @@ export interface EntitlementSummary {
 /** The device's copy of the entitlements, so it works offline. The server checks every paid call again. */
 export function useEntitlements(): EntitlementSummary {
   const entitlements = useRecords('entitlements');
-  const now = useServices().dependencies.clock.now();
+  const now = useServerTime();
   return {
     entitlements,
     hasAi: hasFeature(entitlements, 'ai', now),

@@ -1,7 +1,7 @@
 import { createContext, useContext } from 'react';
 import type { Session } from '../services/session';
 
-type SessionActions = Pick<Session, 'signIn' | 'signOut' | 'deleteAccount'>;
+type SessionActions = Pick<Session, 'signIn' | 'signOut' | 'deleteAccount' | 'erasureNotice'>;
 
 export const SessionContext = createContext<SessionActions | null>(null);
 

@@ -4,6 +4,7 @@ import { type ComponentType, useMemo, useState } from 'react';
 import { useServices } from '../hooks/useServices';
 import { createNavigationTheme, useReducedMotion, useTheme } from '../theme';
 import type { StackParamList } from '../types';
+import { AccountErasureDialog } from './AccountErasureDialog';
 import { BlockedPlaybackPrompt } from './BlockedPlaybackPrompt';
 import { ConflictPrompt } from './ConflictPrompt';
 import { linkingConfig } from './linking';
@@ -62,6 +63,7 @@ export function RootNavigator() {
           <Stack.Screen key={name} name={name} getComponent={routes[name] as () => ComponentType} />
         ))}
       </Stack.Navigator>
+      <AccountErasureDialog />
       <BlockedPlaybackPrompt />
       <ConflictPrompt />
     </NavigationContainer>

@@ -6,10 +6,13 @@ import {
   type WriteTransaction,
 } from '../storage';
 
-const EXPIRY_CONFIRMATION_MS = DAY_MS;
-
-/** When this device first saw each trashed note as expired. */
-const TRASH_EXPIRIES: LocalTableDefinition<{ id: string; observedAt: number }> = { name: 'trashExpiries' };
+interface TrashObservation {
+  id: string;
+  observedAt: number;
+  /** The clock's largest step since the deletion, less any steps back. */
+  longestIntervalMs?: number;
+}
+const TRASH_OBSERVATIONS: LocalTableDefinition<TrashObservation> = { name: 'trashExpiries' };
 
 /** The user's own trashed notes, most recently deleted first. */
 export function listTrashedNotes(notes: readonly Note[], ownerId: string): Note[] {
@@ -47,22 +50,21 @@ export function removeTrashedNotes(database: LocalDatabase, noteIds: readonly st
   });
 }
 
-/** Removes notes that are expired at two checks a day apart, so a clock that is briefly ahead removes nothing. */
+/**
+ * A device cannot tell a change of its clock from time in which the app was closed, so the longest interval
+ * between two checks does not count towards a note's retention.
+ */
 export function purgeExpiredNotes(database: LocalDatabase, now: number): Promise<void> {
   return database.runTransaction((transaction) => {
-    const expiries = database.getLocalTable(TRASH_EXPIRIES);
-    const expiredIds = new Set(
-      listTrashedNotes(database.getTable('notes').getAll(), database.ownerId)
-        .filter((note) => getRemainingTrashDays(note, now) === 0)
-        .map((note) => note.id),
-    );
-    for (const { id } of expiries.getAll()) {
-      if (!expiredIds.has(id)) transaction.removeLocal(TRASH_EXPIRIES, id);
-    }
-    for (const id of expiredIds) {
-      const observedAt = expiries.get(id)?.observedAt ?? Infinity;
-      if (observedAt > now) transaction.setLocal(TRASH_EXPIRIES, { id, observedAt: now });
-      else if (now - observedAt >= EXPIRY_CONFIRMATION_MS) removeNoteRecords(database, transaction, id);
+    const observations = database.getLocalTable(TRASH_OBSERVATIONS);
+    for (const { id } of observations.getAll()) transaction.removeLocal(TRASH_OBSERVATIONS, id);
+    for (const { id, deletedAt } of listTrashedNotes(database.getTable('notes').getAll(), database.ownerId)) {
+      const ageMs = now - (deletedAt ?? now);
+      const { observedAt = now, longestIntervalMs: previousIntervalMs = ageMs } = observations.get(id) ?? {};
+      const intervalMs = now - observedAt;
+      const longestIntervalMs = Math.max(0, intervalMs, previousIntervalMs + Math.min(0, intervalMs));
+      if (ageMs - longestIntervalMs >= TRASH_RETENTION_MS) removeNoteRecords(database, transaction, id);
+      else transaction.setLocal(TRASH_OBSERVATIONS, { id, observedAt: now, longestIntervalMs });
     }
   });
 }

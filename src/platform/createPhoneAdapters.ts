@@ -5,6 +5,7 @@ import { expoFileStore } from './expoFileStore';
 import { createExpoReminders } from './expoReminders';
 import { expoSharing } from './expoSharing';
 import { phoneUiAdapters } from './phoneUiAdapters';
+import { removeTemporaryFiles } from './removeTemporaryFiles';
 import { createSystemAdapters } from './systemAdapters';
 
 export function createPhoneAdapters() {
@@ -16,6 +17,7 @@ export function createPhoneAdapters() {
     reminders: createExpoReminders(),
     sharing: expoSharing,
     ui: phoneUiAdapters,
+    removeTemporaryFiles,
     authPersistence: createAuthPersistence(),
   };
 }

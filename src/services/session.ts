@@ -3,9 +3,12 @@ import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import {
   createAccountError,
+  DeletionWatcher,
   markAccountDeleted,
+  moveNotesToLocalAccount,
   readStoredAccount,
   removeDeletedAccount,
+  waitForRecordings,
   writeStoredAccount,
 } from '../account';
 import type { Account, AppDependencies, Preferences } from '../types';
@@ -19,6 +22,8 @@ export type SessionState<Services> =
 export interface Session<Services = AccountContext> {
   /** Stays `ready` with the previous services while the account changes. */
   store: StoreApi<SessionState<Services>>;
+  /** Set when a deletion that the user did not see complete has erased the account from this device. */
+  erasureNotice: StoreApi<{ isVisible: boolean; hasKeptRecording: boolean }>;
   reopenAccount(): void;
   /** Resolves when the account's services are ready. */
   signIn(email: string, code: string): Promise<void>;
@@ -34,8 +39,13 @@ export function createSession<Services>(
   preferences: StoreApi<Preferences>,
   createServices: (context: AccountContext) => Services,
 ): Session<Services> {
-  const { backend, files, keyValueStorage } = dependencies;
+  const { backend, keyValueStorage } = dependencies;
   const store = createStore<SessionState<Services>>(() => ({ status: 'loading' }));
+  const erasureNotice = createStore(() => ({ isVisible: false, hasKeptRecording: false }));
+  const erasedUserIds = new Set<string>();
+  const deletionWatcher = new DeletionWatcher(dependencies, (userId) =>
+    runInBackground('Erasing a deleted account', applyDeletion(userId)),
+  );
   const mutex = new Mutex();
   let current: OpenAccountContext | null = null;
   /** A reported sign-in state that has not been applied yet. */
@@ -52,7 +62,7 @@ export function createSession<Services>(
   async function openStoredAccount(): Promise<void> {
     try {
       await closeAccount();
-      await removeDeletedAccount(keyValueStorage, files);
+      await removeDeletedAccount(dependencies);
       const account = await readStoredAccount(keyValueStorage);
       current = await openAccountContext({ dependencies, preferences, account });
       const { context } = current;
@@ -83,10 +93,37 @@ export function createSession<Services>(
     runInBackground('Account switch', mutex.runExclusive(applyReport));
   }
 
-  function changeAccount(authenticate: () => Promise<Account | null>): Promise<void> {
+  function changeAccount(applyChange: () => Promise<void>): Promise<void> {
     return mutex.runExclusive(async () => {
       if (isRecording()) throw createAccountError('recording_in_progress', 'A note has status recording');
-      await switchAccount(await authenticate());
+      await applyChange();
+    });
+  }
+
+  /** `keptNoteIds` become local-only notes. */
+  async function eraseAccount(userId: string, keptNoteIds: readonly string[] = []): Promise<void> {
+    const isSignedIn = (await readStoredAccount(keyValueStorage))?.userId === userId;
+    erasedUserIds.add(userId);
+    if (keptNoteIds.length > 0) {
+      await closeAccount();
+      await moveNotesToLocalAccount(dependencies, userId, keptNoteIds).catch((error: unknown) =>
+        logError('Keeping a recording', error),
+      );
+    }
+    await markAccountDeleted(keyValueStorage, userId);
+    if (isSignedIn)
+      await backend?.auth.signOut().catch((error: unknown) => logError('Sign-out after deletion', error));
+    await (isSignedIn || !current ? openStoredAccount() : removeDeletedAccount(dependencies));
+  }
+
+  /** A recording in progress is neither stopped nor erased. */
+  async function applyDeletion(userId: string): Promise<void> {
+    const database = current?.context.database;
+    const noteIds = database?.ownerId === userId ? await waitForRecordings(database) : [];
+    await mutex.runExclusive(async () => {
+      if (erasedUserIds.has(userId)) return;
+      await eraseAccount(userId, noteIds);
+      erasureNotice.setState({ isVisible: !current?.context.account, hasKeptRecording: noteIds.length > 0 });
     });
   }
 
@@ -94,34 +131,42 @@ export function createSession<Services>(
 
   reopenAccount();
   const unsubscribe = backend?.auth.subscribe((account) => {
+    runInBackground(
+      'Watching for deletions',
+      mutex.runExclusive(() => deletionWatcher.watchAccounts(account?.userId)),
+    );
     pendingReport = { account };
     applyPendingReport();
   });
 
   return {
     store,
+    erasureNotice,
     reopenAccount,
     signIn: (email, code) =>
-      changeAccount(() => {
+      changeAccount(async () => {
         if (!backend) throw createAuthError('sign_in_unavailable', 'No backend is configured');
-        return backend.auth.verifyCode(email, code);
+        await switchAccount(await backend.auth.verifyCode(email, code));
       }),
     signOut: () =>
       changeAccount(async () => {
         await backend?.auth.signOut();
-        return null;
+        await switchAccount(null);
       }),
     deleteAccount: () =>
       changeAccount(async () => {
         const { account, server } = current?.context ?? {};
         if (!account || !server) throw createCommonError('unauthenticated', 'No account is signed in');
-        await server.functions.call(deleteAccountContract, null);
-        await markAccountDeleted(keyValueStorage, account);
-        await backend?.auth.signOut().catch((error: unknown) => logError('Sign-out after deletion', error));
-        return null;
+        // The watcher confirms a deletion whose reply is lost.
+        await Promise.race([
+          server.functions.call(deleteAccountContract, null),
+          deletionWatcher.waitForDeletion(account.userId),
+        ]);
+        await eraseAccount(account.userId);
       }),
     dispose: () => {
       unsubscribe?.();
+      deletionWatcher.stop();
       pendingReport = null;
       return mutex.runExclusive(closeAccount);
     },

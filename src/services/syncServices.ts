@@ -1,4 +1,5 @@
-import { SyncEngine } from '../sync';
+import { saveServerTime, SyncEngine } from '../sync';
+import { runInBackground } from '../utils/logError';
 import type { AccountContext } from './accountContext';
 
 export interface SyncServices {
@@ -17,6 +18,11 @@ export function createSyncServices({
   const sync = new SyncEngine({ database, files, server, network, lifecycle });
   onDispose(() => sync.stop());
   if (account && backend) {
+    onDispose(
+      backend.watchServerTime((time) =>
+        runInBackground('Saving the server time', saveServerTime(database, time)),
+      ),
+    );
     // The account opens before Firebase Auth has restored its user.
     onDispose(
       backend.auth.subscribe((restoredAccount) => {

@@ -1,8 +1,10 @@
 import { idSchema } from '@cuemark/domain';
 import type { FileStore } from '../types';
 
+export const ACCOUNTS_DIRECTORY = 'accounts';
+
 export function getAccountDirectory(ownerId: string): string {
-  return `accounts/${idSchema.parse(ownerId)}`;
+  return `${ACCOUNTS_DIRECTORY}/${idSchema.parse(ownerId)}`;
 }
 
 /** A view of `files` that cannot reach outside the directory of `ownerId`. */

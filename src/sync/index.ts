@@ -1,4 +1,5 @@
 export * from './conflicts';
 export { describeChange, getRecordLabel, getRecordTitle } from './describeRecord';
+export * from './serverTime';
 export * from './SyncEngine';
 export { SYNC_NOTICES, type SyncNotice } from './syncTables';

@@ -38,6 +38,10 @@ export interface Backend {
   /** For the callables that need no account. */
   publicFunctions: FunctionsClient;
   connect(userId: string): ServerConnection;
+  /** Calls `onDeleted` once the server confirms that it has deleted `userId`. Needs no sign-in. */
+  watchAccountDeletion(userId: string, onDeleted: () => void): Unsubscribe;
+  /** Reports the server's time at sign-in, and about hourly while the user is online. */
+  watchServerTime(onTime: (timestamp: number) => void): Unsubscribe;
 }
 
 /** Identifies the Firebase project. */

@@ -29,6 +29,8 @@ export interface AppDependencies {
   ui: UiAdapters;
   /** Null when no server is configured: the app then runs local-only. */
   backend: Backend | null;
+  /** Removes the copies that pickers, sharing and image views leave outside `files`. */
+  removeTemporaryFiles(): Promise<void>;
   createBilling(account: BillingAccount | null): Billing;
   createMediaStore(server: ServerConnection, accountFiles: FileStore): MediaStore;
 }

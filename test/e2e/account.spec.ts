@@ -74,6 +74,15 @@ test('the business card is shared as a light image whose QR code decodes to its 
   const pixels = PNG.sync.read(bytes).data;
   expect(pixels.includes(PHOTO_PIXEL), 'contains the photo').toBe(true);
   expect(pixels.includes(Buffer.from('FFFDF8FF', 'hex')), 'contains the light surface colour').toBe(true);
+
+  await getButton(page, 'Edit card').click();
+  await getButton(page, 'Change photo').click();
+  await getButton(page, 'Remove photo').click();
+  await expect(getButton(page, 'Add photo')).toBeVisible();
+  await getButton(page, 'Back').click();
+  await getButton(page, /^Discard/).click();
+  const unchangedCard = await downloadFile(page, 'Share as image');
+  expect(PNG.sync.read(unchangedCard.bytes).data.includes(PHOTO_PIXEL), 'Discard keeps the photo').toBe(true);
 });
 
 test('storage lists the largest first and frees only audio with a verified upload', async ({ page }) => {

@@ -1,12 +1,15 @@
 import { readFileSync } from 'node:fs';
-import { MAX_NOTE_BODY_LENGTH, MEDIA_FILES_PATH } from '@cuemark/domain';
+import { DAY_MS, MAX_NOTE_BODY_LENGTH, MEDIA_FILES_PATH } from '@cuemark/domain';
 import type { Page } from '@playwright/test';
 import { strFromU8, unzipSync } from 'fflate';
+import { grantPlan } from '../../dev/demo/serverSeeds';
+import { addSyncStamp } from '../../functions/src/data/common/records';
 import { createTusMediaStore } from '../../src/api/tusMediaStore';
 import { getServerContext } from '../support/emulatorAdmin';
 import { connectTestUser } from '../support/emulatorClient';
 import { MemoryFileStore } from '../support/MemoryFileStore';
 import { synthesizeSignal } from '../support/speechFixtures';
+import { createClient, fillFields, saveForm } from './support/clients';
 import { expect, getButton, openApp, openTab, signIn, test } from './support/fixtures';
 import {
   chooseNoteAction,
@@ -84,6 +87,42 @@ test('two devices keep both offline edits, and an edit against a delete ends in 
   await phone.context().setOffline(false);
   await expect(getButton(tablet, 'Restore Edited offline')).toBeVisible();
   await expect(getButton(phone, 'Restore')).toBeVisible();
+});
+
+test('the user chooses between two phone numbers and between two budgets', async ({ page, context }) => {
+  const clientId = await createClient(page, {
+    Name: 'Ana Silva',
+    'Minimum budget': '300000',
+    'Maximum budget': '400000',
+  });
+  const { userId } = await signIn(page);
+  const reference = getServerContext().firestore.doc(`users/${userId}/clients/${clientId}`);
+  const readClient = async () => (await reference.get()).data();
+  await expect.poll(readClient).toBeDefined();
+  await context.setOffline(true);
+  await getButton(page, 'Edit').click();
+  await fillFields(page, { Phone: '+1 202 555 0102', 'Minimum budget': '380000' });
+  await saveForm(page);
+  await expect(getButton(page, 'Edit')).toBeVisible();
+  await reference.update(addSyncStamp({ phone: '+12025550177', budgetMax: '350000' }));
+  await context.setOffline(false);
+
+  await getButton(page, 'Choose').click();
+  await page.getByRole('radio', { name: /0177/ }).click();
+  await getButton(page, 'Keep selected: Phone of Ana Silva').click();
+  await page.getByRole('radio', { name: /380,000.*400,000/ }).click();
+  await getButton(page, 'Keep selected: Budget of Ana Silva').click();
+  await expect(page.getByRole('heading', { name: 'Nothing left to choose' })).toBeVisible();
+  await expect
+    .poll(readClient)
+    .toMatchObject({ phone: '+12025550177', budgetMin: '380000', budgetMax: '400000' });
+});
+
+test('a clock that is a year ahead does not end a subscription', async ({ page }) => {
+  await page.clock.setSystemTime(Date.now() + 365 * DAY_MS);
+  await openApp(page, '/usage');
+  await grantPlan((await signIn(page)).userId);
+  await expect(getVisibleText(page, '600 minutes left')).toBeVisible();
 });
 
 test('a second device gets the transcript, and audio downloads on demand there and after freeing space', async ({
@@ -195,5 +234,5 @@ test('a user exports everything, then deletes the account', async ({ page }) => 
   await getButton(page, 'Delete account').click();
   await getButton(page, 'Delete account for good').click();
   await expect(getVisibleText(page, 'Not signed in')).toBeVisible();
-  expect(await readServerNotes(userId)).toEqual([]);
+  await expect.poll(() => readServerNotes(userId)).toEqual([]);
 });

@@ -1,12 +1,15 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { type ClientReader, createId, DAY_MS, getMembershipId } from '@cuemark/domain';
+import { type ClientReader, createId, DAY_MS, getMembershipId, moveNoteContract } from '@cuemark/domain';
 import { Timestamp } from 'firebase-admin/firestore';
 import { signInWithCustomToken } from 'firebase/auth';
 import { addSyncStamp, createMoveTombstone, createTombstone } from '../../functions/src/data/common/records';
 import { recordAccessChanges } from '../../functions/src/data/organizations/accessChanges';
 import { purgeExpiredRecords } from '../../functions/src/features/sync/purge';
+import { deleteClient } from '../../src/clients/clientChanges';
+import { removeTrashedNotes } from '../../src/notes/trash';
 import { createTestUser, getServerContext, type TestUser } from '../support/emulatorAdmin';
 import { connectTestUser } from '../support/emulatorClient';
+import { seedOrganization } from '../support/organizationSeeds';
 import { createSampleRecord } from '../support/sampleRecords';
 import { SyncDevice } from '../support/SyncDevice';
 import { runSyncSimulation } from '../support/syncSimulation';
@@ -153,4 +156,58 @@ test('organisation data follows assignment, a move and removal from the organisa
   await waitUntil(() => member.getRecords('memberships').length === 0 && member.isSynced);
   expect(member.getRecords('notes')).toMatchObject([{ body: 'Unsynced', orgId: null }]);
   expect([member.getRecords('todos'), member.getQueue()]).toEqual([[], []]);
+});
+
+test.each(['addition', 'deletion'])(
+  'a follow-up outlasts the deletion of its client when the %s syncs last',
+  async (lastChange) => {
+    const user = await createTestUser();
+    const [phone, tablet] = [await startDevice(user), await startDevice(user)];
+    await phone.createRecord('clients', { id: 'client' });
+    await waitUntil(() => phone.isSynced && tablet.getRecord('clients', 'client'));
+    const [onlineDevice, offlineDevice] = lastChange === 'addition' ? [tablet, phone] : [phone, tablet];
+    offlineDevice.setOnline(false);
+    await phone.createRecord('followUps', { id: 'call' });
+    await deleteClient(tablet.database, 'client');
+    await waitUntil(() => onlineDevice.isSynced);
+    offlineDevice.setOnline(true);
+    await waitUntil(
+      () => phone.isSynced && tablet.getRecord('clients', 'client') && tablet.getRecord('followUps', 'call'),
+    );
+
+    await deleteClient(tablet.database, 'client');
+    await waitUntil(() => tablet.isSynced && !phone.getRecord('clients', 'client'));
+    expect([tablet.getRecords('clients'), tablet.getRecords('followUps')]).toEqual([[], []]);
+  },
+);
+
+test('a note that is deleted for ever while it moves ends whole in Trash', async () => {
+  const user = await createTestUser();
+  const { orgId } = await seedOrganization(user);
+  const device = await startDevice(user);
+  await device.createRecord('notes', { id: 'note' });
+  await device.createRecord('todos', { id: 'todo' });
+  await waitUntil(() => device.isSynced);
+  device.setOnline(false);
+  await device.updateRecord('notes', 'note', { deletedAt: Date.now() });
+  await removeTrashedNotes(device.database, ['note']);
+  await device.server.functions.call(moveNoteContract, { orgId, noteId: 'note' });
+  device.lifecycle.setState({ isForeground: false });
+  device.setOnline(true);
+  await waitUntil(() => device.getQueue().length === 0);
+
+  const readDocument = async (path: string) =>
+    (await firestore.doc(`organizations/${orgId}/${path}`).get()).data();
+  expect(await readDocument('notes/note')).toMatchObject({ deletedAt: expect.any(Number) });
+  expect(await readDocument('todos/todo')).toMatchObject({ noteId: 'note' });
+});
+
+test('the rules accept a full batch of 100 records in one commit', async () => {
+  const device = await startDevice();
+  const runTransaction = jest.spyOn(device.server.documents, 'runTransaction');
+  device.setOnline(false);
+  for (let index = 0; index < 100; index++) await device.createRecord('clients');
+  device.setOnline(true);
+  await waitUntil(() => device.getQueue().length === 0);
+  expect(runTransaction).toHaveBeenCalledTimes(1);
 });

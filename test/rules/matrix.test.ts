@@ -3,6 +3,7 @@ import {
   COLLECTION_NAMES,
   createWorkspaceRecord,
   getClientFilter,
+  getRecordPath,
   getWriter,
   type Writer,
 } from '@cuemark/domain';
@@ -63,6 +64,7 @@ const ROWS: Row[] = [
     path: `${USER}/${name}/item`,
     ...createReadPermissions(OWNER),
   })),
+  { path: 'deletedAccounts/deleted', get: CALLERS },
   { path: ORG, get: MEMBERS },
   ...['units', 'memberships', ...ON_DEMAND_NAMES].map((name) => ({
     path: `${ORG}/${name}/item`,
@@ -181,6 +183,16 @@ test('leaves paid features and roles to the server', () => {
   expect(getPrivateNames('server')).toEqual(
     expect.arrayContaining(['entitlements', 'creditLedger', 'jobs', 'organizationLinks']),
   );
+});
+
+test.each(['profiles', 'notes'] as const)("denies a deleted user's write of %s", async (name) => {
+  const canWrite = (userId: string) => {
+    const scope = { userId, orgId: null };
+    const fields = { ...createSampleRecord(name, scope), lastWrites: [] };
+    const path = getRecordPath(scope, name, fields.id);
+    return isAllowed(commitWrites(environment.connect(userId), [{ path, kind: 'set', fields }]));
+  };
+  expect([await canWrite('active'), await canWrite('deleted')]).toEqual([true, false]);
 });
 
 test('allows each role the client query that its devices replicate with', async () => {

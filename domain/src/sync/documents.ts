@@ -42,6 +42,11 @@ export function getAccessChangesPath(userId: string): string {
   return `${getUserPath(userId)}/accessChanges`;
 }
 
+/** The permanent document that tells devices and the rules of an account's deletion. */
+export function getDeletedAccountPath(userId: string): string {
+  return `deletedAccounts/${userId}`;
+}
+
 export type ClientReader = Pick<OrganizationLink, 'role' | 'unitId'> & { userId: string };
 
 /** Selects the organisation clients that a member's devices replicate. The pool is never among them. */

@@ -1,10 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import {
   businessCardDetailsSchema,
   MAX_CARD_FIELD_LENGTHS,
   saveBusinessCardDetails,
+  setBusinessCardPhoto,
 } from '../../businessCard';
 import {
   Button,
@@ -18,6 +20,7 @@ import {
 } from '../../components';
 import { useProfile } from '../../hooks/useProfile';
 import { useServices } from '../../hooks/useServices';
+import type { PickedFile } from '../../types';
 import { CardPreview, type CardContent } from './CardPreview';
 import { PhotoButton } from './PhotoButton';
 
@@ -48,17 +51,21 @@ export function CardEditor({ details, photoUri, onSaved, onCancel }: CardEditorP
     defaultValues,
   });
   const draft = useWatch({ control });
-  useDiscardGuard(formState.isDirty);
+  const [photoChange, setPhotoChange] = useState<{ pickedFile: PickedFile | null }>();
+  const draftPhotoUri = photoChange ? (photoChange.pickedFile?.uri ?? null) : photoUri;
+  const isDirty = formState.isDirty || photoChange !== undefined;
+  useDiscardGuard(isDirty);
 
   const [saveCard, isSaving] = useAsyncAction(() =>
     handleSubmit(async (values) => {
+      if (photoChange) await setBusinessCardPhoto(services, photoChange.pickedFile);
       await saveBusinessCardDetails(services, values);
       onSaved();
     })(),
   );
   const [cancelEditing] = useAsyncAction(async () => {
     if (!onCancel) navigation.goBack();
-    else if (!formState.isDirty || (await confirm(DISCARD_CONFIRMATION))) onCancel();
+    else if (!isDirty || (await confirm(DISCARD_CONFIRMATION))) onCancel();
   });
 
   return (
@@ -67,8 +74,11 @@ export function CardEditor({ details, photoUri, onSaved, onCancel }: CardEditorP
       header={<Header title={onCancel ? 'Edit business card' : 'New business card'} onBack={cancelEditing} />}
       footer={<Button label="Save" busy={isSaving} onPress={saveCard} />}
     >
-      <CardPreview details={{ ...defaultValues, ...draft }} photoUri={photoUri} />
-      <PhotoButton hasPhoto={photoUri !== null} />
+      <CardPreview details={{ ...defaultValues, ...draft }} photoUri={draftPhotoUri} />
+      <PhotoButton
+        hasPhoto={draftPhotoUri !== null}
+        onChange={(pickedFile) => setPhotoChange({ pickedFile })}
+      />
       {FIELDS.map((field) => (
         <FormTextField
           key={field.name}

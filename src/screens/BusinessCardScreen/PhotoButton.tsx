@@ -2,19 +2,21 @@ import Camera from 'lucide-react-native/icons/camera';
 import Images from 'lucide-react-native/icons/images';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState } from 'react';
-import { setBusinessCardPhoto } from '../../businessCard';
 import { ActionSheet, Button, type SheetAction, useAsyncAction, useFilePicker } from '../../components';
-import { useServices } from '../../hooks/useServices';
 import type { PickedFile } from '../../types';
 
-export function PhotoButton({ hasPhoto }: { hasPhoto: boolean }) {
-  const services = useServices();
+interface PhotoButtonProps {
+  hasPhoto: boolean;
+  /** Null removes the photo. */
+  onChange: (pickedFile: PickedFile | null) => void;
+}
+
+export function PhotoButton({ hasPhoto, onChange }: PhotoButtonProps) {
   const { pickPhotos, capturePhoto } = useFilePicker();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
-  const [removePhoto] = useAsyncAction(() => setBusinessCardPhoto(services, null));
   const [replacePhoto, isReplacing] = useAsyncAction(async (pickFiles: () => Promise<PickedFile[]>) => {
     const [pickedFile] = await pickFiles();
-    if (pickedFile) await setBusinessCardPhoto(services, pickedFile);
+    if (pickedFile) onChange(pickedFile);
   });
 
   const actions: SheetAction[] = [
@@ -26,7 +28,7 @@ export function PhotoButton({ hasPhoto }: { hasPhoto: boolean }) {
     { label: 'Take a photo', icon: Camera, onPress: () => replacePhoto(capturePhoto) },
   ];
   if (hasPhoto)
-    actions.push({ label: 'Remove photo', icon: Trash2, destructive: true, onPress: removePhoto });
+    actions.push({ label: 'Remove photo', icon: Trash2, destructive: true, onPress: () => onChange(null) });
 
   return (
     <>

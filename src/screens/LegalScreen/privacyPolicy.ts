@@ -55,7 +55,7 @@ export const PRIVACY_POLICY: LegalDocument = {
       heading: 'Exporting and deleting',
       paragraphs: [
         'A deleted note stays in the trash for 30 days. Then it is removed, with its audio, from your phone and our servers.',
-        'In Me, "Export everything" gives you a copy of your data, and "Delete account" removes your account and its private data. Signing out keeps your data on this phone, hidden until you sign in again.',
+        'In Me, "Export everything" gives you a copy of your data, and "Delete account" removes your account and its private data from our servers, and from each of your devices when it next connects. For that we keep only its random identifier and the date. Signing out keeps your data on this phone, hidden until you sign in again.',
       ],
     },
     {

@@ -15,7 +15,7 @@ import { describeSignOut } from './describeSignOut';
 const DELETION_CONFIRMATION: ConfirmOptions = {
   title: 'Delete your account?',
   message:
-    "Your private notes, recordings, clients, products and unused AI minutes are erased from this phone and our servers. This can't be undone, so export anything you want to keep first.\n\nA subscription keeps renewing until you cancel it in the App Store or Google Play.",
+    "Your private notes, recordings, clients, products and unused AI minutes are erased from all your devices and our servers. This can't be undone, so export anything you want to keep first.\n\nA subscription keeps renewing until you cancel it in the App Store or Google Play.",
   confirmLabel: 'Delete account for good',
   destructive: true,
 };

@@ -5,7 +5,7 @@ import { formatMinutes } from '../../billing';
 import { Banner, Header, LegalLinks, Screen, Stack, Text } from '../../components';
 import { type EntitlementSummary, useEntitlements } from '../../hooks/useEntitlements';
 import { useServerCapabilities } from '../../hooks/useServerCapabilities';
-import { useServices } from '../../hooks/useServices';
+import { useServerTime } from '../../hooks/useServerTime';
 import type { ScreenProps, StackParamList } from '../../types';
 import { PlanList } from './PlanList';
 import { RestoreButton } from './RestoreButton';
@@ -53,14 +53,13 @@ function describeLanguages(languages: string[]): string {
 
 /** Opened for a `feature`, it closes once the user is entitled to it, so that the interrupted action continues. */
 export function PaywallScreen({ navigation, route: { params = {} } }: ScreenProps<'Paywall'>) {
-  const { clock } = useServices().dependencies;
+  const now = useServerTime();
   const summary = useEntitlements();
   const { languages, canWrite } = useServerCapabilities();
   const isFocused = useIsFocused();
   const { feature, requiredMinutes } = params;
   const isSatisfied =
-    feature !== undefined &&
-    meetsRequirement(summary.entitlements, { feature, requiredMinutes }, clock.now());
+    feature !== undefined && meetsRequirement(summary.entitlements, { feature, requiredMinutes }, now);
   useEffect(() => {
     if (isSatisfied && isFocused) navigation.goBack();
   }, [isSatisfied, isFocused, navigation]);

@@ -1,6 +1,7 @@
 import { isEntitlementActive } from '@cuemark/domain';
 import { Button, useAsyncAction, useToast } from '../../components';
 import { useSignInGate } from '../../hooks/useSignInGate';
+import { getServerTime } from '../../sync';
 
 export function RestoreButton() {
   const { showToast } = useToast();
@@ -9,7 +10,7 @@ export function RestoreButton() {
     const services = await requireAccount();
     if (!services) return;
     const entitlements = await services.billing.restore();
-    const now = services.dependencies.clock.now();
+    const now = getServerTime(services.database, services.dependencies.clock);
     showToast(
       entitlements.some((entitlement) => isEntitlementActive(entitlement, now))
         ? 'Purchases restored'

@@ -16,7 +16,9 @@ async function launchApp({
   const server = new MemorySyncServer();
   const auth = createStore(() => ({ account: null }));
   const network = createStore(() => ({ isOnline: true }));
+  const deletions = createStore(() => ({ userId: null }));
   const dependencies = {
+    removeTemporaryFiles: jest.fn().mockResolvedValue(undefined),
     clock: Date,
     files,
     network,
@@ -28,6 +30,9 @@ async function launchApp({
     },
     backend: {
       connect: (userId) => server.connect(userId),
+      watchAccountDeletion: (userId, onDeleted) =>
+        deletions.subscribe((deletion) => deletion.userId === userId && onDeleted()),
+      watchServerTime: () => jest.fn(),
       auth: {
         async verifyCode(email) {
           auth.setState({ account: { userId: email, email } });
@@ -58,7 +63,23 @@ async function launchApp({
     return database.runTransaction((transaction) => transaction.create('notes', note));
   }
   const getNotes = () => getServices().database.getTable('notes').getAll();
-  return { session, server, auth, network, files, values, getServices, addNote, getNotes };
+  function confirmDeletion(userId: string) {
+    deletions.setState({ userId });
+    return runPendingWork();
+  }
+  return {
+    session,
+    dependencies,
+    confirmDeletion,
+    server,
+    auth,
+    network,
+    files,
+    values,
+    getServices,
+    addNote,
+    getNotes,
+  };
 }
 
 beforeEach(() => {
@@ -146,6 +167,51 @@ test("removes the account's directory only after the server deleted the account"
   server.callables.deleteAccount = () => null;
   await session.deleteAccount();
   expect([getServices().account, await files.listDirectory('accounts/ana')]).toEqual([null, []]);
+});
+
+test.each(['signed in', 'signed out', 'replaced by another'])(
+  'erases an account that is deleted elsewhere while it is %s',
+  async (state) => {
+    const { session, dependencies, confirmDeletion, files, addNote, getServices } = await launchApp();
+    await session.signIn('ana', '123456');
+    await addNote({});
+    if (state !== 'signed in') await session.signOut();
+    const otherUserId = state === 'replaced by another' ? 'ben' : undefined;
+    if (otherUserId) await session.signIn(otherUserId, '123456');
+
+    await confirmDeletion('ana');
+    expect(await files.listDirectory('accounts/ana')).toEqual([]);
+    expect(dependencies.removeTemporaryFiles).toHaveBeenCalledTimes(1);
+    expect(getServices().account?.userId).toBe(otherUserId);
+    expect(session.erasureNotice.getState().isVisible).toBe(!otherUserId);
+  },
+);
+
+test('completes a deletion whose reply is lost', async () => {
+  const { session, confirmDeletion, files, addNote, getServices } = await launchApp();
+  await session.signIn('ana', '123456');
+  await addNote({});
+  getServices().server.functions.call = () => new Promise(jest.fn());
+  await Promise.all([session.deleteAccount(), runPendingWork().then(() => confirmDeletion('ana'))]);
+  expect([getServices().account, await files.listDirectory('accounts/ana')]).toEqual([null, []]);
+});
+
+test('keeps only the recording in progress of an account that is deleted elsewhere', async () => {
+  const { session, auth, confirmDeletion, files, addNote, getNotes, getServices } = await launchApp();
+  await session.signIn('ana', '123456');
+  await addNote({ id: 'earlier' });
+  await addNote({ id: 'live', status: 'recording' });
+  await confirmDeletion('ana');
+  auth.setState({ account: null });
+  for (const id of ['earlier', 'live']) await getServices().files.writeFile(`media/${id}.m4a`, 'audio');
+  await getServices().database.runTransaction((transaction) =>
+    transaction.update('notes', 'live', { status: 'local' }),
+  );
+  await runPendingWork();
+
+  expect(getNotes()).toMatchObject([{ id: 'live', ownerId: 'local' }]);
+  expect(await getServices().files.listDirectory('media')).toMatchObject([{ name: 'live.m4a' }]);
+  expect(await files.listDirectory('accounts/ana')).toEqual([]);
 });
 
 test('reports an unreadable database, and opens it on retry', async () => {

@@ -10,6 +10,7 @@ import { createTestDatabase } from '../../support/createTestDatabase';
 import { storeNote, TEST_CLOCK } from '../../support/noteFixtures';
 
 const getTimestamp = (dayOffset) => TEST_CLOCK.now() + dayOffset * DAY_MS;
+const getDayRange = (first, last) => Array.from({ length: last - first + 1 }, (_, index) => first + index);
 
 async function createTrashedNote(deletionTime = getTimestamp(0)) {
   const database = await createTestDatabase();
@@ -20,8 +21,12 @@ async function createTrashedNote(deletionTime = getTimestamp(0)) {
 test.each([
   ['before 30 days', [28, 29.9], true],
   ['after a clock that was briefly ahead', [400, 400.1, 2, 402, 3], true],
-  ['once expiry is confirmed a day later', [30, 31], false],
-  ['after a clock that was ahead is corrected past the expiry', [400, 31, 32], false],
+  ['for 29 days on a clock that is a year ahead', getDayRange(400, 429), true],
+  ['for 29 days on a clock that is a month ahead', [0, ...getDayRange(31, 60)], true],
+  ['for 30 days on a clock that is a year ahead', getDayRange(400, 430), false],
+  ['daily for 31 days', getDayRange(1, 31), false],
+  ['weekly for 42 days', [7, 14, 21, 28, 35, 42], false],
+  ['daily after a clock that was ahead is corrected', [400, ...getDayRange(1, 31)], false],
 ])('checks %s', async (_description, dayOffsets, isKept) => {
   const { database, getNote } = await createTrashedNote();
   for (const dayOffset of dayOffsets) await purgeExpiredNotes(database, getTimestamp(dayOffset));

@@ -1,15 +1,16 @@
-import { getUserPath, HOUR_MS } from '@cuemark/domain';
+import { getDeletedAccountPath, getUserPath, HOUR_MS } from '@cuemark/domain';
 import type { ServerContext } from '../../data/common/context';
 import { getScopeCollection, readPages } from '../../data/common/records';
 import { MEDIA_COLLECTIONS, removeMedia } from '../../data/cleanup/cleanupTasks';
 import type { AccountDeletionHook } from '../hooks';
 
 const ACCOUNT_DELETIONS = 'accountDeletions';
-/** Another device's ID token is valid for an hour after the deletion, and a running job can write too. */
+/** A running job can still write after the deletion. */
 const LATE_WRITE_PERIOD_MS = 2 * HOUR_MS;
 
 async function removePrivateData(context: ServerContext, userId: string): Promise<void> {
   const { firestore } = context;
+  await firestore.doc(getDeletedAccountPath(userId)).set({ deletedAt: context.now() });
   for (const name of MEDIA_COLLECTIONS) {
     const records = getScopeCollection(firestore, { userId, orgId: null }, name);
     for await (const page of readPages(records.select('remoteUrl', 'isTombstone')))
