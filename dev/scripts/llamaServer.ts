@@ -53,11 +53,11 @@ export async function startLlamaServer(options: LlamaServerOptions) {
   closeSync(log);
   await once(server, 'spawn');
 
-  async function stop(): Promise<void> {
+  async function stopServer(): Promise<void> {
     server.kill('SIGKILL');
     await waitForExit(server);
   }
-  options.addCleanup(stop);
+  options.addCleanup(stopServer);
 
   const signal = AbortSignal.timeout(START_TIMEOUT_MS);
   const checkHealth = () =>
@@ -67,7 +67,7 @@ export async function startLlamaServer(options: LlamaServerOptions) {
     );
   while (!(await checkHealth())) {
     if (signal.aborted || server.exitCode !== null || server.signalCode !== null) {
-      await stop();
+      await stopServer();
       const logLines = readFileSync(logPath, 'utf8').trim().split('\n');
       throw new Error(
         `llama-server did not start. ${logPath} ends:\n${logLines.slice(-LOG_TAIL_LINE_COUNT).join('\n')}`,
@@ -80,5 +80,5 @@ export async function startLlamaServer(options: LlamaServerOptions) {
     LLM_API_KEY: apiKey,
     LLM_MODEL: path.parse(modelPath).name,
   };
-  return { environment, stop };
+  return { environment, stopServer };
 }

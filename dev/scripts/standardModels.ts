@@ -54,7 +54,7 @@ async function startCheckedModel(model: StandardModel, options: StandardModelOpt
     });
     const { hasPassed, summary } = await checkModel(candidates.findLast(({ role }) => role === model.role)!);
     if (!hasPassed) {
-      await server?.stop();
+      await server?.stopServer();
       throw new Error(summary);
     }
     mkdirSync(path.dirname(resultPath), { recursive: true });

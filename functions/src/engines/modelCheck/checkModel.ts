@@ -8,6 +8,7 @@ import type { CheckResult, Measurement, ModelCandidate } from './messages';
 
 const TIMEOUT_MS = 15 * MINUTE_MS;
 const MAX_LOG_LENGTH = 2000;
+const SOURCE_LOCATION_PATTERN = /^\S+:\w+:\d+ /gm;
 /** The limits catch a model that is broken, not one that is merely worse. */
 const CRITERIA: Record<ModelCandidate['role'], { subject: string; minAccuracy: number }> = {
   speech: { subject: 'words', minAccuracy: 0.7 },
@@ -40,8 +41,9 @@ async function runInChildProcess(candidate: ModelCandidate): Promise<CheckResult
       ? `no result within ${TIMEOUT_MS} ms`
       : `it ended its process with ${child.signalCode ?? `exit code ${child.exitCode}`}`,
   };
-  const lastLogLine = stripVTControlCharacters(log).trim().split('\n').at(-1);
-  return 'failure' in result && lastLogLine ? { failure: `${result.failure}: ${lastLogLine}` } : result;
+  const logLines = stripVTControlCharacters(log).replace(SOURCE_LOCATION_PATTERN, '').trim().split('\n');
+  const detail = logLines.slice(-2).join('; ');
+  return 'failure' in result && detail ? { failure: `${result.failure}: ${detail}` } : result;
 }
 
 const formatPercentage = (fraction: number) => `${Math.round(100 * fraction)}%`;
