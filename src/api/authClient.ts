@@ -1,4 +1,4 @@
-import { createAuthError, hasErrorCode, requestCodeContract, verifyCodeContract } from '@cuemark/domain';
+import { createAuthError, hasErrorCode, requestCodeContract, SIGN_IN_CODE_LENGTH, verifyCodeContract } from '@cuemark/domain';
 import { type Auth, onAuthStateChanged, signInWithCustomToken, signOut, type User } from 'firebase/auth';
 import type { Account, AuthClient, FunctionsClient } from '../types';
 import { toAppError } from './functionsClient';
@@ -15,7 +15,8 @@ function throwSignInError(cause: unknown): never {
 export function createAuthClient(auth: Auth, functions: FunctionsClient): AuthClient {
   return {
     async requestCode(email) {
-      await functions.call(requestCodeContract, { email }).catch(throwSignInError);
+      const result = await functions.call(requestCodeContract, { email }).catch(throwSignInError);
+      return result ?? { codeLength: SIGN_IN_CODE_LENGTH };
     },
     async verifyCode(email, code) {
       const { customToken } = await functions

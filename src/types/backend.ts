@@ -10,7 +10,7 @@ export interface Account {
 
 /** Failures are `AppError`s; an unreachable or slow server gives `sign_in_unavailable`. */
 export interface AuthClient {
-  requestCode(email: string): Promise<void>;
+  requestCode(email: string): Promise<{ codeLength: number }>;
   verifyCode(email: string, code: string): Promise<Account>;
   signOut(): Promise<void>;
   /** Reports the restored account, then each change. The first call can wait for the network. */

@@ -3,6 +3,8 @@ import { defineCallable, defineErrors, MINUTE_MS, SECOND_MS } from '../common';
 import { emailSchema } from '../language';
 
 export const SIGN_IN_CODE_LENGTH = 6;
+/** Replaces `SIGN_IN_CODE_LENGTH` for an address that has reached its daily limits. */
+export const LONG_SIGN_IN_CODE_LENGTH = 12;
 export const SIGN_IN_CODE_LIFETIME_MS = 10 * MINUTE_MS;
 export const SIGN_IN_LOCK_DURATION_MS = 15 * MINUTE_MS;
 export const MAX_SIGN_IN_FAILURE_COUNT = 5;
@@ -11,12 +13,13 @@ const SIGN_IN_TIMEOUT_MS = 20 * SECOND_MS;
 export const signInCodeSchema = z
   .string()
   .overwrite((code) => code.replace(/[\s-]/g, ''))
-  .regex(new RegExp(`^\\d{${SIGN_IN_CODE_LENGTH}}$`), `Enter the ${SIGN_IN_CODE_LENGTH}-digit code`);
+  .regex(new RegExp(`^(\\d{${SIGN_IN_CODE_LENGTH}}|\\d{${LONG_SIGN_IN_CODE_LENGTH}})$`), 'Enter the whole code from the e-mail');
 
 export const requestCodeContract = defineCallable({
   name: 'requestCode',
   input: z.object({ email: emailSchema }),
-  output: z.null(),
+  /** Null for a code of `SIGN_IN_CODE_LENGTH`. */
+  output: z.object({ codeLength: z.int() }).nullable(),
   timeoutMs: SIGN_IN_TIMEOUT_MS,
 });
 
@@ -31,5 +34,6 @@ export const createAuthError = defineErrors({
   sign_in_unavailable: "Can't sign in now",
   code_incorrect: "That code isn't right. Check the e-mail and try again.",
   code_expired: 'That code has expired. Ask for a new one.',
+  email_refused: "This address can't receive e-mail. Check it for typos.",
   email_locked: 'Too many wrong codes. Try again in 15 minutes.',
 });

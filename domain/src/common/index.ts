@@ -3,6 +3,7 @@ export * from './arithmetic';
 export * from './callable';
 export * from './countOccurrences';
 export * from './fieldDefaults';
+export * from './formatDelay';
 export * from './groupBy';
 export * from './ids';
 export * from './memoizeByRecord';

@@ -16,18 +16,20 @@ import { StepIntroduction } from './StepIntroduction';
 
 interface CodeStepProps {
   email: string;
+  codeLength: number;
   onSubmit: (code: string) => Promise<void>;
   onResend: () => Promise<void>;
   onChangeEmail: () => void;
 }
 
-export function CodeStep({ email, onSubmit, onResend, onChangeEmail }: CodeStepProps) {
+export function CodeStep({ email, codeLength, onSubmit, onResend, onChangeEmail }: CodeStepProps) {
   const styles = useStyles();
   const { showToast } = useToast();
   const [code, setCode] = useState('');
   const [codeError, setCodeError] = useState<string>();
   const [requestError, setRequestError] = useState<unknown>(null);
   const [resendCount, setResendCount] = useState(0);
+  const isLongCode = codeLength > SIGN_IN_CODE_LENGTH;
 
   const [submitCode, isSubmitting] = useAsyncAction(async (text: string) => {
     const result = signInCodeSchema.safeParse(text);
@@ -44,7 +46,7 @@ export function CodeStep({ email, onSubmit, onResend, onChangeEmail }: CodeStepP
   function changeCode(text: string) {
     setCode(text);
     setCodeError(undefined);
-    if (signInCodeSchema.safeParse(text).success) submitCode(text);
+    if ((signInCodeSchema.safeParse(text).data?.length ?? 0) >= codeLength) submitCode(text);
   }
 
   const [resendCode, isResending] = useAsyncAction(async () => {
@@ -53,7 +55,7 @@ export function CodeStep({ email, onSubmit, onResend, onChangeEmail }: CodeStepP
       await onResend();
       changeCode('');
       setResendCount(resendCount + 1);
-      showToast('New code sent');
+      showToast(isLongCode ? 'Use the code in our latest e-mail' : 'New code sent');
     } catch (error) {
       setRequestError(error);
     }
@@ -62,8 +64,10 @@ export function CodeStep({ email, onSubmit, onResend, onChangeEmail }: CodeStepP
   return (
     <>
       <StepIntroduction icon={KeyRound} title="Check your inbox">
-        We sent a {SIGN_IN_CODE_LENGTH}-digit code to <Text variant="rowTitle">{email}</Text>. It works for{' '}
-        {SIGN_IN_CODE_LIFETIME_MS / MINUTE_MS} minutes.
+        We sent a {codeLength}-digit code to <Text variant="rowTitle">{email}</Text>.{' '}
+        {isLongCode
+          ? 'This address had many sign-in attempts today, so the code is longer and we send one an hour. Use the latest.'
+          : `It works for ${SIGN_IN_CODE_LIFETIME_MS / MINUTE_MS} minutes.`}
       </StepIntroduction>
       <SignInErrorBanner error={requestError} />
       <TextField

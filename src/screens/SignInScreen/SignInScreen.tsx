@@ -1,3 +1,4 @@
+import { SIGN_IN_CODE_LENGTH } from '@cuemark/domain';
 import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useState } from 'react';
@@ -16,13 +17,15 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
   const isRecording = useRecorderState((state) => state.noteId !== null);
   const { showToast } = useToast();
   const [email, setEmail] = useState('');
+  const [codeLength, setCodeLength] = useState(SIGN_IN_CODE_LENGTH);
   const [step, setStep] = useState<'email' | 'code'>('email');
   const showEmailStep = () => setStep('email');
   const openNotes = () => navigation.popTo('Tabs', { screen: 'Notes' });
   const closeScreen = () => (navigation.canGoBack() ? navigation.goBack() : openNotes());
 
   async function requestCode(address: string) {
-    await backend?.auth.requestCode(address);
+    if (!backend) return;
+    setCodeLength((await backend.auth.requestCode(address)).codeLength);
     setEmail(address);
     setStep('code');
   }
@@ -54,6 +57,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
     return (
       <CodeStep
         email={email}
+        codeLength={codeLength}
         onSubmit={verifyCode}
         onResend={() => requestCode(email)}
         onChangeEmail={showEmailStep}

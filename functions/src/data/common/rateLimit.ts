@@ -1,12 +1,18 @@
 import { createHash } from 'node:crypto';
-import { createCommonError } from '@cuemark/domain';
-import { Timestamp } from 'firebase-admin/firestore';
+import { AppError, formatDelay } from '@cuemark/domain';
+import { FieldValue, type Firestore, Timestamp } from 'firebase-admin/firestore';
 import type { ServerContext } from './context';
 
 export interface RateLimit {
   name: string;
   maxCount: number;
   windowMs: number;
+  /** The refusal's user-facing text, to which the remaining time is appended. */
+  userMessagePrefix?: string;
+}
+
+function getCounterReference(firestore: Firestore, { name }: RateLimit, subject: string) {
+  return firestore.doc(`rateLimits/${name}_${createHash('sha256').update(subject).digest('hex')}`);
 }
 
 /** Counts one use by `subject` in a fixed window; throws `rate_limited` past `maxCount`. */
@@ -15,20 +21,30 @@ export async function consumeRateLimit(
   limit: RateLimit,
   subject: string,
 ): Promise<void> {
-  const subjectHash = createHash('sha256').update(subject).digest('hex');
-  const reference = firestore.doc(`rateLimits/${limit.name}_${subjectHash}`);
+  const { name, maxCount, windowMs, userMessagePrefix = 'Too many attempts. Try again' } = limit;
+  const reference = getCounterReference(firestore, limit, subject);
   await firestore.runTransaction(async (transaction) => {
     const counter = (await transaction.get(reference)).data() as
       { count: number; deleteAt: Timestamp } | undefined;
     if (!counter || counter.deleteAt.toMillis() <= now()) {
-      transaction.set(reference, { count: 1, deleteAt: Timestamp.fromMillis(now() + limit.windowMs) });
-    } else if (counter.count < limit.maxCount) {
+      transaction.set(reference, { count: 1, deleteAt: Timestamp.fromMillis(now() + windowMs) });
+    } else if (counter.count < maxCount) {
       transaction.update(reference, { count: counter.count + 1 });
     } else {
-      throw createCommonError(
+      throw new AppError(
         'rate_limited',
-        `${limit.name} exceeds maxCount ${limit.maxCount} in ${limit.windowMs} ms`,
+        `${name} exceeds maxCount ${maxCount} in ${windowMs} ms`,
+        `${userMessagePrefix} in ${formatDelay(counter.deleteAt.toMillis() - now())}.`,
       );
     }
   });
+}
+
+/** Reverts one `consumeRateLimit`, for a limit that counts only failures. */
+export async function releaseRateLimit(
+  { firestore }: ServerContext,
+  limit: RateLimit,
+  subject: string,
+): Promise<void> {
+  await getCounterReference(firestore, limit, subject).update({ count: FieldValue.increment(-1) });
 }

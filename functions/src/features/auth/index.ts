@@ -1,22 +1,18 @@
-import { requestCodeContract, verifyCodeContract } from '@cuemark/domain';
-import type { Request } from 'firebase-functions/https';
+import { requestCodeContract, SIGN_IN_CODE_LENGTH, verifyCodeContract } from '@cuemark/domain';
 import { createPublicCallable } from '../callable';
 import type { ServerContext } from '../../data/common/context';
-import { smtpMailer } from './mailer';
-import { requestCode, verifyCode } from './signIn';
-
-/** Google's front end appends the caller's address; earlier entries are the caller's own text. */
-function getIpAddress(request: Request): string | undefined {
-  return request.header('x-forwarded-for')?.split(',').at(-1)?.trim();
-}
+import { createSmtpMailer } from './mailer';
+import { getCallerNetworkKey } from './network';
+import { requestCode, signIn } from './signIn';
 
 export function createAuthFunctions(context: ServerContext) {
   return {
-    requestCode: createPublicCallable(requestCodeContract, ({ email }, { rawRequest }) =>
-      requestCode(context, smtpMailer, email, getIpAddress(rawRequest)),
-    ),
-    verifyCode: createPublicCallable(verifyCodeContract, ({ email, code }) =>
-      verifyCode(context, email, code),
+    requestCode: createPublicCallable(requestCodeContract, async ({ email }, { rawRequest }) => {
+      const codeLength = await requestCode(context, createSmtpMailer(), email, getCallerNetworkKey(rawRequest));
+      return codeLength === SIGN_IN_CODE_LENGTH ? null : { codeLength };
+    }),
+    verifyCode: createPublicCallable(verifyCodeContract, ({ email, code }, { rawRequest }) =>
+      signIn(context, email, code, getCallerNetworkKey(rawRequest)),
     ),
   };
 }

@@ -1,13 +1,21 @@
 import { randomUUID } from 'node:crypto';
-import { HOUR_MS, MINUTE_MS, SIGN_IN_CODE_LIFETIME_MS } from '@cuemark/domain';
+import {
+  LONG_SIGN_IN_CODE_LENGTH,
+  MINUTE_MS,
+  SIGN_IN_CODE_LENGTH,
+  SIGN_IN_CODE_LIFETIME_MS,
+} from '@cuemark/domain';
 import { type Auth, FirebaseAuthError, type UserRecord } from 'firebase-admin/auth';
 import type { ServerContext } from '../../data/common/context';
-import { consumeRateLimit, type RateLimit } from '../../data/common/rateLimit';
+import { consumeRateLimit, releaseRateLimit } from '../../data/common/rateLimit';
 import type { Mailer } from './mailer';
-import { issueCode, redeemCode } from './signInCodes';
-
-const EMAIL_RATE_LIMIT: RateLimit = { name: 'requestCodeByEmail', maxCount: 5, windowMs: 15 * MINUTE_MS };
-const IP_RATE_LIMIT: RateLimit = { name: 'requestCodeByIp', maxCount: 300, windowMs: HOUR_MS };
+import { issueCode, redeemCode, requiresLongCode, revokeCode } from './signInCodes';
+import {
+  ADDRESS_REQUEST_LIMIT,
+  consumeMailLimit,
+  NETWORK_FAILURE_LIMIT,
+  NETWORK_REQUEST_LIMITS,
+} from './signInLimits';
 
 async function getOrCreateUser(auth: Auth, email: string): Promise<UserRecord> {
   try {
@@ -22,29 +30,58 @@ async function getOrCreateUser(auth: Auth, email: string): Promise<UserRecord> {
   return getOrCreateUser(auth, email);
 }
 
+function createCodeMail(code: string) {
+  const validity =
+    code.length === SIGN_IN_CODE_LENGTH
+      ? `It works once and expires in ${SIGN_IN_CODE_LIFETIME_MS / MINUTE_MS} minutes.`
+      : 'It works once, for an hour. It is longer than usual because there were many attempts to sign in with this address today.';
+  return {
+    subject: `${code} is your Cuemark sign-in code`,
+    text: [
+      `Enter this code in Cuemark to sign in: ${code}`,
+      validity,
+      "If you didn't ask for it, you can ignore this e-mail.",
+    ].join('\n\n'),
+  };
+}
+
+/** Resolves to the length of the address's current code. */
 export async function requestCode(
   context: ServerContext,
   mailer: Mailer,
   email: string,
-  ipAddress: string | undefined,
-): Promise<null> {
-  if (ipAddress) await consumeRateLimit(context, IP_RATE_LIMIT, ipAddress);
-  await consumeRateLimit(context, EMAIL_RATE_LIMIT, email);
+  networkKey: string | null,
+): Promise<number> {
+  if (networkKey !== null)
+    for (const limit of NETWORK_REQUEST_LIMITS) await consumeRateLimit(context, limit, networkKey);
+  if (!(await requiresLongCode(context, email))) await consumeRateLimit(context, ADDRESS_REQUEST_LIMIT, email);
+  await consumeMailLimit(context, networkKey);
   const code = await issueCode(context, email);
-  await mailer.sendMail({
-    to: email,
-    subject: `${code} is your Cuemark sign-in code`,
-    text: [
-      `Enter this code in Cuemark to sign in: ${code}`,
-      `It works once and expires in ${SIGN_IN_CODE_LIFETIME_MS / MINUTE_MS} minutes.`,
-      "If you didn't ask for it, you can ignore this e-mail.",
-    ].join('\n\n'),
-  });
-  return null;
+  if (code === null) return LONG_SIGN_IN_CODE_LENGTH;
+  try {
+    await mailer.sendMail({ to: email, ...createCodeMail(code) });
+  } catch (error) {
+    await revokeCode(context, email, code);
+    throw error;
+  }
+  return code.length;
 }
 
-export async function verifyCode(context: ServerContext, email: string, code: string) {
+/** Resolves when `code` proves access to the mailbox. */
+export async function verifyCode(
+  context: ServerContext,
+  email: string,
+  code: string,
+  networkKey: string | null,
+): Promise<void> {
+  // Consumed before the comparison, so that concurrent guesses count too.
+  if (networkKey !== null) await consumeRateLimit(context, NETWORK_FAILURE_LIMIT, networkKey);
   await redeemCode(context, email, code);
+  if (networkKey !== null) await releaseRateLimit(context, NETWORK_FAILURE_LIMIT, networkKey);
+}
+
+export async function signIn(context: ServerContext, email: string, code: string, networkKey: string | null) {
+  await verifyCode(context, email, code, networkKey);
   const user = await getOrCreateUser(context.auth, email);
   return { customToken: await context.auth.createCustomToken(user.uid) };
 }
