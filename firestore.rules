@@ -236,11 +236,11 @@ service cloud.firestore {
     function isReplicatedForUser(collection) {
       return collection in ['notes', 'products', 'attachments', 'todos', 'corrections', 'clients',
            'followUps', 'suggestionDecisions', 'fieldDefs', 'skills', 'jobs', 'entitlements', 'creditLedger',
-           'assistantMessages', 'organizationLinks'];
+           'usage', 'assistantMessages', 'organizationLinks'];
     }
     function isReplicatedForMembers(collection) {
       return collection in ['notes', 'products', 'attachments', 'todos', 'corrections', 'fieldDefs',
-           'units', 'memberships'];
+           'usage', 'units', 'memberships'];
     }
     function isReplicatedByClient(collection) {
       return collection in ['followUps'];

@@ -1,6 +1,12 @@
 import { createId, type PlanId, planIdSchema, PLANS } from '@cuemark/domain';
-import type { StoreClient, StoreProduct, StorePurchaseResult, StoreTransaction } from '../src/types';
-import type { FakeReceipt } from './fakeReceipt';
+import type {
+  StoreClient,
+  StoreProduct,
+  StorePurchaseResult,
+  StoreTransaction,
+  SubscriptionReplacement,
+} from '../src/types';
+import { type FakeReceipt, fakeReceiptSchema } from './fakeReceipt';
 
 /**
  * `unentitled` owns only what it buys; `entitled` already owns AI Basic; `cancelled` dismisses each payment;
@@ -37,13 +43,22 @@ export class FakeStoreClient implements StoreClient {
     }));
   }
 
-  async purchase({ productId }: StoreProduct): Promise<StorePurchaseResult> {
+  async purchase(
+    { productId }: StoreProduct,
+    _accountToken: string,
+    replacement: SubscriptionReplacement | null,
+  ): Promise<StorePurchaseResult> {
     this.assertReachable();
     const mode = this.getMode();
     const planId = planIdSchema.parse(productId);
     if (mode === 'pending') this.pendingPlanIds.push(planId);
     if (mode === 'pending' || mode === 'cancelled') return { kind: mode };
-    return { kind: 'purchased', transaction: this.addTransaction(planId) };
+    if (!replacement?.isDeferred) return { kind: 'purchased', transaction: this.addTransaction(planId) };
+    for (const transaction of this.transactions.filter(isSubscription)) {
+      const receipt = { ...fakeReceiptSchema.parse(JSON.parse(transaction.receipt)), nextPlanId: planId };
+      Object.assign(transaction, { receipt: JSON.stringify(receipt), isFinished: false });
+    }
+    return { kind: 'deferred' };
   }
 
   async getTransactions(): Promise<StoreTransaction[]> {

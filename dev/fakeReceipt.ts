@@ -8,5 +8,6 @@ export const fakeReceiptSchema = z.object({
   originalTransactionId: z.string(),
   accountToken: z.string(),
   purchasedAt: z.int(),
+  nextPlanId: planIdSchema.optional(),
 });
 export type FakeReceipt = z.infer<typeof fakeReceiptSchema>;

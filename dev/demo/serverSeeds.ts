@@ -35,7 +35,7 @@ export function grantPlan(userId: string, planId: PlanId = 'ai_basic_monthly') {
 async function uploadAudio(noteId: string, audioPath: string): Promise<Pick<Note, 'audio' | 'remoteUrl'>> {
   const content = await readFile(audioPath);
   const mediaKey = createId();
-  const { endpoint, token } = await getServerContext().mediaServer.grantUpload(mediaKey);
+  const { endpoint, token } = await getServerContext().mediaServer.grantUpload(mediaKey, content.length);
   await new Promise((onSuccess, onError) => {
     new Upload(content, {
       endpoint,

@@ -1,22 +1,21 @@
 import { finishAccountDeletions } from '../../functions/src/features/account/deleteAccount';
 import { refreshOrganizations } from '../../functions/src/features/organizations/dailyJob';
-import { failTimedOutAttempts } from '../../functions/src/features/processing/failAttempt';
-import { purgeExpiredRecords } from '../../functions/src/features/sync/purge';
+import { createProcessingContext } from '../../functions/src/features/processing';
+import { recoverAttempts } from '../../functions/src/features/processing/recoverAttempts';
+import { PURGE_SWEEPS } from '../../functions/src/features/sync/purge';
 import { createDemoLogins } from '../demo/seedDemo';
 import { getServerContext } from '../demo/serverContext';
+import { runSweeps } from '../runSweeps';
 
 // The dev API runs this in a subprocess, so that each task uses the functions' current source.
 
 /** The emulator does not run schedules. */
 async function runDailyJobs(): Promise<null> {
-  for (const runJob of [
-    refreshOrganizations,
-    purgeExpiredRecords,
-    finishAccountDeletions,
-    failTimedOutAttempts,
-  ]) {
-    await runJob(getServerContext());
-  }
+  const context = getServerContext();
+  await refreshOrganizations(context);
+  await runSweeps(context, PURGE_SWEEPS);
+  await finishAccountDeletions(context);
+  await recoverAttempts(createProcessingContext(context));
   return null;
 }
 

@@ -5,6 +5,7 @@ import { createBillingFunctions, type PurchaseVerifier } from './features/billin
 import { createCapabilityFunctions } from './features/capabilities';
 import type { ServerContext } from './data/common/context';
 import { createExtractionFunctions } from './features/extraction';
+import { createMaintenanceFunctions } from './features/maintenance';
 import { createMediaFunctions } from './features/media';
 import {
   createAccountDeletionHook,
@@ -12,12 +13,12 @@ import {
   createOrganizationFunctions,
 } from './features/organizations';
 import { createProcessingFunctions } from './features/processing';
-import { createSyncFunctions } from './features/sync';
+import { createSyncFunctions, PURGE_SWEEPS } from './features/sync';
 
 interface FunctionDependencies {
   context: ServerContext;
   purchaseVerifier: PurchaseVerifier;
-  /** Upper bound of processing tasks that run at once. */
+  /** Upper bound of the tasks that each processing queue runs at once. */
   maxConcurrentTaskCount: number;
 }
 
@@ -30,6 +31,7 @@ export function createFunctions({ context, purchaseVerifier, maxConcurrentTaskCo
     ...createBillingFunctions(context, purchaseVerifier),
     ...createProcessingFunctions(context, maxConcurrentTaskCount),
     ...createSyncFunctions(context, [createFollowUpRemovalHook(context), createAnswerRemovalHook(context)]),
+    ...createMaintenanceFunctions(context, PURGE_SWEEPS),
     ...createOrganizationFunctions(context),
     ...createExtractionFunctions(context),
     ...createAssistantFunctions(context),

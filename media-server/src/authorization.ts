@@ -1,6 +1,7 @@
 import {
   MEDIA_TOKEN_ALGORITHM,
   MEDIA_TOKEN_AUDIENCE,
+  MEDIA_TOKEN_LIFETIME_MS,
   type MediaTokenClaims,
   mediaTokenClaimsSchema,
 } from '@cuemark/domain';
@@ -13,6 +14,7 @@ export function getBearerToken(authorizationHeader: string | null | undefined): 
 
 export class TokenVerifier {
   private readonly key: Uint8Array;
+  private readonly revokedAtByMediaKey = new Map<string, number>();
 
   constructor(tokenSecret: string) {
     this.key = new TextEncoder().encode(tokenSecret);
@@ -32,10 +34,29 @@ export class TokenVerifier {
     }
   }
 
-  async assertAllows(token: string | null, { operation, mediaKey }: MediaTokenClaims): Promise<void> {
+  async assertAllows(
+    token: string | null,
+    { operation, mediaKey }: Pick<MediaTokenClaims, 'operation' | 'mediaKey'>,
+  ): Promise<MediaTokenClaims> {
     const claims = await this.readClaims(token);
     if (claims.operation !== operation || claims.mediaKey !== mediaKey) {
       throw new HttpError(403, `token does not allow operation ${operation} on this mediaKey`);
     }
+    if (operation === 'upload' && this.isRevoked(claims)) throw new HttpError(401, 'token is revoked');
+    return claims;
+  }
+
+  /** A removal frees the file's share of a quota, so an earlier token must not store the file again. */
+  revokeUploadTokens(removalClaims: MediaTokenClaims): void {
+    const { mediaKey, issuedAt } = removalClaims;
+    if (this.isRevoked(removalClaims)) return;
+    this.revokedAtByMediaKey.set(mediaKey, issuedAt);
+    setTimeout(() => {
+      if (this.revokedAtByMediaKey.get(mediaKey) === issuedAt) this.revokedAtByMediaKey.delete(mediaKey);
+    }, MEDIA_TOKEN_LIFETIME_MS).unref();
+  }
+
+  private isRevoked({ mediaKey, issuedAt }: MediaTokenClaims): boolean {
+    return issuedAt <= (this.revokedAtByMediaKey.get(mediaKey) ?? -1);
   }
 }

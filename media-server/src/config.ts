@@ -1,4 +1,4 @@
-import { DAY_MS } from '@cuemark/domain';
+import { UPLOAD_LIFETIME_MS } from '@cuemark/domain';
 import { z } from 'zod';
 
 export interface S3Config {
@@ -58,7 +58,7 @@ export function readConfig(environment: Record<string, string | undefined>): Med
     host: HOST,
     port: PORT,
     tokenSecret: MEDIA_TOKEN_SECRET,
-    uploadLifetimeMs: 7 * DAY_MS,
+    uploadLifetimeMs: UPLOAD_LIFETIME_MS,
     storage: parseSettings(environment.S3_ENDPOINT ? s3SettingsSchema : directorySettingsSchema, environment),
   };
 }

@@ -62,7 +62,7 @@ export function createFileHandler(storage: MediaStorage, verifier: TokenVerifier
         await verifier.assertAllows(token, { operation: 'download', mediaKey });
         return sendFile(storage, mediaKey, request, response);
       case 'DELETE':
-        await verifier.assertAllows(token, { operation: 'remove', mediaKey });
+        verifier.revokeUploadTokens(await verifier.assertAllows(token, { operation: 'remove', mediaKey }));
         await storage.removeFile(mediaKey);
         response.writeHead(204).end();
         return;

@@ -1,7 +1,7 @@
 import type { Readable } from 'node:stream';
-import { NotFound, S3 } from '@aws-sdk/client-s3';
-import { S3Store } from '@tus/s3-store';
+import { S3 } from '@aws-sdk/client-s3';
 import type { S3Config } from './config';
+import { S3UploadStore } from './S3UploadStore';
 import { ignoreMissingFile, type MediaStorage } from './storage';
 
 export function createS3Storage(config: S3Config, uploadLifetimeMs: number): MediaStorage {
@@ -11,20 +11,16 @@ export function createS3Storage(config: S3Config, uploadLifetimeMs: number): Med
     region,
     forcePathStyle: true,
     credentials: { accessKeyId, secretAccessKey },
-  };
+    // Some S3-compatible servers refuse optional checksums, and object tags too.
+    requestChecksumCalculation: 'WHEN_REQUIRED',
+    responseChecksumValidation: 'WHEN_REQUIRED',
+  } as const;
   const client = new S3(clientConfig);
-  const uploads = new S3Store({
+  const uploads = new S3UploadStore({
     s3ClientConfig: { ...clientConfig, bucket },
     expirationPeriodInMilliseconds: uploadLifetimeMs,
+    useTags: false,
   });
-
-  // S3Store.remove reports a completed upload as missing and leaves its objects.
-  async function removeFile(mediaKey: string): Promise<void> {
-    await uploads.remove(mediaKey).catch(ignoreMissingFile);
-    await Promise.all(
-      [mediaKey, `${mediaKey}.info`].map((Key) => client.deleteObject({ Bucket: bucket, Key })),
-    );
-  }
 
   // S3Store.deleteExpired needs the listing's `Initiated` date, which some S3-compatible servers omit.
   async function removeExpiredUploads(KeyMarker?: string, UploadIdMarker?: string): Promise<void> {
@@ -32,22 +28,14 @@ export function createS3Storage(config: S3Config, uploadLifetimeMs: number): Med
     for (const { Key } of page.Uploads ?? []) {
       const upload = Key ? await uploads.getUpload(Key).catch(ignoreMissingFile) : null;
       if (!upload?.creation_date || upload.offset === upload.size) continue;
-      if (Date.parse(upload.creation_date) + uploadLifetimeMs < Date.now()) await removeFile(upload.id);
+      if (Date.parse(upload.creation_date) + uploadLifetimeMs < Date.now()) await uploads.remove(upload.id);
     }
     if (page.IsTruncated) await removeExpiredUploads(page.NextKeyMarker, page.NextUploadIdMarker);
   }
 
   return {
     uploads,
-    // The object exists only once its multipart upload is complete.
-    async getSize(mediaKey) {
-      try {
-        return (await client.headObject({ Bucket: bucket, Key: mediaKey })).ContentLength ?? null;
-      } catch (error) {
-        if (error instanceof NotFound) return null;
-        throw error;
-      }
-    },
+    getSize: (mediaKey) => uploads.getObjectSize(mediaKey),
     async readFile(mediaKey, { start, end }) {
       const { Body } = await client.getObject({
         Bucket: bucket,
@@ -56,7 +44,7 @@ export function createS3Storage(config: S3Config, uploadLifetimeMs: number): Med
       });
       return Body as Readable;
     },
-    removeFile,
+    removeFile: (mediaKey) => uploads.remove(mediaKey),
     removeExpiredUploads,
   };
 }

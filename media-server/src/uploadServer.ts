@@ -24,5 +24,12 @@ export function createUploadServer(storage: MediaStorage, verifier: TokenVerifie
         throw new HttpError(409, `mediaKey ${mediaKey} is complete and cannot be replaced`);
       }
     },
+    async onUploadCreate(request, { size }) {
+      const claims = await verifier.readClaims(getToken(request));
+      if (claims.operation !== 'upload' || size !== claims.sizeBytes)
+        throw new HttpError(403, `Upload-Length ${size} differs from the token's sizeBytes`);
+      // Metadata would be stored outside the quota.
+      return { metadata: {} };
+    },
   });
 }

@@ -1,4 +1,11 @@
-import { createAuthError, hasErrorCode, requestCodeContract, SIGN_IN_CODE_LENGTH, verifyCodeContract } from '@cuemark/domain';
+import {
+  createAuthError,
+  hasErrorCode,
+  LONG_SIGN_IN_CODE_LENGTH,
+  requestCodeContract,
+  SIGN_IN_CODE_LENGTH,
+  verifyCodeContract,
+} from '@cuemark/domain';
 import { type Auth, onAuthStateChanged, signInWithCustomToken, signOut, type User } from 'firebase/auth';
 import type { Account, AuthClient, FunctionsClient } from '../types';
 import { toAppError } from './functionsClient';
@@ -15,8 +22,14 @@ function throwSignInError(cause: unknown): never {
 export function createAuthClient(auth: Auth, functions: FunctionsClient): AuthClient {
   return {
     async requestCode(email) {
-      const result = await functions.call(requestCodeContract, { email }).catch(throwSignInError);
-      return result ?? { codeLength: SIGN_IN_CODE_LENGTH };
+      try {
+        await functions.call(requestCodeContract, { email });
+        return { codeLength: SIGN_IN_CODE_LENGTH };
+      } catch (error) {
+        return hasErrorCode(error, 'long_code_sent')
+          ? { codeLength: LONG_SIGN_IN_CODE_LENGTH }
+          : throwSignInError(error);
+      }
     },
     async verifyCode(email, code) {
       const { customToken } = await functions

@@ -7,9 +7,11 @@ import {
   getAccountToken,
   getUserPath,
   hasErrorCode,
+  isDowngrade,
   type Plan,
   type PlanId,
   PLANS,
+  preparePurchaseContract,
   redeemPurchaseContract,
   type StoreName,
 } from '@cuemark/domain';
@@ -31,6 +33,8 @@ const SUBSCRIPTIONS_URLS: Record<StoreName, string> = {
 };
 
 const toStoreProduct = ({ id, kind }: Plan): StoreProduct => ({ productId: id, kind });
+
+const isSubscription = (productId: string) => findPlan(productId)?.kind === 'subscription';
 
 const isRetryable = (error: unknown) => !hasErrorCode(error, 'purchase_other_account', 'purchase_invalid');
 
@@ -65,14 +69,36 @@ export class StoreBilling implements Billing {
     });
   }
 
-  async purchase(planId: PlanId): Promise<PurchaseResult> {
+  async purchase(planId: PlanId, replacedPlanId?: PlanId): Promise<PurchaseResult> {
     const plan = PLANS[planId];
-    const accountToken = getAccountToken(this.requireAccount().userId);
-    const replacedTransactionId = await this.findReplacedTransactionId(plan);
+    const { userId, server } = this.requireAccount();
+    const subscription = isSubscription(planId) ? await this.redeemStoreSubscription() : undefined;
+    const { ownedPlanIds } = await server.functions.call(preparePurchaseContract, null);
+    if (ownedPlanIds.includes(planId)) return { kind: 'already_owned', planId };
+    const currentPlanId = isSubscription(planId) ? ownedPlanIds.find(isSubscription) : undefined;
+    if (currentPlanId && currentPlanId !== replacedPlanId)
+      return { kind: 'already_owned', planId: currentPlanId };
+    if (currentPlanId && !subscription)
+      throw createBillingError(
+        'subscription_other_store',
+        `The store account does not own planId ${currentPlanId}`,
+      );
+
+    const isDeferred = currentPlanId !== undefined && isDowngrade(currentPlanId, planId);
+    const replacement =
+      subscription && subscription.productId !== planId
+        ? { transactionId: subscription.transactionId, isDeferred }
+        : null;
     const result = await callStore(
       'purchase',
-      this.store.purchase(toStoreProduct(plan), accountToken, replacedTransactionId),
+      this.store.purchase(toStoreProduct(plan), getAccountToken(userId), replacement),
     );
+    if (result.kind === 'deferred') {
+      // The store's notification delivers the change if this fails.
+      await this.redeemUnfinishedTransactions().catch((error: unknown) =>
+        logError('Deferred plan change', error),
+      );
+    }
     if (result.kind === 'already_owned') return { kind: 'purchased', entitlements: await this.restore() };
     if (result.kind !== 'purchased') return result;
     try {
@@ -115,15 +141,11 @@ export class StoreBilling implements Billing {
     return callStore('getTransactions', this.store.getTransactions());
   }
 
-  private async findReplacedTransactionId(plan: Plan): Promise<string | null> {
-    if (plan.kind !== 'subscription') return null;
-    const subscription = (await this.getTransactions()).find(
-      ({ productId }) => findPlan(productId)?.kind === 'subscription',
-    );
-    if (!subscription) return null;
-    // Rejects before any payment when the store account's subscription is bound to another user.
-    await this.redeemTransaction(subscription);
-    return subscription.productId === plan.id ? null : subscription.transactionId;
+  /** Rejects before any payment when the store account's subscription is bound to another user. */
+  private async redeemStoreSubscription(): Promise<StoreTransaction | undefined> {
+    const subscription = (await this.getTransactions()).find(({ productId }) => isSubscription(productId));
+    if (subscription) await this.redeemTransaction(subscription);
+    return subscription;
   }
 
   /** Returns the errors, so that one refused transaction does not block the others. */

@@ -1,3 +1,4 @@
+export * from './formatLimitStatus';
 export * from './formatMinutes';
 export * from './purchaseRecovery';
 export * from './StoreBilling';

@@ -1,5 +1,6 @@
 export { ActionSheet, type SheetAction } from './ActionSheet';
 export { AiSections, NoteTimestampChip } from './AiItems';
+export { AllowanceBanner } from './AllowanceBanner';
 export { AnalysisGuard } from './AnalysisGuard';
 export { AnalysisScreen } from './AnalysisScreen';
 export { AssignmentHistory } from './AssignmentHistory';

@@ -13,12 +13,13 @@ export const nativeStoreClient: StoreClient = {
       getProductIds(products.filter(isSubscription)),
       getProductIds(products.filter((product) => !isSubscription(product))),
     ),
-  purchase: (product, accountToken, replacedTransactionId) =>
+  purchase: (product, accountToken, replacement) =>
     storeBillingModule.purchase(
       product.productId,
       isSubscription(product),
       accountToken,
-      replacedTransactionId,
+      replacement?.transactionId ?? null,
+      replacement?.isDeferred ?? false,
     ),
   getTransactions: () => storeBillingModule.getTransactions(),
   syncTransactions: async () => storeBillingModule.syncTransactions?.(),

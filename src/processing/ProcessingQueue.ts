@@ -7,6 +7,7 @@ import {
   createMediaError,
   getNextStatus,
   hasErrorCode,
+  MAX_ACTIVE_JOB_COUNT,
   type NoteStatusEvent,
   type ProcessingFailure,
   type ProcessingOptions,
@@ -29,6 +30,9 @@ interface ProcessingQueueDependencies {
   >;
   flushNote(noteId: string): Promise<void>;
 }
+
+/** These leave a request queued: until the connection returns, the next sign-in, or the end of another job. */
+const TRANSIENT_ERROR_CODES = ['network_unavailable', 'unauthenticated', 'too_many_jobs'];
 
 function toFailure(error: unknown): ProcessingFailure {
   const { code, userMessage } =
@@ -55,6 +59,7 @@ export class ProcessingQueue {
       ...[this.requests, database.getTable('notes'), database.getTable('jobs')].map((table) =>
         table.subscribe(this.cleanup.schedule),
       ),
+      database.getTable('jobs').subscribe(this.submission.schedule),
       this.submission.stop,
       this.cleanup.stop,
     ];
@@ -96,11 +101,17 @@ export class ProcessingQueue {
   }
 
   private async submitRequests(): Promise<void> {
-    const { functions, mediaTransfers } = this.dependencies;
-    let connectionError: unknown;
+    const { database, functions, mediaTransfers } = this.dependencies;
+    let transientError: unknown;
     for (const request of this.requests.getAll()) {
       if (request.status !== 'queued' && request.status !== 'uploading') continue;
-      if (!functions || !mediaTransfers.canUpload() || connectionError) {
+      const activeJobCount = database.getTable('jobs').findBy('status', 'processing').length;
+      if (
+        !functions ||
+        !mediaTransfers.canUpload() ||
+        transientError ||
+        activeJobCount >= MAX_ACTIVE_JOB_COUNT
+      ) {
         await this.applyEvent(request, 'connection_lost');
         continue;
       }
@@ -110,9 +121,8 @@ export class ProcessingQueue {
         await this.applyEvent(request, 'job_started');
       } catch (error) {
         if (!this.isCurrent(request)) continue;
-        // A request that a sign-out interrupts continues at the next sign-in.
-        if (hasErrorCode(error, 'network_unavailable', 'unauthenticated') || !mediaTransfers.canUpload()) {
-          connectionError = error;
+        if (hasErrorCode(error, ...TRANSIENT_ERROR_CODES) || !mediaTransfers.canUpload()) {
+          transientError = error;
           await this.applyEvent(request, 'connection_lost');
         } else {
           if (!(error instanceof AppError)) logError(`Upload of noteId ${request.id}`, error);
@@ -120,8 +130,8 @@ export class ProcessingQueue {
         }
       }
     }
-    // The device is online but the server did not answer: the task retries with backoff.
-    if (connectionError && mediaTransfers.canUpload()) throw connectionError;
+    // The device is online but the server did not take the job: the task retries with backoff.
+    if (transientError && mediaTransfers.canUpload()) throw transientError;
   }
 
   private async submitRequest(functions: FunctionsClient, request: ProcessingRequest): Promise<void> {

@@ -8,7 +8,13 @@ export interface PricedPlan extends Plan {
 }
 
 export type PurchaseResult =
-  { kind: 'purchased'; entitlements: Entitlement[] } | { kind: 'pending' } | { kind: 'cancelled' };
+  | { kind: 'purchased'; entitlements: Entitlement[] }
+  /** The plan starts when the current one's period ends. */
+  | { kind: 'deferred' }
+  /** Nothing was charged, because the account has `planId`. */
+  | { kind: 'already_owned'; planId: PlanId }
+  | { kind: 'pending' }
+  | { kind: 'cancelled' };
 
 export interface BillingAccount {
   userId: string;
@@ -20,7 +26,8 @@ export interface Billing {
   /** The store's page for changing or cancelling a subscription. */
   readonly subscriptionsUrl: string;
   getPlans(): Promise<PricedPlan[]>;
-  purchase(planId: PlanId): Promise<PurchaseResult>;
+  /** Changes a subscription only when it is `replacedPlanId`, the one that the user chose to switch from. */
+  purchase(planId: PlanId, replacedPlanId?: PlanId): Promise<PurchaseResult>;
   restore(): Promise<Entitlement[]>;
   getEntitlements(): Promise<Entitlement[]>;
   /** Sends the server every paid transaction that it has not confirmed yet. */
@@ -47,18 +54,25 @@ export type StorePurchaseResult =
   | { kind: 'purchased'; transaction: StoreTransaction }
   | { kind: 'pending' }
   | { kind: 'cancelled' }
+  | { kind: 'deferred' }
   | { kind: 'already_owned' };
+
+export interface SubscriptionReplacement {
+  transactionId: string;
+  /** Whether the replacement waits for the end of the paid period. */
+  isDeferred: boolean;
+}
 
 /** The device's app store. Rejects with the platform's own errors. */
 export interface StoreClient {
   readonly storeName: StoreName;
   /** Omits the products that the store does not sell. */
   getPrices(products: StoreProduct[]): Promise<{ productId: string; displayPrice: string }[]>;
-  /** `replacedTransactionId` is the subscription that this one replaces; Apple infers it from the subscription group. */
+  /** Apple infers `replacement` from the subscription group and its levels. */
   purchase(
     product: StoreProduct,
     accountToken: string,
-    replacedTransactionId: string | null,
+    replacement: SubscriptionReplacement | null,
   ): Promise<StorePurchaseResult>;
   /** What the store account owns now, and every unfinished transaction. */
   getTransactions(): Promise<StoreTransaction[]>;

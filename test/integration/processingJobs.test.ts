@@ -1,77 +1,21 @@
-import { createId, DEFAULT_PROCESSING_OPTIONS, HOUR_MS, MINUTE_MS, type PlanId } from '@cuemark/domain';
-import { grantPlan, type NoteSeed, seedNote } from '../../dev/demo/serverSeeds';
-import { extractiveAnalyzer } from '../../functions/src/engines/analysis/extractive/extractiveAnalyzer';
+import { createId, HOUR_MS, MINUTE_MS } from '@cuemark/domain';
+import { write } from 'firebase-functions/logger';
 import { TextIndex } from '../../functions/src/data/assistant/TextIndex';
 import { createTombstone } from '../../functions/src/data/common/records';
-import { failTimedOutAttempts } from '../../functions/src/features/processing/failAttempt';
-import { getNoteCollection, readCorrectedTranscript } from '../../functions/src/data/notes/noteRecords';
-import type { ProcessingTask } from '../../functions/src/features/processing/processingContext';
-import { runProcessingTask } from '../../functions/src/features/processing/runProcessingTask';
-import { startProcessing } from '../../functions/src/features/processing/startProcessing';
+import { readCorrectedTranscript } from '../../functions/src/data/notes/noteRecords';
 import { planSpans } from '../../functions/src/engines/transcription/spans/planSpans';
 import { TranscriptionError } from '../../functions/src/engines/transcription/transcriptionError';
+import { recoverAttempts } from '../../functions/src/features/processing/recoverAttempts';
 import { getServerContext } from '../support/emulatorAdmin';
+import { createJobFixture, DURATION_MS } from '../support/jobFixture';
 import { linkOrganization, readLedger, readNoteChildren } from '../support/processingSeeds';
 import { meeting } from '../support/transcripts';
 
-const DURATION_MS = 10.5 * MINUTE_MS;
+jest.mock('firebase-functions/logger');
+
 const SPAN_COUNT = planSpans(DURATION_MS).length;
 const CHARGED_LEDGER = ['charge -11', 'purchase 600'];
 const REFUNDED_LEDGER = [...CHARGED_LEDGER, 'refund 11'];
-
-/** The real handlers on Firestore, with a scripted engine and a task queue that the test delivers from. */
-async function createFixture(noteFields: NoteSeed = {}, planId: PlanId = 'ai_basic_monthly') {
-  const { firestore } = getServerContext();
-  const userId = createId();
-  await grantPlan(userId, planId);
-  if (noteFields.orgId) await linkOrganization(userId, noteFields.orgId);
-  const note = await seedNote(userId, {
-    durationMs: 1000,
-    audio: { extension: 'm4a', mime: 'audio/mp4', sizeBytes: 1, chunkCount: 1 },
-    remoteUrl: `media:notes/note/${createId()}`,
-    ...noteFields,
-  });
-  const tasks: ProcessingTask[] = [];
-  const engine = {
-    listLanguages: async () => ['en'],
-    probeAudio: jest.fn(async () => ({ durationMs: DURATION_MS })),
-    transcribeSpan: jest.fn(async (_source, span) => ({
-      span,
-      speakerFeatureKind: 'cepstra',
-      phrases: [],
-    })),
-    mergeCheckpoints: jest.fn(async (_checkpoints) => meeting.segments),
-  };
-  const context = {
-    ...getServerContext(),
-    getAnalyzer: () => extractiveAnalyzer,
-    loadEngine: async () => engine,
-    enqueueTask: jest.fn(async (task) => void tasks.push(task)),
-  };
-  const noteReference = getNoteCollection(firestore, note, 'notes').doc(note.id);
-  const deliverTask = (task = tasks.shift()) => runProcessingTask(context, task);
-  return {
-    userId,
-    note,
-    noteReference,
-    tasks,
-    engine,
-    context,
-    deliverTask,
-    startJob: (request = {}, callerId = userId) =>
-      startProcessing(context, callerId, {
-        noteId: note.id,
-        requestId: createId(),
-        options: DEFAULT_PROCESSING_OPTIONS,
-        ...request,
-      }),
-    async drainQueue() {
-      while (tasks.length > 0) await deliverTask();
-    },
-    readNote: async () => (await noteReference.get()).data(),
-    readJob: async () => (await firestore.doc(`users/${userId}/jobs/${note.id}`).get()).data(),
-  };
-}
 
 async function expectAttemptRemoved(attemptId: string) {
   const reference = getServerContext().firestore.doc(`processingAttempts/${attemptId}`);
@@ -80,7 +24,7 @@ async function expectAttemptRemoved(attemptId: string) {
 }
 
 test('a job charges the measured duration once and writes every result, however often it is delivered', async () => {
-  const { userId, note, tasks, engine, startJob, deliverTask, readNote, readJob } = await createFixture();
+  const { userId, note, tasks, engine, startJob, deliverTask, readNote, readJob } = await createJobFixture();
   for (const requestId of ['first', 'first', 'second']) await startJob({ requestId });
   expect(tasks).toHaveLength(1);
   const [{ attemptId }] = tasks;
@@ -131,7 +75,7 @@ test('a job charges the measured duration once and writes every result, however 
 });
 
 test("a failure of the Assistant's index leaves the job processed and charged once", async () => {
-  const { userId, startJob, drainQueue, readJob } = await createFixture();
+  const { userId, startJob, drainQueue, readJob } = await createJobFixture();
   const warn = jest.spyOn(console, 'warn').mockImplementation();
   const readTexts = jest.spyOn(TextIndex.prototype, 'readTexts').mockRejectedValueOnce(new Error('Outage'));
   await startJob();
@@ -143,7 +87,7 @@ test("a failure of the Assistant's index leaves the job processed and charged on
 });
 
 test('a redelivery continues a job whose worker stopped between its commit and its enqueue', async () => {
-  const { userId, tasks, engine, startJob, deliverTask, readNote } = await createFixture();
+  const { userId, tasks, engine, startJob, deliverTask, readNote } = await createJobFixture();
   await startJob();
   while (tasks.length > 0) {
     const taskCount = tasks.length;
@@ -156,6 +100,53 @@ test('a redelivery continues a job whose worker stopped between its commit and i
   expect(await readLedger(userId)).toEqual(CHARGED_LEDGER);
 });
 
+test.each(['a repeated call', 'the schedule'])(
+  '%s enqueues a job whose start died after its commit',
+  async (cause) => {
+    const { note, tasks, context, startJob } = await createJobFixture();
+    await startJob({ requestId: note.id });
+    const lostTask = tasks.pop();
+    await (cause === 'the schedule' ? recoverAttempts(context) : startJob({ requestId: note.id }));
+    expect(tasks).toContainEqual(lostTask);
+  },
+);
+
+test('spans commit without a transaction, and none is transcribed again after a later failure', async () => {
+  const { tasks, engine, context, startJob, deliverTask, drainQueue, readJob } = await createJobFixture();
+  engine.probeAudio.mockResolvedValue({ durationMs: HOUR_MS });
+  await startJob();
+  await deliverTask();
+  const runTransaction = jest.spyOn(context.firestore, 'runTransaction');
+  await Promise.all(tasks.splice(1).map((task) => deliverTask(task)));
+  expect(runTransaction).not.toHaveBeenCalled();
+
+  runTransaction.mockRejectedValueOnce(new Error('ABORTED'));
+  await expect(deliverTask(tasks[0])).rejects.toThrow('ABORTED');
+  runTransaction.mockRestore();
+  await drainQueue();
+  expect(engine.transcribeSpan).toHaveBeenCalledTimes(planSpans(HOUR_MS).length);
+  expect(await readJob()).toMatchObject({ status: 'processed' });
+});
+
+test('a span reports its progress, and removes its checkpoint when the attempt has ended meanwhile', async () => {
+  const { tasks, engine, context, noteReference, startJob, deliverTask, readJob } = await createJobFixture();
+  engine.probeAudio.mockResolvedValue({ durationMs: HOUR_MS });
+  await startJob();
+  const [{ attemptId }] = tasks;
+  await deliverTask();
+  context.now = () => Date.now() + MINUTE_MS;
+  await deliverTask();
+  expect(await readJob()).toMatchObject({ completedSpanIndexes: [0] });
+
+  engine.transcribeSpan.mockImplementationOnce(async (...parameters) => {
+    await noteReference.update({ deletedAt: 1 });
+    await deliverTask();
+    return engine.transcribeSpan(...parameters);
+  });
+  await deliverTask();
+  await expectAttemptRemoved(attemptId);
+});
+
 test.each([
   ['entitlement_required', {}, 'comic_pack', {}],
   ['insufficient_minutes', { durationMs: 3 * HOUR_MS }, 'minutes_120', {}],
@@ -163,7 +154,7 @@ test.each([
   ['unsupported_language', {}, 'ai_basic_monthly', { options: { language: 'de', speakerCount: null } }],
   ['not_found', { deletedAt: 1 }, 'ai_basic_monthly', {}],
 ])('%s is refused before the upload', async (code, noteFields, planId, request) => {
-  const { tasks, startJob, readJob } = await createFixture({ ...noteFields, remoteUrl: null }, planId);
+  const { tasks, startJob, readJob } = await createJobFixture({ ...noteFields, remoteUrl: null }, planId);
   await expect(startJob(request)).rejects.toMatchObject({ code });
   expect(tasks).toEqual([]);
   expect(await readJob()).toBeUndefined();
@@ -174,18 +165,23 @@ test.each([
   ['insufficient_minutes', async () => ({ durationMs: 3 * HOUR_MS })],
   ['corrupt_audio', () => Promise.reject(new TranscriptionError('corrupt_audio', 'No frame decoded'))],
 ])('a measurement that gives %s fails the job without a charge', async (code, probeAudio) => {
-  const { userId, engine, startJob, drainQueue, readNote, readJob } = await createFixture({}, 'minutes_120');
+  const { userId, engine, startJob, drainQueue, readNote, readJob } = await createJobFixture(
+    {},
+    'minutes_120',
+  );
   engine.probeAudio.mockImplementation(probeAudio);
   await startJob();
   await drainQueue();
   expect(await readNote()).toMatchObject({ status: 'failed', remoteUrl: expect.any(String) });
   expect(await readJob()).toMatchObject({ status: 'failed', failure: { code } });
+  expect(write).toHaveBeenLastCalledWith(
+    expect.objectContaining({ jobId: (await readJob()).id, userId, code }),
+  );
   expect(await readLedger(userId)).toEqual(['purchase 120']);
 });
 
 test('the third error of one task fails the job and returns its minutes', async () => {
-  const { userId, tasks, engine, startJob, deliverTask, drainQueue, readJob } = await createFixture();
-  jest.spyOn(console, 'error').mockImplementationOnce(() => undefined);
+  const { userId, tasks, engine, startJob, deliverTask, drainQueue, readJob } = await createJobFixture();
   engine.transcribeSpan.mockRejectedValue(new Error('ECONNRESET'));
   await startJob();
   await deliverTask();
@@ -197,7 +193,7 @@ test('the third error of one task fails the job and returns its minutes', async 
 });
 
 test('no speech returns the minutes; after 3 retries the next request starts a new job', async () => {
-  const { userId, engine, startJob, drainQueue, readJob } = await createFixture();
+  const { userId, engine, startJob, drainQueue, readJob } = await createJobFixture();
   engine.mergeCheckpoints.mockRejectedValue(new TranscriptionError('no_speech', 'phraseCount is 0'));
   await startJob();
   await drainQueue();
@@ -213,7 +209,7 @@ test('no speech returns the minutes; after 3 retries the next request starts a n
 });
 
 test('processing a note again after its removal and restoration raises its result versions', async () => {
-  const { note, noteReference, startJob, drainQueue, readNote } = await createFixture();
+  const { note, noteReference, startJob, drainQueue, readNote } = await createJobFixture();
   const processNote = () => startJob().then(drainQueue).then(readNote);
   const firstResult = await processNote();
   await noteReference.set(note);
@@ -226,14 +222,14 @@ test('processing a note again after its removal and restoration raises its resul
 
 test('a job past its deadline fails, and its late tasks change nothing', async () => {
   const { userId, tasks, context, startJob, deliverTask, drainQueue, readNote, readJob } =
-    await createFixture();
+    await createJobFixture();
   await startJob();
   await deliverTask();
-  await failTimedOutAttempts(context);
+  await recoverAttempts({ ...context, enqueueTask: async () => undefined });
   expect(await readNote()).toMatchObject({ status: 'processing' });
 
   await context.firestore.doc(`processingAttempts/${tasks[0].attemptId}`).update({ deadlineAt: Date.now() });
-  await failTimedOutAttempts(context);
+  await recoverAttempts({ ...context, enqueueTask: async () => undefined });
   await drainQueue();
   expect(await readNote()).toMatchObject({ status: 'failed', transcriptVersion: 0 });
   expect(await readJob()).toMatchObject({ failure: { code: 'processing_timeout' } });
@@ -242,7 +238,7 @@ test('a job past its deadline fails, and its late tasks change nothing', async (
 
 describe('deletion during the analysis', () => {
   async function runJobWithDeletion(deleteData) {
-    const fixture = await createFixture();
+    const fixture = await createJobFixture();
     fixture.engine.mergeCheckpoints.mockImplementation(async () => {
       await deleteData(fixture);
       return meeting.segments;
@@ -275,7 +271,7 @@ describe('deletion during the analysis', () => {
 
 test("an organisation's note is processed for its owner only, at the owner's cost", async () => {
   const [orgId, memberId] = [createId(), createId()];
-  const { userId, note, startJob, drainQueue, readNote } = await createFixture({ orgId });
+  const { userId, note, startJob, drainQueue, readNote } = await createJobFixture({ orgId });
   await linkOrganization(memberId, orgId);
   await expect(startJob({}, memberId)).rejects.toMatchObject({ code: 'permission_denied' });
   await expect(startJob({}, createId())).rejects.toMatchObject({ code: 'not_found' });

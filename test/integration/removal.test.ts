@@ -7,11 +7,12 @@ import {
 } from '@cuemark/domain';
 import { Timestamp } from 'firebase-admin/firestore';
 import { seedNote } from '../../dev/demo/serverSeeds';
+import { runSweeps } from '../../dev/runSweeps';
 import { deleteAccount, finishAccountDeletions } from '../../functions/src/features/account/deleteAccount';
 import { addSyncStamp, createMoveTombstone, isLiveRecord } from '../../functions/src/data/common/records';
 import { confirmUpload } from '../../functions/src/features/media/confirmUpload';
 import { resolveRemoteUrl } from '../../functions/src/data/media/mediaRecords';
-import { purgeExpiredRecords } from '../../functions/src/features/sync/purge';
+import { PURGE_SWEEPS } from '../../functions/src/features/sync/purge';
 import { removeRecords } from '../../functions/src/features/sync/removeRecords';
 import { createTusMediaStore } from '../../src/api/tusMediaStore';
 import { getServerContext } from '../support/emulatorAdmin';
@@ -70,7 +71,7 @@ test("the purge removes a note with its children and media after 30 days by the 
   const { note, getRemainingData } = await createUserWithNote();
   const purgeAfter = async (dayCount: number, deletedAt: number | null) => {
     await note.update({ deletedAt, syncedAt: Timestamp.fromMillis(Date.now() - dayCount * DAY_MS) });
-    await purgeExpiredRecords(context);
+    await runSweeps(context, PURGE_SWEEPS);
     return getRemainingData();
   };
   expect(await purgeAfter(31, null)).toEqual(COMPLETE_NOTE_DATA);
@@ -101,7 +102,7 @@ test('the purge finishes a removal that a media server outage interrupted', asyn
     records: [{ id: 'note', updatedAt: 1000 }],
   });
   expect(remove).toHaveBeenCalledTimes(1);
-  await purgeExpiredRecords(context);
+  await runSweeps(context, PURGE_SWEEPS);
   expect(await getRemainingData()).toEqual(EMPTY_NOTE_DATA);
 });
 
@@ -122,7 +123,7 @@ describe('expired upload grants', () => {
     const { docs } = await grants.get();
     expect(docs).toHaveLength(1);
     await docs[0].ref.update({ grantedAt: Date.now() - DAY_MS });
-    await purgeExpiredRecords(context);
+    await runSweeps(context, PURGE_SWEEPS);
     expect((await grants.get()).size).toBe(0);
   }
 
@@ -134,6 +135,8 @@ describe('expired upload grants', () => {
     const functions = {
       async call(contract, input) {
         const grant = await server.functions.call(contract, input);
+        // A media server that has restarted since the removal accepts the token.
+        jest.spyOn(mediaServer, 'removeFile').mockResolvedValueOnce();
         await removeRecords(context, userId, {
           collection: 'notes',
           orgId: null,

@@ -1,4 +1,7 @@
+import { once } from 'node:events';
 import { MINUTE_MS } from '@cuemark/domain';
+import { SMTPServer, type SMTPServerOptions } from 'smtp-server';
+import { createSmtpMailer } from '../../functions/src/features/auth/mailer';
 import { issueCode, redeemCode } from '../../functions/src/features/auth/signInCodes';
 import { createTestEmail, getServerContext, readSignInCode } from '../support/emulatorAdmin';
 import { createEmulatorClient } from '../support/emulatorClient';
@@ -80,4 +83,43 @@ test("an account that holds someone's address unverified does not receive their 
   const { auth, email, code } = await requestCode();
   const unverifiedUser = await getServerContext().auth.createUser({ email });
   expect((await auth.verifyCode(email, code)).userId).not.toBe(unverifiedUser.uid);
+});
+
+describe('SMTP', () => {
+  async function sendMail(options: SMTPServerOptions, timeoutMs?: number) {
+    const smtpServer = new SMTPServer({
+      disabledCommands: ['AUTH', 'STARTTLS'],
+      disableReverseLookup: true,
+      closeTimeout: 1,
+      ...options,
+    });
+    const server = smtpServer.on('error', () => undefined).listen(0, '127.0.0.1');
+    await once(server, 'listening');
+    const environment = jest.replaceProperty(process, 'env', {
+      ...process.env,
+      SMTP_URL: `smtp://127.0.0.1:${server.address().port}`,
+    });
+    try {
+      await createSmtpMailer(timeoutMs).sendMail({ to: createTestEmail(), subject: 'Code', text: 'Code' });
+    } finally {
+      environment.restore();
+      smtpServer.close();
+    }
+  }
+
+  test.each([
+    [550, '5.1.1 No such user', 'email_refused'],
+    [550, '5.7.1 Relaying denied', 'EENVELOPE'],
+    [451, '4.3.0 Try again later', 'EENVELOPE'],
+  ])('reply %i %s to the recipient gives %s', async (responseCode, message, code) => {
+    const onRcptTo = (_address, _session, callback) =>
+      callback(Object.assign(new Error(message), { responseCode }));
+    await expect(sendMail({ onRcptTo })).rejects.toMatchObject({ code });
+  });
+
+  test.each(['onConnect', 'onRcptTo'])('a server that never answers in %s times out', async (handlerName) => {
+    await expect(sendMail({ [handlerName]: () => undefined }, 300)).rejects.toMatchObject({
+      code: 'ETIMEDOUT',
+    });
+  });
 });

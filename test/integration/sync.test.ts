@@ -4,7 +4,8 @@ import { Timestamp } from 'firebase-admin/firestore';
 import { signInWithCustomToken } from 'firebase/auth';
 import { addSyncStamp, createMoveTombstone, createTombstone } from '../../functions/src/data/common/records';
 import { recordAccessChanges } from '../../functions/src/data/organizations/accessChanges';
-import { purgeExpiredRecords } from '../../functions/src/features/sync/purge';
+import { runSweeps } from '../../dev/runSweeps';
+import { PURGE_SWEEPS } from '../../functions/src/features/sync/purge';
 import { deleteClient } from '../../src/clients/clientChanges';
 import { removeTrashedNotes } from '../../src/notes/trash';
 import { createTestUser, getServerContext, type TestUser } from '../support/emulatorAdmin';
@@ -79,7 +80,7 @@ test('a device that was offline until a tombstone expired still drops the record
     ...createTombstone({ id: 'removed' }),
     removedAt: Timestamp.fromMillis(Date.now() - 31 * DAY_MS),
   });
-  await purgeExpiredRecords(getServerContext());
+  await runSweeps(getServerContext(), PURGE_SWEEPS);
   expect((await reference.get()).exists).toBe(false);
 
   device.setOnline(true);

@@ -66,7 +66,7 @@ const ROWS: Row[] = [
   })),
   { path: 'deletedAccounts/deleted', get: CALLERS },
   { path: ORG, get: MEMBERS },
-  ...['units', 'memberships', ...ON_DEMAND_NAMES].map((name) => ({
+  ...['units', 'memberships', 'usage', ...ON_DEMAND_NAMES].map((name) => ({
     path: `${ORG}/${name}/item`,
     ...createReadPermissions(MEMBERS),
   })),
@@ -115,6 +115,11 @@ const ROWS: Row[] = [
     'rateLimits',
     'cleanupTasks',
     'uploadGrants',
+    'storageReservations',
+    'purchaseBindings',
+    'revokedTransactions',
+    `${USER}/billing`,
+    `${USER}/aiReports`,
     'accountDeletions',
     `${USER}/unknown`,
     `${ORG}/unknown`,
@@ -181,7 +186,7 @@ test('has a row for every replicated collection', () => {
 
 test('leaves paid features and roles to the server', () => {
   expect(getPrivateNames('server')).toEqual(
-    expect.arrayContaining(['entitlements', 'creditLedger', 'jobs', 'organizationLinks']),
+    expect.arrayContaining(['entitlements', 'creditLedger', 'usage', 'jobs', 'organizationLinks']),
   );
 });
 

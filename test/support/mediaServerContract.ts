@@ -7,7 +7,10 @@ import { startMediaServer } from '../../media-server/src/startMediaServer';
 const TOKEN_SECRET = 's'.repeat(32);
 
 function signToken(claims: object, secret = TOKEN_SECRET): string {
-  const content = [{ alg: 'HS256' }, { aud: MEDIA_TOKEN_AUDIENCE, exp: Date.now() / 1000 + 60, ...claims }]
+  const content = [
+    { alg: 'HS256' },
+    { aud: MEDIA_TOKEN_AUDIENCE, exp: Date.now() / 1000 + 60, issuedAt: Date.now(), sizeBytes: 1, ...claims },
+  ]
     .map((part) => Buffer.from(JSON.stringify(part)).toString('base64url'))
     .join('.');
   return `${content}.${createHmac('sha256', secret).update(content).digest('base64url')}`;
@@ -21,28 +24,39 @@ function sendRequest(method: string, url: string, token: string | null, headers 
   });
 }
 
-/** The behaviour that the media server has with every storage. */
-export function testMediaServer(getStorageSettings: () => Promise<Record<string, string>>) {
+/** Each function resolves to the media server's settings for the storage that it creates. */
+interface StorageHarness {
+  createStorage(): Promise<Record<string, string>>;
+  /** Copies the storage as docs/deployment.md tells the operator to. */
+  copyStorage(): Promise<Record<string, string>>;
+}
+
+const createConfig = (settings: object) =>
+  readConfig({ PORT: '0', MEDIA_TOKEN_SECRET: TOKEN_SECRET, ...settings });
+
+/** Tests the behaviour that the media server has with every storage. Returns helpers for further tests. */
+export function testMediaServer({ createStorage, copyStorage }: StorageHarness) {
   let config: ReturnType<typeof readConfig>;
   let server: Awaited<ReturnType<typeof startMediaServer>>;
   const client = new MediaServerClient(() => ({ baseUrl: server.url, tokenSecret: TOKEN_SECRET }));
 
   beforeAll(async () => {
-    config = readConfig({ PORT: '0', MEDIA_TOKEN_SECRET: TOKEN_SECRET, ...(await getStorageSettings()) });
+    config = createConfig(await createStorage());
     server = await startMediaServer(config);
   });
   afterAll(() => server.stop());
 
-  async function prepareUpload() {
-    const mediaKey = randomUUID();
-    const { endpoint, url, token } = await client.grantUpload(mediaKey);
+  async function prepareUpload(sizeBytes = 1, mediaKey = randomUUID(), issuedAt = Date.now()) {
+    const { endpoint, url, token } = await client.grantUpload(mediaKey, sizeBytes, issuedAt);
     return {
       mediaKey,
       token,
       url,
       remoteUrl: formatMediaUrl({ collection: 'notes', recordId: 'note', mediaKey }),
-      create: (sizeBytes: number, requestToken = token) =>
-        sendRequest('POST', endpoint, requestToken, { 'Upload-Length': sizeBytes }),
+      endpoint,
+      readOffset: () => sendRequest('HEAD', url, token),
+      create: (uploadLength = sizeBytes, requestToken = token) =>
+        sendRequest('POST', endpoint, requestToken, { 'Upload-Length': uploadLength }),
       sendBytes: (offset: number, bytes: Uint8Array, requestToken = token) =>
         sendRequest(
           'PATCH',
@@ -55,11 +69,14 @@ export function testMediaServer(getStorageSettings: () => Promise<Record<string,
   }
 
   async function uploadFile(content: Uint8Array, sizeBytes = content.length) {
-    const upload = await prepareUpload();
-    await upload.create(sizeBytes);
+    const upload = await prepareUpload(sizeBytes);
+    await upload.create();
     expect((await upload.sendBytes(0, content)).status).toBe(204);
     return upload;
   }
+
+  const downloadText = async (remoteUrl: string) =>
+    (await fetch(await client.createDownloadUrl(remoteUrl))).text();
 
   test('resumes an upload at its offset and serves the file only when it is complete', async () => {
     const content = randomBytes(1000);
@@ -131,19 +148,47 @@ export function testMediaServer(getStorageSettings: () => Promise<Record<string,
     ).toBe(401);
   });
 
-  test('refuses an oversized upload, and bytes beyond the declared size', async () => {
-    const upload = await prepareUpload();
-    expect((await upload.create(MAX_MEDIA_SIZE_BYTES + 1)).status).toBe(413);
-    await upload.create(2);
+  test("refuses an oversized upload, any size but the token's, and bytes beyond that size", async () => {
+    expect((await (await prepareUpload(MAX_MEDIA_SIZE_BYTES + 1)).create()).status).toBe(413);
+    const upload = await prepareUpload(2);
+    expect((await upload.create(3)).status).toBe(403);
+    expect(
+      (await sendRequest('POST', upload.endpoint, upload.token, { 'Upload-Defer-Length': 1 })).status,
+    ).toBe(403);
+    await upload.create();
     expect((await upload.sendBytes(0, Buffer.from('abc'))).status).toBe(413);
   });
 
-  test('removes a file, and accepts a repeated removal', async () => {
-    const { remoteUrl, url, token } = await uploadFile(Buffer.from('obsolete'));
+  test('an upload that is created again starts without the earlier bytes', async () => {
+    const upload = await uploadFile(Buffer.from('old'), 7);
+    await upload.create();
+    await upload.sendBytes(0, Buffer.from('content'));
+    expect(await downloadText(upload.remoteUrl)).toBe('content');
+  });
+
+  test('a removal can be repeated, and revokes only the earlier upload tokens', async () => {
+    const upload = await uploadFile(Buffer.from('obsolete'));
+    await client.removeFile(upload.remoteUrl);
+    await client.removeFile(upload.remoteUrl);
+    expect(await client.getSize(upload.remoteUrl)).toBeNull();
+    expect((await upload.create()).status).toBe(401);
+
+    const laterUpload = await prepareUpload(1, upload.mediaKey, Date.now() + 1);
+    expect((await laterUpload.readOffset()).status).toBe(404);
+    expect((await laterUpload.create()).status).toBe(201);
+  });
+
+  test('a server on a restored backup serves the files under their remote URLs', async () => {
+    const { remoteUrl } = await uploadFile(Buffer.from('recording'));
+    const restoredSettings = await copyStorage();
     await client.removeFile(remoteUrl);
-    await client.removeFile(remoteUrl);
-    expect(await client.getSize(remoteUrl)).toBeNull();
-    expect((await sendRequest('HEAD', url, token)).status).toBe(404);
+    const restoredServer = await startMediaServer(createConfig(restoredSettings));
+    try {
+      const url = (await client.createDownloadUrl(remoteUrl)).replace(server.url, restoredServer.url);
+      expect(await (await fetch(url, { headers: { Range: 'bytes=2-' } })).text()).toBe('cording');
+    } finally {
+      await restoredServer.stop();
+    }
   });
 
   test('expires incomplete uploads and keeps complete ones', async () => {
@@ -163,4 +208,6 @@ export function testMediaServer(getStorageSettings: () => Promise<Record<string,
       await expiringServer.stop();
     }
   });
+
+  return { prepareUpload, downloadText };
 }

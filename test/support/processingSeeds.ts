@@ -1,5 +1,10 @@
-import type { Note } from '@cuemark/domain';
+import { getAvailableMinutes, getPrivateScope, isEntitlementActive, type Note } from '@cuemark/domain';
 import { isLiveRecord } from '../../functions/src/data/common/records';
+import {
+  readCreditAccount,
+  readEntitlements,
+  writeCreditAccount,
+} from '../../functions/src/data/ledgers/creditAccountStore';
 import { getNoteCollection } from '../../functions/src/data/notes/noteRecords';
 import { getServerContext } from './emulatorAdmin';
 
@@ -14,6 +19,22 @@ export async function linkOrganization(userId: string, orgId: string): Promise<v
 export async function readLedger(userId: string): Promise<string[]> {
   const { docs } = await getServerContext().firestore.collection(`users/${userId}/creditLedger`).get();
   return docs.map((entry) => `${entry.get('kind')} ${entry.get('minutes')}`).sort();
+}
+
+/** The user's active entitlements at the time `now`, as `key minutes` lines. */
+export async function readActivePlans(userId: string, now = Date.now()): Promise<string[]> {
+  return (await readEntitlements(getServerContext().firestore, getPrivateScope(userId)))
+    .filter((entitlement) => isEntitlementActive(entitlement, now))
+    .map((entitlement) => `${entitlement.key} ${getAvailableMinutes([entitlement], now)}`);
+}
+
+export function chargeMinutes(userId: string, minutes: number): Promise<void> {
+  const context = getServerContext();
+  return context.firestore.runTransaction(async (transaction) => {
+    const account = await readCreditAccount(context, transaction, userId);
+    account.chargeMinutes(minutes, 'note');
+    writeCreditAccount(context, transaction, account);
+  });
 }
 
 export async function readNoteChildren(note: Note, collectionName: string) {

@@ -20,11 +20,19 @@ export const storeBillingModule = {
     isSubscription: boolean,
     accountToken: string,
     replacedTransactionId: string | null,
+    isDeferred: boolean,
   ) {
     assertConnected();
     const mode = storeState.getMode();
     if (mode === 'cancelled') return { kind: mode };
     const transactionId = createId();
+    if (isDeferred) {
+      // Google lists a new, unacknowledged purchase of the old product.
+      const purchase = storeState.purchases.find((owned) => owned.transactionId === replacedTransactionId);
+      const receipt = JSON.stringify({ ...JSON.parse(purchase.receipt), nextPlanId: productId });
+      Object.assign(purchase, { transactionId, receipt, isFinished: false });
+      return { kind: 'deferred' };
+    }
     const originalTransactionId = (isSubscription && replacedTransactionId) || transactionId;
     const receipt = JSON.stringify({
       planId: productId,

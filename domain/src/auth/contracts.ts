@@ -10,16 +10,22 @@ export const SIGN_IN_LOCK_DURATION_MS = 15 * MINUTE_MS;
 export const MAX_SIGN_IN_FAILURE_COUNT = 5;
 const SIGN_IN_TIMEOUT_MS = 20 * SECOND_MS;
 
-export const signInCodeSchema = z
-  .string()
-  .overwrite((code) => code.replace(/[\s-]/g, ''))
-  .regex(new RegExp(`^(\\d{${SIGN_IN_CODE_LENGTH}}|\\d{${LONG_SIGN_IN_CODE_LENGTH}})$`), 'Enter the whole code from the e-mail');
+const createCodeSchema = (codeLength: number) =>
+  z
+    .string()
+    .overwrite((code) => code.replace(/[\s-]/g, ''))
+    .regex(new RegExp(`^\\d{${codeLength}}$`));
 
+export const signInCodeSchema = z.union(
+  [createCodeSchema(SIGN_IN_CODE_LENGTH), createCodeSchema(LONG_SIGN_IN_CODE_LENGTH)],
+  'Enter the whole code from the e-mail',
+);
+
+/** Rejects with `long_code_sent` when the code has `LONG_SIGN_IN_CODE_LENGTH`, which release 1.0 cannot enter. */
 export const requestCodeContract = defineCallable({
   name: 'requestCode',
   input: z.object({ email: emailSchema }),
-  /** Null for a code of `SIGN_IN_CODE_LENGTH`. */
-  output: z.object({ codeLength: z.int() }).nullable(),
+  output: z.null(),
   timeoutMs: SIGN_IN_TIMEOUT_MS,
 });
 
@@ -35,5 +41,7 @@ export const createAuthError = defineErrors({
   code_incorrect: "That code isn't right. Check the e-mail and try again.",
   code_expired: 'That code has expired. Ask for a new one.',
   email_refused: "This address can't receive e-mail. Check it for typos.",
+  long_code_sent:
+    'This address had many sign-in attempts today, so we sent a longer code. Update Cuemark to enter it.',
   email_locked: 'Too many wrong codes. Try again in 15 minutes.',
 });

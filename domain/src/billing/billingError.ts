@@ -7,6 +7,8 @@ export const createBillingError = defineErrors({
   purchase_invalid: "The store couldn't confirm this purchase.",
   purchase_other_account:
     'This purchase belongs to another Cuemark account. Sign in with the account that bought it.',
+  subscription_other_store:
+    "Your plan was bought with another store account. Change it on the phone that bought it, so that you don't pay twice.",
   purchase_undelivered:
     "Your payment went through, but we can't reach the server. Your purchase will be added as soon as we can.",
 });

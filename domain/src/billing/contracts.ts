@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { defineCallable, deriveId } from '../common';
 import { entitlementSchema } from './entitlement';
+import { planIdSchema } from './plans';
 
 const MAX_RECEIPT_LENGTH = 32_768;
 
@@ -14,6 +15,13 @@ export const purchaseReceiptSchema = z.object({
   receipt: z.string().min(1).max(MAX_RECEIPT_LENGTH),
 });
 export type PurchaseReceipt = z.infer<typeof purchaseReceiptSchema>;
+
+/** Precedes a payment. Registers the account token, so that the store's notification alone can grant the purchase. */
+export const preparePurchaseContract = defineCallable({
+  name: 'preparePurchase',
+  input: z.null(),
+  output: z.object({ ownedPlanIds: z.array(planIdSchema) }),
+});
 
 /** Idempotent: a transaction is granted once, however often it is sent. */
 export const redeemPurchaseContract = defineCallable({

@@ -17,6 +17,10 @@ export const entitlementSchema = z.object({
   creditsMinutes: z.int(),
   /** The part of `creditsMinutes` that came from minute packs, which outlasts `expiresAt`. */
   packMinutes: z.int().default(0),
+  /** Comes from a store's test purchase, which has small limits. */
+  isSandbox: z.boolean().default(false),
+  /** The subscription that replaces this one at `expiresAt`. */
+  nextKey: entitlementKeySchema.nullable().default(null),
 });
 export type Entitlement = z.infer<typeof entitlementSchema>;
 

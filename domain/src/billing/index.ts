@@ -2,4 +2,6 @@ export * from './billingError';
 export * from './contracts';
 export * from './entitlement';
 export * from './ledgerEntry';
+export * from './limits';
 export * from './plans';
+export * from './usage';

@@ -7,6 +7,8 @@ export const ledgerEntrySchema = z.object({
   id: idSchema,
   /** `refund` returns the minutes of a failed job; `revocation` follows a refund by the store. */
   kind: z.enum(['purchase', 'renewal', 'charge', 'refund', 'expiry', 'revocation']),
+  /** A `renewal` that reverts an `expiry` or a `revocation`. */
+  isRestoration: z.boolean().default(false),
   minutes: z.int(),
   planId: planIdSchema.nullable(),
   noteId: idSchema.nullable(),

@@ -70,3 +70,8 @@ export function ownsPlan(entitlements: readonly Entitlement[], plan: Plan, now: 
   if (!entitlement?.active || plan.kind === 'consumable') return false;
   return plan.kind === 'nonConsumable' || (entitlement.expiresAt !== null && !isExpired(entitlement, now));
 }
+
+/** Both are subscriptions. A downgrade starts when the paid period ends; an upgrade starts at once. */
+export function isDowngrade(currentPlanId: PlanId, newPlanId: PlanId): boolean {
+  return PLANS[newPlanId].minutes < PLANS[currentPlanId].minutes;
+}

@@ -24,6 +24,10 @@ export interface Scope {
   orgId: string | null;
 }
 
+export function getPrivateScope(userId: string): Scope {
+  return { userId, orgId: null };
+}
+
 export function getUserPath(userId: string): string {
   return `users/${userId}`;
 }

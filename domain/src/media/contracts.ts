@@ -1,17 +1,22 @@
 import { z } from 'zod';
-import { defineCallable } from '../common';
+import { defineCallable, MINUTE_MS, timestampSchema } from '../common';
 import { mediaKeySchema, mediaTargetSchema, mediaUrlSchema } from './mediaUrl';
 
 export const MEDIA_TOKEN_AUDIENCE = 'cuemark-media';
 export const MEDIA_TOKEN_ALGORITHM = 'HS256';
+export const MEDIA_TOKEN_LIFETIME_MS = 30 * MINUTE_MS;
 export const MEDIA_UPLOADS_PATH = '/uploads';
 export const MEDIA_FILES_PATH = '/files';
 
+/** A removal revokes the file's upload tokens whose `issuedAt` is not later than its own. */
+const commonClaims = { mediaKey: mediaKeySchema, issuedAt: timestampSchema };
+
 /** Claims of a media token: one operation on one file. */
-export const mediaTokenClaimsSchema = z.object({
-  mediaKey: mediaKeySchema,
-  operation: z.enum(['upload', 'download', 'remove']),
-});
+export const mediaTokenClaimsSchema = z.discriminatedUnion('operation', [
+  z.object({ ...commonClaims, operation: z.literal('upload'), sizeBytes: z.int().nonnegative() }),
+  z.object({ ...commonClaims, operation: z.literal('download') }),
+  z.object({ ...commonClaims, operation: z.literal('remove') }),
+]);
 export type MediaTokenClaims = z.infer<typeof mediaTokenClaimsSchema>;
 
 const mediaGrantSchema = z.object({ url: z.url(), token: z.string() });

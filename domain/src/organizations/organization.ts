@@ -11,6 +11,7 @@ import { templateIdSchema } from '../fields';
 
 export const DEFAULT_POOL_RELEASE_DAYS = 30;
 export const DEFAULT_POOL_CLAIM_LIMIT = 20;
+export const MAX_MEMBERSHIP_COUNT = 10;
 export const MAX_UNIT_DEPTH = 5;
 
 export const roleSchema = z.enum(['member', 'manager', 'admin']);

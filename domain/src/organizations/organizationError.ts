@@ -1,5 +1,5 @@
 import { defineErrors } from '../common';
-import { MAX_UNIT_DEPTH } from './organization';
+import { MAX_MEMBERSHIP_COUNT, MAX_UNIT_DEPTH } from './organization';
 import { MAX_UNIT_COUNT } from './units';
 
 export const createOrganizationError = defineErrors({
@@ -9,6 +9,7 @@ export const createOrganizationError = defineErrors({
   invite_code_unknown: "That code isn't valid. Check it, or ask for the current one.",
   last_admin: 'An organisation needs an admin. Make someone else an admin first.',
   member_not_found: 'That person is no longer in this organisation.',
+  membership_limit_reached: `You can be in at most ${MAX_MEMBERSHIP_COUNT} organisations. Leave one first.`,
   organization_not_empty: 'Remove the other members before you delete the organisation.',
   unit_too_deep: `Units can be at most ${MAX_UNIT_DEPTH} levels deep.`,
   unit_limit_reached: `An organisation can have at most ${MAX_UNIT_COUNT} units.`,

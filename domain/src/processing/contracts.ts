@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { MAX_ACTIVE_JOB_COUNT } from '../billing';
 import { defineCallable, defineErrors, idSchema, MINUTE_MS } from '../common';
 import { processingOptionsSchema } from './job';
 
@@ -33,6 +34,7 @@ export const createProcessingError = defineErrors({
   no_speech: 'No speech found',
   unsupported_language: "The speech doesn't seem to be in the language you chose.",
   recording_too_long: "Recordings over 4 hours can be played, but they can't be processed.",
+  too_many_jobs: `${MAX_ACTIVE_JOB_COUNT} of your recordings are being processed. This one can start when one of them is done.`,
   processing_timeout: 'Processing took too long and was stopped.',
   note_deleted: 'The note was deleted before processing finished.',
   transcript_missing: 'Process this note with AI first.',

@@ -1,6 +1,6 @@
 import type { z } from 'zod';
 import { assistantMessageSchema } from '../assistant';
-import { entitlementSchema, ledgerEntrySchema } from '../billing';
+import { entitlementSchema, ledgerEntrySchema, usageSchema } from '../billing';
 import { clientSchema, followUpSchema, suggestionDecisionSchema } from '../clients';
 import { fieldDefSchema } from '../fields';
 import { attachmentSchema, correctionSchema, noteSchema, todoSchema } from '../notes';
@@ -31,6 +31,7 @@ export const COLLECTION_SCHEMAS = {
   jobs: jobSchema,
   entitlements: entitlementSchema,
   creditLedger: ledgerEntrySchema,
+  usage: usageSchema,
   assistantMessages: assistantMessageSchema,
   organizationLinks: organizationLinkSchema,
   organizations: organizationSchema,

@@ -101,6 +101,7 @@ const COLLECTION_DEFINITIONS = {
   jobs: { writers: { private: 'server' } },
   entitlements: { writers: { private: 'server' } },
   creditLedger: { writers: { private: 'server' }, parents: { noteId: null } },
+  usage: { writers: { private: 'server', org: 'server' } },
   assistantMessages: { writers: { private: 'server' } },
   organizationLinks: { writers: { private: 'server' } },
   organizations: { writers: { org: 'server' } },

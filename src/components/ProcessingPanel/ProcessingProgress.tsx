@@ -1,7 +1,8 @@
-import { canTransition, type Job, type Note } from '@cuemark/domain';
+import { canTransition, type Job, MAX_ACTIVE_JOB_COUNT, type Note } from '@cuemark/domain';
 import { useObservable } from '../../hooks/useObservable';
 import { usePreference } from '../../hooks/usePreference';
 import { useProcessingProgress } from '../../hooks/useProcessingProgress';
+import { useRecordsBy } from '../../hooks/useRecords';
 import { useServices } from '../../hooks/useServices';
 import { Button } from '../Button';
 import { Card } from '../Card';
@@ -16,6 +17,25 @@ const STAGE_TITLES: Record<Job['stage'], string> = {
   analyzing: 'Finding what matters',
 };
 
+function describeQueue(isAtJobLimit: boolean, isWaitingForWifi: boolean) {
+  if (isWaitingForWifi) {
+    return {
+      title: 'Waiting for Wi-Fi',
+      message: 'Processing starts by itself on Wi-Fi. To use mobile data, change the upload setting in Me.',
+    };
+  }
+  if (isAtJobLimit) {
+    return {
+      title: 'Waiting its turn',
+      message: `${MAX_ACTIVE_JOB_COUNT} of your recordings are being processed. Keep Cuemark open, and this one starts when one is done.`,
+    };
+  }
+  return {
+    title: 'Waiting for a connection',
+    message: 'Processing starts by itself as soon as Cuemark is back online.',
+  };
+}
+
 interface ProcessingProgressProps {
   note: Note;
   status: 'queued' | 'uploading' | 'processing';
@@ -29,15 +49,11 @@ export function ProcessingProgress({ note, status }: ProcessingProgressProps) {
     ({ isOnline, isCellular }) => isOnline && isCellular,
   );
   const isWaitingForWifi = usePreference('uploadsOnWifiOnly') && isOnCellular;
+  const activeJobCount = useRecordsBy('jobs', 'status', 'processing').length;
   const [cancelRequest] = useAsyncAction(() => processing.cancelRequest(note.id));
 
   const { title, message } = {
-    queued: {
-      title: isWaitingForWifi ? 'Waiting for Wi-Fi' : 'Waiting for a connection',
-      message: isWaitingForWifi
-        ? 'Processing starts by itself on Wi-Fi. To use mobile data, change the upload setting in Me.'
-        : 'Processing starts by itself as soon as Cuemark is back online.',
-    },
+    queued: describeQueue(activeJobCount >= MAX_ACTIVE_JOB_COUNT, isWaitingForWifi),
     uploading: {
       title: 'Sending the recording',
       message: 'If the connection drops, it carries on from where it stopped.',

@@ -4,10 +4,12 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import { formatMinutes } from '../../billing';
 import { SettingsGroup, SettingsItem } from '../../components';
 import { useEntitlements } from '../../hooks/useEntitlements';
+import { useServices } from '../../hooks/useServices';
 
 export function PlanSection() {
   const navigation = useNavigation();
   const { entitlements, hasAi, availableMinutes, ownedPlans } = useEntitlements();
+  const { account } = useServices();
   const planNames = ownedPlans.map((plan) => plan.name).join(' and ');
 
   return (
@@ -18,11 +20,11 @@ export function PlanSection() {
         description={hasAi ? 'Change plan or add minutes' : 'Add transcripts and AI notes'}
         onPress={() => navigation.navigate('Paywall')}
       />
-      {entitlements.length > 0 && (
+      {account && (
         <SettingsItem
           icon={Clock}
-          title={`${formatMinutes(availableMinutes)} left`}
-          description="Usage history"
+          title={entitlements.length > 0 ? `${formatMinutes(availableMinutes)} left` : 'Usage'}
+          description="Cloud storage, limits and history"
           onPress={() => navigation.navigate('Usage')}
         />
       )}

@@ -1,10 +1,10 @@
-import { hasErrorCode, type PlanId } from '@cuemark/domain';
+import { hasErrorCode, type PlanId, PLANS } from '@cuemark/domain';
 import { useState } from 'react';
 import { useAsyncAction, useToast } from '../../components';
 import { useRecords } from '../../hooks/useRecords';
 import { useSignInGate } from '../../hooks/useSignInGate';
 import type { Tone } from '../../theme';
-import type { PricedPlan } from '../../types';
+import type { PricedPlan, PurchaseResult } from '../../types';
 import { getErrorMessage } from '../../utils/getErrorMessage';
 
 interface PurchaseNotice {
@@ -23,6 +23,11 @@ const NOTICES = {
   cancelled: { tone: 'neutral', title: 'Purchase cancelled', message: "You haven't been charged." },
 } satisfies Record<string, PurchaseNotice>;
 
+function createNotice(result: Exclude<PurchaseResult, { kind: 'purchased' | 'deferred' }>): PurchaseNotice {
+  if (result.kind !== 'already_owned') return NOTICES[result.kind];
+  return { ...NOTICES.cancelled, title: `This account already has ${PLANS[result.planId].name}` };
+}
+
 function createErrorNotice(error: unknown): PurchaseNotice {
   const message = getErrorMessage(error);
   return hasErrorCode(error, 'purchase_undelivered')
@@ -37,17 +42,20 @@ export function usePurchase() {
   const [purchase, setPurchase] = useState<{ planId: PlanId; entryCount: number; notice?: PurchaseNotice }>();
   const countEntries = (planId: PlanId) => ledger.filter((entry) => entry.planId === planId).length;
 
-  const [purchasePlan, isPurchasing] = useAsyncAction(async ({ id: planId, name }: PricedPlan) => {
-    const startedPurchase = { planId, entryCount: countEntries(planId) };
-    setPurchase(startedPurchase);
-    try {
-      const result = await (await requireAccount())?.billing.purchase(planId);
-      if (result?.kind === 'purchased') showToast(`${name} added`);
-      else if (result) setPurchase({ ...startedPurchase, notice: NOTICES[result.kind] });
-    } catch (error) {
-      setPurchase({ ...startedPurchase, notice: createErrorNotice(error) });
-    }
-  });
+  const [purchasePlan, isPurchasing] = useAsyncAction(
+    async ({ id: planId, name }: PricedPlan, replacedPlanId?: PlanId) => {
+      const startedPurchase = { planId, entryCount: countEntries(planId) };
+      setPurchase(startedPurchase);
+      try {
+        const result = await (await requireAccount())?.billing.purchase(planId, replacedPlanId);
+        if (result?.kind === 'purchased') showToast(`${name} added`);
+        else if (result?.kind === 'deferred') showToast(`${name} starts at your next renewal`);
+        else if (result) setPurchase({ ...startedPurchase, notice: createNotice(result) });
+      } catch (error) {
+        setPurchase({ ...startedPurchase, notice: createErrorNotice(error) });
+      }
+    },
+  );
 
   // A new ledger entry means that a pending or undelivered purchase has been granted since.
   const isGranted = purchase !== undefined && countEntries(purchase.planId) > purchase.entryCount;

@@ -13,7 +13,11 @@ const KIND_LABELS: Record<LedgerEntry['kind'], string> = {
   revocation: 'Refunded by the store',
 };
 
-export function LedgerRow({ entry: { kind, minutes, planId, noteId, at } }: { entry: LedgerEntry }) {
+export function LedgerRow({
+  entry: { kind, isRestoration, minutes, planId, noteId, at },
+}: {
+  entry: LedgerEntry;
+}) {
   const navigation = useNavigation();
   const record = useRecord('notes', noteId);
   const note = record?.deletedAt === null ? record : undefined;
@@ -21,7 +25,7 @@ export function LedgerRow({ entry: { kind, minutes, planId, noteId, at } }: { en
   return (
     <ListRow
       title={planId ? PLANS[planId].name : noteTitle}
-      subtitle={`${KIND_LABELS[kind]} · ${formatDateTime(at)}`}
+      subtitle={`${isRestoration ? 'Restored' : KIND_LABELS[kind]} · ${formatDateTime(at)}`}
       onPress={note && (() => navigation.navigate('NoteDetail', { noteId: note.id }))}
       trailing={
         minutes !== 0 && (

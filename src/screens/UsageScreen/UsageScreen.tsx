@@ -5,6 +5,7 @@ import { useRecords } from '../../hooks/useRecords';
 import type { ScreenProps } from '../../types';
 import { BalanceSummary } from './BalanceSummary';
 import { LedgerRow } from './LedgerRow';
+import { AllowanceGroup, StorageLimitGroup } from './LimitGroups';
 import { useStyles } from './UsageScreen.styles';
 
 export function UsageScreen({ navigation }: ScreenProps<'Usage'>) {
@@ -25,6 +26,8 @@ export function UsageScreen({ navigation }: ScreenProps<'Usage'>) {
         ListHeaderComponent={
           <Stack style={styles.summary}>
             <BalanceSummary />
+            <AllowanceGroup />
+            <StorageLimitGroup />
             <SectionHeading title="History" />
           </Stack>
         }

@@ -2,8 +2,10 @@ import {
   createBillingError,
   createCommonError,
   getAvailableMinutes,
+  ownsPlan,
   planIdSchema,
   PLANS,
+  preparePurchaseContract,
 } from '@cuemark/domain';
 import { FakeBilling } from '../../../dev/FakeBilling';
 import { FakePurchaseVerifier } from '../../../dev/FakePurchaseVerifier';
@@ -18,8 +20,8 @@ jest.mock('../../../modules/store-billing', () => jest.requireActual('../../supp
 
 function createServer() {
   const account = new CreditAccount('user', [], Date.now());
-  const call = jest.fn(async (_contract, receipt) => {
-    const { transactionId, originalTransactionId, planId, expiresAt } =
+  const redeemReceipt = jest.fn(async (receipt) => {
+    const { transactionId, originalTransactionId, planId, expiresAt, nextPlanId } =
       await new FakePurchaseVerifier().verifyReceipt(receipt);
     account.applyGrant({
       id: transactionId,
@@ -27,12 +29,18 @@ function createServer() {
       replacedPurchaseId: null,
       planId,
       expiresAt,
+      nextPlanId,
       isRevoked: false,
       remainingMinutes: PLANS[planId].minutes,
     });
     return { entitlements: account.getEntitlements() };
   });
+  const listOwnedPlanIds = () =>
+    planIdSchema.options.filter((id) => ownsPlan(account.getEntitlements(), PLANS[id], Date.now()));
+  const call = async (contract, input) =>
+    contract === preparePurchaseContract ? { ownedPlanIds: listOwnedPlanIds() } : redeemReceipt(input);
   return {
+    redeemReceipt,
     functions: { call },
     documents: { queryDocuments: async () => account.getEntitlements().map((data) => ({ data })) },
   };
@@ -76,20 +84,40 @@ describe.each([
     await billing.purchase('minutes_120');
     await billing.purchase('minutes_120');
     await billing.redeemUnfinishedTransactions();
-    expect(server.functions.call).toHaveBeenCalledTimes(3);
+    expect(server.redeemReceipt).toHaveBeenCalledTimes(3);
     expect(await billing.restore()).toMatchObject([{ creditsMinutes: 840 }]);
-    expect(server.functions.call).toHaveBeenCalledTimes(4);
+    expect(server.redeemReceipt).toHaveBeenCalledTimes(4);
   });
 
-  test('a new subscription replaces the current one', async () => {
+  test('an upgrade starts at once and keeps the unused minutes', async () => {
     await billing.purchase('ai_basic_monthly');
     jest.advanceTimersByTime(1000);
+    await billing.purchase('ai_pro_monthly', 'ai_basic_monthly');
+    expect(await readMinutes()).toBe(3000);
+  });
+
+  test('a downgrade is deferred and changes no minutes', async () => {
     await billing.purchase('ai_pro_monthly');
-    expect(await readMinutes()).toBe(2400);
+    expect(await billing.purchase('ai_basic_monthly', 'ai_pro_monthly')).toEqual({ kind: 'deferred' });
+    expect(await billing.getEntitlements()).toMatchObject([
+      { key: 'ai_pro', creditsMinutes: 2400, nextKey: 'ai_basic' },
+    ]);
+  });
+
+  test('an account with a plan from another store account is not charged again', async () => {
+    await billing.purchase('ai_basic_monthly');
+    billing = createBilling({ userId: 'user', server }, () => mode);
+    for (const planId of ['ai_basic_monthly', 'ai_pro_monthly'] as const)
+      expect(await billing.purchase(planId)).toEqual({ kind: 'already_owned', planId: 'ai_basic_monthly' });
+    await expect(billing.purchase('ai_pro_monthly', 'ai_basic_monthly')).rejects.toMatchObject({
+      code: 'subscription_other_store',
+    });
+    await billing.redeemUnfinishedTransactions();
+    expect(server.redeemReceipt).toHaveBeenCalledTimes(1);
   });
 
   test('a transaction stays unfinished until the server has granted it', async () => {
-    server.functions.call.mockRejectedValueOnce(createCommonError('network_unavailable', 'Connection lost'));
+    server.redeemReceipt.mockRejectedValueOnce(createCommonError('network_unavailable', 'Connection lost'));
     await expect(billing.purchase('minutes_120')).rejects.toMatchObject({ code: 'purchase_undelivered' });
     expect(await readMinutes()).toBe(0);
     await billing.redeemUnfinishedTransactions();
@@ -103,7 +131,7 @@ describe.each([
     mode = kind;
     expect(await billing.purchase('minutes_120')).toEqual({ kind });
     await billing.redeemUnfinishedTransactions();
-    expect(server.functions.call).not.toHaveBeenCalled();
+    expect(server.redeemReceipt).not.toHaveBeenCalled();
     mode = 'unentitled';
     await billing.redeemUnfinishedTransactions();
     expect(await readMinutes()).toBe(expectedMinutes);
@@ -111,14 +139,14 @@ describe.each([
 
   test("another account's subscription is neither restored nor replaced", async () => {
     await billing.purchase('ai_basic_monthly');
-    server.functions.call.mockRejectedValue(
+    server.redeemReceipt.mockRejectedValue(
       createBillingError('purchase_other_account', 'accountToken differs'),
     );
     await expect(billing.restore()).rejects.toMatchObject({ code: 'purchase_other_account' });
     await expect(billing.purchase('ai_pro_monthly')).rejects.toMatchObject({
       code: 'purchase_other_account',
     });
-    expect(server.functions.call.mock.calls.map(([, { productId }]) => productId)).not.toContain(
+    expect(server.redeemReceipt.mock.calls.map(([{ productId }]) => productId)).not.toContain(
       'ai_pro_monthly',
     );
   });

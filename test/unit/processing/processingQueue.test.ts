@@ -1,4 +1,10 @@
-import { createBillingError, createCommonError, DEFAULT_PROCESSING_OPTIONS, HOUR_MS } from '@cuemark/domain';
+import {
+  createBillingError,
+  createCommonError,
+  createProcessingError,
+  DEFAULT_PROCESSING_OPTIONS,
+  HOUR_MS,
+} from '@cuemark/domain';
 import { createStore } from 'zustand/vanilla';
 import { PROCESSING_REQUESTS, ProcessingQueue, resolveNoteStatus } from '../../../src/processing';
 import { createTestDatabase, storePulledRecords } from '../../support/createTestDatabase';
@@ -69,6 +75,26 @@ test('an offline request survives a restart and is submitted once the connection
   await storePulledRecords(device.database, 'notes', [{ ...note, status: 'processed' }]);
   await waitUntil(() => !device.getRequest());
   expect(device.statusHistory).toEqual(['uploading', 'processing', 'processed']);
+});
+
+test('a request past the limit of active jobs stays queued until one of them ends', async () => {
+  const { database, call, statusHistory, requestProcessing, waitForStatus } = await startDevice();
+  const storeJobs = (ids: string, status: string) =>
+    storePulledRecords(
+      database,
+      'jobs',
+      [...ids].map((id) => ({ id, status })),
+    );
+  call.mockImplementationOnce(async () => {
+    await storeJobs('12345', 'processing');
+    throw createProcessingError('too_many_jobs', 'activeJobCount is 5');
+  });
+  await requestProcessing();
+  await waitForStatus('queued');
+  expect(call).toHaveBeenCalledTimes(1);
+  await storeJobs('1', 'processed');
+  await waitForStatus('processing');
+  expect(statusHistory).toEqual(['uploading', 'queued', 'uploading', 'processing']);
 });
 
 test('a restart during the upload repeats the request under the same requestId', async () => {

@@ -17,6 +17,7 @@ import {
   isRemovedRecord,
   readPages,
 } from '../common/records';
+import { removeStoredFile } from '../ledgers/storageQuota';
 import { resolveRemoteUrl } from '../media/mediaRecords';
 
 export const CLEANUP_TASKS = 'cleanupTasks';
@@ -36,13 +37,10 @@ export interface StoredCleanupTask {
   task: CleanupTask;
 }
 
-export async function removeMedia(
-  { mediaServer }: ServerContext,
-  snapshots: DocumentSnapshot[],
-): Promise<void> {
+export async function removeMedia(context: ServerContext, snapshots: DocumentSnapshot[]): Promise<void> {
   for (const snapshot of snapshots.filter(isLiveRecord)) {
     if (MEDIA_COLLECTIONS.includes(snapshot.ref.parent.id))
-      await mediaServer.removeFile(resolveRemoteUrl(snapshot));
+      await removeStoredFile(context, resolveRemoteUrl(snapshot));
   }
 }
 
@@ -130,7 +128,7 @@ export async function runCleanupTask(
     // An edit from another device can have restored the record since.
     const isRestored = !isRemovedRecord(current);
     if (task.remoteUrl !== null && !(isRestored && resolveRemoteUrl(current) === task.remoteUrl)) {
-      await context.mediaServer.removeFile(task.remoteUrl);
+      await removeStoredFile(context, task.remoteUrl);
     }
     if (!isRestored) await removeDependents(context, task);
     await reference.delete();

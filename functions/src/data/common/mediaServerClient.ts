@@ -2,6 +2,7 @@ import {
   MEDIA_FILES_PATH,
   MEDIA_TOKEN_ALGORITHM,
   MEDIA_TOKEN_AUDIENCE,
+  MEDIA_TOKEN_LIFETIME_MS,
   MEDIA_UPLOADS_PATH,
   type MediaGrant,
   type MediaTokenClaims,
@@ -9,7 +10,6 @@ import {
 } from '@cuemark/domain';
 import { SignJWT } from 'jose/jwt/sign';
 
-const TOKEN_LIFETIME = '30m';
 const REQUEST_TIMEOUT_MS = 30_000;
 
 interface MediaServerSettings {
@@ -21,12 +21,16 @@ interface MediaServerSettings {
 export class MediaServerClient {
   constructor(private readonly getSettings: () => MediaServerSettings) {}
 
-  async grantUpload(mediaKey: string): Promise<MediaGrant & { endpoint: string }> {
+  async grantUpload(
+    mediaKey: string,
+    sizeBytes: number,
+    issuedAt = Date.now(),
+  ): Promise<MediaGrant & { endpoint: string }> {
     const endpoint = this.resolveUrl(MEDIA_UPLOADS_PATH);
     return {
       endpoint,
       url: `${endpoint}/${mediaKey}`,
-      token: await this.signToken({ mediaKey, operation: 'upload' }),
+      token: await this.signToken({ mediaKey, operation: 'upload', sizeBytes, issuedAt }),
     };
   }
 
@@ -47,19 +51,20 @@ export class MediaServerClient {
     return response.ok ? Number(response.headers.get('content-length')) : null;
   }
 
-  /** A missing file is not an error. */
-  async removeFile(remoteUrl: string): Promise<void> {
-    await this.sendRequest('DELETE', await this.grantFileOperation(remoteUrl, 'remove'));
+  /** A missing file is not an error. `removeStoredFile` also releases the file's share of the quota. */
+  async removeFile(remoteUrl: string, issuedAt = Date.now()): Promise<void> {
+    await this.sendRequest('DELETE', await this.grantFileOperation(remoteUrl, 'remove', issuedAt));
   }
 
   private async grantFileOperation(
     remoteUrl: string,
-    operation: MediaTokenClaims['operation'],
+    operation: 'download' | 'remove',
+    issuedAt = Date.now(),
   ): Promise<MediaGrant> {
     const { mediaKey } = mediaUrlSchema.parse(remoteUrl);
     return {
       url: this.resolveUrl(`${MEDIA_FILES_PATH}/${mediaKey}`),
-      token: await this.signToken({ mediaKey, operation }),
+      token: await this.signToken({ mediaKey, operation, issuedAt }),
     };
   }
 
@@ -82,7 +87,7 @@ export class MediaServerClient {
     return new SignJWT(claims)
       .setProtectedHeader({ alg: MEDIA_TOKEN_ALGORITHM })
       .setAudience(MEDIA_TOKEN_AUDIENCE)
-      .setExpirationTime(TOKEN_LIFETIME)
+      .setExpirationTime(new Date(Date.now() + MEDIA_TOKEN_LIFETIME_MS))
       .sign(new TextEncoder().encode(this.getSettings().tokenSecret));
   }
 }

@@ -4,33 +4,32 @@ import {
   entitlementKeySchema,
   isExpired,
   type LedgerEntry,
-  planIdSchema,
   PLANS,
+  SANDBOX_LIFETIME_MINUTES,
+  SANDBOX_PURCHASE_MINUTES,
   sumBy,
 } from '@cuemark/domain';
 import { z } from 'zod';
-
-/** What one store transaction gave. */
-export const grantSchema = z.object({
-  id: z.string(),
-  /** Shared by the periods of one subscription. */
-  purchaseId: z.string(),
-  replacedPurchaseId: z.string().nullable(),
-  planId: planIdSchema,
-  expiresAt: z.int().nullable(),
-  isRevoked: z.boolean(),
-  remainingMinutes: z.int(),
-  /** Whether the ledger's balance includes `remainingMinutes`. */
-  isActive: z.boolean(),
-});
-export type Grant = z.infer<typeof grantSchema>;
+import {
+  findCurrentPeriod,
+  getExpiry,
+  type Grant,
+  grantSchema,
+  type GrantUpdate,
+  isContinuation,
+  isPlanChange,
+  isSuperseded,
+} from './grant';
 
 /** The minutes that a job took from each grant. */
 export const chargeSchema = z.array(z.object({ grantId: z.string(), minutes: z.int() }));
 type Charge = z.infer<typeof chargeSchema>;
 
+type EntryKind = Pick<LedgerEntry, 'kind'> & Partial<Pick<LedgerEntry, 'isRestoration'>>;
+const RESTORATION: EntryKind = { kind: 'renewal', isRestoration: true };
+
 const sumMinutes = (grants: Grant[]) => sumBy(grants, (grant) => grant.remainingMinutes);
-const getExpiry = (grant: Grant) => grant.expiresAt ?? Number.MAX_SAFE_INTEGER;
+const isSandboxGrant = (grant: Grant) => grant.sandboxMinutes !== null;
 
 /** One user's grants at the time `now`. Every change of the balance adds a ledger entry. */
 export class CreditAccount {
@@ -46,16 +45,22 @@ export class CreditAccount {
     this.settleGrants();
   }
 
-  /** Adds the grant once. For a known `id` it updates only the expiry and the revocation, which is final. */
-  applyGrant(update: Omit<Grant, 'isActive'>): void {
-    const grant = this.grants.find(({ id }) => id === update.id);
+  findGrant(grantId: string): Grant | undefined {
+    return this.grants.find(({ id, aliasIds }) => id === grantId || aliasIds.includes(grantId));
+  }
+
+  /** Adds a period's minutes once. A repeated update changes only its expiry, revocation and next plan. */
+  applyGrant(update: GrantUpdate): void {
+    const grant = this.findGrant(update.id);
+    const period = findCurrentPeriod(this.grants, update, this.now);
     if (grant) {
-      grant.expiresAt = update.expiresAt;
-      grant.isRevoked ||= update.isRevoked;
+      this.updateGrant(grant, update);
+    } else if (period && isContinuation(period, update)) {
+      period.aliasIds = [...period.aliasIds, update.id];
+      this.updateGrant(period, { ...update, isRevoked: period.isRevoked || update.isRevoked });
     } else {
-      this.grants.push({ ...update, isActive: false });
+      this.addGrant(update, period);
     }
-    this.settleGrants();
   }
 
   /** Takes the minutes that expire first. */
@@ -78,7 +83,8 @@ export class CreditAccount {
   refundCharge(charge: Charge, noteId: string): void {
     const previousBalance = sumMinutes(this.getActiveGrants());
     for (const { grantId, minutes } of charge) {
-      const grant = this.grants.find(({ id }) => id === grantId);
+      let grant = this.findGrant(grantId);
+      while (grant?.successorId) grant = this.findGrant(grant.successorId);
       if (grant) grant.remainingMinutes += minutes;
     }
     const minutes = sumMinutes(this.getActiveGrants()) - previousBalance;
@@ -92,15 +98,19 @@ export class CreditAccount {
       if (grants.length === 0) return [];
       const activeGrants = grants.filter((grant) => grant.isActive);
       const packs = activeGrants.filter(({ planId }) => PLANS[planId].kind === 'consumable');
-      const expiryTimes = activeGrants.flatMap((grant) => grant.expiresAt ?? []);
+      const periods = activeGrants.filter((grant) => grant.expiresAt !== null);
+      const nextPlanId = periods.at(-1)?.nextPlanId;
+      const tierGrants = periods.length > 0 ? periods : activeGrants;
       return {
         id: key,
         userId: this.userId,
         key,
         active: activeGrants.length > packs.length || sumMinutes(packs) > 0,
-        expiresAt: expiryTimes.length > 0 ? Math.max(...expiryTimes) : null,
+        expiresAt: periods.length > 0 ? Math.max(...periods.map(getExpiry)) : null,
         creditsMinutes: sumMinutes(activeGrants),
         packMinutes: sumMinutes(packs),
+        isSandbox: tierGrants.length > 0 && tierGrants.every(isSandboxGrant),
+        nextKey: nextPlanId ? PLANS[nextPlanId].entitlementKey : null,
       };
     });
   }
@@ -109,38 +119,79 @@ export class CreditAccount {
     return this.grants.filter((grant) => grant.isActive);
   }
 
-  /** True once a later period or another plan has replaced this period of a subscription. */
-  private isSuperseded(grant: Grant): boolean {
-    return this.grants.some(
-      (other) =>
-        other.replacedPurchaseId === grant.purchaseId ||
-        (other.purchaseId === grant.purchaseId && getExpiry(other) > getExpiry(grant)),
-    );
+  /** Minutes that expired unused do not count, because a sandbox subscription renews every few minutes. */
+  private getRemainingSandboxMinutes(): number {
+    const grants = this.grants.filter(isSandboxGrant);
+    const expiredMinutes = sumMinutes(grants.filter((grant) => !grant.isActive));
+    const grantedMinutes = sumBy(grants, (grant) => grant.sandboxMinutes ?? 0);
+    return Math.max(0, SANDBOX_LIFETIME_MINUTES - grantedMinutes + expiredMinutes);
+  }
+
+  private updateGrant(grant: Grant, update: GrantUpdate): void {
+    if (update.replacedPurchaseId === grant.purchaseId) {
+      grant.replacedPurchaseId = update.replacedPurchaseId;
+      grant.purchaseId = update.purchaseId;
+    }
+    // The store reports the purchase that a period has moved from as expired.
+    if (update.purchaseId === grant.purchaseId) {
+      grant.periodEndsAt ??= grant.expiresAt;
+      grant.expiresAt = update.expiresAt;
+      if (update.nextPlanId !== undefined) grant.nextPlanId = update.nextPlanId;
+    }
+    grant.isRevoked = update.isRevoked;
+    this.settleGrants();
+  }
+
+  private addGrant(update: GrantUpdate, period: Grant | undefined): void {
+    const sandboxMinutes = update.isSandbox
+      ? Math.min(update.remainingMinutes, SANDBOX_PURCHASE_MINUTES, this.getRemainingSandboxMinutes())
+      : null;
+    const { planId, purchaseId } = update;
+    const isRenewal = this.grants.some((other) => other.purchaseId === purchaseId && other.planId === planId);
+    const grant = grantSchema.parse({
+      ...update,
+      remainingMinutes: sandboxMinutes ?? update.remainingMinutes,
+      periodEndsAt: update.expiresAt,
+      sandboxMinutes,
+      isActive: false,
+    });
+    this.grants.push(grant);
+    this.settleGrant(grant, { kind: isRenewal ? 'renewal' : 'purchase' });
+    if (grant.isActive && period && !period.isRevoked && isPlanChange(period, grant))
+      this.transferMinutes(period, grant);
+    this.settleGrants();
+  }
+
+  private transferMinutes(period: Grant, successor: Grant): void {
+    const { remainingMinutes: minutes, planId } = period;
+    if (!period.isActive && minutes > 0) this.addLedgerEntry({ ...RESTORATION, minutes, planId });
+    successor.remainingMinutes += minutes;
+    period.remainingMinutes = 0;
+    period.successorId = successor.id;
   }
 
   private settleGrants(): void {
-    for (const grant of this.grants) {
-      const isActive = !grant.isRevoked && !isExpired(grant, this.now) && !this.isSuperseded(grant);
-      if (isActive === grant.isActive) continue;
-      grant.isActive = isActive;
-      const { planId, purchaseId, remainingMinutes, isRevoked } = grant;
-      if (isActive) {
-        const isRenewal = this.grants.some(
-          (other) => other !== grant && other.purchaseId === purchaseId && other.planId === planId,
-        );
-        this.addLedgerEntry({ kind: isRenewal ? 'renewal' : 'purchase', minutes: remainingMinutes, planId });
-      } else if (isRevoked || remainingMinutes > 0) {
-        // Subtraction avoids negative zero, which Firestore stores as a double.
-        this.addLedgerEntry({
-          kind: isRevoked ? 'revocation' : 'expiry',
-          minutes: 0 - remainingMinutes,
-          planId,
-        });
-      }
+    for (const grant of this.grants) this.settleGrant(grant, RESTORATION);
+  }
+
+  private settleGrant(grant: Grant, activationKind: EntryKind): void {
+    const { planId, remainingMinutes, isRevoked } = grant;
+    const isActive = !isRevoked && !isExpired(grant, this.now) && !isSuperseded(grant, this.grants, this.now);
+    if (isActive === grant.isActive) return;
+    grant.isActive = isActive;
+    if (isActive) {
+      this.addLedgerEntry({ ...activationKind, minutes: remainingMinutes, planId });
+    } else if (isRevoked || remainingMinutes > 0) {
+      // Subtraction avoids negative zero, which Firestore stores as a double.
+      this.addLedgerEntry({
+        kind: isRevoked ? 'revocation' : 'expiry',
+        minutes: 0 - remainingMinutes,
+        planId,
+      });
     }
   }
 
   private addLedgerEntry(entry: Pick<LedgerEntry, 'kind' | 'minutes'> & Partial<LedgerEntry>): void {
-    this.newLedgerEntries.push({ planId: null, noteId: null, at: this.now, ...entry });
+    this.newLedgerEntries.push({ isRestoration: false, planId: null, noteId: null, at: this.now, ...entry });
   }
 }

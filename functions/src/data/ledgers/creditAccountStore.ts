@@ -1,17 +1,21 @@
 import {
   assertRequirement,
   createId,
+  type Entitlement,
   type EntitlementRequirement,
   entitlementSchema,
-  getUserPath,
+  getAccountToken,
+  getPrivateScope,
+  type Scope,
 } from '@cuemark/domain';
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
 import type { ServerContext } from '../common/context';
-import { addSyncStamp, parseRecords } from '../common/records';
-import { CreditAccount, grantSchema } from './CreditAccount';
+import { addSyncStamp, getScopeCollection, parseRecords } from '../common/records';
+import { CreditAccount } from './CreditAccount';
+import { grantSchema } from './grant';
 
 const getUserCollection = (firestore: Firestore, userId: string, name: string) =>
-  firestore.doc(getUserPath(userId)).collection(name);
+  getScopeCollection(firestore, getPrivateScope(userId), name);
 
 /** Server only. The entitlements and the ledger that devices read are derived from this document. */
 const getGrantsReference = (firestore: Firestore, userId: string) =>
@@ -32,7 +36,7 @@ export function writeCreditAccount(
   account: CreditAccount,
 ): void {
   const { userId, grants, newLedgerEntries } = account;
-  transaction.set(getGrantsReference(firestore, userId), { grants });
+  transaction.set(getGrantsReference(firestore, userId), { grants, accountToken: getAccountToken(userId) });
   for (const entitlement of account.getEntitlements()) {
     transaction.set(
       getUserCollection(firestore, userId, 'entitlements').doc(entitlement.id),
@@ -48,12 +52,25 @@ export function writeCreditAccount(
   }
 }
 
+/** Null unless `writeCreditAccount` has run for the token's user, and again once that user is deleted. */
+export async function findUserIdByAccountToken(
+  firestore: Firestore,
+  accountToken: string,
+): Promise<string | null> {
+  const query = firestore.collectionGroup('billing').where('accountToken', '==', accountToken);
+  const { docs } = await query.limit(1).select().get();
+  return docs[0]?.ref.parent.parent?.id ?? null;
+}
+
+export async function readEntitlements(firestore: Firestore, payer: Scope): Promise<Entitlement[]> {
+  return parseRecords(entitlementSchema, await getScopeCollection(firestore, payer, 'entitlements').get());
+}
+
 /** Throws `entitlement_required` or `insufficient_minutes`. */
 export async function assertEntitled(
   { firestore, now }: ServerContext,
   userId: string,
   requirement: EntitlementRequirement,
 ): Promise<void> {
-  const snapshot = await getUserCollection(firestore, userId, 'entitlements').get();
-  assertRequirement(parseRecords(entitlementSchema, snapshot), requirement, now());
+  assertRequirement(await readEntitlements(firestore, getPrivateScope(userId)), requirement, now());
 }

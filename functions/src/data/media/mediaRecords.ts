@@ -26,13 +26,13 @@ export function resolveRemoteUrl(snapshot: DocumentSnapshot): string {
 }
 
 export async function findMediaRecord(firestore: Firestore, userId: string, target: MediaTarget) {
-  const { record, snapshot } = await findRecord(firestore, userId, {
+  const { record, snapshot, scope } = await findRecord(firestore, userId, {
     ...target,
     schema: SCHEMA_BY_COLLECTION[target.collection],
   });
   const file = 'audio' in record ? record.audio : record;
   if (!file) throw createCommonError('not_found', `${snapshot.ref.path} has no audio`);
-  return { snapshot, ownerId: record.ownerId, remoteUrl: record.remoteUrl, sizeBytes: file.sizeBytes };
+  return { snapshot, scope, ownerId: record.ownerId, remoteUrl: record.remoteUrl, sizeBytes: file.sizeBytes };
 }
 
 export async function findOwnedMediaRecord(firestore: Firestore, userId: string, target: MediaTarget) {

@@ -1,59 +1,106 @@
-import { HOUR_MS, type MediaTarget, mediaUrlSchema } from '@cuemark/domain';
-import type { Firestore } from 'firebase-admin/firestore';
+import {
+  createMediaError,
+  HOUR_MS,
+  type MediaTarget,
+  mediaUrlSchema,
+  UPLOAD_LIFETIME_MS,
+} from '@cuemark/domain';
+import type { DocumentReference, Firestore, Transaction } from 'firebase-admin/firestore';
+import { z } from 'zod';
 import type { ServerContext } from '../common/context';
-import { isLiveRecord, readPages } from '../common/records';
+import { isLiveRecord, parseRecord } from '../common/records';
+import { processEach, type Sweep } from '../common/sweep';
+import { prepareReservations, removeStoredFile } from '../ledgers/storageQuota';
 import { findOwnedMediaRecord, resolveRemoteUrl } from './mediaRecords';
 
 const UPLOAD_GRANTS = 'uploadGrants';
 /** Exceeds the token's lifetime plus the last request that the token can start. */
-const UPLOAD_PERIOD_MS = 2 * HOUR_MS;
+const TOKEN_PERIOD_MS = 2 * HOUR_MS;
 
-/** An upload token stays valid after its record's removal, so each one is stored until it has expired. */
-interface UploadGrant {
-  recordPath: string;
-  remoteUrl: string;
-  grantedAt: number;
-}
+/** The latest upload token of a file. Stored until the token has expired and the file is confirmed or removed. */
+const uploadGrantSchema = z.object({
+  recordPath: z.string(),
+  remoteUrl: z.string(),
+  grantedAt: z.int(),
+  /** The file is being removed, so it can be neither continued nor confirmed. */
+  isExpired: z.boolean().default(false),
+});
+type UploadGrant = z.infer<typeof uploadGrantSchema>;
 
-/** Null when the media server already holds the complete file. */
-export async function authorizeUpload(
-  { firestore, mediaServer, now }: ServerContext,
-  userId: string,
-  target: MediaTarget,
-) {
-  const { snapshot } = await findOwnedMediaRecord(firestore, userId, target);
-  const remoteUrl = resolveRemoteUrl(snapshot);
-  if ((await mediaServer.getSize(remoteUrl)) !== null) return null;
-  const grant: UploadGrant = { recordPath: snapshot.ref.path, remoteUrl, grantedAt: now() };
-  await firestore.collection(UPLOAD_GRANTS).add(grant);
-  return mediaServer.grantUpload(mediaUrlSchema.parse(remoteUrl).mediaKey);
-}
+const getGrantReference = (firestore: Firestore, remoteUrl: string) =>
+  firestore.collection(UPLOAD_GRANTS).doc(mediaUrlSchema.parse(remoteUrl).mediaKey);
 
-async function isFileReferenced(
+export async function readUploadGrant(
   firestore: Firestore,
-  recordPath: string,
+  transaction: Transaction,
   remoteUrl: string,
-): Promise<boolean> {
-  const snapshot = await firestore.doc(recordPath).get();
-  if (isLiveRecord(snapshot) && resolveRemoteUrl(snapshot) === remoteUrl) return true;
+): Promise<UploadGrant | null> {
+  return parseRecord(uploadGrantSchema, await transaction.get(getGrantReference(firestore, remoteUrl)));
+}
+
+/** Reserves the record's `sizeBytes` in its workspace's quota. Null when the media server holds the complete file. */
+export async function authorizeUpload(context: ServerContext, userId: string, target: MediaTarget) {
+  const { firestore, mediaServer } = context;
+  const { snapshot, scope, sizeBytes } = await findOwnedMediaRecord(firestore, userId, target);
+  const remoteUrl = resolveRemoteUrl(snapshot);
+  const isComplete = (await mediaServer.getSize(remoteUrl)) !== null;
+  if (isComplete && snapshot.get('remoteUrl') === remoteUrl) return null;
+
+  const grantedAt = context.now();
+  await firestore.runTransaction(async (transaction) => {
+    if ((await readUploadGrant(firestore, transaction, remoteUrl))?.isExpired)
+      throw createMediaError('media_transfer_failed', `remoteUrl ${remoteUrl} is being removed`);
+    const stageReservations = await prepareReservations(context, transaction, scope, [
+      { remoteUrl, sizeBytes },
+    ]);
+    stageReservations();
+    const grant: UploadGrant = { recordPath: snapshot.ref.path, remoteUrl, grantedAt, isExpired: false };
+    transaction.set(getGrantReference(firestore, remoteUrl), grant);
+  });
+  return isComplete
+    ? null
+    : mediaServer.grantUpload(mediaUrlSchema.parse(remoteUrl).mediaKey, sizeBytes, grantedAt);
+}
+
+async function readFileState(
+  firestore: Firestore,
+  transaction: Transaction,
+  { recordPath, remoteUrl }: UploadGrant,
+) {
+  const snapshot = await transaction.get(firestore.doc(recordPath));
+  if (snapshot.get('remoteUrl') === remoteUrl) return 'confirmed';
   // A moved record keeps its `remoteUrl`, whereas its move tombstone is deleted with its author's account.
   const movedRecords = firestore.collectionGroup(snapshot.ref.parent.id).where('remoteUrl', '==', remoteUrl);
-  return !(await movedRecords.limit(1).select().get()).empty;
+  if (!(await movedRecords.limit(1).select().get()).empty) return 'confirmed';
+  return isLiveRecord(snapshot) && resolveRemoteUrl(snapshot) === remoteUrl ? 'unconfirmed' : 'orphaned';
 }
 
-/** Removes the files that were uploaded after their record, account or organisation had been removed. */
-export async function removeOrphanedUploads({ firestore, mediaServer, now }: ServerContext): Promise<void> {
-  const expiredGrants = firestore
-    .collection(UPLOAD_GRANTS)
-    .where('grantedAt', '<=', now() - UPLOAD_PERIOD_MS);
-  for await (const page of readPages(expiredGrants, 50)) {
-    await Promise.all(
-      page.map(async (snapshot) => {
-        const { recordPath, remoteUrl } = snapshot.data() as UploadGrant;
-        if (!(await isFileReferenced(firestore, recordPath, remoteUrl)))
-          await mediaServer.removeFile(remoteUrl);
-        await snapshot.ref.delete();
-      }),
-    );
-  }
+async function settleUploadGrant(context: ServerContext, reference: DocumentReference): Promise<void> {
+  const { firestore } = context;
+  const expiredGrant = await firestore.runTransaction(async (transaction) => {
+    const grant = parseRecord(uploadGrantSchema, await transaction.get(reference));
+    if (!grant || grant.isExpired) return grant;
+    const state = await readFileState(firestore, transaction, grant);
+    if (context.now() - grant.grantedAt < (state === 'unconfirmed' ? UPLOAD_LIFETIME_MS : TOKEN_PERIOD_MS))
+      return null;
+    if (state === 'confirmed') {
+      transaction.delete(reference);
+      return null;
+    }
+    transaction.update(reference, { isExpired: true });
+    return grant;
+  });
+  if (!expiredGrant) return;
+  await removeStoredFile(context, expiredGrant.remoteUrl);
+  await reference.delete();
 }
+
+/** Removes the files that were never confirmed, or whose record, account or organisation is gone. */
+export const uploadGrantSweep: Sweep = {
+  name: UPLOAD_GRANTS,
+  orderField: 'grantedAt',
+  batchSize: 200,
+  createQuery: (firestore, now) =>
+    firestore.collection(UPLOAD_GRANTS).where('grantedAt', '<=', now - TOKEN_PERIOD_MS),
+  processBatch: processEach(settleUploadGrant),
+};

@@ -2,11 +2,13 @@ import {
   askAssistantContract,
   ASSISTANT_TIMEOUT_MS,
   clearAssistantHistoryContract,
+  getPrivateScope,
   getRecordPath,
   SECOND_MS,
 } from '@cuemark/domain';
 import { createCallable } from '../callable';
 import type { ServerContext } from '../../data/common/context';
+import { runWithAllowance } from '../../data/ledgers/allowances';
 import { createLanguageModel, readLanguageModelConfiguration } from '../../engines/languageModel';
 import type { RemovalHook } from '../hooks';
 import { askAssistant } from './askAssistant';
@@ -35,7 +37,9 @@ export function createAssistantFunctions(context: ServerContext) {
           languageModel: createLanguageModel(configuration),
           onText: (text: string) => sendChunk({ text }),
         };
-        return askAssistant({ ...context, cache, writer }, userId, request);
+        return runWithAllowance(context, getPrivateScope(userId), 'question', () =>
+          askAssistant({ ...context, cache, writer }, userId, request),
+        );
       },
       { memory: '2GiB', timeoutSeconds: ASSISTANT_TIMEOUT_MS / SECOND_MS },
     ),

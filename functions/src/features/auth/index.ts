@@ -1,4 +1,9 @@
-import { requestCodeContract, SIGN_IN_CODE_LENGTH, verifyCodeContract } from '@cuemark/domain';
+import {
+  createAuthError,
+  requestCodeContract,
+  SIGN_IN_CODE_LENGTH,
+  verifyCodeContract,
+} from '@cuemark/domain';
 import { createPublicCallable } from '../callable';
 import type { ServerContext } from '../../data/common/context';
 import { createSmtpMailer } from './mailer';
@@ -8,8 +13,15 @@ import { requestCode, signIn } from './signIn';
 export function createAuthFunctions(context: ServerContext) {
   return {
     requestCode: createPublicCallable(requestCodeContract, async ({ email }, { rawRequest }) => {
-      const codeLength = await requestCode(context, createSmtpMailer(), email, getCallerNetworkKey(rawRequest));
-      return codeLength === SIGN_IN_CODE_LENGTH ? null : { codeLength };
+      const codeLength = await requestCode(
+        context,
+        createSmtpMailer(),
+        email,
+        getCallerNetworkKey(rawRequest),
+      );
+      if (codeLength !== SIGN_IN_CODE_LENGTH)
+        throw createAuthError('long_code_sent', `codeLength is ${codeLength}`);
+      return null;
     }),
     verifyCode: createPublicCallable(verifyCodeContract, ({ email, code }, { rawRequest }) =>
       signIn(context, email, code, getCallerNetworkKey(rawRequest)),

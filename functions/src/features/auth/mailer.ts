@@ -33,7 +33,9 @@ export function createSmtpMailer(timeoutMs = SMTP_TIMEOUT_MS): Mailer {
         await transport.sendMail({ from, to: { name: '', address: to }, subject, text });
       } catch (error) {
         const { data } = refusedRecipientSchema.safeParse(error);
-        throw data ? createAuthError('email_refused', `RCPT TO returned responseCode ${data.responseCode}`) : error;
+        throw data
+          ? createAuthError('email_refused', `RCPT TO returned responseCode ${data.responseCode}`)
+          : error;
       }
     },
   };

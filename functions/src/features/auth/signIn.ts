@@ -54,7 +54,8 @@ export async function requestCode(
 ): Promise<number> {
   if (networkKey !== null)
     for (const limit of NETWORK_REQUEST_LIMITS) await consumeRateLimit(context, limit, networkKey);
-  if (!(await requiresLongCode(context, email))) await consumeRateLimit(context, ADDRESS_REQUEST_LIMIT, email);
+  if (!(await requiresLongCode(context, email)))
+    await consumeRateLimit(context, ADDRESS_REQUEST_LIMIT, email);
   await consumeMailLimit(context, networkKey);
   const code = await issueCode(context, email);
   if (code === null) return LONG_SIGN_IN_CODE_LENGTH;

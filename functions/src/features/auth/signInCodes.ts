@@ -60,7 +60,8 @@ function applyTransition<Result>(
   const reference = getStateReference(firestore, email);
   return firestore.runTransaction(async (transaction) => {
     const state = parseState(await transaction.get(reference), now());
-    if (state.lockedUntil > now()) throw createAuthError('email_locked', `lockedUntil is ${state.lockedUntil}`);
+    if (state.lockedUntil > now())
+      throw createAuthError('email_locked', `lockedUntil is ${state.lockedUntil}`);
     const { changes, result } = getTransition(state);
     if (changes)
       transaction.set(reference, { ...state, ...changes, deleteAt: Timestamp.fromMillis(now() + DAY_MS) });

@@ -38,7 +38,9 @@ async function selectMailPool(context: ServerContext, networkKey: string | null)
  * the day, so that a few networks cannot exhaust it for all others.
  */
 export async function consumeMailLimit(context: ServerContext, networkKey: string | null): Promise<void> {
-  const poolSize = Math.floor(hourlyMailCountSchema.parse(process.env.SIGN_IN_MAILS_PER_HOUR || undefined) / 2);
+  const poolSize = Math.floor(
+    hourlyMailCountSchema.parse(process.env.SIGN_IN_MAILS_PER_HOUR || undefined) / 2,
+  );
   const shardCount = Math.ceil(poolSize / MAX_MAIL_COUNT_PER_SHARD);
   const limit = {
     name: 'signInMail',
@@ -46,5 +48,9 @@ export async function consumeMailLimit(context: ServerContext, networkKey: strin
     windowMs: HOUR_MS,
     userMessagePrefix: "We can't send more sign-in e-mails right now. Try again",
   };
-  await consumeRateLimit(context, limit, `${await selectMailPool(context, networkKey)}${randomInt(shardCount)}`);
+  await consumeRateLimit(
+    context,
+    limit,
+    `${await selectMailPool(context, networkKey)}${randomInt(shardCount)}`,
+  );
 }

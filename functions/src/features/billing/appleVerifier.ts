@@ -1,6 +1,7 @@
 import {
   Environment,
   type JWSTransactionDecodedPayload,
+  NotificationTypeV2,
   SignedDataVerifier,
   VerificationException,
   VerificationStatus,
@@ -36,10 +37,11 @@ function toPurchase(transaction: JWSTransactionDecodedPayload): VerifiedPurchase
     transactionId,
     originalTransactionId,
     replacedTransactionId: null,
-    accountToken: transaction.appAccountToken || null,
+    accountToken: transaction.appAccountToken?.toLowerCase() || null,
     expiresAt: expiresDate ?? null,
     isRevoked: transaction.revocationDate !== undefined,
     isSandbox: transaction.environment !== Environment.PRODUCTION,
+    signedAt: transaction.signedDate ?? 0,
   };
 }
 
@@ -78,16 +80,32 @@ export function createAppleVerifier({
   const verifyTransaction = async (signedTransaction: string) =>
     toPurchase(await decodeSignedData((verifier) => verifier.verifyAndDecodeTransaction(signedTransaction)));
 
+  async function verifyRenewal(signedRenewalInfo: string, { planId, expiresAt }: VerifiedPurchase) {
+    const { autoRenewProductId, gracePeriodExpiresDate = 0 } = await decodeSignedData((verifier) =>
+      verifier.verifyAndDecodeRenewalInfo(signedRenewalInfo),
+    );
+    return {
+      expiresAt: expiresAt && Math.max(expiresAt, gracePeriodExpiresDate),
+      nextPlanId: autoRenewProductId === planId ? null : (findPlan(autoRenewProductId)?.id ?? null),
+    };
+  }
+
   return {
     verifyReceipt: ({ receipt }) => verifyTransaction(receipt),
     async verifyNotification(_store, notification) {
       const body = notificationSchema.safeParse(notification);
       if (!body.success)
         throw createBillingError('purchase_invalid', 'The notification has no signedPayload');
-      const { data } = await decodeSignedData((verifier) =>
+      const { data, notificationType } = await decodeSignedData((verifier) =>
         verifier.verifyAndDecodeNotification(body.data.signedPayload),
       );
-      return data?.signedTransactionInfo ? verifyTransaction(data.signedTransactionInfo) : null;
+      if (!data?.signedTransactionInfo) return null;
+      const purchase = await verifyTransaction(data.signedTransactionInfo);
+      return {
+        ...purchase,
+        ...(data.signedRenewalInfo && (await verifyRenewal(data.signedRenewalInfo, purchase))),
+        isRefundReversed: notificationType === NotificationTypeV2.REFUND_REVERSED,
+      };
     },
   };
 }

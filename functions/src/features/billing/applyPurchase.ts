@@ -1,51 +1,33 @@
-import { createBillingError, deriveId, type Entitlement, getAccountToken, PLANS } from '@cuemark/domain';
-import type { Firestore, Transaction } from 'firebase-admin/firestore';
-import { z } from 'zod';
+import { createBillingError, type Entitlement, getAccountToken, ownsPlan, PLANS } from '@cuemark/domain';
+import type { Transaction } from 'firebase-admin/firestore';
 import type { ServerContext } from '../../data/common/context';
-import { parseRecord } from '../../data/common/records';
-import type { CreditAccount, Grant } from '../../data/ledgers/CreditAccount';
-import { readCreditAccount, writeCreditAccount } from '../../data/ledgers/creditAccountStore';
+import { logFailure } from '../../data/common/logFailure';
+import type { CreditAccount } from '../../data/ledgers/CreditAccount';
+import {
+  findUserIdByAccountToken,
+  readCreditAccount,
+  writeCreditAccount,
+} from '../../data/ledgers/creditAccountStore';
+import { type Binding, readPurchaseRecords, stagePurchase } from './purchaseRecords';
 import type { VerifiedPurchase } from './purchaseVerifier';
-
-/** The account that holds a purchase, and the transactions of it that have been granted to any account. */
-const bindingSchema = z.object({
-  userId: z.string(),
-  accountToken: z.string().nullable(),
-  grantIds: z.array(z.string()),
-});
-type Binding = z.infer<typeof bindingSchema>;
 
 /** False once the store account has subscribed again for another user. */
 const matchesBinding = (accountToken: string | null, binding: Binding) =>
-  accountToken === null || accountToken.toLowerCase() === binding.accountToken;
+  accountToken === null || accountToken === binding.accountToken;
 
 /** A bound account has at least one grant until it is deleted. */
 const isDeleted = (boundAccount: CreditAccount) => boundAccount.grants.length === 0;
 
-function toGrant(purchase: VerifiedPurchase): Omit<Grant, 'isActive'> {
-  const { store, planId, expiresAt, isRevoked, replacedTransactionId } = purchase;
-  return {
-    id: deriveId(store, purchase.transactionId),
-    purchaseId: deriveId(store, purchase.originalTransactionId),
-    replacedPurchaseId: replacedTransactionId && deriveId(store, replacedTransactionId),
-    planId,
-    expiresAt,
-    isRevoked,
-    remainingMinutes: PLANS[planId].minutes * purchase.quantity,
-  };
-}
-
-/** Both documents are outside the user's data, so deleting an account does not free its purchases for a replay. */
-function getStoreReferences(firestore: Firestore, grant: Pick<Grant, 'id' | 'purchaseId'>) {
-  return {
-    bindingReference: firestore.doc(`purchaseBindings/${grant.purchaseId}`),
-    revocationReference: firestore.doc(`revokedTransactions/${grant.id}`),
-  };
-}
-
-/** Sandbox purchases are free, so only listed users may redeem them: testers and the stores' reviewers. */
-function isEnvironmentAllowed({ isSandbox }: VerifiedPurchase, userId: string): boolean {
-  return !isSandbox || (process.env.STORE_SANDBOX_USER_IDS ?? '').split(/[\s,]+/).includes(userId);
+/** Writing the account registers its token for `findUserIdByAccountToken`. */
+export function preparePurchase(context: ServerContext, userId: string) {
+  return context.firestore.runTransaction(async (transaction) => {
+    const account = await readCreditAccount(context, transaction, userId);
+    writeCreditAccount(context, transaction, account);
+    const plans = Object.values(PLANS).filter((plan) =>
+      ownsPlan(account.getEntitlements(), plan, context.now()),
+    );
+    return { ownedPlanIds: plans.map(({ id }) => id) };
+  });
 }
 
 /** The account token decides, unless it is absent or names a deleted account; the first redeemer then does. */
@@ -56,31 +38,12 @@ async function isPurchaser(
   userId: string,
   binding: Binding | null,
 ): Promise<boolean> {
-  if (accountToken?.toLowerCase() === getAccountToken(userId)) return true;
+  if (accountToken === getAccountToken(userId)) return true;
   if (!binding) return accountToken === null;
   if (!matchesBinding(accountToken, binding)) return false;
   return (
     binding.userId === userId || isDeleted(await readCreditAccount(context, transaction, binding.userId))
   );
-}
-
-/** Minutes are granted once per transaction, even when a second account takes the purchase over. */
-function writeGrant(
-  context: ServerContext,
-  transaction: Transaction,
-  account: CreditAccount,
-  purchase: VerifiedPurchase,
-  binding: Binding | null,
-): void {
-  const grant = toGrant(purchase);
-  const grantIds = new Set(binding?.grantIds);
-  account.applyGrant(grantIds.has(grant.id) ? { ...grant, remainingMinutes: 0 } : grant);
-  writeCreditAccount(context, transaction, account);
-  transaction.set(getStoreReferences(context.firestore, grant).bindingReference, {
-    userId: account.userId,
-    accountToken: purchase.accountToken?.toLowerCase() ?? binding?.accountToken ?? null,
-    grantIds: [...grantIds.add(grant.id)],
-  } satisfies Binding);
 }
 
 /** Grants `purchase` to `userId` once and returns the user's entitlements. */
@@ -89,39 +52,51 @@ export async function redeemPurchase(
   userId: string,
   purchase: VerifiedPurchase,
 ): Promise<Entitlement[]> {
-  if (!isEnvironmentAllowed(purchase, userId)) {
-    throw createBillingError('purchase_invalid', `userId ${userId} is not in STORE_SANDBOX_USER_IDS`);
-  }
-  const grant = toGrant(purchase);
-  const { bindingReference, revocationReference } = getStoreReferences(context.firestore, grant);
-  return context.firestore.runTransaction(async (transaction) => {
+  const entitlements = await context.firestore.runTransaction(async (transaction) => {
     const account = await readCreditAccount(context, transaction, userId);
-    const binding = parseRecord(bindingSchema, await transaction.get(bindingReference));
-    const isRevoked = purchase.isRevoked || (await transaction.get(revocationReference)).exists;
-    if (!(await isPurchaser(context, transaction, purchase, userId, binding))) {
+    const records = await readPurchaseRecords(context, transaction, purchase);
+    if (!(await isPurchaser(context, transaction, purchase, userId, records.binding))) {
       throw createBillingError(
         'purchase_other_account',
-        `purchaseId ${grant.purchaseId} is not bound to userId ${userId}`,
+        `The purchase of planId ${purchase.planId} is not bound to userId ${userId}`,
       );
     }
-    writeGrant(context, transaction, account, { ...purchase, isRevoked }, binding);
+    stagePurchase(context, transaction, account, purchase, records);
     return account.getEntitlements();
   });
+  // The grant stands if this fails: the store's notification is retried until it has acknowledged the purchase.
+  await acknowledgeGrant(purchase).catch((error: unknown) =>
+    logFailure('acknowledgePurchase', error, { userId }),
+  );
+  return entitlements;
 }
 
-/** Applies a renewal, an expiry or a refund to the account that redeemed the purchase. */
+async function acknowledgeGrant({ isRevoked, acknowledgePurchase }: VerifiedPurchase): Promise<void> {
+  if (!isRevoked) await acknowledgePurchase?.();
+}
+
+/** The account that holds the purchase, or else the one that its token names. Null when that account is deleted. */
+async function findPurchaserAccount(
+  context: ServerContext,
+  transaction: Transaction,
+  { accountToken }: VerifiedPurchase,
+  binding: Binding | null,
+): Promise<CreditAccount | null> {
+  if (binding && matchesBinding(accountToken, binding)) {
+    const account = await readCreditAccount(context, transaction, binding.userId);
+    return isDeleted(account) ? null : account;
+  }
+  const userId = accountToken && (await findUserIdByAccountToken(context.firestore, accountToken));
+  return userId ? readCreditAccount(context, transaction, userId) : null;
+}
+
+/** Applies a store's notification. A purchase that reaches no account stays unacknowledged, so Google refunds it. */
 export async function applyPurchaseUpdate(context: ServerContext, purchase: VerifiedPurchase): Promise<void> {
-  const grant = toGrant(purchase);
-  const { bindingReference, revocationReference } = getStoreReferences(context.firestore, grant);
-  await context.firestore.runTransaction(async (transaction) => {
-    const binding = parseRecord(bindingSchema, await transaction.get(bindingReference));
-    const isBound =
-      binding &&
-      matchesBinding(purchase.accountToken, binding) &&
-      isEnvironmentAllowed(purchase, binding.userId);
-    const account = isBound ? await readCreditAccount(context, transaction, binding.userId) : null;
-    // Recorded even without an account: a receipt signed before the refund must not be redeemable after it.
-    if (grant.isRevoked) transaction.set(revocationReference, { revokedAt: context.now() });
-    if (account && !isDeleted(account)) writeGrant(context, transaction, account, purchase, binding);
+  const isGranted = await context.firestore.runTransaction(async (transaction) => {
+    const records = await readPurchaseRecords(context, transaction, purchase);
+    const account = await findPurchaserAccount(context, transaction, purchase, records.binding);
+    stagePurchase(context, transaction, account, purchase, records);
+    return account !== null;
   });
+  if (isGranted) await acknowledgeGrant(purchase);
 }

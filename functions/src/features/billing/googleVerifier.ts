@@ -1,4 +1,4 @@
-import { createBillingError, findPlan, type PlanId } from '@cuemark/domain';
+import { createBillingError, findPlan, type PlanId, PLANS } from '@cuemark/domain';
 import { z } from 'zod';
 import type { PurchaseVerifier, VerifiedPurchase } from './purchaseVerifier';
 
@@ -11,6 +11,7 @@ interface GoogleSettings {
 
 const REQUEST_TIMEOUT_MS = 20_000;
 const UNKNOWN_TOKEN_STATUSES = [400, 404, 410];
+const UNACKNOWLEDGED_STATE = 'ACKNOWLEDGEMENT_STATE_PENDING';
 const VOIDED_SUBSCRIPTION_TYPE = 1;
 /** The token becomes a URL path segment. */
 const PURCHASE_TOKEN_PATTERN = /^[\w-][\w.-]*$/;
@@ -21,8 +22,12 @@ const subscriptionSchema = z.object({
       productId: z.string(),
       expiryTime: z.string().optional(),
       latestSuccessfulOrderId: z.string().optional(),
+      deferredItemReplacement: z.object({ productId: z.string() }).optional(),
     }),
   ),
+  subscriptionState: z.string().optional(),
+  acknowledgementState: z.string().optional(),
+  outOfAppPurchaseContext: z.object({ expiredPurchaseToken: z.string().optional() }).optional(),
   linkedPurchaseToken: z.string().optional(),
   externalAccountIdentifiers: z.object({ obfuscatedExternalAccountId: z.string().optional() }).optional(),
   testPurchase: z.object({}).optional(),
@@ -32,9 +37,12 @@ const productSchema = z.object({
   productLineItem: z.array(
     z.object({
       productId: z.string(),
-      productOfferDetails: z.object({ quantity: z.int().optional() }).optional(),
+      productOfferDetails: z
+        .object({ quantity: z.int().optional(), consumptionState: z.string().optional() })
+        .optional(),
     }),
   ),
+  acknowledgementState: z.string().optional(),
   purchaseStateContext: z.object({ purchaseState: z.string() }),
   obfuscatedExternalAccountId: z.string().optional(),
   testPurchaseContext: z.object({}).optional(),
@@ -60,16 +68,24 @@ export function createGoogleVerifier({
   packageName,
   getRequestHeaders,
 }: GoogleSettings): PurchaseVerifier {
+  async function sendRequest(method: string, path: string): Promise<Response> {
+    return fetch(`${apiUrl}/androidpublisher/v3/applications/${packageName}/purchases/${path}`, {
+      method,
+      headers: await getRequestHeaders(),
+      signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS),
+    });
+  }
+
+  async function postAction(resource: string, token: string, action: string): Promise<void> {
+    const response = await sendRequest('POST', `${resource}/tokens/${token}:${action}`);
+    await response.body?.cancel();
+    if (!response.ok) throw new Error(`purchases.${resource}:${action} returned status ${response.status}`);
+  }
+
   async function fetchPurchase(resource: string, token: string): Promise<unknown> {
     if (!PURCHASE_TOKEN_PATTERN.test(token))
       throw createBillingError('purchase_invalid', 'The purchase token is malformed');
-    const response = await fetch(
-      `${apiUrl}/androidpublisher/v3/applications/${packageName}/purchases/${resource}/tokens/${token}`,
-      {
-        headers: await getRequestHeaders(),
-        signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS),
-      },
-    );
+    const response = await sendRequest('GET', `${resource}/tokens/${token}`);
     if (response.ok) return response.json();
     const message = `purchases.${resource} returned status ${response.status}`;
     throw UNKNOWN_TOKEN_STATUSES.includes(response.status)
@@ -80,19 +96,35 @@ export function createGoogleVerifier({
   /** Null until the first payment has succeeded. */
   async function readSubscription(token: string): Promise<VerifiedPurchase | null> {
     const subscription = subscriptionSchema.parse(await fetchPurchase('subscriptionsv2', token));
-    const item = subscription.lineItems.findLast((lineItem) => lineItem.latestSuccessfulOrderId);
-    if (!item?.latestSuccessfulOrderId || !item.expiryTime) return null;
+    // A deferred replacement lists both plans. The new one has no order until the old one has ended.
+    const [item] = subscription.lineItems
+      .flatMap(({ latestSuccessfulOrderId: orderId, expiryTime, ...fields }) =>
+        orderId && expiryTime ? { ...fields, orderId, expiresAt: Date.parse(expiryTime) } : [],
+      )
+      .sort((first, second) => second.expiresAt - first.expiresAt);
+    if (!item) return null;
+    const planId = requirePlanId(item.productId);
+    const isUnacknowledged =
+      subscription.acknowledgementState === UNACKNOWLEDGED_STATE &&
+      subscription.subscriptionState !== 'SUBSCRIPTION_STATE_EXPIRED';
     return {
       store: 'google',
-      planId: requirePlanId(item.productId),
+      planId,
       quantity: 1,
-      transactionId: item.latestSuccessfulOrderId,
+      transactionId: item.orderId,
       originalTransactionId: token,
-      replacedTransactionId: subscription.linkedPurchaseToken ?? null,
+      replacedTransactionId:
+        subscription.linkedPurchaseToken ??
+        subscription.outOfAppPurchaseContext?.expiredPurchaseToken ??
+        null,
       accountToken: subscription.externalAccountIdentifiers?.obfuscatedExternalAccountId ?? null,
-      expiresAt: Date.parse(item.expiryTime),
+      expiresAt: item.expiresAt,
       isRevoked: false,
       isSandbox: subscription.testPurchase !== undefined,
+      nextPlanId: findPlan(item.deferredItemReplacement?.productId)?.id ?? null,
+      ...(isUnacknowledged && {
+        acknowledgePurchase: () => postAction(`subscriptions/${planId}`, token, 'acknowledge'),
+      }),
     };
   }
 
@@ -102,9 +134,15 @@ export function createGoogleVerifier({
     const [item] = product.productLineItem;
     const { purchaseState } = product.purchaseStateContext;
     if (!item || !['PURCHASED', 'CANCELLED'].includes(purchaseState)) return null;
+    const planId = requirePlanId(item.productId);
+    // Consumption acknowledges too, and lets the user buy the product again.
+    const isConsumable = PLANS[planId].kind === 'consumable';
+    const isUnacknowledged = isConsumable
+      ? item.productOfferDetails?.consumptionState !== 'CONSUMPTION_STATE_CONSUMED'
+      : product.acknowledgementState === UNACKNOWLEDGED_STATE;
     return {
       store: 'google',
-      planId: requirePlanId(item.productId),
+      planId,
       quantity: item.productOfferDetails?.quantity ?? 1,
       transactionId: token,
       originalTransactionId: token,
@@ -113,6 +151,10 @@ export function createGoogleVerifier({
       expiresAt: null,
       isRevoked: purchaseState === 'CANCELLED',
       isSandbox: product.testPurchaseContext !== undefined,
+      ...(isUnacknowledged && {
+        acknowledgePurchase: () =>
+          postAction(`products/${planId}`, token, isConsumable ? 'consume' : 'acknowledge'),
+      }),
     };
   }
 

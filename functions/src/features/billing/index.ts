@@ -1,9 +1,9 @@
-import { redeemPurchaseContract } from '@cuemark/domain';
+import { preparePurchaseContract, redeemPurchaseContract } from '@cuemark/domain';
 import { onRequest } from 'firebase-functions/https';
 import { onMessagePublished } from 'firebase-functions/pubsub';
 import { createCallable } from '../callable';
 import type { ServerContext } from '../../data/common/context';
-import { redeemPurchase } from './applyPurchase';
+import { preparePurchase, redeemPurchase } from './applyPurchase';
 import { handleStoreNotification } from './handleStoreNotification';
 import type { PurchaseVerifier } from './purchaseVerifier';
 
@@ -14,6 +14,10 @@ const PLAY_NOTIFICATION_TOPIC = 'play-billing';
 
 export function createBillingFunctions(context: ServerContext, verifier: PurchaseVerifier) {
   return {
+    preparePurchase: createCallable(preparePurchaseContract, (_input, { userId }) =>
+      preparePurchase(context, userId),
+    ),
+
     redeemPurchase: createCallable(redeemPurchaseContract, async (receipt, { userId }) => ({
       entitlements: await redeemPurchase(context, userId, await verifier.verifyReceipt(receipt)),
     })),

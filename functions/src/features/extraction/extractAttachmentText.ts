@@ -3,10 +3,12 @@ import {
   attachmentSchema,
   type AttachmentText,
   createMediaError,
+  getPrivateScope,
   HOUR_MS,
   SECOND_MS,
   type TextStatus,
 } from '@cuemark/domain';
+import { runWithAllowance } from '../../data/ledgers/allowances';
 import { assertEntitled } from '../../data/ledgers/creditAccountStore';
 import type { ServerContext } from '../../data/common/context';
 import { findRecord } from '../../data/common/findRecord';
@@ -73,7 +75,9 @@ export async function extractAttachmentText(
   if (record.textStatus !== 'none') return record.textStatus;
   await consumeRateLimit(context, RATE_LIMIT, userId);
 
-  const { textStatus, pages } = await readText(context, record);
+  const { textStatus, pages } = await runWithAllowance(context, getPrivateScope(userId), 'extraction', () =>
+    readText(context, record),
+  );
   return firestore.runTransaction(async (transaction) => {
     // The attachment can have been removed or moved during the extraction.
     if (!isLiveRecord(await transaction.get(snapshot.ref))) return 'none';

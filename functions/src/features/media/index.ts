@@ -8,6 +8,7 @@ import {
 import { createCallable } from '../callable';
 import type { ServerContext } from '../../data/common/context';
 import { addSyncStamp } from '../../data/common/records';
+import { removeStoredFile } from '../../data/ledgers/storageQuota';
 import { confirmUpload } from './confirmUpload';
 import { findMediaRecord, findOwnedMediaRecord, resolveRemoteUrl } from '../../data/media/mediaRecords';
 import { authorizeUpload } from '../../data/media/uploadGrants';
@@ -37,7 +38,7 @@ export function createMediaFunctions(context: ServerContext) {
     removeMedia: createCallable(removeMediaContract, async ({ remoteUrl: target }, { userId }) => {
       const { snapshot } = await findOwnedMediaRecord(firestore, userId, target);
       await snapshot.ref.update(addSyncStamp({ remoteUrl: null }), { lastUpdateTime: snapshot.updateTime });
-      await mediaServer.removeFile(resolveRemoteUrl(snapshot));
+      await removeStoredFile(context, resolveRemoteUrl(snapshot));
       return null;
     }),
   };

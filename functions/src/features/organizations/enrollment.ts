@@ -6,8 +6,10 @@ import {
   deriveId,
   type Enrollment,
   getOrganizationPath,
+  getPrivateScope,
   getRootUnitId,
   type JoinOrganizationInput,
+  MAX_MEMBERSHIP_COUNT,
   MINUTE_MS,
   type Organization,
   organizationLinkSchema,
@@ -15,12 +17,18 @@ import {
   type OrgUnit,
   toMicroseconds,
 } from '@cuemark/domain';
-import type { DocumentReference } from 'firebase-admin/firestore';
+import type { DocumentReference, Transaction } from 'firebase-admin/firestore';
 import type { z } from 'zod';
 import type { Caller } from '../callable';
 import type { ServerContext } from '../../data/common/context';
 import { consumeRateLimit } from '../../data/common/rateLimit';
-import { addSyncStamp, getSyncedAt, parseRecord } from '../../data/common/records';
+import {
+  addSyncStamp,
+  getScopeCollection,
+  getSyncedAt,
+  isLiveRecord,
+  parseRecord,
+} from '../../data/common/records';
 import { getInviteCodeReference, stageNewInviteCode } from './invitations';
 import { getMemberReferences, stageMembership } from './members';
 import {
@@ -53,6 +61,23 @@ async function readEnrollment({ firestore }: ServerContext, scope: MemberScope):
   return { orgId: scope.orgId, organization, link };
 }
 
+/** Each organisation has a free storage quota, so the number that one account keeps alive is bounded. */
+async function assertMembershipAvailable(
+  { firestore }: ServerContext,
+  transaction: Transaction,
+  userId: string,
+) {
+  const links = await transaction.get(
+    getScopeCollection(firestore, getPrivateScope(userId), 'organizationLinks'),
+  );
+  const membershipCount = links.docs.filter(isLiveRecord).length;
+  if (membershipCount >= MAX_MEMBERSHIP_COUNT)
+    throw createOrganizationError(
+      'membership_limit_reached',
+      `userId ${userId} has membershipCount ${membershipCount}`,
+    );
+}
+
 export async function createOrganization(
   context: ServerContext,
   { userId, email }: User,
@@ -81,6 +106,7 @@ export async function createOrganization(
   await firestore.runTransaction(async (transaction) => {
     const reference = firestore.doc(getOrganizationPath(orgId));
     if ((await transaction.get(reference)).exists) return;
+    await assertMembershipAvailable(context, transaction, userId);
     transaction.create(reference, addSyncStamp(organization));
     transaction.create(
       getOrganizationCollection(firestore, orgId, 'units').doc(rootUnit.id),
@@ -113,6 +139,7 @@ export async function joinOrganization(
   await runAsServer(context, orgId, async (session) => {
     if (!(await session.transaction.get(codeReference)).exists) throw refusal;
     if (!(await findMember(session, userId))) {
+      await assertMembershipAvailable(context, session.transaction, userId);
       stageMembership(session, {
         userId,
         orgId,

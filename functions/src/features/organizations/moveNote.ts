@@ -1,4 +1,5 @@
 import {
+  attachmentSchema,
   createCommonError,
   createOrganizationError,
   getDependentCollections,
@@ -16,6 +17,7 @@ import {
   isLiveRecord,
   parseRecord,
 } from '../../data/common/records';
+import { prepareReservations } from '../../data/ledgers/storageQuota';
 import { readClients } from './assignments';
 import { type OrganizationSession, runAsMember } from './session';
 
@@ -32,10 +34,18 @@ function parseMovableNote(snapshot: DocumentSnapshot): Note {
   return note;
 }
 
-function assertMediaUploaded(note: Note, children: readonly DocumentSnapshot[]): void {
-  if ((note.audio && note.remoteUrl === null) || children.some((child) => child.get('remoteUrl') === null)) {
+/** Throws unless every file of the note is uploaded. */
+function listUploadedFiles(note: Note, children: readonly DocumentSnapshot[]) {
+  const files = [
+    ...(note.audio ? [{ ...note.audio, remoteUrl: note.remoteUrl }] : []),
+    ...children.flatMap(
+      (child) => (child.ref.parent.id === 'attachments' && parseRecord(attachmentSchema, child)) || [],
+    ),
+  ];
+  return files.map(({ remoteUrl, sizeBytes }) => {
+    if (remoteUrl !== null) return { remoteUrl, sizeBytes };
     throw createOrganizationError('note_media_missing', `noteId ${note.id} has media without a remoteUrl`);
-  }
+  });
 }
 
 function stageMove(session: OrganizationSession, snapshot: DocumentSnapshot, changes: DocumentData): void {
@@ -72,11 +82,18 @@ export function moveNote(
       ),
     );
     const children = childSnapshots.flatMap(({ docs }) => docs).filter(isLiveRecord);
-    assertMediaUploaded(note, children);
+    const files = listUploadedFiles(note, children);
+    const stageReservations = await prepareReservations(
+      context,
+      session.transaction,
+      { userId, orgId },
+      files,
+    );
     // Only a link to one of this organisation's clients is kept.
     const [client] = note.clientId === null ? [] : await readClients(session, [note.clientId]);
 
     await moveAnswerSources(session.transaction, { orgId, userId }, [snapshot, ...children]);
+    stageReservations();
     stageMove(session, snapshot, { clientId: client?.id ?? null });
     for (const child of children)
       stageMove(session, child, child.get('productId') ? { productId: null } : {});

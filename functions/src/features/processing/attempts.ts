@@ -19,6 +19,9 @@ export const ATTEMPTS_COLLECTION = 'processingAttempts';
 /** An attempt that records no progress for this long has timed out. Twice the longest run of one task. */
 export const PROGRESS_TIMEOUT_MS = HOUR_MS;
 
+/** An hour of audio runs in one round. */
+export const MAX_PARALLEL_SPAN_COUNT = 12;
+
 /** The server's private state of one run of a job. It exists only during the run, so a late task finds nothing to do. */
 const attemptSchema = z.object({
   scope: z.object({ userId: idSchema, orgId: idSchema.nullable() }),
@@ -28,6 +31,7 @@ const attemptSchema = z.object({
   charge: chargeSchema.nullable(),
   errorCountByTask: z.record(z.string(), z.int()),
   deadlineAt: z.int(),
+  maxParallelSpanCount: z.int().default(MAX_PARALLEL_SPAN_COUNT),
 });
 export type Attempt = z.infer<typeof attemptSchema>;
 
@@ -53,6 +57,11 @@ export function getJobReference(firestore: Firestore, { userId }: Scope, noteId:
   return getScopeCollection(firestore, { userId, orgId: null }, 'jobs').doc(noteId);
 }
 
+/** The ids that a log entry of the attempt carries. */
+export function getLogIds({ attempt, references }: AttemptState) {
+  return { jobId: attempt.noteId, attemptId: references.attempt.id, userId: attempt.scope.userId };
+}
+
 export function getCheckpointCollection({ references }: AttemptState) {
   return references.attempt.collection('checkpoints');
 }
@@ -74,6 +83,27 @@ export async function readAttempt(
   };
   const [job, note] = await Promise.all([readDocument(references.job), readDocument(references.note)]);
   return { attempt, job: parseRecord(jobSchema, job), note: parseRecord(noteSchema, note), references };
+}
+
+/**
+ * A stage works outside a transaction, then commits only if no duplicate of its task has done so. Resolves to
+ * `commitResult`'s value, or to null when the attempt has ended.
+ */
+export function commitStage(
+  { firestore }: ServerContext,
+  { references }: RunnableAttempt,
+  commitResult: (transaction: Transaction, current: RunnableAttempt) => Promise<Job | null>,
+): Promise<Job | null> {
+  return firestore.runTransaction(async (transaction) => {
+    const current = await readAttempt(firestore, references.attempt.id, transaction);
+    if (!current) return null;
+    assertRunnable(current);
+    return commitResult(transaction, current);
+  });
+}
+
+export async function createAudioSource({ mediaServer }: ServerContext, { attempt }: RunnableAttempt) {
+  return { url: await mediaServer.createDownloadUrl(attempt.remoteUrl) };
 }
 
 /** Updates the job and restarts the attempt's timeout. Returns the updated job. */

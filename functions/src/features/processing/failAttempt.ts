@@ -1,29 +1,44 @@
-import { type AppError, createProcessingError, getNextStatus } from '@cuemark/domain';
+import { type AppError, getNextStatus, getPrivateScope, sumBy } from '@cuemark/domain';
+import type { Transaction } from 'firebase-admin/firestore';
+import { readAllowances } from '../../data/ledgers/allowances';
 import { readCreditAccount, writeCreditAccount } from '../../data/ledgers/creditAccountStore';
 import type { ServerContext } from '../../data/common/context';
-import { addSyncStamp, createTombstone, readPages } from '../../data/common/records';
-import { type Attempt, ATTEMPTS_COLLECTION, listAttemptDocuments, readAttempt } from './attempts';
+import { logFailure } from '../../data/common/logFailure';
+import { addSyncStamp, createTombstone } from '../../data/common/records';
+import { type Attempt, getLogIds, listAttemptDocuments, readAttempt } from './attempts';
+
+/** Always returns the minutes. The daily limits that this counts against refuse later jobs instead. */
+async function refundAttempt(
+  context: ServerContext,
+  transaction: Transaction,
+  { scope, charge, noteId }: Attempt,
+) {
+  const allowances = await readAllowances(context, transaction, getPrivateScope(scope.userId));
+  if (charge) {
+    const account = await readCreditAccount(context, transaction, scope.userId);
+    account.refundCharge(charge, noteId);
+    writeCreditAccount(context, transaction, account);
+  }
+  allowances.stageCounts({ failedJob: 1, refundedMinute: sumBy(charge ?? [], ({ minutes }) => minutes) });
+}
 
 /** Ends the attempt and returns its minutes in one transaction. Does nothing when it has already ended. */
 export async function failAttempt(
   context: ServerContext,
   attemptId: string,
-  { code, userMessage }: AppError,
+  error: AppError,
   shouldFail: (attempt: Attempt) => boolean = () => true,
 ): Promise<void> {
-  await context.firestore.runTransaction(async (transaction) => {
+  const { code, userMessage } = error;
+  const failedState = await context.firestore.runTransaction(async (transaction) => {
     const state = await readAttempt(context.firestore, attemptId, transaction);
-    if (!state || !shouldFail(state.attempt)) return;
+    if (!state || !shouldFail(state.attempt)) return null;
     const { attempt, job, note, references } = state;
     const attemptDocuments = await listAttemptDocuments(transaction, state);
 
     // Without a job the account has been deleted, and nothing may be written to it.
-    if (job && attempt.charge) {
-      const account = await readCreditAccount(context, transaction, attempt.scope.userId);
-      account.refundCharge(attempt.charge, attempt.noteId);
-      writeCreditAccount(context, transaction, account);
-    }
     if (job) {
+      await refundAttempt(context, transaction, attempt);
       const failedJob = {
         ...job,
         status: 'failed',
@@ -36,17 +51,8 @@ export async function failAttempt(
       transaction.update(references.note, addSyncStamp({ status: getNextStatus(note.status, 'error') }));
     }
     attemptDocuments.forEach((reference) => transaction.delete(reference));
+    return state;
   });
-}
-
-export async function failTimedOutAttempts(context: ServerContext): Promise<void> {
-  const now = context.now();
-  const error = createProcessingError('processing_timeout', `deadlineAt is not after ${now}`);
-  for await (const page of readPages(
-    context.firestore.collection(ATTEMPTS_COLLECTION).where('deadlineAt', '<=', now),
-  )) {
-    await Promise.all(
-      page.map(({ id }) => failAttempt(context, id, error, ({ deadlineAt }) => deadlineAt <= now)),
-    );
-  }
+  if (failedState)
+    logFailure('processingJob', error, { ...getLogIds(failedState), stage: failedState.job?.stage });
 }

@@ -11,12 +11,15 @@ export const processingTaskSchema = z.discriminatedUnion('stage', [
 ]);
 export type ProcessingTask = z.infer<typeof processingTaskSchema>;
 
+/** The spans of long recordings have a queue of their own, so that a short one never waits behind them. */
+export type ProcessingQueueName = 'runProcessingTask' | 'runLongProcessingTask';
+
 export interface AnalysisContext extends ServerContext {
   getAnalyzer(): Analyzer;
 }
 
 export interface ProcessingContext extends AnalysisContext {
   loadEngine(): Promise<Omit<TranscriptionEngine, 'transcribeAudio'>>;
-  /** Delivery is at least once, in any order. */
-  enqueueTask(task: ProcessingTask): Promise<void>;
+  /** Idempotent. Delivery is at least once, in any order. */
+  enqueueTask(task: ProcessingTask, queueName: ProcessingQueueName): Promise<void>;
 }

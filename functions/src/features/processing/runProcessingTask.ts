@@ -1,11 +1,22 @@
-import { AppError, createCommonError, createProcessingError, hasErrorCode, type Job } from '@cuemark/domain';
+import {
+  AppError,
+  createCommonError,
+  createProcessingError,
+  hasErrorCode,
+  type Job,
+  MINUTE_MS,
+} from '@cuemark/domain';
+import { logFailure } from '../../data/common/logFailure';
 import { TranscriptionError } from '../../engines/transcription/transcriptionError';
-import { assertRunnable, readAttempt, type RunnableAttempt } from './attempts';
+import { assertRunnable, type AttemptState, getLogIds, readAttempt, type RunnableAttempt } from './attempts';
 import { failAttempt } from './failAttempt';
+import { measureAndCharge } from './measureAudio';
 import type { ProcessingContext, ProcessingTask } from './processingContext';
-import { analyzeAndComplete, measureAndCharge, transcribeSpan } from './stages';
+import { analyzeAndComplete } from './stages';
+import { createFirstSpanTasks, transcribeSpan } from './transcribeSpan';
 
 export const MAX_TASK_ERROR_COUNT = 3;
+const MAX_SHORT_DURATION_MS = 15 * MINUTE_MS;
 
 const PERMANENT_ERROR_CODES = [
   'entitlement_required',
@@ -15,35 +26,28 @@ const PERMANENT_ERROR_CODES = [
   'note_deleted',
 ];
 
-/** Skips the work that an earlier delivery has committed. */
+/**
+ * Skips the work that an earlier delivery has committed, and resolves to the tasks that follow. A redelivery
+ * thereby repairs a worker that died between its commit and its enqueue.
+ */
 async function runStage(
   context: ProcessingContext,
   state: RunnableAttempt,
   task: ProcessingTask,
-): Promise<Job | null> {
+): Promise<{ job: Job | null; nextTasks: ProcessingTask[] }> {
   const { job } = state;
-  if (job.stage !== task.stage) return job;
+  if (job.stage === 'analyzing' && task.stage !== 'analyzing')
+    return { job, nextTasks: [{ stage: 'analyzing', attemptId: task.attemptId }] };
   switch (task.stage) {
-    case 'measuring':
-      return measureAndCharge(context, state);
+    case 'measuring': {
+      const measuredJob = job.stage === 'measuring' ? await measureAndCharge(context, state) : job;
+      return { job: measuredJob, nextTasks: measuredJob ? createFirstSpanTasks(state, measuredJob) : [] };
+    }
     case 'transcribing':
-      return job.completedSpanIndexes.includes(task.spanIndex)
-        ? job
-        : transcribeSpan(context, state, task.spanIndex);
+      return { job, nextTasks: await transcribeSpan(context, state, task.spanIndex) };
     case 'analyzing':
-      return analyzeAndComplete(context, state);
+      return { job: await analyzeAndComplete(context, state), nextTasks: [] };
   }
-}
-
-/** Derived from the job alone, so a redelivery repairs a worker that died between its commit and its enqueue. */
-function getNextTasks({ stage, attemptId }: ProcessingTask, job: Job): ProcessingTask[] {
-  if (job.stage === 'analyzing') return [{ stage: 'analyzing', attemptId }];
-  if (stage !== 'measuring') return [];
-  return Array.from({ length: job.spanCount }, (_, spanIndex) => ({
-    stage: 'transcribing' as const,
-    attemptId,
-    spanIndex,
-  })).filter(({ spanIndex }) => !job.completedSpanIndexes.includes(spanIndex));
 }
 
 function incrementErrorCount({ firestore }: ProcessingContext, task: ProcessingTask): Promise<number> {
@@ -65,16 +69,14 @@ function toAppError(error: unknown): AppError {
 
 async function handleTaskError(
   context: ProcessingContext,
+  state: AttemptState,
   task: ProcessingTask,
   error: unknown,
 ): Promise<void> {
   const isPermanent = error instanceof TranscriptionError || hasErrorCode(error, ...PERMANENT_ERROR_CODES);
   if (!isPermanent) {
+    logFailure('runProcessingTask', error, { ...getLogIds(state), stage: task.stage });
     if ((await incrementErrorCount(context, task)) < MAX_TASK_ERROR_COUNT) throw error;
-    console.error(
-      `Stage ${task.stage} of attemptId ${task.attemptId} failed ${MAX_TASK_ERROR_COUNT} times:`,
-      error,
-    );
   }
   await failAttempt(context, task.attemptId, toAppError(error));
 }
@@ -83,18 +85,20 @@ async function handleTaskError(
 export async function runProcessingTask(context: ProcessingContext, task: ProcessingTask): Promise<void> {
   const state = await readAttempt(context.firestore, task.attemptId);
   if (!state) return;
-  let nextTasks: ProcessingTask[];
+  let nextTask: ProcessingTask | undefined;
   try {
     assertRunnable(state);
-    const job = await runStage(context, state, task);
-    nextTasks = job ? getNextTasks(task, job) : [];
-    if (nextTasks.length > 1) {
-      await Promise.all(nextTasks.map((nextTask) => context.enqueueTask(nextTask)));
+    const { job, nextTasks } = await runStage(context, state, task);
+    [nextTask] = nextTasks;
+    if (job && job.spanCount > 1 && nextTask?.stage === 'transcribing') {
+      const queueName =
+        (job.durationMs ?? 0) > MAX_SHORT_DURATION_MS ? 'runLongProcessingTask' : 'runProcessingTask';
+      await Promise.all(nextTasks.map((spanTask) => context.enqueueTask(spanTask, queueName)));
       return;
     }
   } catch (error) {
-    return handleTaskError(context, task, error);
+    return handleTaskError(context, state, task, error);
   }
-  // A sole successor runs in this delivery, which saves the queue's latency and a cold start.
-  if (nextTasks[0]) await runProcessingTask(context, nextTasks[0]);
+  // A sole span and the analysis run in this delivery, which saves the queue's latency and a cold start.
+  if (nextTask) await runProcessingTask(context, nextTask);
 }

@@ -4,20 +4,31 @@ import {
   canTransition,
   createCommonError,
   createId,
+  createProcessingError,
   getLanguageName,
   getNextStatus,
+  getPrivateScope,
   getRemainingRetryCount,
   getRequiredMinutes,
   type Job,
   jobSchema,
+  MAX_ACTIVE_JOB_COUNT,
   type Note,
   noteSchema,
   type startProcessingContract,
 } from '@cuemark/domain';
+import type { Transaction } from 'firebase-admin/firestore';
 import type { z } from 'zod';
+import { readAllowances } from '../../data/ledgers/allowances';
 import { assertEntitled } from '../../data/ledgers/creditAccountStore';
-import { addSyncStamp, parseRecord } from '../../data/common/records';
-import { type Attempt, ATTEMPTS_COLLECTION, getJobReference, PROGRESS_TIMEOUT_MS } from './attempts';
+import { addSyncStamp, getScopeCollection, parseRecord } from '../../data/common/records';
+import {
+  type Attempt,
+  ATTEMPTS_COLLECTION,
+  getJobReference,
+  MAX_PARALLEL_SPAN_COUNT,
+  PROGRESS_TIMEOUT_MS,
+} from './attempts';
 import { failAttempt } from './failAttempt';
 import { findOwnedNote } from '../../data/notes/noteRecords';
 import type { ProcessingContext } from './processingContext';
@@ -63,6 +74,39 @@ function createJob({ noteId, requestId, options }: StartRequest, previousJob: Jo
   };
 }
 
+/** An earlier call can have died between its commit and its enqueue. */
+async function enqueueStartedJob(
+  context: ProcessingContext,
+  userId: string,
+  noteId: string,
+): Promise<StartResponse> {
+  const { docs } = await context.firestore
+    .collection(ATTEMPTS_COLLECTION)
+    .where('scope.userId', '==', userId)
+    .where('noteId', '==', noteId)
+    .where('charge', '==', null)
+    .get();
+  for (const { id: attemptId } of docs)
+    await context.enqueueTask({ stage: 'measuring', attemptId }, 'runProcessingTask');
+  return { outcome: 'started' };
+}
+
+/** Throws when the user may not start a job now. Resolves to the number of their jobs that are running. */
+async function admitJob(
+  context: ProcessingContext,
+  transaction: Transaction,
+  userId: string,
+): Promise<number> {
+  const allowances = await readAllowances(context, transaction, getPrivateScope(userId));
+  allowances.assertRemaining('failedJob');
+  allowances.assertRemaining('refundedMinute');
+  const jobs = getScopeCollection(context.firestore, getPrivateScope(userId), 'jobs');
+  const { size: activeJobCount } = await transaction.get(jobs.where('status', '==', 'processing').select());
+  if (activeJobCount >= MAX_ACTIVE_JOB_COUNT)
+    throw createProcessingError('too_many_jobs', `activeJobCount ${activeJobCount} has reached the limit`);
+  return activeJobCount;
+}
+
 /** Refuses early on the duration that the device reports. The charge waits for the server's own measurement. */
 export async function startProcessing(
   context: ProcessingContext,
@@ -74,7 +118,7 @@ export async function startProcessing(
   const { note, noteReference, scope } = await findOwnedNote(firestore, userId, noteId);
   const jobReference = getJobReference(firestore, scope, noteId);
   const job = parseRecord(jobSchema, await jobReference.get());
-  if (isAlreadyStarted(note, job, requestId)) return { outcome: 'started' };
+  if (isAlreadyStarted(note, job, requestId)) return enqueueStartedJob(context, userId, noteId);
 
   if (!note.audio) throw createCommonError('invalid_input', `noteId ${noteId} has no audio`);
   const durationMs = job?.durationMs ?? note.durationMs;
@@ -85,7 +129,12 @@ export async function startProcessing(
   });
   await assertLanguageSupported(context, options.language);
   const { remoteUrl } = note;
-  if (remoteUrl === null) return { outcome: 'upload_required' };
+  if (remoteUrl === null) {
+    await firestore.runTransaction((transaction) => admitJob(context, transaction, userId), {
+      readOnly: true,
+    });
+    return { outcome: 'upload_required' };
+  }
 
   const attemptId = createId();
   const isCreated = await firestore.runTransaction(async (transaction) => {
@@ -93,6 +142,7 @@ export async function startProcessing(
     const currentNote = parseRecord(noteSchema, await transaction.get(noteReference));
     if (!currentNote) throw createCommonError('not_found', `${noteReference.path} was removed or moved`);
     if (isAlreadyStarted(currentNote, currentJob, requestId)) return false;
+    const activeJobCount = await admitJob(context, transaction, userId);
     const attempt: Attempt = {
       scope,
       noteId,
@@ -100,6 +150,7 @@ export async function startProcessing(
       charge: null,
       errorCountByTask: {},
       deadlineAt: now() + PROGRESS_TIMEOUT_MS,
+      maxParallelSpanCount: Math.floor(MAX_PARALLEL_SPAN_COUNT / (activeJobCount + 1)),
     };
     transaction.create(firestore.collection(ATTEMPTS_COLLECTION).doc(attemptId), attempt);
     transaction.set(jobReference, addSyncStamp(createJob(request, currentJob, now())));
@@ -111,7 +162,7 @@ export async function startProcessing(
   });
 
   try {
-    if (isCreated) await context.enqueueTask({ stage: 'measuring', attemptId });
+    if (isCreated) await context.enqueueTask({ stage: 'measuring', attemptId }, 'runProcessingTask');
   } catch (error) {
     await failAttempt(
       context,

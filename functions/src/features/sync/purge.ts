@@ -2,6 +2,7 @@ import {
   COLLECTION_NAMES,
   type CollectionName,
   getPurgeStatePath,
+  groupBy,
   isScopeDocument,
   TOMBSTONE_RETENTION_MS,
   toMicroseconds,
@@ -9,8 +10,9 @@ import {
 } from '@cuemark/domain';
 import { type DocumentReference, type DocumentSnapshot, Timestamp } from 'firebase-admin/firestore';
 import type { ServerContext } from '../../data/common/context';
-import { getSyncedAt, readPages } from '../../data/common/records';
-import { removeOrphanedUploads } from '../../data/media/uploadGrants';
+import { getSyncedAt } from '../../data/common/records';
+import { processEach, type Sweep } from '../../data/common/sweep';
+import { uploadGrantSweep } from '../../data/media/uploadGrants';
 import {
   CLEANUP_TASKS,
   type CleanupTask,
@@ -19,34 +21,47 @@ import {
 } from '../../data/cleanup/cleanupTasks';
 
 /** Counts from the server's last write, because `deletedAt` comes from a device's clock, which can be wrong. */
-function isExpired(note: DocumentSnapshot, now: number): boolean {
+function isExpiredNote(note: DocumentSnapshot, now: number): boolean {
   return (
     typeof note.get('deletedAt') === 'number' && getSyncedAt(note).toMillis() <= now - TRASH_RETENTION_MS
   );
 }
 
-async function purgeTrash(context: ServerContext): Promise<void> {
-  const { firestore } = context;
-  const trash = firestore
-    .collectionGroup('notes')
-    .where('deletedAt', '>=', 0)
-    .select('deletedAt', 'syncedAt');
-  for await (const page of readPages(trash)) {
-    for (const { ref } of page.filter((note) => isExpired(note, context.now()))) {
-      const task = await firestore.runTransaction(async (transaction) => {
-        const note = await transaction.get(ref);
-        if (!isExpired(note, context.now())) return null;
-        const scope = { userId: note.get('ownerId') as string, orgId: note.get('orgId') as string | null };
-        return stageRemoval(transaction, note, scope, 'notes');
-      });
-      if (task) await runCleanupTask(context, task);
-    }
-  }
+const trashSweep: Sweep = {
+  name: 'trash',
+  orderField: 'deletedAt',
+  batchSize: 50,
+  createQuery: (firestore) => firestore.collectionGroup('notes').where('deletedAt', '>=', 0),
+  filter: { fields: ['syncedAt'], isDue: isExpiredNote },
+  processBatch: processEach(async (context, reference) => {
+    const task = await context.firestore.runTransaction(async (transaction) => {
+      const note = await transaction.get(reference);
+      if (!isExpiredNote(note, context.now())) return null;
+      const scope = { userId: note.get('ownerId') as string, orgId: note.get('orgId') as string | null };
+      return stageRemoval(transaction, note, scope, 'notes');
+    });
+    if (task) await runCleanupTask(context, task);
+  }),
+};
+
+const cleanupTaskSweep: Sweep = {
+  name: CLEANUP_TASKS,
+  batchSize: 50,
+  createQuery: (firestore) => firestore.collection(CLEANUP_TASKS),
+  processBatch: processEach(async (context, reference) => {
+    const task = (await reference.get()).data() as CleanupTask | undefined;
+    if (task) await runCleanupTask(context, { reference, task });
+  }),
+};
+
+function isExpiredTombstone(snapshot: DocumentSnapshot, now: number): boolean {
+  const removedAt: unknown = snapshot.get('removedAt');
+  return removedAt instanceof Timestamp && removedAt.toMillis() <= now - TOMBSTONE_RETENTION_MS;
 }
 
 /** The same commit raises the workspace's purge state, which tells a returning device to download again. */
 function deleteTombstones(
-  { firestore }: ServerContext,
+  { firestore, now }: ServerContext,
   collection: CollectionName,
   scopePath: string,
   references: DocumentReference[],
@@ -54,7 +69,8 @@ function deleteTombstones(
   const stateReference = firestore.doc(getPurgeStatePath(scopePath));
   return firestore.runTransaction(async (transaction) => {
     const [state, ...snapshots] = await transaction.getAll(stateReference, ...references);
-    const tombstones = snapshots.filter((snapshot) => snapshot.get('isTombstone') === true);
+    const tombstones = snapshots.filter((snapshot) => isExpiredTombstone(snapshot, now()));
+    if (tombstones.length === 0) return;
     const stamps = tombstones.map((tombstone) => toMicroseconds(getSyncedAt(tombstone)));
     for (const { ref } of tombstones) transaction.delete(ref);
     transaction.set(
@@ -65,32 +81,25 @@ function deleteTombstones(
   });
 }
 
-async function purgeTombstones(context: ServerContext, collection: CollectionName): Promise<void> {
-  const cutoff = Timestamp.fromMillis(context.now() - TOMBSTONE_RETENTION_MS);
-  for await (const page of readPages(
-    context.firestore.collectionGroup(collection).where('removedAt', '<=', cutoff),
-  )) {
-    const references = page.map(({ ref }) => ref);
-    const getScopePath = ({ parent }: DocumentReference) => parent.parent?.path ?? '';
-    for (const scopePath of new Set(references.map(getScopePath))) {
-      await deleteTombstones(
-        context,
-        collection,
-        scopePath,
-        references.filter((reference) => getScopePath(reference) === scopePath),
-      );
-    }
-  }
+function createTombstoneSweep(collection: CollectionName): Sweep {
+  return {
+    name: `tombstones/${collection}`,
+    orderField: 'removedAt',
+    batchSize: 200,
+    createQuery: (firestore, now) =>
+      firestore
+        .collectionGroup(collection)
+        .where('removedAt', '<=', Timestamp.fromMillis(now - TOMBSTONE_RETENTION_MS)),
+    async processBatch(context, references) {
+      for (const [scopePath, group] of groupBy(references, ({ parent }) => parent.parent?.path ?? ''))
+        await deleteTombstones(context, collection, scopePath, group);
+    },
+  };
 }
 
-/** Paged, and safe to run twice. */
-export async function purgeExpiredRecords(context: ServerContext): Promise<void> {
-  for await (const page of readPages(context.firestore.collection(CLEANUP_TASKS))) {
-    for (const snapshot of page)
-      await runCleanupTask(context, { reference: snapshot.ref, task: snapshot.data() as CleanupTask });
-  }
-  for (const collection of COLLECTION_NAMES.filter((name) => !isScopeDocument(name)))
-    await purgeTombstones(context, collection);
-  await purgeTrash(context);
-  await removeOrphanedUploads(context);
-}
+export const PURGE_SWEEPS: Sweep[] = [
+  trashSweep,
+  cleanupTaskSweep,
+  uploadGrantSweep,
+  ...COLLECTION_NAMES.filter((name) => !isScopeDocument(name)).map(createTombstoneSweep),
+];

@@ -1,13 +1,12 @@
-import { createId, DAY_MS, getAccountToken } from '@cuemark/domain';
-import { startHttpServer } from '../../dev/scripts/httpServer';
+import { createId, DAY_MS, getAccountToken, getPrivateScope } from '@cuemark/domain';
+import { runWithAllowance } from '../../functions/src/data/ledgers/allowances';
 import { createAppleVerifier } from '../../functions/src/features/billing/appleVerifier';
-import { redeemPurchase } from '../../functions/src/features/billing/applyPurchase';
+import { preparePurchase, redeemPurchase } from '../../functions/src/features/billing/applyPurchase';
 import { assertEntitled } from '../../functions/src/data/ledgers/creditAccountStore';
-import { createGoogleVerifier } from '../../functions/src/features/billing/googleVerifier';
 import { handleStoreNotification } from '../../functions/src/features/billing/handleStoreNotification';
 import { createAppStoreSigner } from '../support/appStoreSigner';
 import { getServerContext } from '../support/emulatorAdmin';
-import { readLedger } from '../support/processingSeeds';
+import { chargeMinutes, readActivePlans, readLedger } from '../support/processingSeeds';
 
 const APP_ID = 'com.example.cuemark';
 const context = getServerContext();
@@ -49,9 +48,21 @@ describe('App Store', () => {
       callerId,
       await verifier.verifyReceipt({ store: 'apple', productId: 'ai_pro_monthly', receipt }),
     );
-  const sendNotification = (notificationType: string, signedTransactionInfo: string, sender = signer) =>
+  const sendNotification = (
+    notificationType: string,
+    signedTransactionInfo: string,
+    { sender = signer, renewalInfo = undefined } = {},
+  ) =>
     handleStoreNotification(context, verifier, 'apple', {
-      signedPayload: sender.signPayload({ notificationType, data: { ...app, signedTransactionInfo } }),
+      signedPayload: sender.signPayload({
+        notificationType,
+        data: {
+          ...app,
+          signedTransactionInfo,
+          signedRenewalInfo:
+            renewalInfo && sender.signPayload({ environment: app.environment, ...renewalInfo }),
+        },
+      }),
     });
 
   test('grants the signed product once, however often it is replayed', async () => {
@@ -73,7 +84,6 @@ describe('App Store', () => {
     ],
     ['no JWS', 'purchase_invalid', () => JSON.stringify(createTransaction())],
     ['another app', 'purchase_invalid', () => signTransaction({ bundleId: 'com.example.other' })],
-    ['the sandbox', 'purchase_invalid', () => signTransaction({ environment: 'Sandbox' })],
     [
       'the Xcode environment',
       'purchase_invalid',
@@ -90,13 +100,132 @@ describe('App Store', () => {
     expect(await readLedger(userId)).toEqual([]);
   });
 
-  test('a user in STORE_SANDBOX_USER_IDS can redeem a sandbox purchase', async () => {
+  test('sandbox purchases give 30 minutes each, 180 in a lifetime, and allowances that never renew', async () => {
+    const redeemSandboxPurchase = (fields: object) =>
+      redeemReceipt(signTransaction({ environment: 'Sandbox', transactionId: createId(), ...fields }));
+    // Renewals whose minutes expire unused do not count.
+    for (let periodIndex = 0; periodIndex < 8; periodIndex++)
+      await redeemSandboxPurchase({ expiresDate: addDays(100 + periodIndex) });
+    for (let packIndex = 0; packIndex < 6; packIndex++) {
+      expect(await readActivePlans(userId)).toEqual(['ai_basic 30']);
+      await chargeMinutes(userId, 30);
+      await redeemSandboxPurchase({
+        productId: 'minutes_600',
+        originalTransactionId: createId(),
+        expiresDate: undefined,
+      });
+    }
+    expect(await readActivePlans(userId)).toEqual(['ai_basic 0']);
+
+    const askAfter = (dayCount: number) =>
+      runWithAllowance(
+        { ...context, now: () => addDays(dayCount) },
+        getPrivateScope(userId),
+        'question',
+        async () => null,
+      );
+    await askAfter(0);
+    await context.firestore.doc(`users/${userId}/usage/personal`).update({ 'counters.question.count': 100 });
+    await expect(askAfter(62)).rejects.toMatchObject({
+      userMessage:
+        "You've reached your limit of 100 Assistant questions. The limits of a test purchase don't renew.",
+    });
+  });
+
+  test('a notification grants a purchase that the app never redeemed', async () => {
+    expect(await preparePurchase(context, userId)).toEqual({ ownedPlanIds: [] });
+    await sendNotification(
+      'SUBSCRIBED',
+      signTransaction({ appAccountToken: getAccountToken(userId).toUpperCase() }),
+    );
+    expect(await preparePurchase(context, userId)).toEqual({ ownedPlanIds: ['ai_basic_monthly'] });
+    expect(await readLedger(userId)).toEqual(['purchase 600']);
+  });
+
+  test('an upgrade starts at once and keeps the unused minutes', async () => {
+    const receipt = signTransaction({ expiresDate: addDays(20) });
+    await redeemReceipt(receipt);
+    await chargeMinutes(userId, 100);
+    await sendNotification(
+      'DID_CHANGE_RENEWAL_PREF',
+      signTransaction({ productId: 'ai_pro_monthly', transactionId: `${userId}-2` }),
+    );
+    await redeemReceipt(receipt);
+    expect(await readActivePlans(userId)).toEqual(['ai_pro 2900']);
+    expect(await readLedger(userId)).toEqual(['charge -100', 'purchase 2400', 'purchase 600']);
+  });
+
+  test('a downgrade takes nothing before the period ends, also when Apple bills it a day ahead', async () => {
+    const receipt = signTransaction({ productId: 'ai_pro_monthly', expiresDate: addDays(1) });
+    await redeemReceipt(receipt);
+    await sendNotification('DID_CHANGE_RENEWAL_PREF', receipt, {
+      renewalInfo: { autoRenewProductId: 'ai_basic_monthly' },
+    });
+    expect(await redeemReceipt(receipt)).toMatchObject([
+      { key: 'ai_pro', creditsMinutes: 2400, nextKey: 'ai_basic' },
+    ]);
+
+    await sendNotification(
+      'DID_RENEW',
+      signTransaction({ transactionId: `${userId}-2`, expiresDate: addDays(31) }),
+    );
+    expect(await readActivePlans(userId)).toEqual(['ai_basic 600', 'ai_pro 2400']);
+    expect(await readActivePlans(userId, addDays(2))).toEqual(['ai_basic 600']);
+  });
+
+  test('a billing grace period keeps the plan, and Restore does not shorten it', async () => {
+    const receipt = signTransaction();
+    await redeemReceipt(receipt);
+    await chargeMinutes(userId, 100);
+    const clock = jest.spyOn(context, 'now').mockReturnValue(addDays(30.1));
+    await sendNotification('DID_FAIL_TO_RENEW', receipt, {
+      renewalInfo: { gracePeriodExpiresDate: addDays(46) },
+    });
+    await redeemReceipt(receipt);
+    expect(await readActivePlans(userId, addDays(45))).toEqual(['ai_basic 500']);
+    expect(await readActivePlans(userId, addDays(47))).toEqual([]);
+
+    await sendNotification(
+      'DID_RENEW',
+      signTransaction({ transactionId: `${userId}-2`, expiresDate: addDays(60) }),
+    );
+    clock.mockRestore();
+    expect(await readActivePlans(userId, addDays(47))).toEqual(['ai_basic 600']);
+  });
+
+  test.each([
+    ['REFUND', 'REFUND_REVERSED'],
+    ['REFUND_REVERSED', 'REFUND'],
+  ])(
+    'a reversed refund returns the remaining minutes, with %s delivered before %s',
+    async (firstType, secondType) => {
+      const pack = { productId: 'minutes_120', expiresDate: undefined };
+      const refundedAt = Date.now() + 1000;
+      await redeemReceipt(signTransaction(pack));
+      await chargeMinutes(userId, 20);
+      const signRefund = (signedDate: number) =>
+        signTransaction({ ...pack, signedDate, revocationDate: signedDate });
+      const transactionByType = {
+        REFUND: signRefund(refundedAt),
+        REFUND_REVERSED: signTransaction({ ...pack, signedDate: refundedAt + 1000 }),
+      };
+      for (const type of [firstType, secondType, firstType])
+        await sendNotification(type, transactionByType[type]);
+      expect(await readActivePlans(userId)).toEqual(['ai_basic 100']);
+
+      await sendNotification('REFUND', signRefund(refundedAt + 2000));
+      await redeemReceipt(transactionByType.REFUND_REVERSED);
+      expect(await readActivePlans(userId)).toEqual([]);
+    },
+  );
+
+  test('a user in STORE_SANDBOX_USER_IDS gets a sandbox purchase in full', async () => {
     const environment = jest.replaceProperty(process, 'env', {
       ...process.env,
       STORE_SANDBOX_USER_IDS: `other, ${userId}`,
     });
     expect(await redeemReceipt(signTransaction({ environment: 'Sandbox' }))).toMatchObject([
-      { active: true },
+      { creditsMinutes: 600, isSandbox: false },
     ]);
     environment.restore();
   });
@@ -113,7 +242,9 @@ describe('App Store', () => {
     await redeemReceipt(signTransaction());
     const renewal = { transactionId: `${userId}-2`, expiresDate: addDays(60) };
     jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
-    expect(await sendNotification('DID_RENEW', signTransaction(renewal), otherSigner)).toBe(false);
+    expect(await sendNotification('DID_RENEW', signTransaction(renewal), { sender: otherSigner })).toBe(
+      false,
+    );
     expect(await readLedger(userId)).toEqual(['purchase 600']);
 
     await sendNotification('DID_RENEW', signTransaction(renewal));
@@ -172,143 +303,5 @@ describe('App Store', () => {
     await context.firestore.recursiveDelete(userReference);
     await sendNotification('DID_RENEW', signTransaction({ transactionId: `${userId}-2` }));
     expect(await userReference.listCollections()).toEqual([]);
-  });
-});
-
-describe('Google Play', () => {
-  const responseByPath = new Map<string, object | number>();
-  let server: Awaited<ReturnType<typeof startHttpServer>>;
-  let verifier: ReturnType<typeof createGoogleVerifier>;
-
-  beforeAll(async () => {
-    server = await startHttpServer((request, response) => {
-      const body =
-        request.headers.authorization === 'Bearer test' ? (responseByPath.get(request.url) ?? 400) : 401;
-      response.writeHead(typeof body === 'number' ? body : 200).end(JSON.stringify(body));
-    });
-    verifier = createGoogleVerifier({
-      apiUrl: server.url,
-      packageName: APP_ID,
-      getRequestHeaders: async () => new Headers({ authorization: 'Bearer test' }),
-    });
-  });
-  afterAll(() => server.stop());
-
-  function storeResponse(
-    resource: string,
-    body: object | number,
-    { token = createId(), packageName = APP_ID } = {},
-  ) {
-    responseByPath.set(
-      `/androidpublisher/v3/applications/${packageName}/purchases/${resource}/tokens/${token}`,
-      body,
-    );
-    return token;
-  }
-  const storeProduct = (fields = {}, location = {}) =>
-    storeResponse(
-      'productsv2',
-      {
-        productLineItem: [{ productId: 'minutes_120' }],
-        purchaseStateContext: { purchaseState: 'PURCHASED' },
-        obfuscatedExternalAccountId: getAccountToken(userId),
-        ...fields,
-      },
-      location,
-    );
-  const storeSubscription = ({
-    productId = 'ai_basic_monthly',
-    orderIndex = 0,
-    dayCount = 30,
-    token = createId(),
-    ...fields
-  } = {}) =>
-    storeResponse(
-      'subscriptionsv2',
-      {
-        lineItems: [
-          {
-            productId,
-            expiryTime: new Date(addDays(dayCount)).toISOString(),
-            latestSuccessfulOrderId: `${userId}..${orderIndex}`,
-          },
-        ],
-        externalAccountIdentifiers: { obfuscatedExternalAccountId: getAccountToken(userId) },
-        ...fields,
-      },
-      { token },
-    );
-  const redeemToken = async (receipt: string, productId = 'minutes_600') =>
-    redeemPurchase(context, userId, await verifier.verifyReceipt({ store: 'google', productId, receipt }));
-  const sendNotification = (fields: object) =>
-    handleStoreNotification(context, verifier, 'google', { packageName: APP_ID, ...fields });
-
-  test('grants the product that Google names, once, until it is voided', async () => {
-    const purchaseToken = storeProduct();
-    await redeemToken(purchaseToken);
-    expect(await redeemToken(purchaseToken)).toMatchObject([
-      { active: true, creditsMinutes: 120, expiresAt: null },
-    ]);
-    await sendNotification({
-      voidedPurchaseNotification: { purchaseToken, orderId: 'order', productType: 2 },
-    });
-    await redeemToken(purchaseToken);
-    expect(await readLedger(userId)).toEqual(['purchase 120', 'revocation -120']);
-    await expectNotEntitled();
-  });
-
-  test.each([
-    ['an unknown token', 'purchase_invalid', () => createId()],
-    ['a second spelling of a valid token', 'purchase_invalid', () => `./${storeProduct()}`],
-    [
-      'a purchase in another app',
-      'purchase_invalid',
-      () => storeProduct({}, { packageName: 'com.example.other' }),
-    ],
-    [
-      'a pending payment',
-      'purchase_invalid',
-      () => storeProduct({ purchaseStateContext: { purchaseState: 'PENDING' } }),
-    ],
-    ['a test purchase', 'purchase_invalid', () => storeProduct({ testPurchaseContext: { fopType: 'TEST' } })],
-    [
-      "another account's purchase",
-      'purchase_other_account',
-      () => storeProduct({ obfuscatedExternalAccountId: getAccountToken('other') }),
-    ],
-  ])('%s grants nothing', async (_name, code, createToken) => {
-    await expect(redeemToken(createToken())).rejects.toMatchObject({ code });
-    expect(await readLedger(userId)).toEqual([]);
-  });
-
-  test('an outage of the API rejects a notification, so that it is sent again', async () => {
-    const purchaseToken = storeResponse('subscriptionsv2', 503);
-    await expect(sendNotification({ subscriptionNotification: { purchaseToken } })).rejects.toThrow(
-      'status 503',
-    );
-  });
-
-  test('a subscription renews, is replaced by an upgrade, and expires', async () => {
-    const token = storeSubscription();
-    await redeemToken(token, 'ai_basic_monthly');
-    await sendNotification({
-      subscriptionNotification: { purchaseToken: storeSubscription({ token, orderIndex: 1, dayCount: 60 }) },
-    });
-    expect(await readLedger(userId)).toEqual(['expiry -600', 'purchase 600', 'renewal 600']);
-
-    const upgrade = {
-      token: createId(),
-      productId: 'ai_pro_monthly',
-      orderIndex: 2,
-      linkedPurchaseToken: token,
-    };
-    expect(await redeemToken(storeSubscription(upgrade), 'ai_pro_monthly')).toMatchObject([
-      { key: 'ai_basic', active: false, creditsMinutes: 0 },
-      { key: 'ai_pro', active: true, creditsMinutes: 2400 },
-    ]);
-    await sendNotification({
-      subscriptionNotification: { purchaseToken: storeSubscription({ ...upgrade, dayCount: -1 }) },
-    });
-    await expectNotEntitled();
   });
 });

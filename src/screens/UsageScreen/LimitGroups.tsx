@@ -1,0 +1,89 @@
+import {
+  DAILY_LIMITS,
+  isNearLimit,
+  type LimitStatus,
+  MAX_ACTIVE_JOB_COUNT,
+  type MonthlyAllowanceKind,
+} from '@cuemark/domain';
+import { formatLimitStatus } from '../../billing';
+import { ProgressBar, SettingsGroup, Stack, Text } from '../../components';
+import { useEntitlements } from '../../hooks/useEntitlements';
+import { useRecords } from '../../hooks/useRecords';
+import { useAllowanceStatus, useStorageStatus } from '../../hooks/useUsage';
+import { formatDateTime, formatFileSize } from '../../utils/format';
+import { useStyles } from './UsageScreen.styles';
+
+const PROCESSING_LIMITS_TEXT = `${MAX_ACTIVE_JOB_COUNT} recordings are processed at a time, and the rest wait their turn. After ${DAILY_LIMITS.failedJob} failed recordings in a day, or ${DAILY_LIMITS.refundedMinute / 60} hours of them, processing pauses until the next day.`;
+
+interface LimitRowProps {
+  title: string;
+  status: LimitStatus;
+  formatValue?: (value: number) => string;
+}
+
+function LimitRow({ title, status, formatValue }: LimitRowProps) {
+  const styles = useStyles();
+  const isNear = isNearLimit(status);
+  return (
+    <Stack gap="sm" style={styles.limitRow}>
+      <Stack direction="row" justify="space-between" gap="sm" wrap>
+        <Text variant="rowTitle" style={styles.limitTitle}>
+          {title}
+        </Text>
+        <Text variant="mono" color={isNear ? 'warning' : 'textSecondary'}>
+          {formatLimitStatus(status, formatValue)}
+        </Text>
+      </Stack>
+      <ProgressBar
+        label={title}
+        progress={Math.min(1, status.used / status.limit)}
+        color={isNear ? 'warning' : 'accent'}
+      />
+    </Stack>
+  );
+}
+
+function StorageRow({ title, orgId }: { title: string; orgId: string | null }) {
+  return <LimitRow title={title} status={useStorageStatus(orgId)} formatValue={formatFileSize} />;
+}
+
+function AllowanceRow({ title, kind }: { title: string; kind: MonthlyAllowanceKind }) {
+  return <LimitRow title={title} status={useAllowanceStatus(kind)} />;
+}
+
+export function StorageLimitGroup() {
+  const organizations = useRecords('organizations');
+  const organizationText =
+    organizations.length > 0 ? " Each member's plan adds its storage to the organisation's." : '';
+  return (
+    <SettingsGroup
+      title="Cloud storage"
+      footnote={`When it's full, new files stay on your phone and nothing is deleted.${organizationText}`}
+    >
+      <StorageRow title="Private" orgId={null} />
+      {organizations.map(({ id, name }) => (
+        <StorageRow key={id} title={name} orgId={id} />
+      ))}
+    </SettingsGroup>
+  );
+}
+
+export function AllowanceGroup() {
+  const { hasAi, hasComic } = useEntitlements();
+  const { resetsAt } = useAllowanceStatus('generation');
+  if (!hasAi && !hasComic) return null;
+  const resetText =
+    resetsAt === null
+      ? "A test purchase gives a few minutes and small limits, which don't renew."
+      : `These use no minutes, and renew on ${formatDateTime(resetsAt)}.`;
+  return (
+    <SettingsGroup
+      title={resetsAt === null ? 'Test limits' : 'This month'}
+      footnote={hasAi ? `${resetText} ${PROCESSING_LIMITS_TEXT}` : resetText}
+    >
+      {hasAi && <AllowanceRow title="Assistant questions" kind="question" />}
+      <AllowanceRow title="Rewrites, Skills and comics" kind="generation" />
+      {hasAi && <AllowanceRow title="Document and photo scans" kind="extraction" />}
+    </SettingsGroup>
+  );
+}
