@@ -13,4 +13,5 @@ export * from './processing';
 export * from './products';
 export * from './profile';
 export * from './skills';
+export * from './support';
 export * from './sync';

@@ -3,6 +3,7 @@ import { FirebaseError } from 'firebase/app';
 import { type Functions, FunctionsError, httpsCallable } from 'firebase/functions';
 import { z } from 'zod';
 import type { FunctionsClient } from '../types';
+import { diagnosticLog } from '../utils/diagnosticLog';
 
 const DEFAULT_TIMEOUT_MS = MINUTE_MS;
 
@@ -65,8 +66,10 @@ export function createFunctionsClient(
         return output.parse(
           onChunk ? await callWithStream(callable, input, timeoutMs, onChunk) : (await callable(input)).data,
         );
-      } catch (error) {
-        throw toAppError(error);
+      } catch (cause) {
+        const error = toAppError(cause);
+        diagnosticLog.addEntry(name, error);
+        throw error;
       }
     },
   };

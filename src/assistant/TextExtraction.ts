@@ -1,4 +1,12 @@
-import { type Attachment, extractAttachmentTextContract, meetsRequirement, SECOND_MS } from '@cuemark/domain';
+import {
+  type Attachment,
+  createUsage,
+  extractAttachmentTextContract,
+  getAllowanceStatus,
+  getUsageId,
+  meetsRequirement,
+  SECOND_MS,
+} from '@cuemark/domain';
 import { Semaphore } from 'async-mutex';
 import type { MediaTransfers } from '../media';
 import type { LocalDatabase } from '../storage';
@@ -39,6 +47,9 @@ export class TextExtraction {
         !meetsRequirement(entitlements.getAll(), { feature: 'ai' }, getServerTime(database, clock))
       )
         return;
+      const usage = database.getTable('usage').get(getUsageId(null)) ?? createUsage(null);
+      const { used, limit } = getAllowanceStatus(usage, entitlements.getAll(), 'extraction', clock.now());
+      if (used >= limit) return;
       await Promise.all(
         this.requestTexts(
           attachments.findBy('textStatus', 'none').filter(({ ownerId }) => ownerId === database.ownerId),

@@ -1,4 +1,5 @@
 import { useCallback, useLayoutEffect, useRef, useState } from 'react';
+import { diagnosticLog } from '../utils/diagnosticLog';
 import { getErrorMessage } from '../utils/getErrorMessage';
 import { useToast } from './ToastHost';
 
@@ -26,6 +27,7 @@ export function useAsyncAction<Args extends unknown[]>(
         try {
           await handlerRef.current(...args);
         } catch (error) {
+          diagnosticLog.addEntry('User action', error);
           showErrorToast(getErrorMessage(error));
         } finally {
           isPendingRef.current = false;

@@ -1,5 +1,6 @@
 import { loadPreferencesStore } from '../stores/preferencesStore';
 import type { AppDependencies } from '../types';
+import { diagnosticLog } from '../utils/diagnosticLog';
 import { createAccountServices } from './createAccountServices';
 import { createQueryClient } from './createQueryClient';
 import { createSession } from './session';
@@ -9,6 +10,7 @@ export type AppRuntime = Awaited<ReturnType<typeof startAppRuntime>>;
 const runtimeByDependencies = new WeakMap<AppDependencies, Promise<AppRuntime>>();
 
 async function startAppRuntime(dependencies: AppDependencies) {
+  void diagnosticLog.attachStorage(dependencies.keyValueStorage);
   const preferences = await loadPreferencesStore(dependencies.keyValueStorage);
   const session = createSession(dependencies, preferences, createAccountServices);
   return { preferences, session, queryClient: createQueryClient(session.store, dependencies.network) };

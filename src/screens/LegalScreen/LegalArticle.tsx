@@ -1,12 +1,7 @@
+import type { LegalDocument } from '@cuemark/domain';
 import { View } from 'react-native';
 import { Stack, Text } from '../../components';
 import { useStyles } from './LegalArticle.styles';
-
-export interface LegalDocument {
-  introduction: string;
-  revisionDate: string;
-  sections: { heading: string; paragraphs: string[] }[];
-}
 
 export function LegalArticle({ introduction, revisionDate, sections }: LegalDocument) {
   const styles = useStyles();

@@ -1,11 +1,10 @@
+import { PRIVACY_POLICY, TERMS_OF_USE } from '@cuemark/domain';
 import { Header, Screen } from '../../components';
 import type { ScreenProps } from '../../types';
 import { LegalArticle } from './LegalArticle';
 import { LicenseList } from './LicenseList';
-import { PRIVACY_POLICY } from './privacyPolicy';
-import { TERMS_OF_USE } from './termsOfUse';
 
-const TITLES = { privacy: 'Privacy policy', terms: 'Terms of use', licenses: 'Licences' };
+const TITLES = { privacy: PRIVACY_POLICY.title, terms: TERMS_OF_USE.title, licenses: 'Licences' };
 
 export function LegalScreen({ navigation, route }: ScreenProps<'Legal'>) {
   const { page } = route.params;

@@ -1,3 +1,4 @@
+import { ACCOUNT_DELETION_PARAGRAPHS } from '@cuemark/domain';
 import LogOut from 'lucide-react-native/icons/log-out';
 import UserX from 'lucide-react-native/icons/user-x';
 import {
@@ -14,8 +15,7 @@ import { describeSignOut } from './describeSignOut';
 
 const DELETION_CONFIRMATION: ConfirmOptions = {
   title: 'Delete your account?',
-  message:
-    "Your private notes, recordings, clients, products and unused AI minutes are erased from all your devices and our servers. This can't be undone, so export anything you want to keep first.\n\nA subscription keeps renewing until you cancel it in the App Store or Google Play.",
+  message: ACCOUNT_DELETION_PARAGRAPHS.join('\n\n'),
   confirmLabel: 'Delete account for good',
   destructive: true,
 };

@@ -11,6 +11,7 @@ import { AccountActions } from './AccountActions';
 import { AccountSection } from './AccountSection';
 import { AppearanceItem } from './AppearanceItem';
 import { DataSection } from './DataSection';
+import { DiagnosticLogItem } from './DiagnosticLogItem';
 import { PlanSection } from './PlanSection';
 import { WorkspaceSection } from './WorkspaceSection';
 
@@ -59,6 +60,7 @@ export function MeScreen() {
             onPress={() => navigation.navigate('Legal', { page })}
           />
         ))}
+        <DiagnosticLogItem />
       </SettingsGroup>
       {account && <AccountActions />}
       <Text variant="caption" color="textTertiary" align="center">

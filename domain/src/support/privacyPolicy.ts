@@ -1,6 +1,7 @@
-import type { LegalDocument } from './LegalArticle';
+import type { LegalDocument } from './legalDocument';
 
 export const PRIVACY_POLICY: LegalDocument = {
+  title: 'Privacy policy',
   introduction: 'Your recordings stay on your phone until you ask for AI or share them with your team.',
   revisionDate: '7 January 2027',
   sections: [
@@ -46,6 +47,13 @@ export const PRIVACY_POLICY: LegalDocument = {
       ],
     },
     {
+      heading: 'Reports, logs and limits',
+      paragraphs: [
+        'If you report something that AI wrote, we can read it and your comment for 90 days. Your phone keeps a short log of errors, without your content, which reaches us only if you share it.',
+        'Our servers log requests and failures with your account id and network address, and count your storage, AI use and sign-in attempts to prevent abuse.',
+      ],
+    },
+    {
       heading: 'Who else handles your data',
       paragraphs: [
         "Sign-in, the database and processing run on Google's Firebase, and a mail service delivers your codes. Data is encrypted in transit, but not end to end. Cuemark has no advertising and no analytics, and we don't sell your data.",
@@ -54,7 +62,7 @@ export const PRIVACY_POLICY: LegalDocument = {
     {
       heading: 'Exporting and deleting',
       paragraphs: [
-        'A deleted note stays in the trash for 30 days. Then it is removed, with its audio, from your phone and our servers.',
+        'A deleted note stays in the trash for 30 days. Then it is removed, with its audio, from your phone and our servers. Our own backups keep deleted data for up to 30 days more.',
         'In Me, "Export everything" gives you a copy of your data, and "Delete account" removes your account and its private data from our servers, and from each of your devices when it next connects. For that we keep only its random identifier and the date. Signing out keeps your data on this phone, hidden until you sign in again.',
       ],
     },

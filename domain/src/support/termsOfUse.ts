@@ -1,6 +1,7 @@
-import type { LegalDocument } from './LegalArticle';
+import type { LegalDocument } from './legalDocument';
 
 export const TERMS_OF_USE: LegalDocument = {
+  title: 'Terms of use',
   introduction: 'What you record is yours. By using Cuemark you agree to these terms.',
   revisionDate: '7 January 2027',
   sections: [
@@ -45,6 +46,7 @@ export const TERMS_OF_USE: LegalDocument = {
     {
       heading: 'Fair use',
       paragraphs: [
+        'Each plan has limits on cloud storage and AI use, which Me shows under Usage. Reaching one never deletes anything.',
         "Don't try to reach other people's data, get around payment or disrupt the service. We may suspend an account that does.",
       ],
     },

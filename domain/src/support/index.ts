@@ -1,0 +1,5 @@
+export * from './accountDeletionTexts';
+export * from './legalDocument';
+export * from './privacyPolicy';
+export * from './report';
+export * from './termsOfUse';
