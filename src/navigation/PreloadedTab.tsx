@@ -2,7 +2,7 @@ import { SECOND_MS } from '@cuemark/domain';
 import { useIsFocused } from '@react-navigation/native';
 import { type PropsWithChildren, startTransition, useEffect, useState } from 'react';
 
-/** Leaves time for `scheduleCacheWarmUp`, which prepares the tabs' lists. */
+/** Leaves time for `warmCaches`, which prepares the tabs' lists. */
 const PRELOAD_DELAY_MS = 4 * SECOND_MS;
 const PRELOAD_INTERVAL_MS = 400;
 

@@ -1,3 +1,4 @@
+import { runInBackground } from '../utils/logError';
 import type { AccountContext } from './accountContext';
 import { createAssistantServices } from './assistantServices';
 import { createCaptureServices } from './captureServices';
@@ -7,7 +8,7 @@ import { createNoteServices } from './noteServices';
 import { createOrganizationServices } from './organizationServices';
 import { createProcessingServices } from './processingServices';
 import { createSyncServices } from './syncServices';
-import { scheduleCacheWarmUp } from './warmCaches';
+import { warmCaches } from './warmCaches';
 
 export type AccountServices = ReturnType<typeof createAccountServices>;
 
@@ -19,6 +20,6 @@ export function createAccountServices(context: AccountContext) {
   const withProcessing = { ...withMedia, ...createProcessingServices(withMedia) };
   const withAssistant = { ...withProcessing, ...createAssistantServices(withProcessing) };
   const withNotes = { ...withAssistant, ...createNoteServices(withAssistant) };
-  scheduleCacheWarmUp(withNotes);
+  runInBackground('Warming caches', warmCaches(withNotes));
   return { ...withNotes, ...createCaptureServices(withNotes), ...createClientServices(withNotes) };
 }

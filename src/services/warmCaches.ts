@@ -1,14 +1,14 @@
-import { cacheClientCriteria, cacheProductCriteria, SECOND_MS } from '@cuemark/domain';
+import { cacheClientCriteria, cacheProductCriteria } from '@cuemark/domain';
 import { cacheClientListKeys, cacheClientOrder, groupFollowUpsByClientId } from '../clients';
 import { cacheProductListKeys, cacheProductOrder } from '../products';
 import type { LocalDatabase } from '../storage';
 import { runInBackground } from '../utils/logError';
 import { TimeSlicer } from '../utils/TimeSlicer';
+import { waitForState } from '../utils/waitForState';
+import { yieldToEventLoop } from '../utils/yieldToEventLoop';
 import type { AccountContext } from './accountContext';
 import type { NoteServices } from './noteServices';
 
-/** Keeps this work out of start-up, yet ahead of the reminder scheduler, which reads clients and to-dos. */
-const WARM_UP_DELAY_MS = SECOND_MS;
 const RECORD_BATCH_SIZE = 16;
 
 async function loadTables(database: LocalDatabase, slicer: TimeSlicer): Promise<void> {
@@ -41,13 +41,12 @@ async function warmRecordCaches(database: LocalDatabase, slicer: TimeSlicer): Pr
 }
 
 /** Computes in short slices what the first search, list or match would otherwise compute all at once. */
-export function scheduleCacheWarmUp({ database, search, onDispose }: AccountContext & NoteServices): void {
-  async function warmCaches() {
-    const slicer = new TimeSlicer();
-    runInBackground('Opening the search index', search.openIndex());
-    await loadTables(database, slicer);
-    await warmRecordCaches(database, slicer);
-  }
-  const timeout = setTimeout(() => runInBackground('Warming caches', warmCaches()), WARM_UP_DELAY_MS);
-  onDispose(() => clearTimeout(timeout));
+export async function warmCaches({ database, search }: AccountContext & NoteServices): Promise<void> {
+  await yieldToEventLoop();
+  const slicer = new TimeSlicer();
+  runInBackground('Opening the search index', search.openIndex());
+  await loadTables(database, slicer);
+  // Notes is the visible tab, so its search comes first.
+  await waitForState(search.store, ({ pendingCount }) => pendingCount === 0);
+  await warmRecordCaches(database, slicer);
 }
