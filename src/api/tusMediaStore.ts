@@ -8,15 +8,19 @@ import {
   removeMediaContract,
 } from '@cuemark/domain';
 import type { FileStore, MediaStore, ServerConnection, TransferOptions } from '../types';
+import { concatBytes } from '../utils/concatBytes';
+import { runWithStallTimeout } from './runWithStallTimeout';
 import { createTransferError, runTusUpload, TRANSFER_CHUNK_BYTES } from './tusUpload';
 
 const PARTIAL_CONTENT_STATUS = 206;
 
+/** Streams the body, so that a slow connection reports progress and is not taken for a stalled one. */
 async function fetchChunk(
   { url, token }: MediaGrant,
   offset: number,
-  signal?: AbortSignal,
-): Promise<Uint8Array> {
+  signal: AbortSignal | undefined,
+  onPart: (part: Uint8Array) => void,
+): Promise<void> {
   const throwNetworkError = (error: unknown): never => {
     throw createTransferError(undefined, error);
   };
@@ -25,8 +29,14 @@ async function fetchChunk(
     Range: `bytes=${offset}-${offset + TRANSFER_CHUNK_BYTES - 1}`,
   };
   const response = await fetch(url, { headers, signal }).catch(throwNetworkError);
-  if (response.status !== PARTIAL_CONTENT_STATUS) throw createTransferError(response.status);
-  return new Uint8Array(await response.arrayBuffer().catch(throwNetworkError));
+  if (response.status !== PARTIAL_CONTENT_STATUS || !response.body)
+    throw createTransferError(response.status);
+  const reader = response.body.getReader();
+  for (;;) {
+    const { value: part } = await reader.read().catch(throwNetworkError);
+    if (!part) return;
+    onPart(part);
+  }
 }
 
 /** A long transfer outlives its token: repeats `transfer`, which gets a new one, while it makes progress. */
@@ -40,7 +50,7 @@ async function runWithTokenRenewal(
     options.onProgress?.(fraction);
   };
   try {
-    await runTransfer({ ...options, onProgress });
+    await runWithStallTimeout({ ...options, onProgress }, runTransfer);
   } catch (error) {
     if (!hasProgressed || !hasErrorCode(error, 'media_token_expired')) throw error;
     await runWithTokenRenewal(options, runTransfer);
@@ -65,11 +75,18 @@ export function createTusMediaStore({ functions }: ServerConnection, files: File
       await files.appendFile(partialPath, '');
       await runWithTokenRenewal(options, async ({ onProgress, signal }) => {
         const grant = await functions.call(authorizeDownloadContract, { remoteUrl });
-        for (let offset = (await files.getSize(partialPath)) ?? 0; offset < grant.sizeBytes;) {
-          const chunk = await fetchChunk(grant, offset, signal);
-          await files.appendFile(partialPath, chunk);
-          offset += chunk.length;
-          onProgress?.(offset / grant.sizeBytes);
+        let offset = (await files.getSize(partialPath)) ?? 0;
+        while (offset < grant.sizeBytes) {
+          const parts: Uint8Array[] = [];
+          try {
+            await fetchChunk(grant, offset, signal, (part) => {
+              parts.push(part);
+              offset += part.length;
+              onProgress?.(offset / grant.sizeBytes);
+            });
+          } finally {
+            await files.appendFile(partialPath, concatBytes(parts));
+          }
         }
       });
       await files.moveFile(partialPath, localPath);

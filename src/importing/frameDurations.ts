@@ -1,5 +1,7 @@
-// Durations of headerless frame streams, which music-metadata does not read (AMR) or only estimates (MP3).
+// Durations of headerless frame streams, which music-metadata does not read (AMR), only estimates (MP3) or
+// reads with several promises per frame (ADTS).
 import { SECOND_MS } from '@cuemark/domain';
+import { getDurationMs, readFrameHeader } from '../recording/adtsCodec';
 import { readAscii, scanRecords, type StoredFile } from './storedFile';
 
 const AMR_FRAME_DURATION_MS = 20;
@@ -37,6 +39,24 @@ export async function measureAmrDurationMs(file: StoredFile): Promise<number> {
   return frameCount * AMR_FRAME_DURATION_MS;
 }
 
+function getId3TagSize(view: DataView, index: number): number {
+  return (
+    ID3_HEADER_SIZE_BYTES +
+    [6, 7, 8, 9].reduce((size, offset) => size * 128 + view.getUint8(index + offset), 0)
+  );
+}
+
+export async function measureAdtsDurationMs(file: StoredFile): Promise<number> {
+  let durationMs = 0;
+  await scanRecords(file, 0, (view, index) => {
+    const frame = readFrameHeader(view, index);
+    if (!frame) return view.getUint32(index) >>> 8 === ID3_SIGNATURE ? getId3TagSize(view, index) : 1;
+    durationMs += getDurationMs(1, frame.sampleRate);
+    return frame.end - index;
+  });
+  return durationMs;
+}
+
 /** A Xing or Info frame has no audio, and subtracts the delay and padding that the encoder added. */
 function getFirstFrameSampleCount(view: DataView, index: number, frameSampleCount: number): number {
   const tagIndex = readAscii(view, index, XING_SEARCH_LENGTH).search(/Xing|Info/);
@@ -50,10 +70,7 @@ export async function measureMp3DurationMs(file: StoredFile): Promise<number> {
   let durationMs = 0;
   await scanRecords(file, 0, (view, index) => {
     const header = view.getUint32(index);
-    if (header >>> 8 === ID3_SIGNATURE) {
-      const tagSize = [6, 7, 8, 9].reduce((size, offset) => size * 128 + view.getUint8(index + offset), 0);
-      return ID3_HEADER_SIZE_BYTES + tagSize;
-    }
+    if (header >>> 8 === ID3_SIGNATURE) return getId3TagSize(view, index);
     if (((header >>> 16) & LAYER_3_SYNC.mask) !== LAYER_3_SYNC.value) return 1;
     const version = MPEG_VERSIONS[(header >>> 19) & 3];
     const bitrateKbps = version?.bitrates[(header >>> 12) & 0xf];

@@ -5,7 +5,7 @@ import { parseFromTokenizer } from 'music-metadata';
 import { measureCafDurationMs, measureMp4FragmentsMs, measureWebmDurationMs } from './containerDurations';
 import { createTokenizer } from './createTokenizer';
 import { FILE_FORMATS, type FileFormat, splitFileName } from './fileFormats';
-import { measureAmrDurationMs, measureMp3DurationMs } from './frameDurations';
+import { measureAdtsDurationMs, measureAmrDurationMs, measureMp3DurationMs } from './frameDurations';
 import { createImportError } from './importErrors';
 import type { StoredFile } from './storedFile';
 
@@ -48,6 +48,7 @@ async function detectExtension(file: StoredFile, fileName: string): Promise<stri
 }
 
 async function measureDurationMs(file: StoredFile, { extension }: FileFormat): Promise<number> {
+  if (extension === 'aac') return measureAdtsDurationMs(file);
   if (extension === 'amr') return measureAmrDurationMs(file);
   if (extension === 'caf') return measureCafDurationMs(file);
   if (extension === 'mp3') return measureMp3DurationMs(file);

@@ -1,5 +1,6 @@
 import { createAuthPersistence } from './authPersistence';
 import { createBlePlxTransport } from './blePlxTransport';
+import { createYieldingFileStore } from './createYieldingFileStore';
 import { createExpoAudioCapture } from './expoAudioCapture';
 import { expoFileStore } from './expoFileStore';
 import { createExpoReminders } from './expoReminders';
@@ -9,10 +10,11 @@ import { removeTemporaryFiles } from './removeTemporaryFiles';
 import { createSystemAdapters } from './systemAdapters';
 
 export function createPhoneAdapters() {
+  const files = createYieldingFileStore(expoFileStore);
   return {
     ...createSystemAdapters(),
-    files: expoFileStore,
-    audioCapture: createExpoAudioCapture(expoFileStore),
+    files,
+    audioCapture: createExpoAudioCapture(files),
     bluetooth: createBlePlxTransport(),
     reminders: createExpoReminders(),
     sharing: expoSharing,

@@ -39,8 +39,7 @@ export const expoFilePicker: FilePicker = {
     return { kind: 'picked', files };
   },
   async pickPhotos({ allowsMultiple }) {
-    if (!(await ImagePicker.requestMediaLibraryPermissionsAsync()).granted)
-      return { kind: 'permission_denied' };
+    // The system's picker runs outside the app and needs no permission.
     return toPickResult(
       await ImagePicker.launchImageLibraryAsync({
         ...PHOTO_OPTIONS,
@@ -51,5 +50,9 @@ export const expoFilePicker: FilePicker = {
   async capturePhoto() {
     if (!(await ImagePicker.requestCameraPermissionsAsync()).granted) return { kind: 'permission_denied' };
     return toPickResult(await ImagePicker.launchCameraAsync(PHOTO_OPTIONS));
+  },
+  async consumePendingPhotos() {
+    const result = await ImagePicker.getPendingResultAsync();
+    return result && 'assets' in result ? toPickResult(result) : { kind: 'cancelled' };
   },
 };

@@ -24,17 +24,22 @@ interface AdtsFrame {
 
 const toDataView = (bytes: Uint8Array) => new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
 
+/** Null unless a frame header begins at `start`. The frame can end beyond `view`. */
+export function readFrameHeader(view: DataView, start: number): AdtsFrame | null {
+  const syncWord = view.getUint16(start);
+  if ((syncWord & 0xfff6) !== 0xfff0) return null;
+  const fields = view.getUint32(start + 2);
+  const sampleRate = SAMPLE_RATES[(fields >>> 26) & 0xf];
+  const payloadStart = start + HEADER_LENGTH + (syncWord & 1 ? 0 : CRC_LENGTH);
+  const end = start + ((fields >>> 5) & 0x1fff);
+  return sampleRate === undefined || end <= payloadStart ? null : { start, payloadStart, end, sampleRate };
+}
+
 /** The first complete frame at or after `offset`. Bytes that start no frame header are skipped. */
 function findFrame(view: DataView, offset: number): AdtsFrame | null {
   for (let start = offset; start + HEADER_LENGTH <= view.byteLength; start++) {
-    const syncWord = view.getUint16(start);
-    if ((syncWord & 0xfff6) !== 0xfff0) continue;
-    const fields = view.getUint32(start + 2);
-    const sampleRate = SAMPLE_RATES[(fields >>> 26) & 0xf];
-    const payloadStart = start + HEADER_LENGTH + (syncWord & 1 ? 0 : CRC_LENGTH);
-    const end = start + ((fields >>> 5) & 0x1fff);
-    if (sampleRate === undefined || end <= payloadStart) continue;
-    return end <= view.byteLength ? { start, payloadStart, end, sampleRate } : null;
+    const frame = readFrameHeader(view, start);
+    if (frame) return frame.end <= view.byteLength ? frame : null;
   }
   return null;
 }
@@ -49,7 +54,7 @@ function readConfig(view: DataView, { start, sampleRate }: AdtsFrame): AacConfig
   };
 }
 
-function getDurationMs(frameCount: number, sampleRate: number): number {
+export function getDurationMs(frameCount: number, sampleRate: number): number {
   return (frameCount * SAMPLES_PER_FRAME * SECOND_MS) / sampleRate;
 }
 

@@ -1,6 +1,6 @@
 import { createAttachmentSearchSource } from '../assistant';
 import { createNoteSharing, type NoteSharing } from '../exporting';
-import { createImporter, type Importer } from '../importing';
+import { createImporter, type Importer, startPhotoRecovery } from '../importing';
 import { purgeExpiredNotes } from '../notes';
 import { createPlayer, type Player } from '../playback';
 import { createNoteSearch, createSearchSources, type NoteSearch } from '../search';
@@ -53,6 +53,7 @@ export function createNoteServices(context: NoteContext): NoteServices {
   const noteSharing = createNoteSharing({ database, files, sharing, noteResults, getAudioUri });
   onDispose(() => player.dispose());
   onDispose(() => importer.waitUntilIdle());
+  onDispose(startPhotoRecovery(context, importer));
 
   startTrashPurge(context);
   runInBackground(

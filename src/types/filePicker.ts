@@ -13,4 +13,6 @@ export interface FilePicker {
   pickDocuments(options: { mimeTypes: string[]; allowsMultiple: boolean }): Promise<PickResult>;
   pickPhotos(options: { allowsMultiple: boolean }): Promise<PickResult>;
   capturePhoto(): Promise<PickResult>;
+  /** The result of a photo request that never resolved because Android destroyed the activity. */
+  consumePendingPhotos(): Promise<PickResult>;
 }

@@ -2,7 +2,7 @@ import { TimeSlicer } from './TimeSlicer';
 
 const DEFAULT_BATCH_SIZE = 250;
 
-/** Maps `items` in time slices. A single batch never waits for a timer, which Android stops in the background. */
+/** Maps `items` in time slices. A single batch does not yield. */
 export async function mapInSlices<Item, Result>(
   items: readonly Item[],
   mapItem: (item: Item) => Result,

@@ -6,7 +6,7 @@ import Paperclip from 'lucide-react-native/icons/paperclip';
 import { useState } from 'react';
 import { useRecordsBy } from '../../hooks/useRecords';
 import { useServices } from '../../hooks/useServices';
-import { addAttachments, ANY_MIME_TYPE, type AttachmentParent } from '../../importing';
+import { ANY_MIME_TYPE, type AttachmentParent, pickAttachments } from '../../importing';
 import type { PickedFile } from '../../types';
 import { ActionSheet } from '../ActionSheet';
 import { SettingsGroup } from '../SettingsGroup';
@@ -30,7 +30,7 @@ export function AttachmentList({ parent, title = 'Attachments', readOnly = false
   const parentField = parent.noteId ? 'noteId' : 'productId';
   const attachments = useRecordsBy('attachments', parentField, parent[parentField] ?? null);
   const [attachFiles, isAttaching] = useAsyncAction(async (pickFiles: () => Promise<PickedFile[]>) =>
-    addAttachments(services, parent, await pickFiles()),
+    pickAttachments(services, parent, pickFiles),
   );
   if (readOnly && attachments.length === 0) return null;
 

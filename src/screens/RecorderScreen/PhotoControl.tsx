@@ -4,7 +4,7 @@ import Images from 'lucide-react-native/icons/images';
 import { useState } from 'react';
 import { ActionSheet, Button, useAsyncAction, useFilePicker } from '../../components';
 import { useServices } from '../../hooks/useServices';
-import { addAttachments } from '../../importing';
+import { pickAttachments } from '../../importing';
 import type { PickedFile } from '../../types';
 import { formatOffset } from '../../utils/format';
 
@@ -15,7 +15,7 @@ export function PhotoControl({ note }: { note: Note }) {
   const [atMs, setAtMs] = useState(0);
   const [addPhotos] = useAsyncAction(async (pickFiles: () => Promise<PickedFile[]>) => {
     const scope = { userId: note.ownerId, orgId: note.orgId };
-    await addAttachments(services, { noteId: note.id, scope, atMs }, await pickFiles());
+    await pickAttachments(services, { noteId: note.id, scope, atMs }, pickFiles);
   });
 
   function openSheet() {

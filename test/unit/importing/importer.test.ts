@@ -60,6 +60,7 @@ const AUDIO_CASES = [
   ['m4a', 'fragmented', () => encodeAudio('mp4', '-movflags empty_moov -frag_duration 500000')],
   ['3gp', 'AAC', () => encodeAudio('3gp', '-c:a aac')],
   ['aac', 'ADTS', () => encodeAudio('aac')],
+  ['aac', 'ADTS after an ID3 tag', () => encodeAudio('aac', '-write_id3v2 1 -metadata title=Visit')],
   ['aiff', 'PCM', () => encodeAudio('aiff')],
   ['flac', 'lossless', () => encodeAudio('flac')],
   ['ogg', 'Vorbis', () => encodeAudio('ogg')],
