@@ -13,6 +13,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
 import getPort from 'get-port';
+import { SECRETS } from '../../functions/src/data/common/environment';
 import { ROOT_DIRECTORY } from '../../scripts/serverBundle';
 import { LOOPBACK_HOST, PROJECT_ID } from '../devApi';
 import { addCleanup } from './cleanup';
@@ -83,9 +84,18 @@ async function writeConfiguration({ directory, ports }: EmulatorOptions): Promis
   writeFileSync(path.join(directory, 'firebase.json'), JSON.stringify(configuration, null, 2));
 }
 
+/** Every secret needs a value, or the emulator asks Secret Manager for it. */
+function writeSecrets({ directory, environment }: EmulatorOptions): void {
+  const lines = Object.values(SECRETS).map(
+    (name) => `${name}=${JSON.stringify(environment[name] || process.env[name] || 'unused')}\n`,
+  );
+  writeFileSync(path.join(directory, 'functions', '.secret.local'), lines.join(''), { mode: 0o600 });
+}
+
 export async function startEmulators(options: EmulatorOptions): Promise<void> {
   const { directory, environment, isPersistent, emulatorNames } = options;
   await writeConfiguration(options);
+  writeSecrets(options);
   const logPath = path.join(directory, 'emulators.log');
   const persistenceArguments = isPersistent ? ['--import', EXPORT_DIRECTORY_NAME, '--export-on-exit'] : [];
   if (isPersistent) mkdirSync(path.join(directory, EXPORT_DIRECTORY_NAME), { recursive: true });

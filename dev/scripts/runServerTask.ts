@@ -1,8 +1,7 @@
-import { finishAccountDeletions } from '../../functions/src/features/account/deleteAccount';
+import { SWEEPS } from '../../functions/src/createFunctions';
 import { refreshOrganizations } from '../../functions/src/features/organizations/dailyJob';
 import { createProcessingContext } from '../../functions/src/features/processing';
 import { recoverAttempts } from '../../functions/src/features/processing/recoverAttempts';
-import { PURGE_SWEEPS } from '../../functions/src/features/sync/purge';
 import { createDemoLogins } from '../demo/seedDemo';
 import { getServerContext } from '../demo/serverContext';
 import { runSweeps } from '../runSweeps';
@@ -13,8 +12,7 @@ import { runSweeps } from '../runSweeps';
 async function runDailyJobs(): Promise<null> {
   const context = getServerContext();
   await refreshOrganizations(context);
-  await runSweeps(context, PURGE_SWEEPS);
-  await finishAccountDeletions(context);
+  await runSweeps(context, SWEEPS);
   await recoverAttempts(createProcessingContext(context));
   return null;
 }

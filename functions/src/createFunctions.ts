@@ -1,4 +1,4 @@
-import { createAccountFunctions } from './features/account';
+import { accountDeletionSweep, createAccountFunctions } from './features/account';
 import { createAnswerRemovalHook, createAssistantFunctions } from './features/assistant';
 import { createAuthFunctions } from './features/auth';
 import { createBillingFunctions, type PurchaseVerifier } from './features/billing';
@@ -13,7 +13,10 @@ import {
   createOrganizationFunctions,
 } from './features/organizations';
 import { createProcessingFunctions } from './features/processing';
+import { createSupportFunctions } from './features/support';
 import { createSyncFunctions, PURGE_SWEEPS } from './features/sync';
+
+export const SWEEPS = [accountDeletionSweep, ...PURGE_SWEEPS];
 
 interface FunctionDependencies {
   context: ServerContext;
@@ -23,15 +26,17 @@ interface FunctionDependencies {
 }
 
 export function createFunctions({ context, purchaseVerifier, maxConcurrentTaskCount }: FunctionDependencies) {
+  const deletionHooks = [createAccountDeletionHook(context)];
   return {
     ...createAuthFunctions(context),
     ...createCapabilityFunctions(),
-    ...createAccountFunctions(context, [createAccountDeletionHook(context)]),
+    ...createAccountFunctions(context, deletionHooks),
+    ...createSupportFunctions(context, deletionHooks),
     ...createMediaFunctions(context),
     ...createBillingFunctions(context, purchaseVerifier),
     ...createProcessingFunctions(context, maxConcurrentTaskCount),
     ...createSyncFunctions(context, [createFollowUpRemovalHook(context), createAnswerRemovalHook(context)]),
-    ...createMaintenanceFunctions(context, PURGE_SWEEPS),
+    ...createMaintenanceFunctions(context, SWEEPS),
     ...createOrganizationFunctions(context),
     ...createExtractionFunctions(context),
     ...createAssistantFunctions(context),

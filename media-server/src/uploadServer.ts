@@ -24,6 +24,10 @@ export function createUploadServer(storage: MediaStorage, verifier: TokenVerifie
         throw new HttpError(409, `mediaKey ${mediaKey} is complete and cannot be replaced`);
       }
     },
+    onResponseError(request, error) {
+      if (!('status_code' in error)) console.error(`Upload ${new URL(request.url).pathname} failed:`, error);
+      return undefined;
+    },
     async onUploadCreate(request, { size }) {
       const claims = await verifier.readClaims(getToken(request));
       if (claims.operation !== 'upload' || size !== claims.sizeBytes)

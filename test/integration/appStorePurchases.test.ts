@@ -8,6 +8,8 @@ import { createAppStoreSigner } from '../support/appStoreSigner';
 import { getServerContext } from '../support/emulatorAdmin';
 import { chargeMinutes, readActivePlans, readLedger } from '../support/processingSeeds';
 
+jest.mock('firebase-functions/logger');
+
 const APP_ID = 'com.example.cuemark';
 const context = getServerContext();
 const addDays = (dayCount: number) => Date.now() + dayCount * DAY_MS;
@@ -241,7 +243,6 @@ describe('App Store', () => {
   test('notifications renew once and expire a subscription; a forged one is refused', async () => {
     await redeemReceipt(signTransaction());
     const renewal = { transactionId: `${userId}-2`, expiresDate: addDays(60) };
-    jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
     expect(await sendNotification('DID_RENEW', signTransaction(renewal), { sender: otherSigner })).toBe(
       false,
     );

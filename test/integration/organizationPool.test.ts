@@ -17,6 +17,8 @@ import { getServerContext } from '../support/emulatorAdmin';
 import { createSeedUser, type SeededTeam, seedOrganization, seedTeam } from '../support/organizationSeeds';
 import { waitUntil } from '../support/waitUntil';
 
+jest.mock('firebase-functions/logger');
+
 const context = getServerContext();
 let team: SeededTeam;
 let orgId: string;
@@ -119,14 +121,12 @@ describe('the daily job', () => {
   test("refreshes an organisation in a task of its own, although another one's dispatch fails", async () => {
     const otherTeam = await seedOrganization(createSeedUser());
     await team.addClients(team.member, [{ createdAt: getPastTime(31) }]);
-    const logError = jest.spyOn(console, 'error').mockImplementation();
     // The emulator also holds the organisations of concurrent tests.
     const dispatchRefresh = async (id: string) => {
       if (id === otherTeam.orgId) throw new Error('Outage');
       if (id === orgId) await enqueueRefresh(id);
     };
     await expect(refreshOrganizations(context, dispatchRefresh)).rejects.toThrow(otherTeam.orgId);
-    logError.mockRestore();
     await waitUntil(() => team.countClients(null));
     expect(await team.countClients(team.member)).toBe(0);
   });

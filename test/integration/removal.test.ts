@@ -8,7 +8,7 @@ import {
 import { Timestamp } from 'firebase-admin/firestore';
 import { seedNote } from '../../dev/demo/serverSeeds';
 import { runSweeps } from '../../dev/runSweeps';
-import { deleteAccount, finishAccountDeletions } from '../../functions/src/features/account/deleteAccount';
+import { accountDeletionSweep, deleteAccount } from '../../functions/src/features/account/deleteAccount';
 import { addSyncStamp, createMoveTombstone, isLiveRecord } from '../../functions/src/data/common/records';
 import { confirmUpload } from '../../functions/src/features/media/confirmUpload';
 import { resolveRemoteUrl } from '../../functions/src/data/media/mediaRecords';
@@ -19,6 +19,8 @@ import { getServerContext } from '../support/emulatorAdmin';
 import { connectTestUser } from '../support/emulatorClient';
 import { MemoryFileStore } from '../support/MemoryFileStore';
 import { createSampleRecord, SAMPLE_AUDIO } from '../support/sampleRecords';
+
+jest.mock('firebase-functions/logger');
 
 const context = getServerContext();
 const { firestore, mediaServer } = context;
@@ -94,7 +96,6 @@ test('removing an attachment removes its file and its text only', async () => {
 
 test('the purge finishes a removal that a media server outage interrupted', async () => {
   const { userId, getRemainingData } = await createUserWithNote();
-  jest.spyOn(console, 'error').mockImplementation();
   const remove = jest.spyOn(mediaServer, 'removeFile').mockRejectedValueOnce(new Error('Outage'));
   await removeRecords(context, userId, {
     collection: 'notes',
@@ -229,6 +230,6 @@ test('Delete account runs its hooks, then removes the user, the data, the media 
 
   await note.set({ body: 'Pushed by another device' });
   await firestore.doc(`accountDeletions/${userId}`).update({ requestedAt: Date.now() - DAY_MS });
-  await finishAccountDeletions(context);
+  await runSweeps(context, [accountDeletionSweep]);
   expect(await firestore.doc(`users/${userId}`).listCollections()).toEqual([]);
 });

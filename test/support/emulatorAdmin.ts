@@ -27,3 +27,7 @@ export async function readSignInCode(email: string): Promise<string | undefined>
   const mail: ReceivedMail | null = await response.json();
   return mail?.text.match(/\d{6}/)?.[0];
 }
+
+export function getPageUrl(pageName: string): string {
+  return `http://${process.env.FUNCTIONS_EMULATOR_HOST}/${process.env.GCLOUD_PROJECT}/us-central1/pages/${pageName}`;
+}

@@ -8,6 +8,7 @@ import {
   onCall,
 } from 'firebase-functions/https';
 import { z } from 'zod';
+import { logFailure } from '../data/common/logFailure';
 
 export interface Caller {
   userId: string;
@@ -48,7 +49,7 @@ export function createPublicCallable<Input extends z.ZodType, Output extends z.Z
       return await handle(input.data, { ...request, sendChunk: async (chunk) => response?.sendChunk(chunk) });
     } catch (error) {
       if (error instanceof AppError) throw toHttpsError(error);
-      console.error(`${contract.name} failed:`, error);
+      logFailure(contract.name, error, { userId: request.auth?.uid });
       // The SDK reports a bare `internal` error for a lost connection too; the details tell them apart.
       const { code, userMessage } = createCommonError('server_error', contract.name);
       throw new HttpsError('internal', `${contract.name} failed`, { code, userMessage });

@@ -9,6 +9,7 @@ import type { DocumentReference, DocumentSnapshot, Query, Transaction } from 'fi
 import { removeAnswersBySource } from '../assistant/history';
 import { getIndexReference } from '../assistant/indexEntries';
 import type { ServerContext } from '../common/context';
+import { logFailure } from '../common/logFailure';
 import {
   addSyncStamp,
   createTombstone,
@@ -133,6 +134,6 @@ export async function runCleanupTask(
     if (!isRestored) await removeDependents(context, task);
     await reference.delete();
   } catch (error) {
-    console.error(`Cleanup of ${task.collection}/${task.recordId} failed:`, error);
+    logFailure('runCleanupTask', error, { jobId: reference.id, recordId: task.recordId });
   }
 }

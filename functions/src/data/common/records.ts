@@ -51,8 +51,13 @@ export function isRemovedRecord(snapshot: DocumentSnapshot): boolean {
   return !isLiveRecord(snapshot) && snapshot.get('movedTo') === undefined;
 }
 
+export const DEFAULT_PAGE_SIZE = 200;
+
 /** Reads `query` in bounded memory. The caller may change or delete each page before it asks for the next. */
-export async function* readPages(query: Query, pageSize = 200): AsyncGenerator<QueryDocumentSnapshot[]> {
+export async function* readPages(
+  query: Query,
+  pageSize = DEFAULT_PAGE_SIZE,
+): AsyncGenerator<QueryDocumentSnapshot[]> {
   let pageQuery = query.limit(pageSize);
   for (;;) {
     const { docs } = await pageQuery.get();

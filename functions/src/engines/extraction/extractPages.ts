@@ -1,4 +1,5 @@
 import { fork } from 'node:child_process';
+import { createChildEnvironment } from '../common/childEnvironment';
 import { resolveWorkerOptions } from '../common/workerOptions';
 import { ExtractionError } from './extractionError';
 import { assertWithinLimit, RESOURCE_LIMITS } from './limits';
@@ -16,6 +17,7 @@ export async function extractPages(
   const { filename, execArgv } = resolveWorkerOptions(__filename, 'extraction.worker');
   const worker = fork(filename, {
     execArgv,
+    env: createChildEnvironment(),
     serialization: 'advanced',
     stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
     timeout: timeoutMs,

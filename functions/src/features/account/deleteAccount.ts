@@ -1,6 +1,8 @@
 import { getDeletedAccountPath, getUserPath, HOUR_MS } from '@cuemark/domain';
 import type { ServerContext } from '../../data/common/context';
+import { logFailure } from '../../data/common/logFailure';
 import { getScopeCollection, readPages } from '../../data/common/records';
+import { processEach, type Sweep } from '../../data/common/sweep';
 import { MEDIA_COLLECTIONS, removeMedia } from '../../data/cleanup/cleanupTasks';
 import type { AccountDeletionHook } from '../hooks';
 
@@ -19,7 +21,7 @@ async function removePrivateData(context: ServerContext, userId: string): Promis
   await firestore.recursiveDelete(firestore.doc(getUserPath(userId)));
 }
 
-/** Idempotent. Once the user is deleted from Firebase Auth, `finishAccountDeletions` completes what fails here. */
+/** Idempotent. Once the user is deleted from Firebase Auth, `accountDeletionSweep` completes what fails here. */
 export async function deleteAccount(
   context: ServerContext,
   userId: string,
@@ -31,21 +33,21 @@ export async function deleteAccount(
   const [failure] = (await context.auth.deleteUsers([userId])).errors;
   if (failure) throw new Error(`Deleting userId ${userId} failed`, { cause: failure.error });
   await removePrivateData(context, userId).catch((error: unknown) =>
-    console.error(`Removing the data of userId ${userId} failed:`, error),
+    logFailure('removePrivateData', error, { userId }),
   );
   return null;
 }
 
-export async function finishAccountDeletions(context: ServerContext): Promise<void> {
-  const deletions = context.firestore
-    .collection(ACCOUNT_DELETIONS)
-    .where('requestedAt', '<=', context.now() - LATE_WRITE_PERIOD_MS);
-  for await (const page of readPages(deletions)) {
-    for (const { id: userId, ref } of page) {
-      // A user who still exists was told that the deletion failed, and keeps the account.
-      const { users } = await context.auth.getUsers([{ uid: userId }]);
-      if (users.length === 0) await removePrivateData(context, userId);
-      await ref.delete();
-    }
-  }
-}
+export const accountDeletionSweep: Sweep = {
+  name: ACCOUNT_DELETIONS,
+  orderField: 'requestedAt',
+  batchSize: 1,
+  createQuery: (firestore, now) =>
+    firestore.collection(ACCOUNT_DELETIONS).where('requestedAt', '<=', now - LATE_WRITE_PERIOD_MS),
+  processBatch: processEach(async (context, reference) => {
+    // A user who still exists was told that the deletion failed, and keeps the account.
+    const { users } = await context.auth.getUsers([{ uid: reference.id }]);
+    if (users.length === 0) await removePrivateData(context, reference.id);
+    await reference.delete();
+  }),
+};

@@ -1,9 +1,11 @@
 import { deleteAccountContract } from '@cuemark/domain';
-import { onSchedule } from 'firebase-functions/scheduler';
 import { createPublicCallable, requireIdToken } from '../callable';
 import type { ServerContext } from '../../data/common/context';
+import { SECRETS } from '../../data/common/environment';
 import type { AccountDeletionHook } from '../hooks';
-import { deleteAccount, finishAccountDeletions } from './deleteAccount';
+import { deleteAccount } from './deleteAccount';
+
+export { accountDeletionSweep } from './deleteAccount';
 
 export function createAccountFunctions(
   context: ServerContext,
@@ -14,10 +16,7 @@ export function createAccountFunctions(
     deleteAccount: createPublicCallable(
       deleteAccountContract,
       (_input, request) => deleteAccount(context, requireIdToken(request).uid, deletionHooks),
-      { timeoutSeconds: 540 },
-    ),
-    finishAccountDeletions: onSchedule({ schedule: 'every day 04:00', timeoutSeconds: 1800 }, () =>
-      finishAccountDeletions(context),
+      { timeoutSeconds: 540, secrets: [SECRETS.mediaToken] },
     ),
   };
 }

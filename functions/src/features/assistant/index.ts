@@ -8,6 +8,7 @@ import {
 } from '@cuemark/domain';
 import { createCallable } from '../callable';
 import type { ServerContext } from '../../data/common/context';
+import { SECRETS } from '../../data/common/environment';
 import { runWithAllowance } from '../../data/ledgers/allowances';
 import { createLanguageModel, readLanguageModelConfiguration } from '../../engines/languageModel';
 import type { RemovalHook } from '../hooks';
@@ -41,7 +42,11 @@ export function createAssistantFunctions(context: ServerContext) {
           askAssistant({ ...context, cache, writer }, userId, request),
         );
       },
-      { memory: '2GiB', timeoutSeconds: ASSISTANT_TIMEOUT_MS / SECOND_MS },
+      {
+        memory: '2GiB',
+        secrets: [SECRETS.languageModelKey],
+        timeoutSeconds: ASSISTANT_TIMEOUT_MS / SECOND_MS,
+      },
     ),
 
     clearAssistantHistory: createCallable(clearAssistantHistoryContract, async (_input, { userId }) => {

@@ -1,5 +1,6 @@
 import { hasErrorCode, type StoreName } from '@cuemark/domain';
 import type { ServerContext } from '../../data/common/context';
+import { logFailure } from '../../data/common/logFailure';
 import { applyPurchaseUpdate } from './applyPurchase';
 import type { PurchaseVerifier } from './purchaseVerifier';
 
@@ -15,8 +16,9 @@ export async function handleStoreNotification(
     if (purchase) await applyPurchaseUpdate(context, purchase);
     return true;
   } catch (error) {
+    logFailure('handleStoreNotification', error, { store });
     if (!hasErrorCode(error, 'purchase_invalid')) throw error;
-    console.warn(`Refused a notification of store ${store}: ${String(error)}`);
+
     return false;
   }
 }

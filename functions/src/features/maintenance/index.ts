@@ -1,6 +1,7 @@
 import { onSchedule } from 'firebase-functions/scheduler';
 import { onTaskDispatched } from 'firebase-functions/tasks';
 import type { ServerContext } from '../../data/common/context';
+import { SECRETS } from '../../data/common/environment';
 import { logFailure } from '../../data/common/logFailure';
 import type { Sweep } from '../../data/common/sweep';
 import { enqueueTaskOnce, TASK_TIMEOUT_SECONDS } from '../../data/common/taskQueue';
@@ -22,6 +23,7 @@ export function createMaintenanceFunctions(context: ServerContext, sweeps: reado
     runSweepTask: onTaskDispatched(
       {
         concurrency: 10,
+        secrets: [SECRETS.mediaToken],
         timeoutSeconds: TASK_TIMEOUT_SECONDS,
         retryConfig: { maxAttempts: 5, minBackoffSeconds: 60 },
         rateLimits: { maxConcurrentDispatches: MAX_CONCURRENT_SWEEP_TASK_COUNT },

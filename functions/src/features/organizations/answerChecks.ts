@@ -1,5 +1,6 @@
 import type { DocumentReference } from 'firebase-admin/firestore';
 import { removeInaccessibleAnswers } from '../../data/assistant/history';
+import { logFailure } from '../../data/common/logFailure';
 
 export const ANSWER_CHECKS = 'answerChecks';
 
@@ -20,6 +21,6 @@ export async function runAnswerCheck(
     );
     await reference.delete();
   } catch (error) {
-    console.error(`Removing inaccessible answers in orgId ${orgId} failed:`, error);
+    logFailure('runAnswerCheck', error, { orgId });
   }
 }

@@ -14,6 +14,7 @@ import {
 } from '@cuemark/domain';
 import type { z } from 'zod';
 import type { ServerContext } from '../../data/common/context';
+import { logFailure } from '../../data/common/logFailure';
 import { addSyncStamp, parseRecord, parseRecords, readPages } from '../../data/common/records';
 import { ANSWER_CHECKS, type AnswerCheck, runAnswerCheck } from './answerChecks';
 import { readClients, readSupervisors, stageReassignment } from './assignments';
@@ -22,7 +23,7 @@ import { refreshUnitPaths } from './members';
 import { getOrganizationCollection } from '../../data/organizations/membership';
 import { type OrganizationSession, runAsServer } from './session';
 
-const DISPATCH_PAGE_SIZE = 50;
+export const DISPATCH_PAGE_SIZE = 50;
 const SCAN_PAGE_SIZE = 2000;
 /** A release also writes an access change per supervisor, and a commit holds at most 10 MiB. */
 const TRANSACTION_SIZE = 200;
@@ -151,7 +152,7 @@ export async function refreshOrganizations(
     await Promise.all(
       page.map(({ id: orgId }) =>
         dispatchRefresh(orgId).catch((error: unknown) => {
-          console.error(`dispatchRefresh failed for orgId ${orgId}:`, error);
+          logFailure('dispatchRefresh', error, { orgId });
           failedOrgIds.push(orgId);
         }),
       ),

@@ -9,6 +9,7 @@ import {
 import type { DocumentReference, Firestore } from 'firebase-admin/firestore';
 import { removeInaccessibleAnswers } from '../../data/assistant/history';
 import type { ServerContext } from '../../data/common/context';
+import { logFailure } from '../../data/common/logFailure';
 import { addSyncStamp, parseRecords, readPages } from '../../data/common/records';
 import { MEDIA_COLLECTIONS, removeMedia } from '../../data/cleanup/cleanupTasks';
 import { queryAssignedClients, readAssignee, readSupervisors, stageReassignment } from './assignments';
@@ -144,6 +145,6 @@ export async function runHandover(context: ServerContext, handover: Handover): P
     else await handOverRecords(context, handover);
     await getHandoverReference(context.firestore, handover).delete();
   } catch (error) {
-    console.error(`Handover of memberId ${handover.memberId} in orgId ${handover.orgId} failed:`, error);
+    logFailure('runHandover', error, { orgId: handover.orgId, userId: handover.memberId });
   }
 }

@@ -12,6 +12,7 @@ import {
 } from '@cuemark/domain';
 import { type Caller, createCallable } from '../callable';
 import type { ServerContext } from '../../data/common/context';
+import { SECRETS } from '../../data/common/environment';
 import { changeOrganization } from './changeOrganization';
 import { createOrganizationClients } from './createClients';
 import { createDailyFunctions } from './dailyFunctions';
@@ -41,7 +42,7 @@ export function createOrganizationFunctions(context: ServerContext) {
     changeOrganization: createCallable(
       changeOrganizationContract,
       (input, { userId }) => changeOrganization(context, userId, input).then(() => null),
-      { timeoutSeconds: 540 },
+      { timeoutSeconds: 540, secrets: [SECRETS.mediaToken] },
     ),
     createOrganizationClients: createCallable(
       createOrganizationClientsContract,

@@ -1,6 +1,7 @@
 import { spawn } from 'node:child_process';
 import { createReadStream } from 'node:fs';
 import path from 'node:path';
+import { createChildEnvironment } from '../../common/childEnvironment';
 import { TranscriptionError } from '../transcriptionError';
 
 /** A seekable local file, or an HTTP(S) URL whose server supports Range requests. */
@@ -70,10 +71,13 @@ export async function runFfmpeg(
   const ffmpegArguments = [
     ['-v', 'error', '-nostdin', '-threads', '1', '-rw_timeout', `${NETWORK_TIMEOUT_MS * 1000}`],
     ['-protocol_whitelist', protocols, '-format_whitelist', ALLOWED_DEMUXERS],
+    // ffmpeg verifies no certificate by default, and refuses this option for another protocol.
+    /^https:/i.test(location) ? ['-tls_verify', '1'] : [],
     [...request.inputOptions, '-i', location],
     ['-map', '0:a:0', '-ac', '1', ...request.outputOptions, 'pipe:1'],
   ].flat();
   const child = spawn(ffmpegPath, ffmpegArguments, {
+    env: createChildEnvironment(),
     stdio: ['ignore', 'pipe', 'pipe'],
     signal: AbortSignal.timeout(PROCESS_TIMEOUT_MS),
     killSignal: 'SIGKILL',
