@@ -8,14 +8,14 @@ import {
   type LimitStatus,
 } from '@cuemark/domain';
 import { useRecord, useRecords } from './useRecords';
-import { useServices } from './useServices';
+import { useServerTime } from './useServerTime';
 
 /** The device's copy of the server's counts, so it works offline. */
 function useUsage(orgId: string | null) {
   return {
     usage: useRecord('usage', getUsageId(orgId)) ?? createUsage(orgId),
     entitlements: useRecords('entitlements'),
-    now: useServices().dependencies.clock.now(),
+    now: useServerTime(),
   };
 }
 

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { useToast } from '../components';
 import { useServices } from '../hooks/useServices';
-import { getRecordTitle, SYNC_CONFLICTS } from '../sync';
+import { getRecordLabel, SYNC_CONFLICTS } from '../sync';
 import { navigationRef } from './navigationRef';
 
 /** Announces a new conflict on whichever screen is open. */
@@ -12,9 +12,8 @@ export function ConflictPrompt(): null {
     const conflicts = database.getLocalTable(SYNC_CONFLICTS);
     return conflicts.subscribe((changedIds) => {
       const [conflict] = changedIds.flatMap((id) => conflicts.get(id) ?? []);
-      const record = conflict && database.getTable(conflict.collection).get(conflict.recordId);
-      if (!record) return;
-      showToast(`“${getRecordTitle(conflict.collection, record)}” was also changed on another device`, {
+      if (!conflict) return;
+      showToast(`${getRecordLabel(conflict.collection)} also changed elsewhere`, {
         label: 'Compare',
         onPress: () => navigationRef.navigate('Conflicts'),
       });

@@ -31,6 +31,20 @@ test('an e-mailed code signs in once, and any spelling of the address gives the 
   expect(await second.auth.verifyCode(second.email, second.code)).toEqual(account);
 });
 
+test("a sign-in stores the default profile of an account with clients, so that a new device's cannot replace it", async () => {
+  const email = createTestEmail();
+  async function signIn() {
+    const { auth, code } = await requestCode(email);
+    return getServerContext()
+      .firestore.doc(`users/${(await auth.verifyCode(email, code)).userId}`)
+      .get();
+  }
+  const { exists, ref } = await signIn();
+  expect(exists).toBe(false);
+  await ref.collection('clients').add({});
+  expect((await signIn()).data()).toMatchObject({ templateId: 'general', currency: 'USD' });
+});
+
 test('a code expires after 10 minutes', async () => {
   const email = createTestEmail();
   const code = await issueCode(getServerContext(), email);

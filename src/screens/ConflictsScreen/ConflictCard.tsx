@@ -19,10 +19,8 @@ export function ConflictCard({ syncConflict }: { syncConflict: SyncConflict }) {
   const { database } = useServices();
   const record: SyncRecord | undefined = useRecord(collection, recordId);
   const workspace = useWorkspaceById(record?.orgId ?? null);
-  const [choice, setChoice] = useState<ConflictChoice>();
-  const [keepChoice, isSaving] = useAsyncAction(
-    async () => choice && resolveConflict(database, syncConflict, choice),
-  );
+  const [choice, setChoice] = useState<ConflictChoice>(conflict.kind === 'text' ? 'both' : 'remote');
+  const [keepChoice, isSaving] = useAsyncAction(() => resolveConflict(database, syncConflict, choice));
   if (!record) return null;
 
   const title = getRecordTitle(collection, record);
@@ -61,7 +59,7 @@ export function ConflictCard({ syncConflict }: { syncConflict: SyncConflict }) {
       <Button
         label="Keep selected"
         aria-label={`Keep selected: ${label} of ${title}`}
-        disabled={!choice}
+        variant="tinted"
         busy={isSaving}
         onPress={keepChoice}
       />

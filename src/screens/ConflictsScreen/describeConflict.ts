@@ -1,4 +1,5 @@
 import {
+  type Budget,
   CLIENT_FIELD_LABELS,
   COLLECTION_NAMES,
   COLLECTION_SCHEMAS,
@@ -7,6 +8,7 @@ import {
   decimalSchema,
   type FieldScope,
   fieldValueSchema,
+  formatBudget,
   formatMoney,
   getActiveFields,
   idSchema,
@@ -27,7 +29,6 @@ const EMPTY_TEXT = 'Left empty';
 /** Other fields are labelled with the words of their name. */
 const FIELD_LABELS: Partial<Record<string, string>> = {
   ...CLIENT_FIELD_LABELS,
-  'budgetMin,budgetMax': 'Budget',
   at: 'Date',
   atMs: 'Moment',
   body: 'Text',
@@ -102,6 +103,12 @@ function getPresentation(context: ConflictContext, conflict: MergeConflict) {
   const { database, workspace, collection } = context;
   const getSchema = (field: string) => getFieldSchema(COLLECTION_SCHEMAS[collection], field);
   if (conflict.kind === 'text') return { label: getFieldLabel(conflict.field), formatSide: String };
+  if (conflict.kind === 'fields' && 'budgetMin' in conflict.local) {
+    return {
+      label: 'Budget',
+      formatSide: (budget: unknown) => formatBudget(budget as Budget, workspace.currency) ?? '',
+    };
+  }
   if (conflict.kind === 'fields') {
     const fields = Object.keys(conflict.local);
     const formatField = ([field, value]: [string, unknown]) => {
@@ -109,7 +116,7 @@ function getPresentation(context: ConflictContext, conflict: MergeConflict) {
       return fields.length > 1 ? `${getFieldLabel(field)}: ${text || EMPTY_TEXT}` : text;
     };
     return {
-      label: FIELD_LABELS[fields.join()] ?? fields.map(getFieldLabel).join(', '),
+      label: fields.map(getFieldLabel).join(', '),
       formatSide: (values: unknown) =>
         Object.entries(values ?? {})
           .map(formatField)

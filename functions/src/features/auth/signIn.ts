@@ -16,6 +16,7 @@ import {
   NETWORK_FAILURE_LIMIT,
   NETWORK_REQUEST_LIMITS,
 } from './signInLimits';
+import { storeImplicitProfile } from './storeImplicitProfile';
 
 async function getOrCreateUser(auth: Auth, email: string): Promise<UserRecord> {
   try {
@@ -84,5 +85,6 @@ export async function verifyCode(
 export async function signIn(context: ServerContext, email: string, code: string, networkKey: string | null) {
   await verifyCode(context, email, code, networkKey);
   const user = await getOrCreateUser(context.auth, email);
+  await storeImplicitProfile(context, user.uid);
   return { customToken: await context.auth.createCustomToken(user.uid) };
 }
