@@ -72,7 +72,7 @@ service cloud.firestore {
     function isValidNotesRecord(data) {
       return changesOnly(data,
           ['title', 'scenario', 'source', 'deviceName', 'body', 'clientId', 'durationMs', 'deletedAt',
-           'timeZone', 'tags', 'markers', 'audio', 'speakerNames'],
+           'timeZone', 'tags', 'markers', 'audio', 'speakerNames', 'notesLanguage'],
           ['status', 'remoteUrl', 'suggestedTitle', 'transcriptVersion', 'outputsVersion',
            'isHandedOver'])
         && (!isCreation() || (data.status == 'local'
@@ -96,6 +96,7 @@ service cloud.firestore {
            && isText(data.audio.mime, 128) && data.audio.sizeBytes is int && data.audio.sizeBytes >= 0
            && data.audio.sizeBytes <= 524288000 && data.audio.chunkCount is int && data.audio.chunkCount >= 0)
         && data.speakerNames is map
+        && (!('notesLanguage' in data) || (data.notesLanguage == null || isText(data.notesLanguage, 2)))
         && (!('isHandedOver' in data) || data.isHandedOver == true);
     }
     function isValidProductsRecord(data) {
@@ -129,7 +130,7 @@ service cloud.firestore {
     }
     function isValidTodosRecord(data) {
       return changesOnly(data,
-          ['text', 'startMs', 'done', 'dueDate', 'assignee', 'origin'],
+          ['text', 'startMs', 'done', 'dueDate', 'assignee', 'origin', 'isDoubtful'],
           ['noteId'])
         && isId(data.noteId)
         && isText(data.text, 1000) && data.text.size() >= 1
@@ -137,7 +138,8 @@ service cloud.firestore {
         && data.done is bool
         && (data.dueDate == null || isDate(data.dueDate))
         && (data.assignee == null || isText(data.assignee, 200))
-        && data.origin in ['ai', 'user'];
+        && data.origin in ['ai', 'user']
+        && (!('isDoubtful' in data) || data.isDoubtful is bool);
     }
     function isValidCorrectionsRecord(data) {
       return changesOnly(data,

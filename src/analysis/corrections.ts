@@ -73,7 +73,7 @@ export function renameSpeaker(
   database: LocalDatabase,
   note: Note,
   originalSegments: readonly TranscriptSegment[],
-  { name, newName }: { name: string; newName: string },
+  { name, newName, suggestedName }: { name: string; newName: string; suggestedName?: string },
 ): Promise<void> {
   return database.runTransaction((transaction) => {
     if (name === newName) return;
@@ -90,7 +90,8 @@ export function renameSpeaker(
       if (assignee === name && !speakerNames.has(name))
         transaction.update('todos', id, { assignee: newName });
     }
-    markAnalysisStale(transaction, note.id);
+    // The outputs already use a suggested name.
+    if (newName !== suggestedName) markAnalysisStale(transaction, note.id);
   });
 }
 
@@ -99,6 +100,20 @@ export function resetSpeakerName(database: LocalDatabase, note: Note, name: stri
   const entries = Object.entries(note.speakerNames).filter(([, displayName]) => displayName !== name);
   return database.runTransaction((transaction) => {
     transaction.update('notes', note.id, { speakerNames: Object.fromEntries(entries) });
+    markAnalysisStale(transaction, note.id);
+  });
+}
+
+export const SPOKEN_LANGUAGE_LABEL = 'Same as spoken';
+
+export function setNotesLanguage(
+  database: LocalDatabase,
+  note: Note,
+  notesLanguage: string | null,
+): Promise<void> {
+  return database.runTransaction((transaction) => {
+    if (notesLanguage === note.notesLanguage) return;
+    transaction.update('notes', note.id, { notesLanguage });
     markAnalysisStale(transaction, note.id);
   });
 }

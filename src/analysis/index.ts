@@ -4,3 +4,4 @@ export * from './outputs';
 export * from './skills';
 export * from './speakers';
 export * from './todos';
+export * from './translation';

@@ -29,7 +29,7 @@ export const skillFormSchema = z.object({
   prompt: z
     .string()
     .trim()
-    .min(1, 'Describe what this Skill should find')
+    .min(1, 'Describe what this Skill should do')
     .max(MAX_SKILL_PROMPT_LENGTH, `Use at most ${MAX_SKILL_PROMPT_LENGTH.toLocaleString('en')} characters`),
   outputFormat: skillOutputFormatSchema,
 });

@@ -1,10 +1,12 @@
 import {
   type AiItem,
+  type AiOutput,
   getSpeakerName,
   type Note,
   type SpeakerViewpoint,
   type TranscriptSegment,
 } from '@cuemark/domain';
+import { findOutput } from './outputs';
 
 /** In order of first appearance, which also assigns the speaker colours. */
 export function listSpeakers(segments: readonly TranscriptSegment[]): string[] {
@@ -17,6 +19,16 @@ export function createSpeakerLabel(speakers: readonly string[], speakerNames: No
   let ordinal = 1;
   while (usedLabels.has(`Speaker ${ordinal}`)) ordinal += 1;
   return `Speaker ${ordinal}`;
+}
+
+/** The name that was said for `speaker`, until they are renamed or another of `speakers` has it. */
+export function findSuggestedName(
+  { outputs, speakers }: { outputs: readonly AiOutput[]; speakers: readonly string[] },
+  speaker: string,
+): AiItem | undefined {
+  const viewpoints = findOutput(outputs, 'speakers')?.content.speakers;
+  const name = viewpoints?.find((viewpoint) => viewpoint.speaker === speaker)?.suggestedName;
+  return name && !speakers.includes(name.text) ? name : undefined;
 }
 
 /** Outputs hold the names from when they were generated; the corrected `segments` hold the current ones. */

@@ -57,6 +57,7 @@ export function addTodo(
       assignee: values.assignee || null,
       done: false,
       origin: 'user',
+      isDoubtful: false,
     }),
   );
 }

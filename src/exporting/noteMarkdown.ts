@@ -1,14 +1,17 @@
 import {
   type AiOutput,
   type Attachment,
+  getLanguageName,
   getMarkerLabel,
   getNoteTitle,
+  needsChecking,
   type Note,
   SCENARIO_LABELS,
   toCalendarDate,
   type Todo,
   type TranscriptSegment,
 } from '@cuemark/domain';
+import { findTranslation } from '../analysis';
 import { escapeOperators } from '../notes';
 import { formatDuration, formatOffset } from '../utils/format';
 import { escapeMarkdown, formatList, formatSection, joinBlocks } from './markdownSyntax';
@@ -41,7 +44,9 @@ function formatDetails({ note, clientName }: NoteDocument): string {
 function formatOutputs({ note, outputs = [], todos }: NoteDocument): string[] {
   return Object.entries(OUTPUT_TITLES).flatMap(([kind, title]) => {
     if (kind === 'todos' && todos) {
-      const sortedTodos = [...todos].sort((left, right) => left.startMs - right.startMs);
+      const sortedTodos = todos
+        .map((todo) => ({ ...todo, isDoubtful: needsChecking(todo) }))
+        .sort((left, right) => left.startMs - right.startMs);
       return formatSection(2, title, formatTodoList(sortedTodos, note.speakerNames));
     }
     return outputs
@@ -52,6 +57,15 @@ function formatOutputs({ note, outputs = [], todos }: NoteDocument): string[] {
 
 function formatSegment({ speaker, startMs, text }: TranscriptSegment): string {
   return `**${escapeMarkdown(speaker)}** (${formatOffset(startMs)}): ${escapeMarkdown(text)}`;
+}
+
+function formatTranslation({ segments = [], outputs = [] }: NoteDocument): string {
+  const translation = findTranslation(outputs);
+  if (!translation) return '';
+  const lines = segments.map((segment) =>
+    formatSegment({ ...segment, text: translation.getText(segment) ?? segment.text }),
+  );
+  return formatSection(2, `Transcript in ${getLanguageName(translation.language)}`, joinBlocks(lines));
 }
 
 export function formatNoteMarkdown(noteDocument: NoteDocument): string {
@@ -69,6 +83,7 @@ export function formatNoteMarkdown(noteDocument: NoteDocument): string {
       attachments.map(({ fileName }) => `- ${escapeMarkdown(fileName)}`).join('\n'),
     ),
     formatSection(2, 'Transcript', joinBlocks(segments.map(formatSegment))),
+    formatTranslation(noteDocument),
   ];
   return `${joinBlocks(blocks)}\n`;
 }

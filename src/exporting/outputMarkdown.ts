@@ -4,7 +4,6 @@ import {
   getSpeakerName,
   type MindMapNode,
   type Note,
-  type SkillContent,
   type SpeakerViewpoint,
   type Todo,
 } from '@cuemark/domain';
@@ -14,9 +13,9 @@ import {
   formatList,
   formatListSections,
   formatSection,
-  formatTable,
   joinBlocks,
 } from './markdownSyntax';
+import { formatSkillMarkdown } from './skillFormats';
 
 type SpeakerNames = Note['speakerNames'];
 
@@ -31,10 +30,13 @@ export const OUTPUT_TITLES: Record<AiOutputKind, string> = {
   speakers: 'Speakers',
   skill: 'Skill',
   comic: 'Comic',
+  translation: 'Translation',
 };
 
 export function formatTodoList(
-  todos: readonly Pick<Todo, 'text' | 'startMs' | 'done' | 'assignee' | 'dueDate'>[],
+  todos: readonly (Pick<Todo, 'text' | 'startMs' | 'done' | 'assignee' | 'dueDate'> & {
+    isDoubtful?: boolean;
+  })[],
   speakerNames: SpeakerNames,
 ): string {
   const lines = todos.map((todo) => {
@@ -58,20 +60,6 @@ function formatViewpoint(viewpoint: SpeakerViewpoint, speakerNames: SpeakerNames
     formatSection(4, 'Concerns', formatList(viewpoint.concerns)),
   ]);
   return formatSection(3, getSpeakerName(viewpoint.speaker, speakerNames), content);
-}
-
-function formatSkillContent(content: SkillContent): string {
-  if (content.format === 'list') return formatList(content.entries);
-  if (content.format === 'table')
-    return formatTable(
-      content.columns,
-      content.rows.map((row) => row.cells),
-    );
-  return joinBlocks(
-    content.sections.map(({ heading, items }) =>
-      formatSection(3, heading, joinBlocks(items.map(formatItem))),
-    ),
-  );
 }
 
 function formatContent({ kind, content }: AiOutput, speakerNames: SpeakerNames): string {
@@ -106,7 +94,10 @@ function formatContent({ kind, content }: AiOutput, speakerNames: SpeakerNames):
         })),
       );
     case 'skill':
-      return formatSkillContent(content);
+      return formatSkillMarkdown(content);
+    // `formatNoteMarkdown` joins its pages with the transcript's speakers and times.
+    case 'translation':
+      return '';
   }
 }
 

@@ -1,6 +1,6 @@
 import type { Note } from '@cuemark/domain';
 import { useMemo } from 'react';
-import { createSpeakerLookup, listSpeakers } from '../analysis';
+import { createSpeakerLookup, findOutput, listSpeakers } from '../analysis';
 import { isOwnNote } from '../notes';
 import { useAiOutputs } from './useAiOutputs';
 import { useServices } from './useServices';
@@ -20,6 +20,7 @@ export function useNoteAnalysis(note: Note) {
     outputs,
     speakers,
     findSpeaker,
+    hasNotes: findOutput(outputs, 'summary') !== undefined,
     isEditable: isOwnNote(database, note),
     isLoading: transcriptState.isLoading || outputState.isLoading,
     isUnavailable: transcriptState.isUnavailable || outputState.isUnavailable,

@@ -26,6 +26,7 @@ export const linkingConfig: LinkingOptions<StackParamList>['config'] = {
     MindMap: 'notes/:noteId/mind-map',
     Comic: 'notes/:noteId/comic',
     NoteSkills: 'notes/:noteId/skills',
+    Translation: 'notes/:noteId/translation',
     Skills: 'skills',
     SkillForm: 'skill-form/:skillId?',
     ClientDetail: 'clients/:clientId',

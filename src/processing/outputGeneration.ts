@@ -21,6 +21,7 @@ export interface OutputGeneration {
   regenerateAnalysis(noteId: string): Promise<void>;
   runSkill(noteId: string, skillId: string): Promise<void>;
   generateComic(noteId: string): Promise<void>;
+  translateTranscript(noteId: string, language: string): Promise<void>;
 }
 
 export function createOutputGeneration({
@@ -50,5 +51,6 @@ export function createOutputGeneration({
     regenerateAnalysis: (noteId) => generateOutputs({ kind: 'analysis', noteId }),
     runSkill: (noteId, skillId) => generateOutputs({ kind: 'skill', noteId, skillId }),
     generateComic: (noteId) => generateOutputs({ kind: 'comic', noteId }),
+    translateTranscript: (noteId, language) => generateOutputs({ kind: 'translation', noteId, language }),
   };
 }

@@ -11,6 +11,7 @@ const DEFAULT_PREFERENCES: Preferences = {
   selectedOrgId: null,
   serverCapabilities: BUILT_IN_CAPABILITIES,
   spokenLanguage: DEFAULT_PROCESSING_OPTIONS.language,
+  notesLanguage: null,
 };
 
 export async function loadPreferencesStore(storage: KeyValueStorage): Promise<StoreApi<Preferences>> {

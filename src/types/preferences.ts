@@ -13,4 +13,6 @@ export interface Preferences {
   serverCapabilities: ServerCapabilities;
   /** The language last chosen for processing. */
   spokenLanguage: string;
+  /** The notes' language last chosen for processing; null means the spoken one. */
+  notesLanguage: string | null;
 }

@@ -37,6 +37,7 @@ export type StackParamList = {
   MindMap: { noteId: string };
   Comic: { noteId: string };
   NoteSkills: { noteId: string };
+  Translation: { noteId: string };
   Skills: undefined;
   SkillForm: { skillId?: string } | undefined;
 

@@ -34,6 +34,7 @@ const createSampleFields = (userId: string) => ({
     dueDate: null,
     assignee: null,
     origin: 'user',
+    isDoubtful: false,
   },
   corrections: { noteId: 'note', segmentId: 'segment', text: 'Riverside', speaker: null },
   clients: {

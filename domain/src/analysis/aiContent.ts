@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { calendarDateSchema, offsetMsSchema } from '../common/primitives';
+import { deriveId } from '../common/ids';
+import { calendarDateSchema, idSchema, offsetMsSchema } from '../common/primitives';
 import { aiItemSchema, aiSectionSchema, type AiItem } from './aiItem';
 
 export const analyzerKindSchema = z.enum(['extractive', 'languageModel']);
@@ -11,7 +12,10 @@ export const summaryContentSchema = z.object({
   overview: z.string(),
   sections: z.array(aiSectionSchema),
   analyzer: analyzerKindSchema,
+  /** Present when the language model failed and the extractive analyzer took its place. */
+  isFallback: z.literal(true).optional(),
 });
+export type SummaryContent = z.infer<typeof summaryContentSchema>;
 
 /** `text` is the title. */
 export const chapterSchema = aiItemSchema.extend({ summary: z.string(), endMs: offsetMsSchema });
@@ -48,6 +52,8 @@ export const speakerViewpointSchema = z.object({
   positions: z.array(aiItemSchema),
   agreements: z.array(aiItemSchema),
   concerns: z.array(aiItemSchema),
+  /** The name of an unnamed speaker, at the moment when it was said. */
+  suggestedName: aiItemSchema.optional(),
 });
 export type SpeakerViewpoint = z.infer<typeof speakerViewpointSchema>;
 
@@ -76,21 +82,51 @@ export type ComicContent = z.infer<typeof comicContentSchema>;
 export const skillOutputFormatSchema = z.enum(['markdown', 'list', 'table']);
 export type SkillOutputFormat = z.infer<typeof skillOutputFormatSchema>;
 
+/** A paragraph, list item or table row of a Skill's result. */
+export const skillItemSchema = aiItemSchema.extend({
+  /** As a language model wrote it; `text` is then its plain form. */
+  markdown: z.string().optional(),
+  /** Present when the item, such as a greeting, refers to no moment. `startMs` is then the recording's start. */
+  isUncited: z.literal(true).optional(),
+});
+export type SkillItem = z.infer<typeof skillItemSchema>;
+
 /** `cells` has one entry per column; `text` is the row as one line. */
-export const skillRowSchema = aiItemSchema.extend({ cells: z.array(z.string()) });
+export const skillRowSchema = skillItemSchema.extend({ cells: z.array(z.string()) });
 export type SkillRow = z.infer<typeof skillRowSchema>;
 
 /** With `analyzer: 'extractive'` the items are passages of the transcript, not written answers. */
-const skillResultSchema = z.object({ skillName: z.string(), analyzer: analyzerKindSchema });
+const skillResultSchema = z.object({
+  skillName: z.string(),
+  analyzer: analyzerKindSchema,
+  /** Present when the result ends at the language model's token limit. */
+  isTruncated: z.literal(true).optional(),
+});
 
 export const skillContentSchema = z.discriminatedUnion('format', [
   // A document: each section is a heading and each item a paragraph, so that it keeps its timestamp.
-  skillResultSchema.extend({ format: z.literal('markdown'), sections: z.array(aiSectionSchema) }),
-  skillResultSchema.extend({ format: z.literal('list'), entries: z.array(aiItemSchema) }),
+  skillResultSchema.extend({
+    format: z.literal('markdown'),
+    sections: z.array(aiSectionSchema.extend({ items: z.array(skillItemSchema) })),
+  }),
+  skillResultSchema.extend({ format: z.literal('list'), entries: z.array(skillItemSchema) }),
   skillResultSchema.extend({
     format: z.literal('table'),
     columns: z.array(z.string()),
     rows: z.array(skillRowSchema),
+    /** Markdown that a language model wrote after the table. */
+    footnote: z.string().optional(),
   }),
 ]);
 export type SkillContent = z.infer<typeof skillContentSchema>;
+
+/** One page of a translated transcript. */
+export const translationContentSchema = z.object({
+  language: z.string(),
+  lines: z.array(z.object({ segmentId: idSchema, sourceChecksum: z.string(), text: z.string() })),
+});
+
+/** A translated line is current while this value of its segment's text is unchanged. */
+export function getSourceChecksum(text: string): string {
+  return deriveId(text).slice(0, 8);
+}

@@ -6,8 +6,12 @@ export const aiItemSchema = z.object({
   text: z.string(),
   startMs: offsetMsSchema,
   segmentIds: z.array(idSchema).min(1),
+  /** Present when the evidence may not support `text`. It is shown with `DOUBT_LABEL`. */
+  isDoubtful: z.literal(true).optional(),
 });
 export type AiItem = z.infer<typeof aiItemSchema>;
+
+export const DOUBT_LABEL = 'Check this';
 
 export const aiSectionSchema = z.object({ heading: z.string(), items: z.array(aiItemSchema) });
 export type AiSection = z.infer<typeof aiSectionSchema>;

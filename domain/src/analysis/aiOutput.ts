@@ -10,6 +10,7 @@ import {
   speakerViewpointSchema,
   summaryContentSchema,
   todoItemSchema,
+  translationContentSchema,
 } from './aiContent';
 import { aiItemSchema } from './aiItem';
 
@@ -36,6 +37,7 @@ export const aiOutputSchema = z.discriminatedUnion('kind', [
   createOutputSchema('speakers', z.object({ speakers: z.array(speakerViewpointSchema) })),
   createOutputSchema('comic', comicContentSchema),
   createOutputSchema('skill', skillContentSchema),
+  createOutputSchema('translation', translationContentSchema),
 ]);
 export type AiOutput = z.infer<typeof aiOutputSchema>;
 export type AiOutputKind = AiOutput['kind'];

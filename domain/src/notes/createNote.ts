@@ -18,6 +18,7 @@ export function createNote(fields: Pick<Note, RequiredField> & Partial<Note>): N
     markers: [],
     audio: null,
     speakerNames: {},
+    notesLanguage: null,
     ...fields,
   };
 }

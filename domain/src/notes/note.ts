@@ -61,6 +61,8 @@ export const noteSchema = workspaceRecordSchema.extend({
   audio: audioAssetSchema.nullable(),
   /** Transcript speaker label to display name. Labels with one name are one speaker. */
   speakerNames: z.record(shortTextSchema, shortTextSchema),
+  /** ISO 639-1 code of the language that a language model writes in; null means the spoken one. */
+  notesLanguage: z.string().max(2).nullable().default(null),
   status: noteStatusSchema,
   /** Set once the server has verified the uploaded audio. */
   remoteUrl: z.string().nullable(),

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { MAX_ACTIVE_JOB_COUNT } from '../billing';
 import { defineCallable, defineErrors, idSchema, MINUTE_MS } from '../common';
 import { processingOptionsSchema } from './job';
+import { LANGUAGE_NAMES } from './languages';
 
 export const GENERATION_TIMEOUT_MS = 30 * MINUTE_MS;
 
@@ -16,6 +17,11 @@ export const generationRequestSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('analysis'), noteId: idSchema }),
   z.object({ kind: z.literal('comic'), noteId: idSchema }),
   z.object({ kind: z.literal('skill'), noteId: idSchema, skillId: idSchema }),
+  z.object({
+    kind: z.literal('translation'),
+    noteId: idSchema,
+    language: z.enum(Object.keys(LANGUAGE_NAMES)),
+  }),
 ]);
 export type GenerationRequest = z.infer<typeof generationRequestSchema>;
 
@@ -38,5 +44,6 @@ export const createProcessingError = defineErrors({
   processing_timeout: 'Processing took too long and was stopped.',
   note_deleted: 'The note was deleted before processing finished.',
   transcript_missing: 'Process this note with AI first.',
+  language_model_required: "This server can't translate.",
   transcript_too_short: 'This recording is too short for a comic. It needs at least four things said.',
 });

@@ -14,6 +14,7 @@ const PARENTS_BY_UNREPLICATED_NAME: Record<string, Parents> = {
   transcripts: { noteId: 'notes' },
   aiOutputs: { noteId: 'notes' },
   extendedAiOutputs: { noteId: 'notes' },
+  modelCheckpoints: { noteId: 'notes' },
   attachmentTexts: { noteId: 'notes', productId: 'products' },
   assistantIndex: { noteId: 'notes', productId: 'products' },
   assignments: { clientId: 'clients' },

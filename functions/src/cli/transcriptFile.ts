@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import {
+  LANGUAGE_NAMES,
   markerSchema,
   scenarioSchema,
   timestampSchema,
@@ -21,6 +22,7 @@ export const transcriptFileSchema = z.object({
     .union([timestampSchema, z.iso.datetime({ offset: true }).transform(Date.parse)])
     .default(Date.now),
   timeZone: timeZoneSchema.default('UTC'),
+  notesLanguage: z.enum(Object.keys(LANGUAGE_NAMES)).optional(),
 });
 
 export async function readTranscriptFile<Content>(

@@ -1,7 +1,9 @@
-import type { AiItem, AiSection } from '@cuemark/domain';
+import { type AiSection, DOUBT_LABEL, type SkillItem } from '@cuemark/domain';
 import { View } from 'react-native';
 import { useServices } from '../../hooks/useServices';
 import { useIsLargeText } from '../../theme';
+import { Badge } from '../Badge';
+import { MarkdownView } from '../MarkdownView';
 import { Stack } from '../Stack';
 import { Text } from '../Text';
 import { TimestampChip } from '../TimestampChip';
@@ -12,15 +14,22 @@ export function NoteTimestampChip({ noteId, startMs }: { noteId: string; startMs
   return <TimestampChip offsetMs={startMs} onPress={() => player.playAt(noteId, startMs)} />;
 }
 
-function AiItemRow({ noteId, item }: { noteId: string; item: AiItem }) {
+function AiItemRow({ noteId, item }: { noteId: string; item: SkillItem }) {
   const styles = useStyles();
   const isLargeText = useIsLargeText();
   return (
     <View role="listitem" style={isLargeText ? styles.stackedRow : styles.row}>
-      <Text selectable variant="prose" style={!isLargeText && styles.text}>
-        {item.text}
-      </Text>
-      <NoteTimestampChip noteId={noteId} startMs={item.startMs} />
+      <Stack gap="xs" style={!isLargeText && styles.text}>
+        {item.markdown ? (
+          <MarkdownView markdown={item.markdown} />
+        ) : (
+          <Text selectable variant="prose">
+            {item.text}
+          </Text>
+        )}
+        {item.isDoubtful && <Badge tone="warning" label={DOUBT_LABEL} />}
+      </Stack>
+      {!item.isUncited && <NoteTimestampChip noteId={noteId} startMs={item.startMs} />}
     </View>
   );
 }

@@ -13,6 +13,8 @@ export interface AnalysisGuardProps extends AnalysisProps {
   unprocessedMessage: string;
   /** Shown above `unprocessedMessage`. */
   unprocessedContent?: ReactNode;
+  /** False when `children` need only the transcript, which arrives before the notes. */
+  needsNotes?: boolean;
 }
 
 /** Renders `children` once the note's transcript and outputs are loaded, and otherwise says why they are not. */
@@ -21,6 +23,7 @@ export function AnalysisGuard({
   icon,
   unprocessedMessage,
   unprocessedContent,
+  needsNotes = true,
   children,
 }: PropsWithChildren<AnalysisGuardProps>) {
   const { spacing } = useTheme();
@@ -33,7 +36,14 @@ export function AnalysisGuard({
       />
     );
   if (analysis.isLoading) return <LoadingState label="Loading AI notes" />;
-  if (note.transcriptVersion > 0) return children;
+  if (needsNotes ? analysis.hasNotes : note.transcriptVersion > 0) return children;
+  if (note.status === 'processed')
+    return (
+      <MinorEmptyState
+        icon={icon}
+        message="The AI notes couldn't be written. The transcript has everything that was said."
+      />
+    );
   return (
     <ScrollContainer contentStyle={{ padding: spacing.lg, gap: spacing.lg }}>
       <ProcessingPanel note={note} />

@@ -1,10 +1,13 @@
+import { DOUBT_LABEL } from '@cuemark/domain';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { View } from 'react-native';
 import type { MindMapRow } from '../../analysis';
 import { useIsLargeText, getSpeakerColorToken, type TextVariant, useTheme } from '../../theme';
 import { NoteTimestampChip } from '../AiItems';
+import { Badge } from '../Badge';
 import { Icon } from '../Icon';
+import { Stack } from '../Stack';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 import { useStyles } from './MindMapTree.styles';
@@ -52,9 +55,10 @@ export function MindMapNodeRow({
               )}
             </View>
           </View>
-          <Text variant={VARIANT_BY_DEPTH[depth]} style={styles.text}>
-            {node.text}
-          </Text>
+          <Stack gap="xs" style={styles.text}>
+            <Text variant={VARIANT_BY_DEPTH[depth]}>{node.text}</Text>
+            {node.isDoubtful && <Badge tone="warning" label={DOUBT_LABEL} />}
+          </Stack>
         </Touchable>
         <View style={isLargeText ? styles.stackedChip : styles.chip}>
           <NoteTimestampChip noteId={noteId} startMs={node.startMs} />

@@ -19,6 +19,7 @@ import { type EntitlementSummary, useEntitlements } from '../../hooks/useEntitle
 import { usePreference } from '../../hooks/usePreference';
 import { useLocalRow, useRecord } from '../../hooks/useRecords';
 import { useServerCapabilities } from '../../hooks/useServerCapabilities';
+import { updateNote } from '../../notes';
 import { PROCESSING_REQUESTS } from '../../processing';
 import { Banner } from '../Banner';
 import { Button } from '../Button';
@@ -27,6 +28,7 @@ import { Chip } from '../Chip';
 import { Stack } from '../Stack';
 import { Text } from '../Text';
 import { useAsyncAction } from '../useAsyncAction';
+import { NotesLanguageField } from './NotesLanguageField';
 import { ProcessingOptionFields } from './ProcessingOptionFields';
 
 function describeCost(requiredMinutes: number, { hasAi, availableMinutes }: EntitlementSummary): string {
@@ -53,19 +55,29 @@ export function ProcessingForm({ note }: { note: Note }) {
   const failure = request?.failure ?? failedJob?.failure;
   const [areOptionsExpanded, setOptionsExpanded] = useState(false);
   const showsOptions = areOptionsExpanded || failure?.code === 'unsupported_language';
-  const { languages } = useServerCapabilities({ shouldRefresh: showsOptions });
+  const { languages, canWrite } = useServerCapabilities({ shouldRefresh: showsOptions });
   const defaultOptions = { ...DEFAULT_PROCESSING_OPTIONS, language: usePreference('spokenLanguage') };
   const [selectedOptions, setOptions] = useState(request?.options ?? job?.options ?? defaultOptions);
   const options = languages.includes(selectedOptions.language)
     ? selectedOptions
     : { ...selectedOptions, language: DEFAULT_PROCESSING_OPTIONS.language };
+  const lastNotesLanguage = usePreference('notesLanguage');
+  const [selectedNotesLanguage, setNotesLanguage] = useState(note.notesLanguage ?? lastNotesLanguage);
+  const notesLanguage = canWrite ? selectedNotesLanguage : null;
+  const optionLabels = [
+    getLanguageName(options.language),
+    options.speakerCount ? pluralize('speaker', options.speakerCount, true) : 'Detect speakers',
+    notesLanguage && `Notes in ${getLanguageName(notesLanguage)}`,
+  ];
 
   const requiredMinutes = getRequiredMinutes(job?.durationMs ?? note.durationMs);
   const isRetry = failedJob ? getRemainingRetryCount(failedJob) > 0 : Boolean(failure);
   const [requestProcessing, isRequesting] = useAsyncAction(async () => {
     const services = await requireEntitlement({ feature: 'ai', requiredMinutes });
-    services?.preferences.setState({ spokenLanguage: options.language });
-    await services?.processing.requestProcessing(note.id, options);
+    if (!services) return;
+    services.preferences.setState({ spokenLanguage: options.language, notesLanguage });
+    if (notesLanguage !== note.notesLanguage) await updateNote(services.database, note.id, { notesLanguage });
+    await services.processing.requestProcessing(note.id, options);
   });
 
   return (
@@ -87,12 +99,15 @@ export function ProcessingForm({ note }: { note: Note }) {
         </Stack>
       )}
       {showsOptions ? (
-        <ProcessingOptionFields languages={languages} options={options} onChange={setOptions} />
+        <>
+          <ProcessingOptionFields languages={languages} options={options} onChange={setOptions} />
+          {canWrite && <NotesLanguageField value={notesLanguage} onChange={setNotesLanguage} />}
+        </>
       ) : (
         <Stack direction="row">
           <Chip
             icon={SlidersHorizontal}
-            label={`${getLanguageName(options.language)} · ${options.speakerCount ? pluralize('speaker', options.speakerCount, true) : 'Detect speakers'}`}
+            label={optionLabels.filter(Boolean).join(' · ')}
             onPress={() => setOptionsExpanded(true)}
           />
         </Stack>

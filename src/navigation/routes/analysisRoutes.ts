@@ -3,12 +3,14 @@ import { MindMapScreen } from '../../screens/MindMapScreen';
 import { NoteSkillsScreen } from '../../screens/NoteSkillsScreen';
 import { SkillFormScreen } from '../../screens/SkillFormScreen';
 import { SkillsScreen } from '../../screens/SkillsScreen';
+import { TranslationScreen } from '../../screens/TranslationScreen';
 import type { RouteTable } from './routeTable';
 
 export const analysisRoutes = {
   MindMap: () => MindMapScreen,
   Comic: () => ComicScreen,
   NoteSkills: () => NoteSkillsScreen,
+  Translation: () => TranslationScreen,
   Skills: () => SkillsScreen,
   SkillForm: () => SkillFormScreen,
 } satisfies RouteTable;

@@ -5,6 +5,9 @@ import { AiSections, MinorEmptyState, ReadingCard, ScrollContainer, Text } from 
 import type { AnalysisProps } from '../../hooks/useNoteAnalysis';
 import { useStyles } from './NoteDetailScreen.styles';
 
+/** A longer lead would fill the screen. */
+const MAX_HEADLINE_LENGTH = 140;
+
 function Brief({
   analysis,
   lead,
@@ -23,7 +26,7 @@ function Brief({
     <ScrollContainer contentStyle={styles.tabContent}>
       <ReadingCard>
         {lead ? (
-          <Text selectable variant="headline">
+          <Text selectable variant={lead.length > MAX_HEADLINE_LENGTH ? 'contentTitle' : 'headline'}>
             {lead}
           </Text>
         ) : null}

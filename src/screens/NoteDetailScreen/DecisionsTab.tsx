@@ -1,8 +1,10 @@
+import { DOUBT_LABEL } from '@cuemark/domain';
 import Gavel from 'lucide-react-native/icons/gavel';
 import pluralize from 'pluralize';
 import { View } from 'react-native';
 import { findOutput } from '../../analysis';
 import {
+  Badge,
   MinorEmptyState,
   NoteTimestampChip,
   ScrollContainer,
@@ -50,6 +52,7 @@ export function DecisionsTab({ analysis: { note, outputs, speakers, findSpeaker 
                   <Text selectable variant="prose">
                     {decision.text}
                   </Text>
+                  {decision.isDoubtful && <Badge tone="warning" label={DOUBT_LABEL} />}
                 </View>
               );
             })}

@@ -62,7 +62,7 @@ function NoteContent({ note }: { note: Note }) {
       {areResultsShown && <NoteSuggestions note={note} />}
       <ConflictBanner recordId={note.id} inset />
       <RegenerationBanner
-        noteId={note.id}
+        analysis={analysis}
         isRegenerating={isRegenerating}
         onRegenerate={regenerateAnalysis}
       />

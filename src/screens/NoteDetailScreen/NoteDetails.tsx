@@ -18,8 +18,10 @@ import {
   useAsyncAction,
 } from '../../components';
 import { useRecord } from '../../hooks/useRecords';
+import { useServerCapabilities } from '../../hooks/useServerCapabilities';
 import { useServices } from '../../hooks/useServices';
 import { updateNote } from '../../notes';
+import { NotesLanguageItem } from './NotesLanguageItem';
 import { TagSheet } from './TagSheet';
 import { WorkspaceItem } from './WorkspaceItem';
 
@@ -28,6 +30,7 @@ type SheetName = 'client' | 'tags' | 'scenario';
 export function NoteDetails({ note, isEditable }: { note: Note; isEditable: boolean }) {
   const navigation = useNavigation();
   const { database } = useServices();
+  const { canWrite } = useServerCapabilities();
   const client = useRecord('clients', note.clientId);
   const author = useRecord('memberships', note.orgId && getMembershipId(note.orgId, note.ownerId));
   const [visibleSheet, setVisibleSheet] = useState<SheetName | null>(null);
@@ -67,6 +70,7 @@ export function NoteDetails({ note, isEditable }: { note: Note; isEditable: bool
           description={SCENARIO_LABELS[note.scenario]}
           onPress={createSheetOpener('scenario')}
         />
+        {isEditable && canWrite && note.status === 'processed' && <NotesLanguageItem note={note} />}
         {(note.source === 'card' || note.source === 'watch') && (
           <SettingsItem
             title="Recorded on"

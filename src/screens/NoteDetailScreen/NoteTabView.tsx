@@ -12,9 +12,10 @@ const TAB_OPTIONS = Object.entries(NOTE_TABS).map(([name, { label }]) => ({
 
 export function NoteTabView({ analysis }: AnalysisProps) {
   const { note } = analysis;
-  const isProcessed = note.transcriptVersion > 0;
+  const hasTranscript = note.transcriptVersion > 0;
+  const isProcessed = hasTranscript && note.status !== 'processing';
   const [hasOpenedResults, setHasOpenedResults] = useState(false);
-  const [tabName, setTabName] = useState<NoteTabName>(isProcessed ? 'transcript' : 'overview');
+  const [tabName, setTabName] = useState<NoteTabName>(hasTranscript ? 'transcript' : 'overview');
   const { Content, result }: NoteTab = NOTE_TABS[tabName];
   const content = <Content analysis={analysis} />;
   if (isProcessed && tabName !== 'overview' && !hasOpenedResults) setHasOpenedResults(true);
@@ -33,6 +34,7 @@ export function NoteTabView({ analysis }: AnalysisProps) {
         <AnalysisGuard
           analysis={analysis}
           icon={result.icon}
+          needsNotes={tabName !== 'transcript'}
           unprocessedMessage={`${result.description} appears here once this recording is processed.`}
           unprocessedContent={tabName === 'transcript' && <MarkerGroup analysis={analysis} />}
         >

@@ -3,8 +3,17 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useForm, useWatch } from 'react-hook-form';
 import { z } from 'zod';
-import { renameSpeaker, resetSpeakerName } from '../../analysis';
-import { Button, ChipGroup, Field, FormSheet, FormTextField, useAsyncAction } from '../../components';
+import { findSuggestedName, renameSpeaker, resetSpeakerName } from '../../analysis';
+import {
+  Button,
+  Chip,
+  ChipGroup,
+  Field,
+  FormSheet,
+  FormTextField,
+  Stack,
+  useAsyncAction,
+} from '../../components';
 import type { AnalysisProps } from '../../hooks/useNoteAnalysis';
 import { useServices } from '../../hooks/useServices';
 import type { TargetSheetProps } from './useSheetTarget';
@@ -12,14 +21,18 @@ import type { TargetSheetProps } from './useSheetTarget';
 const speakerFormSchema = z.object({ newName: z.string().trim().min(1, 'Enter a name') });
 
 export function SpeakerSheet({
-  analysis: { note, originalSegments, speakers },
+  analysis,
   target: name,
   ...sheetProps
 }: AnalysisProps & TargetSheetProps<string>) {
+  const { note, originalSegments, speakers } = analysis;
   const { database } = useServices();
+  const suggestedName = findSuggestedName(analysis, name)?.text;
   const form = useForm({ resolver: zodResolver(speakerFormSchema), defaultValues: { newName: name } });
   const enteredName = useWatch({ control: form.control, name: 'newName' }).trim();
   const otherSpeakers = speakers.filter((speaker) => speaker !== name);
+  const enterName = (speaker: string) =>
+    form.setValue('newName', speaker, { shouldDirty: true, shouldValidate: true });
   const [resetName] = useAsyncAction(() => resetSpeakerName(database, note, name).then(sheetProps.onClose));
 
   return (
@@ -27,7 +40,9 @@ export function SpeakerSheet({
       {...sheetProps}
       title="Edit speaker"
       form={form}
-      onSave={({ newName }) => renameSpeaker(database, note, originalSegments, { name, newName })}
+      onSave={({ newName }) =>
+        renameSpeaker(database, note, originalSegments, { name, newName, suggestedName })
+      }
     >
       <FormTextField
         control={form.control}
@@ -37,6 +52,11 @@ export function SpeakerSheet({
         autoCapitalize="words"
         selectTextOnFocus
       />
+      {suggestedName && (
+        <Stack direction="row">
+          <Chip label={`Use “${suggestedName}”`} onPress={() => enterName(suggestedName)} />
+        </Stack>
+      )}
       {otherSpeakers.length > 0 && (
         <Field
           label="Merge with"
@@ -50,9 +70,7 @@ export function SpeakerSheet({
             label="Merge with"
             options={otherSpeakers.map((speaker) => ({ value: speaker, label: speaker }))}
             value={enteredName}
-            onChange={(speaker: string) =>
-              form.setValue('newName', speaker, { shouldDirty: true, shouldValidate: true })
-            }
+            onChange={enterName}
           />
         </Field>
       )}

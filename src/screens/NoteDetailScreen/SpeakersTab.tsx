@@ -16,18 +16,19 @@ import {
 import type { AnalysisProps } from '../../hooks/useNoteAnalysis';
 import { useIsLargeText, type ColorToken, getSpeakerColorToken } from '../../theme';
 import { formatDuration } from '../../utils/format';
+import { NameSuggestion } from './NameSuggestion';
 import { useStyles } from './NoteDetailScreen.styles';
 import { SpeakerSheet } from './SpeakerSheet';
 import { useSheetTarget } from './useSheetTarget';
 
-interface SpeakerCardProps {
-  noteId: string;
+interface SpeakerCardProps extends AnalysisProps {
   viewpoint: SpeakerViewpoint;
   color: ColorToken;
   onEdit?: () => void;
 }
 
-function SpeakerCard({ noteId, viewpoint, color, onEdit }: SpeakerCardProps) {
+function SpeakerCard({ analysis, viewpoint, color, onEdit }: SpeakerCardProps) {
+  const noteId = analysis.note.id;
   const styles = useStyles();
   const isLargeText = useIsLargeText();
   const { speaker, startMs, talkMs, talkShare } = viewpoint;
@@ -70,6 +71,7 @@ function SpeakerCard({ noteId, viewpoint, color, onEdit }: SpeakerCardProps) {
                 color="textSecondary"
               >{`${Math.round(talkShare * 100)}% of speaking time · ${formatDuration(talkMs)}`}</Text>
             </Stack>
+            <NameSuggestion analysis={analysis} speaker={speaker} />
           </Stack>
           {sections.some(({ items }) => items.length > 0) ? (
             <AiSections noteId={noteId} sections={sections} />
@@ -101,7 +103,7 @@ export function SpeakersTab({ analysis }: AnalysisProps) {
       {viewpoints.map((viewpoint, index) => (
         <SpeakerCard
           key={viewpoint.speaker}
-          noteId={note.id}
+          analysis={analysis}
           viewpoint={viewpoint}
           color={getSpeakerColorToken(index)}
           onEdit={isEditable ? () => sheet.open(viewpoint.speaker) : undefined}

@@ -1,4 +1,4 @@
-import { getSpeakerName, toCalendarDate, type Todo } from '@cuemark/domain';
+import { DOUBT_LABEL, getSpeakerName, needsChecking, toCalendarDate, type Todo } from '@cuemark/domain';
 import Calendar from 'lucide-react-native/icons/calendar';
 import User from 'lucide-react-native/icons/user';
 import { View } from 'react-native';
@@ -42,8 +42,9 @@ export function TodoRow({
         >
           {text}
         </Text>
-        {assignee || dueDate ? (
+        {assignee || dueDate || needsChecking(todo) ? (
           <Stack direction="row" gap="sm" wrap>
+            {needsChecking(todo) && <Badge tone="warning" label={DOUBT_LABEL} />}
             {assignee ? <Badge icon={User} label={getSpeakerName(assignee, note.speakerNames)} /> : null}
             {dueDate ? (
               <Badge

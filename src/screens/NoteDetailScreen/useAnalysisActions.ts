@@ -1,11 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import BookImage from 'lucide-react-native/icons/book-image';
+import Languages from 'lucide-react-native/icons/languages';
 import MessageCircleQuestionMark from 'lucide-react-native/icons/message-circle-question-mark';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
 import { findOutput } from '../../analysis';
 import type { SheetAction } from '../../components';
 import type { NoteAnalysis } from '../../hooks/useNoteAnalysis';
+import { useServerCapabilities } from '../../hooks/useServerCapabilities';
 
 /** The AI entries of the overflow menu. A teammate gets only those that show existing results. */
 export function useAnalysisActions(
@@ -15,6 +17,8 @@ export function useAnalysisActions(
   const navigation = useNavigation();
   const params = { noteId: note.id };
   const canGenerate = isEditable && note.audio !== null;
+  const { canWrite } = useServerCapabilities();
+  const hasTranslation = findOutput(outputs, 'translation') !== undefined;
   const hasComic = findOutput(outputs, 'comic') !== undefined;
 
   const actions: SheetAction[] = [
@@ -30,13 +34,19 @@ export function useAnalysisActions(
       icon: WandSparkles,
       onPress: () => navigation.navigate('NoteSkills', params),
     });
+  if ((canGenerate && canWrite) || hasTranslation)
+    actions.push({
+      label: hasTranslation ? 'View translation' : 'Translate transcript',
+      icon: Languages,
+      onPress: () => navigation.navigate('Translation', params),
+    });
   if (canGenerate || hasComic)
     actions.push({
       label: hasComic ? 'View comic' : 'Generate comic',
       icon: BookImage,
       onPress: () => navigation.navigate('Comic', params),
     });
-  if (canGenerate && note.transcriptVersion > 0)
+  if (canGenerate && note.status === 'processed')
     actions.push({ label: 'Regenerate AI notes', icon: RefreshCw, onPress: onRegenerate });
   return actions;
 }

@@ -1,7 +1,21 @@
 import type { AiOutputOf } from '@cuemark/domain';
+import Copy from 'lucide-react-native/icons/copy';
 import Quote from 'lucide-react-native/icons/quote';
-import { AiSections, Banner, Text } from '../../components';
+import Share2 from 'lucide-react-native/icons/share-2';
+import {
+  AiSections,
+  Banner,
+  IconButton,
+  MarkdownView,
+  Stack,
+  Text,
+  useAsyncAction,
+  useToast,
+} from '../../components';
+import { formatSkillText } from '../../exporting';
+import { useServices } from '../../hooks/useServices';
 import { formatDateTime } from '../../utils/format';
+import { useStyles } from './NoteSkillsScreen.styles';
 import { SkillTable } from './SkillTable';
 
 function renderContent({ noteId, content, items }: AiOutputOf<'skill'>) {
@@ -17,14 +31,28 @@ function renderContent({ noteId, content, items }: AiOutputOf<'skill'>) {
     case 'list':
       return <AiSections noteId={noteId} sections={[{ heading: '', items: content.entries }]} />;
     case 'table':
-      return <SkillTable noteId={noteId} columns={content.columns} rows={content.rows} />;
+      return (
+        <>
+          <SkillTable noteId={noteId} columns={content.columns} rows={content.rows} />
+          {content.footnote ? <MarkdownView markdown={content.footnote} /> : null}
+        </>
+      );
   }
 }
 
 export function SkillResult({ output }: { output: AiOutputOf<'skill'> }) {
+  const styles = useStyles();
+  const { system, sharing } = useServices().dependencies;
+  const { showToast } = useToast();
+  const { content } = output;
+  const isExtractive = content.analyzer === 'extractive';
+  const [copyResult] = useAsyncAction(() =>
+    system.copyText(formatSkillText(content)).then(() => showToast('Copied')),
+  );
+  const [shareResult] = useAsyncAction(() => sharing.shareText(formatSkillText(content)));
   return (
     <>
-      {output.content.analyzer === 'extractive' && (
+      {isExtractive && (
         <Banner
           inset={false}
           tone="neutral"
@@ -34,7 +62,25 @@ export function SkillResult({ output }: { output: AiOutputOf<'skill'> }) {
         />
       )}
       {renderContent(output)}
-      <Text variant="caption" color="textTertiary">{`Last run ${formatDateTime(output.createdAt)}`}</Text>
+      {content.isTruncated && (
+        <Banner
+          inset={false}
+          tone="warning"
+          title="This result was cut short"
+          message="Edit the Skill to ask for less, then run it again."
+        />
+      )}
+      <Stack direction="row" gap="xs">
+        <Text variant="caption" color="textTertiary" style={styles.lastRun}>
+          {`Last run ${formatDateTime(output.createdAt)}${isExtractive ? '' : '\nWritten by AI, which can make mistakes'}`}
+        </Text>
+        {output.items.length > 0 && (
+          <>
+            <IconButton icon={Copy} label="Copy result" size={34} color="accent" onPress={copyResult} />
+            <IconButton icon={Share2} label="Share result" size={34} color="accent" onPress={shareResult} />
+          </>
+        )}
+      </Stack>
     </>
   );
 }

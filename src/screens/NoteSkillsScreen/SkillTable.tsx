@@ -51,14 +51,14 @@ export function SkillTable({ noteId, columns, rows }: SkillTableProps) {
             </Text>
           ))}
         </View>
-        {rows.map(({ cells, startMs }, rowIndex) => (
+        {rows.map(({ cells, startMs, isUncited }, rowIndex) => (
           <View key={rowIndex} role="row" style={styles.tableRow}>
             {columnStyles.map((columnStyle, index) => (
               <Stack key={index} role="cell" gap="xs" style={columnStyle}>
                 <Text selectable variant="supporting">
                   {cells[index]}
                 </Text>
-                {index === 0 && <NoteTimestampChip noteId={noteId} startMs={startMs} />}
+                {index === 0 && !isUncited && <NoteTimestampChip noteId={noteId} startMs={startMs} />}
               </Stack>
             ))}
           </View>

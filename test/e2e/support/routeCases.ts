@@ -54,6 +54,7 @@ export const ROUTE_CASES_BY_AREA: Record<string, RouteCase[]> = {
     { route: 'MindMap', getParams: getNoteParams, expectedText: '14 euros' },
     { route: 'Comic', getParams: getNoteParams, expectedText: 'Share as image' },
     { route: 'NoteSkills', getParams: getNoteParams, expectedText: 'Run again' },
+    { route: 'Translation', getParams: getNoteParams, expectedText: 'Translated into German' },
     { route: 'Trash', expectedText: 'Quarterly planning' },
     { route: 'Recorder', expectedText: 'Lecture' },
   ],

@@ -1,4 +1,4 @@
-import { DAY_MS } from '@cuemark/domain';
+import { DAY_MS, getSourceChecksum } from '@cuemark/domain';
 import { grantPlan, seedNote, seedProcessedNote } from '../../../dev/demo/serverSeeds';
 import { extractiveAnalyzer } from '../../../functions/src/engines/analysis/extractive/extractiveAnalyzer';
 import { generateOutputs } from '../../../functions/src/features/processing/generateOutputs';
@@ -44,7 +44,19 @@ async function seedNotes(userId: string) {
     grantPlan(userId).then(() => grantPlan(userId, 'comic_pack')),
   ]);
   const noteId = note.id;
-  const context = { ...getServerContext(), getAnalyzer: () => extractiveAnalyzer };
+  const translateTranscript = async ({ segments }, language: string) => {
+    const lines = segments.map(({ id, text }) => ({
+      segmentId: id,
+      sourceChecksum: getSourceChecksum(text),
+      text: LONG_TEXT,
+    }));
+    return [{ kind: 'translation', content: { language, lines }, items: [] }];
+  };
+  const context = {
+    ...getServerContext(),
+    getAnalyzer: () => ({ ...extractiveAnalyzer, translateTranscript }),
+  };
+  await generateOutputs(context, userId, { kind: 'translation', noteId, language: 'de' });
   await generateOutputs(context, userId, { kind: 'comic', noteId });
   await generateOutputs(context, userId, { kind: 'skill', noteId, skillId: skill.id });
   await createAssistantInstance()({ userId }, 'What did we decide about the ticket prices?');

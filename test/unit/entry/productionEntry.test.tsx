@@ -40,6 +40,7 @@ const ROUTE_CASES = {
   MindMap: { path: 'notes/note/mind-map' },
   Comic: { path: 'notes/note/comic', expectedText: 'Share as image' },
   NoteSkills: { path: 'notes/note/skills' },
+  Translation: { path: 'notes/note/translation' },
   Skills: { path: 'skills', expectedText: 'Risks' },
   SkillForm: { path: 'skill-form/skill' },
   ClientDetail: { path: 'clients/client', expectedText: 'Ana Silva' },

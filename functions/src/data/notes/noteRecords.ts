@@ -1,7 +1,9 @@
 import {
+  type AiOutputKind,
   applyCorrections,
   correctionSchema,
   createCommonError,
+  getOutputCollection,
   joinTranscriptPages,
   type Note,
   noteSchema,
@@ -38,6 +40,12 @@ export function getNoteCollection(
   return getScopeCollection(firestore, scope, name);
 }
 
+export function queryOutputs(firestore: Firestore, note: Note, kind: AiOutputKind) {
+  return getNoteCollection(firestore, note, getOutputCollection(kind))
+    .where('noteId', '==', note.id)
+    .where('kind', '==', kind);
+}
+
 /** The transcript as the user sees it, without the segments that a correction emptied. Checks no permission. */
 export async function readCorrectedTranscript(
   firestore: Firestore,
@@ -53,8 +61,8 @@ export async function readCorrectedTranscript(
 }
 
 export function createAnalysisInput(
-  { scenario, markers, createdAt, timeZone }: Note,
+  { scenario, markers, createdAt, timeZone, body, notesLanguage }: Note,
   segments: TranscriptSegment[],
 ): AnalysisInput {
-  return { scenario, segments, markers, recordedAt: createdAt, timeZone };
+  return { scenario, segments, markers, recordedAt: createdAt, timeZone, typedNotes: body, notesLanguage };
 }

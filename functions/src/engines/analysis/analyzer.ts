@@ -1,13 +1,30 @@
 import type {
   AiOutputDraft,
-  AiOutputKind,
+  Client,
   Marker,
   Scenario,
   Skill,
+  SummaryContent,
   TranscriptSegment,
 } from '@cuemark/domain';
 
-export interface AnalysisInput {
+/** What a language model is told besides the recording. */
+export interface Background {
+  /** ISO 639-1 codes. Without `notesLanguage`, notes are in the spoken language. */
+  notesLanguage?: string | null;
+  spokenLanguage?: string;
+  client?: Pick<Client, 'name' | 'company'> | null;
+  /** The note's body. */
+  typedNotes?: string;
+  /** The text of the attached photos and documents, page by page. */
+  slides?: string[];
+  /** Signs what a Skill drafts. */
+  authorName?: string;
+  /** The note's current summary, which a Skill can refer to. */
+  summary?: SummaryContent;
+}
+
+export interface AnalysisInput extends Background {
   scenario: Scenario;
   /** With corrections applied and display names in `speaker`. */
   segments: TranscriptSegment[];
@@ -19,10 +36,12 @@ export interface AnalysisInput {
 
 export type SkillDefinition = Pick<Skill, 'name' | 'prompt' | 'outputFormat'>;
 
+type NotesKind = 'summary' | 'chapters' | 'decisions' | 'todos' | 'recap' | 'mindmap' | 'speakers';
+
 export interface AnalysisResult {
   /** Suggested note title; null when the transcript names no subject. */
   title: string | null;
-  outputs: { [Kind in Exclude<AiOutputKind, 'comic' | 'skill'>]: AiOutputDraft<Kind> };
+  outputs: { [Kind in NotesKind]: AiOutputDraft<Kind> };
 }
 
 export interface Analyzer {

@@ -16,7 +16,14 @@ import {
   type TranscriptSegment,
 } from '@cuemark/domain';
 import type { AnalysisInput, AnalysisResult } from './analyzer';
-import { MAX_LIST_LENGTH, sampleEvenly, sortByTime, toItem, type Findings, type Viewpoint } from './findings';
+import {
+  MAX_LIST_LENGTH,
+  selectTopItems,
+  sortByTime,
+  toItem,
+  type Findings,
+  type Viewpoint,
+} from './findings';
 import { getTodoHeading, KEY_POINTS_HEADING } from './summarySections';
 import { formatList, formatSentence, formatTitle, shortenSentence, truncateAtWord } from './text/formatting';
 
@@ -41,8 +48,8 @@ function buildSummarySections(
   const otherTodos = todos.filter((todo) => !decisions.some(({ text }) => text === todo.text));
   const summarySections = compactSections([
     ...sections,
-    { heading: 'Decisions', items: sampleEvenly(decisions, MAX_SUMMARY_OUTCOME_COUNT) },
-    { heading: getTodoHeading(scenario), items: sampleEvenly(otherTodos, MAX_SUMMARY_OUTCOME_COUNT) },
+    { heading: 'Decisions', items: selectTopItems(decisions, MAX_SUMMARY_OUTCOME_COUNT) },
+    { heading: getTodoHeading(scenario), items: selectTopItems(otherTodos, MAX_SUMMARY_OUTCOME_COUNT) },
   ]);
   if (summarySections.length > 0) return summarySections;
   return compactSections([
@@ -51,7 +58,7 @@ function buildSummarySections(
 }
 
 function buildRecap(
-  { title, chapters, decisions, todos, openIssues }: Findings,
+  { title, headline, chapters, decisions, todos, openIssues }: Findings,
   scenario: Scenario,
 ): RecapContent {
   const counts = Object.entries({ decision: decisions, 'to-do': todos, 'open point': openIssues })
@@ -69,9 +76,11 @@ function buildRecap(
       : item,
   );
   return {
-    headline: formatSentence(
-      [title, formatList(counts)].filter(Boolean).join(title?.includes(':') ? ', with ' : ': '),
-    ),
+    headline:
+      headline ||
+      formatSentence(
+        [title, formatList(counts)].filter(Boolean).join(title?.includes(':') ? ', with ' : ': '),
+      ),
     sections: compactSections([
       { heading: 'What was decided', items: decisions },
       { heading: 'What was covered', items: outline },
@@ -93,7 +102,7 @@ function buildMindMap(
     children: children.map((child) => createNode(child)),
   });
   const createBranch = ({ heading, items }: AiSection) =>
-    items[0] ? createNode({ ...items[0], text: heading }, items) : [];
+    items[0] ? createNode({ ...items[0], text: heading, isDoubtful: undefined }, items) : [];
   const topicBranches =
     chapters.length > 1
       ? chapters
@@ -112,7 +121,10 @@ function buildMindMap(
   };
 }
 
-function buildSpeakers(viewpoints: Viewpoint[], segments: TranscriptSegment[]): SpeakerViewpoint[] {
+function buildSpeakers(
+  { viewpoints, suggestedNameBySpeaker }: Findings,
+  segments: TranscriptSegment[],
+): SpeakerViewpoint[] {
   const totals = new Map<string, { startMs: number; talkMs: number }>();
   for (const { speaker, startMs, endMs } of sortByTime(segments)) {
     const total = totals.get(speaker) ?? { startMs, talkMs: 0 };
@@ -123,11 +135,12 @@ function buildSpeakers(viewpoints: Viewpoint[], segments: TranscriptSegment[]): 
   return [...totals]
     .map(([speaker, total]) => {
       const getItems = (stance: Viewpoint['stance']) =>
-        sampleEvenly(
+        selectTopItems(
           viewpoints.filter((item) => item.speaker === speaker && item.stance === stance),
           MAX_ITEMS_PER_STANCE,
         ).map(toItem);
       const talkShare = total.talkMs / (totalTalkMs || 1);
+      const suggestedName = suggestedNameBySpeaker?.get(speaker);
       return {
         speaker,
         ...total,
@@ -135,22 +148,27 @@ function buildSpeakers(viewpoints: Viewpoint[], segments: TranscriptSegment[]): 
         positions: getItems('position'),
         agreements: getItems('agreement'),
         concerns: getItems('concern'),
+        ...(suggestedName && { suggestedName }),
       };
     })
     .sort((left, right) => right.talkMs - left.talkMs);
 }
 
 export function assembleOutputs(allFindings: Findings, input: AnalysisInput): AnalysisResult {
-  const decisions = sampleEvenly(allFindings.decisions, MAX_LIST_LENGTH).map((item) => ({
+  const findings = {
+    ...allFindings,
+    decisions: selectTopItems(allFindings.decisions, MAX_LIST_LENGTH),
+    todos: selectTopItems(allFindings.todos, MAX_LIST_LENGTH),
+  };
+  const decisions = findings.decisions.map((item) => ({
     ...toItem(item),
     speaker: item.speaker,
   }));
-  const todos = sampleEvenly(allFindings.todos, MAX_LIST_LENGTH).map((item) => ({
+  const todos = findings.todos.map((item) => ({
     ...toItem(item),
     owner: item.owner,
     dueDate: item.dueDate,
   }));
-  const findings = { ...allFindings, decisions, todos };
   const { title, overview, analyzer } = findings;
   const sections = buildSummarySections(findings, input.scenario);
   const chapters = findings.chapters.map((chapter) => ({
@@ -160,7 +178,7 @@ export function assembleOutputs(allFindings: Findings, input: AnalysisInput): An
   }));
   const recap = buildRecap(findings, input.scenario);
   const root = buildMindMap(findings, input);
-  const speakers = buildSpeakers(findings.viewpoints, input.segments);
+  const speakers = buildSpeakers(findings, input.segments);
   const speakerItems = speakers.flatMap(({ positions, agreements, concerns }) => [
     ...positions,
     ...agreements,
@@ -194,6 +212,15 @@ export function assembleSkillOutput(content: SkillContent): AiOutputDraft<'skill
   };
 }
 
+/** At most `count` elements at equal intervals, including the first and the last. */
+function sampleEvenly<Element>(elements: Element[], count: number): Element[] {
+  if (elements.length <= count) return elements;
+  const step = (elements.length - 1) / Math.max(1, count - 1);
+  const indexes = new Set(Array.from({ length: count }, (_, index) => Math.round(index * step)));
+  return elements.filter((_, index) => indexes.has(index));
+}
+
+/** A comic tells the recording from start to end, so its panels are spread over it. */
 export function assembleComic(
   subject: string | null,
   candidatePanels: ComicPanel[],

@@ -2,6 +2,9 @@ import type { AiItem, AiSection, AnalyzerKind, Chapter, DecisionItem, TodoItem }
 
 export const STANCES = ['position', 'agreement', 'concern'] as const;
 
+/** Where a list is cut, the items with the highest `importance` remain. */
+export type Ranked<Item> = Item & { importance: number };
+
 export interface Viewpoint extends AiItem {
   speaker: string;
   stance: (typeof STANCES)[number];
@@ -17,20 +20,23 @@ export interface Findings {
   analyzer: AnalyzerKind;
   title: string | null;
   overview: string;
+  /** The outcome in one sentence; without it, the recap counts its items. */
+  headline?: string;
   /** The summary's scenario-specific sections. */
   sections: AiSection[];
   chapters: ChapterFinding[];
-  decisions: DecisionItem[];
-  todos: TodoItem[];
+  decisions: Ranked<DecisionItem>[];
+  todos: Ranked<TodoItem>[];
+  viewpoints: Ranked<Viewpoint>[];
   openIssues: AiItem[];
-  viewpoints: Viewpoint[];
+  suggestedNameBySpeaker?: ReadonlyMap<string, AiItem>;
 }
 
 /** Bounds each list, which keeps every output far below Firestore's document size limit. */
 export const MAX_LIST_LENGTH = 100;
 
-export function toItem({ text, startMs, segmentIds }: AiItem): AiItem {
-  return { text, startMs, segmentIds };
+export function toItem({ text, startMs, segmentIds, isDoubtful }: AiItem): AiItem {
+  return { text, startMs, segmentIds, ...(isDoubtful && { isDoubtful }) };
 }
 
 export function mergeSegmentIds(...items: AiItem[]): string[] {
@@ -41,12 +47,12 @@ export function sortByTime<Item extends { startMs: number }>(items: readonly Ite
   return [...items].sort((left, right) => left.startMs - right.startMs);
 }
 
-/** At most `count` elements at equal intervals, including the first and the last. */
-export function sampleEvenly<Element>(elements: Element[], count: number): Element[] {
-  if (elements.length <= count) return elements;
-  const step = (elements.length - 1) / Math.max(1, count - 1);
-  const indexes = new Set(Array.from({ length: count }, (_, index) => Math.round(index * step)));
-  return elements.filter((_, index) => indexes.has(index));
+/** The `count` most important of `items`, in the order in which they were said. */
+export function selectTopItems<Item extends Ranked<AiItem>>(items: readonly Item[], count: number): Item[] {
+  const topItems = new Set(
+    items.toSorted((left, right) => right.importance - left.importance).slice(0, count),
+  );
+  return sortByTime(items.filter((item) => topItems.has(item)));
 }
 
 export function groupByHeading(items: (AiItem & { heading: string })[]): AiSection[] {

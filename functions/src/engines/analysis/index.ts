@@ -1,23 +1,38 @@
-import type { LanguageModelConfiguration } from '../languageModel';
-import type { Analyzer } from './analyzer';
+import { type AiOutputDraft, createProcessingError } from '@cuemark/domain';
+import { type CheckpointStore, createLanguageModel, type LanguageModelConfiguration } from '../languageModel';
+import type { AnalysisInput, Analyzer } from './analyzer';
+import { translateTranscript } from './generative/translateTranscript';
 
-export type { AnalysisInput, AnalysisResult, Analyzer } from './analyzer';
+export type { AnalysisInput, AnalysisResult, Analyzer, Background } from './analyzer';
 
 interface AnalyzerConfiguration {
   /** From `readLanguageModelConfiguration`; null selects the extractive analyzer. */
   languageModel: LanguageModelConfiguration | null;
+  checkpoints?: CheckpointStore;
 }
 
-// Imported on first use: the tagger and the date parser would add to every function's cold start.
-async function loadAnalyzer({ languageModel }: AnalyzerConfiguration): Promise<Analyzer> {
-  if (!languageModel) return (await import('./extractive/extractiveAnalyzer')).extractiveAnalyzer;
-  return (await import('./generative/languageModelAnalyzer')).createLanguageModelAnalyzer(languageModel);
+export interface TranslatingAnalyzer extends Analyzer {
+  /** Resolves to the pages of the translation into `language`, an ISO 639-1 code. */
+  translateTranscript(input: AnalysisInput, language: string): Promise<AiOutputDraft<'translation'>[]>;
 }
 
-export function createAnalyzer(configuration: AnalyzerConfiguration): Analyzer {
+/** A failure of the language model rejects; the caller decides whether to fall back. */
+export function createAnalyzer({ languageModel, checkpoints }: AnalyzerConfiguration): TranslatingAnalyzer {
+  const model = languageModel && createLanguageModel(languageModel, checkpoints);
+
+  // Imported on first use: the tagger and the date parser would add to every function's cold start.
+  async function loadAnalyzer(): Promise<Analyzer> {
+    if (!model) return (await import('./extractive/extractiveAnalyzer')).extractiveAnalyzer;
+    return (await import('./generative/languageModelAnalyzer')).createLanguageModelAnalyzer(model);
+  }
+
   return {
-    analyzeTranscript: async (input) => (await loadAnalyzer(configuration)).analyzeTranscript(input),
-    runSkill: async (input, skill) => (await loadAnalyzer(configuration)).runSkill(input, skill),
-    writeComic: async (input) => (await loadAnalyzer(configuration)).writeComic(input),
+    analyzeTranscript: async (input) => (await loadAnalyzer()).analyzeTranscript(input),
+    runSkill: async (input, skill) => (await loadAnalyzer()).runSkill(input, skill),
+    writeComic: async (input) => (await loadAnalyzer()).writeComic(input),
+    async translateTranscript({ segments }, language) {
+      if (!model) throw createProcessingError('language_model_required', 'LLM_BASE_URL is not set');
+      return translateTranscript(model, segments, language);
+    },
   };
 }

@@ -82,7 +82,7 @@ export function reconcileTodos(
     existingTodos.length,
   );
 
-  const writtenTodos = newItems.map(({ text, startMs, owner, dueDate }): Todo => {
+  const writtenTodos = newItems.map(({ text, startMs, owner, dueDate, isDoubtful = false }): Todo => {
     let ordinal = 0;
     while (usedIds.has(deriveTodoId(note.id, startMs, ordinal))) ordinal += 1;
     const id = deriveTodoId(note.id, startMs, ordinal);
@@ -96,6 +96,7 @@ export function reconcileTodos(
       dueDate,
       assignee: owner?.slice(0, MAX_NAME_LENGTH) ?? null,
       origin: 'ai',
+      isDoubtful,
     };
   });
   return { writtenTodos, removedTodos: existingTodos.filter(({ id }) => !usedIds.has(id)) };

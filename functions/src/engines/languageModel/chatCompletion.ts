@@ -17,6 +17,14 @@ export type ChatBody = Pick<
   'max_tokens' | 'presence_penalty' | 'response_format'
 > & { messages: { role: 'system' | 'user' | 'assistant'; content: string }[] };
 
+export interface Completion {
+  text: string;
+  /** Whether the reply ended at `max_tokens` or at the end of the window. */
+  isTruncated: boolean;
+  /** 0 when the server reports none. */
+  promptTokenCount: number;
+}
+
 const MAX_RETRY_COUNT = 1;
 /** A truncated prompt fills at least half of a 2,048-token window; a lower count is a server that does not count. */
 const MIN_TRUNCATED_TOKEN_COUNT = 1024;
@@ -78,12 +86,11 @@ function assertPromptComplete({ messages }: ChatBody, promptTokenCount: number):
   );
 }
 
-/** Yields text fragments, and returns whether the reply ended at `max_tokens` or at the end of the window. */
 export async function* streamCompletion(
   configuration: LanguageModelConfiguration,
   body: ChatBody,
   callerSignal?: AbortSignal,
-): AsyncGenerator<string, { isTruncated: boolean }> {
+): AsyncGenerator<string, Omit<Completion, 'text'>> {
   const { model, timeoutMs } = configuration;
   const client = await createClient(configuration);
   const inactivity = new AbortController();
@@ -106,5 +113,16 @@ export async function* streamCompletion(
     clearTimeout(timer);
   }
   assertPromptComplete(body, promptTokenCount);
-  return { isTruncated: finishReason === 'length' };
+  return { isTruncated: finishReason === 'length', promptTokenCount };
+}
+
+export async function requestCompletion(
+  ...parameters: Parameters<typeof streamCompletion>
+): Promise<Completion> {
+  const stream = streamCompletion(...parameters);
+  for (let text = ''; ;) {
+    const { done, value } = await stream.next();
+    if (done) return { text, ...value };
+    text += value;
+  }
 }

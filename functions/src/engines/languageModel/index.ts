@@ -3,7 +3,7 @@ export * from './chunks';
 export * from './configuration';
 export * from './figures';
 export * from './languageModel';
-export { isLanguageModelError } from './languageModelError';
+export * from './languageModelError';
 export * from './quotations';
 export { estimateTokenCount, truncateToTokens } from './tokens';
 export * from './transcriptLines';

@@ -1,6 +1,13 @@
 import { createHash } from 'node:crypto';
 import { z } from 'zod';
-import { type ChatBody, createChatBody, streamCompletion, type TextRequest } from './chatCompletion';
+import {
+  type ChatBody,
+  type Completion,
+  createChatBody,
+  requestCompletion,
+  streamCompletion,
+  type TextRequest,
+} from './chatCompletion';
 import type { LanguageModelConfiguration } from './configuration';
 import { readContextTokenCount } from './contextWindow';
 import { createLanguageModelError } from './languageModelError';
@@ -12,11 +19,6 @@ export interface JsonRequest<Output> extends TextRequest {
   schema: z.ZodType<Output>;
   /** After a failed repair, keep the reply's complete and valid list elements instead of failing. */
   allowsPartialReply?: boolean;
-}
-
-export interface Completion {
-  text: string;
-  isTruncated: boolean;
 }
 
 export interface LanguageModel {
@@ -67,22 +69,13 @@ export function createLanguageModel(
   if (!configuration.baseUrl) throw new Error('configuration.baseUrl must not be empty');
   let contextTokenCount: number | undefined;
 
-  async function requestCompletion(body: ChatBody, signal?: AbortSignal): Promise<Completion> {
-    const stream = streamCompletion(configuration, body, signal);
-    for (let text = ''; ;) {
-      const { done, value } = await stream.next();
-      if (done) return { text, ...value };
-      text += value;
-    }
-  }
-
   async function requestJson<Output>(body: ChatBody, request: JsonRequest<Output>): Promise<Output> {
     const { schema, signal } = request;
-    const reply = await requestCompletion(body, signal);
+    const reply = await requestCompletion(configuration, body, signal);
     const result = parseReply(reply.text, schema);
     if ('output' in result) return result.output;
 
-    const repair = await requestCompletion(createRepairBody(body, result.problem), signal);
+    const repair = await requestCompletion(configuration, createRepairBody(body, result.problem), signal);
     const repairResult = parseReply(repair.text, schema);
     if ('output' in repairResult) return repairResult.output;
 
@@ -124,7 +117,7 @@ export function createLanguageModel(
     generateText(request) {
       const body = createChatBody(request);
       return runWithCheckpoint(body, async () => {
-        const completion = await requestCompletion(body, request.signal);
+        const completion = await requestCompletion(configuration, body, request.signal);
         if (completion.text.trim()) return completion;
         throw createLanguageModelError('language_model_invalid_output', 'The reply has no text');
       });

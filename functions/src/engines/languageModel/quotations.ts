@@ -16,9 +16,12 @@ export interface Quotation {
   segments: TranscriptSegment[];
 }
 
-/** Shorter words, such as "Yes", occur anywhere, so they count only exactly and beside a cited line. */
+/** Shorter words, such as "Yes", occur anywhere, so they count only beside a cited line. */
 const MIN_DISTINCT_BYTE_COUNT = 12;
-const MAX_ERROR_SHARE = 0.25;
+/** The share of a quotation's characters that can differ. A chance match is rarer in the few cited lines. */
+const MAX_ERROR_SHARE = 1 / 4;
+const MAX_CITED_ERROR_SHARE = 1 / 3;
+const MIN_INEXACT_BYTE_COUNT = 8;
 /** An acknowledgement, or a line's number and speaker. */
 const LINE_NOTATION_PATTERN = /\(S(?:PK)?\d+:[^)]*\)|(?:\b\d+ )?\bS(?:PK)?\d+:/g;
 
@@ -38,6 +41,18 @@ export function createQuotationLocator(lines: readonly TranscriptLine[]) {
     }),
   );
 
+  function searchCitedLines(words: string, citedNumbers: readonly number[]) {
+    if (Buffer.byteLength(words) < MIN_INEXACT_BYTE_COUNT) return [];
+    return citedNumbers.flatMap((number) => {
+      const lineRanges = ranges.filter(({ line }) => line.number === number);
+      const offset = lineRanges[0]?.start ?? 0;
+      const lineKey = key.slice(offset, lineRanges.at(-1)?.end ?? 0);
+      return searchApproximately(lineKey, words, Math.floor(words.length * MAX_CITED_ERROR_SHARE)).map(
+        ({ start, end, errors }) => ({ start: offset + start, end: offset + end, errors }),
+      );
+    });
+  }
+
   function locateWords(words: string, citedNumbers: readonly number[]): Quotation | null {
     const isDistinct = Buffer.byteLength(words) >= MIN_DISTINCT_BYTE_COUNT;
     const matches = searchApproximately(
@@ -47,7 +62,7 @@ export function createQuotationLocator(lines: readonly TranscriptLine[]) {
     );
     const getDistance = ({ line }: Quotation) =>
       Math.min(Number.MAX_SAFE_INTEGER, ...citedNumbers.map((number) => Math.abs(number - line.number)));
-    const [nearest] = matches
+    const [nearest] = (matches.length > 0 ? matches : searchCitedLines(words, citedNumbers))
       .flatMap(({ start, end, errors }) => {
         // An inexact match can begin in the last characters of the segment before the quoted one.
         const quotedRanges = ranges.filter(

@@ -1,5 +1,6 @@
 import {
   createProcessingError,
+  getNextStatus,
   HOUR_MS,
   idSchema,
   type Job,
@@ -32,6 +33,7 @@ const attemptSchema = z.object({
   errorCountByTask: z.record(z.string(), z.int()),
   deadlineAt: z.int(),
   maxParallelSpanCount: z.int().default(MAX_PARALLEL_SPAN_COUNT),
+  hasTranscript: z.boolean().default(false),
 });
 export type Attempt = z.infer<typeof attemptSchema>;
 
@@ -116,6 +118,15 @@ export function recordProgress(
   transaction.update(references.job, addSyncStamp({ ...changes, updatedAt: now() }));
   transaction.update(references.attempt, { deadlineAt: now() + PROGRESS_TIMEOUT_MS });
   return { ...job, ...changes };
+}
+
+export function completeJob(
+  { now }: ServerContext,
+  transaction: Transaction,
+  { note, references }: RunnableAttempt,
+): void {
+  transaction.update(references.note, addSyncStamp({ status: getNextStatus(note.status, 'job_completed') }));
+  transaction.update(references.job, addSyncStamp({ status: 'processed', updatedAt: now() }));
 }
 
 /** The attempt and its checkpoints, for deletion by the transaction that ends it. */

@@ -5,7 +5,7 @@ import { readCreditAccount, writeCreditAccount } from '../../data/ledgers/credit
 import type { ServerContext } from '../../data/common/context';
 import { logFailure } from '../../data/common/logFailure';
 import { addSyncStamp, createTombstone } from '../../data/common/records';
-import { type Attempt, getLogIds, listAttemptDocuments, readAttempt } from './attempts';
+import { type Attempt, completeJob, getLogIds, listAttemptDocuments, readAttempt } from './attempts';
 
 /** Always returns the minutes. The daily limits that this counts against refuse later jobs instead. */
 async function refundAttempt(
@@ -22,7 +22,10 @@ async function refundAttempt(
   allowances.stageCounts({ failedJob: 1, refundedMinute: sumBy(charge ?? [], ({ minutes }) => minutes) });
 }
 
-/** Ends the attempt and returns its minutes in one transaction. Does nothing when it has already ended. */
+/**
+ * Ends the attempt and returns its minutes in one transaction. Does nothing when it has already ended. The minutes
+ * pay for the transcript, so once that is stored the job completes without notes, which the user can regenerate.
+ */
 export async function failAttempt(
   context: ServerContext,
   attemptId: string,
@@ -36,9 +39,14 @@ export async function failAttempt(
     const { attempt, job, note, references } = state;
     const attemptDocuments = await listAttemptDocuments(transaction, state);
 
+    if (attempt.hasTranscript && job && note?.status === 'processing') {
+      completeJob(context, transaction, { ...state, job, note });
+      attemptDocuments.forEach((reference) => transaction.delete(reference));
+      return state;
+    }
     // Without a job the account has been deleted, and nothing may be written to it.
     if (job) {
-      await refundAttempt(context, transaction, attempt);
+      if (!attempt.hasTranscript) await refundAttempt(context, transaction, attempt);
       const failedJob = {
         ...job,
         status: 'failed',

@@ -27,7 +27,8 @@ export function createProcessingContext(context: ServerContext): ProcessingConte
   let engine: TranscriptionEngine | undefined;
   return {
     ...context,
-    getAnalyzer: () => createAnalyzer({ languageModel: readLanguageModelConfiguration(process.env) }),
+    getAnalyzer: (checkpoints) =>
+      createAnalyzer({ languageModel: readLanguageModelConfiguration(process.env), checkpoints }),
     async loadEngine() {
       const { createTranscriptionEngine, readTranscriptionOptions } =
         await import('../../engines/transcription');

@@ -1,13 +1,15 @@
 import { idSchema } from '@cuemark/domain';
 import { z } from 'zod';
-import type { Analyzer } from '../../engines/analysis';
+import type { TranslatingAnalyzer } from '../../engines/analysis';
 import type { ServerContext } from '../../data/common/context';
+import type { CheckpointStore } from '../../engines/languageModel';
 import type { TranscriptionEngine } from '../../engines/transcription';
 
 export const processingTaskSchema = z.discriminatedUnion('stage', [
   z.object({ stage: z.literal('measuring'), attemptId: idSchema }),
   z.object({ stage: z.literal('transcribing'), attemptId: idSchema, spanIndex: z.int().nonnegative() }),
-  z.object({ stage: z.literal('analyzing'), attemptId: idSchema }),
+  // `roundIndex` gives each task of a long analysis its own name.
+  z.object({ stage: z.literal('analyzing'), attemptId: idSchema, roundIndex: z.int().optional() }),
 ]);
 export type ProcessingTask = z.infer<typeof processingTaskSchema>;
 
@@ -15,7 +17,7 @@ export type ProcessingTask = z.infer<typeof processingTaskSchema>;
 export type ProcessingQueueName = 'runProcessingTask' | 'runLongProcessingTask';
 
 export interface AnalysisContext extends ServerContext {
-  getAnalyzer(): Analyzer;
+  getAnalyzer(checkpoints: CheckpointStore): TranslatingAnalyzer;
 }
 
 export interface ProcessingContext extends AnalysisContext {

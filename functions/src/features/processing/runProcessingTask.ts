@@ -8,11 +8,11 @@ import {
 } from '@cuemark/domain';
 import { logFailure } from '../../data/common/logFailure';
 import { TranscriptionError } from '../../engines/transcription/transcriptionError';
+import { analyzeAndComplete } from './analyzeTranscript';
 import { assertRunnable, type AttemptState, getLogIds, readAttempt, type RunnableAttempt } from './attempts';
 import { failAttempt } from './failAttempt';
 import { measureAndCharge } from './measureAudio';
 import type { ProcessingContext, ProcessingTask } from './processingContext';
-import { analyzeAndComplete } from './stages';
 import { createFirstSpanTasks, transcribeSpan } from './transcribeSpan';
 
 export const MAX_TASK_ERROR_COUNT = 3;
@@ -46,7 +46,12 @@ async function runStage(
     case 'transcribing':
       return { job, nextTasks: await transcribeSpan(context, state, task.spanIndex) };
     case 'analyzing':
-      return { job: await analyzeAndComplete(context, state), nextTasks: [] };
+      if (await analyzeAndComplete(context, state))
+        await context.enqueueTask(
+          { ...task, roundIndex: (task.roundIndex ?? 0) + 1 },
+          'runLongProcessingTask',
+        );
+      return { job: null, nextTasks: [] };
   }
 }
 

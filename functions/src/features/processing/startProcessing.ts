@@ -149,6 +149,7 @@ export async function startProcessing(
       remoteUrl,
       charge: null,
       errorCountByTask: {},
+      hasTranscript: false,
       deadlineAt: now() + PROGRESS_TIMEOUT_MS,
       maxParallelSpanCount: Math.floor(MAX_PARALLEL_SPAN_COUNT / (activeJobCount + 1)),
     };

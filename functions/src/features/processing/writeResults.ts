@@ -14,7 +14,7 @@ import type { Transaction } from 'firebase-admin/firestore';
 import type { AnalysisResult } from '../../engines/analysis';
 import type { ServerContext } from '../../data/common/context';
 import { addSyncStamp, createTombstone, parseRecord, parseRecords } from '../../data/common/records';
-import { getNoteCollection } from '../../data/notes/noteRecords';
+import { getNoteCollection, queryOutputs } from '../../data/notes/noteRecords';
 import { reconcileTodos } from '../../engines/analysis/reconcileTodos';
 
 // In this module `note` must have been read by `transaction`.
@@ -24,8 +24,9 @@ function getNextVersion({ now }: ServerContext, version: number): number {
   return Math.max(now(), version + 1);
 }
 
-const deriveOutputId = (noteId: string, kind: AiOutputKind, skillId: string | null = null) =>
-  deriveId(noteId, kind, skillId ?? '');
+/** `key` is a Skill's id or the index of a translation's page. */
+const deriveOutputId = (noteId: string, kind: AiOutputKind, key: string | number | null = null) =>
+  deriveId(noteId, kind, key ?? '');
 
 function updateNote(
   { firestore }: ServerContext,
@@ -57,8 +58,8 @@ export function writeOutputs(
   drafts: readonly AiOutputDraft[],
   skillId: string | null = null,
 ): number {
-  for (const draft of drafts) {
-    const id = deriveOutputId(note.id, draft.kind, skillId);
+  for (const [index, draft] of drafts.entries()) {
+    const id = deriveOutputId(note.id, draft.kind, draft.kind === 'translation' ? index : skillId);
     transaction.set(
       getNoteCollection(context.firestore, note, getOutputCollection(draft.kind)).doc(id),
       aiOutputSchema.parse({ ...draft, id, noteId: note.id, skillId, createdAt: context.now() }),
@@ -67,6 +68,19 @@ export function writeOutputs(
   const outputsVersion = getNextVersion(context, note.outputsVersion);
   updateNote(context, transaction, note, { outputsVersion });
   return outputsVersion;
+}
+
+/** Replaces every page of the note's translation. It must precede the transaction's other writes. */
+export async function writeTranslation(
+  context: ServerContext,
+  transaction: Transaction,
+  note: Note,
+  pages: readonly AiOutputDraft<'translation'>[],
+): Promise<number> {
+  const previousPages = await transaction.get(queryOutputs(context.firestore, note, 'translation').select());
+  const pageIds = pages.map((_, index) => deriveOutputId(note.id, 'translation', index));
+  for (const { id, ref } of previousPages.docs) if (!pageIds.includes(id)) transaction.delete(ref);
+  return writeOutputs(context, transaction, note, pages);
 }
 
 /** Reads the to-dos, so it must precede the transaction's other writes. Returns the new `outputsVersion`. */

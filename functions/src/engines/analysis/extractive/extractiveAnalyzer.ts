@@ -1,17 +1,21 @@
 import type { AnalysisInput, Analyzer } from '../analyzer';
 import { assembleComic, assembleOutputs, assembleSkillOutput } from '../assembleOutputs';
-import { MAX_LIST_LENGTH, type Findings } from '../findings';
+import { MAX_LIST_LENGTH, type Findings, type Ranked } from '../findings';
 import { getTodoHeading } from '../summarySections';
 import { formatList, formatTitle } from '../text/formatting';
 import { extractStems } from '../text/words';
 import { extractChapters } from './chapters';
 import { extractComicPanels } from './comic';
 import { extractOutcomes } from './outcomes';
-import { rankSentences } from './salience';
+import { type RankedSentence, rankSentences } from './salience';
 import { extractSkillContent } from './skill';
 import { buildMarkerSection, extractOpenIssues, extractSections, listTopics, writeOverview } from './summary';
 import { findRecordingSubject, findRecordingSubjects, isAgenda, writeTitle } from './titles';
 import { extractViewpoints } from './viewpoints';
+
+function rankBySalience<Item extends { sentence: RankedSentence }>(item: Item): Ranked<Item> {
+  return { ...item, importance: item.sentence.salience };
+}
 
 function extractFindings(input: AnalysisInput): Findings {
   const sentences = rankSentences(input);
@@ -54,8 +58,8 @@ function extractFindings(input: AnalysisInput): Findings {
       buildMarkerSection(sentences),
     ],
     chapters,
-    decisions,
-    todos,
+    decisions: decisions.map(rankBySalience),
+    todos: todos.map(rankBySalience),
     openIssues: extractOpenIssues(sentences),
     viewpoints: extractViewpoints(sentences, todoSentences),
   };

@@ -1,4 +1,4 @@
-import { mergeSegmentIds, toItem, type Viewpoint } from '../findings';
+import { mergeSegmentIds, toItem, type Ranked, type Viewpoint } from '../findings';
 import { getNeighbors } from '../text/sentences';
 import { CONCERN, NEED, OPINION } from './cues';
 import { isAgreement } from './replies';
@@ -23,7 +23,7 @@ function describeAgreement(sentences: RankedSentence[], sentence: RankedSentence
 export function extractViewpoints(
   sentences: RankedSentence[],
   todoSentences: ReadonlySet<RankedSentence>,
-): Viewpoint[] {
+): Ranked<Viewpoint>[] {
   return [...new Set(sentences.map(({ speaker }) => speaker))].flatMap((speaker) => {
     const ownSentences = sentences.filter((sentence) => sentence.speaker === speaker);
     const statements = ownSentences.filter(
@@ -35,7 +35,7 @@ export function extractViewpoints(
         candidates,
         ITEMS_PER_STANCE,
         (sentence) => sentence.salience * (opinions.has(sentence) ? 2 : 1),
-      ).map((sentence) => ({ ...toItem(sentence), speaker, stance }));
+      ).map((sentence) => ({ ...toItem(sentence), speaker, stance, importance: sentence.salience }));
     };
     return [
       ...selectViewpoints(

@@ -1,90 +1,108 @@
+import { type AiItem, convertSpokenNumbers, splitSentences } from '@cuemark/domain';
+import { z } from 'zod';
 import {
-  type AiItem,
-  CARDINAL_WORD_SOURCE,
-  MONTH_SOURCE,
-  splitWords,
-  type TranscriptSegment,
-  WEEKDAY_SOURCE,
-} from '@cuemark/domain';
-import { AGREEMENT, NEGATION } from '../extractive/cues';
-import { removeLeadIn } from '../text/disfluencies';
-import { countSharedStems, extractStems } from '../text/words';
-import type { Chunk } from './chunks';
+  areFiguresSupported,
+  createFigureCheck,
+  createQuotationLocator,
+  getLineText,
+  type TranscriptLine,
+} from '../../languageModel';
+import type { Recording } from './recording';
 
-interface Claim {
-  text: string;
-  segments: number[];
-}
+// Every string and array of a reply is bounded, so that constrained decoding terminates.
+export const labelSchema = z.string().max(80);
+export const sentenceSchema = z.string().max(400);
+export const numberSchema = z.int().min(0).max(99_999);
+/** The evidence comes first, so the model selects it before it writes. */
+export const claimSchema = z.object({
+  lines: z.array(numberSchema).max(6),
+  quote: sentenceSchema,
+  text: sentenceSchema.min(1),
+});
+type Claim = z.infer<typeof claimSchema>;
 
 export interface GroundedItem extends AiItem {
   speaker: string;
-  evidence: TranscriptSegment[];
+  /** The quoted line first. */
+  lineNumbers: [number, ...number[]];
+  /** False when the quotation does not occur; the item then starts at its first cited line, and is doubtful. */
+  isQuoted: boolean;
 }
 
-// Below 1, because a written sentence paraphrases.
-const MIN_SUPPORTED_STEM_SHARE = 0.5;
-const EXACT_WORD = new RegExp(
-  String.raw`\d|^(?:${WEEKDAY_SOURCE}|(?!may)${MONTH_SOURCE}|${CARDINAL_WORD_SOURCE})$`,
-);
+/** A figure is often said in the question or the answer beside the quoted line. */
+const FIGURE_LINE_RADIUS = 2;
 
-function joinEvidence(evidence: TranscriptSegment[]): string {
-  return [...evidence.map(({ text }) => text), ...new Set(evidence.map(({ speaker }) => speaker))].join(' ');
-}
-
-export function containsWords(evidence: TranscriptSegment[], words: string[]): boolean {
-  const spokenWords = new Set(splitWords(joinEvidence(evidence)).map((word) => word.replace(/'.*/, '')));
-  return words.every((word) => spokenWords.has(word.replace(/'.*/, '')));
-}
-
-/** Whether `evidence` has at least half of the content words in `text`, and all its numbers and dates. */
-export function isSupported(text: string, evidence: TranscriptSegment[]): boolean {
-  const stems = extractStems(text);
-  return (
-    countSharedStems(stems, extractStems(joinEvidence(evidence))) >=
-      Math.max(1, stems.size * MIN_SUPPORTED_STEM_SHARE) &&
-    containsWords(
-      evidence,
-      splitWords(text).filter((word) => EXACT_WORD.test(word)),
-    )
+/** The lines up to `beforeCount` before and `afterCount` after each of `lineNumbers`, in order. */
+export function getSurroundingLines(
+  { lines }: Recording,
+  lineNumbers: readonly number[],
+  beforeCount: number,
+  afterCount = beforeCount,
+): TranscriptLine[] {
+  const nearLines = lineNumbers.flatMap((number) =>
+    lines.slice(Math.max(0, number - 1 - beforeCount), number + afterCount),
   );
+  return [...new Set(nearLines)].sort((left, right) => left.number - right.number);
 }
 
-/** False when the closest evidence negates an affirmative item, or is a question that nobody accepts. */
-export function isAffirmed({ text, evidence }: GroundedItem): boolean {
-  const stems = extractStems(text);
-  const countMatches = (clause: string) => countSharedStems(stems, extractStems(clause));
-  const clauses = evidence
-    .map((segment) => segment.text)
-    .join(' ')
-    .split(/(?<=[.?!]) |,? (?=but |because |so )|, (?=not )/);
-  const maxMatchCount = Math.max(...clauses.map(countMatches));
-  const isAccepted = clauses.some(
-    (clause) =>
-      AGREEMENT.test(clause) || /^(?:yes|yeah|sure|okay|of course|will do|I'll|I will)\b/i.test(clause),
+export function createEvidenceChecker(recording: Recording) {
+  const { input, isEnglish } = recording;
+  const listUnknownFigures = createFigureCheck(
+    [...recording.lines.map(getLineText), input.typedNotes, ...(input.slides ?? [])].join('\n'),
   );
-  return clauses
-    .filter((clause) => countMatches(clause) === maxMatchCount)
-    .some((clause) =>
-      clause.endsWith('?')
-        ? isAccepted || /\b(?:can|could|would|will) you\b/i.test(clause)
-        : NEGATION.test(text) || !NEGATION.test(removeLeadIn(clause)),
+
+  /** A figure from elsewhere, such as a house number, passes unless the quotation has one that `text` lacks. */
+  function hasSupportedFigures(text: string, quotedText: string, lineNumbers: number[]): boolean {
+    const evidence = getSurroundingLines(recording, lineNumbers, FIGURE_LINE_RADIUS)
+      .map(getLineText)
+      .join('\n');
+    return (
+      areFiguresSupported(text, evidence, isEnglish) ||
+      [...listUnknownFigures(text), ...createFigureCheck(text)(convertSpokenNumbers(quotedText))].length === 0
     );
+  }
+
+  return {
+    /** Returns a function that takes a claim's time and speaker from `chunk`; null when it points at nothing there. */
+    createClaimResolver(chunk: readonly TranscriptLine[]) {
+      const locateQuotation = createQuotationLocator(chunk);
+      return (claim: Claim): GroundedItem | null => {
+        const quotation = locateQuotation(claim);
+        const citedLines = chunk.filter(({ number }) => claim.lines.includes(number));
+        const line = quotation?.line ?? citedLines[0];
+        const segment = quotation?.segment ?? line?.parts[0]?.segment;
+        const text = claim.text.trim();
+        if (!line || !segment || !text) return null;
+        const segments = quotation?.segments ?? [segment];
+        // Beside a quotation from another line, the cited numbers are wrong.
+        const otherLines = citedLines.includes(line) ? citedLines.filter((other) => other !== line) : [];
+        const lineNumbers: GroundedItem['lineNumbers'] = [
+          line.number,
+          ...otherLines.map(({ number }) => number),
+        ];
+        const isSupported =
+          quotation &&
+          hasSupportedFigures(text, segments.map((quoted) => quoted.text).join(' '), lineNumbers);
+        return {
+          text,
+          startMs: segment.startMs,
+          segmentIds: segments.map(({ id }) => id),
+          speaker: segment.speaker,
+          lineNumbers,
+          isQuoted: quotation !== null,
+          ...(!isSupported && { isDoubtful: true }),
+        };
+      };
+    },
+
+    /** For prose that cites nothing: omits each sentence with a figure that the recording never states. */
+    removeUnsupportedSentences(text: string): string {
+      if (!isEnglish || listUnknownFigures(text).length === 0) return text.trim();
+      return splitSentences(text)
+        .filter((sentence) => listUnknownFigures(sentence).length === 0)
+        .join(' ');
+    },
+  };
 }
 
-/** Keeps the claims that their cited segments support, and takes time and speaker from those segments. */
-export function groundClaims<Item extends Claim>(claims: Item[], chunk: Chunk): (Item & GroundedItem)[] {
-  return claims.flatMap((claim) => {
-    const evidence = chunk.filter((_, index) => claim.segments.includes(index));
-    const [firstSegment] = evidence;
-    if (!firstSegment || !isSupported(claim.text, evidence)) return [];
-    const { startMs, speaker } = firstSegment;
-    return {
-      ...claim,
-      text: claim.text.trim(),
-      startMs,
-      speaker,
-      segmentIds: evidence.map(({ id }) => id),
-      evidence,
-    };
-  });
-}
+export type EvidenceChecker = ReturnType<typeof createEvidenceChecker>;

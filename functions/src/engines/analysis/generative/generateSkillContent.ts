@@ -1,62 +1,102 @@
-import type { SkillContent } from '@cuemark/domain';
-import type { AnalysisInput, SkillDefinition } from '../analyzer';
-import { groupByHeading, MAX_LIST_LENGTH, sampleEvenly, toItem } from '../findings';
-import { removeDuplicates } from '../text/words';
-import { estimateTokenCount, formatChunk, mapChunks, splitChunks, type Chunk } from './chunks';
-import { groundClaims, type GroundedItem } from './evidence';
-import type { JsonGenerator } from './generator';
-import { createTableSchema, SKILL_INSTRUCTIONS, skillEntriesSchema, TABLE_INSTRUCTIONS } from './prompts';
+import { clampValue, hasErrorCode, type SkillContent, sumBy, type SummaryContent } from '@cuemark/domain';
+import {
+  countLineTokens,
+  estimateTokenCount,
+  formatLine,
+  getDataTokenLimit,
+  mapChunks,
+  splitChunks,
+  truncateToTokens,
+} from '../../languageModel';
+import type { SkillDefinition } from '../analyzer';
+import { parseSkillReply } from './parseSkillReply';
+import { createSkillInstructions, SKILL_EXTRACTION_INSTRUCTIONS } from './prompts';
+import type { Recording } from './recording';
+import { replaceSpeakerCodes } from './speakerNames';
 
-function mergeChunkItems<Item extends GroundedItem>(chunkItems: Item[][]): Item[] {
-  return sampleEvenly(removeDuplicates(chunkItems.flat()), MAX_LIST_LENGTH);
+// Shares of the context window.
+const REPLY_SHARE = 0.22;
+const SUMMARY_SHARE = 0.15;
+
+const MAX_REPLY_TOKEN_COUNT = 4000;
+const MAX_EXTRACT_TOKEN_COUNT = 1000;
+const MIN_EXTRACT_TOKEN_COUNT = 24;
+
+/** The summary as Markdown with line citations, which the model can carry over into its result. */
+function formatSummary(
+  { lines, contextTokenCount }: Recording,
+  { overview, sections }: SummaryContent,
+): string {
+  const numberBySegmentId = new Map(
+    lines.flatMap(({ number, parts }) => parts.map(({ segment }) => [segment.id, number])),
+  );
+  const blocks = sections.flatMap(({ heading, items }) => [
+    `## ${heading}`,
+    ...items.map(({ text, segmentIds, isDoubtful }) => {
+      const number = numberBySegmentId.get(segmentIds[0] ?? '');
+      return `- ${text}${isDoubtful ? ' (unconfirmed)' : ''}${number ? ` [${number}]` : ''}`;
+    }),
+  ]);
+  return truncateToTokens([overview, ...blocks].join('\n'), contextTokenCount * SUMMARY_SHARE);
 }
 
-async function generateTable(generator: JsonGenerator, chunks: Chunk[], request: string) {
-  let columns: string[] = [];
-  const chunkRows = await mapChunks(chunks, async (chunk) => {
-    const table = await generator.generateJson(TABLE_INSTRUCTIONS, createTableSchema(columns.length), {
-      request,
-      columns,
-      transcript: formatChunk(chunk),
-    });
-    const rows = groundClaims(
-      table.rows.map((row) => ({ ...row, text: row.cells.filter(Boolean).join(' – ') })),
-      chunk,
+/** What `request` needs from each chunk of a transcript that does not fit, in `totalTokenCount` together. */
+function extractMaterial(
+  { model, contextTokenCount, description, lines }: Recording,
+  request: string,
+  totalTokenCount: number,
+) {
+  const instructions = SKILL_EXTRACTION_INSTRUCTIONS;
+  const chunkTokenCount =
+    getDataTokenLimit(contextTokenCount, { instructions, maxTokenCount: MAX_EXTRACT_TOKEN_COUNT }) -
+    estimateTokenCount({ ...description, request });
+  const transcriptTokenCount = sumBy(lines, countLineTokens);
+  return mapChunks(model, splitChunks(lines, chunkTokenCount, countLineTokens), async (chunk) => {
+    const allottedTokenCount = Math.floor(
+      (totalTokenCount * sumBy(chunk, countLineTokens)) / transcriptTokenCount,
     );
-    if (columns.length === 0 && rows.length > 0) columns = table.columns;
-    return rows;
+    const { text, isTruncated } = await model.generateText({
+      instructions,
+      data: { ...description, transcript: chunk.map(formatLine), request },
+      maxTokenCount: clampValue(allottedTokenCount, MIN_EXTRACT_TOKEN_COUNT, MAX_EXTRACT_TOKEN_COUNT),
+    });
+    // A line that is cut off can end inside a figure.
+    return isTruncated ? text.replace(/\n.*$/, '') : text;
   });
-  const rows = mergeChunkItems(chunkRows).map((row) => ({
-    ...toItem(row),
-    cells: columns.map((_, index) => row.cells[index] ?? ''),
-  }));
-  return { columns, rows };
 }
 
+/** One request writes the whole result, so that an e-mail or a quiz is never joined from parts. */
 export async function generateSkillContent(
-  generator: JsonGenerator,
-  { segments }: AnalysisInput,
+  recording: Recording,
   { name, prompt, outputFormat }: SkillDefinition,
 ): Promise<SkillContent> {
-  const { maxDataTokenCount } = generator;
-  const chunks = splitChunks(
-    segments,
-    Math.max(maxDataTokenCount / 4, maxDataTokenCount - estimateTokenCount(prompt)),
-  );
-  const result = { skillName: name, analyzer: 'languageModel' } as const;
-  if (outputFormat === 'table')
-    return { ...result, format: 'table', ...(await generateTable(generator, chunks, prompt)) };
+  const { model, contextTokenCount, input, lines } = recording;
+  const request = {
+    instructions: createSkillInstructions(input, outputFormat),
+    maxTokenCount: Math.min(MAX_REPLY_TOKEN_COUNT, Math.floor(contextTokenCount * REPLY_SHARE)),
+  };
+  const background = {
+    ...recording.describeBackground(lines),
+    author: input.authorName || undefined,
+    summary: input.summary && formatSummary(recording, input.summary),
+  };
+  const materialTokenCount =
+    getDataTokenLimit(contextTokenCount, request) - estimateTokenCount({ ...background, prompt });
+  // The request comes last, where a small model attends to it most.
+  const writeResult = (material: object) =>
+    model.generateText({ ...request, data: { ...background, ...material, request: prompt } });
+  const writeFromExtracts = async () =>
+    writeResult({ extracts: await extractMaterial(recording, prompt, materialTokenCount) });
 
-  const entries = mergeChunkItems(
-    await mapChunks(chunks, async (chunk) => {
-      const response = await generator.generateJson(SKILL_INSTRUCTIONS, skillEntriesSchema, {
-        request: prompt,
-        transcript: formatChunk(chunk),
-      });
-      return groundClaims(response.entries, chunk);
-    }),
-  );
-  return outputFormat === 'list'
-    ? { ...result, format: 'list', entries: entries.map(toItem) }
-    : { ...result, format: 'markdown', sections: groupByHeading(entries) };
+  const { text, isTruncated } = await (sumBy(lines, countLineTokens) > materialTokenCount
+    ? writeFromExtracts()
+    : writeResult({ transcript: lines.map(formatLine) }).catch((error: unknown) =>
+        hasErrorCode(error, 'language_model_token_limit') ? writeFromExtracts() : Promise.reject(error),
+      ));
+  return {
+    skillName: name,
+    analyzer: 'languageModel',
+    ...(isTruncated && { isTruncated }),
+    ...parseSkillReply(replaceSpeakerCodes(text, recording.speakerByCode), outputFormat, recording),
+  };
 }

@@ -1,40 +1,24 @@
-import type { LanguageModelConfiguration } from '../../languageModel';
+import type { LanguageModel } from '../../languageModel';
 import type { Analyzer } from '../analyzer';
-import { assembleComic, assembleOutputs, assembleSkillOutput } from '../assembleOutputs';
-import { extractiveAnalyzer } from '../extractive/extractiveAnalyzer';
-import { removeDuplicates } from '../text/words';
-import { formatChunk, mapChunks, splitChunks } from './chunks';
-import { groundClaims, isSupported } from './evidence';
+import { assembleOutputs, assembleSkillOutput } from '../assembleOutputs';
+import { generateComic } from './generateComic';
 import { generateFindings } from './generateFindings';
 import { generateSkillContent } from './generateSkillContent';
-import { createJsonGenerator } from './generator';
-import { COMIC_INSTRUCTIONS, comicSchema } from './prompts';
+import { ignoreUnusableReply } from './optionalRequests';
+import { prepareRecording } from './recording';
 
-export function createLanguageModelAnalyzer(configuration: LanguageModelConfiguration): Analyzer {
-  const generator = createJsonGenerator(configuration);
+export function createLanguageModelAnalyzer(model: LanguageModel): Analyzer {
   return {
     async analyzeTranscript(input) {
-      return assembleOutputs(await generateFindings(generator, input), input);
+      return assembleOutputs(await generateFindings(await prepareRecording(model, input)), input);
     },
     async runSkill(input, skill) {
-      return assembleSkillOutput(await generateSkillContent(generator, input, skill));
+      return assembleSkillOutput(await generateSkillContent(await prepareRecording(model, input), skill));
     },
     async writeComic(input) {
-      const scripts = await mapChunks(
-        splitChunks(input.segments, generator.maxDataTokenCount),
-        async (chunk) => {
-          const { title, panels } = await generator.generateJson(COMIC_INSTRUCTIONS, comicSchema, {
-            transcript: formatChunk(chunk),
-          });
-          return { title, panels: groundClaims(panels, chunk) };
-        },
-      );
-      const title = scripts.find((script) => isSupported(script.title, input.segments))?.title ?? null;
+      const comic = await generateComic(await prepareRecording(model, input)).catch(ignoreUnusableReply);
       // With too few supported panels, the speakers' own words still make a comic.
-      return (
-        assembleComic(title, removeDuplicates(scripts.flatMap(({ panels }) => panels))) ??
-        extractiveAnalyzer.writeComic(input)
-      );
+      return comic ?? (await import('../extractive/extractiveAnalyzer')).extractiveAnalyzer.writeComic(input);
     },
   };
 }

@@ -1,0 +1,52 @@
+import {
+  attachmentTextSchema,
+  canReadClient,
+  type Client,
+  clientSchema,
+  getPrivateScope,
+  hasErrorCode,
+  jobSchema,
+  type Note,
+} from '@cuemark/domain';
+import type { Firestore } from 'firebase-admin/firestore';
+import type { Background } from '../../engines/analysis';
+import { findRecord } from '../common/findRecord';
+import { getScopeCollection, parseRecord, parseRecords } from '../common/records';
+import { requireMembership } from '../organizations/membership';
+import { getNoteCollection } from './noteRecords';
+
+/** Null when the note's owner may not read the client, or when the note's readers are not in its workspace. */
+async function readLinkedClient(
+  firestore: Firestore,
+  { clientId, ownerId, orgId }: Note,
+): Promise<Client | null> {
+  if (!clientId) return null;
+  try {
+    const { record: client, scope } = await findRecord(firestore, ownerId, {
+      collection: 'clients',
+      recordId: clientId,
+      schema: clientSchema,
+    });
+    if (orgId !== null && scope.orgId !== orgId) return null;
+    if (scope.orgId === null) return client;
+    const membership = await requireMembership(firestore, { orgId: scope.orgId, userId: ownerId });
+    return canReadClient(membership, client) ? client : null;
+  } catch (error) {
+    if (hasErrorCode(error, 'not_found', 'permission_denied')) return null;
+    throw error;
+  }
+}
+
+/** The part of a note's background that is stored outside the note. */
+export async function readBackground(firestore: Firestore, note: Note): Promise<Background> {
+  const [client, job, texts] = await Promise.all([
+    readLinkedClient(firestore, note),
+    getScopeCollection(firestore, getPrivateScope(note.ownerId), 'jobs').doc(note.id).get(),
+    getNoteCollection(firestore, note, 'attachmentTexts').where('noteId', '==', note.id).get(),
+  ]);
+  return {
+    client,
+    spokenLanguage: parseRecord(jobSchema, job)?.options.language,
+    slides: parseRecords(attachmentTextSchema, texts).flatMap(({ pages }) => pages),
+  };
+}

@@ -1,0 +1,118 @@
+import { MINUTE_MS, type TranscriptSegment } from '@cuemark/domain';
+import { indexNote } from '../../data/assistant/indexNote';
+import { logFailure } from '../../data/common/logFailure';
+import { createNoteCheckpoints } from '../../data/notes/modelCheckpoints';
+import { createAnalysisInput, readCorrectedTranscript } from '../../data/notes/noteRecords';
+import { readBackground } from '../../data/notes/readBackground';
+import { type AnalysisInput, type AnalysisResult, createAnalyzer } from '../../engines/analysis';
+import { type CheckpointStore, isLanguageModelError } from '../../engines/languageModel';
+import { spanCheckpointSchema } from '../../engines/transcription/spans/spanCheckpoint';
+import {
+  commitStage,
+  completeJob,
+  getCheckpointCollection,
+  getLogIds,
+  listAttemptDocuments,
+  recordProgress,
+  type RunnableAttempt,
+} from './attempts';
+import type { ProcessingContext } from './processingContext';
+import { writeAnalysis, writeTranscript } from './writeResults';
+
+/** A task ends after 30 minutes, and a request with its repair can take half of that on a CPU. */
+const MAX_ROUND_DURATION_MS = 10 * MINUTE_MS;
+
+class RoundEndedError extends Error {}
+
+/** Null when a duplicate of this task has done so since `state` was read. */
+async function commitTranscript(
+  context: ProcessingContext,
+  state: RunnableAttempt,
+): Promise<TranscriptSegment[] | null> {
+  const { docs } = await getCheckpointCollection(state).get();
+  if (docs.length === 0) return null;
+  const checkpoints = docs.map((document) =>
+    spanCheckpointSchema.parse(JSON.parse(String(document.get('json')))),
+  );
+  const segments = await (await context.loadEngine()).mergeCheckpoints(checkpoints, state.job.options);
+  const job = await commitStage(context, state, async (transaction, current) => {
+    if (current.attempt.hasTranscript) return null;
+    writeTranscript(context, transaction, current.note, segments);
+    transaction.update(current.references.attempt, { hasTranscript: true });
+    return recordProgress(context, transaction, current, {});
+  });
+  return job && segments;
+}
+
+async function writeFallbackNotes(input: AnalysisInput): Promise<AnalysisResult> {
+  const analysis = await createAnalyzer({ languageModel: null }).analyzeTranscript(input);
+  analysis.outputs.summary.content.isFallback = true;
+  return analysis;
+}
+
+/** Null when another round should resume: this one has made progress, and then ran out of time or lost the server. */
+async function runRound(
+  context: ProcessingContext,
+  state: RunnableAttempt,
+  input: AnalysisInput,
+  checkpoints: CheckpointStore,
+): Promise<AnalysisResult | null> {
+  const endsAt = context.now() + MAX_ROUND_DURATION_MS;
+  let hasProgressed = false;
+  const analyzer = context.getAnalyzer({
+    async readCheckpoint(requestHash) {
+      if (hasProgressed && context.now() > endsAt) throw new RoundEndedError();
+      return checkpoints.readCheckpoint(requestHash);
+    },
+    async writeCheckpoint(requestHash, json) {
+      await checkpoints.writeCheckpoint(requestHash, json);
+      hasProgressed = true;
+      const job = await commitStage(context, state, async (transaction, current) =>
+        recordProgress(context, transaction, current, {}),
+      );
+      if (!job) throw new RoundEndedError();
+    },
+  });
+  try {
+    return await analyzer.analyzeTranscript(input);
+  } catch (error) {
+    if (error instanceof RoundEndedError) return null;
+    if (!isLanguageModelError(error)) throw error;
+    logFailure('analyzeTranscript', error, getLogIds(state));
+    return hasProgressed && error.code === 'language_model_unavailable' ? null : writeFallbackNotes(input);
+  }
+}
+
+/** Commits the transcript, and then the notes. Resolves to true when the notes need another round. */
+export async function analyzeAndComplete(
+  context: ProcessingContext,
+  state: RunnableAttempt,
+): Promise<boolean> {
+  const { firestore } = context;
+  const { attempt, note } = state;
+  const [segments, background] = await Promise.all([
+    attempt.hasTranscript ? readCorrectedTranscript(firestore, note) : commitTranscript(context, state),
+    readBackground(firestore, note),
+  ]);
+  if (!segments) return false;
+  const checkpoints = createNoteCheckpoints(context, note);
+  const analysis = await runRound(
+    context,
+    state,
+    { ...createAnalysisInput(note, segments), ...background },
+    checkpoints,
+  );
+  if (!analysis) return true;
+
+  await commitStage(context, state, async (transaction, current) => {
+    const attemptDocuments = await listAttemptDocuments(transaction, current);
+    await writeAnalysis(context, transaction, current.note, analysis);
+    completeJob(context, transaction, current);
+    // After a fallback, Regenerate resumes from them.
+    if (!analysis.outputs.summary.content.isFallback) checkpoints.removeCheckpoints(transaction);
+    attemptDocuments.forEach((reference) => transaction.delete(reference));
+    return null;
+  });
+  await indexNote(firestore, note);
+  return false;
+}

@@ -1,0 +1,1 @@
+export { TranslationScreen } from './TranslationScreen';
