@@ -3,7 +3,7 @@ import { createStoreVerifier } from './features/billing';
 import { createServerContext } from './data/common/createServerContext';
 import { createFunctions } from './createFunctions';
 
-setGlobalOptions({ memory: '512MiB', secrets: ['MEDIA_TOKEN_SECRET', 'LLM_API_KEY'] });
+setGlobalOptions({ memory: '512MiB' });
 
 // Firebase deploys each property of the module's exports under its key.
 export = createFunctions({

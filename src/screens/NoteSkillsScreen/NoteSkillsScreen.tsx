@@ -4,6 +4,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
 import { listNoteSkills } from '../../analysis';
 import {
+  AllowanceBanner,
   AnalysisScreen,
   Banner,
   Button,
@@ -48,6 +49,7 @@ function NoteSkillList({ analysis: { note, outputs, isEditable } }: AnalysisProp
           message="Go online to run a Skill."
         />
       )}
+      {isEditable && <AllowanceBanner kind="generation" inset={false} />}
       {noteSkills.map((noteSkill) => (
         <SkillCard key={noteSkill.id} noteId={note.id} noteSkill={noteSkill} isOnline={isOnline} />
       ))}

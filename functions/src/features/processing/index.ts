@@ -10,6 +10,7 @@ import { onTaskDispatched } from 'firebase-functions/tasks';
 import { createAnalyzer } from '../../engines/analysis';
 import { createCallable } from '../callable';
 import type { ServerContext } from '../../data/common/context';
+import { SECRETS } from '../../data/common/environment';
 import { enqueueTaskOnce, TASK_TIMEOUT_SECONDS } from '../../data/common/taskQueue';
 import { runWithAllowance } from '../../data/ledgers/allowances';
 import { readLanguageModelConfiguration } from '../../engines/languageModel/configuration';
@@ -47,6 +48,7 @@ export function createProcessingFunctions(serverContext: ServerContext, maxConcu
         memory: '2GiB',
         cpu: 2,
         concurrency: 1,
+        secrets: [SECRETS.mediaToken, SECRETS.languageModelKey],
         timeoutSeconds: TASK_TIMEOUT_SECONDS,
         retryConfig: { maxAttempts: MAX_DELIVERY_COUNT, minBackoffSeconds: 10, maxBackoffSeconds: 120 },
         rateLimits: { maxConcurrentDispatches: maxConcurrentTaskCount },
@@ -73,6 +75,7 @@ export function createProcessingFunctions(serverContext: ServerContext, maxConcu
         ),
       {
         memory: '1GiB',
+        secrets: [SECRETS.languageModelKey],
         timeoutSeconds: GENERATION_TIMEOUT_MS / SECOND_MS,
       },
     ),
