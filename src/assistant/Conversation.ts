@@ -2,11 +2,14 @@ import {
   answerChunkSchema,
   askAssistantContract,
   type AssistantMessage,
+  type AssistantRequest,
   type AssistantSelection,
   clearAssistantHistoryContract,
   createCommonError,
   createId,
+  getAnswerId,
   isSameSelection,
+  type RecordQuery,
 } from '@cuemark/domain';
 import { createStore } from 'zustand/vanilla';
 import type { Table } from '../storage';
@@ -45,15 +48,17 @@ export class Conversation {
 
   start(): Unsubscribe {
     this.publishMessages();
-    return this.dependencies.table.subscribe((ids) => {
-      for (const id of ids) this.overrides.delete(id);
+    const { table } = this.dependencies;
+    return table.subscribe((ids) => {
+      // Sync can still be delivering the version before an edit.
+      for (const id of ids)
+        if ((table.get(id)?.at ?? Infinity) >= (this.overrides.get(id)?.at ?? 0)) this.overrides.delete(id);
       this.publishMessages();
     });
   }
 
   async askQuestion(question: string, selection: AssistantSelection): Promise<AssistantMessage> {
-    const { table, clock, prepareSelection } = this.dependencies;
-    const functions = this.requireConnection();
+    this.requireConnection();
     const { failedQuestion } = this;
     // A response can be lost after the server stored the answer, so a repeated question keeps its id.
     const isRetry = failedQuestion?.question === question && isSameSelection(failedQuestion, selection);
@@ -67,28 +72,16 @@ export class Conversation {
     this.store.setState({ pendingQuestion });
     this.failedQuestion = null;
     try {
-      await prepareSelection(selection);
-      const exchange = await functions.call(
-        askAssistantContract,
-        {
-          ...selection,
-          questionId: pendingQuestion.questionId,
-          question,
-          previousAnswerId,
-          timeZone: clock.getTimeZone(),
-        },
-        {
-          onChunk: (chunk) =>
-            this.store.setState({
-              pendingQuestion: { ...pendingQuestion, partialAnswer: answerChunkSchema.parse(chunk).text },
-            }),
-        },
+      const request = {
+        ...selection,
+        questionId: pendingQuestion.questionId,
+        question,
+        query: null,
+        previousAnswerId,
+      };
+      return await this.requestAnswer(request, (partialAnswer) =>
+        this.store.setState({ pendingQuestion: { ...pendingQuestion, partialAnswer } }),
       );
-      for (const message of [exchange.question, exchange.answer]) {
-        if (!table.get(message.id)) this.overrides.set(message.id, message);
-      }
-      this.publishMessages();
-      return exchange.answer;
     } catch (error) {
       this.failedQuestion = pendingQuestion;
       throw error;
@@ -97,11 +90,46 @@ export class Conversation {
     }
   }
 
+  /** Replaces `answer` with the result of `query`. The exchange becomes the latest. */
+  async editQuery(answer: AssistantMessage, query: RecordQuery): Promise<AssistantMessage> {
+    const question = this.store.getState().messages.find(({ id }) => getAnswerId(id) === answer.id);
+    if (!question) throw createCommonError('not_found', `answerId ${answer.id} has no question`);
+    const { scope, orgId, focus, id: questionId, text } = question;
+    return this.requestAnswer({
+      scope,
+      orgId,
+      focus,
+      questionId,
+      question: text,
+      query,
+      previousAnswerId: null,
+    });
+  }
+
   async clearHistory(): Promise<void> {
     const { messages } = this.store.getState();
     await this.requireConnection().call(clearAssistantHistoryContract, null);
     for (const { id } of messages) this.overrides.set(id, null);
     this.publishMessages();
+  }
+
+  private async requestAnswer(
+    request: Omit<AssistantRequest, 'timeZone'>,
+    onText?: (text: string) => void,
+  ): Promise<AssistantMessage> {
+    const { table, clock, prepareSelection } = this.dependencies;
+    const functions = this.requireConnection();
+    await prepareSelection(request);
+    const { question, answer } = await functions.call(
+      askAssistantContract,
+      { ...request, timeZone: clock.getTimeZone() },
+      { onChunk: (chunk) => onText?.(answerChunkSchema.parse(chunk).text) },
+    );
+    for (const message of [question, answer]) {
+      if (table.get(message.id)?.at !== message.at) this.overrides.set(message.id, message);
+    }
+    this.publishMessages();
+    return answer;
   }
 
   private requireConnection(): FunctionsClient {

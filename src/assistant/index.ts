@@ -1,6 +1,7 @@
 export { createAttachmentSearchSource } from './attachmentSearchSource';
 export { AttachmentTexts, STORED_ATTACHMENT_TEXTS } from './AttachmentTexts';
+export { createConditionFormSchema, getComparisonOptions, getConditionFormInput } from './conditionForm';
 export { Conversation, type PendingQuestion } from './Conversation';
 export { areSourcesAvailable, getSelectedAttachments, REPLICATED_SOURCE_COLLECTIONS } from './localSelection';
-export { suggestQuestions } from './suggestQuestions';
+export { suggestFollowUps, suggestQuestions } from './suggestQuestions';
 export { TextExtraction } from './TextExtraction';

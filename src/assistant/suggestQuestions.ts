@@ -1,6 +1,8 @@
 import {
+  type AssistantMessage,
   type AssistantSelection,
   type Client,
+  isSameSelection,
   type Product,
   type TemplateId,
   TEMPLATES,
@@ -46,4 +48,15 @@ export function suggestQuestions(
     organization: ['What did we decide recently?', 'Which clients are at risk?', 'Which to-dos are overdue?'],
   };
   return questionsByScope[scope];
+}
+
+/** The next page of `answer`, or a search of the text for what it did not understand. */
+export function suggestFollowUps(
+  selection: AssistantSelection,
+  answer: AssistantMessage | undefined,
+): string[] {
+  if (!answer || !isSameSelection(answer, selection)) return [];
+  return answer.remainingCount > 0
+    ? ['Show more']
+    : answer.unknownPhrases.map((phrase) => `Find mentions of “${phrase}”`);
 }

@@ -35,7 +35,13 @@ export { Field } from './Field';
 export { FieldValueGroup } from './FieldValueGroup';
 export { FloatingButton } from './FloatingButton';
 export { FormChipField } from './FormChipField';
-export { FormDateField, FormSelectField, FormTagField, FormTextField } from './FormFields';
+export {
+  FormDateField,
+  FormMultiSelectField,
+  FormSelectField,
+  FormTagField,
+  FormTextField,
+} from './FormFields';
 export { FormSheet } from './FormSheet';
 export { Header } from './Header';
 export { Icon } from './Icon';

@@ -74,7 +74,9 @@ test('after the Paywall, an answer from a note plays its moment; history reads o
   await expect(page.getByRole('heading', { name: 'Ask about this note' })).toBeVisible();
 });
 
-test('answers about clients and products open their records', async ({ page }) => {
+test('answers about clients and products have editable conditions and open their records', async ({
+  page,
+}) => {
   const user = await createEntitledUser();
   const workspace = { ...TEST_WORKSPACE, userId: user.userId };
   await seedRecord(
@@ -100,8 +102,24 @@ test('answers about clients and products open their records', async ({ page }) =
   await openAssistant(page);
 
   const productAnswer = await askQuestion(page, 'Which products are under 400k?', 'Products');
-  await expect(productAnswer.getByRole('button')).toHaveText([/12 Mill Lane/]);
-  await productAnswer.getByRole('button').click();
+  const productRows = productAnswer.getByRole('button', { name: /Lane|Loft/ });
+  await expect(productRows).toHaveText([/12 Mill Lane/]);
+  await getButton(page, 'Price: under $400,000').click();
+  await page.getByRole('textbox', { name: 'Value' }).fill('900k');
+  await getButton(page, 'Save').click();
+  await expect(productRows).toHaveText([/12 Mill Lane/, /Clocktower Loft/]);
+  await getButton(page, 'Add condition').click();
+  await page.getByRole('combobox', { name: 'Field' }).selectOption('Area');
+  await page.getByRole('combobox', { name: 'Comparison' }).selectOption('Is not');
+  await page.getByRole('checkbox', { name: 'Riverside' }).click();
+  await getButton(page, 'Save').click();
+  await expect(productRows).toHaveText([/Clocktower Loft/]);
+
+  const partialAnswer = await askQuestion(page, 'Which products under 400k have a moat?');
+  await expect(partialAnswer).toContainText("I didn't understand “moat”");
+  await getButton(page, 'Search without it').click();
+  await expect(partialAnswer).toContainText('12 Mill Lane');
+  await productRows.click();
   await expect(page).toHaveURL(/\/products\/./);
   await getButton(page, 'Back').click();
 
@@ -110,7 +128,7 @@ test('answers about clients and products open their records', async ({ page }) =
   await clientAnswer.getByRole('button', { name: /Maya Chen/ }).click();
   await getButton(page, 'Ask about this client').click();
   await getButton(page, 'Which products fit?').click();
-  await expect(getAnswers(page).last()).toContainText('There is 1 product that fits Maya Chen');
+  await expect(getAnswers(page).last()).toContainText(/Fits: Maya Chen.*1 product:.*12 Mill Lane/);
 });
 
 test("a private note is in no Organisation answer, not even its owner's (acceptance check 6)", async ({

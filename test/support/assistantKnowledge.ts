@@ -6,6 +6,7 @@ import {
   selectDocuments,
 } from '@cuemark/domain';
 import { extractiveAnalyzer } from '../../functions/src/engines/analysis/extractive/extractiveAnalyzer';
+import { answerQuestion } from '../../functions/src/engines/answering/answerQuestion';
 import { createSources } from '../../functions/src/engines/answering/createSources';
 import type { Knowledge } from '../../functions/src/engines/answering/knowledge';
 import {
@@ -190,4 +191,12 @@ export async function createSampleWorkspace() {
       ),
     };
   };
+}
+
+/** Asks the questions, which ` > ` separates, in one conversation. Returns the last answer. */
+export async function askQuestions(knowledge: Knowledge, questions: string, options = {}) {
+  const history = [];
+  for (const question of questions.split(' > '))
+    history.push({ question, answer: await answerQuestion(knowledge, question, { ...options, history }) });
+  return history.at(-1).answer;
 }

@@ -15,23 +15,19 @@ export function createAssistantRequest(
     orgId: null,
     focus: null,
     previousAnswerId: null,
+    query: null,
     timeZone: 'UTC',
     ...fields,
   };
 }
 
 /** The handler of one function instance, with a cache of its own. */
-export function createAssistantInstance() {
+export function createAssistantInstance(writer = null) {
   const context = getServerContext();
   const cache = new WorkspaceCache(context.firestore);
   return async ({ userId }: { userId: string }, question: string, fields?: Partial<AssistantRequest>) =>
-    (
-      await askAssistant(
-        { ...context, cache, writer: null },
-        userId,
-        createAssistantRequest(question, fields),
-      )
-    ).answer;
+    (await askAssistant({ ...context, cache, writer }, userId, createAssistantRequest(question, fields)))
+      .answer;
 }
 
 export async function seedRecord<Row extends { id: string }>(

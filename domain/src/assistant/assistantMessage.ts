@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { idSchema, offsetMsSchema, timestampSchema } from '../common';
+import { deriveId, idSchema, offsetMsSchema, timestampSchema } from '../common';
+import { recordQuerySchema } from './recordQuery';
 
 export const assistantScopeSchema = z.enum(['notes', 'clients', 'products', 'organization']);
 export type AssistantScope = z.infer<typeof assistantScopeSchema>;
@@ -63,9 +64,17 @@ export const assistantMessageSchema = assistantSelectionSchema.extend({
   /** Document paths of the records that an answer draws on, and of their organisations. */
   sourceIds: z.array(z.string()),
   conversation: conversationStateSchema.nullable(),
+  /** How a question about records was understood. */
+  query: recordQuerySchema.nullable().default(null),
+  /** The parts of the question that `query` does not express. With any, the query was not run. */
+  unknownPhrases: z.array(z.string()).default([]),
+  /** The results after those in `text`. */
+  remainingCount: z.int().nonnegative().default(0),
   at: timestampSchema,
 });
 export type AssistantMessage = z.infer<typeof assistantMessageSchema>;
+
+export const getAnswerId = (questionId: string) => deriveId(questionId, 'answer');
 
 export function parseSourceId(sourceId: string): { collection: string; id: string } {
   const [collection = '', id = ''] = sourceId.split('/').slice(-2);

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { defineCallable, idSchema, MINUTE_MS, timeZoneSchema } from '../common';
 import { textStatusSchema } from '../notes';
 import { assistantMessageSchema, assistantSelectionSchema } from './assistantMessage';
+import { recordQuerySchema } from './recordQuery';
 
 export const MAX_QUESTION_LENGTH = 500;
 export const ASSISTANT_TIMEOUT_MS = 5 * MINUTE_MS;
@@ -15,6 +16,8 @@ export const askAssistantContract = defineCallable({
       /** Repeating a request with the same id replaces its messages instead of adding more. */
       questionId: idSchema,
       question: questionSchema,
+      /** The user's edit of an answer's query. It is run in place of `question`. */
+      query: recordQuerySchema.nullable().default(null),
       previousAnswerId: idSchema.nullable(),
       /** The device's; decides what is overdue in the private workspace. */
       timeZone: timeZoneSchema,

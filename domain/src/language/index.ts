@@ -3,6 +3,8 @@ export * from './calendarNames';
 export * from './contactDetails';
 export * from './folding';
 export * from './functionWords';
+export * from './memoizeByText';
+export * from './mentions';
 export * from './numbers';
 export * from './numberWords';
 export * from './searchTerms';

@@ -1,9 +1,9 @@
 import { stemmer } from 'stemmer';
 import { FUNCTION_WORDS } from './functionWords';
+import { memoizeByText } from './memoizeByText';
 import { VALUE_BY_NUMBER_WORD } from './numberWords';
 import { MIN_PHONE_DIGIT_COUNT, splitWords } from './words';
 
-const MAX_CACHED_STEM_COUNT = 50_000;
 /** The stemmer's patterns take quadratic time in the length of a word. */
 const MAX_WORD_LENGTH = 32;
 
@@ -19,26 +19,17 @@ const BASE_FORMS = new Map(
 /** Their stems are words with another meaning. */
 const UNSTEMMED_WORDS = new Set(['parking', 'evening', 'university', 'takings', 'living']);
 
-const stemByWord = new Map<string, string>();
-
 function computeStem(word: string): string {
   // A phone number is the same with or without its area code.
   if (/^\d{9,15}(?<!0000)$/.test(word)) return word.slice(-MIN_PHONE_DIGIT_COUNT);
   if (VALUE_BY_NUMBER_WORD.has(word)) return String(VALUE_BY_NUMBER_WORD.get(word));
-  if (UNSTEMMED_WORDS.has(word)) return word;
+  const unstemmedWord = [word, word.replace(/s$/, '')].find((form) => UNSTEMMED_WORDS.has(form));
+  if (unstemmedWord) return unstemmedWord;
   return stemmer(BASE_FORMS.get(word) ?? word.replace(/(?<=\w{4})is(?=e[ds]?$|ing$|ations?$)/, 'iz'));
 }
 
 /** `word` must be folded. "three gardens" and "3 garden" have the same stems. */
-export function getWordStem(word: string): string {
-  let stem = stemByWord.get(word);
-  if (stem === undefined) {
-    stem = computeStem(word.slice(0, MAX_WORD_LENGTH));
-    if (stemByWord.size >= MAX_CACHED_STEM_COUNT) stemByWord.clear();
-    stemByWord.set(word, stem);
-  }
-  return stem;
-}
+export const getWordStem = memoizeByText((word) => computeStem(word.slice(0, MAX_WORD_LENGTH)));
 
 /** "maya's" gives "maya", "don't" gives "not" and "l'ecole" gives "ecole". */
 export function removeClitic(word: string): string {

@@ -28,10 +28,11 @@ export const transcriptFileSchema = z.object({
 export async function readTranscriptFile<Content>(
   filePath: string,
   schema: z.ZodType<Content>,
+  contentName = 'transcript',
 ): Promise<Content> {
   const result = schema.safeParse(
     JSON.parse(new TextDecoder('utf-8', { fatal: true }).decode(await readFile(filePath))),
   );
   if (result.success) return result.data;
-  throw new Error(`Invalid transcript: ${z.prettifyError({ issues: result.error.issues.slice(0, 3) })}`);
+  throw new Error(`Invalid ${contentName}: ${z.prettifyError({ issues: result.error.issues.slice(0, 3) })}`);
 }

@@ -1,11 +1,11 @@
 import { createStyles } from '../../theme';
 
 export const useStyles = createStyles((theme) => ({
-  scopeBar: { borderBottomWidth: theme.borderWidth, borderBottomColor: theme.colors.divider },
-  focusBar: { paddingLeft: theme.spacing.lg, paddingRight: theme.spacing.xs },
   fill: { flex: 1 },
   message: { paddingHorizontal: theme.spacing.lg, paddingTop: theme.spacing.md },
-  messages: { paddingBottom: theme.spacing.lg },
+  answerWithChips: { paddingHorizontal: theme.spacing.lg, paddingTop: theme.spacing.xs },
+  conditions: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: theme.spacing.sm },
+  listFooter: { paddingVertical: theme.spacing.xs },
   question: {
     maxWidth: '88%',
     paddingVertical: theme.spacing.md,
@@ -15,6 +15,9 @@ export const useStyles = createStyles((theme) => ({
     backgroundColor: theme.colors.accentContainer,
   },
   line: { paddingVertical: theme.spacing.sm, paddingHorizontal: theme.spacing.lg },
+  item: { paddingVertical: theme.spacing.xs, paddingHorizontal: theme.spacing.lg },
+  itemHeading: { paddingVertical: theme.spacing.xs },
+  answerAction: { alignSelf: 'flex-start', marginHorizontal: theme.spacing.lg },
   citations: {
     flexDirection: 'row',
     flexWrap: 'wrap',

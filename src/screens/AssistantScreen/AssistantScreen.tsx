@@ -1,13 +1,14 @@
+import { isNearLimit } from '@cuemark/domain';
 import { useNavigation } from '@react-navigation/native';
 import Building from 'lucide-react-native/icons/building';
-import Trash from 'lucide-react-native/icons/trash';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { Banner, EmptyState, Header, Screen, useAsyncAction, useConfirm } from '../../components';
+import { AllowanceBanner, Banner, EmptyState, Screen } from '../../components';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useObservable } from '../../hooks/useObservable';
 import { useServices } from '../../hooks/useServices';
-import { useWorkspaceById } from '../../hooks/useWorkspace';
+import { useAllowanceStatus } from '../../hooks/useUsage';
 import { getErrorMessage } from '../../utils/getErrorMessage';
+import { AssistantHeader } from './AssistantHeader';
 import { Composer } from './Composer';
 import { LocalFilesBanner } from './LocalFilesBanner';
 import { MessageList } from './MessageList';
@@ -18,41 +19,18 @@ import { useSelection } from './useSelection';
 
 export function AssistantScreen() {
   const navigation = useNavigation();
-  const confirm = useConfirm();
   const isOnline = useIsOnline();
+  const isAllowanceLow = isNearLimit(useAllowanceStatus('question'));
   const { conversation } = useServices();
   const { messages, pendingQuestion } = useObservable(conversation.store, (state) => state);
   const { selection, setScope, clearFocus } = useSelection();
   const { draft, setDraft, failure, dismissFailure, sendQuestion, isSending } = useQuestionDraft(selection);
-  const workspace = useWorkspaceById(selection.orgId);
   const isOrganizationMissing = selection.scope === 'organization' && selection.orgId === null;
   const submitSuggestion = isOnline ? sendQuestion : (question: string) => setDraft(draft || question);
 
-  const [clearHistory, isClearing] = useAsyncAction(async () => {
-    const message =
-      'Your questions and answers are deleted from all your devices. Your notes, clients and products stay.';
-    if (await confirm({ title: 'Clear the history?', message, confirmLabel: 'Clear', destructive: true }))
-      await conversation.clearHistory();
-  });
-  const clearAction = {
-    icon: Trash,
-    label: 'Clear history',
-    disabled: isSending || isClearing,
-    onPress: clearHistory,
-  };
-
   function renderBanner() {
-    if (!isOnline) {
-      return (
-        <Banner
-          tone="warning"
-          icon={WifiOff}
-          title="You're offline"
-          message="The Assistant needs a connection. You can read earlier answers, and your question stays here."
-        />
-      );
-    }
-    if (!failure) return <LocalFilesBanner selection={selection} />;
+    if (!isOnline) return <Banner tone="warning" icon={WifiOff} title="The Assistant needs a connection." />;
+    if (!failure) return null;
     const retryAction = { label: 'Try again', onPress: () => sendQuestion(failure.question) };
     return (
       <Banner
@@ -65,6 +43,16 @@ export function AssistantScreen() {
     );
   }
 
+  const banner = renderBanner();
+  const controls = (
+    <>
+      {!selection.focus && <ScopeBar scope={selection.scope} onChange={setScope} />}
+      {!banner &&
+        (isAllowanceLow ? <AllowanceBanner kind="question" /> : <LocalFilesBanner selection={selection} />)}
+    </>
+  );
+  const hasConversation = (messages.length > 0 || pendingQuestion !== null) && !isOrganizationMissing;
+
   function renderContent() {
     if (isOrganizationMissing) {
       return (
@@ -76,25 +64,31 @@ export function AssistantScreen() {
         />
       );
     }
-    if (messages.length === 0 && !pendingQuestion)
-      return <Introduction selection={selection} onAsk={submitSuggestion} />;
+    if (!hasConversation) return <Introduction selection={selection} onAsk={submitSuggestion} />;
     return (
-      <>
-        <MessageList messages={messages} pendingQuestion={pendingQuestion} />
-        {isOnline && !isSending && draft === '' && (
-          <SuggestionRow selection={selection} lastQuestion={messages.at(-2)?.text} onAsk={sendQuestion} />
+      <MessageList messages={messages} pendingQuestion={pendingQuestion}>
+        {isOnline && !isSending && (
+          <SuggestionRow
+            selection={selection}
+            lastQuestion={messages.at(-2)?.text}
+            lastAnswer={messages.at(-1)}
+            onAsk={sendQuestion}
+          />
         )}
-      </>
+        {controls}
+      </MessageList>
     );
   }
 
   return (
     <Screen
       header={
-        <Header
-          title="Assistant"
-          caption={selection.scope === 'notes' ? undefined : workspace.name}
-          actions={messages.length > 0 ? [clearAction] : []}
+        <AssistantHeader
+          selection={selection}
+          hasHistory={messages.length > 0}
+          isSending={isSending}
+          onChangeScope={setScope}
+          onClearFocus={clearFocus}
         />
       }
       footer={
@@ -107,8 +101,8 @@ export function AssistantScreen() {
       }
       footerPadded={false}
     >
-      <ScopeBar selection={selection} onChangeScope={setScope} onClearFocus={clearFocus} />
-      {renderBanner()}
+      {!hasConversation && controls}
+      {banner}
       {renderContent()}
     </Screen>
   );

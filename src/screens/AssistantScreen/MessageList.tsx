@@ -1,5 +1,5 @@
 import type { AssistantMessage } from '@cuemark/domain';
-import { useEffect, useRef, useState } from 'react';
+import { type PropsWithChildren, useEffect, useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import type { PendingQuestion } from '../../assistant';
 import { Button } from '../../components';
@@ -8,7 +8,7 @@ import { AnswerMessage, PendingAnswer, QuestionMessage } from './Messages';
 
 const PAGE_SIZE = 30;
 
-interface MessageListProps {
+interface MessageListProps extends PropsWithChildren {
   messages: readonly AssistantMessage[];
   pendingQuestion: PendingQuestion | null;
 }
@@ -23,7 +23,7 @@ function renderMessage(message: AssistantMessage) {
 }
 
 /** Scrolls to the latest question and no further, so that a long answer is read from its first line. */
-export function MessageList({ messages, pendingQuestion }: MessageListProps) {
+export function MessageList({ messages, pendingQuestion, children }: MessageListProps) {
   const styles = useStyles();
   const scrollViewRef = useRef<ScrollView>(null);
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
@@ -40,12 +40,7 @@ export function MessageList({ messages, pendingQuestion }: MessageListProps) {
   }, [latestLayout]);
 
   return (
-    <ScrollView
-      ref={scrollViewRef}
-      tabIndex={0}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.messages}
-    >
+    <ScrollView ref={scrollViewRef} tabIndex={0} keyboardShouldPersistTaps="handled">
       {startIndex > 0 && (
         <Button
           variant="text"
@@ -64,6 +59,7 @@ export function MessageList({ messages, pendingQuestion }: MessageListProps) {
         {isPending && <PendingAnswer text={pendingQuestion.partialAnswer} />}
         {messages.slice(latestIndex).map(renderMessage)}
       </View>
+      <View style={styles.listFooter}>{children}</View>
     </ScrollView>
   );
 }

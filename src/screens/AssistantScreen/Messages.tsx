@@ -1,12 +1,14 @@
-import type { AssistantMessage, AssistantSelection } from '@cuemark/domain';
+import type { AssistantMessage, AssistantSelection, RecordQuery } from '@cuemark/domain';
 import { useCallback, useSyncExternalStore } from 'react';
 import { View } from 'react-native';
 import { areSourcesAvailable, REPLICATED_SOURCE_COLLECTIONS } from '../../assistant';
-import { Card, Spinner, Stack, Text } from '../../components';
+import { Button, Card, Spinner, Stack, Text, useAsyncAction } from '../../components';
 import { useServices } from '../../hooks/useServices';
 import { formatDateTime } from '../../utils/format';
-import { AnswerLine } from './AnswerLine';
+import { AnswerLines } from './AnswerLines';
 import { useStyles } from './AssistantScreen.styles';
+import { QueryChips } from './QueryChips';
+import { useEditQuery } from './useEditQuery';
 import { useSelectionLabel } from './useSelection';
 
 function useAreSourcesAvailable(sourceIds: readonly string[]): boolean {
@@ -46,21 +48,38 @@ export function QuestionMessage({
   );
 }
 
-export function AnswerMessage({ message: { text, citations, sourceIds } }: { message: AssistantMessage }) {
+function PartialSearchButton({ message, query }: { message: AssistantMessage; query: RecordQuery }) {
   const styles = useStyles();
-  const isAvailable = useAreSourcesAvailable(sourceIds);
+  const [runQuery, isRunning] = useAsyncAction(useEditQuery(message, query));
+  const label = `Search without ${message.unknownPhrases.length === 1 ? 'it' : 'them'}`;
   return (
-    <View role="article" aria-label="Answer" style={styles.message}>
+    <Button
+      variant="outlined"
+      size="small"
+      label={label}
+      busy={isRunning}
+      onPress={() => runQuery()}
+      style={styles.answerAction}
+    />
+  );
+}
+
+export function AnswerMessage({ message }: { message: AssistantMessage }) {
+  const styles = useStyles();
+  const isAvailable = useAreSourcesAvailable(message.sourceIds);
+  const { query, unknownPhrases } = message;
+  return (
+    <View
+      role="article"
+      aria-label="Answer"
+      style={query && isAvailable ? styles.answerWithChips : styles.message}
+    >
+      {query && isAvailable && <QueryChips message={message} query={query} />}
       <Card>
         {isAvailable ? (
           <View style={styles.answerLines}>
-            {text.split('\n').map((line, index) => (
-              <AnswerLine
-                key={index}
-                text={line}
-                citations={citations.filter(({ lineIndex }) => lineIndex === index)}
-              />
-            ))}
+            <AnswerLines message={message} />
+            {query && unknownPhrases.length > 0 && <PartialSearchButton message={message} query={query} />}
           </View>
         ) : (
           <Text color="textSecondary">

@@ -1,8 +1,8 @@
-import type { AssistantScope, AssistantSelection } from '@cuemark/domain';
+import type { AssistantMessage, AssistantScope, AssistantSelection } from '@cuemark/domain';
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { ScrollView } from 'react-native';
-import { suggestQuestions } from '../../assistant';
+import { suggestFollowUps, suggestQuestions } from '../../assistant';
 import { Card, Chip, Icon, ScrollContainer, Stack, Text, Thumbnail } from '../../components';
 import { useEntitlements } from '../../hooks/useEntitlements';
 import { useRecordsBy } from '../../hooks/useRecords';
@@ -78,10 +78,14 @@ export function Introduction({ selection, onAsk }: SuggestionProps) {
 export function SuggestionRow({
   selection,
   lastQuestion,
+  lastAnswer,
   onAsk,
-}: SuggestionProps & { lastQuestion?: string }) {
+}: SuggestionProps & { lastQuestion?: string; lastAnswer?: AssistantMessage }) {
   const styles = useStyles();
-  const questions = useSuggestedQuestions(selection).filter((question) => question !== lastQuestion);
+  const questions = [
+    ...suggestFollowUps(selection, lastAnswer),
+    ...useSuggestedQuestions(selection).filter((question) => question !== lastQuestion),
+  ];
   return (
     <ScrollView
       horizontal

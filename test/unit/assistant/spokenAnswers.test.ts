@@ -1,6 +1,6 @@
 import { answerQuestion } from '../../../functions/src/engines/answering/answerQuestion';
 import { correctSpelling } from '../../../functions/src/engines/answering/correctSpelling';
-import { createTranscriptKnowledge } from '../../../functions/src/engines/answering/createTranscriptKnowledge';
+import { createTranscriptKnowledge } from '../../../functions/src/engines/answering/createStandaloneKnowledge';
 import { createInput } from '../../support/transcripts';
 
 let knowledge;
@@ -35,9 +35,9 @@ test.each([
   ['Do they have children?', 'twins'],
   ['What is Elena worried about?', 'the stream'],
   ["What's Elena's phone number?", '07700 900412'],
-])('answers "%s" from a paraphrase and says so', async (question, expectedFragment) => {
+])('answers "%s" from a paraphrase', async (question, expectedFragment) => {
   expect(await askQuestion(question)).toEqual([
-    'This is the closest I found:',
+    'I found this passage:',
     expect.stringContaining(expectedFragment),
   ]);
 });
@@ -48,8 +48,11 @@ test.each([
   ['When is the surveyor coming?', 'June 3rd'],
   ['How old is the boiler?', '2022'],
   ['when was the bolier replaced', '2022'],
-])('answers "%s" in one line', async (question, expectedFragment) => {
-  expect(await askQuestion(question)).toEqual([expect.stringContaining(expectedFragment)]);
+])('answers "%s" with one passage', async (question, expectedFragment) => {
+  expect(await askQuestion(question)).toEqual([
+    'I found this passage:',
+    expect.stringContaining(expectedFragment),
+  ]);
 });
 
 test.each([
@@ -57,7 +60,7 @@ test.each([
   ['What was said about the roof and the chimney?', 'chimney', 'new roof'],
 ])('answers "%s" and names the missing word', async (question, missingWord, expectedFragment) => {
   expect(await askQuestion(question)).toEqual([
-    expect.stringContaining(`doesn't mention “${missingWord}”`),
+    expect.stringContaining(`without “${missingWord}”`),
     expect.stringContaining(expectedFragment),
   ]);
 });

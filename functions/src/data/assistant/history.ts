@@ -1,10 +1,13 @@
 import {
   type AssistantMessage,
   assistantMessageSchema,
+  type AssistantRequest,
   clientSchema,
   createCommonError,
+  getAnswerId,
   getOrganizationPath,
   isResponsibleForClient,
+  isSameSelection,
   membershipSchema,
   parseSourceId,
 } from '@cuemark/domain';
@@ -15,10 +18,13 @@ import {
   getScopeCollection,
   isLiveRecord,
   parseRecord,
+  parseRecords,
   readPages,
 } from '../common/records';
+import type { Exchange } from '../../engines/answering/answer';
 
 const MESSAGES = 'assistantMessages';
+const MAX_EXCHANGE_COUNT = 4;
 
 const getSourceIds = (answer: DocumentSnapshot) => answer.get('sourceIds') as string[];
 
@@ -66,6 +72,29 @@ export async function readMessage(firestore: Firestore, userId: string, messageI
     assistantMessageSchema,
     await getMessageCollection(firestore, userId).doc(messageId).get(),
   );
+}
+
+/** The latest exchanges up to `previousAnswerId` that share the request's selection, oldest first. */
+export async function readExchanges(
+  firestore: Firestore,
+  userId: string,
+  request: AssistantRequest,
+): Promise<Exchange[]> {
+  if (request.previousAnswerId === null) return [];
+  // A repeated request finds its own exchange as the newest.
+  const query = getMessageCollection(firestore, userId)
+    .orderBy('at', 'desc')
+    .limit(2 * (MAX_EXCHANGE_COUNT + 1));
+  const messages = parseRecords(assistantMessageSchema, await query.get());
+  const answers = messages.filter(({ role }) => role === 'assistant');
+  const startIndex = answers.findIndex(({ id }) => id === request.previousAnswerId);
+  const exchanges: Exchange[] = [];
+  for (const answer of startIndex < 0 ? [] : answers.slice(startIndex, startIndex + MAX_EXCHANGE_COUNT)) {
+    const question = messages.find(({ id }) => getAnswerId(id) === answer.id);
+    if (!question || !isSameSelection(answer, request)) break;
+    exchanges.unshift({ question: question.text, answer });
+  }
+  return exchanges;
 }
 
 /** Throws `not_found` when a source was purged, or access to it ended, while the answer was being prepared. */

@@ -1,22 +1,17 @@
-import { AppError, type AssistantScope, type ConversationState, MAX_QUESTION_LENGTH } from '@cuemark/domain';
-import { type Answer, type AnswerLine, assembleAnswer, type Findings } from './answer';
+import { type AssistantScope, parseSourceId, type RecordQuery } from '@cuemark/domain';
+import { isLanguageModelError } from '../languageModel';
+import { type Answer, assembleAnswer, createTextLine, type Exchange, type Findings } from './answer';
 import { correctSpelling } from './correctSpelling';
+import { findFixedReply } from './findFixedReply';
+import { generateFindings } from './generative/generateFindings';
+import type { AnswerWriter } from './generative/writeAnswer';
 import type { Knowledge } from './knowledge';
-import { describeNotes, describeRecordings, listNotes } from './records/describeNotes';
-import { describeRecords } from './records/describeRecords';
-import { describeUsage } from './records/describeUsage';
-import { listClients } from './records/listClients';
-import { listAffordableMatches, listMatches } from './records/listMatches';
-import { listProducts } from './records/listProducts';
-import { listTodos } from './records/listTodos';
-import { findListedSubject, findSubject, resolveFollowUp, resolveImpliedFollowUp } from './resolveFollowUp';
-import { parseQuestion } from './retrieval/query';
-import { quoteHits } from './retrieval/quoteHits';
-import { searchPassages } from './searchPassages';
-import { type AnswerWriter, writeAnswer } from './writeAnswer';
+import { type Interpretation, interpretQuestion } from './parsing/interpretQuestion';
+import { TEXT_SEARCH_PATTERN } from './parsing/readQuestion';
+import { findSubjects } from './parsing/subjects';
+import { answerQuery } from './records/answerQuery';
+import { quotePassages } from './retrieval/quotePassages';
 
-const RECORD_PAGE_SIZE = 8;
-const QUOTE_PAGE_SIZE = 3;
 const SCOPE_PHRASES: Record<AssistantScope, string> = {
   notes: 'in your notes',
   clients: 'in your clients',
@@ -24,124 +19,106 @@ const SCOPE_PHRASES: Record<AssistantScope, string> = {
   organization: "in your organisation's records",
 };
 const FOCUS_PHRASES = { note: 'in this note', client: 'for this client' };
-
-/** Each returns null unless it understands the whole question. */
-const RECORD_ANSWERERS = [
-  describeUsage,
-  listTodos,
-  describeRecordings,
-  listAffordableMatches,
-  listClients,
-  listMatches,
-  listProducts,
-  describeRecords,
-  describeNotes,
-  listNotes,
-];
+const NEXT_PAGE_PATTERN =
+  /^(?:(?:tell|show|give)(?: me)? (?:\d+ )?(?:more|the rest)|(?:any )?more|(?:anything|what|who|anyone) else|go on|continue)(?: please)?\W*$/i;
 
 interface AnswerOptions {
-  previous?: ConversationState | null;
+  /** The conversation so far, oldest first. */
+  history?: readonly Exchange[];
+  /** Run in place of the question. */
+  query?: RecordQuery | null;
   writer?: AnswerWriter | null;
+  /** Called before the built-in answer replaces the model's. */
+  onModelError?(error: Error): void;
 }
 
-async function findInRecords(knowledge: Knowledge, question: string): Promise<Findings | null> {
-  for (const findAnswer of RECORD_ANSWERERS) {
-    const findings = await findAnswer(knowledge, question);
-    if (findings) return findings;
-  }
-  return null;
+const logModelError = ({ message }: Error) => console.warn('Writing an answer failed:', message);
+
+/** The exchanges after the last one with a source that is now in the Trash or otherwise out of the user's reach. */
+function selectReadableHistory({ sources, clients, products }: Knowledge, exchanges: readonly Exchange[]) {
+  if (exchanges.length === 0) return [];
+  const readableIds = new Set([
+    ...sources.flatMap(({ sourceIds }) => sourceIds.map((sourceId) => parseSourceId(sourceId).id)),
+    ...[...clients, ...products].map(({ id }) => id),
+  ]);
+  const isUnreadable = ({ collection, id }: ReturnType<typeof parseSourceId>) =>
+    ['notes', 'attachments', 'clients', 'products'].includes(collection) && !readableIds.has(id);
+  return exchanges.slice(
+    exchanges.findLastIndex(({ answer }) => answer.sourceIds.map(parseSourceId).some(isUnreadable)) + 1,
+  );
 }
 
-/** Quotations replace a written answer when the model fails or cites nothing. */
-async function findInPassages(
+async function findResults(
   knowledge: Knowledge,
-  question: string,
-  writer: AnswerWriter | null,
-): Promise<Findings | null> {
-  const query = parseQuestion(question);
-  const hits = await searchPassages(knowledge, query);
-  if (writer && hits.length > 0) {
-    try {
-      const lines = await writeAnswer(writer, knowledge, question, hits);
-      if (lines?.length !== 0) return lines && { heading: null, lines };
-    } catch (error) {
-      if (!(error instanceof AppError)) throw error;
-      console.warn('Writing an answer failed:', error.message);
-    }
-  }
-  return quoteHits(hits, query);
-}
-
-/** An implied follow-up counts only when the records answer it, because a search of the text finds something for any words. */
-async function resolveQuestion(
-  knowledge: Knowledge,
-  typedQuestion: string,
-  previous: ConversationState | null,
-) {
-  const resolution = resolveFollowUp(knowledge, typedQuestion, previous);
-  const impliedQuestion =
-    previous &&
-    resolution.question === typedQuestion &&
-    resolveImpliedFollowUp(knowledge, typedQuestion, previous);
-  // A chain of follow-ups would otherwise grow without bound.
-  const limitLength = (text: string) => text.slice(0, 2 * MAX_QUESTION_LENGTH);
-  const impliedFindings = impliedQuestion && (await findInRecords(knowledge, limitLength(impliedQuestion)));
-  const question = limitLength(impliedFindings ? impliedQuestion : resolution.question);
-  return {
-    ...resolution,
-    question,
-    recordFindings: impliedFindings || (await findInRecords(knowledge, question)),
-  };
+  { question, query, unknownPhrases }: Interpretation,
+  resultOffset = 0,
+): Promise<Findings> {
+  if (!query) return quotePassages(knowledge, question, resultOffset);
+  const findings = await answerQuery(knowledge, { query, unknownPhrases }, resultOffset);
+  if (findings.isIncomplete) findings.lines.push(...(await quotePassages(knowledge, question, 0)).lines);
+  return findings;
 }
 
 export async function answerQuestion(
   knowledge: Knowledge,
   typedQuestion: string,
-  { previous = null, writer = null }: AnswerOptions = {},
-): Promise<Answer & { conversation: ConversationState }> {
-  const { question, resultOffset, recordFindings } = await resolveQuestion(
+  {
+    history: exchanges = [],
+    query: editedQuery = null,
+    writer = null,
+    onModelError = logModelError,
+  }: AnswerOptions = {},
+): Promise<Answer> {
+  const history = selectReadableHistory(knowledge, exchanges);
+  const previous = history.at(-1)?.answer;
+  function createAnswer(question: string, findings: Findings, missingText = 'that'): Answer {
+    const location = knowledge.focus ? FOCUS_PHRASES[knowledge.focus.kind] : SCOPE_PHRASES[knowledge.scope];
+    const lines =
+      findings.lines.length > 0
+        ? findings.lines
+        : [createTextLine(`I couldn't find ${missingText} ${location}.`)];
+    const [subject = null] = findSubjects(knowledge, question).flatMap(({ kind, name }) =>
+      kind === 'other' ? [] : { kind, name },
+    );
+    return assembleAnswer({ ...findings, lines }, { question, subject });
+  }
+
+  const question = typedQuestion.replace(/\s+/g, ' ').trim();
+  if (editedQuery)
+    return createAnswer(question, await answerQuery(knowledge, { query: editedQuery, unknownPhrases: [] }));
+  const fixedReply = findFixedReply(knowledge, question);
+  if (fixedReply) return createAnswer(question, { lines: [createTextLine(fixedReply)] });
+  if (previous?.conversation?.resultCount && NEXT_PAGE_PATTERN.test(question)) {
+    const { question: pagedQuestion, resultCount } = previous.conversation;
+    return createAnswer(
+      pagedQuestion,
+      await findResults(knowledge, { ...previous, question: pagedQuestion }, resultCount),
+      'anything more',
+    );
+  }
+
+  const interpretation = await interpretQuestion(
     knowledge,
-    await correctSpelling(knowledge, typedQuestion.replace(/\s+/g, ' ').trim()),
+    await correctSpelling(knowledge, question),
     previous,
   );
-  if (recordFindings?.isIncomplete) {
-    const quotations = await findInPassages(knowledge, question, null);
-    if (quotations?.heading === null)
-      recordFindings.lines.push(...quotations.lines.slice(0, QUOTE_PAGE_SIZE));
+  const { query, unknownPhrases } = interpretation;
+  // A model adds nothing to a query in which every word is typed, and takes seconds.
+  const isExact =
+    unknownPhrases.length === 0 && query?.conditions.every(({ operator }) => operator !== 'mentions');
+  if (!writer || isExact || TEXT_SEARCH_PATTERN.test(question))
+    return createAnswer(interpretation.question, await findResults(knowledge, interpretation));
+  try {
+    return createAnswer(
+      interpretation.question,
+      await generateFindings(writer, knowledge, { question, history, interpretation }),
+    );
+  } catch (error) {
+    if (!isLanguageModelError(error)) throw error;
+    onModelError(error);
+    const answer = createAnswer(interpretation.question, await findResults(knowledge, interpretation));
+    return query
+      ? answer
+      : { ...answer, text: `${answer.text}\nA written answer isn't available right now.` };
   }
-  const findings =
-    recordFindings ?? (await findInPassages(knowledge, question, resultOffset === 0 ? writer : null));
-  const page =
-    findings?.lines.slice(
-      resultOffset,
-      resultOffset + (recordFindings ? RECORD_PAGE_SIZE : QUOTE_PAGE_SIZE),
-    ) ?? [];
-  const resultCount = resultOffset + page.length;
-  const remainingCount = (recordFindings?.lines.length ?? 0) - resultCount;
-
-  const lines: AnswerLine[] = [...page];
-  if (findings?.heading && resultOffset === 0) {
-    lines.unshift({
-      text: findings.heading,
-      evidence: findings.headingEvidence ? [findings.headingEvidence] : [],
-    });
-  }
-  if (remainingCount > 0)
-    lines.push({ text: `And ${remainingCount} more. Say “show more” to see them.`, evidence: [] });
-  if (lines.length === 0) {
-    const location = knowledge.focus ? FOCUS_PHRASES[knowledge.focus.kind] : SCOPE_PHRASES[knowledge.scope];
-    lines.push({
-      text: `I couldn't find ${resultOffset > 0 ? 'anything more' : 'that'} ${location}.`,
-      evidence: [],
-    });
-  }
-  return {
-    ...assembleAnswer(lines),
-    conversation: {
-      question,
-      subject: findSubject(knowledge, question),
-      listedSubject: findListedSubject(page),
-      resultCount,
-    },
-  };
 }

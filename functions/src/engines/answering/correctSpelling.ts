@@ -1,5 +1,6 @@
 import { foldText, splitStems, sumBy } from '@cuemark/domain';
 import type { Knowledge } from './knowledge';
+import { findSubjects } from './parsing/subjects';
 import { parseQuestion } from './retrieval/query';
 import { createStemCounter } from './retrieval/termVector';
 
@@ -34,7 +35,7 @@ function findUnknownWords(knowledge: Knowledge, question: string): string[] {
   if (words.length === 0) return [];
   const names = foldText(
     [
-      parseQuestion(question).person,
+      ...findSubjects(knowledge, question).map(({ name }) => name),
       ...sources.map(({ heading }) => heading),
       ...[...clients, ...products, ...assignees].map(({ name }) => name),
     ].join('\n'),

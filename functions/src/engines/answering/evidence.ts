@@ -8,6 +8,9 @@ import {
   type Note,
   type Product,
 } from '@cuemark/domain';
+import { removeDisfluencies } from '../analysis/text/disfluencies';
+import { formatSentence } from '../analysis/text/formatting';
+import { type AnswerLine, createRecordLine } from './answer';
 import type { Evidence, Passage } from './knowledge';
 
 type StoredRecord = Pick<Client, 'id' | 'ownerId' | 'orgId'>;
@@ -57,4 +60,19 @@ export function citePassage(
     label,
     sourceIds: sourceId ? [...sourceIds, sourceId] : sourceIds,
   };
+}
+
+export function quotePassage(
+  source: Evidence,
+  passage: Passage,
+  sentences = passage.text.split('\n'),
+): AnswerLine {
+  const evidence = citePassage(source, passage);
+  if (passage.kind === 'field') return createRecordLine(evidence, [passage.text]);
+  if (passage.kind === 'speech') {
+    const quote = `“${formatSentence(removeDisfluencies(sentences.join(' ')))}”`;
+    return { text: passage.speaker ? `${passage.speaker}: ${quote}` : quote, evidence: [evidence] };
+  }
+  const text = sentences.join('\n').replace(/(?<![.?!:])\n/g, ' · ');
+  return { text: passage.kind === 'text' ? `“${text}”` : text, evidence: [evidence] };
 }

@@ -1,4 +1,5 @@
 import type {
+  AssistantScope,
   AssistantSelection,
   CitationTarget,
   Client,
@@ -7,6 +8,8 @@ import type {
   Note,
   Organization,
   Product,
+  QueryContext,
+  QueryEntity,
   Todo,
 } from '@cuemark/domain';
 
@@ -38,6 +41,8 @@ export interface Source extends Evidence, IndexedText {
   /** Names that apply to every passage: the title, the tags, the linked client or the parent record. */
   heading: string;
   createdAt: number;
+  /** Of a note or its attachment. */
+  noteId?: string;
 }
 
 export type WorkspaceSettings = Pick<
@@ -60,4 +65,24 @@ export interface Knowledge extends AssistantSelection, WorkspaceSettings {
   assignees: { userId: string; name: string }[];
   /** The to-dos of `notes`. */
   readTodos(): Promise<Todo[]>;
+}
+
+/** The likeliest subject of a question comes first. */
+const ENTITIES_BY_SCOPE: Record<AssistantScope, QueryEntity[]> = {
+  notes: ['todo', 'note', 'client', 'product'],
+  clients: ['client', 'product', 'todo', 'note'],
+  products: ['product', 'client'],
+  organization: ['todo', 'product', 'client', 'note'],
+};
+
+/** Without clients, "Who is paying cash?" in My notes can only be about what was said. */
+export function getQueryEntities({ scope, clients, products }: Knowledge): QueryEntity[] {
+  const isAbsent = (entity: QueryEntity) =>
+    (entity === 'client' ? clients : entity === 'product' ? products : null)?.length === 0;
+  return ENTITIES_BY_SCOPE[scope].filter((entity) => scope !== 'notes' || !isAbsent(entity));
+}
+
+/** To-dos are read only for a query about them. */
+export async function createQueryContext(knowledge: Knowledge, entity: QueryEntity): Promise<QueryContext> {
+  return { ...knowledge, todos: entity === 'todo' ? await knowledge.readTodos() : [] };
 }

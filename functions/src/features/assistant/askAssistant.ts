@@ -1,9 +1,9 @@
 import {
+  ASSISTANT_TIMEOUT_MS,
   type AssistantMessage,
   type AssistantRequest,
   createCommonError,
-  deriveId,
-  isSameSelection,
+  getAnswerId,
   MINUTE_MS,
 } from '@cuemark/domain';
 import { tzOffset } from '@date-fns/tz';
@@ -11,12 +11,14 @@ import { assertEntitled } from '../../data/ledgers/creditAccountStore';
 import type { ServerContext } from '../../data/common/context';
 import { consumeRateLimit } from '../../data/common/rateLimit';
 import { answerQuestion } from '../../engines/answering/answerQuestion';
-import { readMessage, saveExchange } from '../../data/assistant/history';
+import { readExchanges, saveExchange } from '../../data/assistant/history';
 import { loadKnowledge } from '../../data/assistant/loadKnowledge';
 import type { WorkspaceCache } from '../../data/assistant/WorkspaceCache';
-import type { AnswerWriter } from '../../engines/answering/writeAnswer';
+import type { AnswerWriter } from '../../engines/answering/generative/writeAnswer';
 
 export const QUESTION_RATE_LIMIT = { name: 'askAssistant', maxCount: 60, windowMs: 5 * MINUTE_MS };
+/** Leaves the function time to answer without the model. */
+const WRITING_TIMEOUT_MS = ASSISTANT_TIMEOUT_MS - MINUTE_MS;
 
 interface AssistantContext extends ServerContext {
   cache: WorkspaceCache;
@@ -26,21 +28,21 @@ interface AssistantContext extends ServerContext {
 
 export async function askAssistant(context: AssistantContext, userId: string, request: AssistantRequest) {
   const { firestore, cache, writer } = context;
-  const { scope, orgId, focus, questionId, previousAnswerId, timeZone } = request;
+  const { scope, orgId, focus, questionId, timeZone } = request;
   const askedAt = context.now();
   if (Number.isNaN(tzOffset(timeZone, new Date(askedAt))))
     throw createCommonError('invalid_input', `timeZone ${timeZone} is unknown`);
   await assertEntitled(context, userId, { feature: 'ai' });
   await consumeRateLimit(context, QUESTION_RATE_LIMIT, userId);
 
-  const [knowledge, lastAnswer] = await Promise.all([
+  const [knowledge, history] = await Promise.all([
     loadKnowledge(context, cache, userId, request),
-    previousAnswerId === null ? null : readMessage(firestore, userId, previousAnswerId),
+    readExchanges(firestore, userId, request),
   ]);
-  const previousAnswer = lastAnswer && isSameSelection(lastAnswer, request) ? lastAnswer : null;
   const result = await answerQuestion(knowledge, request.question, {
-    previous: previousAnswer?.conversation,
-    writer,
+    history,
+    query: request.query,
+    writer: writer && { ...writer, signal: AbortSignal.timeout(WRITING_TIMEOUT_MS) },
   });
 
   const commonFields = { userId, scope, orgId, focus };
@@ -52,12 +54,15 @@ export async function askAssistant(context: AssistantContext, userId: string, re
     citations: [],
     sourceIds: [],
     conversation: null,
+    query: null,
+    unknownPhrases: [],
+    remainingCount: 0,
     at: askedAt,
   };
   const answer: AssistantMessage = {
     ...commonFields,
     ...result,
-    id: deriveId(questionId, 'answer'),
+    id: getAnswerId(questionId),
     role: 'assistant',
     at: askedAt + 1,
   };

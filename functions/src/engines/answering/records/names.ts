@@ -1,81 +1,98 @@
-import { type Client, memoizeByRecord, type Product, splitWords } from '@cuemark/domain';
+import {
+  foldText,
+  isFunctionWord,
+  joinCompounds,
+  memoizeByText,
+  removeClitic,
+  splitWords,
+} from '@cuemark/domain';
 import { isContentWord } from '../../analysis/text/words';
-import type { Knowledge } from '../knowledge';
-import { escapePattern } from './filters';
-import type { QuestionScanner } from './QuestionScanner';
 
-export const CLIENT_NOUN_PATTERN =
-  /\b(?:clients?|customers?|buyers?|prospects?|tenants?|students?|who(?:m|se)?|any(?:one|body))\b/;
-export const PRODUCT_NOUN_PATTERN =
-  /\b(?:products?|propert(?:y|ies)|listings?|homes?|courses?|items?|places?|inventory|catalogue)\b/;
-/** Nouns that both ask for products and restrict their type. */
-export const PRODUCT_TYPE_PATTERN = /\b(?:(?:town)?house|flat|apartment|bungalow|service)s?\b/;
-const GENERIC_NAME_PATTERN = /^(?:the|mrs?|ms|dr|family|ltd|inc|street|road|lane|avenue|\d+)$/;
-/** "A garden" does not name Garden Flat, nor "the price" Daniel Price. */
-const COMMON_NOUN_PATTERN = /\b(?:(?:an?|any|no|without) \p{Ll}+|price|budget|area|phone|company)\b/gu;
-/** "Will's" and "… about May" are names, although the words are common. */
-const PROPER_NOUN_PATTERN = /(?<=\w,? )\p{Lu}\p{Ll}+|\p{L}+(?=['’]s\b)/gu;
-
-const getNameWords = memoizeByRecord(({ name }: { name: string }) =>
-  splitWords(name).map((word) => word.replace(/'s$/, '')),
+export const STREET_SOURCE =
+  '(?:road|street|lane|avenue|drive|close|court|crescent|terrace|square|gardens|grove|mews|boulevard|wharf|cottage|way|place|row)';
+const TITLE_PATTERN = /^(?:the|mrs?|ms|miss|dr|family)$/;
+const GENERIC_WORD_PATTERN = new RegExp(
+  String.raw`^(?:(?!cottage)${STREET_SOURCE}|house|flat|apartment|unit|ltd|inc|\d+)s?$`,
 );
+/** "A garden" does not name Garden Flat, nor "how old" The Old Barn. */
+const INDEFINITE_PATTERN = /^(?:an?|any|no|without|how)$/;
 
-function isGeneric(word: string): boolean {
-  return [GENERIC_NAME_PATTERN, CLIENT_NOUN_PATTERN, PRODUCT_NOUN_PATTERN, PRODUCT_TYPE_PATTERN].some(
-    (pattern) => pattern.test(word),
+export interface Word {
+  /** Folded, without a clitic. */
+  text: string;
+  /** Capitalised within a sentence, or possessive. */
+  isProper: boolean;
+  startIndex: number;
+  endIndex: number;
+}
+
+export interface NameMention {
+  wordIndex: number;
+  wordCount: number;
+  /** Every name that has these words: "the Chens" can be several clients. */
+  names: string[];
+}
+
+/** The folded `question`, and its words and commas. */
+export function splitQuestion(question: string): { text: string; words: Word[] } {
+  const text = joinCompounds(foldText(question));
+  const capitalizedWords = new Set(
+    splitWords(question.match(/(?<=[^.?!] )\p{Lu}\p{Ll}+/gu)?.join(' ') ?? ''),
   );
-}
-
-function splitWordForms(text: string): string[] {
-  return splitWords(text).flatMap((word) => [word, word.replace(/'?s$/, ''), word.replace(/es$/, '')]);
-}
-
-/** The words of `question` that can name a record on their own. */
-function findDistinctiveWords(question: string): Set<string> {
-  const words = [
-    ...splitWordForms(question.replace(COMMON_NOUN_PATTERN, ' ')).filter(isContentWord),
-    ...splitWordForms(question.match(PROPER_NOUN_PATTERN)?.join(' ') ?? ''),
-  ];
-  return new Set(words.filter((word) => !isGeneric(word)));
-}
-
-/** The records that `question` names: "the Chens" and "Maya's" both name Maya Chen, and "Maya Chen" no other Chen. */
-export function findNamedRecords<Row extends { name: string }>(
-  records: readonly Row[],
-  question: string,
-): Row[] {
-  const questionWords = new Set(splitWordForms(question));
-  const distinctiveWords = findDistinctiveWords(question);
-  const candidates = records.flatMap((record) => {
-    const nameWords = getNameWords(record);
-    const words = nameWords.filter((word) => questionWords.has(word));
-    const isComplete = words.length > 1 && words.length === nameWords.length;
-    const score = words.filter((word) => word !== 'the').length + Number(isComplete);
-    return isComplete || words.some((word) => distinctiveWords.has(word)) ? [{ record, words, score }] : [];
-  });
-  const bestScore = candidates.reduce((maximum, { score }) => Math.max(maximum, score), 0);
-  const bestWords = new Set(candidates.flatMap(({ words, score }) => (score === bestScore ? words : [])));
-  const isOtherName = (word: string) => distinctiveWords.has(word) && !bestWords.has(word);
-  return candidates
-    .filter(({ words, score }) => score === bestScore || (score > 1 && words.some(isOtherName)))
-    .map(({ record }) => record);
-}
-
-/** The clients or products that the question names, or else the client in focus. */
-export function findSubjects(
-  { clients, products, focus }: Knowledge,
-  question: string,
-): (Client | Product)[] {
-  const records = findNamedRecords([...clients, ...products], question);
-  return records.length === 0 && focus?.kind === 'client' ? clients : records;
-}
-
-export function consumeNames(scanner: QuestionScanner, records: readonly { name: string }[]): void {
-  const words = [...new Set(records.flatMap(getNameWords))].map(escapePattern);
-  scanner.consume(
-    new RegExp(
-      `(?<![\\p{L}\\p{N}])(?:${[...words, 'mrs?|ms|dr|family'].join('|')})(?:'?s|es)?(?![\\p{L}\\p{N}])`,
-      'u',
-    ),
+  const words = [...text.matchAll(/[\p{L}\p{M}\p{N}]+(?:'\p{L}+)?|[,;&\p{S}]/gu)].map(
+    ({ 0: word, index }) => ({
+      text: removeClitic(word).replace('&', 'and').replace(';', ','),
+      isProper:
+        capitalizedWords.has(removeClitic(word)) ||
+        /(?<!^(?:wh\w+|how|it|that|there|s?he|let))'s$/.test(word),
+      startIndex: index,
+      endIndex: index + word.length,
+    }),
   );
+  return { text, words };
+}
+
+const getNameWords = memoizeByText((name) => new Set(splitWords(name).map(removeClitic)));
+
+function isDistinctive({ text, isProper }: Word): boolean {
+  return !GENERIC_WORD_PATTERN.test(text) && !TITLE_PATTERN.test(text) && (isProper || isContentWord(text));
+}
+
+/** Each longest run of `words` that is one of `names`, in full or as people shorten it: "Maya's", "Mrs Chen", "Flat 9". */
+export function findNameMentions(words: readonly Word[], names: readonly string[]): NameMention[] {
+  const formsByIndex = words.map(({ text }) => [
+    text,
+    text.replace(/(?<=..)s$/, ''),
+    text.replace(/(?<=..)es$/, ''),
+  ]);
+  const allForms = new Set(formsByIndex.flat());
+  const candidates = names.filter((name) => [...getNameWords(name)].some((word) => allForms.has(word)));
+  const hasWord = (name: string, index: number) =>
+    formsByIndex[index]?.some((form) => getNameWords(name).has(form));
+
+  const mentions: NameMention[] = [];
+  for (let wordIndex = 0; wordIndex < words.length; wordIndex++) {
+    const previousText = words[wordIndex - 1]?.text ?? '';
+    if (words[wordIndex]?.text === 'the' || INDEFINITE_PATTERN.test(previousText)) continue;
+    let [matches, endIndex] = [candidates, wordIndex];
+    for (;;) {
+      const nextIndex = endIndex + Number(endIndex > wordIndex && words[endIndex]?.text === ',');
+      const longerMatches = matches.filter((name) => hasWord(name, nextIndex));
+      if (longerMatches.length === 0) break;
+      [matches, endIndex] = [longerMatches, nextIndex + 1];
+    }
+    const run = words.slice(wordIndex, endIndex).filter(({ text }) => text !== ',');
+    const fullMatches = matches.filter((name) => run.length > 1 && getNameWords(name).size === run.length);
+    const isNumbered = run.length > 1 && run[0]?.isProper;
+    if (!run.some(isDistinctive) && !isNumbered && fullMatches.length === 0) continue;
+    const startIndex = wordIndex - Number(TITLE_PATTERN.test(previousText) && !isFunctionWord(previousText));
+    if (words[endIndex]?.text === 'family') endIndex++;
+    mentions.push({
+      wordIndex: startIndex,
+      wordCount: endIndex - startIndex,
+      names: fullMatches.length > 0 ? fullMatches : matches,
+    });
+    wordIndex = endIndex - 1;
+  }
+  return mentions;
 }

@@ -57,9 +57,9 @@ export function createNotePassages(
     ...INDEXED_OUTPUT_KINDS.flatMap((kind) =>
       outputs
         .flatMap((output) => (output.kind === kind ? output.items : []))
-        .map(({ text, startMs, segmentIds }) => ({
+        .map(({ text, startMs, segmentIds, isDoubtful }) => ({
           kind,
-          text,
+          text: isDoubtful ? `${text} (Check this.)` : text,
           startMs,
           speaker: speakerBySegmentId.get(segmentIds[0]),
         })),

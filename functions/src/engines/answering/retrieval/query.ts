@@ -1,4 +1,6 @@
-import { FUNCTION_WORDS, splitStems } from '@cuemark/domain';
+import { splitStems } from '@cuemark/domain';
+import { SPEECH_VERB_PATTERN } from '../parsing/readQuestion';
+import type { Subject } from '../parsing/subjects';
 import { findValuePattern } from './answerTypes';
 import { PARAPHRASE_WEIGHT, SYNONYM_WEIGHT } from './bm25';
 import { getParaphrases } from './paraphrases';
@@ -20,8 +22,7 @@ export interface QueryTerm {
 export interface Query {
   question: string;
   terms: QueryTerm[];
-  /** Whose words or affairs the question is about. A source must have this name to answer it. */
-  person: string | null;
+  subjects: readonly Subject[];
   /** Matches the kind of value that the question asks for. */
   valuePattern: RegExp | null;
   isAboutDecision: boolean;
@@ -36,36 +37,12 @@ const MIN_DERIVED_STEM_LENGTH = 8;
 const OPTIONAL_TERM_WEIGHT = 0.4;
 const SETTING_TERM_WEIGHT = 0.5;
 
-export const SPEECH_VERB_PATTERN =
-  /\b(?:says?|said|thinks?|thought|feel|(?:mention|discuss|talk|suggest|explain|complain|ask)(?:s|ed|ing)?|(?:propos|promis|decid|agre|advis)(?:es?|ed|ing)|told|tell(?! me))\b/i;
-const SUBJECT_PATTERN = new RegExp(
-  `\\b(?:did|does|do|has|have|was|is) ((?:\\S+ ){1,3}?)(?:${SPEECH_VERB_PATTERN.source}|(?:want|need|like|prefer|worried|concerned)\\b)`,
-  'i',
-);
-const NAME_PATTERN = /according to ((?:\p{Lu}\S* ?)+)|(?<= )((?:\p{Lu}[\p{L}-]* )*\p{Lu}[\p{L}-]*)['’]s\b/u;
-const TITLE_PATTERN = /^(?:the (?=\p{Lu})|(?:[Mm]rs?|[Mm]s|[Dd]r)\.? )/u;
 /** "… when discussing the venue" locates the answer without being its subject. */
 const SETTING_PATTERN = /\b(?:when|while|during) (?:\w+ing|the discussion)\b[^,?]*/i;
 
 /** A verb or adjective, which an answer often words differently: "orders were affected", "did we compensate". */
 const PREDICATE_PATTERN =
   /(?<=\b(?:i|we|you|they|he|she|who|(?:have|need|want) to) )\w+|(?<=^how much .*)\bcost\b|\bdue\b|(?<!\b(?:the|an?|about|of|for|on|in|with|and|or|any|ha(?:s|ve))|['’]s) [a-z]{2,}(?:[^e\W]ed|ing|ous|able|ful)\b/g;
-
-function findPerson(question: string): string | null {
-  const nameMatch = NAME_PATTERN.exec(question);
-  const candidates = [SUBJECT_PATTERN.exec(question)?.[1], nameMatch?.[1], nameMatch?.[2]];
-  const names = candidates.map(
-    (candidate) =>
-      candidate
-        ?.replace(TITLE_PATTERN, '')
-        .replace(/['’]s\b.*|[?,.]/g, '')
-        .trim() ?? '',
-  );
-  const isName = (name: string) =>
-    !FUNCTION_WORDS.has(name.toLowerCase().replace(/ .*/, '')) &&
-    splitStems(name).some((stem) => !OPTIONAL_STEMS.has(stem) && !FRAMING_STEMS.has(stem));
-  return names.find(isName) ?? null;
-}
 
 function findVariants(stem: string): Pick<QueryTerm, 'weightByVariant' | 'phrasePattern'> {
   const { relatedStems, phrasePattern } = getParaphrases(stem);
@@ -98,7 +75,7 @@ function createTerms(text: string, weight: number, isRequired: boolean): QueryTe
   );
 }
 
-export function parseQuestion(question: string): Query {
+export function parseQuestion(question: string, subjects: readonly Subject[] = []): Query {
   const terms = [
     ...createTerms(question.replace(SETTING_PATTERN, ''), 1, true),
     ...createTerms(SETTING_PATTERN.exec(question)?.[0] ?? '', SETTING_TERM_WEIGHT, false),
@@ -109,7 +86,7 @@ export function parseQuestion(question: string): Query {
     terms: terms
       .filter((term, index) => terms.findIndex(({ stem }) => stem === term.stem) === index)
       .slice(0, MAX_TERM_COUNT),
-    person: findPerson(question),
+    subjects,
     valuePattern: findValuePattern(question),
     isAboutSpeech: SPEECH_VERB_PATTERN.test(question),
     conjuncts: question.split(/,(?=.* (?:and|or) )| (?:and|or) /).map(splitStems),

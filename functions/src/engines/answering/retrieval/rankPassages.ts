@@ -1,27 +1,22 @@
-import { splitStems, splitWords, sumBy } from '@cuemark/domain';
+import { splitStems, sumBy } from '@cuemark/domain';
 import type { Passage, Source } from '../knowledge';
 import { selectCompletion } from './answerTypes';
 import { computeInverseFrequency, saturateFrequency } from './bm25';
 import type { Query } from './query';
+import { isNamedSpeaker } from './restrictSources';
 import { assessCoverage } from './subjectCoverage';
 import { countTerm, locateTerms, type PassageRow, type SourceTerm } from './termFrequencies';
 
 export interface Hit {
   source: Source;
   passage: Passage;
-  /** The later speech that a language model reads with `passage`. */
-  reply: Passage | undefined;
   /** The later speech that is quoted with `passage`, because it holds the answer. */
   completion: Passage[];
   score: number;
-  /** Whether enough of the question's subject occurs in or near the passage to quote it as an answer. */
+  /** Whether enough of the question's subject occurs in or near the passage to quote it, and any named speaker has a part in it. */
   isSupported: boolean;
   /** Required words that the source lacks altogether. */
   missingWords: string[];
-  /** Whether the source has only a paraphrase of a required word. */
-  isParaphrase: boolean;
-  /** Null when the question names none of the source's speakers. */
-  isByNamedSpeaker: boolean | null;
 }
 
 interface Candidate {
@@ -48,17 +43,13 @@ const DECISION_CUE_PATTERN =
   /\b(?:let's|we(?:'ll| will|'re (?:not )?go(?:ing|nna))|decided|agreed|go (?:with|for)|stick (?:with|to))\b(?! (?:to )?(?:start|begin|move on|talk|discuss|look|see))/i;
 const REPLY_SEARCH_LENGTH = 5;
 
-function findNamedSpeakers({ rows }: Candidate, { question, person }: Query): string[] {
-  const personWords = splitWords(person ?? '');
+function findNamedSpeakers({ rows }: Candidate, { question, subjects }: Query): string[] {
   const paddedQuestion = ` ${question.replace(/\p{P}/gu, ' ')} `;
-  return [...new Set(rows.flatMap(({ passage }) => passage.speaker || []))].filter((speaker) => {
-    if (paddedQuestion.includes(` ${speaker} `)) return true;
-    if (person === null) return false;
-    const words = splitWords(speaker);
-    return (
-      personWords.every((word) => words.includes(word)) || words.every((word) => personWords.includes(word))
-    );
-  });
+  const speakers = [...new Set(rows.flatMap(({ passage }) => passage.speaker || []))];
+  const fullyNamedSpeakers = speakers.filter((speaker) => paddedQuestion.includes(` ${speaker} `));
+  return fullyNamedSpeakers.length > 0
+    ? fullyNamedSpeakers
+    : speakers.filter((speaker) => subjects.some((subject) => isNamedSpeaker(speaker, subject)));
 }
 
 function getPassageFactor(
@@ -102,20 +93,24 @@ function scoreTerms(terms: readonly SourceTerm[], stems: readonly string[], rowI
 function rankCandidate(candidate: Candidate, query: Query): Hit[] {
   const { source, rows } = candidate;
   const speakers = findNamedSpeakers(candidate, query);
-  const speakerStems = splitStems(speakers.length > 0 ? `${speakers.join(' ')} ${query.person ?? ''}` : '');
+  const speakerStems = splitStems(
+    [
+      ...speakers,
+      ...query.subjects.flatMap((subject) =>
+        speakers.some((speaker) => isNamedSpeaker(speaker, subject)) ? subject.name : [],
+      ),
+    ].join(' '),
+  );
   const terms = locateTerms(rows, source.heading, {
     ...query,
     terms: query.terms.filter(({ stem }) => !speakerStems.includes(stem)),
   });
-  const { isMatch, isSupported, missingWords, isParaphrase } = assessCoverage(rows, terms, query);
+  const { isMatch, isSupported, missingWords } = assessCoverage(terms, query);
 
   return rows.flatMap((row, index): Hit[] => {
     const { passage, stems } = row;
-    const namesSpeaker = speakerStems.length > 0 && speakerStems.every((stem) => stems.includes(stem));
-    const isByNamedSpeaker =
-      speakers.length > 0
-        ? speakers.includes(passage.speaker ?? '') || (namesSpeaker && !query.isAboutSpeech)
-        : null;
+    const namesSpeaker = !query.isAboutSpeech && speakerStems.some((stem) => stems.includes(stem));
+    const isByNamedSpeaker = speakers.includes(passage.speaker ?? '') || namesSpeaker;
     if (!(terms.length === 0 ? isByNamedSpeaker : isMatch(index))) return [];
 
     const followingSpeech = rows
@@ -126,17 +121,18 @@ function rankCandidate(candidate: Candidate, query: Query): Hit[] {
       {
         source,
         passage,
-        reply: completion.at(-1) ?? followingSpeech[0],
         completion,
         // "What did Maria say?" has no subject, so her fullest statements rank first.
         score:
           (terms.length === 0 ? Math.log1p(stems.length) : scoreTerms(terms, stems, index)) *
           getPassageFactor(row, completion, query) *
           (isByNamedSpeaker ? NAMED_SPEAKER_FACTOR : 1),
-        isSupported: isSupported(index),
+        isSupported:
+          isSupported(index) &&
+          (speakers.length === 0 ||
+            isByNamedSpeaker ||
+            completion.some(({ speaker = '' }) => speakers.includes(speaker))),
         missingWords,
-        isParaphrase,
-        isByNamedSpeaker,
       },
     ];
   });

@@ -5,13 +5,13 @@ import type { Query } from './query';
 import { createStemCounter } from './termVector';
 
 /** Bounds the Firestore reads of one question. */
-const MAX_CANDIDATE_COUNT = 16;
+export const MAX_CANDIDATE_COUNT = 16;
 const HEADING_FREQUENCY = 5;
 /** Having every term outweighs repeating one. */
 const PRESENCE_SCORE = 2;
 
 /** The sources whose passages are worth reading, chosen from the term vectors alone. */
-export function selectSources(sources: readonly Source[], { terms, person }: Query): Source[] {
+export function selectSources(sources: readonly Source[], { terms }: Query): Source[] {
   const entries = sources.map((source) => ({ source, headingStems: splitStems(source.heading), score: 0 }));
   const averageLength = sumBy(sources, ({ termVector }) => termVector.length) / sources.length || 1;
 
@@ -38,14 +38,10 @@ export function selectSources(sources: readonly Source[], { terms, person }: Que
     });
   }
 
-  const personCounts = splitStems(person ?? '').map(countInEntries);
   // Term vectors hold no phrases, so the latest sources fill the remaining candidates.
   const hasPhrases = terms.some(({ phrasePattern, isRequired }) => phrasePattern && isRequired);
   return entries
-    .filter(
-      ({ score }, index) =>
-        (score > 0 || hasPhrases) && (person === null || personCounts.some((counts) => counts[index])),
-    )
+    .filter(({ score }) => score > 0 || hasPhrases)
     .sort((left, right) => right.score - left.score || right.source.createdAt - left.source.createdAt)
     .slice(0, MAX_CANDIDATE_COUNT)
     .map(({ source }) => source);

@@ -9,7 +9,7 @@ export function containsStems(text: string, stems: readonly string[]): boolean {
 /** Words that frame a question and are not expected in its answer. */
 export const FRAMING_STEMS: ReadonlySet<string> = new Set(
   splitStems(`according advise ask comment conversation describe desire detail discuss discussion explain feel find
-  group happen hello hey hi thanks information know meeting member mention note opinion overview participant point presentation propose
+  group happen hello hey hi thanks information know meeting member mention mr mrs ms dr note opinion overview participant point presentation propose
   recap recommend recording regarding remind said say speak suggest summarise summary talk team tell think thought
   told`),
 );

@@ -1,7 +1,6 @@
 import { splitStems, sumBy } from '@cuemark/domain';
-import { PARAPHRASE_WEIGHT } from './bm25';
 import type { Query } from './query';
-import { MIN_NEARBY_FREQUENCY, type PassageRow, type SourceTerm } from './termFrequencies';
+import { MIN_NEARBY_FREQUENCY, type SourceTerm } from './termFrequencies';
 
 /** Weighted shares of the subject. Several terms together are less likely to be a coincidence than one. */
 const MIN_SINGLE_TERM_COVERAGE = 0.55;
@@ -24,23 +23,21 @@ function isCovered(terms: readonly SourceTerm[], rowIndex: number): boolean {
 }
 
 /** How much of the question's subject a source and each of its rows have. */
-export function assessCoverage(rows: readonly PassageRow[], terms: readonly SourceTerm[], query: Query) {
-  const personStems = splitStems(query.person ?? '');
-  const topicTerms = terms.filter(({ stem }) => !personStems.includes(stem));
+export function assessCoverage(terms: readonly SourceTerm[], query: Query) {
+  const nameStems = query.subjects.flatMap(({ kind, name }) => (kind === 'other' ? [] : splitStems(name)));
+  const topicTerms = terms.filter(({ stem }) => !nameStems.includes(stem));
   const requiredTerms = topicTerms.filter(({ isRequired }) => isRequired);
   const textTerms = requiredTerms.filter(({ isInHeading }) => !isInHeading);
+  const presentTerms = topicTerms.filter(({ frequencies }) => frequencies.some(Boolean));
   // The most specific terms that the question has decide whether a passage answers it.
-  const subjectTerms = [textTerms, requiredTerms, topicTerms].find(({ length }) => length > 0) ?? terms;
+  const subjectTerms = [textTerms, requiredTerms, presentTerms].find(({ length }) => length > 0) ?? terms;
   const nounTerms = subjectTerms.filter(isNoun);
   const conjuncts = query.conjuncts
     .map((stems) => subjectTerms.filter(({ stem }) => stems.includes(stem)))
     .filter((conjunct) => conjunct.some(isNoun));
-  const hasWordOrSynonym = ({ weightByVariant }: SourceTerm) =>
-    rows.some(({ stems }) => stems.some((stem) => (weightByVariant.get(stem) ?? 0) > PARAPHRASE_WEIGHT));
 
   return {
     missingWords: textTerms.filter(({ frequencies }) => !frequencies.some(Boolean)).map(({ word }) => word),
-    isParaphrase: !textTerms.every(hasWordOrSynonym),
     /** A predicate needs a noun beside it: "cost" alone does not answer "How much did the adverts cost?". */
     isMatch: (rowIndex: number) =>
       subjectTerms.some(({ frequencies }) => frequencies[rowIndex]) &&

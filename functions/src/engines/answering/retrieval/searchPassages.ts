@@ -1,16 +1,13 @@
 import { toCalendarDate } from '@cuemark/domain';
-import type { Knowledge } from './knowledge';
-import { consumeDateRange, isInRange } from './records/dateRange';
-import { QuestionScanner } from './records/QuestionScanner';
-import type { Query } from './retrieval/query';
-import { type Hit, rankPassages } from './retrieval/rankPassages';
-import { selectSources } from './retrieval/selectSources';
+import type { Knowledge } from '../knowledge';
+import { PERIOD_PATTERN, resolvePeriod } from '../parsing/periods';
+import type { Query } from './query';
+import { type Hit, rankPassages } from './rankPassages';
+import { selectSources } from './selectSources';
 
 const MAX_HIT_COUNT = 24;
 const PROXIMITY_PENALTY = 0.4;
 const PROXIMITY_HALF_LIFE_MS = 120_000;
-
-const isSupported = (hit: Hit) => hit.isSupported;
 
 /** From 0 for a repetition of `earlierHit` to 1 for a hit in an unrelated part of the recording. */
 function getNovelty({ source, passage }: Hit, earlierHit: Hit): number {
@@ -37,17 +34,21 @@ function selectDiverseHits(hits: readonly Hit[]): Hit[] {
   return selectedHits;
 }
 
-/** Supported hits first. With "yesterday" or "last week" in the question, that period's sources are tried first. */
-export async function searchPassages(knowledge: Knowledge, query: Query): Promise<Hit[]> {
-  const { sources, timeZone } = knowledge;
-  const range = consumeDateRange(new QuestionScanner(query.question), knowledge);
-  const datedSources = range
-    ? sources.filter(({ createdAt }) => isInRange(toCalendarDate(createdAt, timeZone), range))
+/** The supported hits. With "yesterday" or "last week" in the question, that period's sources are tried first. */
+export async function searchPassages({ sources, now, timeZone }: Knowledge, query: Query): Promise<Hit[]> {
+  const [{ groups: period } = {}] = query.question.toLowerCase().matchAll(PERIOD_PATTERN);
+  const [startDate, endDate = startDate] = period
+    ? resolvePeriod(period, toCalendarDate(now, timeZone), true).values
     : [];
-  const datedHits = await rankPassages(selectSources(datedSources, query), query);
-  const hits = datedHits.some(isSupported)
-    ? datedHits
-    : await rankPassages(selectSources(sources, query), query);
-
-  return [hits.filter(isSupported), hits.filter((hit) => !isSupported(hit))].flatMap(selectDiverseHits);
+  const isInPeriod = (date: string) => date >= (startDate ?? '') && date <= (endDate ?? '');
+  const datedSources = period
+    ? sources.filter(({ createdAt }) => isInPeriod(toCalendarDate(createdAt, timeZone)))
+    : [];
+  for (const candidates of [datedSources, sources]) {
+    const hits = (await rankPassages(selectSources(candidates, query), query)).filter(
+      ({ isSupported }) => isSupported,
+    );
+    if (hits.length > 0) return selectDiverseHits(hits);
+  }
+  return [];
 }

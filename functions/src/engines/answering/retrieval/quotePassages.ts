@@ -1,12 +1,14 @@
 import { splitStems, sumBy } from '@cuemark/domain';
-import { removeDisfluencies, removeLeadIn } from '../../analysis/text/disfluencies';
-import { formatList, formatSentence } from '../../analysis/text/formatting';
-import { type AnswerLine, createRecordLine, type Findings } from '../answer';
-import { citePassage } from '../evidence';
-import type { Passage, Source } from '../knowledge';
+import { removeLeadIn } from '../../analysis/text/disfluencies';
+import { formatList } from '../../analysis/text/formatting';
+import { type AnswerLine, createTextLine, type Findings } from '../answer';
+import { quotePassage } from '../evidence';
+import type { Knowledge, Passage } from '../knowledge';
 import { CONTINUATION_PATTERN } from './answerTypes';
-import type { Query } from './query';
+import { parseQuestion, type Query } from './query';
 import type { Hit } from './rankPassages';
+import { restrictSources } from './restrictSources';
+import { searchPassages } from './searchPassages';
 import { countTerm } from './termFrequencies';
 
 /** A hit below this fraction of the best score adds length and no information. */
@@ -15,7 +17,7 @@ const MIN_RELATIVE_SCORE = 0.5;
 const MIN_RELATIVE_VALUE_SCORE = 0.85;
 /** With fewer stems beyond the question's, a sentence is a heading or a label and needs its successor. */
 const MIN_NEW_STEM_COUNT = 2;
-const VALUE_QUESTION_PATTERN = /^(?:when (?:is|was|will)|how (?:much|many))\b/i;
+const PAGE_SIZE = 3;
 
 /** The best sentence, extended to those that add another term or that complete it. */
 function selectSentences({ text, kind }: Passage, { terms, valuePattern }: Query): string[] {
@@ -50,21 +52,6 @@ function selectSentences({ text, kind }: Passage, { terms, valuePattern }: Query
   return lines.slice(startIndex, endIndex);
 }
 
-export function quotePassage(
-  source: Source,
-  passage: Passage,
-  sentences = passage.text.split('\n'),
-): AnswerLine {
-  const evidence = citePassage(source, passage);
-  if (passage.kind === 'field') return createRecordLine(evidence, [passage.text]);
-  if (passage.kind === 'speech') {
-    const quote = `“${formatSentence(removeDisfluencies(sentences.join(' ')))}”`;
-    return { text: passage.speaker ? `${passage.speaker}: ${quote}` : quote, evidence: [evidence] };
-  }
-  const text = sentences.join('\n').replace(/(?<![.?!:])\n/g, ' · ');
-  return { text: passage.kind === 'text' ? `“${text}”` : text, evidence: [evidence] };
-}
-
 function quoteHit({ source, passage, completion }: Hit, query: Query): AnswerLine {
   const [firstSentence = '', ...otherSentences] = selectSentences(passage, query);
   const isSpeech = passage.kind === 'speech';
@@ -84,41 +71,38 @@ function quoteHit({ source, passage, completion }: Hit, query: Query): AnswerLin
   };
 }
 
-function describeShortfall(
-  { missingWords, isByNamedSpeaker }: Hit,
-  { person, isAboutSpeech }: Query,
-): string | null {
-  const words = [...new Set(missingWords)].map((word) => `“${word}”`);
-  if (words.length > 0) return `This is the closest I found. It doesn't mention ${formatList(words)}.`;
-  return person && isAboutSpeech && isByNamedSpeaker === false
-    ? `I couldn't find that in ${person}'s words. This is the closest:`
-    : null;
-}
-
-/** The answer without a language model. Null when no passage supports one. */
-export function quoteHits(allHits: readonly Hit[], query: Query): Findings | null {
-  const supportedHits = allHits.filter(({ isSupported }) => isSupported);
-  const speakerHits = supportedHits.filter(({ isByNamedSpeaker }) => isByNamedSpeaker);
-  const hits = speakerHits.length > 0 ? speakerHits : supportedHits;
-  const [bestHit] = hits;
-  if (!bestHit) return null;
-
+function quoteHits(hits: readonly Hit[], bestHit: Hit, query: Query): AnswerLine[] {
   const isFactFound = !query.isAboutSpeech && query.valuePattern?.test(bestHit.passage.text);
   const minScore = bestHit.score * (isFactFound ? MIN_RELATIVE_VALUE_SCORE : MIN_RELATIVE_SCORE);
-  const relevantHits = hits.filter(({ score }) => score >= minScore);
   const quotedPassages = new Set<Passage>();
-  const lines = relevantHits.flatMap((hit) => {
+  return hits.flatMap((hit) => {
     const passages = [hit.passage, ...hit.completion];
-    if (passages.some((passage) => quotedPassages.has(passage))) return [];
+    if (hit.score < minScore || passages.some((passage) => quotedPassages.has(passage))) return [];
     for (const passage of passages) quotedPassages.add(passage);
     return quoteHit(hit, query);
   });
-  const lacksValue =
-    VALUE_QUESTION_PATTERN.test(query.question) && !lines.some(({ text }) => query.valuePattern?.test(text));
+}
+
+/** Without a language model, nothing can tell that a passage answers the question, so the heading does not claim it. */
+export async function quotePassages(
+  knowledge: Knowledge,
+  typedQuestion: string,
+  resultOffset: number,
+): Promise<Findings> {
+  const { question, subjects, sources, restrictSource } = restrictSources(knowledge, typedQuestion);
+  const query = parseQuestion(question, subjects);
+  const hits = await searchPassages({ ...knowledge, sources: sources.map(restrictSource) }, query);
+  const [bestHit] = hits;
+  if (!bestHit) return { lines: [] };
+
+  const quotations = quoteHits(hits, bestHit, query);
+  const page = quotations.slice(resultOffset, resultOffset + PAGE_SIZE);
+  const missingWords = formatList([...new Set(bestHit.missingWords)].map((word) => `“${word}”`));
+  const heading = `I found ${page.length === 1 ? 'this passage' : 'these passages'}${missingWords && `, without ${missingWords}`}:`;
+  const resultCount = resultOffset + page.length;
   return {
-    heading:
-      describeShortfall(bestHit, query) ??
-      (lacksValue || bestHit.isParaphrase ? 'This is the closest I found:' : null),
-    lines,
+    lines: page.length > 0 ? [createTextLine(heading), ...page] : [],
+    resultCount,
+    remainingCount: Math.max(0, quotations.length - resultCount),
   };
 }

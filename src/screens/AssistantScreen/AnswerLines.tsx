@@ -1,4 +1,4 @@
-import type { Citation } from '@cuemark/domain';
+import type { AssistantMessage, Citation } from '@cuemark/domain';
 import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import FileText from 'lucide-react-native/icons/file-text';
@@ -7,7 +7,7 @@ import Package from 'lucide-react-native/icons/package';
 import Play from 'lucide-react-native/icons/play';
 import User from 'lucide-react-native/icons/user';
 import { View } from 'react-native';
-import { Chip, Icon, Text, Thumbnail, Touchable } from '../../components';
+import { Chip, Icon, Text, Thumbnail, TimestampChip, Touchable } from '../../components';
 import { formatOffset } from '../../utils/format';
 import { truncateText } from '../../utils/truncateText';
 import { useStyles } from './AssistantScreen.styles';
@@ -52,7 +52,7 @@ function getChipProps(citation: Citation) {
 }
 
 /** A sentence with its citations, or a row when the line has the form `record name: details`. */
-export function AnswerLine({ text, citations }: { text: string; citations: readonly Citation[] }) {
+function AnswerLine({ text, citations }: { text: string; citations: readonly Citation[] }) {
   const styles = useStyles();
   const openCitation = useOpenCitation();
   const [record] = citations;
@@ -88,4 +88,46 @@ export function AnswerLine({ text, citations }: { text: string; citations: reado
       </View>
     </View>
   );
+}
+
+/** The to-dos or decisions of a list are rows under their note's title, so that several fit on a screen. */
+export function AnswerLines({ message: { text, citations, query } }: { message: AssistantMessage }) {
+  const styles = useStyles();
+  const openCitation = useOpenCitation();
+  return text.split('\n').map((line, index) => {
+    const lineCitations = citations.filter(({ lineIndex }) => lineIndex === index);
+    const [citation] = lineCitations;
+    if (!citation && citations.length > 0) {
+      return (
+        <Text key={index} variant="label" color="textSecondary" style={styles.line}>
+          {line}
+        </Text>
+      );
+    }
+    if (!query || citation?.kind !== 'note' || citation.startMs === null)
+      return <AnswerLine key={index} text={line} citations={lineCitations} />;
+
+    const previous = citations.find(({ lineIndex }) => lineIndex === index - 1);
+    const [statement, ...details] = query.entity === 'todo' ? line.split(' · ') : [line];
+    return (
+      <View key={index} style={styles.item}>
+        {!(previous?.kind === 'note' && previous.noteId === citation.noteId) && (
+          <Text variant="sectionHeading" color="textTertiary" numberOfLines={1} style={styles.itemHeading}>
+            {citation.label}
+          </Text>
+        )}
+        <View style={styles.recordRow}>
+          <View style={styles.fill}>
+            <Text selectable>{statement}</Text>
+            {details.length > 0 && (
+              <Text variant="supporting" color="textSecondary">
+                {details.join(' · ')}
+              </Text>
+            )}
+          </View>
+          <TimestampChip offsetMs={citation.startMs} onPress={() => openCitation(citation)} />
+        </View>
+      </View>
+    );
+  });
 }
