@@ -1,3 +1,4 @@
+import type { Readable } from 'node:stream';
 import { NotFound, S3ServiceException } from '@aws-sdk/client-s3';
 import { S3Store } from '@tus/s3-store';
 import { ERRORS, type Upload } from '@tus/server';
@@ -21,6 +22,16 @@ export class S3UploadStore extends S3Store {
   override async create(upload: Upload): Promise<Upload> {
     await this.removeUploadState(upload.id);
     return super.create(upload);
+  }
+
+  /** Some servers list a lost multipart upload as empty, so only a write reveals the loss. */
+  override async write(source: Readable, id: string, offset: number): Promise<number> {
+    try {
+      return await super.write(source, id, offset);
+    } catch (error) {
+      if (hasErrorName(error, 'NoSuchUpload')) await this.removeUploadState(id);
+      throw error;
+    }
   }
 
   /** `S3Store` reports an upload as complete once its parts are stored or gone, with or without an object. */
