@@ -172,6 +172,7 @@ describe('an edited query', () => {
   });
 
   test.each([
+    createCondition('description', { operator: 'mentions', values: ['long '.repeat(50)] }),
     createCondition('ownerId', { values: ['local'] }),
     createCondition('price', { operator: 'under', values: ['cheap'] }),
     createCondition('price', { operator: 'between', values: ['1'] }),

@@ -3,7 +3,6 @@ import {
   type Condition,
   createCondition,
   getFieldValues,
-  MAX_NAME_LENGTH,
   mentionsPhrase,
   type QueryField,
   toCalendarDate,
@@ -72,9 +71,7 @@ export function bindMentions(state: ParserState): void {
         candidate.type === 'text' &&
         table.rows.some((row) => getFieldValues(candidate, row).some((text) => mentionsPhrase(text, phrase))),
     );
-    return field && phrase.length <= MAX_NAME_LENGTH
-      ? createCondition(field.key, { operator: 'mentions', values: [phrase] })
-      : undefined;
+    return field ? createCondition(field.key, { operator: 'mentions', values: [phrase] }) : undefined;
   };
   tokens.forEach((token, index) => {
     if (token.role || token.fields.length > 0 || token.order || isAccountedFor(state, token)) return;

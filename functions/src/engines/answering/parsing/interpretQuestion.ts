@@ -3,7 +3,6 @@ import {
   createCondition,
   createQueryTable,
   findQueryField,
-  MAX_CONDITION_COUNT,
   MAX_QUESTION_LENGTH,
   type RecordQuery,
 } from '@cuemark/domain';
@@ -63,7 +62,6 @@ async function continueQuery(knowledge: Knowledge, question: string, previous: A
     ? [createCondition('name', { values: citations.map(({ label }) => label) })]
     : previousQuery.conditions.filter(({ field }) => !isReplaced(field));
   const conditions = [...previousConditions, ...query.conditions];
-  if (conditions.length > MAX_CONDITION_COUNT) return null;
   return {
     query: {
       entity,

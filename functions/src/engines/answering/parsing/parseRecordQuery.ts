@@ -3,7 +3,6 @@ import {
   createQueryTable,
   findQueryField,
   getNoteTitle,
-  MAX_CONDITION_COUNT,
   mentionsPhrase,
   type QueryContext,
   type QueryEntity,
@@ -123,11 +122,7 @@ export function parseRecordQuery(
   const hasComparison = state.tokens.some(({ order, amount }) => order ?? amount);
   for (const bindTokens of BINDING_STEPS) bindTokens(state);
   const { tokens } = state;
-  const unknownPhrases = [
-    ...findUnknownPhrases(state),
-    ...combineConditions(state),
-    ...query.conditions.splice(MAX_CONDITION_COUNT - 1).map(({ values }) => values.join(', ')),
-  ];
+  const unknownPhrases = [...findUnknownPhrases(state), ...combineConditions(state)];
   const restoreCase = (phrase: string) => {
     const index = question.toLowerCase().indexOf(phrase);
     return index < 0 ? phrase : question.slice(index, index + phrase.length);

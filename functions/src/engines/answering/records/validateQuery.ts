@@ -1,6 +1,7 @@
 import {
   calendarDateSchema,
   type Condition,
+  conditionSchema,
   createCondition,
   createQueryTable,
   findQueryField,
@@ -10,6 +11,7 @@ import {
   isNameField,
   isNumericField,
   isOrderedField,
+  MAX_CONDITION_COUNT,
   parseDecimal,
   parseMoney,
   type QueryContext,
@@ -79,20 +81,24 @@ export function validateQuery(
     const hasValueCount = isList
       ? valueLists.length > 0
       : valueLists.length === (operator === 'between' ? 2 : 1);
-    unknownPhrases.push(...(hasValueCount ? invalidValues : [field.label]));
-    return hasValueCount && invalidValues.length === 0
-      ? [{ ...condition, operator, values: [...new Set(valueLists.flat())] }]
-      : [];
+    const resolvedCondition = { ...condition, operator, values: [...new Set(valueLists.flat())] };
+    const isWellFormed = hasValueCount && conditionSchema.safeParse(resolvedCondition).success;
+    unknownPhrases.push(...(isWellFormed ? invalidValues : [field.label]));
+    return isWellFormed && invalidValues.length === 0 ? [resolvedCondition] : [];
   }
 
   const { entity, conditions, sort, aggregate, select } = query;
   return {
     query: {
       entity,
-      conditions: conditions.flatMap(validateCondition),
+      conditions: conditions
+        .flatMap(validateCondition)
+        .filter(({ field }, index) => isValidField(field, () => index < MAX_CONDITION_COUNT)),
       sort: sort && isValidField(sort.field, (field) => field.getValue) ? sort : null,
       aggregate: aggregate && isValidField(aggregate.field, isNumericField) ? aggregate : null,
-      select: [...new Set(select)].filter((key) => isValidField(key)),
+      select: [...new Set(select)].filter((key, index) =>
+        isValidField(key, () => index < MAX_CONDITION_COUNT),
+      ),
     },
     unknownPhrases,
   };
