@@ -8,6 +8,7 @@ import {
   MEDIA_DIRECTORY,
 } from '../storage';
 import type { AppDependencies, Unsubscribe } from '../types';
+import { waitForState } from '../utils/waitForState';
 import { openAccountDatabase } from './openAccountDatabase';
 
 /** Reports each account with data on this device, signed in or not, that the server has deleted. */
@@ -57,11 +58,13 @@ export async function waitForRecordings(database: LocalDatabase): Promise<string
   const notes = database.getTable('notes');
   const getRecordingIds = () => notes.findBy('status', 'recording').map(({ id }) => id);
   const noteIds = getRecordingIds();
-  while (getRecordingIds().length > 0) {
-    await new Promise<void>((resolve) => {
-      const unsubscribe = notes.subscribe(() => resolve(unsubscribe()));
-    });
-  }
+  await waitForState<string[]>(
+    {
+      getState: getRecordingIds,
+      subscribe: (listener) => notes.subscribe(() => listener(getRecordingIds())),
+    },
+    (recordingIds) => recordingIds.length === 0,
+  );
   return noteIds;
 }
 
