@@ -72,7 +72,7 @@ service cloud.firestore {
     function isValidNotesRecord(data) {
       return changesOnly(data,
           ['title', 'scenario', 'source', 'deviceName', 'body', 'clientId', 'durationMs', 'deletedAt',
-           'timeZone', 'tags', 'markers', 'audio', 'speakerNames', 'notesLanguage'],
+           'timeZone', 'tags', 'markers', 'audio', 'isExcludedFromBackup', 'speakerNames', 'notesLanguage'],
           ['status', 'remoteUrl', 'suggestedTitle', 'transcriptVersion', 'outputsVersion',
            'isHandedOver'])
         && (!isCreation() || (data.status == 'local'
@@ -95,6 +95,7 @@ service cloud.firestore {
            'chunkCount']) && data.audio.extension is string && data.audio.extension.matches('^[a-z0-9]{1,8}$')
            && isText(data.audio.mime, 128) && data.audio.sizeBytes is int && data.audio.sizeBytes >= 0
            && data.audio.sizeBytes <= 524288000 && data.audio.chunkCount is int && data.audio.chunkCount >= 0)
+        && (!('isExcludedFromBackup' in data) || data.isExcludedFromBackup is bool)
         && data.speakerNames is map
         && (!('notesLanguage' in data) || (data.notesLanguage == null || isText(data.notesLanguage, 2)))
         && (!('isHandedOver' in data) || data.isHandedOver == true);

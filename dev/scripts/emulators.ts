@@ -17,6 +17,7 @@ import { SECRETS } from '../../functions/src/data/common/environment';
 import { ROOT_DIRECTORY } from '../../scripts/serverBundle';
 import { LOOPBACK_HOST, PROJECT_ID } from '../devApi';
 import { addCleanup } from './cleanup';
+import { restoreSessions } from './restoreSessions';
 import { waitForExit } from './subprocess';
 
 const DEFAULT_PORTS = {
@@ -143,4 +144,5 @@ export async function startEmulators(options: EmulatorOptions): Promise<void> {
     await stop();
     throw new Error(`The Firebase emulators did not start:\n${readFileSync(logPath, 'utf8')}`);
   }
+  if (isPersistent) await restoreSessions(options.ports.auth);
 }

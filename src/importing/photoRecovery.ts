@@ -17,6 +17,11 @@ const PICKER_REQUESTS: LocalTableDefinition<{ id: string; parent: AttachmentPare
 
 type RecoveryContext = ImportContext & { dependencies: Pick<AppDependencies, 'filePicker' | 'lifecycle'> };
 
+interface PhotoConsumers {
+  importer: Importer;
+  setCardPhoto(this: void, pickedFile: PickedFile): Promise<void>;
+}
+
 const removeRequest = (database: LocalDatabase) =>
   database.runTransaction((transaction) => transaction.removeLocal(PICKER_REQUESTS, REQUEST_ID));
 
@@ -30,30 +35,43 @@ function isParentAvailable(
   return record?.orgId === scope.orgId && record.ownerId === scope.userId;
 }
 
-/** Attaches the files of `pickFiles`. `parent` is stored first, for `startPhotoRecovery`. */
-export async function pickAttachments(
-  context: ImportContext,
+/** Stores `parent` for `startPhotoRecovery` while `runPicker` runs. */
+export async function runPickerRequest<Result>(
+  database: LocalDatabase,
   parent: AttachmentParent,
-  pickFiles: () => Promise<PickedFile[]>,
-): Promise<void> {
-  const { database } = context;
+  runPicker: () => Promise<Result>,
+): Promise<Result> {
   await database.runTransaction((transaction) =>
     transaction.setLocal(PICKER_REQUESTS, { id: REQUEST_ID, parent }),
   );
   try {
-    await addAttachments(context, parent, await pickFiles());
+    return await runPicker();
   } finally {
     await removeRequest(database);
   }
 }
 
-async function recoverPhotos(context: RecoveryContext, importer: Importer): Promise<void> {
+export async function pickAttachments(
+  context: ImportContext,
+  parent: AttachmentParent,
+  pickFiles: () => Promise<PickedFile[]>,
+): Promise<void> {
+  await runPickerRequest(context.database, parent, async () =>
+    addAttachments(context, parent, await pickFiles()),
+  );
+}
+
+async function recoverPhotos(
+  context: RecoveryContext,
+  { importer, setCardPhoto }: PhotoConsumers,
+): Promise<void> {
   const { database, dependencies } = context;
   const parent = database.getLocalTable(PICKER_REQUESTS).get(REQUEST_ID)?.parent;
   if (parent) await removeRequest(database);
   const result = await dependencies.filePicker.consumePendingPhotos();
-  if (result.kind !== 'picked') return;
-  if (parent && isParentAvailable(database, parent)) await addAttachments(context, parent, result.files);
+  if (result.kind !== 'picked' || !result.files[0]) return;
+  if (parent && !parent.noteId && !parent.productId) await setCardPhoto(result.files[0]);
+  else if (parent && isParentAvailable(database, parent)) await addAttachments(context, parent, result.files);
   else await importer.importFiles(result.files);
 }
 
@@ -61,7 +79,7 @@ async function recoverPhotos(context: RecoveryContext, importer: Importer): Prom
  * Android can destroy the activity, or the process, while the camera or picker is open. The photos then go to
  * the record that they were requested for or, without one, become notes.
  */
-export function startPhotoRecovery(context: RecoveryContext, importer: Importer): Unsubscribe {
+export function startPhotoRecovery(context: RecoveryContext, consumers: PhotoConsumers): Unsubscribe {
   const { lifecycle } = context.dependencies;
   let timer: ReturnType<typeof setTimeout> | undefined;
 
@@ -69,7 +87,7 @@ export function startPhotoRecovery(context: RecoveryContext, importer: Importer)
     clearTimeout(timer);
     if (!lifecycle.getState().isForeground) return;
     timer = setTimeout(
-      () => runInBackground('Recovering photos', recoverPhotos(context, importer)),
+      () => runInBackground('Recovering photos', recoverPhotos(context, consumers)),
       RECOVERY_DELAY_MS,
     );
   }

@@ -31,6 +31,8 @@ export class MediaTransfers {
   readonly store = createStore(() => ({ progressByRecordId: {} as Record<string, number | undefined> }));
   private readonly uploads = new Map<string, ActiveTransfer>();
   private readonly downloads = new Map<string, ActiveTransfer>();
+  /** Records whose running upload the user is waiting for. */
+  private readonly requestedIds = new Set<string>();
   private readonly unsubscribe: Unsubscribe;
   private isDisposed = false;
 
@@ -61,21 +63,33 @@ export class MediaTransfers {
   }
 
   /** Returns the remote URL. Rejects with `network_unavailable` while `canUpload` is false. */
-  async upload(target: MediaTarget): Promise<string> {
+  async upload(target: MediaTarget, { isAutomatic = false } = {}): Promise<string> {
     const { mediaStore, flushRecord } = this.dependencies;
     const { localPath, remoteUrl } = this.resolveTarget(target);
     if (remoteUrl !== null) return remoteUrl;
     if (!mediaStore) throw createCommonError('unauthenticated', 'upload requires an account');
     if (!this.canUpload()) throw createCommonError('network_unavailable', 'canUpload is false');
+    if (!isAutomatic) this.requestedIds.add(target.recordId);
     return this.runTransfer(this.uploads, target.recordId, async (options) => {
       await flushRecord(target);
       return mediaStore.upload(localPath, target, options);
-    });
+    }).finally(() => this.requestedIds.delete(target.recordId));
   }
 
   /** Makes a running `upload` reject. A later one resumes at the same offset. */
   abortUpload(recordId: string): void {
     this.uploads.get(recordId)?.abortController.abort();
+  }
+
+  /** Like `abortUpload`, unless a request of the user shares the transfer. */
+  abortAutomaticUpload(recordId: string): void {
+    if (!this.requestedIds.has(recordId)) this.abortUpload(recordId);
+  }
+
+  /** Pushes the note's `isExcludedFromBackup` first, or another device would upload the file again. */
+  async removeRemoteFile(noteId: string, remoteUrl: string): Promise<void> {
+    await this.dependencies.flushRecord({ collection: 'notes', recordId: noteId });
+    await this.dependencies.mediaStore?.remove(remoteUrl);
   }
 
   /** Returns the file's local path, downloading it first when this device lacks it. */

@@ -1,3 +1,6 @@
-export * from './automaticUploads';
+export * from './AutomaticUploads';
+export * from './backupExclusion';
+export * from './backupStatus';
 export * from './fileCleanup';
 export * from './MediaTransfers';
+export * from './recordFiles';

@@ -1,12 +1,15 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ComponentType, useMemo, useState } from 'react';
+import { readSignInDraft } from '../account';
 import { useServices } from '../hooks/useServices';
 import { createNavigationTheme, useReducedMotion, useTheme } from '../theme';
 import type { StackParamList } from '../types';
 import { AccountErasureDialog } from './AccountErasureDialog';
+import { BackupConsentDialog } from './BackupConsentDialog';
 import { BlockedPlaybackPrompt } from './BlockedPlaybackPrompt';
 import { ConflictPrompt } from './ConflictPrompt';
+import { EndedSessionDialog } from './EndedSessionDialog';
 import { linkingConfig } from './linking';
 import { navigationRef } from './navigationRef';
 import { routes } from './routes';
@@ -44,6 +47,11 @@ export function RootNavigator() {
     [dependencies, signOutCount],
   );
 
+  function resumeSignIn() {
+    if (!account && readSignInDraft(preferences.getState(), dependencies.clock.now()).pendingCode)
+      navigationRef.navigate('SignIn');
+  }
+
   return (
     <NavigationContainer
       key={signOutCount}
@@ -51,6 +59,7 @@ export function RootNavigator() {
       theme={navigationTheme}
       linking={linking}
       documentTitle={DOCUMENT_TITLE}
+      onReady={resumeSignIn}
     >
       <Stack.Navigator
         initialRouteName={preferences.getState().hasCompletedFirstRun ? 'Tabs' : 'Welcome'}
@@ -64,6 +73,8 @@ export function RootNavigator() {
         ))}
       </Stack.Navigator>
       <AccountErasureDialog />
+      <EndedSessionDialog />
+      <BackupConsentDialog />
       <BlockedPlaybackPrompt />
       <ConflictPrompt />
     </NavigationContainer>

@@ -1,4 +1,5 @@
 import { createAttachmentSearchSource } from '../assistant';
+import { setBusinessCardPhoto } from '../businessCard/updateBusinessCard';
 import { createNoteSharing, type NoteSharing } from '../exporting';
 import { createImporter, type Importer, startPhotoRecovery } from '../importing';
 import { purgeExpiredNotes } from '../notes';
@@ -53,7 +54,9 @@ export function createNoteServices(context: NoteContext): NoteServices {
   const noteSharing = createNoteSharing({ database, files, sharing, noteResults, getAudioUri });
   onDispose(() => player.dispose());
   onDispose(() => importer.waitUntilIdle());
-  onDispose(startPhotoRecovery(context, importer));
+  onDispose(
+    startPhotoRecovery(context, { importer, setCardPhoto: (photo) => setBusinessCardPhoto(context, photo) }),
+  );
 
   startTrashPurge(context);
   runInBackground(

@@ -86,9 +86,15 @@ export function createSession<Services>(
     const applyReport = async () => {
       if (!pendingReport) return;
       const { account } = pendingReport;
-      if (account?.userId === (await readStoredAccount(keyValueStorage))?.userId) {
+      const storedAccount = await readStoredAccount(keyValueStorage);
+      if (account?.userId === storedAccount?.userId) {
         if (pendingReport.account === account) pendingReport = null;
-      } else if (!isRecording()) await switchAccount(pendingReport.account);
+      } else if (!isRecording()) {
+        preferences.setState({
+          endedSessionEmail: pendingReport.account ? null : (storedAccount?.email ?? null),
+        });
+        await switchAccount(pendingReport.account);
+      }
     };
     runInBackground('Account switch', mutex.runExclusive(applyReport));
   }
@@ -104,6 +110,7 @@ export function createSession<Services>(
   async function eraseAccount(userId: string, keptNoteIds: readonly string[] = []): Promise<void> {
     const isSignedIn = (await readStoredAccount(keyValueStorage))?.userId === userId;
     erasedUserIds.add(userId);
+    preferences.setState({ endedSessionEmail: null });
     if (keptNoteIds.length > 0) {
       await closeAccount();
       await moveNotesToLocalAccount(dependencies, userId, keptNoteIds).catch((error: unknown) =>

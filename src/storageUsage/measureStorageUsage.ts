@@ -1,5 +1,6 @@
-import { getNoteTitle, type Note, sumBy } from '@cuemark/domain';
-import { getMediaPath, type LocalDatabase, MEDIA_DIRECTORY } from '../storage';
+import { getNoteTitle, groupBy, type Note, sumBy, sumValues } from '@cuemark/domain';
+import { readMediaSizes } from '../media';
+import { getMediaPath, type LocalDatabase } from '../storage';
 import type { FileStore } from '../types';
 
 export interface StorageContext {
@@ -15,6 +16,8 @@ export interface StorageItem {
   audioBytes: number;
   attachmentBytes: number;
   totalBytes: number;
+  /** The part of `totalBytes` that the server lacks. */
+  unsentBytes: number;
   isAudioRemovable: boolean;
   isTrashed: boolean;
 }
@@ -40,44 +43,42 @@ export function sumAudioBytes(items: readonly StorageItem[]): number {
 
 /** Measures the media directory, so media that has not been downloaded is not counted. */
 export async function measureStorageUsage({ files, database }: StorageContext): Promise<StorageUsage> {
-  const [availableBytes, entries] = await Promise.all([
-    files.getAvailableBytes(),
-    files.listDirectory(MEDIA_DIRECTORY),
-  ]);
-  const sizeByPath = new Map(entries.map(({ name, sizeBytes }) => [`${MEDIA_DIRECTORY}/${name}`, sizeBytes]));
+  const [availableBytes, sizeByPath] = await Promise.all([files.getAvailableBytes(), readMediaSizes(files)]);
   const getLocalSize = (recordId: string, file: { extension: string } | null) =>
     (file && sizeByPath.get(getMediaPath(recordId, file))) ?? 0;
 
-  const attachmentBytesByParentId = new Map<string | null, number>();
-  const getAttachmentBytes = (parentId: string | null) => attachmentBytesByParentId.get(parentId) ?? 0;
-  for (const attachment of database.getTable('attachments').getAll()) {
-    const parentId = attachment.noteId ?? attachment.productId;
-    attachmentBytesByParentId.set(
-      parentId,
-      getAttachmentBytes(parentId) + getLocalSize(attachment.id, attachment),
-    );
-  }
+  const attachmentsByParentId = groupBy(
+    database.getTable('attachments').getAll(),
+    ({ noteId, productId }) => noteId ?? productId,
+  );
 
-  function measureRecord(kind: StorageItem['kind'], id: string, audioBytes: number) {
-    const attachmentBytes = getAttachmentBytes(id);
-    return { kind, id, audioBytes, attachmentBytes, totalBytes: audioBytes + attachmentBytes };
+  function measureRecord(kind: StorageItem['kind'], id: string, note?: Note) {
+    const audioBytes = getLocalSize(id, note?.audio ?? null);
+    let attachmentBytes = 0;
+    let unsentBytes = note?.remoteUrl ? 0 : audioBytes;
+    for (const attachment of attachmentsByParentId.get(id) ?? []) {
+      const sizeBytes = getLocalSize(attachment.id, attachment);
+      attachmentBytes += sizeBytes;
+      if (attachment.remoteUrl === null) unsentBytes += sizeBytes;
+    }
+    return { kind, id, audioBytes, attachmentBytes, unsentBytes, totalBytes: audioBytes + attachmentBytes };
   }
 
   const items: StorageItem[] = [];
   for (const note of database.getTable('notes').getAll()) {
-    const sizes = measureRecord('note', note.id, getLocalSize(note.id, note.audio));
+    const sizes = measureRecord('note', note.id, note);
     if (sizes.totalBytes === 0) continue;
     const isAudioRemovable = sizes.audioBytes > 0 && isUploadVerified(note);
     items.push({ ...sizes, title: getNoteTitle(note), isAudioRemovable, isTrashed: note.deletedAt !== null });
   }
   for (const { id, name } of database.getTable('products').getAll()) {
-    const sizes = measureRecord('product', id, 0);
+    const sizes = measureRecord('product', id);
     if (sizes.totalBytes > 0)
       items.push({ ...sizes, title: name, isAudioRemovable: false, isTrashed: false });
   }
 
   return {
-    mediaBytes: sumBy(entries, ({ sizeBytes }) => sizeBytes),
+    mediaBytes: sumValues([...sizeByPath.values()]),
     audioBytes: sumAudioBytes(items),
     attachmentBytes: sumBy(items, (item) => item.attachmentBytes),
     availableBytes,

@@ -19,6 +19,7 @@ import { restoreChildren } from './queuedRemovals';
 import { Replica } from './Replica';
 import { type PullStatus, Replication, type WatchedClient } from './Replication';
 import type { SyncContext } from './syncContext';
+import { FEED_CURSORS } from './syncTables';
 
 export interface SyncState {
   waitingCount: number;
@@ -117,6 +118,12 @@ export class SyncEngine {
     if (!this.context) return false;
     const feed = createRecordFeed(this.context, 'memberships', orgId);
     return this.replication?.isFeedCurrent(feed) ?? getCursor(this.context, feed) !== undefined;
+  }
+
+  /** `store` notifies when a pull changes the result. */
+  isFirstDownloadPending(collection: CollectionName, orgId: string | null): boolean {
+    const cursors = this.options.database.getLocalTable(FEED_CURSORS);
+    return this.context !== null && !cursors.get(createRecordFeed(this.context, collection, orgId).id);
   }
 
   /** Keeps an organisation client's follow-ups and other children current, for an open screen. */

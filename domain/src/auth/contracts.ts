@@ -1,10 +1,12 @@
 import { z } from 'zod';
-import { defineCallable, defineErrors, MINUTE_MS, SECOND_MS } from '../common';
+import { defineCallable, defineErrors, HOUR_MS, MINUTE_MS, SECOND_MS } from '../common';
 import { emailSchema } from '../language';
 
 export const SIGN_IN_CODE_LENGTH = 6;
 /** Replaces `SIGN_IN_CODE_LENGTH` for an address that has reached its daily limits. */
 export const LONG_SIGN_IN_CODE_LENGTH = 12;
+/** One long code is sent per interval, and it lives that much longer. */
+export const LONG_CODE_INTERVAL_MS = HOUR_MS;
 export const SIGN_IN_CODE_LIFETIME_MS = 10 * MINUTE_MS;
 export const SIGN_IN_LOCK_DURATION_MS = 15 * MINUTE_MS;
 export const MAX_SIGN_IN_FAILURE_COUNT = 5;

@@ -14,7 +14,7 @@ export type MediaFile = z.infer<typeof mediaFileSchema>;
 
 export const createMediaError = defineErrors({
   file_too_large: 'File too large (max 500 MB)',
-  media_not_uploaded: 'This file is only on the device that added it.',
+  media_not_uploaded: 'This file is only on the device that added it. Back it up from there to open it here.',
   media_transfer_failed: "The file couldn't be transferred. Try again.",
   media_token_expired: "The file couldn't be transferred. Try again.",
   storage_quota_exceeded:

@@ -17,6 +17,7 @@ export function createNote(fields: Pick<Note, RequiredField> & Partial<Note>): N
     tags: [],
     markers: [],
     audio: null,
+    isExcludedFromBackup: false,
     speakerNames: {},
     notesLanguage: null,
     ...fields,

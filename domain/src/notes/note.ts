@@ -59,6 +59,8 @@ export const noteSchema = workspaceRecordSchema.extend({
   tags: z.array(z.string().min(1).max(MAX_TAG_LENGTH)).max(MAX_TAG_COUNT),
   markers: z.array(markerSchema).max(MAX_MARKER_COUNT),
   audio: audioAssetSchema.nullable(),
+  /** No device backs up the audio and attachments of this private note. */
+  isExcludedFromBackup: z.boolean().default(false),
   /** Transcript speaker label to display name. Labels with one name are one speaker. */
   speakerNames: z.record(shortTextSchema, shortTextSchema),
   /** ISO 639-1 code of the language that a language model writes in; null means the spoken one. */

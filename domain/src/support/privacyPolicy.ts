@@ -2,7 +2,8 @@ import type { LegalDocument } from './legalDocument';
 
 export const PRIVACY_POLICY: LegalDocument = {
   title: 'Privacy policy',
-  introduction: 'Your recordings stay on your phone until you ask for AI or share them with your team.',
+  introduction:
+    'Without an account, your recordings stay on your phone. With one, they are backed up for you alone, unless you turn that off.',
   revisionDate: '7 January 2027',
   sections: [
     {
@@ -16,7 +17,9 @@ export const PRIVACY_POLICY: LegalDocument = {
       paragraphs: [
         'We keep your e-mail address to sign you in, and write to it only to send your sign-in codes.',
         'The text of your notes, clients, follow-ups, products, Skills and business card is synced to our servers so that it reaches your other devices. That includes what was on this phone when you signed in.',
-        "A note's audio, photos and documents are uploaded only when you ask for AI on it, or when it belongs to an organisation.",
+        "Your recordings, photos and documents, and your business card's photo, are backed up to our servers on Wi-Fi. No other user can open them unless you share them. You can turn backup off when you sign in or later in Me, which keeps the copies already made. Keeping a note on this phone only removes its files from our servers.",
+        'If you signed in before Cuemark had backup, we ask you once, and back up nothing unless you agree.',
+        "With or without backup, a note's files are uploaded when you ask for AI on it, or when it belongs to an organisation. With an AI plan, the text of uploaded documents and photos is read so that you can search it.",
       ],
     },
     {

@@ -15,7 +15,7 @@ export const TERMS_OF_USE: LegalDocument = {
       heading: 'Your content',
       paragraphs: [
         'You keep all rights to your recordings, notes and files. You allow us to store and process them only to provide the features that you use.',
-        "Audio that you haven't uploaded exists only on your phone, and we can't recover it if the phone is lost. Export what you can't afford to lose.",
+        "A recording or file that isn't backed up exists only on your phone, and we can't recover it if the phone is lost. Export what you can't afford to lose.",
       ],
     },
     {

@@ -8,10 +8,12 @@ import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import pluralize from 'pluralize';
 import { type PropsWithChildren, type ReactNode, useState } from 'react';
 import { shareCsv } from '../../csv';
+import { useIsDownloading } from '../../hooks/useIsDownloading';
 import { useServices } from '../../hooks/useServices';
 import { useWorkspace } from '../../hooks/useWorkspace';
 import { capitalize } from '../../utils/capitalize';
 import { ActionSheet } from '../ActionSheet';
+import { DownloadGuard } from '../DownloadGuard';
 import { EmptyState } from '../EmptyState';
 import { FloatingButton } from '../FloatingButton';
 import { Screen } from '../Screen';
@@ -49,6 +51,7 @@ export function RecordListScreen({
   const services = useServices();
   const navigation = useNavigation();
   const workspace = useWorkspace();
+  const isDownloading = useIsDownloading(scope === 'client' ? 'clients' : 'products');
   const [, organizationOption] = useWorkspaceOptions();
   const [isMenuVisible, setIsMenuVisible] = useState(false);
   const title = capitalize(pluralize(noun));
@@ -88,14 +91,21 @@ export function RecordListScreen({
           ]}
         />
       }
-      floating={!isEmpty && <FloatingButton {...addAction} />}
+      floating={(!isEmpty || isDownloading) && <FloatingButton {...addAction} />}
     >
       {topContent}
-      {isEmpty ? (
-        <EmptyState icon={icon} title={`No ${pluralize(noun)} yet`} action={addAction} {...emptyStateProps} />
-      ) : (
-        children
-      )}
+      <DownloadGuard isDownloading={isDownloading} noun={noun} recordCount={recordCount}>
+        {isEmpty ? (
+          <EmptyState
+            icon={icon}
+            title={`No ${pluralize(noun)} yet`}
+            action={addAction}
+            {...emptyStateProps}
+          />
+        ) : (
+          children
+        )}
+      </DownloadGuard>
       <ActionSheet
         visible={isMenuVisible}
         title="Import and export"

@@ -1,8 +1,11 @@
+import { getPrivateScope } from '@cuemark/domain';
 import Camera from 'lucide-react-native/icons/camera';
 import Images from 'lucide-react-native/icons/images';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState } from 'react';
 import { ActionSheet, Button, type SheetAction, useAsyncAction, useFilePicker } from '../../components';
+import { useServices } from '../../hooks/useServices';
+import { runPickerRequest } from '../../importing';
 import type { PickedFile } from '../../types';
 
 interface PhotoButtonProps {
@@ -12,10 +15,15 @@ interface PhotoButtonProps {
 }
 
 export function PhotoButton({ hasPhoto, onChange }: PhotoButtonProps) {
+  const { database } = useServices();
   const { pickPhotos, capturePhoto } = useFilePicker();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const [replacePhoto, isReplacing] = useAsyncAction(async (pickFiles: () => Promise<PickedFile[]>) => {
-    const [pickedFile] = await pickFiles();
+    const [pickedFile] = await runPickerRequest(
+      database,
+      { scope: getPrivateScope(database.ownerId) },
+      pickFiles,
+    );
     if (pickedFile) onChange(pickedFile);
   });
 

@@ -11,6 +11,7 @@ import {
 } from '../../components';
 import { useServices } from '../../hooks/useServices';
 import { useSession } from '../../hooks/useSession';
+import { readBackupStatus } from '../../media';
 import { describeSignOut } from './describeSignOut';
 
 const DELETION_CONFIRMATION: ConfirmOptions = {
@@ -21,16 +22,13 @@ const DELETION_CONFIRMATION: ConfirmOptions = {
 };
 
 export function AccountActions() {
-  const { database, sync } = useServices();
+  const services = useServices();
   const session = useSession();
   const confirm = useConfirm();
   const { showToast } = useToast();
 
   const [signOut, isSigningOut] = useAsyncAction(async () => {
-    const message = describeSignOut(
-      sync.store.getState(),
-      database.getTable('notes').findBy('ownerId', database.ownerId),
-    );
+    const message = describeSignOut(services.sync.store.getState(), await readBackupStatus(services));
     if (!(await confirm({ title: 'Sign out?', message, confirmLabel: 'Sign out' }))) return;
     await session.signOut();
     showToast('Signed out');

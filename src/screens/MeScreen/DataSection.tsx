@@ -20,7 +20,7 @@ export function DataSection() {
         <SettingsSwitch
           icon={Wifi}
           title="Upload on Wi-Fi only"
-          description="Applies to audio and files"
+          description="Also for AI and your team's files"
           value={uploadsOnWifiOnly}
           onChange={(value) => preferences.setState({ uploadsOnWifiOnly: value })}
         />

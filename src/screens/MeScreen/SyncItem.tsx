@@ -5,6 +5,11 @@ export function SyncItem() {
   const navigation = useNavigation();
   const { icon, title } = useSyncSummary();
   return (
-    <SettingsItem icon={icon} title="Sync" description={title} onPress={() => navigation.navigate('Sync')} />
+    <SettingsItem
+      icon={icon}
+      title="Sync and backup"
+      description={title}
+      onPress={() => navigation.navigate('Sync')}
+    />
   );
 }

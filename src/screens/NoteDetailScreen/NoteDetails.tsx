@@ -21,6 +21,7 @@ import { useRecord } from '../../hooks/useRecords';
 import { useServerCapabilities } from '../../hooks/useServerCapabilities';
 import { useServices } from '../../hooks/useServices';
 import { updateNote } from '../../notes';
+import { NoteBackupGroup } from './NoteBackupGroup';
 import { NotesLanguageItem } from './NotesLanguageItem';
 import { TagSheet } from './TagSheet';
 import { WorkspaceItem } from './WorkspaceItem';
@@ -87,6 +88,7 @@ export function NoteDetails({ note, isEditable }: { note: Note; isEditable: bool
           />
         )}
       </SettingsGroup>
+      <NoteBackupGroup note={note} />
       <ClientPickerSheet note={note} visible={visibleSheet === 'client'} onClose={closeSheet} />
       <TagSheet note={note} visible={visibleSheet === 'tags'} onClose={closeSheet} />
       <ActionSheet

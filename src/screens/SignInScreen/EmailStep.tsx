@@ -5,7 +5,15 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { View } from 'react-native';
 import { z } from 'zod';
-import { Button, FormTextField, LegalLinks, Stack, useAsyncAction } from '../../components';
+import {
+  BackupSwitch,
+  Button,
+  FormTextField,
+  LegalLinks,
+  SettingsGroup,
+  Stack,
+  useAsyncAction,
+} from '../../components';
 import { SignInErrorBanner } from './SignInErrorBanner';
 import { useStyles } from './SignInScreen.styles';
 import { StepIntroduction } from './StepIntroduction';
@@ -30,8 +38,8 @@ export function EmailStep({ initialEmail, onSubmit, onSkip }: EmailStepProps) {
   return (
     <>
       <StepIntroduction icon={Mail} title="No password needed">
-        An account adds AI notes, sync and teams. Everything already on this phone comes with you and stays
-        private.
+        An account adds backup, sync, AI notes and teams. Everything already on this phone comes with you and
+        stays private.
       </StepIntroduction>
       <SignInErrorBanner error={requestError} />
       <FormTextField
@@ -46,6 +54,9 @@ export function EmailStep({ initialEmail, onSubmit, onSkip }: EmailStepProps) {
         enterKeyHint="send"
         onSubmitEditing={submitEmail}
       />
+      <SettingsGroup>
+        <BackupSwitch />
+      </SettingsGroup>
       <Stack gap="md">
         <Button size="large" label="Send code" busy={isSubmitting} onPress={submitEmail} />
         <Button variant="outlined" size="large" label="Continue without an account" onPress={onSkip} />

@@ -1,37 +1,49 @@
-import { SIGN_IN_CODE_LENGTH } from '@cuemark/domain';
 import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
+import { readSignInDraft } from '../../account';
 import { Header, MinorEmptyState, Screen, useToast } from '../../components';
 import { useRecorderState } from '../../hooks/useRecorderState';
 import { useServices } from '../../hooks/useServices';
 import { useSession } from '../../hooks/useSession';
-import type { ScreenProps } from '../../types';
+import type { ScreenProps, SignInDraft } from '../../types';
 import { CodeStep } from './CodeStep';
 import { EmailStep } from './EmailStep';
 import { RecordingStep } from './RecordingStep';
 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
-  const { backend } = useServices().dependencies;
+  const { dependencies, preferences } = useServices();
+  const { backend, clock } = dependencies;
   const session = useSession();
   const isRecording = useRecorderState((state) => state.noteId !== null);
   const { showToast } = useToast();
-  const [email, setEmail] = useState('');
-  const [codeLength, setCodeLength] = useState(SIGN_IN_CODE_LENGTH);
-  const [step, setStep] = useState<'email' | 'code'>('email');
-  const showEmailStep = () => setStep('email');
+  const [{ email, pendingCode }, setDraft] = useState(() =>
+    readSignInDraft(preferences.getState(), clock.now()),
+  );
+  const showEmailStep = () => saveDraft({ email, pendingCode: null });
   const openNotes = () => navigation.popTo('Tabs', { screen: 'Notes' });
   const closeScreen = () => (navigation.canGoBack() ? navigation.goBack() : openNotes());
 
+  useEffect(
+    () => navigation.addListener('beforeRemove', () => preferences.setState({ signInDraft: null })),
+    [navigation, preferences],
+  );
+
+  function saveDraft(signInDraft: SignInDraft) {
+    setDraft(signInDraft);
+    preferences.setState({ signInDraft });
+  }
+
   async function requestCode(address: string) {
     if (!backend) return;
-    setCodeLength((await backend.auth.requestCode(address)).codeLength);
-    setEmail(address);
-    setStep('code');
+    const { codeLength } = await backend.auth.requestCode(address);
+    preferences.setState(({ isBackupEnabled }) => ({ isBackupEnabled: isBackupEnabled ?? true }));
+    saveDraft({ email: address, pendingCode: { codeLength, requestedAt: clock.now() } });
   }
 
   async function verifyCode(code: string) {
     await session.signIn(email, code);
+    preferences.setState({ signInDraft: null });
     showToast('Signed in');
     if (!navigation.isFocused()) return;
     // A sign-in that another feature requested returns to that feature; one from Me leads to Notes.
@@ -52,12 +64,11 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
       );
     }
     if (isRecording) return <RecordingStep onCancel={closeScreen} />;
-    if (step === 'email')
-      return <EmailStep initialEmail={email} onSubmit={requestCode} onSkip={closeScreen} />;
+    if (!pendingCode) return <EmailStep initialEmail={email} onSubmit={requestCode} onSkip={closeScreen} />;
     return (
       <CodeStep
         email={email}
-        codeLength={codeLength}
+        codeLength={pendingCode.codeLength}
         onSubmit={verifyCode}
         onResend={() => requestCode(email)}
         onChangeEmail={showEmailStep}
@@ -66,7 +77,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
   }
 
   return (
-    <Screen scroll header={<Header title="Sign in" onBack={step === 'code' ? showEmailStep : closeScreen} />}>
+    <Screen scroll header={<Header title="Sign in" onBack={pendingCode ? showEmailStep : closeScreen} />}>
       {renderStep()}
     </Screen>
   );

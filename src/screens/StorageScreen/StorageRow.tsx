@@ -7,24 +7,25 @@ import { formatNoteDetails } from '../../notes';
 import type { StorageItem } from '../../storageUsage';
 import { formatFileSize } from '../../utils/format';
 
-function describeItem({ kind, audioBytes, isAudioRemovable, isTrashed }: StorageItem) {
-  if (kind === 'product') return { icon: Package, status: 'Product files' };
-  const prefix = isTrashed ? 'In the trash · ' : '';
-  if (audioBytes === 0) return { icon: Paperclip, status: `${prefix}Attachments` };
-  return {
-    icon: AudioLines,
-    status: prefix + (isAudioRemovable ? 'Also in your account' : 'Only on this phone'),
-  };
+function getIcon({ kind, audioBytes }: StorageItem) {
+  if (kind === 'product') return Package;
+  return audioBytes === 0 ? Paperclip : AudioLines;
+}
+
+function describeBackup({ unsentBytes, totalBytes }: StorageItem): string {
+  if (unsentBytes === 0) return 'Also in your account';
+  return unsentBytes === totalBytes
+    ? 'Only on this phone'
+    : `${formatFileSize(unsentBytes)} only on this phone`;
 }
 
 export function StorageRow({ item, onPress }: { item: StorageItem; onPress: () => void }) {
   const note = useRecord('notes', item.kind === 'note' ? item.id : null);
-  const { icon, status } = describeItem(item);
   return (
     <ListRow
       title={item.title}
       subtitle={note && formatNoteDetails(note)}
-      leading={<Thumbnail icon={icon} shape="square" size={44} />}
+      leading={<Thumbnail icon={getIcon(item)} shape="square" size={44} />}
       trailing={
         <Text variant="mono" color="textSecondary">
           {formatFileSize(item.totalBytes)}
@@ -34,7 +35,8 @@ export function StorageRow({ item, onPress }: { item: StorageItem; onPress: () =
     >
       {note && <NotePreview note={note} />}
       <Text variant="caption" color="textTertiary">
-        {status}
+        {item.isTrashed && 'In the trash · '}
+        {describeBackup(item)}
       </Text>
     </ListRow>
   );

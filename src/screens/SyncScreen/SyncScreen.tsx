@@ -1,14 +1,15 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
-import { ConflictBanner, EmptyState, Header, Screen, SyncNotices, Text } from '../../components';
+import { ConflictBanner, EmptyState, Header, Screen, SyncNotices } from '../../components';
 import { useServices } from '../../hooks/useServices';
 import type { ScreenProps } from '../../types';
+import { BackupGroup } from './BackupGroup';
 import { RefusedChanges } from './RefusedChanges';
 import { SyncSummary } from './SyncSummary';
 import { WaitingChanges } from './WaitingChanges';
 
 export function SyncScreen({ navigation }: ScreenProps<'Sync'>) {
   const { account } = useServices();
-  const header = <Header title="Sync" caption={account?.email} onBack={navigation.goBack} />;
+  const header = <Header title="Sync and backup" caption={account?.email} onBack={navigation.goBack} />;
 
   if (!account) {
     return (
@@ -16,7 +17,7 @@ export function SyncScreen({ navigation }: ScreenProps<'Sync'>) {
         <EmptyState
           icon={CloudOff}
           title="Only on this device"
-          message="Sign in to keep your notes, clients and products on all your devices."
+          message="Sign in to back up your recordings, notes and clients, and have them on all your devices."
           action={{ label: 'Sign in', onPress: () => navigation.navigate('SignIn') }}
         />
       </Screen>
@@ -28,11 +29,8 @@ export function SyncScreen({ navigation }: ScreenProps<'Sync'>) {
       <ConflictBanner />
       <SyncNotices inset={false} />
       <RefusedChanges />
+      <BackupGroup />
       <WaitingChanges />
-      <Text variant="supporting" color="textTertiary">
-        Everything is saved on this device first. Recordings and files leave it only when you process them
-        with AI or share them with an organisation.
-      </Text>
     </Screen>
   );
 }

@@ -1,9 +1,17 @@
+import { useNavigation } from '@react-navigation/native';
 import { Button, Card, Stack, Text, Thumbnail, useSyncSummary } from '../../components';
 import { useServices } from '../../hooks/useServices';
 
 export function SyncSummary() {
-  const { sync } = useServices();
-  const { icon, tone, title, message, canRetry } = useSyncSummary();
+  const navigation = useNavigation();
+  const { sync, automaticUploads } = useServices();
+  const { icon, tone, title, message, action } = useSyncSummary();
+
+  function retryNow() {
+    sync.syncNow();
+    automaticUploads.retryUploads();
+  }
+
   return (
     <Card>
       <Stack gap="sm" align="center">
@@ -15,7 +23,10 @@ export function SyncSummary() {
           {message}
         </Text>
       </Stack>
-      {canRetry && <Button label="Try now" variant="tinted" onPress={() => sync.syncNow()} />}
+      {action === 'retry' && <Button label="Try now" variant="tinted" onPress={retryNow} />}
+      {action === 'upgrade' && (
+        <Button label="See plans" variant="tinted" onPress={() => navigation.navigate('Paywall')} />
+      )}
     </Card>
   );
 }

@@ -2,7 +2,7 @@ import { type BrowserContext, expect, type Locator, type Page } from '@playwrigh
 import type { DevSettings } from '../../../dev/devSettings';
 import { createTestUser, type TestUser } from '../../support/emulatorAdmin';
 
-/** Hides the dev panel, and optionally marks the first run as done, before the app's first start. */
+/** Hides the dev panel, declines backup, and optionally marks the first run as done, before the app's first start. */
 export async function prepareContext(context: BrowserContext, { skipsFirstRun = true } = {}): Promise<void> {
   await context.addInitScript((skipsFirstRun) => {
     if (location.protocol !== 'http:' || localStorage.getItem('cuemark.devSettings')) return;
@@ -10,10 +10,12 @@ export async function prepareContext(context: BrowserContext, { skipsFirstRun = 
       'cuemark.devSettings',
       JSON.stringify({ state: { isPanelVisible: false }, version: 0 }),
     );
-    if (!skipsFirstRun) return;
     const request = indexedDB.open('keyval-store');
     request.onupgradeneeded = () => {
-      const preferences = JSON.stringify({ state: { hasCompletedFirstRun: true }, version: 1 });
+      const preferences = JSON.stringify({
+        state: { hasCompletedFirstRun: skipsFirstRun, isBackupEnabled: false },
+        version: 1,
+      });
       request.result.createObjectStore('keyval').put(preferences, 'cuemark.preferences');
     };
   }, skipsFirstRun);

@@ -46,7 +46,8 @@ async function launchApp({
       },
     },
   };
-  const session = createSession(dependencies as never, null, (context) => ({
+  const preferences = createStore(() => ({ endedSessionEmail: null }));
+  const session = createSession(dependencies as never, preferences as never, (context) => ({
     ...context,
     ...createSyncServices(context),
   }));
@@ -69,6 +70,7 @@ async function launchApp({
   }
   return {
     session,
+    preferences,
     dependencies,
     confirmDeletion,
     server,
@@ -152,6 +154,22 @@ test('refuses sign-out during a recording, and defers a revoked sign-in until it
   );
   await runPendingWork();
   expect(getServices().account).toBeNull();
+});
+
+test('reports a session that the server ended, but not a sign-out or a deletion', async () => {
+  const { session, auth, preferences, confirmDeletion } = await launchApp();
+  await session.signIn('ana', '123456');
+  await session.signOut();
+  await runPendingWork();
+  expect(preferences.getState().endedSessionEmail).toBeNull();
+
+  await session.signIn('ana', '123456');
+  auth.setState({ account: null });
+  await runPendingWork();
+  expect(preferences.getState().endedSessionEmail).toBe('ana');
+
+  await confirmDeletion('ana');
+  expect(preferences.getState().endedSessionEmail).toBeNull();
 });
 
 test("removes the account's directory only after the server deleted the account", async () => {

@@ -1,7 +1,13 @@
 import * as ImagePicker from 'expo-image-picker';
 import { PNG } from 'pngjs';
 import { createStore } from 'zustand/vanilla';
-import { createImporter, pickAttachments, startPhotoRecovery } from '../../../src/importing';
+import { setBusinessCardPhoto } from '../../../src/businessCard';
+import {
+  createImporter,
+  pickAttachments,
+  runPickerRequest,
+  startPhotoRecovery,
+} from '../../../src/importing';
 import { expoFilePicker } from '../../../src/platform/expoFilePicker';
 import { createTestDatabase } from '../../support/createTestDatabase';
 import { MemoryFileStore } from '../../support/MemoryFileStore';
@@ -40,7 +46,10 @@ async function launchApp(files = new MemoryFileStore()) {
     database,
     dependencies: { clock: TEST_CLOCK, lifecycle, filePicker: expoFilePicker },
   };
-  startPhotoRecovery(context, createImporter(context));
+  startPhotoRecovery(context, {
+    importer: createImporter(context),
+    setCardPhoto: (photo) => setBusinessCardPhoto(context, photo),
+  });
   await runPendingWork();
 
   async function setForeground(isForeground: boolean) {
@@ -61,7 +70,7 @@ async function launchApp(files = new MemoryFileStore()) {
       .getTable('attachments')
       .getAll()
       .map(({ noteId, atMs }) => [database.getTable('notes').get(noteId).title, atMs]);
-  return { files, setForeground, openCamera, listPhotos };
+  return { files, database, setForeground, openCamera, listPhotos };
 }
 
 beforeEach(() => {
@@ -86,6 +95,20 @@ test('attaches a photo after the process is killed', async () => {
   const app = await launchApp();
   await app.openCamera();
   expect((await launchApp(app.files)).listPhotos()).toEqual([['Visit', 20_000]]);
+});
+
+test('a recovered card photo goes to the card and creates no note', async () => {
+  const app = await launchApp();
+  const scope = { userId: app.database.ownerId, orgId: null };
+  void runPickerRequest(app.database, { scope }, () => expoFilePicker.capturePhoto());
+  await app.setForeground(false);
+
+  const { database } = await launchApp(app.files);
+  const { photoAttachmentId } = database.getTable('profiles').get('profile').businessCard;
+  expect(database.getTable('attachments').getAll()).toMatchObject([
+    { id: photoAttachmentId, fileName: 'Roof.png' },
+  ]);
+  expect(database.getTable('notes').getAll()).toEqual([]);
 });
 
 test("a photo without a parent becomes a note, not an attachment of a cancelled request's parent", async () => {

@@ -2,7 +2,7 @@ import { createHash, createHmac, randomInt, timingSafeEqual } from 'node:crypto'
 import {
   createAuthError,
   DAY_MS,
-  HOUR_MS,
+  LONG_CODE_INTERVAL_MS,
   LONG_SIGN_IN_CODE_LENGTH,
   MAX_SIGN_IN_FAILURE_COUNT,
   SIGN_IN_CODE_LENGTH,
@@ -17,7 +17,6 @@ import { getRequiredSetting } from '../../data/common/environment';
 // they cannot be guessed, so a wrong one locks nothing, and one stays valid until the next may be sent.
 const MAX_DAILY_FAILURE_COUNT = 15;
 const MAX_DAILY_CODE_COUNT = 10;
-const LONG_CODE_INTERVAL_MS = HOUR_MS;
 
 const EMPTY_CODE = { codeHash: null as string | null, expiresAt: 0, isLongCode: false };
 const INITIAL_STATE = {

@@ -1,0 +1,1 @@
+export { BackupSwitch } from './BackupSwitch';
