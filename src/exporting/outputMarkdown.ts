@@ -31,6 +31,7 @@ export const OUTPUT_TITLES: Record<AiOutputKind, string> = {
   skill: 'Skill',
   comic: 'Comic',
   translation: 'Translation',
+  clientFields: 'Suggestions',
 };
 
 export function formatTodoList(
@@ -97,6 +98,9 @@ function formatContent({ kind, content }: AiOutput, speakerNames: SpeakerNames):
       return formatSkillMarkdown(content);
     // `formatNoteMarkdown` joins its pages with the transcript's speakers and times.
     case 'translation':
+      return '';
+    // Unreviewed suggestions are not part of a shared note.
+    case 'clientFields':
       return '';
   }
 }

@@ -1,21 +1,32 @@
 import { type Client, type Note, TEMPLATES } from '@cuemark/domain';
-import { findClientValues } from '@cuemark/domain/src/suggestions/findClientValues';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { canAddFollowUp, canEditRecord } from '../clients';
 import { readKnownAreas } from '../products/readKnownAreas';
-import { createSuggestions, getPendingSuggestions, type Suggestion } from '../suggestions';
+import {
+  createSuggestions,
+  getPendingSuggestions,
+  resolveClientValues,
+  type Suggestion,
+} from '../suggestions';
 import { getObjectId } from '../utils/getObjectId';
-import { TimeSlicer } from '../utils/TimeSlicer';
 import { useAiOutputs } from './useAiOutputs';
 import { useRecordsBy } from './useRecords';
 import { useRiskContext } from './useRiskContext';
+import { useServerCapabilities } from './useServerCapabilities';
 import { useServices } from './useServices';
 import { useTranscript } from './useTranscript';
 import { useWorkspaceById } from './useWorkspace';
 import { useActiveFields } from './useWorkspaceRecords';
 
-/** The suggestions from `note` that await a decision and that the user may apply to `client`. */
-export function useSuggestions(note: Note, client: Client): Suggestion[] {
+export interface PendingSuggestions {
+  noteId: string;
+  /** Those that await a decision and that the user may apply to the client. */
+  suggestions: Suggestion[];
+  /** Whether the server's language model has yet to read this transcript for these fields. */
+  canGenerate: boolean;
+}
+
+export function useSuggestions(note: Note, client: Client): PendingSuggestions {
   const { id: noteId, createdAt, timeZone } = note;
   const { id: clientId, orgId } = client;
   const { database } = useServices();
@@ -25,10 +36,11 @@ export function useSuggestions(note: Note, client: Client): Suggestion[] {
   const { today } = useRiskContext(workspace);
   const { segments } = useTranscript(note);
   const { outputs, isLoading } = useAiOutputs(note);
+  const { canWrite } = useServerCapabilities();
   const { usesAreas } = TEMPLATES[workspace.templateId];
 
   const inputIds = [segments, outputs, fields].map(getObjectId);
-  const { data: suggestions = [] } = useQuery({
+  const { data } = useQuery({
     queryKey: ['suggestions', noteId, createdAt, timeZone, clientId, orgId, usesAreas, inputIds],
     queryFn: async () => {
       // Read without a subscription, which would repeat the extraction after each change of any client.
@@ -36,22 +48,31 @@ export function useSuggestions(note: Note, client: Client): Suggestion[] {
       const knownAreas = usesAreas ? readKnownAreas(database, orgId) : null;
       const summaryItems = outputs.find(({ kind }) => kind === 'summary')?.items ?? [];
       const productPrices = products.flatMap(({ price }) => (price ? Number(price) : []));
-      const slicer = new TimeSlicer();
-      const values = await findClientValues(
+      const { values, isModelCurrent } = await resolveClientValues(
         { segments, recordedAt: createdAt, timeZone, fields, knownAreas, productPrices },
-        () => slicer.yieldIfDue(),
+        outputs.find((output) => output.kind === 'clientFields'),
       );
-      return createSuggestions({ noteId, clientId, values, segments, summaryItems });
+      return {
+        suggestions: createSuggestions({ noteId, clientId, values, segments, summaryItems }),
+        isModelCurrent,
+      };
     },
     enabled: !isLoading && segments.length > 0,
     placeholderData: keepPreviousData,
   });
 
   // After the note is linked to another client, the previous result remains until the next one arrives.
-  const clientSuggestions = suggestions.filter((suggestion) => suggestion.clientId === clientId);
+  const clientSuggestions = data?.suggestions.filter((suggestion) => suggestion.clientId === clientId) ?? [];
+  const isOwnNote = note.ownerId === workspace.userId;
+  const canEditClient = canEditRecord(workspace, client);
   // Decisions are private, so a teammate would be offered the follow-up that the author has already logged.
-  const canLogFollowUp = note.ownerId === workspace.userId && canAddFollowUp(workspace, client);
-  return getPendingSuggestions(clientSuggestions, client, decisions, today).filter(({ fieldKey }) =>
-    fieldKey === 'followUp' ? canLogFollowUp : canEditRecord(workspace, client),
-  );
+  const canLogFollowUp = isOwnNote && canAddFollowUp(workspace, client);
+  return {
+    noteId,
+    suggestions: getPendingSuggestions(clientSuggestions, client, decisions, today).filter(({ fieldKey }) =>
+      fieldKey === 'followUp' ? canLogFollowUp : canEditClient,
+    ),
+    canGenerate:
+      canWrite && isOwnNote && canEditClient && note.status === 'processed' && data?.isModelCurrent === false,
+  };
 }

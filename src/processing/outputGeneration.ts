@@ -3,6 +3,7 @@ import {
   createCommonError,
   generateOutputsContract,
   type GenerationRequest,
+  PROFILE_ID,
 } from '@cuemark/domain';
 import { findChildren, type LocalDatabase } from '../storage';
 import type { FunctionsClient } from '../types';
@@ -21,6 +22,7 @@ export interface OutputGeneration {
   regenerateAnalysis(noteId: string): Promise<void>;
   runSkill(noteId: string, skillId: string): Promise<void>;
   generateComic(noteId: string): Promise<void>;
+  generateClientFields(noteId: string): Promise<void>;
   translateTranscript(noteId: string, language: string): Promise<void>;
 }
 
@@ -30,6 +32,18 @@ export function createOutputGeneration({
   noteResults,
   flushRecord,
 }: OutputGenerationDependencies): OutputGeneration {
+  async function flushClientForm(noteId: string): Promise<void> {
+    const clientId = database.getTable('notes').get(noteId)?.clientId;
+    if (clientId) await flushRecord('clients', clientId);
+    await flushRecord('profiles', PROFILE_ID);
+    await Promise.all(
+      database
+        .getTable('fieldDefs')
+        .getAll()
+        .map(({ id }) => flushRecord('fieldDefs', id)),
+    );
+  }
+
   async function generateOutputs(request: GenerationRequest): Promise<void> {
     if (!functions) throw createCommonError('unauthenticated', 'generateOutputs requires an account');
     const { noteId } = request;
@@ -41,6 +55,7 @@ export function createOutputGeneration({
       ),
     );
     if (request.kind === 'skill') await flushRecord('skills', request.skillId);
+    if (request.kind === 'clientFields') await flushClientForm(noteId);
 
     const { outputsVersion } = await functions.call(generateOutputsContract, request);
     const note = database.getTable('notes').get(noteId);
@@ -50,6 +65,7 @@ export function createOutputGeneration({
   return {
     regenerateAnalysis: (noteId) => generateOutputs({ kind: 'analysis', noteId }),
     runSkill: (noteId, skillId) => generateOutputs({ kind: 'skill', noteId, skillId }),
+    generateClientFields: (noteId) => generateOutputs({ kind: 'clientFields', noteId }),
     generateComic: (noteId) => generateOutputs({ kind: 'comic', noteId }),
     translateTranscript: (noteId, language) => generateOutputs({ kind: 'translation', noteId, language }),
   };

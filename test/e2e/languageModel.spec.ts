@@ -1,9 +1,12 @@
 import { readFileSync } from 'node:fs';
 import type { Page } from '@playwright/test';
 import { grantPlan } from '../../dev/demo/serverSeeds';
+import { addSyncStamp } from '../../functions/src/data/common/records';
+import { getServerContext } from '../support/emulatorAdmin';
 import type { StubRequest } from '../support/languageModelServer';
 import { createClaim, createNotesResponse } from '../support/notesReplies';
 import { synthesizeSpeech } from '../support/speechFixtures';
+import { createClient, selectTemplate } from './support/clients';
 import { expect, getButton, openApp, signIn } from './support/fixtures';
 import { test } from './support/languageModelFixtures';
 import { chooseNoteAction, getPlaybackSeconds, importFiles, openNote } from './support/notes';
@@ -24,6 +27,12 @@ const SPEECH = [
 ];
 const EMAIL =
   'Dear Sam,\n\nThank you for today. The **contract** will reach you by Friday. [1]\n\nBest wishes,\nMaria';
+
+const CLIENT_VALUES = [
+  { field: 'budget', lines: [1], quote: 'So, our budget is', value: { min: null, max: 400000 } },
+  { field: 'looking_to', lines: [1], quote: 'go with the house near the river', value: 'Buy' },
+  { field: 'financing', lines: [1], quote: 'we are going to pay in cash', value: 'Cash' },
+];
 
 const selectTab = (page: Page, name: string) => page.getByRole('tab', { name }).click();
 const getItem = (page: Page, text: string) => page.getByRole('listitem').filter({ hasText: text });
@@ -128,6 +137,29 @@ test('a language model writes for a recording, and the built-in notes stand in w
     await getButton(page, 'Translate').click();
     await expect(page.getByText('Translated into Spanish')).toBeVisible();
     await expect(page.getByText('Esta es la línea 3.')).toBeVisible();
+    await getButton(page, 'Back').click();
+  });
+
+  await test.step('the model suggests client fields, each with a quotation that occurs', async () => {
+    await openApp(page, '/clients');
+    await selectTemplate(page, 'Real estate');
+    const clientId = (await createClient(page, { Name: 'Sam Reed' })).split('/').at(-1);
+    const { docs } = await getServerContext().firestore.collection(`users/${userId}/notes`).get();
+    await docs[0].ref.update(addSyncStamp({ clientId }));
+    await openApp(page);
+    await openNote(page, TITLE);
+    await model.respondWith(() => ({ content: { values: CLIENT_VALUES } }));
+    await getButton(page, 'Review').click();
+    await getButton(page, /Find more with AI/).click();
+    const getSuggestion = (label: string) => page.getByRole('group', { name: `Suggestion: ${label}` });
+    await expect(getSuggestion('Looking to')).toContainText(/Buy.*house near the river/i);
+    await expect(getSuggestion('Budget')).toContainText('Up to $400,000');
+    await expect(getSuggestion('Financing')).toHaveCount(0);
+    await expect(getButton(page, /Find more with AI/)).toHaveCount(0);
+    await getButton(page, /Accept all/).click();
+    await expect(page.getByText("You've reviewed every suggestion")).toBeVisible();
+    await getButton(page, 'Open client').click();
+    await expect(page.getByRole('group', { name: 'Looking to', exact: true })).toContainText('Buy');
     await getButton(page, 'Back').click();
   });
 

@@ -1,3 +1,4 @@
+import { TEMPLATES } from '@cuemark/domain';
 import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
@@ -93,14 +94,19 @@ const CONTEXT_TOKEN_COUNT = 12288;
       createNotesResponse(stubRequest, { extraction: { decisions } }),
     );
     const analyzer = createAnalyzer({ languageModel: recorder.configuration });
+    const customField = { key: 'k1', label: 'Size', type: 'select', options: ['27" \\ wide', 'Large'] };
     await Promise.allSettled([
       analyzer.analyzeTranscript(memo),
       analyzer.writeComic(memo),
+      analyzer.generateClientFields({
+        ...memo,
+        clientForm: { fields: [...TEMPLATES.real_estate.fields.client, customField], usesAreas: true },
+      }),
       analyzer.translateTranscript(memo, 'de'),
     ]);
     await recorder.close();
     const requests = recorder.requests.filter(({ isRepair }) => !isRepair);
-    expect(requests).toHaveLength(6);
+    expect(requests).toHaveLength(7);
     for (const { body, replyKeys } of requests) {
       const { text, promptTokenCount } = await requestCompletion(configuration, { ...body, max_tokens: 80 });
       expect(text).toContain(`"${replyKeys[0]}"`);

@@ -85,6 +85,7 @@ test("the transcript is stored before the first request, which has the note's ba
     slides: ['Site plan'],
   });
   expect(server.requests[0].body.messages[0].content).toContain('Write in French');
+  expect(await readNoteChildren(job.note, 'extendedAiOutputs')).toMatchObject([{ kind: 'clientFields' }]);
   expect(await readNoteChildren(job.note, 'todos')).toMatchObject([{ assignee: 'Priya', isDoubtful: true }]);
   expect(await readNoteChildren(job.note, 'modelCheckpoints')).toEqual([]);
 });

@@ -1,6 +1,6 @@
 import type { StubRequest, StubResponse } from './languageModelServer';
 
-export type NotesStage = 'extraction' | 'verification' | 'reconciliation' | 'outline';
+export type NotesStage = 'extraction' | 'verification' | 'reconciliation' | 'outline' | 'clientFields';
 
 /** Each stage's reply, or a function of the request's data. Omitted lists are empty and omitted claims confirmed. */
 export type NotesReplies = Partial<Record<NotesStage, object | ((data: any) => object)>>;
@@ -9,6 +9,7 @@ export function getNotesStage({ replyKeys, data }: StubRequest): NotesStage | nu
   if (replyKeys.includes('decisions')) return 'extraction';
   if (replyKeys.includes('replaced')) return 'reconciliation';
   if (replyKeys.includes('headline')) return 'outline';
+  if (replyKeys.includes('values')) return 'clientFields';
   return data.claims ? 'verification' : null;
 }
 
@@ -20,6 +21,7 @@ export function createNotesResponse(request: StubRequest, replies: NotesReplies)
     verification: Object.fromEntries(Object.keys(data.claims ?? {}).map((id) => [id, 'confirmed'])),
     reconciliation: { replaced: [], ranking: [] },
     outline: { title: '', overview: '', headline: '', continued: [] },
+    clientFields: { values: [] },
   };
   const reply = replies[stage];
   return { content: { ...defaults[stage], ...(typeof reply === 'function' ? reply(data) : reply) } };

@@ -13,6 +13,7 @@ import {
   translationContentSchema,
 } from './aiContent';
 import { aiItemSchema } from './aiItem';
+import { clientFieldsContentSchema } from './clientFields';
 
 function createOutputSchema<Kind extends string, Content extends z.ZodType>(kind: Kind, content: Content) {
   return z.object({
@@ -37,6 +38,7 @@ export const aiOutputSchema = z.discriminatedUnion('kind', [
   createOutputSchema('speakers', z.object({ speakers: z.array(speakerViewpointSchema) })),
   createOutputSchema('comic', comicContentSchema),
   createOutputSchema('skill', skillContentSchema),
+  createOutputSchema('clientFields', clientFieldsContentSchema),
   createOutputSchema('translation', translationContentSchema),
 ]);
 export type AiOutput = z.infer<typeof aiOutputSchema>;

@@ -1,3 +1,4 @@
 export * from './aiContent';
 export * from './aiItem';
 export * from './aiOutput';
+export * from './clientFields';

@@ -15,6 +15,7 @@ export const startProcessingContract = defineCallable({
 
 export const generationRequestSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('analysis'), noteId: idSchema }),
+  z.object({ kind: z.literal('clientFields'), noteId: idSchema }),
   z.object({ kind: z.literal('comic'), noteId: idSchema }),
   z.object({ kind: z.literal('skill'), noteId: idSchema, skillId: idSchema }),
   z.object({
@@ -44,6 +45,7 @@ export const createProcessingError = defineErrors({
   processing_timeout: 'Processing took too long and was stopped.',
   note_deleted: 'The note was deleted before processing finished.',
   transcript_missing: 'Process this note with AI first.',
-  language_model_required: "This server can't translate.",
+  language_model_required: "This needs a writing model, and this server doesn't have one.",
+  client_missing: 'Link this note to one of your clients first.',
   transcript_too_short: 'This recording is too short for a comic. It needs at least four things said.',
 });

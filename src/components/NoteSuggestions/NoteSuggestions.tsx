@@ -14,7 +14,8 @@ import { SuggestionList } from '../SuggestionList';
 
 function SuggestionReview({ note, client }: { note: Note; client: Client }) {
   const navigation = useNavigation();
-  const suggestions = useSuggestions(note, client);
+  const pending = useSuggestions(note, client);
+  const { suggestions, canGenerate } = pending;
   const [isSheetVisible, setIsSheetVisible] = useState(false);
 
   function openClient() {
@@ -37,8 +38,8 @@ function SuggestionReview({ note, client }: { note: Note; client: Client }) {
         onClose={() => setIsSheetVisible(false)}
         footer={<Button label="Open client" variant="outlined" onPress={openClient} />}
       >
-        {suggestions.length > 0 ? (
-          <SuggestionList suggestions={suggestions} client={client} />
+        {suggestions.length > 0 || canGenerate ? (
+          <SuggestionList {...pending} client={client} />
         ) : (
           <MinorEmptyState icon={CircleCheck} message="You've reviewed every suggestion from this note." />
         )}

@@ -1,23 +1,31 @@
 import type { Client } from '@cuemark/domain';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import { useServices } from '../../hooks/useServices';
+import type { PendingSuggestions } from '../../hooks/useSuggestions';
 import { useWorkspaceById } from '../../hooks/useWorkspace';
 import { acceptAdditions, isAddition, type Suggestion } from '../../suggestions';
 import { PagedGroup } from '../PagedGroup';
 import { SettingsGroup } from '../SettingsGroup';
 import { SettingsItem } from '../SettingsItem';
 import { useAsyncAction } from '../useAsyncAction';
+import { GenerateSuggestionsItem } from './GenerateSuggestionsItem';
 import { SuggestionRow } from './SuggestionRow';
 
-interface SuggestionListProps {
+interface SuggestionListProps extends PendingSuggestions {
   title?: string;
-  suggestions: readonly Suggestion[];
   client: Client;
   /** Shows only the first rows, and therefore no "Accept all". */
   paged?: boolean;
 }
 
-export function SuggestionList({ title, suggestions, client, paged }: SuggestionListProps) {
+export function SuggestionList({
+  title,
+  noteId,
+  suggestions,
+  canGenerate,
+  client,
+  paged,
+}: SuggestionListProps) {
   const { database, dependencies } = useServices();
   const workspace = useWorkspaceById(client.orgId);
   const [acceptSuggestions, isAccepting] = useAsyncAction(() =>
@@ -32,8 +40,14 @@ export function SuggestionList({ title, suggestions, client, paged }: Suggestion
   const renderRow = (suggestion: Suggestion) => (
     <SuggestionRow key={suggestion.id} suggestion={suggestion} client={client} />
   );
+  const generateItem = canGenerate && <GenerateSuggestionsItem noteId={noteId} />;
 
-  if (paged) return <PagedGroup {...groupProps} items={suggestions} renderItem={renderRow} />;
+  if (paged)
+    return (
+      <PagedGroup {...groupProps} items={suggestions} renderItem={renderRow}>
+        {generateItem}
+      </PagedGroup>
+    );
   const additionCount = suggestions.filter((suggestion) =>
     isAddition(database, workspace, client, suggestion, dependencies.clock.now()),
   ).length;
@@ -53,6 +67,7 @@ export function SuggestionList({ title, suggestions, client, paged }: Suggestion
           onPress={acceptSuggestions}
         />
       )}
+      {generateItem}
     </SettingsGroup>
   );
 }

@@ -9,13 +9,13 @@ import { useLinkedNotes } from './useLinkedNotes';
 const MAX_NOTE_COUNT = 2;
 
 function NoteSuggestionGroup({ note, client }: { note: Note; client: Client }) {
-  const suggestions = useSuggestions(note, client);
-  if (suggestions.length === 0) return null;
+  const pending = useSuggestions(note, client);
+  if (pending.suggestions.length === 0) return null;
   return (
     <SuggestionList
       paged
       title={`Suggestions from ${formatDate(note.createdAt)}`}
-      suggestions={suggestions}
+      {...pending}
       client={client}
     />
   );

@@ -1,6 +1,8 @@
 import { TEMPLATES, templateIdSchema } from '@cuemark/domain';
 import { findClientValues } from '@cuemark/domain/src/suggestions/findClientValues';
 import { z } from 'zod';
+import { createLanguageModel, readLanguageModelConfiguration } from '../../engines/languageModel';
+import { generateClientFields } from '../../engines/suggestions/generateClientFields';
 import { readTranscriptFile, transcriptFileSchema } from '../transcriptFile';
 
 const inputSchema = transcriptFileSchema.extend({
@@ -12,10 +14,15 @@ const inputSchema = transcriptFileSchema.extend({
 export async function processFile(filePath: string): Promise<unknown> {
   const input = await readTranscriptFile(filePath, inputSchema);
   const { fields, usesAreas } = TEMPLATES[input.templateId];
-  const conversation = {
-    ...input,
-    fields: fields.client,
-    knownAreas: usesAreas ? (input.knownAreas ?? []) : null,
-  };
-  return { suggestions: await findClientValues(conversation) };
+  const configuration = readLanguageModelConfiguration(process.env);
+  if (configuration) {
+    const { content } = await generateClientFields(createLanguageModel(configuration), {
+      ...input,
+      fields: fields.client,
+      usesAreas,
+    });
+    return { suggestions: content.values };
+  }
+  const knownAreas = usesAreas ? (input.knownAreas ?? []) : null;
+  return { suggestions: await findClientValues({ ...input, fields: fields.client, knownAreas }) };
 }

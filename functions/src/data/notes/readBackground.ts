@@ -2,11 +2,19 @@ import {
   attachmentTextSchema,
   canReadClient,
   type Client,
+  type ClientForm,
   clientSchema,
+  fieldDefSchema,
+  getActiveFields,
   getPrivateScope,
+  getScopePath,
   hasErrorCode,
   jobSchema,
   type Note,
+  PROFILE_DEFAULTS,
+  type Scope,
+  templateIdSchema,
+  TEMPLATES,
 } from '@cuemark/domain';
 import type { Firestore } from 'firebase-admin/firestore';
 import type { Background } from '../../engines/analysis';
@@ -37,6 +45,18 @@ async function readLinkedClient(
   }
 }
 
+async function readClientForm(firestore: Firestore, scope: Scope): Promise<ClientForm> {
+  const [settings, fieldDefs] = await Promise.all([
+    firestore.doc(getScopePath(scope)).get(),
+    getScopeCollection(firestore, scope, 'fieldDefs').get(),
+  ]);
+  const templateId = templateIdSchema.catch(PROFILE_DEFAULTS.templateId).parse(settings.get('templateId'));
+  return {
+    fields: getActiveFields(parseRecords(fieldDefSchema, fieldDefs), { ...scope, templateId }, 'client'),
+    usesAreas: TEMPLATES[templateId].usesAreas,
+  };
+}
+
 /** The part of a note's background that is stored outside the note. */
 export async function readBackground(firestore: Firestore, note: Note): Promise<Background> {
   const [client, job, texts] = await Promise.all([
@@ -46,6 +66,7 @@ export async function readBackground(firestore: Firestore, note: Note): Promise<
   ]);
   return {
     client,
+    clientForm: client && (await readClientForm(firestore, { userId: note.ownerId, orgId: client.orgId })),
     spokenLanguage: parseRecord(jobSchema, job)?.options.language,
     slides: parseRecords(attachmentTextSchema, texts).flatMap(({ pages }) => pages),
   };

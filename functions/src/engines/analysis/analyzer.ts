@@ -1,6 +1,7 @@
 import type {
   AiOutputDraft,
   Client,
+  ClientForm,
   Marker,
   Scenario,
   Skill,
@@ -14,6 +15,8 @@ export interface Background {
   notesLanguage?: string | null;
   spokenLanguage?: string;
   client?: Pick<Client, 'name' | 'company'> | null;
+  /** The fields of the linked client's workspace. */
+  clientForm?: ClientForm | null;
   /** The note's body. */
   typedNotes?: string;
   /** The text of the attached photos and documents, page by page. */
@@ -42,6 +45,8 @@ export interface AnalysisResult {
   /** Suggested note title; null when the transcript names no subject. */
   title: string | null;
   outputs: { [Kind in NotesKind]: AiOutputDraft<Kind> };
+  /** From a language model, for a note with a linked client. */
+  clientFields?: AiOutputDraft<'clientFields'> | null;
 }
 
 export interface Analyzer {

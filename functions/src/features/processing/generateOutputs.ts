@@ -13,7 +13,7 @@ import {
   skillSchema,
 } from '@cuemark/domain';
 import type { Transaction } from 'firebase-admin/firestore';
-import type { AnalysisInput, Background, TranslatingAnalyzer } from '../../engines/analysis';
+import type { AnalysisInput, Background, ExtendedAnalyzer } from '../../engines/analysis';
 import { assertEntitled } from '../../data/ledgers/creditAccountStore';
 import { findRecord } from '../../data/common/findRecord';
 import { consumeRateLimit } from '../../data/common/rateLimit';
@@ -50,7 +50,7 @@ async function readSkillBackground({ firestore }: AnalysisContext, note: Note): 
 
 async function runAnalyzer(
   context: AnalysisContext,
-  analyzer: TranslatingAnalyzer,
+  analyzer: ExtendedAnalyzer,
   sourceNote: Note,
   request: GenerationRequest,
   input: AnalysisInput,
@@ -71,6 +71,10 @@ async function runAnalyzer(
         skill,
       );
       return (transaction, note) => writeOutputs(context, transaction, note, [draft], skill.id);
+    }
+    case 'clientFields': {
+      const draft = await analyzer.generateClientFields(input);
+      return (transaction, note) => writeOutputs(context, transaction, note, [draft]);
     }
     case 'translation': {
       const pages = await analyzer.translateTranscript(input, request.language);

@@ -1,6 +1,6 @@
 import { idSchema } from '@cuemark/domain';
 import { z } from 'zod';
-import type { TranslatingAnalyzer } from '../../engines/analysis';
+import type { ExtendedAnalyzer } from '../../engines/analysis';
 import type { ServerContext } from '../../data/common/context';
 import type { CheckpointStore } from '../../engines/languageModel';
 import type { TranscriptionEngine } from '../../engines/transcription';
@@ -17,7 +17,7 @@ export type ProcessingTask = z.infer<typeof processingTaskSchema>;
 export type ProcessingQueueName = 'runProcessingTask' | 'runLongProcessingTask';
 
 export interface AnalysisContext extends ServerContext {
-  getAnalyzer(checkpoints: CheckpointStore): TranslatingAnalyzer;
+  getAnalyzer(checkpoints: CheckpointStore): ExtendedAnalyzer;
 }
 
 export interface ProcessingContext extends AnalysisContext {

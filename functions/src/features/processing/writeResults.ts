@@ -88,7 +88,7 @@ export async function writeAnalysis(
   context: ServerContext,
   transaction: Transaction,
   note: Note,
-  { title, outputs }: AnalysisResult,
+  { title, outputs, clientFields }: AnalysisResult,
 ): Promise<number> {
   const collection = getNoteCollection(context.firestore, note, 'todos');
   const existingTodos = parseRecords(
@@ -111,5 +111,8 @@ export async function writeAnalysis(
   for (const todo of writtenTodos) transaction.set(collection.doc(todo.id), addSyncStamp(todo));
   for (const todo of removedTodos) transaction.set(collection.doc(todo.id), createTombstone(todo));
   updateNote(context, transaction, note, { suggestedTitle: title?.slice(0, MAX_NAME_LENGTH) ?? null });
-  return writeOutputs(context, transaction, note, Object.values(outputs));
+  return writeOutputs(context, transaction, note, [
+    ...Object.values(outputs),
+    ...(clientFields ? [clientFields] : []),
+  ]);
 }

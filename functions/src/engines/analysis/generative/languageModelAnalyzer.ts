@@ -1,4 +1,5 @@
 import type { LanguageModel } from '../../languageModel';
+import { generateClientFields } from '../../suggestions/generateClientFields';
 import type { Analyzer } from '../analyzer';
 import { assembleOutputs, assembleSkillOutput } from '../assembleOutputs';
 import { generateComic } from './generateComic';
@@ -10,7 +11,12 @@ import { prepareRecording } from './recording';
 export function createLanguageModelAnalyzer(model: LanguageModel): Analyzer {
   return {
     async analyzeTranscript(input) {
-      return assembleOutputs(await generateFindings(await prepareRecording(model, input)), input);
+      const notes = assembleOutputs(await generateFindings(await prepareRecording(model, input)), input);
+      if (!input.clientForm) return notes;
+      const clientFields = await generateClientFields(model, { ...input, ...input.clientForm }).catch(
+        ignoreUnusableReply,
+      );
+      return { ...notes, clientFields };
     },
     async runSkill(input, skill) {
       return assembleSkillOutput(await generateSkillContent(await prepareRecording(model, input), skill));
