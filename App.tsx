@@ -5,11 +5,12 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { ErrorState, LoadingState, OverlayProvider, Screen } from './src/components';
+import { LoadingState, OverlayProvider, Screen } from './src/components';
 import { useObservable } from './src/hooks/useObservable';
 import { ServicesContext } from './src/hooks/useServices';
 import { SessionContext } from './src/hooks/useSession';
 import { RootNavigator } from './src/navigation';
+import { OpenFailureScreen } from './src/screens/OpenFailureScreen';
 import { type AppRuntime, getAppRuntime } from './src/services/appRuntime';
 import { fontAssets, ThemeProvider, useTheme } from './src/theme';
 import type { AppDependencies } from './src/types';
@@ -26,18 +27,12 @@ function SessionContent({ session }: Pick<AppRuntime, 'session'>) {
     if (!isLoading) hideSplashScreen();
   }, [isLoading]);
 
-  if (state.status !== 'ready') {
+  if (state.status === 'failed')
+    return <OpenFailureScreen error={state.error} onRetry={() => session.reopenAccount()} />;
+  if (state.status === 'loading') {
     return (
       <Screen>
-        {isLoading ? (
-          <LoadingState />
-        ) : (
-          <ErrorState
-            title="Your notes couldn't be opened"
-            message="Nothing has been deleted. Check that this device has free space and that Cuemark is up to date, then try again."
-            onRetry={() => void session.reopenAccount()}
-          />
-        )}
+        <LoadingState />
       </Screen>
     );
   }

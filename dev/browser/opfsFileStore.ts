@@ -30,6 +30,7 @@ export function createOpfsFileStore(): FileStore {
 
   return {
     getSize: bindOperation('getSize'),
+    getModifiedAt: bindOperation('getModifiedAt'),
     readBytes: bindOperation('readBytes'),
     readText: bindOperation('readText'),
     writeFile: bindOperation('writeFile'),

@@ -44,6 +44,8 @@ const returnWhenMissing = (fallback) => (error) => {
 const operations = {
   getFile: async (path) => (await getFileHandle(path)).getFile(),
   getSize: (path) => operations.getFile(path).then((file) => file.size, returnWhenMissing(null)),
+  getModifiedAt: (path) =>
+    operations.getFile(path).then((file) => file.lastModified, returnWhenMissing(null)),
   async readBytes(path, range) {
     const file = await operations.getFile(path);
     const blob = range ? file.slice(range.offset, range.offset + range.length) : file;

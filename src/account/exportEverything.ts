@@ -18,7 +18,7 @@ import { logError } from '../utils/logError';
 import { createAccountError } from './accountErrors';
 import { ZipWriter } from './ZipWriter';
 
-const EXPORT_DIRECTORY = 'cache/export';
+export const EXPORT_DIRECTORY = 'cache/export';
 /** fflate writes no Zip64, so an archive must stay below 4 GiB and 65,535 entries. */
 const MAX_ARCHIVE_BYTES = 3.5 * 1024 ** 3;
 const MAX_ENTRY_COUNT = 60_000;

@@ -5,6 +5,7 @@ import {
   type LocalTableDefinition,
   openLocalDatabase,
 } from '../storage';
+import { repairReplica } from '../sync';
 import { MIGRATIONS } from './migrations';
 
 const APPLIED_MIGRATIONS: LocalTableDefinition<{ id: string }> = { name: 'appliedMigrations' };
@@ -20,6 +21,7 @@ export async function openAccountDatabase(
     if (!migrations.some(({ name }) => name === id))
       throw createStorageError('database_too_new', `The applied migration ${id} is unknown`);
   }
+  await repairReplica(database);
   for (const migration of migrations.filter(({ name }) => !appliedMigrations.get(name))) {
     await migration.migrateFiles?.(options.files, database);
     await database.runReplicaTransaction((transaction) => {

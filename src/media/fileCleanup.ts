@@ -1,24 +1,36 @@
-import { type LocalDatabase, MEDIA_DIRECTORY } from '../storage';
+import {
+  findMediaRecord,
+  type LocalDatabase,
+  MEDIA_DIRECTORY,
+  PENDING_FILE_REMOVALS,
+  RECORDINGS_DIRECTORY,
+} from '../storage';
 import type { FileStore, Unsubscribe } from '../types';
-import { runInBackground } from '../utils/logError';
+import { createSerialTask } from '../utils/createSerialTask';
 
-/** Removes the local file of each note or attachment that leaves its table. */
+/** Removes the local files of each note or attachment that has left its table, also before a crash. */
 export function startFileCleanup(database: LocalDatabase, files: FileStore): Unsubscribe {
-  const tables = [database.getTable('notes'), database.getTable('attachments')];
-  const isRemoved = (recordId: string) => tables.every((table) => !table.get(recordId));
+  const removals = database.getLocalTable(PENDING_FILE_REMOVALS);
 
-  async function removeFiles(changedIds: readonly string[]): Promise<void> {
-    const removedIds = new Set(changedIds.filter(isRemoved));
-    if (removedIds.size === 0) return;
-    for (const { name } of await files.listDirectory(MEDIA_DIRECTORY)) {
-      const [recordId = ''] = name.split('.');
-      if (removedIds.has(recordId) && isRemoved(recordId))
-        await files.removePath(`${MEDIA_DIRECTORY}/${name}`);
+  const task = createSerialTask('Media cleanup', async () => {
+    const recordIds = new Set(removals.getAll().map(({ id }) => id));
+    if (recordIds.size === 0) return;
+    for (const directory of [MEDIA_DIRECTORY, RECORDINGS_DIRECTORY]) {
+      for (const { name } of await files.listDirectory(directory)) {
+        const [recordId = ''] = name.split('.');
+        if (recordIds.has(recordId) && !findMediaRecord(database, recordId))
+          await files.removePath(`${directory}/${name}`);
+      }
     }
-  }
+    await database.runTransaction((transaction) =>
+      recordIds.forEach((id) => transaction.removeLocal(PENDING_FILE_REMOVALS, id)),
+    );
+  });
 
-  const unsubscribers = tables.map((table) =>
-    table.subscribe((changedIds) => runInBackground('Media cleanup', removeFiles(changedIds))),
-  );
-  return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
+  const unsubscribe = removals.subscribe(task.schedule);
+  task.schedule();
+  return () => {
+    unsubscribe();
+    task.stop();
+  };
 }

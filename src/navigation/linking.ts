@@ -11,6 +11,7 @@ export const linkingConfig: LinkingOptions<StackParamList>['config'] = {
     Welcome: 'welcome',
     SignIn: 'sign-in',
     Storage: 'storage',
+    Recovery: 'recovery',
     BusinessCard: 'business-card',
     Legal: 'legal/:page(privacy|terms|licenses)',
     Sync: 'sync',

@@ -11,10 +11,17 @@ function prepareDestination(path: string): File {
   return file;
 }
 
-function writeFile(path: string, content: Uint8Array | string, append: boolean): void {
+/** Uses a handle: on a full disk, iOS's `File.write` appends with a call whose exception cannot be caught. */
+function writeFile(path: string, content: Uint8Array | string, mode: FileMode): void {
   const file = getFile(path);
   if (!file.exists) file.create({ intermediates: true });
-  file.write(content, { append });
+  const handle = file.open(mode);
+  try {
+    if (content.length > 0)
+      handle.writeBytes(typeof content === 'string' ? new TextEncoder().encode(content) : content);
+  } finally {
+    handle.close();
+  }
 }
 
 export const expoFileStore: FileStore = {
@@ -22,6 +29,7 @@ export const expoFileStore: FileStore = {
     const file = getFile(path);
     return file.exists ? file.size : null;
   },
+  getModifiedAt: async (path) => getFile(path).lastModified,
   async readBytes(path, range) {
     if (!range) return getFile(path).bytes();
     const handle = getFile(path).open(FileMode.ReadOnly);
@@ -34,9 +42,10 @@ export const expoFileStore: FileStore = {
       handle.close();
     }
   },
+  // Native, whereas Expo's `TextDecoder` is JavaScript and would take seconds for the snapshots.
   readText: (path) => getFile(path).text(),
-  writeFile: async (path, content) => writeFile(path, content, false),
-  appendFile: async (path, content) => writeFile(path, content, true),
+  writeFile: async (path, content) => writeFile(path, content, FileMode.Truncate),
+  appendFile: async (path, content) => writeFile(path, content, FileMode.Append),
   async listDirectory(path) {
     const directory = getDirectory(path);
     return (directory.exists ? directory.list() : []).map((entry) => ({

@@ -13,7 +13,7 @@ import { InputMonitor } from './InputMonitor';
 import { type InputSelection, InputSelector } from './InputSelector';
 import { addInterruptionMarker } from './markers';
 import type { RecordingRequest } from './recorderState';
-import { RECORDING_DRAFTS, type RecordingDraft, type RecordingStorage } from './recordingDraft';
+import { type RecordingDraft, type RecordingStorage, storeDraft } from './recordingDraft';
 import { createRecordingError } from './recordingErrors';
 
 const FIRST_FRAME_TIMEOUT_MS = 3 * SECOND_MS;
@@ -77,10 +77,7 @@ export class ActiveRecording {
     const draft = { id: note.id, format, segmentIndex: 0, capturePath: segment.path };
     const recording = new ActiveRecording(dependencies, requestPoll, draft);
     await recording.startSegment(segment, () =>
-      database.runTransaction((transaction) => {
-        transaction.create('notes', note);
-        transaction.setLocal(RECORDING_DRAFTS, draft);
-      }),
+      storeDraft(dependencies, draft, (transaction) => transaction.create('notes', note)),
     );
     return recording;
   }
@@ -102,7 +99,7 @@ export class ActiveRecording {
     return {
       state: this.current?.segment.getState() ?? ('paused' as const),
       capturedMs: this.writer.durationMs,
-      capturedBytes: this.writer.sizeBytes,
+      earlierSegmentBytes: this.writer.earlierSegmentBytes,
       positionMs: this.current?.monitor.getPositionMs(now) ?? this.writer.durationMs,
       hasNoInput: this.current?.monitor.hasNoInput(now) ?? false,
       runsInBackground: this.current?.segment.runsInBackground ?? true,
@@ -177,15 +174,20 @@ export class ActiveRecording {
    * The running segment is stopped only once its replacement records.
    */
   private async restartInFormat(format: CaptureFormat): Promise<void> {
-    const { capture, captureFiles, database, keyValueStorage } = this.dependencies;
+    const { capture, captureFiles, keyValueStorage } = this.dependencies;
     const previousPath = this.draft.capturePath;
     const segment = await prepareSegment(capture, format, this.requestPoll);
-    const draft = { ...this.draft, format, capturePath: segment.path };
+    const draft = {
+      ...this.draft,
+      format,
+      segmentIndex: this.draft.segmentIndex + 1,
+      capturePath: segment.path,
+    };
     const replacement = await this.discardOnFailure(segment, async () => {
       const started = this.startCapture(segment);
       if (segment.getState() !== 'recording')
         throw createRecordingError('microphone_unavailable', `Capture in format ${format} did not start`);
-      await database.runTransaction((transaction) => transaction.setLocal(RECORDING_DRAFTS, draft));
+      await storeDraft(this.dependencies, draft);
       return started;
     });
     await this.releaseMicrophone();

@@ -1,11 +1,12 @@
 import { SECOND_MS } from '@cuemark/domain';
+import { containsData } from './containsData';
 import {
   CODECS,
   getChunkPath,
   listChunks,
-  RECORDING_DRAFTS,
   type RecordingDraft,
   type RecordingStorage,
+  storeDraft,
 } from './recordingDraft';
 
 const CHUNK_DURATION_MS = 10 * SECOND_MS;
@@ -31,9 +32,11 @@ const startsWith = (bytes: Uint8Array, prefix: Uint8Array) =>
  * chunk files alone, so recording, retry after a failed write and crash recovery share one code path.
  */
 export class ChunkWriter {
-  /** Duration and size of the audio that this instance has copied. */
+  /** Duration of the audio that this instance has copied. */
   durationMs = 0;
-  sizeBytes = 0;
+  /** Size of the part of it that the capture file does not hold. */
+  earlierSegmentBytes = 0;
+  private sizeBytes = 0;
   private cursor: Cursor | null = null;
   private headerLength: number | null = null;
 
@@ -59,33 +62,60 @@ export class ChunkWriter {
     await this.saveNextSegment(capturePath);
   }
 
+  /** Copies again each chunk that a power cut truncated or zeroed, where the capture file still has its audio. */
+  async repairChunks(): Promise<void> {
+    const { files, captureFiles } = this.storage;
+    const headerLength = await this.readHeaderLength();
+    if (headerLength === null) return;
+    const { capturePath, segmentIndex } = this.draft;
+    const chunks = (await listChunks(files, this.draft)).filter(
+      (chunk) => chunk.segmentIndex === segmentIndex,
+    );
+    for (const [index, { path, sizeBytes, payloadOffset }] of chunks.entries()) {
+      const length = (chunks[index + 1]?.payloadOffset ?? payloadOffset + sizeBytes) - payloadOffset;
+      const original = await captureFiles.readBytes(capturePath, {
+        offset: headerLength + payloadOffset,
+        length,
+      });
+      const copy = await files.readBytes(path, { offset: 0, length });
+      if (!containsData(copy, original) && containsData(original, copy))
+        await files.writeFile(path, original);
+    }
+  }
+
   private async saveNextSegment(capturePath: string): Promise<void> {
     const draft = { ...this.draft, segmentIndex: this.draft.segmentIndex + 1, capturePath };
-    await this.storage.database.runTransaction((transaction) =>
-      transaction.setLocal(RECORDING_DRAFTS, draft),
-    );
+    await storeDraft(this.storage, draft);
+    this.earlierSegmentBytes = this.sizeBytes;
     this.draft = draft;
     this.cursor = null;
     this.headerLength = null;
   }
 
-  private async copyFrames(): Promise<'continuous' | 'overwritten'> {
+  /** Null while the capture file is absent or its header is incomplete. */
+  private async readHeaderLength(): Promise<number | null> {
     const { captureFiles } = this.storage;
     const { capturePath, format } = this.draft;
-    if (!(await captureFiles.getSize(capturePath))) return 'continuous';
-    this.headerLength ??= CODECS[format].findPayloadOffset(
+    if (!(await captureFiles.getSize(capturePath))) return null;
+    return (this.headerLength ??= CODECS[format].findPayloadOffset(
       await captureFiles.readBytes(capturePath, { offset: 0, length: MAX_FILE_HEADER_LENGTH }),
-    );
-    if (this.headerLength === null) return 'continuous';
+    ));
+  }
+
+  private async copyFrames(): Promise<'continuous' | 'overwritten'> {
+    const { captureFiles } = this.storage;
+    const { capturePath } = this.draft;
+    const headerLength = await this.readHeaderLength();
+    if (headerLength === null) return 'continuous';
 
     const cursor = this.cursor ?? (await this.restoreCursor());
     // A failed append can leave part of a frame; the next call then restores the cursor from disk.
     this.cursor = null;
     for (;;) {
       const { copiedLength, overlap } = cursor;
-      const offset = this.headerLength + copiedLength - overlap.length;
+      const offset = headerLength + copiedLength - overlap.length;
       const block = await captureFiles.readBytes(capturePath, { offset, length: READ_LENGTH });
-      if (!startsWith(block, overlap) && (await this.isOverwritten(this.headerLength))) return 'overwritten';
+      if (!startsWith(block, overlap) && (await this.isOverwritten(headerLength))) return 'overwritten';
       await this.appendFrames(cursor, block.subarray(overlap.length));
       if (block.length < READ_LENGTH || cursor.copiedLength === copiedLength) break;
     }
@@ -93,12 +123,12 @@ export class ChunkWriter {
     return 'continuous';
   }
 
-  /** A capture file that only lost its end, as in a power cut, still begins like its first chunk. */
+  /** A capture file that a power cut damaged has nothing that differs from its first chunk. */
   private async isOverwritten(headerLength: number): Promise<boolean> {
     const { files, captureFiles } = this.storage;
     const firstChunk = await files.readBytes(getChunkPath(this.draft, 0));
     const range = { offset: headerLength, length: firstChunk.length };
-    return !startsWith(firstChunk, await captureFiles.readBytes(this.draft.capturePath, range));
+    return !containsData(firstChunk, await captureFiles.readBytes(this.draft.capturePath, range));
   }
 
   private async appendFrames(cursor: Cursor, payload: Uint8Array): Promise<void> {

@@ -1,18 +1,22 @@
-import { clampValue, hasErrorCode, SECOND_MS } from '@cuemark/domain';
+import { clampValue, hasErrorCode, MINUTE_MS, SECOND_MS } from '@cuemark/domain';
 import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
 import { logError, runInBackground } from '../utils/logError';
 import { ActiveRecording, type RecordingDependencies } from './ActiveRecording';
+import { ChunkWriter } from './ChunkWriter';
 import { finalizeRecording } from './finalizeRecording';
 import { PauseNotifier } from './PauseNotifier';
 import { type AutoSaveReason, IDLE_STATE, type RecorderState, type RecordingRequest } from './recorderState';
-import { RECORDING_DRAFTS, type RecordingDraft } from './recordingDraft';
+import { RECORDING_DRAFTS } from './recordingDraft';
 import { createRecordingError } from './recordingErrors';
 import { getAutoSaveReason, getWarning, MIN_AVAILABLE_BYTES } from './recordingLimits';
+import { listDraftIds, restoreDraft } from './restoreDrafts';
 
 export const LEVEL_HISTORY_LENGTH = 48;
 
 const POLL_INTERVAL_MS = SECOND_MS;
+/** Both systems write their file caches to disk within about 30 seconds. */
+const VERIFICATION_DELAY_MS = MINUTE_MS;
 const METER_INTERVAL_MS = 100;
 const METER_RANGE_DB = 60;
 
@@ -31,6 +35,7 @@ export class Recorder {
   private readonly pauseNotifier: PauseNotifier | undefined;
   private recording: ActiveRecording | null = null;
   private timers: ReturnType<typeof setInterval>[] = [];
+  private verificationTimer: ReturnType<typeof setTimeout> | undefined;
 
   constructor(private readonly dependencies: RecordingDependencies & { pausePlayback: () => void }) {
     const { pauseNotification } = dependencies.capture;
@@ -80,16 +85,19 @@ export class Recorder {
     return this.mutex.runExclusive(() => this.endRecording(null));
   }
 
-  /** Saves every recording that a crash or a failed save left unfinished. */
+  /** Saves every recording that a crash or a failed save left unfinished, and verifies those that are saved. */
   recoverRecordings(): Promise<void> {
     return this.recoveryMutex.runExclusive(async () => {
-      const table = this.dependencies.database.getLocalTable(RECORDING_DRAFTS);
-      const drafts = await this.mutex.runExclusive(() =>
-        table.getAll().filter((draft) => draft.id !== this.recording?.draft.id),
+      const noteIds = await this.mutex.runExclusive(async () =>
+        [...(await listDraftIds(this.dependencies))].filter((id) => id !== this.recording?.draft.id),
       );
       const errors: unknown[] = [];
-      for (const draft of drafts) {
-        await this.saveDraft(draft, 'recovered').catch((error: unknown) => errors.push(error));
+      for (const noteId of noteIds) {
+        await this.runSave(noteId, 'recovered', async () => {
+          const draft = await restoreDraft(this.dependencies, noteId);
+          await new ChunkWriter(this.dependencies, draft).repairChunks();
+          await finalizeRecording(this.dependencies, draft);
+        }).catch((error: unknown) => errors.push(error));
       }
       if (errors.length > 0) throw errors[0];
       this.store.setState({ hasUnsavedRecording: false });
@@ -101,8 +109,14 @@ export class Recorder {
   }
 
   async dispose(): Promise<void> {
-    await this.recoveryMutex.waitForUnlock();
-    await this.stop();
+    try {
+      await this.recoveryMutex.waitForUnlock();
+      await this.stop();
+      // Capture files are outside the account's directory, so they must not outlive its services.
+      await this.recoverRecordings();
+    } finally {
+      clearTimeout(this.verificationTimer);
+    }
   }
 
   private async startRecording(request: RecordingRequest): Promise<void> {
@@ -195,22 +209,35 @@ export class Recorder {
     this.updatePauseNotifier();
     try {
       await recording.releaseMicrophone();
-      await this.saveDraft(recording.draft, reason);
+      const { draft } = recording;
+      await this.runSave(draft.id, reason, () => finalizeRecording(this.dependencies, draft));
     } finally {
       this.recording = null;
       this.store.setState(IDLE_STATE);
     }
   }
 
-  private async saveDraft(draft: RecordingDraft, reason: AutoSaveReason | null): Promise<void> {
+  /** Reports the outcome of `saveNote` in `store`, and schedules the verification of the audio that it wrote. */
+  private async runSave(
+    noteId: string,
+    reason: AutoSaveReason | null,
+    saveNote: () => Promise<void>,
+  ): Promise<void> {
+    const { database } = this.dependencies;
+    const getNote = () => database.getTable('notes').get(noteId);
+    const isUnsaved = (getNote()?.status ?? 'recording') === 'recording';
     try {
-      await finalizeRecording(this.dependencies, draft);
+      await saveNote();
     } catch (cause) {
-      this.store.setState({ hasUnsavedRecording: true });
-      throw createRecordingError('recording_not_saved', `Cannot finalize recording ${draft.id}`, { cause });
+      if (isUnsaved) this.store.setState({ hasUnsavedRecording: true });
+      throw createRecordingError('recording_not_saved', `Cannot finalize recording ${noteId}`, { cause });
     }
-    if (reason && this.dependencies.database.getTable('notes').get(draft.id)) {
-      this.store.setState({ autoSave: { noteId: draft.id, reason } });
-    }
+    if (reason && isUnsaved && getNote()) this.store.setState({ autoSave: { noteId, reason } });
+    if (!database.getLocalTable(RECORDING_DRAFTS).get(noteId)) return;
+    clearTimeout(this.verificationTimer);
+    this.verificationTimer = setTimeout(
+      () => runInBackground('Verifying recordings', this.recoverRecordings()),
+      VERIFICATION_DELAY_MS,
+    );
   }
 }

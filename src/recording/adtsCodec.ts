@@ -44,6 +44,13 @@ function findFrame(view: DataView, offset: number): AdtsFrame | null {
   return null;
 }
 
+/** Whether `bytes` begin with two adjacent frames, which PCM samples do not by chance. */
+export function isAdtsStream(bytes: Uint8Array): boolean {
+  const view = toDataView(bytes);
+  const frame = findFrame(view, 0);
+  return frame?.start === 0 && findFrame(view, frame.end)?.start === frame.end;
+}
+
 function readConfig(view: DataView, { start, sampleRate }: AdtsFrame): AacConfig {
   const fields = view.getUint16(start + 2);
   return {

@@ -1,5 +1,11 @@
-import type { LocalDatabase, LocalTableDefinition } from '../storage';
+import {
+  type LocalDatabase,
+  type LocalTableDefinition,
+  RECORDINGS_DIRECTORY,
+  type WriteTransaction,
+} from '../storage';
 import type { AudioCapture, CaptureFormat, FileStore } from '../types';
+import { logError } from '../utils/logError';
 import { adtsCodec } from './adtsCodec';
 import type { AudioCodec } from './audioCodec';
 import { wavCodec } from './wavCodec';
@@ -33,8 +39,24 @@ interface ChunkFile {
   payloadOffset: number;
 }
 
-export function getDraftDirectory(draft: RecordingDraft): string {
-  return `recordings/${draft.id}`;
+type DraftKey = Pick<RecordingDraft, 'id'>;
+
+export const getDraftDirectory = ({ id }: DraftKey) => `${RECORDINGS_DIRECTORY}/${id}`;
+export const getDraftCopyPath = (draft: DraftKey) => `${getDraftDirectory(draft)}/draft.json`;
+
+/** Also writes a copy beside the chunks, which leads to the capture file when the database is damaged. */
+export async function storeDraft(
+  { database, files }: RecordingStorage,
+  draft: RecordingDraft,
+  stageChanges?: (transaction: WriteTransaction) => void,
+): Promise<void> {
+  await database.runTransaction((transaction) => {
+    stageChanges?.(transaction);
+    transaction.setLocal(RECORDING_DRAFTS, draft);
+  });
+  await files
+    .writeFile(getDraftCopyPath(draft), JSON.stringify(draft))
+    .catch((error: unknown) => logError('Copying a draft', error));
 }
 
 export function getChunkPath(draft: RecordingDraft, payloadOffset: number): string {
@@ -42,7 +64,7 @@ export function getChunkPath(draft: RecordingDraft, payloadOffset: number): stri
 }
 
 /** The chunks of every segment, in playback order. */
-export async function listChunks(files: FileStore, draft: RecordingDraft): Promise<ChunkFile[]> {
+export async function listChunks(files: FileStore, draft: DraftKey): Promise<ChunkFile[]> {
   const directory = getDraftDirectory(draft);
   return (await files.listDirectory(directory))
     .flatMap(({ name, sizeBytes }) => {

@@ -3,6 +3,8 @@ import { isMicrophoneLive, Recorder } from '../recording';
 import { runInBackground } from '../utils/logError';
 import type { AccountContext } from './accountContext';
 import type { NoteServices } from './noteServices';
+import { recoverMedia } from './recoverMedia';
+import type { SyncServices } from './syncServices';
 
 interface CaptureServices {
   recorder: Recorder;
@@ -10,7 +12,7 @@ interface CaptureServices {
 }
 
 export function createCaptureServices(
-  context: AccountContext & Pick<NoteServices, 'player'>,
+  context: AccountContext & SyncServices & Pick<NoteServices, 'player'>,
 ): CaptureServices {
   const { database, files, player, onDispose } = context;
   const { audioCapture, bluetooth, clock, lifecycle, keyValueStorage } = context.dependencies;
@@ -26,7 +28,7 @@ export function createCaptureServices(
   });
   recorder.store.subscribe((state) => player.setBlocked(isMicrophoneLive(state)));
   const devices = new DeviceManager({ database, files, clock, lifecycle, transport: bluetooth });
-  runInBackground('Recovering recordings', recorder.recoverRecordings());
+  runInBackground('Recovering media', recoverMedia(context, recorder));
   onDispose(() => recorder.dispose());
   onDispose(() => devices.dispose());
   return { recorder, devices };

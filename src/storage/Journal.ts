@@ -1,127 +1,168 @@
 import { sumBy } from '@cuemark/domain';
 import type { FileStore } from '../types';
 import { logError } from '../utils/logError';
+import { quarantineFile } from './damageReports';
 import {
-  decodeChanges,
-  decodeJournal,
-  encodeHeader,
-  encodeLine,
-  type JournalContent,
+  type DatabaseFile,
+  getDatabasePath,
+  getGeneration,
+  getJournalName,
+  getSnapshotName,
+  listDatabaseFiles,
+} from './databaseFiles';
+import {
+  encodeJournal,
+  encodeSeparateLines,
+  encodeSnapshot,
+  encodeTransaction,
+  getChangeKey,
+  type JournalLine,
+  LINE_CANCELLATION,
   type RowChange,
-  SNAPSHOT_ROW_SEPARATOR,
   type SnapshotReferences,
   type StoredRow,
-  stringifyArray,
 } from './fileFormat';
-import { createStorageError } from './storageErrors';
+import type { JournalState } from './readDatabase';
+import { SpaceReserve } from './SpaceReserve';
 
-export const DATABASE_DIRECTORY = 'database';
+const TEMPORARY_PATH = getDatabasePath('journal.tmp');
+/** Bounds the text that start-up has to decode and checksum. */
+const BASE_LENGTH_LIMIT = 256 * 1024;
+/** In a large database the limit grows, so that snapshots cost a constant multiple of the changes. */
+const MAX_WRITE_AMPLIFICATION = 64;
+/** The journal has room for this many versions of its longest row, so that most of them are superseded. */
+const ROW_VERSION_COUNT = 6;
 
-const getPath = (fileName: string) => `${DATABASE_DIRECTORY}/${fileName}`;
-const getJournalName = (generation: number) => `changes.${generation}.journal`;
+const getMeanChangeLength = ({ text, changes }: JournalLine) => text.length / changes.length;
 
 /**
- * The database's files. The journal with the highest generation is current, and its header names the
- * snapshots that its lines apply to, so renaming a new journal into place commits a compaction.
+ * Writes the database's files. The journal with the highest generation is current, and its header names the
+ * snapshots that its lines apply to, so the rename of a new journal commits a compaction.
  */
 export class Journal {
-  private constructor(
+  private readonly reserve: SpaceReserve;
+  /** The journal's length at the last failed compaction. */
+  private failedLength = 0;
+
+  constructor(
     private readonly files: FileStore,
-    /** 0 until the first write. */
-    private generation: number,
-    private content: JournalContent,
-  ) {}
-
-  static async open(files: FileStore): Promise<Journal> {
-    const fileNames = (await files.listDirectory(DATABASE_DIRECTORY)).map(({ name }) => name);
-    const generation = Math.max(
-      0,
-      ...fileNames.map((name) => Number(/^changes\.(\d+)\.journal$/.exec(name)?.[1] ?? 0)),
-    );
-    if (generation > 0) {
-      const path = getPath(getJournalName(generation));
-      return new Journal(files, generation, decodeJournal(await files.readText(path), path));
-    }
-    if (fileNames.some((name) => name.endsWith('.snapshot'))) {
-      throw createStorageError('database_unreadable', `${DATABASE_DIRECTORY} has snapshots but no journal`);
-    }
-    return new Journal(files, 0, { snapshots: {}, lines: [], hasTornLine: false });
+    private state: JournalState,
+  ) {
+    this.reserve = new SpaceReserve(files);
   }
 
-  get lineCount(): number {
-    return this.content.lines.length;
+  get lines(): readonly JournalLine[] {
+    return this.state.lines;
   }
 
-  get length(): number {
-    return sumBy(this.content.lines, (line) => line.length);
+  get needsCompaction(): boolean {
+    const snapshotLength = sumBy(Object.values(this.state.snapshots), ({ length }) => length);
+    const rowLength = this.lines.reduce((longest, line) => Math.max(longest, getMeanChangeLength(line)), 0);
+    const limit = Math.max(BASE_LENGTH_LIMIT, snapshotLength / MAX_WRITE_AMPLIFICATION);
+    return this.length > this.failedLength + limit + ROW_VERSION_COUNT * rowLength;
   }
 
-  readChanges(): RowChange[] {
-    return this.content.lines.flatMap(decodeChanges);
+  private get length(): number {
+    return sumBy(this.lines, ({ text }) => text.length);
   }
 
-  /** Returns each table's unparsed snapshot. */
-  async readSnapshots(): Promise<Map<string, string>> {
-    const entries = Object.entries(this.content.snapshots).map(async ([tableName, { fileName, length }]) => {
-      const text = await this.files.readText(getPath(fileName));
-      if (text.length !== length || !text.endsWith(']')) {
-        throw createStorageError(
-          'database_unreadable',
-          `${fileName} is not a JSON array of length ${length}`,
-        );
-      }
-      return [tableName, text] as const;
-    });
-    return new Map(await Promise.all(entries));
+  /** Stores a new or salvaged database. */
+  async createFileIfNeeded(): Promise<void> {
+    if (this.state.fileStatus === 'unwritten') await this.startGeneration({}, this.state.lines);
   }
 
   async appendChanges(changes: readonly RowChange[]): Promise<void> {
-    const line = encodeLine(await stringifyArray(changes));
-    if (this.generation === 0 || this.content.hasTornLine) await this.startGeneration();
-    try {
-      await this.files.appendFile(getPath(getJournalName(this.generation)), line);
-    } catch (error) {
-      // The file may now end with any part of the line, and FileStore cannot truncate.
-      this.content.hasTornLine = true;
-      await this.startGeneration().catch((repairError: unknown) => logError('Journal repair', repairError));
-      throw error;
+    const line = await encodeTransaction(changes);
+    await this.reserve.runWrite(async () => {
+      await this.createFileIfNeeded();
+      const { state } = this;
+      const text = state.fileStatus === 'torn' ? LINE_CANCELLATION + line.text : line.text;
+      state.fileStatus = 'torn';
+      await this.files.appendFile(getDatabasePath(getJournalName(state.generation)), text);
+      state.fileStatus = 'intact';
+    });
+    this.state.lines.push(line);
+  }
+
+  /** Rewrites the journal with only the last change of each row, if that halves it. */
+  async removeSupersededChanges(): Promise<void> {
+    const entryByKey = new Map<string, { change: RowChange; length: number }>();
+    for (const line of this.lines) {
+      const length = getMeanChangeLength(line);
+      for (const change of line.changes) entryByKey.set(getChangeKey(change), { change, length });
     }
-    this.content.lines.push(line);
+    const entries = [...entryByKey.values()];
+    if (sumBy(entries, ({ length }) => length) > this.length / 2) return;
+    await this.startGeneration({}, await encodeSeparateLines(entries.map(({ change }) => change)));
   }
 
   /** Writes files that nothing refers to yet, so it may run concurrently with `appendChanges`. */
   async writeSnapshots(rowsByTableName: Map<string, readonly StoredRow[]>): Promise<SnapshotReferences> {
     const snapshots: SnapshotReferences = {};
     for (const [tableName, rows] of rowsByTableName) {
-      const fileName = `${encodeURIComponent(tableName)}.${this.generation + 1}.snapshot`;
-      const text = await stringifyArray(rows, SNAPSHOT_ROW_SEPARATOR);
-      await this.files.writeFile(getPath(fileName), text);
+      const fileName = getSnapshotName(tableName, this.state.generation + 1);
+      const text = await encodeSnapshot(rows);
+      await this.files.writeFile(getDatabasePath(fileName), text);
       snapshots[tableName] = { fileName, length: text.length };
     }
     return snapshots;
   }
 
-  /** Replaces the first `coveredLineCount` lines with `snapshots`, then removes the obsolete files. */
-  async commitSnapshots(snapshots: SnapshotReferences, coveredLineCount: number): Promise<void> {
-    await this.startGeneration(
-      { ...this.content.snapshots, ...snapshots },
-      this.content.lines.slice(coveredLineCount),
-    );
-    const currentNames = new Set(Object.values(this.content.snapshots).map(({ fileName }) => fileName));
-    currentNames.add(getJournalName(this.generation));
-    for (const { name } of await this.files.listDirectory(DATABASE_DIRECTORY)) {
-      if (!currentNames.has(name)) await this.files.removePath(getPath(name));
-    }
+  /** Replaces the first `coveredLineCount` lines with `snapshots`. */
+  commitSnapshots(snapshots: SnapshotReferences, coveredLineCount: number): Promise<void> {
+    return this.startGeneration(snapshots, this.lines.slice(coveredLineCount));
   }
 
-  private async startGeneration(
-    snapshots = this.content.snapshots,
-    lines = this.content.lines,
-  ): Promise<void> {
-    const temporaryPath = getPath('journal.tmp');
-    await this.files.writeFile(temporaryPath, encodeHeader(snapshots) + lines.join(''));
-    await this.files.moveFile(temporaryPath, getPath(getJournalName(this.generation + 1)));
-    this.generation += 1;
-    this.content = { snapshots, lines, hasTornLine: false };
+  /** Frees the space that a failed compaction took, and postpones the next one. */
+  async abortCompaction(): Promise<void> {
+    this.failedLength = this.length;
+    await this.removeFiles(({ generation }) => generation > this.state.generation);
+  }
+
+  private async startGeneration(newSnapshots: SnapshotReferences, lines: JournalLine[]): Promise<void> {
+    const previousState = this.state;
+    const generation = previousState.generation + 1;
+    const snapshots = { ...previousState.snapshots, ...newSnapshots };
+    try {
+      await this.files.writeFile(TEMPORARY_PATH, encodeJournal(snapshots, lines));
+      await this.files.moveFile(TEMPORARY_PATH, getDatabasePath(getJournalName(generation)));
+    } catch (error) {
+      await this.files.removePath(TEMPORARY_PATH);
+      throw error;
+    }
+    this.failedLength = 0;
+    this.state = { generation, snapshots, lines, fileStatus: 'intact' };
+    await this.removeObsoleteFiles(previousState).catch((error: unknown) =>
+      logError('Removing database files', error),
+    );
+  }
+
+  /**
+   * Without fsync, a power cut can damage the newest files. So the previous journal stays, and so do the journal
+   * and the snapshots that the newest snapshots were compacted from.
+   */
+  private async removeObsoleteFiles({
+    snapshots: previousSnapshots,
+    damagedFileNames = [],
+  }: JournalState): Promise<void> {
+    for (const fileName of damagedFileNames) await quarantineFile(this.files, getDatabasePath(fileName));
+    // The remaining files are what the salvaged journal was built from.
+    if (damagedFileNames.length > 0) return;
+    const { generation: currentGeneration, snapshots } = this.state;
+    const snapshotGeneration = Math.max(0, ...Object.values(snapshots).map(getGeneration));
+    await this.removeFiles(({ generation, tableName }) => {
+      if (tableName === null)
+        return generation < currentGeneration - 1 && generation !== snapshotGeneration - 1;
+      const isUncommitted = generation > getGeneration(snapshots[tableName]);
+      return (
+        isUncommitted ||
+        (snapshotGeneration === currentGeneration && generation < getGeneration(previousSnapshots[tableName]))
+      );
+    });
+  }
+
+  private async removeFiles(isObsolete: (file: DatabaseFile) => boolean): Promise<void> {
+    for (const { fileName } of (await listDatabaseFiles(this.files)).filter(isObsolete))
+      await this.files.removePath(getDatabasePath(fileName));
   }
 }

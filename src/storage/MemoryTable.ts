@@ -2,8 +2,8 @@ import type { Unsubscribe } from '../types';
 import { logError } from '../utils/logError';
 import { TimeSlicer } from '../utils/TimeSlicer';
 import type { Table } from './localDatabase';
-import type { SnapshotReader } from './SnapshotReader';
 
+const LOAD_BATCH_SIZE = 256;
 const NO_ROWS: readonly never[] = [];
 
 /** Rows by id, with an array view that keeps its identity until a row changes. */
@@ -37,16 +37,19 @@ function setIndexedRow<Row extends { id: string }>(
 }
 
 interface StoredContent<Row extends { id: string }> {
-  snapshot: SnapshotReader<Row>;
+  /** The snapshot. */
+  rows: readonly Row[];
   /** Journalled after the snapshot, oldest first. A null row is a removal. */
   changes: readonly { id: string; row: Row | null }[];
+  prepareRow: (row: Row) => Row;
 }
 
-/** A table that is parsed on demand, so that start-up parses only what the first screen reads. */
+/** A table that is loaded on demand, so that start-up prepares only what the first screen reads. */
 export class MemoryTable<Row extends { id: string }> implements Table<Row> {
   private readonly content = new RowSet<Row>();
   private readonly indexes = new Map<keyof Row, Index<Row>>();
   private readonly listeners = new Set<(changedIds: readonly string[]) => void>();
+  private loadedRowCount = 0;
 
   /** `unloadedContent` becomes null once every row is in `content`. */
   constructor(private unloadedContent: StoredContent<Row> | null) {}
@@ -101,23 +104,19 @@ export class MemoryTable<Row extends { id: string }> implements Table<Row> {
     }
   }
 
-  /** Throws `database_unreadable` for a damaged snapshot. */
-  loadRows(): void {
-    while (this.unloadedContent) this.loadBatch();
-  }
-
   private loadContent(): RowSet<Row> {
-    this.loadRows();
+    while (this.unloadedContent) this.loadBatch();
     return this.content;
   }
 
   /** Returns whether batches remain. */
   private loadBatch(): boolean {
     if (!this.unloadedContent) return false;
-    const { snapshot, changes } = this.unloadedContent;
-    for (const row of snapshot.readBatch()) this.content.setRow(row.id, row);
-    if (!snapshot.isFinished) return true;
-    for (const { id, row } of changes) this.content.setRow(id, row);
+    const { rows, changes, prepareRow } = this.unloadedContent;
+    for (const row of rows.slice(this.loadedRowCount, (this.loadedRowCount += LOAD_BATCH_SIZE)))
+      this.content.setRow(row.id, prepareRow(row));
+    if (this.loadedRowCount < rows.length) return true;
+    for (const { id, row } of changes) this.content.setRow(id, row && prepareRow(row));
     this.unloadedContent = null;
     return false;
   }

@@ -1,22 +1,23 @@
-import { groupBy } from '@cuemark/domain';
+import { groupBy, hasErrorCode } from '@cuemark/domain';
 import { Mutex } from 'async-mutex';
 import type { FileStore } from '../types';
 import { logError } from '../utils/logError';
+import { listDatabaseFiles } from './databaseFiles';
 import type { RowChange, StoredRow } from './fileFormat';
 import { Journal } from './Journal';
 import { MemoryTable } from './MemoryTable';
-import { SnapshotReader } from './SnapshotReader';
+import { readDatabase } from './readDatabase';
+import { addRowDefaults } from './rowDefaults';
+import { salvageDatabase } from './salvageDatabase';
 import { createStorageError } from './storageErrors';
-
-/** Bounds the text that start-up has to checksum and parse. */
-const MAX_JOURNAL_LENGTH = 256 * 1024;
 
 const groupByTableName = (changes: readonly RowChange[]) => groupBy(changes, ([tableName]) => tableName);
 
-function createTable(name: string, snapshot = '[]', changes: readonly RowChange[] = []) {
+function createTable(name: string, rows: readonly StoredRow[] = [], changes: readonly RowChange[] = []) {
   return new MemoryTable<StoredRow>({
-    snapshot: new SnapshotReader(name, snapshot),
+    rows,
     changes: changes.map(([, id, row]) => ({ id, row })),
+    prepareRow: (row) => addRowDefaults(name, row),
   });
 }
 
@@ -24,22 +25,27 @@ function createTable(name: string, snapshot = '[]', changes: readonly RowChange[
 export class RowStore {
   private readonly writeMutex = new Mutex();
   private readonly tables = new Map<string, MemoryTable<StoredRow>>();
-  /** Tables with changes that their snapshot lacks. */
-  private readonly dirtyTableNames = new Set<string>();
   private compaction: Promise<void> | null = null;
   private isClosed = false;
 
   private constructor(private readonly journal: Journal) {}
 
   static async open(files: FileStore): Promise<RowStore> {
-    const journal = await Journal.open(files);
-    const snapshots = await journal.readSnapshots();
-    const changes = groupByTableName(journal.readChanges());
-    const store = new RowStore(journal);
-    for (const name of new Set([...snapshots.keys(), ...changes.keys()])) {
-      store.tables.set(name, createTable(name, snapshots.get(name), changes.get(name)));
-      if (changes.has(name)) store.dirtyTableNames.add(name);
-    }
+    const databaseFiles = await listDatabaseFiles(files);
+    const { journal, rowsByTableName } = await readDatabase(files, databaseFiles).catch((error: unknown) => {
+      if (hasErrorCode(error, 'database_too_new')) throw error;
+      logError('Reading the database', error);
+      return salvageDatabase(files, databaseFiles);
+    });
+    const store = new RowStore(new Journal(files, journal));
+    const changes = store.getJournalChanges();
+    for (const name of new Set([...rowsByTableName.keys(), ...changes.keys()]))
+      store.tables.set(name, createTable(name, rowsByTableName.get(name), changes.get(name)));
+    // On a full disk the salvaged rows stay in memory, and the next write stores them.
+    if (databaseFiles.length > 0)
+      await store.journal
+        .createFileIfNeeded()
+        .catch((error: unknown) => logError('Storing salvaged rows', error));
     return store;
   }
 
@@ -59,17 +65,14 @@ export class RowStore {
     await this.writeMutex.runExclusive(async () => {
       const changes = await prepareChanges();
       if (changes.length === 0) return;
-      // A damaged snapshot must refuse the transaction before it is journalled.
-      for (const [name] of changes) this.getTable(name).loadRows();
       await this.journal.appendChanges(changes).catch((cause: unknown) => {
         throw createStorageError('save_failed', `Appending ${changes.length} changes failed`, { cause });
       });
       for (const [name, id, row] of changes) this.getTable(name).setRow(id, row);
       for (const [name, tableChanges] of groupByTableName(changes)) {
-        this.dirtyTableNames.add(name);
         this.getTable(name).notifyListeners(tableChanges.map(([, id]) => id));
       }
-      if (!this.compaction && this.journal.length > MAX_JOURNAL_LENGTH) {
+      if (!this.compaction && this.journal.needsCompaction) {
         this.compaction = this.compactJournal().finally(() => (this.compaction = null));
       }
     });
@@ -81,25 +84,33 @@ export class RowStore {
     await this.compaction;
   }
 
-  /** Captures the rows between two commits, then writes them without holding up later ones. */
+  private getJournalChanges(): Map<string, RowChange[]> {
+    return groupByTableName(this.journal.lines.flatMap(({ changes }) => changes));
+  }
+
+  /** Repeated edits of a few rows, as in typing, are compacted without rewriting their tables. */
   private async compactJournal(): Promise<void> {
-    let tableNames: string[] = [];
+    const { journal, writeMutex } = this;
     try {
-      while (this.journal.length > MAX_JOURNAL_LENGTH) {
-        const { rows, coveredLineCount } = await this.writeMutex.runExclusive(() => {
-          tableNames = [...this.dirtyTableNames];
-          this.dirtyTableNames.clear();
-          return {
-            rows: new Map(tableNames.map((name) => [name, this.getTable(name).getAll()])),
-            coveredLineCount: this.journal.lineCount,
-          };
-        });
-        const snapshots = await this.journal.writeSnapshots(rows);
-        await this.writeMutex.runExclusive(() => this.journal.commitSnapshots(snapshots, coveredLineCount));
+      while (journal.needsCompaction) {
+        await writeMutex.runExclusive(() => journal.removeSupersededChanges());
+        if (journal.needsCompaction) await this.replaceSnapshots();
       }
     } catch (error) {
-      for (const name of tableNames) this.dirtyTableNames.add(name);
       logError('Database compaction', error);
+      await journal
+        .abortCompaction()
+        .catch((abortError: unknown) => logError('Aborting a compaction', abortError));
     }
+  }
+
+  /** Captures the changed tables between two commits, then writes them without holding up later ones. */
+  private async replaceSnapshots(): Promise<void> {
+    const { rows, coveredLineCount } = await this.writeMutex.runExclusive(() => ({
+      rows: new Map([...this.getJournalChanges().keys()].map((name) => [name, this.getTable(name).getAll()])),
+      coveredLineCount: this.journal.lines.length,
+    }));
+    const snapshots = await this.journal.writeSnapshots(rows);
+    await this.writeMutex.runExclusive(() => this.journal.commitSnapshots(snapshots, coveredLineCount));
   }
 }

@@ -16,6 +16,7 @@ import type { RowChange, StoredRow } from './fileFormat';
 import { findChildren } from './findChildren';
 import type { LocalTableDefinition, ReplicaTransaction } from './localDatabase';
 import { LOCAL_TABLE_PREFIX } from './localTableNames';
+import { PENDING_FILE_REMOVALS } from './mediaPaths';
 import type { RowStore } from './RowStore';
 import { createQueueEntry, getQueueEntryId, SYNC_QUEUE } from './syncQueue';
 
@@ -93,6 +94,8 @@ export class StagedTransaction implements ReplicaTransaction {
   }
 
   setRecord(name: CollectionName, id: string, record: SyncRecord | null): void {
+    if (!record && (name === 'notes' || name === 'attachments') && this.getRecord(name, id))
+      this.setLocal(PENDING_FILE_REMOVALS, { id });
     this.setRow(name, id, record && addFieldDefaults(name, record));
   }
 

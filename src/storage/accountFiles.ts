@@ -16,6 +16,7 @@ export function createAccountFileStore(files: FileStore, ownerId: string): FileS
   };
   return {
     getSize: async (path) => files.getSize(resolvePath(path)),
+    getModifiedAt: async (path) => files.getModifiedAt(resolvePath(path)),
     readBytes: async (path, range) => files.readBytes(resolvePath(path), range),
     readText: async (path) => files.readText(resolvePath(path)),
     writeFile: async (path, content) => files.writeFile(resolvePath(path), content),

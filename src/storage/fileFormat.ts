@@ -1,12 +1,11 @@
 import { str as computeCrc32 } from 'crc-32';
 import { mapInSlices } from '../utils/mapInSlices';
-import { addRowDefaults } from './rowDefaults';
 import { createStorageError } from './storageErrors';
 
 const FORMAT_VERSION = 1;
 const CHECKSUM_LENGTH = 8;
-/** `JSON.stringify` escapes line breaks, so this occurs only between rows. A plain comma is also valid. */
-export const SNAPSHOT_ROW_SEPARATOR = ',\n';
+/** ASCII CAN, which JSON escapes. It ends a torn line, because `FileStore` cannot truncate. */
+export const LINE_CANCELLATION = '\x18\n';
 
 export interface StoredRow {
   id: string;
@@ -17,7 +16,7 @@ export type RowChange = [tableName: string, id: string, row: StoredRow | null];
 
 export interface SnapshotReference {
   fileName: string;
-  /** In UTF-16 code units. Detects truncation without parsing. */
+  /** In UTF-16 code units. */
   length: number;
 }
 export type SnapshotReferences = Record<string, SnapshotReference>;
@@ -25,73 +24,105 @@ export type SnapshotReferences = Record<string, SnapshotReference>;
 interface JournalHeader {
   formatVersion: number;
   snapshots: SnapshotReferences;
+  /** Lines that were written together with the header, so that no crash can tear them. */
+  lineCount?: number;
 }
 
-export interface JournalContent {
-  snapshots: SnapshotReferences;
-  /** One encoded line per transaction. */
-  lines: string[];
+/** One atomic group of changes. */
+export interface JournalLine {
+  text: string;
+  changes: readonly RowChange[];
+}
+
+export interface DecodedJournal {
+  /** Null when the header is damaged. */
+  snapshots: SnapshotReferences | null;
+  lines: JournalLine[];
   hasTornLine: boolean;
+  /** Index in `lines` at which the first damaged line is missing; null without damage. */
+  damageIndex: number | null;
 }
 
-function computeChecksum(json: string): string {
-  return (computeCrc32(json) >>> 0).toString(16).padStart(CHECKSUM_LENGTH, '0');
-}
-
-function getPayload(line: string): string {
-  return line.slice(CHECKSUM_LENGTH + 1, -1);
-}
-
-function isIntact(line: string): boolean {
-  return line.endsWith('\n') && line.startsWith(`${computeChecksum(getPayload(line))} `);
-}
+const computeChecksum = (json: string) =>
+  (computeCrc32(json) >>> 0).toString(16).padStart(CHECKSUM_LENGTH, '0');
+const getPayload = (text: string) => text.slice(CHECKSUM_LENGTH + 1, -1);
+export const getChangeKey = ([tableName, id]: RowChange) => `${tableName}/${id}`;
 
 export function encodeLine(json: string): string {
   return `${computeChecksum(json)} ${json}\n`;
 }
 
-export function encodeHeader(snapshots: SnapshotReferences): string {
-  return encodeLine(JSON.stringify({ formatVersion: FORMAT_VERSION, snapshots } satisfies JournalHeader));
+export function encodeJournal(snapshots: SnapshotReferences, lines: readonly JournalLine[]): string {
+  const header: JournalHeader = { formatVersion: FORMAT_VERSION, snapshots, lineCount: lines.length };
+  return encodeLine(JSON.stringify(header)) + lines.map(({ text }) => text).join('');
 }
 
 /** Encodes `items` as JSON without blocking the event loop for a long array. */
-export async function stringifyArray(items: readonly unknown[], separator = ','): Promise<string> {
+async function stringifyArray(items: readonly unknown[], separator: string): Promise<string> {
   return `[${(await mapInSlices(items, (item) => JSON.stringify(item))).join(separator)}]`;
 }
 
-export function decodeChanges(line: string): RowChange[] {
-  const changes = JSON.parse(getPayload(line)) as RowChange[];
-  return changes.map(([tableName, id, row]) => [tableName, id, row && addRowDefaults(tableName, row)]);
+export async function encodeTransaction(changes: readonly RowChange[]): Promise<JournalLine> {
+  return { text: encodeLine(await stringifyArray(changes, ',')), changes };
 }
 
-/** A crash can damage only the last line. Damage anywhere else throws `database_unreadable`. */
-export function decodeJournal(text: string, path: string): JournalContent {
-  const segments = text.split('\n');
-  const unterminatedLine = segments.pop();
-  const [headerLine = '', ...lines] = segments.map((segment) => `${segment}\n`);
-  if (unterminatedLine) lines.push(unterminatedLine);
-
-  if (!isIntact(headerLine)) throw createStorageError('database_unreadable', `${path} has an invalid header`);
-  const { formatVersion, snapshots } = JSON.parse(getPayload(headerLine)) as JournalHeader;
-  if (formatVersion > FORMAT_VERSION) {
-    throw createStorageError('database_too_new', `formatVersion ${formatVersion} exceeds ${FORMAT_VERSION}`);
-  }
-
-  const corruptLineIndex = lines.findIndex((line) => !isIntact(line));
-  if (corruptLineIndex === -1) return { snapshots, lines, hasTornLine: false };
-  if (corruptLineIndex < lines.length - 1) {
-    throw createStorageError(
-      'database_unreadable',
-      `${path} line ${corruptLineIndex + 2} fails its checksum`,
-    );
-  }
-  return { snapshots, lines: lines.slice(0, -1), hasTornLine: true };
+/** A line for each change, so that damage to one loses no other. */
+export function encodeSeparateLines(changes: readonly RowChange[]): Promise<JournalLine[]> {
+  return mapInSlices(changes, (change) => ({
+    text: encodeLine(JSON.stringify([change])),
+    changes: [change],
+  }));
 }
 
-export function decodeSnapshot(text: string, tableName: string): StoredRow[] {
+/** One row per line: `JSON.stringify` escapes the line breaks within a row. */
+export function encodeSnapshot(rows: readonly StoredRow[]): Promise<string> {
+  return stringifyArray(rows, ',\n');
+}
+
+/** A line that a crash or a failed write cut short is not damage. It can end inside a character. */
+export function decodeJournal(bytes: Uint8Array): DecodedJournal {
+  const segments = new TextDecoder().decode(bytes).split('\n');
+  const unterminatedText = segments.pop() ?? '';
+  const lines: JournalLine[] = [];
+  let header: JournalHeader | undefined;
+  let damageIndex: number | null = null;
+  for (const segment of segments) {
+    // Zeros can have replaced the previous line with its line break.
+    const text = `${segment.slice(segment.lastIndexOf('\0') + 1)}\n`;
+    const payload = getPayload(text);
+    const isIntact = text.startsWith(`${computeChecksum(payload)} `);
+    if (segment.includes('\0') || !(isIntact || text.endsWith(LINE_CANCELLATION)))
+      damageIndex ??= lines.length;
+    if (!isIntact) continue;
+    if (payload.startsWith('{')) header = JSON.parse(payload) as JournalHeader;
+    else lines.push({ text, changes: JSON.parse(payload) as RowChange[] });
+    if (header && header.formatVersion > FORMAT_VERSION) {
+      throw createStorageError(
+        'database_too_new',
+        `formatVersion ${header.formatVersion} exceeds ${FORMAT_VERSION}`,
+      );
+    }
+  }
+  if (!header || unterminatedText.includes('\0') || lines.length < (header.lineCount ?? 0))
+    damageIndex ??= lines.length;
+  return { snapshots: header?.snapshots ?? null, lines, hasTornLine: unterminatedText !== '', damageIndex };
+}
+
+/** Null unless `text` is a JSON array. */
+export function decodeSnapshot(text: string): StoredRow[] | null {
   try {
-    return (JSON.parse(text) as StoredRow[]).map((row) => addRowDefaults(tableName, row));
-  } catch (cause) {
-    throw createStorageError('database_unreadable', `Snapshot of ${tableName} is not valid JSON`, { cause });
+    const rows: unknown = JSON.parse(text);
+    return Array.isArray(rows) ? (rows as StoredRow[]) : null;
+  } catch {
+    return null;
   }
+}
+
+/** The rows of a damaged snapshot whose own line is intact. */
+export function salvageSnapshot(text: string): StoredRow[] {
+  return text
+    .slice(1)
+    .split('\n')
+    .flatMap((line) => (line.startsWith('{') && decodeSnapshot(`[${line.slice(0, -1)}]`)) || [])
+    .filter(({ id }) => typeof id === 'string');
 }

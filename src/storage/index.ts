@@ -1,7 +1,9 @@
 export * from './accountFiles';
+export * from './damageReports';
+export { DATABASE_DIRECTORY } from './databaseFiles';
 export * from './findChildren';
-export { DATABASE_DIRECTORY } from './Journal';
 export type * from './localDatabase';
+export * from './localTableNames';
 export * from './mediaPaths';
 export * from './openLocalDatabase';
 export * from './storageErrors';

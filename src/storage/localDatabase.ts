@@ -8,7 +8,7 @@ export interface Table<Row> {
   /** Uses an index on `field`, built on first use. */
   findBy<Field extends keyof Row>(field: Field, value: Row[Field]): readonly Row[];
   subscribe(listener: (changedIds: readonly string[]) => void): Unsubscribe;
-  /** Parses the stored rows in time slices; otherwise the first query parses them all at once. */
+  /** Loads the stored rows in time slices; otherwise the first query loads them all at once. */
   preload(): Promise<void>;
 }
 

@@ -13,7 +13,7 @@ export interface LocalDatabaseOptions {
   clock: Pick<Clock, 'now'>;
 }
 
-/** Opening never changes a file. Rejects with `database_unreadable` or `database_too_new`. */
+/** Salvages a damaged database. Rejects with `database_too_new`, or `database_unreadable` when `files` fails. */
 export async function openLocalDatabase({
   files,
   ownerId,

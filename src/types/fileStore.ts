@@ -14,8 +14,11 @@ export interface ByteRange {
 export interface FileStore {
   /** Null when the file does not exist. */
   getSize(path: string): Promise<number | null>;
+  /** Epoch milliseconds of the file's last write; null when that is unknown. */
+  getModifiedAt(path: string): Promise<number | null>;
   /** A `range` past the end returns the bytes that exist. Rejects when the file does not exist. */
   readBytes(path: string, range?: ByteRange): Promise<Uint8Array>;
+  /** Can reject for invalid UTF-8. Decode `readBytes` where a part of a damaged file is of use. */
   readText(path: string): Promise<string>;
   /** Replaces the content. Not atomic: a crash can leave the file empty or truncated. */
   writeFile(path: string, content: Uint8Array | string): Promise<void>;

@@ -17,6 +17,7 @@ export type StackParamList = {
   Welcome: undefined;
   SignIn: undefined;
   Storage: undefined;
+  Recovery: undefined;
   BusinessCard: undefined;
   Legal: { page: 'privacy' | 'terms' | 'licenses' };
   Sync: undefined;

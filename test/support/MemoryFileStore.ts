@@ -13,12 +13,17 @@ export class MemoryFileStore implements FileStore {
     return this.contentByPath.get(path)?.length ?? null;
   }
 
+  async getModifiedAt(path: string) {
+    return this.contentByPath.has(path) ? Date.now() : null;
+  }
+
   async readBytes(path: string, range?: ByteRange) {
     return this.getContent(path).slice(range?.offset, range && range.offset + range.length);
   }
 
+  /** Rejects invalid UTF-8, as iOS does. */
   async readText(path: string) {
-    return new TextDecoder().decode(this.getContent(path));
+    return new TextDecoder('utf-8', { fatal: true }).decode(this.getContent(path));
   }
 
   async writeFile(path: string, content: Uint8Array | string) {

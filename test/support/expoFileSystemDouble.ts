@@ -4,7 +4,14 @@ import path from 'node:path';
 import { fileURLToPath, pathToFileURL } from 'node:url';
 
 // expo-file-system on a temporary directory. Like the native module, it creates no parent directory unasked,
-// refuses to replace a destination without `overwrite`, and throws when deleting a missing entry.
+// refuses to replace a destination without `overwrite`, and throws when deleting a missing entry. As on iOS,
+// `text()` throws for invalid UTF-8, and appending with `write()` on a full disk ends the process.
+
+export const nativeProcess = { hasCrashed: false };
+
+function assertDiskSpace() {
+  if (Paths.availableDiskSpace === 0) throw new Error('No space left on device');
+}
 
 type PathPart = string | Entry;
 
@@ -70,7 +77,13 @@ export class File extends Entry {
     fs.writeFileSync(this.diskPath, '', { flag: 'wx' });
   }
 
+  get lastModified() {
+    return this.stats?.mtime.getTime() ?? null;
+  }
+
   write(content: string | Uint8Array, { append = false } = {}) {
+    if (append && this.exists && Paths.availableDiskSpace === 0) nativeProcess.hasCrashed = true;
+    assertDiskSpace();
     fs.writeFileSync(this.diskPath, content, { flag: append ? 'a' : 'w' });
   }
 
@@ -79,17 +92,22 @@ export class File extends Entry {
   }
 
   async text() {
-    return fs.readFileSync(this.diskPath, 'utf8');
+    return new TextDecoder('utf-8', { fatal: true }).decode(fs.readFileSync(this.diskPath));
   }
 
-  open() {
-    const descriptor = fs.openSync(this.diskPath, 'r');
+  open(mode: string) {
+    if (!this.exists) throw new Error(`${this.uri} does not exist`);
+    const descriptor = fs.openSync(this.diskPath, { r: 'r', wa: 'a', wt: 'w' }[mode]);
     return {
       offset: 0,
       size: this.size,
       readBytes(length: number) {
         const bytes = new Uint8Array(length);
         return bytes.subarray(0, fs.readSync(descriptor, bytes, 0, length, this.offset));
+      },
+      writeBytes(bytes: Uint8Array) {
+        assertDiskSpace();
+        fs.writeSync(descriptor, bytes);
       },
       close: () => fs.closeSync(descriptor),
     };
@@ -105,7 +123,7 @@ export class File extends Entry {
   }
 }
 
-export const FileMode = { ReadOnly: 'r' };
+export const FileMode = { ReadOnly: 'r', Append: 'wa', Truncate: 'wt' };
 
 const createTemporaryDirectory = () => new Directory(fs.mkdtempSync(path.join(tmpdir(), 'cuemark-files-')));
 

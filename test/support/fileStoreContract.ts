@@ -21,6 +21,7 @@ export async function observeFileStore(files: FileStore) {
     Array.from(await files.readBytes('contract/nested/bytes.bin', { offset, length }));
   const afterWrites = {
     text: await files.readText('contract/text.txt'),
+    hasModificationTime: (await files.getModifiedAt('contract/text.txt')) > Date.UTC(2020),
     ranges: [await readRange(1, 2), await readRange(3, 100), await readRange(50, 1)],
     entries: await listSorted('contract'),
   };
@@ -50,6 +51,7 @@ export async function observeFileStore(files: FileStore) {
 export const EXPECTED_FILE_STORE_OBSERVATIONS = {
   afterWrites: {
     text: 'café 会议',
+    hasModificationTime: true,
     ranges: [[2, 3], [4, 5], []],
     entries: [
       { name: 'nested', isDirectory: true, sizeBytes: 0 },

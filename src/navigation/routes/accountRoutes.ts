@@ -1,6 +1,7 @@
 import { BusinessCardScreen } from '../../screens/BusinessCardScreen';
 import { LegalScreen } from '../../screens/LegalScreen';
 import { MeScreen } from '../../screens/MeScreen';
+import { RecoveryScreen } from '../../screens/RecoveryScreen';
 import { SignInScreen } from '../../screens/SignInScreen';
 import { StorageScreen } from '../../screens/StorageScreen';
 import { WelcomeScreen } from '../../screens/WelcomeScreen';
@@ -11,6 +12,7 @@ export const accountRoutes = {
   Welcome: () => WelcomeScreen,
   SignIn: () => SignInScreen,
   Storage: () => StorageScreen,
+  Recovery: () => RecoveryScreen,
   BusinessCard: () => BusinessCardScreen,
   Legal: () => LegalScreen,
 } satisfies RouteTable;

@@ -11,6 +11,7 @@ import { listLibraryNotes } from '../../notes';
 import { ImportSheet } from './ImportSheet';
 import { ImportStatus } from './ImportStatus';
 import { NoteBrowser } from './NoteBrowser';
+import { RecoveryBanner } from './RecoveryBanner';
 
 export function NotesScreen() {
   const navigation = useNavigation();
@@ -35,6 +36,7 @@ export function NotesScreen() {
       }
       floating={<FloatingButton icon={Mic} label="Record" onPress={() => navigation.navigate('Recorder')} />}
     >
+      <RecoveryBanner />
       <ImportStatus />
       {notes.length > 0 ? (
         <NoteBrowser

@@ -3,6 +3,7 @@ import { Button, Card, SectionHeading, Stack, Text } from '../../components';
 import { sumAudioBytes, type StorageItem, type StorageUsage } from '../../storageUsage';
 import { useTheme } from '../../theme';
 import { formatFileSize } from '../../utils/format';
+import { DamagedFilesItem } from './DamagedFilesItem';
 import { useStyles } from './StorageScreen.styles';
 import { useNonMediaBytes } from './useNonMediaBytes';
 
@@ -76,6 +77,7 @@ export function StorageSummary({ usage, busy, onRemoveAudio }: StorageSummaryPro
           </Text>
         )}
       </Card>
+      <DamagedFilesItem />
       {usage.items.length > 0 && <SectionHeading title="Largest first" />}
     </View>
   );

@@ -97,6 +97,7 @@ export const ROUTE_CASES_BY_AREA: Record<string, RouteCase[]> = {
     { route: 'Welcome', expectedText: 'Cuemark' },
     { route: 'SignIn', expectedText: 'Send code' },
     { route: 'Storage', expectedText: 'Storage' },
+    { route: 'Recovery', expectedText: 'Nothing to review' },
     { route: 'BusinessCard', expectedText: 'Business card' },
     { route: 'Legal', getParams: () => ({ page: 'privacy' }), expectedText: 'Privacy policy' },
     { route: 'Sync', expectedText: 'Sync' },

@@ -42,11 +42,12 @@ test('merges an edit that arrives while there is unsaved text', async () => {
 
 test('keeps the text after a failed save and stores it on retry', async () => {
   const { files, draft, notes } = await createFixture({ body: 'old' });
-  jest.spyOn(files, 'appendFile').mockRejectedValueOnce(new Error('disk full'));
+  const appendFile = jest.spyOn(files, 'appendFile').mockRejectedValue(new Error('disk full'));
   draft.editDraft({ body: 'new' });
 
   expect(await draft.saveDraft()).toBe(false);
   expect(draft.store.getState()).toMatchObject({ status: 'failed', body: 'new' });
+  appendFile.mockRestore();
   expect(await draft.saveDraft()).toBe(true);
   expect(notes.get('a').body).toBe('new');
 });

@@ -2,7 +2,10 @@ import fc from 'fast-check';
 import { createHash } from 'node:crypto';
 import { CODECS } from '../../../src/recording/recordingDraft';
 import type { FileStore } from '../../../src/types';
+import { storePulledRecords } from '../../support/createTestDatabase';
 import { installPhone, type SimulatedPhone } from '../../support/expoRecorderDouble';
+import { FILE_DAMAGE } from '../../support/fileDamage';
+import { limitDiskSpace } from '../../support/limitDiskSpace';
 import { expectGaplessAudio, launchRecorder, REQUEST, SOURCES } from './recorderHarness';
 
 /** Only the frame that the native recorder had partly written can be missing. */
@@ -85,9 +88,16 @@ function createRecordingSteps(phone: SimulatedPhone, { recorder }: App, scenario
 
 const decodedDigests = new Set<string>();
 
-async function expectRecovery(phone: SimulatedPhone, format: 'adts' | 'wav') {
+/** Also verifies the recovered audio, which removes its sources. */
+async function launchAndRecover(phone: SimulatedPhone) {
   const app = await launchRecorder(phone);
   await app.recorder.recoverRecordings();
+  await app.recorder.dispose();
+  return app;
+}
+
+async function expectRecovery(phone: SimulatedPhone, format: 'adts' | 'wav') {
+  const app = await launchAndRecover(phone);
   if (phone.capturedMs === 0) return expect(app.getNotes()).toEqual([]);
 
   expect(app.getNotes()).toMatchObject([{ status: 'local' }]);
@@ -130,16 +140,109 @@ function assertForEveryKillPoint(
   });
 }
 
-beforeEach(() => void jest.useFakeTimers({ doNotFake: ['setImmediate'] }));
+/** Duration of the audio that only `path` holds: a chunk without its capture file, or a capture file's uncopied end. */
+function measureUniqueAudioMs(contentByPath: Map<string, Uint8Array>, path: string, format: 'adts' | 'wav') {
+  const paths = [...contentByPath.keys()];
+  const measureDurationMs = (bytes: Uint8Array) => CODECS[format].measureFrames(bytes, Infinity).durationMs;
+  const isCapturePath = (candidate: string) => candidate.startsWith('ExpoAudio/');
+  const isInCaptureFile = (chunkPath: string) =>
+    paths
+      .filter(isCapturePath)
+      .some((capturePath) =>
+        Buffer.from(contentByPath.get(capturePath)).includes(contentByPath.get(chunkPath)),
+      );
+  if (paths.some((candidate) => candidate.startsWith('media/'))) return 0;
+  if (path.endsWith('.chunk')) return isInCaptureFile(path) ? 0 : measureDurationMs(contentByPath.get(path));
+  if (!isCapturePath(path)) return 0;
+  const copiedChunks = paths
+    .filter((candidate) => candidate.endsWith('.chunk'))
+    .map((chunkPath) => contentByPath.get(chunkPath))
+    .filter((chunk) => Buffer.from(contentByPath.get(path)).includes(chunk));
+  return measureDurationMs(contentByPath.get(path)) - measureDurationMs(Buffer.concat(copiedChunks));
+}
+
+beforeEach(() => {
+  jest.useFakeTimers({ doNotFake: ['setImmediate'] });
+  jest.spyOn(console, 'warn').mockImplementation();
+});
 
 describe.each(['adts', 'wav'] as const)('format %s', (format) => {
-  it('recovers one playable note after a kill at any file operation of record and stop', () =>
+  it('recovers one playable note after a kill at any file operation of record, stop and verification', () =>
     assertForEveryKillPoint(format, (phone, scenario, killIndex) =>
       runUntilKilled(phone, { ...scenario, format, killIndex }, (app) => [
         ...createRecordingSteps(phone, app, scenario),
         () => app.recorder.stop(),
+        () => app.recorder.dispose(),
       ]),
     ));
+
+  it('recovers one playable note after a full disk at any write, and leaves no partial output', () =>
+    assertForEveryKillPoint(format, async (phone, scenario, writeIndex) => {
+      const { files, disk } = limitDiskSpace(phone.files, writeIndex, scenario.completedPercent / 100);
+      const app = await launchRecorder(phone, { files, format });
+      for (const step of [...createRecordingSteps(phone, app, scenario), () => app.recorder.stop()])
+        await Promise.allSettled([step()]);
+      jest.clearAllTimers();
+      expect(app.listAudioPaths().filter((path) => path.includes('output'))).toEqual([]);
+      return disk.capacityBytes < Infinity;
+    }));
+
+  it(
+    'loses only what a zeroed or truncated file alone held, after a power cut at any file operation',
+    () =>
+      assertForEveryKillPoint(format, async (phone, scenario, killIndex) => {
+        const isKilled = await runUntilKilled(phone, { ...scenario, format, killIndex }, (app) => [
+          ...createRecordingSteps(phone, app, scenario),
+          () => app.recorder.stop(),
+        ]);
+        const intactContent = new Map(phone.files.contentByPath);
+        for (const [pathIndex, [path, content]] of [...intactContent].entries()) {
+          const damageBytes = Object.values(FILE_DAMAGE)[(killIndex + pathIndex) % 2];
+          await phone.files.writeFile(
+            path,
+            damageBytes(content, killIndex % 3 ? scenario.completedPercent / 101 : 0),
+          );
+          const uniqueMs = measureUniqueAudioMs(intactContent, path, format);
+          if (uniqueMs < 1) await expectRecovery(phone, format);
+          else {
+            const lostMs =
+              phone.capturedMs - ((await launchAndRecover(phone)).getNotes()[0]?.durationMs ?? 0);
+            expect(lostMs).toBeLessThanOrEqual(uniqueMs + MAX_LOSS_MS);
+            expect(lostMs).toBeGreaterThan(-MAX_LOSS_MS);
+          }
+          phone.files.contentByPath = new Map(intactContent);
+        }
+        return isKilled;
+      }),
+    120_000,
+  );
+
+  it('keeps the audio when the journal lines that Stop wrote are zeroed after the chunks were removed', async () => {
+    const phone = installPhone('ios', SOURCES);
+    const app = await launchRecorder(phone, { format });
+    await app.recorder.start(REQUEST);
+    phone.capture(25_000);
+    const journalPath = 'database/changes.1.journal';
+    const intactLength = await phone.files.getSize(journalPath);
+    await app.recorder.dispose();
+    expect(app.listAudioPaths()).toHaveLength(1);
+    await phone.files.writeFile(
+      journalPath,
+      (await phone.files.readBytes(journalPath)).fill(0, intactLength),
+    );
+    await expectRecovery(phone, format);
+  });
+
+  it('completes a note whose audio is assembled but whose draft is lost', async () => {
+    const phone = installPhone('ios', SOURCES);
+    const app = await launchRecorder(phone, { format });
+    await app.recorder.start(REQUEST);
+    const recordingNotes = app.getNotes();
+    phone.capture(5000);
+    await app.recorder.dispose();
+    await storePulledRecords(app.database, 'notes', recordingNotes);
+    await expectRecovery(phone, format);
+  });
 
   it('does not repeat audio when a power cut leaves the capture file shorter than its chunks', async () => {
     const phone = installPhone('ios', SOURCES);
@@ -159,6 +262,7 @@ describe.each(['adts', 'wav'] as const)('format %s', (format) => {
       );
       return runUntilKilled(phone, { ...scenario, format, killIndex }, (app) => [
         () => app.recorder.recoverRecordings(),
+        () => app.recorder.dispose(),
       ]);
     }));
 });

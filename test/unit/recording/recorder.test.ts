@@ -29,6 +29,7 @@ async function expectOneCompleteNote(format: 'adts' | 'wav' = 'adts') {
     { status: 'local', source: 'mic', durationMs: Math.round(phone.capturedMs) },
   ]);
   expectGaplessAudio(await app.readAudio(), format, phone.capturedMs);
+  await jest.advanceTimersByTimeAsync(MINUTE_MS);
   expect(app.listAudioPaths()).toEqual([expect.stringMatching(/^media\//)]);
   expect(phone.recorders.size).toBe(0);
 }
@@ -225,6 +226,7 @@ describe('input', () => {
     await app.advanceTime(8000);
     await app.recorder.stop();
     expect(app.getNotes().map((note) => note.durationMs)).toEqual([5000, 8000]);
+    await app.recorder.dispose();
     expect(app.listAudioPaths()).toHaveLength(2);
   });
 });
@@ -408,6 +410,17 @@ describe('limits', () => {
     expect(app.getState().autoSave?.reason).toBe('low_storage');
     await expect(app.recorder.start(REQUEST)).rejects.toMatchObject({ code: 'storage_full' });
     await expectOneCompleteNote();
+  });
+
+  it('stops while there is still room to assemble the earlier segments', async () => {
+    await startRecording('ios', { format: 'wav' });
+    phone.capture(40_000);
+    await app.recorder.pause();
+    await app.recorder.resume();
+    phone.files.availableBytes = 51 * MEGABYTE;
+    await app.advanceTime(1000);
+    expect(app.getState().autoSave?.reason).toBe('low_storage');
+    await expectOneCompleteNote('wav');
   });
 
   it('loses nothing when a chunk write is partial', async () => {

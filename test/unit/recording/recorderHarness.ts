@@ -5,7 +5,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { createExpoAudioCapture } from '../../../src/platform/expoAudioCapture';
 import { Recorder } from '../../../src/recording';
-import { DATABASE_DIRECTORY, getMediaPath } from '../../../src/storage';
+import { DATABASE_DIRECTORY, getMediaPath, QUARANTINE_DIRECTORY } from '../../../src/storage';
 import type { FileStore } from '../../../src/types';
 import { createTestDatabase } from '../../support/createTestDatabase';
 import type { SimulatedPhone } from '../../support/expoRecorderDouble';
@@ -82,7 +82,9 @@ export async function launchRecorder(
     getState: recorder.store.getState,
     readAudio: (note = getNotes()[0]) => files.readBytes(getMediaPath(note.id, note.audio!)),
     listAudioPaths: () =>
-      [...phone.files.contentByPath.keys()].filter((name) => !name.startsWith(DATABASE_DIRECTORY)),
+      [...phone.files.contentByPath.keys()].filter(
+        (name) => !name.startsWith(DATABASE_DIRECTORY) && !name.startsWith(QUARANTINE_DIRECTORY),
+      ),
     /** Runs both the native recorder and JavaScript timers. */
     async advanceTime(durationMs: number) {
       for (let elapsedMs = 0; elapsedMs < durationMs; elapsedMs += STEP_MS) {

@@ -1,0 +1,3 @@
+export * from './damagedFiles';
+export * from './damageSummary';
+export * from './orphanedMedia';

@@ -1,0 +1,1 @@
+export { OpenFailureScreen } from './OpenFailureScreen';
