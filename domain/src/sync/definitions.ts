@@ -62,6 +62,7 @@ const COLLECTION_DEFINITIONS = {
       durationMs: 'latest',
       source: 'latest',
       timeZone: 'latest',
+      notesLanguage: 'latest',
     },
     parents: { clientId: null },
   },
@@ -70,7 +71,11 @@ const COLLECTION_DEFINITIONS = {
     serverFields: ATTACHMENT_SERVER_FIELDS,
     parents: { noteId: 'notes', productId: 'products' },
   },
-  todos: { writers: OWNER_WRITTEN, merge: { text: 'line' }, parents: { noteId: 'notes' } },
+  todos: {
+    writers: OWNER_WRITTEN,
+    merge: { text: 'line', isDoubtful: 'latest' },
+    parents: { noteId: 'notes' },
+  },
   corrections: { writers: OWNER_WRITTEN, merge: { text: 'line' }, parents: { noteId: 'notes' } },
   clients: {
     writers: OWNER_WRITTEN,

@@ -22,7 +22,7 @@ function describeFailure({
 }: AnalysisProps['analysis']) {
   if (!isEditable) return null;
   if (findOutput(outputs, 'summary')?.content.isFallback)
-    return "These are basic notes: the AI writer didn't respond";
+    return 'These are basic notes: the AI service failed';
   const isMissing = note.status === 'processed' && !hasNotes && !isLoading && !isUnavailable;
   return isMissing ? "The AI notes couldn't be written" : null;
 }
@@ -44,7 +44,7 @@ export function RegenerationBanner({ analysis, isRegenerating, onRegenerate }: R
       icon={RefreshCw}
       title={isRegenerating ? 'Updating the AI notes…' : (failure ?? 'Update the AI notes?')}
       tone={failure ? 'warning' : 'accent'}
-      message={isOnline ? 'It uses no minutes.' : 'Go online to regenerate them.'}
+      message={isOnline ? 'Regenerating uses no minutes.' : 'Go online to regenerate them.'}
       action={isOnline ? { label: 'Regenerate', busy: isRegenerating, onPress: onRegenerate } : undefined}
       onClose={isRegenerating ? undefined : dismissBanner}
     />
