@@ -1,22 +1,27 @@
 import {
   COLLECTION_NAMES,
   type CollectionName,
-  getNoteTitle,
   getWriter,
-  type MediaFile,
-  type MediaTarget,
+  hasErrorCode,
   type Note,
   toCalendarDate,
 } from '@cuemark/domain';
+import { ZipWriter } from '../archive';
 import { formatNoteMarkdown, readNoteDocument } from '../exporting';
-import type { MediaTransfers } from '../media';
+import { listOwnFiles, type MediaTransfers, type RecordFile } from '../media';
 import type { NoteResultReader } from '../notes';
 import type { LocalDatabase } from '../storage';
 import type { AppDependencies, FileStore } from '../types';
-import { createFileName } from '../utils/createFileName';
 import { logError } from '../utils/logError';
 import { createAccountError } from './accountErrors';
-import { ZipWriter } from './ZipWriter';
+import {
+  getDataEntryName,
+  getMediaEntryName,
+  getNoteDirectory,
+  getPartName,
+  NOTE_JSON_NAME,
+} from './exportLayout';
+import { describeFile, describeResults, type Omission } from './omissions';
 
 export const EXPORT_DIRECTORY = 'cache/export';
 /** fflate writes no Zip64, so an archive must stay below 4 GiB and 65,535 entries. */
@@ -31,10 +36,6 @@ export interface ExportServices {
   mediaTransfers: Pick<MediaTransfers, 'ensureLocalFile' | 'hasLocalFile'>;
 }
 
-interface MediaEntry extends MediaTarget, Pick<MediaFile, 'sizeBytes'> {
-  name: string;
-}
-
 /** The private workspace, and what the user owns in organisations. */
 function getOwnRecords<Name extends CollectionName>(database: LocalDatabase, name: Name) {
   if (!getWriter(name, null)) return [];
@@ -44,39 +45,6 @@ function getOwnRecords<Name extends CollectionName>(database: LocalDatabase, nam
     .filter((record) => !('ownerId' in record) || record.ownerId === database.ownerId);
 }
 
-/** The id keeps notes with the same date and title apart. */
-function getNoteDirectory(note: Note): string {
-  return `notes/${createFileName(`${toCalendarDate(note.createdAt, note.timeZone)} ${getNoteTitle(note)}`, note.id.slice(0, 8))}`;
-}
-
-function listMediaEntries(database: LocalDatabase): MediaEntry[] {
-  const audioEntries = getOwnRecords(database, 'notes').flatMap((note): MediaEntry[] =>
-    note.audio
-      ? [
-          {
-            ...note.audio,
-            collection: 'notes',
-            recordId: note.id,
-            name: `${getNoteDirectory(note)}/audio.${note.audio.extension}`,
-          },
-        ]
-      : [],
-  );
-  const attachmentEntries = getOwnRecords(database, 'attachments').map(
-    ({ id, noteId, fileName, extension, sizeBytes }): MediaEntry => {
-      const note = noteId === null ? undefined : database.getTable('notes').get(noteId);
-      const uniqueName = createFileName(`${id.slice(0, 8)} ${fileName.replace(/\.[^.]*$/, '')}`, extension);
-      return {
-        collection: 'attachments',
-        recordId: id,
-        sizeBytes,
-        name: `${note ? getNoteDirectory(note) : 'attachments'}/${uniqueName}`,
-      };
-    },
-  );
-  return [...audioEntries, ...attachmentEntries];
-}
-
 /** The receiving app can read an archive after the share sheet closes, so this runs at the next launch. */
 export function removeExportFiles(files: FileStore): Promise<void> {
   return files.removePath(EXPORT_DIRECTORY);
@@ -84,20 +52,22 @@ export function removeExportFiles(files: FileStore): Promise<void> {
 
 async function writeArchives(
   { database, files, noteResults, mediaTransfers }: ExportServices,
-  mediaEntries: MediaEntry[],
+  mediaFiles: RecordFile[],
   onProgress?: (fraction: number) => void,
 ) {
   const notes = getOwnRecords(database, 'notes');
   const paths: string[] = [];
   const createArchive = () => new ZipWriter(files, `${EXPORT_DIRECTORY}/${paths.length}.zip`);
-  const reportProgress = (doneCount: number) =>
-    onProgress?.(doneCount / (notes.length + mediaEntries.length));
+  const reportProgress = (doneCount: number) => onProgress?.(doneCount / (notes.length + mediaFiles.length));
   let archive = createArchive();
-  let missingFileCount = 0;
+  const omissions: Omission[] = [];
 
-  function countMissingFile(recordId: string, error: unknown): null {
-    logError(`Exporting a file of recordId ${recordId}`, error);
-    missingFileCount += 1;
+  function addOmission(title: string, error: unknown): null {
+    logError('Exporting a file', error);
+    const reason = hasErrorCode(error, 'media_not_uploaded')
+      ? "It's only on the phone that added it."
+      : "It couldn't be downloaded. Connect, and export again.";
+    omissions.push({ title, reason });
     return null;
   }
 
@@ -114,49 +84,55 @@ async function writeArchives(
 
   for (const name of COLLECTION_NAMES) {
     const records = getOwnRecords(database, name);
-    if (records.length > 0) await archive.addText(`data/${name}.json`, JSON.stringify(records, null, 2));
+    if (records.length > 0) await archive.addText(getDataEntryName(name), JSON.stringify(records, null, 2));
   }
   for (const [index, note] of notes.entries()) {
-    await noteResults.fetchResults(note).catch((error: unknown) => countMissingFile(note.id, error));
+    await noteResults.fetchResults(note).catch((error: unknown) => addOmission(describeResults(note), error));
     const noteDocument = await readNoteDocument(database, noteResults, note);
+    const originalSegments = await noteResults.readTranscript(note.id);
     await reserveSpace(0);
     await archive.addText(`${getNoteDirectory(note)}/note.md`, formatNoteMarkdown(noteDocument));
-    await archive.addText(`${getNoteDirectory(note)}/note.json`, JSON.stringify(noteDocument, null, 2));
+    await archive.addText(
+      `${getNoteDirectory(note)}/${NOTE_JSON_NAME}`,
+      JSON.stringify({ ...noteDocument, originalSegments }, null, 2),
+    );
     reportProgress(index + 1);
   }
-  for (const [index, { collection, recordId, name, sizeBytes }] of mediaEntries.entries()) {
+  for (const [index, file] of mediaFiles.entries()) {
     const localPath = await mediaTransfers
-      .ensureLocalFile({ collection, recordId })
-      .catch((error: unknown) => countMissingFile(recordId, error));
+      .ensureLocalFile(file.target)
+      .catch((error: unknown) => addOmission(describeFile(database, file), error));
     if (localPath !== null) {
-      await reserveSpace(sizeBytes);
-      await archive.addFile(name, localPath);
+      await reserveSpace(file.sizeBytes);
+      await archive.addFile(getMediaEntryName(database, file.record), localPath);
     }
     reportProgress(notes.length + index + 1);
   }
+  if (omissions.length > 0)
+    await archive.addText(
+      'Left out.txt',
+      omissions.map(({ title, reason }) => `${title}: ${reason}\n`).join(''),
+    );
   await closeArchive();
-  return { paths, missingFileCount };
+  return { paths, omissions };
 }
 
-/**
- * Writes the user's data as a zip of Markdown, JSON and media, and opens the share sheet for it.
- * `missingFileCount` counts the media and transcripts that are neither on this device nor downloadable now.
- */
+/** Shares the user's data as a zip of Markdown, JSON and media. Returns what is neither here nor downloadable. */
 export async function exportEverything(
   services: ExportServices,
   onProgress?: (fraction: number) => void,
-): Promise<{ missingFileCount: number }> {
+): Promise<Omission[]> {
   const {
     files,
     database,
     dependencies: { clock, sharing },
   } = services;
   await removeExportFiles(files);
-  const mediaEntries = listMediaEntries(database);
+  const mediaFiles = listOwnFiles(database);
   let requiredBytes = 0;
-  for (const entry of mediaEntries) {
+  for (const { sizeBytes, target } of mediaFiles) {
     // A downloaded file takes space beside its copy in the archive.
-    requiredBytes += entry.sizeBytes * ((await services.mediaTransfers.hasLocalFile(entry)) ? 1 : 2);
+    requiredBytes += sizeBytes * ((await services.mediaTransfers.hasLocalFile(target)) ? 1 : 2);
   }
   const availableBytes = await files.getAvailableBytes();
   if (requiredBytes > availableBytes) {
@@ -166,20 +142,19 @@ export async function exportEverything(
     );
   }
 
-  const { paths, missingFileCount } = await writeArchives(services, mediaEntries, onProgress).catch(
+  const { paths, omissions } = await writeArchives(services, mediaFiles, onProgress).catch(
     async (error: unknown) => {
       await removeExportFiles(files);
       throw error;
     },
   );
-  const baseName = `Cuemark export ${toCalendarDate(clock.now(), clock.getTimeZone())}`;
+  const date = toCalendarDate(clock.now(), clock.getTimeZone());
   for (const [index, path] of paths.entries()) {
-    const partLabel = paths.length > 1 ? ` (${index + 1} of ${paths.length})` : '';
     await sharing.shareFile({
       uri: await files.getUri(path),
-      fileName: `${baseName}${partLabel}.zip`,
+      fileName: getPartName(date, index + 1, paths.length),
       mime: 'application/zip',
     });
   }
-  return { missingFileCount };
+  return omissions;
 }

@@ -2,6 +2,8 @@ export * from './accountErrors';
 export * from './adoptLocalData';
 export * from './deletedAccounts';
 export * from './exportEverything';
+export * from './exportLayout';
+export * from './omissions';
 export * from './openAccountDatabase';
 export * from './signInDraft';
 export * from './storedAccount';

@@ -32,7 +32,7 @@ export async function resolveUnanalyzedEdit(
 }
 
 /** A correction stores a label rather than a display name, so that it follows a later rename. */
-function findSpeakerLabel(name: string, speakerNames: Note['speakerNames']): string {
+export function findSpeakerLabel(name: string, speakerNames: Note['speakerNames']): string {
   return Object.keys(speakerNames).find((label) => speakerNames[label] === name) ?? name;
 }
 
@@ -44,7 +44,13 @@ export function correctSegment(
   { text, speaker }: Partial<Pick<TranscriptSegment, 'text' | 'speaker'>>,
   now: number,
 ): Promise<void> {
-  const id = deriveId(note.id, 'correction', originalSegment.id);
+  // The private copy of an organisation's note has corrections with other ids.
+  const id =
+    database
+      .getTable('corrections')
+      .findBy('noteId', note.id)
+      .find(({ segmentId }) => segmentId === originalSegment.id)?.id ??
+    deriveId(note.id, 'correction', originalSegment.id);
   const originalName = getSpeakerName(originalSegment.speaker, note.speakerNames);
   const changes = {
     ...(text !== undefined && { text: text === originalSegment.text ? null : text }),

@@ -1,1 +1,2 @@
 export * from './ZipReader';
+export * from './ZipWriter';

@@ -8,6 +8,7 @@ export interface RecordFile {
   /** The note that has the audio or the attachment. */
   note: Note | undefined;
   localPath: string;
+  extension: string;
   sizeBytes: number;
 }
 
@@ -24,6 +25,7 @@ export function toRecordFiles(
       record,
       note: isNote ? record : database.getTable('notes').get(record.noteId ?? ''),
       localPath: getMediaPath(record.id, file),
+      extension: file.extension,
       sizeBytes: file.sizeBytes,
     };
   });
@@ -31,6 +33,13 @@ export function toRecordFiles(
 
 export function listNoteFiles(database: LocalDatabase, note: Note): RecordFile[] {
   return toRecordFiles(database, [note, ...database.getTable('attachments').findBy('noteId', note.id)]);
+}
+
+export function listOwnFiles(database: LocalDatabase): RecordFile[] {
+  return toRecordFiles(database, [
+    ...database.getTable('notes').findBy('ownerId', database.ownerId),
+    ...database.getTable('attachments').findBy('ownerId', database.ownerId),
+  ]);
 }
 
 /** The user's own files that the server lacks, newest first, apart from those in Trash or of a running recording. */

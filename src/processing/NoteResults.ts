@@ -5,11 +5,12 @@ import {
   getScopePath,
   joinTranscriptPages,
   type Note,
+  type RestoredResults,
   transcriptPageSchema,
   type TranscriptSegment,
 } from '@cuemark/domain';
 import { Mutex } from 'async-mutex';
-import type { LocalDatabase, LocalTableDefinition, Table } from '../storage';
+import type { LocalDatabase, LocalTableDefinition, ReplicaTransaction, Table } from '../storage';
 import type { DocumentFields, FileStore, NetworkMonitor, RemoteStore, Unsubscribe } from '../types';
 import { createSerialTask } from '../utils/createSerialTask';
 import { logError } from '../utils/logError';
@@ -17,6 +18,8 @@ import { logError } from '../utils/logError';
 const RESULTS_DIRECTORY = 'results';
 const PREFETCH_PRIORITY = 0;
 const ON_DEMAND_PRIORITY = 1;
+/** Below every version that the server assigns. */
+const LOCAL_VERSION = 1;
 
 type ResultVersions = Pick<Note, 'id' | 'transcriptVersion' | 'outputsVersion'>;
 
@@ -108,6 +111,27 @@ export class NoteResults {
     return this.mutex.runExclusive(async () => {
       await Promise.all(this.findStaleKinds(note).map((kind) => this.downloadFile(note, kind)));
     }, priority);
+  }
+
+  /** Stores results that the server lacks. `stageChanges` commits with their versions. */
+  storeLocalResults(
+    { noteId: id, segments, outputs }: RestoredResults,
+    stageChanges: (transaction: ReplicaTransaction, versions: ResultVersions) => void,
+  ): Promise<void> {
+    const { database, files } = this.dependencies;
+    const versions = {
+      id,
+      transcriptVersion: LOCAL_VERSION,
+      outputsVersion: outputs.length > 0 ? LOCAL_VERSION : 0,
+    };
+    return this.mutex.runExclusive(async () => {
+      await files.writeFile(getResultPath(id, TRANSCRIPT, LOCAL_VERSION), JSON.stringify(segments));
+      await files.writeFile(getResultPath(id, OUTPUTS, versions.outputsVersion), JSON.stringify(outputs));
+      await database.runReplicaTransaction((transaction) => {
+        transaction.setLocal(RESULT_VERSIONS, versions);
+        stageChanges(transaction, versions);
+      });
+    }, ON_DEMAND_PRIORITY);
   }
 
   private getVersion(noteId: string, { versionField }: ResultKind): number {

@@ -2,3 +2,4 @@ export * from './NoteResults';
 export * from './outputGeneration';
 export * from './ProcessingQueue';
 export * from './processingRequest';
+export * from './restoredResults';

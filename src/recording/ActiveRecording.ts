@@ -11,13 +11,14 @@ import { logError, runInBackground } from '../utils/logError';
 import { ChunkWriter } from './ChunkWriter';
 import { InputMonitor } from './InputMonitor';
 import { type InputSelection, InputSelector } from './InputSelector';
+import { saveLeadingAudio } from './leadingAudio';
 import { addInterruptionMarker } from './markers';
 import type { RecordingRequest } from './recorderState';
 import { type RecordingDraft, type RecordingStorage, storeDraft } from './recordingDraft';
 import { createRecordingError } from './recordingErrors';
 
 const FIRST_FRAME_TIMEOUT_MS = 3 * SECOND_MS;
-/** A change of format discards the audio so far, so it is never made later than this. */
+/** A change of format splits the recording, so it is never made later than this. */
 const MAX_FORMAT_CHANGE_DELAY_MS = 5 * SECOND_MS;
 const CAPTURE_FORMAT_KEY = 'cuemark.captureFormat';
 
@@ -159,7 +160,8 @@ export class ActiveRecording {
       const fallbackFormat = capture.formats[capture.formats.indexOf(this.draft.format) + 1];
       if (!fallbackFormat || this.writer.durationMs > 0 || elapsedMs < FIRST_FRAME_TIMEOUT_MS) return;
       monitor.isOutputBuffered = true;
-      if (isForeground && elapsedMs <= MAX_FORMAT_CHANGE_DELAY_MS) await this.restartInFormat(fallbackFormat);
+      if (isForeground && elapsedMs <= MAX_FORMAT_CHANGE_DELAY_MS)
+        await this.restartInFormat(fallbackFormat, segment);
     }
   }
 
@@ -170,12 +172,12 @@ export class ActiveRecording {
   }
 
   /**
-   * An encoder that buffers until Stop would lose everything in a crash. Formats cannot share one file.
+   * An encoder that buffers until Stop would lose everything in a crash.
    * The running segment is stopped only once its replacement records.
    */
-  private async restartInFormat(format: CaptureFormat): Promise<void> {
+  private async restartInFormat(format: CaptureFormat, previousSegment: CaptureSegment): Promise<void> {
     const { capture, captureFiles, keyValueStorage } = this.dependencies;
-    const previousPath = this.draft.capturePath;
+    const previousDraft = this.draft;
     const segment = await prepareSegment(capture, format, this.requestPoll);
     const draft = {
       ...this.draft,
@@ -190,12 +192,14 @@ export class ActiveRecording {
       await storeDraft(this.dependencies, draft);
       return started;
     });
-    await this.releaseMicrophone();
     this.current = replacement;
     this.writer = new ChunkWriter(this.dependencies, draft);
-    // Frames that appear only at Stop identify the encoder, not the microphone, as the cause.
-    if (await captureFiles.getSize(previousPath)) await keyValueStorage.setItem(CAPTURE_FORMAT_KEY, format);
-    await captureFiles.removePath(previousPath);
+    await saveLeadingAudio(this.dependencies, previousDraft, async () => {
+      await stopSegment(previousSegment);
+      // Frames that appear only at Stop identify the encoder, not the microphone, as the cause.
+      if (await captureFiles.getSize(previousSegment.path))
+        await keyValueStorage.setItem(CAPTURE_FORMAT_KEY, format);
+    });
   }
 
   /** `persistPath` runs before capture starts, so that recovery can always find the file. */

@@ -1,6 +1,6 @@
 import { sumBy } from '@cuemark/domain';
 import { EXPORT_DIRECTORY } from '../account';
-import { ZipWriter } from '../account/ZipWriter';
+import { ZipWriter } from '../archive';
 import { QUARANTINE_DIRECTORY } from '../storage';
 import type { FileStore, Sharing } from '../types';
 

@@ -1,5 +1,11 @@
 import { startPurchaseRecovery } from '../billing';
-import { createOutputGeneration, NoteResults, type OutputGeneration, ProcessingQueue } from '../processing';
+import {
+  createOutputGeneration,
+  NoteResults,
+  type OutputGeneration,
+  ProcessingQueue,
+  startRestoredResultUploads,
+} from '../processing';
 import type { Billing } from '../types';
 import type { AccountContext } from './accountContext';
 import type { MediaServices } from './mediaServices';
@@ -18,11 +24,12 @@ export function createProcessingServices(
   const { dependencies, account, server, files, database, sync, mediaTransfers, onDispose } = context;
   const functions = server?.functions ?? null;
   const billing = dependencies.createBilling(account && server && { userId: account.userId, server });
+  const flushNote = (noteId: string) => sync.flushRecord('notes', noteId);
   const processing = new ProcessingQueue({
     database,
     functions,
     mediaTransfers,
-    flushNote: (noteId) => sync.flushRecord('notes', noteId),
+    flushNote,
   });
   const noteResults = new NoteResults({
     database,
@@ -39,7 +46,16 @@ export function createProcessingServices(
   if (server) {
     onDispose(startPurchaseRecovery(billing, dependencies));
     onDispose(processing.start());
-    onDispose(noteResults.start());
+    onDispose(
+      startRestoredResultUploads({
+        database,
+        network: dependencies.network,
+        functions: server.functions,
+        noteResults,
+        flushNote,
+      }),
+    );
   }
+  onDispose(noteResults.start());
   return { billing, processing, noteResults, outputGeneration };
 }

@@ -1,27 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
-import type { Page } from '@playwright/test';
 import { strFromU8, unzipSync } from 'fflate';
 import { PNG } from 'pngjs';
 import { addSyncStamp } from '../../functions/src/data/common/records';
 import { decodeQrCode } from '../support/decodeQrCode';
 import { getServerContext } from '../support/emulatorAdmin';
 import { synthesizeSignal } from '../support/speechFixtures';
+import { addCardPhoto, downloadFile, PHOTO_PIXEL } from './support/account';
 import { expect, getButton, openApp, openTab, setDevSettings, signIn, test } from './support/fixtures';
 import { createTextNote, getNoteRow, importFiles } from './support/notes';
-
-const PHOTO_PIXEL = Buffer.from([200, 30, 160, 255]);
-
-async function downloadFile(page: Page, buttonName: string | RegExp) {
-  const [download] = await Promise.all([page.waitForEvent('download'), getButton(page, buttonName).click()]);
-  return { fileName: download.suggestedFilename(), bytes: readFileSync(await download.path()) };
-}
-
-function createPhotoFile() {
-  const png = new PNG({ width: 32, height: 32 });
-  png.data.fill(PHOTO_PIXEL);
-  return { name: 'portrait.png', mimeType: 'image/png', buffer: PNG.sync.write(png) };
-}
 
 test('the business card is shared as a light image whose QR code decodes to its vCard', async ({ page }) => {
   await openApp(page, '/me');
@@ -48,13 +35,7 @@ test('the business card is shared as a light image whose QR code decodes to its 
   await getButton(page, 'Back').click();
   await getButton(page, 'Keep editing').click();
 
-  await getButton(page, 'Add photo').click();
-  const [fileChooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    getButton(page, 'Choose from photos').click(),
-  ]);
-  await fileChooser.setFiles(createPhotoFile());
-  await expect(getButton(page, 'Change photo')).toBeEnabled();
+  await addCardPhoto(page);
   await getButton(page, 'Save').click();
 
   const { fileName, bytes } = await downloadFile(page, 'Share as image');

@@ -3,5 +3,6 @@ export * from './contracts';
 export * from './durationLimit';
 export * from './job';
 export * from './languages';
+export * from './restoredResults';
 export * from './statusMachine';
 export * from './transcriptPage';

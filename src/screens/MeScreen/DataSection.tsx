@@ -5,7 +5,6 @@ import Wifi from 'lucide-react-native/icons/wifi';
 import { SettingsGroup, SettingsItem, SettingsSwitch } from '../../components';
 import { usePreference } from '../../hooks/usePreference';
 import { useServices } from '../../hooks/useServices';
-import { ExportItem } from './ExportItem';
 import { SyncItem } from './SyncItem';
 
 export function DataSection() {
@@ -37,7 +36,6 @@ export function DataSection() {
         description="Deleted notes are kept for 30 days"
         onPress={() => navigation.navigate('Trash')}
       />
-      <ExportItem />
     </SettingsGroup>
   );
 }

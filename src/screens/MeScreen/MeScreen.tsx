@@ -12,6 +12,7 @@ import { AccountSection } from './AccountSection';
 import { AppearanceItem } from './AppearanceItem';
 import { DataSection } from './DataSection';
 import { DiagnosticLogItem } from './DiagnosticLogItem';
+import { ExportSection } from './ExportSection';
 import { PlanSection } from './PlanSection';
 import { WorkspaceSection } from './WorkspaceSection';
 
@@ -51,6 +52,7 @@ export function MeScreen() {
         <AppearanceItem />
       </SettingsGroup>
       <DataSection />
+      <ExportSection />
       <SettingsGroup title="About">
         {LEGAL_PAGES.map(({ page, title, icon }) => (
           <SettingsItem

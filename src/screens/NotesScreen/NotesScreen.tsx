@@ -4,7 +4,8 @@ import Mic from 'lucide-react-native/icons/mic';
 import SquarePen from 'lucide-react-native/icons/square-pen';
 import Trash from 'lucide-react-native/icons/trash';
 import { useMemo, useState } from 'react';
-import { EmptyState, FloatingButton, Screen, WorkspaceHeader } from '../../components';
+import { DownloadGuard, EmptyState, FloatingButton, Screen, WorkspaceHeader } from '../../components';
+import { useIsDownloading } from '../../hooks/useIsDownloading';
 import { useRecords } from '../../hooks/useRecords';
 import { useWorkspace } from '../../hooks/useWorkspace';
 import { listLibraryNotes } from '../../notes';
@@ -16,6 +17,7 @@ import { RecoveryBanner } from './RecoveryBanner';
 export function NotesScreen() {
   const navigation = useNavigation();
   const workspace = useWorkspace();
+  const isDownloading = useIsDownloading('notes');
   const allNotes = useRecords('notes');
   const notes = useMemo(() => listLibraryNotes(allNotes, workspace.orgId), [allNotes, workspace.orgId]);
   const [isImportSheetVisible, setIsImportSheetVisible] = useState(false);
@@ -38,19 +40,21 @@ export function NotesScreen() {
     >
       <RecoveryBanner />
       <ImportStatus />
-      {notes.length > 0 ? (
-        <NoteBrowser
-          key={`${workspace.userId}/${workspace.orgId}`}
-          notes={notes}
-          hasOrganization={workspace.orgId !== null}
-        />
-      ) : (
-        <EmptyState
-          title="No notes yet – tap Record"
-          message="Everything is saved on this device, with or without a connection."
-          secondaryAction={{ label: 'Add from your files', icon: Import, onPress: showImportSheet }}
-        />
-      )}
+      <DownloadGuard isDownloading={isDownloading} noun="note" recordCount={notes.length}>
+        {notes.length > 0 ? (
+          <NoteBrowser
+            key={`${workspace.userId}/${workspace.orgId}`}
+            notes={notes}
+            hasOrganization={workspace.orgId !== null}
+          />
+        ) : (
+          <EmptyState
+            title="No notes yet – tap Record"
+            message="Everything is saved on this device, with or without a connection."
+            secondaryAction={{ label: 'Add from your files', icon: Import, onPress: showImportSheet }}
+          />
+        )}
+      </DownloadGuard>
       <ImportSheet visible={isImportSheetVisible} onClose={() => setIsImportSheetVisible(false)} />
     </Screen>
   );

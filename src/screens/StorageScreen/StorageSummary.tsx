@@ -3,6 +3,7 @@ import { Button, Card, SectionHeading, Stack, Text } from '../../components';
 import { sumAudioBytes, type StorageItem, type StorageUsage } from '../../storageUsage';
 import { useTheme } from '../../theme';
 import { formatFileSize } from '../../utils/format';
+import { BackupBanner } from './BackupBanner';
 import { DamagedFilesItem } from './DamagedFilesItem';
 import { useStyles } from './StorageScreen.styles';
 import { useNonMediaBytes } from './useNonMediaBytes';
@@ -73,10 +74,11 @@ export function StorageSummary({ usage, busy, onRemoveAudio }: StorageSummaryPro
         )}
         {usage.audioBytes > 0 && (
           <Text variant="supporting" color="textTertiary">
-            Only audio that is safely uploaded to your account can be removed here.
+            Only audio that is backed up to your account can be removed here.
           </Text>
         )}
       </Card>
+      <BackupBanner />
       <DamagedFilesItem />
       {usage.items.length > 0 && <SectionHeading title="Largest first" />}
     </View>

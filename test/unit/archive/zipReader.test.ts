@@ -1,7 +1,6 @@
 import fc from 'fast-check';
 import { strToU8, zipSync } from 'fflate';
-import { ZipWriter } from '../../../src/account/ZipWriter';
-import { ZipReader } from '../../../src/archive';
+import { ZipReader, ZipWriter } from '../../../src/archive';
 import { MemoryFileStore } from '../../support/MemoryFileStore';
 
 const PROPERTY_OPTIONS = { seed: 1, numRuns: 300 };

@@ -216,18 +216,21 @@ describe('input', () => {
     expect(app.getState().positionMs).toBeLessThanOrEqual(phone.capturedMs + 1000);
   });
 
-  it('continues in WAV, then starts in WAV, when iOS does not flush AAC', async () => {
+  it('keeps the first seconds, continues in WAV, then starts in WAV, when iOS does not flush AAC', async () => {
     await startRecording('ios', { buffersAacUntilStop: true });
     await app.advanceTime(8000);
     await app.recorder.stop();
     expectGaplessAudio(await app.readAudio(), 'wav', 5000);
+    const leadingNote = app.getNotes()[1];
+    expect(leadingNote).toMatchObject({ status: 'local', title: 'First seconds of the recording' });
+    expectGaplessAudio(await app.readAudio(leadingNote), 'adts', leadingNote.durationMs);
 
     await app.recorder.start(REQUEST);
     await app.advanceTime(8000);
     await app.recorder.stop();
-    expect(app.getNotes().map((note) => note.durationMs)).toEqual([5000, 8000]);
+    expect(app.getNotes().map((note) => note.durationMs)).toEqual([5000, expect.closeTo(3000, -2), 8000]);
     await app.recorder.dispose();
-    expect(app.listAudioPaths()).toHaveLength(2);
+    expect(app.listAudioPaths()).toHaveLength(3);
   });
 });
 

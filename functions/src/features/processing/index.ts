@@ -2,6 +2,7 @@ import {
   generateOutputsContract,
   GENERATION_TIMEOUT_MS,
   getPrivateScope,
+  restoreNoteResultsContract,
   SECOND_MS,
   startProcessingContract,
 } from '@cuemark/domain';
@@ -18,6 +19,7 @@ import type { TranscriptionEngine } from '../../engines/transcription';
 import { generateOutputs } from './generateOutputs';
 import { type ProcessingContext, processingTaskSchema } from './processingContext';
 import { recoverAttempts } from './recoverAttempts';
+import { restoreNoteResults } from './restoreNoteResults';
 import { MAX_TASK_ERROR_COUNT, runProcessingTask } from './runProcessingTask';
 import { startProcessing } from './startProcessing';
 
@@ -58,6 +60,10 @@ export function createProcessingFunctions(serverContext: ServerContext, maxConcu
   return {
     startProcessing: createCallable(startProcessingContract, (request, { userId }) =>
       startProcessing(context, userId, request),
+    ),
+
+    restoreNoteResults: createCallable(restoreNoteResultsContract, (results, { userId }) =>
+      restoreNoteResults(context, userId, results),
     ),
 
     runProcessingTask: createTaskFunction(),

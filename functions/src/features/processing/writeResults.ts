@@ -62,7 +62,7 @@ export function writeOutputs(
     const id = deriveOutputId(note.id, draft.kind, draft.kind === 'translation' ? index : skillId);
     transaction.set(
       getNoteCollection(context.firestore, note, getOutputCollection(draft.kind)).doc(id),
-      aiOutputSchema.parse({ ...draft, id, noteId: note.id, skillId, createdAt: context.now() }),
+      aiOutputSchema.parse({ createdAt: context.now(), ...draft, id, noteId: note.id, skillId }),
     );
   }
   const outputsVersion = getNextVersion(context, note.outputsVersion);

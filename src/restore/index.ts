@@ -1,0 +1,1 @@
+export { restoreExport } from './restoreExport';

@@ -1,0 +1,78 @@
+import { aiOutputSchema, groupBy, type Note, noteSchema, transcriptSegmentSchema } from '@cuemark/domain';
+import { z } from 'zod';
+import { describeResults, getShortId, parseNoteEntryName } from '../account';
+import { findSpeakerLabel } from '../analysis/corrections';
+import { createArchiveError, type ZipEntry, type ZipReader } from '../archive';
+import { storeRestoredResults } from '../processing';
+import { readJsonEntry } from './readJsonEntry';
+import type { RestoreContext, RestoreStep } from './restoreContext';
+
+const MAX_NOTE_JSON_BYTES = 32 * 1024 * 1024;
+
+const noteJsonSchema = z.object({
+  note: noteSchema.pick({ id: true, speakerNames: true, suggestedTitle: true }),
+  /** Corrected, with display names. */
+  segments: z.array(transcriptSegmentSchema).nullish(),
+  /** Absent in an export of release 1.0. */
+  originalSegments: z.array(transcriptSegmentSchema).nullish(),
+  outputs: z.array(z.unknown()),
+});
+
+async function readNoteJson(reader: ZipReader, entry: ZipEntry) {
+  if (entry.sizeBytes > MAX_NOTE_JSON_BYTES)
+    throw createArchiveError(
+      'archive_damaged',
+      `sizeBytes ${entry.sizeBytes} exceeds ${MAX_NOTE_JSON_BYTES}`,
+    );
+  const fields: Record<string, unknown> = {};
+  await readJsonEntry(reader, entry, (value, key = '') => {
+    if (Object.hasOwn(noteJsonSchema.shape, key)) fields[key] = value;
+  });
+  const { data: noteJson, error } = noteJsonSchema.safeParse(fields);
+  if (!noteJson)
+    throw createArchiveError('archive_damaged', 'A note.json fails its schema', { cause: error });
+  return noteJson;
+}
+
+async function restoreResults(context: RestoreContext, reader: ZipReader, entry: ZipEntry, { id }: Note) {
+  const { note, segments, originalSegments, outputs } = await readNoteJson(reader, entry);
+  const restoredSegments =
+    originalSegments ??
+    segments?.map((segment) => ({
+      ...segment,
+      speaker: findSpeakerLabel(segment.speaker, note.speakerNames),
+    }));
+  if (note.id !== (context.exportedIdById.get(id) ?? id) || !restoredSegments?.length) return false;
+  await storeRestoredResults(context.noteResults, {
+    noteId: id,
+    suggestedTitle: note.suggestedTitle,
+    segments: restoredSegments,
+    outputs: outputs
+      .flatMap((output) => aiOutputSchema.safeParse(output).data ?? [])
+      .map((output) => ({ ...output, noteId: id })),
+  });
+  return true;
+}
+
+/** One step for each private note without a transcript. */
+export function planResultSteps(
+  context: RestoreContext,
+  reader: ZipReader,
+  entries: readonly ZipEntry[],
+): RestoreStep[] {
+  const { database, noteResults, exportedIdById } = context;
+  const entriesByShortId = groupBy(entries, ({ name }) => parseNoteEntryName(name));
+  return database
+    .getTable('notes')
+    .findBy('orgId', null)
+    .filter(
+      ({ id, status }) => ['local', 'failed'].includes(status) && noteResults.getTranscriptVersion(id) === 0,
+    )
+    .flatMap((note) =>
+      (entriesByShortId.get(getShortId(exportedIdById.get(note.id) ?? note.id)) ?? []).map((entry) => ({
+        entry,
+        getTitle: () => describeResults(note),
+        restoreEntry: () => restoreResults(context, reader, entry, note),
+      })),
+    );
+}

@@ -1,0 +1,284 @@
+import { randomBytes } from 'node:crypto';
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { COLLECTION_NAMES, createCommonError, getWriter } from '@cuemark/domain';
+import fc from 'fast-check';
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
+import { createStore } from 'zustand/vanilla';
+import { exportEverything } from '../../../src/account';
+import { listOwnFiles, MediaTransfers } from '../../../src/media';
+import { readCorrectedTranscript } from '../../../src/notes';
+import { NoteResults, startRestoredResultUploads, storeRestoredResults } from '../../../src/processing';
+import { restoreExport } from '../../../src/restore';
+import { SYNC_QUEUE } from '../../../src/storage';
+import { createTestDatabase, storePulledRecords } from '../../support/createTestDatabase';
+import { FORMAT_1_USER_ID, loadFormat1Account } from '../../support/format1';
+import { MemoryFileStore } from '../../support/MemoryFileStore';
+import { createSampleRecord, SAMPLE_AUDIO } from '../../support/sampleRecords';
+import { waitUntil } from '../../support/waitUntil';
+
+/** Release 1.0's export of the account in fixtures/format1. */
+const FORMAT_1_EXPORT = new Uint8Array(readFileSync(join(__dirname, '../../fixtures/format1Export.zip')));
+const OWNER_WRITTEN_NAMES = COLLECTION_NAMES.filter((name) => getWriter(name, null) === 'owner');
+const NOW = 1_900_000_000_000;
+const SEGMENT = { id: 'first', speaker: 'Speaker 1', startMs: 0, endMs: 900, text: 'As transcribed' };
+
+async function createDevice(ownerId: string, files = new MemoryFileStore()) {
+  const database = await createTestDatabase({ files, ownerId });
+  const network = createStore(() => ({ isOnline: true }));
+  const sharing = { shareFile: jest.fn() };
+  const services = {
+    files,
+    database,
+    network,
+    dependencies: { clock: { now: () => NOW, getTimeZone: () => 'UTC' }, sharing },
+    noteResults: new NoteResults({ database, files, network, documents: null }),
+    mediaTransfers: new MediaTransfers({ database, files, network, preferences: network, mediaStore: null }),
+    sync: { isFirstDownloadPending: jest.fn(() => false) },
+    automaticUploads: { retryUploads: jest.fn() },
+  };
+  return {
+    ...services,
+    getRecords: () => OWNER_WRITTEN_NAMES.flatMap((name) => database.getTable(name).getAll()),
+    findNote: (title: string) => database.getTable('notes').findBy('title', title)[0],
+    async exportArchive() {
+      await exportEverything(services);
+      return files.readBytes(sharing.shareFile.mock.lastCall[0].uri.replace('memory:', ''));
+    },
+    /** Picks the parts in reverse order. */
+    restoreParts(...parts: Uint8Array[]) {
+      const pickedFiles = parts.map((bytes, index) => {
+        const fileName = `Export (${index + 1} of ${parts.length}).zip`;
+        files.contentByPath.set(fileName, bytes);
+        return { uri: `memory:${fileName}`, fileName, sizeBytes: bytes.length };
+      });
+      return restoreExport(services, pickedFiles.reverse());
+    },
+  };
+}
+
+/** One record of every owner-written collection, under the id that its children's samples refer to. */
+async function createFullDevice() {
+  const device = await createDevice('ana');
+  const scope = { userId: 'ana', orgId: null };
+  const fieldsByName = {
+    notes: {
+      title: 'Visit',
+      audio: { ...SAMPLE_AUDIO, sizeBytes: 2_500_000 },
+      speakerNames: { 'Speaker 1': 'Ana' },
+    },
+    products: { name: 'Flat 2/3' },
+    corrections: { segmentId: SEGMENT.id, text: 'As corrected' },
+  };
+  for (const name of OWNER_WRITTEN_NAMES) {
+    const fields = { id: name.slice(0, -1), ...fieldsByName[name] };
+    await storePulledRecords(device.database, name, [createSampleRecord(name, scope, fields)]);
+  }
+  await storePulledRecords(device.database, 'notes', [
+    createSampleRecord('notes', scope, { id: 'old', title: 'Old', deletedAt: NOW }),
+  ]);
+  await storePulledRecords(device.database, 'attachments', [
+    createSampleRecord('attachments', scope, { id: 'plan', noteId: null, productId: 'product' }),
+  ]);
+  for (const { localPath, sizeBytes } of listOwnFiles(device.database))
+    await device.files.writeFile(localPath, randomBytes(sizeBytes));
+  await storeRestoredResults(device.noteResults, {
+    noteId: 'note',
+    suggestedTitle: 'Roof',
+    segments: [SEGMENT],
+    outputs: [],
+  });
+  return device;
+}
+
+async function readMedia({ database, files }) {
+  const contents = await Promise.all(
+    listOwnFiles(database).map(({ localPath }) => files.readBytes(localPath)),
+  );
+  return Buffer.concat(contents).toString('base64');
+}
+
+function rewriteExport(mapEntry: (name: string, bytes: Uint8Array) => [string, Uint8Array][]) {
+  return zipSync(
+    Object.fromEntries(Object.entries(unzipSync(FORMAT_1_EXPORT)).flatMap((entry) => mapEntry(...entry))),
+  );
+}
+
+test('every collection, file and transcript reaches another account once, in chunks, queued for sync', async () => {
+  const [source, target] = [await createFullDevice(), await createDevice('ben')];
+  const archive = await source.exportArchive();
+  expect(Object.keys(unzipSync(archive))).toEqual(
+    expect.arrayContaining(['trash/1970-01-01 Old.old/note.md', 'products/Flat 2 3.product/plan agenda.txt']),
+  );
+  const readSpy = jest.spyOn(target.files, 'readBytes');
+  const recordCount = source.getRecords().length;
+  expect(await target.restoreParts(archive)).toEqual({ addedCount: recordCount + 4, omissions: [] });
+  const archiveReads = readSpy.mock.calls.filter(([path]) => path.endsWith('import.zip'));
+  expect(Math.max(...archiveReads.map(([, range]) => range.length))).toBe(1024 * 1024);
+
+  expect(await target.restoreParts(archive)).toEqual({ addedCount: 0, omissions: [] });
+  expect(target.getRecords()).toEqual(
+    JSON.parse(JSON.stringify(source.getRecords()).replaceAll('"ana"', '"ben"')),
+  );
+  expect(target.database.getLocalTable(SYNC_QUEUE).getAll()).toHaveLength(recordCount);
+  expect((await readMedia(target)) === (await readMedia(source))).toBe(true);
+  expect(await target.noteResults.readTranscript('note')).toEqual([SEGMENT]);
+  expect(await target.files.listDirectory('cache/export')).toEqual([]);
+});
+
+test.each([
+  ['as written', [FORMAT_1_EXPORT]],
+  [
+    'compressed again by a file manager, with its JSON saved by an editor',
+    [
+      rewriteExport((name, bytes) => [
+        [
+          `Export/${name}`,
+          name.endsWith('.json') ? strToU8(`\uFEFF${strFromU8(bytes)}\n`.replaceAll('\n', '\r\n')) : bytes,
+        ],
+        [`__MACOSX/Export/${name.replace(/[^/]+$/, '._$&')}`, strToU8('attributes')],
+      ]),
+    ],
+  ],
+  [
+    'in two parts',
+    [true, false].map((isFirst) =>
+      rewriteExport((name, bytes) => (name.startsWith('data/') === isFirst ? [[name, bytes]] : [])),
+    ),
+  ],
+])("restores release 1.0's export %s", async (_description, parts) => {
+  const [source, target] = [
+    await createDevice(FORMAT_1_USER_ID, loadFormat1Account()),
+    await createDevice('local'),
+  ];
+  expect((await target.restoreParts(...parts)).omissions).toEqual([]);
+  expect(await target.restoreParts(...parts)).toEqual({ addedCount: 0, omissions: [] });
+  expect(target.getRecords()).toMatchObject(
+    source.getRecords().map(({ createdAt }) => ({ createdAt, ownerId: 'local', orgId: null })),
+  );
+  expect(await readMedia(target)).toBe(await readMedia(source));
+  expect(target.findNote('Old draft').deletedAt).toBe(NOW);
+
+  const [expectedResults, results] = await Promise.all(
+    [source, target].map(async ({ database, noteResults, findNote }) => {
+      const note = findNote('Festival planning');
+      return {
+        status: note.status,
+        segments: await readCorrectedTranscript(database, noteResults, note),
+        labels: (await noteResults.readTranscript(note.id)).map(({ speaker }) => speaker),
+        contents: (await noteResults.readOutputs(note.id)).map(({ content }) => content),
+        todoCount: database.getTable('todos').findBy('noteId', note.id).length,
+      };
+    }),
+  );
+  expect(results).toEqual({ ...expectedResults, status: 'processed', todoCount: 5 });
+  expect(target.findNote('Festival planning').id).not.toBe('sharedNote');
+});
+
+test("in the same account it adds what was deleted, keeps later edits and copies no team's client", async () => {
+  const { database, restoreParts } = await createDevice(FORMAT_1_USER_ID, loadFormat1Account());
+  await database.runReplicaTransaction((transaction) => {
+    transaction.remove('notes', 'textNote');
+    transaction.update('clients', 'privateClient', { name: 'Renamed' });
+    transaction.setRecord('clients', 'teamClient', null);
+  });
+  expect(await restoreParts(FORMAT_1_EXPORT)).toMatchObject({
+    addedCount: 1,
+    omissions: [{ reason: 'It belongs to an organisation.' }],
+  });
+  expect(database.getTable('notes').get('textNote').deletedAt).toBeNull();
+  expect(database.getTable('clients').getAll()).toMatchObject([{ name: 'Renamed' }]);
+});
+
+test('restored results reach the server once, after their note, also after a failure', async () => {
+  jest.spyOn(console, 'warn').mockImplementation();
+  const device = await createDevice('ben');
+  await device.restoreParts(FORMAT_1_EXPORT);
+  const events: string[] = [];
+  const call = jest.fn(async (_contract, { outputs }) => events.push(`${outputs.length} outputs`));
+  call.mockRejectedValueOnce(createCommonError('network_unavailable', 'Offline'));
+  const stopUploads = startRestoredResultUploads({
+    ...device,
+    functions: { call },
+    flushNote: async () => events.push('note'),
+  });
+  await waitUntil(() => call.mock.calls.length === 1);
+  device.network.setState({ isOnline: true });
+  await waitUntil(() => device.database.getLocalTable({ name: 'restoredResults' }).getAll().length === 0);
+  stopUploads();
+  expect(events).toEqual(['note', 'note', '7 outputs', 'note', '9 outputs']);
+});
+
+test('names each missing, damaged or unknown item, and restores the rest', async () => {
+  const device = await createDevice('ben');
+  const archive = rewriteExport((name, bytes) => {
+    if (name.endsWith('a354b885/audio.m4a')) return [['data/future.json', strToU8('[]')]];
+    if (name.endsWith('sharedNo/note.json')) return [[name, bytes.slice(0, 9000)]];
+    return [[name, name === 'data/skills.json' ? strToU8('[{"name":"Risks"}]') : bytes]];
+  });
+  expect((await device.restoreParts(archive)).omissions.map(({ title }) => title)).toEqual([
+    'Skill “Risks”',
+    'data/future.json',
+    'Transcript and AI notes of “Festival planning”',
+    'Recording of “Memo”',
+  ]);
+  expect(await device.restoreParts(FORMAT_1_EXPORT)).toEqual({ addedCount: 3, omissions: [] });
+});
+
+test('an import that fails at any write is completed by the next', async () => {
+  const expected = await createDevice('ben');
+  await expected.restoreParts(FORMAT_1_EXPORT);
+  await fc.assert(
+    fc.asyncProperty(fc.nat(15), async (failingIndex) => {
+      const device = await createDevice('ben');
+      const appendFile = device.files.appendFile.bind(device.files);
+      let appendIndex = 0;
+      device.files.appendFile = (path, content) =>
+        appendIndex++ === failingIndex
+          ? Promise.reject(new Error('Write failed'))
+          : appendFile(path, content);
+      await Promise.allSettled([device.restoreParts(FORMAT_1_EXPORT)]);
+      await device.restoreParts(FORMAT_1_EXPORT);
+      expect(device.getRecords()).toEqual(expected.getRecords());
+      expect(await readMedia(device)).toBe(await readMedia(expected));
+    }),
+    { seed: 1, numRuns: 10 },
+  );
+});
+
+function setFirstEntrySize(sizeBytes: number) {
+  const archive = Buffer.from(FORMAT_1_EXPORT);
+  archive.writeUInt32LE(sizeBytes, archive.readUInt32LE(archive.length - 6) + 24);
+  return archive;
+}
+
+test.each([
+  ['a truncated archive', 'archive_damaged', FORMAT_1_EXPORT.slice(0, -100)],
+  [
+    'truncated records',
+    'archive_damaged',
+    rewriteExport((name, bytes) => [[name, name === 'data/skills.json' ? bytes.slice(0, -1) : bytes]]),
+  ],
+  [
+    'a million invalid records',
+    'archive_damaged',
+    zipSync({ 'data/notes.json': strToU8(`[${'0,'.repeat(1e6)}0]`) }),
+  ],
+  ['another archive', 'restore_not_export', zipSync({ 'word/document.xml': strToU8('') })],
+  ['1 GB of records', 'restore_too_large', setFirstEntrySize(1024 ** 3)],
+])('refuses %s with %s and changes nothing', async (_description, code, archive) => {
+  const device = await createDevice('ben');
+  await expect(device.restoreParts(archive)).rejects.toMatchObject({ code });
+  expect([device.getRecords(), await device.files.listDirectory('cache/export')]).toEqual([[], []]);
+});
+
+test('refuses an oversized file, a full disk and an incomplete download before it copies the file', async () => {
+  const device = await createDevice('ben');
+  const restoreFile = (sizeBytes: number) =>
+    restoreExport(device, [{ uri: 'absent', fileName: 'a.zip', sizeBytes }]);
+  await expect(restoreFile(5 * 1024 ** 3)).rejects.toMatchObject({ code: 'restore_too_large' });
+  device.files.availableBytes = 199;
+  await expect(restoreFile(100)).rejects.toMatchObject({ code: 'restore_needs_space' });
+  device.sync.isFirstDownloadPending.mockReturnValue(true);
+  await expect(restoreFile(1)).rejects.toMatchObject({ code: 'restore_needs_download' });
+});
