@@ -62,6 +62,7 @@ test('a recording is transcribed after sign-in and a purchase, and the chip of a
 
   await openApp(page, '/usage');
   await expect(page.getByText('599 minutes left')).toBeVisible();
+  await page.getByRole('heading', { name: 'History' }).scrollIntoViewIfNeeded();
   await expect(page.getByText('−1 min')).toHaveCount(1);
 });
 

@@ -25,7 +25,7 @@ export async function createTestUser(name?: string): Promise<TestUser> {
 export async function readSignInCode(email: string): Promise<string | undefined> {
   const response = await fetch(`${process.env.DEV_API_URL}/latest-mail?to=${encodeURIComponent(email)}`);
   const mail: ReceivedMail | null = await response.json();
-  return mail?.text.match(/\d{6}/)?.[0];
+  return mail?.text.match(/\d{6,}/)?.[0];
 }
 
 export function getPageUrl(pageName: string): string {

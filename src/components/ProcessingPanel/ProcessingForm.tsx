@@ -25,6 +25,7 @@ import { Banner } from '../Banner';
 import { Button } from '../Button';
 import { Card } from '../Card';
 import { Chip } from '../Chip';
+import { AllowanceBanner, StorageQuotaBanner } from '../LimitBanners';
 import { Stack } from '../Stack';
 import { Text } from '../Text';
 import { useAsyncAction } from '../useAsyncAction';
@@ -112,6 +113,9 @@ export function ProcessingForm({ note }: { note: Note }) {
           />
         </Stack>
       )}
+      <AllowanceBanner kind="failedJob" inset={false} />
+      <AllowanceBanner kind="refundedMinute" inset={false} />
+      {note.remoteUrl === null && <StorageQuotaBanner orgId={note.orgId} inset={false} />}
       <Button
         label={isRetry ? 'Retry' : 'Process with AI'}
         icon={isRetry ? RotateCw : Sparkles}

@@ -2,7 +2,7 @@ import type { AssistantMessage } from '@cuemark/domain';
 import { type PropsWithChildren, useEffect, useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import type { PendingQuestion } from '../../assistant';
-import { Button } from '../../components';
+import { Button, ReportSheet } from '../../components';
 import { useStyles } from './AssistantScreen.styles';
 import { AnswerMessage, PendingAnswer, QuestionMessage } from './Messages';
 
@@ -13,20 +13,12 @@ interface MessageListProps extends PropsWithChildren {
   pendingQuestion: PendingQuestion | null;
 }
 
-function renderMessage(message: AssistantMessage) {
-  const { id, role, text, at } = message;
-  return role === 'user' ? (
-    <QuestionMessage key={id} text={text} selection={message} at={at} />
-  ) : (
-    <AnswerMessage key={id} message={message} />
-  );
-}
-
 /** Scrolls to the latest question and no further, so that a long answer is read from its first line. */
 export function MessageList({ messages, pendingQuestion, children }: MessageListProps) {
   const styles = useStyles();
   const scrollViewRef = useRef<ScrollView>(null);
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
+  const [reportedId, setReportedId] = useState<string | null>(null);
   const [latestLayout, setLatestLayout] = useState({ y: 0, height: 0 });
   // Sync can deliver the exchange before the call returns.
   const isPending = pendingQuestion !== null && !messages.some(({ id }) => id === pendingQuestion.questionId);
@@ -38,6 +30,15 @@ export function MessageList({ messages, pendingQuestion, children }: MessageList
   useEffect(() => {
     scrollViewRef.current?.scrollTo({ y: latestLayout.y, animated: false });
   }, [latestLayout]);
+
+  function renderMessage(message: AssistantMessage) {
+    const { id, role, text, at } = message;
+    return role === 'user' ? (
+      <QuestionMessage key={id} text={text} selection={message} at={at} />
+    ) : (
+      <AnswerMessage key={id} message={message} onReport={() => setReportedId(id)} />
+    );
+  }
 
   return (
     <ScrollView ref={scrollViewRef} tabIndex={0} keyboardShouldPersistTaps="handled">
@@ -60,6 +61,7 @@ export function MessageList({ messages, pendingQuestion, children }: MessageList
         {messages.slice(latestIndex).map(renderMessage)}
       </View>
       <View style={styles.listFooter}>{children}</View>
+      <ReportSheet kind="answer" recordId={reportedId} onClose={() => setReportedId(null)} />
     </ScrollView>
   );
 }

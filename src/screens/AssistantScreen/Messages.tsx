@@ -1,4 +1,5 @@
 import type { AssistantMessage, AssistantSelection, RecordQuery } from '@cuemark/domain';
+import Flag from 'lucide-react-native/icons/flag';
 import { useCallback, useSyncExternalStore } from 'react';
 import { View } from 'react-native';
 import { areSourcesAvailable, REPLICATED_SOURCE_COLLECTIONS } from '../../assistant';
@@ -64,7 +65,7 @@ function PartialSearchButton({ message, query }: { message: AssistantMessage; qu
   );
 }
 
-export function AnswerMessage({ message }: { message: AssistantMessage }) {
+export function AnswerMessage({ message, onReport }: { message: AssistantMessage; onReport: () => void }) {
   const styles = useStyles();
   const isAvailable = useAreSourcesAvailable(message.sourceIds);
   const { query, unknownPhrases } = message;
@@ -87,6 +88,11 @@ export function AnswerMessage({ message }: { message: AssistantMessage }) {
           </Text>
         )}
       </Card>
+      {isAvailable && (
+        <Stack align="flex-end">
+          <Button variant="text" size="small" icon={Flag} label="Report" onPress={onReport} />
+        </Stack>
+      )}
     </View>
   );
 }

@@ -2,32 +2,40 @@ import { useNavigation } from '@react-navigation/native';
 import Clock from 'lucide-react-native/icons/clock';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { formatMinutes } from '../../billing';
-import { SettingsGroup, SettingsItem } from '../../components';
+import { AllowanceBanner, SettingsGroup, SettingsItem, StorageQuotaBanner } from '../../components';
 import { useEntitlements } from '../../hooks/useEntitlements';
 import { useServices } from '../../hooks/useServices';
+import { useWorkspace } from '../../hooks/useWorkspace';
 
 export function PlanSection() {
   const navigation = useNavigation();
   const { entitlements, hasAi, availableMinutes, ownedPlans } = useEntitlements();
   const { account } = useServices();
+  const { orgId } = useWorkspace();
   const planNames = ownedPlans.map((plan) => plan.name).join(' and ');
 
   return (
-    <SettingsGroup title="Plan">
-      <SettingsItem
-        icon={Sparkles}
-        title={planNames || (hasAi ? 'Minute packs' : 'Free plan')}
-        description={hasAi ? 'Change plan or add minutes' : 'Add transcripts and AI notes'}
-        onPress={() => navigation.navigate('Paywall')}
-      />
-      {account && (
+    <>
+      <SettingsGroup title="Plan">
         <SettingsItem
-          icon={Clock}
-          title={entitlements.length > 0 ? `${formatMinutes(availableMinutes)} left` : 'Usage'}
-          description="Cloud storage, limits and history"
-          onPress={() => navigation.navigate('Usage')}
+          icon={Sparkles}
+          title={planNames || (hasAi ? 'Minute packs' : 'Free plan')}
+          description={hasAi ? 'Change plan or add minutes' : 'Add transcripts and AI notes'}
+          onPress={() => navigation.navigate('Paywall')}
         />
-      )}
-    </SettingsGroup>
+        {account && (
+          <SettingsItem
+            icon={Clock}
+            title={entitlements.length > 0 ? `${formatMinutes(availableMinutes)} left` : 'Usage'}
+            description="Cloud storage, limits and history"
+            onPress={() => navigation.navigate('Usage')}
+          />
+        )}
+      </SettingsGroup>
+      <StorageQuotaBanner orgId={null} inset={false} />
+      {orgId !== null && <StorageQuotaBanner orgId={orgId} inset={false} />}
+      <AllowanceBanner kind="generation" inset={false} />
+      <AllowanceBanner kind="extraction" inset={false} />
+    </>
   );
 }

@@ -10,6 +10,7 @@ import {
   NoteActionSheet,
   NotePlayer,
   NoteSuggestions,
+  ReportSheet,
   Screen,
 } from '../../components';
 import { useNoteAnalysis } from '../../hooks/useNoteAnalysis';
@@ -27,7 +28,8 @@ function NoteContent({ note }: { note: Note }) {
   const navigation = useNavigation();
   const analysis = useNoteAnalysis(note);
   const [regenerateAnalysis, isRegenerating] = useRegeneration(note.id);
-  const analysisActions = useAnalysisActions(analysis, regenerateAnalysis);
+  const [reportedId, setReportedId] = useState<string | null>(null);
+  const analysisActions = useAnalysisActions(analysis, regenerateAnalysis, () => setReportedId(note.id));
   const organization = useRecord('organizations', note.orgId);
   const [isMenuVisible, setIsMenuVisible] = useState(false);
   const { isEditable } = analysis;
@@ -74,6 +76,7 @@ function NoteContent({ note }: { note: Note }) {
         onClose={() => setIsMenuVisible(false)}
         onDeleted={() => navigation.goBack()}
       />
+      <ReportSheet kind="note" recordId={reportedId} onClose={() => setReportedId(null)} />
     </Screen>
   );
 }

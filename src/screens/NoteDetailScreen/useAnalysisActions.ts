@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import BookImage from 'lucide-react-native/icons/book-image';
+import Flag from 'lucide-react-native/icons/flag';
 import Languages from 'lucide-react-native/icons/languages';
 import MessageCircleQuestionMark from 'lucide-react-native/icons/message-circle-question-mark';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
@@ -13,6 +14,7 @@ import { useServerCapabilities } from '../../hooks/useServerCapabilities';
 export function useAnalysisActions(
   { note, outputs, isEditable }: NoteAnalysis,
   onRegenerate: () => void,
+  onReport: () => void,
 ): SheetAction[] {
   const navigation = useNavigation();
   const params = { noteId: note.id };
@@ -48,5 +50,6 @@ export function useAnalysisActions(
     });
   if (canGenerate && note.status === 'processed')
     actions.push({ label: 'Regenerate AI notes', icon: RefreshCw, onPress: onRegenerate });
+  if (outputs.length > 0) actions.push({ label: 'Report AI notes', icon: Flag, onPress: onReport });
   return actions;
 }

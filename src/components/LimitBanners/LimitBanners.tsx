@@ -1,0 +1,53 @@
+import {
+  ALLOWANCE_NAMES,
+  type AllowanceKind,
+  describeReset,
+  isNearLimit,
+  type LimitStatus,
+} from '@cuemark/domain';
+import { useNavigation } from '@react-navigation/native';
+import { formatLimitStatus } from '../../billing';
+import { useServices } from '../../hooks/useServices';
+import { useAllowanceStatus, useStorageStatus } from '../../hooks/useUsage';
+import { formatFileSize } from '../../utils/format';
+import { Banner } from '../Banner';
+
+interface LimitBannerProps {
+  status: LimitStatus;
+  title: string;
+  message: string;
+  inset?: boolean;
+}
+
+/** Renders nothing until most of the limit is used. */
+function LimitBanner({ status, ...bannerProps }: LimitBannerProps) {
+  const navigation = useNavigation();
+  if (!isNearLimit(status)) return null;
+  const action = { label: 'See usage', onPress: () => navigation.navigate('Usage') };
+  return <Banner {...bannerProps} tone="warning" action={action} />;
+}
+
+export function AllowanceBanner({ kind, inset }: { kind: AllowanceKind; inset?: boolean }) {
+  const { clock } = useServices().dependencies;
+  const status = useAllowanceStatus(kind);
+  return (
+    <LimitBanner
+      status={status}
+      title={`You've reached ${formatLimitStatus(status)} ${ALLOWANCE_NAMES[kind]}`}
+      message={describeReset(status, clock.now())}
+      inset={inset}
+    />
+  );
+}
+
+export function StorageQuotaBanner({ orgId, inset }: { orgId: string | null; inset?: boolean }) {
+  const status = useStorageStatus(orgId);
+  return (
+    <LimitBanner
+      status={status}
+      title={`${orgId === null ? "You've" : 'Your organisation has'} used ${formatLimitStatus(status, formatFileSize)} of cloud storage`}
+      message="When it's full, new files stay on your phone."
+      inset={inset}
+    />
+  );
+}

@@ -1,0 +1,89 @@
+import { readFileSync } from 'node:fs';
+import { getPrivateScope } from '@cuemark/domain';
+import { grantPlan, seedProcessedNote } from '../../dev/demo/serverSeeds';
+import { readAllowances } from '../../functions/src/data/ledgers/allowances';
+import { issueCode } from '../../functions/src/features/auth/signInCodes';
+import { createTestUser, getServerContext, readSignInCode } from '../support/emulatorAdmin';
+import { readActivePlans } from '../support/processingSeeds';
+import { meeting } from '../support/transcripts';
+import { expect, getButton, openApp, openTab, signIn, test } from './support/fixtures';
+
+test('Subscribe before a sign-in with a long code stops when the account has a plan', async ({ page }) => {
+  const { userId, email } = await createTestUser();
+  await grantPlan(userId, 'ai_pro_monthly');
+  for (let codeIndex = 0; codeIndex < 10; codeIndex++) await issueCode(getServerContext(), email);
+  await openApp(page);
+  await openTab(page, 'Me');
+  await getButton(page, /^Free plan/).click();
+  await getButton(page, 'Subscribe to AI Basic').click();
+  await page.getByRole('textbox', { name: 'E-mail' }).fill(email);
+  await getButton(page, 'Send code').click();
+  await expect(page.getByText('We sent a 12-digit code')).toBeVisible();
+  await page.getByRole('textbox', { name: 'Code' }).pressSequentially(await readSignInCode(email));
+  await expect(page.getByText('This account already has AI Pro')).toBeVisible();
+  expect(await readActivePlans(userId)).toEqual(['ai_pro 2400']);
+});
+
+test('an upgrade keeps the minutes, and a downgrade shows its start', async ({ page }) => {
+  await openApp(page);
+  const { userId } = await signIn(page);
+  await openTab(page, 'Me');
+  await getButton(page, /^Free plan/).click();
+  for (const label of ['Subscribe to AI Basic', 'Switch to AI Pro', 'Switch to AI Basic'])
+    await getButton(page, label).click();
+  await expect(page.getByRole('group', { name: 'AI Basic' })).toContainText('Your plan from');
+  expect(await readActivePlans(userId)).toEqual(['ai_pro 3000']);
+});
+
+test('a limit warns before it is reached, a report survives a failure, and the log omits its text', async ({
+  page,
+  context,
+}) => {
+  const serverContext = getServerContext();
+  const user = await createTestUser();
+  await grantPlan(user.userId);
+  await seedProcessedNote(user.userId, meeting.segments);
+  await serverContext.firestore.runTransaction(async (transaction) =>
+    (await readAllowances(serverContext, transaction, getPrivateScope(user.userId))).stageCounts({
+      question: 799,
+    }),
+  );
+  await serverContext.firestore
+    .doc(`users/${user.userId}/usage/personal`)
+    .update({ storedBytes: 17 * 1024 ** 3 });
+  await openApp(page);
+  await signIn(page, user);
+  await openTab(page, 'Assistant');
+  await page.getByRole('textbox', { name: 'Question' }).fill('What did we decide?');
+  await getButton(page, 'Send').click();
+  await expect(page.getByText("You've reached 800 of 1,000 Assistant questions")).toBeVisible();
+  await expect(getButton(page, 'Report')).toBeVisible();
+
+  await getButton(page, 'Report').click();
+  await page.getByRole('textbox', { name: 'Details' }).fill('Nobody said that');
+  await context.setOffline(true);
+  await getButton(page, 'Send report').click();
+  await expect(page.getByText("Can't reach the server").first()).toBeVisible();
+  await context.setOffline(false);
+  await getButton(page, 'Send report').click();
+  await getButton(page, 'See usage').click();
+  await expect(page.getByRole('progressbar', { name: 'Assistant questions' })).toHaveAttribute(
+    'aria-valuenow',
+    '80',
+  );
+  const { docs } = await serverContext.firestore.collection(`users/${user.userId}/aiReports`).get();
+  expect(docs.map((report) => report.data())).toMatchObject([
+    { kind: 'answer', comment: 'Nobody said that' },
+  ]);
+
+  await openApp(page);
+  await openTab(page, 'Me');
+  await expect(page.getByText("You've used 17 GB of 20 GB of cloud storage")).toBeVisible();
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    getButton(page, /^Share error log/).click(),
+  ]);
+  const log = readFileSync(await download.path(), 'utf8');
+  expect(log).toContain('reportAiContent: AppError network_unavailable');
+  expect(log).not.toContain('Nobody');
+});
