@@ -163,6 +163,26 @@ test('a language model writes for a recording, and the built-in notes stand in w
     await getButton(page, 'Back').click();
   });
 
+  await test.step("the Assistant streams an answer that cites the note's moment", async () => {
+    let releaseStream: () => void;
+    const released = new Promise<void>((resolve) => (releaseStream = resolve));
+    async function* streamAnswer({ data }: StubRequest) {
+      yield 'They can go up to';
+      await released;
+      yield ` $400,000 ${/(\[\d+\])[^[]*budget/i.exec(data.sources[0].text.join())[1]}.`;
+    }
+    await model.respondWith((request) => ({ fragments: streamAnswer(request) }));
+    await chooseNoteAction(page, 'Ask about this');
+    await page.getByRole('textbox', { name: 'Question' }).fill('How far can they stretch?');
+    await getButton(page, 'Send').click();
+    await expect(page.getByText('They can go up to', { exact: true })).toBeVisible();
+    releaseStream();
+    const answer = page.getByRole('article', { name: 'Answer' });
+    await expect(answer).toContainText('They can go up to $400,000.');
+    await getButton(answer, /^Play from /).click();
+    await getButton(page, 'Pause').click();
+  });
+
   await test.step('with the model server down, the notes are the built-in ones until Regenerate', async () => {
     await model.stop();
     await openApp(page);

@@ -57,15 +57,18 @@ function renameFields(
   { fields }: QueryTable,
   from: 'key' | 'label',
 ): RecordQuery {
-  const rename = (name: string) =>
+  const renameField = (name: string) =>
     fields.find((field) => field[from] === name)?.[from === 'key' ? 'label' : 'key'] ?? name;
-  const renamePart = <Part extends { field: string }>(part: Part) => ({ ...part, field: rename(part.field) });
+  const renamePart = <Part extends { field: string }>(part: Part) => ({
+    ...part,
+    field: renameField(part.field),
+  });
   return {
     entity,
     conditions: conditions.map(renamePart),
     sort: sort && renamePart(sort),
     aggregate: aggregate && renamePart(aggregate),
-    select: select.map(rename),
+    select: select.map(renameField),
   };
 }
 

@@ -117,7 +117,7 @@ function findCitedExcerpts(line: string, excerpts: readonly Excerpt[]): Excerpt[
         .match(/\d+(?=.*\])/g),
     ),
   ].flatMap((number) => excerpts[Number(number) - 1] ?? []);
-  const precedes = (left: Excerpt, right: Excerpt) =>
+  const isDirectlyBefore = (left: Excerpt, right: Excerpt) =>
     left.source === right.source &&
     left.index < right.index &&
     (left.passage.startMs === undefined
@@ -125,7 +125,8 @@ function findCitedExcerpts(line: string, excerpts: readonly Excerpt[]): Excerpt[
       : right.index - left.index <= 2);
   return citedExcerpts
     .filter(
-      (excerpt) => !citedExcerpts.some((other) => precedes(other, excerpt) && !excerpt.passage.sourceId),
+      (excerpt) =>
+        !citedExcerpts.some((other) => isDirectlyBefore(other, excerpt) && !excerpt.passage.sourceId),
     )
     .slice(0, MAX_LINE_CITATION_COUNT);
 }

@@ -288,12 +288,15 @@ export function bindPeriods(state: ParserState): void {
     const period = isDelay
       ? { ...token.period, comparison: token.period.comparison ?? 'at least', ago: 'ago' }
       : token.period;
-    const resolve = (bound: Period) =>
+    const resolveDates = (bound: Period) =>
       resolvePeriod(bound, toCalendarDate(context.now, context.timeZone), field.tense === 'past');
-    token.condition = createCondition(field.key, resolve(period));
+    token.condition = createCondition(field.key, resolveDates(period));
     const next = tokens[index + 1];
     if (!next?.period || !(period.preposition === 'between' || next.period.preposition === 'to')) return;
-    const [startDate = '', endDate = ''] = [token.condition.values[0], resolve(next.period).values.at(-1)];
+    const [startDate = '', endDate = ''] = [
+      token.condition.values[0],
+      resolveDates(next.period).values.at(-1),
+    ];
     next.isBound = startDate <= endDate;
     token.condition = createCondition(field.key, {
       operator: 'between',
