@@ -151,6 +151,18 @@ service cloud.firestore {
         && (data.text == null || isText(data.text, 5000))
         && (data.speaker == null || isText(data.speaker, 200));
     }
+    function isValidOutputEditsRecord(data) {
+      return changesOnly(data,
+          ['kind', 'originalText', 'startMs', 'heading', 'text', 'isDeleted'],
+          ['noteId'])
+        && isId(data.noteId)
+        && data.kind in ['overview', 'summary', 'decision', 'chapter']
+        && (data.originalText == null || isText(data.originalText, 5000))
+        && data.startMs is int && data.startMs >= 0
+        && isText(data.heading, 200)
+        && isText(data.text, 5000)
+        && data.isDeleted is bool;
+    }
     function isValidClientsRecord(data) {
       return changesOnly(data,
           ['name', 'phone', 'email', 'company', 'status', 'needs', 'preferredAreas', 'budgetMin',
@@ -230,6 +242,7 @@ service cloud.firestore {
         || (collection == 'attachments' && isValidAttachmentsRecord(data))
         || (collection == 'todos' && isValidTodosRecord(data))
         || (collection == 'corrections' && isValidCorrectionsRecord(data))
+        || (collection == 'outputEdits' && isValidOutputEditsRecord(data))
         || (collection == 'clients' && isValidClientsRecord(data))
         || (collection == 'followUps' && isValidFollowUpsRecord(data))
         || (collection == 'suggestionDecisions' && isValidSuggestionDecisionsRecord(data))
@@ -237,13 +250,13 @@ service cloud.firestore {
         || (collection == 'skills' && isValidSkillsRecord(data));
     }
     function isReplicatedForUser(collection) {
-      return collection in ['notes', 'products', 'attachments', 'todos', 'corrections', 'clients',
-           'followUps', 'suggestionDecisions', 'fieldDefs', 'skills', 'jobs', 'entitlements', 'creditLedger',
-           'usage', 'assistantMessages', 'organizationLinks'];
+      return collection in ['notes', 'products', 'attachments', 'todos', 'corrections', 'outputEdits',
+           'clients', 'followUps', 'suggestionDecisions', 'fieldDefs', 'skills', 'jobs', 'entitlements',
+           'creditLedger', 'usage', 'assistantMessages', 'organizationLinks'];
     }
     function isReplicatedForMembers(collection) {
-      return collection in ['notes', 'products', 'attachments', 'todos', 'corrections', 'fieldDefs',
-           'usage', 'units', 'memberships'];
+      return collection in ['notes', 'products', 'attachments', 'todos', 'corrections', 'outputEdits',
+           'fieldDefs', 'usage', 'units', 'memberships'];
     }
     function isReplicatedByClient(collection) {
       return collection in ['followUps'];
@@ -321,6 +334,7 @@ service cloud.firestore {
           || (collection == 'attachments' && ownsAttachmentParent(data) && isValidAttachmentsRecord(data))
           || (collection == 'todos' && ownsParent('notes', data.noteId) && isValidTodosRecord(data))
           || (collection == 'corrections' && ownsParent('notes', data.noteId) && isValidCorrectionsRecord(data))
+          || (collection == 'outputEdits' && ownsParent('notes', data.noteId) && isValidOutputEditsRecord(data))
           || (collection == 'clients' && !isCreation() && isValidClientsRecord(data))
           || (collection == 'products' && isValidProductsRecord(data));
       }

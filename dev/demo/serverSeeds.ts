@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import {
+  applyCorrections,
   createId,
   createNote,
   formatMediaUrl,
@@ -85,9 +86,15 @@ export async function seedProcessedNote(
     durationMs: segments.at(-1)?.endMs ?? 0,
     ...fields,
   });
-  const analysis = await extractiveAnalyzer.analyzeTranscript(createAnalysisInput(note, segments));
+  const analysis = await extractiveAnalyzer.analyzeTranscript(
+    createAnalysisInput(note, applyCorrections(segments, [], note.speakerNames)),
+  );
   await context.firestore.runTransaction(async (transaction) => {
-    await writeAnalysis(context, transaction, note, analysis);
+    await writeAnalysis(context, transaction, note, analysis, {
+      note,
+      originalSegments: segments,
+      corrections: [],
+    });
     writeTranscript(context, transaction, note, segments);
   });
   const snapshot = await getNoteCollection(context.firestore, note, 'notes').doc(note.id).get();

@@ -12,6 +12,7 @@ export * from './organizations';
 export * from './processing';
 export * from './products';
 export * from './profile';
+export * from './resolution';
 export * from './skills';
 export * from './support';
 export * from './sync';

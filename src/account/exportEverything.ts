@@ -89,12 +89,11 @@ async function writeArchives(
   for (const [index, note] of notes.entries()) {
     await noteResults.fetchResults(note).catch((error: unknown) => addOmission(describeResults(note), error));
     const noteDocument = await readNoteDocument(database, noteResults, note);
-    const originalSegments = await noteResults.readTranscript(note.id);
     await reserveSpace(0);
     await archive.addText(`${getNoteDirectory(note)}/note.md`, formatNoteMarkdown(noteDocument));
     await archive.addText(
       `${getNoteDirectory(note)}/${NOTE_JSON_NAME}`,
-      JSON.stringify({ ...noteDocument, originalSegments }, null, 2),
+      JSON.stringify(noteDocument, null, 2),
     );
     reportProgress(index + 1);
   }

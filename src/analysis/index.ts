@@ -1,6 +1,6 @@
 export * from './corrections';
 export * from './mindMap';
-export * from './outputs';
+export * from './outputEdits';
 export * from './skills';
 export * from './speakers';
 export * from './todos';

@@ -2,6 +2,7 @@ import {
   calendarDateSchema,
   createId,
   createWorkspaceRecord,
+  findSpeakerLabel,
   getSpeakerName,
   MAX_NAME_LENGTH,
   MAX_TODO_LENGTH,
@@ -10,7 +11,6 @@ import {
 } from '@cuemark/domain';
 import { z } from 'zod';
 import type { LocalDatabase } from '../storage';
-import { compareText } from '../utils/compareText';
 import { getChangedValues } from '../utils/getChangedValues';
 
 export const todoFormSchema = z.object({
@@ -35,13 +35,7 @@ export function getTodoFormValues(
   };
 }
 
-/** In recording order. `done` is ignored, so that ticking a row does not move it. */
-export function sortTodos(todos: readonly Todo[]): Todo[] {
-  return [...todos].sort(
-    (left, right) =>
-      left.startMs - right.startMs || left.createdAt - right.createdAt || compareText(left.id, right.id),
-  );
-}
+const toAssignee = (name: string, note: Note) => findSpeakerLabel(name, note.speakerNames) || null;
 
 export function addTodo(
   database: LocalDatabase,
@@ -54,7 +48,7 @@ export function addTodo(
       ...createWorkspaceRecord(createId(), { userId: note.ownerId, orgId: note.orgId }, now),
       ...values,
       noteId: note.id,
-      assignee: values.assignee || null,
+      assignee: toAssignee(values.assignee, note),
       done: false,
       origin: 'user',
       isDoubtful: false,
@@ -78,7 +72,7 @@ export function editTodo(
     if (Object.keys(changes).length === 0) return;
     transaction.update('todos', todo.id, {
       ...changes,
-      ...(changes.assignee === '' && { assignee: null }),
+      ...(changes.assignee !== undefined && { assignee: toAssignee(changes.assignee, note) }),
       origin: 'user',
     });
   });

@@ -1,5 +1,7 @@
 import { type AiOutput, getSourceChecksum, type TranscriptSegment } from '@cuemark/domain';
 
+export const SPOKEN_LANGUAGE_LABEL = 'Same as spoken';
+
 export interface Translation {
   language: string;
   /** Null for a segment that was corrected after its translation. */

@@ -1,4 +1,4 @@
-import { type AiItem, type AiSection, DOUBT_LABEL } from '@cuemark/domain';
+import { type AiItem, type AiSection, getItemWarning } from '@cuemark/domain';
 import { formatOffset } from '../utils/format';
 
 /** Plain `text` as one line of Markdown that renders literally. */
@@ -19,12 +19,11 @@ export function formatSection(headingLevel: number, title: string, content: stri
   return content && joinBlocks([title && `${'#'.repeat(headingLevel)} ${escapeMarkdown(title)}`, content]);
 }
 
-export function formatItem({
-  text,
-  startMs,
-  isDoubtful,
-}: Pick<AiItem, 'text' | 'startMs'> & { isDoubtful?: boolean }): string {
-  return `${escapeMarkdown(text)} (${formatOffset(startMs)})${isDoubtful ? ` · *${DOUBT_LABEL}*` : ''}`;
+export function formatItem(
+  item: Pick<AiItem, 'text' | 'startMs'> & { isDoubtful?: boolean; isOutdated?: boolean },
+): string {
+  const warning = getItemWarning(item);
+  return `${escapeMarkdown(item.text)} (${formatOffset(item.startMs)})${warning ? ` · *${warning}*` : ''}`;
 }
 
 export function formatList(items: readonly Pick<AiItem, 'text' | 'startMs'>[]): string {

@@ -1,14 +1,11 @@
 import {
-  type AiOutput,
   type Attachment,
   getLanguageName,
   getMarkerLabel,
   getNoteTitle,
-  needsChecking,
-  type Note,
+  type ResolvedNote,
   SCENARIO_LABELS,
   toCalendarDate,
-  type Todo,
   type TranscriptSegment,
 } from '@cuemark/domain';
 import { findTranslation } from '../analysis';
@@ -17,14 +14,8 @@ import { formatDuration, formatOffset } from '../utils/format';
 import { escapeMarkdown, formatList, formatSection, joinBlocks } from './markdownSyntax';
 import { formatOutputMarkdown, formatTodoList, OUTPUT_TITLES } from './outputMarkdown';
 
-export interface NoteDocument {
-  note: Note;
+export interface NoteDocument extends ResolvedNote {
   clientName?: string;
-  /** Corrected, as `applyCorrections` returns them. */
-  segments?: readonly TranscriptSegment[];
-  outputs?: readonly AiOutput[];
-  /** The to-do records, which hold the user's edits and replace the `todos` output. */
-  todos?: readonly Todo[];
   attachments?: readonly Attachment[];
 }
 
@@ -41,25 +32,20 @@ function formatDetails({ note, clientName }: NoteDocument): string {
     .join('\n');
 }
 
-function formatOutputs({ note, outputs = [], todos }: NoteDocument): string[] {
-  return Object.entries(OUTPUT_TITLES).flatMap(([kind, title]) => {
-    if (kind === 'todos' && todos) {
-      const sortedTodos = todos
-        .map((todo) => ({ ...todo, isDoubtful: needsChecking(todo) }))
-        .sort((left, right) => left.startMs - right.startMs);
-      return formatSection(2, title, formatTodoList(sortedTodos, note.speakerNames));
-    }
-    return outputs
-      .filter((output) => output.kind === kind)
-      .map((output) => formatOutputMarkdown(output, note.speakerNames));
-  });
+function formatOutputs({ outputs, todos }: NoteDocument): string[] {
+  // The to-do records also hold the ticks, and exist without an output.
+  return Object.entries(OUTPUT_TITLES).flatMap(([kind, title]) =>
+    kind === 'todos'
+      ? formatSection(2, title, formatTodoList(todos))
+      : outputs.filter((output) => output.kind === kind).map(formatOutputMarkdown),
+  );
 }
 
 function formatSegment({ speaker, startMs, text }: TranscriptSegment): string {
   return `**${escapeMarkdown(speaker)}** (${formatOffset(startMs)}): ${escapeMarkdown(text)}`;
 }
 
-function formatTranslation({ segments = [], outputs = [] }: NoteDocument): string {
+function formatTranslation({ segments, outputs }: NoteDocument): string {
   const translation = findTranslation(outputs);
   if (!translation) return '';
   const lines = segments.map((segment) =>
@@ -69,7 +55,7 @@ function formatTranslation({ segments = [], outputs = [] }: NoteDocument): strin
 }
 
 export function formatNoteMarkdown(noteDocument: NoteDocument): string {
-  const { note, segments = [], attachments = [] } = noteDocument;
+  const { note, segments, attachments = [] } = noteDocument;
   const markers = note.markers.map((marker) => ({ text: getMarkerLabel(marker), startMs: marker.atMs }));
   const blocks = [
     `# ${escapeMarkdown(getNoteTitle(note))}`,

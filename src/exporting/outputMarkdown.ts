@@ -1,11 +1,11 @@
 import {
   type AiOutput,
   type AiOutputKind,
-  getSpeakerName,
   type MindMapNode,
-  type Note,
+  OUTDATED_LABEL,
+  type ResolvedOutput,
+  type ResolvedTodo,
   type SpeakerViewpoint,
-  type Todo,
 } from '@cuemark/domain';
 import {
   escapeMarkdown,
@@ -16,8 +16,6 @@ import {
   joinBlocks,
 } from './markdownSyntax';
 import { formatSkillMarkdown } from './skillFormats';
-
-type SpeakerNames = Note['speakerNames'];
 
 /** In the order of an exported note. */
 export const OUTPUT_TITLES: Record<AiOutputKind, string> = {
@@ -34,14 +32,9 @@ export const OUTPUT_TITLES: Record<AiOutputKind, string> = {
   clientFields: 'Suggestions',
 };
 
-export function formatTodoList(
-  todos: readonly (Pick<Todo, 'text' | 'startMs' | 'done' | 'assignee' | 'dueDate'> & {
-    isDoubtful?: boolean;
-  })[],
-  speakerNames: SpeakerNames,
-): string {
+export function formatTodoList(todos: readonly ResolvedTodo[]): string {
   const lines = todos.map((todo) => {
-    const assignee = todo.assignee && escapeMarkdown(getSpeakerName(todo.assignee, speakerNames));
+    const assignee = todo.assignee && escapeMarkdown(todo.assignee);
     const parts = [formatItem(todo), assignee, todo.dueDate && `due ${todo.dueDate}`];
     return `- [${todo.done ? 'x' : ' '}] ${parts.filter(Boolean).join(' · ')}`;
   });
@@ -53,17 +46,17 @@ function formatMindMap(node: MindMapNode, depth = 0): string {
   return [`${'  '.repeat(depth)}- ${formatItem(node)}`, ...children].join('\n');
 }
 
-function formatViewpoint(viewpoint: SpeakerViewpoint, speakerNames: SpeakerNames): string {
+function formatViewpoint(viewpoint: SpeakerViewpoint): string {
   const content = joinBlocks([
     `${Math.round(viewpoint.talkShare * 100)}% of speaking time`,
     formatSection(4, 'Positions', formatList(viewpoint.positions)),
     formatSection(4, 'Agreements', formatList(viewpoint.agreements)),
     formatSection(4, 'Concerns', formatList(viewpoint.concerns)),
   ]);
-  return formatSection(3, getSpeakerName(viewpoint.speaker, speakerNames), content);
+  return formatSection(3, viewpoint.speaker, content);
 }
 
-function formatContent({ kind, content }: AiOutput, speakerNames: SpeakerNames): string {
+function formatContent({ kind, content }: AiOutput): string {
   switch (kind) {
     case 'summary':
       return joinBlocks([escapeMarkdown(content.overview), formatListSections(content.sections)]);
@@ -71,11 +64,6 @@ function formatContent({ kind, content }: AiOutput, speakerNames: SpeakerNames):
       return joinBlocks([escapeMarkdown(content.headline), formatListSections(content.sections)]);
     case 'decisions':
       return formatList(content.decisions);
-    case 'todos':
-      return formatTodoList(
-        content.todos.map((todo) => ({ ...todo, assignee: todo.owner, done: false })),
-        speakerNames,
-      );
     case 'chapters':
       return joinBlocks(
         content.chapters.flatMap((chapter) => [
@@ -86,17 +74,18 @@ function formatContent({ kind, content }: AiOutput, speakerNames: SpeakerNames):
     case 'mindmap':
       return formatMindMap(content.root);
     case 'speakers':
-      return joinBlocks(content.speakers.map((viewpoint) => formatViewpoint(viewpoint, speakerNames)));
+      return joinBlocks(content.speakers.map(formatViewpoint));
     case 'comic':
       return formatList(
         content.panels.map((panel) => ({
           ...panel,
-          text: `${getSpeakerName(panel.speaker, speakerNames)}: ${panel.text}`,
+          text: `${panel.speaker}: ${panel.text}`,
         })),
       );
     case 'skill':
       return formatSkillMarkdown(content);
-    // `formatNoteMarkdown` joins its pages with the transcript's speakers and times.
+    // `formatNoteMarkdown` formats these from the to-do records and the transcript.
+    case 'todos':
     case 'translation':
       return '';
     // Unreviewed suggestions are not part of a shared note.
@@ -106,7 +95,8 @@ function formatContent({ kind, content }: AiOutput, speakerNames: SpeakerNames):
 }
 
 /** One AI output under a level-2 heading; empty when it has no content. */
-export function formatOutputMarkdown(output: AiOutput, speakerNames: SpeakerNames): string {
+export function formatOutputMarkdown(output: ResolvedOutput): string {
   const title = output.kind === 'skill' ? output.content.skillName : OUTPUT_TITLES[output.kind];
-  return formatSection(2, title, formatContent(output, speakerNames));
+  const isLabelled = output.isOutdated && (output.kind === 'skill' || output.kind === 'comic');
+  return formatSection(2, isLabelled ? `${title} (${OUTDATED_LABEL})` : title, formatContent(output));
 }

@@ -1,5 +1,5 @@
-import type { Note } from '@cuemark/domain';
-import { type NoteResultReader, readCorrectedTranscript } from '../notes';
+import { type Note, resolveNote } from '@cuemark/domain';
+import { type NoteResultReader, readNoteRecords } from '../notes';
 import type { LocalDatabase } from '../storage';
 import type { NoteDocument } from './noteMarkdown';
 
@@ -10,11 +10,8 @@ export async function readNoteDocument(
   note: Note,
 ): Promise<NoteDocument> {
   return {
-    note,
+    ...resolveNote(await readNoteRecords(database, noteResults, note)),
     clientName: note.clientId ? database.getTable('clients').get(note.clientId)?.name : undefined,
-    segments: await readCorrectedTranscript(database, noteResults, note),
-    outputs: await noteResults.readOutputs(note.id),
-    todos: database.getTable('todos').findBy('noteId', note.id),
     attachments: database.getTable('attachments').findBy('noteId', note.id),
   };
 }

@@ -1,26 +1,26 @@
-import type { Note } from '@cuemark/domain';
+import { findOutput, type Note, resolveNote } from '@cuemark/domain';
 import { useMemo } from 'react';
-import { createSpeakerLookup, findOutput, listSpeakers } from '../analysis';
 import { isOwnNote } from '../notes';
 import { useAiOutputs } from './useAiOutputs';
+import { useRecordsBy } from './useRecords';
 import { useServices } from './useServices';
-import { useTranscript } from './useTranscript';
+import { useOriginalTranscript } from './useTranscript';
 
-/** A note with its corrected transcript, current speakers and AI outputs. */
+/** The resolved note, and the state of its results on this device. */
 export function useNoteAnalysis(note: Note) {
   const { database } = useServices();
-  const { segments, originalSegments, ...transcriptState } = useTranscript(note);
-  const { outputs, ...outputState } = useAiOutputs(note);
-  const speakers = useMemo(() => listSpeakers(segments), [segments]);
-  const findSpeaker = useMemo(() => createSpeakerLookup(segments), [segments]);
+  const { originalSegments, ...transcriptState } = useOriginalTranscript(note);
+  const { outputs: originalOutputs, ...outputState } = useAiOutputs(note);
+  const corrections = useRecordsBy('corrections', 'noteId', note.id);
+  const edits = useRecordsBy('outputEdits', 'noteId', note.id);
+  const todos = useRecordsBy('todos', 'noteId', note.id);
+  const resolvedNote = useMemo(
+    () => resolveNote({ note, originalSegments, originalOutputs, corrections, edits, todos }),
+    [note, originalSegments, originalOutputs, corrections, edits, todos],
+  );
   return {
-    note,
-    segments,
-    originalSegments,
-    outputs,
-    speakers,
-    findSpeaker,
-    hasNotes: findOutput(outputs, 'summary') !== undefined,
+    ...resolvedNote,
+    hasNotes: findOutput(originalOutputs, 'summary') !== undefined,
     isEditable: isOwnNote(database, note),
     isLoading: transcriptState.isLoading || outputState.isLoading,
     isUnavailable: transcriptState.isUnavailable || outputState.isUnavailable,

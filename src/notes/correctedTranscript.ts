@@ -1,4 +1,10 @@
-import { type AiOutput, applyCorrections, type Note, type TranscriptSegment } from '@cuemark/domain';
+import {
+  type AiOutput,
+  applyCorrections,
+  type Note,
+  type NoteRecords,
+  type TranscriptSegment,
+} from '@cuemark/domain';
 import type { LocalDatabase } from '../storage';
 
 export interface NoteResultReader {
@@ -18,4 +24,20 @@ export async function readCorrectedTranscript(
     database.getTable('corrections').findBy('noteId', note.id),
     note.speakerNames,
   );
+}
+
+/** The input of `resolveNote`, as far as it is on this device. */
+export async function readNoteRecords(
+  database: LocalDatabase,
+  noteResults: NoteResultReader,
+  note: Note,
+): Promise<NoteRecords> {
+  return {
+    note,
+    originalSegments: (await noteResults.readTranscript(note.id)) ?? [],
+    originalOutputs: await noteResults.readOutputs(note.id),
+    corrections: database.getTable('corrections').findBy('noteId', note.id),
+    edits: database.getTable('outputEdits').findBy('noteId', note.id),
+    todos: database.getTable('todos').findBy('noteId', note.id),
+  };
 }

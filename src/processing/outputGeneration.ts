@@ -1,4 +1,5 @@
 import {
+  checkComicContract,
   type CollectionName,
   createCommonError,
   generateOutputsContract,
@@ -21,6 +22,8 @@ interface OutputGenerationDependencies {
 export interface OutputGeneration {
   regenerateAnalysis(noteId: string): Promise<void>;
   runSkill(noteId: string, skillId: string): Promise<void>;
+  /** Whether enough was said for a comic. It needs no Comic pack. */
+  checkComic(noteId: string): Promise<boolean>;
   generateComic(noteId: string): Promise<void>;
   generateClientFields(noteId: string): Promise<void>;
   translateTranscript(noteId: string, language: string): Promise<void>;
@@ -44,20 +47,25 @@ export function createOutputGeneration({
     );
   }
 
-  async function generateOutputs(request: GenerationRequest): Promise<void> {
-    if (!functions) throw createCommonError('unauthenticated', 'generateOutputs requires an account');
-    const { noteId } = request;
-    // The server reads its own copies of the note, its children and the Skill.
+  /** The server reads its own copies of the note and its children. */
+  async function flushNote(noteId: string): Promise<FunctionsClient> {
+    if (!functions) throw createCommonError('unauthenticated', `noteId ${noteId} has no account`);
     await flushRecord('notes', noteId);
     await Promise.all(
       findChildren(database, 'notes', noteId).map(({ collection, record }) =>
         flushRecord(collection, record.id),
       ),
     );
+    return functions;
+  }
+
+  async function generateOutputs(request: GenerationRequest): Promise<void> {
+    const { noteId } = request;
+    const client = await flushNote(noteId);
     if (request.kind === 'skill') await flushRecord('skills', request.skillId);
     if (request.kind === 'clientFields') await flushClientForm(noteId);
 
-    const { outputsVersion } = await functions.call(generateOutputsContract, request);
+    const { outputsVersion } = await client.call(generateOutputsContract, request);
     const note = database.getTable('notes').get(noteId);
     if (note) await noteResults.fetchResults({ ...note, outputsVersion });
   }
@@ -66,6 +74,10 @@ export function createOutputGeneration({
     regenerateAnalysis: (noteId) => generateOutputs({ kind: 'analysis', noteId }),
     runSkill: (noteId, skillId) => generateOutputs({ kind: 'skill', noteId, skillId }),
     generateClientFields: (noteId) => generateOutputs({ kind: 'clientFields', noteId }),
+    async checkComic(noteId) {
+      const client = await flushNote(noteId);
+      return (await client.call(checkComicContract, { noteId })).isPossible;
+    },
     generateComic: (noteId) => generateOutputs({ kind: 'comic', noteId }),
     translateTranscript: (noteId, language) => generateOutputs({ kind: 'translation', noteId, language }),
   };

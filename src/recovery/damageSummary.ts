@@ -8,6 +8,7 @@ const COLLECTION_LABELS: Partial<Record<CollectionName, string>> = {
   todos: 'to-dos',
   attachments: 'attachments',
   corrections: 'transcript corrections',
+  outputEdits: 'edits of AI notes',
   clients: 'clients',
   followUps: 'follow-ups',
   products: 'products',

@@ -1,7 +1,13 @@
-import { aiOutputSchema, groupBy, type Note, noteSchema, transcriptSegmentSchema } from '@cuemark/domain';
+import {
+  aiOutputSchema,
+  findSpeakerLabel,
+  groupBy,
+  type Note,
+  noteSchema,
+  transcriptSegmentSchema,
+} from '@cuemark/domain';
 import { z } from 'zod';
 import { describeResults, getShortId, parseNoteEntryName } from '../account';
-import { findSpeakerLabel } from '../analysis/corrections';
 import { createArchiveError, type ZipEntry, type ZipReader } from '../archive';
 import { storeRestoredResults } from '../processing';
 import { readJsonEntry } from './readJsonEntry';
@@ -16,6 +22,8 @@ const noteJsonSchema = z.object({
   /** Absent in an export of release 1.0. */
   originalSegments: z.array(transcriptSegmentSchema).nullish(),
   outputs: z.array(z.unknown()),
+  /** As generated. Absent in an export of release 1.0, whose `outputs` are. */
+  originalOutputs: z.array(z.unknown()).optional(),
 });
 
 async function readNoteJson(reader: ZipReader, entry: ZipEntry) {
@@ -35,7 +43,13 @@ async function readNoteJson(reader: ZipReader, entry: ZipEntry) {
 }
 
 async function restoreResults(context: RestoreContext, reader: ZipReader, entry: ZipEntry, { id }: Note) {
-  const { note, segments, originalSegments, outputs } = await readNoteJson(reader, entry);
+  const {
+    note,
+    segments,
+    originalSegments,
+    outputs,
+    originalOutputs = outputs,
+  } = await readNoteJson(reader, entry);
   const restoredSegments =
     originalSegments ??
     segments?.map((segment) => ({
@@ -47,7 +61,7 @@ async function restoreResults(context: RestoreContext, reader: ZipReader, entry:
     noteId: id,
     suggestedTitle: note.suggestedTitle,
     segments: restoredSegments,
-    outputs: outputs
+    outputs: originalOutputs
       .flatMap((output) => aiOutputSchema.safeParse(output).data ?? [])
       .map((output) => ({ ...output, noteId: id })),
   });

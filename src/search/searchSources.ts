@@ -108,6 +108,10 @@ export function createSearchSources(database: LocalDatabase, noteResults: Transc
           .map((text) => ({ text })),
     },
     createChildSource('todos', database.getTable('todos'), ({ text, startMs }) => ({ text, startMs })),
+    createChildSource('outputEdits', database.getTable('outputEdits'), ({ text, startMs, isDeleted }) => ({
+      text: isDeleted ? '' : text,
+      startMs,
+    })),
     createChildSource('attachmentNames', database.getTable('attachments'), ({ fileName }) => ({
       text: fileName,
     })),

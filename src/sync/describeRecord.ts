@@ -15,6 +15,7 @@ const RECORD_LABELS: Partial<Record<CollectionName, string>> & Record<OwnerWritt
   attachments: 'Attachment',
   todos: 'To-do',
   corrections: 'Transcript correction',
+  outputEdits: 'Line of AI notes',
   clients: 'Client',
   followUps: 'Follow-up',
   suggestionDecisions: 'Suggestion',

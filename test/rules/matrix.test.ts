@@ -82,7 +82,7 @@ const ROWS: Row[] = [
     ...createReadPermissions(MEMBERS),
     update: OWNER,
   },
-  ...(['attachments', 'todos', 'corrections', 'products'] as const).map((name) => ({
+  ...(['attachments', 'todos', 'corrections', 'outputEdits', 'products'] as const).map((name) => ({
     path: `${ORG}/${name}/item`,
     fields: getSample(name, 'acme'),
     ...createReadPermissions(MEMBERS),
@@ -223,6 +223,7 @@ test.each(['notes', 'clients', 'transcripts'])(
 test.each([
   ['todos', OWNER],
   ['corrections', OWNER],
+  ['outputEdits', OWNER],
   ['attachments', OWNER],
   ['products', MEMBERS],
 ] as const)('limits who can add organisation %s under their own ownerId', async (name, expectedCallers) => {

@@ -1,4 +1,11 @@
-import { createNote, LOCAL_OWNER_ID, type Note, type TranscriptSegment } from '@cuemark/domain';
+import {
+  createNote,
+  LOCAL_OWNER_ID,
+  type Note,
+  type TranscriptSegment,
+  type NoteRecords,
+  resolveNote,
+} from '@cuemark/domain';
 import type { LocalDatabase } from '../../src/storage';
 import { TEST_NOW } from './clientRecords';
 
@@ -30,4 +37,16 @@ export function buildSegments(texts: string[], segmentDurationMs = 5000): Transc
     endMs: (index + 1) * segmentDurationMs,
     text,
   }));
+}
+
+export function buildResolvedNote(records: Partial<NoteRecords>) {
+  return resolveNote({
+    note: buildNote(),
+    originalSegments: [],
+    originalOutputs: [],
+    corrections: [],
+    edits: [],
+    todos: [],
+    ...records,
+  });
 }

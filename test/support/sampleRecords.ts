@@ -36,6 +36,15 @@ const createSampleFields = (userId: string) => ({
     origin: 'user',
     isDoubtful: false,
   },
+  outputEdits: {
+    noteId: 'note',
+    kind: 'decision',
+    originalText: 'Rent it',
+    startMs: 0,
+    heading: '',
+    text: 'Buy it',
+    isDeleted: false,
+  },
   corrections: { noteId: 'note', segmentId: 'segment', text: 'Riverside', speaker: null },
   clients: {
     ...CLIENT_SERVER_FIELDS,

@@ -14,6 +14,7 @@ import {
 } from './aiContent';
 import { aiItemSchema } from './aiItem';
 import { clientFieldsContentSchema } from './clientFields';
+import { outputSourceSchema } from './outputSource';
 
 function createOutputSchema<Kind extends string, Content extends z.ZodType>(kind: Kind, content: Content) {
   return z.object({
@@ -24,6 +25,8 @@ function createOutputSchema<Kind extends string, Content extends z.ZodType>(kind
     content,
     /** The statements in `content` as one flat list, the same shape for every kind. */
     items: z.array(aiItemSchema),
+    /** Absent in the outputs of release 1.0. */
+    source: outputSourceSchema.optional(),
     createdAt: timestampSchema,
   });
 }
@@ -44,6 +47,13 @@ export const aiOutputSchema = z.discriminatedUnion('kind', [
 export type AiOutput = z.infer<typeof aiOutputSchema>;
 export type AiOutputKind = AiOutput['kind'];
 export type AiOutputOf<Kind extends AiOutputKind> = Extract<AiOutput, { kind: Kind }>;
+
+export function findOutput<Output extends AiOutput, Kind extends AiOutputKind>(
+  outputs: readonly Output[],
+  kind: Kind,
+): Extract<Output, { kind: Kind }> | undefined {
+  return outputs.find((output): output is Extract<Output, { kind: Kind }> => output.kind === kind);
+}
 
 const FORMAT_1_KINDS: readonly AiOutputKind[] = [
   'summary',
@@ -66,5 +76,5 @@ export function getOutputCollection(kind: AiOutputKind): (typeof AI_OUTPUT_COLLE
 
 /** What an analyzer produces; the caller adds `id`, `noteId`, `skillId` and `createdAt`. */
 export type AiOutputDraft<Kind extends AiOutputKind = AiOutputKind> = {
-  [Key in Kind]: Pick<AiOutputOf<Key>, 'kind' | 'content' | 'items'>;
+  [Key in Kind]: Pick<AiOutputOf<Key>, 'kind' | 'content' | 'items' | 'source'>;
 }[Kind];

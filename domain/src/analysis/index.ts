@@ -2,3 +2,5 @@ export * from './aiContent';
 export * from './aiItem';
 export * from './aiOutput';
 export * from './clientFields';
+export * from './outputSource';
+export * from './summaryHeadings';

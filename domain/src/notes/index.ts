@@ -4,6 +4,7 @@ export * from './createNote';
 export * from './markdownParser';
 export * from './note';
 export * from './noteTitle';
+export * from './outputEdit';
 export * from './scenario';
 export * from './stripMarkdown';
 export * from './todo';

@@ -34,6 +34,13 @@ export const generateOutputsContract = defineCallable({
   timeoutMs: GENERATION_TIMEOUT_MS,
 });
 
+/** Needs no entitlement, so that the Comic pack is sold only for a note that can make a comic. */
+export const checkComicContract = defineCallable({
+  name: 'checkComic',
+  input: z.object({ noteId: idSchema }),
+  output: z.object({ isPossible: z.boolean() }),
+});
+
 export const createProcessingError = defineErrors({
   empty_file: 'The audio file is empty.',
   corrupt_audio: "The audio file is damaged and can't be read.",

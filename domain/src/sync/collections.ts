@@ -3,7 +3,7 @@ import { assistantMessageSchema } from '../assistant';
 import { entitlementSchema, ledgerEntrySchema, usageSchema } from '../billing';
 import { clientSchema, followUpSchema, suggestionDecisionSchema } from '../clients';
 import { fieldDefSchema } from '../fields';
-import { attachmentSchema, correctionSchema, noteSchema, todoSchema } from '../notes';
+import { attachmentSchema, correctionSchema, noteSchema, outputEditSchema, todoSchema } from '../notes';
 import {
   membershipSchema,
   organizationLinkSchema,
@@ -23,6 +23,7 @@ export const COLLECTION_SCHEMAS = {
   attachments: attachmentSchema,
   todos: todoSchema,
   corrections: correctionSchema,
+  outputEdits: outputEditSchema,
   clients: clientSchema,
   followUps: followUpSchema,
   suggestionDecisions: suggestionDecisionSchema,

@@ -77,6 +77,11 @@ const COLLECTION_DEFINITIONS = {
     parents: { noteId: 'notes' },
   },
   corrections: { writers: OWNER_WRITTEN, merge: { text: 'line' }, parents: { noteId: 'notes' } },
+  outputEdits: {
+    writers: OWNER_WRITTEN,
+    merge: { text: 'line', originalText: 'latest', startMs: 'latest', heading: 'latest' },
+    parents: { noteId: 'notes' },
+  },
   clients: {
     writers: OWNER_WRITTEN,
     orgCallable: { contract: createOrganizationClientsContract, handlesUpdates: false },

@@ -1,11 +1,11 @@
-import type { MindMapNode } from '@cuemark/domain';
+import { findOutput, type MindMapNode } from '@cuemark/domain';
 import ChevronsDownUp from 'lucide-react-native/icons/chevrons-down-up';
 import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down';
 import Maximize2 from 'lucide-react-native/icons/maximize-2';
 import Network from 'lucide-react-native/icons/network';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { findOutput, flattenMindMap, listCollapsiblePaths } from '../../analysis';
+import { flattenMindMap, listCollapsiblePaths } from '../../analysis';
 import type { AnalysisProps } from '../../hooks/useNoteAnalysis';
 import { Chip } from '../Chip';
 import { MinorEmptyState } from '../EmptyState';

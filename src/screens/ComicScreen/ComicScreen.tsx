@@ -1,7 +1,7 @@
+import { findOutput } from '@cuemark/domain';
 import BookImage from 'lucide-react-native/icons/book-image';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { lazy, Suspense } from 'react';
-import { findOutput } from '../../analysis';
 import { AnalysisScreen, EmptyState, LoadingState, MinorEmptyState, useAsyncAction } from '../../components';
 import { useEntitlementGate } from '../../hooks/useEntitlementGate';
 import { useEntitlements } from '../../hooks/useEntitlements';

@@ -27,11 +27,7 @@ interface ComicViewerProps extends AnalysisProps {
   regenerateAction?: ButtonProps;
 }
 
-export function ComicViewer({
-  analysis: { note, speakers, findSpeaker },
-  comic,
-  regenerateAction,
-}: ComicViewerProps) {
+export function ComicViewer({ analysis: { note, speakers }, comic, regenerateAction }: ComicViewerProps) {
   const styles = useStyles();
   const { ui, sharing } = useServices().dependencies;
   const pageRef = useRef<View>(null);
@@ -50,7 +46,7 @@ export function ComicViewer({
     name,
     speakerIndex: Math.max(0, speakers.indexOf(name)),
   });
-  const panels = comic.panels.map((panel) => ({ ...panel, speaker: findSpeaker(panel) }));
+  const { panels } = comic;
   const panelSpeakers = panels.map(({ speaker }) => speaker);
   const scenes = panels.map((panel, index): Scene => {
     // The listener is whoever speaks next.

@@ -1,6 +1,5 @@
-import type { AiSection } from '@cuemark/domain';
+import { type AiSection, findOutput } from '@cuemark/domain';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
-import { findOutput } from '../../analysis';
 import { AiSections, MinorEmptyState, ReadingCard, ScrollContainer, Text } from '../../components';
 import type { AnalysisProps } from '../../hooks/useNoteAnalysis';
 import { useStyles } from './NoteDetailScreen.styles';

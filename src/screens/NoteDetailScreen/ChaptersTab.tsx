@@ -1,6 +1,6 @@
+import { findOutput } from '@cuemark/domain';
 import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import { View } from 'react-native';
-import { findOutput } from '../../analysis';
 import {
   MinorEmptyState,
   NoteTimestampChip,

@@ -1,8 +1,7 @@
-import { DOUBT_LABEL } from '@cuemark/domain';
+import { DOUBT_LABEL, findOutput } from '@cuemark/domain';
 import Gavel from 'lucide-react-native/icons/gavel';
 import pluralize from 'pluralize';
 import { View } from 'react-native';
-import { findOutput } from '../../analysis';
 import {
   Badge,
   MinorEmptyState,
@@ -17,7 +16,7 @@ import type { AnalysisProps } from '../../hooks/useNoteAnalysis';
 import { getSpeakerColorToken } from '../../theme';
 import { useStyles } from './NoteDetailScreen.styles';
 
-export function DecisionsTab({ analysis: { note, outputs, speakers, findSpeaker } }: AnalysisProps) {
+export function DecisionsTab({ analysis: { note, outputs, speakers } }: AnalysisProps) {
   const styles = useStyles();
   const decisions = findOutput(outputs, 'decisions')?.content.decisions ?? [];
   if (decisions.length === 0)
@@ -35,7 +34,7 @@ export function DecisionsTab({ analysis: { note, outputs, speakers, findSpeaker 
         <View role="list">
           <SettingsGroup>
             {decisions.map((decision, index) => {
-              const speaker = findSpeaker(decision);
+              const { speaker } = decision;
               return (
                 <View key={index} role="listitem" style={styles.row}>
                   <Stack direction="row" gap="md">

@@ -8,9 +8,9 @@ import { formatOffset } from '../../utils/format';
 /** Offers the name that was said for `speaker`. */
 export function NameSuggestion({ analysis, speaker }: AnalysisProps & { speaker: string }) {
   const { database } = useServices();
-  const { note, originalSegments, isEditable } = analysis;
+  const { isEditable } = analysis;
   const [acceptName] = useAsyncAction((suggestedName: string) =>
-    renameSpeaker(database, note, originalSegments, { name: speaker, newName: suggestedName, suggestedName }),
+    renameSpeaker(database, analysis, speaker, suggestedName),
   );
   const name = findSuggestedName(analysis, speaker);
   if (!name || !isEditable) return null;

@@ -1,9 +1,10 @@
 import { getLanguageName, LANGUAGE_NAMES, type Note } from '@cuemark/domain';
 import Languages from 'lucide-react-native/icons/languages';
 import { useState } from 'react';
-import { setNotesLanguage, SPOKEN_LANGUAGE_LABEL } from '../../analysis';
+import { SPOKEN_LANGUAGE_LABEL } from '../../analysis';
 import { ActionSheet, SettingsItem, useAsyncAction } from '../../components';
 import { useServices } from '../../hooks/useServices';
+import { updateNote } from '../../notes';
 
 const TITLE = 'Language of the notes';
 
@@ -12,8 +13,8 @@ const getLabel = (language: string | null) => (language ? getLanguageName(langua
 export function NotesLanguageItem({ note }: { note: Note }) {
   const { database } = useServices();
   const [isSheetVisible, setSheetVisible] = useState(false);
-  const [saveLanguage] = useAsyncAction((language: string | null) =>
-    setNotesLanguage(database, note, language),
+  const [saveLanguage] = useAsyncAction((notesLanguage: string | null) =>
+    updateNote(database, note.id, { notesLanguage }),
   );
   return (
     <>

@@ -1,11 +1,9 @@
+import { findOutput } from '@cuemark/domain';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useState } from 'react';
-import { findOutput, resolveUnanalyzedEdit, UNANALYZED_EDITS } from '../../analysis';
-import { Banner, useAsyncAction } from '../../components';
+import { Banner } from '../../components';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import type { AnalysisProps } from '../../hooks/useNoteAnalysis';
-import { useLocalRow } from '../../hooks/useRecords';
-import { useServices } from '../../hooks/useServices';
 
 interface RegenerationBannerProps extends AnalysisProps {
   isRegenerating: boolean;
@@ -28,25 +26,20 @@ function describeFailure({
 }
 
 export function RegenerationBanner({ analysis, isRegenerating, onRegenerate }: RegenerationBannerProps) {
-  const noteId = analysis.note.id;
-  const { database } = useServices();
   const isOnline = useIsOnline();
-  const unanalyzedEdit = useLocalRow(UNANALYZED_EDITS, noteId);
-  const [isFailureDismissed, setFailureDismissed] = useState(false);
-  const [dismissBanner] = useAsyncAction(() => {
-    setFailureDismissed(true);
-    return resolveUnanalyzedEdit(database, noteId);
-  });
-  const failure = isFailureDismissed ? null : describeFailure(analysis);
-  if (!unanalyzedEdit && !failure && !isRegenerating) return null;
+  // A dismissal lasts until the note changes.
+  const [dismissedSegments, setDismissedSegments] = useState<unknown>();
+  const failure = describeFailure(analysis);
+  const isOutdated = analysis.isEditable && findOutput(analysis.outputs, 'summary')?.isOutdated;
+  if (!isRegenerating && ((!isOutdated && !failure) || dismissedSegments === analysis.segments)) return null;
   return (
     <Banner
       icon={RefreshCw}
-      title={isRegenerating ? 'Updating the AI notes…' : (failure ?? 'Update the AI notes?')}
+      title={isRegenerating ? 'Updating the AI notes…' : (failure ?? 'The AI notes are out of date')}
       tone={failure ? 'warning' : 'accent'}
       message={isOnline ? 'Regenerating uses no minutes.' : 'Go online to regenerate them.'}
       action={isOnline ? { label: 'Regenerate', busy: isRegenerating, onPress: onRegenerate } : undefined}
-      onClose={isRegenerating ? undefined : dismissBanner}
+      onClose={isRegenerating ? undefined : () => setDismissedSegments(analysis.segments)}
     />
   );
 }

@@ -28,10 +28,11 @@ const segmentFormSchema = z.object({
 });
 
 export function SegmentSheet({
-  analysis: { note, originalSegments, speakers },
+  analysis,
   target: segment,
   ...sheetProps
 }: AnalysisProps & TargetSheetProps<TranscriptSegment>) {
+  const { note, originalSegments, speakers } = analysis;
   const { database, dependencies } = useServices();
   const form = useForm({
     resolver: zodResolver(segmentFormSchema),
@@ -52,8 +53,8 @@ export function SegmentSheet({
       onSave={(values) =>
         correctSegment(
           database,
-          note,
-          originalSegment,
+          analysis,
+          segment,
           getChangedValues(segment, values),
           dependencies.clock.now(),
         )

@@ -25,7 +25,7 @@ export function SpeakerSheet({
   target: name,
   ...sheetProps
 }: AnalysisProps & TargetSheetProps<string>) {
-  const { note, originalSegments, speakers } = analysis;
+  const { note, speakers } = analysis;
   const { database } = useServices();
   const suggestedName = findSuggestedName(analysis, name)?.text;
   const form = useForm({ resolver: zodResolver(speakerFormSchema), defaultValues: { newName: name } });
@@ -33,16 +33,16 @@ export function SpeakerSheet({
   const otherSpeakers = speakers.filter((speaker) => speaker !== name);
   const enterName = (speaker: string) =>
     form.setValue('newName', speaker, { shouldDirty: true, shouldValidate: true });
-  const [resetName] = useAsyncAction(() => resetSpeakerName(database, note, name).then(sheetProps.onClose));
+  const [resetName] = useAsyncAction(() =>
+    resetSpeakerName(database, analysis, name).then(sheetProps.onClose),
+  );
 
   return (
     <FormSheet
       {...sheetProps}
       title="Edit speaker"
       form={form}
-      onSave={({ newName }) =>
-        renameSpeaker(database, note, originalSegments, { name, newName, suggestedName })
-      }
+      onSave={({ newName }) => renameSpeaker(database, analysis, name, newName)}
     >
       <FormTextField
         control={form.control}

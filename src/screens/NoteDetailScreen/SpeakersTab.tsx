@@ -1,8 +1,6 @@
-import type { SpeakerViewpoint } from '@cuemark/domain';
+import { findOutput, type SpeakerViewpoint } from '@cuemark/domain';
 import UserPen from 'lucide-react-native/icons/user-pen';
-import { useMemo } from 'react';
 import { View } from 'react-native';
-import { findOutput, regroupViewpoints } from '../../analysis';
 import {
   AiSections,
   Card,
@@ -86,18 +84,9 @@ function SpeakerCard({ analysis, viewpoint, color, onEdit }: SpeakerCardProps) {
 
 export function SpeakersTab({ analysis }: AnalysisProps) {
   const styles = useStyles();
-  const { note, outputs, segments, originalSegments, isEditable } = analysis;
-  const { speakerNames } = note;
+  const { outputs, isEditable } = analysis;
   const sheet = useSheetTarget<string>();
-  const viewpoints = useMemo(
-    () =>
-      regroupViewpoints(findOutput(outputs, 'speakers')?.content.speakers ?? [], {
-        segments,
-        originalSegments,
-        speakerNames,
-      }),
-    [outputs, segments, originalSegments, speakerNames],
-  );
+  const viewpoints = findOutput(outputs, 'speakers')?.content.speakers ?? [];
   return (
     <ScrollContainer contentStyle={styles.tabContent}>
       {viewpoints.map((viewpoint, index) => (

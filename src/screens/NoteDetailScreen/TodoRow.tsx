@@ -1,4 +1,4 @@
-import { DOUBT_LABEL, getSpeakerName, needsChecking, toCalendarDate, type Todo } from '@cuemark/domain';
+import { getItemWarning, type ResolvedTodo, toCalendarDate } from '@cuemark/domain';
 import Calendar from 'lucide-react-native/icons/calendar';
 import User from 'lucide-react-native/icons/user';
 import { View } from 'react-native';
@@ -14,12 +14,13 @@ export function TodoRow({
   analysis: { note, isEditable },
   todo,
   onEdit,
-}: AnalysisProps & { todo: Todo; onEdit: () => void }) {
+}: AnalysisProps & { todo: ResolvedTodo; onEdit: () => void }) {
   const styles = useStyles();
   const isLargeText = useIsLargeText();
   const { database, dependencies } = useServices();
   const { clock, ui } = dependencies;
   const { text, done, assignee, dueDate } = todo;
+  const warning = getItemWarning(todo);
   const isOverdue = !done && dueDate !== null && dueDate < toCalendarDate(clock.now(), clock.getTimeZone());
   const [saveDone] = useAsyncAction((isDone: boolean) => {
     ui.triggerHaptic('selection');
@@ -42,10 +43,10 @@ export function TodoRow({
         >
           {text}
         </Text>
-        {assignee || dueDate || needsChecking(todo) ? (
+        {assignee || dueDate || warning ? (
           <Stack direction="row" gap="sm" wrap>
-            {needsChecking(todo) && <Badge tone="warning" label={DOUBT_LABEL} />}
-            {assignee ? <Badge icon={User} label={getSpeakerName(assignee, note.speakerNames)} /> : null}
+            {warning ? <Badge tone="warning" label={warning} /> : null}
+            {assignee ? <Badge icon={User} label={assignee} /> : null}
             {dueDate ? (
               <Badge
                 icon={Calendar}

@@ -1,7 +1,6 @@
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Plus from 'lucide-react-native/icons/plus';
 import { View } from 'react-native';
-import { sortTodos } from '../../analysis';
 import {
   MinorEmptyState,
   ProcessingPanel,
@@ -12,7 +11,6 @@ import {
   Stack,
 } from '../../components';
 import type { AnalysisProps } from '../../hooks/useNoteAnalysis';
-import { useRecordsBy } from '../../hooks/useRecords';
 import { useServices } from '../../hooks/useServices';
 import { useStyles } from './NoteDetailScreen.styles';
 import { TodoRow } from './TodoRow';
@@ -23,8 +21,7 @@ import { useSheetTarget } from './useSheetTarget';
 export function TodosTab({ analysis }: AnalysisProps) {
   const styles = useStyles();
   const { player } = useServices();
-  const { note, isEditable } = analysis;
-  const todos = sortTodos(useRecordsBy('todos', 'noteId', note.id));
+  const { note, todos, isEditable } = analysis;
   const sheet = useSheetTarget<TodoTarget>();
 
   const openNewTodo = () => sheet.open({ startMs: Math.round(player.getPosition(note.id)) });

@@ -1,3 +1,4 @@
+import { findOutput } from '@cuemark/domain';
 import { useNavigation } from '@react-navigation/native';
 import BookImage from 'lucide-react-native/icons/book-image';
 import Flag from 'lucide-react-native/icons/flag';
@@ -5,7 +6,6 @@ import Languages from 'lucide-react-native/icons/languages';
 import MessageCircleQuestionMark from 'lucide-react-native/icons/message-circle-question-mark';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
-import { findOutput } from '../../analysis';
 import type { SheetAction } from '../../components';
 import type { NoteAnalysis } from '../../hooks/useNoteAnalysis';
 import { useServerCapabilities } from '../../hooks/useServerCapabilities';

@@ -1,4 +1,3 @@
-import { resolveUnanalyzedEdit } from '../../analysis';
 import { useAsyncAction, useToast } from '../../components';
 import { useEntitlementGate } from '../../hooks/useEntitlementGate';
 
@@ -8,9 +7,7 @@ export function useRegeneration(noteId: string) {
   return useAsyncAction(async () => {
     const services = await requireEntitlement({ feature: 'ai' });
     if (!services) return;
-    await resolveUnanalyzedEdit(services.database, noteId, () =>
-      services.outputGeneration.regenerateAnalysis(noteId),
-    );
+    await services.outputGeneration.regenerateAnalysis(noteId);
     showToast('AI notes updated');
   });
 }

@@ -2,24 +2,29 @@ import fc from 'fast-check';
 import { Lexer } from 'marked';
 import { formatNoteMarkdown, formatOutputMarkdown, formatTranscriptSrt } from '../../../src/exporting';
 import { escapeMarkdown } from '../../../src/exporting/markdownSyntax';
-import { buildNote, buildSegments } from '../../support/noteFixtures';
+import { buildNote, buildResolvedNote, buildSegments } from '../../support/noteFixtures';
 
 test('a note exports its details, text, outputs, edited to-dos and transcript', () => {
-  const markdown = formatNoteMarkdown({
-    note: buildNote({
-      title: 'Flat #4',
-      body: '**Mine**',
-      tags: ['sale'],
-      speakerNames: { 'Speaker 1': 'Ana' },
+  const markdown = formatNoteMarkdown(
+    buildResolvedNote({
+      note: buildNote({
+        title: 'Flat #4',
+        body: '**Mine**',
+        tags: ['sale'],
+        speakerNames: { 'Speaker 1': 'Ana' },
+      }),
+      originalOutputs: [
+        { kind: 'todos', content: { todos: [{ text: 'Superseded', startMs: 0, segmentIds: [] }] } },
+        { kind: 'chapters', content: { chapters: [] } },
+        {
+          kind: 'decisions',
+          content: { decisions: [{ text: 'Offer 300k', startMs: 65_000, segmentIds: [] }] },
+        },
+      ],
+      todos: [{ text: 'Call', startMs: 0, done: true, assignee: 'Speaker 1', dueDate: '2027-01-09' }],
+      originalSegments: buildSegments(['It is <b> 2*3']),
     }),
-    outputs: [
-      { kind: 'todos', content: { todos: [{ text: 'Superseded', startMs: 0 }] } },
-      { kind: 'chapters', content: { chapters: [] } },
-      { kind: 'decisions', content: { decisions: [{ text: 'Offer 300k', startMs: 65_000 }] } },
-    ],
-    todos: [{ text: 'Call', startMs: 0, done: true, assignee: 'Speaker 1', dueDate: '2027-01-09' }],
-    segments: buildSegments(['It is <b> 2*3']),
-  });
+  );
 
   expect(markdown.split('\n\n')).toEqual([
     '# Flat \\#4',
@@ -31,7 +36,7 @@ test('a note exports its details, text, outputs, edited to-dos and transcript', 
     '## To-dos',
     '- [x] Call (0:00) · Ana · due 2027-01-09',
     '## Transcript',
-    '**Speaker 1** (0:00): It is \\<b\\> 2\\*3\n',
+    '**Ana** (0:00): It is \\<b\\> 2\\*3\n',
   ]);
 });
 
@@ -42,7 +47,7 @@ test('a pipe or a line break in a cell keeps the shape of a table', () => {
     columns: ['A', 'B'],
     rows: [{ cells: ['x | y', 'one\ntwo'] }],
   };
-  const table = Lexer.lex(formatOutputMarkdown({ kind: 'skill', content }, {})).at(-1);
+  const table = Lexer.lex(formatOutputMarkdown({ kind: 'skill', content })).at(-1);
 
   expect(table.rows.map((cells) => cells.map(({ text }) => text))).toEqual([['x | y', 'one two']]);
 });

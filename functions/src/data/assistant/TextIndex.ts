@@ -1,12 +1,16 @@
+import { hash } from 'node:crypto';
 import { gunzipSync, gzipSync } from 'node:zlib';
 import {
   type Attachment,
   type Correction,
   deriveId,
+  getEditChecksum,
   groupBy,
   memoizeByRecord,
   type Note,
+  type OutputEdit,
   type Scope,
+  type Todo,
 } from '@cuemark/domain';
 import type { DocumentReference, Firestore } from 'firebase-admin/firestore';
 import pLimit from 'p-limit';
@@ -19,7 +23,7 @@ import { getIndexReference } from './indexEntries';
 import { readAttachmentPassages, readNotePassages } from './readPassages';
 
 /** Increment when stems, passages or term vectors are computed differently. */
-const INDEX_FORMAT_VERSION = 4;
+const INDEX_FORMAT_VERSION = 5;
 const MAX_CONCURRENT_BUILD_COUNT = 16;
 
 interface IndexTarget {
@@ -35,9 +39,13 @@ interface IndexedRecords {
   notes: readonly Note[];
   attachments: readonly Versioned<Attachment>[];
   corrections: readonly Versioned<Correction>[];
+  edits: readonly OutputEdit[];
+  todos: readonly Todo[];
 }
 
 const indexWrittenNote = memoizeByRecord((note: Note) => indexPassages(createNotePassages(note)));
+const hashEdit = memoizeByRecord((edit: OutputEdit) => getEditChecksum([edit], []));
+const hashTodo = memoizeByRecord((todo: Todo) => getEditChecksum([], [todo]));
 /** Covers only the fields that passages depend on, so a new title, tag or client keeps the entry. */
 const hashIndexedFields = memoizeByRecord(
   ({ transcriptVersion, outputsVersion, body, markers, speakerNames }: Note) =>
@@ -79,9 +87,11 @@ export class TextIndex {
     return texts;
   }
 
-  private createTargets({ notes, attachments, corrections }: IndexedRecords): IndexTarget[] {
+  private createTargets({ notes, attachments, corrections, edits, todos }: IndexedRecords): IndexTarget[] {
     const { firestore, scope } = this;
     const correctionsByNoteId = groupBy(corrections, ({ noteId }) => noteId);
+    const editsByNoteId = groupBy(edits, ({ noteId }) => noteId);
+    const todosByNoteId = groupBy(todos, ({ noteId }) => noteId);
     const locateEntry = (
       collection: IndexTarget['collection'],
       record: Note | Attachment,
@@ -96,12 +106,15 @@ export class TextIndex {
       ...notes
         .filter(({ transcriptVersion }) => transcriptVersion > 0)
         .map((note) => {
-          const noteCorrections = correctionsByNoteId.get(note.id) ?? [];
-          const revisions = noteCorrections.map(({ revision }) => revision).sort();
-          const correctionsHash = revisions.length > 0 ? deriveId(...revisions) : '';
+          const childVersions = [
+            ...(correctionsByNoteId.get(note.id) ?? []).map(({ revision }) => revision),
+            ...(editsByNoteId.get(note.id) ?? []).map(hashEdit),
+            ...(todosByNoteId.get(note.id) ?? []).map(hashTodo),
+          ];
+          const childHash = hash('sha1', childVersions.sort().join());
           return {
-            ...locateEntry('notes', note, `${hashIndexedFields(note)}/${correctionsHash}`),
-            readOriginal: () => readNotePassages(firestore, note, noteCorrections),
+            ...locateEntry('notes', note, `${hashIndexedFields(note)}/${childHash}`),
+            readOriginal: () => readNotePassages(firestore, note),
           };
         }),
       ...attachments

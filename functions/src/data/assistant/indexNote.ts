@@ -1,6 +1,6 @@
-import { type Note, noteSchema } from '@cuemark/domain';
+import { type Note, noteSchema, todoSchema } from '@cuemark/domain';
 import type { Firestore } from 'firebase-admin/firestore';
-import { getScopeCollection, parseRecord } from '../common/records';
+import { getScopeCollection, parseRecord, parseRecords } from '../common/records';
 import { TextIndex } from './TextIndex';
 
 /** Indexes a new transcript ahead of any question. Never rejects, because a question builds a missing entry. */
@@ -11,8 +11,18 @@ export async function indexNote(
   const scope = { userId: ownerId, orgId };
   try {
     const note = parseRecord(noteSchema, await getScopeCollection(firestore, scope, 'notes').doc(id).get());
-    if (note)
-      await new TextIndex(firestore, scope).readTexts({ notes: [note], attachments: [], corrections: [] });
+    if (!note) return;
+    const todos = parseRecords(
+      todoSchema,
+      await getScopeCollection(firestore, scope, 'todos').where('noteId', '==', id).get(),
+    );
+    await new TextIndex(firestore, scope).readTexts({
+      notes: [note],
+      attachments: [],
+      corrections: [],
+      edits: [],
+      todos,
+    });
   } catch (error) {
     console.warn(`Indexing noteId ${id} failed:`, error);
   }

@@ -99,16 +99,18 @@ export async function loadKnowledge(
   );
   const selections = await Promise.all(
     [...orgIds].map(getWorkspace).map(async (workspace) => {
-      const [notes, attachments, corrections] = await Promise.all([
+      const [notes, attachments, corrections, edits, todos] = await Promise.all([
         scope === 'products' ? [] : workspace.readRecords('notes'),
         workspace.readRecords('attachments'),
         scope === 'products' ? [] : workspace.readRecords('corrections'),
+        scope === 'products' ? [] : workspace.readRecords('outputEdits'),
+        scope === 'products' ? [] : workspace.readRecords('todos'),
       ]);
       const documents = selectDocuments(request, { ...clientRecords, userId, notes, attachments });
       return {
         workspace,
         notes: documents.notes,
-        texts: await workspace.textIndex.readTexts({ ...documents, corrections }),
+        texts: await workspace.textIndex.readTexts({ ...documents, corrections, edits, todos }),
       };
     }),
   );

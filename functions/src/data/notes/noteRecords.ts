@@ -1,17 +1,21 @@
 import {
   type AiOutputKind,
-  applyCorrections,
+  aiOutputSchema,
   correctionSchema,
   createCommonError,
   getOutputCollection,
   joinTranscriptPages,
   type Note,
+  type NoteRecords,
   noteSchema,
+  outputEditSchema,
   type Scope,
+  todoSchema,
   transcriptPageSchema,
   type TranscriptSegment,
 } from '@cuemark/domain';
 import type { Firestore } from 'firebase-admin/firestore';
+import type { z } from 'zod';
 import type { AnalysisInput } from '../../engines/analysis';
 import { findRecord } from '../common/findRecord';
 import { getScopeCollection, parseRecords } from '../common/records';
@@ -46,23 +50,25 @@ export function queryOutputs(firestore: Firestore, note: Note, kind: AiOutputKin
     .where('kind', '==', kind);
 }
 
-/** The transcript as the user sees it, without the segments that a correction emptied. Checks no permission. */
-export async function readCorrectedTranscript(
-  firestore: Firestore,
-  note: Pick<Note, 'id' | 'ownerId' | 'orgId' | 'speakerNames'>,
-): Promise<TranscriptSegment[]> {
-  const readChildren = (name: string) =>
-    getNoteCollection(firestore, note, name).where('noteId', '==', note.id).get();
-  const [pages, corrections] = await Promise.all([readChildren('transcripts'), readChildren('corrections')]);
-  const segments = joinTranscriptPages(parseRecords(transcriptPageSchema, pages));
-  return applyCorrections(segments, parseRecords(correctionSchema, corrections), note.speakerNames).filter(
-    ({ text }) => text.trim() !== '',
-  );
+/** The input of `resolveNote`, without the outputs in `extendedAiOutputs`. Checks no permission. */
+export async function readNoteRecords(firestore: Firestore, note: Note): Promise<NoteRecords> {
+  const readChildren = async <Row>(name: string, schema: z.ZodType<Row>) =>
+    parseRecords(schema, await getNoteCollection(firestore, note, name).where('noteId', '==', note.id).get());
+  const [pages, originalOutputs, corrections, edits, todos] = await Promise.all([
+    readChildren('transcripts', transcriptPageSchema),
+    readChildren('aiOutputs', aiOutputSchema),
+    readChildren('corrections', correctionSchema),
+    readChildren('outputEdits', outputEditSchema),
+    readChildren('todos', todoSchema),
+  ]);
+  return { note, originalSegments: joinTranscriptPages(pages), originalOutputs, corrections, edits, todos };
 }
 
+/** Omits the segments that a correction emptied. */
 export function createAnalysisInput(
   { scenario, markers, createdAt, timeZone, body, notesLanguage }: Note,
-  segments: TranscriptSegment[],
+  allSegments: readonly TranscriptSegment[],
 ): AnalysisInput {
+  const segments = allSegments.filter(({ text }) => text.trim() !== '');
   return { scenario, segments, markers, recordedAt: createdAt, timeZone, typedNotes: body, notesLanguage };
 }

@@ -2,10 +2,12 @@ import type {
   AiOutputDraft,
   Client,
   ClientForm,
+  DecisionItem,
   Marker,
   Scenario,
   Skill,
   SummaryContent,
+  TodoItem,
   TranscriptSegment,
 } from '@cuemark/domain';
 
@@ -23,8 +25,10 @@ export interface Background {
   slides?: string[];
   /** Signs what a Skill drafts. */
   authorName?: string;
-  /** The note's current summary, which a Skill can refer to. */
+  /** The note's results with the user's edits, which a Skill builds on. */
   summary?: SummaryContent;
+  decisions?: DecisionItem[];
+  todos?: TodoItem[];
 }
 
 export interface AnalysisInput extends Background {

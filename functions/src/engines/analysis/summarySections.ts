@@ -1,6 +1,7 @@
-import type { Scenario } from '@cuemark/domain';
+import { KEY_POINTS_HEADING, type Scenario } from '@cuemark/domain';
 
-export const KEY_POINTS_HEADING = 'Key points';
+export { getTodoHeading, KEY_POINTS_HEADING } from '@cuemark/domain';
+
 export const MARKERS_HEADING = 'Moments you marked';
 
 /** The summary's sections for each scenario, in display order. Decisions and to-dos follow them. */
@@ -13,7 +14,3 @@ export const SECTION_HEADINGS = {
 } as const satisfies Record<Scenario, string[]>;
 
 export type SectionHeading = (typeof SECTION_HEADINGS)[Scenario][number];
-
-export function getTodoHeading(scenario: Scenario): string {
-  return scenario === 'lecture' ? 'Assignments' : 'Next steps';
-}

@@ -1,8 +1,8 @@
-import { MINUTE_MS, type TranscriptSegment } from '@cuemark/domain';
+import { applyCorrections, MINUTE_MS } from '@cuemark/domain';
 import { indexNote } from '../../data/assistant/indexNote';
 import { logFailure } from '../../data/common/logFailure';
 import { createNoteCheckpoints } from '../../data/notes/modelCheckpoints';
-import { createAnalysisInput, readCorrectedTranscript } from '../../data/notes/noteRecords';
+import { createAnalysisInput, readNoteRecords } from '../../data/notes/noteRecords';
 import { readBackground } from '../../data/notes/readBackground';
 import { type AnalysisInput, type AnalysisResult, createAnalyzer } from '../../engines/analysis';
 import { type CheckpointStore, isLanguageModelError } from '../../engines/languageModel';
@@ -17,7 +17,7 @@ import {
   type RunnableAttempt,
 } from './attempts';
 import type { ProcessingContext } from './processingContext';
-import { writeAnalysis, writeTranscript } from './writeResults';
+import { type AnalyzedRecords, writeAnalysis, writeTranscript } from './writeResults';
 
 /** A task ends after 30 minutes, and a request with its repair can take half of that on a CPU. */
 const MAX_ROUND_DURATION_MS = 10 * MINUTE_MS;
@@ -28,7 +28,7 @@ class RoundEndedError extends Error {}
 async function commitTranscript(
   context: ProcessingContext,
   state: RunnableAttempt,
-): Promise<TranscriptSegment[] | null> {
+): Promise<AnalyzedRecords | null> {
   const { docs } = await getCheckpointCollection(state).get();
   if (docs.length === 0) return null;
   const checkpoints = docs.map((document) =>
@@ -41,7 +41,7 @@ async function commitTranscript(
     transaction.update(current.references.attempt, { hasTranscript: true });
     return recordProgress(context, transaction, current, {});
   });
-  return job && segments;
+  return job && { note: state.note, originalSegments: segments, corrections: [] };
 }
 
 async function writeFallbackNotes(input: AnalysisInput): Promise<AnalysisResult> {
@@ -90,11 +90,12 @@ export async function analyzeAndComplete(
 ): Promise<boolean> {
   const { firestore } = context;
   const { attempt, note } = state;
-  const [segments, background] = await Promise.all([
-    attempt.hasTranscript ? readCorrectedTranscript(firestore, note) : commitTranscript(context, state),
+  const [records, background] = await Promise.all([
+    attempt.hasTranscript ? readNoteRecords(firestore, note) : commitTranscript(context, state),
     readBackground(firestore, note),
   ]);
-  if (!segments) return false;
+  if (!records) return false;
+  const segments = applyCorrections(records.originalSegments, records.corrections, note.speakerNames);
   const checkpoints = createNoteCheckpoints(context, note);
   const analysis = await runRound(
     context,
@@ -106,7 +107,7 @@ export async function analyzeAndComplete(
 
   await commitStage(context, state, async (transaction, current) => {
     const attemptDocuments = await listAttemptDocuments(transaction, current);
-    await writeAnalysis(context, transaction, current.note, analysis);
+    await writeAnalysis(context, transaction, current.note, analysis, records);
     completeJob(context, transaction, current);
     // After a fallback, Regenerate resumes from them.
     if (!analysis.outputs.summary.content.isFallback) checkpoints.removeCheckpoints(transaction);

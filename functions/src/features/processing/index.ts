@@ -1,4 +1,5 @@
 import {
+  checkComicContract,
   generateOutputsContract,
   GENERATION_TIMEOUT_MS,
   getPrivateScope,
@@ -16,7 +17,7 @@ import { enqueueTaskOnce, TASK_TIMEOUT_SECONDS } from '../../data/common/taskQue
 import { runWithAllowance } from '../../data/ledgers/allowances';
 import { readLanguageModelConfiguration } from '../../engines/languageModel/configuration';
 import type { TranscriptionEngine } from '../../engines/transcription';
-import { generateOutputs } from './generateOutputs';
+import { checkComic, generateOutputs } from './generateOutputs';
 import { type ProcessingContext, processingTaskSchema } from './processingContext';
 import { recoverAttempts } from './recoverAttempts';
 import { restoreNoteResults } from './restoreNoteResults';
@@ -71,6 +72,12 @@ export function createProcessingFunctions(serverContext: ServerContext, maxConcu
 
     failTimedOutJobs: onSchedule({ schedule: 'every 1 minutes', timeoutSeconds: TASK_TIMEOUT_SECONDS }, () =>
       recoverAttempts(context),
+    ),
+
+    checkComic: createCallable(
+      checkComicContract,
+      ({ noteId }, { userId }) => checkComic(context, userId, noteId),
+      { memory: '1GiB' },
     ),
 
     generateOutputs: createCallable(

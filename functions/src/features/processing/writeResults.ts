@@ -2,10 +2,13 @@ import {
   type AiOutputDraft,
   type AiOutputKind,
   aiOutputSchema,
+  createOutputSource,
+  createOwnerLabelFinder,
   deriveId,
   getOutputCollection,
   MAX_NAME_LENGTH,
   type Note,
+  type NoteRecords,
   splitTranscript,
   todoSchema,
   type TranscriptSegment,
@@ -83,12 +86,16 @@ export async function writeTranslation(
   return writeOutputs(context, transaction, note, pages);
 }
 
+/** What an analysis was generated from. The user can have changed it since. */
+export type AnalyzedRecords = Pick<NoteRecords, 'note' | 'originalSegments' | 'corrections'>;
+
 /** Reads the to-dos, so it must precede the transaction's other writes. Returns the new `outputsVersion`. */
 export async function writeAnalysis(
   context: ServerContext,
   transaction: Transaction,
   note: Note,
   { title, outputs, clientFields }: AnalysisResult,
+  records: AnalyzedRecords,
 ): Promise<number> {
   const collection = getNoteCollection(context.firestore, note, 'todos');
   const existingTodos = parseRecords(
@@ -101,18 +108,24 @@ export async function writeAnalysis(
       getNoteCollection(context.firestore, note, 'aiOutputs').doc(deriveOutputId(note.id, 'todos')),
     ),
   );
+  const findOwnerLabel = createOwnerLabelFinder(records);
   const { writtenTodos, removedTodos } = reconcileTodos(
     note,
     existingTodos,
-    outputs.todos.content.todos,
+    outputs.todos.content.todos.map((item) => ({
+      ...item,
+      owner: item.owner && findOwnerLabel(item.owner, item),
+    })),
     context.now(),
     previousOutput?.kind === 'todos' ? previousOutput.content.todos : [],
+    records.corrections.map(({ segmentId }) => segmentId),
   );
   for (const todo of writtenTodos) transaction.set(collection.doc(todo.id), addSyncStamp(todo));
   for (const todo of removedTodos) transaction.set(collection.doc(todo.id), createTombstone(todo));
   updateNote(context, transaction, note, { suggestedTitle: title?.slice(0, MAX_NAME_LENGTH) ?? null });
+  const source = createOutputSource(records.note, records.corrections);
   return writeOutputs(context, transaction, note, [
-    ...Object.values(outputs),
+    ...Object.values(outputs).map((draft) => ({ ...draft, source })),
     ...(clientFields ? [clientFields] : []),
   ]);
 }

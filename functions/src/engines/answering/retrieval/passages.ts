@@ -3,6 +3,7 @@ import {
   endsSentence,
   joinWrappedLines,
   type Marker,
+  type ResolvedItem,
   splitSentences,
   stripMarkdown,
   type TranscriptSegment,
@@ -12,7 +13,7 @@ import type { Passage } from '../knowledge';
 const MAX_PASSAGE_LENGTH = 360;
 
 /** The other kinds restate these or the transcript; to-dos are read from their editable records. */
-export const INDEXED_OUTPUT_KINDS = ['summary', 'decisions', 'skill'] as const;
+const INDEXED_OUTPUT_KINDS = ['summary', 'decisions', 'skill'] as const;
 
 export function splitPassages(text: string, fields: Omit<Passage, 'text'>): Passage[] {
   const passages: Passage[] = [];
@@ -40,6 +41,13 @@ function joinSegments(segments: readonly TranscriptSegment[]): TranscriptSegment
   return joinedSegments;
 }
 
+/** An outdated item would repeat the words that the user replaced, so its corrected lines stand for it. */
+function getItemText(item: ResolvedItem, segments: readonly TranscriptSegment[]): string {
+  if (item.isOutdated)
+    return segments.flatMap(({ id, text }) => (item.segmentIds.includes(id) ? text : [])).join(' ');
+  return item.isDoubtful ? `${item.text} (Check this.)` : item.text;
+}
+
 /** In the order of the recording, followed by the body. */
 export function createNotePassages(
   { body, markers }: { body: string; markers: readonly Pick<Marker, 'atMs' | 'text'>[] },
@@ -57,12 +65,13 @@ export function createNotePassages(
     ...INDEXED_OUTPUT_KINDS.flatMap((kind) =>
       outputs
         .flatMap((output) => (output.kind === kind ? output.items : []))
-        .map(({ text, startMs, segmentIds, isDoubtful }) => ({
+        .map((item) => ({
           kind,
-          text: isDoubtful ? `${text} (Check this.)` : text,
-          startMs,
-          speaker: speakerBySegmentId.get(segmentIds[0]),
-        })),
+          text: getItemText(item, segments),
+          startMs: item.startMs,
+          speaker: speakerBySegmentId.get(item.segmentIds[0]),
+        }))
+        .filter(({ text }) => text !== ''),
     ),
   ];
   timedPassages.sort((left, right) => (left.startMs ?? 0) - (right.startMs ?? 0));

@@ -1,0 +1,5 @@
+export * from './matchItems';
+export * from './resolvedNote';
+export * from './resolveNote';
+export * from './speakerLabels';
+export { deriveTodoId, matchTodos } from './resolveTodos';
