@@ -10,6 +10,7 @@ import { useObservable } from '../hooks/useObservable';
 import { useLocalRows } from '../hooks/useRecords';
 import { useServices } from '../hooks/useServices';
 import type { BackupStatus } from '../media';
+import { PENDING_RESULTS } from '../processing';
 import { SYNC_CONFLICTS, type SyncState } from '../sync';
 import type { Tone } from '../theme';
 import { formatFileSize } from '../utils/format';
@@ -116,8 +117,9 @@ export function useSyncSummary(): Summary {
   const { sync, automaticUploads } = useServices();
   const backupStatus = useBackupStatus();
   const hasUploadFailed = useObservable(automaticUploads.store, ({ error }) => error !== null);
+  const syncState = useObservable(sync.store, (state) => state);
   const summary = getRecordSummary(
-    useObservable(sync.store, (state) => state),
+    { ...syncState, waitingCount: syncState.waitingCount + useLocalRows(PENDING_RESULTS).length },
     useIsOnline(),
     useLocalRows(SYNC_CONFLICTS).length,
   );

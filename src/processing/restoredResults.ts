@@ -11,7 +11,7 @@ const PASS_ENDING_CODES = ['rate_limited', 'network_unavailable', 'unauthenticat
 type PendingResults = { id: string } & Pick<RestoredResults, 'suggestedTitle'>;
 
 /** The notes whose results came from an export and have not reached the server. */
-const PENDING_RESULTS: LocalTableDefinition<PendingResults> = { name: 'restoredResults' };
+export const PENDING_RESULTS: LocalTableDefinition<PendingResults> = { name: 'restoredResults' };
 
 interface ResultUploadDependencies {
   database: LocalDatabase;

@@ -52,9 +52,7 @@ export function ExportSection() {
         <SettingsItem
           icon={ArchiveRestore}
           title="Restore an export"
-          description={
-            isImporting ? `Importing… ${percentage}%` : "Adds what's missing here, and replaces nothing"
-          }
+          description={isImporting ? `Importing… ${percentage}%` : "Adds what's missing, replaces nothing"}
           busy={isImporting}
           disabled={isExporting}
           chevron={false}

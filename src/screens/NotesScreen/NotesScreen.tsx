@@ -9,6 +9,7 @@ import { useIsDownloading } from '../../hooks/useIsDownloading';
 import { useRecords } from '../../hooks/useRecords';
 import { useWorkspace } from '../../hooks/useWorkspace';
 import { listLibraryNotes } from '../../notes';
+import { FullBackupBanner } from './FullBackupBanner';
 import { ImportSheet } from './ImportSheet';
 import { ImportStatus } from './ImportStatus';
 import { NoteBrowser } from './NoteBrowser';
@@ -39,6 +40,7 @@ export function NotesScreen() {
       floating={<FloatingButton icon={Mic} label="Record" onPress={() => navigation.navigate('Recorder')} />}
     >
       <RecoveryBanner />
+      <FullBackupBanner />
       <ImportStatus />
       <DownloadGuard isDownloading={isDownloading} noun="note" recordCount={notes.length}>
         {notes.length > 0 ? (
