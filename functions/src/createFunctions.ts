@@ -1,3 +1,4 @@
+import type { GlobalOptions } from 'firebase-functions/options';
 import { accountDeletionSweep, createAccountFunctions } from './features/account';
 import { createAnswerRemovalHook, createAssistantFunctions } from './features/assistant';
 import { createAuthFunctions } from './features/auth';
@@ -23,9 +24,16 @@ interface FunctionDependencies {
   purchaseVerifier: PurchaseVerifier;
   /** Upper bound of the tasks that each processing queue runs at once. */
   maxConcurrentTaskCount: number;
+  /** Memory of an instance that runs the speech models. */
+  processingMemory?: GlobalOptions['memory'];
 }
 
-export function createFunctions({ context, purchaseVerifier, maxConcurrentTaskCount }: FunctionDependencies) {
+export function createFunctions({
+  context,
+  purchaseVerifier,
+  maxConcurrentTaskCount,
+  processingMemory,
+}: FunctionDependencies) {
   const deletionHooks = [createAccountDeletionHook(context)];
   return {
     ...createAuthFunctions(context),
@@ -34,7 +42,7 @@ export function createFunctions({ context, purchaseVerifier, maxConcurrentTaskCo
     ...createSupportFunctions(context, deletionHooks),
     ...createMediaFunctions(context),
     ...createBillingFunctions(context, purchaseVerifier),
-    ...createProcessingFunctions(context, maxConcurrentTaskCount),
+    ...createProcessingFunctions(context, maxConcurrentTaskCount, processingMemory),
     ...createSyncFunctions(context, [createFollowUpRemovalHook(context), createAnswerRemovalHook(context)]),
     ...createMaintenanceFunctions(context, SWEEPS),
     ...createOrganizationFunctions(context),

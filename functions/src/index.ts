@@ -1,4 +1,5 @@
 import { setGlobalOptions } from 'firebase-functions/options';
+import { defineInt } from 'firebase-functions/params';
 import { createStoreVerifier } from './features/billing';
 import { createServerContext } from './data/common/createServerContext';
 import { createFunctions } from './createFunctions';
@@ -10,4 +11,6 @@ export = createFunctions({
   context: createServerContext(),
   purchaseVerifier: createStoreVerifier(),
   maxConcurrentTaskCount: 100,
+  // A parameter, because the Firebase CLI reads function options before it loads `.env`.
+  processingMemory: defineInt('PROCESSING_MEMORY_MIB', { default: 2048 }),
 });

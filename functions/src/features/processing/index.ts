@@ -7,6 +7,7 @@ import {
   SECOND_MS,
   startProcessingContract,
 } from '@cuemark/domain';
+import type { GlobalOptions } from 'firebase-functions/options';
 import { onSchedule } from 'firebase-functions/scheduler';
 import { onTaskDispatched } from 'firebase-functions/tasks';
 import { createAnalyzer } from '../../engines/analysis';
@@ -43,12 +44,16 @@ export function createProcessingContext(context: ServerContext): ProcessingConte
 }
 
 /** Each of a queue's `maxConcurrentTaskCount` tasks has an instance to itself and uses all of its cores. */
-export function createProcessingFunctions(serverContext: ServerContext, maxConcurrentTaskCount: number) {
+export function createProcessingFunctions(
+  serverContext: ServerContext,
+  maxConcurrentTaskCount: number,
+  taskMemory: GlobalOptions['memory'],
+) {
   const context = createProcessingContext(serverContext);
   const createTaskFunction = () =>
     onTaskDispatched(
       {
-        memory: '2GiB',
+        memory: taskMemory,
         cpu: 2,
         concurrency: 1,
         secrets: [SECRETS.mediaToken, SECRETS.languageModelKey],
