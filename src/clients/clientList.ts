@@ -1,4 +1,11 @@
-import { type Client, type ClientStatus, getClientSearchTexts, memoizeByRecord } from '@cuemark/domain';
+import {
+  type Client,
+  type ClientStatus,
+  getClientSearchTexts,
+  isOpenClient,
+  memoizeByRecord,
+  type ValueMask,
+} from '@cuemark/domain';
 import { compareNames, compareText, getNameKey } from '../utils/compareText';
 import { createIncrementalSort, filterInOrder, sortInSlices } from '../utils/createIncrementalSort';
 import { createRecordSearch } from '../utils/createRecordSearch';
@@ -45,16 +52,22 @@ export function cacheClientOrder(clients: readonly Client[], slicer: TimeSlicer)
   return sortInSlices(SORTS.name, clients, slicer);
 }
 
-export const createClientPredicate = clientSearch.createPredicate;
+export function createClientPredicate(query: string, maskValues?: ValueMask): (client: Client) => boolean {
+  const matchesText = clientSearch.createPredicate(query);
+  return (client) => matchesText(client) && (!query || !maskValues || matchesText(maskValues(client)));
+}
 
 export function queryClients(
   summaries: readonly ClientSummary[],
   { text, filter, sortOrder }: ClientQuery,
+  maskValues?: ValueMask,
 ): ClientSummary[] {
-  const matchesText = createClientPredicate(text);
+  const matchesText = createClientPredicate(text, maskValues);
   const matchesFilter = (summary: ClientSummary) =>
     filter === 'all' ||
-    (filter === 'at_risk' ? summary.risk.priority !== 'low' : summary.client.status === filter);
+    (filter === 'at_risk'
+      ? isOpenClient(summary.client) && summary.risk.priority !== 'low'
+      : summary.client.status === filter);
   const order = SORTS[sortOrder === 'risk' ? 'name' : sortOrder](getClients(summaries));
   const results = filterInOrder(
     summaries,

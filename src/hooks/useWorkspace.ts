@@ -24,3 +24,9 @@ export function useWorkspaceById(orgId: string | null): Workspace {
 export function useWorkspace(): Workspace {
   return useWorkspaceById(usePreference('selectedOrgId'));
 }
+
+/** Where a note's clients and products are: its organisation or, for a private note, the selected workspace. */
+export function useNoteWorkspace(note: { orgId: string | null }): Workspace {
+  const selectedOrgId = usePreference('selectedOrgId');
+  return useWorkspaceById(note.orgId ?? selectedOrgId);
+}

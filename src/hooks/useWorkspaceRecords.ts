@@ -1,4 +1,12 @@
-import { type Client, type FieldScope, type FieldSpec, getActiveFields, type Product } from '@cuemark/domain';
+import {
+  type Client,
+  getValueMask,
+  type ValueMask,
+  type FieldScope,
+  type FieldSpec,
+  getActiveFields,
+  type Product,
+} from '@cuemark/domain';
 import { useMemo } from 'react';
 import type { Workspace } from '../workspaces';
 import { useRecords, useRecordsBy } from './useRecords';
@@ -16,4 +24,8 @@ export function useProducts(orgId: string | null): readonly Product[] {
 export function useActiveFields(workspace: Workspace, scope: FieldScope): FieldSpec[] {
   const fieldDefs = useRecords('fieldDefs');
   return useMemo(() => getActiveFields(fieldDefs, workspace, scope), [fieldDefs, workspace, scope]);
+}
+
+export function useValueMask(workspace: Workspace): ValueMask {
+  return getValueMask(useRecords('fieldDefs'), workspace);
 }

@@ -1,4 +1,4 @@
-import { deduplicateNames, type Client, type Product } from '@cuemark/domain';
+import { deduplicateNames, type Client, type Product, type ValueMask } from '@cuemark/domain';
 import { compareNames, getNameKey } from '../utils/compareText';
 import { createIncrementalSort, filterInOrder, sortInSlices } from '../utils/createIncrementalSort';
 import { createRecordSearch } from '../utils/createRecordSearch';
@@ -54,12 +54,16 @@ export function queryProducts(
   products: readonly Product[],
   { text, filter, sortOrder }: ProductQuery,
   documentTextByProductId?: ReadonlyMap<string, string>,
+  maskValues?: ValueMask,
 ): Product[] {
   const matchesText = productSearch.createPredicate(text, ({ id }) => documentTextByProductId?.get(id));
   return filterInOrder(
     products,
     SORTS[sortOrder](products),
-    (product) => (filter === 'all' || product.availability === filter) && matchesText(product),
+    (product) =>
+      (filter === 'all' || product.availability === filter) &&
+      matchesText(product) &&
+      (!text || !maskValues || matchesText(maskValues(product))),
   );
 }
 

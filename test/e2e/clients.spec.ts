@@ -16,7 +16,7 @@ import { getNoteRow, importFiles, openNote } from './support/notes';
 import { processOpenNote } from './support/processing';
 
 async function exportCsv(page: Page): Promise<string> {
-  await page.getByRole('button', { name: 'Import and export' }).click();
+  await page.getByRole('button', { name: 'More actions' }).click();
   const download = page.waitForEvent('download');
   await page.getByRole('button', { name: 'Export as CSV' }).click();
   return readFile(await (await download).path(), 'utf8');

@@ -9,7 +9,7 @@ import {
   formatBudget,
 } from '../clients';
 import { groupBy, MINUTE_MS, toCalendarDate } from '../common';
-import { TEMPLATES } from '../fields';
+import { getValueMask, TEMPLATES } from '../fields';
 import { mentionsPhrase } from '../language';
 import { getNoteTitle, getSpeakerName, type Note, SCENARIO_LABELS, type Todo } from '../notes';
 import { AVAILABILITY_LABELS, findMatches, type Product, scoreMatch } from '../products';
@@ -23,13 +23,21 @@ const CONTACT_VERBS =
   'follow up, followup, contact, chase, reach out, check in, speak, talk, in touch, catch up, back to';
 const PAST_CONTACT_VERBS = 'contacted, followed up, chased, spoke, spoken, talked, heard';
 
-function createMatchFields(entity: 'client' | 'product', budgetLabel: string): QueryField[] {
+function createMatchFields(
+  context: QueryContext,
+  entity: 'client' | 'product',
+  budgetLabel: string,
+): QueryField[] {
+  const maskValues = getValueMask(context.fieldDefs, context);
   return [
     {
       key: 'fits',
       label: 'Fits',
       type: 'relation',
-      relation: { entity, isRelated: (client, product) => findMatches([client], [product]).length > 0 },
+      relation: {
+        entity,
+        isRelated: (client, product) => findMatches([maskValues(client)], [maskValues(product)]).length > 0,
+      },
       verbs:
         'fit, match, suit, suitable, suited, recommend, suggest, offer, send, good, best, potential, work for, for, like, interested, show',
     },
@@ -221,7 +229,7 @@ function createClientTable(context: QueryContext): QueryTable<Client> {
         getValue: ({ email }) => email,
         nouns: 'email address, contact details',
       },
-      ...createMatchFields('product', 'Can afford'),
+      ...createMatchFields(context, 'product', 'Can afford'),
       createAddedField(context, 'Added', 'add, new, created, joined, registered, came in'),
     ],
   };
@@ -282,7 +290,7 @@ function createProductTable(context: QueryContext): QueryTable<Product> {
         isKind: true,
         getValue: ({ category }) => category,
       },
-      ...createMatchFields('client', 'Within budget of'),
+      ...createMatchFields(context, 'client', 'Within budget of'),
       createAddedField(context, 'Added', 'add, new, created, listed'),
     ],
   };

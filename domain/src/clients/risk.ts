@@ -39,6 +39,11 @@ function getPriority(riskScore: number): Priority {
   return riskScore >= MEDIUM_PRIORITY_SCORE ? 'medium' : 'low';
 }
 
+/** A won or lost client is not at risk, whatever the score. */
+export function isOpenClient({ status }: Pick<Client, 'status'>): boolean {
+  return status === 'lead' || status === 'active';
+}
+
 export function isFollowUpOverdue(
   { nextFollowUpAt }: Pick<Client, 'nextFollowUpAt'>,
   today: CalendarDate,

@@ -3,3 +3,4 @@ export * from './fieldForm';
 export * from './money';
 export * from './starterSkills';
 export * from './templates';
+export * from './visibleValues';

@@ -147,7 +147,7 @@ export const TEMPLATES: Record<TemplateId, Template> = {
   },
 };
 
-interface TemplateSelection {
+export interface TemplateSelection {
   orgId: string | null;
   templateId: TemplateId;
 }

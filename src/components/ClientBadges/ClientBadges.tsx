@@ -1,4 +1,4 @@
-import { type Client, CLIENT_STATUS_LABELS, type Priority } from '@cuemark/domain';
+import { type Client, CLIENT_STATUS_LABELS, isOpenClient, type Priority } from '@cuemark/domain';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useMemberName } from '../../hooks/useMemberName';
 import type { Tone } from '../../theme';
@@ -20,7 +20,7 @@ export function ClientBadges({ client, priority }: { client: Client; priority: P
         label={CLIENT_STATUS_LABELS[client.status]}
         tone={client.status === 'active' ? 'accent' : 'neutral'}
       />
-      <Badge {...RISK_BADGES[priority]} />
+      {isOpenClient(client) && <Badge {...RISK_BADGES[priority]} />}
       {assigneeName ? <Badge label={assigneeName} icon={UserRound} /> : null}
     </Stack>
   );

@@ -6,8 +6,8 @@ import Unlink from 'lucide-react-native/icons/unlink';
 import { useCallback } from 'react';
 import { createClientPredicate } from '../../clients';
 import { useServices } from '../../hooks/useServices';
-import { useWorkspace } from '../../hooks/useWorkspace';
-import { useClients } from '../../hooks/useWorkspaceRecords';
+import { useNoteWorkspace } from '../../hooks/useWorkspace';
+import { useClients, useValueMask } from '../../hooks/useWorkspaceRecords';
 import { updateNote } from '../../notes';
 import { compareNames } from '../../utils/compareText';
 import { Button } from '../Button';
@@ -28,11 +28,12 @@ interface ClientPickerSheetProps {
 export function ClientPickerSheet({ visible, note, onClose }: ClientPickerSheetProps) {
   const { database } = useServices();
   const navigation = useNavigation();
-  const workspace = useWorkspace();
-  const clients = useClients(note.orgId ?? workspace.orgId);
+  const workspace = useNoteWorkspace(note);
+  const maskValues = useValueMask(workspace);
+  const clients = useClients(workspace.orgId);
   const findClients = useCallback(
-    (query: string) => clients.filter(createClientPredicate(query)).sort(compareNames),
-    [clients],
+    (query: string) => clients.filter(createClientPredicate(query, maskValues)).sort(compareNames),
+    [clients, maskValues],
   );
   const [linkClient] = useAsyncAction(async (clientId: string | null) => {
     await updateNote(database, note.id, { clientId });

@@ -1,11 +1,14 @@
-import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
-import { type Dispatch, type SetStateAction, useMemo, useState } from 'react';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import { type Dispatch, type SetStateAction, useState } from 'react';
 import { View } from 'react-native';
 import { getOptions } from '../../utils/getOptions';
-import { ActionSheet } from '../ActionSheet';
+import { BottomSheet } from '../BottomSheet';
+import { Button } from '../Button';
 import { ChipGroup } from '../ChipGroup';
 import { IconButton } from '../IconButton';
 import { SearchField } from '../SearchField';
+import { SectionHeading } from '../SectionHeading';
+import { Stack } from '../Stack';
 import { useStyles } from './QueryList.styles';
 
 export interface ListQuery<Filter, SortOrder> {
@@ -29,7 +32,7 @@ interface ListControlsProps<Filter extends string, SortOrder extends string> ext
   onQueryChange: Dispatch<SetStateAction<ListQuery<Filter, SortOrder>>>;
 }
 
-/** Search, sort and filter above a list. */
+/** The search field of a list, and a sheet that filters and sorts it. */
 export function ListControls<Filter extends string, SortOrder extends string>({
   noun,
   filterLabels,
@@ -38,42 +41,48 @@ export function ListControls<Filter extends string, SortOrder extends string>({
   onQueryChange,
 }: ListControlsProps<Filter, SortOrder>) {
   const styles = useStyles();
-  const [isSortSheetVisible, setIsSortSheetVisible] = useState(false);
-  const filterChips = useMemo(
-    () => (
-      <ChipGroup<Filter>
-        label="Filter"
-        options={getOptions(filterLabels)}
-        value={query.filter}
-        onChange={(filter: Filter) => onQueryChange((current) => ({ ...current, filter }))}
-        scroll
-      />
-    ),
-    [filterLabels, query.filter, onQueryChange],
-  );
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const closeSheet = () => setIsSheetVisible(false);
   return (
-    <View style={styles.container}>
-      <View style={styles.searchRow}>
-        <View style={styles.search}>
-          <SearchField
-            label={`Search ${noun}`}
-            value={query.text}
-            onChangeText={(text) => onQueryChange({ ...query, text })}
-          />
-        </View>
-        <IconButton icon={ArrowUpDown} label="Sort" onPress={() => setIsSortSheetVisible(true)} />
+    <View style={styles.searchRow}>
+      <View style={styles.search}>
+        <SearchField
+          label={`Search ${noun}`}
+          value={query.text}
+          onChangeText={(text) => onQueryChange({ ...query, text })}
+        />
       </View>
-      {filterChips}
-      <ActionSheet
-        visible={isSortSheetVisible}
-        title="Sort by"
-        onClose={() => setIsSortSheetVisible(false)}
-        actions={getOptions(sortLabels).map(({ value, label }) => ({
-          label,
-          selected: value === query.sortOrder,
-          onPress: () => onQueryChange({ ...query, sortOrder: value }),
-        }))}
+      <IconButton
+        icon={SlidersHorizontal}
+        label="Filter and sort"
+        color={query.filter === 'all' ? undefined : 'accent'}
+        onPress={() => setIsSheetVisible(true)}
       />
+      <BottomSheet
+        visible={isSheetVisible}
+        title="Filter and sort"
+        onClose={closeSheet}
+        footer={<Button label="Done" onPress={closeSheet} />}
+      >
+        <Stack gap="xs">
+          <SectionHeading title="Show" />
+          <ChipGroup<Filter>
+            label="Show"
+            options={getOptions(filterLabels)}
+            value={query.filter}
+            onChange={(filter: Filter) => onQueryChange({ ...query, filter })}
+          />
+        </Stack>
+        <Stack gap="xs">
+          <SectionHeading title="Sort by" />
+          <ChipGroup<SortOrder>
+            label="Sort by"
+            options={getOptions(sortLabels)}
+            value={query.sortOrder}
+            onChange={(sortOrder: SortOrder) => onQueryChange({ ...query, sortOrder })}
+          />
+        </Stack>
+      </BottomSheet>
     </View>
   );
 }

@@ -2,6 +2,8 @@ import { useScrollToTop } from '@react-navigation/native';
 import type { FlashListRef, ListRenderItem } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactElement, useDeferredValue, useEffect, useMemo, useRef, useState } from 'react';
+import { getOptions } from '../../utils/getOptions';
+import { ChipGroup } from '../ChipGroup';
 import { MinorEmptyState } from '../EmptyState';
 import { VirtualList } from '../VirtualList';
 import { ListControls, type ListLabels, type ListQuery } from './ListControls';
@@ -28,7 +30,7 @@ export function QueryList<Item, Filter extends string, SortOrder extends string>
   onSearchingChange,
   ...labels
 }: QueryListProps<Item, Filter, SortOrder>) {
-  const { noun } = labels;
+  const { noun, filterLabels } = labels;
   const styles = useStyles();
   const listRef = useRef<FlashListRef<Item>>(null);
   const [query, setQuery] = useState<Parameters<typeof findItems>[0]>({
@@ -50,7 +52,18 @@ export function QueryList<Item, Filter extends string, SortOrder extends string>
         data={findItems(deferredQuery)}
         keyExtractor={getKey}
         renderItem={renderItem}
-        ListHeaderComponent={!deferredQuery.text && deferredQuery.filter === 'all' ? unfilteredHeader : null}
+        ListHeaderComponent={
+          <>
+            <ChipGroup<Filter | 'all'>
+              label="Filter"
+              options={getOptions(filterLabels)}
+              value={deferredQuery.filter}
+              onChange={(filter: Filter | 'all') => setQuery((current) => ({ ...current, filter }))}
+              scroll
+            />
+            {!deferredQuery.text && deferredQuery.filter === 'all' && unfilteredHeader}
+          </>
+        }
         ListEmptyComponent={
           <MinorEmptyState
             icon={SearchX}
@@ -65,7 +78,7 @@ export function QueryList<Item, Filter extends string, SortOrder extends string>
         maintainVisibleContentPosition={{ disabled: true }}
       />
     ),
-    [findItems, getKey, renderItem, unfilteredHeader, deferredQuery, noun, styles],
+    [findItems, getKey, renderItem, unfilteredHeader, deferredQuery, noun, filterLabels, styles],
   );
 
   return (

@@ -2,9 +2,9 @@ import type { FieldScope } from '@cuemark/domain';
 import { useNavigation } from '@react-navigation/native';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import Import from 'lucide-react-native/icons/import';
+import LayoutTemplate from 'lucide-react-native/icons/layout-template';
 import Plus from 'lucide-react-native/icons/plus';
 import Share from 'lucide-react-native/icons/share';
-import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import pluralize from 'pluralize';
 import { type PropsWithChildren, type ReactNode, useState } from 'react';
 import { shareCsv } from '../../csv';
@@ -17,7 +17,7 @@ import { DownloadGuard } from '../DownloadGuard';
 import { EmptyState } from '../EmptyState';
 import { FloatingButton } from '../FloatingButton';
 import { Screen } from '../Screen';
-import type { IconComponent } from '../types';
+import type { Action, IconComponent } from '../types';
 import { useAsyncAction } from '../useAsyncAction';
 import { useWorkspaceOptions } from '../useWorkspaceOptions';
 import { WorkspaceHeader } from '../WorkspaceHeader';
@@ -30,6 +30,8 @@ interface RecordListScreenProps extends PropsWithChildren {
   recordCount: number;
   emptyMessage: string;
   onAdd: () => void;
+  /** Header buttons before the menu. */
+  actions?: readonly Required<Action>[];
   /** Shown below the header, also in the empty state. */
   topContent?: ReactNode;
   /** Whether the empty state replaces `children`. */
@@ -44,6 +46,7 @@ export function RecordListScreen({
   recordCount,
   emptyMessage,
   onAdd,
+  actions = [],
   topContent,
   isEmpty = recordCount === 0,
   children,
@@ -82,12 +85,8 @@ export function RecordListScreen({
           noun={noun}
           recordCount={recordCount}
           actions={[
-            {
-              icon: SlidersHorizontal,
-              label: 'Template and fields',
-              onPress: () => navigation.navigate('Templates'),
-            },
-            { icon: EllipsisVertical, label: 'Import and export', onPress: () => setIsMenuVisible(true) },
+            ...actions,
+            { icon: EllipsisVertical, label: 'More actions', onPress: () => setIsMenuVisible(true) },
           ]}
         />
       }
@@ -108,11 +107,16 @@ export function RecordListScreen({
       </DownloadGuard>
       <ActionSheet
         visible={isMenuVisible}
-        title="Import and export"
+        title={title}
         onClose={() => setIsMenuVisible(false)}
         actions={[
           importAction,
           { label: 'Export as CSV', icon: Share, disabled: recordCount === 0, onPress: exportRecords },
+          {
+            label: 'Template and fields',
+            icon: LayoutTemplate,
+            onPress: () => navigation.navigate('Templates'),
+          },
         ]}
       />
     </Screen>

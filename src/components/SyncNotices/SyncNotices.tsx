@@ -29,7 +29,7 @@ function describeNotices(kind: SyncNotice['kind'], notices: SyncNotice[]) {
   }[kind];
 }
 
-/** Tells the user what sync did to their records, until they dismiss it. Renders nothing otherwise. */
+/** Tells the user what sync did to their records, one kind at a time, until they dismiss it. Renders nothing otherwise. */
 export function SyncNotices({ inset }: { inset?: boolean }) {
   const { database } = useServices();
   const noticesByKind = groupBy(useLocalRows(SYNC_NOTICES), ({ kind }) => kind);
@@ -38,13 +38,15 @@ export function SyncNotices({ inset }: { inset?: boolean }) {
       notices.forEach(({ id }) => transaction.removeLocal(SYNC_NOTICES, id)),
     ),
   );
-  return [...noticesByKind].map(([kind, notices]) => (
-    <Banner
-      key={kind}
-      {...describeNotices(kind, notices)}
-      tone="warning"
-      inset={inset}
-      onClose={() => dismissNotices(notices)}
-    />
-  ));
+  return [...noticesByKind]
+    .slice(0, 1)
+    .map(([kind, notices]) => (
+      <Banner
+        key={kind}
+        {...describeNotices(kind, notices)}
+        tone="warning"
+        inset={inset}
+        onClose={() => dismissNotices(notices)}
+      />
+    ));
 }

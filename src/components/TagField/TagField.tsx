@@ -7,11 +7,11 @@ import { Chip } from '../Chip';
 import type { FieldProps } from '../Field';
 import { IconButton } from '../IconButton';
 import { TextField } from '../TextField';
-import { appendTags, includesTag, TAG_SEPARATOR } from './appendTags';
+import { appendTags, CERTAIN_SEPARATOR, includesTag } from './appendTags';
 import { useStyles } from './TagField.styles';
 
 const MAX_SUGGESTION_COUNT = 6;
-const EMPTY_DRAFT = { text: '', isInValue: false };
+const EMPTY_DRAFT = { text: '', tags: [] as string[] };
 
 export interface TagFieldProps extends FieldProps {
   value: readonly string[];
@@ -22,12 +22,12 @@ export interface TagFieldProps extends FieldProps {
   maxLength?: number;
 }
 
-/** The text being typed is already the last entry of `value`, so submitting the form never drops it. */
+/** The text being typed is already at the end of `value`, so submitting the form never drops it. */
 export function TagField({ value, onChange, suggestions = [], ...fieldProps }: TagFieldProps) {
   const styles = useStyles();
   const [draft, setDraft] = useState(EMPTY_DRAFT);
   const query = draft.text.trim();
-  const committedTags = draft.isInValue ? value.filter((tag) => tag !== query) : value;
+  const committedTags = value.filter((tag) => !draft.tags.includes(tag));
   const matchingSuggestions = suggestions
     .filter((tag) => !includesTag(committedTags, tag) && foldText(tag).includes(foldText(query)))
     .slice(0, MAX_SUGGESTION_COUNT);
@@ -35,9 +35,7 @@ export function TagField({ value, onChange, suggestions = [], ...fieldProps }: T
 
   function changeDraft(text: string) {
     const tags = appendTags(committedTags, text);
-    setDraft(
-      TAG_SEPARATOR.test(text) ? EMPTY_DRAFT : { text, isInValue: tags.length > committedTags.length },
-    );
+    setDraft(CERTAIN_SEPARATOR.test(text) ? EMPTY_DRAFT : { text, tags: tags.slice(committedTags.length) });
     onChange(tags);
   }
 

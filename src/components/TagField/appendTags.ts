@@ -1,6 +1,9 @@
 import { foldText } from '@cuemark/domain';
 
-export const TAG_SEPARATOR = /[,，、\n]/;
+/** A comma that groups digits, as in "$300,000" or "3,00,000", separates nothing. */
+const TAG_SEPARATOR = /[，、\n]|(?<!\d),|,(?!(?:\d\d,)*\d{3}(?!\d))/;
+/** After a digit, only the following characters tell what a comma is. */
+export const CERTAIN_SEPARATOR = /[，、\n]|(?<!\d),|,\D/;
 
 export function includesTag(tags: readonly string[], tag: string): boolean {
   return tags.some((existingTag) => foldText(existingTag) === foldText(tag));

@@ -6,7 +6,8 @@ import { createClientPredicate } from '../../clients';
 import { Checkbox, ListRow, MinorEmptyState, PoolList, VirtualList } from '../../components';
 import { useMemberName } from '../../hooks/useMemberName';
 import { usePoolQuery } from '../../hooks/useOrganizationQueries';
-import { useClients } from '../../hooks/useWorkspaceRecords';
+import { useWorkspaceById } from '../../hooks/useWorkspace';
+import { useClients, useValueMask } from '../../hooks/useWorkspaceRecords';
 import { compareNames } from '../../utils/compareText';
 import { formatDate } from '../../utils/format';
 import { useStyles } from './AssignClientsScreen.styles';
@@ -79,13 +80,14 @@ export function AssignedClientSelector({
   ...selectionProps
 }: SelectorProps & { assigneeId: string | null }) {
   const allClients = useClients(orgId);
+  const maskValues = useValueMask(useWorkspaceById(orgId));
   const clients = useMemo(
     () =>
       allClients
         .filter((client) => assigneeId === null || client.assigneeId === assigneeId)
-        .filter(createClientPredicate(query))
+        .filter(createClientPredicate(query, maskValues))
         .sort(compareNames),
-    [allClients, assigneeId, query],
+    [allClients, assigneeId, query, maskValues],
   );
   return (
     <>

@@ -12,6 +12,7 @@ import { ClientRow, QueryList } from '../../components';
 import { useRecordsBy } from '../../hooks/useRecords';
 import { useReleaseWarnings } from '../../hooks/useReleaseWarnings';
 import { useRiskContext } from '../../hooks/useRiskContext';
+import { useValueMask } from '../../hooks/useWorkspaceRecords';
 import type { Workspace } from '../../workspaces';
 import { ReleaseBanner } from './ReleaseBanner';
 import { TodaySection } from './TodaySection';
@@ -39,7 +40,11 @@ export function ClientBrowser({ clients, workspace }: { clients: readonly Client
     [deferredClients, followUps, riskContext],
   );
   const { today } = riskContext;
-  const findClients = useCallback((query: ClientQuery) => queryClients(summaries, query), [summaries]);
+  const maskValues = useValueMask(workspace);
+  const findClients = useCallback(
+    (query: ClientQuery) => queryClients(summaries, query, maskValues),
+    [summaries, maskValues],
+  );
   const renderClient = useCallback(
     ({ item }: { item: ClientSummary }) => (
       <ClientRow client={item.client} priority={item.risk.priority} today={today} />

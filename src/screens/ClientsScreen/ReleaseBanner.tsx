@@ -3,12 +3,16 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import pluralize from 'pluralize';
 import { useState } from 'react';
 import { ActionSheet, Banner } from '../../components';
+import { useLocalRows } from '../../hooks/useRecords';
 import { formatReleaseWarning, type ReleaseWarning } from '../../organizations';
+import { SYNC_NOTICES } from '../../sync';
 
+/** Waits for `SyncNotices`, so that the list shows one banner at most. */
 export function ReleaseBanner({ warnings }: { warnings: readonly ReleaseWarning[] }) {
   const navigation = useNavigation();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
-  if (warnings.length === 0) return null;
+  const hasSyncNotice = useLocalRows(SYNC_NOTICES).length > 0;
+  if (warnings.length === 0 || hasSyncNotice) return null;
   return (
     <>
       <Banner

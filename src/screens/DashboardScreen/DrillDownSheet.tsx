@@ -2,6 +2,8 @@ import type { CalendarDate } from '@cuemark/domain';
 import { useCallback } from 'react';
 import { type ClientSummary, queryClients } from '../../clients';
 import { ClientRow, PickerSheet } from '../../components';
+import { useWorkspace } from '../../hooks/useWorkspace';
+import { useValueMask } from '../../hooks/useWorkspaceRecords';
 
 export interface DrillDown {
   title: string;
@@ -18,16 +20,19 @@ interface DrillDownSheetProps {
 
 /** The clients behind a figure, the highest risk first. */
 export function DrillDownSheet({ drillDown, clients, today, onClose }: DrillDownSheetProps) {
+  const maskValues = useValueMask(useWorkspace());
   const findClients = useCallback(
     (text: string) => {
       const clientIds = new Set(drillDown?.clientIds);
       const summaries = clients.filter(({ client }) => clientIds.has(client.id));
-      return queryClients(summaries, { text, filter: 'all', sortOrder: 'risk' }).map((summary) => ({
-        ...summary,
-        id: summary.client.id,
-      }));
+      return queryClients(summaries, { text, filter: 'all', sortOrder: 'risk' }, maskValues).map(
+        (summary) => ({
+          ...summary,
+          id: summary.client.id,
+        }),
+      );
     },
-    [drillDown, clients],
+    [drillDown, clients, maskValues],
   );
   return (
     <PickerSheet

@@ -2,6 +2,7 @@ import { AVAILABILITY_LABELS, type Product, TEMPLATES } from '@cuemark/domain';
 import { useCallback, useDeferredValue, useState } from 'react';
 import { QueryList } from '../../components';
 import { type ProductFilter, type ProductQuery, type ProductSortOrder, queryProducts } from '../../products';
+import { useValueMask } from '../../hooks/useWorkspaceRecords';
 import type { Workspace } from '../../workspaces';
 import { ProductRow } from './ProductRow';
 import { useDocumentTexts } from './useDocumentTexts';
@@ -26,9 +27,10 @@ export function ProductBrowser({
   const [isSearching, setIsSearching] = useState(false);
   const deferredProducts = useDeferredValue(products);
   const documentTexts = useDocumentTexts(workspace.orgId, isSearching);
+  const maskValues = useValueMask(workspace);
   const findProducts = useCallback(
-    (query: ProductQuery) => queryProducts(deferredProducts, query, documentTexts),
-    [deferredProducts, documentTexts],
+    (query: ProductQuery) => queryProducts(deferredProducts, query, documentTexts, maskValues),
+    [deferredProducts, documentTexts, maskValues],
   );
   const renderProduct = useCallback(
     ({ item }: { item: Product }) => <ProductRow product={item} workspace={workspace} />,

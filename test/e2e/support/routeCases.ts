@@ -62,7 +62,7 @@ export const ROUTE_CASES_BY_AREA: Record<string, RouteCase[]> = {
     {
       route: 'Clients',
       expectedText: 'Maximiliane',
-      overlayButtons: ['Sort'],
+      overlayButtons: ['Filter and sort'],
       overlayButtonsByTab: { Pool: [] },
     },
     {
@@ -78,7 +78,7 @@ export const ROUTE_CASES_BY_AREA: Record<string, RouteCase[]> = {
       getParams: ({ clientId }) => ({ clientId, mode: 'find' }),
       expectedText: 'Quarterly planning',
     },
-    { route: 'Products', expectedText: 'Quarterly planning', overlayButtons: ['Import and export'] },
+    { route: 'Products', expectedText: 'Quarterly planning', overlayButtons: ['More actions'] },
     { route: 'ProductDetail', getParams: getProductParams, expectedText: 'Maximiliane' },
     { route: 'ProductForm', getParams: getProductParams, expectedText: 'Bedrooms' },
     { route: 'Templates', expectedText: 'Real estate' },

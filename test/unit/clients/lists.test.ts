@@ -111,3 +111,12 @@ test('contact links carry only the number or the address', () => {
   expect(createPhoneUrl('tel', '+44 (0)20 7946-0958 ext. 12')).toBe('tel:+442079460958');
   expect(createEmailUrl('a@example.com?bcc=b')).toBe('mailto:a@example.com%3Fbcc%3Db');
 });
+
+test('At risk omits won and lost clients', () => {
+  const clients = (['active', 'won', 'lost'] as const).map((status) =>
+    createTestClient({ status, nextFollowUpAt: '2020-01-01' }),
+  );
+  const overdueSummaries = summarizeClients(clients, [], createRiskContext(TEST_WORKSPACE, TEST_NOW));
+  const results = queryClients(overdueSummaries, { text: '', filter: 'at_risk', sortOrder: 'name' });
+  expect(results.map(({ client }) => client.status)).toEqual(['active']);
+});

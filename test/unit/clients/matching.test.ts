@@ -94,3 +94,18 @@ test('lists exactly the pairs that score 0.5 or more', () => {
     { seed: 1, numRuns: 500 },
   );
 });
+
+test.each([
+  ['garden', 'One-bedroom studio, no garden', 0],
+  ['garden, parking', "It doesn't have a garden or parking.", 0],
+  ['garden, parking', 'No garden, but parking for two cars', 0.5],
+  ['pets', 'Pets are not allowed', 0],
+  ['garden', 'Chain-free garden flat', 1],
+  ['garden', 'No onward chain with a large garden', 1],
+  ['school', 'Not far from a school', 1],
+  ['no stairs', 'A bungalow without stairs', 1],
+  ['no stairs', 'Oak stairs', 0],
+])('the need "%s" overlaps "%s" by %d', (needs, description, expectedOverlap) => {
+  const match = scoreMatch(createTestClient({ needs }), createTestProduct({ description }));
+  expect(match.keywordOverlap).toBe(expectedOverlap);
+});

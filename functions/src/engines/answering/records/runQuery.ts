@@ -15,6 +15,7 @@ import {
   type QueryRow,
   type QueryTable,
   type RecordQuery,
+  getValueMask,
   scoreMatch,
 } from '@cuemark/domain';
 
@@ -111,10 +112,11 @@ export function runQuery(context: QueryContext, query: RecordQuery): QueryResult
   }
 
   const relationFilter = filters.find(({ field }) => field.relation);
+  const maskValues = getValueMask(context.fieldDefs, context);
   const findMatch = (row: QueryRow) =>
     relationFilter
       ?.getPairs(row)
-      .map((pair) => scoreMatch(...pair))
+      .map(([client, product]) => scoreMatch(maskValues(client), maskValues(product)))
       .sort((left, right) => right.score - left.score)[0];
   const sortByField = (field: QueryField, isDescending: boolean, limit?: number | null) => {
     const sortField = findQueryField(table, field.sortKey) ?? field;
