@@ -2,6 +2,7 @@
 const esModulePackages = [
   '@borewit',
   '@dicebear',
+  '@exodus',
   '@tokenizer',
   '@tus',
   'approx-string-match',
@@ -14,6 +15,7 @@ const esModulePackages = [
   'media-typer',
   'music-metadata',
   'node-diff3',
+  'saxen',
   'srvx',
   'stemmer',
   'strtok3',

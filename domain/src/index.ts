@@ -5,6 +5,7 @@ export * from './billing';
 export * from './clients';
 export * from './common';
 export * from './fields';
+export * from './identity';
 export * from './language';
 export * from './media';
 export * from './notes';

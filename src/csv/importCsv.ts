@@ -1,8 +1,8 @@
 import { createId, type FieldScope } from '@cuemark/domain';
 import type { LocalDatabase } from '../storage';
+import { assertWithinLimit, MAX_TABLE_FILE_BYTES } from '../tables';
 import type { FileStore, PickedFile } from '../types';
 import { splitIntoBatches } from '../utils/splitIntoBatches';
-import { createCsvError, MAX_CSV_SIZE_BYTES } from './csvErrors';
 import { COLLECTION_BY_SCOPE } from './csvTarget';
 import type { ImportPlan } from './planImport';
 
@@ -10,8 +10,7 @@ export const CSV_CACHE_DIRECTORY = 'cache/csv';
 const WRITE_BATCH_SIZE = 1000;
 
 function assertSizeWithinLimit(sizeBytes: number): void {
-  if (sizeBytes > MAX_CSV_SIZE_BYTES)
-    throw createCsvError('csv_too_large', `sizeBytes ${sizeBytes} exceeds ${MAX_CSV_SIZE_BYTES}`);
+  assertWithinLimit('sizeBytes', sizeBytes, MAX_TABLE_FILE_BYTES);
 }
 
 export async function readPickedCsv(files: FileStore, { uri, sizeBytes }: PickedFile): Promise<Uint8Array> {

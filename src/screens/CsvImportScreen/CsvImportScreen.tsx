@@ -35,7 +35,7 @@ export function CsvImportScreen({ route, navigation }: ScreenProps<'CsvImport'>)
     const [file] = await pickDocuments({ mimeTypes: CSV_MIME_TYPES, allowsMultiple: false });
     if (!file) return;
     try {
-      const table = parseCsvTable(
+      const table = await parseCsvTable(
         await readPickedCsv(files, file),
         getCsvTarget(database, workspace, scope).columns,
       );

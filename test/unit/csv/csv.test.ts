@@ -27,7 +27,7 @@ async function planFile(
   options: Partial<ImportOptions> = {},
 ) {
   const target = getCsvTarget(database, TEST_WORKSPACE, scope);
-  const table = parseCsvTable(Buffer.from(content), target.columns);
+  const table = await parseCsvTable(Buffer.from(content), target.columns);
   return planImport(table, target, {
     mapping: inferColumnMapping(table.headings, target.columns),
     now: TEST_NOW,
@@ -139,17 +139,19 @@ describe('import', () => {
   });
 
   test.each([
-    ['csv_empty', 'Name,Phone\n'],
+    ['table_empty', 'Name,Phone\n'],
     ['csv_malformed', 'Name,Phone\n"A,1\nB,2'],
-    ['csv_not_utf8', Buffer.from('Name\nZoë', 'latin1')],
-    ['csv_too_large', `Name\n${'A\n'.repeat(50_001)}`],
+    ['text_encoding_unsupported', Buffer.from('Name\nZoë', 'latin1')],
+    ['table_too_large', `Name\n${'A\n'.repeat(50_001)}`],
   ])('refuses a file with %s', async (code, content) => {
     await expect(planFile(content)).rejects.toMatchObject({ code });
   });
 
   test('refuses an oversized file before copying it', async () => {
     const file = { uri: 'memory:missing', fileName: 'large.csv', mime: null, sizeBytes: 21 * 1024 * 1024 };
-    await expect(readPickedCsv(new MemoryFileStore(), file)).rejects.toMatchObject({ code: 'csv_too_large' });
+    await expect(readPickedCsv(new MemoryFileStore(), file)).rejects.toMatchObject({
+      code: 'table_too_large',
+    });
   });
 });
 

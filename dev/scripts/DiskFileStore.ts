@@ -1,11 +1,11 @@
 import * as fs from 'node:fs';
 import { tmpdir } from 'node:os';
 import { dirname, join } from 'node:path';
-import type { ByteRange, FileStore } from '../src/types';
+import type { ByteRange, FileStore } from '../../src/types';
 
 /** A `FileStore` in a temporary directory. Its calls are synchronous, as most of expo-file-system's are. */
 export class DiskFileStore implements FileStore {
-  constructor(readonly rootDirectory = fs.mkdtempSync(join(tmpdir(), 'cuemark-bench-'))) {}
+  constructor(readonly rootDirectory = fs.mkdtempSync(join(tmpdir(), 'cuemark-files-'))) {}
 
   async getSize(path: string) {
     return fs.statSync(this.resolvePath(path), { throwIfNoEntry: false })?.size ?? null;

@@ -1,0 +1,2 @@
+export * from './identityKeys';
+export * from './IdentityIndex';

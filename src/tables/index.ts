@@ -1,0 +1,2 @@
+export { readCsv } from './readCsv';
+export * from './table';
