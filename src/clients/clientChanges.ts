@@ -50,11 +50,13 @@ export function updateClient(
   });
 }
 
-/** Notes are unlinked and kept. The server removes an organisation's follow-ups and other members' links. */
+/** Notes are unlinked and kept. The server archives and removes an organisation's follow-ups and links. */
 export function deleteClient(database: LocalDatabase, clientId: string): Promise<void> {
   return database.runTransaction((transaction) => {
+    const orgId = database.getTable('clients').get(clientId)?.orgId;
     for (const note of database.getTable('notes').findBy('clientId', clientId)) {
-      if (note.ownerId === database.ownerId) transaction.update('notes', note.id, { clientId: null });
+      if (note.ownerId === database.ownerId && (orgId === null || note.orgId !== orgId))
+        transaction.update('notes', note.id, { clientId: null });
     }
     for (const name of ['followUps', 'suggestionDecisions'] as const) {
       for (const record of database.getTable(name).findBy('clientId', clientId)) {

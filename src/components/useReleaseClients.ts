@@ -1,23 +1,25 @@
 import pluralize from 'pluralize';
-import { useServices } from '../hooks/useServices';
+import type { SelectedClient } from '../organizations';
 import { useConfirm } from './ConfirmDialog';
 import { useToast } from './ToastHost';
+import { useAssignClients } from './useAssignClients';
 import { useAsyncAction } from './useAsyncAction';
 
 /** Returns an action that releases clients to the pool after a confirmation, with its busy flag. */
-export function useReleaseClients(orgId: string, onReleased: () => void) {
-  const { organizationApi } = useServices();
+export function useReleaseClients(orgId: string, onReleased: () => void, onStale?: () => void) {
+  const assignClients = useAssignClients(orgId, onStale);
   const confirm = useConfirm();
   const { showToast } = useToast();
-  return useAsyncAction(async (clientIds: readonly string[]) => {
-    const countLabel = pluralize('client', clientIds.length, true);
+  return useAsyncAction(async (clients: readonly SelectedClient[], reason: string = '') => {
+    const countLabel = pluralize('client', clients.length, true);
     const isConfirmed = await confirm({
       title: `Release ${countLabel} to the pool?`,
-      message: 'Every member can then see and claim them. Details, follow-ups and history are kept.',
+      message:
+        `${reason} Every member can then see and claim them. Details, follow-ups and history are kept.`.trim(),
       confirmLabel: 'Release',
     });
     if (!isConfirmed) return;
-    await organizationApi.assignClients(orgId, clientIds, null);
+    await assignClients(clients, null);
     showToast(`${countLabel} released to the pool`);
     onReleased();
   });

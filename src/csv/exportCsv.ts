@@ -52,9 +52,12 @@ export async function shareCsv(
   workspace: Workspace,
   scope: FieldScope,
   title: string,
+  serverRecords: CsvTarget['records'] = [],
 ): Promise<void> {
   const path = `${CSV_CACHE_DIRECTORY}/${scope}.csv`;
-  await files.writeFile(path, await formatCsv(getCsvTarget(database, workspace, scope)));
+  const target = getCsvTarget(database, workspace, scope);
+  const recordById = new Map([...serverRecords, ...target.records].map((record) => [record.id, record]));
+  await files.writeFile(path, await formatCsv({ ...target, records: [...recordById.values()] }));
   await dependencies.sharing.shareFile({
     uri: await files.getUri(path),
     fileName: createFileName(title, 'csv'),

@@ -1,21 +1,30 @@
+import { SECOND_MS } from '@cuemark/domain';
 import { useIsFocused } from '@react-navigation/native';
-import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { keepPreviousData, skipToken, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import type { OrganizationApi, PoolPage } from '../organizations';
 import { useIsOnline } from './useIsOnline';
+import { useObservable } from './useObservable';
 import { useServices } from './useServices';
 
-/** A query reads again each time it is enabled: on return to its screen, and after an outage. */
-function useIsQueryEnabled(): boolean {
+const REFETCH_INTERVAL_MS = 15 * SECOND_MS;
+
+/** A query polls while its screen is shown, and reads again on return to it and after an outage. */
+function usePollingOptions() {
   const isOnline = useIsOnline();
-  return useIsFocused() && isOnline;
+  const isForeground = useObservable(useServices().dependencies.lifecycle, (state) => state.isForeground);
+  return { enabled: useIsFocused() && isOnline && isForeground, refetchInterval: REFETCH_INTERVAL_MS };
 }
 
 export function useOrganizationQuery<Result>(
   queryKey: readonly unknown[],
-  readResult: (api: OrganizationApi) => Promise<Result>,
+  readResult: ((api: OrganizationApi) => Promise<Result>) | null,
 ) {
   const { organizationApi } = useServices();
-  return useQuery({ queryKey, queryFn: () => readResult(organizationApi), enabled: useIsQueryEnabled() });
+  return useQuery({
+    queryKey,
+    queryFn: readResult ? () => readResult(organizationApi) : skipToken,
+    ...usePollingOptions(),
+  });
 }
 
 const joinPages = ({ pages }: { pages: PoolPage[] }) => pages.flatMap(({ clients }) => clients);
@@ -29,7 +38,7 @@ export function usePoolQuery(orgId: string, searchText: string) {
     getNextPageParam: ({ nextCursor }) => nextCursor,
     placeholderData: keepPreviousData,
     select: joinPages,
-    enabled: useIsQueryEnabled(),
+    ...usePollingOptions(),
   });
 }
 

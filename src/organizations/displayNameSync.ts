@@ -1,4 +1,4 @@
-import { PROFILE_ID } from '@cuemark/domain';
+import { isDisplayNameOutdated, PROFILE_ID } from '@cuemark/domain';
 import type { LocalDatabase } from '../storage';
 import type { SyncEngine } from '../sync';
 import type { NetworkMonitor, Unsubscribe } from '../types';
@@ -24,7 +24,7 @@ export function startDisplayNameSync({
     const displayName = profiles.get(PROFILE_ID)?.displayName;
     if (!displayName || !network.getState().isOnline) return;
     for (const membership of database.getTable('memberships').findBy('userId', database.ownerId)) {
-      if (membership.displayName === displayName) continue;
+      if (!isDisplayNameOutdated(membership, displayName)) continue;
       await sync.flushRecord('profiles', PROFILE_ID);
       await organizationApi.applyChange(membership.orgId, { kind: 'refresh_display_name' });
     }

@@ -5,6 +5,7 @@ import { refreshOrganizations } from '../../functions/src/features/organizations
 import { createFollowUpRemovalHook } from '../../functions/src/features/organizations/clientActivity';
 import { changeOrganization } from '../../functions/src/features/organizations/changeOrganization';
 import { createOrganizationClients } from '../../functions/src/features/organizations/createClients';
+import { deletePooledClients } from '../../functions/src/features/organizations/deletedClients';
 import {
   countFollowUps,
   listContactedClients,
@@ -215,9 +216,8 @@ describe('follow-ups', () => {
     const [client, otherClient] = await team.addClients(member, 2);
     await saveFollowUps(member, { clientId: client.id }, { clientId: otherClient.id });
     await saveFollowUps(manager, { clientId: client.id });
-    await removeRecords(context, member.userId, { collection: 'clients', orgId, records: [client] }, [
-      createFollowUpRemovalHook(context),
-    ]);
+    await assignClients(context, member.userId, { orgId, clientIds: [client.id], assigneeId: null });
+    await deletePooledClients(context, manager.userId, { orgId, clientIds: [client.id] });
     expect((await countFollowUps(context, manager.userId, team)).countByMemberId).toEqual({
       [member.userId]: 1,
       [manager.userId]: 0,

@@ -3,12 +3,19 @@ import { seedNote } from '../../dev/demo/serverSeeds';
 import { changeOrganization } from '../../functions/src/features/organizations/changeOrganization';
 import { createOrganizationClients } from '../../functions/src/features/organizations/createClients';
 import {
+  deletePooledClients,
+  listDeletedClients,
+  restoreClients,
+} from '../../functions/src/features/organizations/deletedClients';
+import { getInviteCode } from '../../functions/src/features/organizations/invitations';
+import {
   countFollowUps,
   listContactedClients,
 } from '../../functions/src/features/organizations/memberActivity';
 import { moveNote } from '../../functions/src/features/organizations/moveNote';
 import { assignClients, claimClient } from '../../functions/src/features/organizations/pool';
 import { saveOrganizationFollowUps } from '../../functions/src/features/organizations/saveFollowUps';
+import { removeRecords } from '../../functions/src/features/sync/removeRecords';
 import { createTestClient, createTestFollowUp } from '../support/clientRecords';
 import { getServerContext } from '../support/emulatorAdmin';
 import { createSeedUser, type SeededTeam, seedTeam } from '../support/organizationSeeds';
@@ -52,6 +59,12 @@ async function saveFollowUp(userId: string) {
   const records = [createTestFollowUp({ clientId: await addClient(), at: Date.now() })];
   const { results } = await saveOrganizationFollowUps(context, userId, { orgId: team.orgId, records });
   if (results[0].outcome === 'refused') throw results[0];
+}
+
+async function deleteOwnClient() {
+  const records = await team.addClients(team.member);
+  await removeRecords(context, team.member.userId, { collection: 'clients', orgId: team.orgId, records });
+  return records[0].id;
 }
 
 const createFieldDef = (userId: string) => ({
@@ -209,6 +222,27 @@ const OPERATIONS: [name: string, permittedCallers: string[], run: (userId: strin
     'move their note',
     MEMBERS,
     async (id) => moveNote(context, id, { orgId: team.orgId, noteId: (await seedNote(id)).id }),
+  ],
+  [
+    "read North's invite code",
+    NORTH_SUPERVISORS,
+    (id) => getInviteCode(context, id, { orgId: team.orgId, unitId: team.northId }),
+  ],
+  [
+    "rotate North's invite code",
+    NORTH_SUPERVISORS,
+    (id) => applyChange(id, { kind: 'rotate_invite_code', unitId: team.northId }),
+  ],
+  [
+    'delete pooled clients',
+    SUPERVISORS,
+    async (id) => deletePooledClients(context, id, { orgId: team.orgId, clientIds: [await addClient(null)] }),
+  ],
+  ['list deleted clients', SUPERVISORS, (id) => listDeletedClients(context, id, team)],
+  [
+    'restore a client',
+    NORTH_SUPERVISORS,
+    async (id) => restoreClients(context, id, { orgId: team.orgId, clientIds: [await deleteOwnClient()] }),
   ],
   ['count follow-ups', SUPERVISORS, (id) => countFollowUps(context, id, team)],
   [

@@ -2,7 +2,7 @@ import { TZDate } from '@date-fns/tz';
 import { z } from 'zod';
 import { createSubmissionSchema, defineCallable, idSchema, MINUTE_MS, timeZoneSchema } from '../common';
 import { fieldDefSchema, nameInputSchema } from '../fields';
-import { inviteCodeInputSchema } from './invitation';
+import { invitationSchema, inviteCodeInputSchema } from './invitation';
 import { organizationLinkSchema, organizationSchema, roleSchema } from './organization';
 import { poolRulesSchema } from './pool';
 
@@ -40,6 +40,13 @@ export const joinOrganizationContract = defineCallable({
 });
 export type JoinOrganizationInput = z.infer<typeof joinOrganizationContract.input>;
 
+/** The code that adds a person to `unitId`. It is created on the first request. */
+export const getInviteCodeContract = defineCallable({
+  name: 'getInviteCode',
+  input: z.object({ orgId: idSchema, unitId: idSchema }),
+  output: invitationSchema,
+});
+
 function defineChange<Kind extends string, Shape extends z.ZodRawShape>(kind: Kind, shape: Shape) {
   return z.object({ kind: z.literal(kind), ...shape });
 }
@@ -47,7 +54,8 @@ function defineChange<Kind extends string, Shape extends z.ZodRawShape>(kind: Ki
 const organizationChangeSchema = z.discriminatedUnion('kind', [
   defineChange('update_settings', { settings: settingsSchema.partial() }),
   defineChange('update_pool_rules', { rules: poolRulesSchema }),
-  defineChange('rotate_invite_code', {}),
+  // Without a `unitId`, the root unit's.
+  defineChange('rotate_invite_code', { unitId: idSchema.optional() }),
   defineChange('save_field_defs', {
     fieldDefs: z.array(createSubmissionSchema(fieldDefSchema)).max(MAX_FIELD_DEF_BATCH_SIZE),
   }),
@@ -83,13 +91,19 @@ export const claimClientContract = defineCallable({
   output: z.null(),
 });
 
+export const clientBatchSchema = z.object({
+  orgId: idSchema,
+  clientIds: z.array(idSchema).min(1).max(MAX_ASSIGNMENT_BATCH_SIZE),
+});
+export type ClientBatch = z.infer<typeof clientBatchSchema>;
+
 /** Atomic. A null `assigneeId` releases the clients to the pool. */
 export const assignClientsContract = defineCallable({
   name: 'assignClients',
-  input: z.object({
-    orgId: idSchema,
-    clientIds: z.array(idSchema).min(1).max(MAX_ASSIGNMENT_BATCH_SIZE),
+  input: clientBatchSchema.extend({
     assigneeId: idSchema.nullable(),
+    /** By client id, the assignee that the caller saw. A client with another one refuses the call. */
+    expectedAssigneeIds: z.record(idSchema, idSchema.nullable()).optional(),
   }),
   output: z.null(),
 });

@@ -1,4 +1,5 @@
 export * from './contracts';
+export * from './deletedClients';
 export * from './invitation';
 export * from './organization';
 export * from './organizationError';

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import {
   currencySchema,
+  deriveId,
   idSchema,
   nameSchema,
   shortTextSchema,
@@ -50,8 +51,23 @@ export const membershipSchema = z.object({
   role: roleSchema,
   displayName: shortTextSchema,
   email: z.string(),
+  /** Identifies, without revealing it, the profile's name at the time that `displayName` was set. */
+  profileNameHash: idSchema.optional(),
 });
 export type Membership = z.infer<typeof membershipSchema>;
+
+export function getProfileNameHash(userId: string, profileName: string): string {
+  return deriveId('profileName', userId, profileName);
+}
+
+/** A name that was entered for one organisation stays until the user renames their profile. */
+export function isDisplayNameOutdated(
+  { userId, displayName, profileNameHash }: Membership,
+  profileName: string,
+): boolean {
+  const knownHash = profileNameHash ?? getProfileNameHash(userId, displayName);
+  return profileName !== '' && knownHash !== getProfileNameHash(userId, profileName);
+}
 
 export function getMembershipId(orgId: string, userId: string): string {
   return `${orgId}_${userId}`;

@@ -5,6 +5,7 @@ import { MAX_UNIT_COUNT } from './units';
 export const createOrganizationError = defineErrors({
   claim_limit_reached: 'Claim limit reached',
   already_claimed: 'Already claimed',
+  claim_unconfirmed: "The connection dropped. If your claim arrived, you'll find the client under Assigned.",
   connection_required: "This needs a connection. Try again when you're online.",
   invite_code_unknown: "That code isn't valid. Check it, or ask for the current one.",
   last_admin: 'An organisation needs an admin. Make someone else an admin first.',

@@ -23,6 +23,10 @@ export const assignmentSchema = z.object({
   previousAssigneeId: idSchema.nullable(),
   assigneeId: idSchema.nullable(),
   at: timestampSchema,
+  /** When the previous assignee's idle period had started, apart from follow-ups. */
+  heldSince: timestampSchema.optional(),
+  /** Marks a `released` entry that restored a deleted client. Release 1.0 rejects an unknown `kind`. */
+  isRestoration: z.literal(true).optional(),
 });
 export type Assignment = z.infer<typeof assignmentSchema>;
 
@@ -33,6 +37,23 @@ export function getDaysUntilRelease(client: IdleClient, rules: PoolRules, now: n
   if (client.inPool || (rules.keepWonClients && client.status === 'won')) return null;
   const idleSince = Math.max(client.lastFollowUpAt ?? client.createdAt, client.reassignedAt ?? 0);
   return Math.max(0, Math.ceil((idleSince + rules.poolReleaseDays * DAY_MS - now) / DAY_MS));
+}
+
+/** The `reassignedAt` of a client that `userId` takes. One whom they released recently keeps its idle period. */
+export function getIdlePeriodStart(
+  history: readonly Assignment[],
+  userId: string,
+  rules: PoolRules,
+  now: number,
+): number {
+  const releases = history.filter(
+    ({ kind, actorId, previousAssigneeId, at }) =>
+      kind === 'released' &&
+      actorId === userId &&
+      previousAssigneeId === userId &&
+      at > now - rules.poolReleaseDays * DAY_MS,
+  );
+  return Math.min(now, ...releases.map(({ heldSince = now }) => heldSince));
 }
 
 /** Never negative, although a lowered limit can leave a member above it. */

@@ -6,6 +6,8 @@ export type RemovalHook = (removal: {
   scope: Scope;
   collection: CollectionName;
   records: DocumentData[];
+  /** Organisation clients that the caller may not delete, and that have to be released instead. */
+  retainedIds: string[];
 }) => Promise<void>;
 
 /** Runs before anything is deleted. Throws an `AppError` to refuse, or releases data outside `users/{uid}`. */

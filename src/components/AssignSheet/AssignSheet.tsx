@@ -2,25 +2,30 @@ import { getRemainingCapacity, type Membership } from '@cuemark/domain';
 import pluralize from 'pluralize';
 import { useCallback, useState } from 'react';
 import { type OrganizationView, useClientCounter } from '../../hooks/useOrganization';
-import { useServices } from '../../hooks/useServices';
-import { formatUnitPath, getMemberName, searchMembers } from '../../organizations';
+import { formatUnitPath, getMemberName, searchMembers, type SelectedClient } from '../../organizations';
 import { PickerSheet } from '../PickerSheet';
 import { SettingsItem } from '../SettingsItem';
 import { useToast } from '../ToastHost';
+import { useAssignClients } from '../useAssignClients';
 import { useAsyncAction } from '../useAsyncAction';
 
 interface AssignSheetProps {
   visible: boolean;
   view: OrganizationView;
-  clients: readonly { id: string; assigneeId: string | null }[];
+  clients: readonly SelectedClient[];
   onClose: () => void;
-  onAssigned?: () => void;
+  /** Called once `clients` is outdated: after the assignment, or when one of them had changed hands. */
+  onSettled?: () => void;
 }
 
 /** Assigns `clients` to a member of the user's subtree who has the capacity for all of them. */
-export function AssignSheet({ visible, view, clients, onClose, onAssigned }: AssignSheetProps) {
+export function AssignSheet({ visible, view, clients, onClose, onSettled }: AssignSheetProps) {
   const { organization, units, managedMembers } = view;
-  const { organizationApi } = useServices();
+  const closeSettledSheet = () => {
+    onClose();
+    onSettled?.();
+  };
+  const requestAssignment = useAssignClients(organization.id, closeSettledSheet);
   const { showToast } = useToast();
   const countClients = useClientCounter(organization.id);
   const [assigneeId, setAssigneeId] = useState<string | null>(null);
@@ -28,14 +33,9 @@ export function AssignSheet({ visible, view, clients, onClose, onAssigned }: Ass
   const countLabel = pluralize('client', clients.length, true);
   const [assignClients, isAssigning] = useAsyncAction(async (member: Membership) => {
     setAssigneeId(member.userId);
-    await organizationApi.assignClients(
-      organization.id,
-      clients.map(({ id }) => id),
-      member.userId,
-    );
+    await requestAssignment(clients, member.userId);
     showToast(`${countLabel} assigned to ${getMemberName(member)}`);
-    onClose();
-    onAssigned?.();
+    closeSettledSheet();
   });
 
   function renderMember(member: Membership) {

@@ -14,7 +14,11 @@ function AssignmentRow({ orgId, entry }: { orgId: string; entry: Assignment }) {
   return (
     <DetailItem
       label={formatDateTime(entry.at) + (hasOtherActor ? ` · by ${actorName}` : '')}
-      value={describeAssignment(entry.kind, entry.assigneeId && assigneeName)}
+      value={
+        entry.isRestoration
+          ? 'Restored to the pool'
+          : describeAssignment(entry.kind, entry.assigneeId && assigneeName)
+      }
     />
   );
 }

@@ -1,3 +1,4 @@
+import { PROFILE_ID } from '@cuemark/domain';
 import { useNavigation } from '@react-navigation/native';
 import type { PropsWithChildren } from 'react';
 import { type FieldValues, type UseFormReturn, useFormState } from 'react-hook-form';
@@ -47,7 +48,11 @@ export function EnrollmentForm<Values extends FieldValues, Output extends { disp
     const services = await requireSignIn();
     const organization = services && (await onSubmit(values, services.organizationApi));
     if (!organization) return;
-    await updateProfile(services.database, services.dependencies.clock, { displayName: values.displayName });
+    // Renaming the profile would rename the user in their other organisations.
+    if (!services.database.getTable('profiles').get(PROFILE_ID)?.displayName)
+      await updateProfile(services.database, services.dependencies.clock, {
+        displayName: values.displayName,
+      });
     services.preferences.setState({ selectedOrgId: organization.orgId });
     allowLeave();
     navigation.goBack();

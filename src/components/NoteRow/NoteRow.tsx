@@ -1,6 +1,7 @@
 import { getNoteTitle, type Note } from '@cuemark/domain';
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactNode } from 'react';
+import { useNoteAuthorName } from '../../hooks/useMemberName';
 import { useRecord } from '../../hooks/useRecords';
 import { formatNoteDetails, getBodyPreview } from '../../notes';
 import { ListRow } from '../ListRow';
@@ -25,7 +26,7 @@ export const NoteRow = memo(function NoteRow({ note, excerpt, onPress, onLongPre
   const client = useRecord('clients', note.clientId);
   const isRecording = note.status === 'recording';
   const isPlayable = note.audio !== null && !isRecording;
-  const details = [formatNoteDetails(note), client?.name, note.deviceName];
+  const details = [useNoteAuthorName(note), formatNoteDetails(note), client?.name, note.deviceName];
   const preview = excerpt ?? getBodyPreview(note.body);
 
   function openNote() {

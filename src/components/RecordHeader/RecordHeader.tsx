@@ -15,8 +15,12 @@ interface RecordHeaderProps {
   record: { name: string; ownerId: string | null };
   workspace: Workspace;
   deletionConsequence: string;
+  /** Whether and how a deletion can be reversed. */
+  undoMessage?: string;
   onEdit: () => void;
   onDelete: () => Promise<void>;
+  /** Replaces the deletion when the record must be kept. */
+  onDeleteBlocked?: () => void;
 }
 
 /** The header of a client or a product. Only the owner gets Edit and Delete. */
@@ -25,8 +29,10 @@ export function RecordHeader({
   record,
   workspace,
   deletionConsequence,
+  undoMessage = "This can't be undone.",
   onEdit,
   onDelete,
+  onDeleteBlocked,
 }: RecordHeaderProps) {
   const navigation = useNavigation();
   const confirm = useConfirm();
@@ -34,7 +40,7 @@ export function RecordHeader({
   const [confirmDeletion] = useAsyncAction(async () => {
     const isConfirmed = await confirm({
       title: `Delete ${record.name}?`,
-      message: `${deletionConsequence} This can't be undone.`,
+      message: `${deletionConsequence} ${undoMessage}`,
       confirmLabel: `Delete ${noun}`,
       destructive: true,
     });
@@ -45,7 +51,7 @@ export function RecordHeader({
   });
   const ownerActions = [
     { icon: Pencil, label: 'Edit', onPress: onEdit },
-    { icon: Trash, label: 'Delete', onPress: confirmDeletion },
+    { icon: Trash, label: 'Delete', onPress: onDeleteBlocked ?? confirmDeletion },
   ];
   return (
     <Header

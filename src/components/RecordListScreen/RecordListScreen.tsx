@@ -58,7 +58,15 @@ export function RecordListScreen({
   const [, organizationOption] = useWorkspaceOptions();
   const [isMenuVisible, setIsMenuVisible] = useState(false);
   const title = capitalize(pluralize(noun));
-  const [exportRecords] = useAsyncAction(() => shareCsv(services, workspace, scope, title));
+  const poolOrgId = scope === 'client' ? workspace.orgId : null;
+  const isPoolExported = poolOrgId !== null && workspace.role === 'admin';
+  const [exportRecords] = useAsyncAction(async () => {
+    const pooledClients = isPoolExported ? await services.organizationApi.readWholePool(poolOrgId) : [];
+    await shareCsv(services, workspace, scope, title, pooledClients);
+  });
+  const poolDescription = isPoolExported
+    ? 'Assigned clients and the pool'
+    : 'Assigned clients, without the pool';
   const addAction = { label: `Add ${noun}`, icon: Plus, onPress: onAdd };
   const importAction = {
     label: 'Import from CSV',
@@ -111,7 +119,13 @@ export function RecordListScreen({
         onClose={() => setIsMenuVisible(false)}
         actions={[
           importAction,
-          { label: 'Export as CSV', icon: Share, disabled: recordCount === 0, onPress: exportRecords },
+          {
+            label: 'Export as CSV',
+            description: poolOrgId ? poolDescription : undefined,
+            icon: Share,
+            disabled: recordCount === 0 && !isPoolExported,
+            onPress: exportRecords,
+          },
           {
             label: 'Template and fields',
             icon: LayoutTemplate,

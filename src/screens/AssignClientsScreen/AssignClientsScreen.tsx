@@ -17,6 +17,7 @@ import type { OrganizationView } from '../../hooks/useOrganization';
 import { getMemberName } from '../../organizations';
 import { useStyles } from './AssignClientsScreen.styles';
 import { AssignedClientSelector, PooledClientSelector } from './ClientSelectors';
+import { useDeletePooledClients } from './useDeletePooledClients';
 
 const TITLE = 'Assign clients';
 // Neither is a valid user id.
@@ -44,11 +45,12 @@ function AssignmentTool({ view }: { view: OrganizationView }) {
     setSelection([]);
   }
 
-  function finishAssignment() {
+  function resetSelection() {
     setSelection([]);
     void queryClient.invalidateQueries();
   }
-  const [releaseClients, isReleasing] = useReleaseClients(orgId, finishAssignment);
+  const [releaseClients, isReleasing] = useReleaseClients(orgId, resetSelection, resetSelection);
+  const [deleteClients, isDeleting] = useDeletePooledClients(orgId, resetSelection);
   const buttonProps = { disabled: selection.length === 0, style: styles.button };
 
   return (
@@ -58,13 +60,21 @@ function AssignmentTool({ view }: { view: OrganizationView }) {
       }
       footer={
         <Stack direction="row" gap="sm" align="stretch">
-          {source !== POOL_SOURCE && (
+          {source === POOL_SOURCE ? (
+            <Button
+              {...buttonProps}
+              label="Delete"
+              variant="outlined"
+              busy={isDeleting}
+              onPress={() => deleteClients(selection.map(({ id }) => id))}
+            />
+          ) : (
             <Button
               {...buttonProps}
               label="Release"
               variant="outlined"
               busy={isReleasing}
-              onPress={() => releaseClients(selection.map(({ id }) => id))}
+              onPress={() => releaseClients(selection)}
             />
           )}
           <Button {...buttonProps} label="Assign to…" onPress={() => setIsSheetVisible(true)} />
@@ -86,7 +96,7 @@ function AssignmentTool({ view }: { view: OrganizationView }) {
         visible={isSheetVisible}
         view={view}
         clients={selection}
-        onAssigned={finishAssignment}
+        onSettled={resetSelection}
         onClose={() => setIsSheetVisible(false)}
       />
     </Screen>

@@ -34,14 +34,18 @@ export function ReleaseWarningBanner({ client, workspace }: ClientSectionProps) 
   );
 }
 
-export function AssignmentSection({ client, orgId }: Pick<ClientSectionProps, 'client'> & { orgId: string }) {
+export function useReleaseAndLeave(orgId: string) {
   const navigation = useNavigation();
+  return useReleaseClients(orgId, () => {
+    if (navigation.isFocused()) navigation.goBack();
+  });
+}
+
+export function AssignmentSection({ client, orgId }: Pick<ClientSectionProps, 'client'> & { orgId: string }) {
   const view = useOrganization(orgId);
   const assigneeName = useMemberName(orgId, client.assigneeId) ?? 'You';
   const [isSheetVisible, setIsSheetVisible] = useState(false);
-  const [releaseClients, isReleasing] = useReleaseClients(orgId, () => {
-    if (navigation.isFocused()) navigation.goBack();
-  });
+  const [releaseClients, isReleasing] = useReleaseAndLeave(orgId);
   // A new client has no assignee until the server has stored it.
   if (!view || client.assigneeId === null) return null;
   const canAssign = hasMinimumRole(view.actor, 'manager');
@@ -58,7 +62,7 @@ export function AssignmentSection({ client, orgId }: Pick<ClientSectionProps, 'c
           icon={Inbox}
           title="Release to pool"
           busy={isReleasing}
-          onPress={() => releaseClients([client.id])}
+          onPress={() => releaseClients([client])}
         />
       </SettingsGroup>
       <AssignmentHistory orgId={orgId} client={client} />

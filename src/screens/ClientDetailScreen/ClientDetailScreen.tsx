@@ -1,10 +1,8 @@
 import { memo, useDeferredValue, useEffect } from 'react';
-import { deleteClient } from '../../clients';
 import {
   ConflictBanner,
   MatchSection,
   MediaBars,
-  RecordHeader,
   Screen,
   UnavailableScreen,
   useHasActiveMedia,
@@ -16,6 +14,7 @@ import type { ScreenProps } from '../../types';
 import { AssignmentSection, ReleaseWarningBanner } from './AssignmentSection';
 import { ClientActions } from './ClientActions';
 import { ClientDetails, ClientRequirements } from './ClientFields';
+import { ClientHeader } from './ClientHeader';
 import { ClientOverview } from './ClientOverview';
 import { ClientSuggestions } from './ClientSuggestions';
 import { FollowUpSection } from './FollowUpSection';
@@ -40,9 +39,9 @@ const ClientSections = memo(function ClientSections(sectionProps: ClientSectionP
   );
 });
 
-export function ClientDetailScreen({ route, navigation }: ScreenProps<'ClientDetail'>) {
+export function ClientDetailScreen({ route }: ScreenProps<'ClientDetail'>) {
   const { clientId } = route.params;
-  const { database, sync } = useServices();
+  const { sync } = useServices();
   const client = useRecord('clients', clientId);
   // After a save, the top of the screen is painted before the sections are updated.
   const deferredClient = useDeferredValue(client);
@@ -56,16 +55,7 @@ export function ClientDetailScreen({ route, navigation }: ScreenProps<'ClientDet
     <Screen
       key={clientId}
       scroll
-      header={
-        <RecordHeader
-          noun="client"
-          record={client}
-          workspace={workspace}
-          deletionConsequence="Follow-ups are deleted too. Linked notes are kept."
-          onEdit={() => navigation.navigate('ClientForm', { clientId })}
-          onDelete={() => deleteClient(database, clientId)}
-        />
-      }
+      header={<ClientHeader client={client} workspace={workspace} />}
       footer={hasActiveMedia && <MediaBars />}
       footerPadded={false}
     >

@@ -11,6 +11,7 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { addClient, updateClient } from '../../clients';
 import {
+  Banner,
   DynamicFields,
   FormChipField,
   FormDateField,
@@ -21,6 +22,7 @@ import {
   UnavailableScreen,
 } from '../../components';
 import { useFormSnapshot } from '../../hooks/useFormSnapshot';
+import { useIsAtClaimLimit } from '../../hooks/useIsAtClaimLimit';
 import { useServices } from '../../hooks/useServices';
 import { readKnownAreas } from '../../products/readKnownAreas';
 import type { ScreenProps } from '../../types';
@@ -34,6 +36,7 @@ export function ClientFormScreen({ route, navigation }: ScreenProps<'ClientForm'
     resolver: zodResolver(createClientFormSchema(fields, workspace.currency)),
     defaultValues: getClientFormInput(fields, client),
   });
+  const isPoolBound = useIsAtClaimLimit(workspace) && !client;
   if (clientId && !client) return <UnavailableScreen noun="client" />;
 
   const { control } = form;
@@ -56,8 +59,20 @@ export function ClientFormScreen({ route, navigation }: ScreenProps<'ClientForm'
       caption={workspace.orgId ? workspace.name : undefined}
       form={form}
       onSave={saveClient}
-      onSaved={client || noteId ? undefined : (id) => navigation.replace('ClientDetail', { clientId: id })}
+      onSaved={
+        client || noteId || isPoolBound
+          ? undefined
+          : (id) => navigation.replace('ClientDetail', { clientId: id })
+      }
     >
+      {isPoolBound && !form.formState.isSubmitting && !form.formState.isSubmitSuccessful && (
+        <Banner
+          inset={false}
+          tone="warning"
+          title="This client will go to the pool"
+          message="You're at your claim limit. To keep this one, release another client first."
+        />
+      )}
       <FormTextField {...bindField('name')} required autoCapitalize="words" autoFocus={!client} />
       <FormTextField {...bindField('phone')} keyboardType="phone-pad" />
       <FormTextField

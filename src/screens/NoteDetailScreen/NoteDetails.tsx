@@ -1,4 +1,4 @@
-import { getMembershipId, type Note, type Scenario, SCENARIO_LABELS, scenarioSchema } from '@cuemark/domain';
+import { type Note, type Scenario, SCENARIO_LABELS, scenarioSchema } from '@cuemark/domain';
 import { useNavigation } from '@react-navigation/native';
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import Contact from 'lucide-react-native/icons/contact';
@@ -17,6 +17,7 @@ import {
   SettingsItem,
   useAsyncAction,
 } from '../../components';
+import { useNoteAuthorName } from '../../hooks/useMemberName';
 import { useRecord } from '../../hooks/useRecords';
 import { useServerCapabilities } from '../../hooks/useServerCapabilities';
 import { useServices } from '../../hooks/useServices';
@@ -24,6 +25,7 @@ import { updateNote } from '../../notes';
 import { NoteBackupGroup } from './NoteBackupGroup';
 import { NotesLanguageItem } from './NotesLanguageItem';
 import { TagSheet } from './TagSheet';
+import { useMissingClientLabel } from './useMissingClientLabel';
 import { WorkspaceItem } from './WorkspaceItem';
 
 type SheetName = 'client' | 'tags' | 'scenario';
@@ -33,20 +35,20 @@ export function NoteDetails({ note, isEditable }: { note: Note; isEditable: bool
   const { database } = useServices();
   const { canWrite } = useServerCapabilities();
   const client = useRecord('clients', note.clientId);
-  const author = useRecord('memberships', note.orgId && getMembershipId(note.orgId, note.ownerId));
+  const authorName = useNoteAuthorName(note);
   const [visibleSheet, setVisibleSheet] = useState<SheetName | null>(null);
   const [saveScenario] = useAsyncAction((scenario: Scenario) => updateNote(database, note.id, { scenario }));
   const createSheetOpener = (name: SheetName) => (isEditable ? () => setVisibleSheet(name) : undefined);
   const closeSheet = () => setVisibleSheet(null);
-  const missingClientLabel = note.clientId ? 'Assigned to a teammate' : 'None';
+  const missingClientLabel = useMissingClientLabel(note);
 
   return (
     <>
       <SettingsGroup title="Details">
         <SettingsItem
-          title={client || !isEditable ? 'Client' : 'Link to a client'}
+          title={note.clientId || !isEditable ? 'Client' : 'Link to a client'}
           icon={Contact}
-          description={client?.name ?? (isEditable ? undefined : missingClientLabel)}
+          description={client?.name ?? missingClientLabel ?? (isEditable ? undefined : 'None')}
           onPress={createSheetOpener('client')}
           trailing={
             client && (
@@ -80,13 +82,7 @@ export function NoteDetails({ note, isEditable }: { note: Note; isEditable: bool
           />
         )}
         <WorkspaceItem note={note} />
-        {!isEditable && (
-          <SettingsItem
-            title="Author"
-            icon={User}
-            description={author ? author.displayName || author.email : 'A former member'}
-          />
-        )}
+        {authorName && <SettingsItem title="Author" icon={User} description={authorName} />}
       </SettingsGroup>
       <NoteBackupGroup note={note} />
       <ClientPickerSheet note={note} visible={visibleSheet === 'client'} onClose={closeSheet} />

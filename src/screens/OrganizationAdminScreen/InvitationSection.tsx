@@ -1,10 +1,11 @@
-import type { Organization } from '@cuemark/domain';
 import Copy from 'lucide-react-native/icons/copy';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Share from 'lucide-react-native/icons/share';
+import { useState } from 'react';
 import {
   Button,
   QueryStatusItem,
+  SelectField,
   SettingsGroup,
   SettingsItem,
   Stack,
@@ -13,8 +14,10 @@ import {
   useConfirm,
   useToast,
 } from '../../components';
+import type { OrganizationView } from '../../hooks/useOrganization';
 import { useOrganizationQuery } from '../../hooks/useOrganizationQueries';
 import { useServices } from '../../hooks/useServices';
+import { getUnitOptions } from './getUnitOptions';
 import { useStyles } from './OrganizationAdminScreen.styles';
 
 function InviteCode({ inviteCode, organizationName }: { inviteCode: string; organizationName: string }) {
@@ -47,10 +50,20 @@ function InviteCode({ inviteCode, organizationName }: { inviteCode: string; orga
   );
 }
 
-export function InvitationSection({ organization: { id, name } }: { organization: Organization }) {
+export function InvitationSection({ view }: { view: OrganizationView }) {
+  const {
+    organization: { id, name },
+    actor,
+    units,
+  } = view;
+  const styles = useStyles();
+  const unitOptions = getUnitOptions(view);
+  const [selectedUnitId, setSelectedUnitId] = useState(actor.unitId);
+  const unitId = unitOptions.some(({ value }) => value === selectedUnitId) ? selectedUnitId : actor.unitId;
+  const unitName = units.find((unit) => unit.id === unitId)?.name ?? name;
   const { organizationApi } = useServices();
   const confirm = useConfirm();
-  const query = useOrganizationQuery(['inviteCode', id], (api) => api.readInviteCode(id));
+  const query = useOrganizationQuery(['inviteCode', id, unitId], (api) => api.readInviteCode(id, unitId));
   const [rotateCode, isRotating] = useAsyncAction(async () => {
     const isConfirmed = await confirm({
       title: 'Replace the code?',
@@ -58,11 +71,16 @@ export function InvitationSection({ organization: { id, name } }: { organization
       confirmLabel: 'Replace',
     });
     if (!isConfirmed) return;
-    await organizationApi.applyChange(id, { kind: 'rotate_invite_code' });
+    await organizationApi.applyChange(id, { kind: 'rotate_invite_code', unitId });
     await query.refetch();
   });
   return (
-    <SettingsGroup title="Invitation" footnote="Anyone with this code can join as a member of the top unit.">
+    <SettingsGroup title="Invitation" footnote={`Anyone with this code can join as a member of ${unitName}.`}>
+      {unitOptions.length > 1 && (
+        <Stack style={styles.invitation}>
+          <SelectField label="Invite to" options={unitOptions} value={unitId} onChange={setSelectedUnitId} />
+        </Stack>
+      )}
       {query.isSuccess ? (
         <InviteCode inviteCode={query.data} organizationName={name} />
       ) : (

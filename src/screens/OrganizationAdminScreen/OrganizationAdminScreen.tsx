@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { Header, ManagerGuard, Screen, ScrollableTabs } from '../../components';
 import type { OrganizationView } from '../../hooks/useOrganization';
+import { DeletedClients } from './DeletedClients';
 import { InvitationSection } from './InvitationSection';
 import { MemberList } from './MemberList';
 import { SettingsSection } from './SettingsSection';
@@ -15,6 +16,7 @@ function AdminTabs({ view }: { view: OrganizationView }) {
     { value: 'general', label: 'General' },
     { value: 'members', label: 'Members', count: view.managedMembers.length },
     { value: 'units', label: 'Units', count: view.units.length },
+    { value: 'deleted', label: 'Deleted' },
   ] as const;
   const [tab, setTab] = useState<(typeof tabs)[number]['value']>('general');
   return (
@@ -27,10 +29,11 @@ function AdminTabs({ view }: { view: OrganizationView }) {
         </>
       }
     >
-      {tab === 'general' && <InvitationSection organization={view.organization} />}
+      {tab === 'general' && <InvitationSection view={view} />}
       {tab === 'general' && <SettingsSection view={view} />}
       {tab === 'members' && <MemberList view={view} />}
       {tab === 'units' && <UnitTree view={view} />}
+      {tab === 'deleted' && <DeletedClients orgId={view.organization.id} />}
     </Screen>
   );
 }

@@ -10,6 +10,7 @@ import {
   type Timestamp,
 } from 'firebase-admin/firestore';
 import type { z } from 'zod';
+import { repairRecord } from './repairRecord';
 
 export function getScopeCollection(firestore: Firestore, scope: Scope, name: string): CollectionReference {
   return firestore.collection(`${getScopePath(scope)}/${name}`);
@@ -72,7 +73,8 @@ export function parseRecord<Schema extends z.ZodType>(
   schema: Schema,
   snapshot: DocumentSnapshot,
 ): z.output<Schema> | null {
-  return isLiveRecord(snapshot) ? schema.parse(snapshot.data()) : null;
+  if (!isLiveRecord(snapshot)) return null;
+  return schema.safeParse(snapshot.data()).data ?? schema.parse(repairRecord(schema, snapshot));
 }
 
 export function parseRecords<Schema extends z.ZodType>(

@@ -1,5 +1,6 @@
 import {
   type Assignment,
+  assignmentSchema,
   type Client,
   type ClientAssignment,
   type ClientReader,
@@ -13,7 +14,7 @@ import {
   type OrgUnit,
 } from '@cuemark/domain';
 import type { Query } from 'firebase-admin/firestore';
-import { addSyncStamp, parseRecord } from '../../data/common/records';
+import { addSyncStamp, parseRecord, parseRecords } from '../../data/common/records';
 import { recordAccessChanges } from '../../data/organizations/accessChanges';
 import { type OrganizationSession, readMembersWithRoles } from './session';
 
@@ -51,6 +52,11 @@ export async function readClients(
   const references = [...new Set(clientIds)].map((id) => session.getCollection('clients').doc(id));
   const snapshots = await session.transaction.getAll(...references);
   return snapshots.flatMap((snapshot) => parseRecord(clientSchema, snapshot) ?? []);
+}
+
+export async function readHistory(session: OrganizationSession, clientId: string): Promise<Assignment[]> {
+  const query = session.getCollection('assignments').where('clientId', '==', clientId);
+  return parseRecords(assignmentSchema, await session.transaction.get(query));
 }
 
 export function readSupervisors(session: OrganizationSession): Promise<Membership[]> {
@@ -96,20 +102,29 @@ export function stageAccessChanges(
 interface Reassignment extends Pick<Assignment, 'kind' | 'actorId'> {
   assignee: Assignee | null;
   supervisors: readonly ClientReader[];
+  reassignedAt?: number;
 }
 
 /** Writes the client, its history and the access changes. Checks neither permission nor capacity. */
 export function stageReassignment(
   session: OrganizationSession,
   client: Client,
-  { assignee, supervisors, kind, actorId }: Reassignment,
+  { assignee, supervisors, kind, actorId, reassignedAt = session.now }: Reassignment,
 ): void {
   const { id: clientId, assigneeId: previousAssigneeId } = client;
   const fields = getAssignmentFields(client, assignee);
   session.transaction.update(
     session.getCollection('clients').doc(clientId),
-    addSyncStamp({ ...fields, reassignedAt: session.now }),
+    // Includes the fields that `parseRecord` repaired, because devices skip a malformed document.
+    addSyncStamp({ ...client, ...fields, reassignedAt }),
   );
-  stageHistoryEntry(session, { clientId, kind, actorId, previousAssigneeId, assigneeId: fields.assigneeId });
+  stageHistoryEntry(session, {
+    clientId,
+    kind,
+    actorId,
+    previousAssigneeId,
+    assigneeId: fields.assigneeId,
+    heldSince: client.reassignedAt ?? client.createdAt,
+  });
   stageAccessChanges(session, client, fields, supervisors);
 }

@@ -4,7 +4,7 @@ import { rotateInviteCode } from './invitations';
 import { refreshDisplayName, updateMember } from './members';
 import { deleteOrganization, leaveOrganization, removeMember } from './removeMember';
 import { type OrganizationSession, runAsMember } from './session';
-import { removeFieldDef, saveFieldDefs, stageOrganizationUpdate, updatePoolRules } from './settings';
+import { removeFieldDef, saveFieldDefs, updatePoolRules, updateSettings } from './settings';
 import { addUnit, deleteUnit, renameUnit } from './units';
 
 export function changeOrganization(
@@ -20,11 +20,11 @@ export function changeOrganization(
 
   switch (change.kind) {
     case 'update_settings':
-      return runAs('admin', (session) => stageOrganizationUpdate(session, change.settings));
+      return runAs('admin', (session) => updateSettings(session, change.settings));
     case 'update_pool_rules':
       return runAs('manager', (session, actor) => updatePoolRules(session, actor, change.rules));
     case 'rotate_invite_code':
-      return runAs('manager', rotateInviteCode);
+      return runAs('manager', (session, actor) => rotateInviteCode(session, actor, change.unitId));
     case 'save_field_defs':
       return runAs('admin', (session, actor) => saveFieldDefs(session, actor, change.fieldDefs));
     case 'remove_field_def':

@@ -12,6 +12,7 @@ import { addSyncStamp, parseRecords } from '../../data/common/records';
 import type { RemovalHook } from '../hooks';
 import { readClients } from './assignments';
 import { recountFollowUps } from './memberActivity';
+import { assignClients } from './pool';
 import { getOrganizationCollection } from '../../data/organizations/membership';
 import { type OrganizationSession, runAsServer } from './session';
 
@@ -40,7 +41,7 @@ export function stageClientActivity(
 }
 
 /** A removed client's follow-ups are tombstones, which keep `clientId` and `ownerId`. */
-async function recountAuthorsOfClients(
+export async function recountAuthorsOfClients(
   context: ServerContext,
   orgId: string,
   clientIds: readonly string[],
@@ -56,8 +57,11 @@ async function recountAuthorsOfClients(
 }
 
 export function createFollowUpRemovalHook(context: ServerContext): RemovalHook {
-  return async ({ scope: { orgId, userId }, collection, records }) => {
-    if (orgId === null || records.length === 0) return;
+  return async ({ scope: { orgId, userId }, collection, records, retainedIds }) => {
+    if (orgId === null) return;
+    if (retainedIds.length > 0)
+      await assignClients(context, userId, { orgId, clientIds: retainedIds, assigneeId: null });
+    if (records.length === 0) return;
     if (collection === 'clients')
       await recountAuthorsOfClients(
         context,

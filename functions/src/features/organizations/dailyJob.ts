@@ -73,7 +73,11 @@ async function refreshClients(
     if (changedRisk)
       session.transaction.update(session.getCollection('clients').doc(client.id), addSyncStamp(changedRisk));
     if (isReleased)
-      stageReassignment(session, client, { assignee: null, supervisors, kind: 'expired', actorId: null });
+      stageReassignment(
+        session,
+        { ...client, ...changedRisk },
+        { assignee: null, supervisors, kind: 'expired', actorId: null },
+      );
     else if (client.inPool && unindexedIds.has(client.id))
       session.transaction.update(
         session.getCollection('clients').doc(client.id),

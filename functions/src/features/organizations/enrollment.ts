@@ -29,8 +29,8 @@ import {
   isLiveRecord,
   parseRecord,
 } from '../../data/common/records';
-import { getInviteCodeReference, stageNewInviteCode } from './invitations';
-import { getMemberReferences, stageMembership } from './members';
+import { getInviteCodeReference, getInvitedUnitId, stageNewInviteCode } from './invitations';
+import { addMember, getMemberReferences } from './members';
 import {
   assertPermitted,
   getOrganizationCollection,
@@ -107,21 +107,21 @@ export async function createOrganization(
     const reference = firestore.doc(getOrganizationPath(orgId));
     if ((await transaction.get(reference)).exists) return;
     await assertMembershipAvailable(context, transaction, userId);
+    await addMember(
+      { firestore, transaction },
+      { userId, orgId, unitId: rootUnit.id, role: 'admin', displayName, email },
+    );
     transaction.create(reference, addSyncStamp(organization));
     transaction.create(
       getOrganizationCollection(firestore, orgId, 'units').doc(rootUnit.id),
       addSyncStamp(rootUnit),
     );
-    stageMembership(
-      { firestore, transaction },
-      { userId, orgId, unitId: rootUnit.id, role: 'admin', displayName, email },
-    );
-    stageNewInviteCode(firestore, transaction, orgId);
+    stageNewInviteCode({ firestore, transaction }, orgId);
   });
   return readEnrollment(context, { orgId, userId });
 }
 
-/** A new member starts in the root unit. An existing member keeps their role and unit. */
+/** A new member starts in the code's unit. An existing member keeps their role and unit. */
 export async function joinOrganization(
   context: ServerContext,
   { userId, email }: User,
@@ -137,13 +137,14 @@ export async function joinOrganization(
   if (typeof orgId !== 'string') throw refusal;
 
   await runAsServer(context, orgId, async (session) => {
-    if (!(await session.transaction.get(codeReference)).exists) throw refusal;
+    const code = await session.transaction.get(codeReference);
+    if (!code.exists) throw refusal;
     if (!(await findMember(session, userId))) {
       await assertMembershipAvailable(context, session.transaction, userId);
-      stageMembership(session, {
+      await addMember(session, {
         userId,
         orgId,
-        unitId: getRootUnitId(orgId),
+        unitId: getInvitedUnitId(code),
         role: 'member',
         displayName,
         email,

@@ -1,5 +1,8 @@
 import {
   clientSchema,
+  type ClientStatus,
+  computeRisk,
+  createRiskContext,
   getChildCollections,
   getMembershipId,
   getOrganizationPath,
@@ -11,8 +14,20 @@ import { removeInaccessibleAnswers } from '../../data/assistant/history';
 import type { ServerContext } from '../../data/common/context';
 import { logFailure } from '../../data/common/logFailure';
 import { addSyncStamp, parseRecords, readPages } from '../../data/common/records';
-import { MEDIA_COLLECTIONS, removeMedia } from '../../data/cleanup/cleanupTasks';
-import { queryAssignedClients, readAssignee, readSupervisors, stageReassignment } from './assignments';
+import {
+  MEDIA_COLLECTIONS,
+  removeMedia,
+  runCleanupTask,
+  stageRemoval,
+  type StoredCleanupTask,
+} from '../../data/cleanup/cleanupTasks';
+import {
+  queryAssignedClients,
+  readAssignee,
+  readClients,
+  readSupervisors,
+  stageReassignment,
+} from './assignments';
 import { getOrganizationCollection } from '../../data/organizations/membership';
 import { findMember, type OrganizationSession, readUnits, runAsServer } from './session';
 
@@ -20,6 +35,7 @@ export const HANDOVERS = 'handovers';
 /** Firestore's limit of values in an `in` filter. */
 const PARENT_PAGE_SIZE = 30;
 const TOMBSTONE_PAGE_SIZE = 500;
+const RANK_BY_STATUS: Record<ClientStatus, number> = { lead: 0, active: 0, won: 1, lost: 2 };
 
 /** Records that change their owner together with their children, which only the parent's owner may write. */
 const CHANGES_BY_PARENT_NAME = { products: {}, notes: { isHandedOver: true } satisfies Partial<Note> };
@@ -39,13 +55,25 @@ export function getHandoverReference(firestore: Firestore, { orgId, memberId }: 
   return firestore.collection(HANDOVERS).doc(getMembershipId(orgId, memberId));
 }
 
-/** Returns whether clients may remain. */
-async function handOverClientPage(
+/** Open clients come first, and among them those at the highest risk. */
+async function readRankedClientIds(session: OrganizationSession, memberId: string): Promise<string[]> {
+  const riskContext = createRiskContext(session.organization, session.now);
+  return parseRecords(clientSchema, await queryAssignedClients(session, memberId).get())
+    .map((client) => ({
+      id: client.id,
+      rank: RANK_BY_STATUS[client.status],
+      ...computeRisk(client, riskContext),
+    }))
+    .sort((left, right) => left.rank - right.rank || right.riskScore - left.riskScore)
+    .map(({ id }) => id);
+}
+
+async function handOverClients(
   session: OrganizationSession,
   { memberId, actorId, successorId }: Handover,
-): Promise<boolean> {
-  const query = queryAssignedClients(session, memberId).limit(MAX_ASSIGNMENT_BATCH_SIZE);
-  const clients = parseRecords(clientSchema, await session.transaction.get(query));
+  clientIds: readonly string[],
+): Promise<void> {
+  const clients = (await readClients(session, clientIds)).filter(({ assigneeId }) => assigneeId === memberId);
   const supervisors = await readSupervisors(session);
   const member = successorId === null ? null : await findMember(session, successorId);
   const successor = member && (await readAssignee(session, member, await readUnits(session)));
@@ -53,7 +81,6 @@ async function handOverClientPage(
     const assignee = successor && index < successor.remainingCapacity ? successor : null;
     stageReassignment(session, client, { assignee, supervisors, kind: 'handed_over', actorId });
   });
-  return clients.length === MAX_ASSIGNMENT_BATCH_SIZE;
 }
 
 async function readNewOwnerId(
@@ -63,11 +90,12 @@ async function readNewOwnerId(
   return (await findMember(session, successorId ?? actorId))?.userId ?? session.organization.ownerId;
 }
 
-/** Returns whether records of `name` may remain. */
+/** A record in its owner's Trash is removed instead, and adds to `cleanupTasks`. Returns whether records may remain. */
 async function handOverParentPage(
   session: OrganizationSession,
   handover: Handover,
   name: keyof typeof CHANGES_BY_PARENT_NAME,
+  cleanupTasks: StoredCleanupTask[],
 ): Promise<boolean> {
   const { transaction } = session;
   const changes = CHANGES_BY_PARENT_NAME[name];
@@ -75,7 +103,7 @@ async function handOverParentPage(
     .getCollection(name)
     .where('ownerId', '==', handover.memberId)
     .where('workspace', '==', 'org');
-  const { docs: parents } = await transaction.get(query.limit(PARENT_PAGE_SIZE).select());
+  const { docs: parents } = await transaction.get(query.limit(PARENT_PAGE_SIZE));
   if (parents.length === 0) return false;
   const parentIds = parents.map(({ id }) => id);
   const childSnapshots = await Promise.all(
@@ -84,7 +112,17 @@ async function handOverParentPage(
     ),
   );
   const ownerId = await readNewOwnerId(session, handover);
-  for (const { ref } of parents) transaction.update(ref, addSyncStamp({ ...changes, ownerId }));
+  for (const parent of parents) {
+    if (typeof parent.get('deletedAt') === 'number') {
+      const task = stageRemoval(
+        transaction,
+        parent,
+        { userId: handover.memberId, orgId: handover.orgId },
+        name,
+      );
+      if (task) cleanupTasks.push(task);
+    } else transaction.update(parent.ref, addSyncStamp({ ...changes, ownerId }));
+  }
   for (const child of childSnapshots.flatMap(({ docs }) => docs)) {
     if (child.get('ownerId') === handover.memberId) transaction.update(child.ref, addSyncStamp({ ownerId }));
   }
@@ -109,23 +147,33 @@ async function handOverCorrectionTombstonePage(
   return tombstones.length === TOMBSTONE_PAGE_SIZE;
 }
 
-const HANDOVER_STEPS: (typeof handOverClientPage)[] = [
-  handOverClientPage,
-  (session, handover) => handOverParentPage(session, handover, 'products'),
-  (session, handover) => handOverParentPage(session, handover, 'notes'),
-  handOverCorrectionTombstonePage,
-];
+/** One transaction of a handover. It is repeated while it resolves to true. */
+type HandoverStep = (
+  session: OrganizationSession,
+  cleanupTasks: StoredCleanupTask[],
+) => Promise<boolean | void>;
 
 async function handOverRecords(context: ServerContext, handover: Handover): Promise<void> {
-  for (const handOverPage of HANDOVER_STEPS) {
-    let hasNextPage = true;
-    while (hasNextPage) {
-      hasNextPage = await runAsServer(context, handover.orgId, async (session) => {
-        const hasRejoined = (await findMember(session, handover.memberId)) !== null;
-        return !hasRejoined && handOverPage(session, handover);
-      });
-    }
+  const { orgId, memberId } = handover;
+
+  async function runStep(handOverPage: HandoverStep): Promise<void> {
+    const page = await runAsServer(context, orgId, async (session) => {
+      const cleanupTasks: StoredCleanupTask[] = [];
+      const hasRejoined = (await findMember(session, memberId)) !== null;
+      return { cleanupTasks, hasNextPage: !hasRejoined && (await handOverPage(session, cleanupTasks)) };
+    });
+    await Promise.all(page.cleanupTasks.map((task) => runCleanupTask(context, task)));
+    if (page.hasNextPage) await runStep(handOverPage);
   }
+
+  const rankedIds = await runAsServer(context, orgId, (session) => readRankedClientIds(session, memberId));
+  while (rankedIds.length > 0) {
+    const clientIds = rankedIds.splice(0, MAX_ASSIGNMENT_BATCH_SIZE);
+    await runStep((session) => handOverClients(session, handover, clientIds));
+  }
+  await runStep((session, tasks) => handOverParentPage(session, handover, 'products', tasks));
+  await runStep((session, tasks) => handOverParentPage(session, handover, 'notes', tasks));
+  await runStep((session) => handOverCorrectionTombstonePage(session, handover));
 }
 
 async function removeOrganizationData(context: ServerContext, orgId: string): Promise<void> {

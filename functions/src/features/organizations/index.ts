@@ -5,9 +5,13 @@ import {
   countFollowUpsContract,
   createOrganizationClientsContract,
   createOrganizationContract,
+  deletePooledClientsContract,
+  getInviteCodeContract,
   joinOrganizationContract,
   listContactedClientsContract,
+  listDeletedClientsContract,
   moveNoteContract,
+  restoreClientsContract,
   saveOrganizationFollowUpsContract,
 } from '@cuemark/domain';
 import { type Caller, createCallable } from '../callable';
@@ -16,7 +20,9 @@ import { SECRETS } from '../../data/common/environment';
 import { changeOrganization } from './changeOrganization';
 import { createOrganizationClients } from './createClients';
 import { createDailyFunctions } from './dailyFunctions';
+import { deletePooledClients, listDeletedClients, restoreClients } from './deletedClients';
 import { createOrganization, joinOrganization } from './enrollment';
+import { getInviteCode } from './invitations';
 import { countFollowUps, listContactedClients } from './memberActivity';
 import { moveNote } from './moveNote';
 import { assignClients, claimClient } from './pool';
@@ -54,6 +60,14 @@ export function createOrganizationFunctions(context: ServerContext) {
     ),
     claimClient: createCallable(claimClientContract, bindHandler(claimClient)),
     assignClients: createCallable(assignClientsContract, bindHandler(assignClients)),
+    deletePooledClients: createCallable(deletePooledClientsContract, bindHandler(deletePooledClients), {
+      timeoutSeconds: 540,
+    }),
+    restoreClients: createCallable(restoreClientsContract, bindHandler(restoreClients), {
+      timeoutSeconds: 540,
+    }),
+    listDeletedClients: createCallable(listDeletedClientsContract, bindHandler(listDeletedClients)),
+    getInviteCode: createCallable(getInviteCodeContract, bindHandler(getInviteCode)),
     moveNote: createCallable(moveNoteContract, bindHandler(moveNote)),
     countFollowUps: createCallable(countFollowUpsContract, bindHandler(countFollowUps)),
     listContactedClients: createCallable(listContactedClientsContract, bindHandler(listContactedClients)),

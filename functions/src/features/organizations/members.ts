@@ -3,8 +3,10 @@ import {
   createCommonError,
   createOrganizationError,
   getMembershipId,
+  getProfileNameHash,
   getUnitPath,
   getUserPath,
+  isDisplayNameOutdated,
   type Membership,
   type OrganizationLink,
   type OrgUnit,
@@ -134,12 +136,23 @@ export async function updateMember(
   await refreshUnitPaths(context, { orgId: scope.orgId, userId: memberId });
 }
 
+async function readProfileName({ firestore, transaction }: Writer, userId: string): Promise<string> {
+  return (
+    parseRecord(profileSchema, await transaction.get(firestore.doc(getUserPath(userId))))?.displayName ?? ''
+  );
+}
+
+/** Reads, then writes. The member's device copies `displayName` to a profile that has none. */
+export async function addMember(writer: Writer, member: Omit<Membership, 'id'>): Promise<void> {
+  const profileName = (await readProfileName(writer, member.userId)) || member.displayName;
+  stageMembership(writer, { ...member, profileNameHash: getProfileNameHash(member.userId, profileName) });
+}
+
 export async function refreshDisplayName(session: OrganizationSession, actor: Membership): Promise<void> {
-  const { firestore, transaction } = session;
-  const profile = parseRecord(profileSchema, await transaction.get(firestore.doc(getUserPath(actor.userId))));
-  if (!profile?.displayName || profile.displayName === actor.displayName) return;
-  transaction.update(
-    getMemberReferences(firestore, actor).membership,
-    addSyncStamp({ displayName: profile.displayName }),
+  const displayName = await readProfileName(session, actor.userId);
+  if (!isDisplayNameOutdated(actor, displayName)) return;
+  session.transaction.update(
+    getMemberReferences(session.firestore, actor).membership,
+    addSyncStamp({ displayName, profileNameHash: getProfileNameHash(actor.userId, displayName) }),
   );
 }

@@ -13,7 +13,7 @@ import type { AccountDeletionHook } from '../hooks';
 import type { ServerContext } from '../../data/common/context';
 import { getOrganizationIds } from '../../data/common/findRecord';
 import { getHandoverReference, type Handover, runHandover } from './handover';
-import { revokeInviteCode, rotateInviteCode } from './invitations';
+import { revokeInviteCodes, stageNewInviteCode } from './invitations';
 import { readOtherAdmin, stageMembershipRemoval } from './members';
 import { assertPermitted, type MemberScope } from '../../data/organizations/membership';
 import {
@@ -62,8 +62,9 @@ export async function removeMember(
       `remove memberId ${memberId} with successorId ${successorId}`,
     );
     const admin = await readOtherAdmin(session, memberId);
-    // The member could otherwise join again with the code that they know.
-    await rotateInviteCode(session);
+    // The member could otherwise join again with a code that they know.
+    await revokeInviteCodes(session);
+    stageNewInviteCode(session, scope.orgId);
     stageOwnerChange(session, member, admin);
     return stageRemoval(session, member, { actorId: actor.userId, successorId });
   });
@@ -88,7 +89,7 @@ export async function deleteOrganization(context: ServerContext, scope: MemberSc
         `orgId ${scope.orgId} has memberCount ${memberCount}`,
       );
     }
-    await revokeInviteCode(session);
+    await revokeInviteCodes(session);
     return stageRemoval(session, actor, { deletesOrganization: true });
   });
   await runHandover(context, handover);

@@ -2,6 +2,7 @@ import {
   canEditPoolRules,
   type FieldDef,
   getOrganizationPath,
+  getRootUnitId,
   type Membership,
   type Organization,
   type PoolRules,
@@ -22,6 +23,19 @@ export function stageOrganizationUpdate(
 export function stageOwnerChange(session: OrganizationSession, member: Membership, admin: Membership): void {
   if (session.organization.ownerId === member.userId)
     stageOrganizationUpdate(session, { ownerId: admin.userId });
+}
+
+/** The root unit follows the organisation's name, unless it was given one of its own. */
+export async function updateSettings(
+  session: OrganizationSession,
+  settings: Partial<Organization>,
+): Promise<void> {
+  const { transaction, organization } = session;
+  const { name } = settings;
+  const rootUnit = await transaction.get(session.getCollection('units').doc(getRootUnitId(organization.id)));
+  if (name && rootUnit.get('name') === organization.name)
+    transaction.update(rootUnit.ref, addSyncStamp({ name }));
+  stageOrganizationUpdate(session, settings);
 }
 
 export async function updatePoolRules(

@@ -13,6 +13,7 @@ import {
 } from '@cuemark/domain';
 import type { ServerContext } from '../../data/common/context';
 import { addSyncStamp, createTombstone, parseRecords } from '../../data/common/records';
+import { revokeInviteCodes } from './invitations';
 import { getUnit, updateMember } from './members';
 import { assertPermitted, type MemberScope } from '../../data/organizations/membership';
 import { type OrganizationSession, readUnits, runAsMember } from './session';
@@ -88,6 +89,7 @@ export async function deleteUnit(
     if (memberCount > 0) {
       throw createOrganizationError('unit_has_members', `unitId ${unitId} has memberCount ${memberCount}`);
     }
+    await revokeInviteCodes(session, unitId);
     session.transaction.set(session.getCollection('units').doc(unitId), createTombstone({ id: unitId }));
   });
 }

@@ -1,4 +1,5 @@
 import {
+  clientSchema,
   createCommonError,
   getChildCollections,
   getVersionKey,
@@ -8,10 +9,11 @@ import {
   type RemoveRecordsInput,
   type Scope,
 } from '@cuemark/domain';
-import type { DocumentData, Firestore, Transaction } from 'firebase-admin/firestore';
+import type { DocumentData, DocumentSnapshot, Firestore, Transaction } from 'firebase-admin/firestore';
 import type { ServerContext } from '../../data/common/context';
-import { getScopeCollection, isLiveRecord } from '../../data/common/records';
+import { getScopeCollection, isLiveRecord, parseRecord } from '../../data/common/records';
 import { runCleanupTask, stageRemoval, type StoredCleanupTask } from '../../data/cleanup/cleanupTasks';
+import { prepareClientArchive } from '../../data/organizations/clientArchive';
 import type { RemovalHook } from '../hooks';
 
 /** The ids among `records` that have a child in a version that the caller had not seen. */
@@ -38,6 +40,18 @@ async function findParentsOfUnseenChildren(
   return (await Promise.all(checks)).flat();
 }
 
+/** Null unless `snapshot` is an organisation's client. */
+async function prepareArchive(
+  context: ServerContext,
+  transaction: Transaction,
+  { userId, orgId }: Scope,
+  snapshot: DocumentSnapshot,
+) {
+  if (orgId === null || snapshot.ref.parent.id !== 'clients') return null;
+  const client = parseRecord(clientSchema, snapshot);
+  return client && prepareClientArchive(context, transaction, { userId, orgId }, client);
+}
+
 /** Idempotent. Removes the caller's own records with their media and dependents. */
 export async function removeRecords(
   context: ServerContext,
@@ -58,7 +72,7 @@ export async function removeRecords(
     getScopeCollection(firestore, scope, collection).doc(id),
   );
 
-  const { results, tasks, removed } = await firestore.runTransaction(async (transaction) => {
+  const { results, tasks, removed, retainedIds } = await firestore.runTransaction(async (transaction) => {
     if (orgId !== null) {
       const membership = await transaction.get(
         getScopeCollection(firestore, scope, 'memberships').doc(userId),
@@ -68,7 +82,12 @@ export async function removeRecords(
     const editedParentIds = await findParentsOfUnseenChildren(firestore, transaction, scope, input);
     const tasks: (StoredCleanupTask | null)[] = [];
     const removed: DocumentData[] = [];
-    const results = (await transaction.getAll(...references)).map((snapshot): RemovalResult => {
+    const retainedIds: string[] = [];
+    const snapshots = await transaction.getAll(...references);
+    const archives = await Promise.all(
+      snapshots.map((snapshot) => prepareArchive(context, transaction, scope, snapshot)),
+    );
+    const results = snapshots.map((snapshot, index): RemovalResult => {
       const { id } = snapshot;
       const data = snapshot.data();
       if (data?.movedTo !== undefined) return { id, outcome: 'edited' };
@@ -77,15 +96,22 @@ export async function removeRecords(
           return { id, outcome: 'refused', code: refusal.code, userMessage: refusal.userMessage };
         if (data.updatedAt !== updatedAtById.get(id) || editedParentIds.includes(id))
           return { id, outcome: 'edited' };
+        const archive = archives[index];
+        if (archive?.canAssigneeDelete === false) {
+          retainedIds.push(id);
+          // A released client leaves the caller's devices too.
+          return { id, outcome: 'removed' };
+        }
+        archive?.stageArchive();
         tasks.push(stageRemoval(transaction, snapshot, scope, collection));
       }
       if (data?.ownerId === userId) removed.push(data);
       return { id, outcome: 'removed' };
     });
-    return { results, tasks, removed };
+    return { results, tasks, removed, retainedIds };
   });
 
   await Promise.all(tasks.filter((task) => task !== null).map((task) => runCleanupTask(context, task)));
-  for (const runHook of hooks) await runHook({ scope, collection, records: removed });
+  for (const runHook of hooks) await runHook({ scope, collection, records: removed, retainedIds });
   return { results };
 }
