@@ -95,6 +95,7 @@ export class Recorder {
       for (const noteId of noteIds) {
         await this.runSave(noteId, 'recovered', async () => {
           const draft = await restoreDraft(this.dependencies, noteId);
+          if (!draft) return;
           await new ChunkWriter(this.dependencies, draft).repairChunks();
           await finalizeRecording(this.dependencies, draft);
         }).catch((error: unknown) => errors.push(error));

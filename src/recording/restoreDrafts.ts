@@ -1,4 +1,4 @@
-import { createNote } from '@cuemark/domain';
+import { createNote, LOCAL_OWNER_ID } from '@cuemark/domain';
 import { getMediaPath, isRecordLost, RECORDINGS_DIRECTORY } from '../storage';
 import type { CaptureFormat, Clock, FileStore } from '../types';
 import { logError } from '../utils/logError';
@@ -66,14 +66,18 @@ export async function listDraftIds({ database, files }: RecordingStorage): Promi
   ]);
 }
 
-/** Returns the newest version of a draft, and creates its note again if a damaged database lost that. */
+/**
+ * Returns the newest version of a draft, and creates its note again if a damaged database lost that. Null for a
+ * lost note that can have synced, which is left to the download.
+ */
 export async function restoreDraft(
   storage: RecordingStorage & { clock: Clock },
   id: string,
-): Promise<RecordingDraft> {
+): Promise<RecordingDraft | null> {
   const { database, files, clock } = storage;
   const directory = getDraftDirectory({ id });
   const [lostEntry] = isRecordLost(database, id) ? await files.listDirectory(directory) : [];
+  if (lostEntry && database.ownerId !== LOCAL_OWNER_ID && (await findAssembledFormat(files, id))) return null;
   const draft = await findNewestDraft(storage, id);
   const lostNote =
     lostEntry &&

@@ -19,4 +19,6 @@ export async function recoverMedia(
   // The server can have the lost record, and it can be a teammate's.
   if (account) await waitForState(sync.store, ({ pullStatus }) => pullStatus === 'current');
   await adoptOrphanedMedia(context, orphans);
+  // Drafts that were waiting for their note.
+  if (account && orphans.length > 0) await recorder.recoverRecordings();
 }

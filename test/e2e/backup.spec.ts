@@ -4,6 +4,7 @@ import { createUsage, FREE_LIMITS } from '@cuemark/domain';
 import { addSyncStamp } from '../../functions/src/data/common/records';
 import { createTestEmail, getServerContext, readSignInCode } from '../support/emulatorAdmin';
 import { synthesizeSignal } from '../support/speechFixtures';
+import { damageDatabase } from './support/damageDatabase';
 import { expect, getButton, openApp, openTab, setDevSettings, signIn, test } from './support/fixtures';
 import { getNoteRow, getPlaybackSeconds, importFiles, openNote } from './support/notes';
 import { recordNote } from './support/recording';
@@ -183,4 +184,49 @@ test('deleting an account empties every phone, also a signed-out one and the one
   for (const phone of [firstPhone, secondPhone, signedOutPhone])
     expect(await listAccountFiles(phone, user.userId)).toEqual([]);
   await firstPhone.unrouteAll({ behavior: 'wait' });
+});
+
+test('opens the app on a damaged database with its audio intact', async ({ page }) => {
+  async function expectPlayback() {
+    await getButton(page, 'Play').click();
+    await expect.poll(() => getPlaybackSeconds(page), { intervals: [50] }).toBeGreaterThan(0);
+    await getButton(page, 'Back').click();
+  }
+  const buffer = readFileSync(synthesizeSignal('anoisesrc', 30_000));
+  await openApp(page);
+  await importFiles(page, { name: 'Visit.wav', mimeType: 'audio/wav', buffer });
+  await expect(page.getByText('Visit', { exact: true }).first()).toBeAttached();
+  await openApp(page);
+  await recordNote(page, { durationSeconds: 3 });
+
+  await damageDatabase(page, 'local');
+  await openApp(page);
+  await expect(page.getByText('Recording recovered')).toBeVisible();
+  await openNote(page, 'Meeting');
+  await expectPlayback();
+  await getButton(page, 'Review').click();
+  await expect(page.getByText('Recent notes and changes')).toBeVisible();
+  await getButton(page, /^Recovered recording/).click();
+  await expectPlayback();
+  await getButton(page, 'Done').click();
+  await expect(page.getByText('Cuemark repaired its data')).toHaveCount(0);
+
+  // With an account, the notes are downloaded again and find their audio.
+  const { userId } = await signIn(page);
+  await recordNote(page, { scenario: 'Lecture', durationSeconds: 3 });
+  const serverNotes = getServerContext().firestore.collection(`users/${userId}/notes`);
+  await expect.poll(async () => (await serverNotes.get()).size).toBe(3);
+  const readServerNotes = async () => (await serverNotes.get()).docs.map((document) => document.data());
+  const expectedNotes = await readServerNotes();
+  await damageDatabase(page, userId);
+  await openApp(page);
+  await openNote(page, 'Lecture');
+  await expectPlayback();
+  await expect(page.getByText('3 notes', { exact: true })).toBeVisible();
+  await getButton(page, 'Review').click();
+  await expect(page.getByText('Restored from your account')).toBeVisible();
+  await getButton(page, 'Delete damaged files').click();
+  await getButton(page.getByRole('dialog'), 'Delete').click();
+  await expect(page.getByText('Set aside')).toBeHidden();
+  expect(await readServerNotes()).toEqual(expectedNotes);
 });
