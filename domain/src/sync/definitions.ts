@@ -51,6 +51,8 @@ const COLLECTION_DEFINITIONS = {
   notes: {
     writers: OWNER_WRITTEN,
     serverFields: NOTE_SERVER_FIELDS,
+    // Never pushed in this state, so a damaged database has lost the note's later versions.
+    isProvisional: ({ status }) => status === 'recording',
     merge: {
       title: 'line',
       body: 'text',

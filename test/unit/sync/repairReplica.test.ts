@@ -67,3 +67,16 @@ test('a record is pushed although the line with its queue entry is lost', async 
   await restartWithDamage(/journal/, (text) => text.replace('"New"', '\0'));
   expect(getTitles(device)).toEqual({ synced: '', edited: 'Edited', unsynced: 'Renamed' });
 });
+
+test("a note whose lines since Stop are zeroed takes the account's version", async () => {
+  await device.createRecord('notes', { id: 'recorded', status: 'recording', durationMs: 0 });
+  const { length: intactLength } = await device.files.readText('database/changes.1.journal');
+  await device.updateRecord('notes', 'recorded', { status: 'local', durationMs: 5000, scenario: 'lecture' });
+  device.setOnline(true);
+  await runSync();
+  const expectedNote = otherDevice.getRecord('notes', 'recorded');
+
+  await restartWithDamage(/journal/, (text) => text.slice(0, intactLength).padEnd(text.length, '\0'));
+  expect(expectedNote).toMatchObject({ durationMs: 5000 });
+  expect(device.getRecord('notes', 'recorded')).toEqual(expectedNote);
+});
