@@ -71,8 +71,9 @@ service cloud.firestore {
     }
     function isValidNotesRecord(data) {
       return changesOnly(data,
-          ['title', 'scenario', 'source', 'deviceName', 'body', 'clientId', 'durationMs', 'deletedAt',
-           'timeZone', 'tags', 'markers', 'audio', 'isExcludedFromBackup', 'speakerNames', 'notesLanguage'],
+          ['title', 'scenario', 'source', 'deviceName', 'body', 'clientId', 'productIds', 'durationMs',
+           'deletedAt', 'timeZone', 'tags', 'markers', 'audio', 'isExcludedFromBackup', 'speakerNames',
+           'notesLanguage'],
           ['status', 'remoteUrl', 'suggestedTitle', 'transcriptVersion', 'outputsVersion',
            'isHandedOver'])
         && (!isCreation() || (data.status == 'local'
@@ -86,6 +87,7 @@ service cloud.firestore {
         && (!('deviceName' in data) || (data.deviceName == null || isText(data.deviceName, 200)))
         && isText(data.body, 200000)
         && (data.clientId == null || isId(data.clientId))
+        && (!('productIds' in data) || isList(data.productIds, 20))
         && data.durationMs is int && data.durationMs >= 0
         && (data.deletedAt == null || data.deletedAt is int && data.deletedAt >= 0)
         && isText(data.timeZone, 64) && data.timeZone.size() >= 1
@@ -131,13 +133,17 @@ service cloud.firestore {
     }
     function isValidTodosRecord(data) {
       return changesOnly(data,
-          ['text', 'startMs', 'done', 'dueDate', 'assignee', 'origin', 'isDoubtful'],
+          ['text', 'startMs', 'done', 'dueDate', 'dueTime', 'assignee', 'origin', 'isDoubtful'],
           ['noteId'])
         && isId(data.noteId)
         && isText(data.text, 1000) && data.text.size() >= 1
         && data.startMs is int && data.startMs >= 0
         && data.done is bool
         && (data.dueDate == null || isDate(data.dueDate))
+        && (!('dueTime' in data) || (data.dueTime == null || data.dueTime.keys().hasOnly(['date', 'at',
+           'reminderMinutes']) && isDate(data.dueTime.date) && data.dueTime.at is int && data.dueTime.at >= 0
+           && (data.dueTime.reminderMinutes == null || data.dueTime.reminderMinutes is int
+           && data.dueTime.reminderMinutes >= 0)))
         && (data.assignee == null || isText(data.assignee, 200))
         && data.origin in ['ai', 'user']
         && (!('isDoubtful' in data) || data.isDoubtful is bool);
@@ -166,7 +172,7 @@ service cloud.firestore {
     function isValidClientsRecord(data) {
       return changesOnly(data,
           ['name', 'phone', 'email', 'company', 'status', 'needs', 'preferredAreas', 'budgetMin',
-           'budgetMax', 'customFields', 'nextFollowUpAt', 'templateId'],
+           'budgetMax', 'customFields', 'nextFollowUpAt', 'nextFollowUpTime', 'productStates', 'templateId'],
           ['assigneeId', 'inPool', 'unitPath', 'reassignedAt', 'lastFollowUpAt', 'noReplyCount',
            'riskScore', 'priority'])
         && (!isCreation() || (data.assigneeId == null
@@ -188,11 +194,17 @@ service cloud.firestore {
         && (data.budgetMax == null || isDecimal(data.budgetMax))
         && data.customFields is map
         && (data.nextFollowUpAt == null || isDate(data.nextFollowUpAt))
+        && (!('nextFollowUpTime' in data) || (data.nextFollowUpTime == null
+           || data.nextFollowUpTime.keys().hasOnly(['date', 'at', 'reminderMinutes'])
+           && isDate(data.nextFollowUpTime.date) && data.nextFollowUpTime.at is int
+           && data.nextFollowUpTime.at >= 0 && (data.nextFollowUpTime.reminderMinutes == null
+           || data.nextFollowUpTime.reminderMinutes is int && data.nextFollowUpTime.reminderMinutes >= 0)))
+        && (!('productStates' in data) || data.productStates is map)
         && data.templateId in ['general', 'real_estate', 'education', 'retail'];
     }
     function isValidFollowUpsRecord(data) {
       return changesOnly(data,
-          ['noteId', 'kind', 'outcome', 'summary', 'at', 'nextAt'],
+          ['noteId', 'kind', 'outcome', 'summary', 'at', 'nextAt', 'replacedDate'],
           ['clientId', 'authorId'])
         && isId(data.clientId)
         && data.authorId == request.auth.uid
@@ -201,7 +213,25 @@ service cloud.firestore {
         && data.outcome in ['replied', 'no_reply']
         && isText(data.summary, 5000)
         && data.at is int && data.at >= 0
-        && (data.nextAt == null || isDate(data.nextAt));
+        && (data.nextAt == null || isDate(data.nextAt))
+        && (!('replacedDate' in data) || (data.replacedDate == null || isDate(data.replacedDate)));
+    }
+    function isValidTasksRecord(data) {
+      return changesOnly(data,
+          ['noteId', 'text', 'startMs', 'done', 'dueDate', 'dueTime', 'kind', 'clientId', 'productId'],
+          [])
+        && (data.noteId == null || isId(data.noteId))
+        && isText(data.text, 1000) && data.text.size() >= 1
+        && data.startMs is int && data.startMs >= 0
+        && data.done is bool
+        && (data.dueDate == null || isDate(data.dueDate))
+        && (!('dueTime' in data) || (data.dueTime == null || data.dueTime.keys().hasOnly(['date', 'at',
+           'reminderMinutes']) && isDate(data.dueTime.date) && data.dueTime.at is int && data.dueTime.at >= 0
+           && (data.dueTime.reminderMinutes == null || data.dueTime.reminderMinutes is int
+           && data.dueTime.reminderMinutes >= 0)))
+        && data.kind in ['task', 'appointment']
+        && (data.clientId == null || isId(data.clientId))
+        && (data.productId == null || isId(data.productId));
     }
     function isValidSuggestionDecisionsRecord(data) {
       return changesOnly(data,
@@ -217,7 +247,7 @@ service cloud.firestore {
     }
     function isValidFieldDefsRecord(data) {
       return changesOnly(data,
-          ['scope', 'templateId', 'key', 'label', 'type', 'options', 'required', 'order'],
+          ['scope', 'templateId', 'key', 'label', 'type', 'options', 'required', 'order', 'isDeleted'],
           [])
         && data.scope in ['client', 'product']
         && data.templateId in ['general', 'real_estate', 'education', 'retail']
@@ -226,7 +256,8 @@ service cloud.firestore {
         && data.type in ['text', 'number', 'date', 'select', 'multiselect']
         && isTextList(data.options, 100, 200)
         && data.required is bool
-        && data.order is int;
+        && data.order is int
+        && (!('isDeleted' in data) || data.isDeleted is bool);
     }
     function isValidSkillsRecord(data) {
       return changesOnly(data,
@@ -245,14 +276,15 @@ service cloud.firestore {
         || (collection == 'outputEdits' && isValidOutputEditsRecord(data))
         || (collection == 'clients' && isValidClientsRecord(data))
         || (collection == 'followUps' && isValidFollowUpsRecord(data))
+        || (collection == 'tasks' && isValidTasksRecord(data))
         || (collection == 'suggestionDecisions' && isValidSuggestionDecisionsRecord(data))
         || (collection == 'fieldDefs' && isValidFieldDefsRecord(data))
         || (collection == 'skills' && isValidSkillsRecord(data));
     }
     function isReplicatedForUser(collection) {
       return collection in ['notes', 'products', 'attachments', 'todos', 'corrections', 'outputEdits',
-           'clients', 'followUps', 'suggestionDecisions', 'fieldDefs', 'skills', 'jobs', 'entitlements',
-           'creditLedger', 'usage', 'assistantMessages', 'organizationLinks'];
+           'clients', 'followUps', 'tasks', 'suggestionDecisions', 'fieldDefs', 'skills', 'jobs',
+           'entitlements', 'creditLedger', 'usage', 'assistantMessages', 'organizationLinks'];
     }
     function isReplicatedForMembers(collection) {
       return collection in ['notes', 'products', 'attachments', 'todos', 'corrections', 'outputEdits',

@@ -101,6 +101,7 @@ async function seedClient(orgId: string, demoClient: DemoClient, index: number):
     return {
       ...createWorkspaceRecord(getDemoId(name, ageDays), workspace, at),
       clientId: client.id,
+      replacedDate: null,
       authorId: userId,
       noteId: null,
       kind: 'call',

@@ -52,6 +52,7 @@ export function addTodo(
       done: false,
       origin: 'user',
       isDoubtful: false,
+      dueTime: null,
     }),
   );
 }

@@ -7,6 +7,7 @@ import {
   type FollowUpActivity,
   getFollowUpActivity,
   getNextFollowUpDate,
+  getRestoredFollowUpDate,
   NO_REPLY_LIMIT,
 } from '@cuemark/domain';
 import type { LocalDatabase, WriteTransaction } from '../storage';
@@ -54,20 +55,24 @@ export function stageFollowUp(
     );
   }
   assertFollowUpNotInFuture(draft, now);
+  const activity = getClientActivity(client, database.getTable('followUps').findBy('clientId', client.id));
+  const nextFollowUpAt = getNextFollowUpDate(
+    { ...client, ...activity },
+    { ...draft, createdAt: now },
+    workspace.timeZone,
+  );
   transaction.create('followUps', {
     ...createWorkspaceRecord(draft.id, workspace, now),
     ...draft,
     authorId: workspace.userId,
+    replacedDate: nextFollowUpAt === client.nextFollowUpAt ? null : client.nextFollowUpAt,
     // An organisation's follow-up must not reveal a private note.
     noteId:
       draft.noteId && database.getTable('notes').get(draft.noteId)?.orgId === client.orgId
         ? draft.noteId
         : null,
   });
-  if (!canEditRecord(workspace, client)) return;
-  const activity = getClientActivity(client, database.getTable('followUps').findBy('clientId', client.id));
-  const nextFollowUpAt = getNextFollowUpDate({ ...client, ...activity }, draft, workspace.timeZone);
-  transaction.update('clients', client.id, { nextFollowUpAt });
+  if (canEditRecord(workspace, client)) transaction.update('clients', client.id, { nextFollowUpAt });
 }
 
 export function addFollowUp(
@@ -79,4 +84,16 @@ export function addFollowUp(
   return database.runTransaction((transaction) =>
     stageFollowUp(transaction, database, workspace, draft, now),
   );
+}
+
+export function removeFollowUp(database: LocalDatabase, followUp: FollowUp): Promise<void> {
+  return database.runTransaction((transaction) => {
+    transaction.remove('followUps', followUp.id);
+    const client = database.getTable('clients').get(followUp.clientId);
+    if (client?.ownerId !== database.ownerId) return;
+    const followUps = database.getTable('followUps').findBy('clientId', client.id);
+    transaction.update('clients', client.id, {
+      nextFollowUpAt: getRestoredFollowUpDate(client, followUp, followUps),
+    });
+  });
 }

@@ -86,7 +86,7 @@ export function isAddition(
 ): boolean {
   if (suggestion.fieldKey !== 'followUp') return !overwritesValue(client, suggestion);
   const draft = createFollowUpDraft(database, client, suggestion, now);
-  return getNextFollowUpDate(client, draft, timeZone) === client.nextFollowUpAt;
+  return getNextFollowUpDate(client, { ...draft, createdAt: now }, timeZone) === client.nextFollowUpAt;
 }
 
 /** Accepts each suggestion that, when its turn comes, replaces and removes nothing. */

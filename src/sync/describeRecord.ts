@@ -14,6 +14,7 @@ const RECORD_LABELS: Partial<Record<CollectionName, string>> & Record<OwnerWritt
   notes: 'Note',
   attachments: 'Attachment',
   todos: 'To-do',
+  tasks: 'Agenda item',
   corrections: 'Transcript correction',
   outputEdits: 'Line of AI notes',
   clients: 'Client',

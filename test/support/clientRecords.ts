@@ -38,6 +38,8 @@ export function createTestClient(fields: Partial<Client> = {}, workspace = TEST_
     budgetMax: null,
     customFields: {},
     nextFollowUpAt: null,
+    nextFollowUpTime: null,
+    productStates: {},
     templateId: workspace.templateId,
     ...fields,
   };
@@ -69,6 +71,7 @@ export function createTestFollowUp(fields: Partial<FollowUp> = {}, workspace = T
     summary: '',
     at: TEST_NOW,
     nextAt: null,
+    replacedDate: null,
     ...fields,
   };
 }

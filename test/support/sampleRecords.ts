@@ -45,6 +45,17 @@ const createSampleFields = (userId: string) => ({
     text: 'Buy it',
     isDeleted: false,
   },
+  tasks: {
+    kind: 'appointment',
+    text: 'Viewing',
+    done: false,
+    dueDate: '2027-01-09',
+    dueTime: { date: '2027-01-09', at: Date.UTC(2027, 0, 9, 10, 30), reminderMinutes: 30 },
+    clientId: 'client',
+    productId: null,
+    noteId: null,
+    startMs: 0,
+  },
   corrections: { noteId: 'note', segmentId: 'segment', text: 'Riverside', speaker: null },
   clients: {
     ...CLIENT_SERVER_FIELDS,

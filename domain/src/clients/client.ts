@@ -2,6 +2,7 @@ import { z } from 'zod';
 import {
   calendarDateSchema,
   decimalSchema,
+  dueTimeSchema,
   idSchema,
   nameSchema,
   shortTextSchema,
@@ -9,6 +10,7 @@ import {
   workspaceRecordSchema,
 } from '../common';
 import { fieldValuesSchema, formatMoney, templateIdSchema } from '../fields';
+import { productStateSchema } from './productState';
 
 export const MAX_NEEDS_LENGTH = 10_000;
 export const MAX_PREFERRED_AREA_COUNT = 50;
@@ -33,6 +35,9 @@ export const clientSchema = workspaceRecordSchema.extend({
   budgetMax: decimalSchema.nullable(),
   customFields: fieldValuesSchema,
   nextFollowUpAt: calendarDateSchema.nullable(),
+  nextFollowUpTime: dueTimeSchema.nullable().default(null),
+  /** By product id. */
+  productStates: z.record(idSchema, productStateSchema).default({}),
   templateId: templateIdSchema,
   assigneeId: idSchema.nullable(),
   inPool: z.boolean(),

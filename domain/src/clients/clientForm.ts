@@ -87,6 +87,8 @@ export function createClient(
   return {
     ...createWorkspaceRecord(id, workspace, now),
     ...CLIENT_SERVER_FIELDS,
+    nextFollowUpTime: null,
+    productStates: {},
     ...values,
     customFields: mergeFieldValues({}, values.customFields),
     templateId: workspace.templateId,

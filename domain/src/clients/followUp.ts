@@ -13,6 +13,8 @@ export const followUpSchema = workspaceRecordSchema.extend({
   summary: z.string().max(MAX_FOLLOW_UP_SUMMARY_LENGTH),
   at: timestampSchema,
   nextAt: calendarDateSchema.nullable(),
+  /** The client's next date that this follow-up completed or moved. Deleting the follow-up restores it. */
+  replacedDate: calendarDateSchema.nullable().default(null),
 });
 export type FollowUp = z.infer<typeof followUpSchema>;
 

@@ -36,16 +36,33 @@ export function assertFollowUpNotInFuture({ at }: Pick<FollowUp, 'at'>, now: num
 }
 
 /**
- * The client's `nextFollowUpAt` once `followUp` is added. A follow-up completes a date that was due by its
- * day and leaves a later one. A back-dated follow-up only fills an empty date, and only with one still ahead.
+ * The client's `nextFollowUpAt` once `followUp` is added. A reply completes a date that was due by its day. Any
+ * other date yields only to a `nextAt` that has not passed, and to none of a back-dated follow-up.
  */
 export function getNextFollowUpDate(
   { nextFollowUpAt, lastFollowUpAt }: Pick<Client, 'nextFollowUpAt' | 'lastFollowUpAt'>,
-  { at, nextAt }: Pick<FollowUp, 'at' | 'nextAt'>,
+  { at, nextAt, outcome, createdAt }: Pick<FollowUp, 'at' | 'nextAt' | 'outcome' | 'createdAt'>,
   timeZone: string,
 ): CalendarDate | null {
   if (lastFollowUpAt !== null && at < lastFollowUpAt) {
     return nextFollowUpAt ?? (nextAt && nextAt > toCalendarDate(lastFollowUpAt, timeZone) ? nextAt : null);
   }
-  return nextAt ?? (nextFollowUpAt && nextFollowUpAt > toCalendarDate(at, timeZone) ? nextFollowUpAt : null);
+  if (nextFollowUpAt === null) return nextAt;
+  if (nextFollowUpAt <= toCalendarDate(at, timeZone))
+    return outcome === 'no_reply' ? (nextAt ?? nextFollowUpAt) : nextAt;
+  return nextAt && nextAt >= toCalendarDate(createdAt, timeZone) ? nextAt : nextFollowUpAt;
+}
+
+/** The client's `nextFollowUpAt` once `removed` is deleted. A date that was set or completed since then stays. */
+export function getRestoredFollowUpDate(
+  { nextFollowUpAt }: Pick<Client, 'nextFollowUpAt'>,
+  removed: FollowUp,
+  followUps: readonly FollowUp[],
+): CalendarDate | null {
+  const isSuperseded =
+    nextFollowUpAt !== removed.nextAt ||
+    followUps.some(
+      ({ at, outcome, nextAt }) => at > removed.at && (outcome === 'replied' || nextAt !== null),
+    );
+  return isSuperseded ? nextFollowUpAt : (removed.replacedDate ?? nextFollowUpAt);
 }

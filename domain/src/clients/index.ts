@@ -5,5 +5,6 @@ export * from './clientValue';
 export * from './followUp';
 export * from './followUpActivity';
 export * from './followUpForm';
+export * from './productState';
 export * from './risk';
 export * from './suggestionDecision';

@@ -2,6 +2,7 @@ export * from './appError';
 export * from './arithmetic';
 export * from './callable';
 export * from './countOccurrences';
+export * from './dueTime';
 export * from './fieldDefaults';
 export * from './formatDelay';
 export * from './groupBy';

@@ -16,3 +16,7 @@ export function createTimeZoneContext(timeZone: string): (date: Date | number | 
 export function toCalendarDate(timestamp: number, timeZone: string): CalendarDate {
   return lightFormat(createTimeZoneContext(timeZone)(timestamp), 'yyyy-MM-dd');
 }
+
+export function addCalendarDays(date: CalendarDate, dayCount: number): CalendarDate {
+  return new Date(Date.parse(date) + dayCount * DAY_MS).toISOString().slice(0, date.length);
+}

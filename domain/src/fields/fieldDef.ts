@@ -16,6 +16,8 @@ export const fieldDefSchema = workspaceRecordSchema.extend({
   options: z.array(nameSchema).max(MAX_FIELD_OPTION_COUNT),
   required: z.boolean(),
   order: z.int(),
+  /** A deleted definition is kept, so that adding its label again finds the key of its values. */
+  isDeleted: z.boolean().default(false),
 });
 export type FieldDef = z.infer<typeof fieldDefSchema>;
 

@@ -157,8 +157,10 @@ export function getCustomFields(
   fieldDefs: readonly FieldDef[],
   { orgId, templateId }: TemplateSelection,
   scope: FieldScope,
+  { isDeleted } = { isDeleted: false },
 ): FieldDef[] {
   return fieldDefs
+    .filter((field) => Boolean(field.isDeleted) === isDeleted)
     .filter((field) => field.orgId === orgId && field.templateId === templateId && field.scope === scope)
     .sort((left, right) => left.order - right.order || left.createdAt - right.createdAt);
 }

@@ -12,6 +12,7 @@ export function createNote(fields: Pick<Note, RequiredField> & Partial<Note>): N
     body: '',
     deviceName: null,
     clientId: null,
+    productIds: [],
     durationMs: 0,
     deletedAt: null,
     tags: [],

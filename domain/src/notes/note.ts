@@ -17,6 +17,7 @@ export const TRASH_RETENTION_MS = 30 * DAY_MS;
 export const MAX_NOTE_BODY_LENGTH = 200_000;
 export const MAX_TAG_COUNT = 30;
 export const MAX_TAG_LENGTH = 40;
+export const MAX_LINKED_PRODUCT_COUNT = 20;
 export const MAX_MARKER_COUNT = 300;
 export const MAX_MARKER_LENGTH = 280;
 
@@ -52,6 +53,7 @@ export const noteSchema = workspaceRecordSchema.extend({
   deviceName: shortTextSchema.nullable().default(null),
   body: z.string().max(MAX_NOTE_BODY_LENGTH),
   clientId: idSchema.nullable(),
+  productIds: z.array(idSchema).max(MAX_LINKED_PRODUCT_COUNT).default([]),
   durationMs: offsetMsSchema,
   deletedAt: timestampSchema.nullable(),
   /** Time zone of the device at creation; resolves spoken dates. */

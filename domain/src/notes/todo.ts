@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import {
   calendarDateSchema,
+  dueTimeSchema,
   idSchema,
   offsetMsSchema,
   shortTextSchema,
@@ -15,6 +16,7 @@ export const todoSchema = workspaceRecordSchema.extend({
   startMs: offsetMsSchema,
   done: z.boolean(),
   dueDate: calendarDateSchema.nullable(),
+  dueTime: dueTimeSchema.nullable().default(null),
   /** Name or speaker label of the person responsible. */
   assignee: shortTextSchema.nullable(),
   /** `user` once added or edited by hand. Regeneration replaces only `ai` to-dos that are not done. */
@@ -28,3 +30,15 @@ export type Todo = z.infer<typeof todoSchema>;
 export function needsChecking({ isDoubtful, origin, done }: Todo): boolean {
   return isDoubtful && origin === 'ai' && !done;
 }
+
+/** A to-do that outlives any note, or an appointment. Always private, even for an organisation's client. */
+export const taskSchema = todoSchema.omit({ assignee: true, origin: true, isDoubtful: true }).extend({
+  kind: z.enum(['task', 'appointment']),
+  clientId: idSchema.nullable(),
+  productId: idSchema.nullable(),
+  /** The recording in which it was agreed, at `startMs`. */
+  noteId: idSchema.nullable(),
+});
+export type Task = z.infer<typeof taskSchema>;
+
+export const TASK_KIND_LABELS: Record<Task['kind'], string> = { task: 'Task', appointment: 'Appointment' };

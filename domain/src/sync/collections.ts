@@ -3,7 +3,14 @@ import { assistantMessageSchema } from '../assistant';
 import { entitlementSchema, ledgerEntrySchema, usageSchema } from '../billing';
 import { clientSchema, followUpSchema, suggestionDecisionSchema } from '../clients';
 import { fieldDefSchema } from '../fields';
-import { attachmentSchema, correctionSchema, noteSchema, outputEditSchema, todoSchema } from '../notes';
+import {
+  attachmentSchema,
+  correctionSchema,
+  noteSchema,
+  outputEditSchema,
+  taskSchema,
+  todoSchema,
+} from '../notes';
 import {
   membershipSchema,
   organizationLinkSchema,
@@ -26,6 +33,7 @@ export const COLLECTION_SCHEMAS = {
   outputEdits: outputEditSchema,
   clients: clientSchema,
   followUps: followUpSchema,
+  tasks: taskSchema,
   suggestionDecisions: suggestionDecisionSchema,
   fieldDefs: fieldDefSchema,
   skills: skillSchema,

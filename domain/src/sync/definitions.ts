@@ -57,6 +57,7 @@ const COLLECTION_DEFINITIONS = {
       title: 'line',
       body: 'text',
       tags: 'set',
+      productIds: 'set',
       markers: 'byId',
       speakerNames: 'map',
       audio: 'latest',
@@ -75,7 +76,7 @@ const COLLECTION_DEFINITIONS = {
   },
   todos: {
     writers: OWNER_WRITTEN,
-    merge: { text: 'line', isDoubtful: 'latest' },
+    merge: { text: 'line', isDoubtful: 'latest', dueTime: 'latest' },
     parents: { noteId: 'notes' },
   },
   corrections: { writers: OWNER_WRITTEN, merge: { text: 'line' }, parents: { noteId: 'notes' } },
@@ -88,14 +89,25 @@ const COLLECTION_DEFINITIONS = {
     writers: OWNER_WRITTEN,
     orgCallable: { contract: createOrganizationClientsContract, handlesUpdates: false },
     serverFields: CLIENT_SERVER_FIELDS,
-    merge: { needs: 'text', preferredAreas: 'set', customFields: 'map' },
+    merge: {
+      needs: 'text',
+      preferredAreas: 'set',
+      customFields: 'map',
+      productStates: 'map',
+      nextFollowUpTime: 'latest',
+    },
     constraints: [{ fields: ['budgetMin', 'budgetMax'], isMet: (client) => isBudgetOrdered(client) }],
   },
   followUps: {
     writers: OWNER_WRITTEN,
     orgCallable: { contract: saveOrganizationFollowUpsContract, handlesUpdates: true },
-    merge: { summary: 'text' },
+    merge: { summary: 'text', replacedDate: 'latest' },
     parents: { clientId: 'clients', noteId: null },
+  },
+  tasks: {
+    writers: { private: 'owner' },
+    merge: { text: 'line', dueTime: 'latest', startMs: 'latest' },
+    parents: { clientId: null, productId: null, noteId: null },
   },
   suggestionDecisions: {
     writers: { private: 'owner' },
@@ -103,7 +115,10 @@ const COLLECTION_DEFINITIONS = {
     parents: { clientId: null, noteId: null },
   },
   products: { writers: OWNER_WRITTEN, merge: { description: 'text', attributes: 'map' } },
-  fieldDefs: { writers: { private: 'owner', org: 'server' }, merge: { options: 'set', order: 'latest' } },
+  fieldDefs: {
+    writers: { private: 'owner', org: 'server' },
+    merge: { options: 'set', order: 'latest', isDeleted: 'latest' },
+  },
   skills: {
     writers: { private: 'owner' },
     merge: { prompt: 'text' },

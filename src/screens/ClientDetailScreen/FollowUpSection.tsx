@@ -6,7 +6,7 @@ import {
   sortFollowUpsNewestFirst,
 } from '@cuemark/domain';
 import Trash from 'lucide-react-native/icons/trash';
-import { formatDueDate } from '../../clients';
+import { formatDueDate, removeFollowUp } from '../../clients';
 import {
   DetailItem,
   IconButton,
@@ -42,8 +42,7 @@ function FollowUpRow({ followUp }: { followUp: FollowUp }) {
       confirmLabel: 'Delete follow-up',
       destructive: true,
     });
-    if (isConfirmed)
-      await database.runTransaction((transaction) => transaction.remove('followUps', followUp.id));
+    if (isConfirmed) await removeFollowUp(database, followUp);
   });
   const outcome = FOLLOW_UP_OUTCOME_LABELS[followUp.outcome];
   const details = [

@@ -3,7 +3,7 @@ import {
   createFieldDefFormSchema,
   FIELD_TYPE_LABELS,
   type FieldDefFormValues,
-  getCustomFields,
+  type FieldDef,
   hasFieldOptions,
   PRODUCT_FIELD_LABELS,
   TEMPLATES,
@@ -11,7 +11,7 @@ import {
 import { zodResolver } from '@hookform/resolvers/zod';
 import Trash from 'lucide-react-native/icons/trash';
 import { useController, useForm, useWatch } from 'react-hook-form';
-import { createFieldDef } from '../../clients';
+import { createFieldDef, markFieldDefDeleted } from '../../clients';
 import {
   FormChipField,
   FormTagField,
@@ -48,7 +48,7 @@ export function FieldFormScreen({ route, navigation }: ScreenProps<'FieldForm'>)
   const selectedType = useWatch({ control, name: 'type' });
   const { field: requiredField } = useController({ control, name: 'required' });
 
-  const [confirmDeletion] = useAsyncAction(async (id: string) => {
+  const [confirmDeletion] = useAsyncAction(async (deletedField: FieldDef) => {
     const isConfirmed = await confirm({
       title: `Delete "${label}"?`,
       message: 'Values that were already entered are hidden, not erased.',
@@ -57,17 +57,16 @@ export function FieldFormScreen({ route, navigation }: ScreenProps<'FieldForm'>)
     });
     if (!isConfirmed) return;
     form.reset();
-    await workspaceSettings.removeFieldDef(workspace, id);
+    await workspaceSettings.saveFieldDefs(workspace, [markFieldDefDeleted(deletedField)]);
     navigation.goBack();
   });
   if (fieldDefId && !fieldDef) return <UnavailableScreen noun="field" />;
 
   function saveField(values: FieldDefFormValues) {
-    const siblingFields = getCustomFields(fieldDefs, workspace, scope);
     return workspaceSettings.saveFieldDefs(workspace, [
       fieldDef
         ? { ...fieldDef, ...values }
-        : createFieldDef(workspace, scope, values, siblingFields, dependencies.clock.now()),
+        : createFieldDef(workspace, scope, values, fieldDefs, dependencies.clock.now()),
     ]);
   }
 
@@ -98,7 +97,7 @@ export function FieldFormScreen({ route, navigation }: ScreenProps<'FieldForm'>)
             icon={Trash}
             title="Delete field"
             destructive
-            onPress={() => confirmDeletion(fieldDef.id)}
+            onPress={() => confirmDeletion(fieldDef)}
           />
         )}
       </SettingsGroup>

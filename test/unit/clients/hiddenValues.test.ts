@@ -1,7 +1,7 @@
-import { findMatches, getValueMask } from '@cuemark/domain';
-import { createClientPredicate } from '../../../src/clients';
+import { findMatches, getCustomFields, getValueMask } from '@cuemark/domain';
+import { createClientPredicate, createFieldDef, markFieldDefDeleted } from '../../../src/clients';
 import { queryProducts } from '../../../src/products';
-import { createTestClient, createTestProduct, TEST_WORKSPACE } from '../../support/clientRecords';
+import { createTestClient, createTestProduct, TEST_NOW, TEST_WORKSPACE } from '../../support/clientRecords';
 
 const maskValues = getValueMask([], TEST_WORKSPACE);
 
@@ -24,3 +24,17 @@ test('areas make a match only under a template that shows them', () => {
   expect(countMatches(maskValues)).toBe(1);
   expect(countMatches(getValueMask([], { orgId: null, templateId: 'general' }))).toBe(0);
 });
+
+test.each(['Pet', 'animal'])(
+  'a renamed and deleted field gets its key back when it is added as %s',
+  (label) => {
+    const values = { label: 'Pet', type: 'text', options: [], required: false } as const;
+    const field = createFieldDef(TEST_WORKSPACE, 'client', values, [], TEST_NOW);
+    const fieldDefs = [markFieldDefDeleted({ ...field, label: 'Animal' })];
+    expect(getCustomFields(fieldDefs, TEST_WORKSPACE, 'client')).toEqual([]);
+    expect(createFieldDef(TEST_WORKSPACE, 'client', { ...values, label }, fieldDefs, TEST_NOW)).toEqual({
+      ...field,
+      label,
+    });
+  },
+);

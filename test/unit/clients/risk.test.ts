@@ -78,7 +78,11 @@ describe('follow-up activity', () => {
     ['ignores a superseded date when back-dated', null, subtractDays(9), '2027-01-02', null],
   ])('a follow-up %s', (_, nextFollowUpAt, at, nextAt, expectedDate) => {
     expect(
-      getNextFollowUpDate({ nextFollowUpAt, lastFollowUpAt: subtractDays(2) }, { at, nextAt }, 'UTC'),
+      getNextFollowUpDate(
+        { nextFollowUpAt, lastFollowUpAt: subtractDays(2) },
+        createTestFollowUp({ at, nextAt }),
+        'UTC',
+      ),
     ).toBe(expectedDate);
   });
 

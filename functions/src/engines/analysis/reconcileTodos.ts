@@ -58,6 +58,7 @@ export function reconcileTodos(
       ...toTodoFields(item),
       noteId: note.id,
       done: false,
+      dueTime: null,
       origin: 'ai',
     };
   });

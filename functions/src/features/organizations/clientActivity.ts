@@ -5,7 +5,9 @@ import {
   type FollowUp,
   followUpSchema,
   getFollowUpActivity,
+  getRestoredFollowUpDate,
   NO_REPLY_LIMIT,
+  sortFollowUpsNewestFirst,
 } from '@cuemark/domain';
 import type { ServerContext } from '../../data/common/context';
 import { addSyncStamp, parseRecords } from '../../data/common/records';
@@ -81,7 +83,15 @@ export function createFollowUpRemovalHook(context: ServerContext): RemovalHook {
         })),
       );
       await recountFollowUps(session, userId);
-      for (const { client, followUps } of updates) stageClientActivity(session, client, followUps);
+      const removedFollowUps = records.flatMap((record) => followUpSchema.safeParse(record).data ?? []);
+      for (const { client, followUps } of updates) {
+        for (const removed of sortFollowUpsNewestFirst(removedFollowUps)) {
+          // The assignee's device writes the next date itself.
+          if (removed.clientId === client.id && removed.authorId !== client.assigneeId)
+            client.nextFollowUpAt = getRestoredFollowUpDate(client, removed, followUps);
+        }
+        stageClientActivity(session, client, followUps);
+      }
     });
   };
 }
