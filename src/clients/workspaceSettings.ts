@@ -67,7 +67,13 @@ function addStarterSkills(database: LocalDatabase, templateId: TemplateId, now: 
     const skills = createStarterSkills(templateId, database.ownerId, now);
     // Another device of this account has added them.
     if (skills.some(({ id }) => database.getTable('skills').get(id))) return;
-    for (const skill of skills) transaction.create('skills', skill);
+    const prompts = new Set(
+      database
+        .getTable('skills')
+        .getAll()
+        .map(({ prompt }) => prompt),
+    );
+    for (const skill of skills) if (!prompts.has(skill.prompt)) transaction.create('skills', skill);
   });
 }
 

@@ -20,10 +20,16 @@ export function formatSection(headingLevel: number, title: string, content: stri
 }
 
 export function formatItem(
-  item: Pick<AiItem, 'text' | 'startMs'> & { isDoubtful?: boolean; isOutdated?: boolean },
+  item: Pick<AiItem, 'text' | 'startMs' | 'speaker'> & { isDoubtful?: boolean; isOutdated?: boolean },
 ): string {
   const warning = getItemWarning(item);
-  return `${escapeMarkdown(item.text)} (${formatOffset(item.startMs)})${warning ? ` · *${warning}*` : ''}`;
+  return [
+    `${escapeMarkdown(item.text)} (${formatOffset(item.startMs)})`,
+    escapeMarkdown(item.speaker ?? ''),
+    warning && `*${warning}*`,
+  ]
+    .filter(Boolean)
+    .join(' · ');
 }
 
 export function formatList(items: readonly Pick<AiItem, 'text' | 'startMs'>[]): string {

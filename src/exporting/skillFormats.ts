@@ -21,10 +21,18 @@ function formatItems(items: readonly SkillItem[], listMark: string, includesTime
     .trim();
 }
 
+function formatQuiz(items: readonly SkillItem[]): string {
+  const formatColumn = (key: 'text' | 'answer') =>
+    items.map((item, index) => `- (${index + 1}) ${escapeMarkdown(item[key] ?? '')}`).join('\n');
+  return joinBlocks([formatColumn('text'), formatSection(3, 'Answers', formatColumn('answer'))]);
+}
+
 export function formatSkillMarkdown(content: SkillContent, { includesTimes = true } = {}): string {
   switch (content.format) {
     case 'list':
-      return formatItems(content.entries, '- ', includesTimes);
+      return content.entries.some(({ answer }) => answer)
+        ? formatQuiz(content.entries)
+        : formatItems(content.entries, '- ', includesTimes);
     case 'table':
       return joinBlocks([
         formatTable(

@@ -86,7 +86,7 @@ test('every tab plays the moment of its items, and the audio downloads on demand
   expect(await playItem(page, getItem(page, 'ticket shop'))).toBe(128);
 
   await selectTab(page, 'Recap');
-  expect(await playItem(page, getItem(page, '14 euros'))).toBe(120);
+  expect(await playItem(page, getItem(page, 'whether to pay'))).toBe(168);
 
   await selectTab(page, 'Speakers');
   await expect(getGroup(page, 'Maria')).toContainText('28% of speaking time');
@@ -99,7 +99,7 @@ test('every tab plays the moment of its items, and the audio downloads on demand
   await expect(branches).toHaveCount(1);
   await getButton(page, 'Full screen').click();
   await expect(page.getByRole('heading', { name: 'Mind map' })).toBeVisible();
-  expect(await playItem(page, getItem(page, '14 euros'))).toBe(120);
+  expect(await playItem(page, getItem(page, 'Adult ticket'))).toBe(120);
   await branches.first().click();
   await expect(page.getByRole('listitem')).toHaveCount(1);
 });
@@ -155,6 +155,24 @@ test('regeneration uses the corrections and keeps ticked, edited and added to-do
   await getButton(page, 'Delete').click();
   await expect(getItem(page, 'Publish the new prices')).toBeVisible();
   await expect(getItem(page, 'Book the band')).toHaveCount(0);
+});
+
+test('the starter quiz plays its answers, and the starter e-mail holds the next steps', async ({ page }) => {
+  await openMeeting(page);
+  await chooseNoteAction(page, 'Run a Skill');
+  for (const name of ['Quiz', 'Follow-up e-mail']) {
+    await getButton(page, 'New Skill').click();
+    await getButton(page, name).click();
+    await getButton(page, 'Save').click();
+    await getButton(getGroup(page, name), 'Run').click();
+  }
+  await expect(getGroup(page, 'Follow-up e-mail')).toContainText('Tom: Sign the rental agreement', {
+    timeout: 30_000,
+  });
+  const question = getItem(getGroup(page, 'Quiz'), 'holds 900 people and costs _____');
+  await getButton(question, 'Show answer').click();
+  await expect(question).toContainText('4,000 euros');
+  expect(await playItem(page, question)).toBe(8);
 });
 
 test('a Skill is created, run in each format and deleted', async ({ page }) => {

@@ -36,6 +36,9 @@ test('with the built-in models, the Paywall, the Skill form and the language pic
 
   await openApp(page, '/skill-form');
   await expect(page.getByText(/can't draft, rewrite or translate/)).toBeVisible();
+  await page.getByRole('textbox', { name: 'Prompt' }).fill('Write a poem about the visit');
+  await expect(page.getByText("This server can't write that")).toBeVisible();
+  await page.getByRole('textbox', { name: 'Prompt' }).fill('');
 
   await openApp(page);
   await importRecording(page, 'Visit');

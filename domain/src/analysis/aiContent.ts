@@ -31,7 +31,7 @@ export const todoItemSchema = aiItemSchema.extend({
 });
 export type TodoItem = z.infer<typeof todoItemSchema>;
 
-/** A short brief for someone who was absent: the outcome first, then what remains open. */
+/** A short brief for someone who was absent: how the conversation went, and what remains open. */
 export const recapContentSchema = z.object({ headline: z.string(), sections: z.array(aiSectionSchema) });
 export type RecapContent = z.infer<typeof recapContentSchema>;
 
@@ -88,6 +88,8 @@ export const skillItemSchema = aiItemSchema.extend({
   markdown: z.string().optional(),
   /** Present when the item, such as a greeting, refers to no moment. `startMs` is then the recording's start. */
   isUncited: z.literal(true).optional(),
+  /** In a quiz, the words that fill the gap in `text`. */
+  answer: z.string().optional(),
 });
 export type SkillItem = z.infer<typeof skillItemSchema>;
 

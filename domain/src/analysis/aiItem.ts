@@ -6,6 +6,8 @@ export const aiItemSchema = z.object({
   text: z.string(),
   startMs: offsetMsSchema,
   segmentIds: z.array(idSchema).min(1),
+  /** Who said it: the display name when the output was generated. */
+  speaker: z.string().optional(),
   /** Present when the evidence may not support `text`. It is shown with `DOUBT_LABEL`. */
   isDoubtful: z.literal(true).optional(),
 });

@@ -29,6 +29,9 @@ export function applyCorrections(
     const correction = correctionBySegmentId.get(segment.id);
     const text = correction?.text ?? segment.text;
     const speaker = getSpeakerName(correction?.speaker ?? segment.speaker, speakerNames);
-    return text === segment.text && speaker === segment.speaker ? segment : { ...segment, text, speaker };
+    if (text === segment.text) return speaker === segment.speaker ? segment : { ...segment, speaker };
+    const correctedSegment = { ...segment, text, speaker };
+    delete correctedSegment.isDoubtful;
+    return correctedSegment;
   });
 }

@@ -9,5 +9,7 @@ export const transcriptSegmentSchema = z.object({
   startMs: offsetMsSchema,
   endMs: offsetMsSchema,
   text: z.string(),
+  /** Present when the recogniser's confidence is low. No output quotes the segment until its text is corrected. */
+  isDoubtful: z.literal(true).optional(),
 });
 export type TranscriptSegment = z.infer<typeof transcriptSegmentSchema>;

@@ -1,1 +1,2 @@
 export * from './skill';
+export * from './skillPlan';

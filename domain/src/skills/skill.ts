@@ -10,3 +10,27 @@ export const skillSchema = workspaceRecordSchema.extend({
   outputFormat: skillOutputFormatSchema,
 });
 export type Skill = z.infer<typeof skillSchema>;
+
+export type SkillTopic =
+  | 'decisions'
+  | 'todos'
+  | 'names'
+  | 'concerns'
+  | 'likes'
+  | 'needs'
+  | 'money'
+  | 'dates'
+  | 'deadlines'
+  | 'figures'
+  | 'questions'
+  | 'examples'
+  | 'definitions'
+  | 'opinions'
+  | 'keyPoints';
+
+/** Part of a result without a language model: the items of `topic`, or the passages with any of `keywords`. */
+export interface SkillSection {
+  heading: string;
+  topic?: SkillTopic;
+  keywords?: string;
+}

@@ -27,6 +27,11 @@ function AiItemRow({ noteId, item }: { noteId: string; item: SkillItem }) {
             {item.text}
           </Text>
         )}
+        {item.speaker ? (
+          <Text variant="caption" color="textSecondary">
+            {item.speaker}
+          </Text>
+        ) : null}
         {item.isDoubtful && <Badge tone="warning" label={DOUBT_LABEL} />}
       </Stack>
       {!item.isUncited && <NoteTimestampChip noteId={noteId} startMs={item.startMs} />}

@@ -1,9 +1,11 @@
+import { planSkill } from '@cuemark/domain';
 import { useNavigation } from '@react-navigation/native';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { View } from 'react-native';
 import type { NoteSkill } from '../../analysis';
-import { Button, Card, IconButton, Stack, Text, useAsyncAction } from '../../components';
+import { Banner, Button, Card, IconButton, Stack, Text, useAsyncAction } from '../../components';
 import { useEntitlementGate } from '../../hooks/useEntitlementGate';
+import { useServerCapabilities } from '../../hooks/useServerCapabilities';
 import { useStyles } from './NoteSkillsScreen.styles';
 import { SkillResult } from './SkillResult';
 
@@ -17,6 +19,8 @@ export function SkillCard({ noteId, noteSkill: { id, name, skill, output }, isOn
   const styles = useStyles();
   const navigation = useNavigation();
   const requireEntitlement = useEntitlementGate();
+  const { canWrite } = useServerCapabilities();
+  const isUnsupported = skill && !canWrite && planSkill(skill.prompt).kind === 'unsupported';
   const [runSkill, isRunning] = useAsyncAction(async () => {
     const services = await requireEntitlement({ feature: 'ai' });
     await services?.outputGeneration.runSkill(noteId, id);
@@ -44,7 +48,7 @@ export function SkillCard({ noteId, noteSkill: { id, name, skill, output }, isOn
                   size="small"
                   variant={output ? 'tinted' : 'filled'}
                   busy={isRunning}
-                  disabled={!isOnline}
+                  disabled={!isOnline || isUnsupported}
                   onPress={runSkill}
                 />
               </Stack>
@@ -56,6 +60,14 @@ export function SkillCard({ noteId, noteSkill: { id, name, skill, output }, isOn
             </Text>
           )}
         </View>
+        {isUnsupported && (
+          <Banner
+            inset={false}
+            tone="warning"
+            title="This server can't write that"
+            message="Edit the Skill to name what to find in the recording."
+          />
+        )}
         {output && <SkillResult output={output} />}
       </Card>
     </View>

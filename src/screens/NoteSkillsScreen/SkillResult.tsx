@@ -1,4 +1,4 @@
-import type { AiOutputOf } from '@cuemark/domain';
+import { type AiOutputOf, OUTDATED_LABEL, type ResolvedOutput } from '@cuemark/domain';
 import Copy from 'lucide-react-native/icons/copy';
 import Quote from 'lucide-react-native/icons/quote';
 import Share2 from 'lucide-react-native/icons/share-2';
@@ -16,19 +16,22 @@ import { formatSkillText } from '../../exporting';
 import { useServices } from '../../hooks/useServices';
 import { formatDateTime } from '../../utils/format';
 import { useStyles } from './NoteSkillsScreen.styles';
+import { SkillQuiz } from './SkillQuiz';
 import { SkillTable } from './SkillTable';
 
 function renderContent({ noteId, content, items }: AiOutputOf<'skill'>) {
   if (items.length === 0)
     return (
       <Text color="textSecondary">
-        Nothing was found for this prompt. Try the words that the speakers used.
+        This recording has nothing for this prompt. Try the words that the speakers used.
       </Text>
     );
   switch (content.format) {
     case 'markdown':
       return <AiSections noteId={noteId} sections={content.sections} />;
     case 'list':
+      if (content.entries.some(({ answer }) => answer))
+        return <SkillQuiz noteId={noteId} questions={content.entries} />;
       return <AiSections noteId={noteId} sections={[{ heading: '', items: content.entries }]} />;
     case 'table':
       return (
@@ -40,7 +43,7 @@ function renderContent({ noteId, content, items }: AiOutputOf<'skill'>) {
   }
 }
 
-export function SkillResult({ output }: { output: AiOutputOf<'skill'> }) {
+export function SkillResult({ output }: { output: Extract<ResolvedOutput, { kind: 'skill' }> }) {
   const styles = useStyles();
   const { system, sharing } = useServices().dependencies;
   const { showToast } = useToast();
@@ -52,13 +55,21 @@ export function SkillResult({ output }: { output: AiOutputOf<'skill'> }) {
   const [shareResult] = useAsyncAction(() => sharing.shareText(formatSkillText(content)));
   return (
     <>
+      {output.isOutdated && (
+        <Banner
+          inset={false}
+          tone="warning"
+          title={OUTDATED_LABEL}
+          message="The note has changed since this Skill was run."
+        />
+      )}
       {isExtractive && (
         <Banner
           inset={false}
           tone="neutral"
           icon={Quote}
           title="No language model wrote this"
-          message="These are the passages of the recording that match the prompt."
+          message="It is put together from the speakers' own words."
         />
       )}
       {renderContent(output)}

@@ -1,4 +1,11 @@
-import { MAX_SKILL_PROMPT_LENGTH, type Skill, type SkillOutputFormat } from '@cuemark/domain';
+import {
+  FOLLOW_UP_EMAIL_SKILL,
+  MAX_SKILL_PROMPT_LENGTH,
+  planSkill,
+  QUIZ_SKILL,
+  type Skill,
+  type SkillOutputFormat,
+} from '@cuemark/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
 import Trash from 'lucide-react-native/icons/trash';
@@ -6,12 +13,12 @@ import { useEffect, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { removeSkill, saveSkill, SKILL_FORMAT_LABELS, skillFormSchema } from '../../analysis';
 import {
-  Banner,
   Button,
   FormChipField,
   FormTextField,
   RecordFormScreen,
   Screen,
+  Stack,
   Text,
   UnavailableScreen,
   useAsyncAction,
@@ -21,6 +28,7 @@ import { useRecord } from '../../hooks/useRecords';
 import { useServerCapabilities } from '../../hooks/useServerCapabilities';
 import { useServices } from '../../hooks/useServices';
 import type { ScreenProps } from '../../types';
+import { SkillPlanBanner } from './SkillPlanBanner';
 
 const FORMAT_HINTS: Record<SkillOutputFormat, string> = {
   markdown: 'A short document with headings.',
@@ -43,8 +51,9 @@ function SkillForm({ skill }: { skill: Skill | undefined }) {
     },
   });
   const { control } = form;
-  const [prompt, outputFormat] = useWatch({ control, name: ['prompt', 'outputFormat'] });
+  const [name, prompt, outputFormat] = useWatch({ control, name: ['name', 'prompt', 'outputFormat'] });
   const promptLength = prompt.trim().length;
+  const planKind = canWrite ? null : planSkill(prompt.slice(0, MAX_SKILL_PROMPT_LENGTH)).kind;
 
   const [deleteSkill, isDeleting] = useAsyncAction(async ({ id }: Skill) => {
     if (
@@ -98,20 +107,34 @@ function SkillForm({ skill }: { skill: Skill | undefined }) {
           {`${promptLength.toLocaleString('en')} / ${MAX_SKILL_PROMPT_LENGTH.toLocaleString('en')}`}
         </Text>
       </FormTextField>
-      {!canWrite && (
-        <Banner
-          inset={false}
-          title="Skills find what was said"
-          message="Name what to look for, and you get the speakers' own words. Your own Skills can't draft, rewrite or translate yet."
+      {planKind && <SkillPlanBanner kind={planKind} />}
+      {planKind !== 'email' && planKind !== 'quiz' && (
+        <FormChipField
+          control={control}
+          name="outputFormat"
+          label="Output format"
+          optionLabels={SKILL_FORMAT_LABELS}
+          hint={FORMAT_HINTS[outputFormat]}
         />
       )}
-      <FormChipField
-        control={control}
-        name="outputFormat"
-        label="Output format"
-        optionLabels={SKILL_FORMAT_LABELS}
-        hint={FORMAT_HINTS[outputFormat]}
-      />
+      {!skill && !name && !prompt && (
+        <Stack gap="sm">
+          <Text role="heading" variant="sectionHeading" color="textTertiary">
+            Or start from
+          </Text>
+          <Stack direction="row" gap="sm" wrap>
+            {[FOLLOW_UP_EMAIL_SKILL, QUIZ_SKILL].map((starter) => (
+              <Button
+                key={starter.name}
+                label={starter.name}
+                variant="tinted"
+                size="small"
+                onPress={() => form.reset(starter, { keepDefaultValues: true })}
+              />
+            ))}
+          </Stack>
+        </Stack>
+      )}
       {skill && (
         <Button
           label="Delete Skill"

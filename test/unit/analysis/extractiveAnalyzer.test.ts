@@ -64,13 +64,7 @@ describe('a meeting', () => {
     expect(outputs.recap.content.headline).toBe(
       'Spring food festival: 2 decisions, 5 to-dos and 1 open point.',
     );
-    expect(getTexts(outputs.mindmap.content.root.children)).toEqual([
-      'Venue',
-      'Ticket prices',
-      'Volunteers',
-      'Decisions',
-      'Next steps',
-    ]);
+    expect(getTexts(outputs.mindmap.content.root.children)).toEqual(['Venue', 'Ticket prices', 'Volunteers']);
     const { speakers } = outputs.speakers.content;
     expect(speakers.find(({ speaker }) => speaker === 'Maria')).toMatchObject({
       talkShare: 7 / 25,
@@ -81,6 +75,15 @@ describe('a meeting', () => {
       ],
     });
     expect(JSON.stringify(outputs)).not.toContain('Sunday free');
+  });
+
+  it('repeats no sentence of the summary in the recap or the mind map', async () => {
+    const { summary, recap, mindmap } = (await analyzeInput(meeting)).outputs;
+    const summaryText = getTexts(summary.items).join(' ');
+    expect(recap.items.length).toBeGreaterThan(0);
+    expect(getTexts(recap.items).filter((text) => summaryText.includes(text))).toEqual([]);
+    expect(getTexts(mindmap.content.root.children[0].children)).toContain('Harbour warehouse');
+    expect(Math.max(...getTexts(mindmap.items).map((text) => text.split(' ').length))).toBeLessThan(4);
   });
 
   it("quotes the moments that the user marked and ignores the recorder's interruption markers", async () => {
@@ -111,8 +114,11 @@ it('gives a lecture key concepts and assignments, and no decisions', async () =>
 });
 
 it('gives a visit needs, budget, concerns and next steps', async () => {
-  const { title, sections, todos } = await analyzeInput(visit);
-  expect(title).toBe('Three-bedroom house');
+  const { title, sections, todos } = await analyzeInput({
+    ...visit,
+    client: { name: 'Ada Okafor', company: '' },
+  });
+  expect(title).toBe('Visit with Ada Okafor');
   expect(sections.Needs).toContain("We're looking for a three-bedroom house in Riverside.");
   expect(sections['Budget and timing']).toEqual([
     'Our budget is between 350,000 and 400,000.',
@@ -128,7 +134,7 @@ it('gives a visit needs, budget, concerns and next steps', async () => {
 it('omits the greetings and in-call requests of a call', async () => {
   const { title, outputs, todos } = await analyzeInput(call);
   expect(title).toBe('Internet connection');
-  expect(JSON.stringify(outputs)).not.toMatch(/Jennifer|postcode|Let me check|anything else/);
+  expect(JSON.stringify(outputs)).not.toMatch(/my name is|postcode|Let me check|anything else/);
   expect(todos).toEqual([
     ['Book an engineer for Thursday morning.', 'Speaker 1', '2026-03-05'],
     ['Refund 20 dollars on your next bill.', 'Speaker 1', null],

@@ -4,14 +4,14 @@ import { createInput } from '../../support/transcripts';
 it.each([
   ['Note to myself about the loft conversion.', 'Loft conversion'],
   ["Hey Priya, it's Sam from Delta Roofing, I'm calling about the loft conversion.", 'Loft conversion'],
-  ['I will present the staircase.', 'Staircase'],
+  ['I will present the staircase.', null],
   ['Hello. Thank you. Can you hear me? Good. Okay. Yes. Right. This memo is a note about the loft.', 'Loft'],
 ])('names the subject after the opening: %s', async (opening, expectedTitle) => {
   const { title, outputs } = await extractiveAnalyzer.analyzeTranscript(
     createInput('memo', `A: ${opening} The staircase is too steep. A new staircase would be expensive.`),
   );
   expect(title).toBe(expectedTitle);
-  expect(outputs.summary.items.filter(({ text }) => /Note to|Sam|present/.test(text))).toEqual([]);
+  expect(outputs.summary.items.filter(({ text }) => /Note to|calling|present/.test(text))).toEqual([]);
 });
 
 it('names a meeting without a common subject by its announced topics', async () => {

@@ -175,7 +175,7 @@ describe('workspace settings', () => {
   test("adds a template's starter Skills once", async () => {
     const skills = database.getTable('skills');
     await createSettings().selectTemplate(TEST_WORKSPACE, 'retail');
-    expect(skills.getAll()).toHaveLength(3);
+    expect(skills.getAll()).toHaveLength(4);
     await database.runTransaction((transaction) =>
       skills.getAll().forEach(({ id }) => transaction.remove('skills', id)),
     );

@@ -201,10 +201,11 @@ describe('a long meeting', () => {
       reconciliation: { replaced },
       outline: { continued: [2] },
     });
-    expect(listTexts(outputs.recap)).toEqual([
+    expect(outputs.recap.content.sections.map(({ heading }) => heading)).toEqual(['How it went']);
+    expect([outputs.decisions, outputs.todos].flatMap(listTexts)).toEqual([
       'The depot moves in July.',
       'Head office pays for the move.',
-      'Noor: Call the landlord about July.',
+      'Call the landlord about July.',
     ]);
     expect(outputs.todos.content.todos).toMatchObject([{ owner: 'Noor', dueDate: '2026-03-06' }]);
     const stages = requests.map(getNotesStage);

@@ -63,6 +63,14 @@ describe('joinSpans', () => {
 });
 
 describe('buildSegments', () => {
+  it('marks a segment whose mean confidence is below minConfidence', () => {
+    const phrases = [createPhrase('Clear words.', 0, -0.1), createPhrase('Guessed words.', 1000, -0.6)];
+    expect(buildSegments(phrases, [0, 0], 3000, -0.4).map(({ isDoubtful }) => isDoubtful)).toEqual([
+      undefined,
+      true,
+    ]);
+  });
+
   it('breaks at sentence ends and speaker changes, but not after a title', () => {
     const phrases = [createPhrase('Ask Dr. Lee. She knows'), createPhrase('I agree.', 2000)];
     expect(buildSegments(phrases, [0, 1], 2700)).toMatchObject([

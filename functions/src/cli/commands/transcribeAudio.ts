@@ -13,7 +13,13 @@ export function runCommand(args: string[]): Promise<void> {
     const { durationMs, segments } = await engine.transcribeAudio({ filePath }, values);
     return {
       durationMs,
-      segments: segments.map(({ speaker, startMs, endMs, text }) => ({ speaker, startMs, endMs, text })),
+      segments: segments.map(({ speaker, startMs, endMs, text, isDoubtful }) => ({
+        speaker,
+        startMs,
+        endMs,
+        text,
+        isDoubtful,
+      })),
     };
   });
 }

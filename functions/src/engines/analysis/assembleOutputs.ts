@@ -3,12 +3,14 @@ import {
   type AiOutputDraft,
   type AiSection,
   type ComicPanel,
+  DECISIONS_HEADING,
+  getTodoHeading,
+  KEY_POINTS_HEADING,
   MAX_COMIC_BUBBLE_LENGTH,
   MAX_COMIC_CAPTION_LENGTH,
   MAX_COMIC_PANEL_COUNT,
   MIN_COMIC_PANEL_COUNT,
   type MindMapNode,
-  type RecapContent,
   type Scenario,
   type SkillContent,
   type SpeakerViewpoint,
@@ -16,30 +18,25 @@ import {
   type TranscriptSegment,
 } from '@cuemark/domain';
 import type { AnalysisInput, AnalysisResult } from './analyzer';
+import { buildMindMap } from './buildMindMap';
+import { buildRecap } from './buildRecap';
 import {
+  compactSections,
   MAX_LIST_LENGTH,
+  UNTITLED,
   selectTopItems,
   sortByTime,
   toItem,
   type Findings,
   type Viewpoint,
 } from './findings';
-import { getTodoHeading, KEY_POINTS_HEADING } from './summarySections';
-import { formatList, formatSentence, formatTitle, shortenSentence, truncateAtWord } from './text/formatting';
+import { formatTitle, truncateAtWord } from './text/formatting';
 
-const UNTITLED = 'Recording';
 const MAX_SUMMARY_OUTCOME_COUNT = 5;
-const MAX_NODE_LENGTH = 140;
 const MAX_ITEMS_PER_STANCE = 5;
 
 const flattenSections = (sections: AiSection[]) => sections.flatMap(({ items }) => items);
 const flattenTree = (node: MindMapNode): AiItem[] => [toItem(node), ...node.children.flatMap(flattenTree)];
-
-function compactSections(sections: AiSection[]): AiSection[] {
-  return sections
-    .filter(({ items }) => items.length > 0)
-    .map(({ heading, items }) => ({ heading, items: items.map(toItem) }));
-}
 
 function buildSummarySections(
   { sections, decisions, todos, chapters }: Findings,
@@ -48,77 +45,16 @@ function buildSummarySections(
   const otherTodos = todos.filter((todo) => !decisions.some(({ text }) => text === todo.text));
   const summarySections = compactSections([
     ...sections,
-    { heading: 'Decisions', items: selectTopItems(decisions, MAX_SUMMARY_OUTCOME_COUNT) },
-    { heading: getTodoHeading(scenario), items: selectTopItems(otherTodos, MAX_SUMMARY_OUTCOME_COUNT) },
+    { heading: DECISIONS_HEADING, items: selectTopItems(decisions, MAX_SUMMARY_OUTCOME_COUNT) },
+    {
+      heading: getTodoHeading(scenario),
+      items: selectTopItems(otherTodos, MAX_SUMMARY_OUTCOME_COUNT).map(toItem),
+    },
   ]);
   if (summarySections.length > 0) return summarySections;
   return compactSections([
     { heading: KEY_POINTS_HEADING, items: chapters.flatMap(({ keyPoints }) => keyPoints) },
   ]);
-}
-
-function buildRecap(
-  { title, headline, chapters, decisions, todos, openIssues }: Findings,
-  scenario: Scenario,
-): RecapContent {
-  const counts = Object.entries({ decision: decisions, 'to-do': todos, 'open point': openIssues })
-    .filter(([, items]) => items.length > 0)
-    .map(([noun, { length }]) => `${length} ${noun}${length === 1 ? '' : 's'}`);
-  const reportedTexts = new Set([...decisions, ...todos, ...openIssues].map(({ text }) => text));
-  const outline = chapters.flatMap((chapter) => {
-    const keyPoints = chapter.keyPoints.filter(({ text }) => !reportedTexts.has(text));
-    if (chapters.length === 1) return keyPoints;
-    return keyPoints.slice(0, 1).map((item) => ({ ...item, text: `${chapter.text}: ${item.text}` }));
-  });
-  const assignments = todos.map(({ owner, ...item }) =>
-    owner && scenario !== 'memo' && !item.text.toLowerCase().includes(owner.toLowerCase())
-      ? { ...item, text: `${owner}: ${item.text}` }
-      : item,
-  );
-  return {
-    headline:
-      headline ||
-      formatSentence(
-        [title, formatList(counts)].filter(Boolean).join(title?.includes(':') ? ', with ' : ': '),
-      ),
-    sections: compactSections([
-      { heading: 'What was decided', items: decisions },
-      { heading: 'What was covered', items: outline },
-      { heading: 'What happens next', items: assignments },
-      { heading: 'Still open', items: openIssues },
-    ]),
-  };
-}
-
-function buildMindMap(
-  { title, chapters, decisions, todos, sections }: Findings,
-  { scenario, segments }: AnalysisInput,
-): MindMapNode {
-  const [firstSegment] = sortByTime(segments);
-  if (!firstSegment) throw new RangeError('segments must contain at least 1 segment, received 0');
-  const createNode = (item: AiItem, children: AiItem[] = []): MindMapNode => ({
-    ...toItem(item),
-    text: shortenSentence(item.text, MAX_NODE_LENGTH).replace(/\.$/, ''),
-    children: children.map((child) => createNode(child)),
-  });
-  const createBranch = ({ heading, items }: AiSection) =>
-    items[0] ? createNode({ ...items[0], text: heading, isDoubtful: undefined }, items) : [];
-  const topicBranches =
-    chapters.length > 1
-      ? chapters
-          .filter(({ text }) => text !== getTodoHeading(scenario))
-          .map((chapter) => createNode(chapter, sortByTime(chapter.keyPoints)))
-      : sections.flatMap(createBranch);
-  const outcomeBranches = [
-    { heading: 'Decisions', items: decisions },
-    { heading: getTodoHeading(scenario), items: todos },
-  ].flatMap(createBranch);
-  return {
-    text: title ?? UNTITLED,
-    startMs: firstSegment.startMs,
-    segmentIds: [firstSegment.id],
-    children: [...topicBranches, ...outcomeBranches],
-  };
 }
 
 function buildSpeakers(
@@ -176,8 +112,8 @@ export function assembleOutputs(allFindings: Findings, input: AnalysisInput): An
     summary: chapter.summary,
     endMs: chapter.endMs,
   }));
-  const recap = buildRecap(findings, input.scenario);
-  const root = buildMindMap(findings, input);
+  const recap = buildRecap(findings, flattenSections(sections));
+  const root = buildMindMap(findings, input.segments);
   const speakers = buildSpeakers(findings, input.segments);
   const speakerItems = speakers.flatMap(({ positions, agreements, concerns }) => [
     ...positions,
@@ -228,7 +164,7 @@ export function assembleComic(
   if (candidatePanels.length < MIN_COMIC_PANEL_COUNT) return null;
   const panels = sampleEvenly(sortByTime(candidatePanels), MAX_COMIC_PANEL_COUNT).map((panel) => ({
     ...toItem(panel),
-    text: shortenSentence(panel.text, MAX_COMIC_BUBBLE_LENGTH),
+    text: truncateAtWord(panel.text, MAX_COMIC_BUBBLE_LENGTH),
     speaker: panel.speaker,
     mood: panel.mood,
     caption: truncateAtWord(panel.caption, MAX_COMIC_CAPTION_LENGTH),

@@ -29,14 +29,29 @@ export interface Findings {
   todos: Ranked<TodoItem>[];
   viewpoints: Ranked<Viewpoint>[];
   openIssues: AiItem[];
+  /** Questions with their answers, which the summary does not hold. */
+  answers?: AiItem[];
   suggestedNameBySpeaker?: ReadonlyMap<string, AiItem>;
 }
 
 /** Bounds each list, which keeps every output far below Firestore's document size limit. */
 export const MAX_LIST_LENGTH = 100;
 
+export const UNTITLED = 'Recording';
+
 export function toItem({ text, startMs, segmentIds, isDoubtful }: AiItem): AiItem {
   return { text, startMs, segmentIds, ...(isDoubtful && { isDoubtful }) };
+}
+
+/** `toItem` that keeps the quoted speaker. */
+export function toQuotation(item: AiItem): AiItem {
+  return { ...toItem(item), ...(item.speaker && { speaker: item.speaker }) };
+}
+
+export function compactSections(sections: AiSection[]): AiSection[] {
+  return sections
+    .filter(({ items }) => items.length > 0)
+    .map(({ heading, items }) => ({ heading, items: items.map(toQuotation) }));
 }
 
 export function mergeSegmentIds(...items: AiItem[]): string[] {
@@ -58,6 +73,6 @@ export function selectTopItems<Item extends Ranked<AiItem>>(items: readonly Item
 export function groupByHeading(items: (AiItem & { heading: string })[]): AiSection[] {
   return [...new Set(items.map(({ heading }) => heading))].map((heading) => ({
     heading,
-    items: items.filter((item) => item.heading === heading).map(toItem),
+    items: items.filter((item) => item.heading === heading).map(toQuotation),
   }));
 }

@@ -1,7 +1,5 @@
 import { KEY_POINTS_HEADING, type Scenario } from '@cuemark/domain';
 
-export { getTodoHeading, KEY_POINTS_HEADING } from '@cuemark/domain';
-
 export const MARKERS_HEADING = 'Moments you marked';
 
 /** The summary's sections for each scenario, in display order. Decisions and to-dos follow them. */

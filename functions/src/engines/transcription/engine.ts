@@ -6,7 +6,7 @@ import { SAMPLES_PER_MS, sliceSamples } from './audio/samples';
 import type { TranscriptionOptions } from './options';
 import type { SpeechModelKind } from './recognizer';
 import { buildSegments } from './spans/buildSegments';
-import { selectSpeech } from './spans/selectSpeech';
+import { CONFIDENCE_LIMITS, selectSpeech } from './spans/selectSpeech';
 import { joinSpans } from './spans/joinSpans';
 import { planSpans, SPAN_OVERLAP_MS } from './spans/planSpans';
 import type { Span, SpanCheckpoint } from './spans/spanCheckpoint';
@@ -117,7 +117,8 @@ export function createTranscriptionEngine(options: TranscriptionOptions) {
     }
     const phrases = selectSpeech(joinSpans(checkpoints), speechModelKind);
     const speakerIndexes = await runTask('labelSpeakers', { phrases, featureKind, speakerCount });
-    return buildSegments(phrases, speakerIndexes, Math.max(...checkpoints.map(({ span }) => span.endMs)));
+    const durationMs = Math.max(...checkpoints.map(({ span }) => span.endMs));
+    return buildSegments(phrases, speakerIndexes, durationMs, CONFIDENCE_LIMITS[speechModelKind].segment);
   }
 
   async function transcribeAudio(source: AudioSource, hints: LanguageOption & SpeakerOption = {}) {

@@ -26,7 +26,7 @@ const TRANSITION =
 const SUBJECT_END =
   /[,;:?!]|\.(?!\d)| (?:which|because|that|so|but|today|now|first|next|again|before|later|to order(?=\.)|for a|a (?:little )?bit|and (?:then|how|why|what|I|we|see))\b/i;
 const MEETING_NAME =
-  /(?<!\b(?:in|at|from|after|since|was|had|minutes of) )\b(?:the|our|this|an?) (?:(?:first|second|third|final) )?((?:[\w-]+ )?[\w-]+) meeting\b/i;
+  /\b(?:this is|welcome(?: \w+)? to|here for|start) (?:the|our|this|an?) (?:(?:first|second|third|final) )?((?:[\w-]+ )?[\w-]+) meeting\b/i;
 const MAX_SUBJECT_WORD_COUNT = 7;
 
 /** The subject that a sentence such as "Let's move on to the hiring plan" introduces. */

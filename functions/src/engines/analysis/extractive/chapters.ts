@@ -1,18 +1,18 @@
 import { MINUTE_MS } from '@cuemark/domain';
 import { toItem, type ChapterFinding } from '../findings';
-import { formatList, formatTitle } from '../text/formatting';
-import { hasNonWord } from '../text/restarts';
+import { formatTitle } from '../text/formatting';
 import { countSharedStems, extractStems } from '../text/words';
 import { findAnnouncedSubject } from './announcements';
 import { DEFERRAL } from './cues';
 import { extractBoundaryFeatures, getTalkShare, predictProbability } from './features';
+import { createQuoter } from './passages';
 import { isKeyStatement, isQuotable, selectSentences, type RankedSentence } from './salience';
-import { countStems, findSubjects, getSubjectKey } from './titles';
+import { findOpeningSubject, listRecurringTerms } from './titles';
 import weights from './weights.json';
 
 export interface ExtractedChapter extends ChapterFinding {
-  /** The phrases of the title, cased as inside a sentence. */
-  subjects: string[];
+  /** Cased as inside a sentence; undefined when the speakers named none. */
+  subject: string | undefined;
 }
 
 const MIN_BOUNDARY_PROBABILITY = 0.25;
@@ -23,7 +23,7 @@ const MIN_LEADING_TALK_SHARE = 0.6;
 const MIN_CHAPTER_SHARE = 0.025;
 const MAX_MIN_CHAPTER_MS = 4 * MINUTE_MS;
 const MAX_CHAPTER_MS = 20 * MINUTE_MS;
-const KEY_POINT_COUNT = 3;
+const KEY_POINT_COUNT = 6;
 const OUTCOME_WEIGHT = 0.6;
 const TITLE_MATCH_WEIGHT = 1.5;
 
@@ -76,16 +76,7 @@ function splitPassages(sentences: RankedSentence[]): RankedSentence[][] {
   return boundaries.slice(1).map((endIndex, index) => sentences.slice(boundaries[index], endIndex));
 }
 
-function findSummaryCandidates(passage: RankedSentence[]): RankedSentence[] {
-  const keyStatements = passage.filter(isKeyStatement);
-  if (keyStatements.length > 0) return keyStatements;
-  const quotableSentences = passage.filter(
-    (sentence) => isQuotable(sentence) && !hasNonWord(sentence.text, sentence.style.wordCounts),
-  );
-  if (quotableSentences.length > 0) return selectSentences(quotableSentences, 1);
-  // What remains of spontaneous speech is fragments, which are worse than no summary.
-  return passage.filter(({ stems, style }) => style.isFluent && stems.size > 0);
-}
+const getSubjectKey = (subject: string) => [...extractStems(subject)].join(' ');
 
 /** `outcomeSentences` (decisions and to-dos) are listed separately, so they are not key points. */
 export function extractChapters(
@@ -93,7 +84,6 @@ export function extractChapters(
   recordingSubject?: string,
   outcomeSentences: ReadonlySet<RankedSentence> = new Set(),
 ): ExtractedChapter[] {
-  const totalCounts = countStems(sentences);
   const passages = splitPassages(sentences);
   // The subject of the whole recording distinguishes none of several chapters.
   const excludedSubjects = new Set(
@@ -101,37 +91,34 @@ export function extractChapters(
   );
   return passages.flatMap((passage, index) => {
     const [first] = passage;
-    const subjects = findSubjects(passage, {
-      totalCounts,
-      openingLength: index === 0 ? 6 : 3,
-      excludedSubjects,
-    });
-    const titleStems = extractStems(subjects.join(' '));
+    if (!first) return [];
+    const subject = [findOpeningSubject(passage, index === 0 ? 6 : 3), ...listRecurringTerms(passage)].find(
+      (candidate) => candidate && !excludedSubjects.has(getSubjectKey(candidate)),
+    );
+    if (subject) excludedSubjects.add(getSubjectKey(subject));
+    const titleStems = extractStems(subject ?? '');
     const getScore = (sentence: RankedSentence) =>
       sentence.salience *
       (countSharedStems(titleStems, sentence.stems) > 0 ? TITLE_MATCH_WEIGHT : 1) *
       (outcomeSentences.has(sentence) ? OUTCOME_WEIGHT : 1);
-    const candidates = findSummaryCandidates(passage);
-    const summary = selectSentences(candidates, 2, getScore)
+    const candidates = passage.filter(isKeyStatement);
+    const summary = createQuoter(sentences)(selectSentences(candidates, 2, getScore))
       .map(({ text }) => text)
       .join(' ');
-    if (!first || (!summary && subjects.length === 0)) return [];
-    for (const subject of subjects) excludedSubjects.add(getSubjectKey(subject));
+    const keySentences = selectSentences(
+      candidates.filter((sentence) => !outcomeSentences.has(sentence)),
+      KEY_POINT_COUNT,
+      getScore,
+    ).sort((left, right) => getScore(right) - getScore(left));
     return {
       ...toItem(first),
-      text: formatTitle(formatList(subjects) || summary),
+      text: subject ? formatTitle(subject) : `Part ${index + 1}`,
       endMs:
         passages[index + 1]?.[0]?.startMs ??
         passage.reduce((maximum, { endMs }) => Math.max(maximum, endMs), 0),
       summary,
-      subjects,
-      keyPoints: selectSentences(
-        candidates.filter((sentence) => !outcomeSentences.has(sentence)),
-        KEY_POINT_COUNT,
-        getScore,
-      )
-        .sort((left, right) => getScore(right) - getScore(left))
-        .map(toItem),
+      subject,
+      keyPoints: createQuoter(sentences)(keySentences),
     };
   });
 }

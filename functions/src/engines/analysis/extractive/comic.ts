@@ -7,12 +7,10 @@ import {
 } from '@cuemark/domain';
 import type { AnalysisInput } from '../analyzer';
 import { toItem } from '../findings';
-import { capitalizeFirst } from '../text/formatting';
 import { findAnnouncedSubject } from './announcements';
-import { AGREEMENT, CONCERN, DEFERRAL, NEED, OPINION } from './cues';
+import { AGREEMENT, CONCERN, DEFERRAL, DEFINITION, EXAMPLE, NEED, OPINION } from './cues';
 import { extractOutcomes } from './outcomes';
 import { isKeyStatement, isQuotable, isReadable, selectSentences, type RankedSentence } from './salience';
-import { DEFINITION, EXAMPLE } from './summary';
 
 type PanelStyle = [caption: string, mood: ComicMood];
 
@@ -29,13 +27,16 @@ const CUE_STYLES: [RegExp, PanelStyle][] = [
 /** Selects an opening, a concern, decisions and a next step, then adds key statements from each part. */
 export function extractComicPanels(sentences: RankedSentence[], input: AnalysisInput): ComicPanel[] {
   const { decisions, todos } = extractOutcomes(sentences, input);
-  const validSentences = sentences.filter((sentence) => !sentence.isWithdrawn);
+  // A sentence is never cut to fit its bubble.
+  const fitsBubble = ({ text }: RankedSentence) => text.length <= MAX_COMIC_BUBBLE_LENGTH;
+  const validSentences = sentences.filter((sentence) => !sentence.isWithdrawn && fitsBubble(sentence));
   const statements = validSentences.filter(isKeyStatement);
-  const openings = sentences.slice(0, 6).filter(findAnnouncedSubject).filter(isReadable).slice(0, 1);
-  const decisionSentences = decisions.map(({ sentence }) => sentence);
-  const todoSentences = todos.map(({ sentence }) => sentence).filter(isReadable);
-  const scoreBubble = ({ salience, text }: RankedSentence) =>
-    salience * (text.length <= MAX_COMIC_BUBBLE_LENGTH ? 1 : 0.2);
+  const openings = validSentences.slice(0, 6).filter(findAnnouncedSubject).filter(isReadable).slice(0, 1);
+  const decisionSentences = decisions.map(({ sentence }) => sentence).filter(fitsBubble);
+  const todoSentences = todos
+    .map(({ sentence }) => sentence)
+    .filter(isReadable)
+    .filter(fitsBubble);
 
   const partLength = Math.ceil(statements.length / 3);
   const keyMoments = new Set([
@@ -43,16 +44,15 @@ export function extractComicPanels(sentences: RankedSentence[], input: AnalysisI
     ...selectSentences(
       statements.filter(({ text }) => CONCERN.test(text)),
       1,
-      scoreBubble,
     ),
-    ...selectSentences(decisionSentences, 2, scoreBubble),
-    ...selectSentences(todoSentences, 1, scoreBubble),
+    ...selectSentences(decisionSentences, 2),
+    ...selectSentences(todoSentences, 1),
   ]);
   const partLeaders = [0, 1, 2].flatMap((part) =>
-    selectSentences(statements.slice(part * partLength, (part + 1) * partLength), 1, scoreBubble),
+    selectSentences(statements.slice(part * partLength, (part + 1) * partLength), 1),
   );
   const scoreMoment = (sentence: RankedSentence) =>
-    scoreBubble(sentence) +
+    sentence.salience +
     (keyMoments.has(sentence) ? 8 : 0) +
     (partLeaders.includes(sentence) ? 2 : 0) +
     (isQuotable(sentence) ? 2 : 0);
@@ -71,14 +71,8 @@ export function extractComicPanels(sentences: RankedSentence[], input: AnalysisI
   const usedCaptions = new Set<string>();
   return moments.map((sentence, index) => {
     const [styleCaption, mood = 'neutral'] = getStyle(sentence) ?? [];
-    // A plural before another word is usually a subject or verb that the tagger misread: "policy covers theft".
-    const phraseCaptions = sentence.phrases
-      .filter(({ text }) => !/[^su]s /.test(text))
-      .sort((left, right) => right.stems.length - left.stems.length)
-      .map(({ text }) => capitalizeFirst(text));
-    const caption =
-      [styleCaption, ...phraseCaptions].find((text) => text && !usedCaptions.has(text)) ??
-      (index === 0 ? 'To begin' : 'And then');
+    const linkingCaption = index === 0 ? 'To begin' : 'And then';
+    const caption = styleCaption && !usedCaptions.has(styleCaption) ? styleCaption : linkingCaption;
     usedCaptions.add(caption);
     return { ...toItem(sentence), speaker: sentence.speaker, mood, caption };
   });

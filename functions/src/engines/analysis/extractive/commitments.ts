@@ -1,12 +1,12 @@
 import { splitWords } from '@cuemark/domain';
-import { trimAction } from '../text/clauses';
+import { isGarbled } from '../text/clarity';
 import { removeLeadIn } from '../text/disfluencies';
 import { capitalizeFirst, removeEndPunctuation } from '../text/formatting';
 import { TASK_VERBS } from '../text/lexicon';
-import { hasAbandonedPhrase, hasRestart } from '../text/restarts';
 import type { Sentence } from '../text/sentences';
 import { hasTag, isRoleNoun } from '../text/tokens';
 import { isContentWord } from '../text/words';
+import { SCOPE_OPERATOR } from './cues';
 
 export interface Commitment {
   /** Who is to act: the speaker, the listener, the group, a named third party, or unstated (imperative). */
@@ -20,7 +20,7 @@ export interface Commitment {
   isLabelled: boolean;
 }
 
-const MAX_DATED_WORD_COUNT = 14;
+const MAX_SPONTANEOUS_WORD_COUNT = 30;
 const ADVERBS = String.raw`(?:(?:also|just|therefore|still|then|really|definitely|certainly|all|both|each|now|please|go ahead and|try (?:to|and)|make sure to) )*`;
 const MODAL = String.raw`(?:'ll|(?:'m|'re|'s| am| are| is) ${ADVERBS}(?:going|supposed) to|(?:'ve|'s| have| has)? got to| ${ADVERBS}(?:will|shall|must|should|can|needs? to|ha(?:ve|s) to|(?:agreed|promised|offered) to|(?:said|says) s?he(?:'d|'ll| would| will)))(?: (?:have|need) to)?`;
 const TASK_VERB = [...TASK_VERBS].join('|');
@@ -54,7 +54,7 @@ const AGENT_PATTERNS: [Commitment['agent'], RegExp][] = [
 const FRAMING =
   /^(?:I (?:think|guess)(?: that)?|we (?:agreed|decided) that|what we(?:'re going to|'ll) do\b.{0,30}? is) /i;
 const CLAUSE_BOUNDARY = new RegExp(
-  String.raw`(?:,? (?:and|but|so)|[,;])(?: then)? (?=(?:(?:today|tomorrow|tonight) )?(?:I|we|you|\p{Lu}\p{Ll}+)${MODAL} |remind me|don't forget)`,
+  String.raw`(?:,? (?:and|but|so)|[,;])(?: then)? (?=(?:(?:today|tomorrow|tonight) )?(?:I|we|you|\p{Lu}\p{Ll}+)${MODAL} |remind me|don't forget|(?:can|could) you )`,
   'u',
 );
 const ACTION_BOUNDARY = new RegExp(
@@ -89,15 +89,11 @@ export function startsWithTaskVerb(action: string): boolean {
   );
 }
 
-/** In spontaneous speech an action must parse, unless it is short and either has a date or has no disfluency. */
-function getReadableAction(action: string, { style, isClean, tokens }: Sentence): string | null {
-  const words = splitWords(action);
-  const isDated =
-    words.length <= MAX_DATED_WORD_COUNT &&
-    tokens.some((token) => hasTag(token, 'Date') && words.includes(token.word));
-  if (isClean || ((style.isFluent || isDated) && !hasAbandonedPhrase(action))) return action;
-  const clause = trimAction(action);
-  return clause && !hasRestart(clause.text, clause.tokens, style.wordCounts) ? clause.text : null;
+/** An action is listed whole or not at all, because its end may be a condition. */
+function isReadableAction(action: string, { style }: Sentence): boolean {
+  return (
+    !isGarbled(action, style) && (style.isFluent || splitWords(action).length <= MAX_SPONTANEOUS_WORD_COUNT)
+  );
 }
 
 function parseClause(clause: string, sentence: Sentence, speakers: ReadonlySet<string>): Commitment[] {
@@ -113,13 +109,12 @@ function parseClause(clause: string, sentence: Sentence, speakers: ReadonlySet<s
 
   const createCommitments = (agent: Commitment['agent'], action: string, name: string | null) =>
     (agent === 'named' ? [action] : action.split(ACTION_BOUNDARY)).flatMap((part) => {
-      const readablePart = getReadableAction(part.replace(/,? please$/, ''), sentence);
-      if (!readablePart) return [];
+      if (!isReadableAction(part, sentence)) return [];
       return {
         agent,
         name,
-        action: [readablePart, timePhrase].filter(Boolean).join(' '),
-        clause: (labelledAction ?? clause).replace(part, () => readablePart),
+        action: [part.replace(/,? please$/, ''), timePhrase].filter(Boolean).join(' '),
+        clause: labelledAction ?? clause,
         isLabelled: labelledAction !== undefined,
       };
     });
@@ -131,9 +126,9 @@ function parseClause(clause: string, sentence: Sentence, speakers: ReadonlySet<s
       return createCommitments(agent, action, capitalizeFirst(subject.replace(/^(?:the|our) /i, '')));
     }
   }
+  // An imperative without an object is an interjection: "Hang on", "Come in".
   const isImperative =
     /^\S+ (?:up |off |out )?(?:the|an?|my|our|your|some|chapters?|pages?|\p{Lu}\p{Ll}+)\b/u.test(body) ||
-    hasTag(sentence.tokens[0], 'Imperative') ||
     (startsWithTaskVerb(body) && !sentence.tokens.slice(1).some((token) => hasTag(token, 'Verb')));
   return labelledAction || isImperative ? createCommitments('unstated', body, assignee ?? addressee) : [];
 }
@@ -147,7 +142,9 @@ export function parseCommitments(sentence: Sentence, speakers: ReadonlySet<strin
     clauses.length > 1 &&
     splitWords(clauses[0] ?? '').length <= 3 &&
     isAgentName(clauses[0] ?? '', sentence, true);
-  return (hasSplitSubject ? [text] : clauses).flatMap((clause) =>
-    parseClause(removeLeadIn(clause), sentence, speakers),
-  );
+  if (hasSplitSubject) return parseClause(removeLeadIn(text), sentence, speakers);
+  const scopeIndex = clauses.findIndex((clause) => SCOPE_OPERATOR.test(clause));
+  return clauses
+    .slice(0, scopeIndex < 0 ? undefined : scopeIndex + 1)
+    .flatMap((clause) => parseClause(removeLeadIn(clause), sentence, speakers));
 }

@@ -25,10 +25,10 @@ export const OPINION =
   /\b(?:I (?:\w+ )?(?:think|believe|feel|prefer|suggest|propose|recommend|want)|I(?:'d| would) (?:rather|prefer|say|like)|in my (?:view|opinion)|we (?:should|need|must|ought|have to|want))\b/i;
 
 export const NEED =
-  /\b(?:(?:I|we|he|she|(?:my|our) \w+)(?: \w+ly| also| just)? (?:needs?|wants?|requires?|prefers?|must have)|(?:I|we)(?:'d| would)(?: \w+)? (?:like|love|prefer|need|want)|looking (?:for|to)|(?:is|are) (?:a must|essential)|important (?:to|for) (?:us|me)|(?:has|have|needs?) to (?:be|have|work|support)|must|requirements?|priority|deal.?breaker|ideally)\b/i;
+  /\b(?:(?:I|we|he|she|(?:my|our) \w+)(?: \w+ly| also| just)? (?:needs?|wants?(?! to say)|(?:do|does)(?: not|n't) want|requires?|prefers?|must have)|(?:I|we)(?:'d| would)(?: \w+)? (?:like|love|prefer|need|want)|looking (?:for|to)|(?:is|are) (?:a must|essential)|important (?:to|for) (?:us|me)|(?:has|have|got|needs?) to (?:be|have|work|support)|must|requirements?|priority|deal.?breaker|ideally)\b/i;
 
 export const MONEY =
-  /[$€£¥]|\b(?:budget|prices?|pricing|costs?|afford|spend|dollars?|euros?|pounds|discount|fees?|mortgage|deposit)\b/i;
+  /[$€£¥]|\b(?:budget|money|quid|prices?|pricing|costs?|afford|spend|dollars?|euros?|pounds|discount|fees?|mortgage|deposit)\b/i;
 
 export const SPENDING_LIMIT =
   /\b(?:(?:can't|cannot|can|could) (?:go (?:over|above|beyond|up to)|(?:afford|spend) (?:more than|up to|about))|at a (?:push|stretch))\b/i;
@@ -40,3 +40,18 @@ export const TIMING = new RegExp(
 
 export const DEFERRAL =
   /\b(?:(?:haven't|hasn't|not|didn't) (?:yet |been )*(?:decided?|agreed?|settled?)|no decision|undecided|still (?:open|unclear|(?:need|have) to (?:decide|figure|work out))|open (?:question|issue)|(?:decide|discuss|revisit|come back to)\b.{0,40}\b(?:later|next (?:time|week|month|meeting))|(?:park|table|postpone) (?:that|this|it)|leave\b.{0,40}\bopen|to be (?:decided|confirmed))\b/i;
+
+export const DEFINITION =
+  /\b(?:(?:is|are|was|were) (?:called|known as|defined as)|refers? to|we call|the (?:word|term|name) for|stands for|(?:states|says) that|definition)\b|, it's the \w+ (?:\w+ )?(?:of|in|at|between)\b|^(?!(?:this|that|it|there|here|which|what|I|we|you|they|he|she|today)\b)(?:[\w'-]+ ){1,4}(?:(?:is|are) (?:simply |just )?(?:an?|any|the(?! most)|when|what|how)|(?:was|were) (?:an?|everyone|anyone|the)(?: [\w-]+){0,4} (?:that|who|which|whose)|means|meant|measures|describes|(?:happens|occurs) when)\b/i;
+export const EXAMPLE =
+  /\b(?:for (?:example|instance)|an? (?:\w+ )?example)\b|^(?:imagine|suppose|consider|think of|let's say)\b/i;
+
+export const LIKING =
+  /\b(?:(?:I|we|he|she)(?: do| both| really| quite| absolutely)* (?:likes?|loves?|prefers?|liked|loved)|(?:is|'s|are) (?:an? |really |very |so )*(?:lovely|beautiful|gorgeous|ideal|favourite))\b/i;
+
+export const DISLIKE =
+  /\b(?:dislikes?|hates?|(?:do|does|did)(?: not|n't) (?:really )?(?:like|love)|not (?:keen|a fan)|noisy)\b/i;
+
+/** What follows may be conditional, hypothetical, reported or denied. */
+export const SCOPE_OPERATOR =
+  /\b(?:if|unless|when|whether|once|assuming|provided|in case|as (?:long|soon) as|suppose|imagine|maybe|perhaps|either|hope|wish|(?:option|alternative)(?: \w+)? is|says?|said|claim(?:s|ed)|thought|doubt)\b|(?:not|n't|never) (?:think|believe|true|promised?|agreed?)\b/i;

@@ -1,13 +1,13 @@
 import { type DecisionItem, type Scenario, SECOND_MS, splitWords, sumBy } from '@cuemark/domain';
 import { MAX_LIST_LENGTH, toItem } from '../findings';
-import { isPlausible, MIN_CLARITY, startsWithPronoun } from '../text/clarity';
+import { MIN_CLARITY, needsContext } from '../text/clarity';
 import { formatSentence, removeEndPunctuation } from '../text/formatting';
 import { hasRestart } from '../text/restarts';
 import { getNeighbors } from '../text/sentences';
 import { hasTag } from '../text/tokens';
 import { extractStems, isContentWord, removeDuplicates } from '../text/words';
 import { isTransition } from './announcements';
-import { CONDITION, DEFERRAL, HEDGE, NEGATION } from './cues';
+import { CONDITION, DEFERRAL, HEDGE, NEGATION, SCOPE_OPERATOR } from './cues';
 import { extractStatementFeatures, predictProbability } from './features';
 import { getReplies, isAgreement, isRejected } from './replies';
 import { isQuotable, selectSentences, type RankedSentence } from './salience';
@@ -17,11 +17,10 @@ interface ExtractedDecision extends DecisionItem {
   sentence: RankedSentence;
 }
 
-const MIN_SCORE = 0.11;
+const MIN_SCORE = 0.2;
 const NEIGHBOR_WEIGHT = 0.5;
 const NEIGHBORHOOD_MS = 5 * SECOND_MS;
 const MIN_EXPLICIT_CLARITY = 0.2;
-const MAX_TERSE_TOKEN_COUNT = 12;
 const ADVERBS = String.raw`(?:(?:have|has|had|all|both|also|already|just|now|pretty much|\w+ly) )*`;
 const DECLARATION = new RegExp(
   [
@@ -50,7 +49,6 @@ const CONSENT_QUESTION =
   /^(?:(?:is |are )?(?:everyone|everybody|we all|all) (?:happy|okay|fine|agreed)(?: with that)?|agreed)\?$/i;
 const SELECTION = /^(?:keep|use) (?:the|our|everything)\b/;
 const REVERSAL = /\bbut (?:then\b|(?:\w+ ){1,2}changed (?:my|our|their) minds?)/;
-const OWN_DECLARATION = /^we(?:'ve| have)? (?:decided|agreed)\b(?! that)/i;
 const ASSENT = /^(?:okay|ok|yes|sure|fine|perfect|great|alright|all right)[.!]?$/i;
 const MOTION = /^I (?:propose|move)\b/i;
 const MOTION_CARRIED =
@@ -65,24 +63,24 @@ const CONFIRMATION_PREFIX =
   /^(?:(?:agreed|(?:that's|it's) (?:settled|decided|agreed)(?: then)?|scratch that|on second thoughts?)[,:] )+/i;
 // The main clause commits the group ("We want a garden") or specifies its work ("The door has to be red").
 const COMMITMENT = new RegExp(
-  String.raw`^(?:I think(?: that)? |[^,]+, |(?:for|in|on|with) (?:\w+ ){1,4})?(?:${[
+  String.raw`^(?:[^,]+, |(?:for|in|on|with) (?:\w+ ){1,4})?(?:${[
     String.raw`let's`,
-    String.raw`we(?:'d|'ve| would)? ${ADVERBS}(?:will|should|must|(?:have|got) to|do need|want|need|like|use|go|keep|make|take|choose|stick)`,
+    String.raw`we(?:'ve)? ${ADVERBS}(?:will|must|(?:have|got) to|do need|want|need|like|use|go|keep|make|take|choose|stick)`,
     String.raw`we(?:'ll|(?:'re| are) ${ADVERBS}(?:going (?:to|for|with)|looking for|aiming|targeting|using|having|doing|making|keeping))`,
-    String.raw`(?!(?:I|we|you|most|some|people)\b)(?:(?!(?:I|you|it|that|and|so)\b)[\w-]+ ){1,7}(?:should|must|(?:has|have|needs?) to|will|(?:is|are) (?:going|supposed) to)`,
-    String.raw`(?:[\w-]+ ){0,3}(?:aim|target|goal|maximum|minimum|limit|requirement|budget) (?:\w+ ){0,4}(?:is|would be)`,
+    String.raw`(?!(?:I|we|you|most|some|people)\b)(?:(?!(?:I|you|it|that|and|so)\b)[\w-]+ ){1,7}(?:must|(?:has|have|needs?) to|will|(?:is|are) (?:going|supposed) to)`,
+    String.raw`(?:[\w-]+ ){0,3}(?:aim|target|goal|maximum|minimum|limit|requirement|budget) (?:\w+ ){0,4}is`,
   ].join('|')})\b`,
   'i',
 );
 const TENTATIVE =
-  /\b(?:if|either|otherwise|could|decide|decisions?|determine|discuss\w*|consider|explore|see|say|guess|later|presumably|things?|something|hop(?:e|ing)|I expect|I think it will|think (?:about|of)|what|how)\b/i;
+  /\b(?:if|either|otherwise|could|should|would|I think|decide|decisions?|determine|discuss\w*|consider|explore|see|say|guess|later|presumably|things?|something|hop(?:e|ing)|I expect|think (?:about|of)|what|how)\b/i;
 
 function isDeclared({ text, isQuestion }: RankedSentence): boolean {
   const match = DECLARATION.exec(text);
   if (!match || isQuestion || REVERSAL.test(text.slice(match.index))) return false;
   if (/that's final/i.test(match[0])) return true;
   const prefix = text.slice(0, match.index);
-  return ![NEGATION, CONDITION, HEDGE, /\bthought\b/].some((cue) =>
+  return ![NEGATION, CONDITION, HEDGE, SCOPE_OPERATOR].some((cue) =>
     cue.test(/^after\b.*, $/i.test(prefix) ? '' : prefix),
   );
 }
@@ -134,19 +132,10 @@ function isConfirmed(sentences: RankedSentence[], sentence: RankedSentence): boo
   );
 }
 
-/** In spontaneous speech, a sentence that does not parse must be clean, or terse: "We've agreed ten euros each". */
-function isReadableDecision(sentence: RankedSentence): boolean {
-  const { text, tokens, clarity, salience, style, isClean } = sentence;
-  if (clarity < MIN_EXPLICIT_CLARITY) return false;
-  if (style.isFluent) return true;
-  const isTerse =
-    OWN_DECLARATION.test(text) &&
-    tokens.length <= MAX_TERSE_TOKEN_COUNT &&
-    !hasRestart(text, tokens, style.wordCounts);
+function isReadableDecision({ text, clarity, salience, phrases, style }: RankedSentence): boolean {
   return (
-    (clarity >= MIN_CLARITY || ((isClean || isTerse) && isPlausible(sentence))) &&
-    salience > 0 &&
-    !startsWithPronoun(text)
+    clarity >= MIN_EXPLICIT_CLARITY &&
+    (style.isFluent || (salience > 0 && phrases.length > 0 && !hasRestart(text) && !needsContext(text)))
   );
 }
 

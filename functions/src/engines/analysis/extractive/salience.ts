@@ -1,7 +1,6 @@
 import { countOccurrences, SECOND_MS, sumBy } from '@cuemark/domain';
 import type { AnalysisInput } from '../analyzer';
-import { MIN_CLARITY, startsWithPronoun } from '../text/clarity';
-import { hasNonWord } from '../text/restarts';
+import { isGarbled, MIN_CLARITY, needsContext } from '../text/clarity';
 import { buildSentences, type Sentence } from '../text/sentences';
 import { isSmallTalk } from '../text/smallTalk';
 import { hasTag } from '../text/tokens';
@@ -27,6 +26,7 @@ export const SHORT_TRANSCRIPT_SENTENCE_COUNT = 120;
 const MAX_STEM_COUNT = 12;
 const MIN_TOPIC_COUNT = 3;
 const MIN_KEY_STATEMENT_SALIENCE = 0.25;
+const MIN_PASSAGE_CLARITY = 0.25;
 const MAX_SELECTION_SIMILARITY = 0.55;
 // A user adds a marker after hearing something, so the search extends further back than forward.
 const MARKER_LOOKBACK_MS = 20 * SECOND_MS;
@@ -61,9 +61,7 @@ function scoreRelevance(sentence: Sentence, stemCounts: ReadonlyMap<string, numb
   const isOnTopic = phrases.some(({ stems }) =>
     stems.some((stem) => (stemCounts.get(stem) ?? 0) >= MIN_TOPIC_COUNT),
   );
-  return (
-    (NARRATION.test(text) ? 0.3 : 1) * (isOnTopic ? 1 : 0.4) * (hasNonWord(text, style.wordCounts) ? 0.1 : 1)
-  );
+  return (NARRATION.test(text) ? 0.3 : 1) * (isOnTopic ? 1 : 0.4);
 }
 
 export function rankSentences({
@@ -120,7 +118,7 @@ export function isReadable({ clarity }: RankedSentence): boolean {
   return clarity >= MIN_CLARITY;
 }
 
-export function isStatement({
+function isStatement({
   text,
   phrases,
   clarity,
@@ -137,7 +135,17 @@ export function isStatement({
 
 /** Whether `sentence` is understandable without the sentences around it. */
 export function isQuotable(sentence: RankedSentence): boolean {
-  return isStatement(sentence) && !startsWithPronoun(sentence.text);
+  return isStatement(sentence) && !needsContext(sentence.text);
+}
+
+/** Whether `sentence` may be quoted for a cue or a figure in it. Fluent speech needs only its passage to make sense. */
+export function isInformative(sentence: RankedSentence): boolean {
+  return sentence.style.isFluent
+    ? sentence.salience > 0 &&
+        !sentence.isQuestion &&
+        sentence.clarity >= MIN_PASSAGE_CLARITY &&
+        !isGarbled(sentence.text, sentence.style)
+    : isQuotable(sentence);
 }
 
 /** Whether `sentence` is worth listing although it states no decision or task. */

@@ -2,6 +2,7 @@ import { splitWords, type TodoItem } from '@cuemark/domain';
 import { resolveDueDate } from '@cuemark/domain/src/language/dueDate';
 import type { AnalysisInput } from '../analyzer';
 import { mergeSegmentIds, toItem } from '../findings';
+import { isGarbled } from '../text/clarity';
 import { formatSentence } from '../text/formatting';
 import { isSmallTalk } from '../text/smallTalk';
 import { getInfinitive, hasTag } from '../text/tokens';
@@ -57,7 +58,9 @@ function isTodoCandidate({ text, isQuestion, clarity, stems }: RankedSentence): 
 /** A task as an imperative that is addressed to no one: "I'll be sending you the quote" gives "send the quote". */
 function describeTask({ agent, action, clause }: Commitment): string {
   const imperative = action.replace(PROGRESSIVE, (_, gerund: string) => getInfinitive(gerund));
-  if (agent === 'named' || /^be\b/.test(imperative)) return clause;
+  // A leading time phrase moves to the end of `action`, where it would qualify a later clause.
+  const hasLaterClause = action.includes(',') && !clause.includes(action);
+  if (agent === 'named' || hasLaterClause || /^be\b/.test(imperative)) return clause;
   return imperative.replace(RECIPIENT_PRONOUN, '').replace(RETURN_CALL, 'call back');
 }
 
@@ -76,7 +79,9 @@ function mentionsAssignee({ tokens, text }: RankedSentence): boolean {
 function isActionable({ action, agent, clause }: Commitment, sentence: RankedSentence): boolean {
   if (sentence.isQuestion && agent !== 'listener') return false;
   // In spontaneous speech, a verb alone ("Share with you") is seldom a task.
-  if (!sentence.style.isFluent && extractStems(action.replace(/^\S+/, '')).size === 0) return false;
+  const hasDetail =
+    extractStems(action.replace(/^\S+/, '')).size > 0 || /\bto(?:morrow|night)\b/.test(action);
+  if (!sentence.style.isFluent && !hasDetail) return false;
   if (
     agent !== 'speaker' &&
     agent !== 'named' &&
@@ -210,10 +215,7 @@ export function extractTodos(
     );
     if (
       commitments.length === 0 &&
-      ((probability >= MIN_UNPARSED_PROBABILITY &&
-        sentence.syntax === 'complete' &&
-        isReadable(sentence) &&
-        mentionsAssignee(sentence)) ||
+      ((probability >= MIN_UNPARSED_PROBABILITY && isReadable(sentence) && mentionsAssignee(sentence)) ||
         (isQuotable(sentence) && DEADLINE_STATEMENT.test(text)))
     ) {
       todos.push({ ...toItem(sentence), owner: null, dueDate: resolveDueDate(text, input), sentence });
@@ -252,5 +254,12 @@ export function extractTodos(
       else todos.push(...addAntecedent(todo, sentences, todos));
     }
   }
-  return removeRestatements(removeDuplicates(todos.filter(({ text }) => extractStems(text).size > 0)));
+  return removeRestatements(
+    removeDuplicates(
+      todos.filter(
+        ({ text, dueDate, sentence }) =>
+          (dueDate || extractStems(text).size > 0) && !isGarbled(text, sentence.style),
+      ),
+    ),
+  );
 }

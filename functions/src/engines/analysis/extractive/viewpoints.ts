@@ -1,6 +1,7 @@
 import { mergeSegmentIds, toItem, type Ranked, type Viewpoint } from '../findings';
 import { getNeighbors } from '../text/sentences';
 import { CONCERN, NEED, OPINION } from './cues';
+import { quotePassage } from './passages';
 import { isAgreement } from './replies';
 import { isKeyStatement, isQuotable, selectSentences, type RankedSentence } from './salience';
 
@@ -35,7 +36,12 @@ export function extractViewpoints(
         candidates,
         ITEMS_PER_STANCE,
         (sentence) => sentence.salience * (opinions.has(sentence) ? 2 : 1),
-      ).map((sentence) => ({ ...toItem(sentence), speaker, stance, importance: sentence.salience }));
+      ).map((sentence) => ({
+        ...toItem(stance === 'agreement' ? sentence : quotePassage(sentences, sentence)),
+        speaker,
+        stance,
+        importance: sentence.salience,
+      }));
     };
     return [
       ...selectViewpoints(

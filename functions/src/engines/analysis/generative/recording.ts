@@ -58,7 +58,9 @@ function prepareSource(texts: readonly string[], maxTokenCount: number) {
 export async function prepareRecording(model: LanguageModel, input: AnalysisInput): Promise<Recording> {
   const { scenario, recordedAt, timeZone, client } = input;
   const contextTokenCount = await model.getContextTokenCount();
-  const transcript = createTranscriptLines(input.segments);
+  const transcript = createTranscriptLines(
+    input.segments.map((segment) => (segment.isDoubtful ? { ...segment, text: '[unclear]' } : segment)),
+  );
   const namedSpeakers = [...transcript.speakerByCode].filter(
     ([, speaker]) => !UNNAMED_SPEAKER_PATTERN.test(speaker),
   );

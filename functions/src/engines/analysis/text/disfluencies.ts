@@ -16,6 +16,7 @@ const REPLACEMENTS: [RegExp, string][] = [
   [/(?<![\p{L}.-])i(?=[ ']|$)/gu, 'I'],
   // A restarted acronym: "P PDF".
   [/(?<=^| )([B-HJ-Z]) (?=\1[A-Z]+\b)/g, ''],
+  [/(?<![\w-])(to)-(?=morrow|day|night)/gi, '$1'],
   [/\b(g)onna\b/gi, '$1oing to'],
   [/\b(w)anna\b/gi, '$1ant to'],
   [/\b(g)otta\b/gi, '$1ot to'],
@@ -35,7 +36,7 @@ const REPLACEMENTS: [RegExp, string][] = [
   [/(?<=\b(?:is|are|was|be|just|to|it|we|I|you|they|can|and|like)|'s|'re|'m) (?:kind|sort) of\b/gi, ''],
   [/,? ?\b(?:basically|honestly|actually|obviously|literally)\b,?/gi, ''],
   [
-    /(?:, which)?, (?:I think|I guess|I suppose|to be honest|please|of course|hey|so|yeah|okay|(?<!left, )right|also|then|like|but|and)(?=[.,]?$)/gi,
+    /, (?:to be honest|please|of course|hey|so|yeah|okay|(?<!left, )right|also|then|like|but|and)(?=[.,]?$)/gi,
     '',
   ],
   [/,? (?:or something|or whatever|and stuff|and things)(?: like that)?(?=[.,?]|$)/gi, ''],
@@ -46,7 +47,6 @@ const REPLACEMENTS: [RegExp, string][] = [
   ],
   [/(?<=\w)(?<!\b(?:change|matter|kind|type|sort)) of course\b/g, ''],
   [/\b(on|in|for|with|to|of) (?:an?|the) (?=\1 )/g, ''],
-  [/(?<=\w{3})(?<!\b(?:what|that|than|how|way)) I (?:think|guess|suppose)(?=\.?$)/g, ''],
   [/\b(?:an?|the),? (?=(?:an?|the|our|your|this) )/g, ''],
   [
     /(?<=\b(?:need|want|have|use|is|for|with) )a(?= (?!one|once|eu|and|also|after|instead)[aeio]\w{4})/g,

@@ -35,13 +35,6 @@ export function truncateAtWord(text: string, maxLength: number): string {
   return `${removeEndPunctuation(prefix)}…`;
 }
 
-/** Drops a trailing reason or relative clause if that meets `maxLength`, and truncates otherwise. */
-export function shortenSentence(text: string, maxLength: number): string {
-  if (text.length <= maxLength) return text;
-  const mainClause = /^(.{25,}?)(?:,? (?:because|so that)|, (?:which|so|and|since)|;) /.exec(text)?.[1];
-  return truncateAtWord(mainClause ? formatSentence(mainClause) : text, maxLength);
-}
-
 export const MAX_TITLE_LENGTH = 60;
 
 export function removeArticles(subject: string): string {

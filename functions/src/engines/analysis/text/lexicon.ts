@@ -25,5 +25,5 @@ export const TASK_VERBS = createWordSet(`
   apply arrange book bring buy call cancel chase circulate collect compile complete confirm contact
   deliver deploy distribute draft e-mail email file finalise finalize fix follow forward hire install
   interview investigate invite invoice mail message notify order organise organize pay phone post prepare
-  print publish reach refund register renew repair reply reschedule research reserve review revise rewrite
-  schedule send share sign study submit text transfer update upload verify`);
+  print publish reach read refund register renew repair reply reschedule research reserve review revise rewrite
+  ring schedule send share sign study submit text transfer update upload verify`);

@@ -1,5 +1,4 @@
 import { FREQUENCY_LEVEL_BY_WORD } from '../../common/englishDictionary';
-import { getLexiconTags, type Token } from './tokens';
 import { isContentWord } from './words';
 
 const TRUNCATED_WORD = /(?<=^| )(?:([a-z]{3,})-? (?=\1[a-z])|(?:th|wh|sh) )/g;
@@ -14,42 +13,36 @@ const REPEATED_PHRASE = /\b(\w+ \w+ \w+) (?:(?!(?:and|or|but|than) )\w+ ){1,3}\1
 const ABANDONED_PHRASE =
   /\b(?:an?|the|our|your|my)(?:,| (?:I|we|they|it|so|and|but|because|if|is|for|of|with|that)(?![\w-]))|\b(?:to|of|is,|will|should|could|would|can|I|we),? (?:I|we|they|it's|that's)\b|\b(?:I|we|will|should|could|would) (?:an?|the)\b|[\w,] (?:oh|yeah)\b/i;
 
+// What remains of a word that was broken off: "we f need".
+const WORD_FRAGMENT = /(?:^| )(?:[b-hj-z]|[bcdfgpstw][hlrt])(?=[ ,])/;
+
 export function hasAbandonedPhrase(text: string): boolean {
-  // "Plan A is" has no article.
-  return ABANDONED_PHRASE.test(text.replace(/ A\b/g, ' B'));
+  // "Plan A is" has no article, and a question may open with "Should we".
+  return ABANDONED_PHRASE.test(
+    text.replace(/ A\b/g, ' B').replace(/\b(?:will|should|could|would)\b(?=.*\?$)/gi, 'do'),
+  );
+}
+
+/** Whether spontaneous speech still holds a false start. In fluent speech, words are repeated on purpose. */
+export function hasRestart(text: string): boolean {
+  return (
+    hasAbandonedPhrase(text) ||
+    [REPEATED_WORDS, REPEATED_PHRASE, WORD_FRAGMENT].some((pattern) => pattern.test(text))
+  );
 }
 
 function isUnknownWord(word: string): boolean {
-  return isContentWord(word) && !getLexiconTags(word);
+  return isContentWord(word) && !FREQUENCY_LEVEL_BY_WORD.has(word);
 }
 
 /** A word that is in no dictionary and occurs once is more often a recognition error than jargon. */
 export function hasNonWord(text: string, wordCounts: ReadonlyMap<string, number>): boolean {
   return (text.match(/(?<=^| )[a-z]+(?=[ ,.?]|$)/g) ?? []).some(
-    (word) => wordCounts.get(word) === 1 && isUnknownWord(word) && !FREQUENCY_LEVEL_BY_WORD.has(word),
+    (word) => wordCounts.get(word) === 1 && isUnknownWord(word),
   );
 }
 
 /** Removes a word that the speaker broke off and said again: "the irrig irrigation pump". */
 export function removeTruncatedWords(text: string): string {
   return text.replace(TRUNCATED_WORD, (match, word?: string) => (word && !isUnknownWord(word) ? match : ''));
-}
-
-/** Whether a restart remains that parses by accident, as a word fragment does in a compound noun. */
-export function hasRestart(text: string, tokens: Token[], wordCounts: ReadonlyMap<string, number>): boolean {
-  const isWordFragment = ({ text: word, separator }: Token, index: number) => {
-    if (!/^[a-z]{2,}$/.test(word) || separator === '-' || !isUnknownWord(word)) return false;
-    const isRestarted = tokens
-      .slice(index + 1, index + 5)
-      .some((next) => next.word.startsWith(word) && next.word.length > word.length + 2);
-    if (word.length === 2 || isRestarted) return true;
-    return (
-      wordCounts.get(word) === 1 &&
-      (!/[aeiouy]/.test(word) ||
-        tokens
-          .slice(index + 1, index + 3)
-          .some((next) => next.word.startsWith(word.slice(0, Math.max(2, word.length - 4)))))
-    );
-  };
-  return REPEATED_WORDS.test(text) || REPEATED_PHRASE.test(text) || tokens.some(isWordFragment);
 }

@@ -11,7 +11,8 @@ const VALUE_KIND_PATTERNS = VALUE_KINDS.map((words) => new RegExp(String.raw`\b(
 const VALUE_WORD = String.raw`(?:${VALUE_KINDS.join('|')})(?![\w'])`;
 const VALUE = `(?:(?:the|next|this) )?${VALUE_WORD}(?:[ -](?:of |(?<=(?:hundred|thousand) )and )?${VALUE_WORD}){0,6}`;
 const PREPOSITION = '(?:by|on|at|in|to|for|before|until) ';
-const MARKER = '[,.] (?:(?:no|oh|actually),? )?(?:(?:sorry|I meant?|no,? wait|make that|or rather),? ){1,2}';
+const MARKER =
+  '[,.] (?:(?:no|oh|actually),? )?(?:(?:sorry|I meant?|no,? wait|make that|or rather),? ){1,2}(?:no, )?';
 const HAS_MARKER = new RegExp(MARKER, 'i');
 // The new value must end its phrase: in "Sorry, Monday is a holiday" it starts another statement.
 const PHRASE_END = String.raw`(?:[,.?!](?!\d)|$| (?:and|but|so|because) | ${PREPOSITION})`;

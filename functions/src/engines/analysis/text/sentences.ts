@@ -1,17 +1,16 @@
 import { countOccurrences, splitWords, type TranscriptSegment } from '@cuemark/domain';
 import { isEnglishTranscript } from '../../common/isEnglishTranscript';
 import { scoreClarity, type SpeechStyle } from './clarity';
-import { splitClauses, type Clause, type Syntax } from './clauses';
 import { removeLeadIn } from './disfluencies';
 import { formatSentence, removeEndPunctuation } from './formatting';
-import { hasAbandonedPhrase, hasRestart, removeTruncatedWords } from './restarts';
+import { hasRestart, removeTruncatedWords } from './restarts';
 import { isProcedural } from './smallTalk';
 import { extractNounPhrases, tagTokens, type NounPhrase, type Token } from './tokens';
-import { buildUtterances, locateClause, type Utterance } from './utterances';
+import { buildUtterances, hasIncompleteEnd, type Utterance } from './utterances';
 import { extractStems } from './words';
 
-/** `text` is the display form: capitalised, punctuated and without its lead-in. */
-export interface Sentence extends Omit<Utterance, 'sources' | 'isPunctuated'> {
+/** A whole sentence. `text` is its display form: capitalised, punctuated and without its lead-in. */
+export interface Sentence extends Utterance {
   index: number;
   /** With the lead-in ("Okay, so", "Yes,"), which signals topic changes and replies. */
   spokenText: string;
@@ -20,83 +19,64 @@ export interface Sentence extends Omit<Utterance, 'sources' | 'isPunctuated'> {
   phrases: NounPhrase[];
   isQuestion: boolean;
   isProcedural: boolean;
-  /** Short and said without a disfluency, so an explicit decision or task in it is kept even if it does not parse. */
-  isClean: boolean;
-  syntax: Syntax;
+  /** Number of fillers and repeated words that were removed. */
+  disfluencyCount: number;
   style: SpeechStyle;
   clarity: number;
 }
 
-const MAX_FLUENT_FAILURE_SHARE = 0.25;
+const MAX_DISFLUENT_SHARE = 0.25;
 // A few sentences are too small a sample to call a transcript disfluent.
-const FLUENT_FAILURE_ALLOWANCE = 3;
-const MAX_CLEAN_TOKEN_COUNT = 18;
-const RUN_ON_TOKEN_COUNT = 30;
+const DISFLUENT_SENTENCE_ALLOWANCE = 3;
 const INVERTED_START =
-  /^(?:(?:what|which|how|when|where|who|why)(?: \w+)? )?(?:do|does|did|can|could|would|should|shall|will|is|are|have|has)(?:n't)? (?:I|we|you|they|there|he|she)\b/i;
-const TRAILING_CONJUNCTION = /(?:,? (?:and|but|or|because|and so|and then)){1,3}[.,]?$/;
+  /^(?:(?:what|which|how|when|where|who|why)(?: \w+)? )?(?:do|does|did|can|could|would|should|shall|will|is|are|have|has)(?:n't)? (?:I|we|you|they|there|he|she|anyone)\b/i;
+const TRAILING_CONJUNCTION = /(?:,? (?:and|and so|and then)){1,3}[.,]?$/;
 
-function splitUtterance(utterance: Utterance, isEnglish: boolean) {
-  const body = isEnglish ? removeLeadIn(utterance.text).replace(TRAILING_CONJUNCTION, '') : utterance.text;
-  const text = formatSentence(isEnglish ? removeTruncatedWords(body) : body);
-  const bodyOffset = utterance.text.indexOf(body);
-  const tokens = isEnglish && text ? tagTokens(text) : [];
-  const isPunctuated = utterance.isPunctuated && (tokens.length < RUN_ON_TOKEN_COUNT || text.includes(','));
-  const clauses: Clause[] =
-    tokens.length > 0
-      ? splitClauses(text, tokens, isPunctuated)
-      : [{ text, leadIn: '', tokens, syntax: 'fragment' }];
-  return clauses.map((clause, index) => {
-    const spokenPrefix = index === 0 ? utterance.text.slice(0, bodyOffset) : clause.leadIn;
-    const share = clause.tokens.length / tokens.length || 1;
-    return {
-      ...clause,
-      ...locateClause(utterance, index === 0 ? 0 : (clause.tokens[0]?.offset ?? 0) + bodyOffset),
-      speaker: utterance.speaker,
-      endMs: utterance.endMs,
-      text: formatSentence(
-        INVERTED_START.test(clause.text) ? `${removeEndPunctuation(clause.text)}?` : clause.text,
-      ),
-      spokenText: clauses.length === 1 ? utterance.text : spokenPrefix + clause.text,
-      spokenWordCount: Math.round(utterance.spokenWordCount * share),
-    };
-  });
+function formatEnglishSentence(spokenText: string): string {
+  const text = removeTruncatedWords(removeLeadIn(spokenText).replace(TRAILING_CONJUNCTION, ''));
+  return formatSentence(INVERTED_START.test(text) ? `${removeEndPunctuation(text)}?` : text);
 }
 
-function measureSpeechStyle(clauses: Clause[]): SpeechStyle {
-  const statements = clauses.filter(({ text, tokens }) => tokens.length >= 6 && !text.endsWith('?'));
-  const failureCount = statements.filter(({ syntax }) => syntax !== 'complete').length;
-  const isMostlyFragments = failureCount > Math.max(FLUENT_FAILURE_ALLOWANCE, statements.length / 2);
+/** A sentence that the recogniser doubts becomes empty, so that its neighbours do not become adjacent. */
+function parseUtterance({ isDoubtful, ...utterance }: Utterance, isEnglish: boolean) {
+  const spokenText = isDoubtful ? '' : utterance.text;
+  const text = isEnglish ? formatEnglishSentence(spokenText) : formatSentence(spokenText);
   return {
-    isFluent:
-      !isMostlyFragments &&
-      failureCount <= FLUENT_FAILURE_ALLOWANCE + MAX_FLUENT_FAILURE_SHARE * statements.length,
-    wordCounts: countOccurrences(clauses.flatMap(({ tokens }) => tokens.map(({ word }) => word))),
+    ...utterance,
+    text,
+    spokenText,
+    tokens: isEnglish && text ? tagTokens(text) : [],
+    disfluencyCount: Math.max(0, utterance.spokenWordCount - splitWords(utterance.text).length),
   };
 }
 
-/** The grammar rules are English; in another language every sentence is quoted unchanged and untagged. */
+function measureSpeechStyle(sentences: ReturnType<typeof parseUtterance>[]): SpeechStyle {
+  const statements = sentences.filter(({ tokens }) => tokens.length >= 6);
+  const disfluentCount = statements.filter(
+    ({ text, disfluencyCount }) => disfluencyCount > 0 || hasRestart(text) || hasIncompleteEnd(text),
+  ).length;
+  return {
+    isFluent: disfluentCount <= DISFLUENT_SENTENCE_ALLOWANCE + MAX_DISFLUENT_SHARE * statements.length,
+    wordCounts: countOccurrences(sentences.flatMap(({ tokens }) => tokens.map(({ word }) => word))),
+  };
+}
+
+/** The rules are English; in another language every sentence is quoted unchanged and untagged. */
 export function buildSentences(segments: TranscriptSegment[]): Sentence[] {
   const isEnglish = isEnglishTranscript(segments);
-  const clauses = buildUtterances(segments, isEnglish).flatMap((utterance) =>
-    splitUtterance(utterance, isEnglish),
+  const sentences = buildUtterances(segments, isEnglish).map((utterance) =>
+    parseUtterance(utterance, isEnglish),
   );
-  const style = measureSpeechStyle(clauses);
-  return clauses.map((clause, index) => ({
-    ...clause,
+  const style = measureSpeechStyle(sentences);
+  return sentences.map((sentence, index) => ({
+    ...sentence,
     index,
-    stems: extractStems(clause.text),
-    phrases: extractNounPhrases(clause.tokens),
-    isQuestion: /[?？]$/.test(clause.text),
-    isClean:
-      clause.tokens.length <= MAX_CLEAN_TOKEN_COUNT &&
-      !/,.*,/.test(clause.text) &&
-      clause.spokenWordCount <= splitWords(clause.spokenText).length &&
-      !hasAbandonedPhrase(clause.text) &&
-      !hasRestart(clause.text, clause.tokens, style.wordCounts),
-    isProcedural: isProcedural(clause.text),
+    stems: extractStems(sentence.text),
+    phrases: extractNounPhrases(sentence.tokens),
+    isQuestion: /[?？]$/.test(sentence.text),
+    isProcedural: isProcedural(sentence.text),
     style,
-    clarity: isEnglish ? scoreClarity(clause, style) : Math.min(1, splitWords(clause.text).length / 8),
+    clarity: isEnglish ? scoreClarity(sentence, style) : Math.min(1, splitWords(sentence.text).length / 8),
   }));
 }
 

@@ -8,8 +8,6 @@ export interface Token {
   word: string;
   /** Part-of-speech tags as compromise names them. */
   tags: ReadonlySet<string>;
-  /** The word's tags out of context, such as "Noun|Verb"; empty for a word that the tagger does not know. */
-  lexiconTags: string;
   /** Index of the token's first character in the tagged text. */
   offset: number;
   /** Whitespace and punctuation after the token. */
@@ -26,17 +24,6 @@ export interface NounPhrase {
 
 const MAX_PHRASE_WORD_COUNT = 3;
 
-const { one, two } = nlp.model() as {
-  one: { lexicon: Record<string, string | string[]> };
-  two: { switches: Record<string, string> };
-};
-
-export function getLexiconTags(word: string): string {
-  return [two.switches, one.lexicon]
-    .flatMap((entries) => (Object.hasOwn(entries, word) ? entries[word] : []))
-    .join('|');
-}
-
 export function tagTokens(text: string): Token[] {
   let nextOffset = 0;
   return nlp(text)
@@ -49,7 +36,6 @@ export function tagTokens(text: string): Token[] {
         text: term.text,
         word,
         tags: term.tags ?? new Set(),
-        lexiconTags: getLexiconTags(word),
         offset,
         separator: term.post,
       };
@@ -62,6 +48,11 @@ export function getInfinitive(gerund: string): string {
 
 export function hasTag(token: Token | undefined, ...tags: string[]): boolean {
   return tags.some((tag) => token?.tags.has(tag));
+}
+
+export function isPastTense(tokens: Token[]): boolean {
+  const firstVerb = tokens.find((token) => hasTag(token, 'Verb'));
+  return hasTag(firstVerb, 'PastTense') || /^(?:got|had|was|were)$/.test(firstVerb?.word ?? '');
 }
 
 export function isRoleNoun(token: Token | undefined): boolean {

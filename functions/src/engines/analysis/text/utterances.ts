@@ -18,10 +18,6 @@ export interface Utterance extends AiItem {
   endMs: number;
   /** Word count before disfluencies were removed. */
   spokenWordCount: number;
-  /** Whether the transcript marks the ends of its sentences. */
-  isPunctuated: boolean;
-  /** The joined segments, each with the index in `text` at which its words begin. */
-  sources: { id: string; startMs: number; offset: number }[];
 }
 
 const MAX_JOIN_GAP_MS = 3000;
@@ -30,7 +26,6 @@ const MAX_JOINED_SEGMENT_COUNT = 6;
 const MAX_FRAGMENT_LENGTH = 400;
 const MIN_CLAUSE_WORD_COUNT = 5;
 
-const CLAUSE_BOUNDARY = /(?<=.{40},) (?=(?:and|but|so) (?:then |also )?(?:I|we|you|it|they|there|the)\b)/;
 const RETRACTION = '(?:(?:scratch|scrap|forget) that|never ?mind)';
 // A retraction becomes a sentence of its own, which separates the withdrawn clause from its replacement.
 const RETRACTION_BOUNDARY = new RegExp(
@@ -57,10 +52,7 @@ export function hasIncompleteEnd(text: string): boolean {
 function splitFragments(text: string): string[] {
   return splitSentences(text.replace(/\s+/g, ' '), Infinity)
     .flatMap((sentence) => sentence.split(RETRACTION_BOUNDARY))
-    .flatMap((sentence) =>
-      sentence.length > MAX_FRAGMENT_LENGTH ? sentence.split(CLAUSE_BOUNDARY) : sentence,
-    )
-    .flatMap((clause) => splitAtLength(clause, MAX_FRAGMENT_LENGTH));
+    .flatMap((sentence) => splitAtLength(sentence, MAX_FRAGMENT_LENGTH));
 }
 
 function isWithinJoinLimits(previous: Utterance, next: Utterance): boolean {
@@ -112,26 +104,12 @@ function joinSentences(previous: Utterance, next: Utterance, isPunctuated: boole
     : null;
 }
 
-/** The evidence of the clause that begins at `offset` in the utterance's text. */
-export function locateClause({ sources, startMs }: Utterance, offset: number): Omit<AiItem, 'text'> {
-  const clauseSources = sources.slice(
-    Math.max(
-      0,
-      sources.findLastIndex((source) => source.offset <= offset),
-    ),
-  );
-  return {
-    startMs: clauseSources[0]?.startMs ?? startMs,
-    segmentIds: [...new Set(clauseSources.map(({ id }) => id))],
-  };
-}
-
 /** Splits and joins segments into sentences. Another speaker's interjection does not end a sentence. */
 export function buildUtterances(segments: TranscriptSegment[], isEnglish: boolean): Utterance[] {
   const isPunctuated = segments.filter(({ text }) => /[.?!。]/.test(text)).length > segments.length / 10;
   const utterances: Utterance[] = [];
   const lastBySpeaker = new Map<string, Utterance>();
-  for (const { id, speaker, startMs, endMs, text } of sortByTime(segments)) {
+  for (const { id, speaker, startMs, endMs, text, isDoubtful } of sortByTime(segments)) {
     splitFragments(text).forEach((fragment, fragmentIndex) => {
       const utterance = {
         text: isEnglish ? removeDisfluencies(fragment) : fragment.trim(),
@@ -140,18 +118,18 @@ export function buildUtterances(segments: TranscriptSegment[], isEnglish: boolea
         endMs,
         segmentIds: [id],
         spokenWordCount: splitWords(fragment).length,
-        isPunctuated,
-        sources: [{ id, startMs, offset: 0 }],
+        isDoubtful,
       };
       if (!/[\p{L}\p{N}]/u.test(utterance.text)) return;
       const previous = lastBySpeaker.get(speaker);
       const joinedText =
         previous &&
+        (isEnglish || !endsSentence(previous.text)) &&
         isWithinJoinLimits(previous, utterance) &&
         (amendSentence(previous.text, fragment.trim()) ??
           (fragmentIndex === 0 && joinSentences(previous, utterance, isPunctuated)));
       if (joinedText) {
-        previous.sources.push({ id, startMs, offset: previous.text.length - 1 });
+        previous.isDoubtful ??= isDoubtful;
         previous.text = isEnglish ? removeDisfluencies(joinedText) : joinedText;
         previous.endMs = endMs;
         if (!previous.segmentIds.includes(id)) previous.segmentIds.push(id);

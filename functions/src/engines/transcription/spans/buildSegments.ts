@@ -17,10 +17,11 @@ export function buildSegments(
   phrases: Phrase[],
   speakerIndexes: number[],
   durationMs: number,
+  minConfidence = -Infinity,
 ): TranscriptSegment[] {
   const words = phrases.flatMap((phrase, index) => {
     const speaker = `Speaker ${speakerIndexes[index]! + 1}`;
-    return phrase.words.map((word) => ({ ...word, speaker }));
+    return phrase.words.map((word) => ({ ...word, speaker, confidence: phrase.confidence ?? 0 }));
   });
   const sentences = splitWhere(
     words,
@@ -39,12 +40,14 @@ export function buildSegments(
       durationMs,
       Math.max(startMs, range.endMs, Math.min(range.endMs + PADDING_MS, nextStartMs)),
     );
+    const meanConfidence = sentence.reduce((sum, { confidence }) => sum + confidence, 0) / sentence.length;
     return {
       id: `s${index}`,
       speaker: sentence[0]!.speaker,
       startMs,
       endMs,
       text: joinWords(sentence),
+      ...(meanConfidence < minConfidence && { isDoubtful: true }),
     };
   });
 }

@@ -7,14 +7,16 @@ interface ConfidenceLimits {
   recording: number;
   /** Below this, the decoder was guessing at a cough, a laugh or music. */
   utterance: number;
+  /** Below this mean, a segment stays in the transcript but is marked `isDoubtful`. */
+  segment: number;
 }
 
-const NO_LIMITS: ConfidenceLimits = { recording: -Infinity, utterance: -Infinity };
-const CONFIDENCE_LIMITS: Record<SpeechModelKind, ConfidenceLimits> = {
+const NO_LIMITS: ConfidenceLimits = { recording: -Infinity, utterance: -Infinity, segment: -Infinity };
+export const CONFIDENCE_LIMITS: Record<SpeechModelKind, ConfidenceLimits> = {
   // English meetings and calls average -0.1 to -0.45; other languages forced into English -0.6 to -1.3.
-  moonshine: { recording: -0.62, utterance: -1.1 },
+  moonshine: { recording: -0.62, utterance: -1.1, segment: -0.4 },
   // Not fitted to trained weights, so low enough to keep unclear speech: probabilities of 0.37 and 0.17.
-  transducer: { recording: -1, utterance: -1.8 },
+  transducer: { recording: -1, utterance: -1.8, segment: -1 },
   senseVoice: NO_LIMITS,
   whisper: NO_LIMITS,
 };

@@ -1,0 +1,65 @@
+import { type AiItem, countOccurrences, type MindMapNode, type TranscriptSegment } from '@cuemark/domain';
+import { isEnglishTranscript } from '../common/isEnglishTranscript';
+import { type Findings, sortByTime, toItem, UNTITLED } from './findings';
+import { capitalizeFirst } from './text/formatting';
+import { extractNounPhrases, tagTokens } from './text/tokens';
+import { extractStems } from './text/words';
+
+const MAX_KEYWORDS_PER_TOPIC = 6;
+
+/** The compound, or else the recurring noun, whose words the recording uses most. */
+function findKeyword(text: string, stemCounts: ReadonlyMap<string, number>): string | undefined {
+  const countMentions = (stems: string[]) => Math.max(...stems.map((stem) => stemCounts.get(stem) ?? 0));
+  return (
+    extractNounPhrases(tagTokens(text))
+      // A plural before another word is a verb that the tagger misread: "policy covers theft".
+      .filter(
+        (phrase) =>
+          !/[^su]s /.test(phrase.text) && (phrase.stems.length > 1 || countMentions(phrase.stems) > 1),
+      )
+      .sort(
+        (left, right) =>
+          right.stems.length - left.stems.length || countMentions(right.stems) - countMentions(left.stems),
+      )[0]?.text
+  );
+}
+
+/** An index of the recording: its topics, and under each the things that were discussed, as keywords. */
+export function buildMindMap(
+  { title, chapters, decisions, todos, sections }: Findings,
+  segments: TranscriptSegment[],
+): MindMapNode {
+  const [firstSegment] = sortByTime(segments);
+  if (!firstSegment) throw new RangeError('segments must contain at least 1 segment, received 0');
+  const points: AiItem[] = [
+    ...decisions,
+    ...sections.flatMap(({ items }) => items),
+    ...todos,
+    ...chapters.flatMap(({ keyPoints }) => keyPoints),
+  ];
+  // The tagger is English, so a point in another language is its own label.
+  const isEnglish = isEnglishTranscript(points);
+  const stemCounts = countOccurrences(segments.flatMap(({ text }) => [...extractStems(text)]));
+  const usedLabels = new Set([title, ...chapters.map(({ text }) => text)]);
+  const branches = chapters.map((chapter, index) => {
+    const endMs = chapters[index + 1]?.startMs ?? Infinity;
+    const children: MindMapNode[] = [];
+    for (const point of points.filter(({ startMs }) => startMs >= chapter.startMs && startMs < endMs)) {
+      if (children.length === MAX_KEYWORDS_PER_TOPIC) break;
+      const text = capitalizeFirst((isEnglish ? findKeyword(point.text, stemCounts) : point.text) ?? '');
+      if (text && !usedLabels.has(text)) children.push({ ...toItem(point), text, children: [] });
+      usedLabels.add(text);
+    }
+    const isPartOfSibling = ({ text }: AiItem) =>
+      children.some(
+        (sibling) => sibling.text !== text && sibling.text.toLowerCase().includes(text.toLowerCase()),
+      );
+    return { ...toItem(chapter), children: sortByTime(children.filter((child) => !isPartOfSibling(child))) };
+  });
+  return {
+    text: title ?? UNTITLED,
+    startMs: firstSegment.startMs,
+    segmentIds: [firstSegment.id],
+    children: branches.length > 1 ? branches : (branches[0]?.children ?? []),
+  };
+}

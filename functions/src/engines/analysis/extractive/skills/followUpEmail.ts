@@ -1,0 +1,50 @@
+import { type AiItem, type SkillItem, toCalendarDate, type TodoItem } from '@cuemark/domain';
+import type { AnalysisInput } from '../../analyzer';
+import { compactSections, type Findings, toItem } from '../../findings';
+import type { SectionHeading } from '../../summarySections';
+import { describeTodo, formatCalendarDate } from './report';
+
+const NOTED_HEADINGS: string[] = ['Needs', 'Budget and timing'] satisfies SectionHeading[];
+
+/** Quotation marks keep a speaker's "I" and "we" from reading as the sender's. */
+const addQuotationMarks = (item: AiItem) => ({
+  ...toItem(item),
+  text: item.speaker ? item.text.replace(/^(“.*?” — )?(.*)$/, '$1“$2”') : item.text,
+});
+
+/** A fixed letter around the note's results; empty when there are none to report. */
+export function buildFollowUpEmail(
+  findings: Findings,
+  input: AnalysisInput,
+): { heading: string; items: SkillItem[] }[] {
+  const { client, authorName, recordedAt, timeZone } = input;
+  const { sections } = input.summary ?? findings;
+  const decisions: AiItem[] = input.decisions ?? findings.decisions;
+  const todos: TodoItem[] = input.todos ?? findings.todos;
+  const notedItems = sections.flatMap(({ heading, items }) =>
+    NOTED_HEADINGS.includes(heading) ? items : [],
+  );
+  const body = compactSections([
+    { heading: 'What I noted', items: notedItems.map(addQuotationMarks) },
+    { heading: 'What we agreed', items: decisions.map(addQuotationMarks) },
+    { heading: 'Next steps', items: todos.map(describeTodo) },
+    { heading: 'Still open', items: findings.openIssues.map(addQuotationMarks) },
+  ]);
+  const segmentIds = body[0]?.items[0]?.segmentIds;
+  if (!segmentIds) return [];
+  const createParagraphs = (...texts: string[]) => ({
+    heading: '',
+    items: texts
+      .filter(Boolean)
+      .map((text): SkillItem => ({ text, startMs: 0, segmentIds, isUncited: true })),
+  });
+  const date = formatCalendarDate(toCalendarDate(recordedAt, timeZone));
+  return [
+    createParagraphs(
+      client ? `Hello ${client.name},` : 'Hello,',
+      `Thank you for your time on ${date}. Here are my notes.`,
+    ),
+    ...body,
+    createParagraphs('Please let me know if I missed anything.', 'Best regards,', authorName ?? ''),
+  ];
+}

@@ -1,0 +1,86 @@
+import type { AiItem, SkillSection, TodoItem } from '@cuemark/domain';
+import type { AnalysisInput } from '../../analyzer';
+import { toItem, toQuotation } from '../../findings';
+import { removeEndPunctuation } from '../../text/formatting';
+import { listNames } from '../mentions';
+import { extractOutcomes } from '../outcomes';
+import { createQuoter } from '../passages';
+import { isInformative, isReadable, type RankedSentence, selectSentences } from '../salience';
+import { searchSentences, SENTENCE_TEST_BY_TOPIC } from './topics';
+
+export type ReportItem = AiItem & { heading: string; todo?: TodoItem };
+
+const MAX_PASSAGES_PER_SECTION = 8;
+const SPEAKER_LABEL = /^Speaker \d+$/;
+const dateFormat = new Intl.DateTimeFormat('en-GB', {
+  weekday: 'long',
+  day: 'numeric',
+  month: 'long',
+  timeZone: 'UTC',
+});
+
+export const formatCalendarDate = (date: string) => dateFormat.format(new Date(date));
+
+/** A to-do for a reader outside the app, to whom "tomorrow" and "Speaker 2" mean nothing. */
+export function describeTodo({ owner, dueDate, ...item }: TodoItem): AiItem {
+  const name = owner && !SPEAKER_LABEL.test(owner) && !item.text.includes(owner) ? `${owner}: ` : '';
+  const text = dueDate
+    ? `${removeEndPunctuation(item.text)} — due ${formatCalendarDate(dueDate)}.`
+    : item.text;
+  return { ...toItem(item), text: name + text };
+}
+
+/** Fills each of `sections` from the note's results or with passages. Nothing is listed twice. */
+export function collectReportItems(
+  sentences: RankedSentence[],
+  input: AnalysisInput,
+  sections: readonly SkillSection[],
+): ReportItem[] {
+  const { decisions, todos } = extractOutcomes(sentences, input);
+  const hasTopic = (name: SkillSection['topic']) => sections.some(({ topic }) => topic === name);
+  const listedSentences = new Set(
+    [...(hasTopic('decisions') ? decisions : []), ...(hasTopic('todos') ? todos : [])].map(
+      ({ sentence }) => sentence,
+    ),
+  );
+  const datedSentences = new Set(todos.filter(({ dueDate }) => dueDate).map(({ sentence }) => sentence));
+  const candidates = sentences.filter(
+    (sentence) =>
+      !listedSentences.has(sentence) &&
+      (isInformative(sentence) ||
+        datedSentences.has(sentence) ||
+        (isReadable(sentence) && sentence.salience > 0)),
+  );
+  const quoteSentences = createQuoter(sentences);
+
+  function findItems({ topic, keywords }: SkillSection): Omit<ReportItem, 'heading'>[] {
+    if (topic === 'decisions') return (input.decisions ?? decisions).map(toQuotation);
+    if (topic === 'todos') return (input.todos ?? todos).map((todo) => ({ ...describeTodo(todo), todo }));
+    if (topic === 'names') return listNames(sentences);
+    const matches = (keywords ? searchSentences(candidates, keywords) : candidates).filter((sentence) =>
+      topic
+        ? SENTENCE_TEST_BY_TOPIC[topic](sentence, sentences) ||
+          ((topic === 'dates' || topic === 'deadlines') && datedSentences.has(sentence))
+        : !sentence.isQuestion,
+    );
+    return quoteSentences(selectSentences(matches, MAX_PASSAGES_PER_SECTION));
+  }
+  return sections.flatMap((section) =>
+    findItems(section).map((item) => ({ ...item, heading: section.heading })),
+  );
+}
+
+export function buildTable(items: ReportItem[]) {
+  const hasTodos = items.some(({ todo }) => todo);
+  const columns = ['Topic', hasTodos ? 'Who' : 'Speaker', 'What was said', ...(hasTodos ? ['Due'] : [])];
+  const rows = items.map(({ todo, heading, ...item }) => ({
+    ...toQuotation(item),
+    cells: [
+      heading,
+      todo?.owner ?? item.speaker ?? '',
+      todo?.text ?? item.text,
+      todo?.dueDate ? formatCalendarDate(todo.dueDate) : '',
+    ].slice(0, columns.length),
+  }));
+  return { columns, rows };
+}
