@@ -1,4 +1,5 @@
 import { indexedDBLocalPersistence } from 'firebase/auth';
+import { createFontReader } from '../../src/platform/createFontReader';
 import { createSystemAdapters } from '../../src/platform/systemAdapters';
 import { createBrowserAudioCapture } from './browserAudioCapture';
 import { createBrowserReminders } from './browserReminders';
@@ -41,6 +42,7 @@ export async function createBrowserAdapters() {
     ui: browserUiAdapters,
     // The browser's picker and downloads make no copies.
     removeTemporaryFiles: async () => undefined,
+    readFont: createFontReader(async (uri) => new Uint8Array(await (await fetch(uri)).arrayBuffer())),
     authPersistence: indexedDBLocalPersistence,
   };
 }

@@ -1,15 +1,19 @@
+import { File } from 'expo-file-system';
 import { createAuthPersistence } from './authPersistence';
 import { createBlePlxTransport } from './blePlxTransport';
+import { createFontReader } from './createFontReader';
 import { createYieldingFileStore } from './createYieldingFileStore';
 import { createExpoAudioCapture } from './expoAudioCapture';
 import { expoFileStore } from './expoFileStore';
 import { createExpoReminders } from './expoReminders';
 import { expoSharing } from './expoSharing';
+import { installTextDecoder } from './installTextDecoder';
 import { phoneUiAdapters } from './phoneUiAdapters';
 import { removeTemporaryFiles } from './removeTemporaryFiles';
 import { createSystemAdapters } from './systemAdapters';
 
 export function createPhoneAdapters() {
+  installTextDecoder();
   const files = createYieldingFileStore(expoFileStore);
   return {
     ...createSystemAdapters(),
@@ -20,6 +24,7 @@ export function createPhoneAdapters() {
     sharing: expoSharing,
     ui: phoneUiAdapters,
     removeTemporaryFiles,
+    readFont: createFontReader((uri) => new File(uri).bytes()),
     authPersistence: createAuthPersistence(),
   };
 }

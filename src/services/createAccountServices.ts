@@ -1,3 +1,4 @@
+import { createDocumentSharing } from '../documents';
 import { runInBackground } from '../utils/logError';
 import type { AccountContext } from './accountContext';
 import { createAssistantServices } from './assistantServices';
@@ -19,7 +20,8 @@ export function createAccountServices(context: AccountContext) {
   const withMedia = { ...withOrganizations, ...createMediaServices(withOrganizations) };
   const withProcessing = { ...withMedia, ...createProcessingServices(withMedia) };
   const withAssistant = { ...withProcessing, ...createAssistantServices(withProcessing) };
-  const withNotes = { ...withAssistant, ...createNoteServices(withAssistant) };
+  const withDocuments = { ...withAssistant, documentSharing: createDocumentSharing(context) };
+  const withNotes = { ...withDocuments, ...createNoteServices(withDocuments) };
   runInBackground('Warming caches', warmCaches(withNotes));
   return { ...withNotes, ...createCaptureServices(withNotes), ...createClientServices(withNotes) };
 }

@@ -31,6 +31,8 @@ export interface AppDependencies {
   backend: Backend | null;
   /** Removes the copies that pickers, sharing and image views leave outside `files`. */
   removeTemporaryFiles(): Promise<void>;
+  /** The file of a font in `fontAssets` or `fallbackFontAssets`. */
+  readFont(fontFamily: string): Promise<Uint8Array>;
   createBilling(account: BillingAccount | null): Billing;
   createMediaStore(server: ServerConnection, accountFiles: FileStore): MediaStore;
 }

@@ -119,6 +119,12 @@ export const CREDITS_BY_CATEGORY: Record<string, Credit[]> = {
       license: 'OFL-1.1',
       url: 'https://github.com/JetBrains/JetBrainsMono',
     },
+    {
+      name: 'Noto',
+      attribution: 'Other scripts in PDFs, © Google LLC and Adobe',
+      license: 'OFL-1.1',
+      url: 'https://notofonts.github.io',
+    },
   ],
   Artwork: [
     {
@@ -152,12 +158,14 @@ export const CREDITS_BY_CATEGORY: Record<string, Credit[]> = {
     createPackageCredit('date-fns', 'MIT'),
     createPackageCredit('decimal.js', 'MIT'),
     createPackageCredit('DiceBear', 'MIT', '@dicebear/core'),
+    createPackageCredit('docx', 'MIT'),
     createPackageCredit('fflate', 'MIT'),
     createPackageCredit('libphonenumber-js', 'MIT'),
     createPackageCredit('markdown-it', 'MIT', 'markdown-it'),
     createPackageCredit('music-metadata', 'MIT'),
     createPackageCredit('node-diff3', 'MIT'),
     createPackageCredit('Papa Parse', 'MIT', 'papaparse'),
+    createPackageCredit('PDFKit', 'MIT', 'pdfkit'),
     createPackageCredit('QR Code Generator', 'MIT', 'qrcode-generator'),
     createPackageCredit('tus', 'MIT', 'tus-js-client'),
   ],

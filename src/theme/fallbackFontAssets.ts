@@ -1,0 +1,31 @@
+/** Embedded in a PDF for the characters that `fontAssets` lack. No screen loads them. */
+export const fallbackFontAssets = {
+  NotoEmoji: require('../../assets/fonts/NotoEmoji.ttf'),
+  NotoSans: require('../../assets/fonts/NotoSans.ttf'),
+  NotoSansArabic: require('../../assets/fonts/NotoSansArabic.ttf'),
+  NotoSansArmenian: require('../../assets/fonts/NotoSansArmenian.ttf'),
+  NotoSansBengali: require('../../assets/fonts/NotoSansBengali.ttf'),
+  NotoSansDevanagari: require('../../assets/fonts/NotoSansDevanagari.ttf'),
+  NotoSansEthiopic: require('../../assets/fonts/NotoSansEthiopic.ttf'),
+  NotoSansGeorgian: require('../../assets/fonts/NotoSansGeorgian.ttf'),
+  NotoSansGujarati: require('../../assets/fonts/NotoSansGujarati.ttf'),
+  NotoSansGurmukhi: require('../../assets/fonts/NotoSansGurmukhi.ttf'),
+  NotoSansHebrew: require('../../assets/fonts/NotoSansHebrew.ttf'),
+  NotoSansKR: require('../../assets/fonts/NotoSansKR.ttf'),
+  NotoSansKannada: require('../../assets/fonts/NotoSansKannada.ttf'),
+  NotoSansKhmer: require('../../assets/fonts/NotoSansKhmer.ttf'),
+  NotoSansLao: require('../../assets/fonts/NotoSansLao.ttf'),
+  NotoSansMalayalam: require('../../assets/fonts/NotoSansMalayalam.ttf'),
+  NotoSansMath: require('../../assets/fonts/NotoSansMath.ttf'),
+  NotoSansMyanmar: require('../../assets/fonts/NotoSansMyanmar.ttf'),
+  NotoSansOriya: require('../../assets/fonts/NotoSansOriya.ttf'),
+  NotoSansSC: require('../../assets/fonts/NotoSansSC.ttf'),
+  NotoSansSinhala: require('../../assets/fonts/NotoSansSinhala.ttf'),
+  NotoSansSymbols2: require('../../assets/fonts/NotoSansSymbols2.ttf'),
+  NotoSansTamil: require('../../assets/fonts/NotoSansTamil.ttf'),
+  NotoSansTelugu: require('../../assets/fonts/NotoSansTelugu.ttf'),
+  NotoSansThaana: require('../../assets/fonts/NotoSansThaana.ttf'),
+  NotoSansThai: require('../../assets/fonts/NotoSansThai.ttf'),
+};
+
+export type FallbackFontFamily = keyof typeof fallbackFontAssets;
