@@ -76,12 +76,7 @@ function formatContent({ kind, content }: AiOutput): string {
     case 'speakers':
       return joinBlocks(content.speakers.map(formatViewpoint));
     case 'comic':
-      return formatList(
-        content.panels.map((panel) => ({
-          ...panel,
-          text: `${panel.speaker}: ${panel.text}`,
-        })),
-      );
+      return formatList(content.panels);
     case 'skill':
       return formatSkillMarkdown(content);
     // `formatNoteMarkdown` formats these from the to-do records and the transcript.

@@ -2,6 +2,7 @@ import {
   createStarterSkills,
   planSkill,
   QUIZ_SKILL,
+  skillContentSchema,
   type SkillOutputFormat,
   type TemplateId,
 } from '@cuemark/domain';
@@ -110,8 +111,10 @@ it("builds a follow-up e-mail from the note's results", async () => {
 it.each(['Draft a follow-up e-mail', 'List the next steps'])(
   'uses the edited to-dos for "%s"',
   async (prompt) => {
-    const todos = [{ text: 'Post the survey.', owner: null, dueDate: null, startMs: 0, segmentIds: ['s0'] }];
-    const text = formatSkillText(await runSkill(prompt, 'list', { ...visit, todos }));
+    const todos = [{ text: 'Post the survey.', owner: null, dueDate: null, startMs: 0, segmentIds: [] }];
+    const text = formatSkillText(
+      skillContentSchema.parse(await runSkill(prompt, 'list', { ...visit, todos })),
+    );
     expect(text).toContain('Post the survey.');
     expect(text).not.toContain('flood report');
   },

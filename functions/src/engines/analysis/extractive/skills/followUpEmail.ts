@@ -2,14 +2,17 @@ import { type AiItem, type SkillItem, toCalendarDate, type TodoItem } from '@cue
 import type { AnalysisInput } from '../../analyzer';
 import { compactSections, type Findings, toItem } from '../../findings';
 import type { SectionHeading } from '../../summarySections';
-import { describeTodo, formatCalendarDate } from './report';
+import { describeTodo, formatCalendarDate, getEditedTodos } from './report';
 
 const NOTED_HEADINGS: string[] = ['Needs', 'Budget and timing'] satisfies SectionHeading[];
 
 /** Quotation marks keep a speaker's "I" and "we" from reading as the sender's. */
 const addQuotationMarks = (item: AiItem) => ({
   ...toItem(item),
-  text: item.speaker ? item.text.replace(/^(“.*?” — )?(.*)$/, '$1“$2”') : item.text,
+  text:
+    item.speaker && !item.text.startsWith('Agreed to ')
+      ? item.text.replace(/^(“.*?” — )?(.*)$/, '$1“$2”')
+      : item.text,
 });
 
 /** A fixed letter around the note's results; empty when there are none to report. */
@@ -20,7 +23,7 @@ export function buildFollowUpEmail(
   const { client, authorName, recordedAt, timeZone } = input;
   const { sections } = input.summary ?? findings;
   const decisions: AiItem[] = input.decisions ?? findings.decisions;
-  const todos: TodoItem[] = input.todos ?? findings.todos;
+  const todos: TodoItem[] = getEditedTodos(input) ?? findings.todos;
   const notedItems = sections.flatMap(({ heading, items }) =>
     NOTED_HEADINGS.includes(heading) ? items : [],
   );

@@ -21,6 +21,14 @@ const dateFormat = new Intl.DateTimeFormat('en-GB', {
 
 export const formatCalendarDate = (date: string) => dateFormat.format(new Date(date));
 
+/** The note's edited to-dos. One that the user added cites no segment, which every stored item must. */
+export function getEditedTodos({ todos, segments }: AnalysisInput): TodoItem[] | undefined {
+  return todos?.map((todo) => {
+    const segment = segments.findLast(({ startMs }) => startMs <= todo.startMs) ?? segments[0];
+    return todo.segmentIds.length === 0 && segment ? { ...todo, segmentIds: [segment.id] } : todo;
+  });
+}
+
 /** A to-do for a reader outside the app, to whom "tomorrow" and "Speaker 2" mean nothing. */
 export function describeTodo({ owner, dueDate, ...item }: TodoItem): AiItem {
   const name = owner && !SPEAKER_LABEL.test(owner) && !item.text.includes(owner) ? `${owner}: ` : '';
@@ -55,7 +63,8 @@ export function collectReportItems(
 
   function findItems({ topic, keywords }: SkillSection): Omit<ReportItem, 'heading'>[] {
     if (topic === 'decisions') return (input.decisions ?? decisions).map(toQuotation);
-    if (topic === 'todos') return (input.todos ?? todos).map((todo) => ({ ...describeTodo(todo), todo }));
+    if (topic === 'todos')
+      return (getEditedTodos(input) ?? todos).map((todo) => ({ ...describeTodo(todo), todo }));
     if (topic === 'names') return listNames(sentences);
     const matches = (keywords ? searchSentences(candidates, keywords) : candidates).filter((sentence) =>
       topic
