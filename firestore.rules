@@ -104,7 +104,7 @@ service cloud.firestore {
     }
     function isValidProductsRecord(data) {
       return changesOnly(data,
-          ['name', 'category', 'area', 'price', 'availability', 'attributes', 'description',
+          ['name', 'category', 'area', 'price', 'availability', 'attributes', 'description', 'notes',
            'templateId'],
           [])
         && isText(data.name, 200) && data.name.size() >= 1
@@ -114,6 +114,7 @@ service cloud.firestore {
         && data.availability in ['available', 'sold', 'withdrawn']
         && data.attributes is map
         && isText(data.description, 10000)
+        && (!('notes' in data) || isText(data.notes, 20000))
         && data.templateId in ['general', 'real_estate', 'education', 'retail'];
     }
     function isValidAttachmentsRecord(data) {
@@ -171,8 +172,9 @@ service cloud.firestore {
     }
     function isValidClientsRecord(data) {
       return changesOnly(data,
-          ['name', 'phone', 'email', 'company', 'status', 'needs', 'preferredAreas', 'budgetMin',
-           'budgetMax', 'customFields', 'nextFollowUpAt', 'nextFollowUpTime', 'productStates', 'templateId'],
+          ['name', 'phone', 'email', 'otherPhones', 'otherEmails', 'company', 'status', 'needs',
+           'preferredAreas', 'budgetMin', 'budgetMax', 'customFields', 'notes', 'nextFollowUpAt',
+           'nextFollowUpTime', 'productStates', 'templateId'],
           ['assigneeId', 'inPool', 'unitPath', 'reassignedAt', 'lastFollowUpAt', 'noReplyCount',
            'riskScore', 'priority'])
         && (!isCreation() || (data.assigneeId == null
@@ -186,6 +188,8 @@ service cloud.firestore {
         && isText(data.name, 200) && data.name.size() >= 1
         && (data.phone == null || isText(data.phone, 200))
         && (data.email == null || isText(data.email, 200))
+        && (!('otherPhones' in data) || isTextList(data.otherPhones, 10, 200))
+        && (!('otherEmails' in data) || isTextList(data.otherEmails, 10, 200))
         && (data.company == null || isText(data.company, 200))
         && data.status in ['lead', 'active', 'won', 'lost']
         && isText(data.needs, 10000)
@@ -193,6 +197,7 @@ service cloud.firestore {
         && (data.budgetMin == null || isDecimal(data.budgetMin))
         && (data.budgetMax == null || isDecimal(data.budgetMax))
         && data.customFields is map
+        && (!('notes' in data) || isText(data.notes, 20000))
         && (data.nextFollowUpAt == null || isDate(data.nextFollowUpAt))
         && (!('nextFollowUpTime' in data) || (data.nextFollowUpTime == null
            || data.nextFollowUpTime.keys().hasOnly(['date', 'at', 'reminderMinutes'])

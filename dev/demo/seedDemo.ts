@@ -85,7 +85,10 @@ async function seedClient(orgId: string, demoClient: DemoClient, index: number):
     needs,
     phone: `+1 202 555 01${10 + index}`,
     email: null,
+    otherPhones: [],
+    otherEmails: [],
     company: null,
+    notes: '',
     preferredAreas: [area],
     budgetMin: String(budget[0]),
     budgetMax: String(budget[1]),
@@ -122,7 +125,7 @@ async function seedProperties(orgId: string): Promise<void> {
     const product = createProduct(
       getDemoId(values.name),
       { userId: getUser(owner).userId, orgId, templateId: 'real_estate' },
-      { ...values, category: 'For sale', availability: 'available' },
+      { ...values, category: 'For sale', availability: 'available', notes: '' },
       Date.now(),
     );
     await products.doc(product.id).set(addSyncStamp(product));

@@ -68,6 +68,9 @@ const STANDARD_COLUMNS: Record<FieldScope, CsvColumn[]> = {
         type: 'date',
         aliases: 'follow up, follow up date, next follow up date, next contact',
       },
+      otherPhones: { type: 'list' },
+      otherEmails: { type: 'list' },
+      notes: {},
       budget: { type: 'money_range', aliases: 'price range' },
     },
   ),
@@ -77,6 +80,7 @@ const STANDARD_COLUMNS: Record<FieldScope, CsvColumn[]> = {
     area: { aliases: 'location, neighbourhood, neighborhood, district, suburb' },
     price: { type: 'money', aliases: 'asking price, list price, unit price, amount, rent, fee' },
     availability: { type: 'select', options: getOptions(AVAILABILITY_LABELS), aliases: 'status' },
+    notes: {},
     description: { aliases: 'details, summary, notes' },
   }),
 };

@@ -37,6 +37,7 @@ const productSearch = createRecordSearch((product: Product) => [
   product.area,
   product.description,
   ...Object.values(product.attributes),
+  product.notes,
 ]);
 
 /** Computes ahead of time what sorting and searching read from `product`. */

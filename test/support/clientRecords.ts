@@ -30,7 +30,10 @@ export function createTestClient(fields: Partial<Client> = {}, workspace = TEST_
     name: 'Maya Chen',
     phone: null,
     email: null,
+    otherPhones: [],
+    otherEmails: [],
     company: null,
+    notes: '',
     status: 'lead',
     needs: '',
     preferredAreas: [],
@@ -55,6 +58,7 @@ export function createTestProduct(fields: Partial<Product> = {}, workspace = TES
     availability: 'available',
     attributes: {},
     description: '',
+    notes: '',
     templateId: workspace.templateId,
     ...fields,
   };

@@ -62,7 +62,10 @@ const createSampleFields = (userId: string) => ({
     name: 'Ana Silva',
     phone: null,
     email: null,
+    otherPhones: [],
+    otherEmails: [],
     company: null,
+    notes: '',
     status: 'lead',
     needs: '',
     preferredAreas: [],
@@ -99,6 +102,7 @@ const createSampleFields = (userId: string) => ({
     availability: 'available',
     attributes: {},
     description: '',
+    notes: '',
     templateId: 'general',
   },
   fieldDefs: {

@@ -5,6 +5,7 @@ import {
   dueTimeSchema,
   idSchema,
   nameSchema,
+  recordNotesSchema,
   shortTextSchema,
   timestampSchema,
   workspaceRecordSchema,
@@ -13,6 +14,7 @@ import { fieldValuesSchema, formatMoney, templateIdSchema } from '../fields';
 import { productStateSchema } from './productState';
 
 export const MAX_NEEDS_LENGTH = 10_000;
+export const MAX_OTHER_CONTACT_COUNT = 10;
 export const MAX_PREFERRED_AREA_COUNT = 50;
 
 export const clientStatusSchema = z.enum(['lead', 'active', 'won', 'lost']);
@@ -27,6 +29,8 @@ export const clientSchema = workspaceRecordSchema.extend({
   name: nameSchema,
   phone: shortTextSchema.nullable(),
   email: shortTextSchema.nullable(),
+  otherPhones: z.array(nameSchema).max(MAX_OTHER_CONTACT_COUNT).default([]),
+  otherEmails: z.array(nameSchema).max(MAX_OTHER_CONTACT_COUNT).default([]),
   company: shortTextSchema.nullable(),
   status: clientStatusSchema,
   needs: z.string().max(MAX_NEEDS_LENGTH),
@@ -34,6 +38,7 @@ export const clientSchema = workspaceRecordSchema.extend({
   budgetMin: decimalSchema.nullable(),
   budgetMax: decimalSchema.nullable(),
   customFields: fieldValuesSchema,
+  notes: recordNotesSchema,
   nextFollowUpAt: calendarDateSchema.nullable(),
   nextFollowUpTime: dueTimeSchema.nullable().default(null),
   /** By product id. */

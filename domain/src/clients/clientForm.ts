@@ -1,6 +1,6 @@
 import Decimal from 'decimal.js';
 import { z } from 'zod';
-import { calendarDateSchema, createWorkspaceRecord, type Scope } from '../common';
+import { calendarDateSchema, createWorkspaceRecord, MAX_RECORD_NOTES_LENGTH, type Scope } from '../common';
 import {
   createFieldInputsSchema,
   createMoneyInputSchema,
@@ -20,6 +20,7 @@ import {
   CLIENT_SERVER_FIELDS,
   clientStatusSchema,
   MAX_NEEDS_LENGTH,
+  MAX_OTHER_CONTACT_COUNT,
   MAX_PREFERRED_AREA_COUNT,
 } from './client';
 
@@ -34,19 +35,28 @@ export const CLIENT_FIELD_LABELS = {
   budgetMin: 'Minimum budget',
   budgetMax: 'Maximum budget',
   nextFollowUpAt: 'Next follow-up',
+  otherPhones: 'Other numbers',
+  otherEmails: 'Other e-mail addresses',
+  notes: 'Extra notes',
 } satisfies Partial<Record<keyof Client, string>>;
 
 export function isBudgetOrdered({ budgetMin, budgetMax }: Budget): boolean {
   return budgetMin === null || budgetMax === null || new Decimal(budgetMin).lte(budgetMax);
 }
 
-/** The rules for a typed or imported client. */
+function createContactListSchema(contactSchema: typeof phoneInputSchema) {
+  return createNameListInputSchema(MAX_OTHER_CONTACT_COUNT).pipe(z.array(contactSchema));
+}
+
+/** The rules for a typed client. */
 export function createClientFormSchema(fields: readonly FieldSpec[], currency: string) {
   return z
     .object({
       name: nameInputSchema,
       phone: phoneInputSchema.pipe(optionalTextInputSchema),
       email: emailInputSchema.pipe(optionalTextInputSchema),
+      otherPhones: createContactListSchema(phoneInputSchema),
+      otherEmails: createContactListSchema(emailInputSchema),
       company: optionalTextInputSchema,
       status: clientStatusSchema,
       needs: createTextInputSchema(MAX_NEEDS_LENGTH),
@@ -54,6 +64,7 @@ export function createClientFormSchema(fields: readonly FieldSpec[], currency: s
       budgetMin: createMoneyInputSchema(currency),
       budgetMax: createMoneyInputSchema(currency),
       nextFollowUpAt: calendarDateSchema.nullable(),
+      notes: createTextInputSchema(MAX_RECORD_NOTES_LENGTH),
       customFields: createFieldInputsSchema(fields),
     })
     .refine(isBudgetOrdered, { path: ['budgetMax'], message: "The maximum can't be below the minimum." });
@@ -66,6 +77,8 @@ export function getClientFormInput(fields: readonly FieldSpec[], client?: Client
     name: client?.name ?? '',
     phone: client?.phone ?? '',
     email: client?.email ?? '',
+    otherPhones: client?.otherPhones ?? [],
+    otherEmails: client?.otherEmails ?? [],
     company: client?.company ?? '',
     status: client?.status ?? 'lead',
     needs: client?.needs ?? '',
@@ -73,6 +86,7 @@ export function getClientFormInput(fields: readonly FieldSpec[], client?: Client
     budgetMin: formatDecimalInput(client?.budgetMin ?? ''),
     budgetMax: formatDecimalInput(client?.budgetMax ?? ''),
     nextFollowUpAt: client?.nextFollowUpAt ?? null,
+    notes: client?.notes ?? '',
     customFields: getFieldInputs(fields, client?.customFields),
   };
 }

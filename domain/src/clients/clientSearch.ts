@@ -2,6 +2,28 @@ import type { Client } from './client';
 
 /** What a search of clients or of the pool reads, most distinctive first. */
 export function getClientSearchTexts(client: Client): (string | string[] | null)[] {
-  const { name, phone, email, company, preferredAreas, customFields, needs } = client;
-  return [name, phone, email, company, preferredAreas, ...Object.values(customFields), needs];
+  const {
+    name,
+    phone,
+    email,
+    company,
+    otherPhones,
+    otherEmails,
+    preferredAreas,
+    customFields,
+    needs,
+    notes,
+  } = client;
+  return [
+    name,
+    phone,
+    email,
+    company,
+    otherPhones,
+    otherEmails,
+    preferredAreas,
+    ...Object.values(customFields),
+    needs,
+    notes,
+  ];
 }

@@ -1,4 +1,5 @@
 export * from './client';
+export * from './clientContacts';
 export * from './clientForm';
 export * from './clientSearch';
 export * from './clientValue';

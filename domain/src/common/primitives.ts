@@ -21,6 +21,10 @@ export const currencySchema = z.string().regex(/^[A-Z]{3}$/);
 /** An IANA name, such as `Europe/Berlin`. */
 export const timeZoneSchema = z.string().min(1).max(64);
 
+export const MAX_RECORD_NOTES_LENGTH = 20_000;
+/** Free text on a client or product, which matching does not read. */
+export const recordNotesSchema = z.string().max(MAX_RECORD_NOTES_LENGTH).default('');
+
 export const MAX_NAME_LENGTH = 200;
 export const nameSchema = z.string().min(1).max(MAX_NAME_LENGTH);
 export const shortTextSchema = z.string().max(MAX_NAME_LENGTH);

@@ -24,6 +24,7 @@ const LEAD_SOURCE_FIELD = defineField('leadSource', 'Lead source', 'select', [
   'Advertising',
   'Trade show',
 ]);
+const REFERENCE_FIELD = defineField('reference', 'Reference', 'text');
 const PROPERTY_TYPES = ['House', 'Apartment', 'Townhouse', 'Bungalow', 'Land', 'Commercial'];
 const SUBJECTS = [
   'Maths',
@@ -59,7 +60,7 @@ export const TEMPLATES: Record<TemplateId, Template> = {
         defineField('decisionDate', 'Decision date', 'date'),
       ],
       product: [
-        defineField('reference', 'Reference', 'text'),
+        REFERENCE_FIELD,
         defineField('billingPeriod', 'Billing', 'select', ['One-off', 'Hourly', 'Monthly', 'Yearly']),
       ],
     },
@@ -95,6 +96,7 @@ export const TEMPLATES: Record<TemplateId, Template> = {
           'Pets allowed',
         ]),
         defineField('availableFrom', 'Available from', 'date'),
+        REFERENCE_FIELD,
       ],
     },
   },

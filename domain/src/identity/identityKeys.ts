@@ -1,8 +1,8 @@
-import type { Client } from '../clients';
+import { type Client, type ClientContacts, getClientEmails, getClientPhones } from '../clients';
 import { foldText, getNationalNumber, normalizePhone } from '../language';
 import type { Product } from '../products';
 
-export type ClientIdentity = Pick<Client, 'name' | 'company' | 'phone' | 'email'>;
+export type ClientIdentity = Pick<Client, 'name' | 'company'> & ClientContacts;
 export type ProductIdentity = Pick<Product, 'name' | 'category' | 'area' | 'price' | 'attributes'>;
 
 /** Completes the user-facing "Same ...". */
@@ -33,8 +33,8 @@ function getClientKeys(client: ClientIdentity): IdentityKey[] {
     .filter(Boolean)
     .sort()
     .join(' ');
-  const phones = client.phone ? getPhoneForms(client.phone) : [];
-  const emails = client.email ? [client.email.toLowerCase()] : [];
+  const phones = getClientPhones(client).flatMap(getPhoneForms);
+  const emails = getClientEmails(client).map((email) => email.toLowerCase());
   const createKey = (reason: IdentityReason, contact: string) => ({
     reason,
     value: `${name}|${contact}`,

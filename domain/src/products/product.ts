@@ -1,5 +1,11 @@
 import { z } from 'zod';
-import { decimalSchema, nameSchema, shortTextSchema, workspaceRecordSchema } from '../common';
+import {
+  decimalSchema,
+  nameSchema,
+  recordNotesSchema,
+  shortTextSchema,
+  workspaceRecordSchema,
+} from '../common';
 import { fieldValuesSchema, templateIdSchema } from '../fields';
 
 export const MAX_DESCRIPTION_LENGTH = 10_000;
@@ -12,6 +18,7 @@ export const productSchema = workspaceRecordSchema.extend({
   availability: z.enum(['available', 'sold', 'withdrawn']),
   attributes: fieldValuesSchema,
   description: z.string().max(MAX_DESCRIPTION_LENGTH),
+  notes: recordNotesSchema,
   templateId: templateIdSchema,
 });
 export type Product = z.infer<typeof productSchema>;

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { createWorkspaceRecord, type Scope } from '../common';
+import { createWorkspaceRecord, MAX_RECORD_NOTES_LENGTH, type Scope } from '../common';
 import {
   createFieldInputsSchema,
   createMoneyInputSchema,
@@ -21,9 +21,10 @@ export const PRODUCT_FIELD_LABELS = {
   price: 'Price',
   availability: 'Availability',
   description: 'Description',
+  notes: 'Extra notes',
 } satisfies Partial<Record<keyof Product, string>>;
 
-/** The rules for a typed or imported product. */
+/** The rules for a typed product. */
 export function createProductFormSchema(fields: readonly FieldSpec[], currency: string) {
   return z.object({
     name: nameInputSchema,
@@ -32,6 +33,7 @@ export function createProductFormSchema(fields: readonly FieldSpec[], currency: 
     price: createMoneyInputSchema(currency),
     availability: productSchema.shape.availability,
     description: createTextInputSchema(MAX_DESCRIPTION_LENGTH),
+    notes: createTextInputSchema(MAX_RECORD_NOTES_LENGTH),
     attributes: createFieldInputsSchema(fields),
   });
 }
@@ -46,6 +48,7 @@ export function getProductFormInput(fields: readonly FieldSpec[], product?: Prod
     price: formatDecimalInput(product?.price ?? ''),
     availability: product?.availability ?? 'available',
     description: product?.description ?? '',
+    notes: product?.notes ?? '',
     attributes: getFieldInputs(fields, product?.attributes),
   };
 }

@@ -91,6 +91,9 @@ const COLLECTION_DEFINITIONS = {
     serverFields: CLIENT_SERVER_FIELDS,
     merge: {
       needs: 'text',
+      notes: 'text',
+      otherPhones: 'set',
+      otherEmails: 'set',
       preferredAreas: 'set',
       customFields: 'map',
       productStates: 'map',
@@ -114,7 +117,7 @@ const COLLECTION_DEFINITIONS = {
     merge: { decision: 'latest', value: 'latest', quote: 'latest', startMs: 'latest' },
     parents: { clientId: null, noteId: null },
   },
-  products: { writers: OWNER_WRITTEN, merge: { description: 'text', attributes: 'map' } },
+  products: { writers: OWNER_WRITTEN, merge: { description: 'text', notes: 'text', attributes: 'map' } },
   fieldDefs: {
     writers: { private: 'owner', org: 'server' },
     merge: { options: 'set', order: 'latest', isDeleted: 'latest' },

@@ -6,14 +6,15 @@ import { View } from 'react-native';
 import { Chip } from '../Chip';
 import type { FieldProps } from '../Field';
 import { IconButton } from '../IconButton';
-import { TextField } from '../TextField';
+import { TextField, type TextFieldProps } from '../TextField';
 import { appendTags, CERTAIN_SEPARATOR, includesTag } from './appendTags';
 import { useStyles } from './TagField.styles';
 
 const MAX_SUGGESTION_COUNT = 6;
 const EMPTY_DRAFT = { text: '', tags: [] as string[] };
 
-export interface TagFieldProps extends FieldProps {
+export interface TagFieldProps
+  extends FieldProps, Pick<TextFieldProps, 'keyboardType' | 'autoCapitalize' | 'autoCorrect'> {
   value: readonly string[];
   onChange: (tags: string[]) => void;
   suggestions?: readonly string[];

@@ -19,7 +19,7 @@ export function FieldEvidence({ client, fieldKey }: { client: Client; fieldKey: 
 }
 
 interface StandardFieldGroupProps {
-  title: string;
+  title?: string;
   client: Client;
   entries: [fieldKey: keyof typeof FIELD_LABELS, value: string | null][];
 }
@@ -71,9 +71,12 @@ export function ClientDetails({ client, workspace }: ClientSectionProps) {
         client={client}
         entries={[
           ['phone', client.phone],
+          ['otherPhones', client.otherPhones.join('\n')],
           ['email', client.email],
+          ['otherEmails', client.otherEmails.join('\n')],
         ]}
       />
+      <StandardFieldGroup client={client} entries={[['notes', client.notes]]} />
     </>
   );
 }

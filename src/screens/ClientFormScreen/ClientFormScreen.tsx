@@ -27,6 +27,12 @@ import { useServices } from '../../hooks/useServices';
 import { readKnownAreas } from '../../products/readKnownAreas';
 import type { ScreenProps } from '../../types';
 
+const EMAIL_INPUT_PROPS = {
+  keyboardType: 'email-address',
+  autoCapitalize: 'none',
+  autoCorrect: false,
+} as const;
+
 export function ClientFormScreen({ route, navigation }: ScreenProps<'ClientForm'>) {
   const { clientId, noteId } = route.params ?? {};
   const { database, dependencies } = useServices();
@@ -75,12 +81,7 @@ export function ClientFormScreen({ route, navigation }: ScreenProps<'ClientForm'
       )}
       <FormTextField {...bindField('name')} required autoCapitalize="words" autoFocus={!client} />
       <FormTextField {...bindField('phone')} keyboardType="phone-pad" />
-      <FormTextField
-        {...bindField('email')}
-        keyboardType="email-address"
-        autoCapitalize="none"
-        autoCorrect={false}
-      />
+      <FormTextField {...bindField('email')} {...EMAIL_INPUT_PROPS} />
       <FormTextField {...bindField('company')} autoCapitalize="words" />
       <FormChipField {...bindField('status')} optionLabels={CLIENT_STATUS_LABELS} />
       <FormDateField {...bindField('nextFollowUpAt')} />
@@ -113,6 +114,9 @@ export function ClientFormScreen({ route, navigation }: ScreenProps<'ClientForm'
         getFieldName={(key) => `customFields.${key}` as const}
         storedValues={client?.customFields}
       />
+      <FormTagField {...bindField('otherPhones')} keyboardType="phone-pad" placeholder="Add a number" />
+      <FormTagField {...bindField('otherEmails')} {...EMAIL_INPUT_PROPS} placeholder="Add an address" />
+      <FormTextField {...bindField('notes')} multiline />
     </RecordFormScreen>
   );
 }

@@ -1,13 +1,15 @@
-import { TEMPLATES } from '@cuemark/domain';
+import { PRODUCT_FIELD_LABELS, TEMPLATES } from '@cuemark/domain';
 import { canEditRecord } from '../../clients';
 import {
   AttachmentList,
   ConflictBanner,
+  DetailItem,
   FieldValueGroup,
   MatchSection,
   MediaBars,
   RecordHeader,
   Screen,
+  SettingsGroup,
   UnavailableScreen,
   useHasActiveMedia,
 } from '../../components';
@@ -52,6 +54,11 @@ export function ProductDetailScreen({ route, navigation }: ScreenProps<'ProductD
         parent={{ scope: workspace, productId }}
         readOnly={!canEditRecord(workspace, product)}
       />
+      {product.notes ? (
+        <SettingsGroup>
+          <DetailItem label={PRODUCT_FIELD_LABELS.notes} value={product.notes} />
+        </SettingsGroup>
+      ) : null}
     </Screen>
   );
 }

@@ -67,6 +67,7 @@ export function ProductFormScreen({ route, navigation }: ScreenProps<'ProductFor
         getFieldName={(key) => `attributes.${key}` as const}
         storedValues={product?.attributes}
       />
+      <FormTextField {...bindField('notes')} multiline />
     </RecordFormScreen>
   );
 }
