@@ -7,6 +7,7 @@ import {
   type TranscriptSegment,
 } from '@cuemark/domain';
 import type { LocalDatabase, WriteTransaction } from '../storage';
+import { isHighlighted, writeHighlight } from './highlights';
 
 const findCorrections = (database: LocalDatabase, noteId: string) =>
   database.getTable('corrections').findBy('noteId', noteId);
@@ -53,6 +54,8 @@ export function correctSegment(
         speaker: null,
         ...changes,
       });
+    if (text !== undefined && isHighlighted(note.markers, segment))
+      writeHighlight(transaction, note, { ...segment, text }, true);
     // Lists and reminders read a to-do without its transcript, so the record holds its owner.
     if (label !== undefined)
       for (const { id } of findOwnedTodos(resolvedNote, segment))

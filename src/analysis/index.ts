@@ -1,4 +1,5 @@
 export * from './corrections';
+export * from './highlights';
 export * from './mindMap';
 export * from './outputEdits';
 export * from './skills';

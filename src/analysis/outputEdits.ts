@@ -6,8 +6,20 @@ import {
   MAX_OUTPUT_EDIT_LENGTH,
   type Note,
   type OutputEdit,
+  type ResolvedNote,
+  type ResolvedSection,
 } from '@cuemark/domain';
 import type { LocalDatabase } from '../storage';
+
+/** The summary without the decisions and to-dos that it repeats. */
+export function listSummaryPoints({ summary }: ResolvedNote): ResolvedSection[] {
+  return summary.sections
+    .map(({ heading, items }) => ({
+      heading,
+      items: items.filter(({ target }) => target?.kind === 'summary'),
+    }))
+    .filter(({ items }) => items.length > 0);
+}
 
 /** Edits, deletes, restores or adds the line that `target` names. */
 export function saveOutputEdit(

@@ -14,17 +14,29 @@ export function useNoteAnalysis(note: Note) {
   const corrections = useRecordsBy('corrections', 'noteId', note.id);
   const edits = useRecordsBy('outputEdits', 'noteId', note.id);
   const todos = useRecordsBy('todos', 'noteId', note.id);
-  const resolvedNote = useMemo(
-    () => resolveNote({ note, originalSegments, originalOutputs, corrections, edits, todos }),
-    [note, originalSegments, originalOutputs, corrections, edits, todos],
+  const isEditable = isOwnNote(database, note);
+  const isLoading = transcriptState.isLoading || outputState.isLoading;
+  const isUnavailable = transcriptState.isUnavailable || outputState.isUnavailable;
+  return useMemo(
+    () => ({
+      ...resolveNote({ note, originalSegments, originalOutputs, corrections, edits, todos }),
+      hasNotes: findOutput(originalOutputs, 'summary') !== undefined,
+      isEditable,
+      isLoading,
+      isUnavailable,
+    }),
+    [
+      note,
+      originalSegments,
+      originalOutputs,
+      corrections,
+      edits,
+      todos,
+      isEditable,
+      isLoading,
+      isUnavailable,
+    ],
   );
-  return {
-    ...resolvedNote,
-    hasNotes: findOutput(originalOutputs, 'summary') !== undefined,
-    isEditable: isOwnNote(database, note),
-    isLoading: transcriptState.isLoading || outputState.isLoading,
-    isUnavailable: transcriptState.isUnavailable || outputState.isUnavailable,
-  };
 }
 
 export type NoteAnalysis = ReturnType<typeof useNoteAnalysis>;

@@ -1,3 +1,4 @@
+import { findIndexAtOffset } from '@cuemark/domain';
 import { PLAYBACK_POSITIONS, type PlayerState } from '../playback';
 import { useObservable } from './useObservable';
 import { useLocalRow } from './useRecords';
@@ -17,4 +18,11 @@ export function usePlaybackPosition(noteId: string): number {
   );
   const savedPosition = useLocalRow(PLAYBACK_POSITIONS, noteId);
   return livePositionMs ?? savedPosition?.positionMs ?? 0;
+}
+
+/** Index of the last of the ordered `items` that playback has reached; -1 while the note is not loaded. */
+export function usePlayingIndex(noteId: string, items: readonly { startMs: number }[]): number {
+  return useObservable(useServices().player.store, (state) =>
+    state.noteId === noteId ? findIndexAtOffset(items, state.positionMs) : -1,
+  );
 }

@@ -22,3 +22,8 @@ export function getBodyPreview(body: string): string {
     .join(' · ');
   return truncateText(preview, MAX_PREVIEW_LENGTH);
 }
+
+/** The body as plain text, without its empty lines. */
+export function listBodyLines(body: string): string[] {
+  return stripMarkdown(body).split('\n').filter(Boolean);
+}

@@ -4,6 +4,7 @@ import type { LocalDatabase, LocalTableDefinition } from '../storage';
 import type { AudioOutput, AudioTrack, AudioTrackEvent } from '../types';
 import { runInBackground } from '../utils/logError';
 import { clampPosition, PLAYBACK_POSITIONS } from './playbackPositions';
+import { findSilenceEnd, listSpeechRanges, type SpeechRange } from './silence';
 
 export const PLAYBACK_RATES = [0.75, 1, 1.25, 1.5, 1.75, 2];
 export const SKIP_INTERVAL_MS = 15 * SECOND_MS;
@@ -11,7 +12,9 @@ export const SKIP_INTERVAL_MS = 15 * SECOND_MS;
 const POSITION_SAVE_INTERVAL_MS = 10 * SECOND_MS;
 /** Decoders seek to a sample boundary, which can lie just before the requested offset. */
 const SEEK_TOLERANCE_MS = 100;
-const PLAYBACK_SETTINGS: LocalTableDefinition<{ id: 'rate'; value: number }> = { name: 'playbackSettings' };
+const PLAYBACK_SETTINGS: LocalTableDefinition<{ id: 'rate' | 'skipsSilence'; value: number }> = {
+  name: 'playbackSettings',
+};
 
 const createPlaybackError = defineErrors({
   audio_unplayable: "This device can't play this audio format. You can still process it with AI or share it.",
@@ -25,6 +28,8 @@ export interface PlayerState {
   status: 'paused' | 'loading' | 'playing' | 'failed';
   positionMs: number;
   rate: number;
+  /** Applies to notes that have a transcript. */
+  skipsSilence: boolean;
   error: unknown;
   /** The latest request that was refused because the microphone was live. */
   blockedRequest: { noteId: string; startMs: number } | null;
@@ -35,6 +40,7 @@ interface PlayerDependencies {
   audioOutput: AudioOutput;
   /** Downloads the audio when it is not on this device. */
   getAudioUri(noteId: string): Promise<string>;
+  readTranscript(noteId: string): Promise<readonly SpeechRange[] | null>;
 }
 
 /** One load of one note. Results that arrive for a replaced session are discarded. */
@@ -43,6 +49,8 @@ interface PlaybackSession {
   track: AudioTrack | null;
   pendingSeekCount: number;
   savedPositionMs: number;
+  /** Undefined until silence is first looked for. */
+  speechRanges?: SpeechRange[];
 }
 
 const IDLE_STATE = { noteId: null, status: 'paused', positionMs: 0, error: null } as const;
@@ -50,11 +58,16 @@ const IDLE_STATE = { noteId: null, status: 'paused', positionMs: 0, error: null 
 export type Player = ReturnType<typeof createPlayer>;
 
 /** The app's single player. Commands return at once; their outcome appears in `store`. */
-export function createPlayer({ database, audioOutput, getAudioUri }: PlayerDependencies) {
+export function createPlayer({ database, audioOutput, getAudioUri, readTranscript }: PlayerDependencies) {
   const notes = database.getTable('notes');
   const positions = database.getLocalTable(PLAYBACK_POSITIONS);
-  const initialRate = database.getLocalTable(PLAYBACK_SETTINGS).get('rate')?.value ?? 1;
-  const store = createStore<PlayerState>(() => ({ ...IDLE_STATE, rate: initialRate, blockedRequest: null }));
+  const settings = database.getLocalTable(PLAYBACK_SETTINGS);
+  const store = createStore<PlayerState>(() => ({
+    ...IDLE_STATE,
+    rate: settings.get('rate')?.value ?? 1,
+    skipsSilence: Boolean(settings.get('skipsSilence')?.value),
+    blockedRequest: null,
+  }));
   let activeSession: PlaybackSession | null = null;
   let isBlocked = false;
 
@@ -65,6 +78,13 @@ export function createPlayer({ database, audioOutput, getAudioUri }: PlayerDepen
       else if (positions.get(id)) transaction.removeLocal(PLAYBACK_POSITIONS, id);
     });
     runInBackground('Saving the playback position', write);
+  }
+
+  function saveSetting(id: 'rate' | 'skipsSilence', value: number) {
+    const write = database.runTransaction((transaction) =>
+      transaction.setLocal(PLAYBACK_SETTINGS, { id, value }),
+    );
+    runInBackground(`Saving the playback setting ${id}`, write);
   }
 
   function getPosition(noteId: string): number {
@@ -116,6 +136,19 @@ export function createPlayer({ database, audioOutput, getAudioUri }: PlayerDepen
     ) {
       savePosition(session.note.id, positionMs);
     }
+    if (status === 'playing' && previous.skipsSilence) skipSilence(session, positionMs);
+  }
+
+  async function loadSpeechRanges(session: PlaybackSession) {
+    session.speechRanges = [];
+    session.speechRanges = listSpeechRanges((await readTranscript(session.note.id)) ?? []);
+  }
+
+  function skipSilence(session: PlaybackSession, positionMs: number) {
+    const { note, speechRanges } = session;
+    if (!speechRanges) return runInBackground('Reading speech ranges', loadSpeechRanges(session));
+    const endMs = findSilenceEnd(speechRanges, positionMs, note.durationMs);
+    if (endMs !== null) seekTo(note.id, endMs);
   }
 
   /** Moves the track to the store's position, then plays unless the user paused meanwhile. */
@@ -217,10 +250,11 @@ export function createPlayer({ database, audioOutput, getAudioUri }: PlayerDepen
     setRate(rate: number) {
       store.setState({ rate });
       activeSession?.track?.setRate(rate);
-      const write = database.runTransaction((transaction) =>
-        transaction.setLocal(PLAYBACK_SETTINGS, { id: 'rate', value: rate }),
-      );
-      runInBackground('Saving the playback rate', write);
+      saveSetting('rate', rate);
+    },
+    setSkipsSilence(skipsSilence: boolean) {
+      store.setState({ skipsSilence });
+      saveSetting('skipsSilence', Number(skipsSilence));
     },
     dispose() {
       unsubscribe();

@@ -1,4 +1,4 @@
 export { trackNoteChildren } from './noteChildren';
 export { createNoteSearch, type NoteSearch } from './noteSearch';
 export { createSearchSources, type SearchSource } from './searchSources';
-export type { Snippet } from './snippet';
+export { findPhrase, type Snippet, type TextRange } from './snippet';

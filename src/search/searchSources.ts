@@ -1,5 +1,5 @@
-import { getNoteTitle, type Note, stripMarkdown } from '@cuemark/domain';
-import { type NoteResultReader, readCorrectedTranscript } from '../notes';
+import { getNoteTitle, type Note } from '@cuemark/domain';
+import { listBodyLines, type NoteResultReader, readCorrectedTranscript } from '../notes';
 import type { LocalDatabase, Table } from '../storage';
 import type { Unsubscribe } from '../types';
 import { trackNoteChildren } from './noteChildren';
@@ -102,10 +102,7 @@ export function createSearchSources(database: LocalDatabase, noteResults: Transc
     },
     {
       ...createFieldSource('body', 2, (note) => note.body),
-      readPassages: (note) =>
-        stripMarkdown(note.body)
-          .split('\n')
-          .map((text) => ({ text })),
+      readPassages: (note) => listBodyLines(note.body).map((text) => ({ text })),
     },
     createChildSource('todos', database.getTable('todos'), ({ text, startMs }) => ({ text, startMs })),
     createChildSource('outputEdits', database.getTable('outputEdits'), ({ text, startMs, isDeleted }) => ({

@@ -9,7 +9,7 @@ export interface Snippet extends Omit<Passage, 'text'> {
   parts: { text: string; isMatch: boolean }[];
 }
 
-type TextRange = { startIndex: number; endIndex: number };
+export type TextRange = { startIndex: number; endIndex: number };
 
 const getFoldedText = memoizeByRecord(({ text }: Passage) => toSearchText(text));
 
@@ -32,6 +32,29 @@ function findMatches(text: string, queryTerms: readonly string[]) {
     else ranges.push({ startIndex, endIndex });
   });
   return { ranges, termCount: matchedTerms.size };
+}
+
+/** The occurrences of all `queryTerms` as adjacent words. */
+export function findPhrase(passage: Passage, queryTerms: readonly string[]): TextRange[] {
+  if (queryTerms.length === 0 || !queryTerms.every((term) => getFoldedText(passage).includes(term)))
+    return [];
+  const { text } = passage;
+  const { ranges } = findMatches(text, queryTerms);
+  if (queryTerms.length === 1) return ranges;
+  const hasAllTerms = (startIndex: number, endIndex: number) =>
+    findMatches(text.slice(startIndex, endIndex), queryTerms).termCount === queryTerms.length;
+  const phrases: TextRange[] = [];
+  /** The adjacent matches up to the current one, the latest first. */
+  let run: TextRange[] = [];
+  for (const range of ranges) {
+    const isAdjacent = run[0] && tokenizeText(text.slice(run[0].endIndex, range.startIndex)).length === 0;
+    run = [range, ...(isAdjacent ? run : [])].slice(0, queryTerms.length);
+    const firstRange = run.find(({ startIndex }) => hasAllTerms(startIndex, range.endIndex));
+    if (!firstRange) continue;
+    phrases.push({ ...range, startIndex: firstRange.startIndex });
+    run = [];
+  }
+  return phrases;
 }
 
 function findContextStart(text: string, matchIndex: number): number {

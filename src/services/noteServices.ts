@@ -49,7 +49,12 @@ export function createNoteServices(context: NoteContext): NoteServices {
   const getAudioUri = async (recordId: string) =>
     files.getUri(await mediaTransfers.ensureLocalFile({ collection: 'notes', recordId }));
 
-  const player = createPlayer({ database, audioOutput, getAudioUri });
+  const player = createPlayer({
+    database,
+    audioOutput,
+    getAudioUri,
+    readTranscript: (noteId) => noteResults.readTranscript(noteId),
+  });
   const importer = createImporter(context);
   const noteSharing = createNoteSharing({ database, files, sharing, noteResults, getAudioUri });
   onDispose(() => player.dispose());

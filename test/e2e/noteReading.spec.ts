@@ -1,7 +1,29 @@
+import { DAY_MS } from '@cuemark/domain';
 import type { Page } from '@playwright/test';
 import { PNG } from 'pngjs';
-import { expect, getButton, openApp, openTab, test } from './support/fixtures';
-import { chooseNoteAction, createTextNote, getNoteRow, getPlaybackSeconds, openNote } from './support/notes';
+import { seedNote } from '../../dev/demo/serverSeeds';
+import { createInput, meeting } from '../support/transcripts';
+import { createClient } from './support/clients';
+import { expect, getButton, openApp, openTab, signIn, test } from './support/fixtures';
+import {
+  chooseLineAction,
+  getGroup,
+  getItem,
+  getTranscript,
+  MEETING_TITLE,
+  openMeeting,
+  saveSheet,
+  seedMeeting,
+  selectTab,
+} from './support/meetingNote';
+import {
+  chooseNoteAction,
+  createTextNote,
+  getNoteRow,
+  getPlaybackSeconds,
+  openNote,
+  readSharedFile,
+} from './support/notes';
 import {
   openRecorder,
   recordNote,
@@ -132,4 +154,208 @@ test("a card's note names its device", async ({ page }) => {
     .first()
     .click();
   await expect(page.getByText('Recorded onSlate Card')).toBeVisible();
+});
+
+const getPlayer = (page: Page) => page.getByRole('region', { name: 'Player' });
+
+/** The names of the controls that are visible under the toast with `message`. */
+function listCoveredControls(page: Page, message: string): Promise<string[]> {
+  return page
+    .getByText(message, { exact: true })
+    .filter({ visible: true })
+    .last()
+    .evaluate(({ parentElement: toast }) => {
+      const { left, top, width, height } = toast.getBoundingClientRect();
+      return [0, 0.5, 1]
+        .flatMap((fraction) =>
+          [top, top + height].flatMap((y) => document.elementsFromPoint(left + fraction * width, y)),
+        )
+        .filter(
+          (element) =>
+            element.matches('button, input, [role="tab"], [role="slider"]') && !toast.contains(element),
+        )
+        .map((element) => element.ariaLabel ?? element.textContent);
+    });
+}
+
+test('a note opens on its gist, decisions and to-dos, and lists every tab with its count', async ({
+  page,
+}) => {
+  await openMeeting(page);
+  await expect(page.getByRole('tab', { selected: true })).toHaveText('Overview');
+  await expect(getGroup(page, 'In short')).toContainText(/food festival/i);
+  await expect(getItem(getGroup(page, 'Decisions'), 'harbour warehouse')).toBeInViewport();
+  await page.getByRole('checkbox', { name: /rental agreement/ }).click();
+  await expect(getButton(page, /^Tags/)).toHaveCount(0);
+  await getButton(page, /^Details/).click();
+  await expect(getButton(page, /^Tags/)).toBeVisible();
+
+  await expect(page.getByRole('tab', { name: 'Speakers, 3' })).toBeAttached();
+  await getButton(page, 'All tabs').click();
+  await expect(page.getByRole('radio')).toHaveCount(9);
+  await page.getByRole('radio', { name: /^To-dos.*\d$/ }).click();
+  await expect(page.getByRole('heading', { name: /^1 of \d done$/ })).toBeVisible();
+
+  await getButton(page, 'More actions').click();
+  await expect(page.getByRole('dialog')).toContainText(/Share.*Generate comic/);
+});
+
+test.describe('with motion', () => {
+  test.use({ contextOptions: { reducedMotion: 'no-preference' } });
+
+  test('a sentence plays on a tap, and its sliding sheets copy, highlight and correct it and make a to-do', async ({
+    page,
+    context,
+  }) => {
+    await context.grantPermissions(['clipboard-read', 'clipboard-write']);
+    await openMeeting(page);
+    await selectTab(page, 'Transcript');
+    const [, firstSegment, { text }] = meeting.segments;
+    await expect(getButton(getTranscript(page), /^Tom/).first()).toHaveText(
+      `Tom 0:08 ${firstSegment.text} ${text}`,
+    );
+    await getTranscript(page).getByText(text).click();
+    await getButton(page, 'Pause').click();
+    await expect(getTranscript(page).locator('[aria-current=true]')).toHaveText(text);
+
+    await chooseLineAction(page, text, 'Copy');
+    await expect.poll(() => listCoveredControls(page, 'Copied')).toEqual([]);
+    expect(await page.evaluate(() => navigator.clipboard.readText())).toBe(text);
+    await chooseLineAction(page, text, 'Highlight');
+    await expect(page.getByLabel('Marker at 0:16')).toBeVisible();
+    await chooseLineAction(page, text, 'To-do');
+    await saveSheet(page, 'Price a marquee');
+    await chooseLineAction(page, text, 'Correct');
+    await saveSheet(page, '5,000 euros for the weekend.');
+
+    await selectTab(page, 'Overview');
+    await expect(getItem(page, 'Price a marquee')).toContainText('0:16');
+    await expect(page.getByText('5,000 euros for the weekend.')).toBeVisible();
+  });
+});
+
+test('find counts its matches and steps through the transcript and the other tabs', async ({ page }) => {
+  await openMeeting(page, meeting.segments, { body: 'Ask about the **Tram** pass' });
+  await getButton(page, 'Find in this note').click();
+  const [count, currentMatch] = [page.getByRole('status'), page.getByTestId('current-match')];
+  await page.getByRole('searchbox').fill('see you');
+  await expect(count).toHaveText('1 of 1');
+  await expect(currentMatch).toHaveText('see you');
+  await expect(currentMatch).toBeInViewport();
+
+  await page.getByRole('searchbox').fill('tram');
+  await expect(currentMatch).toHaveText('tram');
+  await expect(currentMatch).toBeInViewport();
+  await getButton(page, 'Next match').click();
+  await expect(count).toHaveText(/^2 of \d$/);
+  await expect(currentMatch).toHaveText('Tram');
+  await expect(currentMatch).toBeInViewport();
+  await getButton(page, 'Previous match').click();
+  await expect(page.getByRole('tab', { selected: true })).toHaveText('Transcript');
+
+  await page.getByRole('searchbox').fill('zeppelin');
+  await expect(count).toHaveText('No matches');
+  await getButton(page, 'Close find').click();
+  await expect(page.getByRole('heading', { name: MEETING_TITLE, exact: true })).toBeVisible();
+});
+
+test('the player shows chapters, skips silence and shrinks while reading', async ({ page }) => {
+  // Without a skip, the silence outlasts the assertion's timeout.
+  const silenceMs = 60_000;
+  await openMeeting(
+    page,
+    meeting.segments.map((segment) => ({
+      ...segment,
+      startMs: segment.startMs + silenceMs,
+      endMs: segment.endMs + silenceMs,
+    })),
+  );
+  const getHeight = async () => (await getPlayer(page).boundingBox()).height;
+  const compactHeight = await getHeight();
+  await getButton(page, 'Expand player').click();
+  expect(await getHeight()).toBeGreaterThan(2 * compactHeight);
+  await page.getByRole('checkbox', { name: 'Skip silence' }).click();
+  await getButton(page, 'Play').click();
+  await expect.poll(() => getPlaybackSeconds(page)).toBeGreaterThanOrEqual(59);
+
+  await getButton(getPlayer(page), 'Chapters').click();
+  await page.getByRole('radio', { name: /^ticket/i }).click();
+  await expect(getPlayer(page)).toContainText(/ticket/i);
+  await getGroup(page, 'In short').hover();
+  await page.mouse.wheel(0, 100);
+  await expect.poll(getHeight).toBe(compactHeight);
+});
+
+test('the full-screen mind map zooms, pans, collapses, plays and is shared whole', async ({ page }) => {
+  await openMeeting(page);
+  await selectTab(page, 'Mind map');
+  await getButton(page, 'Full screen').click();
+  const map = page.getByRole('figure', { name: 'Mind map' });
+  const leaf = getButton(map, /harbour warehouse.*0:40/i).first();
+  await expect(leaf).toBeInViewport({ ratio: 1 });
+  const shareMap = async () =>
+    PNG.sync.read((await readSharedFile(page, () => getButton(page, 'Share as image').click())).content);
+  const fittedImage = await shareMap();
+  const fittedBox = await leaf.boundingBox();
+
+  await getButton(page, 'Zoom in').click();
+  await expect.poll(async () => (await leaf.boundingBox()).width).toBeCloseTo(1.5 * fittedBox.width, 0);
+  const { x } = await leaf.boundingBox();
+  await page.mouse.move(200, 300);
+  await page.mouse.down();
+  await page.mouse.move(120, 300, { steps: 8 });
+  await page.mouse.up();
+  await expect.poll(async () => (await leaf.boundingBox()).x).toBeLessThan(x - 10);
+  const zoomedImage = await shareMap();
+  expect(zoomedImage.width / zoomedImage.height).toBeCloseTo(fittedImage.width / fittedImage.height, 1);
+
+  await getButton(page, 'Fit to screen').click();
+  await leaf.click();
+  await expect.poll(() => getPlaybackSeconds(page)).toBeGreaterThanOrEqual(40);
+  await map.getByRole('button', { expanded: true }).first().click();
+  await expect(map.getByRole('button')).toHaveCount(1);
+});
+
+test('notes are filtered by date and client, the filters scroll away, and a note shows one banner at a time', async ({
+  page,
+}) => {
+  await openApp(page);
+  const { userId } = await signIn(page);
+  const clientId = await createClient(page, { Name: 'Ana Ruiz' });
+  const { segments } = createInput(
+    'visit',
+    "Speaker 1: And what's your budget?\nSpeaker 2: Um, our budget is 400,000 dollars.",
+  );
+  await Promise.all([
+    seedMeeting(userId, { clientId, scenario: 'visit', createdAt: Date.now() }, segments),
+    seedNote(userId, { title: 'First call', clientId, createdAt: Date.UTC(2020, 4, 15, 12) }),
+    ...Array.from({ length: 12 }, (_, index) =>
+      seedNote(userId, { title: `Lecture ${index}`, createdAt: Date.now() - (10 + index) * DAY_MS }),
+    ),
+  ]);
+  await openApp(page);
+  const rows = page.getByRole('button').filter({ hasText: 'Private' });
+  await getNoteRow(page, 'Lecture 2').hover();
+  await page.mouse.wheel(0, 400);
+  await expect(getButton(page, 'Filter by date')).not.toBeInViewport();
+
+  await getButton(page, 'Filter by client').click();
+  await page.getByRole('radio', { name: 'Ana Ruiz 2 notes' }).click();
+  await expect(rows).toHaveText([new RegExp(MEETING_TITLE), /First call/]);
+  await getButton(page, 'Filter by date').click();
+  await page.getByLabel('To', { exact: true }).fill('2020-05-31');
+  await getButton(page, 'Done').click();
+  await expect(rows).toHaveText([/First call/]);
+  await getButton(page, 'Filter by date: Until 31 May 2020').click();
+  await page.getByRole('radio', { name: 'Last 7 days' }).click();
+  await expect(rows).toHaveText([new RegExp(MEETING_TITLE)]);
+
+  await openNote(page, MEETING_TITLE);
+  await expect(getButton(page, 'Review')).toBeVisible();
+  await selectTab(page, 'Transcript');
+  await chooseLineAction(page, 'our budget is', 'Correct');
+  await saveSheet(page, 'Our budget is 450,000 dollars.');
+  await expect(getButton(page, /^(Review|Regenerate)$/)).toHaveText(['Regenerate']);
+  await getButton(page, 'Dismiss').click();
+  await expect(getButton(page, /^(Review|Regenerate)$/)).toHaveText(['Review']);
 });

@@ -3,7 +3,7 @@ import { SettingsItem, type SettingsItemProps } from '../SettingsItem';
 import type { Action } from '../types';
 
 export type SheetAction = Action &
-  Pick<SettingsItemProps, 'description' | 'destructive' | 'disabled' | 'selected'>;
+  Pick<SettingsItemProps, 'description' | 'destructive' | 'disabled' | 'selected' | 'value'>;
 
 interface ActionSheetProps {
   visible: boolean;

@@ -1,5 +1,6 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { PropsWithChildren, ReactNode } from 'react';
+import { useHasNoSpeech } from '../../hooks/useHasNoSpeech';
 import type { AnalysisProps } from '../../hooks/useNoteAnalysis';
 import { useTheme } from '../../theme';
 import { MinorEmptyState } from '../EmptyState';
@@ -28,6 +29,7 @@ export function AnalysisGuard({
 }: PropsWithChildren<AnalysisGuardProps>) {
   const { spacing } = useTheme();
   const { note, isEditable } = analysis;
+  const hasNoSpeech = useHasNoSpeech(note);
   if (analysis.isUnavailable)
     return (
       <MinorEmptyState
@@ -48,10 +50,12 @@ export function AnalysisGuard({
     <ScrollContainer contentStyle={{ padding: spacing.lg, gap: spacing.lg }}>
       <ProcessingPanel note={note} />
       {unprocessedContent}
-      <MinorEmptyState
-        icon={icon}
-        message={isEditable ? unprocessedMessage : "Its author hasn't processed this recording yet."}
-      />
+      {!hasNoSpeech && (
+        <MinorEmptyState
+          icon={icon}
+          message={isEditable ? unprocessedMessage : "Its author hasn't processed this recording yet."}
+        />
+      )}
     </ScrollContainer>
   );
 }

@@ -1,6 +1,6 @@
 import { getNoteTitle, type Note } from '@cuemark/domain';
 import { useNavigation } from '@react-navigation/native';
-import type { ComponentType } from 'react';
+import { type ComponentType, useState } from 'react';
 import { type AnalysisProps, useNoteAnalysis } from '../../hooks/useNoteAnalysis';
 import { useObservable } from '../../hooks/useObservable';
 import { useRecord } from '../../hooks/useRecords';
@@ -21,10 +21,20 @@ function AnalysisLayout({ note, title, Content, ...guardProps }: LayoutProps & {
   const navigation = useNavigation();
   const analysis = useNoteAnalysis(note);
   const isInPlayer = useObservable(useServices().player.store, ({ noteId }) => noteId === note.id);
+  const [isPlayerCompact, setIsPlayerCompact] = useState(true);
   return (
     <Screen
       header={<Header title={title} caption={getNoteTitle(note)} onBack={() => navigation.goBack()} />}
-      footer={isInPlayer && <NotePlayer note={note} />}
+      footer={
+        isInPlayer && (
+          <NotePlayer
+            note={note}
+            chapters={analysis.chapters}
+            isCompact={isPlayerCompact}
+            onCompactChange={setIsPlayerCompact}
+          />
+        )
+      }
       footerPadded={false}
     >
       <AnalysisGuard analysis={analysis} {...guardProps}>

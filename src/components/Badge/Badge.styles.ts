@@ -12,5 +12,6 @@ export const useStyles = createStyles((theme) => ({
     paddingHorizontal: theme.spacing.sm,
     borderRadius: theme.radii.sm,
   },
+  quiet: { paddingVertical: 0, paddingLeft: 0, paddingRight: theme.spacing.xs },
   label: { flexShrink: 1 },
 }));

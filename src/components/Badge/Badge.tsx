@@ -10,16 +10,18 @@ interface BadgeProps {
   label: string;
   tone?: Tone;
   icon?: IconComponent;
+  /** Has no background; for a state that most rows are in. */
+  quiet?: boolean;
 }
 
-export const Badge = memo(function Badge({ label, tone = 'neutral', icon }: BadgeProps) {
+export const Badge = memo(function Badge({ label, tone = 'neutral', icon, quiet = false }: BadgeProps) {
   const styles = useStyles();
   const isLargeText = useIsLargeText();
   const { tones } = useTheme();
-  const color = TONE_TOKENS[tone].foreground;
+  const color = quiet ? 'textTertiary' : TONE_TOKENS[tone].foreground;
   return (
     <View style={styles.container}>
-      <View style={[styles.badge, { backgroundColor: tones[tone].background }]}>
+      <View style={[styles.badge, quiet ? styles.quiet : { backgroundColor: tones[tone].background }]}>
         {icon && <Icon icon={icon} size={12} color={color} />}
         <Text variant="caption" color={color} numberOfLines={isLargeText ? 2 : 1} style={styles.label}>
           {label}

@@ -11,6 +11,7 @@ import { IconButton } from '../IconButton';
 import { Text } from '../Text';
 import type { IconComponent } from '../types';
 import { useStyles } from './Banner.styles';
+import { useIsFirstInQueue } from './bannerQueue';
 
 const DEFAULT_ICONS: Record<Tone, IconComponent> = {
   neutral: Info,
@@ -27,7 +28,7 @@ interface BannerProps {
   icon?: IconComponent;
   action?: ButtonProps;
   onClose?: () => void;
-  /** Adds the outer margin; disable it inside a padded container. */
+  /** A screen shows one inset banner at a time. Disable it for a message inside padded content. */
   inset?: boolean;
 }
 
@@ -43,6 +44,7 @@ export function Banner({
   const styles = useStyles();
   const isLargeText = useIsLargeText();
   const { tones } = useTheme();
+  if (!useIsFirstInQueue(tone, inset)) return null;
   return (
     <View
       role={tone === 'error' ? 'alert' : undefined}

@@ -10,9 +10,4 @@ export const useStyles = createStyles((theme) => ({
     boxShadow: theme.shadows.card,
   },
   content: { gap: theme.spacing.md, padding: theme.spacing.lg },
-  readingContent: {
-    gap: theme.spacing.xxl,
-    paddingVertical: theme.spacing.xxl,
-    paddingHorizontal: theme.spacing.xl,
-  },
 }));

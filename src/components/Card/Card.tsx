@@ -1,5 +1,5 @@
 import type { PropsWithChildren } from 'react';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import type { StyleProp, ViewStyle } from 'react-native';
 import { useTheme, type Tone } from '../../theme';
 import { Touchable } from '../Touchable';
 import { useStyles } from './Card.styles';
@@ -18,9 +18,4 @@ export function Card({ tone, style, ...touchableProps }: CardProps) {
   return (
     <Touchable {...touchableProps} style={[styles.card, toneStyle, style]} contentStyle={styles.content} />
   );
-}
-
-export function ReadingCard({ children }: PropsWithChildren) {
-  const styles = useStyles();
-  return <View style={[styles.card, styles.readingContent]}>{children}</View>;
 }

@@ -1,1 +1,1 @@
-export { Card, ReadingCard } from './Card';
+export { Card } from './Card';

@@ -3,6 +3,9 @@ import { createStyles } from '../../theme';
 export const useStyles = createStyles((theme) => ({
   player: { paddingHorizontal: theme.spacing.lg, paddingBottom: 10 },
   notice: { gap: theme.spacing.xs, paddingTop: 10 },
+  options: { flexDirection: 'row', alignItems: 'center', gap: theme.spacing.sm, marginTop: theme.spacing.xs },
+  scrubberRow: { flexDirection: 'row', alignItems: 'flex-end', gap: theme.spacing.sm },
+  sizeButton: { marginLeft: 'auto', marginRight: -theme.spacing.md },
   controls: { flexDirection: 'row', alignItems: 'center' },
   leadingSide: { flex: 1, alignItems: 'flex-start' },
   side: { flex: 1, alignItems: 'flex-end' },

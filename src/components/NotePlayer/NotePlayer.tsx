@@ -1,4 +1,6 @@
-import { hasErrorCode, type Note, SECOND_MS } from '@cuemark/domain';
+import { type Chapter, hasErrorCode, type Note, SECOND_MS } from '@cuemark/domain';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { memo, useState } from 'react';
@@ -14,6 +16,7 @@ import { IconButton } from '../IconButton';
 import { PlayButton } from '../PlayButton';
 import { ProgressBar } from '../Progress';
 import { Text } from '../Text';
+import { ListeningOptions } from './ListeningOptions';
 import { MarkerButton } from './MarkerButton';
 import { useStyles } from './NotePlayer.styles';
 import { Scrubber } from './Scrubber';
@@ -69,15 +72,13 @@ function PlayerNotice({ note }: { note: Note }) {
   ) : null;
 }
 
-export const NotePlayer = memo(function NotePlayer({ note }: { note: Note }) {
+function TransportControls({ note }: { note: Note }) {
   const styles = useStyles();
   const { player } = useServices();
   const rate = useObservable(player.store, (state) => state.rate);
   const [isRateSheetVisible, setIsRateSheetVisible] = useState(false);
   return (
-    <View role="region" aria-label="Player" style={styles.player}>
-      <PlayerNotice note={note} />
-      <Scrubber note={note} />
+    <>
       <View style={styles.controls}>
         <View style={styles.leadingSide}>
           <MarkerButton note={note} />
@@ -103,6 +104,50 @@ export const NotePlayer = memo(function NotePlayer({ note }: { note: Note }) {
           onPress: () => player.setRate(option),
         }))}
       />
+    </>
+  );
+}
+
+interface NotePlayerProps {
+  note: Note;
+  chapters: readonly Chapter[];
+  /** One row, which leaves the screen to the text. */
+  isCompact: boolean;
+  onCompactChange: (isCompact: boolean) => void;
+}
+
+export const NotePlayer = memo(function NotePlayer({
+  note,
+  chapters,
+  isCompact,
+  onCompactChange,
+}: NotePlayerProps) {
+  const styles = useStyles();
+  const sizeButton = (
+    <View style={styles.sizeButton}>
+      <IconButton
+        icon={isCompact ? ChevronUp : ChevronDown}
+        label={isCompact ? 'Expand player' : 'Shrink player'}
+        color="textSecondary"
+        onPress={() => onCompactChange(!isCompact)}
+      />
+    </View>
+  );
+  return (
+    <View role="region" aria-label="Player" style={styles.player}>
+      <PlayerNotice note={note} />
+      {!isCompact && note.transcriptVersion > 0 && (
+        <View style={styles.options}>
+          <ListeningOptions note={note} chapters={chapters} />
+          {sizeButton}
+        </View>
+      )}
+      <View style={styles.scrubberRow}>
+        {isCompact && <PlayButton note={note} size={44} variant="filled" />}
+        <Scrubber note={note} chapters={chapters} />
+        {isCompact && sizeButton}
+      </View>
+      {!isCompact && <TransportControls note={note} />}
     </View>
   );
 });

@@ -4,6 +4,7 @@ const THUMB_SIZE = 20;
 export const EVENT_ICON_SIZE = 12;
 
 export const useStyles = createStyles((theme) => ({
+  scrubber: { flex: 1 },
   slider: {
     height: theme.sizes.touchTarget,
     marginHorizontal: THUMB_SIZE / 2,
@@ -18,6 +19,8 @@ export const useStyles = createStyles((theme) => ({
     pointerEvents: 'none',
   },
   fill: { height: '100%', borderRadius: theme.radii.capsule, backgroundColor: theme.colors.accent },
+  chapterGap: { position: 'absolute', width: 3, height: '100%', backgroundColor: theme.colors.surface },
+  chapterTitle: { flex: 1, paddingHorizontal: theme.spacing.xs },
   event: { position: 'absolute', bottom: 11, marginLeft: -EVENT_ICON_SIZE / 2 },
   thumb: {
     position: 'absolute',
@@ -31,5 +34,5 @@ export const useStyles = createStyles((theme) => ({
     backgroundColor: theme.colors.accent,
   },
   draggedThumb: { transform: [{ scale: 1.25 }] },
-  times: { flexDirection: 'row', justifyContent: 'space-between', marginTop: -10, pointerEvents: 'none' },
+  times: { flexDirection: 'row', alignItems: 'center', marginTop: -10, pointerEvents: 'none' },
 }));

@@ -1,4 +1,4 @@
-import { type Note, SECOND_MS } from '@cuemark/domain';
+import { type Chapter, findIndexAtOffset, type Note, SECOND_MS } from '@cuemark/domain';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import Camera from 'lucide-react-native/icons/camera';
 import { memo, useRef, useState } from 'react';
@@ -8,11 +8,14 @@ import { useServices } from '../../hooks/useServices';
 import { useTimelineEvents } from '../../hooks/useTimelineEvents';
 import type { TimelineEvent } from '../../notes';
 import { clampPosition, SKIP_INTERVAL_MS } from '../../playback';
+import { useIsLargeText } from '../../theme';
 import { formatOffset } from '../../utils/format';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { EVENT_ICON_SIZE, useStyles } from './Scrubber.styles';
 
+/** Two times with hours have to fit beside the buttons of the compact player. */
+const MAX_TIME_SCALE = 1.5;
 const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 const toPercentage = (offsetMs: number, durationMs: number) =>
@@ -44,7 +47,7 @@ const EventMarks = memo(function EventMarks({
 });
 
 /** Dragging previews the position; releasing seeks. */
-export function Scrubber({ note }: { note: Note }) {
+export function Scrubber({ note, chapters }: { note: Note; chapters: readonly Chapter[] }) {
   const styles = useStyles();
   const { player } = useServices();
   const events = useTimelineEvents(note);
@@ -53,6 +56,7 @@ export function Scrubber({ note }: { note: Note }) {
   const boundsRef = useRef({ pageLeft: 0, width: 1 });
   const positionMs = previewMs ?? playbackMs;
   const percentage = toPercentage(positionMs, note.durationMs);
+  const showsChapter = !useIsLargeText() && chapters.length > 1;
 
   function getOffsetAtTouch({ nativeEvent }: GestureResponderEvent): number {
     const { pageLeft, width } = boundsRef.current;
@@ -70,7 +74,7 @@ export function Scrubber({ note }: { note: Note }) {
   }
 
   return (
-    <>
+    <View style={styles.scrubber}>
       <View
         accessible
         role="slider"
@@ -99,16 +103,36 @@ export function Scrubber({ note }: { note: Note }) {
       >
         <View style={styles.track}>
           <View style={[styles.fill, { width: percentage }]} />
+          {chapters.slice(1).map(({ startMs }, index) => (
+            <View key={index} style={[styles.chapterGap, { left: toPercentage(startMs, note.durationMs) }]} />
+          ))}
           <EventMarks events={events} durationMs={note.durationMs} />
           <View style={[styles.thumb, previewMs !== null && styles.draggedThumb, { left: percentage }]} />
         </View>
       </View>
       <View aria-hidden style={styles.times}>
-        <Text variant="mono" color={previewMs === null ? 'textSecondary' : 'accent'}>
+        <Text
+          variant="mono"
+          maxFontSizeMultiplier={MAX_TIME_SCALE}
+          color={previewMs === null ? 'textSecondary' : 'accent'}
+        >
           {formatOffset(positionMs)}
         </Text>
-        <Text variant="mono" color="textSecondary">{`-${formatOffset(note.durationMs - positionMs)}`}</Text>
+        <Text
+          variant="caption"
+          color="textSecondary"
+          align="center"
+          numberOfLines={1}
+          style={styles.chapterTitle}
+        >
+          {showsChapter && chapters[Math.max(0, findIndexAtOffset(chapters, positionMs))]?.text}
+        </Text>
+        <Text
+          variant="mono"
+          maxFontSizeMultiplier={MAX_TIME_SCALE}
+          color="textSecondary"
+        >{`-${formatOffset(note.durationMs - positionMs)}`}</Text>
       </View>
-    </>
+    </View>
   );
 }

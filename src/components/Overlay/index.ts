@@ -1,2 +1,3 @@
 export { Overlay } from './Overlay';
 export { OverlayStackContext } from './overlayStack';
+export { useIsOwnerFocused } from './useIsOwnerFocused';

@@ -1,6 +1,8 @@
 import { MAX_PROCESSABLE_DURATION_MS, type Note } from '@cuemark/domain';
 import Clock from 'lucide-react-native/icons/clock';
+import VolumeX from 'lucide-react-native/icons/volume-x';
 import { View } from 'react-native';
+import { useHasNoSpeech } from '../../hooks/useHasNoSpeech';
 import { useNoteStatus } from '../../hooks/useNoteStatus';
 import { useServices } from '../../hooks/useServices';
 import { Banner } from '../Banner';
@@ -11,6 +13,7 @@ import { ProcessingProgress } from './ProcessingProgress';
 export function ProcessingPanel({ note }: { note: Note }) {
   const { database, dependencies } = useServices();
   const status = useNoteStatus(note);
+  const hasNoSpeech = useHasNoSpeech(note);
   const isProcessable =
     dependencies.backend !== null &&
     note.audio !== null &&
@@ -18,6 +21,16 @@ export function ProcessingPanel({ note }: { note: Note }) {
     note.deletedAt === null;
   if (!isProcessable || status === 'recording' || status === 'processed') return null;
 
+  if (hasNoSpeech)
+    return (
+      <Banner
+        inset={false}
+        tone="neutral"
+        icon={VolumeX}
+        title="No speech found"
+        message="No minutes were used. You can still play this recording and write your own notes."
+      />
+    );
   if (note.durationMs > MAX_PROCESSABLE_DURATION_MS) {
     return (
       <Banner

@@ -2,7 +2,9 @@ import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext, type PropsWithChildren, type ReactNode } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { BannerQueue } from '../Banner';
 import { ScrollContainer } from '../ScrollContainer';
+import { ToastArea } from '../ToastHost';
 import { useStyles } from './Screen.styles';
 
 interface ScreenProps extends PropsWithChildren {
@@ -40,17 +42,19 @@ export function Screen({
         { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right },
       ]}
     >
-      {header}
-      <View style={styles.body}>
-        {scroll ? (
-          <ScrollContainer contentStyle={[paddingStyle, Boolean(floating) && styles.belowFloating]}>
-            {children}
-          </ScrollContainer>
-        ) : (
-          <View style={[styles.body, paddingStyle]}>{children}</View>
-        )}
-        {floating}
-      </View>
+      <BannerQueue>
+        {header}
+        <ToastArea>
+          {scroll ? (
+            <ScrollContainer contentStyle={[paddingStyle, Boolean(floating) && styles.belowFloating]}>
+              {children}
+            </ScrollContainer>
+          ) : (
+            <View style={[styles.body, paddingStyle]}>{children}</View>
+          )}
+          {floating}
+        </ToastArea>
+      </BannerQueue>
       {footer ? (
         <View style={[styles.footer, { paddingBottom: bottomInset }]}>
           <View style={footerPadded && styles.footerPadded}>{footer}</View>

@@ -1,10 +1,12 @@
 import { createTamagui, TamaguiProvider } from '@tamagui/core';
 import { Toast } from '@tamagui/toast';
-import { memo, useState } from 'react';
+import { memo, useContext, useState } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useReducedMotion, useTheme } from '../../theme';
 import type { UiAdapters } from '../../types';
+import { OverlayStackContext } from '../Overlay';
 import { ToastItem } from './ToastItem';
+import { useToastLayout } from './toastLayout';
 
 // Tamagui supplies only toast behaviour here, so its configuration holds no design tokens.
 function createToastConfig(animations: UiAdapters['toastAnimations']) {
@@ -24,8 +26,16 @@ export const ToastHost = memo(function ToastHost({
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
   const [config] = useState(() => createToastConfig(animations));
-  // Below the header, neither the keyboard nor a docked control overlaps a toast.
-  const offset = { top: insets.top + sizes.header + spacing.sm, left: spacing.lg, right: spacing.lg };
+  const areaTop = useToastLayout(
+    ({ toast, areaBottom }) => areaBottom && areaBottom - (toast?.height ?? sizes.touchTarget) - spacing.sm,
+  );
+  // A sheet or a dialog hides the screen's toast area, and has no control at the top.
+  const hasOverlay = Boolean(useContext(OverlayStackContext)?.[0].length);
+  const offset = {
+    top: (!hasOverlay && areaTop) || insets.top + spacing.sm,
+    left: spacing.lg,
+    right: spacing.lg,
+  };
 
   return (
     <TamaguiProvider config={config} defaultTheme="light">

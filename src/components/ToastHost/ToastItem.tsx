@@ -1,16 +1,26 @@
 import { Toast, type ToastItemRenderProps } from '@tamagui/toast';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { useEffect, useState } from 'react';
 import { Pressable, View } from 'react-native';
+import { useTheme } from '../../theme';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 import type { Action } from '../types';
 import { useStyles } from './ToastItem.styles';
+import { useToastLayout } from './toastLayout';
 
 export function ToastItem({ toast, index, handleClose }: ToastItemRenderProps) {
   const styles = useStyles();
   const isError = toast.type === 'error';
   const action = toast.data?.action as Action | undefined;
+  const [height, setHeight] = useState(useTheme().sizes.touchTarget);
+  const { id } = toast;
+
+  useEffect(() => {
+    useToastLayout.setState({ toast: { id, height } });
+    return () => useToastLayout.setState((layout) => (layout.toast?.id === id ? { toast: null } : layout));
+  }, [id, height]);
 
   function runAction() {
     handleClose();
@@ -28,7 +38,10 @@ export function ToastItem({ toast, index, handleClose }: ToastItemRenderProps) {
       alignItems="center"
       pointerEvents={action ? 'box-none' : 'none'}
     >
-      <View style={[styles.toast, isError && styles.error]}>
+      <View
+        onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+        style={[styles.toast, isError && styles.error]}
+      >
         <Icon icon={isError ? CircleAlert : CircleCheck} size={18} color="textOnFill" />
         <Text variant="rowTitle" color="textOnFill" style={styles.message}>
           {typeof toast.title === 'function' ? toast.title() : toast.title}

@@ -1,2 +1,3 @@
+export { ToastArea } from './ToastArea';
 export { ToastHost } from './ToastHost';
 export { useToast } from './useToast';

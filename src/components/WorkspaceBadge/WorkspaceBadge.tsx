@@ -7,6 +7,6 @@ export function WorkspaceBadge({ workspace }: { workspace: WorkspaceKind }) {
   return workspace === 'org' ? (
     <Badge label="Org" icon={Building} tone="accent" />
   ) : (
-    <Badge label="Private" icon={Lock} />
+    <Badge quiet label="Private" icon={Lock} />
   );
 }

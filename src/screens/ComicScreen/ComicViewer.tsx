@@ -1,21 +1,10 @@
 import { type ComicContent, SCENARIO_LABELS } from '@cuemark/domain';
 import Share from 'lucide-react-native/icons/share';
-import { useRef } from 'react';
 import { View } from 'react-native';
 import type { CastMember } from '../../comic';
-import {
-  Button,
-  type ButtonProps,
-  ScrollContainer,
-  SectionHeading,
-  Stack,
-  Text,
-  useAsyncAction,
-} from '../../components';
+import { Button, ScrollContainer, SectionHeading, Stack, Text, useImageSharing } from '../../components';
 import type { AnalysisProps } from '../../hooks/useNoteAnalysis';
-import { useServices } from '../../hooks/useServices';
 import { lightTheme, ThemeOverride } from '../../theme';
-import { createFileName } from '../../utils/createFileName';
 import { formatDate } from '../../utils/format';
 import { CastPicker } from './CastPicker';
 import { ComicPage } from './ComicPage';
@@ -24,22 +13,12 @@ import type { Scene } from './Panel';
 
 interface ComicViewerProps extends AnalysisProps {
   comic: ComicContent;
-  regenerateAction?: ButtonProps;
 }
 
-export function ComicViewer({ analysis: { note, speakers }, comic, regenerateAction }: ComicViewerProps) {
+export function ComicViewer({ analysis: { note, speakers }, comic }: ComicViewerProps) {
   const styles = useStyles();
-  const { ui, sharing } = useServices().dependencies;
-  const pageRef = useRef<View>(null);
   const title = note.title.trim() || comic.title;
-  const [shareImage, isSharing] = useAsyncAction(async () => {
-    if (pageRef.current)
-      await sharing.shareFile({
-        uri: await ui.captureView(pageRef.current),
-        fileName: createFileName(title, 'png'),
-        mime: 'image/png',
-      });
-  });
+  const { viewRef, shareImage, isSharing } = useImageSharing(title);
 
   const createMember = (name: string): CastMember => ({
     noteId: note.id,
@@ -70,7 +49,7 @@ export function ComicViewer({ analysis: { note, speakers }, comic, regenerateAct
       <View style={styles.pageFrame}>
         <ThemeOverride theme={lightTheme}>
           <ComicPage
-            ref={pageRef}
+            ref={viewRef}
             title={title}
             caption={`${SCENARIO_LABELS[note.scenario]} · ${formatDate(note.createdAt)}`}
             scenes={scenes}
@@ -85,7 +64,6 @@ export function ComicViewer({ analysis: { note, speakers }, comic, regenerateAct
           ))}
         </Stack>
       </Stack>
-      {regenerateAction && <Button {...regenerateAction} variant="outlined" />}
     </ScrollContainer>
   );
 }

@@ -1,49 +1,67 @@
-import { type AiSection, findOutput } from '@cuemark/domain';
+import { findOutput } from '@cuemark/domain';
+import Plus from 'lucide-react-native/icons/plus';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
-import { AiSections, MinorEmptyState, ReadingCard, ScrollContainer, Text } from '../../components';
+import type { PropsWithChildren } from 'react';
+import { Button, type ButtonProps, MinorEmptyState, ScrollContainer, Text } from '../../components';
 import type { AnalysisProps } from '../../hooks/useNoteAnalysis';
 import { useStyles } from './NoteDetailScreen.styles';
+import { Gist, NoteSections } from './NoteLines';
+import type { EditorProps } from './types';
 
-/** A longer lead would fill the screen. */
-const MAX_HEADLINE_LENGTH = 140;
+interface BriefProps extends AnalysisProps, PropsWithChildren {
+  isEmpty: boolean;
+  action?: ButtonProps;
+}
 
-function Brief({
-  analysis,
-  lead,
-  sections = [],
-}: AnalysisProps & { lead?: string; sections?: readonly AiSection[] }) {
+function Brief({ analysis, isEmpty, action, children }: BriefProps) {
   const styles = useStyles();
-  if (!lead && sections.length === 0)
+  if (isEmpty)
     return (
       <MinorEmptyState
         icon={ScrollText}
         message="Too little was said to sum up. The transcript has all of it."
+        action={action}
       />
     );
   const isExtractive = findOutput(analysis.outputs, 'summary')?.content.analyzer === 'extractive';
+  const origin = isExtractive
+    ? "Selected from the speakers' own words."
+    : 'Written by AI, which can make mistakes.';
   return (
-    <ScrollContainer contentStyle={styles.tabContent}>
-      <ReadingCard>
-        {lead ? (
-          <Text selectable variant={lead.length > MAX_HEADLINE_LENGTH ? 'contentTitle' : 'headline'}>
-            {lead}
-          </Text>
-        ) : null}
-        {sections.length > 0 && <AiSections noteId={analysis.note.id} sections={sections} />}
-      </ReadingCard>
+    <ScrollContainer contentStyle={styles.page}>
+      {children}
+      {action && <Button {...action} variant="outlined" />}
       <Text variant="supporting" color="textTertiary" align="center">
-        {`${isExtractive ? "Selected from the speakers' own words." : 'Written by AI, which can make mistakes.'} Tap a time to hear it.`}
+        {`${origin} Tap a time to hear it${action ? ', or a line to edit it' : ''}.`}
       </Text>
     </ScrollContainer>
   );
 }
 
-export function SummaryTab({ analysis }: AnalysisProps) {
-  const summary = findOutput(analysis.outputs, 'summary')?.content;
-  return <Brief analysis={analysis} lead={summary?.overview} sections={summary?.sections} />;
+export function SummaryTab({ analysis, editor }: EditorProps) {
+  const { overview, sections } = analysis.summary;
+  return (
+    <Brief
+      analysis={analysis}
+      isEmpty={!overview && sections.length === 0}
+      action={editor && { label: 'Add a line', icon: Plus, onPress: () => editor.addLine('summary') }}
+    >
+      <Gist analysis={analysis} editor={editor} />
+      <NoteSections analysis={analysis} editor={editor} sections={sections} />
+    </Brief>
+  );
 }
 
-export function RecapTab({ analysis }: AnalysisProps) {
-  const recap = findOutput(analysis.outputs, 'recap')?.content;
-  return <Brief analysis={analysis} lead={recap?.headline} sections={recap?.sections} />;
+export function RecapTab({ analysis, editor }: EditorProps) {
+  const { headline, sections = [] } = findOutput(analysis.outputs, 'recap')?.content ?? {};
+  return (
+    <Brief analysis={analysis} isEmpty={!headline && sections.length === 0}>
+      {headline ? (
+        <Text selectable variant="contentTitle">
+          {headline}
+        </Text>
+      ) : null}
+      <NoteSections analysis={analysis} editor={editor} sections={sections} />
+    </Brief>
+  );
 }

@@ -1,63 +1,36 @@
-import { DOUBT_LABEL, findOutput } from '@cuemark/domain';
 import Gavel from 'lucide-react-native/icons/gavel';
+import Plus from 'lucide-react-native/icons/plus';
 import pluralize from 'pluralize';
-import { View } from 'react-native';
-import {
-  Badge,
-  MinorEmptyState,
-  NoteTimestampChip,
-  ScrollContainer,
-  SectionHeading,
-  SettingsGroup,
-  Stack,
-  Text,
-} from '../../components';
-import type { AnalysisProps } from '../../hooks/useNoteAnalysis';
-import { getSpeakerColorToken } from '../../theme';
+import { Card, MinorEmptyState, ScrollContainer, SectionHeading, Stack } from '../../components';
 import { useStyles } from './NoteDetailScreen.styles';
+import { NoteLines } from './NoteLines';
+import type { EditorProps } from './types';
 
-export function DecisionsTab({ analysis: { note, outputs, speakers } }: AnalysisProps) {
+export function DecisionsTab({ analysis, editor }: EditorProps) {
   const styles = useStyles();
-  const decisions = findOutput(outputs, 'decisions')?.content.decisions ?? [];
-  if (decisions.length === 0)
-    return (
-      <MinorEmptyState
-        icon={Gavel}
-        title="No decisions found"
-        message="Questions and open proposals don't count. The summary has what was discussed."
-      />
-    );
+  const { decisions } = analysis;
+  const addAction = editor && {
+    label: 'Add decision',
+    icon: Plus,
+    onPress: () => editor.addLine('decision'),
+  };
   return (
     <ScrollContainer contentStyle={styles.tabContent}>
-      <Stack gap="sm">
-        <SectionHeading title={pluralize('decision', decisions.length, true)} />
-        <View role="list">
-          <SettingsGroup>
-            {decisions.map((decision, index) => {
-              const { speaker } = decision;
-              return (
-                <View key={index} role="listitem" style={styles.row}>
-                  <Stack direction="row" gap="md">
-                    <Text
-                      variant="label"
-                      color={getSpeakerColorToken(Math.max(0, speakers.indexOf(speaker)))}
-                      numberOfLines={1}
-                      style={styles.fill}
-                    >
-                      {speaker}
-                    </Text>
-                    <NoteTimestampChip noteId={note.id} startMs={decision.startMs} />
-                  </Stack>
-                  <Text selectable variant="prose">
-                    {decision.text}
-                  </Text>
-                  {decision.isDoubtful && <Badge tone="warning" label={DOUBT_LABEL} />}
-                </View>
-              );
-            })}
-          </SettingsGroup>
-        </View>
-      </Stack>
+      {decisions.length === 0 ? (
+        <MinorEmptyState
+          icon={Gavel}
+          title="No decisions found"
+          message="Questions and open proposals don't count. The summary has what was discussed."
+          action={addAction}
+        />
+      ) : (
+        <Stack gap="sm">
+          <SectionHeading title={pluralize('decision', decisions.length, true)} action={addAction} />
+          <Card>
+            <NoteLines analysis={analysis} editor={editor} items={decisions} />
+          </Card>
+        </Stack>
+      )}
     </ScrollContainer>
   );
 }

@@ -1,13 +1,46 @@
 import { useNavigation } from '@react-navigation/native';
-import { MindMapTree } from '../../components';
+import ChevronsDownUp from 'lucide-react-native/icons/chevrons-down-up';
+import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down';
+import Maximize2 from 'lucide-react-native/icons/maximize-2';
+import { View } from 'react-native';
+import { flattenMindMap } from '../../analysis';
+import { Chip, MindMapGuard, type MindMapProps, ScrollContainer, Stack } from '../../components';
+import { useCollapsedPaths } from '../../hooks/useCollapsedPaths';
 import type { AnalysisProps } from '../../hooks/useNoteAnalysis';
+import { useStyles } from './MindMap.styles';
+import { MindMapNodeRow } from './MindMapNodeRow';
+
+function MindMapOutline({ note: { id: noteId }, root }: MindMapProps) {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const { collapsedPaths, isFullyExpanded, hasBranches, toggleAll, togglePath } = useCollapsedPaths(root);
+  return (
+    <ScrollContainer contentStyle={styles.tree}>
+      <Stack direction="row" gap="sm" wrap>
+        <Chip
+          role="button"
+          selected
+          label="Full screen"
+          icon={Maximize2}
+          onPress={() => navigation.navigate('MindMap', { noteId })}
+        />
+        {hasBranches && (
+          <Chip
+            label={isFullyExpanded ? 'Collapse all' : 'Expand all'}
+            icon={isFullyExpanded ? ChevronsDownUp : ChevronsUpDown}
+            onPress={toggleAll}
+          />
+        )}
+      </Stack>
+      <View role="list" aria-label="Mind map">
+        {flattenMindMap(root, collapsedPaths).map((row) => (
+          <MindMapNodeRow key={row.path} noteId={noteId} row={row} onToggle={() => togglePath(row.path)} />
+        ))}
+      </View>
+    </ScrollContainer>
+  );
+}
 
 export function MindMapTab({ analysis }: AnalysisProps) {
-  const navigation = useNavigation();
-  return (
-    <MindMapTree
-      analysis={analysis}
-      onOpenFullScreen={() => navigation.navigate('MindMap', { noteId: analysis.note.id })}
-    />
-  );
+  return <MindMapGuard analysis={analysis} Content={MindMapOutline} />;
 }

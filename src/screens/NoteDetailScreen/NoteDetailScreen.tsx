@@ -2,6 +2,7 @@ import { getNoteTitle, type Note } from '@cuemark/domain';
 import { useNavigation } from '@react-navigation/native';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import Pencil from 'lucide-react-native/icons/pencil';
+import Search from 'lucide-react-native/icons/search';
 import { useDeferredValue, useEffect, useState } from 'react';
 import {
   ActiveRecordingBar,
@@ -18,13 +19,17 @@ import { useRecord } from '../../hooks/useRecords';
 import { useServices } from '../../hooks/useServices';
 import type { ScreenProps } from '../../types';
 import { formatDateTime } from '../../utils/format';
+import { FindControls, FindField } from './FindBar';
+import { NoteTabBar } from './NoteTabBar';
 import { NoteTabView } from './NoteTabView';
 import { RegenerationBanner } from './RegenerationBanner';
 import { UnavailableNote } from './UnavailableNote';
 import { useAnalysisActions } from './useAnalysisActions';
+import { FindContext, useFind } from './useFind';
 import { useRegeneration } from './useRegeneration';
+import { useSelectedTab } from './useSelectedTab';
 
-function NoteContent({ note }: { note: Note }) {
+function NoteContent({ note, startMs }: { note: Note; startMs?: number }) {
   const navigation = useNavigation();
   const analysis = useNoteAnalysis(note);
   const [regenerateAnalysis, isRegenerating] = useRegeneration(note.id);
@@ -33,6 +38,14 @@ function NoteContent({ note }: { note: Note }) {
   const organization = useRecord('organizations', note.orgId);
   const [isMenuVisible, setIsMenuVisible] = useState(false);
   const { isEditable } = analysis;
+  const hasTranscript = note.transcriptVersion > 0;
+  const [isPlayerCompact, setIsPlayerCompact] = useState(hasTranscript);
+  const find = useFind(analysis);
+  const isFinding = find.query !== null;
+  const [tabName, selectTab] = useSelectedTab(
+    hasTranscript && startMs !== undefined,
+    find.context.currentMatch,
+  );
   // Suggestions scan the whole transcript, so they wait until it is shown, and appear below it.
   const areResultsShown = useDeferredValue(analysis.segments.length > 0);
   const caption = [
@@ -45,29 +58,63 @@ function NoteContent({ note }: { note: Note }) {
     label: 'Edit note',
     onPress: () => navigation.navigate('NoteEditor', { noteId: note.id }),
   };
+  function openFind() {
+    find.setQuery('');
+    setIsPlayerCompact(true);
+  }
+  const findAction = { icon: Search, label: 'Find in this note', onPress: openFind };
   const menuAction = { icon: EllipsisVertical, label: 'More actions', onPress: () => setIsMenuVisible(true) };
 
   return (
     <Screen
       header={
-        <Header
-          title={getNoteTitle(note)}
-          caption={caption.filter(Boolean).join(' · ')}
-          onBack={() => navigation.goBack()}
-          actions={isEditable ? [editAction, menuAction] : [menuAction]}
-        />
+        isFinding ? (
+          <FindField find={find} />
+        ) : (
+          <Header
+            title={getNoteTitle(note)}
+            caption={caption.filter(Boolean).join(' · ')}
+            onBack={() => navigation.goBack()}
+            actions={isEditable ? [findAction, editAction, menuAction] : [findAction, menuAction]}
+          />
+        )
       }
-      footer={note.audio && <NotePlayer note={note} />}
+      footer={
+        note.audio && (
+          <NotePlayer
+            note={note}
+            chapters={analysis.chapters}
+            isCompact={isPlayerCompact}
+            onCompactChange={setIsPlayerCompact}
+          />
+        )
+      }
       footerPadded={false}
     >
-      <NoteTabView analysis={analysis} />
-      {areResultsShown && <NoteSuggestions note={note} />}
-      <ConflictBanner recordId={note.id} inset />
-      <RegenerationBanner
-        analysis={analysis}
-        isRegenerating={isRegenerating}
-        onRegenerate={regenerateAnalysis}
-      />
+      {(note.audio !== null || hasTranscript) && (
+        <NoteTabBar analysis={analysis} tabName={tabName} onSelectTab={selectTab} />
+      )}
+      <FindContext value={find.context}>
+        <NoteTabView
+          analysis={analysis}
+          tabName={tabName}
+          onSelectTab={selectTab}
+          onUserScroll={() => hasTranscript && setIsPlayerCompact(true)}
+        />
+      </FindContext>
+      {isFinding ? (
+        <FindControls find={find} />
+      ) : (
+        <>
+          {areResultsShown && <NoteSuggestions note={note} />}
+          <ConflictBanner recordId={note.id} inset />
+          <RegenerationBanner
+            analysis={analysis}
+            isRegenerating={isRegenerating}
+            onRegenerate={regenerateAnalysis}
+          />
+        </>
+      )}
       <ActiveRecordingBar />
       <NoteActionSheet
         note={note}
@@ -94,5 +141,9 @@ export function NoteDetailScreen({ route, navigation }: ScreenProps<'NoteDetail'
     navigation.setParams({ startMs: undefined });
   }, [player, navigation, noteId, startMs, isAvailable]);
 
-  return isAvailable ? <NoteContent key={noteId} note={note} /> : <UnavailableNote note={note} />;
+  return isAvailable ? (
+    <NoteContent key={noteId} note={note} startMs={startMs} />
+  ) : (
+    <UnavailableNote note={note} />
+  );
 }

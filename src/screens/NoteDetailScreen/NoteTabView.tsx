@@ -1,48 +1,39 @@
-import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { useState } from 'react';
-import { AnalysisGuard, Banner, ScrollableTabs } from '../../components';
-import type { AnalysisProps } from '../../hooks/useNoteAnalysis';
+import { View } from 'react-native';
+import { AnalysisGuard } from '../../components';
 import { MarkerGroup } from './MarkerGroup';
-import { NOTE_TABS, type NoteTab, type NoteTabName } from './noteTabs';
+import { useStyles } from './NoteDetailScreen.styles';
+import { NOTE_TABS } from './noteTabs';
+import type { NoteTabName, TabProps } from './types';
+import { useLineEditor } from './useLineEditor';
 
-const TAB_OPTIONS = Object.entries(NOTE_TABS).map(([name, { label }]) => ({
-  value: name as NoteTabName,
-  label,
-}));
+interface NoteTabViewProps extends Omit<TabProps, 'editor'> {
+  tabName: NoteTabName;
+  onUserScroll: () => void;
+}
 
-export function NoteTabView({ analysis }: AnalysisProps) {
-  const { note } = analysis;
-  const hasTranscript = note.transcriptVersion > 0;
-  const isProcessed = hasTranscript && note.status !== 'processing';
-  const [hasOpenedResults, setHasOpenedResults] = useState(false);
-  const [tabName, setTabName] = useState<NoteTabName>(hasTranscript ? 'transcript' : 'overview');
-  const { Content, result }: NoteTab = NOTE_TABS[tabName];
-  const content = <Content analysis={analysis} />;
-  if (isProcessed && tabName !== 'overview' && !hasOpenedResults) setHasOpenedResults(true);
+export function NoteTabView({ analysis, tabName, onSelectTab, onUserScroll }: NoteTabViewProps) {
+  const styles = useStyles();
+  const { editor, sheets } = useLineEditor(analysis);
+  const { Content, icon, description, worksUnprocessed } = NOTE_TABS[tabName];
+  const content = <Content analysis={analysis} editor={editor} onSelectTab={onSelectTab} />;
+  // Scroll events do not bubble. A native scroll view cancels the touch when it starts to scroll.
+  const scrollHandlers = { onTouchMove: onUserScroll, onTouchCancel: onUserScroll, onWheel: onUserScroll };
   return (
-    <>
-      {note.audio && <ScrollableTabs tabs={TAB_OPTIONS} value={tabName} onChange={setTabName} />}
-      {isProcessed && !hasOpenedResults && (
-        <Banner
-          tone="success"
-          icon={CircleCheck}
-          title="Your AI notes are ready"
-          action={{ label: 'Read', onPress: () => setTabName('summary') }}
-        />
-      )}
-      {result ? (
+    <View {...scrollHandlers} style={styles.fill}>
+      {worksUnprocessed ? (
+        content
+      ) : (
         <AnalysisGuard
           analysis={analysis}
-          icon={result.icon}
+          icon={icon}
           needsNotes={tabName !== 'transcript'}
-          unprocessedMessage={`${result.description} appears here once this recording is processed.`}
+          unprocessedMessage={`${description} appears here once this recording is processed.`}
           unprocessedContent={tabName === 'transcript' && <MarkerGroup analysis={analysis} />}
         >
           {content}
         </AnalysisGuard>
-      ) : (
-        content
       )}
-    </>
+      {sheets}
+    </View>
   );
 }

@@ -1,27 +1,40 @@
+import { getNoteTitle } from '@cuemark/domain';
+import Newspaper from 'lucide-react-native/icons/newspaper';
 import { useState } from 'react';
-import { AttachmentList, ProcessingPanel, ScrollContainer, Text } from '../../components';
-import type { AnalysisProps } from '../../hooks/useNoteAnalysis';
+import { AnalysisGuard, AttachmentList, ProcessingPanel, ScrollContainer, Text } from '../../components';
 import { useServices } from '../../hooks/useServices';
+import { FoldedDetails } from './FoldedDetails';
 import { MarkerGroup } from './MarkerGroup';
 import { NoteBody } from './NoteBody';
-import { NoteDetails } from './NoteDetails';
+import { NoteBrief } from './NoteBrief';
 import { useStyles } from './NoteDetailScreen.styles';
+import type { TabProps } from './types';
 
 /** The header truncates a longer title on most phones. */
-const MAX_HEADER_TITLE_LENGTH = 24;
+const MAX_HEADER_TITLE_LENGTH = 20;
 
-/** The user's own material: text, markers, attachments and details. */
-export function OverviewTab({ analysis }: AnalysisProps) {
+/** What came out of the recording, then the user's own material, then the details. */
+export function OverviewTab(tabProps: TabProps) {
   const styles = useStyles();
+  const { analysis } = tabProps;
   const { note, isEditable } = analysis;
   const { account } = useServices();
   // Read once: moving the panel would remount it while it waits for a sign-in.
   const [isBodyFirst] = useState(account === null && note.body.trim() !== '');
   const processingPanel = note.audio && <ProcessingPanel note={note} />;
+  const title = getNoteTitle(note);
+  const brief = <NoteBrief {...tabProps} />;
   return (
     <ScrollContainer contentStyle={styles.tabContent}>
-      {note.title.length > MAX_HEADER_TITLE_LENGTH && <Text variant="headline">{note.title}</Text>}
+      {title.length > MAX_HEADER_TITLE_LENGTH && <Text variant="headline">{title}</Text>}
       {!isBodyFirst && processingPanel}
+      {note.status === 'processed' ? (
+        <AnalysisGuard analysis={analysis} icon={Newspaper} unprocessedMessage="" needsNotes={false}>
+          {brief}
+        </AnalysisGuard>
+      ) : (
+        brief
+      )}
       <NoteBody note={note} isEditable={isEditable} />
       <MarkerGroup analysis={analysis} />
       {isBodyFirst && processingPanel}
@@ -29,7 +42,7 @@ export function OverviewTab({ analysis }: AnalysisProps) {
         parent={{ noteId: note.id, scope: { userId: note.ownerId, orgId: note.orgId } }}
         readOnly={!isEditable}
       />
-      <NoteDetails note={note} isEditable={isEditable} />
+      <FoldedDetails analysis={analysis} />
     </ScrollContainer>
   );
 }

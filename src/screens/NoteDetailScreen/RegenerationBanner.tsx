@@ -27,19 +27,27 @@ function describeFailure({
 
 export function RegenerationBanner({ analysis, isRegenerating, onRegenerate }: RegenerationBannerProps) {
   const isOnline = useIsOnline();
-  // A dismissal lasts until the note changes.
-  const [dismissedSegments, setDismissedSegments] = useState<unknown>();
-  const failure = describeFailure(analysis);
-  const isOutdated = analysis.isEditable && findOutput(analysis.outputs, 'summary')?.isOutdated;
-  if (!isRegenerating && ((!isOutdated && !failure) || dismissedSegments === analysis.segments)) return null;
+  const [isDismissed, setIsDismissed] = useState(false);
+  const { isEditable, outputs } = analysis;
+  const problem =
+    describeFailure(analysis) ??
+    (findOutput(outputs, 'summary')?.isOutdated && 'The AI notes are out of date');
+  if (!problem && isDismissed) setIsDismissed(false);
+  const title = isRegenerating ? 'Updating the AI notes…' : !isDismissed && problem;
+  if (!title) return null;
+  const ownerMessage = isOnline ? 'It uses no minutes.' : 'Go online to regenerate them.';
   return (
     <Banner
       icon={RefreshCw}
-      title={isRegenerating ? 'Updating the AI notes…' : (failure ?? 'The AI notes are out of date')}
-      tone={failure ? 'warning' : 'accent'}
-      message={isOnline ? 'Regenerating uses no minutes.' : 'Go online to regenerate them.'}
-      action={isOnline ? { label: 'Regenerate', busy: isRegenerating, onPress: onRegenerate } : undefined}
-      onClose={isRegenerating ? undefined : () => setDismissedSegments(analysis.segments)}
+      title={title}
+      tone="warning"
+      message={isEditable ? ownerMessage : 'The note changed after they were written.'}
+      action={
+        isEditable && isOnline
+          ? { label: 'Regenerate', busy: isRegenerating, onPress: onRegenerate }
+          : undefined
+      }
+      onClose={isRegenerating ? undefined : () => setIsDismissed(true)}
     />
   );
 }

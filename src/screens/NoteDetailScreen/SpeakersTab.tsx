@@ -2,7 +2,6 @@ import { findOutput, type SpeakerViewpoint } from '@cuemark/domain';
 import UserPen from 'lucide-react-native/icons/user-pen';
 import { View } from 'react-native';
 import {
-  AiSections,
   Card,
   IconButton,
   NoteTimestampChip,
@@ -16,6 +15,7 @@ import { useIsLargeText, type ColorToken, getSpeakerColorToken } from '../../the
 import { formatDuration } from '../../utils/format';
 import { NameSuggestion } from './NameSuggestion';
 import { useStyles } from './NoteDetailScreen.styles';
+import { NoteSections } from './NoteLines';
 import { SpeakerSheet } from './SpeakerSheet';
 import { useSheetTarget } from './useSheetTarget';
 
@@ -72,7 +72,7 @@ function SpeakerCard({ analysis, viewpoint, color, onEdit }: SpeakerCardProps) {
             <NameSuggestion analysis={analysis} speaker={speaker} />
           </Stack>
           {sections.some(({ items }) => items.length > 0) ? (
-            <AiSections noteId={noteId} sections={sections} />
+            <NoteSections analysis={analysis} sections={sections} />
           ) : (
             <Text color="textSecondary">No positions or concerns found.</Text>
           )}

@@ -3,18 +3,23 @@ import Calendar from 'lucide-react-native/icons/calendar';
 import User from 'lucide-react-native/icons/user';
 import { View } from 'react-native';
 import { setTodoDone } from '../../analysis';
-import { Badge, Checkbox, NoteTimestampChip, Stack, Text, Touchable, useAsyncAction } from '../../components';
-import type { AnalysisProps } from '../../hooks/useNoteAnalysis';
+import {
+  Badge,
+  Checkbox,
+  NoteTimestampChip,
+  SettingsGroup,
+  Stack,
+  Touchable,
+  useAsyncAction,
+} from '../../components';
 import { useServices } from '../../hooks/useServices';
 import { useIsLargeText } from '../../theme';
 import { formatCalendarDate } from '../../utils/format';
+import { FindableText } from './FindableText';
 import { useStyles } from './TodoRow.styles';
+import type { EditorProps } from './types';
 
-export function TodoRow({
-  analysis: { note, isEditable },
-  todo,
-  onEdit,
-}: AnalysisProps & { todo: ResolvedTodo; onEdit: () => void }) {
+function TodoRow({ analysis: { note }, editor, todo }: EditorProps & { todo: ResolvedTodo }) {
   const styles = useStyles();
   const isLargeText = useIsLargeText();
   const { database, dependencies } = useServices();
@@ -29,20 +34,19 @@ export function TodoRow({
 
   return (
     <View role="listitem" style={[styles.row, isLargeText && styles.wrappedRow]}>
-      <Checkbox label={text} labelHidden checked={done} disabled={!isEditable} onChange={saveDone} />
+      <Checkbox label={text} labelHidden checked={done} disabled={!editor} onChange={saveDone} />
       <Touchable
         accessibilityHint="Edits this to-do"
-        onPress={isEditable ? onEdit : undefined}
+        onPress={editor && (() => editor.editLine({ text, target: { kind: 'todo', id: todo.id } }))}
         style={styles.fill}
         contentStyle={styles.content}
       >
-        <Text
+        <FindableText
+          line={todo}
           variant="rowTitle"
           color={done ? 'textTertiary' : 'textPrimary'}
           style={done && styles.doneText}
-        >
-          {text}
-        </Text>
+        />
         {assignee || dueDate || warning ? (
           <Stack direction="row" gap="sm" wrap>
             {warning ? <Badge tone="warning" label={warning} /> : null}
@@ -60,6 +64,18 @@ export function TodoRow({
       <View style={isLargeText ? styles.wrappedChip : styles.chip}>
         <NoteTimestampChip noteId={note.id} startMs={todo.startMs} />
       </View>
+    </View>
+  );
+}
+
+export function TodoList({ todos, ...editorProps }: EditorProps & { todos: readonly ResolvedTodo[] }) {
+  return (
+    <View role="list">
+      <SettingsGroup>
+        {todos.map((todo) => (
+          <TodoRow key={todo.id} {...editorProps} todo={todo} />
+        ))}
+      </SettingsGroup>
     </View>
   );
 }

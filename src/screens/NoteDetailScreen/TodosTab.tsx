@@ -1,31 +1,22 @@
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Plus from 'lucide-react-native/icons/plus';
-import { View } from 'react-native';
 import {
   MinorEmptyState,
   ProcessingPanel,
   ReminderBanner,
   ScrollContainer,
   SectionHeading,
-  SettingsGroup,
   Stack,
 } from '../../components';
-import type { AnalysisProps } from '../../hooks/useNoteAnalysis';
-import { useServices } from '../../hooks/useServices';
 import { useStyles } from './NoteDetailScreen.styles';
-import { TodoRow } from './TodoRow';
-import { TodoSheet, type TodoTarget } from './TodoSheet';
-import { useSheetTarget } from './useSheetTarget';
+import { TodoList } from './TodoRow';
+import type { EditorProps } from './types';
 
 /** To-dos are records rather than outputs, so they work offline and before processing. */
-export function TodosTab({ analysis }: AnalysisProps) {
+export function TodosTab({ analysis, editor }: EditorProps) {
   const styles = useStyles();
-  const { player } = useServices();
   const { note, todos, isEditable } = analysis;
-  const sheet = useSheetTarget<TodoTarget>();
-
-  const openNewTodo = () => sheet.open({ startMs: Math.round(player.getPosition(note.id)) });
-  const addAction = isEditable ? { label: 'Add to-do', icon: Plus, onPress: openNewTodo } : undefined;
+  const addAction = editor && { label: 'Add to-do', icon: Plus, onPress: () => editor.addLine('todo') };
 
   return (
     <ScrollContainer contentStyle={styles.tabContent}>
@@ -46,24 +37,12 @@ export function TodosTab({ analysis }: AnalysisProps) {
             title={`${todos.filter(({ done }) => done).length} of ${todos.length} done`}
             action={addAction}
           />
-          <View role="list">
-            <SettingsGroup>
-              {todos.map((todo) => (
-                <TodoRow
-                  key={todo.id}
-                  analysis={analysis}
-                  todo={todo}
-                  onEdit={() => sheet.open({ todo, startMs: todo.startMs })}
-                />
-              ))}
-            </SettingsGroup>
-          </View>
+          <TodoList analysis={analysis} editor={editor} todos={todos} />
         </Stack>
       )}
       {isEditable && todos.some(({ done, dueDate }) => !done && dueDate !== null) && (
         <ReminderBanner inset={false} />
       )}
-      {sheet.props && <TodoSheet key={sheet.key} {...sheet.props} analysis={analysis} />}
     </ScrollContainer>
   );
 }

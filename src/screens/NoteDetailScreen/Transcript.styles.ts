@@ -1,27 +1,25 @@
 import { createStyles } from '../../theme';
 
 export const useStyles = createStyles((theme) => ({
-  transcript: { flex: 1 },
+  fill: { flex: 1 },
   list: { paddingTop: theme.spacing.sm, paddingBottom: theme.sizes.touchTarget },
-  segment: {
-    gap: theme.spacing.xs,
-    paddingVertical: theme.spacing.md,
-    paddingLeft: theme.spacing.xl - 3,
-    paddingRight: theme.spacing.xl,
-    borderLeftWidth: 3,
-    borderLeftColor: theme.colors.background,
+  hint: { paddingVertical: theme.spacing.xs, paddingHorizontal: theme.spacing.xl },
+  chapter: { paddingTop: theme.spacing.lg, paddingHorizontal: theme.spacing.xl },
+  // The padding gives a paragraph of one line a 48 dp target.
+  paragraph: {
+    paddingVertical: (theme.sizes.touchTarget - theme.typography.prose.lineHeight) / 2,
+    paddingHorizontal: theme.spacing.xl,
+    userSelect: 'none',
   },
-  activeSegment: {
-    backgroundColor: theme.colors.activeSegmentBackground,
-    borderLeftColor: theme.colors.accent,
-  },
-  // The negative margins let the 48 dp targets occupy one 24 dp line.
-  speaker: { flexShrink: 1, marginVertical: -theme.spacing.md },
-  speakerContent: {
-    minWidth: theme.sizes.touchTarget,
-    minHeight: theme.sizes.touchTarget,
-    justifyContent: 'center',
-  },
+  pressedParagraph: { backgroundColor: theme.colors.surfaceVariant },
+  // iOS takes a paragraph's line height from its first span.
+  runIn: { lineHeight: theme.typography.prose.lineHeight },
+  playingSegment: { backgroundColor: theme.colors.activeSegmentBackground },
+  highlightedSegment: { backgroundColor: theme.colors.successContainer },
+  quotation: { flexDirection: 'row', alignItems: 'center', marginHorizontal: -theme.spacing.md },
+  tile: { width: '25%', borderRadius: theme.radii.md },
+  wideTile: { width: '50%' },
+  tileContent: { alignItems: 'center', gap: theme.spacing.xs, paddingVertical: theme.spacing.sm },
   editButton: { marginVertical: -theme.spacing.md, marginLeft: 'auto', marginRight: -theme.spacing.lg },
   eventFrame: {
     overflow: 'hidden',
@@ -39,6 +37,5 @@ export const useStyles = createStyles((theme) => ({
     paddingVertical: theme.spacing.md,
     paddingHorizontal: theme.spacing.lg,
   },
-  eventLabel: { flex: 1 },
   followChip: { position: 'absolute', bottom: theme.spacing.xs, alignSelf: 'center' },
 }));

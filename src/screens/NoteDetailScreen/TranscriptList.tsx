@@ -1,49 +1,72 @@
-import type { Note, TranscriptSegment } from '@cuemark/domain';
 import type { FlashListRef, ListRenderItem } from '@shopify/flash-list';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
-import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import { useCallback, useContext, useEffect, useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
-import { Chip, VirtualList } from '../../components';
-import { useObservable } from '../../hooks/useObservable';
+import { isHighlight } from '../../analysis';
+import { Chip, Text, VirtualList } from '../../components';
+import type { AnalysisProps } from '../../hooks/useNoteAnalysis';
+import { usePlayingIndex } from '../../hooks/usePlayback';
 import { useServices } from '../../hooks/useServices';
 import { useTimelineEvents } from '../../hooks/useTimelineEvents';
-import { buildTimeline, findActiveRowIndex, type TimelineRow } from '../../notes';
+import { buildTimeline, locateText, type TimelineRow } from '../../notes';
 import { useReducedMotion } from '../../theme';
-import { MarkerRow, PhotoRow, type SegmentEditHandlers, SegmentRow } from './TimelineRows';
+import { Paragraph, type ParagraphHandlers } from './Paragraph';
+import { MarkerRow, PhotoRow } from './TimelineRows';
 import { useStyles } from './Transcript.styles';
+import { FindContext } from './useFind';
 
-const ACTIVE_ROW_TOP_OFFSET = 100;
+/** Distance of the followed line from the top of the list. */
+const FOLLOWED_LINE_OFFSET = 100;
 
 const getRowKey = (row: TimelineRow) => row.key;
 const getRowType = (row: TimelineRow) => row.kind;
 
-interface TranscriptListProps extends SegmentEditHandlers {
-  note: Note;
-  segments: readonly TranscriptSegment[];
-}
-
-export function TranscriptList({ note, segments, onEditSegment, onEditSpeaker }: TranscriptListProps) {
+export function TranscriptList({
+  analysis,
+  onHoldSegment,
+  onPressSpeaker,
+}: AnalysisProps & ParagraphHandlers) {
+  const { note, segments, chapters } = analysis;
   const styles = useStyles();
   const { player } = useServices();
   const isMotionReduced = useReducedMotion();
   const listRef = useRef<FlashListRef<TimelineRow>>(null);
   const events = useTimelineEvents(note);
-  const rows = useMemo(() => buildTimeline(segments, events), [segments, events]);
-  const activeIndex = useObservable(player.store, ({ noteId, positionMs }) =>
-    noteId === note.id ? findActiveRowIndex(rows, positionMs) : -1,
-  );
-  const [initialIndex] = useState(activeIndex > 0 ? activeIndex : undefined);
+  const rows = useMemo(() => {
+    const rowEvents = events.filter((event) => event.kind === 'photo' || !isHighlight(event.marker));
+    return buildTimeline(segments, rowEvents, chapters);
+  }, [segments, events, chapters]);
+  const playingIndex = usePlayingIndex(note.id, segments);
   const [isLaidOut, setIsLaidOut] = useState(false);
   const [isFollowing, setIsFollowing] = useState(true);
 
+  const { currentMatch } = useContext(FindContext);
+  const match = currentMatch?.tabName === 'transcript' ? currentMatch : undefined;
+  if (match && isFollowing) setIsFollowing(false);
+  const followedLine = match?.line ?? (isFollowing ? segments[playingIndex] : undefined);
+  const { rowIndex, fraction } = locateText(rows, followedLine?.startMs ?? -1, match?.startIndex);
+  const [initialIndex] = useState(rowIndex > 0 ? rowIndex : undefined);
+
   useEffect(() => {
-    if (!isLaidOut || !isFollowing || activeIndex < 0) return;
-    void listRef.current?.scrollToIndex({
-      index: activeIndex,
-      viewOffset: -ACTIVE_ROW_TOP_OFFSET,
-      animated: !isMotionReduced,
+    const list = listRef.current;
+    if (!isLaidOut || rowIndex < 0 || !list) return;
+    const scrollToLine = (height: number) =>
+      list.scrollToIndex({
+        index: rowIndex,
+        viewOffset: fraction * height - FOLLOWED_LINE_OFFSET,
+        animated: !isMotionReduced,
+      });
+    const getRowHeight = () => list.getLayout(rowIndex)?.height ?? 0;
+    // The height of a row is an estimate until it has been rendered.
+    const estimatedHeight = getRowHeight();
+    let isCurrent = true;
+    void scrollToLine(estimatedHeight).then(async () => {
+      if (isCurrent && getRowHeight() !== estimatedHeight) await scrollToLine(getRowHeight());
     });
-  }, [activeIndex, isLaidOut, isFollowing, isMotionReduced]);
+    return () => {
+      isCurrent = false;
+    };
+  }, [rowIndex, fraction, isLaidOut, isMotionReduced]);
 
   const playFrom = useCallback(
     (startMs: number) => {
@@ -54,17 +77,23 @@ export function TranscriptList({ note, segments, onEditSegment, onEditSpeaker }:
   );
 
   const renderRow = useCallback<ListRenderItem<TimelineRow>>(
-    ({ item, index }) => {
-      if (item.kind === 'segment')
+    ({ item }) => {
+      if (item.kind === 'paragraph')
         return (
-          <SegmentRow
-            row={item}
-            isActive={index === activeIndex}
-            isPlayed={index < activeIndex}
+          <Paragraph
+            paragraph={item}
+            markers={note.markers}
+            playingIndex={Math.max(-1, Math.min(item.segments.length, playingIndex - item.firstSegmentIndex))}
             onPlay={playFrom}
-            onEditSegment={onEditSegment}
-            onEditSpeaker={onEditSpeaker}
+            onHoldSegment={onHoldSegment}
+            onPressSpeaker={onPressSpeaker}
           />
+        );
+      if (item.kind === 'chapter')
+        return (
+          <Text role="heading" variant="headline" style={styles.chapter}>
+            {item.title}
+          </Text>
         );
       return (
         <View style={styles.eventFrame}>
@@ -76,11 +105,11 @@ export function TranscriptList({ note, segments, onEditSegment, onEditSpeaker }:
         </View>
       );
     },
-    [activeIndex, playFrom, onEditSegment, onEditSpeaker, styles],
+    [playingIndex, note.markers, playFrom, onHoldSegment, onPressSpeaker, styles],
   );
 
   // Browsers send touch and wheel events in place of a drag event.
-  const stopFollowing = () => setIsFollowing(activeIndex < 0);
+  const stopFollowing = () => setIsFollowing(playingIndex < 0);
   const userScrollHandlers = {
     onScrollBeginDrag: stopFollowing,
     onTouchMove: stopFollowing,
@@ -88,7 +117,7 @@ export function TranscriptList({ note, segments, onEditSegment, onEditSpeaker }:
   };
 
   return (
-    <View role="region" aria-label="Transcript" style={styles.transcript}>
+    <View role="region" aria-label="Transcript" style={styles.fill}>
       <VirtualList
         {...userScrollHandlers}
         ref={listRef}
@@ -99,8 +128,13 @@ export function TranscriptList({ note, segments, onEditSegment, onEditSpeaker }:
         initialScrollIndex={initialIndex}
         onLoad={() => setIsLaidOut(true)}
         contentContainerStyle={styles.list}
+        ListHeaderComponent={
+          <Text variant="supporting" color="textTertiary" style={styles.hint}>
+            Tap a sentence to play it. Hold it for more.
+          </Text>
+        }
       />
-      {!isFollowing && activeIndex >= 0 && (
+      {!isFollowing && !match && playingIndex >= 0 && (
         <View style={styles.followChip}>
           <Chip
             selected

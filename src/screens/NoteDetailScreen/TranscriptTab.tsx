@@ -1,22 +1,41 @@
 import type { TranscriptSegment } from '@cuemark/domain';
-import type { AnalysisProps } from '../../hooks/useNoteAnalysis';
+import { useCallback } from 'react';
+import { useServices } from '../../hooks/useServices';
+import { SegmentActionSheet } from './SegmentActionSheet';
 import { SegmentSheet } from './SegmentSheet';
 import { SpeakerSheet } from './SpeakerSheet';
 import { TranscriptList } from './TranscriptList';
+import type { EditorProps } from './types';
 import { useSheetTarget } from './useSheetTarget';
 
-export function TranscriptTab({ analysis }: AnalysisProps) {
-  const { note, segments, isEditable } = analysis;
+export function TranscriptTab({ analysis, editor }: EditorProps) {
+  const { ui } = useServices().dependencies;
+  const { open: openActions, ...actionSheet } = useSheetTarget<TranscriptSegment>();
   const segmentSheet = useSheetTarget<TranscriptSegment>();
   const speakerSheet = useSheetTarget<string>();
+  const holdSegment = useCallback(
+    (segment: TranscriptSegment) => {
+      ui.triggerHaptic('impact');
+      openActions(segment);
+    },
+    [ui, openActions],
+  );
   return (
     <>
       <TranscriptList
-        note={note}
-        segments={segments}
-        onEditSegment={isEditable ? segmentSheet.open : undefined}
-        onEditSpeaker={isEditable ? speakerSheet.open : undefined}
+        analysis={analysis}
+        onHoldSegment={holdSegment}
+        onPressSpeaker={editor && speakerSheet.open}
       />
+      {actionSheet.props && (
+        <SegmentActionSheet
+          key={`actions-${actionSheet.key}`}
+          {...actionSheet.props}
+          analysis={analysis}
+          editor={editor}
+          onCorrect={segmentSheet.open}
+        />
+      )}
       {segmentSheet.props && (
         <SegmentSheet key={`segment-${segmentSheet.key}`} {...segmentSheet.props} analysis={analysis} />
       )}

@@ -1,12 +1,14 @@
 import Captions from 'lucide-react-native/icons/captions';
 import Gavel from 'lucide-react-native/icons/gavel';
+import ListChecks from 'lucide-react-native/icons/list-checks';
 import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import Network from 'lucide-react-native/icons/network';
+import Newspaper from 'lucide-react-native/icons/newspaper';
+import Route from 'lucide-react-native/icons/route';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import Users from 'lucide-react-native/icons/users';
 import type { ComponentType } from 'react';
 import type { IconComponent } from '../../components';
-import type { AnalysisProps } from '../../hooks/useNoteAnalysis';
 import { RecapTab, SummaryTab } from './BriefTabs';
 import { ChaptersTab } from './ChaptersTab';
 import { DecisionsTab } from './DecisionsTab';
@@ -15,54 +17,74 @@ import { OverviewTab } from './OverviewTab';
 import { SpeakersTab } from './SpeakersTab';
 import { TodosTab } from './TodosTab';
 import { TranscriptTab } from './TranscriptTab';
+import type { NoteTabName, TabProps } from './types';
 
-export interface NoteTab {
+interface NoteTab {
   label: string;
+  icon: IconComponent;
+  description: string;
   /** Fills the area between the tab strip and the player, and scrolls by itself. */
-  Content: ComponentType<AnalysisProps>;
-  /** Set for a tab that needs processing; describes the result in its unprocessed state. */
-  result?: { icon: IconComponent; description: string };
+  Content: ComponentType<TabProps>;
+  /** The list of the resolved note whose length the tab shows. */
+  countedList?: 'chapters' | 'decisions' | 'todos' | 'speakers';
+  worksUnprocessed?: true;
 }
 
 /** The tabs of a note with audio, in display order. */
-export const NOTE_TABS = {
-  overview: { label: 'Overview', Content: OverviewTab },
+export const NOTE_TABS: Record<NoteTabName, NoteTab> = {
+  overview: {
+    label: 'Overview',
+    icon: Newspaper,
+    description: 'The gist, and your own notes',
+    Content: OverviewTab,
+    worksUnprocessed: true,
+  },
   transcript: {
     label: 'Transcript',
+    icon: Captions,
+    description: 'Everything that was said',
     Content: TranscriptTab,
-    result: { icon: Captions, description: 'The transcript' },
   },
   summary: {
     label: 'Summary',
+    icon: ScrollText,
+    description: 'A digest of the points and figures',
     Content: SummaryTab,
-    result: { icon: ScrollText, description: 'A summary of the key points' },
   },
   chapters: {
     label: 'Chapters',
+    icon: ListOrdered,
+    description: 'A chapter for each topic',
     Content: ChaptersTab,
-    result: { icon: ListOrdered, description: 'A chapter for each topic' },
+    countedList: 'chapters',
   },
   decisions: {
     label: 'Decisions',
+    icon: Gavel,
+    description: 'What was decided',
     Content: DecisionsTab,
-    result: { icon: Gavel, description: 'What was decided' },
+    countedList: 'decisions',
   },
-  todos: { label: 'To-dos', Content: TodosTab },
+  todos: {
+    label: 'To-dos',
+    icon: ListChecks,
+    description: 'Who does what, and by when',
+    Content: TodosTab,
+    countedList: 'todos',
+    worksUnprocessed: true,
+  },
   recap: {
     label: 'Recap',
+    icon: Route,
+    description: 'The story for anyone who missed it',
     Content: RecapTab,
-    result: { icon: ScrollText, description: 'A recap for anyone who missed it' },
   },
-  mindMap: {
-    label: 'Mind map',
-    Content: MindMapTab,
-    result: { icon: Network, description: 'A map of the topics' },
-  },
+  mindMap: { label: 'Mind map', icon: Network, description: 'A map of the topics', Content: MindMapTab },
   speakers: {
     label: 'Speakers',
+    icon: Users,
+    description: "Each speaker's point of view",
     Content: SpeakersTab,
-    result: { icon: Users, description: "Each speaker's point of view" },
+    countedList: 'speakers',
   },
-} satisfies Record<string, NoteTab>;
-
-export type NoteTabName = keyof typeof NOTE_TABS;
+};

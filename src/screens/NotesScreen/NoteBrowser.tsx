@@ -4,7 +4,6 @@ import { View } from 'react-native';
 import { NoteActionSheet, SearchField } from '../../components';
 import { useRecord } from '../../hooks/useRecords';
 import { EMPTY_NOTE_FILTER } from '../../notes';
-import { NoteFilterBar } from './NoteFilterBar';
 import { NoteResultList } from './NoteResultList';
 import { useStyles } from './NotesScreen.styles';
 
@@ -47,16 +46,12 @@ export function NoteBrowser({
           onChangeText={setSearchText}
         />
       </View>
-      <NoteFilterBar
-        notes={deferredNotes}
-        filter={filter}
-        onChange={setFilter}
-        hasOrganization={hasOrganization}
-      />
       <NoteResultList
         notes={deferredNotes}
         filter={filter}
         query={query}
+        hasOrganization={hasOrganization}
+        onFilterChange={setFilter}
         onLongPress={showMenu}
         onResetCriteria={resetCriteria}
       />

@@ -1,9 +1,11 @@
 import { type Note, SCENARIO_LABELS, scenarioSchema } from '@cuemark/domain';
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import { memo, useMemo, useState } from 'react';
+import { memo, useMemo } from 'react';
 import { ScrollView } from 'react-native';
-import { ActionSheet, Chip, ChipGroup, type Option } from '../../components';
+import { ActionSheet, ChipGroup, type Option } from '../../components';
 import { listTags, type NoteFilter } from '../../notes';
+import { ClientFilter } from './ClientFilter';
+import { DateFilter } from './DateFilter';
+import { FilterChip } from './FilterChip';
 import { useStyles } from './NotesScreen.styles';
 
 const WORKSPACE_OPTIONS = [
@@ -21,8 +23,6 @@ interface FilterMenuProps<Value extends string> {
 }
 
 function FilterMenu<Value extends string>({ label, options, value, onChange }: FilterMenuProps<Value>) {
-  const [isVisible, setIsVisible] = useState(false);
-  const title = `Filter by ${label.toLowerCase()}`;
   const selectedLabel = options.find((option) => option.value === value)?.label ?? value;
   const actions = [{ value: null, label: `Any ${label.toLowerCase()}` }, ...options].map((option) => ({
     label: option.label,
@@ -30,17 +30,11 @@ function FilterMenu<Value extends string>({ label, options, value, onChange }: F
     onPress: () => onChange(option.value),
   }));
   return (
-    <>
-      <Chip
-        role="button"
-        label={selectedLabel ?? label}
-        aria-label={selectedLabel ? `${title}: ${selectedLabel}` : title}
-        selected={value !== null}
-        trailingIcon={ChevronDown}
-        onPress={() => setIsVisible(true)}
-      />
-      <ActionSheet visible={isVisible} title={title} onClose={() => setIsVisible(false)} actions={actions} />
-    </>
+    <FilterChip
+      label={label}
+      selectedLabel={selectedLabel}
+      renderSheet={(sheetProps) => <ActionSheet {...sheetProps} actions={actions} />}
+    />
   );
 }
 
@@ -73,6 +67,14 @@ export const NoteFilterBar = memo(function NoteFilterBar({
           options={WORKSPACE_OPTIONS}
           value={filter.workspace ?? 'all'}
           onChange={(value) => onChange({ ...filter, workspace: value === 'all' ? null : value })}
+        />
+      )}
+      <DateFilter range={filter} onChange={(range) => onChange({ ...filter, ...range })} />
+      {(filter.clientId !== null || notes.some(({ clientId }) => clientId !== null)) && (
+        <ClientFilter
+          notes={notes}
+          clientId={filter.clientId}
+          onChange={(clientId) => onChange({ ...filter, clientId })}
         />
       )}
       <FilterMenu

@@ -7,6 +7,7 @@ import { memo, useCallback, useEffect, useMemo, useRef } from 'react';
 import { Keyboard } from 'react-native';
 import { MinorEmptyState, Text, VirtualList } from '../../components';
 import { filterNotes, type NoteFilter } from '../../notes';
+import { NoteFilterBar } from './NoteFilterBar';
 import { useStyles } from './NotesScreen.styles';
 import { SearchResultRow } from './SearchResultRow';
 import { useNoteSearch } from './useNoteSearch';
@@ -19,6 +20,8 @@ interface NoteResultListProps {
   notes: readonly Note[];
   filter: NoteFilter;
   query: string;
+  hasOrganization: boolean;
+  onFilterChange: (filter: NoteFilter) => void;
   onLongPress: (note: Note) => void;
   onResetCriteria: () => void;
 }
@@ -27,6 +30,8 @@ export const NoteResultList = memo(function NoteResultList({
   notes,
   filter,
   query,
+  hasOrganization,
+  onFilterChange,
   onLongPress,
   onResetCriteria,
 }: NoteResultListProps) {
@@ -44,32 +49,40 @@ export const NoteResultList = memo(function NoteResultList({
   );
 
   return (
-    <>
-      {query !== '' && (isIndexing || results.length > 0) && (
-        <Text variant="caption" color="textTertiary" aria-live="polite" style={styles.summary}>
-          {isIndexing
-            ? 'Searching…'
-            : pluralize(isApproximate ? 'close match' : 'result', results.length, true)}
-        </Text>
-      )}
-      <VirtualList
-        ref={listRef}
-        data={results}
-        renderItem={renderNote}
-        keyExtractor={getNoteKey}
-        maintainVisibleContentPosition={UNANCHORED}
-        onScrollBeginDrag={Keyboard.dismiss}
-        contentContainerStyle={styles.list}
-        ListEmptyComponent={
-          isIndexing ? null : (
-            <MinorEmptyState
-              icon={SearchX}
-              message="No notes match. Try other words or fewer filters."
-              action={{ label: 'Show all notes', onPress: onResetCriteria }}
-            />
-          )
-        }
-      />
-    </>
+    <VirtualList
+      ref={listRef}
+      data={results}
+      renderItem={renderNote}
+      keyExtractor={getNoteKey}
+      maintainVisibleContentPosition={UNANCHORED}
+      onScrollBeginDrag={Keyboard.dismiss}
+      contentContainerStyle={styles.list}
+      ListHeaderComponent={
+        <>
+          <NoteFilterBar
+            notes={notes}
+            filter={filter}
+            onChange={onFilterChange}
+            hasOrganization={hasOrganization}
+          />
+          {query !== '' && (isIndexing || results.length > 0) && (
+            <Text variant="caption" color="textTertiary" aria-live="polite" style={styles.summary}>
+              {isIndexing
+                ? 'Searching…'
+                : pluralize(isApproximate ? 'close match' : 'result', results.length, true)}
+            </Text>
+          )}
+        </>
+      }
+      ListEmptyComponent={
+        isIndexing ? null : (
+          <MinorEmptyState
+            icon={SearchX}
+            message="No notes match. Try other words or fewer filters."
+            action={{ label: 'Show all notes', onPress: onResetCriteria }}
+          />
+        )
+      }
+    />
   );
 });

@@ -1,14 +1,13 @@
 import { createStyles } from '../../theme';
 
 export const useStyles = createStyles((theme) => ({
-  search: { paddingTop: theme.spacing.md, paddingHorizontal: theme.spacing.lg },
-  filterBar: {
-    flexGrow: 0,
-    flexShrink: 0,
-    borderBottomWidth: theme.borderWidth,
-    borderBottomColor: theme.colors.divider,
+  search: {
+    paddingTop: theme.spacing.sm,
+    paddingBottom: theme.spacing.xs,
+    paddingHorizontal: theme.spacing.lg,
   },
-  filters: { gap: theme.spacing.sm, paddingHorizontal: theme.spacing.lg, paddingVertical: theme.spacing.xs },
+  filterBar: { flexGrow: 0, flexShrink: 0 },
+  filters: { gap: theme.spacing.sm, paddingHorizontal: theme.spacing.lg },
   summary: { paddingTop: theme.spacing.md, paddingHorizontal: 18 },
   list: { paddingBottom: theme.sizes.listBottomPadding },
   match: { color: theme.colors.textPrimary, backgroundColor: theme.colors.activeSegmentBackground },

@@ -18,6 +18,8 @@ export function findLayoutProblems(): string[] {
     const isTarget = element.matches(targetSelector);
     const hasText = [...element.childNodes].some((node) => node.nodeType === Node.TEXT_NODE);
     if (!(isTarget || hasText) || !element.checkVisibility()) continue;
+    // WCAG exempts a map that pans and zooms from reflow, and its outline has the same controls at full size.
+    if (element.closest('[role="figure"]')) continue;
     const { left, right, width, height } = element.getBoundingClientRect();
     const name = (element.ariaLabel ?? element.textContent).slice(0, 40);
     // WCAG exempts a link inside a sentence from the target size.

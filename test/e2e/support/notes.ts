@@ -1,4 +1,8 @@
+import { readFileSync } from 'node:fs';
 import { expect, type FileChooser, type Locator, type Page } from '@playwright/test';
+
+/** Twice React Native's delay, which a loaded machine can exceed. */
+export const LONG_PRESS_MS = 1000;
 
 type ChosenFiles = Parameters<FileChooser['setFiles']>[0];
 
@@ -49,4 +53,10 @@ export async function chooseNoteAction(page: Page, label: string): Promise<void>
 
 export async function getPlaybackSeconds(page: Page): Promise<number> {
   return Number(await page.getByRole('slider', { name: 'Playback position' }).getAttribute('aria-valuenow'));
+}
+
+/** The file that `startSharing` hands to the share sheet, which in a browser is a download. */
+export async function readSharedFile(page: Page, startSharing: () => Promise<void>) {
+  const [download] = await Promise.all([page.waitForEvent('download'), startSharing()]);
+  return { fileName: download.suggestedFilename(), content: readFileSync(await download.path()) };
 }

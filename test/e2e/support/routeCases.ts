@@ -1,19 +1,23 @@
 import { expect, type Page } from '@playwright/test';
+import { LONG_PRESS_MS } from './notes';
 import type { SeededIds } from './seedLongText';
 
 export const RECOVERY_TITLE = "This screen couldn't be shown";
 
 type Name = string | RegExp;
+type OverlayButton = Name | { heldName: Name };
 
 interface RouteCase {
   route: string;
   getParams?: (ids: SeededIds) => object;
   /** Visible only once the screen has loaded its content. */
   expectedText: Name;
+  /** Pressed first, to unfold the rest of the screen. */
+  revealingButtons?: Name[];
   /** Buttons that open a sheet or a dialog. */
-  overlayButtons?: Name[];
+  overlayButtons?: OverlayButton[];
   /** When set, every tab of the screen is visited, whether or not it is listed. */
-  overlayButtonsByTab?: Record<string, Name[]>;
+  overlayButtonsByTab?: Record<string, OverlayButton[]>;
 }
 
 const getNoteParams = ({ noteId }: SeededIds) => ({ noteId });
@@ -25,16 +29,18 @@ export const ROUTE_CASES_BY_AREA: Record<string, RouteCase[]> = {
     {
       route: 'Notes',
       expectedText: 'Quarterly planning',
-      overlayButtons: ['Import', 'Switch workspace', /^Filter by type/],
+      overlayButtons: ['Import', 'Switch workspace', /^Filter by type/, /^Filter by date/],
     },
     {
       route: 'NoteDetail',
       getParams: getNoteParams,
-      expectedText: 'good morning everyone',
-      overlayButtons: ['More actions'],
+      expectedText: 'Full summary',
+      revealingButtons: [/^Details/, 'Expand player'],
+      overlayButtons: ['More actions', 'All tabs'],
       overlayButtonsByTab: {
         Overview: [/^Tags/, /^Link to a client/],
-        Transcript: [/^Correct the line/],
+        Transcript: [{ heldName: /good morning everyone/ }],
+        Summary: ['Add a line'],
         'To-dos': ['Add to-do'],
         Speakers: [/^Rename or merge/],
       },
@@ -51,7 +57,7 @@ export const ROUTE_CASES_BY_AREA: Record<string, RouteCase[]> = {
     },
     { route: 'NoteEditor', getParams: (ids) => ({ noteId: ids.textNoteId }), expectedText: 'Done' },
     { route: 'Attachment', getParams: ({ attachmentId }) => ({ attachmentId }), expectedText: '.txt' },
-    { route: 'MindMap', getParams: getNoteParams, expectedText: '14 euros' },
+    { route: 'MindMap', getParams: getNoteParams, expectedText: '0:40' },
     { route: 'Comic', getParams: getNoteParams, expectedText: 'Share as image' },
     { route: 'NoteSkills', getParams: getNoteParams, expectedText: 'Run again' },
     { route: 'Translation', getParams: getNoteParams, expectedText: 'Translated into German' },
@@ -137,15 +143,20 @@ export async function openRoute(page: Page, name: string, params?: object): Prom
 export async function visitRoute(
   page: Page,
   ids: SeededIds,
-  { route, getParams, expectedText, overlayButtons, overlayButtonsByTab }: RouteCase,
+  { route, getParams, expectedText, revealingButtons = [], overlayButtons, overlayButtonsByTab }: RouteCase,
   inspectView: (viewName: string) => Promise<void>,
 ): Promise<void> {
-  async function visitView(viewName: string, buttonNames: Name[] = []) {
+  async function visitView(viewName: string, buttons: OverlayButton[] = []) {
     await expect(page.getByRole('progressbar', { name: /^Loading/ })).toHaveCount(0);
     await inspectView(viewName);
     await expect(page.getByText(RECOVERY_TITLE), viewName).toHaveCount(0);
-    for (const name of buttonNames) {
-      await page.getByRole('button', { name, exact: true }).first().click();
+    for (const button of buttons) {
+      const isHeld = typeof button === 'object' && 'heldName' in button;
+      const name = isHeld ? button.heldName : button;
+      await page
+        .getByRole('button', { name, exact: true })
+        .first()
+        .click({ delay: isHeld ? LONG_PRESS_MS : 0 });
       await expect(page.getByRole('dialog')).toBeInViewport({ ratio: 0.99 });
       await inspectView(`${viewName} > ${name}`);
       await page.keyboard.press('Escape');
@@ -156,6 +167,7 @@ export async function visitRoute(
   await openRoute(page, route, getParams?.(ids));
   const exposedElements = page.locator(':not([aria-hidden="true"] *)');
   await expect(page.getByText(expectedText).and(exposedElements).first(), route).toBeVisible();
+  for (const name of revealingButtons) await page.getByRole('button', { name }).click();
   await visitView(route, overlayButtons);
   if (!overlayButtonsByTab) return;
 

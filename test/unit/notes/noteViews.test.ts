@@ -1,14 +1,16 @@
+import { parseSearchQuery } from '@cuemark/domain';
 import {
   buildTimeline,
   EMPTY_NOTE_FILTER,
   filterNotes,
-  findActiveRowIndex,
   listLibraryNotes,
   listTags,
   listTimelineEvents,
+  locateText,
   toggleInlineMark,
   toggleLinePrefix,
 } from '../../../src/notes';
+import { findPhrase } from '../../../src/search';
 import { buildNote, buildSegments } from '../../support/noteFixtures';
 
 const getIds = (notes) => notes.map(({ id }) => id);
@@ -31,7 +33,39 @@ test("lists private notes with the selected organisation's, newest first, and fi
   expect(listTags(notes)).toEqual(['Café', 'zoning']);
 });
 
-test('the timeline orders events after their segment, and only segments become active', () => {
+test('the date filter includes both of its days, and combines with the client', () => {
+  const notes = ['2027-01-06T23:59', '2027-01-07T00:00', '2027-01-08T23:59', '2027-01-09T00:00'].map(
+    (time, index) =>
+      buildNote({ id: `n${index}`, createdAt: new Date(time).getTime(), clientId: index < 2 ? 'ana' : null }),
+  );
+  const findIds = (filter) => getIds(filterNotes(notes, { ...EMPTY_NOTE_FILTER, ...filter }));
+
+  expect(findIds({ startDate: '2027-01-07', endDate: '2027-01-08' })).toEqual(['n1', 'n2']);
+  expect(findIds({ startDate: '2027-01-07', clientId: 'ana' })).toEqual(['n1']);
+});
+
+test.each([
+  ['cafe', 'The Café, um, the CAFE opens', ['Café', 'CAFE']],
+  ['the venue', 'the park or, uh, the venue, the other one', ['the venue']],
+  ['300000', "it's $300,000 or so", ['300,000']],
+  ['预算', '项目预算不够', ['预算']],
+  ['park venue', 'the park or the venue', []],
+])('find marks %j in %j', (query, text, expectedParts) => {
+  const ranges = findPhrase({ text }, parseSearchQuery(query));
+  expect(ranges.map(({ startIndex, endIndex }) => text.slice(startIndex, endIndex))).toEqual(expectedParts);
+});
+
+test("a speaker's turn is one paragraph, until it grows long or a chapter starts", () => {
+  const texts = ['Ok.', `${'Well, '.repeat(70)}and`, 'that was it.', 'So.', 'Next.', 'Right.'];
+  const segments = buildSegments(texts).map((segment) => ({ ...segment, speaker: 'Ana' }));
+  const rows = buildTimeline(segments, [], [segments[0], segments[4]]);
+
+  expect(rows.map((row) => row.segments?.length ?? row.kind)).toEqual(['chapter', 3, 1, 'chapter', 2]);
+  expect(rows.flatMap(({ startsTurn }) => startsTurn ?? [])).toEqual([true, false, true]);
+  expect(locateText(rows, segments[5].startMs, 1)).toEqual({ rowIndex: 4, fraction: 6 / 11 });
+});
+
+test('the timeline orders events after their segment, and only paragraphs are followed', () => {
   const events = listTimelineEvents(
     [{ id: 'marker', atMs: 5000 }],
     [
@@ -39,11 +73,11 @@ test('the timeline orders events after their segment, and only segments become a
       { id: 'document', atMs: null },
     ],
   );
-  const rows = buildTimeline(buildSegments(['a', 'b', 'c']), events);
+  const rows = buildTimeline(buildSegments(['a', 'b', 'c']), events, []);
 
   expect(rows.map(({ key }) => key)).toEqual(['s0', 'photo', 's1', 'marker', 's2']);
   expect(rows.flatMap(({ speakerIndex }) => speakerIndex ?? [])).toEqual([0, 1, 0]);
-  expect([-1, 0, 4999, 5000, 99_000].map((positionMs) => findActiveRowIndex(rows, positionMs))).toEqual([
+  expect([-1, 0, 4999, 5000, 99_000].map((positionMs) => locateText(rows, positionMs).rowIndex)).toEqual([
     -1, 0, 0, 2, 4,
   ]);
 });

@@ -11,6 +11,13 @@ const AUDIO_FIELDS = {
   audio: { extension: 'm4a', mime: 'audio/mp4', sizeBytes: 9, chunkCount: 1 },
 };
 
+const SPEECH_RANGES = [
+  [5000, 20_000],
+  [6000, 7000],
+  [20_900, 25_000],
+  [40_000, 50_000],
+].map(([startMs, endMs]) => ({ startMs, endMs }));
+
 async function createFixture() {
   const database = await createTestDatabase();
   const note = await storeNote(database, { id: 'a', ...AUDIO_FIELDS });
@@ -31,7 +38,9 @@ async function createFixture() {
     return track;
   });
   const getAudioUri = jest.fn(async (noteId) => noteId);
-  const startPlayer = () => createPlayer({ database, audioOutput: { loadTrack }, getAudioUri });
+  const readTranscript = async (noteId) => (noteId === 'a' ? SPEECH_RANGES : null);
+  const startPlayer = () =>
+    createPlayer({ database, audioOutput: { loadTrack }, getAudioUri, readTranscript });
   return { database, note, tracks, loadTrack, getAudioUri, startPlayer, player: startPlayer() };
 }
 
@@ -145,3 +154,29 @@ test('while blocked, releases its track, keeps the position and reports a reques
   await flushTasks();
   expect(tracks[1]).toMatchObject({ isPlaying: true, positionMs: 5000 });
 });
+
+test.each([
+  ['a', true, 200, 4700],
+  ['a', true, 9000, 9000],
+  ['a', true, 20_400, 20_400],
+  ['a', true, 25_100, 25_100],
+  ['a', true, 25_400, 39_700],
+  ['a', true, 51_000, 60_000],
+  ['a', false, 25_400, 25_400],
+  ['b', true, 25_400, 25_400],
+])(
+  'note %s with a stored skipsSilence of %s goes from %d to %d',
+  async (noteId, skipsSilence, positionMs, expectedMs) => {
+    const { player: previousPlayer, tracks, startPlayer } = await createFixture();
+    previousPlayer.setSkipsSilence(skipsSilence);
+    await flushTasks();
+    const player = startPlayer();
+    player.playAt(noteId, 0);
+    for (const reportedMs of [0, positionMs]) {
+      await flushTasks();
+      tracks[0].emitEvent({ kind: 'progress', positionMs: reportedMs, isPlaying: true });
+    }
+
+    expect(player.getPosition(noteId)).toBe(expectedMs);
+  },
+);

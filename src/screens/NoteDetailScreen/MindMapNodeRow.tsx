@@ -1,16 +1,11 @@
-import { DOUBT_LABEL } from '@cuemark/domain';
+import { getItemWarning } from '@cuemark/domain';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { View } from 'react-native';
 import type { MindMapRow } from '../../analysis';
+import { Badge, Icon, NoteTimestampChip, Stack, Text, Touchable } from '../../components';
 import { useIsLargeText, getSpeakerColorToken, type TextVariant, useTheme } from '../../theme';
-import { NoteTimestampChip } from '../AiItems';
-import { Badge } from '../Badge';
-import { Icon } from '../Icon';
-import { Stack } from '../Stack';
-import { Text } from '../Text';
-import { Touchable } from '../Touchable';
-import { useStyles } from './MindMapTree.styles';
+import { useStyles } from './MindMap.styles';
 
 const VARIANT_BY_DEPTH: TextVariant[] = ['headline', 'contentTitle'];
 
@@ -30,6 +25,7 @@ export function MindMapNodeRow({
   const color = colors[branchIndex === null ? 'accent' : getSpeakerColorToken(branchIndex)];
   const depth = hasNextSiblingByLevel.length;
   const hasChildren = node.children.length > 0;
+  const warning = !hasChildren && getItemWarning(node);
   const getLineStyle = (level: number) => ({ borderColor: level === 0 ? colors.outline : color });
 
   return (
@@ -57,7 +53,7 @@ export function MindMapNodeRow({
           </View>
           <Stack gap="xs" style={styles.text}>
             <Text variant={VARIANT_BY_DEPTH[depth]}>{node.text}</Text>
-            {node.isDoubtful && <Badge tone="warning" label={DOUBT_LABEL} />}
+            {warning ? <Badge tone="warning" label={warning} /> : null}
           </Stack>
         </Touchable>
         <View style={isLargeText ? styles.stackedChip : styles.chip}>

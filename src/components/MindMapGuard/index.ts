@@ -1,0 +1,1 @@
+export { MindMapGuard, type MindMapProps } from './MindMapGuard';

@@ -1,1 +1,0 @@
-export { MindMapTree } from './MindMapTree';

@@ -1,0 +1,64 @@
+import { countOccurrences, type Note } from '@cuemark/domain';
+import pluralize from 'pluralize';
+import { useCallback } from 'react';
+import { createClientPredicate } from '../../clients';
+import { Button, PickerSheet, SettingsItem } from '../../components';
+import { useRecord } from '../../hooks/useRecords';
+import { useServices } from '../../hooks/useServices';
+import { compareNames } from '../../utils/compareText';
+import { FilterChip } from './FilterChip';
+
+interface ClientFilterProps {
+  notes: readonly Note[];
+  clientId: string | null;
+  onChange: (clientId: string | null) => void;
+}
+
+/** Offers the clients that `notes` are linked to. */
+export function ClientFilter({ notes, clientId, onChange }: ClientFilterProps) {
+  const { database } = useServices();
+  const selectedClient = useRecord('clients', clientId);
+  const findClients = useCallback(
+    (query: string) => {
+      const isMatch = createClientPredicate(query);
+      return [...countOccurrences(notes.flatMap((note) => note.clientId ?? []))]
+        .flatMap(([id, noteCount]) => {
+          const client = database.getTable('clients').get(id);
+          return client && isMatch(client) ? { id, name: client.name, noteCount } : [];
+        })
+        .sort(compareNames);
+    },
+    [database, notes],
+  );
+  return (
+    <FilterChip
+      label="Client"
+      selectedLabel={clientId && (selectedClient?.name ?? 'Former client')}
+      renderSheet={(sheetProps) => {
+        function selectClient(id: string | null) {
+          onChange(id);
+          sheetProps.onClose();
+        }
+        return (
+          <PickerSheet
+            {...sheetProps}
+            searchLabel="Search clients"
+            emptyMessage="Link a note to a client, and you can filter by them here."
+            findItems={findClients}
+            renderItem={({ id, name, noteCount }) => (
+              <SettingsItem
+                title={name}
+                description={pluralize('note', noteCount, true)}
+                selected={id === clientId}
+                onPress={() => selectClient(id)}
+              />
+            )}
+            footer={
+              clientId && <Button label="Any client" variant="outlined" onPress={() => selectClient(null)} />
+            }
+          />
+        );
+      }}
+    />
+  );
+}
