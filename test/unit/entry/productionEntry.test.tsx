@@ -7,6 +7,7 @@ import { AppRegistry, Linking, Platform } from 'react-native';
 import { App } from '../../../App';
 import { routes } from '../../../src/navigation/routes';
 import { expoFileStore } from '../../../src/platform/expoFileStore';
+import { MIN_AVAILABLE_BYTES } from '../../../src/recording/recordingLimits';
 import { NOTE_TABS } from '../../../src/screens/NoteDetailScreen/noteTabs';
 import { getAppRuntime } from '../../../src/services/appRuntime';
 import { installPhone } from '../../support/expoRecorderDouble';
@@ -29,6 +30,7 @@ const ROUTE_CASES = {
   Legal: { path: 'legal/licenses' },
   Sync: { path: 'sync' },
   Conflicts: { path: 'sync/conflicts' },
+  Recovery: { path: 'recovery', expectedText: 'Nothing to review' },
   Recorder: { path: 'recorder' },
   Devices: { path: 'devices' },
   NoteDetail: { path: 'notes/note', expectedText: 'Riverside visit' },
@@ -162,7 +164,7 @@ test('marker text that is being typed is saved when a limit stops the recording'
   await pressControl('button', 'Add marker');
   fireEvent.changeText(screen.getByLabelText('Marker text'), 'Ask about parking');
 
-  const availableDiskSpace = jest.replaceProperty(Paths, 'availableDiskSpace', 0);
+  const availableDiskSpace = jest.replaceProperty(Paths, 'availableDiskSpace', MIN_AVAILABLE_BYTES - 1);
   await act(() => jest.advanceTimersByTimeAsync(1000));
   await flushUpdates();
   availableDiskSpace.restore();
