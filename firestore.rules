@@ -210,7 +210,7 @@ service cloud.firestore {
     function isValidFollowUpsRecord(data) {
       return changesOnly(data,
           ['noteId', 'kind', 'outcome', 'summary', 'at', 'nextAt', 'replacedDate'],
-          ['clientId', 'authorId'])
+          ['clientId', 'authorId', 'isLate'])
         && isId(data.clientId)
         && data.authorId == request.auth.uid
         && (data.noteId == null || isId(data.noteId))
@@ -219,7 +219,14 @@ service cloud.firestore {
         && isText(data.summary, 5000)
         && data.at is int && data.at >= 0
         && (data.nextAt == null || isDate(data.nextAt))
+        && (!('isLate' in data) || data.isLate == true)
         && (!('replacedDate' in data) || (data.replacedDate == null || isDate(data.replacedDate)));
+    }
+    function isValidUnreadCommentsRecord(data) {
+      return changesOnly(data,
+          ['subjectId'],
+          [])
+        && isId(data.subjectId);
     }
     function isValidTasksRecord(data) {
       return changesOnly(data,
@@ -281,6 +288,7 @@ service cloud.firestore {
         || (collection == 'outputEdits' && isValidOutputEditsRecord(data))
         || (collection == 'clients' && isValidClientsRecord(data))
         || (collection == 'followUps' && isValidFollowUpsRecord(data))
+        || (collection == 'unreadComments' && isValidUnreadCommentsRecord(data))
         || (collection == 'tasks' && isValidTasksRecord(data))
         || (collection == 'suggestionDecisions' && isValidSuggestionDecisionsRecord(data))
         || (collection == 'fieldDefs' && isValidFieldDefsRecord(data))
@@ -288,15 +296,15 @@ service cloud.firestore {
     }
     function isReplicatedForUser(collection) {
       return collection in ['notes', 'products', 'attachments', 'todos', 'corrections', 'outputEdits',
-           'clients', 'followUps', 'tasks', 'suggestionDecisions', 'fieldDefs', 'skills', 'jobs',
-           'entitlements', 'creditLedger', 'usage', 'assistantMessages', 'organizationLinks'];
+           'clients', 'followUps', 'unreadComments', 'tasks', 'suggestionDecisions', 'fieldDefs', 'skills',
+           'jobs', 'entitlements', 'creditLedger', 'usage', 'assistantMessages', 'organizationLinks'];
     }
     function isReplicatedForMembers(collection) {
       return collection in ['notes', 'products', 'attachments', 'todos', 'corrections', 'outputEdits',
-           'fieldDefs', 'usage', 'units', 'memberships'];
+           'noteComments', 'fieldDefs', 'usage', 'units', 'memberships'];
     }
     function isReplicatedByClient(collection) {
-      return collection in ['followUps'];
+      return collection in ['followUps', 'clientComments'];
     }
     // END GENERATED
 

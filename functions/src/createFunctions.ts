@@ -10,7 +10,8 @@ import { createMaintenanceFunctions } from './features/maintenance';
 import { createMediaFunctions } from './features/media';
 import {
   createAccountDeletionHook,
-  createFollowUpRemovalHook,
+  createClientRemovalHook,
+  createCommentRemovalHook,
   createOrganizationFunctions,
 } from './features/organizations';
 import { createProcessingFunctions } from './features/processing';
@@ -43,7 +44,11 @@ export function createFunctions({
     ...createMediaFunctions(context),
     ...createBillingFunctions(context, purchaseVerifier),
     ...createProcessingFunctions(context, maxConcurrentTaskCount, processingMemory),
-    ...createSyncFunctions(context, [createFollowUpRemovalHook(context), createAnswerRemovalHook(context)]),
+    ...createSyncFunctions(context, [
+      createClientRemovalHook(context),
+      createCommentRemovalHook(context),
+      createAnswerRemovalHook(context),
+    ]),
     ...createMaintenanceFunctions(context, SWEEPS),
     ...createOrganizationFunctions(context),
     ...createExtractionFunctions(context),

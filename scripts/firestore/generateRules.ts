@@ -55,6 +55,10 @@ function formatMembershipTest(functionName: string, names: readonly CollectionNa
   return formatFunction(`${functionName}(collection)`, `collection in ${formatLiteral(subcollectionNames)}`);
 }
 
+function isWrittenDirectly({ writers, orgCallable }: ReturnType<typeof getCollectionDefinition>): boolean {
+  return writers.private === 'owner' || (writers.org === 'owner' && !orgCallable);
+}
+
 /** Returns `rules` with its generated section derived anew from the schemas and definitions in domain/. */
 export function generateRules(rules: string): string {
   const getWriters = (name: CollectionName) => getCollectionDefinition(name).writers;
@@ -63,7 +67,7 @@ export function generateRules(rules: string): string {
   ).map((name) => `(collection == '${name}' && ${getValidatorName(name)}(data))`);
   const functions = [
     ...formatPatternFunctions(),
-    ...COLLECTION_NAMES.filter((name) => Object.values(getWriters(name)).includes('owner')).map(
+    ...COLLECTION_NAMES.filter((name) => isWrittenDirectly(getCollectionDefinition(name))).map(
       formatValidator,
     ),
     formatFunction('isValidPrivateRecord(collection, data)', privateChecks.join('\n    || ')),

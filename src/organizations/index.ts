@@ -1,3 +1,4 @@
+export * from './comments';
 export * from './dashboard';
 export * from './displayNameSync';
 export * from './members';

@@ -136,7 +136,10 @@ export class Replication {
       const link = await server.documents.getDocument(
         getRecordPath({ userId: database.ownerId, orgId: null }, 'organizationLinks', orgId),
       );
-      if ((!link || link.data.isTombstone) && !isLinked(orgId)) await evictOrganization(this.context, orgId);
+      if ((!link || link.data.isTombstone) && !isLinked(orgId))
+        await evictOrganization(this.context, orgId, {
+          isRemovedByManager: link?.data.isRemovedByManager === true,
+        });
     }
   }
 }

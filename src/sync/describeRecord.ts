@@ -19,6 +19,9 @@ const RECORD_LABELS: Partial<Record<CollectionName, string>> & Record<OwnerWritt
   outputEdits: 'Line of AI notes',
   clients: 'Client',
   followUps: 'Follow-up',
+  clientComments: 'Comment',
+  noteComments: 'Comment',
+  unreadComments: 'Unread mark',
   suggestionDecisions: 'Suggestion',
   products: 'Product',
   fieldDefs: 'Custom field',
@@ -39,6 +42,11 @@ export function getRecordTitle(collection: CollectionName, record: SyncRecord): 
   return title.length > MAX_TITLE_LENGTH ? `${truncateText(title, MAX_TITLE_LENGTH)}…` : title;
 }
 
+/** The whole text of a record that consists of one, such as a follow-up or a comment. */
+export function getTypedText({ text, summary }: SyncRecord): string | undefined {
+  return [text, summary].find((value) => typeof value === 'string');
+}
+
 /** A queued change in the user's words. */
 export function describeChange(database: LocalDatabase, { collection, recordId, base, sent }: QueueEntry) {
   const record: SyncRecord | undefined = database.getTable(collection).get(recordId);
@@ -46,6 +54,7 @@ export function describeChange(database: LocalDatabase, { collection, recordId, 
   const action = record ? (base ? 'edited' : 'added') : 'deleted';
   return {
     title: knownRecord ? getRecordTitle(collection, knownRecord) : getRecordLabel(collection),
+    text: record && getTypedText(record),
     summary:
       record?.status === 'recording'
         ? 'Syncs when the recording stops'

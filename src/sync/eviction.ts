@@ -2,9 +2,6 @@ import {
   CLIENT_CHILD_COLLECTIONS,
   COLLECTION_NAMES,
   type CollectionName,
-  deriveId,
-  getCollectionDefinition,
-  getEditedFields,
   getParents,
   getWriter,
   mediaFileSchema,
@@ -21,16 +18,10 @@ import {
   SYNC_QUEUE,
 } from '../storage';
 import { getRecordTitle } from './describeRecord';
+import { stageEditAsComment } from './lateEdits';
+import { getQueueEntry, planPrivateCopies, type PrivateCopy, type StoredRecord } from './privateCopies';
 import type { SyncContext } from './syncContext';
 import { FEED_CURSORS, REPLICATED_ORGANIZATIONS, SYNC_NOTICES } from './syncTables';
-
-interface StoredRecord {
-  collection: CollectionName;
-  record: SyncRecord;
-}
-
-/** A private copy needs its own id: the organisation keeps the original, and access can return. */
-const getCopyId = ({ id, updatedAt = 0 }: SyncRecord) => deriveId('private-copy', id, updatedAt);
 
 export const getClientChildFeedId = (collection: CollectionName, clientId: string) =>
   `${collection}/${clientId}`;
@@ -46,93 +37,69 @@ export function getWorkspaceRecords(
   );
 }
 
-function getQueueEntry(database: LocalDatabase, collection: CollectionName, id: string) {
-  return database.getLocalTable(SYNC_QUEUE).get(getQueueEntryId(collection, id));
-}
-
 function getMediaFile(record: SyncRecord) {
   return mediaFileSchema.safeParse(record.audio ?? record).data;
 }
 
-/** Adds the parents without which `unsyncedRecords` could not be shown. The result is keyed by record id. */
-function addParents(database: LocalDatabase, unsyncedRecords: StoredRecord[]): Map<string, StoredRecord> {
-  const parents = unsyncedRecords
-    .flatMap(({ collection, record }) => getParents(collection, record))
-    .flatMap(({ collection, id }) => {
-      const record = database.getTable(collection).get(id);
-      return record ? [{ collection, record }] : [];
-    });
-  return new Map([...parents, ...unsyncedRecords].map((item) => [item.record.id, item]));
-}
-
-function storePrivateCopies(
-  transaction: ReplicaTransaction,
-  ownerId: string,
-  unsyncedRecords: Map<string, StoredRecord>,
-): void {
-  for (const { collection, record } of unsyncedRecords.values()) {
-    const copy: SyncRecord = {
-      ...record,
-      ...getCollectionDefinition(collection).serverFields,
-      ownerId,
-      workspace: 'private',
-      orgId: null,
-    };
-    for (const field of ['id', 'noteId', 'productId', 'clientId']) {
-      const target = unsyncedRecords.get(String(record[field]));
-      if (target) copy[field] = getCopyId(target.record);
-    }
-    if (transaction.getRecord(collection, copy.id)) continue;
-    transaction.setRecord(collection, copy.id, copy);
-    transaction.setLocal(SYNC_QUEUE, createQueueEntry(collection, copy, null));
-    if (getParents(collection, copy).length === 0) {
+function storePrivateCopies(transaction: ReplicaTransaction, copies: readonly PrivateCopy[]): void {
+  for (const { collection, record } of copies) {
+    if (transaction.getRecord(collection, record.id)) continue;
+    transaction.setRecord(collection, record.id, record);
+    transaction.setLocal(SYNC_QUEUE, createQueueEntry(collection, record, null));
+    if (getParents(collection, record).length === 0) {
       transaction.setLocal(SYNC_NOTICES, {
-        id: copy.id,
+        id: record.id,
         kind: 'made_private',
-        recordTitle: getRecordTitle(collection, copy),
+        recordTitle: getRecordTitle(collection, record),
       });
     }
   }
 }
 
-/** Runs `removeRecords` in the transaction that turns the result of `findUnsyncedRecords` into private records. */
+/** Runs `removeRecords` in the transaction that stores the result of `planCopies`. */
 async function evictRecords(
   { database, files }: SyncContext,
-  findUnsyncedRecords: () => StoredRecord[],
+  planCopies: () => PrivateCopy[],
   removeRecords: (transaction: ReplicaTransaction) => void,
 ): Promise<void> {
   const preparedCopyIds = new Set<string>();
   let isEvicted = false;
   // A record that is saved while the files are being copied causes another round.
   while (!isEvicted) {
-    for (const { record } of addParents(database, findUnsyncedRecords()).values()) {
+    for (const { record, sourceId } of planCopies()) {
       const file = getMediaFile(record);
-      const copyId = getCopyId(record);
       if (
         file &&
-        !preparedCopyIds.has(copyId) &&
-        (await files.getSize(getMediaPath(record.id, file))) !== null
+        !preparedCopyIds.has(record.id) &&
+        (await files.getSize(getMediaPath(sourceId, file))) !== null
       ) {
-        await files.removePath(getMediaPath(copyId, file));
+        await files.removePath(getMediaPath(record.id, file));
         await files.copyFromUri(
-          await files.getUri(getMediaPath(record.id, file)),
-          getMediaPath(copyId, file),
+          await files.getUri(getMediaPath(sourceId, file)),
+          getMediaPath(record.id, file),
         );
       }
-      preparedCopyIds.add(copyId);
+      preparedCopyIds.add(record.id);
     }
     await database.runReplicaTransaction((transaction) => {
-      const unsyncedRecords = addParents(database, findUnsyncedRecords());
-      isEvicted = [...unsyncedRecords.values()].every(({ record }) => preparedCopyIds.has(getCopyId(record)));
+      const copies = planCopies();
+      isEvicted = copies.every(({ record }) => preparedCopyIds.has(record.id));
       if (!isEvicted) return;
-      storePrivateCopies(transaction, database.ownerId, unsyncedRecords);
+      storePrivateCopies(transaction, copies);
       removeRecords(transaction);
     });
   }
 }
 
-/** Removes an organisation's data. Unsynced changes and media that is not uploaded become private. */
-export async function evictOrganization(context: SyncContext, orgId: string): Promise<void> {
+/**
+ * Removes an organisation's data. The user's unsynced work and media that is not uploaded become private.
+ * `isRemovedByManager` tells the user why.
+ */
+export async function evictOrganization(
+  context: SyncContext,
+  orgId: string,
+  { isRemovedByManager = false } = {},
+): Promise<void> {
   const { database, files } = context;
   const mediaPaths = new Set(
     (await files.listDirectory(MEDIA_DIRECTORY)).map(({ name }) => `${MEDIA_DIRECTORY}/${name}`),
@@ -150,8 +117,11 @@ export async function evictOrganization(context: SyncContext, orgId: string): Pr
 
   return evictRecords(
     context,
-    () => getRecords().filter(isUnsynced),
+    () => planPrivateCopies(database, getRecords().filter(isUnsynced)),
     (transaction) => {
+      const recordTitle = database.getTable('organizations').get(orgId)?.name;
+      if (isRemovedByManager && recordTitle)
+        transaction.setLocal(SYNC_NOTICES, { id: orgId, kind: 'membership_removed', recordTitle });
       for (const { collection, record } of getRecords()) transaction.setRecord(collection, record.id, null);
       for (const { id } of database.getLocalTable(SYNC_QUEUE).findBy('orgId', orgId))
         transaction.removeLocal(SYNC_QUEUE, id);
@@ -177,32 +147,30 @@ export function removeSyncedClientChildren(
 }
 
 /**
- * Removes clients that left the user's selection. One with unsynced edits becomes a private client.
+ * Removes clients that left the user's selection. Unsynced edits become a comment.
  * `isSentStored` says that the server holds the version that was last sent.
  */
 export function evictClients(
-  context: SyncContext,
+  { database }: SyncContext,
   orgId: string,
   clientIds: readonly string[],
   { isSentStored = false } = {},
 ): Promise<void> {
-  const { database } = context;
-  const clients = database.getTable('clients');
-  const findUnsyncedRecords = () =>
-    clientIds.flatMap((id): StoredRecord[] => {
-      const record = clients.get(id);
+  return database.runReplicaTransaction((transaction) => {
+    for (const id of new Set(clientIds)) {
+      const client = database.getTable('clients').get(id);
       const entry = getQueueEntry(database, 'clients', id);
-      if (record?.orgId !== orgId || !entry) return [];
-      const base = (isSentStored && entry.sent?.record) || entry.base;
-      // A queued follow-up carries its own next date.
-      const isEdited =
-        !base || getEditedFields('clients', base, record).some((field) => field !== 'nextFollowUpAt');
-      return isEdited ? [{ collection: 'clients', record }] : [];
-    });
-
-  return evictRecords(context, findUnsyncedRecords, (transaction) => {
-    for (const id of clientIds) {
-      if ((clients.get(id) ?? getQueueEntry(database, 'clients', id))?.orgId !== orgId) continue;
+      if ((client ?? entry)?.orgId !== orgId) continue;
+      const base = (isSentStored && entry?.sent?.record) || (entry?.base ?? entry?.sent?.record);
+      if (client && base) {
+        // A follow-up carries its own next date.
+        const isDateCarried = database
+          .getTable('followUps')
+          .findBy('clientId', id)
+          .some(({ authorId, nextAt }) => authorId === database.ownerId && nextAt === client.nextFollowUpAt);
+        const record = isDateCarried ? { ...client, nextFollowUpAt: base.nextFollowUpAt } : client;
+        stageEditAsComment(database, transaction, { base, record });
+      }
       transaction.setRecord('clients', id, null);
       transaction.removeLocal(SYNC_QUEUE, getQueueEntryId('clients', id));
       removeSyncedClientChildren(database, transaction, id);

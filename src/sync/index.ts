@@ -1,5 +1,7 @@
 export * from './conflicts';
+export { describeConflict } from './describeConflict';
 export { describeChange, getRecordLabel, getRecordTitle } from './describeRecord';
+export { stageEditAsComment } from './lateEdits';
 export { repairReplica } from './repairReplica';
 export * from './serverTime';
 export * from './SyncEngine';

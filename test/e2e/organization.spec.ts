@@ -1,11 +1,9 @@
 import { readFileSync } from 'node:fs';
 import { DAY_MS, MINUTE_MS } from '@cuemark/domain';
-import type { Page } from '@playwright/test';
 import { seedNote } from '../../dev/demo/serverSeeds';
 import { claimClient } from '../../functions/src/features/organizations/pool';
 import { createTestProduct } from '../support/clientRecords';
 import { createTestUser, getServerContext } from '../support/emulatorAdmin';
-import { seedOrganization } from '../support/organizationSeeds';
 import { synthesizeSignal } from '../support/speechFixtures';
 import {
   addFollowUp,
@@ -17,19 +15,9 @@ import {
 } from './support/clients';
 import { expect, openApp, openTab, setDevSettings, signIn, test } from './support/fixtures';
 import { createTextNote, getNoteRow, getPlaybackSeconds, importFiles, openNote } from './support/notes';
-import { openOrganization } from './support/organizations';
+import { expectText, openOrganization, pressButton, seedAgency } from './support/organizations';
 
 const getPastTime = (dayCount: number) => Date.now() - dayCount * DAY_MS;
-const pressButton = (page: Page, name: string | RegExp) => page.getByRole('button', { name }).click();
-const expectText = (page: Page, text: string | RegExp) =>
-  expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
-
-async function seedAgency() {
-  const organization = await seedOrganization(await createTestUser());
-  const northId = await organization.addUnit('North');
-  const member = await organization.addMember(await createTestUser(), 'Noah North', 'member', northId);
-  return { ...organization, northId, member };
-}
 
 test('an admin sets up an organisation, and a colleague joins by its link and leaves', async ({
   page,
@@ -164,7 +152,7 @@ test('acceptance 8: a claim is refused at the limit, when it is too late and off
   await openApp(page, '/clients');
   await page.getByRole('tab', { name: 'Pool' }).click();
 
-  for (const searchText of ['obrien soren', '+1 202 555 0102']) {
+  for (const searchText of ["O'Brien", 'obrien soren', '+1 202 555 0102']) {
     await page.getByRole('searchbox').fill('client xyz');
     await expectText(page, 'No client in the pool matches');
     await page.getByRole('searchbox').fill(searchText);

@@ -1,7 +1,7 @@
 import { clientSchema, createId, createProfile, DAY_MS, type OrganizationChange } from '@cuemark/domain';
 import { seedNote } from '../../dev/demo/serverSeeds';
 import { changeOrganization } from '../../functions/src/features/organizations/changeOrganization';
-import { createFollowUpRemovalHook } from '../../functions/src/features/organizations/clientActivity';
+import { createClientRemovalHook } from '../../functions/src/features/organizations/clientActivity';
 import {
   deletePooledClients,
   listDeletedClients,
@@ -34,7 +34,7 @@ const removeMember = (member, successor) =>
   applyChange(team.admin, { kind: 'remove_member', memberId: member.userId, successorId: successor.userId });
 const deleteClients = ({ userId }, records) =>
   removeRecords(context, userId, { collection: 'clients', orgId, records }, [
-    createFollowUpRemovalHook(context),
+    createClientRemovalHook(context),
   ]);
 const readClients = (clients) => Promise.all(clients.map(({ id }) => team.readRecord('clients', id)));
 const listDeletedIds = async ({ userId }, serverContext = context) =>

@@ -1,6 +1,7 @@
 import { createId, createWorkspaceRecord, type OrganizationChange } from '@cuemark/domain';
 import { seedNote } from '../../dev/demo/serverSeeds';
 import { changeOrganization } from '../../functions/src/features/organizations/changeOrganization';
+import { addComments } from '../../functions/src/features/organizations/comments';
 import { createOrganizationClients } from '../../functions/src/features/organizations/createClients';
 import {
   deletePooledClients,
@@ -19,6 +20,7 @@ import { removeRecords } from '../../functions/src/features/sync/removeRecords';
 import { createTestClient, createTestFollowUp } from '../support/clientRecords';
 import { getServerContext } from '../support/emulatorAdmin';
 import { createSeedUser, type SeededTeam, seedTeam } from '../support/organizationSeeds';
+import { createSampleRecord } from '../support/sampleRecords';
 
 const context = getServerContext();
 const ADMINS = ['admin'];
@@ -58,6 +60,13 @@ const addClient = async (assignee = team.member) => (await team.addClients(assig
 async function saveFollowUp(userId: string) {
   const records = [createTestFollowUp({ clientId: await addClient(), at: Date.now() })];
   const { results } = await saveOrganizationFollowUps(context, userId, { orgId: team.orgId, records });
+  if (results[0].outcome === 'refused') throw results[0];
+}
+
+async function addComment(userId: string, collection, fields: object) {
+  const { orgId } = team;
+  const records = [createSampleRecord(collection, { userId, orgId }, fields)];
+  const { results } = await addComments(context, userId, collection, { orgId, records });
   if (results[0].outcome === 'refused') throw results[0];
 }
 
@@ -215,6 +224,19 @@ const OPERATIONS: [name: string, permittedCallers: string[], run: (userId: strin
         orgId: team.orgId,
         clientIds: [await addClient()],
         assigneeId: team.otherMember.userId,
+      }),
+  ],
+  [
+    'comment on a client',
+    [...NORTH_SUPERVISORS, 'member'],
+    async (id) => addComment(id, 'clientComments', { clientId: await addClient() }),
+  ],
+  [
+    'comment on a shared note',
+    MEMBERS,
+    async (id) =>
+      addComment(id, 'noteComments', {
+        noteId: (await seedNote(team.member.userId, { orgId: team.orgId })).id,
       }),
   ],
   ['add a follow-up', [...NORTH_SUPERVISORS, 'member'], saveFollowUp],

@@ -75,6 +75,11 @@ const ROWS: Row[] = [
     fields: getSample('fieldDefs', 'acme'),
     ...createReadPermissions(MEMBERS),
   },
+  {
+    path: `${ORG}/noteComments/item`,
+    fields: getSample('noteComments', 'acme'),
+    ...createReadPermissions(MEMBERS),
+  },
   { path: `${ORG}/settings/invitation`, get: ['manager', 'otherManager', 'admin'] },
   {
     path: `${ORG}/notes/note`,
@@ -101,10 +106,10 @@ const ROWS: Row[] = [
     filters: filterBy('inPool', true),
     ...createReadPermissions(MEMBERS),
   },
-  ...['followUps', 'assignments'].flatMap((name) => [
+  ...['followUps', 'clientComments', 'assignments'].flatMap((name) => [
     {
       path: `${ORG}/${name}/item`,
-      fields: getSample('followUps', 'acme'),
+      fields: getSample(name === 'assignments' ? 'followUps' : name, 'acme'),
       filters: filterBy('clientId', 'client'),
       ...createReadPermissions(CLIENT_READERS),
     },
@@ -122,6 +127,9 @@ const ROWS: Row[] = [
     `${USER}/aiReports`,
     'accountDeletions',
     `${USER}/unknown`,
+    'inviteCodes',
+    `${ORG}/deletedClients`,
+    `${ORG}/deletedClients/item/archivedRecords`,
     `${ORG}/unknown`,
   ].map((name) => ({ path: `${name}/item` })),
 ];

@@ -85,6 +85,9 @@ const createSampleFields = (userId: string) => ({
     at: 1000,
     nextAt: null,
   },
+  clientComments: { clientId: 'client', authorId: userId, text: 'Call her today', mentionedIds: [] },
+  noteComments: { noteId: 'note', atMs: 0, authorId: userId, text: 'Good question', mentionedIds: [] },
+  unreadComments: { subjectId: 'client' },
   suggestionDecisions: {
     clientId: 'client',
     noteId: 'note',

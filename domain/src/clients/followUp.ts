@@ -13,6 +13,8 @@ export const followUpSchema = workspaceRecordSchema.extend({
   summary: z.string().max(MAX_FOLLOW_UP_SUMMARY_LENGTH),
   at: timestampSchema,
   nextAt: calendarDateSchema.nullable(),
+  /** Present when the server received it after the client had left its author's care. */
+  isLate: z.literal(true).optional(),
   /** The client's next date that this follow-up completed or moved. Deleting the follow-up restores it. */
   replacedDate: calendarDateSchema.nullable().default(null),
 });

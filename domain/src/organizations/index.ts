@@ -1,3 +1,4 @@
+export * from './comment';
 export * from './contracts';
 export * from './deletedClients';
 export * from './invitation';

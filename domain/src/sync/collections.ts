@@ -12,10 +12,13 @@ import {
   todoSchema,
 } from '../notes';
 import {
+  clientCommentSchema,
   membershipSchema,
+  noteCommentSchema,
   organizationLinkSchema,
   organizationSchema,
   orgUnitSchema,
+  unreadCommentSchema,
 } from '../organizations';
 import { jobSchema } from '../processing';
 import { productSchema } from '../products';
@@ -33,6 +36,9 @@ export const COLLECTION_SCHEMAS = {
   outputEdits: outputEditSchema,
   clients: clientSchema,
   followUps: followUpSchema,
+  clientComments: clientCommentSchema,
+  noteComments: noteCommentSchema,
+  unreadComments: unreadCommentSchema,
   tasks: taskSchema,
   suggestionDecisions: suggestionDecisionSchema,
   fieldDefs: fieldDefSchema,

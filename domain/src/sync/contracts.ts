@@ -8,6 +8,7 @@ import {
   MINUTE_MS,
   timestampSchema,
 } from '../common';
+import { clientCommentSchema, noteCommentSchema } from '../organizations';
 import { COLLECTION_NAMES, type SyncRecord } from './collections';
 
 export const MAX_CALLABLE_BATCH_SIZE = 100;
@@ -62,6 +63,10 @@ export const saveOrganizationFollowUpsContract = defineSaveCallable(
   'saveOrganizationFollowUps',
   followUpSchema,
 );
+
+/** Idempotent: a comment that already exists is returned unchanged. */
+export const addClientCommentsContract = defineSaveCallable('addClientComments', clientCommentSchema);
+export const addNoteCommentsContract = defineSaveCallable('addNoteComments', noteCommentSchema);
 
 /** What the user saw when they removed a record. */
 const removedVersionSchema = z.object({

@@ -2,6 +2,8 @@ import { CLIENT_SERVER_FIELDS, isBudgetOrdered } from '../clients';
 import { ATTACHMENT_SERVER_FIELDS, NOTE_SERVER_FIELDS } from '../notes';
 import type { CollectionName, CollectionRecord, SyncRecord } from './collections';
 import {
+  addClientCommentsContract,
+  addNoteCommentsContract,
   createOrganizationClientsContract,
   type SaveContract,
   saveOrganizationFollowUpsContract,
@@ -112,6 +114,17 @@ const COLLECTION_DEFINITIONS = {
     merge: { text: 'line', dueTime: 'latest', startMs: 'latest' },
     parents: { clientId: null, productId: null, noteId: null },
   },
+  clientComments: {
+    writers: { org: 'owner' },
+    orgCallable: { contract: addClientCommentsContract, handlesUpdates: false },
+    parents: { clientId: 'clients' },
+  },
+  noteComments: {
+    writers: { org: 'owner' },
+    orgCallable: { contract: addNoteCommentsContract, handlesUpdates: false },
+    parents: { noteId: 'notes' },
+  },
+  unreadComments: { writers: { private: 'owner' } },
   suggestionDecisions: {
     writers: { private: 'owner' },
     merge: { decision: 'latest', value: 'latest', quote: 'latest', startMs: 'latest' },
@@ -156,6 +169,7 @@ const IDENTITY_FIELDS: readonly string[] = [
   'orgId',
   'createdAt',
   'isHandedOver',
+  'isLate',
 ];
 
 export function getCollectionDefinition(name: CollectionName): CollectionDefinition {

@@ -3,6 +3,7 @@ export * from './collections';
 export * from './contracts';
 export * from './definitions';
 export * from './documents';
+export { findHunks } from './hunks';
 export * from './mergeConflict';
 export * from './mergeRecords';
 export * from './mergeText';

@@ -20,7 +20,16 @@ function describeNotices(kind: SyncNotice['kind'], notices: SyncNotice[]) {
     },
     made_private: {
       title: `${itemCount} kept in Personal`,
-      message: `You lost access before your work on ${names} had synced, so it's now private.`,
+      message: `What you wrote or recorded hadn't synced when you lost access. You'll find it in ${names}.`,
+    },
+    made_comment: {
+      title: `${names} changed hands`,
+      message: 'Your edits go to the next assignee as a comment.',
+    },
+    membership_removed: {
+      title: `You were removed from ${names}`,
+      message:
+        'Its clients, products and shared notes have left this device. Your personal ones are untouched.',
     },
     removal_cancelled: {
       title: `${itemCount} not deleted`,
@@ -29,10 +38,19 @@ function describeNotices(kind: SyncNotice['kind'], notices: SyncNotice[]) {
   }[kind];
 }
 
+interface SyncNoticesProps {
+  inset?: boolean;
+  /** Defaults to all. */
+  kinds?: readonly SyncNotice['kind'][];
+}
+
 /** Tells the user what sync did to their records, one kind at a time, until they dismiss it. Renders nothing otherwise. */
-export function SyncNotices({ inset }: { inset?: boolean }) {
+export function SyncNotices({ inset, kinds }: SyncNoticesProps) {
   const { database } = useServices();
-  const noticesByKind = groupBy(useLocalRows(SYNC_NOTICES), ({ kind }) => kind);
+  const noticesByKind = groupBy(
+    useLocalRows(SYNC_NOTICES).filter(({ kind }) => kinds?.includes(kind) ?? true),
+    ({ kind }) => kind,
+  );
   const [dismissNotices] = useAsyncAction((notices: SyncNotice[]) =>
     database.runTransaction((transaction) =>
       notices.forEach(({ id }) => transaction.removeLocal(SYNC_NOTICES, id)),

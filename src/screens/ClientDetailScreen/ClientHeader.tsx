@@ -17,6 +17,7 @@ export function ClientHeader({ client, workspace }: ClientSectionProps) {
   const [releaseClients] = useReleaseAndLeave(orgId ?? '');
   const relatedRecords = [
     ...useRecordsBy('followUps', 'clientId', clientId),
+    ...useRecordsBy('clientComments', 'clientId', clientId),
     ...useRecordsBy('notes', 'clientId', clientId),
   ];
   const canDelete = orgId === null || canDeleteClient(client, relatedRecords);

@@ -7,12 +7,12 @@ import { useServices } from '../../hooks/useServices';
 import { useWorkspaceById } from '../../hooks/useWorkspace';
 import {
   type ConflictChoice,
+  describeConflict,
   getRecordLabel,
   getRecordTitle,
   resolveConflict,
   type SyncConflict,
 } from '../../sync';
-import { describeConflict } from './describeConflict';
 
 export function ConflictCard({ syncConflict }: { syncConflict: SyncConflict }) {
   const { collection, recordId, conflict } = syncConflict;

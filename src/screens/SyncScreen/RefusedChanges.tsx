@@ -9,7 +9,7 @@ const MAX_CARD_COUNT = 20;
 function RefusedChange({ entry }: { entry: QueueEntry }) {
   const { database, sync } = useServices();
   const confirm = useConfirm();
-  const { title, summary } = describeChange(database, entry);
+  const { title, text, summary } = describeChange(database, entry);
   const [retryChange] = useAsyncAction(() => sync.retryChanges([entry.id]));
   const [discardChange] = useAsyncAction(async () => {
     const isConfirmed = await confirm({
@@ -33,6 +33,7 @@ function RefusedChange({ entry }: { entry: QueueEntry }) {
           {summary}
         </Text>
       </Stack>
+      {text && text !== title ? <Text selectable>{text}</Text> : null}
       <Text variant="supporting" color="error">
         {entry.refusal?.userMessage}
       </Text>

@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '@cuemark/domain';
+import { COLLECTION_NAMES, createCommonError, MINUTE_MS } from '@cuemark/domain';
 import { getMediaPath } from '../../../src/storage';
 import { SYNC_NOTICES } from '../../../src/sync';
 import { MemorySyncServer } from '../../support/MemorySyncServer';
@@ -6,6 +6,18 @@ import { createSampleRecord, SAMPLE_AUDIO, type SampleCollection } from '../../s
 import { SyncDevice } from '../../support/SyncDevice';
 
 const LINK_PATH = 'users/ana/organizationLinks/acme';
+const ORGANIZATION = {
+  id: 'acme',
+  name: 'Acme',
+  ownerId: 'cy',
+  poolReleaseDays: 30,
+  poolClaimLimit: 20,
+  keepWonClients: false,
+  templateId: 'general',
+  currency: 'USD',
+  timeZone: 'UTC',
+  createdAt: 0,
+};
 const runSync = () => jest.advanceTimersByTimeAsync(MINUTE_MS);
 let server: MemorySyncServer;
 let device: SyncDevice;
@@ -18,6 +30,22 @@ function seedRecord(name: SampleCollection, id: string, fields: object = {}) {
     `organizations/acme/${name}/${id}`,
     createSampleRecord(name, { userId: 'ana', orgId: 'acme' }, { id, ...fields }),
   );
+}
+
+const createSaveCallable =
+  (name: SampleCollection) =>
+  ({ records }) => ({
+    results: records.map((record) => {
+      seedRecord(name, record.id, record);
+      return { id: record.id, outcome: 'saved', record };
+    }),
+  });
+
+function endMembership(fields = {}) {
+  server.setDocument(LINK_PATH, { id: 'acme', isTombstone: true, ...fields });
+  server.isAllowed = (_operation, path) => !path.startsWith('organizations/acme/');
+  device.setOnline(true);
+  return runSync();
 }
 
 function setRole(role: string) {
@@ -35,12 +63,9 @@ beforeEach(async () => {
   jest.useFakeTimers();
   jest.spyOn(console, 'warn').mockImplementation();
   server = new MemorySyncServer();
-  server.callables.saveOrganizationFollowUps = ({ records }) => ({
-    results: records.map((record) => {
-      seedRecord('followUps', record.id, record);
-      return { id: record.id, outcome: 'saved', record };
-    }),
-  });
+  server.callables.saveOrganizationFollowUps = createSaveCallable('followUps');
+  server.callables.addClientComments = createSaveCallable('clientComments');
+  server.setDocument('organizations/acme', ORGANIZATION);
   seedRecord('clients', 'own', { assigneeId: 'ana', unitPath: ['root', 'north'] });
   seedRecord('clients', 'north', { ownerId: 'ben', assigneeId: 'ben', unitPath: ['root', 'north'] });
   seedRecord('clients', 'south', { ownerId: 'cy', assigneeId: 'cy', unitPath: ['root', 'south'] });
@@ -73,24 +98,32 @@ test('fetches follow-ups of a newly assigned client, and of a watched one while 
 
 test('evicts a reassigned client, and still delivers a follow-up written offline', async () => {
   device.setOnline(false);
-  await device.createRecord('followUps', { id: 'offline', orgId: 'acme', clientId: 'own' });
+  await device.createRecord('followUps', {
+    id: 'offline',
+    orgId: 'acme',
+    clientId: 'own',
+    nextAt: '2027-02-01',
+  });
   await device.updateRecord('clients', 'own', { nextFollowUpAt: '2027-02-01' });
   reassignOwnClient();
   device.setOnline(true);
   await runSync();
-  expect([getIds('clients'), device.getQueue()]).toEqual([[], []]);
+  expect([getIds('clients'), getIds('clientComments'), device.getQueue()]).toEqual([[], [], []]);
   expect(getIds('followUps')).not.toContain('own');
   expect(server.dataByPath.has('organizations/acme/followUps/offline')).toBe(true);
 });
 
-test('turns unsynced edits of a reassigned client into a private client', async () => {
+test('turns unsynced edits of a reassigned client into a comment, and keeps no copy', async () => {
   device.setOnline(false);
-  await device.updateRecord('clients', 'own', { needs: 'A garden' });
+  await device.updateRecord('clients', 'own', { needs: 'A garden', budgetMax: '350000' });
   reassignOwnClient();
   device.setOnline(true);
   await runSync();
-  expect(device.getRecords('clients')).toMatchObject([{ orgId: null, needs: 'A garden', assigneeId: null }]);
-  expect(getNotices()).toMatchObject([{ kind: 'made_private', recordTitle: 'Ana Silva' }]);
+  const comment = server.dataByPath.get(`organizations/acme/clientComments/${getNotices()[0].id}`);
+  expect(comment).toMatchObject({ clientId: 'own', authorId: 'ana' });
+  expect(comment.text.split('\n').slice(1)).toEqual(['Needs: A garden', 'Maximum budget: $350,000']);
+  expect(getIds('clients')).toEqual([]);
+  expect(getNotices()).toMatchObject([{ kind: 'made_comment', recordTitle: 'Ana Silva' }]);
   expect(device.getQueue()).toEqual([]);
 });
 
@@ -160,10 +193,7 @@ test('clears an organisation that was left, keeping unsynced work and local audi
   await runSync();
   device.setOnline(false);
   await device.createRecord('todos', { orgId: 'acme' });
-  server.setDocument(LINK_PATH, { id: 'acme', isTombstone: true });
-  server.isAllowed = (_operation, path) => !path.startsWith('organizations/acme/');
-  device.setOnline(true);
-  await runSync();
+  await endMembership();
 
   const notes = device.getRecords('notes').sort((left, right) => left.title.localeCompare(right.title));
   expect(notes).toMatchObject([
@@ -172,5 +202,56 @@ test('clears an organisation that was left, keeping unsynced work and local audi
   ]);
   expect(device.getRecords('todos')).toMatchObject([{ noteId: notes[0].id, orgId: null }]);
   expect(await device.files.readText(getMediaPath(notes[1].id, SAMPLE_AUDIO))).toBe('audio');
+  expect(getNotices().map(({ kind }) => kind)).toEqual(['made_private', 'made_private']);
   expect([getIds('clients'), getIds('followUps'), device.getQueue()]).toEqual([[], [], []]);
+});
+
+test("tells a removed member, who keeps what they wrote and none of the organisation's records", async () => {
+  const secretFields = {
+    phone: 'secret phone',
+    company: 'secret company',
+    needs: 'secret needs',
+    preferredAreas: ['secret area'],
+  };
+  seedRecord('clients', 'own', { assigneeId: 'ana', ...secretFields });
+  seedRecord('products', 'flat', { name: 'Flat', description: 'secret description' });
+  seedRecord('notes', 'note', { title: 'Inherited', body: 'secret body', isHandedOver: true });
+  await runSync();
+  device.setOnline(false);
+  await device.updateRecord('clients', 'own', {
+    needs: 'secret needs and a garden',
+    preferredAreas: ['secret area', 'Harbour'],
+  });
+  await device.createRecord('followUps', { orgId: 'acme', clientId: 'own', summary: 'Wants a viewing' });
+  await device.createRecord('noteComments', { orgId: 'acme', text: 'Good question' });
+  await device.createRecord('clients', { orgId: 'acme', name: 'Never synced' });
+  const photo = await device.createRecord('attachments', { orgId: 'acme', noteId: null, productId: 'flat' });
+  await device.files.writeFile(getMediaPath(photo.id, photo), 'photo');
+  server.callables.saveOrganizationFollowUps =
+    server.callables.addNoteComments =
+    server.callables.createOrganizationClients =
+      () => {
+        throw createCommonError('permission_denied', 'userId ana is not a member');
+      };
+  await endMembership({ isRemovedByManager: true });
+
+  const notes = device.getRecords('notes').sort((left, right) => left.title.localeCompare(right.title));
+  expect(notes).toMatchObject([
+    {
+      title: 'My notes on Ana Silva',
+      orgId: null,
+      body: expect.stringMatching(
+        /^Needs: and a garden\s+Preferred areas: Harbour\s+Follow-up, .+: Wants a viewing$/,
+      ),
+    },
+    { title: 'My notes on Flat', body: '' },
+    { title: 'My notes on Inherited', body: expect.stringContaining('Good question') },
+  ]);
+  const [attachment] = device.getRecords('attachments');
+  expect(attachment).toMatchObject({ noteId: notes[1].id, productId: null });
+  expect(await device.files.readText(getMediaPath(attachment.id, photo))).toBe('photo');
+  expect(device.getRecords('clients')).toMatchObject([{ name: 'Never synced', orgId: null }]);
+  expect(JSON.stringify(COLLECTION_NAMES.map((name) => device.getRecords(name)))).not.toContain('secret');
+  expect(getNotices()).toContainEqual({ id: 'acme', kind: 'membership_removed', recordTitle: 'Acme' });
+  expect(device.getQueue()).toEqual([]);
 });

@@ -58,7 +58,7 @@ export async function recountAuthorsOfClients(
   }
 }
 
-export function createFollowUpRemovalHook(context: ServerContext): RemovalHook {
+export function createClientRemovalHook(context: ServerContext): RemovalHook {
   return async ({ scope: { orgId, userId }, collection, records, retainedIds }) => {
     if (orgId === null) return;
     if (retainedIds.length > 0)

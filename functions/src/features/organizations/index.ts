@@ -1,4 +1,6 @@
 import {
+  addClientCommentsContract,
+  addNoteCommentsContract,
   assignClientsContract,
   changeOrganizationContract,
   claimClientContract,
@@ -18,6 +20,7 @@ import { type Caller, createCallable } from '../callable';
 import type { ServerContext } from '../../data/common/context';
 import { SECRETS } from '../../data/common/environment';
 import { changeOrganization } from './changeOrganization';
+import { addComments } from './comments';
 import { createOrganizationClients } from './createClients';
 import { createDailyFunctions } from './dailyFunctions';
 import { deletePooledClients, listDeletedClients, restoreClients } from './deletedClients';
@@ -28,7 +31,8 @@ import { moveNote } from './moveNote';
 import { assignClients, claimClient } from './pool';
 import { saveOrganizationFollowUps } from './saveFollowUps';
 
-export { createFollowUpRemovalHook } from './clientActivity';
+export { createClientRemovalHook } from './clientActivity';
+export { createCommentRemovalHook } from './comments';
 export { createAccountDeletionHook } from './removeMember';
 
 export function createOrganizationFunctions(context: ServerContext) {
@@ -57,6 +61,12 @@ export function createOrganizationFunctions(context: ServerContext) {
     saveOrganizationFollowUps: createCallable(
       saveOrganizationFollowUpsContract,
       bindHandler(saveOrganizationFollowUps),
+    ),
+    addClientComments: createCallable(addClientCommentsContract, (input, { userId }) =>
+      addComments(context, userId, 'clientComments', input),
+    ),
+    addNoteComments: createCallable(addNoteCommentsContract, (input, { userId }) =>
+      addComments(context, userId, 'noteComments', input),
     ),
     claimClient: createCallable(claimClientContract, bindHandler(claimClient)),
     assignClients: createCallable(assignClientsContract, bindHandler(assignClients)),

@@ -54,10 +54,17 @@ export function stageMembership({ firestore, transaction }: Writer, member: Omit
   transaction.set(link, addSyncStamp({ id: orgId, unitId, role } satisfies OrganizationLink));
 }
 
-export function stageMembershipRemoval({ firestore, transaction }: Writer, member: Membership): void {
+export function stageMembershipRemoval(
+  { firestore, transaction }: Writer,
+  member: Membership,
+  actorId: string,
+): void {
   const { membership, link } = getMemberReferences(firestore, member);
   transaction.set(membership, createTombstone(member));
-  transaction.set(link, createTombstone({ id: member.orgId }));
+  transaction.set(link, {
+    ...createTombstone({ id: member.orgId }),
+    isRemovedByManager: actorId !== member.userId,
+  });
 }
 
 export function getUnit(units: readonly OrgUnit[], unitId: string): OrgUnit {

@@ -40,7 +40,7 @@ function stageRemoval(
     deletesOrganization: false,
     ...options,
   };
-  stageMembershipRemoval(session, member);
+  stageMembershipRemoval(session, member, handover.actorId);
   session.transaction.set(getHandoverReference(session.firestore, handover), handover);
   return handover;
 }

@@ -1,7 +1,4 @@
 import {
-  AppError,
-  assignmentSchema,
-  canManageUnit,
   type Client,
   createCommonError,
   type FollowUp,
@@ -15,13 +12,14 @@ import {
 } from '@cuemark/domain';
 import type { z } from 'zod';
 import type { ServerContext } from '../../data/common/context';
-import { addSyncStamp, isLiveRecord, parseRecord, parseRecords } from '../../data/common/records';
+import { addSyncStamp, isLiveRecord, parseRecord } from '../../data/common/records';
 import { readClients } from './assignments';
 import { readLatestFollowUps, stageClientActivity } from './clientActivity';
+import { canContributeToClient } from './clientContributors';
 import { addFollowUpCount, readFollowUpCounts, stageFollowUpCounts } from './memberActivity';
 import { assertPermitted } from '../../data/organizations/membership';
-import { findMember, type OrganizationSession, readUnits, runAsMember } from './session';
-import { createRefusal, readSubmissions, type Submission, type SubmittedRecord } from './submissions';
+import { type OrganizationSession, runAsMember } from './session';
+import { readSubmissions, stageSubmissions, type Submission, type SubmittedRecord } from './submissions';
 
 type Contract = typeof saveOrganizationFollowUpsContract;
 type Result = z.infer<Contract['output']>['results'][number];
@@ -30,34 +28,8 @@ type Result = z.infer<Contract['output']>['results'][number];
 interface ClientState {
   client: Client;
   followUpById: Map<string, FollowUp>;
-  /** The latest `at` that the author may use: for a former assignee or their manager, the assignment's end. */
-  permittedUntil: number;
+  isPermitted: boolean;
   isChanged: boolean;
-}
-
-async function isOrManagesUser(
-  session: OrganizationSession,
-  author: Membership,
-  userId: string,
-): Promise<boolean> {
-  if (author.userId === userId || author.role === 'admin') return true;
-  const member = author.role === 'manager' ? await findMember(session, userId) : null;
-  return member !== null && canManageUnit(author, member.unitId, await readUnits(session));
-}
-
-async function readPermittedUntil(
-  session: OrganizationSession,
-  author: Membership,
-  client: Client,
-): Promise<number> {
-  if (isResponsibleForClient(author, client)) return Infinity;
-  const query = session.getCollection('assignments').where('clientId', '==', client.id);
-  const entries = parseRecords(assignmentSchema, await session.transaction.get(query));
-  for (const { previousAssigneeId, at } of entries.sort((left, right) => right.at - left.at)) {
-    if (previousAssigneeId !== null && (await isOrManagesUser(session, author, previousAssigneeId)))
-      return at;
-  }
-  return -Infinity;
 }
 
 async function readClientStates(
@@ -77,7 +49,7 @@ async function readClientStates(
       return {
         client,
         followUpById: new Map(followUps.map((followUp) => [followUp.id, followUp])),
-        permittedUntil: await readPermittedUntil(session, author, client),
+        isPermitted: await canContributeToClient(session, author, client),
         isChanged: false,
       };
     }),
@@ -106,11 +78,7 @@ function assertAcceptable(
     author,
     `replace followUpId ${record.id}`,
   );
-  assertPermitted(
-    record.at <= state.permittedUntil,
-    author,
-    `add a follow-up to clientId ${record.clientId}`,
-  );
+  assertPermitted(state.isPermitted, author, `add a follow-up to clientId ${record.clientId}`);
 }
 
 function applyFollowUp(state: ClientState, followUp: FollowUp, isNew: boolean, timeZone: string): void {
@@ -159,6 +127,8 @@ export function saveOrganizationFollowUps(
         // The id of a private note must not reach the organisation.
         noteId: noteIds.find((id) => id === record.noteId) ?? null,
       };
+      if (stored ? stored.isLate : !isResponsibleForClient(author, state.client)) followUp.isLate = true;
+      else delete followUp.isLate;
       session.transaction.set(snapshot.ref, addSyncStamp(followUp));
       applyFollowUp(state, followUp, stored === null, session.organization.timeZone);
       if (stored) addFollowUpCount(counts, stored.at, -1);
@@ -166,15 +136,7 @@ export function saveOrganizationFollowUps(
       return followUp;
     }
 
-    const results = submissions.map((submission): Result => {
-      const { id } = submission.record;
-      try {
-        return { id, outcome: 'saved', record: stageFollowUp(submission) };
-      } catch (error) {
-        if (error instanceof AppError) return createRefusal(id, error);
-        throw error;
-      }
-    });
+    const results = stageSubmissions(submissions, stageFollowUp);
     for (const { client, followUpById } of states.filter(({ isChanged }) => isChanged)) {
       stageClientActivity(session, client, [...followUpById.values()]);
     }

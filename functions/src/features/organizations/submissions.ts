@@ -1,6 +1,6 @@
 import {
   addFieldDefaults,
-  type AppError,
+  AppError,
   COLLECTION_SCHEMAS,
   type CollectionName,
   type CollectionRecord,
@@ -40,4 +40,20 @@ export async function readSubmissions<Name extends CollectionName>(
 
 export function createRefusal(id: string, { code, userMessage }: AppError): RefusedResult {
   return { id, outcome: 'refused', code, userMessage };
+}
+
+/** An `AppError` from `stageRecord` refuses only that submission. */
+export function stageSubmissions<Row extends { id: string }>(
+  submissions: readonly Submission<Row>[],
+  stageRecord: (submission: Submission<Row>) => Row,
+) {
+  return submissions.map((submission) => {
+    const { id } = submission.record;
+    try {
+      return { id, outcome: 'saved' as const, record: stageRecord(submission) };
+    } catch (error) {
+      if (error instanceof AppError) return createRefusal(id, error);
+      throw error;
+    }
+  });
 }

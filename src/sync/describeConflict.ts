@@ -18,12 +18,13 @@ import {
   timestampSchema,
 } from '@cuemark/domain';
 import { z } from 'zod';
-import { formatFieldValue } from '../../clients';
-import type { LocalDatabase } from '../../storage';
-import { getRecordTitle, getRemoteValue } from '../../sync';
-import { capitalize } from '../../utils/capitalize';
-import { formatCalendarDate, formatDateTime, formatOffset } from '../../utils/format';
-import type { Workspace } from '../../workspaces';
+import { formatFieldValue } from '../clients';
+import type { LocalDatabase } from '../storage';
+import { capitalize } from '../utils/capitalize';
+import { formatCalendarDate, formatDateTime, formatOffset } from '../utils/format';
+import type { Workspace } from '../workspaces';
+import { getRemoteValue } from './conflicts';
+import { getRecordTitle } from './describeRecord';
 
 const EMPTY_TEXT = 'Left empty';
 /** Other fields are labelled with the words of their name. */
@@ -45,7 +46,7 @@ const SCOPE_BY_MAP_FIELD: Partial<Record<string, FieldScope>> = {
 
 interface ConflictContext {
   database: LocalDatabase;
-  workspace: Workspace;
+  workspace: Pick<Workspace, 'orgId' | 'templateId' | 'currency'>;
   collection: CollectionName;
 }
 
@@ -99,7 +100,7 @@ function formatValue(context: ConflictContext, schema: unknown, value: unknown):
 }
 
 /** The label of what is in conflict, and the formatter of either side. */
-function getPresentation(context: ConflictContext, conflict: MergeConflict) {
+export function getPresentation(context: ConflictContext, conflict: MergeConflict) {
   const { database, workspace, collection } = context;
   const getSchema = (field: string) => getFieldSchema(COLLECTION_SCHEMAS[collection], field);
   if (conflict.kind === 'text') return { label: getFieldLabel(conflict.field), formatSide: String };
