@@ -60,7 +60,7 @@ export default function createAppConfig(): ExpoConfig {
         monochromeImage: './assets/icons/adaptive-monochrome.png',
         backgroundColor: ACCENT_COLOR,
       },
-      blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+      blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW', 'android.permission.WRITE_CONTACTS'],
     },
     plugins: [
       // An app that is built with Xcode 27 asserts at launch without the scene life cycle.
@@ -73,6 +73,7 @@ export default function createAppConfig(): ExpoConfig {
           enableBackgroundPlayback: true,
         },
       ],
+      ['expo-contacts', { contactsPermission: 'Cuemark adds the contacts you choose to your clients.' }],
       [
         'expo-image-picker',
         {

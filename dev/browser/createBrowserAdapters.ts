@@ -1,6 +1,7 @@
 import { indexedDBLocalPersistence } from 'firebase/auth';
 import { createFontReader } from '../../src/platform/createFontReader';
 import { createSystemAdapters } from '../../src/platform/systemAdapters';
+import { FakeAddressBook } from '../FakeAddressBook';
 import { createBrowserAudioCapture } from './browserAudioCapture';
 import { createBrowserReminders } from './browserReminders';
 import { browserSharing } from './browserSharing';
@@ -35,6 +36,7 @@ export async function createBrowserAdapters() {
         window.alert("Change this site's permissions from the icon in the address bar."),
     },
     files,
+    addressBook: new FakeAddressBook(),
     keyValueStorage: indexedDbStorage,
     audioCapture: createBrowserAudioCapture(files),
     reminders: createBrowserReminders(),

@@ -1,7 +1,24 @@
 import type { FieldScope, TemplateId } from '@cuemark/domain';
-import { getCsvTarget, inferColumnMapping, parseCsvTable, planImport, readPickedCsv } from '../../src/csv';
+import {
+  createSheet,
+  findHeaderIndex,
+  getRecordTarget,
+  hasNameColumn,
+  inferColumnMapping,
+  planImport,
+} from '../../src/recordFiles';
 import type { LocalDatabase } from '../../src/storage';
+import { findLongestTableIndex, readTables } from '../../src/tables';
 import type { FileStore, PickedFile } from '../../src/types';
+
+const WORKSPACE = {
+  orgId: null,
+  name: 'Personal',
+  role: null,
+  currency: 'USD',
+  timeZone: 'UTC',
+  poolReleaseDays: 30,
+};
 
 export async function inspectRecordImport(
   { files, database }: { files: FileStore; database: LocalDatabase },
@@ -9,20 +26,23 @@ export async function inspectRecordImport(
   scope: FieldScope,
   templateId: TemplateId,
 ) {
-  const workspace = {
-    userId: database.ownerId,
-    orgId: null,
-    name: 'Personal',
-    role: null,
-    templateId,
-    currency: 'USD',
-    timeZone: 'UTC',
-    poolReleaseDays: 30,
+  const target = getRecordTarget(database, { ...WORKSPACE, userId: database.ownerId, templateId }, scope);
+  const tables = await readTables(files, file);
+  const table = tables[findLongestTableIndex(tables)];
+  const sheet = table && (await createSheet(table, findHeaderIndex(table, target)));
+  const mapping = sheet ? inferColumnMapping(sheet, target) : [];
+  if (!sheet || !hasNameColumn(mapping)) throw new Error('No heading is recognised as the name');
+  const { newRows, duplicateRows, rejectedRows, cellNotices } = await planImport(
+    sheet,
+    target,
+    { mapping },
+    0,
+  );
+  return {
+    // Without the random ids, equal files print equal lines.
+    records: newRows.map(({ record }) => ({ ...record, id: undefined })),
+    notices: [...rejectedRows, ...duplicateRows, ...cellNotices].map(
+      ({ rowNumber, reason }) => `Row ${rowNumber}: ${reason}`,
+    ),
   };
-  const target = getCsvTarget(database, workspace, scope);
-  const table = await parseCsvTable(await readPickedCsv(files, file), target.columns);
-  return planImport(table, target, {
-    mapping: inferColumnMapping(table.headings, target.columns),
-    now: Date.now(),
-  });
 }

@@ -3,6 +3,7 @@ import { createAuthPersistence } from './authPersistence';
 import { createBlePlxTransport } from './blePlxTransport';
 import { createFontReader } from './createFontReader';
 import { createYieldingFileStore } from './createYieldingFileStore';
+import { expoAddressBook } from './expoAddressBook';
 import { createExpoAudioCapture } from './expoAudioCapture';
 import { expoFileStore } from './expoFileStore';
 import { createExpoReminders } from './expoReminders';
@@ -18,6 +19,7 @@ export function createPhoneAdapters() {
   return {
     ...createSystemAdapters(),
     files,
+    addressBook: expoAddressBook,
     audioCapture: createExpoAudioCapture(files),
     bluetooth: createBlePlxTransport(),
     reminders: createExpoReminders(),

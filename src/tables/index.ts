@@ -1,2 +1,4 @@
-export { readCsv } from './readCsv';
+export { createContactTable } from './createContactTable';
+export { readTables } from './readTables';
+export { formatDateSerial } from './spreadsheetNumbers';
 export * from './table';

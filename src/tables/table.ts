@@ -1,5 +1,6 @@
 import { defineErrors } from '@cuemark/domain';
 
+export const TABLE_CACHE_DIRECTORY = 'cache/csv';
 export const MAX_TABLE_FILE_BYTES = 20 * 1024 * 1024;
 export const MAX_ROW_COUNT = 50_000;
 export const MAX_COLUMN_COUNT = 500;
@@ -16,6 +17,7 @@ export const createTableError = defineErrors({
     'This file is too large. Import up to 20 MB, 50,000 rows, 500 columns and 4 million cells at a time.',
   table_row_too_long:
     "A row of this file has over 100,000 characters. Shorten it, or look for a quotation mark that isn't closed.",
+  workbook_too_large: 'This workbook holds over 100 MB of data. Save just the sheet you need, or split it.',
   table_empty: 'This file needs a row of headings with at least one row below it.',
   table_damaged: 'This file is damaged. Export or save it again.',
   table_unsupported:
@@ -32,7 +34,17 @@ export interface TableRow {
 /** The rows of one sheet that are not blank, including titles and headings. */
 export interface Table {
   name: string;
+  /** Set when the format defines them, so that no row is the header. */
+  headings?: string[];
   rows: TableRow[];
+  /** Whether a stray delimiter can shift the cells of a row. */
+  isDelimited: boolean;
+}
+
+/** A workbook's records are more likely there than on its cover or summary. */
+export function findLongestTableIndex(tables: readonly Table[]): number {
+  const rowCounts = tables.map(({ rows }) => rows.length);
+  return rowCounts.indexOf(Math.max(...rowCounts));
 }
 
 export type ProgressListener = (fraction: number) => void;

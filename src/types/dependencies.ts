@@ -1,3 +1,4 @@
+import type { AddressBook } from './addressBook';
 import type { AudioCapture } from './audioCapture';
 import type { AudioOutput } from './audioOutput';
 import type { Backend, ServerConnection } from './backend';
@@ -21,6 +22,7 @@ export interface AppDependencies {
   lifecycle: AppLifecycle;
   system: SystemActions;
   filePicker: FilePicker;
+  addressBook: AddressBook;
   sharing: Sharing;
   reminders: Reminders;
   audioCapture: AudioCapture;

@@ -1,3 +1,4 @@
+export type * from './addressBook';
 export type * from './audioCapture';
 export type * from './audioOutput';
 export type * from './backend';

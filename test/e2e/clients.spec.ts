@@ -154,7 +154,7 @@ test('a large import leaves the list virtualised', async ({ page }) => {
     page,
     ['Name', ...Array.from({ length: 1000 }, (_, index) => `Client ${index}`)].join('\n'),
   );
-  await page.getByRole('button', { name: 'Import 1000 clients' }).click();
+  await page.getByRole('button', { name: 'Import 1,000 clients' }).click();
   await expect(getClientRow(page, 'Client 0')).toBeVisible();
   expect(await page.getByText('No follow-up planned').count()).toBeLessThan(50);
 });
@@ -168,24 +168,27 @@ test('an exported CSV file imports unchanged on another device, and adds nothing
     page,
     'Kunden 2027\nKunde;Phone;Budget\nZoë Müller;0171 234567;350.000\n=Li Wei;+86 10 5555 0100;400k\nNo Budget;;lots',
   );
-  await page.getByRole('combobox', { name: 'Kunde' }).selectOption({ label: 'Name' });
-  await expect(page.getByText('350.000 could mean 350000')).toBeVisible();
+  await page.getByRole('button', { name: 'Show columns' }).click();
+  await page.getByRole('button', { name: /^Kunde/ }).click();
+  await page.getByRole('radio', { name: 'Name', exact: true }).click();
+  await page.getByRole('tab', { name: 'To check' }).click();
+  await expect(page.getByText('350.000 could mean 350000').first()).toBeVisible();
   await page
     .getByRole('combobox', { name: 'Number format' })
     .selectOption({ label: '1.234,56 (decimal comma)' });
   await expect(page.getByText('Budget "lots"')).toBeVisible();
-  await page.getByRole('button', { name: 'Import 2 clients' }).click();
+  await page.getByRole('button', { name: 'Import 3 clients' }).click();
   const exportedCsv = await exportCsv(page);
   expect(exportedCsv).toContain("Zoë Müller,'0171 234567,,,Lead,,,350000");
   expect(exportedCsv).toContain("'=Li Wei");
 
   await chooseCsvFile(page, exportedCsv);
-  await expect(page.getByRole('heading', { name: 'Duplicates to skip (2)' })).toBeVisible();
-  await expect(page.getByRole('button', { name: 'Import 0 clients' })).toBeDisabled();
+  await expect(page.getByRole('heading', { name: 'Unchanged (3)' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Nothing new to import' })).toBeDisabled();
 
   const otherPage = await createDevice();
   await openApp(otherPage, '/clients');
   await chooseCsvFile(otherPage, exportedCsv);
-  await otherPage.getByRole('button', { name: 'Import 2 clients' }).click();
+  await otherPage.getByRole('button', { name: 'Import 3 clients' }).click();
   expect(await exportCsv(otherPage)).toBe(exportedCsv);
 });

@@ -7,13 +7,20 @@ const PAGE_SIZE = 25;
 
 interface PagedGroupProps<Item> extends ComponentProps<typeof SettingsGroup> {
   items: readonly Item[];
+  initialCount?: number;
   /** Must set `key`. */
   renderItem: (item: Item) => ReactElement;
 }
 
 /** A `SettingsGroup` that shows its first items and adds more on request. `children` follow the items. */
-export function PagedGroup<Item>({ items, renderItem, children, ...groupProps }: PagedGroupProps<Item>) {
-  const [visibleCount, setVisibleCount] = useState(INITIAL_ITEM_COUNT);
+export function PagedGroup<Item>({
+  items,
+  initialCount = INITIAL_ITEM_COUNT,
+  renderItem,
+  children,
+  ...groupProps
+}: PagedGroupProps<Item>) {
+  const [visibleCount, setVisibleCount] = useState(initialCount);
   const hiddenCount = items.length - visibleCount;
   return (
     <SettingsGroup {...groupProps}>

@@ -7,7 +7,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Share from 'lucide-react-native/icons/share';
 import pluralize from 'pluralize';
 import { type PropsWithChildren, type ReactNode, useState } from 'react';
-import { shareCsv } from '../../csv';
+import { shareCsv } from '../../recordFiles/exportCsv';
 import { useIsDownloading } from '../../hooks/useIsDownloading';
 import { useServices } from '../../hooks/useServices';
 import { useWorkspace } from '../../hooks/useWorkspace';
@@ -69,7 +69,7 @@ export function RecordListScreen({
     : 'Assigned clients, without the pool';
   const addAction = { label: `Add ${noun}`, icon: Plus, onPress: onAdd };
   const importAction = {
-    label: 'Import from CSV',
+    label: `Import ${title.toLowerCase()}`,
     icon: Import,
     onPress: () => navigation.navigate('CsvImport', { scope }),
   };

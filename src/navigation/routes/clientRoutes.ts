@@ -1,7 +1,7 @@
 import { ClientDetailScreen } from '../../screens/ClientDetailScreen';
 import { ClientFormScreen } from '../../screens/ClientFormScreen';
 import { ClientsScreen } from '../../screens/ClientsScreen';
-import { CsvImportScreen } from '../../screens/CsvImportScreen';
+import { RecordImportScreen } from '../../screens/RecordImportScreen';
 import { FieldFormScreen } from '../../screens/FieldFormScreen';
 import { FindMatchesScreen } from '../../screens/FindMatchesScreen';
 import { FollowUpFormScreen } from '../../screens/FollowUpFormScreen';
@@ -15,7 +15,7 @@ export const clientRoutes = {
   ClientDetail: () => ClientDetailScreen,
   ClientForm: () => ClientFormScreen,
   Clients: () => ClientsScreen,
-  CsvImport: () => CsvImportScreen,
+  CsvImport: () => RecordImportScreen,
   FieldForm: () => FieldFormScreen,
   FindMatches: () => FindMatchesScreen,
   FollowUpForm: () => FollowUpFormScreen,

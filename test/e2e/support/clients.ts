@@ -56,9 +56,12 @@ export function getClientRow(page: Page, name: string): Locator {
 /** Starts on the Clients or Products tab and ends on the preview of the import. */
 export async function chooseCsvFile(page: Page, content: string | Buffer): Promise<void> {
   await page.getByRole('button', { name: 'More actions' }).click();
-  await page.getByRole('dialog').getByRole('button', { name: 'Import from CSV' }).click();
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: /^Import / })
+    .click();
   const fileChooser = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: 'Choose CSV file' }).click();
+  await page.getByRole('button', { name: 'Choose a file' }).click();
   await (
     await fileChooser
   ).setFiles({ name: 'contacts.csv', mimeType: 'text/csv', buffer: Buffer.from(content) });

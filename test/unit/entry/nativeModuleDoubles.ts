@@ -30,6 +30,7 @@ jest.mock('expo-constants', () => ({
   default: { executionEnvironment: 'bare', expoConfig: { scheme: 'cuemark', version: '1.0.0', extra: {} } },
 }));
 
+jest.mock('expo-contacts', () => jest.requireActual('../../support/expoContactsDouble'));
 jest.mock('expo-intent-launcher', () => ({ startActivityAsync: jest.fn() }));
 jest.mock('expo-splash-screen', () => ({ preventAutoHideAsync: jest.fn(async () => true), hide: jest.fn() }));
 

@@ -1,0 +1,1 @@
+export { RecordImportScreen } from './RecordImportScreen';
