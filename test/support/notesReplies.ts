@@ -1,6 +1,7 @@
 import type { StubRequest, StubResponse } from './languageModelServer';
 
-export type NotesStage = 'extraction' | 'verification' | 'reconciliation' | 'outline' | 'clientFields';
+export type NotesStage =
+  'extraction' | 'verification' | 'reconciliation' | 'outline' | 'headings' | 'clientFields';
 
 /** Each stage's reply, or a function of the request's data. Omitted lists are empty and omitted claims confirmed. */
 export type NotesReplies = Partial<Record<NotesStage, object | ((data: any) => object)>>;
@@ -10,6 +11,7 @@ export function getNotesStage({ replyKeys, data }: StubRequest): NotesStage | nu
   if (replyKeys.includes('replaced')) return 'reconciliation';
   if (replyKeys.includes('headline')) return 'outline';
   if (replyKeys.includes('values')) return 'clientFields';
+  if (Object.values(data).includes('Decisions')) return 'headings';
   return data.claims ? 'verification' : null;
 }
 
@@ -21,6 +23,7 @@ export function createNotesResponse(request: StubRequest, replies: NotesReplies)
     verification: Object.fromEntries(Object.keys(data.claims ?? {}).map((id) => [id, 'confirmed'])),
     reconciliation: { replaced: [], ranking: [] },
     outline: { title: '', overview: '', headline: '', continued: [] },
+    headings: data,
     clientFields: { values: [] },
   };
   const reply = replies[stage];

@@ -14,6 +14,8 @@ export const summaryContentSchema = z.object({
   analyzer: analyzerKindSchema,
   /** Present when the language model failed and the extractive analyzer took its place. */
   isFallback: z.literal(true).optional(),
+  /** For notes in another language, from each English heading to the one that `sections` use. */
+  translationByHeading: z.record(z.string(), z.string()).optional(),
 });
 export type SummaryContent = z.infer<typeof summaryContentSchema>;
 

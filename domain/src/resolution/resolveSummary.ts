@@ -21,7 +21,7 @@ function insertLine(sections: ResolvedSection[], heading: string, line: Resolved
 
 /** The summary's decisions and to-dos are copies, which follow their originals. Its other lines have edits. */
 export function resolveSummary(
-  content: Pick<SummaryContent, 'overview' | 'sections'>,
+  content: Pick<SummaryContent, 'overview' | 'sections' | 'translationByHeading'>,
   outcomes: Outcomes,
   context: EditContext,
 ): { summary: ResolvedNote['summary']; revisions: Revision[] } {
@@ -36,8 +36,10 @@ export function resolveSummary(
     items: items.flatMap((item) => resolveCopy(item, allRevisions, changes)),
   }));
   for (const line of addedLines) insertLine(sections, line.target.heading, { ...line, speaker: undefined });
-  for (const line of outcomes.addedDecisions) insertLine(sections, DECISIONS_HEADING, line);
-  for (const line of outcomes.addedTodos) insertLine(sections, getTodoHeading(outcomes.scenario), line);
+  const translateHeading = (heading: string) => content.translationByHeading?.[heading] ?? heading;
+  for (const line of outcomes.addedDecisions) insertLine(sections, translateHeading(DECISIONS_HEADING), line);
+  for (const line of outcomes.addedTodos)
+    insertLine(sections, translateHeading(getTodoHeading(outcomes.scenario)), line);
 
   const overviewEdit = edits.find(({ kind }) => kind === 'overview');
   const editedOverview = overviewEdit?.isDeleted ? '' : overviewEdit?.text;

@@ -25,12 +25,13 @@ const NOTES_REPLIES = [
     views: [],
   },
   { 1: 'confirmed', 2: 'confirmed' },
-  { replaced: [], ranking: [] },
+  { replaced: [], minor: [], ranking: [] },
   {
     title: 'Office move postponed',
     overview: 'The team stays where it is.',
     headline: 'No move yet.',
     continued: [],
+    recap: [],
   },
 ];
 

@@ -73,6 +73,40 @@ describe('the notes of a visit', () => {
     ]);
   });
 
+  it('have a recap of their own, without invented figures, unknown topics and repetitions', async () => {
+    const step = { topic: 1, text: 'Rosa offered a patch, but Idris preferred slate.' };
+    const recap = [
+      step,
+      step,
+      { topic: 1, text: 'It will cost £9,500.' },
+      { topic: 7, text: 'They had tea.' },
+    ];
+    const { outputs, requests } = await analyzeWith(siteVisit, { extraction, outline: { recap } });
+    expect(requests.at(-1).data.views).toEqual(extraction.views.map(({ text }) => text));
+    expect(outputs.recap.items).toEqual([{ text: step.text, startMs: 0, segmentIds: ['s0'] }]);
+  });
+
+  it.each([
+    [{ spokenLanguage: 'en', notesLanguage: 'de' }, 'de: '],
+    [{ spokenLanguage: 'de' }, 'de: '],
+    [{ spokenLanguage: 'de', notesLanguage: 'en' }, ''],
+  ])('with %j have headings in their language', async (languages, prefix) => {
+    const headings = (data) =>
+      Object.fromEntries(Object.entries(data).map(([id, text]) => [id, `de: ${text}`]));
+    const { outputs } = await analyzeWith({ ...siteVisit, ...languages }, { extraction, headings });
+    expect(
+      [outputs.summary, outputs.recap].flatMap(({ content }) =>
+        content.sections.map(({ heading }) => heading),
+      ),
+    ).toEqual(['Key points', 'Decisions', 'Next steps', 'How it went'].map((heading) => prefix + heading));
+  });
+
+  it('keep their English headings when the translations are all the same', async () => {
+    const headings = (data) => Object.fromEntries(Object.keys(data).map((id) => [id, 'Punkte']));
+    const { outputs } = await analyzeWith({ ...siteVisit, notesLanguage: 'de' }, { extraction, headings });
+    expect(outputs.summary.content.sections[0].heading).toBe('Key points');
+  });
+
   it('offer a name only if it was said, and to one speaker', async () => {
     const names = [
       { speaker: 'S2', name: 'Gustav' },
@@ -231,10 +265,27 @@ describe('a long meeting', () => {
     expect(outputs.todos.items).toHaveLength(1);
   });
 
-  it('is summarised by its most important decisions', async () => {
-    const decisions = Array.from({ length: 8 }, (_, index) =>
-      createClaim(index + 1, `van ${index} was late out of the depot`, `Sell van ${index}.`),
+  const decisions = Array.from({ length: 8 }, (_, index) =>
+    createClaim(index + 1, `van ${index} was late out of the depot`, `Sell van ${index}.`),
+  );
+
+  it.each([
+    { minor: [2, 8, 99], expectedIndexes: [1, 7] },
+    { minor: [1, 2, 3, 4, 5, 6, 7, 8], expectedIndexes: [2, 3, 4, 5, 6] },
+  ])('lists decisions $minor as details, as far as that is plausible', async ({ minor, expectedIndexes }) => {
+    const { outputs } = await analyzeWith(createLongMeeting({}, 8), {
+      extraction: { decisions },
+      reconciliation: { minor, ranking: [8] },
+    });
+    const expectedDetails = expectedIndexes.map((index) => decisions[index].text);
+    expect(outputs.recap.content.sections).toMatchObject([{ heading: 'Details agreed' }]);
+    expect(listTexts(outputs.recap)).toEqual(expectedDetails);
+    expect(listTexts(outputs.decisions)).toEqual(
+      decisions.map(({ text }) => text).filter((text) => !expectedDetails.includes(text)),
     );
+  });
+
+  it('is summarised by its most important decisions', async () => {
     const { outputs } = await analyzeWith(createLongMeeting({}, 8), {
       extraction: { decisions },
       reconciliation: { ranking: [7, 6, 5, 4, 2] },

@@ -2,6 +2,8 @@ import type { AiItem, RecapContent } from '@cuemark/domain';
 import { compactSections, type Findings, sortByTime } from './findings';
 import { formatList, formatSentence } from './text/formatting';
 
+export const MINOR_DECISIONS_HEADING = 'Details agreed';
+
 const SINGLE_TOPIC_POINT_COUNT = 3;
 
 function countOutcomes({ title, decisions, todos, openIssues }: Findings): string {
@@ -15,18 +17,28 @@ function countOutcomes({ title, decisions, todos, openIssues }: Findings): strin
 
 /** The course of the conversation for someone who was absent. It repeats none of `summaryItems`. */
 export function buildRecap(findings: Findings, summaryItems: AiItem[]): RecapContent {
-  const { headline, chapters, decisions, todos, openIssues, answers = [] } = findings;
+  const {
+    headline,
+    chapters,
+    decisions,
+    todos,
+    openIssues,
+    answers = [],
+    narrative = [],
+    minorDecisions = [],
+  } = findings;
   const reportedItems = [...summaryItems, ...decisions, ...todos, ...openIssues, ...answers];
   const isNew = ({ text }: AiItem) => !reportedItems.some((item) => item.text.includes(text));
-  const outline = chapters.flatMap((chapter) => {
-    const isWritten = findings.analyzer === 'languageModel' && chapter.summary;
-    const points = isWritten ? [{ ...chapter, text: chapter.summary }] : chapter.keyPoints.filter(isNew);
-    return sortByTime(points.slice(0, chapters.length === 1 ? SINGLE_TOPIC_POINT_COUNT : 1));
-  });
+  const keyPoints = chapters.flatMap((chapter) =>
+    sortByTime(
+      chapter.keyPoints.filter(isNew).slice(0, chapters.length === 1 ? SINGLE_TOPIC_POINT_COUNT : 1),
+    ),
+  );
   return {
     headline: headline || countOutcomes(findings),
     sections: compactSections([
-      { heading: 'How it went', items: outline },
+      { heading: 'How it went', items: narrative.length > 0 ? narrative : keyPoints },
+      { heading: MINOR_DECISIONS_HEADING, items: minorDecisions },
       { heading: 'Asked and answered', items: answers },
       { heading: 'Still open', items: openIssues },
     ]),

@@ -25,7 +25,11 @@ export interface Findings {
   /** The summary's scenario-specific sections. */
   sections: AiSection[];
   chapters: ChapterFinding[];
+  /** The course of the conversation; without it, the recap takes a key point from each chapter. */
+  narrative?: AiItem[];
   decisions: Ranked<DecisionItem>[];
+  /** Decisions on details, which only the recap lists. */
+  minorDecisions?: AiItem[];
   todos: Ranked<TodoItem>[];
   viewpoints: Ranked<Viewpoint>[];
   openIssues: AiItem[];

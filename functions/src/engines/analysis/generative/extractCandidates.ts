@@ -41,6 +41,8 @@ export interface Candidate extends GroundedItem {
   due?: string | null;
   heading?: string;
   stance?: Viewpoint['stance'];
+  /** A decision on a detail, as judged against the whole recording. */
+  isMinor?: boolean;
 }
 
 /** `text` is the title. */

@@ -1,7 +1,7 @@
 import { MINUTE_MS, sumBy } from '@cuemark/domain';
 import { resolveDueDate } from '@cuemark/domain/src/language/dueDate';
 import { countLineTokens, createLanguageModelError } from '../../languageModel';
-import { type Findings, selectTopItems } from '../findings';
+import { type Findings, selectTopItems, sortByTime } from '../findings';
 import { MARKERS_HEADING, SECTION_HEADINGS } from '../summarySections';
 import { formatTitle } from '../text/formatting';
 import { createEvidenceChecker } from './evidence';
@@ -43,7 +43,7 @@ export async function generateFindings(recording: Recording): Promise<Findings> 
   const items = (await reconcileCandidates(recording, verifiedItems, new Set(speakerByCode.values()))).map(
     (item, rank) => ({ ...item, importance: -rank }),
   );
-  const { title, overview, headline, chapters } = await writeOutline(
+  const { title, overview, headline, recap, chapters } = await writeOutline(
     recording,
     topics.map((topic) => ({
       ...topic,
@@ -69,7 +69,11 @@ export async function generateFindings(recording: Recording): Promise<Findings> 
       { heading: MARKERS_HEADING, items: completeMarkedItems(recording, getPoints(MARKERS_HEADING)) },
     ],
     chapters,
-    decisions: getItems('decision'),
+    narrative: (recap.length > 0 ? recap : chapters.map((chapter) => ({ ...chapter, text: chapter.summary })))
+      .map((step) => ({ ...step, text: checker.removeUnsupportedSentences(step.text) }))
+      .filter(({ text }) => text !== ''),
+    decisions: getItems('decision').filter(({ isMinor }) => !isMinor),
+    minorDecisions: sortByTime(items.filter(({ isMinor }) => isMinor)),
     todos: getItems('todo').map((todo) => ({
       ...todo,
       owner: todo.owner ?? null,

@@ -7,11 +7,16 @@ import { generateFindings } from './generateFindings';
 import { generateSkillContent } from './generateSkillContent';
 import { ignoreUnusableReply } from './optionalRequests';
 import { prepareRecording } from './recording';
+import { translateHeadings } from './translateHeadings';
 
 export function createLanguageModelAnalyzer(model: LanguageModel): Analyzer {
   return {
     async analyzeTranscript(input) {
-      const notes = assembleOutputs(await generateFindings(await prepareRecording(model, input)), input);
+      const recording = await prepareRecording(model, input);
+      const notes = await translateHeadings(
+        recording,
+        assembleOutputs(await generateFindings(recording), input),
+      );
       if (!input.clientForm) return notes;
       const clientFields = await generateClientFields(model, { ...input, ...input.clientForm }).catch(
         ignoreUnusableReply,

@@ -25,7 +25,7 @@ export const createExtractionInstructions = (background: Background, headings: r
 Reply with compact JSON:
 "names": [{speaker,name}] for each speaker whose own name is said.
 "topics": [{line,title,summary}]: the few broad topics, each with its first line.
-"decisions": [{lines,quote,text}]: what was settled, including choices against something and binding requirements. One item per matter, in its final form, quoting where the outcome is stated or summed up. Not ideas, opinions, proposals that nobody took up, tasks, or how the meeting is run.
+"decisions": [{lines,quote,text}]: what was settled here, including choices against something and binding requirements. One item per matter, in its final form and with its details, quoting the moment at which it was settled or announced, not a later recap. Not ideas, opinions, hopes, proposals that nobody took up, descriptions of work already done, tasks, or how the meeting is run.
 "todos": [{lines,quote,text,owner,due}]: tasks promised or assigned for after the recording, starting with a verb. "owner" is a speaker code, name, role or null. "due" is the deadline as said, in English ("Friday", "end of the month"), or null.
 "questions": [{lines,quote,text}]: important matters left open.
 "points": [{lines,quote,text,heading}]: other key facts and figures, most important first. Headings: ${formatOptions(headings)}.
@@ -43,15 +43,20 @@ Reply with one compact JSON object from each claim's id to its verdict, such as 
 export const RECONCILIATION_INSTRUCTIONS = `Edit notes that were taken on the parts of one recording. ${DATA_RULE} "items" are numbered in the order in which they were said.
 Reply with compact JSON:
 "replaced": [{id,by,reason}] for each item that item "by" makes obsolete. "reason" is "duplicate" when both say the same (keep the fuller or more final one), "reversed" when a later item changes or cancels it, or "settled" when a later item answers the question. Items that only share a subject both stay.
+"minor": the ids of the decisions that concise minutes would not list among the main ones: a detail or consequence of another decision, a small point, a general aim, or a formality.
 "ranking": the ids of the remaining items that matter most to someone who missed the recording, most important first.`;
 
 export const createOutlineInstructions = (background: Background) =>
-  `Introduce the notes of a recording. ${DATA_RULE} "topics" are numbered in order. "outcomes" are final and override them.
+  `Introduce the notes of a recording. ${DATA_RULE} "topics" are numbered in order. "outcomes" are final and override them and the speakers' "views".
 Reply with compact JSON, written in ${getNotesLanguageName(background)}:
 "title": the subject in at most eight words.
 "overview": two or three sentences on what the recording was about.
 "headline": its main outcome in one sentence.
-"continued": the numbers of the topics that only continue the subject of the topic before them.`;
+"continued": the numbers of the topics that only continue the subject of the topic before them.
+"recap": [{topic,text}]: how the conversation went, told to someone who missed it in two to six short steps: what was raised, who wanted or doubted what, and where that led. Do not copy the topics' summaries. "topic" is the number of the topic in which the step begins.`;
+
+export const createHeadingInstructions = (language: string) =>
+  `Translate the section headings of the notes of a recording into ${findLanguageName(language)}. The user message maps numbers to headings. Reply with one compact JSON object from each number to its translation.`;
 
 const FORMAT_RULES: Record<SkillOutputFormat, string> = {
   markdown: 'Write Markdown, with headings and lists only where they help.',

@@ -12,17 +12,21 @@ const reasonSchema = z.enum(['duplicate', 'reversed', 'settled']);
 // The model names what goes, not what stays, so an item that it overlooks is kept.
 const replySchema = z.object({
   replaced: z.array(z.object({ id: numberSchema, by: numberSchema, reason: reasonSchema })).max(40),
+  minor: z.array(numberSchema).max(30).default([]),
   ranking: z.array(numberSchema).max(60).default([]),
 });
 const REQUEST = {
   instructions: RECONCILIATION_INSTRUCTIONS,
   schema: replySchema,
-  maxTokenCount: 1100,
+  maxTokenCount: 1200,
   allowsPartialReply: true,
 };
 
 /** When the items need several requests, the kinds that replace each other share one. */
 const KIND_ORDER: Candidate['kind'][] = ['question', 'decision', 'todo', 'point'];
+
+/** A small model can call every decision minor. */
+const MAX_MINOR_SHARE = 2 / 3;
 
 interface Replacement {
   item: Candidate;
@@ -56,7 +60,7 @@ function applyReplacements(
   candidates: readonly Candidate[],
   replacements: readonly Replacement[],
   speakers: ReadonlySet<string>,
-): Candidate[] {
+): Map<Candidate, Candidate> {
   const resultByCandidate = new Map(candidates.map((candidate) => [candidate, { ...candidate }]));
   for (const replacement of replacements.toSorted((left, right) => left.item.startMs - right.item.startMs)) {
     const item = resultByCandidate.get(replacement.item);
@@ -71,7 +75,17 @@ function applyReplacements(
     successor.owner ??= item.owner;
     successor.due ??= item.due;
   }
-  return [...resultByCandidate.values()];
+  return resultByCandidate;
+}
+
+/** Clears `isMinor` on all but the last `MAX_MINOR_SHARE` of the decisions. */
+function limitMinorDecisions(rankedItems: Candidate[]): Candidate[] {
+  const decisions = rankedItems.filter(({ kind }) => kind === 'decision');
+  const minorDecisions = decisions
+    .filter(({ isMinor }) => isMinor)
+    .reverse()
+    .slice(0, Math.floor(decisions.length * MAX_MINOR_SHARE));
+  return rankedItems.map((item) => ({ ...item, isMinor: minorDecisions.includes(item) }));
 }
 
 /** Removes duplicates, reversed items and settled questions across chunks. The most important come first. */
@@ -87,7 +101,7 @@ export async function reconcileCandidates(
   ).filter(({ length }) => length > 1);
   const results = await mapChunks(model, batches, async (batch) => {
     const items = sortByTime(batch);
-    const { replaced, ranking } = await model.generateJson({
+    const { replaced, minor, ranking } = await model.generateJson({
       ...REQUEST,
       data: {
         type: description.type,
@@ -95,6 +109,7 @@ export async function reconcileCandidates(
       },
     });
     return {
+      minorItems: minor.flatMap((id) => items[id - 1] ?? []),
       ranking: ranking.flatMap((id) => items[id - 1] ?? []),
       replacements: replaced.flatMap(({ id, by, reason }) => {
         const [item, successor] = [items[id - 1], items[by - 1]];
@@ -109,7 +124,10 @@ export async function reconcileCandidates(
     .map(({ item }) => item);
   const otherItems = candidates.toSorted((left, right) => left.listIndex - right.listIndex);
   const replacements = (results ?? []).flatMap((result) => result.replacements);
-  return applyReplacements([...new Set([...rankedItems, ...otherItems])], replacements, speakers).sort(
-    (left, right) => Number(left.isDoubtful ?? false) - Number(right.isDoubtful ?? false),
+  const minorItems = new Set(results?.flatMap((result) => result.minorItems));
+  return limitMinorDecisions(
+    [...applyReplacements([...new Set([...rankedItems, ...otherItems])], replacements, speakers)]
+      .map(([candidate, item]) => ({ ...item, isMinor: minorItems.has(candidate) }))
+      .sort((left, right) => Number(left.isDoubtful ?? false) - Number(right.isDoubtful ?? false)),
   );
 }

@@ -1,7 +1,7 @@
 import type { AiItem } from '@cuemark/domain';
 import { z } from 'zod';
 import { estimateTokenCount, getDataTokenLimit, truncateToTokens } from '../../languageModel';
-import { type ChapterFinding, MAX_LIST_LENGTH } from '../findings';
+import { type ChapterFinding, MAX_LIST_LENGTH, sortByTime } from '../findings';
 import { formatTitle } from '../text/formatting';
 import { labelSchema, numberSchema, sentenceSchema } from './evidence';
 import type { Candidate, Topic } from './extractCandidates';
@@ -14,10 +14,15 @@ const replySchema = z.object({
   overview: z.string().max(700),
   headline: sentenceSchema,
   continued: z.array(numberSchema).max(40).default([]),
+  recap: z
+    .array(z.object({ topic: numberSchema, text: sentenceSchema }))
+    .max(6)
+    .default([]),
 });
 
-const MAX_REPLY_TOKEN_COUNT = 800;
+const MAX_REPLY_TOKEN_COUNT = 1200;
 const MAX_OUTCOME_COUNT = 12;
+const MAX_VIEW_COUNT = 10;
 const MAX_KEY_POINT_COUNT = 4;
 
 /** Merges each topic that continues the one before it, and gives each chapter its end and key points. */
@@ -58,7 +63,10 @@ export async function writeOutline(
     .filter(({ kind, isDoubtful }) => kind !== 'view' && !isDoubtful)
     .slice(0, MAX_OUTCOME_COUNT)
     .map(({ kind, text }) => `${kind}: ${text}`);
-  const background = { type: description.type, client: description.client, outcomes };
+  const views = sortByTime(
+    rankedItems.filter(({ kind, isDoubtful }) => kind === 'view' && !isDoubtful).slice(0, MAX_VIEW_COUNT),
+  ).map(({ text }) => text);
+  const background = { type: description.type, client: description.client, outcomes, views };
   const topicTokenCount =
     (getDataTokenLimit(contextTokenCount, request) - estimateTokenCount(background)) / topics.length;
   const data = {
@@ -80,6 +88,9 @@ export async function writeOutline(
     title: reply?.title.trim() || topics[0]?.text || '',
     overview: reply?.overview ?? '',
     headline: reply?.headline ?? '',
+    recap: [...new Map(reply?.recap.map(({ topic, text }) => [text, topics[topic - 1]]))].flatMap(
+      ([text, topic]): AiItem | [] => (topic ? { ...topic, text } : []),
+    ),
     chapters: buildChapters(topics, reply?.continued ?? [], points, lastEndMs),
   };
 }
