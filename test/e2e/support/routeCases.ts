@@ -89,7 +89,7 @@ export const ROUTE_CASES_BY_AREA: Record<string, RouteCase[]> = {
     { route: 'ProductForm', getParams: getProductParams, expectedText: 'Bedrooms' },
     { route: 'Templates', expectedText: 'Real estate' },
     { route: 'FieldForm', getParams: () => ({ scope: 'client' }), expectedText: 'Required' },
-    { route: 'CsvImport', getParams: () => ({ scope: 'client' }), expectedText: 'Choose CSV file' },
+    { route: 'CsvImport', getParams: () => ({ scope: 'client' }), expectedText: 'Choose a file' },
     { route: 'Assistant', expectedText: '14 euros', overlayButtons: ['Report'] },
     { route: 'Skills', expectedText: 'Maximiliane' },
     { route: 'SkillForm', getParams: ({ skillId }) => ({ skillId }), expectedText: 'Delete Skill' },
