@@ -80,7 +80,9 @@ test('every tab plays the moment of its items, and the audio downloads on demand
   expect(await playItem(page, getItem(getGroup(page, 'Maria'), 'parking spaces'))).toBe(24);
 
   await selectTab(page, 'Mind map');
-  expect(await playItem(page, getItem(page, /harbour warehouse/i).last())).toBeGreaterThan(0);
+  expect(await playItem(page, getItem(page, 'Adult ticket'))).toBe(120);
+  await getButton(page, 'Collapse all').click();
+  await expect(getItem(page, 'Adult ticket')).toHaveCount(0);
 });
 
 test('regeneration uses the corrections and keeps ticked, edited and added to-dos', async ({ page }) => {
@@ -310,6 +312,24 @@ test('the Comic pack is not offered for a note that cannot make a comic', async 
   await getButton(page, 'Generate comic').click();
   await expect(page.getByRole('heading', { name: 'Too short for a comic' })).toBeVisible();
   await expect(getButton(page, 'Buy Comic pack')).toHaveCount(0);
+});
+
+test('the starter quiz plays its answers, and the starter e-mail holds the next steps', async ({ page }) => {
+  await openMeeting(page);
+  await chooseNoteAction(page, 'Run a Skill');
+  for (const name of ['Quiz', 'Follow-up e-mail']) {
+    await getButton(page, 'New Skill').click();
+    await getButton(page, name).click();
+    await getButton(page, 'Save').click();
+    await getButton(getGroup(page, name), 'Run').click();
+  }
+  await expect(getGroup(page, 'Follow-up e-mail')).toContainText('Tom: Sign the rental agreement', {
+    timeout: 30_000,
+  });
+  const question = getItem(getGroup(page, 'Quiz'), 'holds 900 people and costs _____');
+  await getButton(question, 'Show answer').click();
+  await expect(question).toContainText('4,000 euros');
+  expect(await playItem(page, question)).toBe(8);
 });
 
 test('a Skill is created, run in each format and deleted', async ({ page }) => {

@@ -1,4 +1,5 @@
-import type { AiItem } from '../analysis';
+import type { AiItem, Chapter } from '../analysis';
+import { endsSentence } from '../language';
 import type { ResolvedItem, Revision } from './resolvedNote';
 import type { SourceChanges } from './sourceChanges';
 
@@ -53,4 +54,19 @@ export function replaceChapterTitle(text: string, chapterRevisions: readonly Rev
   if (!revision) return text;
   const remainder = text.slice(revision.original.text.length);
   return revision.current ? revision.current.text + remainder : remainder.slice(': '.length);
+}
+
+/** Applies the edits and deletions of the lines that a chapter's summary repeats as whole sentences. */
+export function reviseChapterSummary(
+  { summary, startMs, endMs }: Chapter,
+  revisions: readonly Revision[],
+): string {
+  let text = ` ${summary} `;
+  for (const { original, current } of revisions) {
+    const isChanged =
+      current?.text !== original.text && original.startMs >= startMs && original.startMs < endMs;
+    if (isChanged && endsSentence(original.text, ''))
+      text = text.replace(` ${original.text} `, () => (current ? ` ${current.text} ` : ' '));
+  }
+  return text.trim();
 }

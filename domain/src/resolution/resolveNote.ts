@@ -1,6 +1,7 @@
 import { type AiOutput, createOutputSource, findOutput, getEditChecksum } from '../analysis';
 import { applyCorrections } from '../notes';
 import { applyEdits, citeMoment, resolveChapters } from './applyEdits';
+import { reviseChapterSummary } from './copies';
 import { compareByStart } from './matchItems';
 import type { NoteRecords, ResolvedNote } from './resolvedNote';
 import { resolveOutput } from './resolveOutput';
@@ -44,7 +45,7 @@ export function resolveNote(records: NoteRecords): ResolvedNote {
   const decisions = [...decisionLines.keptLines, ...decisionLines.addedLines].sort(compareByStart);
 
   const chapterOutput = findOutput(originalOutputs, 'chapters');
-  const { chapters, revisions: chapterRevisions } = resolveChapters(
+  const { chapters: titledChapters, revisions: chapterRevisions } = resolveChapters(
     chapterOutput?.content.chapters ?? [],
     createContext(chapterOutput),
   );
@@ -64,8 +65,13 @@ export function resolveNote(records: NoteRecords): ResolvedNote {
     createContext(summaryOutput),
   );
 
-  const view = { segments, todos, decisions, chapters, summary };
   const revisions = [...outcomes.revisions, ...summaryRevisions];
+  const { resolveText } = getChanges(chapterOutput);
+  const chapters = titledChapters.map((chapter) => ({
+    ...chapter,
+    summary: resolveText(reviseChapterSummary(chapter, revisions)),
+  }));
+  const view = { segments, todos, decisions, chapters, summary };
   const outputs = originalOutputs.map((output) => {
     const changes = getChanges(output);
     const editChecksum = output.source?.editChecksum;

@@ -6,7 +6,7 @@ export const useStyles = createStyles((theme) => ({
   options: { flexDirection: 'row', alignItems: 'center', gap: theme.spacing.sm, marginTop: theme.spacing.xs },
   scrubberRow: { flexDirection: 'row', alignItems: 'flex-end', gap: theme.spacing.sm },
   sizeButton: { marginLeft: 'auto', marginRight: -theme.spacing.md },
-  controls: { flexDirection: 'row', alignItems: 'center' },
+  controls: { flexDirection: 'row', alignItems: 'center', marginTop: theme.spacing.xs },
   leadingSide: { flex: 1, alignItems: 'flex-start' },
   side: { flex: 1, alignItems: 'flex-end' },
   skip: { alignItems: 'center', justifyContent: 'center' },

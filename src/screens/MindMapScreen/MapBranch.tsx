@@ -13,7 +13,8 @@ interface MapBranchProps {
   node: MindMapNode;
   path?: string;
   color?: ColorToken;
-  nodeWidth: number;
+  /** Of this node's column and of those to its right. */
+  columnWidths: readonly number[];
   collapsedPaths: ReadonlySet<string>;
   onPressNode: (node: MindMapNode, path: string) => void;
 }
@@ -40,7 +41,7 @@ export function MapBranch({ node, path = ROOT_PATH, color = 'accent', ...mapProp
   const styles = useStyles();
   const { colors } = useTheme();
   const [heightByIndex, setHeightByIndex] = useState<Record<number, number>>({});
-  const { nodeWidth, collapsedPaths, onPressNode } = mapProps;
+  const { columnWidths, collapsedPaths, onPressNode } = mapProps;
   const isRoot = path === ROOT_PATH;
   const isLeaf = node.children.length === 0;
   const isExpanded = !isLeaf && !collapsedPaths.has(path);
@@ -61,7 +62,7 @@ export function MapBranch({ node, path = ROOT_PATH, color = 'accent', ...mapProp
         style={({ pressed }) => [
           styles.node,
           isRoot && styles.rootNode,
-          { width: nodeWidth, borderColor: colors[color] },
+          { width: columnWidths[0], borderColor: colors[color] },
           !isLeaf && { backgroundColor: colors[color] },
           pressed && styles.pressed,
         ]}
@@ -90,7 +91,13 @@ export function MapBranch({ node, path = ROOT_PATH, color = 'accent', ...mapProp
                 setHeightByIndex((heights) => ({ ...heights, [index]: layout.height }))
               }
             >
-              <MapBranch {...mapProps} node={branch.child} path={`${path}.${index}`} color={branch.color} />
+              <MapBranch
+                {...mapProps}
+                columnWidths={columnWidths.slice(1)}
+                node={branch.child}
+                path={`${path}.${index}`}
+                color={branch.color}
+              />
             </View>
           ))}
         </View>

@@ -1,4 +1,4 @@
-import { getNoteTitle, type MindMapNode } from '@cuemark/domain';
+import { getNoteTitle, type MindMapNode, sumValues } from '@cuemark/domain';
 import ChevronsDownUp from 'lucide-react-native/icons/chevrons-down-up';
 import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down';
 import Scan from 'lucide-react-native/icons/scan';
@@ -8,16 +8,18 @@ import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import { useState } from 'react';
 import { Animated, useWindowDimensions, View } from 'react-native';
 import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
+import { flattenMindMap } from '../../analysis';
 import { IconButton, type MindMapProps, useImageSharing } from '../../components';
 import { useCollapsedPaths } from '../../hooks/useCollapsedPaths';
 import { useServices } from '../../hooks/useServices';
-import { flattenMindMap } from '../../analysis';
 import { createCamera } from './createCamera';
 import { MapBranch } from './MapBranch';
 import { CONNECTOR_WIDTH, PAGE_PADDING, useStyles } from './MindMapScreen.styles';
 
-/** At a font scale of 1. */
-const NODE_WIDTH = 124;
+/** Widths of a node at a font scale of 1. */
+const LABEL_WIDTH = 124;
+const SENTENCE_WIDTH = 230;
+const MAX_LABEL_LENGTH = 45;
 const ZOOM_STEP = 1.5;
 
 export function MindMapCanvas({ note, root }: MindMapProps) {
@@ -26,11 +28,16 @@ export function MindMapCanvas({ note, root }: MindMapProps) {
   const [camera] = useState(createCamera);
   const { collapsedPaths, isFullyExpanded, hasBranches, toggleAll, togglePath } = useCollapsedPaths(root);
   const { viewRef, shareImage, isSharing } = useImageSharing(getNoteTitle(note));
-  const nodeWidth = NODE_WIDTH * useWindowDimensions().fontScale;
-  const depth = Math.max(
-    ...flattenMindMap(root, collapsedPaths).map((row) => row.hasNextSiblingByLevel.length),
-  );
-  const width = nodeWidth + depth * (CONNECTOR_WIDTH + nodeWidth) + 2 * PAGE_PADDING;
+  const { fontScale } = useWindowDimensions();
+  const columnWidths: number[] = [];
+  for (const {
+    node,
+    hasNextSiblingByLevel: { length: depth },
+  } of flattenMindMap(root, collapsedPaths)) {
+    const nodeWidth = node.text.length > MAX_LABEL_LENGTH ? SENTENCE_WIDTH : LABEL_WIDTH;
+    columnWidths[depth] = Math.max(columnWidths[depth] ?? 0, nodeWidth * fontScale);
+  }
+  const width = sumValues(columnWidths) + (columnWidths.length - 1) * CONNECTOR_WIDTH + 2 * PAGE_PADDING;
 
   function pressNode({ children, startMs }: MindMapNode, path: string) {
     if (camera.isDragging()) return;
@@ -56,7 +63,7 @@ export function MindMapCanvas({ note, root }: MindMapProps) {
               <View ref={viewRef} collapsable={false} style={styles.page}>
                 <MapBranch
                   node={root}
-                  nodeWidth={nodeWidth}
+                  columnWidths={columnWidths}
                   collapsedPaths={collapsedPaths}
                   onPressNode={pressNode}
                 />

@@ -2,6 +2,8 @@ import { Animated } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
 
 const MAX_SCALE = 3;
+/** Until the user zooms, larger content is cropped rather than made unreadable. */
+const MIN_INITIAL_SCALE = 0.7;
 /** Shorter drags are taps. */
 const MIN_PAN_DISTANCE = 8;
 
@@ -25,7 +27,7 @@ export function createCamera() {
   const translation = new Animated.ValueXY();
   const animatedScale = new Animated.Value(1);
   let view = { x: 0, y: 0, scale: 1 };
-  let isFitted = true;
+  let hasZoomed = false;
   let hasDragged = false;
 
   function moveTo(x: number, y: number, scale: number): void {
@@ -42,10 +44,7 @@ export function createCamera() {
   const getFittingScale = ({ viewport, content } = sizes) =>
     Math.min(1, viewport.width / content.width, viewport.height / content.height) || 1;
 
-  function fitContent(): void {
-    isFitted = true;
-    moveTo(0, 0, getFittingScale());
-  }
+  const getOverflowHeight = (scale: number) => sizes.content.height * scale - sizes.viewport.height;
 
   /** The point at `focalX`, `focalY` of the viewport stays where it is. */
   function zoomBy(
@@ -55,7 +54,7 @@ export function createCamera() {
   ): void {
     const scale = clampValue(view.scale * factor, getFittingScale(), MAX_SCALE);
     const ratio = scale / view.scale;
-    isFitted = false;
+    hasZoomed = true;
     moveTo(focalX - (focalX - view.x) * ratio, focalY - (focalY - view.y) * ratio, scale);
   }
 
@@ -77,12 +76,14 @@ export function createCamera() {
     gesture: Gesture.Simultaneous(panGesture, pinchGesture),
     transform: [...translation.getTranslateTransform(), { scale: animatedScale }],
     isDragging: () => hasDragged,
-    fitContent,
+    fitContent: () => zoomBy(0),
     zoomBy,
     setSize(name: keyof typeof sizes, size: Size): void {
+      const previousOverflow = getOverflowHeight(view.scale);
       sizes[name] = size;
-      if (isFitted) fitContent();
-      else moveTo(view.x, view.y, view.scale);
+      if (hasZoomed) return moveTo(view.x, view.y, view.scale);
+      const scale = Math.max(MIN_INITIAL_SCALE, getFittingScale());
+      moveTo(view.x, view.y + (previousOverflow - getOverflowHeight(scale)) / 2, scale);
     },
   };
 }

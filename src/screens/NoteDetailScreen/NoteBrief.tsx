@@ -1,6 +1,6 @@
 import { listSummaryPoints } from '../../analysis';
 import { Card, SectionHeading, Stack } from '../../components';
-import { Gist, NoteLines } from './NoteLines';
+import { Gist, isLabel, NoteLines } from './NoteLines';
 import { TodoList } from './TodoRow';
 import type { NoteTabName, TabProps } from './types';
 
@@ -14,7 +14,9 @@ export function NoteBrief({ onSelectTab, ...editorProps }: TabProps) {
   const points = [
     ...pointSections.flatMap(({ items }) => items.slice(0, 1)),
     ...pointSections.flatMap(({ items }) => items.slice(1)),
-  ].slice(0, Math.max(summary.overview ? 0 : 1, MAX_LINE_COUNT - decisions.length));
+  ]
+    .filter((item) => !isLabel(item))
+    .slice(0, Math.max(summary.overview ? 0 : 1, MAX_LINE_COUNT - decisions.length));
   const createTabAction = (label: string, name: NoteTabName) => ({ label, onPress: () => onSelectTab(name) });
 
   return (

@@ -8,7 +8,11 @@ export const useStyles = createStyles((theme) => ({
   fill: { flex: 1 },
   shrink: { flexShrink: 1 },
   // The negative margin gives one line of text a 48 dp target.
-  editableText: { paddingVertical: theme.spacing.md, marginVertical: -theme.spacing.md },
+  editableText: {
+    minWidth: theme.sizes.touchTarget,
+    paddingVertical: theme.spacing.md,
+    marginVertical: -theme.spacing.md,
+  },
   tabBar: { flexDirection: 'row' },
   allTabsButton: {
     justifyContent: 'center',

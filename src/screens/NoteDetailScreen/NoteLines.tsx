@@ -1,4 +1,4 @@
-import { getItemWarning, type ResolvedItem, type ResolvedSection } from '@cuemark/domain';
+import { endsSentence, getItemWarning, type ResolvedItem, type ResolvedSection } from '@cuemark/domain';
 import { Badge, NoteTimestampChip, Stack, Text, Touchable } from '../../components';
 import { getSpeakerColorToken } from '../../theme';
 import { FindableText } from './FindableText';
@@ -7,6 +7,13 @@ import type { EditorProps } from './types';
 
 /** A longer gist in the headline's size would fill the screen. */
 const MAX_HEADLINE_LENGTH = 90;
+
+const MAX_LABEL_LENGTH = 24;
+const LABEL_LAYOUT = { direction: 'row', gap: 'sm', wrap: true } as const;
+
+/** A bare name or figure rather than a statement. */
+export const isLabel = ({ text, speaker }: ResolvedItem) =>
+  text.length <= MAX_LABEL_LENGTH && !speaker && !endsSentence(text, '');
 
 export function Gist({ analysis: { summary }, editor }: EditorProps) {
   const styles = useStyles();
@@ -34,7 +41,7 @@ function NoteLine({ analysis: { note, speakers }, editor, item }: EditorProps & 
   const editLine = target && editor && (() => editor.editLine(item));
   const speakerIndex = speakers.indexOf(speaker ?? '');
   return (
-    <Stack role="listitem" gap="xs">
+    <Stack role="listitem" {...(isLabel(item) ? LABEL_LAYOUT : { gap: 'xs' })}>
       <Touchable accessibilityHint="Edits this line" onPress={editLine} style={styles.editableText}>
         <FindableText line={item} selectable={!editLine} variant="prose" />
       </Touchable>

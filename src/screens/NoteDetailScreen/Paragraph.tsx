@@ -24,7 +24,8 @@ interface ParagraphProps extends ParagraphHandlers {
   markers: Marker[];
   /** Index in `paragraph.segments`: -1 before playback reaches them, and their count once it has passed them. */
   playingIndex: number;
-  onPlay: (startMs: number) => void;
+  /** Undefined for a note without audio. */
+  onPlay?: (startMs: number) => void;
 }
 
 export const Paragraph = memo(function Paragraph({
@@ -55,7 +56,8 @@ export const Paragraph = memo(function Paragraph({
   function handlePress() {
     const { isSpeaker, segment } = takeTouchedSpan();
     if (isSpeaker && onPressSpeaker) onPressSpeaker(segment.speaker);
-    else onPlay(segment.startMs);
+    else if (onPlay) onPlay(segment.startMs);
+    else onHoldSegment(segment);
   }
   const handleLongPress = () => onHoldSegment(takeTouchedSpan().segment);
 

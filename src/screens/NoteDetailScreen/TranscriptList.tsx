@@ -27,6 +27,7 @@ export function TranscriptList({
   onPressSpeaker,
 }: AnalysisProps & ParagraphHandlers) {
   const { note, segments, chapters } = analysis;
+  const hasAudio = note.audio !== null;
   const styles = useStyles();
   const { player } = useServices();
   const isMotionReduced = useReducedMotion();
@@ -84,7 +85,7 @@ export function TranscriptList({
             paragraph={item}
             markers={note.markers}
             playingIndex={Math.max(-1, Math.min(item.segments.length, playingIndex - item.firstSegmentIndex))}
-            onPlay={playFrom}
+            onPlay={hasAudio ? playFrom : undefined}
             onHoldSegment={onHoldSegment}
             onPressSpeaker={onPressSpeaker}
           />
@@ -105,7 +106,7 @@ export function TranscriptList({
         </View>
       );
     },
-    [playingIndex, note.markers, playFrom, onHoldSegment, onPressSpeaker, styles],
+    [playingIndex, hasAudio, note.markers, playFrom, onHoldSegment, onPressSpeaker, styles],
   );
 
   // Browsers send touch and wheel events in place of a drag event.
@@ -130,7 +131,7 @@ export function TranscriptList({
         contentContainerStyle={styles.list}
         ListHeaderComponent={
           <Text variant="supporting" color="textTertiary" style={styles.hint}>
-            Tap a sentence to play it. Hold it for more.
+            {hasAudio ? 'Tap a sentence to play it. Hold it for more.' : 'Tap a sentence for more.'}
           </Text>
         }
       />

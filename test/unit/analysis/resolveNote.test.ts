@@ -72,7 +72,11 @@ function buildOutputs(speakers: string[], wording = {}) {
     todos: { todos: [{ ...todo, owner: speakers[2], dueDate: null }] },
     chapters: {
       chapters: [
-        { ...venue, summary: '', endMs: segments[2].endMs },
+        {
+          ...venue,
+          summary: `${point.text} ${decision.text} ${speakers[0]} agrees.`,
+          endMs: segments[2].endMs,
+        },
         { ...tickets, summary: '', endMs: segments[4].endMs },
       ],
     },
@@ -197,7 +201,7 @@ describe('edits', () => {
         ['Only 60 spaces', 'Lease the hall', 'Location', 'The spring fair'].map((text) =>
           countMatches(markdown, text),
         ),
-      ).toEqual([3, 3, 3, 1]);
+      ).toEqual([4, 4, 3, 1]);
     }
   });
 
