@@ -1,6 +1,6 @@
 import { createId, restoreNoteResultsContract } from '@cuemark/domain';
 import { seedNote, seedProcessedNote } from '../../dev/demo/serverSeeds';
-import { readCorrectedTranscript } from '../../functions/src/data/notes/noteRecords';
+import { readNoteRecords } from '../../functions/src/data/notes/noteRecords';
 import { getServerContext } from '../support/emulatorAdmin';
 import { connectTestUser } from '../support/emulatorClient';
 import { linkOrganization } from '../support/processingSeeds';
@@ -37,7 +37,7 @@ test('stores the results for a free account, and never replaces existing ones', 
     status: 'processed',
     suggestedTitle: 'Festival',
   });
-  expect(await readCorrectedTranscript(firestore, note)).toEqual(meeting.segments);
+  expect((await readNoteRecords(firestore, note)).originalSegments).toEqual(meeting.segments);
   expect(await readOutputs(userId)).toEqual(outputs);
 });
 

@@ -19,7 +19,7 @@ export function BackupGroup() {
   return (
     <SettingsGroup
       title="Backup"
-      footnote="Text always syncs. To keep one note's files on this phone only, open its Details. Turning backup off deletes nothing."
+      footnote="Text always syncs. To keep one note's files on this phone only, open its Overview. Turning backup off deletes nothing."
     >
       <BackupSwitch />
       {isBackupEnabled && (
