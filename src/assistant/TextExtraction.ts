@@ -8,15 +8,15 @@ import {
   SECOND_MS,
 } from '@cuemark/domain';
 import { Semaphore } from 'async-mutex';
-import type { MediaTransfers } from '../media';
+import { getUploadPolicy, type MediaTransfers, toRecordFiles } from '../media';
 import type { LocalDatabase } from '../storage';
 import { getServerTime } from '../sync';
 import type { Clock, FunctionsClient, NetworkMonitor, Unsubscribe } from '../types';
 import { createSerialTask } from '../utils/createSerialTask';
 
 const MAX_CONCURRENT_REQUEST_COUNT = 2;
-/** After this, a question is answered without the files that are still being read. */
-const MAX_QUESTION_DELAY_MS = 30 * SECOND_MS;
+/** After this, an answer or the notes go ahead without the files that are still being read. */
+const EXTRACTION_TIMEOUT_MS = 30 * SECOND_MS;
 
 interface TextExtractionDependencies {
   database: LocalDatabase;
@@ -29,7 +29,15 @@ interface TextExtractionDependencies {
 
 const getMediaTarget = ({ id }: Attachment) => ({ collection: 'attachments', recordId: id }) as const;
 
-/** Asks the server to read uploaded attachments. It uploads a file only in `includeFiles`. */
+/** Never rejects: a file that cannot be read must not block the rest. */
+async function waitForRequests(requests: Promise<void>[]): Promise<void> {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  const timeout = new Promise((resolve) => (timer = setTimeout(resolve, EXTRACTION_TIMEOUT_MS)));
+  await Promise.race([Promise.allSettled(requests), timeout]);
+  clearTimeout(timer);
+}
+
+/** Asks the server to read uploaded attachments. Only `includeFiles` and `includeNoteFiles` upload. */
 export class TextExtraction {
   private readonly requests = new Map<string, Promise<void>>();
   private readonly semaphore = new Semaphore(MAX_CONCURRENT_REQUEST_COUNT);
@@ -82,12 +90,23 @@ export class TextExtraction {
     await Promise.all(attachments.map((attachment) => this.requestText(attachment)));
   }
 
-  /** Never rejects: a file that cannot be read must not block questions about the rest. */
-  async waitForTexts(attachments: readonly Attachment[]): Promise<void> {
-    let timer: ReturnType<typeof setTimeout> | undefined;
-    const timeout = new Promise((resolve) => (timer = setTimeout(resolve, MAX_QUESTION_DELAY_MS)));
-    await Promise.race([Promise.allSettled(this.requestTexts(attachments)), timeout]);
-    clearTimeout(timer);
+  waitForTexts(attachments: readonly Attachment[]): Promise<void> {
+    return waitForRequests(this.requestTexts(attachments));
+  }
+
+  /** For a note that is sent for AI. Files that are kept on this device stay there. */
+  includeNoteFiles(noteId: string): Promise<void> {
+    const { database } = this.dependencies;
+    const isAllowed = (attachment: Attachment) =>
+      attachment.remoteUrl !== null ||
+      toRecordFiles(database, [attachment]).every((file) => getUploadPolicy(file) !== 'excluded');
+    return waitForRequests(
+      database
+        .getTable('attachments')
+        .findBy('noteId', noteId)
+        .filter((attachment) => attachment.textStatus === 'none' && isAllowed(attachment))
+        .map((attachment) => this.requestText(attachment)),
+    );
   }
 
   private requestTexts(attachments: readonly Attachment[]): Promise<void>[] {

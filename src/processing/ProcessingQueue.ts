@@ -29,6 +29,7 @@ interface ProcessingQueueDependencies {
     'abortUpload' | 'canUpload' | 'hasLocalFile' | 'subscribeToUploadConditions' | 'upload'
   >;
   flushNote(noteId: string): Promise<void>;
+  sendAttachmentTexts(noteId: string): Promise<void>;
 }
 
 /** These leave a request queued: until the connection returns, the next sign-in, or the end of another job. */
@@ -135,7 +136,7 @@ export class ProcessingQueue {
   }
 
   private async submitRequest(functions: FunctionsClient, request: ProcessingRequest): Promise<void> {
-    const { mediaTransfers, flushNote } = this.dependencies;
+    const { database, mediaTransfers, flushNote, sendAttachmentTexts } = this.dependencies;
     const { id: noteId, requestId, options } = request;
     const startJob = async () =>
       this.isCurrent(request)
@@ -143,6 +144,8 @@ export class ProcessingQueue {
         : 'withdrawn';
 
     await flushNote(noteId);
+    // With the audio already on the server, the first call starts the job.
+    if (database.getTable('notes').get(noteId)?.remoteUrl) await sendAttachmentTexts(noteId);
     if ((await startJob()) !== 'upload_required' || !this.isCurrent(request)) return;
     const target = { collection: 'notes', recordId: noteId } as const;
     if (!(await mediaTransfers.hasLocalFile(target))) {
@@ -152,6 +155,7 @@ export class ProcessingQueue {
       if (!this.isCurrent(request)) mediaTransfers.abortUpload(noteId);
     });
     await mediaTransfers.upload(target).finally(unsubscribe);
+    await sendAttachmentTexts(noteId);
     if ((await startJob()) === 'upload_required') {
       throw createMediaError('media_transfer_failed', `noteId ${noteId} has no remoteUrl after its upload`);
     }

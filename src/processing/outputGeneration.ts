@@ -16,6 +16,7 @@ interface OutputGenerationDependencies {
   functions: FunctionsClient | null;
   noteResults: Pick<NoteResults, 'fetchResults'>;
   flushRecord(collection: CollectionName, id: string): Promise<void>;
+  sendAttachmentTexts(noteId: string): Promise<void>;
 }
 
 /** Each method resolves once its outputs are on this device. None uses minutes. */
@@ -34,6 +35,7 @@ export function createOutputGeneration({
   functions,
   noteResults,
   flushRecord,
+  sendAttachmentTexts,
 }: OutputGenerationDependencies): OutputGeneration {
   async function flushClientForm(noteId: string): Promise<void> {
     const clientId = database.getTable('notes').get(noteId)?.clientId;
@@ -64,6 +66,7 @@ export function createOutputGeneration({
     const client = await flushNote(noteId);
     if (request.kind === 'skill') await flushRecord('skills', request.skillId);
     if (request.kind === 'clientFields') await flushClientForm(noteId);
+    if (request.kind === 'analysis' || request.kind === 'skill') await sendAttachmentTexts(noteId);
 
     const { outputsVersion } = await client.call(generateOutputsContract, request);
     const note = database.getTable('notes').get(noteId);

@@ -18,9 +18,9 @@ export function createAccountServices(context: AccountContext) {
   const withSync = { ...context, ...createSyncServices(context) };
   const withOrganizations = { ...withSync, ...createOrganizationServices(withSync) };
   const withMedia = { ...withOrganizations, ...createMediaServices(withOrganizations) };
-  const withProcessing = { ...withMedia, ...createProcessingServices(withMedia) };
-  const withAssistant = { ...withProcessing, ...createAssistantServices(withProcessing) };
-  const withDocuments = { ...withAssistant, documentSharing: createDocumentSharing(context) };
+  const withAssistant = { ...withMedia, ...createAssistantServices(withMedia) };
+  const withProcessing = { ...withAssistant, ...createProcessingServices(withAssistant) };
+  const withDocuments = { ...withProcessing, documentSharing: createDocumentSharing(context) };
   const withNotes = { ...withDocuments, ...createNoteServices(withDocuments) };
   runInBackground('Warming caches', warmCaches(withNotes));
   return { ...withNotes, ...createCaptureServices(withNotes), ...createClientServices(withNotes) };

@@ -8,6 +8,7 @@ import {
 } from '../processing';
 import type { Billing } from '../types';
 import type { AccountContext } from './accountContext';
+import type { AssistantServices } from './assistantServices';
 import type { MediaServices } from './mediaServices';
 import type { SyncServices } from './syncServices';
 
@@ -19,17 +20,23 @@ export interface ProcessingServices {
 }
 
 export function createProcessingServices(
-  context: AccountContext & SyncServices & MediaServices,
+  context: AccountContext & SyncServices & MediaServices & AssistantServices,
 ): ProcessingServices {
   const { dependencies, account, server, files, database, sync, mediaTransfers, onDispose } = context;
   const functions = server?.functions ?? null;
   const billing = dependencies.createBilling(account && server && { userId: account.userId, server });
   const flushNote = (noteId: string) => sync.flushRecord('notes', noteId);
+  /** Only a language model reads a note's slides and documents. */
+  async function sendAttachmentTexts(noteId: string): Promise<void> {
+    if (context.preferences.getState().serverCapabilities.canWrite)
+      await context.textExtraction.includeNoteFiles(noteId);
+  }
   const processing = new ProcessingQueue({
     database,
     functions,
     mediaTransfers,
     flushNote,
+    sendAttachmentTexts,
   });
   const noteResults = new NoteResults({
     database,
@@ -42,6 +49,7 @@ export function createProcessingServices(
     functions,
     noteResults,
     flushRecord: (collection, id) => sync.flushRecord(collection, id),
+    sendAttachmentTexts,
   });
   if (server) {
     onDispose(startPurchaseRecovery(billing, dependencies));

@@ -1,4 +1,7 @@
+import { getPrivateScope } from '@cuemark/domain';
 import { TextExtraction } from '../../../src/assistant';
+import { createTestDatabase, storePulledRecords } from '../../support/createTestDatabase';
+import { createSampleRecord } from '../../support/sampleRecords';
 
 test("an organisation's file is not offered as an upload that shares nothing", async () => {
   const extraction = new TextExtraction({ mediaTransfers: { hasLocalFile: async () => true } });
@@ -6,3 +9,43 @@ test("an organisation's file is not offered as an upload that shares nothing", a
   const organizationFile = { ...privateFile, id: 'shared', orgId: 'agency' };
   expect(await extraction.findLocalOnlyFiles([privateFile, organizationFile])).toEqual([privateFile]);
 });
+
+test.each([
+  { isExcludedFromBackup: false, expectedIds: ['local', 'uploaded'] },
+  { isExcludedFromBackup: true, expectedIds: ['uploaded'] },
+])(
+  'a note with isExcludedFromBackup $isExcludedFromBackup has $expectedIds read, despite a failed upload',
+  async ({ isExcludedFromBackup, expectedIds }) => {
+    const scope = getPrivateScope('user');
+    const database = await createTestDatabase({ ownerId: 'user' });
+    await storePulledRecords(database, 'notes', [
+      createSampleRecord('notes', scope, { id: 'note', isExcludedFromBackup }),
+    ]);
+    await storePulledRecords(
+      database,
+      'attachments',
+      [
+        { id: 'missing' },
+        { id: 'local' },
+        { id: 'uploaded', remoteUrl: 'media://uploaded' },
+        { id: 'read', textStatus: 'extracted' },
+      ].map((fields) =>
+        createSampleRecord('attachments', scope, {
+          noteId: 'note',
+          remoteUrl: null,
+          textStatus: 'none',
+          ...fields,
+        }),
+      ),
+    );
+    const upload = jest.fn(
+      async ({ recordId }) => recordId !== 'missing' || Promise.reject(new Error('ENOENT')),
+    );
+    const call = jest.fn();
+    await new TextExtraction({ database, mediaTransfers: { upload }, functions: { call } }).includeNoteFiles(
+      'note',
+    );
+    expect(call.mock.calls.map(([, { attachmentId }]) => attachmentId).sort()).toEqual(expectedIds);
+    expect(upload).toHaveBeenCalledTimes(isExcludedFromBackup ? 0 : 2);
+  },
+);

@@ -96,10 +96,14 @@ test('generation flushes its inputs first and resolves with the outputs on the d
     return { outputsVersion: 1 };
   };
   const flushRecord = async (collection: string) => void events.push(collection);
-  await createOutputGeneration({ database, noteResults, functions: { call }, flushRecord }).runSkill(
-    note.id,
-    'skill',
-  );
-  expect(events).toEqual(['notes', 'skills', 'generateOutputs']);
+  const sendAttachmentTexts = () => flushRecord('attachmentTexts');
+  await createOutputGeneration({
+    database,
+    noteResults,
+    functions: { call },
+    flushRecord,
+    sendAttachmentTexts,
+  }).runSkill(note.id, 'skill');
+  expect(events).toEqual(['notes', 'skills', 'attachmentTexts', 'generateOutputs']);
   expect(await noteResults.readOutputs(note.id)).toEqual([output]);
 });

@@ -31,10 +31,12 @@ async function startDevice({ isOnline = true, files = new MemoryFileStore() } = 
   const call = jest.fn(async (_contract, _request) => ({
     outcome: isUploaded ? 'started' : 'upload_required',
   }));
+  const sendAttachmentTexts = jest.fn(async () => undefined);
   const queue = new ProcessingQueue({
     database,
     functions: { call },
     flushNote: async () => undefined,
+    sendAttachmentTexts,
     mediaTransfers: {
       upload,
       abortUpload,
@@ -56,6 +58,7 @@ async function startDevice({ isOnline = true, files = new MemoryFileStore() } = 
     upload,
     abortUpload,
     call,
+    sendAttachmentTexts,
     queue,
     statusHistory,
     getRequest,
@@ -76,6 +79,19 @@ test('an offline request survives a restart and is submitted once the connection
   await waitUntil(() => !device.getRequest());
   expect(device.statusHistory).toEqual(['uploading', 'processing', 'processed']);
 });
+
+test.each([null, 'media://note'])(
+  'with remoteUrl %s, attachment texts precede the job',
+  async (remoteUrl) => {
+    const { database, call, sendAttachmentTexts, requestProcessing, waitForStatus } = await startDevice();
+    await storePulledRecords(database, 'notes', [{ ...note, remoteUrl }]);
+    if (remoteUrl) call.mockResolvedValue({ outcome: 'started' });
+    await requestProcessing();
+    await waitForStatus('processing');
+    expect(sendAttachmentTexts.mock.calls).toEqual([[note.id]]);
+    expect(sendAttachmentTexts.mock.invocationCallOrder[0]).toBe(call.mock.invocationCallOrder.at(-1) - 1);
+  },
+);
 
 test('a request past the limit of active jobs stays queued until one of them ends', async () => {
   const { database, call, statusHistory, requestProcessing, waitForStatus } = await startDevice();
