@@ -23,7 +23,7 @@ type Amount = Omit<AmountMention, 'text'>;
 /** Qualifiers are searched for only this near to a number, which keeps the search linear. */
 const CONTEXT_LENGTH = 40;
 
-const MORE = '(?:(?:more|more expensive|higher|greater) than|over|above|beyond)';
+const MORE = '(?:(?:more|more expensive|higher|greater) than|over|above|beyond|(?<=go )past)';
 const LESS = '(?:(?:less|fewer|cheaper|lower) than|under|below)';
 const APPROXIMATION = String.raw`around|about|roughly|approximately|approx\.?`;
 /** Inclusive forms come first, because "no more than" ends with "more than". */

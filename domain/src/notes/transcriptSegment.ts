@@ -13,3 +13,10 @@ export const transcriptSegmentSchema = z.object({
   isDoubtful: z.literal(true).optional(),
 });
 export type TranscriptSegment = z.infer<typeof transcriptSegmentSchema>;
+
+/** The segment stays as a gap, so that the next one is not read as the reply to the previous one. */
+export function maskDoubtfulText<Segment extends Pick<TranscriptSegment, 'text' | 'isDoubtful'>>(
+  segment: Segment,
+): Segment {
+  return segment.isDoubtful ? { ...segment, text: '[unclear]' } : segment;
+}

@@ -19,7 +19,7 @@ const LIMIT = '(?:budget|limit|max|maximum|ceiling|cap|range|top end|the most)';
 const readBudgetStance = createStanceReader(
   {
     affirmed: String.raw`(?<!(?:renovation|furniture|marketing|over|over our|over my) )${LIMIT}(?! was)|budgeted|afford|stretch|(?:can|could|would|will|to|rather)(?: \w+ly| just)? (?:pay|spend|go(?= (?:up )?to| as high| $))|of spending|(?:we are|i am) looking at|set aside|signed off|comfortable|keep it|approved (?:us |me )?for`,
-    rejected: String.raw`(?:can|could|would|will) not (?:\w+ly )?(?:pay|spend|do|go to|go(?= $))`,
+    rejected: String.raw`(?:can|could|would|will|should) not (?:\w+ly )?(?:pay|spend|do|go to|go(?= $))`,
     unrelated: String.raw`listed|asking|priced|costs?|sold|selling|paid|paying|spent|(?<=(?:i|we|are|am) )(?:pay|spend(?:ing)?)|bought|on (?:the market|at|for)|going for|worth|valued|deposit|down payment|put(?:ting)? down|saved|savings|salary|earns?|income|fees?|charges?|quoted?|borrow|owe|rent is|offer(?:ed)?|(?:the|an?|one) (?:\w+ ){0,2}(?<!${LIMIT} )(?:at|for)(?= $)`,
   },
   {
@@ -68,6 +68,14 @@ function parseBudget(text: string, amount: AmountMention, prices: number[], last
   return bounds.some(Boolean) ? [{ ...mention, oppositeValue: isInverted ? value : undefined }] : [];
 }
 
+/** In "six hundred, seven at a push", the digit has the magnitude of the figure before it. */
+function inheritMagnitude(text: string, amount: AmountMention, previous?: AmountMention): AmountMention {
+  const isRevision = previous && /^,(?: maybe| or)? $/.test(text.slice(previous.endIndex, amount.startIndex));
+  if (!isRevision || amount.value.length > 1 || previous.value.includes('.')) return amount;
+  const value = amount.value.padEnd(previous.value.length, '0');
+  return Number(amount.value) === Number(previous.value[0]) + 1 ? { ...amount, value } : amount;
+}
+
 /** `knownPrices` give the scale of a figure that is said without one. */
 export function createBudgetSlot(knownPrices: readonly number[]): Slot {
   // Two significant digits bound the number of distinct prices.
@@ -80,7 +88,9 @@ export function createBudgetSlot(knownPrices: readonly number[]): Slot {
     findMentions({ text }, lastValue = '') {
       const lastAmount = Math.max(...Object.values(decodeBudget(lastValue)).map(Number));
       const amounts = /\d/.test(text) ? findAmounts(text) : [];
-      return amounts.flatMap((amount) => parseBudget(text, amount, prices, lastAmount));
+      return amounts.flatMap((amount, index) =>
+        parseBudget(text, inheritMagnitude(text, amount, amounts[index - 1]), prices, lastAmount),
+      );
     },
   };
 }

@@ -1,8 +1,8 @@
 import { groupBy, sumBy } from '../common';
 import { convertSpokenNumbers, foldText, joinCompounds, splitSentences } from '../language';
-import type { TranscriptSegment } from '../notes';
+import { maskDoubtfulText, type TranscriptSegment } from '../notes';
 
-export type DialogueSegment = Pick<TranscriptSegment, 'text' | 'speaker' | 'startMs'>;
+export type DialogueSegment = Pick<TranscriptSegment, 'text' | 'speaker' | 'startMs' | 'isDoubtful'>;
 
 /** One sentence, with its position in the conversation. */
 export interface Utterance extends DialogueSegment {
@@ -46,8 +46,9 @@ export function normalizeSpeech(text: string): string {
     .replace(FILLER_PATTERN, '');
 }
 
-export function splitUtterances({ text: segmentText, speaker, startMs }: DialogueSegment): Utterance[] {
-  return splitSentences(segmentText).flatMap((quote) => {
+export function splitUtterances(segment: DialogueSegment): Utterance[] {
+  const { speaker, startMs } = segment;
+  return splitSentences(maskDoubtfulText(segment).text).flatMap((quote) => {
     const text = normalizeSpeech(quote);
     const isQuestion = QUESTION_PATTERN.test(text);
     return /\w/.test(text) ? { quote, text, speaker, startMs, isQuestion, isBySeller: false } : [];

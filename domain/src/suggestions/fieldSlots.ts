@@ -81,7 +81,7 @@ export function createAreaSlot(utterances: readonly Utterance[], knownAreas: rea
   return {
     fieldKey: 'preferredAreas',
     topicPattern:
-      /\b(?:where.*you|(?:any)?where\w*\W*$|area|neighbou?rhood|suburb|location|part of town|anywhere)/,
+      /\b(?:where.*you|(?:any)?where\w*\W*$|area|neighbou?rhood|suburb|location|(?:part|side|end) of (?:town|the city)|anywhere)/,
     findMentions: createPhraseFinder(areas.slice(0, MAX_PREFERRED_AREA_COUNT).map(createNamePhrase)),
   };
 }

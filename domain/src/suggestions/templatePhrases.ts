@@ -45,7 +45,9 @@ export const FACTS: Record<string, string> = {
 /** How people ask for a field, besides by its label. */
 export const TOPICS: Record<string, string> = {
   'property types': '(?:kind|sort|type) of|looking for|you after',
-  financing: 'funding|mortgage or|cash or',
+  bedrooms:
+    'how many (?:beds|rooms)|(?:how big|what size)(?: of)?(?: an?)? (?:place|house|home|flat|apartment|(?:are|do) you)',
+  financing: 'funding|borrowing|mortgage or|cash or',
   'lead source': 'heard? (?:about|of) us|find us|come across us',
   subjects: 'help with|study',
   fulfilment: 'deliver(?:y|ed)?|collect(?:ion)?',

@@ -42,7 +42,7 @@ const LIST_GAP_PATTERN = /^(?:,| or| and| nor| maybe| possibly| even| in| an?| t
 const WITHDRAWAL_PATTERN =
   /^[,. ]*(?:sorry|i meant?|no,? w(?:ait|eight)|scratch that|or rather|make that)[, ]+\w|^[^,]{0,20},? but (?:\w+ ){0,3}(?:not(?: afford it)?\W*$|too \w+|decided against)/;
 const ACCEPTANCE_PATTERN =
-  /^(?:(?:yes|yeah|yep|sure|definitely|absolutely|correct|exactly|of course|perfect|great|lovely|fine|brilliant|okay|go on|either|both|please|no problem|no worries|will do|sounds (?:good|great)|see you|speak (?:to you )?then)\b(?!,? (?:no|not|but)\b)|(?:\S+ ){1,3}(?:works|suits|it is|(?:is|would be) (?:fine|good|great|perfect|right|better))\b|(?:we|i) (?:(?:love|like) it|would|do|can)(?! not)\b)/;
+  /^(?:(?:yes|yeah|yep|sure|definitely|absolutely|correct|exactly|of course|perfect|great|lovely|fine|brilliant|okay|go on|either|both|please|no problem|no worries|will do|sounds (?:good|great)|see you|speak (?:to you )?then)\b(?!,? (?:no|not|but)\b)|(?:\S+ ){1,3}(?:works|suits|it is|(?:is|would be) (?:fine|good|great|perfect|right|better))\b|(?:we|i) (?:(?:love|like) it|would|do|can)(?! not)\b)|^that\b.*, (?:yes|yeah)\W*$/;
 const REFUSAL_PATTERN =
   /^(?:\w+,? )?(?:no\b(?! more| less| problem| worries| idea)|nope|not (?:really|yet|for|at all)|definitely not|(?:(?:that is|it is|way|much|a bit) )*too \w+)/;
 
@@ -82,6 +82,9 @@ export function trackSlot(utterances: readonly Utterance[], slot: Slot): Settled
     if (slot.topicPattern.test(text)) topicIndex = index;
     else if (isQuestion && mentions.length === 0) topicIndex = -Infinity;
     const isOpen = index - topicIndex <= MAX_TOPIC_DISTANCE;
+    // An answer can precede its subject: "Four. We only have two bedrooms now."
+    const next = mentions.length > 0 ? utterances[index + 1] : undefined;
+    const precedesTopic = next?.speaker === utterance.speaker && slot.topicPattern.test(next.text);
     let previousStance: Stance | undefined;
     mentions.forEach((mention, mentionIndex) => {
       const { oppositeValue, startIndex, endIndex, isAmbiguous, isFact } = mention;
@@ -90,13 +93,16 @@ export function trackSlot(utterances: readonly Utterance[], slot: Slot): Settled
         getListContext(text, mentions, mentionIndex),
       ];
       if (REMOTE_PATTERN.test(context.prefix + phrase)) return;
-      const readStance = (words: Context) =>
-        slot.readStance?.(words) ?? (isOpen || !isAmbiguous ? readPreference(words) : undefined);
+      const readStance = (words: Context, isOnTopic = isOpen) =>
+        slot.readStance?.(words) ?? (isOnTopic || !isAmbiguous ? readPreference(words) : undefined);
       let stance = isFact ? readFact(context, phrase) : readStance(context);
       // A value on its own completes the sentence before it: "Is there anywhere you don't want?" "Hillcrest."
       const isAnswer = !stance && previousStance !== 'unrelated' && isElliptical(context);
-      if (isAnswer) stance = question && readStance({ prefix: question.text, suffix: '' });
-      if (isAnswer && (isOpen || index === topicIndex || (isQuestion && !isAmbiguous))) stance ??= 'affirmed';
+      if (isAnswer)
+        stance = question && readStance({ prefix: question.text, suffix: '' }, isOpen || precedesTopic);
+      // Only a recording that starts with the answer lacks its question.
+      const isImplied = isOpen || (precedesTopic && index === 0) || (isQuestion && !isAmbiguous);
+      if (isAnswer && isImplied) stance ??= 'affirmed';
       previousStance = stance ?? 'unrelated';
       if (!stance || stance === 'unrelated') return;
       topicIndex = index;

@@ -84,3 +84,18 @@ test.each([
 ])('spells "%s" as "%s"', async (question, expectedQuestion) => {
   expect(await correctSpelling(knowledge, question)).toBe(expectedQuestion);
 });
+
+test('neither finds nor quotes a doubtful segment, and takes no later line for the reply', async () => {
+  const input = createInput(
+    'visit',
+    `Dana: How old is the boiler?
+     Marcus: Ninety penguins.
+     Dana: The roof is twelve years old.`,
+  );
+  input.segments[1].isDoubtful = true;
+  const doubtfulKnowledge = await createTranscriptKnowledge(input);
+  const { text } = await answerQuestion(doubtfulKnowledge, 'How old is the boiler?');
+  expect(text).toMatch(/\[unclear\]/i);
+  expect(text).not.toMatch(/penguins|twelve/);
+  expect((await answerQuestion(doubtfulKnowledge, 'What about the penguins?')).citations).toEqual([]);
+});

@@ -21,6 +21,7 @@ const VISIT = [
   "I've got Saturday at ten, I'll pop it in the diary.",
 ];
 
+/** `~` marks a doubtful segment. */
 const createSegments = (texts: string[]) =>
   texts.map((text, index) => ({
     id: `s${index}`,
@@ -28,6 +29,7 @@ const createSegments = (texts: string[]) =>
     startMs: index * 5000,
     endMs: index * 5000 + 4000,
     text,
+    ...(text.startsWith('~') && { isDoubtful: true as const }),
   }));
 const createEntry = (field: string, line: number, quote: string, value: unknown) => ({
   field,
@@ -164,4 +166,11 @@ describe('on the device', () => {
     expect(result.isModelCurrent).toBe(false);
     expect(formatValues(result)).toEqual(['budget=..380000', 'preferredAreas=Riverside']);
   });
+});
+
+test('sends the model no doubtful text, and keeps no value that quotes it', async () => {
+  const { content, requests } = await generateFromEntries([ENTRIES[0]], [VISIT[0], `~${VISIT[1]}`]);
+  expect(JSON.stringify(requests[0].body)).toContain('[unclear]');
+  expect(JSON.stringify(requests[0].body)).not.toContain('four forty');
+  expect(content.values).toEqual([]);
 });

@@ -11,7 +11,7 @@ const LOAN_FIELD: FieldSpec = {
   required: false,
 };
 
-/** A `|` separates segments, which start 5 seconds apart and alternate between two speakers. */
+/** A `|` separates segments, which start 5 seconds apart and alternate between two speakers. `~` marks a doubtful one. */
 function extractFromText(transcript: string, productPrices: number[] = []) {
   return findClientValues({
     recordedAt: TEST_NOW,
@@ -20,6 +20,7 @@ function extractFromText(transcript: string, productPrices: number[] = []) {
       speaker: `Speaker ${(index % 2) + 1}`,
       startMs: index * 5000,
       text,
+      ...(text.startsWith('~') && { isDoubtful: true as const }),
     })),
     productPrices,
     fields: [...TEMPLATES.real_estate.fields.client, LOAN_FIELD],
@@ -72,6 +73,10 @@ test.each([
     '..400000',
   ],
   ['Our budget is 500,000.|Good.|We can pay 100,000 up front.', '..500000'],
+  ['What are you comfortable with?|Six hundred, seven at a push.', '..700'],
+  ["I don't want to go past 450,000.", '..450000'],
+  ["I shouldn't spend more than 300,000.", '..300000'],
+  ['~Our budget is 400,000.', null],
   ['We can pay 100,000 up front.', null],
   ['Our budget is between 315,350,000 dollars.', null],
   ['What is your budget?|About 315,350,000 dollars.', null],
@@ -196,6 +201,37 @@ test.each([
   ["If we had a dog we would need a garden. I'd love a cup of tea.", 'needs', []],
 ])('finds in "%s" the %s %j', async (transcript, fieldKey, expectedValues) => {
   expect(await extractValues(transcript, fieldKey)).toEqual(expectedValues);
+});
+
+test.each([
+  'Whereabouts?',
+  'Any thoughts on where?',
+  'Which side of town?',
+  'Where do you see yourselves?',
+  'Riverside or Hillcrest?',
+  'Which do you prefer?',
+  'Are you still keen on the same area?',
+  'And location-wise?',
+])('takes a hesitant answer to "%s" as the area', async (question) => {
+  const values = await extractFromText(`${question}|I don't know, probably Riverside.`);
+  expect(values).toMatchObject([{ fieldKey: 'preferredAreas', value: 'Riverside' }]);
+});
+
+test.each([
+  ['', ['4']],
+  ['And bedrooms?', ['4']],
+  ['How many beds?', ['4']],
+  ['How big a place are you after?', ['4']],
+  ['How many do you need?', ['4']],
+  ['How many bedrooms are we talking?', ['4']],
+  ['Three bedrooms or four?', ['4']],
+  ['How many kids?', []],
+  ['How old is your daughter?', []],
+  ['How big is the family?', []],
+  ['So you have children.', []],
+])('reads a bare count after "%s" as the bedrooms %j', async (question, expectedValues) => {
+  const transcript = `${question}|Four. We only have two bedrooms now.`;
+  expect(await extractValues(transcript, 'customFields.minimumBedrooms')).toEqual(expectedValues);
 });
 
 test.each([

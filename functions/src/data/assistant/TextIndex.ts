@@ -23,7 +23,7 @@ import { getIndexReference } from './indexEntries';
 import { readAttachmentPassages, readNotePassages } from './readPassages';
 
 /** Increment when stems, passages or term vectors are computed differently. */
-const INDEX_FORMAT_VERSION = 5;
+const INDEX_FORMAT_VERSION = 6;
 const MAX_CONCURRENT_BUILD_COUNT = 16;
 
 interface IndexTarget {

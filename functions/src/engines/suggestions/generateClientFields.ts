@@ -5,6 +5,7 @@ import {
   DAY_MS,
   getClientFieldsSourceKey,
   joinSegmentTexts,
+  maskDoubtfulText,
   MAX_FIELD_TEXT_LENGTH,
   toCalendarDate,
   type TranscriptSegment,
@@ -88,7 +89,7 @@ export async function generateClientFields(
   model: LanguageModel,
   input: ClientFieldsInput,
 ): Promise<AiOutputDraft<'clientFields'>> {
-  const { segments } = input;
+  const segments = input.segments.map(maskDoubtfulText);
   const { lines, isEnglish } = createTranscriptLines(segments);
   const recordingDate = toCalendarDate(input.recordedAt, input.timeZone);
   const dataTokenLimit = getDataTokenLimit(await model.getContextTokenCount(), REQUEST);
@@ -137,7 +138,7 @@ export async function generateClientFields(
   );
   return {
     kind: 'clientFields',
-    content: { sourceKey: getClientFieldsSourceKey(input, segments), values },
+    content: { sourceKey: getClientFieldsSourceKey(input, input.segments), values },
     items: [],
   };
 }

@@ -80,7 +80,9 @@ function isDeclared({ text, isQuestion }: RankedSentence): boolean {
   if (!match || isQuestion || REVERSAL.test(text.slice(match.index))) return false;
   if (/that's final/i.test(match[0])) return true;
   const prefix = text.slice(0, match.index);
-  return ![NEGATION, CONDITION, HEDGE, SCOPE_OPERATOR].some((cue) =>
+  // In "We're not opening on Sundays, that's settled", the negation is part of what was decided.
+  const denials = prefix.endsWith(', that') ? [] : [NEGATION];
+  return ![...denials, CONDITION, HEDGE, SCOPE_OPERATOR].some((cue) =>
     cue.test(/^after\b.*, $/i.test(prefix) ? '' : prefix),
   );
 }

@@ -2,11 +2,12 @@ import { countOccurrences, SECOND_MS, sumBy } from '@cuemark/domain';
 import type { AnalysisInput } from '../analyzer';
 import { isGarbled, MIN_CLARITY, needsContext } from '../text/clarity';
 import { buildSentences, type Sentence } from '../text/sentences';
-import { isSmallTalk } from '../text/smallTalk';
+import { isInterruption, isSmallTalk } from '../text/smallTalk';
 import { hasTag } from '../text/tokens';
 import { countSharedStems, extractStems, computeStemSimilarity } from '../text/words';
 import { isTransition } from './announcements';
 import { HEDGE, NEED, TIMING } from './cues';
+import { hasFigure } from './mentions';
 import { findWithdrawnSentences } from './replies';
 
 export interface RankedSentence extends Sentence {
@@ -56,6 +57,8 @@ function attachMarker(sentences: RankedSentence[], { atMs, text }: AnalysisInput
 function scoreRelevance(sentence: Sentence, stemCounts: ReadonlyMap<string, number>): number {
   const { text, style, phrases, isProcedural } = sentence;
   if (isSmallTalk(text) || isTransition(sentence)) return 0;
+  // With a figure, "Hang on" starts a correction.
+  if (isInterruption(text) && !hasFigure(sentence)) return 0;
   if (style.isFluent) return isProcedural ? 0.5 : 1;
   if (isProcedural) return 0;
   const isOnTopic = phrases.some(({ stems }) =>

@@ -4,7 +4,7 @@ import type { AnalysisInput } from '../analyzer';
 import { mergeSegmentIds, toItem } from '../findings';
 import { isGarbled } from '../text/clarity';
 import { formatSentence } from '../text/formatting';
-import { isSmallTalk } from '../text/smallTalk';
+import { isInterruption, isSmallTalk } from '../text/smallTalk';
 import { getInfinitive, hasTag } from '../text/tokens';
 import { countSharedStems, extractStems, removeDuplicates } from '../text/words';
 import { isReasonForCall, isTransition } from './announcements';
@@ -26,7 +26,7 @@ const MIN_UNPARSED_PROBABILITY = 0.22;
 /** A hedge after this many characters qualifies a detail of the task, not the commitment. */
 const HEDGE_SCOPE_LENGTH = 40;
 const NON_TASK_ACTION =
-  /^(?:not|never|be(?! \w+ing\b)|have(?! (?:\S+ ){1,4}(?:ready|done|finished|by))|need|want|like|know|see|say|admit|agree|think|hope|bet|mention|notice|recall|remember|imagine|understand|hear|lose|miss|receive|conclude|meet (?:you|again)|start (?:in|again)|repeat|hold|wait|spell|explain|keep (?:it|this) (?:short|brief)|(?:tell|give|show|help|walk|remind) (?:me|us)|(?:go|stick) (?:with|for)|start with|get started|begin|stay|stop (?:here|there)|leave it|wrap|move on|(?:come|go) (?:back|on|home)|(?:do|make(?: it)?) (?:next )?(?:\w+day|tomorrow|week))\b/i;
+  /^(?:not|never|be(?! \w+ing\b)|have(?! (?:\S+ ){1,4}(?:ready|done|finished|by))|need|want|like|know|see|say|admit|agree|think|hope|bet|mention|notice|recall|remember|imagine|understand|hear|lose|miss|receive|conclude|bring up|(?:open|close|end|finish) (?:the|this) meeting|meet (?:you|again)|start (?:in|again)|repeat|hold|wait|spell|explain|keep (?:it|this) (?:short|brief)|(?:tell|give|show|help|walk|remind) (?:me|us)|(?:go|stick) (?:with|for)|start with|get started|begin|stay|stop (?:here|there)|leave it|wrap|move on|(?:come|go) (?:back|on|home)|(?:do|make(?: it)?) (?:next )?(?:\w+day|tomorrow|week))\b/i;
 const ASSIGNED_WORK =
   /^(?:be \w+ing|responsible for|in charge of|work|do|handle|own|lead|take (?:on|over)|come up with|produce|write|check|test|build|create|look at|focus on|run|ask)\b/;
 const PRONOUN_OBJECT =
@@ -41,6 +41,7 @@ const ADDED_DEADLINE =
 // A request to move, show or say something is carried out during the conversation.
 const REQUEST =
   /\b(?:(?:can|could|would|will) you|I(?:'d like| need| want) you to) (?!(?:\w+ )?(?:go|move|scroll|zoom|click|press|open|close|pass|turn|read|describe|speak|put|come|sit|take a)\b|.*\b(?:for me|here|now|again)\b)/i;
+const IMMEDIATE_INTENT = /^I(?:'ll| will|'m| am) just\b/;
 const FUTURE =
   /\b(?:will|going to|(?:have|has|need|supposed|you) to|should|assignments?|tasks?|get to|work(?:ing)? (?:on|together))\b|'ll\b/i;
 
@@ -242,6 +243,8 @@ export function extractTodos(
       }
       if (agent !== 'speaker' && isRejected(sentences, sentence)) continue;
       if (dueDate === null && isReasonForCall(sentences, sentence)) continue;
+      const isImmediate = isInterruption(text) || IMMEDIATE_INTENT.test(clause);
+      if (isImmediate && dueDate === null && !startsWithTaskVerb(action)) continue;
       const isEvident =
         isEvidentTask(commitment, dueDate !== null, input, isUnstructured) ||
         (agent === 'speaker' && isOfferAccepted(sentences, sentence)) ||

@@ -1,4 +1,4 @@
-import { splitAtLength, splitStems, sumBy, toCalendarDate } from '@cuemark/domain';
+import { maskDoubtfulText, splitAtLength, splitStems, sumBy, toCalendarDate } from '@cuemark/domain';
 import {
   createTranscriptLines,
   estimateTokenCount,
@@ -58,9 +58,7 @@ function prepareSource(texts: readonly string[], maxTokenCount: number) {
 export async function prepareRecording(model: LanguageModel, input: AnalysisInput): Promise<Recording> {
   const { scenario, recordedAt, timeZone, client } = input;
   const contextTokenCount = await model.getContextTokenCount();
-  const transcript = createTranscriptLines(
-    input.segments.map((segment) => (segment.isDoubtful ? { ...segment, text: '[unclear]' } : segment)),
-  );
+  const transcript = createTranscriptLines(input.segments.map(maskDoubtfulText));
   const namedSpeakers = [...transcript.speakerByCode].filter(
     ([, speaker]) => !UNNAMED_SPEAKER_PATTERN.test(speaker),
   );

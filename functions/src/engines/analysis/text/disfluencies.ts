@@ -86,7 +86,7 @@ export function removeDisfluencies(rawText: string): string {
   let text = normalizeSpacing(
     rawText
       .replaceAll('’', "'")
-      .replace(/\[[\w ]+\]/g, ' ')
+      .replace(/\[(?!unclear)[\w ]+\]/g, ' ')
       .replace(FILLER, (_, commaBefore?: string, commaAfter?: string) =>
         commaBefore && !commaAfter ? ', ' : ' ',
       ),

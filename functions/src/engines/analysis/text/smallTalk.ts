@@ -7,6 +7,11 @@ const PREVIEW =
   /^I(?:'ll| will|(?:'m| am) going to)(?: now| first| just| briefly)? (?:present|describe|outline|introduce)\b(?!.*\b(?:\w+day|tomorrow|next|by|at the|to the|you to|in [A-Z]\w+)\b)/;
 const PROCEDURE =
   /\b(?:(?<!(?:re|be|is|not) )meeting(?! with| room)|presentations?|agenda|make (?:an?|the|some) decisions?|(?:lunch|coffee) break|discussions?|go on with|slides?|(?:the|take|taking|more|few) minutes|(?:out of|enough|more) time|wrap(?:ping)? up|(?:going|want|like) to (?:talk|discuss|present|describe|explain|show|tell|hear|go (?:over|through))|(?:talk(?:ed|ing)?|said|saying|mentioned) (?:about|earlier|before)|(?:I|you|we) (?:just |were |was )?(?:said|saying|mentioned)|(?:go|get|come|move)(?:ing)? (?:back|on) to|let's (?:go to|see|say|start|look))\b/i;
+const INTERRUPTION = /^(?:hang on|hold on|bear with me|(?:one|just a) sec(?:ond)?)\b/i;
+
+export function isInterruption(text: string): boolean {
+  return INTERRUPTION.test(text);
+}
 
 export function isSmallTalk(text: string): boolean {
   return SMALL_TALK.test(text) || SELF_INTRODUCTION.test(text) || PREVIEW.test(text);

@@ -13,7 +13,11 @@ const PARAPHRASES: [questionWords: string, answerWords: string, answerPhrases?: 
     'ceiling finance financial',
     /\bgo (?:up to|above|over|beyond|as high)\b|\bprice range\b|\b(?:figure|price)\b.{0,20} in mind\b|\bat a push\b/,
   ],
-  ['price cost fee charge rate', 'pay quote', /[$£€]\d|\b(?:dollars?|pounds|euros?|sold for|sells for)\b/],
+  [
+    'price cost fee charge rate quote',
+    'pay quote',
+    /[$£€]\d|\b(?:dollars?|pounds|euros?|sold for|sells for)\b/,
+  ],
   ['deposit', 'upfront', /\b(?:put(?:ting)? down|down payment)\b/],
   ['mortgage loan bank lender financing', 'mortgage loan bank lender preapproved', /\bin principle\b/],
   ['revenue sales turnover income', 'revenue sales turnover takings earnings'],
@@ -27,7 +31,7 @@ const PARAPHRASES: [questionWords: string, answerWords: string, answerPhrases?: 
   [
     'viewing visit appointment',
     'viewing visit appointment tour',
-    /\b(?:(?:could|can) you see it|show you (?:a?round|it)|come and see)\b/,
+    /\b(?:(?:could|can) you see it|second look|show you (?:a?round|it)|come and see)\b/,
   ],
   ['child kid family', 'son daughter baby twins toddler teenager'],
   ['pet', 'puppy kitten rabbit'],

@@ -3,6 +3,7 @@ import {
   endsSentence,
   joinWrappedLines,
   type Marker,
+  maskDoubtfulText,
   type ResolvedItem,
   splitSentences,
   stripMarkdown,
@@ -51,9 +52,10 @@ function getItemText(item: ResolvedItem, segments: readonly TranscriptSegment[])
 /** In the order of the recording, followed by the body. */
 export function createNotePassages(
   { body, markers }: { body: string; markers: readonly Pick<Marker, 'atMs' | 'text'>[] },
-  segments: readonly TranscriptSegment[] = [],
+  transcript: readonly TranscriptSegment[] = [],
   outputs: readonly Pick<AiOutputDraft, 'kind' | 'items'>[] = [],
 ): Passage[] {
+  const segments = transcript.map(maskDoubtfulText);
   const speakerBySegmentId = new Map<string | undefined, string>(
     segments.map(({ id, speaker }) => [id, speaker]),
   );

@@ -75,9 +75,13 @@ function quoteHits(hits: readonly Hit[], bestHit: Hit, query: Query): AnswerLine
   const isFactFound = !query.isAboutSpeech && query.valuePattern?.test(bestHit.passage.text);
   const minScore = bestHit.score * (isFactFound ? MIN_RELATIVE_VALUE_SCORE : MIN_RELATIVE_SCORE);
   const quotedPassages = new Set<Passage>();
+  // A summary line repeats the speech that it quotes.
+  const isQuoted = (passage: Passage) =>
+    quotedPassages.has(passage) ||
+    (passage.kind === 'summary' && [...quotedPassages].some(({ text }) => passage.text.includes(text)));
   return hits.flatMap((hit) => {
     const passages = [hit.passage, ...hit.completion];
-    if (hit.score < minScore || passages.some((passage) => quotedPassages.has(passage))) return [];
+    if (hit.score < minScore || passages.some(isQuoted)) return [];
     for (const passage of passages) quotedPassages.add(passage);
     return quoteHit(hit, query);
   });

@@ -1,11 +1,6 @@
 import { splitStems } from '@cuemark/domain';
 import { CONVERSATION_WORDS } from '../../analysis/text/lexicon';
 
-export function containsStems(text: string, stems: readonly string[]): boolean {
-  const textStems = stems.length > 0 ? splitStems(text) : [];
-  return stems.every((stem) => [stem, ...getSynonyms(stem)].some((variant) => textStems.includes(variant)));
-}
-
 /** Words that frame a question and are not expected in its answer. */
 export const FRAMING_STEMS: ReadonlySet<string> = new Set(
   splitStems(`according advise ask comment conversation describe desire detail discuss discussion explain feel find
@@ -17,7 +12,7 @@ export const FRAMING_STEMS: ReadonlySet<string> = new Set(
 /** Words that improve a match but that an answer can do without. */
 export const OPTIONAL_STEMS: ReadonlySet<string> = new Set(
   splitStems(`${[...CONVERSATION_WORDS].join(' ')} activity amount approach cause client current customer
-  date define definition document exercise expect latest list method number old option pick plan policy prefer process
+  date define definition document exercise expect latest list max maximum method minimum number old option pick plan policy prefer process
   project rate recent remain situation status step true`),
 );
 
