@@ -6,7 +6,7 @@ import {
   isBudgetOrdered,
   mergeFieldValues,
 } from '@cuemark/domain';
-import type { LocalDatabase } from '../storage';
+import type { LocalDatabase, WriteTransaction } from '../storage';
 import { getChangedValues } from '../utils/getChangedValues';
 import type { Workspace } from '../workspaces';
 
@@ -28,17 +28,21 @@ export async function addClient(
   return client.id;
 }
 
-/** `initialClient` is the record as it was when the form opened. */
+/**
+ * `initialClient` is the record as it was when the form opened. `stageLateEdit` receives the edited record of an
+ * organisation's client that has left the device since.
+ */
 export function updateClient(
   database: LocalDatabase,
   initialClient: Client,
   { customFields, ...values }: ClientFormValues,
+  stageLateEdit?: (transaction: WriteTransaction, editedClient: Client) => void,
 ): Promise<void> {
   return database.runTransaction((transaction) => {
     const storedClient = database.getTable('clients').get(initialClient.id) ?? initialClient;
     const changes = getChangedValues(initialClient, values);
     const { budgetMin, budgetMax } = values;
-    transaction.update('clients', initialClient.id, {
+    const fields = {
       ...changes,
       // Sync can have changed the other bound while the form was open.
       ...(!isBudgetOrdered({ ...storedClient, ...changes }) && { budgetMin, budgetMax }),
@@ -46,7 +50,10 @@ export function updateClient(
         storedClient.customFields,
         getChangedValues(initialClient.customFields, customFields),
       ),
-    });
+    };
+    if (stageLateEdit && initialClient.orgId !== null && !database.getTable('clients').get(initialClient.id))
+      stageLateEdit(transaction, { ...initialClient, ...fields });
+    else transaction.update('clients', initialClient.id, fields);
   });
 }
 

@@ -47,6 +47,23 @@ export function stageFollowUp(
   draft: FollowUpDraft,
   now: number,
 ): void {
+  assertFollowUpNotInFuture(draft, now);
+  const createFollowUp = (replacedDate: FollowUp['replacedDate']) =>
+    transaction.create('followUps', {
+      ...createWorkspaceRecord(draft.id, workspace, now),
+      ...draft,
+      authorId: workspace.userId,
+      replacedDate,
+      // An organisation's follow-up must not reveal a private note.
+      noteId:
+        draft.noteId && database.getTable('notes').get(draft.noteId)?.orgId === workspace.orgId
+          ? draft.noteId
+          : null,
+    });
+  // The client changed hands while the form was open. The server accepts the follow-up as late.
+  if (workspace.orgId !== null && !database.getTable('clients').get(draft.clientId))
+    return createFollowUp(null);
+
   const client = getStoredClient(database, draft.clientId);
   if (!canAddFollowUp(workspace, client)) {
     throw createCommonError(
@@ -54,24 +71,13 @@ export function stageFollowUp(
       `${workspace.userId} cannot add a follow-up to ${client.id}`,
     );
   }
-  assertFollowUpNotInFuture(draft, now);
   const activity = getClientActivity(client, database.getTable('followUps').findBy('clientId', client.id));
   const nextFollowUpAt = getNextFollowUpDate(
     { ...client, ...activity },
     { ...draft, createdAt: now },
     workspace.timeZone,
   );
-  transaction.create('followUps', {
-    ...createWorkspaceRecord(draft.id, workspace, now),
-    ...draft,
-    authorId: workspace.userId,
-    replacedDate: nextFollowUpAt === client.nextFollowUpAt ? null : client.nextFollowUpAt,
-    // An organisation's follow-up must not reveal a private note.
-    noteId:
-      draft.noteId && database.getTable('notes').get(draft.noteId)?.orgId === client.orgId
-        ? draft.noteId
-        : null,
-  });
+  createFollowUp(nextFollowUpAt === client.nextFollowUpAt ? null : client.nextFollowUpAt);
   if (canEditRecord(workspace, client)) transaction.update('clients', client.id, { nextFollowUpAt });
 }
 

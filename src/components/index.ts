@@ -19,6 +19,7 @@ export { ChipGroup } from './ChipGroup';
 export { ClientBadges } from './ClientBadges';
 export { ClientPickerSheet } from './ClientPickerSheet';
 export { ClientRow } from './ClientRow';
+export * from './Comments';
 export { type ConfirmOptions, DISCARD_CONFIRMATION, useConfirm, useDiscardGuard } from './ConfirmDialog';
 export { ConflictBanner } from './ConflictBanner';
 export { CURRENCY_OPTIONS } from './currencyOptions';

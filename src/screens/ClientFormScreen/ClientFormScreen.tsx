@@ -25,6 +25,7 @@ import { useFormSnapshot } from '../../hooks/useFormSnapshot';
 import { useIsAtClaimLimit } from '../../hooks/useIsAtClaimLimit';
 import { useServices } from '../../hooks/useServices';
 import { readKnownAreas } from '../../products/readKnownAreas';
+import { stageEditAsComment } from '../../sync';
 import type { ScreenProps } from '../../types';
 
 const EMAIL_INPUT_PROPS = {
@@ -55,7 +56,12 @@ export function ClientFormScreen({ route, navigation }: ScreenProps<'ClientForm'
 
   async function saveClient(values: ClientFormValues) {
     if (!client) return addClient(database, workspace, values, dependencies.clock.now(), noteId);
-    await updateClient(database, client, values);
+    await updateClient(database, client, values, (transaction, editedClient) =>
+      stageEditAsComment(database, transaction, {
+        base: client,
+        record: { ...editedClient, updatedAt: dependencies.clock.now() },
+      }),
+    );
     return client.id;
   }
 

@@ -1,7 +1,14 @@
 import { getNoteTitle } from '@cuemark/domain';
 import Newspaper from 'lucide-react-native/icons/newspaper';
 import { useState } from 'react';
-import { AnalysisGuard, AttachmentList, ProcessingPanel, ScrollContainer, Text } from '../../components';
+import {
+  AnalysisGuard,
+  AttachmentList,
+  NoteComments,
+  ProcessingPanel,
+  ScrollContainer,
+  Text,
+} from '../../components';
 import { useServices } from '../../hooks/useServices';
 import { FoldedDetails } from './FoldedDetails';
 import { MarkerGroup } from './MarkerGroup';
@@ -35,6 +42,7 @@ export function OverviewTab(tabProps: TabProps) {
       ) : (
         brief
       )}
+      <NoteComments note={note} />
       <NoteBody note={note} isEditable={isEditable} />
       <MarkerGroup analysis={analysis} />
       {isBodyFirst && processingPanel}

@@ -6,6 +6,7 @@ import Gavel from 'lucide-react-native/icons/gavel';
 import Highlighter from 'lucide-react-native/icons/highlighter';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import ListOrdered from 'lucide-react-native/icons/list-ordered';
+import MessageSquare from 'lucide-react-native/icons/message-square';
 import Pencil from 'lucide-react-native/icons/pencil';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import { useState } from 'react';
@@ -39,6 +40,7 @@ const LINE_KINDS = [
 
 interface SegmentActionSheetProps extends EditorProps, TargetSheetProps<TranscriptSegment> {
   onCorrect: (segment: TranscriptSegment) => void;
+  onComment: (atMs: number) => void;
 }
 
 function ActionTiles({ actions, onClose }: { actions: readonly Required<Action>[]; onClose: () => void }) {
@@ -71,6 +73,7 @@ export function SegmentActionSheet({
   editor,
   target,
   onCorrect,
+  onComment,
   ...sheetProps
 }: SegmentActionSheetProps) {
   const styles = useStyles();
@@ -87,6 +90,7 @@ export function SegmentActionSheet({
   const actions = [
     editor && { label: 'Correct', icon: Pencil, onPress: () => onCorrect(segment) },
     { label: 'Copy', icon: Copy, onPress: copyText },
+    note.orgId ? { label: 'Comment', icon: MessageSquare, onPress: () => onComment(segment.startMs) } : null,
     editor && {
       label: isHighlighted(note.markers, segment) ? 'Remove highlight' : 'Highlight',
       icon: Highlighter,

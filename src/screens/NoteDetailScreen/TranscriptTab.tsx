@@ -1,5 +1,6 @@
 import type { TranscriptSegment } from '@cuemark/domain';
 import { useCallback } from 'react';
+import { NoteCommentSheet } from '../../components';
 import { useServices } from '../../hooks/useServices';
 import { SegmentActionSheet } from './SegmentActionSheet';
 import { SegmentSheet } from './SegmentSheet';
@@ -13,6 +14,7 @@ export function TranscriptTab({ analysis, editor }: EditorProps) {
   const { open: openActions, ...actionSheet } = useSheetTarget<TranscriptSegment>();
   const segmentSheet = useSheetTarget<TranscriptSegment>();
   const speakerSheet = useSheetTarget<string>();
+  const commentSheet = useSheetTarget<number>();
   const holdSegment = useCallback(
     (segment: TranscriptSegment) => {
       ui.triggerHaptic('impact');
@@ -34,10 +36,19 @@ export function TranscriptTab({ analysis, editor }: EditorProps) {
           analysis={analysis}
           editor={editor}
           onCorrect={segmentSheet.open}
+          onComment={commentSheet.open}
         />
       )}
       {segmentSheet.props && (
         <SegmentSheet key={`segment-${segmentSheet.key}`} {...segmentSheet.props} analysis={analysis} />
+      )}
+      {commentSheet.props && (
+        <NoteCommentSheet
+          note={analysis.note}
+          atMs={commentSheet.props.target}
+          visible={commentSheet.props.visible}
+          onClose={commentSheet.props.onClose}
+        />
       )}
       {speakerSheet.props && (
         <SpeakerSheet key={`speaker-${speakerSheet.key}`} {...speakerSheet.props} analysis={analysis} />
