@@ -1,6 +1,6 @@
 import { COLLECTION_NAMES, createCommonError, MINUTE_MS } from '@cuemark/domain';
 import { getMediaPath } from '../../../src/storage';
-import { SYNC_NOTICES } from '../../../src/sync';
+import { describeChange, SYNC_NOTICES } from '../../../src/sync';
 import { MemorySyncServer } from '../../support/MemorySyncServer';
 import { createSampleRecord, SAMPLE_AUDIO, type SampleCollection } from '../../support/sampleRecords';
 import { SyncDevice } from '../../support/SyncDevice';
@@ -111,6 +111,16 @@ test('evicts a reassigned client, and still delivers a follow-up written offline
   expect([getIds('clients'), getIds('clientComments'), device.getQueue()]).toEqual([[], [], []]);
   expect(getIds('followUps')).not.toContain('own');
   expect(server.dataByPath.has('organizations/acme/followUps/offline')).toBe(true);
+});
+
+test('keeps the whole text of a refused follow-up readable', async () => {
+  const summary = 'She wants a second viewing. '.repeat(20);
+  server.callables.saveOrganizationFollowUps = ({ records: [{ id }] }) => ({
+    results: [{ id, outcome: 'refused', code: 'not_found', userMessage: 'Gone' }],
+  });
+  await device.createRecord('followUps', { orgId: 'acme', clientId: 'deleted', summary });
+  await runSync();
+  expect(device.getQueue().map((entry) => describeChange(device.database, entry).text)).toEqual([summary]);
 });
 
 test('turns unsynced edits of a reassigned client into a comment, and keeps no copy', async () => {
