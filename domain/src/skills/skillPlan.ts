@@ -53,7 +53,7 @@ const PROSE_REQUEST = createProductPattern(
   'post|article|essay|poem|story|tweet|proposal|pitch|advert|script|agenda|plan|description',
 );
 const WRITING_REQUEST = createInstructionPattern(
-  String.raw`draft|compose|(?:write(?: me)?|(?:turn|convert|make)(?: \w+){1,3} into) an?(?! (?:\w+ )?(?:list|table|summary))`,
+  String.raw`draft|compose|(?:write(?: me)?|(?:turn|convert|make)(?: \w+){1,3} into) an?(?! (?:\w+ )?(?:\w*list|table|summary)\b)`,
 );
 const REASONING_REQUEST = createInstructionPattern(
   'translate|rewrite|rephrase|paraphrase|simplify|explain|suggest|recommend|advise|brainstorm|evaluate|assess|critique|compare|analy[sz]e|calculate|(?:rate|score|coach) (?:the|my|me|each|how)',

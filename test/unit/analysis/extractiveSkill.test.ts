@@ -81,6 +81,8 @@ it.each([
   ['Draft a follow-up e-mail in French', 'unsupported'],
   ['Write a complaint letter to the council', 'unsupported'],
   ['Turn this into a blog post', 'unsupported'],
+  ['Turn this visit into a punchy listing', 'unsupported'],
+  ['Turn the decisions into a table', 'report'],
   ['List the objections and suggest replies', 'unsupported'],
   ['Translate the decisions', 'unsupported'],
   ['List what was said about the draft', 'report'],

@@ -96,7 +96,7 @@ it.each([
   ['Gotta renew my passport.', 'Renew my passport.', 'Ana'],
   ["Aisha said she'd handle the badges.", "Aisha said she'd handle the badges.", 'Aisha'],
   ['I can get a valuation. | Please do.', 'Get a valuation.', 'Ana'],
-  ["Have you asked Marcus about it? | I'll ping him after lunch.", 'Ping Marcus after lunch.', 'Ben'],
+  ["Marcus says the plumber is late. | I'll ping him after lunch.", 'Ping him after lunch.', 'Ben'],
   ["Maria, is the plumber late? | I'll email him today.", 'Email him today.', 'Ben'],
   ["I'll review the draft by tomorrow. Sorry, by Monday.", 'Review the draft by Monday.', 'Ana'],
   [

@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '@cuemark/domain';
 import { toItem, type ChapterFinding } from '../findings';
 import { formatTitle } from '../text/formatting';
-import { countSharedStems, extractStems } from '../text/words';
+import { extractStems } from '../text/words';
 import { findAnnouncedSubject } from './announcements';
 import { DEFERRAL } from './cues';
 import { extractBoundaryFeatures, getTalkShare, predictProbability } from './features';
@@ -24,8 +24,6 @@ const MIN_CHAPTER_SHARE = 0.025;
 const MAX_MIN_CHAPTER_MS = 4 * MINUTE_MS;
 const MAX_CHAPTER_MS = 20 * MINUTE_MS;
 const KEY_POINT_COUNT = 6;
-const OUTCOME_WEIGHT = 0.6;
-const TITLE_MATCH_WEIGHT = 1.5;
 
 /** A lecturer's announcement starts a topic, whereas a free discussion often does not follow one. */
 function scoreAnnouncement(sentences: RankedSentence[], sentence: RankedSentence): number {
@@ -96,20 +94,14 @@ export function extractChapters(
       (candidate) => candidate && !excludedSubjects.has(getSubjectKey(candidate)),
     );
     if (subject) excludedSubjects.add(getSubjectKey(subject));
-    const titleStems = extractStems(subject ?? '');
-    const getScore = (sentence: RankedSentence) =>
-      sentence.salience *
-      (countSharedStems(titleStems, sentence.stems) > 0 ? TITLE_MATCH_WEIGHT : 1) *
-      (outcomeSentences.has(sentence) ? OUTCOME_WEIGHT : 1);
     const candidates = passage.filter(isKeyStatement);
-    const summary = createQuoter(sentences)(selectSentences(candidates, 2, getScore))
+    const summary = createQuoter(sentences)(selectSentences(candidates, 2))
       .map(({ text }) => text)
       .join(' ');
     const keySentences = selectSentences(
       candidates.filter((sentence) => !outcomeSentences.has(sentence)),
       KEY_POINT_COUNT,
-      getScore,
-    ).sort((left, right) => getScore(right) - getScore(left));
+    ).sort((left, right) => right.salience - left.salience);
     return {
       ...toItem(first),
       text: subject ? formatTitle(subject) : `Part ${index + 1}`,

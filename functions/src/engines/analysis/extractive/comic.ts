@@ -38,7 +38,6 @@ export function extractComicPanels(sentences: RankedSentence[], input: AnalysisI
     .filter(isReadable)
     .filter(fitsBubble);
 
-  const partLength = Math.ceil(statements.length / 3);
   const keyMoments = new Set([
     ...openings,
     ...selectSentences(
@@ -48,14 +47,8 @@ export function extractComicPanels(sentences: RankedSentence[], input: AnalysisI
     ...selectSentences(decisionSentences, 2),
     ...selectSentences(todoSentences, 1),
   ]);
-  const partLeaders = [0, 1, 2].flatMap((part) =>
-    selectSentences(statements.slice(part * partLength, (part + 1) * partLength), 1),
-  );
   const scoreMoment = (sentence: RankedSentence) =>
-    sentence.salience +
-    (keyMoments.has(sentence) ? 8 : 0) +
-    (partLeaders.includes(sentence) ? 2 : 0) +
-    (isQuotable(sentence) ? 2 : 0);
+    sentence.salience + (keyMoments.has(sentence) ? 8 : 0) + (isQuotable(sentence) ? 2 : 0);
   let moments = selectSentences([...keyMoments, ...statements], MAX_COMIC_PANEL_COUNT, scoreMoment);
   if (moments.length < MIN_COMIC_PANEL_COUNT) {
     moments = selectSentences(validSentences.filter(isReadable), MIN_COMIC_PANEL_COUNT, scoreMoment);

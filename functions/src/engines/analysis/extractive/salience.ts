@@ -3,7 +3,6 @@ import type { AnalysisInput } from '../analyzer';
 import { isGarbled, MIN_CLARITY, needsContext } from '../text/clarity';
 import { buildSentences, type Sentence } from '../text/sentences';
 import { isInterruption, isSmallTalk } from '../text/smallTalk';
-import { hasTag } from '../text/tokens';
 import { countSharedStems, extractStems, computeStemSimilarity } from '../text/words';
 import { isTransition } from './announcements';
 import { HEDGE, NEED, TIMING } from './cues';
@@ -84,15 +83,12 @@ export function rankSentences({
   const clarityExponent = sentences.length > SHORT_TRANSCRIPT_SENTENCE_COUNT ? 3 : 2;
   const mentionedNouns = new Set<string>();
   const rankedSentences = sentences.map((sentence): RankedSentence => {
-    const { text, tokens, clarity, index } = sentence;
+    const { text, clarity, index } = sentence;
     const centrality = (weights[index] ?? 0) / maxWeight;
-    const hasNumber = tokens.some(
-      (token) => hasTag(token, 'Cardinal', 'Money', 'Month') && token.word !== 'one',
-    );
     const emphasis =
       1 +
       (EMPHASIS.test(text) ? 0.3 : 0) +
-      (hasNumber ? 0.3 : 0) +
+      (hasFigure(sentence) ? 0.3 : 0) +
       (NEED.test(text) ? 0.2 : 0) -
       (HEDGE.test(text) ? 0.4 : 0);
     const isWithdrawn = withdrawnSentences.has(sentence);

@@ -8,7 +8,7 @@ import { isInterruption, isSmallTalk } from '../text/smallTalk';
 import { getInfinitive, hasTag } from '../text/tokens';
 import { countSharedStems, extractStems, removeDuplicates } from '../text/words';
 import { isReasonForCall, isTransition } from './announcements';
-import { addAntecedent, resolvePersonalObject } from './antecedents';
+import { addAntecedent } from './antecedents';
 import { parseCommitments, startsWithTaskVerb, type Commitment } from './commitments';
 import { DEFERRAL, HEDGE } from './cues';
 import { extractStatementFeatures, predictProbability } from './features';
@@ -252,7 +252,7 @@ export function extractTodos(
       const isTask = isEvident || probability >= MIN_PROBABILITY;
       suggestion = isTask || hasPronounObject || agent === 'speaker' ? undefined : todo;
       if (!isTask) continue;
-      if (!hasPronounObject) todos.push(resolvePersonalObject(todo, sentences));
+      if (!hasPronounObject) todos.push(todo);
       else if (text.indexOf(clause) > 20) todos.push({ ...todo, text });
       else todos.push(...addAntecedent(todo, sentences, todos));
     }

@@ -1,6 +1,6 @@
 import { mergeSegmentIds, toItem, type Ranked, type Viewpoint } from '../findings';
 import { getNeighbors } from '../text/sentences';
-import { CONCERN, NEED, OPINION } from './cues';
+import { CONCERN } from './cues';
 import { quotePassage } from './passages';
 import { isAgreement } from './replies';
 import { isKeyStatement, isQuotable, selectSentences, type RankedSentence } from './salience';
@@ -30,19 +30,13 @@ export function extractViewpoints(
     const statements = ownSentences.filter(
       (sentence) => isKeyStatement(sentence) && !isAgreement(sentence) && !todoSentences.has(sentence),
     );
-    const selectViewpoints = (stance: Viewpoint['stance'], candidates: RankedSentence[]) => {
-      const opinions = new Set(candidates.filter(({ text }) => OPINION.test(text) || NEED.test(text)));
-      return selectSentences(
-        candidates,
-        ITEMS_PER_STANCE,
-        (sentence) => sentence.salience * (opinions.has(sentence) ? 2 : 1),
-      ).map((sentence) => ({
+    const selectViewpoints = (stance: Viewpoint['stance'], candidates: RankedSentence[]) =>
+      selectSentences(candidates, ITEMS_PER_STANCE).map((sentence) => ({
         ...toItem(stance === 'agreement' ? sentence : quotePassage(sentences, sentence)),
         speaker,
         stance,
         importance: sentence.salience,
       }));
-    };
     return [
       ...selectViewpoints(
         'position',

@@ -14,8 +14,6 @@ const RESTART = /(?<![\p{L}\d'-])([A-Za-z]?[a-z])-? (?=(?:\S+ )?(\p{L}+))/gu;
 
 const REPLACEMENTS: [RegExp, string][] = [
   [/(?<![\p{L}.-])i(?=[ ']|$)/gu, 'I'],
-  // A restarted acronym: "P PDF".
-  [/(?<=^| )([B-HJ-Z]) (?=\1[A-Z]+\b)/g, ''],
   [/(?<![\w-])(to)-(?=morrow|day|night)/gi, '$1'],
   [/\b(g)onna\b/gi, '$1oing to'],
   [/\b(w)anna\b/gi, '$1ant to'],
@@ -45,13 +43,7 @@ const REPLACEMENTS: [RegExp, string][] = [
     /\b(?:I|we|they|(?:it|that|there)'s|(?:I|we|you|they)'(?:m|re|ve|ll))(?: just)?,? (?=(?:I|we|they|it's|that's|there's)\b)/gi,
     '',
   ],
-  [/(?<=\w)(?<!\b(?:change|matter|kind|type|sort)) of course\b/g, ''],
-  [/\b(on|in|for|with|to|of) (?:an?|the) (?=\1 )/g, ''],
   [/\b(?:an?|the),? (?=(?:an?|the|our|your|this) )/g, ''],
-  [
-    /(?<=\b(?:need|want|have|use|is|for|with) )a(?= (?!one|once|eu|and|also|after|instead)[aeio]\w{4})/g,
-    'an',
-  ],
 ];
 
 const LEAD_IN =

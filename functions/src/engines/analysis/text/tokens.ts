@@ -81,17 +81,6 @@ function isPhraseToken(token: Token): boolean {
   );
 }
 
-/** The tagger reads some verbs as nouns: "to reset my password", "they all book appointments". */
-function isInVerbPosition(tokens: Token[], index: number): boolean {
-  const context = `${tokens[index - 2]?.word} ${tokens[index - 1]?.word}`;
-  return (
-    /\b(?:i|we|they)(?: all| both)?$/.test(context) ||
-    (context.endsWith(' to') &&
-      tokens[index]?.separator === ' ' &&
-      /^(?:an?|the|my|our|your)$/.test(tokens[index + 1]?.word ?? ''))
-  );
-}
-
 /** Runs of adjectives and nouns that end in a noun. Names of people, dates and amounts are excluded. */
 export function extractNounPhrases(tokens: Token[]): NounPhrase[] {
   const phrases: NounPhrase[] = [];
@@ -117,11 +106,8 @@ export function extractNounPhrases(tokens: Token[]): NounPhrase[] {
       isRole: isRoleNoun(phraseTokens.at(-1)),
     });
   };
-  for (const [index, token] of tokens.entries()) {
-    const isIncluded =
-      (isPhraseToken(token) && !isInVerbPosition(tokens, index)) ||
-      token.separator === '-' ||
-      run.at(-1)?.separator === '-';
+  for (const token of tokens) {
+    const isIncluded = isPhraseToken(token) || token.separator === '-' || run.at(-1)?.separator === '-';
     if (isIncluded) run.push(token);
     if (!isIncluded || /[^\s-]/.test(token.separator)) closeRun();
     if (run.length === 0 && !hasTag(token, 'Adjective')) precedingToken = token;

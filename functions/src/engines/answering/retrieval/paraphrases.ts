@@ -6,7 +6,7 @@ export interface Paraphrases {
   phrasePattern: RegExp | null;
 }
 
-/** The words of a question, and what people say instead. Unlike synonyms, these apply in one direction and never to filters. */
+/** The words of a question, and what people say instead. Unlike synonyms, these apply in one direction. */
 const PARAPHRASES: [questionWords: string, answerWords: string, answerPhrases?: RegExp][] = [
   [
     'budget afford spend',

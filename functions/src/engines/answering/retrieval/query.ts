@@ -33,7 +33,6 @@ export interface Query {
 }
 
 const MAX_TERM_COUNT = 24;
-const MIN_DERIVED_STEM_LENGTH = 8;
 const OPTIONAL_TERM_WEIGHT = 0.4;
 const SETTING_TERM_WEIGHT = 0.5;
 
@@ -46,14 +45,9 @@ const PREDICATE_PATTERN =
 
 function findVariants(stem: string): Pick<QueryTerm, 'weightByVariant' | 'phrasePattern'> {
   const { relatedStems, phrasePattern } = getParaphrases(stem);
-  // A second pass relates derived words: "intentionality" stems to "intention", and that to "intent".
-  const synonyms = [
-    ...getSynonyms(stem),
-    ...(stem.length >= MIN_DERIVED_STEM_LENGTH ? splitStems(stem) : []),
-  ];
   const weightByVariant = new Map([
     ...relatedStems.map((variant) => [variant, PARAPHRASE_WEIGHT] as const),
-    ...synonyms.map((variant) => [variant, SYNONYM_WEIGHT] as const),
+    ...getSynonyms(stem).map((variant) => [variant, SYNONYM_WEIGHT] as const),
     [stem, 1],
   ]);
   return { weightByVariant, phrasePattern };

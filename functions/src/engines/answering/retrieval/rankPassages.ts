@@ -30,7 +30,6 @@ const LENGTH_NORMALIZATION = 0.25;
 const RARITY_EXPONENT = 1.5;
 /** Speech with fewer stems, such as an echo of one word, ranks lower in proportion. */
 const MIN_STATEMENT_STEM_COUNT = 3;
-const PHRASE_WEIGHT = 0.5;
 /** A term in the heading counts for every passage as much as one occurrence in it. */
 const HEADING_SCORE = 3;
 const HEADING_TERM_WEIGHT = 0.5;
@@ -39,8 +38,6 @@ const VALUE_FACTOR = 1.3;
 const DECISION_FACTOR = 1.2;
 /** The speaker's own words rank above an AI output that restates them. */
 const OUTPUT_FACTOR = 0.8;
-const DECISION_CUE_PATTERN =
-  /\b(?:let's|we(?:'ll| will|'re (?:not )?go(?:ing|nna))|decided|agreed|go (?:with|for)|stick (?:with|to))\b(?! (?:to )?(?:start|begin|move on|talk|discuss|look|see))/i;
 const REPLY_SEARCH_LENGTH = 5;
 
 function findNamedSpeakers({ rows }: Candidate, { question, subjects }: Query): string[] {
@@ -57,7 +54,7 @@ function getPassageFactor(
   completion: readonly Passage[],
   { valuePattern, isAboutDecision }: Query,
 ): number {
-  const { kind, text } = passage;
+  const { kind } = passage;
   const valueFactor = [passage, ...completion].some((part) => valuePattern?.test(part.text))
     ? VALUE_FACTOR
     : 1;
@@ -66,23 +63,16 @@ function getPassageFactor(
   if (kind !== 'speech') return OUTPUT_FACTOR;
   const lengthFactor =
     completion.length > 0 ? 1 : Math.min(1, new Set(stems).size / MIN_STATEMENT_STEM_COUNT);
-  return (
-    valueFactor * lengthFactor * (isAboutDecision && DECISION_CUE_PATTERN.test(text) ? DECISION_FACTOR : 1)
-  );
+  return valueFactor * lengthFactor;
 }
 
 function scoreTerms(terms: readonly SourceTerm[], stems: readonly string[], rowIndex: number): number {
   const lengthFactor = 1 - LENGTH_NORMALIZATION + (LENGTH_NORMALIZATION * stems.length) / AVERAGE_STEM_COUNT;
-  return sumBy(terms, (term, termIndex) => {
-    const nextStem = terms[termIndex + 1]?.stem;
-    const startsPhrase =
-      nextStem !== undefined &&
-      stems.some((stem, stemIndex) => stem === term.stem && stems[stemIndex + 1] === nextStem);
+  return sumBy(terms, (term) => {
     const score =
       saturateFrequency(term.frequencies[rowIndex] ?? 0, lengthFactor) +
       saturateFrequency(term.localFrequencies[rowIndex] ?? 0) +
-      saturateFrequency(term.nearbyFrequencies[rowIndex] ?? 0) +
-      (startsPhrase ? PHRASE_WEIGHT : 0);
+      saturateFrequency(term.nearbyFrequencies[rowIndex] ?? 0);
     return (
       term.weight ** RARITY_EXPONENT *
       (term.isInHeading ? HEADING_SCORE + HEADING_TERM_WEIGHT * score : score)

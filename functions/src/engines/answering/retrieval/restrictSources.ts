@@ -106,26 +106,18 @@ export function restrictSources(knowledge: Knowledge, typedQuestion: string) {
     );
 
   function restrictSource(source: Source): Source {
-    const readPassages = async () =>
-      groups
-        .reduce(
-          (passages, group) => {
-            const variants = group.map((subject) =>
-              restrictPassages(passages, source.heading, subject, isInFocus),
-            );
-            const isKept = (sentence: string, index: number) =>
-              variants.some((variant) => variant[index]?.text.includes(sentence));
-            return passages.map((passage, index) => ({
-              ...passage,
-              text: passage.text
-                .split('\n')
-                .filter((sentence) => isKept(sentence, index))
-                .join('\n'),
-            }));
-          },
-          await source.readPassages(),
-        )
-        .filter(({ text }) => text !== '');
+    async function readPassages(): Promise<Passage[]> {
+      const passages = await source.readPassages();
+      const variantsByGroup = groups.map((group) =>
+        group.map((subject) => restrictPassages(passages, source.heading, subject, isInFocus)),
+      );
+      return passages.flatMap((passage, index) => {
+        const isKept = (sentence: string) =>
+          variantsByGroup.every((variants) => variants.some((kept) => kept[index]?.text.includes(sentence)));
+        const text = passage.text.split('\n').filter(isKept).join('\n');
+        return text ? { ...passage, text } : [];
+      });
+    }
     return { ...source, readPassages };
   }
   const sources = (meetingSources ?? knowledge.sources).filter((source) =>
