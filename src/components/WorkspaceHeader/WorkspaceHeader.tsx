@@ -6,6 +6,7 @@ import { useServices } from '../../hooks/useServices';
 import { useWorkspace } from '../../hooks/useWorkspace';
 import { capitalize } from '../../utils/capitalize';
 import { ActionSheet } from '../ActionSheet';
+import { UnreadComments } from '../Comments';
 import { Header } from '../Header';
 import type { IconButtonProps } from '../IconButton';
 import { useWorkspaceOptions } from '../useWorkspaceOptions';
@@ -17,7 +18,7 @@ interface WorkspaceHeaderProps {
   actions: readonly IconButtonProps[];
 }
 
-/** The header of a tab that lists records. For a member of an organisation it also switches the workspace. */
+/** The header of a tab that lists records. For a member of an organisation it also switches the workspace and announces comments. */
 export function WorkspaceHeader({ noun, recordCount, actions }: WorkspaceHeaderProps) {
   const { account, sync } = useServices();
   const workspace = useWorkspace();
@@ -44,6 +45,7 @@ export function WorkspaceHeader({ noun, recordCount, actions }: WorkspaceHeaderP
         }
         actions={actions}
       />
+      <UnreadComments />
       <ActionSheet
         visible={isSheetVisible}
         title="Switch workspace"
