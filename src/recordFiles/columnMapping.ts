@@ -1,4 +1,4 @@
-import { type FieldDef, foldText } from '@cuemark/domain';
+import { emailInputSchema, type FieldDef, foldText, phoneInputSchema } from '@cuemark/domain';
 import { canEditWorkspaceSettings, createFieldDef } from '../clients';
 import {
   createHeadingMatcher,
@@ -19,6 +19,7 @@ export const NEW_FIELD_TYPES = new Map<string | null, 'text' | 'number' | 'date'
   ['new:number', 'number'],
   ['new:date', 'date'],
 ]);
+export const CONTACT_SCHEMAS = { phone: phoneInputSchema, email: emailInputSchema };
 const NAME_KEYS = ['name', 'firstName', 'lastName', 'address'];
 const HONORIFIC_PATTERN = /^(?:mrs?|ms|mx|miss|dr|prof)\.?$/i;
 
@@ -38,6 +39,12 @@ export interface MappedColumn {
 function checkMatch(match: HeadingMatch | undefined, examples: string[], fields: readonly RecordField[]) {
   if (!match || examples.length === 0) return undefined;
   const { key } = match.field;
+  // "Contact" can head a name, a phone number or an e-mail address.
+  const isContactColumn = ({ type }: RecordField) =>
+    (type === 'phone' || type === 'email') &&
+    examples.every((cell) => CONTACT_SCHEMAS[type].safeParse(cell).success);
+  const contactField = key === 'name' && match.rank > 0 && fields.find(isContactColumn);
+  if (contactField) return { field: contactField, rank: match.rank };
   // Outlook's "Title" is Mr or Ms; Salesforce's is the job.
   if (key === 'jobTitle' && examples.some((cell) => HONORIFIC_PATTERN.test(cell))) return undefined;
   const isMeasure = (cell: string) =>
@@ -55,8 +62,11 @@ export function inferColumnMapping({ headings, examples }: Sheet, target: Record
   const matches = headings.map((heading, index) =>
     checkMatch(matchHeading(heading), examples[index] ?? [], target.fields),
   );
+  const hasFirstName = matches.some((match) => match?.field.key === 'firstName');
   return matches.map((match, index) => {
     if (!match) return NOTES_KEY;
+    // Beside the parts of a name, "Customer" or "Contact person" is something else.
+    if (hasFirstName && match.field.key === 'name' && !/name/i.test(headings[index] ?? '')) return NOTES_KEY;
     const hasBetterColumn = matches.some(
       (other, otherIndex) =>
         other?.field === match.field && (other.rank - match.rank || otherIndex - index) < 0,

@@ -65,6 +65,9 @@ export function createHeadingMatcher({ scope, fields, workspace }: RecordTarget)
   return (fullHeading: string): HeadingMatch | undefined => {
     if (fullHeading.length > MAX_HEADING_LENGTH) return undefined;
     const heading = removeEntityPrefix(fullHeading);
+    // A price per square foot.
+    if (CURRENCY_PATTERN.test(heading) && hasMeasureUnit(heading))
+      return createMatch(fields.find(({ label }) => label === heading)?.key, 0);
     const exactMatch = matchByKey.get(getHeadingKey(fullHeading)) ?? matchByKey.get(getHeadingKey(heading));
     if (exactMatch) return exactMatch;
     const key = getHeadingKey(removeUnit(heading));

@@ -1,6 +1,5 @@
 import {
   createNameListInputSchema,
-  emailInputSchema,
   type FieldValue,
   MAX_PREFERRED_AREA_COUNT,
   parseCalendarDate,
@@ -8,18 +7,19 @@ import {
   parseMoney,
   parseMoneyRange,
   type ParseResult,
-  phoneInputSchema,
 } from '@cuemark/domain';
 import Decimal from 'decimal.js';
 import { decode } from 'saxen';
 import { formatDateSerial } from '../tables';
-import type { MappedColumn } from './columnMapping';
+import { CONTACT_SCHEMAS, type MappedColumn } from './columnMapping';
 import type { OptionResolver } from './optionValues';
 import { splitList } from './textCells';
 import type { ValueFormats } from './valueFormats';
 
 /** The days from 1927 to 2091, as a spreadsheet shows a date whose format is lost. */
 const DATE_SERIAL_PATTERN = /^[1-6]\d{4}(?:\.\d+)?$/;
+/** The result of a formula. */
+const UNROUNDED_AMOUNT_PATTERN = /^[1-9]\d{0,14}\.\d{5,20}$/;
 const COUNT_UNIT_PATTERN = /(?<=\d) ?(?:sq\.? ?(?:ft|m)\.?|m[2²]|ft[2²]|bed(?:room)?s?|bath(?:room)?s?)$/i;
 /** Under a heading in thousands or millions, an amount that reaches this was probably written in full. */
 const MIN_UNSCALED_AMOUNT = 100_000;
@@ -95,7 +95,7 @@ function splitContacts(cell: string, type: 'phone' | 'email'): string[] {
 }
 
 function parseContacts(cell: string, type: 'phone' | 'email', maxLength: number): CellResult {
-  const schema = type === 'phone' ? phoneInputSchema : emailInputSchema;
+  const schema = CONTACT_SCHEMAS[type];
   const items = splitContacts(cell, type);
   const contacts = items.flatMap((item) => (item.length <= maxLength && schema.safeParse(item).data) || []);
   if (contacts.length > 0) return { values: { [type]: contacts }, isPartial: contacts.length < items.length };
@@ -163,7 +163,9 @@ export function parseCell(cell: string, column: MappedColumn, context: CellConte
         : createFailure(result, 'decimalSeparator');
     }
     case 'money':
-    case 'money_range':
-      return parseAmounts(cell, column, context);
+    case 'money_range': {
+      const text = UNROUNDED_AMOUNT_PATTERN.test(cell) ? new Decimal(cell).toFixed(2) : cell;
+      return { ...parseAmounts(text, column, context), isPartial: text !== cell };
+    }
   }
 }

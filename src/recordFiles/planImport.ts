@@ -49,13 +49,13 @@ function createBlankRecord({ scope, workspace }: RecordTarget, now: number): Tar
   return { ...record, name: '' };
 }
 
-/** A listing is known by its address, and a contact without a name by its company or way of contact. */
+/** A listing is known by its address or reference, and a contact without a name by its company or way of contact. */
 function createRecord(blankRecord: TargetRecord, row: RowValues): TargetRecord {
   const record = applyRow(blankRecord, row);
   const fallbackName =
     'needs' in record
       ? (record.company ?? record.email ?? record.phone ?? '')
-      : getText(record.attributes.address);
+      : getText(record.attributes.address ?? record.attributes.reference ?? record.attributes.sku);
   record.name ||= truncateText(fallbackName, MAX_NAME_LENGTH);
   return record;
 }

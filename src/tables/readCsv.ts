@@ -1,13 +1,7 @@
 import { AppError } from '@cuemark/domain';
 import { parse, type ParseResult, Parser } from 'papaparse';
 import { TimeSlicer } from '../utils/TimeSlicer';
-import {
-  createTableError,
-  MAX_ROW_LENGTH,
-  type ProgressListener,
-  RowCollector,
-  type TableRow,
-} from './table';
+import { assertRowLength, type ProgressListener, RowCollector, type TableRow } from './table';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const CHUNK_LENGTH = 64 * 1024;
@@ -67,11 +61,7 @@ export async function readCsv(text: string, onProgress?: ProgressListener): Prom
     }
     for (const cells of data) collector.addRow(++rowCount, cells);
     partialRow = endIndex < contentEnd ? chunk.slice(meta.cursor) : '';
-    if (partialRow.length > MAX_ROW_LENGTH)
-      throw createTableError(
-        'table_row_too_long',
-        `row ${rowCount + 1} exceeds ${MAX_ROW_LENGTH} characters`,
-      );
+    assertRowLength(rowCount + 1, partialRow.length);
     offset = endIndex;
     onProgress?.(offset / contentEnd);
     await slicer.yieldIfDue();

@@ -8,6 +8,7 @@ import {
   assertWithinLimit,
   createTableError,
   MAX_COLUMN_COUNT,
+  MAX_READ_CELL_COUNT,
   type ProgressListener,
   RowCollector,
   type Table,
@@ -16,6 +17,7 @@ import {
 const MAX_UNPACKED_BYTES = 100 * 1024 * 1024;
 /** Excel's own limit is 65,490. */
 const MAX_STYLE_COUNT = 65_536;
+const MAX_FORMAT_LENGTH = 500;
 
 type VisitEntry = (entry: ZipEntry | undefined, visitor: XmlVisitor) => Promise<void>;
 
@@ -82,7 +84,8 @@ function createStyleVisitor({ numberFormatters }: CellContext, dateOffset: numbe
   return {
     onOpen(name, getAttributes) {
       const { numFmtId = '0', formatCode = '' } = getAttributes();
-      if (name === 'numFmt') patternById.set(numFmtId, decode(formatCode));
+      if (name === 'numFmt' && formatCode.length <= MAX_FORMAT_LENGTH)
+        patternById.set(numFmtId, decode(formatCode));
       if (name === 'cellXfs') isInCellStyles = true;
       if (name !== 'xf' || !isInCellStyles) return;
       const pattern = patternById.get(numFmtId) ?? getBuiltInFormat(Number(numFmtId));
@@ -102,7 +105,9 @@ function createStringVisitor({ sharedStrings }: CellContext): XmlVisitor {
   const runs = new TextRuns();
   return {
     onClose: (name, text) =>
-      name === 'si' ? sharedStrings.push(runs.takeText()) : runs.closeElement(name, text),
+      name === 'si'
+        ? assertWithinLimit('stringCount', sharedStrings.push(runs.takeText()), MAX_READ_CELL_COUNT)
+        : runs.closeElement(name, text),
   };
 }
 

@@ -4,6 +4,8 @@ import { HEADER_SEARCH_ROW_COUNT, type Table } from '../../tables';
 import { formatCount, shortenText } from './describeImport';
 import type { SheetLocation } from './useImportPlan';
 
+const MAX_ROW_LABEL_LENGTH = 32;
+
 interface LocationFieldProps {
   tables: readonly Table[];
   location: Required<SheetLocation>;
@@ -32,7 +34,7 @@ export function HeaderRowField({
   if (!table || table.headings) return null;
   const rowOptions = table.rows.slice(0, HEADER_SEARCH_ROW_COUNT).map(({ rowNumber, cells }, index) => ({
     value: String(index),
-    label: shortenText(`Row ${rowNumber}: ${cells.filter(Boolean).join(', ')}`),
+    label: shortenText(`Row ${rowNumber}: ${cells.filter(Boolean).join(', ')}`, MAX_ROW_LABEL_LENGTH),
   }));
   return (
     <SelectField

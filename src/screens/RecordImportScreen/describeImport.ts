@@ -21,7 +21,7 @@ export const formatCount = (count: number, noun: string) =>
   `${formatDecimal(String(count))} ${pluralize(noun, count)}`;
 
 export function shortenText(text: string, maxLength = MAX_SHOWN_TEXT_LENGTH): string {
-  return truncateText(text, maxLength).replace(/\s+/g, ' ') + (text.length > maxLength ? '…' : '');
+  return truncateText(text, maxLength).replace(/\s+/g, ' ').trimEnd() + (text.length > maxLength ? '…' : '');
 }
 
 export function describeRecord(record: TargetRecord, currency: string): string {
@@ -76,7 +76,7 @@ function listColumns(introduction: string, headings: readonly string[]): string 
   const names = headings.slice(0, MAX_NAMED_COLUMN_COUNT).map((heading) => shortenText(heading, 20));
   const otherCount = headings.length - names.length;
   return names.length > 0
-    ? `${introduction}: ${names.join(', ')}${otherCount > 0 ? ` and ${otherCount} more` : ''}.`
+    ? `${introduction}: ${names.join(', ')}${otherCount > 0 ? ` and ${otherCount} more` : ''}`
     : '';
 }
 
@@ -94,10 +94,10 @@ export function describeRemainder({
     ),
     listColumns('Kept in extra notes', noteHeadings),
     listColumns('Left out', omittedHeadings),
-    rejectedRows.length > 0 && `${formatCount(rejectedRows.length, 'row')} can't be imported.`,
+    rejectedRows.length > 0 && `${formatCount(rejectedRows.length, 'row')} can't be imported`,
   ]
     .filter(Boolean)
-    .join(' ');
+    .join('\n');
 }
 
 export function getImportLabel({ newRows, updatedRows }: ImportPlan, noun: string): string {

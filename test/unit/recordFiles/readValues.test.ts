@@ -69,6 +69,11 @@ describe('the header row', () => {
 test.each([
   ['Name,First Name,Last Name', 'Zoë Li,Zoë,Li', { name: 'Zoë Li', notes: '' }],
   ['Last Name,First Name', 'Li,Zoë', { name: 'Zoë Li' }],
+  [
+    'First Name,Last Name,Customer,Contact',
+    'Zoë,Li,Yes,555-0100',
+    { name: 'Zoë Li', phone: '555-0100', notes: 'Customer: Yes' },
+  ],
   ['Name,Surname', 'Lisa,Li', { name: 'Lisa Li' }],
   ['First Name,Email', ',zoe@example.com\nA,', { name: 'zoe@example.com' }],
   [
@@ -126,6 +131,11 @@ test.each([
     { area: null, price: null, attributes: { floorArea: '900' } },
   ],
   ['Name,Area', 'A,85 m²', { area: null, attributes: { floorArea: '85' } }],
+  [
+    'Name,$/Square feet,Price',
+    'A,410,33.333333',
+    { price: '33.33', notes: 'Price: 33.333333\n$/Square feet: 410' },
+  ],
   ['Name,Fee,Price', 'A,250,', { price: null, notes: 'Fee: 250' }],
   ['Name,Rent,Price', 'A,900,\nB,,5', { price: null, notes: 'Rent: 900' }],
   [

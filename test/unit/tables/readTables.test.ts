@@ -91,6 +91,7 @@ test.each([
   ['table_too_large', Buffer.alloc(21 * 1024 * 1024)],
   ['table_too_large', createWorkbook({ A: [['Name'], ['x'.repeat(2_000_000)]] })],
   ['table_too_large', createWorkbook({ A: [Array(501).fill(1)] })],
+  ['table_too_large', createWorkbook({ A: Array(600).fill(['x'.repeat(90_000)]) })],
   ['table_damaged', zipSync({ ...unzipSync(WORKBOOK), 'xl/styles.xml': Buffer.from('<a><b></a>') })],
   ['table_unsupported', Buffer.from('d0cf11e0a1b11ae1', 'hex')],
   ['table_unsupported', zipSync({ 'content.xml': Buffer.from('<a/>') })],
