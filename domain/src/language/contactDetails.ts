@@ -1,4 +1,4 @@
-import { parsePhoneNumberFromString } from 'libphonenumber-js/min';
+import { getCountries, getCountryCallingCode } from 'libphonenumber-js/min';
 import { z } from 'zod';
 
 const MAX_EMAIL_LENGTH = 254;
@@ -42,10 +42,18 @@ export function normalizePhone(phone: string): string {
   return number.includes('+') ? `+${number.replace(/\(0\)|\D/g, '')}` : number.replace(/\D/g, '');
 }
 
+let callingCodes: Set<string> | undefined;
+
+/** No calling code is the prefix of another. Parsing the whole number would also find its country, slowly. */
+function removeCallingCode(digits: string): string {
+  const codes = (callingCodes ??= new Set(getCountries().map((country) => getCountryCallingCode(country))));
+  return digits.slice([1, 2, 3].find((length) => codes.has(digits.slice(0, length))));
+}
+
 /** `+44 7700 900123`, `0044 7700 900123` and `07700 900123` all give `7700900123`. */
 export function getNationalNumber(phone: string): string {
   const number = normalizePhone(phone).replace(/^00/, '+');
-  const nationalNumber = number.startsWith('+') ? parsePhoneNumberFromString(number)?.nationalNumber : null;
+  const nationalNumber = number.startsWith('+') ? removeCallingCode(number.slice(1)) : null;
   // North American numbers are also written with their trunk prefix 1.
   return (nationalNumber ?? number.replace(/^1(?=\d{10}$)/, '')).replace(/^[+0]+/, '');
 }

@@ -46,7 +46,7 @@ export const PRIVACY_POLICY: LegalDocument = {
     {
       heading: 'Permissions',
       paragraphs: [
-        'The microphone is used only while you record. The camera, photos and files are used only for what you choose to add. Bluetooth copies recordings from your recorder card or watch; older Android versions ask for location to allow that, and Cuemark never reads your position. Notifications show a running recording and your reminders.',
+        'The microphone is used only while you record. The camera, photos, files and contacts are used only for what you choose to add. Bluetooth copies recordings from your recorder card or watch; older Android versions ask for location to allow that, and Cuemark never reads your position. Notifications show a running recording and your reminders.',
       ],
     },
     {

@@ -63,7 +63,14 @@ describe('generated native configuration', () => {
   test('Info.plist declares the background modes and describes each permission', () => {
     const { infoPlist } = nativeConfig.ios;
     expect([...infoPlist.UIBackgroundModes].sort()).toEqual(['audio', 'bluetooth-central']);
-    for (const resource of ['Microphone', 'Camera', 'PhotoLibrary', 'PhotoLibraryAdd', 'BluetoothAlways']) {
+    for (const resource of [
+      'Microphone',
+      'Camera',
+      'Contacts',
+      'PhotoLibrary',
+      'PhotoLibraryAdd',
+      'BluetoothAlways',
+    ]) {
       expect(infoPlist[`NS${resource}UsageDescription`]).toMatch(/^Cuemark /);
     }
   });
@@ -85,6 +92,7 @@ describe('generated native configuration', () => {
     expect(permissions).toEqual(
       expect.arrayContaining([
         'RECORD_AUDIO',
+        'READ_CONTACTS',
         'POST_NOTIFICATIONS',
         'FOREGROUND_SERVICE_MICROPHONE',
         'FOREGROUND_SERVICE_MEDIA_PLAYBACK',
