@@ -1,12 +1,14 @@
 import type { Page } from '@playwright/test';
 import { seedProcessedNote } from '../../dev/demo/serverSeeds';
 import { createTestUser } from '../support/emulatorAdmin';
+import { createSeedUser, seedOrganization } from '../support/organizationSeeds';
 import { synthesizeSignal } from '../support/speechFixtures';
 import { meeting } from '../support/transcripts';
 import { downloadFile } from './support/account';
-import { createClient } from './support/clients';
+import { chooseCsvFile, createClient } from './support/clients';
 import { expect, getButton, openApp, openTab, signIn, test } from './support/fixtures';
 import { getPlaybackSeconds, openNote } from './support/notes';
+import { openOrganization } from './support/organizations';
 
 async function restoreArchive(page: Page, buffer: Buffer) {
   const fileChooser = page.waitForEvent('filechooser');
@@ -61,4 +63,60 @@ test('an export is restored without an account, once, and then reaches a new acc
   await openApp(nextPhone);
   await signIn(nextPhone, user);
   await expectRestoredAccount(nextPhone);
+});
+
+const LEAD_EXPORT = [
+  'First Name,Last Name,Company,Phone,Mobile,Email,Lead Status,Industry,Rating',
+  'Nadia,Ferris,Copperleaf,202-555-0150,202-555-0151,nadia@example.com,Working - Contacted,Retail,Hot',
+  'Tomás,Ibarra,Copperleaf,202-555-0150,,tomas@example.com,Closed - Converted,Retail,Warm',
+  'Wren,Adeyemi,Stonebridge,TBD,,wren@example.com,Parked,Finance,Cold',
+].join('\r\n');
+
+test('a CRM export is imported twice without a duplicate, and its update is undone', async ({ page }) => {
+  await openApp(page, '/clients');
+  await chooseCsvFile(page, LEAD_EXPORT);
+  await expect(page.getByText('Kept in extra notes: Industry, Rating')).toBeVisible();
+  await page.getByRole('tab', { name: 'Columns' }).click();
+  await getButton(page, /^Industry/).click();
+  await page.getByRole('radio', { name: 'New text field' }).click();
+  await page.getByRole('tab', { name: 'To check' }).click();
+  await getButton(page, /^Parked/).click();
+  await page.getByRole('radio', { name: 'Active' }).click();
+  await getButton(page, 'Import 3 clients').click();
+  await expect(getButton(page, /Wren Adeyemi/)).toContainText('Active');
+
+  await chooseCsvFile(page, LEAD_EXPORT);
+  await expect(page.getByRole('heading', { name: 'Unchanged (3)' })).toBeVisible();
+  await expect(getButton(page, 'Nothing new to import')).toBeDisabled();
+
+  await openApp(page, '/clients');
+  await chooseCsvFile(page, LEAD_EXPORT.replace('Working - Contacted', 'Unqualified'));
+  await expect(getButton(page, /Nadia Ferris/)).toContainText('Status: Active → Lost');
+  await getButton(page, 'Update 1 client').click();
+  await getButton(page, 'Undo').click();
+  await expect(page.getByText('Import undone').first()).toBeVisible();
+  await expect(getButton(page, /Nadia Ferris/)).toContainText('Active');
+  await getButton(page, /Nadia Ferris/).click();
+  await expect(page.getByRole('group', { name: 'Industry' })).toContainText('Retail');
+  await expect(page.getByRole('group', { name: 'Other numbers' })).toContainText('202-555-0151');
+  await expect(page.getByRole('group', { name: 'Extra notes' })).toContainText('Rating: Hot');
+});
+
+test("an organisation's import announces the clients that go to the pool, and finds them there the second time", async ({
+  page,
+}) => {
+  const team = await seedOrganization(createSeedUser());
+  const member = await team.addMember(await createTestUser(), 'Noah North');
+  await team.addClients(member, (await team.readOrganization()).poolClaimLimit - 1);
+  await openOrganization(page, member);
+  await openTab(page, 'Clients');
+  await expect(getButton(page, /Client 1\b/).first()).toBeVisible();
+  await chooseCsvFile(page, LEAD_EXPORT);
+  await expect(page.getByText('2 clients will go to the pool')).toBeVisible();
+  await getButton(page, 'Import 3 clients').click();
+  await expect.poll(() => team.countClients(null)).toBe(2);
+
+  await openApp(page, '/clients');
+  await chooseCsvFile(page, LEAD_EXPORT);
+  await expect(page.getByRole('heading', { name: 'Unchanged (3)' })).toBeVisible();
 });
