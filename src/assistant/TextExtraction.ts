@@ -73,17 +73,17 @@ export class TextExtraction {
     ];
   }
 
-  /** The private `attachments` whose file is only on this device. An organisation's files upload by themselves. */
-  async findLocalOnlyFiles(attachments: readonly Attachment[]): Promise<Attachment[]> {
-    const candidates = attachments.filter(
-      ({ orgId, remoteUrl, textStatus }) => orgId === null && remoteUrl === null && textStatus === 'none',
-    );
-    const isLocal = await Promise.all(
-      candidates.map((attachment) =>
-        this.dependencies.mediaTransfers.hasLocalFile(getMediaTarget(attachment)),
+  /** The private `attachments` that are read only if the user includes them. */
+  async findUnreadFiles(attachments: readonly Attachment[]): Promise<Attachment[]> {
+    const candidates = attachments.filter(({ orgId, textStatus }) => orgId === null && textStatus === 'none');
+    const isOffered = await Promise.all(
+      candidates.map(async (attachment) =>
+        attachment.remoteUrl === null
+          ? this.dependencies.mediaTransfers.hasLocalFile(getMediaTarget(attachment))
+          : !this.isReadAutomatically(attachment),
       ),
     );
-    return candidates.filter((_, index) => isLocal[index]);
+    return candidates.filter((_, index) => isOffered[index]);
   }
 
   async includeFiles(attachments: readonly Attachment[]): Promise<void> {
@@ -109,10 +109,20 @@ export class TextExtraction {
     );
   }
 
+  /** Each file uses the scan allowance, so a mere backup is not read. */
+  private isReadAutomatically(attachment: Attachment): boolean {
+    return (
+      attachment.remoteUrl !== null &&
+      toRecordFiles(this.dependencies.database, [attachment]).every(
+        (file) => getUploadPolicy(file) === 'required',
+      )
+    );
+  }
+
   private requestTexts(attachments: readonly Attachment[]): Promise<void>[] {
     return attachments
       .filter(({ noteId, productId, textStatus }) => (noteId ?? productId) !== null && textStatus === 'none')
-      .filter(({ id, remoteUrl }) => remoteUrl !== null || this.requests.has(id))
+      .filter((attachment) => this.requests.has(attachment.id) || this.isReadAutomatically(attachment))
       .map((attachment) => this.requestText(attachment));
   }
 

@@ -10,7 +10,7 @@ import { useAllowanceStatus } from '../../hooks/useUsage';
 import { getErrorMessage } from '../../utils/getErrorMessage';
 import { AssistantHeader } from './AssistantHeader';
 import { Composer } from './Composer';
-import { LocalFilesBanner } from './LocalFilesBanner';
+import { UnreadFilesBanner } from './UnreadFilesBanner';
 import { MessageList } from './MessageList';
 import { ScopeBar } from './ScopeBar';
 import { Introduction, SuggestionRow } from './Suggestions';
@@ -48,7 +48,7 @@ export function AssistantScreen() {
     <>
       {!selection.focus && <ScopeBar scope={selection.scope} onChange={setScope} />}
       {!banner &&
-        (isAllowanceLow ? <AllowanceBanner kind="question" /> : <LocalFilesBanner selection={selection} />)}
+        (isAllowanceLow ? <AllowanceBanner kind="question" /> : <UnreadFilesBanner selection={selection} />)}
     </>
   );
   const hasConversation = (messages.length > 0 || pendingQuestion !== null) && !isOrganizationMissing;

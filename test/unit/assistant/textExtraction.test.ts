@@ -7,7 +7,7 @@ test("an organisation's file is not offered as an upload that shares nothing", a
   const extraction = new TextExtraction({ mediaTransfers: { hasLocalFile: async () => true } });
   const privateFile = { id: 'private', orgId: null, remoteUrl: null, textStatus: 'none' };
   const organizationFile = { ...privateFile, id: 'shared', orgId: 'agency' };
-  expect(await extraction.findLocalOnlyFiles([privateFile, organizationFile])).toEqual([privateFile]);
+  expect(await extraction.findUnreadFiles([privateFile, organizationFile])).toEqual([privateFile]);
 });
 
 test.each([
@@ -49,3 +49,26 @@ test.each([
     expect(upload).toHaveBeenCalledTimes(isExcludedFromBackup ? 0 : 2);
   },
 );
+
+test('a backed-up file uses a scan only if its note was processed or the user includes it', async () => {
+  const scope = getPrivateScope('user');
+  const database = await createTestDatabase({ ownerId: 'user' });
+  const statuses = ['local', 'processed'];
+  const remoteUrl = 'media://uploaded';
+  const attachments = statuses.map((id) =>
+    createSampleRecord('attachments', scope, { id, noteId: id, remoteUrl, textStatus: 'none' }),
+  );
+  await storePulledRecords(
+    database,
+    'notes',
+    statuses.map((status) => createSampleRecord('notes', scope, { id: status, status, remoteUrl })),
+  );
+  const call = jest.fn();
+  const getReadIds = () => call.mock.calls.map(([, { attachmentId }]) => attachmentId);
+  const extraction = new TextExtraction({ database, functions: { call } });
+
+  await extraction.waitForTexts(attachments);
+  expect(getReadIds()).toEqual(['processed']);
+  await extraction.includeFiles(await extraction.findUnreadFiles(attachments));
+  expect(getReadIds()).toEqual(['processed', 'local']);
+});

@@ -15,15 +15,15 @@ import { debounceQuery } from '../../utils/queryOptions';
 
 const LOOKUP_DELAY_MS = 200;
 
-function useLocalOnlyFiles(selection: AssistantSelection): readonly Attachment[] {
+function useUnreadFiles(selection: AssistantSelection): readonly Attachment[] {
   const { database, textExtraction } = useServices();
   const attachments = useRecords('attachments');
   const notes = useRecords('notes');
   const { data: files = [] } = useQuery({
-    queryKey: ['localOnlyFiles', selection, getObjectId(attachments), getObjectId(notes)],
+    queryKey: ['unreadFiles', selection, getObjectId(attachments), getObjectId(notes)],
     // The lookup accesses every attachment's file, which would delay a tab switch or another screen's save.
     queryFn: debounceQuery(LOOKUP_DELAY_MS, () =>
-      textExtraction.findLocalOnlyFiles(getSelectedAttachments(database, selection)),
+      textExtraction.findUnreadFiles(getSelectedAttachments(database, selection)),
     ),
     enabled: useIsFocused(),
     placeholderData: keepPreviousData,
@@ -31,15 +31,16 @@ function useLocalOnlyFiles(selection: AssistantSelection): readonly Attachment[]
   return files;
 }
 
-/** Private files leave the device only when the user asks, so the Assistant has to offer it. */
-export function LocalFilesBanner({ selection }: { selection: AssistantSelection }) {
+/** Private files are read only when the user asks, so the Assistant has to offer it. */
+export function UnreadFilesBanner({ selection }: { selection: AssistantSelection }) {
   const { textExtraction, mediaTransfers } = useServices();
   const { showErrorToast } = useToast();
   const { hasAi } = useEntitlements();
-  const files = useLocalOnlyFiles(selection);
+  const files = useUnreadFiles(selection);
+  const localFiles = files.filter(({ remoteUrl }) => remoteUrl === null);
   const [dismissedIds, setDismissedIds] = useState<readonly string[]>([]);
   const [includeFiles, isIncluding] = useAsyncAction(async () => {
-    if (mediaTransfers.canUpload()) await textExtraction.includeFiles(files);
+    if (localFiles.length === 0 || mediaTransfers.canUpload()) await textExtraction.includeFiles(files);
     else showErrorToast('Uploads are set to Wi-Fi only. Connect to Wi-Fi, or change this in Me.');
   });
 
@@ -48,12 +49,13 @@ export function LocalFilesBanner({ selection }: { selection: AssistantSelection 
       <Banner icon={FileUp} title="Reading your files…" message="Scans and photos take a little longer." />
     );
   if (!hasAi || files.every(({ id }) => !selection.focus && dismissedIds.includes(id))) return null;
-  const size = formatFileSize(sumBy(files, ({ sizeBytes }) => sizeBytes));
+  const size = formatFileSize(sumBy(localFiles, ({ sizeBytes }) => sizeBytes));
+  const uploadText = localFiles.length > 0 ? `uploads ${size} and ` : '';
   return (
     <Banner
       icon={FileUp}
-      title={`${pluralize('file', files.length, true)} ${pluralize('is', files.length)} only on this device`}
-      message={`Upload ${files.length === 1 ? 'it' : 'them'} (${size}) so that answers and search can use the text. Nothing is shared.`}
+      title={`${pluralize('file', files.length, true)} ${pluralize('is', files.length)} ${localFiles.length === files.length ? 'only on this device' : 'not read yet'}`}
+      message={`Answers and search can use the text. This ${uploadText}takes ${files.length} of your scans. Nothing is shared.`}
       action={{ label: 'Include', onPress: includeFiles }}
       onClose={
         selection.focus ? undefined : () => setDismissedIds([...dismissedIds, ...files.map(({ id }) => id)])
