@@ -13,7 +13,7 @@ import { dequal } from 'dequal';
 import { z } from 'zod';
 import { mapInSlices } from '../utils/mapInSlices';
 import type { RowChange, StoredRow } from './fileFormat';
-import { findChildren } from './findChildren';
+import { findChildren, findClientHistory } from './findChildren';
 import type { LocalTableDefinition, ReplicaTransaction } from './localDatabase';
 import { LOCAL_TABLE_PREFIX } from './localTableNames';
 import { PENDING_FILE_REMOVALS } from './mediaPaths';
@@ -85,7 +85,9 @@ export class StagedTransaction implements ReplicaTransaction {
     if (entry && !entry.base && !entry.sent) this.removeLocal(SYNC_QUEUE, entry.id);
     else if (entry) {
       const childVersions = findChildren(this.store, name, id).map(({ record }) => getVersionKey(record));
-      this.setLocal(SYNC_QUEUE, { ...entry, hasChildEdits: false, childVersions });
+      const isPrivateClient = name === 'clients' && entry.orgId === null;
+      const detachedRecords = isPrivateClient ? findClientHistory(this.store, id) : undefined;
+      this.setLocal(SYNC_QUEUE, { ...entry, hasChildEdits: false, childVersions, detachedRecords });
     }
   }
 

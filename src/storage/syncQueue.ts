@@ -21,6 +21,10 @@ export interface QueueEntry {
   hasChildEdits?: boolean;
   /** Set by a removal: the `getVersionKey` of each child that the record had. */
   childVersions?: string[];
+  /** For a private client: its records that were removed or unlinked since this change was queued. */
+  detachedRecords?: { collection: CollectionName; record: SyncRecord }[];
+  /** For a private client: the server removed it, and its history is queued to return with it. */
+  isHistoryQueued?: boolean;
 }
 
 export const SYNC_QUEUE: LocalTableDefinition<QueueEntry> = { name: 'syncQueue' };

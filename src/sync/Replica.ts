@@ -9,6 +9,7 @@ import {
   SYNC_QUEUE,
 } from '../storage';
 import { applyVersion, hasEdits, moveToTrash } from './applyVersion';
+import { queueClientHistory, restoreClientHistory, retainDetachedRecord } from './clientHistory';
 import { getRecordTitle } from './describeRecord';
 import { restoreChildren } from './queuedRemovals';
 import type { RecordLocation, RemoteVersion } from './remoteVersion';
@@ -78,7 +79,13 @@ export class Replica {
       else transaction.setLocal(SYNC_QUEUE, { ...entry, sent: null, refusal });
     } else {
       if (result.outcome === 'accepted' && entry.sent) {
-        transaction.setLocal(SYNC_QUEUE, { ...entry, base: entry.sent.record, sent: null });
+        transaction.setLocal(SYNC_QUEUE, {
+          ...entry,
+          base: entry.sent.record,
+          sent: null,
+          detachedRecords: undefined,
+          isHistoryQueued: undefined,
+        });
         // The parent can have been removed since its own push.
         if (hasEdits(entry, entry.sent.record))
           transaction.enqueueParents(entry.collection, entry.sent.record);
@@ -107,7 +114,11 @@ export class Replica {
   /** Another device's edit or move cancels a queued removal, and with it the removals of the record's children. */
   private rebaseRecord(transaction: ReplicaTransaction, version: RemoteVersion, isChildEdited = false): void {
     const { collection, recordId } = version;
-    if (!version.record) this.enqueueParentOfEditedChildren(transaction, version);
+    retainDetachedRecord(transaction, version);
+    if (!version.record) {
+      this.enqueueParentOfEditedChildren(transaction, version);
+      queueClientHistory(this.database, transaction, version);
+    }
     const entry = transaction.getLocal(SYNC_QUEUE, getQueueEntryId(collection, recordId));
     if (!entry?.base || transaction.getRecord(collection, recordId))
       return applyVersion(transaction, version);
@@ -118,6 +129,7 @@ export class Replica {
     const record = transaction.getRecord(collection, recordId);
     if (!record) return;
     restoreChildren(this.database, transaction, recordId);
+    restoreClientHistory(transaction, record, entry.detachedRecords);
     if (getParents(collection, record).length === 0) {
       const recordTitle = getRecordTitle(collection, record);
       transaction.setLocal(SYNC_NOTICES, { id: entry.id, kind: 'removal_cancelled', recordTitle });

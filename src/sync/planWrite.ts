@@ -11,6 +11,7 @@ import {
 import type { QueueEntry, Refusal } from '../storage';
 import type { RemoteDocument, RemoteWrite } from '../types';
 import { hasEdits, moveToTrash } from './applyVersion';
+import { needsClientHistory } from './clientHistory';
 import { parseVersion } from './remoteVersion';
 import type { PushResult } from './Replica';
 import { estimateByteCount } from './requestSize';
@@ -63,6 +64,7 @@ export function planWrite(
   if (version.movedTo !== null) return outdated;
 
   const remote = version.record;
+  if (!remote && needsClientHistory(entry)) return outdated;
   if (!remote && entry.orgId !== null && getCollectionDefinition(collection).orgCallable) {
     return { result: { entryId, outcome: 'needs_creation' } };
   }

@@ -84,14 +84,19 @@ describe.each([true, false])('with isForeground %s', (isForeground) => {
   );
 
   test.each(['phone', 'tablet'])(
-    "a follow-up added on the %s outlasts the other's deletion of its client",
+    "a follow-up added on the %s outlasts the other's deletion of its client, which keeps its history",
     async (author) => {
+      await phone.createRecord('followUps', { id: 'breakfast' });
+      await phone.updateRecord('notes', 'note', { clientId: 'client' });
+      await runSync();
       const addFollowUp = (device: SyncDevice) => device.createRecord('followUps', { id: 'call' });
       const changeDevice = (device: SyncDevice, name: string) => () =>
         name === author ? addFollowUp(device) : deleteClient(device.database, 'client');
       await runConcurrently(changeDevice(phone, 'phone'), changeDevice(tablet, 'tablet'));
       expectRecords('clients', [{ id: 'client', phone: '1' }]);
-      expectRecords('followUps', [{ id: 'call' }]);
+      expectRecords('followUps', [{ id: 'breakfast' }, { id: 'call' }]);
+      expectRecords('notes', [{ clientId: 'client', deletedAt: null }]);
+      expect([...phone.getConflicts(), ...tablet.getConflicts()]).toEqual([]);
     },
   );
 
