@@ -133,16 +133,32 @@ describe('bounded work', () => {
     fc.assert(property, { seed: 16, numRuns: 40, examples });
   });
 
-  // Process CPU time, which does not depend on the machine's load. Quadratic work takes minutes at this length.
-  test('every reader takes bounded CPU time on a body of the maximum length', () => {
-    const property = fc.property(unitArbitrary, (unit) => {
-      const markdown = `${repeatToLength(unit, MAX_NOTE_BODY_LENGTH)}a`;
-      for (const readMarkdown of [parseMarkdown, stripMarkdown, escapeOperators]) {
-        const startUsage = process.cpuUsage();
-        readMarkdown(markdown);
-        expect(process.cpuUsage(startUsage).user / 1e6).toBeLessThan(15);
-      }
+  /** markdown-it reads its input with `charCodeAt`. A Jest spy would store every call. */
+  function countCharacterReads(readInput: () => unknown): number {
+    const { charCodeAt } = String.prototype;
+    let readCount = 0;
+    Object.assign(String.prototype, {
+      charCodeAt(index: number) {
+        readCount++;
+        return charCodeAt.call(this, index);
+      },
     });
-    fc.assert(property, { seed: 16, numRuns: 16, examples, endOnFailure: true });
+    try {
+      readInput();
+    } finally {
+      Object.assign(String.prototype, { charCodeAt });
+    }
+    return readCount;
+  }
+
+  // Quadratic work would read each character thousands of times at this length.
+  test('every reader reads each character a bounded number of times', () => {
+    expect(countCharacterReads(() => parseMarkdown('*a*'))).toBeGreaterThan(0);
+    const property = fc.property(unitArbitrary, (unit) => {
+      const markdown = `${repeatToLength(unit, 24_000)}a`;
+      for (const readMarkdown of [parseMarkdown, stripMarkdown, escapeOperators])
+        expect(countCharacterReads(() => readMarkdown(markdown)) / markdown.length).toBeLessThan(200);
+    });
+    fc.assert(property, { seed: 16, numRuns: 40, examples, endOnFailure: true });
   });
 });
