@@ -1,5 +1,6 @@
 import { hasErrorCode, type RestoredResults, restoreNoteResultsContract } from '@cuemark/domain';
 import type { LocalDatabase, LocalTableDefinition } from '../storage';
+import { getRecordTitle, SYNC_NOTICES } from '../sync';
 import type { FunctionsClient, NetworkMonitor, Unsubscribe } from '../types';
 import { createSerialTask } from '../utils/createSerialTask';
 import { logError } from '../utils/logError';
@@ -39,14 +40,22 @@ async function uploadResults(
   await flushNote(noteId);
   const segments = await noteResults.readTranscript(noteId);
   const outputs = await noteResults.readOutputs(noteId);
+  let isRefused = false;
   try {
     if (segments)
       await functions.call(restoreNoteResultsContract, { noteId, suggestedTitle, segments, outputs });
   } catch (error) {
     if (!hasErrorCode(error, 'not_found', 'invalid_input')) throw error;
     logError(`Restoring the results of noteId ${noteId}`, error);
+    isRefused = hasErrorCode(error, 'invalid_input');
   }
-  await database.runTransaction((transaction) => transaction.removeLocal(PENDING_RESULTS, noteId));
+  await database.runTransaction((transaction) => {
+    transaction.removeLocal(PENDING_RESULTS, noteId);
+    const note = database.getTable('notes').get(noteId);
+    if (!isRefused || !note) return;
+    const recordTitle = getRecordTitle('notes', note);
+    transaction.setLocal(SYNC_NOTICES, { id: `results/${noteId}`, kind: 'results_too_large', recordTitle });
+  });
 }
 
 export function startRestoredResultUploads(dependencies: ResultUploadDependencies): Unsubscribe {

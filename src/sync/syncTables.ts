@@ -24,7 +24,13 @@ export const REPLICATED_ORGANIZATIONS: LocalTableDefinition<ReplicatedOrganizati
 /** Something that sync did to the user's records, shown until it is dismissed. */
 export interface SyncNotice {
   id: string;
-  kind: 'pooled' | 'made_private' | 'made_comment' | 'membership_removed' | 'removal_cancelled';
+  kind:
+    | 'pooled'
+    | 'made_private'
+    | 'made_comment'
+    | 'membership_removed'
+    | 'removal_cancelled'
+    | 'results_too_large';
   recordTitle: string;
 }
 export const SYNC_NOTICES: LocalTableDefinition<SyncNotice> = { name: 'syncNotices' };

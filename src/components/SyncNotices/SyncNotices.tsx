@@ -35,6 +35,10 @@ function describeNotices(kind: SyncNotice['kind'], notices: SyncNotice[]) {
       title: `${itemCount} not deleted`,
       message: `${names} changed on another device before your deletion had synced.`,
     },
+    results_too_large: {
+      title: `${pluralize('transcript', notices.length, true)} only on this phone`,
+      message: `The restored transcript and AI notes of ${names} are too large for your account. Keep your export.`,
+    },
   }[kind];
 }
 

@@ -209,6 +209,24 @@ test('restored results reach the server once, after their note, also after a fai
   expect(events).toEqual(['note', 'note', '7 outputs', 'note', '9 outputs']);
 });
 
+test('results that the server refuses stay readable, and a notice names their note', async () => {
+  jest.spyOn(console, 'warn').mockImplementation();
+  const device = await createDevice('ben');
+  await device.restoreParts(FORMAT_1_EXPORT);
+  const getRows = (name: string) => device.database.getLocalTable({ name }).getAll();
+  const call = jest.fn(async (_contract, { noteId }) => {
+    if (noteId === device.findNote('Festival planning').id)
+      throw createCommonError('invalid_input', 'totalBytes 5000000 is over its limit');
+  });
+  const stopUploads = startRestoredResultUploads({ ...device, functions: { call }, flushNote: jest.fn() });
+  await waitUntil(() => getRows('restoredResults').length === 0);
+  stopUploads();
+  expect(getRows('syncNotices')).toMatchObject([
+    { kind: 'results_too_large', recordTitle: 'Festival planning' },
+  ]);
+  expect(await device.noteResults.readTranscript(device.findNote('Festival planning').id)).not.toBeNull();
+});
+
 test('names each missing, damaged or unknown item, and restores the rest', async () => {
   const device = await createDevice('ben');
   const archive = rewriteExport((name, bytes) => {
