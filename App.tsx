@@ -28,7 +28,13 @@ function SessionContent({ session }: Pick<AppRuntime, 'session'>) {
   }, [isLoading]);
 
   if (state.status === 'failed')
-    return <OpenFailureScreen error={state.error} onRetry={() => session.reopenAccount()} />;
+    return (
+      <OpenFailureScreen
+        error={state.error}
+        onRetry={() => session.reopenAccount()}
+        onContinue={() => session.openFallbackAccount()}
+      />
+    );
   if (state.status === 'loading') {
     return (
       <Screen>

@@ -2,6 +2,7 @@ import { getCollectionDefinition, LOCAL_OWNER_ID, type SyncRecord } from '@cuema
 import {
   ACCOUNTS_DIRECTORY,
   createAccountFileStore,
+  FALLBACK_ACCOUNT_ID,
   findChildren,
   getAccountDirectory,
   type LocalDatabase,
@@ -26,7 +27,8 @@ export class DeletionWatcher {
   async watchAccounts(signedInUserId?: string): Promise<void> {
     const directories = await this.dependencies.files.listDirectory(ACCOUNTS_DIRECTORY);
     for (const userId of [signedInUserId, ...directories.map(({ name }) => name)]) {
-      if (userId && userId !== LOCAL_OWNER_ID) void this.waitForDeletion(userId);
+      if (userId && ![LOCAL_OWNER_ID, FALLBACK_ACCOUNT_ID].includes(userId))
+        void this.waitForDeletion(userId);
     }
   }
 

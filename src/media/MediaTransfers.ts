@@ -1,6 +1,6 @@
 import { createCommonError, createMediaError, type MediaTarget } from '@cuemark/domain';
 import { createStore } from 'zustand/vanilla';
-import { getMediaPath, type LocalDatabase } from '../storage';
+import { getMediaPath, getTeammateMarkerPath, type LocalDatabase } from '../storage';
 import type {
   FileStore,
   MediaStore,
@@ -94,8 +94,8 @@ export class MediaTransfers {
 
   /** Returns the file's local path, downloading it first when this device lacks it. */
   async ensureLocalFile(target: MediaTarget): Promise<string> {
-    const { mediaStore, network } = this.dependencies;
-    const { localPath, remoteUrl } = this.resolveTarget(target);
+    const { database, files, mediaStore, network } = this.dependencies;
+    const { localPath, remoteUrl, ownerId } = this.resolveTarget(target);
     if (await this.hasLocalFile(target)) return localPath;
     if (remoteUrl === null || !mediaStore) {
       throw createMediaError(
@@ -106,6 +106,7 @@ export class MediaTransfers {
     if (!network.getState().isOnline)
       throw createCommonError('network_unavailable', 'download requires a connection');
     return this.runTransfer(this.downloads, target.recordId, async (options) => {
+      if (ownerId !== database.ownerId) await files.writeFile(getTeammateMarkerPath(target.recordId), '');
       await mediaStore.download(remoteUrl, localPath, options);
       return localPath;
     });
@@ -126,7 +127,7 @@ export class MediaTransfers {
     const record = this.dependencies.database.getTable(collection).get(recordId);
     const file = record && ('audio' in record ? record.audio : record);
     if (!record || !file) throw createCommonError('not_found', `${collection}/${recordId} has no file`);
-    return { localPath: getMediaPath(recordId, file), remoteUrl: record.remoteUrl };
+    return { localPath: getMediaPath(recordId, file), remoteUrl: record.remoteUrl, ownerId: record.ownerId };
   }
 
   private runTransfer(

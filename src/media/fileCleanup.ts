@@ -4,6 +4,7 @@ import {
   MEDIA_DIRECTORY,
   PENDING_FILE_REMOVALS,
   RECORDINGS_DIRECTORY,
+  TEAMMATE_MARKERS_DIRECTORY,
 } from '../storage';
 import type { FileStore, Unsubscribe } from '../types';
 import { createSerialTask } from '../utils/createSerialTask';
@@ -15,7 +16,7 @@ export function startFileCleanup(database: LocalDatabase, files: FileStore): Uns
   const task = createSerialTask('Media cleanup', async () => {
     const recordIds = new Set(removals.getAll().map(({ id }) => id));
     if (recordIds.size === 0) return;
-    for (const directory of [MEDIA_DIRECTORY, RECORDINGS_DIRECTORY]) {
+    for (const directory of [MEDIA_DIRECTORY, RECORDINGS_DIRECTORY, TEAMMATE_MARKERS_DIRECTORY]) {
       for (const { name } of await files.listDirectory(directory)) {
         const [recordId = ''] = name.split('.');
         if (recordIds.has(recordId) && !findMediaRecord(database, recordId))

@@ -5,6 +5,7 @@ import { measureStoredAudio } from '../importing/measureStoredAudio';
 import {
   DAMAGE_REPORTS,
   getQueueEntryId,
+  getTeammateMarkerPath,
   isRecordLost,
   type LocalDatabase,
   type LocalTableDefinition,
@@ -119,7 +120,7 @@ export async function findOrphanedMedia({ database, files }: RecoveryContext): P
   });
 }
 
-/** Gives each recording among `orphans` a private note, and the other files one together. */
+/** Gives each recording among `orphans` a private note, and the other files one together. Removes a teammate's. */
 export async function adoptOrphanedMedia(
   context: RecoveryContext,
   orphans: readonly OrphanedFile[],
@@ -129,7 +130,10 @@ export async function adoptOrphanedMedia(
   for (const orphan of orphans) {
     // A download can have restored or removed the record since.
     if (!isRecordLost(database, orphan.recordId) || (await files.getSize(orphan.path)) === null) continue;
-    if (orphan.format.kind === 'audio') await adoptAudio(context, orphan);
+    const markerPath = getTeammateMarkerPath(orphan.recordId);
+    if ((await files.getSize(markerPath)) !== null) {
+      for (const path of [orphan.path, markerPath]) await files.removePath(path);
+    } else if (orphan.format.kind === 'audio') await adoptAudio(context, orphan);
     else attachmentFiles.push(orphan);
   }
   const isDamaged = database.getLocalTable(DAMAGE_REPORTS).getAll().length > 0;

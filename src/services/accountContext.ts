@@ -9,6 +9,8 @@ export interface AccountContext {
   /** Null in local-only mode, like `server`. */
   account: Account | null;
   server: ServerConnection | null;
+  /** Whether these are the local-only notes of `FALLBACK_ACCOUNT_ID`. */
+  isFallback: boolean;
   /** Rooted at the account's directory. */
   files: FileStore;
   database: LocalDatabase;

@@ -22,6 +22,9 @@ export function createAccountServices(context: AccountContext) {
   const withProcessing = { ...withAssistant, ...createProcessingServices(withAssistant) };
   const withDocuments = { ...withProcessing, documentSharing: createDocumentSharing(context) };
   const withNotes = { ...withDocuments, ...createNoteServices(withDocuments) };
-  runInBackground('Warming caches', warmCaches(withNotes));
+  runInBackground(
+    'Warming caches',
+    warmCaches(withNotes).finally(() => context.database.verifySnapshots()),
+  );
   return { ...withNotes, ...createCaptureServices(withNotes), ...createClientServices(withNotes) };
 }

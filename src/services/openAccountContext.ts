@@ -1,6 +1,6 @@
 import { LOCAL_OWNER_ID } from '@cuemark/domain';
 import { adoptLocalData, openAccountDatabase, removeExportFiles } from '../account';
-import { createAccountFileStore } from '../storage';
+import { createAccountFileStore, FALLBACK_ACCOUNT_ID } from '../storage';
 import { logError, runInBackground } from '../utils/logError';
 import type { AccountContext } from './accountContext';
 
@@ -14,10 +14,14 @@ export async function openAccountContext({
   dependencies,
   preferences,
   account,
-}: Pick<AccountContext, 'dependencies' | 'preferences' | 'account'>): Promise<OpenAccountContext> {
+  isFallback,
+}: Pick<
+  AccountContext,
+  'dependencies' | 'preferences' | 'account' | 'isFallback'
+>): Promise<OpenAccountContext> {
   const { backend, clock } = dependencies;
   const ownerId = account?.userId ?? LOCAL_OWNER_ID;
-  const files = createAccountFileStore(dependencies.files, ownerId);
+  const files = createAccountFileStore(dependencies.files, isFallback ? FALLBACK_ACCOUNT_ID : ownerId);
   const database = await openAccountDatabase({ files, ownerId, clock });
   const disposers: (() => void | Promise<void>)[] = [];
 
@@ -33,7 +37,7 @@ export async function openAccountContext({
   }
 
   try {
-    if (account) await adoptLocalData(dependencies.files, database, clock);
+    if (!isFallback) await adoptLocalData(dependencies.files, database, clock);
   } catch (error) {
     await close();
     throw error;
@@ -45,6 +49,7 @@ export async function openAccountContext({
       dependencies,
       preferences,
       account,
+      isFallback,
       server: account && backend ? backend.connect(account.userId) : null,
       files,
       database,

@@ -25,6 +25,8 @@ export interface Session<Services = AccountContext> {
   /** Set when a deletion that the user did not see complete has erased the account from this device. */
   erasureNotice: StoreApi<{ isVisible: boolean; hasKeptRecording: boolean }>;
   reopenAccount(): void;
+  /** Allows recording after a failure to open. The next account that opens adopts the notes. */
+  openFallbackAccount(): void;
   /** Resolves when the account's services are ready. */
   signIn(email: string, code: string): Promise<void>;
   /** Keeps the account's directory, with its unsynced work, for the next sign-in. */
@@ -59,12 +61,12 @@ export function createSession<Services>(
     current = null;
   }
 
-  async function openStoredAccount(): Promise<void> {
+  async function openStoredAccount(isFallback = false): Promise<void> {
     try {
       await closeAccount();
       await removeDeletedAccount(dependencies);
-      const account = await readStoredAccount(keyValueStorage);
-      current = await openAccountContext({ dependencies, preferences, account });
+      const account = isFallback ? null : await readStoredAccount(keyValueStorage);
+      current = await openAccountContext({ dependencies, preferences, account, isFallback });
       const { context } = current;
       context.onDispose(context.database.getTable('notes').subscribe(applyPendingReport));
       store.setState({ status: 'ready', services: createServices(context) }, true);
@@ -120,7 +122,9 @@ export function createSession<Services>(
     await markAccountDeleted(keyValueStorage, userId);
     if (isSignedIn)
       await backend?.auth.signOut().catch((error: unknown) => logError('Sign-out after deletion', error));
-    await (isSignedIn || !current ? openStoredAccount() : removeDeletedAccount(dependencies));
+    await (!current || (isSignedIn && !current.context.isFallback)
+      ? openStoredAccount()
+      : removeDeletedAccount(dependencies));
   }
 
   /** A recording in progress is neither stopped nor erased. */
@@ -150,6 +154,11 @@ export function createSession<Services>(
     store,
     erasureNotice,
     reopenAccount,
+    openFallbackAccount: () =>
+      runInBackground(
+        'Opening the fallback account',
+        mutex.runExclusive(() => openStoredAccount(true)),
+      ),
     signIn: (email, code) =>
       changeAccount(async () => {
         if (!backend) throw createAuthError('sign_in_unavailable', 'No backend is configured');

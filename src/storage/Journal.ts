@@ -11,6 +11,7 @@ import {
   listDatabaseFiles,
 } from './databaseFiles';
 import {
+  computeSnapshotChecksum,
   encodeJournal,
   encodeSeparateLines,
   encodeSnapshot,
@@ -18,6 +19,7 @@ import {
   getChangeKey,
   type JournalLine,
   LINE_CANCELLATION,
+  matchesChecksum,
   type RowChange,
   type SnapshotReferences,
   type StoredRow,
@@ -66,6 +68,14 @@ export class Journal {
     return sumBy(this.lines, ({ text }) => text.length);
   }
 
+  async hasDamagedSnapshot(): Promise<boolean> {
+    for (const { fileName, checksum } of Object.values(this.state.snapshots)) {
+      const text = await this.files.readText(getDatabasePath(fileName)).catch(() => '');
+      if (!(await matchesChecksum(text, checksum))) return true;
+    }
+    return false;
+  }
+
   /** Stores a new or salvaged database. */
   async createFileIfNeeded(): Promise<void> {
     if (this.state.fileStatus === 'unwritten') await this.startGeneration({}, this.state.lines);
@@ -103,7 +113,7 @@ export class Journal {
       const fileName = getSnapshotName(tableName, this.state.generation + 1);
       const text = await encodeSnapshot(rows);
       await this.files.writeFile(getDatabasePath(fileName), text);
-      snapshots[tableName] = { fileName, length: text.length };
+      snapshots[tableName] = { fileName, length: text.length, checksum: await computeSnapshotChecksum(text) };
     }
     return snapshots;
   }

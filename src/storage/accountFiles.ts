@@ -2,6 +2,8 @@ import { idSchema } from '@cuemark/domain';
 import type { FileStore } from '../types';
 
 export const ACCOUNTS_DIRECTORY = 'accounts';
+/** Names the directory of the local-only notes that are recorded while the account cannot be opened. */
+export const FALLBACK_ACCOUNT_ID = 'fallback';
 
 export function getAccountDirectory(ownerId: string): string {
   return `${ACCOUNTS_DIRECTORY}/${idSchema.parse(ownerId)}`;

@@ -1,9 +1,11 @@
 import { str as computeCrc32 } from 'crc-32';
 import { mapInSlices } from '../utils/mapInSlices';
+import { TimeSlicer } from '../utils/TimeSlicer';
 import { createStorageError } from './storageErrors';
 
 const FORMAT_VERSION = 1;
 const CHECKSUM_LENGTH = 8;
+const CHECKSUM_BLOCK_LENGTH = 32 * 1024;
 /** ASCII CAN, which JSON escapes. It ends a torn line, because `FileStore` cannot truncate. */
 export const LINE_CANCELLATION = '\x18\n';
 
@@ -18,6 +20,8 @@ export interface SnapshotReference {
   fileName: string;
   /** In UTF-16 code units. */
   length: number;
+  /** From `computeSnapshotChecksum`. Release 1.0 wrote none. */
+  checksum?: number;
 }
 export type SnapshotReferences = Record<string, SnapshotReference>;
 
@@ -77,6 +81,21 @@ export function encodeSeparateLines(changes: readonly RowChange[]): Promise<Jour
 /** One row per line: `JSON.stringify` escapes the line breaks within a row. */
 export function encodeSnapshot(rows: readonly StoredRow[]): Promise<string> {
   return stringifyArray(rows, ',\n');
+}
+
+/** Yields between blocks, whose length is part of the format: a block can end inside a surrogate pair. */
+export async function computeSnapshotChecksum(text: string): Promise<number> {
+  const slicer = new TimeSlicer();
+  let checksum = 0;
+  for (let offset = 0; offset < text.length; offset += CHECKSUM_BLOCK_LENGTH) {
+    if (offset > 0) await slicer.yieldIfDue();
+    checksum = computeCrc32(text.slice(offset, offset + CHECKSUM_BLOCK_LENGTH), checksum);
+  }
+  return checksum;
+}
+
+export async function matchesChecksum(text: string, checksum: number | undefined): Promise<boolean> {
+  return checksum === undefined || checksum === (await computeSnapshotChecksum(text));
 }
 
 /** A line that a crash or a failed write cut short is not damage. It can end inside a character. */

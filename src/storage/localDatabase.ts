@@ -51,6 +51,8 @@ export interface LocalDatabase {
   /** Like `runTransaction`, with the operations that store the server's state. */
   runReplicaTransaction(stageChanges: (transaction: ReplicaTransaction) => void): Promise<void>;
   listLocalTables(): LocalTableDefinition<{ id: string }>[];
+  /** Finds and repairs the damage that only a snapshot's checksum reveals. */
+  verifySnapshots(): Promise<void>;
   /** Waits for earlier writes. Later writes reject; the tables stay readable. */
   close(): Promise<void>;
 }

@@ -5,6 +5,10 @@ import type { LocalDatabase, LocalTableDefinition } from './localDatabase';
 export const MEDIA_DIRECTORY = 'media';
 /** Holds a directory of chunks for each note whose audio is not assembled and verified yet. */
 export const RECORDINGS_DIRECTORY = 'recordings';
+/** Holds an empty file for each download of a teammate's file, which outlasts damage to the database. */
+export const TEAMMATE_MARKERS_DIRECTORY = 'teammateMedia';
+
+export const getTeammateMarkerPath = (recordId: string) => `${TEAMMATE_MARKERS_DIRECTORY}/${recordId}`;
 
 /** Removed notes and attachments whose files may still exist. This tells a removed record from a lost one. */
 export const PENDING_FILE_REMOVALS: LocalTableDefinition<{ id: string }> = { name: 'pendingFileRemovals' };

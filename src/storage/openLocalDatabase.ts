@@ -45,6 +45,7 @@ export async function openLocalDatabase({
         .getTableNames()
         .filter((name) => name.startsWith(LOCAL_TABLE_PREFIX))
         .map((name) => ({ name: name.slice(LOCAL_TABLE_PREFIX.length) })),
+    verifySnapshots: () => store.verifySnapshots(),
     close: () => store.close(),
   };
 }

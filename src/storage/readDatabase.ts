@@ -24,7 +24,7 @@ export interface StoredDatabase {
   rowsByTableName: Map<string, StoredRow[]>;
 }
 
-/** Reads the newest journal and the snapshots that it names. Rejects when any of them is damaged. */
+/** Reads the newest journal and the snapshots that it names. Rejects on damage, but checks no snapshot's checksum. */
 export async function readDatabase(
   files: FileStore,
   databaseFiles: readonly DatabaseFile[],
@@ -43,9 +43,10 @@ export async function readDatabase(
   if (!snapshots || damageIndex !== null)
     throw new Error(`${journalFile.fileName} has damageIndex ${damageIndex}`);
 
-  const entries = Object.entries(snapshots).map(async ([tableName, { fileName }]) => {
-    const rows = decodeSnapshot(await files.readText(getDatabasePath(fileName)));
-    if (!rows) throw new Error(`${fileName} is not a JSON array`);
+  const entries = Object.entries(snapshots).map(async ([tableName, { fileName, length }]) => {
+    const text = await files.readText(getDatabasePath(fileName));
+    const rows = text.length === length && decodeSnapshot(text);
+    if (!rows) throw new Error(`${fileName} is not a JSON array of length ${length}`);
     return [tableName, rows] as const;
   });
   return {

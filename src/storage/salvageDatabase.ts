@@ -10,6 +10,7 @@ import {
   decodeSnapshot,
   encodeSeparateLines,
   getChangeKey,
+  matchesChecksum,
   type RowChange,
   salvageSnapshot,
   type SnapshotReferences,
@@ -31,6 +32,16 @@ async function readDamagedBytes(files: FileStore, path: string): Promise<Uint8Ar
     await files.removePath(PROBE_PATH);
     return files.readBytes(path).catch(() => new Uint8Array());
   }
+}
+
+async function readJournals(files: FileStore, databaseFiles: readonly DatabaseFile[]) {
+  const journalByGeneration = new Map<number, DecodedJournal>();
+  for (const { fileName, generation } of databaseFiles.filter(({ tableName }) => tableName === null))
+    journalByGeneration.set(
+      generation,
+      decodeJournal(await readDamagedBytes(files, getDatabasePath(fileName))),
+    );
+  return journalByGeneration;
 }
 
 /** A damaged snapshot loses nothing while the journal and the snapshot that it was compacted from are intact. */
@@ -78,32 +89,39 @@ export async function salvageDatabase(
   const journalGeneration = databaseFiles.filter(({ tableName }) => tableName === null).at(-1)?.generation;
   const snapshots: SnapshotReferences = {};
   const rowsByTableName = new Map<string, StoredRow[]>();
-  const journalByGeneration = new Map<number, DecodedJournal>();
+  const journalByGeneration = await readJournals(files, databaseFiles);
+  const references = [...journalByGeneration.values()].flatMap((journal) =>
+    Object.values(journal.snapshots ?? {}),
+  );
   const damagedFiles: DatabaseFile[] = [];
+  const unverifiedChanges = new Set<RowChange>();
   let changes: RowChange[] = [];
 
   for (const file of databaseFiles) {
     const { fileName, generation, tableName } = file;
     // No journal committed these snapshots.
     if (generation > (journalGeneration ?? Infinity)) break;
-    const bytes = await readDamagedBytes(files, getDatabasePath(fileName));
     if (tableName === null) {
-      const journal = decodeJournal(bytes);
-      journalByGeneration.set(generation, journal);
-      changes = changes.concat(journal.lines.flatMap((line) => line.changes));
-      if (journal.damageIndex !== null) damagedFiles.push(file);
+      const { lines = [], damageIndex } = journalByGeneration.get(generation) ?? {};
+      changes = changes.concat(lines.flatMap((line) => line.changes));
+      if (damageIndex !== null) damagedFiles.push(file);
       continue;
     }
+    const bytes = await readDamagedBytes(files, getDatabasePath(fileName));
+    const checksum = references.find((reference) => reference.fileName === fileName)?.checksum;
     // Read as `readDatabase` does, which must accept the result.
     const text = await files.readText(getDatabasePath(fileName)).catch(() => '');
     const rows = decodeSnapshot(text);
-    if (rows) {
-      snapshots[tableName] = { fileName, length: text.length };
+    if (rows && (await matchesChecksum(text, checksum))) {
+      snapshots[tableName] = { fileName, length: text.length, checksum };
       rowsByTableName.set(tableName, rows);
       changes = changes.filter(([name]) => name !== tableName);
     } else {
-      const salvagedRows = salvageSnapshot(new TextDecoder().decode(bytes));
-      changes = changes.concat(salvagedRows.map((row): RowChange => [tableName, row.id, row]));
+      for (const row of salvageSnapshot(new TextDecoder().decode(bytes))) {
+        const change: RowChange = [tableName, row.id, row];
+        changes.push(change);
+        unverifiedChanges.add(change);
+      }
       damagedFiles.push(file);
     }
   }
@@ -112,6 +130,10 @@ export async function salvageDatabase(
     journalByGeneration.get(journalGeneration ?? 0),
     findIncompleteTables(journalByGeneration, snapshots) ??
       damagedFiles.flatMap(({ tableName }) => tableName ?? []),
+  );
+  // A row that parses can still be damaged, so it is used only for a table that has no intact source.
+  changes = changes.filter(
+    (change) => !unverifiedChanges.has(change) || report.incompleteTableNames.includes(change[0]),
   );
   changes.push([LOCAL_TABLE_PREFIX + DAMAGE_REPORTS.name, report.id, report]);
   return {

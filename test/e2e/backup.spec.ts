@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs';
 import type { Page } from '@playwright/test';
 import { createUsage, FREE_LIMITS } from '@cuemark/domain';
 import { addSyncStamp } from '../../functions/src/data/common/records';
+import { encodeLine } from '../../src/storage/fileFormat';
 import { createTestEmail, getServerContext, readSignInCode } from '../support/emulatorAdmin';
 import { synthesizeSignal } from '../support/speechFixtures';
 import { damageDatabase } from './support/damageDatabase';
@@ -229,4 +230,31 @@ test('opens the app on a damaged database with its audio intact', async ({ page 
   await getButton(page.getByRole('dialog'), 'Delete').click();
   await expect(page.getByText('Set aside')).toBeHidden();
   expect(await readServerNotes()).toEqual(expectedNotes);
+});
+
+test('records while the database has a newer format, and keeps that note after the update', async ({
+  page,
+}) => {
+  async function openWithFormat(formatVersion: number) {
+    await page.evaluate(
+      (header) =>
+        globalThis.cuemarkDev.dependencies.files.writeFile(
+          'accounts/local/database/changes.9.journal',
+          header,
+        ),
+      encodeLine(JSON.stringify({ formatVersion, snapshots: {} })),
+    );
+    await openApp(page);
+  }
+  await openApp(page);
+  await openWithFormat(2);
+  await expect(getHeading(page, 'Update Cuemark to open your notes')).toBeVisible();
+  await getButton(page, 'Record meanwhile').click();
+  await recordNote(page, { durationSeconds: 2 });
+  await expect(page.getByText("Your other notes aren't open")).toBeAttached();
+
+  await openWithFormat(1);
+  await openNote(page, 'Meeting');
+  await getButton(page, 'Play').click();
+  await expect.poll(() => getPlaybackSeconds(page), { intervals: [50] }).toBeGreaterThan(0);
 });

@@ -1,6 +1,7 @@
 import { hasErrorCode } from '@cuemark/domain';
 import CircleArrowUp from 'lucide-react-native/icons/circle-arrow-up';
 import HardDrive from 'lucide-react-native/icons/hard-drive';
+import Mic from 'lucide-react-native/icons/mic';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { EmptyState, Screen } from '../../components';
 
@@ -15,13 +16,20 @@ const UNAVAILABLE_STORAGE = {
   message: 'Nothing has been deleted. Free up some space or restart your phone, then try again.',
 };
 
+interface OpenFailureScreenProps {
+  error: unknown;
+  onRetry: () => void;
+  onContinue: () => void;
+}
+
 /** Replaces the app when the account cannot be opened at all. Damaged files do not lead here. */
-export function OpenFailureScreen({ error, onRetry }: { error: unknown; onRetry: () => void }) {
+export function OpenFailureScreen({ error, onRetry, onContinue }: OpenFailureScreenProps) {
   return (
     <Screen>
       <EmptyState
         {...(hasErrorCode(error, 'database_too_new') ? OUTDATED_APP : UNAVAILABLE_STORAGE)}
         action={{ label: 'Try again', icon: RotateCw, onPress: onRetry }}
+        secondaryAction={{ label: 'Record meanwhile', icon: Mic, onPress: onContinue }}
       />
     </Screen>
   );

@@ -2,6 +2,7 @@ import { createCommonError, MINUTE_MS } from '@cuemark/domain';
 import { createStore } from 'zustand/vanilla';
 import { createSession } from '../../../src/services/session';
 import { createSyncServices } from '../../../src/services/syncServices';
+import { encodeLine } from '../../../src/storage/fileFormat';
 import { CrashingFileStore } from '../../support/CrashingFileStore';
 import { MemorySyncServer } from '../../support/MemorySyncServer';
 import { createSampleRecord } from '../../support/sampleRecords';
@@ -244,3 +245,33 @@ test('reports an unreadable database, and opens it on retry', async () => {
   await runPendingWork();
   expect(session.store.getState().status).toBe('ready');
 });
+
+test.each(['local', 'ana'])(
+  'a note recorded while the database of %s has a newer format joins that account later',
+  async (ownerId) => {
+    const files = new CrashingFileStore();
+    const values = new Map(
+      ownerId === 'local' ? [] : [['cuemark.account', JSON.stringify({ userId: ownerId })]],
+    );
+    const journalPath = `accounts/${ownerId}/database/changes.1.journal`;
+    const encodeHeader = (formatVersion: number) =>
+      encodeLine(JSON.stringify({ formatVersion, snapshots: {} }));
+    await files.writeFile(journalPath, encodeHeader(2));
+    const app = await launchApp({ files, values, isAuthRestored: false });
+    expect(app.session.store.getState()).toMatchObject({ error: { code: 'database_too_new' } });
+
+    app.session.openFallbackAccount();
+    await runPendingWork();
+    const note = createSampleRecord('notes', { userId: 'local', orgId: null }, { id: 'visit' });
+    await app.getServices().database.runTransaction((transaction) => transaction.create('notes', note));
+    await app.getServices().files.writeFile('media/visit.m4a', 'audio');
+    await app.session.dispose();
+    expect(await files.readText(journalPath)).toBe(encodeHeader(2));
+
+    await files.writeFile(journalPath, encodeHeader(1));
+    const { database } = (await launchApp({ files, values, isAuthRestored: false })).getServices();
+    expect(database.getTable('notes').getAll()).toMatchObject([{ id: 'visit', ownerId }]);
+    expect(await files.readText(`accounts/${ownerId}/media/visit.m4a`)).toBe('audio');
+    expect(await files.listDirectory('accounts')).toMatchObject([{ name: ownerId }]);
+  },
+);

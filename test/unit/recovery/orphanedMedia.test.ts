@@ -8,6 +8,7 @@ import { storeNote, TEST_CLOCK } from '../../support/noteFixtures';
 import { createSampleRecord } from '../../support/sampleRecords';
 import { synthesizeSignal } from '../../support/speechFixtures';
 import { waitUntil } from '../../support/waitUntil';
+import { createFixture, OWNER_ID } from '../media/mediaFixture';
 
 const AUDIO = readFileSync(synthesizeSignal('anoisesrc', 2000));
 
@@ -40,6 +41,24 @@ test('adopts each file that no record names, once', async () => {
     { id: 'photo', noteId: app.getNotes()[2].id },
   ]);
 });
+
+test.each([
+  { ownerId: 'teammate', expectedCount: 0 },
+  { ownerId: OWNER_ID, expectedCount: 1 },
+])(
+  'keeps $expectedCount downloads of ownerId $ownerId after their record is lost',
+  async ({ ownerId, expectedCount }) => {
+    const { files, mediaStore, transfers, addNote } = await createFixture();
+    const audio = { extension: 'wav', mime: 'audio/wav', sizeBytes: AUDIO.length, chunkCount: 1 };
+    const { localPath, target } = await addNote({ ownerId, audio, remoteUrl: 'media://shared' });
+    await files.removePath(localPath);
+    jest.spyOn(mediaStore, 'download').mockImplementation((_url, path) => files.writeFile(path, AUDIO));
+    await transfers.ensureLocalFile(target);
+
+    expect((await launchApp(files)).getNotes()).toHaveLength(expectedCount);
+    expect(await files.listDirectory('media')).toHaveLength(expectedCount);
+  },
+);
 
 test('sets aside audio that cannot be played', async () => {
   const files = new MemoryFileStore();

@@ -29,6 +29,13 @@ function writeRows(database: LocalDatabase, rowCount: number, version: number) {
   });
 }
 
+function startCompaction(database: LocalDatabase) {
+  return database.runTransaction((transaction) => {
+    for (let index = 0; index < 60; index++)
+      transaction.setLocal(POSITIONS, { id: `p${index}`, text: LONG_TEXT });
+  });
+}
+
 /** Row counts of writes that cause two snapshots, a rewrite of the journal, and plain appends. */
 const WORKLOAD = [2, 40, 1, 35, 12, 12, 12, 3, 1];
 
@@ -129,6 +136,26 @@ test('a damaged snapshot is rebuilt from the previous generation, set aside and 
   expect(getReports(database)).toMatchObject([{ incompleteTableNames: [], hasLostChanges: false }]);
   const [fileName] = await listFileNames(files, QUARANTINE_DIRECTORY);
   expect(await files.readText(`${QUARANTINE_DIRECTORY}/${fileName}`)).toBe('damaged');
+});
+
+test.each([
+  ['a value', '"version":3', '"version":7', (database) => database.verifySnapshots()],
+  ['an id', '"r20"', '"x20"', (database) => database.verifySnapshots()],
+  ['a value, before a compaction', '"version":3', '"version":7', startCompaction],
+  ['its length', /\n.*\n/g, '\n', () => undefined],
+])('a snapshot that is valid JSON is repaired after a change of %s', async (_name, pattern, text, verify) => {
+  const files = new MemoryFileStore();
+  const { states } = await runWorkload(files);
+  const path = 'database/local-rows.3.snapshot';
+  await files.writeFile(path, (await files.readText(path)).replaceAll(pattern, text));
+
+  const database = await openDatabase(files);
+  await verify(database);
+  await database.close();
+  for (const repaired of [database, await openDatabase(files)]) {
+    expect(getVersions(repaired)).toEqual(states.at(-1));
+    expect(getReports(repaired)).toMatchObject([{ incompleteTableNames: [], hasLostChanges: false }]);
+  }
 });
 
 describe('a table that has no previous generation', () => {
