@@ -34,7 +34,7 @@ export function saveOutputEdit(
   // Two devices that edit one line write one record, which sync merges.
   const id = editId ?? (originalText === null ? createId() : deriveId(note.id, kind, startMs, originalText));
   return database.runTransaction((transaction) => {
-    const values = { text: text.slice(0, MAX_OUTPUT_EDIT_LENGTH), isDeleted };
+    const values = { text: text.slice(0, MAX_OUTPUT_EDIT_LENGTH), isDeleted, originalText, startMs };
     if (database.getTable('outputEdits').get(id)) transaction.update('outputEdits', id, values);
     else
       transaction.create('outputEdits', {
@@ -42,7 +42,6 @@ export function saveOutputEdit(
         ...target,
         ...values,
         noteId: note.id,
-        originalText,
       });
   });
 }

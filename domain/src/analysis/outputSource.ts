@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { idSchema } from '../common/primitives';
 import type { Correction, Note, OutputEdit, Todo } from '../notes';
+import { isEffectiveEdit } from '../notes/outputEdit';
 import { getSourceChecksum } from './aiContent';
 
 /** The user's changes that an output was generated from. Any device can compare them with the current ones. */
@@ -35,7 +36,9 @@ export function createOutputSource(
 /** Changes when a line or a to-do is edited, deleted or added, but not when a to-do is ticked. */
 export function getEditChecksum(edits: readonly OutputEdit[], todos: readonly Todo[]): string {
   const values = [
-    ...edits.map(({ kind, heading, text, isDeleted }) => [kind, heading, text, isDeleted]),
+    ...edits
+      .filter(isEffectiveEdit)
+      .map(({ kind, heading, text, isDeleted }) => [kind, heading, text, isDeleted]),
     ...todos.map(({ text, assignee, dueDate }) => [text, assignee, dueDate]),
   ].map((value) => JSON.stringify(value));
   return values.length > 0 ? getSourceChecksum(values.sort().join()) : '';

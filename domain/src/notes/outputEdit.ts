@@ -18,3 +18,7 @@ export const outputEditSchema = workspaceRecordSchema.extend({
 });
 export type OutputEdit = z.infer<typeof outputEditSchema>;
 export type OutputEditKind = OutputEdit['kind'];
+
+/** False once the user has undone it. */
+export const isEffectiveEdit = ({ text, originalText, isDeleted }: OutputEdit) =>
+  isDeleted || text !== originalText;

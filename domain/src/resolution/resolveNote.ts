@@ -1,5 +1,5 @@
 import { type AiOutput, createOutputSource, findOutput, getEditChecksum } from '../analysis';
-import { applyCorrections } from '../notes';
+import { applyCorrections, isEffectiveEdit } from '../notes';
 import { applyEdits, citeMoment, resolveChapters } from './applyEdits';
 import { reviseChapterSummary } from './copies';
 import { compareByStart } from './matchItems';
@@ -13,7 +13,8 @@ const EMPTY_SUMMARY = { overview: '', sections: [] };
 
 /** Applies the owner's corrections, speaker names, edits and to-dos to the server's transcript and outputs. */
 export function resolveNote(records: NoteRecords): ResolvedNote {
-  const { note, originalSegments, originalOutputs, corrections, edits } = records;
+  const { note, originalSegments, originalOutputs, corrections } = records;
+  const edits = records.edits.filter(isEffectiveEdit);
   const segments = applyCorrections(originalSegments, corrections, note.speakerNames);
   const currentSource = createOutputSource(note, corrections);
 

@@ -214,6 +214,16 @@ describe('edits', () => {
     expect(getView().decisions).toMatchObject([{ text: 'Sign on Friday.' }]);
   });
 
+  test('an undone deletion leaves the line to regeneration again', async () => {
+    const { getView, getOutdatedKinds, saveEdit, generateOutputs } = await createFixture();
+    const [{ target, text }] = getView().decisions;
+    await saveEdit(target, text, true);
+    await saveEdit(target, text);
+    expect(getOutdatedKinds()).toEqual([]);
+    await generateOutputs({ decision: 'Buy the warehouse.' });
+    expect(getView().decisions).toMatchObject([{ text: 'Buy the warehouse.' }]);
+  });
+
   test('an edit outlasts the line that it changed', async () => {
     const { getView, saveEdit, generateOutputs } = await createFixture();
     await saveEdit(getView().decisions[0].target, 'Lease the hall');
