@@ -1,4 +1,4 @@
-import { type AiItem, findAmounts, MONTH_SOURCE, WEEKDAY_SOURCE } from '@cuemark/domain';
+import { type AiItem, findAmounts } from '@cuemark/domain';
 import { FREQUENCY_LEVEL_BY_WORD } from '../../common/englishDictionary';
 import { type Ranked, selectTopItems } from '../findings';
 import type { Sentence } from '../text/sentences';
@@ -8,18 +8,14 @@ import { isContentWord } from '../text/words';
 const MAX_NAME_COUNT = 8;
 // A smaller number is more often a determiner ("two things") than a figure.
 const MIN_FIGURE = 4;
-const CALENDAR_NAME = new RegExp(
-  String.raw`\b(?:${WEEKDAY_SOURCE}|(?<=(?:in|of|by|until|before|\d\w*) )(?:${MONTH_SOURCE})|(?:${MONTH_SOURCE})(?= \d))\b`,
-  'i',
-);
 const CAPITALIZED_RUN = /(?<![\p{L}'-])\p{Lu}\p{Ll}+(?: \p{Lu}\p{Ll}+){0,3}(?![\p{L}-])/gu;
 
 export function hasFigure({ text }: Sentence): boolean {
   return findAmounts(text).some(({ value, currencyMarker }) => currencyMarker || Number(value) >= MIN_FIGURE);
 }
 
-export function hasDate({ text }: Sentence): boolean {
-  return CALENDAR_NAME.test(text);
+export function hasDate({ tokens }: Sentence): boolean {
+  return tokens.some((token) => hasTag(token, 'WeekDay', 'Month'));
 }
 
 /** A recogniser also capitalises ordinary words after a pause, so a capital alone does not make a name. */

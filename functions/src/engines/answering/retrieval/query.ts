@@ -34,10 +34,6 @@ export interface Query {
 
 const MAX_TERM_COUNT = 24;
 const OPTIONAL_TERM_WEIGHT = 0.4;
-const SETTING_TERM_WEIGHT = 0.5;
-
-/** "… when discussing the venue" locates the answer without being its subject. */
-const SETTING_PATTERN = /\b(?:when|while|during) (?:\w+ing|the discussion)\b[^,?]*/i;
 
 /** A verb or adjective, which an answer often words differently: "orders were affected", "did we compensate". */
 const PREDICATE_PATTERN =
@@ -71,8 +67,7 @@ function createTerms(text: string, weight: number, isRequired: boolean): QueryTe
 
 export function parseQuestion(question: string, subjects: readonly Subject[] = []): Query {
   const terms = [
-    ...createTerms(question.replace(SETTING_PATTERN, ''), 1, true),
-    ...createTerms(SETTING_PATTERN.exec(question)?.[0] ?? '', SETTING_TERM_WEIGHT, false),
+    ...createTerms(question, 1, true),
     ...createTerms(/\bhow much\b/i.test(question) ? 'cost' : '', OPTIONAL_TERM_WEIGHT, false),
   ];
   return {

@@ -28,8 +28,6 @@ const AVERAGE_STEM_COUNT = 15;
 const LENGTH_NORMALIZATION = 0.25;
 /** Above 1, a question's one rare word outweighs several common ones. */
 const RARITY_EXPONENT = 1.5;
-/** Speech with fewer stems, such as an echo of one word, ranks lower in proportion. */
-const MIN_STATEMENT_STEM_COUNT = 3;
 /** A term in the heading counts for every passage as much as one occurrence in it. */
 const HEADING_SCORE = 3;
 const HEADING_TERM_WEIGHT = 0.5;
@@ -50,7 +48,7 @@ function findNamedSpeakers({ rows }: Candidate, { question, subjects }: Query): 
 }
 
 function getPassageFactor(
-  { passage, stems }: PassageRow,
+  passage: Passage,
   completion: readonly Passage[],
   { valuePattern, isAboutDecision }: Query,
 ): number {
@@ -59,11 +57,7 @@ function getPassageFactor(
     ? VALUE_FACTOR
     : 1;
   if (kind === 'decisions' && isAboutDecision) return valueFactor * DECISION_FACTOR;
-  if (kind === 'text' || kind === 'field') return valueFactor;
-  if (kind !== 'speech') return OUTPUT_FACTOR;
-  const lengthFactor =
-    completion.length > 0 ? 1 : Math.min(1, new Set(stems).size / MIN_STATEMENT_STEM_COUNT);
-  return valueFactor * lengthFactor;
+  return kind === 'text' || kind === 'field' || kind === 'speech' ? valueFactor : OUTPUT_FACTOR;
 }
 
 function scoreTerms(terms: readonly SourceTerm[], stems: readonly string[], rowIndex: number): number {
@@ -97,8 +91,7 @@ function rankCandidate(candidate: Candidate, query: Query): Hit[] {
   });
   const { isMatch, isSupported, missingWords } = assessCoverage(terms, query);
 
-  return rows.flatMap((row, index): Hit[] => {
-    const { passage, stems } = row;
+  return rows.flatMap(({ passage, stems }, index): Hit[] => {
     const namesSpeaker = !query.isAboutSpeech && speakerStems.some((stem) => stems.includes(stem));
     const isByNamedSpeaker = speakers.includes(passage.speaker ?? '') || namesSpeaker;
     if (!(terms.length === 0 ? isByNamedSpeaker : isMatch(index))) return [];
@@ -115,7 +108,7 @@ function rankCandidate(candidate: Candidate, query: Query): Hit[] {
         // "What did Maria say?" has no subject, so her fullest statements rank first.
         score:
           (terms.length === 0 ? Math.log1p(stems.length) : scoreTerms(terms, stems, index)) *
-          getPassageFactor(row, completion, query) *
+          getPassageFactor(passage, completion, query) *
           (isByNamedSpeaker ? NAMED_SPEAKER_FACTOR : 1),
         isSupported:
           isSupported(index) &&
