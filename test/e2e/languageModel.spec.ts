@@ -9,7 +9,8 @@ import { synthesizeSpeech } from '../support/speechFixtures';
 import { createClient, selectTemplate } from './support/clients';
 import { expect, getButton, openApp, signIn } from './support/fixtures';
 import { test } from './support/languageModelFixtures';
-import { chooseNoteAction, getPlaybackSeconds, importFiles, openNote } from './support/notes';
+import { getItem, selectTab } from './support/meetingNote';
+import { chooseFiles, chooseNoteAction, getPlaybackSeconds, importFiles, openNote } from './support/notes';
 import {
   getProcessButton,
   getProcessingPanel,
@@ -25,6 +26,7 @@ const SPEECH = [
   'I will send the contract by Friday.',
   'Maybe we could paint the kitchen.',
 ];
+const BROCHURE = 'Weir Cottage, with its own mooring.';
 const EMAIL =
   'Dear Sam,\n\nThank you for today. The **contract** will reach you by Friday. [1]\n\nBest wishes,\nMaria';
 
@@ -33,9 +35,6 @@ const CLIENT_VALUES = [
   { field: 'looking_to', lines: [1], quote: 'go with the house near the river', value: 'Buy' },
   { field: 'financing', lines: [1], quote: 'we are going to pay in cash', value: 'Cash' },
 ];
-
-const selectTab = (page: Page, name: string) => page.getByRole('tab', { name }).click();
-const getItem = (page: Page, text: string) => page.getByRole('listitem').filter({ hasText: text });
 
 function writeNotes(request: StubRequest) {
   return createNotesResponse(request, {
@@ -55,6 +54,7 @@ function writeNotes(request: StubRequest) {
     },
     verification: { 3: 'not_agreed' },
     outline: { title: 'Riverside home', overview: 'Maria settled on a home by the river.' },
+    headings: { 1: 'Kernpunkte' },
   });
 }
 
@@ -79,6 +79,9 @@ test('a language model writes for a recording, and the built-in notes stand in w
     const released = new Promise<void>((resolve) => (releaseModel = resolve));
     await model.respondWith((request) => released.then(() => writeNotes(request)));
     await importRecording(page, TITLE);
+    await getButton(page, 'Add attachment').click();
+    await chooseFiles(page, { name: 'Brochure.txt', mimeType: 'text/plain', buffer: Buffer.from(BROCHURE) });
+    await expect(page.getByRole('button', { name: 'Brochure.txt' })).toBeVisible();
     await expect(getProcessingPanel(page)).toContainText(/minutes? left/);
     await getProcessButton(page).click();
     await selectTab(page, 'Transcript');
@@ -90,6 +93,7 @@ test('a language model writes for a recording, and the built-in notes stand in w
 
   await test.step('written notes play their quotations, mark a doubtful to-do and offer a name', async () => {
     await expect(page.getByText('Maria settled on a home by the river.')).toBeVisible();
+    expect(model.getRequests()[0].data.slides).toEqual([BROCHURE]);
     await expect(getItem(page, '$400,000')).not.toContainText('Check this');
     await getButton(getItem(page, 'The riverside home was chosen.'), /^Play from /).click();
     await getButton(page, 'Pause').click();
@@ -201,5 +205,6 @@ test('a language model writes for a recording, and the built-in notes stand in w
     await expect(getItem(page, 'The riverside home was chosen.')).toBeVisible();
     await expect(page.getByText(/These are basic notes/)).toHaveCount(0);
     expect(model.getRequests()[0].body.messages[0].content).toContain('Write in German');
+    await expect(page.getByRole('heading', { name: 'Kernpunkte' })).toBeVisible();
   });
 });

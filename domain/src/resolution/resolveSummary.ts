@@ -35,11 +35,11 @@ export function resolveSummary(
     heading,
     items: items.flatMap((item) => resolveCopy(item, allRevisions, changes)),
   }));
-  for (const line of addedLines) insertLine(sections, line.target.heading, { ...line, speaker: undefined });
-  const translateHeading = (heading: string) => content.translationByHeading?.[heading] ?? heading;
-  for (const line of outcomes.addedDecisions) insertLine(sections, translateHeading(DECISIONS_HEADING), line);
-  for (const line of outcomes.addedTodos)
-    insertLine(sections, translateHeading(getTodoHeading(outcomes.scenario)), line);
+  const addLine = (heading: string, line: ResolvedItem) =>
+    insertLine(sections, content.translationByHeading?.[heading] ?? heading, line);
+  for (const line of addedLines) addLine(line.target.heading, { ...line, speaker: undefined });
+  for (const line of outcomes.addedDecisions) addLine(DECISIONS_HEADING, line);
+  for (const line of outcomes.addedTodos) addLine(getTodoHeading(outcomes.scenario), line);
 
   const overviewEdit = edits.find(({ kind }) => kind === 'overview');
   const editedOverview = overviewEdit?.isDeleted ? '' : overviewEdit?.text;

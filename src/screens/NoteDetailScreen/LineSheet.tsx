@@ -1,5 +1,6 @@
 import {
   type EditTarget,
+  findOutput,
   KEY_POINTS_HEADING,
   MAX_NAME_LENGTH,
   MAX_OUTPUT_EDIT_LENGTH,
@@ -51,14 +52,17 @@ export function LineSheet({
   const noun = NOUNS[kind];
   const isNew = originalText === null && !target.id;
   const isChapter = kind === 'chapter';
+  const defaultHeading =
+    findOutput(analysis.outputs, 'summary')?.content.translationByHeading?.[KEY_POINTS_HEADING] ??
+    KEY_POINTS_HEADING;
   const headings = [
-    ...new Set([KEY_POINTS_HEADING, ...listSummaryPoints(analysis).map(({ heading }) => heading)]),
+    ...new Set([defaultHeading, ...listSummaryPoints(analysis).map(({ heading }) => heading)]),
   ];
   const form = useForm({
     resolver: zodResolver(lineFormSchema),
     defaultValues: {
       text: draft.text,
-      heading: isNew && kind === 'summary' ? KEY_POINTS_HEADING : target.heading,
+      heading: isNew && kind === 'summary' ? defaultHeading : target.heading,
     },
   });
   const enteredText = useWatch({ control: form.control, name: 'text' });

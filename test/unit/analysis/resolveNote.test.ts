@@ -161,6 +161,7 @@ async function createFixture({ hasSource = true } = {}) {
 
   return {
     database,
+    getRecords,
     getView,
     generateOutputs,
     /** Every output, without the transcript. */
@@ -251,6 +252,23 @@ describe('edits', () => {
     expect(createNotePassages(note, segments, outputs)).toContainEqual(
       expect.objectContaining({ kind: 'decisions', text: 'Charge twelve' }),
     );
+  });
+
+  test('added lines join the sections of notes in another language', async () => {
+    const { getRecords, saveEdit } = await createFixture();
+    await saveEdit(createTarget('decision', 3), 'Zwölf Euro');
+    await saveEdit(createTarget('summary', 1, 'Key points'), 'Überdacht');
+    const records = getRecords();
+    Object.assign(findOutput(records.originalOutputs, 'summary').content, {
+      sections: [{ heading: 'Kernpunkte', items: [cite(0, 'Im Mai fehlen Parkplätze.')] }],
+      translationByHeading: { 'Key points': 'Kernpunkte', Decisions: 'Beschlüsse' },
+    });
+    expect(
+      resolveNote(records).summary.sections.map(({ heading, items }) => [heading, items.length]),
+    ).toEqual([
+      ['Kernpunkte', 2],
+      ['Beschlüsse', 1],
+    ]);
   });
 
   test('an added chapter splits its neighbour, and a deleted one joins it', async () => {

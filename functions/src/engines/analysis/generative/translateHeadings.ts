@@ -1,4 +1,10 @@
-import { type AiSection, DECISIONS_HEADING, getTodoHeading, LANGUAGE_NAMES } from '@cuemark/domain';
+import {
+  type AiSection,
+  DECISIONS_HEADING,
+  getTodoHeading,
+  KEY_POINTS_HEADING,
+  LANGUAGE_NAMES,
+} from '@cuemark/domain';
 import type { AnalysisResult } from '../analyzer';
 import { labelSchema } from './evidence';
 import { createNumberedSchema, numberValues } from './numberedValues';
@@ -20,7 +26,8 @@ export async function translateHeadings(
   const headings = [
     ...new Set([
       ...[...summary.content.sections, ...recap.content.sections].map(({ heading }) => heading),
-      // The user can add the first decision or to-do later.
+      // The user can add the first point, decision or to-do later.
+      KEY_POINTS_HEADING,
       DECISIONS_HEADING,
       getTodoHeading(input.scenario),
     ]),
