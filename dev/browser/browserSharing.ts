@@ -11,5 +11,6 @@ export const browserSharing: Sharing = {
     }).click();
   },
   shareText: (text) => navigator.clipboard.writeText(text),
+  consumeIncomingFiles: async () => undefined,
   openFile: (file) => browserSharing.shareFile(file),
 };

@@ -40,14 +40,7 @@ export function createDocumentSharing({ database, files, dependencies }: Documen
     return format === 'word' ? (await import('./renderWord')).renderWord(model) : formatPlainText(model);
   }
 
-  /** Shares the temporary file that `writeFile` creates at the path that it is given. */
-  async function shareNewFile(
-    title: string,
-    { extension, mime }: FileType,
-    writeFile: (path: string) => Promise<void>,
-  ) {
-    const path = `${SHARED_DIRECTORY}/${createId()}.${extension}`;
-    await writeFile(path);
+  async function shareFile(title: string, { extension, mime }: FileType, path: string): Promise<void> {
     await dependencies.sharing.shareFile({
       uri: await files.getUri(path),
       mime,
@@ -55,13 +48,24 @@ export function createDocumentSharing({ database, files, dependencies }: Documen
     });
   }
 
+  async function shareContent(
+    title: string,
+    fileType: FileType,
+    content: Uint8Array | string,
+  ): Promise<void> {
+    const path = `${SHARED_DIRECTORY}/${createId()}.${fileType.extension}`;
+    await files.writeFile(path, content);
+    await shareFile(title, fileType, path);
+  }
+
   return {
     getSender,
-    shareNewFile,
+    shareFile,
+    shareContent,
     /** Adds the user's business card unless `model` has the key `sender`. */
     async shareDocument(model: DocumentModel, format: DocumentFormat): Promise<void> {
       const content = await renderDocument({ sender: getSender(), ...model }, format);
-      await shareNewFile(model.title, DOCUMENT_FILE_TYPES[format], (path) => files.writeFile(path, content));
+      await shareContent(model.title, DOCUMENT_FILE_TYPES[format], content);
     },
     /** The receiving app can read a file after the share sheet closes, so this runs at the next launch. */
     removeSharedFiles: () => files.removePath(SHARED_DIRECTORY),

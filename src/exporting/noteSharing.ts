@@ -1,29 +1,33 @@
-import { defineErrors, getNoteTitle, type MediaFile, type Note } from '@cuemark/domain';
-import { type NoteResultReader, readCorrectedTranscript } from '../notes';
+import { defineErrors, getNoteTitle, type Note, type ResolvedNote } from '@cuemark/domain';
+import type { DocumentSharing, FileType } from '../documents';
+import type { NoteResultReader } from '../notes';
 import type { LocalDatabase } from '../storage';
-import type { FileStore, Sharing } from '../types';
-import { createFileName } from '../utils/createFileName';
+import type { FileStore } from '../types';
+import { type ClipRange, formatClipRange } from './clipRange';
 import { formatNoteMarkdown } from './noteMarkdown';
 import { readNoteDocument } from './readNoteDocument';
-import { formatTranscriptSrt } from './transcriptSrt';
+import { formatTranscriptSrt, formatTranscriptVtt } from './subtitleFormats';
 
-type FileType = Pick<MediaFile, 'extension' | 'mime'>;
-
-const EXPORT_DIRECTORY = 'cache/sharedNotes';
 const MARKDOWN_TYPE = { extension: 'md', mime: 'text/markdown' };
-const SRT_TYPE = { extension: 'srt', mime: 'application/x-subrip' };
+const SUBTITLE_FORMATS = {
+  srt: { mime: 'application/x-subrip', formatTranscript: formatTranscriptSrt },
+  vtt: { mime: 'text/vtt', formatTranscript: formatTranscriptVtt },
+};
 
 const createExportError = defineErrors({
-  transcript_not_downloaded:
-    "The transcript isn't on this device yet. Connect to the internet and try again.",
+  clip_unsupported:
+    "A clip can't be cut from this audio format yet. Process the recording with AI, then try again.",
 });
 
 interface NoteSharingDependencies {
   database: LocalDatabase;
   files: FileStore;
-  sharing: Sharing;
+  documentSharing: DocumentSharing;
   noteResults: NoteResultReader;
-  getAudioUri(noteId: string): Promise<string>;
+  /** Downloads the audio when it is not on this device. */
+  getAudioPath(noteId: string): Promise<string>;
+  /** Null when the server does not have the audio. */
+  getPlayableCopyPath(noteId: string): Promise<string | null>;
 }
 
 export type NoteSharing = ReturnType<typeof createNoteSharing>;
@@ -31,34 +35,41 @@ export type NoteSharing = ReturnType<typeof createNoteSharing>;
 export function createNoteSharing({
   database,
   files,
-  sharing,
+  documentSharing,
   noteResults,
-  getAudioUri,
+  getAudioPath,
+  getPlayableCopyPath,
 }: NoteSharingDependencies) {
-  const shareUri = (note: Note, uri: string, { extension, mime }: FileType) =>
-    sharing.shareFile({ uri, mime, fileName: createFileName(getNoteTitle(note), extension) });
-
-  async function shareContent(note: Note, content: string, fileType: FileType) {
-    const path = `${EXPORT_DIRECTORY}/${note.id}.${fileType.extension}`;
-    await files.writeFile(path, content);
-    await shareUri(note, await files.getUri(path), fileType);
+  async function createClip(note: Note, range: ClipRange) {
+    // The demuxers are evaluated on first use, not at start-up.
+    const { cutClip } = await import('./cutClip');
+    for (const getPath of [getAudioPath, getPlayableCopyPath]) {
+      const path = await getPath(note.id);
+      const clip = path && (await cutClip(files, path, range));
+      if (clip) return clip;
+    }
+    throw createExportError('clip_unsupported', `mime ${note.audio?.mime} has no demuxer`);
   }
 
   return {
     async shareMarkdown(note: Note) {
-      const noteDocument = await readNoteDocument(database, noteResults, note);
-      await shareContent(note, formatNoteMarkdown(noteDocument), MARKDOWN_TYPE);
+      const content = formatNoteMarkdown(await readNoteDocument(database, noteResults, note));
+      await documentSharing.shareContent(getNoteTitle(note), MARKDOWN_TYPE, content);
     },
-    async shareSrt(note: Note) {
-      const segments = await readCorrectedTranscript(database, noteResults, note);
-      if (segments.length === 0)
-        throw createExportError('transcript_not_downloaded', `note ${note.id} has no local transcript`);
-      await shareContent(note, formatTranscriptSrt(segments), SRT_TYPE);
+    async shareSubtitles(
+      { note, segments }: Pick<ResolvedNote, 'note' | 'segments'>,
+      extension: keyof typeof SUBTITLE_FORMATS,
+    ) {
+      const { mime, formatTranscript } = SUBTITLE_FORMATS[extension];
+      await documentSharing.shareContent(getNoteTitle(note), { extension, mime }, formatTranscript(segments));
     },
     async shareAudio(note: Note, audio: FileType) {
-      await shareUri(note, await getAudioUri(note.id), audio);
+      await documentSharing.shareFile(getNoteTitle(note), audio, await getAudioPath(note.id));
     },
-    /** The receiving app can read a file after the share sheet closes, so this runs at the next launch. */
-    removeSharedFiles: () => files.removePath(EXPORT_DIRECTORY),
+    async shareClip(note: Note, range: ClipRange) {
+      const clip = await createClip(note, range);
+      const rangeLabel = Object.values(formatClipRange(range)).join('–').replace(/:/g, '.');
+      await documentSharing.shareContent(`${getNoteTitle(note)} (${rangeLabel})`, clip, clip.content);
+    },
   };
 }

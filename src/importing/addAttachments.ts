@@ -7,7 +7,7 @@ import {
 import type { PickedFile } from '../types';
 import { createFileName } from '../utils/createFileName';
 import { splitFileName } from './fileFormats';
-import { createImportError } from './importErrors';
+import { createImportError, type ImportFailure, RefusedFilesError } from './importErrors';
 import { type ImportContext, type StoredMedia, storePickedFile } from './storePickedFile';
 
 /** With neither id, the attachment is the business card's photo. */
@@ -38,21 +38,21 @@ export function createAttachment(
   };
 }
 
-/** Attaches every valid file, then rejects with the first failure if there was one. */
+/** Attaches every valid file, then rejects with an error that names each refused one. */
 export async function addAttachments(
   { files, database, dependencies }: ImportContext,
   parent: AttachmentParent,
   pickedFiles: readonly PickedFile[],
 ): Promise<Attachment[]> {
   const attachments: Attachment[] = [];
-  const errors: unknown[] = [];
+  const failures: ImportFailure[] = [];
   for (const pickedFile of pickedFiles) {
     await storePickedFile(files, pickedFile, async (media) => {
       const attachment = createAttachment(media, parent, dependencies.clock.now());
       await database.runTransaction((transaction) => transaction.create('attachments', attachment));
       attachments.push(attachment);
-    }).catch((error: unknown) => errors.push(error));
+    }).catch((error: unknown) => failures.push({ fileName: pickedFile.fileName, error }));
   }
-  if (errors.length > 0) throw errors[0];
+  if (failures.length > 0) throw new RefusedFilesError(failures);
   return attachments;
 }

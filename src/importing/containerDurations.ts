@@ -13,8 +13,18 @@ const EBML_IDS = { timestampScale: 0x2ad7b1, clusterTimestamp: 0xe7, simpleBlock
 /** Segment, Info, Cluster and BlockGroup. Their size can be unknown, so the scan enters them. */
 const EBML_PARENT_IDS = new Set([0x18538067, 0x1549a966, 0x1f43b675, 0xa0]);
 
-const readInt64 = (view: DataView, index: number) =>
+export const readInt64 = (view: DataView, index: number) =>
   view.getInt32(index) * 2 ** 32 + view.getUint32(index + 4);
+
+/** Meaningful only for an AIFF-C file. */
+export async function readAiffCompressionType(file: StoredFile): Promise<string> {
+  let compressionType = '';
+  await scanRecords(file, 12, (view, index) => {
+    if (readAscii(view, index, 4) === 'COMM') compressionType = readAscii(view, index + 26, 4);
+    return 8 + 2 * Math.ceil(view.getUint32(index + 4) / 2);
+  });
+  return compressionType;
+}
 
 export async function measureCafDurationMs(file: StoredFile): Promise<number> {
   let sampleRate = 0;
@@ -41,9 +51,9 @@ export async function measureCafDurationMs(file: StoredFile): Promise<number> {
 }
 
 /** An EBML variable-size integer has one byte more than its leading zero bits. */
-const getVarintLength = (view: DataView, index: number) => Math.clz32(view.getUint8(index)) - 23;
+export const getVarintLength = (view: DataView, index: number) => Math.clz32(view.getUint8(index)) - 23;
 
-function readUnsigned(view: DataView, index: number, length: number, firstByteMask = 0xff): number {
+export function readUnsigned(view: DataView, index: number, length: number, firstByteMask = 0xff): number {
   let value = 0;
   for (let offset = 0; offset < Math.min(length, 8); offset++) {
     value = value * 256 + (view.getUint8(index + offset) & (offset === 0 ? firstByteMask : 0xff));
@@ -76,6 +86,11 @@ export async function measureWebmDurationMs(file: StoredFile): Promise<number> {
   return ((lastBlockTimestamp + meanBlockDuration) * timestampScale) / NANOSECONDS_PER_MS;
 }
 
+export function readMp4BoxSize(view: DataView, index: number, remainingBytes: number): number {
+  const size = view.getUint32(index);
+  return size === 1 ? readInt64(view, index + 8) : size || remainingBytes;
+}
+
 /** Total duration of the fragments of a single-track MP4 file; 0 when it has none. */
 export async function measureMp4FragmentsMs(file: StoredFile): Promise<number> {
   let timescale = 1;
@@ -100,7 +115,7 @@ export async function measureMp4FragmentsMs(file: StoredFile): Promise<number> {
       runEntries = { remainingCount: readWord(12), sizeBytes: getFieldsSize(0x100, 0x200, 0x400, 0x800) };
       return 16 + getFieldsSize(0x1, 0x4);
     } else if (boxType === 'trun') totalDuration += readWord(12) * defaultSampleDuration;
-    return readWord(0) === 1 ? readInt64(view, index + 8) : readWord(0) || remainingBytes;
+    return readMp4BoxSize(view, index, remainingBytes);
   });
   return (totalDuration / Math.max(1, timescale)) * SECOND_MS;
 }

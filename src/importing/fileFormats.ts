@@ -16,13 +16,14 @@ export const FILE_FORMATS = new Map<string, FileFormat>([
   ...defineFormat('audio', 'audio/amr', 'amr'),
   ...defineFormat('audio', 'audio/3gpp', '3gp', '3g2'),
   ...defineFormat('audio', 'audio/flac', 'flac'),
-  ...defineFormat('audio', 'audio/mp4', 'm4a', 'm4b', 'mp4', 'mov'),
+  ...defineFormat('audio', 'audio/mp4', 'm4a', 'm4b', 'm4v', 'mp4', 'mov'),
   ...defineFormat('audio', 'audio/mpeg', 'mp3'),
   ...defineFormat('audio', 'audio/ogg', 'ogg', 'oga'),
   ...defineFormat('audio', 'audio/ogg', 'opus'),
   ...defineFormat('audio', 'audio/wav', 'wav'),
   ...defineFormat('audio', 'audio/webm', 'webm', 'mkv'),
   ...defineFormat('audio', 'audio/x-caf', 'caf'),
+  ...defineFormat('audio', 'audio/x-ms-wma', 'wma', 'asf'),
   ...defineFormat('image', 'image/avif', 'avif'),
   ...defineFormat('image', 'image/bmp', 'bmp'),
   ...defineFormat('image', 'image/gif', 'gif'),
@@ -35,9 +36,20 @@ export const FILE_FORMATS = new Map<string, FileFormat>([
   ...defineFormat('doc', 'application/msword', 'doc'),
   ...defineFormat('doc', 'application/rtf', 'rtf'),
   ...defineFormat('doc', 'application/vnd.openxmlformats-officedocument.wordprocessingml.document', 'docx'),
+  ...defineFormat('doc', 'application/vnd.openxmlformats-officedocument.presentationml.presentation', 'pptx'),
+  ...defineFormat('doc', 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet', 'xlsx'),
+  ...defineFormat('text', 'application/x-subrip', 'srt'),
+  ...defineFormat('text', 'text/vtt', 'vtt'),
   ...defineFormat('text', 'text/csv', 'csv'),
   ...defineFormat('text', 'text/markdown', 'md', 'markdown'),
   ...defineFormat('text', 'text/plain', 'txt'),
+]);
+
+/** Replace the entries of `FILE_FORMATS` for a file with a video track. It is kept whole, and its sound is played. */
+export const VIDEO_FORMATS = new Map<string, FileFormat>([
+  ...defineFormat('audio', 'video/mp4', 'mp4', 'm4v'),
+  ...defineFormat('audio', 'video/quicktime', 'mov'),
+  ...defineFormat('audio', 'video/webm', 'webm', 'mkv'),
 ]);
 
 /** A leading dot starts a name, not an extension. */

@@ -2,17 +2,18 @@ import type { Note } from '@cuemark/domain';
 import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
 import type { PickedFile } from '../types';
-import { importNote } from './importNote';
-import { type ImportContext, removeStagedImports } from './storePickedFile';
+import type { ImportFailure } from './importErrors';
+import { importNote, type NoteImportContext } from './importNote';
+import { removeStagedImports } from './storePickedFile';
 
 interface ImportState {
   progress: { fileName: string; fileIndex: number; fileCount: number } | null;
-  failures: { fileName: string; error: unknown }[];
+  failures: ImportFailure[];
 }
 
 export type Importer = ReturnType<typeof createImporter>;
 
-export function createImporter(context: ImportContext) {
+export function createImporter(context: NoteImportContext) {
   const store = createStore<ImportState>(() => ({ progress: null, failures: [] }));
   const mutex = new Mutex();
 

@@ -3,6 +3,7 @@ import { getMediaPath, type LocalDatabase } from '../storage';
 import type { Clock, FileStore, PickedFile } from '../types';
 import type { FileFormat } from './fileFormats';
 import { createImportError } from './importErrors';
+import { isTruncated } from './isTruncated';
 
 const STAGING_DIRECTORY = 'cache/imports';
 
@@ -60,6 +61,11 @@ export async function storePickedFile<Result>(
     // The format parsers are evaluated on first use, not at start-up.
     const { inspectFile } = await import('./inspectFile');
     const { kind, durationMs, ...format } = await inspectFile({ files, path, sizeBytes }, fileName);
+    if (await isTruncated({ files, path, sizeBytes }, format.extension))
+      throw createImportError(
+        'import_damaged',
+        `${format.extension} file is truncated at sizeBytes ${sizeBytes}`,
+      );
     const mediaPath = getMediaPath(recordId, format);
     await files.moveFile(path, mediaPath);
     path = mediaPath;

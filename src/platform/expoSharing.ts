@@ -4,6 +4,7 @@ import { shareAsync } from 'expo-sharing';
 import { Platform, Share } from 'react-native';
 import type { SharedFile, Sharing } from '../types';
 import { logError } from '../utils/logError';
+import { consumeIncomingFiles } from './consumeIncomingFiles';
 
 const FLAG_GRANT_READ_URI_PERMISSION = 1;
 /** expo-file-system does not escape `[`, `]` or `^`, and Android's URI parser rejects them. */
@@ -20,6 +21,7 @@ async function createNamedCopy({ uri, fileName }: SharedFile): Promise<File> {
 }
 
 export const expoSharing: Sharing = {
+  consumeIncomingFiles,
   async shareFile(file) {
     await shareAsync((await createNamedCopy(file)).uri, { mimeType: file.mime });
   },

@@ -1,2 +1,3 @@
+export { createPlayableCopies } from './playableCopies';
 export * from './playbackPositions';
 export * from './player';

@@ -17,7 +17,8 @@ const PLAYBACK_SETTINGS: LocalTableDefinition<{ id: 'rate' | 'skipsSilence'; val
 };
 
 const createPlaybackError = defineErrors({
-  audio_unplayable: "This device can't play this audio format. You can still process it with AI or share it.",
+  audio_unplayable:
+    "This device can't play this audio format. Process it with AI to get a copy that plays, or share it.",
   playback_failed: 'Playback stopped unexpectedly. Tap Play to try again.',
 });
 
@@ -40,6 +41,8 @@ interface PlayerDependencies {
   audioOutput: AudioOutput;
   /** Downloads the audio when it is not on this device. */
   getAudioUri(noteId: string): Promise<string>;
+  /** Null when the server does not have the audio. */
+  getPlayableCopyUri(noteId: string): Promise<string | null>;
   readTranscript(noteId: string): Promise<readonly SpeechRange[] | null>;
 }
 
@@ -58,7 +61,13 @@ const IDLE_STATE = { noteId: null, status: 'paused', positionMs: 0, error: null 
 export type Player = ReturnType<typeof createPlayer>;
 
 /** The app's single player. Commands return at once; their outcome appears in `store`. */
-export function createPlayer({ database, audioOutput, getAudioUri, readTranscript }: PlayerDependencies) {
+export function createPlayer({
+  database,
+  audioOutput,
+  getAudioUri,
+  getPlayableCopyUri,
+  readTranscript,
+}: PlayerDependencies) {
   const notes = database.getTable('notes');
   const positions = database.getLocalTable(PLAYBACK_POSITIONS);
   const settings = database.getLocalTable(PLAYBACK_SETTINGS);
@@ -167,13 +176,15 @@ export function createPlayer({ database, audioOutput, getAudioUri, readTranscrip
 
   async function loadSession(session: PlaybackSession) {
     const { note } = session;
-    const source = { uri: await getAudioUri(note.id), title: getNoteTitle(note) };
+    const loadTrack = (uri: string) =>
+      audioOutput.loadTrack({ uri, title: getNoteTitle(note) }, (event) => handleTrackEvent(session, event));
+    const originalUri = await getAudioUri(note.id);
     if (session !== activeSession) return;
-    const track = await audioOutput
-      .loadTrack(source, (event) => handleTrackEvent(session, event))
-      .catch((cause: unknown) => {
-        throw createPlaybackError('audio_unplayable', `mime ${note.audio?.mime} failed to load`, { cause });
-      });
+    const track = await loadTrack(originalUri).catch(async (cause: unknown) => {
+      const copyUri = await getPlayableCopyUri(note.id);
+      if (copyUri && session === activeSession) return loadTrack(copyUri);
+      throw createPlaybackError('audio_unplayable', `mime ${note.audio?.mime} failed to load`, { cause });
+    });
     if (session !== activeSession) return track.release();
     session.track = track;
     track.setRate(store.getState().rate);

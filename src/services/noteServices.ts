@@ -1,9 +1,10 @@
 import { createAttachmentSearchSource } from '../assistant';
 import { setBusinessCardPhoto } from '../businessCard/updateBusinessCard';
+import type { DocumentSharing } from '../documents';
 import { createNoteSharing, type NoteSharing } from '../exporting';
-import { createImporter, type Importer, startPhotoRecovery } from '../importing';
+import { createImporter, type Importer, startIncomingFileImport, startPhotoRecovery } from '../importing';
 import { purgeExpiredNotes } from '../notes';
-import { createPlayer, type Player } from '../playback';
+import { createPlayableCopies, createPlayer, type Player } from '../playback';
 import { createNoteSearch, createSearchSources, type NoteSearch } from '../search';
 import { runInBackground } from '../utils/logError';
 import type { AccountContext } from './accountContext';
@@ -11,7 +12,10 @@ import type { AssistantServices } from './assistantServices';
 import type { MediaServices } from './mediaServices';
 import type { ProcessingServices } from './processingServices';
 
-type NoteContext = AccountContext & MediaServices & ProcessingServices & AssistantServices;
+type NoteContext = AccountContext &
+  MediaServices &
+  ProcessingServices &
+  AssistantServices & { documentSharing: DocumentSharing };
 
 export interface NoteServices {
   player: Player;
@@ -44,21 +48,39 @@ function startTrashPurge({
 }
 
 export function createNoteServices(context: NoteContext): NoteServices {
-  const { database, files, mediaTransfers, noteResults, onDispose } = context;
-  const { audioOutput, sharing } = context.dependencies;
-  const getAudioUri = async (recordId: string) =>
-    files.getUri(await mediaTransfers.ensureLocalFile({ collection: 'notes', recordId }));
+  const { database, files, mediaTransfers, noteResults, documentSharing, onDispose } = context;
+  const { audioOutput } = context.dependencies;
+  const getAudioPath = (recordId: string) =>
+    mediaTransfers.ensureLocalFile({ collection: 'notes', recordId });
+  const playableCopies = createPlayableCopies({
+    database,
+    files,
+    functions: context.server?.functions ?? null,
+  });
 
   const player = createPlayer({
     database,
     audioOutput,
-    getAudioUri,
+    getAudioUri: async (noteId) => files.getUri(await getAudioPath(noteId)),
+    async getPlayableCopyUri(noteId) {
+      const path = await playableCopies.getCopyPath(noteId);
+      return path && files.getUri(path);
+    },
     readTranscript: (noteId) => noteResults.readTranscript(noteId),
   });
   const importer = createImporter(context);
-  const noteSharing = createNoteSharing({ database, files, sharing, noteResults, getAudioUri });
+  const noteSharing = createNoteSharing({
+    database,
+    files,
+    documentSharing,
+    noteResults,
+    getAudioPath,
+    getPlayableCopyPath: playableCopies.getCopyPath,
+  });
   onDispose(() => player.dispose());
+  onDispose(playableCopies.startCleanup());
   onDispose(() => importer.waitUntilIdle());
+  onDispose(startIncomingFileImport(context.dependencies, importer));
   onDispose(
     startPhotoRecovery(context, { importer, setCardPhoto: (photo) => setBusinessCardPhoto(context, photo) }),
   );
@@ -66,7 +88,7 @@ export function createNoteServices(context: NoteContext): NoteServices {
   startTrashPurge(context);
   runInBackground(
     'Removing temporary files',
-    Promise.all([importer.removeStagedImports(), noteSharing.removeSharedFiles()]),
+    Promise.all([importer.removeStagedImports(), documentSharing.removeSharedFiles()]),
   );
   return { player, importer, noteSharing, search: startSearch(context) };
 }

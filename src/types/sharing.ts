@@ -1,3 +1,5 @@
+import type { PickedFile } from './filePicker';
+
 export interface SharedFile {
   /** From `FileStore.getUri` or `UiAdapters.captureView`. */
   uri: string;
@@ -11,4 +13,6 @@ export interface Sharing {
   shareText(text: string): Promise<void>;
   /** Opens a document in the system's viewer. */
   openFile(file: SharedFile): Promise<void>;
+  /** Passes the files that another app has shared to this one, if any, to `importFiles`, then releases them. */
+  consumeIncomingFiles(importFiles: (files: PickedFile[]) => Promise<unknown>): Promise<void>;
 }

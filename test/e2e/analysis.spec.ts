@@ -16,7 +16,7 @@ import {
   seedMeeting,
   selectTab,
 } from './support/meetingNote';
-import { chooseNoteAction, getPlaybackSeconds, readSharedFile } from './support/notes';
+import { chooseNoteAction, getPlaybackSeconds, readSharedFile, shareNote } from './support/notes';
 import { getProcessButton } from './support/processing';
 import {
   parseOffsetSeconds,
@@ -139,7 +139,7 @@ test('regeneration uses the corrections and keeps ticked, edited and added to-do
 });
 
 async function exportMarkdown(page: Page): Promise<string> {
-  const { content } = await readSharedFile(page, () => chooseNoteAction(page, 'Share as Markdown'));
+  const { content } = await shareNote(page, 'Whole note as Markdown');
   return String(content).split('## Transcript')[0];
 }
 

@@ -13,6 +13,7 @@ import {
   getPlaybackSeconds,
   importFiles,
   openNote,
+  shareNote,
 } from './support/notes';
 import { updateSyncedNote } from './support/updateSyncedNote';
 
@@ -24,13 +25,6 @@ const createFile = (name: string, content: Buffer | string) => ({
 const encodeAudio = (extension: string, durationMs: number) =>
   readFileSync(transcodeFixture(synthesizeSignal('anullsrc', durationMs), extension));
 const encodeImage = () => PNG.sync.write(new PNG({ width: 8, height: 8 }));
-
-async function shareNote(page: Page, label: string) {
-  const pendingDownload = page.waitForEvent('download');
-  await chooseNoteAction(page, label);
-  const download = await pendingDownload;
-  return { fileName: download.suggestedFilename(), content: readFileSync(await download.path()) };
-}
 
 async function deleteOpenNote(page: Page) {
   await chooseNoteAction(page, 'Delete');
@@ -77,7 +71,10 @@ test('plays, seeks, continues in the compact player and remembers its position',
   await openApp(page);
   await importFiles(page, createFile('Lecture 1.m4a', audio));
   await openNote(page, 'Lecture 1');
-  expect(await shareNote(page, 'Share audio')).toEqual({ fileName: 'Lecture 1.m4a', content: audio });
+  expect(await shareNote(page, 'Whole recording', 'Audio')).toEqual({
+    fileName: 'Lecture 1.m4a',
+    content: audio,
+  });
 
   await page.getByRole('slider').click();
   await expect.poll(() => getPlaybackSeconds(page)).toBeGreaterThanOrEqual(59);
@@ -116,12 +113,12 @@ test('a text note autosaves, previews, and takes tags and attachments', async ({
   await openNote(page, 'Offer');
   await page.getByRole('checkbox', { name: 'Call the bank' }).click();
   await getButton(page, 'Add attachment').click();
-  await chooseFiles(page, createFile('terms.pdf', '%PDF-1.4\n'));
+  await chooseFiles(page, createFile('terms.pdf', '%PDF-1.4\n%%EOF\n'));
   await expect(page.getByRole('button', { name: 'terms.pdf' })).toBeVisible();
   await page.getByRole('button', { name: 'Tags' }).click();
   await page.getByRole('textbox', { name: 'Tags' }).fill('urgent');
   await getButton(page, 'Save tags').click();
-  const { fileName, content } = await shareNote(page, 'Share as Markdown');
+  const { fileName, content } = await shareNote(page, 'Whole note as Markdown');
   expect(fileName).toBe('Offer.md');
   expect(String(content)).toMatch(/Tags: urgent[^]*- \[x\] Call the bank[^]*- terms\.pdf/);
 
@@ -177,7 +174,7 @@ test('offline search opens a transcript hit at its moment, and the transcript fo
   await expect(page.getByText('Check parking')).toBeAttached();
   await expect(page.getByLabel('Marker at 1:22')).toBeVisible();
 
-  const { content } = await shareNote(page, 'Share transcript as SRT');
+  const { content } = await shareNote(page, 'Subtitles', 'Transcript');
   expect(String(content)).toContain(
     '81\n00:01:20,000 --> 00:01:21,000\nSpeaker 1: Meet at the Café 项目预算',
   );

@@ -1,3 +1,4 @@
 export * from './contracts';
 export * from './mediaFile';
 export * from './mediaUrl';
+export * from './playableCopy';

@@ -43,7 +43,11 @@ export function AnalysisGuard({
     return (
       <MinorEmptyState
         icon={icon}
-        message="The AI notes couldn't be written. The transcript has everything that was said."
+        message={
+          note.audio
+            ? "The AI notes couldn't be written. The transcript has everything that was said."
+            : 'This appears once AI notes are written from the transcript.'
+        }
       />
     );
   return (

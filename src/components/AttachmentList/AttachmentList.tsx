@@ -6,9 +6,16 @@ import Paperclip from 'lucide-react-native/icons/paperclip';
 import { useState } from 'react';
 import { useRecordsBy } from '../../hooks/useRecords';
 import { useServices } from '../../hooks/useServices';
-import { ANY_MIME_TYPE, type AttachmentParent, pickAttachments } from '../../importing';
+import {
+  ANY_MIME_TYPE,
+  type AttachmentParent,
+  type ImportFailure,
+  pickAttachments,
+  RefusedFilesError,
+} from '../../importing';
 import type { PickedFile } from '../../types';
 import { ActionSheet } from '../ActionSheet';
+import { RefusedFilesSheet } from '../RefusedFilesSheet';
 import { SettingsGroup } from '../SettingsGroup';
 import { SettingsItem } from '../SettingsItem';
 import { useAsyncAction } from '../useAsyncAction';
@@ -27,10 +34,14 @@ export function AttachmentList({ parent, title = 'Attachments', readOnly = false
   const navigation = useNavigation();
   const { capturePhoto, pickPhotos, pickDocuments } = useFilePicker();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const [failures, setFailures] = useState<readonly ImportFailure[]>([]);
   const parentField = parent.noteId ? 'noteId' : 'productId';
   const attachments = useRecordsBy('attachments', parentField, parent[parentField] ?? null);
   const [attachFiles, isAttaching] = useAsyncAction(async (pickFiles: () => Promise<PickedFile[]>) =>
-    pickAttachments(services, parent, pickFiles),
+    pickAttachments(services, parent, pickFiles).catch((error: unknown) => {
+      if (!(error instanceof RefusedFilesError)) throw error;
+      setFailures(error.failures);
+    }),
   );
   if (readOnly && attachments.length === 0) return null;
 
@@ -73,6 +84,7 @@ export function AttachmentList({ parent, title = 'Attachments', readOnly = false
           onPress: () => attachFiles(pickFiles),
         }))}
       />
+      <RefusedFilesSheet failures={failures} operation="attached" onClose={() => setFailures([])} />
     </>
   );
 }

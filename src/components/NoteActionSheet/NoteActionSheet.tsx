@@ -1,12 +1,12 @@
 import { getNoteTitle, type Note } from '@cuemark/domain';
-import AudioLines from 'lucide-react-native/icons/audio-lines';
-import Captions from 'lucide-react-native/icons/captions';
-import FileText from 'lucide-react-native/icons/file-text';
+import Share from 'lucide-react-native/icons/share';
 import Trash from 'lucide-react-native/icons/trash';
+import { useState } from 'react';
 import { useServices } from '../../hooks/useServices';
 import { isOwnNote, trashNote, updateNote } from '../../notes';
 import { ActionSheet, type SheetAction } from '../ActionSheet';
 import { useConfirm } from '../ConfirmDialog';
+import { ShareSheet } from '../ShareSheet';
 import { useToast } from '../ToastHost';
 import { useAsyncAction } from '../useAsyncAction';
 
@@ -14,7 +14,7 @@ interface NoteActionSheetProps {
   note: Note;
   visible: boolean;
   onClose: () => void;
-  /** Listed before the share actions. */
+  /** Listed between Share and Delete. */
   leadingActions?: readonly SheetAction[];
   onDeleted?: () => void;
 }
@@ -25,12 +25,10 @@ export function NoteActionSheet({
   onDeleted,
   ...sheetProps
 }: NoteActionSheetProps) {
-  const { database, dependencies, noteSharing } = useServices();
+  const { database, dependencies } = useServices();
   const confirm = useConfirm();
   const { showToast } = useToast();
-  const [shareMarkdown] = useAsyncAction(noteSharing.shareMarkdown);
-  const [shareSrt] = useAsyncAction(noteSharing.shareSrt);
-  const [shareAudio] = useAsyncAction(noteSharing.shareAudio);
+  const [isSharing, setIsSharing] = useState(false);
   const [restoreNote] = useAsyncAction((noteId: string) => updateNote(database, noteId, { deletedAt: null }));
   const [deleteNote] = useAsyncAction(async () => {
     const audience = note.orgId === null ? '' : ' Your organisation will no longer see it.';
@@ -42,16 +40,17 @@ export function NoteActionSheet({
     onDeleted?.();
   });
 
-  const { audio } = note;
   const actions: SheetAction[] = [
+    { label: 'Share', icon: Share, onPress: () => setIsSharing(true) },
     ...leadingActions,
-    { label: 'Share as Markdown', icon: FileText, onPress: () => shareMarkdown(note) },
   ];
-  if (note.transcriptVersion > 0)
-    actions.push({ label: 'Share transcript as SRT', icon: Captions, onPress: () => shareSrt(note) });
-  if (audio) actions.push({ label: 'Share audio', icon: AudioLines, onPress: () => shareAudio(note, audio) });
   if (isOwnNote(database, note))
     actions.push({ label: 'Delete', icon: Trash, destructive: true, onPress: deleteNote });
 
-  return <ActionSheet {...sheetProps} title={getNoteTitle(note)} actions={actions} />;
+  return (
+    <>
+      <ActionSheet {...sheetProps} title={getNoteTitle(note)} actions={actions} />
+      <ShareSheet note={note} visible={isSharing} onClose={() => setIsSharing(false)} />
+    </>
+  );
 }

@@ -29,7 +29,7 @@ export function ImportSheet(sheetProps: { visible: boolean; onClose: () => void 
       actions={[
         {
           label: 'Choose files',
-          description: 'Audio, images, PDF, Word or text, up to 500 MB each',
+          description: 'Audio, video, subtitles, images or documents, up to 500 MB each',
           icon: FolderOpen,
           onPress: () =>
             startImport(() => pickDocuments({ mimeTypes: [ANY_MIME_TYPE], allowsMultiple: true })),

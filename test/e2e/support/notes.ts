@@ -46,7 +46,7 @@ export async function createTextNote(
 }
 
 /** Chooses `label` from the overflow menu of Note detail. */
-export async function chooseNoteAction(page: Page, label: string): Promise<void> {
+export async function chooseNoteAction(page: Page, label: string | RegExp): Promise<void> {
   await page.getByRole('button', { name: 'More actions' }).click();
   await page.getByRole('button', { name: label }).click();
 }
@@ -59,4 +59,17 @@ export async function getPlaybackSeconds(page: Page): Promise<number> {
 export async function readSharedFile(page: Page, startSharing: () => Promise<void>) {
   const [download] = await Promise.all([page.waitForEvent('download'), startSharing()]);
   return { fileName: download.suggestedFilename(), content: readFileSync(await download.path()) };
+}
+
+/** Presses `label` on a tab of the Share sheet. Starts and ends on Note detail. */
+export async function shareNote(page: Page, label: string, tabName?: string) {
+  await chooseNoteAction(page, /^Share$/);
+  const sheet = page.getByRole('dialog', { name: 'Share', exact: true });
+  if (tabName) await sheet.getByRole('tab', { name: tabName }).click();
+  const file = await readSharedFile(page, () =>
+    sheet.getByRole('button', { name: new RegExp(`^${label}`) }).click(),
+  );
+  await sheet.getByRole('button', { name: 'Close' }).click();
+  await expect(sheet).toBeHidden();
+  return file;
 }

@@ -1,3 +1,4 @@
+import { strToU8, zipSync } from 'fflate';
 import sharp from 'sharp';
 import { extractPages } from '../../../functions/src/engines/extraction/extractPages';
 import { RESOURCE_LIMITS } from '../../../functions/src/engines/extraction/limits';
@@ -27,6 +28,40 @@ test('reads Word and plain text', async () => {
   expect(await extractPages({ content: Buffer.from('\ufeffOffer\r\nCafé'), kind: 'text' })).toEqual([
     'Offer\nCafé',
   ]);
+});
+
+const createZip = (entries) =>
+  zipSync(Object.fromEntries(Object.entries(entries).map(([name, xml]) => [name, strToU8(xml)])));
+const createSlide = (text) =>
+  `<p:sld xmlns:p="p" xmlns:a="a"><p:cSld><p:spTree><p:sp><p:txBody><a:p><a:r><a:t>${text}</a:t></a:r></a:p></p:txBody></p:sp></p:spTree></p:cSld></p:sld>`;
+
+test.each([
+  [
+    'PPTX',
+    createZip({
+      'ppt/presentation.xml': '<presentation/>',
+      'ppt/slides/slide10.xml': createSlide('Q&amp;A'),
+      'ppt/slides/slide2.xml': createSlide('Café'),
+    }),
+    ['Café', 'Q&A'],
+  ],
+  [
+    'XLSX',
+    createZip({
+      'xl/workbook.xml': '<workbook/>',
+      'xl/sharedStrings.xml': '<sst><si><t>Desk</t></si></sst>',
+      'xl/worksheets/sheet1.xml':
+        '<worksheet><sheetData><row r="1"><c r="A1" t="s"><v>0</v></c><c r="B1"><v>640</v></c></row></sheetData></worksheet>',
+    }),
+    ['Desk\t640'],
+  ],
+  [
+    'RTF',
+    Buffer.from(String.raw`{\rtf1\ansi{\fonttbl{\f0 Arial;}}Caf\'e9\par {\b Rent}\par}`),
+    ['Café\nRent'],
+  ],
+])('reads %s', async (_name, content, expectedPages) => {
+  expect(await extractPages({ content, kind: 'doc' })).toEqual(expectedPages);
 });
 
 test.each([

@@ -3,7 +3,9 @@ import { MAX_MEDIA_SIZE_BYTES } from '@cuemark/domain';
 import fc from 'fast-check';
 import { strToU8, zipSync } from 'fflate';
 import { PNG } from 'pngjs';
+import sharp from 'sharp';
 import { addAttachments, createImporter } from '../../../src/importing';
+import { NoteResults } from '../../../src/processing';
 import { getMediaPath } from '../../../src/storage';
 import { createTestDatabase } from '../../support/createTestDatabase';
 import { MemoryFileStore } from '../../support/MemoryFileStore';
@@ -11,6 +13,7 @@ import { storeNote, TEST_CLOCK } from '../../support/noteFixtures';
 import { synthesizeSignal, transcodeFixture } from '../../support/speechFixtures';
 
 const DURATION_MS = 3000;
+const VIDEO_INPUT = '-f lavfi -i color=s=16x16:d=3';
 const PNG_BYTES = PNG.sync.write(new PNG({ width: 2, height: 2 }));
 const PDF_BYTES = Buffer.from('%PDF-1.4\n%%EOF\n');
 const DOCX_BYTES = zipSync({
@@ -38,7 +41,8 @@ function encodeAmr(signature, frameType, frameSize) {
 async function createFixture() {
   const files = new MemoryFileStore();
   const database = await createTestDatabase();
-  const context = { files, database, dependencies: { clock: TEST_CLOCK } };
+  const noteResults = new NoteResults({ database, files, network: null, documents: null });
+  const context = { files, database, noteResults, dependencies: { clock: TEST_CLOCK } };
   const importer = createImporter(context);
   function pickFile(fileName, content) {
     const path = `picked/${files.contentByPath.size}`;
@@ -62,6 +66,16 @@ const AUDIO_CASES = [
   ['aac', 'ADTS', () => encodeAudio('aac')],
   ['aac', 'ADTS after an ID3 tag', () => encodeAudio('aac', '-write_id3v2 1 -metadata title=Visit')],
   ['aiff', 'PCM', () => encodeAudio('aiff')],
+  ['aiff', 'IMA4', () => encodeAudio('aiff', '-c:a adpcm_ima_qt')],
+  ['wma', 'version 2', () => encodeAudio('wma', '-ar 44100')],
+  ['mp4', 'of a video', () => encodeAudio('mp4', `${VIDEO_INPUT} -c:v libx264`)],
+  [
+    'mp4',
+    'of a fragmented video',
+    () => encodeAudio('mp4', `${VIDEO_INPUT} -c:v libx264 -movflags empty_moov -frag_duration 500000`),
+  ],
+  ['mov', 'of a video', () => encodeAudio('mov', `${VIDEO_INPUT} -c:v libx264`)],
+  ['webm', 'of a video', () => encodeAudio('mkv', `${VIDEO_INPUT} -c:v libx264 -c:a flac`)],
   ['flac', 'lossless', () => encodeAudio('flac')],
   ['ogg', 'Vorbis', () => encodeAudio('ogg')],
   ['opus', 'Ogg', () => encodeAudio('opus')],
@@ -91,8 +105,9 @@ test.each([
   ['terms.DOC', DOCX_BYTES, 'doc', 'terms.docx', ''],
   ['cars.txt', 'BMW for Zoë\r\nsecond line', 'text', 'cars.txt', 'BMW for Zoë\nsecond line'],
   ['plan.MD', '\ufeff# Plan', 'text', 'plan.md', '# Plan'],
-  ['wide.txt', Buffer.from('\ufeffwide', 'utf16le'), 'text', 'wide.txt', ''],
-  ['legacy.txt', Buffer.from('café', 'latin1'), 'text', 'legacy.txt', ''],
+  ['wide.txt', Buffer.from('\ufeffwide', 'utf16le'), 'text', 'wide.txt', 'wide'],
+  ['slides', zipSync({ 'ppt/presentation.xml': strToU8('<p/>') }), 'doc', 'slides.pptx', ''],
+  ['prices', zipSync({ 'xl/workbook.xml': strToU8('<w/>') }), 'doc', 'prices.xlsx', ''],
 ])('imports %s as a note with an attachment', async (pickedName, content, kind, fileName, body) => {
   const { importer, database, pickFile } = await createFixture();
   const [note] = await importer.importFiles([pickFile(pickedName, content)]);
@@ -107,7 +122,9 @@ test('names the cause of each refused file and imports the others', async () => 
     pickFile('empty.mp3', ''),
     pickFile('archive.docx', zipSync({ 'a.bin': new Uint8Array(9) })),
     pickFile('cut.m4a', encodeAudio('m4a').subarray(0, 2000)),
-    pickFile('clip.m4a', encodeAudio('mp4', '-f lavfi -i color=s=16x16:d=1 -c:v mpeg4')),
+    pickFile('clip.m4a', encodeAudio('mp4', `${VIDEO_INPUT} -c:v libx264 -an`)),
+    pickFile('page.mp3', '<!DOCTYPE html><title>Sign in</title>'),
+    pickFile('legacy.txt', Buffer.from('café', 'latin1')),
     { uri: 'memory:missing', fileName: 'cloud.mp3', mime: null, sizeBytes: 9 },
     pickFile('good.png', PNG_BYTES),
   ]);
@@ -115,12 +132,56 @@ test('names the cause of each refused file and imports the others', async () => 
   expect(getErrorCodes()).toEqual([
     'import_empty',
     'import_unsupported',
-    'import_corrupt_audio',
-    'import_video',
+    'import_damaged',
+    'import_silent_video',
+    'import_damaged',
+    'text_encoding_unsupported',
     'import_unreadable',
   ]);
   expect(notes).toMatchObject([{ title: 'good' }]);
   expect(listStoredPaths()).toHaveLength(1);
+});
+
+function encodeImage(format) {
+  const pixels = Uint8Array.from({ length: 96 * 96 * 3 }, (_, index) => (index * index) % 251);
+  return sharp(pixels, { raw: { width: 96, height: 96, channels: 3 } })
+    .toFormat(format)
+    .toBuffer();
+}
+
+test.each([
+  ...['jpeg', 'png', 'gif', 'webp', 'avif'].map((format) => [format, () => encodeImage(format)]),
+  ...['flac', 'aiff', 'caf', 'webm', 'wma'].map((extension) => [extension, () => encodeAudio(extension)]),
+  ['m4a', () => encodeAudio('mp4', '-movflags faststart')],
+  ['pdf', () => Buffer.from(`%PDF-1.4\n%%EOF\n${'1 0 obj\nendobj\n'.repeat(9)}%%EOF\n`)],
+  ['rtf', () => Buffer.from('{\\rtf1{\\b Agenda}\\par Agree the lease and the deposit}')],
+  ['docx', () => DOCX_BYTES],
+])('refuses a truncated %s file, and accepts the whole one', async (extension, createBytes) => {
+  const { importer, pickFile, getErrorCodes } = await createFixture();
+  const bytes = await createBytes();
+  const trailer = Buffer.alloc(['aiff', 'webm'].includes(extension) ? 0 : 64);
+  const notes = await importer.importFiles([
+    pickFile(`truncated.${extension}`, bytes.subarray(0, Math.floor(bytes.length * 0.7))),
+    pickFile(`whole.${extension}`, Buffer.concat([bytes, trailer])),
+  ]);
+
+  expect(getErrorCodes()).toEqual(['import_damaged']);
+  expect(notes).toMatchObject([{ title: 'whole' }]);
+});
+
+test('imports subtitles as a transcript, whatever their name', async () => {
+  const { importer, database, noteResults, pickFile } = await createFixture();
+  const [{ id }] = await importer.importFiles([
+    pickFile('call.txt', 'WEBVTT\n\n00:01.000 --> 00:02.500\n<v Ana>Hello.'),
+  ]);
+
+  expect(database.getTable('notes').get(id)).toMatchObject({
+    audio: null,
+    body: '',
+    durationMs: 2500,
+    transcriptVersion: 1,
+  });
+  expect(await noteResults.readTranscript(id)).toMatchObject([{ speaker: 'Ana', text: 'Hello.' }]);
 });
 
 test('refuses a file over the size limit or the free space before copying it', async () => {
@@ -171,21 +232,30 @@ test('a truncated or corrupted file becomes a note or a named error, and leaves 
         const notes = await importer.importFiles([pickFile('sample', bytes)]);
 
         expect(listStoredPaths()).toHaveLength(notes.length);
-        expect(getErrorCodes()).toEqual(notes.length === 1 ? [] : [expect.stringMatching(/^import_/)]);
+        expect(getErrorCodes()).toEqual(
+          notes.length === 1 ? [] : [expect.stringMatching(/^(import|text_encoding)_/)],
+        );
       },
     ),
     { seed: 1, numRuns: 200 },
   );
 });
 
-test('addAttachments keeps the valid files and reports the refused one', async () => {
+test('addAttachments keeps the valid files and names each refused one', async () => {
   const { context, database, pickFile, listStoredPaths } = await createFixture();
   const note = await storeNote(database);
   const parent = { noteId: note.id, atMs: 1200, scope: { userId: note.ownerId, orgId: null } };
-  const pickedFiles = [pickFile('call.aac', encodeAudio('aac')), pickFile('../a:b.png', PNG_BYTES)];
+  const pickedFiles = [
+    pickFile('call.aac', encodeAudio('aac')),
+    pickFile('../a:b.png', PNG_BYTES),
+    pickFile('cut.pdf', '%PDF-1.4'),
+  ];
 
   await expect(addAttachments(context, parent, pickedFiles)).rejects.toMatchObject({
-    code: 'import_not_attachable',
+    failures: [
+      { fileName: 'call.aac', error: { code: 'import_not_attachable' } },
+      { fileName: 'cut.pdf', error: { code: 'import_damaged' } },
+    ],
   });
   expect(database.getTable('attachments').getAll()).toMatchObject([{ fileName: 'a b.png', atMs: 1200 }]);
   expect(listStoredPaths()).toHaveLength(1);

@@ -19,7 +19,12 @@ async function launchPlayer(os: 'ios' | 'android') {
   const audio = { extension: 'm4a', mime: 'audio/mp4', sizeBytes: 9, chunkCount: 1 };
   for (const id of ['first', 'second', 'corrupt'])
     await storeNote(database, { id, title: id, durationMs: 60_000, audio });
-  player = createPlayer({ database, audioOutput: expoAudioOutput, getAudioUri: async (noteId) => noteId });
+  player = createPlayer({
+    database,
+    audioOutput: expoAudioOutput,
+    getAudioUri: async (noteId) => noteId,
+    getPlayableCopyUri: async () => null,
+  });
 }
 
 async function playNote(noteId: string, startMs = 0) {

@@ -40,7 +40,13 @@ async function createFixture() {
   const getAudioUri = jest.fn(async (noteId) => noteId);
   const readTranscript = async (noteId) => (noteId === 'a' ? SPEECH_RANGES : null);
   const startPlayer = () =>
-    createPlayer({ database, audioOutput: { loadTrack }, getAudioUri, readTranscript });
+    createPlayer({
+      database,
+      audioOutput: { loadTrack },
+      getAudioUri,
+      getPlayableCopyUri: async () => null,
+      readTranscript,
+    });
   return { database, note, tracks, loadTrack, getAudioUri, startPlayer, player: startPlayer() };
 }
 

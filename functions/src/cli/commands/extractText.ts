@@ -5,7 +5,7 @@ import { assertWithinLimit } from '../../engines/extraction/limits';
 
 function getKind(filePath: string): AttachmentKind {
   if (/\.pdf$/i.test(filePath)) return 'pdf';
-  if (/\.(?:docx?|rtf)$/i.test(filePath)) return 'doc';
+  if (/\.(?:docx?|pptx|xlsx|rtf)$/i.test(filePath)) return 'doc';
   return /\.(?:jpe?g|png|gif|webp|hei[cf]|avif|tiff?|bmp)$/i.test(filePath) ? 'image' : 'text';
 }
 

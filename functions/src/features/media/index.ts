@@ -2,6 +2,7 @@ import {
   authorizeDownloadContract,
   authorizeUploadContract,
   confirmUploadContract,
+  convertAudioPartContract,
   createMediaError,
   removeMediaContract,
 } from '@cuemark/domain';
@@ -11,6 +12,7 @@ import { SECRETS } from '../../data/common/environment';
 import { addSyncStamp } from '../../data/common/records';
 import { removeStoredFile } from '../../data/ledgers/storageQuota';
 import { confirmUpload } from './confirmUpload';
+import { convertAudioPart } from './convertAudioPart';
 import { findMediaRecord, findOwnedMediaRecord, resolveRemoteUrl } from '../../data/media/mediaRecords';
 import { authorizeUpload } from '../../data/media/uploadGrants';
 
@@ -40,6 +42,12 @@ export function createMediaFunctions(context: ServerContext) {
         return { ...(await mediaServer.grantDownload(remoteUrl)), sizeBytes };
       },
       options,
+    ),
+
+    convertAudioPart: createCallable(
+      convertAudioPartContract,
+      (request, { userId }) => convertAudioPart(context, userId, request),
+      { ...options, memory: '1GiB', concurrency: 4 },
     ),
 
     removeMedia: createCallable(

@@ -1,0 +1,1 @@
+export { RefusedFilesSheet } from './RefusedFilesSheet';

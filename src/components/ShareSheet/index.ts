@@ -1,0 +1,2 @@
+export { ClipSheet } from './ClipSheet';
+export { ShareSheet } from './ShareSheet';
