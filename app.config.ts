@@ -60,7 +60,13 @@ export default function createAppConfig(): ExpoConfig {
         monochromeImage: './assets/icons/adaptive-monochrome.png',
         backgroundColor: ACCENT_COLOR,
       },
-      blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW', 'android.permission.WRITE_CONTACTS'],
+      blockedPermissions: [
+        'android.permission.SYSTEM_ALERT_WINDOW',
+        // The system's event form needs neither.
+        'android.permission.READ_CALENDAR',
+        'android.permission.WRITE_CALENDAR',
+        'android.permission.WRITE_CONTACTS',
+      ],
     },
     plugins: [
       // An app that is built with Xcode 27 asserts at launch without the scene life cycle.
@@ -89,6 +95,13 @@ export default function createAppConfig(): ExpoConfig {
           modes: ['central'],
           bluetoothAlwaysPermission:
             'Cuemark uses Bluetooth to copy recordings from your recorder card or watch.',
+        },
+      ],
+      [
+        'expo-calendar',
+        {
+          calendarPermission: 'Cuemark adds the appointments you choose to your calendar.',
+          remindersPermission: false,
         },
       ],
       ['expo-notifications', { icon: './assets/icons/notification.png', color: ACCENT_COLOR }],

@@ -19,7 +19,7 @@ function DateInput(props: DateInputProps) {
     <View>
       {props.children}
       <input
-        type="date"
+        type={props.mode}
         aria-label={props.label}
         value={props.value ?? ''}
         min={props.minimumDate}

@@ -3,6 +3,7 @@ import { createFontReader } from '../../src/platform/createFontReader';
 import { createSystemAdapters } from '../../src/platform/systemAdapters';
 import { FakeAddressBook } from '../FakeAddressBook';
 import { createBrowserAudioCapture } from './browserAudioCapture';
+import { browserCalendar } from './browserCalendar';
 import { createBrowserReminders } from './browserReminders';
 import { browserSharing } from './browserSharing';
 import { browserUiAdapters } from './browserUiAdapters';
@@ -40,6 +41,7 @@ export async function createBrowserAdapters() {
     keyValueStorage: indexedDbStorage,
     audioCapture: createBrowserAudioCapture(files),
     reminders: createBrowserReminders(),
+    calendar: browserCalendar,
     sharing: browserSharing,
     ui: browserUiAdapters,
     // The browser's picker and downloads make no copies.

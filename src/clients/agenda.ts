@@ -1,54 +1,136 @@
-import type { CalendarDate, Client, Note, Todo } from '@cuemark/domain';
-import { compareNames, compareText } from '../utils/compareText';
+import {
+  addCalendarDays,
+  type CalendarDate,
+  type Client,
+  getCurrentDueTime,
+  groupBy,
+  memoizeByRecord,
+  type Note,
+  type Schedule,
+  type Task,
+  toCalendarDate,
+  type Todo,
+  toTimestamp,
+} from '@cuemark/domain';
 
-/** A client's next follow-up, or an open to-do of one of its notes. */
-export interface AgendaItem {
-  id: string;
-  client: Client;
-  todo: Todo | null;
-  dueDate: CalendarDate | null;
-}
+type ItemRecord =
+  | { kind: 'follow_up'; record: Client }
+  | { kind: 'todo'; record: Todo }
+  | { kind: 'task'; record: Task }
+  | { kind: 'appointment'; record: Task };
+
+/** A client's next follow-up, or an open to-do, task or appointment. `id` is that of `record`. */
+export type AgendaItem = ItemRecord &
+  Schedule & { id: string; title: string; client: Client | undefined; note: Note | undefined };
 
 export interface AgendaSources {
-  userId: string;
+  userId: string | null;
   clients: readonly Client[];
   notes: readonly Note[];
   todos: readonly Todo[];
+  tasks: readonly Task[];
 }
 
-/** Only the user's own follow-ups and to-dos: a manager's device also holds those of the team. */
-export function getAgenda({ userId, clients, notes, todos }: AgendaSources): AgendaItem[] {
-  const items: AgendaItem[] = clients
-    .filter((client) => client.ownerId === userId && client.nextFollowUpAt !== null)
-    .map((client) => ({ id: client.id, client, todo: null, dueDate: client.nextFollowUpAt }));
+const SECTION_TITLES = ['Overdue', 'Today', 'Tomorrow', 'Upcoming', 'No date'] as const;
 
-  const openTodos = todos.filter((todo) => !todo.done && todo.ownerId === userId);
-  const noteIds = new Set(openTodos.map(({ noteId }) => noteId));
-  const clientIdByNoteId = new Map(
-    notes
-      .filter((note) => noteIds.has(note.id) && note.deletedAt === null)
-      .map((note) => [note.id, note.clientId]),
-  );
-  const clientIds = new Set(clientIdByNoteId.values());
-  const clientById = new Map<string | null | undefined, Client>(
-    clients.filter(({ id }) => clientIds.has(id)).map((client) => [client.id, client]),
-  );
-  for (const todo of openTodos) {
-    const client = clientById.get(clientIdByNoteId.get(todo.noteId));
-    if (client) items.push({ id: todo.id, client, todo, dueDate: todo.dueDate });
+export interface AgendaSection {
+  title: (typeof SECTION_TITLES)[number];
+  items: AgendaItem[];
+}
+
+function indexById<Row extends { id: string }>(rows: readonly Row[]): ReadonlyMap<string | null, Row> {
+  const rowById = new Map<string, Row>();
+  for (const row of rows) rowById.set(row.id, row);
+  return rowById;
+}
+
+const indexClients = memoizeByRecord(indexById<Client>);
+const indexLiveNotes = memoizeByRecord((notes: readonly Note[]) =>
+  indexById(notes.filter(({ deletedAt }) => deletedAt === null)),
+);
+
+export function createTodoItem(record: Todo, note: Note, client: Client | undefined): AgendaItem {
+  const { id, text: title, dueDate, dueTime } = record;
+  return { kind: 'todo', record, id, title, dueDate, dueTime, client, note };
+}
+
+export function createTaskItem(record: Task, note: Note | undefined, client: Client | undefined): AgendaItem {
+  const { kind, id, text: title, dueDate, dueTime } = record;
+  return { kind, record, id, title, dueDate, dueTime, client, note };
+}
+
+function createFollowUpItem(client: Client): AgendaItem {
+  const { id, name, nextFollowUpAt: dueDate, nextFollowUpTime: dueTime } = client;
+  return {
+    kind: 'follow_up',
+    record: client,
+    id,
+    title: `Follow up with ${name}`,
+    dueDate,
+    dueTime,
+    client,
+    note: undefined,
+  };
+}
+
+export function getItemProductId({ record }: AgendaItem): string | null {
+  return 'productId' in record ? record.productId : null;
+}
+
+/** Only the follow-ups and to-dos of `userId`: a manager's device also holds those of the team. */
+export function getAgenda({ userId, clients, notes, todos, tasks }: AgendaSources): AgendaItem[] {
+  const clientById = indexClients(clients);
+  const noteById = indexLiveNotes(notes);
+  const items = [
+    ...tasks
+      .filter(({ done }) => !done)
+      .map((task) => createTaskItem(task, noteById.get(task.noteId), clientById.get(task.clientId))),
+    ...clients
+      .filter((client) => client.ownerId === userId && client.nextFollowUpAt !== null)
+      .map(createFollowUpItem),
+  ];
+  for (const todo of todos) {
+    const note = !todo.done && todo.ownerId === userId && noteById.get(todo.noteId);
+    if (note) items.push(createTodoItem(todo, note, clientById.get(note.clientId)));
   }
   return items;
 }
 
-/** Overdue items, then today's, then to-dos without a date, newest first. */
-export function getDueItems(agenda: readonly AgendaItem[], today: CalendarDate): AgendaItem[] {
-  return agenda
-    .filter(({ dueDate }) => dueDate === null || dueDate <= today)
-    .sort(
-      (left, right) =>
-        Number(left.dueDate === null) - Number(right.dueDate === null) ||
-        compareText(left.dueDate ?? '', right.dueDate ?? '') ||
-        (right.todo?.createdAt ?? 0) - (left.todo?.createdAt ?? 0) ||
-        compareNames(left.client, right.client),
-    );
+/** Items with a time come first. */
+function sortByTime(items: readonly AgendaItem[]): AgendaItem[] {
+  return items
+    .filter(getCurrentDueTime)
+    .sort((left, right) => (left.dueTime?.at ?? 0) - (right.dueTime?.at ?? 0))
+    .concat(items.filter((item) => !getCurrentDueTime(item)));
+}
+
+function sortSection(title: AgendaSection['title'], items: AgendaItem[]): AgendaItem[] {
+  if (title === 'No date') return items.sort((left, right) => right.record.createdAt - left.record.createdAt);
+  if (title === 'Today' || title === 'Tomorrow') return sortByTime(items);
+  const itemsByDate = groupBy(items, ({ dueDate }) => dueDate);
+  const dates = [...itemsByDate.keys()].sort();
+  // What was missed last is the most likely to matter still.
+  if (title === 'Overdue') dates.reverse();
+  return dates.flatMap((date) => sortByTime(itemsByDate.get(date) ?? []));
+}
+
+/** The sections that have items. A time falls on its day in `timeZone`; a date alone is the same everywhere. */
+export function groupAgenda(agenda: readonly AgendaItem[], timeZone: string, now: number): AgendaSection[] {
+  const today = toCalendarDate(now, timeZone);
+  const firstDates: CalendarDate[] = [0, 1, 2].map((dayCount) => addCalendarDays(today, dayCount));
+  const startTimes = firstDates.map((date) => toTimestamp(date, '00:00', timeZone));
+  const findTitle = <Value>(value: Value, starts: readonly Value[]) => {
+    let index = 0;
+    while (index < starts.length && value >= (starts[index] as Value)) index++;
+    return SECTION_TITLES[index];
+  };
+  const itemsByTitle = groupBy(agenda, (item) => {
+    if (item.dueDate === null) return 'No date';
+    const dueTime = getCurrentDueTime(item);
+    return dueTime ? findTitle(dueTime.at, startTimes) : findTitle(item.dueDate, firstDates);
+  });
+  return SECTION_TITLES.flatMap((title) => {
+    const items = itemsByTitle.get(title);
+    return items ? { title, items: sortSection(title, items) } : [];
+  });
 }

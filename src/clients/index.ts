@@ -1,4 +1,6 @@
 export * from './agenda';
+export * from './agendaChanges';
+export * from './calendarEvents';
 export * from './clientChanges';
 export * from './clientList';
 export * from './clientSummaries';
@@ -7,4 +9,5 @@ export * from './fieldDefs';
 export * from './followUps';
 export * from './formatValues';
 export * from './permissions';
+export * from './productStates';
 export * from './workspaceSettings';

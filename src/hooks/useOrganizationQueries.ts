@@ -1,10 +1,14 @@
 import { SECOND_MS } from '@cuemark/domain';
 import { useIsFocused } from '@react-navigation/native';
 import { keepPreviousData, skipToken, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { useCallback } from 'react';
+import { createClientPredicate } from '../clients';
 import type { OrganizationApi, PoolPage } from '../organizations';
 import { useIsOnline } from './useIsOnline';
 import { useObservable } from './useObservable';
 import { useServices } from './useServices';
+import { useWorkspaceById } from './useWorkspace';
+import { useValueMask } from './useWorkspaceRecords';
 
 const REFETCH_INTERVAL_MS = 15 * SECOND_MS;
 
@@ -27,10 +31,15 @@ export function useOrganizationQuery<Result>(
   });
 }
 
-const joinPages = ({ pages }: { pages: PoolPage[] }) => pages.flatMap(({ clients }) => clients);
-
 export function usePoolQuery(orgId: string, searchText: string) {
   const { organizationApi } = useServices();
+  const maskValues = useValueMask(useWorkspaceById(orgId));
+  // The server's index also holds the values of hidden fields.
+  const joinPages = useCallback(
+    ({ pages }: { pages: PoolPage[] }) =>
+      pages.flatMap(({ clients }) => clients).filter(createClientPredicate(searchText, maskValues)),
+    [searchText, maskValues],
+  );
   return useInfiniteQuery({
     queryKey: ['pool', orgId, searchText],
     queryFn: ({ pageParam }) => organizationApi.readPoolPage(orgId, searchText, pageParam),

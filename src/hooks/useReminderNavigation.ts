@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useServices } from './useServices';
 
-/** Opens the client or note of a tapped reminder. Call it once, in a screen that stays mounted. */
+/** Opens the client, note or agenda of a tapped reminder. Call it once, in a screen that stays mounted. */
 export function useReminderNavigation(): void {
   const { reminders } = useServices().dependencies;
   const navigation = useNavigation();
@@ -10,7 +10,8 @@ export function useReminderNavigation(): void {
     () =>
       reminders.subscribeToTaps((target) => {
         if ('clientId' in target) navigation.navigate('ClientDetail', target);
-        else navigation.navigate('NoteDetail', target);
+        else if ('noteId' in target) navigation.navigate('NoteDetail', target);
+        else navigation.navigate('Agenda');
       }),
     [reminders, navigation],
   );

@@ -5,6 +5,7 @@ import { createFontReader } from './createFontReader';
 import { createYieldingFileStore } from './createYieldingFileStore';
 import { expoAddressBook } from './expoAddressBook';
 import { createExpoAudioCapture } from './expoAudioCapture';
+import { expoCalendar } from './expoCalendar';
 import { expoFileStore } from './expoFileStore';
 import { createExpoReminders } from './expoReminders';
 import { expoSharing } from './expoSharing';
@@ -23,6 +24,7 @@ export function createPhoneAdapters() {
     audioCapture: createExpoAudioCapture(files),
     bluetooth: createBlePlxTransport(),
     reminders: createExpoReminders(),
+    calendar: expoCalendar,
     sharing: expoSharing,
     ui: phoneUiAdapters,
     removeTemporaryFiles,

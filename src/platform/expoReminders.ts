@@ -57,10 +57,11 @@ export function createExpoReminders(): Reminders {
     subscribeToTaps(listener) {
       function handleResponse(response: Notifications.NotificationResponse | null) {
         if (!response) return;
-        const { clientId, noteId } = response.notification.request.content.data ?? {};
+        const { clientId, noteId, taskId } = response.notification.request.content.data ?? {};
         Notifications.clearLastNotificationResponse();
         if (typeof clientId === 'string') listener({ clientId });
         else if (typeof noteId === 'string') listener({ noteId });
+        else if (typeof taskId === 'string') listener({ taskId });
       }
       const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);
       handleResponse(Notifications.getLastNotificationResponse());

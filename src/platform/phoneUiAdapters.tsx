@@ -1,12 +1,13 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { createAnimations } from '@tamagui/animations-react-native';
-import { formatISO } from 'date-fns/formatISO';
+import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
 import { startOfToday } from 'date-fns/startOfToday';
 import * as Haptics from 'expo-haptics';
 import { Keyboard, Platform, Pressable } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
 import type { DateInputProps, UiAdapters } from '../types';
+import { parseTime } from '../utils/format';
 import { runInBackground } from '../utils/logError';
 
 const HAPTIC_EFFECTS = {
@@ -16,12 +17,21 @@ const HAPTIC_EFFECTS = {
   warning: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Warning),
 };
 
+const DEFAULT_TIME = '09:00';
+
+function getPickerValue({ mode, value }: DateInputProps): Date {
+  if (mode === 'time') return parseTime(value ?? DEFAULT_TIME);
+  return value ? parseISO(value) : startOfToday();
+}
+
 /** Opens the system dialog on Android and expands an inline calendar on iOS. */
 function DateInput(props: DateInputProps) {
-  const { label, value, minimumDate, maximumDate, active, onActiveChange } = props;
-  const selectDate = (date: Date) => props.onChange(formatISO(date, { representation: 'date' }));
+  const { mode, label, value, minimumDate, maximumDate, active, onActiveChange } = props;
+  const selectDate = (date: Date) =>
+    props.onChange(lightFormat(date, mode === 'time' ? 'HH:mm' : 'yyyy-MM-dd'));
   const pickerProps = {
-    value: value ? parseISO(value) : startOfToday(),
+    mode,
+    value: getPickerValue(props),
     minimumDate: minimumDate ? parseISO(minimumDate) : undefined,
     maximumDate: maximumDate ? parseISO(maximumDate) : undefined,
     onValueChange: (_event: unknown, date: Date) => selectDate(date),
@@ -29,7 +39,7 @@ function DateInput(props: DateInputProps) {
 
   function togglePicker() {
     Keyboard.dismiss();
-    if (Platform.OS === 'android') return DateTimePickerAndroid.open({ ...pickerProps, mode: 'date' });
+    if (Platform.OS === 'android') return DateTimePickerAndroid.open(pickerProps);
     // The inline calendar emits no event for its preselected date.
     if (!active && !value) selectDate(pickerProps.value);
     onActiveChange(!active);
@@ -49,8 +59,7 @@ function DateInput(props: DateInputProps) {
       {active && (
         <DateTimePicker
           {...pickerProps}
-          mode="date"
-          display="inline"
+          display={mode === 'time' ? 'spinner' : 'inline'}
           accentColor={props.accentColor}
           themeVariant={props.colorScheme}
         />

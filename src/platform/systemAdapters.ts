@@ -19,6 +19,7 @@ import type {
 } from '../types';
 import { expoAudioOutput } from './expoAudioOutput';
 import { expoFilePicker } from './expoFilePicker';
+import { readRegion } from './readRegion';
 
 function createNetworkMonitor(): NetworkMonitor {
   const store = createStore<NetworkState>(() => ({ isOnline: false, isCellular: false }));
@@ -59,6 +60,7 @@ export function createSystemAdapters() {
   return {
     appVersion: Constants.expoConfig?.version ?? '',
     clock: createClock(lifecycle),
+    region: readRegion(),
     keyValueStorage: AsyncStorage,
     network: createNetworkMonitor(),
     lifecycle,

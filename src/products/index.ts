@@ -1,3 +1,4 @@
 export * from './documentTexts';
+export * from './formatProductFacts';
 export * from './productChanges';
 export * from './productList';

@@ -5,6 +5,8 @@ import { type InputSelection, NO_INPUT_SELECTION } from './InputSelector';
 export interface RecordingRequest {
   scenario: Scenario;
   clientId: string | null;
+  title?: string;
+  productIds?: string[];
 }
 
 export type RecorderStatus = 'idle' | 'starting' | 'recording' | 'paused' | 'interrupted' | 'saving';

@@ -1,71 +1,65 @@
 import {
+  addCalendarDays,
   type CalendarDate,
-  createTimeZoneContext,
+  DAY_MS,
   deriveId,
+  getCurrentDueTime,
   getNoteTitle,
+  MINUTE_MS,
   toCalendarDate,
+  toTimestamp,
 } from '@cuemark/domain';
-import { addDays } from 'date-fns/addDays';
-import { parseISO } from 'date-fns/parseISO';
-import { subDays } from 'date-fns/subDays';
-import { type AgendaItem, type AgendaSources, getAgenda } from '../clients';
+import { type AgendaItem, type AgendaSources, formatSchedule, getAgenda } from '../clients';
 import type { Reminder } from '../types';
-import { compareText } from '../utils/compareText';
 
 /** iOS keeps only the 64 earliest pending notifications of an app. */
 const MAX_REMINDER_COUNT = 64;
 const REMINDER_TIME = '09:00';
 
-type ReminderItem = Omit<AgendaItem, 'client'> & Pick<Reminder, 'title' | 'target'>;
-
-/** The agenda, and the user's open to-dos that have a due date but no client. */
-function listReminderItems(sources: AgendaSources): ReminderItem[] {
-  const items = getAgenda(sources).map(({ client, ...item }): ReminderItem => ({
-    ...item,
-    title: client.name,
-    target: { clientId: client.id },
-  }));
-  const agendaIds = new Set(items.map(({ id }) => id));
-  const noteById = new Map(sources.notes.map((note) => [note.id, note]));
-  for (const todo of sources.todos) {
-    const { id, noteId, dueDate } = todo;
-    if (dueDate === null || todo.done || todo.ownerId !== sources.userId || agendaIds.has(id)) continue;
-    const note = noteById.get(noteId);
-    if (note?.deletedAt === null)
-      items.push({ id, todo, dueDate, title: getNoteTitle(note), target: { noteId } });
-  }
-  return items;
+function getContent(item: AgendaItem): Pick<Reminder, 'title' | 'body' | 'target'> {
+  const { id, kind, title, client, note } = item;
+  const untimedBodies = {
+    follow_up: 'Follow-up due today',
+    appointment: `Today: ${title}`,
+    todo: `To do: ${title}`,
+    task: `To do: ${title}`,
+  };
+  const body = getCurrentDueTime(item) ? `${formatSchedule(item)}: ${title}` : untimedBodies[kind];
+  if (client) return { title: client.name, body, target: { clientId: client.id } };
+  if (note && kind === 'todo') return { title: getNoteTitle(note), body, target: { noteId: note.id } };
+  return { title: 'Agenda', body, target: { taskId: id } };
 }
 
-/** One reminder per item on the morning of its due date; for a to-do without a date, the morning after its creation. */
+/**
+ * One reminder per item: before its time, or else on the morning of its date. A client's to-do without a date
+ * has it the morning after its creation.
+ */
 export function planReminders(sources: AgendaSources, timeZone: string, now: number): Reminder[] {
-  const inTimeZone = { in: createTimeZoneContext(timeZone) };
-  const getTriggerTime = (date: CalendarDate) => parseISO(`${date}T${REMINDER_TIME}`, inTimeZone).getTime();
-  const getNextDate = (timestamp: number) =>
-    toCalendarDate(addDays(timestamp, 1, inTimeZone).getTime(), timeZone);
   const today = toCalendarDate(now, timeZone);
-  const firstDate = getTriggerTime(today) > now ? today : getNextDate(now);
-  // Time zone conversion is slow, so it is skipped for to-dos whose reminder has certainly passed.
-  const earliestCreationTime = subDays(now, 2).getTime();
+  // Time zone conversion is slow, so it runs once per date, and never for the past.
+  const morningByDate = new Map<CalendarDate, number>();
 
-  return listReminderItems(sources)
-    .flatMap((item) => {
-      const createdAt = item.todo?.createdAt ?? 0;
-      const date = item.dueDate ?? (createdAt > earliestCreationTime ? getNextDate(createdAt) : null);
-      return date !== null && date >= firstDate ? [{ ...item, date }] : [];
-    })
-    .sort((left, right) => compareText(left.date, right.date))
+  function getTriggerTime(item: AgendaItem): number | null {
+    const dueTime = getCurrentDueTime(item);
+    if (dueTime)
+      return dueTime.reminderMinutes === null ? null : dueTime.at - dueTime.reminderMinutes * MINUTE_MS;
+    const { createdAt } = item.record;
+    const isRecentPromise = item.kind === 'todo' && item.client && createdAt > now - 2 * DAY_MS;
+    const date =
+      item.dueDate ?? (isRecentPromise ? addCalendarDays(toCalendarDate(createdAt, timeZone), 1) : null);
+    if (date === null || date < today) return null;
+    const triggerAt = morningByDate.get(date) ?? toTimestamp(date, REMINDER_TIME, timeZone);
+    morningByDate.set(date, triggerAt);
+    return triggerAt;
+  }
+
+  return getAgenda(sources)
+    .map((item) => ({ item, triggerAt: getTriggerTime(item) ?? 0 }))
+    .filter(({ triggerAt }) => triggerAt > now)
+    .sort((left, right) => left.triggerAt - right.triggerAt)
     .slice(0, MAX_REMINDER_COUNT)
-    .map(({ id, title, target, todo, date }) => {
-      const content = {
-        title,
-        body: todo ? `To do: ${todo.text}` : 'Follow-up due today',
-        triggerAt: getTriggerTime(date),
-      };
-      return {
-        id: deriveId('reminder', id, ...Object.values({ ...target, ...content })),
-        target,
-        ...content,
-      };
+    .map(({ item, triggerAt }) => {
+      const content = { ...getContent(item), triggerAt };
+      return { id: deriveId('reminder', item.id, JSON.stringify(content)), ...content };
     });
 }

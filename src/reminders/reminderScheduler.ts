@@ -37,6 +37,7 @@ export function startReminderScheduler({
   const clients = database.getTable('clients');
   const notes = database.getTable('notes');
   const todos = database.getTable('todos');
+  const tasks = database.getTable('tasks');
   let timer: ReturnType<typeof setTimeout> | undefined;
 
   const refreshTask = createSerialTask('Scheduling reminders', async () => {
@@ -48,6 +49,7 @@ export function startReminderScheduler({
       clients: clients.getAll(),
       notes: notes.getAll(),
       todos: todos.getAll(),
+      tasks: tasks.getAll(),
     };
     const plannedReminders = planReminders(sources, clock.getTimeZone(), clock.now());
     await reminders.replaceAll(permission === 'granted' ? plannedReminders : []);
@@ -62,7 +64,7 @@ export function startReminderScheduler({
   }
 
   const subscriptions = [
-    ...[clients, notes, todos].map((table) => table.subscribe(scheduleRefresh)),
+    ...[clients, notes, todos, tasks].map((table) => table.subscribe(scheduleRefresh)),
     // Without the delay, as the system is about to suspend an app that leaves the foreground.
     lifecycle.subscribe(() => refreshTask.schedule()),
   ];

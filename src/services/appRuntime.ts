@@ -1,6 +1,7 @@
 import { loadPreferencesStore } from '../stores/preferencesStore';
 import type { AppDependencies } from '../types';
 import { diagnosticLog } from '../utils/diagnosticLog';
+import { setRegionFormats } from '../utils/format';
 import { createAccountServices } from './createAccountServices';
 import { createQueryClient } from './createQueryClient';
 import { createSession } from './session';
@@ -11,6 +12,7 @@ const runtimeByDependencies = new WeakMap<AppDependencies, Promise<AppRuntime>>(
 
 async function startAppRuntime(dependencies: AppDependencies) {
   void diagnosticLog.attachStorage(dependencies.keyValueStorage);
+  setRegionFormats(dependencies.region);
   const preferences = await loadPreferencesStore(dependencies.keyValueStorage);
   const session = createSession(dependencies, preferences, createAccountServices);
   return { preferences, session, queryClient: createQueryClient(session.store, dependencies.network) };

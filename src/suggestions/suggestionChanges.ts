@@ -67,7 +67,7 @@ export function overwritesValue(client: Client, suggestion: Suggestion): boolean
   return listValues(client).some((value) => !newValues.has(value));
 }
 
-function isReflectedInClient(client: Client, suggestion: Suggestion): boolean {
+export function isReflectedInClient(client: Client, suggestion: Suggestion): boolean {
   return Object.keys(getChangedValues(client, getSuggestedValues(client, suggestion))).length === 0;
 }
 

@@ -4,18 +4,20 @@ import type { AudioOutput } from './audioOutput';
 import type { Backend, ServerConnection } from './backend';
 import type { Billing, BillingAccount } from './billing';
 import type { BluetoothTransport } from './bluetooth';
+import type { Calendar } from './calendar';
 import type { FilePicker } from './filePicker';
 import type { FileStore } from './fileStore';
 import type { MediaStore } from './mediaStore';
 import type { Reminders } from './reminders';
 import type { Sharing } from './sharing';
-import type { AppLifecycle, Clock, KeyValueStorage, NetworkMonitor, SystemActions } from './system';
+import type { AppLifecycle, Clock, KeyValueStorage, NetworkMonitor, Region, SystemActions } from './system';
 import type { UiAdapters } from './uiAdapters';
 
 /** Everything that an entry point hands to the app. */
 export interface AppDependencies {
   appVersion: string;
   clock: Clock;
+  region: Region;
   files: FileStore;
   keyValueStorage: KeyValueStorage;
   network: NetworkMonitor;
@@ -25,6 +27,7 @@ export interface AppDependencies {
   addressBook: AddressBook;
   sharing: Sharing;
   reminders: Reminders;
+  calendar: Calendar;
   audioCapture: AudioCapture;
   audioOutput: AudioOutput;
   bluetooth: BluetoothTransport;

@@ -4,6 +4,7 @@ export type * from './audioOutput';
 export type * from './backend';
 export type * from './billing';
 export type * from './bluetooth';
+export type * from './calendar';
 export type * from './dependencies';
 export type * from './filePicker';
 export type * from './fileStore';

@@ -1,7 +1,7 @@
 import type { SystemPermission, Unsubscribe } from './system';
 
 /** The record that a tap opens. */
-export type ReminderTarget = { clientId: string } | { noteId: string };
+export type ReminderTarget = { clientId: string } | { noteId: string } | { taskId: string };
 
 export interface Reminder {
   /** Changes whenever another property does. */

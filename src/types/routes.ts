@@ -23,7 +23,8 @@ export type StackParamList = {
   Sync: undefined;
   Conflicts: { recordId?: string } | undefined;
 
-  Recorder: { clientId?: string } | undefined;
+  /** `taskId` is an appointment, which supplies the client, the product and the title. */
+  Recorder: { clientId?: string; taskId?: string } | undefined;
   Devices: undefined;
 
   /** With `startMs`, the note opens at that offset and plays. */
@@ -46,6 +47,9 @@ export type StackParamList = {
   /** `noteId` is linked to the new client. */
   ClientForm: { clientId?: string; noteId?: string } | undefined;
   FollowUpForm: { clientId: string; kind?: FollowUp['kind'] };
+  SendFollowUp: { clientId: string };
+  Agenda: undefined;
+  TaskForm: { taskId?: string; clientId?: string } | undefined;
   ProductDetail: { productId: string };
   ProductForm: { productId?: string } | undefined;
   FindMatches: ({ clientId: string } | { productId: string }) & { mode: 'matches' | 'find' };

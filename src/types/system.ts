@@ -8,6 +8,14 @@ export interface Clock {
   getTimeZone(): string;
 }
 
+/** The phone's regional settings. */
+export interface Region {
+  /** ISO 4217; null when the platform does not tell. */
+  currency: string | null;
+  isMonthFirst: boolean;
+  uses24HourClock: boolean;
+}
+
 export interface KeyValueStorage {
   getItem(key: string): Promise<string | null>;
   setItem(key: string, value: string): Promise<void>;

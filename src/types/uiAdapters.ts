@@ -4,6 +4,8 @@ import type { ComponentType, ReactNode } from 'react';
 import type { View } from 'react-native';
 
 export interface DateInputProps {
+  /** With `time`, values are `HH:mm`. */
+  mode: 'date' | 'time';
   label: string;
   value: CalendarDate | null;
   onChange: (value: CalendarDate | null) => void;

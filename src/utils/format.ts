@@ -2,8 +2,20 @@ import { type CalendarDate, HOUR_MS, MINUTE_MS, SECOND_MS } from '@cuemark/domai
 import { format } from 'date-fns/format';
 import { isSameYear } from 'date-fns/isSameYear';
 import { parseISO } from 'date-fns/parseISO';
+import type { Region } from '../types';
 
 const FILE_SIZE_UNITS = ['B', 'KB', 'MB', 'GB', 'TB'];
+
+let patterns = { date: 'd MMM', dateWithYear: 'd MMM yyyy', time: 'HH:mm' };
+
+/** Call it at start-up, before anything is formatted. Month names stay English, like the rest of the app. */
+export function setRegionFormats({ isMonthFirst, uses24HourClock }: Region): void {
+  patterns = {
+    date: isMonthFirst ? 'MMM d' : 'd MMM',
+    dateWithYear: isMonthFirst ? 'MMM d, yyyy' : 'd MMM yyyy',
+    time: uses24HourClock ? 'HH:mm' : 'h:mm a',
+  };
+}
 
 const padTwoDigits = (value: number) => String(value).padStart(2, '0');
 
@@ -32,13 +44,22 @@ export function formatFileSize(sizeBytes: number): string {
 
 /** `7 Jan`, with the year when it is not the year of `now`. */
 export function formatDate(date: number | Date, now = Date.now()): string {
-  return format(date, isSameYear(date, now) ? 'd MMM' : 'd MMM yyyy');
+  return format(date, isSameYear(date, now) ? patterns.date : patterns.dateWithYear);
+}
+
+export function formatTime(time: number | Date): string {
+  return format(time, patterns.time);
 }
 
 export function formatDateTime(timestamp: number, now = Date.now()): string {
-  return `${formatDate(timestamp, now)}, ${format(timestamp, 'HH:mm')}`;
+  return `${formatDate(timestamp, now)}, ${formatTime(timestamp)}`;
 }
 
 export function formatCalendarDate(date: CalendarDate, now = Date.now()): string {
   return formatDate(parseISO(date), now);
+}
+
+/** `time` (`HH:mm`) on a day without a daylight saving transition. */
+export function parseTime(time: string): Date {
+  return parseISO(`2024-01-10T${time}`);
 }

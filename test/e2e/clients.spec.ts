@@ -72,19 +72,20 @@ test('acceptance check 10: a match appears on the client and on the property, of
   await expect(page.getByText('Only available properties are matched.')).toBeVisible();
 });
 
-test('an overdue follow-up is in Today until a follow-up is added', async ({ page }) => {
+test('an overdue follow-up is due until a follow-up is added', async ({ page }) => {
   await createClient(page, { Name: 'Maya Chen', 'Next follow-up': '2020-01-31' });
   await page.getByRole('button', { name: 'Back' }).click();
   await openTab(page, 'Clients');
   await expect(getClientRow(page, 'Maya Chen')).toContainText('Medium risk');
-  const today = page.getByRole('region', { name: 'Today' });
-  await today.getByRole('button', { name: /Maya Chen.*overdue/ }).click();
+  const dueSummary = page.getByRole('button', { name: /Due.*1 overdue/ });
+  await expect(dueSummary).toBeVisible();
+  await getClientRow(page, 'Maya Chen').click();
   await expect(page.getByText('The next follow-up is overdue (+30)')).toBeVisible();
 
   await addFollowUp(page, { Summary: 'Booked a viewing.' });
   await page.getByRole('button', { name: 'Back' }).click();
   await expect(getClientRow(page, 'Maya Chen')).toContainText('Low risk');
-  await expect(today).toBeHidden();
+  await expect(dueSummary).toBeHidden();
 });
 
 test('a recorded visit gives suggestions that change the matches and play their moment', async ({ page }) => {

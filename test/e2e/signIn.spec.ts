@@ -23,12 +23,14 @@ test.describe('first run', () => {
   test('leads to the recorder without an account and is shown once', async ({ page }) => {
     await openApp(page, '/');
     await page.getByRole('button', { name: 'Get started' }).click();
+    await page.getByRole('button', { name: 'I sell or let property' }).click();
     await expect(page.getByRole('heading', { name: 'Ask before you record' })).toBeVisible();
     await page.getByRole('button', { name: 'Record my first note' }).click();
     await expect(page.getByRole('button', { name: 'Start recording' })).toBeVisible();
 
     await openApp(page, '/');
     await expect(page.getByText('No notes yet – tap Record')).toBeVisible();
+    await expect(page.getByRole('tab', { name: 'Properties' })).toBeVisible();
   });
 });
 

@@ -1,6 +1,5 @@
-import { parseISO } from 'date-fns/parseISO';
 import { z } from 'zod';
-import { type CalendarDate, calendarDateSchema, createTimeZoneContext, toCalendarDate } from '../common';
+import { type CalendarDate, calendarDateSchema, toCalendarDate, toTimestamp } from '../common';
 import { createTextInputSchema } from '../fields';
 import { followUpSchema, MAX_FOLLOW_UP_SUMMARY_LENGTH } from './followUp';
 
@@ -29,5 +28,5 @@ export function createFollowUpFormSchema(today: CalendarDate) {
 /** `now` for today; noon in `timeZone` for an earlier `date`. */
 export function getFollowUpTimestamp(date: CalendarDate, timeZone: string, now: number): number {
   if (date === toCalendarDate(now, timeZone)) return now;
-  return parseISO(`${date}T12:00`, { in: createTimeZoneContext(timeZone) }).getTime();
+  return toTimestamp(date, '12:00', timeZone);
 }

@@ -1,8 +1,7 @@
 import { lightFormat } from 'date-fns/lightFormat';
-import { parseISO } from 'date-fns/parseISO';
 import { z } from 'zod';
 import { type CalendarDate, calendarDateSchema, timestampSchema } from './primitives';
-import { createTimeZoneContext, toCalendarDate } from './time';
+import { createTimeZoneContext, toCalendarDate, toTimestamp } from './time';
 
 export const DEFAULT_REMINDER_MINUTES = 30;
 
@@ -36,7 +35,7 @@ export function getCurrentDueTime({ dueDate, dueTime }: Schedule): DueTime | nul
 /** Uses the offset that `timeZone` has on that date. */
 export function createSchedule({ date, time, reminderMinutes }: ScheduleInput, timeZone: string): Schedule {
   if (date === null || time === null) return { dueDate: date, dueTime: null };
-  const at = parseISO(`${date}T${time}`, { in: createTimeZoneContext(timeZone) }).getTime();
+  const at = toTimestamp(date, time, timeZone);
   return { dueDate: date, dueTime: { date, at, reminderMinutes } };
 }
 

@@ -1,5 +1,6 @@
 import { TZDate } from '@date-fns/tz';
 import { lightFormat } from 'date-fns/lightFormat';
+import { parseISO } from 'date-fns/parseISO';
 import type { CalendarDate } from './primitives';
 import { resolveTimeZone } from './timeZones';
 
@@ -19,4 +20,9 @@ export function toCalendarDate(timestamp: number, timeZone: string): CalendarDat
 
 export function addCalendarDays(date: CalendarDate, dayCount: number): CalendarDate {
   return new Date(Date.parse(date) + dayCount * DAY_MS).toISOString().slice(0, date.length);
+}
+
+/** The instant at which a clock in `timeZone` shows `time` (`HH:mm`) on `date`. */
+export function toTimestamp(date: CalendarDate, time: string, timeZone: string): number {
+  return parseISO(`${date}T${time}`, { in: createTimeZoneContext(timeZone) }).getTime();
 }

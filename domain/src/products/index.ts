@@ -1,4 +1,5 @@
 export * from './keywords';
+export * from './matchConflicts';
 export * from './matching';
 export * from './matchReasons';
 export * from './product';

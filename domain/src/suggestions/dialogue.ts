@@ -16,6 +16,7 @@ export interface Utterance extends DialogueSegment {
   reply?: Utterance;
 }
 
+const SEGMENT_BATCH_SIZE = 50;
 /** A question frames this many sentences of its answer, and a reply comes within this many. */
 const MAX_REPLY_DISTANCE = 4;
 /** About five minutes of speech: a consultation has a cue this often, and a shorter memo or call needs none. */
@@ -46,7 +47,7 @@ export function normalizeSpeech(text: string): string {
     .replace(FILLER_PATTERN, '');
 }
 
-export function splitUtterances(segment: DialogueSegment): Utterance[] {
+function splitUtterances(segment: DialogueSegment): Utterance[] {
   const { speaker, startMs } = segment;
   return splitSentences(maskDoubtfulText(segment).text).flatMap((quote) => {
     const text = normalizeSpeech(quote);
@@ -71,7 +72,7 @@ function findSellers(utterancesBySpeaker: ReadonlyMap<string, Utterance[]>): str
 }
 
 /** Sets `isBySeller`, `question` and `reply` of each utterance. */
-export function linkUtterances(utterances: readonly Utterance[]): void {
+function linkUtterances(utterances: readonly Utterance[]): void {
   const utterancesBySpeaker = groupBy(utterances, ({ speaker }) => speaker);
   const sellers = findSellers(utterancesBySpeaker);
   utterances.forEach((utterance, index) => {
@@ -87,6 +88,19 @@ export function linkUtterances(utterances: readonly Utterance[]): void {
       } else if (utterance.reply || next.isQuestion) break;
     }
   });
+}
+
+export async function readDialogue(
+  segments: readonly DialogueSegment[],
+  yieldIfDue: () => Promise<void>,
+): Promise<Utterance[]> {
+  const utterances: Utterance[] = [];
+  for (const [index, segment] of segments.entries()) {
+    for (const utterance of splitUtterances(segment)) utterances.push(utterance);
+    if (index % SEGMENT_BATCH_SIZE === 0) await yieldIfDue();
+  }
+  linkUtterances(utterances);
+  return utterances;
 }
 
 /** Whether the recording is about what a client wants. In other long meetings "we need" introduces anything. */

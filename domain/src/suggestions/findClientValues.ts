@@ -2,20 +2,13 @@
 import type { ClientValue } from '../clients';
 import type { FieldSpec } from '../fields';
 import { createBudgetSlot } from './budgetSlot';
-import {
-  type DialogueSegment,
-  isConsultation,
-  linkUtterances,
-  splitUtterances,
-  type Utterance,
-} from './dialogue';
+import { type DialogueSegment, isConsultation, readDialogue } from './dialogue';
 import { createAreaSlot, createFieldSlots } from './fieldSlots';
 import { createFollowUpSlot } from './followUpSlot';
 import { NEEDS_SLOT } from './needsSlot';
 import { selectValues } from './selectValues';
 import { trackSlot } from './trackSlot';
 
-const SEGMENT_BATCH_SIZE = 50;
 const EXPLICIT_BUDGET_PATTERN = /\b(?:(?:our|my) budget is|your budget|(?:i|we) can (?:only )?afford)\b/;
 
 export interface Conversation {
@@ -36,12 +29,7 @@ export async function findClientValues(
   yieldIfDue = () => Promise.resolve(),
 ): Promise<ClientValue[]> {
   const { segments, fields, knownAreas, productPrices } = conversation;
-  const utterances: Utterance[] = [];
-  for (const [index, segment] of segments.entries()) {
-    for (const utterance of splitUtterances(segment)) utterances.push(utterance);
-    if (index % SEGMENT_BATCH_SIZE === 0) await yieldIfDue();
-  }
-  linkUtterances(utterances);
+  const utterances = await readDialogue(segments, yieldIfDue);
   // Round figures of 10,000 or more, which excludes years and most codes.
   const spokenPrices = utterances.flatMap(({ text }) => text.match(/\b[1-9]\d{2,12}00\b/g) ?? []).map(Number);
   const clientUtterances = isConsultation(utterances)

@@ -43,7 +43,7 @@ const WITHDRAWAL_PATTERN =
   /^[,. ]*(?:sorry|i meant?|no,? w(?:ait|eight)|scratch that|or rather|make that)[, ]+\w|^[^,]{0,20},? but (?:\w+ ){0,3}(?:not(?: afford it)?\W*$|too \w+|decided against)/;
 const ACCEPTANCE_PATTERN =
   /^(?:(?:yes|yeah|yep|sure|definitely|absolutely|correct|exactly|of course|perfect|great|lovely|fine|brilliant|okay|go on|either|both|please|no problem|no worries|will do|sounds (?:good|great)|see you|speak (?:to you )?then)\b(?!,? (?:no|not|but)\b)|(?:\S+ ){1,3}(?:works|suits|it is|(?:is|would be) (?:fine|good|great|perfect|right|better))\b|(?:we|i) (?:(?:love|like) it|would|do|can)(?! not)\b)|^that\b.*, (?:yes|yeah)\W*$/;
-const REFUSAL_PATTERN =
+export const REFUSAL_PATTERN =
   /^(?:\w+,? )?(?:no\b(?! more| less| problem| worries| idea)|nope|not (?:really|yet|for|at all)|definitely not|(?:(?:that is|it is|way|much|a bit) )*too \w+)/;
 
 /** The items of a list share the context of the whole list: "we don't want Riverside or Old Town". */

@@ -1,21 +1,13 @@
 import type { Note } from '@cuemark/domain';
 import { useNavigation } from '@react-navigation/native';
-import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
 import Unlink from 'lucide-react-native/icons/unlink';
-import { useCallback } from 'react';
-import { createClientPredicate } from '../../clients';
 import { useServices } from '../../hooks/useServices';
 import { useNoteWorkspace } from '../../hooks/useWorkspace';
-import { useClients, useValueMask } from '../../hooks/useWorkspaceRecords';
 import { updateNote } from '../../notes';
-import { compareNames } from '../../utils/compareText';
 import { Button } from '../Button';
-import { Icon } from '../Icon';
-import { ListRow } from '../ListRow';
-import { PickerSheet } from '../PickerSheet';
+import { RecordPickerSheet } from '../RecordPickerSheet';
 import { Stack } from '../Stack';
-import { Thumbnail } from '../Thumbnail';
 import { useAsyncAction } from '../useAsyncAction';
 
 interface ClientPickerSheetProps {
@@ -29,12 +21,6 @@ export function ClientPickerSheet({ visible, note, onClose }: ClientPickerSheetP
   const { database } = useServices();
   const navigation = useNavigation();
   const workspace = useNoteWorkspace(note);
-  const maskValues = useValueMask(workspace);
-  const clients = useClients(workspace.orgId);
-  const findClients = useCallback(
-    (query: string) => clients.filter(createClientPredicate(query, maskValues)).sort(compareNames),
-    [clients, maskValues],
-  );
   const [linkClient] = useAsyncAction(async (clientId: string | null) => {
     await updateNote(database, note.id, { clientId });
     onClose();
@@ -46,23 +32,14 @@ export function ClientPickerSheet({ visible, note, onClose }: ClientPickerSheetP
   }
 
   return (
-    <PickerSheet
+    <RecordPickerSheet
       visible={visible}
       title="Link to a client"
       onClose={onClose}
-      searchLabel="Search clients"
-      emptyMessage="No clients yet. Add the first one below."
-      findItems={findClients}
-      renderItem={(client) => (
-        <ListRow
-          title={client.name}
-          subtitle={client.company ?? client.phone ?? client.email}
-          leading={<Thumbnail name={client.name} shape="circle" size={40} />}
-          trailing={client.id === note.clientId && <Icon icon={Check} color="accent" />}
-          selected={client.id === note.clientId}
-          onPress={() => linkClient(client.id)}
-        />
-      )}
+      scope="client"
+      workspace={workspace}
+      selectedIds={[note.clientId]}
+      onPress={linkClient}
       footer={
         <Stack gap="sm">
           <Button label="New client" icon={Plus} variant="tinted" onPress={openClientForm} />

@@ -1,10 +1,11 @@
 import type { CalendarDate } from '@cuemark/domain';
 import Calendar from 'lucide-react-native/icons/calendar';
+import Clock from 'lucide-react-native/icons/clock';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useTheme } from '../../theme';
-import { formatCalendarDate } from '../../utils/format';
+import { formatCalendarDate, formatTime, parseTime } from '../../utils/format';
 import { Field, FieldBox, type FieldProps } from '../Field';
 import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
@@ -12,7 +13,11 @@ import { Text } from '../Text';
 import { useUiAdapters } from '../useUiAdapters';
 import { useStyles } from './DateField.styles';
 
+const FORMATTERS = { date: formatCalendarDate, time: (time: string) => formatTime(parseTime(time)) };
+
 export interface DateFieldProps extends FieldProps {
+  /** With `time`, values are `HH:mm`. */
+  mode?: 'date' | 'time';
   value: CalendarDate | null;
   onChange: (value: CalendarDate | null) => void;
   minimumDate?: CalendarDate;
@@ -21,6 +26,7 @@ export interface DateFieldProps extends FieldProps {
 }
 
 export function DateField({
+  mode = 'date',
   value,
   onChange,
   minimumDate,
@@ -33,7 +39,7 @@ export function DateField({
   const { colors, isDark } = useTheme();
   const { DateInput } = useUiAdapters();
   const [isActive, setIsActive] = useState(false);
-  const displayText = value ? formatCalendarDate(value) : 'Choose a date';
+  const displayText = value ? FORMATTERS[mode](value) : `Choose a ${mode}`;
 
   function clearDate() {
     setIsActive(false);
@@ -44,6 +50,7 @@ export function DateField({
     <Field {...fieldProps}>
       <View>
         <DateInput
+          mode={mode}
           label={label}
           value={value}
           displayText={displayText}
@@ -58,7 +65,7 @@ export function DateField({
         >
           <FieldBox error={error} disabled={disabled} focused={isActive}>
             <View aria-hidden style={styles.display}>
-              <Icon icon={Calendar} size={18} />
+              <Icon icon={mode === 'time' ? Clock : Calendar} size={18} />
               <Text color={value ? 'textPrimary' : 'textTertiary'} style={styles.text}>
                 {displayText}
               </Text>

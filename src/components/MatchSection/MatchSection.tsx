@@ -1,8 +1,7 @@
-import { type Client, type Product, TEMPLATES } from '@cuemark/domain';
+import { type Client, type Match, type Product, TEMPLATES } from '@cuemark/domain';
 import { useNavigation } from '@react-navigation/native';
 import Search from 'lucide-react-native/icons/search';
 import { View } from 'react-native';
-import { useMatches } from '../../hooks/useMatches';
 import type { Workspace } from '../../workspaces';
 import { MatchRow } from '../MatchRow';
 import { SettingsGroup } from '../SettingsGroup';
@@ -10,10 +9,15 @@ import { SettingsItem } from '../SettingsItem';
 
 const PREVIEW_COUNT = 4;
 
+interface MatchSectionProps {
+  record: Client | Product;
+  workspace: Workspace;
+  matches: readonly Match[];
+}
+
 /** A client's best matching products, or a product's best matching clients. */
-export function MatchSection({ record, workspace }: { record: Client | Product; workspace: Workspace }) {
+export function MatchSection({ record, workspace, matches }: MatchSectionProps) {
   const navigation = useNavigation();
-  const matches = useMatches(record, 'matches');
   const { productNoun, usesAreas } = TEMPLATES[workspace.templateId];
   const isClient = 'needs' in record;
   const noun = isClient ? productNoun.plural : 'clients';
@@ -36,7 +40,7 @@ export function MatchSection({ record, workspace }: { record: Client | Product; 
             key={match.client.id + match.product.id}
             match={match}
             side={isClient ? 'product' : 'client'}
-            currency={workspace.currency}
+            workspace={workspace}
           />
         ))}
         {matches.length > PREVIEW_COUNT && (

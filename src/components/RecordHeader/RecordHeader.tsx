@@ -6,12 +6,17 @@ import { capitalize } from '../../utils/capitalize';
 import type { Workspace } from '../../workspaces';
 import { useConfirm } from '../ConfirmDialog';
 import { Header } from '../Header';
+import type { IconButtonProps } from '../IconButton';
 import { useToast } from '../ToastHost';
 import { useAsyncAction } from '../useAsyncAction';
 
 interface RecordHeaderProps {
   /** Singular and in lower case. */
   noun: string;
+  /** Defaults to the noun. */
+  title?: string;
+  /** Offered to every reader, before the owner's actions. */
+  actions?: readonly IconButtonProps[];
   record: { name: string; ownerId: string | null };
   workspace: Workspace;
   deletionConsequence: string;
@@ -26,6 +31,8 @@ interface RecordHeaderProps {
 /** The header of a client or a product. Only the owner gets Edit and Delete. */
 export function RecordHeader({
   noun,
+  title = capitalize(noun),
+  actions = [],
   record,
   workspace,
   deletionConsequence,
@@ -55,10 +62,10 @@ export function RecordHeader({
   ];
   return (
     <Header
-      title={capitalize(noun)}
+      title={title}
       caption={workspace.orgId ? workspace.name : undefined}
       onBack={() => navigation.goBack()}
-      actions={canEditRecord(workspace, record) ? ownerActions : []}
+      actions={[...actions, ...(canEditRecord(workspace, record) ? ownerActions : [])]}
     />
   );
 }

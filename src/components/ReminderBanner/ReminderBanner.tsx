@@ -1,25 +1,18 @@
 import Bell from 'lucide-react-native/icons/bell';
 import { useObservable } from '../../hooks/useObservable';
-import { useLocalRow } from '../../hooks/useRecords';
 import { useServices } from '../../hooks/useServices';
-import type { LocalTableDefinition } from '../../storage';
 import { Banner } from '../Banner';
 import { useAsyncAction } from '../useAsyncAction';
-
-const DISMISSED_BANNERS: LocalTableDefinition<{ id: string }> = { name: 'dismissedBanners' };
-const BANNER_ID = 'reminders';
+import { useDismissal } from '../useDismissal';
 
 /** Asks for the notification permission once there is something to be reminded of. */
 export function ReminderBanner({ inset }: { inset?: boolean }) {
-  const { reminderScheduler, database, dependencies } = useServices();
+  const { reminderScheduler, dependencies } = useServices();
   const { permission, plannedCount } = useObservable(reminderScheduler.store, (state) => state);
-  const isDismissed = useLocalRow(DISMISSED_BANNERS, BANNER_ID) !== undefined;
+  const [isDismissed, dismissBanner] = useDismissal('reminders');
   const isDenied = permission === 'denied';
   const [enableReminders] = useAsyncAction(() =>
     isDenied ? dependencies.system.openSettings() : reminderScheduler.requestPermission(),
-  );
-  const [dismissBanner] = useAsyncAction(() =>
-    database.runTransaction((transaction) => transaction.setLocal(DISMISSED_BANNERS, { id: BANNER_ID })),
   );
 
   if (permission === 'granted' || plannedCount === 0 || isDismissed) return null;
@@ -28,7 +21,7 @@ export function ReminderBanner({ inset }: { inset?: boolean }) {
       inset={inset}
       icon={Bell}
       title="Reminders are off"
-      message="Get a notification at 9:00 on the day a follow-up or to-do is due."
+      message="Get a notification before an appointment, and at 9:00 when something is due."
       action={{ label: isDenied ? 'Open settings' : 'Turn on', onPress: enableReminders }}
       onClose={dismissBanner}
     />

@@ -1,3 +1,4 @@
+import { AgendaScreen } from '../../screens/AgendaScreen';
 import { ClientDetailScreen } from '../../screens/ClientDetailScreen';
 import { ClientFormScreen } from '../../screens/ClientFormScreen';
 import { ClientsScreen } from '../../screens/ClientsScreen';
@@ -8,10 +9,13 @@ import { FollowUpFormScreen } from '../../screens/FollowUpFormScreen';
 import { ProductDetailScreen } from '../../screens/ProductDetailScreen';
 import { ProductFormScreen } from '../../screens/ProductFormScreen';
 import { ProductsScreen } from '../../screens/ProductsScreen';
+import { SendFollowUpScreen } from '../../screens/SendFollowUpScreen';
+import { TaskFormScreen } from '../../screens/TaskFormScreen';
 import { TemplatesScreen } from '../../screens/TemplatesScreen';
 import type { RouteTable } from './routeTable';
 
 export const clientRoutes = {
+  Agenda: () => AgendaScreen,
   ClientDetail: () => ClientDetailScreen,
   ClientForm: () => ClientFormScreen,
   Clients: () => ClientsScreen,
@@ -22,5 +26,7 @@ export const clientRoutes = {
   ProductDetail: () => ProductDetailScreen,
   ProductForm: () => ProductFormScreen,
   Products: () => ProductsScreen,
+  SendFollowUp: () => SendFollowUpScreen,
+  TaskForm: () => TaskFormScreen,
   Templates: () => TemplatesScreen,
 } satisfies RouteTable;

@@ -5,6 +5,7 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Mic from 'lucide-react-native/icons/mic';
 import Phone from 'lucide-react-native/icons/phone';
 import Plus from 'lucide-react-native/icons/plus';
+import Send from 'lucide-react-native/icons/send';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useState } from 'react';
 import { canAddFollowUp, canEditRecord, createEmailUrl, createPhoneUrl } from '../../clients';
@@ -60,6 +61,13 @@ export function ClientActions({ client, workspace }: ClientSectionProps) {
       disabled: false,
       onPress: () => navigation.navigate('Recorder', { clientId }),
     },
+    {
+      label: 'Ask',
+      icon: Sparkles,
+      disabled: false,
+      onPress: () =>
+        navigation.navigate('Tabs', { screen: 'Assistant', params: { clientId } }, { pop: true }),
+    },
   ];
 
   return (
@@ -68,6 +76,7 @@ export function ClientActions({ client, workspace }: ClientSectionProps) {
         {actions.map(({ label, icon, disabled, onPress }) => (
           <Touchable
             key={label}
+            aria-label={icon === Sparkles ? 'Ask about this client' : undefined}
             disabled={disabled}
             onPress={onPress}
             style={[styles.action, isLargeText && styles.halfWidth]}
@@ -81,20 +90,22 @@ export function ClientActions({ client, workspace }: ClientSectionProps) {
         ))}
       </Stack>
       {canAddFollowUp(workspace, client) && (
-        <Button
-          label="Add follow-up"
-          icon={Plus}
-          onPress={() => navigation.navigate('FollowUpForm', { clientId, kind: contactKind })}
-        />
+        <Stack direction="row" gap="sm" wrap>
+          <Button
+            label="Send follow-up"
+            icon={Send}
+            style={styles.button}
+            onPress={() => navigation.navigate('SendFollowUp', { clientId })}
+          />
+          <Button
+            label="Add follow-up"
+            icon={Plus}
+            variant="tinted"
+            style={styles.button}
+            onPress={() => navigation.navigate('FollowUpForm', { clientId, kind: contactKind })}
+          />
+        </Stack>
       )}
-      <Button
-        label="Ask about this client"
-        icon={Sparkles}
-        variant="outlined"
-        onPress={() =>
-          navigation.navigate('Tabs', { screen: 'Assistant', params: { clientId } }, { pop: true })
-        }
-      />
     </Stack>
   );
 }

@@ -1,7 +1,7 @@
 import { createStyles } from '../../theme';
 
 export const useStyles = createStyles((theme) => ({
-  identity: { flex: 1 },
+  button: { flexGrow: 1 },
   action: {
     flex: 1,
     overflow: 'hidden',

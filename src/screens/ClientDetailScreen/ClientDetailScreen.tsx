@@ -3,15 +3,19 @@ import {
   ConflictBanner,
   MatchSection,
   MediaBars,
+  ProductHistory,
   Screen,
   UnavailableScreen,
   useHasActiveMedia,
 } from '../../components';
+import { useClientBrief } from '../../hooks/useClientBrief';
+import { useMatches } from '../../hooks/useMatches';
 import { useRecord } from '../../hooks/useRecords';
 import { useServices } from '../../hooks/useServices';
 import { useWorkspaceById } from '../../hooks/useWorkspace';
 import type { ScreenProps } from '../../types';
 import { AssignmentSection, ReleaseWarningBanner } from './AssignmentSection';
+import { BriefSection } from './BriefSection';
 import { ClientActions } from './ClientActions';
 import { ClientDetails, ClientRequirements } from './ClientFields';
 import { ClientHeader } from './ClientHeader';
@@ -19,20 +23,26 @@ import { ClientOverview } from './ClientOverview';
 import { ClientSuggestions } from './ClientSuggestions';
 import { FollowUpSection } from './FollowUpSection';
 import { LinkedNotes } from './LinkedNotes';
+import { NextSteps } from './NextSteps';
 import type { ClientSectionProps } from './types';
 
 const ClientSections = memo(function ClientSections(sectionProps: ClientSectionProps) {
   const { client, workspace } = sectionProps;
   const { orgId } = workspace;
+  const matches = useMatches(client, 'matches');
+  const brief = useClientBrief(client, matches);
   return (
     <>
       {orgId && <ReleaseWarningBanner {...sectionProps} />}
+      <NextSteps {...sectionProps} brief={brief} />
       <ClientActions {...sectionProps} />
+      <BriefSection {...sectionProps} brief={brief} />
       <ClientSuggestions {...sectionProps} />
-      <ClientRequirements {...sectionProps} />
-      <MatchSection record={client} workspace={workspace} />
       <FollowUpSection {...sectionProps} />
       <LinkedNotes {...sectionProps} />
+      <MatchSection record={client} workspace={workspace} matches={matches} />
+      <ProductHistory record={client} workspace={workspace} />
+      <ClientRequirements {...sectionProps} />
       <ClientDetails {...sectionProps} />
       {orgId && <AssignmentSection client={client} orgId={orgId} />}
     </>

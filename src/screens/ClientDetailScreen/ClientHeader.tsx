@@ -24,6 +24,7 @@ export function ClientHeader({ client, workspace }: ClientSectionProps) {
   return (
     <RecordHeader
       noun="client"
+      title={client.name}
       record={client}
       workspace={workspace}
       deletionConsequence="Follow-ups are deleted too. Linked notes are kept."

@@ -1,12 +1,11 @@
 import {
-  CLIENT_FIELD_LABELS,
   FOLLOW_UP_KIND_LABELS,
   FOLLOW_UP_OUTCOME_LABELS,
   type FollowUp,
   sortFollowUpsNewestFirst,
 } from '@cuemark/domain';
 import Trash from 'lucide-react-native/icons/trash';
-import { formatDueDate, removeFollowUp } from '../../clients';
+import { removeFollowUp } from '../../clients';
 import {
   DetailItem,
   IconButton,
@@ -18,12 +17,10 @@ import {
 } from '../../components';
 import { useMemberName } from '../../hooks/useMemberName';
 import { useRecordsBy } from '../../hooks/useRecords';
-import { useRiskContext } from '../../hooks/useRiskContext';
 import { useServices } from '../../hooks/useServices';
 import { getSuggestedFollowUpId } from '../../suggestions';
 import { capitalize } from '../../utils/capitalize';
 import { formatDate } from '../../utils/format';
-import { FieldEvidence } from './ClientFields';
 import { EvidenceChips } from './EvidenceChips';
 import type { ClientSectionProps } from './types';
 import { useClientRisk } from './useClientRisk';
@@ -75,18 +72,17 @@ function FollowUpRow({ followUp }: { followUp: FollowUp }) {
 
 export function FollowUpSection({ client, workspace }: ClientSectionProps) {
   const followUps = sortFollowUpsNewestFirst(useRecordsBy('followUps', 'clientId', client.id));
-  const { today } = useRiskContext(workspace);
   const { riskScore, priority, reasons } = useClientRisk({ client, workspace });
   return (
     <>
-      <SettingsGroup title="Follow-up">
-        <DetailItem
-          label={CLIENT_FIELD_LABELS.nextFollowUpAt}
-          value={
-            client.nextFollowUpAt ? capitalize(formatDueDate(client.nextFollowUpAt, today)) : 'None planned'
-          }
-          trailing={<FieldEvidence client={client} fieldKey="nextFollowUpAt" />}
+      {followUps.length > 0 && (
+        <PagedGroup
+          title="Timeline"
+          items={followUps}
+          renderItem={(followUp) => <FollowUpRow key={followUp.id} followUp={followUp} />}
         />
+      )}
+      <SettingsGroup>
         <SettingsItem
           title={`Risk ${riskScore} of 100 · ${capitalize(priority)} priority`}
           description={
@@ -95,13 +91,6 @@ export function FollowUpSection({ client, workspace }: ClientSectionProps) {
           }
         />
       </SettingsGroup>
-      {followUps.length > 0 && (
-        <PagedGroup
-          title="Timeline"
-          items={followUps}
-          renderItem={(followUp) => <FollowUpRow key={followUp.id} followUp={followUp} />}
-        />
-      )}
     </>
   );
 }

@@ -14,8 +14,8 @@ import { useReleaseWarnings } from '../../hooks/useReleaseWarnings';
 import { useRiskContext } from '../../hooks/useRiskContext';
 import { useValueMask } from '../../hooks/useWorkspaceRecords';
 import type { Workspace } from '../../workspaces';
+import { AgendaSummary } from './AgendaSummary';
 import { ReleaseBanner } from './ReleaseBanner';
-import { TodaySection } from './TodaySection';
 
 const FILTER_LABELS: Record<ClientFilter, string> = {
   all: 'All',
@@ -56,10 +56,10 @@ export function ClientBrowser({ clients, workspace }: { clients: readonly Client
     () => (
       <>
         <ReleaseBanner warnings={releaseWarnings} />
-        <TodaySection clients={deferredClients} userId={workspace.userId} today={today} />
+        <AgendaSummary />
       </>
     ),
-    [releaseWarnings, deferredClients, workspace.userId, today],
+    [releaseWarnings],
   );
 
   return (

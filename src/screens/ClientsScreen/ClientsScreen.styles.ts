@@ -1,8 +1,7 @@
 import { createStyles } from '../../theme';
 
 export const useStyles = createStyles((theme) => ({
-  today: {
-    padding: theme.spacing.lg,
+  agendaSummary: {
     borderBottomWidth: theme.borderWidth,
     borderBottomColor: theme.colors.divider,
   },

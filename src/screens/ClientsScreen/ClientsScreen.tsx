@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 import { RecordListScreen, ScrollableTabs, SyncNotices } from '../../components';
@@ -29,6 +30,7 @@ export function ClientsScreen() {
       recordCount={clients.length}
       emptyMessage="Add a client, record a visit, and keep every need and follow-up in one place."
       isEmpty={clients.length === 0 && !isPoolVisible}
+      actions={[{ icon: CalendarDays, label: 'Agenda', onPress: () => navigation.navigate('Agenda') }]}
       topContent={
         <>
           {organization && <ScrollableTabs tabs={ORGANIZATION_TABS} value={tab} onChange={setTab} />}

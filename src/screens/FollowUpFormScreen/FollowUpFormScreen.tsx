@@ -1,4 +1,5 @@
 import {
+  addCalendarDays,
   createFollowUpFormSchema,
   createId,
   FOLLOW_UP_KIND_LABELS,
@@ -6,10 +7,7 @@ import {
   getFollowUpTimestamp,
 } from '@cuemark/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { addDays } from 'date-fns/addDays';
-import { lightFormat } from 'date-fns/lightFormat';
-import { parseISO } from 'date-fns/parseISO';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { addFollowUp } from '../../clients';
 import {
   Chip,
@@ -46,12 +44,14 @@ export function FollowUpFormScreen({ route }: ScreenProps<'FollowUpForm'>) {
       nextAt: null,
     },
   });
+  const isUnanswered = useWatch({ control: form.control, name: 'outcome' }) === 'no_reply';
   if (!client) return <UnavailableScreen noun="client" />;
 
   const { control } = form;
-  const plannedDate = client.nextFollowUpAt && client.nextFollowUpAt > today ? client.nextFollowUpAt : null;
+  const plannedDate =
+    client.nextFollowUpAt && (isUnanswered || client.nextFollowUpAt > today) ? client.nextFollowUpAt : null;
   const setNextDate = (dayCount: number) =>
-    form.setValue('nextAt', lightFormat(addDays(parseISO(today), dayCount), 'yyyy-MM-dd'), {
+    form.setValue('nextAt', addCalendarDays(today, dayCount), {
       shouldDirty: true,
       shouldValidate: true,
     });
@@ -92,7 +92,12 @@ export function FollowUpFormScreen({ route }: ScreenProps<'FollowUpForm'>) {
           control={control}
           name="nextAt"
           label="Next follow-up"
-          hint={plannedDate ? `Leave empty to keep ${formatCalendarDate(plannedDate)}.` : undefined}
+          hint={[
+            isUnanswered && 'When will you try again?',
+            plannedDate && `Leave empty to keep ${formatCalendarDate(plannedDate)}.`,
+          ]
+            .filter(Boolean)
+            .join(' ')}
         />
         <Stack direction="row" gap="sm" wrap>
           {NEXT_DATE_PRESETS.map(({ label, dayCount }) => (

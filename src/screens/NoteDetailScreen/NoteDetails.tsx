@@ -13,6 +13,7 @@ import {
   ActionSheet,
   ClientPickerSheet,
   IconButton,
+  NoteProductsItem,
   SettingsGroup,
   SettingsItem,
   useAsyncAction,
@@ -61,6 +62,7 @@ export function NoteDetails({ note, isEditable }: { note: Note; isEditable: bool
             )
           }
         />
+        <NoteProductsItem note={note} />
         <SettingsItem
           title="Tags"
           icon={Tag}

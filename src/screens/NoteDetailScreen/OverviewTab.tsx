@@ -3,7 +3,9 @@ import Newspaper from 'lucide-react-native/icons/newspaper';
 import { useState } from 'react';
 import {
   AnalysisGuard,
+  AppointmentOffers,
   AttachmentList,
+  ClientLinkOffer,
   NoteComments,
   ProcessingPanel,
   ScrollContainer,
@@ -43,6 +45,8 @@ export function OverviewTab(tabProps: TabProps) {
         brief
       )}
       <NoteComments note={note} />
+      <ClientLinkOffer note={note} />
+      <AppointmentOffers note={note} />
       <NoteBody note={note} isEditable={isEditable} />
       <MarkerGroup analysis={analysis} />
       {isBodyFirst && processingPanel}

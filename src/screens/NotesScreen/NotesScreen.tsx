@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Import from 'lucide-react-native/icons/import';
 import Mic from 'lucide-react-native/icons/mic';
 import SquarePen from 'lucide-react-native/icons/square-pen';
@@ -31,6 +32,7 @@ export function NotesScreen() {
           noun="note"
           recordCount={notes.length}
           actions={[
+            { icon: CalendarDays, label: 'Agenda', onPress: () => navigation.navigate('Agenda') },
             { icon: SquarePen, label: 'New text note', onPress: () => navigation.navigate('NoteEditor') },
             { icon: Import, label: 'Import', onPress: showImportSheet },
             { icon: Trash, label: 'Trash', onPress: () => navigation.navigate('Trash') },

@@ -6,5 +6,7 @@ export const useStyles = createStyles((theme) => ({
     overflow: 'hidden',
     backgroundColor: theme.colors.surfaceVariant,
   },
+  card: { backgroundColor: theme.colors.background },
+  cardTexts: { padding: theme.spacing.lg },
   photo: { width: '100%', aspectRatio: 3 / 2 },
 }));

@@ -1,4 +1,6 @@
-import { PRODUCT_FIELD_LABELS, TEMPLATES } from '@cuemark/domain';
+import { PRODUCT_FIELD_LABELS, type Product, TEMPLATES } from '@cuemark/domain';
+import Share from 'lucide-react-native/icons/share';
+import { useState } from 'react';
 import { canEditRecord } from '../../clients';
 import {
   AttachmentList,
@@ -7,18 +9,27 @@ import {
   FieldValueGroup,
   MatchSection,
   MediaBars,
+  ProductHistory,
   RecordHeader,
   Screen,
   SettingsGroup,
   UnavailableScreen,
   useHasActiveMedia,
 } from '../../components';
+import { useMatches } from '../../hooks/useMatches';
 import { useRecord } from '../../hooks/useRecords';
 import { useServices } from '../../hooks/useServices';
 import { useWorkspaceById } from '../../hooks/useWorkspace';
 import { deleteProduct } from '../../products';
 import type { ScreenProps } from '../../types';
+import type { Workspace } from '../../workspaces';
+import { ProductFeedback } from './ProductFeedback';
 import { ProductOverview } from './ProductOverview';
+import { ProductShareSheet } from './ProductShareSheet';
+
+function MatchingClients({ product, workspace }: { product: Product; workspace: Workspace }) {
+  return <MatchSection record={product} workspace={workspace} matches={useMatches(product, 'matches')} />;
+}
 
 export function ProductDetailScreen({ route, navigation }: ScreenProps<'ProductDetail'>) {
   const { productId } = route.params;
@@ -26,6 +37,7 @@ export function ProductDetailScreen({ route, navigation }: ScreenProps<'ProductD
   const product = useRecord('products', productId);
   const workspace = useWorkspaceById(product?.orgId ?? null);
   const hasActiveMedia = useHasActiveMedia();
+  const [isShareSheetVisible, setIsShareSheetVisible] = useState(false);
   const noun = TEMPLATES[workspace.templateId].productNoun.singular;
   if (!product) return <UnavailableScreen noun={noun} />;
 
@@ -37,6 +49,7 @@ export function ProductDetailScreen({ route, navigation }: ScreenProps<'ProductD
           noun={noun}
           record={product}
           workspace={workspace}
+          actions={[{ icon: Share, label: 'Share', onPress: () => setIsShareSheetVisible(true) }]}
           deletionConsequence="Its photos and documents are deleted too."
           onEdit={() => navigation.navigate('ProductForm', { productId })}
           onDelete={() => deleteProduct(database, productId)}
@@ -48,7 +61,9 @@ export function ProductDetailScreen({ route, navigation }: ScreenProps<'ProductD
       <ConflictBanner recordId={productId} />
       <ProductOverview product={product} workspace={workspace} />
       <FieldValueGroup workspace={workspace} scope="product" values={product.attributes} />
-      <MatchSection record={product} workspace={workspace} />
+      <MatchingClients product={product} workspace={workspace} />
+      <ProductHistory record={product} workspace={workspace} />
+      <ProductFeedback product={product} workspace={workspace} />
       <AttachmentList
         title="Photos and documents"
         parent={{ scope: workspace, productId }}
@@ -59,6 +74,12 @@ export function ProductDetailScreen({ route, navigation }: ScreenProps<'ProductD
           <DetailItem label={PRODUCT_FIELD_LABELS.notes} value={product.notes} />
         </SettingsGroup>
       ) : null}
+      <ProductShareSheet
+        visible={isShareSheetVisible}
+        product={product}
+        workspace={workspace}
+        onClose={() => setIsShareSheetVisible(false)}
+      />
     </Screen>
   );
 }

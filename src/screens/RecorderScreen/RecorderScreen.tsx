@@ -18,6 +18,7 @@ import { MicrophoneSection } from './MicrophoneSection';
 import { PhotoControl } from './PhotoControl';
 import { RecorderBanners } from './RecorderBanners';
 import { RecorderControls } from './RecorderControls';
+import { useAppointment } from './useAppointment';
 import { useMicrophonePermission } from './useMicrophonePermission';
 import { useOpenSavedNote } from './useOpenSavedNote';
 
@@ -34,7 +35,8 @@ const SCENARIO_OPTIONS = SCENARIOS.map((value) => ({ value, label: SCENARIO_LABE
 
 export function RecorderScreen({ navigation, route }: ScreenProps<'Recorder'>) {
   const { recorder, database, dependencies, preferences } = useServices();
-  const requestedClientId = route.params?.clientId ?? null;
+  const appointment = useAppointment(route.params?.taskId);
+  const requestedClientId = appointment?.clientId ?? route.params?.clientId ?? null;
   const note = useRecord(
     'notes',
     useRecorderState((state) => state.noteId),
@@ -49,7 +51,10 @@ export function RecorderScreen({ navigation, route }: ScreenProps<'Recorder'>) {
   const canRecord = source === 'mic' && !isPermissionDenied;
   useOpenSavedNote(navigation);
 
-  const [startRecording] = useAsyncAction(() => recorder.start({ scenario, clientId: client?.id ?? null }));
+  const [startRecording] = useAsyncAction(async () => {
+    await recorder.start({ scenario, clientId: client?.id ?? null, ...appointment?.noteFields });
+    if (recorder.store.getState().noteId) await appointment?.markDone();
+  });
   const [openSettings] = useAsyncAction(() => dependencies.system.openSettings());
   const [changeScenario] = useAsyncAction(async (value: Scenario) => {
     setScenario(value);

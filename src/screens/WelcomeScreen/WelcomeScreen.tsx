@@ -1,9 +1,23 @@
+import { CURRENCIES, type TemplateId } from '@cuemark/domain';
 import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { Button, LegalLinks, Screen, Stack, Text, WaveformArtwork } from '../../components';
+import {
+  Button,
+  LegalLinks,
+  Screen,
+  SettingsGroup,
+  SettingsItem,
+  Stack,
+  TEMPLATE_ICONS,
+  Text,
+  useAsyncAction,
+  WaveformArtwork,
+} from '../../components';
 import { useServices } from '../../hooks/useServices';
+import { useWorkspaceById } from '../../hooks/useWorkspace';
 import type { ScreenProps } from '../../types';
+import { getOptions } from '../../utils/getOptions';
 import { useStyles } from './WelcomeScreen.styles';
 
 const STEPS = {
@@ -13,6 +27,11 @@ const STEPS = {
     message:
       'Record meetings, lectures and client visits, even with no signal. Turn them into notes where every line plays its moment.',
   },
+  occupation: {
+    icon: undefined,
+    title: 'What do you do?',
+    message: 'Cuemark sets up fields and Skills to suit. You can change this later under Me.',
+  },
   consent: {
     icon: Users,
     title: 'Ask before you record',
@@ -21,11 +40,26 @@ const STEPS = {
   },
 };
 
+const OCCUPATION_LABELS: Record<TemplateId, string> = {
+  real_estate: 'I sell or let property',
+  education: 'I teach or study',
+  retail: 'I work in retail',
+  general: 'Sales, consulting or something else',
+};
+
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
   const styles = useStyles();
-  const { preferences, dependencies, account } = useServices();
+  const { preferences, dependencies, account, workspaceSettings } = useServices();
   const [step, setStep] = useState<keyof typeof STEPS>('introduction');
   const { icon, title, message } = STEPS[step];
+  const workspace = useWorkspaceById(null);
+  const [selectOccupation] = useAsyncAction(async (templateId: TemplateId) => {
+    // First, so that a failed write cannot block the first run.
+    setStep('consent');
+    const currency = CURRENCIES.find(({ code }) => code === dependencies.region.currency);
+    if (currency) await workspaceSettings.setCurrency(workspace, currency.code);
+    await workspaceSettings.selectTemplate(workspace, templateId);
+  });
 
   function completeFirstRun(nextRouteName?: 'Recorder' | 'SignIn') {
     const routes = [{ name: 'Tabs' as const }, ...(nextRouteName ? [{ name: nextRouteName }] : [])];
@@ -37,7 +71,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
     <Screen scroll padded={false}>
       <View style={styles.page}>
         <View style={styles.introduction}>
-          <WaveformArtwork icon={icon} />
+          {step !== 'occupation' && <WaveformArtwork icon={icon} />}
           <Stack gap="md" aria-live="polite">
             <Text role="heading" variant="figure" align="center">
               {title}
@@ -47,15 +81,32 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
             </Text>
           </Stack>
         </View>
-        {step === 'introduction' ? (
+        {step === 'occupation' && (
+          <SettingsGroup>
+            {getOptions(OCCUPATION_LABELS).map(({ value, label }) => (
+              <SettingsItem
+                key={value}
+                icon={TEMPLATE_ICONS[value]}
+                title={label}
+                onPress={() => selectOccupation(value)}
+              />
+            ))}
+          </SettingsGroup>
+        )}
+        {step === 'introduction' && (
           <Stack gap="md">
             <Text variant="supporting" color="textTertiary" align="center">
               Recording is free and needs no account.
             </Text>
-            <Button size="large" label="Get started" onPress={() => setStep('consent')} />
+            <Button
+              size="large"
+              label="Get started"
+              onPress={() => setStep(account ? 'consent' : 'occupation')}
+            />
             <LegalLinks />
           </Stack>
-        ) : (
+        )}
+        {step === 'consent' && (
           <Stack gap="md">
             <Button size="large" label="Record my first note" onPress={() => completeFirstRun('Recorder')} />
             <Stack direction="row" justify="center" wrap>

@@ -78,6 +78,9 @@ export const ROUTE_CASES_BY_AREA: Record<string, RouteCase[]> = {
       overlayButtons: ['Delete'],
     },
     { route: 'ClientForm', getParams: getClientParams, expectedText: 'Preferred areas' },
+    { route: 'Agenda', expectedText: 'Maximiliane', overlayButtons: [/^Plan /] },
+    { route: 'TaskForm', getParams: getClientParams, expectedText: 'Appointment' },
+    { route: 'SendFollowUp', getParams: getClientParams, expectedText: 'to include' },
     { route: 'FollowUpForm', getParams: getClientParams, expectedText: 'Summary' },
     {
       route: 'FindMatches',

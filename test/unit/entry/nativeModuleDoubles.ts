@@ -31,6 +31,11 @@ jest.mock('expo-constants', () => ({
 }));
 
 jest.mock('expo-contacts', () => jest.requireActual('../../support/expoContactsDouble'));
+jest.mock('expo-calendar/legacy', () => ({ createEventInCalendarAsync: jest.fn() }));
+jest.mock('expo-localization', () => ({
+  getLocales: () => [{ languageCode: 'en', regionCode: 'GB', currencyCode: 'GBP' }],
+  getCalendars: () => [{ uses24hourClock: true }],
+}));
 jest.mock('expo-intent-launcher', () => ({ startActivityAsync: jest.fn() }));
 jest.mock('expo-splash-screen', () => ({ preventAutoHideAsync: jest.fn(async () => true), hide: jest.fn() }));
 

@@ -1,0 +1,2 @@
+export { AgendaRow } from './AgendaRow';
+export { useAgendaSheet } from './useAgendaSheet';

@@ -1,0 +1,1 @@
+export { AppointmentOffers } from './AppointmentOffers';

@@ -1,0 +1,1 @@
+export { ClientLinkOffer } from './ClientLinkOffer';

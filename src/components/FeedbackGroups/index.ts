@@ -1,0 +1,1 @@
+export { FeedbackGroups } from './FeedbackGroups';

@@ -1,0 +1,1 @@
+export { NoteProductsItem } from './NoteProductsItem';

@@ -1,0 +1,1 @@
+export { ProductHistory } from './ProductHistory';

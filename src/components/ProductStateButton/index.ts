@@ -1,0 +1,1 @@
+export { ProductStateBadge, ProductStateButton } from './ProductStateButton';

@@ -1,0 +1,1 @@
+export { RecordPickerSheet } from './RecordPickerSheet';

@@ -1,0 +1,52 @@
+import type { ScheduleInput } from '@cuemark/domain';
+import { DateField } from '../DateField';
+import { SelectField } from '../SelectField';
+
+const NO_REMINDER = 'none';
+const REMINDER_OPTIONS = [
+  { value: NO_REMINDER, label: 'No reminder' },
+  { value: '0', label: 'At the time' },
+  { value: '10', label: '10 minutes before' },
+  { value: '30', label: '30 minutes before' },
+  { value: '60', label: '1 hour before' },
+  { value: '120', label: '2 hours before' },
+  { value: '1440', label: '24 hours before' },
+];
+
+interface ScheduleFieldProps {
+  value: ScheduleInput;
+  onChange: (value: ScheduleInput) => void;
+  error?: string;
+}
+
+/** A date, then a time once there is a date, then a reminder once there is a time. */
+export function ScheduleField({ value, onChange, error }: ScheduleFieldProps) {
+  return (
+    <>
+      <DateField
+        label="Date"
+        value={value.date}
+        error={error}
+        onChange={(date) => onChange({ ...value, date })}
+      />
+      {value.date !== null && (
+        <DateField
+          mode="time"
+          label="Time"
+          value={value.time}
+          onChange={(time) => onChange({ ...value, time })}
+        />
+      )}
+      {value.date !== null && value.time !== null && (
+        <SelectField<string>
+          label="Reminder"
+          options={REMINDER_OPTIONS}
+          value={String(value.reminderMinutes ?? NO_REMINDER)}
+          onChange={(option: string) =>
+            onChange({ ...value, reminderMinutes: option === NO_REMINDER ? null : Number(option) })
+          }
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,1 @@
+export { SendFollowUpScreen } from './SendFollowUpScreen';
