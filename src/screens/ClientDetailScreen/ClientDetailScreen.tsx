@@ -1,5 +1,6 @@
 import { memo, useDeferredValue, useEffect } from 'react';
 import {
+  ClientComments,
   ConflictBanner,
   MatchSection,
   MediaBars,
@@ -38,6 +39,7 @@ const ClientSections = memo(function ClientSections(sectionProps: ClientSectionP
       <ClientActions {...sectionProps} />
       <BriefSection {...sectionProps} brief={brief} />
       <ClientSuggestions {...sectionProps} />
+      <ClientComments client={client} />
       <FollowUpSection {...sectionProps} />
       <LinkedNotes {...sectionProps} />
       <MatchSection record={client} workspace={workspace} matches={matches} />

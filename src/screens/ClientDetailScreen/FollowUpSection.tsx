@@ -47,6 +47,7 @@ function FollowUpRow({ followUp }: { followUp: FollowUp }) {
     formatDate(followUp.at),
     followUp.summary && followUp.outcome === 'no_reply' && outcome,
     authorName,
+    followUp.isLate && 'Logged late',
   ];
   return (
     <DetailItem

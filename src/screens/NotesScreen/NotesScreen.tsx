@@ -5,7 +5,14 @@ import Mic from 'lucide-react-native/icons/mic';
 import SquarePen from 'lucide-react-native/icons/square-pen';
 import Trash from 'lucide-react-native/icons/trash';
 import { useMemo, useState } from 'react';
-import { DownloadGuard, EmptyState, FloatingButton, Screen, WorkspaceHeader } from '../../components';
+import {
+  DownloadGuard,
+  EmptyState,
+  FloatingButton,
+  Screen,
+  SyncNotices,
+  WorkspaceHeader,
+} from '../../components';
 import { useIsDownloading } from '../../hooks/useIsDownloading';
 import { useRecords } from '../../hooks/useRecords';
 import { useWorkspace } from '../../hooks/useWorkspace';
@@ -42,6 +49,7 @@ export function NotesScreen() {
       floating={<FloatingButton icon={Mic} label="Record" onPress={() => navigation.navigate('Recorder')} />}
     >
       <RecoveryBanner />
+      <SyncNotices kinds={['membership_removed', 'made_private']} />
       <FullBackupBanner />
       <ImportStatus />
       <DownloadGuard isDownloading={isDownloading} noun="note" recordCount={notes.length}>
