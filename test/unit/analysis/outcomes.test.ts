@@ -92,6 +92,7 @@ it.each([
   ['Oluwaseun will prepare the forecast.', 'Oluwaseun will prepare the forecast.', 'Oluwaseun'],
   ['Tom and Maria will review the budget.', 'Tom and Maria will review the budget.', 'Tom and Maria'],
   ['The legal team needs to review the terms.', 'The legal team needs to review the terms.', 'Legal team'],
+  ["The lab report's due on Friday.", "The lab report's due on Friday.", null],
   ['Buy milk, eggs and bread.', 'Buy milk, eggs and bread.', null],
   ['Gotta renew my passport.', 'Renew my passport.', 'Ana'],
   ["Aisha said she'd handle the badges.", "Aisha said she'd handle the badges.", 'Aisha'],

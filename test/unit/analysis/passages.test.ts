@@ -35,6 +35,18 @@ it('lists the figures that answer a question about money as the budget, and no p
   ]);
 });
 
+it('quotes an answer without a verb with its question, and omits an interruption', async () => {
+  const sections = await getSections(
+    'visit',
+    `Ana: And council tax?
+     Agent: Band C, so about nineteen hundred a year.
+     Ana: Hang on, that's the school ringing.`,
+  );
+  expect(Object.values(sections).flat()).toEqual([
+    'Agent: “Council tax?” — Band C, so about nineteen hundred a year.',
+  ]);
+});
+
 it('lists homework that is set in a run-on sentence', async () => {
   const text =
     "For next week read chapter two, and the lab sheet, parts one to four, that's in by ten on Thursday.";

@@ -190,6 +190,11 @@ test.each([
     'customFields.minimumBedrooms',
     ['4'],
   ],
+  [
+    "It's his bungalow, in Hillcrest, three bedrooms, and we want it sold.",
+    'customFields.minimumBedrooms',
+    [],
+  ],
   ['How many bedrooms do you need?|At least three.', 'customFields.minimumBedrooms', ['3']],
   ['We need three bedrooms.|How many children do you have?|Two.', 'customFields.minimumBedrooms', ['3']],
   [

@@ -1,7 +1,7 @@
 import { type AiItem, type AiSection, KEY_POINTS_HEADING, MINUTE_MS, type Scenario } from '@cuemark/domain';
 import { MARKERS_HEADING, SECTION_HEADINGS, type SectionHeading } from '../summarySections';
 import { capitalizeFirst, formatList, removeEndPunctuation, truncateAtWord } from '../text/formatting';
-import { isPastTense } from '../text/tokens';
+import { hasTag, isPastTense } from '../text/tokens';
 import { computeStemSimilarity } from '../text/words';
 import type { ExtractedChapter } from './chapters';
 import { CONCERN, DEFERRAL, DEFINITION, EXAMPLE, MONEY, NEED, SPENDING_LIMIT, TIMING } from './cues';
@@ -98,6 +98,11 @@ function findHeading(sentences: RankedSentence[], sentence: RankedSentence, head
   return heading === 'Budget and timing' && isPastTense(sentence.tokens) ? undefined : heading;
 }
 
+/** An answer without a noun or without a verb leaves its subject to the question. */
+function isElliptical({ tokens, phrases }: RankedSentence): boolean {
+  return tokens.length > 0 && (phrases.length === 0 || !tokens.some((token) => hasTag(token, 'Verb')));
+}
+
 /** `reportedSentences` are those that other parts of the summary already state. */
 export function extractSections(
   sentences: RankedSentence[],
@@ -121,9 +126,7 @@ export function extractSections(
     const selection = selectSentences(candidates.filter(isMatch), count);
     candidates = candidates.filter((sentence) => !isRedundant(sentence, selection));
     return selection.flatMap((sentence) =>
-      quoteSentences([sentence], {
-        includesQuestion: sentence.tokens.length > 0 && sentence.phrases.length === 0,
-      }),
+      quoteSentences([sentence], { includesQuestion: isElliptical(sentence) }),
     );
   }
   const itemsByHeading = new Map(

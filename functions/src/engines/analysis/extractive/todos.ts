@@ -35,7 +35,7 @@ const RECIPIENT_PRONOUN =
   /(?<=^(?:send|e-?mail|text|forward|bring)) (?:you|me|us)(?= (?:the|an?|some|this|my|our) )/i;
 const PROGRESSIVE = /^be (\w+ing)\b(?!.* (?:and|or) \w+ing\b)/;
 const RETURN_CALL = /^(?:(?:call|ring|phone) you|give you a (?:call|ring))(?: back)?\b/i;
-const DEADLINE_STATEMENT = /\b(?:is|are) due (?!to\b)/;
+const DEADLINE_STATEMENT = /(?:\b(?:is|are)|'s) due (?!to\b)/;
 const ADDED_DEADLINE =
   /^(?:It|That)(?: (?:has to|needs to|must) .*\b(?:by|before)|(?:'s| is) due(?! to\b)) .*\.$/;
 // A request to move, show or say something is carried out during the conversation.
