@@ -1,6 +1,7 @@
 import { sumBy } from '@cuemark/domain';
 import type { FileStore } from '../types';
 import { logError } from '../utils/logError';
+import { yieldToEventLoop } from '../utils/yieldToEventLoop';
 import { quarantineFile } from './damageReports';
 import {
   type DatabaseFile,
@@ -111,9 +112,14 @@ export class Journal {
     const snapshots: SnapshotReferences = {};
     for (const [tableName, rows] of rowsByTableName) {
       const fileName = getSnapshotName(tableName, this.state.generation + 1);
-      const text = await encodeSnapshot(rows);
-      await this.files.writeFile(getDatabasePath(fileName), text);
-      snapshots[tableName] = { fileName, length: text.length, checksum: await computeSnapshotChecksum(text) };
+      const parts = await encodeSnapshot(rows);
+      await this.files.writeFile(getDatabasePath(fileName), parts[0] ?? '');
+      for (const part of parts.slice(1)) {
+        await yieldToEventLoop();
+        await this.files.appendFile(getDatabasePath(fileName), part);
+      }
+      const length = sumBy(parts, (part) => part.length);
+      snapshots[tableName] = { fileName, length, checksum: await computeSnapshotChecksum(...parts) };
     }
     return snapshots;
   }

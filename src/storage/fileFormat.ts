@@ -1,10 +1,12 @@
 import { str as computeCrc32 } from 'crc-32';
 import { mapInSlices } from '../utils/mapInSlices';
+import { splitIntoBatches } from '../utils/splitIntoBatches';
 import { TimeSlicer } from '../utils/TimeSlicer';
 import { createStorageError } from './storageErrors';
 
 const FORMAT_VERSION = 1;
 const CHECKSUM_LENGTH = 8;
+const SNAPSHOT_PART_ROW_COUNT = 4000;
 const CHECKSUM_BLOCK_LENGTH = 32 * 1024;
 /** ASCII CAN, which JSON escapes. It ends a torn line, because `FileStore` cannot truncate. */
 export const LINE_CANCELLATION = '\x18\n';
@@ -78,20 +80,29 @@ export function encodeSeparateLines(changes: readonly RowChange[]): Promise<Jour
   }));
 }
 
-/** One row per line: `JSON.stringify` escapes the line breaks within a row. */
-export function encodeSnapshot(rows: readonly StoredRow[]): Promise<string> {
-  return stringifyArray(rows, ',\n');
+/**
+ * One row per line: `JSON.stringify` escapes the line breaks within a row. The text comes in parts, as writing
+ * a large table at once would block the screen.
+ */
+export async function encodeSnapshot(rows: readonly StoredRow[]): Promise<string[]> {
+  const parts: string[] = [];
+  for (const batch of splitIntoBatches(rows, SNAPSHOT_PART_ROW_COUNT))
+    parts.push((parts.length === 0 ? '[' : ',\n') + (await stringifyArray(batch, ',\n')).slice(1, -1));
+  return [...parts.slice(0, -1), `${parts.at(-1) ?? '['}]`];
 }
 
 /** Yields between blocks, whose length is part of the format: a block can end inside a surrogate pair. */
-export async function computeSnapshotChecksum(text: string): Promise<number> {
+export async function computeSnapshotChecksum(...parts: string[]): Promise<number> {
   const slicer = new TimeSlicer();
   let checksum = 0;
-  for (let offset = 0; offset < text.length; offset += CHECKSUM_BLOCK_LENGTH) {
-    if (offset > 0) await slicer.yieldIfDue();
-    checksum = computeCrc32(text.slice(offset, offset + CHECKSUM_BLOCK_LENGTH), checksum);
+  let text = '';
+  for (const part of parts) {
+    for (text += part; text.length > CHECKSUM_BLOCK_LENGTH; text = text.slice(CHECKSUM_BLOCK_LENGTH)) {
+      checksum = computeCrc32(text.slice(0, CHECKSUM_BLOCK_LENGTH), checksum);
+      await slicer.yieldIfDue();
+    }
   }
-  return checksum;
+  return computeCrc32(text, checksum);
 }
 
 export async function matchesChecksum(text: string, checksum: number | undefined): Promise<boolean> {
