@@ -63,25 +63,31 @@ describe('a question about notes', () => {
     expect(findMarker(requests[1], meeting.segments.at(-1).text)).toBeDefined();
   });
 
-  test("sends the summary and what the model's terms find when the note does not fit", async () => {
-    const filler = Array.from(
-      { length: 300 },
-      (_, index) => `Ana: Invoice ${index} went to the accountant on the usual day.`,
-    );
-    filler.splice(200, 0, 'Ana: And who is Biscuit?', 'Raj: Our Labrador.');
-    const knowledge = await createTranscriptKnowledge(createInput('meeting', filler.join('\n')));
-    const { citations, requests } = await askModel(knowledge, 'Any animals?', {
-      plan: { searchTerms: ['dog', 'Labrador'] },
-      createReply: (request) => ({ content: `A dog ${findMarker(request, 'Biscuit')}` }),
-      contextTokenCount: 4096,
-    });
-    const { body, data } = requests[1];
-    expect(citations).toMatchObject([{ startMs: 200 * SEGMENT_MS }]);
-    expect(data.sources[0].text).toContainEqual(expect.stringMatching(/^Summary: /));
-    expect(
-      estimateTokenCount(body.messages.map(({ content }) => content).join()) + body.max_tokens,
-    ).toBeLessThan(4096);
-  });
+  test.each([
+    ['Labrador', 'Our Labrador.'],
+    ['has-been', 'Oh, that old has been.'],
+  ])(
+    "sends the summary and what the model's term %j finds when the note does not fit",
+    async (searchTerm, reply) => {
+      const filler = Array.from(
+        { length: 300 },
+        (_, index) => `Ana: Invoice ${index} went to the accountant on the usual day.`,
+      );
+      filler.splice(200, 0, 'Ana: And who is Biscuit?', `Raj: ${reply}`);
+      const knowledge = await createTranscriptKnowledge(createInput('meeting', filler.join('\n')));
+      const { citations, requests } = await askModel(knowledge, 'Any animals?', {
+        plan: { searchTerms: ['dog', searchTerm] },
+        createReply: (request) => ({ content: `A dog ${findMarker(request, 'Biscuit')}` }),
+        contextTokenCount: 4096,
+      });
+      const { body, data } = requests[1];
+      expect(citations).toMatchObject([{ startMs: 200 * SEGMENT_MS }]);
+      expect(data.sources[0].text).toContainEqual(expect.stringMatching(/^Summary: /));
+      expect(
+        estimateTokenCount(body.messages.map(({ content }) => content).join()) + body.max_tokens,
+      ).toBeLessThan(4096);
+    },
+  );
 
   test('streams the text without its markers', async () => {
     const { partialTexts } = await askModel(selectFestival(), COST_QUESTION, {

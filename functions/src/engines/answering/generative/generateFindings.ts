@@ -3,7 +3,7 @@ import type { Exchange, Findings } from '../answer';
 import { getQueryEntities, type Knowledge } from '../knowledge';
 import type { Interpretation } from '../parsing/interpretQuestion';
 import { answerQuery } from '../records/answerQuery';
-import { parseQuestion } from '../retrieval/query';
+import { createPhraseTerms, parseQuestion } from '../retrieval/query';
 import { restrictSources } from '../retrieval/restrictSources';
 import { planQuestion } from './planQuestion';
 import { readWholeSources, searchExcerpts } from './selectExcerpts';
@@ -41,7 +41,11 @@ export async function generateFindings(
 
   async function writeFromSearch(tokenCount: number) {
     const textQuery = parseQuestion(restriction.question, restriction.subjects);
-    const { terms } = parseQuestion([restriction.question, ...(plan?.searchTerms ?? [])].join(' '));
+    const searchTerms = plan?.searchTerms ?? [];
+    const terms = [
+      ...parseQuestion([restriction.question, ...searchTerms].join(' ')).terms,
+      ...createPhraseTerms(searchTerms),
+    ];
     const excerpts = await searchExcerpts(sources, { ...textQuery, terms }, tokenCount);
     return writeAnswer(writer, knowledge, { ...request, excerpts, isComplete: false });
   }

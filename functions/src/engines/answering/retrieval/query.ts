@@ -65,6 +65,26 @@ function createTerms(text: string, weight: number, isRequired: boolean): QueryTe
   );
 }
 
+/** A term for each text of several words, such as "move in", which matches only those words in sequence. */
+export function createPhraseTerms(texts: readonly string[]): QueryTerm[] {
+  return texts.slice(0, MAX_TERM_COUNT).flatMap((text) => {
+    const words = text.match(/[\p{L}\p{N}]+/gu) ?? [];
+    if (words.length < 2) return [];
+    return {
+      word: text,
+      stem: text,
+      weightByVariant: new Map(),
+      phrasePattern: new RegExp(
+        String.raw`(?<!\p{L})${words.join(String.raw`[\s\p{P}]{0,3}`)}(?!\p{L})`,
+        'iu',
+      ),
+      weight: 1 / PARAPHRASE_WEIGHT,
+      isRequired: true,
+      isPredicate: false,
+    };
+  });
+}
+
 export function parseQuestion(question: string, subjects: readonly Subject[] = []): Query {
   const terms = [
     ...createTerms(question, 1, true),
