@@ -1,3 +1,4 @@
+import { addCalendarDays } from '@cuemark/domain';
 import { useDeferredValue, useMemo } from 'react';
 import { type AgendaSection, getAgenda, groupAgenda } from '../clients';
 import { useRecords } from './useRecords';
@@ -5,18 +6,27 @@ import { useRiskContext } from './useRiskContext';
 import { useServices } from './useServices';
 import { useWorkspaceById } from './useWorkspace';
 
-/** The user's open items of every workspace, by the device's day. */
-export function useAgenda(): AgendaSection[] {
+/** The user's open items of every workspace, by the device's day. `isDueOnly` leaves Overdue and Today. */
+export function useAgenda({ isDueOnly = false } = {}): AgendaSection[] {
   const timeZone = useServices().dependencies.clock.getTimeZone();
   const workspace = useWorkspaceById(null);
   const { userId } = workspace;
-  const { now } = useRiskContext(workspace);
+  const { now, today } = useRiskContext(workspace);
   const clients = useDeferredValue(useRecords('clients'));
   const notes = useDeferredValue(useRecords('notes'));
   const todos = useDeferredValue(useRecords('todos'));
   const tasks = useDeferredValue(useRecords('tasks'));
-  return useMemo(
-    () => groupAgenda(getAgenda({ userId, clients, notes, todos, tasks }), timeZone, now),
-    [userId, clients, notes, todos, tasks, timeZone, now],
-  );
+  return useMemo(() => {
+    // A time that was set in another time zone can fall on an earlier day here.
+    const lastDate = addCalendarDays(today, 1);
+    const listedTodos = isDueOnly
+      ? todos.filter(({ dueDate }) => dueDate !== null && dueDate <= lastDate)
+      : todos;
+    const sections = groupAgenda(
+      getAgenda({ userId, clients, notes, todos: listedTodos, tasks }),
+      timeZone,
+      now,
+    );
+    return sections.filter(({ title }) => !isDueOnly || title === 'Overdue' || title === 'Today');
+  }, [userId, clients, notes, todos, tasks, timeZone, now, today, isDueOnly]);
 }

@@ -93,6 +93,13 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
             ))}
           </SettingsGroup>
         )}
+        {step === 'occupation' && dependencies.backend && (
+          <Button
+            variant="text"
+            label="I already have an account"
+            onPress={() => completeFirstRun('SignIn')}
+          />
+        )}
         {step === 'introduction' && (
           <Stack gap="md">
             <Text variant="supporting" color="textTertiary" align="center">

@@ -48,7 +48,7 @@ export async function addFollowUp(page: Page, values: Record<string, string>): P
   await expect(page.getByRole('heading', { name: 'Timeline' })).toBeVisible();
 }
 
-/** A row of the Clients tab, as opposed to one of Today. */
+/** The row of a lead or an active client on the Clients tab. */
 export function getClientRow(page: Page, name: string): Locator {
   return page.getByRole('button', { name }).filter({ hasText: /(Low|Medium|High) risk/ });
 }
