@@ -32,6 +32,34 @@ function removePushEntitlement(config: ExpoConfig): ExpoConfig {
   });
 }
 
+/** "Share to Cuemark". On Android, expo-sharing drops a file of type `text/plain`, so that type is not offered. */
+function createShareTargetOptions(applicationId: string) {
+  const mimeTypes = [
+    'audio/*',
+    'video/*',
+    'image/*',
+    'application/*',
+    'text/csv',
+    'text/markdown',
+    'text/rtf',
+    'text/vtt',
+  ];
+  const maxCount = 20;
+  return {
+    android: { enabled: true, singleShareMimeTypes: mimeTypes, multipleShareMimeTypes: mimeTypes },
+    ios: {
+      enabled: true,
+      appGroupId: `group.${applicationId}`,
+      extensionBundleIdentifier: `${applicationId}.share`,
+      activationRule: {
+        supportsFileWithMaxCount: maxCount,
+        supportsImageWithMaxCount: maxCount,
+        supportsMovieWithMaxCount: maxCount,
+      },
+    },
+  };
+}
+
 export default function createAppConfig(): ExpoConfig {
   const applicationId = process.env.APP_ID || 'app.cuemark';
   const buildNumber = readBuildNumber();
@@ -104,6 +132,7 @@ export default function createAppConfig(): ExpoConfig {
           remindersPermission: false,
         },
       ],
+      ['expo-sharing', createShareTargetOptions(applicationId)],
       ['expo-notifications', { icon: './assets/icons/notification.png', color: ACCENT_COLOR }],
       [
         'expo-splash-screen',

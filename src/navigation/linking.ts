@@ -6,7 +6,14 @@ export const linkingConfig: LinkingOptions<StackParamList>['config'] = {
   initialRouteName: 'Tabs',
   screens: {
     Tabs: {
-      screens: { Notes: 'notes', Clients: 'clients', Products: 'products', Assistant: 'assistant', Me: 'me' },
+      screens: {
+        // expo-sharing opens this alias when another app shares a file.
+        Notes: { path: 'notes', alias: ['expo-sharing'] },
+        Clients: 'clients',
+        Products: 'products',
+        Assistant: 'assistant',
+        Me: 'me',
+      },
     },
     Welcome: 'welcome',
     SignIn: 'sign-in',

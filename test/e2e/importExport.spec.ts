@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { seedProcessedNote } from '../../dev/demo/serverSeeds';
+import { extractPages } from '../../functions/src/engines/extraction/extractPages';
 import { createTestUser } from '../support/emulatorAdmin';
 import { createSeedUser, seedOrganization } from '../support/organizationSeeds';
 import { synthesizeSignal } from '../support/speechFixtures';
@@ -7,7 +8,8 @@ import { meeting } from '../support/transcripts';
 import { downloadFile } from './support/account';
 import { chooseCsvFile, createClient } from './support/clients';
 import { expect, getButton, openApp, openTab, signIn, test } from './support/fixtures';
-import { getPlaybackSeconds, openNote } from './support/notes';
+import { getPlaybackSeconds, openNote, shareNote } from './support/notes';
+import { MEETING_TITLE, openMeeting } from './support/meetingNote';
 import { openOrganization } from './support/organizations';
 
 async function restoreArchive(page: Page, buffer: Buffer) {
@@ -119,4 +121,19 @@ test("an organisation's import announces the clients that go to the pool, and fi
   await openApp(page, '/clients');
   await chooseCsvFile(page, LEAD_EXPORT);
   await expect(page.getByRole('heading', { name: 'Unchanged (3)' })).toBeVisible();
+});
+
+test('shares a PDF and a Word file of the minutes', async ({ page }) => {
+  await openMeeting(page, meeting.segments, { speakerNames: { 'Speaker 1': 'Анна', 'Speaker 2': '王伟' } });
+  for (const [label, extension, kind] of [
+    ['Share PDF', 'pdf', 'pdf'],
+    ['Word', 'docx', 'doc'],
+  ] as const) {
+    const { fileName, content } = await shareNote(page, label);
+    const text = (await extractPages({ content, kind })).join('\n');
+
+    expect(fileName).toBe(`${MEETING_TITLE}.${extension}`);
+    expect(text).toMatch(/Date[^]*Attendees\s+Анна, 王伟[^]*Summary[^]*Decisions[^]*To-dos[^]*Due /);
+    expect(text).not.toContain('Transcript');
+  }
 });

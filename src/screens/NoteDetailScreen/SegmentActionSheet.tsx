@@ -8,6 +8,7 @@ import ListChecks from 'lucide-react-native/icons/list-checks';
 import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import Pencil from 'lucide-react-native/icons/pencil';
+import Scissors from 'lucide-react-native/icons/scissors';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import { useState } from 'react';
 import { View } from 'react-native';
@@ -40,6 +41,7 @@ const LINE_KINDS = [
 
 interface SegmentActionSheetProps extends EditorProps, TargetSheetProps<TranscriptSegment> {
   onCorrect: (segment: TranscriptSegment) => void;
+  onClip: (segment: TranscriptSegment) => void;
   onComment: (atMs: number) => void;
 }
 
@@ -73,6 +75,7 @@ export function SegmentActionSheet({
   editor,
   target,
   onCorrect,
+  onClip,
   onComment,
   ...sheetProps
 }: SegmentActionSheetProps) {
@@ -90,6 +93,7 @@ export function SegmentActionSheet({
   const actions = [
     editor && { label: 'Correct', icon: Pencil, onPress: () => onCorrect(segment) },
     { label: 'Copy', icon: Copy, onPress: copyText },
+    note.audio && { label: 'Share clip', icon: Scissors, onPress: () => onClip(segment) },
     note.orgId ? { label: 'Comment', icon: MessageSquare, onPress: () => onComment(segment.startMs) } : null,
     editor && {
       label: isHighlighted(note.markers, segment) ? 'Remove highlight' : 'Highlight',

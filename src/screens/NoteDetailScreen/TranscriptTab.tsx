@@ -1,6 +1,6 @@
 import type { TranscriptSegment } from '@cuemark/domain';
 import { useCallback } from 'react';
-import { NoteCommentSheet } from '../../components';
+import { ClipSheet, NoteCommentSheet } from '../../components';
 import { useServices } from '../../hooks/useServices';
 import { SegmentActionSheet } from './SegmentActionSheet';
 import { SegmentSheet } from './SegmentSheet';
@@ -14,6 +14,7 @@ export function TranscriptTab({ analysis, editor }: EditorProps) {
   const { open: openActions, ...actionSheet } = useSheetTarget<TranscriptSegment>();
   const segmentSheet = useSheetTarget<TranscriptSegment>();
   const speakerSheet = useSheetTarget<string>();
+  const clipSheet = useSheetTarget<TranscriptSegment>();
   const commentSheet = useSheetTarget<number>();
   const holdSegment = useCallback(
     (segment: TranscriptSegment) => {
@@ -37,6 +38,7 @@ export function TranscriptTab({ analysis, editor }: EditorProps) {
           editor={editor}
           onCorrect={segmentSheet.open}
           onComment={commentSheet.open}
+          onClip={clipSheet.open}
         />
       )}
       {segmentSheet.props && (
@@ -48,6 +50,15 @@ export function TranscriptTab({ analysis, editor }: EditorProps) {
           atMs={commentSheet.props.target}
           visible={commentSheet.props.visible}
           onClose={commentSheet.props.onClose}
+        />
+      )}
+      {clipSheet.props && (
+        <ClipSheet
+          key={`clip-${clipSheet.key}`}
+          note={analysis.note}
+          range={clipSheet.props.target}
+          visible={clipSheet.props.visible}
+          onClose={clipSheet.props.onClose}
         />
       )}
       {speakerSheet.props && (

@@ -37,6 +37,7 @@ jest.mock('expo-localization', () => ({
   getCalendars: () => [{ uses24hourClock: true }],
 }));
 jest.mock('expo-intent-launcher', () => ({ startActivityAsync: jest.fn() }));
+jest.mock('expo-sharing', () => ({ ...jest.requireActual('expo-sharing'), getSharedPayloads: () => [] }));
 jest.mock('expo-splash-screen', () => ({ preventAutoHideAsync: jest.fn(async () => true), hide: jest.fn() }));
 
 jest.mock('expo-notifications', () => ({

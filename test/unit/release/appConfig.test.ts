@@ -80,8 +80,14 @@ describe('generated native configuration', () => {
     expect(UISceneConfigurations.UIWindowSceneSessionRoleApplication).toHaveLength(1);
   });
 
-  test('iOS requests no entitlement', () => {
-    expect(nativeConfig.ios.entitlements).toEqual({});
+  test('iOS requests only the app group of its share extension', () => {
+    expect(nativeConfig.ios.entitlements).toEqual({
+      'com.apple.security.application-groups': [expect.stringMatching(/^group\./)],
+    });
+  });
+
+  test('Android receives shared files', () => {
+    expect(JSON.stringify(nativeConfig.android.manifest)).toContain('android.intent.action.SEND_MULTIPLE');
   });
 
   test('AndroidManifest.xml declares the permissions and foreground services', () => {
