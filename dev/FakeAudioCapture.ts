@@ -1,5 +1,6 @@
+import type { CaptureFormat } from '@cuemark/domain';
 import { adtsCodec } from '../src/recording/adtsCodec';
-import type { AudioCapture, CaptureFormat, CaptureSegment, FileStore, SystemPermission } from '../src/types';
+import type { AudioCapture, CaptureSegment, FileStore, SystemPermission } from '../src/types';
 import { CaptureFile } from './CaptureFile';
 
 /** `call` interrupts capture as on iOS; `silent` reports digital silence on the level meter; `headset` adds an input. */

@@ -1,5 +1,5 @@
-import { SECOND_MS } from '@cuemark/domain';
-import { createWavHeader, PCM_SAMPLE_RATE } from '../../src/recording/wavCodec';
+import { PCM_SAMPLE_RATE, SECOND_MS } from '@cuemark/domain';
+import { createWavHeader } from '../../src/recording/wavCodec';
 import type { AudioCapture, CaptureSegment, FileStore, SystemPermission } from '../../src/types';
 import { CaptureFile } from '../CaptureFile';
 

@@ -1,7 +1,6 @@
 // Durations of headerless frame streams, which music-metadata does not read (AMR), only estimates (MP3) or
 // reads with several promises per frame (ADTS).
-import { SECOND_MS } from '@cuemark/domain';
-import { getDurationMs, readFrameHeader } from '../recording/adtsCodec';
+import { getAacDurationMs, readAdtsHeader, SECOND_MS } from '@cuemark/domain';
 import { readAscii, scanRecords, type StoredFile } from './storedFile';
 
 const AMR_FRAME_DURATION_MS = 20;
@@ -49,9 +48,9 @@ function getId3TagSize(view: DataView, index: number): number {
 export async function measureAdtsDurationMs(file: StoredFile): Promise<number> {
   let durationMs = 0;
   await scanRecords(file, 0, (view, index) => {
-    const frame = readFrameHeader(view, index);
+    const frame = readAdtsHeader(view, index);
     if (!frame) return view.getUint32(index) >>> 8 === ID3_SIGNATURE ? getId3TagSize(view, index) : 1;
-    durationMs += getDurationMs(1, frame.sampleRate);
+    durationMs += getAacDurationMs(1, frame.sampleRate);
     return frame.end - index;
   });
   return durationMs;

@@ -1,3 +1,4 @@
+import type { CaptureFormat } from '@cuemark/domain';
 import {
   AudioModule,
   AudioQuality,
@@ -10,7 +11,7 @@ import {
 } from 'expo-audio';
 import { AppState, PermissionsAndroid, Platform } from 'react-native';
 import { audioEventsModule } from '../../modules/audio-events';
-import type { AudioCapture, CaptureFormat, CaptureSegment, FileStore, SystemPermission } from '../types';
+import type { AudioCapture, CaptureSegment, FileStore, SystemPermission } from '../types';
 import { createSessionLease } from './audioSession';
 import { expoPauseNotification } from './expoPauseNotification';
 import { keepScreenAwake } from './keepScreenAwake';

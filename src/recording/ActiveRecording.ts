@@ -1,12 +1,5 @@
-import { createNote, MAX_RECORDING_DURATION_MS, SECOND_MS } from '@cuemark/domain';
-import type {
-  AppLifecycle,
-  AudioCapture,
-  CaptureFormat,
-  CaptureSegment,
-  Clock,
-  KeyValueStorage,
-} from '../types';
+import { type CaptureFormat, createNote, MAX_RECORDING_DURATION_MS, SECOND_MS } from '@cuemark/domain';
+import type { AppLifecycle, AudioCapture, CaptureSegment, Clock, KeyValueStorage } from '../types';
 import { logError, runInBackground } from '../utils/logError';
 import { ChunkWriter } from './ChunkWriter';
 import { InputMonitor } from './InputMonitor';
@@ -100,6 +93,7 @@ export class ActiveRecording {
     return {
       state: this.current?.segment.getState() ?? ('paused' as const),
       capturedMs: this.writer.durationMs,
+      chunkCount: this.writer.chunkCount,
       earlierSegmentBytes: this.writer.earlierSegmentBytes,
       positionMs: this.current?.monitor.getPositionMs(now) ?? this.writer.durationMs,
       hasNoInput: this.current?.monitor.hasNoInput(now) ?? false,

@@ -1,4 +1,4 @@
-import { SECOND_MS } from '@cuemark/domain';
+import { CHUNK_DURATION_MS } from '@cuemark/domain';
 import { containsData } from './containsData';
 import {
   CODECS,
@@ -9,7 +9,6 @@ import {
   storeDraft,
 } from './recordingDraft';
 
-const CHUNK_DURATION_MS = 10 * SECOND_MS;
 const READ_LENGTH = 256 * 1024;
 const MAX_FILE_HEADER_LENGTH = 16 * 1024;
 const OVERLAP_LENGTH = 256;
@@ -36,6 +35,8 @@ export class ChunkWriter {
   durationMs = 0;
   /** Size of the part of it that the capture file does not hold. */
   earlierSegmentBytes = 0;
+  /** Chunks that this instance has started. All but the last are closed. */
+  chunkCount = 0;
   private sizeBytes = 0;
   private cursor: Cursor | null = null;
   private headerLength: number | null = null;
@@ -143,6 +144,7 @@ export class ChunkWriter {
       if (span.byteLength === 0) return;
       const frames = remainder.subarray(0, span.byteLength);
       await this.storage.files.appendFile(getChunkPath(this.draft, cursor.chunkOffset), frames);
+      if (cursor.chunkDurationMs === 0) this.chunkCount++;
       cursor.copiedLength += span.byteLength;
       cursor.chunkDurationMs += span.durationMs;
       cursor.overlap = copyOverlap(frames);

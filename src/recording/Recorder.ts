@@ -174,6 +174,7 @@ export class Recorder {
     if (reason || progress.state === 'finished') return this.endRecording(reason);
     this.store.setState({
       status: progress.state,
+      chunkCount: progress.chunkCount,
       warning: getWarning(progress, availableBytes),
       ...recording.inputSelection,
     });

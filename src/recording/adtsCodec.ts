@@ -1,54 +1,20 @@
-import { SECOND_MS, sumValues } from '@cuemark/domain';
-import { concatBytes } from '../utils/concatBytes';
-import type { AudioCodec, AudioSpan, Muxer } from './audioCodec';
 import {
-  type AacConfig,
-  createM4aHeader,
-  createMovieBox,
-  type Mp4Chunk,
-  SAMPLES_PER_FRAME,
-} from './mp4Boxes';
-
-const SAMPLE_RATES = [
-  96000, 88200, 64000, 48000, 44100, 32000, 24000, 22050, 16000, 12000, 11025, 8000, 7350,
-];
-const HEADER_LENGTH = 7;
-const CRC_LENGTH = 2;
-
-interface AdtsFrame {
-  start: number;
-  payloadStart: number;
-  end: number;
-  sampleRate: number;
-}
-
-const toDataView = (bytes: Uint8Array) => new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
-
-/** Null unless a frame header begins at `start`. The frame can end beyond `view`. */
-export function readFrameHeader(view: DataView, start: number): AdtsFrame | null {
-  const syncWord = view.getUint16(start);
-  if ((syncWord & 0xfff6) !== 0xfff0) return null;
-  const fields = view.getUint32(start + 2);
-  const sampleRate = SAMPLE_RATES[(fields >>> 26) & 0xf];
-  const payloadStart = start + HEADER_LENGTH + (syncWord & 1 ? 0 : CRC_LENGTH);
-  const end = start + ((fields >>> 5) & 0x1fff);
-  return sampleRate === undefined || end <= payloadStart ? null : { start, payloadStart, end, sampleRate };
-}
-
-/** The first complete frame at or after `offset`. Bytes that start no frame header are skipped. */
-function findFrame(view: DataView, offset: number): AdtsFrame | null {
-  for (let start = offset; start + HEADER_LENGTH <= view.byteLength; start++) {
-    const frame = readFrameHeader(view, start);
-    if (frame) return frame.end <= view.byteLength ? frame : null;
-  }
-  return null;
-}
+  type AdtsFrame,
+  CHUNK_FORMATS,
+  findAdtsFrame,
+  getAacDurationMs,
+  sumValues,
+  toDataView,
+} from '@cuemark/domain';
+import { concatBytes } from '../utils/concatBytes';
+import type { AudioCodec, Muxer } from './audioCodec';
+import { type AacConfig, createM4aHeader, createMovieBox, type Mp4Chunk } from './mp4Boxes';
 
 /** Whether `bytes` begin with two adjacent frames, which PCM samples do not by chance. */
 export function isAdtsStream(bytes: Uint8Array): boolean {
   const view = toDataView(bytes);
-  const frame = findFrame(view, 0);
-  return frame?.start === 0 && findFrame(view, frame.end)?.start === frame.end;
+  const frame = findAdtsFrame(view, 0);
+  return frame?.start === 0 && findAdtsFrame(view, frame.end)?.start === frame.end;
 }
 
 function readConfig(view: DataView, { start, sampleRate }: AdtsFrame): AacConfig {
@@ -59,22 +25,6 @@ function readConfig(view: DataView, { start, sampleRate }: AdtsFrame): AacConfig
     channelCount: (fields >> 6) & 0x7,
     sampleRate,
   };
-}
-
-export function getDurationMs(frameCount: number, sampleRate: number): number {
-  return (frameCount * SAMPLES_PER_FRAME * SECOND_MS) / sampleRate;
-}
-
-function measureFrames(payload: Uint8Array, targetDurationMs: number): AudioSpan {
-  const view = toDataView(payload);
-  const span = { byteLength: 0, durationMs: 0 };
-  while (span.durationMs < targetDurationMs) {
-    const frame = findFrame(view, span.byteLength);
-    if (!frame) break;
-    span.byteLength = frame.end;
-    span.durationMs += getDurationMs(1, frame.sampleRate);
-  }
-  return span;
 }
 
 /**
@@ -96,9 +46,9 @@ function createMuxer(chunkSizes: readonly number[], maxDurationMs: number): Muxe
       const output = new Uint8Array(chunk);
       const firstFrameIndex = frameSizes.length;
       let outputLength = 0;
-      for (let frame = findFrame(view, 0); frame; frame = findFrame(view, frame.end)) {
+      for (let frame = findAdtsFrame(view, 0); frame; frame = findAdtsFrame(view, frame.end)) {
         config ??= readConfig(view, frame);
-        if (getDurationMs(frameSizes.length + 1, config.sampleRate) > maxDurationMs) break;
+        if (getAacDurationMs(frameSizes.length + 1, config.sampleRate) > maxDurationMs) break;
         output.copyWithin(outputLength, frame.payloadStart, frame.end);
         outputLength += frame.end - frame.payloadStart;
         frameSizes.push(frame.end - frame.payloadStart);
@@ -113,7 +63,7 @@ function createMuxer(chunkSizes: readonly number[], maxDurationMs: number): Muxe
       if (!config) return { trailer: padding, durationMs: 0 };
       return {
         trailer: concatBytes([padding, createMovieBox(config, frameSizes, chunks)]),
-        durationMs: getDurationMs(frameSizes.length, config.sampleRate),
+        durationMs: getAacDurationMs(frameSizes.length, config.sampleRate),
       };
     },
   };
@@ -124,6 +74,6 @@ export const adtsCodec: AudioCodec = {
   extension: 'm4a',
   mime: 'audio/mp4',
   findPayloadOffset: () => 0,
-  measureFrames,
+  measureFrames: CHUNK_FORMATS.adts.measureFrames,
   createMuxer,
 };

@@ -1,7 +1,4 @@
-export interface AudioSpan {
-  byteLength: number;
-  durationMs: number;
-}
+import type { ChunkFormat } from '@cuemark/domain';
 
 /** Produces a playable file front to back: `header`, each chunk's output, then the trailer. */
 export interface Muxer {
@@ -12,12 +9,10 @@ export interface Muxer {
 }
 
 /** What chunking and assembly need to know about a capture format. */
-export interface AudioCodec {
+export interface AudioCodec extends Pick<ChunkFormat, 'measureFrames'> {
   extension: string;
   mime: string;
   /** Offset of the first frame in a capture file; null while `fileStart` lacks part of the header. */
   findPayloadOffset(fileStart: Uint8Array): number | null;
-  /** The whole frames at the start of `payload`, up to the first that reaches `targetDurationMs`. */
-  measureFrames(payload: Uint8Array, targetDurationMs: number): AudioSpan;
   createMuxer(chunkSizes: readonly number[], maxDurationMs: number): Muxer;
 }

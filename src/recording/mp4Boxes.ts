@@ -1,7 +1,6 @@
+import { AAC_SAMPLES_PER_FRAME } from '@cuemark/domain';
 import { strToU8 } from 'fflate';
 import { concatBytes } from '../utils/concatBytes';
-
-export const SAMPLES_PER_FRAME = 1024;
 
 export interface AacConfig {
   objectType: number;
@@ -58,7 +57,7 @@ function createSampleTable(config: AacConfig, frameSizes: readonly number[], chu
   return createBox(
     'stbl',
     createBox('stsd', encodeWords([0, 1]), sampleEntry),
-    createBox('stts', encodeWords([0, 1, frameSizes.length, SAMPLES_PER_FRAME])),
+    createBox('stts', encodeWords([0, 1, frameSizes.length, AAC_SAMPLES_PER_FRAME])),
     createBox('stsc', encodeWords([0, chunks.length, ...chunkEntries])),
     createBox('stsz', encodeWords([0, 0, frameSizes.length]), encodeWords(frameSizes)),
     createBox('stco', encodeWords([0, chunks.length, ...chunks.map((chunk) => chunk.fileOffset)])),
@@ -80,7 +79,7 @@ export function createMovieBox(
   frameSizes: readonly number[],
   chunks: readonly Mp4Chunk[],
 ): Uint8Array {
-  const sampleCount = frameSizes.length * SAMPLES_PER_FRAME;
+  const sampleCount = frameSizes.length * AAC_SAMPLES_PER_FRAME;
   const timing = encodeWords([0, 0, 0, config.sampleRate, sampleCount]);
   const media = createBox(
     'mdia',

@@ -22,6 +22,8 @@ export interface RecorderState extends InputSelection {
   noteId: string | null;
   /** Follows the captured audio, not the clock. */
   positionMs: number;
+  /** Includes the chunk that is being written. */
+  chunkCount: number;
   /** Recent input levels from 0 to 1, oldest first. */
   levels: readonly number[];
   warning: RecorderWarning | null;
@@ -35,6 +37,7 @@ export const IDLE_STATE = {
   status: 'idle',
   noteId: null,
   positionMs: 0,
+  chunkCount: 0,
   levels: [],
   warning: null,
 } satisfies Partial<RecorderState>;

@@ -1,10 +1,11 @@
+import type { CaptureFormat } from '@cuemark/domain';
 import {
   type LocalDatabase,
   type LocalTableDefinition,
   RECORDINGS_DIRECTORY,
   type WriteTransaction,
 } from '../storage';
-import type { AudioCapture, CaptureFormat, FileStore } from '../types';
+import type { AudioCapture, FileStore } from '../types';
 import { logError } from '../utils/logError';
 import { adtsCodec } from './adtsCodec';
 import type { AudioCodec } from './audioCodec';

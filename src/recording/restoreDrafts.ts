@@ -1,6 +1,6 @@
-import { createNote, LOCAL_OWNER_ID } from '@cuemark/domain';
+import { type CaptureFormat, createNote, LOCAL_OWNER_ID } from '@cuemark/domain';
 import { getMediaPath, isRecordLost, RECORDINGS_DIRECTORY } from '../storage';
-import type { CaptureFormat, Clock, FileStore } from '../types';
+import type { Clock, FileStore } from '../types';
 import { logError } from '../utils/logError';
 import { isAdtsStream } from './adtsCodec';
 import {

@@ -1,16 +1,17 @@
-import { SECOND_MS, sumBy } from '@cuemark/domain';
+import {
+  alignToPcmSample,
+  CHUNK_FORMATS,
+  PCM_BYTES_PER_MS,
+  PCM_BYTES_PER_SAMPLE,
+  PCM_SAMPLE_RATE,
+  sumBy,
+} from '@cuemark/domain';
 import { strFromU8, strToU8 } from 'fflate';
-import type { AudioCodec, AudioSpan, Muxer } from './audioCodec';
+import type { AudioCodec, Muxer } from './audioCodec';
 
-export const PCM_SAMPLE_RATE = 16_000;
-
-const BYTES_PER_SAMPLE = 2;
-const BYTES_PER_MS = (PCM_SAMPLE_RATE * BYTES_PER_SAMPLE) / SECOND_MS;
 const RIFF_HEADER_LENGTH = 12;
 const SUBCHUNK_HEADER_LENGTH = 8;
-const WAV_HEADER_LENGTH = 44;
-
-const alignToSample = (byteLength: number) => byteLength - (byteLength % BYTES_PER_SAMPLE);
+const WAV_HEADER_LENGTH = CHUNK_FORMATS.wav.fileHeaderLength;
 
 export function createWavHeader(dataLength: number): Uint8Array {
   const header = new Uint8Array(WAV_HEADER_LENGTH);
@@ -22,9 +23,9 @@ export function createWavHeader(dataLength: number): Uint8Array {
   view.setUint16(20, 1, true); // Integer PCM
   view.setUint16(22, 1, true); // Channel count
   view.setUint32(24, PCM_SAMPLE_RATE, true);
-  view.setUint32(28, PCM_SAMPLE_RATE * BYTES_PER_SAMPLE, true);
-  view.setUint16(32, BYTES_PER_SAMPLE, true);
-  view.setUint16(34, BYTES_PER_SAMPLE * 8, true);
+  view.setUint32(28, PCM_SAMPLE_RATE * PCM_BYTES_PER_SAMPLE, true);
+  view.setUint16(32, PCM_BYTES_PER_SAMPLE, true);
+  view.setUint16(34, PCM_BYTES_PER_SAMPLE * 8, true);
   header.set(strToU8('data'), 36);
   view.setUint32(40, dataLength, true);
   return header;
@@ -44,23 +45,18 @@ function findPayloadOffset(fileStart: Uint8Array): number | null {
   return null;
 }
 
-function measureFrames(payload: Uint8Array, targetDurationMs: number): AudioSpan {
-  const byteLength = alignToSample(Math.min(payload.length, targetDurationMs * BYTES_PER_MS));
-  return { byteLength, durationMs: byteLength / BYTES_PER_MS };
-}
-
 function createMuxer(chunkSizes: readonly number[], maxDurationMs: number): Muxer {
-  const inputLength = sumBy(chunkSizes, alignToSample);
-  const dataLength = Math.min(inputLength, maxDurationMs * BYTES_PER_MS);
+  const inputLength = sumBy(chunkSizes, alignToPcmSample);
+  const dataLength = Math.min(inputLength, maxDurationMs * PCM_BYTES_PER_MS);
   let remainingLength = dataLength;
   return {
     header: createWavHeader(dataLength),
     addChunk(chunk) {
-      const output = chunk.subarray(0, Math.min(alignToSample(chunk.length), remainingLength));
+      const output = chunk.subarray(0, Math.min(alignToPcmSample(chunk.length), remainingLength));
       remainingLength -= output.length;
       return output;
     },
-    finish: () => ({ trailer: new Uint8Array(0), durationMs: dataLength / BYTES_PER_MS }),
+    finish: () => ({ trailer: new Uint8Array(0), durationMs: dataLength / PCM_BYTES_PER_MS }),
   };
 }
 
@@ -68,6 +64,6 @@ export const wavCodec: AudioCodec = {
   extension: 'wav',
   mime: 'audio/wav',
   findPayloadOffset,
-  measureFrames,
+  measureFrames: CHUNK_FORMATS.wav.measureFrames,
   createMuxer,
 };

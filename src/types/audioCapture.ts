@@ -1,8 +1,6 @@
+import type { CaptureFormat } from '@cuemark/domain';
 import type { FileStore } from './fileStore';
 import type { SystemPermission } from './system';
-
-/** Both survive truncation: `adts` is AAC-LC in ADTS frames, `wav` is 16 kHz mono 16-bit PCM. */
-export type CaptureFormat = 'adts' | 'wav';
 
 export interface AudioInput {
   id: string;

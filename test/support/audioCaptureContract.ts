@@ -1,5 +1,6 @@
+import type { CaptureFormat } from '@cuemark/domain';
 import { CODECS } from '../../src/recording/recordingDraft';
-import type { AudioCapture, CaptureFormat } from '../../src/types';
+import type { AudioCapture } from '../../src/types';
 
 /** What `observeAudioCapture` must return for every implementation and format. */
 export const EXPECTED_CAPTURE_BEHAVIOR = {

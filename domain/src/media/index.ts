@@ -1,3 +1,5 @@
+export * from './adtsFrames';
+export * from './captureFormats';
 export * from './contracts';
 export * from './mediaFile';
 export * from './mediaUrl';

@@ -3,6 +3,7 @@ export * from './contracts';
 export * from './durationLimit';
 export * from './job';
 export * from './languages';
+export * from './liveTranscript';
 export * from './restoredResults';
 export * from './statusMachine';
 export * from './transcriptPage';

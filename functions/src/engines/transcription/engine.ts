@@ -3,6 +3,8 @@ import pLimit from 'p-limit';
 import { decodeSamples, measureAudioDurationMs } from './audio/decodeAudio';
 import type { AudioSource } from './audio/ffmpeg';
 import { SAMPLES_PER_MS, sliceSamples } from './audio/samples';
+import { createLiveAudioDecoder, type LiveAudio } from './live/decodeLiveAudio';
+import { findSpanEndFrame } from './live/liveSpans';
 import type { TranscriptionOptions } from './options';
 import type { SpeechModelKind } from './recognizer';
 import { buildSegments } from './spans/buildSegments';
@@ -41,6 +43,7 @@ export type TranscriptionEngine = ReturnType<typeof createTranscriptionEngine>;
 export function createTranscriptionEngine(options: TranscriptionOptions) {
   const runTask = createTaskRunner(options);
   const limitSpans = pLimit(MAX_CONCURRENT_SPAN_COUNT);
+  const decodeLiveAudio = createLiveAudioDecoder(options.ffmpegPath);
   const { listLanguages, selectModel } = createSpeechModels(options.speechModels);
 
   /** A recording longer than `maxDurationMs` is decoded, and reported, only to just past that limit. */
@@ -100,6 +103,33 @@ export function createTranscriptionEngine(options: TranscriptionOptions) {
     });
   }
 
+  /** Unless `audio` is final, the checkpoint's span ends in the last pause of `span`, where the next one starts. */
+  async function transcribeLiveSpan(
+    audio: LiveAudio,
+    span: Span,
+    { language = null }: LanguageOption = {},
+  ): Promise<SpanCheckpoint> {
+    const model = await selectModel(language);
+    const samples = await decodeLiveAudio(audio, span);
+    const probabilities = await runTask('detectVoice', samples);
+    const endFrame = audio.isFinal ? probabilities.length : findSpanEndFrame(probabilities);
+    const phrases = await Promise.all(
+      planUtterances(probabilities.subarray(0, endFrame), MAX_UTTERANCE_MS[model.kind]).map((utterance) =>
+        transcribeUtterance(model, {
+          samples: sliceSamples(samples, utterance),
+          startMs: span.startMs + utterance.startMs,
+          language,
+        }),
+      ),
+    );
+    return {
+      span: audio.isFinal ? span : { ...span, endMs: span.startMs + endFrame * VOICE_FRAME_MS },
+      speechModelKind: model.kind,
+      speakerFeatureKind: options.speakerModelPath ? 'embedding' : 'cepstra',
+      phrases: phrases.flat(),
+    };
+  }
+
   /** Takes every span's checkpoint, in any order. Throws `no_speech` or `unsupported_language`. */
   async function mergeCheckpoints(
     checkpoints: SpanCheckpoint[],
@@ -129,5 +159,5 @@ export function createTranscriptionEngine(options: TranscriptionOptions) {
     return { durationMs, segments: await mergeCheckpoints(checkpoints, hints) };
   }
 
-  return { listLanguages, probeAudio, transcribeSpan, mergeCheckpoints, transcribeAudio };
+  return { listLanguages, probeAudio, transcribeSpan, transcribeLiveSpan, mergeCheckpoints, transcribeAudio };
 }
