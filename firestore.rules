@@ -58,7 +58,7 @@ service cloud.firestore {
     }
     function isValidProfilesRecord(data) {
       return changesOnly(data,
-          ['displayName', 'businessCard', 'templateId', 'currency'],
+          ['displayName', 'businessCard', 'templateId', 'currency', 'vocabulary'],
           [])
         && isText(data.displayName, 200)
         && data.businessCard.keys().hasOnly(['name', 'title', 'company', 'phone', 'email',
@@ -67,7 +67,8 @@ service cloud.firestore {
            && isText(data.businessCard.phone, 200) && isText(data.businessCard.email, 200)
            && (data.businessCard.photoAttachmentId == null || isId(data.businessCard.photoAttachmentId))
         && data.templateId in ['general', 'real_estate', 'education', 'retail']
-        && data.currency is string && data.currency.matches('^[A-Z]{3}$');
+        && data.currency is string && data.currency.matches('^[A-Z]{3}$')
+        && (!('vocabulary' in data) || isList(data.vocabulary, 500));
     }
     function isValidNotesRecord(data) {
       return changesOnly(data,

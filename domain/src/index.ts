@@ -17,3 +17,4 @@ export * from './resolution';
 export * from './skills';
 export * from './support';
 export * from './sync';
+export * from './vocabulary';

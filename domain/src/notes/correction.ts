@@ -32,6 +32,7 @@ export function applyCorrections(
     if (text === segment.text) return speaker === segment.speaker ? segment : { ...segment, speaker };
     const correctedSegment = { ...segment, text, speaker };
     delete correctedSegment.isDoubtful;
+    delete correctedSegment.doubtfulRanges;
     return correctedSegment;
   });
 }

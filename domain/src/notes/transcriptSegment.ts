@@ -1,6 +1,10 @@
 import { z } from 'zod';
 import { idSchema, offsetMsSchema } from '../common/primitives';
 
+/** In UTF-16 code units. */
+const textRangeSchema = z.object({ index: z.int().nonnegative(), length: z.int().positive() });
+export type TextRange = z.infer<typeof textRangeSchema>;
+
 export const transcriptSegmentSchema = z.object({
   /** Unique within its transcript. */
   id: idSchema,
@@ -11,6 +15,8 @@ export const transcriptSegmentSchema = z.object({
   text: z.string(),
   /** Present when the recogniser's confidence is low. No output quotes the segment until its text is corrected. */
   isDoubtful: z.literal(true).optional(),
+  /** The words of `text` to which the recogniser gave a low probability, in order. */
+  doubtfulRanges: z.array(textRangeSchema).optional(),
 });
 export type TranscriptSegment = z.infer<typeof transcriptSegmentSchema>;
 

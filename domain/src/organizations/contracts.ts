@@ -2,6 +2,7 @@ import { TZDate } from '@date-fns/tz';
 import { z } from 'zod';
 import { createSubmissionSchema, defineCallable, idSchema, MINUTE_MS, timeZoneSchema } from '../common';
 import { fieldDefSchema, nameInputSchema } from '../fields';
+import { vocabularyChangeSchema } from '../vocabulary';
 import { invitationSchema, inviteCodeInputSchema } from './invitation';
 import { organizationLinkSchema, organizationSchema, roleSchema } from './organization';
 import { poolRulesSchema } from './pool';
@@ -54,6 +55,7 @@ function defineChange<Kind extends string, Shape extends z.ZodRawShape>(kind: Ki
 const organizationChangeSchema = z.discriminatedUnion('kind', [
   defineChange('update_settings', { settings: settingsSchema.partial() }),
   defineChange('update_pool_rules', { rules: poolRulesSchema }),
+  defineChange('update_vocabulary', vocabularyChangeSchema.shape),
   // Without a `unitId`, the root unit's.
   defineChange('rotate_invite_code', { unitId: idSchema.optional() }),
   defineChange('save_field_defs', {

@@ -9,6 +9,7 @@ import {
   timeZoneSchema,
 } from '../common';
 import { templateIdSchema } from '../fields';
+import { vocabularySchema } from '../vocabulary';
 
 export const DEFAULT_POOL_RELEASE_DAYS = 30;
 export const DEFAULT_POOL_CLAIM_LIMIT = 20;
@@ -28,6 +29,7 @@ export const organizationSchema = z.object({
   templateId: templateIdSchema,
   currency: currencySchema,
   timeZone: timeZoneSchema,
+  vocabulary: vocabularySchema.default([]),
   createdAt: timestampSchema,
 });
 export type Organization = z.infer<typeof organizationSchema>;

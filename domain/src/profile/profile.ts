@@ -7,6 +7,7 @@ import {
   workspaceRecordSchema,
 } from '../common';
 import { templateIdSchema } from '../fields';
+import { vocabularySchema } from '../vocabulary';
 
 /** Id of the single record in `profiles`, which is the `users/{uid}` document. */
 export const PROFILE_ID = 'profile';
@@ -26,6 +27,7 @@ export const profileSchema = workspaceRecordSchema.extend({
   /** Settings of the private workspace. */
   templateId: templateIdSchema,
   currency: currencySchema,
+  vocabulary: vocabularySchema.default([]),
 });
 export type Profile = z.infer<typeof profileSchema>;
 
@@ -34,6 +36,7 @@ export const PROFILE_DEFAULTS = {
   businessCard: { name: '', title: '', company: '', phone: '', email: '', photoAttachmentId: null },
   templateId: 'general',
   currency: 'USD',
+  vocabulary: [],
 } satisfies Partial<Profile>;
 
 export function createProfile(userId: string, now: number): Profile {

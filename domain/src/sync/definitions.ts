@@ -49,7 +49,11 @@ type DeclaredReferences<Row> = [ReferenceField<Row>] extends [never]
 const OWNER_WRITTEN = { private: 'owner', org: 'owner' } as const;
 
 const COLLECTION_DEFINITIONS = {
-  profiles: { writers: { private: 'owner' }, isProvisional: () => true, merge: { businessCard: 'map' } },
+  profiles: {
+    writers: { private: 'owner' },
+    isProvisional: () => true,
+    merge: { businessCard: 'map', vocabulary: 'byId' },
+  },
   notes: {
     writers: OWNER_WRITTEN,
     serverFields: NOTE_SERVER_FIELDS,

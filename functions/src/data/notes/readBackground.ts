@@ -24,7 +24,7 @@ import { requireMembership } from '../organizations/membership';
 import { getNoteCollection } from './noteRecords';
 
 /** Null when the note's owner may not read the client, or when the note's readers are not in its workspace. */
-async function readLinkedClient(
+export async function readLinkedClient(
   firestore: Firestore,
   { clientId, ownerId, orgId }: Note,
 ): Promise<Client | null> {
@@ -57,17 +57,25 @@ async function readClientForm(firestore: Firestore, scope: Scope): Promise<Clien
   };
 }
 
+/** The pages of the note's attachments. */
+export async function readSlides(firestore: Firestore, note: Note): Promise<string[]> {
+  const texts = await getNoteCollection(firestore, note, 'attachmentTexts')
+    .where('noteId', '==', note.id)
+    .get();
+  return parseRecords(attachmentTextSchema, texts).flatMap(({ pages }) => pages);
+}
+
 /** The part of a note's background that is stored outside the note. */
 export async function readBackground(firestore: Firestore, note: Note): Promise<Background> {
-  const [client, job, texts] = await Promise.all([
+  const [client, job, slides] = await Promise.all([
     readLinkedClient(firestore, note),
     getScopeCollection(firestore, getPrivateScope(note.ownerId), 'jobs').doc(note.id).get(),
-    getNoteCollection(firestore, note, 'attachmentTexts').where('noteId', '==', note.id).get(),
+    readSlides(firestore, note),
   ]);
   return {
     client,
     clientForm: client && (await readClientForm(firestore, { userId: note.ownerId, orgId: client.orgId })),
     spokenLanguage: parseRecord(jobSchema, job)?.options.language,
-    slides: parseRecords(attachmentTextSchema, texts).flatMap(({ pages }) => pages),
+    slides,
   };
 }

@@ -1,4 +1,4 @@
-import type { TranscriptSegment } from '@cuemark/domain';
+import type { Term, TranscriptSegment } from '@cuemark/domain';
 import pLimit from 'p-limit';
 import { decodeSamples, measureAudioDurationMs } from './audio/decodeAudio';
 import type { AudioSource } from './audio/ffmpeg';
@@ -28,9 +28,10 @@ const VOICE_TASK_MS = 2560 * VOICE_FRAME_MS;
 /** One span is decoded by ffmpeg while another occupies the workers; more would only hold memory. */
 const MAX_CONCURRENT_SPAN_COUNT = 2;
 
-interface LanguageOption {
+interface RecognitionOptions {
   /** ISO 639-1 code of the spoken language; omitted, a multilingual model detects it. */
   language?: string | null;
+  vocabulary?: readonly Term[];
 }
 
 interface SpeakerOption {
@@ -76,7 +77,7 @@ export function createTranscriptionEngine(options: TranscriptionOptions) {
   async function transcribeSpan(
     source: AudioSource,
     span: Span,
-    { language = null }: LanguageOption = {},
+    { language = null, vocabulary }: RecognitionOptions = {},
   ): Promise<SpanCheckpoint> {
     const model = await selectModel(language);
     return limitSpans(async () => {
@@ -91,6 +92,7 @@ export function createTranscriptionEngine(options: TranscriptionOptions) {
             samples: sliceSamples(samples, utterance),
             startMs: range.startMs + utterance.startMs,
             language,
+            vocabulary,
           }),
         ),
       );
@@ -107,7 +109,7 @@ export function createTranscriptionEngine(options: TranscriptionOptions) {
   async function transcribeLiveSpan(
     audio: LiveAudio,
     span: Span,
-    { language = null }: LanguageOption = {},
+    { language = null }: RecognitionOptions = {},
   ): Promise<SpanCheckpoint> {
     const model = await selectModel(language);
     const samples = await decodeLiveAudio(audio, span);
@@ -151,7 +153,7 @@ export function createTranscriptionEngine(options: TranscriptionOptions) {
     return buildSegments(phrases, speakerIndexes, durationMs, CONFIDENCE_LIMITS[speechModelKind].segment);
   }
 
-  async function transcribeAudio(source: AudioSource, hints: LanguageOption & SpeakerOption = {}) {
+  async function transcribeAudio(source: AudioSource, hints: RecognitionOptions & SpeakerOption = {}) {
     const { durationMs } = await probeAudio(source);
     const checkpoints = await Promise.all(
       planSpans(durationMs).map((span) => transcribeSpan(source, span, hints)),

@@ -1,3 +1,4 @@
+import type { Term } from '@cuemark/domain';
 import type { TimeRange } from './audio/samples';
 
 export const SPEECH_MODEL_KINDS = ['moonshine', 'transducer', 'senseVoice', 'whisper'] as const;
@@ -5,6 +6,10 @@ export type SpeechModelKind = (typeof SPEECH_MODEL_KINDS)[number];
 
 export interface Word extends TimeRange {
   text: string;
+  /** Mean natural-log probability of its tokens, before any bias; absent when the model reports none. */
+  confidence?: number;
+  /** Present when the word is spelled as in the request's `vocabulary`. */
+  isTerm?: true;
 }
 
 /** One utterance. It is sent to worker threads, so it holds only data. */
@@ -13,6 +18,7 @@ export interface RecognitionRequest {
   samples: Float32Array;
   /** ISO 639-1 code; null lets a multilingual model detect it. */
   language: string | null;
+  vocabulary?: readonly Term[];
 }
 
 export interface Recognition {

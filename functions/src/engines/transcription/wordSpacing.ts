@@ -1,8 +1,13 @@
+import type { TextRange } from '@cuemark/domain';
+import type { Word } from './recognizer';
+
 /** Chinese and Japanese characters and their full-width punctuation. Korean and Thai spaces carry meaning. */
 const UNSPACED_CHARACTER = String.raw`[\p{sc=Han}\u3001-\u30ff\uff01-\uff9f]`;
 const UNSPACED_START = new RegExp(`^${UNSPACED_CHARACTER}`, 'u');
 const UNSPACED_END = new RegExp(`${UNSPACED_CHARACTER}$`, 'u');
 const OPENING_MARK_END = /[\p{Ps}\p{Pi}]$/u;
+/** A probability of 0.3. */
+const MIN_WORD_CONFIDENCE = -1.2;
 
 const wordSegmenter = new Intl.Segmenter('und', { granularity: 'word' });
 
@@ -33,4 +38,16 @@ export function joinWords(words: { text: string }[]): string {
       index === 0 || isUnspacedBoundary(words[index - 1]!.text, text) ? text : ` ${text}`,
     )
     .join('');
+}
+
+/** The doubtful words in `joinWords(words)`, without their final punctuation. */
+export function findDoubtfulRanges(words: Word[]): TextRange[] {
+  const joinedText = joinWords(words);
+  let endIndex = 0;
+  return words.flatMap(({ text, confidence = 0, isTerm }) => {
+    const index = joinedText.indexOf(text, endIndex);
+    endIndex = index + text.length;
+    const { length } = text.replace(/\p{P}+$/u, '');
+    return confidence < MIN_WORD_CONFIDENCE && !isTerm && length > 0 ? [{ index, length }] : [];
+  });
 }

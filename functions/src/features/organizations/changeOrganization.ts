@@ -4,7 +4,7 @@ import { rotateInviteCode } from './invitations';
 import { refreshDisplayName, updateMember } from './members';
 import { deleteOrganization, leaveOrganization, removeMember } from './removeMember';
 import { type OrganizationSession, runAsMember } from './session';
-import { removeFieldDef, saveFieldDefs, updatePoolRules, updateSettings } from './settings';
+import { removeFieldDef, saveFieldDefs, updatePoolRules, updateSettings, updateVocabulary } from './settings';
 import { addUnit, deleteUnit, renameUnit } from './units';
 
 export function changeOrganization(
@@ -23,6 +23,8 @@ export function changeOrganization(
       return runAs('admin', (session) => updateSettings(session, change.settings));
     case 'update_pool_rules':
       return runAs('manager', (session, actor) => updatePoolRules(session, actor, change.rules));
+    case 'update_vocabulary':
+      return runAs('admin', (session) => updateVocabulary(session, change));
     case 'rotate_invite_code':
       return runAs('manager', (session, actor) => rotateInviteCode(session, actor, change.unitId));
     case 'save_field_defs':

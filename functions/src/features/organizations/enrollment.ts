@@ -93,6 +93,7 @@ export async function createOrganization(
     poolReleaseDays: DEFAULT_POOL_RELEASE_DAYS,
     poolClaimLimit: DEFAULT_POOL_CLAIM_LIMIT,
     keepWonClients: false,
+    vocabulary: [],
     createdAt: context.now(),
   };
   const rootUnit: OrgUnit = {

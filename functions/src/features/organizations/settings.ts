@@ -1,4 +1,5 @@
 import {
+  applyVocabularyChange,
   canEditPoolRules,
   type FieldDef,
   getOrganizationPath,
@@ -6,6 +7,7 @@ import {
   type Membership,
   type Organization,
   type PoolRules,
+  type VocabularyChange,
 } from '@cuemark/domain';
 import { addSyncStamp, createTombstone } from '../../data/common/records';
 import { assertPermitted } from '../../data/organizations/membership';
@@ -49,6 +51,12 @@ export async function updatePoolRules(
     `change the pool rules of orgId ${actor.orgId}`,
   );
   stageOrganizationUpdate(session, rules);
+}
+
+export function updateVocabulary(session: OrganizationSession, change: VocabularyChange): void {
+  stageOrganizationUpdate(session, {
+    vocabulary: applyVocabularyChange(session.organization.vocabulary, change),
+  });
 }
 
 export async function saveFieldDefs(

@@ -8,6 +8,7 @@ import {
   type Note,
   noteSchema,
   type Scope,
+  termSchema,
 } from '@cuemark/domain';
 import type { DocumentReference, Firestore, Transaction } from 'firebase-admin/firestore';
 import { z } from 'zod';
@@ -34,6 +35,8 @@ const attemptSchema = z.object({
   deadlineAt: z.int(),
   maxParallelSpanCount: z.int().default(MAX_PARALLEL_SPAN_COUNT),
   hasTranscript: z.boolean().default(false),
+  /** Read once, so that every span is decoded with the same terms. */
+  vocabulary: z.array(termSchema).default([]),
 });
 export type Attempt = z.infer<typeof attemptSchema>;
 

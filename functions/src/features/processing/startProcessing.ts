@@ -31,6 +31,7 @@ import {
 } from './attempts';
 import { failAttempt } from './failAttempt';
 import { findOwnedNote } from '../../data/notes/noteRecords';
+import { readVocabulary } from '../../data/notes/readVocabulary';
 import type { ProcessingContext } from './processingContext';
 
 type StartRequest = z.output<typeof startProcessingContract.input>;
@@ -137,6 +138,7 @@ export async function startProcessing(
   }
 
   const attemptId = createId();
+  const vocabulary = await readVocabulary(firestore, note);
   const isCreated = await firestore.runTransaction(async (transaction) => {
     const currentJob = parseRecord(jobSchema, await transaction.get(jobReference));
     const currentNote = parseRecord(noteSchema, await transaction.get(noteReference));
@@ -150,6 +152,7 @@ export async function startProcessing(
       charge: null,
       errorCountByTask: {},
       hasTranscript: false,
+      vocabulary,
       deadlineAt: now() + PROGRESS_TIMEOUT_MS,
       maxParallelSpanCount: Math.floor(MAX_PARALLEL_SPAN_COUNT / (activeJobCount + 1)),
     };

@@ -44,7 +44,10 @@ async function writeCheckpoint(
   const span = planSpans(durationMs ?? 0)[spanIndex];
   if (!span) throw new Error(`spanIndex ${spanIndex} exceeds spanCount ${spanCount}`);
   const engine = await context.loadEngine();
-  const checkpoint = await engine.transcribeSpan(await createAudioSource(context, state), span, options);
+  const checkpoint = await engine.transcribeSpan(await createAudioSource(context, state), span, {
+    ...options,
+    vocabulary: state.attempt.vocabulary,
+  });
   await reference.set({
     json: JSON.stringify(checkpoint),
     deleteAt: Timestamp.fromMillis(context.now() + CHECKPOINT_LIFETIME_MS),

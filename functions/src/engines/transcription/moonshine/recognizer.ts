@@ -1,3 +1,4 @@
+import { sumBy } from '@cuemark/domain/src/common/arithmetic';
 import { normalizeLevel, SAMPLE_RATE, type TimeRange } from '../audio/samples';
 import type { Recognizer } from '../recognizer';
 import { alignTokens } from './alignTokens';
@@ -22,26 +23,29 @@ export async function loadMoonshineRecognizer(): Promise<Recognizer> {
     );
     const ranges = alignTokens(tokens.map(({ attention }) => attention));
 
-    const words: (TimeRange & { tokenIds: number[] })[] = [];
-    tokens.forEach(({ token }, index) => {
+    const words: (TimeRange & { tokenIds: number[]; logProbabilities: number[] })[] = [];
+    tokens.forEach(({ token, logProbability }, index) => {
       const piece = tokenizer.vocabById[token];
       if (token <= END_TOKEN || piece === undefined) return;
       const range = ranges[index]!;
       const word = words.at(-1);
       if (!word || piece.startsWith('▁')) {
-        words.push({ ...range, tokenIds: [token] });
+        words.push({ ...range, tokenIds: [token], logProbabilities: [logProbability] });
         return;
       }
       word.tokenIds.push(token);
       // Punctuation aligns with the pause after its word.
-      if (/[\p{L}\p{N}]/u.test(piece)) word.endMs = range.endMs;
+      if (!/[\p{L}\p{N}]/u.test(piece)) return;
+      word.endMs = range.endMs;
+      word.logProbabilities.push(logProbability);
     });
 
     return {
       words: joinInitialisms(
         words
-          .map(({ tokenIds, ...range }) => ({
+          .map(({ tokenIds, logProbabilities, ...range }) => ({
             ...range,
+            confidence: sumBy(logProbabilities, Number) / logProbabilities.length,
             text: tokenizer.decode(tokenIds, false, false).trim(),
           }))
           .filter(({ text }) => text !== ''),

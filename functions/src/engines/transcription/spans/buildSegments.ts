@@ -1,7 +1,7 @@
 import type { TranscriptSegment } from '@cuemark/domain';
 import { endsSentence } from '@cuemark/domain/src/language/sentences';
 import { getEnclosingRange } from '../audio/samples';
-import { joinWords } from '../wordSpacing';
+import { findDoubtfulRanges, joinWords } from '../wordSpacing';
 import type { Phrase } from './spanCheckpoint';
 import { limitDuration, splitWhere } from './splitWords';
 
@@ -21,7 +21,7 @@ export function buildSegments(
 ): TranscriptSegment[] {
   const words = phrases.flatMap((phrase, index) => {
     const speaker = `Speaker ${speakerIndexes[index]! + 1}`;
-    return phrase.words.map((word) => ({ ...word, speaker, confidence: phrase.confidence ?? 0 }));
+    return phrase.words.map((word) => ({ ...word, speaker, utteranceConfidence: phrase.confidence ?? 0 }));
   });
   const sentences = splitWhere(
     words,
@@ -40,7 +40,9 @@ export function buildSegments(
       durationMs,
       Math.max(startMs, range.endMs, Math.min(range.endMs + PADDING_MS, nextStartMs)),
     );
-    const meanConfidence = sentence.reduce((sum, { confidence }) => sum + confidence, 0) / sentence.length;
+    const meanConfidence =
+      sentence.reduce((sum, word) => sum + word.utteranceConfidence, 0) / sentence.length;
+    const doubtfulRanges = findDoubtfulRanges(sentence);
     return {
       id: `s${index}`,
       speaker: sentence[0]!.speaker,
@@ -48,6 +50,7 @@ export function buildSegments(
       endMs,
       text: joinWords(sentence),
       ...(meanConfidence < minConfidence && { isDoubtful: true }),
+      ...(doubtfulRanges.length > 0 && { doubtfulRanges }),
     };
   });
 }

@@ -6,7 +6,15 @@ const spanSchema = timeRangeSchema.extend({ index: z.int().nonnegative() });
 
 /** A few consecutive words: the unit that receives a speaker label. */
 const phraseSchema = z.object({
-  words: z.array(timeRangeSchema.extend({ text: z.string() })).min(1),
+  words: z
+    .array(
+      timeRangeSchema.extend({
+        text: z.string(),
+        confidence: z.number().optional(),
+        isTerm: z.literal(true).optional(),
+      }),
+    )
+    .min(1),
   /** `Recognition.confidence` of the utterance that holds the phrase. */
   confidence: z.number().nullable(),
   /** Base64 of signed bytes: cepstral frames, or one embedding from a speaker model. */
