@@ -119,6 +119,7 @@ export { UnavailableScreen } from './UnavailableScreen';
 export { useAsyncAction } from './useAsyncAction';
 export { useImageSharing } from './useImageSharing';
 export { useFilePicker } from './useFilePicker';
+export { usePdfSharing } from './usePdfSharing';
 export { useReleaseClients } from './useReleaseClients';
 export { useSyncSummary } from './useSyncSummary';
 export { useUiAdapters } from './useUiAdapters';

@@ -62,6 +62,11 @@ export function createDocumentSharing({ database, files, dependencies }: Documen
     getSender,
     shareFile,
     shareContent,
+    /** The characters of `model` that its PDF would show as boxes. */
+    async listMissingCharacters(model: DocumentModel): Promise<string[]> {
+      const text = JSON.stringify({ sender: getSender(), ...model });
+      return (await import('./pdf/loadFonts')).listMissingCharacters(text, dependencies.readFont);
+    },
     /** Adds the user's business card unless `model` has the key `sender`. */
     async shareDocument(model: DocumentModel, format: DocumentFormat): Promise<void> {
       const content = await renderDocument({ sender: getSender(), ...model }, format);

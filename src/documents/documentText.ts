@@ -1,4 +1,4 @@
-export const RIGHT_TO_LEFT_PATTERN = /[\p{sc=Arabic}\p{sc=Hebrew}\p{sc=Thaana}]/u;
+export const RIGHT_TO_LEFT_PATTERN = /[\p{sc=Arabic}\p{sc=Hebrew}\p{sc=Nko}\p{sc=Syriac}\p{sc=Thaana}]/u;
 /** Control characters, lone surrogates and noncharacters: XML forbids them and no font has them. */
 const UNPRINTABLE_PATTERN = /[\p{Cc}\p{Cs}\ufffe\uffff]/gu;
 

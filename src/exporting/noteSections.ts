@@ -67,9 +67,9 @@ function createTurns(segments: readonly TranscriptSegment[]): DocumentBlock[] {
   }));
 }
 
-/** A statement appears once: as a to-do, else as a decision, else in the summary, else in the recap. */
-function listMinutesSections({ summary, decisions, todos, outputs }: ResolvedNote): NoteSection[] {
-  const listedKeys = new Set(todos.map(({ text }) => getComparisonKey(text)));
+/** An item appears once: as an attendee or a to-do, else as a decision, else in the summary, else in the recap. */
+function listMinutesSections({ speakers, summary, decisions, todos, outputs }: ResolvedNote): NoteSection[] {
+  const listedKeys = new Set([...speakers, ...todos.map(({ text }) => text)].map(getComparisonKey));
   function listNewItems(items: readonly ResolvedItem[]): DocumentBlock[] {
     const newItems = items.filter(({ text }) => {
       const key = getComparisonKey(text);

@@ -124,7 +124,7 @@ test("an organisation's import announces the clients that go to the pool, and fi
 });
 
 test('shares a PDF and a Word file of the minutes', async ({ page }) => {
-  await openMeeting(page, meeting.segments, { speakerNames: { 'Speaker 1': 'Анна', 'Speaker 2': '王伟' } });
+  await openMeeting(page, meeting.segments, { speakerNames: { Priya: 'Анна', Tom: '王伟' } });
   for (const [label, extension, kind] of [
     ['Share PDF', 'pdf', 'pdf'],
     ['Word', 'docx', 'doc'],

@@ -5,6 +5,7 @@ import { Button, type ButtonProps } from '../Button';
 import { Stack } from '../Stack';
 import { useToast } from '../ToastHost';
 import { useAsyncAction } from '../useAsyncAction';
+import { usePdfSharing } from '../usePdfSharing';
 import { useStyles } from './ShareSheet.styles';
 
 /** Shows its own progress while `onShare` runs. */
@@ -28,6 +29,7 @@ export function ShareButton({
 export function FormatButtons({ model }: { model: DocumentModel }) {
   const { dependencies, documentSharing } = useServices();
   const { showToast } = useToast();
+  const sharePdf = usePdfSharing();
 
   async function copyText() {
     await dependencies.system.copyText(formatPlainText(model));
@@ -36,12 +38,7 @@ export function FormatButtons({ model }: { model: DocumentModel }) {
 
   return (
     <Stack gap="sm">
-      <ShareButton
-        label="Share PDF"
-        icon={Share}
-        variant="filled"
-        onShare={() => documentSharing.shareDocument(model, 'pdf')}
-      />
+      <ShareButton label="Share PDF" icon={Share} variant="filled" onShare={() => sharePdf(model)} />
       <Stack direction="row" gap="sm" wrap>
         <ShareButton label="Word" onShare={() => documentSharing.shareDocument(model, 'word')} />
         <ShareButton label="Plain text" onShare={() => documentSharing.shareDocument(model, 'text')} />

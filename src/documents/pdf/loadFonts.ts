@@ -3,12 +3,14 @@ import type { FallbackFontFamily } from '../../theme/fallbackFontAssets';
 import type { AppDependencies } from '../../types';
 import { DOCUMENT_STYLES } from '../documentStyles';
 
-/** The characters for which each fallback font is worth reading, in order of preference. */
+/** The characters for which each fallback font is worth reading, in order of preference. Hermes lacks some `scx` values. */
 const FALLBACK_PATTERNS: Record<FallbackFontFamily, RegExp> = {
-  NotoSansArabic: /\p{scx=Arabic}/u,
-  NotoSansArmenian: /\p{scx=Armenian}/u,
+  NotoSansArabic: /[\p{sc=Arabic}\u0600-\u06ff]/u,
+  NotoSansArmenian: /\p{sc=Armenian}/u,
   NotoSansBengali: /\p{sc=Bengali}/u,
-  NotoSansDevanagari: /\p{scx=Devanagari}/u,
+  NotoSansCanadianAboriginal: /\p{sc=Canadian_Aboriginal}/u,
+  NotoSansCherokee: /\p{sc=Cherokee}/u,
+  NotoSansDevanagari: /[\p{sc=Devanagari}।॥]/u,
   NotoSansEthiopic: /\p{sc=Ethiopic}/u,
   NotoSansGeorgian: /\p{sc=Georgian}/u,
   NotoSansGujarati: /\p{sc=Gujarati}/u,
@@ -19,19 +21,29 @@ const FALLBACK_PATTERNS: Record<FallbackFontFamily, RegExp> = {
   NotoSansKR: /\p{sc=Hangul}/u,
   NotoSansLao: /\p{sc=Lao}/u,
   NotoSansMalayalam: /\p{sc=Malayalam}/u,
+  NotoSansMeeteiMayek: /\p{sc=Meetei_Mayek}/u,
   NotoSansMyanmar: /\p{sc=Myanmar}/u,
+  NotoSansNKo: /\p{sc=Nko}/u,
+  NotoSansOlChiki: /\p{sc=Ol_Chiki}/u,
   NotoSansOriya: /\p{sc=Oriya}/u,
   NotoSansSinhala: /\p{sc=Sinhala}/u,
+  NotoSansSyriac: /\p{sc=Syriac}/u,
   NotoSansTamil: /\p{sc=Tamil}/u,
   NotoSansTelugu: /\p{sc=Telugu}/u,
   NotoSansThaana: /\p{sc=Thaana}/u,
   NotoSansThai: /[\p{sc=Thai}฿]/u,
+  NotoSansTifinagh: /\p{sc=Tifinagh}/u,
+  NotoSerifTibetan: /\p{sc=Tibetan}/u,
   NotoSans: /./u,
-  NotoSansSC: /[\p{sc=Han}\u2460-\u2473\u3000-\u312f\uff00-\uffe6]/u,
+  NotoSansSC: /[\p{sc=Han}\u2460-\u2473\u3000-\u33ff\uff00-\uffe6]/u,
+  // Follows NotoSansSC, because it has the vertical forms of Chinese punctuation.
+  NotoSansMongolian: /\p{sc=Mongolian}/u,
   NotoSansMath: /[\u2190-\u22ff]/u,
   NotoSansSymbols2: /[\u2300-\u2bff]/u,
   NotoEmoji: /\p{Emoji}/u,
 };
+
+const BLANK_PATTERN = /[\s\p{Cc}\p{Default_Ignorable_Code_Point}]/u;
 
 export type FontSet = Map<string, { bytes: Uint8Array; font: Font; isFallback: boolean }>;
 
@@ -68,4 +80,16 @@ export function findFontFamily(fonts: FontSet, preferredFamily: string, cluster:
     if ((isFallback || fontFamily === preferredFamily) && hasGlyphs(font, cluster)) return fontFamily;
   }
   return undefined;
+}
+
+/** The visible characters of `text` that no font has. */
+export async function listMissingCharacters(
+  text: string,
+  readFont: AppDependencies['readFont'],
+): Promise<string[]> {
+  const fonts = await loadFonts(text, readFont);
+  return [...new Set(text.normalize('NFC'))].filter(
+    (character) =>
+      !BLANK_PATTERN.test(character) && !findFontFamily(fonts, DOCUMENT_STYLES.prose.fontFamily, character),
+  );
 }

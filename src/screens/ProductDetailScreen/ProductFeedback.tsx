@@ -1,7 +1,14 @@
 import type { Product } from '@cuemark/domain';
 import FileText from 'lucide-react-native/icons/file-text';
 import { useMemo } from 'react';
-import { FeedbackGroups, NoteRow, PagedGroup, SettingsItem, useAsyncAction } from '../../components';
+import {
+  FeedbackGroups,
+  NoteRow,
+  PagedGroup,
+  SettingsItem,
+  useAsyncAction,
+  usePdfSharing,
+} from '../../components';
 import { useRecords } from '../../hooks/useRecords';
 import { useServices } from '../../hooks/useServices';
 import { useVisits } from '../../hooks/useVisits';
@@ -12,7 +19,8 @@ import type { Workspace } from '../../workspaces';
 
 /** What was said in the notes that link to `product`, and the report for its owner. */
 export function ProductFeedback({ product, workspace }: { product: Product; workspace: Workspace }) {
-  const { database, documentSharing, dependencies } = useServices();
+  const { database, dependencies } = useServices();
+  const sharePdf = usePdfSharing();
   const allNotes = useRecords('notes');
   const notes = useMemo(
     () =>
@@ -28,7 +36,7 @@ export function ProductFeedback({ product, workspace }: { product: Product; work
   const clients = database.getTable('clients');
   const [shareReport, isSharing] = useAsyncAction(() => {
     const sources = { product, workspace, clients: clients.getAll(), notes, visits };
-    return documentSharing.shareDocument(createOwnerReport(sources, dependencies.clock.now()), 'pdf');
+    return sharePdf(createOwnerReport(sources, dependencies.clock.now()));
   });
 
   function describeNote(noteId: string): string {

@@ -5,7 +5,7 @@ import PDFDocument from 'pdfkit';
 import { extractPages } from '../../../functions/src/engines/extraction/extractPages';
 import { formatPlainText } from '../../../src/documents';
 import { DOCUMENT_STYLES } from '../../../src/documents/documentStyles';
-import { findFontFamily, loadFonts } from '../../../src/documents/pdf/loadFonts';
+import { listMissingCharacters, loadFonts } from '../../../src/documents/pdf/loadFonts';
 import { renderPdf } from '../../../src/documents/pdf/renderPdf';
 import { Typesetter } from '../../../src/documents/pdf/Typesetter';
 import { renderWord } from '../../../src/documents/renderWord';
@@ -69,10 +69,12 @@ describe('PDF', () => {
   });
 
   test('has a glyph for each script', async () => {
-    const text = 'ЖΩợשعپ٣აԱአकকਕકକகకಕകකกກកကހ한预體あア，→✓₹👍';
-    const fonts = await loadFonts(text, readFont);
-    const { fontFamily } = DOCUMENT_STYLES.body;
-    expect([...text].filter((character) => !findFontFamily(fonts, fontFamily, character))).toEqual([]);
+    const text = 'ЖΩợשعپ٣აԱአकকਕકକகకಕകකกກកကހཀᠮⵜᐃᏣܐߒᱚꯀ한预體郄あア㈱，→✓₹👍';
+    expect(await listMissingCharacters(text, readFont)).toEqual([]);
+  });
+
+  test('lists each visible character without a glyph once', async () => {
+    expect(await listMissingCharacters('𓀀 ❤\ufe0f\u2066\n𓀀 Ж', readFont)).toEqual(['𓀀']);
   });
 
   test('orders a right-to-left line visually, with numbers and Latin words unreversed', async () => {

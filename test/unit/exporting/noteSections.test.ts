@@ -31,6 +31,7 @@ test('minutes have the date, attendees, owners and due dates, each item once, an
     },
     { heading: 'Decisions', items: [decision] },
     { heading: 'Next steps', items: [todo] },
+    { heading: 'Names', items: [{ ...point, text: 'Omar' }] },
   ];
 
   expect(
