@@ -58,7 +58,7 @@ service cloud.firestore {
     }
     function isValidProfilesRecord(data) {
       return changesOnly(data,
-          ['displayName', 'businessCard', 'templateId', 'currency', 'vocabulary'],
+          ['displayName', 'businessCard', 'templateId', 'currency', 'vocabulary', 'stages'],
           [])
         && isText(data.displayName, 200)
         && data.businessCard.keys().hasOnly(['name', 'title', 'company', 'phone', 'email',
@@ -68,7 +68,8 @@ service cloud.firestore {
            && (data.businessCard.photoAttachmentId == null || isId(data.businessCard.photoAttachmentId))
         && data.templateId in ['general', 'real_estate', 'education', 'retail']
         && data.currency is string && data.currency.matches('^[A-Z]{3}$')
-        && (!('vocabulary' in data) || isList(data.vocabulary, 500));
+        && (!('vocabulary' in data) || isList(data.vocabulary, 500))
+        && (!('stages' in data) || isList(data.stages, 16));
     }
     function isValidNotesRecord(data) {
       return changesOnly(data,
@@ -173,7 +174,8 @@ service cloud.firestore {
     }
     function isValidClientsRecord(data) {
       return changesOnly(data,
-          ['name', 'phone', 'email', 'otherPhones', 'otherEmails', 'company', 'status', 'needs',
+          ['name', 'phone', 'email', 'otherPhones', 'otherEmails', 'company', 'status', 'stageId',
+           'dealValue', 'expectedCloseDate', 'closedOn', 'closeReason', 'dealHistory', 'needs',
            'preferredAreas', 'budgetMin', 'budgetMax', 'customFields', 'notes', 'nextFollowUpAt',
            'nextFollowUpTime', 'productStates', 'templateId'],
           ['assigneeId', 'inPool', 'unitPath', 'reassignedAt', 'lastFollowUpAt', 'noReplyCount',
@@ -193,6 +195,13 @@ service cloud.firestore {
         && (!('otherEmails' in data) || isTextList(data.otherEmails, 10, 200))
         && (data.company == null || isText(data.company, 200))
         && data.status in ['lead', 'active', 'won', 'lost']
+        && (!('stageId' in data) || (data.stageId == null || isId(data.stageId)))
+        && (!('dealValue' in data) || (data.dealValue == null || isDecimal(data.dealValue)))
+        && (!('expectedCloseDate' in data) || (data.expectedCloseDate == null
+           || isDate(data.expectedCloseDate)))
+        && (!('closedOn' in data) || (data.closedOn == null || isDate(data.closedOn)))
+        && (!('closeReason' in data) || (data.closeReason == null || isText(data.closeReason, 200)))
+        && (!('dealHistory' in data) || isList(data.dealHistory, 7))
         && isText(data.needs, 10000)
         && isTextList(data.preferredAreas, 50, 200)
         && (data.budgetMin == null || isDecimal(data.budgetMin))

@@ -1,4 +1,4 @@
-import type { ClientStatus, FollowUp } from '@cuemark/domain';
+import type { FollowUp, PipelineStage } from '@cuemark/domain';
 import type { DemoUserName } from './demoUsers';
 
 export const DEMO_UNITS = [
@@ -8,10 +8,23 @@ export const DEMO_UNITS = [
   { key: 'lettings', parent: null, name: 'Lettings' },
 ];
 
+export const DEMO_STAGES = {
+  enquiry: { id: 'lead', name: 'Enquiry', status: 'lead' },
+  viewing: { id: 'active', name: 'Viewing', status: 'active' },
+  offer: { id: 'offer', name: 'Offer made', status: 'active' },
+  won: { id: 'won', name: 'Won', status: 'won' },
+  lost: { id: 'lost', name: 'Lost', status: 'lost' },
+} satisfies Record<string, PipelineStage>;
+
 export interface DemoClient {
   name: string;
   owner: DemoUserName;
-  status: ClientStatus;
+  stage: keyof typeof DEMO_STAGES;
+  /** The stage that the client left this week. */
+  previousStage?: keyof typeof DEMO_STAGES;
+  /** Days from today to the expected or, once won or lost, the actual close. */
+  closeDay?: number;
+  closeReason?: string;
   needs: string;
   area: string;
   budget: [minimum: number, maximum: number];
@@ -25,7 +38,9 @@ export const DEMO_CLIENTS: DemoClient[] = [
   {
     name: 'Maya Chen',
     owner: 'priya',
-    status: 'active',
+    stage: 'offer',
+    previousStage: 'viewing',
+    closeDay: 18,
     needs: 'Three bedrooms, garden, near a school',
     area: 'Riverside',
     budget: [300_000, 400_000],
@@ -38,7 +53,7 @@ export const DEMO_CLIENTS: DemoClient[] = [
   {
     name: 'Daniel Brooks',
     owner: 'priya',
-    status: 'lead',
+    stage: 'enquiry',
     needs: 'Apartment with a balcony and parking',
     area: 'Riverside',
     budget: [220_000, 280_000],
@@ -48,7 +63,10 @@ export const DEMO_CLIENTS: DemoClient[] = [
   {
     name: 'Sofia Álvarez',
     owner: 'priya',
-    status: 'won',
+    stage: 'won',
+    previousStage: 'offer',
+    closeDay: -4,
+    closeReason: 'Best fit',
     needs: 'Quiet bungalow with a garden',
     area: 'Hillcrest',
     budget: [380_000, 450_000],
@@ -57,7 +75,8 @@ export const DEMO_CLIENTS: DemoClient[] = [
   {
     name: 'George Whitfield',
     owner: 'tom',
-    status: 'active',
+    stage: 'viewing',
+    closeDay: -5,
     needs: 'Period townhouse with a study',
     area: 'Old Town',
     budget: [500_000, 620_000],
@@ -71,7 +90,7 @@ export const DEMO_CLIENTS: DemoClient[] = [
   {
     name: 'Hana Sato',
     owner: 'tom',
-    status: 'lead',
+    stage: 'enquiry',
     needs: 'Studio near the station',
     area: 'Old Town',
     budget: [140_000, 180_000],
@@ -81,7 +100,9 @@ export const DEMO_CLIENTS: DemoClient[] = [
   {
     name: 'Omar Haddad',
     owner: 'marcus',
-    status: 'active',
+    stage: 'viewing',
+    previousStage: 'enquiry',
+    closeDay: 45,
     needs: 'Apartment to let out, with parking',
     area: 'Riverside',
     budget: [200_000, 300_000],
@@ -91,7 +112,8 @@ export const DEMO_CLIENTS: DemoClient[] = [
   {
     name: 'Ingrid Larsen',
     owner: 'amelia',
-    status: 'active',
+    stage: 'offer',
+    closeDay: 10,
     needs: 'Bungalow with a garden and no stairs',
     area: 'Hillcrest',
     budget: [350_000, 440_000],
@@ -99,9 +121,21 @@ export const DEMO_CLIENTS: DemoClient[] = [
     followUps: [[5, 'replied', 'Her own house is under offer.']],
   },
   {
+    name: 'Peter Novak',
+    owner: 'tom',
+    stage: 'lost',
+    previousStage: 'viewing',
+    closeDay: -2,
+    closeReason: 'Chose a competitor',
+    needs: 'Loft with a roof terrace',
+    area: 'Old Town',
+    budget: [260_000, 310_000],
+    followUps: [[2, 'replied', 'Bought through another agent.']],
+  },
+  {
     name: 'Lucas Moreau',
     owner: 'tom',
-    status: 'lead',
+    stage: 'enquiry',
     needs: 'Family house with a garden',
     area: 'Riverside',
     budget: [320_000, 380_000],
@@ -111,7 +145,7 @@ export const DEMO_CLIENTS: DemoClient[] = [
   {
     name: 'Ruth Adeyemi',
     owner: 'priya',
-    status: 'lead',
+    stage: 'enquiry',
     needs: 'Townhouse near the market',
     area: 'Old Town',
     budget: [480_000, 560_000],

@@ -10,6 +10,7 @@ import {
   deriveId,
   type FollowUp,
   getRootUnitId,
+  getStageFields,
   getUserPath,
   toCalendarDate,
 } from '@cuemark/domain';
@@ -23,7 +24,7 @@ import { getOrganizationCollection } from '../../functions/src/data/organization
 import { assignClients } from '../../functions/src/features/organizations/pool';
 import { saveOrganizationFollowUps } from '../../functions/src/features/organizations/saveFollowUps';
 import { DEMO_NOTES, type DemoNote } from './demoNotes';
-import { DEMO_CLIENTS, DEMO_PROPERTIES, DEMO_UNITS, type DemoClient } from './demoRecords';
+import { DEMO_CLIENTS, DEMO_PROPERTIES, DEMO_STAGES, DEMO_UNITS, type DemoClient } from './demoRecords';
 import { DEMO_USER_NAMES, DEMO_USERS, type DemoLogins, type DemoUserName } from './demoUsers';
 import { getServerContext } from './serverContext';
 import { grantPlan, seedProcessedNote } from './serverSeeds';
@@ -34,6 +35,7 @@ const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
 
 /** Derived ids let a second run complete an interrupted one. */
 const getDemoId = (...parts: (string | number)[]) => deriveId('demo', ...parts);
+const getDate = (day: number) => toCalendarDate(Date.now() + day * DAY_MS, timeZone);
 const getUser = (name: DemoUserName) => ({ userId: `demo-${name}`, email: `${name}@harbour-homes.example` });
 
 function getPastContext(ageDays: number): ServerContext {
@@ -52,6 +54,8 @@ async function seedOrganization(): Promise<string> {
     currency: 'USD',
     timeZone,
   });
+  const settings = { stages: Object.values(DEMO_STAGES) };
+  await changeOrganization(context, admin.userId, { orgId, change: { kind: 'update_settings', settings } });
   const getUnitId = (key: string | null) => (key === null ? getRootUnitId(orgId) : getDemoId(key));
   for (const { key, parent, name } of DEMO_UNITS) {
     const change = { kind: 'add_unit', unitId: getUnitId(key), parentId: getUnitId(parent), name } as const;
@@ -75,13 +79,29 @@ async function seedOrganization(): Promise<string> {
   return orgId;
 }
 
+function getDealFields({ stage, previousStage, budget, closeDay, closeReason }: DemoClient) {
+  const dealValue = String((budget[0] + budget[1]) / 2);
+  const closeDate = closeDay === undefined ? null : getDate(closeDay);
+  const closedOn = closeReason ? closeDate : null;
+  return {
+    ...getStageFields(DEMO_STAGES[stage]),
+    dealValue,
+    expectedCloseDate: closeDate,
+    closedOn,
+    closeReason: closeReason ?? null,
+    dealHistory: previousStage
+      ? [{ ...getStageFields(DEMO_STAGES[previousStage]), dealValue, date: closedOn ?? getDate(-2) }]
+      : [],
+  };
+}
+
 async function seedClient(orgId: string, demoClient: DemoClient, index: number): Promise<void> {
-  const { name, status, needs, area, budget, nextFollowUpDay } = demoClient;
+  const { name, needs, area, budget, nextFollowUpDay } = demoClient;
   const { userId } = getUser(demoClient.owner);
   const workspace = { userId, orgId, templateId: 'real_estate' } as const;
   const values = {
     name,
-    status,
+    ...getDealFields(demoClient),
     needs,
     phone: `+1 202 555 01${10 + index}`,
     email: null,
@@ -93,8 +113,7 @@ async function seedClient(orgId: string, demoClient: DemoClient, index: number):
     budgetMin: String(budget[0]),
     budgetMax: String(budget[1]),
     customFields: { intent: 'Buy' },
-    nextFollowUpAt:
-      nextFollowUpDay === undefined ? null : toCalendarDate(Date.now() + nextFollowUpDay * DAY_MS, timeZone),
+    nextFollowUpAt: nextFollowUpDay === undefined ? null : getDate(nextFollowUpDay),
   };
   const client = createClient(getDemoId(name), workspace, values, Date.now());
   await createOrganizationClients(getPastContext(CLIENT_AGE_DAYS), userId, { orgId, records: [client] });

@@ -1,4 +1,4 @@
-import type { FieldScope, TemplateId } from '@cuemark/domain';
+import { DEFAULT_STAGES, type FieldScope, type TemplateId } from '@cuemark/domain';
 import {
   createSheet,
   findHeaderIndex,
@@ -18,6 +18,7 @@ const WORKSPACE = {
   currency: 'USD',
   timeZone: 'UTC',
   poolReleaseDays: 30,
+  stages: DEFAULT_STAGES,
 };
 
 export async function inspectRecordImport(

@@ -1,8 +1,10 @@
 import {
+  type CalendarDate,
   type Client,
   type ClientFormValues,
   createClient,
   createId,
+  deriveDealFields,
   isBudgetOrdered,
   mergeFieldValues,
 } from '@cuemark/domain';
@@ -35,15 +37,18 @@ export async function addClient(
 export function updateClient(
   database: LocalDatabase,
   initialClient: Client,
-  { customFields, ...values }: ClientFormValues,
+  { customFields = {}, ...values }: Partial<ClientFormValues>,
+  today: CalendarDate,
   stageLateEdit?: (transaction: WriteTransaction, editedClient: Client) => void,
 ): Promise<void> {
   return database.runTransaction((transaction) => {
     const storedClient = database.getTable('clients').get(initialClient.id) ?? initialClient;
     const changes = getChangedValues(initialClient, values);
-    const { budgetMin, budgetMax } = values;
+    const { budgetMin, budgetMax, status, stageId } = { ...initialClient, ...values };
+    if ('status' in changes || 'stageId' in changes) Object.assign(changes, { status, stageId });
     const fields = {
       ...changes,
+      ...deriveDealFields(storedClient, { ...storedClient, ...changes }, today),
       // Sync can have changed the other bound while the form was open.
       ...(!isBudgetOrdered({ ...storedClient, ...changes }) && { budgetMin, budgetMax }),
       customFields: mergeFieldValues(

@@ -4,6 +4,7 @@ export * from './calendarEvents';
 export * from './clientChanges';
 export * from './clientList';
 export * from './clientSummaries';
+export * from './closeReasons';
 export * from './contactLinks';
 export * from './fieldDefs';
 export * from './followUps';

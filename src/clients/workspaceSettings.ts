@@ -2,6 +2,8 @@ import {
   createStarterSkills,
   type FieldDef,
   type OrganizationChange,
+  type PipelineStage,
+  type Profile,
   type TemplateId,
 } from '@cuemark/domain';
 import type { LocalDatabase, LocalTableDefinition } from '../storage';
@@ -11,10 +13,12 @@ import { updateProfile, type Workspace } from '../workspaces';
 /** Templates whose starter Skills this device has added, so that a deleted Skill does not return. */
 const INITIALIZED_TEMPLATES: LocalTableDefinition<{ id: TemplateId }> = { name: 'initializedTemplates' };
 
-/** The only writer of a workspace's template, currency and custom fields. */
+/** The only writer of a workspace's template, currency, stages and custom fields. */
 export interface WorkspaceSettings {
   selectTemplate(workspace: Workspace, templateId: TemplateId): Promise<void>;
   setCurrency(workspace: Workspace, currency: string): Promise<void>;
+  /** The clients of an omitted stage show in another stage of their status. */
+  setStages(workspace: Workspace, stages: PipelineStage[]): Promise<void>;
   /** Creates or replaces all of `fieldDefs` atomically. */
   saveFieldDefs(workspace: Workspace, fieldDefs: readonly FieldDef[]): Promise<void>;
   /** Records keep their values for the field. */
@@ -22,7 +26,7 @@ export interface WorkspaceSettings {
 }
 
 interface SettingsWriter {
-  updateSettings(changes: Partial<Pick<Workspace, 'templateId' | 'currency'>>): Promise<void>;
+  updateSettings(changes: Partial<Pick<Profile, 'templateId' | 'currency' | 'stages'>>): Promise<void>;
   saveFieldDefs(fieldDefs: readonly FieldDef[]): Promise<void>;
   removeFieldDef(fieldDefId: string): Promise<void>;
 }
@@ -92,6 +96,7 @@ export function createWorkspaceSettings(
       await addStarterSkills(database, templateId, clock.now());
     },
     setCurrency: async (workspace, currency) => getWriter(workspace).updateSettings({ currency }),
+    setStages: async (workspace, stages) => getWriter(workspace).updateSettings({ stages }),
     saveFieldDefs: async (workspace, fieldDefs) => getWriter(workspace).saveFieldDefs(fieldDefs),
     removeFieldDef: async (workspace, fieldDefId) => getWriter(workspace).removeFieldDef(fieldDefId),
   };

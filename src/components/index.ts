@@ -27,6 +27,7 @@ export { type ConfirmOptions, DISCARD_CONFIRMATION, useConfirm, useDiscardGuard 
 export { ConflictBanner } from './ConflictBanner';
 export { CURRENCY_OPTIONS } from './currencyOptions';
 export { DateField } from './DateField';
+export { DealFields, DealSheet } from './DealFields';
 export { DetailItem } from './DetailItem';
 export { DeviceCard } from './DeviceCard';
 export { Dialog } from './Dialog';

@@ -51,6 +51,7 @@ function applyClientRow(client: Client, row: RowValues): Client {
   const result: Client = {
     ...client,
     ...values,
+    ...(values.stageId && values.stageId === values.status && { stageId: null }),
     // A matching name differs only in its spelling.
     ...(client.name && { name: client.name }),
     phone,

@@ -16,7 +16,12 @@ export const HEADING_ALIASES: Record<FieldScope, Record<string, string>> = {
     lastName: 'family name, surname, last',
     company:
       'company name, organisation, organization, organisation name, organization name, organization 1 name, account name, company account, associated company, employer, business',
+    stageId: 'deal stage, pipeline stage, sales stage, opportunity stage',
     status: 'lifecycle stage, lead status, client status, stage, deal stage, deal status',
+    dealValue: 'deal amount, opportunity amount, deal size, opportunity value, amount, value',
+    expectedCloseDate: 'expected close date, close date, closing date, estimated close date',
+    closedOn: 'closed date, date closed, deal closed on, won time, lost time',
+    closeReason: 'close reason, lost reason, loss reason, closed lost reason, closed won reason, win reason',
     needs: 'requirements, looking for, wants, interests',
     preferredAreas:
       'preferred area, preferred location, preferred locations, areas, area, locations, location, neighbourhoods, neighborhoods',
@@ -27,7 +32,6 @@ export const HEADING_ALIASES: Record<FieldScope, Record<string, string>> = {
     notes: `${NOTES}, description`,
     jobTitle: 'organization title, organization 1 title, position, role, title',
     leadSource: 'source, original source, original traffic source, source channel',
-    decisionDate: 'expected close date',
     minimumBedrooms: 'beds, min beds, min bedrooms',
     propertyTypes: 'property type',
     subjects: 'subject',

@@ -74,10 +74,11 @@ export class OptionResolver {
     let entry = this.valuesById.get(id);
     if (!entry) {
       const words = foldedText.replace(/_/g, ' ');
-      const synonym = Object.entries(SYNONYMS[field.key] ?? {}).find(([, pattern]) =>
-        pattern.test(words),
+      const synonym = Object.entries(SYNONYMS[field.key === 'stageId' ? 'status' : field.key] ?? {}).find(
+        ([, pattern]) => pattern.test(words),
       )?.[0];
-      const { [id]: value = synonym ?? null } = this.choices;
+      const stage = synonym && field.options.find(({ status }) => status === synonym);
+      const { [id]: value = stage ? stage.value : (synonym ?? null) } = this.choices;
       entry = { id, field, text, value, hasSynonym: synonym !== undefined, rowCount: 0 };
       if (this.valuesById.size < MAX_LISTED_VALUE_COUNT) this.valuesById.set(id, entry);
     }

@@ -108,8 +108,11 @@ function parseOptions(cell: string, { field }: MappedColumn, { options }: CellCo
   );
   const values = [...new Set(results.flatMap(({ value }) => value ?? []))];
   const [firstValue] = values;
+  const status = field.options.find(({ value }) => value === firstValue)?.status;
   return {
-    values: firstValue ? { [field.key]: field.type === 'select' ? firstValue : values } : {},
+    values: firstValue
+      ? { [field.key]: field.type === 'select' ? firstValue : values, ...(status && { status }) }
+      : {},
     isPartial: results.some(({ isExact }) => !isExact),
   };
 }

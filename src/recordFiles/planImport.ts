@@ -1,16 +1,20 @@
 import {
+  type CalendarDate,
   createClient,
   createClientFormSchema,
   createFieldInputsSchema,
   createId,
   createProduct,
   createProductFormSchema,
+  deriveDealFields,
   getClientFormInput,
+  getClientStage,
   getFieldInputs,
   getIdentityKeys,
   getProductFormInput,
   MAX_NAME_LENGTH,
   MAX_RECORD_NOTES_LENGTH,
+  toCalendarDate,
 } from '@cuemark/domain';
 import { dequal } from 'dequal';
 import { canEditRecord } from '../clients';
@@ -71,6 +75,15 @@ function createRequiredFieldCheck({
       .safeParse(getFieldInputs(requiredFields, getDynamicValues(record)))
       .error?.issues.map(({ message }) => message)
       .join(' ');
+}
+
+/** An imported change of a stage or a value counts in the week's figures, like a typed one. */
+function completeDeal(draft: Draft, { workspace: { stages } }: RecordTarget, today: CalendarDate): Draft {
+  const { storedRecord, record } = draft;
+  if (!storedRecord || !('needs' in storedRecord) || !('needs' in record)) return draft;
+  const isSameStage = getClientStage(storedRecord, stages) === getClientStage(record, stages);
+  const client = isSameStage ? { ...record, stageId: storedRecord.stageId } : record;
+  return { ...draft, record: { ...client, ...deriveDealFields(storedRecord, client, today) } };
 }
 
 function addDraftToPlan(
@@ -187,6 +200,9 @@ export async function planImport(
     },
     BATCH_ROW_COUNT,
   );
-  await mapInSlices(drafts, ([draft, rowNumber]) => addDraftToPlan(plan, draft, rowNumber, target));
+  const today = toCalendarDate(now, target.workspace.timeZone);
+  await mapInSlices(drafts, ([draft, rowNumber]) =>
+    addDraftToPlan(plan, completeDeal(draft, target, today), rowNumber, target),
+  );
   return { ...plan, optionValues: [...context.options.valuesById.values()] };
 }

@@ -1,32 +1,39 @@
 import {
   AVAILABILITY_LABELS,
+  type Client,
   CLIENT_FIELD_LABELS,
   CLIENT_STATUS_LABELS,
+  type ClientStatus,
   type FieldScope,
   type FieldSpec,
   type FieldType,
+  getClientStage,
+  hasCustomStages,
   MAX_DESCRIPTION_LENGTH,
   MAX_FIELD_TEXT_LENGTH,
   MAX_NAME_LENGTH,
   MAX_NEEDS_LENGTH,
   PRODUCT_FIELD_LABELS,
-  type TemplateId,
   TEMPLATES,
 } from '@cuemark/domain';
 import { getOptions } from '../utils/getOptions';
+import type { Workspace } from '../workspaces';
 
 /** A field of a client or product, as a column of a file can hold it. */
 export interface RecordField {
   key: string;
   label: string;
   type: FieldType | 'list' | 'money' | 'money_range' | 'phone' | 'email';
-  options: { value: string; label: string }[];
+  /** A stage also sets its `status`. */
+  options: { value: string; label: string; status?: ClientStatus }[];
   /** Of a text. */
   maxLength: number;
   /** Whether the value is stored in `customFields` or `attributes`. */
   isDynamic: boolean;
   /** Not stored under its key: a budget fills both bounds, and the parts of a name fill the name. */
   isImportOnly: boolean;
+  /** Replaces the value that is stored under `key`. */
+  getClientValue?: (client: Client) => string;
 }
 
 const NAME_PART_LABELS = { firstName: 'First name', middleName: 'Middle name', lastName: 'Last name' };
@@ -50,10 +57,21 @@ const STANDARD_DETAILS: Partial<Record<StandardKey, Partial<RecordField>>> = {
   budgetMin: { type: 'money' },
   budgetMax: { type: 'money' },
   nextFollowUpAt: { type: 'date' },
+  dealValue: { type: 'money' },
+  expectedCloseDate: { type: 'date' },
+  closedOn: { type: 'date' },
   price: { type: 'money' },
   availability: { type: 'select', options: getOptions(AVAILABILITY_LABELS) },
   description: { maxLength: MAX_DESCRIPTION_LENGTH },
 };
+
+function getStageDetails(stages: Workspace['stages']): Partial<RecordField> {
+  return {
+    type: 'select',
+    options: stages.map(({ id, name, status }) => ({ value: id, label: name, status })),
+    getClientValue: (client) => getClientStage(client, stages).id,
+  };
+}
 
 export function createDynamicField({ key, label, type, options }: FieldSpec): RecordField {
   return {
@@ -69,10 +87,11 @@ export function createDynamicField({ key, label, type, options }: FieldSpec): Re
 
 export function getRecordFields(
   scope: FieldScope,
-  templateId: TemplateId,
+  { templateId, stages }: Pick<Workspace, 'templateId' | 'stages'>,
   fieldSpecs: readonly FieldSpec[],
 ): RecordField[] {
   const hiddenKeys = TEMPLATES[templateId].usesAreas ? [] : ['area', 'preferredAreas'];
+  if (!hasCustomStages(stages)) hiddenKeys.push('stageId');
   const labels = scope === 'client' ? getOptions(CLIENT_LABELS) : getOptions(PRODUCT_FIELD_LABELS);
   const standardFields = labels.map(({ value: key, label }): RecordField => ({
     key,
@@ -83,6 +102,7 @@ export function getRecordFields(
     isDynamic: false,
     isImportOnly: false,
     ...STANDARD_DETAILS[key],
+    ...(key === 'stageId' && getStageDetails(stages)),
   }));
   return [
     ...standardFields.filter(({ key }) => !hiddenKeys.includes(key)),

@@ -29,7 +29,11 @@ export const COLLECTION_BY_SCOPE = { client: 'clients', product: 'products' } as
 export const getDynamicValues = (record: TargetRecord) =>
   'needs' in record ? record.customFields : record.attributes;
 
-export function getFieldValue(record: TargetRecord, { key, isDynamic }: RecordField): unknown {
+export function getFieldValue(
+  record: TargetRecord,
+  { key, isDynamic, getClientValue }: RecordField,
+): unknown {
+  if (getClientValue && 'needs' in record) return getClientValue(record);
   const values: Record<string, unknown> = isDynamic ? getDynamicValues(record) : record;
   return values[key];
 }
@@ -41,7 +45,7 @@ export function getRecordTarget(
 ): RecordTarget {
   const fieldDefs = database.getTable('fieldDefs').getAll();
   const fieldSpecs = getActiveFields(fieldDefs, workspace, scope);
-  const fields = getRecordFields(scope, workspace.templateId, fieldSpecs);
+  const fields = getRecordFields(scope, workspace, fieldSpecs);
   const records = database.getTable(COLLECTION_BY_SCOPE[scope]).findBy('orgId', workspace.orgId);
   return { scope, workspace, fieldDefs, fieldSpecs, fields, records };
 }

@@ -11,9 +11,11 @@ import {
   formatBudget,
   formatMoney,
   getActiveFields,
+  getClientStage,
   idSchema,
   type MergeConflict,
   offsetMsSchema,
+  type StageFields,
   type SyncRecord,
   timestampSchema,
 } from '@cuemark/domain';
@@ -46,7 +48,7 @@ const SCOPE_BY_MAP_FIELD: Partial<Record<string, FieldScope>> = {
 
 interface ConflictContext {
   database: LocalDatabase;
-  workspace: Pick<Workspace, 'orgId' | 'templateId' | 'currency'>;
+  workspace: Pick<Workspace, 'orgId' | 'templateId' | 'currency' | 'stages'>;
   collection: CollectionName;
 }
 
@@ -108,6 +110,12 @@ export function getPresentation(context: ConflictContext, conflict: MergeConflic
     return {
       label: 'Budget',
       formatSide: (budget: unknown) => formatBudget(budget as Budget, workspace.currency) ?? '',
+    };
+  }
+  if (conflict.kind === 'fields' && 'stageId' in conflict.local) {
+    return {
+      label: CLIENT_FIELD_LABELS.stageId,
+      formatSide: (fields: unknown) => getClientStage(fields as StageFields, workspace.stages).name,
     };
   }
   if (conflict.kind === 'fields') {

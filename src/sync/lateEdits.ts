@@ -44,15 +44,20 @@ export function describeEdit(
   selectValue: typeof getAddedPart = (_baseValue, value) => value,
 ): string[] {
   const organization = database.getTable('organizations').get(record.orgId ?? '');
-  const { templateId, currency } = organization ?? PROFILE_DEFAULTS;
-  const workspace = { orgId: record.orgId ?? null, templateId, currency };
+  const { templateId, currency, stages } = organization ?? PROFILE_DEFAULTS;
+  const workspace = { orgId: record.orgId ?? null, templateId, currency, stages };
 
   function formatLine(change: MergeConflict): string {
     const { label, formatSide } = getPresentation({ database, workspace, collection }, change);
     return `${label}: ${formatSide(change.local) || 'removed'}`;
   }
 
-  return getEditedFields(collection, base, record).flatMap((field) => {
+  const editedFields = getEditedFields(collection, base, record)
+    .filter((field) => field !== 'dealHistory')
+    .map((field) => (field === 'status' && collection === 'clients' ? 'stageId' : field));
+  return [...new Set(editedFields)].flatMap((field) => {
+    if (field === 'stageId')
+      return formatLine({ kind: 'fields', local: { status: record.status, stageId: record.stageId } });
     if (getCollectionDefinition(collection).merge?.[field] !== 'map')
       return formatLine({ kind: 'fields', local: { [field]: selectValue(base[field], record[field]) } });
     const [baseEntries, entries] = [(base[field] ?? {}) as Fields, record[field] as Fields];

@@ -1,7 +1,9 @@
 import {
+  completeStages,
   DEFAULT_POOL_RELEASE_DAYS,
   type Organization,
   type OrganizationLink,
+  type PipelineStage,
   type Profile,
   type Role,
   type Scope,
@@ -17,11 +19,13 @@ export interface Workspace extends Scope {
   currency: string;
   timeZone: string;
   poolReleaseDays: number;
+  /** In pipeline order, with at least one for each status. */
+  stages: readonly PipelineStage[];
 }
 
 export function getPrivateWorkspace(
   userId: string,
-  { templateId, currency }: Profile,
+  { templateId, currency, stages }: Profile,
   timeZone: string,
 ): Workspace {
   return {
@@ -33,6 +37,7 @@ export function getPrivateWorkspace(
     currency,
     timeZone,
     poolReleaseDays: DEFAULT_POOL_RELEASE_DAYS,
+    stages: completeStages(stages),
   };
 }
 
@@ -42,5 +47,6 @@ export function getOrganizationWorkspace(
   { role }: OrganizationLink,
 ): Workspace {
   const { id, name, templateId, currency, timeZone, poolReleaseDays } = organization;
-  return { userId, orgId: id, name, role, templateId, currency, timeZone, poolReleaseDays };
+  const stages = completeStages(organization.stages);
+  return { userId, orgId: id, name, role, templateId, currency, timeZone, poolReleaseDays, stages };
 }

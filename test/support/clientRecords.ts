@@ -3,6 +3,7 @@ import {
   CLIENT_SERVER_FIELDS,
   createId,
   createWorkspaceRecord,
+  DEFAULT_STAGES,
   type FollowUp,
   LOCAL_OWNER_ID,
   type Product,
@@ -21,6 +22,7 @@ export const TEST_WORKSPACE: Workspace = {
   currency: 'USD',
   timeZone: 'UTC',
   poolReleaseDays: 30,
+  stages: DEFAULT_STAGES,
 };
 
 export function createTestClient(fields: Partial<Client> = {}, workspace = TEST_WORKSPACE): Client {
@@ -35,6 +37,12 @@ export function createTestClient(fields: Partial<Client> = {}, workspace = TEST_
     company: null,
     notes: '',
     status: 'lead',
+    stageId: null,
+    dealValue: null,
+    expectedCloseDate: null,
+    closedOn: null,
+    closeReason: null,
+    dealHistory: [],
     needs: '',
     preferredAreas: [],
     budgetMin: null,

@@ -1,4 +1,4 @@
-import type { Client, FollowUp } from '../clients';
+import type { Client, FollowUp, PipelineStage } from '../clients';
 import type { FieldDef, TemplateId } from '../fields';
 import type { Note, Todo } from '../notes';
 import type { Product } from '../products';
@@ -14,6 +14,7 @@ export interface QueryContext {
   currency: string;
   timeZone: string;
   poolReleaseDays: number;
+  stages: readonly PipelineStage[];
   now: number;
   fieldDefs: readonly FieldDef[];
   clients: readonly Client[];

@@ -14,6 +14,7 @@ import { mentionsPhrase } from '../language';
 import { getNoteTitle, getSpeakerName, type Note, SCENARIO_LABELS, type Todo } from '../notes';
 import { AVAILABILITY_LABELS, findMatches, type Product, scoreMatch } from '../products';
 import { createCustomQueryFields } from './customQueryFields';
+import { createDealQueryFields } from './dealQueryFields';
 import type { QueryContext, QueryField, QueryTable } from './queryField';
 import type { QueryEntity } from './recordQuery';
 
@@ -214,6 +215,7 @@ function createClientTable(context: QueryContext): QueryTable<Client> {
         getValues: ({ customFields }) => customFields,
         getDescription: ({ needs }) => needs,
       }),
+      ...createDealQueryFields(context),
       { key: 'company', label: 'Company', type: 'text', getValue: ({ company }) => company, verbs: 'work' },
       {
         key: 'phone',

@@ -16,12 +16,20 @@ import { productStateSchema } from './productState';
 export const MAX_NEEDS_LENGTH = 10_000;
 export const MAX_OTHER_CONTACT_COUNT = 10;
 export const MAX_PREFERRED_AREA_COUNT = 50;
+export const WEEK_DAY_COUNT = 7;
 
 export const clientStatusSchema = z.enum(['lead', 'active', 'won', 'lost']);
 export type ClientStatus = z.infer<typeof clientStatusSchema>;
 
 export const prioritySchema = z.enum(['high', 'medium', 'low']);
 export type Priority = z.infer<typeof prioritySchema>;
+
+const dealStateSchema = z.object({
+  status: clientStatusSchema,
+  stageId: idSchema.nullable(),
+  dealValue: decimalSchema.nullable(),
+});
+export type DealState = z.infer<typeof dealStateSchema>;
 
 export const clientSchema = workspaceRecordSchema.extend({
   /** In an organisation, the server keeps this equal to `assigneeId`. */
@@ -33,6 +41,18 @@ export const clientSchema = workspaceRecordSchema.extend({
   otherEmails: z.array(nameSchema).max(MAX_OTHER_CONTACT_COUNT).default([]),
   company: shortTextSchema.nullable(),
   status: clientStatusSchema,
+  /** Null is the default stage of `status`. Read it through `getClientStage`. */
+  stageId: idSchema.nullable().default(null),
+  dealValue: decimalSchema.nullable().default(null),
+  expectedCloseDate: calendarDateSchema.nullable().default(null),
+  /** When and why the client was won or lost. */
+  closedOn: calendarDateSchema.nullable().default(null),
+  closeReason: shortTextSchema.nullable().default(null),
+  /** The deal at the start of each recent day on which it changed, oldest first. */
+  dealHistory: z
+    .array(dealStateSchema.extend({ date: calendarDateSchema }))
+    .max(WEEK_DAY_COUNT)
+    .default([]),
   needs: z.string().max(MAX_NEEDS_LENGTH),
   preferredAreas: z.array(nameSchema).max(MAX_PREFERRED_AREA_COUNT),
   budgetMin: decimalSchema.nullable(),

@@ -1,6 +1,12 @@
 import Decimal from 'decimal.js';
 import { z } from 'zod';
-import { calendarDateSchema, createWorkspaceRecord, MAX_RECORD_NOTES_LENGTH, type Scope } from '../common';
+import {
+  calendarDateSchema,
+  createWorkspaceRecord,
+  idSchema,
+  MAX_RECORD_NOTES_LENGTH,
+  type Scope,
+} from '../common';
 import {
   createFieldInputsSchema,
   createMoneyInputSchema,
@@ -35,6 +41,11 @@ export const CLIENT_FIELD_LABELS = {
   budgetMin: 'Minimum budget',
   budgetMax: 'Maximum budget',
   nextFollowUpAt: 'Next follow-up',
+  stageId: 'Stage',
+  dealValue: 'Deal value',
+  expectedCloseDate: 'Expected close',
+  closedOn: 'Closed on',
+  closeReason: 'Win or loss reason',
   otherPhones: 'Other numbers',
   otherEmails: 'Other e-mail addresses',
   notes: 'Extra notes',
@@ -48,6 +59,29 @@ function createContactListSchema(contactSchema: typeof phoneInputSchema) {
   return createNameListInputSchema(MAX_OTHER_CONTACT_COUNT).pipe(z.array(contactSchema));
 }
 
+export function createDealFormSchema(currency: string) {
+  return z.object({
+    status: clientStatusSchema,
+    stageId: idSchema.nullable(),
+    dealValue: createMoneyInputSchema(currency),
+    expectedCloseDate: calendarDateSchema.nullable(),
+    closedOn: calendarDateSchema.nullable(),
+    closeReason: optionalTextInputSchema,
+  });
+}
+export type DealFormInput = z.input<ReturnType<typeof createDealFormSchema>>;
+
+export function getDealFormInput(client?: Client): DealFormInput {
+  return {
+    status: client?.status ?? 'lead',
+    stageId: client?.stageId ?? null,
+    dealValue: formatDecimalInput(client?.dealValue ?? ''),
+    expectedCloseDate: client?.expectedCloseDate ?? null,
+    closedOn: client?.closedOn ?? null,
+    closeReason: client?.closeReason ?? '',
+  };
+}
+
 /** The rules for a typed client. */
 export function createClientFormSchema(fields: readonly FieldSpec[], currency: string) {
   return z
@@ -58,7 +92,7 @@ export function createClientFormSchema(fields: readonly FieldSpec[], currency: s
       otherPhones: createContactListSchema(phoneInputSchema),
       otherEmails: createContactListSchema(emailInputSchema),
       company: optionalTextInputSchema,
-      status: clientStatusSchema,
+      ...createDealFormSchema(currency).shape,
       needs: createTextInputSchema(MAX_NEEDS_LENGTH),
       preferredAreas: createNameListInputSchema(MAX_PREFERRED_AREA_COUNT),
       budgetMin: createMoneyInputSchema(currency),
@@ -80,7 +114,7 @@ export function getClientFormInput(fields: readonly FieldSpec[], client?: Client
     otherPhones: client?.otherPhones ?? [],
     otherEmails: client?.otherEmails ?? [],
     company: client?.company ?? '',
-    status: client?.status ?? 'lead',
+    ...getDealFormInput(client),
     needs: client?.needs ?? '',
     preferredAreas: client?.preferredAreas ?? [],
     budgetMin: formatDecimalInput(client?.budgetMin ?? ''),
@@ -103,6 +137,7 @@ export function createClient(
     ...CLIENT_SERVER_FIELDS,
     nextFollowUpTime: null,
     productStates: {},
+    dealHistory: [],
     ...values,
     customFields: mergeFieldValues({}, values.customFields),
     templateId: workspace.templateId,

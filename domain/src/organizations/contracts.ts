@@ -1,5 +1,6 @@
 import { TZDate } from '@date-fns/tz';
 import { z } from 'zod';
+import { pipelineStagesSchema } from '../clients';
 import { createSubmissionSchema, defineCallable, idSchema, MINUTE_MS, timeZoneSchema } from '../common';
 import { fieldDefSchema, nameInputSchema } from '../fields';
 import { vocabularyChangeSchema } from '../vocabulary';
@@ -53,7 +54,9 @@ function defineChange<Kind extends string, Shape extends z.ZodRawShape>(kind: Ki
 }
 
 const organizationChangeSchema = z.discriminatedUnion('kind', [
-  defineChange('update_settings', { settings: settingsSchema.partial() }),
+  defineChange('update_settings', {
+    settings: settingsSchema.extend({ stages: pipelineStagesSchema }).partial(),
+  }),
   defineChange('update_pool_rules', { rules: poolRulesSchema }),
   defineChange('update_vocabulary', vocabularyChangeSchema.shape),
   // Without a `unitId`, the root unit's.

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { pipelineStagesSchema } from '../clients';
 import {
   currencySchema,
   deriveId,
@@ -30,6 +31,7 @@ export const organizationSchema = z.object({
   currency: currencySchema,
   timeZone: timeZoneSchema,
   vocabulary: vocabularySchema.default([]),
+  stages: pipelineStagesSchema.default([]),
   createdAt: timestampSchema,
 });
 export type Organization = z.infer<typeof organizationSchema>;

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { pipelineStagesSchema } from '../clients';
 import {
   createWorkspaceRecord,
   currencySchema,
@@ -28,6 +29,7 @@ export const profileSchema = workspaceRecordSchema.extend({
   templateId: templateIdSchema,
   currency: currencySchema,
   vocabulary: vocabularySchema.default([]),
+  stages: pipelineStagesSchema.default([]),
 });
 export type Profile = z.infer<typeof profileSchema>;
 
@@ -37,6 +39,7 @@ export const PROFILE_DEFAULTS = {
   templateId: 'general',
   currency: 'USD',
   vocabulary: [],
+  stages: [],
 } satisfies Partial<Profile>;
 
 export function createProfile(userId: string, now: number): Profile {

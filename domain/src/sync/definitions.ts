@@ -104,8 +104,14 @@ const COLLECTION_DEFINITIONS = {
       customFields: 'map',
       productStates: 'map',
       nextFollowUpTime: 'latest',
+      closedOn: 'latest',
+      dealHistory: 'latest',
     },
-    constraints: [{ fields: ['budgetMin', 'budgetMax'], isMet: (client) => isBudgetOrdered(client) }],
+    constraints: [
+      { fields: ['budgetMin', 'budgetMax'], isMet: (client) => isBudgetOrdered(client) },
+      // Together they name one stage, so they conflict together.
+      { fields: ['status', 'stageId'], isMet: () => true },
+    ],
   },
   followUps: {
     writers: OWNER_WRITTEN,

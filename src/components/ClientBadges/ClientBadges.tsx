@@ -1,6 +1,7 @@
-import { type Client, CLIENT_STATUS_LABELS, isOpenClient, type Priority } from '@cuemark/domain';
+import { type Client, getClientStage, isOpenClient, type Priority } from '@cuemark/domain';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useMemberName } from '../../hooks/useMemberName';
+import { useWorkspaceById } from '../../hooks/useWorkspace';
 import type { Tone } from '../../theme';
 import { Badge } from '../Badge';
 import { Stack } from '../Stack';
@@ -11,13 +12,14 @@ const RISK_BADGES: Record<Priority, { label: string; tone: Tone }> = {
   low: { label: 'Low risk', tone: 'success' },
 };
 
-/** Status, risk and, for a teammate's client, the assignee. */
+/** Stage, risk and, for a teammate's client, the assignee. */
 export function ClientBadges({ client, priority }: { client: Client; priority: Priority }) {
   const assigneeName = useMemberName(client.orgId, client.assigneeId);
+  const { stages } = useWorkspaceById(client.orgId);
   return (
     <Stack direction="row" gap="xs" wrap>
       <Badge
-        label={CLIENT_STATUS_LABELS[client.status]}
+        label={getClientStage(client, stages).name}
         tone={client.status === 'active' ? 'accent' : 'neutral'}
       />
       {isOpenClient(client) && <Badge {...RISK_BADGES[priority]} />}

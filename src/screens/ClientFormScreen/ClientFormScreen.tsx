@@ -1,6 +1,5 @@
 import {
   CLIENT_FIELD_LABELS,
-  CLIENT_STATUS_LABELS,
   type ClientFormValues,
   createClientFormSchema,
   getClientFormInput,
@@ -8,12 +7,12 @@ import {
 } from '@cuemark/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
-import { useForm } from 'react-hook-form';
-import { addClient, updateClient } from '../../clients';
+import { FormProvider, useForm } from 'react-hook-form';
+import { addClient } from '../../clients';
 import {
   Banner,
+  DealFields,
   DynamicFields,
-  FormChipField,
   FormDateField,
   FormTagField,
   FormTextField,
@@ -21,11 +20,11 @@ import {
   SectionHeading,
   UnavailableScreen,
 } from '../../components';
+import { useClientUpdate } from '../../hooks/useClientUpdate';
 import { useFormSnapshot } from '../../hooks/useFormSnapshot';
 import { useIsAtClaimLimit } from '../../hooks/useIsAtClaimLimit';
 import { useServices } from '../../hooks/useServices';
 import { readKnownAreas } from '../../products/readKnownAreas';
-import { stageEditAsComment } from '../../sync';
 import type { ScreenProps } from '../../types';
 
 const EMAIL_INPUT_PROPS = {
@@ -43,6 +42,7 @@ export function ClientFormScreen({ route, navigation }: ScreenProps<'ClientForm'
     resolver: zodResolver(createClientFormSchema(fields, workspace.currency)),
     defaultValues: getClientFormInput(fields, client),
   });
+  const updateClient = useClientUpdate(workspace);
   const isPoolBound = useIsAtClaimLimit(workspace) && !client;
   if (clientId && !client) return <UnavailableScreen noun="client" />;
 
@@ -56,12 +56,7 @@ export function ClientFormScreen({ route, navigation }: ScreenProps<'ClientForm'
 
   async function saveClient(values: ClientFormValues) {
     if (!client) return addClient(database, workspace, values, dependencies.clock.now(), noteId);
-    await updateClient(database, client, values, (transaction, editedClient) =>
-      stageEditAsComment(database, transaction, {
-        base: client,
-        record: { ...editedClient, updatedAt: dependencies.clock.now() },
-      }),
-    );
+    await updateClient(client, values);
     return client.id;
   }
 
@@ -89,8 +84,12 @@ export function ClientFormScreen({ route, navigation }: ScreenProps<'ClientForm'
       <FormTextField {...bindField('phone')} keyboardType="phone-pad" />
       <FormTextField {...bindField('email')} {...EMAIL_INPUT_PROPS} />
       <FormTextField {...bindField('company')} autoCapitalize="words" />
-      <FormChipField {...bindField('status')} optionLabels={CLIENT_STATUS_LABELS} />
       <FormDateField {...bindField('nextFollowUpAt')} />
+
+      <SectionHeading title="Deal" />
+      <FormProvider {...form}>
+        <DealFields workspace={workspace} />
+      </FormProvider>
 
       <SectionHeading title="Looking for" />
       <FormTextField

@@ -37,8 +37,8 @@ export function FieldFormScreen({ route, navigation }: ScreenProps<'FieldForm'>)
   const { record: fieldDef, workspace, fields } = useFormSnapshot('fieldDefs', fieldDefId, scope);
   const usedLabels = [
     ...Object.values(scope === 'client' ? CLIENT_FIELD_LABELS : PRODUCT_FIELD_LABELS),
-    ...fields.filter(({ key }) => key !== fieldDef?.key).map((field) => field.label),
-  ];
+    ...fields.map((field) => field.label),
+  ].filter((usedLabel) => usedLabel !== fieldDef?.label);
   const { label = '', type = 'text', options = [], required = false } = fieldDef ?? {};
   const form = useForm({
     resolver: zodResolver(createFieldDefFormSchema(usedLabels)),

@@ -100,6 +100,7 @@ describe('the client form', () => {
       database,
       client,
       parseForm([LOAN_FIELD], { customFields: { loan: 'Yes' } }, client).data!,
+      '2027-01-07',
     );
     expect(database.getTable('clients').get(client.id)).toMatchObject({
       company: 'Synced Ltd',

@@ -130,7 +130,7 @@ test('a form saves both budget bounds when sync has moved one past the other', a
   const initialClient = phone.getRecord('clients', 'client');
   await tablet.updateRecord('clients', 'client', { budgetMax: '350000' });
   await runSync();
-  await updateClient(phone.database, initialClient, { ...initialClient, budgetMin: '380000' });
+  await updateClient(phone.database, initialClient, { ...initialClient, budgetMin: '380000' }, '2027-01-07');
   expect(phone.getRecord('clients', 'client')).toMatchObject({ budgetMin: '380000', budgetMax: '400000' });
 });
 

@@ -27,7 +27,7 @@ async function readSettings(
   deviceTimeZone: string,
 ): Promise<WorkspaceSettings> {
   const snapshot = await firestore.doc(getScopePath(scope)).get();
-  const { templateId, currency, timeZone, poolReleaseDays } =
+  const { templateId, currency, timeZone, poolReleaseDays, stages } =
     scope.orgId === null
       ? {
           ...(parseRecord(profileSchema, snapshot) ?? PROFILE_DEFAULTS),
@@ -35,7 +35,7 @@ async function readSettings(
           poolReleaseDays: DEFAULT_POOL_RELEASE_DAYS,
         }
       : organizationSchema.parse(snapshot.data());
-  return { templateId, currency, timeZone, poolReleaseDays };
+  return { templateId, currency, timeZone, poolReleaseDays, stages };
 }
 
 /** Pooled clients are only counted: a claim ends access to one without any record of who had read it. */

@@ -24,6 +24,7 @@ export function createStandaloneKnowledge(
     templateId: PROFILE_DEFAULTS.templateId,
     currency: PROFILE_DEFAULTS.currency,
     poolReleaseDays: DEFAULT_POOL_RELEASE_DAYS,
+    stages: PROFILE_DEFAULTS.stages,
     userId: LOCAL_OWNER_ID,
     notes: [...passagesByNote.keys()],
     clients: [],

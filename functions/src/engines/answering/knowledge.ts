@@ -47,7 +47,7 @@ export interface Source extends Evidence, IndexedText {
 
 export type WorkspaceSettings = Pick<
   Organization,
-  'templateId' | 'currency' | 'timeZone' | 'poolReleaseDays'
+  'templateId' | 'currency' | 'timeZone' | 'poolReleaseDays' | 'stages'
 >;
 
 /** Everything that one question may draw on. Permissions have been applied; the engine checks none. */

@@ -94,6 +94,7 @@ export async function createOrganization(
     poolClaimLimit: DEFAULT_POOL_CLAIM_LIMIT,
     keepWonClients: false,
     vocabulary: [],
+    stages: [],
     createdAt: context.now(),
   };
   const rootUnit: OrgUnit = {

@@ -1,0 +1,2 @@
+export { DealFields } from './DealFields';
+export { DealSheet } from './DealSheet';
