@@ -311,7 +311,7 @@ service cloud.firestore {
     }
     function isReplicatedForMembers(collection) {
       return collection in ['notes', 'products', 'attachments', 'todos', 'corrections', 'outputEdits',
-           'noteComments', 'fieldDefs', 'usage', 'units', 'memberships'];
+           'noteComments', 'fieldDefs', 'entitlements', 'creditLedger', 'usage', 'units', 'memberships'];
     }
     function isReplicatedByClient(collection) {
       return collection in ['followUps', 'clientComments'];

@@ -22,11 +22,13 @@ const PRICES: Record<PlanId, string> = {
   comic_pack: '$4.99',
 };
 
+type Order = Pick<FakeReceipt, 'planId' | 'accountToken'>;
+
 /** An in-memory store account. */
 export class FakeStoreClient implements StoreClient {
   readonly storeName = 'apple';
   private transactions: StoreTransaction[] = [];
-  private pendingPlanIds: PlanId[] = [];
+  private pendingOrders: Order[] = [];
 
   constructor(
     private readonly accountToken: string,
@@ -45,15 +47,16 @@ export class FakeStoreClient implements StoreClient {
 
   async purchase(
     { productId }: StoreProduct,
-    _accountToken: string,
+    accountToken: string,
     replacement: SubscriptionReplacement | null,
   ): Promise<StorePurchaseResult> {
     this.assertReachable();
     const mode = this.getMode();
     const planId = planIdSchema.parse(productId);
-    if (mode === 'pending') this.pendingPlanIds.push(planId);
+    if (mode === 'pending') this.pendingOrders.push({ planId, accountToken });
     if (mode === 'pending' || mode === 'cancelled') return { kind: mode };
-    if (!replacement?.isDeferred) return { kind: 'purchased', transaction: this.addTransaction(planId) };
+    if (!replacement?.isDeferred)
+      return { kind: 'purchased', transaction: this.addTransaction({ planId, accountToken }) };
     for (const transaction of this.transactions.filter(isSubscription)) {
       const receipt = { ...fakeReceiptSchema.parse(JSON.parse(transaction.receipt)), nextPlanId: planId };
       Object.assign(transaction, { receipt: JSON.stringify(receipt), isFinished: false });
@@ -64,11 +67,14 @@ export class FakeStoreClient implements StoreClient {
   async getTransactions(): Promise<StoreTransaction[]> {
     this.assertReachable();
     const mode = this.getMode();
-    if (mode === 'cancelled') this.pendingPlanIds = [];
-    if (mode !== 'pending') this.pendingPlanIds.splice(0).forEach((planId) => this.addTransaction(planId));
+    if (mode === 'cancelled') this.pendingOrders = [];
+    if (mode !== 'pending') this.pendingOrders.splice(0).forEach((order) => this.addTransaction(order));
     if (mode === 'entitled' && !this.transactions.some(isSubscription)) {
       // One id per calendar month, so that a reload does not grant the minutes again.
-      this.addTransaction('ai_basic_monthly', `${this.accountToken}-${new Date().toISOString().slice(0, 7)}`);
+      this.addTransaction(
+        { planId: 'ai_basic_monthly', accountToken: this.accountToken },
+        `${this.accountToken}-${new Date().toISOString().slice(0, 7)}`,
+      );
     }
     return this.transactions;
   }
@@ -84,8 +90,7 @@ export class FakeStoreClient implements StoreClient {
     });
   }
 
-  private addTransaction(planId: PlanId, transactionId = createId()): StoreTransaction {
-    const { accountToken } = this;
+  private addTransaction({ planId, accountToken }: Order, transactionId = createId()): StoreTransaction {
     const replacesSubscription = isSubscription({ productId: planId });
     const originalTransactionId = replacesSubscription ? `${accountToken}-subscription` : transactionId;
     const receipt: FakeReceipt = {

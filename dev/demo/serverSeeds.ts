@@ -20,14 +20,14 @@ import { writeAnalysis, writeTranscript } from '../../functions/src/features/pro
 import { toVerifiedPurchase } from '../FakePurchaseVerifier';
 import { getServerContext } from './serverContext';
 
-/** Grants a plan through the credit ledger, as a verified purchase does. */
-export function grantPlan(userId: string, planId: PlanId = 'ai_basic_monthly') {
+/** Grants a plan through the credit ledger, as a verified purchase does. With `orgId`, that organisation gets it. */
+export function grantPlan(userId: string, planId: PlanId = 'ai_basic_monthly', orgId?: string) {
   const transactionId = createId();
   const receipt = {
     planId,
     transactionId,
     originalTransactionId: transactionId,
-    accountToken: getAccountToken(userId),
+    accountToken: getAccountToken(orgId ?? userId),
     purchasedAt: Date.now(),
   };
   return redeemPurchase(getServerContext(), userId, toVerifiedPurchase(receipt));

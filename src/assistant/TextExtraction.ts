@@ -1,13 +1,6 @@
-import {
-  type Attachment,
-  createUsage,
-  extractAttachmentTextContract,
-  getAllowanceStatus,
-  getUsageId,
-  meetsRequirement,
-  SECOND_MS,
-} from '@cuemark/domain';
+import { type Attachment, extractAttachmentTextContract, SECOND_MS } from '@cuemark/domain';
 import { Semaphore } from 'async-mutex';
+import { readAllowanceStatus } from '../billing';
 import { getUploadPolicy, type MediaTransfers, toRecordFiles } from '../media';
 import type { LocalDatabase } from '../storage';
 import { getServerTime } from '../sync';
@@ -50,19 +43,14 @@ export class TextExtraction {
     const attachments = database.getTable('attachments');
     const entitlements = database.getTable('entitlements');
     const task = createSerialTask('Text extraction', async () => {
-      if (
-        !network.getState().isOnline ||
-        !meetsRequirement(entitlements.getAll(), { feature: 'ai' }, getServerTime(database, clock))
-      )
-        return;
-      const usage = database.getTable('usage').get(getUsageId(null)) ?? createUsage(null);
-      const { used, limit } = getAllowanceStatus(usage, entitlements.getAll(), 'extraction', clock.now());
-      if (used >= limit) return;
-      await Promise.all(
-        this.requestTexts(
-          attachments.findBy('textStatus', 'none').filter(({ ownerId }) => ownerId === database.ownerId),
-        ),
-      );
+      if (!network.getState().isOnline) return;
+      const now = getServerTime(database, clock);
+      const isCovered = ({ ownerId, orgId }: Attachment) => {
+        if (ownerId !== database.ownerId) return false;
+        const { used, limit } = readAllowanceStatus(database, orgId, 'extraction', now);
+        return used < limit;
+      };
+      await Promise.all(this.requestTexts(attachments.findBy('textStatus', 'none').filter(isCovered)));
     });
     task.schedule();
     return [

@@ -23,6 +23,7 @@ import type {
   StoreClient,
   StoreProduct,
   StoreTransaction,
+  SubscriptionReplacement,
   Unsubscribe,
 } from '../types';
 import { logError } from '../utils/logError';
@@ -70,7 +71,6 @@ export class StoreBilling implements Billing {
   }
 
   async purchase(planId: PlanId, replacedPlanId?: PlanId): Promise<PurchaseResult> {
-    const plan = PLANS[planId];
     const { userId, server } = this.requireAccount();
     const subscription = isSubscription(planId) ? await this.redeemStoreSubscription() : undefined;
     const { ownedPlanIds } = await server.functions.call(preparePurchaseContract, null);
@@ -89,9 +89,24 @@ export class StoreBilling implements Billing {
       subscription && subscription.productId !== planId
         ? { transactionId: subscription.transactionId, isDeferred }
         : null;
+    return this.payForPlan(planId, userId, replacement);
+  }
+
+  async purchaseForOrganization(planId: PlanId, orgId: string): Promise<PurchaseResult> {
+    if (PLANS[planId].kind !== 'consumable')
+      throw createCommonError('invalid_input', `planId ${planId} is not a minute pack`);
+    await this.requireAccount().server.functions.call(preparePurchaseContract, { orgId });
+    return this.payForPlan(planId, orgId, null);
+  }
+
+  private async payForPlan(
+    planId: PlanId,
+    holderId: string,
+    replacement: SubscriptionReplacement | null,
+  ): Promise<PurchaseResult> {
     const result = await callStore(
       'purchase',
-      this.store.purchase(toStoreProduct(plan), getAccountToken(userId), replacement),
+      this.store.purchase(toStoreProduct(PLANS[planId]), getAccountToken(holderId), replacement),
     );
     if (result.kind === 'deferred') {
       // The store's notification delivers the change if this fails.

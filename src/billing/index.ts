@@ -1,4 +1,5 @@
 export * from './formatLimitStatus';
 export * from './formatMinutes';
+export * from './payers';
 export * from './purchaseRecovery';
 export * from './StoreBilling';

@@ -1,5 +1,6 @@
-import { type EntitlementRequirement, meetsRequirement } from '@cuemark/domain';
+import { type EntitlementRequirement, findPayer } from '@cuemark/domain';
 import { useNavigation } from '@react-navigation/native';
+import { readPayers } from '../billing';
 import type { AccountServices } from '../services/createAccountServices';
 import { getServerTime } from '../sync';
 import { useNavigationGate } from './useNavigationGate';
@@ -8,9 +9,10 @@ import { useSignInGate } from './useSignInGate';
 /**
  * Returns a function that opens sign-in and the Paywall as needed. It resolves to the current services once
  * `requirement` is met, or to null when the user goes back. Sign-in replaces the services: use the resolved ones.
+ * With an `orgId`, that organisation's shared minutes count too.
  */
 export function useEntitlementGate(): (
-  requirement: EntitlementRequirement,
+  requirement: EntitlementRequirement & { orgId?: string | null },
 ) => Promise<AccountServices | null> {
   const navigation = useNavigation();
   const requireAccount = useSignInGate();
@@ -18,12 +20,12 @@ export function useEntitlementGate(): (
   return async (requirement) =>
     (await requireAccount()) &&
     passGate(
-      ({ database, dependencies }) =>
-        meetsRequirement(
-          database.getTable('entitlements').getAll(),
-          requirement,
-          getServerTime(database, dependencies.clock),
-        ),
+      ({ database, dependencies }) => {
+        const now = getServerTime(database, dependencies.clock);
+        return (
+          findPayer(readPayers(database, requirement.orgId ?? null, now), requirement, now) !== undefined
+        );
+      },
       () => navigation.navigate('Paywall', requirement),
     );
 }

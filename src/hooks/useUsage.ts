@@ -2,30 +2,24 @@ import {
   type AllowanceKind,
   type AllowanceStatus,
   createUsage,
-  getAllowanceStatus,
   getStorageStatus,
   getUsageId,
   type LimitStatus,
 } from '@cuemark/domain';
-import { useRecord, useRecords } from './useRecords';
+import { readAllowanceStatus } from '../billing';
+import { useRecord, useRecords, useRecordsBy } from './useRecords';
 import { useServerTime } from './useServerTime';
-
-/** The device's copy of the server's counts, so it works offline. */
-function useUsage(orgId: string | null) {
-  return {
-    usage: useRecord('usage', getUsageId(orgId)) ?? createUsage(orgId),
-    entitlements: useRecords('entitlements'),
-    now: useServerTime(),
-  };
-}
+import { useServices } from './useServices';
 
 /** The workspace's cloud storage, in bytes. */
 export function useStorageStatus(orgId: string | null): LimitStatus {
-  const { usage, entitlements, now } = useUsage(orgId);
-  return getStorageStatus(usage, entitlements, now);
+  const usage = useRecord('usage', getUsageId(orgId)) ?? createUsage(orgId);
+  return getStorageStatus(usage, useRecordsBy('entitlements', 'orgId', null), useServerTime());
 }
 
-export function useAllowanceStatus(kind: AllowanceKind): AllowanceStatus {
-  const { usage, entitlements, now } = useUsage(null);
-  return getAllowanceStatus(usage, entitlements, kind, now);
+/** The allowance that applies in the workspace `orgId`, by the device's copy of the server's counts. */
+export function useAllowanceStatus(kind: AllowanceKind, orgId: string | null = null): AllowanceStatus {
+  useRecords('usage');
+  useRecords('entitlements');
+  return readAllowanceStatus(useServices().database, orgId, kind, useServerTime());
 }

@@ -76,7 +76,7 @@ export class AutomaticUploads {
     const { database, clock } = this.dependencies;
     const { used, limit } = getStorageStatus(
       database.getTable('usage').get(getUsageId(null)) ?? createUsage(null),
-      database.getTable('entitlements').getAll(),
+      database.getTable('entitlements').findBy('orgId', null),
       getServerTime(database, clock),
     );
     return used + sizeBytes <= limit || database.getLocalTable(STARTED_UPLOADS).get(record.id) !== undefined;

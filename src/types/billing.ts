@@ -28,6 +28,8 @@ export interface Billing {
   getPlans(): Promise<PricedPlan[]>;
   /** Changes a subscription only when it is `replacedPlanId`, the one that the user chose to switch from. */
   purchase(planId: PlanId, replacedPlanId?: PlanId): Promise<PurchaseResult>;
+  /** Buys a minute pack for an organisation that the user is an admin of. */
+  purchaseForOrganization(planId: PlanId, orgId: string): Promise<PurchaseResult>;
   restore(): Promise<Entitlement[]>;
   getEntitlements(): Promise<Entitlement[]>;
   /** Sends the server every paid transaction that it has not confirmed yet. */

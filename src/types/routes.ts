@@ -33,7 +33,7 @@ export type StackParamList = {
   Attachment: { attachmentId: string; pageNumber?: number };
   Trash: undefined;
 
-  Paywall: { feature?: 'ai' | 'comic'; requiredMinutes?: number } | undefined;
+  Paywall: { feature?: 'ai' | 'comic'; requiredMinutes?: number; orgId?: string | null } | undefined;
   Usage: undefined;
 
   MindMap: { noteId: string };

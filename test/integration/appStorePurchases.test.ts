@@ -2,7 +2,7 @@ import { createId, DAY_MS, getAccountToken, getPrivateScope } from '@cuemark/dom
 import { runWithAllowance } from '../../functions/src/data/ledgers/allowances';
 import { createAppleVerifier } from '../../functions/src/features/billing/appleVerifier';
 import { preparePurchase, redeemPurchase } from '../../functions/src/features/billing/applyPurchase';
-import { assertEntitled } from '../../functions/src/data/ledgers/creditAccountStore';
+import { assertEntitled } from '../../functions/src/data/ledgers/payments';
 import { handleStoreNotification } from '../../functions/src/features/billing/handleStoreNotification';
 import { createAppStoreSigner } from '../support/appStoreSigner';
 import { getServerContext } from '../support/emulatorAdmin';
@@ -20,7 +20,7 @@ beforeEach(() => {
 });
 
 const expectNotEntitled = (feature = 'ai') =>
-  expect(assertEntitled(context, userId, { feature })).rejects.toMatchObject({
+  expect(assertEntitled(context, getPrivateScope(userId), { feature })).rejects.toMatchObject({
     code: 'entitlement_required',
   });
 
@@ -135,12 +135,14 @@ describe('App Store', () => {
   });
 
   test('a notification grants a purchase that the app never redeemed', async () => {
-    expect(await preparePurchase(context, userId)).toEqual({ ownedPlanIds: [] });
+    expect(await preparePurchase(context, getPrivateScope(userId))).toEqual({ ownedPlanIds: [] });
     await sendNotification(
       'SUBSCRIBED',
       signTransaction({ appAccountToken: getAccountToken(userId).toUpperCase() }),
     );
-    expect(await preparePurchase(context, userId)).toEqual({ ownedPlanIds: ['ai_basic_monthly'] });
+    expect(await preparePurchase(context, getPrivateScope(userId))).toEqual({
+      ownedPlanIds: ['ai_basic_monthly'],
+    });
     expect(await readLedger(userId)).toEqual(['purchase 600']);
   });
 

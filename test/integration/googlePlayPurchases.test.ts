@@ -1,4 +1,4 @@
-import { createId, DAY_MS, getAccountToken } from '@cuemark/domain';
+import { createId, DAY_MS, getAccountToken, getPrivateScope } from '@cuemark/domain';
 import { preparePurchase, redeemPurchase } from '../../functions/src/features/billing/applyPurchase';
 import { handleStoreNotification } from '../../functions/src/features/billing/handleStoreNotification';
 import { getServerContext } from '../support/emulatorAdmin';
@@ -99,7 +99,7 @@ describe.each([
   });
 
   test('is granted and acknowledged by its notification alone', async () => {
-    await preparePurchase(context, userId);
+    await preparePurchase(context, getPrivateScope(userId));
     const token = storePurchase();
     await notifyChange(token);
     expect(await readActivePlans(userId)).toEqual(expectedPlans);
@@ -107,7 +107,7 @@ describe.each([
   });
 
   test('stays unacknowledged when its account has been deleted', async () => {
-    await preparePurchase(context, userId);
+    await preparePurchase(context, getPrivateScope(userId));
     const userReference = context.firestore.doc(`users/${userId}`);
     await context.firestore.recursiveDelete(userReference);
     const token = storePurchase();
@@ -118,7 +118,7 @@ describe.each([
 });
 
 test('a pending payment is granted and consumed when it completes', async () => {
-  await preparePurchase(context, userId);
+  await preparePurchase(context, getPrivateScope(userId));
   const token = storeProduct('minutes_120', { purchaseStateContext: { purchaseState: 'PENDING' } });
   await expect(redeemToken(token)).rejects.toMatchObject({ code: 'purchase_invalid' });
   await notifyChange(token);

@@ -66,7 +66,7 @@ const ROWS: Row[] = [
   })),
   { path: 'deletedAccounts/deleted', get: CALLERS },
   { path: ORG, get: MEMBERS },
-  ...['units', 'memberships', 'usage', ...ON_DEMAND_NAMES].map((name) => ({
+  ...['units', 'memberships', 'usage', 'entitlements', 'creditLedger', ...ON_DEMAND_NAMES].map((name) => ({
     path: `${ORG}/${name}/item`,
     ...createReadPermissions(MEMBERS),
   })),
@@ -124,6 +124,7 @@ const ROWS: Row[] = [
     'purchaseBindings',
     'revokedTransactions',
     `${USER}/billing`,
+    `${ORG}/billing`,
     `${USER}/aiReports`,
     ...[USER, ORG].flatMap((scopePath) => [`${scopePath}/modelCheckpoints`, `${scopePath}/assistantIndex`]),
     'processingAttempts',

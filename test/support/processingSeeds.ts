@@ -31,7 +31,7 @@ export async function readActivePlans(userId: string, now = Date.now()): Promise
 export function chargeMinutes(userId: string, minutes: number): Promise<void> {
   const context = getServerContext();
   return context.firestore.runTransaction(async (transaction) => {
-    const account = await readCreditAccount(context, transaction, userId);
+    const account = await readCreditAccount(context, transaction, getPrivateScope(userId));
     account.chargeMinutes(minutes, 'note');
     writeCreditAccount(context, transaction, account);
   });

@@ -20,6 +20,11 @@ export function isSameSelection(left: AssistantSelection, right: AssistantSelect
   return left.scope === right.scope && left.orgId === right.orgId && left.focus?.id === right.focus?.id;
 }
 
+/** The organisation whose allowance a question uses. Without a focus, the notes scope spans workspaces. */
+export function getPayingOrgId({ scope, orgId, focus }: AssistantSelection): string | null {
+  return scope === 'notes' && !focus ? null : orgId;
+}
+
 const citationTargetSchema = z.discriminatedUnion('kind', [
   /** `startMs` is null for written text. */
   z.object({ kind: z.literal('note'), noteId: idSchema, startMs: offsetMsSchema.nullable() }),

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { defineCallable, deriveId } from '../common';
+import { defineCallable, deriveId, idSchema } from '../common';
 import { entitlementSchema } from './entitlement';
 import { planIdSchema } from './plans';
 
@@ -19,7 +19,8 @@ export type PurchaseReceipt = z.infer<typeof purchaseReceiptSchema>;
 /** Precedes a payment. Registers the account token, so that the store's notification alone can grant the purchase. */
 export const preparePurchaseContract = defineCallable({
   name: 'preparePurchase',
-  input: z.null(),
+  /** Names the organisation that an admin buys for. */
+  input: z.object({ orgId: idSchema }).nullable(),
   output: z.object({ ownedPlanIds: z.array(planIdSchema) }),
 });
 
@@ -30,7 +31,7 @@ export const redeemPurchaseContract = defineCallable({
   output: z.object({ entitlements: z.array(entitlementSchema) }),
 });
 
-/** The UUID that the store records with a purchase, which binds the purchase to one account. */
-export function getAccountToken(userId: string): string {
-  return deriveId('storeAccount', userId);
+/** The UUID that the store records with a purchase, which binds it to the user or organisation `holderId`. */
+export function getAccountToken(holderId: string): string {
+  return deriveId('storeAccount', holderId);
 }

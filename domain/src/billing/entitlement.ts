@@ -1,14 +1,16 @@
 import { z } from 'zod';
-import { idSchema, MINUTE_MS, timestampSchema } from '../common';
+import { type AppError, idSchema, MINUTE_MS, timestampSchema } from '../common';
 import { createBillingError } from './billingError';
 
 export const entitlementKeySchema = z.enum(['ai_basic', 'ai_pro', 'comic_pack']);
 export type EntitlementKey = z.infer<typeof entitlementKeySchema>;
 
-/** Server-written; `id` equals `key`. */
+/** Server-written; `id` equals `key`, which in an organisation follows `orgId` and an underscore. */
 export const entitlementSchema = z.object({
   id: idSchema,
+  /** In an organisation, the user who last changed the balance. */
   userId: idSchema,
+  orgId: idSchema.nullable().default(null),
   key: entitlementKeySchema,
   /** As of the last write; `isEntitlementActive` also applies `expiresAt`. */
   active: z.boolean(),
@@ -17,6 +19,8 @@ export const entitlementSchema = z.object({
   creditsMinutes: z.int(),
   /** The part of `creditsMinutes` that came from minute packs, which outlasts `expiresAt`. */
   packMinutes: z.int().default(0),
+  /** The paid packs that have minutes left. */
+  packCount: z.int().default(0),
   /** Comes from a store's test purchase, which has small limits. */
   isSandbox: z.boolean().default(false),
   /** The subscription that replaces this one at `expiresAt`. */
@@ -75,14 +79,13 @@ export function meetsRequirement(
   return hasFeature(entitlements, feature, now) && getAvailableMinutes(entitlements, now) >= requiredMinutes;
 }
 
-export function assertRequirement(
+/** Says why `entitlements` do not meet the requirement. */
+export function createRequirementError(
   entitlements: readonly Entitlement[],
-  requirement: EntitlementRequirement,
+  { feature, requiredMinutes }: EntitlementRequirement,
   now: number,
-): void {
-  if (meetsRequirement(entitlements, requirement, now)) return;
-  const { feature, requiredMinutes } = requirement;
-  throw hasFeature(entitlements, feature, now)
+): AppError {
+  return hasFeature(entitlements, feature, now)
     ? createBillingError(
         'insufficient_minutes',
         `requiredMinutes ${requiredMinutes} exceeds availableMinutes ${getAvailableMinutes(entitlements, now)}`,

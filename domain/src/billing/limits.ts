@@ -35,10 +35,13 @@ function getTier(entitlement: Entitlement, now: number): keyof typeof LIMITS_BY_
   return isSubscribed || entitlement.key === 'comic_pack' ? entitlement.key : 'minutePack';
 }
 
+/** All members share an organisation's limits, so each of its packs adds to them. */
+const getMultiplier = ({ orgId, packCount }: Entitlement) => (orgId ? Math.max(1, packCount) : 1);
+
 /** The highest value of the limit `name` among the active entitlements. */
 export function getLimit(entitlements: readonly Entitlement[], name: keyof PlanLimits, now: number): number {
   const values = entitlements
     .filter((entitlement) => isEntitlementActive(entitlement, now))
-    .map((entitlement) => LIMITS_BY_TIER[getTier(entitlement, now)][name]);
+    .map((entitlement) => LIMITS_BY_TIER[getTier(entitlement, now)][name] * getMultiplier(entitlement));
   return Math.max(FREE_LIMITS[name], ...values);
 }

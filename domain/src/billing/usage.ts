@@ -26,6 +26,8 @@ export interface LimitStatus {
 
 export interface AllowanceStatus extends LimitStatus {
   kind: AllowanceKind;
+  /** The organisation whose members share it. */
+  orgId: string | null;
   /** Null for the lifetime allowance of sandbox purchases. */
   resetsAt: number | null;
 }
@@ -83,7 +85,13 @@ export function getAllowanceStatus(
 ): AllowanceStatus {
   const period = getAllowancePeriod(entitlements, kind, now);
   const counter = usage.counters[kind];
-  return { ...period, kind, used: counter?.resetsAt === period.resetsAt ? counter.count : 0 };
+  const used = counter?.resetsAt === period.resetsAt ? counter.count : 0;
+  return { ...period, kind, orgId: usage.orgId, used };
+}
+
+/** The organisation's allowance applies first, and the user's once that is used up. */
+export function selectAllowance(shared: AllowanceStatus, own: AllowanceStatus): AllowanceStatus {
+  return shared.used < shared.limit || (shared.limit > 0 && own.limit === 0) ? shared : own;
 }
 
 export function isNearLimit({ used, limit }: LimitStatus): boolean {
@@ -105,6 +113,6 @@ export function assertAllowanceRemains(status: AllowanceStatus, now: number): vo
   throw new AppError(
     'allowance_exceeded',
     `used ${used} of kind ${kind} has reached limit ${limit}`,
-    `You've reached your limit of ${limit.toLocaleString('en')} ${ALLOWANCE_NAMES[kind]}. ${describeReset(status, now)}`,
+    `${status.orgId ? 'Your organisation has reached its' : "You've reached your"} limit of ${limit.toLocaleString('en')} ${ALLOWANCE_NAMES[kind]}. ${describeReset(status, now)}`,
   );
 }

@@ -5,7 +5,7 @@ import { createSubmissionSchema, defineCallable, idSchema, MINUTE_MS, timeZoneSc
 import { fieldDefSchema, nameInputSchema } from '../fields';
 import { vocabularyChangeSchema } from '../vocabulary';
 import { invitationSchema, inviteCodeInputSchema } from './invitation';
-import { organizationLinkSchema, organizationSchema, roleSchema } from './organization';
+import { minuteCapSchema, organizationLinkSchema, organizationSchema, roleSchema } from './organization';
 import { poolRulesSchema } from './pool';
 
 export const MAX_ASSIGNMENT_BATCH_SIZE = 100;
@@ -70,6 +70,7 @@ const organizationChangeSchema = z.discriminatedUnion('kind', [
   // The unit's members move to `targetUnitId` first.
   defineChange('delete_unit', { unitId: idSchema, targetUnitId: idSchema }),
   defineChange('update_member', { memberId: idSchema, role: roleSchema, unitId: idSchema }),
+  defineChange('set_minute_cap', { memberId: idSchema, capMinutes: minuteCapSchema.nullable() }),
   // Without a successor, the clients go to the pool and the products to the caller.
   defineChange('remove_member', { memberId: idSchema, successorId: idSchema.nullable() }),
   // Copies the name in the caller's profile to their membership.

@@ -20,6 +20,8 @@ export const MAX_UNIT_DEPTH = 5;
 export const roleSchema = z.enum(['member', 'manager', 'admin']);
 export type Role = z.infer<typeof roleSchema>;
 
+export const minuteCapSchema = z.int().min(0).max(100_000);
+
 export const organizationSchema = z.object({
   id: idSchema,
   name: nameSchema,
@@ -27,6 +29,8 @@ export const organizationSchema = z.object({
   poolReleaseDays: z.int().min(1).max(3650),
   poolClaimLimit: z.int().min(1).max(10_000),
   keepWonClients: z.boolean(),
+  /** The shared minutes that a member may use in a UTC month. Not in the membership, which rejoining resets. */
+  minuteCapByUserId: z.record(idSchema, minuteCapSchema).optional(),
   templateId: templateIdSchema,
   currency: currencySchema,
   timeZone: timeZoneSchema,

@@ -27,13 +27,19 @@ function LimitBanner({ status, ...bannerProps }: LimitBannerProps) {
   return <Banner {...bannerProps} tone="warning" action={action} />;
 }
 
-export function AllowanceBanner({ kind, inset }: { kind: AllowanceKind; inset?: boolean }) {
+interface AllowanceBannerProps {
+  kind: AllowanceKind;
+  orgId?: string | null;
+  inset?: boolean;
+}
+
+export function AllowanceBanner({ kind, orgId, inset }: AllowanceBannerProps) {
   const { clock } = useServices().dependencies;
-  const status = useAllowanceStatus(kind);
+  const status = useAllowanceStatus(kind, orgId);
   return (
     <LimitBanner
       status={status}
-      title={`You've reached ${formatLimitStatus(status)} ${ALLOWANCE_NAMES[kind]}`}
+      title={`${status.orgId === null ? "You've" : 'Your organisation has'} reached ${formatLimitStatus(status)} ${ALLOWANCE_NAMES[kind]}`}
       message={describeReset(status, clock.now())}
       inset={inset}
     />

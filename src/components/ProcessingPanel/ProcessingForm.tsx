@@ -50,7 +50,7 @@ function describeRetries(failedJob: Job | undefined): string {
 export function ProcessingForm({ note }: { note: Note }) {
   const request = useLocalRow(PROCESSING_REQUESTS, note.id);
   const job = useRecord('jobs', note.id);
-  const entitlementSummary = useEntitlements();
+  const entitlementSummary = useEntitlements(note.orgId);
   const requireEntitlement = useEntitlementGate();
   const failedJob = job?.status === 'failed' ? job : undefined;
   const failure = request?.failure ?? failedJob?.failure;
@@ -74,7 +74,7 @@ export function ProcessingForm({ note }: { note: Note }) {
   const requiredMinutes = getRequiredMinutes(job?.durationMs ?? note.durationMs);
   const isRetry = failedJob ? getRemainingRetryCount(failedJob) > 0 : Boolean(failure);
   const [requestProcessing, isRequesting] = useAsyncAction(async () => {
-    const services = await requireEntitlement({ feature: 'ai', requiredMinutes });
+    const services = await requireEntitlement({ feature: 'ai', requiredMinutes, orgId: note.orgId });
     if (!services) return;
     services.preferences.setState({ spokenLanguage: options.language, notesLanguage });
     if (notesLanguage !== note.notesLanguage) await updateNote(services.database, note.id, { notesLanguage });

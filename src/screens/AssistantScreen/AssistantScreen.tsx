@@ -1,4 +1,4 @@
-import { isNearLimit } from '@cuemark/domain';
+import { getPayingOrgId, isNearLimit } from '@cuemark/domain';
 import { useNavigation } from '@react-navigation/native';
 import Building from 'lucide-react-native/icons/building';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
@@ -20,11 +20,12 @@ import { useSelection } from './useSelection';
 export function AssistantScreen() {
   const navigation = useNavigation();
   const isOnline = useIsOnline();
-  const isAllowanceLow = isNearLimit(useAllowanceStatus('question'));
   const { conversation } = useServices();
   const { messages, pendingQuestion } = useObservable(conversation.store, (state) => state);
   const { selection, setScope, clearFocus } = useSelection();
   const { draft, setDraft, failure, dismissFailure, sendQuestion, isSending } = useQuestionDraft(selection);
+  const payingOrgId = getPayingOrgId(selection);
+  const isAllowanceLow = isNearLimit(useAllowanceStatus('question', payingOrgId));
   const isOrganizationMissing = selection.scope === 'organization' && selection.orgId === null;
   const submitSuggestion = isOnline ? sendQuestion : (question: string) => setDraft(draft || question);
 
@@ -48,7 +49,11 @@ export function AssistantScreen() {
     <>
       {!selection.focus && <ScopeBar scope={selection.scope} onChange={setScope} />}
       {!banner &&
-        (isAllowanceLow ? <AllowanceBanner kind="question" /> : <UnreadFilesBanner selection={selection} />)}
+        (isAllowanceLow ? (
+          <AllowanceBanner kind="question" orgId={payingOrgId} />
+        ) : (
+          <UnreadFilesBanner selection={selection} />
+        ))}
     </>
   );
   const hasConversation = (messages.length > 0 || pendingQuestion !== null) && !isOrganizationMissing;

@@ -1,4 +1,9 @@
-import type { AssistantMessage, AssistantScope, AssistantSelection } from '@cuemark/domain';
+import {
+  type AssistantMessage,
+  type AssistantScope,
+  type AssistantSelection,
+  getPayingOrgId,
+} from '@cuemark/domain';
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { ScrollView } from 'react-native';
@@ -44,7 +49,7 @@ function useSuggestedQuestions(selection: AssistantSelection): string[] {
 /** The empty state. */
 export function Introduction({ selection, onAsk }: SuggestionProps) {
   const styles = useStyles();
-  const { hasAi } = useEntitlements();
+  const { hasAi } = useEntitlements(getPayingOrgId(selection));
   const questions = useSuggestedQuestions(selection);
   const { focus, scope } = selection;
   const { title, message } = focus

@@ -1,4 +1,4 @@
-import { type AssistantSelection, questionSchema } from '@cuemark/domain';
+import { type AssistantSelection, getPayingOrgId, questionSchema } from '@cuemark/domain';
 import { useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { useAsyncAction } from '../../components';
@@ -12,7 +12,8 @@ export function useQuestionDraft(selection: AssistantSelection) {
 
   const [sendQuestion, isSending] = useAsyncAction(async (text: string) => {
     const question = questionSchema.safeParse(text).data;
-    const services = question && (await requireEntitlement({ feature: 'ai' }));
+    const services =
+      question && (await requireEntitlement({ feature: 'ai', orgId: getPayingOrgId(selection) }));
     if (!services) return;
     setFailure(null);
     setDraft((currentDraft) => (currentDraft.trim() === question ? '' : currentDraft));

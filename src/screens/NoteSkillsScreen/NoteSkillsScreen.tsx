@@ -49,7 +49,7 @@ function NoteSkillList({ analysis: { note, outputs, isEditable } }: AnalysisProp
           message="Go online to run a Skill."
         />
       )}
-      {isEditable && <AllowanceBanner kind="generation" inset={false} />}
+      {isEditable && <AllowanceBanner kind="generation" orgId={note.orgId} inset={false} />}
       {noteSkills.map((noteSkill) => (
         <SkillCard key={noteSkill.id} noteId={note.id} noteSkill={noteSkill} isOnline={isOnline} />
       ))}

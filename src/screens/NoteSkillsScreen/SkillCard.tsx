@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import type { NoteSkill } from '../../analysis';
 import { Banner, Button, Card, IconButton, Stack, Text, useAsyncAction } from '../../components';
 import { useEntitlementGate } from '../../hooks/useEntitlementGate';
+import { useRecord } from '../../hooks/useRecords';
 import { useServerCapabilities } from '../../hooks/useServerCapabilities';
 import { useStyles } from './NoteSkillsScreen.styles';
 import { SkillResult } from './SkillResult';
@@ -19,10 +20,11 @@ export function SkillCard({ noteId, noteSkill: { id, name, skill, output }, isOn
   const styles = useStyles();
   const navigation = useNavigation();
   const requireEntitlement = useEntitlementGate();
+  const orgId = useRecord('notes', noteId)?.orgId;
   const { canWrite } = useServerCapabilities();
   const isUnsupported = skill && !canWrite && planSkill(skill.prompt).kind === 'unsupported';
   const [runSkill, isRunning] = useAsyncAction(async () => {
-    const services = await requireEntitlement({ feature: 'ai' });
+    const services = await requireEntitlement({ feature: 'ai', orgId });
     await services?.outputGeneration.runSkill(noteId, id);
   });
 

@@ -1,4 +1,4 @@
-import { getLanguageName, listNamedLanguages, meetsRequirement, type PlanKind } from '@cuemark/domain';
+import { findPayer, getLanguageName, listNamedLanguages, type PlanKind } from '@cuemark/domain';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { formatMinutes } from '../../billing';
@@ -54,12 +54,12 @@ function describeLanguages(languages: string[]): string {
 /** Opened for a `feature`, it closes once the user is entitled to it, so that the interrupted action continues. */
 export function PaywallScreen({ navigation, route: { params = {} } }: ScreenProps<'Paywall'>) {
   const now = useServerTime();
-  const summary = useEntitlements();
+  const summary = useEntitlements(params.orgId);
   const { languages, canWrite } = useServerCapabilities();
   const isFocused = useIsFocused();
   const { feature, requiredMinutes } = params;
   const isSatisfied =
-    feature !== undefined && meetsRequirement(summary.entitlements, { feature, requiredMinutes }, now);
+    feature !== undefined && findPayer(summary.payers, { feature, requiredMinutes }, now) !== undefined;
   useEffect(() => {
     if (isSatisfied && isFocused) navigation.goBack();
   }, [isSatisfied, isFocused, navigation]);

@@ -19,7 +19,7 @@ export function TranslationForm({
   const [language, setLanguage] = useState(currentLanguage ?? note.notesLanguage);
   const [isExpanded, setExpanded] = useState(false);
   const [translateTranscript, isTranslating] = useAsyncAction(async () => {
-    const services = await requireEntitlement({ feature: 'ai' });
+    const services = await requireEntitlement({ feature: 'ai', orgId: note.orgId });
     if (!services || !language) return;
     await services.outputGeneration.translateTranscript(note.id, language);
     setExpanded(false);

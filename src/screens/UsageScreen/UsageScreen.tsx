@@ -1,7 +1,7 @@
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { useMemo } from 'react';
 import { Header, MinorEmptyState, Screen, SectionHeading, Stack, VirtualList } from '../../components';
-import { useRecords } from '../../hooks/useRecords';
+import { useRecordsBy } from '../../hooks/useRecords';
 import type { ScreenProps } from '../../types';
 import { BalanceSummary } from './BalanceSummary';
 import { LedgerRow } from './LedgerRow';
@@ -10,7 +10,7 @@ import { useStyles } from './UsageScreen.styles';
 
 export function UsageScreen({ navigation }: ScreenProps<'Usage'>) {
   const styles = useStyles();
-  const ledger = useRecords('creditLedger');
+  const ledger = useRecordsBy('creditLedger', 'orgId', null);
   // A renewal and the expiry that it causes share one timestamp; the renewal counts as the later.
   const entries = useMemo(
     () => [...ledger].sort((first, second) => second.at - first.at || second.minutes - first.minutes),

@@ -1,6 +1,7 @@
 import {
   createBillingError,
   createCommonError,
+  getAccountToken,
   getAvailableMinutes,
   ownsPlan,
   planIdSchema,
@@ -19,7 +20,7 @@ jest.mock('react-native', () => ({ Platform: { OS: 'android' } }));
 jest.mock('../../../modules/store-billing', () => jest.requireActual('../../support/storeBillingDouble'));
 
 function createServer() {
-  const account = new CreditAccount('user', [], Date.now());
+  const account = new CreditAccount({ userId: 'user', orgId: null }, [], Date.now());
   const redeemReceipt = jest.fn(async (receipt) => {
     const { transactionId, originalTransactionId, planId, expiresAt, nextPlanId } =
       await new FakePurchaseVerifier().verifyReceipt(receipt);
@@ -74,6 +75,16 @@ describe.each([
     );
     expect(await billing.getEntitlements()).toEqual([]);
     await expect(billing.purchase('comic_pack')).rejects.toMatchObject({ code: 'unauthenticated' });
+  });
+
+  test("an organisation's pack carries its account token, and a subscription is refused before payment", async () => {
+    await expect(billing.purchaseForOrganization('ai_pro_monthly', 'acme')).rejects.toMatchObject({
+      code: 'invalid_input',
+    });
+    expect(await billing.purchaseForOrganization('minutes_600', 'acme')).toMatchObject({ kind: 'purchased' });
+    expect(server.redeemReceipt.mock.calls.map(([{ receipt }]) => JSON.parse(receipt))).toMatchObject([
+      { planId: 'minutes_600', accountToken: getAccountToken('acme') },
+    ]);
   });
 
   test('purchases are granted and finished, and Restore grants nothing twice', async () => {

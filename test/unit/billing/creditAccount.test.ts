@@ -28,7 +28,7 @@ function createGrant(planId: PlanId, fields = {}) {
 }
 
 function createAccount(...planIds: PlanId[]) {
-  const account = new CreditAccount('user', [], 0);
+  const account = new CreditAccount({ userId: 'user', orgId: null }, [], 0);
   planIds.forEach((planId) => account.applyGrant(createGrant(planId)));
   return account;
 }
@@ -62,7 +62,7 @@ test('without minutes a subscription still covers AI until it expires, and a pac
 test('a grace period restores only the minutes that were left', () => {
   const account = createAccount('ai_basic_monthly');
   account.chargeMinutes(450, 'note');
-  const expiredAccount = new CreditAccount('user', account.grants, EXPIRY_TIME);
+  const expiredAccount = new CreditAccount({ userId: 'user', orgId: null }, account.grants, EXPIRY_TIME);
   expiredAccount.applyGrant(createGrant('ai_basic_monthly', { expiresAt: 2 * EXPIRY_TIME }));
   expect(expiredAccount.getEntitlements()).toMatchObject([{ active: true, creditsMinutes: 150 }]);
 });
@@ -92,7 +92,7 @@ test('no sequence of operations creates or loses a minute, and the ledger adds u
       let [grants, now, ledgerTotal] = [[], 0, 0];
       for (const { kind, planId, periodIndex, purchaseIndex, minutes, elapsedMs } of operations) {
         now += elapsedMs;
-        const account = new CreditAccount('user', grants, now);
+        const account = new CreditAccount({ userId: 'user', orgId: null }, grants, now);
         if (kind === 'refund') {
           account.refundCharge(charges.pop() ?? [], 'note');
         } else if (kind !== 'charge') {

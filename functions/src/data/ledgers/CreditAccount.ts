@@ -1,12 +1,14 @@
 import {
-  assertRequirement,
+  createRequirementError,
   type Entitlement,
   entitlementKeySchema,
   isExpired,
   type LedgerEntry,
+  meetsRequirement,
   PLANS,
   SANDBOX_LIFETIME_MINUTES,
   SANDBOX_PURCHASE_MINUTES,
+  type Scope,
   sumBy,
 } from '@cuemark/domain';
 import { z } from 'zod';
@@ -21,9 +23,11 @@ import {
   isSuperseded,
 } from './grant';
 
-/** The minutes that a job took from each grant. */
-export const chargeSchema = z.array(z.object({ grantId: z.string(), minutes: z.int() }));
-type Charge = z.infer<typeof chargeSchema>;
+/** The minutes that a job took from each grant, and the organisation that holds the grant. */
+export const chargeSchema = z.array(
+  z.object({ grantId: z.string(), minutes: z.int(), orgId: z.string().nullable().default(null) }),
+);
+export type Charge = z.infer<typeof chargeSchema>;
 
 type EntryKind = Pick<LedgerEntry, 'kind'> & Partial<Pick<LedgerEntry, 'isRestoration'>>;
 const RESTORATION: EntryKind = { kind: 'renewal', isRestoration: true };
@@ -31,18 +35,25 @@ const RESTORATION: EntryKind = { kind: 'renewal', isRestoration: true };
 const sumMinutes = (grants: Grant[]) => sumBy(grants, (grant) => grant.remainingMinutes);
 const isSandboxGrant = (grant: Grant) => grant.sandboxMinutes !== null;
 
-/** One user's grants at the time `now`. Every change of the balance adds a ledger entry. */
+/**
+ * The grants of a user, or of the organisation in which `scope.userId` acts, at the time `now`. Every change of
+ * the balance adds a ledger entry.
+ */
 export class CreditAccount {
   readonly grants: Grant[];
   readonly newLedgerEntries: Omit<LedgerEntry, 'id'>[] = [];
 
   constructor(
-    readonly userId: string,
+    readonly scope: Scope,
     grants: readonly Grant[],
     private readonly now: number,
   ) {
     this.grants = grants.map((grant) => ({ ...grant }));
     this.settleGrants();
+  }
+
+  get holderId(): string {
+    return this.scope.orgId ?? this.scope.userId;
   }
 
   findGrant(grantId: string): Grant | undefined {
@@ -66,14 +77,18 @@ export class CreditAccount {
   /** Takes the minutes that expire first. */
   chargeMinutes(minutes: number, noteId: string): Charge {
     const grants = this.getActiveGrants().sort((first, second) => getExpiry(first) - getExpiry(second));
-    assertRequirement(this.getEntitlements(), { feature: 'ai', requiredMinutes: minutes }, this.now);
+    const entitlements = this.getEntitlements();
+    const requirement = { feature: 'ai', requiredMinutes: minutes } as const;
+    if (!meetsRequirement(entitlements, requirement, this.now))
+      throw createRequirementError(entitlements, requirement, this.now);
+    const { orgId } = this.scope;
     const charge: Charge = [];
     let unpaidMinutes = minutes;
     for (const grant of grants) {
       const deductedMinutes = Math.min(unpaidMinutes, grant.remainingMinutes);
       grant.remainingMinutes -= deductedMinutes;
       unpaidMinutes -= deductedMinutes;
-      if (deductedMinutes > 0) charge.push({ grantId: grant.id, minutes: deductedMinutes });
+      if (deductedMinutes > 0) charge.push({ grantId: grant.id, minutes: deductedMinutes, orgId });
     }
     this.addLedgerEntry({ kind: 'charge', minutes: -minutes, noteId });
     return charge;
@@ -93,6 +108,7 @@ export class CreditAccount {
 
   /** One entitlement for each key that was ever granted. */
   getEntitlements(): Entitlement[] {
+    const { userId, orgId } = this.scope;
     return entitlementKeySchema.options.flatMap((key) => {
       const grants = this.grants.filter(({ planId }) => PLANS[planId].entitlementKey === key);
       if (grants.length === 0) return [];
@@ -102,13 +118,15 @@ export class CreditAccount {
       const nextPlanId = periods.at(-1)?.nextPlanId;
       const tierGrants = periods.length > 0 ? periods : activeGrants;
       return {
-        id: key,
-        userId: this.userId,
+        id: orgId === null ? key : `${orgId}_${key}`,
+        userId,
+        orgId,
         key,
         active: activeGrants.length > packs.length || sumMinutes(packs) > 0,
         expiresAt: periods.length > 0 ? Math.max(...periods.map(getExpiry)) : null,
         creditsMinutes: sumMinutes(activeGrants),
         packMinutes: sumMinutes(packs),
+        packCount: packs.filter((pack) => pack.remainingMinutes > 0 && !isSandboxGrant(pack)).length,
         isSandbox: tierGrants.length > 0 && tierGrants.every(isSandboxGrant),
         nextKey: nextPlanId ? PLANS[nextPlanId].entitlementKey : null,
       };
@@ -192,6 +210,16 @@ export class CreditAccount {
   }
 
   private addLedgerEntry(entry: Pick<LedgerEntry, 'kind' | 'minutes'> & Partial<LedgerEntry>): void {
-    this.newLedgerEntries.push({ isRestoration: false, planId: null, noteId: null, at: this.now, ...entry });
+    const { userId, orgId } = this.scope;
+    const memberId = orgId !== null && entry.noteId ? userId : null;
+    this.newLedgerEntries.push({
+      orgId,
+      memberId,
+      isRestoration: false,
+      planId: null,
+      noteId: null,
+      at: this.now,
+      ...entry,
+    });
   }
 }

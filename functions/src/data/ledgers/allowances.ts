@@ -3,15 +3,18 @@ import {
   assertAllowanceRemains,
   DAY_MS,
   getAllowanceStatus,
+  getPrivateScope,
   hasErrorCode,
   type MonthlyAllowanceKind,
   type Scope,
+  selectAllowance,
 } from '@cuemark/domain';
 import type { Transaction } from 'firebase-admin/firestore';
 import type { ServerContext } from '../common/context';
 import { logFailure } from '../common/logFailure';
 import { consumeRateLimit } from '../common/rateLimit';
 import { readEntitlements } from './creditAccountStore';
+import { listPayerScopes } from './payments';
 import { readUsage } from './usageStore';
 
 /** A call can fail after its work is done, so unlimited refunds would be unlimited work. */
@@ -50,19 +53,24 @@ async function refundAllowance(context: ServerContext, payer: Scope, kind: Allow
 }
 
 /**
- * Takes one unit of `payer`'s monthly allowance for `runOperation`, and returns the unit when that rejects.
- * Throws `allowance_exceeded` or `entitlement_required`.
+ * Takes one unit of the monthly allowance that applies in `scope` for `runOperation`, and returns
+ * the unit when that rejects. Throws `allowance_exceeded` or `entitlement_required`.
  */
 export async function runWithAllowance<Result>(
   context: ServerContext,
-  payer: Scope,
+  scope: Scope,
   kind: MonthlyAllowanceKind,
   runOperation: () => Promise<Result>,
 ): Promise<Result> {
-  await context.firestore.runTransaction(async (transaction) => {
-    const allowances = await readAllowances(context, transaction, payer);
+  const [firstScope] = await listPayerScopes(context.firestore, scope);
+  const payer = await context.firestore.runTransaction(async (transaction) => {
+    const shared = firstScope?.orgId ? await readAllowances(context, transaction, firstScope) : null;
+    const own = await readAllowances(context, transaction, getPrivateScope(scope.userId));
+    const { orgId } = selectAllowance((shared ?? own).getStatus(kind), own.getStatus(kind));
+    const allowances = shared && orgId !== null ? shared : own;
     allowances.assertRemaining(kind);
     allowances.stageCounts({ [kind]: 1 });
+    return { userId: scope.userId, orgId };
   });
   try {
     return await runOperation();

@@ -1,8 +1,6 @@
 import {
-  assertRequirement,
   createId,
   type Entitlement,
-  type EntitlementRequirement,
   entitlementSchema,
   getAccountToken,
   getPrivateScope,
@@ -14,20 +12,17 @@ import { addSyncStamp, getScopeCollection, parseRecords } from '../common/record
 import { CreditAccount } from './CreditAccount';
 import { grantSchema } from './grant';
 
-const getUserCollection = (firestore: Firestore, userId: string, name: string) =>
-  getScopeCollection(firestore, getPrivateScope(userId), name);
-
 /** Server only. The entitlements and the ledger that devices read are derived from this document. */
-const getGrantsReference = (firestore: Firestore, userId: string) =>
-  getUserCollection(firestore, userId, 'billing').doc('grants');
+const getGrantsReference = (firestore: Firestore, scope: Scope) =>
+  getScopeCollection(firestore, scope, 'billing').doc('grants');
 
 export async function readCreditAccount(
   { firestore, now }: ServerContext,
   transaction: Transaction,
-  userId: string,
+  scope: Scope,
 ): Promise<CreditAccount> {
-  const snapshot = await transaction.get(getGrantsReference(firestore, userId));
-  return new CreditAccount(userId, grantSchema.array().parse(snapshot.get('grants') ?? []), now());
+  const snapshot = await transaction.get(getGrantsReference(firestore, scope));
+  return new CreditAccount(scope, grantSchema.array().parse(snapshot.get('grants') ?? []), now());
 }
 
 export function writeCreditAccount(
@@ -35,42 +30,41 @@ export function writeCreditAccount(
   transaction: Transaction,
   account: CreditAccount,
 ): void {
-  const { userId, grants, newLedgerEntries } = account;
-  transaction.set(getGrantsReference(firestore, userId), { grants, accountToken: getAccountToken(userId) });
+  const { scope, holderId, grants, newLedgerEntries } = account;
+  transaction.set(getGrantsReference(firestore, scope), {
+    grants,
+    scope,
+    accountToken: getAccountToken(holderId),
+  });
   for (const entitlement of account.getEntitlements()) {
     transaction.set(
-      getUserCollection(firestore, userId, 'entitlements').doc(entitlement.id),
+      getScopeCollection(firestore, scope, 'entitlements').doc(entitlement.id),
       addSyncStamp(entitlement),
     );
   }
   for (const entry of newLedgerEntries) {
     const id = createId();
     transaction.create(
-      getUserCollection(firestore, userId, 'creditLedger').doc(id),
+      getScopeCollection(firestore, scope, 'creditLedger').doc(id),
       addSyncStamp({ id, ...entry }),
     );
   }
 }
 
-/** Null unless `writeCreditAccount` has run for the token's user, and again once that user is deleted. */
-export async function findUserIdByAccountToken(
+/** Null unless `writeCreditAccount` has run for the token's holder, and again once that holder is deleted. */
+export async function findScopeByAccountToken(
   firestore: Firestore,
-  accountToken: string,
-): Promise<string | null> {
+  accountToken: string | null,
+): Promise<Scope | null> {
+  if (accountToken === null) return null;
   const query = firestore.collectionGroup('billing').where('accountToken', '==', accountToken);
-  const { docs } = await query.limit(1).select().get();
-  return docs[0]?.ref.parent.parent?.id ?? null;
+  const [document] = (await query.limit(1).select('scope').get()).docs;
+  const holderId = document?.ref.parent.parent?.id;
+  if (!holderId) return null;
+  // Release 1.0 stored no scope, and only users' accounts.
+  return (document.get('scope') as Scope | undefined) ?? getPrivateScope(holderId);
 }
 
 export async function readEntitlements(firestore: Firestore, payer: Scope): Promise<Entitlement[]> {
   return parseRecords(entitlementSchema, await getScopeCollection(firestore, payer, 'entitlements').get());
-}
-
-/** Throws `entitlement_required` or `insufficient_minutes`. */
-export async function assertEntitled(
-  { firestore, now }: ServerContext,
-  userId: string,
-  requirement: EntitlementRequirement,
-): Promise<void> {
-  assertRequirement(await readEntitlements(firestore, getPrivateScope(userId)), requirement, now());
 }

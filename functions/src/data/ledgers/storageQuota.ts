@@ -24,17 +24,14 @@ type Reservation = z.infer<typeof reservationSchema>;
 const getReservationReference = (firestore: Firestore, remoteUrl: string) =>
   firestore.doc(`storageReservations/${mediaUrlSchema.parse(remoteUrl).mediaKey}`);
 
-/** The free quota, plus the quota of each member who has a plan or a pack. */
+/** The free quota, plus that of the organisation's packs and of each member who has a plan or a pack. */
 async function computeOrganizationLimit({ firestore, now }: ServerContext, scope: Scope) {
   const memberships = await getScopeCollection(firestore, scope, 'memberships').select('isTombstone').get();
-  const memberLimits = await Promise.all(
-    memberships.docs
-      .filter(isLiveRecord)
-      .map(async ({ id }) =>
-        getLimit(await readEntitlements(firestore, getPrivateScope(id)), 'storageBytes', now()),
-      ),
+  const payers = [scope, ...memberships.docs.filter(isLiveRecord).map(({ id }) => getPrivateScope(id))];
+  const limits = await Promise.all(
+    payers.map(async (payer) => getLimit(await readEntitlements(firestore, payer), 'storageBytes', now())),
   );
-  const paidLimits = memberLimits.filter((limit) => limit > FREE_LIMITS.storageBytes);
+  const paidLimits = limits.filter((limit) => limit > FREE_LIMITS.storageBytes);
   return { sizeBytes: FREE_LIMITS.storageBytes + sumValues(paidLimits), computedAt: now() };
 }
 

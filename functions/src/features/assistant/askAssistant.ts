@@ -4,10 +4,11 @@ import {
   type AssistantRequest,
   createCommonError,
   getAnswerId,
+  getPayingOrgId,
   MINUTE_MS,
 } from '@cuemark/domain';
 import { tzOffset } from '@date-fns/tz';
-import { assertEntitled } from '../../data/ledgers/creditAccountStore';
+import { assertEntitled } from '../../data/ledgers/payments';
 import type { ServerContext } from '../../data/common/context';
 import { consumeRateLimit } from '../../data/common/rateLimit';
 import { answerQuestion } from '../../engines/answering/answerQuestion';
@@ -32,7 +33,7 @@ export async function askAssistant(context: AssistantContext, userId: string, re
   const askedAt = context.now();
   if (Number.isNaN(tzOffset(timeZone, new Date(askedAt))))
     throw createCommonError('invalid_input', `timeZone ${timeZone} is unknown`);
-  await assertEntitled(context, userId, { feature: 'ai' });
+  await assertEntitled(context, { userId, orgId: getPayingOrgId(request) }, { feature: 'ai' });
   await consumeRateLimit(context, QUESTION_RATE_LIMIT, userId);
 
   const [knowledge, history] = await Promise.all([

@@ -2,7 +2,7 @@ import {
   askAssistantContract,
   ASSISTANT_TIMEOUT_MS,
   clearAssistantHistoryContract,
-  getPrivateScope,
+  getPayingOrgId,
   getRecordPath,
   SECOND_MS,
 } from '@cuemark/domain';
@@ -38,7 +38,7 @@ export function createAssistantFunctions(context: ServerContext) {
           languageModel: createLanguageModel(configuration),
           onText: (text: string) => sendChunk({ text }),
         };
-        return runWithAllowance(context, getPrivateScope(userId), 'question', () =>
+        return runWithAllowance(context, { userId, orgId: getPayingOrgId(request) }, 'question', () =>
           askAssistant({ ...context, cache, writer }, userId, request),
         );
       },

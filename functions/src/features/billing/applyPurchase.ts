@@ -1,13 +1,23 @@
-import { createBillingError, type Entitlement, getAccountToken, ownsPlan, PLANS } from '@cuemark/domain';
+import {
+  createBillingError,
+  type Entitlement,
+  getAccountToken,
+  getPrivateScope,
+  ownsPlan,
+  PLANS,
+  type Scope,
+} from '@cuemark/domain';
 import type { Transaction } from 'firebase-admin/firestore';
 import type { ServerContext } from '../../data/common/context';
 import { logFailure } from '../../data/common/logFailure';
 import type { CreditAccount } from '../../data/ledgers/CreditAccount';
 import {
-  findUserIdByAccountToken,
+  findScopeByAccountToken,
   readCreditAccount,
+  readEntitlements,
   writeCreditAccount,
 } from '../../data/ledgers/creditAccountStore';
+import { requireMembership } from '../../data/organizations/membership';
 import { type Binding, readPurchaseRecords, stagePurchase } from './purchaseRecords';
 import type { VerifiedPurchase } from './purchaseVerifier';
 
@@ -18,10 +28,20 @@ const matchesBinding = (accountToken: string | null, binding: Binding) =>
 /** A bound account has at least one grant until it is deleted. */
 const isDeleted = (boundAccount: CreditAccount) => boundAccount.grants.length === 0;
 
-/** Writing the account registers its token for `findUserIdByAccountToken`. */
-export function preparePurchase(context: ServerContext, userId: string) {
+const readBoundAccount = (context: ServerContext, transaction: Transaction, { userId, orgId }: Binding) =>
+  readCreditAccount(context, transaction, { userId, orgId });
+
+/** The account that the purchase's token names. An organisation can hold only minute packs. */
+async function findTokenScope({ firestore }: ServerContext, { accountToken, planId }: VerifiedPurchase) {
+  const scope = await findScopeByAccountToken(firestore, accountToken);
+  return scope?.orgId && PLANS[planId].kind !== 'consumable' ? null : scope;
+}
+
+/** Writing the account registers its token for `findScopeByAccountToken`. */
+export function preparePurchase(context: ServerContext, { userId, orgId }: Scope) {
   return context.firestore.runTransaction(async (transaction) => {
-    const account = await readCreditAccount(context, transaction, userId);
+    if (orgId !== null) await requireMembership(context.firestore, { userId, orgId }, 'admin', transaction);
+    const account = await readCreditAccount(context, transaction, { userId, orgId });
     writeCreditAccount(context, transaction, account);
     const plans = Object.values(PLANS).filter((plan) =>
       ownsPlan(account.getEntitlements(), plan, context.now()),
@@ -41,21 +61,25 @@ async function isPurchaser(
   if (accountToken === getAccountToken(userId)) return true;
   if (!binding) return accountToken === null;
   if (!matchesBinding(accountToken, binding)) return false;
-  return (
-    binding.userId === userId || isDeleted(await readCreditAccount(context, transaction, binding.userId))
-  );
+  return binding.userId === userId || isDeleted(await readBoundAccount(context, transaction, binding));
 }
 
-/** Grants `purchase` to `userId` once and returns the user's entitlements. */
+/**
+ * Grants `purchase` once, to `userId` or to the organisation that it was bought for, and returns the user's
+ * entitlements. A paid pack reaches its organisation even when the buyer is no longer an admin.
+ */
 export async function redeemPurchase(
   context: ServerContext,
   userId: string,
   purchase: VerifiedPurchase,
 ): Promise<Entitlement[]> {
+  const tokenScope =
+    purchase.accountToken === getAccountToken(userId) ? null : await findTokenScope(context, purchase);
+  const orgId = tokenScope?.orgId ?? null;
   const entitlements = await context.firestore.runTransaction(async (transaction) => {
-    const account = await readCreditAccount(context, transaction, userId);
+    const account = await readCreditAccount(context, transaction, { userId, orgId });
     const records = await readPurchaseRecords(context, transaction, purchase);
-    if (!(await isPurchaser(context, transaction, purchase, userId, records.binding))) {
+    if (orgId === null && !(await isPurchaser(context, transaction, purchase, userId, records.binding))) {
       throw createBillingError(
         'purchase_other_account',
         `The purchase of planId ${purchase.planId} is not bound to userId ${userId}`,
@@ -68,7 +92,7 @@ export async function redeemPurchase(
   await acknowledgeGrant(purchase).catch((error: unknown) =>
     logFailure('acknowledgePurchase', error, { userId }),
   );
-  return entitlements;
+  return orgId === null ? entitlements : readEntitlements(context.firestore, getPrivateScope(userId));
 }
 
 async function acknowledgeGrant({ isRevoked, acknowledgePurchase }: VerifiedPurchase): Promise<void> {
@@ -79,15 +103,15 @@ async function acknowledgeGrant({ isRevoked, acknowledgePurchase }: VerifiedPurc
 async function findPurchaserAccount(
   context: ServerContext,
   transaction: Transaction,
-  { accountToken }: VerifiedPurchase,
+  purchase: VerifiedPurchase,
   binding: Binding | null,
 ): Promise<CreditAccount | null> {
-  if (binding && matchesBinding(accountToken, binding)) {
-    const account = await readCreditAccount(context, transaction, binding.userId);
+  if (binding && matchesBinding(purchase.accountToken, binding)) {
+    const account = await readBoundAccount(context, transaction, binding);
     return isDeleted(account) ? null : account;
   }
-  const userId = accountToken && (await findUserIdByAccountToken(context.firestore, accountToken));
-  return userId ? readCreditAccount(context, transaction, userId) : null;
+  const scope = await findTokenScope(context, purchase);
+  return scope && readCreditAccount(context, transaction, scope);
 }
 
 /** Applies a store's notification. A purchase that reaches no account stays unacknowledged, so Google refunds it. */

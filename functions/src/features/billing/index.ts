@@ -14,8 +14,8 @@ const PLAY_NOTIFICATION_TOPIC = 'play-billing';
 
 export function createBillingFunctions(context: ServerContext, verifier: PurchaseVerifier) {
   return {
-    preparePurchase: createCallable(preparePurchaseContract, (_input, { userId }) =>
-      preparePurchase(context, userId),
+    preparePurchase: createCallable(preparePurchaseContract, (input, { userId }) =>
+      preparePurchase(context, { userId, orgId: input?.orgId ?? null }),
     ),
 
     redeemPurchase: createCallable(redeemPurchaseContract, async (receipt, { userId }) => ({

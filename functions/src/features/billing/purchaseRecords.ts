@@ -12,6 +12,7 @@ import type { VerifiedPurchase } from './purchaseVerifier';
 /** The account that holds a purchase, and the transactions of it that have been granted to any account. */
 const bindingSchema = z.object({
   userId: z.string(),
+  orgId: z.string().nullable().default(null),
   accountToken: z.string().nullable(),
   grantIds: z.array(z.string()),
 });
@@ -104,11 +105,11 @@ export function stagePurchase(
   const { binding, refund } = records;
   if (refund) transaction.set(getRefundReference(firestore, purchase), refund);
   if (!account) return;
-  const isTester = (process.env.STORE_SANDBOX_USER_IDS ?? '').split(/[\s,]+/).includes(account.userId);
+  const isTester = (process.env.STORE_SANDBOX_USER_IDS ?? '').split(/[\s,]+/).includes(account.holderId);
   applyToAccount(account, { ...purchase, isSandbox: purchase.isSandbox && !isTester }, records);
   writeCreditAccount(context, transaction, account);
   transaction.set(getBindingReference(firestore, purchase.store, purchase.originalTransactionId), {
-    userId: account.userId,
+    ...account.scope,
     accountToken: purchase.accountToken ?? binding?.accountToken ?? null,
     grantIds: [...new Set(binding?.grantIds).add(getGrantId(purchase))],
   } satisfies Binding);

@@ -3,13 +3,12 @@ import {
   attachmentSchema,
   type AttachmentText,
   createMediaError,
-  getPrivateScope,
   HOUR_MS,
   SECOND_MS,
   type TextStatus,
 } from '@cuemark/domain';
 import { runWithAllowance } from '../../data/ledgers/allowances';
-import { assertEntitled } from '../../data/ledgers/creditAccountStore';
+import { assertEntitled } from '../../data/ledgers/payments';
 import type { ServerContext } from '../../data/common/context';
 import { findRecord } from '../../data/common/findRecord';
 import { consumeRateLimit } from '../../data/common/rateLimit';
@@ -66,16 +65,16 @@ export async function extractAttachmentText(
   attachmentId: string,
 ): Promise<TextStatus> {
   const { firestore } = context;
-  await assertEntitled(context, userId, { feature: 'ai' });
   const { record, snapshot, scope } = await findRecord(firestore, userId, {
     collection: 'attachments',
     recordId: attachmentId,
     schema: attachmentSchema,
   });
+  await assertEntitled(context, scope, { feature: 'ai' });
   if (record.textStatus !== 'none') return record.textStatus;
   await consumeRateLimit(context, RATE_LIMIT, userId);
 
-  const { textStatus, pages } = await runWithAllowance(context, getPrivateScope(userId), 'extraction', () =>
+  const { textStatus, pages } = await runWithAllowance(context, scope, 'extraction', () =>
     readText(context, record),
   );
   return firestore.runTransaction(async (transaction) => {

@@ -4,7 +4,14 @@ import { rotateInviteCode } from './invitations';
 import { refreshDisplayName, updateMember } from './members';
 import { deleteOrganization, leaveOrganization, removeMember } from './removeMember';
 import { type OrganizationSession, runAsMember } from './session';
-import { removeFieldDef, saveFieldDefs, updatePoolRules, updateSettings, updateVocabulary } from './settings';
+import {
+  removeFieldDef,
+  saveFieldDefs,
+  setMinuteCap,
+  updatePoolRules,
+  updateSettings,
+  updateVocabulary,
+} from './settings';
 import { addUnit, deleteUnit, renameUnit } from './units';
 
 export function changeOrganization(
@@ -39,6 +46,8 @@ export function changeOrganization(
       return deleteUnit(context, scope, change);
     case 'update_member':
       return updateMember(context, scope, change.memberId, { role: change.role, unitId: change.unitId });
+    case 'set_minute_cap':
+      return runAs('admin', (session) => setMinuteCap(session, change));
     case 'remove_member':
       return removeMember(context, scope, change);
     case 'refresh_display_name':

@@ -6,12 +6,13 @@ import {
   getRootUnitId,
   type Membership,
   type Organization,
+  type OrganizationChangeOf,
   type PoolRules,
   type VocabularyChange,
 } from '@cuemark/domain';
 import { addSyncStamp, createTombstone } from '../../data/common/records';
 import { assertPermitted } from '../../data/organizations/membership';
-import { type OrganizationSession, readUnits } from './session';
+import { type OrganizationSession, readMember, readUnits } from './session';
 import { readSubmissions, type SubmittedRecord } from './submissions';
 
 export function stageOrganizationUpdate(
@@ -57,6 +58,17 @@ export function updateVocabulary(session: OrganizationSession, change: Vocabular
   stageOrganizationUpdate(session, {
     vocabulary: applyVocabularyChange(session.organization.vocabulary, change),
   });
+}
+
+export async function setMinuteCap(
+  session: OrganizationSession,
+  { memberId, capMinutes }: OrganizationChangeOf<'set_minute_cap'>,
+): Promise<void> {
+  await readMember(session, memberId);
+  const caps = new Map(Object.entries(session.organization.minuteCapByUserId ?? {}));
+  if (capMinutes === null) caps.delete(memberId);
+  else caps.set(memberId, capMinutes);
+  stageOrganizationUpdate(session, { minuteCapByUserId: Object.fromEntries(caps) });
 }
 
 export async function saveFieldDefs(

@@ -1,7 +1,7 @@
 import { type AppError, getNextStatus, getPrivateScope, sumBy } from '@cuemark/domain';
 import type { Transaction } from 'firebase-admin/firestore';
 import { readAllowances } from '../../data/ledgers/allowances';
-import { readCreditAccount, writeCreditAccount } from '../../data/ledgers/creditAccountStore';
+import { refundCharge } from '../../data/ledgers/payments';
 import type { ServerContext } from '../../data/common/context';
 import { logFailure } from '../../data/common/logFailure';
 import { addSyncStamp, createTombstone } from '../../data/common/records';
@@ -14,11 +14,7 @@ async function refundAttempt(
   { scope, charge, noteId }: Attempt,
 ) {
   const allowances = await readAllowances(context, transaction, getPrivateScope(scope.userId));
-  if (charge) {
-    const account = await readCreditAccount(context, transaction, scope.userId);
-    account.refundCharge(charge, noteId);
-    writeCreditAccount(context, transaction, account);
-  }
+  if (charge) await refundCharge(context, transaction, scope.userId, charge, noteId);
   allowances.stageCounts({ failedJob: 1, refundedMinute: sumBy(charge ?? [], ({ minutes }) => minutes) });
 }
 

@@ -15,6 +15,7 @@ import {
   profileSchema,
   type ResolvedNote,
   resolveNote,
+  type Scope,
   skillSchema,
 } from '@cuemark/domain';
 import type { Transaction } from 'firebase-admin/firestore';
@@ -24,7 +25,7 @@ import {
   createAnalyzer,
   type ExtendedAnalyzer,
 } from '../../engines/analysis';
-import { assertEntitled } from '../../data/ledgers/creditAccountStore';
+import { assertEntitled } from '../../data/ledgers/payments';
 import { findRecord } from '../../data/common/findRecord';
 import { consumeRateLimit } from '../../data/common/rateLimit';
 import { parseRecord } from '../../data/common/records';
@@ -123,10 +124,19 @@ async function runAnalyzer(
   }
 }
 
+/** The workspace whose allowance `request` uses. Only a user can hold the comic pack. */
+export async function findGenerationScope(
+  { firestore }: AnalysisContext,
+  userId: string,
+  { kind, noteId }: GenerationRequest,
+): Promise<Scope> {
+  return kind === 'comic' ? getPrivateScope(userId) : (await findOwnedNote(firestore, userId, noteId)).scope;
+}
+
 export async function generateOutputs(context: AnalysisContext, userId: string, request: GenerationRequest) {
   const { firestore } = context;
-  const { note, noteReference } = await findOwnedNote(firestore, userId, request.noteId);
-  await assertEntitled(context, userId, { feature: request.kind === 'comic' ? 'comic' : 'ai' });
+  const { note, noteReference, scope } = await findOwnedNote(firestore, userId, request.noteId);
+  await assertEntitled(context, scope, { feature: request.kind === 'comic' ? 'comic' : 'ai' });
   await consumeRateLimit(context, GENERATION_RATE_LIMIT, userId);
   const [records, background] = await Promise.all([
     readNoteRecords(firestore, note),

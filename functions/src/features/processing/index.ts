@@ -2,7 +2,6 @@ import {
   checkComicContract,
   generateOutputsContract,
   GENERATION_TIMEOUT_MS,
-  getPrivateScope,
   restoreNoteResultsContract,
   SECOND_MS,
   startProcessingContract,
@@ -18,7 +17,7 @@ import { enqueueTaskOnce, TASK_TIMEOUT_SECONDS } from '../../data/common/taskQue
 import { runWithAllowance } from '../../data/ledgers/allowances';
 import { readLanguageModelConfiguration } from '../../engines/languageModel/configuration';
 import type { TranscriptionEngine } from '../../engines/transcription';
-import { checkComic, generateOutputs } from './generateOutputs';
+import { checkComic, findGenerationScope, generateOutputs } from './generateOutputs';
 import { type ProcessingContext, processingTaskSchema } from './processingContext';
 import { recoverAttempts } from './recoverAttempts';
 import { restoreNoteResults } from './restoreNoteResults';
@@ -87,8 +86,8 @@ export function createProcessingFunctions(
 
     generateOutputs: createCallable(
       generateOutputsContract,
-      (request, { userId }) =>
-        runWithAllowance(context, getPrivateScope(userId), 'generation', () =>
+      async (request, { userId }) =>
+        runWithAllowance(context, await findGenerationScope(context, userId, request), 'generation', () =>
           generateOutputs(context, userId, request),
         ),
       {

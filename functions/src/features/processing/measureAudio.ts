@@ -5,7 +5,7 @@ import {
   type Job,
   MAX_PROCESSABLE_DURATION_MS,
 } from '@cuemark/domain';
-import { readCreditAccount, writeCreditAccount } from '../../data/ledgers/creditAccountStore';
+import { chargeMinutes } from '../../data/ledgers/payments';
 import { planSpans } from '../../engines/transcription/spans/planSpans';
 import { commitStage, createAudioSource, recordProgress, type RunnableAttempt } from './attempts';
 import type { ProcessingContext } from './processingContext';
@@ -24,11 +24,9 @@ export async function measureAndCharge(
   return commitStage(context, state, async (transaction, current) => {
     const { attempt, job, references } = current;
     if (attempt.charge) return job;
-    const account = await readCreditAccount(context, transaction, attempt.scope.userId);
-    transaction.update(references.attempt, {
-      charge: account.chargeMinutes(getRequiredMinutes(durationMs), attempt.noteId),
-    });
-    writeCreditAccount(context, transaction, account);
+    const minutes = getRequiredMinutes(durationMs);
+    const charge = await chargeMinutes(context, transaction, attempt.scope, minutes, attempt.noteId);
+    transaction.update(references.attempt, { charge });
     return recordProgress(context, transaction, current, {
       stage: 'transcribing',
       durationMs,

@@ -20,7 +20,7 @@ import {
 import type { Transaction } from 'firebase-admin/firestore';
 import type { z } from 'zod';
 import { readAllowances } from '../../data/ledgers/allowances';
-import { assertEntitled } from '../../data/ledgers/creditAccountStore';
+import { assertEntitled } from '../../data/ledgers/payments';
 import { addSyncStamp, getScopeCollection, parseRecord } from '../../data/common/records';
 import {
   type Attempt,
@@ -124,7 +124,7 @@ export async function startProcessing(
   if (!note.audio) throw createCommonError('invalid_input', `noteId ${noteId} has no audio`);
   const durationMs = job?.durationMs ?? note.durationMs;
   assertProcessableDuration(durationMs);
-  await assertEntitled(context, userId, {
+  await assertEntitled(context, scope, {
     feature: 'ai',
     requiredMinutes: Math.max(1, getRequiredMinutes(durationMs)),
   });
