@@ -1,12 +1,13 @@
 import { type InferenceSession, Tensor } from 'onnxruntime-node';
 import { PACKAGED_MODELS, readPackagedModel } from '../../common/packagedModels';
 import { decodeGraph } from '../onnx/modelFormat';
+import { optimizeWeightTypes } from '../onnx/optimizeWeightTypes';
 import { createSession, getFloatOutput } from '../onnx/session';
 import type { DecodeStep } from './beamSearch';
 import { buildProjectionGraph, buildStepGraph, CANDIDATE_COUNT } from './decoderGraphs';
-import { HEAD_COUNT, HEAD_SIZE, LAYER_INDEXES } from './layerBuilder';
+import { buildEncoderGraph } from './encoderGraph';
+import { HEAD_COUNT, HEAD_SIZE, LAYER_INDEXES, ROTARY_SIZE } from './layerBuilder';
 
-const ROTARY_SIZE = 32;
 const ROTARY_BASE = 10_000;
 const CACHE_NAMES = LAYER_INDEXES.flatMap((layer) => [`keys${layer}`, `values${layer}`]);
 
@@ -50,20 +51,22 @@ function createDecodeStep(
   };
 }
 
+async function readPublishedGraph(name: 'moonshineEncoder' | 'moonshineDecoder') {
+  return optimizeWeightTypes(decodeGraph((await readPackagedModel(PACKAGED_MODELS[name])).bytes));
+}
+
 /** Returns a function that encodes one utterance and gives the decoder's step function for it. */
 export async function loadMoonshineModel(): Promise<(samples: Float32Array) => Promise<DecodeStep>> {
-  const encoderSession = await createSession(
-    (await readPackagedModel(PACKAGED_MODELS.moonshineEncoder)).bytes,
-  );
-  const publishedDecoder = decodeGraph((await readPackagedModel(PACKAGED_MODELS.moonshineDecoder)).bytes);
+  const encoderSession = await createSession(buildEncoderGraph(await readPublishedGraph('moonshineEncoder')));
+  const publishedDecoder = await readPublishedGraph('moonshineDecoder');
   const projectionSession = await createSession(buildProjectionGraph(publishedDecoder));
   const stepSession = await createSession(buildStepGraph(publishedDecoder));
 
   return async (samples) => {
-    const encoded = await encoderSession.run({ input_values: new Tensor(samples, [1, samples.length]) });
+    const encoded = await encoderSession.run({ samples: new Tensor(samples, [1, 1, samples.length]) });
     return createDecodeStep(
       stepSession,
-      await projectionSession.run({ encoding: encoded.last_hidden_state! }),
+      await projectionSession.run(encoded),
     );
   };
 }

@@ -31,7 +31,7 @@ const modelType = parse(`
   message TensorType { optional int32 dataType = 1; }
 `).root.lookupType('Model');
 
-export const DATA_TYPES = { float32: 1, int32: 6, int64: 7 };
+export const DATA_TYPES = { float32: 1, uint8: 2, int8: 3, int32: 6, int64: 7 };
 export const ATTRIBUTE_TYPES = { integer: 2, integers: 7 };
 export const RUNTIME_DOMAIN = 'com.microsoft';
 
@@ -40,7 +40,9 @@ export interface OnnxTensor {
   dataType: number;
   dimensions: number[];
   floatData?: number[];
+  int32Data?: number[];
   int64Data?: number[];
+  rawData?: Uint8Array;
 }
 
 export interface OnnxNode {
