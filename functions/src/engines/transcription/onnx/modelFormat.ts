@@ -18,8 +18,8 @@ const modelType = parse(`
     optional string operator = 4; repeated Attribute attributes = 5; optional string domain = 7;
   }
   message Attribute {
-    optional string name = 1; optional int64 integer = 3; optional Graph graph = 6;
-    repeated int64 integers = 8; optional int32 type = 20;
+    optional string name = 1; optional int64 integer = 3; optional Tensor tensor = 5;
+    optional Graph graph = 6; repeated int64 integers = 8; optional int32 type = 20;
   }
   message Tensor {
     repeated int64 dimensions = 1; optional int32 dataType = 2; repeated float floatData = 4 [packed = true];
@@ -56,6 +56,7 @@ export interface OnnxNode {
     type: number;
     integer?: number;
     integers?: number[];
+    tensor?: OnnxTensor | null;
     graph?: OnnxGraph | null;
   }[];
 }
