@@ -83,3 +83,11 @@ export function transcodeFixture(
     runFfmpeg(['-i', fixturePath, ...outputOptions, outputPath]),
   );
 }
+
+/** Returns the path of a cached file with one track for each output of `filterGraph`, whose inputs are the fixtures. */
+export function combineFixtures(fixturePaths: string[], filterGraph: string, extension = 'wav'): string {
+  const inputs = fixturePaths.flatMap((fixturePath) => ['-i', fixturePath]);
+  return getCachedFile([fixturePaths, filterGraph], extension, (outputPath) =>
+    runFfmpeg([...inputs, '-filter_complex', filterGraph, outputPath]),
+  );
+}

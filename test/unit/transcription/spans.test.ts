@@ -101,6 +101,23 @@ describe('selectSpeech', () => {
     expect(() => selectSpeech([guess], 'moonshine')).toThrow('No speech found');
   });
 
+  const createPhrases = (confidences) =>
+    confidences.map((confidence, index) => createPhrase(sentence, index * 4000, confidence));
+
+  it('replaces a range in another language with one doubtful segment, even if it is most of the recording', () => {
+    const phrases = selectSpeech(createPhrases([-0.1, -0.9, -0.6, -1.4, -0.8, -0.9, -0.2]), 'moonshine');
+    expect(buildSegments(phrases, [0, 0, 0], 30_000, -0.4)).toMatchObject([
+      { text: sentence },
+      { text: '[Another language]', startMs: 3950, endMs: 23_950, isDoubtful: true },
+      { text: sentence },
+    ]);
+  });
+
+  it('keeps uncertain words where noise lowers every confidence', () => {
+    const phrases = createPhrases([-0.4, -0.8, -0.85, -0.5, -0.4]);
+    expect(selectSpeech(phrases, 'moonshine')).toEqual(phrases);
+  });
+
   it('accepts a model that reports no confidence', () => {
     expect(selectSpeech([createPhrase(sentence, 0, null)], 'senseVoice')).toHaveLength(1);
   });

@@ -1,8 +1,10 @@
 import type { Term, TranscriptSegment } from '@cuemark/domain';
 import pLimit from 'p-limit';
-import { decodeSamples, measureAudioDurationMs } from './audio/decodeAudio';
+import { decodeChannels, measureAudioDurationMs } from './audio/decodeAudio';
 import type { AudioSource } from './audio/ffmpeg';
+import { levelSpeech } from './audio/levelSpeech';
 import { SAMPLES_PER_MS, sliceSamples } from './audio/samples';
+import { separateChannels } from './audio/separateChannels';
 import { createLiveAudioDecoder, type LiveAudio } from './live/decodeLiveAudio';
 import { findSpanEndFrame } from './live/liveSpans';
 import type { TranscriptionOptions } from './options';
@@ -11,7 +13,9 @@ import { buildSegments } from './spans/buildSegments';
 import { CONFIDENCE_LIMITS, selectSpeech } from './spans/selectSpeech';
 import { joinSpans } from './spans/joinSpans';
 import { planSpans, SPAN_OVERLAP_MS } from './spans/planSpans';
+import { removeDuplicatePhrases } from './spans/removeDuplicatePhrases';
 import type { Span, SpanCheckpoint } from './spans/spanCheckpoint';
+import { labelChannels } from './speakers/labelChannels';
 import type { Utterance } from './speech.worker';
 import { createSpeechModels, type SpeechModel } from './speechModels';
 import { planUtterances, VOICE_FRAME_MS } from './voice/planUtterances';
@@ -73,6 +77,19 @@ export function createTranscriptionEngine(options: TranscriptionOptions) {
       : runTask('transcribeUtterance', utterance);
   }
 
+  async function transcribeChannel(model: SpeechModel, { samples, startMs, ...request }: Utterance) {
+    const phrases = await Promise.all(
+      (await findUtterances(samples, model)).map((range) =>
+        transcribeUtterance(model, {
+          ...request,
+          samples: sliceSamples(samples, range),
+          startMs: startMs + range.startMs,
+        }),
+      ),
+    );
+    return phrases.flat();
+  }
+
   /** Deterministic: a repeated call gives an identical checkpoint. */
   async function transcribeSpan(
     source: AudioSource,
@@ -85,16 +102,12 @@ export function createTranscriptionEngine(options: TranscriptionOptions) {
         startMs: Math.max(0, span.startMs - SPAN_OVERLAP_MS),
         endMs: span.endMs + SPAN_OVERLAP_MS,
       };
-      const samples = await decodeSamples(options.ffmpegPath, source, range);
+      const channels = separateChannels(await decodeChannels(options.ffmpegPath, source, range));
       const phrases = await Promise.all(
-        (await findUtterances(samples, model)).map((utterance) =>
-          transcribeUtterance(model, {
-            samples: sliceSamples(samples, utterance),
-            startMs: range.startMs + utterance.startMs,
-            language,
-            vocabulary,
-          }),
-        ),
+        channels.map(async ({ channel, samples }) => {
+          const recording = { samples: levelSpeech(samples), startMs: range.startMs, language, vocabulary };
+          return (await transcribeChannel(model, recording)).map((phrase) => ({ ...phrase, channel }));
+        }),
       );
       return {
         span,
@@ -112,7 +125,7 @@ export function createTranscriptionEngine(options: TranscriptionOptions) {
     { language = null }: RecognitionOptions = {},
   ): Promise<SpanCheckpoint> {
     const model = await selectModel(language);
-    const samples = await decodeLiveAudio(audio, span);
+    const samples = levelSpeech(await decodeLiveAudio(audio, span));
     const probabilities = await runTask('detectVoice', samples);
     const endFrame = audio.isFinal ? probabilities.length : findSpanEndFrame(probabilities);
     const phrases = await Promise.all(
@@ -147,8 +160,10 @@ export function createTranscriptionEngine(options: TranscriptionOptions) {
         'The checkpoints differ in speechModelKind or speakerFeatureKind: a model changed during the job',
       );
     }
-    const phrases = selectSpeech(joinSpans(checkpoints), speechModelKind);
-    const speakerIndexes = await runTask('labelSpeakers', { phrases, featureKind, speakerCount });
+    const phrases = selectSpeech(removeDuplicatePhrases(joinSpans(checkpoints)), speechModelKind);
+    const speakerIndexes = await labelChannels({ phrases, featureKind, speakerCount }, (request) =>
+      runTask('labelSpeakers', request),
+    );
     const durationMs = Math.max(...checkpoints.map(({ span }) => span.endMs));
     return buildSegments(phrases, speakerIndexes, durationMs, CONFIDENCE_LIMITS[speechModelKind].segment);
   }

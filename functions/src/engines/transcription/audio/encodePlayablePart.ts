@@ -1,5 +1,5 @@
 import { PLAYABLE_PART_DURATION_MS } from '@cuemark/domain';
-import { type AudioSource, runFfmpeg } from './ffmpeg';
+import { type AudioSource, mixAudioTracks } from './ffmpeg';
 
 /** 1,024 samples at 32 kHz, which divides a part's duration. */
 const FRAME_DURATION_MS = 32;
@@ -11,10 +11,12 @@ export async function encodePlayablePart(
   partIndex: number,
 ): Promise<Buffer> {
   const chunks: Buffer[] = [];
-  await runFfmpeg(ffmpegPath, source, {
+  await mixAudioTracks(ffmpegPath, source, {
     inputOptions: ['-ss', `${partIndex * PLAYABLE_PART_DURATION_MS + FRAME_DURATION_MS}ms`],
+    // Stereo stays stereo, because a downmix cancels channels of opposite polarity.
+    trackFilter: 'aresample=32000:first_pts=0,aformat=channel_layouts=mono|stereo',
     outputOptions: [
-      ['-t', `${PLAYABLE_PART_DURATION_MS - FRAME_DURATION_MS}ms`, '-af', 'aresample=32000:first_pts=0'],
+      ['-t', `${PLAYABLE_PART_DURATION_MS - FRAME_DURATION_MS}ms`],
       ['-c:a', 'aac', '-aac_coder', 'fast', '-b:a', '48k', '-f', 'adts'],
     ].flat(),
     onData: (chunk) => chunks.push(chunk),

@@ -15,6 +15,9 @@ const MAX_LOG_LENGTH = 4000;
 const SIGNATURE_LENGTH = 12;
 // HEIF and AVIF pictures use the MP4 container, so ffmpeg reports them as damaged MP4 files.
 const PICTURE_SIGNATURE_PATTERN = /^.{4}ftyp(?:hei[cxms]|hev[cx]|m[is]f1|avi[fs])/s;
+// WAV, AIFF, FLAC, CAF, AMR, MP3 and ADTS.
+const SINGLE_TRACK_SIGNATURE_PATTERN = /^(?:RIFF|FORM|fLaC|caff|#!AMR|ID3|\xff)/;
+const MAX_TRACK_COUNT = 16;
 const TRANSPORT_FAILURE_PATTERN =
   /^\[(https?|tcp|tls) @|Server returned|Connection (refused|reset|timed out)|Permission denied/m;
 
@@ -55,26 +58,32 @@ async function classifyFailure(source: AudioSource, log: string): Promise<Error>
     : new TranscriptionError('not_audio', 'The file is not in a supported audio format');
 }
 
-interface DecodeRequest {
+interface FfmpegRequest {
+  /** The number of times that `source` is opened, each with `inputOptions`. Defaults to 1. */
+  inputCount?: number;
   inputOptions: string[];
   outputOptions: string[];
   onData(chunk: Buffer): void;
 }
 
-/** Streams the first audio track of an untrusted `source` through ffmpeg. */
+/** Streams an untrusted `source` through ffmpeg. */
 export async function runFfmpeg(
   ffmpegPath: string,
   source: AudioSource,
-  request: DecodeRequest,
+  request: FfmpegRequest,
 ): Promise<void> {
   const { location, protocols } = getInput(source);
-  const ffmpegArguments = [
-    ['-v', 'error', '-nostdin', '-threads', '1', '-rw_timeout', `${NETWORK_TIMEOUT_MS * 1000}`],
+  const inputArguments = [
+    ['-threads', '1', '-rw_timeout', `${NETWORK_TIMEOUT_MS * 1000}`],
     ['-protocol_whitelist', protocols, '-format_whitelist', ALLOWED_DEMUXERS],
     // ffmpeg verifies no certificate by default, and refuses this option for another protocol.
     /^https:/i.test(location) ? ['-tls_verify', '1'] : [],
     [...request.inputOptions, '-i', location],
-    ['-map', '0:a:0', '-ac', '1', ...request.outputOptions, 'pipe:1'],
+  ].flat();
+  const ffmpegArguments = [
+    ['-v', 'error', '-nostdin'],
+    ...Array.from({ length: request.inputCount ?? 1 }, () => inputArguments),
+    [...request.outputOptions, 'pipe:1'],
   ].flat();
   const child = spawn(ffmpegPath, ffmpegArguments, {
     env: createChildEnvironment(),
@@ -97,4 +106,49 @@ export async function runFfmpeg(
   if (exitCode === null) throw new Error(`ffmpeg was terminated by ${child.signalCode}`);
   // ffmpeg exits with 0 after a connection is lost in mid-stream.
   if (exitCode !== 0 || TRANSPORT_FAILURE_PATTERN.test(log)) throw await classifyFailure(source, log);
+}
+
+/** The indexes, among the audio tracks, of those whose codec ffmpeg knows. An iPhone's spatial track has none. */
+export async function listAudioTracks(ffmpegPath: string, source: AudioSource): Promise<number[]> {
+  if (SINGLE_TRACK_SIGNATURE_PATTERN.test(await readSignature(source))) return [0];
+  let header = '';
+  await runFfmpeg(ffmpegPath, source, {
+    inputOptions: [],
+    outputOptions: ['-map', '0:a', '-c', 'copy', '-t', '0', '-f', 'framecrc'],
+    onData: (chunk) => (header += chunk.toString()),
+  });
+  const trackIndexes = [...header.matchAll(/^#codec_id (\d+): (?!none$)/gm)].map((match) => Number(match[1]));
+  if (trackIndexes.length === 0 || trackIndexes.length > MAX_TRACK_COUNT) {
+    throw new TranscriptionError(
+      'not_audio',
+      `The file has ${trackIndexes.length} supported audio tracks, expected 1 to ${MAX_TRACK_COUNT}`,
+    );
+  }
+  return trackIndexes;
+}
+
+/**
+ * Streams the sum of all audio tracks, each after `trackFilter`. Each track has its own input, because with a shared
+ * one ffmpeg buffers the other tracks without limit while it searches for the next packet of a track that has ended.
+ */
+export async function mixAudioTracks(
+  ffmpegPath: string,
+  source: AudioSource,
+  { trackFilter, ...request }: FfmpegRequest & { trackFilter: string },
+): Promise<void> {
+  const trackIndexes = await listAudioTracks(ffmpegPath, source);
+  const chains = trackIndexes.map((trackIndex, index) => `[${index}:a:${trackIndex}]${trackFilter}`);
+  const labels = chains.map((_, index) => `[track${index}]`);
+  const filterGraph =
+    chains.length === 1
+      ? chains
+      : [
+          ...chains.map((chain, index) => chain + labels[index]),
+          `${labels.join('')}amix=inputs=${labels.length}:normalize=0`,
+        ];
+  await runFfmpeg(ffmpegPath, source, {
+    ...request,
+    inputCount: trackIndexes.length,
+    outputOptions: ['-filter_complex', filterGraph.join(';'), ...request.outputOptions],
+  });
 }

@@ -2,14 +2,22 @@
 import { DATA_TYPES, type OnnxGraph } from '../onnx/modelFormat';
 import { HEAD_COUNT, LAYER_INDEXES, LayerBuilder, ROTARY_SIZE } from './layerBuilder';
 
-function addConvolution(graph: LayerBuilder, input: string, name: string, stride: number, hasBias = true): string {
+function addConvolution(
+  graph: LayerBuilder,
+  input: string,
+  name: string,
+  stride: number,
+  hasBias = true,
+): string {
   const addWeight = (suffix: string) => graph.addWeight(`${name}.${suffix}`);
   const integers = graph.addNode('Cast', [addWeight('weight_quantized')], { to: DATA_TYPES.float32 });
   const kernel = graph.addNode('Add', [
     graph.addNode('Mul', [integers, addWeight('weight_scale')]),
     addWeight('weight_zero_point'),
   ]);
-  return graph.addNode('Conv', [input, kernel, ...(hasBias ? [addWeight('bias')] : [])], { strides: [stride] });
+  return graph.addNode('Conv', [input, kernel, ...(hasBias ? [addWeight('bias')] : [])], {
+    strides: [stride],
+  });
 }
 
 /** `samples` to one vector per 24 ms. */
@@ -44,7 +52,8 @@ function addRotaryTables(graph: LayerBuilder, state: string): string[] {
 }
 
 function addSelfAttention(graph: LayerBuilder, layer: number, input: string, rotaryTables: string[]): string {
-  const projectValue = (value: string, name: string) => graph.addLinear(value, `layers.${layer}/self_attn/${name}`);
+  const projectValue = (value: string, name: string) =>
+    graph.addLinear(value, `layers.${layer}/self_attn/${name}`);
   const rotatedHeads = ['q_proj', 'k_proj'].map((name) =>
     graph.addNode('RotaryEmbedding', [projectValue(input, name), ...rotaryTables], {
       interleaved: 1,
@@ -71,7 +80,10 @@ export function buildEncoderGraph(publishedGraph: OnnxGraph): Uint8Array {
   const rotaryTables = addRotaryTables(graph, state);
   for (const layer of LAYER_INDEXES) {
     const normalizeState = (name: string) => graph.addLayerNorm(state, `layers.${layer}.${name}_layernorm`);
-    state = graph.addNode('Add', [state, addSelfAttention(graph, layer, normalizeState('input'), rotaryTables)]);
+    state = graph.addNode('Add', [
+      state,
+      addSelfAttention(graph, layer, normalizeState('input'), rotaryTables),
+    ]);
     state = graph.addNode('Add', [state, addFeedForward(graph, layer, normalizeState('post_attention'))]);
   }
   graph.addOutput('encoding', graph.addLayerNorm(state, 'layer_norm'));

@@ -13,7 +13,10 @@ export class LayerBuilder extends GraphBuilder {
 
   constructor(private readonly publishedGraph: OnnxGraph) {
     super();
-    this.publishedNodes = publishedGraph.nodes.flatMap((node) => [node, ...node.attributes.flatMap(({ graph }) => graph?.nodes ?? [])]);
+    this.publishedNodes = publishedGraph.nodes.flatMap((node) => [
+      node,
+      ...node.attributes.flatMap(({ graph }) => graph?.nodes ?? []),
+    ]);
   }
 
   /** The published file suffixes the weights that its two branches share with `_merged_0`. */

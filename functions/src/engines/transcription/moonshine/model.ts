@@ -64,9 +64,6 @@ export async function loadMoonshineModel(): Promise<(samples: Float32Array) => P
 
   return async (samples) => {
     const encoded = await encoderSession.run({ samples: new Tensor(samples, [1, 1, samples.length]) });
-    return createDecodeStep(
-      stepSession,
-      await projectionSession.run(encoded),
-    );
+    return createDecodeStep(stepSession, await projectionSession.run(encoded));
   };
 }

@@ -11,7 +11,13 @@ import {
 type DataType = keyof typeof DATA_TYPES;
 type Attributes = Record<string, number | number[]>;
 
-const RUNTIME_OPERATORS = new Set(['DynamicQuantizeMatMul', 'FusedMatMul', 'Gelu', 'MultiHeadAttention', 'RotaryEmbedding']);
+const RUNTIME_OPERATORS = new Set([
+  'DynamicQuantizeMatMul',
+  'FusedMatMul',
+  'Gelu',
+  'MultiHeadAttention',
+  'RotaryEmbedding',
+]);
 
 function describeValue(name: string, dataType: DataType): OnnxValue {
   return { name, type: { tensorType: { dataType: DATA_TYPES[dataType] } } };

@@ -1,7 +1,10 @@
-import type { TranscriptSegment } from '@cuemark/domain';
+import { groupBy, type TranscriptSegment } from '@cuemark/domain';
 import { endsSentence } from '@cuemark/domain/src/language/sentences';
 import { getEnclosingRange } from '../audio/samples';
+import type { Word } from '../recognizer';
 import { findDoubtfulRanges, joinWords } from '../wordSpacing';
+import { joinEmailAddresses } from './joinEmailAddresses';
+import { OTHER_LANGUAGE_TEXT } from './markOtherLanguage';
 import type { Phrase } from './spanCheckpoint';
 import { limitDuration, splitWhere } from './splitWords';
 
@@ -12,21 +15,14 @@ const CAPITALIZED_PAUSE_MS = 900;
 /** Playback from `startMs` must include the onset of the first word. */
 const PADDING_MS = 150;
 
-/** Builds one segment per sentence and speaker. `speakerIndexes` holds one label per phrase. */
-export function buildSegments(
-  phrases: Phrase[],
-  speakerIndexes: number[],
-  durationMs: number,
-  minConfidence = -Infinity,
-): TranscriptSegment[] {
-  const words = phrases.flatMap((phrase, index) => {
-    const speaker = `Speaker ${speakerIndexes[index]! + 1}`;
-    return phrase.words.map((word) => ({ ...word, speaker, utteranceConfidence: phrase.confidence ?? 0 }));
-  });
+type LabelledWord = Word & Pick<Phrase, 'channel'> & { speaker: number; utteranceConfidence: number };
+
+function buildChannelSegments(words: LabelledWord[], durationMs: number, minConfidence: number) {
   const sentences = splitWhere(
-    words,
+    joinEmailAddresses(words),
     (previous, next) =>
       previous.speaker !== next.speaker ||
+      [previous.text, next.text].includes(OTHER_LANGUAGE_TEXT) ||
       endsSentence(previous.text, next.text) ||
       next.startMs - previous.endMs > (/^\p{Lu}/u.test(next.text) ? CAPITALIZED_PAUSE_MS : SEGMENT_PAUSE_MS),
   ).flatMap((sentence) => limitDuration(sentence, MAX_SEGMENT_MS));
@@ -44,13 +40,41 @@ export function buildSegments(
       sentence.reduce((sum, word) => sum + word.utteranceConfidence, 0) / sentence.length;
     const doubtfulRanges = findDoubtfulRanges(sentence);
     return {
-      id: `s${index}`,
       speaker: sentence[0]!.speaker,
       startMs,
       endMs,
       text: joinWords(sentence),
-      ...(meanConfidence < minConfidence && { isDoubtful: true }),
+      ...(meanConfidence < minConfidence && { isDoubtful: true as const }),
       ...(doubtfulRanges.length > 0 && { doubtfulRanges }),
     };
   });
+}
+
+/**
+ * Builds one segment per sentence and speaker, ordered by `startMs`. Those of different channels can overlap.
+ * `speakerIndexes` holds one label per phrase.
+ */
+export function buildSegments(
+  phrases: Phrase[],
+  speakerIndexes: number[],
+  durationMs: number,
+  minConfidence = -Infinity,
+): TranscriptSegment[] {
+  const labelledWords = phrases.flatMap(({ words, channel, confidence }, index) =>
+    words.map((word) => ({
+      ...word,
+      channel,
+      speaker: speakerIndexes[index]!,
+      utteranceConfidence: confidence ?? 0,
+    })),
+  );
+  const segments = [...groupBy(labelledWords, ({ channel }) => channel).values()]
+    .flatMap((words) => buildChannelSegments(words, durationMs, minConfidence))
+    .sort((left, right) => left.startMs - right.startMs);
+  const speakers = [...new Set(segments.map(({ speaker }) => speaker))];
+  return segments.map((segment, index) => ({
+    id: `s${index}`,
+    ...segment,
+    speaker: `Speaker ${speakers.indexOf(segment.speaker) + 1}`,
+  }));
 }

@@ -43,18 +43,15 @@ function findCut(leftWords: Word[], rightWords: Word[], boundaryMs: number) {
   return cut;
 }
 
-/** Concatenates the phrases of every span of a recording, given in any order, without their overlaps. */
-export function joinSpans(checkpoints: SpanCheckpoint[]): Phrase[] {
-  const ordered = checkpoints.toSorted((left, right) => left.span.index - right.span.index);
-  const missingIndex = ordered.findIndex(({ span }, index) => span.index !== index);
-  if (missingIndex >= 0)
-    throw new Error(`Expected span index ${missingIndex}, found ${ordered[missingIndex]!.span.index}`);
-
-  const wordsBySpan = ordered.map(({ phrases }) => phrases.flatMap(({ words }) => words));
-  const cuts = ordered
+function joinChannel(checkpoints: SpanCheckpoint[], channel: Phrase['channel']): Phrase[] {
+  const phrasesBySpan = checkpoints.map(({ phrases }) =>
+    phrases.filter((phrase) => phrase.channel === channel),
+  );
+  const wordsBySpan = phrasesBySpan.map((phrases) => phrases.flatMap(({ words }) => words));
+  const cuts = checkpoints
     .slice(1)
     .map(({ span }, index) => findCut(wordsBySpan[index]!, wordsBySpan[index + 1]!, span.startMs));
-  return ordered.flatMap(({ phrases }, index) => {
+  return phrasesBySpan.flatMap((phrases, index) => {
     const retainedWords = new Set(
       wordsBySpan[index]!.slice(cuts[index - 1]?.rightStart, cuts[index]?.leftEnd),
     );
@@ -62,4 +59,15 @@ export function joinSpans(checkpoints: SpanCheckpoint[]): Phrase[] {
       .map((phrase) => ({ ...phrase, words: phrase.words.filter((word) => retainedWords.has(word)) }))
       .filter(({ words }) => words.length > 0);
   });
+}
+
+/** The phrases of every span, given in any order, without their overlaps: ordered by channel, and then by time. */
+export function joinSpans(checkpoints: SpanCheckpoint[]): Phrase[] {
+  const ordered = checkpoints.toSorted((left, right) => left.span.index - right.span.index);
+  const missingIndex = ordered.findIndex(({ span }, index) => span.index !== index);
+  if (missingIndex >= 0)
+    throw new Error(`Expected span index ${missingIndex}, found ${ordered[missingIndex]!.span.index}`);
+
+  const channels = new Set(ordered.flatMap(({ phrases }) => phrases.map(({ channel }) => channel)));
+  return [...channels].flatMap((channel) => joinChannel(ordered, channel));
 }

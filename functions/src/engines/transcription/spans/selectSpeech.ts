@@ -1,5 +1,6 @@
 import type { SpeechModelKind } from '../recognizer';
 import { TranscriptionError } from '../transcriptionError';
+import { isOtherLanguage, markOtherLanguage } from './markOtherLanguage';
 import type { Phrase } from './spanCheckpoint';
 
 interface ConfidenceLimits {
@@ -34,17 +35,20 @@ function getMeanConfidence(phrases: Phrase[]): number {
   );
 }
 
-/** Drops guessed phrases. Throws if the speech is in a language that the model lacks, or if nothing remains. */
+/** Drops guessed phrases and marks another language. Throws if the model lacks the only language, or if nothing remains. */
 export function selectSpeech(phrases: Phrase[], modelKind: SpeechModelKind): Phrase[] {
   const limits = CONFIDENCE_LIMITS[modelKind];
-  const meanConfidence = getMeanConfidence(phrases);
+  const markedPhrases = markOtherLanguage(phrases, limits.recording);
+  const meanConfidence = getMeanConfidence(markedPhrases.filter((phrase) => !isOtherLanguage(phrase)));
   if (meanConfidence < limits.recording) {
     throw new TranscriptionError(
       'unsupported_language',
       `The speech is in another language, or is too unclear to transcribe (confidence ${meanConfidence.toFixed(2)} is below ${limits.recording})`,
     );
   }
-  const speech = phrases.filter(({ confidence }) => confidence === null || confidence >= limits.utterance);
+  const speech = markedPhrases.filter(
+    (phrase) => isOtherLanguage(phrase) || (phrase.confidence ?? 0) >= limits.utterance,
+  );
   if (speech.length === 0) throw new TranscriptionError('no_speech', 'No speech found');
   return speech;
 }

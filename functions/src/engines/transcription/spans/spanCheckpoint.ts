@@ -19,6 +19,8 @@ const phraseSchema = z.object({
   confidence: z.number().nullable(),
   /** Base64 of signed bytes: cepstral frames, or one embedding from a speaker model. */
   speakerFeatures: z.string(),
+  /** Present when the recording's channels or tracks were transcribed separately. */
+  channel: z.int().nonnegative().optional(),
 });
 
 export const spanCheckpointSchema = z.object({

@@ -26,28 +26,39 @@ export function compactLabels(labels: number[]): number[] {
 
 /** One centroid per label; `labels` must be compact. */
 export function getCentroids(observations: WeightedVector[], labels: number[]): WeightedVector[] {
-  return [...new Set(labels)].map((label) => {
-    const members = observations.filter((_, index) => labels[index] === label);
-    const weight = members.reduce((sum, member) => sum + member.weight, 0);
-    const vector = new Float64Array(members[0]!.vector.length);
-    for (const member of members) addScaled(vector, member.vector, member.weight / weight);
-    return { vector, weight };
+  const weights: number[] = [];
+  labels.forEach((label, index) => (weights[label] = (weights[label] ?? 0) + observations[index]!.weight));
+  const centroids = weights.map((weight) => ({
+    weight,
+    vector: new Float64Array(observations[0]!.vector.length),
+  }));
+  observations.forEach(({ vector, weight }, index) => {
+    const centroid = centroids[labels[index]!]!;
+    addScaled(centroid.vector, vector, weight / centroid.weight);
   });
+  return centroids;
 }
 
-export function describeClusters(observations: Observation[], labels: number[]): Cluster[] {
-  const clusters = getCentroids(observations, labels).map((centroid, index, centroids) => ({
-    ...centroid,
-    index,
-    linkCounts: centroids.map(() => 1),
-  }));
+/** `phraseLinkCounts` has a row per phrase, which counts its links to each cluster. */
+export function describeClusters(observations: Observation[], labels: number[]) {
+  const clusters = getCentroids(observations, labels).map(
+    ({ vector, weight }, index, centroids): Cluster => ({
+      vector,
+      weight,
+      index,
+      linkCounts: centroids.map(() => 1),
+    }),
+  );
+  const phraseLinkCounts = new Int32Array(observations.length * clusters.length);
   observations.forEach(({ links }, index) => {
+    const offset = index * clusters.length;
+    for (let linkIndex = 0; linkIndex < links.length; linkIndex++)
+      phraseLinkCounts[offset + labels[links[linkIndex]!]!]!++;
     const source = clusters[labels[index]!]!;
-    for (const link of links) {
-      const target = clusters[labels[link]!]!;
-      source.linkCounts[target.index]!++;
-      target.linkCounts[source.index]!++;
+    for (const target of clusters) {
+      source.linkCounts[target.index]! += phraseLinkCounts[offset + target.index]!;
+      target.linkCounts[source.index]! += phraseLinkCounts[offset + target.index]!;
     }
   });
-  return clusters;
+  return { clusters, phraseLinkCounts };
 }

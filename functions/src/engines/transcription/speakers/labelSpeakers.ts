@@ -54,16 +54,18 @@ function selectConsensus(labellings: number[][]): number[] {
   return labellings[findMinimumIndex(totals)]!;
 }
 
+export interface LabellingRequest {
+  phrases: Phrase[];
+  featureKind: SpeakerFeatureKind;
+  speakerCount: number | null;
+}
+
 /** Returns a speaker index for each phrase of a recording, numbered in order of first appearance. */
 export async function labelSpeakers({
   phrases,
   featureKind,
   speakerCount,
-}: {
-  phrases: Phrase[];
-  featureKind: SpeakerFeatureKind;
-  speakerCount: number | null;
-}): Promise<number[]> {
+}: LabellingRequest): Promise<number[]> {
   const observations = await createObservations(phrases, featureKind);
   const seeds = observations.filter(({ weight }) => weight >= MIN_SEED_SECONDS);
   if (seeds.length < 2) return phrases.map(() => 0);

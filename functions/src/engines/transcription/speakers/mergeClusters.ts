@@ -16,7 +16,7 @@ export function mergeClusters(
     metric,
   );
   const labels = new Set(reassignedLabels).size < minClusterCount ? initialLabels : reassignedLabels;
-  const clusters = describeClusters(observations, labels);
+  const { clusters } = describeClusters(observations, labels);
   if (clusters.length <= minClusterCount) return labels;
 
   const { left, right, separation } = clusters

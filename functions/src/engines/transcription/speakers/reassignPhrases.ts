@@ -13,32 +13,33 @@ export function reassignPhrases(
   labels: number[],
   metric: SpeakerMetric,
 ): number[] {
-  const clusters = describeClusters(observations, labels);
+  const { clusters, phraseLinkCounts } = describeClusters(observations, labels);
   const phraseCosts = clusters.map((cluster) => metric.createPhraseCost(cluster));
   const linkCosts = clusters.map(({ linkCounts }) => {
     const totalCount = linkCounts.reduce((sum, count) => sum + count, 0);
     return linkCounts.map((count) => LINK_WEIGHT * Math.log(totalCount / count));
   });
 
-  let costs = clusters.map(() => 0);
-  const predecessors = observations.map((observation, index) => {
-    const { links, continuesSentence } = observation;
-    const linkCounts = clusters.map(() => 0);
-    for (const link of links) linkCounts[labels[link]!]!++;
+  const costs = clusters.map(() => 0);
+  const predecessors = new Int32Array(phraseLinkCounts.length);
+  observations.forEach((observation, index) => {
+    const offset = index * clusters.length;
     const bestLabel = findMinimumIndex(costs);
     const changeCost =
-      costs[bestLabel]! + (continuesSentence ? MID_SENTENCE_CHANGE_COST : SPEAKER_CHANGE_COST);
-    const row = costs.map((cost, label) => (cost <= changeCost ? label : bestLabel));
-    costs = costs.map(
-      (cost, label) =>
-        Math.min(cost, changeCost) +
-        linkCosts[label]!.reduce((sum, linkCost, target) => sum + linkCost * linkCounts[target]!, 0) +
-        phraseCosts[label]!(observation, label === labels[index]),
-    );
-    return row;
+      costs[bestLabel]! + (observation.continuesSentence ? MID_SENTENCE_CHANGE_COST : SPEAKER_CHANGE_COST);
+    for (let label = 0; label < clusters.length; label++) {
+      predecessors[offset + label] = costs[label]! <= changeCost ? label : bestLabel;
+      const targetCosts = linkCosts[label]!;
+      let cost =
+        Math.min(costs[label]!, changeCost) + phraseCosts[label]!(observation, label === labels[index]);
+      for (let target = 0; target < clusters.length; target++)
+        cost += targetCosts[target]! * phraseLinkCounts[offset + target]!;
+      costs[label] = cost;
+    }
   });
 
   const reversedLabels = [findMinimumIndex(costs)];
-  for (const row of predecessors.slice(1).reverse()) reversedLabels.push(row[reversedLabels.at(-1)!]!);
+  for (let index = observations.length - 1; index > 0; index--)
+    reversedLabels.push(predecessors[index * clusters.length + reversedLabels.at(-1)!]!);
   return compactLabels(reversedLabels.reverse());
 }

@@ -24,7 +24,10 @@ function createWindows(sequences: Float32Array[], stepCount: number): Tensor {
   sequences.forEach((samples, sequenceIndex) => {
     const paddedFrame = new Float32Array(frameEnd + CONTEXT_LENGTH);
     for (let step = 0; step < stepCount; step++) {
-      const frame = samples.subarray(Math.max(0, step * FRAME_LENGTH - CONTEXT_LENGTH), (step + 1) * FRAME_LENGTH);
+      const frame = samples.subarray(
+        Math.max(0, step * FRAME_LENGTH - CONTEXT_LENGTH),
+        (step + 1) * FRAME_LENGTH,
+      );
       paddedFrame.set(frame, frameEnd - frame.length);
       for (let index = 0; index < CONTEXT_LENGTH; index++)
         paddedFrame[frameEnd + index] = paddedFrame[frameEnd - 2 - index]!;
@@ -51,12 +54,18 @@ export async function loadVoiceDetector(): Promise<(samples: Float32Array) => Pr
     if (frameCount === 0) return new Float32Array();
     const sequences = Array.from({ length: Math.ceil(frameCount / SEQUENCE_FRAME_COUNT) }, (_, index) =>
       normalizeLevel(
-        samples.subarray(getFirstFrame(index) * FRAME_LENGTH, (index + 1) * SEQUENCE_FRAME_COUNT * FRAME_LENGTH),
+        samples.subarray(
+          getFirstFrame(index) * FRAME_LENGTH,
+          (index + 1) * SEQUENCE_FRAME_COUNT * FRAME_LENGTH,
+        ),
         TARGET_RMS,
         MAX_GAIN,
       ),
     );
-    const windows = createWindows(sequences, Math.min(frameCount, WARM_UP_FRAME_COUNT + SEQUENCE_FRAME_COUNT));
+    const windows = createWindows(
+      sequences,
+      Math.min(frameCount, WARM_UP_FRAME_COUNT + SEQUENCE_FRAME_COUNT),
+    );
     const probabilities = getFloatOutput(await session.run({ windows }), 'probabilities');
     return Float32Array.from({ length: frameCount }, (_, frame) => {
       const sequenceIndex = Math.floor(frame / SEQUENCE_FRAME_COUNT);

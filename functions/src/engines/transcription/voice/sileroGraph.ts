@@ -17,9 +17,12 @@ const GATE_ORDER = [0, 3, 1, 2];
 /** `windows` [WINDOWS_PER_FRAME, frames, sequences, WINDOW_LENGTH] to `probabilities` by frame, then sequence. */
 export function buildVoiceGraph(publishedGraph: OnnxGraph): Uint8Array {
   const graph = new GraphBuilder();
-  const branch = publishedGraph.nodes.flatMap(({ attributes }) => attributes).find(({ name }) => name === 'then_branch');
+  const branch = publishedGraph.nodes
+    .flatMap(({ attributes }) => attributes)
+    .find(({ name }) => name === 'then_branch');
   function addWeight(name: string, ...shape: number[]): string {
-    const tensor = branch?.graph?.nodes.find(({ outputs }) => outputs[0]?.endsWith(name))?.attributes[0]?.tensor;
+    const tensor = branch?.graph?.nodes.find(({ outputs }) => outputs[0]?.endsWith(name))?.attributes[0]
+      ?.tensor;
     if (!tensor) throw new Error(`The Silero model has no constant "${name}"`);
     return graph.addReshape(graph.addInitializer({ ...tensor, name }), ...shape);
   }
@@ -34,26 +37,38 @@ export function buildVoiceGraph(publishedGraph: OnnxGraph): Uint8Array {
     [addWeight('stft.forward_basis_buffer', -1, WINDOW_LENGTH), graph.addReshape(windows, -1, WINDOW_LENGTH)],
     { transB: 1 },
   );
-  const powers = graph.addNode('Add', graph.addTwoOutputNode('Split', [graph.addNode('Mul', [spectra, spectra])]));
+  const powers = graph.addNode(
+    'Add',
+    graph.addTwoOutputNode('Split', [graph.addNode('Mul', [spectra, spectra])]),
+  );
   const encoding = ENCODER_STRIDES.reduce(
     (features, stride, layer) => {
       const name = `encoder.${layer}.reparam_conv`;
       const inputs = [features, addWeight(`${name}.weight`, 0, 0, 0, 1), addWeight(`${name}.bias`, -1)];
-      return graph.addNode('Relu', [graph.addNode('Conv', inputs, { pads: [1, 0, 1, 0], strides: [stride, 1] })]);
+      return graph.addNode('Relu', [
+        graph.addNode('Conv', inputs, { pads: [1, 0, 1, 0], strides: [stride, 1] }),
+      ]);
     },
     graph.addReshape(graph.addNode('Sqrt', [powers]), 1, BIN_COUNT, WINDOWS_PER_FRAME, -1),
   );
 
-  const sequenceShape = [graph.addNode('Shape', [windows], { start: 1, end: 3 }), graph.addIntegers(STATE_SIZE)];
+  const sequenceShape = [
+    graph.addNode('Shape', [windows], { start: 1, end: 3 }),
+    graph.addIntegers(STATE_SIZE),
+  ];
   const sequences = graph.addNode('Reshape', [
     graph.addTranspose(encoding, 0, 2, 3, 1),
     graph.addNode('Concat', sequenceShape, { axis: 0 }),
   ]);
   const weights = ['weight_ih', 'weight_hh'].map((name) => addGateWeight(name, 1, -1, STATE_SIZE));
   const biases = ['bias_ih', 'bias_hh'].map((name) => addGateWeight(name, 1, -1));
-  const states = graph.addNode('LSTM', [sequences, ...weights, graph.addNode('Concat', biases, { axis: 1 })], {
-    hidden_size: STATE_SIZE,
-  });
+  const states = graph.addNode(
+    'LSTM',
+    [sequences, ...weights, graph.addNode('Concat', biases, { axis: 1 })],
+    {
+      hidden_size: STATE_SIZE,
+    },
+  );
   const logits = graph.addNode('Add', [
     graph.addNode('MatMul', [graph.addNode('Relu', [states]), addWeight('decoder.decoder.2.weight', -1, 1)]),
     addWeight('decoder.decoder.2.bias', 1),
