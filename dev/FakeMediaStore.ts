@@ -5,7 +5,7 @@ import {
   type MediaTarget,
   mediaUrlSchema,
 } from '@cuemark/domain';
-import type { FileStore, MediaStore, TransferOptions } from '../src/types';
+import type { FileStore, MediaStore, TransferOptions, UploadOptions } from '../src/types';
 
 type FakeMediaStoreMode = 'normal' | 'slow' | 'failing';
 
@@ -37,7 +37,7 @@ export class FakeMediaStore implements MediaStore {
     private readonly getMode: () => FakeMediaStoreMode = () => 'normal',
   ) {}
 
-  async upload(localPath: string, target: MediaTarget, options?: TransferOptions): Promise<string> {
+  async upload(localPath: string, target: MediaTarget, options?: UploadOptions): Promise<string> {
     return this.backingStore.upload(localPath, target, await this.applyMode(options));
   }
 
@@ -51,7 +51,7 @@ export class FakeMediaStore implements MediaStore {
   }
 
   /** Returns the options for the backing store, without `onProgress` when progress was simulated. */
-  private async applyMode(options: TransferOptions = {}): Promise<TransferOptions> {
+  private async applyMode(options: UploadOptions = {}): Promise<UploadOptions> {
     const mode = this.getMode();
     if (mode === 'failing') throw createMediaError('media_transfer_failed', 'FakeMediaStore mode is failing');
     if (mode === 'normal') return options;
@@ -59,6 +59,6 @@ export class FakeMediaStore implements MediaStore {
       options.onProgress?.(stepIndex / SLOW_STEP_COUNT);
       await new Promise((resolve) => setTimeout(resolve, SLOW_STEP_MS));
     }
-    return { signal: options.signal };
+    return { ...options, onProgress: undefined };
   }
 }

@@ -12,7 +12,7 @@ export function createBrowserReminders(): Reminders {
   const listeners = new Set<(target: ReminderTarget) => void>();
   let timers: ReturnType<typeof setTimeout>[] = [];
 
-  function showNotification({ id, target, title, body }: Reminder) {
+  function showNotification({ id, target, title, body }: Omit<Reminder, 'triggerAt'>) {
     const notification = new Notification(title, { body, tag: id });
     notification.onclick = () => {
       notification.close();
@@ -29,6 +29,7 @@ export function createBrowserReminders(): Reminders {
         .filter(({ triggerAt }) => triggerAt - Date.now() <= MAX_TIMER_DELAY_MS)
         .map((reminder) => setTimeout(() => showNotification(reminder), reminder.triggerAt - Date.now()));
     },
+    showNow: async (notification) => showNotification(notification),
     subscribeToTaps(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);

@@ -1,8 +1,9 @@
 import { once } from 'node:events';
 import { createServer, type IncomingMessage, type ServerResponse } from 'node:http';
 import type { AddressInfo } from 'node:net';
-import { HOUR_MS, MEDIA_FILES_PATH, MEDIA_UPLOADS_PATH } from '@cuemark/domain';
+import { HOUR_MS, MEDIA_CHECKSUMS_PATH, MEDIA_FILES_PATH, MEDIA_UPLOADS_PATH } from '@cuemark/domain';
 import { TokenVerifier } from './authorization';
+import { createChecksumHandler } from './checksumRequests';
 import type { MediaServerConfig } from './config';
 import { createDirectoryStorage } from './directoryStorage';
 import { createFileHandler } from './fileRequests';
@@ -28,12 +29,15 @@ export async function startMediaServer(config: MediaServerConfig) {
   const storage = await createStorage(config);
   const verifier = new TokenVerifier(config.tokenSecret);
   const uploadServer = createUploadServer(storage, verifier);
+  const handleChecksumRequest = createChecksumHandler(storage, verifier);
   const handleFileRequest = createFileHandler(storage, verifier);
 
   async function routeRequest(request: IncomingMessage, response: ServerResponse): Promise<unknown> {
     const url = new URL(request.url ?? '/', 'http://localhost');
     if (url.pathname === '/health') return response.end('ok\n');
     if (url.pathname.startsWith(`${MEDIA_FILES_PATH}/`)) return handleFileRequest(url, request, response);
+    if (url.pathname.startsWith(`${MEDIA_CHECKSUMS_PATH}/`))
+      return handleChecksumRequest(url, request, response);
     if (url.pathname.startsWith(MEDIA_UPLOADS_PATH)) return uploadServer.handle(request, response);
     throw new HttpError(404, 'path is unknown');
   }

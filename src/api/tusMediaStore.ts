@@ -3,11 +3,15 @@ import {
   authorizeUploadContract,
   confirmUploadContract,
   createMediaError,
+  FILE_START_LENGTH,
   hasErrorCode,
   type MediaGrant,
+  removeDamagedMediaContract,
   removeMediaContract,
 } from '@cuemark/domain';
+import { fromByteArray } from 'base64-js';
 import type { FileStore, MediaStore, ServerConnection, TransferOptions } from '../types';
+import { computeFileCrc32 } from '../utils/computeFileCrc32';
 import { concatBytes } from '../utils/concatBytes';
 import { runWithStallTimeout } from './runWithStallTimeout';
 import { createTransferError, runTusUpload, TRANSFER_CHUNK_BYTES } from './tusUpload';
@@ -63,11 +67,19 @@ export function createTusMediaStore({ functions }: ServerConnection, files: File
       const sizeBytes = await files.getSize(localPath);
       if (sizeBytes === null)
         throw createMediaError('media_not_uploaded', `localPath ${localPath} does not exist`);
+      const describeFile = async () => ({
+        ...target,
+        crc32: await computeFileCrc32(files, localPath, sizeBytes),
+      });
+      if (options.isReplacement) await functions.call(removeDamagedMediaContract, await describeFile());
+      const fileStartBase64 = fromByteArray(
+        await files.readBytes(localPath, { offset: 0, length: FILE_START_LENGTH }),
+      );
       await runWithTokenRenewal(options, async (transferOptions) => {
-        const grant = await functions.call(authorizeUploadContract, target);
+        const grant = await functions.call(authorizeUploadContract, { ...target, fileStartBase64 });
         if (grant) await runTusUpload({ ...transferOptions, files, localPath, sizeBytes, grant });
       });
-      return (await functions.call(confirmUploadContract, target)).remoteUrl;
+      return (await functions.call(confirmUploadContract, await describeFile())).remoteUrl;
     },
 
     async download(remoteUrl, localPath, options = {}) {

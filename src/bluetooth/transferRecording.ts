@@ -6,18 +6,15 @@ import {
   MAX_NAME_LENGTH,
   type MediaFile,
 } from '@cuemark/domain';
-import { buf as updateCrc32 } from 'crc-32';
 import { FILE_FORMATS, splitFileName } from '../importing/fileFormats';
 import { MIN_AVAILABLE_BYTES } from '../recording/recordingLimits';
-import { getMediaPath, type LocalDatabase, type LocalTableDefinition } from '../storage';
-import type { FileStore } from '../types';
+import { getMediaPath, type LocalDatabase, type LocalTableDefinition, NEW_RECORDINGS } from '../storage';
+import { computeFileCrc32 } from '../utils/computeFileCrc32';
 import { truncateText } from '../utils/truncateText';
 import { createBluetoothError } from './bluetoothErrors';
 import type { DeviceRecording } from './deviceRecordings';
 import { type DeviceDependencies, PAIRED_DEVICES, type PairedDevice } from './deviceState';
 import type { FileTransferClient } from './FileTransferClient';
-
-const CHECKSUM_BLOCK_LENGTH = 256 * 1024;
 
 /** Outlives the note, so that a deleted note does not return from a device that refused to delete its file. */
 const TRANSFERRED_RECORDINGS: LocalTableDefinition<{ id: string; sizeBytes: number }> = {
@@ -27,14 +24,6 @@ const TRANSFERRED_RECORDINGS: LocalTableDefinition<{ id: string; sizeBytes: numb
 interface TransferContext extends Pick<DeviceDependencies, 'database' | 'files' | 'clock'> {
   client: FileTransferClient;
   device: PairedDevice;
-}
-
-async function computeCrc32(files: FileStore, path: string, sizeBytes: number): Promise<number> {
-  let crc32 = 0;
-  for (let offset = 0; offset < sizeBytes; offset += CHECKSUM_BLOCK_LENGTH) {
-    crc32 = updateCrc32(await files.readBytes(path, { offset, length: CHECKSUM_BLOCK_LENGTH }), crc32);
-  }
-  return crc32 >>> 0;
 }
 
 function saveNote({ database, clock, device }: TransferContext, recording: DeviceRecording, file: MediaFile) {
@@ -52,7 +41,10 @@ function saveNote({ database, clock, device }: TransferContext, recording: Devic
   });
   return database.runTransaction((transaction) => {
     // The note can have synced from another phone that copied the same file.
-    if (!database.getTable('notes').get(note.id)) transaction.create('notes', note);
+    if (!database.getTable('notes').get(note.id)) {
+      transaction.create('notes', note);
+      transaction.setLocal(NEW_RECORDINGS, { id: note.id });
+    }
     transaction.setLocal(TRANSFERRED_RECORDINGS, { id: note.id, sizeBytes: file.sizeBytes });
     if (database.getLocalTable(PAIRED_DEVICES).get(device.id)) {
       transaction.setLocal(PAIRED_DEVICES, { ...device, lastTransfer: { noteId: note.id, at: clock.now() } });
@@ -97,7 +89,7 @@ export async function transferRecording(
     onProgress(offset / sizeBytes);
   });
 
-  const crc32 = await computeCrc32(files, partialPath, sizeBytes);
+  const crc32 = await computeFileCrc32(files, partialPath, sizeBytes);
   if (crc32 !== recording.crc32) {
     await files.removePath(partialPath);
     const message = `${path} has crc32 ${crc32}, expected ${recording.crc32}`;

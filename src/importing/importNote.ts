@@ -6,7 +6,7 @@ import {
   type TranscriptSegment,
 } from '@cuemark/domain';
 import { type NoteResults, storeRestoredResults } from '../processing';
-import { getMediaPath } from '../storage';
+import { getMediaPath, NEW_RECORDINGS } from '../storage';
 import type { FileStore, PickedFile } from '../types';
 import { decodeText } from '../utils/decodeText';
 import { truncateText } from '../utils/truncateText';
@@ -58,7 +58,7 @@ export async function importNote(
     });
     await database.runTransaction((transaction) => {
       transaction.create('notes', note);
-      if (note.audio) return;
+      if (note.audio) return transaction.setLocal(NEW_RECORDINGS, { id: note.id });
       const parent = { noteId: note.id, scope: { userId: note.ownerId, orgId: null } };
       transaction.create('attachments', createAttachment(media, parent, note.createdAt));
     });

@@ -64,16 +64,15 @@ export class MediaTransfers {
 
   /** Returns the remote URL. Rejects with `network_unavailable` while `canUpload` is false. */
   async upload(target: MediaTarget, { isAutomatic = false } = {}): Promise<string> {
-    const { mediaStore, flushRecord } = this.dependencies;
-    const { localPath, remoteUrl } = this.resolveTarget(target);
-    if (remoteUrl !== null) return remoteUrl;
-    if (!mediaStore) throw createCommonError('unauthenticated', 'upload requires an account');
-    if (!this.canUpload()) throw createCommonError('network_unavailable', 'canUpload is false');
-    if (!isAutomatic) this.requestedIds.add(target.recordId);
-    return this.runTransfer(this.uploads, target.recordId, async (options) => {
-      await flushRecord(target);
-      return mediaStore.upload(localPath, target, options);
-    }).finally(() => this.requestedIds.delete(target.recordId));
+    return (
+      this.resolveTarget(target).remoteUrl ?? this.sendFile(target, { isAutomatic, isReplacement: false })
+    );
+  }
+
+  /** Uploads this device's copy, if it has one, when that is intact and the server's is not. */
+  async replaceDamagedFile(target: MediaTarget): Promise<void> {
+    if (await this.hasLocalFile(target))
+      await this.sendFile(target, { isAutomatic: false, isReplacement: true });
   }
 
   /** Makes a running `upload` reject. A later one resumes at the same offset. */
@@ -121,6 +120,21 @@ export class MediaTransfers {
     this.unsubscribe();
     for (const { abortController } of [...this.uploads.values(), ...this.downloads.values()])
       abortController.abort();
+  }
+
+  private async sendFile(
+    target: MediaTarget,
+    { isAutomatic, isReplacement }: { isAutomatic: boolean; isReplacement: boolean },
+  ): Promise<string> {
+    const { mediaStore, flushRecord } = this.dependencies;
+    const { localPath } = this.resolveTarget(target);
+    if (!mediaStore) throw createCommonError('unauthenticated', 'upload requires an account');
+    if (!this.canUpload()) throw createCommonError('network_unavailable', 'canUpload is false');
+    if (!isAutomatic) this.requestedIds.add(target.recordId);
+    return this.runTransfer(this.uploads, target.recordId, async (options) => {
+      await flushRecord(target);
+      return mediaStore.upload(localPath, target, { ...options, isReplacement });
+    }).finally(() => this.requestedIds.delete(target.recordId));
   }
 
   private resolveTarget({ collection, recordId }: MediaTarget) {

@@ -4,13 +4,13 @@ import type { Reminders } from '../types';
 import { PAUSE_NOTIFICATION_ID } from './expoPauseNotification';
 import { toSystemPermission } from './toSystemPermission';
 
-const CHANNEL_ID = 'reminders';
+const CHANNEL_NAMES = { reminders: 'Follow-ups and to-dos', results: 'Notes that are ready' };
 
 /** Android 13 shows the permission prompt only after a channel exists. */
-async function createChannel(): Promise<void> {
+async function createChannel(channelId: keyof typeof CHANNEL_NAMES): Promise<void> {
   if (Platform.OS !== 'android') return;
-  await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
-    name: 'Follow-ups and to-dos',
+  await Notifications.setNotificationChannelAsync(channelId, {
+    name: CHANNEL_NAMES[channelId],
     importance: Notifications.AndroidImportance.DEFAULT,
   });
 }
@@ -30,7 +30,7 @@ export function createExpoReminders(): Reminders {
     getPermission: async () => toSystemPermission(await Notifications.getPermissionsAsync()),
 
     async requestPermission() {
-      await createChannel();
+      await createChannel('reminders');
       return toSystemPermission(await Notifications.requestPermissionsAsync());
     },
 
@@ -40,7 +40,7 @@ export function createExpoReminders(): Reminders {
         if (identifier === PAUSE_NOTIFICATION_ID) continue;
         if (!missingById.delete(identifier)) await Notifications.cancelScheduledNotificationAsync(identifier);
       }
-      if (missingById.size > 0) await createChannel();
+      if (missingById.size > 0) await createChannel('reminders');
       for (const { id, target, title, body, triggerAt } of missingById.values()) {
         await Notifications.scheduleNotificationAsync({
           identifier: id,
@@ -48,10 +48,19 @@ export function createExpoReminders(): Reminders {
           trigger: {
             type: Notifications.SchedulableTriggerInputTypes.DATE,
             date: triggerAt,
-            channelId: CHANNEL_ID,
+            channelId: 'reminders',
           },
         });
       }
+    },
+
+    async showNow({ id, target, title, body }) {
+      await createChannel('results');
+      await Notifications.scheduleNotificationAsync({
+        identifier: id,
+        content: { title, body, data: target },
+        trigger: { channelId: 'results' },
+      });
     },
 
     subscribeToTaps(listener) {

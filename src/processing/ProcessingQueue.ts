@@ -26,7 +26,12 @@ interface ProcessingQueueDependencies {
   functions: FunctionsClient | null;
   mediaTransfers: Pick<
     MediaTransfers,
-    'abortUpload' | 'canUpload' | 'hasLocalFile' | 'subscribeToUploadConditions' | 'upload'
+    | 'abortUpload'
+    | 'canUpload'
+    | 'hasLocalFile'
+    | 'replaceDamagedFile'
+    | 'subscribeToUploadConditions'
+    | 'upload'
   >;
   flushNote(noteId: string): Promise<void>;
   sendAttachmentTexts(noteId: string): Promise<void>;
@@ -70,7 +75,11 @@ export class ProcessingQueue {
   }
 
   /** Resolves once the request is stored. Does nothing for a note that is already in progress or processed. */
-  async requestProcessing(noteId: string, options: ProcessingOptions): Promise<void> {
+  async requestProcessing(
+    noteId: string,
+    options: ProcessingOptions,
+    { isAutomatic = false } = {},
+  ): Promise<void> {
     const { database, functions, mediaTransfers } = this.dependencies;
     if (!functions) throw createCommonError('unauthenticated', 'requestProcessing requires an account');
     await database.runTransaction((transaction) => {
@@ -86,6 +95,7 @@ export class ProcessingQueue {
         previousRequestId: database.getTable('jobs').get(noteId)?.requestId ?? null,
         options,
         status: getNextStatus(status, event),
+        isAutomatic,
         failure: null,
       });
     });
@@ -143,11 +153,13 @@ export class ProcessingQueue {
         ? (await functions.call(startProcessingContract, { noteId, requestId, options })).outcome
         : 'withdrawn';
 
+    const target = { collection: 'notes', recordId: noteId } as const;
     await flushNote(noteId);
+    if (database.getTable('jobs').get(noteId)?.failure?.code === 'damaged_upload')
+      await mediaTransfers.replaceDamagedFile(target);
     // With the audio already on the server, the first call starts the job.
     if (database.getTable('notes').get(noteId)?.remoteUrl) await sendAttachmentTexts(noteId);
     if ((await startJob()) !== 'upload_required' || !this.isCurrent(request)) return;
-    const target = { collection: 'notes', recordId: noteId } as const;
     if (!(await mediaTransfers.hasLocalFile(target))) {
       throw createMediaError('media_not_uploaded', `noteId ${noteId} has no local file and no remoteUrl`);
     }
@@ -166,12 +178,13 @@ export class ProcessingQueue {
   }
 
   /** True once the note is deleted, or the pulled note and job say all that the request does. */
-  private isObsolete({ id, requestId, previousRequestId, status }: ProcessingRequest): boolean {
+  private isObsolete({ id, requestId, previousRequestId, status, isAutomatic }: ProcessingRequest): boolean {
     const { database } = this.dependencies;
     const note = database.getTable('notes').get(id);
     const job = database.getTable('jobs').get(id);
     if (!note || note.deletedAt !== null || note.status === 'processing' || note.status === 'processed')
       return true;
+    if (isAutomatic && note.isExcludedFromBackup) return true;
     if (job?.status !== note.status) return false;
     // An accepted request can have joined a job that another device started.
     return job.requestId === requestId || (status === 'processing' && job.requestId !== previousRequestId);

@@ -1,5 +1,12 @@
-import type { Note, NoteStatus, ProcessingFailure, ProcessingOptions } from '@cuemark/domain';
+import {
+  DEFAULT_PROCESSING_OPTIONS,
+  type Note,
+  type NoteStatus,
+  type ProcessingFailure,
+  type ProcessingOptions,
+} from '@cuemark/domain';
 import type { LocalTableDefinition } from '../storage';
+import type { Preferences } from '../types';
 
 /** This device's request to process a note; `id` is the note's. Removed once the server's job has been pulled. */
 export interface ProcessingRequest {
@@ -9,6 +16,8 @@ export interface ProcessingRequest {
   previousRequestId: string | null;
   options: ProcessingOptions;
   status: NoteStatus;
+  /** Made for a live transcript or by "Process automatically". Absent in release 1.0. */
+  isAutomatic?: boolean;
   /** Why no job started. */
   failure: ProcessingFailure | null;
 }
@@ -23,4 +32,11 @@ export function resolveNoteStatus(
   return !request || note.status === 'processing' || note.status === 'processed'
     ? note.status
     : request.status;
+}
+
+/** The language last chosen, while the server has it. */
+export function getPreferredOptions({ spokenLanguage, serverCapabilities }: Preferences): ProcessingOptions {
+  return serverCapabilities.languages.includes(spokenLanguage)
+    ? { ...DEFAULT_PROCESSING_OPTIONS, language: spokenLanguage }
+    : DEFAULT_PROCESSING_OPTIONS;
 }

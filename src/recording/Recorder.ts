@@ -13,8 +13,8 @@ import { getAutoSaveReason, getWarning, MIN_AVAILABLE_BYTES } from './recordingL
 import { listDraftIds, restoreDraft } from './restoreDrafts';
 
 export const LEVEL_HISTORY_LENGTH = 48;
+export const POLL_INTERVAL_MS = SECOND_MS;
 
-const POLL_INTERVAL_MS = SECOND_MS;
 /** Both systems write their file caches to disk within about 30 seconds. */
 const VERIFICATION_DELAY_MS = MINUTE_MS;
 const METER_INTERVAL_MS = 100;

@@ -1,5 +1,5 @@
 import { type Note, sumBy } from '@cuemark/domain';
-import type { LocalDatabase } from '../storage';
+import { type LocalDatabase, NEW_RECORDINGS } from '../storage';
 import { assembleAudio, type AssembledAudio, verifyAssembledAudio } from './assembleAudio';
 import { ChunkWriter } from './ChunkWriter';
 import {
@@ -34,6 +34,7 @@ function completeNote(database: LocalDatabase, noteId: string, assembled: Assemb
       atMs: Math.min(marker.atMs, assembled?.durationMs ?? 0),
     }));
     transaction.update('notes', noteId, { status: 'local', ...assembled, markers });
+    if (assembled) transaction.setLocal(NEW_RECORDINGS, { id: noteId });
   });
 }
 

@@ -1,4 +1,4 @@
-export { addMarker, removeMarker } from './markers';
+export { addMarker, addTypedLine, removeMarker } from './markers';
 export * from './Recorder';
 export * from './recorderState';
 export * from './recorderMessages';

@@ -1,4 +1,11 @@
-import { createId, type Marker, MAX_MARKER_COUNT, SECOND_MS } from '@cuemark/domain';
+import {
+  createId,
+  type Marker,
+  MAX_MARKER_COUNT,
+  MAX_MARKER_LENGTH,
+  SECOND_MS,
+  splitAtLength,
+} from '@cuemark/domain';
 import type { LocalDatabase, WriteTransaction } from '../storage';
 import { createRecordingError } from './recordingErrors';
 
@@ -9,19 +16,39 @@ function getOtherMarkers(database: LocalDatabase, noteId: string, excludedId?: s
   return (database.getTable('notes').get(noteId)?.markers ?? []).filter(({ id }) => id !== excludedId);
 }
 
-function insertMarker(
+function insertMarkers(
   transaction: WriteTransaction,
   noteId: string,
   markers: readonly Marker[],
-  marker: Omit<Marker, 'id'>,
+  addedMarkers: readonly Omit<Marker, 'id'>[],
 ): void {
-  if (markers.length >= MAX_MARKER_COUNT) {
+  if (markers.length + addedMarkers.length > MAX_MARKER_COUNT) {
     throw createRecordingError('too_many_markers', `Note ${noteId} already has ${markers.length} markers`);
   }
-  const newMarker = { ...marker, id: createId(), atMs: Math.round(marker.atMs) };
+  const newMarkers = addedMarkers.map((marker) => ({
+    ...marker,
+    id: createId(),
+    atMs: Math.round(marker.atMs),
+  }));
   transaction.update('notes', noteId, {
-    markers: [...markers, newMarker].sort((left, right) => left.atMs - right.atMs),
+    markers: [...markers, ...newMarkers].sort((left, right) => left.atMs - right.atMs),
   });
+}
+
+/** A line of the notepad is a marker, or several when it exceeds a marker's length. */
+export function addTypedLine(
+  database: LocalDatabase,
+  noteId: string,
+  { atMs, text }: Pick<Marker, 'atMs' | 'text'>,
+): Promise<void> {
+  const parts = splitAtLength(text.trim(), MAX_MARKER_LENGTH).map((part) => ({
+    kind: 'text' as const,
+    atMs,
+    text: part,
+  }));
+  return database.runTransaction((transaction) =>
+    insertMarkers(transaction, noteId, getOtherMarkers(database, noteId), parts),
+  );
 }
 
 /** An edit replaces the marker `replacedId` under a new id, so that sync keeps both of two concurrent edits. */
@@ -32,7 +59,7 @@ export function addMarker(
   replacedId?: string,
 ): Promise<void> {
   return database.runTransaction((transaction) =>
-    insertMarker(transaction, noteId, getOtherMarkers(database, noteId, replacedId), marker),
+    insertMarkers(transaction, noteId, getOtherMarkers(database, noteId, replacedId), [marker]),
   );
 }
 
@@ -48,10 +75,8 @@ export function addInterruptionMarker(database: LocalDatabase, noteId: string, a
   return database.runTransaction((transaction) => {
     const markers = getOtherMarkers(database, noteId);
     if (!markers.some(isDuplicate))
-      insertMarker(transaction, noteId, markers, {
-        kind: 'interruption',
-        atMs,
-        text: 'Recording interrupted',
-      });
+      insertMarkers(transaction, noteId, markers, [
+        { kind: 'interruption', atMs, text: 'Recording interrupted' },
+      ]);
   });
 }

@@ -5,5 +5,5 @@ export const createRecordingError = defineErrors({
   storage_full: 'Your phone is almost out of space. Free some up to record.',
   recording_not_saved:
     "The recording couldn't be saved yet, but its audio is kept. Free up space and try again.",
-  too_many_markers: `A recording can have up to ${MAX_MARKER_COUNT} markers.`,
+  too_many_markers: `A recording can have up to ${MAX_MARKER_COUNT} markers and notepad lines.`,
 });

@@ -1,8 +1,11 @@
 import { DeviceManager } from '../bluetooth';
+import { startLiveTranscription } from '../processing';
 import { isMicrophoneLive, Recorder } from '../recording';
 import { runInBackground } from '../utils/logError';
 import type { AccountContext } from './accountContext';
+import type { MediaServices } from './mediaServices';
 import type { NoteServices } from './noteServices';
+import type { ProcessingServices } from './processingServices';
 import { recoverMedia } from './recoverMedia';
 import type { SyncServices } from './syncServices';
 
@@ -12,7 +15,7 @@ interface CaptureServices {
 }
 
 export function createCaptureServices(
-  context: AccountContext & SyncServices & Pick<NoteServices, 'player'>,
+  context: AccountContext & SyncServices & MediaServices & ProcessingServices & Pick<NoteServices, 'player'>,
 ): CaptureServices {
   const { database, files, player, onDispose } = context;
   const { audioCapture, bluetooth, clock, lifecycle, keyValueStorage } = context.dependencies;
@@ -30,6 +33,7 @@ export function createCaptureServices(
   const devices = new DeviceManager({ database, files, clock, lifecycle, transport: bluetooth });
   runInBackground('Recovering media', recoverMedia(context, recorder));
   onDispose(() => recorder.dispose());
+  onDispose(startLiveTranscription({ ...context, recorder: recorder.store }));
   onDispose(() => devices.dispose());
   return { recorder, devices };
 }

@@ -1,11 +1,16 @@
-import { startPurchaseRecovery } from '../billing';
+import { hasFeature } from '@cuemark/domain';
+import { readEntitlements, startPurchaseRecovery } from '../billing';
 import {
   createOutputGeneration,
   NoteResults,
   type OutputGeneration,
   ProcessingQueue,
+  startAutomaticProcessing,
+  startLiveSessionCleanup,
   startRestoredResultUploads,
+  startResultNotifications,
 } from '../processing';
+import { getServerTime } from '../sync';
 import type { Billing } from '../types';
 import type { AccountContext } from './accountContext';
 import type { AssistantServices } from './assistantServices';
@@ -17,6 +22,8 @@ export interface ProcessingServices {
   processing: ProcessingQueue;
   noteResults: NoteResults;
   outputGeneration: OutputGeneration;
+  /** Whether the user's own plan or packs include AI, by this device's copy. */
+  isEntitled: () => boolean;
 }
 
 export function createProcessingServices(
@@ -35,7 +42,9 @@ export function createProcessingServices(
     database,
     functions,
     mediaTransfers,
-    flushNote,
+    async flushNote(noteId) {
+      await Promise.all([flushNote(noteId), context.liveTranscriber.sendLastChunks(noteId)]);
+    },
     sendAttachmentTexts,
   });
   const noteResults = new NoteResults({
@@ -54,6 +63,10 @@ export function createProcessingServices(
   if (server) {
     onDispose(startPurchaseRecovery(billing, dependencies));
     onDispose(processing.start());
+    onDispose(startLiveSessionCleanup({ database, functions: server.functions, mediaTransfers }));
+    onDispose(
+      startResultNotifications({ database, documents: server.documents, reminders: dependencies.reminders }),
+    );
     onDispose(
       startRestoredResultUploads({
         database,
@@ -64,6 +77,9 @@ export function createProcessingServices(
       }),
     );
   }
+  const isEntitled = () =>
+    hasFeature(readEntitlements(database, null), 'ai', getServerTime(database, dependencies.clock));
+  onDispose(startAutomaticProcessing({ database, preferences: context.preferences, processing, isEntitled }));
   onDispose(noteResults.start());
-  return { billing, processing, noteResults, outputGeneration };
+  return { billing, processing, noteResults, outputGeneration, isEntitled };
 }

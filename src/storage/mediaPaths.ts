@@ -13,6 +13,9 @@ export const getTeammateMarkerPath = (recordId: string) => `${TEAMMATE_MARKERS_D
 /** Removed notes and attachments whose files may still exist. This tells a removed record from a lost one. */
 export const PENDING_FILE_REMOVALS: LocalTableDefinition<{ id: string }> = { name: 'pendingFileRemovals' };
 
+/** Notes whose audio this device has recorded, imported or received, until automatic processing has checked them. */
+export const NEW_RECORDINGS: LocalTableDefinition<{ id: string }> = { name: 'newRecordings' };
+
 /** Path of a note's audio or of an attachment, inside the account's directory. */
 export function getMediaPath(recordId: string, { extension }: Pick<MediaFile, 'extension'>): string {
   return `${MEDIA_DIRECTORY}/${recordId}.${extension}`;

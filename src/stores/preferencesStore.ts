@@ -12,6 +12,8 @@ const DEFAULT_PREFERENCES: Preferences = {
   signInDraft: null,
   endedSessionEmail: null,
   scenario: 'meeting',
+  isLiveTranscriptEnabled: false,
+  automaticScenarios: [],
   selectedOrgId: null,
   serverCapabilities: BUILT_IN_CAPABILITIES,
   spokenLanguage: DEFAULT_PROCESSING_OPTIONS.language,

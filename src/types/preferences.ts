@@ -19,6 +19,9 @@ export interface Preferences {
   endedSessionEmail: string | null;
   /** The Recorder's last chosen scenario. */
   scenario: Scenario;
+  isLiveTranscriptEnabled: boolean;
+  /** New recordings of these scenarios are processed without a request of the user. */
+  automaticScenarios: readonly Scenario[];
   /** The selected workspace. Null, or an organisation that the account is not in, means the private one. */
   selectedOrgId: string | null;
   /** The server's last report. Read it through `useServerCapabilities`. */

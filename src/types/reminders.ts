@@ -18,6 +18,7 @@ export interface Reminders {
   requestPermission(): Promise<SystemPermission>;
   /** Afterwards exactly `reminders` are pending. */
   replaceAll(reminders: readonly Reminder[]): Promise<void>;
+  showNow(notification: Omit<Reminder, 'triggerAt'>): Promise<void>;
   /** Reports each tap once, including the one that launched the app. */
   subscribeToTaps(listener: (target: ReminderTarget) => void): Unsubscribe;
 }

@@ -34,6 +34,7 @@ test('a marker and a photo keep their moment', async ({ page }) => {
   const position = await page.getByRole('timer').innerText();
 
   await page.getByRole('button', { name: 'Add marker' }).click();
+  await page.getByRole('button', { name: /Tap to add text/ }).click();
   await page
     .getByRole('dialog', { name: `Marker at ${position}` })
     .getByLabel('Marker text')

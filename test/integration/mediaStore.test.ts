@@ -56,7 +56,8 @@ test('interrupted transfers resume at their offsets', async () => {
 
   const readSpy = jest.spyOn(files, 'readBytes');
   const remoteUrl = await store.upload('audio.m4a', target);
-  expect(readSpy.mock.calls[0][1].offset).toBeGreaterThanOrEqual(TRANSFER_CHUNK_BYTES);
+  // The first read is of the file's header.
+  expect(readSpy.mock.calls[1][1].offset).toBeGreaterThanOrEqual(TRANSFER_CHUNK_BYTES);
   expect((await reference.get()).get('remoteUrl')).toBe(remoteUrl);
 
   await expect(store.download(remoteUrl, 'copy.m4a', abortAtFraction(0.5))).rejects.toMatchObject({

@@ -1,4 +1,5 @@
 import { createHmac, randomBytes, randomUUID } from 'node:crypto';
+import { crc32 } from 'node:zlib';
 import { formatMediaUrl, MAX_MEDIA_SIZE_BYTES, MEDIA_TOKEN_AUDIENCE } from '@cuemark/domain';
 import { MediaServerClient } from '../../functions/src/data/common/mediaServerClient';
 import { readConfig } from '../../media-server/src/config';
@@ -77,6 +78,21 @@ export function testMediaServer({ createStorage, copyStorage }: StorageHarness) 
 
   const downloadText = async (remoteUrl: string) =>
     (await fetch(await client.createDownloadUrl(remoteUrl))).text();
+
+  test('a device continues an upload that the functions started, and the checksum covers both parts', async () => {
+    const content = randomBytes(1000);
+    const upload = await prepareUpload(content.length);
+    expect(await client.openUpload(upload, content.length)).toBe(0);
+    await client.appendToUpload(upload, 0, content.subarray(0, 400));
+    expect(await client.openUpload(upload, content.length)).toBe(400);
+    expect(await client.computeCrc32(upload.remoteUrl)).toBeNull();
+
+    await upload.sendBytes(400, content.subarray(400));
+    expect(await client.computeCrc32(upload.remoteUrl)).toBe(crc32(content));
+    expect(
+      (await sendRequest('GET', `${server.url}/checksums/${upload.mediaKey}`, upload.token)).status,
+    ).toBe(403);
+  });
 
   test('resumes an upload at its offset and serves the file only when it is complete', async () => {
     const content = randomBytes(1000);

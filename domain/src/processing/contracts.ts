@@ -44,6 +44,9 @@ export const checkComicContract = defineCallable({
 export const createProcessingError = defineErrors({
   empty_file: 'The audio file is empty.',
   corrupt_audio: "The audio file is damaged and can't be read.",
+  damaged_upload:
+    'The copy in your account is damaged. Retry on the phone that has the original to send it again.',
+  live_transcript_stopped: 'The live transcript has stopped.',
   not_audio: 'This file has no audio in it.',
   no_speech: 'No speech found',
   unsupported_language: "The speech doesn't seem to be in the language you chose.",

@@ -32,6 +32,8 @@ export const jobSchema = z.object({
   completedSpanIndexes: z.array(z.int().nonnegative()),
   retryCount: z.int().nonnegative(),
   failure: processingFailureSchema.nullable(),
+  /** After a failure, the minutes of a live transcript that stay charged and count towards a retry. */
+  prepaidMinutes: z.int().nonnegative().default(0),
   updatedAt: timestampSchema,
 });
 export type Job = z.infer<typeof jobSchema>;

@@ -4,7 +4,7 @@ export const PRIVACY_POLICY: LegalDocument = {
   title: 'Privacy policy',
   introduction:
     'Without an account, your recordings stay on your phone. With one, they are backed up for you alone, unless you turn that off.',
-  revisionDate: '7 January 2027',
+  revisionDate: '8 January 2027',
   sections: [
     {
       heading: 'Without an account',
@@ -20,6 +20,7 @@ export const PRIVACY_POLICY: LegalDocument = {
         "Your recordings, photos and documents, and your business card's photo, are backed up to our servers on Wi-Fi. No other user can open them unless you share them. You can turn backup off when you sign in or later in Me, which keeps the copies already made. Keeping a note on this phone only removes its files from our servers.",
         'If you signed in before Cuemark had backup, we ask you once, and back up nothing unless you agree.',
         "With or without backup, a note's files are uploaded when you ask for AI on it, or when it belongs to an organisation. With an AI plan, the text of uploaded documents and photos is read so that you can search it.",
+        'Two settings, both off at first, ask for AI on your behalf. "Live transcript" sends audio while you record; if the note is never processed or backed up, that audio and its text are deleted after about 7 days. "Process automatically" sends each new recording of the types that you choose.',
       ],
     },
     {
@@ -46,7 +47,7 @@ export const PRIVACY_POLICY: LegalDocument = {
     {
       heading: 'Permissions',
       paragraphs: [
-        'The microphone is used only while you record. The camera, photos, files and contacts are used only for what you choose to add. Bluetooth copies recordings from your recorder card or watch; older Android versions ask for location to allow that, and Cuemark never reads your position. Notifications show a running recording and your reminders.',
+        'The microphone is used only while you record. The camera, photos, files and contacts are used only for what you choose to add. Bluetooth copies recordings from your recorder card or watch; older Android versions ask for location to allow that, and Cuemark never reads your position. Notifications show a running recording, your reminders and notes that are ready.',
       ],
     },
     {

@@ -19,8 +19,9 @@ import { type EntitlementSummary, useEntitlements } from '../../hooks/useEntitle
 import { usePreference } from '../../hooks/usePreference';
 import { useLocalRow, useRecord } from '../../hooks/useRecords';
 import { useServerCapabilities } from '../../hooks/useServerCapabilities';
+import { useServices } from '../../hooks/useServices';
 import { updateNote } from '../../notes';
-import { PROCESSING_REQUESTS } from '../../processing';
+import { LIVE_SESSIONS, PROCESSING_REQUESTS } from '../../processing';
 import { Banner } from '../Banner';
 import { Button } from '../Button';
 import { Card } from '../Card';
@@ -39,6 +40,12 @@ function describeCost(requiredMinutes: number, { hasAi, availableMinutes }: Enti
   return hasAi ? `${cost} · ${formatMinutes(availableMinutes)} left` : `${cost} from a plan or a pack`;
 }
 
+function describeCharge(prepaidMinutes: number): string {
+  return prepaidMinutes > 0
+    ? `Your recording is safe, and the ${formatMinutes(prepaidMinutes)} of its live transcript won't be charged again.`
+    : 'Your recording is safe and no minutes were used.';
+}
+
 function describeRetries(failedJob: Job | undefined): string {
   if (!failedJob) return '';
   const remainingRetryCount = getRemainingRetryCount(failedJob);
@@ -51,6 +58,7 @@ export function ProcessingForm({ note }: { note: Note }) {
   const request = useLocalRow(PROCESSING_REQUESTS, note.id);
   const job = useRecord('jobs', note.id);
   const entitlementSummary = useEntitlements(note.orgId);
+  const currentServices = useServices();
   const requireEntitlement = useEntitlementGate();
   const failedJob = job?.status === 'failed' ? job : undefined;
   const failure = request?.failure ?? failedJob?.failure;
@@ -71,10 +79,18 @@ export function ProcessingForm({ note }: { note: Note }) {
     notesLanguage && `Notes in ${getLanguageName(notesLanguage)}`,
   ];
 
-  const requiredMinutes = getRequiredMinutes(job?.durationMs ?? note.durationMs);
+  const liveSession = useLocalRow(LIVE_SESSIONS, note.id);
+  const prepaidMinutes = failedJob?.prepaidMinutes ?? liveSession?.chargedMinutes ?? 0;
+  const requiredMinutes = Math.max(
+    0,
+    getRequiredMinutes(job?.durationMs ?? note.durationMs) - prepaidMinutes,
+  );
+  const isPrepaid = prepaidMinutes > 0 && requiredMinutes === 0;
   const isRetry = failedJob ? getRemainingRetryCount(failedJob) > 0 : Boolean(failure);
   const [requestProcessing, isRequesting] = useAsyncAction(async () => {
-    const services = await requireEntitlement({ feature: 'ai', requiredMinutes, orgId: note.orgId });
+    const services = isPrepaid
+      ? currentServices
+      : await requireEntitlement({ feature: 'ai', requiredMinutes, orgId: note.orgId });
     if (!services) return;
     services.preferences.setState({ spokenLanguage: options.language, notesLanguage });
     if (notesLanguage !== note.notesLanguage) await updateNote(services.database, note.id, { notesLanguage });
@@ -89,7 +105,7 @@ export function ProcessingForm({ note }: { note: Note }) {
           tone="error"
           icon={CircleAlert}
           title={failure.userMessage}
-          message={`Your recording is safe and no minutes were used.${describeRetries(failedJob)}`}
+          message={`${describeCharge(prepaidMinutes)}${describeRetries(failedJob)}`}
         />
       ) : (
         <Stack gap="xs">
@@ -123,7 +139,9 @@ export function ProcessingForm({ note }: { note: Note }) {
         onPress={requestProcessing}
       />
       <Text variant="caption" color="textTertiary" align="center">
-        {describeCost(requiredMinutes, entitlementSummary)}
+        {isPrepaid
+          ? 'Already paid for by its live transcript'
+          : describeCost(requiredMinutes, entitlementSummary)}
       </Text>
     </Card>
   );

@@ -6,6 +6,7 @@ import { AllowanceBanner, SettingsGroup, SettingsItem, StorageQuotaBanner } from
 import { useEntitlements } from '../../hooks/useEntitlements';
 import { useServices } from '../../hooks/useServices';
 import { useWorkspace } from '../../hooks/useWorkspace';
+import { AutomaticProcessingItem } from './AutomaticProcessingItem';
 
 export function PlanSection() {
   const navigation = useNavigation();
@@ -31,6 +32,7 @@ export function PlanSection() {
             onPress={() => navigation.navigate('Usage')}
           />
         )}
+        {hasAi && <AutomaticProcessingItem />}
       </SettingsGroup>
       <StorageQuotaBanner orgId={null} inset={false} />
       {orgId !== null && <StorageQuotaBanner orgId={orgId} inset={false} />}

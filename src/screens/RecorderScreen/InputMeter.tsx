@@ -6,6 +6,7 @@ import { useRecorderState } from '../../hooks/useRecorderState';
 import { LEVEL_HISTORY_LENGTH, RECORDER_STATUS_LABELS, type RecorderStatus } from '../../recording';
 import { type Tone, useReducedMotion, useTheme } from '../../theme';
 import { formatOffset } from '../../utils/format';
+import { LiveTranscript } from './LiveTranscript';
 import { useStyles, WAVEFORM_HEIGHT } from './RecorderScreen.styles';
 
 const BAR_PITCH = 7;
@@ -26,7 +27,7 @@ function createWaveformPath(levels: readonly number[]): string {
   }).join('');
 }
 
-function LevelMeter({ isRecording }: { isRecording: boolean }) {
+function LevelMeter({ isRecording, isCompact }: { isRecording: boolean; isCompact: boolean }) {
   const styles = useStyles();
   const { colors } = useTheme();
   const isMotionReduced = useReducedMotion();
@@ -34,7 +35,7 @@ function LevelMeter({ isRecording }: { isRecording: boolean }) {
   const color = isRecording ? 'recordingIndicator' : 'outline';
   return (
     <>
-      {!isMotionReduced && (
+      {!isMotionReduced && !isCompact && (
         <View aria-hidden style={styles.waveform}>
           <Svg
             width="100%"
@@ -60,22 +61,27 @@ function LevelMeter({ isRecording }: { isRecording: boolean }) {
   );
 }
 
-export function InputMeter() {
+/** With `liveNoteId`, that recording's live transcript replaces the waveform. */
+export function InputMeter({ liveNoteId }: { liveNoteId: string | undefined }) {
   const styles = useStyles();
   const status = useRecorderState((state) => state.status);
   const position = useRecorderState((state) => formatOffset(state.positionMs));
   return (
-    <Card style={styles.meter}>
+    <Card style={liveNoteId ? styles.liveMeter : styles.meter}>
       <Stack direction="row" justify="center">
         <Badge label={RECORDER_STATUS_LABELS[status]} tone={STATUS_TONES[status]} />
       </Stack>
       <Text role="timer" variant="timer" align="center" numberOfLines={1} adjustsFontSizeToFit>
         {position}
       </Text>
-      <LevelMeter isRecording={status === 'recording'} />
-      <Text variant="supporting" color="textTertiary" align="center">
-        {status === 'idle' ? 'Let everyone know before you record.' : 'Saved on this phone as you go.'}
-      </Text>
+      <LevelMeter isRecording={status === 'recording'} isCompact={liveNoteId !== undefined} />
+      {liveNoteId ? (
+        <LiveTranscript noteId={liveNoteId} />
+      ) : (
+        <Text variant="supporting" color="textTertiary" align="center">
+          {status === 'idle' ? 'Let everyone know before you record.' : 'Saved on this phone as you go.'}
+        </Text>
+      )}
     </Card>
   );
 }

@@ -1,22 +1,21 @@
 import Bookmark from 'lucide-react-native/icons/bookmark';
-import { useEffect } from 'react';
-import { IconButton, MarkerSheet, useMarkerEditor } from '../../components';
+import { IconButton, useAsyncAction, useToast, useUiAdapters } from '../../components';
 import { useServices } from '../../hooks/useServices';
+import { addMarker } from '../../recording';
+import { formatOffset } from '../../utils/format';
 import { LabeledControl } from './LabeledControl';
 
-/** The marker takes the time of the tap, however long its text takes to type. */
+/** Stores the marker at once. Its row in the notepad takes the optional text. */
 export function MarkerControl({ noteId, disabled }: { noteId: string; disabled: boolean }) {
-  const { recorder } = useServices();
-  const editor = useMarkerEditor(noteId);
-  const { hasUnsavedText, saveMarker } = editor;
-
-  // A recording that ends by itself unmounts this control, so text that is still being typed is saved first.
-  useEffect(() => {
-    if (!hasUnsavedText) return;
-    return recorder.store.subscribe((state, previousState) => {
-      if (state.status === 'saving' && previousState.status !== 'saving') saveMarker();
-    });
-  }, [recorder, hasUnsavedText, saveMarker]);
+  const { recorder, database } = useServices();
+  const uiAdapters = useUiAdapters();
+  const { showToast } = useToast();
+  const [markMoment] = useAsyncAction(async () => {
+    const atMs = recorder.store.getState().positionMs;
+    await addMarker(database, noteId, { kind: 'text', atMs, text: '' });
+    uiAdapters.triggerHaptic('success');
+    showToast(`Marked at ${formatOffset(atMs)}`);
+  });
 
   return (
     <LabeledControl caption="Marker">
@@ -26,9 +25,8 @@ export function MarkerControl({ noteId, disabled }: { noteId: string; disabled: 
         variant="tinted"
         size={56}
         disabled={disabled}
-        onPress={() => editor.openNewMarker(recorder.store.getState().positionMs)}
+        onPress={markMoment}
       />
-      <MarkerSheet editor={editor} />
     </LabeledControl>
   );
 }

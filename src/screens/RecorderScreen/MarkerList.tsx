@@ -1,40 +1,50 @@
 import { getMarkerLabel, type Note } from '@cuemark/domain';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import Camera from 'lucide-react-native/icons/camera';
+import PenLine from 'lucide-react-native/icons/pen-line';
 import PhoneCall from 'lucide-react-native/icons/phone-call';
-import { SettingsGroup, SettingsItem, Text } from '../../components';
+import { MarkerSheet, SettingsGroup, SettingsItem, Text, useMarkerEditor } from '../../components';
 import { useRecordsBy } from '../../hooks/useRecords';
 import { formatOffset } from '../../utils/format';
+import { useSaveBeforeStop } from './useSaveBeforeStop';
 
-/** The markers and photos of the active recording, newest first. */
+/** The typed lines, markers and photos of the active recording, newest first. */
 export function MarkerList({ note }: { note: Note }) {
   const attachments = useRecordsBy('attachments', 'noteId', note.id);
+  const editor = useMarkerEditor(note.id);
+  useSaveBeforeStop(editor.hasUnsavedText, editor.saveMarker);
   const items = [
     ...note.markers.map((marker) => ({
-      ...marker,
+      id: marker.id,
+      atMs: marker.atMs,
       title: getMarkerLabel(marker),
-      icon: marker.kind === 'text' ? Bookmark : PhoneCall,
+      ...(marker.kind === 'text'
+        ? {
+            icon: marker.text ? PenLine : Bookmark,
+            description: marker.text ? undefined : 'Tap to add text',
+            onPress: () => editor.openMarker(marker),
+          }
+        : { icon: PhoneCall }),
     })),
     ...attachments.flatMap(({ id, atMs }) =>
       atMs === null ? [] : { id, atMs, title: 'Photo', icon: Camera },
     ),
   ].sort((left, right) => right.atMs - left.atMs);
-  if (items.length === 0) return null;
 
   return (
-    <SettingsGroup title="Moments">
-      {items.map(({ id, icon, title, atMs }) => (
-        <SettingsItem
-          key={id}
-          icon={icon}
-          title={title}
-          trailing={
-            <Text variant="mono" color="textSecondary">
-              {formatOffset(atMs)}
-            </Text>
-          }
-        />
-      ))}
-    </SettingsGroup>
+    <>
+      {items.length > 0 && (
+        <SettingsGroup>
+          {items.map(({ id, atMs, ...itemProps }) => (
+            <SettingsItem key={id} {...itemProps} chevron={false}>
+              <Text variant="mono" color="textSecondary">
+                {formatOffset(atMs)}
+              </Text>
+            </SettingsItem>
+          ))}
+        </SettingsGroup>
+      )}
+      <MarkerSheet editor={editor} />
+    </>
   );
 }

@@ -13,12 +13,15 @@ import type { ScreenProps } from '../../types';
 import { ChipSection } from './ChipSection';
 import { DeviceSource } from './DeviceSource';
 import { InputMeter } from './InputMeter';
+import { LiveTranscriptSwitch } from './LiveTranscriptSwitch';
 import { MarkerList } from './MarkerList';
 import { MicrophoneSection } from './MicrophoneSection';
+import { NotepadField } from './NotepadField';
 import { PhotoControl } from './PhotoControl';
 import { RecorderBanners } from './RecorderBanners';
 import { RecorderControls } from './RecorderControls';
 import { useAppointment } from './useAppointment';
+import { useIsLive } from './useIsLive';
 import { useMicrophonePermission } from './useMicrophonePermission';
 import { useOpenSavedNote } from './useOpenSavedNote';
 
@@ -49,6 +52,7 @@ export function RecorderScreen({ navigation, route }: ScreenProps<'Recorder'>) {
   );
   const source = note ? 'mic' : selectedSource;
   const canRecord = source === 'mic' && !isPermissionDenied;
+  const isLive = useIsLive();
   useOpenSavedNote(navigation);
 
   const [startRecording] = useAsyncAction(async () => {
@@ -101,10 +105,12 @@ export function RecorderScreen({ navigation, route }: ScreenProps<'Recorder'>) {
             value={note?.scenario ?? scenario}
             onChange={changeScenario}
           />
-          <InputMeter />
+          <InputMeter liveNoteId={isLive ? note?.id : undefined} />
         </>
       )}
+      {note && <NotepadField noteId={note.id} />}
       {note && <MarkerList note={note} />}
+      {canRecord && <LiveTranscriptSwitch />}
     </Screen>
   );
 }

@@ -161,11 +161,10 @@ test('a recording continues when Android recreates the activity and remounts the
   });
 });
 
-test('marker text that is being typed is saved when a limit stops the recording', async () => {
+test('a notepad line that is being typed is saved when a limit stops the recording', async () => {
   const { recorder, database } = await startRecording();
   const { noteId } = recorder.store.getState();
-  await pressControl('button', 'Add marker');
-  fireEvent.changeText(screen.getByLabelText('Marker text'), 'Ask about parking');
+  fireEvent.changeText(screen.getByLabelText('Notepad'), 'Ask about parking');
 
   const availableDiskSpace = jest.replaceProperty(Paths, 'availableDiskSpace', MIN_AVAILABLE_BYTES - 1);
   await act(() => jest.advanceTimersByTimeAsync(1000));

@@ -28,6 +28,7 @@ async function startDevice({ isOnline = true, files = new MemoryFileStore() } = 
   let isUploaded = false;
   const upload = jest.fn(async () => String((isUploaded = true)));
   const abortUpload = jest.fn();
+  const replaceDamagedFile = jest.fn(async () => void (isUploaded = true));
   const call = jest.fn(async (_contract, _request) => ({
     outcome: isUploaded ? 'started' : 'upload_required',
   }));
@@ -40,6 +41,7 @@ async function startDevice({ isOnline = true, files = new MemoryFileStore() } = 
     mediaTransfers: {
       upload,
       abortUpload,
+      replaceDamagedFile,
       hasLocalFile: async () => true,
       canUpload: () => network.getState().isOnline,
       subscribeToUploadConditions: network.subscribe,
@@ -57,6 +59,7 @@ async function startDevice({ isOnline = true, files = new MemoryFileStore() } = 
     network,
     upload,
     abortUpload,
+    replaceDamagedFile,
     call,
     sendAttachmentTexts,
     queue,
@@ -189,4 +192,35 @@ test('a recording over 4 hours is refused on the device', async () => {
   const device = await startDevice();
   await storePulledRecords(device.database, 'notes', [{ ...note, durationMs: 5 * HOUR_MS }]);
   await expect(device.requestProcessing()).rejects.toMatchObject({ code: 'recording_too_long' });
+});
+
+test("a retry after damage on the server sends the device's copy before it starts the job", async () => {
+  const device = await startDevice();
+  const failedJob = {
+    id: note.id,
+    requestId: 'earlier',
+    options: DEFAULT_PROCESSING_OPTIONS,
+    status: 'failed',
+    stage: 'measuring',
+    durationMs: null,
+    spanCount: 0,
+    completedSpanIndexes: [],
+    retryCount: 0,
+    failure: { code: 'damaged_upload', userMessage: '' },
+    updatedAt: 1,
+  };
+  await storePulledRecords(device.database, 'jobs', [failedJob]);
+  await device.requestProcessing();
+  await device.waitForStatus('processing');
+  expect(device.replaceDamagedFile).toHaveBeenCalledTimes(1);
+  expect(device.call).toHaveBeenCalledTimes(1);
+});
+
+test('an automatic request is withdrawn when its note is kept on this phone only', async () => {
+  const device = await startDevice({ isOnline: false });
+  await device.queue.requestProcessing(note.id, DEFAULT_PROCESSING_OPTIONS, { isAutomatic: true });
+  await storePulledRecords(device.database, 'notes', [{ ...note, isExcludedFromBackup: true }]);
+  device.network.setState({ isOnline: true });
+  await device.waitForStatus('local');
+  expect(device.upload).not.toHaveBeenCalled();
 });

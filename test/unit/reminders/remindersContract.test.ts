@@ -32,7 +32,10 @@ jest.mock('expo-notifications', () => {
       }
       timerById.set(
         identifier,
-        setTimeout(() => mockDisplayed.push({ title: content.title, onclick }), trigger.date - Date.now()),
+        setTimeout(
+          () => mockDisplayed.push({ title: content.title, onclick }),
+          trigger.date ? trigger.date - Date.now() : 0,
+        ),
       );
     },
     getLastNotificationResponse: () => lastResponse,
@@ -74,6 +77,13 @@ describe.each([
       await reminders.requestPermission(),
       await reminders.getPermission(),
     ]).toEqual(['undetermined', 'granted', 'granted']);
+  });
+
+  test('displays a notification at once', async () => {
+    mockDisplayed.length = 0;
+    await createReminders().showNow(createReminder('now'));
+    jest.advanceTimersByTime(0);
+    expect(mockDisplayed).toMatchObject([{ title: 'now' }]);
   });
 
   test('displays each reminder of the latest set once, and reports a tap once', async () => {

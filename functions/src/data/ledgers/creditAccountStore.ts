@@ -6,7 +6,7 @@ import {
   getPrivateScope,
   type Scope,
 } from '@cuemark/domain';
-import type { Firestore, Transaction } from 'firebase-admin/firestore';
+import { FieldValue, type Firestore, type Transaction } from 'firebase-admin/firestore';
 import type { ServerContext } from '../common/context';
 import { addSyncStamp, getScopeCollection, parseRecords } from '../common/records';
 import { CreditAccount } from './CreditAccount';
@@ -25,10 +25,12 @@ export async function readCreditAccount(
   return new CreditAccount(scope, grantSchema.array().parse(snapshot.get('grants') ?? []), now());
 }
 
+/** Charges with the same `chargeEntryId` add up in one ledger entry. */
 export function writeCreditAccount(
   { firestore }: ServerContext,
   transaction: Transaction,
   account: CreditAccount,
+  chargeEntryId?: string,
 ): void {
   const { scope, holderId, grants, newLedgerEntries } = account;
   transaction.set(getGrantsReference(firestore, scope), {
@@ -43,10 +45,11 @@ export function writeCreditAccount(
     );
   }
   for (const entry of newLedgerEntries) {
-    const id = createId();
-    transaction.create(
+    const id = (entry.kind === 'charge' && chargeEntryId) || createId();
+    transaction.set(
       getScopeCollection(firestore, scope, 'creditLedger').doc(id),
-      addSyncStamp({ id, ...entry }),
+      addSyncStamp({ id, ...entry, minutes: FieldValue.increment(entry.minutes) }),
+      { merge: true },
     );
   }
 }

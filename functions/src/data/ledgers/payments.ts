@@ -71,6 +71,7 @@ export async function chargeMinutes(
   scope: Scope,
   minutes: number,
   noteId: string,
+  chargeEntryId?: string,
 ): Promise<Charge> {
   const payers = [];
   for (const payerScope of await listPayerScopes(context.firestore, scope)) {
@@ -79,7 +80,7 @@ export async function chargeMinutes(
   }
   const { account } = requirePayer(payers, { feature: 'ai', requiredMinutes: minutes }, context.now());
   const charge = account.chargeMinutes(minutes, noteId);
-  writeCreditAccount(context, transaction, account);
+  writeCreditAccount(context, transaction, account, chargeEntryId);
   return charge;
 }
 

@@ -21,7 +21,7 @@ import { getUsageReference, readUsage } from './usageStore';
 const reservationSchema = z.object({ usagePath: z.string(), sizeBytes: z.int(), reservedAt: z.int() });
 type Reservation = z.infer<typeof reservationSchema>;
 
-const getReservationReference = (firestore: Firestore, remoteUrl: string) =>
+export const getReservationReference = (firestore: Firestore, remoteUrl: string) =>
   firestore.doc(`storageReservations/${mediaUrlSchema.parse(remoteUrl).mediaKey}`);
 
 /** The free quota, plus that of the organisation's packs and of each member who has a plan or a pack. */
@@ -86,7 +86,9 @@ export async function prepareReservations(
     if (grownUsage) stageChanges(grownUsage);
     for (const { reference, previous, sizeBytes } of changes) {
       if (previous && previous.usagePath !== usagePath) stageRelease(firestore, transaction, previous);
-      transaction.set(reference, { usagePath, sizeBytes, reservedAt: context.now() } satisfies Reservation);
+      transaction.set(reference, { usagePath, sizeBytes, reservedAt: context.now() } satisfies Reservation, {
+        merge: true,
+      });
     }
   };
 }

@@ -11,6 +11,8 @@ import type { ServerContext } from '../common/context';
 import { isLiveRecord, parseRecord } from '../common/records';
 import { processEach, type Sweep } from '../common/sweep';
 import { prepareReservations, removeStoredFile } from '../ledgers/storageQuota';
+import { copyLiveChunks } from './copyLiveChunks';
+import { getLiveSessionReference } from './liveSessions';
 import { findOwnedMediaRecord, resolveRemoteUrl } from './mediaRecords';
 
 const UPLOAD_GRANTS = 'uploadGrants';
@@ -39,7 +41,12 @@ export async function readUploadGrant(
 }
 
 /** Reserves the record's `sizeBytes` in its workspace's quota. Null when the media server holds the complete file. */
-export async function authorizeUpload(context: ServerContext, userId: string, target: MediaTarget) {
+export async function authorizeUpload(
+  context: ServerContext,
+  userId: string,
+  target: MediaTarget,
+  fileStart: Uint8Array = new Uint8Array(),
+) {
   const { firestore, mediaServer } = context;
   const { snapshot, scope, sizeBytes } = await findOwnedMediaRecord(firestore, userId, target);
   const remoteUrl = resolveRemoteUrl(snapshot);
@@ -57,9 +64,13 @@ export async function authorizeUpload(context: ServerContext, userId: string, ta
     const grant: UploadGrant = { recordPath: snapshot.ref.path, remoteUrl, grantedAt, isExpired: false };
     transaction.set(getGrantReference(firestore, remoteUrl), grant);
   });
-  return isComplete
-    ? null
-    : mediaServer.grantUpload(mediaUrlSchema.parse(remoteUrl).mediaKey, sizeBytes, grantedAt);
+  if (isComplete) return null;
+  const grant = await mediaServer.grantUpload(mediaUrlSchema.parse(remoteUrl).mediaKey, sizeBytes, grantedAt);
+  if (target.collection === 'notes') {
+    const sessionReference = getLiveSessionReference(firestore, userId, target.recordId);
+    await copyLiveChunks(context, sessionReference, { grant, sizeBytes, fileStart });
+  }
+  return grant;
 }
 
 async function readFileState(

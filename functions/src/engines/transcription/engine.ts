@@ -122,7 +122,7 @@ export function createTranscriptionEngine(options: TranscriptionOptions) {
   async function transcribeLiveSpan(
     audio: LiveAudio,
     span: Span,
-    { language = null }: RecognitionOptions = {},
+    { language = null, vocabulary }: RecognitionOptions = {},
   ): Promise<SpanCheckpoint> {
     const model = await selectModel(language);
     const samples = levelSpeech(await decodeLiveAudio(audio, span));
@@ -134,6 +134,7 @@ export function createTranscriptionEngine(options: TranscriptionOptions) {
           samples: sliceSamples(samples, utterance),
           startMs: span.startMs + utterance.startMs,
           language,
+          vocabulary,
         }),
       ),
     );

@@ -4,8 +4,10 @@ import {
   confirmUploadContract,
   convertAudioPartContract,
   createMediaError,
+  removeDamagedMediaContract,
   removeMediaContract,
 } from '@cuemark/domain';
+import type { DocumentSnapshot } from 'firebase-admin/firestore';
 import { createCallable } from '../callable';
 import type { ServerContext } from '../../data/common/context';
 import { SECRETS } from '../../data/common/environment';
@@ -13,8 +15,14 @@ import { addSyncStamp } from '../../data/common/records';
 import { removeStoredFile } from '../../data/ledgers/storageQuota';
 import { confirmUpload } from './confirmUpload';
 import { convertAudioPart } from './convertAudioPart';
+import { findFileDamage } from '../../data/media/checksums';
 import { findMediaRecord, findOwnedMediaRecord, resolveRemoteUrl } from '../../data/media/mediaRecords';
 import { authorizeUpload } from '../../data/media/uploadGrants';
+
+async function removeRecordFile(context: ServerContext, snapshot: DocumentSnapshot): Promise<void> {
+  await snapshot.ref.update(addSyncStamp({ remoteUrl: null }), { lastUpdateTime: snapshot.updateTime });
+  await removeStoredFile(context, resolveRemoteUrl(snapshot));
+}
 
 /** Each function takes the media key from the stored record, never from the caller. */
 export function createMediaFunctions(context: ServerContext) {
@@ -23,7 +31,8 @@ export function createMediaFunctions(context: ServerContext) {
   return {
     authorizeUpload: createCallable(
       authorizeUploadContract,
-      (target, { userId }) => authorizeUpload(context, userId, target),
+      ({ fileStartBase64, ...target }, { userId }) =>
+        authorizeUpload(context, userId, target, Buffer.from(fileStartBase64, 'base64')),
       options,
     ),
 
@@ -53,9 +62,18 @@ export function createMediaFunctions(context: ServerContext) {
     removeMedia: createCallable(
       removeMediaContract,
       async ({ remoteUrl: target }, { userId }) => {
-        const { snapshot } = await findOwnedMediaRecord(firestore, userId, target);
-        await snapshot.ref.update(addSyncStamp({ remoteUrl: null }), { lastUpdateTime: snapshot.updateTime });
-        await removeStoredFile(context, resolveRemoteUrl(snapshot));
+        await removeRecordFile(context, (await findOwnedMediaRecord(firestore, userId, target)).snapshot);
+        return null;
+      },
+      options,
+    ),
+
+    removeDamagedMedia: createCallable(
+      removeDamagedMediaContract,
+      async ({ crc32, ...target }, { userId }) => {
+        const { snapshot, remoteUrl } = await findOwnedMediaRecord(firestore, userId, target);
+        if (remoteUrl !== null && (await findFileDamage(context, remoteUrl))?.expectedCrc32 === crc32)
+          await removeRecordFile(context, snapshot);
         return null;
       },
       options,

@@ -1,21 +1,24 @@
 import { applyCorrections, MINUTE_MS } from '@cuemark/domain';
 import { indexNote } from '../../data/assistant/indexNote';
 import { logFailure } from '../../data/common/logFailure';
+import { getLiveCheckpoints, type LiveSession, readLiveSession } from '../../data/media/liveSessions';
 import { createNoteCheckpoints } from '../../data/notes/modelCheckpoints';
 import { createAnalysisInput, readNoteRecords } from '../../data/notes/noteRecords';
 import { readBackground } from '../../data/notes/readBackground';
 import { type AnalysisInput, type AnalysisResult, createAnalyzer } from '../../engines/analysis';
 import { type CheckpointStore, isLanguageModelError } from '../../engines/languageModel';
-import { spanCheckpointSchema } from '../../engines/transcription/spans/spanCheckpoint';
+import { prependLiveCheckpoints } from '../../engines/transcription/live/liveSpans';
 import {
   commitStage,
   completeJob,
   getCheckpointCollection,
   getLogIds,
   listAttemptDocuments,
+  readAttempt,
   recordProgress,
   type RunnableAttempt,
 } from './attempts';
+import { readCheckpoints } from './checkpointDocuments';
 import type { ProcessingContext } from './processingContext';
 import { type AnalyzedRecords, writeAnalysis, writeTranscript } from './writeResults';
 
@@ -29,14 +32,30 @@ async function commitTranscript(
   context: ProcessingContext,
   state: RunnableAttempt,
 ): Promise<AnalyzedRecords | null> {
-  const { docs } = await getCheckpointCollection(state).get();
-  if (docs.length === 0) return null;
-  const checkpoints = docs.map((document) =>
-    spanCheckpointSchema.parse(JSON.parse(String(document.get('json')))),
-  );
+  const { liveEndMs } = state.attempt;
+  const [liveCheckpoints, laterCheckpoints] = await Promise.all([
+    liveEndMs > 0
+      ? readCheckpoints(getLiveCheckpoints(state.references.liveSession).orderBy('spanIndex'))
+      : [],
+    readCheckpoints(getCheckpointCollection(state)),
+  ]);
+  // A live span can have been committed just after the job was planned.
+  const liveSpanCount =
+    liveCheckpoints.findIndex(({ span }, index) => span.endMs === liveEndMs && span.index === index) + 1;
+  if (laterCheckpoints.length < state.job.spanCount || (liveEndMs > 0 && liveSpanCount === 0)) {
+    const current = await readAttempt(context.firestore, state.references.attempt.id);
+    if (!current) return null;
+    throw new Error(
+      `Checkpoints are missing for liveEndMs ${liveEndMs} and spanCount ${state.job.spanCount}`,
+    );
+  }
+  const checkpoints = prependLiveCheckpoints(liveCheckpoints.slice(0, liveSpanCount), laterCheckpoints);
   const segments = await (await context.loadEngine()).mergeCheckpoints(checkpoints, state.job.options);
   const job = await commitStage(context, state, async (transaction, current) => {
     if (current.attempt.hasTranscript) return null;
+    const { liveSession } = current.references;
+    if (await readLiveSession(liveSession, transaction))
+      transaction.update(liveSession, { charge: [], transcribedMs: 0 } satisfies Partial<LiveSession>);
     writeTranscript(context, transaction, current.note, segments);
     transaction.update(current.references.attempt, { hasTranscript: true });
     return recordProgress(context, transaction, current, {});
@@ -115,5 +134,7 @@ export async function analyzeAndComplete(
     return null;
   });
   await indexNote(firestore, note);
+  if (attempt.liveEndMs > 0)
+    await firestore.recursiveDelete(getLiveCheckpoints(state.references.liveSession));
   return false;
 }

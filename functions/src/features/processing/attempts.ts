@@ -15,6 +15,7 @@ import { z } from 'zod';
 import { chargeSchema } from '../../data/ledgers/CreditAccount';
 import type { ServerContext } from '../../data/common/context';
 import { addSyncStamp, getScopeCollection, parseRecord } from '../../data/common/records';
+import { getLiveSessionReference } from '../../data/media/liveSessions';
 
 export const ATTEMPTS_COLLECTION = 'processingAttempts';
 
@@ -28,7 +29,10 @@ export const MAX_PARALLEL_SPAN_COUNT = 12;
 const attemptSchema = z.object({
   scope: z.object({ userId: idSchema, orgId: idSchema.nullable() }),
   noteId: idSchema,
-  remoteUrl: z.string(),
+  /** Null when a live transcript covers the whole recording. */
+  remoteUrl: z.string().nullable(),
+  /** The checkpoints of the note's live session cover the audio before this time. */
+  liveEndMs: z.int().default(0),
   /** Null until the duration has been measured. */
   charge: chargeSchema.nullable(),
   errorCountByTask: z.record(z.string(), z.int()),
@@ -46,7 +50,7 @@ export interface AttemptState {
   job: Job | null;
   /** Null once the note is removed. */
   note: Note | null;
-  references: Record<'attempt' | 'job' | 'note', DocumentReference>;
+  references: Record<'attempt' | 'job' | 'note' | 'liveSession', DocumentReference>;
 }
 
 export type RunnableAttempt = AttemptState & { job: Job; note: Note };
@@ -85,6 +89,7 @@ export async function readAttempt(
     attempt: attemptReference,
     job: getJobReference(firestore, attempt.scope, attempt.noteId),
     note: getScopeCollection(firestore, attempt.scope, 'notes').doc(attempt.noteId),
+    liveSession: getLiveSessionReference(firestore, attempt.scope.userId, attempt.noteId),
   };
   const [job, note] = await Promise.all([readDocument(references.job), readDocument(references.note)]);
   return { attempt, job: parseRecord(jobSchema, job), note: parseRecord(noteSchema, note), references };
@@ -108,6 +113,7 @@ export function commitStage(
 }
 
 export async function createAudioSource({ mediaServer }: ServerContext, { attempt }: RunnableAttempt) {
+  if (attempt.remoteUrl === null) throw new Error(`The attempt of noteId ${attempt.noteId} has no remoteUrl`);
   return { url: await mediaServer.createDownloadUrl(attempt.remoteUrl) };
 }
 

@@ -5,17 +5,37 @@ import { refundCharge } from '../../data/ledgers/payments';
 import type { ServerContext } from '../../data/common/context';
 import { logFailure } from '../../data/common/logFailure';
 import { addSyncStamp, createTombstone } from '../../data/common/records';
-import { type Attempt, completeJob, getLogIds, listAttemptDocuments, readAttempt } from './attempts';
+import { getChargedMinutes, type LiveSession, readLiveSession } from '../../data/media/liveSessions';
+import {
+  type Attempt,
+  type AttemptState,
+  completeJob,
+  getLogIds,
+  listAttemptDocuments,
+  readAttempt,
+} from './attempts';
 
-/** Always returns the minutes. The daily limits that this counts against refuse later jobs instead. */
+/**
+ * Always returns the attempt's minutes. The daily limits that this counts against refuse later jobs instead.
+ * Resolves to the minutes of a live transcript that stay charged, because it has delivered its text.
+ */
 async function refundAttempt(
   context: ServerContext,
   transaction: Transaction,
-  { scope, charge, noteId }: Attempt,
-) {
+  { attempt, references }: AttemptState,
+  errorCode: string,
+): Promise<number> {
+  const { scope, noteId, remoteUrl } = attempt;
   const allowances = await readAllowances(context, transaction, getPrivateScope(scope.userId));
-  if (charge) await refundCharge(context, transaction, scope.userId, charge, noteId);
-  allowances.stageCounts({ failedJob: 1, refundedMinute: sumBy(charge ?? [], ({ minutes }) => minutes) });
+  const session = await readLiveSession(references.liveSession, transaction);
+  const isLiveTextInvalid = remoteUrl === null && errorCode === 'unsupported_language';
+  const refundsSession = session && errorCode !== 'note_deleted' && (!session.hasText || isLiveTextInvalid);
+  const charge = [...(attempt.charge ?? []), ...(refundsSession ? session.charge : [])];
+  await refundCharge(context, transaction, scope.userId, charge, noteId);
+  if (refundsSession)
+    transaction.update(references.liveSession, { charge: [] } satisfies Partial<LiveSession>);
+  allowances.stageCounts({ failedJob: 1, refundedMinute: sumBy(charge, ({ minutes }) => minutes) });
+  return refundsSession ? 0 : getChargedMinutes(session);
 }
 
 /**
@@ -42,11 +62,14 @@ export async function failAttempt(
     }
     // Without a job the account has been deleted, and nothing may be written to it.
     if (job) {
-      if (!attempt.hasTranscript) await refundAttempt(context, transaction, attempt);
+      const prepaidMinutes = attempt.hasTranscript
+        ? 0
+        : await refundAttempt(context, transaction, state, code);
       const failedJob = {
         ...job,
         status: 'failed',
         failure: { code, userMessage },
+        prepaidMinutes,
         updatedAt: context.now(),
       };
       transaction.set(references.job, note ? addSyncStamp(failedJob) : createTombstone(job));

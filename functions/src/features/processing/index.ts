@@ -1,10 +1,12 @@
 import {
   checkComicContract,
+  discardLiveSessionContract,
   generateOutputsContract,
   GENERATION_TIMEOUT_MS,
   restoreNoteResultsContract,
   SECOND_MS,
   startProcessingContract,
+  transcribeLiveChunksContract,
 } from '@cuemark/domain';
 import type { GlobalOptions } from 'firebase-functions/options';
 import { onSchedule } from 'firebase-functions/scheduler';
@@ -15,6 +17,7 @@ import type { ServerContext } from '../../data/common/context';
 import { SECRETS } from '../../data/common/environment';
 import { enqueueTaskOnce, TASK_TIMEOUT_SECONDS } from '../../data/common/taskQueue';
 import { runWithAllowance } from '../../data/ledgers/allowances';
+import { discardLiveSession, getLiveSessionReference } from '../../data/media/liveSessions';
 import { readLanguageModelConfiguration } from '../../engines/languageModel/configuration';
 import type { TranscriptionEngine } from '../../engines/transcription';
 import { checkComic, findGenerationScope, generateOutputs } from './generateOutputs';
@@ -23,6 +26,7 @@ import { recoverAttempts } from './recoverAttempts';
 import { restoreNoteResults } from './restoreNoteResults';
 import { MAX_TASK_ERROR_COUNT, runProcessingTask } from './runProcessingTask';
 import { startProcessing } from './startProcessing';
+import { transcribeLiveChunks } from './transcribeLiveChunks';
 
 /** One delivery can run all three stages, and each stage counts its own errors. */
 const MAX_DELIVERY_COUNT = 3 * MAX_TASK_ERROR_COUNT;
@@ -65,6 +69,16 @@ export function createProcessingFunctions(
   return {
     startProcessing: createCallable(startProcessingContract, (request, { userId }) =>
       startProcessing(context, userId, request),
+    ),
+
+    transcribeLiveChunks: createCallable(
+      transcribeLiveChunksContract,
+      (request, { userId }) => transcribeLiveChunks(context, userId, request),
+      { memory: taskMemory, cpu: 2, concurrency: 4 },
+    ),
+
+    discardLiveSession: createCallable(discardLiveSessionContract, ({ noteId }, { userId }) =>
+      discardLiveSession(getLiveSessionReference(context.firestore, userId, noteId)),
     ),
 
     restoreNoteResults: createCallable(restoreNoteResultsContract, (results, { userId }) =>

@@ -22,6 +22,7 @@ const PERMANENT_ERROR_CODES = [
   'entitlement_required',
   'insufficient_minutes',
   'recording_too_long',
+  'damaged_upload',
   'no_speech',
   'note_deleted',
 ];
@@ -40,8 +41,11 @@ async function runStage(
     return { job, nextTasks: [{ stage: 'analyzing', attemptId: task.attemptId }] };
   switch (task.stage) {
     case 'measuring': {
-      const measuredJob = job.stage === 'measuring' ? await measureAndCharge(context, state) : job;
-      return { job: measuredJob, nextTasks: measuredJob ? createFirstSpanTasks(state, measuredJob) : [] };
+      if (job.stage !== 'measuring') return { job, nextTasks: createFirstSpanTasks(state, job) };
+      const measuredJob = await measureAndCharge(context, state);
+      return measuredJob
+        ? runStage(context, { ...state, job: measuredJob }, task)
+        : { job: null, nextTasks: [] };
     }
     case 'transcribing':
       return { job, nextTasks: await transcribeSpan(context, state, task.spanIndex) };

@@ -1,27 +1,27 @@
 import {
-  AppError,
   assertProcessableDuration,
   canTransition,
   createCommonError,
   createId,
-  createProcessingError,
-  getLanguageName,
   getNextStatus,
-  getPrivateScope,
   getRemainingRetryCount,
   getRequiredMinutes,
   type Job,
   jobSchema,
-  MAX_ACTIVE_JOB_COUNT,
   type Note,
   noteSchema,
   type startProcessingContract,
 } from '@cuemark/domain';
-import type { Transaction } from 'firebase-admin/firestore';
 import type { z } from 'zod';
-import { readAllowances } from '../../data/ledgers/allowances';
 import { assertEntitled } from '../../data/ledgers/payments';
-import { addSyncStamp, getScopeCollection, parseRecord } from '../../data/common/records';
+import { addSyncStamp, parseRecord } from '../../data/common/records';
+import {
+  getChargedMinutes,
+  getLiveSessionReference,
+  type LiveSession,
+  readLiveSession,
+} from '../../data/media/liveSessions';
+import { admitJob, assertLanguageSupported } from './admission';
 import {
   type Attempt,
   ATTEMPTS_COLLECTION,
@@ -37,21 +37,7 @@ import type { ProcessingContext } from './processingContext';
 type StartRequest = z.output<typeof startProcessingContract.input>;
 type StartResponse = z.output<typeof startProcessingContract.output>;
 
-const MAX_LISTED_LANGUAGE_COUNT = 5;
-
-async function assertLanguageSupported(context: ProcessingContext, language: string): Promise<void> {
-  const languages = await (await context.loadEngine()).listLanguages();
-  if (languages.includes(language)) return;
-  const alternatives =
-    languages.length <= MAX_LISTED_LANGUAGE_COUNT
-      ? ` Available: ${languages.map(getLanguageName).join(', ')}.`
-      : '';
-  throw new AppError(
-    'unsupported_language',
-    `language ${language} is not one of ${languages.join(', ')}`,
-    `${getLanguageName(language)} can't be transcribed yet.${alternatives}`,
-  );
-}
+const ROUNDING_TOLERANCE_MS = 1;
 
 /** True for a repeated request, and for a note that another request has taken or completed. */
 function isAlreadyStarted(note: Note, job: Job | null, requestId: string): boolean {
@@ -71,8 +57,23 @@ function createJob({ noteId, requestId, options }: StartRequest, previousJob: Jo
     completedSpanIndexes: [],
     retryCount: isRetry ? previousJob.retryCount + 1 : 0,
     failure: null,
+    prepaidMinutes: 0,
     updatedAt: now,
   };
+}
+
+/** Divides the audio between a live transcript's checkpoints and the uploaded file. Null while that is missing. */
+function planSources(
+  note: Note,
+  session: LiveSession | null,
+  { options }: StartRequest,
+  now: number,
+): Pick<Attempt, 'liveEndMs' | 'remoteUrl'> | null {
+  const liveEndMs =
+    session?.language === options.language && session.expiresAt > now ? session.transcribedMs : 0;
+  if (liveEndMs > 0 && liveEndMs >= note.durationMs - ROUNDING_TOLERANCE_MS)
+    return { liveEndMs, remoteUrl: null };
+  return note.remoteUrl === null ? null : { liveEndMs, remoteUrl: note.remoteUrl };
 }
 
 /** An earlier call can have died between its commit and its enqueue. */
@@ -92,22 +93,6 @@ async function enqueueStartedJob(
   return { outcome: 'started' };
 }
 
-/** Throws when the user may not start a job now. Resolves to the number of their jobs that are running. */
-async function admitJob(
-  context: ProcessingContext,
-  transaction: Transaction,
-  userId: string,
-): Promise<number> {
-  const allowances = await readAllowances(context, transaction, getPrivateScope(userId));
-  allowances.assertRemaining('failedJob');
-  allowances.assertRemaining('refundedMinute');
-  const jobs = getScopeCollection(context.firestore, getPrivateScope(userId), 'jobs');
-  const { size: activeJobCount } = await transaction.get(jobs.where('status', '==', 'processing').select());
-  if (activeJobCount >= MAX_ACTIVE_JOB_COUNT)
-    throw createProcessingError('too_many_jobs', `activeJobCount ${activeJobCount} has reached the limit`);
-  return activeJobCount;
-}
-
 /** Refuses early on the duration that the device reports. The charge waits for the server's own measurement. */
 export async function startProcessing(
   context: ProcessingContext,
@@ -124,13 +109,13 @@ export async function startProcessing(
   if (!note.audio) throw createCommonError('invalid_input', `noteId ${noteId} has no audio`);
   const durationMs = job?.durationMs ?? note.durationMs;
   assertProcessableDuration(durationMs);
-  await assertEntitled(context, scope, {
-    feature: 'ai',
-    requiredMinutes: Math.max(1, getRequiredMinutes(durationMs)),
-  });
+  const sessionReference = getLiveSessionReference(firestore, userId, noteId);
+  const session = await readLiveSession(sessionReference);
+  const requiredMinutes = Math.max(1, getRequiredMinutes(durationMs)) - getChargedMinutes(session);
+  if (requiredMinutes > 0) await assertEntitled(context, scope, { feature: 'ai', requiredMinutes });
   await assertLanguageSupported(context, options.language);
-  const { remoteUrl } = note;
-  if (remoteUrl === null) {
+  const sources = planSources(note, session, request, now());
+  if (!sources) {
     await firestore.runTransaction((transaction) => admitJob(context, transaction, userId), {
       readOnly: true,
     });
@@ -148,7 +133,7 @@ export async function startProcessing(
     const attempt: Attempt = {
       scope,
       noteId,
-      remoteUrl,
+      ...sources,
       charge: null,
       errorCountByTask: {},
       hasTranscript: false,
@@ -157,6 +142,7 @@ export async function startProcessing(
       maxParallelSpanCount: Math.floor(MAX_PARALLEL_SPAN_COUNT / (activeJobCount + 1)),
     };
     transaction.create(firestore.collection(ATTEMPTS_COLLECTION).doc(attemptId), attempt);
+    if (session) transaction.update(sessionReference, { isOpen: false } satisfies Partial<LiveSession>);
     transaction.set(jobReference, addSyncStamp(createJob(request, currentJob, now())));
     transaction.update(
       noteReference,

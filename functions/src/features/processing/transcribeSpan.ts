@@ -1,5 +1,5 @@
-import { DAY_MS, type Job, SECOND_MS } from '@cuemark/domain';
-import { FieldValue, Timestamp } from 'firebase-admin/firestore';
+import { type Job, SECOND_MS } from '@cuemark/domain';
+import { FieldValue } from 'firebase-admin/firestore';
 import { logFailure } from '../../data/common/logFailure';
 import { addSyncStamp } from '../../data/common/records';
 import { planSpans } from '../../engines/transcription/spans/planSpans';
@@ -13,13 +13,12 @@ import {
   recordProgress,
   type RunnableAttempt,
 } from './attempts';
+import { createCheckpointDocument } from './checkpointDocuments';
 import type { ProcessingContext, ProcessingTask } from './processingContext';
 
 // A span's commit is one write to its own checkpoint, so spans never wait for each other's locks.
 
 const MIN_PROGRESS_INTERVAL_MS = SECOND_MS;
-/** For the TTL policy, which removes a checkpoint that its worker wrote after the attempt's end and then died. */
-const CHECKPOINT_LIFETIME_MS = 7 * DAY_MS;
 
 const createSpanTask = ({ references }: RunnableAttempt, spanIndex: number): ProcessingTask => ({
   stage: 'transcribing',
@@ -41,17 +40,14 @@ async function writeCheckpoint(
   const { durationMs, options, spanCount } = state.job;
   const reference = getCheckpointCollection(state).doc(String(spanIndex));
   if ((await reference.get()).exists) return;
-  const span = planSpans(durationMs ?? 0)[spanIndex];
+  const span = planSpans(durationMs ?? 0, state.attempt.liveEndMs)[spanIndex];
   if (!span) throw new Error(`spanIndex ${spanIndex} exceeds spanCount ${spanCount}`);
   const engine = await context.loadEngine();
   const checkpoint = await engine.transcribeSpan(await createAudioSource(context, state), span, {
     ...options,
     vocabulary: state.attempt.vocabulary,
   });
-  await reference.set({
-    json: JSON.stringify(checkpoint),
-    deleteAt: Timestamp.fromMillis(context.now() + CHECKPOINT_LIFETIME_MS),
-  });
+  await reference.set(createCheckpointDocument(checkpoint, context.now()));
 }
 
 /** Progress is only displayed, so it is throttled and may fail. Updating the attempt fails once that has ended. */

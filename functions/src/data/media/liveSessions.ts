@@ -1,0 +1,71 @@
+import { captureFormatSchema, getPrivateScope, idSchema, sumBy, termSchema } from '@cuemark/domain';
+import type { DocumentReference, Firestore, Transaction } from 'firebase-admin/firestore';
+import { z } from 'zod';
+import { getScopeCollection, parseRecord } from '../common/records';
+import { chargeSchema } from '../ledgers/CreditAccount';
+
+/** What the server has received, charged and transcribed of a recording before its job. Server only. */
+const liveSessionSchema = z.object({
+  format: captureFormatSchema,
+  language: z.string(),
+  vocabulary: z.array(termSchema),
+  /** False once it takes no more chunks. */
+  isOpen: z.boolean(),
+  chunkCount: z.int(),
+  durationMs: z.number(),
+  /** Length of the chunks in the note's stored file; 0 once they are removed. */
+  storedByteCount: z.int(),
+  spanCount: z.int(),
+  /** End of the last span; 0 once the checkpoints are removed. */
+  transcribedMs: z.int(),
+  hasText: z.boolean(),
+  /** Transcriptions that have started since the last checkpoint. */
+  uncommittedRunCount: z.int(),
+  /** Counts towards the note's job, until that stores its transcript. */
+  charge: chargeSchema,
+  /** The one ledger entry of the session and the job. */
+  chargeEntryId: idSchema,
+  /** The chunks and checkpoints are complete until this time. */
+  expiresAt: z.int(),
+});
+export type LiveSession = z.infer<typeof liveSessionSchema>;
+
+export const liveChunkSchema = z.object({
+  frames: z.custom<Buffer>((value) => Buffer.isBuffer(value)),
+  startMs: z.number(),
+  endMs: z.number(),
+  /** The session's `storedByteCount` with this chunk. */
+  endOffset: z.int(),
+});
+export type LiveChunk = z.infer<typeof liveChunkSchema>;
+
+export function getLiveSessionReference(firestore: Firestore, userId: string, noteId: string) {
+  return getScopeCollection(firestore, getPrivateScope(userId), 'liveSessions').doc(noteId);
+}
+
+export const getLiveChunks = (reference: DocumentReference) => reference.collection('liveChunks');
+export const getLiveCheckpoints = (reference: DocumentReference) => reference.collection('checkpoints');
+
+export async function readLiveSession(
+  reference: DocumentReference,
+  transaction?: Transaction,
+): Promise<LiveSession | null> {
+  return parseRecord(liveSessionSchema, await (transaction?.get(reference) ?? reference.get()));
+}
+
+export function getChargedMinutes(session: LiveSession | null): number {
+  return sumBy(session?.charge ?? [], ({ minutes }) => minutes);
+}
+
+/** Keeps only the charge, so that processing the note later does not repeat it. Idempotent. */
+export async function discardLiveSession(reference: DocumentReference): Promise<null> {
+  if (!(await readLiveSession(reference))) return null;
+  await reference.update({
+    isOpen: false,
+    storedByteCount: 0,
+    transcribedMs: 0,
+  } satisfies Partial<LiveSession>);
+  await reference.firestore.recursiveDelete(getLiveChunks(reference));
+  await reference.firestore.recursiveDelete(getLiveCheckpoints(reference));
+  return null;
+}

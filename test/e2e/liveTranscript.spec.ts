@@ -1,0 +1,138 @@
+import { readFileSync } from 'node:fs';
+import type { Page } from '@playwright/test';
+import { CHUNK_FORMATS, getRequiredMinutes, sumValues } from '@cuemark/domain';
+import { grantPlan } from '../../dev/demo/serverSeeds';
+import { getServerContext } from '../support/emulatorAdmin';
+import { readLedger } from '../support/processingSeeds';
+import { synthesizeSpeech } from '../support/speechFixtures';
+import { MICROPHONE_SPEECH } from './support/browserOptions';
+import { expect, getButton, openApp, openTab, signIn, test } from './support/fixtures';
+import { getNoteRow, importFiles } from './support/notes';
+import { PROCESSING_TIMEOUT_MS } from './support/processing';
+import {
+  getRecordedSeconds,
+  openRecorder,
+  startRecording,
+  stopRecording,
+  waitForRecordedSeconds,
+} from './support/recording';
+
+const expectAfterJob = expect.configure({ timeout: PROCESSING_TIMEOUT_MS });
+
+async function signInWithPlan(page: Page): Promise<string> {
+  await openApp(page);
+  const { userId } = await signIn(page);
+  await grantPlan(userId);
+  await openTab(page, 'Me');
+  await expect(page.getByText('600 minutes left')).toBeVisible();
+  return userId;
+}
+
+/** The returned array grows by the length of each piece of audio that the server accepts from `page`. */
+function recordSentLengths(page: Page): number[] {
+  const sentLengths: number[] = [];
+  page.on('response', (response) => {
+    const request = response.request();
+    if (request.method() === 'PATCH') sentLengths.push(request.postDataBuffer()?.length ?? Infinity);
+    if (request.method() === 'POST' && request.url().endsWith('/transcribeLiveChunks')) {
+      const { chunksBase64 } = request.postDataJSON().data;
+      sentLengths.push(...chunksBase64.map((chunk: string) => Buffer.byteLength(chunk, 'base64')));
+    }
+  });
+  return sentLengths;
+}
+
+test('live text appears, catches up after a cut connection, and becomes notes with one upload and one charge', async ({
+  page,
+  context,
+}) => {
+  test.slow();
+  const userId = await signInWithPlan(page);
+  const sentLengths = recordSentLengths(page);
+  await openTab(page, 'Notes');
+  await openRecorder(page);
+  const liveSwitch = page.getByRole('switch', { name: /Live transcript.*Sends audio.*uses your minutes/ });
+  await expect(liveSwitch).not.toBeChecked();
+  await liveSwitch.click();
+  await startRecording(page);
+  const transcript = page.getByRole('group', { name: 'Live transcript' });
+  await expectAfterJob(transcript).toContainText(/send the contract by Friday/i);
+
+  await context.setOffline(true);
+  await expect(transcript).toContainText("You're offline. Recording continues");
+  const { length: offlineLength } = await transcript.innerText();
+  await waitForRecordedSeconds(page, (await getRecordedSeconds(page)) + 11);
+  await getButton(page, 'Pause').click();
+  await context.setOffline(false);
+  await expectAfterJob
+    .poll(async () => (await transcript.innerText()).length)
+    .toBeGreaterThan(offlineLength + MICROPHONE_SPEECH.length / 2);
+  await getButton(page, 'Resume').click();
+  await waitForRecordedSeconds(page, (await getRecordedSeconds(page)) + 2);
+
+  await stopRecording(page);
+  await page.getByRole('tab', { name: 'Decisions' }).click();
+  await expectAfterJob(
+    page
+      .getByRole('listitem')
+      .filter({ hasText: /new website in March/i })
+      .first(),
+  ).toBeVisible();
+  const readNote = async () =>
+    (await getServerContext().firestore.collection(`users/${userId}/notes`).get()).docs[0].data();
+  await expectAfterJob.poll(async () => (await readNote()).remoteUrl).not.toBeNull();
+  const { audio, durationMs } = await readNote();
+  expect(sumValues(sentLengths)).toBe(audio.sizeBytes - CHUNK_FORMATS.wav.fileHeaderLength);
+  expect(await readLedger(userId)).toEqual([`charge -${getRequiredMinutes(durationMs)}`, 'purchase 600']);
+
+  await openApp(page, '/recorder');
+  await expect(liveSwitch).toBeChecked();
+});
+
+test('"Process automatically" processes an import and posts a notification', async ({ page }) => {
+  // Headless Chromium denies every notification.
+  await page.addInitScript(`
+    window.notificationTexts = [];
+    window.Notification = class {
+      static permission = 'default';
+      static requestPermission = async () => (Notification.permission = 'granted');
+      constructor(title, { body }) {
+        notificationTexts.push(title + ': ' + body);
+      }
+    };
+  `);
+  await signInWithPlan(page);
+  await getButton(page, /Process automatically/).click();
+  await page.getByRole('switch', { name: 'Imported audio' }).click();
+  await getButton(page.getByRole('dialog'), 'Close').click();
+  await openTab(page, 'Notes');
+  const buffer = readFileSync(synthesizeSpeech([{ voice: 'slt', text: MICROPHONE_SPEECH }]));
+  await importFiles(page, { name: 'Kickoff.wav', mimeType: 'audio/wav', buffer });
+
+  await expectAfterJob(getNoteRow(page, 'Kickoff')).toContainText('Processed');
+  await expect.poll(() => page.evaluate('notificationTexts')).toEqual(['Your notes are ready: Kickoff']);
+});
+
+test('a notepad line keeps the moment at which it was started, also when Stop interrupts it', async ({
+  page,
+}) => {
+  await openApp(page, '/recorder');
+  await startRecording(page);
+  await waitForRecordedSeconds(page, 1);
+  await getButton(page, 'Pause').click();
+  await expect(page.getByText('Paused', { exact: true })).toBeVisible();
+  const position = await page.getByRole('timer').innerText();
+  const notepad = page.getByRole('textbox', { name: 'Notepad' });
+  await notepad.fill('Ask about');
+  await getButton(page, 'Resume').click();
+  await waitForRecordedSeconds(page, (await getRecordedSeconds(page)) + 2);
+  await notepad.fill('Ask about parking');
+  await notepad.press('Enter');
+  await expect(notepad).toBeFocused();
+  await notepad.fill('Budget is flexible');
+  await stopRecording(page);
+
+  await expect(page.getByText('Ask about parking')).toBeVisible();
+  await expect(page.getByText('Budget is flexible')).toBeVisible();
+  await expect(getButton(page, `Play from ${position}`)).toHaveCount(1);
+});
