@@ -409,6 +409,11 @@ service cloud.firestore {
         allow get: if isMember() && resource == null;
         allow read: if isMember() && canReadClient(resource.data);
       }
+      match /memberSummaries/{memberId} {
+        allow read: if hasRole(['admin'])
+          || (hasRole(['manager']) && getMembership().unitId in resource.data.unitPath);
+      }
+
       match /settings/invitation {
         allow get: if hasRole(['manager', 'admin']);
       }

@@ -10,5 +10,6 @@ export * from './fieldDefs';
 export * from './followUps';
 export * from './formatValues';
 export * from './permissions';
+export * from './pipeline';
 export * from './productStates';
 export * from './workspaceSettings';

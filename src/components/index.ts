@@ -26,6 +26,7 @@ export * from './Comments';
 export { type ConfirmOptions, DISCARD_CONFIRMATION, useConfirm, useDiscardGuard } from './ConfirmDialog';
 export { ConflictBanner } from './ConflictBanner';
 export { CURRENCY_OPTIONS } from './currencyOptions';
+export { DashboardGuard } from './DashboardGuard';
 export { DateField } from './DateField';
 export { DealFields, DealSheet } from './DealFields';
 export { DetailItem } from './DetailItem';
@@ -74,6 +75,15 @@ export { OptionCard } from './OptionCard';
 export { OverlayProvider } from './OverlayProvider';
 export { PagedGroup } from './PagedGroup';
 export { PickerSheet } from './PickerSheet';
+export {
+  DealRow,
+  type DrillDown,
+  DrillDownSheet,
+  FigureBar,
+  FigureScrollView,
+  PipelineFigures,
+  ValueChart,
+} from './PipelineFigures';
 export { PlayButton } from './PlayButton';
 export { PoolList } from './PoolList';
 export { ProcessingPanel } from './ProcessingPanel';

@@ -1,10 +1,8 @@
 import { getMembershipId, type Note } from '@cuemark/domain';
-import { getMemberName } from '../organizations';
+import { FORMER_MEMBER_NAME, getMemberName } from '../organizations';
 import { useObservable } from './useObservable';
 import { useRecord } from './useRecords';
 import { useServices } from './useServices';
-
-const FORMER_MEMBER_NAME = 'Former member';
 
 /** The name of another member of the organisation. Null for the current user and in the private workspace. */
 export function useMemberName(orgId: string | null, userId: string | null): string | null {

@@ -42,6 +42,8 @@ export const linkingConfig: LinkingOptions<StackParamList>['config'] = {
     FollowUpForm: 'clients/:clientId/follow-up',
     SendFollowUp: 'clients/:clientId/send',
     Agenda: 'agenda',
+    Pipeline: 'pipeline',
+    PipelineStages: 'pipeline/stages',
     TaskForm: 'task-form/:taskId?',
     ProductDetail: 'products/:productId',
     ProductForm: 'product-form/:productId?',
@@ -55,5 +57,6 @@ export const linkingConfig: LinkingOptions<StackParamList>['config'] = {
     OrganizationAdmin: 'organization-admin',
     AssignClients: 'assign-clients',
     Dashboard: 'dashboard',
+    MemberWeek: 'dashboard/:memberId',
   },
 };

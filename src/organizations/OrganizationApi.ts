@@ -1,4 +1,5 @@
 import {
+  type Actor,
   assignClientsContract,
   type Assignment,
   assignmentSchema,
@@ -14,6 +15,7 @@ import {
   type DeletedClient,
   deletePooledClientsContract,
   type Enrollment,
+  getClientFilter,
   getClientSearchTexts,
   getInviteCodeContract,
   getOrganizationPath,
@@ -23,13 +25,19 @@ import {
   type JoinOrganizationInput,
   listContactedClientsContract,
   listDeletedClientsContract,
+  listTeamFollowUpsContract,
   MAX_ASSIGNMENT_BATCH_SIZE,
+  MEMBER_SUMMARIES,
+  type MemberSummary,
+  memberSummarySchema,
   moveNoteContract,
   type OrganizationChange,
   POOL_SEARCH_FIELD,
   POOL_SORT_FIELD,
   PROFILE_ID,
   restoreClientsContract,
+  type TeamFollowUp,
+  type TeamFollowUpPage,
 } from '@cuemark/domain';
 import type { SyncEngine } from '../sync';
 import type { NetworkMonitor, ServerConnection } from '../types';
@@ -136,6 +144,33 @@ export class OrganizationApi {
   async listContactedClientIds(orgId: string, memberId: string): Promise<string[]> {
     return (await this.requireServer().functions.call(listContactedClientsContract, { orgId, memberId }))
       .clientIds;
+  }
+
+  /** Oldest first. A null `memberId` is the caller's whole subtree. */
+  async listTeamFollowUps(orgId: string, memberId: string | null, since: number): Promise<TeamFollowUp[]> {
+    const { functions } = this.requireServer();
+    const followUps: TeamFollowUp[] = [];
+    let cursor: TeamFollowUpPage['nextCursor'] = null;
+    do {
+      const page: TeamFollowUpPage = await functions.call(listTeamFollowUpsContract, {
+        orgId,
+        memberId,
+        since,
+        cursor,
+      });
+      followUps.push(...page.followUps);
+      cursor = page.nextCursor;
+    } while (cursor);
+    return followUps;
+  }
+
+  /** Empty until the daily job has run for the organisation. */
+  async readMemberSummaries(orgId: string, actor: Actor): Promise<MemberSummary[]> {
+    const summaries = await this.requireServer().documents.queryDocuments({
+      collectionPath: `${getOrganizationPath(orgId)}/${MEMBER_SUMMARIES}`,
+      filters: actor.role === 'admin' ? [] : [getClientFilter(actor)],
+    });
+    return summaries.map(({ data }) => memberSummarySchema.parse(data));
   }
 
   async readInviteCode(orgId: string, unitId: string): Promise<string> {

@@ -1,64 +1,72 @@
 import {
   type CalendarDate,
+  type FigureContext,
+  FigureTally,
   getResourceUsePercent,
   groupBy,
   isFollowUpOverdue,
   type Membership,
+  type MemberSummary,
   MINUTE_MS,
   type Note,
   type PoolRules,
-  type Priority,
   sumBy,
 } from '@cuemark/domain';
-import type { ClientSummary } from '../clients';
+import { type ClientSummary, tallyClients } from '../clients';
 import { compareText } from '../utils/compareText';
 
-export type PriorityGroups = Record<Priority, ClientSummary[]>;
+type TallyByMemberId = ReadonlyMap<string | null, FigureTally>;
 
 export interface MemberWorkload {
   member: Membership;
-  clients: ClientSummary[];
+  tally: FigureTally;
+  clientCount: number;
   resourceUsePercent: number;
+  recordings: Note[];
   recordingMinutes: number;
-  /** The clients that the member's recordings are linked to. */
-  recordedClientIds: string[];
 }
 
 export interface Dashboard {
-  clientsByRisk: PriorityGroups;
-  /** The highest risk first, which is also the order of priority; then the longest overdue. */
-  overdueClients: ClientSummary[];
-  overdueByPriority: PriorityGroups;
+  tally: FigureTally;
   /** The highest client count first. */
   workloads: MemberWorkload[];
 }
 
 interface DashboardInput {
   orgId: string;
-  /** The members of the manager's subtree, and their clients. */
+  /** The members of the manager's subtree, and the figures of their clients. */
   members: readonly Membership[];
-  clients: readonly ClientSummary[];
+  tallyByMemberId: TallyByMemberId;
   /** Only this organisation's notes outside the trash count, and none that a former member recorded. */
   notes: readonly Note[];
   rules: PoolRules;
-  today: CalendarDate;
 }
 
-function groupByPriority(clients: readonly ClientSummary[]): PriorityGroups {
-  const groups: PriorityGroups = { high: [], medium: [], low: [] };
-  for (const summary of clients) groups[summary.risk.priority].push(summary);
-  return groups;
+export function tallyByAssignee(clients: readonly ClientSummary[], context: FigureContext): TallyByMemberId {
+  const groups = [...groupBy(clients, ({ client }) => client.assigneeId)];
+  return new Map(groups.map(([assigneeId, group]) => [assigneeId, tallyClients(group, context)]));
 }
 
-export function buildDashboard({ orgId, members, clients, notes, rules, today }: DashboardInput): Dashboard {
-  const overdueClients = clients
+export function tallySummaries(summaries: readonly MemberSummary[]): TallyByMemberId {
+  return new Map(summaries.map(({ userId, figures }) => [userId, new FigureTally().addFigures(figures)]));
+}
+
+export function getRecordingMinutes(recordings: readonly Note[]): number {
+  return Math.ceil(sumBy(recordings, ({ durationMs }) => durationMs) / MINUTE_MS);
+}
+
+/** The highest risk first, which is also the order of priority; then the longest overdue. */
+export function getOverdueClients(clients: readonly ClientSummary[], today: CalendarDate): ClientSummary[] {
+  return clients
     .filter(({ client }) => isFollowUpOverdue(client, today))
     .sort(
       (left, right) =>
         right.risk.riskScore - left.risk.riskScore ||
         compareText(left.client.nextFollowUpAt ?? '', right.client.nextFollowUpAt ?? ''),
     );
-  const clientsByAssigneeId = groupBy(clients, ({ client }) => client.assigneeId);
+}
+
+export function buildDashboard({ orgId, members, tallyByMemberId, notes, rules }: DashboardInput): Dashboard {
   const recordingsByOwnerId = groupBy(
     notes.filter(
       (note) => note.orgId === orgId && note.deletedAt === null && note.durationMs > 0 && !note.isHandedOver,
@@ -66,20 +74,28 @@ export function buildDashboard({ orgId, members, clients, notes, rules, today }:
     ({ ownerId }) => ownerId,
   );
   const workloads = members.map((member): MemberWorkload => {
-    const assignedClients = clientsByAssigneeId.get(member.userId) ?? [];
+    const tally = tallyByMemberId.get(member.userId) ?? new FigureTally();
+    const clientCount = tally.getFigure('all').count;
     const recordings = recordingsByOwnerId.get(member.userId) ?? [];
     return {
       member,
-      clients: assignedClients,
-      resourceUsePercent: getResourceUsePercent(assignedClients.length, rules),
-      recordingMinutes: Math.ceil(sumBy(recordings, ({ durationMs }) => durationMs) / MINUTE_MS),
-      recordedClientIds: recordings.flatMap(({ clientId }) => clientId ?? []),
+      tally,
+      clientCount,
+      resourceUsePercent: getResourceUsePercent(clientCount, rules),
+      recordings,
+      recordingMinutes: getRecordingMinutes(recordings),
     };
   });
+  const teamTally = new FigureTally();
+  for (const tally of tallyByMemberId.values()) teamTally.addFigures(tally.listFigures());
   return {
-    clientsByRisk: groupByPriority(clients),
-    overdueClients,
-    overdueByPriority: groupByPriority(overdueClients),
-    workloads: workloads.sort((left, right) => right.clients.length - left.clients.length),
+    tally: teamTally,
+    workloads: workloads.sort((left, right) => right.clientCount - left.clientCount),
   };
+}
+
+/** The highest open value first. */
+export function sortWorkloadsByValue(workloads: readonly MemberWorkload[]): MemberWorkload[] {
+  const getOpenValue = ({ tally }: MemberWorkload) => Number(tally.getFigure('open').value);
+  return [...workloads].sort((left, right) => getOpenValue(right) - getOpenValue(left));
 }

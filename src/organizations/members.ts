@@ -3,6 +3,8 @@ import pluralize from 'pluralize';
 import { compareNames } from '../utils/compareText';
 import { createRecordSearch } from '../utils/createRecordSearch';
 
+export const FORMER_MEMBER_NAME = 'Former member';
+
 const memberSearch = createRecordSearch(({ displayName, email }: Membership) => [displayName, email]);
 
 export function getMemberName({ displayName, email }: Membership): string {

@@ -22,12 +22,17 @@ function formatCell(value: unknown, { type, options }: RecordField): string {
   return escapeTextCell(options.find((option) => option.value === value)?.label ?? value);
 }
 
+/** A cell with users' text must have passed through `escapeTextCell`. */
+export function joinCsvRows(rows: string[][]): string {
+  return `${BYTE_ORDER_MARK}${unparse(rows)}\r\n`;
+}
+
 export async function formatCsv(target: RecordTarget): Promise<string> {
   const fields = target.fields.filter(({ isImportOnly }) => !isImportOnly);
   const rows = await mapInSlices([...target.records].sort(compareNames), (record) =>
     fields.map((field) => formatCell(getFieldValue(record, field), field)),
   );
-  return `${BYTE_ORDER_MARK}${unparse([fields.map(({ label }) => escapeTextCell(label)), ...rows])}\r\n`;
+  return joinCsvRows([fields.map(({ label }) => escapeTextCell(label)), ...rows]);
 }
 
 interface ExportContext {

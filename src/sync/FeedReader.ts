@@ -1,8 +1,16 @@
 import { getPurgeStatePath, getScopePath } from '@cuemark/domain';
 import type { DocumentFields } from '../types';
-import { type Feed, getCursor, getLatestSyncedAt, saveCursor, subtractCommitWindow } from './feedCursor';
+import { runInBackground } from '../utils/logError';
+import {
+  CHECKPOINT_MARKER,
+  type Feed,
+  getCursor,
+  getLatestSyncedAt,
+  saveCursor,
+  subtractCommitWindow,
+} from './feedCursor';
 import { FeedWatcher } from './FeedWatcher';
-import { PAGE_SIZE, readPages } from './readPages';
+import { PAGE_SIZE, readPages, readPreviews } from './readPages';
 import type { SyncContext } from './syncContext';
 
 /** Reads feeds incrementally during one period of connectivity. */
@@ -29,14 +37,17 @@ export class FeedReader {
     const purgedThrough = Number((await this.getPurgeState(feed.orgId))[feed.collection] ?? 0);
     if ((getCursor(this.context, feed) ?? -1) >= purgedThrough) return false;
     // The checkpoint of an interrupted download is a cursor that the next purge invalidates.
-    const partialFeed = { ...feed, selection: `${feed.selection ?? ''}/partial/${purgedThrough}` };
+    const partialFeed = { ...feed, selection: `${feed.selection ?? ''}${CHECKPOINT_MARKER}${purgedThrough}` };
     const checkpoint = getCursor(this.context, partialFeed);
     const sweepRecords = checkpoint === undefined ? feed.prepareSweep?.() : null;
     const seenIds = new Set<unknown>();
+    let pageCount = 0;
     const latest = await readPages(this.context, feed, checkpoint ?? 0, signal, {
       // No listener recovers a document below `purgedThrough`, where the cursor starts.
       untilEmptyPage: purgedThrough > 0,
       onPageApplied: async (page) => {
+        if (++pageCount === 1 && page.length === PAGE_SIZE && !sweepRecords)
+          runInBackground(`Previewing ${feed.id}`, readPreviews(this.context, feed, signal));
         // A sweep needs the ids of one uninterrupted download.
         if (sweepRecords) page.forEach(({ data }) => seenIds.add(data.id));
         else if (page.length === PAGE_SIZE)

@@ -12,7 +12,7 @@ import { createSerialTask } from '../utils/createSerialTask';
 import { runInBackground } from '../utils/logError';
 import { startConflictCleanup } from './conflicts';
 import { removeSyncedClientChildren } from './eviction';
-import { getCursor } from './feedCursor';
+import { getCursor, CHECKPOINT_MARKER } from './feedCursor';
 import { applyEnrollment, createRecordFeed } from './feeds';
 import { findBlockingParent, pushQueue } from './pushQueue';
 import { restoreChildren } from './queuedRemovals';
@@ -122,8 +122,10 @@ export class SyncEngine {
 
   /** `store` notifies when a pull changes the result. */
   isFirstDownloadPending(collection: CollectionName, orgId: string | null): boolean {
-    const cursors = this.options.database.getLocalTable(FEED_CURSORS);
-    return this.context !== null && !cursors.get(createRecordFeed(this.context, collection, orgId).id);
+    if (!this.context) return false;
+    const { id } = createRecordFeed(this.context, collection, orgId);
+    const cursor = this.options.database.getLocalTable(FEED_CURSORS).get(id);
+    return !cursor || cursor.selection.includes(CHECKPOINT_MARKER);
   }
 
   /** Keeps an organisation client's follow-ups and other children current, for an open screen. */

@@ -10,6 +10,9 @@ import { FEED_CURSORS } from './syncTables';
  */
 export const COMMIT_WINDOW_MS = 10 * SECOND_MS;
 
+/** Marks the `selection` of a cursor that is only the checkpoint of an incomplete download. */
+export const CHECKPOINT_MARKER = '/partial/';
+
 /** One replicated query or document. */
 export interface Feed {
   id: string;
@@ -20,6 +23,8 @@ export interface Feed {
   filters?: readonly QueryFilter[];
   /** Changes when the same feed starts to select other documents, which invalidates its cursor. */
   selection?: string;
+  /** Orders in which screens list the documents. A long download reads the start of each one early. */
+  previewOrders?: RemoteQuery['orderBy'];
   applyDocuments(documents: RemoteDocument[], signal: AbortSignal): Promise<void>;
   /** Called before a full download. The result removes the local records that it lacked; null without any. */
   prepareSweep?(): ((seenIds: ReadonlySet<unknown>) => Promise<void>) | null;

@@ -34,6 +34,10 @@ import { REPLICATED_ORGANIZATIONS } from './syncTables';
 
 const MAX_CONCURRENT_FETCH_COUNT = 20;
 const PARSE_BATCH_SIZE = 50;
+export const CLIENT_PREVIEW_ORDERS = [
+  { field: 'name', direction: 'asc' },
+  { field: 'riskScore', direction: 'desc' },
+] as const;
 
 interface SweepOptions {
   /** Narrows the workspace's records to those that the feed selects. */
@@ -132,6 +136,7 @@ function createClientFeed(
     filters: [getClientFilter({ userId: database.ownerId, role, unitId })],
     // `linkSyncedAt` also reveals a role that changed and changed back while the device was offline.
     selection: `${role}/${unitId}/${linkSyncedAt}`,
+    previewOrders: role === 'member' ? [] : CLIENT_PREVIEW_ORDERS,
     async applyDocuments(documents, signal) {
       await feed.applyDocuments(documents, signal);
       await database.runReplicaTransaction((transaction) => {

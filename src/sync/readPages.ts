@@ -3,6 +3,7 @@ import { createQuery, type Feed, getLatestSyncedAt } from './feedCursor';
 import type { SyncContext } from './syncContext';
 
 export const PAGE_SIZE = 200;
+const PREVIEW_SIZE = 30;
 
 interface ReadOptions {
   onPageApplied?: (page: RemoteDocument[]) => Promise<void>;
@@ -33,4 +34,15 @@ export async function readPages(
     startAfter = [latest, page.at(-1)?.id];
   }
   return latest;
+}
+
+/** Applies the first documents in each of the feed's `previewOrders`. It moves no cursor. */
+export async function readPreviews({ server }: SyncContext, feed: Feed, signal: AbortSignal): Promise<void> {
+  const { path: collectionPath, filters, previewOrders = [] } = feed;
+  for (const order of previewOrders) {
+    const query = { collectionPath, filters, orderBy: [order], limit: PREVIEW_SIZE };
+    const documents = await server.documents.queryDocuments(query);
+    if (signal.aborted) return;
+    await feed.applyDocuments(documents, signal);
+  }
 }

@@ -49,6 +49,8 @@ export type StackParamList = {
   FollowUpForm: { clientId: string; kind?: FollowUp['kind'] };
   SendFollowUp: { clientId: string };
   Agenda: undefined;
+  Pipeline: undefined;
+  PipelineStages: undefined;
   TaskForm: { taskId?: string; clientId?: string } | undefined;
   ProductDetail: { productId: string };
   ProductForm: { productId?: string } | undefined;
@@ -63,6 +65,7 @@ export type StackParamList = {
   OrganizationAdmin: undefined;
   AssignClients: undefined;
   Dashboard: undefined;
+  MemberWeek: { memberId: string };
 };
 
 export type ScreenProps<Name extends keyof StackParamList> = NativeStackScreenProps<StackParamList, Name>;

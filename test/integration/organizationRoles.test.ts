@@ -16,6 +16,7 @@ import {
 import { moveNote } from '../../functions/src/features/organizations/moveNote';
 import { assignClients, claimClient } from '../../functions/src/features/organizations/pool';
 import { saveOrganizationFollowUps } from '../../functions/src/features/organizations/saveFollowUps';
+import { listTeamFollowUps } from '../../functions/src/features/organizations/teamFollowUps';
 import { removeRecords } from '../../functions/src/features/sync/removeRecords';
 import { createTestClient, createTestFollowUp } from '../support/clientRecords';
 import { getServerContext } from '../support/emulatorAdmin';
@@ -265,6 +266,27 @@ const OPERATIONS: [name: string, permittedCallers: string[], run: (userId: strin
     'restore a client',
     NORTH_SUPERVISORS,
     async (id) => restoreClients(context, id, { orgId: team.orgId, clientIds: [await deleteOwnClient()] }),
+  ],
+  [
+    'change the stages',
+    ADMINS,
+    (id) => applyChange(id, { kind: 'update_settings', settings: { stages: [] } }),
+  ],
+  [
+    "list the team's follow-ups",
+    SUPERVISORS,
+    (id) => listTeamFollowUps(context, id, { orgId: team.orgId, memberId: null, since: 0, cursor: null }),
+  ],
+  [
+    "list a member's follow-ups",
+    NORTH_SUPERVISORS,
+    (id) =>
+      listTeamFollowUps(context, id, {
+        orgId: team.orgId,
+        memberId: team.member.userId,
+        since: 0,
+        cursor: null,
+      }),
   ],
   ['count follow-ups', SUPERVISORS, (id) => countFollowUps(context, id, team)],
   [

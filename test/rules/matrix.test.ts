@@ -80,6 +80,17 @@ const ROWS: Row[] = [
     fields: getSample('noteComments', 'acme'),
     ...createReadPermissions(MEMBERS),
   },
+  {
+    path: `${ORG}/memberSummaries/owner`,
+    fields: { unitPath: ASSIGNMENT.unitPath },
+    filters: [{ field: 'unitPath', operator: 'array-contains', value: 'north' }],
+    ...createReadPermissions(['manager', 'admin']),
+  },
+  {
+    path: `${ORG}/memberSummaries/unfiltered`,
+    fields: { unitPath: ['root'] },
+    ...createReadPermissions(['admin']),
+  },
   { path: `${ORG}/settings/invitation`, get: ['manager', 'otherManager', 'admin'] },
   {
     path: `${ORG}/notes/note`,

@@ -4,6 +4,7 @@ import {
   completeStages,
   getClientStage,
   hasCustomStages,
+  isOpenClient,
 } from '../clients';
 import type { QueryContext, QueryField } from './queryField';
 
@@ -11,6 +12,7 @@ const WORDS_BY_KEY = {
   dealValue: {
     type: 'money',
     nouns: 'value, worth, deal size, pipeline value',
+    verbs: 'deal',
     superlatives: ['smallest deal, least valuable', 'biggest deal, largest deal, most valuable'],
     impliedOperator: 'at_least',
   },
@@ -19,6 +21,7 @@ const WORDS_BY_KEY = {
     tense: 'deadline',
     nouns: 'close date, closing date',
     verbs: 'close, expected, expect, expected to close, due to close',
+    getValue: (client) => (isOpenClient(client) ? client.expectedCloseDate : null),
   },
   closedOn: { type: 'date', tense: 'past', verbs: 'closed, won, win, lost, lose' },
   closeReason: { type: 'text', nouns: 'reason, why, loss reason, win reason' },
@@ -30,10 +33,10 @@ export function createDealQueryFields({ clients, stages: storedStages }: QueryCo
   const fields = (Object.keys(WORDS_BY_KEY) as (keyof typeof WORDS_BY_KEY)[])
     .filter((key) => clients.some((client) => client[key]))
     .map((key): QueryField<Client> => ({
-      ...WORDS_BY_KEY[key],
       key,
       label: CLIENT_FIELD_LABELS[key],
       getValue: (client) => client[key],
+      ...WORDS_BY_KEY[key],
     }));
   if (!hasCustomStages(stages)) return fields;
   return [

@@ -94,9 +94,10 @@ function createClientTable(context: QueryContext): QueryTable<Client> {
     verbs: 'belong, handle, manage, look after, hold, responsible',
     presets: { 'my, mine, assigned to me, do i have': { values: [CURRENT_USER_LABEL] } },
   };
+  const dealFields = createDealQueryFields(context);
   return {
     noun: { singular: 'client', plural: 'clients' },
-    nouns: 'client, customer, account, buyer, applicant, student, pupil, learner',
+    nouns: `client, customer, account, buyer, applicant, student, pupil, learner${dealFields.length > 0 ? ', deal' : ''}`,
     pronouns: 'who, whom, whose, anyone, anybody, everyone, everybody, someone, people, person, which one',
     rows: context.clients,
     listedKeys: ['status', 'budget', 'preferredAreas'],
@@ -215,7 +216,7 @@ function createClientTable(context: QueryContext): QueryTable<Client> {
         getValues: ({ customFields }) => customFields,
         getDescription: ({ needs }) => needs,
       }),
-      ...createDealQueryFields(context),
+      ...dealFields,
       { key: 'company', label: 'Company', type: 'text', getValue: ({ company }) => company, verbs: 'work' },
       {
         key: 'phone',

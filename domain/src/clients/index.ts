@@ -7,6 +7,7 @@ export * from './dealHistory';
 export * from './followUp';
 export * from './followUpActivity';
 export * from './followUpForm';
+export * from './pipelineFigures';
 export * from './pipelineStage';
 export * from './productState';
 export * from './risk';

@@ -8,4 +8,5 @@ export * from './permissions';
 export * from './pool';
 export * from './poolRulesForm';
 export * from './poolSearch';
+export * from './reports';
 export * from './units';

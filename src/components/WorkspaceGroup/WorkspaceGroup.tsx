@@ -24,7 +24,7 @@ export function WorkspaceGroup({ children }: PropsWithChildren) {
         <SettingsItem
           icon={ChartColumn}
           title="Manager dashboard"
-          description="Client risk, overdue follow-ups and workload"
+          description="Pipeline, risk, workload and reports"
           onPress={() => navigation.navigate('Dashboard')}
         />
       )}

@@ -6,6 +6,8 @@ import { RecordImportScreen } from '../../screens/RecordImportScreen';
 import { FieldFormScreen } from '../../screens/FieldFormScreen';
 import { FindMatchesScreen } from '../../screens/FindMatchesScreen';
 import { FollowUpFormScreen } from '../../screens/FollowUpFormScreen';
+import { PipelineScreen } from '../../screens/PipelineScreen';
+import { PipelineStagesScreen } from '../../screens/PipelineStagesScreen';
 import { ProductDetailScreen } from '../../screens/ProductDetailScreen';
 import { ProductFormScreen } from '../../screens/ProductFormScreen';
 import { ProductsScreen } from '../../screens/ProductsScreen';
@@ -23,6 +25,8 @@ export const clientRoutes = {
   FieldForm: () => FieldFormScreen,
   FindMatches: () => FindMatchesScreen,
   FollowUpForm: () => FollowUpFormScreen,
+  Pipeline: () => PipelineScreen,
+  PipelineStages: () => PipelineStagesScreen,
   ProductDetail: () => ProductDetailScreen,
   ProductForm: () => ProductFormScreen,
   Products: () => ProductsScreen,

@@ -2,6 +2,7 @@ import { AssignClientsScreen } from '../../screens/AssignClientsScreen';
 import { CreateOrganizationScreen } from '../../screens/CreateOrganizationScreen';
 import { DashboardScreen } from '../../screens/DashboardScreen';
 import { JoinOrganizationScreen } from '../../screens/JoinOrganizationScreen';
+import { MemberWeekScreen } from '../../screens/MemberWeekScreen';
 import { OrganizationAdminScreen } from '../../screens/OrganizationAdminScreen';
 import { OrganizationsScreen } from '../../screens/OrganizationsScreen';
 import type { RouteTable } from './routeTable';
@@ -11,6 +12,7 @@ export const organizationRoutes = {
   CreateOrganization: () => CreateOrganizationScreen,
   Dashboard: () => DashboardScreen,
   JoinOrganization: () => JoinOrganizationScreen,
+  MemberWeek: () => MemberWeekScreen,
   OrganizationAdmin: () => OrganizationAdminScreen,
   Organizations: () => OrganizationsScreen,
 } satisfies RouteTable;

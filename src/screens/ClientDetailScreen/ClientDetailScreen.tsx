@@ -22,6 +22,7 @@ import { ClientDetails, ClientRequirements } from './ClientFields';
 import { ClientHeader } from './ClientHeader';
 import { ClientOverview } from './ClientOverview';
 import { ClientSuggestions } from './ClientSuggestions';
+import { DealSection } from './DealSection';
 import { FollowUpSection } from './FollowUpSection';
 import { LinkedNotes } from './LinkedNotes';
 import { NextSteps } from './NextSteps';
@@ -39,6 +40,7 @@ const ClientSections = memo(function ClientSections(sectionProps: ClientSectionP
       <ClientActions {...sectionProps} />
       <BriefSection {...sectionProps} brief={brief} />
       <ClientSuggestions {...sectionProps} />
+      <DealSection {...sectionProps} />
       <ClientComments client={client} />
       <FollowUpSection {...sectionProps} />
       <LinkedNotes {...sectionProps} />

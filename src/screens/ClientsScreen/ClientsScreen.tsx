@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import SquareKanban from 'lucide-react-native/icons/square-kanban';
 import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 import { RecordListScreen, ScrollableTabs, SyncNotices } from '../../components';
@@ -30,7 +31,10 @@ export function ClientsScreen() {
       recordCount={clients.length}
       emptyMessage="Add a client, record a visit, and keep every need and follow-up in one place."
       isEmpty={clients.length === 0 && !isPoolVisible}
-      actions={[{ icon: CalendarDays, label: 'Agenda', onPress: () => navigation.navigate('Agenda') }]}
+      actions={[
+        { icon: SquareKanban, label: 'Pipeline', onPress: () => navigation.navigate('Pipeline') },
+        { icon: CalendarDays, label: 'Agenda', onPress: () => navigation.navigate('Agenda') },
+      ]}
       topContent={
         <>
           {organization && <ScrollableTabs tabs={ORGANIZATION_TABS} value={tab} onChange={setTab} />}

@@ -1,101 +1,99 @@
 import { useNavigation } from '@react-navigation/native';
-import { useQueryClient } from '@tanstack/react-query';
-import pluralize from 'pluralize';
-import { useEffect, useState } from 'react';
-import { Header, ManagerGuard, Screen, useAsyncAction, VirtualList } from '../../components';
+import Share from 'lucide-react-native/icons/share';
+import { useState } from 'react';
+import { formatCount, getOpenRow } from '../../clients';
+import {
+  DashboardGuard,
+  type DrillDown,
+  DrillDownSheet,
+  FigureScrollView,
+  Header,
+  ManagerGuard,
+  PipelineFigures,
+  Screen,
+  ScrollableTabs,
+  ValueChart,
+} from '../../components';
+import { useDashboard } from '../../hooks/useDashboard';
 import type { OrganizationView } from '../../hooks/useOrganization';
-import { useOrganizationQuery } from '../../hooks/useOrganizationQueries';
-import { useServices } from '../../hooks/useServices';
-import { formatUnitPath, getMemberName, type MemberWorkload } from '../../organizations';
-import { DashboardCharts } from './DashboardCharts';
-import { useStyles } from './DashboardScreen.styles';
-import { type DrillDown, DrillDownSheet } from './DrillDownSheet';
-import { useDashboard } from './useDashboard';
-import { WorkloadRow } from './WorkloadRow';
+import {
+  formatUnitPath,
+  getMemberName,
+  type MemberWorkload,
+  sortWorkloadsByValue,
+} from '../../organizations';
+import { ReportsSheet } from './ReportsSheet';
+import { RiskCharts } from './RiskCharts';
+import { WorkloadList } from './WorkloadList';
 
 const TITLE = 'Manager dashboard';
-const FOLLOW_UP_QUERY_KEY = 'followUpCounts';
+const TABS = [
+  { value: 'pipeline', label: 'Pipeline' },
+  { value: 'risk', label: 'Risk' },
+  { value: 'members', label: 'Members' },
+] as const;
+
+function MemberChart({ workloads, currency }: { workloads: readonly MemberWorkload[]; currency: string }) {
+  const navigation = useNavigation();
+  return (
+    <ValueChart
+      title="Value by member"
+      footnote="Tap a member to see their week."
+      rows={sortWorkloadsByValue(workloads).map(({ member, tally }) => ({
+        ...getOpenRow(tally, 'open', getMemberName(member)),
+        key: member.userId,
+      }))}
+      currency={currency}
+      onOpen={({ key }) => navigation.navigate('MemberWeek', { memberId: key })}
+    />
+  );
+}
 
 function ManagerDashboard({ view }: { view: OrganizationView }) {
   const { organization, actor, units } = view;
-  const styles = useStyles();
   const navigation = useNavigation();
-  const { organizationApi } = useServices();
-  const queryClient = useQueryClient();
-  const { dashboard, clients, today } = useDashboard(view);
-  const followUpQuery = useOrganizationQuery([FOLLOW_UP_QUERY_KEY, organization.id], (api) =>
-    api.countFollowUps(organization.id),
-  );
-  const { data: followUpCounts } = followUpQuery;
-  // The counts are not replicated, but a new follow-up also changes its client.
-  const latestFollowUpAt = clients.reduce(
-    (latest, { client }) => Math.max(latest, client.lastFollowUpAt ?? 0),
-    0,
-  );
-  useEffect(() => {
-    void queryClient.invalidateQueries({ queryKey: [FOLLOW_UP_QUERY_KEY] });
-  }, [queryClient, latestFollowUpAt]);
+  const state = useDashboard(view);
+  const { pipeline } = state;
+  const { tally, workloads } = state.dashboard;
+  const [tab, setTab] = useState<(typeof TABS)[number]['value']>('pipeline');
   const [drillDown, setDrillDown] = useState<DrillDown | null>(null);
-  const [openContactedClients] = useAsyncAction(async (title: string, memberId: string) =>
-    setDrillDown({
-      title,
-      clientIds: await organizationApi.listContactedClientIds(organization.id, memberId),
-    }),
-  );
-  const scopeName = actor.role === 'admin' ? organization.name : formatUnitPath(units, actor.unitId);
-
-  function renderWorkload(workload: MemberWorkload) {
-    const { member } = workload;
-    const name = getMemberName(member);
-    return (
-      <WorkloadRow
-        workload={workload}
-        unitName={formatUnitPath(units, member.unitId)}
-        followUpCount={followUpCounts ? (followUpCounts[member.userId] ?? 0) : null}
-        onOpenClients={() =>
-          setDrillDown({
-            title: `Assigned to ${name}`,
-            clientIds: workload.clients.map(({ client }) => client.id),
-          })
-        }
-        onOpenFollowUps={() => openContactedClients(`Followed up by ${name}`, member.userId)}
-        onOpenRecordings={() =>
-          setDrillDown({ title: `Recorded by ${name}`, clientIds: workload.recordedClientIds })
-        }
-      />
-    );
-  }
+  const [areReportsVisible, setAreReportsVisible] = useState(false);
+  const teamName = actor.role === 'admin' ? organization.name : formatUnitPath(units, actor.unitId);
 
   return (
     <Screen
       header={
         <Header
           title={TITLE}
-          caption={`${scopeName} · ${pluralize('client', clients.length, true)}`}
+          caption={`${teamName} · ${formatCount(tally.getFigure('all').count, 'client')}`}
           onBack={() => navigation.goBack()}
+          actions={[{ icon: Share, label: 'Reports', onPress: () => setAreReportsVisible(true) }]}
         />
       }
     >
-      <VirtualList
-        data={dashboard.workloads}
-        keyExtractor={({ member }) => member.id}
-        renderItem={({ item }) => renderWorkload(item)}
-        ListHeaderComponent={
-          <DashboardCharts
-            dashboard={dashboard}
-            today={today}
-            followUpQuery={followUpQuery}
-            onOpen={setDrillDown}
-          />
-        }
-        contentContainerStyle={styles.list}
-        maintainVisibleContentPosition={{ disabled: true }}
-      />
-      <DrillDownSheet
-        drillDown={drillDown}
-        clients={clients}
-        today={today}
-        onClose={() => setDrillDown(null)}
+      <ScrollableTabs tabs={TABS} value={tab} onChange={setTab} />
+      <DashboardGuard state={state}>
+        {tab === 'members' ? (
+          <WorkloadList view={view} state={state} onOpen={setDrillDown} />
+        ) : (
+          <FigureScrollView key={tab}>
+            {tab === 'risk' ? (
+              <RiskCharts tally={tally} pipeline={pipeline} onOpen={setDrillDown} />
+            ) : (
+              <PipelineFigures tally={tally} workspace={pipeline.workspace} onOpen={setDrillDown}>
+                <MemberChart workloads={workloads} currency={organization.currency} />
+              </PipelineFigures>
+            )}
+          </FigureScrollView>
+        )}
+      </DashboardGuard>
+      <DrillDownSheet drillDown={drillDown} pipeline={pipeline} onClose={() => setDrillDown(null)} />
+      <ReportsSheet
+        visible={areReportsVisible}
+        orgId={organization.id}
+        teamName={teamName}
+        state={state}
+        onClose={() => setAreReportsVisible(false)}
       />
     </Screen>
   );

@@ -1,4 +1,7 @@
-import { Stack, Text, Touchable } from '../../components';
+import { ACTIVITY_PERIOD_DAYS } from '@cuemark/domain';
+import { useNavigation } from '@react-navigation/native';
+import { formatCount } from '../../clients';
+import { SettingsItem, Stack, Text, Touchable } from '../../components';
 import { getMemberName, type MemberWorkload } from '../../organizations';
 import { useIsLargeText } from '../../theme';
 import { useStyles } from './DashboardScreen.styles';
@@ -21,41 +24,47 @@ export function WorkloadRow({
   onOpenFollowUps,
   onOpenRecordings,
 }: WorkloadRowProps) {
-  const { member, clients, resourceUsePercent, recordingMinutes } = workload;
+  const { member, clientCount, resourceUsePercent, recordingMinutes } = workload;
   const styles = useStyles();
+  const navigation = useNavigation();
   const isLargeText = useIsLargeText();
   const name = getMemberName(member);
   const figures = [
-    { label: 'Clients', value: clients.length, onPress: onOpenClients },
     {
-      label: 'Use',
-      value: `${resourceUsePercent}%`,
+      value: formatCount(clientCount, 'client'),
+      caption: `${resourceUsePercent}% of the limit`,
       onPress: onOpenClients,
       isAtLimit: resourceUsePercent >= 100,
     },
-    { label: 'Follow-ups', value: followUpCount ?? '–', onPress: onOpenFollowUps },
-    { label: 'Minutes', value: recordingMinutes, onPress: onOpenRecordings },
+    {
+      value: followUpCount === null ? '– follow-ups' : formatCount(followUpCount, 'follow-up'),
+      caption: `in ${ACTIVITY_PERIOD_DAYS} days`,
+      onPress: onOpenFollowUps,
+    },
+    { value: `${recordingMinutes} min`, caption: 'recorded', onPress: onOpenRecordings },
   ];
   return (
-    <Stack role="group" aria-label={name} gap="xs" style={styles.workload}>
-      <Text variant="contentTitle" numberOfLines={2} style={styles.memberName}>
-        {name}
-        <Text variant="supporting" color="textSecondary">{` · ${unitName}`}</Text>
-      </Text>
+    <Stack role="group" aria-label={name} gap="none" style={styles.workload}>
+      <SettingsItem
+        title={name}
+        description={unitName}
+        value="Week"
+        onPress={() => navigation.navigate('MemberWeek', { memberId: member.userId })}
+      />
       <Stack direction="row" gap="none" align="stretch" wrap={isLargeText} style={styles.figures}>
-        {figures.map(({ label, value, onPress, isAtLimit }) => (
+        {figures.map(({ value, caption, onPress, isAtLimit }, index) => (
           <Touchable
-            key={label}
-            aria-label={`${label}: ${value}`}
+            key={index}
+            aria-label={`${value}, ${caption}`}
             onPress={onPress}
-            style={isLargeText ? styles.halfWidth : styles.fill}
+            style={isLargeText ? styles.fullWidth : styles.fill}
             contentStyle={styles.figure}
           >
-            <Text variant="title" color={isAtLimit ? 'warning' : 'accent'} style={styles.figureValue}>
+            <Text variant="button" color={isAtLimit ? 'warning' : 'accent'}>
               {value}
             </Text>
             <Text variant="caption" color="textSecondary">
-              {label}
+              {caption}
             </Text>
           </Touchable>
         ))}

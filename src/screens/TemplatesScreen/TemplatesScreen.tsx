@@ -1,4 +1,5 @@
 import { type TemplateId, templateIdSchema, TEMPLATES } from '@cuemark/domain';
+import SquareKanban from 'lucide-react-native/icons/square-kanban';
 import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
 import { canEditWorkspaceSettings } from '../../clients';
 import {
@@ -62,12 +63,20 @@ export function TemplatesScreen({ navigation }: ScreenProps<'Templates'>) {
       </SettingsGroup>
       <SelectField
         label="Currency"
-        hint="Changing it doesn't convert budgets or prices."
+        hint="Changing it doesn't convert any amounts."
         options={CURRENCY_OPTIONS}
         value={workspace.currency}
         onChange={setCurrency}
         disabled={!isEditable}
       />
+      <SettingsGroup>
+        <SettingsItem
+          icon={SquareKanban}
+          title="Pipeline stages"
+          description={workspace.stages.map(({ name }) => name).join(', ')}
+          onPress={() => navigation.navigate('PipelineStages')}
+        />
+      </SettingsGroup>
       <FieldList workspace={workspace} scope="client" noun="client" />
       <FieldList
         workspace={workspace}

@@ -79,6 +79,13 @@ export const ROUTE_CASES_BY_AREA: Record<string, RouteCase[]> = {
     },
     { route: 'ClientForm', getParams: getClientParams, expectedText: 'Preferred areas' },
     { route: 'Agenda', expectedText: 'Maximiliane', overlayButtons: [/^Plan /] },
+    {
+      route: 'Pipeline',
+      expectedText: 'Value by stage',
+      overlayButtons: [/^Open pipeline/],
+      overlayButtonsByTab: {},
+    },
+    { route: 'PipelineStages', expectedText: 'Counts as Lead', overlayButtons: ['Add stage'] },
     { route: 'TaskForm', getParams: getClientParams, expectedText: 'Appointment' },
     { route: 'SendFollowUp', getParams: getClientParams, expectedText: 'to include' },
     { route: 'FollowUpForm', getParams: getClientParams, expectedText: 'Summary' },
@@ -124,7 +131,13 @@ export const ROUTE_CASES_BY_AREA: Record<string, RouteCase[]> = {
       overlayButtonsByTab: { Members: [/^Maximiliane/] },
     },
     { route: 'AssignClients', expectedText: 'From' },
-    { route: 'Dashboard', expectedText: 'Minutes', overlayButtons: [/^High risk: /] },
+    {
+      route: 'Dashboard',
+      expectedText: 'Value by member',
+      overlayButtons: ['Reports'],
+      overlayButtonsByTab: { Risk: [/^High risk: /] },
+    },
+    { route: 'MemberWeek', getParams: ({ memberId }) => ({ memberId }), expectedText: 'Shared recordings' },
   ],
 };
 

@@ -106,7 +106,7 @@ async function seedClients(admin: { userId: string; email: string }) {
   ]);
   const followUp = { clientId: client.id, summary: LONG_TEXT, at: client.createdAt };
   await organization.addRecords('followUps', [createTestFollowUp(followUp, workspace)]);
-  return { clientId: client.id, productId: product.id };
+  return { clientId: client.id, productId: product.id, memberId: member.userId };
 }
 
 /** Creates an organisation's admin with records of every kind, all with long or non-Latin text. */

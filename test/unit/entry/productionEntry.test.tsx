@@ -50,6 +50,8 @@ const ROUTE_CASES = {
   FollowUpForm: { path: 'clients/client/follow-up' },
   SendFollowUp: { path: 'clients/client/send' },
   Agenda: { path: 'agenda' },
+  Pipeline: { path: 'pipeline', expectedText: 'Value by stage' },
+  PipelineStages: { path: 'pipeline/stages' },
   TaskForm: { path: 'task-form' },
   ProductDetail: { path: 'products/product', expectedText: 'Loft' },
   ProductForm: { path: 'product-form/product' },
@@ -63,6 +65,7 @@ const ROUTE_CASES = {
   OrganizationAdmin: { path: 'organization-admin', orgId: ORG_ID },
   AssignClients: { path: 'assign-clients', orgId: ORG_ID },
   Dashboard: { path: 'dashboard', orgId: ORG_ID },
+  MemberWeek: { path: 'dashboard/local', orgId: ORG_ID },
 };
 
 const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');

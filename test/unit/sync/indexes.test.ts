@@ -1,5 +1,6 @@
 import { COLLECTION_NAMES, getClientFilter, isScopeDocument } from '@cuemark/domain';
 import { fieldOverrides, indexes } from '../../../firestore.indexes.json';
+import { CLIENT_PREVIEW_ORDERS } from '../../../src/sync/feeds';
 
 // The emulator answers a query that lacks its index; hosted Firestore refuses it.
 
@@ -12,17 +13,19 @@ test("every purged collection has a collection-group index on its tombstones' re
 });
 
 test.each(['member', 'manager', 'admin'] as const)(
-  'the client feed of role %s has a composite index',
+  'the client feed of role %s has its composite indexes',
   (role) => {
     const { field, operator } = getClientFilter({ userId: 'ana', role, unitId: 'root' });
-    expect(indexes).toContainEqual({
-      collectionGroup: 'clients',
-      queryScope: 'COLLECTION',
-      fields: [
-        { fieldPath: field, ...(operator === '==' ? { order: 'ASCENDING' } : { arrayConfig: 'CONTAINS' }) },
-        { fieldPath: 'syncedAt', order: 'ASCENDING' },
-      ],
-    });
+    const previewOrders = role === 'member' ? [] : CLIENT_PREVIEW_ORDERS;
+    for (const order of [{ field: 'syncedAt', direction: 'asc' }, ...previewOrders])
+      expect(indexes).toContainEqual({
+        collectionGroup: 'clients',
+        queryScope: 'COLLECTION',
+        fields: [
+          { fieldPath: field, ...(operator === '==' ? { order: 'ASCENDING' } : { arrayConfig: 'CONTAINS' }) },
+          { fieldPath: order.field, order: order.direction === 'asc' ? 'ASCENDING' : 'DESCENDING' },
+        ],
+      });
   },
 );
 

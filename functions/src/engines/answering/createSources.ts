@@ -57,8 +57,8 @@ function indexFacts(record: Client | Product, version: string, getAllFacts: () =
 }
 
 function createRecordSources(records: Records): Source[] {
-  const { clients, products, templateId, currency, timeZone, fieldDefs } = records;
-  const settingsVersion = deriveId(JSON.stringify([templateId, currency, timeZone, fieldDefs]));
+  const { clients, products, templateId, currency, timeZone, fieldDefs, stages } = records;
+  const settingsVersion = deriveId(JSON.stringify([templateId, currency, timeZone, fieldDefs, stages]));
   const followUpsByClientId = groupBy(records.followUps, ({ clientId }) => clientId);
   // The other fields change without the record, which would outdate its cached text.
   const getStoredFields = (entity: 'client' | 'product') =>

@@ -1,7 +1,11 @@
 import {
   clientSchema,
+  completeStages,
   computeRisk,
+  createFigureContext,
   createRiskContext,
+  figureClientSchema,
+  FigureTally,
   getDaysUntilRelease,
   getOrganizationPath,
   getPoolIndexFields,
@@ -20,6 +24,7 @@ import { ANSWER_CHECKS, type AnswerCheck, runAnswerCheck } from './answerChecks'
 import { readClients, readSupervisors, stageReassignment } from './assignments';
 import { type Handover, HANDOVERS, runHandover } from './handover';
 import { refreshUnitPaths } from './members';
+import { saveMemberSummaries } from './memberSummaries';
 import { getOrganizationCollection } from '../../data/organizations/membership';
 import { type OrganizationSession, runAsServer } from './session';
 
@@ -28,20 +33,22 @@ const SCAN_PAGE_SIZE = 2000;
 /** A release also writes an access change per supervisor, and a commit holds at most 10 MiB. */
 const TRANSACTION_SIZE = 200;
 
-const scannedClientSchema = clientSchema.pick({
-  id: true,
-  status: true,
-  inPool: true,
-  assigneeId: true,
-  unitPath: true,
-  createdAt: true,
-  reassignedAt: true,
-  lastFollowUpAt: true,
-  nextFollowUpAt: true,
-  noReplyCount: true,
-  riskScore: true,
-  priority: true,
-});
+const scannedClientSchema = clientSchema
+  .pick({
+    id: true,
+    status: true,
+    inPool: true,
+    assigneeId: true,
+    unitPath: true,
+    createdAt: true,
+    reassignedAt: true,
+    lastFollowUpAt: true,
+    nextFollowUpAt: true,
+    noReplyCount: true,
+    riskScore: true,
+    priority: true,
+  })
+  .extend(figureClientSchema.shape);
 
 function planRefresh(
   client: z.infer<typeof scannedClientSchema>,
@@ -50,6 +57,7 @@ function planRefresh(
 ) {
   const { riskScore, priority } = computeRisk(client, riskContext);
   return {
+    priority,
     isReleased: getDaysUntilRelease(client, organization, riskContext.now) === 0,
     changedRisk:
       riskScore === client.riskScore && priority === client.priority ? null : { riskScore, priority },
@@ -87,8 +95,8 @@ async function refreshClients(
 }
 
 /**
- * Releases idle clients, refreshes risk and completes interrupted changes. Writes only what changes, so a
- * second run writes nothing.
+ * Releases idle clients, refreshes risk, counts each member's figures and completes interrupted changes. It
+ * writes only the clients that change, so a second run writes none.
  */
 export async function refreshOrganization(context: ServerContext, orgId: string): Promise<void> {
   const organization = parseRecord(
@@ -101,6 +109,9 @@ export async function refreshOrganization(context: ServerContext, orgId: string)
   const getCollection = (name: string) => getOrganizationCollection(context.firestore, orgId, name);
   const members = parseRecords(membershipSchema, await getCollection('memberships').get());
   const memberById = new Map<string | null, Membership>(members.map((member) => [member.userId, member]));
+  const tallyByMember = new Map(members.map((member) => [member, new FigureTally()]));
+  const stages = completeStages(organization.stages);
+  const figureContext = createFigureContext({ ...organization, stages }, riskContext.today);
   const movedMembers = new Set<Membership>();
   const query = getCollection('clients').select(
     ...Object.keys(scannedClientSchema.shape),
@@ -109,22 +120,21 @@ export async function refreshOrganization(context: ServerContext, orgId: string)
   );
   for await (const page of readPages(query, SCAN_PAGE_SIZE)) {
     const clients = page.flatMap((snapshot) => parseRecord(scannedClientSchema, snapshot) ?? []);
-    for (const { assigneeId, unitPath } of clients) {
-      const member = memberById.get(assigneeId);
-      if (member && unitPath.at(-1) !== member.unitId) movedMembers.add(member);
-    }
     // Version 1.0 pooled clients without search prefixes.
     const unindexedIds = new Set(
       page
         .filter((snapshot) => snapshot.get('inPool') && !snapshot.get(POOL_SEARCH_FIELD))
         .map(({ id }) => id),
     );
-    const staleIds = clients
-      .filter((client) => {
-        const { isReleased, changedRisk } = planRefresh(client, organization, riskContext);
-        return isReleased || changedRisk !== null || unindexedIds.has(client.id);
-      })
-      .map(({ id }) => id);
+    const staleIds: string[] = [];
+    for (const client of clients) {
+      const { priority, isReleased, changedRisk } = planRefresh(client, organization, riskContext);
+      if (isReleased || changedRisk !== null || unindexedIds.has(client.id)) staleIds.push(client.id);
+      const member = memberById.get(client.assigneeId);
+      if (!member) continue;
+      if (client.unitPath.at(-1) !== member.unitId) movedMembers.add(member);
+      if (!isReleased) tallyByMember.get(member)?.addClient(client, priority, figureContext);
+    }
     while (staleIds.length > 0) {
       const clientIds = staleIds.splice(0, TRANSACTION_SIZE);
       await runAsServer(context, orgId, (session) => refreshClients(session, clientIds, unindexedIds));
@@ -135,6 +145,7 @@ export async function refreshOrganization(context: ServerContext, orgId: string)
   for await (const page of readPages(answerChecks)) {
     for (const snapshot of page) await runAnswerCheck(snapshot.ref, snapshot.data() as AnswerCheck);
   }
+  await saveMemberSummaries(context, orgId, tallyByMember);
 }
 
 /**

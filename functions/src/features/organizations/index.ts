@@ -12,6 +12,7 @@ import {
   joinOrganizationContract,
   listContactedClientsContract,
   listDeletedClientsContract,
+  listTeamFollowUpsContract,
   moveNoteContract,
   restoreClientsContract,
   saveOrganizationFollowUpsContract,
@@ -30,6 +31,7 @@ import { countFollowUps, listContactedClients } from './memberActivity';
 import { moveNote } from './moveNote';
 import { assignClients, claimClient } from './pool';
 import { saveOrganizationFollowUps } from './saveFollowUps';
+import { listTeamFollowUps } from './teamFollowUps';
 
 export { createClientRemovalHook } from './clientActivity';
 export { createCommentRemovalHook } from './comments';
@@ -81,6 +83,7 @@ export function createOrganizationFunctions(context: ServerContext) {
     moveNote: createCallable(moveNoteContract, bindHandler(moveNote)),
     countFollowUps: createCallable(countFollowUpsContract, bindHandler(countFollowUps)),
     listContactedClients: createCallable(listContactedClientsContract, bindHandler(listContactedClients)),
+    listTeamFollowUps: createCallable(listTeamFollowUpsContract, bindHandler(listTeamFollowUps)),
     ...createDailyFunctions(context),
   };
 }

@@ -69,7 +69,12 @@ export async function recountFollowUps(session: OrganizationSession, userId: str
   stageFollowUpCounts(session, userId, counts);
 }
 
-async function readManagedMemberIds({ firestore }: ServerContext, scope: MemberScope): Promise<Set<string>> {
+/** Throws `permission_denied` unless the caller is a manager, and manages `memberId` when one is given. */
+export async function readManagedMembers(
+  { firestore }: ServerContext,
+  scope: MemberScope,
+  memberId: string | null = null,
+) {
   const actor = await requireMembership(firestore, scope, 'manager');
   const readCollection = (name: string) => getOrganizationCollection(firestore, scope.orgId, name).get();
   const [unitSnapshot, memberSnapshot] = await Promise.all([
@@ -78,13 +83,15 @@ async function readManagedMemberIds({ firestore }: ServerContext, scope: MemberS
   ]);
   const units = parseRecords(orgUnitSchema, unitSnapshot);
   const members = parseRecords(membershipSchema, memberSnapshot);
-  return new Set(
+  const memberIds = new Set(
     members.filter(({ unitId }) => canManageUnit(actor, unitId, units)).map(({ userId }) => userId),
   );
+  assertPermitted(!memberId || memberIds.has(memberId), scope, `read the activity of memberId ${memberId}`);
+  return { actor, memberIds };
 }
 
 export async function countFollowUps(context: ServerContext, userId: string, { orgId }: { orgId: string }) {
-  const memberIds = await readManagedMemberIds(context, { orgId, userId });
+  const { memberIds } = await readManagedMembers(context, { orgId, userId });
   const { docs } = await getOrganizationCollection(context.firestore, orgId, MEMBER_ACTIVITY).get();
   const entries = docs
     .filter(({ id }) => memberIds.has(id))
@@ -100,8 +107,7 @@ export async function listContactedClients(
   userId: string,
   { orgId, memberId }: { orgId: string; memberId: string },
 ) {
-  const memberIds = await readManagedMemberIds(context, { orgId, userId });
-  assertPermitted(memberIds.has(memberId), { userId }, `read the activity of memberId ${memberId}`);
+  await readManagedMembers(context, { orgId, userId }, memberId);
   const followUps = getOrganizationCollection(context.firestore, orgId, 'followUps');
   const { docs } = await queryRecentFollowUps(followUps, memberId, context.now()).select('clientId').get();
   return { clientIds: [...new Set(docs.map((followUp) => String(followUp.get('clientId'))))] };

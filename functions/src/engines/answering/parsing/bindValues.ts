@@ -264,8 +264,11 @@ export function bindPeriods(state: ParserState): void {
   const { tokens, context, table, previousFields } = state;
   const selectDates = (fields: readonly (QueryField | undefined)[]) =>
     fields.filter((field): field is QueryField => field?.type === 'date');
-  const getDateFields = (token: Token) =>
-    selectDates(token.condition ? [getConditionField(state, token)] : token.fields);
+  // An option can also accompany a date: "won last month".
+  const getDateFields = (token: Token) => {
+    const field = getConditionField(state, token);
+    return selectDates(field && field.type !== 'option' ? [field] : token.fields);
+  };
   tokens.forEach((token, index) => {
     if (!token.period || token.isBound) return;
     const getDistance = (other: Token) => Math.abs(tokens.indexOf(other) - index);

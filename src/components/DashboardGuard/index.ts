@@ -1,0 +1,1 @@
+export { DashboardGuard } from './DashboardGuard';

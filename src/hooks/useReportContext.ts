@@ -1,0 +1,16 @@
+import { getMembershipId } from '@cuemark/domain';
+import { FORMER_MEMBER_NAME, getMemberName } from '../organizations';
+import type { ReportContext } from '../reports';
+import type { Workspace } from '../workspaces';
+import { useServices } from './useServices';
+
+export function useReportContext(workspace: Workspace): ReportContext {
+  const memberships = useServices().database.getTable('memberships');
+  return {
+    workspace,
+    getMemberName(userId) {
+      const member = memberships.get(getMembershipId(workspace.orgId ?? '', userId ?? ''));
+      return member ? getMemberName(member) : FORMER_MEMBER_NAME;
+    },
+  };
+}

@@ -1,0 +1,2 @@
+export * from './csvReports';
+export * from './weekReport';

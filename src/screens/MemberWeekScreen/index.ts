@@ -1,0 +1,1 @@
+export { MemberWeekScreen } from './MemberWeekScreen';

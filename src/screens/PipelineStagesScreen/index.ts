@@ -1,0 +1,1 @@
+export { PipelineStagesScreen } from './PipelineStagesScreen';
