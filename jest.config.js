@@ -66,6 +66,7 @@ const createPhoneProject = (platform, pattern) => {
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
+    setupFiles: ['<rootDir>/test/scripts/setUpPhoneGlobals.js', 'react-native-gesture-handler/jestSetup'],
     testMatch: [`<rootDir>/test/unit/${pattern}`],
     transform: { '\\.[jt]sx?$': babelTransform, '\\.mjs$': babelTransform },
     transformIgnorePatterns: createIgnorePatterns([...esModulePackages, ...reactNativePackages]),

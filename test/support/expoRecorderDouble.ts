@@ -1,3 +1,4 @@
+import { Buffer } from 'node:buffer';
 import { EventEmitter } from 'node:events';
 import { adtsCodec } from '../../src/recording/adtsCodec';
 import { wavCodec } from '../../src/recording/wavCodec';
