@@ -9,12 +9,14 @@ import { removeStagedImports } from './storePickedFile';
 interface ImportState {
   progress: { fileName: string; fileIndex: number; fileCount: number } | null;
   failures: ImportFailure[];
+  /** Of the last finished import. */
+  importedCount: number;
 }
 
 export type Importer = ReturnType<typeof createImporter>;
 
 export function createImporter(context: NoteImportContext) {
-  const store = createStore<ImportState>(() => ({ progress: null, failures: [] }));
+  const store = createStore<ImportState>(() => ({ progress: null, failures: [], importedCount: 0 }));
   const mutex = new Mutex();
 
   /** One note per file. A file that fails is listed in `failures` and does not stop the others. */
@@ -30,7 +32,7 @@ export function createImporter(context: NoteImportContext) {
           store.setState(({ failures }) => ({ failures: [...failures, { fileName, error }] }));
         }
       }
-      store.setState({ progress: null });
+      store.setState({ progress: null, importedCount: notes.length });
       return notes;
     });
   }

@@ -1,8 +1,8 @@
 import { parseBuffer } from 'music-metadata';
 import { synthesizeSignal, transcodeFixture } from '../support/speechFixtures';
 import { meeting } from '../support/transcripts';
-import { expect, getButton, test } from './support/fixtures';
-import { MEETING_TITLE, openMeeting, selectTab } from './support/meetingNote';
+import { expect, getButton, openApp, test } from './support/fixtures';
+import { chooseLineAction, MEETING_TITLE, openMeeting, selectTab } from './support/meetingNote';
 import { chooseNoteAction, importFiles, openNote, readSharedFile, shareNote } from './support/notes';
 
 test('shared subtitles import as a transcript that gets AI notes', async ({ page }) => {
@@ -22,8 +22,7 @@ test('a processed WMA recording plays, and a range of it is shared as a clip', a
   await openMeeting(page, meeting.segments, { audioPath });
   await chooseNoteAction(page, /^Share$/);
   await selectTab(page, 'Audio');
-  await getButton(page, 'Choose a clip').click();
-  const sheet = page.getByRole('dialog', { name: 'Share a clip' });
+  const sheet = page.getByRole('dialog', { name: 'Share' });
   await sheet.getByRole('textbox', { name: 'Start' }).fill('0:10');
   await sheet.getByRole('textbox', { name: 'End' }).fill('0:05');
   await expect(sheet.getByText('Enter a time after the start')).toBeVisible();
@@ -35,4 +34,25 @@ test('a processed WMA recording plays, and a range of it is shared as a clip', a
   const { fileName, content } = await readSharedFile(page, () => getButton(sheet, 'Share clip').click());
   expect(fileName).toBe(`${MEETING_TITLE} (0.10–0.14).m4a`);
   expect((await parseBuffer(content)).format.duration).toBeCloseTo(4, 0);
+
+  await getButton(sheet, 'Close').click();
+  await expect(sheet).toBeHidden();
+  await selectTab(page, 'Transcript');
+  await chooseLineAction(page, 'good morning', 'Share clip');
+  const lineClip = await readSharedFile(page, () => getButton(sheet, 'Share clip').click());
+  expect(lineClip.fileName).toBe(`${MEETING_TITLE} (0.00–0.08).m4a`);
+});
+
+test('a file that another app shares becomes a note', async ({ page }) => {
+  await openApp(page, '/expo-sharing');
+  await page.evaluate(() => {
+    const uri = URL.createObjectURL(new Blob(['Bring the keys']));
+    const files = [{ uri, fileName: 'Viewing.md', mime: null, sizeBytes: 0 }];
+    globalThis.cuemarkDev.dependencies.sharing.consumeIncomingFiles = async (importFiles) =>
+      void (await importFiles(files.splice(0)));
+    document.dispatchEvent(new Event('visibilitychange'));
+  });
+  await expect(page.getByText('Imported 1 file').first()).toBeVisible();
+  await openNote(page, 'Viewing');
+  await expect(page.getByText('Bring the keys').last()).toBeVisible();
 });

@@ -2,22 +2,21 @@ import { type Note, SECOND_MS } from '@cuemark/domain';
 import AudioLines from 'lucide-react-native/icons/audio-lines';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import FileText from 'lucide-react-native/icons/file-text';
-import Scissors from 'lucide-react-native/icons/scissors';
 import { useState } from 'react';
-import { type ClipRange, createNoteModel, getDefaultSectionIds, listNoteSections } from '../../exporting';
+import { createNoteModel, getDefaultSectionIds, listNoteSections } from '../../exporting';
 import { useNoteAnalysis } from '../../hooks/useNoteAnalysis';
 import { useServices } from '../../hooks/useServices';
 import { formatFileSize } from '../../utils/format';
 import { Banner } from '../Banner';
 import { BottomSheet } from '../BottomSheet';
-import { Button } from '../Button';
 import { ChipGroup } from '../ChipGroup';
 import { MinorEmptyState } from '../EmptyState';
 import { LoadingState } from '../LoadingState';
 import { ScrollableTabs } from '../ScrollableTabs';
 import { ScrollContainer } from '../ScrollContainer';
 import { Stack } from '../Stack';
-import { ClipSheet } from './ClipSheet';
+import { Text } from '../Text';
+import { ClipForm } from './ClipForm';
 import { DocumentPreview } from './DocumentPreview';
 import { FormatButtons, ShareButton } from './FormatButtons';
 import { useStyles } from './ShareSheet.styles';
@@ -33,30 +32,24 @@ interface ShareSheetProps {
 
 function AudioActions({ note, audio }: { note: Note; audio: NonNullable<Note['audio']> }) {
   const { noteSharing, player } = useServices();
-  const [clipRange, setClipRange] = useState<ClipRange | null>(null);
-  const [isClipOpen, setIsClipOpen] = useState(false);
-
-  function openClip() {
-    const startMs = Math.max(
-      0,
-      Math.min(player.getPosition(note.id), note.durationMs - DEFAULT_CLIP_DURATION_MS),
-    );
-    setClipRange({ startMs, endMs: startMs + DEFAULT_CLIP_DURATION_MS });
-    setIsClipOpen(true);
-  }
-
+  const startMs = Math.max(
+    0,
+    Math.min(player.getPosition(note.id), note.durationMs - DEFAULT_CLIP_DURATION_MS),
+  );
   return (
-    <Stack gap="sm">
-      <Button label="Choose a clip" icon={Scissors} onPress={openClip} />
-      <ShareButton
-        label={`Whole recording (${formatFileSize(audio.sizeBytes)})`}
-        icon={AudioLines}
-        onShare={() => noteSharing.shareAudio(note, audio)}
-      />
-      {clipRange && (
-        <ClipSheet note={note} range={clipRange} visible={isClipOpen} onClose={() => setIsClipOpen(false)} />
-      )}
-    </Stack>
+    <>
+      <Stack>
+        <ShareButton
+          label={`Whole recording (${formatFileSize(audio.sizeBytes)})`}
+          icon={AudioLines}
+          onShare={() => noteSharing.shareAudio(note, audio)}
+        />
+      </Stack>
+      <Text role="heading" variant="contentTitle">
+        Or just a clip
+      </Text>
+      <ClipForm note={note} initialRange={{ startMs, endMs: startMs + DEFAULT_CLIP_DURATION_MS }} />
+    </>
   );
 }
 

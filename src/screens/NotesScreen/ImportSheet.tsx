@@ -1,7 +1,6 @@
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import Images from 'lucide-react-native/icons/images';
-import pluralize from 'pluralize';
-import { ActionSheet, useAsyncAction, useFilePicker, useToast } from '../../components';
+import { ActionSheet, useAsyncAction, useFilePicker } from '../../components';
 import { useServices } from '../../hooks/useServices';
 import { ANY_MIME_TYPE } from '../../importing';
 import type { PickedFile } from '../../types';
@@ -10,16 +9,10 @@ import { runInBackground } from '../../utils/logError';
 export function ImportSheet(sheetProps: { visible: boolean; onClose: () => void }) {
   const { importer } = useServices();
   const { pickDocuments, pickPhotos } = useFilePicker();
-  const { showToast } = useToast();
-
-  async function importFiles(files: PickedFile[]) {
-    const notes = await importer.importFiles(files);
-    if (notes.length > 0) showToast(`Imported ${pluralize('file', notes.length, true)}`);
-  }
 
   // The action ends with the picker, so more files can be queued during a long import.
   const [startImport] = useAsyncAction(async (pickFiles: () => Promise<PickedFile[]>) => {
-    runInBackground('Importing files', importFiles(await pickFiles()));
+    runInBackground('Importing files', importer.importFiles(await pickFiles()));
   });
 
   return (

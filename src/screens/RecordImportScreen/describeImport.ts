@@ -80,12 +80,13 @@ function listColumns(introduction: string, headings: readonly string[]): string 
     : '';
 }
 
-/** Says what becomes of the columns and rows that fill no existing field. */
+/** Says what becomes of the columns, cells and rows that fill no existing field. */
 export function describeRemainder({
   newFields,
   noteHeadings,
   omittedHeadings,
   rejectedRows,
+  cellNotices,
 }: ImportPlan): string {
   return [
     listColumns(
@@ -93,6 +94,7 @@ export function describeRemainder({
       newFields.map(({ label }) => label),
     ),
     listColumns('Kept in extra notes', noteHeadings),
+    cellNotices.length > 0 && `${formatCount(cellNotices.length, 'value')} didn't fit a field: see To check`,
     listColumns('Left out', omittedHeadings),
     rejectedRows.length > 0 && `${formatCount(rejectedRows.length, 'row')} can't be imported`,
   ]
