@@ -1,3 +1,4 @@
+import { Buffer } from 'node:buffer';
 import { MemoryFileStore } from './MemoryFileStore';
 
 /** Simulates a killed process: one change of a file is cut short, and no later one has any effect. */
