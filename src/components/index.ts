@@ -131,6 +131,7 @@ export { useAsyncAction } from './useAsyncAction';
 export { useImageSharing } from './useImageSharing';
 export { useFilePicker } from './useFilePicker';
 export { usePdfSharing } from './usePdfSharing';
+export { useNoteMove } from './useNoteMove';
 export { useReleaseClients } from './useReleaseClients';
 export { useSyncSummary } from './useSyncSummary';
 export { useUiAdapters } from './useUiAdapters';

@@ -16,6 +16,8 @@ import {
   deletePooledClientsContract,
   type Enrollment,
   getClientFilter,
+  findDuplicateHoldersContract,
+  type FindDuplicateHoldersInput,
   getClientSearchTexts,
   getInviteCodeContract,
   getOrganizationPath,
@@ -30,6 +32,8 @@ import {
   MEMBER_SUMMARIES,
   type MemberSummary,
   memberSummarySchema,
+  mergeClientsContract,
+  type MergeClientsInput,
   moveNoteContract,
   type OrganizationChange,
   POOL_SEARCH_FIELD,
@@ -131,6 +135,14 @@ export class OrganizationApi {
 
   async listDeletedClients(orgId: string): Promise<DeletedClient[]> {
     return (await this.requireServer().functions.call(listDeletedClientsContract, { orgId })).clients;
+  }
+
+  async findDuplicateHolders(input: FindDuplicateHoldersInput): Promise<(string | null)[]> {
+    return (await this.requireServer().functions.call(findDuplicateHoldersContract, input)).assigneeIds;
+  }
+
+  async mergeClients(input: MergeClientsInput): Promise<void> {
+    await this.requireServer().functions.call(mergeClientsContract, input);
   }
 
   async moveNote(orgId: string, noteId: string): Promise<void> {

@@ -41,12 +41,16 @@ function createFollowUpValues({ values, summaryItems, segments }: SuggestionSour
   ];
 }
 
+/** Ignores a follow-up's text, because a regenerated summary must not offer the same follow-up again. */
+export function getSuggestionId({ noteId, clientId, fieldKey, value }: Pick<Suggestion, 'noteId' | 'clientId' | 'fieldKey' | 'value'>): string {
+  return deriveId('suggestion', noteId, clientId, fieldKey, fieldKey === 'followUp' ? '' : String(value));
+}
+
 /** A suggestion for each value, and one to log the conversation as a follow-up. */
 export function createSuggestions(sources: SuggestionSources): Suggestion[] {
   const { noteId, clientId, values } = sources;
   return [...values, ...createFollowUpValues(sources)].map(({ fieldKey, value, quote, startMs }) => ({
-    // A regenerated summary must not offer the same follow-up again.
-    id: deriveId('suggestion', noteId, clientId, fieldKey, fieldKey === 'followUp' ? '' : String(value)),
+    id: getSuggestionId({ noteId, clientId, fieldKey, value }),
     clientId,
     noteId,
     fieldKey,

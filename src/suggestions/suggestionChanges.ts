@@ -11,7 +11,7 @@ import {
 } from '@cuemark/domain';
 import { capitalize } from '../utils/capitalize';
 import { getChangedValues } from '../utils/getChangedValues';
-import type { Suggestion } from './createSuggestions';
+import { getSuggestionId, type Suggestion } from './createSuggestions';
 
 function appendNeeds(currentNeeds: string, needs: readonly string[]): string {
   const keywords = extractKeywords(currentNeeds);
@@ -78,7 +78,8 @@ export function getPendingSuggestions(
   decisions: readonly SuggestionDecision[],
   today: CalendarDate,
 ): Suggestion[] {
-  const decidedIds = new Set(decisions.map(({ id }) => id));
+  // A merge changes a decision's `clientId`, and keeps the id that was derived from the former one.
+  const decidedIds = new Set(decisions.flatMap((decision) => [decision.id, getSuggestionId(decision)]));
   return suggestions.filter((suggestion) => {
     const { id, fieldKey, value } = suggestion;
     if (decidedIds.has(id) || (fieldKey === 'nextFollowUpAt' && String(value) < today)) return false;

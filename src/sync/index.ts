@@ -1,5 +1,5 @@
 export * from './conflicts';
-export { describeConflict } from './describeConflict';
+export { describeConflict, getPresentation } from './describeConflict';
 export { describeChange, getRecordLabel, getRecordTitle } from './describeRecord';
 export { stageEditAsComment } from './lateEdits';
 export { repairReplica } from './repairReplica';

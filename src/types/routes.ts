@@ -33,8 +33,10 @@ export type StackParamList = {
   Attachment: { attachmentId: string; pageNumber?: number };
   Trash: undefined;
 
+  /** With `orgId`, that organisation's minutes count, and its admin can buy for it. */
   Paywall: { feature?: 'ai' | 'comic'; requiredMinutes?: number; orgId?: string | null } | undefined;
-  Usage: undefined;
+  /** With `orgId`, that organisation's shared minutes. */
+  Usage: { orgId?: string } | undefined;
 
   MindMap: { noteId: string };
   Comic: { noteId: string };

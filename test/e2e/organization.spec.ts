@@ -212,6 +212,7 @@ test('removing a member hands their work over and clears the organisation from t
   await expectText(memberDevice, 'Work as a team');
   await openApp(memberDevice, '/clients');
   await expectText(memberDevice, 'No clients yet');
+  await expectText(memberDevice, 'You were removed from Harbour Homes');
 });
 
 test('a manager assigns many clients, and the dashboard shows only their subtree', async ({ page }) => {

@@ -1,5 +1,7 @@
 import { createId, createWorkspaceRecord, type OrganizationChange } from '@cuemark/domain';
 import { seedNote } from '../../dev/demo/serverSeeds';
+import { WorkspaceCache } from '../../functions/src/data/assistant/WorkspaceCache';
+import { preparePurchase } from '../../functions/src/features/billing/applyPurchase';
 import { changeOrganization } from '../../functions/src/features/organizations/changeOrganization';
 import { addComments } from '../../functions/src/features/organizations/comments';
 import { createOrganizationClients } from '../../functions/src/features/organizations/createClients';
@@ -8,6 +10,7 @@ import {
   listDeletedClients,
   restoreClients,
 } from '../../functions/src/features/organizations/deletedClients';
+import { findDuplicateHolders, mergeClients } from '../../functions/src/features/organizations/duplicates';
 import { getInviteCode } from '../../functions/src/features/organizations/invitations';
 import {
   countFollowUps,
@@ -260,6 +263,30 @@ const OPERATIONS: [name: string, permittedCallers: string[], run: (userId: strin
     'delete pooled clients',
     SUPERVISORS,
     async (id) => deletePooledClients(context, id, { orgId: team.orgId, clientIds: [await addClient(null)] }),
+  ],
+  ['buy shared minutes', ADMINS, (userId) => preparePurchase(context, { userId, orgId: team.orgId })],
+  [
+    "cap a member's shared minutes",
+    ADMINS,
+    (id) => applyChange(id, { kind: 'set_minute_cap', memberId: team.member.userId, capMinutes: 60 }),
+  ],
+  [
+    'look for duplicates',
+    MEMBERS,
+    (id) =>
+      findDuplicateHolders({ ...context, cache: new WorkspaceCache(context.firestore) }, id, {
+        orgId: team.orgId,
+        client: createTestClient(),
+        excludedIds: [],
+      }),
+  ],
+  [
+    "merge a member's clients",
+    ['member'],
+    async (id) => {
+      const [client, duplicate] = await team.addClients(team.member, 2);
+      return mergeClients(context, id, { orgId: team.orgId, client, duplicate });
+    },
   ],
   ['list deleted clients', SUPERVISORS, (id) => listDeletedClients(context, id, team)],
   [

@@ -19,20 +19,24 @@ export interface IdentityKey {
 const foldValue = (value: string | string[] | null | undefined) => (value ? foldText(String(value)) : '');
 
 /** `+44 7700 900123`, `0044 7700 900123`, `07700 900123` and `7700900123` share a form. */
-function getPhoneForms(phone: string): string[] {
+export function getPhoneForms(phone: string): string[] {
   return [...new Set([getNationalNumber(phone), normalizePhone(phone).replace(/^[+0]+/, '')])].filter(
     Boolean,
   );
 }
 
-/** A shared phone number or e-mail address identifies nobody without the name: colleagues and families have one. */
-function getClientKeys(client: ClientIdentity): IdentityKey[] {
-  // Sorted, so that `Chen, Maya` is `Maya Chen`.
-  const name = foldText(client.name)
+/** Sorted, so that `Chen, Maya` is `Maya Chen`. */
+export function getNameKey(name: string): string {
+  return foldText(name)
     .split(/[ ,.-]+/)
     .filter(Boolean)
     .sort()
     .join(' ');
+}
+
+/** A shared phone number or e-mail address identifies nobody without the name: colleagues and families have one. */
+function getClientKeys(client: ClientIdentity): IdentityKey[] {
+  const name = getNameKey(client.name);
   const phones = getClientPhones(client).flatMap(getPhoneForms);
   const emails = getClientEmails(client).map((email) => email.toLowerCase());
   const createKey = (reason: IdentityReason, contact: string) => ({

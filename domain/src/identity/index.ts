@@ -1,2 +1,3 @@
+export * from './duplicates';
 export * from './identityKeys';
 export * from './IdentityIndex';

@@ -6,7 +6,7 @@ export * from './organization';
 export * from './organizationError';
 export * from './permissions';
 export * from './pool';
-export * from './poolRulesForm';
 export * from './poolSearch';
 export * from './reports';
+export * from './settingsForms';
 export * from './units';

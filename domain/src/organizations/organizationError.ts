@@ -11,6 +11,7 @@ export const createOrganizationError = defineErrors({
   last_admin: 'An organisation needs an admin. Make someone else an admin first.',
   member_not_found: 'That person is no longer in this organisation.',
   membership_limit_reached: `You can be in at most ${MAX_MEMBERSHIP_COUNT} organisations. Leave one first.`,
+  merge_outdated: 'One of these clients has just changed. Check them and try again.',
   organization_not_empty: 'Remove the other members before you delete the organisation.',
   unit_too_deep: `Units can be at most ${MAX_UNIT_DEPTH} levels deep.`,
   unit_limit_reached: `An organisation can have at most ${MAX_UNIT_COUNT} units.`,

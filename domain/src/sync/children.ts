@@ -43,6 +43,13 @@ export function getDependentCollections(parent: CollectionName): ChildCollection
   ];
 }
 
+/** The owner-written collections of a workspace in which `field` is a mere link. */
+export function getLinkingCollections(field: string, orgId: string | null): ChildCollection[] {
+  return COLLECTION_NAMES.filter(
+    (name) => getWriter(name, orgId) === 'owner' && getCollectionDefinition(name).parents?.[field] === null,
+  ).map((collection) => ({ collection, field }));
+}
+
 /** In an organisation, these have the readers of their client, and are queried by `clientId`. */
 export const CLIENT_CHILD_COLLECTIONS = getChildCollections('clients')
   .map(({ collection }) => collection)

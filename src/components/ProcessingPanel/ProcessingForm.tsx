@@ -1,8 +1,10 @@
 import {
   DEFAULT_PROCESSING_OPTIONS,
+  findPayer,
   getLanguageName,
   getRemainingRetryCount,
   getRequiredMinutes,
+  getSpendableMinutes,
   type Job,
   MAX_JOB_RETRY_COUNT,
   type Note,
@@ -20,6 +22,7 @@ import { usePreference } from '../../hooks/usePreference';
 import { useLocalRow, useRecord } from '../../hooks/useRecords';
 import { useServerCapabilities } from '../../hooks/useServerCapabilities';
 import { useServices } from '../../hooks/useServices';
+import { useServerTime } from '../../hooks/useServerTime';
 import { updateNote } from '../../notes';
 import { LIVE_SESSIONS, PROCESSING_REQUESTS } from '../../processing';
 import { Banner } from '../Banner';
@@ -32,11 +35,14 @@ import { Text } from '../Text';
 import { useAsyncAction } from '../useAsyncAction';
 import { NotesLanguageField } from './NotesLanguageField';
 import { ProcessingOptionFields } from './ProcessingOptionFields';
+import { SharedMinutesOffer } from './SharedMinutesOffer';
 
-function describeCost(requiredMinutes: number, { hasAi, availableMinutes }: EntitlementSummary): string {
+function describeCost(requiredMinutes: number, { payers, hasAi, availableMinutes }: EntitlementSummary, now: number): string {
   // An import can have no duration until the server has measured it.
   const cost =
     requiredMinutes > 0 ? `Uses ${formatMinutes(requiredMinutes)}` : "Uses the recording's length in minutes";
+  const payer = findPayer(payers, { feature: 'ai', requiredMinutes }, now);
+  if (payer?.orgId) return `${cost} · your team pays · ${formatMinutes(getSpendableMinutes(payer, now))} left`;
   return hasAi ? `${cost} · ${formatMinutes(availableMinutes)} left` : `${cost} from a plan or a pack`;
 }
 
@@ -59,6 +65,7 @@ export function ProcessingForm({ note }: { note: Note }) {
   const job = useRecord('jobs', note.id);
   const entitlementSummary = useEntitlements(note.orgId);
   const currentServices = useServices();
+  const now = useServerTime();
   const requireEntitlement = useEntitlementGate();
   const failedJob = job?.status === 'failed' ? job : undefined;
   const failure = request?.failure ?? failedJob?.failure;
@@ -141,8 +148,9 @@ export function ProcessingForm({ note }: { note: Note }) {
       <Text variant="caption" color="textTertiary" align="center">
         {isPrepaid
           ? 'Already paid for by its live transcript'
-          : describeCost(requiredMinutes, entitlementSummary)}
+          : describeCost(requiredMinutes, entitlementSummary, now)}
       </Text>
+      {!isPrepaid && <SharedMinutesOffer note={note} requiredMinutes={requiredMinutes} />}
     </Card>
   );
 }

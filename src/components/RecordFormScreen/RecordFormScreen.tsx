@@ -11,6 +11,8 @@ interface RecordFormScreenProps<Values extends FieldValues, Output, Result> exte
   title: string;
   caption?: string;
   form: UseFormReturn<Values, unknown, Output>;
+  /** Resolving to false keeps the form open and unsaved. */
+  confirmSave?: (values: Output) => Promise<boolean>;
   onSave: (values: Output) => Promise<Result>;
   /** Defaults to going back. */
   onSaved?: (result: Result) => void;
@@ -21,6 +23,7 @@ export function RecordFormScreen<Values extends FieldValues, Output, Result>({
   title,
   caption,
   form,
+  confirmSave,
   onSave,
   onSaved,
   children,
@@ -30,6 +33,7 @@ export function RecordFormScreen<Values extends FieldValues, Output, Result>({
   const allowLeave = useDiscardGuard(isDirty);
   const [submitForm, isSaving] = useAsyncAction(() =>
     form.handleSubmit(async (values) => {
+      if (confirmSave && !(await confirmSave(values))) return;
       const result = await onSave(values);
       allowLeave();
       if (onSaved) onSaved(result);

@@ -25,6 +25,7 @@ import { ClientSuggestions } from './ClientSuggestions';
 import { DealSection } from './DealSection';
 import { FollowUpSection } from './FollowUpSection';
 import { LinkedNotes } from './LinkedNotes';
+import { MergeSection } from './MergeSection';
 import { NextSteps } from './NextSteps';
 import type { ClientSectionProps } from './types';
 
@@ -49,6 +50,7 @@ const ClientSections = memo(function ClientSections(sectionProps: ClientSectionP
       <ClientRequirements {...sectionProps} />
       <ClientDetails {...sectionProps} />
       {orgId && <AssignmentSection client={client} orgId={orgId} />}
+      <MergeSection {...sectionProps} />
     </>
   );
 });

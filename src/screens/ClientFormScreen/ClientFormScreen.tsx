@@ -26,6 +26,7 @@ import { useIsAtClaimLimit } from '../../hooks/useIsAtClaimLimit';
 import { useServices } from '../../hooks/useServices';
 import { readKnownAreas } from '../../products/readKnownAreas';
 import type { ScreenProps } from '../../types';
+import { useDuplicateWarning } from './useDuplicateWarning';
 
 const EMAIL_INPUT_PROPS = {
   keyboardType: 'email-address',
@@ -44,6 +45,7 @@ export function ClientFormScreen({ route, navigation }: ScreenProps<'ClientForm'
   });
   const updateClient = useClientUpdate(workspace);
   const isPoolBound = useIsAtClaimLimit(workspace) && !client;
+  const duplicateWarning = useDuplicateWarning(workspace.orgId, client);
   if (clientId && !client) return <UnavailableScreen noun="client" />;
 
   const { control } = form;
@@ -65,6 +67,7 @@ export function ClientFormScreen({ route, navigation }: ScreenProps<'ClientForm'
       title={client ? 'Edit client' : 'New client'}
       caption={workspace.orgId ? workspace.name : undefined}
       form={form}
+      confirmSave={duplicateWarning.confirmSave}
       onSave={saveClient}
       onSaved={
         client || noteId || isPoolBound
@@ -122,6 +125,7 @@ export function ClientFormScreen({ route, navigation }: ScreenProps<'ClientForm'
       <FormTagField {...bindField('otherPhones')} keyboardType="phone-pad" placeholder="Add a number" />
       <FormTagField {...bindField('otherEmails')} {...EMAIL_INPUT_PROPS} placeholder="Add an address" />
       <FormTextField {...bindField('notes')} multiline />
+      {duplicateWarning.dialog}
     </RecordFormScreen>
   );
 }

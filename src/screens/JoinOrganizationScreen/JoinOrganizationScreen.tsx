@@ -14,9 +14,10 @@ import { getErrorMessage } from '../../utils/getErrorMessage';
 
 export function JoinOrganizationScreen({ route }: ScreenProps<'JoinOrganization'>) {
   const { inviteCode = '' } = route.params ?? {};
+  const { displayName } = useProfile();
   const form = useForm({
     resolver: zodResolver(joinOrganizationContract.input),
-    values: { inviteCode, displayName: useProfile().displayName },
+    values: { inviteCode, displayName },
     resetOptions: { keepDirtyValues: true },
   });
 
@@ -42,7 +43,7 @@ export function JoinOrganizationScreen({ route }: ScreenProps<'JoinOrganization'
         autoFocus={!inviteCode}
         required
       />
-      <FormTextField control={form.control} {...DISPLAY_NAME_FIELD_PROPS} />
+      <FormTextField control={form.control} {...DISPLAY_NAME_FIELD_PROPS} autoFocus={inviteCode !== '' && displayName === ''} />
     </EnrollmentForm>
   );
 }

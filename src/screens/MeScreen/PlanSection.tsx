@@ -1,9 +1,13 @@
+import { getAvailableMinutes } from '@cuemark/domain';
 import { useNavigation } from '@react-navigation/native';
 import Clock from 'lucide-react-native/icons/clock';
 import Sparkles from 'lucide-react-native/icons/sparkles';
+import Users from 'lucide-react-native/icons/users';
 import { formatMinutes } from '../../billing';
 import { AllowanceBanner, SettingsGroup, SettingsItem, StorageQuotaBanner } from '../../components';
 import { useEntitlements } from '../../hooks/useEntitlements';
+import { useRecordsBy } from '../../hooks/useRecords';
+import { useServerTime } from '../../hooks/useServerTime';
 import { useServices } from '../../hooks/useServices';
 import { useWorkspace } from '../../hooks/useWorkspace';
 import { AutomaticProcessingItem } from './AutomaticProcessingItem';
@@ -12,7 +16,8 @@ export function PlanSection() {
   const navigation = useNavigation();
   const { entitlements, hasAi, availableMinutes, ownedPlans } = useEntitlements();
   const { account } = useServices();
-  const { orgId } = useWorkspace();
+  const { orgId, name } = useWorkspace();
+  const sharedMinutes = getAvailableMinutes(useRecordsBy('entitlements', 'orgId', orgId), useServerTime());
   const planNames = ownedPlans.map((plan) => plan.name).join(' and ');
 
   return (
@@ -33,6 +38,14 @@ export function PlanSection() {
           />
         )}
         {hasAi && <AutomaticProcessingItem />}
+        {orgId !== null && (
+          <SettingsItem
+            icon={Users}
+            title="Shared minutes"
+            description={`${name} has ${formatMinutes(sharedMinutes)}`}
+            onPress={() => navigation.navigate('Usage', { orgId })}
+          />
+        )}
       </SettingsGroup>
       <StorageQuotaBanner orgId={null} inset={false} />
       {orgId !== null && <StorageQuotaBanner orgId={orgId} inset={false} />}

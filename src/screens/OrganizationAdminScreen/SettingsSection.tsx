@@ -5,6 +5,7 @@ import Building2 from 'lucide-react-native/icons/building-2';
 import Globe from 'lucide-react-native/icons/globe';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import Timer from 'lucide-react-native/icons/timer';
 import pluralize from 'pluralize';
 import { useState } from 'react';
 import { SettingsGroup, SettingsItem, useAsyncAction, useConfirm } from '../../components';
@@ -63,6 +64,12 @@ export function SettingsSection({ view: { organization, actor, units } }: { view
         title="Organisation"
         footnote={isAdmin ? undefined : "Ask an admin to change a setting that you can't."}
       >
+        <SettingsItem
+          icon={Timer}
+          title="Shared minutes"
+          description="Packs for the team, and each member's cap"
+          onPress={() => navigation.navigate('Usage', { orgId: organization.id })}
+        />
         <SettingsItem
           icon={Building2}
           title="Name"

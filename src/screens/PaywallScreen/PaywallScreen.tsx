@@ -1,20 +1,33 @@
 import { findPayer, getLanguageName, listNamedLanguages, type PlanKind } from '@cuemark/domain';
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { formatMinutes } from '../../billing';
-import { Banner, Header, LegalLinks, Screen, Stack, Text } from '../../components';
+import { Banner, ChipGroup, Header, LegalLinks, Screen, Stack, Text } from '../../components';
 import { type EntitlementSummary, useEntitlements } from '../../hooks/useEntitlements';
 import { useServerCapabilities } from '../../hooks/useServerCapabilities';
 import { useServerTime } from '../../hooks/useServerTime';
+import { useWorkspaceById } from '../../hooks/useWorkspace';
 import type { ScreenProps, StackParamList } from '../../types';
 import { PlanList } from './PlanList';
 import { RestoreButton } from './RestoreButton';
+import { SharedMinutesBanner } from './SharedMinutesBanner';
 
 interface Introduction {
   headline: string;
   message: string;
   firstKind: PlanKind;
 }
+
+const ORGANIZATION_INTRODUCTION: Introduction = {
+  headline: 'Minutes for the whole team',
+  message: "They pay for shared notes and for questions about the team's work, so members need no plan. You can cap each member.",
+  firstKind: 'consumable',
+};
+
+const BUYER_OPTIONS = [
+  { value: 'organization', label: 'For the team' },
+  { value: 'user', label: 'For me' },
+] as const;
 
 function getIntroduction(
   { feature, requiredMinutes = 0 }: NonNullable<StackParamList['Paywall']>,
@@ -56,6 +69,11 @@ export function PaywallScreen({ navigation, route: { params = {} } }: ScreenProp
   const now = useServerTime();
   const summary = useEntitlements(params.orgId);
   const { languages, canWrite } = useServerCapabilities();
+  const workspace = useWorkspaceById(params.orgId ?? null);
+  const [buyer, setBuyer] = useState<(typeof BUYER_OPTIONS)[number]['value']>('organization');
+  const isAdmin = workspace.role === 'admin';
+  const buyerOrgId = isAdmin && buyer === 'organization' ? workspace.orgId : null;
+  const sharedPayer = summary.payers.find(({ orgId }) => orgId !== null && orgId === workspace.orgId);
   const isFocused = useIsFocused();
   const { feature, requiredMinutes } = params;
   const isSatisfied =
@@ -64,9 +82,11 @@ export function PaywallScreen({ navigation, route: { params = {} } }: ScreenProp
     if (isSatisfied && isFocused) navigation.goBack();
   }, [isSatisfied, isFocused, navigation]);
 
-  const { headline, message, firstKind } = getIntroduction(params, summary, canWrite);
+  const { headline, message, firstKind } = buyerOrgId ? ORGANIZATION_INTRODUCTION : getIntroduction(params, summary, canWrite);
   return (
-    <Screen scroll header={<Header title="Plans and packs" onBack={navigation.goBack} />}>
+    <Screen scroll header={<Header title="Plans and packs" caption={buyerOrgId ? workspace.name : undefined} onBack={navigation.goBack} />}>
+      {feature && sharedPayer && !(isAdmin && sharedPayer.remainingCapMinutes === Infinity) && <SharedMinutesBanner payer={sharedPayer} organizationName={workspace.name} />}
+      {isAdmin && <ChipGroup label="Who it's for" options={BUYER_OPTIONS} value={buyer} onChange={setBuyer} />}
       <Stack gap="sm">
         <Text variant="figure">{headline}</Text>
         <Text color="textSecondary">{message}</Text>
@@ -74,7 +94,7 @@ export function PaywallScreen({ navigation, route: { params = {} } }: ScreenProp
           {describeLanguages(languages)}
         </Text>
       </Stack>
-      <PlanList firstKind={firstKind} />
+      <PlanList key={buyerOrgId} firstKind={firstKind} orgId={buyerOrgId} />
       <Banner
         inset={false}
         tone="success"

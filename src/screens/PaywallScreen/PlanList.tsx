@@ -12,15 +12,15 @@ const SECTION_TITLES: Record<PlanKind, string> = {
   nonConsumable: 'Extras',
 };
 
-/** The section of `firstKind` comes first. */
-export function PlanList({ firstKind }: { firstKind: PlanKind }) {
+/** The section of `firstKind` comes first. With an `orgId`, only the packs are listed, and bought for it. */
+export function PlanList({ firstKind, orgId }: { firstKind: PlanKind; orgId: string | null }) {
   const { billing } = useServices();
   const {
     data: pricedPlans,
     error,
     refetch,
   } = useQuery({ queryKey: ['plans'], queryFn: () => billing.getPlans(), refetchOnReconnect: true });
-  const purchase = usePurchase();
+  const purchase = usePurchase(orgId);
   if (!pricedPlans && !error) return <LoadingState label="Loading prices" />;
   if (!pricedPlans)
     return (
@@ -31,7 +31,8 @@ export function PlanList({ firstKind }: { firstKind: PlanKind }) {
       />
     );
 
-  const sections = [...groupBy(pricedPlans, (plan) => plan.kind)].sort(
+  const offeredPlans = pricedPlans.filter(({ kind }) => orgId === null || kind === 'consumable');
+  const sections = [...groupBy(offeredPlans, (plan) => plan.kind)].sort(
     ([first], [second]) => Number(second === firstKind) - Number(first === firstKind),
   );
   return sections.map(([kind, plans]) => (

@@ -1,7 +1,7 @@
 import { hasErrorCode, type PlanId, PLANS } from '@cuemark/domain';
 import { useState } from 'react';
 import { useAsyncAction, useToast } from '../../components';
-import { useRecords } from '../../hooks/useRecords';
+import { useRecordsBy } from '../../hooks/useRecords';
 import { useSignInGate } from '../../hooks/useSignInGate';
 import type { Tone } from '../../theme';
 import type { PricedPlan, PurchaseResult } from '../../types';
@@ -35,10 +35,11 @@ function createErrorNotice(error: unknown): PurchaseNotice {
     : { tone: 'error', title: "The purchase didn't go through", message };
 }
 
-export function usePurchase() {
+/** Buys for the organisation `orgId`, or for the user when it is null. */
+export function usePurchase(orgId: string | null) {
   const { showToast } = useToast();
   const requireAccount = useSignInGate();
-  const ledger = useRecords('creditLedger');
+  const ledger = useRecordsBy('creditLedger', 'orgId', orgId);
   const [purchase, setPurchase] = useState<{ planId: PlanId; entryCount: number; notice?: PurchaseNotice }>();
   const countEntries = (planId: PlanId) => ledger.filter((entry) => entry.planId === planId).length;
 
@@ -47,7 +48,8 @@ export function usePurchase() {
       const startedPurchase = { planId, entryCount: countEntries(planId) };
       setPurchase(startedPurchase);
       try {
-        const result = await (await requireAccount())?.billing.purchase(planId, replacedPlanId);
+        const billing = (await requireAccount())?.billing;
+        const result = await (orgId === null ? billing?.purchase(planId, replacedPlanId) : billing?.purchaseForOrganization(planId, orgId));
         if (result?.kind === 'purchased') showToast(`${name} added`);
         else if (result?.kind === 'deferred') showToast(`${name} starts at your next renewal`);
         else if (result) setPurchase({ ...startedPurchase, notice: createNotice(result) });

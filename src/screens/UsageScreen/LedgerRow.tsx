@@ -1,6 +1,7 @@
 import { getNoteTitle, type LedgerEntry, PLANS } from '@cuemark/domain';
 import { useNavigation } from '@react-navigation/native';
 import { ListRow, Text } from '../../components';
+import { useMemberName } from '../../hooks/useMemberName';
 import { useRecord } from '../../hooks/useRecords';
 import { formatDateTime } from '../../utils/format';
 
@@ -14,7 +15,7 @@ const KIND_LABELS: Record<LedgerEntry['kind'], string> = {
 };
 
 export function LedgerRow({
-  entry: { kind, isRestoration, minutes, planId, noteId, at },
+  entry: { kind, isRestoration, minutes, planId, noteId, orgId, memberId, at },
 }: {
   entry: LedgerEntry;
 }) {
@@ -22,10 +23,12 @@ export function LedgerRow({
   const record = useRecord('notes', noteId);
   const note = record?.deletedAt === null ? record : undefined;
   const noteTitle = note ? getNoteTitle(note) : 'Deleted note';
+  const memberName = useMemberName(orgId, memberId);
+  const details = [memberName, isRestoration ? 'Restored' : KIND_LABELS[kind], formatDateTime(at)];
   return (
     <ListRow
       title={planId ? PLANS[planId].name : noteTitle}
-      subtitle={`${isRestoration ? 'Restored' : KIND_LABELS[kind]} · ${formatDateTime(at)}`}
+      subtitle={details.filter(Boolean).join(' · ')}
       onPress={note && (() => navigation.navigate('NoteDetail', { noteId: note.id }))}
       trailing={
         minutes !== 0 && (

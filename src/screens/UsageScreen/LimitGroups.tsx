@@ -1,5 +1,8 @@
 import {
+  createUsage,
   DAILY_LIMITS,
+  getAllowanceStatus,
+  getUsageId,
   isNearLimit,
   type LimitStatus,
   MAX_ACTIVE_JOB_COUNT,
@@ -8,12 +11,19 @@ import {
 import { formatLimitStatus } from '../../billing';
 import { ProgressBar, SettingsGroup, Stack, Text } from '../../components';
 import { useEntitlements } from '../../hooks/useEntitlements';
-import { useRecords } from '../../hooks/useRecords';
+import { useRecord, useRecords, useRecordsBy } from '../../hooks/useRecords';
+import { useServerTime } from '../../hooks/useServerTime';
 import { useAllowanceStatus, useStorageStatus } from '../../hooks/useUsage';
 import { formatDateTime, formatFileSize } from '../../utils/format';
 import { useStyles } from './UsageScreen.styles';
 
 const PROCESSING_LIMITS_TEXT = `${MAX_ACTIVE_JOB_COUNT} recordings are processed at a time, and the rest wait their turn. After ${DAILY_LIMITS.failedJob} failed recordings in a day, or ${DAILY_LIMITS.refundedMinute / 60} hours of them, processing pauses until the next day.`;
+
+const ALLOWANCE_TITLES: Record<MonthlyAllowanceKind, string> = {
+  question: 'Assistant questions',
+  generation: 'Rewrites, Skills and comics',
+  extraction: 'Document and photo scans',
+};
 
 interface LimitRowProps {
   title: string;
@@ -47,8 +57,8 @@ function StorageRow({ title, orgId }: { title: string; orgId: string | null }) {
   return <LimitRow title={title} status={useStorageStatus(orgId)} formatValue={formatFileSize} />;
 }
 
-function AllowanceRow({ title, kind }: { title: string; kind: MonthlyAllowanceKind }) {
-  return <LimitRow title={title} status={useAllowanceStatus(kind)} />;
+function AllowanceRow({ kind }: { kind: MonthlyAllowanceKind }) {
+  return <LimitRow title={ALLOWANCE_TITLES[kind]} status={useAllowanceStatus(kind)} />;
 }
 
 export function StorageLimitGroup() {
@@ -81,9 +91,27 @@ export function AllowanceGroup() {
       title={resetsAt === null ? 'Test limits' : 'This month'}
       footnote={hasAi ? `${resetText} ${PROCESSING_LIMITS_TEXT}` : resetText}
     >
-      {hasAi && <AllowanceRow title="Assistant questions" kind="question" />}
-      <AllowanceRow title="Rewrites, Skills and comics" kind="generation" />
-      {hasAi && <AllowanceRow title="Document and photo scans" kind="extraction" />}
+      {hasAi && <AllowanceRow kind="question" />}
+      <AllowanceRow kind="generation" />
+      {hasAi && <AllowanceRow kind="extraction" />}
+    </SettingsGroup>
+  );
+}
+
+export function SharedAllowanceGroup({ orgId }: { orgId: string }) {
+  const usage = useRecord('usage', getUsageId(orgId)) ?? createUsage(orgId);
+  const entitlements = useRecordsBy('entitlements', 'orgId', orgId);
+  const now = useServerTime();
+  const getStatus = (kind: MonthlyAllowanceKind) => getAllowanceStatus(usage, entitlements, kind, now);
+  if (getStatus('question').limit === 0) return null;
+  return (
+    <SettingsGroup
+      title="Shared limits"
+      footnote="These use no minutes and renew each month. Each pack with minutes left adds to them."
+    >
+      <LimitRow title={ALLOWANCE_TITLES.question} status={getStatus('question')} />
+      <LimitRow title="Rewrites and Skills" status={getStatus('generation')} />
+      <LimitRow title={ALLOWANCE_TITLES.extraction} status={getStatus('extraction')} />
     </SettingsGroup>
   );
 }

@@ -51,6 +51,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
   const styles = useStyles();
   const { preferences, dependencies, account, workspaceSettings } = useServices();
   const [step, setStep] = useState<keyof typeof STEPS>('introduction');
+  const [isJoining, setIsJoining] = useState(false);
   const { icon, title, message } = STEPS[step];
   const workspace = useWorkspaceById(null);
   const [selectOccupation] = useAsyncAction(async (templateId: TemplateId) => {
@@ -61,7 +62,13 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
     await workspaceSettings.selectTemplate(workspace, templateId);
   });
 
-  function completeFirstRun(nextRouteName?: 'Recorder' | 'SignIn') {
+  /** Skips the occupation, because the organisation has its own template. */
+  function startJoining() {
+    setIsJoining(true);
+    setStep('consent');
+  }
+
+  function completeFirstRun(nextRouteName?: 'Recorder' | 'SignIn' | 'JoinOrganization') {
     const routes = [{ name: 'Tabs' as const }, ...(nextRouteName ? [{ name: nextRouteName }] : [])];
     navigation.reset({ index: routes.length - 1, routes });
     preferences.setState({ hasCompletedFirstRun: true });
@@ -110,10 +117,14 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
               label="Get started"
               onPress={() => setStep(account ? 'consent' : 'occupation')}
             />
+            {dependencies.backend && !account && (
+              <Button variant="text" label="Join my team" onPress={startJoining} />
+            )}
             <LegalLinks />
           </Stack>
         )}
-        {step === 'consent' && (
+        {isJoining && <Button size="large" label="Continue" onPress={() => completeFirstRun('JoinOrganization')} />}
+        {step === 'consent' && !isJoining && (
           <Stack gap="md">
             <Button size="large" label="Record my first note" onPress={() => completeFirstRun('Recorder')} />
             <Stack direction="row" justify="center" wrap>

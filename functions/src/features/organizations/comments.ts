@@ -17,6 +17,7 @@ import { assertPermitted } from '../../data/organizations/membership';
 import type { RemovalHook } from '../hooks';
 import { readClients } from './assignments';
 import { canContributeToClient } from './clientContributors';
+import { redirectMergedClients } from './duplicates';
 import { findMember, type OrganizationSession, runAsMember } from './session';
 import { readSubmissions, stageSubmissions, type SubmittedRecord } from './submissions';
 
@@ -105,7 +106,7 @@ export function addComments<Name extends CommentCollection>(
 ) {
   return runAsMember(context, { orgId, userId }, 'member', async (session, author) => {
     const { firestore, transaction, now } = session;
-    const submissions = await readSubmissions(session, collection, records);
+    const submissions = await readSubmissions(session, collection, await redirectMergedClients(session, records));
     const commentsBySubjectId = groupBy<TeamComment, string>(
       submissions.map(({ record }) => record),
       getCommentSubjectId,

@@ -8,16 +8,19 @@ import {
   createOrganizationClientsContract,
   createOrganizationContract,
   deletePooledClientsContract,
+  findDuplicateHoldersContract,
   getInviteCodeContract,
   joinOrganizationContract,
   listContactedClientsContract,
   listDeletedClientsContract,
   listTeamFollowUpsContract,
+  mergeClientsContract,
   moveNoteContract,
   restoreClientsContract,
   saveOrganizationFollowUpsContract,
 } from '@cuemark/domain';
 import { type Caller, createCallable } from '../callable';
+import { WorkspaceCache } from '../../data/assistant/WorkspaceCache';
 import type { ServerContext } from '../../data/common/context';
 import { SECRETS } from '../../data/common/environment';
 import { changeOrganization } from './changeOrganization';
@@ -25,6 +28,7 @@ import { addComments } from './comments';
 import { createOrganizationClients } from './createClients';
 import { createDailyFunctions } from './dailyFunctions';
 import { deletePooledClients, listDeletedClients, restoreClients } from './deletedClients';
+import { findDuplicateHolders, mergeClients } from './duplicates';
 import { createOrganization, joinOrganization } from './enrollment';
 import { getInviteCode } from './invitations';
 import { countFollowUps, listContactedClients } from './memberActivity';
@@ -38,6 +42,7 @@ export { createCommentRemovalHook } from './comments';
 export { createAccountDeletionHook } from './removeMember';
 
 export function createOrganizationFunctions(context: ServerContext) {
+  const cache = new WorkspaceCache(context.firestore);
   function bindHandler<Input, Output>(
     handleRequest: (context: ServerContext, userId: string, input: Input) => Output,
   ) {
@@ -79,6 +84,12 @@ export function createOrganizationFunctions(context: ServerContext) {
       timeoutSeconds: 540,
     }),
     listDeletedClients: createCallable(listDeletedClientsContract, bindHandler(listDeletedClients)),
+    findDuplicateHolders: createCallable(
+      findDuplicateHoldersContract,
+      (input, { userId }) => findDuplicateHolders({ ...context, cache }, userId, input),
+      { memory: '1GiB' },
+    ),
+    mergeClients: createCallable(mergeClientsContract, bindHandler(mergeClients)),
     getInviteCode: createCallable(getInviteCodeContract, bindHandler(getInviteCode)),
     moveNote: createCallable(moveNoteContract, bindHandler(moveNote)),
     countFollowUps: createCallable(countFollowUpsContract, bindHandler(countFollowUps)),

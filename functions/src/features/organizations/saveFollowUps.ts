@@ -16,6 +16,7 @@ import { addSyncStamp, isLiveRecord, parseRecord } from '../../data/common/recor
 import { readClients } from './assignments';
 import { readLatestFollowUps, stageClientActivity } from './clientActivity';
 import { canContributeToClient } from './clientContributors';
+import { redirectMergedClients } from './duplicates';
 import { addFollowUpCount, readFollowUpCounts, stageFollowUpCounts } from './memberActivity';
 import { assertPermitted } from '../../data/organizations/membership';
 import { type OrganizationSession, runAsMember } from './session';
@@ -99,7 +100,7 @@ export function saveOrganizationFollowUps(
 ): Promise<{ results: Result[] }> {
   return runAsMember(context, { orgId, userId }, 'member', async (session, author) => {
     // A device whose clock is ahead dates them in the future.
-    const records = submittedRecords.map((record) => ({
+    const records = (await redirectMergedClients(session, submittedRecords)).map((record) => ({
       ...record,
       at: Math.min(record.at, session.now),
       createdAt: Math.min(record.createdAt, session.now),

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { minuteCapSchema } from './organization';
 import { poolRulesSchema } from './pool';
 
 function createCountInputSchema(schema: z.ZodInt) {
@@ -15,4 +16,12 @@ function createCountInputSchema(schema: z.ZodInt) {
 export const poolRulesFormSchema = poolRulesSchema.extend({
   poolReleaseDays: createCountInputSchema(poolRulesSchema.shape.poolReleaseDays),
   poolClaimLimit: createCountInputSchema(poolRulesSchema.shape.poolClaimLimit),
+});
+
+/** An empty field is no cap. */
+export const minuteCapFormSchema = z.object({
+  capMinutes: z
+    .string()
+    .transform((text) => text.trim() || null)
+    .pipe(createCountInputSchema(minuteCapSchema).nullable()),
 });

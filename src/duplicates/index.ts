@@ -1,0 +1,3 @@
+export * from './findDuplicates';
+export * from './mergeClients';
+export * from './planMerge';

@@ -1,0 +1,83 @@
+import {
+  AppError,
+  clientSchema,
+  createOrganizationError,
+  deriveId,
+  getEditedFields,
+  getLinkingCollections,
+  type SyncRecord,
+} from '@cuemark/domain';
+import type { OrganizationApi } from '../organizations';
+import { findChildren, type LocalDatabase, type Table, type WriteTransaction } from '../storage';
+import type { SyncEngine } from '../sync';
+import type { MergePlan } from './planMerge';
+
+interface MergeDependencies {
+  database: LocalDatabase;
+  sync: Pick<SyncEngine, 'flushRecord'>;
+  organizationApi: Pick<OrganizationApi, 'mergeClients' | 'requireServer'>;
+}
+
+/** Points the user's own notes, tasks and suggestion decisions at the kept client. */
+function stageLinks(database: LocalDatabase, transaction: WriteTransaction, { client, duplicate }: MergePlan) {
+  for (const { collection, field } of getLinkingCollections('clientId', null)) {
+    const table: Table<SyncRecord> = database.getTable(collection);
+    for (const { id, ownerId } of table.findBy(field, duplicate.id)) {
+      if (ownerId === database.ownerId) transaction.update(collection, id, { [field]: client.id });
+    }
+  }
+}
+
+function stagePrivateMerge(database: LocalDatabase, transaction: WriteTransaction, plan: MergePlan): void {
+  const { client, duplicate } = plan;
+  const clients = database.getTable('clients');
+  const storedClient = clients.get(client.id);
+  if (storedClient?.updatedAt !== client.updatedAt || clients.get(duplicate.id)?.updatedAt !== duplicate.updatedAt)
+    throw createOrganizationError('merge_outdated', `clientId ${client.id} or ${duplicate.id} has a newer version`);
+
+  const editedFields = getEditedFields('clients', storedClient, client);
+  transaction.update(
+    'clients',
+    client.id,
+    Object.fromEntries(Object.entries(client).filter(([field]) => editedFields.includes(field))),
+  );
+  // A device cannot change a record's parent. The id is derived, so two devices' merges create one copy.
+  for (const followUp of database.getTable('followUps').findBy('clientId', duplicate.id)) {
+    const id = deriveId('mergedFollowUp', followUp.id, client.id);
+    transaction.create('followUps', { ...followUp, id, clientId: client.id });
+    transaction.remove('followUps', followUp.id);
+  }
+  stageLinks(database, transaction, plan);
+  transaction.remove('clients', duplicate.id);
+}
+
+/** Atomic. An organisation's merge moves colleagues' records, so the server performs it. */
+export async function mergeClients(
+  { database, sync, organizationApi }: MergeDependencies,
+  plan: MergePlan,
+): Promise<void> {
+  const { client, duplicate } = plan;
+  const { error } = clientSchema.safeParse(client);
+  if (error) {
+    throw new AppError(
+      'merge_too_long',
+      `The merged ${error.issues.map(({ path }) => path.join('.')).join(', ')} exceeds its limit`,
+      'Together, their needs or notes are too long for one client. Shorten them first.',
+    );
+  }
+  if (client.orgId === null)
+    return database.runTransaction((transaction) => stagePrivateMerge(database, transaction, plan));
+
+  organizationApi.requireServer();
+  await Promise.all([
+    sync.flushRecord('clients', client.id),
+    sync.flushRecord('clients', duplicate.id),
+    ...findChildren(database, 'clients', duplicate.id).map(({ collection, record }) =>
+      sync.flushRecord(collection, record.id),
+    ),
+  ]);
+  const { id, updatedAt } = duplicate;
+  await organizationApi.mergeClients({ orgId: client.orgId, client, duplicate: { id, updatedAt } });
+  // The server cannot know the links that have not synced yet.
+  await database.runTransaction((transaction) => stageLinks(database, transaction, plan));
+}
