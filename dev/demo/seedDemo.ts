@@ -17,6 +17,7 @@ import {
 import type { ServerContext } from '../../functions/src/data/common/context';
 import { addSyncStamp } from '../../functions/src/data/common/records';
 import { changeOrganization } from '../../functions/src/features/organizations/changeOrganization';
+import { preparePurchase } from '../../functions/src/features/billing/applyPurchase';
 import { createOrganizationClients } from '../../functions/src/features/organizations/createClients';
 import { createOrganization } from '../../functions/src/features/organizations/enrollment';
 import { stageMembership } from '../../functions/src/features/organizations/members';
@@ -75,6 +76,10 @@ async function seedOrganization(): Promise<string> {
       );
     });
     await grantPlan(userId);
+    if (role === 'admin') {
+      await preparePurchase(getServerContext(), { userId, orgId });
+      await grantPlan(userId, 'minutes_600', orgId);
+    }
   }
   return orgId;
 }

@@ -19,7 +19,11 @@ interface MergeDependencies {
 }
 
 /** Points the user's own notes, tasks and suggestion decisions at the kept client. */
-function stageLinks(database: LocalDatabase, transaction: WriteTransaction, { client, duplicate }: MergePlan) {
+function stageLinks(
+  database: LocalDatabase,
+  transaction: WriteTransaction,
+  { client, duplicate }: MergePlan,
+) {
   for (const { collection, field } of getLinkingCollections('clientId', null)) {
     const table: Table<SyncRecord> = database.getTable(collection);
     for (const { id, ownerId } of table.findBy(field, duplicate.id)) {
@@ -32,8 +36,14 @@ function stagePrivateMerge(database: LocalDatabase, transaction: WriteTransactio
   const { client, duplicate } = plan;
   const clients = database.getTable('clients');
   const storedClient = clients.get(client.id);
-  if (storedClient?.updatedAt !== client.updatedAt || clients.get(duplicate.id)?.updatedAt !== duplicate.updatedAt)
-    throw createOrganizationError('merge_outdated', `clientId ${client.id} or ${duplicate.id} has a newer version`);
+  if (
+    storedClient?.updatedAt !== client.updatedAt ||
+    clients.get(duplicate.id)?.updatedAt !== duplicate.updatedAt
+  )
+    throw createOrganizationError(
+      'merge_outdated',
+      `clientId ${client.id} or ${duplicate.id} has a newer version`,
+    );
 
   const editedFields = getEditedFields('clients', storedClient, client);
   transaction.update(

@@ -35,7 +35,8 @@ function joinTexts(...texts: string[]): string {
 
 function mergeLists(clients: Client[], displaceValue: DisplaceValue) {
   function limitList(field: keyof Client, values: string[], maxCount: number): string[] {
-    if (values.length > maxCount) displaceValue({ kind: 'fields', local: { [field]: values.slice(maxCount) } });
+    if (values.length > maxCount)
+      displaceValue({ kind: 'fields', local: { [field]: values.slice(maxCount) } });
     return values.slice(0, maxCount);
   }
   const [phone = null, ...phones] = deduplicatePhones(clients.flatMap(getClientPhones));
@@ -54,9 +55,11 @@ function mergeCustomFields(kept: Client, duplicate: Client, displaceValue: Displ
   const values = { ...kept.customFields };
   for (const [key, value] of Object.entries(duplicate.customFields)) {
     const keptValue = values[key];
-    if (Array.isArray(keptValue) && Array.isArray(value)) values[key] = deduplicateNames([...keptValue, ...value]);
+    if (Array.isArray(keptValue) && Array.isArray(value))
+      values[key] = deduplicateNames([...keptValue, ...value]);
     else if (!keptValue) values[key] = value;
-    else if (!dequal(keptValue, value)) displaceValue({ kind: 'entry', field: 'customFields', key, local: value });
+    else if (!dequal(keptValue, value))
+      displaceValue({ kind: 'entry', field: 'customFields', key, local: value });
   }
   return values;
 }
@@ -72,7 +75,8 @@ function mergeBudgets(kept: Client, { budgetMin, budgetMax }: Client, displaceVa
 /** The earlier date stays, so that a merge postpones no contact. */
 function mergeNextFollowUps(kept: Client, duplicate: Client, displaceValue: DisplaceValue) {
   const isDuplicateEarlier =
-    duplicate.nextFollowUpAt !== null && (!kept.nextFollowUpAt || duplicate.nextFollowUpAt < kept.nextFollowUpAt);
+    duplicate.nextFollowUpAt !== null &&
+    (!kept.nextFollowUpAt || duplicate.nextFollowUpAt < kept.nextFollowUpAt);
   const [earlier, later] = isDuplicateEarlier ? [duplicate, kept] : [kept, duplicate];
   const { nextFollowUpAt, nextFollowUpTime } = earlier;
   if (later.nextFollowUpAt === nextFollowUpAt)

@@ -42,7 +42,12 @@ function createFollowUpValues({ values, summaryItems, segments }: SuggestionSour
 }
 
 /** Ignores a follow-up's text, because a regenerated summary must not offer the same follow-up again. */
-export function getSuggestionId({ noteId, clientId, fieldKey, value }: Pick<Suggestion, 'noteId' | 'clientId' | 'fieldKey' | 'value'>): string {
+export function getSuggestionId({
+  noteId,
+  clientId,
+  fieldKey,
+  value,
+}: Pick<Suggestion, 'noteId' | 'clientId' | 'fieldKey' | 'value'>): string {
   return deriveId('suggestion', noteId, clientId, fieldKey, fieldKey === 'followUp' ? '' : String(value));
 }
 

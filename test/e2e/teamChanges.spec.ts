@@ -12,7 +12,7 @@ import { expectText, openOrganization, pressButton, seedAgency } from './support
 test.describe('first run', () => {
   test.use({ skipsFirstRun: false });
 
-  test("a new hire joins their unit with its code in 6 taps", async ({ page }) => {
+  test('a new hire joins their unit with its code in 6 taps', async ({ page }) => {
     const { orgId, admin, northId, getCollection } = await seedAgency();
     const { inviteCode } = await getInviteCode(getServerContext(), admin.userId, { orgId, unitId: northId });
     const email = createTestEmail();
@@ -48,12 +48,16 @@ test('forms that are open while their clients change hands reach the new assigne
 }) => {
   const { orgId, admin, member, addClients } = await seedAgency();
   const [maya, omar] = await addClients(member, [{ name: 'Maya Chen' }, { name: 'Omar Haddad' }]);
-  async function reassignAndSave(clientId: string) {
-    await assignClients(getServerContext(), admin.userId, { orgId, clientIds: [clientId], assigneeId: admin.userId });
-    // Client detail, under the form, shows when the client has left the device.
-    await expect(page.getByText('you no longer have access')).toBeAttached();
+  async function reassignAndSave(clientId: string, expectedText: string) {
+    await assignClients(getServerContext(), admin.userId, {
+      orgId,
+      clientIds: [clientId],
+      assigneeId: admin.userId,
+    });
+    // Client detail, under the form, empties when the client has left the device.
+    await expect(page.getByText('Merge a duplicate')).not.toBeAttached();
     await saveForm(page);
-    await expectText(page, 'you no longer have access');
+    await expectText(page, expectedText);
     await pressButton(page, /^Back$/);
   }
 
@@ -62,11 +66,11 @@ test('forms that are open while their clients change hands reach the new assigne
   await getClientRow(page, 'Maya Chen').click();
   await pressButton(page, 'Add follow-up');
   await fillFields(page, { Summary: 'Will offer on Friday' });
-  await reassignAndSave(maya.id);
+  await reassignAndSave(maya.id, 'Saved for the next assignee');
   await getClientRow(page, 'Omar Haddad').click();
-  await pressButton(page, 'Edit client');
+  await pressButton(page, /^Edit$/);
   await fillFields(page, { Company: 'Haddad Imports' });
-  await reassignAndSave(omar.id);
+  await reassignAndSave(omar.id, 'you no longer have access');
   await expectText(page, 'Omar Haddad changed hands');
 
   const successor = await createDevice();
@@ -117,7 +121,10 @@ test('the pool is announced, refreshed, exported and named on a note, and the in
   await openTab(page, 'Me');
   await pressButton(page, 'Organisation admin');
   await expectText(page, await readInviteCode());
-  await changeOrganization(getServerContext(), admin.userId, { orgId, change: { kind: 'rotate_invite_code' } });
+  await changeOrganization(getServerContext(), admin.userId, {
+    orgId,
+    change: { kind: 'rotate_invite_code' },
+  });
   await page.clock.fastForward(15_000);
   await expectText(page, await readInviteCode());
 });

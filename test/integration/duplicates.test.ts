@@ -31,7 +31,9 @@ function addComment(userId: string, clientId: string) {
 
 test('a lookup reveals only who holds a match, and follows direct edits', async () => {
   const { orgId, member, otherMember } = team;
-  const [foreignClient] = await team.addClients(otherMember, [{ name: 'Robert Hale', phone: '202 555 0142' }]);
+  const [foreignClient] = await team.addClients(otherMember, [
+    { name: 'Robert Hale', phone: '202 555 0142' },
+  ]);
   const [ownClient] = await team.addClients(member, [{ name: 'Bob Hale' }]);
   await team.addClients(null, [{ name: 'Hale, Bob' }, { name: 'Ann Hale' }]);
   const lookupContext = { ...context, cache: new WorkspaceCache(context.firestore) };
@@ -59,7 +61,9 @@ test("a merge follows an assignment, and moves colleagues' work and private link
   await taskReference.set(task);
 
   const input = { orgId, client: { ...client, needs: 'Both', ownerId: admin.userId }, duplicate };
-  await expect(mergeClients(context, member.userId, input)).rejects.toMatchObject({ code: 'permission_denied' });
+  await expect(mergeClients(context, member.userId, input)).rejects.toMatchObject({
+    code: 'permission_denied',
+  });
   await assignClients(context, admin.userId, { orgId, clientIds: [duplicate.id], assigneeId: member.userId });
   await mergeClients(context, member.userId, input);
   await mergeClients(context, member.userId, input);
@@ -75,13 +79,18 @@ test("a merge follows an assignment, and moves colleagues' work and private link
   await addComment(otherMember.userId, duplicate.id);
   const countRecords = async (name: string) =>
     (await team.getCollection(name).where('clientId', '==', client.id).get()).size;
-  expect(await Promise.all(['followUps', 'clientComments', 'notes', 'assignments'].map(countRecords))).toEqual([2, 2, 1, 1]);
+  expect(
+    await Promise.all(['followUps', 'clientComments', 'notes', 'assignments'].map(countRecords)),
+  ).toEqual([2, 2, 1, 1]);
 });
 
 test('merging into a new client restarts no idle period, and a manager can restore the other', async () => {
   const { orgId, manager, member } = team;
   const reassignedAt = Date.now() - 29 * DAY_MS;
-  const [client, duplicate] = await team.addClients(member, [{}, { name: 'Old lead', createdAt: 1, reassignedAt }]);
+  const [client, duplicate] = await team.addClients(member, [
+    {},
+    { name: 'Old lead', createdAt: 1, reassignedAt },
+  ]);
   await mergeClients(context, member.userId, { orgId, client, duplicate });
   expect(await team.readRecord('clients', client.id)).toMatchObject({ createdAt: 1, reassignedAt });
   await restoreClients(context, manager.userId, { orgId, clientIds: [duplicate.id] });

@@ -37,12 +37,17 @@ import { NotesLanguageField } from './NotesLanguageField';
 import { ProcessingOptionFields } from './ProcessingOptionFields';
 import { SharedMinutesOffer } from './SharedMinutesOffer';
 
-function describeCost(requiredMinutes: number, { payers, hasAi, availableMinutes }: EntitlementSummary, now: number): string {
+function describeCost(
+  requiredMinutes: number,
+  { payers, hasAi, availableMinutes }: EntitlementSummary,
+  now: number,
+): string {
   // An import can have no duration until the server has measured it.
   const cost =
     requiredMinutes > 0 ? `Uses ${formatMinutes(requiredMinutes)}` : "Uses the recording's length in minutes";
   const payer = findPayer(payers, { feature: 'ai', requiredMinutes }, now);
-  if (payer?.orgId) return `${cost} · your team pays · ${formatMinutes(getSpendableMinutes(payer, now))} left`;
+  if (payer?.orgId)
+    return `${cost} · your team pays · ${formatMinutes(getSpendableMinutes(payer, now))} left`;
   return hasAi ? `${cost} · ${formatMinutes(availableMinutes)} left` : `${cost} from a plan or a pack`;
 }
 

@@ -58,7 +58,9 @@ export function MergeSection({ client, workspace }: ClientSectionProps) {
           icon={Merge}
           title="Merge a duplicate"
           description={
-            isOwner ? 'Bring another client into this one' : 'Assign both to one member, who can then merge them'
+            isOwner
+              ? 'Bring another client into this one'
+              : 'Assign both to one member, who can then merge them'
           }
           onPress={isOwner ? () => setIsPickerVisible(true) : undefined}
         />

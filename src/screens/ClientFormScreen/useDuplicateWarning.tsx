@@ -48,7 +48,8 @@ export function useDuplicateWarning(orgId: string | null, client: Client | undef
     queryKey: ['duplicateLookup', orgId],
     queryFn:
       orgId && !client
-        ? () => services.organizationApi.findDuplicateHolders({ orgId, client: EMPTY_IDENTITY, excludedIds: [] })
+        ? () =>
+            services.organizationApi.findDuplicateHolders({ orgId, client: EMPTY_IDENTITY, excludedIds: [] })
         : skipToken,
     retry: false,
   });
@@ -84,7 +85,11 @@ export function useDuplicateWarning(orgId: string | null, client: Client | undef
     >
       <SettingsGroup>
         {warning?.duplicates.slice(0, MAX_ROW_COUNT).map((duplicate) => (
-          <DuplicateItem key={duplicate.client.id} {...duplicate} onPress={() => openClient(duplicate.client.id)} />
+          <DuplicateItem
+            key={duplicate.client.id}
+            {...duplicate}
+            onPress={() => openClient(duplicate.client.id)}
+          />
         ))}
         {warning?.assigneeIds.slice(0, MAX_ROW_COUNT).map((assigneeId) => (
           <HolderItem key={assigneeId ?? 'pool'} orgId={orgId} assigneeId={assigneeId} />

@@ -17,6 +17,7 @@ import {
   RecordFormScreen,
   Stack,
   UnavailableScreen,
+  useToast,
 } from '../../components';
 import { useFormSnapshot } from '../../hooks/useFormSnapshot';
 import { useRiskContext } from '../../hooks/useRiskContext';
@@ -33,6 +34,7 @@ const NEXT_DATE_PRESETS = [
 export function FollowUpFormScreen({ route }: ScreenProps<'FollowUpForm'>) {
   const { database, dependencies } = useServices();
   const { record: client, workspace } = useFormSnapshot('clients', route.params.clientId, 'client');
+  const { showToast } = useToast();
   const { today } = useRiskContext(workspace);
   const form = useForm({
     resolver: zodResolver(createFollowUpFormSchema(today)),
@@ -61,15 +63,17 @@ export function FollowUpFormScreen({ route }: ScreenProps<'FollowUpForm'>) {
       title="Add follow-up"
       caption={client.name}
       form={form}
-      onSave={({ date, ...values }) => {
+      onSave={async ({ date, ...values }) => {
         const now = dependencies.clock.now();
         const at = getFollowUpTimestamp(date, workspace.timeZone, now);
-        return addFollowUp(
+        await addFollowUp(
           database,
           workspace,
           { ...values, id: createId(), clientId: client.id, noteId: null, at },
           now,
         );
+        if (!database.getTable('clients').get(client.id))
+          showToast(`${client.name} has changed hands. Saved for the next assignee.`);
       }}
     >
       <FormChipField control={control} name="kind" label="Type" optionLabels={FOLLOW_UP_KIND_LABELS} />

@@ -43,7 +43,11 @@ export function JoinOrganizationScreen({ route }: ScreenProps<'JoinOrganization'
         autoFocus={!inviteCode}
         required
       />
-      <FormTextField control={form.control} {...DISPLAY_NAME_FIELD_PROPS} autoFocus={inviteCode !== '' && displayName === ''} />
+      <FormTextField
+        control={form.control}
+        {...DISPLAY_NAME_FIELD_PROPS}
+        autoFocus={inviteCode !== '' && displayName === ''}
+      />
     </EnrollmentForm>
   );
 }

@@ -20,7 +20,8 @@ interface Introduction {
 
 const ORGANIZATION_INTRODUCTION: Introduction = {
   headline: 'Minutes for the whole team',
-  message: "They pay for shared notes and for questions about the team's work, so members need no plan. You can cap each member.",
+  message:
+    "They pay for shared notes and for questions about the team's work, so members need no plan. You can cap each member.",
   firstKind: 'consumable',
 };
 
@@ -82,11 +83,26 @@ export function PaywallScreen({ navigation, route: { params = {} } }: ScreenProp
     if (isSatisfied && isFocused) navigation.goBack();
   }, [isSatisfied, isFocused, navigation]);
 
-  const { headline, message, firstKind } = buyerOrgId ? ORGANIZATION_INTRODUCTION : getIntroduction(params, summary, canWrite);
+  const { headline, message, firstKind } = buyerOrgId
+    ? ORGANIZATION_INTRODUCTION
+    : getIntroduction(params, summary, canWrite);
   return (
-    <Screen scroll header={<Header title="Plans and packs" caption={buyerOrgId ? workspace.name : undefined} onBack={navigation.goBack} />}>
-      {feature && sharedPayer && !(isAdmin && sharedPayer.remainingCapMinutes === Infinity) && <SharedMinutesBanner payer={sharedPayer} organizationName={workspace.name} />}
-      {isAdmin && <ChipGroup label="Who it's for" options={BUYER_OPTIONS} value={buyer} onChange={setBuyer} />}
+    <Screen
+      scroll
+      header={
+        <Header
+          title="Plans and packs"
+          caption={buyerOrgId ? workspace.name : undefined}
+          onBack={navigation.goBack}
+        />
+      }
+    >
+      {feature && sharedPayer && !(isAdmin && sharedPayer.remainingCapMinutes === Infinity) && (
+        <SharedMinutesBanner payer={sharedPayer} organizationName={workspace.name} />
+      )}
+      {isAdmin && (
+        <ChipGroup label="Who it's for" options={BUYER_OPTIONS} value={buyer} onChange={setBuyer} />
+      )}
       <Stack gap="sm">
         <Text variant="figure">{headline}</Text>
         <Text color="textSecondary">{message}</Text>

@@ -49,7 +49,9 @@ export function usePurchase(orgId: string | null) {
       setPurchase(startedPurchase);
       try {
         const billing = (await requireAccount())?.billing;
-        const result = await (orgId === null ? billing?.purchase(planId, replacedPlanId) : billing?.purchaseForOrganization(planId, orgId));
+        const result = await (orgId === null
+          ? billing?.purchase(planId, replacedPlanId)
+          : billing?.purchaseForOrganization(planId, orgId));
         if (result?.kind === 'purchased') showToast(`${name} added`);
         else if (result?.kind === 'deferred') showToast(`${name} starts at your next renewal`);
         else if (result) setPurchase({ ...startedPurchase, notice: createNotice(result) });

@@ -4,7 +4,16 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { formatMinutes, readMemberMinutes } from '../../billing';
-import { Button, Card, FormSheet, FormTextField, PagedGroup, SettingsItem, Stack, Text } from '../../components';
+import {
+  Button,
+  Card,
+  FormSheet,
+  FormTextField,
+  PagedGroup,
+  SettingsItem,
+  Stack,
+  Text,
+} from '../../components';
 import type { OrganizationView } from '../../hooks/useOrganization';
 import { useRecordsBy } from '../../hooks/useRecords';
 import { useServerTime } from '../../hooks/useServerTime';
@@ -101,7 +110,9 @@ export function MemberMinutes({ view }: { view: OrganizationView }) {
         footnote={isAdmin ? 'Choose a member to set their monthly cap.' : undefined}
         initialCount={INITIAL_MEMBER_COUNT}
         items={
-          actor.role === 'member' ? ownMemberships.filter(({ orgId }) => orgId === organization.id) : managedMembers
+          actor.role === 'member'
+            ? ownMemberships.filter(({ orgId }) => orgId === organization.id)
+            : managedMembers
         }
         renderItem={renderMember}
       />

@@ -20,7 +20,15 @@ export function UsageScreen({ navigation, route }: ScreenProps<'Usage'>) {
     [ledger],
   );
   return (
-    <Screen header={<Header title={view ? 'Shared minutes' : 'Usage'} caption={view?.organization.name} onBack={navigation.goBack} />}>
+    <Screen
+      header={
+        <Header
+          title={view ? 'Shared minutes' : 'Usage'}
+          caption={view?.organization.name}
+          onBack={navigation.goBack}
+        />
+      }
+    >
       <VirtualList
         data={entries}
         keyExtractor={({ id }) => id}
@@ -28,15 +36,19 @@ export function UsageScreen({ navigation, route }: ScreenProps<'Usage'>) {
         maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={
           <Stack style={styles.summary}>
-            {view ? (<>
-<SharedBalance view={view} />
-<MemberMinutes view={view} />
-<SharedAllowanceGroup orgId={view.organization.id} />
-</>) : (<>
-<BalanceSummary />
-            <AllowanceGroup />
-            <StorageLimitGroup />
-</>)}
+            {view ? (
+              <>
+                <SharedBalance view={view} />
+                <MemberMinutes view={view} />
+                <SharedAllowanceGroup orgId={view.organization.id} />
+              </>
+            ) : (
+              <>
+                <BalanceSummary />
+                <AllowanceGroup />
+                <StorageLimitGroup />
+              </>
+            )}
             <SectionHeading title="History" />
           </Stack>
         }

@@ -123,7 +123,9 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
             <LegalLinks />
           </Stack>
         )}
-        {isJoining && <Button size="large" label="Continue" onPress={() => completeFirstRun('JoinOrganization')} />}
+        {isJoining && (
+          <Button size="large" label="Continue" onPress={() => completeFirstRun('JoinOrganization')} />
+        )}
         {step === 'consent' && !isJoining && (
           <Stack gap="md">
             <Button size="large" label="Record my first note" onPress={() => completeFirstRun('Recorder')} />

@@ -49,7 +49,8 @@ describe('detection', () => {
       { ...workspace, name: 'M Chen', email: 'maya@example.com' },
     );
     const organizationApi = {
-      findDuplicateHolders: () => Promise.reject(createCommonError('network_unavailable', 'timeoutMs elapsed')),
+      findDuplicateHolders: () =>
+        Promise.reject(createCommonError('network_unavailable', 'timeoutMs elapsed')),
     };
     expect(await findDuplicates({ database, organizationApi }, 'acme', kept)).toMatchObject({
       duplicates: [{ client: { id: duplicate.id }, reason: 'e-mail address' }],
@@ -134,7 +135,10 @@ describe('a private merge', () => {
       for (const name of ['notes', 'tasks'] as const)
         transaction.create(name, createSampleRecord(name, TEST_WORKSPACE, { clientId: duplicate.id }));
       const decision = { ...suggestion, id: getSuggestionId(suggestion) };
-      transaction.create('suggestionDecisions', createSampleRecord('suggestionDecisions', TEST_WORKSPACE, decision));
+      transaction.create(
+        'suggestionDecisions',
+        createSampleRecord('suggestionDecisions', TEST_WORKSPACE, decision),
+      );
     });
     await runMerge();
 
@@ -144,7 +148,9 @@ describe('a private merge', () => {
     expect([findLinked('notes').length, findLinked('tasks').length]).toEqual([1, 1]);
     expect(getClients()).toMatchObject([{ id: kept.id, notes: '' }]);
     const repeated = { ...suggestion, id: getSuggestionId({ ...suggestion, clientId: kept.id }) };
-    expect(getPendingSuggestions([repeated], kept, findLinked('suggestionDecisions'), '2027-01-07')).toEqual([]);
+    expect(getPendingSuggestions([repeated], kept, findLinked('suggestionDecisions'), '2027-01-07')).toEqual(
+      [],
+    );
   });
 
   test('changes nothing when the texts do not fit, or a client was edited since the preview', async () => {

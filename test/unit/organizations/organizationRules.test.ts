@@ -6,6 +6,7 @@ import {
   getDaysUntilRelease,
   inviteCodeInputSchema,
   isClientReplicated,
+  minuteCapFormSchema,
   poolRulesFormSchema,
   roleSchema,
 } from '@cuemark/domain';
@@ -88,6 +89,16 @@ test.each(['', 'ABCD234', 'ABCD23456', 'ABCD/234'])('invalid invite code input %
 test.each(['', '0', '-1', '1.5', '1e2', '3651'])('invalid poolReleaseDays input %j', (poolReleaseDays) => {
   const { error } = poolRulesFormSchema.safeParse({ ...RULES, poolReleaseDays, poolClaimLimit: ' 20 ' });
   expect(error.issues).toMatchObject([{ message: 'Enter a whole number from 1 to 3650.' }]);
+});
+
+test.each([
+  [' ', null],
+  ['0', 0],
+  [' 90 ', 90],
+  ['-1', undefined],
+  ['1.5', undefined],
+])('capMinutes input %j gives %s', (capMinutes, expectedMinutes) => {
+  expect(minuteCapFormSchema.safeParse({ capMinutes }).data?.capMinutes).toBe(expectedMinutes);
 });
 
 test('an unknown time zone is refused, because the daily job could not compute a date in it', () => {

@@ -106,7 +106,11 @@ export function addComments<Name extends CommentCollection>(
 ) {
   return runAsMember(context, { orgId, userId }, 'member', async (session, author) => {
     const { firestore, transaction, now } = session;
-    const submissions = await readSubmissions(session, collection, await redirectMergedClients(session, records));
+    const submissions = await readSubmissions(
+      session,
+      collection,
+      await redirectMergedClients(session, records),
+    );
     const commentsBySubjectId = groupBy<TeamComment, string>(
       submissions.map(({ record }) => record),
       getCommentSubjectId,

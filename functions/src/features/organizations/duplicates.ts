@@ -39,7 +39,9 @@ export async function findDuplicateHolders(
   await consumeRateLimit(context, LOOKUP_RATE_LIMIT, userId);
   const clients = await context.cache.getWorkspace({ orgId, userId }, context.now()).readRecords('clients');
   const excludedIdSet = new Set(excludedIds);
-  const duplicates = clients.filter((other) => !excludedIdSet.has(other.id) && findDuplicateReason(client, other));
+  const duplicates = clients.filter(
+    (other) => !excludedIdSet.has(other.id) && findDuplicateReason(client, other),
+  );
   return { assigneeIds: [...new Set(duplicates.map(({ assigneeId }) => assigneeId))] };
 }
 
@@ -62,7 +64,10 @@ export async function redirectMergedClients<Row extends object>(
 
 /** Every document that refers to `clientId`: the organisation's, and the private ones of its past readers. */
 async function readReferences(session: OrganizationSession, { id: clientId, assigneeId }: Client) {
-  const [history, supervisors] = await Promise.all([readHistory(session, clientId), readSupervisors(session)]);
+  const [history, supervisors] = await Promise.all([
+    readHistory(session, clientId),
+    readSupervisors(session),
+  ]);
   const readerIds = [
     assigneeId,
     ...history.map(({ previousAssigneeId }) => previousAssigneeId),
@@ -82,7 +87,9 @@ async function readReferences(session: OrganizationSession, { id: clientId, assi
   );
   const references = await Promise.all(
     [...sharedSources, ...privateSources].map(async ({ query, field }) => {
-      const { docs } = await session.transaction.get(query.where(field, '==', clientId).select('isTombstone'));
+      const { docs } = await session.transaction.get(
+        query.where(field, '==', clientId).select('isTombstone'),
+      );
       return docs.filter(isLiveRecord).map(({ ref }) => ({ reference: ref, field }));
     }),
   );
@@ -115,11 +122,18 @@ export async function mergeClients(
     const duplicateSnapshot = await transaction.get(session.getCollection('clients').doc(input.duplicate.id));
     const client = submission && parseRecord(clientSchema, submission.snapshot);
     const duplicate = parseRecord(clientSchema, duplicateSnapshot);
-    assertPermitted(submission !== undefined && client?.ownerId === userId, actor, `merge clientId ${clientId}`);
+    assertPermitted(
+      submission !== undefined && client?.ownerId === userId,
+      actor,
+      `merge clientId ${clientId}`,
+    );
     if (duplicateSnapshot.get('mergedInto') === clientId) return null;
     assertPermitted(duplicate?.ownerId === userId, actor, `merge clientId ${input.duplicate.id}`);
     if (client.updatedAt !== input.client.updatedAt || duplicate.updatedAt !== input.duplicate.updatedAt)
-      throw createOrganizationError('merge_outdated', `clientId ${clientId} or ${duplicate.id} has a newer version`);
+      throw createOrganizationError(
+        'merge_outdated',
+        `clientId ${clientId} or ${duplicate.id} has a newer version`,
+      );
 
     const [references, archive, followUps, duplicateFollowUps] = await Promise.all([
       readReferences(session, duplicate),
@@ -129,7 +143,9 @@ export async function mergeClients(
     ]);
     const editedFields = getEditedFields('clients', client, submission.record);
     const changes = {
-      ...Object.fromEntries(Object.entries(submission.record).filter(([field]) => editedFields.includes(field))),
+      ...Object.fromEntries(
+        Object.entries(submission.record).filter(([field]) => editedFields.includes(field)),
+      ),
       ...mergeTenure([client, duplicate]),
       updatedAt: Math.max(session.now, client.updatedAt + 1),
     };
