@@ -36,6 +36,7 @@ export const PRIVACY_POLICY: LegalDocument = {
         'Private notes and personal clients are never visible to an organisation, its managers or its admins.',
         "Every member can read the notes and products in an organisation, and see your name, e-mail address and role. A note moved there can't be made private again.",
         "An organisation's client is visible to its assignee, their managers and the admins, and to every member while it is in the pool. Managers also see how many of the organisation's clients, follow-ups and recorded minutes are yours.",
+        'A member who enters the name, phone number or e-mail address of your client is told that you hold them, and nothing else. Every member can see what your shared notes have used of the shared minutes.',
       ],
     },
     {

@@ -40,7 +40,7 @@ export const TERMS_OF_USE: LegalDocument = {
     {
       heading: 'Organisations',
       paragraphs: [
-        "An organisation's admins and managers decide who belongs to it and who works on each client. What you add to an organisation stays with it when you leave.",
+        "An organisation's admins and managers decide who belongs to it and who works on each client. What you add to an organisation, or buy for it, stays with it when you leave.",
       ],
     },
     {

@@ -3,29 +3,26 @@ import Merge from 'lucide-react-native/icons/merge';
 import { useCallback, useState } from 'react';
 import { canEditRecord, createClientPredicate } from '../../clients';
 import { Badge, ListRow, PickerSheet, SettingsGroup, SettingsItem, Stack, Thumbnail } from '../../components';
-import { useServices } from '../../hooks/useServices';
-import { useValueMask } from '../../hooks/useWorkspaceRecords';
+import { useClients, useValueMask } from '../../hooks/useWorkspaceRecords';
 import { compareNames } from '../../utils/compareText';
 import { describeContact, MergeSheet } from './MergeSheet';
 import type { ClientSectionProps } from './types';
 
 /** Offers the user's other clients, possible duplicates first. */
 export function MergeSection({ client, workspace }: ClientSectionProps) {
-  const { database } = useServices();
+  const clients = useClients(client.orgId);
   const maskValues = useValueMask(workspace);
   const [isPickerVisible, setIsPickerVisible] = useState(false);
   const [duplicateId, setDuplicateId] = useState<string | null>(null);
   const findCandidates = useCallback(
     (text: string) => {
       const getRank = (other: Client) => (findDuplicateReason(client, other) ? 0 : 1);
-      return database
-        .getTable('clients')
-        .findBy('orgId', client.orgId)
+      return clients
         .filter(({ id, ownerId }) => id !== client.id && ownerId === client.ownerId)
         .filter(createClientPredicate(text, maskValues))
         .sort((left, right) => getRank(left) - getRank(right) || compareNames(left, right));
     },
-    [database, client, maskValues],
+    [clients, client, maskValues],
   );
   const isOwner = canEditRecord(workspace, client);
 

@@ -50,7 +50,7 @@ export function MergeSheet({ client, workspace, duplicateId, onClose }: MergeShe
         >
           <SettingsItem title={plan.duplicate.name} description={describeContact(plan.duplicate)} />
           {plan.displacedLines.length > 0 && (
-            <DetailItem label="Differences, kept under Notes" value={plan.displacedLines.join('\n')} />
+            <DetailItem label="Differences, kept under Extra notes" value={plan.displacedLines.join('\n')} />
           )}
         </SettingsGroup>
       )}

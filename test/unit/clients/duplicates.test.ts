@@ -70,7 +70,7 @@ describe('a private merge', () => {
         preferredAreas: ['Riverside'],
         budgetMax: '300000',
         nextFollowUpAt: '2027-03-01',
-        customFields: { bedrooms: '2', features: ['Lift'] },
+        customFields: { minimumBedrooms: '2', features: ['Lift'] },
         productStates: { flat: { state: 'viewed', at: 1 } },
       },
       {
@@ -87,7 +87,7 @@ describe('a private merge', () => {
         preferredAreas: ['riverside', 'Old Town'],
         budgetMin: '350000',
         nextFollowUpAt: '2027-02-01',
-        customFields: { bedrooms: '3', features: ['Balcony'], source: 'Fair' },
+        customFields: { minimumBedrooms: '3', features: ['Balcony'], source: 'Fair' },
         productStates: { flat: { state: 'offered', at: 2 }, house: { state: 'sent', at: 1 } },
       },
     );
@@ -107,7 +107,7 @@ describe('a private merge', () => {
         budgetMin: null,
         budgetMax: '300000',
         nextFollowUpAt: '2027-02-01',
-        customFields: { bedrooms: '2', features: ['Lift', 'Balcony'], source: 'Fair' },
+        customFields: { minimumBedrooms: '2', features: ['Lift', 'Balcony'], source: 'Fair' },
         productStates: { flat: { state: 'offered' }, house: { state: 'sent' } },
       },
     ]);
