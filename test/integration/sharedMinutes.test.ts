@@ -173,6 +173,7 @@ describe('allowances', () => {
         orgId,
         focus: null,
         questionId: createId(),
+        previousAnswerId: null,
         question: 'What was decided?',
         timeZone: 'UTC',
       });

@@ -19,7 +19,8 @@ const DELETE_ACTION = {
   icon: Trash,
   verb: 'Delete',
   result: 'You deleted',
-  message: "You're its only member. Its clients, products, notes and unused shared minutes are deleted too. This can't be undone.",
+  message:
+    "You're its only member. Its clients, products, notes and unused shared minutes are deleted too. This can't be undone.",
 } as const;
 
 export function LeaveItem({ organization: { id, name } }: { organization: Organization }) {
