@@ -1,14 +1,20 @@
+import { readFileSync } from 'node:fs';
 import { DAY_MS, getOrganizationPath, MINUTE_MS, toCalendarDate } from '@cuemark/domain';
 import type { Page } from '@playwright/test';
 import { parse } from 'papaparse';
 import { seedNote } from '../../dev/demo/serverSeeds';
+import { assignClients } from '../../functions/src/features/organizations/pool';
+import { saveOrganizationFollowUps } from '../../functions/src/features/organizations/saveFollowUps';
 import { PAGE_SIZE } from '../../src/sync/readPages';
 import { createTestFollowUp } from '../support/clientRecords';
 import { getServerContext } from '../support/emulatorAdmin';
-import { createClient, fillFields, getClientRow, saveForm } from './support/clients';
-import { expect, openApp, openTab, test } from './support/fixtures';
-import { readSharedFile } from './support/notes';
+import { synthesizeSignal, synthesizeSpeech } from '../support/speechFixtures';
+import { MICROPHONE_SPEECH } from './support/browserOptions';
+import { addFollowUp, createClient, fillFields, getClientRow, saveForm } from './support/clients';
+import { expect, getButton, openApp, openTab, test } from './support/fixtures';
+import { getPlaybackSeconds, importFiles, openNote, readSharedFile } from './support/notes';
 import { expectText, openOrganization, pressButton, seedAgency } from './support/organizations';
+import { processOpenNote } from './support/processing';
 
 const getPastTime = (dayCount: number) => Date.now() - dayCount * DAY_MS;
 const selectTab = (page: Page, name: string) => page.getByRole('tab', { name }).click();
@@ -151,4 +157,104 @@ test('a new phone shows the whole dashboard and the top of the list before its d
   resumeDownload();
   await expectFigure(page, 'Open pipeline: $200,025, 202 deals');
   await expect(page.getByText('Figures as of')).toBeHidden();
+});
+
+test('a comment at a moment of a shared note reaches the member, and plays that moment', async ({
+  page,
+  createDevice,
+}) => {
+  const { orgId, admin, member } = await seedAgency();
+  const audioPath = synthesizeSignal('anoisesrc', 60_000);
+  await seedNote(admin.userId, { orgId, title: 'Model pitch', audioPath, durationMs: 60_000 });
+  await openOrganization(page, admin);
+  await openTab(page, 'Notes');
+  await openNote(page, 'Model pitch');
+  await page.getByRole('slider', { name: 'Playback position' }).click();
+  await expect.poll(() => getPlaybackSeconds(page)).toBeGreaterThan(25);
+  await pressButton(page, 'Add comment');
+  await fillFields(page, { Comment: 'Ask about the budget here @No' });
+  await pressButton(page, 'Mention Noah North');
+  await getButton(page, 'Post').click();
+
+  const memberDevice = await createDevice();
+  await openOrganization(memberDevice, member);
+  await openTab(memberDevice, 'Notes');
+  await pressButton(memberDevice, 'Read comments');
+  await pressButton(memberDevice, /Ada Admin mentioned you · at 0?0:(29|30)/);
+  await expectText(memberDevice, 'Ask about the budget here @Noah North');
+  await expect.poll(() => getPlaybackSeconds(memberDevice)).toBeGreaterThan(0);
+  // Playback from the start would have reached 1 second only.
+  expect(await getPlaybackSeconds(memberDevice)).toBeGreaterThan(25);
+});
+
+test("shared minutes pay for a new hire's shared note, up to their cap", async ({ page, createDevice }) => {
+  test.slow();
+  const { orgId, admin, member } = await seedAgency();
+  await openOrganization(page, admin);
+  await pressButton(page, 'Shared minutes');
+  await pressButton(page, 'Buy minutes');
+  await pressButton(page, 'Buy 120-minute pack');
+  await expectText(page, '120-minute pack added');
+  await pressButton(page, /^Back$/);
+  await pressButton(page, 'Noah North');
+  await fillFields(page, { 'Minutes a month': '1' });
+  await saveForm(page);
+  await expectText(page, '0 of 1 minute used');
+
+  const memberDevice = await createDevice();
+  await openOrganization(memberDevice, member);
+  await openTab(memberDevice, 'Notes');
+  const buffer = readFileSync(synthesizeSpeech([{ voice: 'slt', text: MICROPHONE_SPEECH }]));
+  await importFiles(memberDevice, { name: 'Visit.wav', mimeType: 'audio/wav', buffer });
+  await openNote(memberDevice, 'Visit');
+  await pressButton(memberDevice, 'Share to use team minutes');
+  await pressButton(memberDevice, 'Move note');
+  await expectText(memberDevice, 'your team pays · 1 minute left');
+  await processOpenNote(memberDevice);
+  await expectText(page, '119 minutes left');
+  await expectText(page, '1 of 1 minute used');
+
+  const audioPath = synthesizeSignal('anoisesrc', 20_000);
+  await seedNote(member.userId, { orgId, title: 'Second visit', audioPath, durationMs: 20_000 });
+  await pressButton(memberDevice, /^Back$/);
+  await openNote(memberDevice, 'Second visit');
+  await pressButton(memberDevice, 'Process with AI');
+  await expectText(memberDevice, 'Your cap leaves you 0 minutes this month');
+});
+
+test("a duplicate's warning names only its holder, and a merge keeps both timelines", async ({ page }) => {
+  const { orgId, admin, member, addClients } = await seedAgency();
+  const [{ id: clientId }] = await addClients(admin, [
+    { name: 'Robert Hale', phone: '+1 202 555 0142', email: 'rob@example.com', company: 'Hale Timber' },
+  ]);
+  const records = [createTestFollowUp({ clientId, summary: 'Met at the fair', at: Date.now() })];
+  await saveOrganizationFollowUps(getServerContext(), admin.userId, { orgId, records });
+  await openOrganization(page, member);
+  await openTab(page, 'Clients');
+  await pressButton(page, 'Add client');
+  await fillFields(page, { Name: 'Bob Hale', Phone: '(202) 555-0142', Company: 'Hale & Sons' });
+  await saveForm(page);
+  const warning = page.getByRole('dialog', { name: 'Is this a duplicate?' });
+  await expect(warning).toContainText('A client of Ada Admin');
+  await expect(warning).not.toContainText('Robert');
+  await pressButton(page, 'Save anyway');
+  await addFollowUp(page, { Summary: 'Wants a quote' });
+
+  await assignClients(getServerContext(), admin.userId, {
+    orgId,
+    clientIds: [clientId],
+    assigneeId: member.userId,
+  });
+  await pressButton(page, 'Merge a duplicate');
+  await expectText(page, 'Same phone number');
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: /Robert Hale.*Same phone number/ })
+    .click();
+  await pressButton(page, 'Merge clients');
+  await expectText(page, 'Merged into Bob Hale');
+  for (const text of ['Met at the fair', 'Wants a quote', 'rob@example.com', /merged client:.*Hale Timber/s])
+    await expectText(page, text);
+  await pressButton(page, /^Back$/);
+  await expect(getClientRow(page, 'Hale')).toHaveCount(1);
 });
