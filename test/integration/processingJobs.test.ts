@@ -2,13 +2,12 @@ import { createId, HOUR_MS, MINUTE_MS } from '@cuemark/domain';
 import { write } from 'firebase-functions/logger';
 import { TextIndex } from '../../functions/src/data/assistant/TextIndex';
 import { createTombstone } from '../../functions/src/data/common/records';
-import { readCorrectedTranscript } from '../../functions/src/data/notes/noteRecords';
 import { planSpans } from '../../functions/src/engines/transcription/spans/planSpans';
 import { TranscriptionError } from '../../functions/src/engines/transcription/transcriptionError';
 import { recoverAttempts } from '../../functions/src/features/processing/recoverAttempts';
 import { getServerContext } from '../support/emulatorAdmin';
 import { createJobFixture, DURATION_MS } from '../support/jobFixture';
-import { linkOrganization, readLedger, readNoteChildren } from '../support/processingSeeds';
+import { linkOrganization, readLedger, readNoteChildren, readNoteSegments } from '../support/processingSeeds';
 import { meeting } from '../support/transcripts';
 
 jest.mock('firebase-functions/logger');
@@ -56,7 +55,7 @@ test('a job charges the measured duration once and writes every result, however 
   });
   expect(engine.transcribeSpan).toHaveBeenCalledTimes(SPAN_COUNT + 1);
   expect(engine.mergeCheckpoints.mock.calls[0][0].map(({ span }) => span)).toEqual(planSpans(DURATION_MS));
-  expect(await readCorrectedTranscript(getServerContext().firestore, note)).toEqual(meeting.segments);
+  expect(await readNoteSegments(note)).toEqual(meeting.segments);
   const outputs = await readNoteChildren(note, 'aiOutputs');
   expect(outputs.map(({ kind }) => kind).sort()).toEqual([
     'chapters',

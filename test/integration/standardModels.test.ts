@@ -10,13 +10,13 @@ import {
 } from '@cuemark/domain';
 import { grantPlan, seedNote } from '../../dev/demo/serverSeeds';
 import { startStandardModels } from '../../dev/scripts/standardModels';
-import { getNoteCollection, readCorrectedTranscript } from '../../functions/src/data/notes/noteRecords';
+import { getNoteCollection } from '../../functions/src/data/notes/noteRecords';
 import { CLIP_PATH, CLIP_SEGMENTS } from '../../functions/src/engines/modelCheck/reference';
 import { getServerContext } from '../support/emulatorAdmin';
 import { connectTestUser, createEmulatorClient } from '../support/emulatorClient';
 import { createStandardModelFiles } from '../support/generatedModels/standardModels';
 import { startModelMirror } from '../support/modelMirror';
-import { readNoteChildren } from '../support/processingSeeds';
+import { readNoteChildren, readNoteSegments } from '../support/processingSeeds';
 import { startSeparateBackend } from '../support/separateBackend';
 
 // The models are generated and scripted: these tests cover the path, and not the quality of trained weights.
@@ -77,7 +77,7 @@ async function processClip(language: string) {
     ),
   );
   expect(note.status).toBe('processed');
-  return { note, segments: await readCorrectedTranscript(firestore, note) };
+  return { note, segments: await readNoteSegments(note) };
 }
 
 (LLAMA_SERVER_PATH ? describe : describe.skip)('from download to notes', () => {

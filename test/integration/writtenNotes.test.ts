@@ -1,6 +1,5 @@
 import { createId, getPrivateScope, HOUR_MS, MINUTE_MS } from '@cuemark/domain';
 import { createAnalyzer } from '../../functions/src/engines/analysis';
-import { readCorrectedTranscript } from '../../functions/src/data/notes/noteRecords';
 import { readBackground } from '../../functions/src/data/notes/readBackground';
 import { generateOutputs } from '../../functions/src/features/processing/generateOutputs';
 import { recoverAttempts } from '../../functions/src/features/processing/recoverAttempts';
@@ -9,7 +8,7 @@ import { createJobFixture } from '../support/jobFixture';
 import { startLanguageModelServer, type StubResponse } from '../support/languageModelServer';
 import { createClaim, createNotesResponse, getNotesStage, type NotesStage } from '../support/notesReplies';
 import { createSeedUser, seedOrganization } from '../support/organizationSeeds';
-import { readLedger, readNoteChildren } from '../support/processingSeeds';
+import { readLedger, readNoteChildren, readNoteSegments } from '../support/processingSeeds';
 import { createSampleRecord } from '../support/sampleRecords';
 import { meeting } from '../support/transcripts';
 
@@ -58,10 +57,11 @@ async function createModelJob(
 
 test("the transcript is stored before the first request, which has the note's background", async () => {
   let storedSegments;
-  const job = await createModelJob(
-    async () => void (storedSegments ??= await readCorrectedTranscript(job.context.firestore, job.note)),
-    { clientId: 'client', body: 'Ask about parking', notesLanguage: 'fr' },
-  );
+  const job = await createModelJob(async () => void (storedSegments ??= await readNoteSegments(job.note)), {
+    clientId: 'client',
+    body: 'Ask about parking',
+    notesLanguage: 'fr',
+  });
   const user = job.context.firestore.doc(`users/${job.userId}`);
   await user
     .collection('clients')
@@ -146,7 +146,7 @@ test.each(['a timeout', 'the trash'])(
     await job.runJob();
     expect(server.requests).toHaveLength(1);
     expect(await job.readNote()).toMatchObject({ status: 'processed', outputsVersion: 0 });
-    expect(await readCorrectedTranscript(job.context.firestore, job.note)).toEqual(meeting.segments);
+    expect(await readNoteSegments(job.note)).toEqual(meeting.segments);
     expect(await readLedger(job.userId)).toEqual(CHARGED_LEDGER);
   },
 );

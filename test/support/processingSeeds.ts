@@ -1,11 +1,17 @@
-import { getAvailableMinutes, getPrivateScope, isEntitlementActive, type Note } from '@cuemark/domain';
+import {
+  getAvailableMinutes,
+  getPrivateScope,
+  isEntitlementActive,
+  type Note,
+  resolveNote,
+} from '@cuemark/domain';
 import { isLiveRecord } from '../../functions/src/data/common/records';
 import {
   readCreditAccount,
   readEntitlements,
   writeCreditAccount,
 } from '../../functions/src/data/ledgers/creditAccountStore';
-import { getNoteCollection } from '../../functions/src/data/notes/noteRecords';
+import { getNoteCollection, readNoteRecords } from '../../functions/src/data/notes/noteRecords';
 import { getServerContext } from './emulatorAdmin';
 
 /** Makes `findRecord` search `orgId` for `userId`. */
@@ -42,4 +48,8 @@ export async function readNoteChildren(note: Note, collectionName: string) {
     .where('noteId', '==', note.id)
     .get();
   return docs.filter(isLiveRecord).map((document) => document.data());
+}
+
+export async function readNoteSegments(note: Note) {
+  return resolveNote(await readNoteRecords(getServerContext().firestore, note)).segments;
 }
