@@ -91,6 +91,13 @@ test.each([
   ['Due on the 23rd.', 'the twenty-second of March', false],
   ['The lease ends in 2028.', 'it runs to twenty twenty-eight', true],
   ['The price is $1.2 million.', 'they want one point two', true],
+  ['It costs at most 12.50 euros.', 'the cost will be twelve Euro fifty max', true],
+  ['Postage is $7.05.', 'that comes to seven dollars and five cents', true],
+  ['The door is 1.80 m high.', "it's only one metre eighty", true],
+  ['It costs 12.15 euros.', 'twelve to fifteen euros', false],
+  ['An offer in the £420,000s would do.', 'something starting with a four-two', true],
+  ['They refused £405,000.', 'they said no to four oh five', true],
+  ['They refused £450,000.', 'they said no to four oh five', false],
   ['Order 40 chairs.', 'order some chairs', false],
 ])('the figures of %j are supported by %j: %s', (text, evidence, isSupported) => {
   expect(areFiguresSupported(text, evidence, true)).toBe(isSupported);
@@ -98,6 +105,7 @@ test.each([
 
 test.each([
   ['预算为30万元，22号上线。', '一共就三十万，推到二十二号', true],
+  ['每件12.5元。', '一件十二块五', true],
   ['The budget is 200,000.', '一共就三十万', false],
   ['Der Stand kostet 18.000 Euro.', 'Der Stand kostet achtzehntausend', true],
   ['Der Stand kostet 18.000 Euro.', 'Der Stand kostet 18000', true],

@@ -247,6 +247,32 @@ describe('a long meeting', () => {
     expect(outputs.chapters.items).toHaveLength(stages.indexOf('verification') - 1);
   });
 
+  it('gives a confirmed to-do no deadline from its doubtful duplicate', async () => {
+    const { outputs } = await analyzeWith(input, {
+      extraction: extractChunk,
+      verification: { 2: 'wrong_detail' },
+      reconciliation: { replaced: [{ id: 3, by: 6, reason: 'duplicate' }] },
+    });
+    expect(outputs.todos.content.todos).toMatchObject([
+      { text: 'Call the landlord about July.', dueDate: null },
+    ]);
+  });
+
+  it('verifies a to-do with the distant lines that state its owner and its deadline', async () => {
+    const lineByIndex = {
+      2: 'Whatever comes up now is for the night shift.',
+      20: 'Somebody has to hose down the yard.',
+      37: 'And I want all of that before the inspection.',
+    };
+    const fields = { owner: 'Night shift', due: 'the inspection' };
+    const { requests } = await analyzeWith(createLongMeeting(lineByIndex, 40), {
+      extraction: { todos: [createClaim(21, 'hose down the yard', 'Clean the yard.', fields)] },
+    });
+    expect(requests[1].data.transcript.map((line) => parseInt(line))).toEqual([
+      3, 18, 19, 20, 21, 22, 23, 24, 25, 38,
+    ]);
+  });
+
   it('loses no decision to an implausible reconciliation', async () => {
     const replaced = [
       { id: 4, by: 1, reason: 'reversed' },

@@ -30,6 +30,14 @@ describe('a Skill', () => {
     expect(requests[0].body.messages[0].content).not.toContain('follow-up');
   });
 
+  it.each([
+    ['Rosa Vega', true],
+    ['', false],
+  ])('with authorName %j describes "author": %s', async (authorName, isDescribed) => {
+    const { requests } = await runSkill('Say thanks', 'markdown', 'Thank you.', { ...siteVisit, authorName });
+    expect(requests[0].body.messages[0].content.includes('"author"')).toBe(isDescribed);
+  });
+
   it("translates the note's own summary, and keeps its moments", async () => {
     const item = { text: 'Empty the attic.', startMs: 5 * SEGMENT_MS, segmentIds: ['s5'] };
     const summary = {

@@ -1,4 +1,4 @@
-import { findNumbers, ORDINAL_WORD_SOURCE } from '@cuemark/domain';
+import { findNumbers, isFunctionWord, ORDINAL_WORD_SOURCE, VALUE_BY_NUMBER_WORD } from '@cuemark/domain';
 
 const ORDINAL_PATTERN = new RegExp(String.raw`\b${ORDINAL_WORD_SOURCE}\b`, 'gi');
 const IRREGULAR_ORDINALS: Record<string, string> = {
@@ -15,6 +15,42 @@ const DERIVED_FIGURE_PATTERN =
   /\b\d{4}-\d\d-\d\d\b|\b\d\d?:\d\d\b|\b\d\d?\.\d\d(?= ?(?:[ap]\.?m\b|Uhr))|\b[A-Za-z]+\d+/g;
 /** Speakers omit the scale of "four twenty" (420,000 or 4.20) and the zero of "point one". */
 const IMPLIED_SCALES = [1e3, 1e6];
+const DIGIT_WORD_SOURCE = [...VALUE_BY_NUMBER_WORD.keys()].slice(0, 10).join('|');
+const DIGIT_SEQUENCE_PATTERN = new RegExp(
+  String.raw`\b(?:${DIGIT_WORD_SOURCE})(?:[ -](?:${DIGIT_WORD_SOURCE}|oh)\b){1,11}`,
+  'gi',
+);
+const UNIT_PATTERN = /^ ([a-z]+) (?:and )?$|^[块元米点]$/;
+
+const includeImpliedScales = (value: number) => [
+  value,
+  ...(value < 1e3 ? IMPLIED_SCALES.map((scale) => value * scale) : []),
+];
+
+/** "four oh five" is 405, and "four-two" is 42 or the first digits of 420. */
+function listDigitSequenceValues(text: string): number[] {
+  return (text.toLowerCase().match(DIGIT_SEQUENCE_PATTERN) ?? []).flatMap((sequence) => {
+    const digits = sequence.replace(
+      /(\w+)\W?/g,
+      (_, word: string) => `${VALUE_BY_NUMBER_WORD.get(word) ?? 0}`,
+    );
+    return [digits, digits.padEnd(3, '0')].map(Number).flatMap(includeImpliedScales);
+  });
+}
+
+/** A unit can be the decimal separator: "twelve euros fifty", "one metre eighty", 十二块五. */
+function listUnitDecimalValues(text: string): number[] {
+  return findNumbers(text).flatMap((integer, index, numbers) => {
+    const fraction = numbers[index + 1];
+    if (!fraction || fraction.value >= 100) return [];
+    const [unit, word] =
+      UNIT_PATTERN.exec(text.slice(integer.endIndex, fraction.startIndex).toLowerCase()) ?? [];
+    if (!unit || (word && isFunctionWord(word))) return [];
+    return (fraction.value < 10 ? [10, 100] : [100]).flatMap((divisor) =>
+      includeImpliedScales(integer.value + fraction.value / divisor),
+    );
+  });
+}
 
 function listSpokenValues(text: string): number[] {
   const cardinalText = text
@@ -24,12 +60,11 @@ function listSpokenValues(text: string): number[] {
       return IRREGULAR_ORDINALS[ordinal] ?? ordinal.replace(/ieth$/, 'y').replace(/th$/, '');
     })
     .replace(/\b[A-Za-z]+(?=\d)/g, '$& ');
-  return [...findNumbers(cardinalText, '.'), ...findNumbers(cardinalText, ',')].flatMap(
+  const values = [...findNumbers(cardinalText, '.'), ...findNumbers(cardinalText, ',')].flatMap(
     ({ value, multiplier, startIndex, endIndex }) => {
       const isShortForm = multiplier === 100 && !/hundred/i.test(cardinalText.slice(startIndex, endIndex));
       return [
-        value,
-        ...(value < 1e3 ? IMPLIED_SCALES.map((scale) => value * scale) : []),
+        ...includeImpliedScales(value),
         ...(isShortForm ? [value / 100, Math.floor(value / 100), value % 100] : []),
         ...(cardinalText.endsWith('point ', startIndex) ? [Number(`0.${value}`)] : []),
         // "twenty twenty-six"
@@ -37,6 +72,7 @@ function listSpokenValues(text: string): number[] {
       ];
     },
   );
+  return [...values, ...listDigitSequenceValues(text), ...listUnitDecimalValues(text)];
 }
 
 /** Each numeral with its possible values: `1.250` has two. Number words are prose ("one of the two"), not figures. */

@@ -71,7 +71,8 @@ function applyReplacements(
     if (action === 'doubt') item.isDoubtful = true;
     if (action !== 'remove') continue;
     resultByCandidate.delete(replacement.item);
-    if (replacement.reason !== 'duplicate') continue;
+    // The owner or the deadline can be what made `item` doubtful.
+    if (replacement.reason !== 'duplicate' || (item.isDoubtful && !successor.isDoubtful)) continue;
     successor.owner ??= item.owner;
     successor.due ??= item.due;
   }

@@ -1,10 +1,11 @@
-import { sumBy } from '@cuemark/domain';
+import { splitStems, sumBy } from '@cuemark/domain';
 import { z } from 'zod';
 import {
   countLineTokens,
   estimateTokenCount,
   formatLine,
   getDataTokenLimit,
+  getLineText,
   mapChunks,
   splitChunks,
   type TranscriptLine,
@@ -22,6 +23,8 @@ const VERDICT_TOKEN_COUNT = 16;
 // Consent, refusal and correction follow the quoted words.
 const PRECEDING_LINE_COUNT = 3;
 const FOLLOWING_LINE_COUNT = 4;
+/** One deadline or owner is often stated for a whole list of to-dos. */
+const DETAIL_LINE_RADIUS = 30;
 
 const describeClaim = ({ kind, text, owner, due, lineNumbers }: Candidate) => ({
   line: lineNumbers[0],
@@ -29,6 +32,25 @@ const describeClaim = ({ kind, text, owner, due, lineNumbers }: Candidate) => ({
   ...(owner && { owner }),
   ...(due && { due }),
 });
+
+/** The lines around a claim, and for its owner and its deadline the nearest line that states more of it than they do. */
+function selectExcerpt(recording: Recording, { lineNumbers, owner, due }: Candidate): TranscriptLine[] {
+  const excerpt = getSurroundingLines(recording, lineNumbers, PRECEDING_LINE_COUNT, FOLLOWING_LINE_COUNT);
+  const getDistance = (line: TranscriptLine) =>
+    excerpt.includes(line) ? 0 : Math.abs(line.number - lineNumbers[0]);
+  const detailLines = [owner, due].flatMap((detail) => {
+    if (!detail || recording.speakerByCode.has(detail)) return [];
+    const detailStems = new Set(splitStems(detail));
+    const [bestMatch] = getSurroundingLines(recording, lineNumbers, DETAIL_LINE_RADIUS)
+      .map((line) => ({
+        line,
+        score: new Set(splitStems(getLineText(line)).filter((stem) => detailStems.has(stem))).size,
+      }))
+      .sort((left, right) => right.score - left.score || getDistance(left.line) - getDistance(right.line));
+    return bestMatch?.line ?? [];
+  });
+  return [...excerpt, ...detailLines];
+}
 
 /**
  * Checks every decision and to-do in one request, or in as few as fit. One that is not confirmed becomes
@@ -43,11 +65,8 @@ export async function verifyOutcomes(
   const instructions = VERIFICATION_INSTRUCTIONS;
   const background = { ...description, speakers: Object.fromEntries(speakerByCode) };
   const getExcerpts = (claims: Candidate[]) =>
-    getSurroundingLines(
-      recording,
-      claims.flatMap(({ lineNumbers }) => lineNumbers),
-      PRECEDING_LINE_COUNT,
-      FOLLOWING_LINE_COUNT,
+    [...new Set(claims.flatMap((claim) => selectExcerpt(recording, claim)))].sort(
+      (left, right) => left.number - right.number,
     );
 
   const countedLines = new Set<TranscriptLine>();
