@@ -7,6 +7,7 @@ import type { Recognition, RecognitionRequest, Recognizer } from './recognizer';
 import { createEmbeddingExtractor } from './sherpa/speakerEmbedding';
 import { extractCepstra } from './speakers/cepstra';
 import { labelSpeakers } from './speakers/labelSpeakers';
+import { measureNoisePower } from './speakers/spectra';
 import type { Phrase } from './spans/spanCheckpoint';
 import { splitPhrases } from './spans/splitWords';
 import { loadVoiceDetector } from './voice/silero';
@@ -31,11 +32,12 @@ function createPhrases({ samples, startMs, words, confidence }: Utterance & Reco
   const extractFeatures = (extractSpeakerFeatures ??= speakerModelPath
     ? createEmbeddingExtractor(speakerModelPath)
     : extractCepstra);
+  const noisePower = measureNoisePower(samples);
   return splitPhrases(words).map((phraseWords) => ({
     words: phraseWords.map((word) => shiftRange(word, startMs)),
     confidence,
     speakerFeatures: Buffer.from(
-      extractFeatures(sliceSamples(samples, getEnclosingRange(phraseWords))).buffer,
+      extractFeatures(sliceSamples(samples, getEnclosingRange(phraseWords)), noisePower).buffer,
     ).toString('base64'),
   }));
 }

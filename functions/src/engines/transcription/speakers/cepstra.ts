@@ -42,8 +42,8 @@ function addLogBands(spectrum: Float64Array): void {
 }
 
 /** Returns a phrase's audible frames, each `CEPSTRUM_SIZE` cepstral coefficients of the spectral envelope. */
-export function extractCepstra(samples: Float32Array): Int8Array {
-  const spectra = computeSpectra(samples, HOP_LENGTH);
+export function extractCepstra(samples: Float32Array, noisePower = 0): Int8Array {
+  const spectra = computeSpectra(samples, HOP_LENGTH, noisePower);
   removeHarmonics(spectra);
   const frameCount = Math.floor(spectra.length / 2);
   const cepstra = new Int8Array(frameCount * CEPSTRUM_SIZE);

@@ -55,9 +55,9 @@ export function describeClusters(observations: Observation[], labels: number[]) 
     for (let linkIndex = 0; linkIndex < links.length; linkIndex++)
       phraseLinkCounts[offset + labels[links[linkIndex]!]!]!++;
     const source = clusters[labels[index]!]!;
-    for (const target of clusters) {
-      source.linkCounts[target.index]! += phraseLinkCounts[offset + target.index]!;
-      target.linkCounts[source.index]! += phraseLinkCounts[offset + target.index]!;
+    for (let target = 0; target < clusters.length; target++) {
+      source.linkCounts[target]! += phraseLinkCounts[offset + target]!;
+      clusters[target]!.linkCounts[source.index]! += phraseLinkCounts[offset + target]!;
     }
   });
   return { clusters, phraseLinkCounts };

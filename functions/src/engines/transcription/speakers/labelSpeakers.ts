@@ -1,5 +1,5 @@
 import type { Phrase, SpeakerFeatureKind } from '../spans/spanCheckpoint';
-import { cepstralMetric } from './cepstralMetric';
+import { createCepstralMetric } from './cepstralMetric';
 import { compactLabels, getCentroids } from './clusters';
 import { embeddingMetric } from './embeddingMetric';
 import { mergeClusters } from './mergeClusters';
@@ -10,7 +10,10 @@ import { findMinimumIndex, getSquaredDistance } from './vectors';
 const MIN_SEED_SECONDS = 0.4;
 const MAX_CLUSTER_COUNT = 20;
 const CLUSTERS_PER_ROOT_PHRASE = 1;
-const RUN_COUNT = 7;
+const MAX_RUN_COUNT = 7;
+const MIN_RUN_COUNT = 3;
+/** A long recording gets fewer runs, so that they label about this many phrases in all. */
+const TOTAL_PHRASE_COUNT = 2500;
 const K_MEANS_ITERATION_COUNT = 6;
 
 /** Deterministic k-means: each run starts from a different partition into blocks of consecutive phrases. */
@@ -22,7 +25,7 @@ function createClusters(
 ): number[] {
   const blocksPerSeed = Math.min(1, (clusterCount * (1 + (runIndex % 3))) / seeds.length);
   let labels = compactLabels(
-    seeds.map((_, index) => Math.floor(index * blocksPerSeed + runIndex / RUN_COUNT) % clusterCount),
+    seeds.map((_, index) => Math.floor(index * blocksPerSeed + runIndex / MAX_RUN_COUNT) % clusterCount),
   );
   const assignNearest = (members: Observation[]) => {
     const centroids = getCentroids(seeds, labels);
@@ -66,7 +69,10 @@ export async function labelSpeakers({
   featureKind,
   speakerCount,
 }: LabellingRequest): Promise<number[]> {
-  const observations = await createObservations(phrases, featureKind);
+  const features = phrases.map(
+    ({ speakerFeatures }) => new Int8Array(Buffer.from(speakerFeatures, 'base64')),
+  );
+  const observations = await createObservations(phrases, features, featureKind);
   const seeds = observations.filter(({ weight }) => weight >= MIN_SEED_SECONDS);
   if (seeds.length < 2) return phrases.map(() => 0);
 
@@ -74,9 +80,13 @@ export async function labelSpeakers({
     2 * (speakerCount ?? 1),
     Math.min(MAX_CLUSTER_COUNT, Math.ceil(CLUSTERS_PER_ROOT_PHRASE * Math.sqrt(seeds.length))),
   );
-  const metric = featureKind === 'cepstra' ? cepstralMetric : embeddingMetric;
+  const metric = featureKind === 'cepstra' ? createCepstralMetric(features) : embeddingMetric;
+  const runCount = Math.min(
+    MAX_RUN_COUNT,
+    Math.max(MIN_RUN_COUNT, Math.round(TOTAL_PHRASE_COUNT / phrases.length)),
+  );
   return selectConsensus(
-    Array.from({ length: RUN_COUNT }, (_, runIndex) =>
+    Array.from({ length: runCount }, (_, runIndex) =>
       mergeClusters(
         observations,
         createClusters(observations, seeds, clusterCount, runIndex),

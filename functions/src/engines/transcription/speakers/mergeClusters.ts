@@ -10,11 +10,9 @@ export function mergeClusters(
   metric: SpeakerMetric,
 ): number[] {
   const minClusterCount = Math.max(1, speakerCount ?? 1);
-  const reassignedLabels = reassignPhrases(
-    observations,
-    reassignPhrases(observations, initialLabels, metric),
-    metric,
-  );
+  const firstLabels = reassignPhrases(observations, initialLabels, metric);
+  const hasConverged = firstLabels.every((label, index) => label === initialLabels[index]);
+  const reassignedLabels = hasConverged ? firstLabels : reassignPhrases(observations, firstLabels, metric);
   const labels = new Set(reassignedLabels).size < minClusterCount ? initialLabels : reassignedLabels;
   const { clusters } = describeClusters(observations, labels);
   if (clusters.length <= minClusterCount) return labels;

@@ -10,6 +10,8 @@ import { addScaled, getDotProduct, normalizeLength } from './vectors';
 const MAX_WEIGHT = 3;
 /** Shrinks the covariance of a short recording toward its diagonal. */
 const PRIOR_FRAME_COUNT = 100;
+/** A long recording's covariance is estimated from this many evenly sampled phrases. */
+const MAX_COVARIANCE_PHRASE_COUNT = 300;
 const MAX_SENTENCE_PAUSE_MS = 500;
 
 export interface WeightedVector {
@@ -29,13 +31,15 @@ export interface Observation extends WeightedVector {
 function getWhitenedMeans(phraseFrames: Int8Array[]): Float64Array[] {
   const scatter = Array.from({ length: CEPSTRUM_SIZE }, () => new Float64Array(CEPSTRUM_SIZE));
   let frameCount = 1;
-  const means = phraseFrames.map((values) => {
+  const stride = Math.ceil(phraseFrames.length / MAX_COVARIANCE_PHRASE_COUNT);
+  const means = phraseFrames.map((values, phraseIndex) => {
     const floatValues = new Float64Array(values);
     const frames = Array.from({ length: values.length / CEPSTRUM_SIZE }, (_, index) =>
       floatValues.subarray(index * CEPSTRUM_SIZE, (index + 1) * CEPSTRUM_SIZE),
     );
     const mean = new Float64Array(CEPSTRUM_SIZE);
     for (const frame of frames) addScaled(mean, frame, 1 / frames.length);
+    if (phraseIndex % stride !== 0) return mean;
     for (const frame of frames) {
       addScaled(frame, mean, -1);
       scatter.forEach((row, order) => addScaled(row, frame, frame[order]!));
@@ -53,11 +57,9 @@ function getWhitenedMeans(phraseFrames: Int8Array[]): Float64Array[] {
 
 export async function createObservations(
   phrases: Phrase[],
+  features: Int8Array[],
   featureKind: SpeakerFeatureKind,
 ): Promise<Observation[]> {
-  const features = phrases.map(
-    ({ speakerFeatures }) => new Int8Array(Buffer.from(speakerFeatures, 'base64')),
-  );
   const hasFrames = featureKind === 'cepstra';
   const vectors = hasFrames
     ? getWhitenedMeans(features)

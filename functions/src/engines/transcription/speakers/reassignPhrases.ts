@@ -3,9 +3,9 @@ import type { Observation } from './observations';
 import { findMinimumIndex } from './vectors';
 
 /** Links of neighbouring frames are correlated, so each counts as a fraction of an observation. */
-const LINK_WEIGHT = 0.33;
-const SPEAKER_CHANGE_COST = 3;
-const MID_SENTENCE_CHANGE_COST = 8;
+const LINK_WEIGHT = 0.2;
+const SPEAKER_CHANGE_COST = 2.5;
+const MID_SENTENCE_CHANGE_COST = 7;
 
 /** Relabels all phrases by Viterbi decoding over the current clusters; costs are negative log likelihoods. */
 export function reassignPhrases(

@@ -12,7 +12,10 @@ export function getDotProduct(left: Float64Array, right: Float64Array): number {
 
 export function getSquaredDistance(left: Float64Array, right: Float64Array): number {
   let sum = 0;
-  for (let index = 0; index < left.length; index++) sum += (left[index]! - right[index]!) ** 2;
+  for (let index = 0; index < left.length; index++) {
+    const difference = left[index]! - right[index]!;
+    sum += difference * difference;
+  }
   return sum;
 }
 
@@ -24,5 +27,8 @@ export function normalizeLength(vector: Float64Array): Float64Array {
 }
 
 export function findMinimumIndex(values: number[]): number {
-  return values.indexOf(Math.min(...values));
+  let minimumIndex = 0;
+  for (let index = 1; index < values.length; index++)
+    if (values[index]! < values[minimumIndex]!) minimumIndex = index;
+  return minimumIndex;
 }
