@@ -8,6 +8,8 @@ export type { Opinion, SpokenAppointment };
 export interface VisitFacts {
   /** Empty when the conversation does not tell the two sides apart. */
   clientSpeakers: string[];
+  /** The `startMs` of each segment of those speakers. */
+  clientStartTimes: number[];
   opinions: Opinion[];
   appointments: SpokenAppointment[];
 }
@@ -21,11 +23,15 @@ export async function findVisitFacts(
   const utterances = await readDialogue(segments, yieldIfDue);
   const sellers = new Set(utterances.filter(({ isBySeller }) => isBySeller).map(({ speaker }) => speaker));
   const speakers = [...new Set(utterances.map(({ speaker }) => speaker))];
+  const clientSpeakers = speakers.filter((speaker) => sellers.size > 0 && !sellers.has(speaker));
   await yieldIfDue();
   const opinions = findOpinions(utterances);
   await yieldIfDue();
   return {
-    clientSpeakers: speakers.filter((speaker) => sellers.size > 0 && !sellers.has(speaker)),
+    clientSpeakers,
+    clientStartTimes: segments
+      .filter(({ speaker }) => clientSpeakers.includes(speaker))
+      .map(({ startMs }) => startMs),
     opinions,
     appointments: findAppointments(utterances, recording),
   };

@@ -142,6 +142,7 @@ it.each([
   'The system will send an email to every customer.',
   "Can you send the report today? | No, I can't.",
   "I'll be honest, the numbers are bad.",
+  "Sarah's going to love that fireplace.",
   'Can you hear me?',
   "No, hang on, she's got swimming. | I'll do that on Saturday.",
   "Tom said he would pay, and I'll send the receipt.",

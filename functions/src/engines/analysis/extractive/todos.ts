@@ -26,7 +26,7 @@ const MIN_UNPARSED_PROBABILITY = 0.22;
 /** A hedge after this many characters qualifies a detail of the task, not the commitment. */
 const HEDGE_SCOPE_LENGTH = 40;
 const NON_TASK_ACTION =
-  /^(?:not|never|be(?! \w+ing\b)|have(?! (?:\S+ ){1,4}(?:ready|done|finished|by))|need|want|like|know|see|say|admit|agree|think|hope|bet|mention|notice|recall|remember|imagine|understand|hear|lose|miss|receive|conclude|bring up|(?:open|close|end|finish) (?:the|this) meeting|meet (?:you|again)|start (?:in|again)|repeat|hold|wait|spell|explain|keep (?:it|this) (?:short|brief)|(?:tell|give|show|help|walk|remind) (?:me|us)|(?:go|stick) (?:with|for)|start with|get started|begin|stay|stop (?:here|there)|leave it|wrap|move on|(?:come|go) (?:back|on|home)|(?:do|make(?: it)?) (?:next )?(?:\w+day|tomorrow|week))\b/i;
+  /^(?:not|never|be(?! \w+ing\b)|have(?! (?:\S+ ){1,4}(?:ready|done|finished|by))|need|want|like|love|hate|enjoy|adore|appreciate|prefer|mind|know|see|say|admit|agree|think|hope|bet|mention|notice|recall|remember|imagine|understand|hear|lose|miss|receive|conclude|bring up|(?:open|close|end|finish) (?:the|this) meeting|meet (?:you|again)|start (?:in|again)|repeat|hold|wait|spell|explain|keep (?:it|this) (?:short|brief)|(?:tell|give|show|help|walk|remind) (?:me|us)|(?:go|stick) (?:with|for)|start with|get started|begin|stay|stop (?:here|there)|leave it|wrap|move on|(?:come|go) (?:back|on|home)|(?:do|make(?: it)?) (?:next )?(?:\w+day|tomorrow|week))\b/i;
 const ASSIGNED_WORK =
   /^(?:be \w+ing|responsible for|in charge of|work|do|handle|own|lead|take (?:on|over)|come up with|produce|write|check|test|build|create|look at|focus on|run|ask)\b/;
 const PRONOUN_OBJECT =
