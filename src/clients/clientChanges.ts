@@ -8,6 +8,7 @@ import {
   isBudgetOrdered,
   mergeFieldValues,
 } from '@cuemark/domain';
+import { stageNoteClient } from '../notes/noteChanges';
 import type { LocalDatabase, WriteTransaction } from '../storage';
 import { getChangedValues } from '../utils/getChangedValues';
 import type { Workspace } from '../workspaces';
@@ -24,7 +25,7 @@ export async function addClient(
   await database.runTransaction((transaction) => {
     transaction.create('clients', client);
     if (noteId && database.getTable('notes').get(noteId)) {
-      transaction.update('notes', noteId, { clientId: client.id });
+      stageNoteClient(transaction, database, noteId, client.id);
     }
   });
   return client.id;

@@ -3,17 +3,18 @@ import type { Workspace } from '../workspaces';
 
 const KEY_ATTRIBUTES: Record<TemplateId, string[]> = {
   general: ['billingPeriod'],
-  real_estate: ['propertyType'],
+  real_estate: [],
   education: ['subject', 'level', 'lessonFormat'],
   retail: ['brand', 'variants'],
 };
 
 /** `$350,000 · 3 bed · House · Riverside · For sale`. */
 export function formatProductFacts(product: Product, { templateId, currency }: Workspace): string {
-  const bedroomCount = templateId === 'real_estate' ? getPropertyFacts(product).bedroomCount : undefined;
+  const { bedroomCount, propertyType } = templateId === 'real_estate' ? getPropertyFacts(product) : {};
   const facts = [
     product.price && formatMoney(product.price, currency),
     bedroomCount === 0 ? 'Studio' : bedroomCount && `${bedroomCount} bed`,
+    propertyType,
     ...KEY_ATTRIBUTES[templateId].map((key) => product.attributes[key]),
     TEMPLATES[templateId].usesAreas && product.area,
     product.category,

@@ -16,8 +16,14 @@ export interface MessageParts {
   appointments: readonly AgendaItem[];
 }
 
-const formatItem = (item: AgendaItem) =>
-  item.dueDate ? `${item.title.replace(/\.$/, '')} (${formatSchedule(item)})` : item.title;
+const PERSONAL_PRONOUN_PATTERN = /\b(?:I|me|my|we|us|our|you|your)\b/i;
+
+const formatItem = (item: AgendaItem, text = item.title.replace(/\.$/, '')) =>
+  item.dueDate ? `${text} (${formatSchedule(item)})` : text;
+
+/** The client's "my broker" must not read as the sender's. */
+const formatClientItem = (item: AgendaItem) =>
+  formatItem(item, PERSONAL_PRONOUN_PATTERN.test(item.title) ? `“${item.title}”` : undefined);
 
 const formatList = (heading: string, lines: readonly string[]) =>
   lines.length > 0 && [heading, ...lines.map((line) => `- ${line}`)].join('\n');
@@ -28,8 +34,11 @@ export function formatFollowUpMessage(parts: MessageParts, products: readonly Pr
     `Hello ${client.name},`,
     'Thank you for your time.',
     formatList('To recap:', recap),
-    formatList('My next steps:', promises.user.map(formatItem)),
-    formatList('Your next steps:', promises.client.map(formatItem)),
+    formatList(
+      'My next steps:',
+      promises.user.map((item) => formatItem(item)),
+    ),
+    formatList('Your next steps:', promises.client.map(formatClientItem)),
     formatList('We meet next on:', appointments.map(formatSchedule)),
     formatList(
       'These could suit you:',

@@ -6,3 +6,4 @@ export * from './ownerReport';
 export * from './promises';
 export * from './readVisit';
 export * from './readRecap';
+export * from './removeNames';

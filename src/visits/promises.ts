@@ -16,6 +16,8 @@ function getPromiseSide(todo: Todo, note: Note, client: Client, visit: Visit | u
   const nameWords = splitWords(client.name);
   const isClient =
     visit?.clientSpeakers.includes(assignee) ||
+    // The client promised it for someone else: "Sarah will send the payslips".
+    (assignee !== '' && todo.text.startsWith(assignee) && visit?.clientStartTimes.includes(todo.startMs)) ||
     CLIENT_ROLE_PATTERN.test(assignee) ||
     splitWords(assignee).some((word) => /\D/.test(word) && nameWords.includes(word));
   return isClient && assignee !== USER_ASSIGNEE ? 'client' : 'user';

@@ -82,7 +82,7 @@ test("a recorded visit leads to an appointment, a sent follow-up and the next vi
     await getButton(page, 'E-mail').click();
     await getButton(page, 'Yes, log it').click();
     expect(decodeURIComponent(await page.evaluate(() => globalThis.openedUrl))).toMatch(
-      /^mailto:maya@example.com.*Dear Maya.*To recap.*My next steps.*floor plan.*Your next steps.*mortgage letter.*10:30.*3 Quay Street: \$350,000 · 4 bed/s,
+      /^mailto:maya@example.com.*Dear Maya.*To recap.*“Our budget.*You liked: “We really love the kitchen.*My next steps.*floor plan.*Your next steps.*mortgage letter.*10:30.*3 Quay Street: \$350,000 · 4 bed/s,
     );
     await expect(page.getByText('Sent 3 Quay Street')).toHaveCount(1);
   });

@@ -25,7 +25,7 @@ const LEAD_SOURCE_FIELD = defineField('leadSource', 'Lead source', 'select', [
   'Trade show',
 ]);
 const REFERENCE_FIELD = defineField('reference', 'Reference', 'text');
-const PROPERTY_TYPES = ['House', 'Apartment', 'Townhouse', 'Bungalow', 'Land', 'Commercial'];
+export const PROPERTY_TYPES = ['House', 'Apartment', 'Townhouse', 'Bungalow', 'Land', 'Commercial'];
 const SUBJECTS = [
   'Maths',
   'English',

@@ -3,7 +3,7 @@ import { foldText } from './folding';
 import { splitSentences } from './sentences';
 import { splitStems } from './stems';
 
-const NEGATION = String.raw`\b(?:no|not(?! far| only)|never|without|cannot|\w+n't|\w+-free)\b`;
+const NEGATION = String.raw`\b(?:no|not(?! far| only)|never|neither|without|lack(?:s|ing)?|cannot|\w+n't|\w+-free)\b`;
 const NEGATION_PATTERN = new RegExp(NEGATION);
 /** In "Pets are not allowed" and "Parking: no", the negation applies to what precedes it. */
 const PREDICATE = String.raw`\W*$| (?:be )?(?:allowed|permitted|accepted|included|available|needed|required|wanted)\b`;

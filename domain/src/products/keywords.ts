@@ -12,7 +12,7 @@ const STOP_WORDS = createWordSet(`
   a about also am an and any are as at be but by can could do for from has have he her his i ideally if in is
   it its least like looking me must my need needs of on or our please prefer preferably prefers really she
   should so some something that the their them they this to us very want wants was we will with would you
-  never no nor not without`);
+  lack lacking lacks neither never no nor not without`);
 
 /**
  * The distinct terms of `text`, as a map from each stem to its first word: "three gardens" matches "3 garden".

@@ -1,5 +1,6 @@
 import { type Client, isOpenClient } from '../clients';
 import { groupBy, memoizeByRecord } from '../common';
+import { PROPERTY_TYPES } from '../fields';
 import { foldText, getWordStem } from '../language';
 import type { Match } from './matching';
 import type { Product } from './product';
@@ -14,13 +15,18 @@ export type MatchCriterion = keyof typeof MATCH_CRITERION_LABELS;
 
 const BEDROOM_PATTERN = /\b(\d\d?|one|two|three|four|five|six)[ -](?:double )?bed(?:room)?s?\b/;
 const STUDIO_PATTERN = /(?:^|\| )(?:an? )?(?:\w+ )?studio\b|\bstudio (?:flat|apartment)\b/;
+const RENTAL_PATTERN =
+  /\b(?:for rent|(?<!buy )to (?:let|rent)(?! (?:in|out|the)\b))\b|\d ?(?:pcm|pw|per (?:month|week))\b(?<!(?:charge|fees?|tax|income|let at|tenant\w*)\b.{0,40})/;
+/** Only where the word names the listing: "two-bed flat", and not "flat garden" or "summer house". */
+const TYPE_PATTERN =
+  /\b(?:bed(?:room)?|studio|floor|detached|terraced) (flat|apartment|house|townhouse|bungalow)\b/;
 
 function readIntent(category: string, text: string): string | undefined {
   const isRental = /\b(?:rent\w*|let(?:ting)?s?|lease)\b/.test(category);
   const isSale = /\b(?:sales?|buy)\b/.test(category);
   if (isRental || isSale) return isRental === isSale ? undefined : isRental ? 'Rent' : 'Buy';
   if (/\bfor sale\b/.test(text)) return 'Buy';
-  return /\bfor rent\b/.test(text) ? 'Rent' : undefined;
+  return RENTAL_PATTERN.test(text) ? 'Rent' : undefined;
 }
 
 /** What a listing states in its fields or, where those are empty, in its words. */
@@ -28,7 +34,9 @@ export const getPropertyFacts = memoizeByRecord(({ attributes, name, category, d
   const text = foldText([name, category, description].join(' | '));
   const countWord = BEDROOM_PATTERN.exec(text)?.[1];
   const bedrooms = attributes.bedrooms ?? (countWord && getWordStem(countWord));
+  const typeWord = TYPE_PATTERN.exec(text)?.[1]?.replace('flat', 'apartment');
   return {
+    propertyType: attributes.propertyType ?? PROPERTY_TYPES.find((type) => foldText(type) === typeWord),
     bedroomCount: bedrooms ? Number(bedrooms) : STUDIO_PATTERN.test(text) ? 0 : undefined,
     /** The client's "Looking to" that the listing serves. */
     intent: readIntent(foldText(category), text),
@@ -38,12 +46,11 @@ export const getPropertyFacts = memoizeByRecord(({ attributes, name, category, d
 /** The client's requirements that the product contradicts. An empty value on either side contradicts nothing. */
 export function getMatchConflicts({ client, product, budgetPosition }: Match): MatchCriterion[] {
   const { minimumBedrooms, propertyTypes, intent } = client.customFields;
-  const { propertyType } = product.attributes;
+  const propertyType = propertyTypes?.length ? getPropertyFacts(product).propertyType : undefined;
   const conflicts: MatchCriterion[] = [];
   if (minimumBedrooms && (getPropertyFacts(product).bedroomCount ?? Infinity) < Number(minimumBedrooms))
     conflicts.push('bedrooms');
-  if (propertyType && propertyTypes?.length && !propertyTypes.includes(String(propertyType)))
-    conflicts.push('type');
+  if (propertyType && !propertyTypes?.includes(String(propertyType))) conflicts.push('type');
   if (intent && intent !== 'Sell' && (getPropertyFacts(product).intent ?? intent) !== intent)
     conflicts.push('intent');
   if (budgetPosition === 'over') conflicts.push('budget');

@@ -3,7 +3,6 @@ import {
   DEFAULT_REMINDER_MINUTES,
   deriveId,
   getCurrentDueTime,
-  getNoteTitle,
   type Note,
 } from '@cuemark/domain';
 import { useNavigation } from '@react-navigation/native';
@@ -36,7 +35,7 @@ function AppointmentOffer({ note, appointment }: { note: Note; appointment: Visi
   const [isDismissed, dismissOffer] = useDismissal(taskId);
   const schedule = createSchedule({ date, time, reminderMinutes: DEFAULT_REMINDER_MINUTES }, note.timeZone);
   const [acceptOffer] = useAsyncAction(async () => {
-    const text = client ? `Meet ${client.name}` : getNoteTitle(note);
+    const text = client ? `Meet ${client.name}` : 'Next meeting';
     const productId = note.productIds.length === 1 ? (note.productIds[0] ?? null) : null;
     const links = { clientId: note.clientId, productId, noteId: note.id, startMs };
     await addTask(database, { id: taskId, kind: 'appointment', text, ...schedule, ...links }, clock.now());

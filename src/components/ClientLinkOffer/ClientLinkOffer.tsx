@@ -5,7 +5,7 @@ import { useServices } from '../../hooks/useServices';
 import { useTranscript } from '../../hooks/useTranscript';
 import { useNoteWorkspace } from '../../hooks/useWorkspace';
 import { useClients } from '../../hooks/useWorkspaceRecords';
-import { isOwnNote, updateNote } from '../../notes';
+import { isOwnNote, setNoteClient } from '../../notes';
 import { findNamedClient } from '../../visits';
 import { Banner } from '../Banner';
 import { useAsyncAction } from '../useAsyncAction';
@@ -29,7 +29,7 @@ function NamedClientBanner({ note, onClose }: { note: Note; onClose: () => void 
     () => (text && clients.length > 0 ? findNamedClient(text, clients) : undefined),
     [text, clients],
   );
-  const [linkClient] = useAsyncAction((clientId: string) => updateNote(database, note.id, { clientId }));
+  const [linkClient] = useAsyncAction((clientId: string) => setNoteClient(database, note.id, clientId));
   if (!client) return null;
   return (
     <Banner

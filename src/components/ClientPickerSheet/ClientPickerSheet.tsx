@@ -4,7 +4,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Unlink from 'lucide-react-native/icons/unlink';
 import { useServices } from '../../hooks/useServices';
 import { useNoteWorkspace } from '../../hooks/useWorkspace';
-import { updateNote } from '../../notes';
+import { setNoteClient } from '../../notes';
 import { Button } from '../Button';
 import { RecordPickerSheet } from '../RecordPickerSheet';
 import { Stack } from '../Stack';
@@ -22,7 +22,7 @@ export function ClientPickerSheet({ visible, note, onClose }: ClientPickerSheetP
   const navigation = useNavigation();
   const workspace = useNoteWorkspace(note);
   const [linkClient] = useAsyncAction(async (clientId: string | null) => {
-    await updateNote(database, note.id, { clientId });
+    await setNoteClient(database, note.id, clientId);
     onClose();
   });
 

@@ -4,7 +4,7 @@ import { useCallback, useState } from 'react';
 import { NoteRow, PagedGroup, PickerSheet, SettingsItem, useAsyncAction } from '../../components';
 import { useRecordsBy } from '../../hooks/useRecords';
 import { useServices } from '../../hooks/useServices';
-import { isOwnNote, listLibraryNotes, updateNote } from '../../notes';
+import { isOwnNote, listLibraryNotes, setNoteClient } from '../../notes';
 import { createRecordSearch } from '../../utils/createRecordSearch';
 import type { ClientSectionProps } from './types';
 import { useLinkedNotes } from './useLinkedNotes';
@@ -24,7 +24,7 @@ export function LinkedNotes({ client }: ClientSectionProps) {
     [database, unlinkedNotes, client.orgId],
   );
   const [linkNote] = useAsyncAction(async (note: Note) => {
-    await updateNote(database, note.id, { clientId: client.id });
+    await setNoteClient(database, note.id, client.id);
     setIsPickerVisible(false);
   });
 

@@ -8,9 +8,9 @@ import { useStyles } from './ClientsScreen.styles';
 export function AgendaSummary() {
   const styles = useStyles();
   const navigation = useNavigation();
-  const counts = useAgenda()
-    .filter(({ title }) => title === 'Overdue' || title === 'Today')
-    .map(({ title, items }) => `${items.length} ${title.toLowerCase()}`);
+  const counts = useAgenda({ isDueOnly: true }).map(
+    ({ title, items }) => `${items.length} ${title.toLowerCase()}`,
+  );
   if (counts.length === 0) return null;
   return (
     <View style={styles.agendaSummary}>

@@ -19,11 +19,11 @@ function ComposerLoader({ client }: { client: Client }) {
   const { database, noteResults, dependencies } = useServices();
   const workspace = useWorkspaceById(client.orgId);
   const { businessCard, displayName } = useProfile();
-  const { notes, promises, nextSteps, isLoading } = useClientBrief(client, []);
+  const { notes, promises, feedback, nextSteps, isLoading } = useClientBrief(client, []);
   const lastNote = notes.find((note) => note.outputsVersion > 0 && isConversation(note));
   const { data: recap = [], isFetching } = useQuery({
-    queryKey: ['recap', lastNote?.id],
-    queryFn: async () => (lastNote ? readRecap(database, noteResults, lastNote) : []),
+    queryKey: ['recap', lastNote?.id, feedback],
+    queryFn: async () => (lastNote ? readRecap(database, noteResults, lastNote, feedback) : []),
     staleTime: 0,
   });
   // Set once, so that sync cannot change an open message.

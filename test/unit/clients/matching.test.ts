@@ -99,6 +99,8 @@ test.each([
   ['garden', 'One-bedroom studio, no garden', 0],
   ['garden, parking', "It doesn't have a garden or parking.", 0],
   ['garden, parking', 'No garden, but parking for two cars', 0.5],
+  ['garden, parking', 'Lacks a garden but has parking.', 0.5],
+  ['garden, parking', 'Neither a garden nor parking', 0],
   ['pets', 'Pets are not allowed', 0],
   ['garden', 'Chain-free garden flat', 1],
   ['garden', 'No onward chain with a large garden', 1],

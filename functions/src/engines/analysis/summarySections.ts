@@ -1,4 +1,4 @@
-import { KEY_POINTS_HEADING, type Scenario } from '@cuemark/domain';
+import { KEY_POINTS_HEADING, REQUIREMENT_HEADINGS, type Scenario } from '@cuemark/domain';
 
 export const MARKERS_HEADING = 'Moments you marked';
 
@@ -6,7 +6,7 @@ export const MARKERS_HEADING = 'Moments you marked';
 export const SECTION_HEADINGS = {
   meeting: [KEY_POINTS_HEADING, 'Concerns'],
   lecture: ['Key concepts', KEY_POINTS_HEADING, 'Examples', 'For the exam'],
-  visit: ['Needs', 'Budget and timing', 'Concerns', KEY_POINTS_HEADING],
+  visit: [...REQUIREMENT_HEADINGS, 'Concerns', KEY_POINTS_HEADING],
   memo: [KEY_POINTS_HEADING],
   imported: [KEY_POINTS_HEADING, 'Concerns'],
 } as const satisfies Record<Scenario, string[]>;

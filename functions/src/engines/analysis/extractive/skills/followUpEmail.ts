@@ -1,19 +1,16 @@
-import { type AiItem, type SkillItem, toCalendarDate, type TodoItem } from '@cuemark/domain';
+import {
+  type AiItem,
+  quoteItem,
+  REQUIREMENT_HEADINGS,
+  type SkillItem,
+  toCalendarDate,
+  type TodoItem,
+} from '@cuemark/domain';
 import type { AnalysisInput } from '../../analyzer';
 import { compactSections, type Findings, toItem } from '../../findings';
-import type { SectionHeading } from '../../summarySections';
 import { describeTodo, formatCalendarDate, getEditedTodos } from './report';
 
-const NOTED_HEADINGS: string[] = ['Needs', 'Budget and timing'] satisfies SectionHeading[];
-
-/** Quotation marks keep a speaker's "I" and "we" from reading as the sender's. */
-const addQuotationMarks = (item: AiItem) => ({
-  ...toItem(item),
-  text:
-    item.speaker && !item.text.startsWith('Agreed to ')
-      ? item.text.replace(/^(“.*?” — )?(.*)$/, '$1“$2”')
-      : item.text,
-});
+const addQuotationMarks = (item: AiItem) => ({ ...toItem(item), text: quoteItem(item) });
 
 /** A fixed letter around the note's results; empty when there are none to report. */
 export function buildFollowUpEmail(
@@ -25,7 +22,7 @@ export function buildFollowUpEmail(
   const decisions: AiItem[] = input.decisions ?? findings.decisions;
   const todos: TodoItem[] = getEditedTodos(input) ?? findings.todos;
   const notedItems = sections.flatMap(({ heading, items }) =>
-    NOTED_HEADINGS.includes(heading) ? items : [],
+    REQUIREMENT_HEADINGS.some((other) => other === heading) ? items : [],
   );
   const body = compactSections([
     { heading: 'What I noted', items: notedItems.map(addQuotationMarks) },
