@@ -4,7 +4,7 @@ import {
   quoteItem,
   REQUIREMENT_HEADINGS,
   resolveNote,
-  splitWords,
+  splitStems,
 } from '@cuemark/domain';
 import { type NoteResultReader, readNoteRecords } from '../notes';
 import type { LocalDatabase } from '../storage';
@@ -32,8 +32,8 @@ export async function readRecap(
   // A line that a model or the user wrote has words that its cited speech lacks.
   function isQuotation({ text, segmentIds }: AiItem): boolean {
     const citedSegments = segments.filter(({ id }) => segmentIds.includes(id));
-    const spokenWords = new Set(citedSegments.flatMap((segment) => splitWords(segment.text)));
-    return splitWords(text.split('” — ').at(-1) ?? '').every((word) => spokenWords.has(word));
+    const spokenWords = new Set(citedSegments.flatMap((segment) => splitStems(segment.text)));
+    return splitStems(text.split('” — ').at(-1) ?? '').every((word) => spokenWords.has(word));
   }
   const summaryItems = (summary?.sections ?? []).flatMap(({ heading, items }) =>
     items.filter((item) => !isQuotation(item) || REQUIREMENT_HEADINGS.some((other) => other === heading)),

@@ -132,7 +132,7 @@ test("an appointment follows its note's client, unless it has another", async ()
 test('the recap has written lines, quoted requirements and feedback, and no quoted small talk', async () => {
   const segments = buildSegments([
     'Maya loves the kitchen.',
-    'Mind the step.',
+    "Mind Sarah's bike.",
     'We need a garage.',
     'Full fibre.',
   ]);
@@ -143,7 +143,10 @@ test('the recap has written lines, quoted requirements and feedback, and no quot
   });
   const sections = [
     { heading: 'Needs', items: [createItem(2)] },
-    { heading: 'Key points', items: [createItem(1), createItem(3, 'The house has full fibre.')] },
+    {
+      heading: 'Key points',
+      items: [createItem(1), createItem(1, 'Sarah'), createItem(3, 'The house has full fibre.')],
+    },
   ];
   const noteResults = {
     readTranscript: async () => segments,
