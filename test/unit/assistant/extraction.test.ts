@@ -60,6 +60,18 @@ test.each([
     Buffer.from(String.raw`{\rtf1\ansi{\fonttbl{\f0 Arial;}}Caf\'e9\par {\b Rent}\par}`),
     ['Café\nRent'],
   ],
+  [
+    'RTF with Unicode characters and their fallbacks',
+    Buffer.from("{\\rtf1\\ansi Zo\\u235\\'eb\\'92s {\\uc0\\u1041 a} \\u8364?5 \\uc2\\u-26492\\'d4\\'a4!\\par}"),
+    ['Zoë’s Бa €5 预!'],
+  ],
+  [
+    'RTF with fonts of other character sets',
+    Buffer.from(
+      String.raw`{\rtf1\ansi\ansicpg1252{\fonttbl{\f0\fcharset0 A;}{\f1\fcharset204 B;}{\f2\fcharset134 C;}}{\f1\'c1\'fe} \'e9 \f2\'d4\'a4\par}`,
+    ),
+    ['Бю é 预'],
+  ],
 ])('reads %s', async (_name, content, expectedPages) => {
   expect(await extractPages({ content, kind: 'doc' })).toEqual(expectedPages);
 });

@@ -1,6 +1,7 @@
 import type { OfficeContentNode } from 'officeparser';
 import { ExtractionError, throwCorrupt } from './extractionError';
 import { assertWithinLimit } from './limits';
+import { normalizeRtfCharacters } from './normalizeRtfCharacters';
 
 /** The container of both a legacy `.doc` and any password-protected Office file. */
 const COMPOUND_FILE_SIGNATURE = 'd0cf11e0';
@@ -33,7 +34,8 @@ export async function readOfficeDocument(content: Buffer): Promise<string[]> {
     return [(await mammoth.extractRawText({ buffer: content }).catch(throwCorrupt)).value];
   }
   const { parseOffice } = await import('officeparser');
-  const texts = (await parseOffice(content, { fileType }).catch(throwCorrupt)).content.map(getNodeText);
+  const source = fileType === 'rtf' ? normalizeRtfCharacters(content) : content;
+  const texts = (await parseOffice(source, { fileType }).catch(throwCorrupt)).content.map(getNodeText);
   if (fileType === 'rtf') return [texts.join('\n')];
   assertWithinLimit('pageCount', texts.length);
   return texts;
