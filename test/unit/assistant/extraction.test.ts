@@ -62,7 +62,9 @@ test.each([
   ],
   [
     'RTF with Unicode characters and their fallbacks',
-    Buffer.from("{\\rtf1\\ansi Zo\\u235\\'eb\\'92s {\\uc0\\u1041 a} \\u8364?5 \\uc2\\u-26492\\'d4\\'a4!\\par}"),
+    Buffer.from(
+      "{\\rtf1\\ansi Zo\\u235\\'eb\\'92s {\\uc0\\u1041 a} \\u8364?5 \\uc2\\u-26492\\'d4\\'a4!\\par}",
+    ),
     ['Zoë’s Бa €5 预!'],
   ],
   [

@@ -5,9 +5,17 @@ const CHARACTER_SETS = [
   { id: 129, codePage: 949, encoding: 'euc-kr' },
   { id: 134, codePage: 936, encoding: 'gbk' },
   { id: 136, codePage: 950, encoding: 'big5' },
-  ...Object.entries({ 161: 1253, 162: 1254, 163: 1258, 177: 1255, 178: 1256, 186: 1257, 204: 1251, 222: 874, 238: 1250 }).map(
-    ([id, codePage]) => ({ id: Number(id), codePage, encoding: `windows-${codePage}` }),
-  ),
+  ...Object.entries({
+    161: 1253,
+    162: 1254,
+    163: 1258,
+    177: 1255,
+    178: 1256,
+    186: 1257,
+    204: 1251,
+    222: 874,
+    238: 1250,
+  }).map(([id, codePage]) => ({ id: Number(id), codePage, encoding: `windows-${codePage}` })),
 ];
 
 /**
@@ -36,7 +44,13 @@ export function normalizeRtfCharacters(content: Buffer): Buffer {
       : bytes.toString('hex').replace(/../g, "\\'$&");
   }
 
-  function convertToken(token: string, word?: string, parameter?: string, escapedBytes?: string, text?: string) {
+  function convertToken(
+    token: string,
+    word?: string,
+    parameter?: string,
+    escapedBytes?: string,
+    text?: string,
+  ) {
     if (escapedBytes) return convertBytes(escapedBytes);
     if (text) return removeFallback(text);
     const value = Number(parameter);
@@ -45,8 +59,10 @@ export function normalizeRtfCharacters(content: Buffer): Buffer {
     if (token === '}') group = parentGroups.pop() ?? group;
     if (word === 'uc') group.fallbackLength = Math.max(0, value || 0);
     if (word === 'f') group.fontId = value;
-    if (word === 'fcharset') encodingByFontId.set(group.fontId, CHARACTER_SETS.find(({ id }) => id === value)?.encoding);
-    if (word === 'ansicpg') documentEncoding = CHARACTER_SETS.find(({ codePage }) => codePage === value)?.encoding;
+    if (word === 'fcharset')
+      encodingByFontId.set(group.fontId, CHARACTER_SETS.find(({ id }) => id === value)?.encoding);
+    if (word === 'ansicpg')
+      documentEncoding = CHARACTER_SETS.find(({ codePage }) => codePage === value)?.encoding;
     return word === 'u' ? `\\u${value} ` : token;
   }
 
