@@ -52,7 +52,8 @@ test('a marker and a photo keep their moment', async ({ page }) => {
   await waitForRecordedSeconds(page, (await getRecordedSeconds(page)) + 2);
   await stopRecording(page);
   await expect(page.getByText('Exam topic 考试')).toBeVisible();
-  await expect(page.getByRole('button', { name: `Play from ${position}` })).toBeVisible();
+  // The marker's and the photo's.
+  await expect(page.getByRole('button', { name: `Play from ${position}` })).toHaveCount(2);
   await expect(page.getByRole('button', { name: /whiteboard\.png/ }).first()).toBeVisible();
 });
 
