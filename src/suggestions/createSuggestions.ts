@@ -16,14 +16,16 @@ export type Suggestion = ClientValue & Pick<SuggestionDecision, 'id' | 'clientId
 interface SuggestionSources extends Pick<Suggestion, 'clientId' | 'noteId'> {
   values: readonly ClientValue[];
   segments: readonly TranscriptSegment[];
-  summaryItems: readonly Pick<AiItem, 'text' | 'startMs'>[];
+  summaryItems: readonly Pick<AiItem, 'text' | 'startMs' | 'isDoubtful'>[];
 }
 
 /** Uses the note's summary; without one, the sentences behind the other values. */
 function createFollowUpValues({ values, summaryItems, segments }: SuggestionSources): ClientValue[] {
+  // A follow-up is plain text, so a doubtful item would lose its warning.
+  const confirmedItems = summaryItems.filter(({ isDoubtful }) => !isDoubtful);
   const items =
-    summaryItems.length > 0
-      ? summaryItems
+    confirmedItems.length > 0
+      ? confirmedItems
       : values
           .map(({ quote, startMs }) => ({ text: quote, startMs }))
           .sort((left, right) => left.startMs - right.startMs);
