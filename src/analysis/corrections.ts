@@ -1,8 +1,11 @@
 import {
+  type Correction,
+  createCommonError,
   createOwnerLabelFinder,
   createWorkspaceRecord,
   deriveId,
   getSpeakerName,
+  type Note,
   type ResolvedNote,
   type TranscriptSegment,
 } from '@cuemark/domain';
@@ -18,6 +21,50 @@ function findOwnedTodos({ todos, segments }: ResolvedNote, segment: TranscriptSe
     if (assignee !== segment.speaker || !segmentIds.includes(segment.id)) return false;
     return segments.filter(({ id, speaker }) => speaker === assignee && segmentIds.includes(id)).length === 1;
   });
+}
+
+function stageCorrection(
+  database: LocalDatabase,
+  transaction: WriteTransaction,
+  { id: noteId, ownerId, orgId }: Note,
+  changes: Pick<Correction, 'segmentId'> & Partial<Pick<Correction, 'text' | 'speaker'>>,
+  now: number,
+): void {
+  // The private copy of an organisation's note has corrections with other ids.
+  const correction = findCorrections(database, noteId).find(
+    ({ segmentId }) => segmentId === changes.segmentId,
+  );
+  if (correction) transaction.update('corrections', correction.id, changes);
+  else
+    transaction.create('corrections', {
+      ...createWorkspaceRecord(
+        deriveId(noteId, 'correction', changes.segmentId),
+        { userId: ownerId, orgId },
+        now,
+      ),
+      noteId,
+      text: null,
+      speaker: null,
+      ...changes,
+    });
+}
+
+/** Gives each of `segments` its `text`. A text equal to the transcribed one clears its correction. */
+export function stageTextCorrections(
+  database: LocalDatabase,
+  transaction: WriteTransaction,
+  { note: { id: noteId }, originalSegments }: ResolvedNote,
+  segments: readonly TranscriptSegment[],
+  now: number,
+): void {
+  let note = database.getTable('notes').get(noteId);
+  if (!note) throw createCommonError('not_found', `notes/${noteId} does not exist`);
+  const originalTextById = new Map(originalSegments.map(({ id, text }) => [id, text]));
+  for (const segment of segments) {
+    const text = segment.text === originalTextById.get(segment.id) ? null : segment.text;
+    stageCorrection(database, transaction, note, { segmentId: segment.id, text }, now);
+    if (isHighlighted(note.markers, segment)) note = writeHighlight(transaction, note, segment, true);
+  }
 }
 
 /** `changes.speaker` is a display name. A value equal to the transcribed one clears its correction. */
@@ -38,22 +85,7 @@ export function correctSegment(
   };
   return database.runTransaction((transaction) => {
     if (Object.keys(changes).length === 0) return;
-    // The private copy of an organisation's note has corrections with other ids.
-    const correction = findCorrections(database, note.id).find(({ segmentId }) => segmentId === segment.id);
-    if (correction) transaction.update('corrections', correction.id, changes);
-    else
-      transaction.create('corrections', {
-        ...createWorkspaceRecord(
-          deriveId(note.id, 'correction', segment.id),
-          { userId: note.ownerId, orgId: note.orgId },
-          now,
-        ),
-        noteId: note.id,
-        segmentId: segment.id,
-        text: null,
-        speaker: null,
-        ...changes,
-      });
+    stageCorrection(database, transaction, note, { segmentId: segment.id, ...changes }, now);
     if (text !== undefined && isHighlighted(note.markers, segment))
       writeHighlight(transaction, note, { ...segment, text }, true);
     // Lists and reminders read a to-do without its transcript, so the record holds its owner.

@@ -21,12 +21,13 @@ export const isHighlight = ({ id }: Marker) => id.startsWith(ID_PREFIX);
 export const isHighlighted = (markers: Note['markers'], segment: TranscriptSegment) =>
   markers.some(({ id }) => id === ID_PREFIX + segment.id);
 
+/** Returns the note as staged. */
 export function writeHighlight(
   transaction: WriteTransaction,
   note: Note,
   segment: TranscriptSegment,
   shouldHighlight: boolean,
-): void {
+): Note {
   const id = ID_PREFIX + segment.id;
   const markers = note.markers.filter((marker) => marker.id !== id);
   if (shouldHighlight)
@@ -42,6 +43,7 @@ export function writeHighlight(
       `noteId ${note.id} would have ${markers.length} markers`,
     );
   transaction.update('notes', note.id, { markers: markers.sort((left, right) => left.atMs - right.atMs) });
+  return { ...note, markers };
 }
 
 export function toggleHighlight(

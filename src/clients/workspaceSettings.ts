@@ -5,15 +5,16 @@ import {
   type PipelineStage,
   type Profile,
   type TemplateId,
+  type VocabularyChange,
 } from '@cuemark/domain';
 import type { LocalDatabase, LocalTableDefinition } from '../storage';
 import type { Clock } from '../types';
-import { updateProfile, type Workspace } from '../workspaces';
+import { stageVocabularyChange, updateProfile, type Workspace } from '../workspaces';
 
 /** Templates whose starter Skills this device has added, so that a deleted Skill does not return. */
 const INITIALIZED_TEMPLATES: LocalTableDefinition<{ id: TemplateId }> = { name: 'initializedTemplates' };
 
-/** The only writer of a workspace's template, currency, stages and custom fields. */
+/** The only writer of a workspace's template, currency, stages, custom fields and vocabulary. */
 export interface WorkspaceSettings {
   selectTemplate(workspace: Workspace, templateId: TemplateId): Promise<void>;
   setCurrency(workspace: Workspace, currency: string): Promise<void>;
@@ -23,12 +24,14 @@ export interface WorkspaceSettings {
   saveFieldDefs(workspace: Workspace, fieldDefs: readonly FieldDef[]): Promise<void>;
   /** Records keep their values for the field. */
   removeFieldDef(workspace: Workspace, fieldDefId: string): Promise<void>;
+  changeVocabulary(workspace: Workspace, change: VocabularyChange): Promise<void>;
 }
 
 interface SettingsWriter {
   updateSettings(changes: Partial<Pick<Profile, 'templateId' | 'currency' | 'stages'>>): Promise<void>;
   saveFieldDefs(fieldDefs: readonly FieldDef[]): Promise<void>;
   removeFieldDef(fieldDefId: string): Promise<void>;
+  changeVocabulary(change: VocabularyChange): Promise<void>;
 }
 
 interface OrganizationWriter {
@@ -52,6 +55,8 @@ function createPrivateWriter(database: LocalDatabase, clock: Clock): SettingsWri
       }),
     removeFieldDef: (fieldDefId) =>
       database.runTransaction((transaction) => transaction.remove('fieldDefs', fieldDefId)),
+    changeVocabulary: (change) =>
+      database.runTransaction((transaction) => stageVocabularyChange(database, transaction, clock, change)),
   };
 }
 
@@ -61,6 +66,7 @@ function createServerWriter(organizations: OrganizationWriter, orgId: string): S
     updateSettings: (settings) => applyChange({ kind: 'update_settings', settings }),
     saveFieldDefs: (fieldDefs) => applyChange({ kind: 'save_field_defs', fieldDefs: [...fieldDefs] }),
     removeFieldDef: (fieldDefId) => applyChange({ kind: 'remove_field_def', fieldDefId }),
+    changeVocabulary: (change) => applyChange({ kind: 'update_vocabulary', ...change }),
   };
 }
 
@@ -99,5 +105,6 @@ export function createWorkspaceSettings(
     setStages: async (workspace, stages) => getWriter(workspace).updateSettings({ stages }),
     saveFieldDefs: async (workspace, fieldDefs) => getWriter(workspace).saveFieldDefs(fieldDefs),
     removeFieldDef: async (workspace, fieldDefId) => getWriter(workspace).removeFieldDef(fieldDefId),
+    changeVocabulary: async (workspace, change) => getWriter(workspace).changeVocabulary(change),
   };
 }

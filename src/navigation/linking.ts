@@ -36,6 +36,7 @@ export const linkingConfig: LinkingOptions<StackParamList>['config'] = {
     NoteSkills: 'notes/:noteId/skills',
     Translation: 'notes/:noteId/translation',
     Skills: 'skills',
+    Vocabulary: 'vocabulary',
     SkillForm: 'skill-form/:skillId?',
     ClientDetail: 'clients/:clientId',
     ClientForm: 'client-form/:clientId?',

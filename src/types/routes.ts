@@ -43,6 +43,7 @@ export type StackParamList = {
   NoteSkills: { noteId: string };
   Translation: { noteId: string };
   Skills: undefined;
+  Vocabulary: undefined;
   SkillForm: { skillId?: string } | undefined;
 
   ClientDetail: { clientId: string };

@@ -116,6 +116,11 @@ const OPERATIONS: [name: string, permittedCallers: string[], run: (userId: strin
         rules: { poolReleaseDays: 30, poolClaimLimit: 100, keepWonClients: false },
       }),
   ],
+  [
+    'change the vocabulary',
+    ADMINS,
+    (id) => applyChange(id, { kind: 'update_vocabulary', savedTerms: [], removedIds: [] }),
+  ],
   ['rotate the invite code', SUPERVISORS, (id) => applyChange(id, { kind: 'rotate_invite_code' })],
   [
     'add a unit',

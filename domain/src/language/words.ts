@@ -10,6 +10,7 @@ export const WORD_SOURCE = String.raw`[^\p{P}\p{S}\p{Z}\p{C}\ufe0f${UNSPACED_RAN
 const UNSPACED_START_PATTERN = new RegExp(`^[${UNSPACED_RANGES}]`, 'u');
 const CHARACTER_PATTERN = /.[\p{M}\uff9e\uff9f]*/gu;
 const RUN_PATTERN = new RegExp(`${UNSPACED_RUN_SOURCE}|${WORD_SOURCE}(?:'${WORD_SOURCE})?`, 'gu');
+const WRITTEN_WORD_PATTERN = new RegExp(`[${UNSPACED_RANGES}]|${WORD_SOURCE}(?:['’&-]${WORD_SOURCE})*`, 'gu');
 /** Gives the same runs for ASCII text, without the Unicode classes, which are slow. */
 const ASCII_RUN_PATTERN = /[a-z\d]+(?:'[a-z\d]+)?/g;
 
@@ -55,4 +56,18 @@ export function splitWords(text: string): string[] {
   return /[^ -~]/.test(foldedText)
     ? (foldedText.match(RUN_PATTERN) ?? []).flatMap(splitRun)
     : (foldedText.match(ASCII_RUN_PATTERN) ?? []);
+}
+
+export interface WordLocation {
+  text: string;
+  startIndex: number;
+  endIndex: number;
+}
+
+/** The words of `text` as written, without a possessive ending. Each character of an unspaced script is one. */
+export function locateWords(text: string): WordLocation[] {
+  return Array.from(text.matchAll(WRITTEN_WORD_PATTERN), ({ 0: match, index }) => {
+    const word = match.replace(/['’]s$/, '');
+    return { text: word, startIndex: index, endIndex: index + word.length };
+  });
 }

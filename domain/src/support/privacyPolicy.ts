@@ -16,7 +16,7 @@ export const PRIVACY_POLICY: LegalDocument = {
       heading: 'With an account',
       paragraphs: [
         'We keep your e-mail address to sign you in, and write to it only to send your sign-in codes.',
-        'The text of your notes, clients, follow-ups, products, Skills and business card is synced to our servers so that it reaches your other devices. That includes what was on this phone when you signed in.',
+        'The text of your notes, clients, follow-ups, products, Skills, vocabulary and business card is synced to our servers so that it reaches your other devices. That includes what was on this phone when you signed in.',
         "Your recordings, photos and documents, and your business card's photo, are backed up to our servers on Wi-Fi. No other user can open them unless you share them. You can turn backup off when you sign in or later in Me, which keeps the copies already made. Keeping a note on this phone only removes its files from our servers.",
         'If you signed in before Cuemark had backup, we ask you once, and back up nothing unless you agree.',
         "With or without backup, a note's files are uploaded when you ask for AI on it, or when it belongs to an organisation. With an AI plan, the text of uploaded documents and photos is read so that you can search it.",

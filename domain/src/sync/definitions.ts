@@ -12,9 +12,10 @@ import {
 /**
  * How concurrent changes of one field combine. Without a strategy, the server's value stays and the user is asked.
  * `text` and `line` merge three-way and keep both sides of a conflict, `line` without adding a line break.
+ * `union` is `byId`, but also keeps the items of a provisional record.
  * `latest` is for a value that the user does not enter: the later push wins.
  */
-export type MergeStrategy = 'text' | 'line' | 'map' | 'set' | 'byId' | 'latest';
+export type MergeStrategy = 'text' | 'line' | 'map' | 'set' | 'byId' | 'union' | 'latest';
 
 export type Writer = 'owner' | 'server';
 
@@ -52,7 +53,7 @@ const COLLECTION_DEFINITIONS = {
   profiles: {
     writers: { private: 'owner' },
     isProvisional: () => true,
-    merge: { businessCard: 'map', vocabulary: 'byId' },
+    merge: { businessCard: 'map', vocabulary: 'union' },
   },
   notes: {
     writers: OWNER_WRITTEN,

@@ -52,6 +52,8 @@ function mergeItems<Item>(values: Values, getKey: (item: Item) => string): unkno
 
 const mergeSets = (values: Values) => mergeItems<string>(values, (item) => item);
 
+const mergeById = (values: Values) => mergeItems<{ id: string }>(values, ({ id }) => id);
+
 const mergeMaps: Merge = (values, field, onConflict) =>
   Object.fromEntries(
     mergeEntries<object>(values, Object.entries, (entryValues, key) => {
@@ -76,7 +78,8 @@ const MERGE_BY_STRATEGY: Record<MergeStrategy, Merge> = {
   line: createTextMerge(' / '),
   map: mergeMaps,
   set: mergeSets,
-  byId: (values) => mergeItems<{ id: string }>(values, ({ id }) => id),
+  byId: mergeById,
+  union: mergeById,
   latest: ({ local }) => local,
 };
 
@@ -110,7 +113,7 @@ export function mergeRecords(
     const values = { base: base?.[field], local: local[field], remote: remote[field] };
     const strategy = strategies[field];
     merged[field] = mergeValues(values, () => {
-      if (strategy && (strategy === 'map' || !isLocalProvisional))
+      if (strategy && (strategy === 'map' || strategy === 'union' || !isLocalProvisional))
         return MERGE_BY_STRATEGY[strategy](values, field, reportConflict);
       conflictingFields.add(field);
       return values.remote;

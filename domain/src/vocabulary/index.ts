@@ -1,1 +1,2 @@
+export * from './parseTerms';
 export * from './vocabulary';

@@ -31,7 +31,7 @@ export const createTerm = (text: string): Term => ({ text, soundsLike: null });
 /** Equal for spellings that differ only in case or accents, on every device. */
 export const getTermId = (text: string) => deriveId('term', toStoredKey(text));
 
-/** A saved term replaces the one with its id. Throws `vocabulary_full`. */
+/** A saved term respells the one with its id. Throws `vocabulary_full`. */
 export function applyVocabularyChange(
   vocabulary: Vocabulary,
   { savedTerms, removedIds }: VocabularyChange,
@@ -40,7 +40,7 @@ export function applyVocabularyChange(
   for (const id of removedIds) termById.delete(id);
   for (const { text, soundsLike } of savedTerms) {
     const id = getTermId(text);
-    termById.set(id, { id, text, soundsLike });
+    termById.set(id, { id, text, soundsLike: soundsLike ?? termById.get(id)?.soundsLike ?? null });
   }
   if (termById.size > MAX_VOCABULARY_SIZE)
     throw createVocabularyError(

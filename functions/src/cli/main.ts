@@ -9,7 +9,11 @@ const createFileCommand = ({ processFile }: { processFile: FileProcessor }): Com
 });
 
 const COMMANDS: [name: string, syntax: string, loadCommand: () => Promise<Command>][] = [
-  ['transcribe-audio', '[--language CODE] FILE...', () => import('./commands/transcribeAudio')],
+  [
+    'transcribe-audio',
+    '[--language CODE] [--vocabulary FILE] FILE...',
+    () => import('./commands/transcribeAudio'),
+  ],
   ['analyze-transcript', 'FILE...', () => import('./commands/analyzeTranscript').then(createFileCommand)],
   ['extract-text', 'FILE...', () => import('./commands/extractText').then(createFileCommand)],
   ['suggest-fields', 'FILE...', () => import('./commands/suggestFields').then(createFileCommand)],

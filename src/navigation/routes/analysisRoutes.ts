@@ -4,6 +4,7 @@ import { NoteSkillsScreen } from '../../screens/NoteSkillsScreen';
 import { SkillFormScreen } from '../../screens/SkillFormScreen';
 import { SkillsScreen } from '../../screens/SkillsScreen';
 import { TranslationScreen } from '../../screens/TranslationScreen';
+import { VocabularyScreen } from '../../screens/VocabularyScreen';
 import type { RouteTable } from './routeTable';
 
 export const analysisRoutes = {
@@ -12,5 +13,6 @@ export const analysisRoutes = {
   NoteSkills: () => NoteSkillsScreen,
   Translation: () => TranslationScreen,
   Skills: () => SkillsScreen,
+  Vocabulary: () => VocabularyScreen,
   SkillForm: () => SkillFormScreen,
 } satisfies RouteTable;

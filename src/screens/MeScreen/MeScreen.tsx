@@ -4,6 +4,7 @@ import FileText from 'lucide-react-native/icons/file-text';
 import LayoutTemplate from 'lucide-react-native/icons/layout-template';
 import Scale from 'lucide-react-native/icons/scale';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import SpellCheck from 'lucide-react-native/icons/spell-check';
 import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
 import { Header, Screen, SettingsGroup, SettingsItem, Text } from '../../components';
 import { useServices } from '../../hooks/useServices';
@@ -42,6 +43,12 @@ export function MeScreen() {
           title="Skills"
           description="Your own prompts to run on a note"
           onPress={() => navigation.navigate('Skills')}
+        />
+        <SettingsItem
+          icon={SpellCheck}
+          title="Vocabulary"
+          description="Names that transcripts should spell your way"
+          onPress={() => navigation.navigate('Vocabulary')}
         />
         <SettingsItem
           icon={Bluetooth}

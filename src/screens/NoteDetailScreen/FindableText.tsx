@@ -11,16 +11,35 @@ function useMatches(line: FindableLine) {
   return { terms, currentMatch: isCurrentLine ? currentMatch : undefined };
 }
 
-/** The text of `line` with the matches of the find bar marked. It belongs inside a `Text`. */
+/** The text of `line` with its doubtful words and the matches of the find bar marked. It belongs inside a `Text`. */
 export function MarkedText({ line }: { line: FindableLine }) {
   const styles = useStyles();
   const { terms, currentMatch } = useMatches(line);
   const ranges = findPhrase(line, terms);
+
+  function renderUnmatchedText(startIndex: number, endIndex: number) {
+    const words = (line.doubtfulRanges ?? [])
+      .map(({ index, length }) => ({
+        start: Math.max(startIndex, index),
+        end: Math.min(endIndex, index + length),
+      }))
+      .filter(({ start, end }) => start < end);
+    return [
+      ...words.flatMap(({ start, end }, index) => [
+        line.text.slice(words[index - 1]?.end ?? startIndex, start),
+        <NativeText key={start} testID="doubtful-word" style={styles.doubtfulWord}>
+          {line.text.slice(start, end)}
+        </NativeText>,
+      ]),
+      line.text.slice(words.at(-1)?.end ?? startIndex, endIndex),
+    ];
+  }
+
   return [
     ...ranges.flatMap(({ startIndex, endIndex }, index) => {
       const isCurrent = currentMatch?.startIndex === startIndex;
       return [
-        line.text.slice(ranges[index - 1]?.endIndex ?? 0, startIndex),
+        ...renderUnmatchedText(ranges[index - 1]?.endIndex ?? 0, startIndex),
         <NativeText
           key={startIndex}
           testID={isCurrent ? 'current-match' : undefined}
@@ -30,7 +49,7 @@ export function MarkedText({ line }: { line: FindableLine }) {
         </NativeText>,
       ];
     }),
-    line.text.slice(ranges.at(-1)?.endIndex ?? 0),
+    ...renderUnmatchedText(ranges.at(-1)?.endIndex ?? 0, line.text.length),
   ];
 }
 

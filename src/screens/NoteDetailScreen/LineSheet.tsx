@@ -15,9 +15,9 @@ import { listSummaryPoints, saveOutputEdit } from '../../analysis';
 import { Button, FormChipField, FormSheet, FormTextField, useAsyncAction, useToast } from '../../components';
 import type { AnalysisProps } from '../../hooks/useNoteAnalysis';
 import { useServices } from '../../hooks/useServices';
+import type { TargetSheetProps } from '../../hooks/useSheetTarget';
 import { capitalize } from '../../utils/capitalize';
 import { formatOffset } from '../../utils/format';
-import type { TargetSheetProps } from './useSheetTarget';
 
 export interface LineDraft {
   text: string;

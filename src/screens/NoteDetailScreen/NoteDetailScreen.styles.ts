@@ -35,6 +35,11 @@ export const useStyles = createStyles((theme) => ({
     backgroundColor: theme.colors.surfaceVariant,
   },
   match: { backgroundColor: theme.colors.accentContainer, textDecorationLine: 'underline' },
+  doubtfulWord: {
+    textDecorationLine: 'underline',
+    textDecorationStyle: 'dotted',
+    textDecorationColor: theme.colors.textTertiary,
+  },
   currentMatch: { color: theme.colors.textOnFill, backgroundColor: theme.colors.accent },
   fullWidth: { width: '100%' },
   inlineIconButton: { margin: -theme.spacing.md },

@@ -26,11 +26,11 @@ import {
   useToast,
 } from '../../components';
 import { useServices } from '../../hooks/useServices';
+import type { TargetSheetProps } from '../../hooks/useSheetTarget';
 import { useIsLargeText } from '../../theme';
 import { formatOffset } from '../../utils/format';
 import { useStyles } from './Transcript.styles';
 import type { EditorProps } from './types';
-import type { TargetSheetProps } from './useSheetTarget';
 
 const LINE_KINDS = [
   { kind: 'todo', label: 'To-do', icon: ListChecks },

@@ -1,6 +1,7 @@
 import { MAX_SEGMENT_TEXT_LENGTH, type TranscriptSegment } from '@cuemark/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
 import Undo2 from 'lucide-react-native/icons/undo-2';
+import pluralize from 'pluralize';
 import { useForm, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { correctSegment, createSpeakerLabel } from '../../analysis';
@@ -12,11 +13,15 @@ import {
   NoteTimestampChip,
   Stack,
   Text,
+  useAsyncAction,
+  useToast,
 } from '../../components';
 import type { AnalysisProps } from '../../hooks/useNoteAnalysis';
 import { useServices } from '../../hooks/useServices';
+import type { TargetSheetProps } from '../../hooks/useSheetTarget';
 import { getChangedValues } from '../../utils/getChangedValues';
-import type { TargetSheetProps } from './useSheetTarget';
+import { fixEverywhere, type LineFix, type Replacement } from '../../vocabulary';
+import { FixEverywhereOffer } from './FixEverywhereOffer';
 
 const segmentFormSchema = z.object({
   text: z
@@ -44,6 +49,22 @@ export function SegmentSheet({
     ...Object.fromEntries(speakers.map((speaker) => [speaker, speaker])),
     [createSpeakerLabel(speakers, note.speakerNames)]: 'Someone else',
   };
+  const { showToast } = useToast();
+  const [runUndo] = useAsyncAction((undoFixes: () => Promise<void>) => undoFixes());
+  const [acceptFixes, isFixing] = useAsyncAction((otherFixes: LineFix[], replacements: Replacement[]) =>
+    form.handleSubmit(async (values) => {
+      const { clock } = dependencies;
+      const fixes = [{ segment, text: values.text }, ...otherFixes];
+      const undoFixes = await fixEverywhere(database, clock, analysis, fixes, replacements);
+      if (values.speaker !== segment.speaker)
+        await correctSegment(database, analysis, segment, { speaker: values.speaker }, clock.now());
+      sheetProps.onClose();
+      showToast(`Fixed ${pluralize('line', fixes.length, true)} and remembered`, {
+        label: 'Undo',
+        onPress: () => runUndo(undoFixes),
+      });
+    })(),
+  );
 
   return (
     <FormSheet
@@ -67,6 +88,13 @@ export function SegmentSheet({
         </Text>
       </Stack>
       <FormTextField control={form.control} name="text" label="What was said" multiline />
+      <FixEverywhereOffer
+        segments={analysis.segments}
+        segment={segment}
+        editedText={text}
+        isBusy={isFixing}
+        onAccept={acceptFixes}
+      />
       <FormChipField
         control={form.control}
         name="speaker"

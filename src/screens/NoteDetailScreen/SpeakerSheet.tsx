@@ -1,6 +1,9 @@
-import { MAX_NAME_LENGTH } from '@cuemark/domain';
+import { foldText, MAX_NAME_LENGTH } from '@cuemark/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
+import Contact from 'lucide-react-native/icons/contact';
 import Undo2 from 'lucide-react-native/icons/undo-2';
+import User from 'lucide-react-native/icons/user';
+import Users from 'lucide-react-native/icons/users';
 import { useForm, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { findSuggestedName, renameSpeaker, resetSpeakerName } from '../../analysis';
@@ -16,7 +19,11 @@ import {
 } from '../../components';
 import type { AnalysisProps } from '../../hooks/useNoteAnalysis';
 import { useServices } from '../../hooks/useServices';
-import type { TargetSheetProps } from './useSheetTarget';
+import type { TargetSheetProps } from '../../hooks/useSheetTarget';
+import { useSpeakerChoices } from './useSpeakerChoices';
+
+const MAX_CHOICE_COUNT = 8;
+const CHOICE_ICONS = { owner: User, client: Contact, teammate: Users };
 
 const speakerFormSchema = z.object({ newName: z.string().trim().min(1, 'Enter a name') });
 
@@ -33,6 +40,16 @@ export function SpeakerSheet({
   const otherSpeakers = speakers.filter((speaker) => speaker !== name);
   const enterName = (speaker: string) =>
     form.setValue('newName', speaker, { shouldDirty: true, shouldValidate: true });
+  const query = enteredName === name ? '' : foldText(enteredName);
+  const choices = useSpeakerChoices(note)
+    .filter(
+      (choice) =>
+        choice.name !== name && (choice.kind !== 'teammate' || foldText(choice.name).includes(query)),
+    )
+    .slice(0, MAX_CHOICE_COUNT);
+  const [saveName] = useAsyncAction((newName: string) =>
+    renameSpeaker(database, analysis, name, newName).then(sheetProps.onClose),
+  );
   const [resetName] = useAsyncAction(() =>
     resetSpeakerName(database, analysis, name).then(sheetProps.onClose),
   );
@@ -52,9 +69,19 @@ export function SpeakerSheet({
         autoCapitalize="words"
         selectTextOnFocus
       />
-      {suggestedName && (
-        <Stack direction="row">
-          <Chip label={`Use “${suggestedName}”`} onPress={() => enterName(suggestedName)} />
+      {(suggestedName || choices.length > 0) && (
+        <Stack direction="row" gap="sm" wrap>
+          {suggestedName && (
+            <Chip label={`Use “${suggestedName}”`} onPress={() => enterName(suggestedName)} />
+          )}
+          {choices.map((choice, index) => (
+            <Chip
+              key={index}
+              label={choice.kind === 'owner' ? 'Me' : choice.name}
+              icon={CHOICE_ICONS[choice.kind]}
+              onPress={() => saveName(choice.name)}
+            />
+          ))}
         </Stack>
       )}
       {otherSpeakers.length > 0 && (

@@ -11,13 +11,13 @@ import {
   Text,
 } from '../../components';
 import type { AnalysisProps } from '../../hooks/useNoteAnalysis';
+import { useSheetTarget } from '../../hooks/useSheetTarget';
 import { useIsLargeText, type ColorToken, getSpeakerColorToken } from '../../theme';
 import { formatDuration } from '../../utils/format';
 import { NameSuggestion } from './NameSuggestion';
 import { useStyles } from './NoteDetailScreen.styles';
 import { NoteSections } from './NoteLines';
 import { SpeakerSheet } from './SpeakerSheet';
-import { useSheetTarget } from './useSheetTarget';
 
 interface SpeakerCardProps extends AnalysisProps {
   viewpoint: SpeakerViewpoint;

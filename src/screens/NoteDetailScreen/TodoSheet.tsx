@@ -21,8 +21,8 @@ import {
 } from '../../components';
 import type { AnalysisProps } from '../../hooks/useNoteAnalysis';
 import { useServices } from '../../hooks/useServices';
+import type { TargetSheetProps } from '../../hooks/useSheetTarget';
 import { formatOffset } from '../../utils/format';
-import type { TargetSheetProps } from './useSheetTarget';
 
 export interface TodoTarget {
   /** Undefined for a new to-do. */

@@ -16,6 +16,7 @@ export const useStyles = createStyles((theme) => ({
   runIn: { lineHeight: theme.typography.prose.lineHeight },
   playingSegment: { backgroundColor: theme.colors.activeSegmentBackground },
   highlightedSegment: { backgroundColor: theme.colors.successContainer },
+  replacedText: { textDecorationLine: 'line-through' },
   quotation: { flexDirection: 'row', alignItems: 'center', marginHorizontal: -theme.spacing.md },
   tile: { width: '25%', borderRadius: theme.radii.md },
   wideTile: { width: '50%' },

@@ -2,12 +2,12 @@ import type { TranscriptSegment } from '@cuemark/domain';
 import { useCallback } from 'react';
 import { ClipSheet, NoteCommentSheet } from '../../components';
 import { useServices } from '../../hooks/useServices';
+import { useSheetTarget } from '../../hooks/useSheetTarget';
 import { SegmentActionSheet } from './SegmentActionSheet';
 import { SegmentSheet } from './SegmentSheet';
 import { SpeakerSheet } from './SpeakerSheet';
 import { TranscriptList } from './TranscriptList';
 import type { EditorProps } from './types';
-import { useSheetTarget } from './useSheetTarget';
 
 export function TranscriptTab({ analysis, editor }: EditorProps) {
   const { ui } = useServices().dependencies;

@@ -1,4 +1,10 @@
-import { getMarkerLabel, parseSearchQuery, type ResolvedNote, findOutput } from '@cuemark/domain';
+import {
+  getMarkerLabel,
+  parseSearchQuery,
+  type ResolvedNote,
+  findOutput,
+  type TranscriptSegment,
+} from '@cuemark/domain';
 import { createContext, useDeferredValue, useMemo, useState } from 'react';
 import { isHighlight, listSummaryPoints } from '../../analysis';
 import { listBodyLines } from '../../notes';
@@ -9,6 +15,7 @@ import type { NoteTabName } from './types';
 export interface FindableLine {
   text: string;
   startMs: number;
+  doubtfulRanges?: TranscriptSegment['doubtfulRanges'];
 }
 
 export interface FindMatch extends TextRange {

@@ -1,10 +1,10 @@
 import { findIndexAtOffset } from '@cuemark/domain';
 import type { NoteAnalysis } from '../../hooks/useNoteAnalysis';
 import { useServices } from '../../hooks/useServices';
+import { useSheetTarget } from '../../hooks/useSheetTarget';
 import { type LineDraft, LineSheet } from './LineSheet';
 import { TodoSheet, type TodoTarget } from './TodoSheet';
 import type { LineEditor } from './types';
-import { useSheetTarget } from './useSheetTarget';
 
 /** The caller renders `sheets`. */
 export function useLineEditor(analysis: NoteAnalysis) {

@@ -5,6 +5,7 @@ import Building2 from 'lucide-react-native/icons/building-2';
 import Globe from 'lucide-react-native/icons/globe';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import SpellCheck from 'lucide-react-native/icons/spell-check';
 import Timer from 'lucide-react-native/icons/timer';
 import pluralize from 'pluralize';
 import { useState } from 'react';
@@ -58,6 +59,12 @@ export function SettingsSection({ view: { organization, actor, units } }: { view
           title="Template and fields"
           description={`${TEMPLATES[organization.templateId].name} · ${organization.currency}`}
           onPress={() => navigation.navigate('Templates')}
+        />
+        <SettingsItem
+          icon={SpellCheck}
+          title="Vocabulary"
+          description="Spellings for every member's transcripts"
+          onPress={() => navigation.navigate('Vocabulary')}
         />
       </SettingsGroup>
       <SettingsGroup

@@ -101,6 +101,7 @@ export const ROUTE_CASES_BY_AREA: Record<string, RouteCase[]> = {
     { route: 'FieldForm', getParams: () => ({ scope: 'client' }), expectedText: 'Required' },
     { route: 'CsvImport', getParams: () => ({ scope: 'client' }), expectedText: 'Choose a file' },
     { route: 'Assistant', expectedText: '14 euros', overlayButtons: ['Report'] },
+    { route: 'Vocabulary', expectedText: 'Only you see this list' },
     { route: 'Skills', expectedText: 'Maximiliane' },
     { route: 'SkillForm', getParams: ({ skillId }) => ({ skillId }), expectedText: 'Delete Skill' },
   ],

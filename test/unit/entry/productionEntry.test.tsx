@@ -43,6 +43,7 @@ const ROUTE_CASES = {
   Comic: { path: 'notes/note/comic', expectedText: 'Share as image' },
   NoteSkills: { path: 'notes/note/skills' },
   Translation: { path: 'notes/note/translation' },
+  Vocabulary: { path: 'vocabulary', expectedText: 'Yours' },
   Skills: { path: 'skills', expectedText: 'Risks' },
   SkillForm: { path: 'skill-form/skill' },
   ClientDetail: { path: 'clients/client', expectedText: 'Ana Silva' },

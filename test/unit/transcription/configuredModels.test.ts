@@ -58,11 +58,19 @@ describe('a NeMo transducer', () => {
     const recognizer = await createRecognizer(createTransducerFiles(GREETING));
     expect(await recognizer({ samples, language: 'de' })).toEqual({
       words: [
-        { text: 'Guten', startMs: 80, endMs: 320 },
-        { text: 'Tag.', startMs: 560, endMs: 720 },
+        { text: 'Guten', startMs: 80, endMs: 320, confidence: expect.closeTo(Math.log(0.9)) },
+        { text: 'Tag.', startMs: 560, endMs: 720, confidence: expect.closeTo(Math.log(0.9)) },
       ],
       confidence: expect.closeTo(Math.log(0.9)),
     });
+  });
+
+  it('repairs a name that sounds like a term', async () => {
+    const script = [...GREETING.slice(0, 4), [800, ' Herr', 160], [1040, ' Okon', 160], [1280, 'quo.', 160]];
+    const recognizer = await createRecognizer(createTransducerFiles(script, { tokenProbability: 0.7 }));
+    const vocabulary = [{ text: 'Okonkwo', soundsLike: null }];
+    const { words } = await recognizer({ samples, language: 'de', vocabulary });
+    expect(listTexts(words)).toEqual(['Guten', 'Tag', 'Herr', 'Okonkwo.']);
   });
 
   it('recognises speech that is 50 dB quieter', async () => {

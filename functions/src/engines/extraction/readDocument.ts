@@ -1,18 +1,9 @@
 import type { AttachmentKind } from '@cuemark/domain';
-import { ExtractionError } from './extractionError';
 import { assertWithinLimit } from './limits';
 import { readImage } from './readImage';
 import { readOfficeDocument } from './readOfficeDocument';
 import { readPdf } from './readPdf';
-
-async function readPlainText(content: Buffer): Promise<string> {
-  const { legacyHookDecode } = await import('@exodus/bytes/encoding-lite.js');
-  const text = legacyHookDecode(content);
-  if (text.includes('\ufffd') || text.includes('\0')) {
-    throw new ExtractionError('unsupported', 'The file is not UTF-8 text; save it with the UTF-8 encoding');
-  }
-  return text;
-}
+import { readPlainText } from './readPlainText';
 
 const READERS: Record<AttachmentKind, (content: Buffer) => Promise<string[]>> = {
   pdf: readPdf,

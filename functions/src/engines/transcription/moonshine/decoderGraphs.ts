@@ -105,8 +105,13 @@ export function buildStepGraph(publishedGraph: OnnxGraph): Uint8Array {
     graph.addTranspose(embeddings, 1, 0),
     ...quantization,
   ]);
+  const logProbabilities = graph.addNode('LogSoftmax', [logits]);
+  graph.addOutput(
+    'biasScores',
+    graph.addNode('Gather', [logProbabilities, graph.addInput('biasTokens', 'int32')], { axis: 1 }),
+  );
   const [scores, tokens] = graph.addTwoOutputNode('TopK', [
-    graph.addNode('LogSoftmax', [logits]),
+    logProbabilities,
     graph.addIntegers(CANDIDATE_COUNT),
   ]);
   graph.addOutput('candidateScores', scores);

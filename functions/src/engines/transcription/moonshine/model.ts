@@ -25,7 +25,9 @@ function createRotation(position: number): Tensor {
 function createDecodeStep(
   stepSession: InferenceSession,
   audioProjections: InferenceSession.ReturnType,
+  biasTokens: number[],
 ): DecodeStep {
+  const biasTokenTensor = new Tensor(Int32Array.from(biasTokens));
   const emptyCache = new Tensor(new Float32Array(0), [1, HEAD_COUNT, 0, HEAD_SIZE]);
   let outputs: InferenceSession.ReturnType = {};
   let position = 0;
@@ -35,14 +37,17 @@ function createDecodeStep(
       ...Object.fromEntries(CACHE_NAMES.map((name) => [`past.${name}`, outputs[name] ?? emptyCache])),
       tokens: new Tensor(Int32Array.from(beams, ({ token }) => token)),
       parentIndexes: new Tensor(Int32Array.from(beams, ({ parentIndex }) => parentIndex)),
+      biasTokens: biasTokenTensor,
       rotation: createRotation(position++),
     });
     const scores = getFloatOutput(outputs, 'candidateScores');
     const tokens = outputs.candidateTokens!.data;
     const attention = getFloatOutput(outputs, 'attention');
+    const biasScores = getFloatOutput(outputs, 'biasScores');
     const frameCount = attention.length / beams.length;
     return beams.map((_, beamIndex) => ({
       attention: attention.subarray(beamIndex * frameCount, (beamIndex + 1) * frameCount),
+      getLogProbability: (token) => biasScores[beamIndex * biasTokens.length + biasTokens.indexOf(token)]!,
       candidates: Array.from({ length: CANDIDATE_COUNT }, (_, rank) => ({
         token: Number(tokens[beamIndex * CANDIDATE_COUNT + rank]),
         logProbability: scores[beamIndex * CANDIDATE_COUNT + rank]!,
@@ -55,8 +60,11 @@ async function readPublishedGraph(name: 'moonshineEncoder' | 'moonshineDecoder')
   return optimizeWeightTypes(decodeGraph((await readPackagedModel(PACKAGED_MODELS[name])).bytes));
 }
 
-/** Returns a function that encodes one utterance and gives the decoder's step function for it. */
-export async function loadMoonshineModel(): Promise<(samples: Float32Array) => Promise<DecodeStep>> {
+/** Starts one pass over an encoded utterance. Each step also scores `biasTokens`. */
+type StartDecoding = (biasTokens: number[]) => DecodeStep;
+
+/** Returns a function that encodes one utterance. */
+export async function loadMoonshineModel(): Promise<(samples: Float32Array) => Promise<StartDecoding>> {
   const encoderSession = await createSession(buildEncoderGraph(await readPublishedGraph('moonshineEncoder')));
   const publishedDecoder = await readPublishedGraph('moonshineDecoder');
   const projectionSession = await createSession(buildProjectionGraph(publishedDecoder));
@@ -64,6 +72,7 @@ export async function loadMoonshineModel(): Promise<(samples: Float32Array) => P
 
   return async (samples) => {
     const encoded = await encoderSession.run({ samples: new Tensor(samples, [1, 1, samples.length]) });
-    return createDecodeStep(stepSession, await projectionSession.run(encoded));
+    const audioProjections = await projectionSession.run(encoded);
+    return (biasTokens) => createDecodeStep(stepSession, audioProjections, biasTokens);
   };
 }

@@ -1,8 +1,9 @@
-import { sumBy } from '@cuemark/domain/src/common/arithmetic';
-import { normalizeLevel, SAMPLE_RATE, type TimeRange } from '../audio/samples';
+import { normalizeLevel, SAMPLE_RATE } from '../audio/samples';
 import type { Recognizer } from '../recognizer';
-import { alignTokens } from './alignTokens';
-import { END_TOKEN, searchBeams } from './beamSearch';
+import { restoreSpellings } from '../vocabulary/repairWords';
+import { type Bias, searchBeams } from './beamSearch';
+import { createBiasPlanner } from './biasPlanner';
+import { buildWords } from './buildWords';
 import { joinInitialisms } from './joinInitialisms';
 import { loadMoonshineModel } from './model';
 
@@ -14,42 +15,28 @@ const MIN_TOKEN_LIMIT = 4;
 export async function loadMoonshineRecognizer(): Promise<Recognizer> {
   const { default: tokenizer } = await import('llama-tokenizer-js');
   const encodeSamples = await loadMoonshineModel();
+  const continuesWord = (token: number) => /^[\p{L}\p{N}]/u.test(tokenizer.vocabById[token] ?? '');
+  const { listFirstTokens, createBiases } = createBiasPlanner(tokenizer);
 
-  return async ({ samples }) => {
-    const decodeStep = await encodeSamples(normalizeLevel(samples, TARGET_RMS, MAX_GAIN));
-    const tokens = await searchBeams(
-      decodeStep,
-      MIN_TOKEN_LIMIT + (samples.length / SAMPLE_RATE) * MAX_TOKENS_PER_SECOND,
-    );
-    const ranges = alignTokens(tokens.map(({ attention }) => attention));
-
-    const words: (TimeRange & { tokenIds: number[]; logProbabilities: number[] })[] = [];
-    tokens.forEach(({ token, logProbability }, index) => {
-      const piece = tokenizer.vocabById[token];
-      if (token <= END_TOKEN || piece === undefined) return;
-      const range = ranges[index]!;
-      const word = words.at(-1);
-      if (!word || piece.startsWith('▁')) {
-        words.push({ ...range, tokenIds: [token], logProbabilities: [logProbability] });
-        return;
-      }
-      word.tokenIds.push(token);
-      // Punctuation aligns with the pause after its word.
-      if (!/[\p{L}\p{N}]/u.test(piece)) return;
-      word.endMs = range.endMs;
-      word.logProbabilities.push(logProbability);
-    });
-
+  return async ({ samples, vocabulary = [] }) => {
+    const startDecoding = await encodeSamples(normalizeLevel(samples, TARGET_RMS, MAX_GAIN));
+    const searchTokens = (scoredTokens: number[], biases: Bias[] = []) =>
+      searchBeams(
+        startDecoding([...new Set(scoredTokens)]),
+        MIN_TOKEN_LIMIT + (samples.length / SAMPLE_RATE) * MAX_TOKENS_PER_SECOND,
+        { biases, continuesWord },
+      );
+    const tokens = await searchTokens(listFirstTokens(vocabulary));
+    let decodedWords = buildWords(tokenizer, tokens);
+    // Only an utterance that can hold a term is searched again.
+    const biases = createBiases(decodedWords, vocabulary);
+    if (biases.length > 0) {
+      const biasTokens = biases.flatMap((bias) => bias.tokens);
+      decodedWords = buildWords(tokenizer, await searchTokens(biasTokens, biases));
+    }
+    const words = joinInitialisms(decodedWords.map(({ word }) => word));
     return {
-      words: joinInitialisms(
-        words
-          .map(({ tokenIds, logProbabilities, ...range }) => ({
-            ...range,
-            confidence: sumBy(logProbabilities, Number) / logProbabilities.length,
-            text: tokenizer.decode(tokenIds, false, false).trim(),
-          }))
-          .filter(({ text }) => text !== ''),
-      ),
+      words: restoreSpellings(words, vocabulary),
       confidence: tokens.reduce((sum, { logProbability }) => sum + logProbability, 0) / tokens.length,
     };
   };

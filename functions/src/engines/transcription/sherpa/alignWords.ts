@@ -1,3 +1,4 @@
+import { sumValues } from '@cuemark/domain';
 import { getDurationMs, getEnclosingRange, type TimeRange } from '../audio/samples';
 import type { Word } from '../recognizer';
 import { findWords } from '../wordSpacing';
@@ -11,7 +12,10 @@ const BYTE_TOKEN_PATTERN = /^<0x([\dA-F]{1,2})>$/;
 const CONTROL_TOKEN_PATTERN = /<(unk|\|.*\|)>/;
 
 /** Whisper reports no times, so its whole text is one token that fills the utterance. */
-function listTimedTokens({ text, tokens, timestamps, durations }: SherpaResult, durationMs: number): Word[] {
+function listTimedTokens(
+  { text, tokens, timestamps, durations, ys_log_probs: logProbabilities }: SherpaResult,
+  durationMs: number,
+): Word[] {
   if (timestamps.length !== tokens.length) return [{ text: text.trim(), startMs: 0, endMs: durationMs }];
   const clampTime = (timeMs: number) => Math.min(durationMs, Math.max(0, timeMs));
   // A character outside the vocabulary arrives as one token per UTF-8 byte.
@@ -30,6 +34,7 @@ function listTimedTokens({ text, tokens, timestamps, durations }: SherpaResult, 
         : token.replace(CONTROL_TOKEN_PATTERN, ''),
       startMs: clampTime(startMs),
       endMs: clampTime(endMs),
+      confidence: logProbabilities[index],
     };
   });
 }
@@ -49,9 +54,19 @@ function listCharacterRanges(token: Word): TimeRange[] {
 export function alignWords(result: SherpaResult, durationMs: number): Word[] {
   const tokens = listTimedTokens(result, durationMs);
   const characterRanges = tokens.flatMap(listCharacterRanges);
+  const tokenIndexes = tokens.flatMap(({ text }, tokenIndex) => Array<number>(text.length).fill(tokenIndex));
   return findWords(tokens.map(({ text }) => text).join('')).map(({ text, index }) => {
     // Final punctuation is emitted in the pause after its word.
     const spokenLength = text.replace(/\p{P}+$/u, '').length || text.length;
-    return { text, ...getEnclosingRange(characterRanges.slice(index, index + spokenLength)) };
+    const logProbabilities = [...new Set(tokenIndexes.slice(index, index + spokenLength))].flatMap(
+      (tokenIndex) => tokens[tokenIndex]!.confidence ?? [],
+    );
+    return {
+      text,
+      ...getEnclosingRange(characterRanges.slice(index, index + spokenLength)),
+      ...(logProbabilities.length > 0 && {
+        confidence: sumValues(logProbabilities) / logProbabilities.length,
+      }),
+    };
   });
 }

@@ -63,11 +63,18 @@ export function createSherpaRecognizer(files: SpeechModelFiles): Recognizer {
     };
   }
 
-  return async (request) => {
+  async function decodeWithRetry(request: RecognitionRequest): Promise<Recognition> {
     const recognition = await decodeUtterance(request);
     if (recognition.words.length > 0 || files.kind !== 'transducer') return recognition;
     // Trailing silence can make Parakeet return nothing for a short utterance.
     const samples = request.samples.subarray(0, -UTTERANCE_PADDING_MS * SAMPLES_PER_MS);
     return decodeUtterance({ ...request, samples });
+  }
+
+  return async ({ vocabulary = [], ...request }) => {
+    const recognition = await decodeWithRetry(request);
+    if (vocabulary.length === 0) return recognition;
+    const { repairSoundAlikes } = await import('../vocabulary/repairWords');
+    return { ...recognition, words: repairSoundAlikes(recognition.words, vocabulary, request.language) };
   };
 }

@@ -1,0 +1,2 @@
+export * from './fixEverywhere';
+export * from './replacements';

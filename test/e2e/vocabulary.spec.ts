@@ -1,0 +1,60 @@
+import { createInput } from '../support/transcripts';
+import { expect, getButton, test } from './support/fixtures';
+import { chooseLineAction, getTranscript, openMeeting, saveSheet, selectTab } from './support/meetingNote';
+import { openOrganization, seedAgency } from './support/organizations';
+
+const { segments } = createInput(
+  'meeting',
+  `Speaker 1: So um I rang Okonko and, and tandy way this morning.
+Speaker 2: Right, and is Okonko's offer still, you know, on the table?
+Speaker 1: Yeah well O'Conquo wants tandy way to see the flat first.
+Speaker 2: Okonko Street is the other one, by the way.`,
+);
+
+test('two names are fixed everywhere with a preview and undone, and a speaker is named in one tap', async ({
+  page,
+}) => {
+  await openMeeting(page, [
+    { ...segments[0], doubtfulRanges: [{ index: 13, length: 6 }] },
+    ...segments.slice(1),
+  ]);
+  await selectTab(page, 'Transcript');
+  const transcript = getTranscript(page);
+  await expect(transcript.getByTestId('doubtful-word')).toHaveText(['Okonko']);
+
+  await chooseLineAction(page, 'this morning', 'Correct');
+  await page
+    .getByRole('textbox', { name: 'What was said' })
+    .fill('So um I rang Okonkwo and, and Thandiwe this morning.');
+  await expect(page.getByText('Also in 3 other lines.')).toBeVisible();
+  await page.getByRole('checkbox', { name: /Street/ }).click();
+  await getButton(page, 'Fix everywhere and remember').click();
+  await expect(transcript).toContainText(/Okonkwo's offer.*well Okonkwo wants Thandiwe to.*Okonko Street/);
+  await expect(transcript.getByTestId('doubtful-word')).toHaveCount(0);
+  await getButton(page, 'Undo').click();
+  await expect(transcript).not.toContainText(/Okonkwo|Thandiwe/);
+
+  await transcript.getByText('Speaker 2').first().click();
+  await getButton(page.getByRole('dialog'), 'Me').click();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await expect(transcript).not.toContainText('Speaker 2');
+});
+
+test("an admin edits their own vocabulary and the organisation's", async ({ page }) => {
+  const agency = await seedAgency();
+  await openOrganization(page, agency.admin);
+  await getButton(page, /^Vocabulary/).click();
+  await getButton(page, 'Add').first().click();
+  await getButton(page, 'Save').click();
+  await expect(page.getByText('Enter a name or word')).toBeVisible();
+  await saveSheet(page, 'Okonkwo\nLlanfairpwllgwyngyllgogerychwyrndrobwllllantysiliogogogoch');
+  await getButton(page, 'Add').last().click();
+  await saveSheet(page, 'Wivenhoe');
+  await expect(getButton(page, 'Remove Wivenhoe')).toBeVisible();
+  expect((await agency.readOrganization()).vocabulary).toMatchObject([{ text: 'Wivenhoe' }]);
+
+  await getButton(page, 'Remove Okonkwo').click();
+  await expect(getButton(page, 'Remove Okonkwo')).toBeHidden();
+  await getButton(page, 'Undo').click();
+  await expect(getButton(page, 'Remove Okonkwo')).toBeVisible();
+});
