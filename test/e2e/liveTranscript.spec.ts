@@ -7,8 +7,9 @@ import { readLedger } from '../support/processingSeeds';
 import { synthesizeSpeech } from '../support/speechFixtures';
 import { MICROPHONE_SPEECH } from './support/browserOptions';
 import { expect, getButton, openApp, openTab, signIn, test } from './support/fixtures';
-import { getNoteRow, importFiles } from './support/notes';
-import { PROCESSING_TIMEOUT_MS } from './support/processing';
+import { chooseLineAction, getTranscript, selectTab } from './support/meetingNote';
+import { getNoteRow, importFiles, openNote } from './support/notes';
+import { PROCESSING_TIMEOUT_MS, processOpenNote } from './support/processing';
 import {
   getRecordedSeconds,
   openRecorder,
@@ -135,4 +136,29 @@ test('a notepad line keeps the moment at which it was started, also when Stop in
   await expect(page.getByText('Ask about parking')).toBeVisible();
   await expect(page.getByText('Budget is flexible')).toBeVisible();
   await expect(getButton(page, `Play from ${position}`)).toHaveCount(1);
+});
+
+test('a remembered correction spells the name right in the next recording', async ({ page }) => {
+  test.slow();
+  async function transcribeSpeech(title: string, text: string) {
+    const buffer = readFileSync(synthesizeSpeech([{ voice: 'slt', text }]));
+    await importFiles(page, { name: `${title}.wav`, mimeType: 'audio/wav', buffer });
+    await openNote(page, title);
+    await processOpenNote(page);
+    await selectTab(page, 'Transcript');
+  }
+  const sentence = 'I spoke with Okonkwo about the contract yesterday.';
+  await signInWithPlan(page);
+  await openTab(page, 'Notes');
+  await transcribeSpeech('First call', sentence);
+  await expect(getTranscript(page)).toContainText('about the contract');
+  await expect(getTranscript(page)).not.toContainText('Okonkwo');
+  await chooseLineAction(page, 'about the contract', 'Correct');
+  await page.getByRole('textbox', { name: 'What was said' }).fill(sentence);
+  await getButton(page, 'Fix everywhere and remember').click();
+  await expect(getTranscript(page)).toContainText(sentence);
+
+  await getButton(page, 'Back').click();
+  await transcribeSpeech('Second call', 'We heard from Okonkwo that the price went up.');
+  await expect(getTranscript(page)).toContainText('from Okonkwo that');
 });

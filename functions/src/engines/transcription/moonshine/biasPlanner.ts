@@ -10,17 +10,19 @@ const MAX_BIAS_COUNT = 24;
 /** Low, because the decoder is the better judge: it heard "Nakamura" as "not covered". */
 const MIN_SIMILARITY = 0.4;
 /** In nats. A spoken name mostly costs the decoder under 8 more than its mishearing, and another one over 11. */
-const BASE_BONUS = 4.5;
-const SIMILARITY_BONUS = 7.5;
+const BASE_BONUS = 9;
+const SIMILARITY_BONUS = 3.5;
 /** The shorter a term is than this, the more ordinary speech resembles it. */
 const FULL_BONUS_SOUND_WEIGHT = 5;
-/** A probability of 0.8. */
-const MIN_CERTAIN_CONFIDENCE = -0.22;
+/** Words with these probabilities were probably heard right. */
+const CERTAIN_WORD_CONFIDENCE = Math.log(0.8);
+const CERTAIN_NAME_CONFIDENCE = Math.log(0.93);
 const CERTAIN_WORDS_FACTOR = 0.4;
 
 function computeBonus({ similarity, soundWeight, isNameLike }: SoundAlike, matchedWords: Word[]): number {
   const isHomophoneName = isNameLike && similarity === 1;
-  const isCertain = matchedWords.every(({ confidence = 0 }) => confidence > MIN_CERTAIN_CONFIDENCE);
+  const minConfidence = isNameLike ? CERTAIN_NAME_CONFIDENCE : CERTAIN_WORD_CONFIDENCE;
+  const isCertain = matchedWords.every(({ confidence = 0 }) => confidence > minConfidence);
   return (
     (BASE_BONUS + SIMILARITY_BONUS * similarity) *
     Math.min(1, soundWeight / FULL_BONUS_SOUND_WEIGHT) ** (isNameLike ? 1 : 2) *
