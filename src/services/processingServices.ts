@@ -1,4 +1,4 @@
-import { hasFeature } from '@cuemark/domain';
+import { hasFeature, PROFILE_ID } from '@cuemark/domain';
 import { readEntitlements, startPurchaseRecovery } from '../billing';
 import {
   createOutputGeneration,
@@ -12,6 +12,7 @@ import {
 } from '../processing';
 import { getServerTime } from '../sync';
 import type { Billing } from '../types';
+import { logError } from '../utils/logError';
 import type { AccountContext } from './accountContext';
 import type { AssistantServices } from './assistantServices';
 import type { MediaServices } from './mediaServices';
@@ -33,7 +34,17 @@ export function createProcessingServices(
   const functions = server?.functions ?? null;
   const billing = dependencies.createBilling(account && server && { userId: account.userId, server });
   const flushNote = (noteId: string) => sync.flushRecord('notes', noteId);
-  /** Only a language model reads a note's slides and documents. */
+  /** A job reads its vocabulary from these records, but also runs without their latest changes. */
+  async function flushVocabulary(noteId: string): Promise<void> {
+    const clientId = database.getTable('notes').get(noteId)?.clientId;
+    try {
+      await sync.flushRecord('profiles', PROFILE_ID);
+      if (clientId) await sync.flushRecord('clients', clientId);
+    } catch (error) {
+      logError('Vocabulary push', error);
+    }
+  }
+  /** After transcription, only a language model reads a note's slides and documents. */
   async function sendAttachmentTexts(noteId: string): Promise<void> {
     if (context.preferences.getState().serverCapabilities.canWrite)
       await context.textExtraction.includeNoteFiles(noteId);
@@ -43,9 +54,13 @@ export function createProcessingServices(
     functions,
     mediaTransfers,
     async flushNote(noteId) {
-      await Promise.all([flushNote(noteId), context.liveTranscriber.sendLastChunks(noteId)]);
+      await Promise.all([
+        flushNote(noteId),
+        flushVocabulary(noteId),
+        context.liveTranscriber.sendLastChunks(noteId),
+      ]);
     },
-    sendAttachmentTexts,
+    sendAttachmentTexts: (noteId) => context.textExtraction.includeNoteFiles(noteId),
   });
   const noteResults = new NoteResults({
     database,

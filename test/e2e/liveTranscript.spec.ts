@@ -159,6 +159,6 @@ test('a remembered correction spells the name right in the next recording', asyn
   await expect(getTranscript(page)).toContainText(sentence);
 
   await getButton(page, 'Back').click();
-  await transcribeSpeech('Second call', 'We heard from Okonkwo that the price went up.');
-  await expect(getTranscript(page)).toContainText('from Okonkwo that');
+  await transcribeSpeech('Second call', 'I spoke with Okonkwo about the price this morning.');
+  await expect(getTranscript(page)).toContainText('Okonkwo about the price');
 });

@@ -6,10 +6,8 @@ export type SpeechModelKind = (typeof SPEECH_MODEL_KINDS)[number];
 
 export interface Word extends TimeRange {
   text: string;
-  /** Mean natural-log probability of its tokens, before any bias; absent when the model reports none. */
+  /** Mean natural-log probability of its tokens; absent for a term, and when the model reports none. */
   confidence?: number;
-  /** Present when the word is spelled as in the request's `vocabulary`. */
-  isTerm?: true;
 }
 
 /** One utterance. It is sent to worker threads, so it holds only data. */

@@ -44,10 +44,10 @@ export function joinWords(words: { text: string }[]): string {
 export function findDoubtfulRanges(words: Word[]): TextRange[] {
   const joinedText = joinWords(words);
   let endIndex = 0;
-  return words.flatMap(({ text, confidence = 0, isTerm }) => {
+  return words.flatMap(({ text, confidence = 0 }) => {
     const index = joinedText.indexOf(text, endIndex);
     endIndex = index + text.length;
     const { length } = text.replace(/\p{P}+$/u, '');
-    return confidence < MIN_WORD_CONFIDENCE && !isTerm && length > 0 ? [{ index, length }] : [];
+    return confidence < MIN_WORD_CONFIDENCE && length > 0 ? [{ index, length }] : [];
   });
 }

@@ -39,7 +39,9 @@ const simplifySpelling = (spelling: string) =>
   });
 
 export function createBiasPlanner(tokenizer: Tokenizer) {
-  const encodeSpelling = memoizeByText((spelling) => tokenizer.encode(simplifySpelling(spelling), false, true));
+  const encodeSpelling = memoizeByText((spelling) =>
+    tokenizer.encode(simplifySpelling(spelling), false, true),
+  );
 
   /** The tokens that the unbiased search must score for `createBiases`. */
   function listFirstTokens(vocabulary: readonly Term[]): number[] {
@@ -55,7 +57,8 @@ export function createBiasPlanner(tokenizer: Tokenizer) {
       words,
       vocabulary,
       MIN_SIMILARITY,
-      (spelling, wordIndex) => BASE_BONUS + SIMILARITY_BONUS + getStartLogProbability(spelling, wordIndex) > 0,
+      (spelling, wordIndex) =>
+        BASE_BONUS + SIMILARITY_BONUS + getStartLogProbability(spelling, wordIndex) > 0,
     )
       .flatMap((match) => {
         const { spelling, startIndex, endIndex } = match;

@@ -11,7 +11,6 @@ const phraseSchema = z.object({
       timeRangeSchema.extend({
         text: z.string(),
         confidence: z.number().optional(),
-        isTerm: z.literal(true).optional(),
       }),
     )
     .min(1),

@@ -37,7 +37,6 @@ function applyMatches(words: readonly Word[], matches: SoundAlike[]): Word[] {
     return {
       ...getEnclosingRange(matchedWords),
       text: splitAffixes(word.text).prefix + match.spelling + splitAffixes(matchedWords.at(-1)!.text).suffix,
-      isTerm: true,
     };
   });
 }
@@ -46,9 +45,7 @@ function applyMatches(words: readonly Word[], matches: SoundAlike[]): Word[] {
 export function restoreSpellings(words: readonly Word[], vocabulary: readonly Term[]): Word[] {
   return applyMatches(
     words,
-    findSoundAlikes(words, vocabulary, 1).filter(
-      (match) => match.isNameLike && isSpelledAlike(words, match),
-    ),
+    findSoundAlikes(words, vocabulary, 1).filter((match) => match.isNameLike && isSpelledAlike(words, match)),
   );
 }
 
@@ -70,10 +67,5 @@ export function repairSoundAlikes(
     );
     return isUncertain && (similarity === 1 || soundWeight >= MIN_INEXACT_SOUND_WEIGHT);
   }
-  return applyMatches(
-    words,
-    findSoundAlikes(words, vocabulary, MIN_SIMILARITY).filter(
-      isRepairable,
-    ),
-  );
+  return applyMatches(words, findSoundAlikes(words, vocabulary, MIN_SIMILARITY).filter(isRepairable));
 }
