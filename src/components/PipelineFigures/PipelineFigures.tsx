@@ -21,6 +21,8 @@ import type { DrillDown } from './DrillDownSheet';
 import { ValueChart } from './FigureCharts';
 
 const INITIAL_ROW_COUNT = 5;
+/** A longer amount would wrap in the `figure` variant on a small phone. */
+const MAX_FIGURE_LENGTH = 14;
 
 interface PipelineFiguresProps extends PropsWithChildren {
   tally: FigureTally;
@@ -73,7 +75,7 @@ export function PipelineFigures({
           <Text variant="label" color="textSecondary">
             {openRow.label}
           </Text>
-          <Text variant="figure">{openValue}</Text>
+          <Text variant={openValue.length > MAX_FIGURE_LENGTH ? 'headline' : 'figure'}>{openValue}</Text>
           <Text variant="supporting" color="textSecondary">
             {openDetails}
           </Text>

@@ -2,7 +2,7 @@ import { createStyles } from '../../theme';
 
 export const useStyles = createStyles((theme) => ({
   footnote: { padding: theme.spacing.lg },
-  fill: { flex: 1 },
+  fill: { flexGrow: 1, flexShrink: 1 },
   fullWidth: { width: '100%' },
   workload: {
     paddingBottom: theme.spacing.sm,

@@ -97,6 +97,8 @@ async function seedClients(admin: { userId: string; email: string }) {
         preferredAreas: ['浦东新区', 'Llanfairpwllgwyngyllgogerychwyrndrobwll'],
         budgetMin: '100000000',
         budgetMax: '150000000',
+        dealValue: '12345678900.5',
+        expectedCloseDate: '2020-01-01',
       },
       { name: ARABIC_NAME, status: 'active' },
     ]),
