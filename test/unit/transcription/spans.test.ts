@@ -1,7 +1,9 @@
 import fc from 'fast-check';
 import { buildSegments } from '../../../functions/src/engines/transcription/spans/buildSegments';
 import { joinSpans } from '../../../functions/src/engines/transcription/spans/joinSpans';
+import { limitCheckpointSize } from '../../../functions/src/engines/transcription/spans/limitCheckpointSize';
 import { planSpans, SPAN_OVERLAP_MS } from '../../../functions/src/engines/transcription/spans/planSpans';
+import { removeDuplicatePhrases } from '../../../functions/src/engines/transcription/spans/removeDuplicatePhrases';
 import { selectSpeech } from '../../../functions/src/engines/transcription/spans/selectSpeech';
 
 function createPhrase(text, startMs = 0, confidence = -0.1) {
@@ -62,6 +64,28 @@ describe('joinSpans', () => {
   });
 });
 
+describe('removeDuplicatePhrases', () => {
+  it('keeps the more confident of two simultaneous copies, and a later repetition', () => {
+    const phrases = [
+      { ...createPhrase('We sign on Friday.', 1100, -0.5), channel: 0 },
+      { ...createPhrase('We ship on Friday.', 4000), channel: 0 },
+      { ...createPhrase('We ship on Friday.', 1000), channel: 1 },
+    ];
+    expect(removeDuplicatePhrases(phrases)).toEqual(phrases.slice(1));
+  });
+});
+
+describe('limitCheckpointSize', () => {
+  it('fits continuous speech in eight channels into a document, with every word and whole frames', () => {
+    const phrase = { ...createPhrase('one two three four five six'), speakerFeatures: Buffer.alloc(60 * 48).toString('base64') };
+    const checkpoint = limitCheckpointSize({ speakerFeatureKind: 'cepstra', phrases: Array(8 * 125).fill(phrase) });
+    const { words, speakerFeatures } = checkpoint.phrases.at(-1);
+    expect(JSON.stringify(checkpoint).length).toBeLessThan(1_000_000);
+    expect(words).toEqual(phrase.words);
+    expect(Buffer.from(speakerFeatures, 'base64')).toHaveLength(10 * 48);
+  });
+});
+
 describe('buildSegments', () => {
   it('marks a segment whose mean confidence is below minConfidence', () => {
     const phrases = [createPhrase('Clear words.', 0, -0.1), createPhrase('Guessed words.', 1000, -0.6)];
@@ -113,8 +137,8 @@ describe('selectSpeech', () => {
     ]);
   });
 
-  it('keeps uncertain words where noise lowers every confidence', () => {
-    const phrases = createPhrases([-0.4, -0.8, -0.85, -0.5, -0.4]);
+  it.each([[[-0.3, -0.95, -0.95, -0.35, -0.3]], [[-0.1, -0.1, -0.5, -1, -0.5, -0.5]]])('keeps the uncertain words of a noisy recording: %j', (confidences) => {
+    const phrases = createPhrases(confidences);
     expect(selectSpeech(phrases, 'moonshine')).toEqual(phrases);
   });
 

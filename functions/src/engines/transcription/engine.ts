@@ -12,6 +12,7 @@ import type { SpeechModelKind } from './recognizer';
 import { buildSegments } from './spans/buildSegments';
 import { CONFIDENCE_LIMITS, selectSpeech } from './spans/selectSpeech';
 import { joinSpans } from './spans/joinSpans';
+import { limitCheckpointSize } from './spans/limitCheckpointSize';
 import { planSpans, SPAN_OVERLAP_MS } from './spans/planSpans';
 import { removeDuplicatePhrases } from './spans/removeDuplicatePhrases';
 import type { Span, SpanCheckpoint } from './spans/spanCheckpoint';
@@ -109,12 +110,12 @@ export function createTranscriptionEngine(options: TranscriptionOptions) {
           return (await transcribeChannel(model, recording)).map((phrase) => ({ ...phrase, channel }));
         }),
       );
-      return {
+      return limitCheckpointSize({
         span,
         speechModelKind: model.kind,
         speakerFeatureKind: options.speakerModelPath ? 'embedding' : 'cepstra',
         phrases: phrases.flat(),
-      } as const;
+      });
     });
   }
 

@@ -10,7 +10,7 @@ const MAX_CHANNEL_COUNT = 8;
 /** Byte offsets in the header of Sun AU, which precedes raw big-endian samples. */
 const AU_OFFSETS = { headerLength: 4, channelCount: 20, annotation: 24 };
 
-/** Decodes the whole stream, because a header's duration can be absent, estimated or forged. */
+/** Decodes every track whole, because a header's duration can be absent, estimated or forged. */
 export async function measureAudioDurationMs(
   ffmpegPath: string,
   source: AudioSource,

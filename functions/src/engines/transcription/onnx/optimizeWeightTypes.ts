@@ -22,15 +22,15 @@ async function hasExactSignedProducts(): Promise<boolean> {
 
 /** Subtracts 128. Values and zero points shift alike, so every product is unchanged. */
 function convertToSigned({ name, dimensions, rawData, int32Data = [] }: OnnxTensor): OnnxTensor {
-  const bytes = rawData?.length ? rawData : int32Data;
-  const words = new Int32Array(Math.ceil(bytes.length / Int32Array.BYTES_PER_ELEMENT));
-  const signedBytes = new Uint8Array(words.buffer, 0, bytes.length);
-  signedBytes.set(bytes);
-  for (let index = 0; index < words.length; index++) words[index]! ^= 0x80808080;
-  return { name, dimensions, dataType: DATA_TYPES.int8, rawData: signedBytes };
+  const bytes = rawData?.length ? rawData : Uint8Array.from(int32Data);
+  for (let index = 0; index < bytes.length; index++) bytes[index]! ^= 0x80;
+  return { name, dimensions, dataType: DATA_TYPES.int8, rawData: bytes };
 }
 
-/** Converts uint8 weights to int8, which multiply about twice as fast, where the results are identical. */
+/**
+ * Converts uint8 weights to int8, which multiply about twice as fast, where the results are identical.
+ * Overwrites the bytes of `graph`, so use only the result.
+ */
 export async function optimizeWeightTypes(graph: OnnxGraph): Promise<OnnxGraph> {
   if (!(await hasExactSignedProducts())) return graph;
   const initializers = graph.initializers.map((tensor) =>

@@ -6,8 +6,9 @@ import { splitWhere } from './splitWords';
 
 export const OTHER_LANGUAGE_TEXT = '[Another language]';
 
-/** Noise lowers every confidence, so another language must also lie this far below the clearest words. */
-const MIN_CONFIDENCE_DROP = 0.5;
+/** Noise lowers every confidence, and that of unclear words about twice as much as that of the clearest. */
+const NOISE_FACTOR = 2;
+const MIN_CONFIDENCE_DROP = 0.42;
 const CLEAREST_QUANTILE = 0.9;
 /** A range continues through phrases this far above the limit. */
 const HYSTERESIS = 0.1;
@@ -17,6 +18,8 @@ const MIN_RANGE_EVIDENCE = 1.8;
 const MAX_PAUSE_MS = 5000;
 
 const getConfidence = ({ confidence }: Phrase) => confidence ?? 0;
+
+const listWordConfidences = (phrases: Phrase[]) => Float32Array.from(phrases.flatMap((phrase) => phrase.words.map(() => getConfidence(phrase))));
 
 /** Its low confidence makes the segment `isDoubtful`, which keeps it out of every output. */
 function createMarker(phrases: Phrase[]): Phrase {
@@ -30,13 +33,11 @@ function createMarker(phrases: Phrase[]): Phrase {
 export const isOtherLanguage = ({ words }: Phrase) => words[0]!.text === OTHER_LANGUAGE_TEXT;
 
 /** Replaces each range in which the model invented words, with a confidence below `maxConfidence`, by one marker. */
-export function markOtherLanguage(phrases: Phrase[], maxConfidence: number): Phrase[] {
-  const confidences = Float32Array.from(
-    phrases.flatMap((phrase) => phrase.words.map(() => getConfidence(phrase))),
-  );
-  const limit = Math.min(maxConfidence, getQuantile(confidences, CLEAREST_QUANTILE) - MIN_CONFIDENCE_DROP);
+export function markOtherLanguage(phrases: Phrase[], maxConfidence: number, minClearConfidence: number): Phrase[] {
+  const confidences = listWordConfidences(phrases);
+  const limit = Math.min(maxConfidence, NOISE_FACTOR * getQuantile(confidences, CLEAREST_QUANTILE) - MIN_CONFIDENCE_DROP);
   const isCandidate = (phrase: Phrase) => getConfidence(phrase) < limit + HYSTERESIS;
-  return splitWhere(
+  const markedPhrases = splitWhere(
     phrases,
     (previous, next) =>
       ![previous, next].every(isCandidate) ||
@@ -49,4 +50,7 @@ export function markOtherLanguage(phrases: Phrase[], maxConfidence: number): Phr
     );
     return evidence >= MIN_RANGE_EVIDENCE ? createMarker(range) : range;
   });
+  // Where most of the other words are uncertain too, noise is the likelier cause.
+  const otherConfidences = listWordConfidences(markedPhrases.filter((phrase) => !isOtherLanguage(phrase)));
+  return getQuantile(otherConfidences, 0.5) < minClearConfidence ? phrases : markedPhrases;
 }

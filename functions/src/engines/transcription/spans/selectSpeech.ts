@@ -38,7 +38,7 @@ function getMeanConfidence(phrases: Phrase[]): number {
 /** Drops guessed phrases and marks another language. Throws if the model lacks the only language, or if nothing remains. */
 export function selectSpeech(phrases: Phrase[], modelKind: SpeechModelKind): Phrase[] {
   const limits = CONFIDENCE_LIMITS[modelKind];
-  const markedPhrases = markOtherLanguage(phrases, limits.recording);
+  const markedPhrases = markOtherLanguage(phrases, limits.recording, limits.segment);
   const meanConfidence = getMeanConfidence(markedPhrases.filter((phrase) => !isOtherLanguage(phrase)));
   if (meanConfidence < limits.recording) {
     throw new TranscriptionError(

@@ -14,7 +14,7 @@ const STATE_SIZE = 128;
 /** From PyTorch's order of LSTM gates (input, forget, cell, output) to ONNX's (input, output, forget, cell). */
 const GATE_ORDER = [0, 3, 1, 2];
 
-/** `windows` [WINDOWS_PER_FRAME, frames, sequences, WINDOW_LENGTH] to `probabilities` by frame, then sequence. */
+/** `windows` [WINDOWS_PER_FRAME, frames, WINDOW_LENGTH] to `probabilities`, one per frame. */
 export function buildVoiceGraph(publishedGraph: OnnxGraph): Uint8Array {
   const graph = new GraphBuilder();
   const branch = publishedGraph.nodes
@@ -52,19 +52,12 @@ export function buildVoiceGraph(publishedGraph: OnnxGraph): Uint8Array {
     graph.addReshape(graph.addNode('Sqrt', [powers]), 1, BIN_COUNT, WINDOWS_PER_FRAME, -1),
   );
 
-  const sequenceShape = [
-    graph.addNode('Shape', [windows], { start: 1, end: 3 }),
-    graph.addIntegers(STATE_SIZE),
-  ];
-  const sequences = graph.addNode('Reshape', [
-    graph.addTranspose(encoding, 0, 2, 3, 1),
-    graph.addNode('Concat', sequenceShape, { axis: 0 }),
-  ]);
+  const sequence = graph.addReshape(graph.addTranspose(encoding, 0, 2, 3, 1), -1, 1, STATE_SIZE);
   const weights = ['weight_ih', 'weight_hh'].map((name) => addGateWeight(name, 1, -1, STATE_SIZE));
   const biases = ['bias_ih', 'bias_hh'].map((name) => addGateWeight(name, 1, -1));
   const states = graph.addNode(
     'LSTM',
-    [sequences, ...weights, graph.addNode('Concat', biases, { axis: 1 })],
+    [sequence, ...weights, graph.addNode('Concat', biases, { axis: 1 })],
     {
       hidden_size: STATE_SIZE,
     },
