@@ -1,3 +1,4 @@
+import { labelChannels } from '../../../functions/src/engines/transcription/speakers/labelChannels';
 import { labelSpeakers } from '../../../functions/src/engines/transcription/speakers/labelSpeakers';
 
 const DIMENSION_COUNT = 192;
@@ -50,4 +51,17 @@ it("finds a one-phrase reply inside another speaker's turn", async () => {
   const expectedLabels = [...createTurns(2), 0, 0, 1, 0, 0];
   const phrases = createPhrases(expectedLabels, { sameSimilarity: 0.45, otherSimilarity: 0.15 });
   expect(await labelPhrases(phrases)).toEqual(expectedLabels);
+});
+
+it.each([
+  [4, 2],
+  [12, 3],
+])('with %i phrases of a second voice in one of two channels, finds %i speakers', async (phraseCount, expectedCount) => {
+  const voices = [...Array(40).fill(0), ...Array(phraseCount).fill(1)];
+  const phrases = createPhrases(voices, { sameSimilarity: 0.55, otherSimilarity: 0.1 }).map((phrase, index) => ({
+    ...phrase,
+    channel: Number(index >= 20),
+  }));
+  const labels = await labelChannels({ phrases, featureKind: 'embedding', speakerCount: null }, labelSpeakers);
+  expect(new Set(labels).size).toBe(expectedCount);
 });

@@ -1,5 +1,18 @@
 import { groupBy, sumBy } from '@cuemark/domain';
+import { getDurationMs, getEnclosingRange } from '../audio/samples';
 import type { labelSpeakers, LabellingRequest } from './labelSpeakers';
+
+/** A channel usually holds one person, so a cluster with less speech is more likely their greeting or laugh. */
+const MIN_SPEAKER_MS = 8000;
+
+async function labelChannel(request: LabellingRequest, labelPhrases: typeof labelSpeakers): Promise<number[]> {
+  const labels = await labelPhrases(request);
+  const durationsMs = [...new Set(labels)].map((label) =>
+    sumBy(request.phrases, ({ words }, index) => (labels[index] === label ? getDurationMs(getEnclosingRange(words)) : 0)),
+  );
+  const speakerCount = Math.max(1, durationsMs.filter((durationMs) => durationMs >= MIN_SPEAKER_MS).length);
+  return speakerCount === durationsMs.length ? labels : labelPhrases({ ...request, speakerCount });
+}
 
 /**
  * Returns a speaker index for each of `phrases`, which are ordered by channel. Separate channels share no speaker,
@@ -15,7 +28,7 @@ export async function labelChannels(
   const countPerChannel = speakerCount === phrasesByChannel.size ? 1 : null;
   const labelsByChannel = await Promise.all(
     [...phrasesByChannel.values()].map((channelPhrases) =>
-      labelPhrases({ ...request, phrases: channelPhrases, speakerCount: countPerChannel }),
+      labelChannel({ ...request, phrases: channelPhrases, speakerCount: countPerChannel }, labelPhrases),
     ),
   );
   const countSpeakers = (labellings: number[][]) => sumBy(labellings, (labels) => new Set(labels).size);
