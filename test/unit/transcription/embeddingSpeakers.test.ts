@@ -56,12 +56,20 @@ it("finds a one-phrase reply inside another speaker's turn", async () => {
 it.each([
   [4, 2],
   [12, 3],
-])('with %i phrases of a second voice in one of two channels, finds %i speakers', async (phraseCount, expectedCount) => {
-  const voices = [...Array(40).fill(0), ...Array(phraseCount).fill(1)];
-  const phrases = createPhrases(voices, { sameSimilarity: 0.55, otherSimilarity: 0.1 }).map((phrase, index) => ({
-    ...phrase,
-    channel: Number(index >= 20),
-  }));
-  const labels = await labelChannels({ phrases, featureKind: 'embedding', speakerCount: null }, labelSpeakers);
-  expect(new Set(labels).size).toBe(expectedCount);
-});
+])(
+  'with %i phrases of a second voice in one of two channels, finds %i speakers',
+  async (phraseCount, expectedCount) => {
+    const voices = [...Array(40).fill(0), ...Array(phraseCount).fill(1)];
+    const phrases = createPhrases(voices, { sameSimilarity: 0.55, otherSimilarity: 0.1 }).map(
+      (phrase, index) => ({
+        ...phrase,
+        channel: Number(index >= 20),
+      }),
+    );
+    const labels = await labelChannels(
+      { phrases, featureKind: 'embedding', speakerCount: null },
+      labelSpeakers,
+    );
+    expect(new Set(labels).size).toBe(expectedCount);
+  },
+);

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { buildSegments } from '../../../functions/src/engines/transcription/spans/buildSegments';
 import { joinSpans } from '../../../functions/src/engines/transcription/spans/joinSpans';
-import { limitCheckpointSize } from '../../../functions/src/engines/transcription/spans/limitCheckpointSize';
+import { limitCheckpointSize } from '../../../functions/src/engines/transcription/speakers/limitCheckpointSize';
 import { planSpans, SPAN_OVERLAP_MS } from '../../../functions/src/engines/transcription/spans/planSpans';
 import { removeDuplicatePhrases } from '../../../functions/src/engines/transcription/spans/removeDuplicatePhrases';
 import { selectSpeech } from '../../../functions/src/engines/transcription/spans/selectSpeech';
@@ -77,8 +77,14 @@ describe('removeDuplicatePhrases', () => {
 
 describe('limitCheckpointSize', () => {
   it('fits continuous speech in eight channels into a document, with every word and whole frames', () => {
-    const phrase = { ...createPhrase('one two three four five six'), speakerFeatures: Buffer.alloc(60 * 48).toString('base64') };
-    const checkpoint = limitCheckpointSize({ speakerFeatureKind: 'cepstra', phrases: Array(8 * 125).fill(phrase) });
+    const phrase = {
+      ...createPhrase('one two three four five six'),
+      speakerFeatures: Buffer.alloc(60 * 48).toString('base64'),
+    };
+    const checkpoint = limitCheckpointSize({
+      speakerFeatureKind: 'cepstra',
+      phrases: Array(8 * 125).fill(phrase),
+    });
     const { words, speakerFeatures } = checkpoint.phrases.at(-1);
     expect(JSON.stringify(checkpoint).length).toBeLessThan(1_000_000);
     expect(words).toEqual(phrase.words);
@@ -137,10 +143,13 @@ describe('selectSpeech', () => {
     ]);
   });
 
-  it.each([[[-0.3, -0.95, -0.95, -0.35, -0.3]], [[-0.1, -0.1, -0.5, -1, -0.5, -0.5]]])('keeps the uncertain words of a noisy recording: %j', (confidences) => {
-    const phrases = createPhrases(confidences);
-    expect(selectSpeech(phrases, 'moonshine')).toEqual(phrases);
-  });
+  it.each([[[-0.3, -0.95, -0.95, -0.35, -0.3]], [[-0.1, -0.1, -0.5, -1, -0.5, -0.5]]])(
+    'keeps the uncertain words of a noisy recording: %j',
+    (confidences) => {
+      const phrases = createPhrases(confidences);
+      expect(selectSpeech(phrases, 'moonshine')).toEqual(phrases);
+    },
+  );
 
   it('accepts a model that reports no confidence', () => {
     expect(selectSpeech([createPhrase(sentence, 0, null)], 'senseVoice')).toHaveLength(1);

@@ -12,7 +12,7 @@ import type { SpeechModelKind } from './recognizer';
 import { buildSegments } from './spans/buildSegments';
 import { CONFIDENCE_LIMITS, selectSpeech } from './spans/selectSpeech';
 import { joinSpans } from './spans/joinSpans';
-import { limitCheckpointSize } from './spans/limitCheckpointSize';
+import { limitCheckpointSize } from './speakers/limitCheckpointSize';
 import { planSpans, SPAN_OVERLAP_MS } from './spans/planSpans';
 import { removeDuplicatePhrases } from './spans/removeDuplicatePhrases';
 import type { Span, SpanCheckpoint } from './spans/spanCheckpoint';

@@ -19,7 +19,8 @@ const MAX_PAUSE_MS = 5000;
 
 const getConfidence = ({ confidence }: Phrase) => confidence ?? 0;
 
-const listWordConfidences = (phrases: Phrase[]) => Float32Array.from(phrases.flatMap((phrase) => phrase.words.map(() => getConfidence(phrase))));
+const listWordConfidences = (phrases: Phrase[]) =>
+  Float32Array.from(phrases.flatMap((phrase) => phrase.words.map(() => getConfidence(phrase))));
 
 /** Its low confidence makes the segment `isDoubtful`, which keeps it out of every output. */
 function createMarker(phrases: Phrase[]): Phrase {
@@ -33,9 +34,16 @@ function createMarker(phrases: Phrase[]): Phrase {
 export const isOtherLanguage = ({ words }: Phrase) => words[0]!.text === OTHER_LANGUAGE_TEXT;
 
 /** Replaces each range in which the model invented words, with a confidence below `maxConfidence`, by one marker. */
-export function markOtherLanguage(phrases: Phrase[], maxConfidence: number, minClearConfidence: number): Phrase[] {
+export function markOtherLanguage(
+  phrases: Phrase[],
+  maxConfidence: number,
+  minClearConfidence: number,
+): Phrase[] {
   const confidences = listWordConfidences(phrases);
-  const limit = Math.min(maxConfidence, NOISE_FACTOR * getQuantile(confidences, CLEAREST_QUANTILE) - MIN_CONFIDENCE_DROP);
+  const limit = Math.min(
+    maxConfidence,
+    NOISE_FACTOR * getQuantile(confidences, CLEAREST_QUANTILE) - MIN_CONFIDENCE_DROP,
+  );
   const isCandidate = (phrase: Phrase) => getConfidence(phrase) < limit + HYSTERESIS;
   const markedPhrases = splitWhere(
     phrases,

@@ -5,10 +5,15 @@ import type { labelSpeakers, LabellingRequest } from './labelSpeakers';
 /** A channel usually holds one person, so a cluster with less speech is more likely their greeting or laugh. */
 const MIN_SPEAKER_MS = 8000;
 
-async function labelChannel(request: LabellingRequest, labelPhrases: typeof labelSpeakers): Promise<number[]> {
+async function labelChannel(
+  request: LabellingRequest,
+  labelPhrases: typeof labelSpeakers,
+): Promise<number[]> {
   const labels = await labelPhrases(request);
   const durationsMs = [...new Set(labels)].map((label) =>
-    sumBy(request.phrases, ({ words }, index) => (labels[index] === label ? getDurationMs(getEnclosingRange(words)) : 0)),
+    sumBy(request.phrases, ({ words }, index) =>
+      labels[index] === label ? getDurationMs(getEnclosingRange(words)) : 0,
+    ),
   );
   const speakerCount = Math.max(1, durationsMs.filter((durationMs) => durationMs >= MIN_SPEAKER_MS).length);
   return speakerCount === durationsMs.length ? labels : labelPhrases({ ...request, speakerCount });

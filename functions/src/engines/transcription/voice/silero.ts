@@ -49,7 +49,10 @@ export async function loadVoiceDetector(): Promise<(samples: Float32Array) => Pr
       const sequence = samples.subarray(warmUpFrame * FRAME_LENGTH, endFrame * FRAME_LENGTH);
       const windows = createWindows(normalizeLevel(sequence, TARGET_RMS, MAX_GAIN), endFrame - warmUpFrame);
       const outputs = await session.run({ windows });
-      probabilities.set(getFloatOutput(outputs, 'probabilities').subarray(startFrame - warmUpFrame), startFrame);
+      probabilities.set(
+        getFloatOutput(outputs, 'probabilities').subarray(startFrame - warmUpFrame),
+        startFrame,
+      );
     }
     return probabilities;
   };

@@ -55,13 +55,9 @@ export function buildVoiceGraph(publishedGraph: OnnxGraph): Uint8Array {
   const sequence = graph.addReshape(graph.addTranspose(encoding, 0, 2, 3, 1), -1, 1, STATE_SIZE);
   const weights = ['weight_ih', 'weight_hh'].map((name) => addGateWeight(name, 1, -1, STATE_SIZE));
   const biases = ['bias_ih', 'bias_hh'].map((name) => addGateWeight(name, 1, -1));
-  const states = graph.addNode(
-    'LSTM',
-    [sequence, ...weights, graph.addNode('Concat', biases, { axis: 1 })],
-    {
-      hidden_size: STATE_SIZE,
-    },
-  );
+  const states = graph.addNode('LSTM', [sequence, ...weights, graph.addNode('Concat', biases, { axis: 1 })], {
+    hidden_size: STATE_SIZE,
+  });
   const logits = graph.addNode('Add', [
     graph.addNode('MatMul', [graph.addNode('Relu', [states]), addWeight('decoder.decoder.2.weight', -1, 1)]),
     addWeight('decoder.decoder.2.bias', 1),

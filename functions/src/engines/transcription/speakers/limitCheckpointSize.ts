@@ -1,6 +1,6 @@
 import { sumBy } from '@cuemark/domain';
-import { CEPSTRUM_SIZE } from '../speakers/cepstra';
-import type { SpanCheckpoint } from './spanCheckpoint';
+import { CEPSTRUM_SIZE } from './cepstra';
+import type { SpanCheckpoint } from '../spans/spanCheckpoint';
 
 /** A Firestore document holds 1 MiB. */
 const MAX_CHECKPOINT_BYTES = 950_000;
