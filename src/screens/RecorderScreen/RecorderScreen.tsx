@@ -75,7 +75,9 @@ export function RecorderScreen({ navigation, route }: ScreenProps<'Recorder'>) {
       header={
         <Header
           title="Recorder"
-          caption={client ? `With ${client.name}` : 'Private · works offline'}
+          caption={
+            client ? `With ${client.name}` : `Private · ${isLive ? 'live transcript on' : 'works offline'}`
+          }
           onBack={navigation.goBack}
           trailing={note && <PhotoControl note={note} />}
         />
