@@ -128,3 +128,31 @@ test('the pool is announced, refreshed, exported and named on a note, and the in
   await page.clock.fastForward(15_000);
   await expectText(page, await readInviteCode());
 });
+
+test('a claimed client is released instead of deleted, and a bulk deletion from the pool can be undone', async ({
+  page,
+}) => {
+  const { admin, addClients, countClients } = await seedAgency();
+  await addClients(admin, [{ name: 'Maya Chen', reassignedAt: Date.now() }]);
+  await addClients(null, 2);
+  await openOrganization(page, admin);
+  await openTab(page, 'Clients');
+  await getClientRow(page, 'Maya Chen').click();
+  await pressButton(page, /^Delete$/);
+  await pressButton(page, /^Release$/);
+  await expectText(page, '1 client released to the pool');
+
+  await openTab(page, 'Me');
+  await pressButton(page, 'Organisation admin');
+  await pressButton(page, 'Assign clients');
+  await page.getByRole('combobox', { name: 'From' }).selectOption({ label: 'The pool' });
+  await page.getByRole('checkbox', { name: 'Select all 3' }).click();
+  await pressButton(page, /^Delete/);
+  await pressButton(page, /^Delete clients$/);
+  await expectText(page, '3 clients deleted');
+  await pressButton(page, /^Back$/);
+  await page.getByRole('tab', { name: 'Deleted' }).click();
+  await pressButton(page, 'Restore all 3');
+  await expectText(page, 'No deleted clients');
+  expect(await countClients(null)).toBe(3);
+});
