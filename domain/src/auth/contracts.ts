@@ -44,6 +44,6 @@ export const createAuthError = defineErrors({
   code_expired: 'That code has expired. Ask for a new one.',
   email_refused: "This address can't receive e-mail. Check it for typos.",
   long_code_sent:
-    'This address had many sign-in attempts today, so we sent a longer code. Update Cuemark to enter it.',
+    'This address or network had many sign-in attempts today, so we sent a longer code. Update Cuemark to enter it.',
   email_locked: 'Too many wrong codes. Try again in 15 minutes.',
 });

@@ -66,7 +66,7 @@ export function CodeStep({ email, codeLength, onSubmit, onResend, onChangeEmail 
       <StepIntroduction icon={KeyRound} title="Check your inbox">
         We sent a {codeLength}-digit code to <Text variant="rowTitle">{email}</Text>.{' '}
         {isLongCode
-          ? 'This address had many sign-in attempts today, so the code is longer and we send one an hour. Use the latest.'
+          ? 'This address or network had many sign-in attempts today, so the code is longer and we send one an hour. Use the latest.'
           : `It works for ${SIGN_IN_CODE_LIFETIME_MS / MINUTE_MS} minutes.`}
       </StepIntroduction>
       <SignInErrorBanner error={requestError} />

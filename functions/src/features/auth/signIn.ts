@@ -7,14 +7,14 @@ import {
 } from '@cuemark/domain';
 import { type Auth, FirebaseAuthError, type UserRecord } from 'firebase-admin/auth';
 import type { ServerContext } from '../../data/common/context';
-import { consumeRateLimit, releaseRateLimit } from '../../data/common/rateLimit';
+import { consumeRateLimit, isRateLimitReached, releaseRateLimit } from '../../data/common/rateLimit';
 import type { Mailer } from './mailer';
 import { issueCode, redeemCode, requiresLongCode, revokeCode } from './signInCodes';
 import {
   ADDRESS_REQUEST_LIMIT,
   consumeMailLimit,
+  consumeNetworkRequestLimits,
   NETWORK_FAILURE_LIMIT,
-  NETWORK_REQUEST_LIMITS,
 } from './signInLimits';
 import { storeImplicitProfile } from './storeImplicitProfile';
 
@@ -35,7 +35,7 @@ function createCodeMail(code: string) {
   const validity =
     code.length === SIGN_IN_CODE_LENGTH
       ? `It works once and expires in ${SIGN_IN_CODE_LIFETIME_MS / MINUTE_MS} minutes.`
-      : 'It works once, for an hour. It is longer than usual because there were many attempts to sign in with this address today.';
+      : 'It works once, for an hour. It is longer than usual because there were many attempts to sign in with this address or from this network today.';
   return {
     subject: `${code} is your Cuemark sign-in code`,
     text: [
@@ -53,12 +53,13 @@ export async function requestCode(
   email: string,
   networkKey: string | null,
 ): Promise<number> {
-  if (networkKey !== null)
-    for (const limit of NETWORK_REQUEST_LIMITS) await consumeRateLimit(context, limit, networkKey);
-  if (!(await requiresLongCode(context, email)))
+  if (networkKey !== null) await consumeNetworkRequestLimits(context, networkKey);
+  const forceLongCode =
+    networkKey !== null && (await isRateLimitReached(context, NETWORK_FAILURE_LIMIT, networkKey));
+  if (!forceLongCode && !(await requiresLongCode(context, email)))
     await consumeRateLimit(context, ADDRESS_REQUEST_LIMIT, email);
   await consumeMailLimit(context, networkKey);
-  const code = await issueCode(context, email);
+  const code = await issueCode(context, email, { forceLongCode });
   if (code === null) return LONG_SIGN_IN_CODE_LENGTH;
   try {
     await mailer.sendMail({ to: email, ...createCodeMail(code) });
@@ -76,10 +77,12 @@ export async function verifyCode(
   code: string,
   networkKey: string | null,
 ): Promise<void> {
+  if (networkKey === null || code.length === LONG_SIGN_IN_CODE_LENGTH)
+    return redeemCode(context, email, code);
   // Consumed before the comparison, so that concurrent guesses count too.
-  if (networkKey !== null) await consumeRateLimit(context, NETWORK_FAILURE_LIMIT, networkKey);
+  await consumeRateLimit(context, NETWORK_FAILURE_LIMIT, networkKey);
   await redeemCode(context, email, code);
-  if (networkKey !== null) await releaseRateLimit(context, NETWORK_FAILURE_LIMIT, networkKey);
+  await releaseRateLimit(context, NETWORK_FAILURE_LIMIT, networkKey);
 }
 
 export async function signIn(context: ServerContext, email: string, code: string, networkKey: string | null) {

@@ -73,10 +73,14 @@ export async function requiresLongCode({ firestore, now }: ServerContext, email:
 }
 
 /** Replaces the e-mail's current code and returns the new one, or null when a long code stays in force. */
-export function issueCode(context: ServerContext, email: string): Promise<string | null> {
+export function issueCode(
+  context: ServerContext,
+  email: string,
+  { forceLongCode = false } = {},
+): Promise<string | null> {
   return applyTransition(context, email, (state) => {
     const minExpiresAt = context.now() + SIGN_IN_CODE_LIFETIME_MS;
-    const isLongCode = isAtDailyLimit(state);
+    const isLongCode = forceLongCode || isAtDailyLimit(state);
     if (isLongCode && state.isLongCode && state.expiresAt > minExpiresAt) return { result: null };
     const codeLength = isLongCode ? LONG_SIGN_IN_CODE_LENGTH : SIGN_IN_CODE_LENGTH;
     const code = String(randomInt(10 ** codeLength)).padStart(codeLength, '0');

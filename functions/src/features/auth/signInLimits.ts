@@ -4,33 +4,67 @@ import { z } from 'zod';
 import type { ServerContext } from '../../data/common/context';
 import { consumeRateLimit, type RateLimit } from '../../data/common/rateLimit';
 
-function createNetworkLimit(name: string, maxCount: number, windowMs: number): RateLimit {
-  const userMessagePrefix =
-    'Too many sign-in attempts from this network. Use another connection, such as mobile data, or try again';
-  return { name, maxCount, windowMs, userMessagePrefix };
-}
+const NETWORK_MESSAGE_PREFIX =
+  'Too many sign-in attempts from this network. Use another connection, such as mobile data, or try again';
 
 export const ADDRESS_REQUEST_LIMIT = { name: 'requestCodeByEmail', maxCount: 5, windowMs: 15 * MINUTE_MS };
-export const NETWORK_REQUEST_LIMITS = [
-  createNetworkLimit('requestCodeByNetworkHourly', 300, HOUR_MS),
-  createNetworkLimit('requestCodeByNetworkDaily', 600, DAY_MS),
-];
-export const NETWORK_FAILURE_LIMIT = createNetworkLimit('incorrectCodeByNetwork', 200, DAY_MS);
+
+// Unrelated users share a network, so neither daily limit blocks it: past `daily` the `throttled` rate applies,
+// and past `NETWORK_FAILURE_LIMIT` it gets long codes.
+export const NETWORK_REQUEST_LIMITS = {
+  hourly: {
+    name: 'requestCodeByNetworkHourly',
+    maxCount: 300,
+    windowMs: HOUR_MS,
+    userMessagePrefix: NETWORK_MESSAGE_PREFIX,
+  },
+  daily: { name: 'requestCodeByNetworkDaily', maxCount: 600, windowMs: DAY_MS },
+  throttled: {
+    name: 'requestCodeByNetworkThrottled',
+    maxCount: 5,
+    windowMs: 15 * MINUTE_MS,
+    userMessagePrefix: NETWORK_MESSAGE_PREFIX,
+  },
+};
+export const NETWORK_FAILURE_LIMIT = {
+  name: 'incorrectCodeByNetwork',
+  maxCount: 200,
+  windowMs: DAY_MS,
+  userMessagePrefix:
+    'Too many wrong codes came from this network. Ask for a new code, which will be longer. Short codes work here again',
+};
 
 const RESERVED_REQUEST_LIMIT = { name: 'reservedMailByNetwork', maxCount: 5, windowMs: DAY_MS };
 /** Keeps each counter document far below Firestore's sustained write rate. */
 const MAX_MAIL_COUNT_PER_SHARD = 250;
 const hourlyMailCountSchema = z.coerce.number().int().min(2).default(2000);
 
-async function selectMailPool(context: ServerContext, networkKey: string | null) {
-  if (networkKey === null) return 'shared';
+/** Resolves to false past `limit.maxCount`. */
+async function tryConsumeRateLimit(
+  context: ServerContext,
+  limit: RateLimit,
+  subject: string,
+): Promise<boolean> {
   try {
-    await consumeRateLimit(context, RESERVED_REQUEST_LIMIT, networkKey);
-    return 'reserved';
+    await consumeRateLimit(context, limit, subject);
+    return true;
   } catch (error) {
-    if (hasErrorCode(error, 'rate_limited')) return 'shared';
+    if (hasErrorCode(error, 'rate_limited')) return false;
     throw error;
   }
+}
+
+export async function consumeNetworkRequestLimits(context: ServerContext, networkKey: string): Promise<void> {
+  const { hourly, daily, throttled } = NETWORK_REQUEST_LIMITS;
+  await consumeRateLimit(context, hourly, networkKey);
+  if (!(await tryConsumeRateLimit(context, daily, networkKey)))
+    await consumeRateLimit(context, throttled, networkKey);
+}
+
+async function selectMailPool(context: ServerContext, networkKey: string | null) {
+  const isReserved =
+    networkKey !== null && (await tryConsumeRateLimit(context, RESERVED_REQUEST_LIMIT, networkKey));
+  return isReserved ? 'reserved' : 'shared';
 }
 
 /**
