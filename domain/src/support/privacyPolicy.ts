@@ -16,7 +16,7 @@ export const PRIVACY_POLICY: LegalDocument = {
       heading: 'With an account',
       paragraphs: [
         'We keep your e-mail address to sign you in, and write to it only to send your sign-in codes.',
-        'The text of your notes, clients, follow-ups, products, Skills, vocabulary and business card is synced to our servers so that it reaches your other devices. That includes what was on this phone when you signed in.',
+        'The text of your notes, clients, follow-ups, tasks, products, Skills, vocabulary and business card is synced to our servers so that it reaches your other devices. That includes what was on this phone when you signed in.',
         "Your recordings, photos and documents, and your business card's photo, are backed up to our servers on Wi-Fi. No other user can open them unless you share them. You can turn backup off when you sign in or later in Me, which keeps the copies already made. Keeping a note on this phone only removes its files from our servers.",
         'If you signed in before Cuemark had backup, we ask you once, and back up nothing unless you agree.',
         "With or without backup, a note's files are uploaded when you ask for AI on it, or when it belongs to an organisation. With an AI plan, the text of uploaded documents and photos is read so that you can search it.",
@@ -34,7 +34,7 @@ export const PRIVACY_POLICY: LegalDocument = {
       heading: 'Organisations',
       paragraphs: [
         'Private notes and personal clients are never visible to an organisation, its managers or its admins.',
-        "Every member can read the notes and products in an organisation, and see your name, e-mail address and role. A note moved there can't be made private again.",
+        "Every member can read the notes and products in an organisation, and see your name, e-mail address and role. A note moved there can't be made private again. A comment can be read, with your name, by those who can read its note or client.",
         "An organisation's client is visible to its assignee, their managers and the admins, and to every member while it is in the pool. Managers also see how many of the organisation's clients, follow-ups and recorded minutes are yours.",
         'A member who enters the name, phone number or e-mail address of your client is told that you hold them, and nothing else. Every member can see what your shared notes have used of the shared minutes.',
       ],
@@ -48,7 +48,7 @@ export const PRIVACY_POLICY: LegalDocument = {
     {
       heading: 'Permissions',
       paragraphs: [
-        'The microphone is used only while you record. The camera, photos, files and contacts are used only for what you choose to add. Bluetooth copies recordings from your recorder card or watch; older Android versions ask for location to allow that, and Cuemark never reads your position. Notifications show a running recording, your reminders and notes that are ready.',
+        'The microphone is used only while you record. The camera, photos, files, contacts and calendar are used only for what you choose to add. Bluetooth copies recordings from your recorder card or watch; older Android versions ask for location to allow that, and Cuemark never reads your position. Notifications show a running recording, your reminders and notes that are ready.',
       ],
     },
     {
