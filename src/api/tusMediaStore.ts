@@ -76,7 +76,11 @@ export function createTusMediaStore({ functions }: ServerConnection, files: File
         await files.readBytes(localPath, { offset: 0, length: FILE_START_LENGTH }),
       );
       await runWithTokenRenewal(options, async (transferOptions) => {
-        const grant = await functions.call(authorizeUploadContract, { ...target, fileStartBase64 });
+        const grant = await functions.call(authorizeUploadContract, {
+          ...target,
+          fileStartBase64,
+          destinationOrgId: options.destinationOrgId,
+        });
         if (grant) await runTusUpload({ ...transferOptions, files, localPath, sizeBytes, grant });
       });
       return (await functions.call(confirmUploadContract, await describeFile())).remoteUrl;

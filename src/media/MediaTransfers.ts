@@ -9,6 +9,7 @@ import type {
   Preferences,
   TransferOptions,
   Unsubscribe,
+  UploadOptions,
 } from '../types';
 
 interface MediaTransfersDependencies {
@@ -20,6 +21,8 @@ interface MediaTransfersDependencies {
   preferences: Observable<Pick<Preferences, 'uploadsOnWifiOnly'>>;
   flushRecord(target: MediaTarget): Promise<void>;
 }
+
+type SendOptions = Omit<UploadOptions, keyof TransferOptions> & { isAutomatic?: boolean };
 
 interface ActiveTransfer {
   result: Promise<string>;
@@ -63,16 +66,13 @@ export class MediaTransfers {
   }
 
   /** Returns the remote URL. Rejects with `network_unavailable` while `canUpload` is false. */
-  async upload(target: MediaTarget, { isAutomatic = false } = {}): Promise<string> {
-    return (
-      this.resolveTarget(target).remoteUrl ?? this.sendFile(target, { isAutomatic, isReplacement: false })
-    );
+  async upload(target: MediaTarget, options: Omit<SendOptions, 'isReplacement'> = {}): Promise<string> {
+    return this.resolveTarget(target).remoteUrl ?? this.sendFile(target, options);
   }
 
   /** Uploads this device's copy, if it has one, when that is intact and the server's is not. */
   async replaceDamagedFile(target: MediaTarget): Promise<void> {
-    if (await this.hasLocalFile(target))
-      await this.sendFile(target, { isAutomatic: false, isReplacement: true });
+    if (await this.hasLocalFile(target)) await this.sendFile(target, { isReplacement: true });
   }
 
   /** Makes a running `upload` reject. A later one resumes at the same offset. */
@@ -124,7 +124,7 @@ export class MediaTransfers {
 
   private async sendFile(
     target: MediaTarget,
-    { isAutomatic, isReplacement }: { isAutomatic: boolean; isReplacement: boolean },
+    { isAutomatic, ...uploadOptions }: SendOptions,
   ): Promise<string> {
     const { mediaStore, flushRecord } = this.dependencies;
     const { localPath } = this.resolveTarget(target);
@@ -133,7 +133,7 @@ export class MediaTransfers {
     if (!isAutomatic) this.requestedIds.add(target.recordId);
     return this.runTransfer(this.uploads, target.recordId, async (options) => {
       await flushRecord(target);
-      return mediaStore.upload(localPath, target, { ...options, isReplacement });
+      return mediaStore.upload(localPath, target, { ...options, ...uploadOptions });
     }).finally(() => this.requestedIds.delete(target.recordId));
   }
 

@@ -46,7 +46,7 @@ export async function moveNoteToOrganization(
   }
 
   await sync.flushRecord('notes', note.id);
-  for (const target of targets) await mediaTransfers.upload(target);
+  for (const target of targets) await mediaTransfers.upload(target, { destinationOrgId: orgId });
   await Promise.all(
     findChildren(database, 'notes', note.id).map(({ collection, record }) =>
       sync.flushRecord(collection, record.id),

@@ -8,6 +8,8 @@ export interface TransferOptions {
 export interface UploadOptions extends TransferOptions {
   /** First removes the server's file, if that is damaged and the local one is its original. */
   isReplacement?: boolean;
+  /** The organisation that the private record moves to next, whose quota then applies. */
+  destinationOrgId?: string;
 }
 
 /** Transfers are chunked and resume after a restart. A lost connection rejects with `network_unavailable`. */

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { defineCallable, MINUTE_MS, timestampSchema } from '../common';
+import { defineCallable, idSchema, MINUTE_MS, timestampSchema } from '../common';
 import { mediaKeySchema, mediaTargetSchema, mediaUrlSchema } from './mediaUrl';
 
 export const MEDIA_TOKEN_AUDIENCE = 'cuemark-media';
@@ -34,6 +34,8 @@ export const authorizeUploadContract = defineCallable({
       .base64()
       .max((FILE_START_LENGTH / 3) * 4)
       .default(''),
+    /** The organisation that the private record moves to after the upload. */
+    destinationOrgId: idSchema.nullable().default(null),
   }),
   /** `url` addresses this record's upload, whether or not `endpoint` has created it. Null when it is complete. */
   output: mediaGrantSchema.extend({ endpoint: z.url() }).nullable(),

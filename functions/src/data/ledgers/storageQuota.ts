@@ -35,8 +35,13 @@ async function computeOrganizationLimit({ firestore, now }: ServerContext, scope
   return { sizeBytes: FREE_LIMITS.storageBytes + sumValues(paidLimits), computedAt: now() };
 }
 
-/** Returns `usage` with its current `storageLimit`. Throws when its `storedBytes` exceed the quota. */
-async function checkQuota(context: ServerContext, scope: Scope, usage: Usage): Promise<Usage> {
+/** Returns `usage` with its current `storageLimit`. Throws when its `storedBytes` exceed the quota plus `overageBytes`. */
+async function checkQuota(
+  context: ServerContext,
+  scope: Scope,
+  usage: Usage,
+  overageBytes: number,
+): Promise<Usage> {
   const { storedBytes, storageLimit } = usage;
   const isPrivate = scope.orgId === null;
   const isLimitCurrent =
@@ -49,7 +54,7 @@ async function checkQuota(context: ServerContext, scope: Scope, usage: Usage): P
       : { ...usage, storageLimit: await computeOrganizationLimit(context, scope) };
   const entitlements = isPrivate ? await readEntitlements(context.firestore, scope) : [];
   const { limit } = getStorageStatus(currentUsage, entitlements, context.now());
-  if (storedBytes <= limit) return currentUsage;
+  if (storedBytes <= limit + overageBytes) return currentUsage;
   throw createMediaError(
     isPrivate ? 'storage_quota_exceeded' : 'organization_quota_exceeded',
     `storedBytes ${storedBytes} would exceed limit ${limit}`,
@@ -65,6 +70,7 @@ export async function prepareReservations(
   transaction: Transaction,
   scope: Scope,
   files: readonly { remoteUrl: string; sizeBytes: number }[],
+  overageBytes = 0,
 ): Promise<() => void> {
   const { firestore } = context;
   const usagePath = getUsageReference(firestore, scope).path;
@@ -80,7 +86,8 @@ export async function prepareReservations(
   const { usage, stageChanges } = await readUsage(firestore, transaction, scope);
   const storedBytes = usage.storedBytes + sumValues(changes.map(({ addedBytes }) => addedBytes));
   const grownUsage =
-    storedBytes > usage.storedBytes && (await checkQuota(context, scope, { ...usage, storedBytes }));
+    storedBytes > usage.storedBytes &&
+    (await checkQuota(context, scope, { ...usage, storedBytes }, overageBytes));
 
   return () => {
     if (grownUsage) stageChanges(grownUsage);

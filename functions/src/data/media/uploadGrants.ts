@@ -1,6 +1,7 @@
 import {
   createMediaError,
   HOUR_MS,
+  MAX_MEDIA_SIZE_BYTES,
   type MediaTarget,
   mediaUrlSchema,
   UPLOAD_LIFETIME_MS,
@@ -11,6 +12,7 @@ import type { ServerContext } from '../common/context';
 import { isLiveRecord, parseRecord } from '../common/records';
 import { processEach, type Sweep } from '../common/sweep';
 import { prepareReservations, removeStoredFile } from '../ledgers/storageQuota';
+import { requireMembership } from '../organizations/membership';
 import { copyLiveChunks } from './copyLiveChunks';
 import { getLiveSessionReference } from './liveSessions';
 import { findOwnedMediaRecord, resolveRemoteUrl } from './mediaRecords';
@@ -18,6 +20,8 @@ import { findOwnedMediaRecord, resolveRemoteUrl } from './mediaRecords';
 const UPLOAD_GRANTS = 'uploadGrants';
 /** Exceeds the token's lifetime plus the last request that the token can start. */
 const TOKEN_PERIOD_MS = 2 * HOUR_MS;
+/** A note's files count as private until its move. A fixed bound, because the move may never follow. */
+const MOVE_OVERAGE_BYTES = 2 * MAX_MEDIA_SIZE_BYTES;
 
 /** The latest upload token of a file. Stored until the token has expired and the file is confirmed or removed. */
 const uploadGrantSchema = z.object({
@@ -40,12 +44,17 @@ export async function readUploadGrant(
   return parseRecord(uploadGrantSchema, await transaction.get(getGrantReference(firestore, remoteUrl)));
 }
 
+interface UploadOptions {
+  fileStart?: Uint8Array;
+  destinationOrgId?: string | null;
+}
+
 /** Reserves the record's `sizeBytes` in its workspace's quota. Null when the media server holds the complete file. */
 export async function authorizeUpload(
   context: ServerContext,
   userId: string,
   target: MediaTarget,
-  fileStart: Uint8Array = new Uint8Array(),
+  { fileStart = new Uint8Array(), destinationOrgId }: UploadOptions = {},
 ) {
   const { firestore, mediaServer } = context;
   const { snapshot, scope, sizeBytes } = await findOwnedMediaRecord(firestore, userId, target);
@@ -57,9 +66,15 @@ export async function authorizeUpload(
   await firestore.runTransaction(async (transaction) => {
     if ((await readUploadGrant(firestore, transaction, remoteUrl))?.isExpired)
       throw createMediaError('media_transfer_failed', `remoteUrl ${remoteUrl} is being removed`);
-    const stageReservations = await prepareReservations(context, transaction, scope, [
-      { remoteUrl, sizeBytes },
-    ]);
+    const files = [{ remoteUrl, sizeBytes }];
+    const destination = scope.orgId === null && destinationOrgId ? { userId, orgId: destinationOrgId } : null;
+    if (destination) {
+      await requireMembership(firestore, destination, 'member', transaction);
+      // Only checks the organisation's quota; `moveNote` stages the reservation.
+      await prepareReservations(context, transaction, destination, files);
+    }
+    const overageBytes = destination ? MOVE_OVERAGE_BYTES : 0;
+    const stageReservations = await prepareReservations(context, transaction, scope, files, overageBytes);
     stageReservations();
     const grant: UploadGrant = { recordPath: snapshot.ref.path, remoteUrl, grantedAt, isExpired: false };
     transaction.set(getGrantReference(firestore, remoteUrl), grant);

@@ -31,8 +31,11 @@ export function createMediaFunctions(context: ServerContext) {
   return {
     authorizeUpload: createCallable(
       authorizeUploadContract,
-      ({ fileStartBase64, ...target }, { userId }) =>
-        authorizeUpload(context, userId, target, Buffer.from(fileStartBase64, 'base64')),
+      ({ fileStartBase64, destinationOrgId, ...target }, { userId }) =>
+        authorizeUpload(context, userId, target, {
+          fileStart: Buffer.from(fileStartBase64, 'base64'),
+          destinationOrgId,
+        }),
       options,
     ),
 
