@@ -37,7 +37,6 @@ export interface LineFix {
   text: string;
 }
 
-const getSegmentWords = memoizeByRecord(({ text }: TranscriptSegment) => locateWords(text));
 const listTexts = (words: WordLocation[]) => words.map(({ text }) => text);
 const sliceWords = (text: string, words: WordLocation[]) =>
   text.slice(words[0]?.startIndex ?? 0, words.at(-1)?.endIndex ?? 0);
@@ -65,21 +64,35 @@ export function findReplacements(originalText: string, editedText: string): Repl
   return [...replacementByKey.values()];
 }
 
-/** Returns a function that scores words from 0 (another name) to above 1 (the same misspelling). */
+/** Each run of up to `MAX_WORD_COUNT` words. Cached, because every keystroke scores them all. */
+const listPhrases = memoizeByRecord((segment: TranscriptSegment) => {
+  const allWords = locateWords(segment.text);
+  return allWords.flatMap(({ startIndex }, wordIndex) =>
+    allWords.slice(wordIndex, wordIndex + MAX_WORD_COUNT).map((_, lastIndex, nextWords) => {
+      const words = nextWords.slice(0, lastIndex + 1);
+      const text = sliceWords(segment.text, words);
+      const canBeName = words.some(isCapitalized) && !/[,.?!]/.test(text);
+      const sounds = canBeName ? convertToSounds(listTexts(words)) : null;
+      return { startIndex, text, key: foldText(text), wordCount: words.length, sounds };
+    }),
+  );
+});
+type Phrase = ReturnType<typeof listPhrases>[number];
+
+/** Returns a function that scores a phrase from 0 (another name) to above 1 (the same misspelling). */
 function createScorer({ original, spelling }: Replacement) {
   const originalKey = foldText(original);
   const pronunciations = [original, spelling]
     .map((text) => convertToSounds(text.split(' ')))
     .filter(({ totalWeight }) => totalWeight >= MIN_VARIANT_SOUND_WEIGHT);
-  return (text: string, words: WordLocation[]) => {
+  return ({ text, key, wordCount, sounds }: Phrase) => {
     // "Will" as a name leaves "will" alone.
     if (
-      foldText(text) === originalKey &&
-      (/\p{Lu}/u.test(text) || !/\p{Lu}/u.test(original) || words.length > 1)
+      key === originalKey &&
+      (/\p{Lu}/u.test(text) || !/\p{Lu}/u.test(original) || wordCount > 1)
     )
       return 2;
-    if (!words.some(isCapitalized) || /[,.?!]/.test(text)) return 0;
-    const sounds = convertToSounds(listTexts(words));
+    if (!sounds) return 0;
     return Math.max(
       0,
       ...pronunciations.map((other) => compareSounds(sounds, other, MIN_VARIANT_SIMILARITY)),
@@ -94,22 +107,18 @@ export function findLineFixes(
 ): LineFix[] {
   const scorers = replacements.map((replacement) => ({
     ...replacement,
-    scoreWords: createScorer(replacement),
+    scorePhrase: createScorer(replacement),
   }));
   return (scorers.length > 0 ? segments : []).flatMap((segment) => {
-    const allWords = getSegmentWords(segment);
     const candidates: (Occurrence & { score: number })[] = [];
-    allWords.forEach(({ startIndex }, wordIndex) => {
-      for (let count = 1; count <= Math.min(MAX_WORD_COUNT, allWords.length - wordIndex); count++) {
-        const words = allWords.slice(wordIndex, wordIndex + count);
-        const text = sliceWords(segment.text, words);
-        for (const { spelling, scoreWords } of scorers) {
-          // A right spelling outranks every match that overlaps it.
-          const score = text === spelling ? Infinity : scoreWords(text, words);
-          if (score > 0) candidates.push({ startIndex, endIndex: startIndex + text.length, spelling, score });
-        }
+    for (const phrase of listPhrases(segment)) {
+      const { startIndex, text } = phrase;
+      for (const { spelling, scorePhrase } of scorers) {
+        // A right spelling outranks every match that overlaps it.
+        const score = text === spelling ? Infinity : scorePhrase(phrase);
+        if (score > 0) candidates.push({ startIndex, endIndex: startIndex + text.length, spelling, score });
       }
-    });
+    }
     const selected: typeof candidates = [];
     for (const candidate of candidates.sort((left, right) => right.score - left.score))
       if (
