@@ -87,11 +87,7 @@ function createScorer({ original, spelling }: Replacement) {
     .filter(({ totalWeight }) => totalWeight >= MIN_VARIANT_SOUND_WEIGHT);
   return ({ text, key, wordCount, sounds }: Phrase) => {
     // "Will" as a name leaves "will" alone.
-    if (
-      key === originalKey &&
-      (/\p{Lu}/u.test(text) || !/\p{Lu}/u.test(original) || wordCount > 1)
-    )
-      return 2;
+    if (key === originalKey && (/\p{Lu}/u.test(text) || !/\p{Lu}/u.test(original) || wordCount > 1)) return 2;
     if (!sounds) return 0;
     return Math.max(
       0,

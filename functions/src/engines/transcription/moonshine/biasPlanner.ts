@@ -12,6 +12,8 @@ const MIN_SIMILARITY = 0.4;
 /** In nats. A spoken name mostly costs the decoder under 8 more than its mishearing, and another one over 11. */
 const BASE_BONUS = 9;
 const SIMILARITY_BONUS = 3.5;
+/** A name that displaces ordinary words is worse than a missed one. */
+const ORDINARY_WORDS_FACTOR = 0.5;
 /** The shorter a term is than this, the more ordinary speech resembles it. */
 const FULL_BONUS_SOUND_WEIGHT = 5;
 /** Words with these probabilities were probably heard right. */
@@ -25,6 +27,7 @@ function computeBonus({ similarity, soundWeight, isNameLike }: SoundAlike, match
   const isCertain = matchedWords.every(({ confidence = 0 }) => confidence > minConfidence);
   return (
     (BASE_BONUS + SIMILARITY_BONUS * similarity) *
+    (isNameLike ? 1 : ORDINARY_WORDS_FACTOR) *
     Math.min(1, soundWeight / FULL_BONUS_SOUND_WEIGHT) ** (isNameLike ? 1 : 2) *
     (isCertain && !isHomophoneName ? CERTAIN_WORDS_FACTOR : 1)
   );
