@@ -1,12 +1,14 @@
+import { getScopePath } from '@cuemark/domain';
 import type { Page } from '@playwright/test';
 import { grantPlan, seedNote, seedProcessedNote } from '../../dev/demo/serverSeeds';
 import { seedRecord } from '../support/assistantSeeds';
 import { createTestClient, createTestProduct, TEST_WORKSPACE } from '../support/clientRecords';
 import { createPdf } from '../support/documentFixtures';
-import { createTestUser } from '../support/emulatorAdmin';
+import { createTestUser, getServerContext } from '../support/emulatorAdmin';
 import { seedOrganization } from '../support/organizationSeeds';
 import { synthesizeSignal } from '../support/speechFixtures';
 import { SEGMENT_MS, visit } from '../support/transcripts';
+import { selectTemplate } from './support/clients';
 import { expect, getButton, openApp, openTab, signIn, test } from './support/fixtures';
 import { createTextNote, getNoteRow, getPlaybackSeconds, importFiles, openNote } from './support/notes';
 import { openOrganization } from './support/organizations';
@@ -99,6 +101,10 @@ test('answers about clients and products have editable conditions and open their
   );
   await openApp(page);
   await signIn(page, user);
+  await selectTemplate(page, 'Real estate');
+  const profileReference = getServerContext().firestore.doc(getScopePath(workspace));
+  await expect.poll(async () => (await profileReference.get()).get('templateId')).toBe('real_estate');
+  await openApp(page);
   await openAssistant(page);
 
   const productAnswer = await askQuestion(page, 'Which products are under 400k?', 'Products');
@@ -150,7 +156,7 @@ test("a private note is in no Organisation answer, not even its owner's (accepta
   await openOrganization(colleaguePage, colleague);
   await openAssistant(colleaguePage);
   await expect(await askQuestion(colleaguePage, 'What is the commission?')).toHaveText(
-    "I couldn't find that in your notes.",
+    /^I couldn't find that in your notes\.Report$/,
   );
   for (const device of [page, colleaguePage]) {
     const answer = await askQuestion(device, 'What is the commission?', 'Organisation');
@@ -164,11 +170,13 @@ test('a private document is read once included, then cited by page and found by 
     'A survey of the building, prepared for the buyer.',
     'The boiler was replaced in March and has a warranty of seven years.',
   ]);
+  // The import rejects a file without the trailer, so only the server can detect this one's damage.
+  const corruptBuffer = Buffer.concat([buffer.subarray(0, 60), Buffer.from('\n%%EOF\n')]);
   await openApp(page);
   await signIn(page, await createEntitledUser());
   await importFiles(page, [
     { name: 'Survey.pdf', mimeType: 'application/pdf', buffer },
-    { name: 'Lease.pdf', mimeType: 'application/pdf', buffer: buffer.subarray(0, 60) },
+    { name: 'Lease.pdf', mimeType: 'application/pdf', buffer: corruptBuffer },
   ]);
   await openAssistant(page);
   await expect(page.getByText('2 files are only on this device')).toBeVisible();
