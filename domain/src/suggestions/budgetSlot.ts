@@ -18,7 +18,7 @@ const LIMIT = '(?:budget|limit|max|maximum|ceiling|cap|range|top end|the most)';
 
 const readBudgetStance = createStanceReader(
   {
-    affirmed: String.raw`(?<!(?:renovation|furniture|marketing|over|over our|over my) )${LIMIT}(?! was)|budgeted|afford|stretch|(?:can|could|would|will|to|rather)(?: \w+ly| just)? (?:pay|spend|go(?= (?:up )?to| as high| $))|of spending|(?:we are|i am) looking at|set aside|signed off|comfortable|keep it|approved (?:us |me )?for`,
+    affirmed: String.raw`(?<!(?:renovation|furniture|marketing|over|over our|over my) )${LIMIT}(?! was)|budgeted|afford|stretch|to play with|(?:can|could|would|will|to|rather)(?: \w+ly| just)? (?:pay|spend|go(?= (?:up )?to| as high| $))|of spending|(?:we are|i am) looking at|set aside|signed off|comfortable|keep it|approved (?:us |me )?for`,
     rejected: String.raw`(?:can|could|would|will|should) not (?:\w+ly )?(?:pay|spend|do|go to|go(?= $))`,
     unrelated: String.raw`listed|asking|priced|costs?|sold|selling|paid|paying|spent|(?<=(?:i|we|are|am) )(?:pay|spend(?:ing)?)|bought|on (?:the market|at|for)|going for|worth|valued|deposit|down payment|put(?:ting)? down|saved|savings|salary|earns?|income|fees?|charges?|quoted?|borrow|owe|rent is|offer(?:ed)?|(?:the|an?|one) (?:\w+ ){0,2}(?<!${LIMIT} )(?:at|for)(?= $)`,
   },

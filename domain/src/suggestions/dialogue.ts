@@ -26,8 +26,8 @@ const CLITICS = new Map(Object.entries({ d: 'would', ll: 'will', re: 'are', m: '
 const FILLER_PATTERN =
   /\b(?:u[hm]+|erm?|hm+|mm+|ah|oh|ooh)\b[,.]? ?|\b(?:you know|like|well|honestly|basically), |^(?:(?:that is a )?good question|let(?: me|'s) (?:think|see)|well)\W*$/g;
 /** A recogniser often omits the question mark, also of an elliptical question: "And the budget." */
-const QUESTION_PATTERN =
-  /\?$|(?:^|, )(?:(?:and|so|okay|now|but),? )?(?:(?:what|which|where(?:abouts)?|how)\b(?! (?:i|we|is (?:fine|why))\b|(?<=, which) (?:is|was)\b)|(?:do|did|are|is|would|could|can|shall|will|have|has) (?:you|your|we|i)\b)|^(?:and (?:the|your)|any\w*|tell me)\b(?:(?! is | are | but | except )\D){0,40}$/;
+export const QUESTION_PATTERN =
+  /(?:^|, )(?:(?:and|so|okay|now|but),? )?(?:(?:what|which|where(?:abouts)?|how)\b(?! (?:i|we|is (?:fine|why))\b|(?<=, which) (?:is|was)\b)|(?:do|did|are|is|would|could|can|shall|will|have|has) (?:you|your|we|i)\b)|^(?:and (?:the|your)|any\w*|tell me)\b(?:(?! is | are | but | except )\D){0,40}$/;
 const SELLER_CUE_PATTERN =
   /\b(?:your (?:budget|needs|requirements)|(?:are|were) you (?:looking|thinking|hoping|after)|you are looking|would you (?:consider|like|prefer|want|look)|do you (?:need|want|prefer)|(?:can|may) i help|hear about us|(?:i|we) (?:charge|offer|stock)|i (?:would )?recommend|(?:i will|i can|shall i|let me) (?:\w+ )?(?:show|send|email|call|ring|phone|give) you|my (?:clients|customers|students)|come on in|i will (?:ask|check with) the (?:vendor|owner|seller)s?|thanks? (?:you )?for (?:coming|calling))\b/;
 const CLIENT_CUE_PATTERN =
@@ -51,7 +51,7 @@ function splitUtterances(segment: DialogueSegment): Utterance[] {
   const { speaker, startMs } = segment;
   return splitSentences(maskDoubtfulText(segment).text).flatMap((quote) => {
     const text = normalizeSpeech(quote);
-    const isQuestion = QUESTION_PATTERN.test(text);
+    const isQuestion = text.endsWith('?') || QUESTION_PATTERN.test(text);
     return /\w/.test(text) ? { quote, text, speaker, startMs, isQuestion, isBySeller: false } : [];
   });
 }

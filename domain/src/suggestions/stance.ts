@@ -84,16 +84,18 @@ export function createStanceReader(prefixCues: Required<Cues>, suffixCues: Cues)
 }
 
 const COPULA = String.raw`(?:\w+ )?(?:is|are|was|(?:would|could|will|might)(?: \w+ly)? be|looks?|looked|sounds?|seems?|feels?)(?: (?:\w+ly|just|still|also|both|much|way|far|a bit|very|so|all))*`;
+/** A wish whose object precedes it: "Riverside we would love". */
+const FRONTED_WISH = String.raw`(?:\w+ly )?(?:love|like|want|prefer)(?=[,.!]|$)`;
 
 /** Wishes against the present state, for any kind of value. */
 export const readPreference = createStanceReader(
   {
     rejected: String.raw`avoid|hated?|dislike|(?<=not )mind|(?:live|do) without|rul(?:e|ed|ing) out|(?:gone|went) off|given up on|done with|forget|drop|scrap|cross off|rather than|instead of|except|other than|any(?:where|thing) but|away from|can not (?:stand|face)`,
-    affirmed: String.raw`requires?|struggl\w+|wants?|wanting|needs?|(?<=(?:i|we|you|they|would|ly|do|not|also|both|quite|still) )liked?|likes|love[sd]?|prefers?|fancy|look(?:ing)? (?:for|to|in|around)|(?:are|am|would|could|will)(?: \w+)? look(?:ing)? at|interested|keen|hoping|consider(?:ing)?|open to|ready to|thinking|you thought (?:of|about)|(?:can|could) you(?= $)|rather|(?<=(?:am|are|is) (?:\w+ )?)after|(?:has|have|got) to (?:be|have)|must (?:be|have)|mov(?:e|ing) to|happy (?:with|to|in)|(?:would|could|will) (?:take|go for|live with|settle for)|ideally|preferably|keep|add|stick (?:to|with)|set on|in mind|focus on|plan(?:ning)? to|decided (?:to|on)|(?:choice|preference|priority|ideal) (?:is|would be)`,
+    affirmed: String.raw`requires?|struggl\w+|wants?|wanting|needs?|(?<=(?:i|we|you|they|would|ly|do|not|also|both|quite|still) )liked?|likes|love[sd]?|prefers?|fancy|look(?:ing)? (?:for|to|in|around)|(?:are|am|would|could|will)(?: \w+)? look(?:ing)? at|interested|keen|hoping|consider(?:ing)?|open to|ready to|thinking|you thought (?:of|about)|(?:can|could) you(?= $)|rather|(?<=(?:am|are|is) (?:\w+ )?)after|(?:has|have|got) to (?:be|have)|must (?:be|have)|mov(?:e|ing) to|happy (?:with|to)|(?<=be (?:\w+ )?)happy in|(?:would|could|will) (?:take|go for|live with|settle for)|ideally|preferably|keep|add|stick (?:to|with)|set on|in mind|focus on|plan(?:ning)? to|decided (?:to|on)|(?:choice|preference|priority|ideal) (?:is|would be)`,
     unrelated: String.raw`(?<!(?:to|would|could|can|will|must|should|be) )(?:li(?:ves?|ving|ved)|rent(?:s|ed|ing)?|work(?:s|ed|ing)?|ha(?:ve|s|d)(?! you)|got|owns?)|grew up|(?:am|are|is|was|were|been) (?:in|at)|bought|sold|sell(?:ing)?|saw|viewed|showed|there (?:is|are)|(?:it|this) is (?:an?|our|my|his|her|their) [\w ]{1,30}(?=,)|commute|current\w*|at (?:the moment|present)|from|(?:our|my|your|his|her|their|this|(?<!make )that|old|the|(?<!(?:looking|hoping|go|settle) )for)(?=(?: \d+ \w+)? $)`,
   },
   {
-    rejected: String.raw`${COPULA} (?:too|out|off|a no|no good|not(?! bad))|(?:would|will|does|do) not (?:\w+ly )?(?:work|do|suit|be)|not interested|off the list|(?:\w+ ){0,4}and (?:hated|did not like) it`,
-    affirmed: String.raw`${COPULA} (?:fine|good|great|perfect|ideal|lovely|nice|okay|best|better|easier|enough|plenty|essential|important|a must|a priority|(?:the|our|my) (?:dream|favou?rite|first choice|preference|priority|minimum))|(?:(?:would|could|will) (?:do|work|suit)|works|suits)|(?:as a )?minimum|if (?:we can|possible)|(?:\w+ ){0,4}and (?:\w+ly )?(?:loved|liked) it`,
+    rejected: String.raw`${COPULA} (?:too|out|off|a no|no good|not(?! bad))|(?:would|will|does|do) not (?:\w+ly )?(?:work|do|suit|be)|(?:i|we) (?:do|would) not ${FRONTED_WISH}|not interested|off the list|(?:\w+ ){0,4}and (?:hated|did not like) it`,
+    affirmed: String.raw`${COPULA} (?:fine|good|great|perfect|ideal|lovely|nice|okay|best|better|easier|enough|plenty|essential|important|a must|a priority|(?:the|our|my) (?:dream|favou?rite|first choice|preference|priority|minimum))|(?:(?:would|could|will) (?:do|work|suit)|works|suits)|(?:i|we) (?:do |would )?${FRONTED_WISH}|(?:as a )?minimum|if (?:we can|possible)|(?:\w+ ){0,4}and (?:\w+ly )?(?:loved|liked) it`,
   },
 );

@@ -4,7 +4,7 @@
 export const SYNONYMS: Record<string, string> = {
   buy: 'buying|purchase',
   rent: 'renting|rental',
-  sell: 'selling|(?:it|house|flat|place) on the market',
+  sell: 'selling|(?:put )?(?:it|house|flat|place) on the market',
   house: 'semi|detached|cottage|single family',
   apartment: 'flats?|condos?|studio',
   referral: 'friend|colleague|word of mouth',
@@ -15,6 +15,8 @@ export const SYNONYMS: Record<string, string> = {
   languages: 'french|spanish|german|italian|mandarin',
   computing: 'coding|programming|computer science',
   music: 'piano|guitar|violin|singing',
+  primary: 'primary school',
+  secondary: '(?:secondary|high) school',
   'in person': 'face to face',
   online: '(?:over |on )?zoom|remote(?:ly)?',
   pickup: 'collect(?:ion)?|pick (?:it|them) up',
@@ -49,6 +51,7 @@ export const TOPICS: Record<string, string> = {
     'how many (?:beds|rooms)|(?:how big|what size)(?: of)?(?: an?)? (?:place|house|home|flat|apartment|(?:are|do) you)',
   financing: 'funding|borrowing|mortgage or|cash or',
   'lead source': 'heard? (?:about|of) us|find us|come across us',
+  level: '(?:what|which) (?:year|grade)',
   subjects: 'help with|study',
   fulfilment: 'deliver(?:y|ed)?|collect(?:ion)?',
 };

@@ -1,4 +1,4 @@
-import type { Utterance } from './dialogue';
+import { QUESTION_PATTERN, type Utterance } from './dialogue';
 import type { SettledValue } from './selectValues';
 import {
   type Context,
@@ -42,7 +42,7 @@ const LIST_GAP_PATTERN = /^(?:,| or| and| nor| maybe| possibly| even| in| an?| t
 const WITHDRAWAL_PATTERN =
   /^[,. ]*(?:sorry|i meant?|no,? w(?:ait|eight)|scratch that|or rather|make that)[, ]+\w|^[^,]{0,20},? but (?:\w+ ){0,3}(?:not(?: afford it)?\W*$|too \w+|decided against)/;
 const ACCEPTANCE_PATTERN =
-  /^(?:(?:yes|yeah|yep|sure|definitely|absolutely|correct|exactly|of course|perfect|great|lovely|fine|brilliant|okay|go on|either|both|please|no problem|no worries|will do|sounds (?:good|great)|see you|speak (?:to you )?then)\b(?!,? (?:no|not|but)\b)|(?:\S+ ){1,3}(?:works|suits|it is|(?:is|would be) (?:fine|good|great|perfect|right|better))\b|(?:we|i) (?:(?:love|like) it|would|do|can)(?! not)\b)|^that\b.*, (?:yes|yeah)\W*$/;
+  /^(?:(?:yes|yeah|yep|sure|definitely|absolutely|correct|exactly|of course|perfect|great|lovely|fine|brilliant|okay|go on|either|both|please|no problem|no worries|will do|sounds (?:good|great)|see you|speak (?:to you )?then)\b(?!,? (?:no|not|but)\b)|(?:\S+ ){1,3}(?:works|suits|it is|(?:is|would be) (?:fine|good|great|perfect|right|better))\b|(?:we|i) (?:(?:would |do |can )?(?:love|like|do|make) (?:it|that)\b|(?:would|do|can|am|are)(?: \w+ly| love to)?(?=[,.!]|$)))|^that\b.*, (?:yes|yeah)\W*$/;
 export const REFUSAL_PATTERN =
   /^(?:\w+,? )?(?:no\b(?! more| less| problem| worries| idea)|nope|not (?:really|yet|for|at all)|definitely not|(?:(?:that is|it is|way|much|a bit) )*too \w+)/;
 
@@ -84,7 +84,9 @@ export function trackSlot(utterances: readonly Utterance[], slot: Slot): Settled
     const isOpen = index - topicIndex <= MAX_TOPIC_DISTANCE;
     // An answer can precede its subject: "Four. We only have two bedrooms now."
     const next = mentions.length > 0 ? utterances[index + 1] : undefined;
-    const precedesTopic = next?.speaker === utterance.speaker && slot.topicPattern.test(next.text);
+    const continuation = next?.speaker === utterance.speaker ? next : undefined;
+    const precedesTopic = slot.topicPattern.test(continuation?.text ?? '');
+    const correction = continuation && slot.findMentions(continuation).length > 0 ? continuation.text : '';
     let previousStance: Stance | undefined;
     mentions.forEach((mention, mentionIndex) => {
       const { oppositeValue, startIndex, endIndex, isAmbiguous, isFact } = mention;
@@ -97,7 +99,9 @@ export function trackSlot(utterances: readonly Utterance[], slot: Slot): Settled
         slot.readStance?.(words) ?? (isOnTopic || !isAmbiguous ? readPreference(words) : undefined);
       let stance = isFact ? readFact(context, phrase) : readStance(context);
       // A value on its own completes the sentence before it: "Is there anywhere you don't want?" "Hillcrest."
-      const isAnswer = !stance && previousStance !== 'unrelated' && isElliptical(context);
+      // It also concludes from the present state: "We have two now, so three."
+      const isConclusion = / so\b/.test(text.slice(mentions[mentionIndex - 1]?.endIndex, startIndex));
+      const isAnswer = !stance && (previousStance !== 'unrelated' || isConclusion) && isElliptical(context);
       if (isAnswer)
         stance = question && readStance({ prefix: question.text, suffix: '' }, isOpen || precedesTopic);
       // Only a recording that starts with the answer lacks its question.
@@ -107,8 +111,9 @@ export function trackSlot(utterances: readonly Utterance[], slot: Slot): Settled
       if (!stance || stance === 'unrelated') return;
       topicIndex = index;
       // "Three, maybe?" answers a question and asks none.
-      if (!isAnswer || !question?.isBySeller || slot.isJoint) stance = applyReply(stance, utterance, slot);
-      if (!stance || WITHDRAWAL_PATTERN.test(text.slice(endIndex))) return;
+      const isStatement = question?.isBySeller && (isAnswer || (isQuestion && !QUESTION_PATTERN.test(text)));
+      if (!isStatement || slot.isJoint) stance = applyReply(stance, utterance, slot);
+      if (!stance || WITHDRAWAL_PATTERN.test(text.slice(endIndex).replace(/^\.$/, () => correction))) return;
       const quotes = [isAnswer && question?.reply === utterance && question.quote, utterance.quote];
       const quote = [...quotes, isQuestion && reply?.quote].filter(Boolean).join(' ');
       const value = (stance === 'rejected' && oppositeValue) || mention.value;

@@ -76,6 +76,8 @@ test.each([
   ['What are you comfortable with?|Six hundred, seven at a push.', '..700'],
   ["I don't want to go past 450,000.", '..450000'],
   ["I shouldn't spend more than 300,000.", '..300000'],
+  ["What's your budget?|I dunno, 340,000 tops?|Bedrooms?", '..340000'],
+  ['How much have you got to play with?|Between 200 and 250 thousand.', '200000..250000'],
   ['~Our budget is 400,000.', null],
   ['We can pay 100,000 up front.', null],
   ['Our budget is between 315,350,000 dollars.', null],
@@ -120,6 +122,12 @@ test.each([
   ["We don't want to move to Riverside.", [], ['Riverside']],
   ["We're renting an apartment in Hillcrest, and it's too small.", [], []],
   ['Where do you live?|Hillcrest.', [], []],
+  ["We're quite happy in Hillcrest.", [], []],
+  ["We'd be very happy in Hillcrest.", ['Hillcrest'], []],
+  ["Hillcrest we'd love, yeah. Riverside I don't really like.", ['Hillcrest'], ['Riverside']],
+  ['Would you like Hillcrest?|I would, yes.', ['Hillcrest'], []],
+  ["Would you like Hillcrest?|I'd have to ask my wife.", [], []],
+  ["Would you like Hillcrest?|I'd prefer Riverside.", ['Riverside'], []],
   ['My sister loves Hillcrest.', [], []],
   ['I have a flat in Hillcrest you might like.', [], []],
 ])('finds the areas of "%s"', async (transcript, expectedAreas, expectedExclusions) => {
@@ -203,6 +211,13 @@ test.each([
     ['2027-01-13'],
   ],
   ["I'll call you on Tuesday.|I'm away on Tuesday.", 'nextFollowUpAt', []],
+  ["I'll ring you Wednesday. Sorry, no, I'm off, Friday.|Fine.", 'nextFollowUpAt', []],
+  ["I'll ring you Wednesday. Sorry, I have to run.", 'nextFollowUpAt', ['2027-01-13']],
+  [
+    "Bedrooms?|We've got two now and it's a nightmare, so three, really.",
+    'customFields.minimumBedrooms',
+    ['3'],
+  ],
   ["If we had a dog we would need a garden. I'd love a cup of tea.", 'needs', []],
 ])('finds in "%s" the %s %j', async (transcript, fieldKey, expectedValues) => {
   expect(await extractValues(transcript, fieldKey)).toEqual(expectedValues);
