@@ -45,6 +45,8 @@ export interface QueryField<Row = QueryRow> {
   isMultiple?: boolean;
   /** Its values stand for the records themselves: "leads", "houses". */
   isKind?: boolean;
+  /** Exists only in a template with `usesAreas`. */
+  isArea?: boolean;
   /** Of a date. A `deadline` can be overdue. Other dates lie ahead. */
   tense?: 'past' | 'deadline';
   /** The values of a `relation` are names of `entity`. */

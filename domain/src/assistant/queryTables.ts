@@ -127,6 +127,7 @@ function createClientTable(context: QueryContext): QueryTable<Client> {
         key: 'preferredAreas',
         label: 'Preferred areas',
         type: 'option',
+        isArea: true,
         getValue: ({ preferredAreas }) => preferredAreas,
         nouns: 'area, where, location, neighbourhood, neighborhood',
         verbs: 'to live, move',
@@ -269,6 +270,7 @@ function createProductTable(context: QueryContext): QueryTable<Product> {
         key: 'area',
         label: 'Area',
         type: 'option',
+        isArea: true,
         getValue: ({ area }) => area,
         nouns: 'where, location, neighbourhood, neighborhood',
         verbs: 'located',
@@ -449,6 +451,9 @@ const TABLE_FACTORIES = {
   note: createNoteTable,
 };
 
+/** Areas are hidden values in a template without them. */
 export function createQueryTable(context: QueryContext, entity: QueryEntity): QueryTable {
-  return TABLE_FACTORIES[entity](context);
+  const table: QueryTable = TABLE_FACTORIES[entity](context);
+  if (TEMPLATES[context.templateId].usesAreas) return table;
+  return { ...table, fields: table.fields.filter(({ isArea }) => !isArea) };
 }

@@ -14,7 +14,7 @@ const clients = [
     { intent: 'Buy', minimumBedrooms: '3', financing: 'Mortgage approved' },
   ],
   ['Bo Ferris', "Doesn't want a garden", '1500', '2027-01-04', { intent: 'Rent', minimumBedrooms: '1' }],
-  ['Cy Marlow', 'Wants to buy a boat after the sale', null, null, { intent: 'Sell' }],
+  ['Cy Marlow', 'First-time seller. Wants to buy a boat after the sale', null, null, { intent: 'Sell' }],
   [
     'Di Orwell',
     'Four bedrooms',
@@ -80,6 +80,7 @@ test.each([
   ['clients', "buyers who aren't paying cash", 'Looking to: Buy; Financing: not Cash', 'Ada'],
   ['clients', 'Who wants a garden?', 'Needs: mentions “garden”', 'Ada'],
   ['clients', "Who doesn't want a garden?", 'Needs: mentions “no garden”', 'Bo'],
+  ['clients', 'first-time sellers', 'Needs: mentions “first-time”; Looking to: Sell', 'Cy'],
   ['clients', 'Who has pets?', 'Needs: mentions “pets”', 'Ada'],
   ['clients', 'Whose language is Welsh?', 'Spoken language: Welsh', 'Di'],
   ['clients', 'Who can spend 600k?', 'Budget: at least $600,000', 'Di'],
@@ -95,6 +96,8 @@ test.each([
   ['products', 'rentals where pets are not allowed', 'Category: To let; Features: not Pets allowed', 'Quay'],
   ['products', "What's for sale under 300,000?", 'Category: For sale; Price: under $300,000', 'Elm'],
   ['products', 'anything over 1k a month', 'Price: over $1,000; Category: To let', 'Quay'],
+  ['products', 'lets with one bedroom', 'Category: To let; Bedrooms: 1', 'Quay'],
+  ['clients', 'Who can spend exactly 500k?', 'Budget: $500,000', 'Ada'],
   ['products', 'Which have parking?', 'Features: Parking', 'Fir'],
   [
     'products',
@@ -132,6 +135,7 @@ test.each([
   ['products', 'Houses > which of them have a moat?', 'moat', 'Property type: House'],
   ['clients', 'Which properties fit the Smiths?', 'Smiths', ''],
   ['clients', 'Who still needs a mortgage approved?', 'still needs', 'Financing: Mortgage approved'],
+  ['clients', 'Which clients are on time?', 'time', ''],
   ['notes', 'Which clients are grumpy?', 'grumpy', ''],
 ])('%s: runs no part of "%s"', async (scope, questions, expectedPhrase, expectedChips) => {
   const answer = await askQuestions(selectScope(scope), questions);
@@ -147,6 +151,18 @@ test.each([
   ['products', 'Flats with one bedroom', '“Bedrooms” is empty for 1 property.'],
 ])('%s: "%s" mentions the records that it leaves out', async (scope, question, expectedRemark) => {
   expect((await askQuestions(selectScope(scope), question)).text.split('\n').at(-1)).toBe(expectedRemark);
+});
+
+test('an area that the template hides is neither listed nor a condition', async () => {
+  const knowledge = {
+    ...selectScope('products'),
+    templateId: 'general',
+    products: [createTestProduct({ area: 'Riverside' })],
+  };
+  expect((await askQuestions(knowledge, 'List the products')).text).toBe(
+    '1 product:\n12 Mill Lane: No details saved',
+  );
+  expect((await askQuestions(knowledge, 'Products in Riverside')).unknownPhrases).toEqual(['Riverside']);
 });
 
 describe('an edited query', () => {

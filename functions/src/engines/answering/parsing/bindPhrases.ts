@@ -5,8 +5,10 @@ import {
   getFieldValues,
   mentionsPhrase,
   type QueryField,
+  splitWords,
   toCalendarDate,
 } from '@cuemark/domain';
+import { isContentWord } from '../../analysis/text/words';
 import { getConditionField, type ParserState, selectField } from './bindValues';
 import type { Token } from './tokenize';
 
@@ -66,6 +68,8 @@ export function joinPhrases(state: ParserState): void {
 export function bindMentions(state: ParserState): void {
   const { tokens, table } = state;
   const createMention = (phrase: string) => {
+    // A lone conversational word matches by coincidence: "on time" and "first-time buyer".
+    if (splitWords(phrase).length === 1 && !isContentWord(phrase)) return undefined;
     const field = table.fields.find(
       (candidate) =>
         candidate.type === 'text' &&

@@ -249,10 +249,11 @@ export function bindAmounts(state: ParserState): void {
     const field = findAmountField(state, index, token.amount);
     token.isBound = token.text === 'one';
     if (!field) return;
-    const isNamed = tokens.some(({ namedFields }) => namedFields.includes(field));
+    const isExact =
+      token.prefix.endsWith('exactly ') || tokens.some(({ namedFields }) => namedFields.includes(field));
     token.condition = createCondition(
       field.key,
-      compareAmount(token.amount, (!isNamed && field.impliedOperator) || 'is'),
+      compareAmount(token.amount, (!isExact && field.impliedOperator) || 'is'),
     );
     // In "under 5 in stock", the figure replaces the preset.
     if (tokens[index + 1]?.namedFields.includes(field)) delete tokens[index + 1]?.condition;

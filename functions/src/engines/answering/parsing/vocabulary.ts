@@ -31,8 +31,8 @@ const SIGNIFICANT_WORDS =
   enough few further he him least less more most near other others over own per same several she since soon they too under
   unless until where who whom whose why anybody anyone anything everybody everyone everything someone something somewhere`);
 const FILLERS = `${[...FUNCTION_WORDS].filter((word) => !SIGNIFICANT_WORDS.has(word)).join()}, ask for, asked for, come,
-  came, consider, count, currently, current, exist, find, get, give, got, happy with, hello, hey, hi, hope, include,
-  interested, keen, know, like, list, look, mention, moment, name, need, number of, ok, okay, overall, plan to, prefer,
+  came, consider, count, currently, current, exactly, exist, find, get, give, got, happy with, hello, hey, hi, hope, include,
+  interested, keen, know, like, lets see, list, look, mention, moment, name, need, number of, ok, okay, overall, plan to, prefer,
   regarding, remind, require, right now, search, seek, show, so far, still need to, supposed, tell me about, tell, thanks, thing, try, want,
   whole, entire, anywhere, on the books, on our books, on my books, on file, in total, this client, my team, our team, the team,
   we offer, we run, we sell, we carry, we stock, stuff`;
@@ -60,7 +60,7 @@ const OPTION_ALIASES = Object.entries({
   buy: 'buyer, purchase, purchaser',
   sell: 'seller, vendor',
   'rent, for rent, to rent, to let, rental, letting':
-    'rent, to let, rental, letting, lease, renter, tenant, a month, per month, monthly, pcm',
+    'rent, to let, lets, rental, letting, lease, renter, tenant, a month, per month, monthly, pcm',
   'for sale, sale': 'for sale, sale, buy, purchase, selling',
   'apartment, flat': 'apartment, flat, condo',
   townhouse: 'town house',
@@ -86,8 +86,12 @@ const OPTION_ALIASES = Object.entries({
   'in person': 'face to face',
 });
 
+/** The singular of each is also a function word, which a query ignores. */
+const PLURAL_ONLY_NOUNS = createWordSet('cans lets mines wills');
 const toSingular = (word: string) =>
-  word.length > 2 ? word.replace(/ies$/, 'y').replace(/(?<=ss|[cs]h|x)es$|(?<!s)s$/, '') : word;
+  word.length > 2 && !PLURAL_ONLY_NOUNS.has(word)
+    ? word.replace(/ies$/, 'y').replace(/(?<=ss|[cs]h|x)es$|(?<!s)s$/, '')
+    : word;
 export const toPhraseKey = (words: readonly string[]) => words.map(toSingular).join(' ');
 const parsePhrase = memoizeByText((phrase) => toPhraseKey(splitWords(phrase).map(removeClitic)));
 const parsePhrases = (phrases = '') => phrases.split(',').map(parsePhrase).filter(Boolean);

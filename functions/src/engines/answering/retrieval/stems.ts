@@ -18,11 +18,13 @@ export const OPTIONAL_STEMS: ReadonlySet<string> = new Set(
 
 const SYNONYM_GROUPS =
   `budget afford spend, price cost fee charge expensive cheap, deadline due, buy purchase,
-  hire recruit, begin start, end expire finish, concern worry afraid objection, problem issue trouble fault,
+  hire recruit, begin start, end expire finish, concern worry afraid objection, problem issue trouble fault bug,
   child kid, flat apartment, house home, garden yard, parking garage, bedroom bed, phone telephone, screen display,
-  salary wage, delay late postpone, deliver arrive ship, fix repair, capacity hold, venue location, pet dog cat,
+  salary wage income, delay late postpone, deliver arrive ship, fix repair, capacity hold, venue location, pet dog cat,
   discount reduction, warranty guarantee, compute calculate, decide decision agree choose, exam test, loan mortgage,
-  allow permit, contract agreement, want need prefer`
+  allow permit, contract agreement, want need prefer, revenue sales turnover, complaint complain, grade mark score,
+  book textbook, class lesson seminar, supplier vendor provider, goal aim objective purpose, introduction introduce,
+  requirement spec specification, advantage benefit upside, disadvantage drawback downside`
     .split(',')
     .map(splitStems);
 
