@@ -39,6 +39,10 @@ it.each([
   ['The partners have decided to sell the annex.', 'The partners have decided to sell the annex.'],
   ["I'm going with the oak worktop.", "I'm going with the oak worktop."],
   ["Let's keep the van. | Fine.", 'Agreed to keep the van.'],
+  [
+    "Let's not repair the van, we'll lease one instead. | Agreed.",
+    "Let's not repair the van, we'll lease one instead.",
+  ],
   ['The board approved the merger.', 'The board approved the merger.'],
   [
     "I propose that we raise the service charge. | I'm not convinced. | All in favour? That's carried.",
@@ -78,6 +82,7 @@ it.each([
   'The choir stays in the chapel. Is everyone happy with that? | No.',
   'I move that we cancel the gala dinner. | The motion fails.',
   'If we go with the cheaper supplier, quality drops.',
+  "Let's not get ahead of ourselves. | Agreed.",
   'Maybe we should raise the price. | Hmm.',
   'We should raise the price to 50 euros. | No, I disagree.',
   "Let's raise the price to 50 euros. | Sounds good. | On second thought, forget that.",
@@ -142,6 +147,7 @@ it.each([
   'The system will send an email to every customer.',
   "Can you send the report today? | No, I can't.",
   "I'll be honest, the numbers are bad.",
+  "The landlord promised a new boiler. | I'll believe it when I see it.",
   "Sarah's going to love that fireplace.",
   'Can you hear me?',
   "No, hang on, she's got swimming. | I'll do that on Saturday.",

@@ -15,7 +15,7 @@ const TOPIC_INTRODUCTIONS = [
   String.raw`(?:lecture|class|session|meeting|call|talk|lesson)(?: today)? is (?:about|on(?! \w+day))`,
   String.raw`main (?:thing|topic|item)(?: for)? today is`,
   String.raw`(?:today|this week)(?: is (?:all )?about|,? we're doing)|call (?:this|the) meeting of`,
-  String.raw`^(?:and |okay, |so,? )?(?:next is|(?:next|finally|lastly),(?= the(?: [\w-]+){1,2}\.$))`,
+  String.raw`^(?:and |okay, |so,? )?(?:next is|(?:next,|(?:finally|lastly),(?= the))(?=(?: the)?(?: [\w-]+){1,2}\.$))`,
   String.raw`(?:calling|memo|notes?(?: to (?:my)?self)?|thoughts) (?:about|regarding)`,
   String.raw`today,? we (?:need|have) to (?:sort out|settle|decide on)`,
   String.raw`^(?:quick |a few |some )?(?:memo|notes?|thoughts|ideas?) (?:on|for|from|after)`,

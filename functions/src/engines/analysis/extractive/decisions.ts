@@ -163,6 +163,9 @@ function describeExplicitDecision(
 
   const action = PROPOSAL.exec(text)?.[1];
   if (!action && isQuotable(sentence) && isConfirmed(sentences, sentence)) return text;
+  // "Let's not" alone steers the conversation. With an alternative, it is a choice between the two.
+  if (action && /^not .*\binstead\b/.test(action) && getReplies(sentences, sentence).some(isAgreement))
+    return text;
   if (
     !action ||
     /\blet's\b/.test(action) ||

@@ -48,7 +48,10 @@ function expandSentence(sentences: Sentence[], sentence: Sentence): Sentence[] {
 /** Whole sentences of one speaker, after the words that they reply to where they need those. */
 export function quotePassage(sentences: Sentence[], sentence: Sentence, prompt?: Sentence): Passage {
   const [first = sentence, ...others] = expandSentence(sentences, sentence);
-  const context = prompt ?? (needsContext(first.text) ? sentences[first.index - 1] : undefined);
+  const previous = sentences[first.index - 1];
+  // An interjection such as "Lovely." is no antecedent.
+  const context =
+    prompt ?? (needsContext(first.text) && previous?.tokens.length !== 1 ? previous : undefined);
   const opening = context?.text ? `“${context.text}” — ${formatSentence(first.spokenText)}` : first.text;
   return {
     text: [opening, ...others.map(({ spokenText }) => formatSentence(spokenText))].join(' '),

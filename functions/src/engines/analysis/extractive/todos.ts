@@ -254,7 +254,9 @@ export function extractTodos(
       if (!isTask) continue;
       if (!hasPronounObject) todos.push(todo);
       else if (text.indexOf(clause) > 20) todos.push({ ...todo, text });
-      else todos.push(...addAntecedent(todo, sentences, todos));
+      // "I'll believe it when I see it" has only the form of a promise.
+      else if (dueDate || startsWithTaskVerb(action) || ASSIGNED_WORK.test(action))
+        todos.push(...addAntecedent(todo, sentences, todos));
     }
   }
   return removeRestatements(

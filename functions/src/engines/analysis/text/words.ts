@@ -23,11 +23,8 @@ export function computeStemSimilarity(left: ReadonlySet<string>, right: Readonly
 
 const DUPLICATE_STEM_SHARE = 0.85;
 
-/** Removes each item whose content words another item in its group has too; the fuller item remains. */
-export function removeDuplicates<Item extends { text: string }>(
-  items: Item[],
-  getGroup: (item: Item) => unknown = () => null,
-): Item[] {
+/** Removes each item whose content words another item has too; the fuller item remains. */
+export function removeDuplicates<Item extends { text: string }>(items: Item[]): Item[] {
   const entries = items
     .map((item) => ({ item, stems: extractStems(item.text) }))
     .sort((left, right) => right.stems.size - left.stems.size);
@@ -35,9 +32,8 @@ export function removeDuplicates<Item extends { text: string }>(
   for (const { item, stems } of entries) {
     const isDuplicate = retainedEntries.some(
       (kept) =>
-        getGroup(kept.item) === getGroup(item) &&
-        (kept.item.text === item.text ||
-          countSharedStems(stems, kept.stems) >= Math.max(2, DUPLICATE_STEM_SHARE * stems.size)),
+        kept.item.text === item.text ||
+        countSharedStems(stems, kept.stems) >= Math.max(2, DUPLICATE_STEM_SHARE * stems.size),
     );
     if (!isDuplicate) retainedEntries.push({ item, stems });
   }
