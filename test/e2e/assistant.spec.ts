@@ -133,8 +133,8 @@ test('answers about clients and products have editable conditions and open their
   await expect(await askQuestion(page, 'What is her budget?')).toContainText('Up to $400,000');
   await clientAnswer.getByRole('button', { name: /Maya Chen/ }).click();
   await getButton(page, 'Ask about this client').click();
-  await getButton(page, 'Which products fit?').click();
-  await expect(getAnswers(page).last()).toContainText(/Fits: Maya Chen.*1 product:.*12 Mill Lane/);
+  await getButton(page, 'Which properties fit?').click();
+  await expect(getAnswers(page).last()).toContainText(/Fits: Maya Chen.*1 property:.*12 Mill Lane/);
 });
 
 test("a private note is in no Organisation answer, not even its owner's (acceptance check 6)", async ({
