@@ -9,6 +9,7 @@ const buildTexts = (script: string) =>
 it.each([
   ["Okay, so, um, we're gonna, uh, ship the the update.", "We're going to ship the update."],
   ['The price is, you know, kind of high.', 'The price is high.'],
+  ["We sold the flat basically, we're in Leeds.", "We sold the flat, we're in Leeds."],
   ['We need a si simple form.', 'We need a simple form.'],
 ])('cleans: %s', (text, expectedText) => {
   expect(buildTexts(`A: ${text}`)).toEqual([expectedText]);

@@ -1,3 +1,4 @@
+import { WEEKDAY_SOURCE } from '@cuemark/domain';
 import { getNeighbors, type Sentence } from '../text/sentences';
 import { countSharedStems } from '../text/words';
 import { AGREEMENT, DEFERRAL, OBJECTION, WITHDRAWAL } from './cues';
@@ -44,15 +45,27 @@ export function isOfferAccepted(sentences: Sentence[], sentence: Sentence): bool
   );
 }
 
-/** Whether a listener declines the speaker's offer, or the date that it names. */
+const REFUSAL = /^(?:(?:there's )?no need|don't bother|please don't)[,.!]/i;
+const UNAVAILABILITY =
+  /\b(?:(?:doesn't|won't) work|no good|can't (?:do|make)|(?:'m|'re) (?:away|busy|off))\b/i;
+const COUNTER_PROPOSAL = /\?$|\b(?:make (?:it|that)|instead|better|rather)\b/i;
+const DAY = new RegExp(String.raw`\b(?:${WEEKDAY_SOURCE}|today|tomorrow|tonight)\b`, 'g');
+
+const findDays = ({ text }: Sentence): string[] => text.toLowerCase().match(DAY) ?? [];
+
+/** Whether a listener declines the speaker's offer or its day, or proposes another day for it. */
 function isOfferDeclined(sentences: Sentence[], sentence: Sentence): boolean {
-  const [reply] = /^I(?:'ll| will| can)\b/.test(sentence.text) ? getReplies(sentences, sentence) : [];
-  if (!reply) return false;
-  const subject = /^(\w+)(?: (?:doesn't|won't) work|(?:'s| is) no good)/i.exec(reply.text)?.[1];
-  return subject
-    ? subject === 'That' ||
-        (/day$|^Tomorrow$/.test(subject) && sentence.text.toLowerCase().includes(subject.toLowerCase()))
-    : /^(?:(?:there's )?no need|don't bother|please don't)[,.!]/i.test(reply.text);
+  const replies = /^I(?:'ll| will| can)\b/.test(sentence.text) ? getReplies(sentences, sentence) : [];
+  const offeredDays = findDays(sentence);
+  return replies.some((reply, index) => {
+    const days = findDays(reply);
+    const repeatsDay = days.some((day) => offeredDays.includes(day));
+    if (index === 0 && REFUSAL.test(reply.text)) return true;
+    if (UNAVAILABILITY.test(reply.text)) return repeatsDay || (index === 0 && reply.text.startsWith('That'));
+    // A day with a subject of its own belongs to another event: "Is the survey on Monday?"
+    const replacesDay = offeredDays.length > 0 && days.some((day) => !offeredDays.includes(day));
+    return replacesDay && COUNTER_PROPOSAL.test(reply.text) && (repeatsDay || reply.stems.size <= 1);
+  });
 }
 
 const WITHDRAWAL_LOOKBACK_COUNT = 200;

@@ -11,6 +11,7 @@ const REPETITION = /(?<![\p{L}'])((?:[\p{L}']+ ){0,3}[\p{L}']+)(?:,? \1(?![\p{L}
 const REPAIR =
   /\b((?:I|we|you|it|they) [\w']+|(?:I|we|you|it|they|that|there)'\w+) (?:(?!(?:and|or|but|if|so|because|when|what|that|not|as|then|think|sure|know|say)\b)[\w']+ ){1,2}(?=\1\b)/gi;
 const RESTART = /(?<![\p{L}\d'-])([A-Za-z]?[a-z])-? (?=(?:\S+ )?(\p{L}+))/gu;
+const STANCE_ADVERB = String.raw`(?:basically|honestly|actually|obviously|literally)\b`;
 
 const REPLACEMENTS: [RegExp, string][] = [
   [/(?<![\p{L}.-])i(?=[ ']|$)/gu, 'I'],
@@ -32,7 +33,7 @@ const REPLACEMENTS: [RegExp, string][] = [
   [/(?<!left), (?:right|okay)(?=,)/gi, ''],
   [/(?<=\w),? (?:yeah|yep)\b,?(?= )/g, ''],
   [/(?<=\b(?:is|are|was|be|just|to|it|we|I|you|they|can|and|like)|'s|'re|'m) (?:kind|sort) of\b/gi, ''],
-  [/,? ?\b(?:basically|honestly|actually|obviously|literally)\b,?/gi, ''],
+  [new RegExp(String.raw`(?:^|, )${STANCE_ADVERB},?| ${STANCE_ADVERB}`, 'gi'), ''],
   [
     /, (?:to be honest|please|of course|hey|so|yeah|okay|(?<!left, )right|also|then|like|but|and)(?=[.,]?$)/gi,
     '',
