@@ -11,7 +11,7 @@ import { createStore } from 'zustand/vanilla';
 import type { LocalDatabase, WriteTransaction } from '../storage';
 import type { Clock, Unsubscribe } from '../types';
 
-const AUTOSAVE_DELAY_MS = 800;
+export const AUTOSAVE_DELAY_MS = 800;
 
 const createDraftError = defineErrors({
   note_too_long: 'A note holds up to 200,000 characters. Move some of the text to another note.',

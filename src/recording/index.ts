@@ -1,4 +1,4 @@
-export { addMarker, addTypedLine, removeMarker } from './markers';
+export { addMarker, isDraftMarker, removeMarker, saveTypedLine } from './markers';
 export * from './Recorder';
 export * from './recorderState';
 export * from './recorderMessages';

@@ -1,6 +1,7 @@
 import { type BrowserContext, chromium, type Page } from '@playwright/test';
 import { BROWSER_CONTEXT_OPTIONS, getLaunchOptions } from './support/browserOptions';
 import { expect, openApp, prepareContext, setDevSettings, test } from './support/fixtures';
+import { openNote } from './support/notes';
 import { openRecorder, recordNote, startRecording, waitForRecordedSeconds } from './support/recording';
 
 const CAPTURE_PATHS = [
@@ -60,12 +61,15 @@ for (const { name, capture } of CAPTURE_PATHS) {
     await setDevSettings(page, { capture });
     await openRecorder(page);
     await startRecording(page);
+    await page.getByRole('textbox', { name: 'Notepad' }).fill('Not submitted');
     await waitForRecordedSeconds(page, 45);
     await killBrowser(context);
 
     const relaunch = await launchPersistentApp(profileDirectory);
     await expect(relaunch.page.getByText('Recording recovered')).toBeVisible();
     await expectPlayableLocalNote(relaunch.page, 40);
+    await openNote(relaunch.page, 'Meeting');
+    await expect(relaunch.page.getByText('Not submitted').filter({ visible: true })).toBeVisible();
     await relaunch.context.close();
   });
 }

@@ -5,6 +5,7 @@ import PenLine from 'lucide-react-native/icons/pen-line';
 import PhoneCall from 'lucide-react-native/icons/phone-call';
 import { MarkerSheet, SettingsGroup, SettingsItem, Text, useMarkerEditor } from '../../components';
 import { useRecordsBy } from '../../hooks/useRecords';
+import { isDraftMarker } from '../../recording';
 import { formatOffset } from '../../utils/format';
 import { useSaveBeforeStop } from './useSaveBeforeStop';
 
@@ -13,8 +14,9 @@ export function MarkerList({ note }: { note: Note }) {
   const attachments = useRecordsBy('attachments', 'noteId', note.id);
   const editor = useMarkerEditor(note.id);
   useSaveBeforeStop(editor.hasUnsavedText, editor.saveMarker);
+  const markers = note.markers.filter((marker) => !isDraftMarker(marker));
   const items = [
-    ...note.markers.map((marker) => ({
+    ...markers.map((marker) => ({
       id: marker.id,
       atMs: marker.atMs,
       title: getMarkerLabel(marker),
