@@ -1,7 +1,7 @@
 import {
   COLLECTION_NAMES,
   type CollectionName,
-  getWriter,
+  getCollectionDefinition,
   hasErrorCode,
   type Note,
   toCalendarDate,
@@ -38,7 +38,8 @@ export interface ExportServices {
 
 /** The private workspace, and what the user owns in organisations. */
 function getOwnRecords<Name extends CollectionName>(database: LocalDatabase, name: Name) {
-  if (!getWriter(name, null)) return [];
+  const { writers } = getCollectionDefinition(name);
+  if (!writers.private && writers.org !== 'owner') return [];
   return database
     .getTable(name)
     .getAll()

@@ -1,7 +1,7 @@
 import {
   COLLECTION_SCHEMAS,
   type CollectionName,
-  getWriter,
+  getCollectionDefinition,
   isCollectionName,
   sumBy,
   type SyncRecord,
@@ -41,7 +41,7 @@ export async function readRecords(
     const collection = parseDataEntryName(entry.name) ?? '';
     if (!isCollectionName(collection)) {
       omissions.push({ title: entry.name, reason: 'Update Cuemark, then import this export again.' });
-    } else if (getWriter(collection, null) === 'owner') {
+    } else if (Object.values(getCollectionDefinition(collection).writers).includes('owner')) {
       const records: SyncRecord[] = [];
       let invalidCount = 0;
       await readJsonEntry(reader, entry, (value) => {

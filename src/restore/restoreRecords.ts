@@ -18,8 +18,9 @@ const TRANSACTION_RECORD_COUNT = 100;
 
 type ExportedRecords = ReadonlyMap<CollectionName, readonly SyncRecord[]>;
 
-/** A member's device lacks such a record because the organisation has reassigned or removed it. */
+/** Such a record has no private form, or a member's device lacks it because it was reassigned or removed. */
 function isManagedByOrganization(database: LocalDatabase, collection: CollectionName, { orgId }: SyncRecord) {
+  if (!getWriter(collection, null)) return true;
   if (!orgId || !database.getTable('organizationLinks').get(orgId)) return false;
   return (
     getWriter(collection, orgId) !== 'owner' || getCollectionDefinition(collection).orgCallable !== undefined

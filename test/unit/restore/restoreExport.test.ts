@@ -175,6 +175,26 @@ test.each([
   expect(target.findNote('Festival planning').id).not.toBe('sharedNote');
 });
 
+test("the user's own comments are exported, and a restore names those that it cannot add", async () => {
+  const [source, target] = [await createDevice('ana'), await createDevice('local')];
+  const scope = { userId: 'ana', orgId: 'acme' };
+  await storePulledRecords(source.database, 'notes', [createSampleRecord('notes', scope, { id: 'note' })]);
+  await storePulledRecords(source.database, 'noteComments', [
+    createSampleRecord('noteComments', scope, { text: 'Mine' }),
+    createSampleRecord('noteComments', { ...scope, userId: 'ben' }),
+  ]);
+  const archive = await source.exportArchive();
+
+  expect(JSON.parse(strFromU8(unzipSync(archive)['data/noteComments.json']))).toMatchObject([
+    { text: 'Mine' },
+  ]);
+  expect(await source.restoreParts(archive)).toEqual({ addedCount: 0, omissions: [] });
+  expect(await target.restoreParts(archive)).toEqual({
+    addedCount: 1,
+    omissions: [{ title: 'Comment “Mine”', reason: 'It belongs to an organisation.' }],
+  });
+});
+
 test("in the same account it adds what was deleted, keeps later edits and copies no team's client", async () => {
   const { database, restoreParts } = await createDevice(FORMAT_1_USER_ID, loadFormat1Account());
   await database.runReplicaTransaction((transaction) => {
