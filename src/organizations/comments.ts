@@ -1,6 +1,7 @@
 import {
   createId,
   createWorkspaceRecord,
+  foldText,
   MAX_MENTION_COUNT,
   type Membership,
   type TeamComment,
@@ -16,19 +17,16 @@ const UNFINISHED_MENTION_PATTERN = /(^|\s)@([^@\n]{0,40})$/;
 
 /** Longer names are matched first, so that `@Ann Lee` does not also mention Ann. */
 export function findMentionedIds(text: string, members: readonly Membership[]): string[] {
-  const names = members.map(getMemberName).sort((left, right) => right.length - left.length);
-  const mentionedNames = text
+  const foldName = (member: Membership) => foldText(getMemberName(member));
+  const names = members.map(foldName).sort((left, right) => right.length - left.length);
+  const mentionedNames = foldText(text)
     .split(/(?:^|[^\p{L}\p{N}])@/u)
     .slice(1)
     .map((part) =>
-      names.find(
-        (name) =>
-          part.toLowerCase().startsWith(name.toLowerCase()) &&
-          !/[\p{L}\p{N}]/u.test(part.charAt(name.length)),
-      ),
+      names.find((name) => part.startsWith(name) && !/[\p{L}\p{N}]/u.test(part.charAt(name.length))),
     );
   return members
-    .filter((member) => mentionedNames.includes(getMemberName(member)))
+    .filter((member) => mentionedNames.includes(foldName(member)))
     .map(({ userId }) => userId)
     .slice(0, MAX_MENTION_COUNT);
 }

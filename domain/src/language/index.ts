@@ -13,4 +13,12 @@ export * from './sounds';
 export * from './stems';
 export * from './typedDate';
 export * from './typedDecimal';
-export { isUnspacedText, joinCompounds, locateWords, splitWords, type WordLocation } from './words';
+export {
+  isUnspacedText,
+  joinCompounds,
+  locateWords,
+  RUN_SOURCE,
+  splitWords,
+  splitWrittenRuns,
+  type WordLocation,
+} from './words';

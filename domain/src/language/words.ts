@@ -9,7 +9,10 @@ export const WORD_SOURCE = String.raw`[^\p{P}\p{S}\p{Z}\p{C}\ufe0f${UNSPACED_RAN
 
 const UNSPACED_START_PATTERN = new RegExp(`^[${UNSPACED_RANGES}]`, 'u');
 const CHARACTER_PATTERN = /.[\p{M}\uff9e\uff9f]*/gu;
-const RUN_PATTERN = new RegExp(`${UNSPACED_RUN_SOURCE}|${WORD_SOURCE}(?:'${WORD_SOURCE})?`, 'gu');
+/** A word of folded text, or a whole run of an unspaced script. */
+export const RUN_SOURCE = `${UNSPACED_RUN_SOURCE}|${WORD_SOURCE}(?:'${WORD_SOURCE})?`;
+const RUN_PATTERN = new RegExp(RUN_SOURCE, 'gu');
+const WRITTEN_RUN_PATTERN = new RegExp(`${UNSPACED_RUN_SOURCE}|${WORD_SOURCE}`, 'gu');
 const WRITTEN_WORD_PATTERN = new RegExp(`[${UNSPACED_RANGES}]|${WORD_SOURCE}(?:['’&-]${WORD_SOURCE})*`, 'gu');
 /** Gives the same runs for ASCII text, without the Unicode classes, which are slow. */
 const ASCII_RUN_PATTERN = /[a-z\d]+(?:'[a-z\d]+)?/g;
@@ -57,6 +60,9 @@ export function splitWords(text: string): string[] {
     ? (foldedText.match(RUN_PATTERN) ?? []).flatMap(splitRun)
     : (foldedText.match(ASCII_RUN_PATTERN) ?? []);
 }
+
+/** `text` as written, divided at every space, symbol and punctuation mark. */
+export const splitWrittenRuns = (text: string): string[] => text.match(WRITTEN_RUN_PATTERN) ?? [];
 
 export interface WordLocation {
   text: string;

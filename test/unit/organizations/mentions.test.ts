@@ -9,6 +9,7 @@ const MEMBERS = ['Ann', 'Ann Lee', 'Søren (Sales)'].map((name) => ({
 test.each([
   ['@Ann Lee, please call', ['Ann Lee']],
   ['Ask @ann and (@Søren (Sales))', ['Ann', 'Søren (Sales)']],
+  ['Over to @soren (sales)', ['Søren (Sales)']],
   ['@Annabel wrote to me@Ann.example', []],
 ])('finds the mentions in %j', (text, expectedIds) => {
   expect(findMentionedIds(text, MEMBERS)).toEqual(expectedIds);

@@ -18,7 +18,6 @@ const FRAME_MS = 10;
 function normalizeWords(text: string): string[] {
   return text
     .toLowerCase()
-    .replaceAll('_', '')
     .replace(/\d/g, (digit) => ` ${DIGIT_NAMES[Number(digit)]} `)
     .split(/[^\p{L}']+/u)
     .filter((word) => word !== '' && !FILLERS.has(word));

@@ -1,4 +1,11 @@
-import { isFunctionWord, MONTH_SOURCE, splitStems, splitWords, WEEKDAY_SOURCE } from '@cuemark/domain';
+import {
+  isFunctionWord,
+  MONTH_SOURCE,
+  splitStems,
+  splitWords,
+  splitWrittenRuns,
+  WEEKDAY_SOURCE,
+} from '@cuemark/domain';
 import { isContentWord } from '../../analysis/text/words';
 import type { Knowledge } from '../knowledge';
 import { findNameMentions, splitQuestion, STREET_SOURCE } from '../records/names';
@@ -62,7 +69,7 @@ export function findSubjects(
   question: string,
 ): Subject[] {
   const { words } = splitQuestion(question);
-  const typedWords = question.match(/[\p{L}\p{N}]+/gu) ?? [];
+  const typedWords = splitWrittenRuns(question);
   const findRecordNames = (kind: Subject['kind'], records: readonly { name: string }[]) =>
     findNameMentions(
       words,

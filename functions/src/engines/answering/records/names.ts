@@ -4,6 +4,7 @@ import {
   joinCompounds,
   memoizeByText,
   removeClitic,
+  RUN_SOURCE,
   splitWords,
 } from '@cuemark/domain';
 import { isContentWord } from '../../analysis/text/words';
@@ -16,6 +17,7 @@ const GENERIC_WORD_PATTERN = new RegExp(
 );
 /** "A garden" does not name Garden Flat, nor "how old" The Old Barn. */
 const INDEFINITE_PATTERN = /^(?:an?|any|no|without|how)$/;
+const TOKEN_PATTERN = new RegExp(String.raw`${RUN_SOURCE}|[,;&\p{S}]`, 'gu');
 
 export interface Word {
   /** Folded, without a clitic. */
@@ -39,16 +41,13 @@ export function splitQuestion(question: string): { text: string; words: Word[] }
   const capitalizedWords = new Set(
     splitWords(question.match(/(?<=[^.?!] )\p{Lu}\p{Ll}+/gu)?.join(' ') ?? ''),
   );
-  const words = [...text.matchAll(/[\p{L}\p{M}\p{N}]+(?:'\p{L}+)?|[,;&\p{S}]/gu)].map(
-    ({ 0: word, index }) => ({
-      text: removeClitic(word).replace('&', 'and').replace(';', ','),
-      isProper:
-        capitalizedWords.has(removeClitic(word)) ||
-        /(?<!^(?:wh\w+|how|it|that|there|s?he|let))'s$/.test(word),
-      startIndex: index,
-      endIndex: index + word.length,
-    }),
-  );
+  const words = [...text.matchAll(TOKEN_PATTERN)].map(({ 0: word, index }) => ({
+    text: removeClitic(word).replace('&', 'and').replace(';', ','),
+    isProper:
+      capitalizedWords.has(removeClitic(word)) || /(?<!^(?:wh\w+|how|it|that|there|s?he|let))'s$/.test(word),
+    startIndex: index,
+    endIndex: index + word.length,
+  }));
   return { text, words };
 }
 

@@ -1,4 +1,4 @@
-import { splitStems } from '@cuemark/domain';
+import { splitStems, splitWrittenRuns } from '@cuemark/domain';
 import { SPEECH_VERB_PATTERN } from '../parsing/readQuestion';
 import type { Subject } from '../parsing/subjects';
 import { findValuePattern } from './answerTypes';
@@ -68,7 +68,7 @@ function createTerms(text: string, weight: number, isRequired: boolean): QueryTe
 /** A term for each text of several words, such as "move in", which matches only those words in sequence. */
 export function createPhraseTerms(texts: readonly string[]): QueryTerm[] {
   return texts.slice(0, MAX_TERM_COUNT).flatMap((text) => {
-    const words = text.match(/[\p{L}\p{N}]+/gu) ?? [];
+    const words = splitWrittenRuns(text);
     if (words.length < 2) return [];
     return {
       word: text,
