@@ -9,6 +9,7 @@ import {
 } from '@cuemark/domain';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
+import { formatDuration } from 'date-fns/formatDuration';
 import { parseISO } from 'date-fns/parseISO';
 import pluralize from 'pluralize';
 import { formatCalendarDate, formatDate, formatTime } from '../utils/format';
@@ -43,6 +44,12 @@ function appendTime(dayText: string, schedule: Schedule): string {
 export function formatSchedule(schedule: Schedule): string {
   const moment = getDueMoment(schedule);
   return moment ? appendTime(`${format(moment, 'EEE')} ${formatDate(moment)}`, schedule) : '';
+}
+
+export function formatReminder(reminderMinutes: number | null): string {
+  if (reminderMinutes === null) return 'No reminder';
+  if (reminderMinutes === 0) return 'At the time';
+  return `${formatDuration({ hours: Math.floor(reminderMinutes / 60), minutes: reminderMinutes % 60 })} before`;
 }
 
 /** Like `formatSchedule`, with `3 days overdue`, `Today` and `Tomorrow, 10:30`. Null without a date. */

@@ -1,26 +1,29 @@
 import {
   type Budget,
+  type Client,
   CLIENT_FIELD_LABELS,
   COLLECTION_NAMES,
   COLLECTION_SCHEMAS,
   type CollectionName,
   calendarDateSchema,
   decimalSchema,
+  dueTimeSchema,
   type FieldScope,
   fieldValueSchema,
   formatBudget,
   formatMoney,
   getActiveFields,
   getClientStage,
+  getCurrentDueTime,
   idSchema,
   type MergeConflict,
   offsetMsSchema,
-  type StageFields,
+  type Schedule,
   type SyncRecord,
   timestampSchema,
 } from '@cuemark/domain';
 import { z } from 'zod';
-import { formatFieldValue } from '../clients';
+import { formatFieldValue, formatReminder, formatSchedule } from '../clients';
 import type { LocalDatabase } from '../storage';
 import { capitalize } from '../utils/capitalize';
 import { formatCalendarDate, formatDateTime, formatOffset } from '../utils/format';
@@ -36,9 +39,12 @@ const FIELD_LABELS: Partial<Record<string, string>> = {
   atMs: 'Moment',
   body: 'Text',
   displayName: 'Your name',
+  dueDate: 'When',
   nextAt: CLIENT_FIELD_LABELS.nextFollowUpAt,
   photoAttachmentId: 'Photo',
+  productStates: 'History',
   scenario: 'Type',
+  stages: 'Pipeline stages',
   startMs: 'Moment',
 };
 const SCOPE_BY_MAP_FIELD: Partial<Record<string, FieldScope>> = {
@@ -70,6 +76,7 @@ function unwrapSchema(schema: unknown): unknown {
 }
 
 function getFieldSchema(schema: unknown, field: string): unknown {
+  if (schema instanceof z.ZodRecord) return unwrapSchema(schema.valueType);
   return schema instanceof z.ZodObject ? unwrapSchema(schema.shape[field]) : undefined;
 }
 
@@ -87,6 +94,7 @@ function formatValue(context: ConflictContext, schema: unknown, value: unknown):
     if (schema === timestampSchema) return formatDateTime(value);
     return schema === offsetMsSchema ? formatOffset(value) : String(value);
   }
+  if (value instanceof Object && 'id' in value && 'name' in value) return String(value.name);
   if (typeof value !== 'string') {
     const getPartSchema = (key: string) =>
       schema instanceof z.ZodArray ? schema.element : getFieldSchema(schema, key);
@@ -99,6 +107,18 @@ function formatValue(context: ConflictContext, schema: unknown, value: unknown):
   if (schema === calendarDateSchema) return formatCalendarDate(value);
   if (schema === idSchema) return findRecordTitle(context.database, value);
   return schema instanceof z.ZodEnum ? formatIdentifier(value) : value;
+}
+
+function formatScheduleWithReminder(schedule: Schedule): string {
+  const dueTime = getCurrentDueTime(schedule);
+  return formatSchedule(schedule) + (dueTime ? ` · ${formatReminder(dueTime.reminderMinutes)}` : '');
+}
+
+function formatStage({ stages }: ConflictContext['workspace'], client: Client): string {
+  const { closeReason, closedOn } = client;
+  return [getClientStage(client, stages).name, closedOn && formatCalendarDate(closedOn), closeReason]
+    .filter(Boolean)
+    .join(' · ');
 }
 
 /** The label of what is in conflict, and the formatter of either side. */
@@ -115,11 +135,19 @@ export function getPresentation(context: ConflictContext, conflict: MergeConflic
   if (conflict.kind === 'fields' && 'stageId' in conflict.local) {
     return {
       label: CLIENT_FIELD_LABELS.stageId,
-      formatSide: (fields: unknown) => getClientStage(fields as StageFields, workspace.stages).name,
+      formatSide: (fields: unknown) => formatStage(workspace, fields as Client),
     };
   }
   if (conflict.kind === 'fields') {
     const fields = Object.keys(conflict.local);
+    const [dateField = '', timeField = ''] = fields;
+    if (getSchema(timeField) === dueTimeSchema) {
+      const formatSide = (values: unknown) => {
+        const { [dateField]: dueDate, [timeField]: dueTime } = values as SyncRecord;
+        return formatScheduleWithReminder({ dueDate, dueTime } as Schedule);
+      };
+      return { label: getFieldLabel(dateField), formatSide };
+    }
     const formatField = ([field, value]: [string, unknown]) => {
       const text = formatValue(context, getSchema(field), value);
       return fields.length > 1 ? `${getFieldLabel(field)}: ${text || EMPTY_TEXT}` : text;
@@ -136,9 +164,11 @@ export function getPresentation(context: ConflictContext, conflict: MergeConflic
   const { field, key } = conflict;
   const scope = SCOPE_BY_MAP_FIELD[field];
   if (!scope) {
+    const schema = getSchema(field);
+    const isKeyedById = schema instanceof z.ZodRecord && schema.keyType === idSchema;
     return {
-      label: `${getFieldLabel(field)} · ${getFieldLabel(key)}`,
-      formatSide: (value: unknown) => formatValue(context, getFieldSchema(getSchema(field), key), value),
+      label: `${getFieldLabel(field)} · ${isKeyedById ? findRecordTitle(database, key) : getFieldLabel(key)}`,
+      formatSide: (value: unknown) => formatValue(context, getFieldSchema(schema, key), value),
     };
   }
   const fieldSpec = getActiveFields(database.getTable('fieldDefs').getAll(), workspace, scope).find(

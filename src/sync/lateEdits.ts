@@ -7,6 +7,7 @@ import {
   getEditedFields,
   MAX_COMMENT_LENGTH,
   type MergeConflict,
+  pickFields,
   PROFILE_DEFAULTS,
   type SyncRecord,
 } from '@cuemark/domain';
@@ -52,13 +53,15 @@ export function describeEdit(
     return `${label}: ${formatSide(change.local) || 'removed'}`;
   }
 
+  const { constraints, merge } = getCollectionDefinition(collection);
+  const findFieldGroup = (field: string) =>
+    constraints?.find(({ fields, isMet }) => !isMet && fields.includes(field))?.fields;
   const editedFields = getEditedFields(collection, base, record)
     .filter((field) => field !== 'dealHistory')
-    .map((field) => (field === 'status' && collection === 'clients' ? 'stageId' : field));
+    .map((field) => findFieldGroup(field) ?? field);
   return [...new Set(editedFields)].flatMap((field) => {
-    if (field === 'stageId')
-      return formatLine({ kind: 'fields', local: { status: record.status, stageId: record.stageId } });
-    if (getCollectionDefinition(collection).merge?.[field] !== 'map')
+    if (typeof field !== 'string') return formatLine({ kind: 'fields', local: pickFields(record, field) });
+    if (merge?.[field] !== 'map')
       return formatLine({ kind: 'fields', local: { [field]: selectValue(base[field], record[field]) } });
     const [baseEntries, entries] = [(base[field] ?? {}) as Fields, record[field] as Fields];
     return Object.keys({ ...baseEntries, ...entries })

@@ -30,8 +30,11 @@ export interface CollectionDefinition<Row = SyncRecord> {
   /** Server-owned fields with the values that a new record must have. */
   serverFields?: Partial<Row>;
   merge?: { [Field in keyof Row]?: MergeStrategy };
-  /** A merge that would violate one of these is a conflict of all its `fields`. */
-  constraints?: { fields: (keyof Row & string)[]; isMet(record: Row): boolean }[];
+  /**
+   * A merge that would violate one of these is a conflict of all its `fields`. Without `isMet`, the fields are one
+   * value, which must come from one side.
+   */
+  constraints?: { fields: readonly (keyof Row & string)[]; isMet?(this: void, record: Row): boolean }[];
   /** Whether a new `record` only fills the blank values of one that the account already has under its id. */
   isProvisional?(this: void, record: Row): boolean;
   /**
@@ -48,6 +51,7 @@ type DeclaredReferences<Row> = [ReferenceField<Row>] extends [never]
   : { parents: Record<ReferenceField<Row>, unknown> };
 
 const OWNER_WRITTEN = { private: 'owner', org: 'owner' } as const;
+const SCHEDULE_CONSTRAINT = { fields: ['dueDate', 'dueTime'] } as const;
 
 const COLLECTION_DEFINITIONS = {
   profiles: {
@@ -83,7 +87,8 @@ const COLLECTION_DEFINITIONS = {
   },
   todos: {
     writers: OWNER_WRITTEN,
-    merge: { text: 'line', isDoubtful: 'latest', dueTime: 'latest' },
+    merge: { text: 'line', isDoubtful: 'latest' },
+    constraints: [SCHEDULE_CONSTRAINT],
     parents: { noteId: 'notes' },
   },
   corrections: { writers: OWNER_WRITTEN, merge: { text: 'line' }, parents: { noteId: 'notes' } },
@@ -104,14 +109,13 @@ const COLLECTION_DEFINITIONS = {
       preferredAreas: 'set',
       customFields: 'map',
       productStates: 'map',
-      nextFollowUpTime: 'latest',
       closedOn: 'latest',
       dealHistory: 'latest',
     },
     constraints: [
       { fields: ['budgetMin', 'budgetMax'], isMet: (client) => isBudgetOrdered(client) },
-      // Together they name one stage, so they conflict together.
-      { fields: ['status', 'stageId'], isMet: () => true },
+      { fields: ['status', 'stageId', 'closedOn', 'closeReason'] },
+      { fields: ['nextFollowUpAt', 'nextFollowUpTime'] },
     ],
   },
   followUps: {
@@ -122,7 +126,8 @@ const COLLECTION_DEFINITIONS = {
   },
   tasks: {
     writers: { private: 'owner' },
-    merge: { text: 'line', dueTime: 'latest', startMs: 'latest' },
+    merge: { text: 'line', startMs: 'latest' },
+    constraints: [SCHEDULE_CONSTRAINT],
     parents: { clientId: null, productId: null, noteId: null },
   },
   clientComments: {

@@ -89,7 +89,7 @@ export function getEditedFields(name: CollectionName, base: SyncRecord, record: 
   );
 }
 
-function pickFields(record: SyncRecord, fields: readonly string[]): Record<string, unknown> {
+export function pickFields(record: SyncRecord, fields: readonly string[]): Record<string, unknown> {
   return Object.fromEntries(fields.map((field) => [field, record[field]]));
 }
 
@@ -119,9 +119,10 @@ export function mergeRecords(
       return values.remote;
     });
   }
-  for (const constraint of constraints) {
-    const { fields } = constraint;
-    const isViolated = !constraint.isMet(merged) && constraint.isMet(local) && constraint.isMet(remote);
+  for (const { fields, isMet } of constraints) {
+    const isViolated = isMet
+      ? !isMet(merged) && isMet(local) && isMet(remote)
+      : [local, remote].every((side) => fields.some((field) => !dequal(side[field], merged[field])));
     if (!isViolated && !fields.some((field) => conflictingFields.has(field))) continue;
     for (const field of fields) conflictingFields.delete(field);
     Object.assign(merged, pickFields(remote, fields));

@@ -1,17 +1,13 @@
 import type { ScheduleInput } from '@cuemark/domain';
+import { formatReminder } from '../../clients';
 import { DateField } from '../DateField';
 import { SelectField } from '../SelectField';
 
 const NO_REMINDER = 'none';
-const REMINDER_OPTIONS = [
-  { value: NO_REMINDER, label: 'No reminder' },
-  { value: '0', label: 'At the time' },
-  { value: '10', label: '10 minutes before' },
-  { value: '30', label: '30 minutes before' },
-  { value: '60', label: '1 hour before' },
-  { value: '120', label: '2 hours before' },
-  { value: '1440', label: '24 hours before' },
-];
+const REMINDER_OPTIONS = [null, 0, 10, 30, 60, 120, 1440].map((reminderMinutes) => ({
+  value: String(reminderMinutes ?? NO_REMINDER),
+  label: formatReminder(reminderMinutes),
+}));
 
 interface ScheduleFieldProps {
   value: ScheduleInput;

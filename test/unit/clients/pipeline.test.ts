@@ -122,7 +122,7 @@ test('two devices that choose different stages have one conflict', () => {
   const merged = mergeRecords('clients', base, local, editDeal(base, { status: 'won' }), onConflict);
   expect(merged).toMatchObject({ status: 'won', stageId: null, closedOn: TODAY });
   expect(onConflict.mock.calls).toEqual([
-    [{ kind: 'fields', local: { status: 'active', stageId: 'offer' } }],
+    [{ kind: 'fields', local: { status: 'active', stageId: 'offer', closedOn: null, closeReason: null } }],
   ]);
 });
 

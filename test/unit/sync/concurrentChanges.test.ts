@@ -1,7 +1,7 @@
-import { createCommonError, MINUTE_MS } from '@cuemark/domain';
+import { createCommonError, createSchedule, MINUTE_MS, PROFILE_DEFAULTS } from '@cuemark/domain';
 import { deleteClient, updateClient } from '../../../src/clients/clientChanges';
 import { removeTrashedNotes } from '../../../src/notes/trash';
-import { resolveConflict, SYNC_NOTICES } from '../../../src/sync';
+import { describeConflict, resolveConflict, SYNC_NOTICES } from '../../../src/sync';
 import { MemorySyncServer } from '../../support/MemorySyncServer';
 import { SyncDevice } from '../../support/SyncDevice';
 
@@ -49,6 +49,60 @@ function expectRecords(name, expected: object[]) {
     expect(device.getQueue()).toEqual([]);
   }
 }
+
+const createTaskSchedule = (date: string, time: string | null) =>
+  createSchedule({ date, time, reminderMinutes: 60 }, Intl.DateTimeFormat().resolvedOptions().timeZone);
+const createStages = (name: string) => ({ stages: [{ id: name, name, status: 'active' }] });
+
+test.each([
+  [
+    'tasks',
+    createTaskSchedule('2027-01-09', '14:00'),
+    createTaskSchedule('2027-01-09', '16:15'),
+    /^When\|Sat.*(14|2):00.*1 hour before\|Sat.*(16|4):15/,
+  ],
+  [
+    'tasks',
+    createTaskSchedule('2027-01-11', null),
+    createTaskSchedule('2027-01-12', '09:30'),
+    /^When\|Mon[^:]*\|Tue.*9:30/,
+  ],
+  [
+    'clients',
+    { status: 'lost', closedOn: '2027-01-08', closeReason: 'Too dear' },
+    { status: 'won', closedOn: '2027-01-07', closeReason: null },
+    /^Stage\|Lost · .*8.* · Too dear\|Won · [^·]*$/,
+  ],
+  [
+    'clients',
+    { productStates: { loft: { state: 'offered', at: 0 } } },
+    { productStates: { loft: { state: 'rejected', at: 0 } } },
+    /^History · Loft\|Offered, .*19(69|70).*\|Rejected/,
+  ],
+  ['profiles', createStages('Offer'), createStages('Survey'), /^Pipeline stages\|Offer\|Survey$/],
+])(
+  "conflict %# of %s keeps one side whole and names both in the user's words",
+  async (collection, phoneChanges, tabletChanges, expectedText) => {
+    await phone.createRecord('products', { id: 'loft' });
+    const id = collection === 'profiles' ? 'profile' : 'record';
+    await phone.createRecord(collection, { id });
+    await runSync();
+    await runConcurrently(
+      () => phone.updateRecord(collection, id, phoneChanges),
+      () => tablet.updateRecord(collection, id, tabletChanges),
+    );
+
+    const { database } = phone;
+    const record = database.getTable(collection).get(id);
+    const context = { database, collection, workspace: { ...PROFILE_DEFAULTS, orgId: null } };
+    expect(record).toMatchObject(tabletChanges);
+    expect(
+      phone
+        .getConflicts()
+        .map(({ conflict }) => Object.values(describeConflict(context, conflict, record)).join('|')),
+    ).toEqual([expect.stringMatching(expectedText)]);
+  },
+);
 
 // In the background a device pushes without pulling.
 describe.each([true, false])('with isForeground %s', (isForeground) => {
