@@ -11,6 +11,7 @@ import {
   MAX_OTHER_CONTACT_COUNT,
   MAX_PREFERRED_AREA_COUNT,
   type MergeConflict,
+  pickFields,
   PRODUCT_STATE_LABELS,
 } from '@cuemark/domain';
 import { dequal } from 'dequal';
@@ -81,7 +82,7 @@ function mergeNextFollowUps(kept: Client, duplicate: Client, displaceValue: Disp
   const { nextFollowUpAt, nextFollowUpTime } = earlier;
   if (later.nextFollowUpAt === nextFollowUpAt)
     return { nextFollowUpAt, nextFollowUpTime: nextFollowUpTime ?? later.nextFollowUpTime };
-  displaceValue({ kind: 'fields', local: { nextFollowUpAt: later.nextFollowUpAt } });
+  displaceValue({ kind: 'fields', local: pickFields(later, ['nextFollowUpAt', 'nextFollowUpTime']) });
   return { nextFollowUpAt, nextFollowUpTime };
 }
 
