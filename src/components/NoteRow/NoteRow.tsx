@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactNode } from 'react';
 import { useNoteAuthorName } from '../../hooks/useMemberName';
 import { useRecord } from '../../hooks/useRecords';
+import { useServices } from '../../hooks/useServices';
 import { formatNoteDetails, getBodyPreview } from '../../notes';
 import { ListRow } from '../ListRow';
 import { NoteStatusBadge } from '../NoteStatusBadge';
@@ -23,6 +24,7 @@ interface NoteRowProps {
 
 export const NoteRow = memo(function NoteRow({ note, excerpt, onPress, onLongPress }: NoteRowProps) {
   const navigation = useNavigation();
+  const { recorder } = useServices();
   const client = useRecord('clients', note.clientId);
   const isRecording = note.status === 'recording';
   const isPlayable = note.audio !== null && !isRecording;
@@ -30,7 +32,7 @@ export const NoteRow = memo(function NoteRow({ note, excerpt, onPress, onLongPre
   const preview = excerpt ?? getBodyPreview(note.body);
 
   function openNote() {
-    if (isRecording) navigation.navigate('Recorder');
+    if (recorder.store.getState().noteId === note.id) navigation.navigate('Recorder');
     else if (onPress) onPress(note);
     else navigation.navigate('NoteDetail', { noteId: note.id });
   }

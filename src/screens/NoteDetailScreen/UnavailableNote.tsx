@@ -4,6 +4,7 @@ import FileX from 'lucide-react-native/icons/file-x';
 import Mic from 'lucide-react-native/icons/mic';
 import Trash from 'lucide-react-native/icons/trash';
 import { Header, MinorEmptyState, Screen, useAsyncAction } from '../../components';
+import { useRecorderState } from '../../hooks/useRecorderState';
 import { useServices } from '../../hooks/useServices';
 import { isOwnNote, updateNote } from '../../notes';
 
@@ -11,12 +12,13 @@ import { isOwnNote, updateNote } from '../../notes';
 export function UnavailableNote({ note }: { note: Note | undefined }) {
   const navigation = useNavigation();
   const { database } = useServices();
+  const activeNoteId = useRecorderState((state) => state.noteId);
   const [restoreNote] = useAsyncAction((noteId: string) => updateNote(database, noteId, { deletedAt: null }));
 
   function renderReason() {
     if (!note || !isOwnNote(database, note))
       return <MinorEmptyState icon={FileX} message="This note is no longer available." />;
-    if (note.status === 'recording') {
+    if (note.id === activeNoteId) {
       return (
         <MinorEmptyState
           icon={Mic}
@@ -25,6 +27,8 @@ export function UnavailableNote({ note }: { note: Note | undefined }) {
         />
       );
     }
+    if (note.status === 'recording')
+      return <MinorEmptyState icon={Mic} message="This recording opens as soon as it has been saved." />;
     return (
       <MinorEmptyState
         icon={Trash}
