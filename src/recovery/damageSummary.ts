@@ -6,11 +6,14 @@ import { RECOVERED_NOTES } from './orphanedMedia';
 const COLLECTION_LABELS: Partial<Record<CollectionName, string>> = {
   notes: 'notes',
   todos: 'to-dos',
+  tasks: 'tasks and appointments',
   attachments: 'attachments',
   corrections: 'transcript corrections',
   outputEdits: 'edits of AI notes',
   clients: 'clients',
   followUps: 'follow-ups',
+  clientComments: 'comments',
+  noteComments: 'comments',
   products: 'products',
 };
 
