@@ -1,12 +1,21 @@
 import { readFileSync } from 'node:fs';
-import { getPrivateScope } from '@cuemark/domain';
+import { getPrivateScope, type Scope } from '@cuemark/domain';
 import { grantPlan, seedProcessedNote } from '../../dev/demo/serverSeeds';
 import { readAllowances } from '../../functions/src/data/ledgers/allowances';
 import { issueCode } from '../../functions/src/features/auth/signInCodes';
+import { preparePurchase } from '../../functions/src/features/billing/applyPurchase';
 import { createTestUser, getServerContext, readSignInCode } from '../support/emulatorAdmin';
 import { readActivePlans } from '../support/processingSeeds';
 import { meeting } from '../support/transcripts';
 import { expect, getButton, openApp, openTab, signIn, test } from './support/fixtures';
+import { openOrganization, seedAgency } from './support/organizations';
+
+function addUsage(scope: Scope, counts: object) {
+  const context = getServerContext();
+  return context.firestore.runTransaction(async (transaction) =>
+    (await readAllowances(context, transaction, scope)).stageCounts(counts),
+  );
+}
 
 test('Subscribe before a sign-in with a long code stops when the account has a plan', async ({ page }) => {
   const { userId, email } = await createTestUser();
@@ -33,6 +42,24 @@ test('an upgrade keeps the minutes, and a downgrade shows its start', async ({ p
     await getButton(page, label).click();
   await expect(page.getByRole('group', { name: 'AI Basic' })).toContainText('Your plan from');
   expect(await readActivePlans(userId)).toEqual(['ai_pro 3000']);
+  await openApp(page, '/usage');
+  await expect(page.getByText(/^3,000 minutes until .+, then AI Basic$/)).toBeVisible();
+});
+
+test("the warning of a shared limit opens the organisation's usage", async ({ page }) => {
+  const { orgId, admin, member } = await seedAgency();
+  await preparePurchase(getServerContext(), { userId: admin.userId, orgId });
+  await grantPlan(admin.userId, 'minutes_120', orgId);
+  await addUsage({ userId: member.userId, orgId }, { extraction: 270 });
+  await openOrganization(page, member);
+  await expect(
+    page.getByText('Your organisation has reached 270 of 300 document and photo scans'),
+  ).toBeVisible();
+  await getButton(page, 'See usage').click();
+  await expect(page.getByRole('progressbar', { name: 'Document and photo scans' })).toHaveAttribute(
+    'aria-valuenow',
+    '90',
+  );
 });
 
 test('a limit warns before it is reached, a report survives a failure, and the log omits its text', async ({
@@ -43,11 +70,7 @@ test('a limit warns before it is reached, a report survives a failure, and the l
   const user = await createTestUser();
   await grantPlan(user.userId);
   await seedProcessedNote(user.userId, meeting.segments);
-  await serverContext.firestore.runTransaction(async (transaction) =>
-    (await readAllowances(serverContext, transaction, getPrivateScope(user.userId))).stageCounts({
-      question: 799,
-    }),
-  );
+  await addUsage(getPrivateScope(user.userId), { question: 799 });
   await serverContext.firestore
     .doc(`users/${user.userId}/usage/personal`)
     .update({ storedBytes: 17 * 1024 ** 3 });

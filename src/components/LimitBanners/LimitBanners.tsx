@@ -1,19 +1,20 @@
 import {
   ALLOWANCE_NAMES,
   type AllowanceKind,
+  type AllowanceStatus,
   describeReset,
   isNearLimit,
   type LimitStatus,
 } from '@cuemark/domain';
-import { useNavigation } from '@react-navigation/native';
 import { formatLimitStatus } from '../../billing';
 import { useServices } from '../../hooks/useServices';
 import { useAllowanceStatus, useStorageStatus } from '../../hooks/useUsage';
+import { useUsageAction } from '../../hooks/useUsageAction';
 import { formatFileSize } from '../../utils/format';
 import { Banner } from '../Banner';
 
 interface LimitBannerProps {
-  status: LimitStatus;
+  status: LimitStatus & Partial<Pick<AllowanceStatus, 'orgId'>>;
   title: string;
   message: string;
   inset?: boolean;
@@ -21,9 +22,8 @@ interface LimitBannerProps {
 
 /** Renders nothing until most of the limit is used. */
 function LimitBanner({ status, ...bannerProps }: LimitBannerProps) {
-  const navigation = useNavigation();
+  const action = useUsageAction(status.orgId);
   if (!isNearLimit(status)) return null;
-  const action = { label: 'See usage', onPress: () => navigation.navigate('Usage') };
   return <Banner {...bannerProps} tone="warning" action={action} />;
 }
 

@@ -23,6 +23,7 @@ import { useLocalRow, useRecord } from '../../hooks/useRecords';
 import { useServerCapabilities } from '../../hooks/useServerCapabilities';
 import { useServices } from '../../hooks/useServices';
 import { useServerTime } from '../../hooks/useServerTime';
+import { useUsageAction } from '../../hooks/useUsageAction';
 import { updateNote } from '../../notes';
 import { LIVE_SESSIONS, PROCESSING_REQUESTS } from '../../processing';
 import { Banner } from '../Banner';
@@ -36,6 +37,8 @@ import { useAsyncAction } from '../useAsyncAction';
 import { NotesLanguageField } from './NotesLanguageField';
 import { ProcessingOptionFields } from './ProcessingOptionFields';
 import { SharedMinutesOffer } from './SharedMinutesOffer';
+
+const LIMIT_ERROR_CODES = ['allowance_exceeded', 'storage_quota_exceeded', 'organization_quota_exceeded'];
 
 function describeCost(
   requiredMinutes: number,
@@ -74,6 +77,8 @@ export function ProcessingForm({ note }: { note: Note }) {
   const requireEntitlement = useEntitlementGate();
   const failedJob = job?.status === 'failed' ? job : undefined;
   const failure = request?.failure ?? failedJob?.failure;
+  const isLimitFailure = LIMIT_ERROR_CODES.some((code) => code === failure?.code);
+  const usageAction = useUsageAction();
   const [areOptionsExpanded, setOptionsExpanded] = useState(false);
   const showsOptions = areOptionsExpanded || failure?.code === 'unsupported_language';
   const { languages, canWrite } = useServerCapabilities({ shouldRefresh: showsOptions });
@@ -118,6 +123,7 @@ export function ProcessingForm({ note }: { note: Note }) {
           icon={CircleAlert}
           title={failure.userMessage}
           message={`${describeCharge(prepaidMinutes)}${describeRetries(failedJob)}`}
+          action={isLimitFailure ? usageAction : undefined}
         />
       ) : (
         <Stack gap="xs">
@@ -141,9 +147,13 @@ export function ProcessingForm({ note }: { note: Note }) {
           />
         </Stack>
       )}
-      <AllowanceBanner kind="failedJob" inset={false} />
-      <AllowanceBanner kind="refundedMinute" inset={false} />
-      {note.remoteUrl === null && <StorageQuotaBanner orgId={note.orgId} inset={false} />}
+      {!isLimitFailure && (
+        <>
+          <AllowanceBanner kind="failedJob" inset={false} />
+          <AllowanceBanner kind="refundedMinute" inset={false} />
+          {note.remoteUrl === null && <StorageQuotaBanner orgId={note.orgId} inset={false} />}
+        </>
+      )}
       <Button
         label={isRetry ? 'Retry' : 'Process with AI'}
         icon={isRetry ? RotateCw : Sparkles}

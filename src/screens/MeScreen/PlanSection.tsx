@@ -49,8 +49,8 @@ export function PlanSection() {
       </SettingsGroup>
       <StorageQuotaBanner orgId={null} inset={false} />
       {orgId !== null && <StorageQuotaBanner orgId={orgId} inset={false} />}
-      <AllowanceBanner kind="generation" inset={false} />
-      <AllowanceBanner kind="extraction" inset={false} />
+      <AllowanceBanner kind="generation" orgId={orgId} inset={false} />
+      <AllowanceBanner kind="extraction" orgId={orgId} inset={false} />
     </>
   );
 }

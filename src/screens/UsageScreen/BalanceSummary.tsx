@@ -1,4 +1,4 @@
-import { sumBy } from '@cuemark/domain';
+import { PLANS, sumBy } from '@cuemark/domain';
 import { useNavigation } from '@react-navigation/native';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
@@ -22,12 +22,15 @@ export function BalanceSummary() {
     if (!entitlement?.expiresAt)
       return <SettingsItem key={id} icon={MessagesSquare} title={name} description="Yours to keep" />;
     const planMinutes = entitlement.creditsMinutes - entitlement.packMinutes;
+    const nextPlan = Object.values(PLANS).find(
+      (plan) => plan.kind === 'subscription' && plan.entitlementKey === entitlement.nextKey,
+    );
     return (
       <SettingsItem
         key={id}
         icon={Sparkles}
         title={name}
-        description={`${formatMinutes(planMinutes)} until ${formatDate(entitlement.expiresAt)}`}
+        description={`${formatMinutes(planMinutes)} until ${formatDate(entitlement.expiresAt)}${nextPlan ? `, then ${nextPlan.name}` : ''}`}
       />
     );
   });

@@ -24,10 +24,11 @@ function renderForm(introduction: string, fields: Html, errorMessage?: string): 
     "What you added to an organisation stays with it. We keep the store's reference of each purchase, so that it can't be used twice.",
     introduction,
   ];
-  const alert = errorMessage ? html`<p role="alert">${errorMessage}</p>` : '';
+  // The focus scrolls the alert and its field into view.
+  const alert = errorMessage ? html`<p tabindex="-1" autofocus role="alert">${errorMessage}</p>` : '';
   return renderPage(
     'Delete your account',
-    html`${alert}${renderParagraphs(paragraphs)}
+    html`${renderParagraphs(paragraphs)}${alert}
       <form method="post">${fields}</form>`,
   );
 }

@@ -34,7 +34,7 @@ const STYLE_SHEET: Html = {
     input { border: 1px solid var(--secondary); background: var(--surface); }
     button { border: 0; background: var(--accent); color: var(--background); font-weight: 600; }
     button.destructive { background: var(--error); }
-    [role=alert] { color: var(--error); font: inherit; }
+    [role=alert] { color: var(--error); font: inherit; outline: 0; }
   `,
 };
 
