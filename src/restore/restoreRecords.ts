@@ -9,7 +9,7 @@ import {
   type SyncRecord,
 } from '@cuemark/domain';
 import type { LocalDatabase, ReplicaTransaction } from '../storage';
-import { getRecordLabel, getRecordTitle } from '../sync';
+import { getRecordLabel, getRecordTitle, MOVED_RECORDS, replaceIds } from '../sync';
 import { splitIntoBatches } from '../utils/splitIntoBatches';
 import { TimeSlicer } from '../utils/TimeSlicer';
 import type { RestoreContext } from './restoreContext';
@@ -27,7 +27,10 @@ function isManagedByOrganization(database: LocalDatabase, collection: Collection
   );
 }
 
-/** Maps the exporting user to this one, and an organisation's record to a private copy that cannot collide with it. */
+/**
+ * Maps the exporting user to this one, and an organisation's record to a private copy that cannot collide with it.
+ * That includes a record that moved to an organisation after the export.
+ */
 async function createIdMap(database: LocalDatabase, records: ExportedRecords): Promise<Map<unknown, string>> {
   const idByExportedId = new Map<unknown, string>();
   const slicer = new TimeSlicer();
@@ -35,8 +38,9 @@ async function createIdMap(database: LocalDatabase, records: ExportedRecords): P
     await slicer.visitItems(rows, TRANSACTION_RECORD_COUNT, (record) => {
       const { id, orgId, ownerId } = record;
       if (ownerId) idByExportedId.set(ownerId, database.ownerId);
+      const wasShared = orgId ?? database.getLocalTable(MOVED_RECORDS).get(id);
       if (
-        orgId &&
+        wasShared &&
         !database.getTable(collection).get(id) &&
         !isManagedByOrganization(database, collection, record)
       )
@@ -52,11 +56,7 @@ function toPrivateRecord(
   collection: CollectionName,
   exportedRecord: SyncRecord,
 ): SyncRecord {
-  const mapId = (id: unknown) => idByExportedId.get(id) ?? id;
-  const record = { ...exportedRecord };
-  for (const [field, value] of Object.entries(record)) {
-    if (/^id$|Ids?$/.test(field)) record[field] = Array.isArray(value) ? value.map(mapId) : mapId(value);
-  }
+  const record = replaceIds(exportedRecord, idByExportedId);
   // The original time could have Trash purge the record at once.
   if (typeof record.deletedAt === 'number') record.deletedAt = dependencies.clock.now();
   const { serverFields } = getCollectionDefinition(collection);

@@ -1,9 +1,18 @@
 import { getEditedFields, type SyncRecord } from '@cuemark/domain';
 import { dequal } from 'dequal';
-import { getQueueEntryId, type QueueEntry, type ReplicaTransaction, SYNC_QUEUE } from '../storage';
+import {
+  getQueueEntryId,
+  type LocalTableDefinition,
+  type QueueEntry,
+  type ReplicaTransaction,
+  SYNC_QUEUE,
+} from '../storage';
 import { mergeAndStoreConflicts } from './conflicts';
 import type { RecordLocation, RemoteVersion } from './remoteVersion';
 import { REPLICATED_ORGANIZATIONS } from './syncTables';
+
+/** The private ids that have a `movedTo` tombstone. A record that is created under one would follow the move. */
+export const MOVED_RECORDS: LocalTableDefinition<{ id: string }> = { name: 'syncMovedRecords' };
 
 /** Whether `record` holds anything that the server's version lacks. */
 export function hasEdits({ collection, base, hasChildEdits }: QueueEntry, record: SyncRecord): boolean {
@@ -62,6 +71,7 @@ export function applyVersion(transaction: ReplicaTransaction, version: RemoteVer
   const { collection, recordId, orgId, record: remote, movedTo } = version;
   const local = transaction.getRecord(collection, recordId);
   const entry = transaction.getLocal(SYNC_QUEUE, getQueueEntryId(collection, recordId));
+  if (movedTo !== null) transaction.setLocal(MOVED_RECORDS, { id: recordId });
   if (!isVersionOfRecord(version, local ?? entry?.base)) return;
   if (movedTo !== null) return moveRecordToOrganization(transaction, version, movedTo);
 

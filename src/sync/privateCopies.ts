@@ -14,6 +14,7 @@ import { formatDateTime } from '../utils/format';
 import { truncateText } from '../utils/truncateText';
 import { getRecordLabel, getRecordTitle, getTypedText } from './describeRecord';
 import { describeEdit, getAddedPart } from './lateEdits';
+import { replaceIds } from './replaceIds';
 
 export interface StoredRecord {
   collection: CollectionName;
@@ -62,13 +63,16 @@ function createCopy(
 
 /** References among `items` follow the copies; those to the organisation's records are dropped. */
 function copyRecords(database: LocalDatabase, items: readonly StoredRecord[]): PrivateCopy[] {
-  const itemById = new Map<unknown, StoredRecord>(items.map((item) => [item.record.id, item]));
+  const itemById = new Map(items.map((item) => [item.record.id, item]));
+  const copyIdById = new Map<unknown, string>(items.map(({ record }) => [record.id, getCopyId(record)]));
   return [...itemById.values()].map((item) => {
-    const references = Object.keys(getCollectionDefinition(item.collection).parents ?? {}).map((field) => {
-      const target = itemById.get(item.record[field]);
-      return [field, target ? getCopyId(target.record) : null] as const;
+    const references = Object.keys(getCollectionDefinition(item.collection).parents ?? {}).map(
+      (field) => [field, copyIdById.get(item.record[field]) ?? null] as const,
+    );
+    return createCopy(database, item, {
+      ...replaceIds(item.record, copyIdById),
+      ...Object.fromEntries(references),
     });
-    return createCopy(database, item, Object.fromEntries(references));
   });
 }
 

@@ -11,6 +11,8 @@ import { readCorrectedTranscript } from '../../../src/notes';
 import { NoteResults, startRestoredResultUploads, storeRestoredResults } from '../../../src/processing';
 import { restoreExport } from '../../../src/restore';
 import { SYNC_QUEUE } from '../../../src/storage';
+import { createVersion } from '../../../src/sync/remoteVersion';
+import { Replica } from '../../../src/sync/Replica';
 import { createTestDatabase, storePulledRecords } from '../../support/createTestDatabase';
 import { FORMAT_1_USER_ID, loadFormat1Account } from '../../support/format1';
 import { MemoryFileStore } from '../../support/MemoryFileStore';
@@ -208,6 +210,32 @@ test("in the same account it adds what was deleted, keeps later edits and copies
   });
   expect(database.getTable('notes').get('textNote').deletedAt).toBeNull();
   expect(database.getTable('clients').getAll()).toMatchObject([{ name: 'Renamed' }]);
+});
+
+test('a note that was shared and deleted after the export returns under an id that does not follow the move', async () => {
+  const { database, exportArchive, findNote, restoreParts } = await createFullDevice();
+  const archive = await exportArchive();
+  const tombstone = createVersion({ collection: 'notes', recordId: 'note', orgId: 'acme' }, null);
+  await new Replica(database).applyVersions([{ ...tombstone, orgId: null, movedTo: 'acme' }, tombstone]);
+  expect(findNote('Visit')).toBeUndefined();
+
+  await restoreParts(archive);
+  expect(findNote('Visit')).toMatchObject({ orgId: null, status: 'processed' });
+  expect(findNote('Visit').id).not.toBe('note');
+  expect((await restoreParts(archive)).addedCount).toBe(0);
+});
+
+test("a client's product history follows the private copy of an organisation's product", async () => {
+  const [source, target] = [await createDevice('ana'), await createDevice('local')];
+  const history = { state: 'viewed', at: 1 };
+  const fieldsByName = { products: { id: 'flat' }, clients: { productStates: { flat: history } } };
+  for (const [name, fields] of Object.entries(fieldsByName))
+    await storePulledRecords(source.database, name, [
+      createSampleRecord(name, { userId: 'ana', orgId: 'acme' }, fields),
+    ]);
+  await target.restoreParts(await source.exportArchive());
+  const [{ id: productId }] = target.database.getTable('products').getAll();
+  expect(target.database.getTable('clients').getAll()[0].productStates).toEqual({ [productId]: history });
 });
 
 test('restored results reach the server once, after their note, also after a failure', async () => {

@@ -216,6 +216,21 @@ test('clears an organisation that was left, keeping unsynced work and local audi
   expect([getIds('clients'), getIds('followUps'), device.getQueue()]).toEqual([[], [], []]);
 });
 
+test("a former member's unsynced note and client keep their links to an unsynced product", async () => {
+  const history = { state: 'viewed', at: 1 };
+  device.setOnline(false);
+  await device.createRecord('products', { id: 'flat', orgId: 'acme' });
+  await device.createRecord('notes', { orgId: 'acme', productIds: ['flat'] });
+  await device.createRecord('clients', { orgId: 'acme', assigneeId: null, productStates: { flat: history } });
+  await endMembership();
+
+  const [productId] = getIds('products');
+  expect(device.getRecords('notes')).toMatchObject([{ orgId: null, productIds: [productId] }]);
+  expect(device.getRecords('clients')).toMatchObject([
+    { orgId: null, productStates: { [productId]: history } },
+  ]);
+});
+
 test("tells a removed member, who keeps what they wrote and none of the organisation's records", async () => {
   const secretFields = {
     phone: 'secret phone',
