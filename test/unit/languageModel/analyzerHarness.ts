@@ -1,5 +1,6 @@
-import { createAnalyzer } from '../../../functions/src/engines/analysis';
+import { type AnalysisInput, createAnalyzer } from '../../../functions/src/engines/analysis';
 import { startLanguageModelServer } from '../../support/languageModelServer';
+import { createNotesResponse, type NotesReplies } from '../../support/notesReplies';
 import { createInput } from '../../support/transcripts';
 
 /** Model-written. Each segment is one line, so line N is segment `s${N - 1}`. */
@@ -31,3 +32,13 @@ export async function startAnalyzer(...serverArguments: Parameters<typeof startL
   server = await startLanguageModelServer(...serverArguments);
   return { analyzer: createAnalyzer({ languageModel: server.configuration }), requests: server.requests };
 }
+
+export async function analyzeWith(input: AnalysisInput, replies: NotesReplies, contextTokenCount?: number) {
+  const { analyzer, requests } = await startAnalyzer((request) => createNotesResponse(request, replies), {
+    contextTokenCount,
+  });
+  return { ...(await analyzer.analyzeTranscript(input)), requests };
+}
+
+export const listTexts = ({ items }) =>
+  items.map(({ text, isDoubtful }) => (isDoubtful ? `${text} (check)` : text));
