@@ -1,4 +1,10 @@
-import { type AiOutput, getSourceChecksum, type TranscriptSegment } from '@cuemark/domain';
+import {
+  type AiOutput,
+  getLanguageName,
+  getSourceChecksum,
+  type ResolvedNote,
+  type TranscriptSegment,
+} from '@cuemark/domain';
 
 export const SPOKEN_LANGUAGE_LABEL = 'Same as spoken';
 
@@ -19,5 +25,15 @@ export function findTranslation(outputs: readonly AiOutput[]): Translation | nul
       const line = lineBySegmentId.get(id);
       return line?.text && line.sourceChecksum === getSourceChecksum(text) ? line.text : null;
     },
+  };
+}
+
+/** A segment without a current translation keeps its text. Null without a translation. */
+export function getTranslatedTranscript({ segments, outputs }: ResolvedNote) {
+  const translation = findTranslation(outputs);
+  if (!translation) return null;
+  return {
+    title: `Transcript in ${getLanguageName(translation.language)}`,
+    segments: segments.map((segment) => ({ ...segment, text: translation.getText(segment) ?? segment.text })),
   };
 }

@@ -1,6 +1,5 @@
 import {
   type Attachment,
-  getLanguageName,
   getMarkerLabel,
   getNoteTitle,
   type ResolvedNote,
@@ -8,7 +7,7 @@ import {
   toCalendarDate,
   type TranscriptSegment,
 } from '@cuemark/domain';
-import { findTranslation } from '../analysis';
+import { getTranslatedTranscript } from '../analysis';
 import { escapeOperators } from '../notes';
 import { formatDuration, formatOffset } from '../utils/format';
 import { escapeMarkdown, formatList, formatSection, joinBlocks } from './markdownSyntax';
@@ -45,13 +44,10 @@ function formatSegment({ speaker, startMs, text }: TranscriptSegment): string {
   return `**${escapeMarkdown(speaker)}** (${formatOffset(startMs)}): ${escapeMarkdown(text)}`;
 }
 
-function formatTranslation({ segments, outputs }: NoteDocument): string {
-  const translation = findTranslation(outputs);
+function formatTranslation(noteDocument: NoteDocument): string {
+  const translation = getTranslatedTranscript(noteDocument);
   if (!translation) return '';
-  const lines = segments.map((segment) =>
-    formatSegment({ ...segment, text: translation.getText(segment) ?? segment.text }),
-  );
-  return formatSection(2, `Transcript in ${getLanguageName(translation.language)}`, joinBlocks(lines));
+  return formatSection(2, translation.title, joinBlocks(translation.segments.map(formatSegment)));
 }
 
 export function formatNoteMarkdown(noteDocument: NoteDocument): string {

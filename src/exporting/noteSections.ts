@@ -2,7 +2,6 @@ import {
   findOutput,
   foldText,
   getItemWarning,
-  getLanguageName,
   getMarkerLabel,
   OUTDATED_LABEL,
   type ResolvedItem,
@@ -13,7 +12,7 @@ import {
 } from '@cuemark/domain';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
-import { findTranslation } from '../analysis';
+import { getTranslatedTranscript } from '../analysis';
 import type { DocumentBlock, DocumentListItem } from '../documents';
 import { formatOffset } from '../utils/format';
 import { convertMarkdown } from './convertMarkdown';
@@ -111,16 +110,14 @@ function listSkillSections({ outputs }: ResolvedNote): NoteSection[] {
   );
 }
 
-function listTranscriptSections({ segments, outputs }: ResolvedNote): NoteSection[] {
-  const transcript = { id: 'transcript', title: 'Transcript', blocks: createTurns(segments) };
-  const translation = findTranslation(outputs);
+function listTranscriptSections(resolvedNote: ResolvedNote): NoteSection[] {
+  const transcript = { id: 'transcript', title: 'Transcript', blocks: createTurns(resolvedNote.segments) };
+  const translation = getTranslatedTranscript(resolvedNote);
   if (!translation) return [transcript];
-  const translatedSegments = segments.map((segment) => ({
-    ...segment,
-    text: translation.getText(segment) ?? segment.text,
-  }));
-  const title = `Transcript in ${getLanguageName(translation.language)}`;
-  return [transcript, { id: 'translation', title, blocks: createTurns(translatedSegments) }];
+  return [
+    transcript,
+    { id: 'translation', title: translation.title, blocks: createTurns(translation.segments) },
+  ];
 }
 
 /** The sections that have content, in document order. */

@@ -5,16 +5,16 @@ import { useRecord, useRecordsBy } from '../../hooks/useRecords';
 import { useServices } from '../../hooks/useServices';
 import { markCommentsRead, removeComment } from '../../organizations';
 import { formatDateTime } from '../../utils/format';
+import { NoteTimestampChip } from '../AiItems';
 import { useConfirm } from '../ConfirmDialog';
 import { DetailItem } from '../DetailItem';
 import { IconButton } from '../IconButton';
 import { PagedGroup } from '../PagedGroup';
 import { SettingsItem } from '../SettingsItem';
-import { TimestampChip } from '../TimestampChip';
 import { useAsyncAction } from '../useAsyncAction';
 
 function CommentRow({ comment }: { comment: TeamComment }) {
-  const { database, player } = useServices();
+  const { database } = useServices();
   const confirm = useConfirm();
   const authorName = useMemberName(comment.orgId, comment.authorId);
   const isUnread = useRecord('unreadComments', comment.id) !== undefined;
@@ -36,10 +36,7 @@ function CommentRow({ comment }: { comment: TeamComment }) {
       trailing={
         <>
           {'atMs' in comment && comment.atMs !== null && (
-            <TimestampChip
-              offsetMs={comment.atMs}
-              onPress={(offsetMs) => player.playAt(comment.noteId, offsetMs)}
-            />
+            <NoteTimestampChip noteId={comment.noteId} startMs={comment.atMs} />
           )}
           {authorName === null && (
             <IconButton

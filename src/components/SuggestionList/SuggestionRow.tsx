@@ -10,17 +10,17 @@ import {
   describeSuggestion,
   type Suggestion,
 } from '../../suggestions';
+import { NoteTimestampChip } from '../AiItems';
 import { Button } from '../Button';
 import { Stack } from '../Stack';
 import { Text } from '../Text';
-import { TimestampChip } from '../TimestampChip';
 import { useAsyncAction } from '../useAsyncAction';
 import { SuggestionEditSheet } from './SuggestionEditSheet';
 import { useStyles } from './SuggestionList.styles';
 
 export function SuggestionRow({ suggestion, client }: { suggestion: Suggestion; client: Client }) {
   const styles = useStyles();
-  const { database, dependencies, player } = useServices();
+  const { database, dependencies } = useServices();
   const workspace = useWorkspaceById(client.orgId);
   const fields = useActiveFields(workspace, 'client');
   const { label, valueText, replacedText } = describeSuggestion(
@@ -57,10 +57,7 @@ export function SuggestionRow({ suggestion, client }: { suggestion: Suggestion; 
         </Text>
       )}
       <Stack direction="row" gap="sm" justify="space-between" wrap>
-        <TimestampChip
-          offsetMs={suggestion.startMs}
-          onPress={(offsetMs) => player.playAt(suggestion.noteId, offsetMs)}
-        />
+        <NoteTimestampChip noteId={suggestion.noteId} startMs={suggestion.startMs} />
         <Stack direction="row" gap="xs" wrap>
           <Button label="Dismiss" variant="text" size="small" onPress={() => saveDecision('dismissed')} />
           {form && <Button label="Edit" variant="text" size="small" onPress={() => setIsEditing(true)} />}

@@ -1,3 +1,4 @@
+import { clampValue } from '@cuemark/domain';
 import { Animated } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
 
@@ -11,9 +12,6 @@ interface Size {
   width: number;
   height: number;
 }
-
-const clampValue = (value: number, minimum: number, maximum: number) =>
-  Math.min(maximum, Math.max(minimum, value));
 
 /** Centres content that is shorter than the viewport, and otherwise keeps the viewport covered. */
 function clampOffset(offset: number, contentLength: number, viewportLength: number): number {

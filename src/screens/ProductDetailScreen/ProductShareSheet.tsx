@@ -1,14 +1,13 @@
 import type { Product } from '@cuemark/domain';
 import Share from 'lucide-react-native/icons/share';
-import { type Ref, useRef } from 'react';
+import type { Ref } from 'react';
 import { Image, View } from 'react-native';
-import { BottomSheet, Button, Stack, Text, useAsyncAction } from '../../components';
+import { BottomSheet, Button, Stack, Text, useAsyncAction, useImageSharing } from '../../components';
 import { useCoverPhoto } from '../../hooks/useCoverPhoto';
 import { useProfile } from '../../hooks/useProfile';
 import { useServices } from '../../hooks/useServices';
 import { formatProductFacts } from '../../products';
 import { lightTheme, ThemeOverride } from '../../theme';
-import { createFileName } from '../../utils/createFileName';
 import type { Workspace } from '../../workspaces';
 import { useStyles } from './ProductDetailScreen.styles';
 
@@ -52,14 +51,9 @@ interface ProductShareSheetProps {
 /** The share sheet takes a file or a text but not both, so the photo and the facts go into one image. */
 export function ProductShareSheet({ product, workspace, ...sheetProps }: ProductShareSheetProps) {
   const styles = useStyles();
-  const { ui, sharing } = useServices().dependencies;
-  const cardRef = useRef<View>(null);
+  const { sharing } = useServices().dependencies;
+  const { viewRef, shareImage, isSharing } = useImageSharing(product.name);
   const facts = formatProductFacts(product, workspace);
-  const [shareImage, isSharing] = useAsyncAction(async () => {
-    const uri = cardRef.current && (await ui.captureView(cardRef.current));
-    if (uri)
-      await sharing.shareFile({ uri, fileName: createFileName(product.name, 'png'), mime: 'image/png' });
-  });
   const [shareText] = useAsyncAction(() =>
     sharing.shareText([product.name, facts, product.description].filter(Boolean).join('\n')),
   );
@@ -76,7 +70,7 @@ export function ProductShareSheet({ product, workspace, ...sheetProps }: Product
     >
       <View style={styles.photoFrame}>
         <ThemeOverride theme={lightTheme}>
-          <ProductCard ref={cardRef} product={product} facts={facts} />
+          <ProductCard ref={viewRef} product={product} facts={facts} />
         </ThemeOverride>
       </View>
     </BottomSheet>

@@ -1,9 +1,9 @@
 import { useCallback, useMemo, useState } from 'react';
+import { formatCount } from '../../clients';
 import { Button, Checkbox, PickerSheet, Stack } from '../../components';
 import type { AddressBookContact } from '../../types';
 import { compareNames } from '../../utils/compareText';
 import { createRecordSearch } from '../../utils/createRecordSearch';
-import { formatCount } from './describeImport';
 import { useStyles } from './RecordImportScreen.styles';
 
 const contactSearch = createRecordSearch(({ name, company, phones, emails }: AddressBookContact) => [

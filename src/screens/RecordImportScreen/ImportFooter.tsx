@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
+import { formatCount } from '../../clients';
 import { Button, ProgressBar, Stack, Text, useAsyncAction, useToast } from '../../components';
 import { useServices } from '../../hooks/useServices';
 import type { ImportPlan } from '../../recordFiles';
-import { describeOutcome, describeRemainder, formatCount, getImportLabel } from './describeImport';
+import { describeOutcome, describeRemainder, getImportLabel } from './describeImport';
 import type { ReviewProps } from './types';
 import { useProgress } from './useProgress';
 import { useUndoImport } from './useUndoImport';

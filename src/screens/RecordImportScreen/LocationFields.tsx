@@ -1,7 +1,8 @@
+import { formatCount } from '../../clients';
 import { SelectField } from '../../components';
 import { NO_HEADER_INDEX } from '../../recordFiles';
 import { HEADER_SEARCH_ROW_COUNT, type Table } from '../../tables';
-import { formatCount, shortenText } from './describeImport';
+import { shortenText } from './describeImport';
 import type { SheetLocation } from './useImportPlan';
 
 const MAX_ROW_LABEL_LENGTH = 32;

@@ -1,7 +1,8 @@
 import { useState } from 'react';
+import { formatCount } from '../../clients';
 import { ActionSheet, PagedGroup, SettingsItem } from '../../components';
 import type { OptionValue } from '../../recordFiles';
-import { formatCount, shortenText } from './describeImport';
+import { shortenText } from './describeImport';
 
 const INITIAL_VALUE_COUNT = 12;
 const NOTES_OPTION = { value: null, label: 'Notes only' };

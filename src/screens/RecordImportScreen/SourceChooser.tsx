@@ -4,6 +4,7 @@ import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import pluralize from 'pluralize';
 import { useState } from 'react';
 import { useStore } from 'zustand';
+import { formatCount } from '../../clients';
 import {
   Banner,
   Button,
@@ -22,7 +23,7 @@ import type { AddressBookContact } from '../../types';
 import { getErrorMessage } from '../../utils/getErrorMessage';
 import type { Workspace } from '../../workspaces';
 import { ContactSheet } from './ContactSheet';
-import { formatCount, shortenText } from './describeImport';
+import { shortenText } from './describeImport';
 import type { ImportSource } from './types';
 import { useProgress } from './useProgress';
 import { useUndoImport } from './useUndoImport';

@@ -1,7 +1,7 @@
-import { fieldValueSchema, formatBudget, formatDecimal, formatMoney } from '@cuemark/domain';
+import { fieldValueSchema, formatBudget, formatMoney } from '@cuemark/domain';
 import { dequal } from 'dequal';
 import pluralize from 'pluralize';
-import { formatFieldValue } from '../../clients';
+import { formatCount, formatFieldValue } from '../../clients';
 import {
   getFieldValue,
   type ImportPlan,
@@ -16,9 +16,6 @@ import { truncateText } from '../../utils/truncateText';
 
 const MAX_SHOWN_TEXT_LENGTH = 48;
 const MAX_NAMED_COLUMN_COUNT = 2;
-
-export const formatCount = (count: number, noun: string) =>
-  `${formatDecimal(String(count))} ${pluralize(noun, count)}`;
 
 export function shortenText(text: string, maxLength = MAX_SHOWN_TEXT_LENGTH): string {
   return truncateText(text, maxLength).replace(/\s+/g, ' ').trimEnd() + (text.length > maxLength ? '…' : '');

@@ -1,6 +1,6 @@
+import { formatCount } from '../../clients';
 import { useAsyncAction, useToast } from '../../components';
 import { useServices } from '../../hooks/useServices';
-import { formatCount } from './describeImport';
 
 export function useUndoImport(noun: string, hasPool: boolean) {
   const { recordImporter } = useServices();
