@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { formatOffset } from '../utils/format';
 
 /** A clip is assembled in memory. */
-export const MAX_CLIP_DURATION_MS = 10 * MINUTE_MS;
+const MAX_CLIP_DURATION_MS = 10 * MINUTE_MS;
 
 export interface ClipRange {
   startMs: number;

@@ -10,7 +10,7 @@ export async function downloadFile(page: Page, buttonName: string | RegExp) {
   return { fileName: download.suggestedFilename(), bytes: readFileSync(await download.path()) };
 }
 
-export function createPhotoFile() {
+function createPhotoFile() {
   const png = new PNG({ width: 32, height: 32 });
   png.data.fill(PHOTO_PIXEL);
   return { name: 'portrait.png', mimeType: 'image/png', buffer: PNG.sync.write(png) };

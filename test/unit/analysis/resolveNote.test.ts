@@ -33,7 +33,7 @@ const { segments } = createInput(
     'Speaker 10: Fine by me.',
   ].join('\n'),
 );
-const cite = (index: number, text: string, fields = {}) => ({
+const createItem = (index: number, text: string, fields = {}) => ({
   text,
   startMs: segments[index].startMs,
   segmentIds: [segments[index].id],
@@ -49,13 +49,17 @@ function buildOutputs(speakers: string[], wording = {}) {
     todo: 'Ring Anna about the keys.',
     ...wording,
   };
-  const [point, decision, todo] = [cite(0, texts.point), cite(1, texts.decision), cite(2, texts.todo)];
-  const price = cite(3, 'Tickets are twelve euros.');
-  const [venue, tickets] = [cite(0, 'Venue'), cite(3, 'Prices')];
+  const [point, decision, todo] = [
+    createItem(0, texts.point),
+    createItem(1, texts.decision),
+    createItem(2, texts.todo),
+  ];
+  const price = createItem(3, 'Tickets are twelve euros.');
+  const [venue, tickets] = [createItem(0, 'Venue'), createItem(3, 'Prices')];
   const createViewpoint = (speaker: string) => ({
     speaker,
     startMs: segments[speakers.indexOf(speaker)].startMs,
-    positions: speaker === speakers[1] ? [cite(1, 'Prefers renting')] : [],
+    positions: speaker === speakers[1] ? [createItem(1, 'Prefers renting')] : [],
     agreements: [],
     concerns: [],
   });
@@ -84,24 +88,24 @@ function buildOutputs(speakers: string[], wording = {}) {
       headline: '',
       sections: [
         { heading: 'What was decided', items: [decision] },
-        { heading: 'What was covered', items: [cite(0, `Venue: ${point.text}`)] },
-        { heading: 'What happens next', items: [cite(2, `${speakers[2]}: ${todo.text}`)] },
+        { heading: 'What was covered', items: [createItem(0, `Venue: ${point.text}`)] },
+        { heading: 'What happens next', items: [createItem(2, `${speakers[2]}: ${todo.text}`)] },
       ],
     },
     mindmap: {
       root: toNode(
-        cite(0, 'Fair'),
-        toNode(venue, toNode(point), toNode(cite(1, 'Warehouse'))),
-        toNode(cite(2, 'Next steps'), toNode(todo)),
+        createItem(0, 'Fair'),
+        toNode(venue, toNode(point), toNode(createItem(1, 'Warehouse'))),
+        toNode(createItem(2, 'Next steps'), toNode(todo)),
       ),
     },
     speakers: { speakers: [...new Set(speakers)].map(createViewpoint) },
-    comic: { title: 'Fair', panels: [cite(3, 'Twelve!', { speaker: speakers[3], caption: '' })] },
+    comic: { title: 'Fair', panels: [createItem(3, 'Twelve!', { speaker: speakers[3], caption: '' })] },
     skill: {
       skillName: 'Prices',
       format: 'table',
       columns: ['Who', 'What'],
-      rows: [cite(3, `${speakers[3]}: twelve`, { cells: [speakers[3], 'twelve'] })],
+      rows: [createItem(3, `${speakers[3]}: twelve`, { cells: [speakers[3], 'twelve'] })],
     },
   };
   return Object.entries(contentByKind).map(([kind, content]) => ({ kind, content, items: [], createdAt: 1 }));
@@ -260,7 +264,7 @@ describe('edits', () => {
     await saveEdit(createTarget('summary', 1, 'Key points'), 'Überdacht');
     const records = getRecords();
     Object.assign(findOutput(records.originalOutputs, 'summary').content, {
-      sections: [{ heading: 'Kernpunkte', items: [cite(0, 'Im Mai fehlen Parkplätze.')] }],
+      sections: [{ heading: 'Kernpunkte', items: [createItem(0, 'Im Mai fehlen Parkplätze.')] }],
       translationByHeading: { 'Key points': 'Kernpunkte', Decisions: 'Beschlüsse' },
     });
     expect(

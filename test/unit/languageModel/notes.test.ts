@@ -76,9 +76,12 @@ describe('the notes of a visit', () => {
     [{ spokenLanguage: 'de' }, 'de: '],
     [{ spokenLanguage: 'de', notesLanguage: 'en' }, ''],
   ])('with %j have headings in their language', async (languages, prefix) => {
-    const headings = (data) =>
+    const translateHeadings = (data) =>
       Object.fromEntries(Object.entries(data).map(([id, text]) => [id, `de: ${text}`]));
-    const { outputs } = await analyzeWith({ ...siteVisit, ...languages }, { extraction, headings });
+    const { outputs } = await analyzeWith(
+      { ...siteVisit, ...languages },
+      { extraction, headings: translateHeadings },
+    );
     expect(
       [outputs.summary, outputs.recap].flatMap(({ content }) =>
         content.sections.map(({ heading }) => heading),
@@ -87,8 +90,11 @@ describe('the notes of a visit', () => {
   });
 
   it('keep their English headings when the translations are all the same', async () => {
-    const headings = (data) => Object.fromEntries(Object.keys(data).map((id) => [id, 'Punkte']));
-    const { outputs } = await analyzeWith({ ...siteVisit, notesLanguage: 'de' }, { extraction, headings });
+    const translateHeadings = (data) => Object.fromEntries(Object.keys(data).map((id) => [id, 'Punkte']));
+    const { outputs } = await analyzeWith(
+      { ...siteVisit, notesLanguage: 'de' },
+      { extraction, headings: translateHeadings },
+    );
     expect(outputs.summary.content.sections[0].heading).toBe('Key points');
   });
 

@@ -9,9 +9,9 @@ test.each([
   server.setDocument('notes/note', { id: 'note' });
   const { documents } = server.connect('ana');
   async function getDeliveredIds(firstSnapshot) {
-    const watch = (_target, listener) => listener.onDocuments(firstSnapshot);
+    const watchTarget = (_target, listener) => listener.onDocuments(firstSnapshot);
     const onDocuments = jest.fn();
-    recoverMissedCommits({ ...documents, [method]: watch })[method](target, { onDocuments });
+    recoverMissedCommits({ ...documents, [method]: watchTarget })[method](target, { onDocuments });
     await new Promise(setImmediate);
     return onDocuments.mock.calls.map(([snapshot]) => snapshot.map(({ id }) => id));
   }
