@@ -15,6 +15,8 @@ test('shared subtitles import as a transcript that gets AI notes', async ({ page
   await expect(page.getByText('AI notes updated')).toBeVisible({ timeout: 60_000 });
   await selectTab(page, 'Decisions');
   await expect(page.getByRole('listitem').first()).toBeVisible();
+  await chooseNoteAction(page, 'Run a Skill');
+  await expect(getButton(page, 'New Skill')).toBeVisible();
 });
 
 test('a processed WMA recording plays, and a range of it is shared as a clip', async ({ page }) => {

@@ -18,7 +18,7 @@ export function useAnalysisActions(
 ): SheetAction[] {
   const navigation = useNavigation();
   const params = { noteId: note.id };
-  const canGenerate = isEditable && note.audio !== null;
+  const canGenerate = isEditable && (note.audio !== null || note.transcriptVersion > 0);
   const { canWrite } = useServerCapabilities();
   const hasTranslation = findOutput(outputs, 'translation') !== undefined;
   const hasComic = findOutput(outputs, 'comic') !== undefined;
