@@ -1,4 +1,11 @@
-import { createOrganizationError, type MediaTarget, type Note, type NoteStatus } from '@cuemark/domain';
+import {
+  type Client,
+  createOrganizationError,
+  type MediaTarget,
+  type Note,
+  type NoteStatus,
+  type Organization,
+} from '@cuemark/domain';
 import type { MediaTransfers } from '../media';
 import { PROCESSING_REQUESTS, resolveNoteStatus } from '../processing';
 import { findChildren, type LocalDatabase } from '../storage';
@@ -23,6 +30,15 @@ function findPendingMedia(database: LocalDatabase, note: Note): MediaTarget[] {
   return note.audio && note.remoteUrl === null
     ? [{ collection: 'notes', recordId: note.id }, ...attachments]
     : attachments;
+}
+
+/** What the user agrees to before a note that is linked to `client` moves. */
+export function describeNoteMove({ id, name }: Pick<Organization, 'id' | 'name'>, client?: Client): string {
+  const unlinkNotice =
+    client && client.orgId !== id
+      ? ` Its link to ${client.name} is removed, as that client isn't in ${name}.`
+      : '';
+  return `Every member will be able to read it, with its audio, attachments, transcript and AI results. It can't be made private again.${unlinkNotice}`;
 }
 
 /** Sends everything of the note to the private workspace first, so that the server moves all of it or nothing. */

@@ -16,7 +16,6 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import pluralize from 'pluralize';
 import { useState } from 'react';
 import { formatMinutes } from '../../billing';
-import { useEntitlementGate } from '../../hooks/useEntitlementGate';
 import { type EntitlementSummary, useEntitlements } from '../../hooks/useEntitlements';
 import { usePreference } from '../../hooks/usePreference';
 import { useLocalRow, useRecord } from '../../hooks/useRecords';
@@ -37,6 +36,7 @@ import { useAsyncAction } from '../useAsyncAction';
 import { NotesLanguageField } from './NotesLanguageField';
 import { ProcessingOptionFields } from './ProcessingOptionFields';
 import { SharedMinutesOffer } from './SharedMinutesOffer';
+import { usePayerGate } from './usePayerGate';
 
 const LIMIT_ERROR_CODES = ['allowance_exceeded', 'storage_quota_exceeded', 'organization_quota_exceeded'];
 
@@ -74,7 +74,6 @@ export function ProcessingForm({ note }: { note: Note }) {
   const entitlementSummary = useEntitlements(note.orgId);
   const currentServices = useServices();
   const now = useServerTime();
-  const requireEntitlement = useEntitlementGate();
   const failedJob = job?.status === 'failed' ? job : undefined;
   const failure = request?.failure ?? failedJob?.failure;
   const isLimitFailure = LIMIT_ERROR_CODES.some((code) => code === failure?.code);
@@ -104,10 +103,9 @@ export function ProcessingForm({ note }: { note: Note }) {
   );
   const isPrepaid = prepaidMinutes > 0 && requiredMinutes === 0;
   const isRetry = failedJob ? getRemainingRetryCount(failedJob) > 0 : Boolean(failure);
+  const payerGate = usePayerGate(note, requiredMinutes);
   const [requestProcessing, isRequesting] = useAsyncAction(async () => {
-    const services = isPrepaid
-      ? currentServices
-      : await requireEntitlement({ feature: 'ai', requiredMinutes, orgId: note.orgId });
+    const services = isPrepaid ? currentServices : await payerGate.requirePayer();
     if (!services) return;
     services.preferences.setState({ spokenLanguage: options.language, notesLanguage });
     if (notesLanguage !== note.notesLanguage) await updateNote(services.database, note.id, { notesLanguage });
@@ -166,6 +164,7 @@ export function ProcessingForm({ note }: { note: Note }) {
           : describeCost(requiredMinutes, entitlementSummary, now)}
       </Text>
       {!isPrepaid && <SharedMinutesOffer note={note} requiredMinutes={requiredMinutes} />}
+      {payerGate.dialog}
     </Card>
   );
 }
