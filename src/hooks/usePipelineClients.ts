@@ -11,13 +11,15 @@ export function usePipelineClients(workspace: Workspace) {
   const storedClients = useDeferredValue(useClients(workspace.orgId));
   const followUps = useRecordsBy('followUps', 'orgId', workspace.orgId);
   const riskContext = useRiskContext(workspace);
+  const { today } = riskContext;
+  const figureContext = useMemo(() => createFigureContext(workspace, today), [workspace, today]);
   return useMemo(
     () => ({
       workspace,
       clients: summarizeClients(storedClients, followUps, riskContext),
-      figureContext: createFigureContext(workspace, riskContext.today),
+      figureContext,
     }),
-    [workspace, storedClients, followUps, riskContext],
+    [workspace, storedClients, followUps, riskContext, figureContext],
   );
 }
 

@@ -7,6 +7,7 @@ import {
   isFollowUpOverdue,
   type Membership,
   type MemberSummary,
+  memoizeByRecord,
   MINUTE_MS,
   type Note,
   type PoolRules,
@@ -42,9 +43,27 @@ interface DashboardInput {
   rules: PoolRules;
 }
 
+const getTallyCache = memoizeByRecord(
+  (_context: FigureContext) => new Map<string | null, { clients: ClientSummary[]; tally: FigureTally }>(),
+);
+
+function getAssigneeTally(assigneeId: string | null, clients: ClientSummary[], context: FigureContext) {
+  const cache = getTallyCache(context);
+  const entry = cache.get(assigneeId);
+  if (
+    entry?.clients.length === clients.length &&
+    entry.clients.every((item, index) => item === clients[index])
+  )
+    return entry.tally;
+  const tally = tallyClients(clients, context);
+  cache.set(assigneeId, { clients, tally });
+  return tally;
+}
+
+/** With the same `context`, only an assignee whose clients have changed is counted again. */
 export function tallyByAssignee(clients: readonly ClientSummary[], context: FigureContext): TallyByMemberId {
   const groups = [...groupBy(clients, ({ client }) => client.assigneeId)];
-  return new Map(groups.map(([assigneeId, group]) => [assigneeId, tallyClients(group, context)]));
+  return new Map(groups.map(([id, group]) => [id, getAssigneeTally(id, group, context)]));
 }
 
 export function tallySummaries(summaries: readonly MemberSummary[]): TallyByMemberId {

@@ -1,7 +1,10 @@
+import { DAY_MS } from '@cuemark/domain';
 import { seedNote } from '../../dev/demo/serverSeeds';
 import { changeOrganization } from '../../functions/src/features/organizations/changeOrganization';
 import { getInviteCode } from '../../functions/src/features/organizations/invitations';
 import { assignClients } from '../../functions/src/features/organizations/pool';
+import { saveOrganizationFollowUps } from '../../functions/src/features/organizations/saveFollowUps';
+import { createTestFollowUp } from '../support/clientRecords';
 import { createTestEmail, getServerContext, readSignInCode } from '../support/emulatorAdmin';
 import { downloadFile } from './support/account';
 import { fillFields, getClientRow, saveForm } from './support/clients';
@@ -127,6 +130,34 @@ test('the pool is announced, refreshed, exported and named on a note, and the in
   });
   await page.clock.fastForward(15_000);
   await expectText(page, await readInviteCode());
+});
+
+test('an open dashboard follows new follow-ups, back-dated ones and releases', async ({ page }) => {
+  const { orgId, admin, member, addClients } = await seedAgency();
+  const [client, releasedClient] = await addClients(member, 2);
+  const saveFollowUp = (at: number) =>
+    saveOrganizationFollowUps(getServerContext(), member.userId, {
+      orgId,
+      records: [createTestFollowUp({ clientId: client.id, at })],
+    });
+  await page.clock.install();
+  await openOrganization(page, admin);
+  await pressButton(page, 'Manager dashboard');
+  await page.getByRole('tab', { name: 'Members' }).click();
+  const workload = page.getByRole('group', { name: 'Noah North' });
+  await expect(workload).toContainText(/2 clients.*0 follow-ups/);
+
+  await saveFollowUp(Date.now());
+  await expect(workload).toContainText('1 follow-up');
+  // It leaves `lastFollowUpAt` unchanged, so only polling finds it.
+  await saveFollowUp(Date.now() - 2 * DAY_MS);
+  await assignClients(getServerContext(), admin.userId, {
+    orgId,
+    clientIds: [releasedClient.id],
+    assigneeId: null,
+  });
+  await page.clock.fastForward(15_000);
+  await expect(workload).toContainText(/1 client.*2 follow-ups/);
 });
 
 test('a claimed client is released instead of deleted, and a bulk deletion from the pool can be undone', async ({

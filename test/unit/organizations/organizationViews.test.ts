@@ -61,6 +61,31 @@ test('the dashboard groups clients, orders overdue ones by priority and counts o
   ]);
 });
 
+test('an edit, a reassignment or a removal recounts only the assignees concerned', () => {
+  const riskContext = createRiskContext(TEST_WORKSPACE, TEST_NOW);
+  const figureContext = createFigureContext(TEST_WORKSPACE, riskContext.today);
+  const countClients = (clients) =>
+    tallyByAssignee(summarizeClients(clients, [], riskContext), figureContext);
+  const [unchanged, edited, reassigned, kept, removed] = ['ada', 'mia', 'noah', 'sara', 'sara'].map(
+    (assigneeId) => createTestClient({ assigneeId, dealValue: '10' }),
+  );
+  const previousTallies = countClients([unchanged, edited, reassigned, kept, removed]);
+  const tallies = countClients([
+    unchanged,
+    { ...edited, dealValue: '25' },
+    { ...reassigned, assigneeId: 'omar' },
+    kept,
+  ]);
+
+  expect(tallies.get('ada')).toBe(previousTallies.get('ada'));
+  expect(Object.fromEntries([...tallies].map(([id, tally]) => [id, tally.getFigure('open').value]))).toEqual({
+    ada: '10',
+    mia: '25',
+    omar: '10',
+    sara: '10',
+  });
+});
+
 test('the warning starts 3 days before a release, and an unsynced follow-up ends it', () => {
   const clients = [26, 27, 35, 29].map((dayCount) => createIdleClient(String(dayCount), dayCount));
   const warnings = getReleaseWarnings(
