@@ -13,18 +13,33 @@ export interface DuplicateReport {
   duplicates: Duplicate[];
   /** Who holds the others. Null is the pool. */
   assigneeIds: (string | null)[];
+  /** False when the server did not answer. */
+  isComplete: boolean;
 }
 
-/** A failed lookup on the server counts as no match there, because saving must work without a connection. */
+export interface LookupDependencies {
+  database: LocalDatabase;
+  organizationApi: Pick<OrganizationApi, 'findDuplicateHolders'>;
+}
+
+/** Sends only the fields that are compared. */
+export function findHolders(
+  organizationApi: LookupDependencies['organizationApi'],
+  orgId: string,
+  { name, company, phone, email, otherPhones, otherEmails }: ClientIdentity,
+  excludedIds: string[],
+): Promise<(string | null)[]> {
+  const client = { name, company, phone, email, otherPhones, otherEmails };
+  return organizationApi.findDuplicateHolders({ orgId, client, excludedIds });
+}
+
+/** A failed lookup on the server is no error, because saving must work without a connection. */
 export async function findDuplicates(
-  {
-    database,
-    organizationApi,
-  }: { database: LocalDatabase; organizationApi: Pick<OrganizationApi, 'findDuplicateHolders'> },
+  { database, organizationApi }: LookupDependencies,
   orgId: string | null,
   identity: ClientIdentity & { id?: string },
 ): Promise<DuplicateReport> {
-  const { id, name, company, phone, email, otherPhones, otherEmails } = identity;
+  const { id } = identity;
   const duplicates = database
     .getTable('clients')
     .findBy('orgId', orgId)
@@ -32,16 +47,13 @@ export async function findDuplicates(
       const reason = client.id !== id && findDuplicateReason(identity, client);
       return reason ? { client, reason } : [];
     });
-  if (orgId === null) return { duplicates, assigneeIds: [] };
+  if (orgId === null) return { duplicates, assigneeIds: [], isComplete: true };
   try {
-    const assigneeIds = await organizationApi.findDuplicateHolders({
-      orgId,
-      client: { name, company, phone, email, otherPhones, otherEmails },
-      excludedIds: duplicates.map(({ client }) => client.id).concat(id ?? []),
-    });
-    return { duplicates, assigneeIds };
+    const excludedIds = duplicates.map(({ client }) => client.id).concat(id ?? []);
+    const assigneeIds = await findHolders(organizationApi, orgId, identity, excludedIds);
+    return { duplicates, assigneeIds, isComplete: true };
   } catch (error) {
     diagnosticLog.addEntry('Duplicate lookup', error);
-    return { duplicates, assigneeIds: [] };
+    return { duplicates, assigneeIds: [], isComplete: false };
   }
 }

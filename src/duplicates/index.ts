@@ -1,3 +1,4 @@
+export * from './deferredLookups';
 export * from './findDuplicates';
 export * from './mergeClients';
 export * from './planMerge';

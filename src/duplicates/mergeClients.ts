@@ -54,7 +54,9 @@ function stagePrivateMerge(database: LocalDatabase, transaction: WriteTransactio
   // A device cannot change a record's parent. The id is derived, so two devices' merges create one copy.
   for (const followUp of database.getTable('followUps').findBy('clientId', duplicate.id)) {
     const id = deriveId('mergedFollowUp', followUp.id, client.id);
-    transaction.create('followUps', { ...followUp, id, clientId: client.id });
+    // The copy exists when another device's edit has restored a duplicate that was merged before.
+    if (!database.getTable('followUps').get(id))
+      transaction.create('followUps', { ...followUp, id, clientId: client.id });
     transaction.remove('followUps', followUp.id);
   }
   stageLinks(database, transaction, plan);

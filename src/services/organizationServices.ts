@@ -1,3 +1,4 @@
+import { startDeferredLookups } from '../duplicates';
 import { OrganizationApi, startDisplayNameSync } from '../organizations';
 import type { AccountContext } from './accountContext';
 import type { SyncServices } from './syncServices';
@@ -15,5 +16,6 @@ export function createOrganizationServices({
 }: AccountContext & SyncServices): OrganizationServices {
   const organizationApi = new OrganizationApi(server, network, sync);
   onDispose(startDisplayNameSync({ database, network, sync, organizationApi }));
+  onDispose(startDeferredLookups({ database, network, organizationApi }));
   return { organizationApi };
 }

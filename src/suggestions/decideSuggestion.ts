@@ -2,6 +2,7 @@ import {
   type Client,
   createWorkspaceRecord,
   deriveId,
+  type FollowUp,
   getNextFollowUpDate,
   type SuggestionDecision,
 } from '@cuemark/domain';
@@ -12,8 +13,17 @@ import type { Suggestion } from './createSuggestions';
 import { getSuggestedValues, overwritesValue } from './suggestionChanges';
 
 /** Links a follow-up to its private evidence without storing the note's id in the follow-up. */
-export function getSuggestedFollowUpId(suggestionId: string): string {
+function getSuggestedFollowUpId(suggestionId: string): string {
   return deriveId('followUp', suggestionId);
+}
+
+/** A private merge copies a follow-up under another id, so its note and text identify it too. */
+export function isFollowUpEvidence(decision: SuggestionDecision, followUp: FollowUp): boolean {
+  return (
+    decision.fieldKey === 'followUp' &&
+    (getSuggestedFollowUpId(decision.id) === followUp.id ||
+      (decision.noteId === followUp.noteId && decision.value === followUp.summary))
+  );
 }
 
 function createFollowUpDraft(

@@ -26,6 +26,7 @@ export interface SyncNotice {
   id: string;
   kind:
     | 'pooled'
+    | 'duplicate'
     | 'made_private'
     | 'made_comment'
     | 'membership_removed'

@@ -14,7 +14,7 @@ import { addFollowUp, createClient, fillFields, getClientRow, saveForm } from '.
 import { expect, getButton, openApp, openTab, test } from './support/fixtures';
 import { getPlaybackSeconds, importFiles, openNote, readSharedFile } from './support/notes';
 import { expectText, openOrganization, pressButton, seedAgency } from './support/organizations';
-import { processOpenNote } from './support/processing';
+import { getProcessingPanel, PROCESSING_TIMEOUT_MS } from './support/processing';
 
 const getPastTime = (dayCount: number) => Date.now() - dayCount * DAY_MS;
 const selectTab = (page: Page, name: string) => page.getByRole('tab', { name }).click();
@@ -207,10 +207,11 @@ test("shared minutes pay for a new hire's shared note, up to their cap", async (
   const buffer = readFileSync(synthesizeSpeech([{ voice: 'slt', text: MICROPHONE_SPEECH }]));
   await importFiles(memberDevice, { name: 'Visit.wav', mimeType: 'audio/wav', buffer });
   await openNote(memberDevice, 'Visit');
-  await pressButton(memberDevice, 'Share to use team minutes');
-  await pressButton(memberDevice, 'Move note');
-  await expectText(memberDevice, 'your team pays · 1 minute left');
-  await processOpenNote(memberDevice);
+  await expect(getButton(memberDevice, 'Share to use team minutes')).toBeVisible();
+  await pressButton(memberDevice, 'Process with AI');
+  await pressButton(memberDevice, 'Share and process');
+  await expectText(memberDevice, 'Shared with everyone in Harbour Homes');
+  await expect(getProcessingPanel(memberDevice)).toBeHidden({ timeout: PROCESSING_TIMEOUT_MS });
   await expectText(page, '119 minutes left');
   await expectText(page, '1 of 1 minute used');
 
@@ -257,4 +258,25 @@ test("a duplicate's warning names only its holder, and a merge keeps both timeli
     await expectText(page, text);
   await pressButton(page, /^Back$/);
   await expect(getClientRow(page, 'Hale')).toHaveCount(1);
+});
+
+test('a client saved offline is checked for duplicates once the phone is online', async ({
+  page,
+  context,
+}) => {
+  const { admin, member, addClients } = await seedAgency();
+  await addClients(admin, [{ name: 'Katarzyna Nowak', email: 'k.nowak@example.com' }]);
+  await openOrganization(page, member);
+  await pressButton(page, 'Shared minutes');
+  await expectText(page, 'Noah North');
+  await pressButton(page, /^Back$/);
+  await openTab(page, 'Clients');
+  await context.setOffline(true);
+  await pressButton(page, 'Add client');
+  await fillFields(page, { Name: 'Kasia Nowak', 'E-mail': 'K.Nowak@example.com' });
+  await saveForm(page);
+  await expect(page.getByRole('heading', { name: 'Kasia Nowak' })).toBeVisible();
+  await pressButton(page, /^Back$/);
+  await context.setOffline(false);
+  await expectText(page, 'Your team seems to have Kasia Nowak (with Ada Admin) already');
 });

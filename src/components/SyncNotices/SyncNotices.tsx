@@ -18,6 +18,10 @@ function describeNotices(kind: SyncNotice['kind'], notices: SyncNotice[]) {
       title: `${pluralize('new client', notices.length, true)} went to the pool`,
       message: `You've reached your claim limit, so ${names} couldn't be assigned to you.`,
     },
+    duplicate: {
+      title: pluralize('possible duplicate', notices.length, true),
+      message: `Your team seems to have ${names} already. Check before you get in touch.`,
+    },
     made_private: {
       title: `${itemCount} kept in Personal`,
       message: `What you wrote or recorded hadn't synced when you lost access. You'll find it in ${names}.`,

@@ -18,7 +18,7 @@ import {
 import { useMemberName } from '../../hooks/useMemberName';
 import { useRecordsBy } from '../../hooks/useRecords';
 import { useServices } from '../../hooks/useServices';
-import { getSuggestedFollowUpId } from '../../suggestions';
+import { isFollowUpEvidence } from '../../suggestions';
 import { capitalize } from '../../utils/capitalize';
 import { formatDate } from '../../utils/format';
 import { EvidenceChips } from './EvidenceChips';
@@ -29,8 +29,8 @@ function FollowUpRow({ followUp }: { followUp: FollowUp }) {
   const { database } = useServices();
   const confirm = useConfirm();
   const authorName = useMemberName(followUp.orgId, followUp.authorId);
-  const evidence = useRecordsBy('suggestionDecisions', 'clientId', followUp.clientId).filter(
-    ({ id, fieldKey }) => fieldKey === 'followUp' && getSuggestedFollowUpId(id) === followUp.id,
+  const evidence = useRecordsBy('suggestionDecisions', 'clientId', followUp.clientId).filter((decision) =>
+    isFollowUpEvidence(decision, followUp),
   );
   const [confirmDeletion] = useAsyncAction(async () => {
     const isConfirmed = await confirm({

@@ -57,9 +57,10 @@ export function ClientFormScreen({ route, navigation }: ScreenProps<'ClientForm'
   });
 
   async function saveClient(values: ClientFormValues) {
-    if (!client) return addClient(database, workspace, values, dependencies.clock.now(), noteId);
-    await updateClient(client, values);
-    return client.id;
+    if (client) await updateClient(client, values);
+    const id = client?.id ?? (await addClient(database, workspace, values, dependencies.clock.now(), noteId));
+    duplicateWarning.deferFailedLookup(id);
+    return id;
   }
 
   return (

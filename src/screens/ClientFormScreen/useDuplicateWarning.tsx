@@ -4,11 +4,12 @@ import { skipToken, useQuery } from '@tanstack/react-query';
 import Lock from 'lucide-react-native/icons/lock';
 import User from 'lucide-react-native/icons/user';
 import Users from 'lucide-react-native/icons/users';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { Dialog, SettingsGroup, SettingsItem } from '../../components';
-import { type Duplicate, type DuplicateReport, findDuplicates } from '../../duplicates';
+import { deferLookup, type Duplicate, type DuplicateReport, findDuplicates } from '../../duplicates';
 import { useMemberName } from '../../hooks/useMemberName';
 import { useServices } from '../../hooks/useServices';
+import { runInBackground } from '../../utils/logError';
 
 const MAX_ROW_COUNT = 3;
 const EMPTY_IDENTITY = { name: '', company: null, phone: null, email: null };
@@ -38,11 +39,15 @@ function HolderItem({ orgId, assigneeId }: { orgId: string | null; assigneeId: s
   );
 }
 
-/** `confirmSave` resolves to true when the values match no other client, or the user saves anyway. */
+/**
+ * `confirmSave` resolves to true when the values match no other client, or the user saves anyway.
+ * After the save, `deferFailedLookup` has a lookup that the server did not answer repeated.
+ */
 export function useDuplicateWarning(orgId: string | null, client: Client | undefined) {
   const navigation = useNavigation();
   const services = useServices();
   const [warning, setWarning] = useState<DuplicateReport & { resolve: (isConfirmed: boolean) => void }>();
+  const reportRef = useRef<DuplicateReport>(undefined);
   // Has the server load the organisation's clients while the user types.
   useQuery({
     queryKey: ['duplicateLookup', orgId],
@@ -58,8 +63,14 @@ export function useDuplicateWarning(orgId: string | null, client: Client | undef
     const storedValues = client ? getIdentityValues(client) : [];
     if (getIdentityValues(values).every((value) => storedValues.includes(value))) return true;
     const report = await findDuplicates(services, orgId, { ...values, id: client?.id });
+    reportRef.current = report;
     if (report.duplicates.length + report.assigneeIds.length === 0) return true;
     return new Promise((resolve) => setWarning({ ...report, resolve }));
+  }
+
+  function deferFailedLookup(clientId: string) {
+    if (reportRef.current?.isComplete === false)
+      runInBackground('Deferring a lookup', deferLookup(services.database, clientId, reportRef.current));
   }
 
   function closeDialog(isConfirmed: boolean) {
@@ -97,5 +108,5 @@ export function useDuplicateWarning(orgId: string | null, client: Client | undef
       </SettingsGroup>
     </Dialog>
   );
-  return { confirmSave, dialog };
+  return { confirmSave, deferFailedLookup, dialog };
 }

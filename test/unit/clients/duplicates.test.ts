@@ -1,15 +1,25 @@
 import { type Client, createCommonError, findDuplicateReason } from '@cuemark/domain';
-import { findDuplicates, mergeClients, planMerge } from '../../../src/duplicates';
-import { getPendingSuggestions } from '../../../src/suggestions';
+import { createStore } from 'zustand/vanilla';
+import {
+  deferLookup,
+  findDuplicates,
+  mergeClients,
+  planMerge,
+  startDeferredLookups,
+} from '../../../src/duplicates';
+import { decideSuggestion, getPendingSuggestions, isFollowUpEvidence } from '../../../src/suggestions';
 import { getSuggestionId } from '../../../src/suggestions/createSuggestions';
+import { SYNC_NOTICES } from '../../../src/sync';
 import {
   createTestClient,
   createTestFollowUp,
   createTestProduct,
+  TEST_NOW,
   TEST_WORKSPACE,
 } from '../../support/clientRecords';
 import { createTestDatabase } from '../../support/createTestDatabase';
 import { createSampleRecord } from '../../support/sampleRecords';
+import { waitUntil } from '../../support/waitUntil';
 
 async function createFixture(keptFields: Partial<Client> = {}, duplicateFields: Partial<Client> = {}) {
   const database = await createTestDatabase();
@@ -55,7 +65,30 @@ describe('detection', () => {
     expect(await findDuplicates({ database, organizationApi }, 'acme', kept)).toMatchObject({
       duplicates: [{ client: { id: duplicate.id }, reason: 'e-mail address' }],
       assigneeIds: [],
+      isComplete: false,
     });
+  });
+
+  test('a deferred lookup waits for a connection, and skips a deleted client and the matches already shown', async () => {
+    const { database, kept, duplicate } = await createFixture({ workspace: 'org', orgId: 'acme' });
+    const network = createStore(() => ({ isOnline: false }));
+    const findDuplicateHolders = jest.fn(async () => ['ada', null]);
+    const stopLookups = startDeferredLookups({
+      database,
+      network,
+      organizationApi: { findDuplicateHolders },
+    });
+    await deferLookup(database, 'deleted', { duplicates: [] });
+    await deferLookup(database, kept.id, { duplicates: [{ client: duplicate }] });
+    network.setState({ isOnline: true });
+    const notices = database.getLocalTable(SYNC_NOTICES);
+    await waitUntil(() => notices.getAll().length > 0);
+    stopLookups();
+
+    expect(findDuplicateHolders.mock.calls).toMatchObject([[{ excludedIds: [kept.id, duplicate.id] }]]);
+    expect(notices.getAll()).toMatchObject([
+      { kind: 'duplicate', recordTitle: 'Maya Chen (with a colleague, in the pool)' },
+    ]);
   });
 });
 
@@ -156,6 +189,50 @@ describe('a private merge', () => {
     expect(getPendingSuggestions([repeated], kept, findLinked('suggestionDecisions'), '2027-01-07')).toEqual(
       [],
     );
+  });
+
+  test("keeps a suggested follow-up's evidence", async () => {
+    const { database, duplicate, runMerge } = await createFixture();
+    const source = { noteId: 'note', clientId: duplicate.id };
+    await database.runTransaction((transaction) => {
+      transaction.create('notes', createSampleRecord('notes', TEST_WORKSPACE, { id: 'note', createdAt: 1 }));
+      transaction.create('followUps', createTestFollowUp({ ...source, summary: 'Typed' }));
+    });
+    const suggestion = {
+      ...source,
+      id: 'first',
+      fieldKey: 'followUp',
+      value: 'Met',
+      quote: 'Hello',
+      startMs: 0,
+    };
+    await decideSuggestion(database, TEST_WORKSPACE, suggestion, 'accepted', TEST_NOW);
+    await runMerge();
+
+    const decision = database.getTable('suggestionDecisions').get(suggestion.id);
+    const followUps = database.getTable('followUps').findBy('clientId', decision.clientId);
+    expect(followUps.filter((followUp) => isFollowUpEvidence(decision, followUp))).toMatchObject([
+      { summary: 'Met' },
+    ]);
+  });
+
+  test("can be repeated after another device's follow-up has restored the duplicate", async () => {
+    const { database, kept, duplicate, runMerge, getClients } = await createFixture();
+    const [earlier, concurrent] = ['Earlier', 'Concurrent'].map((summary) =>
+      createTestFollowUp({ clientId: duplicate.id, summary }),
+    );
+    await database.runTransaction((transaction) => transaction.create('followUps', earlier));
+    await runMerge();
+    await database.runTransaction((transaction) => {
+      transaction.create('clients', duplicate);
+      for (const followUp of [earlier, concurrent]) transaction.create('followUps', followUp);
+    });
+    await mergeClients({ database }, planMerge(database, TEST_WORKSPACE, ...getClients()));
+
+    expect(database.getTable('followUps').getAll()).toMatchObject([
+      { clientId: kept.id, summary: 'Earlier' },
+      { clientId: kept.id, summary: 'Concurrent' },
+    ]);
   });
 
   test('changes nothing when the texts do not fit, or a client was edited since the preview', async () => {
