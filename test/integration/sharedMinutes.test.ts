@@ -114,6 +114,19 @@ describe('minutes', () => {
     expect(await readLedger(userId)).toEqual([]);
   });
 
+  test.each([
+    ['minute_cap_exceeded', ({ setCap }) => setCap(5)],
+    ['insufficient_shared_minutes', ({ chargeNote }) => chargeNote(115)],
+  ])('a job fails with %s at its first measurement', async (code, limitMinutes) => {
+    const fixture = await createFixture();
+    await limitMinutes(fixture);
+    const { userId, orgId } = fixture;
+    const { startJob, deliverTask, readJob } = await createJobFixture({ ownerId: userId, orgId });
+    await startJob();
+    await deliverTask();
+    expect(await readJob()).toMatchObject({ status: 'failed', failure: { code } });
+  });
+
   test("do not pay for a private note or for a non-member's work", async () => {
     const { userId, orgId, chargeNote, readBalance } = await createFixture();
     const refusal = { code: 'entitlement_required' };

@@ -1,4 +1,4 @@
-import { sumBy } from '../common';
+import { hasErrorCode, sumBy } from '../common';
 import { createBillingError } from './billingError';
 import {
   createRequirementError,
@@ -46,6 +46,17 @@ export function findPayer<Candidate extends Payer>(
     (payer) =>
       meetsRequirement(payer.entitlements, requirement, now) &&
       getSpendableMinutes(payer, now) >= (requirement.requiredMinutes ?? 0),
+  );
+}
+
+/** Whether `error` is one that `requirePayer` throws. */
+export function isPaymentRefusal(error: unknown): boolean {
+  return hasErrorCode(
+    error,
+    'entitlement_required',
+    'insufficient_minutes',
+    'insufficient_shared_minutes',
+    'minute_cap_exceeded',
   );
 }
 

@@ -3,6 +3,7 @@ import {
   createCommonError,
   createProcessingError,
   hasErrorCode,
+  isPaymentRefusal,
   type Job,
   MINUTE_MS,
 } from '@cuemark/domain';
@@ -18,14 +19,7 @@ import { createFirstSpanTasks, transcribeSpan } from './transcribeSpan';
 export const MAX_TASK_ERROR_COUNT = 3;
 const MAX_SHORT_DURATION_MS = 15 * MINUTE_MS;
 
-const PERMANENT_ERROR_CODES = [
-  'entitlement_required',
-  'insufficient_minutes',
-  'recording_too_long',
-  'damaged_upload',
-  'no_speech',
-  'note_deleted',
-];
+const PERMANENT_ERROR_CODES = ['recording_too_long', 'damaged_upload', 'no_speech', 'note_deleted'];
 
 /**
  * Skips the work that an earlier delivery has committed, and resolves to the tasks that follow. A redelivery
@@ -82,7 +76,10 @@ async function handleTaskError(
   task: ProcessingTask,
   error: unknown,
 ): Promise<void> {
-  const isPermanent = error instanceof TranscriptionError || hasErrorCode(error, ...PERMANENT_ERROR_CODES);
+  const isPermanent =
+    error instanceof TranscriptionError ||
+    isPaymentRefusal(error) ||
+    hasErrorCode(error, ...PERMANENT_ERROR_CODES);
   if (!isPermanent) {
     logFailure('runProcessingTask', error, { ...getLogIds(state), stage: task.stage });
     if ((await incrementErrorCount(context, task)) < MAX_TASK_ERROR_COUNT) throw error;

@@ -9,7 +9,7 @@ import {
   DAY_MS,
   getPrivateScope,
   getRequiredMinutes,
-  hasErrorCode,
+  isPaymentRefusal,
   PCM_BYTES_PER_MS,
   SECOND_MS,
   type transcribeLiveChunksContract,
@@ -144,7 +144,7 @@ export async function storeLiveChunks(context: ProcessingContext, userId: string
         );
       }
     } catch (error) {
-      if (!wasPaid || !hasErrorCode(error, 'insufficient_minutes', 'entitlement_required')) throw error;
+      if (!wasPaid || !isPaymentRefusal(error)) throw error;
       chargeError = error;
     }
 
