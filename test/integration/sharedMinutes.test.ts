@@ -12,12 +12,14 @@ import { readAllowances, runWithAllowance } from '../../functions/src/data/ledge
 import { readEntitlements } from '../../functions/src/data/ledgers/creditAccountStore';
 import { chargeMinutes, refundCharge } from '../../functions/src/data/ledgers/payments';
 import { TranscriptionError } from '../../functions/src/engines/transcription/transcriptionError';
+import { deleteAccount } from '../../functions/src/features/account/deleteAccount';
 import {
   applyPurchaseUpdate,
   preparePurchase,
   redeemPurchase,
 } from '../../functions/src/features/billing/applyPurchase';
 import { changeOrganization } from '../../functions/src/features/organizations/changeOrganization';
+import { createAccountDeletionHook } from '../../functions/src/features/organizations/removeMember';
 import { getServerContext } from '../support/emulatorAdmin';
 import { connectTestUser } from '../support/emulatorClient';
 import { createJobFixture } from '../support/jobFixture';
@@ -125,6 +127,17 @@ describe('minutes', () => {
     await startJob();
     await deliverTask();
     expect(await readJob()).toMatchObject({ status: 'failed', failure: { code } });
+  });
+
+  test("return to the organisation when the member's account is deleted during the job", async () => {
+    const { userId, orgId, readSharedLedger } = await createFixture();
+    const { startJob, deliverTask, drainQueue } = await createJobFixture({ ownerId: userId, orgId });
+    await startJob();
+    await deliverTask();
+    await deleteAccount(context, userId, [createAccountDeletionHook(context)]);
+    await drainQueue();
+    expect(await readSharedLedger()).toEqual(['charge -11', 'purchase 120', 'refund 11']);
+    expect(await firestore.doc(`users/${userId}`).listCollections()).toEqual([]);
   });
 
   test("do not pay for a private note or for a non-member's work", async () => {

@@ -60,7 +60,6 @@ export async function failAttempt(
       attemptDocuments.forEach((reference) => transaction.delete(reference));
       return state;
     }
-    // Without a job the account has been deleted, and nothing may be written to it.
     if (job) {
       const prepaidMinutes = attempt.hasTranscript
         ? 0
@@ -73,6 +72,10 @@ export async function failAttempt(
         updatedAt: context.now(),
       };
       transaction.set(references.job, note ? addSyncStamp(failedJob) : createTombstone(job));
+    } else if (!attempt.hasTranscript) {
+      // The account has been deleted, and nothing may be written to it.
+      const sharedCharge = (attempt.charge ?? []).filter(({ orgId }) => orgId !== null);
+      await refundCharge(context, transaction, attempt.scope.userId, sharedCharge, attempt.noteId);
     }
     if (note?.status === 'processing') {
       transaction.update(references.note, addSyncStamp({ status: getNextStatus(note.status, 'error') }));
