@@ -5,6 +5,7 @@ import {
   getAccountToken,
   getAvailableMinutes,
   getOrganizationPath,
+  getPrivateScope,
 } from '@cuemark/domain';
 import { grantPlan } from '../../dev/demo/serverSeeds';
 import { toVerifiedPurchase } from '../../dev/FakePurchaseVerifier';
@@ -138,6 +139,25 @@ describe('minutes', () => {
     await drainQueue();
     expect(await readSharedLedger()).toEqual(['charge -11', 'purchase 120', 'refund 11']);
     expect(await firestore.doc(`users/${userId}`).listCollections()).toEqual([]);
+  });
+
+  test("have a ledger entry apart from that of the note's live transcript", async () => {
+    const { scope, userId, orgId } = await createFixture();
+    await grantPlan(userId);
+    const liveEntryId = createId();
+    for (const noteScope of [getPrivateScope(userId), scope]) {
+      await firestore.runTransaction((transaction) =>
+        chargeMinutes(context, transaction, noteScope, 1, 'note', liveEntryId),
+      );
+    }
+    const readChargeIds = async (scopePath: string) =>
+      (await firestore.collection(`${scopePath}/creditLedger`).where('kind', '==', 'charge').get()).docs.map(
+        ({ id }) => id,
+      );
+    expect(await readChargeIds(`users/${userId}`)).toEqual([liveEntryId]);
+    expect(await readChargeIds(getOrganizationPath(orgId))).toEqual([
+      expect.not.stringContaining(liveEntryId),
+    ]);
   });
 
   test("do not pay for a private note or for a non-member's work", async () => {

@@ -64,14 +64,17 @@ export async function assertEntitled(
   requirePayer(payers, requirement, now());
 }
 
-/** Charges the first account that covers all `minutes` of a note in `scope`. Reads, then writes. */
+/**
+ * Charges the first account that covers all `minutes` of a note in `scope`. Reads, then writes. `privateEntryId`
+ * applies only to the user's own ledger, because a device holds the entries of every workspace in one table.
+ */
 export async function chargeMinutes(
   context: ServerContext,
   transaction: Transaction,
   scope: Scope,
   minutes: number,
   noteId: string,
-  chargeEntryId?: string,
+  privateEntryId?: string,
 ): Promise<Charge> {
   const payers = [];
   for (const payerScope of await listPayerScopes(context.firestore, scope)) {
@@ -80,7 +83,12 @@ export async function chargeMinutes(
   }
   const { account } = requirePayer(payers, { feature: 'ai', requiredMinutes: minutes }, context.now());
   const charge = account.chargeMinutes(minutes, noteId);
-  writeCreditAccount(context, transaction, account, chargeEntryId);
+  writeCreditAccount(
+    context,
+    transaction,
+    account,
+    account.scope.orgId === null ? privateEntryId : undefined,
+  );
   return charge;
 }
 
