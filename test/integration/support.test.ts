@@ -65,6 +65,13 @@ describe('the account-deletion page', () => {
 test("a report stores the AI's text once, and only for a reader of the note", async () => {
   const [{ userId, server }, otherUser] = [await connectTestUser(), await connectTestUser()];
   const note = await seedProcessedNote(userId, meeting.segments);
+  await firestore
+    .collection(`users/${userId}/extendedAiOutputs`)
+    .add({
+      noteId: note.id,
+      kind: 'translation',
+      content: { language: 'de', lines: [{ text: 'Guten Tag' }] },
+    });
   const report = { kind: 'note', recordId: note.id, reason: 'incorrect', comment: 'Nobody said that.' };
   await server.functions.call(reportAiContentContract, report);
   await server.functions.call(reportAiContentContract, report);
@@ -72,6 +79,7 @@ test("a report stores the AI's text once, and only for a reader of the note", as
   expect(docs.map((document) => document.data())).toMatchObject([
     { ...report, content: expect.stringContaining('startMs') },
   ]);
+  expect(docs[0].get('content')).toContain('Guten Tag');
   await expect(otherUser.server.functions.call(reportAiContentContract, report)).rejects.toMatchObject({
     code: 'not_found',
   });

@@ -1,4 +1,5 @@
 import {
+  AI_OUTPUT_COLLECTIONS,
   type AiReport,
   createCommonError,
   DAY_MS,
@@ -34,10 +35,15 @@ async function readContent(
     recordId,
     schema: noteSchema,
   });
-  const { docs } = await getScopeCollection(firestore, scope, 'aiOutputs')
-    .where('noteId', '==', recordId)
-    .get();
-  return docs.map((output) => JSON.stringify(output.get('content'))).join('\n');
+  const snapshots = await Promise.all(
+    AI_OUTPUT_COLLECTIONS.map((name) =>
+      getScopeCollection(firestore, scope, name).where('noteId', '==', recordId).get(),
+    ),
+  );
+  return snapshots
+    .flatMap(({ docs }) => docs)
+    .map((output) => JSON.stringify(output.get('content')))
+    .join('\n');
 }
 
 /** The report is under the user's document, which no rule lets a device read, so it is deleted with the account. */
