@@ -1,9 +1,8 @@
 import { getDeletedAccountPath, getUserPath, HOUR_MS } from '@cuemark/domain';
+import { removeWorkspace } from '../../data/cleanup/removeWorkspace';
 import type { ServerContext } from '../../data/common/context';
 import { logFailure } from '../../data/common/logFailure';
-import { getScopeCollection, readPages } from '../../data/common/records';
 import { processEach, type Sweep } from '../../data/common/sweep';
-import { MEDIA_COLLECTIONS, removeMedia } from '../../data/cleanup/cleanupTasks';
 import type { AccountDeletionHook } from '../hooks';
 
 const ACCOUNT_DELETIONS = 'accountDeletions';
@@ -11,14 +10,8 @@ const ACCOUNT_DELETIONS = 'accountDeletions';
 const LATE_WRITE_PERIOD_MS = 2 * HOUR_MS;
 
 async function removePrivateData(context: ServerContext, userId: string): Promise<void> {
-  const { firestore } = context;
-  await firestore.doc(getDeletedAccountPath(userId)).set({ deletedAt: context.now() });
-  for (const name of MEDIA_COLLECTIONS) {
-    const records = getScopeCollection(firestore, { userId, orgId: null }, name);
-    for await (const page of readPages(records.select('remoteUrl', 'isTombstone')))
-      await removeMedia(context, page);
-  }
-  await firestore.recursiveDelete(firestore.doc(getUserPath(userId)));
+  await context.firestore.doc(getDeletedAccountPath(userId)).set({ deletedAt: context.now() });
+  await removeWorkspace(context, getUserPath(userId));
 }
 
 /** Idempotent. Once the user is deleted from Firebase Auth, `accountDeletionSweep` completes what fails here. */

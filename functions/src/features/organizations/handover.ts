@@ -11,16 +11,11 @@ import {
 } from '@cuemark/domain';
 import type { DocumentReference, Firestore } from 'firebase-admin/firestore';
 import { removeInaccessibleAnswers } from '../../data/assistant/history';
+import { removeWorkspace } from '../../data/cleanup/removeWorkspace';
 import type { ServerContext } from '../../data/common/context';
 import { logFailure } from '../../data/common/logFailure';
-import { addSyncStamp, parseRecords, readPages } from '../../data/common/records';
-import {
-  MEDIA_COLLECTIONS,
-  removeMedia,
-  runCleanupTask,
-  stageRemoval,
-  type StoredCleanupTask,
-} from '../../data/cleanup/cleanupTasks';
+import { addSyncStamp, parseRecords } from '../../data/common/records';
+import { runCleanupTask, stageRemoval, type StoredCleanupTask } from '../../data/cleanup/cleanupTasks';
 import {
   queryAssignedClients,
   readAssignee,
@@ -28,7 +23,6 @@ import {
   readSupervisors,
   stageReassignment,
 } from './assignments';
-import { getOrganizationCollection } from '../../data/organizations/membership';
 import { findMember, type OrganizationSession, readUnits, runAsServer } from './session';
 
 export const HANDOVERS = 'handovers';
@@ -176,20 +170,11 @@ async function handOverRecords(context: ServerContext, handover: Handover): Prom
   await runStep((session) => handOverCorrectionTombstonePage(session, handover));
 }
 
-async function removeOrganizationData(context: ServerContext, orgId: string): Promise<void> {
-  const { firestore } = context;
-  for (const name of MEDIA_COLLECTIONS) {
-    const records = getOrganizationCollection(firestore, orgId, name).select('remoteUrl', 'isTombstone');
-    for await (const page of readPages(records)) await removeMedia(context, page);
-  }
-  await firestore.recursiveDelete(firestore.doc(getOrganizationPath(orgId)));
-}
-
 /** Never rejects: a failed handover stays stored, and the daily job runs it again. */
 export async function runHandover(context: ServerContext, handover: Handover): Promise<void> {
   try {
     await removeInaccessibleAnswers(context.firestore, { orgId: handover.orgId, userId: handover.memberId });
-    if (handover.deletesOrganization) await removeOrganizationData(context, handover.orgId);
+    if (handover.deletesOrganization) await removeWorkspace(context, getOrganizationPath(handover.orgId));
     else await handOverRecords(context, handover);
     await getHandoverReference(context.firestore, handover).delete();
   } catch (error) {
