@@ -65,13 +65,11 @@ describe('the account-deletion page', () => {
 test("a report stores the AI's text once, and only for a reader of the note", async () => {
   const [{ userId, server }, otherUser] = [await connectTestUser(), await connectTestUser()];
   const note = await seedProcessedNote(userId, meeting.segments);
-  await firestore
-    .collection(`users/${userId}/extendedAiOutputs`)
-    .add({
-      noteId: note.id,
-      kind: 'translation',
-      content: { language: 'de', lines: [{ text: 'Guten Tag' }] },
-    });
+  await firestore.collection(`users/${userId}/extendedAiOutputs`).add({
+    noteId: note.id,
+    kind: 'translation',
+    content: { language: 'de', lines: [{ text: 'Guten Tag' }] },
+  });
   const report = { kind: 'note', recordId: note.id, reason: 'incorrect', comment: 'Nobody said that.' };
   await server.functions.call(reportAiContentContract, report);
   await server.functions.call(reportAiContentContract, report);

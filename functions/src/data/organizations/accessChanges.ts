@@ -23,15 +23,19 @@ interface ClientReassignment extends AccessChange {
 /**
  * Tells each member whose devices replicate `before` but not `after` to evict the client. Call it in the
  * commit that changes the assignment. New readers need no record, as the client enters their feed.
+ * Returns the ids of those members.
  */
 export function recordAccessChanges(
   firestore: Firestore,
   writer: DocumentWriter,
   { orgId, clientId, before, after, members }: ClientReassignment,
-): void {
-  for (const member of members) {
-    if (!isClientReplicated(member, before) || isClientReplicated(member, after)) continue;
-    const reference = firestore.doc(`${getAccessChangesPath(member.userId)}/${orgId}_${clientId}`);
+): string[] {
+  const userIds = members
+    .filter((member) => isClientReplicated(member, before) && !isClientReplicated(member, after))
+    .map(({ userId }) => userId);
+  for (const userId of userIds) {
+    const reference = firestore.doc(`${getAccessChangesPath(userId)}/${orgId}_${clientId}`);
     writer.set(reference, addSyncStamp({ orgId, clientId } satisfies AccessChange));
   }
+  return userIds;
 }

@@ -9,7 +9,6 @@ import {
   getPoolIndexFields,
   getRemainingCapacity,
   getUnitPath,
-  isClientReplicated,
   type Membership,
   type OrgUnit,
 } from '@cuemark/domain';
@@ -91,12 +90,9 @@ export function stageAccessChanges(
   if (assigneeId !== null && !readers.some(({ userId }) => userId === assigneeId)) {
     readers.push({ userId: assigneeId, role: 'member', unitId: unitPath.at(-1) ?? '' });
   }
-  const members = readers.filter(
-    (reader) => isClientReplicated(reader, before) && !isClientReplicated(reader, after),
-  );
-  const change = { orgId: session.organization.id, clientId, before, after, members };
-  recordAccessChanges(session.firestore, session.transaction, change);
-  for (const { userId } of members) session.restrictedUserIds.add(userId);
+  const change = { orgId: session.organization.id, clientId, before, after, members: readers };
+  for (const userId of recordAccessChanges(session.firestore, session.transaction, change))
+    session.restrictedUserIds.add(userId);
 }
 
 interface Reassignment extends Pick<Assignment, 'kind' | 'actorId'> {
