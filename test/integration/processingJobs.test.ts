@@ -75,14 +75,13 @@ test('a job charges the measured duration once and writes every result, however 
 
 test("a failure of the Assistant's index leaves the job processed and charged once", async () => {
   const { userId, startJob, drainQueue, readJob } = await createJobFixture();
-  const warn = jest.spyOn(console, 'warn').mockImplementation();
   const readTexts = jest.spyOn(TextIndex.prototype, 'readTexts').mockRejectedValueOnce(new Error('Outage'));
   await startJob();
   await drainQueue();
   expect(readTexts).toHaveBeenCalledTimes(1);
   expect(await readJob()).toMatchObject({ status: 'processed' });
   expect(await readLedger(userId)).toEqual(CHARGED_LEDGER);
-  for (const spy of [warn, readTexts]) spy.mockRestore();
+  readTexts.mockRestore();
 });
 
 test('a redelivery continues a job whose worker stopped between its commit and its enqueue', async () => {

@@ -6,6 +6,7 @@ import {
   createCommonError,
   getAnswerId,
   getOrganizationPath,
+  getPrivateScope,
   isResponsibleForClient,
   isSameSelection,
   membershipSchema,
@@ -29,7 +30,7 @@ const MAX_EXCHANGE_COUNT = 4;
 const getSourceIds = (answer: DocumentSnapshot) => answer.get('sourceIds') as string[];
 
 function getMessageCollection(firestore: Firestore, userId: string) {
-  return getScopeCollection(firestore, { userId, orgId: null }, MESSAGES);
+  return getScopeCollection(firestore, getPrivateScope(userId), MESSAGES);
 }
 
 /** Those of `sourceIds` that are purged, moved or not readable by `userId`. */

@@ -1,5 +1,6 @@
 import { type Note, noteSchema, todoSchema } from '@cuemark/domain';
 import type { Firestore } from 'firebase-admin/firestore';
+import { logFailure } from '../common/logFailure';
 import { getScopeCollection, parseRecord, parseRecords } from '../common/records';
 import { TextIndex } from './TextIndex';
 
@@ -24,6 +25,6 @@ export async function indexNote(
       todos,
     });
   } catch (error) {
-    console.warn(`Indexing noteId ${id} failed:`, error);
+    logFailure('indexNote', error, { noteId: id });
   }
 }

@@ -1,6 +1,7 @@
 import {
   type CollectionName,
   getDependentCollections,
+  getPrivateScope,
   getRecordPath,
   isCollectionName,
   type Scope,
@@ -65,7 +66,7 @@ async function removeDependents(
   { scope, collection, recordId }: CleanupTask,
 ): Promise<void> {
   const { firestore } = context;
-  const privateScope = { ...scope, orgId: null };
+  const privateScope = getPrivateScope(scope.userId);
   const findBy = (name: string, field: string, location: Scope = scope) =>
     getScopeCollection(firestore, location, name).where(field, '==', recordId);
   const findDependents = (location: Scope) =>

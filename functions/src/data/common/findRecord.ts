@@ -1,12 +1,12 @@
-import { createCommonError, type Scope } from '@cuemark/domain';
+import { createCommonError, getPrivateScope, type Scope } from '@cuemark/domain';
 import type { DocumentSnapshot, Firestore } from 'firebase-admin/firestore';
 import type { z } from 'zod';
-import { getScopeCollection, parseRecord } from './records';
+import { getScopeCollection, isLiveRecord, parseRecord } from './records';
 
 /** Ids of the organisations that `userId` is a member of. */
 export async function getOrganizationIds(firestore: Firestore, userId: string): Promise<string[]> {
-  const links = await getScopeCollection(firestore, { userId, orgId: null }, 'organizationLinks').get();
-  return links.docs.filter((link) => link.get('isTombstone') !== true).map((link) => link.id);
+  const links = await getScopeCollection(firestore, getPrivateScope(userId), 'organizationLinks').get();
+  return links.docs.filter(isLiveRecord).map((link) => link.id);
 }
 
 /** Finds a record in the user's private workspace, or else in one of their organisations. Throws `not_found`. */

@@ -1,6 +1,7 @@
 import { getScopePath, type Scope } from '@cuemark/domain';
 import {
   type CollectionReference,
+  type DocumentReference,
   type DocumentSnapshot,
   FieldValue,
   type Firestore,
@@ -8,6 +9,7 @@ import {
   type QueryDocumentSnapshot,
   type QuerySnapshot,
   type Timestamp,
+  type Transaction,
 } from 'firebase-admin/firestore';
 import type { z } from 'zod';
 import { repairRecord } from './repairRecord';
@@ -50,6 +52,13 @@ export function isLiveRecord(snapshot: DocumentSnapshot): boolean {
 /** False for a move tombstone, whose media now belongs to the organisation's record. */
 export function isRemovedRecord(snapshot: DocumentSnapshot): boolean {
   return !isLiveRecord(snapshot) && snapshot.get('movedTo') === undefined;
+}
+
+export function readDocument(
+  reference: DocumentReference,
+  transaction?: Transaction,
+): Promise<DocumentSnapshot> {
+  return transaction?.get(reference) ?? reference.get();
 }
 
 export const DEFAULT_PAGE_SIZE = 200;

@@ -1,7 +1,7 @@
 import { captureFormatSchema, getPrivateScope, idSchema, sumBy, termSchema } from '@cuemark/domain';
 import type { DocumentReference, Firestore, Transaction } from 'firebase-admin/firestore';
 import { z } from 'zod';
-import { getScopeCollection, parseRecord } from '../common/records';
+import { getScopeCollection, parseRecord, readDocument } from '../common/records';
 import { chargeSchema } from '../ledgers/CreditAccount';
 
 /** What the server has received, charged and transcribed of a recording before its job. Server only. */
@@ -50,7 +50,7 @@ export async function readLiveSession(
   reference: DocumentReference,
   transaction?: Transaction,
 ): Promise<LiveSession | null> {
-  return parseRecord(liveSessionSchema, await (transaction?.get(reference) ?? reference.get()));
+  return parseRecord(liveSessionSchema, await readDocument(reference, transaction));
 }
 
 export function getChargedMinutes(session: LiveSession | null): number {

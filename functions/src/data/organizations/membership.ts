@@ -7,7 +7,7 @@ import {
   type Role,
 } from '@cuemark/domain';
 import type { CollectionReference, Firestore, Transaction } from 'firebase-admin/firestore';
-import { parseRecord } from '../common/records';
+import { parseRecord, readDocument } from '../common/records';
 
 export interface MemberScope {
   orgId: string;
@@ -38,7 +38,7 @@ export async function requireMembership(
   transaction?: Transaction,
 ): Promise<Membership> {
   const reference = getOrganizationCollection(firestore, scope.orgId, 'memberships').doc(scope.userId);
-  const membership = parseRecord(membershipSchema, await (transaction?.get(reference) ?? reference.get()));
+  const membership = parseRecord(membershipSchema, await readDocument(reference, transaction));
   assertPermitted(
     membership !== null && hasMinimumRole(membership, minimumRole),
     scope,

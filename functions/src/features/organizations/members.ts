@@ -3,6 +3,7 @@ import {
   createCommonError,
   createOrganizationError,
   getMembershipId,
+  getPrivateScope,
   getProfileNameHash,
   getUnitPath,
   getUserPath,
@@ -42,7 +43,7 @@ type Writer = Pick<OrganizationSession, 'firestore' | 'transaction'>;
 export function getMemberReferences(firestore: Firestore, { orgId, userId }: MemberScope) {
   return {
     membership: getOrganizationCollection(firestore, orgId, 'memberships').doc(userId),
-    link: getScopeCollection(firestore, { userId, orgId: null }, 'organizationLinks').doc(orgId),
+    link: getScopeCollection(firestore, getPrivateScope(userId), 'organizationLinks').doc(orgId),
   };
 }
 

@@ -3,6 +3,7 @@ import {
   createCommonError,
   createOrganizationError,
   getDependentCollections,
+  getPrivateScope,
   isCollectionName,
   type Note,
   noteSchema,
@@ -71,7 +72,7 @@ export function moveNote(
   { orgId, noteId }: { orgId: string; noteId: string },
 ): Promise<null> {
   const getPrivateCollection = (name: string) =>
-    getScopeCollection(context.firestore, { userId, orgId: null }, name);
+    getScopeCollection(context.firestore, getPrivateScope(userId), name);
   return runAsMember(context, { orgId, userId }, 'member', async (session) => {
     const snapshot = await session.transaction.get(getPrivateCollection('notes').doc(noteId));
     if (snapshot.get('movedTo') === orgId) return null;

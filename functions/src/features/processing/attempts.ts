@@ -1,6 +1,7 @@
 import {
   createProcessingError,
   getNextStatus,
+  getPrivateScope,
   HOUR_MS,
   idSchema,
   type Job,
@@ -14,7 +15,7 @@ import type { DocumentReference, Firestore, Transaction } from 'firebase-admin/f
 import { z } from 'zod';
 import { chargeSchema } from '../../data/ledgers/CreditAccount';
 import type { ServerContext } from '../../data/common/context';
-import { addSyncStamp, getScopeCollection, parseRecord } from '../../data/common/records';
+import { addSyncStamp, getScopeCollection, parseRecord, readDocument } from '../../data/common/records';
 import { getLiveSessionReference } from '../../data/media/liveSessions';
 
 export const ATTEMPTS_COLLECTION = 'processingAttempts';
@@ -63,7 +64,7 @@ export function assertRunnable(state: AttemptState): asserts state is RunnableAt
 
 /** A job belongs to the user who pays for it, also when its note is in an organisation. */
 export function getJobReference(firestore: Firestore, { userId }: Scope, noteId: string): DocumentReference {
-  return getScopeCollection(firestore, { userId, orgId: null }, 'jobs').doc(noteId);
+  return getScopeCollection(firestore, getPrivateScope(userId), 'jobs').doc(noteId);
 }
 
 /** The ids that a log entry of the attempt carries. */
@@ -81,9 +82,8 @@ export async function readAttempt(
   attemptId: string,
   transaction?: Transaction,
 ): Promise<AttemptState | null> {
-  const readDocument = (reference: DocumentReference) => transaction?.get(reference) ?? reference.get();
   const attemptReference = firestore.collection(ATTEMPTS_COLLECTION).doc(attemptId);
-  const attempt = parseRecord(attemptSchema, await readDocument(attemptReference));
+  const attempt = parseRecord(attemptSchema, await readDocument(attemptReference, transaction));
   if (!attempt) return null;
   const references = {
     attempt: attemptReference,
@@ -91,7 +91,10 @@ export async function readAttempt(
     note: getScopeCollection(firestore, attempt.scope, 'notes').doc(attempt.noteId),
     liveSession: getLiveSessionReference(firestore, attempt.scope.userId, attempt.noteId),
   };
-  const [job, note] = await Promise.all([readDocument(references.job), readDocument(references.note)]);
+  const [job, note] = await Promise.all([
+    readDocument(references.job, transaction),
+    readDocument(references.note, transaction),
+  ]);
   return { attempt, job: parseRecord(jobSchema, job), note: parseRecord(noteSchema, note), references };
 }
 

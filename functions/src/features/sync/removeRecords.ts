@@ -14,6 +14,7 @@ import type { ServerContext } from '../../data/common/context';
 import { getScopeCollection, isLiveRecord, parseRecord } from '../../data/common/records';
 import { runCleanupTask, stageRemoval, type StoredCleanupTask } from '../../data/cleanup/cleanupTasks';
 import { prepareClientArchive } from '../../data/organizations/clientArchive';
+import { requireMembership } from '../../data/organizations/membership';
 import type { RemovalHook } from '../hooks';
 
 /** The ids among `records` that have a child in a version that the caller had not seen. */
@@ -73,12 +74,7 @@ export async function removeRecords(
   );
 
   const { results, tasks, removed, retainedIds } = await firestore.runTransaction(async (transaction) => {
-    if (orgId !== null) {
-      const membership = await transaction.get(
-        getScopeCollection(firestore, scope, 'memberships').doc(userId),
-      );
-      if (!isLiveRecord(membership)) throw refusal;
-    }
+    if (orgId !== null) await requireMembership(firestore, { orgId, userId }, 'member', transaction);
     const editedParentIds = await findParentsOfUnseenChildren(firestore, transaction, scope, input);
     const tasks: (StoredCleanupTask | null)[] = [];
     const removed: DocumentData[] = [];
