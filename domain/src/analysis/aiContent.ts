@@ -3,7 +3,7 @@ import { deriveId } from '../common/ids';
 import { calendarDateSchema, idSchema, offsetMsSchema } from '../common/primitives';
 import { aiItemSchema, aiSectionSchema, type AiItem } from './aiItem';
 
-export const analyzerKindSchema = z.enum(['extractive', 'languageModel']);
+const analyzerKindSchema = z.enum(['extractive', 'languageModel']);
 export type AnalyzerKind = z.infer<typeof analyzerKindSchema>;
 
 /** Section headings depend on the scenario, and a section without items is omitted. */
@@ -63,7 +63,7 @@ export const comicMoodSchema = z.enum(['neutral', 'happy', 'excited', 'curious',
 export type ComicMood = z.infer<typeof comicMoodSchema>;
 
 /** `text` is the speech bubble. */
-export const comicPanelSchema = aiItemSchema.extend({
+const comicPanelSchema = aiItemSchema.extend({
   speaker: z.string(),
   mood: comicMoodSchema,
   caption: z.string(),
@@ -85,7 +85,7 @@ export const skillOutputFormatSchema = z.enum(['markdown', 'list', 'table']);
 export type SkillOutputFormat = z.infer<typeof skillOutputFormatSchema>;
 
 /** A paragraph, list item or table row of a Skill's result. */
-export const skillItemSchema = aiItemSchema.extend({
+const skillItemSchema = aiItemSchema.extend({
   /** As a language model wrote it; `text` is then its plain form. */
   markdown: z.string().optional(),
   /** Present when the item, such as a greeting, refers to no moment. `startMs` is then the recording's start. */
@@ -96,7 +96,7 @@ export const skillItemSchema = aiItemSchema.extend({
 export type SkillItem = z.infer<typeof skillItemSchema>;
 
 /** `cells` has one entry per column; `text` is the row as one line. */
-export const skillRowSchema = skillItemSchema.extend({ cells: z.array(z.string()) });
+const skillRowSchema = skillItemSchema.extend({ cells: z.array(z.string()) });
 export type SkillRow = z.infer<typeof skillRowSchema>;
 
 /** With `analyzer: 'extractive'` the items are passages of the transcript, not written answers. */

@@ -4,7 +4,7 @@ import { nameSchema } from '../common';
 export const MAX_CONDITION_COUNT = 12;
 export const MAX_CONDITION_VALUE_COUNT = 100;
 
-export const queryEntitySchema = z.enum(['client', 'product', 'todo', 'note']);
+const queryEntitySchema = z.enum(['client', 'product', 'todo', 'note']);
 export type QueryEntity = z.infer<typeof queryEntitySchema>;
 
 /**

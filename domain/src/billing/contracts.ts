@@ -5,10 +5,10 @@ import { planIdSchema } from './plans';
 
 const MAX_RECEIPT_LENGTH = 32_768;
 
-export const storeNameSchema = z.enum(['apple', 'google']);
+const storeNameSchema = z.enum(['apple', 'google']);
 export type StoreName = z.infer<typeof storeNameSchema>;
 
-export const purchaseReceiptSchema = z.object({
+const purchaseReceiptSchema = z.object({
   store: storeNameSchema,
   productId: z.string().max(200),
   /** Apple's signed transaction (JWS) or Google's purchase token. */

@@ -28,7 +28,7 @@ export const entitlementSchema = z.object({
 });
 export type Entitlement = z.infer<typeof entitlementSchema>;
 
-export type PaidFeature = 'ai' | 'comic';
+type PaidFeature = 'ai' | 'comic';
 
 const FEATURE_BY_ENTITLEMENT_KEY: Record<EntitlementKey, PaidFeature> = {
   ai_basic: 'ai',

@@ -13,7 +13,7 @@ export const DAILY_LIMITS = { failedJob: 20, refundedMinute: 600 };
 export const FREE_LIMITS = { storageBytes: GIGABYTE, question: 0, generation: 0, extraction: 0 };
 
 /** All but `storageBytes` are counted per UTC month. */
-export type PlanLimits = typeof FREE_LIMITS;
+type PlanLimits = typeof FREE_LIMITS;
 export type MonthlyAllowanceKind = Exclude<keyof PlanLimits, 'storageBytes'>;
 export type AllowanceKind = MonthlyAllowanceKind | keyof typeof DAILY_LIMITS;
 

@@ -17,7 +17,7 @@ export type PipelineStage = z.infer<typeof pipelineStageSchema>;
 /** As a workspace stores them. `completeStages` gives the list that is shown. */
 export const pipelineStagesSchema = z.array(pipelineStageSchema).max(MAX_STAGE_COUNT);
 
-export type StageFields = Pick<Client, 'status' | 'stageId'>;
+type StageFields = Pick<Client, 'status' | 'stageId'>;
 
 function createDefaultStage(status: ClientStatus): PipelineStage {
   return { id: status, name: CLIENT_STATUS_LABELS[status], status };

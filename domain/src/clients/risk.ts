@@ -14,7 +14,7 @@ export interface RiskContext {
   poolReleaseDays: number;
 }
 
-export interface RiskReason {
+interface RiskReason {
   kind: 'inactivity' | 'overdue' | 'no_reply';
   points: number;
   /** User-facing. */

@@ -13,7 +13,7 @@ export const dueTimeSchema = z.object({
   /** How long before `at` the reminder fires; null means none. */
   reminderMinutes: z.int().nonnegative().nullable(),
 });
-export type DueTime = z.infer<typeof dueTimeSchema>;
+type DueTime = z.infer<typeof dueTimeSchema>;
 
 export interface Schedule {
   dueDate: CalendarDate | null;

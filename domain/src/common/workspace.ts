@@ -4,7 +4,7 @@ import { idSchema, timestampSchema } from './primitives';
 /** `ownerId` of records created without an account; sign-in replaces it with the user's id. */
 export const LOCAL_OWNER_ID = 'local';
 
-export const workspaceKindSchema = z.enum(['private', 'org']);
+const workspaceKindSchema = z.enum(['private', 'org']);
 export type WorkspaceKind = z.infer<typeof workspaceKindSchema>;
 
 /** Fields of every record stored in a private or an organisation workspace. */

@@ -3,7 +3,7 @@ import { foldText, getNationalNumber, normalizePhone } from '../language';
 import type { Product } from '../products';
 
 export type ClientIdentity = Pick<Client, 'name' | 'company'> & ClientContacts;
-export type ProductIdentity = Pick<Product, 'name' | 'category' | 'area' | 'price' | 'attributes'>;
+type ProductIdentity = Pick<Product, 'name' | 'category' | 'area' | 'price' | 'attributes'>;
 
 /** Completes the user-facing "Same ...". */
 export type IdentityReason =

@@ -1,7 +1,7 @@
 import { findNumbers, inheritScale, type NumberMention } from './numbers';
 import type { DecimalSeparator } from './typedDecimal';
 
-export type AmountRelation = 'exactly' | 'around' | 'under' | 'up_to' | 'over' | 'at_least' | 'between';
+type AmountRelation = 'exactly' | 'around' | 'under' | 'up_to' | 'over' | 'at_least' | 'between';
 
 /** A quantity with its qualifiers: "under $400k", "three or more", "between 300 and 400 thousand". */
 export interface AmountMention {

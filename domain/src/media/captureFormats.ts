@@ -11,7 +11,7 @@ export const PCM_SAMPLE_RATE = 16_000;
 export const PCM_BYTES_PER_SAMPLE = 2;
 export const PCM_BYTES_PER_MS = (PCM_SAMPLE_RATE * PCM_BYTES_PER_SAMPLE) / SECOND_MS;
 
-export interface AudioSpan {
+interface AudioSpan {
   byteLength: number;
   durationMs: number;
 }

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { idSchema, nameSchema, offsetMsSchema, workspaceRecordSchema } from '../common';
 import { mediaFileSchema } from '../media';
 
-export const attachmentKindSchema = z.enum(['image', 'pdf', 'doc', 'text']);
+const attachmentKindSchema = z.enum(['image', 'pdf', 'doc', 'text']);
 export type AttachmentKind = z.infer<typeof attachmentKindSchema>;
 
 export const textStatusSchema = z.enum([

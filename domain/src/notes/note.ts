@@ -21,7 +21,7 @@ export const MAX_LINKED_PRODUCT_COUNT = 20;
 export const MAX_MARKER_COUNT = 300;
 export const MAX_MARKER_LENGTH = 280;
 
-export const noteStatusSchema = z.enum([
+const noteStatusSchema = z.enum([
   'recording',
   'local',
   'uploading',

@@ -13,10 +13,10 @@ const commentSchema = workspaceRecordSchema.extend({
 
 /** Has the readers of its client, so it needs a collection apart from a note's comments. */
 export const clientCommentSchema = commentSchema.extend({ clientId: idSchema });
-export type ClientComment = z.infer<typeof clientCommentSchema>;
+type ClientComment = z.infer<typeof clientCommentSchema>;
 
 export const noteCommentSchema = commentSchema.extend({ noteId: idSchema, atMs: offsetMsSchema.nullable() });
-export type NoteComment = z.infer<typeof noteCommentSchema>;
+type NoteComment = z.infer<typeof noteCommentSchema>;
 
 export type TeamComment = ClientComment | NoteComment;
 

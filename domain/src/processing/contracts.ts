@@ -13,7 +13,7 @@ export const startProcessingContract = defineCallable({
   output: z.object({ outcome: z.enum(['started', 'upload_required']) }),
 });
 
-export const generationRequestSchema = z.discriminatedUnion('kind', [
+const generationRequestSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('analysis'), noteId: idSchema }),
   z.object({ kind: z.literal('clientFields'), noteId: idSchema }),
   z.object({ kind: z.literal('comic'), noteId: idSchema }),

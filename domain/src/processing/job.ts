@@ -15,7 +15,7 @@ export type ProcessingOptions = z.infer<typeof processingOptionsSchema>;
 export const DEFAULT_PROCESSING_OPTIONS: ProcessingOptions = { language: 'en', speakerCount: null };
 
 /** The stored form of an `AppError`. */
-export const processingFailureSchema = z.object({ code: z.string(), userMessage: z.string() });
+const processingFailureSchema = z.object({ code: z.string(), userMessage: z.string() });
 export type ProcessingFailure = z.infer<typeof processingFailureSchema>;
 
 /** The latest processing job of a note; `id` is the note's. Server-written. */

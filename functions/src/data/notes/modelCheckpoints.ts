@@ -8,7 +8,7 @@ import { getNoteCollection } from './noteRecords';
 /** For the TTL policy, which removes the checkpoints of a run that was never resumed. */
 const LIFETIME_MS = 7 * DAY_MS;
 
-export interface NoteCheckpoints extends CheckpointStore {
+interface NoteCheckpoints extends CheckpointStore {
   /** Deletes the checkpoints that this store has read or written. */
   removeCheckpoints(transaction: Transaction): void;
 }

@@ -22,7 +22,7 @@ export type Binding = z.infer<typeof bindingSchema>;
 const refundSchema = z.object({ revokedAt: z.int(), reinstatedAt: z.int().default(0) });
 type Refund = z.infer<typeof refundSchema>;
 
-export interface PurchaseRecords {
+interface PurchaseRecords {
   binding: Binding | null;
   /** Includes what the purchase itself says. Null when the transaction was never refunded. */
   refund: Refund | null;

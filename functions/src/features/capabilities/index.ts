@@ -2,7 +2,7 @@ import { getServerCapabilitiesContract, type ServerCapabilities } from '@cuemark
 import { readLanguageModelConfiguration } from '../../engines/languageModel/configuration';
 import { createPublicCallable } from '../callable';
 
-export async function readServerCapabilities(
+async function readServerCapabilities(
   environment: Record<string, string | undefined>,
 ): Promise<ServerCapabilities> {
   const { createTranscriptionEngine, readTranscriptionOptions } = await import('../../engines/transcription');

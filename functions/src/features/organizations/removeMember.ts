@@ -26,7 +26,7 @@ import {
 import { stageOwnerChange } from './settings';
 
 /** Access ends with this commit. Pass the result to `runHandover` afterwards. */
-function stageRemoval(
+function stageHandover(
   session: OrganizationSession,
   member: Membership,
   options: Partial<Handover> = {},
@@ -66,7 +66,7 @@ export async function removeMember(
     await revokeInviteCodes(session);
     stageNewInviteCode(session, scope.orgId);
     stageOwnerChange(session, member, admin);
-    return stageRemoval(session, member, { actorId: actor.userId, successorId });
+    return stageHandover(session, member, { actorId: actor.userId, successorId });
   });
   await runHandover(context, handover);
 }
@@ -74,7 +74,7 @@ export async function removeMember(
 export async function leaveOrganization(context: ServerContext, scope: MemberScope): Promise<void> {
   const handover = await runAsMember(context, scope, 'member', async (session, actor) => {
     stageOwnerChange(session, actor, await readOtherAdmin(session, actor.userId));
-    return stageRemoval(session, actor);
+    return stageHandover(session, actor);
   });
   await runHandover(context, handover);
 }
@@ -90,7 +90,7 @@ export async function deleteOrganization(context: ServerContext, scope: MemberSc
       );
     }
     await revokeInviteCodes(session);
-    return stageRemoval(session, actor, { deletesOrganization: true });
+    return stageHandover(session, actor, { deletesOrganization: true });
   });
   await runHandover(context, handover);
 }

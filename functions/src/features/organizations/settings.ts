@@ -15,7 +15,7 @@ import { assertPermitted } from '../../data/organizations/membership';
 import { type OrganizationSession, readMember, readUnits } from './session';
 import { readSubmissions, type SubmittedRecord } from './submissions';
 
-export function stageOrganizationUpdate(
+function stageOrganizationUpdate(
   { firestore, transaction, organization }: OrganizationSession,
   changes: Partial<Organization>,
 ): void {

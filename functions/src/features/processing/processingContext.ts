@@ -14,7 +14,7 @@ export const processingTaskSchema = z.discriminatedUnion('stage', [
 export type ProcessingTask = z.infer<typeof processingTaskSchema>;
 
 /** The spans of long recordings have a queue of their own, so that a short one never waits behind them. */
-export type ProcessingQueueName = 'runProcessingTask' | 'runLongProcessingTask';
+type ProcessingQueueName = 'runProcessingTask' | 'runLongProcessingTask';
 
 export interface AnalysisContext extends ServerContext {
   getAnalyzer(checkpoints: CheckpointStore): ExtendedAnalyzer;
