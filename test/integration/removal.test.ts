@@ -180,7 +180,17 @@ describe('expired upload grants', () => {
 test('only a member who owns a record and has seen its latest version removes it', async () => {
   const orgId = createId();
   const getReference = (path: string) => firestore.doc(`organizations/${orgId}/${path}`);
-  await getReference('memberships/admin').set({ role: 'admin' });
+  const addMember = (userId: string, role: string) =>
+    getReference(`memberships/${userId}`).set({
+      id: userId,
+      userId,
+      orgId,
+      unitId: 'root',
+      role,
+      displayName: userId,
+      email: '',
+    });
+  await addMember('admin', 'admin');
   await getReference('clients/client').set(createSampleRecord('clients', { userId: 'owner', orgId }));
   for (const path of ['followUps/call', 'notes/visit'])
     await getReference(path).set({ clientId: 'client', ownerId: 'admin' });
@@ -194,7 +204,7 @@ test('only a member who owns a record and has seen its latest version removes it
     ).results[0].outcome;
 
   await expect(removeClient('owner')).rejects.toMatchObject({ code: 'permission_denied' });
-  await getReference('memberships/owner').set({ role: 'member' });
+  await addMember('owner', 'member');
   expect([await removeClient('admin'), await removeClient('owner', 999)]).toEqual(['refused', 'edited']);
   expect([await removeClient('owner'), await removeClient('owner')]).toEqual(['removed', 'removed']);
   expect(isLiveRecord(await getReference('followUps/call').get())).toBe(false);

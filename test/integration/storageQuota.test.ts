@@ -116,16 +116,16 @@ test('an unconfirmed file expires after 7 days, and can then be uploaded again',
   const remoteUrl = resolveRemoteUrl(await note.reference.get());
   await runTusUpload({ files, localPath: 'file', sizeBytes: 5, grant: await note.authorizeUpload() });
   const { docs } = await firestore.collection('uploadGrants').where('remoteUrl', '==', remoteUrl).get();
-  async function sweepAfter(dayCount: number) {
+  async function runSweepAfter(dayCount: number) {
     await docs[0].ref.update({ grantedAt: Date.now() - dayCount * DAY_MS });
     await runSweeps(context, [uploadGrantSweep]);
     return [await mediaServer.getSize(remoteUrl), await owner.readStoredBytes()];
   }
-  expect(await sweepAfter(6)).toEqual([5, 5]);
+  expect(await runSweepAfter(6)).toEqual([5, 5]);
 
   // The file expires between a confirmation's size check and its commit.
   jest.spyOn(mediaServer, 'getSize').mockImplementationOnce(async () => {
-    expect(await sweepAfter(8)).toEqual([null, 0]);
+    expect(await runSweepAfter(8)).toEqual([null, 0]);
     return 5;
   });
   await expect(confirmUpload(context, owner.userId, note.target)).rejects.toMatchObject({
