@@ -37,6 +37,18 @@ export interface ImportReceipt {
   newFields: ImportPlan['newFields'];
 }
 
+/** The clients and products that a note, a task or a client's product history refers to. */
+function getLinkedIds(database: LocalDatabase): ReadonlySet<string | null> {
+  const notes = database.getTable('notes').getAll();
+  const tasks = database.getTable('tasks').getAll();
+  const clients = database.getTable('clients').getAll();
+  return new Set([
+    ...notes.flatMap(({ clientId, productIds }) => [clientId, ...productIds]),
+    ...tasks.flatMap(({ clientId, productId }) => [clientId, productId]),
+    ...clients.flatMap(({ productStates }) => Object.keys(productStates)),
+  ]);
+}
+
 /** Writes planned imports, and undoes the latest one of this launch. */
 export class RecordImporter {
   readonly store = createStore<{ receipt: ImportReceipt | null }>(() => ({ receipt: null }));
@@ -117,12 +129,13 @@ export class RecordImporter {
           workspace.role === 'admin'
             ? await this.organizations.deletePooledClients(workspace.orgId, absentIds)
             : 0;
+      const linkedIds = getLinkedIds(this.database);
       await this.writeChanges(
         changes,
         (transaction, { storedRecord, record }) =>
           storedRecord
             ? this.replaceValues(transaction, receipt, record, storedRecord)
-            : this.removeRecord(transaction, receipt, record),
+            : !linkedIds.has(record.id) && this.removeRecord(transaction, receipt, record),
         (undoneChanges) => (undoneCount += undoneChanges.length),
       );
       for (const { id, key } of newFields) {

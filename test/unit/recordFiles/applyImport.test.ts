@@ -5,6 +5,7 @@ import { createFieldDef } from '../../../src/clients';
 import { createTestClient, createTestFollowUp } from '../../support/clientRecords';
 import { storePulledRecords } from '../../support/createTestDatabase';
 import { createImportHarness } from '../../support/importHarness';
+import { createSampleRecord } from '../../support/sampleRecords';
 
 let database, workspace, importer, planFile, importFile;
 beforeEach(async () => {
@@ -70,6 +71,22 @@ test('neither an import nor its undo overwrites later work', async () => {
   expect(await plan.applyPlan()).toEqual({ addedCount: 0, updatedCount: 0 });
   expect(await importer.undoImport()).toBe(2);
   expect(getClients()).toMatchObject([{ needs: 'typed' }, { name: 'Bo' }]);
+});
+
+test.each([
+  ['client', 'notes', (id) => ({ clientId: id })],
+  ['client', 'tasks', (id) => ({ clientId: id })],
+  ['product', 'notes', (id) => ({ productIds: [id] })],
+  ['product', 'tasks', (id) => ({ productId: id })],
+  ['product', 'clients', (id) => ({ productStates: { [id]: { state: 'sent', at: 1 } } })],
+])('undo keeps a %s that one of the %s links to', async (scope, collection, createLink) => {
+  const plan = await planFile('Name\nLinked\nUnused', scope);
+  await plan.applyPlan();
+  await storePulledRecords(database, collection, [
+    createSampleRecord(collection, workspace, createLink(plan.records[0].id)),
+  ]);
+  expect(await importer.undoImport()).toBe(1);
+  expect(database.getTable(`${scope}s`).getAll()).toMatchObject([{ name: 'Linked' }]);
 });
 
 test('adds a custom field for a column, names the other columns, and removes the field on undo', async () => {
