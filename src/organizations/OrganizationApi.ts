@@ -15,9 +15,9 @@ import {
   type DeletedClient,
   deletePooledClientsContract,
   type Enrollment,
-  getClientFilter,
   findDuplicateHoldersContract,
   type FindDuplicateHoldersInput,
+  getClientFilter,
   getClientSearchTexts,
   getInviteCodeContract,
   getOrganizationPath,
@@ -40,13 +40,13 @@ import {
   POOL_SORT_FIELD,
   PROFILE_ID,
   restoreClientsContract,
+  splitIntoBatches,
   type TeamFollowUp,
   type TeamFollowUpPage,
 } from '@cuemark/domain';
 import type { SyncEngine } from '../sync';
 import type { NetworkMonitor, ServerConnection } from '../types';
 import { createRecordSearch } from '../utils/createRecordSearch';
-import { splitIntoBatches } from '../utils/splitIntoBatches';
 
 const MAX_CLAIM_ATTEMPT_COUNT = 2;
 const POOL_PAGE_SIZE = 50;

@@ -1,4 +1,4 @@
-import { type FieldScope, getRemainingCapacity } from '@cuemark/domain';
+import { type FieldScope, getRemainingCapacity, splitIntoBatches } from '@cuemark/domain';
 import { Mutex } from 'async-mutex';
 import { dequal } from 'dequal';
 import { createStore } from 'zustand/vanilla';
@@ -7,7 +7,6 @@ import type { OrganizationApi } from '../organizations';
 import { findChildren, type LocalDatabase, type WriteTransaction } from '../storage';
 import type { ProgressListener } from '../tables';
 import { getChangedValues } from '../utils/getChangedValues';
-import { splitIntoBatches } from '../utils/splitIntoBatches';
 import { TimeSlicer } from '../utils/TimeSlicer';
 import type { Workspace } from '../workspaces';
 import type { ImportPlan } from './importPlan';

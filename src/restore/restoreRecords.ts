@@ -6,11 +6,11 @@ import {
   getParents,
   getWriter,
   mergeRecords,
+  splitIntoBatches,
   type SyncRecord,
 } from '@cuemark/domain';
 import type { LocalDatabase, ReplicaTransaction } from '../storage';
 import { getRecordLabel, getRecordTitle, MOVED_RECORDS, replaceIds } from '../sync';
-import { splitIntoBatches } from '../utils/splitIntoBatches';
 import { TimeSlicer } from '../utils/TimeSlicer';
 import type { RestoreContext } from './restoreContext';
 

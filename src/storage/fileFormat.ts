@@ -1,6 +1,6 @@
+import { splitIntoBatches } from '@cuemark/domain';
 import { str as computeCrc32 } from 'crc-32';
 import { mapInSlices } from '../utils/mapInSlices';
-import { splitIntoBatches } from '../utils/splitIntoBatches';
 import { TimeSlicer } from '../utils/TimeSlicer';
 import { createStorageError } from './storageErrors';
 

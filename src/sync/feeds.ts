@@ -14,11 +14,11 @@ import {
   isClientReplicated,
   isScopeDocument,
   type OrganizationLink,
+  splitIntoBatches,
 } from '@cuemark/domain';
 import { getQueueEntryId, SYNC_QUEUE } from '../storage';
 import type { RemoteDocument } from '../types';
 import { mapInSlices } from '../utils/mapInSlices';
-import { splitIntoBatches } from '../utils/splitIntoBatches';
 import { yieldToEventLoop } from '../utils/yieldToEventLoop';
 import {
   evictClients,

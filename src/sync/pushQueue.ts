@@ -4,10 +4,10 @@ import {
   getCollectionDefinition,
   getParents,
   groupBy,
+  splitIntoBatches,
   type SyncRecord,
 } from '@cuemark/domain';
 import { getQueueEntryId, type LocalDatabase, type QueueEntry, SYNC_QUEUE } from '../storage';
-import { splitIntoBatches } from '../utils/splitIntoBatches';
 import { hasEdits, moveRecordToOrganization } from './applyVersion';
 import type { SentEntry } from './planWrite';
 import {

@@ -1,4 +1,4 @@
-import { splitIntoBatches } from './splitIntoBatches';
+import { splitIntoBatches } from '@cuemark/domain';
 import { yieldToEventLoop } from './yieldToEventLoop';
 
 const TIME_SLICE_MS = 12;

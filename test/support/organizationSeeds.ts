@@ -8,6 +8,7 @@ import {
   type Organization,
   type OrgUnit,
   type Role,
+  splitIntoBatches,
 } from '@cuemark/domain';
 import { addSyncStamp } from '../../functions/src/data/common/records';
 import { getAssignmentFields } from '../../functions/src/features/organizations/assignments';
@@ -15,7 +16,6 @@ import { refreshOrganization } from '../../functions/src/features/organizations/
 import { createOrganization } from '../../functions/src/features/organizations/enrollment';
 import { stageMembership } from '../../functions/src/features/organizations/members';
 import { getOrganizationCollection } from '../../functions/src/data/organizations/membership';
-import { splitIntoBatches } from '../../src/utils/splitIntoBatches';
 import { createTestClient, TEST_WORKSPACE } from './clientRecords';
 import { getServerContext } from './emulatorAdmin';
 

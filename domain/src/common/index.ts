@@ -9,5 +9,6 @@ export * from './groupBy';
 export * from './ids';
 export * from './memoizeByRecord';
 export * from './primitives';
+export * from './splitIntoBatches';
 export * from './time';
 export * from './workspace';

@@ -1,3 +1,4 @@
+import { splitIntoBatches } from '@cuemark/domain';
 import {
   FieldPath,
   type Firestore,
@@ -61,8 +62,8 @@ async function scanPage(firestore: Firestore, sweep: Sweep, task: ScanTask): Pro
   const paths = docs
     .filter((snapshot) => sweep.filter?.isDue(snapshot, startedAt) ?? true)
     .map(({ ref }) => ref.path);
-  while (paths.length > 0)
-    tasks.push({ kind: 'batch', sweepName, startedAt, paths: paths.splice(0, sweep.batchSize) });
+  for (const batchPaths of splitIntoBatches(paths, sweep.batchSize))
+    tasks.push({ kind: 'batch', sweepName, startedAt, paths: batchPaths });
   return tasks;
 }
 

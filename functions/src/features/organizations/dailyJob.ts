@@ -15,6 +15,7 @@ import {
   organizationSchema,
   POOL_SEARCH_FIELD,
   type RiskContext,
+  splitIntoBatches,
 } from '@cuemark/domain';
 import type { z } from 'zod';
 import type { ServerContext } from '../../data/common/context';
@@ -135,8 +136,7 @@ export async function refreshOrganization(context: ServerContext, orgId: string)
       if (client.unitPath.at(-1) !== member.unitId) movedMembers.add(member);
       if (!isReleased) tallyByMember.get(member)?.addClient(client, priority, figureContext);
     }
-    while (staleIds.length > 0) {
-      const clientIds = staleIds.splice(0, TRANSACTION_SIZE);
+    for (const clientIds of splitIntoBatches(staleIds, TRANSACTION_SIZE)) {
       await runAsServer(context, orgId, (session) => refreshClients(session, clientIds, unindexedIds));
     }
   }

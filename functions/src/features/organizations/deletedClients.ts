@@ -8,6 +8,7 @@ import {
   deletedClientSchema,
   isCollectionName,
   type Membership,
+  splitIntoBatches,
 } from '@cuemark/domain';
 import { runCleanupTask, stageRemoval } from '../../data/cleanup/cleanupTasks';
 import type { ServerContext } from '../../data/common/context';
@@ -39,12 +40,9 @@ async function changeClients(
   { orgId, clientIds }: ClientBatch,
   changeClient: (clientId: string) => Promise<boolean>,
 ): Promise<{ changedCount: number }> {
-  const pendingIds = [...new Set(clientIds)];
   let changedCount = 0;
-  while (pendingIds.length > 0) {
-    const results = await Promise.all(
-      pendingIds.splice(0, MAX_CONCURRENT_TRANSACTION_COUNT).map(changeClient),
-    );
+  for (const batchIds of splitIntoBatches([...new Set(clientIds)], MAX_CONCURRENT_TRANSACTION_COUNT)) {
+    const results = await Promise.all(batchIds.map(changeClient));
     changedCount += results.filter(Boolean).length;
   }
   await recountAuthorsOfClients(context, orgId, clientIds);

@@ -8,6 +8,7 @@ import {
   getOrganizationPath,
   MAX_ASSIGNMENT_BATCH_SIZE,
   type Note,
+  splitIntoBatches,
 } from '@cuemark/domain';
 import type { DocumentReference, Firestore } from 'firebase-admin/firestore';
 import { removeInaccessibleAnswers } from '../../data/assistant/history';
@@ -161,8 +162,7 @@ async function handOverRecords(context: ServerContext, handover: Handover): Prom
   }
 
   const rankedIds = await runAsServer(context, orgId, (session) => readRankedClientIds(session, memberId));
-  while (rankedIds.length > 0) {
-    const clientIds = rankedIds.splice(0, MAX_ASSIGNMENT_BATCH_SIZE);
+  for (const clientIds of splitIntoBatches(rankedIds, MAX_ASSIGNMENT_BATCH_SIZE)) {
     await runStep((session) => handOverClients(session, handover, clientIds));
   }
   await runStep((session, tasks) => handOverParentPage(session, handover, 'products', tasks));
