@@ -12,6 +12,11 @@ const LINE_PREFIX_PATTERN = /^( *)(#{1,6} |> |[-*+] (?:\[[ xX]\] )?|\d+[.)] )?/;
 
 const CLOSING_MARKS_PATTERN = /^[*_~]*$/;
 
+/** Whitespace and the marks that the formatting bar inserts. */
+const BLANK_BODY_PATTERN = /^[\s*_#>[\]-]*$/;
+
+export const isBlankBody = (body: string) => BLANK_BODY_PATTERN.test(body);
+
 const createCursor = (index: number): TextSelection => ({ start: index, end: index });
 const getLineStart = (text: string, index: number) => text.slice(0, index).lastIndexOf('\n') + 1;
 

@@ -10,6 +10,7 @@ import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
 import type { LocalDatabase, WriteTransaction } from '../storage';
 import type { Clock, Unsubscribe } from '../types';
+import { isBlankBody } from './markdownEditing';
 
 export const AUTOSAVE_DELAY_MS = 800;
 
@@ -63,7 +64,7 @@ export function createNoteDraft(database: LocalDatabase, clock: Clock, initialNo
   }
 
   function writeFields(transaction: WriteTransaction, fields: DraftFields) {
-    const isBlank = (fields.title + fields.body).trim() === '';
+    const isBlank = fields.title.trim() === '' && isBlankBody(fields.body);
     if (notes.get(noteId)) {
       const hasAttachments = () => database.getTable('attachments').findBy('noteId', noteId).length > 0;
       if (isNew && isBlank && !hasAttachments()) return transaction.remove('notes', noteId);

@@ -102,15 +102,18 @@ test('no interleaving of typing, saving and sync loses or repeats a line', async
   );
 });
 
-test('a new note that is emptied is removed, and later text creates another', async () => {
-  const { draft, notes } = await createFixture(null);
-  const saveBody = (body: string) => (draft.editDraft({ body }), draft.saveDraft());
-  await saveBody('Call');
-  await saveBody(' \n');
-  expect(notes.getAll()).toEqual([]);
-  await saveBody('Visit');
-  expect(notes.getAll()).toMatchObject([{ id: expect.not.stringMatching(/^a$/), body: 'Visit' }]);
-});
+test.each([' \n', '****', '__', '## ', '- [ ] \n> '])(
+  'a new note that is emptied to %j is removed, and later text creates another',
+  async (blankBody) => {
+    const { draft, notes } = await createFixture(null);
+    const saveBody = (body: string) => (draft.editDraft({ body }), draft.saveDraft());
+    await saveBody('Call');
+    await saveBody(blankBody);
+    expect(notes.getAll()).toEqual([]);
+    await saveBody('Visit');
+    expect(notes.getAll()).toMatchObject([{ id: expect.not.stringMatching(/^a$/), body: 'Visit' }]);
+  },
+);
 
 test('an existing note that is emptied is kept', async () => {
   const { draft, notes } = await createFixture({ body: 'Call' });
