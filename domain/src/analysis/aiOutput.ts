@@ -55,6 +55,9 @@ export function findOutput<Output extends AiOutput, Kind extends AiOutputKind>(
   return outputs.find((output): output is Extract<Output, { kind: Kind }> => output.kind === kind);
 }
 
+/** The title of a mind map or a comic when the analyzer found no subject. */
+export const UNTITLED = 'Recording';
+
 const FORMAT_1_KINDS: readonly AiOutputKind[] = [
   'summary',
   'chapters',

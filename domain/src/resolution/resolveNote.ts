@@ -72,7 +72,7 @@ export function resolveNote(records: NoteRecords): ResolvedNote {
     ...chapter,
     summary: resolveText(reviseChapterSummary(chapter, revisions)),
   }));
-  const view = { segments, todos, decisions, chapters, summary };
+  const view = { note, segments, todos, decisions, chapters, summary };
   const outputs = originalOutputs.map((output) => {
     const changes = getChanges(output);
     const editChecksum = output.source?.editChecksum;
@@ -83,5 +83,5 @@ export function resolveNote(records: NoteRecords): ResolvedNote {
     };
   });
   const speakers = [...new Set(segments.map(({ speaker }) => speaker))];
-  return { ...view, note, originalSegments, originalOutputs, speakers, outputs };
+  return { ...view, originalSegments, originalOutputs, speakers, outputs };
 }

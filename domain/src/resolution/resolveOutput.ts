@@ -1,4 +1,12 @@
-import type { AiItem, AiOutput, AiSection, MindMapNode, SkillContent, SkillItem } from '../analysis';
+import {
+  type AiItem,
+  type AiOutput,
+  type AiSection,
+  type MindMapNode,
+  type SkillContent,
+  type SkillItem,
+  UNTITLED,
+} from '../analysis';
 import { replaceChapterTitle, resolveCopy } from './copies';
 import type { ResolvedNote, Revision } from './resolvedNote';
 import { toTodoLine } from './resolveTodos';
@@ -7,7 +15,7 @@ import type { SourceChanges } from './sourceChanges';
 
 interface OutputContext extends Pick<
   ResolvedNote,
-  'segments' | 'summary' | 'decisions' | 'chapters' | 'todos'
+  'note' | 'segments' | 'summary' | 'decisions' | 'chapters' | 'todos'
 > {
   /** Of every line that other outputs can repeat. */
   revisions: readonly Revision[];
@@ -70,8 +78,9 @@ function resolveSkill(content: SkillContent, { revisions, changes }: OutputConte
 }
 
 export function resolveOutput(output: AiOutput, context: OutputContext): AiOutput {
-  const { segments, summary, decisions, chapters, revisions, chapterRevisions, changes } = context;
+  const { note, segments, summary, decisions, chapters, revisions, chapterRevisions, changes } = context;
   const { resolveText, resolveItem } = changes;
+  const resolveTitle = (title: string) => (title === UNTITLED && note.title.trim()) || resolveText(title);
   switch (output.kind) {
     case 'summary': {
       const { overview, sections } = summary;
@@ -109,7 +118,7 @@ export function resolveOutput(output: AiOutput, context: OutputContext): AiOutpu
     case 'mindmap': {
       const { root } = output.content;
       const children = resolveNodes(root.children, context);
-      const content = { root: { ...root, text: resolveText(root.text), children } };
+      const content = { root: { ...root, text: resolveTitle(root.text), children } };
       return { ...output, content, items: children.flatMap(flattenTree) };
     }
     case 'speakers': {
@@ -124,7 +133,7 @@ export function resolveOutput(output: AiOutput, context: OutputContext): AiOutpu
         ...resolveItem(panel),
         caption: resolveText(panel.caption, panel),
       }));
-      return { ...output, content: { title: resolveText(output.content.title), panels }, items: panels };
+      return { ...output, content: { title: resolveTitle(output.content.title), panels }, items: panels };
     }
     case 'skill':
       return { ...output, ...resolveSkill(output.content, context) };

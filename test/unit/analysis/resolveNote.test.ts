@@ -4,6 +4,7 @@ import {
   findOutput,
   getEditChecksum,
   resolveNote,
+  UNTITLED,
 } from '@cuemark/domain';
 import { reconcileTodos } from '../../../functions/src/engines/analysis/reconcileTodos';
 import { createNotePassages } from '../../../functions/src/engines/answering/retrieval/passages';
@@ -20,7 +21,7 @@ import {
 import { formatNoteMarkdown } from '../../../src/exporting';
 import { updateNote } from '../../../src/notes';
 import { createTestDatabase } from '../../support/createTestDatabase';
-import { buildNote } from '../../support/noteFixtures';
+import { buildNote, buildResolvedNote } from '../../support/noteFixtures';
 import { createInput } from '../../support/transcripts';
 
 const { segments } = createInput(
@@ -373,3 +374,22 @@ test.each(['Speaker 1', 'Ann'])(
     expect([getView().todos[0].assignee, getView().decisions[0].speaker]).toEqual(['Speaker 2', 'Speaker 2']);
   },
 );
+
+test.each([
+  [UNTITLED, 'Site meeting', 'Site meeting'],
+  [UNTITLED, '', UNTITLED],
+  ['Fair', 'REC0012', 'Fair'],
+])('a mind map and a comic titled %j in a note titled %j show %j', (title, noteTitle, expectedTitle) => {
+  const { outputs } = buildResolvedNote({
+    note: buildNote({ title: noteTitle }),
+    originalSegments: segments,
+    originalOutputs: [
+      { kind: 'mindmap', content: { root: toNode(cite(0, title)) }, items: [] },
+      { kind: 'comic', content: { title, panels: [] }, items: [] },
+    ],
+  });
+  expect(outputs).toMatchObject([
+    { content: { root: { text: expectedTitle } } },
+    { content: { title: expectedTitle } },
+  ]);
+});

@@ -16,6 +16,7 @@ import {
   type SpeakerViewpoint,
   sumBy,
   type TranscriptSegment,
+  UNTITLED,
 } from '@cuemark/domain';
 import type { AnalysisInput, AnalysisResult } from './analyzer';
 import { buildMindMap } from './buildMindMap';
@@ -23,7 +24,6 @@ import { buildRecap } from './buildRecap';
 import {
   compactSections,
   MAX_LIST_LENGTH,
-  UNTITLED,
   selectTopItems,
   sortByTime,
   toItem,

@@ -1,6 +1,12 @@
-import { type AiItem, countOccurrences, type MindMapNode, type TranscriptSegment } from '@cuemark/domain';
+import {
+  type AiItem,
+  countOccurrences,
+  type MindMapNode,
+  type TranscriptSegment,
+  UNTITLED,
+} from '@cuemark/domain';
 import { isEnglishTranscript } from '../common/isEnglishTranscript';
-import { type Findings, sortByTime, toItem, UNTITLED } from './findings';
+import { type Findings, sortByTime, toItem } from './findings';
 import { capitalizeFirst } from './text/formatting';
 import { extractNounPhrases, tagTokens } from './text/tokens';
 import { extractStems } from './text/words';

@@ -41,8 +41,6 @@ export interface Findings {
 /** Bounds each list, which keeps every output far below Firestore's document size limit. */
 export const MAX_LIST_LENGTH = 100;
 
-export const UNTITLED = 'Recording';
-
 export function toItem({ text, startMs, segmentIds, isDoubtful }: AiItem): AiItem {
   return { text, startMs, segmentIds, ...(isDoubtful && { isDoubtful }) };
 }
