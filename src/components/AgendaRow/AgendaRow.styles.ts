@@ -11,5 +11,7 @@ export const useStyles = createStyles((theme) => ({
     paddingRight: theme.spacing.sm,
   },
   controls: { flexDirection: 'row', alignItems: 'center' },
+  // Without the last icon button, a chip would touch the row's edge.
+  readOnlyControls: { paddingRight: theme.spacing.md },
   wrappedControls: { width: '100%', justifyContent: 'flex-end' },
 }));

@@ -82,7 +82,13 @@ export function AgendaRow({ item, onSchedule, isClientImplied = false, trailing 
           </Text>
         ) : null}
       </Touchable>
-      <View style={[styles.controls, isLargeText && styles.wrappedControls]}>
+      <View
+        style={[
+          styles.controls,
+          !isEditable && styles.readOnlyControls,
+          isLargeText && styles.wrappedControls,
+        ]}
+      >
         {trailing}
         {item.kind !== 'follow_up' && note?.audio && (kind === 'todo' || isClientImplied) && (
           <NoteTimestampChip noteId={note.id} startMs={item.record.startMs} />

@@ -6,6 +6,7 @@ import { useObservable } from '../../hooks/useObservable';
 import { useRecord } from '../../hooks/useRecords';
 import { useServices } from '../../hooks/useServices';
 import { useTransferProgress } from '../../hooks/useTransferProgress';
+import { useIsLargeText } from '../../theme';
 import { formatOffset } from '../../utils/format';
 import { IconButton } from '../IconButton';
 import { NoteThumbnail } from '../NoteThumbnail';
@@ -33,6 +34,7 @@ function StatusLine({ noteId }: { noteId: string }) {
 
 function PlayerCard({ note }: { note: Note }) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const navigation = useNavigation();
   const { player } = useServices();
   const { panHandlers, translateX } = useSwipeToDismiss(player.stop);
@@ -50,7 +52,7 @@ function PlayerCard({ note }: { note: Note }) {
         style={styles.link}
         contentStyle={styles.linkContent}
       >
-        <NoteThumbnail note={note} shape="square" size={40} />
+        {!isLargeText && <NoteThumbnail note={note} shape="square" size={40} />}
         <Stack gap="none" style={styles.texts}>
           <StatusLine noteId={note.id} />
           <Text variant="rowTitle" numberOfLines={1}>

@@ -9,11 +9,11 @@ export const useStyles = createStyles((theme) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: theme.spacing.sm,
-    paddingLeft: theme.spacing.xl,
-    paddingRight: theme.spacing.xxl,
+    padding: theme.spacing.lg,
     borderRadius: theme.radii.capsule,
     backgroundColor: theme.colors.accent,
     boxShadow: theme.shadows.floating,
   },
+  labelledButton: { paddingLeft: theme.spacing.xl, paddingRight: theme.spacing.xxl },
   pressed: theme.states.pressed,
 }));

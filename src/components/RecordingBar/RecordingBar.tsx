@@ -9,6 +9,7 @@ import { useRecorderState } from '../../hooks/useRecorderState';
 import { useRecord } from '../../hooks/useRecords';
 import { useServices } from '../../hooks/useServices';
 import { AUTO_SAVE_MESSAGES, RECORDER_STATUS_LABELS, RECORDER_WARNINGS } from '../../recording';
+import { useIsLargeText } from '../../theme';
 import { formatOffset } from '../../utils/format';
 import { Banner } from '../Banner';
 import { useStyles } from '../CompactPlayer/CompactPlayer.styles';
@@ -22,6 +23,7 @@ import { UnsavedRecordingBanner } from './UnsavedRecordingBanner';
 
 function RecordingCard({ note }: { note: Note }) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const navigation = useNavigation();
   const { recorder, database } = useServices();
   const status = useRecorderState((state) => state.status);
@@ -42,12 +44,14 @@ function RecordingCard({ note }: { note: Note }) {
         style={styles.link}
         contentStyle={styles.linkContent}
       >
-        <Thumbnail
-          icon={warning ? TriangleAlert : Mic}
-          tone={isRecording ? 'error' : 'neutral'}
-          shape="square"
-          size={40}
-        />
+        {!isLargeText && (
+          <Thumbnail
+            icon={warning ? TriangleAlert : Mic}
+            tone={isRecording ? 'error' : 'neutral'}
+            shape="square"
+            size={40}
+          />
+        )}
         <Stack gap="none" style={styles.texts}>
           <Text
             variant="caption"

@@ -1,6 +1,7 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import { View, type TextInputProps } from 'react-native';
+import { useIsLargeText } from '../../theme';
 import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
 import { TextInput } from '../TextInput';
@@ -14,6 +15,7 @@ interface SearchFieldProps extends Pick<TextInputProps, 'placeholder' | 'autoFoc
 
 export function SearchField({ label, placeholder = label, ...inputProps }: SearchFieldProps) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   return (
     <View style={styles.field}>
       <Icon icon={Search} size={18} color="textTertiary" />
@@ -21,7 +23,7 @@ export function SearchField({ label, placeholder = label, ...inputProps }: Searc
         {...inputProps}
         role="searchbox"
         aria-label={label}
-        placeholder={placeholder}
+        placeholder={isLargeText ? 'Search' : placeholder}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"

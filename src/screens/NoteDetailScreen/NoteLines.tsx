@@ -5,9 +5,6 @@ import { FindableText } from './FindableText';
 import { useStyles } from './NoteDetailScreen.styles';
 import type { EditorProps } from './types';
 
-/** A longer gist in the headline's size would fill the screen. */
-const MAX_HEADLINE_LENGTH = 90;
-
 const MAX_LABEL_LENGTH = 24;
 const LABEL_LAYOUT = { direction: 'row', gap: 'sm', wrap: true } as const;
 
@@ -25,11 +22,7 @@ export function Gist({ analysis: { summary }, editor }: EditorProps) {
       onPress={editor && (() => editor.editLine({ text, target }))}
       style={styles.editableText}
     >
-      <FindableText
-        line={{ text, startMs: 0 }}
-        selectable={!editor}
-        variant={text.length > MAX_HEADLINE_LENGTH ? 'contentTitle' : 'headline'}
-      />
+      <FindableText line={{ text, startMs: 0 }} selectable={!editor} variant="contentTitle" />
     </Touchable>
   );
 }

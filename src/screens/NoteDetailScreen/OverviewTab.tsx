@@ -1,6 +1,7 @@
 import { getNoteTitle } from '@cuemark/domain';
 import Newspaper from 'lucide-react-native/icons/newspaper';
 import { useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 import {
   AnalysisGuard,
   AppointmentOffers,
@@ -19,8 +20,9 @@ import { NoteBrief } from './NoteBrief';
 import { useStyles } from './NoteDetailScreen.styles';
 import type { TabProps } from './types';
 
-/** The header truncates a longer title on most phones. */
-const MAX_HEADER_TITLE_LENGTH = 20;
+/** In dp, to estimate whether the header truncates the title. */
+const HEADER_BUTTONS_WIDTH = 208;
+const HEADER_CHARACTER_WIDTH = 9;
 
 /** What came out of the recording, then the user's own material, then the details. */
 export function OverviewTab(tabProps: TabProps) {
@@ -32,10 +34,12 @@ export function OverviewTab(tabProps: TabProps) {
   const [isBodyFirst] = useState(account === null && note.body.trim() !== '');
   const processingPanel = note.audio && <ProcessingPanel note={note} />;
   const title = getNoteTitle(note);
+  const { width, fontScale } = useWindowDimensions();
+  const isTitleTruncated = title.length * HEADER_CHARACTER_WIDTH * fontScale > width - HEADER_BUTTONS_WIDTH;
   const brief = <NoteBrief {...tabProps} />;
   return (
     <ScrollContainer contentStyle={styles.tabContent}>
-      {title.length > MAX_HEADER_TITLE_LENGTH && <Text variant="headline">{title}</Text>}
+      {isTitleTruncated && <Text variant="headline">{title}</Text>}
       {!isBodyFirst && processingPanel}
       {note.status === 'processed' ? (
         <AnalysisGuard analysis={analysis} icon={Newspaper} unprocessedMessage="" needsNotes={false}>

@@ -2,10 +2,13 @@ import { createStyles } from '../../theme';
 
 export const useStyles = createStyles((theme) => ({
   row: { flexDirection: 'row', alignItems: 'flex-start', padding: theme.spacing.xxs },
-  fill: { flex: 1 },
-  content: { gap: theme.spacing.sm, minHeight: theme.sizes.touchTarget, paddingVertical: theme.spacing.md },
+  content: { flex: 1, paddingRight: theme.spacing.xs, paddingBottom: theme.spacing.md },
+  // The negative margin keeps the chips close to the text, whose target stays 48 dp.
+  text: {
+    minHeight: theme.sizes.touchTarget,
+    paddingVertical: theme.spacing.md,
+    paddingRight: theme.spacing.sm,
+    marginBottom: -theme.spacing.sm,
+  },
   doneText: { textDecorationLine: 'line-through' },
-  chip: { padding: theme.spacing.md },
-  wrappedRow: { flexWrap: 'wrap', paddingRight: theme.spacing.md },
-  wrappedChip: { width: '100%', paddingLeft: theme.sizes.touchTarget, paddingBottom: theme.spacing.md },
 }));

@@ -13,7 +13,6 @@ import {
   useAsyncAction,
 } from '../../components';
 import { useServices } from '../../hooks/useServices';
-import { useIsLargeText } from '../../theme';
 import { formatCalendarDate } from '../../utils/format';
 import { FindableText } from './FindableText';
 import { useStyles } from './TodoRow.styles';
@@ -21,7 +20,6 @@ import type { EditorProps } from './types';
 
 function TodoRow({ analysis: { note }, editor, todo }: EditorProps & { todo: ResolvedTodo }) {
   const styles = useStyles();
-  const isLargeText = useIsLargeText();
   const { database, dependencies } = useServices();
   const { clock, ui } = dependencies;
   const { text, done, assignee, dueDate } = todo;
@@ -33,36 +31,33 @@ function TodoRow({ analysis: { note }, editor, todo }: EditorProps & { todo: Res
   });
 
   return (
-    <View role="listitem" style={[styles.row, isLargeText && styles.wrappedRow]}>
+    <View role="listitem" style={styles.row}>
       <Checkbox label={text} labelHidden checked={done} disabled={!editor} onChange={saveDone} />
-      <Touchable
-        accessibilityHint="Edits this to-do"
-        onPress={editor && (() => editor.editLine({ text, target: { kind: 'todo', id: todo.id } }))}
-        style={styles.fill}
-        contentStyle={styles.content}
-      >
-        <FindableText
-          line={todo}
-          variant="rowTitle"
-          color={done ? 'textTertiary' : 'textPrimary'}
-          style={done && styles.doneText}
-        />
-        {assignee || dueDate || warning ? (
-          <Stack direction="row" gap="sm" wrap>
-            {warning ? <Badge tone="warning" label={warning} /> : null}
-            {assignee ? <Badge icon={User} label={assignee} /> : null}
-            {dueDate ? (
-              <Badge
-                icon={Calendar}
-                tone={isOverdue ? 'error' : 'neutral'}
-                label={`${isOverdue ? 'Overdue' : 'Due'} ${formatCalendarDate(dueDate, clock.now())}`}
-              />
-            ) : null}
-          </Stack>
-        ) : null}
-      </Touchable>
-      <View style={isLargeText ? styles.wrappedChip : styles.chip}>
-        <NoteTimestampChip noteId={note.id} startMs={todo.startMs} />
+      <View style={styles.content}>
+        <Touchable
+          accessibilityHint="Edits this to-do"
+          onPress={editor && (() => editor.editLine({ text, target: { kind: 'todo', id: todo.id } }))}
+          style={styles.text}
+        >
+          <FindableText
+            line={todo}
+            variant="rowTitle"
+            color={done ? 'textTertiary' : 'textPrimary'}
+            style={done && styles.doneText}
+          />
+        </Touchable>
+        <Stack direction="row" gap="sm" wrap>
+          <NoteTimestampChip noteId={note.id} startMs={todo.startMs} />
+          {warning ? <Badge tone="warning" label={warning} /> : null}
+          {assignee ? <Badge icon={User} label={assignee} /> : null}
+          {dueDate ? (
+            <Badge
+              icon={Calendar}
+              tone={isOverdue ? 'error' : 'neutral'}
+              label={`${isOverdue ? 'Overdue' : 'Due'} ${formatCalendarDate(dueDate, clock.now())}`}
+            />
+          ) : null}
+        </Stack>
       </View>
     </View>
   );
