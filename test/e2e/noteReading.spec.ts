@@ -17,6 +17,7 @@ import {
   selectTab,
 } from './support/meetingNote';
 import {
+  chooseFiles,
   chooseNoteAction,
   createTextNote,
   getNoteRow,
@@ -42,6 +43,7 @@ test('the editor ends bold text, continues a checklist, keeps fast tags whole an
   await getBodyInput(page).fill('Draft');
   await expect(page.getByText('Saved', { exact: true })).toBeVisible();
   await getBodyInput(page).fill('');
+  await getButton(page, 'Bold').click();
   await getButton(page, 'Done').click();
   await expect(page.getByText('No notes yet')).toBeVisible();
 
@@ -73,7 +75,7 @@ test("a photo's chip plays its moment, and Storage and Trash describe the note",
   await getButton(page, 'Choose from library').click();
   const buffer = PNG.sync.write(new PNG({ width: 8, height: 8 }));
   await (await fileChooser).setFiles({ name: 'plan.png', mimeType: 'image/png', buffer });
-  await expect(page.getByText('Moments')).toBeVisible();
+  await expect(page.getByText('Photo', { exact: true })).toBeVisible();
   await stopRecording(page);
 
   await getButton(page, /^Play from/).click();
@@ -88,7 +90,7 @@ test("a photo's chip plays its moment, and Storage and Trash describe the note",
   await getButton(page, 'Done').click();
   await chooseNoteAction(page, 'Delete');
   await getButton(page.getByLabel('Delete this note?'), 'Delete').click();
-  const detailsPattern = /\d+ \w+, \d\d:\d\d · \d+ s/;
+  const detailsPattern = /\d+ \w+, \d\d:\d\d · \d+\u00a0s/;
   await getButton(page, 'Trash').click();
   await expect(page.getByText(detailsPattern).filter({ visible: true })).toBeVisible();
   await expect(page.getByText('Roof survey').filter({ visible: true })).toBeVisible();
@@ -203,7 +205,7 @@ test('a note opens on its gist, decisions and to-dos, and lists every tab with i
 test.describe('with motion', () => {
   test.use({ contextOptions: { reducedMotion: 'no-preference' } });
 
-  test('a sentence plays on a tap, and its sliding sheets copy, highlight and correct it and make a to-do', async ({
+  test('a sentence plays on a tap, and its sliding sheets copy, highlight and correct it and make a to-do and a clip', async ({
     page,
     context,
   }) => {
@@ -225,6 +227,10 @@ test.describe('with motion', () => {
     await expect(page.getByLabel('Marker at 0:16')).toBeVisible();
     await chooseLineAction(page, text, 'To-do');
     await saveSheet(page, 'Price a marquee');
+    await chooseLineAction(page, text, 'Share clip');
+    await expect(page.getByRole('textbox', { name: 'Start' })).toHaveValue('0:16');
+    await page.keyboard.press('Escape');
+    await expect(page.getByRole('dialog', { includeHidden: true })).toHaveCount(0);
     await chooseLineAction(page, text, 'Correct');
     await saveSheet(page, '5,000 euros for the weekend.');
 
@@ -314,6 +320,42 @@ test('the full-screen mind map zooms, pans, collapses, plays and is shared whole
   await expect.poll(() => getPlaybackSeconds(page)).toBeGreaterThanOrEqual(40);
   await map.getByRole('button', { expanded: true }).first().click();
   await expect(map.getByRole('button')).toHaveCount(1);
+});
+
+test("a search with a typo finds a to-do and an attachment's name", async ({ page }) => {
+  await openApp(page);
+  await recordNote(page, { scenario: 'Memo' });
+  await getButton(page, 'Add attachment').click();
+  await chooseFiles(page, {
+    name: 'boiler_warranty.txt',
+    mimeType: 'text/plain',
+    buffer: Buffer.from('2 years'),
+  });
+  await expect(getButton(page, /boiler_warranty/)).toBeVisible();
+  await selectTab(page, 'To-dos');
+  await getButton(page, 'Add to-do').click();
+  await saveSheet(page, 'Call the plumber');
+  await getButton(page, 'Back').click();
+
+  await page.getByLabel('Search notes').fill('plumbre');
+  await expect(getNoteRow(page, 'Memo')).toContainText('Call the plumber');
+  await page.getByLabel('Search notes').fill('waranty');
+  await expect(getNoteRow(page, 'Memo')).toContainText('boiler_warranty.txt');
+});
+
+test('the filter icon on Clients filters the list', async ({ page }) => {
+  await createClient(page, { Name: 'Ana Ruiz' });
+  await openApp(page, '/clients');
+  const row = page.getByText('Ana Ruiz');
+  for (const [filterName, expectedCount] of [
+    ['Won', 0],
+    ['Lead', 1],
+  ] as const) {
+    await getButton(page, 'Filter and sort').click();
+    await page.getByRole('dialog').getByRole('radio', { name: filterName }).click();
+    await getButton(page, 'Done').click();
+    await expect(row).toHaveCount(expectedCount);
+  }
 });
 
 test('notes are filtered by date and client, the filters scroll away, and a note shows one banner at a time', async ({

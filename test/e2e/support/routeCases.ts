@@ -1,11 +1,18 @@
 import { expect, type Page } from '@playwright/test';
+import { getButton } from './app';
 import { LONG_PRESS_MS } from './notes';
 import type { SeededIds } from './seedLongText';
 
 export const RECOVERY_TITLE = "This screen couldn't be shown";
 
 type Name = string | RegExp;
-type OverlayButton = Name | { heldName: Name };
+interface ButtonSequence {
+  name: Name;
+  isHeld?: boolean;
+  /** A button of the first sheet, and the sheet that replaces it. */
+  next?: { name: Name; dialogName: string };
+}
+type OverlayButton = Name | ButtonSequence;
 
 interface RouteCase {
   route: string;
@@ -36,10 +43,22 @@ export const ROUTE_CASES_BY_AREA: Record<string, RouteCase[]> = {
       getParams: getNoteParams,
       expectedText: 'Full summary',
       revealingButtons: [/^Details/, 'Expand player'],
-      overlayButtons: ['More actions', 'All tabs'],
+      overlayButtons: [
+        'More actions',
+        { name: 'More actions', next: { name: 'Share', dialogName: 'Share' } },
+        'All tabs',
+        'Chapters',
+      ],
       overlayButtonsByTab: {
         Overview: [/^Tags/, /^Link to a client/],
-        Transcript: [{ heldName: /good morning everyone/ }],
+        Transcript: [
+          { name: /good morning everyone/, isHeld: true },
+          {
+            name: /good morning everyone/,
+            isHeld: true,
+            next: { name: 'Share clip', dialogName: 'Share a clip' },
+          },
+        ],
         Summary: ['Add a line'],
         'To-dos': ['Add to-do'],
         Speakers: [/^Rename or merge/],
@@ -54,6 +73,7 @@ export const ROUTE_CASES_BY_AREA: Record<string, RouteCase[]> = {
       route: 'NoteDetail',
       getParams: (ids) => ({ noteId: ids.textNoteId }),
       expectedText: 'Garden and parking',
+      revealingButtons: ['Find in this note'],
     },
     { route: 'NoteEditor', getParams: (ids) => ({ noteId: ids.textNoteId }), expectedText: 'Done' },
     { route: 'Attachment', getParams: ({ attachmentId }) => ({ attachmentId }), expectedText: '.txt' },
@@ -75,7 +95,7 @@ export const ROUTE_CASES_BY_AREA: Record<string, RouteCase[]> = {
       route: 'ClientDetail',
       getParams: getClientParams,
       expectedText: 'Timeline',
-      overlayButtons: ['Delete'],
+      overlayButtons: ['Delete', /^Deal worth/, 'Add comment', /^Merge a duplicate/],
     },
     { route: 'ClientForm', getParams: getClientParams, expectedText: 'Preferred areas' },
     { route: 'Agenda', expectedText: 'Maximiliane', overlayButtons: [/^Plan /] },
@@ -95,13 +115,18 @@ export const ROUTE_CASES_BY_AREA: Record<string, RouteCase[]> = {
       expectedText: 'Quarterly planning',
     },
     { route: 'Products', expectedText: 'Quarterly planning', overlayButtons: ['More actions'] },
-    { route: 'ProductDetail', getParams: getProductParams, expectedText: 'Maximiliane' },
+    {
+      route: 'ProductDetail',
+      getParams: getProductParams,
+      expectedText: 'Maximiliane',
+      overlayButtons: ['Share'],
+    },
     { route: 'ProductForm', getParams: getProductParams, expectedText: 'Bedrooms' },
     { route: 'Templates', expectedText: 'Real estate' },
     { route: 'FieldForm', getParams: () => ({ scope: 'client' }), expectedText: 'Required' },
     { route: 'CsvImport', getParams: () => ({ scope: 'client' }), expectedText: 'Choose a file' },
     { route: 'Assistant', expectedText: '14 euros', overlayButtons: ['Report'] },
-    { route: 'Vocabulary', expectedText: 'Only you see this list' },
+    { route: 'Vocabulary', expectedText: 'Only you see this list', overlayButtons: ['Add'] },
     { route: 'Skills', expectedText: 'Maximiliane' },
     { route: 'SkillForm', getParams: ({ skillId }) => ({ skillId }), expectedText: 'Delete Skill' },
   ],
@@ -168,14 +193,16 @@ export async function visitRoute(
     await inspectView(viewName);
     await expect(page.getByText(RECOVERY_TITLE), viewName).toHaveCount(0);
     for (const button of buttons) {
-      const isHeld = typeof button === 'object' && 'heldName' in button;
-      const name = isHeld ? button.heldName : button;
-      await page
-        .getByRole('button', { name, exact: true })
+      const { name, isHeld, next }: ButtonSequence =
+        typeof button === 'string' || button instanceof RegExp ? { name: button } : button;
+      await getButton(page, name)
         .first()
         .click({ delay: isHeld ? LONG_PRESS_MS : 0 });
-      await expect(page.getByRole('dialog')).toBeInViewport({ ratio: 0.99 });
-      await inspectView(`${viewName} > ${name}`);
+      if (next) await getButton(page.getByRole('dialog'), next.name).click();
+      await expect(page.getByRole('dialog', { name: next?.dialogName, exact: true })).toBeInViewport({
+        ratio: 0.99,
+      });
+      await inspectView(`${viewName} > ${next?.name ?? name}`);
       await page.keyboard.press('Escape');
       await expect(page.getByRole('dialog', { includeHidden: true })).toHaveCount(0);
     }
