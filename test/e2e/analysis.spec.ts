@@ -1,86 +1,236 @@
-import type { Locator, Page } from '@playwright/test';
-import { PNG } from 'pngjs';
-import { createTestUser } from '../support/emulatorAdmin';
-import { seedOrganization } from '../support/organizationSeeds';
+import type { Page } from '@playwright/test';
+import { grantPlan } from '../../dev/demo/serverSeeds';
 import { createInput, meeting } from '../support/transcripts';
 import { expect, getButton, openApp, signIn, test } from './support/fixtures';
 import {
   chooseLineAction,
   getGroup,
   getItem,
-  getTranscript,
-  MEETING_TITLE,
   openMeeting,
-  seedMeeting,
+  saveSheet,
   selectTab,
 } from './support/meetingNote';
-import { chooseNoteAction, getPlaybackSeconds, readSharedFile } from './support/notes';
-import { getProcessButton } from './support/processing';
-import {
-  parseOffsetSeconds,
-  startRecording,
-  stopRecording,
-  waitForRecordedSeconds,
-} from './support/recording';
-import { updateSyncedNote } from './support/updateSyncedNote';
+import { chooseNoteAction, shareNote } from './support/notes';
 
-/** Presses `button`, whose label ends in a timestamp, and expects playback from there. Ends paused. */
-async function expectPlaybackFrom(page: Page, button: Locator): Promise<number> {
-  const startSeconds = parseOffsetSeconds((await button.getAttribute('aria-label')).split(' ').at(-1));
-  await button.click();
-  await getButton(page, 'Pause').click();
-  const elapsedSeconds = (await getPlaybackSeconds(page)) - startSeconds;
-  expect(elapsedSeconds).toBeGreaterThanOrEqual(0);
-  expect(elapsedSeconds).toBeLessThan(8);
-  return startSeconds;
-}
-
-const playItem = (page: Page, item: Locator) =>
-  expectPlaybackFrom(page, getButton(item, /^Play from /).first());
-
-test('every tab plays the moment of its items, and the audio downloads on demand', async ({
-  page,
-  context,
-}) => {
+test('regeneration uses the corrections and keeps ticked, edited and added to-dos', async ({ page }) => {
   await openMeeting(page);
-  await selectTab(page, 'Transcript');
-  await expect(getTranscript(page)).toContainText('good morning everyone');
-  await context.setOffline(true);
-  await getButton(page, 'Play').click();
-  await expect(page.getByRole('region', { name: 'Player' }).getByRole('alert')).toContainText(
-    'Go online to play it',
-  );
-  await context.setOffline(false);
-  await getTranscript(page).getByText(meeting.segments[1].text).click();
-  await expect.poll(() => getPlaybackSeconds(page)).toBeGreaterThan(8);
-  await context.setOffline(true);
-
-  await selectTab(page, 'Summary');
-  expect(await playItem(page, getItem(page, 'only 60 parking spaces'))).toBe(24);
-
-  await selectTab(page, 'Chapters');
-  const chapter = page.getByRole('listitem').filter({ has: page.getByRole('heading', { name: /ticket/i }) });
-  await playItem(page, chapter);
-  await expect(chapter).toHaveAttribute('aria-current', 'true');
-
-  await selectTab(page, 'Decisions');
-  expect(await playItem(page, getItem(page, 'harbour warehouse'))).toBe(40);
-
   await selectTab(page, 'To-dos');
-  expect(await playItem(page, getItem(page, 'ticket shop'))).toBe(128);
+  await page.getByRole('checkbox', { name: /rental agreement/ }).click();
+  await getButton(page, /ticket shop/).click();
+  await page.getByRole('textbox', { name: 'To-do' }).fill('Publish the new prices');
+  await saveSheet(page);
+  await getButton(page, 'Add to-do').click();
+  await getButton(page, 'Save').click();
+  await expect(page.getByText('Enter what needs doing')).toBeVisible();
+  await page.getByRole('textbox', { name: 'To-do' }).fill('Book the band 乐队');
+  await page.getByRole('radio', { name: 'Maria' }).click();
+  await page.getByLabel('Due date', { exact: true }).fill('2020-01-31');
+  await saveSheet(page);
 
-  await selectTab(page, 'Recap');
-  expect(await playItem(page, getItem(page, 'whether to pay'))).toBe(168);
+  await selectTab(page, 'Transcript');
+  await chooseLineAction(page, meeting.segments[5].text, 'Correct');
+  await page
+    .getByRole('textbox', { name: 'What was said' })
+    .fill('We decided to rent the riverside market hall.');
+  await page.getByRole('radio', { name: 'Someone else' }).click();
+  await saveSheet(page);
+  await expect(page.getByRole('region', { name: 'Transcript' })).toContainText('riverside market hall');
 
   await selectTab(page, 'Speakers');
-  await expect(getGroup(page, 'Maria')).toContainText('28% of speaking time');
-  await expect(getItem(getGroup(page, 'Maria'), /Agreed with.*harbour warehouse/)).toBeVisible();
-  expect(await playItem(page, getItem(getGroup(page, 'Maria'), 'parking spaces'))).toBe(24);
+  await getButton(page, 'Rename or merge Maria').click();
+  await page.getByRole('textbox', { name: 'Name' }).fill('María José');
+  await saveSheet(page);
+  await getButton(page, 'Rename or merge Speaker 1').click();
+  await page.getByRole('radio', { name: 'Tom' }).click();
+  await saveSheet(page);
+  await expect(page.getByRole('group').getByRole('heading', { name: /^(Priya|Tom|Mar|Speaker)/ })).toHaveText(
+    ['Priya', 'Tom', 'María José'],
+  );
 
-  await selectTab(page, 'Mind map');
-  expect(await playItem(page, getItem(page, 'Adult ticket'))).toBe(120);
-  await getButton(page, 'Collapse all').click();
-  await expect(getItem(page, 'Adult ticket')).toHaveCount(0);
+  await getButton(page, 'Regenerate').click();
+  await selectTab(page, 'Decisions');
+  await expect(getItem(page, 'riverside market hall')).toContainText('Tom', { timeout: 30_000 });
+  await expect(getButton(page, 'Regenerate')).toBeHidden();
+
+  await selectTab(page, 'To-dos');
+  await expect(page.getByRole('checkbox', { name: /rental agreement/ })).toBeChecked();
+  await expect(getItem(page, 'Publish the new prices')).toHaveCount(1);
+  await expect(getItem(page, 'ticket shop')).toHaveCount(0);
+  await expect(getItem(page, 'Book the band 乐队')).toContainText(/María José.*Overdue 31 Jan 2020/);
+
+  await getButton(page, /Book the band/).click();
+  await getButton(page, 'Delete to-do').click();
+  await getButton(page, 'Delete').click();
+  await expect(getItem(page, 'Publish the new prices')).toBeVisible();
+  await expect(getItem(page, 'Book the band')).toHaveCount(0);
+});
+
+async function exportMarkdown(page: Page): Promise<string> {
+  const { content } = await shareNote(page, 'Whole note as Markdown');
+  return String(content).split('## Transcript')[0];
+}
+
+async function regenerateNotes(page: Page) {
+  await chooseNoteAction(page, 'Regenerate AI notes');
+  await expect(page.getByText('AI notes updated').first()).toBeVisible();
+}
+
+test('lines are edited, deleted and added once for every tab, the export and the Assistant, and outlast Regenerate', async ({
+  page,
+}) => {
+  await openMeeting(page);
+  await getButton(getGroup(page, 'Decisions'), /harbour warehouse/).click();
+  await saveSheet(page, 'Lease the old customs hall');
+  await getButton(getGroup(page, 'Decisions'), /14 euros/).click();
+  await getButton(page, 'Delete decision').click();
+  await getButton(page, /ticket shop/).click();
+  await saveSheet(page, 'Publish the new prices');
+  await getButton(page, /rental agreement/).click();
+  await getButton(page, 'Delete to-do').click();
+  await getButton(page, 'Delete').click();
+
+  await selectTab(page, 'Summary');
+  await getButton(page, /worried that the warehouse/).click();
+  await saveSheet(page, 'Parking needs a shuttle');
+  await getButton(page, /university exams/).click();
+  await getButton(page, 'Delete summary line').click();
+  await getButton(page, 'Add a line').click();
+  await saveSheet(page, 'The mayor is coming');
+
+  await selectTab(page, 'Chapters');
+  await getButton(page, /^ticket/i).click();
+  await saveSheet(page, 'What it costs');
+  await getButton(page, /^volunteers/i).click();
+  await getButton(page, 'Delete chapter').click();
+
+  await selectTab(page, 'Transcript');
+  await chooseLineAction(page, 'tram stops right outside', 'Decision');
+  await expect(page.getByRole('textbox')).toHaveValue(meeting.segments[4].text);
+  await saveSheet(page, 'Promote the tram');
+  await chooseLineAction(page, 'tram stops right outside', 'Chapter');
+  await saveSheet(page, 'Getting there');
+  await chooseLineAction(page, 'That works for me', 'Summary line');
+  await saveSheet(page);
+
+  const markdown = await exportMarkdown(page);
+  await regenerateNotes(page);
+  expect(await exportMarkdown(page)).toBe(markdown);
+  const expectedTexts = {
+    Summary: ['customs hall', 'Promote the tram', 'new prices', 'shuttle', 'mayor', 'works for me'],
+    Decisions: ['customs hall', 'Promote the tram'],
+    Chapters: ['Getting there', 'What it costs'],
+    Recap: [],
+    'Mind map': ['What it costs'],
+  };
+  for (const [tabName, texts] of Object.entries(expectedTexts)) {
+    await selectTab(page, tabName);
+    const section = markdown.split(/^## /m).find((text) => text.startsWith(tabName));
+    for (const text of texts) {
+      await expect(getItem(page, text)).toHaveCount(1);
+      expect(section).toContain(text);
+    }
+    const removedPattern =
+      tabName === 'Chapters' ? /^(### )?Volunteers/m : /rental agreement|ticket shop|raise the adult/i;
+    await expect(getItem(page, removedPattern)).toHaveCount(0);
+    expect(section).not.toMatch(removedPattern);
+    if (tabName === 'Summary') expect(section).not.toMatch(/university exams|worried/);
+  }
+
+  await chooseNoteAction(page, 'Ask about this');
+  await page.getByRole('textbox').fill('What did we decide?');
+  await getButton(page, 'Send').click();
+  const getAnswerLines = (text: string) =>
+    page.getByText(text).and(page.locator(':not([aria-hidden="true"] *)'));
+  await expect(getAnswerLines('Lease the old customs hall')).toBeVisible();
+  await expect(getAnswerLines('14 euros')).toHaveCount(0);
+});
+
+test('owners and talk shares follow a reassigned line and an undone merge, in the export too', async ({
+  page,
+}) => {
+  await openMeeting(page);
+  await selectTab(page, 'Speakers');
+  await getButton(page, 'Rename or merge Maria').click();
+  await saveSheet(page, 'Priya');
+  await regenerateNotes(page);
+  await getButton(page, 'Rename or merge Priya').click();
+  await getButton(page, 'Undo renaming and merging').click();
+
+  await selectTab(page, 'Transcript');
+  await chooseLineAction(page, 'do it by Friday', 'Correct');
+  await page.getByRole('radio', { name: 'Maria' }).click();
+  await saveSheet(page);
+  await selectTab(page, 'To-dos');
+  await expect(getItem(page, /ticket shop/).getByText('Maria', { exact: true })).toBeVisible();
+  await expect(getItem(page, /rental agreement/).getByText('Maria', { exact: true })).toBeVisible();
+
+  await selectTab(page, 'Speakers');
+  await expect(getGroup(page, 'Maria')).toContainText('32% of speaking time');
+  const markdown = await exportMarkdown(page);
+  expect(markdown).toContain('### Maria\n\n32% of speaking time');
+  expect(markdown).toMatch(/- \[ \] .*rental agreement.* · Maria/);
+});
+
+test('another device shows a new name in a Skill result, and what a correction or a new Type has outdated', async ({
+  page,
+  createDevice,
+}) => {
+  test.slow();
+  const segments = meeting.segments.map((segment) =>
+    segment.speaker === 'Maria' ? { ...segment, speaker: 'Speaker 1' } : segment,
+  );
+  const user = await openMeeting(page, segments);
+  const notePath = new URL(page.url()).pathname;
+  await grantPlan(user.userId, 'comic_pack');
+  await page.getByRole('checkbox', { name: /rental agreement/ }).click();
+  await chooseNoteAction(page, 'Run a Skill');
+  await getButton(page, 'New Skill').click();
+  await page.getByRole('textbox', { name: 'Name' }).fill('Risks');
+  await page.getByRole('textbox', { name: 'Prompt' }).fill('List the risks.');
+  await page.getByRole('radio', { name: 'Table' }).click();
+  await getButton(page, 'Save').click();
+  await getButton(getGroup(page, 'Risks'), 'Run').click();
+  await expect(getGroup(page, 'Risks')).toContainText('Speaker 1');
+  await getButton(page, 'Back').click();
+  await chooseNoteAction(page, 'Generate comic');
+  await getButton(page, 'Generate comic').click();
+  await expect(getGroup(page, 'Comic')).toBeVisible();
+  await getButton(page, 'Back').click();
+  await selectTab(page, 'Speakers');
+  await getButton(page, 'Rename or merge Speaker 1').click();
+  await saveSheet(page, 'Ines');
+
+  const tablet = await createDevice();
+  await openApp(tablet, notePath);
+  await signIn(tablet, user);
+  await chooseNoteAction(tablet, 'Run a Skill');
+  const result = getGroup(tablet, 'Risks');
+  await expect(result).toContainText('Ines');
+  await expect(result).not.toContainText(/Speaker 1|out of date/i);
+
+  await selectTab(page, 'Overview');
+  await getButton(page, /^Details/).click();
+  for (const type of ['Lecture', 'Meeting']) {
+    await getButton(page, /^Type/).click();
+    await page.getByRole('radio', { name: type }).click();
+    await expect(result.getByText(/out of date/i)).toHaveCount(type === 'Lecture' ? 1 : 0);
+  }
+
+  await selectTab(page, 'Transcript');
+  await chooseLineAction(page, 'sign the rental agreement', 'Correct');
+  await saveSheet(page, 'Tom, can you sign the insurance form?');
+  await getButton(tablet, 'Back').click();
+  await expect(tablet.getByText('The AI notes are out of date')).toBeVisible();
+  await expect(getItem(tablet, 'rental agreement')).toContainText('Out of date');
+  await getButton(tablet, 'Regenerate').click();
+  await expect(tablet.getByRole('checkbox', { name: /insurance form/ })).toBeChecked();
+  await expect(tablet.getByText(/out of date/i)).toHaveCount(0);
+  await expect(getButton(page, 'Regenerate')).toBeHidden();
+
+  await chooseNoteAction(tablet, 'View comic');
+  await expect(tablet.getByText('This comic is out of date')).toBeVisible();
+  await getButton(tablet, 'Update').click();
+  await expect(tablet.getByText('This comic is out of date')).toBeHidden();
 });
 
 test('the Comic pack is not offered for a note that cannot make a comic', async ({ page }) => {
@@ -89,150 +239,4 @@ test('the Comic pack is not offered for a note that cannot make a comic', async 
   await getButton(page, 'Generate comic').click();
   await expect(page.getByRole('heading', { name: 'Too short for a comic' })).toBeVisible();
   await expect(getButton(page, 'Buy Comic pack')).toHaveCount(0);
-});
-
-test('the starter quiz plays its answers, and the starter e-mail holds the next steps', async ({ page }) => {
-  await openMeeting(page);
-  await chooseNoteAction(page, 'Run a Skill');
-  for (const name of ['Quiz', 'Follow-up e-mail']) {
-    await getButton(page, 'New Skill').click();
-    await getButton(page, name).click();
-    await getButton(page, 'Save').click();
-    await getButton(getGroup(page, name), 'Run').click();
-  }
-  await expect(getGroup(page, 'Follow-up e-mail')).toContainText('Tom: Sign the rental agreement', {
-    timeout: 30_000,
-  });
-  const question = getItem(getGroup(page, 'Quiz'), 'holds 900 people and costs _____');
-  await getButton(question, 'Show answer').click();
-  await expect(question).toContainText('4,000 euros');
-  expect(await playItem(page, question)).toBe(8);
-});
-
-test('a Skill is created, run in each format and deleted', async ({ page }) => {
-  await openMeeting(page);
-  await chooseNoteAction(page, 'Run a Skill');
-  await getButton(page, 'New Skill').click();
-  await page.getByRole('textbox', { name: 'Name' }).fill('Risks');
-  await page.getByRole('textbox', { name: 'Prompt' }).fill('x'.repeat(2001));
-  await getButton(page, 'Save').click();
-  await expect(page.getByText('Use at most 2,000 characters')).toBeVisible();
-  await page.getByRole('textbox', { name: 'Prompt' }).fill('List the risks and the prices.');
-  await getButton(page, 'Save').click();
-
-  const card = getGroup(page, 'Risks');
-  await getButton(card, 'Run').click();
-  await expect(card).toContainText('No language model wrote this', { timeout: 30_000 });
-  expect(await playItem(page, getItem(card, 'parking spaces'))).toBe(24);
-
-  async function rerunInFormat(format: string) {
-    await getButton(card, 'Edit Risks').click();
-    await page.getByRole('radio', { name: format }).click();
-    await getButton(page, 'Save').click();
-    await getButton(card, 'Run again').click();
-  }
-  await rerunInFormat('Markdown');
-  await expect(card.getByRole('heading').nth(1)).toBeVisible();
-  await rerunInFormat('Table');
-  expect(await playItem(page, card.getByRole('row', { name: /Maria.*university exams/ }))).toBe(152);
-
-  await openApp(page, '/skills');
-  await getButton(page, /^Risks/).click();
-  await page.getByRole('textbox', { name: 'Name' }).fill('An unsaved name');
-  await getButton(page, 'Delete Skill').click();
-  await getButton(page, 'Delete').click();
-  await expect(page.getByRole('heading', { name: 'No Skills yet' })).toBeVisible();
-});
-
-test('a comic needs the Comic pack, plays its panels and is shared in light colours', async ({ page }) => {
-  await page.emulateMedia({ colorScheme: 'dark' });
-  await openMeeting(page);
-  await chooseNoteAction(page, 'Generate comic');
-  await expect(page.getByText(/needs the Comic pack/)).toBeVisible();
-  await getButton(page, 'Generate comic').click();
-  await getButton(page, 'Buy Comic pack').click();
-
-  const panels = getGroup(page, 'Comic').getByRole('button');
-  await expect(panels).toHaveCount(6, { timeout: 30_000 });
-  expect(await expectPlaybackFrom(page, panels.nth(3))).toBeGreaterThan(0);
-
-  const defaultDrawing = await panels.first().innerHTML();
-  await getButton(page, 'Change the character of Priya').click();
-  await page.getByRole('radio', { name: 'Character 9' }).click();
-  await expect.poll(() => panels.first().innerHTML()).not.toBe(defaultDrawing);
-
-  const { fileName, content } = await readSharedFile(page, () => getButton(page, 'Share as image').click());
-  expect(fileName).toBe(`${MEETING_TITLE}.png`);
-  const { data, width, height } = PNG.sync.read(content);
-  expect(height).toBeCloseTo((await getGroup(page, 'Comic').boundingBox()).height, -1);
-  const pixelColors = Array.from({ length: width * height }, (_, index) =>
-    data.toString('hex', index * 4, index * 4 + 3),
-  );
-  expect(pixelColors[2 * width + 2]).toBe('fffdf8');
-  // The first speaker's clothing shows that the characters were captured.
-  expect(pixelColors.filter((color) => color === '6f9fe0').length).toBeGreaterThan(1000);
-});
-
-test("a teammate's note is read-only", async ({ page }) => {
-  const [author, member] = await Promise.all([createTestUser(), createTestUser()]);
-  const organization = await seedOrganization(author);
-  await organization.addMember(member, 'Noah North');
-  const note = await seedMeeting(author.userId, { orgId: organization.orgId });
-  await openApp(page, `/notes/${note.id}`);
-  await signIn(page, member);
-
-  await expect(getItem(getGroup(page, 'Decisions'), 'harbour warehouse').getByRole('button')).toHaveText([
-    '0:40',
-  ]);
-  await selectTab(page, 'Transcript');
-  await chooseLineAction(page, 'good morning everyone', 'Next line');
-  await expect(getButton(page, /^(Correct|Highlight|To-do|Decision)$/)).toHaveCount(0);
-  await getButton(page, 'Close').click();
-  await selectTab(page, 'To-dos');
-  await expect(page.getByRole('checkbox', { name: /rental agreement/ })).toBeDisabled();
-  await expect(getButton(page, /Add to-do|rental agreement/)).toHaveCount(0);
-  await selectTab(page, 'Speakers');
-  await expect(getGroup(page, 'Maria')).toBeVisible();
-  await expect(getButton(page, /^Rename/)).toHaveCount(0);
-
-  await getButton(page, 'More actions').click();
-  await expect(getButton(page, 'Ask about this')).toBeVisible();
-  await expect(getButton(page, /comic|Skill|Regenerate|Delete/)).toHaveCount(0);
-  await getButton(page, 'Ask about this').click();
-  await expect(page).toHaveURL(`/assistant?noteId=${note.id}`);
-});
-
-test('markers and photos appear on the scrubber, and in the transcript once there is one', async ({
-  page,
-}) => {
-  await openApp(page, '/recorder');
-  const { userId } = await signIn(page);
-  await startRecording(page);
-  await waitForRecordedSeconds(page, 1);
-  await getButton(page, 'Add marker').click();
-  await page.getByLabel('Marker text').fill('Check the venue');
-  await getButton(page, 'Save marker').click();
-  await getButton(page, 'Add photo').click();
-  const [fileChooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    getButton(page, 'Choose from library').click(),
-  ]);
-  const buffer = PNG.sync.write(new PNG({ width: 8, height: 8 }));
-  await fileChooser.setFiles({ name: 'whiteboard.png', mimeType: 'image/png', buffer });
-  await waitForRecordedSeconds(page, 3);
-  await stopRecording(page);
-
-  const scrubber = page.getByRole('slider', { name: 'Playback position' });
-  await expect(scrubber.getByLabel(/^Marker at /)).toBeVisible();
-  await expect(scrubber.getByLabel(/^Photo at /)).toBeVisible();
-  await selectTab(page, 'Summary');
-  await expect(page.getByText(/appears here once this recording is processed/)).toBeVisible();
-  await expect(getProcessButton(page)).toBeVisible();
-
-  await updateSyncedNote(userId, '', { segments: meeting.segments.slice(0, 1) });
-  await selectTab(page, 'Transcript');
-  const transcript = page.getByRole('region', { name: 'Transcript' });
-  await expect(transcript).toContainText(/good morning everyone.*Check the venue.*Photo/);
-  await getButton(transcript, 'Open whiteboard.png').click();
-  await expect(page.getByRole('heading', { name: 'whiteboard.png' })).toBeVisible();
 });
