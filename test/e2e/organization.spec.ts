@@ -185,6 +185,8 @@ test('removing a member hands their work over and clears the organisation from t
   const agency = await seedAgency();
   const [client] = await agency.addClients(agency.member, [{ name: 'Maya Chen' }]);
   await agency.addRecords('products', [createTestProduct({}, agency.getWorkspace(agency.member))]);
+  for (const deletedAt of [null, Date.now()])
+    await seedNote(agency.member.userId, { orgId: agency.orgId, deletedAt });
   const memberDevice = await createDevice();
   await openOrganization(memberDevice, agency.member);
   await openTab(memberDevice, 'Clients');
@@ -201,6 +203,7 @@ test('removing a member hands their work over and clears the organisation from t
   await pressButton(page, 'Remove from organisation');
   await page.getByRole('combobox', { name: 'Hand over to' }).selectOption({ label: 'Ada Admin' });
   await expectText(page, '1 client will go to Ada Admin 1 property will go to Ada Admin');
+  await expectText(page, '1 shared note will go to Ada Admin');
   await pressButton(page, 'Remove member');
   await expectText(page, 'Noah North was removed');
   await openApp(page, `/clients/${client.id}`);

@@ -32,7 +32,7 @@ export function RemoveMemberDialog({
   const previewLines = describeHandover({
     clientCount: countClients(memberId),
     productCount: products.filter(({ ownerId }) => ownerId === memberId).length,
-    noteCount: notes.filter(({ ownerId }) => ownerId === memberId).length,
+    noteCount: notes.filter(({ ownerId, deletedAt }) => ownerId === memberId && deletedAt === null).length,
     productNoun: TEMPLATES[organization.templateId].productNoun.singular,
     successor: successor
       ? { name: getMemberName(successor), clientCount: countClients(successor.userId) }
