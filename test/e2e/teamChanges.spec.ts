@@ -132,6 +132,21 @@ test('the pool is announced, refreshed, exported and named on a note, and the in
   await expectText(page, await readInviteCode());
 });
 
+test('the name entered for a second organisation is not copied to an empty profile', async ({ page }) => {
+  const { admin, readRecord } = await seedAgency();
+  await openOrganization(page, admin);
+  await pressButton(page, /^Organisations/);
+  await pressButton(page, 'Create an organisation');
+  await fillFields(page, { 'Organisation name': 'Tutors', 'Your name': 'Dr Ada' });
+  await pressButton(page, /^Create$/);
+  await expectText(page, "You're now in Tutors");
+
+  // The form starts with the profile's name.
+  await pressButton(page, 'Create an organisation');
+  await expect(page.getByRole('textbox', { name: 'Your name', exact: true })).toHaveValue('');
+  expect(await readRecord('memberships', admin.userId)).toMatchObject({ displayName: 'Ada Admin' });
+});
+
 test('an open dashboard follows new follow-ups, back-dated ones and releases', async ({ page }) => {
   const { orgId, admin, member, addClients } = await seedAgency();
   const [client, releasedClient] = await addClients(member, 2);

@@ -48,11 +48,12 @@ export function EnrollmentForm<Values extends FieldValues, Output extends { disp
     const services = await requireSignIn();
     const organization = services && (await onSubmit(values, services.organizationApi));
     if (!organization) return;
-    // Renaming the profile would rename the user in their other organisations.
-    if (!services.database.getTable('profiles').get(PROFILE_ID)?.displayName)
-      await updateProfile(services.database, services.dependencies.clock, {
-        displayName: values.displayName,
-      });
+    const { database, dependencies } = services;
+    // Any new name of the profile, also its first, would rename the user in their other organisations.
+    const links = database.getTable('organizationLinks').getAll();
+    const isOnlyOrganization = links.every(({ id }) => id === organization.orgId);
+    if (isOnlyOrganization && !database.getTable('profiles').get(PROFILE_ID)?.displayName)
+      await updateProfile(database, dependencies.clock, { displayName: values.displayName });
     services.preferences.setState({ selectedOrgId: organization.orgId });
     allowLeave();
     navigation.goBack();
