@@ -350,7 +350,7 @@ function createTodoTable(context: QueryContext): QueryTable<Todo> {
   return {
     noun: { singular: 'to-do', plural: 'to-dos' },
     nouns:
-      'to do, todo, task, action, action item, action point, next step, to be done, should i do, should we do',
+      'to do, todo, task, action, action item, action point, next step, to be done, should i do, should we do, agreed to do, do what, does what, owns what, responsible for what',
     pronouns: 'promise, promised',
     rows: context.todos,
     listedKeys: ['assignee', 'dueDate'],
@@ -369,7 +369,8 @@ function createTodoTable(context: QueryContext): QueryTable<Todo> {
         label: 'Owner',
         type: 'name',
         getValue: (todo) => todo.assignee && getSpeakerName(todo.assignee, getNote(todo)?.speakerNames ?? {}),
-        verbs: 'assigned, who',
+        nouns: 'who, whose, everyone, everybody, each person',
+        verbs: 'assigned',
       },
       {
         key: 'dueDate',

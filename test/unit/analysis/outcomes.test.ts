@@ -99,6 +99,10 @@ it.each([
   ['The legal team needs to review the terms.', 'The legal team needs to review the terms.', 'Legal team'],
   ["The lab report's due on Friday.", "The lab report's due on Friday.", null],
   ['Buy milk, eggs and bread.', 'Buy milk, eggs and bread.', null],
+  ["I've got to finish the forecast.", 'Finish the forecast.', 'Ana'],
+  ["I'll pick up the keys from the vendor.", 'Pick up the keys from the vendor.', 'Ana'],
+  ["I've got to pick up the keys tomorrow.", 'Pick up the keys tomorrow.', 'Ana'],
+  ['Remind me to pick up the kids.', 'Pick up the kids.', null],
   ['Gotta renew my passport.', 'Renew my passport.', 'Ana'],
   ["Aisha said she'd handle the badges.", "Aisha said she'd handle the badges.", 'Aisha'],
   ['I can get a valuation. | Please do.', 'Get a valuation.', 'Ana'],
@@ -196,6 +200,20 @@ it.each([
   'Can you check the pressure gauge for me? | Sure.',
 ])('finds no to-do in what is done during the conversation: %s', (dialogue) => {
   expect(extractFromDialogue(dialogue).todos).toEqual([]);
+});
+
+it.each([
+  "I've got to pick up the kids.",
+  "Sorry, I need to drop my daughter off at nine tomorrow.",
+  'We have to collect the twins at three today.',
+  "I've got to pick up Noah.",
+  'I have to let the plumber in.',
+  "Right, I'll catch the last train.",
+  "I'm gonna take the dog to the vet on Friday.",
+])('finds a to-do only in a memo for the personal matter: %s', (text) => {
+  const memo = createInput('memo', `Ana: ${text}`);
+  expect(extractFromDialogue(text).todos).toEqual([]);
+  expect(extractOutcomes(rankSentences(memo), memo).todos).toHaveLength(1);
 });
 
 it('lists no historical decision of a lecture', () => {

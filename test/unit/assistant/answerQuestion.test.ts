@@ -86,6 +86,20 @@ describe('records', () => {
   });
 
   test.each([
+    ['Who has to do what?', 'todo'],
+    ["who's doing what by when", 'todo'],
+    ['Who is responsible for what?', 'todo'],
+    ['Who agreed to do what?', 'todo'],
+    ['What does everyone need to do?', 'todo'],
+    ['Who has action items?', 'todo'],
+    ['Who is coming tomorrow?', undefined],
+  ])('reads "%s" about a note as a query for the entity %s', async (question, expectedEntity) => {
+    const answer = await answerQuestion(selectScope('notes', { kind: 'note', id: 'festival' }), question);
+    expect(answer.query?.entity).toBe(expectedEntity);
+    expect(answer.text.includes('Sign the rental agreement · Owner: Tom')).toBe(expectedEntity === 'todo');
+  });
+
+  test.each([
     ['notes', null],
     ['clients', null],
     ['products', null],

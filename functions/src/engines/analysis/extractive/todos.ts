@@ -28,7 +28,7 @@ const HEDGE_SCOPE_LENGTH = 40;
 const NON_TASK_ACTION =
   /^(?:not|never|be(?! \w+ing\b)|have(?! (?:\S+ ){1,4}(?:ready|done|finished|by))|need|want|like|love|hate|enjoy|adore|appreciate|prefer|mind|know|see|say|admit|agree|think|hope|bet|mention|notice|recall|remember|imagine|understand|hear|lose|miss|receive|conclude|bring up|(?:open|close|end|finish) (?:the|this) meeting|meet (?:you|again)|start (?:in|again)|repeat|hold|wait|spell|explain|keep (?:it|this) (?:short|brief)|(?:tell|give|show|help|walk|remind) (?:me|us)|(?:go|stick) (?:with|for)|start with|get started|begin|stay|stop (?:here|there)|leave it|wrap|move on|(?:come|go) (?:back|on|home)|(?:do|make(?: it)?) (?:next )?(?:\w+day|tomorrow|week))\b/i;
 const ASSIGNED_WORK =
-  /^(?:be \w+ing|responsible for|in charge of|work|do|handle|own|lead|take (?:on|over)|come up with|produce|write|check|test|build|create|look at|focus on|run|ask)\b/;
+  /^(?:be \w+ing|responsible for|in charge of|work|do|handle|own|lead|take (?:on|over)|come up with|produce|write|check|test|build|create|finish|sort out|look at|focus on|run|ask)\b/;
 const PRONOUN_OBJECT =
   /^(?:\w+|take care) (?:(?:on|into|of|at|you) )?(?:it|them|an?(?:other| \w+) one$|(?:that|this|those)(?= (?:done|by|to|on|for|with|today|tomorrow|this|next|over|out|up|right)\b|$))(?!\w)/i;
 const RECIPIENT_PRONOUN =
@@ -42,6 +42,10 @@ const ADDED_DEADLINE =
 const REQUEST =
   /\b(?:(?:can|could|would|will) you|I(?:'d like| need| want) you to) (?!(?:\w+ )?(?:go|move|scroll|zoom|click|press|open|close|pass|turn|read|describe|speak|put|come|sit|take a)\b|.*\b(?:for me|here|now|again)\b)/i;
 const IMMEDIATE_INTENT = /^I(?:'ll| will|'m| am) just\b/;
+const OBLIGATION = /^(?:(?:I|we)(?:'ve| have)? )?(?:\w+ )?(?:(?:got|have) to|must)\b/i;
+const TRANSPORT = /^(?:pick|drop|collect|fetch|run)\b/;
+const PERSONAL_ERRAND =
+  /^(?:(?:pick|drop|collect|fetch|feed|walk)(?: up| off)? (?:the|my|our) (?:\w+ )?(?:kids|children|boys|girls|twins|baby|son|daughter|wife|husband|m[uo]m|mother|dad|father|dogs?|cats?)\b(?!')|catch (?:an?|the|my|our) (?:\S+ ){0,2}(?:train|bus|flight|plane)\b|(?:pick|drop|get|take|drive|go|run) (?:\S+ ){0,3}(?:to|from|at) (?:school|nursery|daycare|the (?:dentist|doctor|vet|gym))\b|do the school run)/;
 const FUTURE =
   /\b(?:will|going to|(?:have|has|need|supposed|you) to|should|assignments?|tasks?|get to|work(?:ing)? (?:on|together))\b|'ll\b/i;
 
@@ -101,6 +105,13 @@ function isActionable({ action, agent, clause }: Commitment, sentence: RankedSen
     (isVerb || startsWithTaskVerb(action) || ASSIGNED_WORK.test(action)) &&
     !NON_TASK_ACTION.test(action)
   );
+}
+
+/** "I've got to" reports a duty that the speaker has elsewhere, unless it names work or a date. */
+function isPersonalMatter({ agent, action, clause, isLabelled }: Commitment, hasDueDate: boolean): boolean {
+  if (isLabelled || (agent !== 'speaker' && agent !== 'group')) return false;
+  const isWork = (startsWithTaskVerb(action) || ASSIGNED_WORK.test(action)) && !TRANSPORT.test(action);
+  return PERSONAL_ERRAND.test(action) || (OBLIGATION.test(clause) && !hasDueDate && !isWork);
 }
 
 /** Stricter if `isUnstructured`: in a long spontaneous conversation, most promises concern the conversation itself. */
@@ -243,6 +254,7 @@ export function extractTodos(
       }
       if (agent !== 'speaker' && isRejected(sentences, sentence)) continue;
       if (dueDate === null && isReasonForCall(sentences, sentence)) continue;
+      if (input.scenario !== 'memo' && isPersonalMatter(commitment, dueDate !== null)) continue;
       const isImmediate = isInterruption(text) || IMMEDIATE_INTENT.test(clause);
       if (isImmediate && dueDate === null && !startsWithTaskVerb(action)) continue;
       const isEvident =

@@ -62,12 +62,10 @@ function asksForRecords(
   }
   if (isLookup(query) || isRelation(query)) return true;
   if (isParticular) return entity === 'note' ? select.length > 0 : isPrimary;
-  if (
-    !head &&
-    !isPrimary &&
-    (entity === 'note' ? tokens.every(({ fields }) => fields.length === 0) : hasMention)
-  )
-    return false;
+  // "Who is coming tomorrow?" has a to-do's owner and due date, and is not about to-dos.
+  const isCoincidence =
+    entity === 'note' ? tokens.every(({ fields }) => fields.length === 0) : hasMention || select.includes('assignee');
+  if (!head && !isPrimary && isCoincidence) return false;
   if (head?.role === 'pronoun' && entity !== 'todo')
     return isPrimary || (isSpecific && (isInScope || entity === 'client' || knowledge.scope === 'clients'));
   return (
