@@ -5,6 +5,7 @@ import type { Product } from '../products';
 import type { Condition, Operator } from './recordQuery';
 
 export type QueryRow = Client | Product | Todo | Note;
+export type QueryValue = string | number | readonly string[] | null | undefined;
 
 /** A workspace's settings and the records of it that the user may read. */
 export interface QueryContext {
@@ -36,7 +37,7 @@ export interface QueryField<Row = QueryRow> {
   /** A `name` can be shortened in a question. `content` is read from a note's passages and can only be selected. */
   type: 'text' | 'number' | 'money' | 'date' | 'option' | 'name' | 'relation' | 'content';
   /** A condition holds when any of the values meets it. Sorting and totals use the first. */
-  getValue?(row: Row): string | number | readonly string[] | null | undefined;
+  getValue?(row: Row): QueryValue;
   /** Replaces `label: value` in an answer. */
   formatValue?(row: Row): string | null;
   /** Without them, the options are the values that the records have. */

@@ -15,14 +15,27 @@ import { getNoteTitle, getSpeakerName, type Note, SCENARIO_LABELS, type Todo } f
 import { AVAILABILITY_LABELS, findMatches, type Product, scoreMatch } from '../products';
 import { createCustomQueryFields } from './customQueryFields';
 import { createDealQueryFields } from './dealQueryFields';
-import type { QueryContext, QueryField, QueryTable } from './queryField';
+import type { QueryContext, QueryField, QueryTable, QueryValue } from './queryField';
 import type { QueryEntity } from './recordQuery';
 
 const RISK_LABELS = { high: 'High', medium: 'Medium', low: 'Low' };
 const CURRENT_USER_LABEL = 'Me';
 const CONTACT_VERBS =
   'follow up, followup, contact, chase, reach out, check in, speak, talk, in touch, catch up, back to';
-const PAST_CONTACT_VERBS = 'contacted, followed up, chased, spoke, spoken, talked, heard';
+const PAST_CONTACT_VERBS = `${CONTACT_VERBS}, contacted, followed up, chased, spoke, spoken, talked, heard`;
+const LAST_CONTACT_VERBS = `${PAST_CONTACT_VERBS}, call, called, hear, last time`;
+const AREA_NOUNS = 'area, where, location, neighbourhood, neighborhood';
+
+/** A field whose value is the row's property `key`. With `labels`, it is the label of that property. */
+function createStoredField<Row>(
+  key: keyof Row & string,
+  label: string,
+  type: QueryField['type'],
+  { labels, ...parts }: Partial<QueryField<Row>> & { labels?: Record<string, string> } = {},
+): QueryField<Row> {
+  const getValue = (row: Row) => (labels ? labels[String(row[key])] : (row[key] as QueryValue));
+  return { key, label, type, options: labels && Object.values(labels), getValue, ...parts };
+}
 
 function createMatchFields(
   context: QueryContext,
@@ -72,16 +85,25 @@ function createClientTable(context: QueryContext): QueryTable<Client> {
   const { timeZone, currency, userId } = context;
   const riskContext = createRiskContext(context, context.now);
   const followUpsByClientId = groupBy(context.followUps, ({ clientId }) => clientId);
-  const getFollowUps = ({ id }: Client) => followUpsByClientId.get(id) ?? [];
-  const getContactDates = (client: Client, kind?: FollowUp['kind']) => {
-    const times = getFollowUps(client).flatMap((followUp) =>
-      !kind || followUp.kind === kind ? followUp.at : [],
-    );
-    if (!kind && client.lastFollowUpAt !== null) times.push(client.lastFollowUpAt);
-    return [
-      ...new Set(times.sort((left, right) => right - left).map((time) => toCalendarDate(time, timeZone))),
-    ];
-  };
+  const createContactField = (
+    key: string,
+    label: string,
+    verbs: string,
+    kind?: FollowUp['kind'],
+  ): QueryField<Client> => ({
+    key,
+    label,
+    type: 'date',
+    tense: 'past',
+    verbs,
+    getValue({ id, lastFollowUpAt }) {
+      const followUps = followUpsByClientId.get(id) ?? [];
+      const times = followUps.filter((followUp) => !kind || followUp.kind === kind).map(({ at }) => at);
+      if (!kind && lastFollowUpAt !== null) times.push(lastFollowUpAt);
+      const dates = times.sort((left, right) => right - left).map((time) => toCalendarDate(time, timeZone));
+      return key === 'lastFollowUpAt' ? dates[0] : [...new Set(dates)];
+    },
+  });
   const assigneeField: QueryField<Client> = {
     key: 'assignee',
     label: 'Assigned to',
@@ -102,17 +124,13 @@ function createClientTable(context: QueryContext): QueryTable<Client> {
     rows: context.clients,
     listedKeys: ['status', 'budget', 'preferredAreas'],
     fields: [
-      { key: 'name', label: 'Name', type: 'name', getValue: ({ name }) => name },
-      { key: 'needs', label: 'Needs', type: 'text', getValue: ({ needs }) => needs, nouns: 'requirement' },
-      {
-        key: 'status',
-        label: 'Status',
-        type: 'option',
-        options: Object.values(CLIENT_STATUS_LABELS),
+      createStoredField('name', 'Name', 'name'),
+      createStoredField('needs', 'Needs', 'text', { nouns: 'requirement' }),
+      createStoredField('status', 'Status', 'option', {
+        labels: CLIENT_STATUS_LABELS,
         isKind: true,
-        getValue: ({ status }) => CLIENT_STATUS_LABELS[status],
         verbs: 'marked, deal',
-      },
+      }),
       {
         key: 'budget',
         label: 'Budget',
@@ -123,72 +141,33 @@ function createClientTable(context: QueryContext): QueryTable<Client> {
         verbs: 'spend, afford, pay, stretch, go, price',
         impliedOperator: 'at_least',
       },
-      {
-        key: 'preferredAreas',
-        label: 'Preferred areas',
-        type: 'option',
+      createStoredField('preferredAreas', 'Preferred areas', 'option', {
         isArea: true,
-        getValue: ({ preferredAreas }) => preferredAreas,
-        nouns: 'area, where, location, neighbourhood, neighborhood',
+        nouns: AREA_NOUNS,
         verbs: 'to live, move',
-      },
-      {
-        key: 'nextFollowUpAt',
-        label: 'Next follow-up',
-        type: 'date',
+      }),
+      createStoredField('nextFollowUpAt', 'Next follow-up', 'date', {
         tense: 'deadline',
         isKind: true,
-        getValue: ({ nextFollowUpAt }) => nextFollowUpAt,
         nouns: 'follow up, followup',
         verbs: `${CONTACT_VERBS}, call, ring, due, scheduled, planned, booked, set, supposed, meant, should`,
         presets: {
           'overdue, past due, late, behind, missed': { operator: 'under', values: [riskContext.today] },
           'upcoming, coming up': { operator: 'at_least', values: [riskContext.today] },
         },
-      },
-      {
-        key: 'contactDates',
-        label: 'Contacted',
-        type: 'date',
-        tense: 'past',
-        getValue: (client) => getContactDates(client),
-        verbs: `${CONTACT_VERBS}, ${PAST_CONTACT_VERBS}`,
-      },
-      {
-        key: 'callDates',
-        label: 'Called',
-        type: 'date',
-        tense: 'past',
-        getValue: (client) => getContactDates(client, 'call'),
-        verbs: 'call, ring, rang, phoned',
-      },
-      {
-        key: 'visitDates',
-        label: 'Visited',
-        type: 'date',
-        tense: 'past',
-        getValue: (client) => getContactDates(client, 'visit'),
-        verbs: 'visit, meet, met, seen, saw',
-      },
-      {
-        key: 'lastFollowUpAt',
-        label: 'Last follow-up',
-        type: 'date',
-        tense: 'past',
-        getValue: (client) => getContactDates(client)[0],
-        verbs: `${CONTACT_VERBS}, ${PAST_CONTACT_VERBS}, call, called, hear, last time`,
-      },
-      {
-        key: 'noReplyCount',
-        label: 'Unanswered',
+      }),
+      createContactField('contactDates', 'Contacted', PAST_CONTACT_VERBS),
+      createContactField('callDates', 'Called', 'call, ring, rang, phoned', 'call'),
+      createContactField('visitDates', 'Visited', 'visit, meet, met, seen, saw', 'visit'),
+      createContactField('lastFollowUpAt', 'Last follow-up', LAST_CONTACT_VERBS),
+      createStoredField('noReplyCount', 'Unanswered', 'number', {
         isDerived: true,
-        type: 'number',
-        getValue: ({ noReplyCount }) => noReplyCount,
+
         presets: {
           'reply, replied, respond, responded, response, answer, answered': { values: ['0'] },
           'unresponsive, gone quiet': { operator: 'over', values: ['0'] },
         },
-      },
+      }),
       {
         key: 'risk',
         label: 'Risk',
@@ -218,21 +197,9 @@ function createClientTable(context: QueryContext): QueryTable<Client> {
         getDescription: ({ needs }) => needs,
       }),
       ...dealFields,
-      { key: 'company', label: 'Company', type: 'text', getValue: ({ company }) => company, verbs: 'work' },
-      {
-        key: 'phone',
-        label: 'Phone',
-        type: 'text',
-        getValue: ({ phone }) => phone,
-        nouns: 'phone number, number, mobile, contact details',
-      },
-      {
-        key: 'email',
-        label: 'E-mail',
-        type: 'text',
-        getValue: ({ email }) => email,
-        nouns: 'email address, contact details',
-      },
+      createStoredField('company', 'Company', 'text', { verbs: 'work' }),
+      createStoredField('phone', 'Phone', 'text', { nouns: 'phone number, number, mobile, contact details' }),
+      createStoredField('email', 'E-mail', 'text', { nouns: 'email address, contact details' }),
       ...createMatchFields(context, 'product', 'Can afford'),
       createAddedField(context, 'Added', 'add, new, created, joined, registered, came in'),
     ],
@@ -249,52 +216,25 @@ function createProductTable(context: QueryContext): QueryTable<Product> {
     listedKeys: ['price', 'area'],
     defaultCondition: { field: 'availability', values: [available] },
     fields: [
-      { key: 'name', label: 'Name', type: 'name', getValue: ({ name }) => name },
-      {
-        key: 'description',
-        label: 'Description',
-        type: 'text',
-        getValue: ({ description }) => description,
-      },
-      {
-        key: 'price',
-        label: 'Price',
-        type: 'money',
-        getValue: ({ price }) => price,
+      createStoredField('name', 'Name', 'name'),
+      createStoredField('description', 'Description', 'text'),
+      createStoredField('price', 'Price', 'money', {
         nouns: 'how much, cost, priced, asking price, value, worth, the rent',
         verbs: 'budget, go, listed, rent',
         superlatives: ['cheapest, least expensive, most affordable', 'most expensive, priciest, dearest'],
         impliedOperator: 'at_most',
-      },
-      {
-        key: 'area',
-        label: 'Area',
-        type: 'option',
-        isArea: true,
-        getValue: ({ area }) => area,
-        nouns: 'where, location, neighbourhood, neighborhood',
-        verbs: 'located',
-      },
-      {
-        key: 'availability',
-        label: 'Availability',
-        type: 'option',
-        options: Object.values(AVAILABILITY_LABELS),
-        getValue: ({ availability }) => AVAILABILITY_LABELS[availability],
+      }),
+      createStoredField('area', 'Area', 'option', { isArea: true, nouns: AREA_NOUNS, verbs: 'located' }),
+      createStoredField('availability', 'Availability', 'option', {
+        labels: AVAILABILITY_LABELS,
         nouns: 'status',
-      },
+      }),
       ...createCustomQueryFields<Product>(context, 'product', {
         getValues: ({ attributes }) => attributes,
         getDescription: ({ description }) => description,
         getHeading: ({ name, category }) => `${name}\n${category}`,
       }),
-      {
-        key: 'category',
-        label: 'Category',
-        type: 'option',
-        isKind: true,
-        getValue: ({ category }) => category,
-      },
+      createStoredField('category', 'Category', 'option', { isKind: true }),
       ...createMatchFields(context, 'client', 'Within budget of'),
       createAddedField(context, 'Added', 'add, new, created, listed'),
     ],
@@ -308,7 +248,7 @@ function createNoteFields<Row>(
 ): QueryField<Row>[] {
   const { meeting, visit, imported } = SCENARIO_LABELS;
   const clientNameById = new Map<string | null, string>(context.clients.map(({ id, name }) => [id, name]));
-  const fromNote = (getValue: (note: Note) => string | string[] | undefined) => (row: Row) => {
+  const fromNote = (getValue: (note: Note) => QueryValue) => (row: Row) => {
     const note = getNote(row);
     return note && getValue(note);
   };
@@ -356,7 +296,7 @@ function createTodoTable(context: QueryContext): QueryTable<Todo> {
     listedKeys: ['assignee', 'dueDate'],
     defaultCondition: { field: 'state', values: ['Open'] },
     fields: [
-      { key: 'text', label: 'Text', type: 'text', getValue: ({ text }) => text },
+      createStoredField('text', 'Text', 'text'),
       {
         key: 'state',
         label: 'State',
@@ -372,12 +312,8 @@ function createTodoTable(context: QueryContext): QueryTable<Todo> {
         nouns: 'who, whose, everyone, everybody, each person',
         verbs: 'assigned',
       },
-      {
-        key: 'dueDate',
-        label: 'Due',
-        type: 'date',
+      createStoredField('dueDate', 'Due', 'date', {
         tense: 'deadline',
-        getValue: ({ dueDate }) => dueDate,
         nouns: 'deadline',
         presets: {
           'overdue, past due, late': {
@@ -385,7 +321,7 @@ function createTodoTable(context: QueryContext): QueryTable<Todo> {
             values: [toCalendarDate(context.now, context.timeZone)],
           },
         },
-      },
+      }),
       ...createNoteFields(context, getNote),
       {
         ...createAddedField(context, 'Recorded', 'added, agreed, from'),

@@ -5,9 +5,8 @@ import { addWeeks } from 'date-fns/addWeeks';
 import { endOfMonth } from 'date-fns/endOfMonth';
 import { endOfQuarter } from 'date-fns/endOfQuarter';
 import { endOfYear } from 'date-fns/endOfYear';
-import { isFriday } from 'date-fns/isFriday';
+import { isWeekend } from 'date-fns/isWeekend';
 import { lightFormat } from 'date-fns/lightFormat';
-import { nextFriday } from 'date-fns/nextFriday';
 import { setDate } from 'date-fns/setDate';
 import { setISODay } from 'date-fns/setISODay';
 import type { CalendarDate } from '../common/primitives';
@@ -26,23 +25,14 @@ const DATE_WORD = new RegExp(
 );
 const DEADLINE_PREFIX = /\b(?:by|before|until|due|no later than)(?: the)?(?: end of)? $/i;
 
+/** A working week ends on Friday, and at a weekend "this week" is the coming one. */
 function resolvePeriodEnd(text: string, today: Date): Date | null {
-  const match = PERIOD_END.exec(text);
-  if (!match) return null;
-  const offset = match[1] ? 1 : 0;
-  switch ((match[2] ?? match[3])?.toLowerCase()) {
-    case 'week':
-      if (offset > 0) return setISODay(addWeeks(today, 1), 5);
-      return isFriday(today) ? today : nextFriday(today);
-    case 'month':
-      return endOfMonth(addMonths(today, offset));
-    case 'quarter':
-      return endOfQuarter(addMonths(today, 3 * offset));
-    case 'year':
-      return endOfYear(addMonths(today, 12 * offset));
-    default:
-      return today;
-  }
+  const [, next, endedUnit, unit = endedUnit] = PERIOD_END.exec(text.toLowerCase()) ?? [];
+  if (unit === 'week') return setISODay(addWeeks(today, next || isWeekend(today) ? 1 : 0), 5);
+  if (unit === 'month') return endOfMonth(addMonths(today, next ? 1 : 0));
+  if (unit === 'quarter') return endOfQuarter(addMonths(today, next ? 3 : 0));
+  if (unit === 'year') return endOfYear(addMonths(today, next ? 12 : 0));
+  return unit ? today : null;
 }
 
 function resolveDayOfMonth(text: string, today: Date): Date | null {

@@ -10,6 +10,7 @@ export * from './numberWords';
 export * from './searchTerms';
 export * from './sentences';
 export * from './sounds';
+export * from './speech';
 export * from './stems';
 export * from './typedDate';
 export * from './typedDecimal';

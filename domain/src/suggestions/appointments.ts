@@ -1,9 +1,10 @@
 import type { CalendarDate } from '../common';
+import { classifyReply } from '../language';
 import type { Utterance } from './dialogue';
 import { createFollowUpSlot } from './followUpSlot';
-import { findSpokenTimes, type TimeMention } from './spokenTimes';
+import { findSpokenTimes } from './spokenTimes';
 import { getContext, isElliptical, type Stance } from './stance';
-import { REFUSAL_PATTERN, type Slot } from './trackSlot';
+import type { Mention, Slot } from './trackSlot';
 
 export interface SpokenAppointment {
   date: CalendarDate;
@@ -30,13 +31,11 @@ const UNAVAILABLE_PATTERN =
 const UNRELATED_PATTERN =
   /\b(?:last|yesterday|(?:was|were)(?! thinking| hoping| wondering)|every|usually|(?<!(?:come|pop|swing|drop|stop) )by|until|at work|dentist|doctor|(?:i|we) have (?:got )?(?:an?|another) (?:meeting|appointment))\b/;
 const MONEY_PATTERN = /\b(?:price|rent|offer|budget|deposit|pounds|dollars|euros|a month)\b/;
-const ACCEPTANCE_PATTERN =
-  /\b(?:(?:that|it) (?:is|would be|should be) (?:fine|good|great|okay|perfect)|that works)\b/;
 const REPLACEMENT_PATTERN = /\b(?:instead|same time|make (?:it|that))\b/;
 const ADDITION_PATTERN = /\b(?:also|another|second|other|and then)\b/;
 
 /** A day or a time needs evidence: a word of meeting or proposing in its clause, or no other content. */
-function readStance(maskedText: string, { startIndex, endIndex }: TimeMention): Stance | undefined {
+function readStance(maskedText: string, { startIndex, endIndex }: Mention): Stance | undefined {
   const context = getContext(maskedText, startIndex, endIndex);
   const clause = `${context.prefix} ${context.suffix}`;
   const phrase = `${context.prefix.replace(/.*(?=\b(?:how|what) about)/, '')} ${context.suffix.split(',')[0]}`;
@@ -55,7 +54,7 @@ function readOptions(utterance: Utterance, dateSlot: Slot, lastDay?: { date: Cal
     const times = findSpokenTimes(part, days.length > 0 ? part : `${lastDay?.text} ${text}`).filter(
       ({ startIndex }) => !days.some((day) => startIndex >= day.startIndex && startIndex < day.endIndex),
     );
-    const addOffset = ({ value, startIndex, endIndex }: TimeMention) => ({
+    const addOffset = ({ value, startIndex, endIndex }: Mention) => ({
       value,
       startIndex: startIndex + offset,
       endIndex: endIndex + offset,
@@ -75,7 +74,7 @@ function readOptions(utterance: Utterance, dateSlot: Slot, lastDay?: { date: Cal
     .replace(/(?:between|from) (?=#+ (?:and|to) )|after work/g, (word) => '#'.repeat(word.length));
   // A day can also precede the proposal of its time: "What are you doing on Monday?"
   const defaultDayStance = utterance.isQuestion || MEETING_PATTERN.test(text) ? 'affirmed' : undefined;
-  const listValues = (mentions: TimeMention[], stance: Stance, defaultStance?: Stance) =>
+  const listValues = (mentions: Mention[], stance: Stance, defaultStance?: Stance) =>
     mentions
       .filter((mention) => (readStance(maskedText, mention) ?? defaultStance) === stance)
       .map(({ value }) => value);
@@ -87,15 +86,6 @@ function readOptions(utterance: Utterance, dateSlot: Slot, lastDay?: { date: Cal
       time: listValues(alternative.times, 'affirmed').at(-1),
     })),
   };
-}
-
-function isRefused({ reply }: Utterance): boolean {
-  const text = reply?.text ?? '';
-  const isUnavailable =
-    /\b(?:not (?:do|make|work|free)|can not(?! \w)|no good|let you know|(?:am|are) (?:away|busy|working)|\w+day is (?:my|our|out|tricky))\b/.test(
-      text,
-    );
-  return isUnavailable || (REFUSAL_PATTERN.test(text) && !ACCEPTANCE_PATTERN.test(text));
 }
 
 /** After a price or a question about something else, a bare number is not a time. */
@@ -145,7 +135,7 @@ export function findAppointments(
         ? !lastOffers.some(({ date, time }) => date === other.date && time === other.time)
         : other.date !== defaultDate && !isRecent(other),
     );
-    if (!isRefused(utterance)) proposals.push(...lastOffers);
+    if ((classifyReply(utterance.reply?.text) ?? 'accepted') === 'accepted') proposals.push(...lastOffers);
   });
   return proposals.map(({ date, time, quote, startMs }) => ({ date, time, quote, startMs }));
 }

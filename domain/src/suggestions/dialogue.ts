@@ -1,5 +1,5 @@
 import { groupBy, sumBy } from '../common';
-import { convertSpokenNumbers, foldText, joinCompounds, splitSentences } from '../language';
+import { normalizeSpeech, splitSentences } from '../language';
 import { maskDoubtfulText, type TranscriptSegment } from '../notes';
 
 export type DialogueSegment = Pick<TranscriptSegment, 'text' | 'speaker' | 'startMs' | 'isDoubtful'>;
@@ -22,9 +22,6 @@ const MAX_REPLY_DISTANCE = 4;
 /** About five minutes of speech: a consultation has a cue this often, and a shorter memo or call needs none. */
 const MAX_UNCHECKED_UTTERANCE_COUNT = 80;
 
-const CLITICS = new Map(Object.entries({ d: 'would', ll: 'will', re: 'are', m: 'am', ve: 'have', s: 'is' }));
-const FILLER_PATTERN =
-  /\b(?:u[hm]+|erm?|hm+|mm+|ah|oh|ooh)\b[,.]? ?|\b(?:you know|like|well|honestly|basically), |^(?:(?:that is a )?good question|let(?: me|'s) (?:think|see)|well)\W*$/g;
 /** A recogniser often omits the question mark, also of an elliptical question: "And the budget." */
 export const QUESTION_PATTERN =
   /(?:^|, )(?:(?:and|so|okay|now|but),? )?(?:(?:what|which|where(?:abouts)?|how)\b(?! (?:i|we|is (?:fine|why))\b|(?<=, which) (?:is|was)\b)|(?:do|did|are|is|would|could|can|shall|will|have|has) (?:you|your|we|i)\b)|^(?:and (?:the|your)|any\w*|tell me)\b(?:(?! is | are | but | except )\D){0,40}$/;
@@ -34,18 +31,6 @@ const CLIENT_CUE_PATTERN =
   /\b(?:(?:our|my) (?:budget|mortgage|loan|son|daughter|wife|husband|partner)|(?:we are|i am) looking (?:for|to)|we (?:would )?(?:\w+ )?(?:need|want|like|love|prefer)|(?:we|i) \S+ (?:afford|spend))\b/;
 const TRADE_PATTERN =
   /\b(?:your budget|you looking (?:for|to)|can i help|asking price|mortgage|deposit|landlord|viewing|bedroom|garden|parking|lesson|tutor|exam|in stock|delivery|warranty|discount|invoice|a quote|call you)(?=s?\b)/g;
-
-/** Folded, with numerals and full forms, and without fillers: "Um, we'd pay four fifty" gives "we would pay 450". */
-export function normalizeSpeech(text: string): string {
-  return convertSpokenNumbers(foldText(text).replace(/[a-z][a-z'-]+/g, joinCompounds))
-    .replace(/\bwon't/g, 'will not')
-    .replace(/(?<=\bcan)(?:'t|not)|(?<!ca)n't/g, ' not')
-    .replace(/(?<!let)'([a-z]{1,2})\b/g, (clitic, letters: string) => ` ${CLITICS.get(letters) ?? clitic}`)
-    .replace(/\b-(?=[a-z])/g, ' ')
-    .replace(/\.{2,}| ?—/g, ',')
-    .replace(FILLER_PATTERN, '')
-    .replace(FILLER_PATTERN, '');
-}
 
 function splitUtterances(segment: DialogueSegment): Utterance[] {
   const { speaker, startMs } = segment;

@@ -1,7 +1,15 @@
 import { CUSTOM_FIELD_PREFIX, MAX_PREFERRED_AREA_COUNT } from '../clients';
 import { deduplicateNames, type FieldSpec } from '../fields';
-import { findAmounts, foldText, MONTH_SOURCE, splitStems, splitWords, WEEKDAY_SOURCE } from '../language';
-import { normalizeSpeech, type Utterance } from './dialogue';
+import {
+  findAmounts,
+  foldText,
+  MONTH_SOURCE,
+  normalizeSpeech,
+  splitStems,
+  splitWords,
+  WEEKDAY_SOURCE,
+} from '../language';
+import type { Utterance } from './dialogue';
 import { FACTS, SYNONYMS, TOPICS } from './templatePhrases';
 import type { Mention, Slot } from './trackSlot';
 

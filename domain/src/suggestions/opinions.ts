@@ -1,4 +1,5 @@
-import { normalizeSpeech, type Utterance } from './dialogue';
+import { normalizeSpeech } from '../language';
+import type { Utterance } from './dialogue';
 import { APPROVAL, COMPLAINT, FAULT, MERIT, PRAISE } from './opinionWords';
 import { REMOTE_PATTERN } from './stance';
 

@@ -1,11 +1,5 @@
 import { isFunctionWord } from '../language';
-
-export interface TimeMention {
-  /** `HH:mm`. */
-  value: string;
-  startIndex: number;
-  endIndex: number;
-}
+import type { Mention } from './trackSlot';
 
 /** Without "a.m.", an earlier hour is in the afternoon. */
 const FIRST_BUSINESS_HOUR = 8;
@@ -51,8 +45,8 @@ function isTime({ 0: phrase, 1: offset, 6: meridiem, 7: suffix, index, input }: 
   );
 }
 
-/** The times of day in `text`, a result of `normalizeSpeech`. `context` can name the part of the day. */
-export function findSpokenTimes(text: string, context: string): TimeMention[] {
+/** The times of day (`HH:mm`) in `text`, a result of `normalizeSpeech`. `context` can name the part of the day. */
+export function findSpokenTimes(text: string, context: string): Mention[] {
   return [...text.matchAll(TIME_PATTERN)].filter(isTime).map((match) => ({
     value: formatTime(match, context),
     startIndex: match.index,

@@ -1,3 +1,4 @@
+import { classifyReply } from '../language';
 import { QUESTION_PATTERN, type Utterance } from './dialogue';
 import type { SettledValue } from './selectValues';
 import {
@@ -41,10 +42,6 @@ const LIST_GAP_PATTERN = /^(?:,| or| and| nor| maybe| possibly| even| in| an?| t
 /** After a value: "Riverside, sorry, Hillcrest" or "Riverside, but we can't afford it". */
 const WITHDRAWAL_PATTERN =
   /^[,. ]*(?:sorry|i meant?|no,? w(?:ait|eight)|scratch that|or rather|make that)[, ]+\w|^[^,]{0,20},? but (?:\w+ ){0,3}(?:not(?: afford it)?\W*$|too \w+|decided against)/;
-const ACCEPTANCE_PATTERN =
-  /^(?:(?:yes|yeah|yep|sure|definitely|absolutely|correct|exactly|of course|perfect|great|lovely|fine|brilliant|okay|go on|either|both|please|no problem|no worries|will do|sounds (?:good|great)|see you|speak (?:to you )?then)\b(?!,? (?:no|not|but)\b)|(?:\S+ ){1,3}(?:works|suits|it is|(?:is|would be) (?:fine|good|great|perfect|right|better))\b|(?:we|i) (?:(?:would |do |can )?(?:love|like|do|make) (?:it|that)\b|(?:would|do|can|am|are)(?: \w+ly| love to)?(?=[,.!]|$)))|^that\b.*, (?:yes|yeah)\W*$/;
-export const REFUSAL_PATTERN =
-  /^(?:\w+,? )?(?:no\b(?! more| less| problem| worries| idea)|nope|not (?:really|yet|for|at all)|definitely not|(?:(?:that is|it is|way|much|a bit) )*too \w+)/;
 
 /** The items of a list share the context of the whole list: "we don't want Riverside or Old Town". */
 function getListContext(text: string, mentions: readonly Mention[], index: number): Context {
@@ -64,8 +61,8 @@ function getListContext(text: string, mentions: readonly Mention[], index: numbe
 /** A question, or what the seller says, is a proposal: the reply settles it. A recap stands unless it is refused. */
 function applyReply(stance: Stance, { text, isQuestion, isBySeller, reply }: Utterance, slot: Slot) {
   if (!isQuestion && !isBySeller) return stance;
-  if (REFUSAL_PATTERN.test(reply?.text ?? '')) return isQuestion ? 'rejected' : undefined;
-  const isAccepted = ACCEPTANCE_PATTERN.test(reply?.text ?? '');
+  if (classifyReply(reply?.text) === 'refused') return isQuestion ? 'rejected' : undefined;
+  const isAccepted = classifyReply(reply?.text) === 'accepted';
   if (isQuestion) return isAccepted ? stance : undefined;
   const isRecap = /\byour? (?!might|may|could|will)/.test(text) && !/\bi\b/.test(text);
   return slot.isJoint || isRecap || (isAccepted && /^(?:\w+, )?so\b/.test(text)) ? stance : undefined;
@@ -90,10 +87,8 @@ export function trackSlot(utterances: readonly Utterance[], slot: Slot): Settled
     let previousStance: Stance | undefined;
     mentions.forEach((mention, mentionIndex) => {
       const { oppositeValue, startIndex, endIndex, isAmbiguous, isFact } = mention;
-      const [phrase, context] = [
-        text.slice(startIndex, endIndex),
-        getListContext(text, mentions, mentionIndex),
-      ];
+      const phrase = text.slice(startIndex, endIndex);
+      const context = getListContext(text, mentions, mentionIndex);
       if (REMOTE_PATTERN.test(context.prefix + phrase)) return;
       const readStance = (words: Context, isOnTopic = isOpen) =>
         slot.readStance?.(words) ?? (isOnTopic || !isAmbiguous ? readPreference(words) : undefined);

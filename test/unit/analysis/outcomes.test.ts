@@ -204,7 +204,7 @@ it.each([
 
 it.each([
   "I've got to pick up the kids.",
-  "Sorry, I need to drop my daughter off at nine tomorrow.",
+  'Sorry, I need to drop my daughter off at nine tomorrow.',
   'We have to collect the twins at three today.',
   "I've got to pick up Noah.",
   'I have to let the plumber in.',

@@ -40,14 +40,10 @@ function splitPassages(sentences: RankedSentence[]): RankedSentence[][] {
   const minChapterCount = Math.min(3, Math.ceil(durationMs / (4 * MINUTE_MS)));
   // Few sentences of spontaneous speech are quotable.
   const minStatementCount = sentences[0]?.style.isFluent ? 2 : 1;
-  let statementCount = 0;
-  const statementCounts = [
-    0,
-    ...sentences.map((sentence) => (statementCount += Number(isQuotable(sentence)))),
-  ];
+  const statementIndexes = sentences.filter(isQuotable).map(({ index }) => index);
   const isValidChapter = (startIndex: number, endIndex: number) =>
     getTimeMs(endIndex) - getTimeMs(startIndex) >= minDurationMs &&
-    (statementCounts[endIndex] ?? 0) - (statementCounts[startIndex] ?? 0) >= minStatementCount;
+    statementIndexes.filter((index) => index >= startIndex && index < endIndex).length >= minStatementCount;
 
   const candidates = sentences
     .map((sentence) => ({
@@ -95,9 +91,7 @@ export function extractChapters(
     );
     if (subject) excludedSubjects.add(getSubjectKey(subject));
     const candidates = passage.filter(isKeyStatement);
-    const summary = createQuoter(sentences)(selectSentences(candidates, 2))
-      .map(({ text }) => text)
-      .join(' ');
+    const summaryPassages = createQuoter(sentences)(selectSentences(candidates, 2));
     const keySentences = selectSentences(
       candidates.filter((sentence) => !outcomeSentences.has(sentence)),
       KEY_POINT_COUNT,
@@ -105,10 +99,8 @@ export function extractChapters(
     return {
       ...toItem(first),
       text: subject ? formatTitle(subject) : `Part ${index + 1}`,
-      endMs:
-        passages[index + 1]?.[0]?.startMs ??
-        passage.reduce((maximum, { endMs }) => Math.max(maximum, endMs), 0),
-      summary,
+      endMs: passages[index + 1]?.[0]?.startMs ?? Math.max(...passage.map(({ endMs }) => endMs)),
+      summary: summaryPassages.map(({ text }) => text).join(' '),
       subject,
       keyPoints: createQuoter(sentences)(keySentences),
     };

@@ -26,38 +26,35 @@ const CUE_STYLES: [RegExp, PanelStyle][] = [
 
 /** Selects an opening, a concern, decisions and a next step, then adds key statements from each part. */
 export function extractComicPanels(sentences: RankedSentence[], input: AnalysisInput): ComicPanel[] {
-  const { decisions, todos } = extractOutcomes(sentences, input);
+  const { decisions, todoSentences } = extractOutcomes(sentences, input);
   // A sentence is never cut to fit its bubble.
   const fitsBubble = ({ text }: RankedSentence) => text.length <= MAX_COMIC_BUBBLE_LENGTH;
-  const validSentences = sentences.filter((sentence) => !sentence.isWithdrawn && fitsBubble(sentence));
-  const statements = validSentences.filter(isKeyStatement);
-  const openings = validSentences.slice(0, 6).filter(findAnnouncedSubject).filter(isReadable).slice(0, 1);
-  const decisionSentences = decisions.map(({ sentence }) => sentence).filter(fitsBubble);
-  const todoSentences = todos
-    .map(({ sentence }) => sentence)
-    .filter(isReadable)
+  const validSentences = sentences
+    .filter((sentence) => !sentence.isWithdrawn && isReadable(sentence))
     .filter(fitsBubble);
+  const statements = validSentences.filter(isKeyStatement);
+  const openings = validSentences.filter((sentence) => sentence.index < 6 && findAnnouncedSubject(sentence));
+  const concerns = statements.filter(({ text }) => CONCERN.test(text));
+  const decisionSentences = decisions.map(({ sentence }) => sentence).filter(fitsBubble);
+  const nextSteps = validSentences.filter((sentence) => todoSentences.has(sentence));
 
   const keyMoments = new Set([
-    ...openings,
-    ...selectSentences(
-      statements.filter(({ text }) => CONCERN.test(text)),
-      1,
-    ),
+    ...openings.slice(0, 1),
+    ...selectSentences(concerns, 1),
     ...selectSentences(decisionSentences, 2),
-    ...selectSentences(todoSentences, 1),
+    ...selectSentences(nextSteps, 1),
   ]);
   const scoreMoment = (sentence: RankedSentence) =>
     sentence.salience + (keyMoments.has(sentence) ? 8 : 0) + (isQuotable(sentence) ? 2 : 0);
   let moments = selectSentences([...keyMoments, ...statements], MAX_COMIC_PANEL_COUNT, scoreMoment);
   if (moments.length < MIN_COMIC_PANEL_COUNT) {
-    moments = selectSentences(validSentences.filter(isReadable), MIN_COMIC_PANEL_COUNT, scoreMoment);
+    moments = selectSentences(validSentences, MIN_COMIC_PANEL_COUNT, scoreMoment);
   }
 
   const getStyle = (sentence: RankedSentence): PanelStyle | undefined => {
-    if (openings.includes(sentence)) return ['Setting the scene', 'happy'];
+    if (sentence === openings[0]) return ['Setting the scene', 'happy'];
     if (decisionSentences.includes(sentence)) return ['The decision', 'excited'];
-    if (todoSentences.includes(sentence)) return ['The next step', 'determined'];
+    if (todoSentences.has(sentence)) return ['The next step', 'determined'];
     if (input.scenario === 'lecture' && DEFINITION.test(sentence.text)) return ['The key idea', 'excited'];
     return CUE_STYLES.find(([cue]) => cue.test(sentence.text))?.[1];
   };

@@ -18,6 +18,7 @@ export interface Commitment {
   clause: string;
   /** Introduced as a task in so many words: "remind me to", "action item". */
   isLabelled: boolean;
+  hasTaskVerb: boolean;
 }
 
 const MAX_SPONTANEOUS_WORD_COUNT = 30;
@@ -29,27 +30,15 @@ const createPattern = (opening: string) => new RegExp(String.raw`${opening} ${AD
 const LABELLED = createPattern(
   String.raw`(?:\bremind me to|(?:^|, |please |need to |must )(?:remember to|(?:don't|do not) forget to|make sure (?:to|you)|be sure to)|^(?:note to self|to-?do|action item|reminder)(?: for (?<assignee>(?!me|us|you|\w+day|tomorrow)\w+))?[:,]|\b(?:homework|assignment|action item|next step|your task)\b.{0,30}? is to|^for homework,?)`,
 );
+const REQUEST = String.raw`^(?:(?:can|could|would|will) you|I(?:'d like| would like| need| want) you(?: \w+)? to|(?:the two of |both of )?you(?: two| guys)?(?:${MODAL}| get to)|you(?= take care of| handle)|what I(?:'d like| would like| need| want) you(?: \w+)? to do is(?: to)?|please)`;
+const DELEGATION = String.raw`^I(?:'d like| would like| need| want|'ve asked| asked) (?<subject>(?:\S+ ){0,3}?\S+) to`;
+const ASSIGNMENT = String.raw`^(?<subject>(?:[^\s,]+ ){0,3}?[^\s,']+),?(?:(?: you)?${MODAL}| (?:is|are|will be)(?= responsible for| in charge of))`;
 const AGENT_PATTERNS: [Commitment['agent'], RegExp][] = [
-  [
-    'listener',
-    createPattern(
-      String.raw`^(?:(?:can|could|would|will) you|I(?:'d like| would like| need| want) you(?: \w+)? to|(?:the two of |both of )?you(?: two| guys)?(?:${MODAL}| get to)|you(?= take care of| handle)|what I(?:'d like| would like| need| want) you(?: \w+)? to do is(?: to)?|please)`,
-    ),
-  ],
-  [
-    'named',
-    createPattern(
-      String.raw`^I(?:'d like| would like| need| want|'ve asked| asked) (?<subject>(?:\S+ ){0,3}?\S+) to`,
-    ),
-  ],
+  ['listener', createPattern(REQUEST)],
+  ['named', createPattern(DELEGATION)],
   ['speaker', createPattern(`^(?:I${MODAL}|(?:got|need|have) to|must|let me(?= (?:ring|${TASK_VERB}) ))`)],
   ['group', createPattern(`^(?:(?:we|someone|somebody|everyone|everybody|he|she)${MODAL}|let's)`)],
-  [
-    'named',
-    createPattern(
-      String.raw`^(?<subject>(?:[^\s,]+ ){0,3}?[^\s,']+),?(?:(?: you)?${MODAL}| (?:is|are|will be)(?= responsible for| in charge of))`,
-    ),
-  ],
+  ['named', createPattern(ASSIGNMENT)],
 ];
 const FRAMING =
   /^(?:I (?:think|guess)(?: that)?|we (?:agreed|decided) that|what we(?:'re going to|'ll) do\b.{0,30}? is) /i;
@@ -80,7 +69,7 @@ function isAgentName(phrase: string, { tokens }: Sentence, hasTaskVerb: boolean)
   return hasTaskVerb && /^(?:\p{Lu}\S+ ?){1,2}$/u.test(phrase) && !hasTag(token, 'Plural', 'Date');
 }
 
-export function startsWithTaskVerb(action: string): boolean {
+function startsWithTaskVerb(action: string): boolean {
   return (
     TASK_VERBS.has(action.split(' ')[0]?.toLowerCase() ?? '') ||
     /^(?:pick up|drop off|set up|write up|look into|find out|get back to|check with|(?:talk|speak) (?:to|with)|put together|take care of|hand in)\b/i.test(
@@ -108,16 +97,16 @@ function parseClause(clause: string, sentence: Sentence, speakers: ReadonlySet<s
   const body = labelledAction ?? statement.replace(TIME_PREFIX, '');
 
   const createCommitments = (agent: Commitment['agent'], action: string, name: string | null) =>
-    (agent === 'named' ? [action] : action.split(ACTION_BOUNDARY)).flatMap((part) => {
-      if (!isReadableAction(part, sentence)) return [];
-      return {
+    (agent === 'named' ? [action] : action.split(ACTION_BOUNDARY))
+      .filter((part) => isReadableAction(part, sentence))
+      .map((part) => ({
         agent,
         name,
         action: [part.replace(/,? please$/, ''), timePhrase].filter(Boolean).join(' '),
         clause: labelledAction ?? clause,
         isLabelled: labelledAction !== undefined,
-      };
-    });
+        hasTaskVerb: startsWithTaskVerb(part),
+      }));
   for (const [agent, pattern] of AGENT_PATTERNS) {
     const { action, subject } = pattern.exec(body)?.groups ?? {};
     if (!action) continue;
@@ -138,10 +127,9 @@ export function parseCommitments(sentence: Sentence, speakers: ReadonlySet<strin
   const text = removeEndPunctuation(sentence.text).replace(/, (?:okay|ok|alright|all right)$/i, '');
   // "By Friday, I will", "Tom and Maria will" and "Tom, you will" are one clause each.
   const clauses = text.replace(TIME_PREFIX, '$1 ').split(CLAUSE_BOUNDARY);
+  const [subject = '', predicate] = clauses;
   const hasSplitSubject =
-    clauses.length > 1 &&
-    splitWords(clauses[0] ?? '').length <= 3 &&
-    isAgentName(clauses[0] ?? '', sentence, true);
+    predicate && splitWords(subject).length <= 3 && isAgentName(subject, sentence, true);
   if (hasSplitSubject) return parseClause(removeLeadIn(text), sentence, speakers);
   const scopeIndex = clauses.findIndex((clause) => SCOPE_OPERATOR.test(clause));
   return clauses

@@ -9,7 +9,7 @@ import { extractStems, isContentWord, removeDuplicates } from '../text/words';
 import { isTransition } from './announcements';
 import { CONDITION, DEFERRAL, HEDGE, NEGATION, SCOPE_OPERATOR } from './cues';
 import { extractStatementFeatures, predictProbability } from './features';
-import { getReplies, isAgreement, isRejected } from './replies';
+import { findAcceptance, getReplies, isAgreement, isRejected } from './replies';
 import { isQuotable, selectSentences, type RankedSentence } from './salience';
 import weights from './weights.json';
 
@@ -44,12 +44,10 @@ const PROPOSAL =
 const OWN_PAST_CHOICE = /\bI (?:\w+ )?(?<!have )(?:decided|chose|agreed|opted)\b/;
 // "We've decided on the colour" does not say what was decided.
 const TOPIC_ONLY = /\b(?:decided|agreed?) on the \w+\.$/;
-const CONFIRMATION = /^that(?:'s| is) (?:decided|agreed|settled|final)[.!]$/i;
 const CONSENT_QUESTION =
   /^(?:(?:is |are )?(?:everyone|everybody|we all|all) (?:happy|okay|fine|agreed)(?: with that)?|agreed)\?$/i;
 const SELECTION = /^(?:keep|use) (?:the|our|everything)\b/;
 const REVERSAL = /\bbut (?:then\b|(?:\w+ ){1,2}changed (?:my|our|their) minds?)/;
-const ASSENT = /^(?:okay|ok|yes|sure|fine|perfect|great|alright|all right)[.!]?$/i;
 const MOTION = /^I (?:propose|move)\b/i;
 const MOTION_CARRIED =
   /^(?:(?:the )?motion(?: is)?|that(?:'s| is)?|it's) (?:carried|carries|passed|passes)(?: unanimously)?\.|^carried(?: unanimously)?\./i;
@@ -87,26 +85,19 @@ function isDeclared({ text, isQuestion }: RankedSentence): boolean {
   );
 }
 
-/** Whether the fitted model may classify `sentence`: an affirmative, readable statement of intent. */
-function isDecisionCandidate(sentence: RankedSentence): boolean {
-  const { text } = sentence;
-  return (
-    isQuotable(sentence) &&
-    COMMITMENT.test(text) &&
-    ![NEGATION, HEDGE, TENTATIVE].some((cue) => cue.test(text))
-  );
+/** "That's decided, then" confirms an adjacent sentence. */
+const isConfirmation = (sentence: RankedSentence) => sentence.stems.size <= 1 && isDeclared(sentence);
+
+/** Whether `sentence` is readable alone, and neither hedged nor conditional. */
+function isFirmStatement(sentence: RankedSentence, text = sentence.text): boolean {
+  return isQuotable(sentence) && !HEDGE.test(text) && !TENTATIVE.test(text);
 }
 
 /** False for "We decided that" and "Let's go with five", which mean nothing out of context. */
 function hasExplicitSubject({ tokens }: RankedSentence, text: string): boolean {
-  const words = splitWords(text.replace(DECLARATION, '')).filter(isContentWord);
-  return words.some(
-    (word) =>
-      !hasTag(
-        tokens.find((token) => token.word === word),
-        'Value',
-      ),
-  );
+  const numberWords = tokens.filter((token) => hasTag(token, 'Value')).map(({ word }) => word);
+  const words = splitWords(text.replace(DECLARATION, ''));
+  return words.some((word) => isContentWord(word) && !numberWords.includes(word));
 }
 
 function isCarriedMotion(sentences: RankedSentence[], sentence: RankedSentence): boolean {
@@ -118,19 +109,12 @@ function isCarriedMotion(sentences: RankedSentence[], sentence: RankedSentence):
   return MOTION_CARRIED.test(outcome?.text ?? '');
 }
 
-/** Whether the speaker closes the statement with "That's decided", or asks for consent and gets it. */
-function isConfirmed(sentences: RankedSentence[], sentence: RankedSentence): boolean {
-  const [next, afterNext] = getNeighbors(sentences, sentence, 1, 2);
-  if (next?.speaker !== sentence.speaker) return false;
-  if (CONSENT_QUESTION.test(next.text))
-    return (
-      !isRejected(sentences, next) &&
-      getReplies(sentences, next).some((reply) => isAgreement(reply) || ASSENT.test(reply.spokenText))
-    );
-  // In "That's settled, we'll hire two nurses", the decision follows the confirmation.
+/** Whether a listener agrees and none objects. A bare "Okay" counts only after "Let's" or a request for consent. */
+function isAgreed(sentences: RankedSentence[], sentence: RankedSentence): boolean {
+  const asksForConsent = /\blet's\b/i.test(sentence.text) || CONSENT_QUESTION.test(sentence.text);
+  const hasConsent = asksForConsent && findAcceptance(sentences, sentence)?.stems.size === 0;
   return (
-    CONFIRMATION.test(next.text) &&
-    !(afterNext?.speaker === next.speaker && (next.spokenText.endsWith(',') || PROPOSAL.test(afterNext.text)))
+    (hasConsent || getReplies(sentences, sentence).some(isAgreement)) && !isRejected(sentences, sentence)
   );
 }
 
@@ -152,20 +136,15 @@ function describeExplicitDecision(
   const text = formatSentence(sentence.text.replace(CONFIRMATION_PREFIX, ''));
   if (isDeclared(sentence)) return hasExplicitSubject(sentence, text) && !TOPIC_ONLY.test(text) ? text : null;
 
-  if (
-    !isLecture &&
-    isQuotable(sentence) &&
-    (RESOLUTION.test(text) || CONCESSION.test(sentence.spokenText)) &&
-    !TENTATIVE.test(text) &&
-    !HEDGE.test(text)
-  )
-    return text;
+  const isResolution = RESOLUTION.test(text) || CONCESSION.test(sentence.spokenText);
+  if (!isLecture && isResolution && isFirmStatement(sentence, text)) return text;
 
   const action = PROPOSAL.exec(text)?.[1];
-  if (!action && isQuotable(sentence) && isConfirmed(sentences, sentence)) return text;
+  const next = sentences[sentence.index + 1];
+  if (!action && next?.speaker === sentence.speaker && CONSENT_QUESTION.test(next.text))
+    return isQuotable(sentence) && isAgreed(sentences, next) ? text : null;
   // "Let's not" alone steers the conversation. With an alternative, it is a choice between the two.
-  if (action && /^not .*\binstead\b/.test(action) && getReplies(sentences, sentence).some(isAgreement))
-    return text;
+  if (action && /^not .*\binstead\b/.test(action) && isAgreed(sentences, sentence)) return text;
   if (
     !action ||
     /\blet's\b/.test(action) ||
@@ -175,12 +154,8 @@ function describeExplicitDecision(
   )
     return null;
   const isAccepted =
-    getReplies(sentences, sentence).some(
-      (reply) => isAgreement(reply) || (/^let's/i.test(text) && ASSENT.test(reply.spokenText)),
-    ) ||
-    getNeighbors(sentences, sentence, /^we(?:'ll| will)/i.test(text) ? -1 : 1, 2).some(
-      (neighbor) => neighbor.stems.size <= 1 && isDeclared(neighbor),
-    );
+    isAgreed(sentences, sentence) ||
+    getNeighbors(sentences, sentence, /^we(?:'ll| will)/i.test(text) ? -1 : 1, 2).some(isConfirmation);
   return isCarriedMotion(sentences, sentence) ||
     (isAccepted && sentence.clarity >= MIN_CLARITY && !isRejected(sentences, sentence))
     ? `Agreed to ${removeEndPunctuation(action)}.`
@@ -205,7 +180,9 @@ function findImplicitDecisions(sentences: RankedSentence[]): RankedSentence[] {
     );
   return sentences.filter(
     (sentence) =>
-      isDecisionCandidate(sentence) &&
+      COMMITMENT.test(sentence.text) &&
+      !NEGATION.test(sentence.text) &&
+      isFirmStatement(sentence) &&
       !isRejected(sentences, sentence) &&
       scoreNeighborhood(sentence) >= MIN_SCORE,
   );
@@ -222,22 +199,17 @@ export function extractDecisions(
   const implicitSentences = new Set(
     includesImplicit ? selectSentences(findImplicitDecisions(sentences), MAX_LIST_LENGTH) : [],
   );
-  const decisions = sentences
-    .filter(
-      (sentence) =>
-        !sentence.isWithdrawn &&
-        (!todoSentences.has(sentence) ||
-          getNeighbors(sentences, sentence, -1, 0).some(
-            (neighbor) => isDeclared(neighbor) && (neighbor === sentence || neighbor.stems.size <= 1),
-          )),
-    )
-    .flatMap((sentence) => {
-      const text =
-        (isDiscussion && OWN_PAST_CHOICE.test(sentence.text)
-          ? null
-          : describeExplicitDecision(sentences, sentence, scenario === 'lecture')) ??
-        (implicitSentences.has(sentence) ? sentence.text : null);
-      return text ? { ...toItem(sentence), text, speaker: sentence.speaker, sentence } : [];
-    });
+  const isOnlyTodo = (sentence: RankedSentence) =>
+    todoSentences.has(sentence) &&
+    !isDeclared(sentence) &&
+    !getNeighbors(sentences, sentence, -1, -1).some(isConfirmation);
+  const decisions = sentences.flatMap((sentence) => {
+    if (sentence.isWithdrawn || isOnlyTodo(sentence)) return [];
+    if (isDiscussion && OWN_PAST_CHOICE.test(sentence.text)) return [];
+    const text =
+      describeExplicitDecision(sentences, sentence, scenario === 'lecture') ??
+      (implicitSentences.has(sentence) ? sentence.text : null);
+    return text ? { ...toItem(sentence), text, speaker: sentence.speaker, sentence } : [];
+  });
   return removeDuplicates(decisions);
 }

@@ -1,5 +1,4 @@
 import {
-  countOccurrences,
   createWordSet,
   FUNCTION_WORDS,
   MINUTE_MS,
@@ -8,13 +7,12 @@ import {
   splitWords,
   sumBy,
 } from '@cuemark/domain';
-import { getNeighbors } from '../text/sentences';
+import { getNeighbors, type Sentence } from '../text/sentences';
 import { hasTag, type Token } from '../text/tokens';
-import { countSharedStems } from '../text/words';
+import { computeStemSimilarity, countSharedStems } from '../text/words';
 import { isTransition } from './announcements';
 import { AGREEMENT, HEDGE, MONEY, NEGATION, OBJECTION } from './cues';
 import type { RankedSentence } from './salience';
-import { countStems } from './titles';
 
 /**
  * Inputs of the logistic models in weights.json. Any word but a function word or a cue word appears only as
@@ -52,12 +50,8 @@ function addWords(features: Features, prefix: string, sentences: RankedSentence[
 }
 
 function computeCosineSimilarity(left: Map<string, number>, right: Map<string, number>): number {
-  const computeDotProduct = (first: Map<string, number>, second: Map<string, number>) =>
-    sumBy([...first], ([key, value]) => value * (second.get(key) ?? 0));
-  return (
-    computeDotProduct(left, right) /
-    Math.sqrt(computeDotProduct(left, left) * computeDotProduct(right, right) || 1)
-  );
+  const dotProduct = sumBy([...left], ([key, value]) => value * (right.get(key) ?? 0));
+  return dotProduct / (Math.hypot(...left.values()) * Math.hypot(...right.values()) || 1);
 }
 
 function countWordsBySpeaker(sentences: RankedSentence[]): Map<string, number> {
@@ -75,19 +69,16 @@ export function getTalkShare(speaker: string, sentences: RankedSentence[]): numb
 /** Features for classifying `sentence` as a decision or a to-do. */
 export function extractStatementFeatures(sentences: RankedSentence[], sentence: RankedSentence): Features {
   const { text, speaker, tokens, index, stems } = sentence;
+  const getWindow = getNeighbors.bind(null, sentences, sentence);
   const context = getNeighbors(sentences, sentence, -6, 6);
-  const replies = getNeighbors(sentences, sentence, 1, 4).filter((reply) => reply.speaker !== speaker);
+  const replies = getWindow(1, 4).filter((reply) => reply.speaker !== speaker);
   const remainingMs = (sentences.at(-1)?.startMs ?? 0) - sentence.startMs;
   const getContextShare = (pattern: RegExp, radius: number) =>
-    getNeighbors(sentences, sentence, -radius, radius).filter(({ spokenText }) => pattern.test(spokenText))
-      .length / radius;
+    getWindow(-radius, radius).filter(({ spokenText }) => pattern.test(spokenText)).length / radius;
+  const isMention = (other: Sentence) =>
+    other.speaker !== speaker && countSharedStems(stems, other.stems) > 0;
   const countMentions = (startOffset: number, endOffset: number) =>
-    Math.log(
-      1 +
-        getNeighbors(sentences, sentence, startOffset, endOffset).filter(
-          (other) => other.speaker !== speaker && countSharedStems(stems, other.stems) > 0,
-        ).length,
-    );
+    Math.log1p(getWindow(startOffset, endOffset).filter(isMention).length);
   const features: Features = new Map([
     [`position:${Math.floor((10 * index) / sentences.length)}`, 1],
     ['closing', Math.exp(-remainingMs / (3 * MINUTE_MS))],
@@ -128,34 +119,28 @@ export function extractBoundaryFeatures(sentences: RankedSentence[], sentence: R
     getNeighbors(sentences, sentence, startOffset, endOffset);
   const getLogSeconds = (durationMs: number) =>
     Math.log(1 + Math.min(30, Math.max(0, durationMs) / SECOND_MS));
-  const getLogStemCount = (window: RankedSentence[]) => Math.log(1 + countStems(window).size);
+  const collectStems = (window: RankedSentence[]) => new Set(window.flatMap(({ stems }) => [...stems]));
   const getLogProceduralCount = (window: RankedSentence[]) =>
     Math.log(1 + window.filter(({ isProcedural }) => isProcedural).length);
   const getLogNewNounCount = (window: RankedSentence[]) =>
     Math.log(2 + sumBy(window, ({ newNounCount }) => newNounCount));
-  const toStemVector = (window: RankedSentence[]) => countOccurrences(countStems(window).keys());
   const features: Features = new Map([
     ['pause', getLogSeconds(sentence.startMs - Math.max(0, ...getWindow(-3, -1).map(({ endMs }) => endMs)))],
     ['transition', Number(getWindow(0, 1).some(isTransition))],
     ['procedure', getLogProceduralCount(getWindow(-2, 3))],
     ['contextProcedure', getLogProceduralCount(getWindow(-10, 9))],
     ['newNouns', getLogNewNounCount(getWindow(0, 24)) - getLogNewNounCount(getWindow(-25, -1))],
-    ['stemsBefore', getLogStemCount(getWindow(-5, -1))],
-    ['stemsAfter', getLogStemCount(getWindow(0, 4))],
+    ['stemsBefore', Math.log1p(collectStems(getWindow(-5, -1)).size)],
+    ['stemsAfter', Math.log1p(collectStems(getWindow(0, 4)).size)],
     ['talkShareBefore', getTalkShare(sentence.speaker, getWindow(-15, -1))],
     ['talkShareAfter', getTalkShare(sentence.speaker, getWindow(0, 14))],
     ['chairTalkShare', getTalkShare(sentence.speaker, [...sentences.slice(0, 30), ...sentences.slice(-30)])],
   ]);
   for (const radius of [10, 25, 50]) {
     const [before, after] = [getWindow(-radius, -1), getWindow(0, radius - 1)];
-    features.set(
-      `cohesion:${radius}`,
-      6 * computeCosineSimilarity(toStemVector(before), toStemVector(after)),
-    );
-    features.set(
-      `speakerOverlap:${radius}`,
-      2 * computeCosineSimilarity(countWordsBySpeaker(before), countWordsBySpeaker(after)),
-    );
+    const speakerOverlap = computeCosineSimilarity(countWordsBySpeaker(before), countWordsBySpeaker(after));
+    features.set(`cohesion:${radius}`, 6 * computeStemSimilarity(collectStems(before), collectStems(after)));
+    features.set(`speakerOverlap:${radius}`, 2 * speakerOverlap);
   }
   for (const neighbor of getWindow(-2, 1)) {
     for (const word of splitWords(neighbor.spokenText).slice(0, 2)) {

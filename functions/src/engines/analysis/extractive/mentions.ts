@@ -2,7 +2,7 @@ import { type AiItem, findAmounts } from '@cuemark/domain';
 import { FREQUENCY_LEVEL_BY_WORD } from '../../common/englishDictionary';
 import { type Ranked, selectTopItems } from '../findings';
 import type { Sentence } from '../text/sentences';
-import { hasTag } from '../text/tokens';
+import { hasTag, type Token } from '../text/tokens';
 import { isContentWord } from '../text/words';
 
 const MAX_NAME_COUNT = 8;
@@ -20,15 +20,13 @@ export function hasDate({ tokens }: Sentence): boolean {
 
 /** A recogniser also capitalises ordinary words after a pause, so a capital alone does not make a name. */
 function findNames({ text, tokens }: Sentence): string[] {
+  const isNamePart = (token: Token) =>
+    isContentWord(token.word) && !hasTag(token, 'Date', 'Value', 'Currency');
   return [...text.matchAll(CAPITALIZED_RUN)].flatMap(({ 0: name, index }) => {
     const parts = tokens.filter(
       (token) => token.text && token.offset >= index && token.offset < index + name.length,
     );
-    if (
-      parts.length === 0 ||
-      parts.some((token) => !isContentWord(token.word) || hasTag(token, 'Date', 'Value', 'Currency'))
-    )
-      return [];
+    if (parts.length === 0 || !parts.every(isNamePart)) return [];
     const isKnownName = parts.some((token) => hasTag(token, 'Person', 'Place', 'Organization'));
     const isOrdinaryWord = FREQUENCY_LEVEL_BY_WORD.has(name.toLowerCase());
     return (index === 0 ? isKnownName && !isOrdinaryWord : isKnownName || !isOrdinaryWord) ? name : [];

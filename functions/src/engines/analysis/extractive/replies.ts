@@ -1,4 +1,4 @@
-import { WEEKDAY_SOURCE } from '@cuemark/domain';
+import { classifyReply, normalizeSpeech, WEEKDAY_SOURCE } from '@cuemark/domain';
 import { getNeighbors, type Sentence } from '../text/sentences';
 import { countSharedStems } from '../text/words';
 import { AGREEMENT, DEFERRAL, OBJECTION, WITHDRAWAL } from './cues';
@@ -22,19 +22,13 @@ export function isRejected(sentences: Sentence[], sentence: Sentence): boolean {
   return getReplies(sentences, sentence).some(({ spokenText }) => OBJECTION.test(spokenText));
 }
 
-const ACCEPTANCE =
-  /^(?:(?:yeah|yep|okay|ok),? )?(?:sure|yes|of course|will do|absolutely|certainly|no problem|I(?:'ll| will| can)(?!'t| not))\b|^(?:okay|yep)\.$/i;
-
-/** The reply with which a listener accepts the request `sentence`. */
+/** The reply with which a listener accepts the request or proposal `sentence`. */
 export function findAcceptance(sentences: Sentence[], sentence: Sentence): Sentence | undefined {
-  return (
-    getReplies(sentences, sentence)
-      .slice(0, 1)
-      // In spontaneous speech, "Yeah" is more often a backchannel.
-      .find(
-        ({ spokenText, style }) => ACCEPTANCE.test(spokenText) || (style.isFluent && spokenText === 'Yeah.'),
-      )
-  );
+  const [reply] = getReplies(sentences, sentence);
+  // "Okay" also opens a new statement, and in spontaneous speech "Yeah" alone is more often a backchannel.
+  const leadIn = reply?.style.isFluent ? /^(?:yeah|okay|great),? / : /^(?:yeah\W*|(?:okay|great),? )/;
+  const text = normalizeSpeech(reply?.spokenText ?? '').replace(leadIn, '');
+  return classifyReply(text) === 'accepted' || /^i (?:will|can) (?!not)/.test(text) ? reply : undefined;
 }
 
 /** Whether a listener accepts the speaker's offer to do something. */
@@ -46,8 +40,6 @@ export function isOfferAccepted(sentences: Sentence[], sentence: Sentence): bool
 }
 
 const REFUSAL = /^(?:(?:there's )?no need|don't bother|please don't)[,.!]/i;
-const UNAVAILABILITY =
-  /\b(?:(?:doesn't|won't) work|no good|can't (?:do|make)|(?:'m|'re) (?:away|busy|off))\b/i;
 const COUNTER_PROPOSAL = /\?$|\b(?:make (?:it|that)|instead|better|rather)\b/i;
 const DAY = new RegExp(String.raw`\b(?:${WEEKDAY_SOURCE}|today|tomorrow|tonight)\b`, 'g');
 
@@ -61,7 +53,8 @@ function isOfferDeclined(sentences: Sentence[], sentence: Sentence): boolean {
     const days = findDays(reply);
     const repeatsDay = days.some((day) => offeredDays.includes(day));
     if (index === 0 && REFUSAL.test(reply.text)) return true;
-    if (UNAVAILABILITY.test(reply.text)) return repeatsDay || (index === 0 && reply.text.startsWith('That'));
+    if (classifyReply(normalizeSpeech(reply.text)) === 'unavailable')
+      return repeatsDay || (index === 0 && reply.text.startsWith('That'));
     // A day with a subject of its own belongs to another event: "Is the survey on Monday?"
     const replacesDay = offeredDays.length > 0 && days.some((day) => !offeredDays.includes(day));
     return replacesDay && COUNTER_PROPOSAL.test(reply.text) && (repeatsDay || reply.stems.size <= 1);

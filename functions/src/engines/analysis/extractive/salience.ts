@@ -1,9 +1,9 @@
-import { countOccurrences, SECOND_MS, sumBy } from '@cuemark/domain';
+import { SECOND_MS, sumBy } from '@cuemark/domain';
 import type { AnalysisInput } from '../analyzer';
 import { isGarbled, MIN_CLARITY, needsContext } from '../text/clarity';
 import { buildSentences, type Sentence } from '../text/sentences';
 import { isInterruption, isSmallTalk } from '../text/smallTalk';
-import { countSharedStems, extractStems, computeStemSimilarity } from '../text/words';
+import { countSharedStems, countStems, extractStems, computeStemSimilarity } from '../text/words';
 import { isTransition } from './announcements';
 import { HEDGE, NEED, TIMING } from './cues';
 import { hasFigure } from './mentions';
@@ -66,12 +66,9 @@ function scoreRelevance(sentence: Sentence, stemCounts: ReadonlyMap<string, numb
   return (NARRATION.test(text) ? 0.3 : 1) * (isOnTopic ? 1 : 0.4);
 }
 
-export function rankSentences({
-  segments,
-  markers,
-}: Pick<AnalysisInput, 'segments' | 'markers'>): RankedSentence[] {
+export function rankSentences({ segments, markers }: AnalysisInput): RankedSentence[] {
   const sentences = buildSentences(segments);
-  const stemCounts = countOccurrences(sentences.flatMap(({ stems }) => [...stems]));
+  const stemCounts = countStems(sentences);
   const weights = sentences.map(
     ({ stems }) =>
       sumBy([...stems], (stem) => Math.log(1 + Math.min(MAX_STEM_COUNT, stemCounts.get(stem) ?? 0))) /
@@ -92,17 +89,14 @@ export function rankSentences({
       (NEED.test(text) ? 0.2 : 0) -
       (HEDGE.test(text) ? 0.4 : 0);
     const isWithdrawn = withdrawnSentences.has(sentence);
+    const relevance = isWithdrawn ? 0 : scoreRelevance(sentence, stemCounts);
     const knownNounCount = mentionedNouns.size;
     for (const { stems } of sentence.phrases) for (const stem of stems) mentionedNouns.add(stem);
     return {
       ...sentence,
       centrality,
       newNounCount: mentionedNouns.size - knownNounCount,
-      salience:
-        centrality *
-        clarity ** clarityExponent *
-        emphasis *
-        (isWithdrawn ? 0 : scoreRelevance(sentence, stemCounts)),
+      salience: centrality * clarity ** clarityExponent * emphasis * relevance,
       isWithdrawn,
       markerTexts: [],
     };
@@ -117,34 +111,20 @@ export function isReadable({ clarity }: RankedSentence): boolean {
   return clarity >= MIN_CLARITY;
 }
 
-function isStatement({
-  text,
-  phrases,
-  clarity,
-  isQuestion,
-  salience,
-  stems,
-  style,
-}: RankedSentence): boolean {
+/** Whether `sentence` is a statement that is understandable without the sentences around it. */
+export function isQuotable(sentence: RankedSentence): boolean {
+  const { text, phrases, isQuestion, salience, stems, style } = sentence;
   const hasContent =
     (stems.size >= 2 && (style.isFluent || phrases.length > 0)) ||
     ((phrases.length > 0 || TIMING.test(text)) && NEED.test(text));
-  return clarity >= MIN_CLARITY && !isQuestion && salience > 0 && hasContent;
-}
-
-/** Whether `sentence` is understandable without the sentences around it. */
-export function isQuotable(sentence: RankedSentence): boolean {
-  return isStatement(sentence) && !needsContext(sentence.text);
+  return isReadable(sentence) && !isQuestion && salience > 0 && hasContent && !needsContext(text);
 }
 
 /** Whether `sentence` may be quoted for a cue or a figure in it. Fluent speech needs only its passage to make sense. */
 export function isInformative(sentence: RankedSentence): boolean {
-  return sentence.style.isFluent
-    ? sentence.salience > 0 &&
-        !sentence.isQuestion &&
-        sentence.clarity >= MIN_PASSAGE_CLARITY &&
-        !isGarbled(sentence.text, sentence.style)
-    : isQuotable(sentence);
+  const { text, isQuestion, salience, clarity, style } = sentence;
+  if (!style.isFluent) return isQuotable(sentence);
+  return salience > 0 && !isQuestion && clarity >= MIN_PASSAGE_CLARITY && !isGarbled(text, style);
 }
 
 /** Whether `sentence` is worth listing although it states no decision or task. */

@@ -4,9 +4,9 @@ import { capitalizeFirst, formatList, removeEndPunctuation, truncateAtWord } fro
 import { hasTag, isPastTense } from '../text/tokens';
 import { computeStemSimilarity } from '../text/words';
 import type { ExtractedChapter } from './chapters';
-import { CONCERN, DEFERRAL, DEFINITION, EXAMPLE, MONEY, NEED, SPENDING_LIMIT, TIMING } from './cues';
+import { CONCERN, DEFERRAL, MONEY, SPENDING_LIMIT, TIMING } from './cues';
 import { hasDate, hasFigure, listNames } from './mentions';
-import { findQuestion, quotePassage, type Quoter } from './passages';
+import { quotePassage, type Quoter } from './passages';
 import {
   isInformative,
   isKeyStatement,
@@ -15,17 +15,19 @@ import {
   selectSentences,
   type RankedSentence,
 } from './salience';
+import { answersMoneyQuestion, createCueTest, type SentenceTest, TOPIC_TESTS } from './topics';
 
 /** In order of precedence: a sentence appears under the first heading that it matches. */
-const SECTION_CUES: [SectionHeading, RegExp[]][] = [
-  ['For the exam', [/\b(?:exam|midterm|quiz|on the (?:test|final|paper))\b/i]],
-  ['Examples', [EXAMPLE]],
-  ['Key concepts', [DEFINITION]],
-  ['Budget and timing', [SPENDING_LIMIT]],
-  ['Needs', [/\b(?:struggl\w+|help) with\b/i]],
-  ['Concerns', [CONCERN]],
-  ['Budget and timing', [MONEY, TIMING]],
-  ['Needs', [NEED]],
+const SECTION_TESTS: [SectionHeading, SentenceTest][] = [
+  ['For the exam', createCueTest(/\b(?:exam|midterm|quiz|on the (?:test|final|paper))\b/i)],
+  ['Examples', TOPIC_TESTS.examples],
+  ['Key concepts', TOPIC_TESTS.definitions],
+  ['Budget and timing', answersMoneyQuestion],
+  ['Budget and timing', createCueTest(SPENDING_LIMIT)],
+  ['Needs', createCueTest(/\b(?:struggl\w+|help) with\b/i)],
+  ['Concerns', createCueTest(CONCERN)],
+  ['Budget and timing', createCueTest(MONEY, TIMING)],
+  ['Needs', TOPIC_TESTS.needs],
 ];
 
 const SCENARIO_NOUNS: Record<Scenario, string> = {
@@ -51,12 +53,8 @@ export function writeOverview(
   const topics = chapters
     .flatMap((chapter) => (chapter.subject && chapter.subject !== subject ? chapter.subject : []))
     .slice(0, MAX_OVERVIEW_TOPIC_COUNT);
-  return [
-    subject && `${SCENARIO_NOUNS[scenario]} ${subject}.`,
-    topics.length > 0 && `It covers ${formatList(topics)}.`,
-  ]
-    .filter(Boolean)
-    .join(' ');
+  const opening = subject ? `${SCENARIO_NOUNS[scenario]} ${subject}.` : '';
+  return topics.length > 0 ? `${opening} It covers ${formatList(topics)}.`.trim() : opening;
 }
 
 export function buildMarkerSection(sentences: RankedSentence[]): AiSection {
@@ -65,37 +63,18 @@ export function buildMarkerSection(sentences: RankedSentence[]): AiSection {
     .map((sentence) => {
       const { text: quote, ...passage } = quotePassage(sentences, sentence);
       const label = [...new Set(sentence.markerTexts.map(removeEndPunctuation))].filter(Boolean).join('; ');
-      return {
-        ...passage,
-        text: label
-          ? `${truncateAtWord(capitalizeFirst(label), MAX_MARKER_LABEL_LENGTH)}: “${quote}”`
-          : quote,
-      };
+      const shortLabel = truncateAtWord(capitalizeFirst(label), MAX_MARKER_LABEL_LENGTH);
+      return { ...passage, text: label ? `${shortLabel}: “${quote}”` : quote };
     });
   return { heading: MARKERS_HEADING, items };
 }
 
-/** A figure has the topic of the question that it answers: "And the budget?" "Four twenty at most." */
-function answersMoneyQuestion(sentence: RankedSentence, sentences: RankedSentence[]): boolean {
-  return MONEY.test(findQuestion(sentences, sentence)?.text ?? '') && hasFigure(sentence);
-}
-
-export function isAboutMoney(sentence: RankedSentence, sentences: RankedSentence[]): boolean {
-  const { text, isQuestion } = sentence;
-  return (
-    !isQuestion &&
-    (MONEY.test(text) || SPENDING_LIMIT.test(text) || answersMoneyQuestion(sentence, sentences))
-  );
-}
-
 function findHeading(sentences: RankedSentence[], sentence: RankedSentence, headings: SectionHeading[]) {
-  if (headings.includes('Budget and timing') && answersMoneyQuestion(sentence, sentences))
-    return 'Budget and timing';
-  const heading = SECTION_CUES.find(
-    ([name, cues]) => headings.includes(name) && cues.some((cue) => cue.test(sentence.text)),
-  )?.[0];
+  const [heading, test] =
+    SECTION_TESTS.find(([name, isMatch]) => headings.includes(name) && isMatch(sentence, sentences)) ?? [];
   // What something once cost, or when it happened, is not the client's budget or schedule.
-  return heading === 'Budget and timing' && isPastTense(sentence.tokens) ? undefined : heading;
+  const isPast = test !== answersMoneyQuestion && isPastTense(sentence.tokens);
+  return heading === 'Budget and timing' && isPast ? undefined : heading;
 }
 
 /** An answer without a noun or without a verb leaves its subject to the question. */

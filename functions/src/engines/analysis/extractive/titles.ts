@@ -1,9 +1,9 @@
-import { countOccurrences, type Scenario } from '@cuemark/domain';
+import type { Scenario } from '@cuemark/domain';
 import type { AnalysisInput } from '../analyzer';
 import { formatList, formatTitle, MAX_TITLE_LENGTH } from '../text/formatting';
 import type { Sentence } from '../text/sentences';
 import { isSmallTalk } from '../text/smallTalk';
-import { extractStems } from '../text/words';
+import { countStems, extractStems } from '../text/words';
 import { findAnnouncedSubject, findMeetingName } from './announcements';
 
 const SCENARIO_TITLES: Record<Scenario, string> = {
@@ -21,25 +21,18 @@ const LONG_PASSAGE_SENTENCE_COUNT = 40;
 const OWN_TASK = /\bI(?:'ll| will|'m| am)(?: going to)? (?:look|review|go)/;
 const FIRST_TOPIC = /\b(?:first|(?:start|begin) with|next|mov\w+ on)\b/i;
 
-export function countStems(sentences: Sentence[]): Map<string, number> {
-  return countOccurrences(sentences.flatMap(({ stems }) => [...stems]));
-}
-
 /** The subject that one of the first `openingLength` sentences announces, if `sentences` go on to discuss it. */
 export function findOpeningSubject(sentences: Sentence[], openingLength: number): string | undefined {
   const stemCounts = countStems(sentences);
   const lengthFactor = Math.ceil(sentences.length / LONG_PASSAGE_SENTENCE_COUNT);
   const minMentionCount = sentences[0]?.style.isFluent ? Math.min(2, lengthFactor) : lengthFactor;
-  return (
-    sentences
-      .slice(0, openingLength)
-      // From anyone but the opening speaker, "Today I'll look at X" is a status report.
-      .filter(({ speaker, text }) => speaker === sentences[0]?.speaker || !OWN_TASK.test(text))
-      .flatMap((sentence) => findAnnouncedSubject(sentence) ?? [])
-      .findLast((subject) =>
-        [...extractStems(subject)].some((stem) => (stemCounts.get(stem) ?? 0) >= minMentionCount),
-      )
-  );
+  const isDiscussed = (stem: string) => (stemCounts.get(stem) ?? 0) >= minMentionCount;
+  // From anyone but the opening speaker, "Today I'll look at X" is a status report.
+  return sentences
+    .slice(0, openingLength)
+    .filter(({ speaker, text }) => speaker === sentences[0]?.speaker || !OWN_TASK.test(text))
+    .flatMap((sentence) => findAnnouncedSubject(sentence) ?? [])
+    .findLast((subject) => [...extractStems(subject)].some(isDiscussed));
 }
 
 /** Compound terms that recur, the most frequent first. A single noun or a single mention proves no subject. */
@@ -47,14 +40,10 @@ export function listRecurringTerms(sentences: Sentence[]): string[] {
   const statements = sentences.filter(({ phrases }) => phrases.length > 0);
   const minMentionCount = Math.max(MIN_TERM_MENTION_COUNT, MIN_TERM_SHARE * statements.length);
   const stemCounts = countStems(statements);
+  const isRecurring = (stem: string) => (stemCounts.get(stem) ?? 0) >= minMentionCount;
   const terms = statements
     .flatMap(({ phrases }) => phrases)
-    .filter(
-      ({ stems, isRole }) =>
-        new Set(stems).size > 1 &&
-        !isRole &&
-        stems.every((stem) => (stemCounts.get(stem) ?? 0) >= minMentionCount),
-    );
+    .filter(({ stems, isRole }) => new Set(stems).size > 1 && !isRole && stems.every(isRecurring));
   return [...new Map(terms.reverse().map((term) => [term.stems.join(' '), term])).values()]
     .map(({ text, hasDeterminer }) => {
       const singular = text.toLowerCase().replace(/s$/, '');

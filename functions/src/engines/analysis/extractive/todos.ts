@@ -2,14 +2,13 @@ import { splitWords, type TodoItem } from '@cuemark/domain';
 import { resolveDueDate } from '@cuemark/domain/src/language/dueDate';
 import type { AnalysisInput } from '../analyzer';
 import { mergeSegmentIds, toItem } from '../findings';
-import { isGarbled } from '../text/clarity';
-import { formatSentence } from '../text/formatting';
+import { formatSentence, lowerCaseFirst, removeEndPunctuation } from '../text/formatting';
+import { getNeighbors } from '../text/sentences';
 import { isInterruption, isSmallTalk } from '../text/smallTalk';
 import { getInfinitive, hasTag } from '../text/tokens';
 import { countSharedStems, extractStems, removeDuplicates } from '../text/words';
 import { isReasonForCall, isTransition } from './announcements';
-import { addAntecedent } from './antecedents';
-import { parseCommitments, startsWithTaskVerb, type Commitment } from './commitments';
+import { parseCommitments, type Commitment } from './commitments';
 import { DEFERRAL, HEDGE } from './cues';
 import { extractStatementFeatures, predictProbability } from './features';
 import { findAcceptance, getReplies, isOfferAccepted, isRejected } from './replies';
@@ -25,6 +24,7 @@ const MIN_PROBABILITY = 0.1;
 const MIN_UNPARSED_PROBABILITY = 0.22;
 /** A hedge after this many characters qualifies a detail of the task, not the commitment. */
 const HEDGE_SCOPE_LENGTH = 40;
+const ANTECEDENT_LOOKBACK_COUNT = 3;
 const NON_TASK_ACTION =
   /^(?:not|never|be(?! \w+ing\b)|have(?! (?:\S+ ){1,4}(?:ready|done|finished|by))|need|want|like|love|hate|enjoy|adore|appreciate|prefer|mind|know|see|say|admit|agree|think|hope|bet|mention|notice|recall|remember|imagine|understand|hear|lose|miss|receive|conclude|bring up|(?:open|close|end|finish) (?:the|this) meeting|meet (?:you|again)|start (?:in|again)|repeat|hold|wait|spell|explain|keep (?:it|this) (?:short|brief)|(?:tell|give|show|help|walk|remind) (?:me|us)|(?:go|stick) (?:with|for)|start with|get started|begin|stay|stop (?:here|there)|leave it|wrap|move on|(?:come|go) (?:back|on|home)|(?:do|make(?: it)?) (?:next )?(?:\w+day|tomorrow|week))\b/i;
 const ASSIGNED_WORK =
@@ -81,18 +81,14 @@ function mentionsAssignee({ tokens, text }: RankedSentence): boolean {
   );
 }
 
-function isActionable({ action, agent, clause }: Commitment, sentence: RankedSentence): boolean {
+function isActionable({ action, agent, clause, hasTaskVerb }: Commitment, sentence: RankedSentence): boolean {
   if (sentence.isQuestion && agent !== 'listener') return false;
   // In spontaneous speech, a verb alone ("Share with you") is seldom a task.
   const hasDetail =
     extractStems(action.replace(/^\S+/, '')).size > 0 || /\bto(?:morrow|night)\b/.test(action);
   if (!sentence.style.isFluent && !hasDetail) return false;
-  if (
-    agent !== 'speaker' &&
-    agent !== 'named' &&
-    /(?:'ll|will|going to) (?:all |also |each )?get (?!back)/.test(clause)
-  )
-    return false;
+  const isReceipt = /(?:'ll|will|going to) (?:all |also |each )?get (?!back)/.test(clause);
+  if (isReceipt && agent !== 'speaker' && agent !== 'named') return false;
   const [verb, ...objectWords] = splitWords(action);
   const hasObject = sentence.tokens.some(
     (token) => hasTag(token, 'Noun', 'Determiner', 'Date', 'Gerund') && objectWords.includes(token.word),
@@ -100,17 +96,14 @@ function isActionable({ action, agent, clause }: Commitment, sentence: RankedSen
   const isVerb = sentence.tokens.some(
     (token) => token.word === verb && hasTag(token, agent === 'unstated' ? 'Infinitive' : 'Verb'),
   );
-  return (
-    hasObject &&
-    (isVerb || startsWithTaskVerb(action) || ASSIGNED_WORK.test(action)) &&
-    !NON_TASK_ACTION.test(action)
-  );
+  return hasObject && (isVerb || hasTaskVerb || ASSIGNED_WORK.test(action)) && !NON_TASK_ACTION.test(action);
 }
 
 /** "I've got to" reports a duty that the speaker has elsewhere, unless it names work or a date. */
-function isPersonalMatter({ agent, action, clause, isLabelled }: Commitment, hasDueDate: boolean): boolean {
+function isPersonalMatter(commitment: Commitment, hasDueDate: boolean): boolean {
+  const { agent, action, clause, isLabelled, hasTaskVerb } = commitment;
   if (isLabelled || (agent !== 'speaker' && agent !== 'group')) return false;
-  const isWork = (startsWithTaskVerb(action) || ASSIGNED_WORK.test(action)) && !TRANSPORT.test(action);
+  const isWork = (hasTaskVerb || ASSIGNED_WORK.test(action)) && !TRANSPORT.test(action);
   return PERSONAL_ERRAND.test(action) || (OBLIGATION.test(clause) && !hasDueDate && !isWork);
 }
 
@@ -121,38 +114,27 @@ function isEvidentTask(
   { scenario }: AnalysisInput,
   isUnstructured: boolean,
 ): boolean {
-  const { agent, action, isLabelled, name, clause } = commitment;
+  const { agent, action, isLabelled, name, clause, hasTaskVerb } = commitment;
   if (isLabelled) return true;
   // A lecturer's "we will" and imperatives are exposition, unless they set a deadline for the audience.
   if (scenario === 'lecture') {
     return agent === 'speaker'
-      ? startsWithTaskVerb(action) && !/^(?:call|review|apply)/.test(action)
+      ? hasTaskVerb && !/^(?:call|review|apply)/.test(action)
       : agent !== 'group' && (hasDueDate || /^please/i.test(clause));
   }
   if (agent === 'group')
     return (
-      (hasDueDate && (startsWithTaskVerb(action) || /\b(?:needs?|ha(?:ve|s)) to\b/.test(clause))) ||
-      (!isUnstructured && startsWithTaskVerb(action) && !/^(?:let's|we (?:should|can))/i.test(clause))
+      (hasDueDate && (hasTaskVerb || /\b(?:needs?|ha(?:ve|s)) to\b/.test(clause))) ||
+      (!isUnstructured && hasTaskVerb && !/^(?:let's|we (?:should|can))/i.test(clause))
     );
   if (hasDueDate) return true;
-  if (/^you can\b/i.test(clause)) return false;
-  if (agent === 'named' && /\bcan\b/.test(clause)) return false;
-  if (startsWithTaskVerb(action)) return !isUnstructured || agent === 'speaker' || name !== null;
+  if (/^you can\b/i.test(clause) || (agent === 'named' && /\bcan\b/.test(clause))) return false;
+  if (hasTaskVerb) return !isUnstructured || agent === 'speaker' || name !== null;
   if (/\bcan\b/.test(clause) && agent !== 'listener') return false;
-  if ((name !== null || /^you (?:two|guys)/i.test(clause)) && ASSIGNED_WORK.test(action)) return true;
+  if (name !== null && ASSIGNED_WORK.test(action)) return true;
   return scenario === 'memo'
     ? agent !== 'listener'
     : !isUnstructured && (agent === 'speaker' || name !== null);
-}
-
-function findOwner(
-  { agent, name }: Commitment,
-  sentences: RankedSentence[],
-  sentence: RankedSentence,
-): string | null {
-  if (name) return name;
-  if (agent === 'speaker') return sentence.speaker;
-  return agent === 'listener' ? (findAcceptance(sentences, sentence)?.speaker ?? null) : null;
 }
 
 /** The deadline that the speaker adds in the next sentence: "It has to be there by Friday". */
@@ -163,20 +145,21 @@ function findAddedDueDate(sentences: RankedSentence[], sentence: RankedSentence,
     : null;
 }
 
-/** Merges "I'll do it by Friday" into the request that it answers; returns whether there was one. */
-function mergeAcceptance(
-  request: ExtractedTodo,
-  acceptance: ExtractedTodo,
-  hasPronounObject: boolean,
-): boolean {
-  if (request.owner === request.sentence.speaker) return false;
-  if (!hasPronounObject && countSharedStems(request.sentence.stems, acceptance.sentence.stems) < 2)
-    return false;
-  if (!hasPronounObject) request.text = acceptance.text;
-  request.owner ??= acceptance.owner;
-  request.dueDate = acceptance.dueDate ?? request.dueDate;
-  request.segmentIds = mergeSegmentIds(request, acceptance);
-  return true;
+function isAcceptance({ owner, sentence }: ExtractedTodo, reply: RankedSentence, hasPronounObject: boolean) {
+  const isSameTask = hasPronounObject || countSharedStems(sentence.stems, reply.stems) >= 2;
+  return isSameTask && owner !== sentence.speaker;
+}
+
+/** "Fix it" is meaningless in a list, so what "it" refers to is quoted after it. Empty without an antecedent. */
+function addAntecedent(todo: ExtractedTodo, sentences: RankedSentence[], earlierTodos: ExtractedTodo[]) {
+  const candidates = getNeighbors(sentences, todo.sentence, -ANTECEDENT_LOOKBACK_COUNT, -1);
+  const antecedent = candidates.findLast(({ phrases, clarity }) => phrases.length > 0 && clarity > 0.3);
+  if (!antecedent) return [];
+  // Quoting a whole to-do would list it twice.
+  const isListed = earlierTodos.some(({ sentence }) => sentence === antecedent);
+  const quote = isListed ? antecedent.phrases[0]?.text : lowerCaseFirst(antecedent.text.replace(/\.$/, ''));
+  const text = `${removeEndPunctuation(todo.text)} (${quote}).`;
+  return [{ ...todo, text, segmentIds: mergeSegmentIds(todo, antecedent) }];
 }
 
 /** Drops "Sam will write it" after a speaker's "I'll write it", although that speaker's name is unknown. */
@@ -185,13 +168,9 @@ function removeRestatements(todos: ExtractedTodo[]): ExtractedTodo[] {
   return todos.filter(({ text, owner, dueDate }) => {
     if (!owner || !text.startsWith(owner)) return true;
     const stems = extractStems(text.slice(owner.length));
-    return (
-      stems.size < 3 ||
-      !promises.some(
-        (promise) =>
-          promise.dueDate === dueDate && countSharedStems(stems, promise.sentence.stems) === stems.size,
-      )
-    );
+    const isRestated = (promise: ExtractedTodo) =>
+      promise.dueDate === dueDate && countSharedStems(stems, promise.sentence.stems) === stems.size;
+    return stems.size < 3 || !promises.some(isRestated);
   });
 }
 
@@ -206,13 +185,8 @@ export function extractTodos(
   let suggestion: ExtractedTodo | undefined;
   for (const sentence of sentences) {
     const { text, clarity } = sentence;
-    if (
-      clarity === 0 ||
-      sentence.isWithdrawn ||
-      isTransition(sentence) ||
-      /^(?:if|unless|suppose|imagine)\b/i.test(text)
-    )
-      continue;
+    const isHypothetical = /^(?:if|unless|suppose|imagine)\b/i.test(text);
+    if (clarity === 0 || sentence.isWithdrawn || isTransition(sentence) || isHypothetical) continue;
     const probability =
       isDiscussion && isTodoCandidate(sentence)
         ? predictProbability(weights.todo, extractStatementFeatures(sentences, sentence))
@@ -233,14 +207,16 @@ export function extractTodos(
       todos.push({ ...toItem(sentence), owner: null, dueDate: resolveDueDate(text, input), sentence });
     }
     for (const commitment of commitments) {
-      const { action, agent, clause, isLabelled } = commitment;
+      const { action, agent, name, clause, isLabelled, hasTaskVerb } = commitment;
+      const acceptance = findAcceptance(sentences, sentence);
+      const ownerSentence = agent === 'speaker' ? sentence : agent === 'listener' ? acceptance : undefined;
       const dueDate =
         resolveDueDate(isLabelled && commitments.length === 1 ? text : action, input) ??
         findAddedDueDate(sentences, sentence, input);
       const todo = {
         ...toItem(sentence),
         text: formatSentence(describeTask(commitment)),
-        owner: findOwner(commitment, sentences, sentence),
+        owner: name ?? ownerSentence?.speaker ?? null,
         dueDate,
         sentence,
       };
@@ -248,7 +224,12 @@ export function extractTodos(
       const request = [suggestion, todos.at(-1)].find(
         (previous) => previous && getReplies(sentences, previous.sentence).includes(sentence),
       );
-      if (request && agent === 'speaker' && mergeAcceptance(request, todo, hasPronounObject)) {
+      // "I'll do it by Friday" completes the request that it answers.
+      if (request && agent === 'speaker' && isAcceptance(request, sentence, hasPronounObject)) {
+        if (!hasPronounObject) request.text = todo.text;
+        request.owner ??= todo.owner;
+        request.dueDate = dueDate ?? request.dueDate;
+        request.segmentIds = mergeSegmentIds(request, todo);
         if (!todos.includes(request)) todos.push(request);
         continue;
       }
@@ -256,27 +237,21 @@ export function extractTodos(
       if (dueDate === null && isReasonForCall(sentences, sentence)) continue;
       if (input.scenario !== 'memo' && isPersonalMatter(commitment, dueDate !== null)) continue;
       const isImmediate = isInterruption(text) || IMMEDIATE_INTENT.test(clause);
-      if (isImmediate && dueDate === null && !startsWithTaskVerb(action)) continue;
+      if (isImmediate && dueDate === null && !hasTaskVerb) continue;
       const isEvident =
         isEvidentTask(commitment, dueDate !== null, input, isUnstructured) ||
         (agent === 'speaker' && isOfferAccepted(sentences, sentence)) ||
-        (REQUEST.test(clause) && !hasPronounObject && findAcceptance(sentences, sentence) !== undefined);
+        (REQUEST.test(clause) && !hasPronounObject && acceptance !== undefined);
       const isTask = isEvident || probability >= MIN_PROBABILITY;
       suggestion = isTask || hasPronounObject || agent === 'speaker' ? undefined : todo;
       if (!isTask) continue;
       if (!hasPronounObject) todos.push(todo);
       else if (text.indexOf(clause) > 20) todos.push({ ...todo, text });
       // "I'll believe it when I see it" has only the form of a promise.
-      else if (dueDate || startsWithTaskVerb(action) || ASSIGNED_WORK.test(action))
+      else if (dueDate || hasTaskVerb || ASSIGNED_WORK.test(action))
         todos.push(...addAntecedent(todo, sentences, todos));
     }
   }
-  return removeRestatements(
-    removeDuplicates(
-      todos.filter(
-        ({ text, dueDate, sentence }) =>
-          (dueDate || extractStems(text).size > 0) && !isGarbled(text, sentence.style),
-      ),
-    ),
-  );
+  const specificTodos = todos.filter(({ text, dueDate }) => dueDate || extractStems(text).size > 0);
+  return removeRestatements(removeDuplicates(specificTodos));
 }

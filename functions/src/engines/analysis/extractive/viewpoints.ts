@@ -1,4 +1,4 @@
-import { mergeSegmentIds, toItem, type Ranked, type Viewpoint } from '../findings';
+import { mergeSegmentIds, STANCES, toItem, type Ranked, type Viewpoint } from '../findings';
 import { getNeighbors } from '../text/sentences';
 import { CONCERN } from './cues';
 import { quotePassage } from './passages';
@@ -30,26 +30,20 @@ export function extractViewpoints(
     const statements = ownSentences.filter(
       (sentence) => isKeyStatement(sentence) && !isAgreement(sentence) && !todoSentences.has(sentence),
     );
-    const selectViewpoints = (stance: Viewpoint['stance'], candidates: RankedSentence[]) =>
-      selectSentences(candidates, ITEMS_PER_STANCE).map((sentence) => ({
+    const candidatesByStance = {
+      position: statements.filter(({ text }) => !CONCERN.test(text)),
+      agreement: ownSentences
+        .filter(isAgreement)
+        .flatMap((sentence) => describeAgreement(sentences, sentence)),
+      concern: statements.filter(({ text }) => CONCERN.test(text)),
+    };
+    return STANCES.flatMap((stance) =>
+      selectSentences(candidatesByStance[stance], ITEMS_PER_STANCE).map((sentence) => ({
         ...toItem(stance === 'agreement' ? sentence : quotePassage(sentences, sentence)),
         speaker,
         stance,
         importance: sentence.salience,
-      }));
-    return [
-      ...selectViewpoints(
-        'position',
-        statements.filter(({ text }) => !CONCERN.test(text)),
-      ),
-      ...selectViewpoints(
-        'agreement',
-        ownSentences.filter(isAgreement).flatMap((sentence) => describeAgreement(sentences, sentence)),
-      ),
-      ...selectViewpoints(
-        'concern',
-        statements.filter(({ text }) => CONCERN.test(text)),
-      ),
-    ];
+      })),
+    );
   });
 }

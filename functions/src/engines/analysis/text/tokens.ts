@@ -64,18 +64,7 @@ export function isRoleNoun(token: Token | undefined): boolean {
 function isPhraseToken(token: Token): boolean {
   return (
     hasTag(token, 'Noun', 'Adjective') &&
-    !hasTag(
-      token,
-      'Pronoun',
-      'Date',
-      'Duration',
-      'Value',
-      'Person',
-      'Possessive',
-      'Currency',
-      'Unit',
-      'Comparative',
-    ) &&
+    !hasTag(token, 'Pronoun', 'Date', 'Value', 'Person', 'Possessive', 'Currency', 'Unit', 'Comparative') &&
     (token.text.length > 2 || /^\p{Lu}[\p{Lu}\d]$/u.test(token.text)) &&
     isContentWord(token.word)
   );

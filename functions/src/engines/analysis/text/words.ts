@@ -1,4 +1,4 @@
-import { getWordStem, isFunctionWord, removeClitic, splitWords } from '@cuemark/domain';
+import { countOccurrences, getWordStem, isFunctionWord, removeClitic, splitWords } from '@cuemark/domain';
 import { CONVERSATION_WORDS } from './lexicon';
 
 export function isContentWord(word: string): boolean {
@@ -8,6 +8,11 @@ export function isContentWord(word: string): boolean {
 /** Stems of the content words in `text`. */
 export function extractStems(text: string): Set<string> {
   return new Set(splitWords(text).filter(isContentWord).map(removeClitic).map(getWordStem));
+}
+
+/** The number of `sentences` that contain each stem. */
+export function countStems(sentences: { stems: ReadonlySet<string> }[]): Map<string, number> {
+  return countOccurrences(sentences.flatMap(({ stems }) => [...stems]));
 }
 
 export function countSharedStems(left: ReadonlySet<string>, right: ReadonlySet<string>): number {
@@ -25,18 +30,14 @@ const DUPLICATE_STEM_SHARE = 0.85;
 
 /** Removes each item whose content words another item has too; the fuller item remains. */
 export function removeDuplicates<Item extends { text: string }>(items: Item[]): Item[] {
-  const entries = items
-    .map((item) => ({ item, stems: extractStems(item.text) }))
-    .sort((left, right) => right.stems.size - left.stems.size);
-  const retainedEntries: typeof entries = [];
-  for (const { item, stems } of entries) {
-    const isDuplicate = retainedEntries.some(
-      (kept) =>
-        kept.item.text === item.text ||
-        countSharedStems(stems, kept.stems) >= Math.max(2, DUPLICATE_STEM_SHARE * stems.size),
-    );
-    if (!isDuplicate) retainedEntries.push({ item, stems });
-  }
-  const retainedItems = new Set(retainedEntries.map(({ item }) => item));
-  return items.filter((item) => retainedItems.delete(item));
+  const entries = items.map((item, index) => ({ item, index, stems: extractStems(item.text) }));
+  return entries.flatMap(({ item, index, stems }) => {
+    const minSharedCount = Math.max(2, DUPLICATE_STEM_SHARE * stems.size);
+    const isDuplicate = entries
+      .filter((other) => (other.stems.size - stems.size || index - other.index) > 0)
+      .some(
+        (other) => other.item.text === item.text || countSharedStems(stems, other.stems) >= minSharedCount,
+      );
+    return isDuplicate ? [] : [item];
+  });
 }

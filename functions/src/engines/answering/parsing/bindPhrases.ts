@@ -6,33 +6,20 @@ import {
   mentionsPhrase,
   type QueryField,
   splitWords,
-  toCalendarDate,
 } from '@cuemark/domain';
 import { isContentWord } from '../../analysis/text/words';
-import { getConditionField, type ParserState, selectField } from './bindValues';
+import { bindCondition, getConditionField, type ParserState, selectField } from './bindValues';
 import type { Token } from './tokenize';
 
 const PHRASE_JOINER_PATTERN = /^(?:(?:of|for|to|from|on|the|an?|her|his|their) )*$/;
 const POSSESSION_PATTERN = /\b(?:ha(?:ve|s)|with|got)\b/;
 const DISJUNCTION_PATTERN = /\bn?or\b/;
 
-function isFieldUsed({ tokens, query }: ParserState, { key }: QueryField): boolean {
-  const { sort, aggregate, select } = query;
-  return [
-    sort?.field,
-    aggregate?.field,
-    ...select,
-    ...tokens.map(({ condition }) => condition?.field),
-  ].includes(key);
-}
-
-export function isAccountedFor(state: ParserState, token: Token): boolean {
-  const { isBound, condition, role, fields } = token;
-  return (
-    Boolean(isBound || condition) ||
-    role === 'noun' ||
-    role === 'pronoun' ||
-    fields.some((field) => isFieldUsed(state, field))
+export function isAccountedFor({ tokens, query }: ParserState, token: Token): boolean {
+  if (token.isBound || token.condition || token.role === 'noun' || token.role === 'pronoun') return true;
+  const parts = [query.sort, query.aggregate, ...tokens.map(({ condition }) => condition)];
+  return token.fields.some(
+    ({ key }) => query.select.includes(key) || parts.some((part) => part?.field === key),
   );
 }
 
@@ -89,7 +76,7 @@ export function bindMentions(state: ParserState): void {
 
 /** A field without a value is either required ("have a phone number", "never contacted") or asked for. */
 export function bindBareFields(state: ParserState): void {
-  const { tokens, query, context, previousFields } = state;
+  const { tokens, query, today, previousFields } = state;
   const isLookup = tokens.some(({ condition }) => condition?.field === 'name');
   tokens.forEach((token, index) => {
     if (isAccountedFor(state, token)) return;
@@ -106,17 +93,10 @@ export function bindBareFields(state: ParserState): void {
       field.type === 'date'
         ? field.key !== 'createdAt' && previousFields.length === 0
         : POSSESSION_PATTERN.test(token.prefix);
+    const isDue = field.tense === 'deadline' && /\b(?:should|needs?|due|to)\b(?! date)/.test(state.text);
     if (isLookup || field.type === 'content' || !(isNegated || isRequired)) query.select.push(field.key);
-    else if (
-      field.tense === 'deadline' &&
-      !isNegated &&
-      /\b(?:should|needs?|due|to)\b(?! date)/.test(state.text)
-    )
-      token.condition = createCondition(field.key, {
-        operator: 'at_most',
-        values: [toCalendarDate(context.now, context.timeZone)],
-      });
-    else token.condition = createCondition(field.key, { operator: 'has_value' });
+    else if (isDue && !isNegated) bindCondition(token, field, 'at_most', [today]);
+    else bindCondition(token, field, 'has_value');
   });
 }
 

@@ -13,7 +13,6 @@ import {
   type QueryTable,
   type RecordQuery,
   sumBy,
-  toCalendarDate,
 } from '@cuemark/domain';
 import Decimal from 'decimal.js';
 import { type Period, resolvePeriod } from './periods';
@@ -22,6 +21,7 @@ import type { Token } from './tokenize';
 export interface ParserState {
   context: QueryContext;
   table: QueryTable;
+  today: string;
   /** The folded question. */
   text: string;
   tokens: Token[];
@@ -40,6 +40,8 @@ const OPERATOR_BY_RELATION = {
   up_to: 'at_most',
   over: 'over',
   at_least: 'at_least',
+  around: 'between',
+  between: 'between',
 } as const;
 
 /** The candidate that most of the question's words accompany. A name, and then the tense, settle a tie. */
@@ -60,6 +62,14 @@ export function selectField(
 
 export const getConditionField = ({ table }: ParserState, token?: Token) =>
   findQueryField(table, token?.condition?.field);
+
+export function bindCondition(token: Token, { key }: QueryField, operator: Operator, values: string[] = []) {
+  token.condition = createCondition(key, { operator, values });
+}
+
+/** The token after `index`, unless a filler or a comma separates them. */
+const getAdjacentToken = (tokens: Token[], index: number) =>
+  tokens[index + 1]?.prefix ? undefined : tokens[index + 1];
 
 /** The first token that stands for the records themselves: "clients", "who", "houses" or a name. */
 export function findHead(state: ParserState): Token | undefined {
@@ -108,7 +118,7 @@ function findOrderField(state: ParserState, index: number): QueryField | undefin
       field &&
       (ownFields[0]?.type === 'money' ? ownFields.includes(field) : (field.sortKey ?? isOrderedField(field))),
     );
-  const next = tokens[index + 1]?.prefix === '' ? tokens[index + 1] : undefined;
+  const next = getAdjacentToken(tokens, index);
   const nextField = getConditionField(state, next);
   const adjacentField = selectField(state, [...(next?.fields ?? []), nextField].filter(isSortable));
   if (
@@ -116,12 +126,10 @@ function findOrderField(state: ParserState, index: number): QueryField | undefin
     (next && !next.role && !next.amount && !next.period && (!nextField || nextField.isMultiple))
   )
     return adjacentField;
-  const mentionedFields = tokens.flatMap(({ fields }) => fields).filter(isSortable);
+  const isOrderable = (field: QueryField) =>
+    isSortable(field) && (ownFields.length === 0 || ownFields.includes(field));
   return (
-    selectField(
-      state,
-      mentionedFields.filter((field) => ownFields.length === 0 || ownFields.includes(field)),
-    ) ??
+    selectField(state, tokens.flatMap(({ fields }) => fields).filter(isOrderable)) ??
     ownFields.findLast((field) => table.rows.some((row) => getFieldValues(field, row).length > 0)) ??
     ownFields[0]
   );
@@ -142,10 +150,7 @@ function bindComparison(
       );
   if (!operand || values.length === 0 || !isNumericField(field)) return false;
   const bound = Decimal[isDescending ? 'max' : 'min'](...values).toFixed();
-  operand.condition = createCondition(field.key, {
-    operator: isDescending ? 'over' : 'under',
-    values: [bound],
-  });
+  bindCondition(operand, field, isDescending ? 'over' : 'under', [bound]);
   return true;
 }
 
@@ -192,18 +197,10 @@ export function bindAggregate(state: ParserState): void {
   token.isBound = true;
 }
 
-function compareAmount({ relation, value, lowerValue }: AmountMention, defaultOperator: Operator) {
-  if (relation === 'between' || relation === 'around') {
-    const values =
-      lowerValue === null
-        ? APPROXIMATION_FACTORS.map((factor) => Decimal.mul(value, factor).toFixed())
-        : [lowerValue, value];
-    return { operator: 'between' as const, values };
-  }
-  return {
-    operator: relation === 'exactly' ? defaultOperator : OPERATOR_BY_RELATION[relation],
-    values: [value],
-  };
+function getOperands({ relation, value, lowerValue }: AmountMention): string[] {
+  if (relation === 'around')
+    return APPROXIMATION_FACTORS.map((factor) => Decimal.mul(value, factor).toFixed());
+  return lowerValue === null ? [value] : [lowerValue, value];
 }
 
 /** A figure belongs to its unit ("3 bedrooms"), to the field before it ("a floor area over 90") or else to the money field. */
@@ -213,10 +210,7 @@ function findAmountField(
   amount: AmountMention,
 ) {
   const { currencyMarker, value, relation, text } = amount;
-  const [previous, next] = [
-    tokens[index - 1],
-    tokens[index + 1]?.prefix === '' ? tokens[index + 1] : undefined,
-  ];
+  const [previous, next] = [tokens[index - 1], getAdjacentToken(tokens, index)];
   const moneyFields = table.fields.filter(({ type }) => type === 'money');
   const moneyField =
     moneyFields.find((field) => [previous, next].some((token) => token?.fields.includes(field))) ??
@@ -251,10 +245,10 @@ export function bindAmounts(state: ParserState): void {
     if (!field) return;
     const isExact =
       token.prefix.endsWith('exactly ') || tokens.some(({ namedFields }) => namedFields.includes(field));
-    token.condition = createCondition(
-      field.key,
-      compareAmount(token.amount, (!isExact && field.impliedOperator) || 'is'),
-    );
+    const { relation } = token.amount;
+    const operator =
+      relation === 'exactly' ? (!isExact && field.impliedOperator) || 'is' : OPERATOR_BY_RELATION[relation];
+    bindCondition(token, field, operator, getOperands(token.amount));
     // In "under 5 in stock", the figure replaces the preset.
     if (tokens[index + 1]?.namedFields.includes(field)) delete tokens[index + 1]?.condition;
   });
@@ -262,7 +256,7 @@ export function bindAmounts(state: ParserState): void {
 
 /** A period belongs to the nearest word that accompanies a date field. */
 export function bindPeriods(state: ParserState): void {
-  const { tokens, context, table, previousFields } = state;
+  const { tokens, today, table, previousFields } = state;
   const selectDates = (fields: readonly (QueryField | undefined)[]) =>
     fields.filter((field): field is QueryField => field?.type === 'date');
   // An option can also accompany a date: "won last month".
@@ -292,19 +286,13 @@ export function bindPeriods(state: ParserState): void {
     const period = isDelay
       ? { ...token.period, comparison: token.period.comparison ?? 'at least', ago: 'ago' }
       : token.period;
-    const resolveDates = (bound: Period) =>
-      resolvePeriod(bound, toCalendarDate(context.now, context.timeZone), field.tense === 'past');
+    const resolveDates = (bound: Period) => resolvePeriod(bound, today, field.tense === 'past');
     token.condition = createCondition(field.key, resolveDates(period));
     const next = tokens[index + 1];
     if (!next?.period || !(period.preposition === 'between' || next.period.preposition === 'to')) return;
-    const [startDate = '', endDate = ''] = [
-      token.condition.values[0],
-      resolveDates(next.period).values.at(-1),
-    ];
+    const [startDate = ''] = token.condition.values;
+    const endDate = resolveDates(next.period).values.at(-1) ?? '';
     next.isBound = startDate <= endDate;
-    token.condition = createCondition(field.key, {
-      operator: 'between',
-      values: [startDate, next.isBound ? endDate : startDate],
-    });
+    bindCondition(token, field, 'between', [startDate, next.isBound ? endDate : startDate]);
   });
 }

@@ -9,6 +9,7 @@ import {
   type QueryTable,
   type RecordQuery,
   SCENARIO_LABELS,
+  toCalendarDate,
 } from '@cuemark/domain';
 import {
   bindBareFields,
@@ -106,6 +107,7 @@ export function parseRecordQuery(
     context,
     table,
     query,
+    today: toCalendarDate(context.now, context.timeZone),
     previousFields:
       previousQuery?.conditions.flatMap(({ field }) => findQueryField(table, field) ?? []) ?? [],
     ...tokenizeQuestion(context, table, createVocabulary(context, table, entity), text),

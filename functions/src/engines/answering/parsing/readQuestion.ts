@@ -1,5 +1,6 @@
 import { includesClients, includesProducts, type QueryEntity, type RecordQuery } from '@cuemark/domain';
 import { createQueryContext, getQueryEntities, type Knowledge } from '../knowledge';
+import { isLookup, selectsContent } from '../records/runQuery';
 import { parseRecordQuery, type Reading } from './parseRecordQuery';
 
 export const SPEECH_VERB_PATTERN =
@@ -8,9 +9,6 @@ const NARRATIVE_PATTERN = /\b(?:why|they|he|she|worried|concerned)\b/i;
 export const TEXT_SEARCH_PATTERN = /^find mentions of /i;
 const YES_NO_PATTERN = /^(?:does|do|is|are|has|have|can)\b/i;
 const TOPIC_PATTERN = /(?<!me )\b(?:about|regarding)\b/;
-
-const isLookup = ({ conditions }: RecordQuery) =>
-  conditions.some(({ field, isNegated }) => field === 'name' && !isNegated);
 
 const isRelation = ({ conditions }: RecordQuery) =>
   conditions.some(({ field }) => field === 'fits' || field === 'affords');
@@ -23,17 +21,13 @@ function asksForRecords(
 ): boolean {
   const { entity, conditions, sort, aggregate, select } = query;
   const isPrimary = knowledge.scope === `${entity}s` && entity !== 'note';
-  const isInScope = {
-    client: includesClients(knowledge),
-    product: includesProducts(knowledge),
-    todo: true,
-    note: true,
-  }[entity];
+  const isInScope =
+    entity === 'client' ? includesClients(knowledge) : entity !== 'product' || includesProducts(knowledge);
   const hasMention = conditions.some(({ operator }) => operator === 'mentions');
   const isSpecific =
     conditions.some(({ operator }) => operator !== 'mentions') ||
     Boolean(sort ?? aggregate) ||
-    (entity === 'note' && select.length > 0);
+    selectsContent(query);
   const isPlural = /s$|people/.test(head?.text ?? '') || (entity === 'todo' && head !== undefined);
   // "The house" is one that the user has in mind, and "about parking" is a topic.
   const isParticular =
@@ -47,13 +41,8 @@ function asksForRecords(
   if (hasTopic || (isLookup(query) && (hasMention || unknownPhrases.length > 0))) return false;
 
   if (unknownPhrases.length > 0) {
-    if (
-      entity === 'note' ||
-      isParticular ||
-      SPEECH_VERB_PATTERN.test(question) ||
-      NARRATIVE_PATTERN.test(question)
-    )
-      return false;
+    const isAboutSpeech = SPEECH_VERB_PATTERN.test(question) || NARRATIVE_PATTERN.test(question);
+    if (entity === 'note' || isParticular || isAboutSpeech) return false;
     const isLeading = head !== undefined && tokens.indexOf(head) <= Number(entity !== 'todo');
     return (
       (isLeading && (head.role === 'noun' ? isPlural || isInScope : isInScope && isSpecific)) ||
@@ -64,7 +53,9 @@ function asksForRecords(
   if (isParticular) return entity === 'note' ? select.length > 0 : isPrimary;
   // "Who is coming tomorrow?" has a to-do's owner and due date, and is not about to-dos.
   const isCoincidence =
-    entity === 'note' ? tokens.every(({ fields }) => fields.length === 0) : hasMention || select.includes('assignee');
+    entity === 'note'
+      ? tokens.every(({ fields }) => fields.length === 0)
+      : hasMention || select.includes('assignee');
   if (!head && !isPrimary && isCoincidence) return false;
   if (head?.role === 'pronoun' && entity !== 'todo')
     return isPrimary || (isSpecific && (isInScope || entity === 'client' || knowledge.scope === 'clients'));

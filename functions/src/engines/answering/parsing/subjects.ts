@@ -44,8 +44,9 @@ const NON_NAME_PATTERN = new RegExp(
   String.raw`^(?:${WEEKDAY_SOURCE}|${MONTH_SOURCE}|(?:team|group)\b.*|(?:client|customer|buyer|member|participant|speaker|lecturer|teacher|agent)s?)$`,
   'i',
 );
-const MEETING_PATTERN = new RegExp(
-  String.raw`\b(?:in|at|from|during) (?!the next|an? )(?<meeting>(?:(?!(?:in|at|from|during|of|for) )\S+ ){1,4}?(?:meeting|call|visit|viewing|lecture|memo|note|recording)s?\b)(?<details>(?: with (?:the |mrs? )?[\p{L}-]+)?(?: ${PERIOD_PATTERN.source})?)`,
+/** "… in the team meeting" or "… at my last visit with Maya on Tuesday". */
+export const MEETING_PATTERN = new RegExp(
+  String.raw`\b(?:in|at|from|during) (?!the next|an? )((?:(?!(?:in|at|from|during|of|for) )\S+ ){1,4}?(?:meeting|call|visit|viewing|lecture|memo|note|recording)s?\b)((?: with (?:the |mrs? )?[\p{L}-]+)?(?: ${PERIOD_PATTERN.source})?)`,
   'iu',
 );
 
@@ -107,12 +108,4 @@ export function findSubjects(
     for (const stem of stems) usedStems.add(stem);
     return true;
   });
-}
-
-/** "… in the team meeting" or "… at my last visit with Maya on Tuesday". */
-export function findMeeting(question: string): { phrase: string; meeting: string; details: string } | null {
-  const match = MEETING_PATTERN.exec(question);
-  return (
-    match && { phrase: match[0], meeting: match.groups?.meeting ?? '', details: match.groups?.details ?? '' }
-  );
 }

@@ -2,6 +2,7 @@ import {
   type AmountMention,
   findAmounts,
   getFieldOptions,
+  groupBy,
   isNameField,
   type QueryContext,
   type QueryField,
@@ -67,7 +68,7 @@ export function tokenizeQuestion(
     const countWords = (endIndex: number) =>
       remainingWords.filter((word) => word.endIndex <= endIndex).length;
     const phraseWords = remainingWords.slice(0, MAX_PHRASE_WORD_COUNT).map((word) => word.text);
-    const mentions = nameMentions.filter(({ wordIndex }) => wordIndex === index);
+    const startingMentions = nameMentions.filter(({ wordIndex }) => wordIndex === index);
     const phrases = phraseWords.flatMap((_, lastIndex) => {
       const meaning = findMeaning(vocabulary, toPhraseKey(phraseWords.slice(0, lastIndex + 1)));
       return meaning ? [{ ...meaning, wordCount: lastIndex + 1 }] : [];
@@ -80,12 +81,8 @@ export function tokenizeQuestion(
       ...amounts
         .filter((amount) => amount.startIndex === startIndex)
         .map((amount) => ({ amount, wordCount: countWords(amount.endIndex) })),
-      ...mentions.map(({ wordCount }) => ({
-        namesByField: new Map(
-          mentions.flatMap((other) =>
-            other.wordCount === wordCount ? [[other.field, other.names] as const] : [],
-          ),
-        ),
+      ...[...groupBy(startingMentions, ({ wordCount }) => wordCount)].map(([wordCount, mentions]) => ({
+        namesByField: new Map(mentions.map(({ field, names }) => [field, names])),
         wordCount,
       })),
       ...phrases,

@@ -12,7 +12,7 @@ import { createTextLine, type Findings } from '../answer';
 import { citeRecord } from '../evidence';
 import { createQueryContext, type Knowledge } from '../knowledge';
 import { describeRows } from './describeRows';
-import { type QueryResult, runQuery } from './runQuery';
+import { isLookup, type QueryResult, runQuery, selectsContent } from './runQuery';
 import { validateQuery } from './validateQuery';
 
 const RECORD_PAGE_SIZE = 8;
@@ -23,35 +23,25 @@ const formatCount = (count: number, { table: { noun } }: QueryResult) =>
 
 function formatAggregate({ aggregate }: RecordQuery, result: QueryResult, currency: string): string | null {
   const field = findQueryField(result.table, aggregate?.field);
-  const values = field
-    ? result.rows
-        .flatMap((row) => getFieldValues(field, row).slice(0, 1))
-        .filter((value) => !Number.isNaN(Number(value)))
-    : [];
-  if (!aggregate || !field || values.length === 0) return null;
+  if (!aggregate || !field) return null;
+  const values = result.rows
+    .flatMap((row) => getFieldValues(field, row).slice(0, 1))
+    .filter((value) => !Number.isNaN(Number(value)));
+  if (values.length === 0) return null;
   const total = values.reduce((sum, value) => sum.add(value), new Decimal(0));
-  const value = total
-    .div(aggregate.operation === 'average' ? values.length : 1)
-    .toDecimalPlaces(2)
-    .toFixed();
+  const divisor = aggregate.operation === 'average' ? values.length : 1;
+  const value = total.div(divisor).toDecimalPlaces(2).toFixed();
   return `The ${aggregate.operation} ${field.label.toLowerCase()} of ${formatCount(values.length, result)} is ${formatQueryValue(field, value, currency)}:`;
 }
 
-function formatHeading(
-  { conditions, sort, select, entity }: RecordQuery,
-  result: QueryResult,
-): string | null {
+function formatHeading(query: RecordQuery, result: QueryResult): string | null {
   const { length: rowCount } = result.rows;
   const { plural } = result.table.noun;
   if (rowCount === 0)
-    return conditions.length > 0 || sort ? `No ${plural} match.` : `There are no ${plural}.`;
-  if (
-    sort?.limit ||
-    conditions.some(({ field }) => field === 'name') ||
-    (entity === 'note' && select.length > 0)
-  )
-    return null;
-  return `${formatCount(rowCount, result)}:`;
+    return query.conditions.length > 0 || query.sort ? `No ${plural} match.` : `There are no ${plural}.`;
+  return query.sort?.limit || isLookup(query) || selectsContent(query)
+    ? null
+    : `${formatCount(rowCount, result)}:`;
 }
 
 /** Mentions the records that the user may expect: the overdue ones beside today's, and those with an empty field. */
@@ -101,22 +91,15 @@ export async function answerQuery(
       ? namedRecords.filter((record) => result.table.rows.includes(record))
       : [];
   const rows = failingRows.length > 0 ? failingRows : result.rows;
-  const page = rows.slice(
-    resultOffset,
-    resultOffset +
-      (query.entity === 'note' && query.select.length > 0 ? SUMMARY_PAGE_SIZE : RECORD_PAGE_SIZE),
-  );
+  const pageSize = selectsContent(query) ? SUMMARY_PAGE_SIZE : RECORD_PAGE_SIZE;
+  const page = rows.slice(resultOffset, resultOffset + pageSize);
   const lines = await describeRows(knowledge, query, result, page);
-  if (resultOffset === 0) {
-    const heading =
-      failingRows.length > 0
-        ? 'Not according to what is saved:'
-        : (formatAggregate(query, result, knowledge.currency) ?? formatHeading(query, result));
-    const remarks =
-      failingRows.length > 0
-        ? []
-        : describeExclusions(result, toCalendarDate(knowledge.now, knowledge.timeZone));
-    lines.unshift(...(heading ? [createTextLine(heading)] : []));
+  if (resultOffset === 0 && failingRows.length > 0)
+    lines.unshift(createTextLine('Not according to what is saved:'));
+  else if (resultOffset === 0) {
+    const heading = formatAggregate(query, result, knowledge.currency) ?? formatHeading(query, result);
+    const remarks = describeExclusions(result, toCalendarDate(knowledge.now, knowledge.timeZone));
+    if (heading) lines.unshift(createTextLine(heading));
     lines.push(...remarks.map(createTextLine));
   }
   const resultCount = resultOffset + page.length;

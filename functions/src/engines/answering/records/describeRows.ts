@@ -15,44 +15,32 @@ import { formatList, removeEndPunctuation, truncateAtWord } from '../../analysis
 import { type AnswerLine, createRecordLine } from '../answer';
 import { citeNote, citePassage, citeRecord, getSourceId, quotePassage } from '../evidence';
 import type { Knowledge } from '../knowledge';
-import type { QueryResult } from './runQuery';
+import { isLookup, type QueryResult, selectsContent } from './runQuery';
 
 const MAX_VALUE_LENGTH = 240;
 const MAX_SUMMARY_LINE_COUNT = 5;
 const OVERVIEW_KEYS = ['needs', 'description', 'availability', 'nextFollowUpAt'];
 
 export function formatFieldValue(field: QueryField, row: QueryRow, currency: string): string {
-  const formatValues = () =>
-    getFieldValues(field, row)
-      .map((value) => formatQueryValue(field, value, currency))
-      .join(', ');
-  return field.formatValue?.(row) ?? formatValues();
+  const formatValue = (value: string) => formatQueryValue(field, value, currency);
+  return field.formatValue?.(row) ?? getFieldValues(field, row).map(formatValue).join(', ');
 }
 
 /** A lookup shows what was asked for, or else an overview. A list shows what its conditions do not already state. */
-function getShownKeys(
-  knowledge: Knowledge,
-  { entity, conditions, sort, aggregate, select }: RecordQuery,
-  listedKeys: readonly string[],
-) {
-  const isLookup = conditions.some(({ field }) => field === 'name');
-  if (select.length > 0 && (isLookup || entity === 'note')) return select;
-  if (isLookup && conditions.length === 1 && (entity === 'client' || entity === 'product'))
-    return [
-      ...listedKeys,
-      ...OVERVIEW_KEYS,
-      ...getActiveFields(knowledge.fieldDefs, knowledge, entity).map(({ key }) => key),
-    ];
+function getShownKeys(knowledge: Knowledge, query: RecordQuery, listedKeys: readonly string[]) {
+  const { entity, conditions, sort, aggregate, select } = query;
+  if (selectsContent(query) || (isLookup(query) && select.length > 0)) return select;
+  if (isLookup(query) && conditions.length === 1 && (entity === 'client' || entity === 'product')) {
+    const customKeys = getActiveFields(knowledge.fieldDefs, knowledge, entity).map(({ key }) => key);
+    return [...listedKeys, ...OVERVIEW_KEYS, ...customKeys];
+  }
   const openConditions = conditions.filter(
     ({ field, operator, values, isNegated }) =>
       !['name', 'text', 'title', 'scenario'].includes(field) &&
       (operator !== 'is' || values.length > 1 || isNegated),
   );
-  return [
-    ...listedKeys,
-    ...[...openConditions, sort, aggregate].flatMap((part) => part?.field ?? []),
-    ...select,
-  ];
+  const queriedKeys = [...openConditions, sort, aggregate].flatMap((part) => part?.field ?? []);
+  return [...listedKeys, ...queriedKeys, ...select];
 }
 
 async function describeContent(
@@ -118,13 +106,11 @@ export async function describeRows(
       const [followUp] = query.select.includes('lastFollowUpAt')
         ? sortFollowUpsNewestFirst(followUps.filter(({ clientId }) => clientId === row.id))
         : [];
-      if (followUp) evidence.sourceIds.push(getSourceId('followUps', followUp));
-      return [
-        createRecordLine(evidence, [
-          ...details,
-          followUp && truncateAtWord(followUp.summary, MAX_VALUE_LENGTH),
-        ]),
-      ];
+      if (followUp) {
+        evidence.sourceIds.push(getSourceId('followUps', followUp));
+        details.push(truncateAtWord(followUp.summary, MAX_VALUE_LENGTH));
+      }
+      return [createRecordLine(evidence, details)];
     }
     if ('body' in row) {
       const contentLines = await Promise.all(
@@ -142,16 +128,8 @@ export async function describeRows(
       .map((note) =>
         citePassage(citeNote(note), { startMs: row.startMs, sourceId: getSourceId('todos', row) }),
       );
-    return [
-      {
-        text: [
-          removeEndPunctuation(row.text),
-          ...details,
-          ...(needsChecking(row) ? ['Check this'] : []),
-        ].join(' · '),
-        evidence,
-      },
-    ];
+    if (needsChecking(row)) details.push('Check this');
+    return [{ text: [removeEndPunctuation(row.text), ...details].join(' · '), evidence }];
   }
   return (await Promise.all(rows.map(describeRow))).flat();
 }

@@ -31,6 +31,10 @@ export interface QueryResult {
 
 type SortValue = string | number | undefined;
 
+export const isLookup = ({ conditions }: RecordQuery) =>
+  conditions.some(({ field, isNegated }) => field === 'name' && !isNegated);
+export const selectsContent = ({ entity, select }: RecordQuery) => entity === 'note' && select.length > 0;
+
 const toSortValue = (field: QueryField, value: string) =>
   isNumericField(field) ? Number(value) : foldText(value);
 
@@ -38,17 +42,16 @@ function createValueTest(field: QueryField, { operator, values }: Condition): (v
   if (operator === 'mentions') return (text) => values.some((phrase) => mentionsPhrase(text, phrase));
   const operands = values.map((value) => toSortValue(field, value));
   const [first = '', last = first] = operands;
-  const test: (value: string | number) => boolean = {
-    is: (value: string | number) => operands.includes(value),
-    under: (value: string | number) => value < first,
-    at_most: (value: string | number) => value <= first,
-    over: (value: string | number) => value > first,
-    at_least: (value: string | number) => value >= first,
-    between: (value: string | number) =>
-      (value >= first && value <= last) || (value >= last && value <= first),
+  const tests: Record<typeof operator, (value: string | number) => boolean> = {
+    is: (value) => operands.includes(value),
+    under: (value) => value < first,
+    at_most: (value) => value <= first,
+    over: (value) => value > first,
+    at_least: (value) => value >= first,
+    between: (value) => (value >= first && value <= last) || (value >= last && value <= first),
     has_value: () => true,
-  }[operator];
-  return (value) => test(toSortValue(field, value));
+  };
+  return (value) => tests[operator](toSortValue(field, value));
 }
 
 /** Returns a function that pairs a row with each record that `condition` names. */
@@ -76,39 +79,31 @@ function createFilter(context: QueryContext, field: QueryField, condition: Condi
   return { field, condition, getPairs, testRow, rows: [] as QueryRow[] };
 }
 
-/** Rows without a value come last, or are left out under a `limit`. */
-function sortRows(
-  rows: readonly QueryRow[],
-  getValue: (row: QueryRow) => SortValue,
-  isDescending: boolean,
-  limit?: number | null,
-) {
-  const compareValues = (left: SortValue, right: SortValue) => {
-    if (left === undefined || right === undefined)
-      return Number(left === undefined) - Number(right === undefined);
-    return (Number(left > right) - Number(left < right)) * (isDescending ? -1 : 1);
-  };
-  const entries = rows
-    .map((row) => ({ row, value: getValue(row) }))
-    .sort((left, right) => compareValues(left.value, right.value));
-  return entries
-    .filter(
-      ({ value }) => !limit || (value !== undefined && compareValues(value, entries[limit - 1]?.value) <= 0),
-    )
-    .map(({ row }) => row);
+/** A missing value comes last in both directions. */
+function compareValues(left: SortValue, right: SortValue, isDescending = false): number {
+  if (left === undefined || right === undefined)
+    return Number(left === undefined) - Number(right === undefined);
+  return (Number(left > right) - Number(left < right)) * (isDescending ? -1 : 1);
 }
 
-/** `query` must be valid. Without a sort, rows are in the order of their match or of the first figure or date compared. */
-export function runQuery(context: QueryContext, query: RecordQuery): QueryResult {
-  const table = createQueryTable(context, query.entity);
-  const filters = query.conditions.flatMap((condition) => {
+/** Settles a tie by name, or else by the time of recording. */
+function compareRows(left: QueryRow, right: QueryRow, isNewestFirst = true): number {
+  if ('name' in left && 'name' in right) return compareValues(foldText(left.name), foldText(right.name));
+  const offsetMs = 'startMs' in left && 'startMs' in right ? left.startMs - right.startMs : 0;
+  return compareValues(left.createdAt, right.createdAt, isNewestFirst) || offsetMs;
+}
+
+/** The query must be valid. Without a sort, rows are in the order of their match or of the first figure or date compared. */
+export function runQuery(context: QueryContext, { entity, conditions, sort }: RecordQuery): QueryResult {
+  const table = createQueryTable(context, entity);
+  const filters = conditions.flatMap((condition) => {
     const field = findQueryField(table, condition.field);
     return field ? createFilter(context, field, condition) : [];
   });
-  let rows: QueryRow[] = [];
+  const matchingRows: QueryRow[] = [];
   for (const row of table.rows) {
     const [failedFilter, otherFailedFilter] = filters.filter(({ testRow }) => !testRow(row));
-    if (!otherFailedFilter) (failedFilter?.rows ?? rows).push(row);
+    if (!otherFailedFilter) (failedFilter?.rows ?? matchingRows).push(row);
   }
 
   const relationFilter = filters.find(({ field }) => field.relation);
@@ -118,34 +113,25 @@ export function runQuery(context: QueryContext, query: RecordQuery): QueryResult
       ?.getPairs(row)
       .map(([client, product]) => scoreMatch(maskValues(client), maskValues(product)))
       .sort((left, right) => right.score - left.score)[0];
-  const sortByField = (field: QueryField, isDescending: boolean, limit?: number | null) => {
-    const sortField = findQueryField(table, field.sortKey) ?? field;
-    const getValue = (row: QueryRow) =>
-      getFieldValues(sortField, row)
-        .slice(0, 1)
-        .map((value) => toSortValue(sortField, value))[0];
-    return sortRows(rows, getValue, isDescending, limit);
-  };
-  // Each sort is stable, so an earlier one settles the ties of the next.
-  rows = sortRows(
-    rows,
-    (row) => ('name' in row ? foldText(row.name) : 'startMs' in row ? row.startMs : 0),
-    false,
-  );
-  rows = sortRows(rows, (row) => ('name' in row ? 0 : row.createdAt), query.sort?.isDescending ?? true);
-  const sortField = findQueryField(table, query.sort?.field);
   const impliedField = [...filters.map(({ field }) => field), findQueryField(table, 'dueDate')].find(
-    (field) => field && (field.sortKey ?? isOrderedField(field)),
+    (field) => field && !relationFilter && (field.sortKey ?? isOrderedField(field)),
   );
-  if (query.sort && sortField) {
-    const { isDescending, limit } = query.sort;
+  const field = findQueryField(table, sort?.field) ?? impliedField;
+  const sortField = findQueryField(table, field?.sortKey) ?? field;
+  const isDescending = sort?.isDescending ?? (!field || field.tense === 'past' || field !== sortField);
+  const getValue = (row: QueryRow) =>
+    sortField
+      ? getFieldValues(sortField, row).map((value) => toSortValue(sortField, value))[0]
+      : findMatch(row)?.score;
+  const entries = matchingRows
+    .sort((left, right) => compareRows(left, right, sort?.isDescending))
+    .map((row) => ({ row, value: getValue(row) }))
+    .sort((left, right) => compareValues(left.value, right.value, isDescending));
+  const rows = entries.flatMap(({ row, value }, index) => {
+    if (!sort?.limit) return row;
     // Two notes of one day do not tie for "my last meeting".
-    rows = sortByField(sortField, isDescending, limit).slice(
-      0,
-      query.entity === 'note' && limit ? limit : undefined,
-    );
-  } else if (relationFilter) rows = sortRows(rows, (row) => findMatch(row)?.score, true);
-  else if (impliedField)
-    rows = sortByField(impliedField, impliedField.tense === 'past' || Boolean(impliedField.sortKey));
+    const isTied = entity !== 'note' && value === entries[sort.limit - 1]?.value;
+    return value !== undefined && (index < sort.limit || isTied) ? row : [];
+  });
   return { table, rows, exclusions: filters, findMatch };
 }

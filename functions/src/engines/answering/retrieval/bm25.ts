@@ -1,9 +1,5 @@
 const SATURATION = 1.2;
 
-/** A synonym's occurrence counts as this fraction of the term's own. */
-export const SYNONYM_WEIGHT = 0.6;
-export const PARAPHRASE_WEIGHT = 0.5;
-
 export function computeInverseFrequency(matchCount: number, totalCount: number): number {
   return Math.log(1 + (totalCount - matchCount + 0.5) / (matchCount + 0.5));
 }

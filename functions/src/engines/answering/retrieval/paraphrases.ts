@@ -1,10 +1,20 @@
 import { splitStems } from '@cuemark/domain';
 
-export interface Paraphrases {
-  relatedStems: string[];
-  /** Matches phrases of function words or digits, which have no stem to search for. */
-  phrasePattern: RegExp | null;
-}
+/** A synonym's occurrence counts as this fraction of the term's own. */
+const SYNONYM_WEIGHT = 0.6;
+export const PARAPHRASE_WEIGHT = 0.5;
+
+const SYNONYM_GROUPS =
+  `budget afford spend, price cost fee charge expensive cheap, deadline due, buy purchase,
+  hire recruit, begin start, end expire finish, concern worry afraid objection, problem issue trouble fault bug,
+  child kid, flat apartment, house home, garden yard, parking garage, bedroom bed, phone telephone, screen display,
+  salary wage income, delay late postpone, deliver arrive ship, fix repair, capacity hold, venue location, pet dog cat,
+  discount reduction, warranty guarantee, compute calculate, decide decision agree choose, exam test, loan mortgage,
+  allow permit, contract agreement, want need prefer, revenue sales turnover, complaint complain, grade mark score,
+  book textbook, class lesson seminar, supplier vendor provider, goal aim objective purpose, introduction introduce,
+  requirement spec specification, advantage benefit upside, disadvantage drawback downside`
+    .split(',')
+    .map(splitStems);
 
 /** The words of a question, and what people say instead. Unlike synonyms, these apply in one direction. */
 const PARAPHRASES: [questionWords: string, answerWords: string, answerPhrases?: RegExp][] = [
@@ -78,11 +88,15 @@ const ENTRIES = PARAPHRASES.map(([questionWords, answerWords, answerPhrases]) =>
   answerPhrases,
 }));
 
-export function getParaphrases(stem: string): Paraphrases {
+/** `phrasePattern` matches phrases of function words or digits, which have no stem to search for. */
+export function findVariants(stem: string) {
   const entries = ENTRIES.filter(({ questionStems }) => questionStems.includes(stem));
+  const synonyms = SYNONYM_GROUPS.find((group) => group.includes(stem)) ?? [];
   const phrases = entries.flatMap(({ answerPhrases }) => answerPhrases?.source ?? []);
-  return {
-    relatedStems: entries.flatMap(({ answerStems }) => answerStems),
-    phrasePattern: phrases.length > 0 ? new RegExp(phrases.join('|'), 'i') : null,
-  };
+  const weightByVariant = new Map([
+    ...entries.flatMap(({ answerStems }) => answerStems.map((other) => [other, PARAPHRASE_WEIGHT] as const)),
+    ...synonyms.map((other) => [other, SYNONYM_WEIGHT] as const),
+    [stem, 1],
+  ]);
+  return { weightByVariant, phrasePattern: phrases.length > 0 ? new RegExp(phrases.join('|'), 'i') : null };
 }

@@ -2,9 +2,8 @@ import { splitStems, splitWrittenRuns } from '@cuemark/domain';
 import { SPEECH_VERB_PATTERN } from '../parsing/readQuestion';
 import type { Subject } from '../parsing/subjects';
 import { findValuePattern } from './answerTypes';
-import { PARAPHRASE_WEIGHT, SYNONYM_WEIGHT } from './bm25';
-import { getParaphrases } from './paraphrases';
-import { FRAMING_STEMS, getSynonyms, OPTIONAL_STEMS } from './stems';
+import { findVariants, PARAPHRASE_WEIGHT } from './paraphrases';
+import { FRAMING_STEMS, OPTIONAL_STEMS } from './stems';
 
 export interface QueryTerm {
   /** As typed. */
@@ -38,16 +37,6 @@ const OPTIONAL_TERM_WEIGHT = 0.4;
 /** A verb or adjective, which an answer often words differently: "orders were affected", "did we compensate". */
 const PREDICATE_PATTERN =
   /(?<=\b(?:i|we|you|they|he|she|who|(?:have|need|want) to) )\w+|(?<=^how much .*)\bcost\b|\bdue\b|(?<!\b(?:the|an?|about|of|for|on|in|with|and|or|any|ha(?:s|ve))|['’]s) [a-z]{2,}(?:[^e\W]ed|ing|ous|able|ful)\b/g;
-
-function findVariants(stem: string): Pick<QueryTerm, 'weightByVariant' | 'phrasePattern'> {
-  const { relatedStems, phrasePattern } = getParaphrases(stem);
-  const weightByVariant = new Map([
-    ...relatedStems.map((variant) => [variant, PARAPHRASE_WEIGHT] as const),
-    ...getSynonyms(stem).map((variant) => [variant, SYNONYM_WEIGHT] as const),
-    [stem, 1],
-  ]);
-  return { weightByVariant, phrasePattern };
-}
 
 function createTerms(text: string, weight: number, isRequired: boolean): QueryTerm[] {
   const predicateStems = splitStems(text.toLowerCase().match(PREDICATE_PATTERN)?.join(' ') ?? '');

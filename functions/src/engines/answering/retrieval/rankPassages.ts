@@ -19,11 +19,6 @@ export interface Hit {
   missingWords: string[];
 }
 
-interface Candidate {
-  source: Source;
-  rows: PassageRow[];
-}
-
 const AVERAGE_STEM_COUNT = 15;
 const LENGTH_NORMALIZATION = 0.25;
 /** Above 1, a question's one rare word outweighs several common ones. */
@@ -38,7 +33,7 @@ const DECISION_FACTOR = 1.2;
 const OUTPUT_FACTOR = 0.8;
 const REPLY_SEARCH_LENGTH = 5;
 
-function findNamedSpeakers({ rows }: Candidate, { question, subjects }: Query): string[] {
+function findNamedSpeakers(rows: PassageRow[], { question, subjects }: Query): string[] {
   const paddedQuestion = ` ${question.replace(/\p{P}/gu, ' ')} `;
   const speakers = [...new Set(rows.flatMap(({ passage }) => passage.speaker || []))];
   const fullyNamedSpeakers = speakers.filter((speaker) => paddedQuestion.includes(` ${speaker} `));
@@ -47,15 +42,8 @@ function findNamedSpeakers({ rows }: Candidate, { question, subjects }: Query): 
     : speakers.filter((speaker) => subjects.some((subject) => isNamedSpeaker(speaker, subject)));
 }
 
-function getPassageFactor(
-  passage: Passage,
-  completion: readonly Passage[],
-  { valuePattern, isAboutDecision }: Query,
-): number {
-  const { kind } = passage;
-  const valueFactor = [passage, ...completion].some((part) => valuePattern?.test(part.text))
-    ? VALUE_FACTOR
-    : 1;
+function getPassageFactor({ kind }: Passage, hasValue: boolean, { isAboutDecision }: Query): number {
+  const valueFactor = hasValue ? VALUE_FACTOR : 1;
   if (kind === 'decisions' && isAboutDecision) return valueFactor * DECISION_FACTOR;
   return kind === 'text' || kind === 'field' || kind === 'speech' ? valueFactor : OUTPUT_FACTOR;
 }
@@ -74,17 +62,12 @@ function scoreTerms(terms: readonly SourceTerm[], stems: readonly string[], rowI
   });
 }
 
-function rankCandidate(candidate: Candidate, query: Query): Hit[] {
-  const { source, rows } = candidate;
-  const speakers = findNamedSpeakers(candidate, query);
-  const speakerStems = splitStems(
-    [
-      ...speakers,
-      ...query.subjects.flatMap((subject) =>
-        speakers.some((speaker) => isNamedSpeaker(speaker, subject)) ? subject.name : [],
-      ),
-    ].join(' '),
+function rankSource(source: Source, rows: PassageRow[], query: Query): Hit[] {
+  const speakers = findNamedSpeakers(rows, query);
+  const speakerNames = query.subjects.flatMap((subject) =>
+    speakers.some((speaker) => isNamedSpeaker(speaker, subject)) ? subject.name : [],
   );
+  const speakerStems = [...speakers, ...speakerNames].flatMap(splitStems);
   const terms = locateTerms(rows, source.heading, {
     ...query,
     terms: query.terms.filter(({ stem }) => !speakerStems.includes(stem)),
@@ -100,23 +83,16 @@ function rankCandidate(candidate: Candidate, query: Query): Hit[] {
       .slice(index + 1, index + REPLY_SEARCH_LENGTH)
       .flatMap((next) => (next.passage.kind === 'speech' ? next.passage : []));
     const completion = selectCompletion(passage, followingSpeech, query.valuePattern);
+    const hasValue = [passage, ...completion].some(({ text }) => query.valuePattern?.test(text));
+    const factor = getPassageFactor(passage, hasValue, query) * (isByNamedSpeaker ? NAMED_SPEAKER_FACTOR : 1);
+    // "What did Maria say?" has no subject, so her fullest statements rank first.
+    const score = factor * (terms.length === 0 ? Math.log1p(stems.length) : scoreTerms(terms, stems, index));
+    const hasSpeaker =
+      speakers.length === 0 ||
+      isByNamedSpeaker ||
+      completion.some(({ speaker = '' }) => speakers.includes(speaker));
     return [
-      {
-        source,
-        passage,
-        completion,
-        // "What did Maria say?" has no subject, so her fullest statements rank first.
-        score:
-          (terms.length === 0 ? Math.log1p(stems.length) : scoreTerms(terms, stems, index)) *
-          getPassageFactor(passage, completion, query) *
-          (isByNamedSpeaker ? NAMED_SPEAKER_FACTOR : 1),
-        isSupported:
-          isSupported(index) &&
-          (speakers.length === 0 ||
-            isByNamedSpeaker ||
-            completion.some(({ speaker = '' }) => speakers.includes(speaker))),
-        missingWords,
-      },
+      { source, passage, completion, score, isSupported: hasSpeaker && isSupported(index), missingWords },
     ];
   });
 }
@@ -136,6 +112,6 @@ export async function rankPassages(sources: readonly Source[], query: Query): Pr
     return { ...term, weight: term.weight * computeInverseFrequency(matchCount + 1, rows.length + 100) };
   });
   return candidates
-    .flatMap((candidate) => rankCandidate(candidate, { ...query, terms }))
+    .flatMap((candidate) => rankSource(candidate.source, candidate.rows, { ...query, terms }))
     .sort((left, right) => right.score - left.score || right.source.createdAt - left.source.createdAt);
 }

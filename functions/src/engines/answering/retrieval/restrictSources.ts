@@ -1,8 +1,8 @@
 // A person, property or meeting that a question names is a condition that every passage must meet.
-import { foldText, splitStems, splitWords } from '@cuemark/domain';
+import { foldText, groupBy, splitStems, splitWords } from '@cuemark/domain';
 import type { Knowledge, Passage, Source } from '../knowledge';
 import { parseRecordQuery } from '../parsing/parseRecordQuery';
-import { findAddresses, findMeeting, findSubjects, type Subject } from '../parsing/subjects';
+import { findAddresses, findSubjects, MEETING_PATTERN, type Subject } from '../parsing/subjects';
 import { runQuery } from '../records/runQuery';
 import { createStemCounter } from './termVector';
 
@@ -55,10 +55,8 @@ function restrictPassages(
     const sentences = passage.text.split('\n').filter((sentence) => {
       const isMention = mentionsSubject(sentence);
       if (isMention || (isProduct && findAddresses(sentence).length > 0)) {
-        [isMentioned, mentionEndIndex] = [
-          isMention,
-          index + (passage.kind === 'field' ? 1 : MENTION_PASSAGE_COUNT),
-        ];
+        isMentioned = isMention;
+        mentionEndIndex = index + (passage.kind === 'field' ? 1 : MENTION_PASSAGE_COUNT);
         isMainSubject ??= isMention;
       }
       return index < mentionEndIndex ? isMentioned : isMainSubject;
@@ -79,31 +77,22 @@ function selectMeetingSources(knowledge: Knowledge, phrase: string): Source[] | 
 /** The sources that can answer `typedQuestion`, and the question without the meeting that selected them. */
 export function restrictSources(knowledge: Knowledge, typedQuestion: string) {
   const isInFocus = knowledge.focus?.kind === 'note';
-  const mention = isInFocus ? null : findMeeting(typedQuestion);
-  const meetingSources =
-    mention &&
-    (selectMeetingSources(knowledge, mention.meeting + mention.details) ??
-      selectMeetingSources(knowledge, mention.meeting));
-  const question = meetingSources
-    ? typedQuestion.replace(mention.phrase, () => mention.details)
-    : typedQuestion;
+  const [phrase = '', meeting, details = ''] = (!isInFocus && MEETING_PATTERN.exec(typedQuestion)) || [];
+  const meetingSources = meeting
+    ? (selectMeetingSources(knowledge, meeting + details) ?? selectMeetingSources(knowledge, meeting))
+    : null;
+  const question = meetingSources ? typedQuestion.replace(phrase, () => details) : typedQuestion;
   const subjects = findSubjects(knowledge, question);
-  if (mention && !meetingSources) subjects.push({ kind: 'other', name: mention.meeting });
+  if (meeting && !meetingSources) subjects.push({ kind: 'other', name: meeting });
 
-  const stemLists = subjects.map(({ name }) =>
-    splitStems(findAddresses(name)[0]?.[2] ?? name).map((stem) => ({
-      stem,
-      countStem: createStemCounter(stem),
-    })),
-  );
+  const conditions = subjects.map((subject) => ({
+    ...subject,
+    stems: splitStems(findAddresses(subject.name)[0]?.[2] ?? subject.name),
+  }));
   // The people, or the properties, of a question are alternatives: "What did Tom and Maria say?".
-  const groups = [...new Set(subjects.map(({ kind }) => kind))].map((kind) =>
-    subjects.filter((subject) => subject.kind === kind),
-  );
-  const canMention = ({ heading, termVector }: Source, subject: Subject) =>
-    stemLists[subjects.indexOf(subject)]?.some(
-      ({ stem, countStem }) => countStem(termVector) > 0 || splitStems(heading).includes(stem),
-    );
+  const groups = [...groupBy(conditions, ({ kind }) => kind).values()];
+  const hasStem = ({ heading, termVector }: Source, stem: string) =>
+    createStemCounter(stem)(termVector) > 0 || splitStems(heading).includes(stem);
 
   function restrictSource(source: Source): Source {
     async function readPassages(): Promise<Passage[]> {
@@ -121,7 +110,7 @@ export function restrictSources(knowledge: Knowledge, typedQuestion: string) {
     return { ...source, readPassages };
   }
   const sources = (meetingSources ?? knowledge.sources).filter((source) =>
-    groups.every((group) => group.some((subject) => canMention(source, subject))),
+    groups.every((group) => group.some(({ stems }) => stems.some((stem) => hasStem(source, stem)))),
   );
   return { question, subjects, sources, restrictSource };
 }

@@ -15,19 +15,3 @@ export const OPTIONAL_STEMS: ReadonlySet<string> = new Set(
   date define definition document exercise expect latest list max maximum method minimum number old option pick plan policy prefer process
   project rate recent remain situation status step true`),
 );
-
-const SYNONYM_GROUPS =
-  `budget afford spend, price cost fee charge expensive cheap, deadline due, buy purchase,
-  hire recruit, begin start, end expire finish, concern worry afraid objection, problem issue trouble fault bug,
-  child kid, flat apartment, house home, garden yard, parking garage, bedroom bed, phone telephone, screen display,
-  salary wage income, delay late postpone, deliver arrive ship, fix repair, capacity hold, venue location, pet dog cat,
-  discount reduction, warranty guarantee, compute calculate, decide decision agree choose, exam test, loan mortgage,
-  allow permit, contract agreement, want need prefer, revenue sales turnover, complaint complain, grade mark score,
-  book textbook, class lesson seminar, supplier vendor provider, goal aim objective purpose, introduction introduce,
-  requirement spec specification, advantage benefit upside, disadvantage drawback downside`
-    .split(',')
-    .map(splitStems);
-
-export function getSynonyms(stem: string): string[] {
-  return SYNONYM_GROUPS.find((group) => group.includes(stem))?.filter((other) => other !== stem) ?? [];
-}

@@ -1,6 +1,6 @@
 import { splitStems, sumBy } from '@cuemark/domain';
 import type { Passage } from '../knowledge';
-import { PARAPHRASE_WEIGHT } from './bm25';
+import { PARAPHRASE_WEIGHT } from './paraphrases';
 import type { Query, QueryTerm } from './query';
 
 export interface PassageRow {

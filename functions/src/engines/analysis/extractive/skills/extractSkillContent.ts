@@ -1,7 +1,6 @@
 import { createProcessingError, planSkill, type SkillContent } from '@cuemark/domain';
 import type { AnalysisInput, SkillDefinition } from '../../analyzer';
 import { groupByHeading, toQuotation } from '../../findings';
-import { extractFindings } from '../extractFindings';
 import { rankSentences } from '../salience';
 import { buildFollowUpEmail } from './followUpEmail';
 import { buildQuiz } from './quiz';
@@ -18,11 +17,7 @@ export function extractSkillContent(input: AnalysisInput, skill: SkillDefinition
   const result = { skillName: skill.name, analyzer: 'extractive' } as const;
   if (plan.kind === 'quiz') return { ...result, format: 'list', entries: buildQuiz(sentences) };
   if (plan.kind === 'email')
-    return {
-      ...result,
-      format: 'markdown',
-      sections: buildFollowUpEmail(extractFindings(sentences, input), input),
-    };
+    return { ...result, format: 'markdown', sections: buildFollowUpEmail(sentences, input) };
 
   const items = collectReportItems(sentences, input, plan.sections);
   switch (skill.outputFormat) {

@@ -4,23 +4,22 @@ import {
   REQUIREMENT_HEADINGS,
   type SkillItem,
   toCalendarDate,
-  type TodoItem,
 } from '@cuemark/domain';
 import type { AnalysisInput } from '../../analyzer';
-import { compactSections, type Findings, toItem } from '../../findings';
+import { compactSections, toItem } from '../../findings';
+import { extractFindings } from '../extractFindings';
+import type { RankedSentence } from '../salience';
 import { describeTodo, formatCalendarDate, getEditedTodos } from './report';
 
 const addQuotationMarks = (item: AiItem) => ({ ...toItem(item), text: quoteItem(item) });
 
 /** A fixed letter around the note's results; empty when there are none to report. */
-export function buildFollowUpEmail(
-  findings: Findings,
-  input: AnalysisInput,
-): { heading: string; items: SkillItem[] }[] {
+export function buildFollowUpEmail(sentences: RankedSentence[], input: AnalysisInput) {
+  const findings = extractFindings(sentences, input);
   const { client, authorName, recordedAt, timeZone } = input;
   const { sections } = input.summary ?? findings;
   const decisions: AiItem[] = input.decisions ?? findings.decisions;
-  const todos: TodoItem[] = getEditedTodos(input) ?? findings.todos;
+  const todos = getEditedTodos(input) ?? findings.todos;
   const notedItems = sections.flatMap(({ heading, items }) =>
     REQUIREMENT_HEADINGS.some((other) => other === heading) ? items : [],
   );

@@ -1,8 +1,8 @@
 import { findAmounts, type SkillItem, sumBy } from '@cuemark/domain';
+import { countStems } from '../../text/words';
 import { DEFINITION } from '../cues';
 import { createQuoter } from '../passages';
 import { isInformative, isKeyStatement, type RankedSentence, selectSentences } from '../salience';
-import { countStems } from '../titles';
 
 const MAX_QUESTION_COUNT = 10;
 // A lecturer's asides and instructions are not the subject matter.
@@ -41,12 +41,8 @@ export function buildQuiz(sentences: RankedSentence[]): SkillItem[] {
       const answer = findAnswer(sentence, text, stemCounts);
       if (!answer) return [];
       const index = text.toLowerCase().indexOf(answer.toLowerCase());
-      return {
-        text: text.slice(0, index) + GAP + text.slice(index + answer.length),
-        answer,
-        startMs,
-        segmentIds,
-      };
+      const question = text.slice(0, index) + GAP + text.slice(index + answer.length);
+      return { text: question, answer, startMs, segmentIds };
     }),
   );
 }

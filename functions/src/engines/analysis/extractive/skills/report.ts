@@ -1,25 +1,24 @@
 import type { AiItem, SkillSection, TodoItem } from '@cuemark/domain';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
+import MiniSearch from 'minisearch';
 import type { AnalysisInput } from '../../analyzer';
 import { toItem, toQuotation } from '../../findings';
 import { removeEndPunctuation } from '../../text/formatting';
+import { extractStems } from '../../text/words';
 import { listNames } from '../mentions';
 import { extractOutcomes } from '../outcomes';
 import { createQuoter } from '../passages';
 import { isInformative, isReadable, type RankedSentence, selectSentences } from '../salience';
-import { searchSentences, SENTENCE_TEST_BY_TOPIC } from './topics';
+import { TOPIC_TESTS } from '../topics';
 
 export type ReportItem = AiItem & { heading: string; todo?: TodoItem };
 
 const MAX_PASSAGES_PER_SECTION = 8;
+const MIN_RELATIVE_SEARCH_SCORE = 0.3;
 const SPEAKER_LABEL = /^Speaker \d+$/;
-const dateFormat = new Intl.DateTimeFormat('en-GB', {
-  weekday: 'long',
-  day: 'numeric',
-  month: 'long',
-  timeZone: 'UTC',
-});
 
-export const formatCalendarDate = (date: string) => dateFormat.format(new Date(date));
+export const formatCalendarDate = (date: string) => format(parseISO(date), 'EEEE d MMMM');
 
 /** The note's edited to-dos. One that the user added cites no segment, which every stored item must. */
 export function getEditedTodos({ todos, segments }: AnalysisInput): TodoItem[] | undefined {
@@ -38,6 +37,14 @@ export function describeTodo({ owner, dueDate, ...item }: TodoItem): AiItem {
   return { ...toItem(item), text: name + text };
 }
 
+function searchSentences(sentences: RankedSentence[], query: string): RankedSentence[] {
+  const index = new MiniSearch({ fields: ['text'], tokenize: (text) => [...extractStems(text)] });
+  index.addAll(sentences.map(({ text }, id) => ({ id, text })));
+  const results = index.search(query);
+  const minScore = (results[0]?.score ?? 0) * MIN_RELATIVE_SEARCH_SCORE;
+  return results.filter(({ score }) => score >= minScore).flatMap(({ id }) => sentences[Number(id)] ?? []);
+}
+
 /** Fills each of `sections` from the note's results or with passages. Nothing is listed twice. */
 export function collectReportItems(
   sentences: RankedSentence[],
@@ -45,12 +52,10 @@ export function collectReportItems(
   sections: readonly SkillSection[],
 ): ReportItem[] {
   const { decisions, todos } = extractOutcomes(sentences, input);
-  const hasTopic = (name: SkillSection['topic']) => sections.some(({ topic }) => topic === name);
-  const listedSentences = new Set(
-    [...(hasTopic('decisions') ? decisions : []), ...(hasTopic('todos') ? todos : [])].map(
-      ({ sentence }) => sentence,
-    ),
+  const listedItems = sections.flatMap<{ sentence: RankedSentence }>(({ topic }) =>
+    topic === 'decisions' ? decisions : topic === 'todos' ? todos : [],
   );
+  const listedSentences = new Set(listedItems.map(({ sentence }) => sentence));
   const datedSentences = new Set(todos.filter(({ dueDate }) => dueDate).map(({ sentence }) => sentence));
   const candidates = sentences.filter(
     (sentence) =>
@@ -68,7 +73,7 @@ export function collectReportItems(
     if (topic === 'names') return listNames(sentences);
     const matches = (keywords ? searchSentences(candidates, keywords) : candidates).filter((sentence) =>
       topic
-        ? SENTENCE_TEST_BY_TOPIC[topic](sentence, sentences) ||
+        ? TOPIC_TESTS[topic](sentence, sentences) ||
           ((topic === 'dates' || topic === 'deadlines') && datedSentences.has(sentence))
         : !sentence.isQuestion,
     );
