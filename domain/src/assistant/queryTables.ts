@@ -85,17 +85,11 @@ function createClientTable(context: QueryContext): QueryTable<Client> {
   const { timeZone, currency, userId } = context;
   const riskContext = createRiskContext(context, context.now);
   const followUpsByClientId = groupBy(context.followUps, ({ clientId }) => clientId);
-  const createContactField = (
-    key: string,
-    label: string,
-    verbs: string,
-    kind?: FollowUp['kind'],
-  ): QueryField<Client> => ({
+  const createContactField = (key: string, label: string, kind?: FollowUp['kind']): QueryField<Client> => ({
     key,
     label,
     type: 'date',
     tense: 'past',
-    verbs,
     getValue({ id, lastFollowUpAt }) {
       const followUps = followUpsByClientId.get(id) ?? [];
       const times = followUps.filter((followUp) => !kind || followUp.kind === kind).map(({ at }) => at);
@@ -156,13 +150,12 @@ function createClientTable(context: QueryContext): QueryTable<Client> {
           'upcoming, coming up': { operator: 'at_least', values: [riskContext.today] },
         },
       }),
-      createContactField('contactDates', 'Contacted', PAST_CONTACT_VERBS),
-      createContactField('callDates', 'Called', 'call, ring, rang, phoned', 'call'),
-      createContactField('visitDates', 'Visited', 'visit, meet, met, seen, saw', 'visit'),
-      createContactField('lastFollowUpAt', 'Last follow-up', LAST_CONTACT_VERBS),
+      { ...createContactField('contactDates', 'Contacted'), verbs: PAST_CONTACT_VERBS },
+      { ...createContactField('callDates', 'Called', 'call'), verbs: 'call, ring, rang, phoned' },
+      { ...createContactField('visitDates', 'Visited', 'visit'), verbs: 'visit, meet, met, seen, saw' },
+      { ...createContactField('lastFollowUpAt', 'Last follow-up'), verbs: LAST_CONTACT_VERBS },
       createStoredField('noReplyCount', 'Unanswered', 'number', {
         isDerived: true,
-
         presets: {
           'reply, replied, respond, responded, response, answer, answered': { values: ['0'] },
           'unresponsive, gone quiet': { operator: 'over', values: ['0'] },

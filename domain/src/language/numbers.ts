@@ -183,13 +183,6 @@ export function findNumbers(text: string, decimalSeparator: DecimalSeparator | n
     }));
 }
 
-/** The value of `text` if all of it is one number: "3", "twenty-one", "a". Otherwise NaN. */
-export function parseNumber(text: string): number {
-  const [number] = findNumbers(text);
-  if (number?.startIndex === 0 && number.endIndex === text.length) return number.value;
-  return /^an?$/i.test(text) ? 1 : NaN;
-}
-
 /**
  * Rewrites "four hundred thousand", "400k", "400,000" and "四十万" as `400000`. A lone "one" or Han character
  * stays, because it is more often a pronoun or part of a word, and so do plain digits.

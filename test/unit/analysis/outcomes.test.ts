@@ -94,6 +94,7 @@ it.each([
 
 it.each([
   ['Can you book the room for Thursday? | Sure.', 'Book the room for Thursday.', 'Ben'],
+  ['Can you book the room for Thursday? | Great.', 'Book the room for Thursday.', null],
   ['Oluwaseun will prepare the forecast.', 'Oluwaseun will prepare the forecast.', 'Oluwaseun'],
   ['Tom and Maria will review the budget.', 'Tom and Maria will review the budget.', 'Tom and Maria'],
   ['The legal team needs to review the terms.', 'The legal team needs to review the terms.', 'Legal team'],

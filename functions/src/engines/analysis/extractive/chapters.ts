@@ -10,7 +10,7 @@ import { isKeyStatement, isQuotable, selectSentences, type RankedSentence } from
 import { findOpeningSubject, listRecurringTerms } from './titles';
 import weights from './weights.json';
 
-export interface ExtractedChapter extends ChapterFinding {
+interface ExtractedChapter extends ChapterFinding {
   /** Cased as inside a sentence; undefined when the speakers named none. */
   subject: string | undefined;
 }
@@ -25,12 +25,13 @@ const MAX_MIN_CHAPTER_MS = 4 * MINUTE_MS;
 const MAX_CHAPTER_MS = 20 * MINUTE_MS;
 const KEY_POINT_COUNT = 6;
 
-/** A lecturer's announcement starts a topic, whereas a free discussion often does not follow one. */
-function scoreAnnouncement(sentences: RankedSentence[], sentence: RankedSentence): number {
-  if (!findAnnouncedSubject(sentence) || DEFERRAL.test(sentence.text)) return 0;
-  return sentence.style.isFluent || getTalkShare(sentence.speaker, sentences) >= MIN_LEADING_TALK_SHARE
-    ? ANNOUNCEMENT_BONUS
-    : DISCUSSION_ANNOUNCEMENT_BONUS;
+function scoreBoundary(sentences: RankedSentence[], sentence: RankedSentence): number {
+  const probability = predictProbability(weights.boundary, extractBoundaryFeatures(sentences, sentence));
+  if (!findAnnouncedSubject(sentence) || DEFERRAL.test(sentence.text)) return probability;
+  // A lecturer's announcement starts a topic, whereas a free discussion often does not follow one.
+  const isStructured =
+    sentence.style.isFluent || getTalkShare(sentence.speaker, sentences) >= MIN_LEADING_TALK_SHARE;
+  return probability + (isStructured ? ANNOUNCEMENT_BONUS : DISCUSSION_ANNOUNCEMENT_BONUS);
 }
 
 function splitPassages(sentences: RankedSentence[]): RankedSentence[][] {
@@ -46,12 +47,7 @@ function splitPassages(sentences: RankedSentence[]): RankedSentence[][] {
     statementIndexes.filter((index) => index >= startIndex && index < endIndex).length >= minStatementCount;
 
   const candidates = sentences
-    .map((sentence) => ({
-      index: sentence.index,
-      score:
-        predictProbability(weights.boundary, extractBoundaryFeatures(sentences, sentence)) +
-        scoreAnnouncement(sentences, sentence),
-    }))
+    .map((sentence) => ({ index: sentence.index, score: scoreBoundary(sentences, sentence) }))
     .sort((left, right) => right.score - left.score);
   const boundaries = [0, sentences.length];
   for (const { index, score } of candidates) {
@@ -59,13 +55,9 @@ function splitPassages(sentences: RankedSentence[]): RankedSentence[][] {
     const [startIndex = 0, endIndex = 0] = boundaries.slice(insertionIndex - 1);
     const isRequired =
       boundaries.length <= minChapterCount || getTimeMs(endIndex) - getTimeMs(startIndex) > MAX_CHAPTER_MS;
-    if (
-      (isRequired || score >= MIN_BOUNDARY_PROBABILITY) &&
-      isValidChapter(startIndex, index) &&
-      isValidChapter(index, endIndex)
-    ) {
+    if (!isRequired && score < MIN_BOUNDARY_PROBABILITY) continue;
+    if (isValidChapter(startIndex, index) && isValidChapter(index, endIndex))
       boundaries.splice(insertionIndex, 0, index);
-    }
   }
   return boundaries.slice(1).map((endIndex, index) => sentences.slice(boundaries[index], endIndex));
 }

@@ -1,21 +1,17 @@
-import { type DecisionItem, type Scenario, SECOND_MS, splitWords, sumBy } from '@cuemark/domain';
+import { type Scenario, SECOND_MS, splitWords, sumBy } from '@cuemark/domain';
 import { MAX_LIST_LENGTH, toItem } from '../findings';
 import { MIN_CLARITY, needsContext } from '../text/clarity';
 import { formatSentence, removeEndPunctuation } from '../text/formatting';
 import { hasRestart } from '../text/restarts';
-import { getNeighbors } from '../text/sentences';
+import { getNeighbors, type Sentence } from '../text/sentences';
 import { hasTag } from '../text/tokens';
 import { extractStems, isContentWord, removeDuplicates } from '../text/words';
 import { isTransition } from './announcements';
 import { CONDITION, DEFERRAL, HEDGE, NEGATION, SCOPE_OPERATOR } from './cues';
 import { extractStatementFeatures, predictProbability } from './features';
-import { findAcceptance, getReplies, isAgreement, isRejected } from './replies';
+import { getReplies, isAgreement, isAssent, isRejected } from './replies';
 import { isQuotable, selectSentences, type RankedSentence } from './salience';
 import weights from './weights.json';
-
-interface ExtractedDecision extends DecisionItem {
-  sentence: RankedSentence;
-}
 
 const MIN_SCORE = 0.2;
 const NEIGHBOR_WEIGHT = 0.5;
@@ -80,9 +76,8 @@ function isDeclared({ text, isQuestion }: RankedSentence): boolean {
   const prefix = text.slice(0, match.index);
   // In "We're not opening on Sundays, that's settled", the negation is part of what was decided.
   const denials = prefix.endsWith(', that') ? [] : [NEGATION];
-  return ![...denials, CONDITION, HEDGE, SCOPE_OPERATOR].some((cue) =>
-    cue.test(/^after\b.*, $/i.test(prefix) ? '' : prefix),
-  );
+  if (/^after\b.*, $/i.test(prefix)) return true;
+  return ![...denials, CONDITION, HEDGE, SCOPE_OPERATOR].some((cue) => cue.test(prefix));
 }
 
 /** "That's decided, then" confirms an adjacent sentence. */
@@ -111,11 +106,9 @@ function isCarriedMotion(sentences: RankedSentence[], sentence: RankedSentence):
 
 /** Whether a listener agrees and none objects. A bare "Okay" counts only after "Let's" or a request for consent. */
 function isAgreed(sentences: RankedSentence[], sentence: RankedSentence): boolean {
-  const asksForConsent = /\blet's\b/i.test(sentence.text) || CONSENT_QUESTION.test(sentence.text);
-  const hasConsent = asksForConsent && findAcceptance(sentences, sentence)?.stems.size === 0;
-  return (
-    (hasConsent || getReplies(sentences, sentence).some(isAgreement)) && !isRejected(sentences, sentence)
-  );
+  const asksForConsent = /^let's\b/i.test(sentence.text) || CONSENT_QUESTION.test(sentence.text);
+  const isConsent = (reply: Sentence) => isAgreement(reply) || (asksForConsent && isAssent(reply));
+  return getReplies(sentences, sentence).some(isConsent) && !isRejected(sentences, sentence);
 }
 
 function isReadableDecision({ text, clarity, salience, phrases, style }: RankedSentence): boolean {
@@ -162,30 +155,18 @@ function describeExplicitDecision(
     : null;
 }
 
-/** Statements of intent that the fitted model ranks highest, for groups that decide without saying so. */
-function findImplicitDecisions(sentences: RankedSentence[]): RankedSentence[] {
+/** A statement of intent that the fitted model ranks high, for groups that decide without saying so. */
+function isImplicitDecision(sentences: RankedSentence[], sentence: RankedSentence): boolean {
+  const isIntent = COMMITMENT.test(sentence.text) && !NEGATION.test(sentence.text);
+  if (!isIntent || !isFirmStatement(sentence) || isRejected(sentences, sentence)) return false;
   // A group settles a point over several sentences, of which only some are well formed.
-  const scoreNeighborhood = (candidate: RankedSentence) =>
-    sumBy(
-      getNeighbors(sentences, candidate, -8, 8).filter(
-        ({ stems, clarity, startMs, endMs }) =>
-          stems.size > 0 &&
-          clarity > 0 &&
-          startMs - NEIGHBORHOOD_MS <= candidate.startMs &&
-          endMs + NEIGHBORHOOD_MS >= candidate.startMs,
-      ),
-      (sentence) =>
-        predictProbability(weights.decision, extractStatementFeatures(sentences, sentence)) *
-        (sentence === candidate ? 1 : NEIGHBOR_WEIGHT),
-    );
-  return sentences.filter(
-    (sentence) =>
-      COMMITMENT.test(sentence.text) &&
-      !NEGATION.test(sentence.text) &&
-      isFirmStatement(sentence) &&
-      !isRejected(sentences, sentence) &&
-      scoreNeighborhood(sentence) >= MIN_SCORE,
-  );
+  const score = sumBy(getNeighbors(sentences, sentence, -8, 8), (neighbor) => {
+    const distanceMs = Math.max(neighbor.startMs - sentence.startMs, sentence.startMs - neighbor.endMs);
+    if (neighbor.stems.size === 0 || neighbor.clarity === 0 || distanceMs > NEIGHBORHOOD_MS) return 0;
+    const probability = predictProbability(weights.decision, extractStatementFeatures(sentences, neighbor));
+    return probability * (neighbor === sentence ? 1 : NEIGHBOR_WEIGHT);
+  });
+  return score >= MIN_SCORE;
 }
 
 /** Declared decisions and accepted proposals; in a discussion, also the fitted model's selection. */
@@ -193,12 +174,11 @@ export function extractDecisions(
   sentences: RankedSentence[],
   scenario: Scenario,
   { isDiscussion, todoSentences }: { isDiscussion: boolean; todoSentences: ReadonlySet<RankedSentence> },
-): ExtractedDecision[] {
+) {
   // In a visit, "we want" and "it has to" state the client's needs, not decisions.
   const includesImplicit = isDiscussion && scenario !== 'visit';
-  const implicitSentences = new Set(
-    includesImplicit ? selectSentences(findImplicitDecisions(sentences), MAX_LIST_LENGTH) : [],
-  );
+  const candidates = sentences.filter((other) => includesImplicit && isImplicitDecision(sentences, other));
+  const implicitSentences = new Set(selectSentences(candidates, MAX_LIST_LENGTH));
   const isOnlyTodo = (sentence: RankedSentence) =>
     todoSentences.has(sentence) &&
     !isDeclared(sentence) &&
@@ -209,7 +189,8 @@ export function extractDecisions(
     const text =
       describeExplicitDecision(sentences, sentence, scenario === 'lecture') ??
       (implicitSentences.has(sentence) ? sentence.text : null);
-    return text ? { ...toItem(sentence), text, speaker: sentence.speaker, sentence } : [];
+    const { speaker, salience: importance } = sentence;
+    return text ? { ...toItem(sentence), text, speaker, importance, sentence } : [];
   });
   return removeDuplicates(decisions);
 }

@@ -1,22 +1,11 @@
 import type { AnalysisInput } from '../analyzer';
-import { MAX_LIST_LENGTH, type Findings, type Ranked } from '../findings';
+import { MAX_LIST_LENGTH, type Findings } from '../findings';
 import { extractChapters } from './chapters';
 import { extractOutcomes } from './outcomes';
-import { createQuoter } from './passages';
 import type { RankedSentence } from './salience';
-import {
-  buildMarkerSection,
-  extractAnswers,
-  extractOpenIssues,
-  extractSections,
-  writeOverview,
-} from './summary';
-import { describeRecording } from './titles';
+import { quoteSummary } from './summary';
+import { describeRecording, writeOverview } from './titles';
 import { extractViewpoints } from './viewpoints';
-
-function rankBySalience<Item extends { sentence: RankedSentence }>(item: Item): Ranked<Item> {
-  return { ...item, importance: item.sentence.salience };
-}
 
 export function extractFindings(sentences: RankedSentence[], input: AnalysisInput): Findings {
   const { title, subject } = describeRecording(sentences, input);
@@ -25,20 +14,15 @@ export function extractFindings(sentences: RankedSentence[], input: AnalysisInpu
     items.slice(0, MAX_LIST_LENGTH).map(({ sentence }) => sentence),
   );
   const chapters = extractChapters(sentences, subject, new Set(reportedSentences));
-  const quoteSentences = createQuoter(sentences);
+  const chapterSubjects = chapters.flatMap((chapter) => chapter.subject ?? []);
   return {
     analyzer: 'extractive',
     title,
-    overview: writeOverview(input.scenario, subject, chapters),
-    openIssues: extractOpenIssues(sentences, quoteSentences),
-    sections: [
-      buildMarkerSection(sentences),
-      ...extractSections(sentences, input.scenario, reportedSentences, quoteSentences),
-    ],
-    answers: extractAnswers(sentences, reportedSentences, quoteSentences),
+    overview: writeOverview(input.scenario, chapterSubjects, subject),
+    ...quoteSummary(sentences, input.scenario, reportedSentences),
     chapters,
-    decisions: decisions.map(rankBySalience),
-    todos: todos.map(rankBySalience),
+    decisions,
+    todos: todos.map((todo) => ({ ...todo, importance: todo.sentence.salience })),
     viewpoints: extractViewpoints(sentences, todoSentences),
   };
 }

@@ -2,7 +2,6 @@ import type { AiItem } from '@cuemark/domain';
 import { mergeSegmentIds } from '../findings';
 import { needsContext } from '../text/clarity';
 import { formatSentence } from '../text/formatting';
-import { hasRestart } from '../text/restarts';
 import { getNeighbors, type Sentence } from '../text/sentences';
 import { isSmallTalk } from '../text/smallTalk';
 
@@ -33,11 +32,8 @@ function expandSentence(sentences: Sentence[], sentence: Sentence): Sentence[] {
     first = previous;
   }
   for (const next of getNeighbors(sentences, sentence, 1, MAX_CONTEXT_SENTENCE_COUNT)) {
-    const isElaboration =
-      next.style.isFluent &&
-      needsContext(next.text) &&
-      !hasRestart(next.text) &&
-      sentence.text.length + next.text.length <= MAX_ELABORATED_LENGTH;
+    const isShort = sentence.text.length + next.text.length <= MAX_ELABORATED_LENGTH;
+    const isElaboration = next.style.isFluent && needsContext(next.text) && isShort;
     const isQualification = QUALIFICATION.test(next.spokenText) && next.clarity > 0;
     if (!isOwnStatement(next) || !(isElaboration || isQualification)) break;
     last = next;
@@ -77,5 +73,3 @@ export function createQuoter(sentences: Sentence[]) {
       return quotePassage(sentences, sentence, isFirstAnswer ? question : undefined);
     });
 }
-
-export type Quoter = ReturnType<typeof createQuoter>;

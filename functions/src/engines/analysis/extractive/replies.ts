@@ -22,13 +22,22 @@ export function isRejected(sentences: Sentence[], sentence: Sentence): boolean {
   return getReplies(sentences, sentence).some(({ spokenText }) => OBJECTION.test(spokenText));
 }
 
-/** The reply with which a listener accepts the request or proposal `sentence`. */
+const UNDERTAKING =
+  /^(?:(?:yeah|yep|okay|ok),? )?(?:sure|yes|of course|will do|absolutely|certainly|no problem|I(?:'ll| will| can)(?!'t| not))\b/i;
+
+/** A bare "Okay" or "Fine". In spontaneous speech, "Yeah" is more often a backchannel. */
+export function isAssent({ spokenText, spokenWordCount, style }: Sentence): boolean {
+  const text = normalizeSpeech(spokenText);
+  return (
+    spokenWordCount === 1 && classifyReply(text) === 'accepted' && (style.isFluent || !/^yeah/.test(text))
+  );
+}
+
+/** The reply with which a listener accepts the request `sentence`. "Great" approves, and takes nothing on. */
 export function findAcceptance(sentences: Sentence[], sentence: Sentence): Sentence | undefined {
   const [reply] = getReplies(sentences, sentence);
-  // "Okay" also opens a new statement, and in spontaneous speech "Yeah" alone is more often a backchannel.
-  const leadIn = reply?.style.isFluent ? /^(?:yeah|okay|great),? / : /^(?:yeah\W*|(?:okay|great),? )/;
-  const text = normalizeSpeech(reply?.spokenText ?? '').replace(leadIn, '');
-  return classifyReply(text) === 'accepted' || /^i (?:will|can) (?!not)/.test(text) ? reply : undefined;
+  const isAcknowledged = reply && isAssent(reply) && /^(?:ok|ye)/i.test(reply.spokenText);
+  return isAcknowledged || UNDERTAKING.test(reply?.spokenText ?? '') ? reply : undefined;
 }
 
 /** Whether a listener accepts the speaker's offer to do something. */
@@ -65,20 +74,18 @@ const WITHDRAWAL_LOOKBACK_COUNT = 200;
 
 /** Declined offers, and what a later "scratch that" retracts: the sentences that it names, or else the one before it. */
 export function findWithdrawnSentences(sentences: Sentence[]): Set<Sentence> {
-  return new Set(
-    sentences.flatMap((sentence) => {
-      const cue = WITHDRAWAL.exec(sentence.text)?.[0];
-      if (!cue) return isOfferDeclined(sentences, sentence) ? [sentence] : [];
-      const earlierSentences = getNeighbors(sentences, sentence, -WITHDRAWAL_LOOKBACK_COUNT, -1).filter(
-        ({ stems }) => stems.size > 0,
-      );
-      const namedSentences = earlierSentences.filter(
-        ({ stems }) => countSharedStems(stems, sentence.stems) >= Math.max(2, stems.size / 2),
-      );
-      if (/let's not|no longer/i.test(cue) && sentence.stems.size > 1) return namedSentences;
-      const recentSentences = earlierSentences.slice(-4);
-      const ownSentence = recentSentences.filter(({ speaker }) => speaker === sentence.speaker).at(-1);
-      return namedSentences.concat(ownSentence ?? recentSentences.slice(-1));
-    }),
-  );
+  const withdrawnSentences = sentences.flatMap((sentence) => {
+    const cue = WITHDRAWAL.exec(sentence.text)?.[0];
+    if (!cue) return isOfferDeclined(sentences, sentence) ? [sentence] : [];
+    const statements = getNeighbors(sentences, sentence, -WITHDRAWAL_LOOKBACK_COUNT, -1).filter(
+      ({ stems }) => stems.size > 0,
+    );
+    const namedSentences = statements.filter(
+      ({ stems }) => countSharedStems(stems, sentence.stems) >= Math.max(2, stems.size / 2),
+    );
+    if (/let's not|no longer/i.test(cue) && sentence.stems.size > 1) return namedSentences;
+    const ownSentence = statements.slice(-4).findLast(({ speaker }) => speaker === sentence.speaker);
+    return namedSentences.concat(ownSentence ?? statements.slice(-1));
+  });
+  return new Set(withdrawnSentences);
 }

@@ -1,12 +1,11 @@
-import { type AiItem, type AiSection, KEY_POINTS_HEADING, MINUTE_MS, type Scenario } from '@cuemark/domain';
+import { type AiSection, KEY_POINTS_HEADING, MINUTE_MS, type Scenario } from '@cuemark/domain';
 import { MARKERS_HEADING, SECTION_HEADINGS, type SectionHeading } from '../summarySections';
-import { capitalizeFirst, formatList, removeEndPunctuation, truncateAtWord } from '../text/formatting';
+import { capitalizeFirst, removeEndPunctuation, truncateAtWord } from '../text/formatting';
 import { hasTag, isPastTense } from '../text/tokens';
 import { computeStemSimilarity } from '../text/words';
-import type { ExtractedChapter } from './chapters';
 import { CONCERN, DEFERRAL, MONEY, SPENDING_LIMIT, TIMING } from './cues';
 import { hasDate, hasFigure, listNames } from './mentions';
-import { quotePassage, type Quoter } from './passages';
+import { createQuoter, quotePassage } from './passages';
 import {
   isInformative,
   isKeyStatement,
@@ -30,14 +29,6 @@ const SECTION_TESTS: [SectionHeading, SentenceTest][] = [
   ['Needs', TOPIC_TESTS.needs],
 ];
 
-const SCENARIO_NOUNS: Record<Scenario, string> = {
-  meeting: 'A meeting about',
-  lecture: 'A lecture on',
-  visit: 'A client conversation about',
-  memo: 'A memo about',
-  imported: 'A recording about',
-};
-const MAX_OVERVIEW_TOPIC_COUNT = 5;
 const MIN_DICTATED_STEM_COUNT = 4;
 const MIN_KEY_POINT_COUNT = 4;
 const MAX_KEY_POINT_COUNT = 12;
@@ -45,19 +36,7 @@ const DURATION_PER_KEY_POINT_MS = 15 * MINUTE_MS;
 const MAX_RECAP_ITEM_COUNT = 5;
 const MAX_MARKER_LABEL_LENGTH = 100;
 
-export function writeOverview(
-  scenario: Scenario,
-  subject: string | undefined,
-  chapters: ExtractedChapter[],
-): string {
-  const topics = chapters
-    .flatMap((chapter) => (chapter.subject && chapter.subject !== subject ? chapter.subject : []))
-    .slice(0, MAX_OVERVIEW_TOPIC_COUNT);
-  const opening = subject ? `${SCENARIO_NOUNS[scenario]} ${subject}.` : '';
-  return topics.length > 0 ? `${opening} It covers ${formatList(topics)}.`.trim() : opening;
-}
-
-export function buildMarkerSection(sentences: RankedSentence[]): AiSection {
+function buildMarkerSection(sentences: RankedSentence[]): AiSection {
   const items = sentences
     .filter(({ markerTexts }) => markerTexts.length > 0)
     .map((sentence) => {
@@ -82,13 +61,18 @@ function isElliptical({ tokens, phrases }: RankedSentence): boolean {
   return tokens.length > 0 && (phrases.length === 0 || !tokens.some((token) => hasTag(token, 'Verb')));
 }
 
-/** `reportedSentences` are those that other parts of the summary already state. */
-export function extractSections(
-  sentences: RankedSentence[],
-  scenario: Scenario,
-  reportedSentences: RankedSentence[],
-  quoteSentences: Quoter,
-): AiSection[] {
+/** The reply that follows a question about a named thing. In spontaneous speech that is seldom its answer. */
+function isAnswer(sentence: RankedSentence, question: RankedSentence | undefined): boolean {
+  if (!sentence.style.isFluent || !question?.isQuestion || question.speaker === sentence.speaker)
+    return false;
+  return question.salience > 0 && question.phrases.length > 0 && isInformative(sentence);
+}
+
+/** Quotes each passage once. `outcomes` (decisions and to-dos) are listed separately. */
+export function quoteSummary(sentences: RankedSentence[], scenario: Scenario, outcomes: RankedSentence[]) {
+  const quoteSentences = createQuoter(sentences);
+  const deferrals = sentences.filter(({ text, phrases }) => DEFERRAL.test(text) && phrases.length > 0);
+  const openIssues = quoteSentences(selectSentences(deferrals.filter(isReadable), MAX_RECAP_ITEM_COUNT));
   const headings: SectionHeading[] = SECTION_HEADINGS[scenario];
   const durationMs = sentences.at(-1)?.endMs ?? 0;
   const itemCount = Math.min(
@@ -99,7 +83,7 @@ export function extractSections(
     (sentence) =>
       isInformative(sentence) &&
       sentence.markerTexts.length === 0 &&
-      !reportedSentences.some(({ stems }) => computeStemSimilarity(stems, sentence.stems) > 0.7),
+      !outcomes.some(({ stems }) => computeStemSimilarity(stems, sentence.stems) > 0.7),
   );
   function takePassages(isMatch: (sentence: RankedSentence) => boolean, count: number) {
     const selection = selectSentences(candidates.filter(isMatch), count);
@@ -120,47 +104,18 @@ export function extractSections(
   // People dictate lists and notes without a verb.
   const isDictated = ({ stems }: RankedSentence) =>
     scenario === 'memo' && stems.size >= MIN_DICTATED_STEM_COUNT;
-  itemsByHeading.set(
-    KEY_POINTS_HEADING,
-    takePassages((sentence) => isKeyStatement(sentence) || isDictated(sentence), itemCount),
-  );
-  return [
-    ...headings.map((heading) => ({ heading, items: itemsByHeading.get(heading) ?? [] })),
-    {
-      heading: 'Figures and dates',
-      items: takePassages(
-        (sentence) => hasFigure(sentence) || (hasDate(sentence) && sentence.phrases.length > 0),
-        2 * itemCount,
-      ),
-    },
+  const keyPoints = takePassages((sentence) => isKeyStatement(sentence) || isDictated(sentence), itemCount);
+  itemsByHeading.set(KEY_POINTS_HEADING, keyPoints);
+  const hasFact = (other: RankedSentence) => hasFigure(other) || (hasDate(other) && other.phrases.length > 0);
+  const sections = [
+    buildMarkerSection(sentences),
+    ...[...itemsByHeading].map(([heading, items]) => ({ heading, items })),
+    { heading: 'Figures and dates', items: takePassages(hasFact, 2 * itemCount) },
     { heading: 'Names', items: listNames(sentences) },
   ];
-}
-
-/** Questions about a named thing, each with the reply that follows it. In spontaneous speech that is seldom its answer. */
-export function extractAnswers(
-  sentences: RankedSentence[],
-  reportedSentences: RankedSentence[],
-  quoteSentences: Quoter,
-): AiItem[] {
-  const answers = sentences.filter((sentence) => {
-    const question = sentences[sentence.index - 1];
-    return (
-      sentence.style.isFluent &&
-      question?.isQuestion &&
-      question.speaker !== sentence.speaker &&
-      question.salience > 0 &&
-      question.phrases.length > 0 &&
-      isInformative(sentence) &&
-      ![question, sentence].some((part) => reportedSentences.includes(part))
-    );
-  });
-  return quoteSentences(selectSentences(answers, MAX_RECAP_ITEM_COUNT), { includesQuestion: true });
-}
-
-export function extractOpenIssues(sentences: RankedSentence[], quoteSentences: Quoter): AiItem[] {
-  const candidates = sentences.filter(
-    (sentence) => DEFERRAL.test(sentence.text) && isReadable(sentence) && sentence.phrases.length > 0,
-  );
-  return quoteSentences(selectSentences(candidates, MAX_RECAP_ITEM_COUNT));
+  const answers = sentences
+    .filter((sentence) => isAnswer(sentence, sentences[sentence.index - 1]))
+    .filter(({ index }) => !outcomes.some((outcome) => [index - 1, index].includes(outcome.index)));
+  const topAnswers = selectSentences(answers, MAX_RECAP_ITEM_COUNT);
+  return { openIssues, sections, answers: quoteSentences(topAnswers, { includesQuestion: true }) };
 }

@@ -6,13 +6,14 @@ import { isSmallTalk } from '../text/smallTalk';
 import { countStems, extractStems } from '../text/words';
 import { findAnnouncedSubject, findMeetingName } from './announcements';
 
-const SCENARIO_TITLES: Record<Scenario, string> = {
-  meeting: 'Meeting with',
-  lecture: 'Lesson with',
-  visit: 'Visit with',
-  memo: 'Memo about',
-  imported: 'Recording with',
+const SCENARIO_PREFIXES: Record<Scenario, { title: string; overview: string }> = {
+  meeting: { title: 'Meeting with', overview: 'A meeting about' },
+  lecture: { title: 'Lesson with', overview: 'A lecture on' },
+  visit: { title: 'Visit with', overview: 'A client conversation about' },
+  memo: { title: 'Memo about', overview: 'A memo about' },
+  imported: { title: 'Recording with', overview: 'A recording about' },
 };
+const MAX_OVERVIEW_TOPIC_COUNT = 5;
 const MIN_TERM_MENTION_COUNT = 3;
 const MIN_TERM_SHARE = 0.04;
 const AGENDA_TOPIC_COUNT = 3;
@@ -71,9 +72,7 @@ function findAnnouncedRecordingSubject(sentences: Sentence[]): string | undefine
 
 /** The meeting's spoken name, its first announced topics, or the only sentence of a memo. */
 function findSpokenTitle(sentences: Sentence[]): string | undefined {
-  const [meetingName] = sentences
-    .slice(0, LONG_PASSAGE_SENTENCE_COUNT)
-    .flatMap((sentence) => findMeetingName(sentence) ?? []);
+  const meetingName = sentences.slice(0, LONG_PASSAGE_SENTENCE_COUNT).map(findMeetingName).find(Boolean);
   if (meetingName) return `${meetingName} meeting`;
   const topics = [...new Set(sentences.flatMap((sentence) => findAnnouncedSubject(sentence) ?? []))];
   if (sentences[0]?.style.isFluent && topics.length >= AGENDA_TOPIC_COUNT)
@@ -86,7 +85,13 @@ function findSpokenTitle(sentences: Sentence[]): string | undefined {
 export function describeRecording(sentences: Sentence[], { scenario, client }: AnalysisInput) {
   const announcedSubject = findAnnouncedRecordingSubject(sentences);
   const subject = announcedSubject ?? listRecurringTerms(sentences)[0];
-  const clientTitle = client && `${SCENARIO_TITLES[scenario]} ${client.name}`;
+  const clientTitle = client && `${SCENARIO_PREFIXES[scenario].title} ${client.name}`;
   const title = announcedSubject ?? clientTitle ?? findSpokenTitle(sentences) ?? subject;
   return { subject, title: title ? formatTitle(title) : null };
+}
+
+export function writeOverview(scenario: Scenario, chapterSubjects: string[], subject?: string): string {
+  const topics = chapterSubjects.filter((topic) => topic !== subject).slice(0, MAX_OVERVIEW_TOPIC_COUNT);
+  const opening = subject ? `${SCENARIO_PREFIXES[scenario].overview} ${subject}.` : '';
+  return topics.length > 0 ? `${opening} It covers ${formatList(topics)}.`.trim() : opening;
 }

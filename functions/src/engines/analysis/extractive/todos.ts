@@ -2,6 +2,7 @@ import { splitWords, type TodoItem } from '@cuemark/domain';
 import { resolveDueDate } from '@cuemark/domain/src/language/dueDate';
 import type { AnalysisInput } from '../analyzer';
 import { mergeSegmentIds, toItem } from '../findings';
+import { isGarbled } from '../text/clarity';
 import { formatSentence, lowerCaseFirst, removeEndPunctuation } from '../text/formatting';
 import { getNeighbors } from '../text/sentences';
 import { isInterruption, isSmallTalk } from '../text/smallTalk';
@@ -36,8 +37,6 @@ const RECIPIENT_PRONOUN =
 const PROGRESSIVE = /^be (\w+ing)\b(?!.* (?:and|or) \w+ing\b)/;
 const RETURN_CALL = /^(?:(?:call|ring|phone) you|give you a (?:call|ring))(?: back)?\b/i;
 const DEADLINE_STATEMENT = /(?:\b(?:is|are)|'s) due (?!to\b)/;
-const ADDED_DEADLINE =
-  /^(?:It|That)(?: (?:has to|needs to|must) .*\b(?:by|before)|(?:'s| is) due(?! to\b)) .*\.$/;
 // A request to move, show or say something is carried out during the conversation.
 const REQUEST =
   /\b(?:(?:can|could|would|will) you|I(?:'d like| need| want) you to) (?!(?:\w+ )?(?:go|move|scroll|zoom|click|press|open|close|pass|turn|read|describe|speak|put|come|sit|take a)\b|.*\b(?:for me|here|now|again)\b)/i;
@@ -122,11 +121,9 @@ function isEvidentTask(
       ? hasTaskVerb && !/^(?:call|review|apply)/.test(action)
       : agent !== 'group' && (hasDueDate || /^please/i.test(clause));
   }
+  if (agent === 'group' && hasDueDate) return hasTaskVerb || /\b(?:needs?|ha(?:ve|s)) to\b/.test(clause);
   if (agent === 'group')
-    return (
-      (hasDueDate && (hasTaskVerb || /\b(?:needs?|ha(?:ve|s)) to\b/.test(clause))) ||
-      (!isUnstructured && hasTaskVerb && !/^(?:let's|we (?:should|can))/i.test(clause))
-    );
+    return hasTaskVerb && !isUnstructured && !/^(?:let's|we should|we can)/i.test(clause);
   if (hasDueDate) return true;
   if (/^you can\b/i.test(clause) || (agent === 'named' && /\bcan\b/.test(clause))) return false;
   if (hasTaskVerb) return !isUnstructured || agent === 'speaker' || name !== null;
@@ -135,19 +132,6 @@ function isEvidentTask(
   return scenario === 'memo'
     ? agent !== 'listener'
     : !isUnstructured && (agent === 'speaker' || name !== null);
-}
-
-/** The deadline that the speaker adds in the next sentence: "It has to be there by Friday". */
-function findAddedDueDate(sentences: RankedSentence[], sentence: RankedSentence, input: AnalysisInput) {
-  const next = sentences[sentence.index + 1];
-  return next?.speaker === sentence.speaker && ADDED_DEADLINE.test(next.text)
-    ? resolveDueDate(next.text, input)
-    : null;
-}
-
-function isAcceptance({ owner, sentence }: ExtractedTodo, reply: RankedSentence, hasPronounObject: boolean) {
-  const isSameTask = hasPronounObject || countSharedStems(sentence.stems, reply.stems) >= 2;
-  return isSameTask && owner !== sentence.speaker;
 }
 
 /** "Fix it" is meaningless in a list, so what "it" refers to is quoted after it. Empty without an antecedent. */
@@ -184,7 +168,7 @@ export function extractTodos(
   // "Somebody should warn the neighbours" becomes a to-do only when a listener volunteers.
   let suggestion: ExtractedTodo | undefined;
   for (const sentence of sentences) {
-    const { text, clarity } = sentence;
+    const { text, clarity, stems } = sentence;
     const isHypothetical = /^(?:if|unless|suppose|imagine)\b/i.test(text);
     if (clarity === 0 || sentence.isWithdrawn || isTransition(sentence) || isHypothetical) continue;
     const probability =
@@ -210,9 +194,7 @@ export function extractTodos(
       const { action, agent, name, clause, isLabelled, hasTaskVerb } = commitment;
       const acceptance = findAcceptance(sentences, sentence);
       const ownerSentence = agent === 'speaker' ? sentence : agent === 'listener' ? acceptance : undefined;
-      const dueDate =
-        resolveDueDate(isLabelled && commitments.length === 1 ? text : action, input) ??
-        findAddedDueDate(sentences, sentence, input);
+      const dueDate = resolveDueDate(isLabelled && commitments.length === 1 ? text : action, input);
       const todo = {
         ...toItem(sentence),
         text: formatSentence(describeTask(commitment)),
@@ -224,8 +206,9 @@ export function extractTodos(
       const request = [suggestion, todos.at(-1)].find(
         (previous) => previous && getReplies(sentences, previous.sentence).includes(sentence),
       );
+      const isSameTask = hasPronounObject || (request && countSharedStems(request.sentence.stems, stems) > 1);
       // "I'll do it by Friday" completes the request that it answers.
-      if (request && agent === 'speaker' && isAcceptance(request, sentence, hasPronounObject)) {
+      if (request && agent === 'speaker' && isSameTask && request.owner !== request.sentence.speaker) {
         if (!hasPronounObject) request.text = todo.text;
         request.owner ??= todo.owner;
         request.dueDate = dueDate ?? request.dueDate;
@@ -252,6 +235,7 @@ export function extractTodos(
         todos.push(...addAntecedent(todo, sentences, todos));
     }
   }
-  const specificTodos = todos.filter(({ text, dueDate }) => dueDate || extractStems(text).size > 0);
-  return removeRestatements(removeDuplicates(specificTodos));
+  const isListable = ({ text, dueDate, sentence }: ExtractedTodo) =>
+    (dueDate || extractStems(text).size > 0) && !isGarbled(text, sentence.style);
+  return removeRestatements(removeDuplicates(todos.filter(isListable)));
 }

@@ -23,28 +23,21 @@ const REPLACEMENTS: [RegExp, string][] = [
   [/\b(kind|sort)a\b/gi, '$1 of'],
   [/(?<!\w)'cause\b/gi, 'because'],
   [/(?<!\w)'em\b/gi, 'them'],
-  [
-    /,? ?(?<!\b(?:do|did|don't|if|as|let|that|what) )\byou know\b(?! (?:what|how|where|who|why|when|about)\b),?/gi,
-    '',
-  ],
-  [/,? ?(?<!\bwhat )\bI mean\b,?/gi, ''],
-  [/, (?:like|well|say),|, like(?= by | before )/gi, ''],
-  [/(?<=\b(?:have|has|get|got|need|want|use|with|of|for|in|on|an?|any|some)) like(?= )/gi, ''],
-  [/(?<!left), (?:right|okay)(?=,)/gi, ''],
-  [/(?<=\w),? (?:yeah|yep)\b,?(?= )/g, ''],
-  [/(?<=\b(?:is|are|was|be|just|to|it|we|I|you|they|can|and|like)|'s|'re|'m) (?:kind|sort) of\b/gi, ''],
-  [new RegExp(String.raw`(?:^|, )${STANCE_ADVERB},?| ${STANCE_ADVERB}`, 'gi'), ''],
-  [
-    /, (?:to be honest|please|of course|hey|so|yeah|okay|(?<!left, )right|also|then|like|but|and)(?=[.,]?$)/gi,
-    '',
-  ],
-  [/,? (?:or something|or whatever|and stuff|and things)(?: like that)?(?=[.,?]|$)/gi, ''],
+];
+const DISCOURSE_MARKERS = [
+  /,? ?(?<!\b(?:do|did|don't|if|as|let|that|what) )\byou know\b(?! (?:what|how|where|who|why|when|about)\b),?/gi,
+  /,? ?(?<!\bwhat )\bI mean\b,?/gi,
+  /, (?:like|well|say),|, like(?= by | before )/gi,
+  /(?<=\b(?:have|has|get|got|need|want|use|with|of|for|in|on|an?|any|some)) like(?= )/gi,
+  /(?<!left), (?:right|okay)(?=,)/gi,
+  /(?<=\w),? (?:yeah|yep)\b,?(?= )/g,
+  /(?<=\b(?:is|are|was|be|just|to|it|we|I|you|they|can|and|like)|'s|'re|'m) (?:kind|sort) of\b/gi,
+  new RegExp(String.raw`(?:^|, )${STANCE_ADVERB},?| ${STANCE_ADVERB}`, 'gi'),
+  /, (?:to be honest|please|of course|hey|so|yeah|okay|(?<!left, )right|also|then|like|but|and)(?=[.,]?$)/gi,
+  /,? (?:or something|or whatever|and stuff|and things)(?: like that)?(?=[.,?]|$)/gi,
   // An abandoned subject or article directly before its replacement: "it's we have", "a the case".
-  [
-    /\b(?:I|we|they|(?:it|that|there)'s|(?:I|we|you|they)'(?:m|re|ve|ll))(?: just)?,? (?=(?:I|we|they|it's|that's|there's)\b)/gi,
-    '',
-  ],
-  [/\b(?:an?|the),? (?=(?:an?|the|our|your|this) )/g, ''],
+  /\b(?:I|we|they|(?:it|that|there)'s|(?:I|we|you|they)'(?:m|re|ve|ll))(?: just)?,? (?=(?:I|we|they|it's|that's|there's)\b)/gi,
+  /\b(?:an?|the),? (?=(?:an?|the|our|your|this) )/g,
 ];
 
 const LEAD_IN =
@@ -86,6 +79,7 @@ export function removeDisfluencies(rawText: string): string {
   );
   text = removeRepetitions(removeRestarts(resolveSelfCorrections(text))).replace(REPAIR, '');
   for (const [pattern, replacement] of REPLACEMENTS) text = text.replace(pattern, replacement);
+  for (const pattern of DISCOURSE_MARKERS) text = text.replace(pattern, '');
   return removeRepetitions(normalizeSpacing(text));
 }
 

@@ -37,12 +37,8 @@ export function truncateAtWord(text: string, maxLength: number): string {
 
 export const MAX_TITLE_LENGTH = 60;
 
-export function removeArticles(subject: string): string {
-  return subject.replace(/(?<=^|, | and )(?:the|an?) /g, '');
-}
-
 /** A subject as a heading: "the budget and the launch" becomes "Budget and launch". */
 export function formatTitle(subject: string): string {
-  const title = removeArticles(removeEndPunctuation(subject.trim()));
+  const title = removeEndPunctuation(subject.trim()).replace(/(?<=^|, | and )(?:the|an?) /g, '');
   return truncateAtWord(capitalizeFirst(title), MAX_TITLE_LENGTH);
 }

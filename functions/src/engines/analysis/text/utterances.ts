@@ -55,14 +55,6 @@ function splitFragments(text: string): string[] {
     .flatMap((sentence) => splitAtLength(sentence, MAX_FRAGMENT_LENGTH));
 }
 
-function isWithinJoinLimits(previous: Utterance, next: Utterance): boolean {
-  return (
-    next.startMs - previous.endMs <= MAX_JOIN_GAP_MS &&
-    previous.spokenWordCount + next.spokenWordCount <= MAX_JOINED_WORD_COUNT &&
-    previous.segmentIds.length < MAX_JOINED_SEGMENT_COUNT
-  );
-}
-
 function isContinuation(previous: Utterance, next: Utterance, isPunctuated: boolean): boolean {
   const isNewClause = NEW_CLAUSE.test(next.text);
   // A recogniser often ends a segment with a full stop although the sentence continues.
@@ -125,7 +117,9 @@ export function buildUtterances(segments: TranscriptSegment[], isEnglish: boolea
       const joinedText =
         previous &&
         (isEnglish || !endsSentence(previous.text)) &&
-        isWithinJoinLimits(previous, utterance) &&
+        startMs - previous.endMs <= MAX_JOIN_GAP_MS &&
+        previous.spokenWordCount + utterance.spokenWordCount <= MAX_JOINED_WORD_COUNT &&
+        previous.segmentIds.length < MAX_JOINED_SEGMENT_COUNT &&
         (amendSentence(previous.text, fragment.trim()) ??
           (fragmentIndex === 0 && joinSentences(previous, utterance, isPunctuated)));
       if (joinedText) {

@@ -1,12 +1,5 @@
 // These steps follow those of bindValues.ts, and read what is left: free text, bare fields and the logic between conditions.
-import {
-  type Condition,
-  createCondition,
-  getFieldValues,
-  mentionsPhrase,
-  type QueryField,
-  splitWords,
-} from '@cuemark/domain';
+import { type Condition, createCondition, getFieldValues, mentionsPhrase, splitWords } from '@cuemark/domain';
 import { isContentWord } from '../../analysis/text/words';
 import { bindCondition, getConditionField, type ParserState, selectField } from './bindValues';
 import type { Token } from './tokenize';

@@ -112,15 +112,6 @@ export function parseRecordQuery(
       previousQuery?.conditions.flatMap(({ field }) => findQueryField(table, field) ?? []) ?? [],
     ...tokenizeQuestion(context, table, createVocabulary(context, table, entity), text),
   };
-  // In "the Monday meeting", the weekday can be part of a title.
-  for (const token of entity === 'note' ? state.tokens : [])
-    if (
-      token.period?.weekday &&
-      !token.period.preposition?.match(/on|since/) &&
-      context.notes.some(({ title }) => mentionsPhrase(title, token.text))
-    )
-      delete token.period;
-
   const hasComparison = state.tokens.some(({ order, amount }) => order ?? amount);
   for (const bindTokens of BINDING_STEPS) bindTokens(state);
   const { tokens } = state;

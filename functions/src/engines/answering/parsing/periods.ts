@@ -2,11 +2,11 @@ import {
   CARDINAL_WORD_SOURCE,
   type CalendarDate,
   type Condition,
+  findNumbers,
   MONTH_NAMES,
   MONTH_PREFIX_SOURCE,
   MONTH_SOURCE,
   type Operator,
-  parseNumber,
   WEEKDAY_NAMES,
   WEEKDAY_SOURCE,
 } from '@cuemark/domain';
@@ -31,21 +31,14 @@ export const PERIOD_PATTERN = new RegExp(
 
 export type Period = Partial<Record<string, string>>;
 
-const OFFSET_BY_WORD: Record<string, number> = {
-  yesterday: -1,
-  last: -1,
-  past: -1,
-  tomorrow: 1,
-  next: 1,
-  coming: 1,
-};
+const FUTURE_PATTERN = /tomorrow|next|coming/;
 const PERIOD_STARTS: Record<string, (date: Date) => Date> = {
   week: startOfISOWeek,
   month: startOfMonth,
   year: startOfYear,
 };
 
-const getOffset = (word = '') => OFFSET_BY_WORD[word.trim()] ?? 0;
+const getOffset = (word = '') => (/yesterday|last|past/.test(word) ? -1 : Number(FUTURE_PATTERN.test(word)));
 const addUnits = (date: Date, count: number, unit = 'day') => add(date, { [`${unit}s`]: count });
 const spanUnit = (firstDay: Date, unit = 'day') => [firstDay, addUnits(addUnits(firstDay, 1, unit), -1)];
 const compareDates = (operator: Operator, dates: Date[]) => ({
@@ -55,9 +48,9 @@ const compareDates = (operator: Operator, dates: Date[]) => ({
 
 /** The first and the last day. A week starts on Monday; a weekday or a month is the nearest one in the direction `sign`. */
 function getBounds(period: Period, today: Date, sign: number): Date[] {
-  const { count, countUnit, unit, offset, weekday, weekOffset, month, year } = period;
+  const { count = '', countUnit, unit, offset, weekday, weekOffset, month, year } = period;
   if (count || offset === 'past ') {
-    const unitCount = parseNumber(count ?? 'one') * (getOffset(period.direction ?? offset) || sign);
+    const unitCount = (findNumbers(count)[0]?.value ?? 1) * (getOffset(period.direction ?? offset) || sign);
     return [today, addUnits(today, unitCount, countUnit ?? unit)].sort((left, right) => +left - +right);
   }
   if (unit) return spanUnit(addUnits(PERIOD_STARTS[unit]?.(today) ?? today, getOffset(offset), unit), unit);

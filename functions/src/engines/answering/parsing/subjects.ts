@@ -18,28 +18,20 @@ export interface Subject {
   name: string;
 }
 
-const PROPER_NOUN = String.raw`\p{Lu}\p{Ll}[\p{L}-]*(?: \p{Lu}\p{Ll}[\p{L}-]*)*`;
+const PROPER_NOUN = String.raw`(?!Mrs?\b|Ms\b|Dr\b)\p{Lu}\p{Ll}[\p{L}-]*(?: \p{Lu}\p{Ll}[\p{L}-]*)*`;
 const ADDRESS_PATTERN = new RegExp(
   String.raw`(?<![\p{L}\d,.])(?:(\d+) )?(\p{L}+) (${STREET_SOURCE})\b`,
   'giu',
 );
-const PATTERNS = [
-  [
-    'person',
-    new RegExp(
-      String.raw`(?<=\b(?:did|does|do|has|have|was|is) (?:the |mrs?\.? |ms\.? |dr\.? )?)(?:(?!the |mrs?\b|ms\b|dr\b)[\p{L}\d-]+ ){1,3}?(?=${SPEECH_VERB_PATTERN.source}(?<!ed|said|told)|(?:want|need|prefer|worried|concerned)\b)`,
-      'giu',
-    ),
-  ],
-  [
-    'person',
-    new RegExp(
-      String.raw`(?<=according to )${PROPER_NOUN}|(?<= )(?!Mrs?\b|Ms\b|Dr\b)${PROPER_NOUN}(?=['’]s\b)`,
-      'gu',
-    ),
-  ],
-  ['other', new RegExp(String.raw`(?<=[^.?!] |\b(?:Mrs?|Ms|Dr)\. )(?!Mrs?\b|Ms\b|Dr\b)${PROPER_NOUN}`, 'gu')],
-] as const;
+const AGENT_PATTERN = new RegExp(
+  String.raw`(?<=\b(?:did|does|do|has|have|was|is) (?:the |mrs?\.? |ms\.? |dr\.? )?)(?:(?!the |mrs?\b|ms\b|dr\b)[\p{L}\d-]+ ){1,3}?(?=${SPEECH_VERB_PATTERN.source}(?<!ed|said|told)|(?:want|need|prefer|worried|concerned)\b)`,
+  'giu',
+);
+const POSSESSOR_PATTERN = new RegExp(
+  String.raw`(?<=according to )${PROPER_NOUN}|(?<= )${PROPER_NOUN}(?=['’]s\b)`,
+  'gu',
+);
+const PROPER_NOUN_PATTERN = new RegExp(String.raw`(?<=[^.?!] |\b(?:Mrs?|Ms|Dr)\. )${PROPER_NOUN}`, 'gu');
 const NON_NAME_PATTERN = new RegExp(
   String.raw`^(?:${WEEKDAY_SOURCE}|${MONTH_SOURCE}|(?:team|group)\b.*|(?:client|customer|buyer|member|participant|speaker|lecturer|teacher|agent)s?)$`,
   'i',
@@ -65,27 +57,19 @@ export function findAddresses(text: string): RegExpExecArray[] {
 }
 
 /** What `question` names. Of two subjects with a word in common, the more certain one stays. */
-export function findSubjects(
-  { clients, products }: Pick<Knowledge, 'clients' | 'products'>,
-  question: string,
-): Subject[] {
+export function findSubjects({ clients, products }: Knowledge, question: string): Subject[] {
   const { words } = splitQuestion(question);
   const typedWords = splitWrittenRuns(question);
-  const findRecordNames = (kind: Subject['kind'], records: readonly { name: string }[]) =>
-    findNameMentions(
-      words,
-      records.map(({ name }) => name),
-    ).map(({ wordIndex, wordCount }) => {
-      const nameWords = words
-        .slice(wordIndex, wordIndex + wordCount)
-        .filter(({ text }) => !/^(?:mrs?|ms|dr|family|,)$/.test(text));
-      return {
-        kind,
-        name: nameWords
-          .map(({ text }) => typedWords.find((word) => splitWords(word)[0] === text) ?? text)
-          .join(' '),
-      };
+  const restoreCase = (text: string) => typedWords.find((word) => splitWords(word)[0] === text) ?? text;
+  function findRecordNames(kind: Subject['kind'], records: readonly { name: string }[]): Subject[] {
+    const names = records.map(({ name }) => name);
+    return findNameMentions(words, names).map(({ wordIndex, wordCount }) => {
+      const texts = words.slice(wordIndex, wordIndex + wordCount).map(({ text }) => restoreCase(text));
+      return { kind, name: texts.filter((text) => !/^(?:mrs?|ms|dr|family|,)$/i.test(text)).join(' ') };
     });
+  }
+  const matchNames = (kind: Subject['kind'], pattern: RegExp) =>
+    (question.match(pattern) ?? []).map((name) => ({ kind, name: name.trim() }));
   const isTitleCase = !/ \p{Ll}{3}/u.test(question) && typedWords.length > 3;
   const candidates = [
     ...findAddresses(question).map(([name]) => ({ kind: 'product' as const, name })),
@@ -93,9 +77,9 @@ export function findSubjects(
       ({ name }) => /\p{Lu}/u.test(name) || !question.includes(`the ${name}`) || name.endsWith('s'),
     ),
     ...findRecordNames('product', products),
-    ...PATTERNS.slice(0, isTitleCase ? -1 : undefined).flatMap(([kind, pattern]) =>
-      (question.match(pattern) ?? []).map((name) => ({ kind, name: name.trim() })),
-    ),
+    ...matchNames('person', AGENT_PATTERN),
+    ...matchNames('person', POSSESSOR_PATTERN),
+    ...(isTitleCase ? [] : matchNames('other', PROPER_NOUN_PATTERN)),
   ];
   const usedStems = new Set<string>();
   return candidates.filter(({ name }) => {

@@ -10,7 +10,7 @@ import {
 } from '@cuemark/domain';
 import { findNameMentions, splitQuestion } from '../records/names';
 import { type Period, PERIOD_PATTERN } from './periods';
-import { getKeyVariants, type Meaning, toPhraseKey, type Vocabulary } from './vocabulary';
+import type { Meaning, Vocabulary } from './vocabulary';
 
 const MAX_PHRASE_WORD_COUNT = 5;
 
@@ -28,16 +28,6 @@ export interface Token extends Meaning {
 }
 
 type Candidate = Partial<Token> & { wordCount: number };
-
-function findMeaning(vocabulary: Vocabulary, key: string): Meaning | undefined {
-  const meaning = getKeyVariants(key)
-    .map((variant) => vocabulary.get(variant))
-    .find(Boolean);
-  const condition = vocabulary.get(key.replace(/^(?:un|non ?)/, ''))?.condition;
-  return (
-    meaning ?? (condition && { fields: [], namedFields: [], condition: { ...condition, isNegated: true } })
-  );
-}
 
 /** Splits `question` into its longest known phrases. `hints` are the fields that its fillers accompany. */
 export function tokenizeQuestion(
@@ -70,7 +60,7 @@ export function tokenizeQuestion(
     const phraseWords = remainingWords.slice(0, MAX_PHRASE_WORD_COUNT).map((word) => word.text);
     const startingMentions = nameMentions.filter(({ wordIndex }) => wordIndex === index);
     const phrases = phraseWords.flatMap((_, lastIndex) => {
-      const meaning = findMeaning(vocabulary, toPhraseKey(phraseWords.slice(0, lastIndex + 1)));
+      const meaning = vocabulary.findMeaning(phraseWords.slice(0, lastIndex + 1));
       return meaning ? [{ ...meaning, wordCount: lastIndex + 1 }] : [];
     });
     return [

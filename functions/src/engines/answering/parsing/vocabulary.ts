@@ -77,7 +77,7 @@ const OPTION_ALIASES = Object.entries({
   available: 'on the market',
   sold: 'did we sell, did i sell',
   withdrawn: 'off the market, taken off the market',
-  open: 'outstanding, pending, remaining, left',
+  open: 'outstanding, unfinished, pending, remaining, left',
   done: 'complete, completed, finished',
   'client visit': 'visit, viewing',
   delivery: 'deliver, delivered',
@@ -92,7 +92,7 @@ const toSingular = (word: string) =>
   word.length > 2 && !PLURAL_ONLY_NOUNS.has(word)
     ? word.replace(/ies$/, 'y').replace(/(?<=ss|[cs]h|x)es$|(?<!s)s$/, '')
     : word;
-export const toPhraseKey = (words: readonly string[]) => words.map(toSingular).join(' ');
+const toPhraseKey = (words: readonly string[]) => words.map(toSingular).join(' ');
 const parsePhrase = memoizeByText((phrase) => toPhraseKey(splitWords(phrase).map(removeClitic)));
 const parsePhrases = (phrases = '') => phrases.split(',').map(parsePhrase).filter(Boolean);
 
@@ -104,7 +104,7 @@ const ALIASES_BY_OPTION = new Map(
 );
 
 /** "Renting" also means "rent", and "moving" "move", but "evening" not "even". */
-export function getKeyVariants(key: string): string[] {
+function getKeyVariants(key: string): string[] {
   const baseForms = ['', 'e'].map((ending) => key.replace(/ing\b/, ending));
   return [key, ...baseForms.filter((form) => !FUNCTION_WORDS.has(form))];
 }
@@ -133,6 +133,10 @@ export class Vocabulary extends Map<string, Meaning> {
     for (const [role, phrases] of Object.entries(roles)) this.addRole(role as Role, parsePhrases(phrases));
     this.addRole('filler', [...FILLER_KEYS, ...parsePhrases(`${OVERVIEW_FILLERS}, ${extraFillers}`)]);
     this.addRole('unknown', [...SIGNIFICANT_WORDS].map(parsePhrase));
+  }
+
+  findMeaning(words: readonly string[]): Meaning | undefined {
+    return getKeyVariants(toPhraseKey(words)).flatMap((key) => this.get(key) ?? [])[0];
   }
 
   private getMeaning(key: string): Meaning {

@@ -54,20 +54,11 @@ function createValueTest(field: QueryField, { operator, values }: Condition): (v
   return (value) => tests[operator](toSortValue(field, value));
 }
 
-/** Returns a function that pairs a row with each record that `condition` names. */
-function createPairing({ clients, products }: QueryContext, { relation }: QueryField, { values }: Condition) {
-  const selectNamed = <Row extends { name: string }>(rows: readonly Row[]) =>
-    rows.filter(({ name }) => values.includes(name));
-  const namedClients = relation?.entity === 'client' ? selectNamed(clients) : [];
-  const namedProducts = relation?.entity === 'product' ? selectNamed(products) : [];
-  return (row: QueryRow): [Client, Product][] => [
-    ...namedClients.map((client): [Client, Product] => [client, row as Product]),
-    ...namedProducts.map((product): [Client, Product] => [row as Client, product]),
-  ];
-}
-
 function createFilter(context: QueryContext, field: QueryField, condition: Condition) {
-  const getPairs = createPairing(context, field, condition);
+  const records = field.relation ? context[`${field.relation.entity}s`] : [];
+  const namedRecords = records.filter(({ name }) => condition.values.includes(name));
+  const getPairs = (row: QueryRow) =>
+    namedRecords.map((record) => ('needs' in record ? [record, row] : [row, record]) as [Client, Product]);
   const testValue = createValueTest(field, condition);
   // A product without a price is not "not over 400k".
   const requiresValue = isNumericField(field) && condition.operator !== 'has_value';

@@ -54,21 +54,15 @@ function selectSentences({ text, kind }: Passage, { terms, valuePattern }: Query
 
 function quoteHit({ source, passage, completion }: Hit, query: Query): AnswerLine {
   const [firstSentence = '', ...otherSentences] = selectSentences(passage, query);
-  const isSpeech = passage.kind === 'speech';
-  const sentences = [
-    (isSpeech && !/^(?:yes|no)\b/i.test(firstSentence) && removeLeadIn(firstSentence)) || firstSentence,
-    ...otherSentences,
-  ];
-  const line = quotePassage(source, passage, sentences);
+  const hasLeadIn = passage.kind === 'speech' && !/^(?:yes|no)\b/i.test(firstSentence);
+  const sentences = [(hasLeadIn && removeLeadIn(firstSentence)) || firstSentence, ...otherSentences];
   // A completion follows on from the last sentence, unless it supplies the requested value.
   const isRelevant =
     passage.text.endsWith(sentences.at(-1)?.slice(1) ?? '') ||
-    completion.some(({ text }) => query.valuePattern?.test(text));
-  if (!isRelevant) return line;
-  return {
-    ...line,
-    text: [line, ...completion.map((next) => quotePassage(source, next))].map(({ text }) => text).join(' '),
-  };
+    completion.some((next) => query.valuePattern?.test(next.text));
+  const { text, evidence } = quotePassage(source, passage, sentences);
+  const laterTexts = isRelevant ? completion.map((next) => quotePassage(source, next).text) : [];
+  return { text: [text, ...laterTexts].join(' '), evidence };
 }
 
 function quoteHits(hits: readonly Hit[], bestHit: Hit, query: Query): AnswerLine[] {

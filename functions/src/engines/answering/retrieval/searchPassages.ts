@@ -37,13 +37,12 @@ function selectDiverseHits(hits: readonly Hit[]): Hit[] {
 /** The supported hits. With "yesterday" or "last week" in the question, that period's sources are tried first. */
 export async function searchPassages({ sources, now, timeZone }: Knowledge, query: Query): Promise<Hit[]> {
   const [{ groups: period } = {}] = query.question.toLowerCase().matchAll(PERIOD_PATTERN);
-  const [startDate, endDate = startDate] = period
-    ? resolvePeriod(period, toCalendarDate(now, timeZone), true).values
-    : [];
-  const isInPeriod = (date: string) => date >= (startDate ?? '') && date <= (endDate ?? '');
-  const datedSources = period
-    ? sources.filter(({ createdAt }) => isInPeriod(toCalendarDate(createdAt, timeZone)))
-    : [];
+  const dates = period && resolvePeriod(period, toCalendarDate(now, timeZone), true).values;
+  const [startDate = '', endDate = startDate] = dates ?? [];
+  const isInPeriod = (date: string) => date >= startDate && date <= endDate;
+  const datedSources = sources.filter(
+    (source) => dates && isInPeriod(toCalendarDate(source.createdAt, timeZone)),
+  );
   for (const candidates of [datedSources, sources]) {
     const hits = (await rankPassages(selectSources(candidates, query), query)).filter(
       ({ isSupported }) => isSupported,

@@ -47,35 +47,21 @@ function smoothFrequencies(frequencies: readonly number[], decays: readonly numb
   return smoothedFrequencies;
 }
 
-/** The first decision after a term inherits it: "Let's go with the warehouse" concludes the talk about the venue. */
-function extendToDecisions(
-  frequencies: readonly number[],
-  rows: readonly PassageRow[],
-  decays: readonly number[],
-): number[] {
-  let carriedFrequency = 0;
-  return frequencies.map((frequency, index) => {
-    const isDecision = rows[index]?.passage.kind === 'decisions';
-    const inheritsTerm = isDecision && carriedFrequency >= MIN_NEARBY_FREQUENCY;
-    carriedFrequency = isDecision ? 0 : (carriedFrequency + frequency) * (decays[index] ?? 0);
-    return frequency || (inheritsTerm ? INHERITED_FREQUENCY : 0);
-  });
-}
-
-export function locateTerms(
-  rows: readonly PassageRow[],
-  heading: string,
-  { terms, isAboutDecision }: Query,
-): SourceTerm[] {
+export function locateTerms(rows: readonly PassageRow[], heading: string, query: Query): SourceTerm[] {
   const computeDecays = (halfLife: number) => rows.map(({ stems }) => 0.5 ** (stems.length / halfLife));
   const localDecays = computeDecays(LOCAL_HALF_LIFE);
   const nearbyDecays = computeDecays(NEARBY_HALF_LIFE);
   const headingStems = splitStems(heading);
-  return terms.map((term) => {
+  return query.terms.map((term) => {
     const ownFrequencies = rows.map(({ passage, stems }) => countTerm(passage.text, stems, term));
-    const frequencies = isAboutDecision
-      ? extendToDecisions(ownFrequencies, rows, nearbyDecays)
-      : ownFrequencies;
+    // The first decision after a term inherits it: "Let's go with the warehouse" concludes the talk about the venue.
+    let carriedFrequency = 0;
+    const frequencies = ownFrequencies.map((frequency, index) => {
+      const isDecision = query.isAboutDecision && rows[index]?.passage.kind === 'decisions';
+      const inheritsTerm = isDecision && carriedFrequency >= MIN_NEARBY_FREQUENCY;
+      carriedFrequency = isDecision ? 0 : (carriedFrequency + frequency) * (nearbyDecays[index] ?? 0);
+      return frequency || (inheritsTerm ? INHERITED_FREQUENCY : 0);
+    });
     return {
       ...term,
       frequencies,

@@ -20,12 +20,7 @@ export function extractSkillContent(input: AnalysisInput, skill: SkillDefinition
     return { ...result, format: 'markdown', sections: buildFollowUpEmail(sentences, input) };
 
   const items = collectReportItems(sentences, input, plan.sections);
-  switch (skill.outputFormat) {
-    case 'list':
-      return { ...result, format: 'list', entries: items.map(toQuotation) };
-    case 'table':
-      return { ...result, format: 'table', ...buildTable(items) };
-    case 'markdown':
-      return { ...result, format: 'markdown', sections: groupByHeading(items) };
-  }
+  if (skill.outputFormat === 'list') return { ...result, format: 'list', entries: items.map(toQuotation) };
+  if (skill.outputFormat === 'table') return { ...result, format: 'table', ...buildTable(items) };
+  return { ...result, format: 'markdown', sections: groupByHeading(items) };
 }
