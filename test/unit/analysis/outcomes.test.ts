@@ -82,6 +82,7 @@ it.each([
   'The choir stays in the chapel. Is everyone happy with that? | No.',
   'I move that we cancel the gala dinner. | The motion fails.',
   'If we go with the cheaper supplier, quality drops.',
+  "Let's drop the Android tablet version. | Okay,",
   "Let's not get ahead of ourselves. | Agreed.",
   'Maybe we should raise the price. | Hmm.',
   'We should raise the price to 50 euros. | No, I disagree.',

@@ -27,10 +27,9 @@ const UNDERTAKING =
 
 /** A bare "Okay" or "Fine". In spontaneous speech, "Yeah" is more often a backchannel. */
 export function isAssent({ spokenText, spokenWordCount, style }: Sentence): boolean {
+  if (spokenWordCount > 1 || spokenText.endsWith(',')) return false;
   const text = normalizeSpeech(spokenText);
-  return (
-    spokenWordCount === 1 && classifyReply(text) === 'accepted' && (style.isFluent || !/^yeah/.test(text))
-  );
+  return classifyReply(text) === 'accepted' && (style.isFluent || !text.startsWith('yeah'));
 }
 
 /** The reply with which a listener accepts the request `sentence`. "Great" approves, and takes nothing on. */
