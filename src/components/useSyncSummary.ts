@@ -10,7 +10,7 @@ import { useObservable } from '../hooks/useObservable';
 import { useLocalRows } from '../hooks/useRecords';
 import { useServices } from '../hooks/useServices';
 import type { BackupStatus } from '../media';
-import { PENDING_RESULTS } from '../processing';
+import { PENDING_RESULTS } from '../storage';
 import { SYNC_CONFLICTS, type SyncState } from '../sync';
 import type { Tone } from '../theme';
 import { formatFileSize } from '../utils/format';

@@ -1,7 +1,8 @@
 import type { Note } from '@cuemark/domain';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { type NoteResults, RESULT_VERSIONS } from '../processing';
+import type { NoteResults } from '../processing';
+import { RESULT_VERSIONS } from '../storage';
 import { runInBackground } from '../utils/logError';
 import { keepRecordData } from '../utils/queryOptions';
 import { useIsOnline } from './useIsOnline';

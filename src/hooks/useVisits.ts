@@ -1,6 +1,6 @@
 import type { Note } from '@cuemark/domain';
 import { useQueries, type UseQueryResult } from '@tanstack/react-query';
-import { RESULT_VERSIONS } from '../processing';
+import { RESULT_VERSIONS } from '../storage';
 import { getObjectId } from '../utils/getObjectId';
 import { readVisit, type Visit } from '../visits';
 import { useLocalRows, useRecords } from './useRecords';

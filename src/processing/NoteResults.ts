@@ -10,21 +10,22 @@ import {
   type TranscriptSegment,
 } from '@cuemark/domain';
 import { Mutex } from 'async-mutex';
-import type { LocalDatabase, LocalTableDefinition, ReplicaTransaction, Table } from '../storage';
+import {
+  getResultsDirectory,
+  type LocalDatabase,
+  type ReplicaTransaction,
+  RESULT_VERSIONS,
+  type ResultVersions,
+  type Table,
+} from '../storage';
 import type { DocumentFields, FileStore, NetworkMonitor, RemoteStore, Unsubscribe } from '../types';
 import { createSerialTask } from '../utils/createSerialTask';
 import { logError } from '../utils/logError';
 
-const RESULTS_DIRECTORY = 'results';
 const PREFETCH_PRIORITY = 0;
 const ON_DEMAND_PRIORITY = 1;
 /** Below every version that the server assigns. */
 const LOCAL_VERSION = 1;
-
-type ResultVersions = Pick<Note, 'id' | 'transcriptVersion' | 'outputsVersion'>;
-
-/** The versions of each note's result files on this device. */
-export const RESULT_VERSIONS: LocalTableDefinition<ResultVersions> = { name: 'noteResultVersions' };
 
 interface ResultKind {
   name: string;
@@ -50,7 +51,7 @@ const OUTPUTS: ResultKind = {
 
 // Each version has its own file, so a crash during a write never damages the version in use.
 const getResultPath = (noteId: string, { name }: ResultKind, version: number) =>
-  `${RESULTS_DIRECTORY}/${noteId}/${name}.${version}.json`;
+  `${getResultsDirectory(noteId)}/${name}.${version}.json`;
 
 interface NoteResultsDependencies {
   database: LocalDatabase;
@@ -97,8 +98,9 @@ export class NoteResults {
 
   /** Skips an output that this release cannot parse, such as one of an unknown kind. */
   async readOutputs(noteId: string): Promise<AiOutput[]> {
-    const documents = (await this.readFile(noteId, OUTPUTS)) ?? [];
-    return documents.flatMap((fields) => aiOutputSchema.safeParse(fields).data ?? []);
+    const documents = (await this.readFile<DocumentFields>(noteId, OUTPUTS)) ?? [];
+    // The files of a copied note hold the id of its source.
+    return documents.flatMap((fields) => aiOutputSchema.safeParse({ ...fields, noteId }).data ?? []);
   }
 
   /** Calls `listener` after a note's local results have changed. */
@@ -195,7 +197,7 @@ export class NoteResults {
     const { database, files, network } = this.dependencies;
     const notes = database.getTable('notes');
     for (const { id } of this.versions.getAll().filter((versions) => !notes.get(versions.id))) {
-      await files.removePath(`${RESULTS_DIRECTORY}/${id}`);
+      await files.removePath(getResultsDirectory(id));
       await database.runTransaction((transaction) => transaction.removeLocal(RESULT_VERSIONS, id));
     }
 

@@ -1,5 +1,5 @@
 import { hasErrorCode, type RestoredResults, restoreNoteResultsContract } from '@cuemark/domain';
-import type { LocalDatabase, LocalTableDefinition } from '../storage';
+import { type LocalDatabase, PENDING_RESULTS, type PendingResults } from '../storage';
 import { getRecordTitle, SYNC_NOTICES } from '../sync';
 import type { FunctionsClient, NetworkMonitor, Unsubscribe } from '../types';
 import { createSerialTask } from '../utils/createSerialTask';
@@ -8,11 +8,6 @@ import type { NoteResults } from './NoteResults';
 
 /** Every later note would fail in the same way. */
 const PASS_ENDING_CODES = ['rate_limited', 'network_unavailable', 'unauthenticated'];
-
-type PendingResults = { id: string } & Pick<RestoredResults, 'suggestedTitle'>;
-
-/** The notes whose results came from an export and have not reached the server. */
-export const PENDING_RESULTS: LocalTableDefinition<PendingResults> = { name: 'restoredResults' };
 
 interface ResultUploadDependencies {
   database: LocalDatabase;

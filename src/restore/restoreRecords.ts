@@ -1,7 +1,6 @@
 import {
   COLLECTION_NAMES,
   type CollectionName,
-  deriveId,
   getCollectionDefinition,
   getParents,
   getWriter,
@@ -9,8 +8,8 @@ import {
   splitIntoBatches,
   type SyncRecord,
 } from '@cuemark/domain';
-import type { LocalDatabase, ReplicaTransaction } from '../storage';
-import { getRecordLabel, getRecordTitle, MOVED_RECORDS, replaceIds } from '../sync';
+import type { LocalDatabase, RecordWriter, ReplicaTransaction } from '../storage';
+import { getRecordLabel, getRecordTitle, getRestoredCopyId, MOVED_RECORDS, replaceIds } from '../sync';
 import { TimeSlicer } from '../utils/TimeSlicer';
 import type { RestoreContext } from './restoreContext';
 
@@ -44,7 +43,7 @@ async function createIdMap(database: LocalDatabase, records: ExportedRecords): P
         !database.getTable(collection).get(id) &&
         !isManagedByOrganization(database, collection, record)
       )
-        idByExportedId.set(id, deriveId('restored-copy', id));
+        idByExportedId.set(id, getRestoredCopyId(record));
     });
   }
   return idByExportedId;
@@ -61,12 +60,6 @@ function toPrivateRecord(
   if (typeof record.deletedAt === 'number') record.deletedAt = dependencies.clock.now();
   const { serverFields } = getCollectionDefinition(collection);
   return { ...record, ...serverFields, ownerId: database.ownerId, workspace: 'private', orgId: null };
-}
-
-/** `WriteTransaction` for a collection that is known only at run time. The commit validates the record. */
-interface RecordWriter {
-  create(collection: CollectionName, record: SyncRecord): void;
-  update(collection: CollectionName, id: string, changes: object): void;
 }
 
 function stageRecord(

@@ -61,9 +61,7 @@ async function restoreResults(context: RestoreContext, reader: ZipReader, entry:
     noteId: id,
     suggestedTitle: note.suggestedTitle,
     segments: restoredSegments,
-    outputs: originalOutputs
-      .flatMap((output) => aiOutputSchema.safeParse(output).data ?? [])
-      .map((output) => ({ ...output, noteId: id })),
+    outputs: originalOutputs.flatMap((output) => aiOutputSchema.safeParse(output).data ?? []),
   });
   return true;
 }

@@ -6,5 +6,6 @@ export type * from './localDatabase';
 export * from './localTableNames';
 export * from './mediaPaths';
 export * from './openLocalDatabase';
+export * from './resultTables';
 export * from './storageErrors';
 export * from './syncQueue';

@@ -56,3 +56,10 @@ export interface LocalDatabase {
   /** Waits for earlier writes. Later writes reject; the tables stay readable. */
   close(): Promise<void>;
 }
+
+/** `WriteTransaction` for a collection that is known only at run time. The commit validates the record. */
+export interface RecordWriter {
+  create(collection: CollectionName, record: SyncRecord): void;
+  update(collection: CollectionName, id: string, changes: object): void;
+  remove(collection: CollectionName, id: string): void;
+}

@@ -25,6 +25,8 @@ export interface QueueEntry {
   detachedRecords?: { collection: CollectionName; record: SyncRecord }[];
   /** For a private client: the server removed it, and its history is queued to return with it. */
   isHistoryQueued?: boolean;
+  /** For a private creation: an organisation's record with the same id, stored once the creation has a new one. */
+  sharedRecord?: SyncRecord | null;
 }
 
 export const SYNC_QUEUE: LocalTableDefinition<QueueEntry> = { name: 'syncQueue' };

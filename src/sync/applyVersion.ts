@@ -1,4 +1,4 @@
-import { getEditedFields, type SyncRecord } from '@cuemark/domain';
+import { getEditedFields, getParents, type SyncRecord } from '@cuemark/domain';
 import { dequal } from 'dequal';
 import {
   getQueueEntryId,
@@ -11,7 +11,7 @@ import { mergeAndStoreConflicts } from './conflicts';
 import type { RecordLocation, RemoteVersion } from './remoteVersion';
 import { REPLICATED_ORGANIZATIONS } from './syncTables';
 
-/** The private ids that have a `movedTo` tombstone. A record that is created under one would follow the move. */
+/** The private ids that have a `movedTo` tombstone. No record can be created under one. */
 export const MOVED_RECORDS: LocalTableDefinition<{ id: string }> = { name: 'syncMovedRecords' };
 
 /** Whether `record` holds anything that the server's version lacks. */
@@ -63,6 +63,15 @@ function isVersionOfRecord(version: RemoteVersion, known: SyncRecord | null | un
   return known.orgId === null && version.record?.ownerId === known.ownerId;
 }
 
+/** True for a private note that the server has not stored, and for its children. A move of its id predates it. */
+function isPrivateCreation(transaction: ReplicaTransaction, entry: QueueEntry, record: SyncRecord): boolean {
+  const [parent] = getParents(entry.collection, record);
+  const root = parent
+    ? transaction.getLocal(SYNC_QUEUE, getQueueEntryId(parent.collection, parent.id))
+    : entry;
+  return entry.orgId === null && root?.collection === 'notes' && root.orgId === null && root.base === null;
+}
+
 /**
  * Rebases the local record and its queued change onto `version`. An edit outlasts a removal on either side.
  * A refused change is retried, because the rules also refuse a push that races the write of `version`.
@@ -72,6 +81,11 @@ export function applyVersion(transaction: ReplicaTransaction, version: RemoteVer
   const local = transaction.getRecord(collection, recordId);
   const entry = transaction.getLocal(SYNC_QUEUE, getQueueEntryId(collection, recordId));
   if (movedTo !== null) transaction.setLocal(MOVED_RECORDS, { id: recordId });
+  if ((movedTo ?? orgId) !== null && entry && local && isPrivateCreation(transaction, entry, local)) {
+    // `detachFromMovedNotes` resolves the collision.
+    const sharedRecord = orgId === null ? entry.sharedRecord : remote;
+    return transaction.setLocal(SYNC_QUEUE, { ...entry, sent: null, refusal: null, sharedRecord });
+  }
   if (!isVersionOfRecord(version, local ?? entry?.base)) return;
   if (movedTo !== null) return moveRecordToOrganization(transaction, version, movedTo);
 

@@ -4,11 +4,9 @@ import {
   type CollectionName,
   getParents,
   getWriter,
-  mediaFileSchema,
   type SyncRecord,
 } from '@cuemark/domain';
 import {
-  createQueueEntry,
   findChildren,
   getMediaPath,
   getQueueEntryId,
@@ -19,7 +17,8 @@ import {
 } from '../storage';
 import { getRecordTitle } from './describeRecord';
 import { stageEditAsComment } from './lateEdits';
-import { getQueueEntry, planPrivateCopies, type PrivateCopy, type StoredRecord } from './privateCopies';
+import { getQueueEntry, planPrivateCopies, type StoredRecord } from './privateCopies';
+import { getMediaFile, replaceWithCopies } from './replaceWithCopies';
 import type { SyncContext } from './syncContext';
 import { FEED_CURSORS, REPLICATED_ORGANIZATIONS, SYNC_NOTICES } from './syncTables';
 
@@ -35,60 +34,6 @@ export function getWorkspaceRecords(
   return records.filter(
     (record) => (collection === 'organizations' ? record.id : (record.orgId ?? null)) === orgId,
   );
-}
-
-function getMediaFile(record: SyncRecord) {
-  return mediaFileSchema.safeParse(record.audio ?? record).data;
-}
-
-function storePrivateCopies(transaction: ReplicaTransaction, copies: readonly PrivateCopy[]): void {
-  for (const { collection, record } of copies) {
-    if (transaction.getRecord(collection, record.id)) continue;
-    transaction.setRecord(collection, record.id, record);
-    transaction.setLocal(SYNC_QUEUE, createQueueEntry(collection, record, null));
-    if (getParents(collection, record).length === 0) {
-      transaction.setLocal(SYNC_NOTICES, {
-        id: record.id,
-        kind: 'made_private',
-        recordTitle: getRecordTitle(collection, record),
-      });
-    }
-  }
-}
-
-/** Runs `removeRecords` in the transaction that stores the result of `planCopies`. */
-async function evictRecords(
-  { database, files }: SyncContext,
-  planCopies: () => PrivateCopy[],
-  removeRecords: (transaction: ReplicaTransaction) => void,
-): Promise<void> {
-  const preparedCopyIds = new Set<string>();
-  let isEvicted = false;
-  // A record that is saved while the files are being copied causes another round.
-  while (!isEvicted) {
-    for (const { record, sourceId } of planCopies()) {
-      const file = getMediaFile(record);
-      if (
-        file &&
-        !preparedCopyIds.has(record.id) &&
-        (await files.getSize(getMediaPath(sourceId, file))) !== null
-      ) {
-        await files.removePath(getMediaPath(record.id, file));
-        await files.copyFromUri(
-          await files.getUri(getMediaPath(sourceId, file)),
-          getMediaPath(record.id, file),
-        );
-      }
-      preparedCopyIds.add(record.id);
-    }
-    await database.runReplicaTransaction((transaction) => {
-      const copies = planCopies();
-      isEvicted = copies.every(({ record }) => preparedCopyIds.has(record.id));
-      if (!isEvicted) return;
-      storePrivateCopies(transaction, copies);
-      removeRecords(transaction);
-    });
-  }
 }
 
 /**
@@ -115,10 +60,15 @@ export async function evictOrganization(
   const isUnsynced = ({ collection, record }: StoredRecord) =>
     getQueueEntry(database, collection, record.id) ?? hasOnlyCopyOfMedia(record);
 
-  return evictRecords(
+  return replaceWithCopies(
     context,
     () => planPrivateCopies(database, getRecords().filter(isUnsynced)),
-    (transaction) => {
+    (transaction, newCopies) => {
+      for (const { collection, record } of newCopies) {
+        if (getParents(collection, record).length > 0) continue;
+        const recordTitle = getRecordTitle(collection, record);
+        transaction.setLocal(SYNC_NOTICES, { id: record.id, kind: 'made_private', recordTitle });
+      }
       const recordTitle = database.getTable('organizations').get(orgId)?.name;
       if (isRemovedByManager && recordTitle)
         transaction.setLocal(SYNC_NOTICES, { id: orgId, kind: 'membership_removed', recordTitle });

@@ -3,6 +3,7 @@ export * from './conflicts';
 export { describeConflict, getPresentation } from './describeConflict';
 export { describeChange, getRecordLabel, getRecordTitle } from './describeRecord';
 export { stageEditAsComment } from './lateEdits';
+export { getRestoredCopyId } from './privateCopies';
 export { repairReplica } from './repairReplica';
 export { replaceIds } from './replaceIds';
 export * from './serverTime';

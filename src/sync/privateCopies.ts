@@ -21,13 +21,16 @@ export interface StoredRecord {
   record: SyncRecord;
 }
 
-/** A new private record. It takes over the media file of `sourceId`, if it has one. */
+/** A new private record. It takes over the files and the links of `sourceId`. */
 export interface PrivateCopy extends StoredRecord {
-  sourceId: string;
+  sourceId: string | null;
 }
 
 /** A private copy needs its own id: the organisation keeps the original, and access can return. */
 const getCopyId = ({ id, updatedAt = 0 }: SyncRecord) => deriveId('private-copy', id, updatedAt);
+
+/** Stable, so that a repeated restore finds the copy. */
+export const getRestoredCopyId = ({ id }: SyncRecord) => deriveId('restored-copy', id);
 
 export function getQueueEntry(database: LocalDatabase, collection: CollectionName, id: string) {
   return database.getLocalTable(SYNC_QUEUE).get(getQueueEntryId(collection, id));
@@ -50,14 +53,14 @@ function isAuthoredByUser(database: LocalDatabase, { collection, record }: Store
 function createCopy(
   database: LocalDatabase,
   { collection, record }: StoredRecord,
-  references: object,
+  changes: Pick<SyncRecord, 'id'> & Record<string, unknown>,
 ): PrivateCopy {
   const { serverFields } = getCollectionDefinition(collection);
-  const identity = { id: getCopyId(record), ownerId: database.ownerId, workspace: 'private', orgId: null };
+  const identity = { ownerId: database.ownerId, workspace: 'private', orgId: null };
   return {
     collection,
     sourceId: record.id,
-    record: { ...record, ...serverFields, ...references, ...identity },
+    record: { ...record, ...serverFields, ...changes, ...identity },
   };
 }
 
@@ -74,6 +77,16 @@ function copyRecords(database: LocalDatabase, items: readonly StoredRecord[]): P
       ...Object.fromEntries(references),
     });
   });
+}
+
+/** Copies of the private `items` under unused ids, with all their references. */
+export function copyPrivateRecords(database: LocalDatabase, items: readonly StoredRecord[]): PrivateCopy[] {
+  const hasRestoredCopy = items.some(({ collection, record }) =>
+    database.getTable(collection).get(getRestoredCopyId(record)),
+  );
+  const getId = hasRestoredCopy ? getCopyId : getRestoredCopyId;
+  const copyIdById = new Map(items.map(({ record }) => [record.id, getId(record)]));
+  return items.map((item) => createCopy(database, item, replaceIds(item.record, copyIdById)));
 }
 
 function describeContribution(database: LocalDatabase, { collection, record }: StoredRecord): string[] {
@@ -108,9 +121,14 @@ function createContributionNote(
     body: truncateText(lines.join('\n\n'), MAX_NOTE_BODY_LENGTH),
   });
   return [
-    { collection: 'notes', sourceId: source.id, record: note },
+    { collection: 'notes', sourceId: null, record: note },
     ...attachments.map((item) =>
-      createCopy(database, item, { noteId: note.id, productId: null, atMs: null }),
+      createCopy(database, item, {
+        id: getCopyId(item.record),
+        noteId: note.id,
+        productId: null,
+        atMs: null,
+      }),
     ),
   ];
 }

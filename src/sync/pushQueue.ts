@@ -9,6 +9,7 @@ import {
 } from '@cuemark/domain';
 import { getQueueEntryId, type LocalDatabase, type QueueEntry, SYNC_QUEUE } from '../storage';
 import { hasEdits, moveRecordToOrganization } from './applyVersion';
+import { detachFromMovedNotes } from './detachFromMovedNotes';
 import type { SentEntry } from './planWrite';
 import {
   type BatchLocation,
@@ -146,5 +147,6 @@ export async function pushQueue(context: SyncContext, isConnected: () => boolean
       }
     }
   }
+  await detachFromMovedNotes(context);
   if (errors.length > 0) throw errors[0];
 }

@@ -231,6 +231,22 @@ test("a former member's unsynced note and client keep their links to an unsynced
   ]);
 });
 
+test("a former member's private records link to the private copies, and never to a contribution note", async () => {
+  device.setOnline(false);
+  await device.createRecord('clients', { id: 'new', orgId: 'acme', assigneeId: null });
+  await device.createRecord('products', { id: 'flat', orgId: 'acme' });
+  await device.createRecord('notes', { id: 'note', clientId: 'new', productIds: ['flat'] });
+  await device.createRecord('tasks', { id: 'call', clientId: 'new', productId: 'flat' });
+  await device.updateRecord('clients', 'own', { needs: 'A garden' });
+  await device.createRecord('tasks', { id: 'visit', clientId: 'own' });
+  await endMembership();
+
+  const [[clientId], [productId]] = [getIds('clients'), getIds('products')];
+  expect(
+    ['notes/note', 'tasks/call', 'tasks/visit'].map((path) => server.dataByPath.get(`users/ana/${path}`)),
+  ).toMatchObject([{ clientId, productIds: [productId] }, { clientId, productId }, { clientId: 'own' }]);
+});
+
 test("tells a removed member, who keeps what they wrote and none of the organisation's records", async () => {
   const secretFields = {
     phone: 'secret phone',
