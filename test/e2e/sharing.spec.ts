@@ -1,12 +1,25 @@
 import { parseBuffer } from 'music-metadata';
+import { readActivePlans, readLedger } from '../support/processingSeeds';
 import { synthesizeSignal, transcodeFixture } from '../support/speechFixtures';
 import { meeting } from '../support/transcripts';
 import { expect, getButton, openApp, test } from './support/fixtures';
-import { chooseLineAction, MEETING_TITLE, openMeeting, selectTab } from './support/meetingNote';
+import {
+  chooseLineAction,
+  getGroup,
+  getItem,
+  MEETING_TITLE,
+  openMeeting,
+  saveSheet,
+  selectTab,
+} from './support/meetingNote';
 import { chooseNoteAction, importFiles, openNote, readSharedFile, shareNote } from './support/notes';
 
-test('shared subtitles import as a transcript that gets AI notes', async ({ page }) => {
-  await openMeeting(page);
+test('shared subtitles import as a transcript that gets AI notes and Skill results without using minutes', async ({
+  page,
+}) => {
+  const { userId } = await openMeeting(page);
+  const readBilling = () => Promise.all([readLedger(userId), readActivePlans(userId)]);
+  const expectedBilling = await readBilling();
   const { content } = await shareNote(page, 'Web subtitles', 'Transcript');
   await getButton(page, 'Back').click();
   await importFiles(page, { name: 'Call.vtt', mimeType: 'text/vtt', buffer: content });
@@ -14,9 +27,21 @@ test('shared subtitles import as a transcript that gets AI notes', async ({ page
   await getButton(page, 'Write notes').click();
   await expect(page.getByText('AI notes updated')).toBeVisible({ timeout: 60_000 });
   await selectTab(page, 'Decisions');
-  await expect(page.getByRole('listitem').first()).toBeVisible();
+  await expect(getItem(page, 'harbour warehouse')).toBeVisible();
+
+  await selectTab(page, 'Transcript');
+  await chooseLineAction(page, 'good morning everyone', 'Correct');
+  await saveSheet(page, "Okay, so we've decided to hire a brass band.");
+  await getButton(page, 'Regenerate').click();
+  await selectTab(page, 'Decisions');
+  await expect(getItem(page, 'brass band')).toBeVisible({ timeout: 30_000 });
+
   await chooseNoteAction(page, 'Run a Skill');
-  await expect(getButton(page, 'New Skill')).toBeVisible();
+  for (const name of ['New Skill', 'Follow-up e-mail', 'Save']) await getButton(page, name).click();
+  const skillCard = getGroup(page, 'Follow-up e-mail');
+  await getButton(skillCard, 'Run').click();
+  await expect(skillCard).toContainText('Sign the rental agreement', { timeout: 30_000 });
+  expect(await readBilling()).toEqual(expectedBilling);
 });
 
 test('a processed WMA recording plays, and a range of it is shared as a clip', async ({ page }) => {
