@@ -117,7 +117,10 @@ export class Replication {
     return activeFeed;
   }
 
-  /** A refusal can mean that a membership ended, so it does not wait for the link's listener. */
+  /**
+   * A refusal can mean that a membership ended, so it does not wait for the link's listener: once the rules refuse
+   * one listener, the Firestore emulator withholds the others' changes.
+   */
   private pullLinks(): Promise<void> {
     return this.reader.pullFeed(createLinkFeed(this.context), this.abortController.signal);
   }
