@@ -8,6 +8,7 @@ import {
   formatMoney,
   getFigureEntries,
   isOpenClient,
+  memoizeByRecord,
   type OpenFigureKey,
   type Outcome,
   OUTCOME_PERIOD_DAYS,
@@ -25,6 +26,21 @@ export interface FigureRow extends Figure {
   label: string;
 }
 
+const PRIORITY_FIGURE_PATTERN = /^(?:risk|overdue):/;
+
+/** Leaves out the figures by priority, which need each client's risk. */
+const getDealEntryReader = memoizeByRecord((context: FigureContext) =>
+  memoizeByRecord((client: Client) => getFigureEntries(client, null, context)),
+);
+
+/** `tallyClients` without the figures by priority. */
+export function tallyDeals(clients: readonly ClientSummary[], context: FigureContext): FigureTally {
+  const getDealEntries = getDealEntryReader(context);
+  const tally = new FigureTally();
+  for (const { client } of clients) tally.addFigures(getDealEntries(client));
+  return tally;
+}
+
 export function tallyClients(clients: readonly ClientSummary[], context: FigureContext): FigureTally {
   const tally = new FigureTally();
   for (const { client, risk } of clients) tally.addClient(client, risk.priority, context);
@@ -36,19 +52,27 @@ export function selectFigureClients(
   figureKey: string,
   context: FigureContext,
 ): ClientSummary[] {
-  return clients.filter(({ client, risk }) =>
-    getFigureEntries(client, risk.priority, context).some(({ key }) => key === figureKey),
+  const getDealEntries = getDealEntryReader(context);
+  const getEntries = PRIORITY_FIGURE_PATTERN.test(figureKey)
+    ? ({ client, risk }: ClientSummary) => getFigureEntries(client, risk.priority, context)
+    : ({ client }: ClientSummary) => getDealEntries(client);
+  return clients.filter((summary) => getEntries(summary).some(({ key }) => key === figureKey));
+}
+
+function compareDealDates(left: Client, right: Client): number {
+  const isOpen = isOpenClient(left);
+  if (left.status !== right.status && isOpen !== isOpenClient(right)) return isOpen ? -1 : 1;
+  if (!isOpen) return compareText(right.closedOn ?? '', left.closedOn ?? '');
+  return (
+    Number(!left.expectedCloseDate) - Number(!right.expectedCloseDate) ||
+    compareText(left.expectedCloseDate ?? '', right.expectedCloseDate ?? '')
   );
 }
 
 /** Open deals by their expected close, then closed ones from the latest; within a day, by value. */
 export function compareDeals({ client: left }: ClientSummary, { client: right }: ClientSummary): number {
   return (
-    Number(isOpenClient(right)) - Number(isOpenClient(left)) ||
-    (isOpenClient(left)
-      ? Number(!left.expectedCloseDate) - Number(!right.expectedCloseDate) ||
-        compareText(left.expectedCloseDate ?? '', right.expectedCloseDate ?? '')
-      : compareText(right.closedOn ?? '', left.closedOn ?? '')) ||
+    compareDealDates(left, right) ||
     Number(right.dealValue) - Number(left.dealValue) ||
     compareNames(left, right)
   );

@@ -2,13 +2,13 @@ import {
   addCalendarDays,
   type CalendarDate,
   DAY_MS,
-  deriveId,
   getCurrentDueTime,
   getNoteTitle,
   MINUTE_MS,
   toCalendarDate,
   toTimestamp,
 } from '@cuemark/domain';
+import { str as computeCrc32 } from 'crc-32';
 import { type AgendaItem, type AgendaSources, formatSchedule, getAgenda } from '../clients';
 import type { Reminder } from '../types';
 
@@ -60,6 +60,6 @@ export function planReminders(sources: AgendaSources, timeZone: string, now: num
     .slice(0, MAX_REMINDER_COUNT)
     .map(({ item, triggerAt }) => {
       const content = { ...getContent(item), triggerAt };
-      return { id: deriveId('reminder', item.id, JSON.stringify(content)), ...content };
+      return { id: `${item.id}:${computeCrc32(JSON.stringify(content))}`, ...content };
     });
 }

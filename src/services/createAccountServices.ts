@@ -1,3 +1,4 @@
+import { createStore } from 'zustand/vanilla';
 import { createDocumentSharing } from '../documents';
 import { runInBackground } from '../utils/logError';
 import type { AccountContext } from './accountContext';
@@ -22,9 +23,10 @@ export function createAccountServices(context: AccountContext) {
   const withProcessing = { ...withAssistant, ...createProcessingServices(withAssistant) };
   const withDocuments = { ...withProcessing, documentSharing: createDocumentSharing(context) };
   const withNotes = { ...withDocuments, ...createNoteServices(withDocuments) };
+  const cacheStatus = createStore(() => ({ areListsReady: false }));
   runInBackground(
     'Warming caches',
-    warmCaches(withNotes).finally(() => context.database.verifySnapshots()),
+    warmCaches(withNotes, () => cacheStatus.setState({ areListsReady: true })).finally(() => context.database.verifySnapshots()),
   );
-  return { ...withNotes, ...createCaptureServices(withNotes), ...createClientServices(withNotes) };
+  return { ...withNotes, ...createCaptureServices(withNotes), ...createClientServices(withNotes), cacheStatus };
 }

@@ -1,4 +1,4 @@
-import { cacheClientCriteria, cacheProductCriteria } from '@cuemark/domain';
+import { cacheClientCriteria, cacheClientIdentity, cacheProductCriteria } from '@cuemark/domain';
 import { cacheClientListKeys, cacheClientOrder, groupFollowUpsByClientId } from '../clients';
 import { cacheProductListKeys, cacheProductOrder } from '../products';
 import type { LocalDatabase } from '../storage';
@@ -21,7 +21,7 @@ async function loadTables(database: LocalDatabase, slicer: TimeSlicer): Promise<
   }
 }
 
-async function warmRecordCaches(database: LocalDatabase, slicer: TimeSlicer): Promise<void> {
+async function warmListCaches(database: LocalDatabase, slicer: TimeSlicer): Promise<void> {
   const clients = database.getTable('clients');
   const products = database.getTable('products');
   await slicer.visitItems(clients.getAll(), RECORD_BATCH_SIZE, cacheClientListKeys);
@@ -36,17 +36,24 @@ async function warmRecordCaches(database: LocalDatabase, slicer: TimeSlicer): Pr
     );
     await cacheProductOrder(products.findBy('orgId', orgId), slicer);
   }
+}
+
+async function warmMatchCaches(database: LocalDatabase, slicer: TimeSlicer): Promise<void> {
+  const clients = database.getTable('clients');
   await slicer.visitItems(clients.getAll(), RECORD_BATCH_SIZE, cacheClientCriteria);
-  await slicer.visitItems(products.getAll(), RECORD_BATCH_SIZE, cacheProductCriteria);
+  await slicer.visitItems(database.getTable('products').getAll(), RECORD_BATCH_SIZE, cacheProductCriteria);
+  await slicer.visitItems(clients.getAll(), RECORD_BATCH_SIZE, cacheClientIdentity);
 }
 
 /** Computes in short slices what the first search, list or match would otherwise compute all at once. */
-export async function warmCaches({ database, search }: AccountContext & NoteServices): Promise<void> {
+export async function warmCaches({ database, search }: AccountContext & NoteServices, onListsReady: () => void): Promise<void> {
   await yieldToEventLoop();
   const slicer = new TimeSlicer();
   runInBackground('Opening the search index', search.openIndex());
   await loadTables(database, slicer);
   // Notes is the visible tab, so its search comes first.
   await waitForState(search.store, ({ pendingCount }) => pendingCount === 0);
-  await warmRecordCaches(database, slicer);
+  await warmListCaches(database, slicer);
+  onListsReady();
+  await warmMatchCaches(database, slicer);
 }

@@ -69,19 +69,26 @@ export function createFigureContext(
   };
 }
 
-/** The figures that `client` counts in. The totals and the lists behind them both follow from this. */
+/**
+ * The figures that `client` counts in. The totals and the lists behind them both follow from this. A null
+ * `priority` leaves out the figures by priority.
+ */
 export function getFigureEntries(
   client: FigureClient,
-  priority: Priority,
+  priority: Priority | null,
   { stages, today, weekStart, weekStartAt, outcomeStart, closingEnd }: FigureContext,
 ): FigureEntry[] {
   const { status, dealValue: value, expectedCloseDate, closedOn, closeReason } = client;
   const stageId = getClientStage(client, stages).id;
   const entries: FigureEntry[] = [{ key: 'all' }, { key: `stage:${stageId}`, value }];
-  if (isFollowUpOverdue(client, today)) entries.push({ key: 'overdue' }, { key: `overdue:${priority}` });
+  if (isFollowUpOverdue(client, today)) {
+    entries.push({ key: 'overdue' });
+    if (priority) entries.push({ key: `overdue:${priority}` });
+  }
 
   if (status !== 'won' && status !== 'lost') {
-    entries.push({ key: 'open', value }, { key: `risk:${priority}` });
+    entries.push({ key: 'open', value });
+    if (priority) entries.push({ key: `risk:${priority}` });
     if (expectedCloseDate && expectedCloseDate <= closingEnd)
       entries.push({ key: expectedCloseDate < today ? 'closing:late' : 'closing:soon', value });
   } else if (closedOn && closedOn >= outcomeStart && closedOn <= today) {
@@ -103,9 +110,25 @@ export function getFigureEntries(
   return entries;
 }
 
+/** An exact sum that spares whole amounts the cost of decimal arithmetic. */
+class AmountSum {
+  private integerSum = 0;
+  private decimalSum = new Decimal(0);
+
+  addAmount(amount: string): void {
+    const integerSum = this.integerSum + Number(amount);
+    if (!amount.includes('.') && Number.isSafeInteger(integerSum)) this.integerSum = integerSum;
+    else this.decimalSum = this.decimalSum.plus(amount);
+  }
+
+  getTotal(): string {
+    return this.decimalSum.plus(this.integerSum).toFixed();
+  }
+}
+
 /** Adds up clients, or other tallies' figures, by key. */
 export class FigureTally {
-  private readonly totalByKey = new Map<string, { label: string | null; count: number; value: Decimal }>();
+  private readonly totalByKey = new Map<string, { label: string | null; count: number; value: AmountSum }>();
 
   addClient(client: FigureClient, priority: Priority, context: FigureContext): this {
     return this.addFigures(getFigureEntries(client, priority, context));
@@ -114,9 +137,9 @@ export class FigureTally {
   addFigures(figures: readonly (Figure | FigureEntry)[]): this {
     for (const figure of figures) {
       const { key, label = null, value } = figure;
-      const total = this.totalByKey.get(key) ?? { label, count: 0, value: new Decimal(0) };
+      const total = this.totalByKey.get(key) ?? { label, count: 0, value: new AmountSum() };
       total.count += 'count' in figure ? figure.count : 1;
-      if (value) total.value = total.value.plus(value);
+      if (value) total.value.addAmount(value);
       this.totalByKey.set(key, total);
     }
     return this;
@@ -124,10 +147,10 @@ export class FigureTally {
 
   getFigure(key: FigureKey): Figure {
     const total = this.totalByKey.get(key);
-    return { key, label: null, count: 0, ...total, value: total?.value.toFixed() ?? '0' };
+    return { key, label: null, count: 0, ...total, value: total?.value.getTotal() ?? '0' };
   }
 
   listFigures(): Figure[] {
-    return [...this.totalByKey].map(([key, total]) => ({ key, ...total, value: total.value.toFixed() }));
+    return [...this.totalByKey].map(([key, total]) => ({ key, ...total, value: total.value.getTotal() }));
   }
 }

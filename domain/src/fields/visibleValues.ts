@@ -8,6 +8,19 @@ type ValueRecord =
 /** Returns a client or a product without its hidden values: the same object when it has none. */
 export type ValueMask = <Row extends ValueRecord>(record: Row) => Row;
 
+const originalByMaskedRecord = new WeakMap<object, object>();
+
+/** The key for caching what no mask changes, since each change of the fields creates new masked copies. */
+export function getUnmaskedRecord<Row extends object>(record: Row): Row {
+  return (originalByMaskedRecord.get(record) as Row | undefined) ?? record;
+}
+
+function createMaskedCopy<Row extends object>(record: Row, visibleValues: Partial<Row>): Row {
+  const maskedRecord = { ...record, ...visibleValues };
+  originalByMaskedRecord.set(maskedRecord, record);
+  return maskedRecord;
+}
+
 function createValueMask(fieldDefs: readonly FieldDef[], selection: TemplateSelection): ValueMask {
   const { usesAreas } = TEMPLATES[selection.templateId];
   const createValueFilter = (scope: FieldDef['scope']) => {
@@ -27,13 +40,13 @@ function createValueMask(fieldDefs: readonly FieldDef[], selection: TemplateSele
       const area = usesAreas ? record.area : null;
       return attributes === record.attributes && area === record.area
         ? record
-        : { ...record, attributes, area };
+        : createMaskedCopy(record, { attributes, area });
     }
     const customFields = filterClientValues(record.customFields);
     const preferredAreas = usesAreas ? record.preferredAreas : [];
     return customFields === record.customFields && preferredAreas.length === record.preferredAreas.length
       ? record
-      : { ...record, customFields, preferredAreas };
+      : createMaskedCopy(record, { customFields, preferredAreas });
   }) as ValueMask;
 }
 

@@ -23,6 +23,11 @@ const getComparedValues = memoizeByRecord((client: ClientIdentity) => ({
   emails: getClientEmails(client).map((email) => email.toLowerCase()),
 }));
 
+/** Computes ahead of time what `findDuplicateReason` reads from `client`. */
+export function cacheClientIdentity(client: ClientIdentity): void {
+  getComparedValues(client);
+}
+
 /**
  * Why two clients can be one person, or null. Looser than `getIdentityKeys`, because the user decides:
  * `Bob Hale` and `Robert Hale` match by their phone number alone.

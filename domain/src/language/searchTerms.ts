@@ -72,7 +72,15 @@ function tokenizeCompound(compound: string, compoundIndex = 0): Token[] {
 
 /** Overlapping tokens, ordered by `startIndex`. */
 export function tokenizeText(text: string): Token[] {
-  return [...text.matchAll(COMPOUND_PATTERN)].flatMap((match) => tokenizeCompound(match[0], match.index));
+  const tokens: Token[] = [];
+  let endIndex = 0;
+  for (const compound of text.match(COMPOUND_PATTERN) ?? []) {
+    const startIndex = text.indexOf(compound, endIndex);
+    endIndex = startIndex + compound.length;
+    if (PLAIN_TERM_PATTERN.test(compound)) tokens.push({ text: compound, startIndex });
+    else for (const token of tokenizeCompound(compound, startIndex)) tokens.push(token);
+  }
+  return tokens;
 }
 
 /** Pieces that together have the terms of `text`, so that an index can tokenize each distinct piece once. */

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { idSchema, shortTextSchema, workspaceRecordSchema } from '../common';
+import { idSchema, memoizeByRecord, shortTextSchema, workspaceRecordSchema } from '../common';
 import type { Note } from './note';
 import type { TranscriptSegment } from './transcriptSegment';
 
@@ -18,10 +18,11 @@ export function getSpeakerName(speakerLabel: string, speakerNames: Note['speaker
   return (Object.hasOwn(speakerNames, speakerLabel) && speakerNames[speakerLabel]) || speakerLabel;
 }
 
-/** Returns the transcript as the user sees it: corrected, with display names in `speaker`. */
-export function applyCorrections(
+type SegmentCorrections = readonly Pick<Correction, 'segmentId' | 'text' | 'speaker'>[];
+
+function createCorrectedSegments(
   segments: readonly TranscriptSegment[],
-  corrections: readonly Pick<Correction, 'segmentId' | 'text' | 'speaker'>[],
+  corrections: SegmentCorrections,
   speakerNames: Note['speakerNames'],
 ): TranscriptSegment[] {
   const correctionBySegmentId = new Map(corrections.map((correction) => [correction.segmentId, correction]));
@@ -35,4 +36,22 @@ export function applyCorrections(
     delete correctedSegment.doubtfulRanges;
     return correctedSegment;
   });
+}
+
+const getCorrectedSegments = memoizeByRecord((segments: readonly TranscriptSegment[]) =>
+  memoizeByRecord((corrections: SegmentCorrections) =>
+    memoizeByRecord((speakerNames: Note['speakerNames']) => createCorrectedSegments(segments, corrections, speakerNames)),
+  ),
+);
+
+/**
+ * Returns the transcript as the user sees it: corrected, with display names in `speaker`. Identical arguments
+ * give the same array, which must not be mutated.
+ */
+export function applyCorrections(
+  segments: readonly TranscriptSegment[],
+  corrections: SegmentCorrections,
+  speakerNames: Note['speakerNames'],
+): TranscriptSegment[] {
+  return getCorrectedSegments(segments)(corrections)(speakerNames);
 }

@@ -1,6 +1,7 @@
 import Decimal from 'decimal.js';
 import type { Client } from '../clients';
 import { memoizeByRecord } from '../common';
+import { getUnmaskedRecord } from '../fields';
 import { foldText } from '../language';
 import { extractKeywords } from './keywords';
 import type { Product } from './product';
@@ -35,16 +36,16 @@ export interface Match<ClientRecord = Client, ProductRecord = Product> extends B
 
 /** `approximate` settles most comparisons, which spares them decimal arithmetic. */
 interface Amount {
-  exact: Decimal;
+  exact: string;
   approximate: number;
 }
 
 const parseAmount = (text: string | null): Amount | null =>
-  text === null ? null : { exact: new Decimal(text), approximate: Number(text) };
+  text === null ? null : { exact: text, approximate: Number(text) };
 
 /** Rounding preserves order, so only equal approximations need the exact values. */
 const isGreater = (left: Amount, right: Amount) =>
-  left.approximate === right.approximate ? left.exact.gt(right.exact) : left.approximate > right.approximate;
+  left.approximate === right.approximate ? new Decimal(left.exact).gt(right.exact) : left.approximate > right.approximate;
 
 const getClientCriteria = memoizeByRecord((client: MatchClient) => ({
   areas: client.preferredAreas.map(foldText),
@@ -55,10 +56,17 @@ const getProductCriteria = memoizeByRecord(({ area, price }: MatchProduct) => ({
   area: area ? foldText(area) : '',
   price: parseAmount(price),
 }));
-const getNeedKeywords = memoizeByRecord((client: MatchClient) =>
+
+/** Keywords are slow to extract, so a record shares them with its masked copies. */
+function memoizeKeywords<Row extends object, Keywords extends object>(extractRecordKeywords: (record: Row) => Keywords) {
+  const getKeywords = memoizeByRecord(extractRecordKeywords);
+  return memoizeByRecord((record: Row) => getKeywords(getUnmaskedRecord(record)));
+}
+
+const getNeedKeywords = memoizeKeywords((client: MatchClient) =>
   Array.from(extractKeywords(client.needs), ([stem, word]) => ({ stem, word })),
 );
-const getDescriptionKeywords = memoizeByRecord((product: MatchProduct) =>
+const getDescriptionKeywords = memoizeKeywords((product: MatchProduct) =>
   extractKeywords(product.description),
 );
 
@@ -101,8 +109,8 @@ function computeBudgetFit(client: ClientCriteria, product: ProductCriteria): Bud
     Math.abs(price.approximate - bound.approximate) > bound.approximate * CERTAIN_MISS_FRACTION
   )
     return { budgetFit: 0, budgetPosition };
-  const tolerance = bound.exact.times(BUDGET_TOLERANCE);
-  const gap = price.exact.minus(bound.exact).abs();
+  const tolerance = Decimal.mul(bound.exact, BUDGET_TOLERANCE);
+  const gap = Decimal.sub(price.exact, bound.exact).abs();
   return {
     budgetFit: gap.lt(tolerance) ? tolerance.minus(gap).div(tolerance).toNumber() : 0,
     budgetPosition,
@@ -158,7 +166,8 @@ export function rankByBudgetAndKeywords<ClientRecord extends MatchClient, Produc
   return collectMatches(clients, products, (client, product) => {
     const match = scoreMatch(client, product);
     const points = BUDGET_WEIGHT * match.budgetFit + KEYWORD_WEIGHT * match.keywordOverlap;
-    return points > 0 ? { ...match, score: points / (BUDGET_WEIGHT + KEYWORD_WEIGHT) } : null;
+    match.score = points / (BUDGET_WEIGHT + KEYWORD_WEIGHT);
+    return points > 0 ? match : null;
   });
 }
 

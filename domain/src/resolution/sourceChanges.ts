@@ -17,10 +17,10 @@ const WORD_CHARACTER_SOURCE = String.raw`[\p{Lu}\p{Ll}\d]`;
 export function inferSource(output: AiOutput, records: NoteRecords): OutputSource {
   const { note, originalSegments, originalOutputs } = records;
   const corrections = records.corrections.filter(({ updatedAt }) => updatedAt < output.createdAt);
-  const labelledSegments = applyCorrections(originalSegments, corrections, {});
   const speakerNames = { ...note.speakerNames };
   for (const { speaker, startMs } of findOutput(originalOutputs, 'speakers')?.content.speakers ?? []) {
-    const label = labelledSegments.find((segment) => segment.startMs === startMs)?.speaker;
+    const citedSegment = originalSegments.find((segment) => segment.startMs === startMs);
+    const label = citedSegment && applyCorrections([citedSegment], corrections, {})[0]?.speaker;
     if (label) speakerNames[label] = speaker;
   }
   return createOutputSource({ ...note, speakerNames }, corrections);

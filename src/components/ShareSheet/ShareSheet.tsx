@@ -2,7 +2,7 @@ import { type Note, SECOND_MS } from '@cuemark/domain';
 import AudioLines from 'lucide-react-native/icons/audio-lines';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import FileText from 'lucide-react-native/icons/file-text';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { createNoteModel, getDefaultSectionIds, listNoteSections } from '../../exporting';
 import { useNoteAnalysis } from '../../hooks/useNoteAnalysis';
 import { useServices } from '../../hooks/useServices';
@@ -60,7 +60,7 @@ function NoteShareSheet({ note, ...sheetProps }: ShareSheetProps) {
   const [chosenTab, setChosenTab] = useState<string | null>(null);
   const [chosenIds, setChosenIds] = useState<string[] | null>(null);
 
-  const sections = listNoteSections(analysis);
+  const sections = useMemo(() => listNoteSections(analysis), [analysis]);
   const sender = documentSharing.getSender();
   const tabs = [
     { value: 'notes', label: 'Notes' },

@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Search from 'lucide-react-native/icons/search';
-import { useDeferredValue, useEffect, useState } from 'react';
+import { useDeferredValue, useEffect, useMemo, useState } from 'react';
 import {
   ActiveRecordingBar,
   ConflictBanner,
@@ -48,6 +48,14 @@ function NoteContent({ note, startMs }: { note: Note; startMs?: number }) {
   );
   // Suggestions scan the whole transcript, so they wait until it is shown, and appear below it.
   const areResultsShown = useDeferredValue(analysis.segments.length > 0);
+  // The menu, the player's size and each keystroke of find leave these unchanged.
+  const [tabBar, tabView] = useMemo(() => {
+    const tabProps = { analysis, tabName, onSelectTab: selectTab };
+    return [
+      <NoteTabBar key="bar" {...tabProps} />,
+      <NoteTabView key="view" {...tabProps} onUserScroll={() => hasTranscript && setIsPlayerCompact(true)} />,
+    ];
+  }, [analysis, tabName, selectTab, hasTranscript]);
   const caption = [
     formatDateTime(note.createdAt),
     !isEditable && 'Read-only',
@@ -91,17 +99,8 @@ function NoteContent({ note, startMs }: { note: Note; startMs?: number }) {
       }
       footerPadded={false}
     >
-      {(note.audio !== null || hasTranscript) && (
-        <NoteTabBar analysis={analysis} tabName={tabName} onSelectTab={selectTab} />
-      )}
-      <FindContext value={find.context}>
-        <NoteTabView
-          analysis={analysis}
-          tabName={tabName}
-          onSelectTab={selectTab}
-          onUserScroll={() => hasTranscript && setIsPlayerCompact(true)}
-        />
-      </FindContext>
+      {(note.audio !== null || hasTranscript) && tabBar}
+      <FindContext value={find.context}>{tabView}</FindContext>
       {isFinding ? (
         <FindControls find={find} />
       ) : (

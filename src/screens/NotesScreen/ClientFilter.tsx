@@ -24,9 +24,9 @@ export function ClientFilter({ notes, clientId, onChange }: ClientFilterProps) {
       return [...countOccurrences(notes.flatMap((note) => note.clientId ?? []))]
         .flatMap(([id, noteCount]) => {
           const client = database.getTable('clients').get(id);
-          return client && isMatch(client) ? { id, name: client.name, noteCount } : [];
+          return client && isMatch(client) ? { id, client, noteCount } : [];
         })
-        .sort(compareNames);
+        .sort((left, right) => compareNames(left.client, right.client));
     },
     [database, notes],
   );
@@ -45,9 +45,9 @@ export function ClientFilter({ notes, clientId, onChange }: ClientFilterProps) {
             searchLabel="Search clients"
             emptyMessage="Link a note to a client, and you can filter by them here."
             findItems={findClients}
-            renderItem={({ id, name, noteCount }) => (
+            renderItem={({ id, client, noteCount }) => (
               <SettingsItem
-                title={name}
+                title={client.name}
                 description={pluralize('note', noteCount, true)}
                 selected={id === clientId}
                 onPress={() => selectClient(id)}

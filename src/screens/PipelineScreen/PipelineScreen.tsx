@@ -3,7 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import SquareKanban from 'lucide-react-native/icons/square-kanban';
 import { useMemo, useState } from 'react';
-import { getFigureRow, tallyClients } from '../../clients';
+import { getFigureRow, tallyDeals } from '../../clients';
 import {
   DealSheet,
   DownloadGuard,
@@ -29,7 +29,7 @@ export function PipelineScreen({ navigation }: ScreenProps<'Pipeline'>) {
   const pipeline = usePipelineClients(workspace);
   const { clients, figureContext } = pipeline;
   const isDownloading = useIsDownloading('clients');
-  const tally = useMemo(() => tallyClients(clients, figureContext), [clients, figureContext]);
+  const tally = useMemo(() => tallyDeals(clients, figureContext), [clients, figureContext]);
   const [tab, setTab] = useState(OVERVIEW_TAB.value);
   const [drillDown, setDrillDown] = useState<DrillDown | null>(null);
   const [editedClient, setEditedClient] = useState<Client | null>(null);
