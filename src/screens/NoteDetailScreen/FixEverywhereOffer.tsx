@@ -1,14 +1,18 @@
-import type { TranscriptSegment } from '@cuemark/domain';
+import { splitIntoBatches, type TranscriptSegment } from '@cuemark/domain';
+import { CancelledError, keepPreviousData, useQuery } from '@tanstack/react-query';
 import SpellCheck from 'lucide-react-native/icons/spell-check';
 import pluralize from 'pluralize';
 import { Fragment, useDeferredValue, useMemo, useState } from 'react';
 import { Button, Card, Checkbox, Stack, Text } from '../../components';
+import { getObjectId } from '../../utils/getObjectId';
+import { mapInSlices } from '../../utils/mapInSlices';
 import { toggleItem } from '../../utils/toggleItem';
 import { findLineFixes, findReplacements, type LineFix, type Replacement } from '../../vocabulary';
 import { useStyles } from './Transcript.styles';
 
 const INITIAL_LINE_COUNT = 3;
 const LINE_PAGE_SIZE = 25;
+const SEGMENT_BATCH_SIZE = 16;
 
 /** Keeps the three words on each side of a change. */
 const shortenStart = (text: string) => text.replace(/^.+\s(?=(?:\S+\s){3}$)/, '…');
@@ -34,6 +38,16 @@ function LinePreview({ fix: { segment, occurrences } }: { fix: LineFix }) {
   );
 }
 
+/** In time slices, because a long transcript would otherwise block typing for seconds. */
+async function findFixesInSlices(segments: readonly TranscriptSegment[], replacements: Replacement[], signal: AbortSignal) {
+  const batches = replacements.length > 0 ? [...splitIntoBatches(segments, SEGMENT_BATCH_SIZE)] : [];
+  function findBatchFixes(batch: readonly TranscriptSegment[]) {
+    if (signal.aborted) throw new CancelledError();
+    return findLineFixes(batch, replacements);
+  }
+  return (await mapInSlices(batches, findBatchFixes, 1)).flat();
+}
+
 interface FixEverywhereOfferProps {
   segments: readonly TranscriptSegment[];
   segment: TranscriptSegment;
@@ -53,13 +67,20 @@ export function FixEverywhereOffer({
   const [excludedIds, setExcludedIds] = useState<string[]>([]);
   const [visibleCount, setVisibleCount] = useState(INITIAL_LINE_COUNT);
   const deferredText = useDeferredValue(editedText);
-  const replacements = useMemo(() => findReplacements(segment.text, deferredText), [segment, deferredText]);
-  const fixes = useMemo(
-    () => findLineFixes(segments, replacements).filter((fix) => fix.segment.id !== segment.id),
-    [segments, segment, replacements],
-  );
-  if (replacements.length === 0) return null;
+  const typedReplacements = useMemo(() => findReplacements(segment.text, deferredText), [segment, deferredText]);
+  const { data: offer, isPlaceholderData } = useQuery({
+    queryKey: ['lineFixes', getObjectId(segments), typedReplacements],
+    queryFn: async ({ signal }) => ({
+      replacements: typedReplacements,
+      fixes: await findFixesInSlices(segments, typedReplacements, signal),
+    }),
+    placeholderData: keepPreviousData,
+    structuralSharing: false,
+  });
+  if (!offer?.replacements.length) return null;
 
+  const { replacements } = offer;
+  const fixes = offer.fixes.filter((fix) => fix.segment.id !== segment.id);
   const isIncluded = (fix: LineFix) => !excludedIds.includes(fix.segment.id);
   return (
     <Card>
@@ -102,7 +123,7 @@ export function FixEverywhereOffer({
           icon={SpellCheck}
           variant="tinted"
           busy={isBusy}
-          disabled={deferredText !== editedText}
+          disabled={deferredText !== editedText || isPlaceholderData}
           onPress={() => onAccept(fixes.filter(isIncluded), replacements)}
         />
       </Stack>
