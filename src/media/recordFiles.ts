@@ -45,7 +45,10 @@ export function listOwnFiles(database: LocalDatabase): RecordFile[] {
 /** The user's own files that the server lacks, newest first, apart from those in Trash or of a running recording. */
 export function listUnsentFiles(database: LocalDatabase): RecordFile[] {
   const records = [
-    ...database.getTable('notes').findBy('remoteUrl', null).filter(({ audio }) => audio),
+    ...database
+      .getTable('notes')
+      .findBy('remoteUrl', null)
+      .filter(({ audio }) => audio),
     ...database.getTable('attachments').findBy('remoteUrl', null),
   ].filter(({ ownerId }) => ownerId === database.ownerId);
   return toRecordFiles(database, records)

@@ -44,7 +44,8 @@ export function createScannableText(
 
 function scanText(text: string, prefix: string): number {
   let offset = text.indexOf(prefix);
-  while (offset !== -1 && !SEPARATORS.includes(text.charAt(offset - 1))) offset = text.indexOf(prefix, offset + 1);
+  while (offset !== -1 && !SEPARATORS.includes(text.charAt(offset - 1)))
+    offset = text.indexOf(prefix, offset + 1);
   if (offset === -1) return 0;
   return WORD_CHARACTER_PATTERN.test(text.charAt(offset + prefix.length)) ? PREFIX_MATCH : WORD_MATCH;
 }

@@ -26,7 +26,14 @@ export function createAccountServices(context: AccountContext) {
   const cacheStatus = createStore(() => ({ areListsReady: false }));
   runInBackground(
     'Warming caches',
-    warmCaches(withNotes, () => cacheStatus.setState({ areListsReady: true })).finally(() => context.database.verifySnapshots()),
+    warmCaches(withNotes, () => cacheStatus.setState({ areListsReady: true })).finally(() =>
+      context.database.verifySnapshots(),
+    ),
   );
-  return { ...withNotes, ...createCaptureServices(withNotes), ...createClientServices(withNotes), cacheStatus };
+  return {
+    ...withNotes,
+    ...createCaptureServices(withNotes),
+    ...createClientServices(withNotes),
+    cacheStatus,
+  };
 }

@@ -38,7 +38,12 @@ async function warmListCaches(database: LocalDatabase, slicer: TimeSlicer): Prom
   }
 }
 
-async function warmMatchCaches(database: LocalDatabase, slicer: TimeSlicer): Promise<void> {
+async function warmDetailCaches(database: LocalDatabase, slicer: TimeSlicer): Promise<void> {
+  for (const name of ['notes', 'followUps', 'tasks'] as const) {
+    await database.getTable(name).preload();
+    database.getTable(name).findBy('clientId', '');
+    await slicer.yieldIfDue();
+  }
   const clients = database.getTable('clients');
   await slicer.visitItems(clients.getAll(), RECORD_BATCH_SIZE, cacheClientCriteria);
   await slicer.visitItems(database.getTable('products').getAll(), RECORD_BATCH_SIZE, cacheProductCriteria);
@@ -46,7 +51,10 @@ async function warmMatchCaches(database: LocalDatabase, slicer: TimeSlicer): Pro
 }
 
 /** Computes in short slices what the first search, list or match would otherwise compute all at once. */
-export async function warmCaches({ database, search }: AccountContext & NoteServices, onListsReady: () => void): Promise<void> {
+export async function warmCaches(
+  { database, search }: AccountContext & NoteServices,
+  onListsReady: () => void,
+): Promise<void> {
   await yieldToEventLoop();
   const slicer = new TimeSlicer();
   runInBackground('Opening the search index', search.openIndex());
@@ -55,5 +63,5 @@ export async function warmCaches({ database, search }: AccountContext & NoteServ
   await waitForState(search.store, ({ pendingCount }) => pendingCount === 0);
   await warmListCaches(database, slicer);
   onListsReady();
-  await warmMatchCaches(database, slicer);
+  await warmDetailCaches(database, slicer);
 }

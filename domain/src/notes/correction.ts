@@ -40,7 +40,9 @@ function createCorrectedSegments(
 
 const getCorrectedSegments = memoizeByRecord((segments: readonly TranscriptSegment[]) =>
   memoizeByRecord((corrections: SegmentCorrections) =>
-    memoizeByRecord((speakerNames: Note['speakerNames']) => createCorrectedSegments(segments, corrections, speakerNames)),
+    memoizeByRecord((speakerNames: Note['speakerNames']) =>
+      createCorrectedSegments(segments, corrections, speakerNames),
+    ),
   ),
 );
 

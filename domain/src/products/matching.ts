@@ -45,7 +45,9 @@ const parseAmount = (text: string | null): Amount | null =>
 
 /** Rounding preserves order, so only equal approximations need the exact values. */
 const isGreater = (left: Amount, right: Amount) =>
-  left.approximate === right.approximate ? new Decimal(left.exact).gt(right.exact) : left.approximate > right.approximate;
+  left.approximate === right.approximate
+    ? new Decimal(left.exact).gt(right.exact)
+    : left.approximate > right.approximate;
 
 const getClientCriteria = memoizeByRecord((client: MatchClient) => ({
   areas: client.preferredAreas.map(foldText),
@@ -58,7 +60,9 @@ const getProductCriteria = memoizeByRecord(({ area, price }: MatchProduct) => ({
 }));
 
 /** Keywords are slow to extract, so a record shares them with its masked copies. */
-function memoizeKeywords<Row extends object, Keywords extends object>(extractRecordKeywords: (record: Row) => Keywords) {
+function memoizeKeywords<Row extends object, Keywords extends object>(
+  extractRecordKeywords: (record: Row) => Keywords,
+) {
   const getKeywords = memoizeByRecord(extractRecordKeywords);
   return memoizeByRecord((record: Row) => getKeywords(getUnmaskedRecord(record)));
 }

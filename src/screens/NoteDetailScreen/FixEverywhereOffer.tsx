@@ -39,7 +39,11 @@ function LinePreview({ fix: { segment, occurrences } }: { fix: LineFix }) {
 }
 
 /** In time slices, because a long transcript would otherwise block typing for seconds. */
-async function findFixesInSlices(segments: readonly TranscriptSegment[], replacements: Replacement[], signal: AbortSignal) {
+async function findFixesInSlices(
+  segments: readonly TranscriptSegment[],
+  replacements: Replacement[],
+  signal: AbortSignal,
+) {
   const batches = replacements.length > 0 ? [...splitIntoBatches(segments, SEGMENT_BATCH_SIZE)] : [];
   function findBatchFixes(batch: readonly TranscriptSegment[]) {
     if (signal.aborted) throw new CancelledError();
@@ -67,7 +71,10 @@ export function FixEverywhereOffer({
   const [excludedIds, setExcludedIds] = useState<string[]>([]);
   const [visibleCount, setVisibleCount] = useState(INITIAL_LINE_COUNT);
   const deferredText = useDeferredValue(editedText);
-  const typedReplacements = useMemo(() => findReplacements(segment.text, deferredText), [segment, deferredText]);
+  const typedReplacements = useMemo(
+    () => findReplacements(segment.text, deferredText),
+    [segment, deferredText],
+  );
   const { data: offer, isPlaceholderData } = useQuery({
     queryKey: ['lineFixes', getObjectId(segments), typedReplacements],
     queryFn: async ({ signal }) => ({

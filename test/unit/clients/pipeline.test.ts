@@ -19,6 +19,7 @@ import {
   getWeekRows,
   summarizeClients,
   tallyClients,
+  tallyDeals,
 } from '../../../src/clients';
 import { formatPlainText } from '../../../src/documents/formatPlainText';
 import { formatCsv, getRecordTarget } from '../../../src/recordFiles';
@@ -171,4 +172,16 @@ test.each([
   });
   const { unknownPhrases, citations } = await askQuestions(knowledge, question);
   expect([unknownPhrases, citations.map(({ label }) => label.split(' ')[0])]).toEqual([[], [expectedName]]);
+});
+
+test('tallyDeals sums exactly beyond the safe integers, and leaves out only the figures by priority', () => {
+  const dealValues = [...new Array(11).fill('999999999999999'), '0.1', '0.2'];
+  const clients = dealValues.map((dealValue) => createTestClient({ dealValue }));
+  const tally = tallyDeals(createSummaries(clients), figureContext);
+  expect(tally.getFigure('open').value).toBe('10999999999999989.3');
+  expect(tally.listFigures()).toEqual(
+    createTally(clients)
+      .listFigures()
+      .filter(({ key }) => !key.startsWith('risk:')),
+  );
 });
