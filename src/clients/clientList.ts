@@ -52,15 +52,15 @@ export function cacheClientOrder(clients: readonly Client[], slicer: TimeSlicer)
   return sortInSlices(SORTS.name, clients, slicer);
 }
 
-export function createClientPredicate(query: string, maskValues?: ValueMask): (client: Client) => boolean {
+export function createClientPredicate(query: string, maskValues: ValueMask): (client: Client) => boolean {
   const matchesText = clientSearch.createPredicate(query);
-  return (client) => matchesText(client) && (!query || !maskValues || matchesText(maskValues(client)));
+  return (client) => matchesText(client) && (!query || matchesText(maskValues(client)));
 }
 
 export function queryClients(
   summaries: readonly ClientSummary[],
   { text, filter, sortOrder }: ClientQuery,
-  maskValues?: ValueMask,
+  maskValues: ValueMask,
 ): ClientSummary[] {
   const matchesText = createClientPredicate(text, maskValues);
   const matchesFilter = (summary: ClientSummary) =>

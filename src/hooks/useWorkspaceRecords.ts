@@ -7,8 +7,9 @@ import {
   getActiveFields,
   type Product,
 } from '@cuemark/domain';
-import { useMemo } from 'react';
+import { useCallback, useMemo } from 'react';
 import type { Workspace } from '../workspaces';
+import { useProfile } from './useProfile';
 import { useRecords, useRecordsBy } from './useRecords';
 
 /** Without the clients in the public pool. */
@@ -28,4 +29,19 @@ export function useActiveFields(workspace: Workspace, scope: FieldScope): FieldS
 
 export function useValueMask(workspace: Workspace): ValueMask {
   return getValueMask(useRecords('fieldDefs'), workspace);
+}
+
+/** For a list that mixes workspaces: masks each record by the template and fields of its own. */
+export function useAllWorkspacesValueMask(): ValueMask {
+  const fieldDefs = useRecords('fieldDefs');
+  const organizations = useRecords('organizations');
+  const { templateId: privateTemplateId } = useProfile();
+  return useCallback<ValueMask>(
+    (record) => {
+      const organization = organizations.find(({ id }) => 'orgId' in record && record.orgId === id);
+      const { id: orgId = null, templateId = privateTemplateId } = organization ?? {};
+      return getValueMask(fieldDefs, { orgId, templateId })(record);
+    },
+    [fieldDefs, organizations, privateTemplateId],
+  );
 }

@@ -54,8 +54,8 @@ export function cacheProductOrder(products: readonly Product[], slicer: TimeSlic
 export function queryProducts(
   products: readonly Product[],
   { text, filter, sortOrder }: ProductQuery,
+  maskValues: ValueMask,
   documentTextByProductId?: ReadonlyMap<string, string>,
-  maskValues?: ValueMask,
 ): Product[] {
   const matchesText = productSearch.createPredicate(text, ({ id }) => documentTextByProductId?.get(id));
   return filterInOrder(
@@ -64,7 +64,7 @@ export function queryProducts(
     (product) =>
       (filter === 'all' || product.availability === filter) &&
       matchesText(product) &&
-      (!text || !maskValues || matchesText(maskValues(product))),
+      (!text || matchesText(maskValues(product))),
   );
 }
 

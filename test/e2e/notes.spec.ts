@@ -4,6 +4,7 @@ import type { Page } from '@playwright/test';
 import { PNG } from 'pngjs';
 import { buildSegments } from '../support/noteFixtures';
 import { synthesizeSignal, transcodeFixture } from '../support/speechFixtures';
+import { createClient, selectTemplate } from './support/clients';
 import { expect, getButton, openApp, signIn, test } from './support/fixtures';
 import {
   chooseFiles,
@@ -247,4 +248,29 @@ test('the list survives a resize, as by the keyboard, while it renders search re
     }
   });
   await expect(page.getByText('8 results')).toBeVisible();
+});
+
+test("the client filter ignores the values of another template's fields", async ({ page }) => {
+  await selectTemplate(page, 'Real estate');
+  await createClient(page, { Name: 'Maya Chen', 'Preferred areas': 'Riverside' });
+  await openApp(page);
+  await createTextNote(page, { title: 'Visit' });
+  await getButton(page, /^Link to a client/).click();
+  await getButton(page.getByRole('dialog'), /^Maya Chen/).click();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+
+  const rowCountsByTemplate = {
+    'Real estate': { nobody: 0, riverside: 1 },
+    Retail: { maya: 1, riverside: 0 },
+  };
+  for (const [templateName, rowCountByQuery] of Object.entries(rowCountsByTemplate)) {
+    await selectTemplate(page, templateName);
+    await openApp(page);
+    await getButton(page, 'Filter by client').click();
+    const clientRow = page.getByRole('dialog').getByText('Maya Chen');
+    for (const [query, rowCount] of Object.entries(rowCountByQuery)) {
+      await page.getByLabel('Search clients', { exact: true }).fill(query);
+      await expect(clientRow).toHaveCount(rowCount);
+    }
+  }
 });

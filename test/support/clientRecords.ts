@@ -5,6 +5,7 @@ import {
   createWorkspaceRecord,
   DEFAULT_STAGES,
   type FollowUp,
+  getValueMask,
   LOCAL_OWNER_ID,
   type Product,
 } from '@cuemark/domain';
@@ -24,6 +25,8 @@ export const TEST_WORKSPACE: Workspace = {
   poolReleaseDays: 30,
   stages: DEFAULT_STAGES,
 };
+
+export const maskTestValues = getValueMask([], TEST_WORKSPACE);
 
 export function createTestClient(fields: Partial<Client> = {}, workspace = TEST_WORKSPACE): Client {
   return {

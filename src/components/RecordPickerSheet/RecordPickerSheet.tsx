@@ -41,7 +41,7 @@ export function RecordPickerSheet({
     (text: string): readonly (Client | Product)[] =>
       scope === 'client'
         ? clients.filter(createClientPredicate(text, maskValues)).sort(compareNames)
-        : queryProducts(products, { text, filter: 'all', sortOrder: 'name' }, undefined, maskValues),
+        : queryProducts(products, { text, filter: 'all', sortOrder: 'name' }, maskValues),
     [scope, clients, products, maskValues],
   );
   const noun = scope === 'client' ? 'clients' : TEMPLATES[workspace.templateId].productNoun.plural;

@@ -5,6 +5,7 @@ import { createClientPredicate } from '../../clients';
 import { Button, PickerSheet, SettingsItem } from '../../components';
 import { useRecord } from '../../hooks/useRecords';
 import { useServices } from '../../hooks/useServices';
+import { useAllWorkspacesValueMask } from '../../hooks/useWorkspaceRecords';
 import { compareNames } from '../../utils/compareText';
 import { FilterChip } from './FilterChip';
 
@@ -18,9 +19,10 @@ interface ClientFilterProps {
 export function ClientFilter({ notes, clientId, onChange }: ClientFilterProps) {
   const { database } = useServices();
   const selectedClient = useRecord('clients', clientId);
+  const maskValues = useAllWorkspacesValueMask();
   const findClients = useCallback(
     (query: string) => {
-      const isMatch = createClientPredicate(query);
+      const isMatch = createClientPredicate(query, maskValues);
       return [...countOccurrences(notes.flatMap((note) => note.clientId ?? []))]
         .flatMap(([id, noteCount]) => {
           const client = database.getTable('clients').get(id);
@@ -28,7 +30,7 @@ export function ClientFilter({ notes, clientId, onChange }: ClientFilterProps) {
         })
         .sort((left, right) => compareNames(left.client, right.client));
     },
-    [database, notes],
+    [database, notes, maskValues],
   );
   return (
     <FilterChip

@@ -29,7 +29,7 @@ export function ProductBrowser({
   const documentTexts = useDocumentTexts(workspace.orgId, isSearching);
   const maskValues = useValueMask(workspace);
   const findProducts = useCallback(
-    (query: ProductQuery) => queryProducts(deferredProducts, query, documentTexts, maskValues),
+    (query: ProductQuery) => queryProducts(deferredProducts, query, maskValues, documentTexts),
     [deferredProducts, documentTexts, maskValues],
   );
   const renderProduct = useCallback(

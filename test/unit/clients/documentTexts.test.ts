@@ -1,5 +1,5 @@
 import { queryProducts, readDocumentTexts } from '../../../src/products';
-import { createTestProduct } from '../../support/clientRecords';
+import { createTestProduct, maskTestValues } from '../../support/clientRecords';
 
 test("product search combines a product's fields with the text of all its attachments", async () => {
   const products = [createTestProduct({ id: 'mill' }), createTestProduct({ id: 'loft', name: 'Loft' })];
@@ -11,7 +11,9 @@ test("product search combines a product's fields with the text of all its attach
   ];
   const texts = await readDocumentTexts(attachments, async (id) => pagesById[id]);
   const findIds = (text: string) =>
-    queryProducts(products, { text, filter: 'all', sortOrder: 'name' }, texts).map(({ id }) => id);
+    queryProducts(products, { text, filter: 'all', sortOrder: 'name' }, maskTestValues, texts).map(
+      ({ id }) => id,
+    );
 
   expect([findIds('mill boiler facade'), findIds('loft boiler')]).toEqual([['mill'], []]);
 });

@@ -1,27 +1,31 @@
 import { findMatches, getCustomFields, getValueMask } from '@cuemark/domain';
 import { createClientPredicate, createFieldDef, markFieldDefDeleted } from '../../../src/clients';
 import { queryProducts } from '../../../src/products';
-import { createTestClient, createTestProduct, TEST_NOW, TEST_WORKSPACE } from '../../support/clientRecords';
-
-const maskValues = getValueMask([], TEST_WORKSPACE);
+import {
+  createTestClient,
+  createTestProduct,
+  maskTestValues,
+  TEST_NOW,
+  TEST_WORKSPACE,
+} from '../../support/clientRecords';
 
 test('search ignores the values of a field that is not shown', () => {
   const client = createTestClient({ customFields: { financing: 'Cash', deletedField: 'Labrador' } });
-  expect(['cash', 'labrador'].map((query) => createClientPredicate(query, maskValues)(client))).toEqual([
+  expect(['cash', 'labrador'].map((query) => createClientPredicate(query, maskTestValues)(client))).toEqual([
     true,
     false,
   ]);
   const products = [createTestProduct({ attributes: { address: 'Quayside', sku: 'X17' } })];
   const findProducts = (text: string) =>
-    queryProducts(products, { text, filter: 'all', sortOrder: 'name' }, undefined, maskValues);
+    queryProducts(products, { text, filter: 'all', sortOrder: 'name' }, maskTestValues);
   expect([findProducts('quayside'), findProducts('x17')]).toEqual([products, []]);
 });
 
 test('areas make a match only under a template that shows them', () => {
   const client = createTestClient({ preferredAreas: ['Riverside'] });
   const product = createTestProduct({ area: 'Riverside' });
-  const countMatches = (mask: typeof maskValues) => findMatches([mask(client)], [mask(product)]).length;
-  expect(countMatches(maskValues)).toBe(1);
+  const countMatches = (mask: typeof maskTestValues) => findMatches([mask(client)], [mask(product)]).length;
+  expect(countMatches(maskTestValues)).toBe(1);
   expect(countMatches(getValueMask([], { orgId: null, templateId: 'general' }))).toBe(0);
 });
 

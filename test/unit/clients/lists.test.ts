@@ -13,6 +13,7 @@ import {
   createTestClient,
   createTestFollowUp,
   createTestProduct,
+  maskTestValues,
   TEST_NOW,
   TEST_WORKSPACE,
 } from '../../support/clientRecords';
@@ -37,7 +38,11 @@ test.each<[Partial<ClientQuery>, string[]]>([
   [{ sortOrder: 'risk' }, ['li', 'Émile', 'Zoë']],
   [{ sortOrder: 'next_follow_up' }, ['Zoë', 'Émile', 'li']],
 ])('client query %j lists %j', (query, expectedNames) => {
-  const results = queryClients(summaries, { text: '', filter: 'all', sortOrder: 'name', ...query });
+  const results = queryClients(
+    summaries,
+    { text: '', filter: 'all', sortOrder: 'name', ...query },
+    maskTestValues,
+  );
   expect(results.map(({ client }) => client.name)).toEqual(expectedNames);
 });
 
@@ -46,9 +51,9 @@ test.each([
   ['highest_price', ['100', '90', null]],
 ] as const)('sorts products by %s', (sortOrder, expectedPrices) => {
   const products = [null, '100', '90'].map((price) => createTestProduct({ price }));
-  expect(queryProducts(products, { text: '', filter: 'all', sortOrder }).map(({ price }) => price)).toEqual(
-    expectedPrices,
-  );
+  expect(
+    queryProducts(products, { text: '', filter: 'all', sortOrder }, maskTestValues).map(({ price }) => price),
+  ).toEqual(expectedPrices);
 });
 
 test('renews only the summaries whose client, follow-ups or context changed', () => {
@@ -117,6 +122,10 @@ test('At risk omits won and lost clients', () => {
     createTestClient({ status, nextFollowUpAt: '2020-01-01' }),
   );
   const overdueSummaries = summarizeClients(clients, [], createRiskContext(TEST_WORKSPACE, TEST_NOW));
-  const results = queryClients(overdueSummaries, { text: '', filter: 'at_risk', sortOrder: 'name' });
+  const results = queryClients(
+    overdueSummaries,
+    { text: '', filter: 'at_risk', sortOrder: 'name' },
+    maskTestValues,
+  );
   expect(results.map(({ client }) => client.status)).toEqual(['active']);
 });

@@ -16,7 +16,7 @@ import {
 import fc from 'fast-check';
 import { createClientPredicate } from '../../../src/clients';
 import { queryProducts } from '../../../src/products';
-import { createTestClient, createTestProduct } from '../../support/clientRecords';
+import { createTestClient, createTestProduct, maskTestValues } from '../../support/clientRecords';
 
 const EQUIVALENT_FORMS = [
   ['Søren', 'soren'],
@@ -52,11 +52,13 @@ describe.each([
   });
 
   test('in clients, products and the pool', () => {
-    expect([client, createTestClient({ name: 'Other' })].filter(createClientPredicate(query))).toEqual([
-      client,
-    ]);
+    expect(
+      [client, createTestClient({ name: 'Other' })].filter(createClientPredicate(query, maskTestValues)),
+    ).toEqual([client]);
     const products = [createTestProduct({ description: text }), createTestProduct({ id: 'other' })];
-    expect(queryProducts(products, { text: query, filter: 'all', sortOrder: 'name' })).toEqual([products[0]]);
+    expect(
+      queryProducts(products, { text: query, filter: 'all', sortOrder: 'name' }, maskTestValues),
+    ).toEqual([products[0]]);
     expect(getPoolIndexFields(client, true).searchPrefixes).toContain(getPoolSearchPrefix(query));
   });
 });
