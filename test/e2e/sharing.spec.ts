@@ -41,6 +41,7 @@ test('shared subtitles import as a transcript that gets AI notes and Skill resul
   const skillCard = getGroup(page, 'Follow-up e-mail');
   await getButton(skillCard, 'Run').click();
   await expect(skillCard).toContainText('Sign the rental agreement', { timeout: 30_000 });
+  await expect(getButton(skillCard, /^Play from/)).toHaveCount(0);
   expect(await readBilling()).toEqual(expectedBilling);
 });
 

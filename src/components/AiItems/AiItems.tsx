@@ -1,7 +1,9 @@
 import { type AiSection, DOUBT_LABEL, type SkillItem } from '@cuemark/domain';
 import { View } from 'react-native';
+import { useRecord } from '../../hooks/useRecords';
 import { useServices } from '../../hooks/useServices';
 import { useIsLargeText } from '../../theme';
+import { formatOffset } from '../../utils/format';
 import { Badge } from '../Badge';
 import { MarkdownView } from '../MarkdownView';
 import { Stack } from '../Stack';
@@ -9,8 +11,16 @@ import { Text } from '../Text';
 import { TimestampChip } from '../TimestampChip';
 import { useStyles } from './AiItems.styles';
 
+/** Plain text for a note without audio, such as imported subtitles. */
 export function NoteTimestampChip({ noteId, startMs }: { noteId: string; startMs: number }) {
   const { player } = useServices();
+  const note = useRecord('notes', noteId);
+  if (note?.audio === null)
+    return (
+      <Text variant="mono" color="textSecondary">
+        {formatOffset(startMs)}
+      </Text>
+    );
   return <TimestampChip offsetMs={startMs} onPress={() => player.playAt(noteId, startMs)} />;
 }
 
