@@ -57,6 +57,7 @@ export { IconButton } from './IconButton';
 export { LegalLinks } from './LegalLinks';
 export { AllowanceBanner, StorageQuotaBanner } from './LimitBanners';
 export { ListRow } from './ListRow';
+export { LiveParagraphs } from './LiveParagraphs';
 export { LoadingState } from './LoadingState';
 export { ManagerGuard } from './ManagerGuard';
 export { MarkdownView } from './MarkdownView';

@@ -20,6 +20,8 @@ export interface LiveSession {
   /** False after the user has switched the live transcript off. */
   isEnabled: boolean;
   chargedMinutes: number;
+  /** Shown until the note has its transcript. Saved at Stop and when a request fails. */
+  lines: readonly LiveLine[];
 }
 
 export const LIVE_SESSIONS: LocalTableDefinition<LiveSession> = { name: 'liveSessions' };
@@ -70,6 +72,7 @@ export class LiveTranscriber {
       await this.sendChunks(noteId, closedChunks);
     } catch (error) {
       this.store.setState({ errorCode: error instanceof AppError ? error.code : 'server_error' });
+      await this.saveLines(noteId);
       throw error;
     }
   }
@@ -84,6 +87,13 @@ export class LiveTranscriber {
         if (!(error instanceof AppError)) logError(`Sending the last chunks of noteId ${noteId}`, error);
       },
     );
+  }
+
+  async saveLines(noteId: string): Promise<void> {
+    const { noteId: currentNoteId, lines } = this.store.getState();
+    const session = this.dependencies.database.getLocalTable(LIVE_SESSIONS).get(noteId);
+    if (currentNoteId === noteId && lines.length !== session?.lines.length)
+      await this.updateSession(noteId, { lines });
   }
 
   private sendChunks(noteId: string, closedChunks: ClosedChunks): Promise<void> {
@@ -129,7 +139,7 @@ export class LiveTranscriber {
       this.spanCount = reply.spanCount;
       this.store.setState(({ lines }) => ({ lines: [...lines, ...reply.lines], errorCode: null }));
     }
-    if (reply.chargedMinutes !== session.chargedMinutes) await this.saveCharge(noteId, reply.chargedMinutes);
+    if (reply.chargedMinutes !== session.chargedMinutes) await this.updateSession(noteId, { chargedMinutes: reply.chargedMinutes });
     return true;
   }
 
@@ -150,11 +160,11 @@ export class LiveTranscriber {
     );
   }
 
-  private saveCharge(noteId: string, chargedMinutes: number): Promise<void> {
+  private updateSession(noteId: string, changes: Partial<LiveSession>): Promise<void> {
     const { database } = this.dependencies;
     return database.runTransaction((transaction) => {
       const session = database.getLocalTable(LIVE_SESSIONS).get(noteId);
-      if (session) transaction.setLocal(LIVE_SESSIONS, { ...session, chargedMinutes });
+      if (session) transaction.setLocal(LIVE_SESSIONS, { ...session, ...changes });
     });
   }
 }

@@ -18,6 +18,7 @@ import type { LocalDatabase, Table } from '../storage';
 import type { FunctionsClient, Unsubscribe } from '../types';
 import { createSerialTask } from '../utils/createSerialTask';
 import { logError } from '../utils/logError';
+import { LIVE_SESSIONS } from './LiveTranscriber';
 import { PROCESSING_REQUESTS, type ProcessingRequest, resolveNoteStatus } from './processingRequest';
 
 interface ProcessingQueueDependencies {
@@ -34,7 +35,8 @@ interface ProcessingQueueDependencies {
     | 'upload'
   >;
   flushNote(noteId: string): Promise<void>;
-  sendAttachmentTexts(noteId: string): Promise<void>;
+  /** `isTranscribed`: the job needs the texts for its notes at most, not for its vocabulary. */
+  sendAttachmentTexts(noteId: string, options: { isTranscribed: boolean }): Promise<void>;
 }
 
 /** These leave a request queued: until the connection returns, the next sign-in, or the end of another job. */
@@ -157,8 +159,10 @@ export class ProcessingQueue {
     await flushNote(noteId);
     if (database.getTable('jobs').get(noteId)?.failure?.code === 'damaged_upload')
       await mediaTransfers.replaceDamagedFile(target);
-    // With the audio already on the server, the first call starts the job.
-    if (database.getTable('notes').get(noteId)?.remoteUrl) await sendAttachmentTexts(noteId);
+    // With a live transcript, or the audio already on the server, the first call starts the job.
+    const isTranscribed = database.getLocalTable(LIVE_SESSIONS).get(noteId)?.isEnabled ?? false;
+    if (isTranscribed || database.getTable('notes').get(noteId)?.remoteUrl)
+      await sendAttachmentTexts(noteId, { isTranscribed });
     if ((await startJob()) !== 'upload_required' || !this.isCurrent(request)) return;
     if (!(await mediaTransfers.hasLocalFile(target))) {
       throw createMediaError('media_not_uploaded', `noteId ${noteId} has no local file and no remoteUrl`);
@@ -167,7 +171,7 @@ export class ProcessingQueue {
       if (!this.isCurrent(request)) mediaTransfers.abortUpload(noteId);
     });
     await mediaTransfers.upload(target).finally(unsubscribe);
-    await sendAttachmentTexts(noteId);
+    await sendAttachmentTexts(noteId, { isTranscribed: false });
     if ((await startJob()) === 'upload_required') {
       throw createMediaError('media_transfer_failed', `noteId ${noteId} has no remoteUrl after its upload`);
     }

@@ -43,7 +43,7 @@ export function startLiveTranscription(dependencies: LiveTranscriptionDependenci
       const isEnabled = preferences.getState().isLiveTranscriptEnabled;
       if (session ? session.isEnabled === isEnabled : !isEnabled || !isEntitled()) return;
       const { language } = getPreferredOptions(preferences.getState());
-      transaction.setLocal(LIVE_SESSIONS, { id, language, chargedMinutes: 0, ...session, isEnabled });
+      transaction.setLocal(LIVE_SESSIONS, { id, language, chargedMinutes: 0, lines: [], ...session, isEnabled });
     });
     runInBackground('Storing a live session', update.then(sending.schedule));
   }
@@ -52,6 +52,8 @@ export function startLiveTranscription(dependencies: LiveTranscriptionDependenci
   const unsubscribers = [
     recorder.subscribe(() => {
       const { noteId, status, chunkCount } = recorder.getState();
+      if (previous.noteId !== null && noteId !== previous.noteId)
+        runInBackground('Saving live text', liveTranscriber.saveLines(previous.noteId));
       if (noteId !== previous.noteId) updateSession();
       else if (status !== previous.status || chunkCount !== previous.chunkCount) sending.schedule();
       previous = recorder.getState();

@@ -60,7 +60,8 @@ export function createProcessingServices(
         context.liveTranscriber.sendLastChunks(noteId),
       ]);
     },
-    sendAttachmentTexts: (noteId) => context.textExtraction.includeNoteFiles(noteId),
+    sendAttachmentTexts: (noteId, { isTranscribed }) =>
+      isTranscribed ? sendAttachmentTexts(noteId) : context.textExtraction.includeNoteFiles(noteId),
   });
   const noteResults = new NoteResults({
     database,

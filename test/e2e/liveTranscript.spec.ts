@@ -114,6 +114,22 @@ test('"Process automatically" processes an import and posts a notification', asy
   await expect.poll(() => page.evaluate('notificationTexts')).toEqual(['Your notes are ready: Kickoff']);
 });
 
+test('"Process automatically" processes the recordings of a card', async ({ page }) => {
+  const userId = await signInWithPlan(page);
+  await getButton(page, /Process automatically/).click();
+  await page.getByRole('switch', { name: 'Meetings' }).click();
+  await getButton(page.getByRole('dialog'), 'Close').click();
+  await openTab(page, 'Notes');
+  await openRecorder(page);
+  await page.getByRole('radio', { name: 'Recorder card' }).click();
+  await getButton(page, 'Pair a card').click();
+  await getButton(page, 'Pair Slate Card').click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Recorder card' }).click();
+
+  const jobs = getServerContext().firestore.collection(`users/${userId}/jobs`);
+  await expectAfterJob.poll(async () => (await jobs.get()).size).toBe(2);
+});
+
 test('a notepad line keeps the moment at which it was started, also when Stop interrupts it', async ({
   page,
 }) => {

@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 import { AnalysisGuard } from '../../components';
-import { MarkerGroup } from './MarkerGroup';
 import { useStyles } from './NoteDetailScreen.styles';
 import { NOTE_TABS } from './noteTabs';
+import { PartialTranscript } from './PartialTranscript';
 import type { NoteTabName, TabProps } from './types';
 import { useLineEditor } from './useLineEditor';
 
@@ -28,7 +28,7 @@ export function NoteTabView({ analysis, tabName, onSelectTab, onUserScroll }: No
           icon={icon}
           needsNotes={tabName !== 'transcript'}
           unprocessedMessage={`${description} appears here once this recording is processed.`}
-          unprocessedContent={tabName === 'transcript' && <MarkerGroup analysis={analysis} />}
+          unprocessedContent={tabName === 'transcript' && <PartialTranscript analysis={analysis} />}
         >
           {content}
         </AnalysisGuard>

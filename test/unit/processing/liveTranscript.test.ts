@@ -2,6 +2,7 @@ import { BUILT_IN_CAPABILITIES, createBillingError, createCommonError } from '@c
 import { createStore } from 'zustand/vanilla';
 import { launchRecorder, REQUEST, SOURCES } from '../recording/recorderHarness';
 import {
+  LIVE_SESSIONS,
   LiveTranscriber,
   startAutomaticProcessing,
   startLiveSessionCleanup,
@@ -123,6 +124,16 @@ test('a refusal leaves the recording running, and no audio is sent until it ends
   app.call.mockImplementation(receiveChunks);
   await app.advanceTime(10_000);
   expect(app.liveTranscriber.store.getState()).toMatchObject({ errorCode: null, lines: { length: 3 } });
+});
+
+test.each(['Stop', 'a refusal'])('the paid text survives a restart after %s', async (event) => {
+  const app = await launchApp();
+  await app.recordAudio(12_000);
+  app.call.mockRejectedValue(createBillingError('insufficient_minutes', 'availableMinutes is 0'));
+  await (event === 'Stop' ? app.stopRecording() : app.advanceTime(10_000));
+  jest.clearAllTimers();
+  const { database } = await launchApp();
+  expect(database.getLocalTable(LIVE_SESSIONS).getAll()).toMatchObject([{ lines: [{ text: 'line0' }] }]);
 });
 
 test('the text catches up with audio that was captured while JavaScript was suspended', async () => {

@@ -6,7 +6,7 @@ import {
   HOUR_MS,
 } from '@cuemark/domain';
 import { createStore } from 'zustand/vanilla';
-import { PROCESSING_REQUESTS, ProcessingQueue, resolveNoteStatus } from '../../../src/processing';
+import { LIVE_SESSIONS, PROCESSING_REQUESTS, ProcessingQueue, resolveNoteStatus } from '../../../src/processing';
 import { createTestDatabase, storePulledRecords } from '../../support/createTestDatabase';
 import { MemoryFileStore } from '../../support/MemoryFileStore';
 import { buildNote } from '../../support/noteFixtures';
@@ -71,6 +71,17 @@ async function startDevice({ isOnline = true, files = new MemoryFileStore() } = 
   };
 }
 
+test("a live note's job does not wait for the vocabulary of its attachments", async () => {
+  const { database, call, sendAttachmentTexts, requestProcessing, waitForStatus } = await startDevice();
+  await database.runTransaction((transaction) =>
+    transaction.setLocal(LIVE_SESSIONS, { id: note.id, isEnabled: true }),
+  );
+  call.mockResolvedValue({ outcome: 'started' });
+  await requestProcessing();
+  await waitForStatus('processing');
+  expect(sendAttachmentTexts.mock.calls).toEqual([[note.id, { isTranscribed: true }]]);
+});
+
 test('an offline request survives a restart and is submitted once the connection returns', async () => {
   const firstRun = await startDevice({ isOnline: false });
   await firstRun.requestProcessing();
@@ -91,7 +102,7 @@ test.each([null, 'media://note'])(
     if (remoteUrl) call.mockResolvedValue({ outcome: 'started' });
     await requestProcessing();
     await waitForStatus('processing');
-    expect(sendAttachmentTexts.mock.calls).toEqual([[note.id]]);
+    expect(sendAttachmentTexts.mock.calls).toEqual([[note.id, { isTranscribed: false }]]);
     expect(sendAttachmentTexts.mock.invocationCallOrder[0]).toBe(call.mock.invocationCallOrder.at(-1) - 1);
   },
 );

@@ -1,0 +1,1 @@
+export { LiveParagraphs } from './LiveParagraphs';
