@@ -139,7 +139,8 @@ export class LiveTranscriber {
       this.spanCount = reply.spanCount;
       this.store.setState(({ lines }) => ({ lines: [...lines, ...reply.lines], errorCode: null }));
     }
-    if (reply.chargedMinutes !== session.chargedMinutes) await this.updateSession(noteId, { chargedMinutes: reply.chargedMinutes });
+    if (reply.chargedMinutes !== session.chargedMinutes)
+      await this.updateSession(noteId, { chargedMinutes: reply.chargedMinutes });
     return true;
   }
 

@@ -43,7 +43,14 @@ export function startLiveTranscription(dependencies: LiveTranscriptionDependenci
       const isEnabled = preferences.getState().isLiveTranscriptEnabled;
       if (session ? session.isEnabled === isEnabled : !isEnabled || !isEntitled()) return;
       const { language } = getPreferredOptions(preferences.getState());
-      transaction.setLocal(LIVE_SESSIONS, { id, language, chargedMinutes: 0, lines: [], ...session, isEnabled });
+      transaction.setLocal(LIVE_SESSIONS, {
+        id,
+        language,
+        chargedMinutes: 0,
+        lines: [],
+        ...session,
+        isEnabled,
+      });
     });
     runInBackground('Storing a live session', update.then(sending.schedule));
   }

@@ -6,7 +6,12 @@ import {
   HOUR_MS,
 } from '@cuemark/domain';
 import { createStore } from 'zustand/vanilla';
-import { LIVE_SESSIONS, PROCESSING_REQUESTS, ProcessingQueue, resolveNoteStatus } from '../../../src/processing';
+import {
+  LIVE_SESSIONS,
+  PROCESSING_REQUESTS,
+  ProcessingQueue,
+  resolveNoteStatus,
+} from '../../../src/processing';
 import { createTestDatabase, storePulledRecords } from '../../support/createTestDatabase';
 import { MemoryFileStore } from '../../support/MemoryFileStore';
 import { buildNote } from '../../support/noteFixtures';
