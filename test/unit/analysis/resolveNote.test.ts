@@ -384,7 +384,7 @@ test.each([
     note: buildNote({ title: noteTitle }),
     originalSegments: segments,
     originalOutputs: [
-      { kind: 'mindmap', content: { root: toNode(cite(0, title)) }, items: [] },
+      { kind: 'mindmap', content: { root: toNode(createItem(0, title)) }, items: [] },
       { kind: 'comic', content: { title, panels: [] }, items: [] },
     ],
   });

@@ -19,9 +19,10 @@ describe('findWords and joinWords', () => {
 });
 
 describe('alignWords', () => {
-  const createResult = (tokens, durations = []) => ({
+  const createResult = (tokens, durations = [], logProbabilities = []) => ({
     tokens,
     durations,
+    ys_log_probs: logProbabilities,
     timestamps: tokens.map((_, index) => 0.08 * index),
   });
 
@@ -31,6 +32,11 @@ describe('alignWords', () => {
       { text: 'a', startMs: 0, endMs: 80 },
       { text: 'é', startMs: 320, endMs: 400 },
     ]);
+  });
+
+  it("averages the log probabilities of a word's tokens, without its final punctuation", () => {
+    const words = alignWords(createResult([' go', 'ing', '.', ' up'], [], [-1, -2, -9, -0.5]), 1000);
+    expect(words.map(({ confidence }) => confidence)).toEqual([-1.5, -0.5]);
   });
 
   it('keeps every character, in order and inside the utterance', () => {
