@@ -202,6 +202,7 @@ test('markers and photos appear on the scrubber, and in the transcript once ther
   await startRecording(page);
   await waitForRecordedSeconds(page, 1);
   await getButton(page, 'Add marker').click();
+  await getButton(page, /Tap to add text/).click();
   await page.getByLabel('Marker text').fill('Check the venue');
   await getButton(page, 'Save marker').click();
   await getButton(page, 'Add photo').click();
