@@ -94,7 +94,7 @@ test('a call gives one note with both parts and a marker', async ({ page }) => {
   await stopRecording(page);
   await expect(page.getByText('Recording interrupted')).toBeVisible();
   await page.getByRole('button', { name: 'Back', exact: true }).click();
-  const [, durationSeconds] = /· (\d+) s/.exec(
+  const [, durationSeconds] = /· (\d+)\ss/.exec(
     await page.getByRole('button', { name: /^Meeting/ }).innerText(),
   )!;
   expect(Number(durationSeconds)).toBeGreaterThan(interruptedAtSeconds);

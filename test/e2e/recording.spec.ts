@@ -40,7 +40,7 @@ async function killBrowser(context: BrowserContext) {
 async function expectPlayableLocalNote(page: Page, minDurationSeconds: number) {
   const row = page.getByRole('button', { name: /^Meeting/ });
   await expect(row).toContainText('Local');
-  const [, durationSeconds] = /· (\d+) s/.exec(await row.innerText())!;
+  const [, durationSeconds] = /· (\d+)\ss/.exec(await row.innerText())!;
   expect(Number(durationSeconds)).toBeGreaterThanOrEqual(minDurationSeconds);
   await page.getByRole('button', { name: 'Play Meeting' }).click();
   await expect(page.getByRole('region', { name: 'Now playing' })).toContainText(/Playing · 0:(?!00)/);
