@@ -11,12 +11,14 @@ import { createVersion } from '../../../src/sync/remoteVersion';
 import { Replica } from '../../../src/sync/Replica';
 import { storePulledRecords } from '../../support/createTestDatabase';
 import { createDevice, createFullDevice, NOW, readMedia, SEGMENT } from '../../support/exportDevices';
-import { FORMAT_1_USER_ID, loadFormat1Account } from '../../support/format1';
+import { loadReleaseAccount, RELEASE_USER_ID } from '../../support/releases';
 import { createSampleRecord } from '../../support/sampleRecords';
 import { waitUntil } from '../../support/waitUntil';
 
-/** Release 1.0's export of the account in fixtures/format1. */
-const FORMAT_1_EXPORT = new Uint8Array(readFileSync(join(__dirname, '../../fixtures/format1Export.zip')));
+/** Release 1.0's export of its `loadReleaseAccount`. */
+const FORMAT_1_EXPORT = new Uint8Array(
+  readFileSync(join(__dirname, '../../fixtures/releases/1.0/export.zip')),
+);
 
 function rewriteExport(mapEntry: (name: string, bytes: Uint8Array) => [string, Uint8Array][]) {
   return zipSync(
@@ -68,7 +70,7 @@ test.each([
   ],
 ])("restores release 1.0's export %s", async (_description, parts) => {
   const [source, target] = [
-    await createDevice(FORMAT_1_USER_ID, loadFormat1Account()),
+    await createDevice(RELEASE_USER_ID, loadReleaseAccount('1.0')),
     await createDevice('local'),
   ];
   expect((await target.restoreParts(...parts)).omissions).toEqual([]);
@@ -116,7 +118,7 @@ test("the user's own comments are exported, and a restore names those that it ca
 });
 
 test("in the same account it adds what was deleted, keeps later edits and copies no team's client", async () => {
-  const { database, restoreParts } = await createDevice(FORMAT_1_USER_ID, loadFormat1Account());
+  const { database, restoreParts } = await createDevice(RELEASE_USER_ID, loadReleaseAccount('1.0'));
   await database.runReplicaTransaction((transaction) => {
     transaction.remove('notes', 'textNote');
     transaction.update('clients', 'privateClient', { name: 'Renamed' });
