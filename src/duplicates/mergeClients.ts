@@ -1,15 +1,7 @@
-import {
-  AppError,
-  clientSchema,
-  createOrganizationError,
-  deriveId,
-  getEditedFields,
-  getLinkingCollections,
-  type SyncRecord,
-} from '@cuemark/domain';
+import { AppError, clientSchema, createOrganizationError, deriveId, getEditedFields } from '@cuemark/domain';
 import type { OrganizationApi } from '../organizations';
-import { findChildren, type LocalDatabase, type Table, type WriteTransaction } from '../storage';
-import type { SyncEngine } from '../sync';
+import { findChildren, type LocalDatabase, type ReplicaTransaction } from '../storage';
+import { MERGED_CLIENTS, stageClientLinks, type SyncEngine } from '../sync';
 import type { MergePlan } from './planMerge';
 
 interface MergeDependencies {
@@ -18,21 +10,7 @@ interface MergeDependencies {
   organizationApi: Pick<OrganizationApi, 'mergeClients' | 'requireServer'>;
 }
 
-/** Points the user's own notes, tasks and suggestion decisions at the kept client. */
-function stageLinks(
-  database: LocalDatabase,
-  transaction: WriteTransaction,
-  { client, duplicate }: MergePlan,
-) {
-  for (const { collection, field } of getLinkingCollections('clientId', null)) {
-    const table: Table<SyncRecord> = database.getTable(collection);
-    for (const { id, ownerId } of table.findBy(field, duplicate.id)) {
-      if (ownerId === database.ownerId) transaction.update(collection, id, { [field]: client.id });
-    }
-  }
-}
-
-function stagePrivateMerge(database: LocalDatabase, transaction: WriteTransaction, plan: MergePlan): void {
+function stagePrivateMerge(database: LocalDatabase, transaction: ReplicaTransaction, plan: MergePlan): void {
   const { client, duplicate } = plan;
   const clients = database.getTable('clients');
   const storedClient = clients.get(client.id);
@@ -59,7 +37,10 @@ function stagePrivateMerge(database: LocalDatabase, transaction: WriteTransactio
       transaction.create('followUps', { ...followUp, id, clientId: client.id });
     transaction.remove('followUps', followUp.id);
   }
-  stageLinks(database, transaction, plan);
+  // As the parent of the merged history, the kept client outlasts a concurrent removal even with unchanged values.
+  transaction.enqueueParents('followUps', { id: duplicate.id, clientId: client.id });
+  stageClientLinks(database, transaction, duplicate.id, client.id);
+  transaction.setLocal(MERGED_CLIENTS, { id: duplicate.id, mergedInto: client.id });
   transaction.remove('clients', duplicate.id);
 }
 
@@ -78,7 +59,7 @@ export async function mergeClients(
     );
   }
   if (client.orgId === null)
-    return database.runTransaction((transaction) => stagePrivateMerge(database, transaction, plan));
+    return database.runReplicaTransaction((transaction) => stagePrivateMerge(database, transaction, plan));
 
   organizationApi.requireServer();
   await Promise.all([
@@ -91,5 +72,5 @@ export async function mergeClients(
   const { id, updatedAt } = duplicate;
   await organizationApi.mergeClients({ orgId: client.orgId, client, duplicate: { id, updatedAt } });
   // The server cannot know the links that have not synced yet.
-  await database.runTransaction((transaction) => stageLinks(database, transaction, plan));
+  await database.runTransaction((transaction) => stageClientLinks(database, transaction, id, client.id));
 }

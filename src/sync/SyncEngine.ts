@@ -14,6 +14,7 @@ import { startConflictCleanup } from './conflicts';
 import { removeSyncedClientChildren } from './eviction';
 import { getCursor, CHECKPOINT_MARKER } from './feedCursor';
 import { applyEnrollment, createRecordFeed } from './feeds';
+import { startLinkRedirection } from './mergedClients';
 import { findBlockingParent, pushQueue } from './pushQueue';
 import { restoreChildren } from './queuedRemovals';
 import { Replica } from './Replica';
@@ -65,6 +66,7 @@ export class SyncEngine {
           this.handleQueueChange();
       }),
       ...(server ? startConflictCleanup(database) : []),
+      ...startLinkRedirection(database),
       network.subscribe(() => this.updateConnection()),
       lifecycle.subscribe(() => this.updateConnection()),
     ];

@@ -9,7 +9,7 @@ import {
 } from '../storage';
 import { mergeAndStoreConflicts } from './conflicts';
 import type { RecordLocation, RemoteVersion } from './remoteVersion';
-import { REPLICATED_ORGANIZATIONS } from './syncTables';
+import { MERGED_CLIENTS, REPLICATED_ORGANIZATIONS } from './syncTables';
 
 /** The private ids that have a `movedTo` tombstone. No record can be created under one. */
 export const MOVED_RECORDS: LocalTableDefinition<{ id: string }> = { name: 'syncMovedRecords' };
@@ -77,10 +77,11 @@ function isPrivateCreation(transaction: ReplicaTransaction, entry: QueueEntry, r
  * A refused change is retried, because the rules also refuse a push that races the write of `version`.
  */
 export function applyVersion(transaction: ReplicaTransaction, version: RemoteVersion): void {
-  const { collection, recordId, orgId, record: remote, movedTo } = version;
+  const { collection, recordId, orgId, record: remote, movedTo, mergedInto } = version;
   const local = transaction.getRecord(collection, recordId);
   const entry = transaction.getLocal(SYNC_QUEUE, getQueueEntryId(collection, recordId));
   if (movedTo !== null) transaction.setLocal(MOVED_RECORDS, { id: recordId });
+  if (mergedInto) transaction.setLocal(MERGED_CLIENTS, { id: recordId, mergedInto });
   if ((movedTo ?? orgId) !== null && entry && local && isPrivateCreation(transaction, entry, local)) {
     // `detachFromMovedNotes` resolves the collision.
     const sharedRecord = orgId === null ? entry.sharedRecord : remote;

@@ -16,7 +16,7 @@ import type { PushResult } from './Replica';
 import { estimateByteCount, MAX_REQUEST_BYTES } from './requestSize';
 import type { SyncContext } from './syncContext';
 import { createSyncError } from './syncErrors';
-import { SYNC_NOTICES } from './syncTables';
+import { MERGED_CLIENTS , SYNC_NOTICES } from './syncTables';
 
 /** The collection and workspace that all entries of one request share. */
 export type BatchLocation = Omit<RecordLocation, 'recordId'>;
@@ -116,6 +116,7 @@ export async function removeByCallable(
     id: entry.recordId,
     updatedAt: entry.base?.updatedAt ?? 0,
     childVersions: getRemovedChildVersions(entry, entriesByParentId.get(entry.recordId)),
+    mergedInto: context.database.getLocalTable(MERGED_CLIENTS).get(entry.recordId)?.mergedInto,
   }));
   const { results } = await functions.call(removeRecordsContract, { ...location, records });
   return Promise.all(

@@ -14,6 +14,8 @@ export interface RemoteVersion extends RecordLocation {
   record: SyncRecord | null;
   /** The organisation that a tombstone redirects to. */
   movedTo: string | null;
+  /** The client that a merged client's tombstone redirects to. */
+  mergedInto?: string;
   /** Null when unknown, as for a missing document or a callable's result. */
   syncedAt: number | null;
 }
@@ -37,8 +39,13 @@ export function parseVersion(
   if (!remoteDocument) return createVersion(location, null);
   const { data } = remoteDocument;
   const version = { ...createVersion(location, null), syncedAt: getSyncedAt(remoteDocument) };
-  if (data.isTombstone === true)
-    return { ...version, movedTo: typeof data.movedTo === 'string' ? data.movedTo : null };
+  if (data.isTombstone === true) {
+    return {
+      ...version,
+      movedTo: typeof data.movedTo === 'string' ? data.movedTo : null,
+      mergedInto: typeof data.mergedInto === 'string' ? data.mergedInto : undefined,
+    };
+  }
   const result = COLLECTION_SCHEMAS[location.collection].safeParse(data);
   if (result.success) return { ...version, record: result.data };
   logError(`Parsing ${location.collection}/${location.recordId}`, result.error);

@@ -36,5 +36,10 @@ export interface SyncNotice {
 }
 export const SYNC_NOTICES: LocalTableDefinition<SyncNotice> = { name: 'syncNotices' };
 
+/** The clients that were merged away, on this device or another. */
+export const MERGED_CLIENTS: LocalTableDefinition<{ id: string; mergedInto: string }> = {
+  name: 'syncMergedClients',
+};
+
 /** One row, whose id identifies this copy of the account in the documents' `lastWrites`. */
 export const REPLICA_IDENTITY: LocalTableDefinition<{ id: string }> = { name: 'syncReplica' };

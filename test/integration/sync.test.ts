@@ -1,5 +1,12 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { type ClientReader, createId, DAY_MS, getMembershipId, moveNoteContract } from '@cuemark/domain';
+import {
+  type ClientReader,
+  createId,
+  DAY_MS,
+  getMembershipId,
+  mergeClientsContract,
+  moveNoteContract,
+} from '@cuemark/domain';
 import { Timestamp } from 'firebase-admin/firestore';
 import { signInWithCustomToken } from 'firebase/auth';
 import { addSyncStamp, createMoveTombstone, createTombstone } from '../../functions/src/data/common/records';
@@ -7,7 +14,9 @@ import { recordAccessChanges } from '../../functions/src/data/organizations/acce
 import { runSweeps } from '../../dev/runSweeps';
 import { PURGE_SWEEPS } from '../../functions/src/features/sync/purge';
 import { deleteClient } from '../../src/clients/clientChanges';
+import { mergeClients, planMerge } from '../../src/duplicates';
 import { removeTrashedNotes } from '../../src/notes/trash';
+import { TEST_WORKSPACE } from '../support/clientRecords';
 import { createTestUser, getServerContext, type TestUser } from '../support/emulatorAdmin';
 import { connectTestUser } from '../support/emulatorClient';
 import { seedOrganization } from '../support/organizationSeeds';
@@ -181,6 +190,36 @@ test.each(['addition', 'deletion'])(
     expect([tablet.getRecords('clients'), tablet.getRecords('followUps')]).toEqual([[], []]);
   },
 );
+
+test("links follow a private client's merge that had not seen them, and an organisation's", async () => {
+  const user = await createTestUser();
+  const { orgId, admin, addClients } = await seedOrganization(user);
+  const [client, duplicate] = await addClients(admin, 2);
+  const [phone, tablet] = [await startDevice(user), await startDevice(user)];
+  const privateClients = [await tablet.createRecord('clients'), await tablet.createRecord('clients')];
+  await waitUntil(() => tablet.isSynced && phone.getRecords('clients').length === 4);
+  tablet.setOnline(false);
+  await phone.createRecord('notes', { id: 'note', clientId: privateClients[1].id });
+  await waitUntil(() => phone.isSynced);
+  phone.setOnline(false);
+  await phone.createRecord('tasks', { id: 'task', clientId: duplicate.id });
+
+  await tablet.server.functions.call(mergeClientsContract, { orgId, client, duplicate });
+  await mergeClients(tablet, planMerge(tablet.database, TEST_WORKSPACE, ...privateClients));
+  tablet.lifecycle.setState({ isForeground: false });
+  tablet.setOnline(true);
+  await waitUntil(() => tablet.getQueue().length === 0);
+  phone.setOnline(true);
+  await waitUntil(() => phone.getRecord('notes', 'note').clientId !== privateClients[1].id);
+  await waitUntil(() => phone.getRecord('tasks', 'task').clientId !== duplicate.id && phone.isSynced);
+
+  const readLink = async (path: string) =>
+    (await firestore.doc(`users/${user.userId}/${path}`).get()).get('clientId');
+  expect([await readLink('notes/note'), await readLink('tasks/task')]).toEqual([
+    privateClients[0].id,
+    client.id,
+  ]);
+});
 
 test('a note that is deleted for ever while it moves ends whole in Trash', async () => {
   const user = await createTestUser();

@@ -149,7 +149,7 @@ export class MemorySyncServer {
   }
 
   private removeRecords({ collection, orgId, records }: RemoveRecordsInput, userId: string) {
-    const results = records.map(({ id, updatedAt, childVersions }) => {
+    const results = records.map(({ id, updatedAt, childVersions, mergedInto }) => {
       const path = getRecordPath({ userId, orgId }, collection, id);
       const data = this.dataByPath.get(path);
       if (!data || data.isTombstone) return { id, outcome: data?.movedTo ? 'edited' : 'removed' };
@@ -157,7 +157,8 @@ export class MemorySyncServer {
       const isUnseen = (childPath: string) =>
         childVersions?.includes(getVersionKey(this.dataByPath.get(childPath))) === false;
       if (data.updatedAt !== updatedAt || childPaths.some(isUnseen)) return { id, outcome: 'edited' };
-      for (const removedPath of [path, ...childPaths]) this.setTombstone(removedPath);
+      this.setTombstone(path, { mergedInto });
+      for (const childPath of childPaths) this.setTombstone(childPath);
       return { id, outcome: 'removed' };
     });
     return { results };

@@ -74,6 +74,8 @@ const removedVersionSchema = z.object({
   updatedAt: timestampSchema,
   /** The `getVersionKey` of each child. Without it, the children are not compared. */
   childVersions: z.array(z.string()).nullish(),
+  /** The client that a private client was merged into. */
+  mergedInto: idSchema.nullish(),
 });
 
 export const removeRecordsContract = defineCallable({

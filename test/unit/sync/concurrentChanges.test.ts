@@ -1,7 +1,9 @@
 import { createCommonError, createSchedule, MINUTE_MS, PROFILE_DEFAULTS } from '@cuemark/domain';
 import { deleteClient, updateClient } from '../../../src/clients/clientChanges';
+import { mergeClients, planMerge } from '../../../src/duplicates';
 import { removeTrashedNotes } from '../../../src/notes/trash';
 import { describeConflict, resolveConflict, SYNC_NOTICES } from '../../../src/sync';
+import { TEST_WORKSPACE } from '../../support/clientRecords';
 import { MemorySyncServer } from '../../support/MemorySyncServer';
 import { SyncDevice } from '../../support/SyncDevice';
 
@@ -261,5 +263,80 @@ describe('60 notes of 196,000 characters', () => {
       () => ids.forEach((id) => server.updateDocument(`users/ana/notes/${id}`, { body })),
     );
     expect(countNotes(`${body}\nShort`)).toBe(60);
+  });
+});
+
+describe('a merge of private clients', () => {
+  const LINKING_COLLECTIONS = ['notes', 'tasks', 'suggestionDecisions'] as const;
+
+  function runMerge(device: SyncDevice, keptId = 'client', duplicateId = 'duplicate') {
+    const [kept, duplicate] = [keptId, duplicateId].map((id) => device.getRecord('clients', id));
+    return mergeClients(device, planMerge(device.database, TEST_WORKSPACE, kept, duplicate));
+  }
+
+  async function linkRecords(device: SyncDevice) {
+    for (const name of LINKING_COLLECTIONS)
+      await device.createRecord(name, { id: 'linked', clientId: 'duplicate' });
+  }
+
+  function expectLinks(clientId: string) {
+    for (const device of [phone, tablet]) {
+      for (const name of LINKING_COLLECTIONS)
+        expect(device.getRecord(name, 'linked').clientId).toBe(clientId);
+      expect([...device.getQueue(), ...device.getConflicts()]).toEqual([]);
+    }
+  }
+
+  beforeEach(async () => {
+    for (const id of ['duplicate', 'identical']) await phone.createRecord('clients', { id });
+    await runSync();
+  });
+
+  test.each([
+    ['after', linkRecords, runMerge],
+    ['before', runMerge, linkRecords],
+  ])("redirects another device's links that sync %s it", async (_order, changePhone, changeTablet) => {
+    await runConcurrently(
+      () => changePhone(phone),
+      () =>
+        changeTablet(tablet)
+          .then(runSync)
+          .then(() => tablet.setOnline(false)),
+    );
+    expect(phone.getRecord('tasks', 'linked').clientId).toBe('client');
+    tablet.setOnline(true);
+    await runSync();
+    expectLinks('client');
+    expectRecords('clients', [{ id: 'client' }, { id: 'identical' }]);
+  });
+
+  test('redirects the links of a form that was open during two merges', async () => {
+    await runMerge(tablet, 'identical');
+    await runMerge(tablet, 'client', 'identical');
+    await runSync();
+    await linkRecords(phone);
+    await runSync();
+    expectLinks('client');
+  });
+
+  test('keeps the links of a duplicate that an edit restores', async () => {
+    await runConcurrently(
+      () => phone.updateRecord('clients', 'duplicate', { dealValue: '9000' }),
+      () => runMerge(tablet),
+    );
+    await linkRecords(tablet);
+    await runSync();
+    expectLinks('duplicate');
+  });
+
+  test('keeps one client when two devices merge in opposite directions', async () => {
+    await linkRecords(phone);
+    await runSync();
+    await runConcurrently(
+      () => runMerge(phone, 'duplicate', 'identical'),
+      () => runMerge(tablet, 'identical', 'duplicate'),
+    );
+    expectRecords('clients', [{ id: 'client' }, { id: 'duplicate' }]);
+    expectLinks('duplicate');
   });
 });

@@ -61,9 +61,11 @@ async function removeDocuments(context: ServerContext, query: Query): Promise<vo
   }
 }
 
+/** The notes of a removed client are linked to `mergedInto`. */
 async function removeDependents(
   context: ServerContext,
   { scope, collection, recordId }: CleanupTask,
+  mergedInto: unknown = null,
 ): Promise<void> {
   const { firestore } = context;
   const privateScope = getPrivateScope(scope.userId);
@@ -91,7 +93,7 @@ async function removeDependents(
   } else if (collection === 'clients') {
     for await (const page of readPages(findBy('notes', 'clientId').select('isTombstone'))) {
       await Promise.all(
-        page.filter(isLiveRecord).map(({ ref }) => ref.update(addSyncStamp({ clientId: null }))),
+        page.filter(isLiveRecord).map(({ ref }) => ref.update(addSyncStamp({ clientId: mergedInto }))),
       );
     }
   }
@@ -132,7 +134,7 @@ export async function runCleanupTask(
     if (task.remoteUrl !== null && !(isRestored && resolveRemoteUrl(current) === task.remoteUrl)) {
       await removeStoredFile(context, task.remoteUrl);
     }
-    if (!isRestored) await removeDependents(context, task);
+    if (!isRestored) await removeDependents(context, task, current.get('mergedInto'));
     await reference.delete();
   } catch (error) {
     logFailure('runCleanupTask', error, { jobId: reference.id, recordId: task.recordId });

@@ -68,8 +68,8 @@ export async function removeRecords(
     `userId ${userId} cannot remove ${collection} in orgId ${orgId}`,
   );
   if (getWriter(collection, orgId) !== 'owner' || isScopeDocument(collection)) throw refusal;
-  const updatedAtById = new Map(records.map(({ id, updatedAt }) => [id, updatedAt]));
-  const references = [...updatedAtById.keys()].map((id) =>
+  const removalById = new Map(records.map((removal) => [removal.id, removal]));
+  const references = [...removalById.keys()].map((id) =>
     getScopeCollection(firestore, scope, collection).doc(id),
   );
 
@@ -85,13 +85,13 @@ export async function removeRecords(
     );
     const results = snapshots.map((snapshot, index): RemovalResult => {
       const { id } = snapshot;
+      const { updatedAt, mergedInto } = removalById.get(id) ?? {};
       const data = snapshot.data();
       if (data?.movedTo !== undefined) return { id, outcome: 'edited' };
       if (data && isLiveRecord(snapshot)) {
         if (data.ownerId !== userId)
           return { id, outcome: 'refused', code: refusal.code, userMessage: refusal.userMessage };
-        if (data.updatedAt !== updatedAtById.get(id) || editedParentIds.includes(id))
-          return { id, outcome: 'edited' };
+        if (data.updatedAt !== updatedAt || editedParentIds.includes(id)) return { id, outcome: 'edited' };
         const archive = archives[index];
         if (archive?.canAssigneeDelete === false) {
           retainedIds.push(id);
@@ -100,6 +100,8 @@ export async function removeRecords(
         }
         archive?.stageArchive();
         tasks.push(stageRemoval(transaction, snapshot, scope, collection));
+        // Only `mergeClients` redirects an organisation's client.
+        if (mergedInto && orgId === null) transaction.update(snapshot.ref, { mergedInto });
       }
       if (data?.ownerId === userId) removed.push(data);
       return { id, outcome: 'removed' };
