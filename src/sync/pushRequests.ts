@@ -16,7 +16,7 @@ import type { PushResult } from './Replica';
 import { estimateByteCount, MAX_REQUEST_BYTES } from './requestSize';
 import type { SyncContext } from './syncContext';
 import { createSyncError } from './syncErrors';
-import { MERGED_CLIENTS , SYNC_NOTICES } from './syncTables';
+import { MERGED_CLIENTS, SYNC_NOTICES } from './syncTables';
 
 /** The collection and workspace that all entries of one request share. */
 export type BatchLocation = Omit<RecordLocation, 'recordId'>;
