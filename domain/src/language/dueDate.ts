@@ -46,6 +46,7 @@ function resolveDayOfMonth(text: string, today: Date): Date | null {
 }
 
 function resolveNamedDate(text: string, today: Date): Date | null {
+  if (!DATE_WORD.test(text)) return null;
   const weekOffset = WEEKS_AFTER_DAY.exec(text);
   if (weekOffset) {
     const day = resolveNamedDate(text.slice(weekOffset.index + weekOffset[0].length), today);

@@ -9,7 +9,7 @@ import {
 } from '@cuemark/domain';
 import { getNeighbors, type Sentence } from '../text/sentences';
 import { hasTag, type Token } from '../text/tokens';
-import { computeStemSimilarity, countSharedStems } from '../text/words';
+import { countSharedStems } from '../text/words';
 import { isTransition } from './announcements';
 import { AGREEMENT, HEDGE, MONEY, NEGATION, OBJECTION } from './cues';
 import type { RankedSentence } from './salience';
@@ -113,13 +113,27 @@ export function extractStatementFeatures(sentences: RankedSentence[], sentence: 
   return features;
 }
 
+/** The number of distinct stems in `window` that no sentence between `firstIndex` and `window` contains. */
+function countNewStems(window: RankedSentence[], firstIndex = window[0]?.index ?? 0): number {
+  let stemCount = 0;
+  for (const { previousMentionIndexes } of window)
+    for (const index of previousMentionIndexes) if (index < firstIndex) stemCount++;
+  return stemCount;
+}
+
+/** Cosine similarity of the stem sets of two adjacent windows, without building the sets. */
+function computeCohesion(before: RankedSentence[], after: RankedSentence[]): number {
+  const afterCount = countNewStems(after);
+  const sharedCount = afterCount - countNewStems(after, before[0]?.index);
+  return sharedCount / Math.sqrt(countNewStems(before) * afterCount || 1);
+}
+
 /** Features for classifying `sentence` as the first of a chapter. */
 export function extractBoundaryFeatures(sentences: RankedSentence[], sentence: RankedSentence): Features {
   const getWindow = (startOffset: number, endOffset: number) =>
     getNeighbors(sentences, sentence, startOffset, endOffset);
   const getLogSeconds = (durationMs: number) =>
     Math.log(1 + Math.min(30, Math.max(0, durationMs) / SECOND_MS));
-  const collectStems = (window: RankedSentence[]) => new Set(window.flatMap(({ stems }) => [...stems]));
   const getLogProceduralCount = (window: RankedSentence[]) =>
     Math.log(1 + window.filter(({ isProcedural }) => isProcedural).length);
   const getLogNewNounCount = (window: RankedSentence[]) =>
@@ -130,8 +144,8 @@ export function extractBoundaryFeatures(sentences: RankedSentence[], sentence: R
     ['procedure', getLogProceduralCount(getWindow(-2, 3))],
     ['contextProcedure', getLogProceduralCount(getWindow(-10, 9))],
     ['newNouns', getLogNewNounCount(getWindow(0, 24)) - getLogNewNounCount(getWindow(-25, -1))],
-    ['stemsBefore', Math.log1p(collectStems(getWindow(-5, -1)).size)],
-    ['stemsAfter', Math.log1p(collectStems(getWindow(0, 4)).size)],
+    ['stemsBefore', Math.log1p(countNewStems(getWindow(-5, -1)))],
+    ['stemsAfter', Math.log1p(countNewStems(getWindow(0, 4)))],
     ['talkShareBefore', getTalkShare(sentence.speaker, getWindow(-15, -1))],
     ['talkShareAfter', getTalkShare(sentence.speaker, getWindow(0, 14))],
     ['chairTalkShare', getTalkShare(sentence.speaker, [...sentences.slice(0, 30), ...sentences.slice(-30)])],
@@ -139,7 +153,7 @@ export function extractBoundaryFeatures(sentences: RankedSentence[], sentence: R
   for (const radius of [10, 25, 50]) {
     const [before, after] = [getWindow(-radius, -1), getWindow(0, radius - 1)];
     const speakerOverlap = computeCosineSimilarity(countWordsBySpeaker(before), countWordsBySpeaker(after));
-    features.set(`cohesion:${radius}`, 6 * computeStemSimilarity(collectStems(before), collectStems(after)));
+    features.set(`cohesion:${radius}`, 6 * computeCohesion(before, after));
     features.set(`speakerOverlap:${radius}`, 2 * speakerOverlap);
   }
   for (const neighbor of getWindow(-2, 1)) {

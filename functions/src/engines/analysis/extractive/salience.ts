@@ -16,6 +16,8 @@ export interface RankedSentence extends Sentence {
   salience: number;
   /** Number of nouns that the recording mentions here for the first time. */
   newNounCount: number;
+  /** For each of `stems`, the index of the last earlier sentence that contains it, or -1. */
+  previousMentionIndexes: number[];
   isWithdrawn: boolean;
   /** Texts of the user's markers that point at this sentence. */
   markerTexts: string[];
@@ -79,6 +81,7 @@ export function rankSentences({ segments, markers }: AnalysisInput): RankedSente
   // A long recording repeats most of its content, so its quotations get a higher clarity threshold.
   const clarityExponent = sentences.length > SHORT_TRANSCRIPT_SENTENCE_COUNT ? 3 : 2;
   const mentionedNouns = new Set<string>();
+  const lastIndexByStem = new Map<string, number>();
   const rankedSentences = sentences.map((sentence): RankedSentence => {
     const { text, clarity, index } = sentence;
     const centrality = (weights[index] ?? 0) / maxWeight;
@@ -92,10 +95,13 @@ export function rankSentences({ segments, markers }: AnalysisInput): RankedSente
     const relevance = isWithdrawn ? 0 : scoreRelevance(sentence, stemCounts);
     const knownNounCount = mentionedNouns.size;
     for (const { stems } of sentence.phrases) for (const stem of stems) mentionedNouns.add(stem);
+    const previousMentionIndexes = [...sentence.stems].map((stem) => lastIndexByStem.get(stem) ?? -1);
+    for (const stem of sentence.stems) lastIndexByStem.set(stem, index);
     return {
       ...sentence,
       centrality,
       newNounCount: mentionedNouns.size - knownNounCount,
+      previousMentionIndexes,
       salience: centrality * clarity ** clarityExponent * emphasis * relevance,
       isWithdrawn,
       markerTexts: [],

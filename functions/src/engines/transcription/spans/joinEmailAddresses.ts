@@ -15,6 +15,7 @@ const ADDRESS_PATTERN = new RegExp(
   `^(?<address>(?<localPart>${LOCAL_PART})(?:@|${createNamePattern('at')})${DOMAIN})(?<mark>[,.?!]?)(?= |$)`,
   'i',
 );
+const AT_SIGN_PATTERN = /@|\bat\b/i;
 const SYMBOL_NAME_PATTERN = new RegExp(createNamePattern(Object.keys(SYMBOL_BY_NAME).join('|')), 'g');
 const CUE_PATTERN =
   /(?:(?:mail|address)\w*|\b(?:\w*mail|address|sen[dt]|writ|reach|contact|forward|cop[yi])[^.?!]* (?:to|is|at|on)|\b(?:it|that)(?:'s| is))[,:]?$/i;
@@ -54,9 +55,11 @@ function matchEmailAddress(words: Word[], startIndex: number) {
 /** Replaces the words of each dictated address with one word: "Anna. Miller at example dot com". */
 export function joinEmailAddresses<Item extends Word>(words: Item[]): Item[] {
   const joinedWords: Item[] = [];
+  const hasAtSign = words.map(({ text }) => AT_SIGN_PATTERN.test(text));
   for (let index = 0; index < words.length;) {
     const word = words[index]!;
-    const match = matchEmailAddress(words, index);
+    const isCandidate = hasAtSign.slice(index, index + MAX_ADDRESS_WORD_COUNT).includes(true);
+    const match = isCandidate ? matchEmailAddress(words, index) : null;
     index = Math.min(words.length, index + (match?.wordCount ?? 1));
     joinedWords.push(match ? { ...word, text: match.text, endMs: words[index - 1]!.endMs } : word);
   }
