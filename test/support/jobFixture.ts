@@ -33,6 +33,7 @@ export async function createJobFixture(noteFields: NoteSeed = {}, planId: PlanId
       speakerFeatureKind: 'cepstra',
       phrases: [],
     })),
+    startWorker: async () => undefined,
     mergeCheckpoints: jest.fn(async (_checkpoints) => meeting.segments),
   };
   const context = {

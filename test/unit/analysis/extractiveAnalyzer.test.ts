@@ -37,6 +37,15 @@ function expectStorableOutputs({ outputs }: AnalysisResult, { segments }: Analys
   }
 }
 
+test.each([
+  ['its own', meeting],
+  ['another', call],
+])('preparing %s transcript does not change the notes', async (_name, { segments }) => {
+  const expectedResult = await analyzer.analyzeTranscript(meeting);
+  await analyzer.prepareAnalysis(segments.map((segment) => ({ ...segment, speaker: 'Speaker 1' })));
+  expect(await analyzer.analyzeTranscript(meeting)).toEqual(expectedResult);
+});
+
 describe('a meeting', () => {
   it('gets a title, chapters, decisions and to-dos', async () => {
     const { title, outputs, decisions, todos } = await analyzeInput(meeting);

@@ -71,7 +71,9 @@ describe('transcription', () => {
     );
     const countSpeakers = (segments) => new Set(segments.map(({ speaker }) => speaker)).size;
 
-    const segments = await engine.mergeCheckpoints(checkpoints);
+    const onUnlabelledSegments = jest.fn();
+    const segments = await engine.mergeCheckpoints(checkpoints, { onUnlabelledSegments });
+    expect(joinWords(listTexts(onUnlabelledSegments.mock.calls[0][0]))).toBe(joinWords(listTexts(segments)));
     expect(joinWords(listTexts(segments))).toContain(joinWords(SENTENCES.slice(1, 3)));
     expect(countSpeakers(segments)).toBe(2);
     expect(countSpeakers(await engine.mergeCheckpoints(checkpoints, { speakerCount: 1 }))).toBe(1);

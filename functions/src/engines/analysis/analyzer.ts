@@ -54,6 +54,8 @@ export interface AnalysisResult {
 }
 
 export interface Analyzer {
+  /** Does work for the next `analyzeTranscript` that needs no speaker labels. It changes no result. */
+  prepareAnalysis?(unlabelledSegments: TranscriptSegment[]): Promise<void>;
   analyzeTranscript(input: AnalysisInput): Promise<AnalysisResult>;
   runSkill(input: AnalysisInput, skill: SkillDefinition): Promise<AiOutputDraft<'skill'>>;
   /** Resolves to null when the transcript has too few statements for `MIN_COMIC_PANEL_COUNT` panels. */

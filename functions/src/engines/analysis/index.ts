@@ -35,6 +35,7 @@ export function createAnalyzer({ languageModel, checkpoints }: AnalyzerConfigura
   }
 
   return {
+    prepareAnalysis: async (segments) => (await loadAnalyzer()).prepareAnalysis?.(segments),
     analyzeTranscript: async (input) => (await loadAnalyzer()).analyzeTranscript(input),
     runSkill: async (input, skill) => (await loadAnalyzer()).runSkill(input, skill),
     writeComic: async (input) => (await loadAnalyzer()).writeComic(input),

@@ -1,3 +1,4 @@
+import { setImmediate as waitForImmediate } from 'node:timers/promises';
 import type { Term, TranscriptSegment } from '@cuemark/domain';
 import pLimit from 'p-limit';
 import { decodeChannels, measureAudioDurationMs } from './audio/decodeAudio';
@@ -39,9 +40,11 @@ interface RecognitionOptions {
   vocabulary?: readonly Term[];
 }
 
-interface SpeakerOption {
+interface MergeOptions {
   /** The user's hint; omitted, the count is estimated. */
   speakerCount?: number | null;
+  /** Receives the transcript as one speaker's, while a worker thread labels the speakers. */
+  onUnlabelledSegments?: (segments: TranscriptSegment[]) => Promise<void>;
 }
 
 export type TranscriptionEngine = ReturnType<typeof createTranscriptionEngine>;
@@ -147,10 +150,13 @@ export function createTranscriptionEngine(options: TranscriptionOptions) {
     };
   }
 
+  /** Starts a worker thread unless one is idle, so that the next task need not wait for it. */
+  const startWorker = () => runTask('confirmReady', undefined);
+
   /** Takes every span's checkpoint, in any order. Throws `no_speech` or `unsupported_language`. */
   async function mergeCheckpoints(
     checkpoints: SpanCheckpoint[],
-    { speakerCount = null }: SpeakerOption = {},
+    { speakerCount = null, onUnlabelledSegments }: MergeOptions = {},
   ): Promise<TranscriptSegment[]> {
     const { speechModelKind, speakerFeatureKind: featureKind } = checkpoints[0]!;
     if (
@@ -163,14 +169,18 @@ export function createTranscriptionEngine(options: TranscriptionOptions) {
       );
     }
     const phrases = selectSpeech(removeDuplicatePhrases(joinSpans(checkpoints)), speechModelKind);
-    const speakerIndexes = await labelChannels({ phrases, featureKind, speakerCount }, (request) =>
-      runTask('labelSpeakers', request),
-    );
     const durationMs = Math.max(...checkpoints.map(({ span }) => span.endMs));
-    return buildSegments(phrases, speakerIndexes, durationMs, CONFIDENCE_LIMITS[speechModelKind].segment);
+    const createSegments = (speakerIndexes: number[]) =>
+      buildSegments(phrases, speakerIndexes, durationMs, CONFIDENCE_LIMITS[speechModelKind].segment);
+    const [speakerIndexes] = await Promise.all([
+      labelChannels({ phrases, featureKind, speakerCount }, (request) => runTask('labelSpeakers', request)),
+      // The worker must have received its task before this thread blocks.
+      waitForImmediate().then(() => onUnlabelledSegments?.(createSegments(phrases.map(() => 0)))),
+    ]);
+    return createSegments(speakerIndexes);
   }
 
-  async function transcribeAudio(source: AudioSource, hints: RecognitionOptions & SpeakerOption = {}) {
+  async function transcribeAudio(source: AudioSource, hints: RecognitionOptions & MergeOptions = {}) {
     const { durationMs } = await probeAudio(source);
     const checkpoints = await Promise.all(
       planSpans(durationMs).map((span) => transcribeSpan(source, span, hints)),
@@ -178,5 +188,13 @@ export function createTranscriptionEngine(options: TranscriptionOptions) {
     return { durationMs, segments: await mergeCheckpoints(checkpoints, hints) };
   }
 
-  return { listLanguages, probeAudio, transcribeSpan, transcribeLiveSpan, mergeCheckpoints, transcribeAudio };
+  return {
+    listLanguages,
+    probeAudio,
+    transcribeSpan,
+    transcribeLiveSpan,
+    startWorker,
+    mergeCheckpoints,
+    transcribeAudio,
+  };
 }

@@ -48,7 +48,13 @@ async function transcribeUtterance(utterance: Utterance): Promise<Phrase[]> {
   return createPhrases({ ...utterance, ...(await builtInRecognizer(utterance)) });
 }
 
-const tasks = { detectVoice, createPhrases, transcribeUtterance, labelSpeakers };
+const tasks = {
+  confirmReady: () => undefined,
+  detectVoice,
+  createPhrases,
+  transcribeUtterance,
+  labelSpeakers,
+};
 export type Tasks = typeof tasks;
 
 // Piscina requires a default export. `RunTask` checks that `input` suits `name`.

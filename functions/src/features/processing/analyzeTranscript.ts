@@ -5,7 +5,12 @@ import { getLiveCheckpoints, type LiveSession, readLiveSession } from '../../dat
 import { createNoteCheckpoints } from '../../data/notes/modelCheckpoints';
 import { createAnalysisInput, readNoteRecords } from '../../data/notes/noteRecords';
 import { readBackground } from '../../data/notes/readBackground';
-import { type AnalysisInput, type AnalysisResult, createAnalyzer } from '../../engines/analysis';
+import {
+  type AnalysisInput,
+  type AnalysisResult,
+  type Analyzer,
+  createAnalyzer,
+} from '../../engines/analysis';
 import { type CheckpointStore, isLanguageModelError } from '../../engines/languageModel';
 import { prependLiveCheckpoints } from '../../engines/transcription/live/liveSpans';
 import {
@@ -31,13 +36,16 @@ class RoundEndedError extends Error {}
 async function commitTranscript(
   context: ProcessingContext,
   state: RunnableAttempt,
+  analyzer: Analyzer,
 ): Promise<AnalyzedRecords | null> {
   const { liveEndMs } = state.attempt;
+  const engine = await context.loadEngine();
   const [liveCheckpoints, laterCheckpoints] = await Promise.all([
     liveEndMs > 0
       ? readCheckpoints(getLiveCheckpoints(state.references.liveSession).orderBy('spanIndex'))
       : [],
     readCheckpoints(getCheckpointCollection(state)),
+    engine.startWorker(),
   ]);
   // A live span can have been committed just after the job was planned.
   const liveSpanCount =
@@ -50,7 +58,14 @@ async function commitTranscript(
     );
   }
   const checkpoints = prependLiveCheckpoints(liveCheckpoints.slice(0, liveSpanCount), laterCheckpoints);
-  const segments = await (await context.loadEngine()).mergeCheckpoints(checkpoints, state.job.options);
+  const segments = await engine.mergeCheckpoints(checkpoints, {
+    ...state.job.options,
+    // An error of the analyzer must not cost the transcript.
+    onUnlabelledSegments: async (unlabelledSegments) =>
+      analyzer
+        .prepareAnalysis?.(unlabelledSegments)
+        .catch((error: unknown) => logFailure('prepareAnalysis', error, getLogIds(state))),
+  });
   const job = await commitStage(context, state, async (transaction, current) => {
     if (current.attempt.hasTranscript) return null;
     const { liveSession } = current.references;
@@ -109,13 +124,15 @@ export async function analyzeAndComplete(
 ): Promise<boolean> {
   const { firestore } = context;
   const { attempt, note } = state;
+  const checkpoints = createNoteCheckpoints(context, note);
   const [records, background] = await Promise.all([
-    attempt.hasTranscript ? readNoteRecords(firestore, note) : commitTranscript(context, state),
+    attempt.hasTranscript
+      ? readNoteRecords(firestore, note)
+      : commitTranscript(context, state, context.getAnalyzer(checkpoints)),
     readBackground(firestore, note),
   ]);
   if (!records) return false;
   const segments = applyCorrections(records.originalSegments, records.corrections, note.speakerNames);
-  const checkpoints = createNoteCheckpoints(context, note);
   const analysis = await runRound(
     context,
     state,

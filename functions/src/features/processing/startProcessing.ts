@@ -123,7 +123,7 @@ export async function startProcessing(
   }
 
   const attemptId = createId();
-  const vocabulary = await readVocabulary(firestore, note);
+  const vocabulary = sources.remoteUrl === null ? [] : await readVocabulary(firestore, note);
   const isCreated = await firestore.runTransaction(async (transaction) => {
     const currentJob = parseRecord(jobSchema, await transaction.get(jobReference));
     const currentNote = parseRecord(noteSchema, await transaction.get(noteReference));

@@ -32,6 +32,9 @@ const INVERTED_START =
   /^(?:(?:what|which|how|when|where|who|why)(?: \w+)? )?(?:do|does|did|can|could|would|should|shall|will|is|are|have|has)(?:n't)? (?:I|we|you|they|there|he|she|anyone)\b/i;
 const TRAILING_CONJUNCTION = /(?:,? (?:and|and so|and then)){1,3}[.,]?$/;
 
+/** From `prepareSentences`, until the next `buildSentences`. */
+const preparedTokensByText = new Map<string, Token[]>();
+
 function formatEnglishSentence(spokenText: string): string {
   const text = removeTruncatedWords(removeLeadIn(spokenText).replace(TRAILING_CONJUNCTION, ''));
   return formatSentence(INVERTED_START.test(text) ? `${removeEndPunctuation(text)}?` : text);
@@ -45,7 +48,7 @@ function parseUtterance({ isDoubtful, ...utterance }: Utterance, isEnglish: bool
     ...utterance,
     text,
     spokenText,
-    tokens: isEnglish && text ? tagTokens(text) : [],
+    tokens: isEnglish && text ? (preparedTokensByText.get(text) ?? tagTokens(text)) : [],
     disfluencyCount: Math.max(0, utterance.spokenWordCount - splitWords(utterance.text).length),
   };
 }
@@ -61,12 +64,24 @@ function measureSpeechStyle(sentences: ReturnType<typeof parseUtterance>[]): Spe
   };
 }
 
-/** The rules are English; in another language every sentence is quoted unchanged and untagged. */
-export function buildSentences(segments: TranscriptSegment[]): Sentence[] {
+function parseSegments(segments: TranscriptSegment[]) {
   const isEnglish = isEnglishTranscript(segments);
   const sentences = buildUtterances(segments, isEnglish).map((utterance) =>
     parseUtterance(utterance, isEnglish),
   );
+  preparedTokensByText.clear();
+  return { isEnglish, sentences };
+}
+
+/** Tags ahead of `buildSentences`. Most sentences are the same whichever speakers the segments then have. */
+export function prepareSentences(segments: TranscriptSegment[]): void {
+  for (const { text, tokens } of parseSegments(segments).sentences)
+    if (tokens.length > 0) preparedTokensByText.set(text, tokens);
+}
+
+/** The rules are English; in another language every sentence is quoted unchanged and untagged. */
+export function buildSentences(segments: TranscriptSegment[]): Sentence[] {
+  const { isEnglish, sentences } = parseSegments(segments);
   const style = measureSpeechStyle(sentences);
   return sentences.map((sentence, index) => ({
     ...sentence,
