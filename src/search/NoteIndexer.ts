@@ -4,32 +4,22 @@ import { createStore } from 'zustand/vanilla';
 import type { Table } from '../storage';
 import type { FileStore, Unsubscribe } from '../types';
 import { logError, runInBackground } from '../utils/logError';
+import { sortByScore } from '../utils/sortByScore';
 import { TimeSlicer } from '../utils/TimeSlicer';
 import { removeOtherCacheVersions } from './blockFiles';
 import type { IndexBlock } from './indexBlock';
-import { createScannableText } from './scannableText';
 import type { Passage, SearchSource } from './searchSources';
 import { SourceIndex } from './SourceIndex';
 import { TermDictionary } from './TermDictionary';
 import { listTerms } from './vocabulary';
 
-/** Doubles after each partial result, because rendering one takes time from indexing. */
-const FIRST_PUBLISH_INTERVAL_MS = 500;
-const MAX_PUBLISH_INTERVAL_MS = 4 * SECOND_MS;
+/** Scanning and rendering a partial result takes time from indexing. */
+const FIRST_PUBLISH_DELAY_MS = SECOND_MS;
+const PUBLISH_INTERVAL_MS = 5 * SECOND_MS;
 export const INDEX_SAVE_DELAY_MS = 5 * SECOND_MS;
-/** The files of this many notes are read concurrently. */
-const NOTE_BATCH_SIZE = 32;
+const MAX_CONCURRENT_READ_COUNT = 24;
 /** Bounds the memory and the scan time of the pending lists: over 1,000 hours of speech. */
 const MAX_PENDING_LENGTH = 64 * 1024 ** 2;
-
-async function readPassagesOrNull(source: SearchSource, note: Note): Promise<readonly Passage[] | null> {
-  try {
-    return await source.readPassages(note);
-  } catch (error) {
-    logError(`Indexing the ${source.name} of note ${note.id}`, error);
-    return null;
-  }
-}
 
 /** Keeps the indexes equal to the notes, in short time slices. Reads nothing until `openIndex` is called. */
 export class NoteIndexer {
@@ -44,6 +34,8 @@ export class NoteIndexer {
   private readonly saveMutex = new Mutex();
   private readonly subscriptions: Unsubscribe[] = [];
   private saveTimeout: ReturnType<typeof setTimeout> | undefined;
+  /** When the next partial result is due, by `performance.now`. */
+  private publishTime = 0;
   private isDisposed = false;
 
   constructor(
@@ -98,25 +90,29 @@ export class NoteIndexer {
     await removeOtherCacheVersions(this.files);
   }
 
+  private get pendingLength(): number {
+    return sumBy(this.indexes, (index) => index.pendingLength);
+  }
+
+  private publishState(): void {
+    this.store.setState({ pendingCount: this.queuedNoteIds.size });
+    this.publishTime = performance.now() + PUBLISH_INTERVAL_MS;
+  }
+
   /** Reading has priority over merging, because it is what makes a note searchable. */
   private async updateIndexes(): Promise<void> {
     const slicer = new TimeSlicer();
-    const termsByWord = new Map<string, string>();
-    let publishIntervalMs = FIRST_PUBLISH_INTERVAL_MS;
-    let publishedAt = performance.now();
+    this.publishTime = performance.now() + FIRST_PUBLISH_DELAY_MS;
     let hasAddedTerms = false;
     for (;;) {
       if (this.isDisposed) {
         this.queuedBlocks.length = 0;
         for (const index of this.indexes) index.clearPendingTexts();
       }
-      const pendingLength = sumBy(this.indexes, (index) => index.pendingLength);
-      if (this.queuedNoteIds.size > 0 && pendingLength < MAX_PENDING_LENGTH) {
-        await this.readNoteBatch(termsByWord, slicer);
-        if (this.queuedNoteIds.size > 0 && performance.now() - publishedAt < publishIntervalMs) continue;
-        this.store.setState({ pendingCount: this.queuedNoteIds.size });
-        publishedAt = performance.now();
-        publishIntervalMs = Math.min(2 * publishIntervalMs, MAX_PUBLISH_INTERVAL_MS);
+      if (this.queuedNoteIds.size > 0 && this.pendingLength < MAX_PENDING_LENGTH) {
+        const hasChanges = await this.readQueuedNotes(slicer);
+        if (this.queuedNoteIds.size === 0 && (hasChanges || this.store.getState().pendingCount > 0))
+          this.publishState();
       } else {
         const block = this.queuedBlocks.pop() ?? (await this.mergeBlock(slicer));
         if (!block) break;
@@ -124,36 +120,60 @@ export class NoteIndexer {
         hasAddedTerms = true;
       }
     }
-    if (hasAddedTerms) this.store.setState({ pendingCount: this.queuedNoteIds.size });
+    if (hasAddedTerms) this.publishState();
   }
 
-  /** Reads only the texts whose version differs from the indexed one. */
-  private async readNoteBatch(termsByWord: Map<string, string>, slicer: TimeSlicer): Promise<void> {
-    const reads = [];
-    let noteCount = 0;
+  /** Reads only the texts whose version differs from the indexed one. Resolves to whether there were any. */
+  private async readQueuedNotes(slicer: TimeSlicer): Promise<boolean> {
+    const fileReads: Promise<void>[] = [];
+    let hasChanges = false;
     for (const noteId of this.queuedNoteIds) {
-      if (noteCount++ === NOTE_BATCH_SIZE) break;
       this.queuedNoteIds.delete(noteId);
       const note = this.notes.get(noteId);
       for (const index of this.indexes) {
         const version = note ? index.source.getVersion(note) : '';
         if (index.hasVersion(noteId, version)) continue;
-        const read = note && version ? readPassagesOrNull(index.source, note) : null;
-        reads.push({ index, noteId, version, read });
+        hasChanges = true;
+        if (note && version) this.readText(index, note, version, fileReads);
+        else index.removeText(noteId);
       }
-    }
-    for (const { index, noteId, version, read } of reads) {
-      const texts = (await read)?.map(({ text }) => text);
-      if (texts) index.setText(noteId, { version, ...createScannableText(texts, termsByWord) });
-      else index.removeText(noteId);
+      while (fileReads.length >= MAX_CONCURRENT_READ_COUNT) await fileReads.shift();
+      if (!slicer.isYieldDue()) continue;
+      if (this.queuedNoteIds.size > 0 && performance.now() > this.publishTime) this.publishState();
       await slicer.yieldIfDue();
+      if (this.pendingLength >= MAX_PENDING_LENGTH) break;
     }
-    await slicer.yieldIfDue();
+    await Promise.all(fileReads);
+    return hasChanges;
   }
 
-  /** Resolves to null when nothing is left to merge. */
+  /** Indexes a text in memory at once, which spares it a promise. The read of a file is added to `fileReads`. */
+  private readText(index: SourceIndex, note: Note, version: string, fileReads: Promise<void>[]): void {
+    const { source } = index;
+    const handleError = (error: unknown) => {
+      logError(`Indexing the ${source.name} of note ${note.id}`, error);
+      index.removeText(note.id);
+    };
+    // A note that has changed during the read was queued again.
+    const setTextIfCurrent = (passages: readonly Passage[]) => {
+      const currentNote = this.notes.get(note.id);
+      if (currentNote && source.getVersion(currentNote) === version)
+        index.setText(note.id, version, passages);
+    };
+    try {
+      const passages = source.readPassages(note);
+      if ('then' in passages) fileReads.push(passages.then(setTextIfCurrent).catch(handleError));
+      else index.setText(note.id, version, passages);
+    } catch (error) {
+      handleError(error);
+    }
+  }
+
+  /** Starts with the longest pending list. Resolves to null when nothing is left to merge. */
   private async mergeBlock(slicer: TimeSlicer): Promise<IndexBlock | null> {
-    const index = this.indexes.find(({ needsMerge }) => needsMerge);
+    const index = sortByScore(this.indexes, ({ pendingLength }) => pendingLength).find(
+      ({ needsMerge }) => needsMerge,
+    );
     if (!index) return null;
     const block = await index.mergeBlock(slicer);
     this.saveTimeout ??= setTimeout(() => void this.saveIndexes(), INDEX_SAVE_DELAY_MS);

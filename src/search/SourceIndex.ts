@@ -1,15 +1,15 @@
 import { createId } from '@cuemark/domain';
-import { str as computeCrc32 } from 'crc-32';
 import type { FileStore } from '../types';
 import type { TimeSlicer } from '../utils/TimeSlicer';
 import { readBlocks, writeBlock } from './blockFiles';
-import { createBlock, type IndexBlock, rebuildBlock } from './indexBlock';
-import { type ScannableText, scanForPrefix } from './scannableText';
-import type { SearchSource } from './searchSources';
+import { createBlock, getFingerprint, type IndexBlock, rebuildBlock } from './indexBlock';
+import { createScannableText, type ScannableText, scanForPrefix } from './scannableText';
+import type { Passage, SearchSource } from './searchSources';
 import { findPrefixMatches } from './vocabulary';
 
-interface PendingText extends ScannableText {
+interface PendingText {
   version: string;
+  content: ScannableText;
 }
 
 interface BlockEntry {
@@ -72,13 +72,19 @@ export class SourceIndex {
   hasVersion(noteId: string, version: string): boolean {
     const block = this.entryByNoteId.get(noteId)?.block;
     if (!block) return version === (this.pendingTextByNoteId.get(noteId)?.version ?? '');
-    return block.checksums[block.noteIds.indexOf(noteId)] === computeCrc32(version);
+    const slotIndex = block.noteIds.indexOf(noteId);
+    const fingerprint = getFingerprint(version);
+    if (block.fingerprints[slotIndex] !== fingerprint) return false;
+    // Shares the record's string, which frees the loaded copy.
+    block.fingerprints[slotIndex] = fingerprint;
+    return true;
   }
 
-  setText(noteId: string, pendingText: PendingText): void {
+  setText(noteId: string, version: string, passages: readonly Passage[]): void {
     this.removeText(noteId);
-    this.pendingTextByNoteId.set(noteId, pendingText);
-    this.pendingLength += pendingText.text.length;
+    const content = createScannableText(passages.map(({ text }) => text));
+    this.pendingTextByNoteId.set(noteId, { version, content });
+    this.pendingLength += content.text.length;
   }
 
   removeText(noteId: string): void {
@@ -102,9 +108,9 @@ export class SourceIndex {
     const entry = this.selectMergeTarget();
     const freeSlotCount = entry.block.noteIds.filter((noteId) => !noteId).length;
     const additions = [];
-    for (const [noteId, { text, version }] of this.pendingTextByNoteId) {
+    for (const [noteId, { content, version }] of this.pendingTextByNoteId) {
       if (additions.length === freeSlotCount) break;
-      additions.push({ noteId, text, checksum: computeCrc32(version) });
+      additions.push({ noteId, text: content.text, fingerprint: getFingerprint(version) });
     }
     entry.block = await rebuildBlock(entry.block, additions, slicer);
     for (const { noteId } of additions) {
@@ -118,7 +124,7 @@ export class SourceIndex {
 
   hasMatch(noteId: string, prefix: string): boolean {
     const pendingText = this.pendingTextByNoteId.get(noteId);
-    if (pendingText) return scanForPrefix(pendingText, prefix) > 0;
+    if (pendingText) return scanForPrefix(pendingText.content, prefix) > 0;
     const block = this.entryByNoteId.get(noteId)?.block;
     return Boolean(block && findPrefixMatches(block.vocabulary, prefix)?.[block.noteIds.indexOf(noteId)]);
   }
@@ -133,11 +139,13 @@ export class SourceIndex {
       findPrefixMatches(block.vocabulary, prefix)?.forEach((match, slotIndex) =>
         addScore(block.noteIds[slotIndex], match),
       );
-    this.pendingTextByNoteId.forEach((text, noteId) => addScore(noteId, scanForPrefix(text, prefix)));
+    this.pendingTextByNoteId.forEach(({ content }, noteId) =>
+      addScore(noteId, scanForPrefix(content, prefix)),
+    );
   }
 
   private removePendingText(noteId: string): void {
-    this.pendingLength -= this.pendingTextByNoteId.get(noteId)?.text.length ?? 0;
+    this.pendingLength -= this.pendingTextByNoteId.get(noteId)?.content.text.length ?? 0;
     this.pendingTextByNoteId.delete(noteId);
   }
 

@@ -5,7 +5,7 @@ import { type IndexBlock, indexBlockSchema } from './indexBlock';
 
 const PARENT_DIRECTORY = 'cache/search';
 /** Change it whenever terms are extracted or stored differently. */
-const CACHE_VERSION = 'v4';
+const CACHE_VERSION = 'v5';
 export const CACHE_DIRECTORY = `${PARENT_DIRECTORY}/${CACHE_VERSION}`;
 
 /** By block id. A damaged file is removed, and its texts are then indexed again. */

@@ -1,13 +1,16 @@
+import { str as computeCrc32 } from 'crc-32';
 import { z } from 'zod';
 import type { TimeSlicer } from '../utils/TimeSlicer';
 import { removeSlots, SLOT_COUNT } from './vocabulary';
 import { VocabularyBuilder } from './VocabularyBuilder';
 
+const MAX_FINGERPRINT_LENGTH = 4096;
+
 export const indexBlockSchema = z.object({
   /** By slot index; null for a free slot. */
   noteIds: z.array(z.string().nullable()).length(SLOT_COUNT),
-  /** By slot index, of the text's version. A free slot keeps it until its terms have left `vocabulary`. */
-  checksums: z.array(z.number().nullable()).length(SLOT_COUNT),
+  /** By slot index. A free slot keeps its fingerprint until its terms have left `vocabulary`. */
+  fingerprints: z.array(z.string().nullable()).length(SLOT_COUNT),
   vocabulary: z.string().refine((vocabulary) => vocabulary === '' || vocabulary.endsWith('}')),
 });
 
@@ -16,13 +19,18 @@ export type IndexBlock = z.infer<typeof indexBlockSchema>;
 
 interface BlockAddition {
   noteId: string;
-  checksum: number;
+  fingerprint: string;
   text: string;
+}
+
+/** A short `version` is its own fingerprint: strings are compared natively, but a checksum is interpreted. */
+export function getFingerprint(version: string): string {
+  return version.length > MAX_FINGERPRINT_LENGTH ? `${version.length}:${computeCrc32(version)}` : version;
 }
 
 export function createBlock(): IndexBlock {
   const createSlots = () => new Array<null>(SLOT_COUNT).fill(null);
-  return { noteIds: createSlots(), checksums: createSlots(), vocabulary: '' };
+  return { noteIds: createSlots(), fingerprints: createSlots(), vocabulary: '' };
 }
 
 /** A copy of `block` without the terms of its free slots, and with `additions` in the first of those slots. */
@@ -32,17 +40,19 @@ export async function rebuildBlock(
   slicer: TimeSlicer,
 ): Promise<IndexBlock> {
   const noteIds = [...block.noteIds];
-  const checksums = block.checksums.map((checksum, slotIndex) => (noteIds[slotIndex] ? checksum : null));
-  const staleSlotIndexes = [...checksums.keys()].filter(
-    (index) => checksums[index] !== block.checksums[index],
+  const fingerprints = block.fingerprints.map((fingerprint, slotIndex) =>
+    noteIds[slotIndex] ? fingerprint : null,
+  );
+  const staleSlotIndexes = [...fingerprints.keys()].filter(
+    (index) => fingerprints[index] !== block.fingerprints[index],
   );
   const builder = new VocabularyBuilder(slicer);
-  for (const { noteId, checksum, text } of additions) {
+  for (const { noteId, fingerprint, text } of additions) {
     const slotIndex = noteIds.indexOf(null);
     noteIds[slotIndex] = noteId;
-    checksums[slotIndex] = checksum;
+    fingerprints[slotIndex] = fingerprint;
     await builder.addText(slotIndex, text);
   }
   const vocabulary = await builder.insertInto(await removeSlots(block.vocabulary, staleSlotIndexes, slicer));
-  return { noteIds, checksums, vocabulary };
+  return { noteIds, fingerprints, vocabulary };
 }

@@ -9,7 +9,7 @@ export function trackNoteChildren<Row extends { id: string; noteId: string | nul
   return {
     findRows(noteId: string): readonly Row[] {
       const rows = table.findBy('noteId', noteId);
-      for (const { id } of rows) noteIdByRowId.set(id, noteId);
+      if (rows.length > 0) for (const { id } of rows) noteIdByRowId.set(id, noteId);
       return rows;
     },
     subscribe: (invalidateNotes: (noteIds: string[]) => void): Unsubscribe[] => [

@@ -1,48 +1,34 @@
-import { extractTerms, splitAtSpaces } from '@cuemark/domain';
+import { extractTerms, splitAtSpaces, toSearchText } from '@cuemark/domain';
 import { PREFIX_MATCH, WORD_MATCH } from './vocabulary';
 
 const SEPARATORS = ' .,?!\n';
-/** Without a JIT, consuming a run takes half as long as searching for the character that ends it. */
-const REGULAR_RUN_PATTERN = new RegExp(`[a-z${SEPARATORS}]*`, 'y');
-/** Up to the next word that starts with a letter, so that a number keeps its groups. */
-const IRREGULAR_RUN_PATTERN = /[^ ]*(?: (?![a-z])[^ ]*)*/y;
+/** Consecutive words whose terms each follow a separator. It spares a single space, as within a number. */
+const REGULAR_WORDS_PATTERN = new RegExp(` [a-z${SEPARATORS}]* `);
 const WORD_CHARACTER_PATTERN = /[\p{L}\p{N}]/u;
+/** Folding neither removes nor creates it. */
+const WORD_DELIMITER = '\0';
 
-/** A text in which every term follows a separator. It is searchable without the cost of tokenizing each word. */
+/** A text that is searchable without tokenizing it. Only built-in functions visit its words. */
 export interface ScannableText {
   /** In lower case, which turns most words into their term. */
   text: string;
-  /** The terms of the other words. */
-  irregularTerms: string;
+  /** The distinct other words, between `WORD_DELIMITER`s. */
+  irregularWords: string;
+  /** The `toSearchText` of `irregularWords`, which selects the words that a query has to tokenize. */
+  foldedWords: string;
 }
 
-function findRunEnd(stickyPattern: RegExp, text: string, startOffset: number): number {
-  stickyPattern.lastIndex = startOffset;
-  stickyPattern.test(text);
-  return stickyPattern.lastIndex;
-}
-
-/** `termsByWord` is a cache for consecutive calls. */
-export function createScannableText(
-  passageTexts: readonly string[],
-  termsByWord: Map<string, string>,
-): ScannableText {
+export function createScannableText(passageTexts: readonly string[]): ScannableText {
   // The line break keeps the numbers of adjacent passages apart.
-  const text = ` ${passageTexts.join(' \n ')}`.toLowerCase();
-  const spans = new Set<string>();
-  for (let offset = 0; (offset = findRunEnd(REGULAR_RUN_PATTERN, text, offset)) < text.length;) {
-    const wordOffset = text.lastIndexOf(' ', offset);
-    offset = findRunEnd(IRREGULAR_RUN_PATTERN, text, offset);
-    spans.add(text.slice(wordOffset, offset));
-  }
-  const irregularTerms = splitAtSpaces([...spans].join(' \n')).map((word) => {
-    if (!termsByWord.has(word)) termsByWord.set(word, extractTerms(word).join(' '));
-    return termsByWord.get(word);
-  });
-  return { text, irregularTerms: ` ${irregularTerms.join(' ')}` };
+  const text = ` ${passageTexts.join(' \n ')} `.toLowerCase();
+  const spans = new Set(text.split(REGULAR_WORDS_PATTERN));
+  spans.delete('');
+  if (spans.size === 0) return { text, irregularWords: '', foldedWords: '' };
+  const irregularWords = [...new Set(splitAtSpaces([...spans].join(' \n ')))].join(WORD_DELIMITER);
+  return { text, irregularWords, foldedWords: toSearchText(irregularWords) };
 }
 
-function scanText(text: string, prefix: string): number {
+function scanRegularWords(text: string, prefix: string): number {
   let offset = text.indexOf(prefix);
   while (offset !== -1 && !SEPARATORS.includes(text.charAt(offset - 1)))
     offset = text.indexOf(prefix, offset + 1);
@@ -50,7 +36,21 @@ function scanText(text: string, prefix: string): number {
   return WORD_CHARACTER_PATTERN.test(text.charAt(offset + prefix.length)) ? PREFIX_MATCH : WORD_MATCH;
 }
 
+function scanIrregularWords({ irregularWords, foldedWords }: ScannableText, prefix: string): number {
+  if (!foldedWords.includes(prefix)) return 0;
+  const words = irregularWords.split(WORD_DELIMITER);
+  let wordIndex = -1;
+  for (const precedingText of `${WORD_DELIMITER}${foldedWords}`.split(prefix).slice(0, -1)) {
+    const delimiterCount = precedingText.split(WORD_DELIMITER).length - 1;
+    if (delimiterCount === 0) continue;
+    wordIndex += delimiterCount;
+    const term = extractTerms(words[wordIndex] ?? '').find((wordTerm) => wordTerm.startsWith(prefix));
+    if (term) return term === prefix ? WORD_MATCH : PREFIX_MATCH;
+  }
+  return 0;
+}
+
 /** `WORD_MATCH` or `PREFIX_MATCH` for the first term that starts with `prefix`; 0 when there is none. */
-export function scanForPrefix({ text, irregularTerms }: ScannableText, prefix: string): number {
-  return scanText(text, prefix) || scanText(irregularTerms, prefix);
+export function scanForPrefix(scannableText: ScannableText, prefix: string): number {
+  return scanRegularWords(scannableText.text, prefix) || scanIrregularWords(scannableText, prefix);
 }

@@ -32,7 +32,12 @@ interface TranscriptReader extends NoteResultReader {
   subscribe(listener: (noteId: string) => void): Unsubscribe;
 }
 
-const joinPassages = (passages: readonly Passage[]) => passages.map(({ text }) => text).join('\n');
+/** Every start calls it for each note and source, mostly without rows. */
+function joinTexts<Row>(rows: readonly Row[], toPassage: (row: Row) => Passage): string {
+  return rows.length === 0 ? '' : rows.map((row) => toPassage(row).text).join('\n');
+}
+
+const toMarkerPassage = ({ text, atMs }: Note['markers'][number]) => ({ text, startMs: atMs });
 
 function createFieldSource(name: string, weight: number, getText: (note: Note) => string): SearchSource {
   return { name, weight, getVersion: getText, readPassages: (note) => [{ text: getText(note) }] };
@@ -44,13 +49,12 @@ function createChildSource<Row extends { id: string; noteId: string | null }>(
   toPassage: (row: Row) => Passage,
 ): SearchSource {
   const children = trackNoteChildren(table);
-  const readPassages = (note: Note) => children.findRows(note.id).map(toPassage);
   return {
     name,
     weight: 2,
-    getVersion: (note) => joinPassages(readPassages(note)),
-    readPassages,
-    preload: () => table.preload(),
+    getVersion: (note) => joinTexts(children.findRows(note.id), toPassage),
+    readPassages: (note) => children.findRows(note.id).map(toPassage),
+    preload: () => table.preload('noteId'),
     subscribe: children.subscribe,
   };
 }
@@ -97,8 +101,8 @@ export function createSearchSources(database: LocalDatabase, noteResults: Transc
     createClientSource(database),
     createTranscriptSource(database, noteResults),
     {
-      ...createFieldSource('markers', 2, (note) => joinPassages(note.markers)),
-      readPassages: (note) => note.markers.map(({ text, atMs }) => ({ text, startMs: atMs })),
+      ...createFieldSource('markers', 2, (note) => joinTexts(note.markers, toMarkerPassage)),
+      readPassages: (note) => note.markers.map(toMarkerPassage),
     },
     {
       ...createFieldSource('body', 2, (note) => note.body),
@@ -112,6 +116,6 @@ export function createSearchSources(database: LocalDatabase, noteResults: Transc
     createChildSource('attachmentNames', database.getTable('attachments'), ({ fileName }) => ({
       text: fileName,
     })),
-    createFieldSource('tags', 4, (note) => note.tags.map((tag) => `#${tag}`).join(' ')),
+    createFieldSource('tags', 4, (note) => (note.tags.length === 0 ? '' : `#${note.tags.join(' #')}`)),
   ];
 }

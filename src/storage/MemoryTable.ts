@@ -1,39 +1,24 @@
+import { groupBy } from '@cuemark/domain';
 import type { Unsubscribe } from '../types';
 import { logError } from '../utils/logError';
 import { TimeSlicer } from '../utils/TimeSlicer';
 import type { Table } from './localDatabase';
+import { RowList } from './RowList';
 
 const LOAD_BATCH_SIZE = 256;
 const NO_ROWS: readonly never[] = [];
 
-/** Rows by id, with an array view that keeps its identity until a row changes. */
-class RowSet<Row extends { id: string }> {
-  readonly rowById = new Map<string, Row>();
-  private rows: readonly Row[] | null = null;
+type Index<Row extends { id: string }> = Map<unknown, RowList<Row>>;
 
-  setRow(id: string, row: Row | null): void {
-    if (row) this.rowById.set(id, row);
-    else this.rowById.delete(id);
-    this.rows = null;
-  }
-
-  getRows(): readonly Row[] {
-    return (this.rows ??= [...this.rowById.values()]);
-  }
-}
-
-type Index<Row extends { id: string }> = Map<unknown, RowSet<Row>>;
-
-function setIndexedRow<Row extends { id: string }>(
+function replaceIndexedRow<Row extends { id: string }>(
   index: Index<Row>,
   key: unknown,
-  id: string,
-  row: Row | null,
+  ...change: Parameters<RowList<Row>['replaceRow']>
 ) {
   let bucket = index.get(key);
-  if (!bucket) index.set(key, (bucket = new RowSet<Row>()));
-  bucket.setRow(id, row);
-  if (bucket.rowById.size === 0) index.delete(key);
+  if (!bucket) index.set(key, (bucket = new RowList<Row>([])));
+  bucket.replaceRow(...change);
+  if (bucket.rowCount === 0) index.delete(key);
 }
 
 interface StoredContent<Row extends { id: string }> {
@@ -46,30 +31,27 @@ interface StoredContent<Row extends { id: string }> {
 
 /** A table that is loaded on demand, so that start-up prepares only what the first screen reads. */
 export class MemoryTable<Row extends { id: string }> implements Table<Row> {
-  private readonly content = new RowSet<Row>();
+  private readonly rowById = new Map<string, Row>();
+  private rows = new RowList<Row>([]);
   private readonly indexes = new Map<keyof Row, Index<Row>>();
   private readonly listeners = new Set<(changedIds: readonly string[]) => void>();
   private loadedRowCount = 0;
 
-  /** `unloadedContent` becomes null once every row is in `content`. */
+  /** `unloadedContent` becomes null once every row is in `rowById`. */
   constructor(private unloadedContent: StoredContent<Row> | null) {}
 
   get(id: string): Row | undefined {
-    return this.loadContent().rowById.get(id);
+    if (this.unloadedContent) this.loadContent();
+    return this.rowById.get(id);
   }
 
   getAll(): readonly Row[] {
-    return this.loadContent().getRows();
+    this.loadContent();
+    return this.rows.getRows();
   }
 
   findBy<Field extends keyof Row>(field: Field, value: Row[Field]): readonly Row[] {
-    let index = this.indexes.get(field);
-    if (!index) {
-      index = new Map();
-      for (const row of this.getAll()) setIndexedRow(index, row[field], row.id, row);
-      this.indexes.set(field, index);
-    }
-    return index.get(value)?.getRows() ?? NO_ROWS;
+    return (this.indexes.get(field) ?? this.buildIndex(field)).get(value)?.getRows() ?? NO_ROWS;
   }
 
   subscribe(listener: (changedIds: readonly string[]) => void): Unsubscribe {
@@ -77,19 +59,23 @@ export class MemoryTable<Row extends { id: string }> implements Table<Row> {
     return () => this.listeners.delete(listener);
   }
 
-  async preload(): Promise<void> {
+  async preload(...indexedFields: (keyof Row)[]): Promise<void> {
     const slicer = new TimeSlicer();
     while (this.loadBatch()) await slicer.yieldIfDue();
+    for (const field of indexedFields) {
+      await slicer.yieldIfDue();
+      if (!this.indexes.has(field)) this.buildIndex(field);
+    }
   }
 
   setRow(id: string, row: Row | null): void {
-    const previousRow = this.loadContent().rowById.get(id);
-    this.content.setRow(id, row);
+    const previousRow = this.get(id);
+    this.storeRow(id, row);
+    this.rows.replaceRow(id, previousRow, row);
     for (const [field, index] of this.indexes) {
-      if (previousRow && (!row || previousRow[field] !== row[field])) {
-        setIndexedRow(index, previousRow[field], id, null);
-      }
-      if (row) setIndexedRow(index, row[field], id, row);
+      const keepsKey = previousRow && row && previousRow[field] === row[field];
+      if (previousRow && !keepsKey) replaceIndexedRow(index, previousRow[field], id, previousRow, null);
+      if (row) replaceIndexedRow(index, row[field], id, keepsKey ? previousRow : undefined, row);
     }
   }
 
@@ -104,19 +90,33 @@ export class MemoryTable<Row extends { id: string }> implements Table<Row> {
     }
   }
 
-  private loadContent(): RowSet<Row> {
+  private storeRow(id: string, row: Row | null): void {
+    if (row) this.rowById.set(id, row);
+    else this.rowById.delete(id);
+  }
+
+  private buildIndex(field: keyof Row): Index<Row> {
+    const index: Index<Row> = new Map();
+    groupBy(this.getAll(), (row) => row[field]).forEach((rows, key) => index.set(key, new RowList(rows)));
+    this.indexes.set(field, index);
+    return index;
+  }
+
+  private loadContent(): void {
     while (this.unloadedContent) this.loadBatch();
-    return this.content;
   }
 
   /** Returns whether batches remain. */
   private loadBatch(): boolean {
     if (!this.unloadedContent) return false;
+    const { rowById } = this;
     const { rows, changes, prepareRow } = this.unloadedContent;
-    for (const row of rows.slice(this.loadedRowCount, (this.loadedRowCount += LOAD_BATCH_SIZE)))
-      this.content.setRow(row.id, prepareRow(row));
+    rows
+      .slice(this.loadedRowCount, (this.loadedRowCount += LOAD_BATCH_SIZE))
+      .forEach((row) => rowById.set(row.id, prepareRow(row)));
     if (this.loadedRowCount < rows.length) return true;
-    for (const { id, row } of changes) this.content.setRow(id, row && prepareRow(row));
+    for (const { id, row } of changes) this.storeRow(id, row && prepareRow(row));
+    this.rows = new RowList([...rowById.values()]);
     this.unloadedContent = null;
     return false;
   }

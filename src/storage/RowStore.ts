@@ -8,7 +8,7 @@ import type { RowChange, StoredRow } from './fileFormat';
 import { Journal } from './Journal';
 import { MemoryTable } from './MemoryTable';
 import { readDatabase, type StoredDatabase } from './readDatabase';
-import { addRowDefaults } from './rowDefaults';
+import { createRowUpgrade } from './rowDefaults';
 import { salvageDatabase } from './salvageDatabase';
 import { createStorageError } from './storageErrors';
 
@@ -18,7 +18,7 @@ function createTable(name: string, rows: readonly StoredRow[] = [], changes: rea
   return new MemoryTable<StoredRow>({
     rows,
     changes: changes.map(([, id, row]) => ({ id, row })),
-    prepareRow: (row) => addRowDefaults(name, row),
+    prepareRow: createRowUpgrade(name),
   });
 }
 

@@ -8,8 +8,8 @@ export interface Table<Row> {
   /** Uses an index on `field`, built on first use. */
   findBy<Field extends keyof Row>(field: Field, value: Row[Field]): readonly Row[];
   subscribe(listener: (changedIds: readonly string[]) => void): Unsubscribe;
-  /** Loads the stored rows in time slices; otherwise the first query loads them all at once. */
-  preload(): Promise<void>;
+  /** Loads the stored rows and indexes `indexedFields` in time slices; otherwise the first query does it at once. */
+  preload(...indexedFields: (keyof Row)[]): Promise<void>;
 }
 
 /** A table that stays on this device. Its name is part of the storage format. */

@@ -14,9 +14,9 @@ function addQueueEntryDefaults(entry: QueueEntry): QueueEntry {
   };
 }
 
-/** Gives a stored row the fields that were added after the release that wrote it. */
-export function addRowDefaults(tableName: string, row: { id: string }): { id: string } {
+/** The result gives a stored row the fields that were added after the release that wrote it. */
+export function createRowUpgrade(tableName: string): (row: { id: string }) => { id: string } {
   return tableName === QUEUE_TABLE_NAME
-    ? addQueueEntryDefaults(row as QueueEntry)
-    : addFieldDefaults(tableName, row);
+    ? (row) => addQueueEntryDefaults(row as QueueEntry)
+    : (row) => addFieldDefaults(tableName, row);
 }

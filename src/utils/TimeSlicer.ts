@@ -7,8 +7,12 @@ const TIME_SLICE_MS = 12;
 export class TimeSlicer {
   private sliceStartTime = performance.now();
 
+  isYieldDue(): boolean {
+    return performance.now() - this.sliceStartTime >= TIME_SLICE_MS;
+  }
+
   async yieldIfDue(): Promise<void> {
-    if (performance.now() - this.sliceStartTime < TIME_SLICE_MS) return;
+    if (!this.isYieldDue()) return;
     await yieldToEventLoop();
     this.sliceStartTime = performance.now();
   }

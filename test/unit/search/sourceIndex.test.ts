@@ -1,6 +1,5 @@
 import { parseSearchQuery, tokenizeText, toTerm } from '@cuemark/domain';
 import fc from 'fast-check';
-import { createScannableText } from '../../../src/search/scannableText';
 import { SourceIndex } from '../../../src/search/SourceIndex';
 import { SLOT_COUNT } from '../../../src/search/vocabulary';
 import { TimeSlicer } from '../../../src/utils/TimeSlicer';
@@ -12,7 +11,12 @@ const createIndex = (files = new MemoryFileStore()) => new SourceIndex({ name: '
 function applyChanges(index, changes) {
   for (const [noteId, text] of changes) {
     if (text === undefined) index.removeText(noteId);
-    else index.setText(noteId, { version: text, ...createScannableText(text.split('\n'), new Map()) });
+    else
+      index.setText(
+        noteId,
+        text,
+        text.split('\n').map((line) => ({ text: line })),
+      );
   }
 }
 

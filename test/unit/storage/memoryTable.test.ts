@@ -41,3 +41,31 @@ test('lookups before and during a preload return the rows of the loaded table', 
     { seed: 1, numRuns: 100 },
   );
 });
+
+test('lists and indexes follow any changes between reads, and leave earlier results unchanged', async () => {
+  const change = fc.tuple(fc.nat(80), fc.option(fc.nat(2), { freq: 3 }));
+  await fc.assert(
+    fc.asyncProperty(fc.array(fc.array(change, { maxLength: 120, size: 'max' })), async (steps) => {
+      const table = new MemoryTable({ rows: [], changes: [], prepareRow: (row) => row });
+      await table.preload('key');
+      const expectedRowById = new Map();
+      for (const changes of steps) {
+        const [previousRows, expectedPreviousRows] = [table.getAll(), [...expectedRowById.values()]];
+        for (const [index, key] of changes) {
+          const id = `r${index}`;
+          if (key === null) expectedRowById.delete(id);
+          else expectedRowById.set(id, { id, key });
+          table.setRow(id, expectedRowById.get(id) ?? null);
+        }
+        const expectedRows = [...expectedRowById.values()];
+        expect([table.getAll(), previousRows]).toEqual([expectedRows, expectedPreviousRows]);
+        const listIndexes = (rows) => rows.map((row) => expectedRows.indexOf(row)).sort();
+        for (const key of [0, 1, 2].slice(changes.length % 3))
+          expect(listIndexes(table.findBy('key', key))).toEqual(
+            listIndexes(expectedRows.filter((row) => row.key === key)),
+          );
+      }
+    }),
+    { seed: 1, numRuns: 60 },
+  );
+});
