@@ -18,7 +18,7 @@ import {
 } from '../storage';
 import type { FileStore } from '../types';
 import type { PrivateCopy } from './privateCopies';
-import { replaceIds } from './replaceIds';
+import { listIdChanges } from './replaceIds';
 import type { SyncContext } from './syncContext';
 
 export function getMediaFile(record: SyncRecord) {
@@ -75,12 +75,10 @@ function redirectLinks(
     for (const { id } of database.getTable(collection).getAll()) {
       const record = transaction.getRecord(collection, id);
       if (record?.orgId !== null) continue;
-      const fields = Object.entries(replaceIds(record, copyIdById));
-      writer.update(
-        collection,
-        id,
-        Object.fromEntries(fields.filter(([field]) => isEditableField(collection, field))),
+      const changes = listIdChanges(record, copyIdById).filter(([field]) =>
+        isEditableField(collection, field),
       );
+      if (changes.length > 0) writer.update(collection, id, Object.fromEntries(changes));
     }
   }
 }
