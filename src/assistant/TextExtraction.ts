@@ -1,4 +1,4 @@
-import { type Attachment, extractAttachmentTextContract, SECOND_MS } from '@cuemark/domain';
+import { type Attachment, extractAttachmentTextContract, groupBy, SECOND_MS } from '@cuemark/domain';
 import { Semaphore } from 'async-mutex';
 import { readAllowanceStatus } from '../billing';
 import { getUploadPolicy, type MediaTransfers, toRecordFiles } from '../media';
@@ -45,14 +45,18 @@ export class TextExtraction {
     const task = createSerialTask('Text extraction', async () => {
       if (!network.getState().isOnline) return;
       const now = getServerTime(database, clock);
-      const isCovered = ({ ownerId, orgId }: Attachment) => {
-        if (ownerId !== database.ownerId) return false;
-        const { used, limit } = readAllowanceStatus(database, orgId, 'extraction', now);
-        return used < limit;
-      };
-      await Promise.all(this.requestTexts(attachments.findBy('textStatus', 'none').filter(isCovered)));
+      const ownAttachments = attachments
+        .findBy('textStatus', 'none')
+        .filter(({ ownerId }) => ownerId === database.ownerId);
+      const coveredAttachments = [...groupBy(ownAttachments, ({ orgId }) => orgId)].flatMap(
+        ([orgId, group]) => {
+          const { used, limit } = readAllowanceStatus(database, orgId, 'extraction', now);
+          return used < limit ? group : [];
+        },
+      );
+      await Promise.all(this.requestTexts(coveredAttachments));
     });
-    task.schedule();
+    task.scheduleDeferred();
     return [
       attachments.subscribe(task.schedule),
       entitlements.subscribe(task.schedule),

@@ -4,7 +4,6 @@ import {
   type Client,
   getCurrentDueTime,
   groupBy,
-  memoizeByRecord,
   type Note,
   type Schedule,
   type Task,
@@ -12,6 +11,7 @@ import {
   type Todo,
   toTimestamp,
 } from '@cuemark/domain';
+import { createIncrementalFilter, createIncrementalIndex } from '../utils/incrementalLists';
 
 type ItemRecord =
   | { kind: 'follow_up'; record: Client }
@@ -38,16 +38,13 @@ export interface AgendaSection {
   items: AgendaItem[];
 }
 
-function indexById<Row extends { id: string }>(rows: readonly Row[]): ReadonlyMap<string | null, Row> {
-  const rowById = new Map<string, Row>();
-  for (const row of rows) rowById.set(row.id, row);
-  return rowById;
-}
-
-const indexClients = memoizeByRecord(indexById<Client>);
-const indexLiveNotes = memoizeByRecord((notes: readonly Note[]) =>
-  indexById(notes.filter(({ deletedAt }) => deletedAt === null)),
+const indexClients = createIncrementalIndex<Client>();
+const indexNotes = createIncrementalIndex<Note>();
+const selectFollowUpClients = createIncrementalFilter(
+  ({ nextFollowUpAt }: Client) => nextFollowUpAt !== null,
 );
+const selectOpenTodos = createIncrementalFilter(({ done }: Todo) => !done);
+const selectOpenTasks = createIncrementalFilter(({ done }: Task) => !done);
 
 export function createTodoItem(record: Todo, note: Note, client: Client | undefined): AgendaItem {
   const { id, text: title, dueDate, dueTime } = record;
@@ -77,20 +74,31 @@ export function getItemProductId({ record }: AgendaItem): string | null {
   return 'productId' in record ? record.productId : null;
 }
 
-/** Only the follow-ups and to-dos of `userId`: a manager's device also holds those of the team. */
-export function getAgenda({ userId, clients, notes, todos, tasks }: AgendaSources): AgendaItem[] {
+/**
+ * Only the follow-ups and to-dos of `userId`: a manager's device also holds those of the team. `lastDate` omits
+ * the items with a later date or none.
+ */
+export function getAgenda(
+  { userId, clients, notes, todos, tasks }: AgendaSources,
+  lastDate?: CalendarDate,
+): AgendaItem[] {
   const clientById = indexClients(clients);
-  const noteById = indexLiveNotes(notes);
+  const noteById = indexNotes(notes);
+  const isListed = (date: CalendarDate | null) => !lastDate || (date !== null && date <= lastDate);
+  function findLiveNote(noteId: string | null) {
+    const note = noteById.get(noteId);
+    return note?.deletedAt === null ? note : undefined;
+  }
   const items = [
-    ...tasks
-      .filter(({ done }) => !done)
-      .map((task) => createTaskItem(task, noteById.get(task.noteId), clientById.get(task.clientId))),
-    ...clients
-      .filter((client) => client.ownerId === userId && client.nextFollowUpAt !== null)
+    ...selectOpenTasks(tasks)
+      .filter(({ dueDate }) => isListed(dueDate))
+      .map((task) => createTaskItem(task, findLiveNote(task.noteId), clientById.get(task.clientId))),
+    ...selectFollowUpClients(clients)
+      .filter((client) => client.ownerId === userId && isListed(client.nextFollowUpAt))
       .map(createFollowUpItem),
   ];
-  for (const todo of todos) {
-    const note = !todo.done && todo.ownerId === userId && noteById.get(todo.noteId);
+  for (const todo of selectOpenTodos(todos)) {
+    const note = todo.ownerId === userId && isListed(todo.dueDate) && findLiveNote(todo.noteId);
     if (note) items.push(createTodoItem(todo, note, clientById.get(note.clientId)));
   }
   return items;

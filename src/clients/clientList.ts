@@ -3,14 +3,13 @@ import {
   type ClientStatus,
   getClientSearchTexts,
   isOpenClient,
-  memoizeByRecord,
   type ValueMask,
 } from '@cuemark/domain';
-import { compareNames, compareText, getNameKey } from '../utils/compareText';
-import { createIncrementalSort, filterInOrder, sortInSlices } from '../utils/createIncrementalSort';
+import { getNameKey } from '../utils/compareText';
+import { createIncrementalSort, toSortKey } from '../utils/createIncrementalSort';
 import { createRecordSearch } from '../utils/createRecordSearch';
-import { sortByScore } from '../utils/sortByScore';
-import type { TimeSlicer } from '../utils/TimeSlicer';
+import { createIncrementalFilter } from '../utils/incrementalLists';
+import { memoizeLastCall } from '../utils/memoizeLastCall';
 import type { ClientSummary } from './clientSummaries';
 
 export type ClientFilter = 'all' | 'at_risk' | ClientStatus;
@@ -24,20 +23,18 @@ export interface ClientQuery {
 
 const LAST_DATE = '9999-12-31';
 
-const createClientSort = (compareClients: (left: Client, right: Client) => number) =>
-  createIncrementalSort<Client>((left, right) => compareClients(left, right) || compareNames(left, right));
+const createClientSort = (getKeyPrefix: (summary: ClientSummary) => string) =>
+  createIncrementalSort((summary: ClientSummary) => getKeyPrefix(summary) + getNameKey(summary.client));
 
 const SORTS = {
-  name: createClientSort(() => 0),
-  next_follow_up: createClientSort((left, right) =>
-    compareText(left.nextFollowUpAt ?? LAST_DATE, right.nextFollowUpAt ?? LAST_DATE),
-  ),
-  newest: createClientSort((left, right) => right.createdAt - left.createdAt),
+  name: createClientSort(() => ''),
+  risk: createClientSort(({ risk }) => toSortKey(-risk.riskScore)),
+  next_follow_up: createClientSort(({ client }) => client.nextFollowUpAt ?? LAST_DATE),
+  newest: createClientSort(({ client }) => toSortKey(-client.createdAt)),
 };
+const sortByName = createIncrementalSort<Client>(getNameKey);
 
-const getClients = memoizeByRecord((summaries: readonly ClientSummary[]) =>
-  summaries.map(({ client }) => client),
-);
+export const excludePooledClients = createIncrementalFilter(({ inPool }: Client) => !inPool);
 
 const clientSearch = createRecordSearch(getClientSearchTexts);
 
@@ -47,32 +44,40 @@ export function cacheClientListKeys(client: Client): void {
   clientSearch.getSearchText(client);
 }
 
-/** Sorts `clients` ahead of time in the list's initial order. */
-export function cacheClientOrder(clients: readonly Client[], slicer: TimeSlicer): Promise<void> {
-  return sortInSlices(SORTS.name, clients, slicer);
-}
-
 export function createClientPredicate(query: string, maskValues: ValueMask): (client: Client) => boolean {
   const matchesText = clientSearch.createPredicate(query);
   return (client) => matchesText(client) && (!query || matchesText(maskValues(client)));
 }
 
+/** In name order. */
+export function searchClients(
+  clients: readonly Client[],
+  text: string,
+  maskValues: ValueMask,
+): readonly Client[] {
+  const sortedClients = sortByName(clients);
+  return text ? sortedClients.filter(createClientPredicate(text, maskValues)) : sortedClients;
+}
+
+const getClientFilter = memoizeLastCall((text: string, filter: ClientFilter, maskValues: ValueMask) => {
+  const matchesText = createClientPredicate(text, maskValues);
+  const matchesFilter = (summary: ClientSummary) =>
+    filter === 'at_risk'
+      ? isOpenClient(summary.client) && summary.risk.priority !== 'low'
+      : summary.client.status === filter;
+  return createIncrementalFilter(
+    (summary: ClientSummary) =>
+      (!text || matchesText(summary.client)) && (filter === 'all' || matchesFilter(summary)),
+  );
+});
+
 export function queryClients(
   summaries: readonly ClientSummary[],
   { text, filter, sortOrder }: ClientQuery,
   maskValues: ValueMask,
-): ClientSummary[] {
-  const matchesText = createClientPredicate(text, maskValues);
-  const matchesFilter = (summary: ClientSummary) =>
-    filter === 'all' ||
-    (filter === 'at_risk'
-      ? isOpenClient(summary.client) && summary.risk.priority !== 'low'
-      : summary.client.status === filter);
-  const order = SORTS[sortOrder === 'risk' ? 'name' : sortOrder](getClients(summaries));
-  const results = filterInOrder(
-    summaries,
-    order,
-    (summary) => matchesText(summary.client) && matchesFilter(summary),
-  );
-  return sortOrder === 'risk' ? sortByScore(results, ({ risk }) => risk.riskScore) : results;
+): readonly ClientSummary[] {
+  const sortedSummaries = SORTS[sortOrder](summaries);
+  return text || filter !== 'all'
+    ? getClientFilter(text, filter, maskValues)(sortedSummaries)
+    : sortedSummaries;
 }

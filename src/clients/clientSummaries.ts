@@ -2,64 +2,69 @@ import {
   type Client,
   computeRisk,
   type FollowUp,
-  groupBy,
   memoizeByRecord,
   type Risk,
   type RiskContext,
 } from '@cuemark/domain';
-import { dequal } from 'dequal';
+import { createIncrementalGrouping, createIncrementalMap } from '../utils/incrementalLists';
 import { getClientActivity } from './followUps';
-
-export interface ClientSummary {
-  client: Client;
-  /** Current, unlike the stored `riskScore`, which only the server refreshes. */
-  risk: Risk;
-}
 
 const NO_FOLLOW_UPS: readonly FollowUp[] = [];
 
-export const groupFollowUpsByClientId = memoizeByRecord((followUps: readonly FollowUp[]) =>
-  groupBy(followUps, ({ clientId }) => clientId),
-);
-
-const getSummaryCache = memoizeByRecord(
-  (_context: RiskContext) =>
-    new WeakMap<Client, { followUps: readonly FollowUp[]; summary: ClientSummary }>(),
-);
+export const groupFollowUpsByClientId = createIncrementalGrouping(({ clientId }: FollowUp) => [clientId]);
 
 /** The risk is computed when it is first read, which in most lists is only for the visible rows. */
+export class ClientSummary {
+  private computedRisk: Risk | undefined;
+
+  constructor(
+    readonly client: Client,
+    readonly followUps: readonly FollowUp[],
+    private readonly context: RiskContext,
+  ) {}
+
+  /** Current, unlike the stored `riskScore`, which only the server refreshes. */
+  get risk(): Risk {
+    const { createdAt, nextFollowUpAt } = this.client;
+    return (this.computedRisk ??= computeRisk(
+      { createdAt, nextFollowUpAt, ...getClientActivity(this.client, this.followUps) },
+      this.context,
+    ));
+  }
+}
+
 export function summarizeClient(
   client: Client,
   followUps: readonly FollowUp[],
   context: RiskContext,
 ): ClientSummary {
-  let risk: Risk | undefined;
-  return {
-    client,
-    get risk() {
-      const { createdAt, nextFollowUpAt } = client;
-      return (risk ??= computeRisk(
-        { createdAt, nextFollowUpAt, ...getClientActivity(client, followUps) },
-        context,
-      ));
-    },
-  };
+  return new ClientSummary(client, followUps, context);
 }
+
+const getSummarizer = memoizeByRecord((context: RiskContext) => {
+  const summaryByClient = new WeakMap<Client, ClientSummary>();
+  let followUpsByClientId: ReadonlyMap<string, readonly FollowUp[]>;
+  function getSummary(client: Client): ClientSummary {
+    const followUps = followUpsByClientId.get(client.id) ?? NO_FOLLOW_UPS;
+    let summary = summaryByClient.get(client);
+    if (summary?.followUps !== followUps)
+      summaryByClient.set(client, (summary = new ClientSummary(client, followUps, context)));
+    return summary;
+  }
+  const getClientMapper = memoizeByRecord((_followUps: readonly FollowUp[]) =>
+    createIncrementalMap(getSummary),
+  );
+  return (clients: readonly Client[], allFollowUps: readonly FollowUp[]) => {
+    followUpsByClientId = groupFollowUpsByClientId(allFollowUps);
+    return getClientMapper(allFollowUps)(clients);
+  };
+});
 
 /** A summary keeps its identity until its client, that client's follow-ups or `context` change. */
 export function summarizeClients(
   clients: readonly Client[],
   allFollowUps: readonly FollowUp[],
   context: RiskContext,
-): ClientSummary[] {
-  const followUpsByClientId = groupFollowUpsByClientId(allFollowUps);
-  const cache = getSummaryCache(context);
-  return clients.map((client) => {
-    const followUps = followUpsByClientId.get(client.id) ?? NO_FOLLOW_UPS;
-    const entry = cache.get(client);
-    if (entry && dequal(entry.followUps, followUps)) return entry.summary;
-    const summary = summarizeClient(client, followUps, context);
-    cache.set(client, { followUps, summary });
-    return summary;
-  });
+): readonly ClientSummary[] {
+  return getSummarizer(context)(clients, allFollowUps);
 }

@@ -1,6 +1,7 @@
 import {
   type CalendarDate,
   type Client,
+  createFigureContext,
   type Figure,
   type FigureContext,
   type FigureKey,
@@ -9,6 +10,7 @@ import {
   getFigureEntries,
   isOpenClient,
   memoizeByRecord,
+  memoizeByText,
   type OpenFigureKey,
   type Outcome,
   OUTCOME_PERIOD_DAYS,
@@ -17,8 +19,12 @@ import {
 import Decimal from 'decimal.js';
 import pluralize from 'pluralize';
 import { capitalize } from '../utils/capitalize';
-import { compareNames, compareText } from '../utils/compareText';
+import { getNameKey } from '../utils/compareText';
+import { createIncrementalSort, toSortKey } from '../utils/createIncrementalSort';
 import { formatCalendarDate } from '../utils/format';
+import { createIncrementalFilter, createIncrementalMap } from '../utils/incrementalLists';
+import { memoizeIncrementally } from '../utils/memoizeIncrementally';
+import { memoizeLastCall } from '../utils/memoizeLastCall';
 import type { ClientSummary } from './clientSummaries';
 
 /** A figure as screens and reports name it. */
@@ -33,12 +39,29 @@ const getDealEntryReader = memoizeByRecord((context: FigureContext) =>
   memoizeByRecord((client: Client) => getFigureEntries(client, null, context)),
 );
 
-/** `tallyClients` without the figures by priority. */
-export function tallyDeals(clients: readonly ClientSummary[], context: FigureContext): FigureTally {
+/** Equal arguments give the same context, so that a reopened screen finds its figures cached. */
+export const getFigureContext = memoizeLastCall(createFigureContext);
+
+const getClients = createIncrementalMap(({ client }: ClientSummary) => client);
+
+const getDealTallier = memoizeByRecord((context: FigureContext) => {
   const getDealEntries = getDealEntryReader(context);
-  const tally = new FigureTally();
-  for (const { client } of clients) tally.addFigures(getDealEntries(client));
-  return tally;
+  function addDeals(tally: FigureTally, clients: readonly Client[]) {
+    for (const client of clients) tally.addFigures(getDealEntries(client));
+    return tally;
+  }
+  return memoizeIncrementally(
+    (clients: readonly Client[]) => addDeals(new FigureTally(), clients),
+    (previousTally, { removedItems, addedItems }) => {
+      const tally = new FigureTally().addFigures(previousTally.listFigures());
+      return addDeals(tally.removeEntries(removedItems.flatMap(getDealEntries)), addedItems);
+    },
+  );
+});
+
+/** `tallyClients` without the figures by priority. The result is cached, so it must not be modified. */
+export function tallyDeals(clients: readonly ClientSummary[], context: FigureContext): FigureTally {
+  return getDealTallier(context)(getClients(clients));
 }
 
 export function tallyClients(clients: readonly ClientSummary[], context: FigureContext): FigureTally {
@@ -47,36 +70,39 @@ export function tallyClients(clients: readonly ClientSummary[], context: FigureC
   return tally;
 }
 
+const getFigureFilters = memoizeByRecord((context: FigureContext) =>
+  memoizeByText((figureKey) => {
+    const getDealEntries = getDealEntryReader(context);
+    const getEntries = PRIORITY_FIGURE_PATTERN.test(figureKey)
+      ? ({ client, risk }: ClientSummary) => getFigureEntries(client, risk.priority, context)
+      : ({ client }: ClientSummary) => getDealEntries(client);
+    return createIncrementalFilter((summary: ClientSummary) =>
+      getEntries(summary).some(({ key }) => key === figureKey),
+    );
+  }),
+);
+
 export function selectFigureClients(
   clients: readonly ClientSummary[],
   figureKey: string,
   context: FigureContext,
-): ClientSummary[] {
-  const getDealEntries = getDealEntryReader(context);
-  const getEntries = PRIORITY_FIGURE_PATTERN.test(figureKey)
-    ? ({ client, risk }: ClientSummary) => getFigureEntries(client, risk.priority, context)
-    : ({ client }: ClientSummary) => getDealEntries(client);
-  return clients.filter((summary) => getEntries(summary).some(({ key }) => key === figureKey));
+): readonly ClientSummary[] {
+  return getFigureFilters(context)(figureKey)(clients);
 }
 
-function compareDealDates(left: Client, right: Client): number {
-  const isOpen = isOpenClient(left);
-  if (left.status !== right.status && isOpen !== isOpenClient(right)) return isOpen ? -1 : 1;
-  if (!isOpen) return compareText(right.closedOn ?? '', left.closedOn ?? '');
-  return (
-    Number(!left.expectedCloseDate) - Number(!right.expectedCloseDate) ||
-    compareText(left.expectedCloseDate ?? '', right.expectedCloseDate ?? '')
-  );
+/** A deal without a date comes last. */
+function getDealDateKey(client: Client): string {
+  const { expectedCloseDate, closedOn } = client;
+  return isOpenClient(client)
+    ? `0${toSortKey(expectedCloseDate ? Date.parse(expectedCloseDate) : Infinity)}`
+    : `1${toSortKey(closedOn ? -Date.parse(closedOn) : Infinity)}`;
 }
 
 /** Open deals by their expected close, then closed ones from the latest; within a day, by value. */
-export function compareDeals({ client: left }: ClientSummary, { client: right }: ClientSummary): number {
-  return (
-    compareDealDates(left, right) ||
-    Number(right.dealValue) - Number(left.dealValue) ||
-    compareNames(left, right)
-  );
-}
+export const sortDeals = createIncrementalSort(
+  ({ client }: ClientSummary) =>
+    getDealDateKey(client) + toSortKey(-Number(client.dealValue)) + getNameKey(client),
+);
 
 export function getFigureRow(tally: FigureTally, key: FigureKey, label: string): FigureRow {
   return { ...tally.getFigure(key), label };

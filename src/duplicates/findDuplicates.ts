@@ -1,7 +1,14 @@
-import { type Client, type ClientIdentity, type DuplicateReason, findDuplicateReason } from '@cuemark/domain';
+import {
+  type Client,
+  type ClientIdentity,
+  type DuplicateReason,
+  findDuplicateReason,
+  listDuplicateKeys,
+} from '@cuemark/domain';
 import type { OrganizationApi } from '../organizations';
 import type { LocalDatabase } from '../storage';
 import { diagnosticLog } from '../utils/diagnosticLog';
+import { createIncrementalGrouping } from '../utils/incrementalLists';
 
 export interface Duplicate {
   client: Client;
@@ -22,6 +29,8 @@ export interface LookupDependencies {
   organizationApi: Pick<OrganizationApi, 'findDuplicateHolders'>;
 }
 
+export const groupByDuplicateKey = createIncrementalGrouping<Client, string>(listDuplicateKeys);
+
 /** Sends only the fields that are compared. */
 export function findHolders(
   organizationApi: LookupDependencies['organizationApi'],
@@ -40,13 +49,12 @@ export async function findDuplicates(
   identity: ClientIdentity & { id?: string },
 ): Promise<DuplicateReport> {
   const { id } = identity;
-  const duplicates = database
-    .getTable('clients')
-    .findBy('orgId', orgId)
-    .flatMap((client) => {
-      const reason = client.id !== id && findDuplicateReason(identity, client);
-      return reason ? { client, reason } : [];
-    });
+  const clientsByKey = groupByDuplicateKey(database.getTable('clients').findBy('orgId', orgId));
+  const candidates = new Set(listDuplicateKeys(identity).flatMap((key) => clientsByKey.get(key) ?? []));
+  const duplicates = [...candidates].flatMap((client) => {
+    const reason = client.id !== id && findDuplicateReason(identity, client);
+    return reason ? { client, reason } : [];
+  });
   if (orgId === null) return { duplicates, assigneeIds: [], isComplete: true };
   try {
     const excludedIds = duplicates.map(({ client }) => client.id).concat(id ?? []);

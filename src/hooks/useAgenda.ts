@@ -18,12 +18,9 @@ export function useAgenda({ isDueOnly = false } = {}): AgendaSection[] {
   const tasks = useDeferredValue(useRecords('tasks'));
   return useMemo(() => {
     // A time that was set in another time zone can fall on an earlier day here.
-    const lastDate = addCalendarDays(today, 1);
-    const listedTodos = isDueOnly
-      ? todos.filter(({ dueDate }) => dueDate !== null && dueDate <= lastDate)
-      : todos;
+    const lastDate = isDueOnly ? addCalendarDays(today, 2) : undefined;
     const sections = groupAgenda(
-      getAgenda({ userId, clients, notes, todos: listedTodos, tasks }),
+      getAgenda({ userId, clients, notes, todos, tasks }, lastDate),
       timeZone,
       now,
     );

@@ -1,6 +1,5 @@
-import { createFigureContext } from '@cuemark/domain';
 import { useDeferredValue, useMemo } from 'react';
-import { summarizeClients } from '../clients';
+import { getFigureContext, summarizeClients } from '../clients';
 import type { Workspace } from '../workspaces';
 import { useRecordsBy } from './useRecords';
 import { useRiskContext } from './useRiskContext';
@@ -12,7 +11,7 @@ export function usePipelineClients(workspace: Workspace) {
   const followUps = useRecordsBy('followUps', 'orgId', workspace.orgId);
   const riskContext = useRiskContext(workspace);
   const { today } = riskContext;
-  const figureContext = useMemo(() => createFigureContext(workspace, today), [workspace, today]);
+  const figureContext = useMemo(() => getFigureContext(workspace, today), [workspace, today]);
   return useMemo(
     () => ({
       workspace,

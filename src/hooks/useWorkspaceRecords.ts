@@ -8,6 +8,7 @@ import {
   type Product,
 } from '@cuemark/domain';
 import { useCallback, useMemo } from 'react';
+import { excludePooledClients } from '../clients';
 import type { Workspace } from '../workspaces';
 import { useProfile } from './useProfile';
 import { useRecords, useRecordsBy } from './useRecords';
@@ -15,7 +16,7 @@ import { useRecords, useRecordsBy } from './useRecords';
 /** Without the clients in the public pool. */
 export function useClients(orgId: string | null): readonly Client[] {
   const clients = useRecordsBy('clients', 'orgId', orgId);
-  return useMemo(() => clients.filter(({ inPool }) => !inPool), [clients]);
+  return useMemo(() => excludePooledClients(clients), [clients]);
 }
 
 export function useProducts(orgId: string | null): readonly Product[] {

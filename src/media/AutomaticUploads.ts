@@ -1,9 +1,10 @@
-import { createUsage, getStorageStatus, getUsageId, hasErrorCode } from '@cuemark/domain';
+import { createUsage, getStorageStatus, getUsageId, hasErrorCode, type Note } from '@cuemark/domain';
 import { createStore } from 'zustand/vanilla';
 import type { LocalDatabase, LocalTableDefinition } from '../storage';
 import { getServerTime } from '../sync';
 import type { Clock, NetworkMonitor, Observable, Preferences, Unsubscribe } from '../types';
 import { createSerialTask } from '../utils/createSerialTask';
+import { createIncrementalMap } from '../utils/incrementalLists';
 import type { MediaTransfers } from './MediaTransfers';
 import { getUploadPolicy, listUnsentFiles, type RecordFile, toRecordFiles } from './recordFiles';
 
@@ -20,6 +21,12 @@ interface AutomaticUploadsDependencies {
   mediaTransfers: MediaTransfers;
 }
 
+/** What a pass reads from each note, so that an edit of its text starts none. */
+const listNoteStates = createIncrementalMap(
+  (note: Note) =>
+    `${note.id} ${note.ownerId} ${note.orgId} ${note.status} ${note.deletedAt} ${note.remoteUrl} ${note.isExcludedFromBackup} ${note.audio?.sizeBytes}`,
+);
+
 /** Uploads the backup and the `required` files, one at a time. */
 export class AutomaticUploads {
   /** `error` is the first failure of the latest pass, which is retried with backoff. */
@@ -28,6 +35,8 @@ export class AutomaticUploads {
   /** Records without a local file, or whose `remoteUrl` has not been pulled yet. Skipped until they change. */
   private readonly skippedIds = new Set<string>();
   private activeFile: RecordFile | null = null;
+  /** As of the start of the latest pass. */
+  private checkedNoteStates: readonly string[] | null = null;
 
   constructor(private readonly dependencies: AutomaticUploadsDependencies) {}
 
@@ -37,16 +46,20 @@ export class AutomaticUploads {
       for (const id of changedIds) this.skippedIds.delete(id);
       if (this.activeFile && !this.isUploadable(this.activeFile))
         mediaTransfers.abortAutomaticUpload(this.activeFile.record.id);
-      this.task.schedule();
+      this.task.scheduleDeferred();
     };
     const unsubscribers = [
-      ...(['notes', 'attachments', 'usage', 'entitlements'] as const).map((name) =>
+      database.getTable('notes').subscribe((noteIds) => {
+        if (noteIds.some((id) => this.skippedIds.has(id)) || this.readNoteStates() !== this.checkedNoteStates)
+          handleChange(noteIds);
+      }),
+      ...(['attachments', 'usage', 'entitlements'] as const).map((name) =>
         database.getTable(name).subscribe(handleChange),
       ),
       mediaTransfers.subscribeToUploadConditions(() => handleChange([])),
       this.task.stop,
     ];
-    this.task.schedule();
+    this.task.scheduleDeferred();
     return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
   }
 
@@ -71,6 +84,10 @@ export class AutomaticUploads {
     return mediaTransfers.canUpload() ? null : 'network';
   }
 
+  private readNoteStates(): readonly string[] {
+    return listNoteStates(this.dependencies.database.getTable('notes').getAll());
+  }
+
   /** Only saves requests: the server enforces the quota. */
   private fitsQuota({ record, sizeBytes }: RecordFile): boolean {
     const { database, clock } = this.dependencies;
@@ -92,11 +109,15 @@ export class AutomaticUploads {
   private async uploadFiles(): Promise<void> {
     const { database, mediaTransfers } = this.dependencies;
     const errors: unknown[] = [];
-    for (const file of mediaTransfers.canUpload() ? listUnsentFiles(database) : []) {
+    this.checkedNoteStates = this.readNoteStates();
+    const unsentFiles = mediaTransfers.canUpload() ? listUnsentFiles(database) : [];
+    for (const file of unsentFiles) {
       if (this.skippedIds.has(file.record.id) || !this.isUploadable(file)) continue;
       try {
         if (await mediaTransfers.hasLocalFile(file.target)) await this.uploadFile(file);
-        else this.skippedIds.add(file.record.id);
+        else
+          for (const { record } of await mediaTransfers.findMissingFiles(unsentFiles))
+            this.skippedIds.add(record.id);
       } catch (error) {
         if (this.isUploadable(file)) errors.push(error);
       }

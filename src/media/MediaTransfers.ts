@@ -11,6 +11,8 @@ import type {
   Unsubscribe,
   UploadOptions,
 } from '../types';
+import { readMediaSizes } from './readMediaSizes';
+import type { RecordFile } from './recordFiles';
 
 interface MediaTransfersDependencies {
   database: LocalDatabase;
@@ -113,6 +115,12 @@ export class MediaTransfers {
 
   async hasLocalFile(target: MediaTarget): Promise<boolean> {
     return (await this.dependencies.files.getSize(this.resolveTarget(target).localPath)) !== null;
+  }
+
+  /** Those of `recordFiles` that are not on this device, from one directory listing. */
+  async findMissingFiles(recordFiles: readonly RecordFile[]): Promise<RecordFile[]> {
+    const sizeByPath = await readMediaSizes(this.dependencies.files);
+    return recordFiles.filter(({ localPath }) => !sizeByPath.has(localPath));
   }
 
   dispose(): void {

@@ -1,7 +1,8 @@
 import { sumBy } from '@cuemark/domain';
-import { type LocalDatabase, MEDIA_DIRECTORY } from '../storage';
+import type { LocalDatabase } from '../storage';
 import type { FileStore } from '../types';
 import type { AutomaticUploads, UploadBlocker } from './AutomaticUploads';
+import { readMediaSizes } from './readMediaSizes';
 import { listUnsentFiles } from './recordFiles';
 
 /** Accounts for every file that the server lacks. */
@@ -13,11 +14,6 @@ export interface BackupStatus {
   blocker: Exclude<UploadBlocker, 'excluded'> | null;
   excludedCount: number;
   otherDeviceCount: number;
-}
-
-export async function readMediaSizes(files: FileStore): Promise<Map<string, number>> {
-  const entries = await files.listDirectory(MEDIA_DIRECTORY);
-  return new Map(entries.map(({ name, sizeBytes }) => [`${MEDIA_DIRECTORY}/${name}`, sizeBytes]));
 }
 
 export async function readBackupStatus({

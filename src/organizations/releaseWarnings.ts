@@ -2,12 +2,11 @@ import {
   type Client,
   type FollowUp,
   getDaysUntilRelease,
-  groupBy,
   type PoolRules,
   RELEASE_WARNING_DAYS,
 } from '@cuemark/domain';
 import pluralize from 'pluralize';
-import { getClientActivity } from '../clients';
+import { getClientActivity, groupFollowUpsByClientId } from '../clients';
 
 export interface ReleaseWarning {
   client: Client;
@@ -21,7 +20,7 @@ export function getReleaseWarnings(
   rules: PoolRules,
   now: number,
 ): ReleaseWarning[] {
-  const followUpsByClientId = groupBy(followUps, ({ clientId }) => clientId);
+  const followUpsByClientId = groupFollowUpsByClientId(followUps);
   return clients
     .flatMap((client) => {
       const activity = getClientActivity(client, followUpsByClientId.get(client.id) ?? []);

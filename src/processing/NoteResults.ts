@@ -74,12 +74,17 @@ export class NoteResults {
 
   start(): Unsubscribe {
     const { database, network } = this.dependencies;
+    const notes = database.getTable('notes');
+    const needsReconciling = (noteId: string) => {
+      const note = notes.get(noteId);
+      return !note || this.findStaleKinds(note).length > 0;
+    };
     const unsubscribers = [
-      database.getTable('notes').subscribe(this.prefetch.schedule),
+      notes.subscribe((noteIds) => noteIds.some(needsReconciling) && this.prefetch.schedule()),
       network.subscribe(this.prefetch.schedule),
       this.prefetch.stop,
     ];
-    this.prefetch.schedule();
+    this.prefetch.scheduleDeferred();
     return () => {
       this.isStopped = true;
       unsubscribers.forEach((unsubscribe) => unsubscribe());

@@ -1,8 +1,9 @@
 import { deduplicateNames, type Client, type Product, type ValueMask } from '@cuemark/domain';
-import { compareNames, getNameKey } from '../utils/compareText';
-import { createIncrementalSort, filterInOrder, sortInSlices } from '../utils/createIncrementalSort';
+import { getNameKey } from '../utils/compareText';
+import { createIncrementalSort, toSortKey } from '../utils/createIncrementalSort';
 import { createRecordSearch } from '../utils/createRecordSearch';
-import type { TimeSlicer } from '../utils/TimeSlicer';
+import { createIncrementalFilter, createIncrementalGrouping } from '../utils/incrementalLists';
+import { memoizeLastCall } from '../utils/memoizeLastCall';
 
 export type ProductFilter = 'all' | Product['availability'];
 export type ProductSortOrder = 'name' | 'lowest_price' | 'highest_price' | 'newest';
@@ -14,21 +15,17 @@ export interface ProductQuery {
 }
 
 /** Products without a price come last in either direction. Floats are precise enough for an order. */
-function comparePrices(left: Product, right: Product, direction: 1 | -1): number {
-  return (
-    Number(left.price === null) - Number(right.price === null) ||
-    direction * (Number(left.price) - Number(right.price))
-  );
-}
+const getPriceKey = ({ price }: Product, direction: 1 | -1) =>
+  toSortKey(price === null ? Infinity : direction * Number(price));
 
-const createProductSort = (compareProducts: (left: Product, right: Product) => number) =>
-  createIncrementalSort<Product>((left, right) => compareProducts(left, right) || compareNames(left, right));
+const createProductSort = (getKeyPrefix: (product: Product) => string) =>
+  createIncrementalSort((product: Product) => getKeyPrefix(product) + getNameKey(product));
 
 const SORTS = {
-  name: createProductSort(() => 0),
-  lowest_price: createProductSort((left, right) => comparePrices(left, right, 1)),
-  highest_price: createProductSort((left, right) => comparePrices(left, right, -1)),
-  newest: createProductSort((left, right) => right.createdAt - left.createdAt),
+  name: createProductSort(() => ''),
+  lowest_price: createProductSort((product) => getPriceKey(product, 1)),
+  highest_price: createProductSort((product) => getPriceKey(product, -1)),
+  newest: createProductSort(({ createdAt }) => toSortKey(-createdAt)),
 };
 
 const productSearch = createRecordSearch((product: Product) => [
@@ -46,32 +43,37 @@ export function cacheProductListKeys(product: Product): void {
   productSearch.getSearchText(product);
 }
 
-/** Sorts `products` ahead of time in the list's initial order. */
-export function cacheProductOrder(products: readonly Product[], slicer: TimeSlicer): Promise<void> {
-  return sortInSlices(SORTS.name, products, slicer);
-}
+const getProductFilter = memoizeLastCall(
+  (
+    text: string,
+    filter: ProductFilter,
+    maskValues: ValueMask,
+    documentTextByProductId?: ReadonlyMap<string, string>,
+  ) => {
+    const matchesText = productSearch.createPredicate(text, ({ id }) => documentTextByProductId?.get(id));
+    return createIncrementalFilter(
+      (product: Product) =>
+        (filter === 'all' || product.availability === filter) &&
+        (!text || (matchesText(product) && matchesText(maskValues(product)))),
+    );
+  },
+);
 
 export function queryProducts(
   products: readonly Product[],
   { text, filter, sortOrder }: ProductQuery,
   maskValues: ValueMask,
   documentTextByProductId?: ReadonlyMap<string, string>,
-): Product[] {
-  const matchesText = productSearch.createPredicate(text, ({ id }) => documentTextByProductId?.get(id));
-  return filterInOrder(
-    products,
-    SORTS[sortOrder](products),
-    (product) =>
-      (filter === 'all' || product.availability === filter) &&
-      matchesText(product) &&
-      (!text || matchesText(maskValues(product))),
-  );
+): readonly Product[] {
+  const sortedProducts = SORTS[sortOrder](products);
+  if (!text && filter === 'all') return sortedProducts;
+  return getProductFilter(text, filter, maskValues, documentTextByProductId)(sortedProducts);
 }
+
+const groupProductsByArea = createIncrementalGrouping(({ area }: Product) => (area ? [area] : []));
+const groupClientsByArea = createIncrementalGrouping(({ preferredAreas }: Client) => preferredAreas);
 
 /** Every area that the workspace already uses, in the products' spelling where they have one. */
 export function getKnownAreas(products: readonly Product[], clients: readonly Client[]): string[] {
-  return deduplicateNames([
-    ...products.map(({ area }) => area ?? ''),
-    ...clients.flatMap(({ preferredAreas }) => preferredAreas),
-  ]);
+  return deduplicateNames([...groupProductsByArea(products).keys(), ...groupClientsByArea(clients).keys()]);
 }

@@ -12,7 +12,6 @@ import {
 } from '@cuemark/domain';
 import {
   type ClientSummary,
-  compareDeals,
   type FigureRow,
   formatChange,
   formatCount,
@@ -21,6 +20,7 @@ import {
   getStageRows,
   getWeekRows,
   selectFigureClients,
+  sortDeals,
 } from '../clients';
 import type { DocumentBlock, DocumentModel } from '../documents';
 import { getRecordingMinutes, type MemberWorkload, sortWorkloadsByValue } from '../organizations';
@@ -92,7 +92,7 @@ export function createWeekReport(
   const openRow = getOpenRow(tally, 'open', 'Open pipeline');
 
   function createOutcomeSection(outcome: Outcome): DocumentBlock[] {
-    const deals = selectFigureClients(clients, `week:${outcome}`, figureContext).sort(compareDeals);
+    const deals = sortDeals(selectFigureClients(clients, `week:${outcome}`, figureContext));
     const rows = deals
       .slice(0, MAX_LISTED_COUNT)
       .map(({ client }) => [

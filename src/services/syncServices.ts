@@ -1,4 +1,5 @@
 import { saveServerTime, SyncEngine } from '../sync';
+import { deferCall } from '../utils/deferCall';
 import { runInBackground } from '../utils/logError';
 import type { AccountContext } from './accountContext';
 
@@ -26,7 +27,7 @@ export function createSyncServices({
     // The account opens before Firebase Auth has restored its user.
     onDispose(
       backend.auth.subscribe((restoredAccount) => {
-        if (restoredAccount?.userId === account.userId) sync.start();
+        if (restoredAccount?.userId === account.userId) onDispose(deferCall(() => sync.start()));
       }),
     );
   }

@@ -5,6 +5,7 @@ import {
   decodeBudget,
   deduplicateNames,
   extractKeywords,
+  joinKeywordTerms,
   foldText,
   mergeBudgets,
   type SuggestionDecision,
@@ -14,9 +15,9 @@ import { getChangedValues } from '../utils/getChangedValues';
 import { getSuggestionId, type Suggestion } from './createSuggestions';
 
 function appendNeeds(currentNeeds: string, needs: readonly string[]): string {
-  const keywords = extractKeywords(currentNeeds);
+  const currentTerms = joinKeywordTerms(currentNeeds);
   const missingNeeds = needs
-    .filter((need) => [...extractKeywords(need).keys()].some((stem) => !keywords.has(stem)))
+    .filter((need) => extractKeywords(need).some(({ term }) => !currentTerms.includes(term)))
     .join(', ');
   if (!missingNeeds) return currentNeeds;
   return /[^.!?\s]$/.test(currentNeeds)

@@ -103,7 +103,7 @@ export class SyncEngine {
         else reject(error);
       };
       const unsubscribe = this.store.subscribe(checkEntry);
-      this.handleQueueChange();
+      this.handleQueueChange({ isUrgent: true });
     });
   }
 
@@ -203,10 +203,13 @@ export class SyncEngine {
       : createCommonError('network_unavailable', `${entryId} cannot sync offline`);
   }
 
-  private handleQueueChange(): void {
+  private handleQueueChange({ isUrgent = false } = {}): void {
     const waitingCount = this.queue.findBy('refusal', null).length;
     this.store.setState({ waitingCount, refusedCount: this.queue.getAll().length - waitingCount });
-    if (waitingCount > 0 && this.isConnected()) this.pushTask.schedule();
+    if (waitingCount === 0 || !this.isConnected()) return;
+    // The system can suspend an app in the background before a deferred push starts.
+    if (isUrgent || !this.options.lifecycle.getState().isForeground) this.pushTask.schedule();
+    else this.pushTask.scheduleDeferred();
   }
 
   private async pushChanges(): Promise<void> {

@@ -1,3 +1,4 @@
+import { deferCall } from './deferCall';
 import { logError } from './logError';
 
 const MIN_RETRY_DELAY_MS = 2000;
@@ -6,6 +7,8 @@ const MAX_RETRY_DELAY_MS = 5 * 60 * 1000;
 interface SerialTask {
   /** Runs the task soon. Requests made during a run coalesce into one more run. */
   schedule(): void;
+  /** Like `schedule`, but after the frames that a launch or a change renders. */
+  scheduleDeferred(): void;
   /** Cancels later runs. */
   stop(): void;
 }
@@ -13,6 +16,7 @@ interface SerialTask {
 /** Background work that never overlaps itself and retries a failure with exponential backoff. */
 export function createSerialTask(name: string, runTask: () => Promise<void>): SerialTask {
   let timer: ReturnType<typeof setTimeout> | undefined;
+  let cancelDeferral: (() => void) | undefined;
   let retryDelayMs = MIN_RETRY_DELAY_MS;
   let isRunning = false;
   let isRequested = false;
@@ -38,13 +42,21 @@ export function createSerialTask(name: string, runTask: () => Promise<void>): Se
     if (isRequested) startTimer(0);
   }
 
+  function schedule(): void {
+    cancelDeferral?.();
+    cancelDeferral = undefined;
+    if (!isRunning && !isRequested) startTimer(0);
+    isRequested = true;
+  }
+
   return {
-    schedule() {
-      if (!isRunning && !isRequested) startTimer(0);
-      isRequested = true;
+    schedule,
+    scheduleDeferred() {
+      if (!isRequested && !isStopped) cancelDeferral ??= deferCall(schedule);
     },
     stop() {
       isStopped = true;
+      cancelDeferral?.();
       clearTimeout(timer);
     },
   };

@@ -145,6 +145,16 @@ export class FigureTally {
     return this;
   }
 
+  /** Reverts the addition of `entries`. */
+  removeEntries(entries: readonly FigureEntry[]): this {
+    for (const { key, value } of entries) {
+      const total = this.totalByKey.get(key);
+      if (!total || --total.count === 0) this.totalByKey.delete(key);
+      else if (value) total.value.addAmount(new Decimal(value).negated().toFixed());
+    }
+    return this;
+  }
+
   getFigure(key: FigureKey): Figure {
     const total = this.totalByKey.get(key);
     return { key, label: null, count: 0, ...total, value: total?.value.getTotal() ?? '0' };

@@ -28,6 +28,12 @@ export function cacheClientIdentity(client: ClientIdentity): void {
   getComparedValues(client);
 }
 
+/** Two clients have a `findDuplicateReason` only if they share one of these keys. */
+export function listDuplicateKeys(client: ClientIdentity): string[] {
+  const { name, phones, emails } = getComparedValues(client);
+  return phones.concat(emails, name || []);
+}
+
 /**
  * Why two clients can be one person, or null. Looser than `getIdentityKeys`, because the user decides:
  * `Bob Hale` and `Robert Hale` match by their phone number alone.

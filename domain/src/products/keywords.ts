@@ -2,6 +2,7 @@ import {
   createWordSet,
   getWordStem,
   hasNegation,
+  memoizeByText,
   removeClitic,
   splitClauseTexts,
   splitWords,
@@ -14,19 +15,44 @@ const STOP_WORDS = createWordSet(`
   should so some something that the their them they this to us very want wants was we will with would you
   lack lacking lacks neither never no nor not without`);
 
+export interface Keyword {
+  /** The stem between delimiters, so that a string of terms can be searched with `includes`. */
+  term: string;
+  word: string;
+}
+
+const STOP_KEYWORD: Keyword = { term: '', word: '' };
+
+/** All texts share the keyword of a word. */
+const createKeywordReader = (prefix: string) =>
+  memoizeByText((writtenWord): Keyword => {
+    const word = removeClitic(writtenWord);
+    return STOP_WORDS.has(word)
+      ? STOP_KEYWORD
+      : { term: `<${prefix}${getWordStem(word)}>`, word: prefix + word };
+  });
+const getKeyword = createKeywordReader('');
+const getNegatedKeyword = createKeywordReader('no ');
+
+function listKeywords(text: string): Keyword[] {
+  if (!hasNegation(text)) return splitWords(text).map(getKeyword);
+  return splitClauseTexts(text).flatMap((clause) =>
+    splitWords(clause.text).map(clause.isNegated ? getNegatedKeyword : getKeyword),
+  );
+}
+
 /**
- * The distinct terms of `text`, as a map from each stem to its first word: "three gardens" matches "3 garden".
- * A negated word is a term of its own, so "without a garden" matches "no garden" and not "garden".
+ * The distinct terms of `text`, each with its first word: "three gardens" matches "3 garden". A negated word is a
+ * term of its own, so "without a garden" matches "no garden" and not "garden".
  */
-export function extractKeywords(text: string): Map<string, string> {
-  const wordByStem = new Map<string, string>();
-  for (const clause of hasNegation(text) ? splitClauseTexts(text) : [{ text, isNegated: false }]) {
-    const prefix = clause.isNegated ? 'no ' : '';
-    for (const word of splitWords(clause.text).map(removeClitic)) {
-      if (STOP_WORDS.has(word)) continue;
-      const stem = prefix + getWordStem(word);
-      if (!wordByStem.has(stem)) wordByStem.set(stem, prefix + word);
-    }
-  }
-  return wordByStem;
+export function extractKeywords(text: string): Keyword[] {
+  const terms = new Set([STOP_KEYWORD.term]);
+  return listKeywords(text).filter(({ term }) => !terms.has(term) && terms.add(term));
+}
+
+/** The terms of `text` in one string, which is quicker to build than a set and a fraction of its size. */
+export function joinKeywordTerms(text: string): string {
+  return listKeywords(text)
+    .map(({ term }) => term)
+    .join('');
 }

@@ -3,7 +3,7 @@ import type { Client } from '../clients';
 import { memoizeByRecord } from '../common';
 import { getUnmaskedRecord } from '../fields';
 import { foldText } from '../language';
-import { extractKeywords } from './keywords';
+import { extractKeywords, joinKeywordTerms } from './keywords';
 import type { Product } from './product';
 
 const AREA_WEIGHT = 0.5;
@@ -60,19 +60,15 @@ const getProductCriteria = memoizeByRecord(({ area, price }: MatchProduct) => ({
 }));
 
 /** Keywords are slow to extract, so a record shares them with its masked copies. */
-function memoizeKeywords<Row extends object, Keywords extends object>(
+function memoizeKeywords<Row extends object, Keywords extends object | string>(
   extractRecordKeywords: (record: Row) => Keywords,
 ) {
   const getKeywords = memoizeByRecord(extractRecordKeywords);
-  return memoizeByRecord((record: Row) => getKeywords(getUnmaskedRecord(record)));
+  return (record: Row) => getKeywords(getUnmaskedRecord(record));
 }
 
-const getNeedKeywords = memoizeKeywords((client: MatchClient) =>
-  Array.from(extractKeywords(client.needs), ([stem, word]) => ({ stem, word })),
-);
-const getDescriptionKeywords = memoizeKeywords((product: MatchProduct) =>
-  extractKeywords(product.description),
-);
+const getNeedKeywords = memoizeKeywords((client: MatchClient) => extractKeywords(client.needs));
+const getDescriptionTerms = memoizeKeywords((product: MatchProduct) => joinKeywordTerms(product.description));
 
 /** Computes ahead of time what matching reads from `client`. */
 export function cacheClientCriteria(client: MatchClient): void {
@@ -83,7 +79,7 @@ export function cacheClientCriteria(client: MatchClient): void {
 export function cacheProductCriteria(product: MatchProduct): void {
   if (product.availability !== 'available') return;
   getProductCriteria(product);
-  getDescriptionKeywords(product);
+  getDescriptionTerms(product);
 }
 
 type ClientCriteria = ReturnType<typeof getClientCriteria>;
@@ -128,7 +124,7 @@ function canReachThreshold(client: MatchClient, product: MatchProduct): boolean 
   if (hasAreaMatch(clientCriteria, productCriteria)) return true;
   return (
     getBudgetPosition(clientCriteria, productCriteria) === 'within' &&
-    getNeedKeywords(client).every(({ stem }) => getDescriptionKeywords(product).has(stem))
+    getNeedKeywords(client).every(({ term }) => getDescriptionTerms(product).includes(term))
   );
 }
 
@@ -141,9 +137,9 @@ export function scoreMatch<ClientRecord extends MatchClient, ProductRecord exten
   const areaMatch = hasAreaMatch(clientCriteria, productCriteria) ? 1 : 0;
   const { budgetFit, budgetPosition } = computeBudgetFit(clientCriteria, productCriteria);
   const needKeywords = getNeedKeywords(client);
-  const descriptionKeywords = needKeywords.length > 0 ? getDescriptionKeywords(product) : null;
+  const descriptionTerms = needKeywords.length > 0 ? getDescriptionTerms(product) : '';
   const matchedKeywords = needKeywords
-    .filter(({ stem }) => descriptionKeywords?.has(stem))
+    .filter(({ term }) => descriptionTerms.includes(term))
     .map(({ word }) => word);
   const keywordOverlap = needKeywords.length > 0 ? matchedKeywords.length / needKeywords.length : 0;
   const score = AREA_WEIGHT * areaMatch + BUDGET_WEIGHT * budgetFit + KEYWORD_WEIGHT * keywordOverlap;

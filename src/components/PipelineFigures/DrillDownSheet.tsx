@@ -1,5 +1,5 @@
 import { useCallback } from 'react';
-import { type ClientSummary, compareDeals, queryClients, selectFigureClients } from '../../clients';
+import { type ClientSummary, queryClients, selectFigureClients, sortDeals } from '../../clients';
 import { useIsDownloading } from '../../hooks/useIsDownloading';
 import type { PipelineClients } from '../../hooks/usePipelineClients';
 import { useValueMask } from '../../hooks/useWorkspaceRecords';
@@ -46,11 +46,13 @@ export function DrillDownSheet({ drillDown, pipeline, onClose }: DrillDownSheetP
       );
       const summaries = queryClients(
         selectFigureClients(candidates, figureKey, figureContext),
-        { text, filter: 'all', sortOrder: 'risk' },
+        { text, filter: 'all', sortOrder: showsDeals ? 'name' : 'risk' },
         maskValues,
       );
-      if (showsDeals) summaries.sort(compareDeals);
-      return summaries.map((summary) => ({ id: summary.client.id, summary }));
+      return (showsDeals ? sortDeals(summaries) : summaries).map((summary) => ({
+        id: summary.client.id,
+        summary,
+      }));
     },
     [clients, figureContext, figureKey, assigneeId, clientIds, showsDeals, maskValues],
   );

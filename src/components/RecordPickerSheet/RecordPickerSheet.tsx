@@ -1,11 +1,10 @@
 import { type Client, type Product, TEMPLATES } from '@cuemark/domain';
 import Check from 'lucide-react-native/icons/check';
 import { type ReactNode, useCallback } from 'react';
-import { createClientPredicate } from '../../clients';
+import { searchClients } from '../../clients';
 import { useClients, useProducts, useValueMask } from '../../hooks/useWorkspaceRecords';
 import { formatProductFacts, queryProducts } from '../../products';
 import { capitalize } from '../../utils/capitalize';
-import { compareNames } from '../../utils/compareText';
 import type { Workspace } from '../../workspaces';
 import { Button } from '../Button';
 import { Icon } from '../Icon';
@@ -40,7 +39,7 @@ export function RecordPickerSheet({
   const findRecords = useCallback(
     (text: string): readonly (Client | Product)[] =>
       scope === 'client'
-        ? clients.filter(createClientPredicate(text, maskValues)).sort(compareNames)
+        ? searchClients(clients, text, maskValues)
         : queryProducts(products, { text, filter: 'all', sortOrder: 'name' }, maskValues),
     [scope, clients, products, maskValues],
   );

@@ -1,10 +1,10 @@
 import { type Client, findDuplicateReason } from '@cuemark/domain';
 import Merge from 'lucide-react-native/icons/merge';
 import { useCallback, useState } from 'react';
-import { canEditRecord, createClientPredicate } from '../../clients';
+import { canEditRecord, searchClients } from '../../clients';
 import { Badge, ListRow, PickerSheet, SettingsGroup, SettingsItem, Stack, Thumbnail } from '../../components';
 import { useClients, useValueMask } from '../../hooks/useWorkspaceRecords';
-import { compareNames } from '../../utils/compareText';
+import { sortByScore } from '../../utils/sortByScore';
 import { describeContact, MergeSheet } from './MergeSheet';
 import type { ClientSectionProps } from './types';
 
@@ -15,13 +15,13 @@ export function MergeSection({ client, workspace }: ClientSectionProps) {
   const [isPickerVisible, setIsPickerVisible] = useState(false);
   const [duplicateId, setDuplicateId] = useState<string | null>(null);
   const findCandidates = useCallback(
-    (text: string) => {
-      const getRank = (other: Client) => (findDuplicateReason(client, other) ? 0 : 1);
-      return clients
-        .filter(({ id, ownerId }) => id !== client.id && ownerId === client.ownerId)
-        .filter(createClientPredicate(text, maskValues))
-        .sort((left, right) => getRank(left) - getRank(right) || compareNames(left, right));
-    },
+    (text: string) =>
+      sortByScore(
+        searchClients(clients, text, maskValues).filter(
+          ({ id, ownerId }) => id !== client.id && ownerId === client.ownerId,
+        ),
+        (other) => (findDuplicateReason(client, other) ? 1 : 0),
+      ),
     [clients, client, maskValues],
   );
   const isOwner = canEditRecord(workspace, client);

@@ -3,6 +3,6 @@ import { useRecordsBy } from '../../hooks/useRecords';
 import { listLibraryNotes } from '../../notes';
 
 /** Newest first, without the trashed ones. */
-export function useLinkedNotes({ id, orgId }: Client): Note[] {
+export function useLinkedNotes({ id, orgId }: Client): readonly Note[] {
   return listLibraryNotes(useRecordsBy('notes', 'clientId', id), orgId);
 }

@@ -24,7 +24,7 @@ interface RiskChartsProps {
   onOpen: (drillDown: DrillDown) => void;
 }
 
-function OverdueRow({ client, risk, today }: ClientSummary & { today: CalendarDate }) {
+function OverdueRow({ summary: { client, risk }, today }: { summary: ClientSummary; today: CalendarDate }) {
   const navigation = useNavigation();
   const assigneeName = useMemberName(client.orgId, client.assigneeId) ?? 'You';
   return (
@@ -81,7 +81,7 @@ export function RiskCharts({ tally, pipeline: { clients, figureContext }, onOpen
       {overdueClients.length > 0 && (
         <SettingsGroup title="Most urgent">
           {overdueClients.slice(0, OVERDUE_PREVIEW_COUNT).map((summary) => (
-            <OverdueRow key={summary.client.id} {...summary} today={today} />
+            <OverdueRow key={summary.client.id} summary={summary} today={today} />
           ))}
           {overdueCount > OVERDUE_PREVIEW_COUNT && (
             <SettingsItem

@@ -2,7 +2,7 @@ import { type Client, type Figure, formatMoney } from '@cuemark/domain';
 import Pencil from 'lucide-react-native/icons/pencil';
 import SquareKanban from 'lucide-react-native/icons/square-kanban';
 import { useMemo } from 'react';
-import { canEditRecord, compareDeals, formatCount, selectFigureClients } from '../../clients';
+import { canEditRecord, formatCount, selectFigureClients, sortDeals } from '../../clients';
 import { DealRow, IconButton, MinorEmptyState, Text, VirtualList } from '../../components';
 import type { PipelineClients } from '../../hooks/usePipelineClients';
 import { useStyles } from './PipelineScreen.styles';
@@ -20,7 +20,7 @@ export function StageDeals({
 }: StageDealsProps) {
   const styles = useStyles();
   const deals = useMemo(
-    () => selectFigureClients(clients, figure.key, figureContext).sort(compareDeals),
+    () => sortDeals(selectFigureClients(clients, figure.key, figureContext)),
     [clients, figure.key, figureContext],
   );
   if (deals.length === 0)

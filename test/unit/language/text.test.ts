@@ -134,7 +134,7 @@ test('output is linear in the length of repetitive input', () => {
     fc.property(fc.string({ unit, minLength: 1, maxLength: 3 }), (period) => {
       const text = period.repeat(30_000 / period.length);
       for (const processText of functions) expect(processText(text).length).toBeLessThan(8 * text.length);
-      expect(extractKeywords(text).size).toBeLessThan(text.length);
+      expect(extractKeywords(text).length).toBeLessThan(text.length);
       expect(
         emailInputSchema.safeParse(`${text}@`).success || phoneInputSchema.safeParse(`${text}@`).success,
       ).toBe(false);
