@@ -1,4 +1,4 @@
-import { MAX_NOTE_BODY_LENGTH, stripMarkdown } from '@cuemark/domain';
+import { getMarkdownParser, MAX_NOTE_BODY_LENGTH, stripMarkdown } from '@cuemark/domain';
 import fc from 'fast-check';
 import { marked } from 'marked';
 import {
@@ -161,4 +161,20 @@ describe('bounded work', () => {
     });
     fc.assert(property, { seed: 16, numRuns: 40, examples, endOnFailure: true });
   });
+});
+
+test('stripMarkdown removes simple spans as the parser does', () => {
+  const word = fc.constantFrom(...'a b é 3 4 $5 : . ( ! ~ * _ ` \\ [ ] a.com http://a.com'.split(' '), ' ', '\u00a0');
+  const marks = [...['', '*', '**', '_', '~~', '`'].map((mark) => [mark, mark]), ['[', '](https://a.com/b_c)']];
+  const span = fc
+    .tuple(fc.constantFrom(...marks), fc.string({ unit: word, minLength: 1, maxLength: 3 }), fc.constantFrom(' ', ' ', '. ', ''))
+    .map(([[opening, closing], text, separator]) => opening + text + closing + separator);
+  fc.assert(
+    fc.property(fc.array(span, { maxLength: 3 }), (spans) => {
+      const line = `2 ${spans.join('')}1`;
+      const [{ children }] = getMarkdownParser().parseInline(line, {});
+      expect(stripMarkdown(line)).toBe(children.map(({ content }) => content).join(''));
+    }),
+    { seed: 1, numRuns: 3000 },
+  );
 });
