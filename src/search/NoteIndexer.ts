@@ -23,8 +23,11 @@ const MAX_PENDING_LENGTH = 64 * 1024 ** 2;
 
 /** Keeps the indexes equal to the notes, in short time slices. Reads nothing until `openIndex` is called. */
 export class NoteIndexer {
-  /** A new state means that results can differ. `pendingCount` notes are not searchable yet. */
-  readonly store = createStore(() => ({ isOpen: false, pendingCount: 0 }));
+  /**
+   * A new state means that results can differ. `pendingCount` notes are not searchable yet, and a typo can lack
+   * corrections until `isDictionaryComplete`.
+   */
+  readonly store = createStore(() => ({ isOpen: false, pendingCount: 0, isDictionaryComplete: false }));
   readonly indexes: readonly SourceIndex[];
   readonly dictionary = new TermDictionary();
   private readonly queuedNoteIds = new Set<string>();
@@ -120,7 +123,7 @@ export class NoteIndexer {
         hasAddedTerms = true;
       }
     }
-    if (hasAddedTerms) this.publishState();
+    if (hasAddedTerms || !this.store.getState().isDictionaryComplete) this.store.setState({ isDictionaryComplete: true });
   }
 
   /** Reads only the texts whose version differs from the indexed one. Resolves to whether there were any. */

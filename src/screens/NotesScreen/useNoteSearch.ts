@@ -21,16 +21,12 @@ export function useNoteSearch(notes: readonly Note[], query: string) {
     if (hasQuery) runInBackground('Opening the search index', search.openIndex());
   }, [search, hasQuery]);
 
-  return useMemo(
-    () =>
-      indexState
-        ? {
-            ...search.searchNotes(notes, query),
-            isIndexing: !indexState.isOpen || indexState.pendingCount > 0,
-          }
-        : { results: notes, isApproximate: false, isIndexing: false },
-    [search, notes, query, indexState],
-  );
+  return useMemo(() => {
+    if (!indexState) return { results: notes, isApproximate: false, isIndexing: false };
+    const { isOpen, pendingCount, isDictionaryComplete } = indexState;
+    const result = search.searchNotes(notes, query);
+    return { ...result, isIndexing: !isOpen || pendingCount > 0 || (result.isApproximate && !isDictionaryComplete) };
+  }, [search, notes, query, indexState]);
 }
 
 /** Keeps the previous query's snippet until the new one is read, so rows hold their height while typing. */

@@ -5,7 +5,7 @@ import { storePulledRecords } from '../../support/createTestDatabase';
 import { createSampleRecord } from '../../support/sampleRecords';
 import { AUDIO, createFixture, OWNER_ID } from './mediaFixture';
 
-const runPendingWork = (durationMs = 100) => jest.advanceTimersByTimeAsync(durationMs);
+const runPendingWork = (durationMs = 500) => jest.advanceTimersByTimeAsync(durationMs);
 
 beforeEach(() => {
   jest.useFakeTimers();
@@ -76,6 +76,24 @@ test.each([
   await app.startUploads();
   await app.setFreeBytes(FREE_LIMITS.storageBytes);
   expect(app.getUploadedIds()).toEqual([...expectedIds].sort());
+});
+
+test("an edit of a note's text starts no pass, but its return from Trash does", async () => {
+  const app = await createBackupFixture();
+  const note = createSampleRecord('notes', { userId: OWNER_ID, orgId: null }, { deletedAt: 1 });
+  await storePulledRecords(app.database, 'notes', [note]);
+  await app.addAttachment('photo', { noteId: note.id });
+  await app.startUploads();
+  const handlePassEnd = jest.fn();
+  app.automaticUploads.store.subscribe(handlePassEnd);
+
+  await storePulledRecords(app.database, 'notes', [{ ...note, body: 'edited' }]);
+  await runPendingWork();
+  expect(handlePassEnd).not.toHaveBeenCalled();
+
+  await storePulledRecords(app.database, 'notes', [{ ...note, deletedAt: null }]);
+  await runPendingWork();
+  expect(app.getUploadedIds()).toEqual(['photo']);
 });
 
 test('backup stops on cellular until backsUpOnCellular is set', async () => {

@@ -137,15 +137,15 @@ test('every note is searchable when pendingCount reaches 0, before any block is 
   for (let index = 0; index < 40; index++) storeTranscript((await storeNote(database)).id, ["Call O'Brien."]);
   const mergeBlock = jest.spyOn(SourceIndex.prototype, 'mergeBlock');
   const observations = [];
-  search.store.subscribe(({ pendingCount }) => {
+  search.store.subscribe(({ pendingCount, isDictionaryComplete }) => {
     const { results } = search.searchNotes(database.getTable('notes').getAll(), 'call obrien');
-    if (pendingCount === 0) observations.push([results.length, mergeBlock.mock.calls.length]);
+    if (pendingCount === 0) observations.push([results.length, mergeBlock.mock.calls.length, isDictionaryComplete]);
   });
   await search.openIndex();
 
   expect(observations).toEqual([
-    [40, 0],
-    [40, 2],
+    [40, 0, false],
+    [40, 2, true],
   ]);
   mergeBlock.mockRestore();
 });
@@ -246,7 +246,7 @@ test('drops an older cache version and the words of notes that were removed unob
   await findIds('confidential');
   await search.dispose();
   await database.runTransaction((transaction) => transaction.remove('notes', id));
-  await files.writeFile('cache/search/v1/0.json', 'confidential');
+  await files.writeFile('cache/search/v4/body/0.json', 'confidential');
 
   const restarted = startSearch();
   await restarted.search.openIndex();
@@ -264,4 +264,18 @@ test('indexes an edit that is made while the same note is being indexed', async 
   });
 
   expect([await findIds('second spoken'), await findIds('first')]).toEqual([[id], []]);
+});
+
+test('discards the transcript of a note that is removed while it is being read', async () => {
+  const { files, database, noteResults, search, storeTranscript } = await createFixture();
+  const { id } = await storeNote(database);
+  storeTranscript(id, ['confidential']);
+  noteResults.readTranscript.mockImplementationOnce(async () => {
+    await database.runTransaction((transaction) => transaction.remove('notes', id));
+    return buildSegments(['confidential']);
+  });
+  await search.openIndex();
+  await search.dispose();
+
+  expect(Buffer.concat([...files.contentByPath.values()]).toString()).not.toContain('confidential');
 });
