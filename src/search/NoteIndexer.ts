@@ -123,7 +123,8 @@ export class NoteIndexer {
         hasAddedTerms = true;
       }
     }
-    if (hasAddedTerms || !this.store.getState().isDictionaryComplete) this.store.setState({ isDictionaryComplete: true });
+    if (hasAddedTerms || !this.store.getState().isDictionaryComplete)
+      this.store.setState({ isDictionaryComplete: true });
   }
 
   /** Reads only the texts whose version differs from the indexed one. Resolves to whether there were any. */

@@ -25,7 +25,10 @@ export function useNoteSearch(notes: readonly Note[], query: string) {
     if (!indexState) return { results: notes, isApproximate: false, isIndexing: false };
     const { isOpen, pendingCount, isDictionaryComplete } = indexState;
     const result = search.searchNotes(notes, query);
-    return { ...result, isIndexing: !isOpen || pendingCount > 0 || (result.isApproximate && !isDictionaryComplete) };
+    return {
+      ...result,
+      isIndexing: !isOpen || pendingCount > 0 || (result.isApproximate && !isDictionaryComplete),
+    };
   }, [search, notes, query, indexState]);
 }
 

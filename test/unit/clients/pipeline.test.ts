@@ -187,7 +187,11 @@ test('tallyDeals sums exactly beyond the safe integers, and leaves out only the 
 });
 
 test('tallyDeals follows each edit and removal, and leaves its earlier results unchanged', () => {
-  const listTotals = (tally) => tally.listFigures().map(({ key, count, value }) => `${key} ${count} ${value}`).sort();
+  const listTotals = (tally) =>
+    tally
+      .listFigures()
+      .map(({ key, count, value }) => `${key} ${count} ${value}`)
+      .sort();
   const versions = deals.flatMap((deal, index) => [
     deals.with(index, editDeal(deal, { status: 'won', dealValue: '12.5' })),
     deals.toSpliced(index, 1),

@@ -81,7 +81,7 @@ test.each([
 test("an edit of a note's text starts no pass, but its return from Trash does", async () => {
   const app = await createBackupFixture();
   const note = createSampleRecord('notes', { userId: OWNER_ID, orgId: null }, { deletedAt: 1 });
-  await storePulledRecords(app.database, 'notes', [note]);
+  await storePulledRecords(app.database, 'notes', [note, { ...note, id: 'other' }]);
   await app.addAttachment('photo', { noteId: note.id });
   await app.startUploads();
   const handlePassEnd = jest.fn();

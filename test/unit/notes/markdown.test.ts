@@ -164,10 +164,21 @@ describe('bounded work', () => {
 });
 
 test('stripMarkdown removes simple spans as the parser does', () => {
-  const word = fc.constantFrom(...'a b é 3 4 $5 : . ( ! ~ * _ ` \\ [ ] a.com http://a.com'.split(' '), ' ', '\u00a0');
-  const marks = [...['', '*', '**', '_', '~~', '`'].map((mark) => [mark, mark]), ['[', '](https://a.com/b_c)']];
+  const word = fc.constantFrom(
+    ...'a b é 3 4 $5 : . ( ! ~ * _ ` \\ [ ] a.com http://a.com'.split(' '),
+    ' ',
+    '\u00a0',
+  );
+  const marks = [
+    ...['', '*', '**', '_', '~~', '`'].map((mark) => [mark, mark]),
+    ['[', '](https://a.com/b_c)'],
+  ];
   const span = fc
-    .tuple(fc.constantFrom(...marks), fc.string({ unit: word, minLength: 1, maxLength: 3 }), fc.constantFrom(' ', ' ', '. ', ''))
+    .tuple(
+      fc.constantFrom(...marks),
+      fc.string({ unit: word, minLength: 1, maxLength: 3 }),
+      fc.constantFrom(' ', ' ', '. ', ''),
+    )
     .map(([[opening, closing], text, separator]) => opening + text + closing + separator);
   fc.assert(
     fc.property(fc.array(span, { maxLength: 3 }), (spans) => {

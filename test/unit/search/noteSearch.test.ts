@@ -139,7 +139,8 @@ test('every note is searchable when pendingCount reaches 0, before any block is 
   const observations = [];
   search.store.subscribe(({ pendingCount, isDictionaryComplete }) => {
     const { results } = search.searchNotes(database.getTable('notes').getAll(), 'call obrien');
-    if (pendingCount === 0) observations.push([results.length, mergeBlock.mock.calls.length, isDictionaryComplete]);
+    if (pendingCount === 0)
+      observations.push([results.length, mergeBlock.mock.calls.length, isDictionaryComplete]);
   });
   await search.openIndex();
 

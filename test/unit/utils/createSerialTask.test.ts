@@ -4,10 +4,22 @@ beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
 test.each([
-  [['scheduleDeferred', 'scheduleDeferred'], [0, 1]],
-  [['scheduleDeferred', 'schedule'], [1, 1]],
-  [['schedule', 'scheduleDeferred'], [1, 1]],
-  [['scheduleDeferred', 'stop'], [0, 0]],
+  [
+    ['scheduleDeferred', 'scheduleDeferred'],
+    [0, 1],
+  ],
+  [
+    ['scheduleDeferred', 'schedule'],
+    [1, 1],
+  ],
+  [
+    ['schedule', 'scheduleDeferred'],
+    [1, 1],
+  ],
+  [
+    ['scheduleDeferred', 'stop'],
+    [0, 0],
+  ],
 ])('after %j, the run counts at 100 ms and 1 s are %j', async (methodNames, expectedCounts) => {
   const runTask = jest.fn(async () => undefined);
   const task = createSerialTask('Test', runTask);
