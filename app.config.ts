@@ -144,6 +144,7 @@ export default function createAppConfig(): ExpoConfig {
         },
       ],
     ],
+    experiments: { reactCompiler: true },
     extra: { server: readServerSettings() },
   });
 }

@@ -4,6 +4,7 @@ const expoConfig = require('eslint-config-expo/flat');
 const { defineConfig } = require('eslint/config');
 const tseslint = require('typescript-eslint');
 const noDirectoryCycle = require('./scripts/noDirectoryCycle');
+const noMutableReadInRender = require('./scripts/noMutableReadInRender');
 
 const UPPER_LAYERS = ['navigation', 'screens', 'components', 'hooks', 'services', 'stores'];
 const LOWER_LAYERS = ['storage', 'api', 'platform', 'theme', 'utils', 'types'];
@@ -55,6 +56,11 @@ module.exports = defineConfig([
   { ignores: ['**/dist/', '**/.expo/', '.data/', 'android/', 'ios/', 'test-results/'] },
   expoConfig,
   {
+    plugins: {
+      cuemark: {
+        rules: { 'no-directory-cycle': noDirectoryCycle, 'no-mutable-read-in-render': noMutableReadInRender },
+      },
+    },
     settings: { 'import/ignore': ['node_modules'] },
     rules: {
       'import/no-restricted-paths': ['error', { basePath: __dirname, zones: importZones }],
@@ -86,11 +92,11 @@ module.exports = defineConfig([
       '@typescript-eslint/no-explicit-any': 'error',
       '@typescript-eslint/no-floating-promises': 'error',
       '@typescript-eslint/no-misused-promises': 'error',
+      'cuemark/no-mutable-read-in-render': 'error',
     },
   },
   {
     files: ['functions/src/**/*.ts'],
-    plugins: { cuemark: { rules: { 'no-directory-cycle': noDirectoryCycle } } },
     rules: { 'cuemark/no-directory-cycle': ['error', path.join(__dirname, 'functions/src')] },
   },
   {

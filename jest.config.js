@@ -61,8 +61,12 @@ const createNodeProject = (displayName, directory) => ({
 
 const createPhoneProject = (platform, pattern) => {
   const [transformer, options] = require(`jest-expo/${platform}/jest-preset`).transform['\\.[jt]sx?$'];
-  // The preset leaves `import()` for Metro to compile.
-  const babelTransform = [transformer, { ...options, plugins: ['@babel/plugin-transform-dynamic-import'] }];
+  // The preset leaves `import()` for Metro to compile, and does not read `reactCompiler` from app.config.ts.
+  const caller = { ...options.caller, supportsReactCompiler: true };
+  const babelTransform = [
+    transformer,
+    { ...options, caller, plugins: ['@babel/plugin-transform-dynamic-import'] },
+  ];
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,

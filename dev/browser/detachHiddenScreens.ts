@@ -1,6 +1,6 @@
 const HIDDEN_SCREEN_RULE = `[aria-hidden="true"]:is([style*="display: none"], [style*="z-index: -1"] > *) {
   display: flex !important;
-  visibility: hidden;
+  content-visibility: hidden;
 }`;
 
 /**

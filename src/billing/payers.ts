@@ -8,14 +8,14 @@ import {
   type Payer,
   selectAllowance,
 } from '@cuemark/domain';
-import type { LocalDatabase } from '../storage';
+import type { DatabaseReader } from '../storage';
 
-export function readEntitlements(database: LocalDatabase, orgId: string | null) {
+export function readEntitlements(database: DatabaseReader, orgId: string | null) {
   return database.getTable('entitlements').findBy('orgId', orgId);
 }
 
 /** The shared minutes that `userId` has used this month, and their cap. */
-export function readMemberMinutes(database: LocalDatabase, orgId: string, userId: string, now: number) {
+export function readMemberMinutes(database: DatabaseReader, orgId: string, userId: string, now: number) {
   const entries = database
     .getTable('creditLedger')
     .findBy('memberId', userId)
@@ -27,7 +27,7 @@ export function readMemberMinutes(database: LocalDatabase, orgId: string, userId
 }
 
 /** The device's copy of the accounts that can pay for work in the workspace `orgId`. */
-export function readPayers(database: LocalDatabase, orgId: string | null, now: number): Payer[] {
+export function readPayers(database: DatabaseReader, orgId: string | null, now: number): Payer[] {
   const user = { orgId: null, entitlements: readEntitlements(database, null), remainingCapMinutes: Infinity };
   if (orgId === null) return [user];
   const { usedMinutes, capMinutes } = readMemberMinutes(database, orgId, database.ownerId, now);
@@ -37,7 +37,7 @@ export function readPayers(database: LocalDatabase, orgId: string | null, now: n
 
 /** The allowance that the next use of `kind` in the workspace `orgId` counts against. */
 export function readAllowanceStatus(
-  database: LocalDatabase,
+  database: DatabaseReader,
   orgId: string | null,
   kind: AllowanceKind,
   now: number,

@@ -1,4 +1,4 @@
-import { createId, type MediaFile, PROFILE_ID } from '@cuemark/domain';
+import { createId, type MediaFile, type Profile, PROFILE_ID } from '@cuemark/domain';
 import type { LocalDatabase } from '../storage';
 import type { AppDependencies, FileStore } from '../types';
 import { createFileName } from '../utils/createFileName';
@@ -27,12 +27,13 @@ interface DocumentSharingContext {
 
 export type DocumentSharing = ReturnType<typeof createDocumentSharing>;
 
+export function getSender(profile: Profile | undefined): DocumentModel['sender'] {
+  return profile?.businessCard.name ? profile.businessCard : undefined;
+}
+
 export function createDocumentSharing({ database, files, dependencies }: DocumentSharingContext) {
   /** Undefined until the user has filled in the business card. */
-  function getSender(): DocumentModel['sender'] {
-    const card = database.getTable('profiles').get(PROFILE_ID)?.businessCard;
-    return card?.name ? card : undefined;
-  }
+  const readSender = () => getSender(database.getTable('profiles').get(PROFILE_ID));
 
   /** The renderers are evaluated on first use, not at start-up. */
   async function renderDocument(model: DocumentModel, format: DocumentFormat): Promise<Uint8Array | string> {
@@ -59,17 +60,16 @@ export function createDocumentSharing({ database, files, dependencies }: Documen
   }
 
   return {
-    getSender,
     shareFile,
     shareContent,
     /** The characters of `model` that its PDF would show as boxes. */
     async listMissingCharacters(model: DocumentModel): Promise<string[]> {
-      const text = JSON.stringify({ sender: getSender(), ...model });
+      const text = JSON.stringify({ sender: readSender(), ...model });
       return (await import('./pdf/loadFonts')).listMissingCharacters(text, dependencies.readFont);
     },
     /** Adds the user's business card unless `model` has the key `sender`. */
     async shareDocument(model: DocumentModel, format: DocumentFormat): Promise<void> {
-      const content = await renderDocument({ sender: getSender(), ...model }, format);
+      const content = await renderDocument({ sender: readSender(), ...model }, format);
       await shareContent(model.title, DOCUMENT_FILE_TYPES[format], content);
     },
     /** The receiving app can read a file after the share sheet closes, so this runs at the next launch. */

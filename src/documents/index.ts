@@ -4,5 +4,6 @@ export {
   type DocumentFormat,
   type DocumentSharing,
   type FileType,
+  getSender,
 } from './documentSharing';
 export { formatPlainText } from './formatPlainText';

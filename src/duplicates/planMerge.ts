@@ -15,7 +15,7 @@ import {
   PRODUCT_STATE_LABELS,
 } from '@cuemark/domain';
 import { dequal } from 'dequal';
-import type { LocalDatabase } from '../storage';
+import type { DatabaseReader } from '../storage';
 import { getPresentation } from '../sync';
 import type { Workspace } from '../workspaces';
 
@@ -99,7 +99,7 @@ function mergeStages(kept: Client, duplicate: Client, displaceValue: DisplaceVal
 
 /** Lists and texts are joined, and blanks filled. Where both clients have a value, `kept` wins and the other goes to `notes`. */
 export function planMerge(
-  database: LocalDatabase,
+  database: DatabaseReader,
   workspace: Workspace,
   kept: Client,
   duplicate: Client,

@@ -1,14 +1,14 @@
 import { addCalendarDays } from '@cuemark/domain';
 import { useDeferredValue, useMemo } from 'react';
 import { type AgendaSection, getAgenda, groupAgenda } from '../clients';
+import { useClock } from './useClock';
 import { useRecords } from './useRecords';
 import { useRiskContext } from './useRiskContext';
-import { useServices } from './useServices';
 import { useWorkspaceById } from './useWorkspace';
 
 /** The user's open items of every workspace, by the device's day. `isDueOnly` leaves Overdue and Today. */
 export function useAgenda({ isDueOnly = false } = {}): AgendaSection[] {
-  const timeZone = useServices().dependencies.clock.getTimeZone();
+  const { timeZone } = useClock();
   const workspace = useWorkspaceById(null);
   const { userId } = workspace;
   const { now, today } = useRiskContext(workspace);

@@ -2,22 +2,19 @@ import type { Client, Match } from '@cuemark/domain';
 import { getAgenda, groupAgenda } from '../clients';
 import { listLibraryNotes } from '../notes';
 import { createBrief } from '../visits';
-import { useRecords, useRecordsBy } from './useRecords';
-import { useServices } from './useServices';
+import { useClock } from './useClock';
+import { useDatabaseReader } from './useDatabaseReader';
+import { useRecordsBy } from './useRecords';
 import { useVisits } from './useVisits';
 
 /** Opinions come from this many of the latest transcripts. An older one is read only for its open promises. */
 const MAX_VISIT_COUNT = 5;
 
 export function useClientBrief(client: Client, matches: readonly Match[]) {
-  const { database, dependencies } = useServices();
-  const { clock } = dependencies;
+  const database = useDatabaseReader();
+  const { now, timeZone } = useClock();
   const notes = listLibraryNotes(useRecordsBy('notes', 'clientId', client.id), client.orgId);
   const tasks = useRecordsBy('tasks', 'clientId', client.id);
-  // `createBrief` reads these tables.
-  useRecords('todos');
-  useRecordsBy('followUps', 'clientId', client.id);
-  useRecordsBy('suggestionDecisions', 'clientId', client.id);
   const hasOpenTodo = (noteId: string) =>
     database
       .getTable('todos')
@@ -33,7 +30,7 @@ export function useClientBrief(client: Client, matches: readonly Match[]) {
   return {
     ...createBrief(database, { client, notes, visits, matches }),
     notes,
-    nextSteps: groupAgenda(agenda, clock.getTimeZone(), clock.now()).flatMap(({ items }) => items),
+    nextSteps: groupAgenda(agenda, timeZone, now).flatMap(({ items }) => items),
     isLoading,
   };
 }

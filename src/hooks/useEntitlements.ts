@@ -9,9 +9,8 @@ import {
   PLANS,
 } from '@cuemark/domain';
 import { readEntitlements, readPayers } from '../billing';
-import { useRecords } from './useRecords';
+import { useDatabaseReader } from './useDatabaseReader';
 import { useServerTime } from './useServerTime';
-import { useServices } from './useServices';
 
 export interface EntitlementSummary {
   /** The user's own. */
@@ -30,10 +29,7 @@ export interface EntitlementSummary {
  * paid call again.
  */
 export function useEntitlements(orgId: string | null = null): EntitlementSummary {
-  const { database } = useServices();
-  useRecords('entitlements');
-  useRecords('creditLedger');
-  useRecords('organizations');
+  const database = useDatabaseReader();
   const now = useServerTime();
   const entitlements = readEntitlements(database, null);
   const payers = readPayers(database, orgId, now);

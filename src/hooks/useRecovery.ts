@@ -1,17 +1,15 @@
 import { useQuery } from '@tanstack/react-query';
 import { listPossibleLosses, measureDamagedFiles, RECOVERED_NOTES, summarizeRecovery } from '../recovery';
 import { DAMAGE_REPORTS } from '../storage';
+import { useDatabaseReader } from './useDatabaseReader';
 import { useLocalRows } from './useRecords';
 import { useServices } from './useServices';
-import { useSubscription } from './useSubscription';
 
 /** What recovery has done since the user last reviewed it. */
 export function useRecovery() {
   const reports = useLocalRows(DAMAGE_REPORTS);
-  const notes = useServices().database.getTable('notes');
+  const notes = useDatabaseReader().getTable('notes');
   const recoveredRows = useLocalRows(RECOVERED_NOTES);
-  // Renders again when a recovered note is renamed or deleted.
-  useSubscription(notes, () => recoveredRows.length > 0 && notes.getAll());
   const recoveredNotes = recoveredRows
     .flatMap(({ id }) => notes.get(id) ?? [])
     .filter(({ deletedAt }) => deletedAt === null);

@@ -2,10 +2,10 @@ import { getMembershipId } from '@cuemark/domain';
 import { FORMER_MEMBER_NAME, getMemberName } from '../organizations';
 import type { ReportContext } from '../reports';
 import type { Workspace } from '../workspaces';
-import { useServices } from './useServices';
+import { useDatabaseReader } from './useDatabaseReader';
 
 export function useReportContext(workspace: Workspace): ReportContext {
-  const memberships = useServices().database.getTable('memberships');
+  const memberships = useDatabaseReader().getTable('memberships');
   return {
     workspace,
     getMemberName(userId) {

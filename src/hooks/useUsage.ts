@@ -7,9 +7,9 @@ import {
   type LimitStatus,
 } from '@cuemark/domain';
 import { readAllowanceStatus } from '../billing';
-import { useRecord, useRecords, useRecordsBy } from './useRecords';
+import { useDatabaseReader } from './useDatabaseReader';
+import { useRecord, useRecordsBy } from './useRecords';
 import { useServerTime } from './useServerTime';
-import { useServices } from './useServices';
 
 /** The workspace's cloud storage, in bytes. */
 export function useStorageStatus(orgId: string | null): LimitStatus {
@@ -19,7 +19,5 @@ export function useStorageStatus(orgId: string | null): LimitStatus {
 
 /** The allowance that applies in the workspace `orgId`, by the device's copy of the server's counts. */
 export function useAllowanceStatus(kind: AllowanceKind, orgId: string | null = null): AllowanceStatus {
-  useRecords('usage');
-  useRecords('entitlements');
-  return readAllowanceStatus(useServices().database, orgId, kind, useServerTime());
+  return readAllowanceStatus(useDatabaseReader(), orgId, kind, useServerTime());
 }

@@ -3,7 +3,7 @@ import { useQueries, type UseQueryResult } from '@tanstack/react-query';
 import { RESULT_VERSIONS } from '../storage';
 import { getObjectId } from '../utils/getObjectId';
 import { readVisit, type Visit } from '../visits';
-import { useLocalRows, useRecords } from './useRecords';
+import { useDatabaseReader } from './useDatabaseReader';
 import { useServices } from './useServices';
 
 const combineResults = (results: UseQueryResult<Visit>[]) => ({
@@ -14,14 +14,12 @@ const combineResults = (results: UseQueryResult<Visit>[]) => ({
 /** What was said in those of `notes` whose transcript is on this device, in their order. */
 export function useVisits(notes: readonly Note[]) {
   const { database, noteResults } = useServices();
-  // The query keys read both tables.
-  useLocalRows(RESULT_VERSIONS);
-  useRecords('corrections');
+  const reader = useDatabaseReader();
   return useQueries({
     queries: notes.flatMap((note) => {
-      const version = database.getLocalTable(RESULT_VERSIONS).get(note.id)?.transcriptVersion;
+      const version = reader.getLocalTable(RESULT_VERSIONS).get(note.id)?.transcriptVersion;
       if (!version) return [];
-      const corrections = database.getTable('corrections').findBy('noteId', note.id);
+      const corrections = reader.getTable('corrections').findBy('noteId', note.id);
       return {
         queryKey: ['visit', note.id, version, getObjectId(corrections), note.speakerNames],
         queryFn: () => readVisit(database, noteResults, note),

@@ -4,6 +4,7 @@ import { usePreference } from './usePreference';
 import { useProfile } from './useProfile';
 import { useRecord } from './useRecords';
 import { useServices } from './useServices';
+import { useSubscription } from './useSubscription';
 
 /** The workspace of a record with this `orgId`; the private one when the user is not a member. */
 export function useWorkspaceById(orgId: string | null): Workspace {
@@ -11,12 +12,14 @@ export function useWorkspaceById(orgId: string | null): Workspace {
   const profile = useProfile();
   const organization = useRecord('organizations', orgId);
   const link = useRecord('organizationLinks', orgId);
+  // The time zone can change while the app is in the background.
+  const timeZone = useSubscription(dependencies.lifecycle, () => dependencies.clock.getTimeZone());
   return useMemo(
     () =>
       organization && link
         ? getOrganizationWorkspace(database.ownerId, organization, link)
-        : getPrivateWorkspace(database.ownerId, profile, dependencies.clock.getTimeZone()),
-    [database, dependencies, profile, organization, link],
+        : getPrivateWorkspace(database.ownerId, profile, timeZone),
+    [database, timeZone, profile, organization, link],
   );
 }
 

@@ -1,5 +1,5 @@
 import type { Attachment, MediaTarget, Note } from '@cuemark/domain';
-import { getMediaPath, type LocalDatabase } from '../storage';
+import { type DatabaseReader, getMediaPath, type LocalDatabase } from '../storage';
 
 /** A note's audio or an attachment's file. */
 export interface RecordFile {
@@ -13,7 +13,7 @@ export interface RecordFile {
 }
 
 export function toRecordFiles(
-  database: LocalDatabase,
+  database: DatabaseReader,
   records: readonly (Note | Attachment)[],
 ): RecordFile[] {
   return records.flatMap((record) => {

@@ -2,6 +2,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ComponentType, useMemo, useState } from 'react';
 import { readSignInDraft } from '../account';
+import { usePreference } from '../hooks/usePreference';
 import { useServices } from '../hooks/useServices';
 import { createNavigationTheme, useReducedMotion, useTheme } from '../theme';
 import type { StackParamList } from '../types';
@@ -37,6 +38,7 @@ export function RootNavigator() {
   const theme = useTheme();
   const isMotionReduced = useReducedMotion();
   const signOutCount = useSignOutCount(account?.userId);
+  const hasCompletedFirstRun = usePreference('hasCompletedFirstRun');
   const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
   const linking = useMemo(
     () => ({
@@ -62,7 +64,7 @@ export function RootNavigator() {
       onReady={resumeSignIn}
     >
       <Stack.Navigator
-        initialRouteName={preferences.getState().hasCompletedFirstRun ? 'Tabs' : 'Welcome'}
+        initialRouteName={hasCompletedFirstRun ? 'Tabs' : 'Welcome'}
         screenOptions={{ ...SCREEN_OPTIONS, animation: isMotionReduced ? 'fade' : 'default' }}
         screenLayout={(props) => <ScreenLayout {...props} />}
       >

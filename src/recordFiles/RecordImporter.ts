@@ -4,7 +4,7 @@ import { dequal } from 'dequal';
 import { createStore } from 'zustand/vanilla';
 import { canEditRecord, type WorkspaceSettings } from '../clients';
 import type { OrganizationApi } from '../organizations';
-import { findChildren, type LocalDatabase, type WriteTransaction } from '../storage';
+import { type DatabaseReader, findChildren, type LocalDatabase, type WriteTransaction } from '../storage';
 import type { ProgressListener } from '../tables';
 import { getChangedValues } from '../utils/getChangedValues';
 import { TimeSlicer } from '../utils/TimeSlicer';
@@ -48,6 +48,18 @@ function getLinkedIds(database: LocalDatabase): ReadonlySet<string | null> {
   ]);
 }
 
+/** How many of the new clients the server will put in the pool, because they pass the claim limit. */
+export function countPooledRows(
+  database: DatabaseReader,
+  { scope, workspace, records }: RecordTarget,
+  { newRows }: ImportPlan,
+): number {
+  const organization = workspace.orgId && database.getTable('organizations').get(workspace.orgId);
+  if (!organization || scope !== 'client') return 0;
+  const ownCount = records.filter((record) => canEditRecord(workspace, record)).length;
+  return Math.max(0, newRows.length - getRemainingCapacity(ownCount, organization));
+}
+
 /** Writes planned imports, and undoes the latest one of this launch. */
 export class RecordImporter {
   readonly store = createStore<{ receipt: ImportReceipt | null }>(() => ({ receipt: null }));
@@ -66,14 +78,6 @@ export class RecordImporter {
     const target = getRecordTarget(this.database, workspace, scope);
     if (!workspace.orgId || scope !== 'client') return target;
     return addServerRecords(target, await this.organizations.readWholePool(workspace.orgId));
-  }
-
-  /** How many of the new clients the server will put in the pool, because they pass the claim limit. */
-  countPooledRows({ scope, workspace, records }: RecordTarget, { newRows }: ImportPlan): number {
-    const organization = workspace.orgId && this.database.getTable('organizations').get(workspace.orgId);
-    if (!organization || scope !== 'client') return 0;
-    const ownCount = records.filter((record) => canEditRecord(workspace, record)).length;
-    return Math.max(0, newRows.length - getRemainingCapacity(ownCount, organization));
   }
 
   /** An update is left out when its fields have changed since `plan` was made. */

@@ -5,6 +5,7 @@ export * from './findChildren';
 export type * from './localDatabase';
 export * from './localTableNames';
 export * from './mediaPaths';
+export * from './observeQueries';
 export * from './openLocalDatabase';
 export * from './resultTables';
 export * from './storageErrors';

@@ -2,11 +2,14 @@ import type { CollectionName, CollectionRecord, SyncRecord } from '@cuemark/doma
 import type { Unsubscribe } from '../types';
 
 /** In-memory records. Results are immutable and keep their identity until their content changes. */
-export interface Table<Row> {
+export interface TableReader<Row> {
   get(id: string): Row | undefined;
   getAll(): readonly Row[];
   /** Uses an index on `field`, built on first use. */
   findBy<Field extends keyof Row>(field: Field, value: Row[Field]): readonly Row[];
+}
+
+export interface Table<Row> extends TableReader<Row> {
   subscribe(listener: (changedIds: readonly string[]) => void): Unsubscribe;
   /** Loads the stored rows and indexes `indexedFields` in time slices; otherwise the first query does it at once. */
   preload(...indexedFields: (keyof Row)[]): Promise<void>;
@@ -38,9 +41,14 @@ export interface ReplicaTransaction extends WriteTransaction {
   enqueueParents(name: CollectionName, record: SyncRecord): void;
 }
 
-export interface LocalDatabase {
+export interface DatabaseReader {
   /** The signed-in user's id, or `LOCAL_OWNER_ID`. */
   readonly ownerId: string;
+  getTable<Name extends CollectionName>(name: Name): TableReader<CollectionRecord<Name>>;
+  getLocalTable<Row extends { id: string }>(table: LocalTableDefinition<Row>): TableReader<Row>;
+}
+
+export interface LocalDatabase extends DatabaseReader {
   getTable<Name extends CollectionName>(name: Name): Table<CollectionRecord<Name>>;
   getLocalTable<Row extends { id: string }>(table: LocalTableDefinition<Row>): Table<Row>;
   /**

@@ -7,7 +7,7 @@ import {
   type SuggestionDecision,
 } from '@cuemark/domain';
 import { type FollowUpDraft, getStoredClient, stageFollowUp } from '../clients';
-import type { LocalDatabase } from '../storage';
+import type { DatabaseReader, LocalDatabase } from '../storage';
 import type { Workspace } from '../workspaces';
 import type { Suggestion } from './createSuggestions';
 import { getSuggestedValues, overwritesValue } from './suggestionChanges';
@@ -27,7 +27,7 @@ export function isFollowUpEvidence(decision: SuggestionDecision, followUp: Follo
 }
 
 function createFollowUpDraft(
-  database: LocalDatabase,
+  database: DatabaseReader,
   client: Client,
   suggestion: Suggestion,
   now: number,
@@ -88,7 +88,7 @@ export function decideSuggestion(
 
 /** Whether accepting leaves every value of `client` as it is. Logging a follow-up clears a date that was due. */
 export function isAddition(
-  database: LocalDatabase,
+  database: DatabaseReader,
   { timeZone }: Workspace,
   client: Client,
   suggestion: Suggestion,

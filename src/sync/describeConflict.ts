@@ -24,7 +24,7 @@ import {
 } from '@cuemark/domain';
 import { z } from 'zod';
 import { formatFieldValue, formatReminder, formatSchedule } from '../clients';
-import type { LocalDatabase } from '../storage';
+import type { DatabaseReader } from '../storage';
 import { capitalize } from '../utils/capitalize';
 import { formatCalendarDate, formatDateTime, formatOffset } from '../utils/format';
 import type { Workspace } from '../workspaces';
@@ -53,7 +53,7 @@ const SCOPE_BY_MAP_FIELD: Partial<Record<string, FieldScope>> = {
 };
 
 interface ConflictContext {
-  database: LocalDatabase;
+  database: DatabaseReader;
   workspace: Pick<Workspace, 'orgId' | 'templateId' | 'currency' | 'stages'>;
   collection: CollectionName;
 }
@@ -80,7 +80,7 @@ function getFieldSchema(schema: unknown, field: string): unknown {
   return schema instanceof z.ZodObject ? unwrapSchema(schema.shape[field]) : undefined;
 }
 
-function findRecordTitle(database: LocalDatabase, id: string): string {
+function findRecordTitle(database: DatabaseReader, id: string): string {
   for (const name of COLLECTION_NAMES) {
     const record = database.getTable(name).get(id);
     if (record) return getRecordTitle(name, record);

@@ -5,7 +5,7 @@ import {
   type OwnerWrittenName,
   type SyncRecord,
 } from '@cuemark/domain';
-import type { LocalDatabase, QueueEntry } from '../storage';
+import type { DatabaseReader, QueueEntry } from '../storage';
 import { truncateText } from '../utils/truncateText';
 
 const MAX_TITLE_LENGTH = 60;
@@ -48,7 +48,7 @@ export function getTypedText({ text, summary }: SyncRecord): string | undefined 
 }
 
 /** A queued change in the user's words. */
-export function describeChange(database: LocalDatabase, { collection, recordId, base, sent }: QueueEntry) {
+export function describeChange(database: DatabaseReader, { collection, recordId, base, sent }: QueueEntry) {
   const record: SyncRecord | undefined = database.getTable(collection).get(recordId);
   const knownRecord = record ?? base ?? sent?.record;
   const action = record ? (base ? 'edited' : 'added') : 'deleted';

@@ -1,17 +1,28 @@
 import { createContext, useContext, useEffect, useMemo, useState, type PropsWithChildren } from 'react';
-import { AccessibilityInfo, Appearance as NativeAppearance, Platform, useColorScheme } from 'react-native';
+import {
+  AccessibilityInfo,
+  Appearance as NativeAppearance,
+  Platform,
+  useColorScheme,
+  useWindowDimensions,
+} from 'react-native';
 import { ThemeProvider as PaperThemeProvider } from 'react-native-paper';
 import { createPaperTheme } from './libraryThemes';
 import { darkTheme, lightTheme, type Theme } from './themes';
 
 export type Appearance = 'system' | 'light' | 'dark';
 
+/** The window width in dp, divided by the font scale, below which side-by-side text breaks inside words. */
+const MIN_SCALED_WIDTH = 260;
+
 const ThemeContext = createContext(lightTheme);
 const ReducedMotionContext = createContext(false);
+const LargeTextContext = createContext(false);
 
 export function ThemeProvider({ appearance, children }: PropsWithChildren<{ appearance: Appearance }>) {
   const systemScheme = useColorScheme();
   const scheme = appearance === 'system' ? systemScheme : appearance;
+  const { width, fontScale } = useWindowDimensions();
   const [isMotionReduced, setIsMotionReduced] = useState(false);
 
   useEffect(() => {
@@ -28,7 +39,9 @@ export function ThemeProvider({ appearance, children }: PropsWithChildren<{ appe
 
   return (
     <ReducedMotionContext value={isMotionReduced}>
-      <ThemeOverride theme={scheme === 'dark' ? darkTheme : lightTheme}>{children}</ThemeOverride>
+      <LargeTextContext value={width / fontScale < MIN_SCALED_WIDTH}>
+        <ThemeOverride theme={scheme === 'dark' ? darkTheme : lightTheme}>{children}</ThemeOverride>
+      </LargeTextContext>
     </ReducedMotionContext>
   );
 }
@@ -49,4 +62,9 @@ export function useTheme(): Theme {
 
 export function useReducedMotion(): boolean {
   return useContext(ReducedMotionContext);
+}
+
+/** True when rows should stack their parts and drop decoration to leave the width to their text. */
+export function useIsLargeText(): boolean {
+  return useContext(LargeTextContext);
 }

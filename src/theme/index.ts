@@ -3,7 +3,13 @@ export { createStyles } from './createStyles';
 export { fontAssets } from './fontAssets';
 export { createNavigationTheme } from './libraryThemes';
 export type { SpacingToken } from './metrics';
-export { ThemeOverride, ThemeProvider, useReducedMotion, useTheme, type Appearance } from './ThemeProvider';
+export {
+  ThemeOverride,
+  ThemeProvider,
+  useIsLargeText,
+  useReducedMotion,
+  useTheme,
+  type Appearance,
+} from './ThemeProvider';
 export { lightTheme } from './themes';
 export { MAX_FONT_SCALES, type TextVariant } from './typography';
-export { useIsLargeText } from './useIsLargeText';

@@ -11,7 +11,7 @@ import {
   SCENARIO_LABELS,
   type SuggestionDecision,
 } from '@cuemark/domain';
-import type { LocalDatabase } from '../storage';
+import type { DatabaseReader } from '../storage';
 import { isReflectedInClient } from '../suggestions';
 import { listPromises, type Promises } from './promises';
 import { type Feedback, listFeedback, type Visit } from './readVisit';
@@ -46,7 +46,7 @@ interface BriefSources {
 const SCHEDULING_FIELD_KEYS = ['followUp', 'nextFollowUpAt'];
 
 /** Newest first. A memo and an unanswered attempt are not contacts. */
-function listContacts(database: LocalDatabase, { client, notes }: BriefSources): Contact[] {
+function listContacts(database: DatabaseReader, { client, notes }: BriefSources): Contact[] {
   const followUps = database.getTable('followUps').findBy('clientId', client.id);
   return [
     ...followUps
@@ -69,7 +69,7 @@ function listContacts(database: LocalDatabase, { client, notes }: BriefSources):
 }
 
 function listProductChanges(
-  database: LocalDatabase,
+  database: DatabaseReader,
   client: Client,
   sinceTime: number,
 ): Brief['productChanges'] {
@@ -85,7 +85,7 @@ function listProductChanges(
 }
 
 /** Before the first visit, changes count from the client's creation. */
-export function createBrief(database: LocalDatabase, sources: BriefSources): Brief {
+export function createBrief(database: DatabaseReader, sources: BriefSources): Brief {
   const { client, notes, visits, matches } = sources;
   const contacts = listContacts(database, sources);
   const sinceTime = contacts.find(({ isVisit }) => isVisit)?.at ?? client.createdAt;

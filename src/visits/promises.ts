@@ -1,6 +1,6 @@
 import { type Client, getSpeakerName, type Note, splitWords, type Todo } from '@cuemark/domain';
 import { type AgendaItem, createTodoItem } from '../clients';
-import type { LocalDatabase } from '../storage';
+import type { DatabaseReader, LocalDatabase } from '../storage';
 import type { Visit } from './readVisit';
 
 export const PROMISE_SIDE_LABELS = { user: 'I owe', client: 'They owe' };
@@ -25,7 +25,7 @@ function getPromiseSide(todo: Todo, note: Note, client: Client, visit: Visit | u
 
 /** The open to-dos of `notes`, in their order and then as spoken. */
 export function listPromises(
-  database: LocalDatabase,
+  database: DatabaseReader,
   client: Client,
   notes: readonly Note[],
   visits: readonly Visit[],

@@ -5,6 +5,7 @@ import Mic from 'lucide-react-native/icons/mic';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { type AgendaItem, completeItem, describeSchedule, getItemProductId } from '../../clients';
+import { useClock } from '../../hooks/useClock';
 import { useRecord } from '../../hooks/useRecords';
 import { useServices } from '../../hooks/useServices';
 import { useWorkspaceById } from '../../hooks/useWorkspace';
@@ -33,6 +34,7 @@ export function AgendaRow({ item, onSchedule, isClientImplied = false, trailing 
   const navigation = useNavigation();
   const { database, dependencies } = useServices();
   const { clock, ui } = dependencies;
+  const { now } = useClock();
   const workspace = useWorkspaceById(client?.orgId ?? null);
   const product = useRecord('products', getItemProductId(item));
   const { showToast } = useToast();
@@ -55,7 +57,7 @@ export function AgendaRow({ item, onSchedule, isClientImplied = false, trailing 
 
   const isEditable = item.record.ownerId === database.ownerId;
   const title = kind === 'follow_up' && isClientImplied ? 'Follow up' : item.title;
-  const schedule = describeSchedule(item, clock.now());
+  const schedule = describeSchedule(item, now);
   const details = [
     item.kind === 'todo' && needsChecking(item.record) && DOUBT_LABEL,
     kind === 'appointment' && !product && TASK_KIND_LABELS.appointment,

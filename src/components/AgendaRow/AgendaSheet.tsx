@@ -15,6 +15,7 @@ import Sunrise from 'lucide-react-native/icons/sunrise';
 import { useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { type AgendaItem, createCalendarEvent, getItemProductId, rescheduleItem } from '../../clients';
+import { useClock } from '../../hooks/useClock';
 import { useRecord } from '../../hooks/useRecords';
 import { useServices } from '../../hooks/useServices';
 import { ActionSheet, type SheetAction } from '../ActionSheet';
@@ -33,8 +34,8 @@ export function AgendaSheet({ item, extraActions }: { item: AgendaItem; extraAct
   const { dueDate } = item;
   const navigation = useNavigation();
   const { database, dependencies } = useServices();
-  const { clock, calendar } = dependencies;
-  const timeZone = clock.getTimeZone();
+  const { calendar } = dependencies;
+  const { now, timeZone } = useClock();
   const product = useRecord('products', getItemProductId(item));
   const [visibleSheet, setVisibleSheet] = useState<'actions' | 'form' | null>('actions');
   const closeSheet = () => setVisibleSheet(null);
@@ -49,7 +50,7 @@ export function AgendaSheet({ item, extraActions }: { item: AgendaItem; extraAct
   );
 
   const actions: SheetAction[] = DATE_PRESETS.flatMap(({ dayCount, ...preset }) => {
-    const date = addCalendarDays(toCalendarDate(clock.now(), timeZone), dayCount);
+    const date = addCalendarDays(toCalendarDate(now, timeZone), dayCount);
     return date === initialInput.date ? [] : { ...preset, onPress: () => moveToDate(date) };
   });
   actions.push({

@@ -9,6 +9,7 @@ import { useNavigation } from '@react-navigation/native';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import X from 'lucide-react-native/icons/x';
 import { addTask, formatSchedule } from '../../clients';
+import { useClock } from '../../hooks/useClock';
 import { useRecord } from '../../hooks/useRecords';
 import { useServices } from '../../hooks/useServices';
 import { useVisits } from '../../hooks/useVisits';
@@ -28,6 +29,7 @@ function AppointmentOffer({ note, appointment }: { note: Note; appointment: Visi
   const navigation = useNavigation();
   const { database, dependencies } = useServices();
   const { clock } = dependencies;
+  const { now } = useClock();
   const { showToast } = useToast();
   const client = useRecord('clients', note.clientId);
   const taskId = deriveId('appointment', note.id, date, time);
@@ -46,7 +48,7 @@ function AppointmentOffer({ note, appointment }: { note: Note; appointment: Visi
       onPress: () => navigation.navigate('TaskForm', { taskId }),
     });
   });
-  if (task || isDismissed || (getCurrentDueTime(schedule)?.at ?? 0) < clock.now()) return null;
+  if (task || isDismissed || (getCurrentDueTime(schedule)?.at ?? 0) < now) return null;
   return (
     <SettingsGroup>
       <DetailItem

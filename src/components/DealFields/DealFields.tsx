@@ -6,9 +6,9 @@ import {
   isOpenClient,
   toCalendarDate,
 } from '@cuemark/domain';
-import { useMemo } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { suggestCloseReasons } from '../../clients';
+import { useDatabaseReader } from '../../hooks/useDatabaseReader';
 import { useServices } from '../../hooks/useServices';
 import type { Workspace } from '../../workspaces';
 import { ChipGroup } from '../ChipGroup';
@@ -21,13 +21,13 @@ const DIRTY_OPTIONS = { shouldDirty: true };
 /** Needs a `FormProvider` whose values include `DealFormInput`. */
 export function DealFields({ workspace }: { workspace: Workspace }) {
   const { orgId, stages, currency, timeZone } = workspace;
-  const { database, dependencies } = useServices();
+  const { dependencies } = useServices();
+  const database = useDatabaseReader();
   const { control, setValue, formState } = useFormContext<DealFormInput>();
   const [status, stageId, closeReason] = useWatch({ control, name: ['status', 'stageId', 'closeReason'] });
-  const reasons = useMemo(
-    () => suggestCloseReasons(database.getTable('clients').findBy('orgId', orgId), status),
-    [database, orgId, status],
-  );
+  const reasons = isOpenClient({ status })
+    ? []
+    : suggestCloseReasons(database.getTable('clients').findBy('orgId', orgId), status);
   const bindField = (name: keyof DealFormInput) => ({ control, name, label: CLIENT_FIELD_LABELS[name] });
 
   function selectStage(id: string) {

@@ -14,6 +14,8 @@ interface DealSheetProps {
 }
 
 export function DealSheet({ client, workspace, onClose }: DealSheetProps) {
+  // `form` keeps its identity when its `formState` changes, which `FormProvider` must receive.
+  'use no memo';
   const updateClient = useClientUpdate(workspace);
   const form = useForm({
     resolver: zodResolver(createDealFormSchema(workspace.currency)),

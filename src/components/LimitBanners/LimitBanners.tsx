@@ -7,7 +7,7 @@ import {
   type LimitStatus,
 } from '@cuemark/domain';
 import { formatLimitStatus } from '../../billing';
-import { useServices } from '../../hooks/useServices';
+import { useClock } from '../../hooks/useClock';
 import { useAllowanceStatus, useStorageStatus } from '../../hooks/useUsage';
 import { useUsageAction } from '../../hooks/useUsageAction';
 import { formatFileSize } from '../../utils/format';
@@ -34,13 +34,13 @@ interface AllowanceBannerProps {
 }
 
 export function AllowanceBanner({ kind, orgId, inset }: AllowanceBannerProps) {
-  const { clock } = useServices().dependencies;
+  const { now } = useClock();
   const status = useAllowanceStatus(kind, orgId);
   return (
     <LimitBanner
       status={status}
       title={`${status.orgId === null ? "You've" : 'Your organisation has'} reached ${formatLimitStatus(status)} ${ALLOWANCE_NAMES[kind]}`}
-      message={describeReset(status, clock.now())}
+      message={describeReset(status, now)}
       inset={inset}
     />
   );

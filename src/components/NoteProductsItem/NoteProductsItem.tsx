@@ -1,5 +1,6 @@
 import { MAX_LINKED_PRODUCT_COUNT, type Note, TEMPLATES } from '@cuemark/domain';
 import { useState } from 'react';
+import { useDatabaseReader } from '../../hooks/useDatabaseReader';
 import { useServices } from '../../hooks/useServices';
 import { useNoteWorkspace } from '../../hooks/useWorkspace';
 import { isOwnNote } from '../../notes';
@@ -14,12 +15,13 @@ import { useAsyncAction } from '../useAsyncAction';
 /** The row of a note's details that shows and edits its linked products. */
 export function NoteProductsItem({ note }: { note: Note }) {
   const { database } = useServices();
+  const reader = useDatabaseReader();
   const workspace = useNoteWorkspace(note);
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const [toggleProduct] = useAsyncAction((productId: string) =>
     linkProducts(database, note, toggleItem(note.productIds, productId, MAX_LINKED_PRODUCT_COUNT)),
   );
-  const names = note.productIds.flatMap((id) => database.getTable('products').get(id)?.name ?? []);
+  const names = note.productIds.flatMap((id) => reader.getTable('products').get(id)?.name ?? []);
   return (
     <>
       <SettingsItem

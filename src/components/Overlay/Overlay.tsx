@@ -26,7 +26,7 @@ const OverlayContent = memo(
 export function Overlay({ visible, renderContent, ...layerProps }: Omit<OverlayLayerProps, 'onExit'>) {
   const navigation = useContext(NavigationContext);
   const route = useContext(NavigationRouteContext);
-  const isShown = useIsOwnerFocused() && visible;
+  const isShown = useIsOwnerFocused(visible);
   const [presence, setPresence] = useState({ visible, isMounted: visible, openCount: 0 });
 
   if (visible !== presence.visible) {

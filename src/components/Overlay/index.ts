@@ -1,3 +1,3 @@
 export { Overlay } from './Overlay';
-export { OverlayStackContext } from './overlayStack';
+export { useHasOverlay } from './overlayStack';
 export { useIsOwnerFocused } from './useIsOwnerFocused';

@@ -1,20 +1,22 @@
-import { createContext, useContext, useId, useLayoutEffect, type Dispatch, type SetStateAction } from 'react';
+import { useId, useLayoutEffect } from 'react';
+import { createStore, useStore } from 'zustand';
 
-/** Identifiers of the open overlays, topmost last, with their state setter. */
-export const OverlayStackContext = createContext<[string[], Dispatch<SetStateAction<string[]>>] | null>(null);
+/** Identifiers of the open overlays, topmost last. */
+const overlayStack = createStore<{ ids: string[] }>(() => ({ ids: [] }));
+
+export function useHasOverlay(): boolean {
+  return useStore(overlayStack, ({ ids }) => ids.length > 0);
+}
 
 /** Registers an overlay while `isOpen` is true and returns whether it is the topmost one. */
 export function useIsTopmostOverlay(isOpen: boolean): boolean {
-  const stack = useContext(OverlayStackContext);
-  if (!stack) throw new Error('Overlay requires an OverlayProvider ancestor');
-  const [overlayIds, setOverlayIds] = stack;
   const overlayId = useId();
 
   useLayoutEffect(() => {
     if (!isOpen) return;
-    setOverlayIds((ids) => [...ids, overlayId]);
-    return () => setOverlayIds((ids) => ids.filter((id) => id !== overlayId));
-  }, [isOpen, overlayId, setOverlayIds]);
+    overlayStack.setState(({ ids }) => ({ ids: [...ids, overlayId] }));
+    return () => overlayStack.setState(({ ids }) => ({ ids: ids.filter((id) => id !== overlayId) }));
+  }, [isOpen, overlayId]);
 
-  return overlayIds.at(-1) === overlayId;
+  return useStore(overlayStack, ({ ids }) => ids.at(-1) === overlayId);
 }

@@ -1,8 +1,8 @@
 import { NavigationContext } from '@react-navigation/native';
 import { useCallback, useContext, useSyncExternalStore } from 'react';
 
-/** Like `useIsFocused`, but returns true outside a navigator instead of throwing. */
-export function useIsOwnerFocused(): boolean {
+/** Like `useIsFocused`, but returns true outside a navigator instead of throwing, and false unless `isEnabled`. */
+export function useIsOwnerFocused(isEnabled: boolean): boolean {
   const navigation = useContext(NavigationContext);
   const subscribe = useCallback(
     (onChange: () => void) => {
@@ -15,5 +15,5 @@ export function useIsOwnerFocused(): boolean {
     },
     [navigation],
   );
-  return useSyncExternalStore(subscribe, () => navigation?.isFocused() ?? true);
+  return useSyncExternalStore(subscribe, () => isEnabled && (navigation?.isFocused() ?? true));
 }

@@ -1,9 +1,9 @@
 import { findPayer, type Note, type Organization } from '@cuemark/domain';
 import { readPayers } from '../../billing';
+import { useDatabaseReader } from '../../hooks/useDatabaseReader';
 import { useEntitlements } from '../../hooks/useEntitlements';
 import { useRecords } from '../../hooks/useRecords';
 import { useServerTime } from '../../hooks/useServerTime';
-import { useServices } from '../../hooks/useServices';
 import { useWorkspace } from '../../hooks/useWorkspace';
 
 /**
@@ -14,7 +14,7 @@ export function usePayingOrganization(
   note: Note,
   requiredMinutes: number,
 ): { organization: Organization | undefined; canUserPay: boolean } {
-  const { database } = useServices();
+  const database = useDatabaseReader();
   const { orgId: selectedOrgId } = useWorkspace();
   const { payers } = useEntitlements();
   const now = useServerTime();

@@ -3,8 +3,11 @@ import AudioLines from 'lucide-react-native/icons/audio-lines';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import FileText from 'lucide-react-native/icons/file-text';
 import { useMemo, useState } from 'react';
+import { getSender } from '../../documents';
 import { createNoteModel, getDefaultSectionIds, listNoteSections } from '../../exporting';
 import { useNoteAnalysis } from '../../hooks/useNoteAnalysis';
+import { useProfile } from '../../hooks/useProfile';
+import { useRecord } from '../../hooks/useRecords';
 import { useServices } from '../../hooks/useServices';
 import { formatFileSize } from '../../utils/format';
 import { Banner } from '../Banner';
@@ -32,9 +35,8 @@ interface ShareSheetProps {
 
 function AudioActions({ note, audio }: { note: Note; audio: NonNullable<Note['audio']> }) {
   const { noteSharing, player } = useServices();
-  const startMs = Math.max(
-    0,
-    Math.min(player.getPosition(note.id), note.durationMs - DEFAULT_CLIP_DURATION_MS),
+  const [startMs] = useState(() =>
+    Math.max(0, Math.min(player.getPosition(note.id), note.durationMs - DEFAULT_CLIP_DURATION_MS)),
   );
   return (
     <>
@@ -55,13 +57,14 @@ function AudioActions({ note, audio }: { note: Note; audio: NonNullable<Note['au
 
 function NoteShareSheet({ note, ...sheetProps }: ShareSheetProps) {
   const styles = useStyles();
-  const { database, documentSharing, noteSharing } = useServices();
+  const { noteSharing } = useServices();
+  const client = useRecord('clients', note.clientId);
   const analysis = useNoteAnalysis(note);
   const [chosenTab, setChosenTab] = useState<string | null>(null);
   const [chosenIds, setChosenIds] = useState<string[] | null>(null);
 
   const sections = useMemo(() => listNoteSections(analysis), [analysis]);
-  const sender = documentSharing.getSender();
+  const sender = getSender(useProfile());
   const tabs = [
     { value: 'notes', label: 'Notes' },
     ...(analysis.segments.length > 0 ? [{ value: 'transcript', label: 'Transcript' }] : []),
@@ -78,10 +81,7 @@ function NoteShareSheet({ note, ...sheetProps }: ShareSheetProps) {
     tab === 'notes' ? selectedIds.includes(id) : id === tab,
   );
   const model = {
-    ...createNoteModel(
-      { ...analysis, clientName: database.getTable('clients').get(note.clientId ?? '')?.name },
-      selectedSections,
-    ),
+    ...createNoteModel({ ...analysis, clientName: client?.name }, selectedSections),
     sender: selectedIds.includes(CARD_OPTION.value) ? sender : undefined,
   };
   const hasDocument = selectedSections.length > 0 && !analysis.isLoading;

@@ -1,30 +1,29 @@
-import { View, type ViewProps, type ViewStyle } from 'react-native';
-import { useTheme, type SpacingToken } from '../../theme';
+import { View, type ViewProps } from 'react-native';
+import type { SpacingToken } from '../../theme';
+import { alignStyles, justifyStyles, layoutStyles, useGapStyles } from './Stack.styles';
 
 interface StackProps extends ViewProps {
   gap?: SpacingToken;
   direction?: 'column' | 'row';
-  align?: ViewStyle['alignItems'];
-  justify?: ViewStyle['justifyContent'];
+  /** A row centres its children by default, and a column stretches them. */
+  align?: keyof typeof alignStyles;
+  justify?: keyof typeof justifyStyles;
   wrap?: boolean;
 }
 
-export function Stack({
-  gap = 'lg',
-  direction = 'column',
-  align = direction === 'row' ? 'center' : 'stretch',
-  justify,
-  wrap = false,
-  style,
-  ...viewProps
-}: StackProps) {
-  const { spacing } = useTheme();
-  const layout: ViewStyle = {
-    gap: spacing[gap],
-    flexDirection: direction,
-    alignItems: align,
-    justifyContent: justify,
-    flexWrap: wrap ? 'wrap' : 'nowrap',
-  };
-  return <View {...viewProps} style={[layout, style]} />;
+export function Stack({ gap = 'lg', direction, align, justify, wrap, style, ...viewProps }: StackProps) {
+  const gapStyles = useGapStyles();
+  return (
+    <View
+      {...viewProps}
+      style={[
+        gapStyles[gap],
+        direction === 'row' && layoutStyles.row,
+        wrap && layoutStyles.wrap,
+        align && alignStyles[align],
+        justify && justifyStyles[justify],
+        style,
+      ]}
+    />
+  );
 }

@@ -1,5 +1,7 @@
 import type { Client } from '@cuemark/domain';
 import CheckCheck from 'lucide-react-native/icons/check-check';
+import { useClock } from '../../hooks/useClock';
+import { useDatabaseReader } from '../../hooks/useDatabaseReader';
 import { useServices } from '../../hooks/useServices';
 import type { PendingSuggestions } from '../../hooks/useSuggestions';
 import { useWorkspaceById } from '../../hooks/useWorkspace';
@@ -27,6 +29,8 @@ export function SuggestionList({
   paged,
 }: SuggestionListProps) {
   const { database, dependencies } = useServices();
+  const reader = useDatabaseReader();
+  const { now } = useClock();
   const workspace = useWorkspaceById(client.orgId);
   const [acceptSuggestions, isAccepting] = useAsyncAction(() =>
     acceptAdditions(database, workspace, suggestions, dependencies.clock.now()),
@@ -49,7 +53,7 @@ export function SuggestionList({
       </PagedGroup>
     );
   const additionCount = suggestions.filter((suggestion) =>
-    isAddition(database, workspace, client, suggestion, dependencies.clock.now()),
+    isAddition(reader, workspace, client, suggestion, now),
   ).length;
   const hasReplacements = additionCount < suggestions.length;
   return (

@@ -9,10 +9,9 @@ const FILL: ViewStyle = { flex: 1 };
 /** Shortens `children` by the height of a toast, so that it covers none of them and moves no docked control. */
 export function ToastArea({ children }: PropsWithChildren) {
   const { spacing } = useTheme();
-  const isFocused = useIsOwnerFocused();
-  const toastHeight = useToastLayout(({ toast }) => (isFocused && toast ? toast.height : 0));
+  const toastHeight = useToastLayout(({ toast }) => toast?.height ?? 0);
   const areaRef = useRef<View>(null);
-  const hasToast = toastHeight > 0;
+  const hasToast = useIsOwnerFocused(toastHeight > 0);
 
   const reportBottom = useCallback(() => {
     if (hasToast)

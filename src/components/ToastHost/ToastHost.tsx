@@ -1,10 +1,10 @@
 import { createTamagui, TamaguiProvider } from '@tamagui/core';
 import { Toast } from '@tamagui/toast';
-import { memo, useContext, useState } from 'react';
+import { memo, useState } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useReducedMotion, useTheme } from '../../theme';
 import type { UiAdapters } from '../../types';
-import { OverlayStackContext } from '../Overlay';
+import { useHasOverlay } from '../Overlay';
 import { ToastItem } from './ToastItem';
 import { useToastLayout } from './toastLayout';
 
@@ -30,7 +30,7 @@ export const ToastHost = memo(function ToastHost({
     ({ toast, areaBottom }) => areaBottom && areaBottom - (toast?.height ?? sizes.touchTarget) - spacing.sm,
   );
   // A sheet or a dialog hides the screen's toast area, and has no control at the top.
-  const hasOverlay = Boolean(useContext(OverlayStackContext)?.[0].length);
+  const hasOverlay = useHasOverlay();
   const offset = {
     top: (!hasOverlay && areaTop) || insets.top + spacing.sm,
     left: spacing.lg,

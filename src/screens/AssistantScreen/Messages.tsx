@@ -1,30 +1,15 @@
 import type { AssistantMessage, AssistantSelection, RecordQuery } from '@cuemark/domain';
 import Flag from 'lucide-react-native/icons/flag';
-import { useCallback, useSyncExternalStore } from 'react';
 import { View } from 'react-native';
-import { areSourcesAvailable, REPLICATED_SOURCE_COLLECTIONS } from '../../assistant';
+import { areSourcesAvailable } from '../../assistant';
 import { Button, Card, Spinner, Stack, Text, useAsyncAction } from '../../components';
-import { useServices } from '../../hooks/useServices';
+import { useDatabaseReader } from '../../hooks/useDatabaseReader';
 import { formatDateTime } from '../../utils/format';
 import { AnswerLines } from './AnswerLines';
 import { useStyles } from './AssistantScreen.styles';
 import { QueryChips } from './QueryChips';
 import { useEditQuery } from './useEditQuery';
 import { useSelectionLabel } from './useSelection';
-
-function useAreSourcesAvailable(sourceIds: readonly string[]): boolean {
-  const { database } = useServices();
-  const subscribe = useCallback(
-    (listener: () => void) => {
-      const unsubscribers = REPLICATED_SOURCE_COLLECTIONS.map((name) =>
-        database.getTable(name).subscribe(listener),
-      );
-      return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
-    },
-    [database],
-  );
-  return useSyncExternalStore(subscribe, () => areSourcesAvailable(database, sourceIds));
-}
 
 export function QuestionMessage({
   text,
@@ -67,7 +52,7 @@ function PartialSearchButton({ message, query }: { message: AssistantMessage; qu
 
 export function AnswerMessage({ message, onReport }: { message: AssistantMessage; onReport: () => void }) {
   const styles = useStyles();
-  const isAvailable = useAreSourcesAvailable(message.sourceIds);
+  const isAvailable = areSourcesAvailable(useDatabaseReader(), message.sourceIds);
   const { query, unknownPhrases } = message;
   return (
     <View

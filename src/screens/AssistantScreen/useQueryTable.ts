@@ -6,6 +6,7 @@ import { useWorkspaceById } from '../../hooks/useWorkspace';
 
 /** The fields of `entity`. The records only supply options, so they are read once and not observed. */
 export function useQueryTable(orgId: string | null, entity: QueryEntity) {
+  'use no memo';
   const { database } = useServices();
   const workspace = useWorkspaceById(orgId);
   const fieldDefs = useRecordsBy('fieldDefs', 'orgId', orgId);

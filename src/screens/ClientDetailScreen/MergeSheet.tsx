@@ -9,6 +9,7 @@ import {
   useToast,
 } from '../../components';
 import { mergeClients, planMerge } from '../../duplicates';
+import { useDatabaseReader } from '../../hooks/useDatabaseReader';
 import { useRecord } from '../../hooks/useRecords';
 import { useServices } from '../../hooks/useServices';
 import type { ClientSectionProps } from './types';
@@ -24,9 +25,10 @@ interface MergeSheetProps extends ClientSectionProps {
 
 export function MergeSheet({ client, workspace, duplicateId, onClose }: MergeSheetProps) {
   const services = useServices();
+  const database = useDatabaseReader();
   const { showToast } = useToast();
   const duplicate = useRecord('clients', duplicateId);
-  const plan = duplicate && planMerge(services.database, workspace, client, duplicate);
+  const plan = duplicate && planMerge(database, workspace, client, duplicate);
   const [submitMerge, isMerging] = useAsyncAction(async () => {
     if (!plan) return;
     await mergeClients(services, plan);

@@ -7,7 +7,7 @@ import {
 } from '@cuemark/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
-import { FormProvider, useForm } from 'react-hook-form';
+import { type Control, type FieldValues, FormProvider, useForm, useFormState } from 'react-hook-form';
 import { addClient } from '../../clients';
 import {
   Banner,
@@ -33,6 +33,24 @@ const EMAIL_INPUT_PROPS = {
   autoCapitalize: 'none',
   autoCorrect: false,
 } as const;
+
+/** Hidden once the form is submitted, because the saved client can be the one that reaches the limit. */
+function PoolWarning<Values extends FieldValues, Output>({
+  control,
+}: {
+  control: Control<Values, unknown, Output>;
+}) {
+  const { isSubmitting, isSubmitSuccessful } = useFormState({ control });
+  if (isSubmitting || isSubmitSuccessful) return null;
+  return (
+    <Banner
+      inset={false}
+      tone="warning"
+      title="This client will go to the pool"
+      message="You're at your claim limit. To keep this one, release another client first."
+    />
+  );
+}
 
 export function ClientFormScreen({ route, navigation }: ScreenProps<'ClientForm'>) {
   const { clientId, noteId } = route.params ?? {};
@@ -76,14 +94,7 @@ export function ClientFormScreen({ route, navigation }: ScreenProps<'ClientForm'
           : (id) => navigation.replace('ClientDetail', { clientId: id })
       }
     >
-      {isPoolBound && !form.formState.isSubmitting && !form.formState.isSubmitSuccessful && (
-        <Banner
-          inset={false}
-          tone="warning"
-          title="This client will go to the pool"
-          message="You're at your claim limit. To keep this one, release another client first."
-        />
-      )}
+      {isPoolBound && <PoolWarning control={control} />}
       <FormTextField {...bindField('name')} required autoCapitalize="words" autoFocus={!client} />
       <FormTextField {...bindField('phone')} keyboardType="phone-pad" />
       <FormTextField {...bindField('email')} {...EMAIL_INPUT_PROPS} />

@@ -2,6 +2,7 @@ import type { SyncRecord } from '@cuemark/domain';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Button, Card, SettingsGroup, SettingsItem, Stack, Text, useAsyncAction } from '../../components';
+import { useDatabaseReader } from '../../hooks/useDatabaseReader';
 import { useRecord } from '../../hooks/useRecords';
 import { useServices } from '../../hooks/useServices';
 import { useWorkspaceById } from '../../hooks/useWorkspace';
@@ -18,6 +19,7 @@ export function ConflictCard({ syncConflict }: { syncConflict: SyncConflict }) {
   const { collection, recordId, conflict } = syncConflict;
   const { database } = useServices();
   const record: SyncRecord | undefined = useRecord(collection, recordId);
+  const reader = useDatabaseReader();
   const workspace = useWorkspaceById(record?.orgId ?? null);
   const [choice, setChoice] = useState<ConflictChoice>(conflict.kind === 'text' ? 'both' : 'remote');
   const [keepChoice, isSaving] = useAsyncAction(() => resolveConflict(database, syncConflict, choice));
@@ -25,7 +27,7 @@ export function ConflictCard({ syncConflict }: { syncConflict: SyncConflict }) {
 
   const title = getRecordTitle(collection, record);
   const { label, localText, remoteText } = describeConflict(
-    { database, workspace, collection },
+    { database: reader, workspace, collection },
     conflict,
     record,
   );

@@ -9,13 +9,13 @@ import {
   FormSelectField,
   FormTextField,
 } from '../../components';
+import { useClock } from '../../hooks/useClock';
 import { useProfile } from '../../hooks/useProfile';
-import { useServices } from '../../hooks/useServices';
 
 const TEMPLATE_OPTIONS = templateIdSchema.options.map((value) => ({ value, label: TEMPLATES[value].name }));
 
 export function CreateOrganizationScreen() {
-  const timeZone = useServices().dependencies.clock.getTimeZone();
+  const { timeZone } = useClock();
   const { displayName, templateId, currency } = useProfile();
   const [requestId] = useState(createId);
   const form = useForm({

@@ -1,9 +1,9 @@
 import { getNoteTitle } from '@cuemark/domain';
 import { useNavigation } from '@react-navigation/native';
 import { PagedGroup, QueryStatusItem, SettingsItem } from '../../components';
+import { useDatabaseReader } from '../../hooks/useDatabaseReader';
 import { useOrganizationQuery } from '../../hooks/useOrganizationQueries';
 import type { PipelineClients } from '../../hooks/usePipelineClients';
-import { useServices } from '../../hooks/useServices';
 import type { MemberWorkload } from '../../organizations';
 import { describeTeamFollowUp, getRecordingsSince } from '../../reports';
 import { formatDate, formatDuration } from '../../utils/format';
@@ -25,7 +25,7 @@ export function WeekActivity({
   const { orgId, userId } = workload.member;
   const { weekStartAt } = pipeline.figureContext;
   const navigation = useNavigation();
-  const clientTable = useServices().database.getTable('clients');
+  const clientTable = useDatabaseReader().getTable('clients');
   const query = useOrganizationQuery(['teamFollowUps', orgId, userId, weekStartAt], (api) =>
     api.listTeamFollowUps(orgId, userId, weekStartAt),
   );

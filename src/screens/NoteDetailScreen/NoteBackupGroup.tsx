@@ -2,6 +2,7 @@ import type { Note } from '@cuemark/domain';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import { SettingsGroup, SettingsItem, SettingsSwitch, useAsyncAction, useConfirm } from '../../components';
+import { useDatabaseReader } from '../../hooks/useDatabaseReader';
 import { useNoteStatus } from '../../hooks/useNoteStatus';
 import { useRecordsBy } from '../../hooks/useRecords';
 import { useServices } from '../../hooks/useServices';
@@ -21,7 +22,7 @@ export function NoteBackupGroup({ note }: { note: Note }) {
   const services = useServices();
   const confirm = useConfirm();
   const isProcessing = ['queued', 'uploading', 'processing'].includes(useNoteStatus(note));
-  const files = toRecordFiles(services.database, [note, ...useRecordsBy('attachments', 'noteId', note.id)]);
+  const files = toRecordFiles(useDatabaseReader(), [note, ...useRecordsBy('attachments', 'noteId', note.id)]);
   const uploadedCount = files.filter(({ record }) => record.remoteUrl !== null).length;
 
   const [setIsExcluded, isSaving] = useAsyncAction(async (isExcluded: boolean) => {

@@ -1,6 +1,7 @@
 import { MAX_TAG_COUNT, MAX_TAG_LENGTH, type Note } from '@cuemark/domain';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { BottomSheet, Button, TagField, useAsyncAction } from '../../components';
+import { useDatabaseReader } from '../../hooks/useDatabaseReader';
 import { useServices } from '../../hooks/useServices';
 import { listTags, updateNote } from '../../notes';
 
@@ -13,10 +14,8 @@ interface TagSheetProps {
 export function TagSheet({ note, visible, onClose }: TagSheetProps) {
   const { database } = useServices();
   const [editedTags, setEditedTags] = useState<string[] | null>(null);
-  const suggestions = useMemo(
-    () => (visible ? listTags(database.getTable('notes').getAll()) : []),
-    [database, visible],
-  );
+  const reader = useDatabaseReader();
+  const suggestions = visible ? listTags(reader.getTable('notes').getAll()) : [];
   const tags = editedTags ?? note.tags;
   const hasTooManyTags = tags.length > MAX_TAG_COUNT;
 

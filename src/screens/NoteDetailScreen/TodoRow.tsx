@@ -12,6 +12,7 @@ import {
   Touchable,
   useAsyncAction,
 } from '../../components';
+import { useClock } from '../../hooks/useClock';
 import { useServices } from '../../hooks/useServices';
 import { formatCalendarDate } from '../../utils/format';
 import { FindableText } from './FindableText';
@@ -21,12 +22,12 @@ import type { EditorProps } from './types';
 function TodoRow({ analysis: { note }, editor, todo }: EditorProps & { todo: ResolvedTodo }) {
   const styles = useStyles();
   const { database, dependencies } = useServices();
-  const { clock, ui } = dependencies;
+  const { now, timeZone } = useClock();
   const { text, done, assignee, dueDate } = todo;
   const warning = getItemWarning(todo);
-  const isOverdue = !done && dueDate !== null && dueDate < toCalendarDate(clock.now(), clock.getTimeZone());
+  const isOverdue = !done && dueDate !== null && dueDate < toCalendarDate(now, timeZone);
   const [saveDone] = useAsyncAction((isDone: boolean) => {
-    ui.triggerHaptic('selection');
+    dependencies.ui.triggerHaptic('selection');
     return setTodoDone(database, todo.id, isDone);
   });
 
@@ -54,7 +55,7 @@ function TodoRow({ analysis: { note }, editor, todo }: EditorProps & { todo: Res
             <Badge
               icon={Calendar}
               tone={isOverdue ? 'error' : 'neutral'}
-              label={`${isOverdue ? 'Overdue' : 'Due'} ${formatCalendarDate(dueDate, clock.now())}`}
+              label={`${isOverdue ? 'Overdue' : 'Due'} ${formatCalendarDate(dueDate, now)}`}
             />
           ) : null}
         </Stack>

@@ -15,6 +15,7 @@ import {
   useAsyncAction,
 } from '../../components';
 import { useObservable } from '../../hooks/useObservable';
+import { useRecord } from '../../hooks/useRecords';
 import { continueLinePrefix, type EditorText, type TextSelection } from '../../notes';
 import type { ScreenProps } from '../../types';
 import { getErrorMessage } from '../../utils/getErrorMessage';
@@ -34,7 +35,7 @@ export function NoteEditorScreen({ route, navigation }: ScreenProps<'NoteEditor'
   const styles = useStyles();
   const isNew = !route.params?.noteId;
   const draft = useNoteDraft(route.params?.noteId);
-  const storedNote = draft.getNote();
+  const storedNote = useRecord('notes', route.params?.noteId);
   const { title, body, status, error } = useObservable(draft.store, (state) => state);
   const [isPreviewing, setIsPreviewing] = useState(false);
   // Set only after formatting: a permanently controlled selection makes the cursor jump on Android.

@@ -1,7 +1,7 @@
 import { toCalendarDate } from '@cuemark/domain';
 import { subDays } from 'date-fns/subDays';
 import { BottomSheet, Button, Chip, DateField, Stack } from '../../components';
-import { useServices } from '../../hooks/useServices';
+import { useClock } from '../../hooks/useClock';
 import type { NoteFilter } from '../../notes';
 import { formatCalendarDate } from '../../utils/format';
 import { FilterChip } from './FilterChip';
@@ -18,14 +18,11 @@ function describeRange({ startDate, endDate }: DateRange): string | null {
 }
 
 export function DateFilter({ range, onChange }: { range: DateRange; onChange: (range: DateRange) => void }) {
-  const { clock } = useServices().dependencies;
+  const { now, timeZone } = useClock();
   const { startDate, endDate } = range;
   const presets = Object.entries(DAY_COUNT_BY_PRESET).map(([label, dayCount]) => ({
     label,
-    startDate:
-      dayCount === null
-        ? null
-        : toCalendarDate(subDays(clock.now(), dayCount - 1).getTime(), clock.getTimeZone()),
+    startDate: dayCount === null ? null : toCalendarDate(subDays(now, dayCount - 1).getTime(), timeZone),
   }));
   const selectedPreset = presets.find((preset) => endDate === null && preset.startDate === startDate);
   return (

@@ -13,6 +13,8 @@ const SNIPPET_DELAY_MS = 60;
 
 /** With an empty `query`, `results` is `notes`. */
 export function useNoteSearch(notes: readonly Note[], query: string) {
+  // The results depend on `indexState`, which `searchNotes` does not take.
+  'use no memo';
   const { search } = useServices();
   const hasQuery = query !== '';
   const indexState = useObservable(search.store, (state) => (hasQuery ? state : null));

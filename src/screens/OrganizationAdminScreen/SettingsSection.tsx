@@ -10,6 +10,7 @@ import Timer from 'lucide-react-native/icons/timer';
 import pluralize from 'pluralize';
 import { useState } from 'react';
 import { SettingsGroup, SettingsItem, useAsyncAction, useConfirm } from '../../components';
+import { useClock } from '../../hooks/useClock';
 import type { OrganizationView } from '../../hooks/useOrganization';
 import { useServices } from '../../hooks/useServices';
 import { type NameRequest, NameSheet } from './NameSheet';
@@ -17,12 +18,12 @@ import { PoolRulesSheet } from './PoolRulesSheet';
 
 export function SettingsSection({ view: { organization, actor, units } }: { view: OrganizationView }) {
   const navigation = useNavigation();
-  const { organizationApi, dependencies } = useServices();
+  const { organizationApi } = useServices();
   const confirm = useConfirm();
   const [visibleSheet, setVisibleSheet] = useState<'poolRules' | 'name' | null>(null);
   const closeSheet = () => setVisibleSheet(null);
   const isAdmin = actor.role === 'admin';
-  const deviceTimeZone = dependencies.clock.getTimeZone();
+  const deviceTimeZone = useClock().timeZone;
   const updateSettings = (settings: OrganizationChangeOf<'update_settings'>['settings']) =>
     organizationApi.applyChange(organization.id, { kind: 'update_settings', settings });
   const nameRequest: NameRequest = {

@@ -9,6 +9,7 @@ import {
   useAsyncAction,
   usePdfSharing,
 } from '../../components';
+import { useDatabaseReader } from '../../hooks/useDatabaseReader';
 import { useRecords } from '../../hooks/useRecords';
 import { useServices } from '../../hooks/useServices';
 import { useVisits } from '../../hooks/useVisits';
@@ -19,7 +20,7 @@ import type { Workspace } from '../../workspaces';
 
 /** What was said in the notes that link to `product`, and the report for its owner. */
 export function ProductFeedback({ product, workspace }: { product: Product; workspace: Workspace }) {
-  const { database, dependencies } = useServices();
+  const { dependencies } = useServices();
   const sharePdf = usePdfSharing();
   const allNotes = useRecords('notes');
   const notes = useMemo(
@@ -33,7 +34,7 @@ export function ProductFeedback({ product, workspace }: { product: Product; work
   // In a note about several products, an opinion can concern any of them.
   const viewingNotes = notes.filter(({ productIds }) => productIds.length === 1);
   const { visits, isLoading } = useVisits(viewingNotes);
-  const clients = database.getTable('clients');
+  const clients = useDatabaseReader().getTable('clients');
   const [shareReport, isSharing] = useAsyncAction(() => {
     const sources = { product, workspace, clients: clients.getAll(), notes, visits };
     return sharePdf(createOwnerReport(sources, dependencies.clock.now()));

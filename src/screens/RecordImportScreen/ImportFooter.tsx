@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { formatCount } from '../../clients';
 import { Button, ProgressBar, Stack, Text, useAsyncAction, useToast } from '../../components';
+import { useDatabaseReader } from '../../hooks/useDatabaseReader';
 import { useServices } from '../../hooks/useServices';
-import type { ImportPlan } from '../../recordFiles';
+import { countPooledRows, type ImportPlan } from '../../recordFiles';
 import { describeOutcome, describeRemainder, getImportLabel } from './describeImport';
 import type { ReviewProps } from './types';
 import { useProgress } from './useProgress';
@@ -20,7 +21,8 @@ export function ImportFooter({ source, target, noun, plan, planProgress, onFailu
   const navigation = useNavigation();
   const { showToast } = useToast();
   const [writeProgress, reportProgress] = useProgress();
-  const pooledCount = plan ? recordImporter.countPooledRows(target, plan) : 0;
+  const database = useDatabaseReader();
+  const pooledCount = plan ? countPooledRows(database, target, plan) : 0;
   const [undoImport] = useUndoImport(noun, pooledCount > 0);
 
   const [importRecords, isImporting] = useAsyncAction(async () => {

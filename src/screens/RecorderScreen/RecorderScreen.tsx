@@ -47,7 +47,7 @@ export function RecorderScreen({ navigation, route }: ScreenProps<'Recorder'>) {
   const client = useRecord('clients', note ? note.clientId : requestedClientId);
   const isPermissionDenied = useMicrophonePermission() === 'denied' && !note;
   const [selectedSource, setSelectedSource] = useState<Source>('mic');
-  const [scenario, setScenario] = useState<Scenario>(
+  const [scenario, setScenario] = useState<Scenario>(() =>
     requestedClientId ? 'visit' : preferences.getState().scenario,
   );
   const source = note ? 'mic' : selectedSource;

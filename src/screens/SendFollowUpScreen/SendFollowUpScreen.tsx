@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { canAddFollowUp, describeSchedule } from '../../clients';
 import { LoadingState, Screen, UnavailableScreen } from '../../components';
 import { useClientBrief } from '../../hooks/useClientBrief';
+import { useClock } from '../../hooks/useClock';
 import { useProfile } from '../../hooks/useProfile';
 import { useRecord } from '../../hooks/useRecords';
 import { useServices } from '../../hooks/useServices';
@@ -16,7 +17,8 @@ import { MessageComposer } from './MessageComposer';
 const isConversation = (note: Note | undefined) => note?.scenario !== 'memo';
 
 function ComposerLoader({ client }: { client: Client }) {
-  const { database, noteResults, dependencies } = useServices();
+  const { database, noteResults } = useServices();
+  const { now } = useClock();
   const workspace = useWorkspaceById(client.orgId);
   const { businessCard, displayName } = useProfile();
   const { notes, promises, feedback, nextSteps, isLoading } = useClientBrief(client, []);
@@ -29,7 +31,6 @@ function ComposerLoader({ client }: { client: Client }) {
   // Set once, so that sync cannot change an open message.
   const [parts, setParts] = useState<MessageParts>();
   if (!parts && !isLoading && !isFetching) {
-    const now = dependencies.clock.now();
     setParts({
       client,
       workspace,

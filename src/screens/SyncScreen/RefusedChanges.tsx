@@ -1,4 +1,5 @@
 import { Button, Card, SectionHeading, Stack, Text, useAsyncAction, useConfirm } from '../../components';
+import { useDatabaseReader } from '../../hooks/useDatabaseReader';
 import { useLocalRows } from '../../hooks/useRecords';
 import { useServices } from '../../hooks/useServices';
 import { type QueueEntry, SYNC_QUEUE } from '../../storage';
@@ -7,9 +8,9 @@ import { describeChange } from '../../sync';
 const MAX_CARD_COUNT = 20;
 
 function RefusedChange({ entry }: { entry: QueueEntry }) {
-  const { database, sync } = useServices();
+  const { sync } = useServices();
   const confirm = useConfirm();
-  const { title, text, summary } = describeChange(database, entry);
+  const { title, text, summary } = describeChange(useDatabaseReader(), entry);
   const [retryChange] = useAsyncAction(() => sync.retryChanges([entry.id]));
   const [discardChange] = useAsyncAction(async () => {
     const isConfirmed = await confirm({

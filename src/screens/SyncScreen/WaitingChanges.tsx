@@ -1,13 +1,13 @@
 import { SettingsGroup, SettingsItem } from '../../components';
+import { useDatabaseReader } from '../../hooks/useDatabaseReader';
 import { useLocalRows } from '../../hooks/useRecords';
-import { useServices } from '../../hooks/useServices';
 import { SYNC_QUEUE } from '../../storage';
 import { describeChange } from '../../sync';
 
 const MAX_ROW_COUNT = 30;
 
 export function WaitingChanges() {
-  const { database } = useServices();
+  const database = useDatabaseReader();
   const entries = useLocalRows(SYNC_QUEUE).filter(({ refusal }) => !refusal);
   const hiddenCount = entries.length - MAX_ROW_COUNT;
   if (entries.length === 0) return null;

@@ -24,6 +24,7 @@ import {
   useAsyncAction,
   useConfirm,
 } from '../../components';
+import { useClock } from '../../hooks/useClock';
 import { usePreference } from '../../hooks/usePreference';
 import { useRecord } from '../../hooks/useRecords';
 import { useServices } from '../../hooks/useServices';
@@ -47,6 +48,7 @@ export function TaskFormScreen({ route, navigation }: ScreenProps<'TaskForm'>) {
   const { taskId, clientId } = route.params ?? {};
   const { database, dependencies } = useServices();
   const { clock } = dependencies;
+  const { timeZone } = useClock();
   const confirm = useConfirm();
   const [task] = useState(useRecord('tasks', taskId));
   const initialClient = useRecord('clients', task?.clientId ?? clientId);
@@ -59,7 +61,7 @@ export function TaskFormScreen({ route, navigation }: ScreenProps<'TaskForm'>) {
       text: task?.text ?? (initialClient ? `Meet ${initialClient.name}` : ''),
       clientId: task?.clientId ?? initialClient?.id ?? null,
       productId: task?.productId ?? null,
-      schedule: getScheduleInput(task ?? { dueDate: null, dueTime: null }, clock.getTimeZone()),
+      schedule: getScheduleInput(task ?? { dueDate: null, dueTime: null }, timeZone),
     },
   });
   const { control } = form;
@@ -81,7 +83,7 @@ export function TaskFormScreen({ route, navigation }: ScreenProps<'TaskForm'>) {
   if (taskId && !task) return <UnavailableScreen noun="item" />;
 
   function saveTask({ schedule, ...fields }: z.output<typeof taskFormSchema>) {
-    const values = { ...fields, ...createSchedule(schedule, clock.getTimeZone()) };
+    const values = { ...fields, ...createSchedule(schedule, timeZone) };
     return task
       ? database.runTransaction((transaction) =>
           transaction.update('tasks', task.id, getChangedValues(task, values)),

@@ -14,6 +14,7 @@ import {
   Stack,
   Text,
 } from '../../components';
+import { useDatabaseReader } from '../../hooks/useDatabaseReader';
 import type { OrganizationView } from '../../hooks/useOrganization';
 import { useRecordsBy } from '../../hooks/useRecords';
 import { useServerTime } from '../../hooks/useServerTime';
@@ -80,11 +81,10 @@ function MinuteCapSheet({ view: { organization }, member, onClose }: MinuteCapSh
 /** A member sees their own row, and a manager their subtree's. An admin also sets the caps. */
 export function MemberMinutes({ view }: { view: OrganizationView }) {
   const { organization, actor, managedMembers } = view;
-  const { database } = useServices();
+  const database = useDatabaseReader();
   const now = useServerTime();
   const ownMemberships = useRecordsBy('memberships', 'userId', actor.userId);
   const [editedMember, setEditedMember] = useState<Membership | null>(null);
-  useRecordsBy('creditLedger', 'orgId', organization.id);
   const isAdmin = actor.role === 'admin';
 
   function renderMember(member: Membership) {

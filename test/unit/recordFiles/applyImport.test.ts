@@ -2,6 +2,7 @@ import { getCustomFields } from '@cuemark/domain';
 import fc from 'fast-check';
 import { unparse } from 'papaparse';
 import { createFieldDef } from '../../../src/clients';
+import { countPooledRows } from '../../../src/recordFiles';
 import { createTestClient, createTestFollowUp } from '../../support/clientRecords';
 import { storePulledRecords } from '../../support/createTestDatabase';
 import { createImportHarness } from '../../support/importHarness';
@@ -142,7 +143,7 @@ test("in an organisation, knows the pool, writes only the user's clients and cou
   await storePulledRecords(team.database, 'organizations', [{ id: 'org', poolClaimLimit: 2 }]);
   const plan = await team.planFile('Name,Needs\nPooled,a\nMine,a\nTheirs,a\nA,\nB,\nC,');
   expect([plan.updatedRows, plan.duplicateRows].map(getNames)).toEqual([['Mine'], ['Pooled', 'Theirs']]);
-  expect(team.importer.countPooledRows(await team.importer.readTarget(team.workspace, 'client'), plan)).toBe(
+  expect(countPooledRows(team.database, await team.importer.readTarget(team.workspace, 'client'), plan)).toBe(
     2,
   );
 });
