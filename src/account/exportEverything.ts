@@ -4,6 +4,7 @@ import {
   getCollectionDefinition,
   hasErrorCode,
   type Note,
+  splitIntoBatches,
   toCalendarDate,
 } from '@cuemark/domain';
 import { ZipWriter } from '../archive';
@@ -13,6 +14,7 @@ import type { NoteResultReader } from '../notes';
 import type { LocalDatabase } from '../storage';
 import type { AppDependencies, FileStore } from '../types';
 import { logError } from '../utils/logError';
+import { mapInSlices } from '../utils/mapInSlices';
 import { createAccountError } from './accountErrors';
 import {
   getDataEntryName,
@@ -27,6 +29,7 @@ export const EXPORT_DIRECTORY = 'cache/export';
 /** fflate writes no Zip64, so an archive must stay below 4 GiB and 65,535 entries. */
 const MAX_ARCHIVE_BYTES = 3.5 * 1024 ** 3;
 const MAX_ENTRY_COUNT = 60_000;
+const RECORD_BATCH_SIZE = 200;
 
 export interface ExportServices {
   dependencies: Pick<AppDependencies, 'clock' | 'sharing'>;
@@ -44,6 +47,13 @@ function getOwnRecords<Name extends CollectionName>(database: LocalDatabase, nam
     .getTable(name)
     .getAll()
     .filter((record) => !('ownerId' in record) || record.ownerId === database.ownerId);
+}
+
+/** The parts of `JSON.stringify(records, null, 2)`, computed in time slices. */
+async function formatJsonArray(records: readonly object[]): Promise<string[]> {
+  const batches = [...splitIntoBatches(records, RECORD_BATCH_SIZE)];
+  const texts = await mapInSlices(batches, (batch) => JSON.stringify(batch, null, 2).slice(1, -2), 1);
+  return [...texts.flatMap((text, index) => [index === 0 ? '[' : ',', text]), '\n]'];
 }
 
 /** The receiving app can read an archive after the share sheet closes, so this runs at the next launch. */
@@ -85,7 +95,8 @@ async function writeArchives(
 
   for (const name of COLLECTION_NAMES) {
     const records = getOwnRecords(database, name);
-    if (records.length > 0) await archive.addText(getDataEntryName(name), JSON.stringify(records, null, 2));
+    if (records.length > 0)
+      await archive.addText(getDataEntryName(name), ...(await formatJsonArray(records)));
   }
   for (const [index, note] of notes.entries()) {
     await noteResults.fetchResults(note).catch((error: unknown) => addOmission(describeResults(note), error));

@@ -13,6 +13,7 @@ import {
 } from 'docx';
 import { lightColors } from '../theme/colors';
 import { mapInSlices } from '../utils/mapInSlices';
+import { yieldToEventLoop } from '../utils/yieldToEventLoop';
 import {
   type DocumentBlock,
   type DocumentListItem,
@@ -38,6 +39,7 @@ import { isRightToLeft, RIGHT_TO_LEFT_PATTERN, splitPrintableLines } from './doc
 
 const BULLET_LIST = 'bullets';
 const LIST_LEVEL_COUNT = 9;
+const BLOCK_BATCH_SIZE = 25;
 /** Right-to-left words with the spaces and punctuation between them. */
 const RIGHT_TO_LEFT_RUN_PATTERN = new RegExp(
   `(${RIGHT_TO_LEFT_PATTERN.source}(?:[^\\p{L}\\p{N}]*${RIGHT_TO_LEFT_PATTERN.source})*\\p{M}*)`,
@@ -261,11 +263,13 @@ export async function renderWord(model: DocumentModel): Promise<Uint8Array> {
         footers: { default: new Footer({ children: [footer] }) },
         children: [
           ...createTitle(model),
-          ...(await mapInSlices(model.blocks, createBlock)).flat(),
+          ...(await mapInSlices(model.blocks, createBlock, BLOCK_BATCH_SIZE)).flat(),
           ...createSenderCard(model),
         ],
       },
     ],
   });
+  // `Packer` serialises and compresses the document in one task.
+  await yieldToEventLoop();
   return new Uint8Array(await Packer.toArrayBuffer(wordDocument));
 }

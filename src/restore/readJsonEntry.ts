@@ -2,7 +2,7 @@ import { JSONParser } from '@streamparser/json';
 import { createArchiveError, type ZipEntry, type ZipReader } from '../archive';
 import { TimeSlicer } from '../utils/TimeSlicer';
 
-const PARSE_STEP_LENGTH = 16 * 1024;
+const PARSE_STEP_LENGTH = 4 * 1024;
 
 /** Parses an entry in time slices, and passes each item or property of its root value to `onValue`. */
 export async function readJsonEntry(

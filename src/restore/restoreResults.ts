@@ -10,6 +10,7 @@ import { z } from 'zod';
 import { describeResults, getShortId, parseNoteEntryName } from '../account';
 import { createArchiveError, type ZipEntry, type ZipReader } from '../archive';
 import { storeRestoredResults } from '../processing';
+import { mapInSlices } from '../utils/mapInSlices';
 import { readJsonEntry } from './readJsonEntry';
 import type { RestoreContext, RestoreStep } from './restoreContext';
 
@@ -18,13 +19,19 @@ const MAX_NOTE_JSON_BYTES = 32 * 1024 * 1024;
 const noteJsonSchema = z.object({
   note: noteSchema.pick({ id: true, speakerNames: true, suggestedTitle: true }),
   /** Corrected, with display names. */
-  segments: z.array(transcriptSegmentSchema).nullish(),
+  segments: z.array(z.unknown()).nullish(),
   /** Absent in an export of release 1.0. */
-  originalSegments: z.array(transcriptSegmentSchema).nullish(),
+  originalSegments: z.array(z.unknown()).nullish(),
   outputs: z.array(z.unknown()),
   /** As generated. Absent in an export of release 1.0, whose `outputs` are. */
   originalOutputs: z.array(z.unknown()).optional(),
 });
+
+function parseValue<Value>(schema: z.ZodType<Value>, value: unknown): Value {
+  const { data, error } = schema.safeParse(value);
+  if (error) throw createArchiveError('archive_damaged', 'A note.json fails its schema', { cause: error });
+  return data;
+}
 
 async function readNoteJson(reader: ZipReader, entry: ZipEntry) {
   if (entry.sizeBytes > MAX_NOTE_JSON_BYTES)
@@ -36,10 +43,7 @@ async function readNoteJson(reader: ZipReader, entry: ZipEntry) {
   await readJsonEntry(reader, entry, (value, key = '') => {
     if (Object.hasOwn(noteJsonSchema.shape, key)) fields[key] = value;
   });
-  const { data: noteJson, error } = noteJsonSchema.safeParse(fields);
-  if (!noteJson)
-    throw createArchiveError('archive_damaged', 'A note.json fails its schema', { cause: error });
-  return noteJson;
+  return parseValue(noteJsonSchema, fields);
 }
 
 async function restoreResults(context: RestoreContext, reader: ZipReader, entry: ZipEntry, { id }: Note) {
@@ -50,13 +54,13 @@ async function restoreResults(context: RestoreContext, reader: ZipReader, entry:
     outputs,
     originalOutputs = outputs,
   } = await readNoteJson(reader, entry);
-  const restoredSegments =
-    originalSegments ??
-    segments?.map((segment) => ({
-      ...segment,
-      speaker: findSpeakerLabel(segment.speaker, note.speakerNames),
-    }));
-  if (note.id !== (context.exportedIdById.get(id) ?? id) || !restoredSegments?.length) return false;
+  const restoredSegments = await mapInSlices(originalSegments ?? segments ?? [], (value) => {
+    const segment = parseValue(transcriptSegmentSchema, value);
+    return originalSegments
+      ? segment
+      : { ...segment, speaker: findSpeakerLabel(segment.speaker, note.speakerNames) };
+  });
+  if (note.id !== (context.exportedIdById.get(id) ?? id) || restoredSegments.length === 0) return false;
   await storeRestoredResults(context.noteResults, {
     noteId: id,
     suggestedTitle: note.suggestedTitle,

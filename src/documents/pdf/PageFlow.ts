@@ -1,4 +1,5 @@
 import { TimeSlicer } from '../../utils/TimeSlicer';
+import { yieldToEventLoop } from '../../utils/yieldToEventLoop';
 import { CONTENT_WIDTH, type DocumentTextStyle, PAGE } from '../documentStyles';
 import type { TextLine, Typesetter } from './Typesetter';
 
@@ -20,16 +21,24 @@ export interface TextBox extends Frame {
 
 export const CONTENT_FRAME: Frame = { left: PAGE.margin, width: CONTENT_WIDTH };
 
-/** Places text from the top of a page down, and adds pages as they fill. */
+/** Receives the flow's `top` as it was when the drawing was added. */
+type Drawing = (pdf: PDFKit.PDFDocument, top: number) => void;
+
+/**
+ * Places text from the top of a page down, and adds pages as they fill. Drawing waits until the page count is
+ * known, because PDFKit would compress all of its buffered pages in one task.
+ */
 export class PageFlow {
   /** Where the next content starts, in points from the top of the page. */
   top = PAGE.margin;
   /** Runs after a page is added. */
   onPageBreak: (() => void) | null = null;
+  private drawings: (() => void)[] = [];
+  private readonly drawingsByPage = [this.drawings];
   private readonly slicer = new TimeSlicer();
 
   constructor(
-    readonly pdf: PDFKit.PDFDocument,
+    private readonly pdf: PDFKit.PDFDocument,
     private readonly typesetter: Typesetter,
   ) {}
 
@@ -41,9 +50,15 @@ export class PageFlow {
   /** Adds a page unless content of `height` can start on this one, below a heading of `headingHeight`. */
   reserveHeight(height: number, headingHeight = 0): void {
     if (this.top + headingHeight + Math.min(height, MAX_UNBROKEN_HEIGHT) <= CONTENT_BOTTOM) return;
-    this.pdf.addPage();
+    this.drawings = [];
+    this.drawingsByPage.push(this.drawings);
     this.top = PAGE.margin;
     this.onPageBreak?.();
+  }
+
+  addDrawing(drawContent: Drawing): void {
+    const { pdf, top } = this;
+    this.drawings.push(() => drawContent(pdf, top));
   }
 
   /** Draws outside the flow. */
@@ -51,12 +66,14 @@ export class PageFlow {
     box.lines.forEach((line, index) => this.drawLine(box, line, top + index * line.style.lineHeight));
   }
 
-  drawRule(color: string, top = this.top): void {
-    this.pdf
-      .moveTo(PAGE.margin, top)
-      .lineTo(PAGE.width - PAGE.margin, top)
-      .lineWidth(0.6)
-      .stroke(color);
+  drawRule(color: string): void {
+    this.addDrawing((pdf, top) =>
+      pdf
+        .moveTo(PAGE.margin, top)
+        .lineTo(PAGE.width - PAGE.margin, top)
+        .lineWidth(0.6)
+        .stroke(color),
+    );
   }
 
   /** Writes `boxes` side by side. */
@@ -75,8 +92,21 @@ export class PageFlow {
     }
   }
 
+  /** Ends the flow. What `drawFooter` draws goes on the page with `pageNumber`. */
+  async drawPages(drawFooter: (pageNumber: number, pageCount: number) => void): Promise<void> {
+    for (const [pageIndex, drawings] of this.drawingsByPage.entries()) {
+      if (pageIndex > 0) this.pdf.addPage();
+      this.drawings = drawings;
+      drawFooter(pageIndex + 1, this.drawingsByPage.length);
+      await this.slicer.visitItems(drawings, 1, (drawContent) => drawContent());
+      await yieldToEventLoop();
+    }
+  }
+
   private drawLine({ left, width, alignment }: Frame, line: TextLine, top: number): void {
     const isRightAligned = alignment ? alignment === 'right' : line.isRightToLeft;
-    this.typesetter.drawLine(line, isRightAligned ? left + width - line.width : left, top);
+    this.addDrawing(() =>
+      this.typesetter.drawLine(line, isRightAligned ? left + width - line.width : left, top),
+    );
   }
 }

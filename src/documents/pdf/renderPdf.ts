@@ -39,8 +39,10 @@ async function writeTitleBand(
     (top, { boxes, gap }) => top + Math.max(...boxes.map(({ height }) => height)) + gap,
     flow.top,
   );
-  flow.pdf.rect(0, 0, PAGE.width, contentBottom + 20).fill(lightColors.background);
-  flow.pdf.rect(0, 0, PAGE.width, 6).fill(lightColors.accent);
+  flow.addDrawing((pdf) => {
+    pdf.rect(0, 0, PAGE.width, contentBottom + 20).fill(lightColors.background);
+    pdf.rect(0, 0, PAGE.width, 6).fill(lightColors.accent);
+  });
   for (const { boxes, gap } of rows) {
     await flow.writeRow(...boxes);
     flow.top += gap;
@@ -62,7 +64,9 @@ function writeSenderCard(flow: PageFlow, sender: BusinessCardDetails): void {
   const cardHeight = Math.max(textHeight, QR_CODE_SIZE) + 2 * CARD_PADDING;
   flow.top += CARD_PADDING;
   flow.reserveHeight(0, cardHeight);
-  flow.pdf.roundedRect(PAGE.margin, flow.top, CONTENT_WIDTH, cardHeight, 10).fill(lightColors.background);
+  flow.addDrawing((pdf, cardTop) =>
+    pdf.roundedRect(PAGE.margin, cardTop, CONTENT_WIDTH, cardHeight, 10).fill(lightColors.background),
+  );
 
   let top = flow.top + (cardHeight - textHeight) / 2;
   for (const box of boxes) {
@@ -70,38 +74,37 @@ function writeSenderCard(flow: PageFlow, sender: BusinessCardDetails): void {
     top += box.height;
   }
   const { moduleCount, pathData } = encodeQrCode(formatVCard(sender));
-  flow.pdf
-    .save()
-    .translate(frame.left + frame.width + CARD_PADDING, flow.top + (cardHeight - QR_CODE_SIZE) / 2)
-    .scale(QR_CODE_SIZE / moduleCount)
-    .path(pathData)
-    .fill(lightColors.textPrimary)
-    .restore();
+  flow.addDrawing((pdf, cardTop) =>
+    pdf
+      .save()
+      .translate(frame.left + frame.width + CARD_PADDING, cardTop + (cardHeight - QR_CODE_SIZE) / 2)
+      .scale(QR_CODE_SIZE / moduleCount)
+      .path(pathData)
+      .fill(lightColors.textPrimary)
+      .restore(),
+  );
 }
 
-function drawFooters(flow: PageFlow): void {
-  const { pdf } = flow;
+function drawFooter(flow: PageFlow, pageNumber: number, pageCount: number): void {
   const top = PAGE.height - PAGE.margin + 12;
-  const pageCount = pdf.bufferedPageRange().count;
-  for (let pageIndex = 0; pageIndex < pageCount; pageIndex++) {
-    pdf.switchToPage(pageIndex);
-    LOGO_BAR_HEIGHTS.forEach((height, index) =>
+  LOGO_BAR_HEIGHTS.forEach((height, index) =>
+    flow.addDrawing((pdf) =>
       pdf
         .roundedRect(PAGE.margin + index * 2.8, top + 6.5 - height / 2, 1.6, height, 0.8)
         .fill(lightColors.accent),
-    );
-    flow.drawBox(
-      flow.createBox(PRODUCT_CREDIT, DOCUMENT_STYLES.caption, { ...CONTENT_FRAME, left: PAGE.margin + 16 }),
-      top,
-    );
-    flow.drawBox(
-      flow.createBox(`${pageIndex + 1} of ${pageCount}`, DOCUMENT_STYLES.caption, {
-        ...CONTENT_FRAME,
-        alignment: 'right',
-      }),
-      top,
-    );
-  }
+    ),
+  );
+  flow.drawBox(
+    flow.createBox(PRODUCT_CREDIT, DOCUMENT_STYLES.caption, { ...CONTENT_FRAME, left: PAGE.margin + 16 }),
+    top,
+  );
+  flow.drawBox(
+    flow.createBox(`${pageNumber} of ${pageCount}`, DOCUMENT_STYLES.caption, {
+      ...CONTENT_FRAME,
+      alignment: 'right',
+    }),
+    top,
+  );
 }
 
 export async function renderPdf(
@@ -114,7 +117,6 @@ export async function renderPdf(
     margin: 0,
     // The default, Helvetica, is not in the bundle.
     font: '',
-    bufferPages: true,
     displayTitle: true,
     pdfVersion: '1.5',
     info: { Title: model.title, Author: model.sender?.name ?? '', Creator: 'Cuemark' },
@@ -123,7 +125,7 @@ export async function renderPdf(
   await writeTitleBand(flow, model);
   for (const block of model.blocks) await writeBlock(flow, block);
   if (model.sender) writeSenderCard(flow, model.sender);
-  drawFooters(flow);
+  await flow.drawPages((pageNumber, pageCount) => drawFooter(flow, pageNumber, pageCount));
 
   return new Promise((resolve, reject) => {
     const chunks: Uint8Array[] = [];

@@ -19,7 +19,7 @@ import type { PageFlow } from './PageFlow';
 
 const CHECKBOX_SIZE = 9;
 
-function drawCheckbox({ pdf, top }: PageFlow, left: number, isChecked: boolean): void {
+function drawCheckbox(pdf: PDFKit.PDFDocument, left: number, top: number, isChecked: boolean): void {
   pdf
     .save()
     .translate(left, top + 3.5)
@@ -35,6 +35,7 @@ function drawCheckbox({ pdf, top }: PageFlow, left: number, isChecked: boolean):
 }
 
 async function writeListItem(flow: PageFlow, item: DocumentListItem): Promise<void> {
+  const { isChecked } = item;
   const isMirrored = isRightToLeft(item.text);
   /** `inset` is measured from the margin at which the item starts. */
   const createFrame = (inset: number, width = CONTENT_WIDTH - inset) =>
@@ -44,7 +45,7 @@ async function writeListItem(flow: PageFlow, item: DocumentListItem): Promise<vo
   const markerInset = (item.depth ?? 0) * LIST_INDENT;
   const markerStyle = { ...DOCUMENT_STYLES.prose, color: lightColors.accent };
   const marker = flow.createBox(
-    item.isChecked === undefined ? getListMarker(item) : '',
+    isChecked === undefined ? getListMarker(item) : '',
     markerStyle,
     createFrame(markerInset),
   );
@@ -53,8 +54,11 @@ async function writeListItem(flow: PageFlow, item: DocumentListItem): Promise<vo
   const caption = flow.createBox(item.caption ?? '', DOCUMENT_STYLES.caption, frame);
 
   flow.reserveHeight(text.height + caption.height);
-  if (item.isChecked === undefined) flow.drawBox(marker, flow.top);
-  else drawCheckbox(flow, createFrame(markerInset, CHECKBOX_SIZE).left, item.isChecked);
+  if (isChecked === undefined) flow.drawBox(marker, flow.top);
+  else
+    flow.addDrawing((pdf, top) =>
+      drawCheckbox(pdf, createFrame(markerInset, CHECKBOX_SIZE).left, top, isChecked),
+    );
   await flow.writeRow(text);
   await flow.writeRow(caption);
   flow.top += 4;
@@ -80,7 +84,9 @@ async function writeTable(flow: PageFlow, table: DocumentTable): Promise<void> {
     DOCUMENT_STYLES.label,
   );
   function drawHeader() {
-    flow.pdf.rect(PAGE.margin, flow.top, CONTENT_WIDTH, header.height).fill(lightColors.background);
+    flow.addDrawing((pdf, top) =>
+      pdf.rect(PAGE.margin, top, CONTENT_WIDTH, header.height).fill(lightColors.background),
+    );
     for (const box of header.boxes) flow.drawBox(box, flow.top + CELL_PADDING);
     flow.top += header.height;
   }
