@@ -87,7 +87,9 @@ export class FeedWatcher {
 
   private async applySnapshot(documents: RemoteDocument[]): Promise<void> {
     await this.feed.applyDocuments(documents, this.signal);
-    if (!this.feed.isDocument && documents.length > 0) {
+    // A single document's cursor only records that it has been downloaded.
+    if (this.feed.isDocument) await saveCursor(this.context, this.feed, 0, this.signal);
+    else if (documents.length > 0) {
       this.latestSyncedAt = getLatestSyncedAt(documents, this.latestSyncedAt);
       if (!this.hasUnobservedRange()) await this.openCommitWindow();
     }

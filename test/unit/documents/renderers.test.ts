@@ -51,13 +51,14 @@ describe('PDF', () => {
     for (const text of EXPECTED_TEXTS) expect(page).toContain(text);
   });
 
-  test('repeats the header of a table on each page, and loses no row', async () => {
+  test('numbers each page, repeats the header of a table on it, and loses no row', async () => {
     const rows = Array.from({ length: 70 }, (_, index) => [`row-${index}`]);
     const pages = await readPdfPages({
       title: 'Report',
       blocks: [{ type: 'table', columns: [{ title: 'Client' }], rows }],
     });
     expect(pages.map((page) => page.includes('Client'))).toEqual([true, true, true]);
+    expect(pages.map((page) => /\d of \d/.exec(page)[0])).toEqual(['1 of 3', '2 of 3', '3 of 3']);
     expect(pages.join().match(/row-\d+/g)).toEqual(rows.flat());
   });
 

@@ -11,8 +11,10 @@ import { createVersion } from '../../../src/sync/remoteVersion';
 import { Replica } from '../../../src/sync/Replica';
 import { storePulledRecords } from '../../support/createTestDatabase';
 import { createDevice, createFullDevice, NOW, readMedia, SEGMENT } from '../../support/exportDevices';
+import { MemorySyncServer } from '../../support/MemorySyncServer';
 import { loadReleaseAccount, RELEASE_USER_ID } from '../../support/releases';
 import { createSampleRecord } from '../../support/sampleRecords';
+import { SyncDevice } from '../../support/SyncDevice';
 import { waitUntil } from '../../support/waitUntil';
 
 /** Release 1.0's export of its `loadReleaseAccount`. */
@@ -46,6 +48,18 @@ test('every collection, file and transcript reaches another account once, in chu
   expect((await readMedia(target)) === (await readMedia(source))).toBe(true);
   expect(await target.noteResults.readTranscript('note')).toEqual([SEGMENT]);
   expect(await target.files.listDirectory('cache/export')).toEqual([]);
+});
+
+test("an organisation's member can restore once the first download is complete", async () => {
+  const server = new MemorySyncServer();
+  server.setDocument('users/ben/organizationLinks/acme', { id: 'acme', role: 'member', unitId: 'root' });
+  const { files, database, engine } = await SyncDevice.start('ben', server.connect('ben'));
+  const restoreNothing = () =>
+    restoreExport({ files, database, sync: engine, automaticUploads: { retryUploads: jest.fn() } }, []);
+  await expect(restoreNothing()).rejects.toMatchObject({ code: 'restore_needs_download' });
+  await waitUntil(() => engine.store.getState().pullStatus === 'current');
+  engine.stop();
+  expect(await restoreNothing()).toEqual({ addedCount: 0, omissions: [] });
 });
 
 test.each([
