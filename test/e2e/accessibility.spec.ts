@@ -10,8 +10,9 @@ import {
   stopRecording,
   waitForRecordedSeconds,
 } from './support/recording';
-import { openRoute, RECOVERY_TITLE, ROUTE_CASES_BY_AREA, visitRoute } from './support/routeCases';
+import { ROUTE_CASES_BY_AREA } from './support/routeCases';
 import { seedLongText } from './support/seedLongText';
+import { openRoute, RECOVERY_TITLE, visitRoute } from './support/visitRoute';
 
 declare global {
   interface Window {
@@ -38,10 +39,11 @@ async function findAxeViolations(page: Page, ruleIds?: string[]): Promise<string
     selectors: false,
     ...(ruleIds && { runOnly: ruleIds }),
   };
-  const violations = await page.evaluate(
-    async (options) => (await window.axe.run(options)).violations,
-    options,
-  );
+  const violations = await page.evaluate(async (options) => {
+    // The screen behind a dialog is inspected separately.
+    const dialog = document.querySelector('[role="dialog"]:not([aria-hidden="true"] *)');
+    return (await window.axe.run(dialog ?? document, options)).violations;
+  }, options);
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .flatMap(({ id, nodes }) =>
@@ -120,4 +122,8 @@ test('a rendering error shows the recovery view and the recording continues', as
   await stopRecording(page);
   const scrubber = page.getByRole('slider', { name: 'Playback position' });
   expect(Number(await scrubber.getAttribute('aria-valuemax'))).toBeGreaterThan(secondsBeforeError);
+
+  // Storage lists only the files on the device, which a seeded account lacks.
+  const storageCase = { route: 'Storage', expectedText: 'Meeting', overlayButtons: [/^Meeting/] };
+  await visitRoute(page, null, storageCase, (viewName) => expectAccessibleView(page, viewName));
 });

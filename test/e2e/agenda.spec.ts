@@ -5,7 +5,7 @@ import { createClient, createProduct, fillFields, saveForm, selectTemplate } fro
 import { expect, getButton, openApp, test } from './support/fixtures';
 import { getGroup, MEETING_TITLE, openMeeting, saveSheet } from './support/meetingNote';
 import { openNote } from './support/notes';
-import { openRoute } from './support/routeCases';
+import { openRoute } from './support/visitRoute';
 
 const VISIT_SEGMENTS = buildSegments([
   'Thanks for coming, Maya. Let me show you round. So what do you think?',

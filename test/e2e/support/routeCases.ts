@@ -1,63 +1,52 @@
-import { expect, type Page } from '@playwright/test';
-import { getButton } from './app';
-import { LONG_PRESS_MS } from './notes';
+import { strToU8, zipSync } from 'fflate';
 import type { SeededIds } from './seedLongText';
-
-export const RECOVERY_TITLE = "This screen couldn't be shown";
-
-type Name = string | RegExp;
-interface ButtonSequence {
-  name: Name;
-  isHeld?: boolean;
-  /** A button of the first sheet, and the sheet that replaces it. */
-  next?: { name: Name; dialogName: string };
-}
-type OverlayButton = Name | ButtonSequence;
-
-interface RouteCase {
-  route: string;
-  getParams?: (ids: SeededIds) => object;
-  /** Visible only once the screen has loaded its content. */
-  expectedText: Name;
-  /** Pressed first, to unfold the rest of the screen. */
-  revealingButtons?: Name[];
-  /** Buttons that open a sheet or a dialog. */
-  overlayButtons?: OverlayButton[];
-  /** When set, every tab of the screen is visited, whether or not it is listed. */
-  overlayButtonsByTab?: Record<string, OverlayButton[]>;
-}
+import type { RouteCase } from './visitRoute';
 
 const getNoteParams = ({ noteId }: SeededIds) => ({ noteId });
 const getClientParams = ({ clientId }: SeededIds) => ({ clientId });
 const getProductParams = ({ productId }: SeededIds) => ({ productId });
+const getOrganizationParams = ({ orgId }: SeededIds) => ({ orgId });
+const createFile = (name: string, content: string | Uint8Array) => ({
+  name,
+  mimeType: 'application/octet-stream',
+  buffer: Buffer.from(content),
+});
+
+const HELD_LINE = { name: /good morning everyone/, isHeld: true };
+const CLIENT_FILE = createFile(
+  'clients.csv',
+  'Name,Status,Grundstücksverkehrsgenehmigung\nWren Adeyemi,Parked,Yes',
+);
+const NEWER_EXPORT = createFile(
+  'export.zip',
+  zipSync({ 'data/notes.json': strToU8('[]'), 'data/unknown.json': strToU8('[]') }),
+);
 
 export const ROUTE_CASES_BY_AREA: Record<string, RouteCase[]> = {
   notes: [
     {
       route: 'Notes',
       expectedText: 'Quarterly planning',
-      overlayButtons: ['Import', 'Switch workspace', /^Filter by type/, /^Filter by date/],
+      overlayButtons: [
+        'Switch workspace',
+        /^Filter by type/,
+        /^Filter by date/,
+        /^Filter by client/,
+        'Read comments',
+        ['Import', { name: /^Choose files/, file: createFile('empty.mp3', '') }],
+      ],
     },
     {
       route: 'NoteDetail',
       getParams: getNoteParams,
       expectedText: 'Full summary',
       revealingButtons: [/^Details/, 'Expand player'],
-      overlayButtons: [
-        'More actions',
-        { name: 'More actions', next: { name: 'Share', dialogName: 'Share' } },
-        'All tabs',
-        'Chapters',
-      ],
+      overlayButtons: [['More actions', 'Share'], 'All tabs', 'Chapters', 'Add marker'],
       overlayButtonsByTab: {
-        Overview: [/^Tags/, /^Link to a client/],
+        Overview: [/^Tags/, /^Link to a client/, /^(Products|Properties)/, /^Workspace/],
         Transcript: [
-          { name: /good morning everyone/, isHeld: true },
-          {
-            name: /good morning everyone/,
-            isHeld: true,
-            next: { name: 'Share clip', dialogName: 'Share a clip' },
-          },
+          [HELD_LINE, 'Share clip'],
+          [HELD_LINE, 'Correct'],
         ],
         Summary: ['Add a line'],
         'To-dos': ['Add to-do'],
@@ -75,10 +64,21 @@ export const ROUTE_CASES_BY_AREA: Record<string, RouteCase[]> = {
       expectedText: 'Garden and parking',
       revealingButtons: ['Find in this note'],
     },
+    {
+      route: 'NoteDetail',
+      getParams: (ids) => ({ noteId: ids.visitNoteId }),
+      expectedText: /suggestions? for/,
+      overlayButtons: [['Review', 'Edit']],
+    },
     { route: 'NoteEditor', getParams: (ids) => ({ noteId: ids.textNoteId }), expectedText: 'Done' },
     { route: 'Attachment', getParams: ({ attachmentId }) => ({ attachmentId }), expectedText: '.txt' },
     { route: 'MindMap', getParams: getNoteParams, expectedText: '0:40' },
-    { route: 'Comic', getParams: getNoteParams, expectedText: 'Share as image' },
+    {
+      route: 'Comic',
+      getParams: getNoteParams,
+      expectedText: 'Share as image',
+      overlayButtons: [/^Change the character/],
+    },
     { route: 'NoteSkills', getParams: getNoteParams, expectedText: 'Run again' },
     { route: 'Translation', getParams: getNoteParams, expectedText: 'Translated into German' },
     { route: 'Trash', expectedText: 'Quarterly planning' },
@@ -89,16 +89,23 @@ export const ROUTE_CASES_BY_AREA: Record<string, RouteCase[]> = {
       route: 'Clients',
       expectedText: 'Maximiliane',
       overlayButtons: ['Filter and sort'],
-      overlayButtonsByTab: { Pool: [] },
+      overlayButtonsByTab: { Pool: [/^(?!Claim).*Quarterly planning/] },
     },
     {
       route: 'ClientDetail',
       getParams: getClientParams,
       expectedText: 'Timeline',
-      overlayButtons: ['Delete', /^Deal worth/, 'Add comment', /^Merge a duplicate/],
+      overlayButtons: [
+        'Delete',
+        /^Deal worth/,
+        'Add comment',
+        'Link a note',
+        /^Assigned to/,
+        [/^Merge a duplicate/, /No contact details/],
+      ],
     },
     { route: 'ClientForm', getParams: getClientParams, expectedText: 'Preferred areas' },
-    { route: 'Agenda', expectedText: 'Maximiliane', overlayButtons: [/^Plan /] },
+    { route: 'Agenda', expectedText: 'Maximiliane', overlayButtons: [[/^Plan /, 'Choose a date and time']] },
     {
       route: 'Pipeline',
       expectedText: 'Value by stage',
@@ -124,8 +131,24 @@ export const ROUTE_CASES_BY_AREA: Record<string, RouteCase[]> = {
     { route: 'ProductForm', getParams: getProductParams, expectedText: 'Bedrooms' },
     { route: 'Templates', expectedText: 'Real estate' },
     { route: 'FieldForm', getParams: () => ({ scope: 'client' }), expectedText: 'Required' },
-    { route: 'CsvImport', getParams: () => ({ scope: 'client' }), expectedText: 'Choose a file' },
-    { route: 'Assistant', expectedText: '14 euros', overlayButtons: ['Report'] },
+    {
+      route: 'CsvImport',
+      getParams: () => ({ scope: 'client' }),
+      expectedText: 'Choose a file',
+      overlayButtons: [/^Choose from contacts/],
+    },
+    {
+      route: 'CsvImport',
+      getParams: () => ({ scope: 'client' }),
+      expectedText: 'Choose a file',
+      revealingButtons: [{ name: /^Choose a file/, file: CLIENT_FILE }],
+      overlayButtonsByTab: { Rows: [/Wren Adeyemi/], Columns: [/^Grundstück/], 'To check': [/^Parked/] },
+    },
+    {
+      route: 'Assistant',
+      expectedText: '14 euros',
+      overlayButtons: ['Report', /^Note type/, 'Add condition'],
+    },
     { route: 'Vocabulary', expectedText: 'Only you see this list', overlayButtons: ['Add'] },
     { route: 'Skills', expectedText: 'Maximiliane' },
     { route: 'SkillForm', getParams: ({ skillId }) => ({ skillId }), expectedText: 'Delete Skill' },
@@ -133,8 +156,15 @@ export const ROUTE_CASES_BY_AREA: Record<string, RouteCase[]> = {
   account: [
     {
       route: 'Me',
-      expectedText: 'Manager dashboard',
-      overlayButtons: ['Edit your name', /^Appearance/, /^Delete account/],
+      // Shown once the first download is complete, which a restore requires.
+      expectedText: 'only on another phone',
+      overlayButtons: [
+        'Edit your name',
+        /^Appearance/,
+        /^Process automatically/,
+        { name: /^Restore an export/, file: NEWER_EXPORT },
+        /^Delete account/,
+      ],
     },
     { route: 'Welcome', expectedText: 'Cuemark' },
     { route: 'SignIn', expectedText: 'Send code' },
@@ -147,6 +177,13 @@ export const ROUTE_CASES_BY_AREA: Record<string, RouteCase[]> = {
     { route: 'Devices', expectedText: 'Devices' },
     { route: 'Paywall', expectedText: 'Comic pack' },
     { route: 'Usage', expectedText: 'AI Basic' },
+    { route: 'Paywall', getParams: getOrganizationParams, expectedText: 'Minutes for the whole team' },
+    {
+      route: 'Usage',
+      getParams: getOrganizationParams,
+      expectedText: 'no cap',
+      overlayButtons: [/^Maximiliane/],
+    },
     { route: 'Organizations', expectedText: 'Harbour Homes' },
     { route: 'CreateOrganization', expectedText: 'Organisation name' },
     { route: 'JoinOrganization', expectedText: 'Invitation code' },
@@ -154,7 +191,10 @@ export const ROUTE_CASES_BY_AREA: Record<string, RouteCase[]> = {
       route: 'OrganizationAdmin',
       expectedText: /^[A-Z0-9]{8}$/,
       overlayButtons: [/^Pool rules/],
-      overlayButtonsByTab: { Members: [/^Maximiliane/] },
+      overlayButtonsByTab: {
+        Members: [[/^Maximiliane/, 'Remove from organisation']],
+        Units: [/^Add a unit/, [/^Северо/, 'Delete']],
+      },
     },
     { route: 'AssignClients', expectedText: 'From' },
     {
@@ -166,60 +206,3 @@ export const ROUTE_CASES_BY_AREA: Record<string, RouteCase[]> = {
     { route: 'MemberWeek', getParams: ({ memberId }) => ({ memberId }), expectedText: 'Shared recordings' },
   ],
 };
-
-/** Shows `name` above the tabs, or selects it when it is a tab, without restarting the app. */
-export async function openRoute(page: Page, name: string, params?: object): Promise<void> {
-  await page.evaluate(
-    (route) => {
-      const { navigation } = globalThis.cuemarkDev;
-      const [tabs] = navigation.getRootState().routes;
-      const isTab = tabs.state.routeNames.includes(route.name);
-      navigation.resetRoot({ routes: isTab ? [tabs] : [tabs, route] } as never);
-      if (isTab) navigation.navigate('Tabs', { screen: route.name } as never);
-    },
-    { name, params },
-  );
-}
-
-/** Calls `inspectView` on the route's screen, on each of its tabs and on each of its overlays. */
-export async function visitRoute(
-  page: Page,
-  ids: SeededIds,
-  { route, getParams, expectedText, revealingButtons = [], overlayButtons, overlayButtonsByTab }: RouteCase,
-  inspectView: (viewName: string) => Promise<void>,
-): Promise<void> {
-  async function visitView(viewName: string, buttons: OverlayButton[] = []) {
-    await expect(page.getByRole('progressbar', { name: /^Loading/ })).toHaveCount(0);
-    await inspectView(viewName);
-    await expect(page.getByText(RECOVERY_TITLE), viewName).toHaveCount(0);
-    for (const button of buttons) {
-      const { name, isHeld, next }: ButtonSequence =
-        typeof button === 'string' || button instanceof RegExp ? { name: button } : button;
-      await getButton(page, name)
-        .first()
-        .click({ delay: isHeld ? LONG_PRESS_MS : 0 });
-      if (next) await getButton(page.getByRole('dialog'), next.name).click();
-      await expect(page.getByRole('dialog', { name: next?.dialogName, exact: true })).toBeInViewport({
-        ratio: 0.99,
-      });
-      await inspectView(`${viewName} > ${next?.name ?? name}`);
-      await page.keyboard.press('Escape');
-      await expect(page.getByRole('dialog', { includeHidden: true })).toHaveCount(0);
-    }
-  }
-
-  await openRoute(page, route, getParams?.(ids));
-  const exposedElements = page.locator(':not([aria-hidden="true"] *)');
-  await expect(page.getByText(expectedText).and(exposedElements).first(), route).toBeVisible();
-  for (const name of revealingButtons) await page.getByRole('button', { name }).click();
-  await visitView(route, overlayButtons);
-  if (!overlayButtonsByTab) return;
-
-  const tabs = page.getByRole('tablist').and(page.locator(':not([aria-label="Sections"])')).getByRole('tab');
-  const labels = (await tabs.allInnerTexts()).map((text) => text.replace(/\s*\d+$/, ''));
-  expect(labels).toEqual(expect.arrayContaining(Object.keys(overlayButtonsByTab)));
-  for (const [index, label] of labels.entries()) {
-    await tabs.nth(index).click();
-    await visitView(`${route} > ${label}`, overlayButtonsByTab[label]);
-  }
-}

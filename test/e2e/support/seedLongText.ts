@@ -1,13 +1,14 @@
 import { DAY_MS, getSourceChecksum } from '@cuemark/domain';
 import { grantPlan, seedNote, seedProcessedNote } from '../../../dev/demo/serverSeeds';
 import { extractiveAnalyzer } from '../../../functions/src/engines/analysis/extractive/extractiveAnalyzer';
+import { addComments } from '../../../functions/src/features/organizations/comments';
 import { generateOutputs } from '../../../functions/src/features/processing/generateOutputs';
 import { createAssistantInstance, seedRecord } from '../../support/assistantSeeds';
 import { createTestFollowUp, createTestProduct } from '../../support/clientRecords';
 import { createTestUser, getServerContext } from '../../support/emulatorAdmin';
 import { createSeedUser, seedOrganization } from '../../support/organizationSeeds';
 import { createSampleRecord, SAMPLE_AUDIO } from '../../support/sampleRecords';
-import { meeting } from '../../support/transcripts';
+import { meeting, visit } from '../../support/transcripts';
 
 const LONG_NAME = 'Maximiliane Wolfeschlegelsteinhausenbergerdorff-Παπαδοπούλου';
 const LONG_TITLE = 'Quarterly planning 第三季度产品规划会议 with Grundstücksverkehrsgenehmigungsbehörde';
@@ -59,7 +60,9 @@ async function seedNotes(userId: string) {
   await generateOutputs(context, userId, { kind: 'translation', noteId, language: 'de' });
   await generateOutputs(context, userId, { kind: 'comic', noteId });
   await generateOutputs(context, userId, { kind: 'skill', noteId, skillId: skill.id });
-  await createAssistantInstance()({ userId }, 'What did we decide about the ticket prices?');
+  const askQuestion = createAssistantInstance();
+  await askQuestion({ userId }, 'How many lectures do I have?');
+  await askQuestion({ userId }, 'What did we decide about the ticket prices?');
   const attachment = createSampleRecord('attachments', scope, { noteId, fileName: `${LONG_TITLE}.txt` });
   await seedRecord(scope, 'attachments', attachment);
   return {
@@ -108,7 +111,24 @@ async function seedClients(admin: { userId: string; email: string }) {
   ]);
   const followUp = { clientId: client.id, summary: LONG_TEXT, at: client.createdAt };
   await organization.addRecords('followUps', [createTestFollowUp(followUp, workspace)]);
-  return { clientId: client.id, productId: product.id, memberId: member.userId };
+  const { orgId } = organization;
+  const commentFields = { clientId: client.id, text: LONG_TEXT, mentionedIds: [admin.userId] };
+  const author = await organization.addMember(createSeedUser(), ARABIC_NAME, 'manager');
+  const records = [createSampleRecord('clientComments', { userId: author.userId, orgId }, commentFields)];
+  await addComments(getServerContext(), author.userId, 'clientComments', { orgId, records });
+  const visitNote = await seedProcessedNote(admin.userId, visit.segments, {
+    orgId,
+    scenario: 'visit',
+    clientId: client.id,
+    createdAt: client.createdAt,
+  });
+  return {
+    orgId,
+    clientId: client.id,
+    productId: product.id,
+    memberId: member.userId,
+    visitNoteId: visitNote.id,
+  };
 }
 
 /** Creates an organisation's admin with records of every kind, all with long or non-Latin text. */
