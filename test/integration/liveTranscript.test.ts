@@ -79,6 +79,15 @@ test('the job of a complete live transcript needs no upload, transcribes nothing
   await expect(fixture.sendChunks(0)).rejects.toMatchObject({ code: 'live_transcript_stopped' });
 });
 
+test('a span after a pause receives the earlier chunks as its context', async () => {
+  const fixture = await createLiveFixture({ format: 'wav' });
+  await fixture.sendChunks(0, 3, { isFinal: true });
+  await fixture.sendChunks(3);
+  expect(fixture.transcribeLiveSpan.mock.lastCall.slice(0, 2).map(({ startMs }) => startMs)).toEqual([
+    10_000, 30_000,
+  ]);
+});
+
 test('a repeated or an empty request returns the lost reply, and chunks after a gap are ignored', async () => {
   const fixture = await createLiveFixture();
   const reply = await fixture.sendChunks(0);

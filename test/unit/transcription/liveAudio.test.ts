@@ -1,7 +1,10 @@
 import { CHUNK_FORMATS } from '@cuemark/domain';
 import { decodeSamples } from '../../../functions/src/engines/transcription/audio/decodeAudio';
 import { createLiveAudioDecoder } from '../../../functions/src/engines/transcription/live/decodeLiveAudio';
-import { findSpanEndFrame } from '../../../functions/src/engines/transcription/live/liveSpans';
+import {
+  addLeftContext,
+  findSpanEndFrame,
+} from '../../../functions/src/engines/transcription/live/liveSpans';
 import { readTranscriptionOptions } from '../../../functions/src/engines/transcription/options';
 import { AAC_CAPTURE_OPTIONS, splitCaptureFile } from '../../support/liveChunks';
 import { synthesizeSignal, transcodeFixture } from '../../support/speechFixtures';
@@ -48,4 +51,31 @@ test('a span ends in the last distinct pause, and not in a shorter gap after it'
   const probabilities = new Float32Array(320).fill(1).fill(0, 200, 220).fill(0, 260, 280).fill(0, 300, 303);
   expect(findSpanEndFrame(probabilities)).toBeGreaterThan(265);
   expect(findSpanEndFrame(probabilities)).toBeLessThan(275);
+});
+
+test.each([
+  [
+    'before an unfinished utterance, and not in its pause',
+    [
+      [230, 270],
+      [290, 320],
+    ],
+    [218, 218],
+  ],
+  ['before an utterance whose pause is too short to have ended it', [[230, 290]], [218, 218]],
+  ['after an utterance that has ended', [[220, 260]], [268, 320]],
+])('a span ends %s', (_title, speechRanges, [minFrame, maxFrame]) => {
+  const probabilities = new Float32Array(320).fill(1, 0, 100);
+  for (const [startFrame, endFrame] of speechRanges) probabilities.fill(1, startFrame, endFrame);
+  expect(findSpanEndFrame(probabilities)).toBeGreaterThanOrEqual(minFrame);
+  expect(findSpanEndFrame(probabilities)).toBeLessThanOrEqual(maxFrame);
+});
+
+test.each([
+  [0, 9984, 0],
+  [7001, 19_968, 25],
+  [48_000, 59_904, 39_424],
+  [48_000, 109_824, 38_144],
+])('the span from %i to %i ms is levelled from %i ms on', (startMs, endMs, expectedStartMs) => {
+  expect(addLeftContext({ startMs, endMs })).toEqual({ startMs: expectedStartMs, endMs });
 });

@@ -4,10 +4,10 @@ import pLimit from 'p-limit';
 import { decodeChannels, measureAudioDurationMs } from './audio/decodeAudio';
 import type { AudioSource } from './audio/ffmpeg';
 import { levelSpeech } from './audio/levelSpeech';
-import { SAMPLES_PER_MS, sliceSamples } from './audio/samples';
+import { SAMPLES_PER_MS, shiftRange, sliceSamples } from './audio/samples';
 import { separateChannels } from './audio/separateChannels';
 import { createLiveAudioDecoder, type LiveAudio } from './live/decodeLiveAudio';
-import { findSpanEndFrame } from './live/liveSpans';
+import { addLeftContext, findSpanEndFrame } from './live/liveSpans';
 import type { TranscriptionOptions } from './options';
 import type { SpeechModelKind } from './recognizer';
 import { buildSegments } from './spans/buildSegments';
@@ -122,20 +122,25 @@ export function createTranscriptionEngine(options: TranscriptionOptions) {
     });
   }
 
-  /** Unless `audio` is final, the checkpoint's span ends in the last pause of `span`, where the next one starts. */
+  /**
+   * `audio` must cover `addLeftContext(span)`. Unless it is final, the checkpoint's span ends in a pause near the end
+   * of `span`, where the next one starts.
+   */
   async function transcribeLiveSpan(
     audio: LiveAudio,
     span: Span,
     { language = null, vocabulary }: RecognitionOptions = {},
   ): Promise<SpanCheckpoint> {
     const model = await selectModel(language);
-    const samples = levelSpeech(await decodeLiveAudio(audio, span));
-    const probabilities = await runTask('detectVoice', samples);
+    const range = addLeftContext(span);
+    const contextMs = span.startMs - range.startMs;
+    const samples = levelSpeech(await decodeLiveAudio(audio, range));
+    const probabilities = (await runTask('detectVoice', samples)).subarray(contextMs / VOICE_FRAME_MS);
     const endFrame = audio.isFinal ? probabilities.length : findSpanEndFrame(probabilities);
     const phrases = await Promise.all(
       planUtterances(probabilities.subarray(0, endFrame), MAX_UTTERANCE_MS[model.kind]).map((utterance) =>
         transcribeUtterance(model, {
-          samples: sliceSamples(samples, utterance),
+          samples: sliceSamples(samples, shiftRange(utterance, contextMs)),
           startMs: span.startMs + utterance.startMs,
           language,
           vocabulary,

@@ -10,7 +10,7 @@ import {
   type LiveSession,
   readLiveSession,
 } from '../../data/media/liveSessions';
-import { createLiveLines } from '../../engines/transcription/live/liveSpans';
+import { addLeftContext, createLiveLines } from '../../engines/transcription/live/liveSpans';
 import type { SpanCheckpoint } from '../../engines/transcription/spans/spanCheckpoint';
 import { createCheckpointDocument, readCheckpoints } from './checkpointDocuments';
 import type { ProcessingContext } from './processingContext';
@@ -24,7 +24,11 @@ async function transcribeNextSpan(
   isFinal: boolean,
 ): Promise<SpanCheckpoint | null> {
   const { format, spanCount: index, transcribedMs: startMs } = session;
-  const { docs } = await getLiveChunks(reference).where('endMs', '>', startMs).orderBy('endMs').get();
+  const span = { index, startMs, endMs: Math.round(session.durationMs) };
+  const { docs } = await getLiveChunks(reference)
+    .where('endMs', '>', addLeftContext(span).startMs)
+    .orderBy('endMs')
+    .get();
   const chunks = docs.map((document) => liveChunkSchema.parse(document.data()));
   if (!chunks[0])
     throw createProcessingError('live_transcript_stopped', `${reference.path} has no chunk at ${startMs} ms`);
@@ -32,7 +36,7 @@ async function transcribeNextSpan(
   const engine = await context.loadEngine();
   const checkpoint = await engine.transcribeLiveSpan(
     { recordingKey: reference.path, format, frames, startMs: chunks[0].startMs, isFinal },
-    { index, startMs, endMs: Math.round(session.durationMs) },
+    span,
     session,
   );
 

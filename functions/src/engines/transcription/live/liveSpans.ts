@@ -1,7 +1,8 @@
 import type { LiveLine } from '@cuemark/domain';
+import { getDurationMs, type TimeRange } from '../audio/samples';
 import { CONFIDENCE_LIMITS } from '../spans/selectSpeech';
 import type { SpanCheckpoint } from '../spans/spanCheckpoint';
-import { VOICE_FRAME_MS } from '../voice/planUtterances';
+import { findOpenUtteranceStartMs, SEQUENCE_FRAME_COUNT, VOICE_FRAME_MS } from '../voice/planUtterances';
 import { joinWords } from '../wordSpacing';
 
 // Live spans do not overlap: each ends in a pause, and the audio after that starts the next one.
@@ -11,11 +12,31 @@ export const MAX_DEFERRED_MS = 4000;
 const PAUSE_RADIUS_FRAMES = 8;
 /** Added to the mean speech probability at `MAX_DEFERRED_MS`, so that the later of two pauses is chosen. */
 const DEFERRAL_PENALTY = 0.15;
+const MIN_CONTEXT_FRAME_COUNT = SEQUENCE_FRAME_COUNT / 2;
 
-/** The frame index at which a span ends: the middle of the last distinct pause. */
+/**
+ * `span` and the audio before it, which is levelled and searched for voice but not recognised. Without that, or with
+ * a short last sequence, the gains follow a few seconds of audio: they amplify noise, and speech onsets are missed.
+ */
+export function addLeftContext(span: TimeRange): TimeRange {
+  const frameCount = Math.floor(getDurationMs(span) / VOICE_FRAME_MS);
+  const sequenceCount = Math.ceil((frameCount + MIN_CONTEXT_FRAME_COUNT) / SEQUENCE_FRAME_COUNT);
+  const contextFrameCount = Math.min(
+    sequenceCount * SEQUENCE_FRAME_COUNT - frameCount,
+    Math.floor(span.startMs / VOICE_FRAME_MS),
+  );
+  return { startMs: span.startMs - contextFrameCount * VOICE_FRAME_MS, endMs: span.endMs };
+}
+
+/**
+ * The frame index at which a span ends: before an unfinished utterance that can wait, because a fragment is
+ * recognised worse than the whole, or else in the middle of the last distinct pause.
+ */
 export function findSpanEndFrame(probabilities: Float32Array): number {
   const maxDeferredFrameCount = MAX_DEFERRED_MS / VOICE_FRAME_MS - 1;
   const firstFrame = Math.max(PAUSE_RADIUS_FRAMES, probabilities.length - maxDeferredFrameCount);
+  const openStartMs = findOpenUtteranceStartMs(probabilities);
+  if (openStartMs !== null && openStartMs >= firstFrame * VOICE_FRAME_MS) return openStartMs / VOICE_FRAME_MS;
   let endFrame = probabilities.length;
   let lowestCost = Infinity;
   for (let frame = firstFrame; frame < probabilities.length - PAUSE_RADIUS_FRAMES; frame++) {

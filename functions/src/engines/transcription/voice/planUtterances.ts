@@ -1,6 +1,8 @@
 import { getDurationMs, type TimeRange } from '../audio/samples';
 
 export const VOICE_FRAME_MS = 32;
+/** The detector scales each sequence of this many frames to one level. */
+export const SEQUENCE_FRAME_COUNT = 320;
 export const UTTERANCE_PADDING_MS = 384;
 
 const ONSET_PROBABILITY = 0.5;
@@ -62,6 +64,14 @@ function splitAtPauses(range: TimeRange, probabilities: Float32Array, maxDuratio
     ...splitAtPauses({ startMs: range.startMs, endMs: splitMs }, probabilities, maxDurationMs),
     ...splitAtPauses({ startMs: splitMs, endMs: range.endMs }, probabilities, maxDurationMs),
   ];
+}
+
+/** The start of the last utterance, if speech after `probabilities` could still continue it. */
+export function findOpenUtteranceStartMs(probabilities: Float32Array): number | null {
+  const speech = joinNearbyRegions(findSpeechRegions(probabilities)).at(-1);
+  return speech && probabilities.length * VOICE_FRAME_MS - speech.endMs <= MAX_PAUSE_MS
+    ? speech.startMs - UTTERANCE_PADDING_MS
+    : null;
 }
 
 /** Cuts speech into ordered, disjoint ranges of at most `maxDurationMs`. */

@@ -3,13 +3,12 @@ import { normalizeLevel, SAMPLES_PER_MS } from '../audio/samples';
 import { PACKAGED_MODELS, readPackagedModel } from '../../common/packagedModels';
 import { decodeGraph } from '../onnx/modelFormat';
 import { createSession, getFloatOutput } from '../onnx/session';
-import { VOICE_FRAME_MS } from './planUtterances';
+import { SEQUENCE_FRAME_COUNT, VOICE_FRAME_MS } from './planUtterances';
 import { buildVoiceGraph, WINDOW_LENGTH, WINDOWS_PER_FRAME } from './sileroGraph';
 
 const FRAME_LENGTH = VOICE_FRAME_MS * SAMPLES_PER_MS;
 /** The model sees a frame after this many earlier samples, and before as many reflected ones. */
 const CONTEXT_LENGTH = 64;
-const SEQUENCE_FRAME_COUNT = 320;
 const WARM_UP_FRAME_COUNT = 32;
 const TARGET_RMS = 0.05;
 const MAX_GAIN = 30;
