@@ -62,10 +62,11 @@ export function buildSegments(
 ): TranscriptSegment[] {
   const labelledWords = phrases.flatMap(({ words, channel, confidence }, index) =>
     words.map((word) => ({
-      ...word,
       channel,
       speaker: speakerIndexes[index]!,
       utteranceConfidence: confidence ?? 0,
+      // Adding properties after a spread takes twice as long.
+      ...word,
     })),
   );
   const segments = [...groupBy(labelledWords, ({ channel }) => channel).values()]
