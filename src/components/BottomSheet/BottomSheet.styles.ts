@@ -27,7 +27,7 @@ export const useStyles = createStyles((theme) => ({
     paddingRight: theme.spacing.xs,
     paddingBottom: theme.spacing.xs,
   },
-  title: { flex: 1, paddingVertical: theme.spacing.sm },
+  title: { flex: 1, marginVertical: theme.spacing.sm },
   fill: { flex: 1 },
   scrollContent: { paddingBottom: theme.spacing.lg },
   padded: { gap: theme.spacing.lg, paddingTop: theme.spacing.xs, paddingHorizontal: theme.spacing.lg },
