@@ -29,6 +29,7 @@ export { CURRENCY_OPTIONS } from './currencyOptions';
 export { DashboardGuard } from './DashboardGuard';
 export { DateField } from './DateField';
 export { DealFields, DealSheet } from './DealFields';
+export { Deferred } from './Deferred';
 export { DetailItem } from './DetailItem';
 export { DeviceCard } from './DeviceCard';
 export { Dialog } from './Dialog';

@@ -1,4 +1,5 @@
-import { useCallback, useLayoutEffect, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
+import { useStableCallback } from '../hooks/useStableCallback';
 import { diagnosticLog } from '../utils/diagnosticLog';
 import { getErrorMessage } from '../utils/getErrorMessage';
 import { useToast } from './ToastHost';
@@ -13,31 +14,23 @@ export function useAsyncAction<Args extends unknown[]>(
   const { showErrorToast } = useToast();
   const [isBusy, setIsBusy] = useState(false);
   const isPendingRef = useRef(false);
-  const handlerRef = useRef(handler);
 
-  useLayoutEffect(() => {
-    handlerRef.current = handler;
+  async function runHandler(args: Args) {
+    isPendingRef.current = true;
+    setIsBusy(true);
+    try {
+      await handler(...args);
+    } catch (error) {
+      diagnosticLog.addEntry('User action', error);
+      showErrorToast(getErrorMessage(error));
+    } finally {
+      isPendingRef.current = false;
+      setIsBusy(false);
+    }
+  }
+  const runAction = useStableCallback((...args: Args) => {
+    if (!isPendingRef.current) void runHandler(args);
   });
-
-  const runAction = useCallback(
-    (...args: Args) => {
-      async function runHandler() {
-        isPendingRef.current = true;
-        setIsBusy(true);
-        try {
-          await handlerRef.current(...args);
-        } catch (error) {
-          diagnosticLog.addEntry('User action', error);
-          showErrorToast(getErrorMessage(error));
-        } finally {
-          isPendingRef.current = false;
-          setIsBusy(false);
-        }
-      }
-      if (!isPendingRef.current) void runHandler();
-    },
-    [showErrorToast],
-  );
 
   return [runAction, isBusy];
 }

@@ -1,8 +1,9 @@
 import { DOUBT_LABEL, getNoteTitle, getSpeakerName, needsChecking, TASK_KIND_LABELS } from '@cuemark/domain';
 import { useNavigation } from '@react-navigation/native';
+import { dequal } from 'dequal';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Mic from 'lucide-react-native/icons/mic';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { type AgendaItem, completeItem, describeSchedule, getItemProductId } from '../../clients';
 import { useClock } from '../../hooks/useClock';
@@ -27,7 +28,13 @@ interface AgendaRowProps {
   trailing?: ReactNode;
 }
 
-export function AgendaRow({ item, onSchedule, isClientImplied = false, trailing }: AgendaRowProps) {
+/** Compared by value, because each change of the agenda creates its items anew. */
+export const AgendaRow = memo(function AgendaRow({
+  item,
+  onSchedule,
+  isClientImplied = false,
+  trailing,
+}: AgendaRowProps) {
   const { id, kind, client, note } = item;
   const styles = useStyles();
   const isLargeText = useIsLargeText();
@@ -114,4 +121,4 @@ export function AgendaRow({ item, onSchedule, isClientImplied = false, trailing 
       </View>
     </View>
   );
-}
+}, dequal);

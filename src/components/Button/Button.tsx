@@ -1,4 +1,5 @@
 import { Pressable, View, type StyleProp, type ViewStyle } from 'react-native';
+import { useStableCallback } from '../../hooks/useStableCallback';
 import { useIsLargeText } from '../../theme';
 import { Icon } from '../Icon';
 import { Spinner } from '../Spinner';
@@ -41,6 +42,7 @@ export function Button({
   style,
 }: ButtonProps) {
   const styles = useStyles();
+  const handlePress = useStableCallback(() => onPress());
   const isLargeText = useIsLargeText();
   const color = CONTENT_COLORS[variant];
   const { iconSize, textVariant } = CONTENT_SIZES[size];
@@ -50,7 +52,7 @@ export function Button({
       aria-label={accessibleName}
       aria-busy={busy}
       disabled={disabled || busy}
-      onPress={() => onPress()}
+      onPress={handlePress}
       style={[styles.target, style]}
     >
       {({ pressed }) => (

@@ -1,5 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import { Pressable, View } from 'react-native';
+import { useStableCallback } from '../../hooks/useStableCallback';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { useStyles } from './Checkbox.styles';
@@ -14,13 +15,14 @@ interface CheckboxProps {
 
 export function Checkbox({ label, checked, onChange, labelHidden = false, disabled = false }: CheckboxProps) {
   const styles = useStyles();
+  const handlePress = useStableCallback(() => onChange(!checked));
   return (
     <Pressable
       role="checkbox"
       aria-label={label}
       aria-checked={checked}
       disabled={disabled}
-      onPress={() => onChange(!checked)}
+      onPress={handlePress}
       style={[styles.target, labelHidden && styles.centered, disabled && styles.disabled]}
     >
       {({ pressed }) => (

@@ -1,4 +1,5 @@
 import { Pressable, View } from 'react-native';
+import { useStableCallback } from '../../hooks/useStableCallback';
 import { useIsLargeText } from '../../theme';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
@@ -20,11 +21,13 @@ export function Chip({
   trailingIcon,
   selected,
   disabled = false,
-  role = selected === undefined ? 'button' : 'checkbox',
+  role: customRole,
   'aria-label': accessibleName = label,
 }: ChipProps) {
   const styles = useStyles();
+  const handlePress = useStableCallback(() => onPress());
   const isLargeText = useIsLargeText();
+  const role = customRole ?? (selected === undefined ? 'button' : 'checkbox');
   const color = selected ? 'accent' : 'textSecondary';
   return (
     <Pressable
@@ -32,7 +35,7 @@ export function Chip({
       aria-label={accessibleName}
       aria-checked={role === 'button' ? undefined : selected}
       disabled={disabled}
-      onPress={() => onPress()}
+      onPress={handlePress}
       style={styles.target}
     >
       {({ pressed }) => (

@@ -1,4 +1,5 @@
 import { Pressable, View } from 'react-native';
+import { useStableCallback } from '../../hooks/useStableCallback';
 import type { ColorToken } from '../../theme';
 import { Icon } from '../Icon';
 import type { Action } from '../types';
@@ -28,6 +29,7 @@ export function IconButton({
   disabled = false,
 }: IconButtonProps) {
   const styles = useStyles();
+  const handlePress = useStableCallback(() => onPress());
   const activeVariant = selected ? 'tinted' : variant;
   const glyphSize = Math.round(size * (variant === 'plain' ? 0.55 : 0.45));
   return (
@@ -35,7 +37,7 @@ export function IconButton({
       role="button"
       aria-label={label}
       disabled={disabled}
-      onPress={() => onPress()}
+      onPress={handlePress}
       style={styles.target}
     >
       {({ pressed }) => (

@@ -1,5 +1,6 @@
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
+import { useStableCallback } from '../../hooks/useStableCallback';
 import { useIsLargeText } from '../../theme';
 import { Text } from '../Text';
 import { useStyles } from './ListRow.styles';
@@ -34,6 +35,8 @@ export function ListRow({
   const isLargeText = useIsLargeText();
   // The pressed tint spans `trailing` too, which is outside the Pressable.
   const [isPressed, setIsPressed] = useState(false);
+  const handlePress = useStableCallback(() => onPress?.());
+  const handleLongPress = useStableCallback(() => onLongPress?.());
   const contentStyle = [styles.content, Boolean(trailing) && styles.contentBeforeTrailing];
   const content = (
     <>
@@ -58,12 +61,12 @@ export function ListRow({
         <Pressable
           role="button"
           aria-label={accessibleName}
-          onPress={() => onPress()}
-          onLongPress={onLongPress && (() => onLongPress())}
+          onPress={handlePress}
+          onLongPress={onLongPress && handleLongPress}
           onPressIn={() => setIsPressed(true)}
           onPressOut={() => setIsPressed(false)}
           accessibilityActions={onLongPress && LONG_PRESS_ACTIONS}
-          onAccessibilityAction={() => onLongPress?.()}
+          onAccessibilityAction={handleLongPress}
           style={contentStyle}
         >
           {content}

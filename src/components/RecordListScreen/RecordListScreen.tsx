@@ -48,9 +48,10 @@ export function RecordListScreen({
   onAdd,
   actions = [],
   topContent,
-  isEmpty = recordCount === 0,
   children,
+  ...props
 }: RecordListScreenProps) {
+  const isEmpty = props.isEmpty ?? recordCount === 0;
   const services = useServices();
   const navigation = useNavigation();
   const workspace = useWorkspace();

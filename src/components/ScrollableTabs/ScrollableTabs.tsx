@@ -1,9 +1,52 @@
 import { useCallback, useEffect, useRef } from 'react';
-import { ScrollView, useWindowDimensions, View, type LayoutRectangle } from 'react-native';
+import {
+  type LayoutChangeEvent,
+  type LayoutRectangle,
+  ScrollView,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
+import { useStableCallback } from '../../hooks/useStableCallback';
 import { useReducedMotion } from '../../theme';
 import { Text } from '../Text';
 import { useStyles } from './ScrollableTabs.styles';
+
+interface TabProps {
+  label: string;
+  count?: number;
+  isSelected: boolean;
+  onPress: () => void;
+  onLayout: (event: LayoutChangeEvent) => void;
+}
+
+function Tab({ label, count, isSelected, onPress, onLayout }: TabProps) {
+  const styles = useStyles();
+  const handlePress = useStableCallback(onPress);
+  const handleLayout = useStableCallback(onLayout);
+  const color = isSelected ? 'accent' : 'textSecondary';
+  return (
+    <TouchableRipple
+      role="tab"
+      aria-label={count ? `${label}, ${count}` : label}
+      aria-selected={isSelected}
+      onPress={handlePress}
+      onLayout={handleLayout}
+    >
+      <View style={styles.tab}>
+        <Text variant="rowTitle" color={color}>
+          {label}
+        </Text>
+        {count ? (
+          <Text variant="mono" color={color}>
+            {count}
+          </Text>
+        ) : null}
+        {isSelected && <View style={styles.indicator} />}
+      </View>
+    </TouchableRipple>
+  );
+}
 
 interface ScrollableTabsProps<Value extends string> {
   tabs: readonly { value: Value; label: string; count?: number }[];
@@ -42,32 +85,16 @@ export function ScrollableTabs<Value extends string>({ tabs, value, onChange }: 
       style={styles.scrollView}
     >
       <View role="tablist" style={styles.list}>
-        {tabs.map((tab) => {
-          const isSelected = tab.value === value;
-          const color = isSelected ? 'accent' : 'textSecondary';
-          return (
-            <TouchableRipple
-              key={tab.value}
-              role="tab"
-              aria-label={tab.count ? `${tab.label}, ${tab.count}` : tab.label}
-              aria-selected={isSelected}
-              onPress={() => onChange(tab.value)}
-              onLayout={(event) => storeCenter(tab.value, event.nativeEvent.layout)}
-            >
-              <View style={styles.tab}>
-                <Text variant="rowTitle" color={color}>
-                  {tab.label}
-                </Text>
-                {tab.count ? (
-                  <Text variant="mono" color={color}>
-                    {tab.count}
-                  </Text>
-                ) : null}
-                {isSelected && <View style={styles.indicator} />}
-              </View>
-            </TouchableRipple>
-          );
-        })}
+        {tabs.map((tab) => (
+          <Tab
+            key={tab.value}
+            label={tab.label}
+            count={tab.count}
+            isSelected={tab.value === value}
+            onPress={() => onChange(tab.value)}
+            onLayout={(event) => storeCenter(tab.value, event.nativeEvent.layout)}
+          />
+        ))}
       </View>
     </ScrollView>
   );

@@ -2,6 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
+import { useStableCallback } from '../../hooks/useStableCallback';
 import { useIsLargeText } from '../../theme';
 import { Icon } from '../Icon';
 import { Spinner } from '../Spinner';
@@ -36,23 +37,25 @@ export function SettingsItem({
   value,
   onPress,
   selected,
-  role = selected === undefined ? 'button' : 'radio',
+  role,
   checked = selected,
   destructive = false,
   disabled = false,
   busy = false,
   trailing,
-  chevron = Boolean(onPress) && selected === undefined && !destructive && !trailing,
+  chevron,
   children,
 }: PropsWithChildren<SettingsItemProps>) {
   const styles = useStyles();
   const isLargeText = useIsLargeText();
+  const handlePress = useStableCallback(() => onPress?.());
+  const hasChevron = chevron ?? (Boolean(onPress) && selected === undefined && !destructive && !trailing);
   return (
     <View style={[styles.row, selected && styles.selected]}>
       <Touchable
-        role={role}
+        role={role ?? (selected === undefined ? 'button' : 'radio')}
         aria-checked={checked}
-        onPress={onPress}
+        onPress={onPress && handlePress}
         disabled={disabled || busy}
         style={styles.touchable}
         contentStyle={[styles.content, disabled && styles.disabled]}
@@ -79,7 +82,7 @@ export function SettingsItem({
         {children}
         {busy && <Spinner label="Working" />}
         {selected && <Icon icon={Check} size={20} color="accent" />}
-        {chevron && !busy && <Icon icon={ChevronRight} size={18} color="textTertiary" />}
+        {hasChevron && !busy && <Icon icon={ChevronRight} size={18} color="textTertiary" />}
       </Touchable>
       {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
     </View>

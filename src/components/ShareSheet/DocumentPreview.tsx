@@ -6,6 +6,7 @@ import {
   getListMarker,
   getSenderLines,
 } from '../../documents';
+import { useProgressiveItems } from '../../hooks/useFirstFrame';
 import { useTheme } from '../../theme';
 import { truncateText } from '../../utils/truncateText';
 import { Stack } from '../Stack';
@@ -15,6 +16,7 @@ import { useStyles } from './ShareSheet.styles';
 /** Bound the views and the text that a long note adds to the sheet. */
 const MAX_ROW_COUNT = 80;
 const MAX_PARAGRAPH_LENGTH = 4000;
+const INITIAL_ROW_COUNT = 6;
 
 type PreviewRow = Exclude<DocumentBlock, { type: 'list' | 'table' }> | ({ type: 'item' } & DocumentListItem);
 
@@ -74,6 +76,7 @@ export function DocumentPreview({
 }) {
   const styles = useStyles();
   const rows = blocks.flatMap(listRows);
+  const shownRows = useProgressiveItems(rows.slice(0, MAX_ROW_COUNT), INITIAL_ROW_COUNT);
   const isTruncated =
     rows.length > MAX_ROW_COUNT || rows.some(({ text }) => text.length > MAX_PARAGRAPH_LENGTH);
   return (
@@ -92,7 +95,7 @@ export function DocumentPreview({
         ))}
       </Stack>
       <Stack gap="md" style={styles.pageContent}>
-        {rows.slice(0, MAX_ROW_COUNT).map((row, index) => (
+        {shownRows.map((row, index) => (
           <Row key={index} row={row} />
         ))}
         {isTruncated && (

@@ -1,7 +1,8 @@
-import { memo, useDeferredValue, useEffect } from 'react';
+import { useDeferredValue, useEffect } from 'react';
 import {
   ClientComments,
   ConflictBanner,
+  Deferred,
   MatchSection,
   MediaBars,
   ProductHistory,
@@ -29,7 +30,7 @@ import { MergeSection } from './MergeSection';
 import { NextSteps } from './NextSteps';
 import type { ClientSectionProps } from './types';
 
-const ClientSections = memo(function ClientSections(sectionProps: ClientSectionProps) {
+function ClientSections(sectionProps: ClientSectionProps) {
   const { client, workspace } = sectionProps;
   const { orgId } = workspace;
   const matches = useMatches(client, 'matches');
@@ -40,20 +41,22 @@ const ClientSections = memo(function ClientSections(sectionProps: ClientSectionP
       <NextSteps {...sectionProps} brief={brief} />
       <ClientActions {...sectionProps} />
       <BriefSection {...sectionProps} brief={brief} />
-      <ClientSuggestions {...sectionProps} />
-      <DealSection {...sectionProps} />
-      <ClientComments client={client} />
-      <FollowUpSection {...sectionProps} />
-      <LinkedNotes {...sectionProps} />
-      <MatchSection record={client} workspace={workspace} matches={matches} />
-      <ProductHistory record={client} workspace={workspace} />
-      <ClientRequirements {...sectionProps} />
-      <ClientDetails {...sectionProps} />
-      {orgId && <AssignmentSection client={client} orgId={orgId} />}
-      <MergeSection {...sectionProps} />
+      <Deferred>
+        <ClientSuggestions {...sectionProps} />
+        <DealSection {...sectionProps} />
+        <ClientComments client={client} />
+        <FollowUpSection {...sectionProps} />
+        <LinkedNotes {...sectionProps} />
+        <MatchSection record={client} workspace={workspace} matches={matches} />
+        <ProductHistory record={client} workspace={workspace} />
+        <ClientRequirements {...sectionProps} />
+        <ClientDetails {...sectionProps} />
+        {orgId && <AssignmentSection client={client} orgId={orgId} />}
+        <MergeSection {...sectionProps} />
+      </Deferred>
     </>
   );
-});
+}
 
 export function ClientDetailScreen({ route }: ScreenProps<'ClientDetail'>) {
   const { clientId } = route.params;

@@ -12,6 +12,7 @@ import { addClient } from '../../clients';
 import {
   Banner,
   DealFields,
+  Deferred,
   DynamicFields,
   FormDateField,
   FormTagField,
@@ -106,37 +107,39 @@ export function ClientFormScreen({ route, navigation }: ScreenProps<'ClientForm'
         <DealFields workspace={workspace} />
       </FormProvider>
 
-      <SectionHeading title="Looking for" />
-      <FormTextField
-        {...bindField('needs')}
-        multiline
-        placeholder={template.needsExample}
-        hint={`Compared with the descriptions of your ${template.productNoun.plural}.`}
-      />
-      {template.usesAreas && (
-        <FormTagField {...bindField('preferredAreas')} suggestions={knownAreas} placeholder="Add an area" />
-      )}
-      <FormTextField
-        {...bindField('budgetMin')}
-        keyboardType="decimal-pad"
-        placeholder={workspace.currency}
-      />
-      <FormTextField
-        {...bindField('budgetMax')}
-        keyboardType="decimal-pad"
-        placeholder={workspace.currency}
-      />
+      <Deferred>
+        <SectionHeading title="Looking for" />
+        <FormTextField
+          {...bindField('needs')}
+          multiline
+          placeholder={template.needsExample}
+          hint={`Compared with the descriptions of your ${template.productNoun.plural}.`}
+        />
+        {template.usesAreas && (
+          <FormTagField {...bindField('preferredAreas')} suggestions={knownAreas} placeholder="Add an area" />
+        )}
+        <FormTextField
+          {...bindField('budgetMin')}
+          keyboardType="decimal-pad"
+          placeholder={workspace.currency}
+        />
+        <FormTextField
+          {...bindField('budgetMax')}
+          keyboardType="decimal-pad"
+          placeholder={workspace.currency}
+        />
 
-      <SectionHeading title="Details" />
-      <DynamicFields
-        control={control}
-        fields={fields}
-        getFieldName={(key) => `customFields.${key}` as const}
-        storedValues={client?.customFields}
-      />
-      <FormTagField {...bindField('otherPhones')} keyboardType="phone-pad" placeholder="Add a number" />
-      <FormTagField {...bindField('otherEmails')} {...EMAIL_INPUT_PROPS} placeholder="Add an address" />
-      <FormTextField {...bindField('notes')} multiline />
+        <SectionHeading title="Details" />
+        <DynamicFields
+          control={control}
+          fields={fields}
+          getFieldName={(key) => `customFields.${key}` as const}
+          storedValues={client?.customFields}
+        />
+        <FormTagField {...bindField('otherPhones')} keyboardType="phone-pad" placeholder="Add a number" />
+        <FormTagField {...bindField('otherEmails')} {...EMAIL_INPUT_PROPS} placeholder="Add an address" />
+        <FormTextField {...bindField('notes')} multiline />
+      </Deferred>
       {duplicateWarning.dialog}
     </RecordFormScreen>
   );

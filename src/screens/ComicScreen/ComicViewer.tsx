@@ -2,7 +2,15 @@ import { type ComicContent, SCENARIO_LABELS } from '@cuemark/domain';
 import Share from 'lucide-react-native/icons/share';
 import { View } from 'react-native';
 import type { CastMember } from '../../comic';
-import { Button, ScrollContainer, SectionHeading, Stack, Text, useImageSharing } from '../../components';
+import {
+  Button,
+  Deferred,
+  ScrollContainer,
+  SectionHeading,
+  Stack,
+  Text,
+  useImageSharing,
+} from '../../components';
 import type { AnalysisProps } from '../../hooks/useNoteAnalysis';
 import { lightTheme, ThemeOverride } from '../../theme';
 import { formatDate } from '../../utils/format';
@@ -56,14 +64,16 @@ export function ComicViewer({ analysis: { note, speakers }, comic }: ComicViewer
           />
         </ThemeOverride>
       </View>
-      <Stack gap="sm">
-        <SectionHeading title="Cast · tap to change" />
-        <Stack direction="row" gap="sm" wrap>
-          {[...new Set(panelSpeakers)].map((name) => (
-            <CastPicker key={name} member={createMember(name)} />
-          ))}
+      <Deferred>
+        <Stack gap="sm">
+          <SectionHeading title="Cast · tap to change" />
+          <Stack direction="row" gap="sm" wrap>
+            {[...new Set(panelSpeakers)].map((name) => (
+              <CastPicker key={name} member={createMember(name)} />
+            ))}
+          </Stack>
         </Stack>
-      </Stack>
+      </Deferred>
     </ScrollContainer>
   );
 }

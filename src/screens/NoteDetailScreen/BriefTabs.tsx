@@ -1,12 +1,24 @@
-import { findOutput } from '@cuemark/domain';
+import { findOutput, sumBy } from '@cuemark/domain';
 import Plus from 'lucide-react-native/icons/plus';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
-import type { PropsWithChildren } from 'react';
+import type { ComponentProps, PropsWithChildren } from 'react';
 import { Button, type ButtonProps, MinorEmptyState, ScrollContainer, Text } from '../../components';
+import { useProgressiveItems } from '../../hooks/useFirstFrame';
 import type { AnalysisProps } from '../../hooks/useNoteAnalysis';
 import { useStyles } from './NoteDetailScreen.styles';
 import { Gist, NoteSections } from './NoteLines';
 import type { EditorProps } from './types';
+
+/** Enough to fill a screen. */
+const INITIAL_LINE_COUNT = 6;
+
+/** The first frame gets the sections that start within the initial lines. */
+function ProgressiveSections({ sections, ...editorProps }: ComponentProps<typeof NoteSections>) {
+  const initialCount = sections.filter(
+    (_, index) => sumBy(sections.slice(0, index), ({ items }) => items.length) < INITIAL_LINE_COUNT,
+  ).length;
+  return <NoteSections {...editorProps} sections={useProgressiveItems(sections, initialCount)} />;
+}
 
 interface BriefProps extends AnalysisProps, PropsWithChildren {
   isEmpty: boolean;
@@ -47,7 +59,7 @@ export function SummaryTab({ analysis, editor }: EditorProps) {
       action={editor && { label: 'Add a line', icon: Plus, onPress: () => editor.addLine('summary') }}
     >
       <Gist analysis={analysis} editor={editor} />
-      <NoteSections analysis={analysis} editor={editor} sections={sections} />
+      <ProgressiveSections analysis={analysis} editor={editor} sections={sections} />
     </Brief>
   );
 }
@@ -61,7 +73,7 @@ export function RecapTab({ analysis, editor }: EditorProps) {
           {headline}
         </Text>
       ) : null}
-      <NoteSections analysis={analysis} editor={editor} sections={sections} />
+      <ProgressiveSections analysis={analysis} editor={editor} sections={sections} />
     </Brief>
   );
 }

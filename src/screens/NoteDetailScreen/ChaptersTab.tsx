@@ -13,11 +13,14 @@ import {
   Text,
   Touchable,
 } from '../../components';
+import { useProgressiveItems } from '../../hooks/useFirstFrame';
 import { usePlayingIndex } from '../../hooks/usePlayback';
 import { formatDuration, formatOffset } from '../../utils/format';
 import { FindableText } from './FindableText';
 import { useStyles } from './NoteDetailScreen.styles';
 import type { EditorProps } from './types';
+
+const INITIAL_CHAPTER_COUNT = 5;
 
 function NewChapterButton({ analysis: { note, segments, chapters }, editor }: Required<EditorProps>) {
   const segment = segments[Math.max(0, usePlayingIndex(note.id, segments))];
@@ -40,6 +43,7 @@ function NewChapterButton({ analysis: { note, segments, chapters }, editor }: Re
 export function ChaptersTab({ analysis, editor }: EditorProps) {
   const styles = useStyles();
   const { note, chapters } = analysis;
+  const shownChapters = useProgressiveItems(chapters, INITIAL_CHAPTER_COUNT);
   const activeIndex = usePlayingIndex(note.id, chapters);
   return (
     <ScrollContainer contentStyle={styles.tabContent}>
@@ -51,7 +55,7 @@ export function ChaptersTab({ analysis, editor }: EditorProps) {
       )}
       <View role="list">
         <SettingsGroup>
-          {chapters.map((chapter, index) => {
+          {shownChapters.map((chapter, index) => {
             const { summary, startMs, endMs } = chapter;
             const warning = getItemWarning(chapter);
             return (

@@ -6,14 +6,18 @@ import { View } from 'react-native';
 import { flattenMindMap } from '../../analysis';
 import { Chip, MindMapGuard, type MindMapProps, ScrollContainer, Stack } from '../../components';
 import { useCollapsedPaths } from '../../hooks/useCollapsedPaths';
+import { useProgressiveItems } from '../../hooks/useFirstFrame';
 import type { AnalysisProps } from '../../hooks/useNoteAnalysis';
 import { useStyles } from './MindMap.styles';
 import { MindMapNodeRow } from './MindMapNodeRow';
+
+const INITIAL_ROW_COUNT = 10;
 
 function MindMapOutline({ note: { id: noteId }, root }: MindMapProps) {
   const styles = useStyles();
   const navigation = useNavigation();
   const { collapsedPaths, isFullyExpanded, hasBranches, toggleAll, togglePath } = useCollapsedPaths(root);
+  const rows = useProgressiveItems(flattenMindMap(root, collapsedPaths), INITIAL_ROW_COUNT);
   return (
     <ScrollContainer contentStyle={styles.tree}>
       <Stack direction="row" gap="sm" wrap>
@@ -33,7 +37,7 @@ function MindMapOutline({ note: { id: noteId }, root }: MindMapProps) {
         )}
       </Stack>
       <View role="list" aria-label="Mind map">
-        {flattenMindMap(root, collapsedPaths).map((row) => (
+        {rows.map((row) => (
           <MindMapNodeRow key={row.path} noteId={noteId} row={row} onToggle={() => togglePath(row.path)} />
         ))}
       </View>

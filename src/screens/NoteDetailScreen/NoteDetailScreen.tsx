@@ -3,10 +3,11 @@ import { useNavigation } from '@react-navigation/native';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Search from 'lucide-react-native/icons/search';
-import { useDeferredValue, useEffect, useMemo, useState } from 'react';
+import { useEffect, useState } from 'react';
 import {
   ActiveRecordingBar,
   ConflictBanner,
+  Deferred,
   Header,
   NoteActionSheet,
   NotePlayer,
@@ -46,16 +47,6 @@ function NoteContent({ note, startMs }: { note: Note; startMs?: number }) {
     hasTranscript && startMs !== undefined,
     find.context.currentMatch,
   );
-  // Suggestions scan the whole transcript, so they wait until it is shown, and appear below it.
-  const areResultsShown = useDeferredValue(analysis.segments.length > 0);
-  // The menu, the player's size and each keystroke of find leave these unchanged.
-  const [tabBar, tabView] = useMemo(() => {
-    const tabProps = { analysis, tabName, onSelectTab: selectTab };
-    return [
-      <NoteTabBar key="bar" {...tabProps} />,
-      <NoteTabView key="view" {...tabProps} onUserScroll={() => hasTranscript && setIsPlayerCompact(true)} />,
-    ];
-  }, [analysis, tabName, selectTab, hasTranscript]);
   const caption = [
     formatDateTime(note.createdAt),
     !isEditable && 'Read-only',
@@ -99,13 +90,27 @@ function NoteContent({ note, startMs }: { note: Note; startMs?: number }) {
       }
       footerPadded={false}
     >
-      {(note.audio !== null || hasTranscript) && tabBar}
-      <FindContext value={find.context}>{tabView}</FindContext>
+      {(note.audio !== null || hasTranscript) && (
+        <NoteTabBar analysis={analysis} tabName={tabName} onSelectTab={selectTab} />
+      )}
+      <FindContext value={find.context}>
+        <NoteTabView
+          analysis={analysis}
+          tabName={tabName}
+          onSelectTab={selectTab}
+          onUserScroll={() => hasTranscript && setIsPlayerCompact(true)}
+        />
+      </FindContext>
       {isFinding ? (
         <FindControls find={find} />
       ) : (
         <>
-          {areResultsShown && <NoteSuggestions note={note} />}
+          {/* Suggestions scan the whole transcript, so they wait until it is shown, and appear below it. */}
+          {analysis.segments.length > 0 && !analysis.isLoading && (
+            <Deferred>
+              <NoteSuggestions note={note} />
+            </Deferred>
+          )}
           <ConflictBanner recordId={note.id} inset />
           <RegenerationBanner
             analysis={analysis}

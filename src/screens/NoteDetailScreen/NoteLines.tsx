@@ -1,4 +1,6 @@
 import { endsSentence, getItemWarning, type ResolvedItem, type ResolvedSection } from '@cuemark/domain';
+import { dequal } from 'dequal';
+import { memo } from 'react';
 import { Badge, NoteTimestampChip, Stack, Text, Touchable } from '../../components';
 import { getSpeakerColorToken } from '../../theme';
 import { FindableText } from './FindableText';
@@ -27,19 +29,26 @@ export function Gist({ analysis: { summary }, editor }: EditorProps) {
   );
 }
 
-function NoteLine({ analysis: { note, speakers }, editor, item }: EditorProps & { item: ResolvedItem }) {
+interface NoteLineProps extends Pick<EditorProps, 'editor'> {
+  noteId: string;
+  item: ResolvedItem;
+  /** -1 for a name that is not one of the speakers. */
+  speakerIndex: number;
+}
+
+/** Compared by value, because each edit of a note resolves all of its items anew. */
+const NoteLine = memo(function NoteLine({ noteId, editor, item, speakerIndex }: NoteLineProps) {
   const styles = useStyles();
   const { speaker, target, startMs } = item;
   const warning = getItemWarning(item);
   const editLine = target && editor && (() => editor.editLine(item));
-  const speakerIndex = speakers.indexOf(speaker ?? '');
   return (
     <Stack role="listitem" {...(isLabel(item) ? LABEL_LAYOUT : { gap: 'xs' })}>
       <Touchable accessibilityHint="Edits this line" onPress={editLine} style={styles.editableText}>
         <FindableText line={item} selectable={!editLine} variant="prose" />
       </Touchable>
       <Stack direction="row" gap="sm" wrap>
-        <NoteTimestampChip noteId={note.id} startMs={startMs} />
+        <NoteTimestampChip noteId={noteId} startMs={startMs} />
         {speaker ? (
           <Text
             variant="caption"
@@ -54,13 +63,23 @@ function NoteLine({ analysis: { note, speakers }, editor, item }: EditorProps & 
       </Stack>
     </Stack>
   );
-}
+}, dequal);
 
-export function NoteLines({ items, ...editorProps }: EditorProps & { items: readonly ResolvedItem[] }) {
+export function NoteLines({
+  analysis: { note, speakers },
+  editor,
+  items,
+}: EditorProps & { items: readonly ResolvedItem[] }) {
   return (
     <Stack role="list" gap="lg">
       {items.map((item, index) => (
-        <NoteLine key={index} {...editorProps} item={item} />
+        <NoteLine
+          key={index}
+          noteId={note.id}
+          editor={editor}
+          item={item}
+          speakerIndex={speakers.indexOf(item.speaker ?? '')}
+        />
       ))}
     </Stack>
   );

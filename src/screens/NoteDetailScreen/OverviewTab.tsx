@@ -7,6 +7,7 @@ import {
   AppointmentOffers,
   AttachmentList,
   ClientLinkOffer,
+  Deferred,
   NoteComments,
   ProcessingPanel,
   ScrollContainer,
@@ -49,16 +50,23 @@ export function OverviewTab(tabProps: TabProps) {
         brief
       )}
       <NoteComments note={note} />
-      <ClientLinkOffer note={note} />
-      <AppointmentOffers note={note} />
+      {/* These scan the transcript. */}
+      {!analysis.isLoading && (
+        <Deferred>
+          <ClientLinkOffer note={note} />
+          <AppointmentOffers note={note} />
+        </Deferred>
+      )}
       <NoteBody note={note} isEditable={isEditable} />
       <MarkerGroup analysis={analysis} />
       {isBodyFirst && processingPanel}
-      <AttachmentList
-        parent={{ noteId: note.id, scope: { userId: note.ownerId, orgId: note.orgId } }}
-        readOnly={!isEditable}
-      />
-      <FoldedDetails analysis={analysis} />
+      <Deferred>
+        <AttachmentList
+          parent={{ noteId: note.id, scope: { userId: note.ownerId, orgId: note.orgId } }}
+          readOnly={!isEditable}
+        />
+        <FoldedDetails analysis={analysis} />
+      </Deferred>
     </ScrollContainer>
   );
 }

@@ -45,9 +45,10 @@ export function SegmentSheet({
   });
   const text = useWatch({ control: form.control, name: 'text' });
   const originalSegment = originalSegments.find(({ id }) => id === segment.id) ?? segment;
+  const newSpeakerLabel = createSpeakerLabel(speakers, note.speakerNames);
   const speakerOptions = {
     ...Object.fromEntries(speakers.map((speaker) => [speaker, speaker])),
-    [createSpeakerLabel(speakers, note.speakerNames)]: 'Someone else',
+    [newSpeakerLabel]: 'Someone else',
   };
   const { showToast } = useToast();
   const [runUndo] = useAsyncAction((undoFixes: () => Promise<void>) => undoFixes());

@@ -10,6 +10,7 @@ import {
   Stack,
   Text,
 } from '../../components';
+import { useProgressiveItems } from '../../hooks/useFirstFrame';
 import type { AnalysisProps } from '../../hooks/useNoteAnalysis';
 import { useSheetTarget } from '../../hooks/useSheetTarget';
 import { useIsLargeText, type ColorToken, getSpeakerColorToken } from '../../theme';
@@ -18,6 +19,8 @@ import { NameSuggestion } from './NameSuggestion';
 import { useStyles } from './NoteDetailScreen.styles';
 import { NoteSections } from './NoteLines';
 import { SpeakerSheet } from './SpeakerSheet';
+
+const INITIAL_SPEAKER_COUNT = 2;
 
 interface SpeakerCardProps extends AnalysisProps {
   viewpoint: SpeakerViewpoint;
@@ -86,7 +89,10 @@ export function SpeakersTab({ analysis }: AnalysisProps) {
   const styles = useStyles();
   const { outputs, isEditable } = analysis;
   const sheet = useSheetTarget<string>();
-  const viewpoints = findOutput(outputs, 'speakers')?.content.speakers ?? [];
+  const viewpoints = useProgressiveItems(
+    findOutput(outputs, 'speakers')?.content.speakers ?? [],
+    INITIAL_SPEAKER_COUNT,
+  );
   return (
     <ScrollContainer contentStyle={styles.tabContent}>
       {viewpoints.map((viewpoint, index) => (

@@ -1,6 +1,8 @@
 import { getItemWarning, type ResolvedTodo, toCalendarDate } from '@cuemark/domain';
+import { dequal } from 'dequal';
 import Calendar from 'lucide-react-native/icons/calendar';
 import User from 'lucide-react-native/icons/user';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { setTodoDone } from '../../analysis';
 import {
@@ -13,13 +15,22 @@ import {
   useAsyncAction,
 } from '../../components';
 import { useClock } from '../../hooks/useClock';
+import { useProgressiveItems } from '../../hooks/useFirstFrame';
 import { useServices } from '../../hooks/useServices';
 import { formatCalendarDate } from '../../utils/format';
 import { FindableText } from './FindableText';
 import { useStyles } from './TodoRow.styles';
 import type { EditorProps } from './types';
 
-function TodoRow({ analysis: { note }, editor, todo }: EditorProps & { todo: ResolvedTodo }) {
+const INITIAL_TODO_COUNT = 7;
+
+interface TodoRowProps extends Pick<EditorProps, 'editor'> {
+  noteId: string;
+  todo: ResolvedTodo;
+}
+
+/** Compared by value, because each edit of a note resolves all of its to-dos anew. */
+const TodoRow = memo(function TodoRow({ noteId, editor, todo }: TodoRowProps) {
   const styles = useStyles();
   const { database, dependencies } = useServices();
   const { now, timeZone } = useClock();
@@ -48,7 +59,7 @@ function TodoRow({ analysis: { note }, editor, todo }: EditorProps & { todo: Res
           />
         </Touchable>
         <Stack direction="row" gap="sm" wrap>
-          <NoteTimestampChip noteId={note.id} startMs={todo.startMs} />
+          <NoteTimestampChip noteId={noteId} startMs={todo.startMs} />
           {warning ? <Badge tone="warning" label={warning} /> : null}
           {assignee ? <Badge icon={User} label={assignee} /> : null}
           {dueDate ? (
@@ -62,14 +73,15 @@ function TodoRow({ analysis: { note }, editor, todo }: EditorProps & { todo: Res
       </View>
     </View>
   );
-}
+}, dequal);
 
-export function TodoList({ todos, ...editorProps }: EditorProps & { todos: readonly ResolvedTodo[] }) {
+export function TodoList({ analysis, editor, todos }: EditorProps & { todos: readonly ResolvedTodo[] }) {
+  const shownTodos = useProgressiveItems(todos, INITIAL_TODO_COUNT);
   return (
     <View role="list">
       <SettingsGroup>
-        {todos.map((todo) => (
-          <TodoRow key={todo.id} {...editorProps} todo={todo} />
+        {shownTodos.map((todo) => (
+          <TodoRow key={todo.id} noteId={analysis.note.id} editor={editor} todo={todo} />
         ))}
       </SettingsGroup>
     </View>

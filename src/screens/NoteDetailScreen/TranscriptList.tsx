@@ -126,6 +126,7 @@ export function TranscriptList({
         renderItem={renderRow}
         keyExtractor={getRowKey}
         getItemType={getRowType}
+        initialItemCount={Infinity}
         initialScrollIndex={initialIndex}
         onLoad={() => setIsLaidOut(true)}
         contentContainerStyle={styles.list}

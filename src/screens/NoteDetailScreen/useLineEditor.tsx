@@ -2,6 +2,7 @@ import { findIndexAtOffset } from '@cuemark/domain';
 import type { NoteAnalysis } from '../../hooks/useNoteAnalysis';
 import { useServices } from '../../hooks/useServices';
 import { useSheetTarget } from '../../hooks/useSheetTarget';
+import { useStableCallback } from '../../hooks/useStableCallback';
 import { type LineDraft, LineSheet } from './LineSheet';
 import { TodoSheet, type TodoTarget } from './TodoSheet';
 import type { LineEditor } from './types';
@@ -18,23 +19,22 @@ export function useLineEditor(analysis: NoteAnalysis) {
     return segments[Math.max(0, findIndexAtOffset(segments, positionMs))]?.startMs ?? positionMs;
   }
 
-  const editor: LineEditor = {
-    editLine({ text, target }) {
-      if (target?.kind !== 'todo') return target && lineSheet.open({ text, target });
-      const todo = todos.find(({ id }) => id === target.id);
-      if (todo) todoSheet.open({ todo, startMs: todo.startMs });
-    },
-    addLine(kind, { text, startMs } = { text: '', startMs: getPlayingLineStart() }) {
-      const existingChapter = kind === 'chapter' && chapters.find((chapter) => chapter.startMs === startMs);
-      if (existingChapter) editor.editLine(existingChapter);
-      else if (kind === 'todo') todoSheet.open({ text, startMs });
-      else
-        lineSheet.open({
-          text: kind === 'chapter' ? '' : text,
-          target: { kind, originalText: null, startMs, heading: '' },
-        });
-    },
-  };
+  const editLine: LineEditor['editLine'] = useStableCallback(({ text, target }) => {
+    if (target?.kind !== 'todo') return target && lineSheet.open({ text, target });
+    const todo = todos.find(({ id }) => id === target.id);
+    if (todo) todoSheet.open({ todo, startMs: todo.startMs });
+  });
+  const addLine: LineEditor['addLine'] = useStableCallback((kind, source) => {
+    const { text, startMs } = source ?? { text: '', startMs: getPlayingLineStart() };
+    const existingChapter = kind === 'chapter' && chapters.find((chapter) => chapter.startMs === startMs);
+    if (existingChapter) editLine(existingChapter);
+    else if (kind === 'todo') todoSheet.open({ text, startMs });
+    else
+      lineSheet.open({
+        text: kind === 'chapter' ? '' : text,
+        target: { kind, originalText: null, startMs, heading: '' },
+      });
+  });
 
   const sheets = (
     <>
@@ -46,5 +46,5 @@ export function useLineEditor(analysis: NoteAnalysis) {
       )}
     </>
   );
-  return { editor: isEditable ? editor : undefined, sheets };
+  return { editor: isEditable ? { editLine, addLine } : undefined, sheets };
 }

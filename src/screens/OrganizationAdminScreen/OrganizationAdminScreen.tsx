@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { Header, ManagerGuard, Screen, ScrollableTabs } from '../../components';
+import { Deferred, Header, ManagerGuard, Screen, ScrollableTabs } from '../../components';
 import type { OrganizationView } from '../../hooks/useOrganization';
 import { DeletedClients } from './DeletedClients';
 import { InvitationSection } from './InvitationSection';
@@ -30,7 +30,11 @@ function AdminTabs({ view }: { view: OrganizationView }) {
       }
     >
       {tab === 'general' && <InvitationSection view={view} />}
-      {tab === 'general' && <SettingsSection view={view} />}
+      {tab === 'general' && (
+        <Deferred>
+          <SettingsSection view={view} />
+        </Deferred>
+      )}
       {tab === 'members' && <MemberList view={view} />}
       {tab === 'units' && <UnitTree view={view} />}
       {tab === 'deleted' && <DeletedClients orgId={view.organization.id} />}

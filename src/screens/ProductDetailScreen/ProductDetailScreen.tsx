@@ -5,6 +5,7 @@ import { canEditRecord } from '../../clients';
 import {
   AttachmentList,
   ConflictBanner,
+  Deferred,
   DetailItem,
   FieldValueGroup,
   MatchSection,
@@ -61,19 +62,21 @@ export function ProductDetailScreen({ route, navigation }: ScreenProps<'ProductD
       <ConflictBanner recordId={productId} />
       <ProductOverview product={product} workspace={workspace} />
       <FieldValueGroup workspace={workspace} scope="product" values={product.attributes} />
-      <MatchingClients product={product} workspace={workspace} />
-      <ProductHistory record={product} workspace={workspace} />
-      <ProductFeedback product={product} workspace={workspace} />
-      <AttachmentList
-        title="Photos and documents"
-        parent={{ scope: workspace, productId }}
-        readOnly={!canEditRecord(workspace, product)}
-      />
-      {product.notes ? (
-        <SettingsGroup>
-          <DetailItem label={PRODUCT_FIELD_LABELS.notes} value={product.notes} />
-        </SettingsGroup>
-      ) : null}
+      <Deferred>
+        <MatchingClients product={product} workspace={workspace} />
+        <ProductHistory record={product} workspace={workspace} />
+        <ProductFeedback product={product} workspace={workspace} />
+        <AttachmentList
+          title="Photos and documents"
+          parent={{ scope: workspace, productId }}
+          readOnly={!canEditRecord(workspace, product)}
+        />
+        {product.notes ? (
+          <SettingsGroup>
+            <DetailItem label={PRODUCT_FIELD_LABELS.notes} value={product.notes} />
+          </SettingsGroup>
+        ) : null}
+      </Deferred>
       <ProductShareSheet
         visible={isShareSheetVisible}
         product={product}

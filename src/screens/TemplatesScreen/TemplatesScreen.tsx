@@ -5,6 +5,7 @@ import { canEditWorkspaceSettings } from '../../clients';
 import {
   Banner,
   CURRENCY_OPTIONS,
+  Deferred,
   Header,
   Screen,
   SelectField,
@@ -77,21 +78,23 @@ export function TemplatesScreen({ navigation }: ScreenProps<'Templates'>) {
           onPress={() => navigation.navigate('PipelineStages')}
         />
       </SettingsGroup>
-      <FieldList workspace={workspace} scope="client" noun="client" />
-      <FieldList
-        workspace={workspace}
-        scope="product"
-        noun={TEMPLATES[workspace.templateId].productNoun.singular}
-      />
-      <SettingsGroup title="AI">
-        <SettingsItem
-          icon={WandSparkles}
-          title="Skills"
-          description="Prompts that you run on a note. Choosing a template adds a few."
-          value={skillCount > 0 ? String(skillCount) : undefined}
-          onPress={() => navigation.navigate('Skills')}
+      <Deferred>
+        <FieldList workspace={workspace} scope="client" noun="client" />
+        <FieldList
+          workspace={workspace}
+          scope="product"
+          noun={TEMPLATES[workspace.templateId].productNoun.singular}
         />
-      </SettingsGroup>
+        <SettingsGroup title="AI">
+          <SettingsItem
+            icon={WandSparkles}
+            title="Skills"
+            description="Prompts that you run on a note. Choosing a template adds a few."
+            value={skillCount > 0 ? String(skillCount) : undefined}
+            onPress={() => navigation.navigate('Skills')}
+          />
+        </SettingsGroup>
+      </Deferred>
     </Screen>
   );
 }
