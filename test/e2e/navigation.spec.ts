@@ -4,18 +4,21 @@ import { createClient, getClientRow } from './support/clients';
 import { expect, getButton, openApp, openTab, signIn, test } from './support/fixtures';
 import { startRecording, waitForRecordedSeconds } from './support/recording';
 
-test("a member on a new device reaches the team's clients, scrolls to the top and switches back", async ({
+test("a member on a new device reaches the team's clients, scrolls to the end and the top, and switches back", async ({
   page,
 }) => {
   const organization = await seedOrganization(await createTestUser());
-  await organization.addClients(organization.admin, 20);
+  await organization.addClients(organization.admin, 220);
   await openApp(page, '/clients');
   await signIn(page, organization.admin);
   await getButton(page, 'Show team clients').click();
   const firstName = page.getByText('Client 1', { exact: true });
   await firstName.hover();
-  await page.mouse.wheel(0, 1000);
-  await expect(firstName).not.toBeInViewport();
+  // The list grows twice on the way.
+  await expect(async () => {
+    await page.mouse.wheel(0, 20_000);
+    await expect(page.getByText('Client 220', { exact: true })).toBeInViewport({ timeout: 500 });
+  }).toPass();
   await openTab(page, 'Clients');
   await expect(firstName).toBeInViewport();
 
