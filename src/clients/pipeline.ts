@@ -23,6 +23,7 @@ import { getNameKey } from '../utils/compareText';
 import { createIncrementalSort, toSortKey } from '../utils/createIncrementalSort';
 import { formatCalendarDate } from '../utils/format';
 import { createIncrementalFilter, createIncrementalMap } from '../utils/incrementalLists';
+import { mapInSlices } from '../utils/mapInSlices';
 import { memoizeIncrementally } from '../utils/memoizeIncrementally';
 import { memoizeLastCall } from '../utils/memoizeLastCall';
 import type { ClientSummary } from './clientSummaries';
@@ -58,6 +59,12 @@ const getDealTallier = memoizeByRecord((context: FigureContext) => {
     },
   );
 });
+
+/** Computes ahead of time what `tallyDeals` returns for the summaries of `clients`. */
+export async function cacheDealTally(clients: readonly Client[], context: FigureContext): Promise<void> {
+  await mapInSlices(clients, getDealEntryReader(context));
+  getDealTallier(context)(clients);
+}
 
 /** `tallyClients` without the figures by priority. The result is cached, so it must not be modified. */
 export function tallyDeals(clients: readonly ClientSummary[], context: FigureContext): FigureTally {

@@ -1,9 +1,9 @@
 import {
   addCalendarDays,
-  type CalendarDate,
   DAY_MS,
   getCurrentDueTime,
   getNoteTitle,
+  memoizeByText,
   MINUTE_MS,
   toCalendarDate,
   toTimestamp,
@@ -15,6 +15,9 @@ import type { Reminder } from '../types';
 /** iOS keeps only the 64 earliest pending notifications of an app. */
 const MAX_REMINDER_COUNT = 64;
 const REMINDER_TIME = '09:00';
+
+/** Time zone conversion is slow, so it runs once per date. */
+const getMorningConverter = memoizeByText((timeZone) => memoizeByText((date) => toTimestamp(date, REMINDER_TIME, timeZone)));
 
 function getContent(item: AgendaItem): Pick<Reminder, 'title' | 'body' | 'target'> {
   const { id, kind, title, client, note } = item;
@@ -36,8 +39,7 @@ function getContent(item: AgendaItem): Pick<Reminder, 'title' | 'body' | 'target
  */
 export function planReminders(sources: AgendaSources, timeZone: string, now: number): Reminder[] {
   const today = toCalendarDate(now, timeZone);
-  // Time zone conversion is slow, so it runs once per date, and never for the past.
-  const morningByDate = new Map<CalendarDate, number>();
+  const getMorningTime = getMorningConverter(timeZone);
 
   function getTriggerTime(item: AgendaItem): number | null {
     const dueTime = getCurrentDueTime(item);
@@ -47,10 +49,7 @@ export function planReminders(sources: AgendaSources, timeZone: string, now: num
     const isRecentPromise = item.kind === 'todo' && item.client && createdAt > now - 2 * DAY_MS;
     const date =
       item.dueDate ?? (isRecentPromise ? addCalendarDays(toCalendarDate(createdAt, timeZone), 1) : null);
-    if (date === null || date < today) return null;
-    const triggerAt = morningByDate.get(date) ?? toTimestamp(date, REMINDER_TIME, timeZone);
-    morningByDate.set(date, triggerAt);
-    return triggerAt;
+    return date === null || date < today ? null : getMorningTime(date);
   }
 
   return getAgenda(sources)

@@ -20,7 +20,7 @@ export interface ScannableText {
 
 export function createScannableText(passageTexts: readonly string[]): ScannableText {
   // The line break keeps the numbers of adjacent passages apart.
-  const text = ` ${passageTexts.join(' \n ')} `.toLowerCase();
+  const text = [''].concat(passageTexts, '').join(' \n ').toLowerCase();
   const spans = new Set(text.split(REGULAR_WORDS_PATTERN));
   spans.delete('');
   if (spans.size === 0) return { text, irregularWords: '', foldedWords: '' };

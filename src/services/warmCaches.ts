@@ -1,5 +1,5 @@
-import { cacheClientCriteria, cacheClientIdentity, cacheProductCriteria } from '@cuemark/domain';
-import { cacheClientListKeys, groupFollowUpsByClientId } from '../clients';
+import { cacheClientCriteria, cacheClientIdentity, cacheProductCriteria, toCalendarDate } from '@cuemark/domain';
+import { cacheClientListKeys, cacheDealTally, excludePooledClients, getFigureContext, groupFollowUpsByClientId } from '../clients';
 import { groupByDuplicateKey } from '../duplicates';
 import { cacheProductListKeys } from '../products';
 import { readKnownAreas } from '../products/readKnownAreas';
@@ -9,6 +9,7 @@ import { runInBackground } from '../utils/logError';
 import { TimeSlicer } from '../utils/TimeSlicer';
 import { waitForState } from '../utils/waitForState';
 import { getNameWords, groupByFirstName } from '../visits';
+import { readWorkspace } from '../workspaces';
 import type { AccountContext } from './accountContext';
 import type { NoteServices } from './noteServices';
 
@@ -46,11 +47,20 @@ async function warmDetailCaches(database: LocalDatabase, slicer: TimeSlicer): Pr
   await slicer.visitItems(listOrgIds(database), 1, (orgId) => readKnownAreas(database, orgId));
 }
 
+function warmPipelineCache({ database, preferences, dependencies: { clock } }: AccountContext): Promise<void> {
+  const workspace = readWorkspace(database, preferences.getState().selectedOrgId, clock.getTimeZone());
+  return cacheDealTally(
+    excludePooledClients(database.getTable('clients').findBy('orgId', workspace.orgId)),
+    getFigureContext(workspace, toCalendarDate(clock.now(), workspace.timeZone)),
+  );
+}
+
 /** Computes in short slices what the first search, list or match would otherwise compute all at once. */
 export async function warmCaches(
-  { database, search, onDispose }: AccountContext & NoteServices,
+  context: AccountContext & NoteServices,
   onListsReady: () => void,
 ): Promise<void> {
+  const { database, search, onDispose } = context;
   const waitForRendering = () => new Promise<void>((resolve) => onDispose(deferCall(resolve)));
   await waitForRendering();
   runInBackground('Opening the search index', search.openIndex());
@@ -61,4 +71,5 @@ export async function warmCaches(
   await warmListCaches(database, slicer);
   onListsReady();
   await warmDetailCaches(database, slicer);
+  await warmPipelineCache(context);
 }

@@ -4,8 +4,8 @@ import {
   CUSTOM_FIELD_PREFIX,
   decodeBudget,
   deduplicateNames,
+  createKeywordPredicate,
   extractKeywords,
-  joinKeywordTerms,
   foldText,
   mergeBudgets,
   type SuggestionDecision,
@@ -15,9 +15,9 @@ import { getChangedValues } from '../utils/getChangedValues';
 import { getSuggestionId, type Suggestion } from './createSuggestions';
 
 function appendNeeds(currentNeeds: string, needs: readonly string[]): string {
-  const currentTerms = joinKeywordTerms(currentNeeds);
+  const isCurrentKeyword = createKeywordPredicate(currentNeeds);
   const missingNeeds = needs
-    .filter((need) => extractKeywords(need).some(({ term }) => !currentTerms.includes(term)))
+    .filter((need) => !extractKeywords(need).every(isCurrentKeyword))
     .join(', ');
   if (!missingNeeds) return currentNeeds;
   return /[^.!?\s]$/.test(currentNeeds)

@@ -19,8 +19,8 @@ export function toSortKey(value: number): string {
   );
 }
 
-/** Sorts strings without a comparator, which an engine without a JIT would interpret for each comparison. */
-function sortAll<Item>(items: readonly Item[], getSortKey: (item: Item) => string): Item[] {
+/** A stable sort without a comparator, which an engine without a JIT would interpret for each comparison. */
+export function sortByKey<Item>(items: readonly Item[], getSortKey: (item: Item) => string): Item[] {
   return items
     .map((item, index) => `${getSortKey(item)}\0${INDEX_OFFSET + index}`)
     .sort()
@@ -56,7 +56,7 @@ export function createIncrementalSort<Item extends object>(
   getSortKey: (item: Item) => string,
 ): (items: readonly Item[]) => readonly Item[] {
   return memoizeIncrementally(
-    (items: readonly Item[]) => sortAll(items, getSortKey),
+    (items: readonly Item[]) => sortByKey(items, getSortKey),
     (sortedItems, change) => sortChangedItems(sortedItems, change, getSortKey),
   );
 }

@@ -1,2 +1,3 @@
+export * from './readWorkspace';
 export * from './updateProfile';
 export * from './workspace';

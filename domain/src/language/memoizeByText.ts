@@ -1,7 +1,7 @@
 const MAX_ENTRY_COUNT = 50_000;
 
 /** Caches `computeValue` by its argument. The cache is emptied when it is full. */
-export function memoizeByText<Result extends object | string>(
+export function memoizeByText<Result extends object | string | number>(
   computeValue: (text: string) => Result,
 ): (text: string) => Result {
   const resultByText = new Map<string, Result>();

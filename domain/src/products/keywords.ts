@@ -15,21 +15,28 @@ const STOP_WORDS = createWordSet(`
   should so some something that the their them they this to us very want wants was we will with would you
   lack lacking lacks neither never no nor not without`);
 
-export interface Keyword {
-  /** The stem between delimiters, so that a string of terms can be searched with `includes`. */
+interface Keyword {
   term: string;
+  hash: number;
   word: string;
 }
 
-const STOP_KEYWORD: Keyword = { term: '', word: '' };
+/** Keeps a hash a small integer. */
+const HASH_MODULUS = 2 ** 24;
+
+function createKeyword(term: string, word: string): Keyword {
+  let hash = 0;
+  for (let index = 0; index < term.length; index++) hash = (31 * hash + term.charCodeAt(index)) % HASH_MODULUS;
+  return { term, hash, word };
+}
+
+const STOP_KEYWORD = createKeyword('', '');
 
 /** All texts share the keyword of a word. */
 const createKeywordReader = (prefix: string) =>
-  memoizeByText((writtenWord): Keyword => {
+  memoizeByText((writtenWord) => {
     const word = removeClitic(writtenWord);
-    return STOP_WORDS.has(word)
-      ? STOP_KEYWORD
-      : { term: `<${prefix}${getWordStem(word)}>`, word: prefix + word };
+    return STOP_WORDS.has(word) ? STOP_KEYWORD : createKeyword(prefix + getWordStem(word), prefix + word);
   });
 const getKeyword = createKeywordReader('');
 const getNegatedKeyword = createKeywordReader('no ');
@@ -50,9 +57,13 @@ export function extractKeywords(text: string): Keyword[] {
   return listKeywords(text).filter(({ term }) => !terms.has(term) && terms.add(term));
 }
 
-/** The terms of `text` in one string, which is quicker to build than a set and a fraction of its size. */
-export function joinKeywordTerms(text: string): string {
-  return listKeywords(text)
-    .map(({ term }) => term)
-    .join('');
+/** Tests whether `text` has a keyword's term. Its arrays take a fraction of a set's memory, and are as quick. */
+export function createKeywordPredicate(text: string): (keyword: Keyword) => boolean {
+  const keywords = listKeywords(text);
+  const hashes = keywords.map(({ hash }) => hash);
+  return ({ hash, term }) => {
+    let index = hashes.indexOf(hash);
+    while (index !== -1 && keywords[index]?.term !== term) index = hashes.indexOf(hash, index + 1);
+    return index !== -1;
+  };
 }

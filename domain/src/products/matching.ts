@@ -3,7 +3,7 @@ import type { Client } from '../clients';
 import { memoizeByRecord } from '../common';
 import { getUnmaskedRecord } from '../fields';
 import { foldText } from '../language';
-import { extractKeywords, joinKeywordTerms } from './keywords';
+import { createKeywordPredicate, extractKeywords } from './keywords';
 import type { Product } from './product';
 
 const AREA_WEIGHT = 0.5;
@@ -14,6 +14,8 @@ const MATCH_THRESHOLD = 0.5;
 const BUDGET_TOLERANCE = 0.2;
 /** Exceeds `BUDGET_TOLERANCE` by far more than any floating-point error. */
 const CERTAIN_MISS_FRACTION = BUDGET_TOLERANCE + 0.001;
+/** Small enough for exact floating-point products. */
+const WHOLE_AMOUNT_PATTERN = /^\d{1,15}$/;
 
 export type MatchClient = Pick<Client, 'needs' | 'preferredAreas' | 'budgetMin' | 'budgetMax'>;
 export type MatchProduct = Pick<Product, 'area' | 'price' | 'description' | 'availability'>;
@@ -60,7 +62,7 @@ const getProductCriteria = memoizeByRecord(({ area, price }: MatchProduct) => ({
 }));
 
 /** Keywords are slow to extract, so a record shares them with its masked copies. */
-function memoizeKeywords<Row extends object, Keywords extends object | string>(
+function memoizeKeywords<Row extends object, Keywords extends object>(
   extractRecordKeywords: (record: Row) => Keywords,
 ) {
   const getKeywords = memoizeByRecord(extractRecordKeywords);
@@ -68,7 +70,7 @@ function memoizeKeywords<Row extends object, Keywords extends object | string>(
 }
 
 const getNeedKeywords = memoizeKeywords((client: MatchClient) => extractKeywords(client.needs));
-const getDescriptionTerms = memoizeKeywords((product: MatchProduct) => joinKeywordTerms(product.description));
+const getDescriptionPredicate = memoizeKeywords((product: MatchProduct) => createKeywordPredicate(product.description));
 
 /** Computes ahead of time what matching reads from `client`. */
 export function cacheClientCriteria(client: MatchClient): void {
@@ -79,7 +81,7 @@ export function cacheClientCriteria(client: MatchClient): void {
 export function cacheProductCriteria(product: MatchProduct): void {
   if (product.availability !== 'available') return;
   getProductCriteria(product);
-  getDescriptionTerms(product);
+  getDescriptionPredicate(product);
 }
 
 type ClientCriteria = ReturnType<typeof getClientCriteria>;
@@ -98,6 +100,17 @@ function getBudgetPosition(
   return minimum && isGreater(minimum, price) ? 'under' : 'within';
 }
 
+/** The fraction of the tolerance around `bound` that `price` leaves. Whole amounts need no decimal arithmetic. */
+function computeRemainingTolerance(price: Amount, bound: Amount): number {
+  if (WHOLE_AMOUNT_PATTERN.test(price.exact) && WHOLE_AMOUNT_PATTERN.test(bound.exact)) {
+    const scaledGap = Math.abs(price.approximate - bound.approximate) * (1 / BUDGET_TOLERANCE);
+    return Math.max(0, (bound.approximate - scaledGap) / bound.approximate);
+  }
+  const tolerance = Decimal.mul(bound.exact, BUDGET_TOLERANCE);
+  const gap = Decimal.sub(price.exact, bound.exact).abs();
+  return gap.lt(tolerance) ? tolerance.minus(gap).div(tolerance).toNumber() : 0;
+}
+
 function computeBudgetFit(client: ClientCriteria, product: ProductCriteria): BudgetResult {
   const budgetPosition = getBudgetPosition(client, product);
   if (budgetPosition === 'within') return { budgetFit: 1, budgetPosition };
@@ -109,12 +122,7 @@ function computeBudgetFit(client: ClientCriteria, product: ProductCriteria): Bud
     Math.abs(price.approximate - bound.approximate) > bound.approximate * CERTAIN_MISS_FRACTION
   )
     return { budgetFit: 0, budgetPosition };
-  const tolerance = Decimal.mul(bound.exact, BUDGET_TOLERANCE);
-  const gap = Decimal.sub(price.exact, bound.exact).abs();
-  return {
-    budgetFit: gap.lt(tolerance) ? tolerance.minus(gap).div(tolerance).toNumber() : 0,
-    budgetPosition,
-  };
+  return { budgetFit: computeRemainingTolerance(price, bound), budgetPosition };
 }
 
 /** Outside the areas, the threshold takes the full score of both other parts. */
@@ -124,7 +132,7 @@ function canReachThreshold(client: MatchClient, product: MatchProduct): boolean 
   if (hasAreaMatch(clientCriteria, productCriteria)) return true;
   return (
     getBudgetPosition(clientCriteria, productCriteria) === 'within' &&
-    getNeedKeywords(client).every(({ term }) => getDescriptionTerms(product).includes(term))
+    getNeedKeywords(client).every(getDescriptionPredicate(product))
   );
 }
 
@@ -137,10 +145,7 @@ export function scoreMatch<ClientRecord extends MatchClient, ProductRecord exten
   const areaMatch = hasAreaMatch(clientCriteria, productCriteria) ? 1 : 0;
   const { budgetFit, budgetPosition } = computeBudgetFit(clientCriteria, productCriteria);
   const needKeywords = getNeedKeywords(client);
-  const descriptionTerms = needKeywords.length > 0 ? getDescriptionTerms(product) : '';
-  const matchedKeywords = needKeywords
-    .filter(({ term }) => descriptionTerms.includes(term))
-    .map(({ word }) => word);
+  const matchedKeywords = needKeywords.length > 0 ? needKeywords.filter(getDescriptionPredicate(product)).map(({ word }) => word) : [];
   const keywordOverlap = needKeywords.length > 0 ? matchedKeywords.length / needKeywords.length : 0;
   const score = AREA_WEIGHT * areaMatch + BUDGET_WEIGHT * budgetFit + KEYWORD_WEIGHT * keywordOverlap;
   return { client, product, score, areaMatch, budgetFit, budgetPosition, keywordOverlap, matchedKeywords };

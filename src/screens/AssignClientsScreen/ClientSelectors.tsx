@@ -2,13 +2,12 @@ import type { Client } from '@cuemark/domain';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useMemo } from 'react';
 import { View } from 'react-native';
-import { createClientPredicate } from '../../clients';
+import { searchClients } from '../../clients';
 import { Checkbox, ListRow, MinorEmptyState, PoolList, VirtualList } from '../../components';
 import { useMemberName } from '../../hooks/useMemberName';
 import { usePoolQuery } from '../../hooks/useOrganizationQueries';
 import { useWorkspaceById } from '../../hooks/useWorkspace';
 import { useClients, useValueMask } from '../../hooks/useWorkspaceRecords';
-import { compareNames } from '../../utils/compareText';
 import { formatDate } from '../../utils/format';
 import { useStyles } from './AssignClientsScreen.styles';
 
@@ -83,10 +82,7 @@ export function AssignedClientSelector({
   const maskValues = useValueMask(useWorkspaceById(orgId));
   const clients = useMemo(
     () =>
-      allClients
-        .filter((client) => assigneeId === null || client.assigneeId === assigneeId)
-        .filter(createClientPredicate(query, maskValues))
-        .sort(compareNames),
+      searchClients(allClients, query, maskValues).filter((client) => assigneeId === null || client.assigneeId === assigneeId),
     [allClients, assigneeId, query, maskValues],
   );
   return (

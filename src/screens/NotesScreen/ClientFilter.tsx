@@ -6,7 +6,8 @@ import { Button, PickerSheet, SettingsItem } from '../../components';
 import { useRecord } from '../../hooks/useRecords';
 import { useServices } from '../../hooks/useServices';
 import { useAllWorkspacesValueMask } from '../../hooks/useWorkspaceRecords';
-import { compareNames } from '../../utils/compareText';
+import { getNameKey } from '../../utils/compareText';
+import { sortByKey } from '../../utils/createIncrementalSort';
 import { FilterChip } from './FilterChip';
 
 interface ClientFilterProps {
@@ -23,12 +24,12 @@ export function ClientFilter({ notes, clientId, onChange }: ClientFilterProps) {
   const findClients = useCallback(
     (query: string) => {
       const isMatch = createClientPredicate(query, maskValues);
-      return [...countOccurrences(notes.flatMap((note) => note.clientId ?? []))]
+      const entries = [...countOccurrences(notes.flatMap((note) => note.clientId ?? []))]
         .flatMap(([id, noteCount]) => {
           const client = database.getTable('clients').get(id);
           return client && isMatch(client) ? { id, client, noteCount } : [];
-        })
-        .sort((left, right) => compareNames(left.client, right.client));
+        });
+      return sortByKey(entries, ({ client }) => getNameKey(client));
     },
     [database, notes, maskValues],
   );
