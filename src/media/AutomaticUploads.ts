@@ -23,8 +23,8 @@ interface AutomaticUploadsDependencies {
 
 /** What a pass reads from each note, so that an edit of its text starts none. */
 const listNoteStates = createIncrementalMap(
-  (note: Note) =>
-    `${note.id} ${note.ownerId} ${note.orgId} ${note.status} ${note.deletedAt} ${note.remoteUrl} ${note.isExcludedFromBackup} ${note.audio?.sizeBytes}`,
+  ({ id, ownerId, orgId, status, deletedAt, remoteUrl, isExcludedFromBackup, audio }: Note) =>
+    [id, ownerId, orgId, status, deletedAt, remoteUrl === null, isExcludedFromBackup, audio?.sizeBytes].join(),
 );
 
 /** Uploads the backup and the `required` files, one at a time. */
