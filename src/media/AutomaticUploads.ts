@@ -24,7 +24,16 @@ interface AutomaticUploadsDependencies {
 /** What a pass reads from each note, so that an edit of its text starts none. */
 const listNoteStates = createIncrementalMap(
   ({ id, ownerId, orgId, status, deletedAt, remoteUrl, isExcludedFromBackup, audio }: Note) =>
-    [id, ownerId, orgId, status, deletedAt, remoteUrl === null, isExcludedFromBackup, audio?.sizeBytes].join(),
+    [
+      id,
+      ownerId,
+      orgId,
+      status,
+      deletedAt,
+      remoteUrl === null,
+      isExcludedFromBackup,
+      audio?.sizeBytes,
+    ].join(),
 );
 
 /** Uploads the backup and the `required` files, one at a time. */

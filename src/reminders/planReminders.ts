@@ -17,7 +17,9 @@ const MAX_REMINDER_COUNT = 64;
 const REMINDER_TIME = '09:00';
 
 /** Time zone conversion is slow, so it runs once per date. */
-const getMorningConverter = memoizeByText((timeZone) => memoizeByText((date) => toTimestamp(date, REMINDER_TIME, timeZone)));
+const getMorningConverter = memoizeByText((timeZone) =>
+  memoizeByText((date) => toTimestamp(date, REMINDER_TIME, timeZone)),
+);
 
 function getContent(item: AgendaItem): Pick<Reminder, 'title' | 'body' | 'target'> {
   const { id, kind, title, client, note } = item;

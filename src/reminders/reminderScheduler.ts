@@ -5,7 +5,7 @@ import { createSerialTask } from '../utils/createSerialTask';
 import { planReminders } from './planReminders';
 
 /** Coalesces bursts of writes, and keeps the table loads out of start-up. */
-const REFRESH_DELAY_MS = 1500;
+const REFRESH_DELAY_MS = 1200;
 
 interface ReminderState {
   /** Null until it has been read. */
@@ -59,7 +59,7 @@ export function startReminderScheduler({
   function scheduleRefresh() {
     timer ??= setTimeout(() => {
       timer = undefined;
-      refreshTask.schedule();
+      refreshTask.scheduleDeferred();
     }, REFRESH_DELAY_MS);
   }
 

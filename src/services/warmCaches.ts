@@ -1,5 +1,17 @@
-import { cacheClientCriteria, cacheClientIdentity, cacheProductCriteria, getValueMask, toCalendarDate } from '@cuemark/domain';
-import { cacheClientListKeys, cacheDealTally, excludePooledClients, getFigureContext, groupFollowUpsByClientId } from '../clients';
+import {
+  cacheClientCriteria,
+  cacheClientIdentity,
+  cacheProductCriteria,
+  getValueMask,
+  toCalendarDate,
+} from '@cuemark/domain';
+import {
+  cacheClientListKeys,
+  cacheDealTally,
+  excludePooledClients,
+  getFigureContext,
+  groupFollowUpsByClientId,
+} from '../clients';
 import { groupByDuplicateKey } from '../duplicates';
 import { cacheProductListKeys, getKnownAreas } from '../products';
 import type { LocalDatabase } from '../storage';
@@ -26,7 +38,12 @@ async function warmListCaches(database: LocalDatabase, slicer: TimeSlicer): Prom
 }
 
 /** Only for one workspace, because these caches take about as much memory as the records. */
-async function warmDetailCaches(database: LocalDatabase, workspace: Workspace, now: number, slicer: TimeSlicer): Promise<void> {
+async function warmDetailCaches(
+  database: LocalDatabase,
+  workspace: Workspace,
+  now: number,
+  slicer: TimeSlicer,
+): Promise<void> {
   for (const name of ['notes', 'followUps', 'tasks'] as const) {
     await database.getTable(name).preload('clientId');
     await slicer.yieldIfDue();
@@ -35,15 +52,22 @@ async function warmDetailCaches(database: LocalDatabase, workspace: Workspace, n
   const clients = database.getTable('clients').findBy('orgId', orgId);
   const products = database.getTable('products').findBy('orgId', orgId);
   const maskValues = getValueMask(database.getTable('fieldDefs').getAll(), workspace);
-  await slicer.visitItems(products, RECORD_BATCH_SIZE, (product) => cacheProductCriteria(maskValues(product)));
+  await slicer.visitItems(products, RECORD_BATCH_SIZE, (product) =>
+    cacheProductCriteria(maskValues(product)),
+  );
   await slicer.visitItems(clients, RECORD_BATCH_SIZE, (client) => {
     cacheClientCriteria(maskValues(client));
     cacheClientIdentity(client);
     getNameWords(client);
   });
-  await slicer.visitItems([groupByDuplicateKey, groupByFirstName], 1, (groupClients) => groupClients(clients));
+  await slicer.visitItems([groupByDuplicateKey, groupByFirstName], 1, (groupClients) =>
+    groupClients(clients),
+  );
   getKnownAreas(products, clients);
-  await cacheDealTally(excludePooledClients(clients), getFigureContext(workspace, toCalendarDate(now, timeZone)));
+  await cacheDealTally(
+    excludePooledClients(clients),
+    getFigureContext(workspace, toCalendarDate(now, timeZone)),
+  );
 }
 
 /** Computes in short slices what the first search, list or match would otherwise compute all at once. */

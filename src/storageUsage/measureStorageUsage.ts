@@ -65,13 +65,15 @@ export async function measureStorageUsage({ files, database }: StorageContext): 
   }
 
   const items: StorageItem[] = [];
-  for (const note of database.getTable('notes').getAll()) {
+  const hasAttachments = ({ id }: { id: string }) => attachmentsByParentId.has(id);
+  const notes = database.getTable('notes').getAll();
+  for (const note of notes.filter((record) => record.audio ?? hasAttachments(record))) {
     const sizes = measureRecord('note', note.id, note);
     if (sizes.totalBytes === 0) continue;
     const isAudioRemovable = sizes.audioBytes > 0 && isUploadVerified(note);
     items.push({ ...sizes, title: getNoteTitle(note), isAudioRemovable, isTrashed: note.deletedAt !== null });
   }
-  for (const { id, name } of database.getTable('products').getAll()) {
+  for (const { id, name } of database.getTable('products').getAll().filter(hasAttachments)) {
     const sizes = measureRecord('product', id);
     if (sizes.totalBytes > 0)
       items.push({ ...sizes, title: name, isAudioRemovable: false, isTrashed: false });

@@ -16,9 +16,7 @@ import { getSuggestionId, type Suggestion } from './createSuggestions';
 
 function appendNeeds(currentNeeds: string, needs: readonly string[]): string {
   const isCurrentKeyword = createKeywordPredicate(currentNeeds);
-  const missingNeeds = needs
-    .filter((need) => !extractKeywords(need).every(isCurrentKeyword))
-    .join(', ');
+  const missingNeeds = needs.filter((need) => !extractKeywords(need).every(isCurrentKeyword)).join(', ');
   if (!missingNeeds) return currentNeeds;
   return /[^.!?\s]$/.test(currentNeeds)
     ? `${currentNeeds}, ${missingNeeds}`

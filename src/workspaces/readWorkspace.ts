@@ -3,7 +3,11 @@ import type { LocalDatabase } from '../storage';
 import { getOrganizationWorkspace, getPrivateWorkspace, type Workspace } from './workspace';
 
 /** The private workspace when the user is not a member of `orgId`. */
-export function readWorkspace(database: LocalDatabase, orgId: string | null, deviceTimeZone: string): Workspace {
+export function readWorkspace(
+  database: LocalDatabase,
+  orgId: string | null,
+  deviceTimeZone: string,
+): Workspace {
   const { ownerId } = database;
   const organization = orgId && database.getTable('organizations').get(orgId);
   const link = orgId && database.getTable('organizationLinks').get(orgId);

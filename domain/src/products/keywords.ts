@@ -26,7 +26,8 @@ const HASH_MODULUS = 2 ** 24;
 
 function createKeyword(term: string, word: string): Keyword {
   let hash = 0;
-  for (let index = 0; index < term.length; index++) hash = (31 * hash + term.charCodeAt(index)) % HASH_MODULUS;
+  for (let index = 0; index < term.length; index++)
+    hash = (31 * hash + term.charCodeAt(index)) % HASH_MODULUS;
   return { term, hash, word };
 }
 

@@ -70,7 +70,9 @@ function memoizeKeywords<Row extends object, Keywords extends object>(
 }
 
 const getNeedKeywords = memoizeKeywords((client: MatchClient) => extractKeywords(client.needs));
-const getDescriptionPredicate = memoizeKeywords((product: MatchProduct) => createKeywordPredicate(product.description));
+const getDescriptionPredicate = memoizeKeywords((product: MatchProduct) =>
+  createKeywordPredicate(product.description),
+);
 
 /** Computes ahead of time what matching reads from `client`. */
 export function cacheClientCriteria(client: MatchClient): void {
@@ -145,7 +147,10 @@ export function scoreMatch<ClientRecord extends MatchClient, ProductRecord exten
   const areaMatch = hasAreaMatch(clientCriteria, productCriteria) ? 1 : 0;
   const { budgetFit, budgetPosition } = computeBudgetFit(clientCriteria, productCriteria);
   const needKeywords = getNeedKeywords(client);
-  const matchedKeywords = needKeywords.length > 0 ? needKeywords.filter(getDescriptionPredicate(product)).map(({ word }) => word) : [];
+  const matchedKeywords =
+    needKeywords.length > 0
+      ? needKeywords.filter(getDescriptionPredicate(product)).map(({ word }) => word)
+      : [];
   const keywordOverlap = needKeywords.length > 0 ? matchedKeywords.length / needKeywords.length : 0;
   const score = AREA_WEIGHT * areaMatch + BUDGET_WEIGHT * budgetFit + KEYWORD_WEIGHT * keywordOverlap;
   return { client, product, score, areaMatch, budgetFit, budgetPosition, keywordOverlap, matchedKeywords };

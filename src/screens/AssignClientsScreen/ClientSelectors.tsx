@@ -82,7 +82,9 @@ export function AssignedClientSelector({
   const maskValues = useValueMask(useWorkspaceById(orgId));
   const clients = useMemo(
     () =>
-      searchClients(allClients, query, maskValues).filter((client) => assigneeId === null || client.assigneeId === assigneeId),
+      searchClients(allClients, query, maskValues).filter(
+        (client) => assigneeId === null || client.assigneeId === assigneeId,
+      ),
     [allClients, assigneeId, query, maskValues],
   );
   return (

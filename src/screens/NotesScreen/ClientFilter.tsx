@@ -24,11 +24,12 @@ export function ClientFilter({ notes, clientId, onChange }: ClientFilterProps) {
   const findClients = useCallback(
     (query: string) => {
       const isMatch = createClientPredicate(query, maskValues);
-      const entries = [...countOccurrences(notes.flatMap((note) => note.clientId ?? []))]
-        .flatMap(([id, noteCount]) => {
+      const entries = [...countOccurrences(notes.flatMap((note) => note.clientId ?? []))].flatMap(
+        ([id, noteCount]) => {
           const client = database.getTable('clients').get(id);
           return client && isMatch(client) ? { id, client, noteCount } : [];
-        });
+        },
+      );
       return sortByKey(entries, ({ client }) => getNameKey(client));
     },
     [database, notes, maskValues],
