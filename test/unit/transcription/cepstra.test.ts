@@ -10,7 +10,7 @@ function getVowelCepstrum(pitchHertz, firstFormantHertz) {
       (_, index) => (samples[index] += amplitude * Math.sin((2 * Math.PI * hertz * index) / SAMPLE_RATE)),
     );
   }
-  return [...extractCepstra(samples).subarray(0, CEPSTRUM_SIZE)];
+  return [...extractCepstra(samples).cepstra.subarray(0, CEPSTRUM_SIZE)];
 }
 
 const getDistance = (left, right) => Math.hypot(...left.map((value, order) => value - right[order]));
@@ -24,6 +24,6 @@ describe('extractCepstra', () => {
   });
 
   it.each([0, 100, SAMPLE_RATE])('returns no frames for %i silent samples', (sampleCount) => {
-    expect(extractCepstra(new Float32Array(sampleCount))).toHaveLength(0);
+    expect(extractCepstra(new Float32Array(sampleCount)).cepstra).toHaveLength(0);
   });
 });

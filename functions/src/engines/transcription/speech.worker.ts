@@ -4,8 +4,7 @@ import { getEnclosingRange, shiftRange, sliceSamples } from './audio/samples';
 import { loadMoonshineRecognizer } from './moonshine/recognizer';
 import type { TranscriptionOptions } from './options';
 import type { Recognition, RecognitionRequest, Recognizer } from './recognizer';
-import { createEmbeddingExtractor } from './sherpa/speakerEmbedding';
-import { extractCepstra } from './speakers/cepstra';
+import { createFeatureExtractor } from './speakers/features';
 import { labelSpeakers } from './speakers/labelSpeakers';
 import { measureNoisePower } from './speakers/spectra';
 import type { Phrase } from './spans/spanCheckpoint';
@@ -21,7 +20,7 @@ const { speakerModelPath } = workerData as TranscriptionOptions;
 
 let voiceDetector: ReturnType<typeof loadVoiceDetector> | undefined;
 let builtInRecognizer: Recognizer | undefined;
-let extractSpeakerFeatures: typeof extractCepstra | undefined;
+let extractSpeakerFeatures: ReturnType<typeof createFeatureExtractor> | undefined;
 
 async function detectVoice(samples: Float32Array): Promise<Float32Array> {
   voiceDetector ??= loadVoiceDetector();
@@ -29,16 +28,12 @@ async function detectVoice(samples: Float32Array): Promise<Float32Array> {
 }
 
 function createPhrases({ samples, startMs, words, confidence }: Utterance & Recognition): Phrase[] {
-  const extractFeatures = (extractSpeakerFeatures ??= speakerModelPath
-    ? createEmbeddingExtractor(speakerModelPath)
-    : extractCepstra);
+  const extractFeatures = (extractSpeakerFeatures ??= createFeatureExtractor(speakerModelPath));
   const noisePower = measureNoisePower(samples);
   return splitPhrases(words).map((phraseWords) => ({
     words: phraseWords.map((word) => shiftRange(word, startMs)),
     confidence,
-    speakerFeatures: Buffer.from(
-      extractFeatures(sliceSamples(samples, getEnclosingRange(phraseWords)), noisePower).buffer,
-    ).toString('base64'),
+    ...extractFeatures(sliceSamples(samples, getEnclosingRange(phraseWords)), noisePower),
   }));
 }
 

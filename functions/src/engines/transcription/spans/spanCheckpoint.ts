@@ -18,6 +18,8 @@ const phraseSchema = z.object({
   confidence: z.number().nullable(),
   /** Base64 of signed bytes: cepstral frames, or one embedding from a speaker model. */
   speakerFeatures: z.string(),
+  /** Base64 of the cepstral frames' pitches. Release 1.1 stored none. */
+  pitches: z.string().optional(),
   /** Present when the recording's channels or tracks were transcribed separately. */
   channel: z.int().nonnegative().optional(),
 });

@@ -1,5 +1,5 @@
 import { SAMPLES_PER_MS } from '../audio/samples';
-import { removeHarmonics } from './envelopes';
+import { estimatePitch, removeHarmonics } from './envelopes';
 import { BIN_COUNT, BIN_HERTZ, computeSpectra } from './spectra';
 import { getDotProduct } from './vectors';
 
@@ -41,13 +41,21 @@ function addLogBands(spectrum: Float64Array): void {
   });
 }
 
-/** Returns a phrase's audible frames, each `CEPSTRUM_SIZE` cepstral coefficients of the spectral envelope. */
-export function extractCepstra(samples: Float32Array, noisePower = 0): Int8Array {
+/**
+ * For each audible frame of a phrase, `cepstra` has `CEPSTRUM_SIZE` coefficients of the spectral envelope, and
+ * `pitches` has the pitch index and the periodicity in percent.
+ */
+export function extractCepstra(samples: Float32Array, noisePower = 0) {
   const spectra = computeSpectra(samples, HOP_LENGTH, noisePower);
-  removeHarmonics(spectra);
+  const windowPitches = spectra.map(estimatePitch);
+  removeHarmonics(spectra, windowPitches);
   const frameCount = Math.floor(spectra.length / 2);
   const cepstra = new Int8Array(frameCount * CEPSTRUM_SIZE);
+  const pitches = new Int8Array(2 * frameCount);
   for (let frame = 0; frame < frameCount; frame++) {
+    const [first, second] = [windowPitches[2 * frame]!, windowPitches[2 * frame + 1]!];
+    const { index, periodicity } = first.periodicity > second.periodicity ? first : second;
+    pitches.set([index, Math.round(100 * Math.min(1, periodicity))], 2 * frame);
     logBands.fill(0);
     spectra.slice(2 * frame, 2 * frame + 2).forEach(addLogBands);
     cosineBasis.forEach((basis, order) => {
@@ -58,5 +66,5 @@ export function extractCepstra(samples: Float32Array, noisePower = 0): Int8Array
       );
     });
   }
-  return cepstra;
+  return { cepstra, pitches };
 }

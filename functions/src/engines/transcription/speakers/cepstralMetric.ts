@@ -1,47 +1,64 @@
-import { CEPSTRUM_SIZE } from './cepstra';
-import type { Cluster, SpeakerMetric } from './clusters';
+import { sumBy, sumValues } from '@cuemark/domain/src/common/arithmetic';
+import { type Cluster, getCentroid, type SpeakerMetric } from './clusters';
+import type { WeightedVector } from './observations';
 import { getSquaredDistance } from './vectors';
 
-/**
- * Two large clusters that share as many links as chance would give are one voice up to this squared distance per unit
- * of spectral flux. Reverberation and noise reduce the flux and the distance between voices alike.
- */
-const MAX_DISTANCE_PER_FLUX = 0.35;
-/** Added to that limit per reciprocal second, because a small cluster's centroid is noisy. */
-const CENTROID_NOISE = 160;
-/** A voice drifts, so speech beyond about 40 seconds per cluster makes the centroids no more certain. */
-const MIN_NOISE = 0.05;
-const OVERLAP_EXPONENT = 5;
+/** Scales the squared distance up to which two clusters are one voice. */
+const MAX_DISTANCE_SCALE = 12.3;
+/** That limit follows the phrases' variance, which reverberation and noise reduce with the distance between voices. */
+const VARIANCE_EXPONENT = 0.75;
+/** A centroid's noise is the reciprocal of its weight, plus this for a voice's drift. */
+const DRIFT_NOISE = 0.05;
+/** More speech than this makes a centroid no more certain. */
+const MAX_CENTROID_WEIGHT = 50;
+const LINK_EXPONENT = 2.5;
+const CONTINUATION_EXPONENT = 0.2;
+const MIN_CONTINUATION_OVERLAP = 0.07;
+const PRIOR_TURN_COUNT = 2;
+const MAX_TURN_DEFICIT = 2;
 /** A Student's t cost, whose heavy tails let links and context decide an atypical phrase. */
-const DISTANCE_WEIGHT = 30;
+const DISTANCE_WEIGHT = 32;
 const DISTANCE_SCALE = 4;
 
-/** The mean squared change of a coefficient between frames: about 60 near a microphone, and 20 across a room. */
-function measureSpectralFlux(phraseFrames: Int8Array[]): number {
-  let sum = 0;
-  let count = 1;
-  for (const frames of phraseFrames) {
-    const successors = frames.subarray(CEPSTRUM_SIZE);
-    for (let index = 0; index < successors.length; index++) sum += (successors[index]! - frames[index]!) ** 2;
-    count += successors.length;
-  }
-  return sum / count;
+const getNoise = ({ weight }: Cluster) => DRIFT_NOISE + 1 / Math.min(MAX_CENTROID_WEIGHT, weight);
+
+function measureVariance(phrases: WeightedVector[]): number {
+  const centroid = getCentroid(phrases);
+  return (
+    sumBy(phrases, ({ vector, weight }) => weight * getSquaredDistance(vector, centroid.vector)) /
+    centroid.weight
+  );
 }
 
-/** 1 when links ignore the clusters, and 0 when none is shared. */
-function getLinkOverlap(left: Cluster, right: Cluster): number {
-  const sharedCount = left.linkCounts[right.index]!;
-  const getShare = ({ index, linkCounts }: Cluster) => sharedCount / (sharedCount + linkCounts[index]!);
+/** 1 when the counted pairs ignore the clusters, and 0 when none is shared. */
+function getOverlap(left: Cluster, right: Cluster, key: 'linkCounts' | 'continuationCounts'): number {
+  const sharedCount = left[key][right.index]!;
+  const getShare = (cluster: Cluster) => sharedCount / (sharedCount + cluster[key][cluster.index]!);
   return getShare(left) + getShare(right);
 }
 
-/** Euclidean distance between whitened cepstral means, weighted by the clusters' links. */
-export function createCepstralMetric(phraseFrames: Int8Array[]): SpeakerMetric {
-  const maxDistance = MAX_DISTANCE_PER_FLUX * measureSpectralFlux(phraseFrames);
+/**
+ * Above 1 for two clusters that take many turns but rarely answer each other, as one voice does before and after its
+ * microphone moves.
+ */
+function getTurnDeficit(left: Cluster, right: Cluster): number {
+  const expectedCount = sumValues(left.turnCounts) * right.turnShare;
+  const ratio = (expectedCount + PRIOR_TURN_COUNT) / (left.turnCounts[right.index]! + PRIOR_TURN_COUNT);
+  return Math.min(MAX_TURN_DEFICIT, Math.max(1, ratio));
+}
+
+/** Euclidean distance between the whitened means of a recording's `phrases`, weighted by the clusters' links and turns. */
+export function createCepstralMetric(phrases: WeightedVector[]): SpeakerMetric {
+  const maxDistance = MAX_DISTANCE_SCALE * measureVariance(phrases) ** VARIANCE_EXPONENT;
   return {
     getSeparation(left, right) {
-      const noise = Math.max(MIN_NOISE, 1 / left.weight + 1 / right.weight);
-      const limit = (maxDistance + CENTROID_NOISE * noise) * getLinkOverlap(left, right) ** OVERLAP_EXPONENT;
+      const limit =
+        maxDistance *
+        (getNoise(left) + getNoise(right)) *
+        getOverlap(left, right, 'linkCounts') ** LINK_EXPONENT *
+        Math.max(MIN_CONTINUATION_OVERLAP, getOverlap(left, right, 'continuationCounts')) **
+          CONTINUATION_EXPONENT *
+        getTurnDeficit(left, right);
       return getSquaredDistance(left.vector, right.vector) / limit;
     },
 

@@ -3,7 +3,7 @@ import { getDotProduct } from './vectors';
 
 const MIN_PITCH_HERTZ = 70;
 const PITCHES_PER_OCTAVE = 24;
-const PITCH_COUNT = 64;
+export const PITCH_COUNT = 64;
 /** Harmonics are distinct below this frequency. */
 const MAX_HARMONIC_HERTZ = 1500;
 /** The analysis window blurs the harmonics of a pitch near this frequency; the templates compensate. */
@@ -13,29 +13,35 @@ const MIN_PERIODICITY = 0.35;
 /** An estimate further from the phrase's median is an octave error. */
 const MAX_DEVIATION_OCTAVES = 0.6;
 
+export interface Pitch {
+  /** Quarter tones above `MIN_PITCH_HERTZ`. */
+  index: number;
+  /** Near 0 for noise, and about 0.5 for a vowel. */
+  periodicity: number;
+}
+
+const getPitchHertz = (index: number) => MIN_PITCH_HERTZ * 2 ** (index / PITCHES_PER_OCTAVE);
+
 const magnitudes = new Float64Array(MAX_HARMONIC_HERTZ / BIN_HERTZ);
 const pitchTemplates = Array.from({ length: PITCH_COUNT }, (_, index) => {
-  const hertz = MIN_PITCH_HERTZ * 2 ** (index / PITCHES_PER_OCTAVE);
+  const hertz = getPitchHertz(index);
   const gain = Math.exp((WINDOW_BLUR_HERTZ / hertz) ** 2);
-  return {
-    hertz,
-    weights: magnitudes.map((_, bin) => gain * Math.cos((2 * Math.PI * bin * BIN_HERTZ) / hertz)),
-  };
+  return magnitudes.map((_, bin) => gain * Math.cos((2 * Math.PI * bin * BIN_HERTZ) / hertz));
 });
 const cumulativePowers = new Float64Array(BIN_COUNT + 2);
 
 /** The peak of the generalised autocorrelation, which is the cosine transform of the magnitude spectrum. */
-function estimatePitch(spectrum: Float64Array) {
+export function estimatePitch(spectrum: Float64Array): Pitch {
   let magnitudeSum = 0;
   for (let bin = Math.floor(MIN_PITCH_HERTZ / BIN_HERTZ); bin < magnitudes.length; bin++) {
     // Dividing by the frequency reverses the pre-emphasis.
     magnitudes[bin] = Math.sqrt(spectrum[bin]!) / bin;
     magnitudeSum += magnitudes[bin]!;
   }
-  let pitch = { hertz: MIN_PITCH_HERTZ, periodicity: 0 };
-  for (const { hertz, weights } of pitchTemplates) {
-    const periodicity = getDotProduct(weights, magnitudes) / magnitudeSum;
-    if (periodicity > pitch.periodicity) pitch = { hertz, periodicity };
+  let pitch = { index: 0, periodicity: 0 };
+  for (let index = 0; index < PITCH_COUNT; index++) {
+    const periodicity = getDotProduct(pitchTemplates[index]!, magnitudes) / magnitudeSum;
+    if (periodicity > pitch.periodicity) pitch = { index, periodicity };
   }
   return pitch;
 }
@@ -61,16 +67,16 @@ function smoothSpectrum(spectrum: Float64Array, widthHertz: number): void {
  * Replaces each of a phrase's power spectra with its envelope, by averaging over one harmonic spacing.
  * The harmonics of a high voice otherwise move with its intonation, which splits it into several speakers.
  */
-export function removeHarmonics(spectra: Float64Array[]): void {
-  const pitches = spectra.map(estimatePitch);
-  const voicedHertz = pitches
+export function removeHarmonics(spectra: Float64Array[], pitches: Pitch[]): void {
+  const voicedIndexes = pitches
     .filter(({ periodicity }) => periodicity > MIN_PERIODICITY)
-    .map(({ hertz }) => hertz)
+    .map(({ index }) => index)
     .sort((left, right) => left - right);
-  const medianHertz = voicedHertz[Math.floor(voicedHertz.length / 2)] ?? MIN_PITCH_HERTZ;
-  pitches.forEach(({ hertz, periodicity }, index) => {
+  const medianIndex = voicedIndexes[Math.floor(voicedIndexes.length / 2)] ?? 0;
+  pitches.forEach(({ index, periodicity }, windowIndex) => {
     const isReliable =
-      periodicity > MIN_PERIODICITY && Math.abs(Math.log2(hertz / medianHertz)) < MAX_DEVIATION_OCTAVES;
-    smoothSpectrum(spectra[index]!, isReliable ? hertz : medianHertz);
+      periodicity > MIN_PERIODICITY &&
+      Math.abs(index - medianIndex) < MAX_DEVIATION_OCTAVES * PITCHES_PER_OCTAVE;
+    smoothSpectrum(spectra[windowIndex]!, getPitchHertz(isReliable ? index : medianIndex));
   });
 }

@@ -1,6 +1,6 @@
 import type { Phrase, SpeakerFeatureKind } from '../spans/spanCheckpoint';
 import { createCepstralMetric } from './cepstralMetric';
-import { compactLabels, getCentroids } from './clusters';
+import { compactLabels, getCentroid, getCentroids } from './clusters';
 import { embeddingMetric } from './embeddingMetric';
 import { mergeClusters } from './mergeClusters';
 import { createObservations, type Observation } from './observations';
@@ -11,31 +11,34 @@ const MIN_SEED_SECONDS = 0.4;
 const MAX_CLUSTER_COUNT = 20;
 const CLUSTERS_PER_ROOT_PHRASE = 1;
 const MAX_RUN_COUNT = 7;
-const MIN_RUN_COUNT = 3;
 /** A long recording gets fewer runs, so that they label about this many phrases in all. */
-const TOTAL_PHRASE_COUNT = 2500;
+const TOTAL_PHRASE_COUNT = 1500;
+const MAX_BLOCK_SIZE = 12;
+/** Its multiples spread evenly over the recording and, unlike a fixed spacing, match no period in it. */
+const GOLDEN_RATIO = (1 + Math.sqrt(5)) / 2;
 const K_MEANS_ITERATION_COUNT = 6;
 
-/** Deterministic k-means: each run starts from a different partition into blocks of consecutive phrases. */
+/** Deterministic k-means: each run starts from the centroids of different blocks of consecutive phrases. */
 function createClusters(
   observations: Observation[],
   seeds: Observation[],
   clusterCount: number,
   runIndex: number,
 ): number[] {
-  const blocksPerSeed = Math.min(1, (clusterCount * (1 + (runIndex % 3))) / seeds.length);
-  let labels = compactLabels(
-    seeds.map((_, index) => Math.floor(index * blocksPerSeed + runIndex / MAX_RUN_COUNT) % clusterCount),
-  );
-  const assignNearest = (members: Observation[]) => {
-    const centroids = getCentroids(seeds, labels);
-    return compactLabels(
+  const blockSize = Math.ceil(Math.min(MAX_BLOCK_SIZE, seeds.length / clusterCount) / (1 + (runIndex % 3)));
+  let centroids = Array.from({ length: clusterCount }, (_, index) => {
+    const position = ((runIndex * clusterCount + index) * GOLDEN_RATIO) % 1;
+    const startIndex = Math.floor(position * (seeds.length - blockSize + 1));
+    return getCentroid(seeds.slice(startIndex, startIndex + blockSize));
+  });
+  const assignNearest = (members: Observation[]) =>
+    compactLabels(
       members.map(({ vector }) =>
         findMinimumIndex(centroids.map((centroid) => getSquaredDistance(vector, centroid.vector))),
       ),
     );
-  };
-  for (let iteration = 0; iteration < K_MEANS_ITERATION_COUNT; iteration++) labels = assignNearest(seeds);
+  for (let iteration = 0; iteration < K_MEANS_ITERATION_COUNT; iteration++)
+    centroids = getCentroids(seeds, assignNearest(seeds));
   return assignNearest(observations);
 }
 
@@ -69,10 +72,7 @@ export async function labelSpeakers({
   featureKind,
   speakerCount,
 }: LabellingRequest): Promise<number[]> {
-  const features = phrases.map(
-    ({ speakerFeatures }) => new Int8Array(Buffer.from(speakerFeatures, 'base64')),
-  );
-  const observations = await createObservations(phrases, features, featureKind);
+  const observations = await createObservations(phrases, featureKind);
   const seeds = observations.filter(({ weight }) => weight >= MIN_SEED_SECONDS);
   if (seeds.length < 2) return phrases.map(() => 0);
 
@@ -80,11 +80,8 @@ export async function labelSpeakers({
     2 * (speakerCount ?? 1),
     Math.min(MAX_CLUSTER_COUNT, Math.ceil(CLUSTERS_PER_ROOT_PHRASE * Math.sqrt(seeds.length))),
   );
-  const metric = featureKind === 'cepstra' ? createCepstralMetric(features) : embeddingMetric;
-  const runCount = Math.min(
-    MAX_RUN_COUNT,
-    Math.max(MIN_RUN_COUNT, Math.round(TOTAL_PHRASE_COUNT / phrases.length)),
-  );
+  const metric = featureKind === 'cepstra' ? createCepstralMetric(observations) : embeddingMetric;
+  const runCount = Math.min(MAX_RUN_COUNT, Math.ceil(TOTAL_PHRASE_COUNT / phrases.length));
   return selectConsensus(
     Array.from({ length: runCount }, (_, runIndex) =>
       mergeClusters(

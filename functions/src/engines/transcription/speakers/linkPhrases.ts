@@ -1,92 +1,134 @@
+import { groupBy } from '@cuemark/domain/src/common/groupBy';
+import { getQuantile } from '../audio/levels';
 import type { Phrase } from '../spans/spanCheckpoint';
-import { CEPSTRUM_SIZE } from './cepstra';
+import { FRAME_SIZE, type PhraseFrames, readFrame } from './frames';
 import { createNeighborSearch, NEIGHBOR_COUNT } from './neighborSearch';
 import { createRepetitionFinder } from './repetitions';
+import { getDotProduct } from './vectors';
 
-const PAIR_SIZE = 2 * CEPSTRUM_SIZE;
-/** A long recording is searched against evenly sampled phrases, which keeps the time linear. */
-const MAX_REFERENCE_FRAME_COUNT = 8000;
+const PAIR_SIZE = 2 * FRAME_SIZE;
+/** A long recording's frames are sampled evenly, which keeps the time linear. */
+const MAX_REFERENCE_COUNT = 6400;
+const TARGET_QUERY_COUNT = 10_000;
+const MAX_QUERY_STRIDE = 5;
+/** Each search has a fixed cost, so distant phrases of a long recording share one. */
+const MAX_SEARCH_COUNT = 300;
 /** Between raw coefficients (0) and unit variances (0.5), which overweight the noisy high orders. */
 const VARIANCE_EXPONENT = 0.3;
+/** A share of the frames, because reverberation and noise lower every periodicity. */
+const UNVOICED_SHARE = 0.3;
 
-/** Returns a function that centres frames on the mean of `referenceFrames` and scales each to unit length. */
-function createNormalizer(referenceFrames: Int8Array[], frameCount: number) {
-  const means = new Float64Array(CEPSTRUM_SIZE);
-  const meanSquares = new Float64Array(CEPSTRUM_SIZE);
-  for (const frames of referenceFrames) {
-    for (let index = 0; index < frames.length; index++) {
-      means[index % means.length]! += frames[index]! / frameCount;
-      meanSquares[index % means.length]! += (frames[index]! * frames[index]!) / frameCount;
-    }
-  }
-  const scales = means.map((mean, order) => (1 + meanSquares[order]! - mean * mean) ** -VARIANCE_EXPONENT);
-  return (frames: Int8Array) => {
-    const values = new Float32Array(frames.length);
-    for (let offset = 0; offset < values.length; offset += CEPSTRUM_SIZE) {
-      let energy = 0;
-      for (let order = 0; order < means.length; order++) {
-        const value = (frames[offset + order]! - means[order]!) * scales[order]!;
-        values[offset + order] = value;
-        energy += value * value;
+export interface PhraseLinks {
+  /** A phrase index for each pair of neighbouring frames with one frame in this phrase. */
+  links: number[];
+  /** The links found by voiced frames. The others also follow breath and background noise, which vary over time. */
+  voicedLinks: number[];
+}
+
+/** Returns a function that writes a frame to `target`, centred on the recording's mean and scaled to unit length. */
+function createNormalizer(phraseFrames: PhraseFrames[], frameCount: number) {
+  const frame = new Float64Array(FRAME_SIZE);
+  const sums = new Float64Array(FRAME_SIZE);
+  const squareSums = new Float64Array(FRAME_SIZE);
+  for (const frames of phraseFrames) {
+    frames.voicings.forEach((_, frameIndex) => {
+      readFrame(frames, frameIndex, frame);
+      for (let index = 0; index < frame.length; index++) {
+        sums[index]! += frame[index]!;
+        squareSums[index]! += frame[index]! * frame[index]!;
       }
-      const length = Math.sqrt(energy) || 1;
-      for (let order = 0; order < means.length; order++) values[offset + order]! /= length;
-    }
-    return values;
+    });
+  }
+  const means = sums.map((sum) => sum / frameCount);
+  const scales = means.map(
+    (mean, index) => (1 + squareSums[index]! / frameCount - mean * mean) ** -VARIANCE_EXPONENT,
+  );
+  return (frames: PhraseFrames, frameIndex: number, target: Float32Array, offset: number) => {
+    readFrame(frames, frameIndex, frame);
+    for (let index = 0; index < frame.length; index++)
+      frame[index] = (frame[index]! - means[index]!) * scales[index]!;
+    const scale = 1 / (Math.sqrt(getDotProduct(frame, frame)) || 1);
+    for (let index = 0; index < frame.length; index++) target[offset + index] = frame[index]! * scale;
   };
 }
 
-/** One row per frame, holding it and its successor: a pair identifies a sound better than one frame. */
-function pairFrames(values: Float32Array): Float32Array {
-  const pairs = new Float32Array(2 * values.length);
-  for (let offset = 0; offset < values.length; offset += CEPSTRUM_SIZE)
-    pairs.set(values.subarray(offset, offset + PAIR_SIZE), 2 * offset);
-  pairs.set(values.subarray(-CEPSTRUM_SIZE), pairs.length - CEPSTRUM_SIZE);
-  return pairs;
+/**
+ * Samples `rowCount` of the `frameCount` frames. A row of `pairs` holds a frame and its successor, which identify a
+ * sound better than one frame. The rows follow `phraseOrder`, and `rowRanges` locates each phrase's.
+ */
+function sampleFrames(
+  phraseFrames: PhraseFrames[],
+  phraseOrder: number[],
+  frameCount: number,
+  rowCount: number,
+  writeFrame: ReturnType<typeof createNormalizer>,
+) {
+  const pairs = new Float32Array(rowCount * PAIR_SIZE);
+  const rowVoicings = new Float32Array(rowCount);
+  const phraseIndexes = new Int32Array(rowCount);
+  const rowRanges = Array<[start: number, end: number]>(phraseFrames.length);
+  let row = 0;
+  let frameIndex = 0;
+  for (const phraseIndex of phraseOrder) {
+    const frames = phraseFrames[phraseIndex]!;
+    const startRow = row;
+    const { voicings } = frames;
+    for (let frame = 0; frame < voicings.length; frame++, frameIndex++) {
+      if (frameIndex * rowCount < row * frameCount) continue;
+      writeFrame(frames, frame, pairs, row * PAIR_SIZE);
+      writeFrame(frames, Math.min(frame + 1, voicings.length - 1), pairs, row * PAIR_SIZE + FRAME_SIZE);
+      rowVoicings[row] = voicings[frame]!;
+      phraseIndexes[row++] = phraseIndex;
+    }
+    rowRanges[phraseIndex] = [startRow, row];
+  }
+  return { pairs, voicings: rowVoicings, phraseIndexes, rowRanges };
 }
 
 /**
- * Lists, for each phrase, the index of the phrase that holds each of its frames' nearest neighbours.
+ * Links each phrase to the phrases that hold its frames' nearest neighbours.
  * A frame's neighbours are the same sound, so comparing them isolates the voice from the words.
  */
-export async function linkPhrases(phrases: Phrase[], phraseFrames: Int8Array[]): Promise<number[][]> {
-  const links = phraseFrames.map((): number[] => []);
-  const frameCounts = phraseFrames.map(({ length }) => length / CEPSTRUM_SIZE);
-  const totalFrameCount = frameCounts.reduce((sum, count) => sum + count, 0);
-  const stride = Math.ceil(totalFrameCount / MAX_REFERENCE_FRAME_COUNT);
-  const isReference = (phraseIndex: number) => phraseIndex % stride === 0;
-  const owners = frameCounts.flatMap((count, index) =>
-    isReference(index) ? Array<number>(count).fill(index) : [],
-  );
-  if (owners.length < NEIGHBOR_COUNT) return links;
+export async function linkPhrases(phrases: Phrase[], phraseFrames: PhraseFrames[]): Promise<PhraseLinks[]> {
+  const phraseLinks = phrases.map((): PhraseLinks => ({ links: [], voicedLinks: [] }));
+  const frameCount = phraseFrames.reduce((sum, { voicings }) => sum + voicings.length, 0);
+  if (frameCount < NEIGHBOR_COUNT) return phraseLinks;
 
-  const normalizeFrames = createNormalizer(
-    phraseFrames.filter((_, index) => isReference(index)),
-    owners.length,
+  const writeFrame = createNormalizer(phraseFrames, frameCount);
+  const phraseIndexes = [...phrases.keys()];
+  const batches = [...groupBy(phraseIndexes, (index) => index % MAX_SEARCH_COUNT).values()];
+  const sampleRows = (phraseOrder: number[], maxRowCount: number) =>
+    sampleFrames(phraseFrames, phraseOrder, frameCount, Math.min(frameCount, maxRowCount), writeFrame);
+  const references = sampleRows(phraseIndexes, MAX_REFERENCE_COUNT);
+  const queries = sampleRows(
+    batches.flat(),
+    Math.max(TARGET_QUERY_COUNT, Math.ceil(frameCount / MAX_QUERY_STRIDE)),
   );
-  const references = new Float32Array(owners.length * PAIR_SIZE);
-  const rangeByOwner = new Map<number, [start: number, end: number]>();
-  owners.forEach((owner, frameIndex) => {
-    if (rangeByOwner.has(owner)) return;
-    rangeByOwner.set(owner, [frameIndex, frameIndex + frameCounts[owner]!]);
-    references.set(pairFrames(normalizeFrames(phraseFrames[owner]!)), frameIndex * PAIR_SIZE);
-  });
-  const findRepetitions = createRepetitionFinder(phrases, isReference);
-  const search = await createNeighborSearch(references, PAIR_SIZE);
-  for (const [phraseIndex, frames] of phraseFrames.entries()) {
-    if (frames.length === 0) continue;
-    const excludedRanges = [...new Set([phraseIndex, ...findRepetitions(phraseIndex)])]
-      .map((owner) => rangeByOwner.get(owner))
-      .filter((range) => range !== undefined);
-    for (const frameIndex of await search.findNeighbors(
-      pairFrames(normalizeFrames(frames)),
-      excludedRanges,
-    )) {
-      const owner = owners[frameIndex]!;
-      links[phraseIndex]!.push(owner);
-      if (isReference(phraseIndex)) links[owner]!.push(phraseIndex);
-    }
+  const minVoicing = getQuantile(queries.voicings, UNVOICED_SHARE);
+  const addLink = (kind: keyof PhraseLinks, queryRow: number, referenceRow: number) => {
+    const source = queries.phraseIndexes[queryRow]!;
+    const target = references.phraseIndexes[referenceRow]!;
+    phraseLinks[source]![kind].push(target);
+    phraseLinks[target]![kind].push(source);
+  };
+
+  const findRepetitions = createRepetitionFinder(phrases);
+  const search = await createNeighborSearch(references.pairs, PAIR_SIZE);
+  for (const batch of batches) {
+    const [startRow] = queries.rowRanges[batch[0]!]!;
+    const [, endRow] = queries.rowRanges[batch.at(-1)!]!;
+    if (startRow === endRow) continue;
+    const neighbors = await search.findNeighbors(
+      queries.pairs.subarray(startRow * PAIR_SIZE, endRow * PAIR_SIZE),
+      [...batch, ...findRepetitions(batch)].map((index) => references.rowRanges[index]!),
+    );
+    neighbors.forEach((referenceRow, index) => {
+      if (referenceRow < 0) return;
+      const queryRow = startRow + Math.floor(index / NEIGHBOR_COUNT);
+      addLink('links', queryRow, referenceRow);
+      if (queries.voicings[queryRow]! >= minVoicing) addLink('voicedLinks', queryRow, referenceRow);
+    });
   }
   await search.release();
-  return links;
+  return phraseLinks;
 }

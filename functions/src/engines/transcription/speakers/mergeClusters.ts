@@ -14,7 +14,7 @@ export function mergeClusters(
   const hasConverged = firstLabels.every((label, index) => label === initialLabels[index]);
   const reassignedLabels = hasConverged ? firstLabels : reassignPhrases(observations, firstLabels, metric);
   const labels = new Set(reassignedLabels).size < minClusterCount ? initialLabels : reassignedLabels;
-  const { clusters } = describeClusters(observations, labels);
+  const clusters = describeClusters(observations, labels);
   if (clusters.length <= minClusterCount) return labels;
 
   const { left, right, separation } = clusters

@@ -3,7 +3,7 @@ import { GraphBuilder } from '../onnx/graphBuilder';
 import { DATA_TYPES } from '../onnx/modelFormat';
 import { createSession } from '../onnx/session';
 
-export const NEIGHBOR_COUNT = 2;
+export const NEIGHBOR_COUNT = 3;
 
 /** References have seven bits, because products with eight saturate on processors without VNNI. */
 const MAX_REFERENCE_VALUE = 63;
@@ -64,7 +64,7 @@ export async function createNeighborSearch(references: Float32Array, width: numb
   const session = await createSession(buildSearchGraph(references, width, groupCount));
   const mask = new Float32Array(GROUP_SIZE * groupCount).fill(-Infinity);
   return {
-    /** Up to `NEIGHBOR_COUNT` row indexes for each row of `queries`, outside `excludedRanges`. */
+    /** `NEIGHBOR_COUNT` row indexes outside `excludedRanges` for each row of `queries`; -1 where too few remain. */
     async findNeighbors(
       queries: Float32Array,
       excludedRanges: [start: number, end: number][],
@@ -72,7 +72,7 @@ export async function createNeighborSearch(references: Float32Array, width: numb
       mask.fill(0, 0, referenceCount);
       for (const range of excludedRanges) mask.fill(-Infinity, ...range);
       const { indexes } = await session.run({ queries: new Tensor(queries), mask: new Tensor(mask) });
-      return (indexes!.data as Int32Array).filter((index) => mask[index] === 0);
+      return (indexes!.data as Int32Array).map((index) => (mask[index] === 0 ? index : -1));
     },
     release: () => session.release(),
   };

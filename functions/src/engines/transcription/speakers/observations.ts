@@ -1,18 +1,17 @@
 import { endsSentence } from '@cuemark/domain/src/language/sentences';
-import { CholeskyDecomposition, inverse, Matrix } from 'ml-matrix';
 import { getDurationMs, getEnclosingRange } from '../audio/samples';
 import type { Phrase, SpeakerFeatureKind } from '../spans/spanCheckpoint';
-import { CEPSTRUM_FRAME_MS, CEPSTRUM_SIZE } from './cepstra';
-import { linkPhrases } from './linkPhrases';
-import { addScaled, getDotProduct, normalizeLength } from './vectors';
+import { CEPSTRUM_FRAME_MS } from './cepstra';
+import { decodeFeatures } from './features';
+import { decodeFrames } from './frames';
+import { linkPhrases, type PhraseLinks } from './linkPhrases';
+import { normalizeLength } from './vectors';
+import { getWhitenedMeans } from './whitening';
 
 /** A phrase's frames share its tone of voice, so its weight saturates at this many seconds. */
 const MAX_WEIGHT = 3;
-/** Shrinks the covariance of a short recording toward its diagonal. */
-const PRIOR_FRAME_COUNT = 100;
-/** A long recording's covariance is estimated from this many evenly sampled phrases. */
-const MAX_COVARIANCE_PHRASE_COUNT = 300;
 const MAX_SENTENCE_PAUSE_MS = 500;
+const MIN_TURN_PAUSE_MS = 1000;
 
 export interface WeightedVector {
   vector: Float64Array;
@@ -20,67 +19,45 @@ export interface WeightedVector {
   weight: number;
 }
 
-/** A phrase as the clustering sees it. */
-export interface Observation extends WeightedVector {
-  /** From `linkPhrases`; empty with an embedding model, whose distances suffice. */
-  links: number[];
+/** A phrase as the clustering sees it. It has no links with an embedding model, whose distances suffice. */
+export interface Observation extends WeightedVector, PhraseLinks {
   continuesSentence: boolean;
+  /** The phrase is the first, or starts at least `MIN_TURN_PAUSE_MS` after the previous one. */
+  followsPause: boolean;
 }
 
-/** Scales each phrase's mean by the variation inside phrases, which comes from the words and not the speaker. */
-function getWhitenedMeans(phraseFrames: Int8Array[]): Float64Array[] {
-  const scatter = Array.from({ length: CEPSTRUM_SIZE }, () => new Float64Array(CEPSTRUM_SIZE));
-  let frameCount = 1;
-  const stride = Math.ceil(phraseFrames.length / MAX_COVARIANCE_PHRASE_COUNT);
-  const means = phraseFrames.map((values, phraseIndex) => {
-    const floatValues = new Float64Array(values);
-    const frames = Array.from({ length: values.length / CEPSTRUM_SIZE }, (_, index) =>
-      floatValues.subarray(index * CEPSTRUM_SIZE, (index + 1) * CEPSTRUM_SIZE),
-    );
-    const mean = new Float64Array(CEPSTRUM_SIZE);
-    for (const frame of frames) addScaled(mean, frame, 1 / frames.length);
-    if (phraseIndex % stride !== 0) return mean;
-    for (const frame of frames) {
-      addScaled(frame, mean, -1);
-      scatter.forEach((row, order) => addScaled(row, frame, frame[order]!));
-    }
-    frameCount += frames.length;
-    return mean;
-  });
-  scatter.forEach((row, order) => (row[order] = 1 + row[order]! * (1 + PRIOR_FRAME_COUNT / frameCount)));
-  const covariance = new Matrix(scatter).div(frameCount + PRIOR_FRAME_COUNT);
-  const rows = inverse(new CholeskyDecomposition(covariance).lowerTriangularMatrix)
-    .to2DArray()
-    .map((row) => Float64Array.from(row));
-  return means.map((mean) => Float64Array.from(rows, (row) => getDotProduct(row, mean)));
+function describePhrase(phrases: Phrase[], index: number, speechMs: number) {
+  const seconds = Math.max(1, speechMs) / 1000;
+  const firstWord = phrases[index]!.words[0]!;
+  const previousWord = phrases[index - 1]?.words.at(-1);
+  const pauseMs = firstWord.startMs - (previousWord?.endMs ?? -Infinity);
+  return {
+    weight: seconds / (1 + seconds / MAX_WEIGHT),
+    continuesSentence: pauseMs < MAX_SENTENCE_PAUSE_MS && !endsSentence(previousWord!.text, firstWord.text),
+    followsPause: pauseMs >= MIN_TURN_PAUSE_MS,
+  };
 }
 
 export async function createObservations(
   phrases: Phrase[],
-  features: Int8Array[],
   featureKind: SpeakerFeatureKind,
 ): Promise<Observation[]> {
-  const hasFrames = featureKind === 'cepstra';
-  const vectors = hasFrames
-    ? getWhitenedMeans(features)
-    : features.map((values) => normalizeLength(new Float64Array(values)));
-  const links = hasFrames ? await linkPhrases(phrases, features) : [];
-
-  return phrases.map(({ words }, index) => {
-    const range = getEnclosingRange(words);
-    const speechMs = hasFrames
-      ? (features[index]!.length / CEPSTRUM_SIZE) * CEPSTRUM_FRAME_MS
-      : getDurationMs(range);
-    const seconds = Math.max(1, speechMs) / 1000;
-    const previousWord = phrases[index - 1]?.words.at(-1);
-    return {
-      vector: vectors[index]!,
-      weight: seconds / (1 + seconds / MAX_WEIGHT),
-      links: links[index] ?? [],
-      continuesSentence:
-        previousWord !== undefined &&
-        !endsSentence(previousWord.text, words[0]!.text) &&
-        range.startMs - previousWord.endMs < MAX_SENTENCE_PAUSE_MS,
-    };
-  });
+  if (featureKind === 'embedding') {
+    return phrases.map(({ words, speakerFeatures }, index) => ({
+      vector: normalizeLength(new Float64Array(decodeFeatures(speakerFeatures))),
+      links: [],
+      voicedLinks: [],
+      ...describePhrase(phrases, index, getDurationMs(getEnclosingRange(words))),
+    }));
+  }
+  const phraseFrames = decodeFrames(phrases);
+  const descriptions = phraseFrames.map(({ voicings }, index) =>
+    describePhrase(phrases, index, voicings.length * CEPSTRUM_FRAME_MS),
+  );
+  const links = await linkPhrases(phrases, phraseFrames);
+  return getWhitenedMeans(phraseFrames, descriptions).map((vector, index) => ({
+    vector,
+    ...links[index]!,
+    ...descriptions[index]!,
+  }));
 }

@@ -1,11 +1,22 @@
-import { compactLabels, describeClusters, type SpeakerMetric } from './clusters';
+import { sumBy } from '@cuemark/domain/src/common/arithmetic';
+import { compactLabels, countLinks, getCentroids, type SpeakerMetric } from './clusters';
 import type { Observation } from './observations';
 import { findMinimumIndex } from './vectors';
 
-/** Links of neighbouring frames are correlated, so each counts as a fraction of an observation. */
-const LINK_WEIGHT = 0.2;
-const SPEAKER_CHANGE_COST = 2.5;
-const MID_SENTENCE_CHANGE_COST = 7;
+/** A phrase's links are correlated, so they count as this many observations per unit of its weight, however many it has. */
+const LINK_WEIGHT = 50;
+/** Discounts a phrase with few links. */
+const PRIOR_LINK_COUNT = 50;
+const MID_SENTENCE_CHANGE_COST = 9;
+const SPEAKER_CHANGE_COST = 3;
+const PAUSE_CHANGE_COST = 0.8;
+/** A turn more likely passes to someone who speaks much. */
+const SPEECH_SHARE_WEIGHT = 0.8;
+
+function getChangeCost({ continuesSentence, followsPause }: Observation): number {
+  if (continuesSentence) return MID_SENTENCE_CHANGE_COST;
+  return followsPause ? PAUSE_CHANGE_COST : SPEAKER_CHANGE_COST;
+}
 
 /** Relabels all phrases by Viterbi decoding over the current clusters; costs are negative log likelihoods. */
 export function reassignPhrases(
@@ -13,27 +24,32 @@ export function reassignPhrases(
   labels: number[],
   metric: SpeakerMetric,
 ): number[] {
-  const { clusters, phraseLinkCounts } = describeClusters(observations, labels);
+  const clusters = getCentroids(observations, labels);
+  const linksByPhrase = observations.map(({ links }) => links);
+  const { phraseLinkCounts, clusterLinkCounts } = countLinks(linksByPhrase, labels, clusters.length);
   const phraseCosts = clusters.map((cluster) => metric.createPhraseCost(cluster));
-  const linkCosts = clusters.map(({ linkCounts }) => {
+  const linkCosts = clusterLinkCounts.map((linkCounts) => {
     const totalCount = linkCounts.reduce((sum, count) => sum + count, 0);
-    return linkCounts.map((count) => LINK_WEIGHT * Math.log(totalCount / count));
+    return linkCounts.map((count) => Math.log(totalCount / count));
   });
+  const totalWeight = sumBy(clusters, ({ weight }) => weight);
+  const entryCosts = clusters.map(({ weight }) => SPEECH_SHARE_WEIGHT * Math.log(totalWeight / weight));
 
   const costs = clusters.map(() => 0);
   const predecessors = new Int32Array(phraseLinkCounts.length);
   observations.forEach((observation, index) => {
     const offset = index * clusters.length;
+    const linkWeight = (LINK_WEIGHT * observation.weight) / (observation.links.length + PRIOR_LINK_COUNT);
     const bestLabel = findMinimumIndex(costs);
-    const changeCost =
-      costs[bestLabel]! + (observation.continuesSentence ? MID_SENTENCE_CHANGE_COST : SPEAKER_CHANGE_COST);
+    const exitCost = costs[bestLabel]! + getChangeCost(observation);
     for (let label = 0; label < clusters.length; label++) {
+      const changeCost = exitCost + entryCosts[label]!;
       predecessors[offset + label] = costs[label]! <= changeCost ? label : bestLabel;
       const targetCosts = linkCosts[label]!;
       let cost =
         Math.min(costs[label]!, changeCost) + phraseCosts[label]!(observation, label === labels[index]);
       for (let target = 0; target < clusters.length; target++)
-        cost += targetCosts[target]! * phraseLinkCounts[offset + target]!;
+        cost += linkWeight * targetCosts[target]! * phraseLinkCounts[offset + target]!;
       costs[label] = cost;
     }
   });

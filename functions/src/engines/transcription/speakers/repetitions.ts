@@ -1,11 +1,13 @@
 import type { Phrase } from '../spans/spanCheckpoint';
 import { normalizeWord } from '../spans/splitWords';
 
+const NEIGHBOR_OFFSETS = [-2, -1, 0, 1, 2];
+
 /**
- * Returns a function that lists the candidates, other than its neighbours, with which a phrase shares
+ * Returns a function that lists the phrases, other than their neighbours, with which given phrases share
  * three consecutive words. Those may be replayed audio, such as a hold message, which matches only itself.
  */
-export function createRepetitionFinder(phrases: Phrase[], isCandidate: (phraseIndex: number) => boolean) {
+export function createRepetitionFinder(phrases: Phrase[]) {
   const texts = phrases.flatMap(({ words }) => words.map(normalizeWord));
   let wordCount = 0;
   // Every trigram that touches a phrase counts, because a replay can be divided into other phrases.
@@ -15,18 +17,21 @@ export function createRepetitionFinder(phrases: Phrase[], isCandidate: (phraseIn
     return context.slice(2).map((_, index) => context.slice(index, index + 3).join(' '));
   });
 
-  const candidatesByTrigram = new Map<string, Set<number>>();
+  const indexesByTrigram = new Map<string, number[]>();
   trigramsByPhrase.forEach((trigrams, phraseIndex) => {
-    if (!isCandidate(phraseIndex)) return;
-    for (const trigram of trigrams)
-      candidatesByTrigram.set(
-        trigram,
-        (candidatesByTrigram.get(trigram) ?? new Set<number>()).add(phraseIndex),
-      );
+    for (const trigram of trigrams) {
+      if (!indexesByTrigram.has(trigram)) indexesByTrigram.set(trigram, []);
+      indexesByTrigram.get(trigram)!.push(phraseIndex);
+    }
   });
 
-  return (phraseIndex: number): number[] =>
-    trigramsByPhrase[phraseIndex]!.flatMap((trigram) => [...(candidatesByTrigram.get(trigram) ?? [])]).filter(
-      (candidate) => Math.abs(candidate - phraseIndex) > 2,
-    );
+  return (phraseIndexes: number[]): Set<number> => {
+    const repetitions = new Set<number>();
+    for (const trigram of new Set(phraseIndexes.flatMap((index) => trigramsByPhrase[index]!))) {
+      for (const index of indexesByTrigram.get(trigram)!) repetitions.add(index);
+    }
+    for (const index of phraseIndexes)
+      for (const offset of NEIGHBOR_OFFSETS) repetitions.delete(index + offset);
+    return repetitions;
+  };
 }

@@ -1,7 +1,7 @@
-// Inner loops over vectors of equal length.
+// Inner loops over the length of the first vector.
 
 export function addScaled(target: Float64Array, source: Float64Array, scale: number): void {
-  for (let index = 0; index < source.length; index++) target[index]! += source[index]! * scale;
+  for (let index = 0; index < target.length; index++) target[index]! += source[index]! * scale;
 }
 
 export function getDotProduct(left: Float64Array, right: Float64Array): number {

@@ -1,0 +1,56 @@
+import type { Phrase } from '../spans/spanCheckpoint';
+import { CEPSTRUM_SIZE, type extractCepstra } from './cepstra';
+import { PITCH_COUNT } from './envelopes';
+import { decodeFeatures } from './features';
+
+/** A pitch excites overlapping bands, so a phrase's mean is a histogram, which an octave error barely moves. */
+const PITCH_BAND_COUNT = 12;
+/** In pitch indexes. */
+const PITCH_BAND_SPACING = 5;
+const PITCH_BAND_DEVIATION = 3.5;
+/** Between these periodicities in percent, the excitation rises from 0 to the range of a cepstral coefficient. */
+const MIN_PERIODICITY = 20;
+const MAX_PERIODICITY = 50;
+const PITCH_GAIN = 0.6;
+
+export const FRAME_SIZE = CEPSTRUM_SIZE + PITCH_BAND_COUNT;
+
+export interface PhraseFrames extends ReturnType<typeof extractCepstra> {
+  /** One per frame; 0 for an unvoiced one. */
+  voicings: Int8Array;
+}
+
+const bandGainsByPitch = Array.from({ length: PITCH_COUNT }, (_, pitchIndex) =>
+  Float64Array.from({ length: PITCH_BAND_COUNT }, (_, band) => {
+    const distance = pitchIndex - Math.floor((band + 0.5) * PITCH_BAND_SPACING);
+    return PITCH_GAIN * Math.exp(-0.5 * (distance / PITCH_BAND_DEVIATION) ** 2);
+  }),
+);
+
+/** Writes the cepstrum and then the pitch bands of frame `frameIndex` to `target`, which has `FRAME_SIZE` values. */
+export function readFrame(
+  { cepstra, pitches, voicings }: PhraseFrames,
+  frameIndex: number,
+  target: Float64Array,
+): void {
+  const cepstrumSize = target.length - PITCH_BAND_COUNT;
+  for (let order = 0; order < cepstrumSize; order++)
+    target[order] = cepstra[frameIndex * cepstrumSize + order]!;
+  const gains = bandGainsByPitch[pitches[2 * frameIndex]!]!;
+  for (let band = 0; band < PITCH_BAND_COUNT; band++)
+    target[cepstrumSize + band] = voicings[frameIndex]! * gains[band]!;
+}
+
+/** Pitches are used only if every phrase has them, since their absence would distinguish a voice from itself. */
+export function decodeFrames(phrases: Phrase[]): PhraseFrames[] {
+  const hasPitches = phrases.every(({ pitches }) => pitches !== undefined);
+  return phrases.map((phrase) => {
+    const cepstra = decodeFeatures(phrase.speakerFeatures);
+    const frameCount = cepstra.length / CEPSTRUM_SIZE;
+    const pitches = hasPitches ? decodeFeatures(phrase.pitches!) : new Int8Array(2 * frameCount);
+    const voicings = new Int8Array(frameCount).map((_, index) =>
+      Math.max(0, Math.min(MAX_PERIODICITY, pitches[2 * index + 1]!) - MIN_PERIODICITY),
+    );
+    return { cepstra, pitches, voicings };
+  });
+}
