@@ -12,22 +12,46 @@ const createWords = (text: string, confidence = -0.5) =>
   text.split(' ').map((word, index) => ({ text: word, startMs: index, endMs: index + 1, confidence }));
 
 describe('the built-in model', () => {
+  const engine = createTranscriptionEngine(
+    readTranscriptionOptions({ FFMPEG_PATH: process.env.FFMPEG_PATH }),
+  );
+  const transcribeText = async (filePath: string, vocabulary) =>
+    joinWords((await engine.transcribeAudio({ filePath }, { vocabulary })).segments);
+  const synthesizeSentences = (texts: string[]) =>
+    synthesizeSpeech(texts.map((text) => ({ voice: 'rms', text, pauseMs: 2000 })));
+
   it('spells the listed names that are spoken, and changes nothing else', async () => {
-    const engine = createTranscriptionEngine(
-      readTranscriptionOptions({ FFMPEG_PATH: process.env.FFMPEG_PATH }),
-    );
     const filePath = synthesizeSpeech([
       { voice: 'slt', text: 'I spoke with Okonkwo about the contract yesterday.' },
       { voice: 'rms', text: 'Please send the brochure to Chidinma before Friday.' },
       { voice: 'rms', text: 'Well, the kitchen is bright and it happened to be free.' },
+      { voice: 'awb', text: 'Yes, well, we should check that with Meenakshi.' },
     ]);
-    const transcribeText = async (...texts: string[]) =>
-      joinWords((await engine.transcribeAudio({ filePath }, { vocabulary: texts.map(createTerm) })).segments);
-
-    expect(await transcribeText()).not.toMatch(/Okonkwo|Chidinma/);
-    const text = await transcribeText('Adaeze Okonkwo', 'Chídinma', 'Brightwell', 'Harpenden');
+    expect(await transcribeText(filePath, [])).not.toMatch(/Okonkwo|Chidinma|Meenakshi/);
+    const names = ['Adaeze Okonkwo', 'Chídinma', 'Brightwell', 'Harpenden', 'Meenakshi'];
+    const text = await transcribeText(filePath, names.map(createTerm));
     expect(text).toMatch(/spoke with Okonkwo about the contract.* to Chídinma before Friday/);
-    expect(text).toMatch(/kitchen is bright,? and it happened to be free/);
+    expect(text).toMatch(/kitchen is bright,? and it happened to be free.* check that with Meenakshi/);
+  }, 60_000);
+
+  it('finds a term by its "sounds like", and writes no unspoken word of a term', async () => {
+    const filePath = synthesizeSentences(['Please ask Shivawn to call.', 'Jane Kowalczyk called today.']);
+    const vocabulary = [{ text: 'Siobhan', soundsLike: 'Shivawn' }, createTerm('John Kowalczyk Ltd')];
+    expect(await transcribeText(filePath, vocabulary)).toMatch(
+      /ask Siobhan to call.* Jane Kowalczyk called today/,
+    );
+  }, 60_000);
+
+  it('keeps similar names, ordinary homophones and spelled letters', async () => {
+    const filePath = synthesizeSentences([
+      'Maria and Christina sent the file.',
+      'Those are fair banks, on the whole.',
+      'It is spelled R. O. H. A. N.',
+    ]);
+    const expectedText = await transcribeText(filePath, []);
+    expect(expectedText).toMatch(/Maria and Christina.* fair banks/);
+    const vocabulary = ['Mario', 'Christine', 'Fairbanks', 'Rohan', '王小明', '...'].map(createTerm);
+    expect((await transcribeText(filePath, vocabulary)).toLowerCase()).toBe(expectedText.toLowerCase());
   }, 60_000);
 });
 

@@ -12,25 +12,25 @@ export interface Tokenizer {
 
 export interface DecodedWord {
   word: Word;
-  firstToken: DecodedToken;
+  /** Of its first token. */
+  tokenIndex: number;
 }
 
 export function buildWords(tokenizer: Tokenizer, tokens: DecodedToken[]): DecodedWord[] {
-  const ranges = alignTokens(tokens.map(({ attention }) => attention));
+  const ranges = alignTokens(tokens.map(({ prediction }) => prediction.attention));
   const groups: {
     range: TimeRange;
-    firstToken: DecodedToken;
+    tokenIndex: number;
     tokenIds: number[];
     logProbabilities: number[];
   }[] = [];
-  tokens.forEach((decodedToken, index) => {
-    const { token, logProbability } = decodedToken;
+  tokens.forEach(({ token, logProbability }, index) => {
     const piece = tokenizer.vocabById[token];
     if (token <= END_TOKEN || piece === undefined) return;
     const range = ranges[index]!;
     const group = groups.at(-1);
     if (!group || piece.startsWith('▁')) {
-      groups.push({ range, firstToken: decodedToken, tokenIds: [token], logProbabilities: [logProbability] });
+      groups.push({ range, tokenIndex: index, tokenIds: [token], logProbabilities: [logProbability] });
       return;
     }
     group.tokenIds.push(token);
@@ -40,13 +40,13 @@ export function buildWords(tokenizer: Tokenizer, tokens: DecodedToken[]): Decode
     group.logProbabilities.push(logProbability);
   });
   return groups
-    .map(({ range, firstToken, tokenIds, logProbabilities }) => ({
+    .map(({ range, tokenIndex, tokenIds, logProbabilities }) => ({
       word: {
         ...range,
         text: tokenizer.decode(tokenIds, false, false).trim(),
         confidence: sumValues(logProbabilities) / logProbabilities.length,
       },
-      firstToken,
+      tokenIndex,
     }))
     .filter(({ word }) => word.text !== '');
 }

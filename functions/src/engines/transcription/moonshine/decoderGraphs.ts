@@ -47,7 +47,8 @@ function addSelfAttention(graph: LayerBuilder, layer: number, input: string): st
   const keys = extendCache(`keys${layer}`, rotateHeads(projectHeads('k_proj')));
   const values = extendCache(`values${layer}`, projectHeads('v_proj'));
   const queries = graph.addAttentionScaling(rotateHeads(projectHeads('q_proj')));
-  const weights = graph.addNode('Softmax', [graph.addNode('FusedMatMul', [queries, keys], { transB: 1 })]);
+  const scores = graph.addNode('FusedMatMul', [queries, keys], { transB: 1 });
+  const weights = graph.addNode('Softmax', [graph.addNode('Add', [scores, 'cacheMask'])]);
   return graph.addLinear(
     graph.addReshape(graph.addNode('MatMul', [weights, values]), -1, MODEL_WIDTH),
     `${modulePath}/dense`,
@@ -83,6 +84,7 @@ function addFeedForward(graph: LayerBuilder, layer: number, input: string): stri
 export function buildStepGraph(publishedGraph: OnnxGraph): Uint8Array {
   const graph = new LayerBuilder(publishedGraph);
   graph.addInput('rotation');
+  graph.addInput('cacheMask');
   graph.addInput('parentIndexes', 'int32');
   const [embeddings, ...quantization] = graph.addQuantizedWeight('model.decoder.embed_tokens.weight');
   const tokenEmbeddings = graph.addNode('Gather', [embeddings, graph.addInput('tokens', 'int32')]);
@@ -107,8 +109,8 @@ export function buildStepGraph(publishedGraph: OnnxGraph): Uint8Array {
   ]);
   const logProbabilities = graph.addNode('LogSoftmax', [logits]);
   graph.addOutput(
-    'biasScores',
-    graph.addNode('Gather', [logProbabilities, graph.addInput('biasTokens', 'int32')], { axis: 1 }),
+    'tokenScores',
+    graph.addNode('Gather', [logProbabilities, graph.addInput('scoredTokens', 'int32')], { axis: 1 }),
   );
   const [scores, tokens] = graph.addTwoOutputNode('TopK', [
     logProbabilities,

@@ -1,11 +1,11 @@
 import { normalizeLevel, SAMPLE_RATE } from '../audio/samples';
 import type { Recognizer } from '../recognizer';
 import { restoreSpellings } from '../vocabulary/repairWords';
-import { type Bias, searchBeams } from './beamSearch';
-import { createBiasPlanner } from './biasPlanner';
+import { getMeanLogProbability, searchBeams } from './beamSearch';
 import { buildWords } from './buildWords';
 import { joinInitialisms } from './joinInitialisms';
 import { loadMoonshineModel } from './model';
+import { createTermRescorer } from './terms/termRescorer';
 
 const TARGET_RMS = 0.03;
 const MAX_GAIN = 100;
@@ -15,29 +15,19 @@ const MIN_TOKEN_LIMIT = 4;
 export async function loadMoonshineRecognizer(): Promise<Recognizer> {
   const { default: tokenizer } = await import('llama-tokenizer-js');
   const encodeSamples = await loadMoonshineModel();
-  const continuesWord = (token: number) => /^[\p{L}\p{N}]/u.test(tokenizer.vocabById[token] ?? '');
-  const { listFirstTokens, createBiases } = createBiasPlanner(tokenizer);
+  const { encodeTerms, applyTerms } = createTermRescorer(tokenizer, encodeSamples);
 
   return async ({ samples, vocabulary = [] }) => {
+    const terms = encodeTerms(vocabulary);
     const startDecoding = await encodeSamples(normalizeLevel(samples, TARGET_RMS, MAX_GAIN));
-    const searchTokens = (scoredTokens: number[], biases: Bias[] = []) =>
-      searchBeams(
-        startDecoding([...new Set(scoredTokens)]),
-        MIN_TOKEN_LIMIT + (samples.length / SAMPLE_RATE) * MAX_TOKENS_PER_SECOND,
-        { biases, continuesWord },
-      );
-    const tokens = await searchTokens(listFirstTokens(vocabulary));
-    let decodedWords = buildWords(tokenizer, tokens);
-    // Only an utterance that can hold a term is searched again.
-    const biases = createBiases(decodedWords, vocabulary);
-    if (biases.length > 0) {
-      const biasTokens = biases.flatMap((bias) => bias.tokens);
-      decodedWords = buildWords(tokenizer, await searchTokens(biasTokens, biases));
-    }
-    const words = joinInitialisms(decodedWords.map(({ word }) => word));
+    const tokens = await searchBeams(
+      startDecoding(terms.map((term) => term.tokens[0]!)),
+      MIN_TOKEN_LIMIT + (samples.length / SAMPLE_RATE) * MAX_TOKENS_PER_SECOND,
+    );
+    const words = buildWords(tokenizer, await applyTerms(tokens, terms)).map(({ word }) => word);
     return {
-      words: restoreSpellings(words, vocabulary),
-      confidence: tokens.reduce((sum, { logProbability }) => sum + logProbability, 0) / tokens.length,
+      words: restoreSpellings(joinInitialisms(words), vocabulary),
+      confidence: getMeanLogProbability(tokens),
     };
   };
 }

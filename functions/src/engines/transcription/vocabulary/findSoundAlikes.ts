@@ -4,6 +4,7 @@ import { memoizeByText } from '@cuemark/domain/src/language/memoizeByText';
 import { compareSounds, convertToSounds, type Sounds } from '@cuemark/domain/src/language/sounds';
 import { FREQUENCY_LEVEL_BY_WORD } from '../../common/englishDictionary';
 import type { Word } from '../recognizer';
+import { hasOverlap, type IndexRange } from './indexRanges';
 
 /** The SCOWL level up to which a recogniser needs no help with a word. */
 const MAX_COMMON_LEVEL = 35;
@@ -13,16 +14,28 @@ const MAX_WINDOW_WORD_COUNT = 4;
 const MIN_SOUND_WEIGHT = 2;
 const AFFIXES_PATTERN = /^(\p{P}*)(.*?)((?:['’]s)?\p{P}*)$/su;
 
-/** Consecutive words that sound like a term, or like one word of it. */
-export interface SoundAlike {
+/** Consecutive words. */
+interface WordWindow extends IndexRange {
+  sounds: Sounds;
+  /** `isNameLikeWord` holds for one of them. */
+  isNameLike: boolean;
+}
+
+/** Words that sound like a term, or like one word of it. */
+export interface SoundAlike extends WordWindow {
   spelling: string;
-  startIndex: number;
-  endIndex: number;
   similarity: number;
   /** `Sounds.totalWeight` of the spelling: a longer match is less likely to be chance. */
   soundWeight: number;
-  /** The words include an uncommon one, or one that is capitalised within its sentence. */
-  isNameLike: boolean;
+}
+
+export interface Pronunciation {
+  spelling: string;
+  /** The source of `sounds`, unless that is `spelling`. */
+  soundsLike: string | null;
+  sounds: Sounds;
+  /** What a recogniser would write on hearing the term: `soundsLike`, unless that is null or ordinary words. */
+  spokenText: string;
 }
 
 /** Separates a word from its punctuation and possessive ending. */
@@ -40,62 +53,70 @@ export function isCommonWord(text: string): boolean {
   );
 }
 
-export function isCapitalizedInSentence(words: readonly Word[], index: number): boolean {
-  return index > 0 && /^\p{Lu}\p{L}/u.test(words[index]!.text) && !/[.?!]$/.test(words[index - 1]!.text);
-}
+export const isSentenceStart = (words: readonly Word[], index: number) =>
+  index === 0 || /[.?!]$/.test(words[index - 1]!.text);
 
-const splitTerm = (text: string) => text.split(/\s+/);
-const getTermSounds = memoizeByText((text) => convertToSounds(splitTerm(text)));
+export const isCapitalizedInSentence = (words: readonly Word[], index: number) =>
+  /^\p{Lu}\p{L}/u.test(words[index]!.text) && !isSentenceStart(words, index);
+
+export const isNameLikeWord = (words: readonly Word[], index: number) =>
+  !isCommonWord(words[index]!.text) || isCapitalizedInSentence(words, index);
+
+export const listStems = (text: string) => (text.match(/\S+/g) ?? []).map((word) => splitAffixes(word).stem);
+
+const getTermSounds = memoizeByText((text) => convertToSounds(text.split(/\s+/)));
 
 /** A term is also spoken in part, as a first name is. One that has only common words gives no spelling. */
 const listSpellings = memoizeByText((text) => {
-  const uncommonWords = splitTerm(text)
-    .map((word) => splitAffixes(word).stem)
-    .filter((word) => !isCommonWord(word));
+  const uncommonWords = listStems(text).filter((word) => !isCommonWord(word));
   return uncommonWords.length === 0 ? [] : [...new Set([splitAffixes(text).stem, ...uncommonWords])];
 });
 
-export function listPronunciations({ text, soundsLike }: Term): { spelling: string; sounds: Sounds }[] {
+const createPronunciation = (spelling: string, soundsLike: string | null): Pronunciation => ({
+  spelling,
+  soundsLike,
+  sounds: getTermSounds(soundsLike ?? spelling),
+  spokenText: soundsLike === null || isCommonWord(soundsLike) ? spelling : soundsLike,
+});
+
+export function listPronunciations({ text, soundsLike }: Term): Pronunciation[] {
   return [
-    ...listSpellings(text).map((spelling) => ({ spelling, sounds: getTermSounds(spelling) })),
-    ...(soundsLike ? [{ spelling: text, sounds: getTermSounds(soundsLike) }] : []),
+    ...listSpellings(text).map((spelling) => createPronunciation(spelling, null)),
+    ...(soundsLike ? [createPronunciation(text, soundsLike)] : []),
   ].filter(({ sounds }) => sounds.totalWeight >= MIN_SOUND_WEIGHT);
 }
 
-export const hasOverlap = (left: SoundAlike, right: SoundAlike) =>
-  left.startIndex < right.endIndex && right.startIndex < left.endIndex;
+/** For each word, the windows that start at it. */
+export function listWindows(words: readonly Word[]): WordWindow[][] {
+  const stems = words.map(({ text }) => splitAffixes(text).stem);
+  const nameFlags = words.map((_, index) => isNameLikeWord(words, index));
+  return words.map((_, startIndex) =>
+    Array.from({ length: Math.min(MAX_WINDOW_WORD_COUNT, words.length - startIndex) }, (__, offset) => {
+      const endIndex = startIndex + offset + 1;
+      return {
+        startIndex,
+        endIndex,
+        sounds: convertToSounds(stems.slice(startIndex, endIndex)),
+        isNameLike: nameFlags.slice(startIndex, endIndex).includes(true),
+      };
+    }),
+  );
+}
 
 /** Most similar first. Matches of different spellings can overlap. */
 export function findSoundAlikes(
   words: readonly Word[],
   vocabulary: readonly Term[],
   minSimilarity: number,
-  canStartAt: (spelling: string, wordIndex: number) => boolean = () => true,
 ): SoundAlike[] {
   const pronunciations = vocabulary.flatMap(listPronunciations);
   if (pronunciations.length === 0) return [];
-  const stems = words.map(({ text }) => splitAffixes(text).stem);
-  const nameFlags = stems.map((stem, index) => !isCommonWord(stem) || isCapitalizedInSentence(words, index));
   const candidates: SoundAlike[] = [];
-  for (let startIndex = 0; startIndex < words.length; startIndex++) {
-    const startingPronunciations = pronunciations.filter(({ spelling }) => canStartAt(spelling, startIndex));
-    if (startingPronunciations.length === 0) continue;
-    const maxEndIndex = Math.min(words.length, startIndex + MAX_WINDOW_WORD_COUNT);
-    for (let endIndex = startIndex + 1; endIndex <= maxEndIndex; endIndex++) {
-      const windowSounds = convertToSounds(stems.slice(startIndex, endIndex));
-      const isNameLike = nameFlags.slice(startIndex, endIndex).includes(true);
-      for (const { spelling, sounds } of startingPronunciations) {
-        const similarity = compareSounds(windowSounds, sounds, minSimilarity);
-        if (similarity > 0)
-          candidates.push({
-            spelling,
-            startIndex,
-            endIndex,
-            similarity,
-            soundWeight: sounds.totalWeight,
-            isNameLike,
-          });
-      }
+  for (const window of listWindows(words).flat()) {
+    for (const { spelling, sounds } of pronunciations) {
+      const similarity = compareSounds(window.sounds, sounds, minSimilarity);
+      if (similarity > 0)
+        candidates.push({ ...window, spelling, similarity, soundWeight: sounds.totalWeight });
     }
   }
   candidates.sort(

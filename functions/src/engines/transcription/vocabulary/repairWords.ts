@@ -2,13 +2,8 @@ import type { Term } from '@cuemark/domain';
 import { foldText } from '@cuemark/domain/src/language/folding';
 import { getEnclosingRange } from '../audio/samples';
 import type { Word } from '../recognizer';
-import {
-  findSoundAlikes,
-  hasOverlap,
-  isCapitalizedInSentence,
-  type SoundAlike,
-  splitAffixes,
-} from './findSoundAlikes';
+import { findSoundAlikes, isCapitalizedInSentence, type SoundAlike, splitAffixes } from './findSoundAlikes';
+import { replaceRanges } from './indexRanges';
 
 const MIN_SIMILARITY = 0.85;
 /** Shorter names that differ by one sound, such as Maria and Mario, are different people. */
@@ -25,19 +20,11 @@ const isSpelledAlike = (words: readonly Word[], { spelling, startIndex, endIndex
       .join(' '),
   );
 
-/** Of overlapping `matches`, the first is applied. */
 function applyMatches(words: readonly Word[], matches: SoundAlike[]): Word[] {
-  const selected: SoundAlike[] = [];
-  for (const match of matches) if (!selected.some((other) => hasOverlap(match, other))) selected.push(match);
-  return words.flatMap((word, index) => {
-    const match = selected.find(({ startIndex, endIndex }) => startIndex <= index && index < endIndex);
-    if (!match) return word;
-    if (index > match.startIndex) return [];
-    const matchedWords = words.slice(index, match.endIndex);
-    return {
-      ...getEnclosingRange(matchedWords),
-      text: splitAffixes(word.text).prefix + match.spelling + splitAffixes(matchedWords.at(-1)!.text).suffix,
-    };
+  return replaceRanges(words, matches, ({ spelling, startIndex, endIndex }) => {
+    const { prefix } = splitAffixes(words[startIndex]!.text);
+    const { suffix } = splitAffixes(words[endIndex - 1]!.text);
+    return [{ ...getEnclosingRange(words.slice(startIndex, endIndex)), text: prefix + spelling + suffix }];
   });
 }
 

@@ -1,0 +1,22 @@
+export interface IndexRange {
+  startIndex: number;
+  endIndex: number;
+}
+
+export const hasOverlap = (left: IndexRange, right: IndexRange) =>
+  left.startIndex < right.endIndex && right.startIndex < left.endIndex;
+
+/** Replaces each range of `items` by `createItems(range)`. Of overlapping `ranges`, the first is applied. */
+export function replaceRanges<Item, Range extends IndexRange>(
+  items: readonly Item[],
+  ranges: Range[],
+  createItems: (range: Range) => Item[],
+): Item[] {
+  const selected: Range[] = [];
+  for (const range of ranges) if (!selected.some((other) => hasOverlap(range, other))) selected.push(range);
+  return items.flatMap((item, index) => {
+    const range = selected.find(({ startIndex, endIndex }) => startIndex <= index && index < endIndex);
+    if (!range) return [item];
+    return index === range.startIndex ? createItems(range) : [];
+  });
+}
