@@ -49,7 +49,7 @@ export const createProcessingError = defineErrors({
   live_transcript_stopped: 'The live transcript has stopped.',
   not_audio: 'This file has no audio in it.',
   no_speech: 'No speech found',
-  unsupported_language: "The speech doesn't seem to be in the language you chose.",
+  unsupported_language: "The speech is too unclear to transcribe, or isn't in the language you chose.",
   recording_too_long: "Recordings over 4 hours can be played, but they can't be processed.",
   too_many_jobs: `${MAX_ACTIVE_JOB_COUNT} of your recordings are being processed. This one can start when one of them is done.`,
   processing_timeout: 'Processing took too long and was stopped.',

@@ -3,15 +3,19 @@ import { type Cluster, getCentroid, type SpeakerMetric } from './clusters';
 import type { WeightedVector } from './observations';
 import { getSquaredDistance } from './vectors';
 
-/** Scales the squared distance up to which two clusters are one voice. */
-const MAX_DISTANCE_SCALE = 12.3;
-/** That limit follows the phrases' variance, which reverberation and noise reduce with the distance between voices. */
-const VARIANCE_EXPONENT = 0.75;
+/**
+ * Scales the squared distance up to which two clusters are one voice. Reverberation and noise reduce the phrases'
+ * variance and the distance between voices alike.
+ */
+const MAX_DISTANCE_PER_VARIANCE = 9.25;
+/** A meeting's variance is 5 to 8. One unlike voice, such as a caller's, raises it, which must not merge the others. */
+const MAX_VARIANCE = 12;
 /** A centroid's noise is the reciprocal of its weight, plus this for a voice's drift. */
 const DRIFT_NOISE = 0.05;
 /** More speech than this makes a centroid no more certain. */
 const MAX_CENTROID_WEIGHT = 50;
-const LINK_EXPONENT = 2.5;
+const LINK_EXPONENT = 2.75;
+/** One voice's tones alternate within a turn, whereas a pause usually separates two voices. */
 const CONTINUATION_EXPONENT = 0.2;
 const MIN_CONTINUATION_OVERLAP = 0.07;
 const PRIOR_TURN_COUNT = 2;
@@ -49,7 +53,7 @@ function getTurnDeficit(left: Cluster, right: Cluster): number {
 
 /** Euclidean distance between the whitened means of a recording's `phrases`, weighted by the clusters' links and turns. */
 export function createCepstralMetric(phrases: WeightedVector[]): SpeakerMetric {
-  const maxDistance = MAX_DISTANCE_SCALE * measureVariance(phrases) ** VARIANCE_EXPONENT;
+  const maxDistance = MAX_DISTANCE_PER_VARIANCE * Math.min(MAX_VARIANCE, measureVariance(phrases));
   return {
     getSeparation(left, right) {
       const limit =

@@ -3,7 +3,7 @@ import { CEPSTRUM_SIZE, type extractCepstra } from './cepstra';
 import { PITCH_COUNT } from './envelopes';
 import { decodeFeatures } from './features';
 
-/** A pitch excites overlapping bands, so a phrase's mean is a histogram, which an octave error barely moves. */
+/** A pitch excites overlapping bands, which bounds the distance that an octave error adds between two frames. */
 const PITCH_BAND_COUNT = 12;
 /** In pitch indexes. */
 const PITCH_BAND_SPACING = 5;
