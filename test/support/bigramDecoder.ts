@@ -1,4 +1,4 @@
-import type { DecodeStep } from '../../functions/src/engines/transcription/moonshine/beamSearch';
+import type { BeamPrediction, DecodeStep } from '../../functions/src/engines/transcription/moonshine/beamSearch';
 
 const FRAME_COUNT = 10;
 
@@ -12,7 +12,7 @@ export function createBigramDecoder(
 ) {
   const calls: number[][] = [];
   const startDecoding =
-    (scoredTokens: number[]): DecodeStep =>
+    (scoredTokens: number[]): DecodeStep<BeamPrediction> =>
     async (beams) => {
       calls.push(beams.map(({ token }) => token));
       return beams.map(({ token }) => ({

@@ -9,7 +9,7 @@ import { createBigramDecoder } from '../../support/bigramDecoder';
 const listTokens = (decodedTokens) => decodedTokens.map(({ token }) => token);
 
 const decodeTokens = async (probabilities) =>
-  listTokens(await searchBeams(createBigramDecoder(probabilities).startDecoding([]), 80));
+  listTokens((await searchBeams(createBigramDecoder(probabilities).startDecoding([]), 80)).tokens);
 
 describe('searchBeams', () => {
   it('prefers the likelier sequence to the likelier first token', async () => {
@@ -47,10 +47,10 @@ describe('decodeBranches', () => {
       },
       { [START_TOKEN]: 0, 20: 1, 10: 2, 21: 2, 30: 3, 31: 3, 40: 4 },
     );
-    const transcript = await searchBeams(startDecoding([20]), 80);
+    const decoding = await searchBeams(startDecoding([20]), 80);
     calls.length = 0;
     const alternatives = await decodeBranches(
-      transcript,
+      decoding,
       terms.map((tokens) => ({ tokens, startIndex: 0, minLogProbability: -15 })),
       (token) => token > 20 && token < 30,
     );

@@ -10,7 +10,7 @@ const TOKEN_BONUS = 0.3;
 const MAX_REPEATED_TOKEN_COUNT = 12;
 
 /** Feeds each beam's last token; `parentIndex` is the beam's index in the previous call. */
-export type DecodeStep = (beams: { token: number; parentIndex: number }[]) => Promise<Prediction[]>;
+export type DecodeStep<Result = Prediction> = (beams: { token: number; parentIndex: number }[]) => Promise<Result[]>;
 
 export interface Prediction {
   /** Most probable first. */
@@ -19,22 +19,37 @@ export interface Prediction {
   attention: Float32Array;
   /** Only for the `scoredTokens` with which decoding started. */
   getLogProbability: (token: number) => number;
+}
+
+export interface BeamPrediction extends Prediction {
   /** Resumes this beam. In the first step, parent `index` feeds a replacement for token `tokenIndexes[index]`. */
   startBranches: (tokenIndexes: number[], scoredTokens: number[]) => DecodeStep;
 }
 
-export interface DecodedToken {
+/** Omits `startBranches`, which would keep the caches of every step from the garbage collector. */
+export interface DecodedToken extends Pick<Prediction, 'attention' | 'getLogProbability'> {
   token: number;
   logProbability: number;
-  /** The distribution from which `token` was taken. */
-  prediction: Prediction;
 }
 
-interface Hypothesis {
+export interface Decoding {
   tokens: DecodedToken[];
+  /** The source of the last token; null without tokens. */
+  lastPrediction: BeamPrediction | null;
+}
+
+interface Hypothesis extends Decoding {
   score: number;
   parentIndex: number;
 }
+
+const EMPTY_HYPOTHESIS: Hypothesis = { tokens: [], lastPrediction: null, score: 0, parentIndex: 0 };
+
+export const createDecodedToken = (
+  { attention, getLogProbability }: Prediction | DecodedToken,
+  token: number,
+  logProbability = getLogProbability(token),
+): DecodedToken => ({ token, logProbability, attention, getLogProbability });
 
 export const sumLogProbabilities = (tokens: DecodedToken[]) =>
   tokens.reduce((sum, { logProbability }) => sum + logProbability, 0);
@@ -57,17 +72,18 @@ function endsInLoop(tokens: DecodedToken[]): boolean {
 
 const getLastToken = ({ tokens }: Hypothesis) => tokens.at(-1)?.token ?? START_TOKEN;
 
-function extendHypothesis({ tokens, score }: Hypothesis, parentIndex: number, prediction: Prediction) {
+function extendHypothesis({ tokens, score }: Hypothesis, parentIndex: number, prediction: BeamPrediction) {
   return prediction.candidates.map((candidate): Hypothesis => ({
-    tokens: [...tokens, { ...candidate, prediction }],
+    tokens: [...tokens, createDecodedToken(prediction, candidate.token, candidate.logProbability)],
+lastPrediction: prediction,
     score: score + candidate.logProbability + TOKEN_BONUS,
     parentIndex,
   }));
 }
 
 /** Returns the best token sequence. It ends with `END_TOKEN` unless `maxTokenCount` cut it short. */
-export async function searchBeams(decodeStep: DecodeStep, maxTokenCount: number): Promise<DecodedToken[]> {
-  let beams: Hypothesis[] = [{ tokens: [], score: 0, parentIndex: 0 }];
+export async function searchBeams(decodeStep: DecodeStep<BeamPrediction>, maxTokenCount: number): Promise<Decoding> {
+  let beams: Hypothesis[] = [EMPTY_HYPOTHESIS];
   let bestFinished: Hypothesis | undefined;
 
   for (let position = 0; position < maxTokenCount && beams.length > 0; position++) {
@@ -92,5 +108,5 @@ export async function searchBeams(decodeStep: DecodeStep, maxTokenCount: number)
       (extension) => getLastToken(extension) !== END_TOKEN && extension.score > leader.score - PRUNING_MARGIN,
     );
   }
-  return (bestFinished ?? beams[0])?.tokens ?? [];
+  return bestFinished ?? beams[0] ?? EMPTY_HYPOTHESIS;
 }

@@ -17,7 +17,7 @@ export interface DecodedWord {
 }
 
 export function buildWords(tokenizer: Tokenizer, tokens: DecodedToken[]): DecodedWord[] {
-  const ranges = alignTokens(tokens.map(({ prediction }) => prediction.attention));
+  const ranges = alignTokens(tokens.map(({ attention }) => attention));
   const groups: {
     range: TimeRange;
     tokenIndex: number;

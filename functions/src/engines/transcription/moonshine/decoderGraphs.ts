@@ -38,19 +38,22 @@ function addSelfAttention(graph: LayerBuilder, layer: number, input: string): st
   const projectHeads = (name: string) =>
     graph.addReshape(graph.addLinear(input, `${modulePath}/${name}`), -1, HEAD_COUNT, 1, HEAD_SIZE);
   const rotateHeads = (heads: string) => graph.addNode('MatMul', [heads, 'rotation']);
+  const groupByCacheRow = (heads: string) =>
+ graph.addTranspose(graph.addNode('Reshape', [heads, 'headShape']), 0, 2, 1, 3);
   const extendCache = (name: string, heads: string) => {
     const parentCache = graph.addNode('Gather', [graph.addInput(`past.${name}`), 'parentIndexes']);
-    const cache = graph.addNode('Concat', [parentCache, heads], { axis: 2 });
+    const cache = graph.addNode('Concat', [parentCache, groupByCacheRow(heads)], { axis: 2 });
     graph.addOutput(name, cache);
     return cache;
   };
   const keys = extendCache(`keys${layer}`, rotateHeads(projectHeads('k_proj')));
   const values = extendCache(`values${layer}`, projectHeads('v_proj'));
   const queries = graph.addAttentionScaling(rotateHeads(projectHeads('q_proj')));
-  const scores = graph.addNode('FusedMatMul', [queries, keys], { transB: 1 });
+  const scores = graph.addNode('FusedMatMul', [groupByCacheRow(queries), keys], { transB: 1 });
   const weights = graph.addNode('Softmax', [graph.addNode('Add', [scores, 'cacheMask'])]);
+  const context = graph.addTranspose(graph.addNode('MatMul', [weights, values]), 0, 2, 1, 3);
   return graph.addLinear(
-    graph.addReshape(graph.addNode('MatMul', [weights, values]), -1, MODEL_WIDTH),
+    graph.addReshape(context, -1, MODEL_WIDTH),
     `${modulePath}/dense`,
   );
 }
@@ -80,11 +83,15 @@ function addFeedForward(graph: LayerBuilder, layer: number, input: string): stri
   return projectValue(graph.addNode('Mul', [hidden, activation]), 'down_proj');
 }
 
-/** Advances every beam by one token. `parentIndexes` selects the cache row that each beam continues. */
+/**
+ * Advances every beam by one token. `parentIndexes` selects the cache rows to extend, `headShape` is
+ * [cache rows, beams per row, heads, head size], and `cacheMask` is added to the self-attention scores.
+ */
 export function buildStepGraph(publishedGraph: OnnxGraph): Uint8Array {
   const graph = new LayerBuilder(publishedGraph);
   graph.addInput('rotation');
   graph.addInput('cacheMask');
+  graph.addInput('headShape', 'int64');
   graph.addInput('parentIndexes', 'int32');
   const [embeddings, ...quantization] = graph.addQuantizedWeight('model.decoder.embed_tokens.weight');
   const tokenEmbeddings = graph.addNode('Gather', [embeddings, graph.addInput('tokens', 'int32')]);

@@ -3,7 +3,7 @@ import { PACKAGED_MODELS, readPackagedModel } from '../../common/packagedModels'
 import { decodeGraph } from '../onnx/modelFormat';
 import { optimizeWeightTypes } from '../onnx/optimizeWeightTypes';
 import { createSession, getFloatOutput } from '../onnx/session';
-import type { DecodeStep } from './beamSearch';
+import type { BeamPrediction, DecodeStep, Prediction } from './beamSearch';
 import { buildProjectionGraph, buildStepGraph, CANDIDATE_COUNT } from './decoderGraphs';
 import { buildEncoderGraph } from './encoderGraph';
 import { HEAD_COUNT, HEAD_SIZE, LAYER_INDEXES, ROTARY_SIZE } from './layerBuilder';
@@ -13,20 +13,20 @@ const CACHE_NAMES = LAYER_INDEXES.flatMap((layer) => [`keys${layer}`, `values${l
 
 const EMPTY_CACHE = new Tensor(new Float32Array(0), [1, HEAD_COUNT, 0, HEAD_SIZE]);
 
-/** The hypothesis that decoding continues: row `beamIndex` of the caches in `outputs`. */
-interface Origin {
-  outputs: InferenceSession.ReturnType;
-  beamIndex: number;
-  /** For each parent of the first step, the number of cached positions that it keeps. */
-  prefixLengths: number[];
-}
+const ZERO_MASK = new Tensor(Float32Array.of(0));
+const createHeadShape = (rowCount: number, beamsPerRow: number) =>
+  new Tensor(BigInt64Array.from([rowCount, beamsPerRow, HEAD_COUNT, HEAD_SIZE], BigInt));
+const ROW_PER_BEAM_SHAPE = createHeadShape(-1, 1);
+const SHARED_ROW_SHAPE = createHeadShape(1, -1);
 
-/** The rotary position embedding as one matrix per beam, or one for all if they share a position. */
-function createRotation(positions: number[]): Tensor {
-  const isShared = positions.every((position) => position === positions[0]);
-  const matrixCount = isShared ? 1 : positions.length;
-  const matrices = new Float32Array(matrixCount * HEAD_SIZE * HEAD_SIZE);
-  for (let index = 0; index < matrixCount; index++) {
+type Tensors = InferenceSession.ReturnType;
+/** Runs the step graph on one utterance, with the caches in `pastOutputs`. */
+type RunStep = (inputs: Tensors, pastOutputs: Tensors) => Promise<Tensors>;
+
+/** The rotary position embedding, as one matrix for each of `positions`. */
+function createRotations(positions: number[]): Float32Array {
+  const matrices = new Float32Array(positions.length * HEAD_SIZE * HEAD_SIZE);
+  for (let index = 0; index < positions.length; index++) {
     for (let row = 0; row < HEAD_SIZE; row += 2) {
       const angle = row < ROTARY_SIZE ? positions[index]! * ROTARY_BASE ** (-row / ROTARY_SIZE) : 0;
       const offset = (index * HEAD_SIZE + row) * HEAD_SIZE + row;
@@ -34,63 +34,82 @@ function createRotation(positions: number[]): Tensor {
       matrices.set([-Math.sin(angle), Math.cos(angle)], offset + HEAD_SIZE);
     }
   }
-  return new Tensor(matrices, [...(isShared ? [] : [matrixCount, 1]), HEAD_SIZE, HEAD_SIZE]);
+  return matrices;
 }
 
-/** Hides from each beam the positions from its prefix length to `originLength`. */
-function createCacheMask(prefixLengths: number[], originLength: number, cacheLength: number): Tensor {
-  const mask = new Float32Array(prefixLengths.length * cacheLength);
-  prefixLengths.forEach((prefixLength, index) =>
-    mask.fill(-Infinity, index * cacheLength + prefixLength, index * cacheLength + originLength),
-  );
-  return new Tensor(mask, [prefixLengths.length, 1, 1, cacheLength]);
+/** Hides from each beam the cache indexes outside its path. */
+function createTreeMask(paths: number[][], cacheLength: number): Tensor {
+  const mask = new Float32Array(paths.length * cacheLength).fill(-Infinity);
+  paths.forEach((path, beamIndex) => {
+    for (const cacheIndex of path) mask[beamIndex * cacheLength + cacheIndex] = 0;
+  });
+  return new Tensor(mask, [paths.length, cacheLength]);
 }
 
-function createDecodeStep(
-  stepSession: InferenceSession,
-  audioProjections: InferenceSession.ReturnType,
-  scoredTokens: number[],
-  origin: Origin = { outputs: {}, beamIndex: 0, prefixLengths: [0] },
-): DecodeStep {
-  const columnByToken = new Map([...new Set(scoredTokens)].map((token, column) => [token, column]));
-  const scoredTokenTensor = new Tensor(Int32Array.from(columnByToken.keys()));
-  const originLength = origin.outputs.keys0?.dims[2] ?? 0;
-  let { outputs, prefixLengths } = origin;
-  let stepCount = 0;
-  return async (beams) => {
-    prefixLengths = beams.map(({ parentIndex }) => prefixLengths[parentIndex]!);
-    const stepOutputs = await stepSession.run({
-      ...audioProjections,
-      ...Object.fromEntries(CACHE_NAMES.map((name) => [`past.${name}`, outputs[name] ?? EMPTY_CACHE])),
-      tokens: new Tensor(Int32Array.from(beams, ({ token }) => token)),
-      parentIndexes: new Tensor(
-        Int32Array.from(beams, ({ parentIndex }) => (stepCount === 0 ? origin.beamIndex : parentIndex)),
-      ),
-      scoredTokens: scoredTokenTensor,
-      rotation: createRotation(prefixLengths.map((prefixLength) => prefixLength + stepCount)),
-      cacheMask: createCacheMask(prefixLengths, originLength, originLength + stepCount + 1),
-    });
-    outputs = stepOutputs;
-    stepCount++;
+function readPredictions(outputs: Tensors, beamCount: number, scoredTokens: number[]): Prediction[] {
     const scores = getFloatOutput(outputs, 'candidateScores');
     const tokens = outputs.candidateTokens!.data;
     const attention = getFloatOutput(outputs, 'attention');
     const tokenScores = getFloatOutput(outputs, 'tokenScores');
-    const frameCount = attention.length / beams.length;
-    return beams.map((_, beamIndex) => ({
+    const frameCount = attention.length / beamCount;
+    return Array.from({ length: beamCount }, (_, beamIndex) => ({
       attention: attention.subarray(beamIndex * frameCount, (beamIndex + 1) * frameCount),
-      getLogProbability: (token) => tokenScores[beamIndex * columnByToken.size + columnByToken.get(token)!]!,
+      getLogProbability: (token) => tokenScores[beamIndex * scoredTokens.length + scoredTokens.indexOf(token)]!,
       candidates: Array.from({ length: CANDIDATE_COUNT }, (_, rank) => ({
         token: Number(tokens[beamIndex * CANDIDATE_COUNT + rank]),
         logProbability: scores[beamIndex * CANDIDATE_COUNT + rank]!,
       })),
+}));
+}
+
+/** Continues row `rowIndex` of the caches in `outputs`. The branches form a tree in that row, so no prefix is copied. */
+function createBranchStep(
+  runStep: RunStep,
+  outputs: Tensors,
+  rowIndex: number,
+  tokenIndexes: number[],
+  scoredTokens: number[],
+): DecodeStep {
+  let cacheLength = outputs.keys0!.dims[2]!;
+  // The caches start with `START_TOKEN`.
+  let paths = tokenIndexes.map((tokenIndex) => Array.from({ length: tokenIndex + 1 }, (_, index) => index));
+  return async (beams) => {
+    paths = beams.map(({ parentIndex }) => [...paths[parentIndex]!, cacheLength++]);
+    const rotations = createRotations(paths.map(({ length }) => length - 1));
+    const inputs = {
+      tokens: new Tensor(Int32Array.from(beams, ({ token }) => token)),
+      scoredTokens: new Tensor(Int32Array.from(scoredTokens)),
+      parentIndexes: new Tensor(Int32Array.of(rowIndex)),
+      headShape: SHARED_ROW_SHAPE,
+      rotation: new Tensor(rotations, [beams.length, 1, HEAD_SIZE, HEAD_SIZE]),
+      cacheMask: createTreeMask(paths, cacheLength),
+    };
+    outputs = await runStep(inputs, outputs);
+    rowIndex = 0;
+    return readPredictions(outputs, beams.length, scoredTokens);
+  };
+}
+
+/** Each beam has a cache row, and all share a position. */
+function createBeamStep(runStep: RunStep, scoredTokens: number[]): DecodeStep<BeamPrediction> {
+  const scoredTokenTensor = new Tensor(Int32Array.from(scoredTokens));
+  let pastOutputs: Tensors = {};
+  let position = 0;
+  return async (beams) => {
+    const inputs = {
+      tokens: new Tensor(Int32Array.from(beams, ({ token }) => token)),
+      scoredTokens: scoredTokenTensor,
+      parentIndexes: new Tensor(Int32Array.from(beams, ({ parentIndex }) => parentIndex)),
+      headShape: ROW_PER_BEAM_SHAPE,
+      rotation: new Tensor(createRotations([position++]), [HEAD_SIZE, HEAD_SIZE]),
+      cacheMask: ZERO_MASK,
+    };
+    const outputs = await runStep(inputs, pastOutputs);
+    pastOutputs = outputs;
+    return readPredictions(outputs, beams.length, scoredTokens).map((prediction, rowIndex) => ({
+      ...prediction,
       startBranches: (tokenIndexes, branchTokens) =>
-        createDecodeStep(stepSession, audioProjections, branchTokens, {
-          outputs: stepOutputs,
-          beamIndex,
-          // The caches start with `START_TOKEN`.
-          prefixLengths: tokenIndexes.map((tokenIndex) => tokenIndex + 1),
-        }),
+        createBranchStep(runStep, outputs, rowIndex, tokenIndexes, [...new Set(branchTokens)]),
     }));
   };
 }
@@ -100,7 +119,7 @@ async function readPublishedGraph(name: 'moonshineEncoder' | 'moonshineDecoder')
 }
 
 /** Starts one pass over an encoded utterance. Each step also scores `scoredTokens`. */
-type StartDecoding = (scoredTokens: number[]) => DecodeStep;
+type StartDecoding = (scoredTokens: number[]) => DecodeStep<BeamPrediction>;
 
 export type EncodeSamples = (samples: Float32Array) => Promise<StartDecoding>;
 
@@ -113,6 +132,12 @@ export async function loadMoonshineModel(): Promise<EncodeSamples> {
   return async (samples) => {
     const encoded = await encoderSession.run({ samples: new Tensor(samples, [1, 1, samples.length]) });
     const audioProjections = await projectionSession.run(encoded);
-    return (scoredTokens) => createDecodeStep(stepSession, audioProjections, scoredTokens);
+    const runStep: RunStep = (inputs, pastOutputs) =>
+      stepSession.run({
+        ...audioProjections,
+        ...Object.fromEntries(CACHE_NAMES.map((name) => [`past.${name}`, pastOutputs[name] ?? EMPTY_CACHE])),
+        ...inputs,
+      });
+    return (scoredTokens) => createBeamStep(runStep, [...new Set(scoredTokens)]);
   };
 }

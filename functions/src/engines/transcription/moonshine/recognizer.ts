@@ -20,14 +20,14 @@ export async function loadMoonshineRecognizer(): Promise<Recognizer> {
   return async ({ samples, vocabulary = [] }) => {
     const terms = encodeTerms(vocabulary);
     const startDecoding = await encodeSamples(normalizeLevel(samples, TARGET_RMS, MAX_GAIN));
-    const tokens = await searchBeams(
+    const decoding = await searchBeams(
       startDecoding(terms.map((term) => term.tokens[0]!)),
       MIN_TOKEN_LIMIT + (samples.length / SAMPLE_RATE) * MAX_TOKENS_PER_SECOND,
     );
-    const words = buildWords(tokenizer, await applyTerms(tokens, terms)).map(({ word }) => word);
+    const words = buildWords(tokenizer, await applyTerms(decoding, terms)).map(({ word }) => word);
     return {
       words: restoreSpellings(joinInitialisms(words), vocabulary),
-      confidence: getMeanLogProbability(tokens),
+      confidence: getMeanLogProbability(decoding.tokens),
     };
   };
 }

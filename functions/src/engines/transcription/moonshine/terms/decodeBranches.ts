@@ -1,4 +1,4 @@
-import { type DecodedToken, END_TOKEN, type Prediction, sumLogProbabilities } from '../beamSearch';
+import { createDecodedToken, type DecodedToken, type Decoding, END_TOKEN, type Prediction, sumLogProbabilities } from '../beamSearch';
 
 /** A misheard name often takes part of the next word with it, as "Mary's office" does of "Marisol this". */
 const MAX_GREEDY_TOKEN_COUNT = 2;
@@ -22,13 +22,7 @@ export interface Alternative<Source extends Branch> {
   endIndex: number;
 }
 
-const forceToken = (prediction: Prediction, token: number): DecodedToken => ({
-  token,
-  logProbability: prediction.getLogProbability(token),
-  prediction,
-});
-
-function isAligned({ attention }: Prediction, other: Prediction): boolean {
+function isAligned({ attention }: Prediction, other: DecodedToken): boolean {
   const overlap = attention.reduce(
     (sum, weight, frame) => sum + Math.min(weight, other.attention[frame]!),
     0,
@@ -45,36 +39,37 @@ function isProbable({ tokens: { length }, minLogProbability }: Branch, tokens: D
 
 /** Decodes all `branches` in one batch: their forced tokens, then greedily until they rejoin `transcript`. */
 export async function decodeBranches<Source extends Branch>(
-  transcript: DecodedToken[],
+  { tokens: transcript, lastPrediction }: Decoding,
   branches: Source[],
   continuesWord: (token: number) => boolean,
 ): Promise<Alternative<Source>[]> {
-  if (branches.length === 0) return [];
+  if (!lastPrediction || branches.length === 0) return [];
   const alternatives: Alternative<Source>[] = [];
 
   /** Records each point at which `tokens` rejoin the transcript. Returns the greedy token unless it is one of them. */
   function continueBranch(branch: Source, tokens: DecodedToken[], prediction: Prediction) {
     const greedyTokenCount = tokens.length - branch.tokens.length;
     let greedy = prediction.candidates.find(({ token }) => greedyTokenCount > 0 || !continuesWord(token));
-    transcript.forEach(({ token, prediction: original }, index) => {
+    transcript.forEach((original, index) => {
+const { token } = original;
       if (index <= branch.startIndex || continuesWord(token)) return;
-      const joinedTokens = [...tokens, forceToken(prediction, token)];
+      const joinedTokens = [...tokens, createDecodedToken(prediction, token)];
       if (!isProbable(branch, joinedTokens) || !isAligned(prediction, original)) return;
       alternatives.push({ branch, tokens: joinedTokens, endIndex: index + 1 });
       if (token === greedy?.token) greedy = undefined;
     });
     if (!greedy || greedy.token === END_TOKEN || greedyTokenCount === MAX_GREEDY_TOKEN_COUNT) return null;
-    return { ...greedy, prediction };
+    return createDecodedToken(prediction, greedy.token, greedy.logProbability);
   }
 
-  const decodeStep = transcript.at(-1)!.prediction.startBranches(
+  const decodeStep = lastPrediction.startBranches(
     branches.map(({ startIndex }) => startIndex),
     [...branches.flatMap(({ tokens }) => tokens), ...transcript.map(({ token }) => token)],
   );
   let beams = branches.map((branch, parentIndex) => ({
     branch,
     parentIndex,
-    tokens: [forceToken(transcript[branch.startIndex]!.prediction, branch.tokens[0]!)],
+    tokens: [createDecodedToken(transcript[branch.startIndex]!, branch.tokens[0]!)],
   }));
   while (beams.length > 0) {
     // Branches share a decoder row while their tokens are equal.
@@ -93,7 +88,7 @@ export async function decodeBranches<Source extends Branch>(
       const prediction = predictions[parentIndex]!;
       const nextToken =
         tokens.length < branch.tokens.length
-          ? forceToken(prediction, branch.tokens[tokens.length]!)
+          ? createDecodedToken(prediction, branch.tokens[tokens.length]!)
           : continueBranch(branch, tokens, prediction);
       if (!nextToken) return [];
       const extendedTokens = [...tokens, nextToken];

@@ -63,7 +63,7 @@ export function proposeTerms(
     const maxWindowPriority = Math.max(...windowPriorities);
     for (const term of terms) {
       const { tokens, firstTokenLength, sounds } = term;
-      const firstLogProbability = transcript[startIndex]!.prediction.getLogProbability(tokens[0]!);
+      const firstLogProbability = transcript[startIndex]!.getLogProbability(tokens[0]!);
       if (firstLogProbability < MIN_FIRST_LOG_PROBABILITY) continue;
       const termPriority =
         firstLogProbability +

@@ -5,7 +5,7 @@
  */
 import { memoizeByText } from '@cuemark/domain/src/language/memoizeByText';
 import { SAMPLE_RATE } from '../../audio/samples';
-import { type Prediction, START_TOKEN } from '../beamSearch';
+import { type BeamPrediction, START_TOKEN } from '../beamSearch';
 import type { EncodeSamples } from '../model';
 
 const PROMPT = 'My name is';
@@ -36,11 +36,11 @@ export function createSpellingCostEstimator(
   encodeText: (text: string) => number[],
 ): (word: string) => Promise<number> {
   const promptTokens = encodeText(PROMPT);
-  let promptPrediction: Promise<Prediction> | undefined;
+  let promptPrediction: Promise<BeamPrediction> | undefined;
 
-  async function decodePrompt(): Promise<Prediction> {
+  async function decodePrompt(): Promise<BeamPrediction> {
     const decodeStep = (await encodeSamples(createNoise()))([]);
-    let predictions: Prediction[] = [];
+    let predictions: BeamPrediction[] = [];
     for (const token of [START_TOKEN, ...promptTokens.slice(0, -1)])
       predictions = await decodeStep([{ token, parentIndex: 0 }]);
     return predictions[0]!;

@@ -4,7 +4,7 @@ import { foldText } from '@cuemark/domain/src/language/folding';
 import { memoizeByText } from '@cuemark/domain/src/language/memoizeByText';
 import { isCommonWord, listPronunciations, listStems } from '../../vocabulary/findSoundAlikes';
 import { type IndexRange, replaceRanges } from '../../vocabulary/indexRanges';
-import type { DecodedToken } from '../beamSearch';
+import type { DecodedToken, Decoding } from '../beamSearch';
 import { buildWords, type Tokenizer } from '../buildWords';
 import type { EncodeSamples } from '../model';
 import { decodeBranches } from './decodeBranches';
@@ -71,7 +71,8 @@ export function createTermRescorer(tokenizer: Tokenizer, encodeSamples: EncodeSa
     return addBonus(await Promise.all(names.map(estimateSpellingCost)));
   }
 
-  async function applyTerms(transcript: DecodedToken[], terms: EncodedTerm[]): Promise<DecodedToken[]> {
+  async function applyTerms(decoding: Decoding, terms: EncodedTerm[]): Promise<DecodedToken[]> {
+    const transcript = decoding.tokens;
     if (terms.length === 0) return transcript;
     const words = buildWords(tokenizer, transcript);
     const listedKeys = new Set(terms.map(({ spelling }) => listWordKeys(spelling).join(' ')));
@@ -80,7 +81,7 @@ export function createTermRescorer(tokenizer: Tokenizer, encodeSamples: EncodeSa
         (key) => listedKeys.has(key) && !listWordKeys(branch.term.spelling).includes(key),
       );
     const replacements = (
-      await decodeBranches(transcript, proposeTerms(transcript, words, terms), continuesWord)
+      await decodeBranches(decoding, proposeTerms(transcript, words, terms), continuesWord)
     )
       .map((alternative) => scoreAlternative(tokenizer, transcript, words, alternative))
       .sort((left, right) => right.fit - left.fit)
