@@ -1,4 +1,7 @@
-import type { BeamPrediction, DecodeStep } from '../../functions/src/engines/transcription/moonshine/beamSearch';
+import type {
+  BeamPrediction,
+  DecodeStep,
+} from '../../functions/src/engines/transcription/moonshine/beamSearch';
 
 const FRAME_COUNT = 10;
 

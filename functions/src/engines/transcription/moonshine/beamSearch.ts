@@ -10,7 +10,9 @@ const TOKEN_BONUS = 0.3;
 const MAX_REPEATED_TOKEN_COUNT = 12;
 
 /** Feeds each beam's last token; `parentIndex` is the beam's index in the previous call. */
-export type DecodeStep<Result = Prediction> = (beams: { token: number; parentIndex: number }[]) => Promise<Result[]>;
+export type DecodeStep<Result = Prediction> = (
+  beams: { token: number; parentIndex: number }[],
+) => Promise<Result[]>;
 
 export interface Prediction {
   /** Most probable first. */
@@ -75,14 +77,17 @@ const getLastToken = ({ tokens }: Hypothesis) => tokens.at(-1)?.token ?? START_T
 function extendHypothesis({ tokens, score }: Hypothesis, parentIndex: number, prediction: BeamPrediction) {
   return prediction.candidates.map((candidate): Hypothesis => ({
     tokens: [...tokens, createDecodedToken(prediction, candidate.token, candidate.logProbability)],
-lastPrediction: prediction,
+    lastPrediction: prediction,
     score: score + candidate.logProbability + TOKEN_BONUS,
     parentIndex,
   }));
 }
 
 /** Returns the best token sequence. It ends with `END_TOKEN` unless `maxTokenCount` cut it short. */
-export async function searchBeams(decodeStep: DecodeStep<BeamPrediction>, maxTokenCount: number): Promise<Decoding> {
+export async function searchBeams(
+  decodeStep: DecodeStep<BeamPrediction>,
+  maxTokenCount: number,
+): Promise<Decoding> {
   let beams: Hypothesis[] = [EMPTY_HYPOTHESIS];
   let bestFinished: Hypothesis | undefined;
 

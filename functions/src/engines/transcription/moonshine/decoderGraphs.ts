@@ -39,7 +39,7 @@ function addSelfAttention(graph: LayerBuilder, layer: number, input: string): st
     graph.addReshape(graph.addLinear(input, `${modulePath}/${name}`), -1, HEAD_COUNT, 1, HEAD_SIZE);
   const rotateHeads = (heads: string) => graph.addNode('MatMul', [heads, 'rotation']);
   const groupByCacheRow = (heads: string) =>
- graph.addTranspose(graph.addNode('Reshape', [heads, 'headShape']), 0, 2, 1, 3);
+    graph.addTranspose(graph.addNode('Reshape', [heads, 'headShape']), 0, 2, 1, 3);
   const extendCache = (name: string, heads: string) => {
     const parentCache = graph.addNode('Gather', [graph.addInput(`past.${name}`), 'parentIndexes']);
     const cache = graph.addNode('Concat', [parentCache, groupByCacheRow(heads)], { axis: 2 });
@@ -52,10 +52,7 @@ function addSelfAttention(graph: LayerBuilder, layer: number, input: string): st
   const scores = graph.addNode('FusedMatMul', [groupByCacheRow(queries), keys], { transB: 1 });
   const weights = graph.addNode('Softmax', [graph.addNode('Add', [scores, 'cacheMask'])]);
   const context = graph.addTranspose(graph.addNode('MatMul', [weights, values]), 0, 2, 1, 3);
-  return graph.addLinear(
-    graph.addReshape(context, -1, MODEL_WIDTH),
-    `${modulePath}/dense`,
-  );
+  return graph.addLinear(graph.addReshape(context, -1, MODEL_WIDTH), `${modulePath}/dense`);
 }
 
 /** The beams are the rows of one query matrix, so they share the audio's keys and values. */

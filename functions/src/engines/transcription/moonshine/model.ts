@@ -47,19 +47,19 @@ function createTreeMask(paths: number[][], cacheLength: number): Tensor {
 }
 
 function readPredictions(outputs: Tensors, beamCount: number, scoredTokens: number[]): Prediction[] {
-    const scores = getFloatOutput(outputs, 'candidateScores');
-    const tokens = outputs.candidateTokens!.data;
-    const attention = getFloatOutput(outputs, 'attention');
-    const tokenScores = getFloatOutput(outputs, 'tokenScores');
-    const frameCount = attention.length / beamCount;
-    return Array.from({ length: beamCount }, (_, beamIndex) => ({
-      attention: attention.subarray(beamIndex * frameCount, (beamIndex + 1) * frameCount),
-      getLogProbability: (token) => tokenScores[beamIndex * scoredTokens.length + scoredTokens.indexOf(token)]!,
-      candidates: Array.from({ length: CANDIDATE_COUNT }, (_, rank) => ({
-        token: Number(tokens[beamIndex * CANDIDATE_COUNT + rank]),
-        logProbability: scores[beamIndex * CANDIDATE_COUNT + rank]!,
-      })),
-}));
+  const scores = getFloatOutput(outputs, 'candidateScores');
+  const tokens = outputs.candidateTokens!.data;
+  const attention = getFloatOutput(outputs, 'attention');
+  const tokenScores = getFloatOutput(outputs, 'tokenScores');
+  const frameCount = attention.length / beamCount;
+  return Array.from({ length: beamCount }, (_, beamIndex) => ({
+    attention: attention.subarray(beamIndex * frameCount, (beamIndex + 1) * frameCount),
+    getLogProbability: (token) => tokenScores[beamIndex * scoredTokens.length + scoredTokens.indexOf(token)]!,
+    candidates: Array.from({ length: CANDIDATE_COUNT }, (_, rank) => ({
+      token: Number(tokens[beamIndex * CANDIDATE_COUNT + rank]),
+      logProbability: scores[beamIndex * CANDIDATE_COUNT + rank]!,
+    })),
+  }));
 }
 
 /** Continues row `rowIndex` of the caches in `outputs`. The branches form a tree in that row, so no prefix is copied. */

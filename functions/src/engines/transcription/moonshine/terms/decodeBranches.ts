@@ -1,4 +1,11 @@
-import { createDecodedToken, type DecodedToken, type Decoding, END_TOKEN, type Prediction, sumLogProbabilities } from '../beamSearch';
+import {
+  createDecodedToken,
+  type DecodedToken,
+  type Decoding,
+  END_TOKEN,
+  type Prediction,
+  sumLogProbabilities,
+} from '../beamSearch';
 
 /** A misheard name often takes part of the next word with it, as "Mary's office" does of "Marisol this". */
 const MAX_GREEDY_TOKEN_COUNT = 2;
@@ -51,7 +58,7 @@ export async function decodeBranches<Source extends Branch>(
     const greedyTokenCount = tokens.length - branch.tokens.length;
     let greedy = prediction.candidates.find(({ token }) => greedyTokenCount > 0 || !continuesWord(token));
     transcript.forEach((original, index) => {
-const { token } = original;
+      const { token } = original;
       if (index <= branch.startIndex || continuesWord(token)) return;
       const joinedTokens = [...tokens, createDecodedToken(prediction, token)];
       if (!isProbable(branch, joinedTokens) || !isAligned(prediction, original)) return;
