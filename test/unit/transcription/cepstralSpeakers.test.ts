@@ -69,6 +69,7 @@ it('needs twice the distance between two clusters that never answer each other',
     vector: Float64Array.of(label),
     weight: 1,
     voicedLinks: [],
+    spectralFlux: 20,
   }));
   const { getSeparation } = createCepstralMetric(observations);
   const [, earlierCluster, laterCluster] = describeClusters(observations, labels);

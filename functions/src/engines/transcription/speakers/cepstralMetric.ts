@@ -1,6 +1,6 @@
 import { sumBy, sumValues } from '@cuemark/domain/src/common/arithmetic';
 import { type Cluster, getCentroid, type SpeakerMetric } from './clusters';
-import type { WeightedVector } from './observations';
+import type { Observation } from './observations';
 import { getSquaredDistance } from './vectors';
 
 /**
@@ -10,6 +10,9 @@ import { getSquaredDistance } from './vectors';
 const MAX_DISTANCE_PER_VARIANCE = 9.25;
 /** A meeting's variance is 5 to 8. One unlike voice, such as a caller's, raises it, which must not merge the others. */
 const MAX_VARIANCE = 12;
+/** A single voice has little variance, but a near microphone makes its tones distinct, which must not split it. */
+const MIN_NEAR_FIELD_VARIANCE = 6;
+const NEAR_FIELD_FLUX = 55;
 /** A centroid's noise is the reciprocal of its weight, plus this for a voice's drift. */
 const DRIFT_NOISE = 0.05;
 /** More speech than this makes a centroid no more certain. */
@@ -26,12 +29,13 @@ const DISTANCE_SCALE = 4;
 
 const getNoise = ({ weight }: Cluster) => DRIFT_NOISE + 1 / Math.min(MAX_CENTROID_WEIGHT, weight);
 
-function measureVariance(phrases: WeightedVector[]): number {
+function measureVariance(phrases: Observation[]): number {
   const centroid = getCentroid(phrases);
-  return (
-    sumBy(phrases, ({ vector, weight }) => weight * getSquaredDistance(vector, centroid.vector)) /
-    centroid.weight
-  );
+  const getMean = (getValue: (phrase: Observation) => number) =>
+    sumBy(phrases, (phrase) => phrase.weight * getValue(phrase)) / centroid.weight;
+  const variance = getMean(({ vector }) => getSquaredDistance(vector, centroid.vector));
+  const proximity = Math.min(1, getMean(({ spectralFlux }) => spectralFlux) / NEAR_FIELD_FLUX);
+  return Math.min(MAX_VARIANCE, Math.max(proximity * MIN_NEAR_FIELD_VARIANCE, variance));
 }
 
 /** 1 when the counted pairs ignore the clusters, and 0 when none is shared. */
@@ -52,8 +56,8 @@ function getTurnDeficit(left: Cluster, right: Cluster): number {
 }
 
 /** Euclidean distance between the whitened means of a recording's `phrases`, weighted by the clusters' links and turns. */
-export function createCepstralMetric(phrases: WeightedVector[]): SpeakerMetric {
-  const maxDistance = MAX_DISTANCE_PER_VARIANCE * Math.min(MAX_VARIANCE, measureVariance(phrases));
+export function createCepstralMetric(phrases: Observation[]): SpeakerMetric {
+  const maxDistance = MAX_DISTANCE_PER_VARIANCE * measureVariance(phrases);
   return {
     getSeparation(left, right) {
       const limit =

@@ -41,6 +41,17 @@ export function readFrame(
     target[cepstrumSize + band] = voicings[frameIndex]! * gains[band]!;
 }
 
+/** The mean squared change of a coefficient between frames: about 60 near a microphone, and 20 across a room. */
+export function measureSpectralFlux({ cepstra }: PhraseFrames): number {
+  const successors = cepstra.subarray(CEPSTRUM_SIZE);
+  let sum = 0;
+  for (let index = 0; index < successors.length; index++) {
+    const change = successors[index]! - cepstra[index]!;
+    sum += change * change;
+  }
+  return sum / (successors.length || 1);
+}
+
 /** Pitches are used only if every phrase has them, since their absence would distinguish a voice from itself. */
 export function decodeFrames(phrases: Phrase[]): PhraseFrames[] {
   const hasPitches = phrases.every(({ pitches }) => pitches !== undefined);

@@ -3,7 +3,7 @@ import { getDurationMs, getEnclosingRange } from '../audio/samples';
 import type { Phrase, SpeakerFeatureKind } from '../spans/spanCheckpoint';
 import { CEPSTRUM_FRAME_MS } from './cepstra';
 import { decodeFeatures } from './features';
-import { decodeFrames } from './frames';
+import { decodeFrames, measureSpectralFlux } from './frames';
 import { linkPhrases, type PhraseLinks } from './linkPhrases';
 import { normalizeLength } from './vectors';
 import { getWhitenedMeans } from './whitening';
@@ -21,6 +21,8 @@ export interface WeightedVector {
 
 /** A phrase as the clustering sees it. It has no links with an embedding model, whose distances suffice. */
 export interface Observation extends WeightedVector, PhraseLinks {
+  /** From `measureSpectralFlux`; 0 with an embedding model. */
+  spectralFlux: number;
   continuesSentence: boolean;
   /** The phrase is the first, or starts at least `MIN_TURN_PAUSE_MS` after the previous one. */
   followsPause: boolean;
@@ -47,6 +49,7 @@ export async function createObservations(
       vector: normalizeLength(new Float64Array(decodeFeatures(speakerFeatures))),
       links: [],
       voicedLinks: [],
+      spectralFlux: 0,
       ...describePhrase(phrases, index, getDurationMs(getEnclosingRange(words))),
     }));
   }
@@ -57,6 +60,7 @@ export async function createObservations(
   const links = await linkPhrases(phrases, phraseFrames);
   return getWhitenedMeans(phraseFrames, descriptions).map((vector, index) => ({
     vector,
+    spectralFlux: measureSpectralFlux(phraseFrames[index]!),
     ...links[index]!,
     ...descriptions[index]!,
   }));

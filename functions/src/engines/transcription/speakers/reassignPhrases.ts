@@ -3,7 +3,7 @@ import { compactLabels, countLinks, getCentroids, type SpeakerMetric } from './c
 import type { Observation } from './observations';
 import { findMinimumIndex } from './vectors';
 
-/** A phrase's links are correlated, so they count as this many observations per unit of its weight, however many it has. */
+/** A phrase's links are correlated, so together they count as this many observations per unit of its weight. */
 const LINK_WEIGHT = 50;
 /** Discounts a phrase with few links. */
 const PRIOR_LINK_COUNT = 50;
