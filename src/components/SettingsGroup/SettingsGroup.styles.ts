@@ -9,6 +9,6 @@ export const useStyles = createStyles((theme) => ({
     backgroundColor: theme.colors.surface,
   },
   // Overlaps the bottom border of a preceding ListRow.
-  divider: { marginTop: -theme.borderWidth },
+  divider: { height: theme.borderWidth, marginTop: -theme.borderWidth, backgroundColor: theme.colors.divider },
   footnote: { paddingHorizontal: theme.spacing.xs },
 }));

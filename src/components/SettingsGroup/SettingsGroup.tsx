@@ -1,6 +1,5 @@
 import { Children, Fragment, isValidElement, type PropsWithChildren } from 'react';
 import { View } from 'react-native';
-import { Divider } from 'react-native-paper';
 import type { ButtonProps } from '../Button';
 import { SectionHeading } from '../SectionHeading';
 import { Stack } from '../Stack';
@@ -23,7 +22,7 @@ export function SettingsGroup({ title, action, footnote, children }: SettingsGro
         <View style={styles.group}>
           {rows.map((row, index) => (
             <Fragment key={row.key}>
-              {index > 0 && <Divider bold style={styles.divider} />}
+              {index > 0 && <View style={styles.divider} />}
               {row}
             </Fragment>
           ))}
