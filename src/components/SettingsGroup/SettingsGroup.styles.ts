@@ -9,6 +9,10 @@ export const useStyles = createStyles((theme) => ({
     backgroundColor: theme.colors.surface,
   },
   // Overlaps the bottom border of a preceding ListRow.
-  divider: { height: theme.borderWidth, marginTop: -theme.borderWidth, backgroundColor: theme.colors.divider },
+  divider: {
+    height: theme.borderWidth,
+    marginTop: -theme.borderWidth,
+    backgroundColor: theme.colors.divider,
+  },
   footnote: { paddingHorizontal: theme.spacing.xs },
 }));

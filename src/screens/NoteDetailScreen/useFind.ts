@@ -60,7 +60,12 @@ export function useFind(resolvedNote: ResolvedNote) {
     () =>
       (terms.length > 0 ? listFindableLines(resolvedNote) : []).flatMap(([tabName, lines]) =>
         lines.flatMap((line) =>
-          findPhrase(line, terms).map(({ startIndex, endIndex }): FindMatch => ({ startIndex, endIndex, tabName, line })),
+          findPhrase(line, terms).map(({ startIndex, endIndex }): FindMatch => ({
+            startIndex,
+            endIndex,
+            tabName,
+            line,
+          })),
         ),
       ),
     [resolvedNote, terms],
