@@ -36,9 +36,12 @@ describe('the built-in model', () => {
 
   it('finds a term by its "sounds like", and writes no unspoken word of a term', async () => {
     const filePath = synthesizeSentences(['Please ask Shivawn to call.', 'Jane Kowalczyk called today.']);
-    const vocabulary = [{ text: 'Siobhan', soundsLike: 'Shivawn' }, createTerm('John Kowalczyk Ltd'),
-// A lone accent has no tokens.
-{ text: '\u0301', soundsLike: 'please' }];
+    const vocabulary = [
+      { text: 'Siobhan', soundsLike: 'Shivawn' },
+      createTerm('John Kowalczyk Ltd'),
+      // A lone accent has no tokens.
+      { text: '\u0301', soundsLike: 'please' },
+    ];
     expect(await transcribeText(filePath, vocabulary)).toMatch(
       /ask Siobhan to call.* Jane Kowalczyk called today/,
     );

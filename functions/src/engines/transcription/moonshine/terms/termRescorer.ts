@@ -41,7 +41,9 @@ export function createTermRescorer(tokenizer: Tokenizer, encodeSamples: EncodeSa
   const continuesWord = (token: number) => /^[\p{L}\p{N}]/u.test(tokenizer.vocabById[token] ?? '');
 
   function encodeTerms(vocabulary: readonly Term[]): EncodedTerm[] {
-    const pronunciations = vocabulary.flatMap(listPronunciations).filter(({ spelling }) => encodeText(spelling).length > 0);
+    const pronunciations = vocabulary
+      .flatMap(listPronunciations)
+      .filter(({ spelling }) => encodeText(spelling).length > 0);
     return pronunciations.map((pronunciation) => {
       const tokens = encodeText(pronunciation.spokenText);
       const firstTokenLength = tokenizer.vocabById[tokens[0]!]!.length - '▁'.length;
