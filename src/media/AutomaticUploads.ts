@@ -2,7 +2,7 @@ import { createUsage, getStorageStatus, getUsageId, hasErrorCode, type Note } fr
 import { createStore } from 'zustand/vanilla';
 import type { LocalDatabase, LocalTableDefinition } from '../storage';
 import { getServerTime } from '../sync';
-import type { Clock, NetworkMonitor, Observable, Preferences, Unsubscribe } from '../types';
+import type { AppLifecycle, Clock, NetworkMonitor, Observable, Preferences, Unsubscribe } from '../types';
 import { createSerialTask } from '../utils/createSerialTask';
 import { createIncrementalMap } from '../utils/incrementalLists';
 import type { MediaTransfers } from './MediaTransfers';
@@ -16,6 +16,7 @@ export type UploadBlocker = 'excluded' | 'disabled' | 'quota' | 'network';
 interface AutomaticUploadsDependencies {
   database: LocalDatabase;
   clock: Pick<Clock, 'now'>;
+  lifecycle: AppLifecycle;
   network: NetworkMonitor;
   preferences: Observable<Pick<Preferences, 'isBackupEnabled' | 'backsUpOnCellular'>>;
   mediaTransfers: MediaTransfers;
@@ -50,12 +51,13 @@ export class AutomaticUploads {
   constructor(private readonly dependencies: AutomaticUploadsDependencies) {}
 
   start(): Unsubscribe {
-    const { database, mediaTransfers } = this.dependencies;
+    const { database, lifecycle, mediaTransfers } = this.dependencies;
+    const schedulePass = () => this.task.scheduleDeferred(lifecycle);
     const handleChange = (changedIds: readonly string[]) => {
       for (const id of changedIds) this.skippedIds.delete(id);
       if (this.activeFile && !this.isUploadable(this.activeFile))
         mediaTransfers.abortAutomaticUpload(this.activeFile.record.id);
-      this.task.scheduleDeferred();
+      schedulePass();
     };
     const unsubscribers = [
       database.getTable('notes').subscribe((noteIds) => {
@@ -66,9 +68,10 @@ export class AutomaticUploads {
         database.getTable(name).subscribe(handleChange),
       ),
       mediaTransfers.subscribeToUploadConditions(() => handleChange([])),
+      lifecycle.subscribe(schedulePass),
       this.task.stop,
     ];
-    this.task.scheduleDeferred();
+    schedulePass();
     return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
   }
 

@@ -11,7 +11,7 @@ export interface MediaServices {
 
 export function createMediaServices(context: AccountContext & SyncServices): MediaServices {
   const { dependencies, preferences, server, files, database, sync, onDispose } = context;
-  const { clock, network } = dependencies;
+  const { clock, lifecycle, network } = dependencies;
   const liveTranscriber = new LiveTranscriber({
     database,
     files,
@@ -30,7 +30,14 @@ export function createMediaServices(context: AccountContext & SyncServices): Med
       await sync.flushRecord(collection, recordId);
     },
   });
-  const automaticUploads = new AutomaticUploads({ database, clock, network, preferences, mediaTransfers });
+  const automaticUploads = new AutomaticUploads({
+    database,
+    clock,
+    lifecycle,
+    network,
+    preferences,
+    mediaTransfers,
+  });
   onDispose(() => mediaTransfers.dispose());
   onDispose(automaticUploads.start());
   onDispose(startFileCleanup(database, files));

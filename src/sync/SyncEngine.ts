@@ -207,9 +207,8 @@ export class SyncEngine {
     const waitingCount = this.queue.findBy('refusal', null).length;
     this.store.setState({ waitingCount, refusedCount: this.queue.getAll().length - waitingCount });
     if (waitingCount === 0 || !this.isConnected()) return;
-    // The system can suspend an app in the background before a deferred push starts.
-    if (isUrgent || !this.options.lifecycle.getState().isForeground) this.pushTask.schedule();
-    else this.pushTask.scheduleDeferred();
+    if (isUrgent) this.pushTask.schedule();
+    else this.pushTask.scheduleDeferred(this.options.lifecycle);
   }
 
   private async pushChanges(): Promise<void> {

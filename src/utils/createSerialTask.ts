@@ -1,3 +1,4 @@
+import type { AppLifecycle } from '../types';
 import { deferCall } from './deferCall';
 import { logError } from './logError';
 
@@ -7,8 +8,11 @@ const MAX_RETRY_DELAY_MS = 5 * 60 * 1000;
 interface SerialTask {
   /** Runs the task soon. Requests made during a run coalesce into one more run. */
   schedule(): void;
-  /** Like `schedule`, but after the frames that a launch or a change renders. */
-  scheduleDeferred(): void;
+  /**
+   * Like `schedule`, but after the frames that a launch or a change renders. There is no delay while `lifecycle`
+   * is in the background, where the system suspends timers.
+   */
+  scheduleDeferred(lifecycle?: AppLifecycle): void;
   /** Cancels later runs. */
   stop(): void;
 }
@@ -51,8 +55,9 @@ export function createSerialTask(name: string, runTask: () => Promise<void>): Se
 
   return {
     schedule,
-    scheduleDeferred() {
-      if (!isRequested && !isStopped) cancelDeferral ??= deferCall(schedule);
+    scheduleDeferred(lifecycle) {
+      if (lifecycle?.getState().isForeground === false) schedule();
+      else if (!isRequested && !isStopped) cancelDeferral ??= deferCall(schedule);
     },
     stop() {
       isStopped = true;

@@ -1,4 +1,5 @@
 import { createCommonError, createMediaError, createUsage, FREE_LIMITS, MINUTE_MS } from '@cuemark/domain';
+import { createStore } from 'zustand/vanilla';
 import { AutomaticUploads, excludeFromBackup, readBackupStatus } from '../../../src/media';
 import { getMediaPath } from '../../../src/storage';
 import { storePulledRecords } from '../../support/createTestDatabase';
@@ -17,9 +18,11 @@ async function createBackupFixture() {
   const fixture = await createFixture();
   const { database, files, preferences, transfers: mediaTransfers, uploadSpy } = fixture;
   preferences.setState({ uploadsOnWifiOnly: false });
-  const automaticUploads = new AutomaticUploads({ ...fixture, mediaTransfers, clock: Date });
+  const lifecycle = createStore(() => ({ isForeground: true }));
+  const automaticUploads = new AutomaticUploads({ ...fixture, lifecycle, mediaTransfers, clock: Date });
   return {
     ...fixture,
+    lifecycle,
     mediaTransfers,
     automaticUploads,
     async startUploads() {
@@ -94,6 +97,19 @@ test("an edit of a note's text starts no pass, but its return from Trash does", 
   await storePulledRecords(app.database, 'notes', [{ ...note, deletedAt: null }]);
   await runPendingWork();
   expect(app.getUploadedIds()).toEqual(['photo']);
+});
+
+test('an upload starts without a delay when the app leaves the foreground, and in the background', async () => {
+  const app = await createBackupFixture();
+  await app.startUploads();
+  await app.addNote({ id: 'first' });
+  app.lifecycle.setState({ isForeground: false });
+  await runPendingWork(10);
+  expect(app.getUploadedIds()).toEqual(['first']);
+
+  await app.addNote({ id: 'second' });
+  await runPendingWork(10);
+  expect(app.getUploadedIds()).toEqual(['first', 'second']);
 });
 
 test('backup stops on cellular until backsUpOnCellular is set', async () => {
