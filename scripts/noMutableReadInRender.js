@@ -9,6 +9,9 @@ const CONSTANT_PROPERTY_NAMES = new Set(['account', 'ownerId']);
 const isFunction = (node) => /Function/.test(node.type);
 const isHookName = (name) => /^use[A-Z]/.test(name ?? '');
 const getCalleeName = ({ callee }) => callee.name ?? callee.property?.name;
+/** The receiving component calls such a function during its own render. */
+const isRenderProp = ({ parent: { parent: attribute } }) =>
+  attribute.type === 'JSXAttribute' && !/^on[A-Z]/.test(attribute.name.name);
 
 function getEnclosingFunction({ parent }) {
   return !parent || isFunction(parent) ? parent : getEnclosingFunction(parent);
@@ -36,13 +39,15 @@ module.exports = {
       if (enclosingFunction === renderFunction) return true;
       if (callers.includes(enclosingFunction)) return false;
       const { parent, type } = enclosingFunction;
-      const declaration = type === 'FunctionDeclaration' ? enclosingFunction : parent;
+      const expression = parent.callee?.name === 'useCallback' ? parent : enclosingFunction;
+      const declaration = type === 'FunctionDeclaration' ? enclosingFunction : expression.parent;
       const uses = /Declarat/.test(declaration.type) ? listReads(declaration) : [enclosingFunction];
       return uses.some(
         (use) =>
-          use.parent.type === 'CallExpression' &&
-          (use.parent.callee === use || IMMEDIATE_CALLER_PATTERN.test(getCalleeName(use.parent))) &&
-          runsDuringRender(use.parent, renderFunction, [...callers, enclosingFunction]),
+          isRenderProp(use) ||
+          (use.parent.type === 'CallExpression' &&
+            (use.parent.callee === use || IMMEDIATE_CALLER_PATTERN.test(getCalleeName(use.parent))) &&
+            runsDuringRender(use.parent, renderFunction, [...callers, enclosingFunction])),
       );
     }
 

@@ -22,7 +22,10 @@ export function observeQueries(database: LocalDatabase) {
     };
     observations.set(table, observation);
     const result = query();
-    observation.changeChecks.set(JSON.stringify(key), () => query() !== result);
+    const queryId = JSON.stringify(key);
+    // Keeps the first result, because a repetition can follow a change that `getState` has not seen yet.
+    if (!observation.changeChecks.has(queryId))
+      observation.changeChecks.set(queryId, () => query() !== result);
     return result;
   }
 

@@ -11,6 +11,7 @@ import {
   useAgendaSheet,
   useAsyncAction,
 } from '../../components';
+import { useDatabaseReader } from '../../hooks/useDatabaseReader';
 import { useServices } from '../../hooks/useServices';
 import { useActiveFields } from '../../hooks/useWorkspaceRecords';
 import { formatProductFacts } from '../../products';
@@ -67,7 +68,7 @@ export function BriefSection(props: BriefSectionProps) {
   const { client, workspace, brief } = props;
   const { lastContact, changedValues, productChanges, newMatches, feedback, notes } = brief;
   const navigation = useNavigation();
-  const { database } = useServices();
+  const database = useDatabaseReader();
   const fields = useActiveFields(workspace, 'client');
 
   function describeNote(noteId: string): string {

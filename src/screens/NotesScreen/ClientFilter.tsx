@@ -3,8 +3,8 @@ import pluralize from 'pluralize';
 import { useCallback } from 'react';
 import { createClientPredicate } from '../../clients';
 import { Button, PickerSheet, SettingsItem } from '../../components';
+import { useDatabaseReader } from '../../hooks/useDatabaseReader';
 import { useRecord } from '../../hooks/useRecords';
-import { useServices } from '../../hooks/useServices';
 import { useAllWorkspacesValueMask } from '../../hooks/useWorkspaceRecords';
 import { getNameKey } from '../../utils/compareText';
 import { sortByKey } from '../../utils/createIncrementalSort';
@@ -18,18 +18,18 @@ interface ClientFilterProps {
 
 /** Offers the clients that `notes` are linked to. */
 export function ClientFilter({ notes, clientId, onChange }: ClientFilterProps) {
-  const { database } = useServices();
+  const database = useDatabaseReader();
   const selectedClient = useRecord('clients', clientId);
   const maskValues = useAllWorkspacesValueMask();
   const findClients = useCallback(
     (query: string) => {
       const isMatch = createClientPredicate(query, maskValues);
-      const entries = [...countOccurrences(notes.flatMap((note) => note.clientId ?? []))].flatMap(
-        ([id, noteCount]) => {
-          const client = database.getTable('clients').get(id);
-          return client && isMatch(client) ? { id, client, noteCount } : [];
-        },
-      );
+      const noteCountByClientId = countOccurrences(notes.flatMap((note) => note.clientId ?? []));
+      const entries = database
+        .getTable('clients')
+        .getAll()
+        .filter((client) => noteCountByClientId.has(client.id) && isMatch(client))
+        .map((client) => ({ id: client.id, client, noteCount: noteCountByClientId.get(client.id) }));
       return sortByKey(entries, ({ client }) => getNameKey(client));
     },
     [database, notes, maskValues],

@@ -18,6 +18,7 @@ import {
   useToast,
   VirtualList,
 } from '../../components';
+import { useClock } from '../../hooks/useClock';
 import { useRecords } from '../../hooks/useRecords';
 import { useServices } from '../../hooks/useServices';
 import {
@@ -46,7 +47,8 @@ function describeDeletion(notes: readonly Note[]) {
 }
 
 export function TrashScreen({ navigation }: ScreenProps<'Trash'>) {
-  const { database, dependencies } = useServices();
+  const { database } = useServices();
+  const { now } = useClock();
   const confirm = useConfirm();
   const { showToast } = useToast();
   const allNotes = useRecords('notes');
@@ -95,7 +97,7 @@ export function TrashScreen({ navigation }: ScreenProps<'Trash'>) {
       >
         <NotePreview note={note} />
         <Text variant="caption" color="textTertiary">
-          {formatRemainingTime(note, dependencies.clock.now())}
+          {formatRemainingTime(note, now)}
         </Text>
       </ListRow>
     );

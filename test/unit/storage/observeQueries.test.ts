@@ -59,3 +59,13 @@ test('a subscription covers the queries that preceded it, until it ends', async 
   await writeDraft(database, 'a', 'y');
   expect(listener).toHaveBeenCalledTimes(1);
 });
+
+test('a query that is repeated after a change does not hide that change', async () => {
+  const database = await createTestDatabase();
+  const observable = observeQueries(database);
+  const reader = observable.getState();
+  reader.getLocalTable(DRAFTS).get('a');
+  await writeDraft(database, 'a', 'x');
+  reader.getLocalTable(DRAFTS).get('a');
+  expect(observable.getState()).not.toBe(reader);
+});
