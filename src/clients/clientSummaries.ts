@@ -33,14 +33,6 @@ export class ClientSummary {
   }
 }
 
-export function summarizeClient(
-  client: Client,
-  followUps: readonly FollowUp[],
-  context: RiskContext,
-): ClientSummary {
-  return new ClientSummary(client, followUps, context);
-}
-
 const getSummarizer = memoizeByRecord((context: RiskContext) => {
   const summaryByClient = new WeakMap<Client, ClientSummary>();
   let followUpsByClientId: ReadonlyMap<string, readonly FollowUp[]>;

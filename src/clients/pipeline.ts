@@ -45,7 +45,7 @@ export const getFigureContext = memoizeLastCall(createFigureContext);
 
 const getClients = createIncrementalMap(({ client }: ClientSummary) => client);
 
-const getDealTallier = memoizeByRecord((context: FigureContext) => {
+const getDealAggregator = memoizeByRecord((context: FigureContext) => {
   const getDealEntries = getDealEntryReader(context);
   function addDeals(tally: FigureTally, clients: readonly Client[]) {
     for (const client of clients) tally.addFigures(getDealEntries(client));
@@ -63,12 +63,12 @@ const getDealTallier = memoizeByRecord((context: FigureContext) => {
 /** Computes ahead of time what `tallyDeals` returns for the summaries of `clients`. */
 export async function cacheDealTally(clients: readonly Client[], context: FigureContext): Promise<void> {
   await mapInSlices(clients, getDealEntryReader(context));
-  getDealTallier(context)(clients);
+  getDealAggregator(context)(clients);
 }
 
 /** `tallyClients` without the figures by priority. The result is cached, so it must not be modified. */
 export function tallyDeals(clients: readonly ClientSummary[], context: FigureContext): FigureTally {
-  return getDealTallier(context)(getClients(clients));
+  return getDealAggregator(context)(getClients(clients));
 }
 
 export function tallyClients(clients: readonly ClientSummary[], context: FigureContext): FigureTally {

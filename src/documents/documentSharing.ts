@@ -27,12 +27,12 @@ interface DocumentSharingContext {
 
 export type DocumentSharing = ReturnType<typeof createDocumentSharing>;
 
+/** Undefined until the user has filled in the business card. */
 export function getSender(profile: Profile | undefined): DocumentModel['sender'] {
   return profile?.businessCard.name ? profile.businessCard : undefined;
 }
 
 export function createDocumentSharing({ database, files, dependencies }: DocumentSharingContext) {
-  /** Undefined until the user has filled in the business card. */
   const readSender = () => getSender(database.getTable('profiles').get(PROFILE_ID));
 
   /** The renderers are evaluated on first use, not at start-up. */

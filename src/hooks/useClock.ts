@@ -10,15 +10,15 @@ const readClock = (clock: Clock) => ({ now: clock.now(), timeZone: clock.getTime
 /** The device's time for a render. It is refreshed, because a screen can stay mounted overnight. */
 export function useClock(): { now: number; timeZone: string } {
   const { clock, lifecycle } = useServices().dependencies;
-  const [reading, setReading] = useState(() => readClock(clock));
+  const [snapshot, setSnapshot] = useState(() => readClock(clock));
   useEffect(() => {
-    const refreshReading = () => setReading(readClock(clock));
-    const timer = setInterval(refreshReading, REFRESH_INTERVAL_MS);
-    const unsubscribe = lifecycle.subscribe(refreshReading);
+    const refreshSnapshot = () => setSnapshot(readClock(clock));
+    const timer = setInterval(refreshSnapshot, REFRESH_INTERVAL_MS);
+    const unsubscribe = lifecycle.subscribe(refreshSnapshot);
     return () => {
       clearInterval(timer);
       unsubscribe();
     };
   }, [clock, lifecycle]);
-  return reading;
+  return snapshot;
 }

@@ -17,7 +17,7 @@ const MAX_REMINDER_COUNT = 64;
 const REMINDER_TIME = '09:00';
 
 /** Time zone conversion is slow, so it runs once per date. */
-const getMorningConverter = memoizeByText((timeZone) =>
+const getDefaultTimeConverter = memoizeByText((timeZone) =>
   memoizeByText((date) => toTimestamp(date, REMINDER_TIME, timeZone)),
 );
 
@@ -41,7 +41,7 @@ function getContent(item: AgendaItem): Pick<Reminder, 'title' | 'body' | 'target
  */
 export function planReminders(sources: AgendaSources, timeZone: string, now: number): Reminder[] {
   const today = toCalendarDate(now, timeZone);
-  const getMorningTime = getMorningConverter(timeZone);
+  const getDefaultTime = getDefaultTimeConverter(timeZone);
 
   function getTriggerTime(item: AgendaItem): number | null {
     const dueTime = getCurrentDueTime(item);
@@ -51,7 +51,7 @@ export function planReminders(sources: AgendaSources, timeZone: string, now: num
     const isRecentPromise = item.kind === 'todo' && item.client && createdAt > now - 2 * DAY_MS;
     const date =
       item.dueDate ?? (isRecentPromise ? addCalendarDays(toCalendarDate(createdAt, timeZone), 1) : null);
-    return date === null || date < today ? null : getMorningTime(date);
+    return date === null || date < today ? null : getDefaultTime(date);
   }
 
   return getAgenda(sources)

@@ -151,7 +151,7 @@ export class NoteIndexer {
     return hasChanges;
   }
 
-  /** Indexes a text in memory at once, which spares it a promise. The read of a file is added to `fileReads`. */
+  /** Indexes an in-memory text synchronously, without a promise. The read of a file is added to `fileReads`. */
   private readText(index: SourceIndex, note: Note, version: string, fileReads: Promise<void>[]): void {
     const { source } = index;
     const handleError = (error: unknown) => {
