@@ -47,6 +47,15 @@ describe('the built-in model', () => {
     );
   }, 60_000);
 
+  it.each(['Rosé', 'SPARK', '.NET', 'Lê Vy', 'B2B', '王小明', 'ガス'])(
+    'writes "%s" as it is listed',
+    async (text) => {
+      const filePath = synthesizeSentences(['Please ask Shivawn to call.']);
+      expect(await transcribeText(filePath, [{ text, soundsLike: 'Shivawn' }])).toContain(text);
+    },
+    60_000,
+  );
+
   it('keeps similar names, ordinary homophones and spelled letters', async () => {
     const filePath = synthesizeSentences([
       'Maria and Christina sent the file.',

@@ -7,7 +7,7 @@ import type { Branch } from './decodeBranches';
 /** Bounds the decoding time of an utterance, whatever the size of the vocabulary. */
 const MAX_PROPOSAL_COUNT = 24;
 const MIN_FIRST_LOG_PROBABILITY = -13;
-/** Low, because the decoder is the better judge: it heard "Okonkwo" as "I can't boil". */
+/** Low, because a first pass can write "Okonkwo" as "I can't boil", and rescoring rejects false matches. */
 export const MIN_SIMILARITY = 0.2;
 
 /** A logistic regression that predicts acceptance, scaled to nats of the first token's log probability. */

@@ -1,6 +1,6 @@
 /**
- * The decoder is also a language model, so it charges for a rare spelling however clearly that is spoken,
- * and completes a familiar one from its first syllable. Decoding over noise measures that charge alone
+ * The decoder is also a language model, so it penalises a rare spelling however clearly that is spoken,
+ * and completes a familiar one from its first syllable. Decoding over noise measures that penalty alone
  * (internal language model estimation).
  */
 import { memoizeByText } from '@cuemark/domain/src/language/memoizeByText';

@@ -36,14 +36,15 @@ const listWordKeys = memoizeByText((text) => listStems(foldText(text)));
 
 /** The second pass: replaces words of a transcript by the terms that explain their audio better. */
 export function createTermRescorer(tokenizer: Tokenizer, encodeSamples: EncodeSamples) {
-  const encodeText = memoizeByText((text) => tokenizer.encode(simplifySpelling(text), false, true));
+  const encodeExactText = (text: string) => tokenizer.encode(text, false, true);
+  const encodeText = memoizeByText((text) => encodeExactText(simplifySpelling(text)));
   const estimateSpellingCost = createSpellingCostEstimator(encodeSamples, encodeText);
   const continuesWord = (token: number) => /^[\p{L}\p{N}]/u.test(tokenizer.vocabById[token] ?? '');
 
   function encodeTerms(vocabulary: readonly Term[]): EncodedTerm[] {
     const pronunciations = vocabulary
       .flatMap(listPronunciations)
-      .filter(({ spelling }) => encodeText(spelling).length > 0);
+      .filter(({ spokenText }) => encodeText(spokenText).length > 0);
     return pronunciations.map((pronunciation) => {
       const tokens = encodeText(pronunciation.spokenText);
       const firstTokenLength = tokenizer.vocabById[tokens[0]!]!.length - '▁'.length;
@@ -97,7 +98,7 @@ export function createTermRescorer(tokenizer: Tokenizer, encodeSamples: EncodeSa
       if (score <= 0) continue;
       const { branch, tokens, endIndex } = replacement;
       // The tokens of `spelling` take the times of those of `spokenText`.
-      const spellingTokens = encodeText(branch.term.spelling).map((token, index, { length }) => ({
+      const spellingTokens = encodeExactText(branch.term.spelling).map((token, index, { length }) => ({
         ...tokens[Math.floor((index * branch.tokens.length) / length)]!,
         token,
       }));
