@@ -80,15 +80,17 @@ describe('limitCheckpointSize', () => {
     const phrase = {
       ...createPhrase('one two three four five six'),
       speakerFeatures: Buffer.alloc(60 * 48).toString('base64'),
+      pitches: Buffer.alloc(60 * 2).toString('base64'),
     };
     const checkpoint = limitCheckpointSize({
       speakerFeatureKind: 'cepstra',
       phrases: Array(8 * 125).fill(phrase),
     });
-    const { words, speakerFeatures } = checkpoint.phrases.at(-1);
+    const { words, speakerFeatures, pitches } = checkpoint.phrases.at(-1);
     expect(JSON.stringify(checkpoint).length).toBeLessThan(1_000_000);
     expect(words).toEqual(phrase.words);
-    expect(Buffer.from(speakerFeatures, 'base64')).toHaveLength(10 * 48);
+    expect(Buffer.from(speakerFeatures, 'base64')).toHaveLength(9 * 48);
+    expect(Buffer.from(pitches, 'base64')).toHaveLength(9 * 2);
   });
 });
 

@@ -4,6 +4,7 @@ import { BIN_COUNT, BIN_HERTZ, computeSpectra } from './spectra';
 import { getDotProduct } from './vectors';
 
 export const CEPSTRUM_SIZE = 48;
+export const PITCH_SIZE = 2;
 /** Each stored frame is the mean of two analysis windows. */
 export const CEPSTRUM_FRAME_MS = 40;
 
@@ -51,11 +52,11 @@ export function extractCepstra(samples: Float32Array, noisePower = 0) {
   removeHarmonics(spectra, windowPitches);
   const frameCount = Math.floor(spectra.length / 2);
   const cepstra = new Int8Array(frameCount * CEPSTRUM_SIZE);
-  const pitches = new Int8Array(2 * frameCount);
+  const pitches = new Int8Array(frameCount * PITCH_SIZE);
   for (let frame = 0; frame < frameCount; frame++) {
     const [first, second] = [windowPitches[2 * frame]!, windowPitches[2 * frame + 1]!];
     const { index, periodicity } = first.periodicity > second.periodicity ? first : second;
-    pitches.set([index, Math.round(100 * Math.min(1, periodicity))], 2 * frame);
+    pitches.set([index, Math.round(100 * Math.min(1, periodicity))], frame * PITCH_SIZE);
     logBands.fill(0);
     spectra.slice(2 * frame, 2 * frame + 2).forEach(addLogBands);
     cosineBasis.forEach((basis, order) => {

@@ -1,5 +1,5 @@
 import type { Phrase } from '../spans/spanCheckpoint';
-import { CEPSTRUM_SIZE, type extractCepstra } from './cepstra';
+import { CEPSTRUM_SIZE, type extractCepstra, PITCH_SIZE } from './cepstra';
 import { PITCH_COUNT } from './envelopes';
 import { decodeFeatures } from './features';
 
@@ -36,7 +36,7 @@ export function readFrame(
   const cepstrumSize = target.length - PITCH_BAND_COUNT;
   for (let order = 0; order < cepstrumSize; order++)
     target[order] = cepstra[frameIndex * cepstrumSize + order]!;
-  const gains = bandGainsByPitch[pitches[2 * frameIndex]!]!;
+  const gains = bandGainsByPitch[pitches[frameIndex * PITCH_SIZE]!]!;
   for (let band = 0; band < PITCH_BAND_COUNT; band++)
     target[cepstrumSize + band] = voicings[frameIndex]! * gains[band]!;
 }
@@ -58,9 +58,9 @@ export function decodeFrames(phrases: Phrase[]): PhraseFrames[] {
   return phrases.map((phrase) => {
     const cepstra = decodeFeatures(phrase.speakerFeatures);
     const frameCount = cepstra.length / CEPSTRUM_SIZE;
-    const pitches = hasPitches ? decodeFeatures(phrase.pitches!) : new Int8Array(2 * frameCount);
+    const pitches = hasPitches ? decodeFeatures(phrase.pitches!) : new Int8Array(frameCount * PITCH_SIZE);
     const voicings = new Int8Array(frameCount).map((_, index) =>
-      Math.max(0, Math.min(MAX_PERIODICITY, pitches[2 * index + 1]!) - MIN_PERIODICITY),
+      Math.max(0, Math.min(MAX_PERIODICITY, pitches[index * PITCH_SIZE + 1]!) - MIN_PERIODICITY),
     );
     return { cepstra, pitches, voicings };
   });

@@ -9,7 +9,6 @@ import { findMinimumIndex, getSquaredDistance } from './vectors';
 /** Shorter phrases receive a label but do not seed clusters. */
 const MIN_SEED_SECONDS = 0.4;
 const MAX_CLUSTER_COUNT = 20;
-const CLUSTERS_PER_ROOT_PHRASE = 1;
 const MAX_RUN_COUNT = 7;
 /** A long recording gets fewer runs, so that they label about this many phrases in all. */
 const TOTAL_PHRASE_COUNT = 1500;
@@ -78,7 +77,7 @@ export async function labelSpeakers({
 
   const clusterCount = Math.max(
     2 * (speakerCount ?? 1),
-    Math.min(MAX_CLUSTER_COUNT, Math.ceil(CLUSTERS_PER_ROOT_PHRASE * Math.sqrt(seeds.length))),
+    Math.min(MAX_CLUSTER_COUNT, Math.ceil(Math.sqrt(seeds.length))),
   );
   const metric = featureKind === 'cepstra' ? createCepstralMetric(observations) : embeddingMetric;
   const runCount = Math.min(MAX_RUN_COUNT, Math.ceil(TOTAL_PHRASE_COUNT / phrases.length));
