@@ -3,6 +3,7 @@ import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
 import type { Table } from '../storage';
 import type { FileStore, Unsubscribe } from '../types';
+import { createSerialTask } from '../utils/createSerialTask';
 import { logError, runInBackground } from '../utils/logError';
 import { sortByScore } from '../utils/sortByScore';
 import { TimeSlicer } from '../utils/TimeSlicer';
@@ -35,6 +36,7 @@ export class NoteIndexer {
   private readonly queuedBlocks: IndexBlock[] = [];
   private readonly updateMutex = new Mutex();
   private readonly saveMutex = new Mutex();
+  private readonly updateTask = createSerialTask('Updating the search index', () => this.openIndex());
   private readonly subscriptions: Unsubscribe[] = [];
   private saveTimeout: ReturnType<typeof setTimeout> | undefined;
   /** When the next partial result is due, by `performance.now`. */
@@ -71,14 +73,18 @@ export class NoteIndexer {
   /** The words of removed notes still leave the files; other unfinished work is left to the next opening. */
   async dispose(): Promise<void> {
     this.isDisposed = true;
+    this.updateTask.stop();
     for (const unsubscribe of this.subscriptions) unsubscribe();
     for (const noteId of this.queuedNoteIds) if (this.notes.get(noteId)) this.queuedNoteIds.delete(noteId);
-    await this.updateMutex.runExclusive(() => this.saveIndexes());
+    await this.updateMutex.runExclusive(async () => {
+      if (this.queuedNoteIds.size > 0) await this.updateIndexes();
+      await this.saveIndexes();
+    });
   }
 
   private invalidateNotes(noteIds: readonly string[]): void {
     for (const noteId of noteIds) this.queuedNoteIds.add(noteId);
-    if (noteIds.length > 0) runInBackground('Updating the search index', this.openIndex());
+    if (noteIds.length > 0) this.updateTask.scheduleDeferred();
   }
 
   /** Also queues the notes that were removed while the index was closed. */
