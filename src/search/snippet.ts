@@ -1,4 +1,11 @@
-import { isUnspacedText, memoizeByRecord, tokenizeText, toSearchText, toTerm } from '@cuemark/domain';
+import {
+  isUnspacedText,
+  memoizeByRecord,
+  splitAtSpaces,
+  tokenizeText,
+  toSearchText,
+  toTerm,
+} from '@cuemark/domain';
 import type { Passage } from './searchSources';
 
 const LEADING_CONTEXT_LENGTH = 24;
@@ -34,12 +41,30 @@ function findMatches(text: string, queryTerms: readonly string[]) {
   return { ranges, termCount: matchedTerms.size };
 }
 
+/** A transcript repeats its words, so each distinct piece is tokenized once per query. */
+const getRangeFinder = memoizeByRecord((queryTerms: readonly string[]) => {
+  const rangesByPiece = new Map<string, TextRange[]>();
+  return (text: string): TextRange[] => {
+    const ranges: TextRange[] = [];
+    let offset = 0;
+    for (const piece of splitAtSpaces(text)) {
+      let pieceRanges = rangesByPiece.get(piece);
+      if (!pieceRanges) rangesByPiece.set(piece, (pieceRanges = findMatches(piece, queryTerms).ranges));
+      if (pieceRanges.length > 0)
+        for (const { startIndex, endIndex } of pieceRanges)
+          ranges.push({ startIndex: offset + startIndex, endIndex: offset + endIndex });
+      offset += piece.length + 1;
+    }
+    return ranges;
+  };
+});
+
 /** The occurrences of all `queryTerms` as adjacent words. */
 export function findPhrase(passage: Passage, queryTerms: readonly string[]): TextRange[] {
   if (queryTerms.length === 0 || !queryTerms.every((term) => getFoldedText(passage).includes(term)))
     return [];
   const { text } = passage;
-  const { ranges } = findMatches(text, queryTerms);
+  const ranges = getRangeFinder(queryTerms)(text);
   if (queryTerms.length === 1) return ranges;
   const hasAllTerms = (startIndex: number, endIndex: number) =>
     findMatches(text.slice(startIndex, endIndex), queryTerms).termCount === queryTerms.length;

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { memoizeByRecord } from '../common/memoizeByRecord';
 import { idSchema } from '../common/primitives';
 import type { Correction, Note, OutputEdit, Todo } from '../notes';
 import { isEffectiveEdit } from '../notes/outputEdit';
@@ -17,6 +18,12 @@ export const outputSourceSchema = z.object({
 });
 export type OutputSource = z.infer<typeof outputSourceSchema>;
 
+const summarizeCorrection = memoizeByRecord(({ segmentId, text, speaker }: Correction) => ({
+  segmentId,
+  textChecksum: text === null ? null : getSourceChecksum(text),
+  speaker,
+}));
+
 export function createOutputSource(
   { scenario, notesLanguage, speakerNames }: Pick<Note, 'scenario' | 'notesLanguage' | 'speakerNames'>,
   corrections: readonly Correction[],
@@ -25,11 +32,7 @@ export function createOutputSource(
     scenario,
     notesLanguage,
     speakerNames,
-    corrections: corrections.map(({ segmentId, text, speaker }) => ({
-      segmentId,
-      textChecksum: text === null ? null : getSourceChecksum(text),
-      speaker,
-    })),
+    corrections: corrections.map(summarizeCorrection),
   };
 }
 

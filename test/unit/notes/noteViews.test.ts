@@ -1,4 +1,5 @@
-import { parseSearchQuery } from '@cuemark/domain';
+import { parseSearchQuery, tokenizeText, toTerm } from '@cuemark/domain';
+import fc from 'fast-check';
 import {
   buildTimeline,
   EMPTY_NOTE_FILTER,
@@ -94,4 +95,35 @@ test('line prefixes replace each other on every selected line, and toggle off', 
 
   expect(text).toBe('a\n- [ ] b\n- [ ] c\nd');
   expect(toggleLinePrefix({ text, selection: { start: 2, end: 12 } }, '- [ ] ').text).toBe('a\nb\nc\nd');
+});
+
+test('findPhrase marks exactly the tokens that start with the term, wherever a word repeats', () => {
+  const wordArbitrary = fc.constantFrom(
+    'sun',
+    'Süd',
+    'a-side',
+    "it's",
+    '5',
+    '55 500',
+    '(5)',
+    '5,',
+    'so.',
+    '',
+    '\n',
+  );
+  const termLists = [['s'], ['su'], ['5'], ['555']];
+  fc.assert(
+    fc.property(fc.array(wordArbitrary), fc.constantFrom(...termLists), (words, terms) => {
+      const text = words.join(' ');
+      const expectedRanges = tokenizeText(text)
+        .filter((token) => toTerm(token.text).startsWith(terms[0]))
+        .map(({ startIndex, text: { length } }) => ({ startIndex, endIndex: startIndex + length }));
+      const createMask = (ranges) =>
+        [...text].map((_, index) =>
+          ranges.some((range) => range.startIndex <= index && index < range.endIndex),
+        );
+      expect(createMask(findPhrase({ text }, terms))).toEqual(createMask(expectedRanges));
+    }),
+    { seed: 22, numRuns: 500 },
+  );
 });
