@@ -2,8 +2,8 @@ import { extractTerms, splitAtSpaces, toSearchText } from '@cuemark/domain';
 import { PREFIX_MATCH, WORD_MATCH } from './vocabulary';
 
 const SEPARATORS = ' .,?!\n';
-/** Consecutive words whose terms each follow a separator. A single space, as within a number, is no match. */
-const REGULAR_WORDS_PATTERN = new RegExp(` [a-z${SEPARATORS}]* `);
+/** Consecutive words whose terms each follow a separator. The spaces within a number are no match. */
+const REGULAR_WORDS_PATTERN = new RegExp(` (?!(?<=\\d ) \\d)[a-z${SEPARATORS}]* `);
 const WORD_CHARACTER_PATTERN = /[\p{L}\p{N}]/u;
 /** Folding neither removes nor creates it. */
 const WORD_DELIMITER = '\0';

@@ -14,8 +14,15 @@ const MAX_QUERY_TERM_COUNT = 24;
 /** `00`, a country code and a trunk prefix. */
 const MAX_PHONE_PREFIX_LENGTH = 6;
 
+/** One or two characters separate the groups of a number. */
+const FIRST_GROUP_SEPARATOR = String.raw`[ .,()\u00a0\u202f]`;
+const SECOND_GROUP_SEPARATOR = String.raw`[ (\u00a0-]?(?=\d)`;
+const GROUP_BOUNDARY_PATTERN = new RegExp(
+  String.raw`\d${FIRST_GROUP_SEPARATOR}${SECOND_GROUP_SEPARATOR}`,
+  'g',
+);
 /** What separates the parts of a compound, but not of a contraction: "we'll" is not "well". */
-const JOINER_SOURCE = String.raw`[\u2010\u2011-]|['’](?!(?:ll|re|ve|d|m)\b)|[ .,()\u00a0\u202f](?<=\d.)[ (\u00a0-]?(?=\d)`;
+const JOINER_SOURCE = String.raw`[\u2010\u2011-]|['’](?!(?:ll|re|ve|d|m)\b)|${FIRST_GROUP_SEPARATOR}(?<=\d.)${SECOND_GROUP_SEPARATOR}`;
 const JOINER_PATTERN = new RegExp(JOINER_SOURCE, 'g');
 const PART_PATTERN = new RegExp(`${UNSPACED_RUN_SOURCE}|${WORD_SOURCE}`, 'gu');
 const COMPOUND_PATTERN = new RegExp(
@@ -85,7 +92,7 @@ export function tokenizeText(text: string): Token[] {
 
 /** Pieces that together have the terms of `text`, so that an index can tokenize each distinct piece once. */
 export function splitAtSpaces(text: string): string[] {
-  return text.replace(/(\d[.,()]?) (?=\(?\d)/g, '$1\u00a0').split(' ');
+  return text.replace(GROUP_BOUNDARY_PATTERN, (boundary) => boundary.replaceAll(' ', '\u00a0')).split(' ');
 }
 
 /** The terms under which an index lists `text`, in order and with repetitions. */

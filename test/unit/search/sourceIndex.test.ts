@@ -86,6 +86,17 @@ test('finds any text by itself', async () => {
   );
 });
 
+test.each([' ', '  ', ' -', '\u00a0 ', ') '])(
+  'finds a number whose groups %j separates',
+  async (separator) => {
+    const index = createIndex();
+    applyChanges(index, [['note', `call 555${separator}0142 today`]]);
+    expect(index.hasMatch('note', '5550142')).toBe(true);
+    await mergeBlocks(index);
+    expect(index.hasMatch('note', '5550142')).toBe(true);
+  },
+);
+
 test('can delimit with braces, because no character of a word folds to one', () => {
   const characters = Array.from({ length: 0x20000 }, (_, codePoint) => String.fromCodePoint(codePoint));
   const braceLikeText = characters.filter((character) => /[{}]/.test(character.normalize('NFKD'))).join('');
