@@ -103,6 +103,9 @@ async function startRecording() {
   return (await getRuntime()).session.store.getState().services;
 }
 
+// With an empty cache, the first render includes compiling the whole app.
+jest.setTimeout(240_000);
+
 beforeAll(async () => {
   await seedLocalAccount(expoFileStore);
   jest.useFakeTimers();
