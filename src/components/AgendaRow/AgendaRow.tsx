@@ -28,7 +28,10 @@ interface AgendaRowProps {
   trailing?: ReactNode;
 }
 
-/** Compared by value, because each change of the agenda creates its items anew. */
+/** By value, because each change of the agenda creates its items anew. An element can be cyclic. */
+const arePropsEqual = (previous: AgendaRowProps, next: AgendaRowProps) =>
+  previous.trailing === next.trailing && dequal(previous, next);
+
 export const AgendaRow = memo(function AgendaRow({
   item,
   onSchedule,
@@ -121,4 +124,4 @@ export const AgendaRow = memo(function AgendaRow({
       </View>
     </View>
   );
-}, dequal);
+}, arePropsEqual);

@@ -154,6 +154,21 @@ test('every tab of a processed note renders', async () => {
   }
 });
 
+// In development, an element refers to its fiber, so comparing one by value never ends.
+test("a client's unchanged next step renders again", async () => {
+  await openLink(ROUTE_CASES.ClientDetail.path);
+  const { database } = (await getRuntime()).session.store.getState().services;
+  for (const update of [
+    ['clients', 'client', { status: 'active', nextFollowUpAt: '2040-01-02' }],
+    ['notes', 'note', { tags: ['first'] }],
+    ['notes', 'note', { tags: [] }],
+  ]) {
+    await act(() => database.runTransaction((transaction) => transaction.update(...update)));
+    await flushUpdates();
+    expect(screen.getByRole('checkbox', { name: 'Follow up' })).toBeOnTheScreen();
+  }
+});
+
 test('a recording continues when Android recreates the activity and remounts the app', async () => {
   const { recorder, database } = await startRecording();
   const { noteId } = recorder.store.getState();
