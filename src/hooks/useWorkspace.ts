@@ -1,26 +1,17 @@
 import { useMemo } from 'react';
-import { getOrganizationWorkspace, getPrivateWorkspace, type Workspace } from '../workspaces';
+import { readWorkspace, type Workspace } from '../workspaces';
+import { useDatabaseReader } from './useDatabaseReader';
 import { usePreference } from './usePreference';
-import { useProfile } from './useProfile';
-import { useRecord } from './useRecords';
 import { useServices } from './useServices';
 import { useSubscription } from './useSubscription';
 
 /** The workspace of a record with this `orgId`; the private one when the user is not a member. */
 export function useWorkspaceById(orgId: string | null): Workspace {
-  const { database, dependencies } = useServices();
-  const profile = useProfile();
-  const organization = useRecord('organizations', orgId);
-  const link = useRecord('organizationLinks', orgId);
+  const { clock, lifecycle } = useServices().dependencies;
+  const database = useDatabaseReader();
   // The time zone can change while the app is in the background.
-  const timeZone = useSubscription(dependencies.lifecycle, () => dependencies.clock.getTimeZone());
-  return useMemo(
-    () =>
-      organization && link
-        ? getOrganizationWorkspace(database.ownerId, organization, link)
-        : getPrivateWorkspace(database.ownerId, profile, timeZone),
-    [database, timeZone, profile, organization, link],
-  );
+  const timeZone = useSubscription(lifecycle, () => clock.getTimeZone());
+  return useMemo(() => readWorkspace(database, orgId, timeZone), [database, orgId, timeZone]);
 }
 
 /** The selected workspace. */

@@ -1,10 +1,10 @@
 import { createProfile, PROFILE_ID } from '@cuemark/domain';
-import type { LocalDatabase } from '../storage';
+import type { DatabaseReader } from '../storage';
 import { getOrganizationWorkspace, getPrivateWorkspace, type Workspace } from './workspace';
 
 /** The private workspace when the user is not a member of `orgId`. */
 export function readWorkspace(
-  database: LocalDatabase,
+  database: DatabaseReader,
   orgId: string | null,
   deviceTimeZone: string,
 ): Workspace {
