@@ -34,21 +34,46 @@ function findKeptId(database: LocalDatabase, clientId: string): string | undefin
 /** Redirects each link to a merged client, whether it was pulled or written here, before or after the merge. */
 export function startLinkRedirection(database: LocalDatabase): Unsubscribe[] {
   const merges = database.getLocalTable(MERGED_CLIENTS);
-  const task = createSerialTask('Link redirection', () =>
-    database.runTransaction((transaction) => {
-      for (const { id } of merges.getAll()) {
+  /** An id stays until its transaction has succeeded. */
+  const pendingIds: string[] = [];
+  const task = createSerialTask('Link redirection', async () => {
+    const mergedIds = [...pendingIds];
+    await database.runTransaction((transaction) => {
+      for (const id of new Set(mergedIds)) {
         const keptId = findKeptId(database, id);
         // An edit or a manager has restored the client.
         if (keptId === id) transaction.removeLocal(MERGED_CLIENTS, id);
         else if (keptId) stageClientLinks(database, transaction, id, keptId);
       }
-    }),
-  );
-  function scheduleRedirection(): void {
-    if (merges.getAll().length > 0) task.schedule();
+    });
+    pendingIds.splice(0, mergedIds.length);
+  });
+
+  function enqueueIfMerged(clientId: unknown): void {
+    if (typeof clientId !== 'string' || !merges.get(clientId)) return;
+    pendingIds.push(clientId);
+    task.schedule();
   }
-  scheduleRedirection();
-  const linkingTables = CLIENT_LINKS.map(({ collection }) => database.getTable(collection));
-  const tables = [merges, database.getTable('clients'), ...linkingTables];
-  return [task.stop, ...tables.map((table) => table.subscribe(scheduleRedirection))];
+
+  /** A changed client or merge also changes `findKeptId` for each merge that leads to it. */
+  function handleClientChanges(changedIds: readonly string[]): void {
+    const affectedIds = new Set(changedIds);
+    for (const clientId of affectedIds) {
+      enqueueIfMerged(clientId);
+      for (const { id } of merges.findBy('mergedInto', clientId)) affectedIds.add(id);
+    }
+  }
+
+  for (const { id } of merges.getAll()) enqueueIfMerged(id);
+  return [
+    task.stop,
+    merges.subscribe(handleClientChanges),
+    database.getTable('clients').subscribe(handleClientChanges),
+    ...CLIENT_LINKS.map(({ collection, field }) => {
+      const table: Table<SyncRecord> = database.getTable(collection);
+      return table.subscribe((changedIds) => {
+        for (const id of changedIds) enqueueIfMerged(table.get(id)?.[field]);
+      });
+    }),
+  ];
 }
