@@ -5,7 +5,7 @@ import { createSerialTask } from '../utils/createSerialTask';
 import { planReminders } from './planReminders';
 
 /** Coalesces bursts of writes, and keeps the table loads out of start-up. */
-const REFRESH_DELAY_MS = 1200;
+const REFRESH_DELAY_MS = 1400;
 
 interface ReminderState {
   /** Null until it has been read. */
@@ -38,9 +38,8 @@ export function startReminderScheduler({
   const notes = database.getTable('notes');
   const todos = database.getTable('todos');
   const tasks = database.getTable('tasks');
-  let timer: ReturnType<typeof setTimeout> | undefined;
 
-  const refreshTask = createSerialTask('Scheduling reminders', async () => {
+  async function refreshReminders(): Promise<void> {
     const permission = await reminders.getPermission();
     await clients.preload();
     await todos.preload();
@@ -54,15 +53,10 @@ export function startReminderScheduler({
     const plannedReminders = planReminders(sources, clock.getTimeZone(), clock.now());
     await reminders.replaceAll(permission === 'granted' ? plannedReminders : []);
     store.setState({ permission, plannedCount: plannedReminders.length });
-  });
-
-  function scheduleRefresh() {
-    timer ??= setTimeout(() => {
-      timer = undefined;
-      refreshTask.scheduleDeferred();
-    }, REFRESH_DELAY_MS);
   }
 
+  const refreshTask = createSerialTask('Scheduling reminders', refreshReminders, REFRESH_DELAY_MS);
+  const scheduleRefresh = () => refreshTask.scheduleDeferred();
   const subscriptions = [
     ...[clients, notes, todos, tasks].map((table) => table.subscribe(scheduleRefresh)),
     // Without the delay, as the system is about to suspend an app that leaves the foreground.
@@ -78,7 +72,6 @@ export function startReminderScheduler({
     },
     stop() {
       for (const unsubscribe of subscriptions) unsubscribe();
-      clearTimeout(timer);
       refreshTask.stop();
     },
   };

@@ -17,8 +17,15 @@ interface SerialTask {
   stop(): void;
 }
 
-/** Background work that never overlaps itself and retries a failure with exponential backoff. */
-export function createSerialTask(name: string, runTask: () => Promise<void>): SerialTask {
+/**
+ * Background work that never overlaps itself and retries a failure with exponential backoff. `deferralMs` replaces
+ * the default delay of `scheduleDeferred`.
+ */
+export function createSerialTask(
+  name: string,
+  runTask: () => Promise<void>,
+  deferralMs?: number,
+): SerialTask {
   let timer: ReturnType<typeof setTimeout> | undefined;
   let cancelDeferral: (() => void) | undefined;
   let retryDelayMs = MIN_RETRY_DELAY_MS;
@@ -57,7 +64,7 @@ export function createSerialTask(name: string, runTask: () => Promise<void>): Se
     schedule,
     scheduleDeferred(lifecycle) {
       if (lifecycle?.getState().isForeground === false) schedule();
-      else if (!isRequested && !isStopped) cancelDeferral ??= deferCall(schedule);
+      else if (!isRequested && !isStopped) cancelDeferral ??= deferCall(schedule, deferralMs);
     },
     stop() {
       isStopped = true;
