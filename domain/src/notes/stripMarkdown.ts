@@ -1,24 +1,38 @@
+import type { Token } from 'markdown-it';
+import { memoizeByText } from '../language/memoizeByText';
 import { COMPARISON_PATTERN, getMarkdownParser } from './markdownParser';
 
 const BLOCK_PREFIX_PATTERN = /^[ \t>]*(?:#{1,6} |[-*+] (?:\[[ xX]\](?: |$))?|(?:```\w*|[-*_]{3,})$)?/;
 const INLINE_MARK_PATTERN = /[*_`\\]|~~|\]\(/;
-const UNMARKED_TEXT_SOURCE = '(?!\\s)[^*_`\\\\~[\\]/]+(?<!\\s)';
-/** Whole words in one pair of marks or in a web link. A single `*` beside a digit can be an operator. */
-const SIMPLE_SPAN_PATTERN = new RegExp(
-  String.raw`(^| )(?:(\*\*|~~|[_\x60]|\*(?![^*]*\d))(${UNMARKED_TEXT_SOURCE})\2|\[(${UNMARKED_TEXT_SOURCE})\]\(https?://[\w./?=&#%-]+\))(?=[.,:;!?]?(?: |$))`,
-  'g',
-);
+/** The second group is a run of words without marks, outside any URL and its scheme. */
+const WORD_RUN_PATTERN = /((?:^| )[*_~`[]*)(\p{L}(?:[\p{L}\d ,.'’-]*\p{L})?)(?![\p{L}:])/gu;
+/** Like a word run, a placeholder starts and ends with a letter. */
+const PLACEHOLDER_PATTERN = /a\uffff(\d+)a/g;
 
+const stripTemplate = memoizeByText((template) => {
+  const parser = getMarkdownParser();
+  const tokens: Token[] = [];
+  // Unlike `parseInline`, this skips the search for bare links, which changes no text.
+  parser.inline.parse(template, parser, {}, tokens);
+  return tokens.map(({ content }) => content).join('');
+});
+
+/** The parser is slow, so lines that differ only in their word runs share one parse. */
 function stripLine(line: string): string {
   const text = COMPARISON_PATTERN.test(line) ? line : line.replace(BLOCK_PREFIX_PATTERN, '');
   if (!INLINE_MARK_PATTERN.test(text)) return text;
-  const strippedText = text.replace(SIMPLE_SPAN_PATTERN, '$1$3$4');
-  if (!INLINE_MARK_PATTERN.test(strippedText)) return strippedText;
-  const [inlineToken] = getMarkdownParser().parseInline(text, {});
-  return (inlineToken?.children ?? []).map(({ content }) => content).join('');
+  const wordRuns: string[] = [];
+  const template = text.replace(
+    WORD_RUN_PATTERN,
+    (_, prefix: string, wordRun: string) => `${prefix}a\uffff${wordRuns.push(wordRun) - 1}a`,
+  );
+  return stripTemplate(template).replace(
+    PLACEHOLDER_PATTERN,
+    (placeholder, index: string) => wordRuns[Number(index)] ?? placeholder,
+  );
 }
 
-/** Drops the marks for previews, snippets and passages. The parser, which is slow, gets only lines with other than simple spans. */
+/** Drops the marks for previews, snippets and passages. */
 export function stripMarkdown(markdown: string): string {
   return markdown
     .split(/\r\n?|\n/)

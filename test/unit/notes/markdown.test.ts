@@ -163,9 +163,10 @@ describe('bounded work', () => {
   });
 });
 
-test('stripMarkdown removes simple spans as the parser does', () => {
+test('stripMarkdown gives the text of a parse of the whole line', () => {
   const word = fc.constantFrom(
-    ...'a b é 3 4 $5 : . ( ! ~ * _ ` \\ [ ] a.com http://a.com'.split(' '),
+    ...'a b é 长 3 4 $5 : . , - ( ) < > ! ~ * _ ` \\ [ ] a.com http://a.com http://a.com/'.split(' '),
+    'a b',
     ' ',
     '\u00a0',
   );
@@ -176,7 +177,7 @@ test('stripMarkdown removes simple spans as the parser does', () => {
   const span = fc
     .tuple(
       fc.constantFrom(...marks),
-      fc.string({ unit: word, minLength: 1, maxLength: 3 }),
+      fc.string({ unit: word, minLength: 1, maxLength: 5 }),
       fc.constantFrom(' ', ' ', '. ', ''),
     )
     .map(([[opening, closing], text, separator]) => opening + text + closing + separator);
