@@ -4,6 +4,7 @@ export * from './callable';
 export * from './countOccurrences';
 export * from './dueTime';
 export * from './fieldDefaults';
+export * from './fixedPoint';
 export * from './formatDelay';
 export * from './groupBy';
 export * from './ids';

@@ -1,6 +1,5 @@
-import Decimal from 'decimal.js';
 import type { Client } from '../clients';
-import { memoizeByRecord } from '../common';
+import { memoizeByRecord, parseFixedPoint } from '../common';
 import { getUnmaskedRecord } from '../fields';
 import { foldText } from '../language';
 import { createKeywordPredicate, extractKeywords } from './keywords';
@@ -10,12 +9,8 @@ const AREA_WEIGHT = 0.5;
 const BUDGET_WEIGHT = 0.3;
 const KEYWORD_WEIGHT = 0.2;
 const MATCH_THRESHOLD = 0.5;
-/** `budgetFit` reaches 0 at this fraction of the exceeded bound. */
-const BUDGET_TOLERANCE = 0.2;
-/** Exceeds `BUDGET_TOLERANCE` by far more than any floating-point error. */
-const CERTAIN_MISS_FRACTION = BUDGET_TOLERANCE + 0.001;
-/** Small enough for exact floating-point products. */
-const WHOLE_AMOUNT_PATTERN = /^\d{1,15}$/;
+/** `budgetFit` reaches 0 at this percentage of the exceeded bound. */
+const BUDGET_TOLERANCE_PERCENT = 20n;
 
 export type MatchClient = Pick<Client, 'needs' | 'preferredAreas' | 'budgetMin' | 'budgetMax'>;
 export type MatchProduct = Pick<Product, 'area' | 'price' | 'description' | 'availability'>;
@@ -36,20 +31,7 @@ export interface Match<ClientRecord = Client, ProductRecord = Product> extends B
   matchedKeywords: string[];
 }
 
-/** `approximate` settles most comparisons, which spares them decimal arithmetic. */
-interface Amount {
-  exact: string;
-  approximate: number;
-}
-
-const parseAmount = (text: string | null): Amount | null =>
-  text === null ? null : { exact: text, approximate: Number(text) };
-
-/** Rounding preserves order, so only equal approximations need the exact values. */
-const isGreater = (left: Amount, right: Amount) =>
-  left.approximate === right.approximate
-    ? new Decimal(left.exact).gt(right.exact)
-    : left.approximate > right.approximate;
+const parseAmount = (text: string | null) => (text === null ? null : parseFixedPoint(text));
 
 const getClientCriteria = memoizeByRecord((client: MatchClient) => ({
   areas: client.preferredAreas.map(foldText),
@@ -97,20 +79,16 @@ function getBudgetPosition(
   { minimum, maximum }: ClientCriteria,
   { price }: ProductCriteria,
 ): BudgetResult['budgetPosition'] {
-  if (!price || (!minimum && !maximum)) return 'unknown';
-  if (maximum && isGreater(price, maximum)) return 'over';
-  return minimum && isGreater(minimum, price) ? 'under' : 'within';
+  if (price === null || (minimum === null && maximum === null)) return 'unknown';
+  if (maximum !== null && price > maximum) return 'over';
+  return minimum !== null && price < minimum ? 'under' : 'within';
 }
 
-/** The fraction of the tolerance around `bound` that `price` leaves. Whole amounts need no decimal arithmetic. */
-function computeRemainingTolerance(price: Amount, bound: Amount): number {
-  if (WHOLE_AMOUNT_PATTERN.test(price.exact) && WHOLE_AMOUNT_PATTERN.test(bound.exact)) {
-    const scaledGap = Math.abs(price.approximate - bound.approximate) * (1 / BUDGET_TOLERANCE);
-    return Math.max(0, (bound.approximate - scaledGap) / bound.approximate);
-  }
-  const tolerance = Decimal.mul(bound.exact, BUDGET_TOLERANCE);
-  const gap = Decimal.sub(price.exact, bound.exact).abs();
-  return gap.lt(tolerance) ? tolerance.minus(gap).div(tolerance).toNumber() : 0;
+/** The fraction of the tolerance around `bound` that `price` leaves. */
+function computeRemainingTolerance(price: bigint, bound: bigint): number {
+  const tolerance = BUDGET_TOLERANCE_PERCENT * bound;
+  const gap = 100n * (price > bound ? price - bound : bound - price);
+  return gap < tolerance ? Number(tolerance - gap) / Number(tolerance) : 0;
 }
 
 function computeBudgetFit(client: ClientCriteria, product: ProductCriteria): BudgetResult {
@@ -118,12 +96,7 @@ function computeBudgetFit(client: ClientCriteria, product: ProductCriteria): Bud
   if (budgetPosition === 'within') return { budgetFit: 1, budgetPosition };
   const { price } = product;
   const bound = client[budgetPosition === 'over' ? 'maximum' : 'minimum'];
-  if (
-    !price ||
-    !bound ||
-    Math.abs(price.approximate - bound.approximate) > bound.approximate * CERTAIN_MISS_FRACTION
-  )
-    return { budgetFit: 0, budgetPosition };
+  if (price === null || bound === null) return { budgetFit: 0, budgetPosition };
   return { budgetFit: computeRemainingTolerance(price, bound), budgetPosition };
 }
 
