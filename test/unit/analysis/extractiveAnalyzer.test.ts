@@ -42,8 +42,11 @@ test.each([
   ['another', call],
 ])('preparing %s transcript does not change the notes', async (_name, { segments }) => {
   const expectedResult = await analyzer.analyzeTranscript(meeting);
-  await analyzer.prepareAnalysis(segments.map((segment) => ({ ...segment, speaker: 'Speaker 1' })));
-  expect(await analyzer.analyzeTranscript(meeting)).toEqual(expectedResult);
+  const preparedAnalysis = await analyzer.prepareAnalysis(
+    segments.map((segment) => ({ ...segment, speaker: 'Speaker 1' })),
+  );
+  expect(preparedAnalysis.taggedSentences.size).toBeGreaterThan(0);
+  expect(await analyzer.analyzeTranscript({ ...meeting, ...preparedAnalysis })).toEqual(expectedResult);
 });
 
 describe('a meeting', () => {

@@ -10,6 +10,7 @@ import type {
   TodoItem,
   TranscriptSegment,
 } from '@cuemark/domain';
+import type { TaggedSentences } from './text/sentences';
 
 /** What a language model is told besides the recording. */
 export interface Background {
@@ -31,7 +32,12 @@ export interface Background {
   todos?: TodoItem[];
 }
 
-export interface AnalysisInput extends Background {
+/** From `prepareAnalysis`. It saves time and changes no result. */
+export interface PreparedAnalysis {
+  taggedSentences?: TaggedSentences;
+}
+
+export interface AnalysisInput extends Background, PreparedAnalysis {
   scenario: Scenario;
   /** With corrections applied and display names in `speaker`. */
   segments: TranscriptSegment[];
@@ -54,8 +60,8 @@ export interface AnalysisResult {
 }
 
 export interface Analyzer {
-  /** Does work for the next `analyzeTranscript` that needs no speaker labels. It changes no result. */
-  prepareAnalysis?(unlabelledSegments: TranscriptSegment[]): Promise<void>;
+  /** Does the work of `analyzeTranscript` that needs no speaker labels. */
+  prepareAnalysis?(unlabelledSegments: TranscriptSegment[]): Promise<PreparedAnalysis | undefined>;
   analyzeTranscript(input: AnalysisInput): Promise<AnalysisResult>;
   runSkill(input: AnalysisInput, skill: SkillDefinition): Promise<AiOutputDraft<'skill'>>;
   /** Resolves to null when the transcript has too few statements for `MIN_COMIC_PANEL_COUNT` panels. */

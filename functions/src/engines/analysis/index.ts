@@ -4,7 +4,7 @@ import { generateClientFields } from '../suggestions/generateClientFields';
 import type { AnalysisInput, Analyzer } from './analyzer';
 import { translateTranscript } from './generative/translateTranscript';
 
-export type { AnalysisInput, AnalysisResult, Analyzer, Background } from './analyzer';
+export type { AnalysisInput, AnalysisResult, Analyzer, Background, PreparedAnalysis } from './analyzer';
 
 interface AnalyzerConfiguration {
   /** From `readLanguageModelConfiguration`; null selects the extractive analyzer. */

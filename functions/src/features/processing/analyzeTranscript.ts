@@ -1,4 +1,4 @@
-import { applyCorrections, MINUTE_MS } from '@cuemark/domain';
+import { applyCorrections, MINUTE_MS, type TranscriptSegment } from '@cuemark/domain';
 import { indexNote } from '../../data/assistant/indexNote';
 import { logFailure } from '../../data/common/logFailure';
 import { getLiveCheckpoints, type LiveSession, readLiveSession } from '../../data/media/liveSessions';
@@ -8,8 +8,8 @@ import { readBackground } from '../../data/notes/readBackground';
 import {
   type AnalysisInput,
   type AnalysisResult,
-  type Analyzer,
   createAnalyzer,
+  type PreparedAnalysis,
 } from '../../engines/analysis';
 import { type CheckpointStore, isLanguageModelError } from '../../engines/languageModel';
 import { prependLiveCheckpoints } from '../../engines/transcription/live/liveSpans';
@@ -36,7 +36,7 @@ class RoundEndedError extends Error {}
 async function commitTranscript(
   context: ProcessingContext,
   state: RunnableAttempt,
-  analyzer: Analyzer,
+  onUnlabelledSegments: (segments: TranscriptSegment[]) => Promise<void>,
 ): Promise<AnalyzedRecords | null> {
   const { liveEndMs } = state.attempt;
   const engine = await context.loadEngine();
@@ -58,14 +58,7 @@ async function commitTranscript(
     );
   }
   const checkpoints = prependLiveCheckpoints(liveCheckpoints.slice(0, liveSpanCount), laterCheckpoints);
-  const segments = await engine.mergeCheckpoints(checkpoints, {
-    ...state.job.options,
-    // An error of the analyzer must not cost the transcript.
-    onUnlabelledSegments: async (unlabelledSegments) =>
-      analyzer
-        .prepareAnalysis?.(unlabelledSegments)
-        .catch((error: unknown) => logFailure('prepareAnalysis', error, getLogIds(state))),
-  });
+  const segments = await engine.mergeCheckpoints(checkpoints, { ...state.job.options, onUnlabelledSegments });
   const job = await commitStage(context, state, async (transaction, current) => {
     if (current.attempt.hasTranscript) return null;
     const { liveSession } = current.references;
@@ -125,10 +118,19 @@ export async function analyzeAndComplete(
   const { firestore } = context;
   const { attempt, note } = state;
   const checkpoints = createNoteCheckpoints(context, note);
+  let preparedAnalysis: PreparedAnalysis | undefined;
+  async function prepareAnalysis(unlabelledSegments: TranscriptSegment[]): Promise<void> {
+    try {
+      preparedAnalysis = await context.getAnalyzer(checkpoints).prepareAnalysis?.(unlabelledSegments);
+    } catch (error) {
+      // An error of the analyzer must not cost the transcript.
+      logFailure('prepareAnalysis', error, getLogIds(state));
+    }
+  }
   const [records, background] = await Promise.all([
     attempt.hasTranscript
       ? readNoteRecords(firestore, note)
-      : commitTranscript(context, state, context.getAnalyzer(checkpoints)),
+      : commitTranscript(context, state, prepareAnalysis),
     readBackground(firestore, note),
   ]);
   if (!records) return false;
@@ -136,7 +138,7 @@ export async function analyzeAndComplete(
   const analysis = await runRound(
     context,
     state,
-    { ...createAnalysisInput(note, segments), ...background },
+    { ...createAnalysisInput(note, segments), ...background, ...preparedAnalysis },
     checkpoints,
   );
   if (!analysis) return true;

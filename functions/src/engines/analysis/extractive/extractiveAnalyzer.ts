@@ -1,6 +1,6 @@
 import type { Analyzer } from '../analyzer';
 import { assembleComic, assembleOutputs, assembleSkillOutput } from '../assembleOutputs';
-import { prepareSentences } from '../text/sentences';
+import { tagSentences } from '../text/sentences';
 import { extractComicPanels } from './comic';
 import { extractFindings } from './extractFindings';
 import { rankSentences } from './salience';
@@ -10,7 +10,7 @@ import { describeRecording } from './titles';
 /** Builds every output from the transcript's own sentences. */
 export const extractiveAnalyzer: Analyzer = {
   async prepareAnalysis(unlabelledSegments) {
-    prepareSentences(unlabelledSegments);
+    return { taggedSentences: tagSentences(unlabelledSegments) };
   },
   async analyzeTranscript(input) {
     return assembleOutputs(extractFindings(rankSentences(input), input), input);

@@ -68,8 +68,8 @@ function scoreRelevance(sentence: Sentence, stemCounts: ReadonlyMap<string, numb
   return (NARRATION.test(text) ? 0.3 : 1) * (isOnTopic ? 1 : 0.4);
 }
 
-export function rankSentences({ segments, markers }: AnalysisInput): RankedSentence[] {
-  const sentences = buildSentences(segments);
+export function rankSentences({ segments, markers, taggedSentences }: AnalysisInput): RankedSentence[] {
+  const sentences = buildSentences(segments, taggedSentences);
   const stemCounts = countStems(sentences);
   const weights = sentences.map(
     ({ stems }) =>

@@ -25,6 +25,9 @@ export interface Sentence extends Utterance {
   clarity: number;
 }
 
+/** The tokens of sentences, by their `text`. */
+export type TaggedSentences = ReadonlyMap<string, Token[]>;
+
 const MAX_DISFLUENT_SHARE = 0.25;
 // A few sentences are too small a sample to call a transcript disfluent.
 const DISFLUENT_SENTENCE_ALLOWANCE = 3;
@@ -32,23 +35,24 @@ const INVERTED_START =
   /^(?:(?:what|which|how|when|where|who|why)(?: \w+)? )?(?:do|does|did|can|could|would|should|shall|will|is|are|have|has)(?:n't)? (?:I|we|you|they|there|he|she|anyone)\b/i;
 const TRAILING_CONJUNCTION = /(?:,? (?:and|and so|and then)){1,3}[.,]?$/;
 
-/** From `prepareSentences`, until the next `buildSentences`. */
-const preparedTokensByText = new Map<string, Token[]>();
-
 function formatEnglishSentence(spokenText: string): string {
   const text = removeTruncatedWords(removeLeadIn(spokenText).replace(TRAILING_CONJUNCTION, ''));
   return formatSentence(INVERTED_START.test(text) ? `${removeEndPunctuation(text)}?` : text);
 }
 
 /** A sentence that the recogniser doubts becomes empty, so that its neighbours do not become adjacent. */
-function parseUtterance({ isDoubtful, ...utterance }: Utterance, isEnglish: boolean) {
+function parseUtterance(
+  { isDoubtful, ...utterance }: Utterance,
+  isEnglish: boolean,
+  taggedSentences?: TaggedSentences,
+) {
   const spokenText = isDoubtful ? '' : utterance.text;
   const text = isEnglish ? formatEnglishSentence(spokenText) : formatSentence(spokenText);
   return {
     ...utterance,
     text,
     spokenText,
-    tokens: isEnglish && text ? (preparedTokensByText.get(text) ?? tagTokens(text)) : [],
+    tokens: isEnglish && text ? (taggedSentences?.get(text) ?? tagTokens(text)) : [],
     disfluencyCount: Math.max(0, utterance.spokenWordCount - splitWords(utterance.text).length),
   };
 }
@@ -64,24 +68,23 @@ function measureSpeechStyle(sentences: ReturnType<typeof parseUtterance>[]): Spe
   };
 }
 
-function parseSegments(segments: TranscriptSegment[]) {
+function parseSegments(segments: TranscriptSegment[], taggedSentences?: TaggedSentences) {
   const isEnglish = isEnglishTranscript(segments);
   const sentences = buildUtterances(segments, isEnglish).map((utterance) =>
-    parseUtterance(utterance, isEnglish),
+    parseUtterance(utterance, isEnglish, taggedSentences),
   );
-  preparedTokensByText.clear();
   return { isEnglish, sentences };
 }
 
 /** Tags ahead of `buildSentences`. Most sentences are the same whichever speakers the segments then have. */
-export function prepareSentences(segments: TranscriptSegment[]): void {
-  for (const { text, tokens } of parseSegments(segments).sentences)
-    if (tokens.length > 0) preparedTokensByText.set(text, tokens);
+export function tagSentences(segments: TranscriptSegment[]): TaggedSentences {
+  const sentences = parseSegments(segments).sentences.filter(({ tokens }) => tokens.length > 0);
+  return new Map(sentences.map(({ text, tokens }) => [text, tokens]));
 }
 
 /** The rules are English; in another language every sentence is quoted unchanged and untagged. */
-export function buildSentences(segments: TranscriptSegment[]): Sentence[] {
-  const { isEnglish, sentences } = parseSegments(segments);
+export function buildSentences(segments: TranscriptSegment[], taggedSentences?: TaggedSentences): Sentence[] {
+  const { isEnglish, sentences } = parseSegments(segments, taggedSentences);
   const style = measureSpeechStyle(sentences);
   return sentences.map((sentence, index) => ({
     ...sentence,
