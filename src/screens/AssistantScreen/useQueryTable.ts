@@ -4,8 +4,9 @@ import { useRecordsBy } from '../../hooks/useRecords';
 import { useServices } from '../../hooks/useServices';
 import { useWorkspaceById } from '../../hooks/useWorkspace';
 
-/** The fields of `entity`. The records only supply options, so they are read once and not observed. */
+/** The fields of `entity`. */
 export function useQueryTable(orgId: string | null, entity: QueryEntity) {
+  // The records only supply options, so the render reads their tables without observing them.
   'use no memo';
   const { database } = useServices();
   const workspace = useWorkspaceById(orgId);
