@@ -1,4 +1,4 @@
-import { PCM_SAMPLE_RATE, SECOND_MS } from '@cuemark/domain';
+import { PCM_SAMPLE_RATE, SECOND_MS, sumBy } from '@cuemark/domain';
 import { createWavHeader } from '../../src/recording/wavCodec';
 import type { AudioCapture, CaptureSegment, FileStore, SystemPermission } from '../../src/types';
 import { CaptureFile } from '../CaptureFile';
@@ -25,7 +25,7 @@ registerProcessor('${PROCESSOR_NAME}', class extends AudioWorkletProcessor {
 const stopTracks = (stream: MediaStream) => stream.getTracks().forEach((track) => track.stop());
 
 function getLevelDb(samples: Int16Array): number {
-  const meanSquare = samples.reduce((sum, sample) => sum + (sample / 0x7fff) ** 2, 0) / samples.length;
+  const meanSquare = sumBy(samples, (sample) => (sample / 0x7fff) ** 2) / samples.length;
   return 10 * Math.log10(meanSquare);
 }
 

@@ -1,3 +1,4 @@
+import { sumValues } from '@cuemark/domain';
 import { lightColors } from '../theme/colors';
 import type { FontFamily } from '../theme/fontAssets';
 import type { DocumentTable } from './documentModel';
@@ -47,6 +48,6 @@ export function getColumnWidths({ columns, rows }: DocumentTable): number[] {
     // Short values such as dates and amounts should not wrap, so their length counts in full.
     return 4 + Math.min(maxLength, 12) + Math.min(maxLength, 80) / 4;
   });
-  const totalWeight = weights.reduce((sum, weight) => sum + weight, 0);
+  const totalWeight = sumValues(weights);
   return weights.map((weight) => (weight / totalWeight) * CONTENT_WIDTH);
 }

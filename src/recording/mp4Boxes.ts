@@ -1,4 +1,4 @@
-import { AAC_SAMPLES_PER_FRAME } from '@cuemark/domain';
+import { AAC_SAMPLES_PER_FRAME, sumBy } from '@cuemark/domain';
 import { strToU8 } from 'fflate';
 import { concatBytes } from '../utils/concatBytes';
 
@@ -33,7 +33,7 @@ function encodeWords(values: readonly number[]): Uint8Array {
 /** Returns the box in parts, so that nesting does not copy the sample table at every level. */
 function createBox(type: string, ...contents: (Uint8Array | Uint8Array[])[]): Uint8Array[] {
   const parts = contents.flat();
-  const length = parts.reduce((sum, part) => sum + part.length, BOX_HEADER_LENGTH);
+  const length = BOX_HEADER_LENGTH + sumBy(parts, (part) => part.length);
   return [encodeWords([length]), strToU8(type), ...parts];
 }
 

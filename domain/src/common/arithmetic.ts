@@ -1,8 +1,10 @@
-export function sumBy<Item>(items: readonly Item[], getValue: (item: Item, index: number) => number): number {
-  return items.reduce((sum, item, index) => sum + getValue(item, index), 0);
+export function sumBy<Item>(items: ArrayLike<Item>, getValue: (item: Item, index: number) => number): number {
+  let sum = 0;
+  for (let index = 0; index < items.length; index++) sum += getValue(items[index] as Item, index);
+  return sum;
 }
 
-export function sumValues(values: readonly number[]): number {
+export function sumValues(values: ArrayLike<number>): number {
   return sumBy(values, (value) => value);
 }
 

@@ -1,3 +1,4 @@
+import { sumBy } from '@cuemark/domain';
 import createBidi from 'bidi-js';
 import { LineBreaker } from 'linebreak';
 import { type DocumentTextStyle, isBoldStyle, isSerifStyle } from '../documentStyles';
@@ -41,7 +42,7 @@ interface Paragraph {
 
 const bidi = createBidi();
 
-const getTotalWidth = (spans: readonly Span[]) => spans.reduce((sum, { width }) => sum + width, 0);
+const getTotalWidth = (spans: readonly Span[]) => sumBy(spans, ({ width }) => width);
 
 /** fontkit reverses a run by its script, which is wrong for Arabic digits and for right-to-left punctuation. */
 function orderForShaping(text: string, isRightToLeftRun: boolean): string {

@@ -1,3 +1,4 @@
+import { sumBy } from '@cuemark/domain';
 import PDFDocument from 'pdfkit';
 import { type BusinessCardDetails, encodeQrCode, formatVCard } from '../../businessCard';
 import { lightColors } from '../../theme/colors';
@@ -60,7 +61,7 @@ function writeSenderCard(flow: PageFlow, sender: BusinessCardDetails): void {
     flow.createBox(sender.name, DOCUMENT_STYLES.heading1, frame),
     ...getSenderLines(sender).map((line) => flow.createBox(line, DOCUMENT_STYLES.body, frame)),
   ];
-  const textHeight = boxes.reduce((sum, { height }) => sum + height, 0);
+  const textHeight = sumBy(boxes, ({ height }) => height);
   const cardHeight = Math.max(textHeight, QR_CODE_SIZE) + 2 * CARD_PADDING;
   flow.top += CARD_PADDING;
   flow.reserveHeight(0, cardHeight);

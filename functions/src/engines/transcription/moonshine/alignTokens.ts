@@ -1,3 +1,4 @@
+import { sumValues } from '@cuemark/domain/src/common/arithmetic';
 import type { TimeRange } from '../audio/samples';
 
 const ENCODER_FRAME_MS = 24;
@@ -5,9 +6,7 @@ const ENCODER_FRAME_MS = 24;
 const TRIMMED_ATTENTION_SHARE = 0.08;
 
 function trimFrames(attention: Float32Array, startFrame: number, endFrame: number): TimeRange {
-  const limit =
-    attention.subarray(startFrame, endFrame).reduce((sum, weight) => sum + weight, 0) *
-    TRIMMED_ATTENTION_SHARE;
+  const limit = sumValues(attention.subarray(startFrame, endFrame)) * TRIMMED_ATTENTION_SHARE;
   for (let sum = 0; startFrame < endFrame && (sum += attention[startFrame]!) < limit;) startFrame++;
   for (let sum = 0; startFrame < endFrame && (sum += attention[endFrame - 1]!) < limit;) endFrame--;
   return { startMs: startFrame * ENCODER_FRAME_MS, endMs: endFrame * ENCODER_FRAME_MS };

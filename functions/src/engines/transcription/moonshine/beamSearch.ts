@@ -1,3 +1,5 @@
+import { sumBy } from '@cuemark/domain/src/common/arithmetic';
+
 export const START_TOKEN = 1;
 export const END_TOKEN = 2;
 
@@ -54,7 +56,7 @@ export const createDecodedToken = (
 ): DecodedToken => ({ token, logProbability, attention, getLogProbability });
 
 export const sumLogProbabilities = (tokens: DecodedToken[]) =>
-  tokens.reduce((sum, { logProbability }) => sum + logProbability, 0);
+  sumBy(tokens, ({ logProbability }) => logProbability);
 
 export const getMeanLogProbability = (tokens: DecodedToken[]) => sumLogProbabilities(tokens) / tokens.length;
 

@@ -1,4 +1,4 @@
-import { groupBy, type TranscriptSegment } from '@cuemark/domain';
+import { groupBy, sumBy, type TranscriptSegment } from '@cuemark/domain';
 import { endsSentence } from '@cuemark/domain/src/language/sentences';
 import { getEnclosingRange } from '../audio/samples';
 import type { Word } from '../recognizer';
@@ -36,8 +36,7 @@ function buildChannelSegments(words: LabelledWord[], durationMs: number, minConf
       durationMs,
       Math.max(startMs, range.endMs, Math.min(range.endMs + PADDING_MS, nextStartMs)),
     );
-    const meanConfidence =
-      sentence.reduce((sum, word) => sum + word.utteranceConfidence, 0) / sentence.length;
+    const meanConfidence = sumBy(sentence, (word) => word.utteranceConfidence) / sentence.length;
     const doubtfulRanges = findDoubtfulRanges(sentence);
     return {
       speaker: sentence[0]!.speaker,

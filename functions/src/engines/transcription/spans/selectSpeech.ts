@@ -1,3 +1,4 @@
+import { sumValues } from '@cuemark/domain/src/common/arithmetic';
 import type { SpeechModelKind } from '../recognizer';
 import { TranscriptionError } from '../transcriptionError';
 import { isOtherLanguage, markOtherLanguage } from './markOtherLanguage';
@@ -30,8 +31,7 @@ function getMeanConfidence(phrases: Phrase[]): number {
     confidence === null ? [] : words.map(() => confidence),
   );
   return (
-    confidences.reduce((sum, confidence) => sum + confidence, PRIOR_WORD_COUNT * PRIOR_CONFIDENCE) /
-    (confidences.length + PRIOR_WORD_COUNT)
+    (sumValues(confidences) + PRIOR_WORD_COUNT * PRIOR_CONFIDENCE) / (confidences.length + PRIOR_WORD_COUNT)
   );
 }
 

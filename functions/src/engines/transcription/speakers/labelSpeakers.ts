@@ -1,3 +1,4 @@
+import { sumBy } from '@cuemark/domain/src/common/arithmetic';
 import type { Phrase, SpeakerFeatureKind } from '../spans/spanCheckpoint';
 import { createCepstralMetric } from './cepstralMetric';
 import { compactLabels, getCentroid, getCentroids } from './clusters';
@@ -44,7 +45,7 @@ function createClusters(
 function countEqualPairs(labels: number[]): number {
   const counts = new Map<number, number>();
   for (const label of labels) counts.set(label, (counts.get(label) ?? 0) + 1);
-  return [...counts.values()].reduce((sum, count) => sum + count ** 2, 0);
+  return sumBy([...counts.values()], (count) => count ** 2);
 }
 
 /** The labelling that disagrees least with the others on which pairs of phrases share a speaker. */
@@ -53,9 +54,7 @@ function selectConsensus(labellings: number[][]): number[] {
     countEqualPairs(left) +
     countEqualPairs(right) -
     2 * countEqualPairs(left.map((label, index) => label * left.length + right[index]!));
-  const totals = labellings.map((left) =>
-    labellings.reduce((sum, right) => sum + countDisagreements(left, right), 0),
-  );
+  const totals = labellings.map((left) => sumBy(labellings, (right) => countDisagreements(left, right)));
   return labellings[findMinimumIndex(totals)]!;
 }
 

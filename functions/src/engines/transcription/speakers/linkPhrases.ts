@@ -1,3 +1,4 @@
+import { sumBy } from '@cuemark/domain/src/common/arithmetic';
 import { groupBy } from '@cuemark/domain/src/common/groupBy';
 import { getQuantile } from '../audio/levels';
 import type { Phrase } from '../spans/spanCheckpoint';
@@ -91,7 +92,7 @@ function sampleFrames(
  */
 export async function linkPhrases(phrases: Phrase[], phraseFrames: PhraseFrames[]): Promise<PhraseLinks[]> {
   const phraseLinks = phrases.map((): PhraseLinks => ({ links: [], voicedLinks: [] }));
-  const frameCount = phraseFrames.reduce((sum, { voicings }) => sum + voicings.length, 0);
+  const frameCount = sumBy(phraseFrames, ({ voicings }) => voicings.length);
   if (frameCount < NEIGHBOR_COUNT) return phraseLinks;
 
   const writeFrame = createNormalizer(phraseFrames, frameCount);

@@ -1,4 +1,4 @@
-import { sumBy } from '@cuemark/domain/src/common/arithmetic';
+import { sumBy, sumValues } from '@cuemark/domain/src/common/arithmetic';
 import { compactLabels, countLinks, getCentroids, type SpeakerMetric } from './clusters';
 import type { Observation } from './observations';
 import { findMinimumIndex } from './vectors';
@@ -29,7 +29,7 @@ export function reassignPhrases(
   const { phraseLinkCounts, clusterLinkCounts } = countLinks(linksByPhrase, labels, clusters.length);
   const phraseCosts = clusters.map((cluster) => metric.createPhraseCost(cluster));
   const linkCosts = clusterLinkCounts.map((linkCounts) => {
-    const totalCount = linkCounts.reduce((sum, count) => sum + count, 0);
+    const totalCount = sumValues(linkCounts);
     return linkCounts.map((count) => Math.log(totalCount / count));
   });
   const totalWeight = sumBy(clusters, ({ weight }) => weight);

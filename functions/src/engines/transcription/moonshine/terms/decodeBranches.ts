@@ -1,3 +1,4 @@
+import { sumBy } from '@cuemark/domain/src/common/arithmetic';
 import {
   createDecodedToken,
   type DecodedToken,
@@ -30,10 +31,7 @@ export interface Alternative<Source extends Branch> {
 }
 
 function isAligned({ attention }: Prediction, other: DecodedToken): boolean {
-  const overlap = attention.reduce(
-    (sum, weight, frame) => sum + Math.min(weight, other.attention[frame]!),
-    0,
-  );
+  const overlap = sumBy(attention, (weight, frame) => Math.min(weight, other.attention[frame]!));
   return overlap >= MIN_ATTENTION_OVERLAP;
 }
 
