@@ -61,7 +61,7 @@ const isAcknowledged = (token: string) =>
   play.purchaseByToken.get(token).acknowledgementState !== UNACKNOWLEDGED_STATE;
 const isSubscription = (token: string) => Boolean(play.purchaseByToken.get(token)?.lineItems);
 
-/** The caller always names the dearer product. */
+/** The caller always names the more expensive product. */
 async function redeemToken(receipt: string) {
   const productId = isSubscription(receipt) ? 'ai_pro_monthly' : 'minutes_600';
   return redeemPurchase(

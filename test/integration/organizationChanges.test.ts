@@ -138,7 +138,7 @@ describe('malformed owner-written fields', () => {
   });
 });
 
-describe('changing hands', () => {
+describe('reassignment', () => {
   test('a stale selection does not take a client from the member who has just claimed it', async () => {
     const clients = await team.addClients(null, [{ name: 'Maya Chen' }, {}]);
     await claimClient(context, team.member.userId, { orgId, clientId: clients[0].id });

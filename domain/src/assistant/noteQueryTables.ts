@@ -11,7 +11,7 @@ function createNoteFields<Row>(
 ): QueryField<Row>[] {
   const { meeting, visit, imported } = SCENARIO_LABELS;
   const clientNameById = new Map<string | null, string>(context.clients.map(({ id, name }) => [id, name]));
-  const fromNote = (getValue: (note: Note) => QueryValue) => (row: Row) => {
+  const createNoteGetter = (getValue: (note: Note) => QueryValue) => (row: Row) => {
     const note = getNote(row);
     return note && getValue(note);
   };
@@ -20,14 +20,14 @@ function createNoteFields<Row>(
       key: 'title',
       label: 'Title or tag',
       type: 'text',
-      getValue: fromNote((note) => [getNoteTitle(note), ...note.tags]),
+      getValue: createNoteGetter((note) => [getNoteTitle(note), ...note.tags]),
       verbs: 'tagged, called',
     },
     {
       key: 'client',
       label: 'Client',
       type: 'name',
-      getValue: fromNote(({ clientId }) => clientNameById.get(clientId)),
+      getValue: createNoteGetter(({ clientId }) => clientNameById.get(clientId)),
       verbs: 'linked',
     },
     {
@@ -36,7 +36,7 @@ function createNoteFields<Row>(
       type: 'option',
       options: Object.values(SCENARIO_LABELS),
       // A memo titled "Team meeting" is a meeting too.
-      getValue: fromNote((note) =>
+      getValue: createNoteGetter((note) =>
         Object.values(SCENARIO_LABELS).filter(
           (label) => label === SCENARIO_LABELS[note.scenario] || mentionsPhrase(note.title, label),
         ),

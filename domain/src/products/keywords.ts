@@ -21,7 +21,7 @@ interface Keyword {
   word: string;
 }
 
-/** Keeps a hash a small integer. */
+/** Keeps `hash` in the range of unboxed integers. */
 const HASH_MODULUS = 2 ** 24;
 
 function createKeyword(term: string, word: string): Keyword {
@@ -58,7 +58,7 @@ export function extractKeywords(text: string): Keyword[] {
   return listKeywords(text).filter(({ term }) => !terms.has(term) && terms.add(term));
 }
 
-/** Tests whether `text` has a keyword's term. Its arrays take a fraction of a set's memory, and are as quick. */
+/** Tests whether `text` has a keyword's term. Its arrays take a fraction of a set's memory, and are as fast. */
 export function createKeywordPredicate(text: string): (keyword: Keyword) => boolean {
   const keywords = listKeywords(text);
   const hashes = keywords.map(({ hash }) => hash);

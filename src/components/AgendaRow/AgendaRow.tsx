@@ -28,7 +28,7 @@ interface AgendaRowProps {
   trailing?: ReactNode;
 }
 
-/** By value, because each change of the agenda creates its items anew. An element can be cyclic. */
+/** By value, because each change of the agenda recreates its items. `trailing` can be cyclic, so identity decides. */
 const arePropsEqual = (previous: AgendaRowProps, next: AgendaRowProps) =>
   previous.trailing === next.trailing && dequal(previous, next);
 

@@ -5,8 +5,8 @@ import { type Ref, useLayoutEffect, useState } from 'react';
 const DRAW_DISTANCE = 150;
 /** FlashList lays out all of its items after each change, so it gets this many, doubled near their end. */
 const INITIAL_ITEM_COUNT = 100;
-/** In heights of the viewport. */
-const END_THRESHOLD = 3;
+/** In viewport heights. */
+const END_REACHED_THRESHOLD = 3;
 
 interface VirtualListProps<Item> extends FlashListProps<Item> {
   ref?: Ref<FlashListRef<Item>>;
@@ -33,7 +33,7 @@ export function VirtualList<Item>(listProps: VirtualListProps<Item>) {
       {...committedProps}
       {...(isTruncated && {
         onEndReached: () => setItemCount(2 * itemCount),
-        onEndReachedThreshold: END_THRESHOLD,
+        onEndReachedThreshold: END_REACHED_THRESHOLD,
       })}
       data={items}
     />

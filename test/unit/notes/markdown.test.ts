@@ -164,7 +164,7 @@ describe('bounded work', () => {
 });
 
 test('stripMarkdown gives the text of a parse of the whole line', () => {
-  const word = fc.constantFrom(
+  const wordArbitrary = fc.constantFrom(
     ...'a b é 长 3 4 $5 : . , - ( ) < > ! ~ * _ ` \\ [ ] a.com http://a.com http://a.com/'.split(' '),
     'a b',
     ' ',
@@ -174,15 +174,15 @@ test('stripMarkdown gives the text of a parse of the whole line', () => {
     ...['', '*', '**', '_', '~~', '`'].map((mark) => [mark, mark]),
     ['[', '](https://a.com/b_c)'],
   ];
-  const span = fc
+  const spanArbitrary = fc
     .tuple(
       fc.constantFrom(...marks),
-      fc.string({ unit: word, minLength: 1, maxLength: 5 }),
+      fc.string({ unit: wordArbitrary, minLength: 1, maxLength: 5 }),
       fc.constantFrom(' ', ' ', '. ', ''),
     )
     .map(([[opening, closing], text, separator]) => opening + text + closing + separator);
   fc.assert(
-    fc.property(fc.array(span, { maxLength: 3 }), (spans) => {
+    fc.property(fc.array(spanArbitrary, { maxLength: 3 }), (spans) => {
       const line = `2 ${spans.join('')}1`;
       const [{ children }] = getMarkdownParser().parseInline(line, {});
       expect(stripMarkdown(line)).toBe(children.map(({ content }) => content).join(''));

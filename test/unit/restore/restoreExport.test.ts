@@ -54,12 +54,12 @@ test("an organisation's member can restore once the first download is complete",
   const server = new MemorySyncServer();
   server.setDocument('users/ben/organizationLinks/acme', { id: 'acme', role: 'member', unitId: 'root' });
   const { files, database, engine } = await SyncDevice.start('ben', server.connect('ben'));
-  const restoreNothing = () =>
+  const restoreEmptyExport = () =>
     restoreExport({ files, database, sync: engine, automaticUploads: { retryUploads: jest.fn() } }, []);
-  await expect(restoreNothing()).rejects.toMatchObject({ code: 'restore_needs_download' });
+  await expect(restoreEmptyExport()).rejects.toMatchObject({ code: 'restore_needs_download' });
   await waitUntil(() => engine.store.getState().pullStatus === 'current');
   engine.stop();
-  expect(await restoreNothing()).toEqual({ addedCount: 0, omissions: [] });
+  expect(await restoreEmptyExport()).toEqual({ addedCount: 0, omissions: [] });
 });
 
 test.each([

@@ -43,9 +43,9 @@ test('lookups before and during a preload return the rows of the loaded table', 
 });
 
 test('lists and indexes follow any changes between reads, and leave earlier results unchanged', async () => {
-  const change = fc.tuple(fc.nat(80), fc.option(fc.nat(2), { freq: 3 }));
+  const changeArbitrary = fc.tuple(fc.nat(80), fc.option(fc.nat(2), { freq: 3 }));
   await fc.assert(
-    fc.asyncProperty(fc.array(fc.array(change, { maxLength: 120, size: 'max' })), async (steps) => {
+    fc.asyncProperty(fc.array(fc.array(changeArbitrary, { maxLength: 120, size: 'max' })), async (steps) => {
       const table = new MemoryTable({ rows: [], changes: [], prepareRow: (row) => row });
       await table.preload('key');
       const expectedRowById = new Map();

@@ -87,9 +87,13 @@ test('a mapped list keeps its identity until a value changes', () => {
 });
 
 test('sort keys are ordered as their numbers', () => {
-  const number = fc.oneof(fc.double({ noNaN: true }), fc.constantFrom(0, -0, Infinity));
+  const numberArbitrary = fc.oneof(fc.double({ noNaN: true }), fc.constantFrom(0, -0, Infinity));
   fc.assert(
-    fc.property(number, number, (left, right) => toSortKey(left) < toSortKey(right) === left < right),
+    fc.property(
+      numberArbitrary,
+      numberArbitrary,
+      (left, right) => toSortKey(left) < toSortKey(right) === left < right,
+    ),
     { seed: 1, numRuns: 1000 },
   );
 });

@@ -1,4 +1,4 @@
-import { sumBy, sumValues } from '@cuemark/domain/src/common/arithmetic';
+import { clampValue, sumBy, sumValues } from '@cuemark/domain/src/common/arithmetic';
 import { type Cluster, getCentroid, type SpeakerMetric } from './clusters';
 import type { Observation } from './observations';
 import { getSquaredDistance } from './vectors';
@@ -35,7 +35,7 @@ function measureVariance(phrases: Observation[]): number {
     sumBy(phrases, (phrase) => phrase.weight * getValue(phrase)) / centroid.weight;
   const variance = getMean(({ vector }) => getSquaredDistance(vector, centroid.vector));
   const proximity = Math.min(1, getMean(({ spectralFlux }) => spectralFlux) / NEAR_FIELD_FLUX);
-  return Math.min(MAX_VARIANCE, Math.max(proximity * MIN_NEAR_FIELD_VARIANCE, variance));
+  return clampValue(variance, proximity * MIN_NEAR_FIELD_VARIANCE, MAX_VARIANCE);
 }
 
 /** 1 when the counted pairs ignore the clusters, and 0 when none is shared. */
@@ -52,7 +52,7 @@ function getOverlap(left: Cluster, right: Cluster, key: 'linkCounts' | 'continua
 function getTurnDeficit(left: Cluster, right: Cluster): number {
   const expectedCount = sumValues(left.turnCounts) * right.turnShare;
   const ratio = (expectedCount + PRIOR_TURN_COUNT) / (left.turnCounts[right.index]! + PRIOR_TURN_COUNT);
-  return Math.min(MAX_TURN_DEFICIT, Math.max(1, ratio));
+  return clampValue(ratio, 1, MAX_TURN_DEFICIT);
 }
 
 /** Euclidean distance between the whitened means of a recording's `phrases`, weighted by the clusters' links and turns. */

@@ -12,10 +12,11 @@ export function replaceRanges<Item, Range extends IndexRange>(
   ranges: Range[],
   createItems: (range: Range) => Item[],
 ): Item[] {
-  const selected: Range[] = [];
-  for (const range of ranges) if (!selected.some((other) => hasOverlap(range, other))) selected.push(range);
+  const selectedRanges: Range[] = [];
+  for (const range of ranges)
+    if (!selectedRanges.some((other) => hasOverlap(range, other))) selectedRanges.push(range);
   return items.flatMap((item, index) => {
-    const range = selected.find(({ startIndex, endIndex }) => startIndex <= index && index < endIndex);
+    const range = selectedRanges.find(({ startIndex, endIndex }) => startIndex <= index && index < endIndex);
     if (!range) return [item];
     return index === range.startIndex ? createItems(range) : [];
   });

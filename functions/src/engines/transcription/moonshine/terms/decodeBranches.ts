@@ -54,17 +54,24 @@ export async function decodeBranches<Source extends Branch>(
   /** Records each point at which `tokens` rejoin the transcript. Returns the greedy token unless it is one of them. */
   function continueBranch(branch: Source, tokens: DecodedToken[], prediction: Prediction) {
     const greedyTokenCount = tokens.length - branch.tokens.length;
-    let greedy = prediction.candidates.find(({ token }) => greedyTokenCount > 0 || !continuesWord(token));
+    let greedyCandidate = prediction.candidates.find(
+      ({ token }) => greedyTokenCount > 0 || !continuesWord(token),
+    );
     transcript.forEach((original, index) => {
       const { token } = original;
       if (index <= branch.startIndex || continuesWord(token)) return;
       const joinedTokens = [...tokens, createDecodedToken(prediction, token)];
       if (!isProbable(branch, joinedTokens) || !isAligned(prediction, original)) return;
       alternatives.push({ branch, tokens: joinedTokens, endIndex: index + 1 });
-      if (token === greedy?.token) greedy = undefined;
+      if (token === greedyCandidate?.token) greedyCandidate = undefined;
     });
-    if (!greedy || greedy.token === END_TOKEN || greedyTokenCount === MAX_GREEDY_TOKEN_COUNT) return null;
-    return createDecodedToken(prediction, greedy.token, greedy.logProbability);
+    if (
+      !greedyCandidate ||
+      greedyCandidate.token === END_TOKEN ||
+      greedyTokenCount === MAX_GREEDY_TOKEN_COUNT
+    )
+      return null;
+    return createDecodedToken(prediction, greedyCandidate.token, greedyCandidate.logProbability);
   }
 
   const decodeStep = lastPrediction.startBranches(

@@ -15,7 +15,7 @@ const SPELLED_LETTERS_PATTERN = /(?:[ -][a-z]\b[.,]?){3}/i;
 // The weights are from a logistic regression, scaled to nats of the log probability ratio.
 /** Extra weight of the tokens after a term, since a term that was not spoken makes them improbable. */
 const CONTINUATION_WEIGHT = 1.5;
-/** Words that cost the decoder less than `CERTAIN_COST` were probably heard right. */
+/** Words that cost the decoder less than `CERTAIN_COST` were probably recognised correctly. */
 const CERTAINTY_WEIGHT = 3.5;
 const CERTAIN_COST = 1.2;
 /** Unclear speech fits many terms. */
