@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { seedProcessedNote } from '../../dev/demo/serverSeeds';
 import { extractPages } from '../../functions/src/engines/extraction/extractPages';
-import { createTestUser } from '../support/emulatorAdmin';
+import { createTestUser, getServerContext } from '../support/emulatorAdmin';
 import { createSeedUser, seedOrganization } from '../support/organizationSeeds';
 import { synthesizeSignal } from '../support/speechFixtures';
 import { meeting } from '../support/transcripts';
@@ -60,6 +60,8 @@ test('an export is restored without an account, once, and then reaches a new acc
   await openApp(phone, '/sync');
   const user = await signIn(phone);
   await phone.getByRole('switch', { name: /^Back up recordings/ }).click();
+  const serverNotes = getServerContext().firestore.collection(`users/${user.userId}/notes`);
+  await expect.poll(async () => (await serverNotes.get()).docs[0]?.get('remoteUrl')).toBeTruthy();
   await expect(phone.getByRole('heading', { name: 'Up to date' })).toBeVisible();
   const nextPhone = await createDevice();
   await openApp(nextPhone);
@@ -116,7 +118,8 @@ test("an organisation's import announces the clients that go to the pool, and fi
   await chooseCsvFile(page, LEAD_EXPORT);
   await expect(page.getByText('2 clients will go to the pool')).toBeVisible();
   await getButton(page, 'Import 3 clients').click();
-  await expect.poll(() => team.countClients(null)).toBe(2);
+  await expect(page.getByText('2 new clients went to the pool')).toBeVisible();
+  expect(await team.countClients(null)).toBe(2);
 
   await openApp(page, '/clients');
   await chooseCsvFile(page, LEAD_EXPORT);

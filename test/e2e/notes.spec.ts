@@ -17,6 +17,7 @@ import {
   shareNote,
 } from './support/notes';
 import { updateSyncedNote } from './support/updateSyncedNote';
+import { waitUntilSynced } from './support/waitUntilSynced';
 
 const createFile = (name: string, content: Buffer | string) => ({
   name,
@@ -185,6 +186,7 @@ test('an edit from another device joins the open editor', async ({ page }) => {
   await openApp(page);
   const { userId } = await signIn(page);
   await createTextNote(page, { title: 'Shared', body: 'first' });
+  await waitUntilSynced(page);
   await getButton(page, 'Edit note').click();
   await updateSyncedNote(userId, 'Shared', { body: 'synced\nfirst' });
   const editor = page.getByRole('textbox', { name: 'Note text' });

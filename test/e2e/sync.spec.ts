@@ -20,6 +20,7 @@ import {
   openNote,
 } from './support/notes';
 import { updateSyncedNote } from './support/updateSyncedNote';
+import { waitUntilSynced } from './support/waitUntilSynced';
 
 const getVisibleText = (page: Page, text: string | RegExp) => page.getByText(text).filter({ visible: true });
 
@@ -98,7 +99,7 @@ test('the user chooses between two phone numbers and between two budgets', async
   const { userId } = await signIn(page);
   const reference = getServerContext().firestore.doc(`users/${userId}/clients/${clientId}`);
   const readClient = async () => (await reference.get()).data();
-  await expect.poll(readClient).toBeDefined();
+  await waitUntilSynced(page);
   await context.setOffline(true);
   await getButton(page, 'Edit').click();
   await fillFields(page, { Phone: '+1 202 555 0102', 'Minimum budget': '380000' });
@@ -168,7 +169,7 @@ test('the Sync screen shows what waits and what was refused, with retry and disc
   await openApp(page);
   const { userId } = await signIn(page);
   await createTextNote(page, { title: 'Lecture' });
-  await updateSyncedNote(userId, 'Lecture', {});
+  await waitUntilSynced(page);
   await context.setOffline(true);
   await editNote(page, { 'Note text': 'Does not fit' });
   await getButton(page, 'Back').click();
