@@ -95,10 +95,10 @@ test('a call gives one note with both parts and a marker', async ({ page }) => {
   await stopRecording(page);
   await expect(page.getByText('Recording interrupted')).toBeVisible();
   await page.getByRole('button', { name: 'Back', exact: true }).click();
-  const [, durationSeconds] = /· (\d+)\ss/.exec(
-    await page.getByRole('button', { name: /^Meeting/ }).innerText(),
-  )!;
-  expect(Number(durationSeconds)).toBeGreaterThan(interruptedAtSeconds);
+  const row = page.getByRole('button', { name: /^Meeting/ });
+  await expect
+    .poll(async () => Number(/· (\d+)\ss/.exec(await row.innerText())?.[1]))
+    .toBeGreaterThan(interruptedAtSeconds);
 });
 
 test('a silent microphone shows a warning until sound returns', async ({ page }) => {
@@ -165,8 +165,17 @@ test('a recording survives a double tap, and playback and sign-in ask before the
   await getButton(page, 'Back').click();
   await openRecorder(page);
   await page.getByRole('radio', { name: 'Lecture' }).click();
+  // The second tap comes from the page, because a Playwright click can arrive after `STOP_DELAY_MS`.
+  await getButton(page, 'Start recording').evaluate((button: HTMLElement) => {
+    new MutationObserver((_mutations, observer) => {
+      if (button.ariaLabel !== 'Stop' || button.querySelector('[role="progressbar"]')) return;
+      observer.disconnect();
+      button.click();
+      button.dataset.tapCount = '2';
+    }).observe(button, { attributes: true, childList: true, subtree: true });
+  });
   await getButton(page, 'Start recording').click();
-  await getButton(page, 'Stop').click({ force: true });
+  await expect(getButton(page, 'Stop')).toHaveAttribute('data-tap-count', '2');
   await waitForRecordedSeconds(page, 1);
   await getButton(page, 'Back').click();
 

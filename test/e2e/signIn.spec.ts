@@ -39,10 +39,11 @@ test('a resent code signs in, leads to Notes and persists across a restart', asy
   await page.clock.install();
   await openApp(page, '/me');
   await page.getByRole('button', { name: 'Sign in', exact: true }).click();
-  await getCodeField(page).fill(createIncorrectCode(await requestCode(page, email), 1));
+  const firstCode = await requestCode(page, email);
+  await expect(page.getByRole('button', { name: 'Send a new code' })).toBeDisabled();
+  await getCodeField(page).fill(createIncorrectCode(firstCode, 1));
   await expect(page.getByRole('alert')).toContainText("That code isn't right");
 
-  await expect(page.getByRole('button', { name: 'Send a new code' })).toBeDisabled();
   await page.clock.fastForward(30_000);
   await page.getByRole('button', { name: 'Send a new code' }).click();
   await expect(getCodeField(page)).toBeEmpty();

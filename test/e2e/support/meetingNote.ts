@@ -4,7 +4,7 @@ import { createTestUser } from '../../support/emulatorAdmin';
 import { synthesizeSignal } from '../../support/speechFixtures';
 import { meeting } from '../../support/transcripts';
 import { getButton, openApp, signIn } from './fixtures';
-import { openNote } from './notes';
+import { longPressForDialog, openNote } from './notes';
 
 export const MEETING_TITLE = 'Spring food festival';
 
@@ -30,10 +30,7 @@ export async function openMeeting(page: Page, segments = meeting.segments, field
 
 /** Holds the sentence of the transcript that contains `text` until its sheet opens, and presses `action`. */
 export async function chooseLineAction(page: Page, text: string, action: string): Promise<void> {
-  await getTranscript(page).getByText(text).first().hover();
-  await page.mouse.down();
-  await expect(page.getByRole('dialog')).toBeInViewport({ ratio: 0.99 });
-  await page.mouse.up();
+  await longPressForDialog(getTranscript(page).getByText(text).first());
   await getButton(page.getByRole('dialog'), action).click();
 }
 

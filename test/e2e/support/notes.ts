@@ -1,10 +1,16 @@
 import { readFileSync } from 'node:fs';
 import { expect, type FileChooser, type Locator, type Page } from '@playwright/test';
 
-/** Twice React Native's delay, which a loaded machine can exceed. */
-export const LONG_PRESS_MS = 1000;
-
 type ChosenFiles = Parameters<FileChooser['setFiles']>[0];
+
+/** Releases `target` once its dialog is open, because a loaded machine can outlast any fixed delay. */
+export async function longPressForDialog(target: Locator): Promise<void> {
+  const page = target.page();
+  await target.hover();
+  await page.mouse.down();
+  await expect(page.getByRole('dialog')).toBeInViewport({ ratio: 0.99 });
+  await page.mouse.up();
+}
 
 /** Presses "Choose files" in the open sheet and answers the picker. */
 export async function chooseFiles(page: Page, files: ChosenFiles): Promise<void> {

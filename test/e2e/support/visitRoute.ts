@@ -1,6 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 import { getButton } from './app';
-import { LONG_PRESS_MS } from './notes';
+import { longPressForDialog } from './notes';
 import type { SeededIds } from './seedLongText';
 
 export const RECOVERY_TITLE = "This screen couldn't be shown";
@@ -46,9 +46,8 @@ const toButtonPress = (button: Button): ButtonPress =>
 
 async function pressButton(page: Page, { name, isHeld, file }: ButtonPress): Promise<void> {
   const fileChooser = file && page.waitForEvent('filechooser');
-  await getButton(page, name)
-    .first()
-    .click({ delay: isHeld ? LONG_PRESS_MS : 0 });
+  const button = getButton(page, name).first();
+  await (isHeld ? longPressForDialog(button) : button.click());
   await (await fileChooser)?.setFiles(file);
 }
 
