@@ -34,6 +34,7 @@ test('acceptance check 9: a required custom field blocks saving and is highlight
   await openApp(page, '/client-form');
   await fillFields(page, { Name: 'Maya Chen' });
   const field = page.getByRole('combobox', { name: 'Loan approved' });
+  await expect(field).toBeAttached();
   await expect(field).not.toBeInViewport();
   await saveForm(page);
   await expect(page.getByRole('alert').filter({ hasText: 'Loan approved is required.' })).toBeInViewport();

@@ -135,7 +135,7 @@ test('the player shows chapters, skips silence and shrinks while reading', async
   const getHeight = async () => (await getPlayer(page).boundingBox()).height;
   const compactHeight = await getHeight();
   await getButton(page, 'Expand player').click();
-  expect(await getHeight()).toBeGreaterThan(2 * compactHeight);
+  await expect.poll(getHeight).toBeGreaterThan(2 * compactHeight);
   await page.getByRole('checkbox', { name: 'Skip silence' }).click();
   await getButton(page, 'Play').click();
   await expect.poll(() => getPlaybackSeconds(page)).toBeGreaterThanOrEqual(59);

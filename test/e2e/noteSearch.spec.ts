@@ -59,6 +59,7 @@ test('notes are filtered by date and client, the filters scroll away, and a note
   ]);
   await openApp(page);
   const rows = page.getByRole('button').filter({ hasText: 'Private' });
+  await expect(page.getByText('14 notes', { exact: true })).toBeVisible();
   await getNoteRow(page, 'Lecture 2').hover();
   await page.mouse.wheel(0, 400);
   await expect(getButton(page, 'Filter by date')).not.toBeInViewport();

@@ -52,13 +52,15 @@ test('forms that are open while their clients change hands reach the new assigne
   const { orgId, admin, member, addClients } = await seedAgency();
   const [maya, omar] = await addClients(member, [{ name: 'Maya Chen' }, { name: 'Omar Haddad' }]);
   async function reassignAndSave(clientId: string, expectedText: string) {
+    const detailItem = page.getByText('Merge a duplicate');
+    await expect(detailItem).toBeAttached();
     await assignClients(getServerContext(), admin.userId, {
       orgId,
       clientIds: [clientId],
       assigneeId: admin.userId,
     });
     // Client detail, under the form, empties when the client has left the device.
-    await expect(page.getByText('Merge a duplicate')).not.toBeAttached();
+    await expect(detailItem).not.toBeAttached();
     await saveForm(page);
     await expectText(page, expectedText);
     await pressButton(page, /^Back$/);
