@@ -48,14 +48,16 @@ beforeAll(async () => {
   await changeVocabulary({ removedIds: [getTermId('Nexora')] });
 });
 
-test("a private note has its owner's valid terms, its client, areas, speakers, matching products and slides", async () => {
+test('a private note has the valid terms of its owner and their organisation, its client, areas, speakers, matching products and slides', async () => {
   const fields = { id: 'visit', clientId: 'private', speakerNames: { 'Speaker 1': 'Tendai' } };
   expect(await readTermTexts(fields)).toEqual([
     'Veltrix',
     'Okonkwo',
+    'Lumora',
     'Adaeze Okonkwo',
     'Wivenhoe',
     'Tendai',
+    'Harbour Homes',
     'Dalrymple',
     'Zentrova',
   ]);

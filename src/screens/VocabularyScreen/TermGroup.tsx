@@ -41,7 +41,7 @@ export function TermGroup({ orgId, vocabulary, query }: TermGroupProps) {
         title={orgId ? workspace.name : 'Yours'}
         footnote={
           orgId
-            ? "Used for this organisation's notes. Every member sees it, and admins change it."
+            ? "Used for every member's recordings. Members see it, and admins change it."
             : 'Only you see this list. “Fix everywhere and remember” in a transcript adds to it.'
         }
         action={isEditable ? { label: 'Add', icon: Plus, onPress: () => termSheet.open(null) } : undefined}

@@ -6,6 +6,7 @@ import {
   getPrivateScope,
   getScopePath,
   MAX_TERM_LENGTH,
+  MAX_VOCABULARY_SIZE,
   membershipSchema,
   type Note,
   type Product,
@@ -17,6 +18,7 @@ import {
 } from '@cuemark/domain';
 import type { Firestore } from 'firebase-admin/firestore';
 import { z } from 'zod';
+import { getOrganizationIds } from '../common/findRecord';
 import { getScopeCollection, parseRecord, parseRecords } from '../common/records';
 import { getNoteCollection } from './noteRecords';
 import { readLinkedClient, readSlides } from './readBackground';
@@ -40,6 +42,12 @@ const settingsSchema = z.object({
 
 async function readSettings(firestore: Firestore, scope: Scope) {
   return settingsSchema.parse((await firestore.doc(getScopePath(scope)).get()).data() ?? {});
+}
+
+/** A note is usually transcribed before it is shared, so a private `scope` gets the lists of its user's organisations. */
+async function readOrganizationSettings(firestore: Firestore, { userId, orgId }: Scope) {
+  const orgIds = orgId === null ? await getOrganizationIds(firestore, userId) : [orgId];
+  return Promise.all(orgIds.map((id) => readSettings(firestore, { userId, orgId: id })));
 }
 
 /** The products that the note links, then those that match `client`. */
@@ -99,9 +107,9 @@ export async function readVocabulary(firestore: Firestore, note: Note): Promise<
     import('../../engines/transcription/vocabulary/findNames'),
   ]);
   const scope = { userId: note.ownerId, orgId: note.orgId ?? client?.orgId ?? null };
-  const [personalTerms, organization, products, teammateNames] = await Promise.all([
+  const [personalTerms, organizations, products, teammateNames] = await Promise.all([
     omitPrivateClients(firestore, note, profile.vocabulary),
-    scope.orgId === null ? null : readSettings(firestore, scope),
+    readOrganizationSettings(firestore, scope),
     readProducts(firestore, scope, note, client),
     readTeammateNames(firestore, scope),
   ]);
@@ -111,15 +119,16 @@ export async function readVocabulary(firestore: Firestore, note: Note): Promise<
     ...(client?.preferredAreas ?? []),
     ...Object.values(note.speakerNames),
     profile.displayName,
-    organization?.name,
+    ...organizations.map(({ name }) => name),
     ...teammateNames,
     ...products.map(({ area }) => area),
     ...findNames(products.map(({ name }) => name)),
     ...findNames(slides).slice(0, MAX_SLIDE_NAME_COUNT),
   ].flatMap((name) => (name && name.length <= MAX_TERM_LENGTH ? createTerm(name) : []));
 
+  const sharedTerms = organizations.flatMap(({ vocabulary }) => vocabulary).slice(0, MAX_VOCABULARY_SIZE);
   const termByKey = new Map<string, Term>();
-  for (const term of [...personalTerms, ...(organization?.vocabulary ?? []), ...names])
+  for (const term of [...personalTerms, ...sharedTerms, ...names])
     if (!termByKey.has(foldText(term.text))) termByKey.set(foldText(term.text), term);
   return [...termByKey.values()];
 }
