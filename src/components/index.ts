@@ -134,6 +134,7 @@ export { useImageSharing } from './useImageSharing';
 export { useFilePicker } from './useFilePicker';
 export { usePdfSharing } from './usePdfSharing';
 export { useNoteMove } from './useNoteMove';
+export { usePayerGate } from './usePayerGate';
 export { useReleaseClients } from './useReleaseClients';
 export { useSyncSummary } from './useSyncSummary';
 export { useUiAdapters } from './useUiAdapters';

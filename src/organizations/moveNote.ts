@@ -41,17 +41,12 @@ export function describeNoteMove({ id, name }: Pick<Organization, 'id' | 'name'>
   return `Every member will be able to read it, with its audio, attachments, transcript and AI results. It can't be made private again.${unlinkNotice}`;
 }
 
-/** Sends everything of the note to the private workspace first, so that the server moves all of it or nothing. */
-export async function moveNoteToOrganization(
-  { database, sync, mediaTransfers, organizationApi }: MoveDependencies,
+/** Sends everything of the note to the private workspace, so that the server moves all of it or nothing. */
+export async function prepareNoteMove(
+  { database, sync, mediaTransfers }: MoveDependencies,
   note: Note,
   orgId: string,
 ): Promise<void> {
-  organizationApi.requireServer();
-  const status = resolveNoteStatus(note, database.getLocalTable(PROCESSING_REQUESTS).get(note.id));
-  if (!MOVABLE_STATUSES.includes(status)) {
-    throw createOrganizationError('note_processing', `noteId ${note.id} has status ${status}`);
-  }
   const targets = findPendingMedia(database, note);
   for (const target of targets) {
     if (!(await mediaTransfers.hasLocalFile(target))) {
@@ -68,5 +63,19 @@ export async function moveNoteToOrganization(
       sync.flushRecord(collection, record.id),
     ),
   );
+}
+
+export async function moveNoteToOrganization(
+  dependencies: MoveDependencies,
+  note: Note,
+  orgId: string,
+): Promise<void> {
+  const { database, organizationApi } = dependencies;
+  organizationApi.requireServer();
+  const status = resolveNoteStatus(note, database.getLocalTable(PROCESSING_REQUESTS).get(note.id));
+  if (!MOVABLE_STATUSES.includes(status)) {
+    throw createOrganizationError('note_processing', `noteId ${note.id} has status ${status}`);
+  }
+  await prepareNoteMove(dependencies, note, orgId);
   await organizationApi.moveNote(orgId, note.id);
 }

@@ -19,12 +19,19 @@ export interface LiveSession {
   language: string;
   /** False after the user has switched the live transcript off. */
   isEnabled: boolean;
+  /** The organisation that pays, and that the note moves to if `isEnabled` at Stop. Absent in release 1.1. */
+  orgId?: string | null;
   chargedMinutes: number;
   /** Shown until the note has its transcript. Saved at Stop and when a request fails. */
   lines: readonly LiveLine[];
 }
 
 export const LIVE_SESSIONS: LocalTableDefinition<LiveSession> = { name: 'liveSessions' };
+
+/** The minutes that count for the note in the workspace `orgId`. An organisation's count only in its own. */
+export function getPrepaidMinutes(session: LiveSession | undefined, orgId: string | null): number {
+  return session && (!session.orgId || session.orgId === orgId) ? session.chargedMinutes : 0;
+}
 
 export interface LiveTranscriptState {
   noteId: string | null;
@@ -127,6 +134,7 @@ export class LiveTranscriber {
     const reply = await functions.call(transcribeLiveChunksContract, {
       noteId,
       clientId: note.clientId,
+      orgId: session.orgId ?? null,
       format: draft.format,
       language: session.language,
       firstChunkIndex,

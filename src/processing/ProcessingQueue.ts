@@ -8,6 +8,7 @@ import {
   getNextStatus,
   hasErrorCode,
   MAX_ACTIVE_JOB_COUNT,
+  type Note,
   type NoteStatusEvent,
   type ProcessingFailure,
   type ProcessingOptions,
@@ -35,6 +36,8 @@ interface ProcessingQueueDependencies {
     | 'upload'
   >;
   flushNote(noteId: string): Promise<void>;
+  prepareNoteMove(note: Note, orgId: string): Promise<void>;
+  moveNote(orgId: string, noteId: string): Promise<void>;
   /** `isTranscribed`: the job needs the texts for its notes at most, not for its vocabulary. */
   sendAttachmentTexts(noteId: string, options: { isTranscribed: boolean }): Promise<void>;
 }
@@ -80,7 +83,10 @@ export class ProcessingQueue {
   async requestProcessing(
     noteId: string,
     options: ProcessingOptions,
-    { isAutomatic = false } = {},
+    {
+      isAutomatic = false,
+      destinationOrgId = null,
+    }: Pick<ProcessingRequest, 'isAutomatic' | 'destinationOrgId'> = {},
   ): Promise<void> {
     const { database, functions, mediaTransfers } = this.dependencies;
     if (!functions) throw createCommonError('unauthenticated', 'requestProcessing requires an account');
@@ -98,6 +104,7 @@ export class ProcessingQueue {
         options,
         status: getNextStatus(status, event),
         isAutomatic,
+        destinationOrgId,
         failure: null,
       });
     });
@@ -157,6 +164,7 @@ export class ProcessingQueue {
 
     const target = { collection: 'notes', recordId: noteId } as const;
     await flushNote(noteId);
+    await this.moveToDestination(request);
     if (database.getTable('jobs').get(noteId)?.failure?.code === 'damaged_upload')
       await mediaTransfers.replaceDamagedFile(target);
     // With a live transcript, or the audio already on the server, the first call starts the job.
@@ -175,6 +183,16 @@ export class ProcessingQueue {
     if ((await startJob()) === 'upload_required') {
       throw createMediaError('media_transfer_failed', `noteId ${noteId} has no remoteUrl after its upload`);
     }
+  }
+
+  private async moveToDestination(request: ProcessingRequest): Promise<void> {
+    const { database, prepareNoteMove, moveNote } = this.dependencies;
+    const { id: noteId, destinationOrgId } = request;
+    const note = database.getTable('notes').get(noteId);
+    if (!destinationOrgId || note?.orgId !== null || !this.isCurrent(request)) return;
+    await prepareNoteMove(note, destinationOrgId);
+    // The move is irreversible, and the user can have cancelled during the upload.
+    if (this.isCurrent(request)) await moveNote(destinationOrgId, noteId);
   }
 
   private isCurrent(request: ProcessingRequest): boolean {

@@ -30,7 +30,8 @@ export function startAutomaticProcessing(dependencies: AutomaticProcessingDepend
     if (notesLanguage !== null && serverCapabilities.canWrite)
       await database.runTransaction((transaction) => transaction.update('notes', noteId, { notesLanguage }));
     const options = { ...getPreferredOptions(preferences), ...(session && { language: session.language }) };
-    await processing.requestProcessing(noteId, options, { isAutomatic: true });
+    const destinationOrgId = (session?.isEnabled && session.orgId) || null;
+    await processing.requestProcessing(noteId, options, { isAutomatic: true, destinationOrgId });
   }
 
   const task = createSerialTask('Automatic processing', async () => {

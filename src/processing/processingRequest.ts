@@ -18,6 +18,8 @@ export interface ProcessingRequest {
   status: NoteStatus;
   /** Made for a live transcript or by "Process automatically". Absent in release 1.0. */
   isAutomatic?: boolean;
+  /** The organisation that the note moves to before its job starts. Absent before release 1.2. */
+  destinationOrgId?: string | null;
   /** Why no job started. */
   failure: ProcessingFailure | null;
 }

@@ -1,5 +1,6 @@
+import { createStore } from 'zustand/vanilla';
 import { DeviceManager } from '../bluetooth';
-import { startLiveTranscription } from '../processing';
+import { type SharingConsent, startLiveTranscription } from '../processing';
 import { isMicrophoneLive, Recorder } from '../recording';
 import { runInBackground } from '../utils/logError';
 import type { AccountContext } from './accountContext';
@@ -12,6 +13,7 @@ import type { SyncServices } from './syncServices';
 interface CaptureServices {
   recorder: Recorder;
   devices: DeviceManager;
+  sharingConsent: SharingConsent;
 }
 
 export function createCaptureServices(
@@ -31,9 +33,10 @@ export function createCaptureServices(
   });
   recorder.store.subscribe((state) => player.setBlocked(isMicrophoneLive(state)));
   const devices = new DeviceManager({ database, files, clock, lifecycle, transport: bluetooth });
+  const sharingConsent: SharingConsent = createStore(() => ({ orgId: null as string | null }));
   runInBackground('Recovering media', recoverMedia(context, recorder));
   onDispose(() => recorder.dispose());
-  onDispose(startLiveTranscription({ ...context, recorder: recorder.store }));
+  onDispose(startLiveTranscription({ ...context, recorder: recorder.store, sharingConsent }));
   onDispose(() => devices.dispose());
-  return { recorder, devices };
+  return { recorder, devices, sharingConsent };
 }

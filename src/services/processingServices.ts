@@ -1,5 +1,6 @@
 import { hasFeature, PROFILE_ID } from '@cuemark/domain';
 import { readEntitlements, startPurchaseRecovery } from '../billing';
+import { prepareNoteMove } from '../organizations';
 import {
   createOutputGeneration,
   NoteResults,
@@ -16,6 +17,7 @@ import { logError } from '../utils/logError';
 import type { AccountContext } from './accountContext';
 import type { AssistantServices } from './assistantServices';
 import type { MediaServices } from './mediaServices';
+import type { OrganizationServices } from './organizationServices';
 import type { SyncServices } from './syncServices';
 
 export interface ProcessingServices {
@@ -28,7 +30,7 @@ export interface ProcessingServices {
 }
 
 export function createProcessingServices(
-  context: AccountContext & SyncServices & MediaServices & AssistantServices,
+  context: AccountContext & SyncServices & OrganizationServices & MediaServices & AssistantServices,
 ): ProcessingServices {
   const { dependencies, account, server, files, database, sync, mediaTransfers, onDispose } = context;
   const functions = server?.functions ?? null;
@@ -60,6 +62,8 @@ export function createProcessingServices(
         context.liveTranscriber.sendLastChunks(noteId),
       ]);
     },
+    prepareNoteMove: (note, orgId) => prepareNoteMove(context, note, orgId),
+    moveNote: (orgId, noteId) => context.organizationApi.moveNote(orgId, noteId),
     sendAttachmentTexts: (noteId, { isTranscribed }) =>
       isTranscribed ? sendAttachmentTexts(noteId) : context.textExtraction.includeNoteFiles(noteId),
   });

@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs';
 import type { Page } from '@playwright/test';
 import { CHUNK_FORMATS, getRequiredMinutes, sumValues } from '@cuemark/domain';
 import { grantPlan } from '../../dev/demo/serverSeeds';
+import { preparePurchase } from '../../functions/src/features/billing/applyPurchase';
 import { getServerContext } from '../support/emulatorAdmin';
 import { readLedger } from '../support/processingSeeds';
 import { synthesizeSpeech } from '../support/speechFixtures';
@@ -9,6 +10,7 @@ import { MICROPHONE_SPEECH } from './support/browserOptions';
 import { expect, getButton, openApp, openTab, signIn, test } from './support/fixtures';
 import { chooseLineAction, getTranscript, selectTab } from './support/meetingNote';
 import { getNoteRow, importFiles, openNote } from './support/notes';
+import { expectText, openOrganization, seedAgency } from './support/organizations';
 import { PROCESSING_TIMEOUT_MS, processOpenNote } from './support/processing';
 import {
   getRecordedSeconds,
@@ -88,6 +90,35 @@ test('live text appears, catches up after a cut connection, and becomes notes wi
 
   await openApp(page, '/recorder');
   await expect(liveSwitch).toBeChecked();
+});
+
+test('shared minutes pay for the live transcript of a recording that the member shares', async ({ page }) => {
+  test.slow();
+  const { orgId, admin, member, getCollection } = await seedAgency();
+  await preparePurchase(getServerContext(), { userId: admin.userId, orgId });
+  await grantPlan(admin.userId, 'minutes_120', orgId);
+  await openOrganization(page, member);
+  await expectText(page, '120 minutes');
+  await openTab(page, 'Notes');
+  await openRecorder(page);
+  const liveSwitch = page.getByRole('switch', { name: /Live transcript/ });
+  await liveSwitch.click();
+  await getButton(page, 'Share this recording').click();
+  await expectText(page, 'Shares with Harbour Homes');
+  await startRecording(page);
+  await expectAfterJob(page.getByRole('group', { name: 'Live transcript' })).toContainText(/contract/i);
+  await stopRecording(page);
+
+  const readValues = async (collection: string, field: string) =>
+    (await getCollection(collection).orderBy(field).get()).docs.map((document) => document.get(field));
+  await expectAfterJob.poll(() => readValues('notes', 'status')).toEqual(['processed']);
+  const [durationMs] = await readValues('notes', 'durationMs');
+  expect(await readValues('creditLedger', 'minutes')).toEqual([-getRequiredMinutes(durationMs), 120]);
+  await expectText(page, 'Shared with everyone in Harbour Homes');
+
+  await getButton(page, 'Back').click();
+  await openRecorder(page);
+  await expect(liveSwitch).not.toBeChecked();
 });
 
 test('"Process automatically" processes an import and posts a notification', async ({ page }) => {

@@ -1,4 +1,10 @@
-import { createId, MAX_CHUNKS_PER_REQUEST, SECOND_MS } from '@cuemark/domain';
+import {
+  createId,
+  createTerm,
+  getOrganizationPath,
+  MAX_CHUNKS_PER_REQUEST,
+  SECOND_MS,
+} from '@cuemark/domain';
 import { grantPlan } from '../../dev/demo/serverSeeds';
 import {
   discardLiveSession,
@@ -7,13 +13,17 @@ import {
   getLiveSessionReference,
 } from '../../functions/src/data/media/liveSessions';
 import { TranscriptionError } from '../../functions/src/engines/transcription/transcriptionError';
+import { preparePurchase } from '../../functions/src/features/billing/applyPurchase';
+import { moveNote } from '../../functions/src/features/organizations/moveNote';
 import { MAX_UNCOMMITTED_RUN_COUNT } from '../../functions/src/features/processing/storeLiveChunks';
 import { transcribeLiveChunks } from '../../functions/src/features/processing/transcribeLiveChunks';
 import { createTusMediaStore } from '../../src/api/tusMediaStore';
+import { getServerContext } from '../support/emulatorAdmin';
 import { connectTestUser } from '../support/emulatorClient';
 import { createJobFixture } from '../support/jobFixture';
 import { assembleChunks, createChunks, createLiveRequest } from '../support/liveChunks';
 import { MemoryFileStore } from '../support/MemoryFileStore';
+import { createSeedUser, seedOrganization } from '../support/organizationSeeds';
 import { chargeMinutes, readLedger } from '../support/processingSeeds';
 import { synthesizeSignal } from '../support/speechFixtures';
 
@@ -177,6 +187,64 @@ test('a silent live recording is refunded, as a batch one is', async () => {
   await fixture.sendAllChunks();
   expect(await fixture.runJob()).toMatchObject({ failure: { code: 'no_speech' }, prepaidMinutes: 0 });
   expect(await fixture.readCharges()).toEqual(['charge -2', 'refund 2']);
+});
+
+describe('shared minutes', () => {
+  /** A member without a plan, of an organisation with 120 minutes and one term. */
+  async function createMemberFixture() {
+    const organization = await seedOrganization(createSeedUser());
+    const { orgId } = organization;
+    await preparePurchase(getServerContext(), { userId: organization.admin.userId, orgId });
+    await grantPlan(organization.admin.userId, 'minutes_120', orgId);
+    const { userId } = await organization.addMember(createSeedUser(), 'Noah New');
+    const fixture = await createLiveFixture({ ownerId: userId });
+    const organizationReference = fixture.context.firestore.doc(getOrganizationPath(orgId));
+    await organizationReference.update({ vocabulary: [{ id: 'term', ...createTerm('Lumora') }] });
+    async function readSharedCharges() {
+      const { docs } = await organization.getCollection('creditLedger').where('memberId', '==', userId).get();
+      return docs.map((entry) => entry.get('minutes'));
+    }
+    return { ...fixture, orgId, organizationReference, readSharedCharges };
+  }
+
+  test('pay once, and count only after the note has moved to the organisation', async () => {
+    const { orgId, ...fixture } = await createMemberFixture();
+    await expect(fixture.sendChunks(0)).rejects.toMatchObject({ code: 'entitlement_required' });
+    await fixture.sendChunks(0, 4, { orgId });
+    await fixture.sendChunks(4, 8, { orgId });
+    await expect(fixture.startJob()).rejects.toMatchObject({ code: 'entitlement_required' });
+
+    await fixture.markUploaded();
+    await moveNote(fixture.context, fixture.userId, { orgId, noteId: fixture.note.id });
+    expect(await fixture.runJob()).toMatchObject({ status: 'processed' });
+    expect(fixture.engine.transcribeSpan).not.toHaveBeenCalled();
+    expect(await fixture.readSharedCharges()).toEqual([-2]);
+    expect(await fixture.readCharges()).toEqual([]);
+  });
+
+  test("stop at the member's cap, after which the member's own pack pays", async () => {
+    const { orgId, userId, ...fixture } = await createMemberFixture();
+    await fixture.organizationReference.update({ minuteCapByUserId: { [userId]: 1 } });
+    await fixture.sendChunks(0, 4, { orgId });
+    await expect(fixture.sendChunks(4, 8, { orgId })).rejects.toMatchObject({ code: 'minute_cap_exceeded' });
+    await grantPlan(userId, 'minutes_120');
+    expect(await fixture.sendChunks(4, 8, { orgId })).toMatchObject({ spanCount: 2, chargedMinutes: 2 });
+    expect(await fixture.readSharedCharges()).toEqual([-1]);
+    expect(await fixture.readCharges()).toEqual(['charge -1']);
+  });
+
+  test("and the organisation's vocabulary serve only its members, and a closed session keeps no terms", async () => {
+    const { orgId, ...member } = await createMemberFixture();
+    const nonMember = await createLiveFixture();
+    const readTerms = async ({ sessionReference }) => (await sessionReference.get()).get('vocabulary');
+    for (const { sendChunks } of [member, nonMember]) await sendChunks(0, 1, { orgId });
+    expect(await readTerms(member)).toContainEqual(createTerm('Lumora'));
+    expect(await readTerms(nonMember)).toEqual([]);
+    expect(await nonMember.readCharges()).toEqual(['charge -1']);
+
+    await discardLiveSession(member.sessionReference);
+    expect(await readTerms(member)).toEqual([]);
+  });
 });
 
 async function createUploadFixture(format: 'adts' | 'wav') {

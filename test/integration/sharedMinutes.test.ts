@@ -155,9 +155,7 @@ describe('minutes', () => {
         ({ id }) => id,
       );
     expect(await readChargeIds(`users/${userId}`)).toEqual([liveEntryId]);
-    expect(await readChargeIds(getOrganizationPath(orgId))).toEqual([
-      expect.not.stringContaining(liveEntryId),
-    ]);
+    expect(await readChargeIds(getOrganizationPath(orgId))).toEqual([`${orgId}_${liveEntryId}`]);
   });
 
   test("do not pay for a private note or for a non-member's work", async () => {

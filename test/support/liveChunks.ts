@@ -48,6 +48,7 @@ export function createLiveRequest(
   return {
     noteId,
     clientId: null,
+    orgId: null,
     format,
     language: 'en',
     firstChunkIndex: startIndex,

@@ -18,6 +18,8 @@ export const transcribeLiveChunksContract = defineCallable({
   input: z.object({
     noteId: idSchema,
     clientId: idSchema.nullable(),
+    /** The organisation that the note moves to after Stop, whose shared minutes pay first. */
+    orgId: idSchema.nullable().default(null),
     format: captureFormatSchema,
     language: processingOptionsSchema.shape.language,
     firstChunkIndex: z.int().nonnegative(),

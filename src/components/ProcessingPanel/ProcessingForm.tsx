@@ -24,7 +24,8 @@ import { useServices } from '../../hooks/useServices';
 import { useServerTime } from '../../hooks/useServerTime';
 import { useUsageAction } from '../../hooks/useUsageAction';
 import { updateNote } from '../../notes';
-import { LIVE_SESSIONS, PROCESSING_REQUESTS } from '../../processing';
+import { moveNoteToOrganization } from '../../organizations';
+import { getPrepaidMinutes, LIVE_SESSIONS, PROCESSING_REQUESTS } from '../../processing';
 import { Banner } from '../Banner';
 import { Button } from '../Button';
 import { Card } from '../Card';
@@ -33,10 +34,10 @@ import { AllowanceBanner, StorageQuotaBanner } from '../LimitBanners';
 import { Stack } from '../Stack';
 import { Text } from '../Text';
 import { useAsyncAction } from '../useAsyncAction';
+import { usePayerGate } from '../usePayerGate';
 import { NotesLanguageField } from './NotesLanguageField';
 import { ProcessingOptionFields } from './ProcessingOptionFields';
 import { SharedMinutesOffer } from './SharedMinutesOffer';
-import { usePayerGate } from './usePayerGate';
 
 const LIMIT_ERROR_CODES = ['allowance_exceeded', 'storage_quota_exceeded', 'organization_quota_exceeded'];
 
@@ -96,14 +97,17 @@ export function ProcessingForm({ note }: { note: Note }) {
   ];
 
   const liveSession = useLocalRow(LIVE_SESSIONS, note.id);
-  const prepaidMinutes = failedJob?.prepaidMinutes ?? liveSession?.chargedMinutes ?? 0;
+  const prepaidMinutes = failedJob?.prepaidMinutes ?? getPrepaidMinutes(liveSession, note.orgId);
   const requiredMinutes = Math.max(
     0,
     getRequiredMinutes(job?.durationMs ?? note.durationMs) - prepaidMinutes,
   );
   const isPrepaid = prepaidMinutes > 0 && requiredMinutes === 0;
   const isRetry = failedJob ? getRemainingRetryCount(failedJob) > 0 : Boolean(failure);
-  const payerGate = usePayerGate(note, requiredMinutes);
+  const payerGate = usePayerGate(note, requiredMinutes, {
+    label: 'Share and process',
+    onShare: (orgId) => moveNoteToOrganization(currentServices, note, orgId),
+  });
   const [requestProcessing, isRequesting] = useAsyncAction(async () => {
     const services = isPrepaid ? currentServices : await payerGate.requirePayer();
     if (!services) return;

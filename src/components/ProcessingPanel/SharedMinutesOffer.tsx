@@ -1,8 +1,8 @@
 import type { Note } from '@cuemark/domain';
 import Building from 'lucide-react-native/icons/building';
+import { usePayingOrganization } from '../../hooks/usePayingOrganization';
 import { Button } from '../Button';
 import { useNoteMove } from '../useNoteMove';
-import { usePayingOrganization } from './usePayingOrganization';
 
 /** Renders nothing unless `note` is private, and an organisation would pay for it once it is shared. */
 export function SharedMinutesOffer({ note, requiredMinutes }: { note: Note; requiredMinutes: number }) {

@@ -45,7 +45,11 @@ function getIntroduction(
   if (hasAi && requiredMinutes > availableMinutes) {
     return {
       headline: 'You need more minutes',
-      message: `This recording uses ${formatMinutes(requiredMinutes)}, and you have ${formatMinutes(availableMinutes)} left.`,
+      // A live transcript requires only its next minute, which is not the recording's length.
+      message:
+        requiredMinutes > 1
+          ? `This recording uses ${formatMinutes(requiredMinutes)}, and you have ${formatMinutes(availableMinutes)} left.`
+          : 'You have none left for this recording.',
       firstKind: 'consumable',
     };
   }

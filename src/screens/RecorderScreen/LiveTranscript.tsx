@@ -1,10 +1,10 @@
 import type { LiveLine } from '@cuemark/domain';
-import { useNavigation } from '@react-navigation/native';
 import { memo, useRef } from 'react';
 import { type NativeScrollEvent, ScrollView } from 'react-native';
-import { Button, LiveParagraphs, Stack, Text } from '../../components';
+import { LiveParagraphs, Stack, Text } from '../../components';
 import { useObservable } from '../../hooks/useObservable';
 import { useServices } from '../../hooks/useServices';
+import { AddMinutesButton } from './AddMinutesButton';
 import { useStyles } from './RecorderScreen.styles';
 import { useLiveStatus } from './useLiveStatus';
 
@@ -14,7 +14,6 @@ const NO_LINES: readonly LiveLine[] = [];
 
 export const LiveTranscript = memo(function LiveTranscript({ noteId }: { noteId: string }) {
   const styles = useStyles();
-  const navigation = useNavigation();
   const { store } = useServices().liveTranscriber;
   const lines = useObservable(store, (state) => (state.noteId === noteId ? state.lines : NO_LINES));
   const { message, isDelayed, needsMinutes } = useLiveStatus(noteId);
@@ -24,6 +23,10 @@ export const LiveTranscript = memo(function LiveTranscript({ noteId }: { noteId:
   function updateFollowing({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent) {
     isFollowingRef.current =
       contentSize.height - contentOffset.y - layoutMeasurement.height < FOLLOW_DISTANCE;
+  }
+
+  function scrollToLatestLine() {
+    if (isFollowingRef.current) scrollViewRef.current?.scrollToEnd({ animated: false });
   }
 
   return (
@@ -36,9 +39,8 @@ export const LiveTranscript = memo(function LiveTranscript({ noteId }: { noteId:
         contentContainerStyle={styles.liveParagraphs}
         scrollEventThrottle={100}
         onScroll={({ nativeEvent }) => updateFollowing(nativeEvent)}
-        onContentSizeChange={() => {
-          if (isFollowingRef.current) scrollViewRef.current?.scrollToEnd({ animated: false });
-        }}
+        onContentSizeChange={scrollToLatestLine}
+        onLayout={scrollToLatestLine}
       >
         {lines.length === 0 && (
           <Text variant="prose" color="textTertiary">
@@ -55,14 +57,7 @@ export const LiveTranscript = memo(function LiveTranscript({ noteId }: { noteId:
       >
         {message}
       </Text>
-      {needsMinutes && (
-        <Button
-          label="Add minutes"
-          variant="tinted"
-          size="small"
-          onPress={() => navigation.navigate('Paywall', { feature: 'ai', requiredMinutes: 1 })}
-        />
-      )}
+      {needsMinutes && <AddMinutesButton noteId={noteId} />}
     </Stack>
   );
 });

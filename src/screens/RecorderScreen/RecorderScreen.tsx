@@ -21,7 +21,7 @@ import { PhotoControl } from './PhotoControl';
 import { RecorderBanners } from './RecorderBanners';
 import { RecorderControls } from './RecorderControls';
 import { useAppointment } from './useAppointment';
-import { useIsLive } from './useIsLive';
+import { useLiveSettings } from './useLiveSettings';
 import { useMicrophonePermission } from './useMicrophonePermission';
 import { useOpenSavedNote } from './useOpenSavedNote';
 
@@ -52,7 +52,10 @@ export function RecorderScreen({ navigation, route }: ScreenProps<'Recorder'>) {
   );
   const source = note ? 'mic' : selectedSource;
   const canRecord = source === 'mic' && !isPermissionDenied;
-  const isLive = useIsLive();
+  const { isLive, organization } = useLiveSettings();
+  const privateCaption = client
+    ? `With ${client.name}`
+    : `Private · ${isLive ? 'live transcript on' : 'works offline'}`;
   useOpenSavedNote(navigation);
 
   const [startRecording] = useAsyncAction(async () => {
@@ -75,9 +78,7 @@ export function RecorderScreen({ navigation, route }: ScreenProps<'Recorder'>) {
       header={
         <Header
           title="Recorder"
-          caption={
-            client ? `With ${client.name}` : `Private · ${isLive ? 'live transcript on' : 'works offline'}`
-          }
+          caption={isLive && organization ? `Shares with ${organization.name}` : privateCaption}
           onBack={navigation.goBack}
           trailing={note && <PhotoControl note={note} />}
         />
@@ -112,7 +113,7 @@ export function RecorderScreen({ navigation, route }: ScreenProps<'Recorder'>) {
       )}
       {note && <NotepadField noteId={note.id} />}
       {note && <MarkerList note={note} />}
-      {canRecord && <LiveTranscriptSwitch />}
+      {canRecord && <LiveTranscriptSwitch clientId={client?.id ?? null} />}
     </Screen>
   );
 }

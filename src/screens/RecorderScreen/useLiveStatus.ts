@@ -20,6 +20,14 @@ const UNREACHABLE: LiveStatus = {
 const STATUS_BY_ERROR_CODE: Record<string, LiveStatus> = {
   insufficient_minutes: OUT_OF_MINUTES,
   entitlement_required: OUT_OF_MINUTES,
+  insufficient_shared_minutes: {
+    message: 'Your team is out of minutes. Recording continues; add minutes and the text catches up.',
+    needsMinutes: true,
+  },
+  minute_cap_exceeded: {
+    message: "You've reached your monthly cap of team minutes. Recording continues.",
+    needsMinutes: true,
+  },
   network_unavailable: UNREACHABLE,
   server_error: UNREACHABLE,
   too_many_jobs: { message: 'Your other recordings are being processed. The text starts when one is done.' },

@@ -2,6 +2,7 @@ import { BUILT_IN_CAPABILITIES, createBillingError, createCommonError } from '@c
 import { createStore } from 'zustand/vanilla';
 import { launchRecorder, REQUEST, SOURCES } from '../recording/recorderHarness';
 import {
+  getPrepaidMinutes,
   LIVE_SESSIONS,
   LiveTranscriber,
   startAutomaticProcessing,
@@ -46,6 +47,7 @@ async function launchApp({ isEntitled = true, ...preferenceValues } = {}) {
     notesLanguage: null,
     ...preferenceValues,
   }));
+  const sharingConsent = createStore(() => ({ orgId: null }));
   const call = jest.fn(receiveChunks);
   const canUpload = () => network.getState().isOnline;
   const liveTranscriber = new LiveTranscriber({ ...app, files: phone.files, functions: { call }, canUpload });
@@ -55,6 +57,7 @@ async function launchApp({ isEntitled = true, ...preferenceValues } = {}) {
     recorder: app.recorder.store,
     preferences,
     liveTranscriber,
+    sharingConsent,
     functions: { call },
     processing: { requestProcessing },
     mediaTransfers: {
@@ -72,6 +75,7 @@ async function launchApp({ isEntitled = true, ...preferenceValues } = {}) {
     preferences,
     call,
     liveTranscriber,
+    sharingConsent,
     requestProcessing,
     getTexts: () => liveTranscriber.store.getState().lines.map(({ text }) => text),
     async recordAudio(durationMs: number, request: object = REQUEST) {
@@ -183,6 +187,45 @@ test('switching off stops the sending, and a note kept on this phone has its chu
   expect(app.call.mock.lastCall).toMatchObject([{ name: 'discardLiveSession' }, { noteId }]);
 });
 
+describe('a consent to share', () => {
+  const getDestinations = ({ requestProcessing }) =>
+    requestProcessing.mock.calls.map(([, , { destinationOrgId }]) => destinationOrgId);
+
+  test('gives a user without a plan a live transcript, and survives a crash', async () => {
+    const firstRun = await launchApp({ isEntitled: false });
+    firstRun.sharingConsent.setState({ orgId: 'org' });
+    await firstRun.recordAudio(12_000);
+    expect(firstRun.call.mock.lastCall[1]).toMatchObject({ orgId: 'org' });
+    jest.clearAllTimers();
+    const app = await launchApp({ isEntitled: false });
+    await app.recorder.recoverRecordings();
+    await jest.advanceTimersByTimeAsync(100);
+    expect(getDestinations(app)).toEqual(['org']);
+  });
+
+  test('applies to the running recording, and not to the next one', async () => {
+    const app = await launchApp();
+    await app.recordAudio(2000);
+    app.sharingConsent.setState({ orgId: 'org' });
+    await app.advanceTime(100);
+    await app.stopRecording();
+    await app.recordAudio(2000);
+    await app.stopRecording();
+    expect(getDestinations(app)).toEqual(['org', null]);
+  });
+
+  test('ends when the live transcript is switched off, and its minutes count only if the note is shared later', async () => {
+    const app = await launchApp({ automaticScenarios: [REQUEST.scenario] });
+    app.sharingConsent.setState({ orgId: 'org' });
+    await app.recordAudio(2000);
+    app.preferences.setState({ isLiveTranscriptEnabled: false });
+    await app.stopRecording();
+    expect(getDestinations(app)).toEqual([null]);
+    const [session] = app.database.getLocalTable(LIVE_SESSIONS).getAll();
+    expect([null, 'org'].map((orgId) => getPrepaidMinutes(session, orgId))).toEqual([0, 1]);
+  });
+});
+
 test('only recordings of the selected scenarios are processed automatically', async () => {
   const app = await launchApp({ isLiveTranscriptEnabled: false, automaticScenarios: ['lecture'] });
   for (const scenario of ['memo', 'lecture']) {
@@ -191,6 +234,6 @@ test('only recordings of the selected scenarios are processed automatically', as
   }
   const lecture = app.getNotes().find(({ scenario }) => scenario === 'lecture');
   expect(app.requestProcessing.mock.calls).toEqual([
-    [lecture.id, { language: 'en', speakerCount: null }, { isAutomatic: true }],
+    [lecture.id, { language: 'en', speakerCount: null }, { isAutomatic: true, destinationOrgId: null }],
   ]);
 });

@@ -38,10 +38,14 @@ async function startDevice({ isOnline = true, files = new MemoryFileStore() } = 
     outcome: isUploaded ? 'started' : 'upload_required',
   }));
   const sendAttachmentTexts = jest.fn(async () => undefined);
+  const prepareNoteMove = jest.fn(async () => void (isUploaded = true));
+  const moveNote = jest.fn(async () => undefined);
   const queue = new ProcessingQueue({
     database,
     functions: { call },
     flushNote: async () => undefined,
+    prepareNoteMove,
+    moveNote,
     sendAttachmentTexts,
     mediaTransfers: {
       upload,
@@ -67,6 +71,8 @@ async function startDevice({ isOnline = true, files = new MemoryFileStore() } = 
     replaceDamagedFile,
     call,
     sendAttachmentTexts,
+    prepareNoteMove,
+    moveNote,
     queue,
     statusHistory,
     getRequest,
@@ -85,6 +91,19 @@ test("a live note's job does not wait for the vocabulary of its attachments", as
   await requestProcessing();
   await waitForStatus('processing');
   expect(sendAttachmentTexts.mock.calls).toEqual([[note.id, { isTranscribed: true }]]);
+});
+
+test('a note moves to destinationOrgId before its job starts, unless the request is cancelled first', async () => {
+  const { queue, call, prepareNoteMove, moveNote, waitForStatus } = await startDevice();
+  const requestProcessing = (destinationOrgId: string) =>
+    queue.requestProcessing(note.id, DEFAULT_PROCESSING_OPTIONS, { destinationOrgId });
+  prepareNoteMove.mockImplementationOnce(() => queue.cancelRequest(note.id));
+  await requestProcessing('firstOrg');
+  await waitForStatus('local');
+  await requestProcessing('secondOrg');
+  await waitForStatus('processing');
+  expect(moveNote.mock.calls).toEqual([['secondOrg', note.id]]);
+  expect(moveNote.mock.invocationCallOrder[0]).toBeLessThan(call.mock.invocationCallOrder[0]);
 });
 
 test('an offline request survives a restart and is submitted once the connection returns', async () => {

@@ -65,8 +65,8 @@ export async function assertEntitled(
 }
 
 /**
- * Charges the first account that covers all `minutes` of a note in `scope`. Reads, then writes. `privateEntryId`
- * applies only to the user's own ledger, because a device holds the entries of every workspace in one table.
+ * Charges the first account that covers all `minutes` of a note in `scope`. Reads, then writes. In an organisation's
+ * ledger `entryId` gets a prefix, because a device holds the entries of every workspace in one table.
  */
 export async function chargeMinutes(
   context: ServerContext,
@@ -74,7 +74,7 @@ export async function chargeMinutes(
   scope: Scope,
   minutes: number,
   noteId: string,
-  privateEntryId?: string,
+  entryId?: string,
 ): Promise<Charge> {
   const payers = [];
   for (const payerScope of await listPayerScopes(context.firestore, scope)) {
@@ -83,12 +83,8 @@ export async function chargeMinutes(
   }
   const { account } = requirePayer(payers, { feature: 'ai', requiredMinutes: minutes }, context.now());
   const charge = account.chargeMinutes(minutes, noteId);
-  writeCreditAccount(
-    context,
-    transaction,
-    account,
-    account.scope.orgId === null ? privateEntryId : undefined,
-  );
+  const { orgId } = account.scope;
+  writeCreditAccount(context, transaction, account, entryId && orgId ? `${orgId}_${entryId}` : entryId);
   return charge;
 }
 

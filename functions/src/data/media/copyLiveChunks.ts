@@ -3,7 +3,13 @@ import type { DocumentReference } from 'firebase-admin/firestore';
 import type { ServerContext } from '../common/context';
 import type { TusGrant } from '../common/mediaServerClient';
 import { readPages } from '../common/records';
-import { getLiveChunks, liveChunkSchema, type LiveSession, readLiveSession } from './liveSessions';
+import {
+  CLOSED_SESSION_FIELDS,
+  getLiveChunks,
+  liveChunkSchema,
+  type LiveSession,
+  readLiveSession,
+} from './liveSessions';
 
 /** At most 19 MB of PCM. */
 const CHUNKS_PER_PAGE = 60;
@@ -21,7 +27,7 @@ export async function copyLiveChunks(
   if (!session || session.storedByteCount === 0 || session.expiresAt <= now()) return;
   const { fileHeaderLength, extractStoredBytes } = CHUNK_FORMATS[session.format];
   if (fileStart.length < fileHeaderLength) return;
-  await reference.update({ isOpen: false } satisfies Partial<LiveSession>);
+  await reference.update(CLOSED_SESSION_FIELDS);
 
   let offset = await mediaServer.openUpload(grant, sizeBytes);
   async function writeBytes(bytes: Uint8Array, endOffset: number): Promise<void> {

@@ -1,4 +1,11 @@
-import { captureFormatSchema, getPrivateScope, idSchema, sumBy, termSchema } from '@cuemark/domain';
+import {
+  captureFormatSchema,
+  getPrivateScope,
+  idSchema,
+  type Scope,
+  sumBy,
+  termSchema,
+} from '@cuemark/domain';
 import type { DocumentReference, Firestore, Transaction } from 'firebase-admin/firestore';
 import { z } from 'zod';
 import { getScopeCollection, parseRecord, readDocument } from '../common/records';
@@ -23,12 +30,15 @@ const liveSessionSchema = z.object({
   uncommittedRunCount: z.int(),
   /** Counts towards the note's job, until that stores its transcript. */
   charge: chargeSchema,
-  /** The one ledger entry of the session and the job. */
+  /** The one ledger entry of the session and the job, in each account that pays. */
   chargeEntryId: idSchema,
   /** The chunks and checkpoints are complete until this time. */
   expiresAt: z.int(),
 });
 export type LiveSession = z.infer<typeof liveSessionSchema>;
+
+/** The vocabulary holds clients' names, and a session outlives its note. */
+export const CLOSED_SESSION_FIELDS = { isOpen: false, vocabulary: [] } satisfies Partial<LiveSession>;
 
 export const liveChunkSchema = z.object({
   frames: z.custom<Buffer>((value) => Buffer.isBuffer(value)),
@@ -53,15 +63,18 @@ export async function readLiveSession(
   return parseRecord(liveSessionSchema, await readDocument(reference, transaction));
 }
 
-export function getChargedMinutes(session: LiveSession | null): number {
-  return sumBy(session?.charge ?? [], ({ minutes }) => minutes);
+/** The minutes that count for a note in `scope`. An organisation's count only in its workspace. */
+export function getChargedMinutes(session: LiveSession | null, scope: Pick<Scope, 'orgId'>): number {
+  return sumBy(session?.charge ?? [], ({ orgId, minutes }) =>
+    orgId === null || orgId === scope.orgId ? minutes : 0,
+  );
 }
 
 /** Keeps only the charge, so that processing the note later does not repeat it. Idempotent. */
 export async function discardLiveSession(reference: DocumentReference): Promise<null> {
   if (!(await readLiveSession(reference))) return null;
   await reference.update({
-    isOpen: false,
+    ...CLOSED_SESSION_FIELDS,
     storedByteCount: 0,
     transcribedMs: 0,
   } satisfies Partial<LiveSession>);

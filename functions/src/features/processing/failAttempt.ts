@@ -35,7 +35,7 @@ async function refundAttempt(
   if (refundsSession)
     transaction.update(references.liveSession, { charge: [] } satisfies Partial<LiveSession>);
   allowances.stageCounts({ failedJob: 1, refundedMinute: sumBy(charge, ({ minutes }) => minutes) });
-  return refundsSession ? 0 : getChargedMinutes(session);
+  return refundsSession ? 0 : getChargedMinutes(session, scope);
 }
 
 /**

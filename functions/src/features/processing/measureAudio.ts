@@ -40,7 +40,7 @@ export async function measureAndCharge(
     const { attempt, job, references } = current;
     if (attempt.charge) return job;
     const session = await readLiveSession(references.liveSession, transaction);
-    const minutes = getRequiredMinutes(durationMs) - getChargedMinutes(session);
+    const minutes = getRequiredMinutes(durationMs) - getChargedMinutes(session, attempt.scope);
     const charge =
       minutes > 0
         ? await chargeMinutes(

@@ -16,6 +16,7 @@ import type { z } from 'zod';
 import { assertEntitled } from '../../data/ledgers/payments';
 import { addSyncStamp, parseRecord } from '../../data/common/records';
 import {
+  CLOSED_SESSION_FIELDS,
   getChargedMinutes,
   getLiveSessionReference,
   type LiveSession,
@@ -111,7 +112,7 @@ export async function startProcessing(
   assertProcessableDuration(durationMs);
   const sessionReference = getLiveSessionReference(firestore, userId, noteId);
   const session = await readLiveSession(sessionReference);
-  const requiredMinutes = Math.max(1, getRequiredMinutes(durationMs)) - getChargedMinutes(session);
+  const requiredMinutes = Math.max(1, getRequiredMinutes(durationMs)) - getChargedMinutes(session, scope);
   if (requiredMinutes > 0) await assertEntitled(context, scope, { feature: 'ai', requiredMinutes });
   await assertLanguageSupported(context, options.language);
   const sources = planSources(note, session, request, now());
@@ -142,7 +143,7 @@ export async function startProcessing(
       maxParallelSpanCount: Math.floor(MAX_PARALLEL_SPAN_COUNT / (activeJobCount + 1)),
     };
     transaction.create(firestore.collection(ATTEMPTS_COLLECTION).doc(attemptId), attempt);
-    if (session) transaction.update(sessionReference, { isOpen: false } satisfies Partial<LiveSession>);
+    if (session) transaction.update(sessionReference, CLOSED_SESSION_FIELDS);
     transaction.set(jobReference, addSyncStamp(createJob(request, currentJob, now())));
     transaction.update(
       noteReference,

@@ -16,7 +16,7 @@ import {
 } from '@cuemark/domain';
 import { Timestamp, type Transaction } from 'firebase-admin/firestore';
 import type { z } from 'zod';
-import { assertEntitled, chargeMinutes } from '../../data/ledgers/payments';
+import { assertEntitled, chargeMinutes, listPayerScopes } from '../../data/ledgers/payments';
 import {
   getChargedMinutes,
   getLiveChunks,
@@ -45,10 +45,11 @@ async function createSession(
   context: ProcessingContext,
   transaction: Transaction,
   userId: string,
-  { noteId, clientId, format, language }: LiveRequest,
+  { noteId, clientId, orgId, format, language }: LiveRequest,
 ): Promise<LiveSession> {
   const { firestore, now } = context;
-  const scope = getPrivateScope(userId);
+  // The private scope, unless the user is a member of `orgId`.
+  const [scope = getPrivateScope(userId)] = await listPayerScopes(firestore, { userId, orgId });
   if ((await transaction.get(getJobReference(firestore, scope, noteId))).exists)
     throw createProcessingError('live_transcript_stopped', `noteId ${noteId} already has a job`);
   await assertEntitled(context, scope, { feature: 'ai', requiredMinutes: 1 });
@@ -58,6 +59,8 @@ async function createSession(
   const note = createNote({
     id: noteId,
     ownerId: userId,
+    workspace: scope.orgId === null ? 'private' : 'org',
+    orgId: scope.orgId,
     clientId,
     scenario: 'meeting',
     source: 'mic',
@@ -117,7 +120,8 @@ function appendChunks(session: LiveSession, { firstChunkIndex, chunksBase64 }: L
  */
 export async function storeLiveChunks(context: ProcessingContext, userId: string, request: LiveRequest) {
   const { firestore, now } = context;
-  const { noteId } = request;
+  const { noteId, orgId } = request;
+  const scope = { userId, orgId };
   const reference = getLiveSessionReference(firestore, userId, noteId);
   const { chargeError, ...result } = await firestore.runTransaction(async (transaction) => {
     const session =
@@ -131,14 +135,13 @@ export async function storeLiveChunks(context: ProcessingContext, userId: string
       );
     }
     const getUnpaidMinutes = () =>
-      getRequiredMinutes(Math.round(session.durationMs)) - getChargedMinutes(session);
+      getRequiredMinutes(Math.round(session.durationMs)) - getChargedMinutes(session, scope);
     const wasPaid = getUnpaidMinutes() <= 0;
     const newChunks = appendChunks(session, request);
     const unpaidMinutes = getUnpaidMinutes();
     let chargeError: unknown;
     try {
       if (unpaidMinutes > 0) {
-        const scope = getPrivateScope(userId);
         session.charge.push(
           ...(await chargeMinutes(context, transaction, scope, unpaidMinutes, noteId, session.chargeEntryId)),
         );

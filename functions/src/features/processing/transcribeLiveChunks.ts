@@ -81,7 +81,7 @@ export async function transcribeLiveChunks(
   return {
     chunkCount: session.chunkCount,
     spanCount: session.spanCount + (checkpoint ? 1 : 0),
-    chargedMinutes: getChargedMinutes(session),
+    chargedMinutes: getChargedMinutes(session, request),
     lines: createLiveLines(checkpoints),
   };
 }

@@ -1,11 +1,11 @@
 import type { Note } from '@cuemark/domain';
 import { useState } from 'react';
-import { useEntitlementGate } from '../../hooks/useEntitlementGate';
-import { useRecord } from '../../hooks/useRecords';
-import { useServices } from '../../hooks/useServices';
-import { describeNoteMove, moveNoteToOrganization } from '../../organizations';
-import { Dialog } from '../Dialog';
-import { usePayingOrganization } from './usePayingOrganization';
+import { useEntitlementGate } from '../hooks/useEntitlementGate';
+import { usePayingOrganization } from '../hooks/usePayingOrganization';
+import { useRecord } from '../hooks/useRecords';
+import { useServices } from '../hooks/useServices';
+import { describeNoteMove } from '../organizations';
+import { Dialog } from './Dialog';
 
 type PayerChoice = 'organization' | 'user' | null;
 
@@ -15,8 +15,17 @@ interface PayerRequest {
   resolve: (choice: PayerChoice) => void;
 }
 
+interface SharingAction {
+  label: string;
+  onShare: (orgId: string) => Promise<void> | void;
+}
+
 /** Like `useEntitlementGate`, but before the Paywall it offers to share a private note with an organisation that pays. */
-export function usePayerGate(note: Note, requiredMinutes: number) {
+export function usePayerGate(
+  note: Pick<Note, 'id' | 'orgId' | 'clientId'>,
+  requiredMinutes: number,
+  { label, onShare }: SharingAction,
+) {
   const services = useServices();
   const requireEntitlement = useEntitlementGate();
   const client = useRecord('clients', note.clientId);
@@ -31,7 +40,7 @@ export function usePayerGate(note: Note, requiredMinutes: number) {
       setRequest(undefined);
       if (choice === null) return null;
       if (choice === 'organization') {
-        await moveNoteToOrganization(services, note, organization.id);
+        await onShare(organization.id);
         return services;
       }
     }
@@ -45,7 +54,7 @@ export function usePayerGate(note: Note, requiredMinutes: number) {
       message={request?.message}
       onClose={() => request?.resolve(null)}
       actions={[
-        { label: 'Share and process', onPress: () => request?.resolve('organization') },
+        { label, onPress: () => request?.resolve('organization') },
         { label: 'Keep private, see plans', variant: 'tinted', onPress: () => request?.resolve('user') },
         { label: 'Cancel', variant: 'outlined', onPress: () => request?.resolve(null) },
       ]}
