@@ -1,6 +1,17 @@
+import { addSyncStamp } from '../../functions/src/data/common/records';
+import { createTestUser, getServerContext } from '../support/emulatorAdmin';
 import { createInput } from '../support/transcripts';
-import { expect, getButton, test } from './support/fixtures';
-import { chooseLineAction, getTranscript, openMeeting, saveSheet, selectTab } from './support/meetingNote';
+import { expect, getButton, openApp, signIn, test } from './support/fixtures';
+import {
+  chooseLineAction,
+  getTranscript,
+  MEETING_TITLE,
+  openMeeting,
+  saveSheet,
+  seedMeeting,
+  selectTab,
+} from './support/meetingNote';
+import { openNote } from './support/notes';
 import { openOrganization, seedAgency } from './support/organizations';
 
 const { segments } = createInput(
@@ -38,6 +49,24 @@ test('two names are fixed everywhere with a preview and undone, and a speaker is
   await getButton(page.getByRole('dialog'), 'Me').click();
   await expect(page.getByRole('dialog')).toHaveCount(0);
   await expect(transcript).not.toContainText('Speaker 2');
+});
+
+test('an unsaved correction stays open when the notes arrive after the transcript', async ({ page }) => {
+  const user = await createTestUser();
+  const { id, outputsVersion } = await seedMeeting(user.userId, {}, segments);
+  const noteReference = getServerContext().firestore.doc(`users/${user.userId}/notes/${id}`);
+  await noteReference.update(addSyncStamp({ outputsVersion: 0 }));
+  await openApp(page);
+  await signIn(page, user);
+  await openNote(page, MEETING_TITLE);
+  await selectTab(page, 'Transcript');
+  await chooseLineAction(page, 'this morning', 'Correct');
+  const field = page.getByRole('textbox', { name: 'What was said' });
+  await field.fill('So I rang Okonkwo');
+
+  await noteReference.update(addSyncStamp({ outputsVersion }));
+  await expect(page.getByRole('tab', { name: /^Chapters, \d/, includeHidden: true })).toBeAttached();
+  await expect(field).toHaveValue('So I rang Okonkwo');
 });
 
 test("an admin edits their own vocabulary and the organisation's", async ({ page }) => {

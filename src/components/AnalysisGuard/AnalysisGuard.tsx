@@ -1,5 +1,5 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
-import type { PropsWithChildren, ReactNode } from 'react';
+import { type PropsWithChildren, type ReactNode, useState } from 'react';
 import { useHasNoSpeech } from '../../hooks/useHasNoSpeech';
 import type { AnalysisProps } from '../../hooks/useNoteAnalysis';
 import { useTheme } from '../../theme';
@@ -30,6 +30,12 @@ export function AnalysisGuard({
   const { spacing } = useTheme();
   const { note, isEditable } = analysis;
   const hasNoSpeech = useHasNoSpeech(note);
+  const hasResults = needsNotes ? analysis.hasNotes : note.transcriptVersion > 0;
+  const isReady = hasResults && !analysis.isLoading && !analysis.isUnavailable;
+  // Outputs that load after the transcript must not unmount `children`, which can hold unsaved text.
+  const [readyNoteId, setReadyNoteId] = useState(isReady ? note.id : null);
+  if (isReady && readyNoteId !== note.id) setReadyNoteId(note.id);
+  if (hasResults && readyNoteId === note.id) return children;
   if (analysis.isUnavailable)
     return (
       <MinorEmptyState
@@ -38,7 +44,6 @@ export function AnalysisGuard({
       />
     );
   if (analysis.isLoading) return <LoadingState label="Loading AI notes" />;
-  if (needsNotes ? analysis.hasNotes : note.transcriptVersion > 0) return children;
   if (note.status === 'processed')
     return (
       <MinorEmptyState
