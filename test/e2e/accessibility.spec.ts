@@ -1,9 +1,17 @@
+import { DAY_MS } from '@cuemark/domain';
 import type { Page } from '@playwright/test';
 import axe, { type RunOptions } from 'axe-core';
+import { grantPlan, seedNote, seedProcessedNote } from '../../dev/demo/serverSeeds';
+import { deleteAccount } from '../../functions/src/features/account/deleteAccount';
+import { preparePurchase } from '../../functions/src/features/billing/applyPurchase';
 import { linkingConfig } from '../../src/navigation/linking';
-import { expect, openApp, test } from './support/fixtures';
+import { getServerContext } from '../support/emulatorAdmin';
+import { SAMPLE_AUDIO } from '../support/sampleRecords';
+import { visit } from '../support/transcripts';
+import { fillFields, saveForm } from './support/clients';
+import { expect, getButton, openApp, openWithDefaultPreferences, test } from './support/fixtures';
 import { findLayoutProblems } from './support/layoutChecks';
-import { openOrganization } from './support/organizations';
+import { openOrganization, seedAgency } from './support/organizations';
 import {
   getRecordedSeconds,
   startRecording,
@@ -11,7 +19,7 @@ import {
   waitForRecordedSeconds,
 } from './support/recording';
 import { ROUTE_CASES_BY_AREA } from './support/routeCases';
-import { seedLongText } from './support/seedLongText';
+import { LONG_NAME, seedLongText } from './support/seedLongText';
 import { openRoute, RECOVERY_TITLE, visitRoute } from './support/visitRoute';
 
 declare global {
@@ -69,6 +77,14 @@ async function expectAccessibleView(page: Page, viewName: string): Promise<void>
   }
 }
 
+/** Waits for the overlay named `title`, inspects it and closes it. */
+async function expectAccessibleOverlay(page: Page, title: string): Promise<void> {
+  await expect(page.getByRole('dialog', { name: title })).toBeInViewport({ ratio: 0.99 });
+  await expectAccessibleView(page, title);
+  await page.keyboard.press('Escape');
+  await expect(page.getByRole('dialog', { includeHidden: true })).toHaveCount(0);
+}
+
 test('every route has a case', () => {
   const { Tabs: tabs, ...stackScreens } = linkingConfig.screens;
   const expectedRoutes = Object.keys({ ...stackScreens, ...(tabs as { screens: object }).screens });
@@ -87,6 +103,54 @@ for (const [area, routeCases] of Object.entries(ROUTE_CASES_BY_AREA)) {
       await visitRoute(page, ids, routeCase, (viewName) => expectAccessibleView(page, viewName));
   });
 }
+
+test("the overlays that depend on the account's and the server's state pass the same checks", async ({
+  page,
+}) => {
+  test.slow();
+  const { orgId, admin, member, addClients } = await seedAgency();
+  await preparePurchase(getServerContext(), { userId: admin.userId, orgId });
+  const [unprocessedNote, processedNote] = await Promise.all([
+    seedNote(member.userId, { audio: SAMPLE_AUDIO, durationMs: 60_000 }),
+    seedProcessedNote(member.userId, visit.segments),
+    grantPlan(admin.userId, 'minutes_120', orgId),
+    addClients(member, [{ name: LONG_NAME, createdAt: Date.now() - 29 * DAY_MS }]),
+  ]);
+  await page.route('**/getServerCapabilities', (route) =>
+    route.fulfill({ json: { result: { languages: ['en'], canWrite: true } } }),
+  );
+  await openOrganization(page, member);
+
+  await openRoute(page, 'Clients');
+  await getButton(page, 'Review').click();
+  await expectAccessibleOverlay(page, 'Returning to the pool');
+
+  await openRoute(page, 'NoteDetail', { noteId: processedNote.id });
+  await getButton(page, /^Details/).click();
+  await getButton(page, /^Language of the notes/).click();
+  await expectAccessibleOverlay(page, 'Language of the notes');
+
+  await openRoute(page, 'NoteDetail', { noteId: unprocessedNote.id });
+  // Shown once the organisation's minutes have synced.
+  await expect(getButton(page, 'Share to use team minutes')).toBeVisible();
+  await getButton(page, 'Process with AI').click();
+  await expectAccessibleOverlay(page, 'Use team minutes?');
+
+  await openRoute(page, 'ClientForm');
+  await fillFields(page, { Name: LONG_NAME });
+  await saveForm(page);
+  await expectAccessibleOverlay(page, 'Is this a duplicate?');
+
+  await openWithDefaultPreferences(page, '/notes');
+  await expectAccessibleOverlay(page, 'Back up your recordings?');
+
+  await getServerContext().auth.updateUser(member.userId, { disabled: true });
+  await openApp(page);
+  await expectAccessibleOverlay(page, "You've been signed out");
+
+  await deleteAccount(getServerContext(), member.userId, []);
+  await expectAccessibleOverlay(page, 'Your account was deleted');
+});
 
 test('a sheet holds the keyboard focus, closes on Escape and returns the focus', async ({ page }) => {
   await openApp(page);
@@ -108,6 +172,8 @@ test('a rendering error shows the recovery view and the recording continues', as
   await openApp(page, '/recorder');
   await startRecording(page);
   await expectAccessibleView(page, 'Recorder while recording');
+  await getButton(page, 'Add photo').click();
+  await expectAccessibleOverlay(page, 'Photo at');
   const secondsBeforeError = await getRecordedSeconds(page);
 
   // The screen destructures its required params, so it throws while rendering without them.
@@ -121,7 +187,9 @@ test('a rendering error shows the recovery view and the recording continues', as
   await waitForRecordedSeconds(page, Math.max(secondsBeforeError, await getRecordedSeconds(page)) + 1);
   await stopRecording(page);
   const scrubber = page.getByRole('slider', { name: 'Playback position' });
-  expect(Number(await scrubber.getAttribute('aria-valuemax'))).toBeGreaterThan(secondsBeforeError);
+  await expect
+    .poll(async () => Number(await scrubber.getAttribute('aria-valuemax')))
+    .toBeGreaterThan(secondsBeforeError);
 
   // Storage lists only the files on the device, which a seeded account lacks.
   const storageCase = { route: 'Storage', expectedText: 'Meeting', overlayButtons: [/^Meeting/] };

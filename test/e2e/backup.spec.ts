@@ -6,7 +6,16 @@ import { encodeLine } from '../../src/storage/fileFormat';
 import { createTestEmail, getServerContext, readSignInCode } from '../support/emulatorAdmin';
 import { synthesizeSignal } from '../support/speechFixtures';
 import { damageDatabase } from './support/damageDatabase';
-import { expect, getButton, openApp, openTab, setDevSettings, signIn, test } from './support/fixtures';
+import {
+  expect,
+  getButton,
+  openApp,
+  openTab,
+  openWithDefaultPreferences,
+  setDevSettings,
+  signIn,
+  test,
+} from './support/fixtures';
 import { getNoteRow, getPlaybackSeconds, importFiles, openNote } from './support/notes';
 import { recordNote } from './support/recording';
 import { addCardPhoto } from './support/account';
@@ -25,16 +34,6 @@ const getBackupSwitch = (page: Page) => page.getByRole('switch', { name: /^Back 
 function importRecording(page: Page) {
   const buffer = readFileSync(synthesizeSignal('anoisesrc', 2000));
   return importFiles(page, { name: 'Visit.wav', mimeType: 'audio/wav', buffer });
-}
-
-/** Restarts the app with the preferences of a new installation, or of release 1.0. */
-async function openWithDefaultPreferences(page: Page, path: string) {
-  const preferences = JSON.stringify({ state: { hasCompletedFirstRun: true }, version: 1 });
-  await page.evaluate(
-    (value) => globalThis.cuemarkDev.dependencies.keyValueStorage.setItem('cuemark.preferences', value),
-    preferences,
-  );
-  await openApp(page, path);
 }
 
 test("a free user's recording plays on a new phone, and their card has its photo", async ({

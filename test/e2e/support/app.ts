@@ -27,6 +27,16 @@ export async function openApp(page: Page, path = '/notes'): Promise<void> {
   await expect(page.getByRole('button').first()).toBeVisible();
 }
 
+/** Restarts the app with the preferences of a new installation, or of release 1.0. */
+export async function openWithDefaultPreferences(page: Page, path: string): Promise<void> {
+  const preferences = JSON.stringify({ state: { hasCompletedFirstRun: true }, version: 1 });
+  await page.evaluate(
+    (value) => globalThis.cuemarkDev.dependencies.keyValueStorage.setItem('cuemark.preferences', value),
+    preferences,
+  );
+  await openApp(page, path);
+}
+
 export async function openTab(page: Page, name: string): Promise<void> {
   await page.getByRole('tablist', { name: 'Sections' }).getByRole('tab', { name }).click();
 }

@@ -10,7 +10,7 @@ import { createSeedUser, seedOrganization } from '../../support/organizationSeed
 import { createSampleRecord, SAMPLE_AUDIO } from '../../support/sampleRecords';
 import { meeting, visit } from '../../support/transcripts';
 
-const LONG_NAME = 'Maximiliane Wolfeschlegelsteinhausenbergerdorff-Παπαδοπούλου';
+export const LONG_NAME = 'Maximiliane Wolfeschlegelsteinhausenbergerdorff-Παπαδοπούλου';
 const LONG_TITLE = 'Quarterly planning 第三季度产品规划会议 with Grundstücksverkehrsgenehmigungsbehörde';
 const LONG_TEXT = `Garden and parking. 靠近学校和地铁站，安静的街道。 https://example.com/${'listing'.repeat(9)}`;
 const ARABIC_NAME = 'عبد الرحمن بن محمد الهاشمي';
