@@ -3,11 +3,13 @@ import { ScrollView, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useReducedMotion } from '../../theme';
 
 const SCROLL_MARGIN = 24;
+/** Covers the error of a position that was estimated from a character index. */
+const FRACTION_MARGIN = 80;
 const FILL: ViewStyle = { flexGrow: 1 };
 
-const ScrollIntoViewContext = createContext<((target: View) => void) | null>(null);
+const ScrollIntoViewContext = createContext<((target: View, fraction?: number) => void) | null>(null);
 
-/** Returns a function that scrolls the nearest `ScrollContainer` to a descendant, or null outside one. */
+/** Returns a function that scrolls the nearest `ScrollContainer` to `fraction` of a descendant's height, or null outside one. */
 export function useScrollIntoView() {
   return useContext(ScrollIntoViewContext);
 }
@@ -21,10 +23,11 @@ export function ScrollContainer({
   const contentRef = useRef<View>(null);
 
   const scrollIntoView = useCallback(
-    (target: View) => {
+    (target: View, fraction = 0) => {
       if (!contentRef.current) return;
-      target.measureLayout(contentRef.current, (_left, top) => {
-        scrollViewRef.current?.scrollTo({ y: Math.max(0, top - SCROLL_MARGIN), animated: !isMotionReduced });
+      target.measureLayout(contentRef.current, (_left, top, _width, height) => {
+        const y = top - SCROLL_MARGIN + Math.max(0, fraction * height - FRACTION_MARGIN);
+        scrollViewRef.current?.scrollTo({ y: Math.max(0, y), animated: !isMotionReduced });
       });
     },
     [isMotionReduced],

@@ -53,13 +53,14 @@ export function MarkedText({ line }: { line: FindableLine }) {
   ];
 }
 
-/** A `Text` that scrolls into view when it holds the current match. */
+/** A `Text` that scrolls to the current match when it holds it. */
 export function FindableText({ line, ...textProps }: { line: FindableLine } & ComponentProps<typeof Text>) {
   const { currentMatch } = useMatches(line);
   const scrollIntoView = useScrollIntoView();
   const viewRef = useRef<View>(null);
   useEffect(() => {
-    if (currentMatch && viewRef.current) scrollIntoView?.(viewRef.current);
+    if (currentMatch && viewRef.current)
+      scrollIntoView?.(viewRef.current, currentMatch.startIndex / currentMatch.line.text.length);
   }, [currentMatch, scrollIntoView]);
   return (
     <View ref={viewRef} collapsable={false}>
