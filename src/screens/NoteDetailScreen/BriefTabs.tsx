@@ -1,5 +1,6 @@
 import { findOutput, sumBy } from '@cuemark/domain';
 import Plus from 'lucide-react-native/icons/plus';
+import Route from 'lucide-react-native/icons/route';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import type { ComponentProps, PropsWithChildren } from 'react';
 import { Button, type ButtonProps, MinorEmptyState, ScrollContainer, Text } from '../../components';
@@ -66,8 +67,11 @@ export function SummaryTab({ analysis, editor }: EditorProps) {
 
 export function RecapTab({ analysis, editor }: EditorProps) {
   const { headline, sections = [] } = findOutput(analysis.outputs, 'recap')?.content ?? {};
+  // A recap repeats no line of another tab, so a short recording can leave it only its headline.
+  if (headline && sections.length === 0)
+    return <MinorEmptyState icon={Route} title={headline} message="The other tabs have all of its points." />;
   return (
-    <Brief analysis={analysis} isEmpty={!headline && sections.length === 0}>
+    <Brief analysis={analysis} isEmpty={sections.length === 0}>
       {headline ? (
         <Text selectable variant="contentTitle">
           {headline}
