@@ -12,4 +12,9 @@ export {
   type Appearance,
 } from './ThemeProvider';
 export { lightTheme } from './themes';
-export { MAX_FONT_SCALES, type TextVariant } from './typography';
+export {
+  MAX_DOCKED_FONT_SCALE,
+  MAX_FONT_SCALES,
+  MAX_INLINE_FONT_SCALE,
+  type TextVariant,
+} from './typography';

@@ -35,3 +35,8 @@ export const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   figure: 1.4,
   headline: 1.7,
 };
+
+/** For text that does not scroll away, and so must leave height to the content. */
+export const MAX_DOCKED_FONT_SCALE = 1.5;
+/** For text that shares one line with other controls. */
+export const MAX_INLINE_FONT_SCALE = 1.3;

@@ -1,7 +1,10 @@
-import type { Page } from '@playwright/test';
+import { createId } from '@cuemark/domain';
+import type { Locator, Page } from '@playwright/test';
 import { PNG } from 'pngjs';
-import { meeting } from '../support/transcripts';
-import { expect, getButton, test } from './support/fixtures';
+import { seedProcessedNote } from '../../dev/demo/serverSeeds';
+import { createInput, meeting, visit } from '../support/transcripts';
+import { createClient } from './support/clients';
+import { expect, getButton, openApp, signIn, test } from './support/fixtures';
 import {
   chooseLineAction,
   getGroup,
@@ -13,6 +16,7 @@ import {
   selectTab,
 } from './support/meetingNote';
 import { getPlaybackSeconds, readSharedFile } from './support/notes';
+import { openRoute } from './support/visitRoute';
 
 const getPlayer = (page: Page) => page.getByRole('region', { name: 'Player' });
 
@@ -58,6 +62,17 @@ test('a note opens on its gist, decisions and to-dos, and lists every tab with i
   await expect(page.getByRole('dialog')).toContainText(/Share.*Generate comic/);
 });
 
+test('a recap that has only its headline refers to the other tabs', async ({ page }) => {
+  const { segments } = createInput(
+    'meeting',
+    "Ines: We decided to repair the roof in the Easter holiday.\nKofi: I'll call the roofer by Monday.",
+  );
+  await openMeeting(page, segments);
+  await selectTab(page, 'Recap');
+  await expect(page.getByRole('heading', { name: '1 decision and 1 to-do' })).toBeVisible();
+  await expect(page.getByText('The other tabs have all of its points.')).toBeVisible();
+});
+
 test.describe('with motion', () => {
   test.use({ contextOptions: { reducedMotion: 'no-preference' } });
 
@@ -97,7 +112,9 @@ test.describe('with motion', () => {
 });
 
 test('find counts its matches and steps through the transcript and the other tabs', async ({ page }) => {
-  await openMeeting(page, meeting.segments, { body: 'Ask about the **Tram** pass' });
+  // One paragraph that is taller than the screen.
+  const body = `${'The caretaker showed us around the site. '.repeat(50)}Ask about the **Tram** pass`;
+  await openMeeting(page, meeting.segments, { body });
   await getButton(page, 'Find in this note').click();
   const [count, currentMatch] = [page.getByRole('status'), page.getByTestId('current-match')];
   await page.getByRole('searchbox').fill('see you');
@@ -119,6 +136,35 @@ test('find counts its matches and steps through the transcript and the other tab
   await expect(count).toHaveText('No matches');
   await getButton(page, 'Close find').click();
   await expect(page.getByRole('heading', { name: MEETING_TITLE, exact: true })).toBeVisible();
+});
+
+const expectLeftAligned = (first: Locator, second: Locator) =>
+  expect.poll(async () => (await second.boundingBox()).x - (await first.boundingBox()).x).toBe(0);
+
+test('in the large-text layout, a row puts its chip below its text and its buttons wrap', async ({
+  page,
+}) => {
+  // A browser has no font scale, so a narrow window stands in for it.
+  await page.setViewportSize({ width: 230, height: 640 });
+  await openApp(page);
+  const { userId } = await signIn(page);
+  const clientId = await createClient(page, { Name: 'Ana Ruiz' });
+  const markers = [{ id: createId(), atMs: 61_000, kind: 'text' as const, text: 'Insurance' }];
+  const { id: noteId } = await seedProcessedNote(userId, visit.segments, {
+    clientId,
+    scenario: 'visit',
+    markers,
+  });
+  await openRoute(page, 'NoteDetail', { noteId });
+
+  // The Markers group is below the lines that can quote the marker.
+  await expectLeftAligned(
+    page.getByText('Insurance', { exact: true }).last(),
+    getButton(page, 'Play from 1:01').last(),
+  );
+  await getButton(page, 'Review').click();
+  const suggestion = getGroup(page, 'Suggestion: Budget');
+  await expectLeftAligned(getButton(suggestion, 'Dismiss'), getButton(suggestion, 'Accept'));
 });
 
 test('the player shows chapters, skips silence and shrinks while reading', async ({ page }) => {

@@ -1,8 +1,9 @@
 import { createStyles } from '../../theme';
 
 export const useStyles = createStyles((theme) => ({
-  item: { flexDirection: 'row', alignItems: 'center' },
+  item: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
   link: { flex: 1 },
+  fullWidth: { width: '100%' },
   timestamp: { paddingHorizontal: theme.spacing.lg, paddingVertical: theme.spacing.md, alignSelf: 'center' },
   row: {
     flexDirection: 'row',

@@ -14,6 +14,8 @@ export const useStyles = createStyles((theme) => ({
   body: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: theme.spacing.sm },
   texts: { flexGrow: 1, flexShrink: 1, flexBasis: 170, gap: theme.spacing.xxs },
   titleOnly: { flexBasis: 140 },
+  // A long message in large text would otherwise push the action and the content off the screen.
+  scrollingTexts: { maxHeight: 140 },
   action: { marginVertical: -6 },
   close: { margin: -theme.spacing.md },
 }));

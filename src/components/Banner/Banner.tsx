@@ -3,12 +3,12 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import X from 'lucide-react-native/icons/x';
-import { View } from 'react-native';
-import { useIsLargeText, TONE_TOKENS, useTheme, type Tone } from '../../theme';
+import { ScrollView, View } from 'react-native';
+import { MAX_DOCKED_FONT_SCALE, useIsLargeText, TONE_TOKENS, useTheme, type Tone } from '../../theme';
 import { Button, type ButtonProps } from '../Button';
 import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
-import { Text } from '../Text';
+import { MaxFontScaleContext, Text } from '../Text';
 import type { IconComponent } from '../types';
 import { useStyles } from './Banner.styles';
 import { useIsFirstInQueue } from './bannerQueue';
@@ -45,6 +45,16 @@ export function Banner({
   const isLargeText = useIsLargeText();
   const { tones } = useTheme();
   if (!useIsFirstInQueue(tone, inset)) return null;
+  const texts = (
+    <>
+      <Text variant="label">{title}</Text>
+      {message ? (
+        <Text variant="supporting" color="textSecondary">
+          {message}
+        </Text>
+      ) : null}
+    </>
+  );
   return (
     <View
       role={tone === 'error' ? 'alert' : undefined}
@@ -53,15 +63,18 @@ export function Banner({
     >
       {!isLargeText && <Icon icon={icon} size={20} color={TONE_TOKENS[tone].foreground} />}
       <View style={styles.body}>
-        <View style={[styles.texts, !message && !isLargeText && styles.titleOnly]}>
-          <Text variant="label">{title}</Text>
-          {message ? (
-            <Text variant="supporting" color="textSecondary">
-              {message}
-            </Text>
-          ) : null}
-        </View>
-        {action && <Button variant="outlined" size="small" {...action} style={styles.action} />}
+        <MaxFontScaleContext value={inset ? MAX_DOCKED_FONT_SCALE : undefined}>
+          <View style={[styles.texts, !message && !isLargeText && styles.titleOnly]}>
+            {inset && isLargeText ? (
+              <ScrollView nestedScrollEnabled persistentScrollbar tabIndex={0} style={styles.scrollingTexts}>
+                {texts}
+              </ScrollView>
+            ) : (
+              texts
+            )}
+          </View>
+          {action && <Button variant="outlined" size="small" {...action} style={styles.action} />}
+        </MaxFontScaleContext>
       </View>
       {onClose && (
         <View style={styles.close}>

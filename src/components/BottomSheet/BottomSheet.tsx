@@ -2,6 +2,7 @@ import X from 'lucide-react-native/icons/x';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { Animated, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { MAX_DOCKED_FONT_SCALE } from '../../theme';
 import { DISCARD_CONFIRMATION, useConfirm } from '../ConfirmDialog';
 import { IconButton } from '../IconButton';
 import { Overlay } from '../Overlay';
@@ -12,8 +13,6 @@ import { useDragToClose } from './useDragToClose';
 
 const TRANSITION_DURATION_MS = 280;
 const MAX_HEIGHT_RATIO = 0.78;
-/** The title does not scroll, so it must leave room for the content above the keyboard. */
-const MAX_TITLE_SCALE = 1.5;
 
 interface BottomSheetProps extends PropsWithChildren {
   visible: boolean;
@@ -65,7 +64,7 @@ export function BottomSheet({
               role="heading"
               variant="title"
               numberOfLines={2}
-              maxFontSizeMultiplier={MAX_TITLE_SCALE}
+              maxFontSizeMultiplier={MAX_DOCKED_FONT_SCALE}
               selectable={false}
               style={styles.title}
             >

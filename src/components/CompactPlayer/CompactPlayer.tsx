@@ -6,13 +6,13 @@ import { useObservable } from '../../hooks/useObservable';
 import { useRecord } from '../../hooks/useRecords';
 import { useServices } from '../../hooks/useServices';
 import { useTransferProgress } from '../../hooks/useTransferProgress';
-import { useIsLargeText } from '../../theme';
+import { MAX_INLINE_FONT_SCALE, useIsLargeText } from '../../theme';
 import { formatOffset } from '../../utils/format';
 import { IconButton } from '../IconButton';
 import { NoteThumbnail } from '../NoteThumbnail';
 import { PlayButton } from '../PlayButton';
 import { Stack } from '../Stack';
-import { Text } from '../Text';
+import { MaxFontScaleContext, Text } from '../Text';
 import { Touchable } from '../Touchable';
 import { useStyles } from './CompactPlayer.styles';
 import { useSwipeToDismiss } from './useSwipeToDismiss';
@@ -54,10 +54,12 @@ function PlayerCard({ note }: { note: Note }) {
       >
         {!isLargeText && <NoteThumbnail note={note} shape="square" size={40} />}
         <Stack gap="none" style={styles.texts}>
-          <StatusLine noteId={note.id} />
-          <Text variant="rowTitle" numberOfLines={1}>
-            {title}
-          </Text>
+          <MaxFontScaleContext value={MAX_INLINE_FONT_SCALE}>
+            <StatusLine noteId={note.id} />
+            <Text variant="rowTitle" numberOfLines={1}>
+              {title}
+            </Text>
+          </MaxFontScaleContext>
         </Stack>
       </Touchable>
       <IconButton

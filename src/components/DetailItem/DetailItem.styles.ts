@@ -7,12 +7,8 @@ export const useStyles = createStyles((theme) => ({
     gap: theme.spacing.md,
     paddingHorizontal: theme.spacing.lg,
   },
+  column: { paddingVertical: theme.spacing.md, paddingHorizontal: theme.spacing.lg },
   texts: { flex: 1, paddingVertical: theme.spacing.md },
-  trailing: {
-    maxWidth: '50%',
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'flex-end',
-    columnGap: theme.spacing.xs,
-  },
+  trailing: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: theme.spacing.xs },
+  inlineTrailing: { maxWidth: '50%', justifyContent: 'flex-end' },
 }));

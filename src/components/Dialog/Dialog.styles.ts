@@ -17,6 +17,7 @@ export const useStyles = createStyles((theme) => ({
     backgroundColor: theme.colors.surface,
     boxShadow: theme.shadows.floating,
   },
-  content: { gap: theme.spacing.xl, padding: theme.spacing.xl },
-  actions: { gap: 10 },
+  content: { gap: theme.spacing.xl, padding: theme.spacing.xl, paddingBottom: theme.spacing.sm },
+  actions: { gap: 10, padding: theme.spacing.xl, paddingTop: theme.spacing.md },
+  scrollEdge: { borderTopWidth: theme.borderWidth, borderTopColor: theme.colors.divider },
 }));

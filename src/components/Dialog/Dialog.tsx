@@ -1,10 +1,11 @@
 import type { PropsWithChildren } from 'react';
 import { Animated, View } from 'react-native';
+import { MAX_DOCKED_FONT_SCALE, useIsLargeText } from '../../theme';
 import { Button, type ButtonProps } from '../Button';
 import { Overlay } from '../Overlay';
 import { ScrollContainer } from '../ScrollContainer';
 import { Stack } from '../Stack';
-import { Text } from '../Text';
+import { MaxFontScaleContext, Text } from '../Text';
 import { useStyles } from './Dialog.styles';
 
 const TRANSITION_DURATION_MS = 220;
@@ -20,6 +21,7 @@ interface DialogProps extends PropsWithChildren {
 
 export function Dialog({ visible, title, message, onClose, actions, children }: DialogProps) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
 
   function renderContent(progress: Animated.Value) {
     const scale = progress.interpolate({ inputRange: [0, 1], outputRange: [0.94, 1] });
@@ -38,12 +40,14 @@ export function Dialog({ visible, title, message, onClose, actions, children }: 
             {message ? <Text color="textSecondary">{message}</Text> : null}
           </Stack>
           {children}
-          <View style={styles.actions}>
+        </ScrollContainer>
+        <View style={[styles.actions, isLargeText && styles.scrollEdge]}>
+          <MaxFontScaleContext value={MAX_DOCKED_FONT_SCALE}>
             {actions.map((action) => (
               <Button key={action.label} {...action} />
             ))}
-          </View>
-        </ScrollContainer>
+          </MaxFontScaleContext>
+        </View>
       </Animated.View>
     );
   }

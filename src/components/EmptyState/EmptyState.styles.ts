@@ -11,6 +11,8 @@ export const useStyles = createStyles((theme) => ({
     paddingHorizontal: theme.spacing.xl,
   },
   compact: { gap: theme.spacing.lg, paddingTop: 0 },
+  // The last action has to scroll clear of a floating button.
+  withLargeText: { paddingTop: theme.spacing.lg, paddingBottom: theme.sizes.listBottomPadding },
   column: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, gap: 10 },
   minor: {
     flexGrow: 1,

@@ -1,5 +1,5 @@
 import { Animated, useWindowDimensions, View } from 'react-native';
-import type { ColorToken } from '../../theme';
+import { useIsLargeText, type ColorToken } from '../../theme';
 import { Button, type ButtonProps } from '../Button';
 import { Icon } from '../Icon';
 import { ScrollContainer } from '../ScrollContainer';
@@ -24,6 +24,7 @@ interface EmptyStateProps {
 export function EmptyState({ title, message, icon, action, secondaryAction }: EmptyStateProps) {
   const styles = useStyles();
   const isCompact = useWindowDimensions().height <= MAX_COMPACT_WINDOW_HEIGHT;
+  const isLargeText = useIsLargeText();
   const progress = useTransitionProgress(1, REVEAL_DURATION_MS);
   const artworkStyle = {
     opacity: progress,
@@ -32,10 +33,14 @@ export function EmptyState({ title, message, icon, action, secondaryAction }: Em
   const textOpacity = progress.interpolate({ inputRange: [0, 0.5, 1], outputRange: [0, 0, 1] });
 
   return (
-    <ScrollContainer contentStyle={[styles.large, isCompact && styles.compact]}>
-      <Animated.View style={artworkStyle}>
-        <WaveformArtwork icon={icon} />
-      </Animated.View>
+    <ScrollContainer
+      contentStyle={[styles.large, isCompact && styles.compact, isLargeText && styles.withLargeText]}
+    >
+      {!isLargeText && (
+        <Animated.View style={artworkStyle}>
+          <WaveformArtwork icon={icon} />
+        </Animated.View>
+      )}
       <Animated.View style={[styles.column, { opacity: textOpacity }]}>
         <Text role="heading" variant="headline" align="center">
           {title}

@@ -2,14 +2,12 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
+import { MAX_INLINE_FONT_SCALE } from '../../theme';
 import { Icon } from '../Icon';
 import { IconButton, type IconButtonProps } from '../IconButton';
-import { Text } from '../Text';
+import { MaxFontScaleContext, Text } from '../Text';
 import type { Action, IconComponent } from '../types';
 import { useStyles } from './Header.styles';
-
-/** The title shares one line with up to four buttons, so it grows less than other text. */
-const MAX_TITLE_SCALE = 1.3;
 
 interface HeaderProps {
   title: string;
@@ -35,46 +33,36 @@ export function Header({
 }: HeaderProps) {
   const styles = useStyles();
   return (
-    <View style={styles.header}>
-      {onBack && <IconButton icon={backIcon} label={backLabel} size={44} onPress={onBack} />}
-      <View style={[styles.titles, !onBack && styles.titlesAtGutter]}>
-        <View style={styles.titleRow}>
-          <Text
-            role="heading"
-            variant="title"
-            align="left"
-            numberOfLines={1}
-            maxFontSizeMultiplier={MAX_TITLE_SCALE}
-            style={styles.title}
-          >
-            {title}
-          </Text>
-          {titleAction && <Icon icon={ChevronDown} size={16} />}
+    <MaxFontScaleContext value={MAX_INLINE_FONT_SCALE}>
+      <View style={styles.header}>
+        {onBack && <IconButton icon={backIcon} label={backLabel} size={44} onPress={onBack} />}
+        <View style={[styles.titles, !onBack && styles.titlesAtGutter]}>
+          <View style={styles.titleRow}>
+            <Text role="heading" variant="title" align="left" numberOfLines={1} style={styles.title}>
+              {title}
+            </Text>
+            {titleAction && <Icon icon={ChevronDown} size={16} />}
+          </View>
+          {caption ? (
+            <Text variant="caption" color="textTertiary" numberOfLines={1}>
+              {caption}
+            </Text>
+          ) : null}
+          {titleAction && (
+            // A sibling of the heading, because screen readers flatten a button's children.
+            <Pressable
+              role="button"
+              aria-label={titleAction.label}
+              onPress={() => titleAction.onPress()}
+              style={({ pressed }) => [styles.titleButton, pressed && styles.pressed]}
+            />
+          )}
         </View>
-        {caption ? (
-          <Text
-            variant="caption"
-            color="textTertiary"
-            numberOfLines={1}
-            maxFontSizeMultiplier={MAX_TITLE_SCALE}
-          >
-            {caption}
-          </Text>
-        ) : null}
-        {titleAction && (
-          // A sibling of the heading, because screen readers flatten a button's children.
-          <Pressable
-            role="button"
-            aria-label={titleAction.label}
-            onPress={() => titleAction.onPress()}
-            style={({ pressed }) => [styles.titleButton, pressed && styles.pressed]}
-          />
-        )}
+        {actions?.map((action) => (
+          <IconButton key={action.label} {...action} />
+        ))}
+        {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
       </View>
-      {actions?.map((action) => (
-        <IconButton key={action.label} {...action} />
-      ))}
-      {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
-    </View>
+    </MaxFontScaleContext>
   );
 }

@@ -1,8 +1,8 @@
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { useStableCallback } from '../../hooks/useStableCallback';
-import { useIsLargeText } from '../../theme';
-import { Text } from '../Text';
+import { MAX_INLINE_FONT_SCALE, useIsLargeText } from '../../theme';
+import { MaxFontScaleContext, Text } from '../Text';
 import { useStyles } from './ListRow.styles';
 
 interface ListRowProps {
@@ -74,7 +74,11 @@ export function ListRow({
       ) : (
         <View style={contentStyle}>{content}</View>
       )}
-      {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
+      {trailing ? (
+        <View style={styles.trailing}>
+          <MaxFontScaleContext value={MAX_INLINE_FONT_SCALE}>{trailing}</MaxFontScaleContext>
+        </View>
+      ) : null}
     </View>
   );
 }

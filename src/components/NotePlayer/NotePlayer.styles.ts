@@ -7,8 +7,9 @@ export const useStyles = createStyles((theme) => ({
   scrubberRow: { flexDirection: 'row', alignItems: 'flex-end', gap: theme.spacing.sm },
   sizeButton: { marginLeft: 'auto', marginRight: -theme.spacing.md },
   controls: { flexDirection: 'row', alignItems: 'center', marginTop: theme.spacing.xs },
-  leadingSide: { flex: 1, alignItems: 'flex-start' },
-  side: { flex: 1, alignItems: 'flex-end' },
+  // The negative margins fit the longest rate on one line at 320 dp, with the play button still centred.
+  leadingSide: { flex: 1, alignItems: 'flex-start', marginRight: -theme.spacing.md },
+  side: { flex: 1, alignItems: 'flex-end', marginLeft: -theme.spacing.md, pointerEvents: 'box-none' },
   skip: { alignItems: 'center', justifyContent: 'center' },
   skipOverlay: { position: 'absolute', pointerEvents: 'none' },
   skipLabel: { fontSize: 10 },

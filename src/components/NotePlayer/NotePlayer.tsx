@@ -9,13 +9,14 @@ import { useObservable } from '../../hooks/useObservable';
 import { useServices } from '../../hooks/useServices';
 import { useTransferProgress } from '../../hooks/useTransferProgress';
 import { PLAYBACK_RATES, SKIP_INTERVAL_MS } from '../../playback';
+import { MAX_INLINE_FONT_SCALE } from '../../theme';
 import { getErrorMessage } from '../../utils/getErrorMessage';
 import { ActionSheet } from '../ActionSheet';
 import { Chip } from '../Chip';
 import { IconButton } from '../IconButton';
 import { PlayButton } from '../PlayButton';
 import { ProgressBar } from '../Progress';
-import { Text } from '../Text';
+import { MaxFontScaleContext, Text } from '../Text';
 import { ListeningOptions } from './ListeningOptions';
 import { MarkerButton } from './MarkerButton';
 import { useStyles } from './NotePlayer.styles';
@@ -134,20 +135,22 @@ export const NotePlayer = memo(function NotePlayer({
     </View>
   );
   return (
-    <View role="region" aria-label="Player" style={styles.player}>
-      <PlayerNotice note={note} />
-      {!isCompact && note.transcriptVersion > 0 && (
-        <View style={styles.options}>
-          <ListeningOptions note={note} chapters={chapters} />
-          {sizeButton}
+    <MaxFontScaleContext value={MAX_INLINE_FONT_SCALE}>
+      <View role="region" aria-label="Player" style={styles.player}>
+        <PlayerNotice note={note} />
+        {!isCompact && note.transcriptVersion > 0 && (
+          <View style={styles.options}>
+            <ListeningOptions note={note} chapters={chapters} />
+            {sizeButton}
+          </View>
+        )}
+        <View style={styles.scrubberRow}>
+          {isCompact && <PlayButton note={note} size={44} variant="filled" />}
+          <Scrubber note={note} chapters={chapters} />
+          {isCompact && sizeButton}
         </View>
-      )}
-      <View style={styles.scrubberRow}>
-        {isCompact && <PlayButton note={note} size={44} variant="filled" />}
-        <Scrubber note={note} chapters={chapters} />
-        {isCompact && sizeButton}
+        {!isCompact && <TransportControls note={note} />}
       </View>
-      {!isCompact && <TransportControls note={note} />}
-    </View>
+    </MaxFontScaleContext>
   );
 });

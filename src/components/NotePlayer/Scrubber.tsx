@@ -14,8 +14,6 @@ import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { EVENT_ICON_SIZE, useStyles } from './Scrubber.styles';
 
-/** Two times with hours have to fit beside the buttons of the compact player. */
-const MAX_TIME_SCALE = 1.5;
 const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 const toPercentage = (offsetMs: number, durationMs: number) =>
@@ -111,11 +109,7 @@ export function Scrubber({ note, chapters }: { note: Note; chapters: readonly Ch
         </View>
       </View>
       <View aria-hidden style={styles.times}>
-        <Text
-          variant="mono"
-          maxFontSizeMultiplier={MAX_TIME_SCALE}
-          color={previewMs === null ? 'textSecondary' : 'accent'}
-        >
+        <Text variant="mono" color={previewMs === null ? 'textSecondary' : 'accent'}>
           {formatOffset(positionMs)}
         </Text>
         <Text
@@ -127,11 +121,7 @@ export function Scrubber({ note, chapters }: { note: Note; chapters: readonly Ch
         >
           {showsChapter && chapters[Math.max(0, findIndexAtOffset(chapters, positionMs))]?.text}
         </Text>
-        <Text
-          variant="mono"
-          maxFontSizeMultiplier={MAX_TIME_SCALE}
-          color="textSecondary"
-        >{`-${formatOffset(note.durationMs - positionMs)}`}</Text>
+        <Text variant="mono" color="textSecondary">{`-${formatOffset(note.durationMs - positionMs)}`}</Text>
       </View>
     </View>
   );

@@ -2,12 +2,14 @@ import type { Note } from '@cuemark/domain';
 import { useRecord } from '../../hooks/useRecords';
 import { useTranscript } from '../../hooks/useTranscript';
 import { getBodyPreview } from '../../notes';
+import { useIsLargeText } from '../../theme';
 import { Text } from '../Text';
 
 const PREVIEW_SEGMENT_COUNT = 3;
 
 /** The note's client, and the start of its text, markers or transcript. Null when it has none of them. */
 export function NotePreview({ note }: { note: Note }) {
+  const isLargeText = useIsLargeText();
   const client = useRecord('clients', note.clientId);
   const { segments } = useTranscript(note);
   const content =
@@ -19,7 +21,7 @@ export function NotePreview({ note }: { note: Note }) {
       .join(' ');
   const preview = [client?.name, content].filter(Boolean).join(' · ');
   return preview ? (
-    <Text variant="supporting" color="textTertiary" numberOfLines={1}>
+    <Text variant="supporting" color="textTertiary" numberOfLines={isLargeText ? 2 : 1}>
       {preview}
     </Text>
   ) : null;

@@ -9,13 +9,13 @@ import { useRecorderState } from '../../hooks/useRecorderState';
 import { useRecord } from '../../hooks/useRecords';
 import { useServices } from '../../hooks/useServices';
 import { AUTO_SAVE_MESSAGES, RECORDER_STATUS_LABELS, RECORDER_WARNINGS } from '../../recording';
-import { useIsLargeText } from '../../theme';
+import { MAX_INLINE_FONT_SCALE, useIsLargeText } from '../../theme';
 import { formatOffset } from '../../utils/format';
 import { Banner } from '../Banner';
 import { useStyles } from '../CompactPlayer/CompactPlayer.styles';
 import { IconButton } from '../IconButton';
 import { Stack } from '../Stack';
-import { Text } from '../Text';
+import { MaxFontScaleContext, Text } from '../Text';
 import { Thumbnail } from '../Thumbnail';
 import { Touchable } from '../Touchable';
 import { useAsyncAction } from '../useAsyncAction';
@@ -53,16 +53,18 @@ function RecordingCard({ note }: { note: Note }) {
           />
         )}
         <Stack gap="none" style={styles.texts}>
-          <Text
-            variant="caption"
-            color={isRecording ? 'recordingIndicator' : 'textSecondary'}
-            numberOfLines={1}
-          >
-            {`${RECORDER_STATUS_LABELS[status]} · ${position}`}
-          </Text>
-          <Text variant="rowTitle" numberOfLines={1}>
-            {warning ? RECORDER_WARNINGS[warning].title : getNoteTitle(note)}
-          </Text>
+          <MaxFontScaleContext value={MAX_INLINE_FONT_SCALE}>
+            <Text
+              variant="caption"
+              color={isRecording ? 'recordingIndicator' : 'textSecondary'}
+              numberOfLines={1}
+            >
+              {`${RECORDER_STATUS_LABELS[status]} · ${position}`}
+            </Text>
+            <Text variant="rowTitle" numberOfLines={1}>
+              {warning ? RECORDER_WARNINGS[warning].title : getNoteTitle(note)}
+            </Text>
+          </MaxFontScaleContext>
         </Stack>
       </Touchable>
       <IconButton

@@ -8,7 +8,7 @@ import {
 } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 import { useStableCallback } from '../../hooks/useStableCallback';
-import { useReducedMotion } from '../../theme';
+import { MAX_DOCKED_FONT_SCALE, useReducedMotion } from '../../theme';
 import { Text } from '../Text';
 import { useStyles } from './ScrollableTabs.styles';
 
@@ -34,11 +34,11 @@ function Tab({ label, count, isSelected, onPress, onLayout }: TabProps) {
       onLayout={handleLayout}
     >
       <View style={styles.tab}>
-        <Text variant="rowTitle" color={color}>
+        <Text variant="rowTitle" color={color} maxFontSizeMultiplier={MAX_DOCKED_FONT_SCALE}>
           {label}
         </Text>
         {count ? (
-          <Text variant="mono" color={color}>
+          <Text variant="mono" color={color} maxFontSizeMultiplier={MAX_DOCKED_FONT_SCALE}>
             {count}
           </Text>
         ) : null}

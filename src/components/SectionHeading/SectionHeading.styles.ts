@@ -10,5 +10,6 @@ export const useStyles = createStyles((theme) => ({
     paddingLeft: theme.spacing.xs,
   },
   title: { flexGrow: 1, maxWidth: '100%' },
-  action: { marginVertical: -theme.spacing.md },
+  // The left margin aligns the label with the title when the action wraps below it.
+  action: { marginVertical: -theme.spacing.md, marginLeft: -theme.spacing.sm },
 }));

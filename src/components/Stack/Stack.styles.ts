@@ -7,7 +7,8 @@ export const useGapStyles = createStyles((theme) =>
 
 export const layoutStyles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
-  wrap: { flexWrap: 'wrap' },
+  // Inside another row, a row wraps only when its width is bounded.
+  wrap: { flexWrap: 'wrap', maxWidth: '100%' },
 });
 
 export const alignStyles = StyleSheet.create({

@@ -1,1 +1,1 @@
-export { Text } from './Text';
+export { MaxFontScaleContext, Text } from './Text';

@@ -3,7 +3,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useEffect, useState } from 'react';
 import { Pressable, View } from 'react-native';
-import { useTheme } from '../../theme';
+import { MAX_DOCKED_FONT_SCALE, useIsLargeText, useTheme } from '../../theme';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 import type { Action } from '../types';
@@ -12,6 +12,7 @@ import { useToastLayout } from './toastLayout';
 
 export function ToastItem({ toast, index, handleClose }: ToastItemRenderProps) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const isError = toast.type === 'error';
   const action = toast.data?.action as Action | undefined;
   const [height, setHeight] = useState(useTheme().sizes.touchTarget);
@@ -42,8 +43,13 @@ export function ToastItem({ toast, index, handleClose }: ToastItemRenderProps) {
         onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
         style={[styles.toast, isError && styles.error]}
       >
-        <Icon icon={isError ? CircleAlert : CircleCheck} size={18} color="textOnFill" />
-        <Text variant="rowTitle" color="textOnFill" style={styles.message}>
+        {!isLargeText && <Icon icon={isError ? CircleAlert : CircleCheck} size={18} color="textOnFill" />}
+        <Text
+          variant="rowTitle"
+          color="textOnFill"
+          maxFontSizeMultiplier={MAX_DOCKED_FONT_SCALE}
+          style={styles.message}
+        >
           {typeof toast.title === 'function' ? toast.title() : toast.title}
         </Text>
         {action && (
@@ -52,7 +58,12 @@ export function ToastItem({ toast, index, handleClose }: ToastItemRenderProps) {
             onPress={runAction}
             style={({ pressed }) => [styles.action, pressed && styles.pressed]}
           >
-            <Text variant="button" color="textOnFill" style={styles.actionLabel}>
+            <Text
+              variant="button"
+              color="textOnFill"
+              maxFontSizeMultiplier={MAX_DOCKED_FONT_SCALE}
+              style={styles.actionLabel}
+            >
               {action.label}
             </Text>
           </Pressable>

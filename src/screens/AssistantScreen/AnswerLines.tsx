@@ -8,6 +8,7 @@ import Play from 'lucide-react-native/icons/play';
 import User from 'lucide-react-native/icons/user';
 import { View } from 'react-native';
 import { Chip, Icon, Text, Thumbnail, TimestampChip, Touchable } from '../../components';
+import { useIsLargeText } from '../../theme';
 import { formatOffset } from '../../utils/format';
 import { truncateText } from '../../utils/truncateText';
 import { useStyles } from './AssistantScreen.styles';
@@ -54,6 +55,7 @@ function getChipProps(citation: Citation) {
 /** A sentence with its citations, or a row when the line has the form `record name: details`. */
 function AnswerLine({ text, citations }: { text: string; citations: readonly Citation[] }) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const openCitation = useOpenCitation();
   const [record] = citations;
   const hasOffset = record?.kind === 'note' && record.startMs !== null;
@@ -61,11 +63,12 @@ function AnswerLine({ text, citations }: { text: string; citations: readonly Cit
   if (record && citations.length === 1 && !hasOffset && text.startsWith(`${record.label}: `)) {
     return (
       <Touchable onPress={() => openCitation(record)} contentStyle={[styles.line, styles.recordRow]}>
-        {record.kind === 'client' ? (
-          <Thumbnail name={record.label} shape="circle" size={36} />
-        ) : (
-          <Thumbnail icon={ICON_BY_KIND[record.kind]} shape="square" size={36} />
-        )}
+        {!isLargeText &&
+          (record.kind === 'client' ? (
+            <Thumbnail name={record.label} shape="circle" size={36} />
+          ) : (
+            <Thumbnail icon={ICON_BY_KIND[record.kind]} shape="square" size={36} />
+          ))}
         <View style={styles.fill}>
           <Text variant="contentTitle">{record.label}</Text>
           <Text variant="supporting" color="textSecondary">
@@ -93,6 +96,7 @@ function AnswerLine({ text, citations }: { text: string; citations: readonly Cit
 /** The to-dos or decisions of a list are rows under their note's title, so that several fit on a screen. */
 export function AnswerLines({ message: { text, citations, query } }: { message: AssistantMessage }) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const openCitation = useOpenCitation();
   return text.split('\n').map((line, index) => {
     const lineCitations = citations.filter(({ lineIndex }) => lineIndex === index);
@@ -116,8 +120,8 @@ export function AnswerLines({ message: { text, citations, query } }: { message: 
             {citation.label}
           </Text>
         )}
-        <View style={styles.recordRow}>
-          <View style={styles.fill}>
+        <View style={isLargeText ? styles.recordColumn : styles.recordRow}>
+          <View style={!isLargeText && styles.fill}>
             <Text selectable>{statement}</Text>
             {details.length > 0 && (
               <Text variant="supporting" color="textSecondary">

@@ -31,6 +31,7 @@ export const useStyles = createStyles((theme) => ({
     alignItems: 'center',
     gap: theme.spacing.md,
   },
+  recordColumn: { gap: theme.spacing.xs, paddingBottom: theme.spacing.md },
   introduction: { justifyContent: 'center', gap: theme.spacing.xxl, padding: theme.spacing.lg },
   suggestionRow: { flexGrow: 0, flexShrink: 0 },
   suggestionRowContent: { gap: theme.spacing.sm, paddingHorizontal: theme.spacing.lg },

@@ -14,6 +14,7 @@ import {
   Text,
 } from '../../components';
 import { useServices } from '../../hooks/useServices';
+import { MAX_INLINE_FONT_SCALE } from '../../theme';
 import { FoldedDetails } from './FoldedDetails';
 import { MarkerGroup } from './MarkerGroup';
 import { NoteBody } from './NoteBody';
@@ -36,7 +37,8 @@ export function OverviewTab(tabProps: TabProps) {
   const processingPanel = note.audio && <ProcessingPanel note={note} />;
   const title = getNoteTitle(note);
   const { width, fontScale } = useWindowDimensions();
-  const isTitleTruncated = title.length * HEADER_CHARACTER_WIDTH * fontScale > width - HEADER_BUTTONS_WIDTH;
+  const titleWidth = title.length * HEADER_CHARACTER_WIDTH * Math.min(fontScale, MAX_INLINE_FONT_SCALE);
+  const isTitleTruncated = titleWidth > width - HEADER_BUTTONS_WIDTH;
   const brief = <NoteBrief {...tabProps} />;
   return (
     <ScrollContainer contentStyle={styles.tabContent}>

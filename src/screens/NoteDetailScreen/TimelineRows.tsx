@@ -7,6 +7,7 @@ import PhoneCall from 'lucide-react-native/icons/phone-call';
 import { View } from 'react-native';
 import { isHighlight } from '../../analysis';
 import { AttachmentThumbnail, Icon, IconButton, Text, TimestampChip, Touchable } from '../../components';
+import { useIsLargeText } from '../../theme';
 import { formatOffset } from '../../utils/format';
 import { FindableText } from './FindableText';
 import { useStyles } from './Transcript.styles';
@@ -21,12 +22,13 @@ export function MarkerRow({
   onEdit,
 }: RowProps & { marker: Marker; onEdit?: (marker: Marker) => void }) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const textIcon = isHighlight(marker) ? Highlighter : Bookmark;
   const icon = marker.kind === 'interruption' ? PhoneCall : textIcon;
   return (
     <View style={styles.event}>
-      <Icon icon={icon} size={16} color="warning" solid={icon === Bookmark} />
-      <View style={styles.fill}>
+      {!isLargeText && <Icon icon={icon} size={16} color="warning" solid={icon === Bookmark} />}
+      <View style={isLargeText ? styles.fullWidth : styles.fill}>
         <FindableText line={{ text: getMarkerLabel(marker), startMs: marker.atMs }} />
       </View>
       <TimestampChip offsetMs={marker.atMs} onPress={onPlay} />
@@ -51,6 +53,7 @@ export function PhotoRow({
   onPlay,
 }: RowProps & { attachment: Attachment; startMs: number }) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const navigation = useNavigation();
   return (
     <View style={styles.event}>
@@ -60,7 +63,7 @@ export function PhotoRow({
       >
         <AttachmentThumbnail attachment={attachment} size={72} />
       </Touchable>
-      <Text style={styles.fill}>Photo</Text>
+      {!isLargeText && <Text style={styles.fill}>Photo</Text>}
       <TimestampChip offsetMs={startMs} onPress={onPlay} />
     </View>
   );

@@ -2,6 +2,7 @@ import { createStyles } from '../../theme';
 
 export const useStyles = createStyles((theme) => ({
   fill: { flex: 1 },
+  fullWidth: { width: '100%' },
   list: { paddingTop: theme.spacing.sm, paddingBottom: theme.sizes.touchTarget },
   hint: { paddingVertical: theme.spacing.xs, paddingHorizontal: theme.spacing.xl },
   chapter: { paddingTop: theme.spacing.lg, paddingHorizontal: theme.spacing.xl },
@@ -33,6 +34,7 @@ export const useStyles = createStyles((theme) => ({
   },
   event: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     gap: theme.spacing.md,
     paddingVertical: theme.spacing.md,

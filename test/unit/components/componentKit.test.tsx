@@ -2,10 +2,12 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { useState, type ReactElement } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import {
+  Banner,
   BottomSheet,
   Button,
   DateField,
   ErrorBoundary,
+  Header,
   OverlayProvider,
   SelectField,
   TagField,
@@ -171,4 +173,18 @@ test.each([
   ['', ''],
 ])('getInitials(%j) is %j', (name, expectedInitials) => {
   expect(getInitials(name)).toBe(expectedInitials);
+});
+
+test('a header and a docked banner limit the font scale of their buttons, and content has no limit', async () => {
+  await renderWithProviders(
+    <>
+      <Header title="Trash" trailing={<Button label="Empty" onPress={jest.fn()} />} />
+      <Banner title="Backup is full" action={{ label: 'Upgrade', onPress: jest.fn() }} />
+      <Banner title="Translated" inset={false} />
+    </>,
+  );
+  const maxFontScales = ['Trash', 'Empty', 'Backup is full', 'Upgrade', 'Translated'].map(
+    (text) => screen.getByText(text).props.maxFontSizeMultiplier,
+  );
+  expect(maxFontScales).toEqual([1.3, 1.3, 1.5, 1.5, undefined]);
 });
