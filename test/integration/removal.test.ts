@@ -5,7 +5,7 @@ import {
   deleteAccountContract,
   removeRecordsContract,
 } from '@cuemark/domain';
-import { Timestamp } from 'firebase-admin/firestore';
+import { type DocumentReference, Timestamp } from 'firebase-admin/firestore';
 import { seedNote } from '../../dev/demo/serverSeeds';
 import { runSweeps } from '../../dev/runSweeps';
 import { accountDeletionSweep, deleteAccount } from '../../functions/src/features/account/deleteAccount';
@@ -105,6 +105,39 @@ test('the purge finishes a removal that a media server outage interrupted', asyn
   expect(remove).toHaveBeenCalledTimes(1);
   await runSweeps(context, PURGE_SWEEPS);
   expect(await getRemainingData()).toEqual(EMPTY_NOTE_DATA);
+});
+
+describe("another device's write between a removal and its cleanup", () => {
+  async function removeNoteDuring(writeDocument: (note: DocumentReference) => Promise<unknown>) {
+    const user = await createUserWithNote();
+    const removeFile = mediaServer.removeFile.bind(mediaServer);
+    jest.spyOn(mediaServer, 'removeFile').mockImplementationOnce(async (...parameters) => {
+      await writeDocument(user.note);
+      return removeFile(...parameters);
+    });
+    const records = [{ id: 'note', updatedAt: 1000 }];
+    await removeRecords(context, user.userId, { collection: 'notes', orgId: null, records });
+    await runSweeps(context, PURGE_SWEEPS);
+    return user;
+  }
+
+  test("keeps an edited child and its file until the note's tombstone expires", async () => {
+    const { note, getRemainingData } = await removeNoteDuring(({ parent }) =>
+      parent.parent
+        .collection('attachments')
+        .doc('child')
+        .update(addSyncStamp({ name: 'Floor plan' })),
+    );
+    expect(await getRemainingData()).toEqual({ collections: ['attachments'], fileSizes: [null, 5] });
+    await note.delete();
+    await runSweeps(context, PURGE_SWEEPS);
+    expect(await getRemainingData()).toEqual(EMPTY_NOTE_DATA);
+  });
+
+  test('keeps the children of a restored note', async () => {
+    const { getRemainingData } = await removeNoteDuring((note) => note.set(addSyncStamp({ id: 'note' })));
+    expect(await getRemainingData()).toEqual({ collections: NOTE_COLLECTIONS, fileSizes: [null, 5] });
+  });
 });
 
 test('a repeated confirmUpload that overlaps a move keeps the audio', async () => {

@@ -2,7 +2,7 @@ import {
   type CollectionName,
   getDependentCollections,
   getPrivateScope,
-  getRecordPath,
+  getWriter,
   isCollectionName,
   type Scope,
 } from '@cuemark/domain';
@@ -18,6 +18,7 @@ import {
   isLiveRecord,
   isRemovedRecord,
   readPages,
+  TOMBSTONE_FIELDS,
 } from '../common/records';
 import { removeStoredFile } from '../ledgers/storageQuota';
 import { resolveRemoteUrl } from '../media/mediaRecords';
@@ -39,48 +40,81 @@ export interface StoredCleanupTask {
   task: CleanupTask;
 }
 
-export async function removeMedia(context: ServerContext, snapshots: DocumentSnapshot[]): Promise<void> {
-  for (const snapshot of snapshots.filter(isLiveRecord)) {
-    if (MEDIA_COLLECTIONS.includes(snapshot.ref.parent.id))
-      await removeStoredFile(context, resolveRemoteUrl(snapshot));
+/** Transcript pages are large, and a deleted document counts towards the size of its commit. */
+const PAGE_SIZE = 50;
+/** The fields that a cleanup reads. */
+const FIELD_MASK = [...TOMBSTONE_FIELDS, 'isTombstone', 'movedTo', 'mergedInto', 'remoteUrl'];
+
+interface Dependent {
+  transaction: Transaction;
+  snapshot: DocumentSnapshot;
+  /** The removed record's document, which no longer exists once the tombstone has expired. */
+  tombstone: DocumentSnapshot;
+}
+
+/** Changes the live documents of `query` while `parent` is removed: another device's edit can restore it at any time. */
+async function changeDependents(
+  context: ServerContext,
+  parent: DocumentReference,
+  query: Query,
+  stageChange: (dependent: Dependent) => StoredCleanupTask | null,
+): Promise<void> {
+  for await (const page of readPages(query.select('isTombstone'), PAGE_SIZE)) {
+    const references = page.filter(isLiveRecord).map(({ ref }) => ref);
+    if (references.length === 0) continue;
+    const tasks = await context.firestore.runTransaction(async (transaction) => {
+      const [tombstone, ...snapshots] = await transaction.getAll(parent, ...references, {
+        fieldMask: FIELD_MASK,
+      });
+      if (!tombstone || !isRemovedRecord(tombstone)) return [];
+      return snapshots
+        .filter(isLiveRecord)
+        .flatMap((snapshot) => stageChange({ transaction, snapshot, tombstone }) ?? []);
+    });
+    for (const task of tasks) await runCleanupTask(context, task);
   }
 }
 
-/** Media goes first, so that an interruption leaves the document that names it. */
-async function removeDocuments(context: ServerContext, query: Query): Promise<void> {
-  // Transcript pages are large.
-  for await (const page of readPages(query, 50)) {
-    await removeMedia(context, page);
-    const batch = context.firestore.batch();
-    for (const snapshot of page.filter(isLiveRecord)) {
-      if (isCollectionName(snapshot.ref.parent.id))
-        batch.set(snapshot.ref, createTombstone({ ...snapshot.data(), id: snapshot.id }));
-      else batch.delete(snapshot.ref);
-    }
-    await batch.commit();
-  }
+/** The device that wrote such a child restores its parent with the next push. */
+function isWrittenAfterRemoval({ snapshot, tombstone }: Dependent): boolean {
+  return !!snapshot.updateTime && !!tombstone.updateTime && snapshot.updateTime > tombstone.updateTime;
 }
 
-/** The notes of a removed client are linked to `mergedInto`. */
+/** Returns false when it kept a child that was written after the removal. */
 async function removeDependents(
   context: ServerContext,
   { scope, collection, recordId }: CleanupTask,
-  mergedInto: unknown = null,
-): Promise<void> {
+  parent: DocumentReference,
+): Promise<boolean> {
   const { firestore } = context;
   const privateScope = getPrivateScope(scope.userId);
-  const findBy = (name: string, field: string, location: Scope = scope) =>
+  let isComplete = true;
+  const findBy = (name: string, field: string, location: Scope) =>
     getScopeCollection(firestore, location, name).where(field, '==', recordId);
   const findDependents = (location: Scope) =>
     getDependentCollections(collection).map((child) => findBy(child.collection, child.field, location));
-  const removeAll = (queries: Query[]) =>
-    Promise.all(queries.map((query) => removeDocuments(context, query)));
 
-  await removeAnswersBySource(firestore, [getRecordPath(scope, collection, recordId)]);
-  await removeAll(findDependents(scope));
+  function stageDependentRemoval(dependent: Dependent, location: Scope): StoredCleanupTask | null {
+    const { transaction, snapshot } = dependent;
+    const name = snapshot.ref.parent.id;
+    if (!isCollectionName(name)) transaction.delete(snapshot.ref);
+    else if (getWriter(name, location.orgId) === 'owner' && isWrittenAfterRemoval(dependent))
+      isComplete = false;
+    else return stageRemoval(transaction, snapshot, location, name);
+    return null;
+  }
+  const removeAll = (location: Scope, queries: Query[]) =>
+    Promise.all(
+      queries.map((query) =>
+        changeDependents(context, parent, query, (dependent) => stageDependentRemoval(dependent, location)),
+      ),
+    );
+
+  await removeAnswersBySource(firestore, [parent.path]);
+  await removeAll(scope, findDependents(scope));
 
   if (collection === 'notes') {
-    await removeAll([
+    await removeAll(privateScope, [
       // A child that was pushed while its note moved has stayed in the owner's private workspace.
       ...(scope.orgId === null ? [] : findDependents(privateScope)),
       findBy('suggestionDecisions', 'noteId', privateScope),
@@ -91,12 +125,19 @@ async function removeDependents(
     await getScopeCollection(firestore, scope, 'attachmentTexts').doc(recordId).delete();
     await getIndexReference(firestore, scope, collection, recordId).delete();
   } else if (collection === 'clients') {
-    for await (const page of readPages(findBy('notes', 'clientId').select('isTombstone'))) {
-      await Promise.all(
-        page.filter(isLiveRecord).map(({ ref }) => ref.update(addSyncStamp({ clientId: mergedInto }))),
-      );
-    }
+    await changeDependents(context, parent, findBy('notes', 'clientId', scope), stageNoteLink);
   }
+  return isComplete;
+}
+
+/** The note of a removed client is linked to the client that it was merged into, or to none. */
+function stageNoteLink({ transaction, snapshot, tombstone }: Dependent): null {
+  if (snapshot.get('clientId') === tombstone.id)
+    transaction.update(
+      snapshot.ref,
+      addSyncStamp({ clientId: (tombstone.get('mergedInto') as unknown) ?? null }),
+    );
+  return null;
 }
 
 /** Replaces a record with its tombstone. Pass the result to `runCleanupTask` after the commit. */
@@ -120,7 +161,7 @@ export function stageRemoval(
   return { reference, task };
 }
 
-/** Never rejects: a failed task stays stored, and the daily purge runs it again. */
+/** Never rejects: a failed or incomplete task stays stored, and the daily purge runs it again. */
 export async function runCleanupTask(
   context: ServerContext,
   { reference, task }: StoredCleanupTask,
@@ -134,8 +175,7 @@ export async function runCleanupTask(
     if (task.remoteUrl !== null && !(isRestored && resolveRemoteUrl(current) === task.remoteUrl)) {
       await removeStoredFile(context, task.remoteUrl);
     }
-    if (!isRestored) await removeDependents(context, task, current.get('mergedInto'));
-    await reference.delete();
+    if (isRestored || (await removeDependents(context, task, current.ref))) await reference.delete();
   } catch (error) {
     logFailure('runCleanupTask', error, { jobId: reference.id, recordId: task.recordId });
   }

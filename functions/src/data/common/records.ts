@@ -28,7 +28,15 @@ export function getSyncedAt(snapshot: DocumentSnapshot): Timestamp {
 }
 
 /** What the rules and the devices' queries need in order to deliver a tombstone to the record's readers. */
-const TOMBSTONE_FIELDS = ['id', 'ownerId', 'assigneeId', 'unitPath', 'inPool', 'clientId', 'lastWrites'];
+export const TOMBSTONE_FIELDS = [
+  'id',
+  'ownerId',
+  'assigneeId',
+  'unitPath',
+  'inPool',
+  'clientId',
+  'lastWrites',
+];
 
 function getTombstoneFields(record: object) {
   const entries = Object.entries(record).filter(([field]) => TOMBSTONE_FIELDS.includes(field));
