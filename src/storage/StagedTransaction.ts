@@ -41,7 +41,7 @@ function validateRecord({ name, record, fields }: PendingValidation): void {
 
 /** Collects the changes of one write, with their sync-queue entries, without touching the tables. */
 export class StagedTransaction implements ReplicaTransaction {
-  private readonly changes = new Map<string, RowChange>();
+  private readonly changesByTable = new Map<string, Map<string, RowChange>>();
   private readonly pendingValidations: PendingValidation[] = [];
 
   constructor(
@@ -105,6 +105,16 @@ export class StagedTransaction implements ReplicaTransaction {
     return this.getRow(LOCAL_TABLE_PREFIX + name, id) as Row | undefined;
   }
 
+  getAllLocal<Row extends StoredRow>(table: LocalTableDefinition<Row>): Row[] {
+    const tableName = LOCAL_TABLE_PREFIX + table.name;
+    const storedIds = this.store
+      .getTable(tableName)
+      .getAll()
+      .map(({ id }) => id);
+    const stagedIds = this.changesByTable.get(tableName)?.keys() ?? [];
+    return [...new Set([...storedIds, ...stagedIds])].flatMap((id) => this.getLocal(table, id) ?? []);
+  }
+
   setLocal<Row extends StoredRow>({ name }: LocalTableDefinition<Row>, row: Row): void {
     this.setRow(LOCAL_TABLE_PREFIX + name, row.id, row);
   }
@@ -115,7 +125,7 @@ export class StagedTransaction implements ReplicaTransaction {
 
   async getValidatedChanges(): Promise<RowChange[]> {
     await mapInSlices(this.pendingValidations, validateRecord);
-    return [...this.changes.values()];
+    return [...this.changesByTable.values()].flatMap((changes) => [...changes.values()]);
   }
 
   private enqueueChange(name: CollectionName, record: SyncRecord, base: SyncRecord | null): void {
@@ -141,13 +151,14 @@ export class StagedTransaction implements ReplicaTransaction {
   }
 
   private getRow(tableName: string, id: string): StoredRow | undefined {
-    const change = this.changes.get(`${tableName}/${id}`);
+    const change = this.changesByTable.get(tableName)?.get(id);
     return change ? (change[2] ?? undefined) : this.store.getTable(tableName).get(id);
   }
 
   private setRow(tableName: string, id: string, row: StoredRow | null): void {
-    const key = `${tableName}/${id}`;
-    if (dequal(this.store.getTable(tableName).get(id) ?? null, row)) this.changes.delete(key);
-    else this.changes.set(key, [tableName, id, row]);
+    const changes = this.changesByTable.get(tableName) ?? new Map<string, RowChange>();
+    this.changesByTable.set(tableName, changes);
+    if (dequal(this.store.getTable(tableName).get(id) ?? null, row)) changes.delete(id);
+    else changes.set(id, [tableName, id, row]);
   }
 }

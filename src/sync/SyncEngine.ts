@@ -1,6 +1,7 @@
 import {
   AppError,
   type Client,
+  COLLECTION_NAMES,
   type CollectionName,
   createCommonError,
   type Enrollment,
@@ -60,11 +61,12 @@ export class SyncEngine {
     this.context = server && { database, files, server, replica: new Replica(database) };
     this.unsubscribers = [
       this.queue.subscribe(() => this.handleQueueChange()),
-      // The end of a recording makes its note pushable without changing its queue entry.
-      database.getTable('notes').subscribe((noteIds) => {
-        if (noteIds.some((id) => this.queue.get(getQueueEntryId('notes', id))?.base === null))
-          this.handleQueueChange();
-      }),
+      // A record can change without its queue entry, as when a recording ends or a removal is cancelled.
+      ...COLLECTION_NAMES.map((name) =>
+        database.getTable(name).subscribe((ids) => {
+          if (ids.some((id) => this.queue.get(getQueueEntryId(name, id)))) this.schedulePush();
+        }),
+      ),
       ...(server ? startConflictCleanup(database) : []),
       ...startLinkRedirection(database),
       network.subscribe(() => this.updateConnection()),
@@ -206,7 +208,11 @@ export class SyncEngine {
   private handleQueueChange({ isUrgent = false } = {}): void {
     const waitingCount = this.queue.findBy('refusal', null).length;
     this.store.setState({ waitingCount, refusedCount: this.queue.getAll().length - waitingCount });
-    if (waitingCount === 0 || !this.isConnected()) return;
+    if (waitingCount > 0) this.schedulePush({ isUrgent });
+  }
+
+  private schedulePush({ isUrgent = false } = {}): void {
+    if (!this.isConnected()) return;
     if (isUrgent) this.pushTask.schedule();
     else this.pushTask.scheduleDeferred(this.options.lifecycle);
   }

@@ -94,7 +94,8 @@ export function applyVersion(transaction: ReplicaTransaction, version: RemoteVer
     const merged = local
       ? mergeAndStoreConflicts(transaction, collection, entry.base, local, remote)
       : rebaseRemoval(entry, remote);
-    if (merged !== remote) {
+    // A pulled version can predate the record's removal, so only a push clears `hasChildEdits`.
+    if (merged !== remote || entry.hasChildEdits) {
       transaction.setRecord(collection, recordId, merged);
       const refusal = dequal(entry.base, remote) ? entry.refusal : null;
       transaction.setLocal(SYNC_QUEUE, { ...entry, orgId, base: remote, refusal });

@@ -3,6 +3,7 @@ import {
   type CollectionName,
   deriveId,
   getConflictResolution,
+  getParents,
   type MergeConflict,
   mergeRecords,
   type SyncRecord,
@@ -12,11 +13,13 @@ import {
   getQueueEntryId,
   type LocalDatabase,
   type LocalTableDefinition,
+  type ReplicaTransaction,
   SYNC_QUEUE,
   type WriteTransaction,
 } from '../storage';
 import type { Unsubscribe } from '../types';
 import { runInBackground } from '../utils/logError';
+import type { RecordLocation } from './remoteVersion';
 
 /** Holds this device's side of a conflict until the user has chosen. */
 export interface SyncConflict {
@@ -51,32 +54,61 @@ export function getRemoteValue(conflict: MergeConflict, record: SyncRecord): unk
 }
 
 /** False once the record is gone, or an edit has settled the conflict. */
-function isConflictOpen(database: LocalDatabase, { collection, recordId, conflict }: SyncConflict): boolean {
-  const record: SyncRecord | undefined = database.getTable(collection).get(recordId);
+function isConflictOpen(
+  transaction: ReplicaTransaction,
+  { collection, recordId, conflict }: SyncConflict,
+): boolean {
+  const record = transaction.getRecord(collection, recordId);
   if (!record) return false;
   if (conflict.kind === 'text') return String(record[conflict.field]).includes(conflict.merged);
-  const base = database.getLocalTable(SYNC_QUEUE).get(getQueueEntryId(collection, recordId))?.base ?? record;
+  const base = transaction.getLocal(SYNC_QUEUE, getQueueEntryId(collection, recordId))?.base ?? record;
   const value = getRemoteValue(conflict, record);
   return !dequal(value, conflict.local) && dequal(value, getRemoteValue(conflict, base));
 }
 
 export function startConflictCleanup(database: LocalDatabase): Unsubscribe[] {
   function removeSettledConflicts(collection: CollectionName): void {
-    const settledConflicts = database
-      .getLocalTable(SYNC_CONFLICTS)
-      .findBy('collection', collection)
-      .filter((conflict) => !isConflictOpen(database, conflict));
-    if (settledConflicts.length === 0) return;
+    const conflicts = database.getLocalTable(SYNC_CONFLICTS).findBy('collection', collection);
+    if (conflicts.length === 0) return;
     runInBackground(
       'Conflict cleanup',
-      database.runTransaction((transaction) => {
-        for (const { id } of settledConflicts) transaction.removeLocal(SYNC_CONFLICTS, id);
+      database.runReplicaTransaction((transaction) => {
+        for (const conflict of conflicts) {
+          if (!isConflictOpen(transaction, conflict)) transaction.removeLocal(SYNC_CONFLICTS, conflict.id);
+        }
       }),
     );
   }
   return COLLECTION_NAMES.map((name) =>
     database.getTable(name).subscribe(() => removeSettledConflicts(name)),
   );
+}
+
+function isRootOrChild(root: RecordLocation, collection: CollectionName, record: SyncRecord): boolean {
+  return [{ collection, id: record.id }, ...getParents(collection, record)].some(
+    (candidate) => candidate.collection === root.collection && candidate.id === root.recordId,
+  );
+}
+
+/**
+ * Turns this device's side of each open conflict back into a queued edit, which outlasts a removal or an eviction.
+ * `root` is a record with its children, or a whole workspace.
+ */
+export function requeueConflicts(
+  { ownerId }: LocalDatabase,
+  transaction: ReplicaTransaction,
+  root: RecordLocation | Pick<RecordLocation, 'orgId'>,
+): void {
+  for (const row of transaction.getAllLocal(SYNC_CONFLICTS)) {
+    const { collection, recordId, conflict } = row;
+    const record = transaction.getRecord(collection, recordId);
+    if (record?.ownerId !== ownerId || record.orgId !== root.orgId) continue;
+    if ('recordId' in root && !isRootOrChild(root, collection, record)) continue;
+    // The record already holds both sides of a text conflict.
+    if (conflict.kind === 'text' || !isConflictOpen(transaction, row)) continue;
+    transaction.update(collection, recordId, getConflictResolution(conflict, record, 'local'));
+    transaction.removeLocal(SYNC_CONFLICTS, row.id);
+  }
 }
 
 export function resolveConflict(

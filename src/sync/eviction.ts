@@ -15,6 +15,7 @@ import {
   type ReplicaTransaction,
   SYNC_QUEUE,
 } from '../storage';
+import { requeueConflicts } from './conflicts';
 import { getRecordTitle } from './describeRecord';
 import { stageEditAsComment } from './lateEdits';
 import { getQueueEntry, planPrivateCopies, type StoredRecord } from './privateCopies';
@@ -46,6 +47,7 @@ export async function evictOrganization(
   { isRemovedByManager = false } = {},
 ): Promise<void> {
   const { database, files } = context;
+  await database.runReplicaTransaction((transaction) => requeueConflicts(database, transaction, { orgId }));
   const mediaPaths = new Set(
     (await files.listDirectory(MEDIA_DIRECTORY)).map(({ name }) => `${MEDIA_DIRECTORY}/${name}`),
   );
@@ -89,7 +91,7 @@ export function removeSyncedClientChildren(
   clientId: string,
 ): void {
   for (const { collection, record } of findChildren(database, 'clients', clientId)) {
-    if (record.orgId && !getQueueEntry(database, collection, record.id))
+    if (record.orgId && !transaction.getLocal(SYNC_QUEUE, getQueueEntryId(collection, record.id)))
       transaction.setRecord(collection, record.id, null);
   }
   for (const collection of CLIENT_CHILD_COLLECTIONS)
@@ -108,8 +110,9 @@ export function evictClients(
 ): Promise<void> {
   return database.runReplicaTransaction((transaction) => {
     for (const id of new Set(clientIds)) {
-      const client = database.getTable('clients').get(id);
-      const entry = getQueueEntry(database, 'clients', id);
+      requeueConflicts(database, transaction, { orgId, collection: 'clients', recordId: id });
+      const client = transaction.getRecord('clients', id);
+      const entry = transaction.getLocal(SYNC_QUEUE, getQueueEntryId('clients', id));
       if ((client ?? entry)?.orgId !== orgId) continue;
       const base = (isSentStored && entry?.sent?.record) || (entry?.base ?? entry?.sent?.record);
       if (client && base) {

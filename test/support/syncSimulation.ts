@@ -1,4 +1,5 @@
 import { createCommonError, DAY_MS, hasErrorCode, isBudgetOrdered } from '@cuemark/domain';
+import { Mutex } from 'async-mutex';
 import { dequal } from 'dequal';
 import fc from 'fast-check';
 import type { RemoteDocument, ServerConnection } from '../../src/types';
@@ -13,7 +14,10 @@ import {
 
 const STEP_COUNT = 80;
 const COLLECTION_NAMES = ['notes', 'todos', 'clients', 'followUps'] as const;
-const RANDOM_VALUE_COUNT = 997;
+const RANDOM_VALUE_COUNT = 1999;
+const MAX_LATENCY_MS = 100;
+/** By seed: edits come faster than pushes, or slower. */
+const MAX_STEP_INTERVALS_MS = [40, 150, 400];
 const CLOCK_OFFSETS_MS = [0, -400 * DAY_MS, 400 * DAY_MS];
 
 interface SimulationOptions {
@@ -26,15 +30,16 @@ interface SimulationOptions {
   moveNote?(noteId: string): unknown;
 }
 
-/** Delays and drops requests, loses replies after the commit, and delivers old snapshots again. */
+/** Delays requests and snapshots, drops requests, loses replies after the commit, and repeats old snapshots. */
 function addFaults(
   { documents, functions }: ServerConnection,
   getRandom: GetRandom,
   isFaulty: () => boolean,
 ): ServerConnection {
   const hasFault = () => isFaulty() && getRandom(6) === 0;
+  const simulateLatency = () => new Promise((resolve) => setTimeout(resolve, getRandom(MAX_LATENCY_MS)));
   async function simulateTransmission() {
-    if (hasFault()) await new Promise((resolve) => setTimeout(resolve, getRandom(60)));
+    await simulateLatency();
     if (hasFault()) throw createCommonError('network_unavailable', 'Simulated loss');
   }
   async function sendRequest<Result>(request: () => Promise<Result>) {
@@ -52,14 +57,23 @@ function addFaults(
       runTransaction: (paths, plan) => sendRequest(() => documents.runTransaction(paths, plan)),
       watchQuery(query, { onDocuments, onError }) {
         const snapshots: RemoteDocument[][] = [];
-        return documents.watchQuery(query, {
+        const mutex = new Mutex();
+        let isSubscribed = true;
+        async function deliverSnapshot(snapshot: RemoteDocument[]) {
+          if (snapshot.length > 0) await simulateLatency();
+          if (!isSubscribed) return;
+          snapshots.push(snapshot);
+          onDocuments(snapshot);
+          if (hasFault()) onDocuments(snapshots[getRandom(snapshots.length)]);
+        }
+        const unsubscribe = documents.watchQuery(query, {
           onError,
-          onDocuments(snapshot) {
-            snapshots.push(snapshot);
-            onDocuments(snapshot);
-            if (hasFault()) onDocuments(snapshots[getRandom(snapshots.length)]);
-          },
+          onDocuments: (snapshot) => void mutex.runExclusive(() => deliverSnapshot(snapshot)),
         });
+        return () => {
+          isSubscribed = false;
+          unsubscribe();
+        };
       },
     },
   };
@@ -80,6 +94,9 @@ export async function runSyncSimulation({
   let randomIndex = 0;
   const getRandom: GetRandom = (bound) => randomValues[randomIndex++ % RANDOM_VALUE_COUNT] % bound;
   const pickItem = <Item>(items: Item[]) => items[getRandom(items.length)];
+  // With an odd seed, all devices compete for one note and one client.
+  const pickRecord = <Row>(records: Row[]) => (seed % 2 === 1 ? records[0] : pickItem(records));
+  const maxStepIntervalMs = MAX_STEP_INTERVALS_MS[seed % MAX_STEP_INTERVALS_MS.length];
   let isFaulty = true;
   const devices = await Promise.all(
     connections.map((connection) =>
@@ -90,11 +107,11 @@ export async function runSyncSimulation({
     ),
   );
   devices.forEach((device, index) => (device.clockOffsetMs = CLOCK_OFFSETS_MS[index]));
-  const recordIdByToken = new Map<string, string>();
+  const expectedTokens = new Set<string>();
 
   async function runStep(device: SyncDevice, token: string) {
-    const step = { device, token, getRandom, recordIdByToken, moveNote };
-    const [note, client] = [pickItem(device.getRecords('notes')), pickItem(device.getRecords('clients'))];
+    const step = { device, token, getRandom, expectedTokens, moveNote };
+    const [note, client] = [pickRecord(device.getRecords('notes')), pickRecord(device.getRecords('clients'))];
     const choice = getRandom(28);
     if (choice < 4) device.setOnline(!device.network.getState().isOnline);
     else if (choice === 4) await device.restart();
@@ -117,7 +134,7 @@ export async function runSyncSimulation({
       await runStep(device, `w${stepIndex}`).catch((error) => {
         if (!hasErrorCode(error, 'save_failed')) throw error;
       });
-      if (getRandom(2) === 0) await advanceTime(getRandom(40));
+      if (getRandom(2) === 0) await advanceTime(getRandom(maxStepIntervalMs));
     }
 
     isFaulty = false;
@@ -145,7 +162,7 @@ export async function runSyncSimulation({
       seed,
       tables: devices.map(getTables),
       queue: devices.flatMap((device) => device.getQueue()),
-      lostTokens: [...recordIdByToken.keys()].filter((token) => !actualTokens.includes(token)),
+      lostTokens: [...expectedTokens].filter((token) => !actualTokens.includes(token)),
       invalidClients: clients.filter((client) => !isBudgetOrdered(client)),
     }).toEqual({
       seed,

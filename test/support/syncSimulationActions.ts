@@ -13,8 +13,8 @@ interface Step {
   /** Unique in the run. */
   token: string;
   getRandom: GetRandom;
-  /** The tokens that must survive, each with the id of the record that it was saved in. */
-  recordIdByToken: Map<string, string>;
+  /** The saved tokens that no user has deleted. */
+  expectedTokens: Set<string>;
   moveNote?(noteId: string): unknown;
 }
 type Action<Row> = (step: Step, record: Row) => unknown;
@@ -22,18 +22,18 @@ type Action<Row> = (step: Step, record: Row) => unknown;
 export const findTokens = (value: unknown): string[] => JSON.stringify(value).match(/w\d+/g) ?? [];
 
 /** For what the user deletes or overwrites knowingly. */
-function excludeTokens({ recordIdByToken }: Step, value: unknown): void {
-  for (const token of findTokens(value)) recordIdByToken.delete(token);
+function excludeTokens({ expectedTokens }: Step, value: unknown): void {
+  for (const token of findTokens(value)) expectedTokens.delete(token);
 }
 
-async function updateRecord({ device, token, recordIdByToken }: Step, name, id: string, changes: object) {
+async function updateRecord({ device, token, expectedTokens }: Step, name, id: string, changes: object) {
   await device.updateRecord(name, id, changes);
-  recordIdByToken.set(token, id);
+  expectedTokens.add(token);
 }
 
-export async function createRecord({ device, token, recordIdByToken }: Step, name, fields: object) {
-  const { id } = await device.createRecord(name, { id: token.replace('w', 'id'), ...fields });
-  recordIdByToken.set(token, id);
+export async function createRecord({ device, token, expectedTokens }: Step, name, fields: object) {
+  await device.createRecord(name, { id: token.replace('w', 'id'), ...fields });
+  expectedTokens.add(token);
 }
 
 const insertToken: Action<Note> = (step, { id, body }) => {
@@ -95,10 +95,13 @@ export const CLIENT_ACTIONS: Action<Client>[] = [
     excludeTokens(step, [phone, findConflicts(step, id).slice(1)]);
     return resolveConflict(step.device.database, conflict, 'local');
   },
-  (step, { id }) => {
-    // The unresolved conflicts of other devices end with the client.
-    const ownTokens = [...step.recordIdByToken].filter(([, recordId]) => recordId === id);
-    excludeTokens(step, [ownTokens, findChildren(step.device.database, 'clients', id)]);
-    return deleteClient(step.device.database, id);
+  (step, client) => {
+    const { database } = step.device;
+    excludeTokens(step, [
+      client,
+      findConflicts(step, client.id),
+      findChildren(database, 'clients', client.id),
+    ]);
+    return deleteClient(database, client.id);
   },
 ];

@@ -137,6 +137,23 @@ test('turns unsynced edits of a reassigned client into a comment, and keeps no c
   expect(device.getQueue()).toEqual([]);
 });
 
+test.each([
+  ['a reassignment', reassignOwnClient, 'clientComments'],
+  ['the end of the membership', endMembership, 'notes'],
+])("%s keeps the user's side of an open conflict", async (_name, revokeAccess, collection) => {
+  device.setOnline(false);
+  await device.updateRecord('clients', 'own', { phone: '5550100' });
+  server.updateDocument('organizations/acme/clients/own', { phone: '5550199', updatedAt: 2000 });
+  device.setOnline(true);
+  await runSync();
+  expect(device.getConflicts()).toHaveLength(1);
+
+  await revokeAccess();
+  await runSync();
+  const documents = [...server.dataByPath].filter(([path]) => path.includes(`/${collection}/`));
+  expect(documents.map(([, { text, body }]) => text ?? body)).toEqual([expect.stringContaining('5550100')]);
+});
+
 test('creates clients through the callable and reports the one that went to the pool', async () => {
   server.callables.createOrganizationClients = ({ records: [first, second] }) => ({
     results: [
