@@ -1,7 +1,14 @@
-import { AppError, clientSchema, createOrganizationError, deriveId, getEditedFields } from '@cuemark/domain';
+import {
+  AppError,
+  type Client,
+  clientSchema,
+  createOrganizationError,
+  deriveId,
+  getEditedFields,
+} from '@cuemark/domain';
 import type { OrganizationApi } from '../organizations';
 import { findChildren, type LocalDatabase, type ReplicaTransaction } from '../storage';
-import { MERGED_CLIENTS, stageClientLinks, type SyncEngine } from '../sync';
+import { MERGED_CLIENTS, stageClientLinks, SYNC_CONFLICTS, type SyncEngine } from '../sync';
 import type { MergePlan } from './planMerge';
 
 interface MergeDependencies {
@@ -44,12 +51,30 @@ function stagePrivateMerge(database: LocalDatabase, transaction: ReplicaTransact
   transaction.remove('clients', duplicate.id);
 }
 
+/** The plan lacks this device's side of a conflict, which would end with the merge. */
+function assertNoConflict(database: LocalDatabase, { id, name }: Client): void {
+  const recordIds = [id, ...findChildren(database, 'clients', id).map(({ record }) => record.id)];
+  if (
+    !database
+      .getLocalTable(SYNC_CONFLICTS)
+      .getAll()
+      .some(({ recordId }) => recordIds.includes(recordId))
+  )
+    return;
+  throw new AppError(
+    'merge_has_conflict',
+    `clientId ${id} has an unresolved conflict`,
+    `${name} was changed on two devices. Choose what to keep, and then merge.`,
+  );
+}
+
 /** Atomic. An organisation's merge moves colleagues' records, so the server performs it. */
 export async function mergeClients(
   { database, sync, organizationApi }: MergeDependencies,
   plan: MergePlan,
 ): Promise<void> {
   const { client, duplicate } = plan;
+  for (const record of [client, duplicate]) assertNoConflict(database, record);
   const { error } = clientSchema.safeParse(client);
   if (error) {
     throw new AppError(

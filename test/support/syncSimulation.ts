@@ -117,11 +117,11 @@ export async function runSyncSimulation({
     else if (choice === 4) await device.restart();
     else if (choice === 5)
       Object.assign(device.files, { remainingChangeCount: getRandom(3), writtenFraction: getRandom(3) / 2 });
-    else if (choice < 14)
+    else if (choice < 16)
       await (client
         ? pickItem(CLIENT_ACTIONS)(step, client)
         : createRecord(step, 'clients', { phone: token }));
-    else if (choice === 14 || !note) await createRecord(step, 'notes', { body: token });
+    else if (choice === 16 || !note) await createRecord(step, 'notes', { body: token });
     else await pickItem(NOTE_ACTIONS)(step, note);
   }
 
@@ -132,7 +132,7 @@ export async function runSyncSimulation({
       // Lets pulls that are being saved become visible, as the step edits what the device shows.
       await device.database.runTransaction(() => undefined);
       await runStep(device, `w${stepIndex}`).catch((error) => {
-        if (!hasErrorCode(error, 'save_failed')) throw error;
+        if (!hasErrorCode(error, 'save_failed', 'merge_has_conflict', 'merge_outdated')) throw error;
       });
       if (getRandom(2) === 0) await advanceTime(getRandom(maxStepIntervalMs));
     }

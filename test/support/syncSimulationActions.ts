@@ -1,8 +1,10 @@
 import { type Client, isBudgetOrdered, type Note } from '@cuemark/domain';
 import { deleteClient } from '../../src/clients/clientChanges';
+import { mergeClients, planMerge } from '../../src/duplicates';
 import { removeTrashedNotes } from '../../src/notes/trash';
 import { findChildren } from '../../src/storage';
 import { resolveConflict } from '../../src/sync';
+import { TEST_WORKSPACE } from './clientRecords';
 import type { SyncDevice } from './SyncDevice';
 
 /** Returns an integer from 0 to `bound - 1`. */
@@ -43,6 +45,31 @@ const insertToken: Action<Note> = (step, { id, body }) => {
   return updateRecord(step, 'notes', id, { body: words.join('') });
 };
 
+const findConflicts = ({ device }: Step, id: string) =>
+  device.getConflicts().filter(({ recordId }) => recordId === id);
+
+/** Adds, edits and removes the children of collection `name`, which hold their token in `textField`. */
+function createChildActions(name, parentField: string, textField: string): Action<{ id: string }>[] {
+  function pickChild({ device, getRandom }: Step, parentId: string) {
+    const children = device.getRecords(name).filter((child) => child[parentField] === parentId);
+    return children[getRandom(children.length)];
+  }
+  return [
+    (step, { id }) => createRecord(step, name, { [parentField]: id, [textField]: step.token }),
+    (step, { id }) => {
+      const child = pickChild(step, id);
+      return (
+        child && updateRecord(step, name, child.id, { [textField]: `${child[textField]} ${step.token}` })
+      );
+    },
+    (step, { id }) => {
+      const child = pickChild(step, id);
+      excludeTokens(step, child ?? '');
+      return child && step.device.removeRecord(name, child.id);
+    },
+  ];
+}
+
 export const NOTE_ACTIONS: Action<Note>[] = [
   insertToken,
   insertToken,
@@ -59,7 +86,8 @@ export const NOTE_ACTIONS: Action<Note>[] = [
       body: body.replace(new RegExp(`${replacedToken}(?!\\d)`), step.token),
     });
   },
-  (step, { id }) => createRecord(step, 'todos', { noteId: id, text: step.token }),
+  ...createChildActions('todos', 'noteId', 'text'),
+  ({ device }, { id }) => device.updateRecord('notes', id, { deletedAt: null }),
   ({ moveNote }, { id }) => moveNote?.(id),
   async (step, note) => {
     const { device } = step;
@@ -73,9 +101,6 @@ export const NOTE_ACTIONS: Action<Note>[] = [
   },
 ];
 
-const findConflicts = ({ device }: Step, id: string) =>
-  device.getConflicts().filter(({ recordId }) => recordId === id);
-
 const changePhone: Action<Client> = (step, { id, phone }) => {
   excludeTokens(step, [phone, findConflicts(step, id)]);
   return updateRecord(step, 'clients', id, { phone: step.token });
@@ -88,7 +113,14 @@ export const CLIENT_ACTIONS: Action<Client>[] = [
     const changes = { [field]: String(getRandom(100)) };
     return isBudgetOrdered({ ...client, ...changes }) && device.updateRecord('clients', client.id, changes);
   }),
-  (step, { id }) => createRecord(step, 'followUps', { clientId: id, summary: step.token }),
+  ...createChildActions('followUps', 'clientId', 'summary'),
+  (step, client) => {
+    const { device } = step;
+    const other = device.getRecords('clients').find(({ id }) => id !== client.id);
+    if (!other) return createRecord(step, 'clients', { phone: step.token });
+    const [kept, duplicate] = step.getRandom(2) === 0 ? [client, other] : [other, client];
+    return mergeClients(device, planMerge(device.database, TEST_WORKSPACE, kept, duplicate));
+  },
   (step, { id, phone }) => {
     const [conflict] = findConflicts(step, id);
     if (!conflict) return undefined;

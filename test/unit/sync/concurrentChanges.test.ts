@@ -203,7 +203,7 @@ test('a lost reply does not drop a conflict', async () => {
 
 test.each([
   ['an edit of its field', 0, () => phone.updateRecord('clients', 'client', { phone: '4' })],
-  ['the removal of its record', 0, () => tablet.removeRecord('clients', 'client')],
+  ['the removal of its record', 0, () => phone.removeRecord('clients', 'client')],
   ['an edit of another field', 1, () => phone.updateRecord('clients', 'client', { company: 'Acme' })],
   ["the other device's next edit", 1, () => tablet.updateRecord('clients', 'client', { phone: '4' })],
 ])('after %s, %i conflicts remain', async (_name, expectedCount, applyChange) => {

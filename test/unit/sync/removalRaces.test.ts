@@ -1,6 +1,8 @@
 import { MINUTE_MS } from '@cuemark/domain';
 import { deleteClient } from '../../../src/clients/clientChanges';
+import { mergeClients, planMerge } from '../../../src/duplicates';
 import { removeTrashedNotes } from '../../../src/notes/trash';
+import { TEST_WORKSPACE } from '../../support/clientRecords';
 import { MemorySyncServer } from '../../support/MemorySyncServer';
 import { SyncDevice } from '../../support/SyncDevice';
 
@@ -90,6 +92,14 @@ describe("a device's side of a conflict outlasts a removal that had not seen it"
     await deleteClient(tablet.database, 'client');
     await runSync();
     expectRecords('clients', []);
+  });
+
+  test('by a merge on that device, which is refused', async () => {
+    const keptClient = await phone.createRecord('clients', { id: 'kept' });
+    await editConcurrently('clients', 'client', { phone: '2' }, { phone: '3' });
+    const plan = planMerge(phone.database, TEST_WORKSPACE, keptClient, phone.getRecord('clients', 'client'));
+    await expect(mergeClients(phone, plan)).rejects.toMatchObject({ code: 'merge_has_conflict' });
+    expect(phone.getConflicts()).toHaveLength(1);
   });
 
   test('of its parent', async () => {
