@@ -1,8 +1,7 @@
 import { buildSync } from 'esbuild';
 import { PNG } from 'pngjs';
 import { EXPECTED_CAPTURE_BEHAVIOR } from '../support/audioCaptureContract';
-import { expect, getButton, openApp, openTab, setDevSettings, test } from './support/fixtures';
-import { chooseNoteAction, getPlaybackSeconds, openNote } from './support/notes';
+import { expect, openApp, openTab, setDevSettings, test } from './support/fixtures';
 import {
   getRecordedSeconds,
   openRecorder,
@@ -117,82 +116,4 @@ test('a connected headset is offered, and the phone records until it is chosen',
   await expect(page.getByRole('radio', { name: 'Phone' })).toBeChecked();
   await page.getByRole('radio', { name: 'Wireless earbuds' }).click();
   await expect(page.getByRole('radio', { name: 'Wireless earbuds' })).toBeChecked();
-});
-
-test("a photo's chip plays its moment, and Storage and Trash describe the note", async ({ page }) => {
-  await openApp(page);
-  await openRecorder(page);
-  await startRecording(page);
-  await waitForRecordedSeconds(page, 2);
-  await getButton(page, 'Add photo').click();
-  const fileChooser = page.waitForEvent('filechooser');
-  await getButton(page, 'Choose from library').click();
-  const buffer = PNG.sync.write(new PNG({ width: 8, height: 8 }));
-  await (await fileChooser).setFiles({ name: 'plan.png', mimeType: 'image/png', buffer });
-  await expect(page.getByText('Photo', { exact: true })).toBeVisible();
-  await stopRecording(page);
-
-  await getButton(page, /^Play from/).click();
-  await expect.poll(() => getPlaybackSeconds(page)).toBeGreaterThanOrEqual(2);
-  await getButton(page, /plan\.png/).click();
-  await expect(page.getByRole('heading', { name: 'plan.png' })).toBeVisible();
-  await getButton(page, /^Play from/).click();
-  await getButton(page, 'Back').click();
-
-  await getButton(page, 'Edit note').click();
-  await page.getByRole('textbox', { name: 'Note text' }).fill('Roof survey');
-  await getButton(page, 'Done').click();
-  await chooseNoteAction(page, 'Delete');
-  await getButton(page.getByLabel('Delete this note?'), 'Delete').click();
-  const detailsPattern = /\d+ \w+, \d\d:\d\d · \d+\u00a0s/;
-  await getButton(page, 'Trash').click();
-  await expect(page.getByText(detailsPattern).filter({ visible: true })).toBeVisible();
-  await expect(page.getByText('Roof survey').filter({ visible: true })).toBeVisible();
-  await getButton(page, 'Delete Meeting forever').click();
-  await expect(page.getByLabel('Delete “Meeting” forever?')).toContainText(detailsPattern);
-  await getButton(page, 'Cancel').click();
-  await getButton(page, 'Back').click();
-  await openTab(page, 'Me');
-  await getButton(page, /^Storage/).click();
-  await expect(getButton(page, /^Meeting.*Roof survey/)).toContainText(detailsPattern);
-});
-
-test('a recording survives a double tap, and playback and sign-in ask before they interrupt it', async ({
-  page,
-}) => {
-  await openApp(page);
-  await recordNote(page, { scenario: 'Memo' });
-  await getButton(page, 'Back').click();
-  await openRecorder(page);
-  await page.getByRole('radio', { name: 'Lecture' }).click();
-  // The second tap comes from the page, because a Playwright click can arrive after `STOP_DELAY_MS`.
-  await getButton(page, 'Start recording').evaluate((button: HTMLElement) => {
-    new MutationObserver((_mutations, observer) => {
-      if (button.ariaLabel !== 'Stop' || button.querySelector('[role="progressbar"]')) return;
-      observer.disconnect();
-      button.click();
-      button.dataset.tapCount = '2';
-    }).observe(button, { attributes: true, childList: true, subtree: true });
-  });
-  await getButton(page, 'Start recording').click();
-  await expect(getButton(page, 'Stop')).toHaveAttribute('data-tap-count', '2');
-  await waitForRecordedSeconds(page, 1);
-  await getButton(page, 'Back').click();
-
-  await openNote(page, 'Memo');
-  const recordingBar = page.getByRole('region', { name: 'Active recording' });
-  await expect(recordingBar).toContainText('Recording ·');
-  await getButton(page, 'Play').click();
-  await getButton(page, 'Keep recording').click();
-  expect(await getPlaybackSeconds(page)).toBe(0);
-  await getButton(page, 'Play').click();
-  await getButton(page, 'Pause and play').click();
-  await expect(recordingBar).toContainText('Paused ·');
-  await expect.poll(() => getPlaybackSeconds(page)).toBeGreaterThan(0);
-
-  await getButton(page, 'Back').click();
-  await openTab(page, 'Me');
-  await getButton(page, /^Sign in/).click();
-  await getButton(page, 'Stop and sign in').click();
-  await expect(page.getByRole('textbox', { name: /mail/ })).toBeVisible();
 });

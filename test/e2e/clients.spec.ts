@@ -11,7 +11,7 @@ import {
   saveForm,
   selectTemplate,
 } from './support/clients';
-import { expect, getButton, openApp, openTab, setDevSettings, signIn, test } from './support/fixtures';
+import { expect, openApp, openTab, setDevSettings, signIn, test } from './support/fixtures';
 import { getNoteRow, importFiles, openNote } from './support/notes';
 import { processOpenNote } from './support/processing';
 
@@ -193,19 +193,4 @@ test('an exported CSV file imports unchanged on another device, and adds nothing
   await chooseCsvFile(otherPage, exportedCsv);
   await otherPage.getByRole('button', { name: 'Import 3 clients' }).click();
   expect(await exportCsv(otherPage)).toBe(exportedCsv);
-});
-
-test('the filter icon on Clients filters the list', async ({ page }) => {
-  await createClient(page, { Name: 'Ana Ruiz' });
-  await openApp(page, '/clients');
-  const row = page.getByText('Ana Ruiz');
-  for (const [filterName, expectedCount] of [
-    ['Won', 0],
-    ['Lead', 1],
-  ] as const) {
-    await getButton(page, 'Filter and sort').click();
-    await page.getByRole('dialog').getByRole('radio', { name: filterName }).click();
-    await getButton(page, 'Done').click();
-    await expect(row).toHaveCount(expectedCount);
-  }
 });

@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { expect, getButton, openApp, setDevSettings, test } from './support/fixtures';
+import { expect, openApp, setDevSettings, test } from './support/fixtures';
 
 async function pairDevice(page: Page, name: string, kind: 'Recorder card' | 'Watch') {
   await page.getByRole('button', { name: `Pair ${name}` }).click();
@@ -51,16 +51,4 @@ test('Bluetooth that is off or denied is explained', async ({ page }) => {
   await expect(page.getByRole('button', { name: 'Open settings' })).toBeVisible();
   await setDevSettings(page, { bluetooth: 'on' });
   await expect(page.getByRole('button', { name: /^Pair/ })).toHaveCount(2);
-});
-
-test("a card's note names its device", async ({ page }) => {
-  await openApp(page, '/devices');
-  await getButton(page, 'Pair Slate Card').click();
-  await getButton(page.getByRole('dialog'), 'Recorder card').click();
-  await expect(page.getByText('Up to date')).toBeVisible();
-  await getButton(page, 'Back').click();
-  await getButton(page, /^Meeting.*Slate Card/)
-    .first()
-    .click();
-  await expect(page.getByText('Recorded onSlate Card')).toBeVisible();
 });

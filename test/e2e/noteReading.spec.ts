@@ -3,6 +3,8 @@ import type { Locator, Page } from '@playwright/test';
 import { PNG } from 'pngjs';
 import { seedProcessedNote } from '../../dev/demo/serverSeeds';
 import { createInput, meeting, visit } from '../support/transcripts';
+import './noteReading/relatedScreens';
+import './noteReading/search';
 import { createClient } from './support/clients';
 import { expect, getButton, openApp, signIn, test } from './support/fixtures';
 import {

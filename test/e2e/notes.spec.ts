@@ -276,32 +276,3 @@ test("the client filter ignores the values of another template's fields", async 
     }
   }
 });
-
-test('the editor ends bold text, continues a checklist, keeps fast tags whole and drops an emptied note', async ({
-  page,
-}) => {
-  const bodyInput = page.getByRole('textbox', { name: 'Note text' });
-  await openApp(page);
-  await getButton(page, 'New text note').click();
-  await bodyInput.fill('Draft');
-  await expect(page.getByText('Saved', { exact: true })).toBeVisible();
-  await bodyInput.fill('');
-  await getButton(page, 'Bold').click();
-  await getButton(page, 'Done').click();
-  await expect(page.getByText('No notes yet')).toBeVisible();
-
-  await getButton(page, 'New text note').click();
-  await getButton(page, 'Bold').click();
-  await page.keyboard.type('urgent');
-  await getButton(page, 'Bold').click();
-  await page.keyboard.type(' plain\n- [ ] Call\nSign\n\nEnd');
-  for (let index = 0; index < '\n- [ ] Sign\n\nEnd'.length; index++) await page.keyboard.press('ArrowLeft');
-  await page.keyboard.type('\nVisit');
-  await expect(bodyInput).toHaveValue('**urgent** plain\n- [ ] Call\n- [ ] Visit\n- [ ] Sign\n\nEnd');
-
-  await getButton(page, 'Done').click();
-  await getButton(page, /^Tags/).click();
-  await page.getByRole('textbox', { name: 'Tags' }).pressSequentially('workshop,kitchen\ntiles');
-  await getButton(page, 'Save tags').click();
-  await expect(getButton(page, /^Tags/)).toHaveText('Tagsworkshop, kitchen, tiles');
-});

@@ -1,11 +1,11 @@
 import { DAY_MS } from '@cuemark/domain';
-import { seedNote } from '../../dev/demo/serverSeeds';
-import { createInput } from '../support/transcripts';
-import { createClient } from './support/clients';
-import { expect, getButton, openApp, signIn, test } from './support/fixtures';
-import { chooseLineAction, MEETING_TITLE, saveSheet, seedMeeting, selectTab } from './support/meetingNote';
-import { chooseFiles, createTextNote, getNoteRow, openNote } from './support/notes';
-import { recordNote } from './support/recording';
+import { seedNote } from '../../../dev/demo/serverSeeds';
+import { createInput } from '../../support/transcripts';
+import { createClient } from '../support/clients';
+import { expect, getButton, openApp, signIn, test } from '../support/fixtures';
+import { chooseLineAction, MEETING_TITLE, saveSheet, seedMeeting, selectTab } from '../support/meetingNote';
+import { chooseFiles, createTextNote, getNoteRow, openNote } from '../support/notes';
+import { recordNote } from '../support/recording';
 
 test('measurements and ranges read as typed in a note, its row and a search result', async ({ page }) => {
   const text = 'Bedroom 3*4 m, kitchen 2*3 m, 300~400k in 2~3 months';
