@@ -15,6 +15,15 @@ it.each([
   expect(buildTexts(`A: ${text}`)).toEqual([expectedText]);
 });
 
+it.each(['Mm-hm.', 'Mm-hmm,', 'Mmhmm.', 'Hm-hm,', 'Uh-huh.', 'Aha,'])(
+  'drops the backchannel %s',
+  (backchannel) => {
+    expect(buildTexts(`A: ${backchannel} The boiler is twenty years old.`)).toEqual([
+      'The boiler is twenty years old.',
+    ]);
+  },
+);
+
 it.each([
   'The gap is 5 mm wide.',
   'The code is five five two.',

@@ -4,7 +4,7 @@ import { isContentWord } from './words';
 
 // Case-sensitive, so that "ER" and "UM" survive; "mm" after a number is a unit.
 const FILLER =
-  /(, )?(?<![\p{L}\d'-]|\d )(?:[MmUu][mh] ?- ?h(?:mm|uh)|[Uu][hm]+|[Ee]rm?|[Ee]h|[Aa]h|[Hh]m+|[Mm]h?m+|[Hh]uh)(?![\p{L}'-])(,)?/gu;
+  /(, )?(?<![\p{L}\d'-]|\d )(?:[HhMmUu][mh]{1,2}(?: ?- ?)?h(?:m+|uh)|[Uu][hm]+|[Ee]rm?|[Ee]h|[Aa]h|[Hh]m+|[Mm]h?m+|[Hh]uh)(?![\p{L}'-])(,)?/gu;
 const NUMBER_WORD = new RegExp(String.raw`\d|\b(?:oh|one|${CARDINAL_WORD_SOURCE})\b`, 'i');
 const REPETITION = /(?<![\p{L}'])((?:[\p{L}']+ ){0,3}[\p{L}']+)(?:,? \1(?![\p{L}]))+/giu;
 // A clause abandoned and begun again with the same two words: "we could have we could make".
@@ -41,7 +41,7 @@ const DISCOURSE_MARKERS = [
 ];
 
 const LEAD_IN =
-  /^(?:[\s,.;:–—-]+|(?:okay|ok|hi|hello|yeah|yep|oh|alright|all right|anyway|finally|furthermore|moreover|[b-hj-z](?= (?:we|I|you|but|so) )|and|but|then|also|or|so(?! far| many| much| that\b(?!'))|well(?!-| done)|now(?! that\b(?!')))(?![\p{L}'-])|(?:yes|no|nah|nope|right|great|good|sure|fine|perfect|like|look|plus|again|lastly|first|second|third|next|first of all|of course|honestly|by the way|fair enough|thanks|sorry),|my name is(?: \p{L}+){1,3},? and(?= )|(?:like|right|yes)(?= (?:I|we|you|if|it|so|okay)\b))+/iu;
+  /^(?:[\s,.;:–—-]+|(?:okay|ok|hi|hello|yeah|yep|oh|alright|all right|anyway|finally|furthermore|moreover|[b-hj-z](?= (?:we|I|you|but|so) )|and|but|then|also|or|so(?! far| many| much| that\b(?!'))|well(?!-| done)|now(?! that\b(?!')))(?![\p{L}'-])|(?:yes|no|nah|nope|mm-mm|uh-uh|aha|right|great|good|sure|fine|perfect|like|look|plus|again|lastly|first|second|third|next|first of all|of course|honestly|by the way|fair enough|thanks|sorry),|my name is(?: \p{L}+){1,3},? and(?= )|(?:like|right|yes)(?= (?:I|we|you|if|it|so|okay)\b))+/iu;
 
 function normalizeSpacing(text: string): string {
   return text
