@@ -99,14 +99,15 @@ export class FeedWatcher {
   private async replaceListener(): Promise<void> {
     const { context, feed, signal } = this;
     this.unsubscribe?.();
-    const startsAtCursor = this.latestSyncedAt === this.cursor;
-    this.latestSyncedAt = await readPages(context, feed, this.latestSyncedAt, signal, {
+    // The snapshot that filled the listener can hold documents up to `latestSyncedAt`.
+    const latestSyncedAt = await readPages(context, feed, this.listenerCursor, signal, {
       onPageApplied: async (page) => {
-        if (startsAtCursor)
+        if (!this.hasUnobservedRange())
           await saveCursor(context, feed, subtractCommitWindow(getLatestSyncedAt(page, 0)), signal);
       },
     });
     if (signal.aborted) return;
+    this.latestSyncedAt = Math.max(this.latestSyncedAt, latestSyncedAt);
     this.scheduleWindowClosure();
     this.startListener();
   }

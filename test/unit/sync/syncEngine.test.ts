@@ -296,6 +296,13 @@ describe('after more changes than a listener holds', () => {
     expect(phone.getRecords('notes')).toHaveLength(271);
   });
 
+  test('does not wait for the commit window to apply the snapshot that fills a listener', async () => {
+    await addNotes('first', 1);
+    for (let index = 0; index < 30; index++) addNote(`next${index}`, server.syncedAt);
+    await jest.advanceTimersByTimeAsync(100);
+    expect(phone.getRecords('notes')).toHaveLength(32);
+  });
+
   test('ends with the last of repeated edits, also after a restart between two pages', async () => {
     let restart: Promise<void> | undefined;
     phone.database.getTable('notes').subscribe((ids) => {
