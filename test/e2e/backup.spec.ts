@@ -9,6 +9,7 @@ import { damageDatabase } from './support/damageDatabase';
 import {
   expect,
   getButton,
+  loadUrl,
   openApp,
   openTab,
   openWithDefaultPreferences,
@@ -169,7 +170,7 @@ test('deleting an account empties every phone, also a signed-out one and the one
   await getButton(signedOutPhone.getByRole('dialog'), 'Sign out').click();
   await expect(signedOutPhone.getByText('Not signed in')).toBeVisible();
   expect(await listAccountFiles(signedOutPhone, user.userId)).not.toEqual([]);
-  await signedOutPhone.goto('about:blank');
+  await loadUrl(signedOutPhone, 'about:blank');
 
   await firstPhone.route('**/deleteAccount', (route) => route.fetch().then(() => route.abort()));
   await getButton(firstPhone, 'Delete account').click();

@@ -21,9 +21,17 @@ export async function prepareContext(context: BrowserContext, { skipsFirstRun = 
   }, skipsFirstRun);
 }
 
+/** A navigation aborts IndexedDB's open writes, so it follows a read, which IndexedDB runs after them. */
+export async function loadUrl(page: Page, url: string): Promise<void> {
+  await page.evaluate(() =>
+    globalThis.cuemarkDev?.dependencies.keyValueStorage.getItem('cuemark.preferences'),
+  );
+  await page.goto(url);
+}
+
 /** Starts or restarts the app at a deep link of src/navigation/linking.ts. */
 export async function openApp(page: Page, path = '/notes'): Promise<void> {
-  await page.goto(path);
+  await loadUrl(page, path);
   await expect(page.getByRole('button').first()).toBeVisible();
 }
 

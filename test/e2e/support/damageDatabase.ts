@@ -1,8 +1,9 @@
 import type { Page } from '@playwright/test';
+import { loadUrl } from './app';
 
 /** Closes the app and fills every file of the account's database with zeros. */
 export async function damageDatabase(page: Page, ownerId: string): Promise<void> {
-  await page.goto('/fileStoreWorker.js');
+  await loadUrl(page, '/fileStoreWorker.js');
   await page.evaluate(async (ownerId) => {
     let directory = await navigator.storage.getDirectory();
     for (const name of ['accounts', ownerId, 'database'])

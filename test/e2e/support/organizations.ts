@@ -21,8 +21,4 @@ export async function openOrganization(page: Page, user: TestUser): Promise<void
   const workspace = page.getByRole('radio', { name: 'Harbour Homes' });
   await workspace.click();
   await expect(workspace).toBeChecked();
-  // IndexedDB runs this read after the selection's write, which an immediate restart could abort.
-  await page.evaluate(() =>
-    globalThis.cuemarkDev.dependencies.keyValueStorage.getItem('cuemark.preferences'),
-  );
 }
