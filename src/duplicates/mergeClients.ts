@@ -54,13 +54,8 @@ function stagePrivateMerge(database: LocalDatabase, transaction: ReplicaTransact
 /** The plan lacks this device's side of a conflict, which would end with the merge. */
 function assertNoConflict(database: LocalDatabase, { id, name }: Client): void {
   const recordIds = [id, ...findChildren(database, 'clients', id).map(({ record }) => record.id)];
-  if (
-    !database
-      .getLocalTable(SYNC_CONFLICTS)
-      .getAll()
-      .some(({ recordId }) => recordIds.includes(recordId))
-  )
-    return;
+  const conflicts = database.getLocalTable(SYNC_CONFLICTS).getAll();
+  if (!conflicts.some(({ recordId }) => recordIds.includes(recordId))) return;
   throw new AppError(
     'merge_has_conflict',
     `clientId ${id} has an unresolved conflict`,
