@@ -12,10 +12,10 @@ import {
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
-import getPort from 'get-port';
 import { SECRETS } from '../../functions/src/data/common/environment';
 import { ROOT_DIRECTORY } from '../../scripts/serverBundle';
 import { LOOPBACK_HOST, PROJECT_ID } from '../devApi';
+import { allocatePort } from './allocatePort';
 import { addCleanup } from './cleanup';
 import { restoreSessions } from './restoreSessions';
 import { waitForExit } from './subprocess';
@@ -43,10 +43,6 @@ interface EmulatorOptions {
   /** Exports the data at exit and imports it at the next start. */
   isPersistent: boolean;
   emulatorNames: string[];
-}
-
-export function allocatePort(preferredPort?: number): Promise<number> {
-  return getPort({ host: LOOPBACK_HOST, port: preferredPort });
 }
 
 export async function allocateEmulatorPorts(prefersDefaults: boolean): Promise<Ports> {

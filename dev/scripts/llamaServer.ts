@@ -6,7 +6,7 @@ import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { MINUTE_MS } from '@cuemark/domain';
 import { LOOPBACK_HOST } from '../devApi';
-import { allocatePort } from './emulators';
+import { allocatePort } from './allocatePort';
 import { waitForExit } from './subprocess';
 
 const DEFAULT_CONTEXT_TOKEN_COUNT = 8192;

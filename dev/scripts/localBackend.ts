@@ -5,9 +5,10 @@ import { readConfig } from '../../media-server/src/config';
 import { startMediaServer } from '../../media-server/src/startMediaServer';
 import { prepareServerBundle } from '../../scripts/serverBundle';
 import { DEV_API_PATH, LOOPBACK_HOST, PROJECT_ID } from '../devApi';
+import { allocatePort } from './allocatePort';
 import { addCleanup } from './cleanup';
 import { startDevApiServer } from './devApiServer';
-import { allocateEmulatorPorts, allocatePort, startEmulators } from './emulators';
+import { allocateEmulatorPorts, startEmulators } from './emulators';
 import { startMailServer } from './mailServer';
 import { assertPrerequisites } from './prerequisites';
 
