@@ -131,6 +131,21 @@ function createClientFeed(
   const feed = createRecordFeed(context, 'clients', orgId, {
     removeRecords: (ids) => evictClients(context, orgId, ids),
   });
+
+  /** The server stamps a client with each of its follow-ups, so the assignee needs no listener for them. */
+  async function pullClientChildren(documents: RemoteDocument[], signal: AbortSignal): Promise<void> {
+    const ownClients = documents.filter(
+      ({ data }) => data.assigneeId === database.ownerId && !data.isTombstone,
+    );
+    for (const batch of splitIntoBatches(ownClients, MAX_CONCURRENT_FETCH_COUNT)) {
+      await Promise.all(
+        batch
+          .flatMap(({ id }) => createClientChildFeeds(context, orgId, id))
+          .map((childFeed) => reader.pullFeed(childFeed, signal).catch(ignorePermissionError)),
+      );
+    }
+  }
+
   return {
     ...feed,
     filters: [getClientFilter({ userId: database.ownerId, role, unitId })],
@@ -139,22 +154,14 @@ function createClientFeed(
     previewOrders: role === 'member' ? [] : CLIENT_PREVIEW_ORDERS,
     async applyDocuments(documents, signal) {
       await feed.applyDocuments(documents, signal);
-      await database.runReplicaTransaction((transaction) => {
-        for (const { id } of documents) {
-          if (!transaction.getRecord('clients', id)) removeSyncedClientChildren(database, transaction, id);
-        }
-      });
-      // The server stamps a client with each of its follow-ups, so the assignee needs no listener for them.
-      const ownClients = documents.filter(
-        ({ data }) => data.assigneeId === database.ownerId && !data.isTombstone,
+      // The removal runs last, because a client can be evicted while its children are being read.
+      await pullClientChildren(documents, signal).finally(() =>
+        database.runReplicaTransaction((transaction) => {
+          for (const { id } of documents) {
+            if (!transaction.getRecord('clients', id)) removeSyncedClientChildren(database, transaction, id);
+          }
+        }),
       );
-      for (const batch of splitIntoBatches(ownClients, MAX_CONCURRENT_FETCH_COUNT)) {
-        await Promise.all(
-          batch
-            .flatMap(({ id }) => createClientChildFeeds(context, orgId, id))
-            .map((childFeed) => reader.pullFeed(childFeed, signal).catch(ignorePermissionError)),
-        );
-      }
     },
   };
 }

@@ -137,7 +137,7 @@ test('organisation data follows assignment, a move and removal from the organisa
   recordAccessChanges(firestore, batch, { orgId, clientId: 'client', before, after, members });
   await batch.commit();
   await waitUntil(() => !member.getRecord('clients', 'client') && manager.getRecord('followUps', 'call'));
-  expect(member.getRecords('followUps')).toEqual([]);
+  await waitUntil(() => member.getRecords('followUps').length === 0);
 
   const note = await member.createRecord('notes', { id: 'note' });
   await member.engine.flushRecord('notes', 'note');

@@ -1,4 +1,4 @@
-import { COLLECTION_NAMES, createCommonError, MINUTE_MS } from '@cuemark/domain';
+import { COLLECTION_NAMES, createCommonError, MINUTE_MS, SECOND_MS } from '@cuemark/domain';
 import { getMediaPath } from '../../../src/storage';
 import { describeChange, SYNC_NOTICES } from '../../../src/sync';
 import { MemorySyncServer } from '../../support/MemorySyncServer';
@@ -111,6 +111,22 @@ test('evicts a reassigned client, and still delivers a follow-up written offline
   expect([getIds('clients'), getIds('clientComments'), device.getQueue()]).toEqual([[], [], []]);
   expect(getIds('followUps')).not.toContain('own');
   expect(server.dataByPath.has('organizations/acme/followUps/offline')).toBe(true);
+});
+
+test('keeps no follow-up from a response that arrives after the eviction of its client', async () => {
+  seedRecord('followUps', 'later', { clientId: 'own' });
+  const { queryDocuments } = device.server.documents;
+  const query = jest.spyOn(device.server.documents, 'queryDocuments').mockImplementation(async (request) => {
+    const documents = await queryDocuments(request);
+    await new Promise((resolve) => setTimeout(resolve, 5 * SECOND_MS));
+    return documents;
+  });
+  server.updateDocument('organizations/acme/clients/own', {});
+  await jest.advanceTimersByTimeAsync(SECOND_MS);
+  expect(query).toHaveBeenCalled();
+  reassignOwnClient();
+  await runSync();
+  expect([getIds('clients'), getIds('followUps')]).toEqual([[], []]);
 });
 
 test('keeps the whole text of a refused follow-up readable', async () => {
