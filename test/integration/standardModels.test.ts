@@ -18,10 +18,12 @@ import { createStandardModelFiles } from '../support/generatedModels/standardMod
 import { startModelMirror } from '../support/modelMirror';
 import { readNoteChildren, readNoteSegments } from '../support/processingSeeds';
 import { startSeparateBackend } from '../support/separateBackend';
+import { waitUntil } from '../support/waitUntil';
 
 // The models are generated and scripted: these tests cover the path, and not the quality of trained weights.
 const { LLAMA_SERVER_PATH, FFMPEG_PATH } = process.env;
-jest.setTimeout(5 * MINUTE_MS);
+const TEST_TIMEOUT_MS = 5 * MINUTE_MS;
+jest.setTimeout(TEST_TIMEOUT_MS);
 
 const rootDirectory = mkdtempSync(path.join(tmpdir(), 'cuemark-standard-'));
 const cleanups: (() => unknown)[] = [() => rmSync(rootDirectory, { recursive: true })];
@@ -68,14 +70,9 @@ async function processClip(language: string) {
     options,
   });
   const reference = getNoteCollection(firestore, seededNote, 'notes').doc(seededNote.id);
-  const note = await new Promise((resolve, reject) =>
-    addCleanup(
-      reference.onSnapshot(
-        (snapshot) => snapshot.get('status') !== 'processing' && resolve(snapshot.data()),
-        reject,
-      ),
-    ),
-  );
+  // The emulator loses a commit that lands while it adds a listener.
+  await waitUntil(async () => (await reference.get()).get('status') !== 'processing', TEST_TIMEOUT_MS);
+  const note = (await reference.get()).data();
   expect(note.status).toBe('processed');
   return { note, segments: await readNoteSegments(note) };
 }

@@ -6,14 +6,7 @@ import {
   type RulesTestEnvironment,
 } from '@firebase/rules-unit-testing';
 import { initializeApp } from 'firebase/app';
-import {
-  collectionGroup,
-  deleteDoc,
-  doc,
-  type Firestore,
-  getDocsFromServer,
-  setLogLevel,
-} from 'firebase/firestore';
+import { type Firestore, setLogLevel } from 'firebase/firestore';
 import * as liteSdk from 'firebase/firestore/lite';
 import { createFirestoreRemoteStore } from '../../src/api/firestoreRemoteStore';
 import type { RemoteStore, RemoteWrite } from '../../src/types';
@@ -35,8 +28,9 @@ function createCaller(context: RulesTestContext, liteFirestore: liteSdk.Firestor
   const firestore = context.firestore() as unknown as Firestore;
   return {
     ...createFirestoreRemoteStore({ firestore, liteFirestore }, () => undefined),
-    deleteDocument: (path: string) => deleteDoc(doc(firestore, path)),
-    queryCollectionGroup: (name: string) => getDocsFromServer(collectionGroup(firestore, name)),
+    // The full SDK would send these over gRPC streams, whose messages the emulator can interleave.
+    deleteDocument: (path: string) => liteSdk.deleteDoc(liteSdk.doc(liteFirestore, path)),
+    queryCollectionGroup: (name: string) => liteSdk.getDocs(liteSdk.collectionGroup(liteFirestore, name)),
   };
 }
 
