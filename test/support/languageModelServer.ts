@@ -76,6 +76,8 @@ export async function startLanguageModelServer(
   const requests: StubRequest[] = [];
   const server = createServer(async (incomingMessage, response) => {
     const { method, url: path, headers } = incomingMessage;
+    // fetch would reuse a closed connection when the next stub gets the same port, or after keepAliveTimeout.
+    response.setHeader('Connection', 'close');
     if (method === 'GET') {
       const document = createDocuments(options)[path];
       return sendJson(response, document ? 200 : 404, document || { error: { message: 'Not found' } });
