@@ -19,6 +19,8 @@ beforeAll(async () => {
 const selectFestival = () => selectScope('notes', { kind: 'note', id: 'festival' });
 const findMarker = ({ data }: StubRequest, text: string) =>
   new RegExp(String.raw`(\[\d+\])[^[]*${text}`).exec(JSON.stringify(data.sources))?.[1];
+/** Omits the headers, whose random port can match a figure. */
+const serializeBodies = (requests: StubRequest[]) => JSON.stringify(requests.map(({ body }) => body));
 
 async function askModel(
   knowledge,
@@ -146,7 +148,7 @@ describe('a question about notes', () => {
     });
     await server.close();
     expect(server.requests).toHaveLength(2);
-    expect(JSON.stringify(server.requests)).not.toContain('warehouse');
+    expect(serializeBodies(server.requests)).not.toContain('warehouse');
   });
 });
 
@@ -182,7 +184,7 @@ describe('a question about records', () => {
       conditions: [{ field: 'preferredAreas', values: ['Riverside'] }],
       sort: { field: 'budget' },
     });
-    expect(JSON.stringify(requests)).not.toMatch(/Okafor|flooding|450/);
+    expect(serializeBodies(requests)).not.toMatch(/Okafor|flooding|450/);
   });
 
   test.each([{ conditions: [createAreaCondition('the river')] }, { unknownPhrases: ['the river'] }])(
