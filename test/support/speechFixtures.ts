@@ -55,12 +55,14 @@ export function synthesizeSpeech(turns: SpeechTurn[]): string {
 
 /** Returns the path of a cached WAV file of an ffmpeg source, such as `anullsrc` (silence) or `anoisesrc`. */
 export function synthesizeSignal(sourceFilter: string, durationMs: number): string {
-  return getCachedFile([sourceFilter, durationMs], 'wav', (outputPath) =>
+  // The default seed is random.
+  const seededFilter = sourceFilter.replace(/anoisesrc(?!=)/g, 'anoisesrc=seed=1');
+  return getCachedFile([seededFilter, durationMs], 'wav', (outputPath) =>
     runFfmpeg([
       '-f',
       'lavfi',
       '-i',
-      sourceFilter,
+      seededFilter,
       '-t',
       `${durationMs}ms`,
       '-ar',

@@ -33,7 +33,10 @@ test('reads what ZipWriter wrote, including a stored archive and an empty file',
 });
 
 test('a changed byte or a truncation never yields wrong content or another error', async () => {
-  const archive = zipSync({ text: strToU8(TEXT.slice(0, 500)), stored: [strToU8('audio'), { level: 0 }] });
+  const archive = zipSync(
+    { text: strToU8(TEXT.slice(0, 500)), stored: [strToU8('audio'), { level: 0 }] },
+    { mtime: new Date(2027, 0, 7) },
+  );
   const expectedContents = Object.values(await readArchive(archive));
   await fc.assert(
     fc.asyncProperty(

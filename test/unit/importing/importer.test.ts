@@ -29,7 +29,9 @@ delete globalThis.DecompressionStream;
 /** Starts with silence, which makes a variable bit rate look constant in the first frames. */
 function encodeAudio(extension, options = '') {
   const source = synthesizeSignal('anoisesrc=seed=1,adelay=1000', DURATION_MS);
-  return readFileSync(transcodeFixture(source, extension, options.split(' ').filter(Boolean)));
+  // Without `bitexact`, Ogg and Matroska headers hold random ids.
+  const outputOptions = `${options} -fflags +bitexact`.trim().split(' ');
+  return readFileSync(transcodeFixture(source, extension, outputOptions));
 }
 
 /** ffmpeg builds usually lack an AMR encoder. Alternates speech frames with empty ones. */
