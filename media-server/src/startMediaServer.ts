@@ -1,7 +1,13 @@
 import { once } from 'node:events';
 import { createServer, type IncomingMessage, type ServerResponse } from 'node:http';
 import type { AddressInfo } from 'node:net';
-import { HOUR_MS, MEDIA_CHECKSUMS_PATH, MEDIA_FILES_PATH, MEDIA_UPLOADS_PATH } from '@cuemark/domain';
+import {
+  HOUR_MS,
+  MEDIA_CHECKSUMS_PATH,
+  MEDIA_FILES_PATH,
+  MEDIA_UPLOADS_PATH,
+  SECOND_MS,
+} from '@cuemark/domain';
 import { TokenVerifier } from './authorization';
 import { createChecksumHandler } from './checksumRequests';
 import type { MediaServerConfig } from './config';
@@ -10,6 +16,9 @@ import { createFileHandler } from './fileRequests';
 import { HttpError } from './httpError';
 import type { MediaStorage } from './storage';
 import { createUploadServer } from './uploadServer';
+
+/** Exceeds the idle timeouts of proxies and of fetch (600 s at most), so none reuses a connection that is closing. */
+const KEEP_ALIVE_TIMEOUT_MS = 620 * SECOND_MS;
 
 async function createStorage({ storage, uploadLifetimeMs }: MediaServerConfig): Promise<MediaStorage> {
   if ('directory' in storage) return createDirectoryStorage(storage.directory, uploadLifetimeMs);
@@ -42,7 +51,7 @@ export async function startMediaServer(config: MediaServerConfig) {
     throw new HttpError(404, 'path is unknown');
   }
 
-  const server = createServer((request, response) => {
+  const server = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, (request, response) => {
     routeRequest(request, response).catch((error: unknown) => sendError(response, error));
   });
   await once(server.listen(config.port, config.host), 'listening');

@@ -150,6 +150,11 @@ export function testMediaServer({ createStorage, copyStorage }: StorageHarness) 
     expect(await client.getSize(upload.remoteUrl)).toBe(8);
   });
 
+  test("keeps an idle connection open beyond a proxy's idle timeout", async () => {
+    const { headers } = await fetch(`${server.url}/health`);
+    expect(Number(headers.get('keep-alive').replace('timeout=', ''))).toBeGreaterThan(600);
+  });
+
   test('refuses a path outside its store', async () => {
     const mediaKey = '..%2Foutside';
     const response = await sendRequest(

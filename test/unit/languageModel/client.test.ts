@@ -57,6 +57,12 @@ describe('the context window', () => {
     const model = createLanguageModel({ ...server.configuration, model: 'unloaded' });
     expect(await model.getContextTokenCount()).toBe(4096);
   });
+
+  it('is read again after a connection error', async () => {
+    const model = await createModel(() => ({ content: '' }), { contextTokenCount: 16384 });
+    jest.spyOn(globalThis, 'fetch').mockRejectedValueOnce(new TypeError('fetch failed'));
+    expect(await model.getContextTokenCount()).toBe(16384);
+  });
 });
 
 describe('a request', () => {

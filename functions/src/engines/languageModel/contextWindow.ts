@@ -31,12 +31,14 @@ function createProbes(model: string): Record<string, z.ZodType<number | undefine
 /** Null unless the server has a JSON document at `path`. */
 async function fetchJson({ baseUrl, apiKey, timeoutMs }: LanguageModelConfiguration, path: string) {
   const url = new URL(path, baseUrl.replace(/\/?$/, '/'));
+  const options: RequestInit = {
+    headers: apiKey ? { Authorization: `Bearer ${apiKey}` } : {},
+    redirect: 'manual',
+    signal: AbortSignal.timeout(Math.min(timeoutMs, MAX_PROBE_TIMEOUT_MS)),
+  };
   try {
-    const response = await fetch(url, {
-      headers: apiKey ? { Authorization: `Bearer ${apiKey}` } : {},
-      redirect: 'manual',
-      signal: AbortSignal.timeout(Math.min(timeoutMs, MAX_PROBE_TIMEOUT_MS)),
-    });
+    // A request fails when the server closes the idle connection that it reuses.
+    const response = await fetch(url, options).catch(() => fetch(url, options));
     const body = await response.text();
     const isJson = response.ok && response.headers.get('Content-Type')?.includes('json');
     return isJson ? (JSON.parse(body) as unknown) : null;
