@@ -13,15 +13,20 @@ import { extractStems } from './text/words';
 
 const MAX_KEYWORDS_PER_TOPIC = 6;
 
-/** The compound, or else the recurring noun, whose words the recording uses most. */
-function findKeyword(text: string, stemCounts: ReadonlyMap<string, number>): string | undefined {
+/** The compound, or else the noun with `minMentionCount` mentions, whose words the recording uses most. */
+function findKeyword(
+  text: string,
+  stemCounts: ReadonlyMap<string, number>,
+  minMentionCount: number,
+): string | undefined {
   const countMentions = (stems: string[]) => Math.max(...stems.map((stem) => stemCounts.get(stem) ?? 0));
   return (
     extractNounPhrases(tagTokens(text))
       // A plural before another word is a verb that the tagger misread: "policy covers theft".
       .filter(
         (phrase) =>
-          !/[^su]s /.test(phrase.text) && (phrase.stems.length > 1 || countMentions(phrase.stems) > 1),
+          !/[^su]s /.test(phrase.text) &&
+          (phrase.stems.length > 1 || countMentions(phrase.stems) >= minMentionCount),
       )
       .sort(
         (left, right) =>
@@ -52,7 +57,9 @@ export function buildMindMap(
     const children: MindMapNode[] = [];
     for (const point of points.filter(({ startMs }) => startMs >= chapter.startMs && startMs < endMs)) {
       if (children.length === MAX_KEYWORDS_PER_TOPIC) break;
-      const text = capitalizeFirst((isEnglish ? findKeyword(point.text, stemCounts) : point.text) ?? '');
+      const minMentionCount = decisions.some((decision) => decision === point) ? 1 : 2;
+      const keyword = isEnglish ? findKeyword(point.text, stemCounts, minMentionCount) : point.text;
+      const text = capitalizeFirst(keyword ?? '');
       if (text && !usedLabels.has(text)) children.push({ ...toItem(point), text, children: [] });
       usedLabels.add(text);
     }
