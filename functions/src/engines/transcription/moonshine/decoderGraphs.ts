@@ -33,26 +33,29 @@ export function buildProjectionGraph(publishedGraph: OnnxGraph): Uint8Array {
   return graph.encodeModel();
 }
 
-function addSelfAttention(graph: LayerBuilder, layer: number, input: string): string {
+/** `cacheRows` is [rows, heads of every layer's keys and values, tokens, head size]. */
+function addSelfAttention(graph: LayerBuilder, layer: number, input: string, cacheRows: string) {
   const modulePath = `layers.${layer}/self_attn`;
   const projectHeads = (name: string) =>
     graph.addReshape(graph.addLinear(input, `${modulePath}/${name}`), -1, HEAD_COUNT, 1, HEAD_SIZE);
   const rotateHeads = (heads: string) => graph.addNode('MatMul', [heads, 'rotation']);
   const groupByCacheRow = (heads: string) =>
     graph.addTranspose(graph.addNode('Reshape', [heads, 'headShape']), 0, 2, 1, 3);
-  const extendCache = (name: string, heads: string) => {
-    const parentCache = graph.addNode('Gather', [graph.addInput(`past.${name}`), 'parentIndexes']);
-    const cache = graph.addNode('Concat', [parentCache, groupByCacheRow(heads)], { axis: 2 });
-    graph.addOutput(name, cache);
-    return cache;
+  const prependCache = (heads: string, blockIndex: number) => {
+    const bounds = [blockIndex, blockIndex + 1].map((index) => graph.addIntegers(index * HEAD_COUNT));
+    const pastHeads = graph.addNode('Slice', [cacheRows, ...bounds, graph.addIntegers(1)]);
+    return graph.addNode('Concat', [pastHeads, groupByCacheRow(heads)], { axis: 2 });
   };
-  const keys = extendCache(`keys${layer}`, rotateHeads(projectHeads('k_proj')));
-  const values = extendCache(`values${layer}`, projectHeads('v_proj'));
+  const newKeys = rotateHeads(projectHeads('k_proj'));
+  const newValues = projectHeads('v_proj');
+  const keys = prependCache(newKeys, 2 * layer);
+  const values = prependCache(newValues, 2 * layer + 1);
   const queries = graph.addAttentionScaling(rotateHeads(projectHeads('q_proj')));
   const scores = graph.addNode('FusedMatMul', [groupByCacheRow(queries), keys], { transB: 1 });
   const weights = graph.addNode('Softmax', [graph.addNode('Add', [scores, 'cacheMask'])]);
   const context = graph.addTranspose(graph.addNode('MatMul', [weights, values]), 0, 2, 1, 3);
-  return graph.addLinear(graph.addReshape(context, -1, MODEL_WIDTH), `${modulePath}/dense`);
+  const output = graph.addLinear(graph.addReshape(context, -1, MODEL_WIDTH), `${modulePath}/dense`);
+  return { output, newHeads: [newKeys, newValues] };
 }
 
 /** The beams are the rows of one query matrix, so they share the audio's keys and values. */
@@ -81,24 +84,31 @@ function addFeedForward(graph: LayerBuilder, layer: number, input: string): stri
 }
 
 /**
- * Advances every beam by one token. `parentIndexes` selects the cache rows to extend, `headShape` is
- * [cache rows, beams per row, heads, head size], and `cacheMask` is added to the self-attention scores.
+ * Advances every beam by one token. Each row of `cacheIndexes` selects entries of `cache`, `headShape` is
+ * [rows, beams per row, heads, head size], and `cacheMask` is added to the self-attention scores.
  */
 export function buildStepGraph(publishedGraph: OnnxGraph): Uint8Array {
   const graph = new LayerBuilder(publishedGraph);
   graph.addInput('rotation');
   graph.addInput('cacheMask');
   graph.addInput('headShape', 'int64');
-  graph.addInput('parentIndexes', 'int32');
+  const pastEntries = graph.addNode('Gather', [
+    graph.addInput('cache'),
+    graph.addInput('cacheIndexes', 'int32'),
+  ]);
+  const cacheRows = graph.addTranspose(pastEntries, 0, 2, 1, 3);
   const [embeddings, ...quantization] = graph.addQuantizedWeight('model.decoder.embed_tokens.weight');
   const tokenEmbeddings = graph.addNode('Gather', [embeddings, graph.addInput('tokens', 'int32')]);
   let state = graph.addNode('DequantizeLinear', [tokenEmbeddings, ...quantization]);
+  const newHeads: string[] = [];
   const alignmentWeights: string[] = [];
 
   for (const layer of LAYER_INDEXES) {
     const normalizeState = (name: string) =>
       graph.addLayerNorm(state, `model.decoder.layers.${layer}.${name}_layernorm`);
-    state = graph.addNode('Add', [state, addSelfAttention(graph, layer, normalizeState('input'))]);
+    const selfAttention = addSelfAttention(graph, layer, normalizeState('input'), cacheRows);
+    newHeads.push(...selfAttention.newHeads);
+    state = graph.addNode('Add', [state, selfAttention.output]);
     const { output, weights } = addCrossAttention(graph, layer, normalizeState('post_attention'));
     state = graph.addNode('Add', [state, output]);
     state = graph.addNode('Add', [state, addFeedForward(graph, layer, normalizeState('final'))]);
@@ -106,6 +116,7 @@ export function buildStepGraph(publishedGraph: OnnxGraph): Uint8Array {
     if (heads?.length) alignmentWeights.push(graph.addNode('Gather', [weights, graph.addIntegers(...heads)]));
   }
 
+  graph.addOutput('cacheEntries', graph.addNode('Concat', newHeads, { axis: 1 }));
   const logits = graph.addNode('DynamicQuantizeMatMul', [
     graph.addLayerNorm(state, 'model.decoder.norm'),
     graph.addTranspose(embeddings, 1, 0),

@@ -3,25 +3,25 @@ import { PACKAGED_MODELS, readPackagedModel } from '../../common/packagedModels'
 import { decodeGraph } from '../onnx/modelFormat';
 import { optimizeWeightTypes } from '../onnx/optimizeWeightTypes';
 import { createSession, getFloatOutput } from '../onnx/session';
+import { AttentionCache } from './AttentionCache';
 import type { BeamPrediction, DecodeStep, Prediction } from './beamSearch';
 import { buildProjectionGraph, buildStepGraph, CANDIDATE_COUNT } from './decoderGraphs';
 import { buildEncoderGraph } from './encoderGraph';
-import { HEAD_COUNT, HEAD_SIZE, LAYER_INDEXES, ROTARY_SIZE } from './layerBuilder';
+import { HEAD_COUNT, HEAD_SIZE, ROTARY_SIZE } from './layerBuilder';
 
 const ROTARY_BASE = 10_000;
-const CACHE_NAMES = LAYER_INDEXES.flatMap((layer) => [`keys${layer}`, `values${layer}`]);
-
-const EMPTY_CACHE = new Tensor(new Float32Array(0), [1, HEAD_COUNT, 0, HEAD_SIZE]);
 
 const ZERO_MASK = new Tensor(Float32Array.of(0));
 const createHeadShape = (rowCount: number, beamsPerRow: number) =>
   new Tensor(BigInt64Array.from([rowCount, beamsPerRow, HEAD_COUNT, HEAD_SIZE], BigInt));
 const ROW_PER_BEAM_SHAPE = createHeadShape(-1, 1);
 const SHARED_ROW_SHAPE = createHeadShape(1, -1);
+const createIndexMatrix = (rows: number[][]) =>
+  new Tensor(Int32Array.from(rows.flat()), [rows.length, rows[0]!.length]);
 
 type Tensors = InferenceSession.ReturnType;
-/** Runs the step graph on one utterance, with the caches in `pastOutputs`. */
-type RunStep = (inputs: Tensors, pastOutputs: Tensors) => Promise<Tensors>;
+/** Runs the step graph on one utterance, and appends each beam's entry to `cache`. */
+type RunStep = (inputs: Tensors, cache: AttentionCache) => Promise<Tensors>;
 
 /** The rotary position embedding, as one matrix for each of `positions`. */
 function createRotations(positions: number[]): Float32Array {
@@ -62,54 +62,57 @@ function readPredictions(outputs: Tensors, beamCount: number, scoredTokens: numb
   }));
 }
 
-/** Continues row `rowIndex` of the caches in `outputs`. The branches form a tree in that row, so no prefix is copied. */
+/** Continues the beam that has `entryIndexes` in `cache`. The branches form a tree in one row, so no prefix is copied. */
 function createBranchStep(
   runStep: RunStep,
-  outputs: Tensors,
-  rowIndex: number,
+  cache: AttentionCache,
+  entryIndexes: number[],
   tokenIndexes: number[],
   scoredTokens: number[],
 ): DecodeStep {
-  let cacheLength = outputs.keys0!.dims[2]!;
-  // The caches start with `START_TOKEN`.
+  const row = [...entryIndexes];
+  // The row starts with `START_TOKEN`.
   let paths = tokenIndexes.map((tokenIndex) => Array.from({ length: tokenIndex + 1 }, (_, index) => index));
   return async (beams) => {
-    paths = beams.map(({ parentIndex }) => [...paths[parentIndex]!, cacheLength++]);
+    paths = beams.map(({ parentIndex }, beamIndex) => [...paths[parentIndex]!, row.length + beamIndex]);
     const rotations = createRotations(paths.map(({ length }) => length - 1));
     const inputs = {
       tokens: new Tensor(Int32Array.from(beams, ({ token }) => token)),
       scoredTokens: new Tensor(Int32Array.from(scoredTokens)),
-      parentIndexes: new Tensor(Int32Array.of(rowIndex)),
+      cacheIndexes: createIndexMatrix([row]),
       headShape: SHARED_ROW_SHAPE,
       rotation: new Tensor(rotations, [beams.length, 1, HEAD_SIZE, HEAD_SIZE]),
-      cacheMask: createTreeMask(paths, cacheLength),
+      cacheMask: createTreeMask(paths, row.length + beams.length),
     };
-    outputs = await runStep(inputs, outputs);
-    rowIndex = 0;
-    return readPredictions(outputs, beams.length, scoredTokens);
+    row.push(...beams.map((_, beamIndex) => cache.entryCount + beamIndex));
+    return readPredictions(await runStep(inputs, cache), beams.length, scoredTokens);
   };
 }
 
-/** Each beam has a cache row, and all share a position. */
+/** Each beam has a row of cache indexes, and all share a position. */
 function createBeamStep(runStep: RunStep, scoredTokens: number[]): DecodeStep<BeamPrediction> {
   const scoredTokenTensor = new Tensor(Int32Array.from(scoredTokens));
-  let pastOutputs: Tensors = {};
-  let position = 0;
+  const cache = new AttentionCache();
+  let pastRows: number[][] = [[]];
   return async (beams) => {
+    const parentRows = beams.map(({ parentIndex }) => pastRows[parentIndex]!);
     const inputs = {
       tokens: new Tensor(Int32Array.from(beams, ({ token }) => token)),
       scoredTokens: scoredTokenTensor,
-      parentIndexes: new Tensor(Int32Array.from(beams, ({ parentIndex }) => parentIndex)),
+      cacheIndexes: createIndexMatrix(parentRows),
       headShape: ROW_PER_BEAM_SHAPE,
-      rotation: new Tensor(createRotations([position++]), [HEAD_SIZE, HEAD_SIZE]),
+      rotation: new Tensor(createRotations([parentRows[0]!.length]), [HEAD_SIZE, HEAD_SIZE]),
       cacheMask: ZERO_MASK,
     };
-    const outputs = await runStep(inputs, pastOutputs);
-    pastOutputs = outputs;
-    return readPredictions(outputs, beams.length, scoredTokens).map((prediction, rowIndex) => ({
+    const rows = parentRows.map((row, beamIndex) => [...row, cache.entryCount + beamIndex]);
+    pastRows = rows;
+    const predictions = readPredictions(await runStep(inputs, cache), beams.length, scoredTokens);
+    return predictions.map((prediction, beamIndex) => ({
       ...prediction,
       startBranches: (tokenIndexes, branchTokens) =>
-        createBranchStep(runStep, outputs, rowIndex, tokenIndexes, [...new Set(branchTokens)]),
+        createBranchStep(runStep, cache.createCopy(), rows[beamIndex]!, tokenIndexes, [
+          ...new Set(branchTokens),
+        ]),
     }));
   };
 }
@@ -132,12 +135,11 @@ export async function loadMoonshineModel(): Promise<EncodeSamples> {
   return async (samples) => {
     const encoded = await encoderSession.run({ samples: new Tensor(samples, [1, 1, samples.length]) });
     const audioProjections = await projectionSession.run(encoded);
-    const runStep: RunStep = (inputs, pastOutputs) =>
-      stepSession.run({
-        ...audioProjections,
-        ...Object.fromEntries(CACHE_NAMES.map((name) => [`past.${name}`, pastOutputs[name] ?? EMPTY_CACHE])),
-        ...inputs,
-      });
+    const runStep: RunStep = async (inputs, cache) => {
+      const outputs = await stepSession.run({ ...audioProjections, ...inputs, cache: cache.toTensor() });
+      cache.appendEntries(getFloatOutput(outputs, 'cacheEntries'));
+      return outputs;
+    };
     return (scoredTokens) => createBeamStep(runStep, [...new Set(scoredTokens)]);
   };
 }
