@@ -1,6 +1,7 @@
 import {
   AppError,
   createCommonError,
+  isChargeApplicable,
   type LiveLine,
   MAX_CHUNKS_PER_REQUEST,
   transcribeLiveChunksContract,
@@ -28,9 +29,9 @@ export interface LiveSession {
 
 export const LIVE_SESSIONS: LocalTableDefinition<LiveSession> = { name: 'liveSessions' };
 
-/** The minutes that count for the note in the workspace `orgId`. An organisation's count only in its own. */
+/** The minutes that count for the note in the workspace `orgId`. */
 export function getPrepaidMinutes(session: LiveSession | undefined, orgId: string | null): number {
-  return session && (!session.orgId || session.orgId === orgId) ? session.chargedMinutes : 0;
+  return session && isChargeApplicable(session.orgId ?? null, orgId) ? session.chargedMinutes : 0;
 }
 
 export interface LiveTranscriptState {

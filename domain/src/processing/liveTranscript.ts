@@ -10,6 +10,14 @@ const liveLineSchema = z.object({ startMs: offsetMsSchema, text: z.string() });
 export type LiveLine = z.infer<typeof liveLineSchema>;
 
 /**
+ * Whether the minutes that a live transcript took from `payerOrgId` count for its note in the workspace `noteOrgId`.
+ * The user's own (null) count in every workspace, and an organisation's only in its own.
+ */
+export function isChargeApplicable(payerOrgId: string | null, noteOrgId: string | null): boolean {
+  return payerOrgId === null || payerOrgId === noteOrgId;
+}
+
+/**
  * Stores, charges and transcribes the next chunks of a recording whose note the server need not have. Idempotent.
  * Without chunks it reports the progress or the refusal, so a caller that lacks a reply sends no audio twice.
  */

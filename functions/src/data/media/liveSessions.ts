@@ -2,6 +2,7 @@ import {
   captureFormatSchema,
   getPrivateScope,
   idSchema,
+  isChargeApplicable,
   type Scope,
   sumBy,
   termSchema,
@@ -63,10 +64,10 @@ export async function readLiveSession(
   return parseRecord(liveSessionSchema, await readDocument(reference, transaction));
 }
 
-/** The minutes that count for a note in `scope`. An organisation's count only in its workspace. */
+/** The minutes that count for a note in `scope`. */
 export function getChargedMinutes(session: LiveSession | null, scope: Pick<Scope, 'orgId'>): number {
   return sumBy(session?.charge ?? [], ({ orgId, minutes }) =>
-    orgId === null || orgId === scope.orgId ? minutes : 0,
+    isChargeApplicable(orgId, scope.orgId) ? minutes : 0,
   );
 }
 

@@ -6,6 +6,7 @@ import {
   createId,
   createNote,
   createProcessingError,
+  createWorkspaceRecord,
   DAY_MS,
   getPrivateScope,
   getRequiredMinutes,
@@ -57,14 +58,10 @@ async function createSession(
   await admitJob(context, transaction, userId);
   // The note is pushed only after Stop.
   const note = createNote({
-    id: noteId,
-    ownerId: userId,
-    workspace: scope.orgId === null ? 'private' : 'org',
-    orgId: scope.orgId,
+    ...createWorkspaceRecord(noteId, scope, now()),
     clientId,
     scenario: 'meeting',
     source: 'mic',
-    createdAt: now(),
     timeZone: 'UTC',
   });
   return {
