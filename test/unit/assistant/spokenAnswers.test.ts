@@ -81,8 +81,8 @@ test.each([
   ['Who is Gardin?', 'Who is Gardin?'],
   ['what did gardin say', 'what did gardin say'],
   ['is elena coming', 'is elena coming'],
-])('spells "%s" as "%s"', async (question, expectedQuestion) => {
-  expect(await correctSpelling(knowledge, question)).toBe(expectedQuestion);
+])('spells "%s" as "%s"', (question, expectedQuestion) => {
+  expect(correctSpelling(knowledge, question)).toBe(expectedQuestion);
 });
 
 test('neither finds nor quotes a doubtful segment, and takes no later line for the reply', async () => {

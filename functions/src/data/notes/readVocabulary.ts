@@ -18,6 +18,7 @@ import {
 } from '@cuemark/domain';
 import type { Firestore } from 'firebase-admin/firestore';
 import { z } from 'zod';
+import { findNames } from '../../engines/transcription/vocabulary/findNames';
 import { getOrganizationIds } from '../common/findRecord';
 import { getScopeCollection, parseRecord, parseRecords } from '../common/records';
 import { getNoteCollection } from './noteRecords';
@@ -100,11 +101,10 @@ async function omitPrivateClients(firestore: Firestore, note: Note, terms: Term[
 
 /** The terms for transcribing `note`: the lists of its owner and organisation, then the names in its context. */
 export async function readVocabulary(firestore: Firestore, note: Note): Promise<Term[]> {
-  const [client, slides, profile, { findNames }] = await Promise.all([
+  const [client, slides, profile] = await Promise.all([
     readLinkedClient(firestore, note),
     readSlides(firestore, note),
     readSettings(firestore, getPrivateScope(note.ownerId)),
-    import('../../engines/transcription/vocabulary/findNames'),
   ]);
   const scope = { userId: note.ownerId, orgId: note.orgId ?? client?.orgId ?? null };
   const [personalTerms, organizations, products, teammateNames] = await Promise.all([

@@ -97,11 +97,7 @@ export async function answerQuestion(
     );
   }
 
-  const interpretation = await interpretQuestion(
-    knowledge,
-    await correctSpelling(knowledge, question),
-    previous,
-  );
+  const interpretation = await interpretQuestion(knowledge, correctSpelling(knowledge, question), previous);
   const { query, unknownPhrases } = interpretation;
   // A model adds nothing to a query in which every word is typed, and takes seconds.
   const isExact =

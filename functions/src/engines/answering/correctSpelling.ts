@@ -1,4 +1,5 @@
 import { foldText, splitStems, sumBy } from '@cuemark/domain';
+import { loadDictionary } from '../common/englishDictionary';
 import type { Knowledge } from './knowledge';
 import { findSubjects } from './parsing/subjects';
 import { parseQuestion } from './retrieval/query';
@@ -57,11 +58,11 @@ function findCorrection(knowledge: Knowledge, dictionary: ReadonlyMap<string, nu
 }
 
 /** Replaces each word that is neither English nor in `knowledge` with an English word one edit away. */
-export async function correctSpelling(knowledge: Knowledge, typedQuestion: string): Promise<string> {
+export function correctSpelling(knowledge: Knowledge, typedQuestion: string): string {
   const question = typedQuestion.replace(OMITTED_APOSTROPHE_PATTERN, "'");
   const unknownWords = findUnknownWords(knowledge, question);
   if (unknownWords.length === 0) return question;
-  const { FREQUENCY_LEVEL_BY_WORD: dictionary } = await import('../common/englishDictionary');
+  const dictionary = loadDictionary();
   return question.replace(CORRECTABLE_WORD_PATTERN, (typedWord) => {
     const word = typedWord.toLowerCase();
     const isMisspelled = unknownWords.includes(word) && !dictionary.has(word);

@@ -1,5 +1,5 @@
 import { type AiItem, findAmounts } from '@cuemark/domain';
-import { FREQUENCY_LEVEL_BY_WORD } from '../../common/englishDictionary';
+import { loadDictionary } from '../../common/englishDictionary';
 import { type Ranked, selectTopItems } from '../findings';
 import type { Sentence } from '../text/sentences';
 import { hasTag, type Token } from '../text/tokens';
@@ -28,7 +28,7 @@ function findNames({ text, tokens }: Sentence): string[] {
     );
     if (parts.length === 0 || !parts.every(isNamePart)) return [];
     const isKnownName = parts.some((token) => hasTag(token, 'Person', 'Place', 'Organization'));
-    const isOrdinaryWord = FREQUENCY_LEVEL_BY_WORD.has(name.toLowerCase());
+    const isOrdinaryWord = loadDictionary().has(name.toLowerCase());
     return (index === 0 ? isKnownName && !isOrdinaryWord : isKnownName || !isOrdinaryWord) ? name : [];
   });
 }

@@ -1,4 +1,4 @@
-import { FREQUENCY_LEVEL_BY_WORD } from '../../common/englishDictionary';
+import { loadDictionary } from '../../common/englishDictionary';
 import { isContentWord } from './words';
 
 const TRUNCATED_WORD = /(?<=^| )(?:([a-z]{3,})-? (?=\1[a-z])|(?:th|wh|sh) )/g;
@@ -32,7 +32,7 @@ export function hasRestart(text: string): boolean {
 }
 
 function isUnknownWord(word: string): boolean {
-  return isContentWord(word) && !FREQUENCY_LEVEL_BY_WORD.has(word);
+  return isContentWord(word) && !loadDictionary().has(word);
 }
 
 /** A word that is in no dictionary and occurs once is more often a recognition error than jargon. */

@@ -3,6 +3,7 @@ import { sumBy } from '@cuemark/domain';
 import pLimit from 'p-limit';
 import { SAMPLE_RATE, SAMPLES_PER_MS } from '../audio/samples';
 import type { RecognitionRequest, Recognition, Recognizer } from '../recognizer';
+import { repairSoundAlikes } from '../vocabulary/repairWords';
 import { UTTERANCE_PADDING_MS } from '../voice/planUtterances';
 import { alignWords } from './alignWords';
 import type { SpeechModelFiles } from './modelFiles';
@@ -74,7 +75,6 @@ export function createSherpaRecognizer(files: SpeechModelFiles): Recognizer {
   return async ({ vocabulary = [], ...request }) => {
     const recognition = await decodeWithRetry(request);
     if (vocabulary.length === 0) return recognition;
-    const { repairSoundAlikes } = await import('../vocabulary/repairWords');
     return { ...recognition, words: repairSoundAlikes(recognition.words, vocabulary, request.language) };
   };
 }

@@ -1,5 +1,5 @@
 import { countOccurrences, foldText } from '@cuemark/domain';
-import { FREQUENCY_LEVEL_BY_WORD } from '../../common/englishDictionary';
+import { loadDictionary } from '../../common/englishDictionary';
 
 const NAME_PATTERN = /(?<![\p{L}\p{N}])\p{Lu}[\p{L}\p{M}]{3,29}(?![\p{L}\p{N}]|['’]t)/gu;
 
@@ -7,7 +7,7 @@ const NAME_PATTERN = /(?<![\p{L}\p{N}])\p{Lu}[\p{L}\p{M}]{3,29}(?![\p{L}\p{N}]|[
 export function findNames(texts: readonly string[]): string[] {
   const counts = countOccurrences(texts.flatMap((text) => text.match(NAME_PATTERN) ?? []));
   return [...counts]
-    .filter(([word]) => !FREQUENCY_LEVEL_BY_WORD.has(foldText(word)))
+    .filter(([word]) => !loadDictionary().has(foldText(word)))
     .sort(([, leftCount], [, rightCount]) => rightCount - leftCount)
     .map(([word]) => word);
 }

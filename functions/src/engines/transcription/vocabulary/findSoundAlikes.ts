@@ -2,7 +2,7 @@ import type { Term } from '@cuemark/domain';
 import { foldText } from '@cuemark/domain/src/language/folding';
 import { memoizeByText } from '@cuemark/domain/src/language/memoizeByText';
 import { compareSounds, convertToSounds, type Sounds } from '@cuemark/domain/src/language/sounds';
-import { FREQUENCY_LEVEL_BY_WORD } from '../../common/englishDictionary';
+import { loadDictionary } from '../../common/englishDictionary';
 import type { Word } from '../recognizer';
 import { hasOverlap, type IndexRange } from './indexRanges';
 
@@ -49,7 +49,7 @@ export function isCommonWord(text: string): boolean {
     .replace(/n't\b|'(?:s|d|m|ll|re|ve)\b/g, '')
     .split(/\P{L}+/u);
   return parts.every(
-    (part) => part.length <= 2 || (FREQUENCY_LEVEL_BY_WORD.get(part) ?? Infinity) <= MAX_COMMON_LEVEL,
+    (part) => part.length <= 2 || (loadDictionary().get(part) ?? Infinity) <= MAX_COMMON_LEVEL,
   );
 }
 
