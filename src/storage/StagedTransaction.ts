@@ -14,7 +14,7 @@ import { z } from 'zod';
 import { mapInSlices } from '../utils/mapInSlices';
 import type { RowChange, StoredRow } from './fileFormat';
 import { findChildren, findClientHistory } from './findChildren';
-import type { LocalTableDefinition, ReplicaTransaction } from './localDatabase';
+import type { LocalTableDefinition, ReplicaTransaction, Table } from './localDatabase';
 import { LOCAL_TABLE_PREFIX } from './localTableNames';
 import { PENDING_FILE_REMOVALS } from './mediaPaths';
 import type { RowStore } from './RowStore';
@@ -105,14 +105,18 @@ export class StagedTransaction implements ReplicaTransaction {
     return this.getRow(LOCAL_TABLE_PREFIX + name, id) as Row | undefined;
   }
 
-  getAllLocal<Row extends StoredRow>(table: LocalTableDefinition<Row>): Row[] {
-    const tableName = LOCAL_TABLE_PREFIX + table.name;
-    const storedIds = this.store
-      .getTable(tableName)
-      .getAll()
-      .map(({ id }) => id);
-    const stagedIds = this.changesByTable.get(tableName)?.keys() ?? [];
-    return [...new Set([...storedIds, ...stagedIds])].flatMap((id) => this.getLocal(table, id) ?? []);
+  findLocalBy<Row extends StoredRow, Field extends keyof Row>(
+    { name }: LocalTableDefinition<Row>,
+    field: Field,
+    value: Row[Field],
+  ): Row[] {
+    const table = this.store.getTable(LOCAL_TABLE_PREFIX + name) as unknown as Table<Row>;
+    const changes = this.changesByTable.get(LOCAL_TABLE_PREFIX + name);
+    const rows = table.findBy(field, value).filter(({ id }) => !changes?.has(id));
+    changes?.forEach(([, , row]) => {
+      if (row && (row as Row)[field] === value) rows.push(row as Row);
+    });
+    return rows;
   }
 
   setLocal<Row extends StoredRow>({ name }: LocalTableDefinition<Row>, row: Row): void {

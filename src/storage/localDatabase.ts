@@ -35,7 +35,11 @@ export interface WriteTransaction {
 export interface ReplicaTransaction extends WriteTransaction {
   getRecord(name: CollectionName, id: string): SyncRecord | undefined;
   getLocal<Row extends { id: string }>(table: LocalTableDefinition<Row>, id: string): Row | undefined;
-  getAllLocal<Row extends { id: string }>(table: LocalTableDefinition<Row>): Row[];
+  findLocalBy<Row extends { id: string }, Field extends keyof Row>(
+    table: LocalTableDefinition<Row>,
+    field: Field,
+    value: Row[Field],
+  ): Row[];
   /** Stores `record`, or removes `id` when it is null, without validation or a sync-queue entry. */
   setRecord(name: CollectionName, id: string, record: SyncRecord | null): void;
   /** Queues the user's own parents of `record`, so that a push restores one that another device has removed. */

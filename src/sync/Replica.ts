@@ -10,7 +10,7 @@ import {
 } from '../storage';
 import { applyVersion, hasEdits, moveToTrash } from './applyVersion';
 import { queueClientHistory, restoreClientHistory, retainDetachedRecord } from './clientHistory';
-import { requeueConflicts } from './conflicts';
+import { requeueRecordConflicts } from './conflicts';
 import { getRecordTitle } from './describeRecord';
 import { restoreChildren } from './queuedRemovals';
 import type { RecordLocation, RemoteVersion } from './remoteVersion';
@@ -118,7 +118,7 @@ export class Replica {
     const { collection, recordId } = version;
     retainDetachedRecord(transaction, version);
     if (!version.record) {
-      if (version.movedTo === null) requeueConflicts(this.database, transaction, version);
+      if (version.movedTo === null) requeueRecordConflicts(this.database, transaction, version);
       this.enqueueParentOfEditedChildren(transaction, version);
       queueClientHistory(this.database, transaction, version);
     }

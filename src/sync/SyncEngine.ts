@@ -62,6 +62,7 @@ export class SyncEngine {
     this.unsubscribers = [
       this.queue.subscribe(() => this.handleQueueChange()),
       // A record can change without its queue entry, as when a recording ends or a removal is cancelled.
+      // When both change, `pushTask` coalesces the two requests.
       ...COLLECTION_NAMES.map((name) =>
         database.getTable(name).subscribe((ids) => {
           if (ids.some((id) => this.queue.get(getQueueEntryId(name, id)))) this.schedulePush();

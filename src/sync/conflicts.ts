@@ -3,13 +3,13 @@ import {
   type CollectionName,
   deriveId,
   getConflictResolution,
-  getParents,
   type MergeConflict,
   mergeRecords,
   type SyncRecord,
 } from '@cuemark/domain';
 import { dequal } from 'dequal';
 import {
+  findChildren,
   getQueueEntryId,
   type LocalDatabase,
   type LocalTableDefinition,
@@ -84,31 +84,42 @@ export function startConflictCleanup(database: LocalDatabase): Unsubscribe[] {
   );
 }
 
-function isRootOrChild(root: RecordLocation, collection: CollectionName, record: SyncRecord): boolean {
-  return [{ collection, id: record.id }, ...getParents(collection, record)].some(
-    (candidate) => candidate.collection === root.collection && candidate.id === root.recordId,
-  );
-}
-
 /**
- * Turns this device's side of each open conflict back into a queued edit, which outlasts a removal or an eviction.
- * `root` is a record with its children, or a whole workspace.
+ * Turns this device's side of each open conflict in `orgId` back into a queued edit, which outlasts a removal or
+ * an eviction.
  */
 export function requeueConflicts(
   { ownerId }: LocalDatabase,
   transaction: ReplicaTransaction,
-  root: RecordLocation | Pick<RecordLocation, 'orgId'>,
+  orgId: string | null,
+  rows: readonly SyncConflict[],
 ): void {
-  for (const row of transaction.getAllLocal(SYNC_CONFLICTS)) {
+  for (const row of rows) {
     const { collection, recordId, conflict } = row;
     const record = transaction.getRecord(collection, recordId);
-    if (record?.ownerId !== ownerId || record.orgId !== root.orgId) continue;
-    if ('recordId' in root && !isRootOrChild(root, collection, record)) continue;
+    if (record?.ownerId !== ownerId || record.orgId !== orgId) continue;
     // The record already holds both sides of a text conflict.
     if (conflict.kind === 'text' || !isConflictOpen(transaction, row)) continue;
     transaction.update(collection, recordId, getConflictResolution(conflict, record, 'local'));
     transaction.removeLocal(SYNC_CONFLICTS, row.id);
   }
+}
+
+/** `requeueConflicts` for `root` and its children. */
+export function requeueRecordConflicts(
+  database: LocalDatabase,
+  transaction: ReplicaTransaction,
+  root: RecordLocation,
+): void {
+  const findConflicts = (collection: CollectionName, recordId: string) =>
+    transaction
+      .findLocalBy(SYNC_CONFLICTS, 'recordId', recordId)
+      .filter((row) => row.collection === collection);
+  const children = findChildren(database, root.collection, root.recordId);
+  requeueConflicts(database, transaction, root.orgId, [
+    ...findConflicts(root.collection, root.recordId),
+    ...children.flatMap(({ collection, record }) => findConflicts(collection, record.id)),
+  ]);
 }
 
 export function resolveConflict(

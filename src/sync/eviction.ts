@@ -15,7 +15,7 @@ import {
   type ReplicaTransaction,
   SYNC_QUEUE,
 } from '../storage';
-import { requeueConflicts } from './conflicts';
+import { requeueConflicts, requeueRecordConflicts, SYNC_CONFLICTS } from './conflicts';
 import { getRecordTitle } from './describeRecord';
 import { stageEditAsComment } from './lateEdits';
 import { getQueueEntry, planPrivateCopies, type StoredRecord } from './privateCopies';
@@ -47,7 +47,9 @@ export async function evictOrganization(
   { isRemovedByManager = false } = {},
 ): Promise<void> {
   const { database, files } = context;
-  await database.runReplicaTransaction((transaction) => requeueConflicts(database, transaction, { orgId }));
+  await database.runReplicaTransaction((transaction) =>
+    requeueConflicts(database, transaction, orgId, database.getLocalTable(SYNC_CONFLICTS).getAll()),
+  );
   const mediaPaths = new Set(
     (await files.listDirectory(MEDIA_DIRECTORY)).map(({ name }) => `${MEDIA_DIRECTORY}/${name}`),
   );
@@ -110,7 +112,7 @@ export function evictClients(
 ): Promise<void> {
   return database.runReplicaTransaction((transaction) => {
     for (const id of new Set(clientIds)) {
-      requeueConflicts(database, transaction, { orgId, collection: 'clients', recordId: id });
+      requeueRecordConflicts(database, transaction, { orgId, collection: 'clients', recordId: id });
       const client = transaction.getRecord('clients', id);
       const entry = transaction.getLocal(SYNC_QUEUE, getQueueEntryId('clients', id));
       if ((client ?? entry)?.orgId !== orgId) continue;

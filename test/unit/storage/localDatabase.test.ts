@@ -10,6 +10,7 @@ import {
   SYNC_QUEUE,
 } from '../../../src/storage';
 import { encodeLine } from '../../../src/storage/fileFormat';
+import { TimeSlicer } from '../../../src/utils/TimeSlicer';
 import { CrashingFileStore } from '../../support/CrashingFileStore';
 import { createTestDatabase, storePulledRecords } from '../../support/createTestDatabase';
 import { limitDiskSpace } from '../../support/limitDiskSpace';
@@ -100,6 +101,8 @@ test('refuses a newer format', async () => {
 });
 
 test('keeps every acknowledged write, with its queue entry, through crashes at any file operation', async () => {
+  // A time slice that ends would move a compaction's file operations between other writes.
+  jest.spyOn(TimeSlicer.prototype, 'isYieldDue').mockReturnValue(false);
   const launch = fc.record({
     writes: fc.array(
       fc.record({ id: fc.constantFrom('a', 'b', 'c'), length: fc.constantFrom(0, 10, 150_000) }),
@@ -202,6 +205,21 @@ test('keeps the identity of a query result until its rows change', async () => {
   expect(notes.findBy('clientId', 'first')).toBe(expectedRows);
   expect(notes.findBy('clientId', 'second')).toEqual([]);
   expect(notes.findBy('clientId', 'third')).toEqual([notes.get('b')]);
+});
+
+test("findLocalBy sees the transaction's own changes", async () => {
+  const database = await openDatabase();
+  await database.runTransaction((transaction) => {
+    for (const id of ['kept', 'changed', 'removed']) transaction.setLocal(DRAFTS, { id, text: 'a' });
+  });
+
+  await database.runReplicaTransaction((transaction) => {
+    transaction.setLocal(DRAFTS, { id: 'changed', text: 'b' });
+    transaction.setLocal(DRAFTS, { id: 'added', text: 'a' });
+    transaction.removeLocal(DRAFTS, 'removed');
+    const findIds = (text: string) => transaction.findLocalBy(DRAFTS, 'text', text).map(({ id }) => id);
+    expect(['a', 'b'].map(findIds)).toEqual([['kept', 'added'], ['changed']]);
+  });
 });
 
 test("an account's files cannot reach another account's", async () => {

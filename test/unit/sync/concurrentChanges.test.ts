@@ -1,31 +1,27 @@
-import { createCommonError, createSchedule, MINUTE_MS, PROFILE_DEFAULTS } from '@cuemark/domain';
+import { createCommonError, createSchedule, PROFILE_DEFAULTS } from '@cuemark/domain';
 import { deleteClient, updateClient } from '../../../src/clients/clientChanges';
 import { mergeClients, planMerge } from '../../../src/duplicates';
 import { removeTrashedNotes } from '../../../src/notes/trash';
 import { describeConflict, resolveConflict, SYNC_NOTICES } from '../../../src/sync';
 import { TEST_WORKSPACE } from '../../support/clientRecords';
-import { MemorySyncServer } from '../../support/MemorySyncServer';
-import { SyncDevice } from '../../support/SyncDevice';
+import type { MemorySyncServer } from '../../support/MemorySyncServer';
+import type { SyncDevice } from '../../support/SyncDevice';
+import { runSync, startDevices, stopDevices } from './syncFixture';
 
-const runSync = () => jest.advanceTimersByTimeAsync(MINUTE_MS);
 let server: MemorySyncServer;
 let phone: SyncDevice;
 let tablet: SyncDevice;
 
 beforeEach(async () => {
-  jest.useFakeTimers();
-  jest.spyOn(console, 'warn').mockImplementation();
-  server = new MemorySyncServer();
+  [server, phone, tablet] = await startDevices(2);
   server.setDocument('users/ana/organizationLinks/acme', { id: 'acme', role: 'member', unitId: 'root' });
-  phone = await SyncDevice.start('ana', server.connect('ana'));
-  tablet = await SyncDevice.start('ana', server.connect('ana'));
   await phone.createRecord('clients', { id: 'client', phone: '1', budgetMin: '300000', budgetMax: '400000' });
   await phone.createRecord('notes', { id: 'note', body: 'Agenda\nDue on Monday' });
   await phone.createRecord('todos', { id: 'todo' });
   await phone.createRecord('attachments', { id: 'photo' });
   await runSync();
 });
-afterEach(() => [phone, tablet].forEach(({ engine }) => engine.stop()));
+afterEach(stopDevices);
 
 /** The tablet's change syncs first. */
 async function runConcurrently(changePhone: () => unknown, changeTablet: () => unknown) {

@@ -1,9 +1,10 @@
-import { COLLECTION_NAMES, createCommonError, MINUTE_MS, SECOND_MS } from '@cuemark/domain';
+import { COLLECTION_NAMES, createCommonError, SECOND_MS } from '@cuemark/domain';
 import { getMediaPath } from '../../../src/storage';
 import { describeChange, SYNC_NOTICES } from '../../../src/sync';
-import { MemorySyncServer } from '../../support/MemorySyncServer';
+import type { MemorySyncServer } from '../../support/MemorySyncServer';
 import { createSampleRecord, SAMPLE_AUDIO, type SampleCollection } from '../../support/sampleRecords';
-import { SyncDevice } from '../../support/SyncDevice';
+import type { SyncDevice } from '../../support/SyncDevice';
+import { runSync, startDevices, stopDevices } from './syncFixture';
 
 const LINK_PATH = 'users/ana/organizationLinks/acme';
 const ORGANIZATION = {
@@ -18,7 +19,6 @@ const ORGANIZATION = {
   timeZone: 'UTC',
   createdAt: 0,
 };
-const runSync = () => jest.advanceTimersByTimeAsync(MINUTE_MS);
 let server: MemorySyncServer;
 let device: SyncDevice;
 
@@ -60,9 +60,7 @@ function reassignOwnClient() {
 }
 
 beforeEach(async () => {
-  jest.useFakeTimers();
-  jest.spyOn(console, 'warn').mockImplementation();
-  server = new MemorySyncServer();
+  [server, device] = await startDevices(1);
   server.callables.saveOrganizationFollowUps = createSaveCallable('followUps');
   server.callables.addClientComments = createSaveCallable('clientComments');
   server.setDocument('organizations/acme', ORGANIZATION);
@@ -71,10 +69,9 @@ beforeEach(async () => {
   seedRecord('clients', 'south', { ownerId: 'cy', assigneeId: 'cy', unitPath: ['root', 'south'] });
   seedRecord('clients', 'pooled', { ownerId: null, inPool: true });
   for (const clientId of ['own', 'north', 'pooled']) seedRecord('followUps', clientId, { clientId });
-  device = await SyncDevice.start('ana', server.connect('ana'));
   await setRole('member');
 });
-afterEach(() => device.engine.stop());
+afterEach(stopDevices);
 
 test('replicates clients by role, and evicts them after a demotion', async () => {
   expect(getIds('clients')).toEqual(['own']);

@@ -1,28 +1,25 @@
-import { MINUTE_MS } from '@cuemark/domain';
 import { deleteClient } from '../../../src/clients/clientChanges';
 import { mergeClients, planMerge } from '../../../src/duplicates';
 import { removeTrashedNotes } from '../../../src/notes/trash';
+import { StagedTransaction } from '../../../src/storage/StagedTransaction';
 import { TEST_WORKSPACE } from '../../support/clientRecords';
-import { MemorySyncServer } from '../../support/MemorySyncServer';
-import { SyncDevice } from '../../support/SyncDevice';
+import type { MemorySyncServer } from '../../support/MemorySyncServer';
+import type { SyncDevice } from '../../support/SyncDevice';
+import { runSync, startDevices, stopDevices } from './syncFixture';
 
 const NOTE_PATH = 'users/ana/notes/note';
-const runSync = () => jest.advanceTimersByTimeAsync(MINUTE_MS);
 let server: MemorySyncServer;
 let phone: SyncDevice;
 let tablet: SyncDevice;
 
 beforeEach(async () => {
-  jest.useFakeTimers();
-  server = new MemorySyncServer();
-  phone = await SyncDevice.start('ana', server.connect('ana'));
-  tablet = await SyncDevice.start('ana', server.connect('ana'));
+  [server, phone, tablet] = await startDevices(2);
   await phone.createRecord('clients', { id: 'client', phone: '1' });
   await phone.createRecord('followUps', { id: 'call' });
   await phone.createRecord('notes', { id: 'note' });
   await runSync();
 });
-afterEach(() => [phone, tablet].forEach(({ engine }) => engine.stop()));
+afterEach(stopDevices);
 
 function expectRecords(name, expected: object[]) {
   for (const device of [phone, tablet]) {
@@ -69,6 +66,18 @@ test('a note whose removal an unseen to-do cancels reaches Trash on every device
   await removeNote(phone);
   await runSync();
   expectRecords('notes', [{ deletedAt: expect.any(Number) }]);
+});
+
+test('a tombstone does not read the record of an unrelated conflict', async () => {
+  await phone.updateRecord('clients', 'client', { phone: '2' });
+  server.updateDocument('users/ana/clients/client', { phone: '3', updatedAt: 2000 });
+  await runSync();
+  const getRecord = jest.spyOn(StagedTransaction.prototype, 'getRecord');
+  removeOnServer('notes', 'note');
+  await runSync();
+
+  expect(phone.getConflicts()).toHaveLength(1);
+  expect(new Set(getRecord.mock.calls.map(([, id]) => id))).toEqual(new Set(['note']));
 });
 
 describe("a device's side of a conflict outlasts a removal that had not seen it", () => {

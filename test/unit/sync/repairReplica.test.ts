@@ -1,9 +1,7 @@
-import { MINUTE_MS } from '@cuemark/domain';
 import { openAccountDatabase } from '../../../src/account';
-import { MemorySyncServer } from '../../support/MemorySyncServer';
-import { SyncDevice } from '../../support/SyncDevice';
+import type { SyncDevice } from '../../support/SyncDevice';
+import { runSync, startDevices, stopDevices } from './syncFixture';
 
-const runSync = () => jest.advanceTimersByTimeAsync(MINUTE_MS);
 const getTitles = (device: SyncDevice) =>
   Object.fromEntries(device.getRecords('notes').map(({ id, title }) => [id, title]));
 let device: SyncDevice;
@@ -37,18 +35,14 @@ async function restartWithDamage(pathPattern: RegExp, damageText: (text: string)
 }
 
 beforeEach(async () => {
-  jest.useFakeTimers();
-  jest.spyOn(console, 'warn').mockImplementation();
-  const server = new MemorySyncServer();
-  device = await SyncDevice.start('ana', server.connect('ana'));
-  otherDevice = await SyncDevice.start('ana', server.connect('ana'));
+  [, device, otherDevice] = await startDevices(2);
   for (const id of ['synced', 'edited']) await device.createRecord('notes', { id, title: '' });
   await runSync();
   device.setOnline(false);
   await device.updateRecord('notes', 'edited', { title: 'Edited' });
   await device.createRecord('notes', { id: 'unsynced', title: 'New' });
 });
-afterEach(() => jest.restoreAllMocks());
+afterEach(stopDevices);
 
 test('lost records are downloaded again, and their queue entries remove nothing', async () => {
   await compactDatabase();

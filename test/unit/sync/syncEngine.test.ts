@@ -1,27 +1,23 @@
 import { createCommonError, MAX_NOTE_BODY_LENGTH, MINUTE_MS } from '@cuemark/domain';
 import { removeTrashedNotes } from '../../../src/notes/trash';
 import { FEED_CURSORS } from '../../../src/sync/syncTables';
-import { MemorySyncServer } from '../../support/MemorySyncServer';
+import type { MemorySyncServer } from '../../support/MemorySyncServer';
 import { createSampleRecord } from '../../support/sampleRecords';
 import { SyncDevice } from '../../support/SyncDevice';
+import { runSync, startDevices, stopDevices } from './syncFixture';
 
 const NOTE_PATH = 'users/ana/notes/note';
 const scope = { userId: 'ana', orgId: null };
-const runSync = () => jest.advanceTimersByTimeAsync(MINUTE_MS);
 let server: MemorySyncServer;
 let phone: SyncDevice;
 let tablet: SyncDevice;
 
 beforeEach(async () => {
-  jest.useFakeTimers();
-  jest.spyOn(console, 'warn').mockImplementation();
-  server = new MemorySyncServer();
-  phone = await SyncDevice.start('ana', server.connect('ana'));
-  tablet = await SyncDevice.start('ana', server.connect('ana'));
+  [server, phone, tablet] = await startDevices(2);
   await phone.createRecord('notes', { id: 'note', body: 'Agenda' });
   await runSync();
 });
-afterEach(() => [phone, tablet].forEach(({ engine }) => engine.stop()));
+afterEach(stopDevices);
 
 async function runWhileOffline(device: SyncDevice, action: () => unknown) {
   device.setOnline(false);
