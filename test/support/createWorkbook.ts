@@ -84,6 +84,6 @@ export function createWorkbook(rowsBySheet: Record<string, Cell[][]>, { date1904
     Object.fromEntries(
       entries.map(([path, xml]) => [path, strToU8(`<?xml version="1.0" encoding="UTF-8"?>\r\n${xml}`)]),
     ),
-    { level: 1 },
+    { level: 1, mtime: new Date(2027, 0, 7) },
   );
 }

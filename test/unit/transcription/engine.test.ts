@@ -121,7 +121,8 @@ describe('probeAudio', () => {
   });
 
   it('reads a URL by ranges, and reports a transport failure as retryable without the token', async () => {
-    const server = createServer((request, response) => {
+    // A keepAliveTimeout can close the connection that `fetch` is about to reuse.
+    const server = createServer({ keepAliveTimeout: 0 }, (request, response) => {
       if (request.url.startsWith('/missing')) return response.writeHead(404).end();
       const isInterrupted = request.url.startsWith('/interrupted');
       const bytes = isInterrupted ? readFileSync(dialogue.filePath) : m4aBytes;
