@@ -4,6 +4,7 @@ import { formatMediaUrl, MAX_MEDIA_SIZE_BYTES, MEDIA_TOKEN_AUDIENCE } from '@cue
 import { MediaServerClient } from '../../functions/src/data/common/mediaServerClient';
 import { readConfig } from '../../media-server/src/config';
 import { startMediaServer } from '../../media-server/src/startMediaServer';
+import { waitUntil } from './waitUntil';
 
 const TOKEN_SECRET = 's'.repeat(32);
 
@@ -215,7 +216,10 @@ export function testMediaServer({ createStorage, copyStorage }: StorageHarness) 
   test('expires incomplete uploads and keeps complete ones', async () => {
     const incompleteUpload = await uploadFile(Buffer.from('half'), 8);
     const completeUpload = await uploadFile(Buffer.from('complete'));
-    const expiringServer = await startMediaServer({ ...config, uploadLifetimeMs: 1 });
+    const uploadLifetimeMs = 1;
+    const expiryTime = Date.now() + uploadLifetimeMs;
+    await waitUntil(() => Date.now() > expiryTime);
+    const expiringServer = await startMediaServer({ ...config, uploadLifetimeMs });
     try {
       await expiringServer.removeExpiredUploads();
       const response = await sendRequest(
