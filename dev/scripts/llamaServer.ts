@@ -67,10 +67,14 @@ export async function startLlamaServer(options: LlamaServerOptions) {
     );
   while (!(await checkHealth())) {
     if (signal.aborted || server.exitCode !== null || server.signalCode !== null) {
+      // llama.cpp does not flush its log at exit, so the log can lack the reason.
+      const reason = signal.aborted
+        ? `it did not load modelPath ${modelPath} within ${START_TIMEOUT_MS} ms`
+        : `it ended with ${server.signalCode ?? `exit code ${server.exitCode}`} before loading modelPath ${modelPath}`;
       await stopServer();
       const logLines = readFileSync(logPath, 'utf8').trim().split('\n');
       throw new Error(
-        `llama-server did not start. ${logPath} ends:\n${logLines.slice(-LOG_TAIL_LINE_COUNT).join('\n')}`,
+        `llama-server did not start: ${reason}. ${logPath} ends:\n${logLines.slice(-LOG_TAIL_LINE_COUNT).join('\n')}`,
       );
     }
     await sleep(POLL_INTERVAL_MS);

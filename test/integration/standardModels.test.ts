@@ -142,8 +142,15 @@ async function processClip(language: string) {
     const { settings, log } = await startModels();
     expect(settings).toEqual({ MODEL_DIRECTORY: expect.any(String), STANDARD_MODELS: '' });
     expect(log).toMatch(/joiner.int8.onnx failed:Protobuf parsing failed.\nContinuing without parakeet/);
-    expect(log).toMatch(/llama-server did not start.*failed to load model.*Continuing without qwen3/s);
+    expect(log).toMatch(/llama-server did not start: it ended with exit code 1 .*Continuing without qwen3/s);
   });
+});
+
+it('quotes the log of a llama-server that does not start', async () => {
+  const { startModels } = await createFixture({ qwen3: createStandardModelFiles().qwen3 }, process.execPath);
+  expect((await startModels()).log).toMatch(
+    /llama-server.log ends:.*bad option: --.*Continuing without qwen3/s,
+  );
 });
 
 it('downloads no language model without llama-server, and names the prerequisite', async () => {
