@@ -12,7 +12,7 @@ const createFile = (name: string, content: string | Uint8Array) => ({
   buffer: Buffer.from(content),
 });
 
-const HELD_LINE = { name: /good morning everyone/, isHeld: true };
+const LONG_PRESSED_LINE = { name: /good morning everyone/, isLongPress: true };
 const CLIENT_FILE = createFile(
   'clients.csv',
   'Name,Status,Grundstücksverkehrsgenehmigung\nWren Adeyemi,Parked,Yes',
@@ -52,8 +52,8 @@ export const ROUTE_CASES_BY_AREA: Record<string, RouteCase[]> = {
           /^Workspace/,
         ],
         Transcript: [
-          [HELD_LINE, 'Share clip'],
-          [HELD_LINE, 'Correct'],
+          [LONG_PRESSED_LINE, 'Share clip'],
+          [LONG_PRESSED_LINE, 'Correct'],
         ],
         Summary: ['Add a line'],
         'To-dos': ['Add to-do'],

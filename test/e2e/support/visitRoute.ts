@@ -8,7 +8,7 @@ export const RECOVERY_TITLE = "This screen couldn't be shown";
 type Name = string | RegExp;
 interface ButtonPress {
   name: Name;
-  isHeld?: boolean;
+  isLongPress?: boolean;
   /** Chosen in the picker that the button opens. */
   file?: { name: string; mimeType: string; buffer: Buffer };
 }
@@ -44,10 +44,10 @@ export async function openRoute(page: Page, name: string, params?: object): Prom
 const toButtonPress = (button: Button): ButtonPress =>
   typeof button === 'string' || button instanceof RegExp ? { name: button } : button;
 
-async function pressButton(page: Page, { name, isHeld, file }: ButtonPress): Promise<void> {
+async function pressButton(page: Page, { name, isLongPress, file }: ButtonPress): Promise<void> {
   const fileChooser = file && page.waitForEvent('filechooser');
   const button = getButton(page, name).first();
-  await (isHeld ? longPressForDialog(button) : button.click());
+  await (isLongPress ? longPressForDialog(button) : button.click());
   await (await fileChooser)?.setFiles(file);
 }
 
