@@ -4,6 +4,9 @@ import { prepareContext } from './app';
 export * from './app';
 export { expect };
 
+/** expo-audio's web player discards the promise of `play()`, which rejects when a pause follows during a seek. */
+const INTERRUPTED_PLAY_MESSAGE = 'The play() request was interrupted';
+
 interface Fixtures {
   skipsFirstRun: boolean;
   uncaughtErrors: string[];
@@ -12,9 +15,10 @@ interface Fixtures {
 }
 
 async function prepareDevice(context: BrowserContext, skipsFirstRun: boolean, uncaughtErrors: string[]) {
-  context.on('weberror', (webError) =>
-    uncaughtErrors.push(webError.error().stack || webError.error().message),
-  );
+  context.on('weberror', (webError) => {
+    const { message, stack } = webError.error();
+    if (!message.startsWith(INTERRUPTED_PLAY_MESSAGE)) uncaughtErrors.push(stack || message);
+  });
   await prepareContext(context, { skipsFirstRun });
 }
 
