@@ -9,6 +9,7 @@ import { synthesizeSignal } from '../support/speechFixtures';
 import { addCardPhoto, downloadFile, PHOTO_PIXEL } from './support/account';
 import { expect, getButton, openApp, openTab, setDevSettings, signIn, test } from './support/fixtures';
 import { createTextNote, getNoteRow, importFiles } from './support/notes';
+import { expectTransientText } from './support/transientStates';
 
 test('the business card is shared as a light image whose QR code decodes to its vCard', async ({ page }) => {
   await openApp(page, '/me');
@@ -163,8 +164,9 @@ test('a failing, cancelled or pending purchase grants nothing until the store co
 
   await setDevSettings(page, { billing: 'unentitled' });
   await expect(page.getByRole('group', { name: 'AI Basic' })).toContainText('Your current plan');
-  await getButton(page, 'Buy 120-minute pack').click();
-  await expect(page.getByText('120-minute pack added')).toBeVisible();
+  await expectTransientText(page, '120-minute pack added', () =>
+    getButton(page, 'Buy 120-minute pack').click(),
+  );
   await getButton(page, 'Back').click();
   await expect(getButton(page, /^AI Basic/)).toBeVisible();
   await expect(getButton(page, /^720 minutes left/)).toBeVisible();
@@ -174,12 +176,12 @@ test('Restore reports what the store account owns and grants its minutes once', 
   await openApp(page, '/me');
   await signIn(page);
   await getButton(page, /^Free plan/).click();
-  await getButton(page, 'Restore purchases').click();
-  await expect(page.getByText('No purchases to restore')).toBeVisible();
+  await expectTransientText(page, 'No purchases to restore', () =>
+    getButton(page, 'Restore purchases').click(),
+  );
 
   await setDevSettings(page, { billing: 'entitled' });
-  await getButton(page, 'Restore purchases').click();
-  await expect(page.getByText('Purchases restored')).toBeVisible();
+  await expectTransientText(page, 'Purchases restored', () => getButton(page, 'Restore purchases').click());
   await getButton(page, 'Back').click();
   await expect(getButton(page, /^600 minutes left/)).toBeVisible();
 });

@@ -5,6 +5,7 @@ import { createClient, createProduct, fillFields, saveForm, selectTemplate } fro
 import { expect, getButton, openApp, test } from './support/fixtures';
 import { getGroup, MEETING_TITLE, openMeeting, saveSheet } from './support/meetingNote';
 import { openNote } from './support/notes';
+import { pauseToastTimers } from './support/transientStates';
 import { openRoute } from './support/visitRoute';
 
 const VISIT_SEGMENTS = buildSegments([
@@ -30,11 +31,7 @@ test("a recorded visit leads to an appointment, a sent follow-up and the next vi
   page,
 }) => {
   test.slow();
-  await openMeeting(page, VISIT_SEGMENTS, {
-    scenario: 'visit',
-    createdAt: Date.now(),
-    timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
-  });
+  await openMeeting(page, VISIT_SEGMENTS, { scenario: 'visit' });
   await selectTemplate(page, 'Real estate');
   const listing = {
     Area: 'Riverside',
@@ -156,6 +153,7 @@ test('a task is added, rescheduled, put in the calendar and ticked, offline', as
   await getButton(page, 'Add to calendar').click();
   expect(await alertMessage).toMatch(/Collect the keys\n.*09:15/);
 
+  await pauseToastTimers(page);
   await page.getByRole('checkbox', { name: 'Collect the keys' }).click();
   await expect(page.getByText('Nothing planned')).toBeVisible();
   await getButton(page, 'Undo').click();

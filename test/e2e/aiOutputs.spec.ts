@@ -22,16 +22,17 @@ import {
   stopRecording,
   waitForRecordedSeconds,
 } from './support/recording';
+import { freezePlayback } from './support/transientStates';
 import { updateSyncedNote } from './support/updateSyncedNote';
 
 /** Presses `button`, whose label ends in a timestamp, and expects playback from there. Ends paused. */
 async function expectPlaybackFrom(page: Page, button: Locator): Promise<number> {
   const startSeconds = parseOffsetSeconds((await button.getAttribute('aria-label')).split(' ').at(-1));
+  const unfreezePlayback = await freezePlayback(page);
   await button.click();
   await getButton(page, 'Pause').click();
-  const elapsedSeconds = (await getPlaybackSeconds(page)) - startSeconds;
-  expect(elapsedSeconds).toBeGreaterThanOrEqual(0);
-  expect(elapsedSeconds).toBeLessThan(8);
+  expect(await getPlaybackSeconds(page)).toBe(startSeconds);
+  await unfreezePlayback();
   return startSeconds;
 }
 

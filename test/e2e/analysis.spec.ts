@@ -11,6 +11,7 @@ import {
   selectTab,
 } from './support/meetingNote';
 import { chooseNoteAction, shareNote } from './support/notes';
+import { expectTransientText } from './support/transientStates';
 
 test('regeneration uses the corrections and keeps ticked, edited and added to-dos', async ({ page }) => {
   await openMeeting(page);
@@ -71,8 +72,7 @@ async function exportMarkdown(page: Page): Promise<string> {
 }
 
 async function regenerateNotes(page: Page) {
-  await chooseNoteAction(page, 'Regenerate AI notes');
-  await expect(page.getByText('AI notes updated').first()).toBeVisible();
+  await expectTransientText(page, 'AI notes updated', () => chooseNoteAction(page, 'Regenerate AI notes'));
 }
 
 test('lines are edited, deleted and added once for every tab, the export and the Assistant, and outlast Regenerate', async ({

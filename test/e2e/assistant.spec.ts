@@ -13,6 +13,7 @@ import { expect, getButton, openApp, openTab, signIn, test } from './support/fix
 import { createTextNote, getNoteRow, getPlaybackSeconds, importFiles, openNote } from './support/notes';
 import { openOrganization } from './support/organizations';
 import { PROCESSING_TIMEOUT_MS } from './support/processing';
+import { expectTransientText } from './support/transientStates';
 
 const getQuestionField = (page: Page) => page.getByRole('textbox', { name: 'Question' });
 const getAnswers = (page: Page) => page.getByRole('article', { name: 'Answer' });
@@ -184,8 +185,7 @@ test('a private document is read once included, then cited by page and found by 
     "I couldn't find that",
   );
 
-  await getButton(page, 'Include').click();
-  await expect(page.getByText('Reading your files…')).toBeVisible();
+  await expectTransientText(page, 'Reading your files…', () => getButton(page, 'Include').click());
   await expect(page.getByText('Reading your files…')).toBeHidden({ timeout: PROCESSING_TIMEOUT_MS });
   await expect(await askQuestion(page, 'When was the boiler replaced?')).toContainText('in March');
   await getButton(page, 'Open Page 2 · Survey.pdf').click();

@@ -11,6 +11,7 @@ import { expect, getButton, openApp, openTab, signIn, test } from './support/fix
 import { getPlaybackSeconds, openNote, shareNote } from './support/notes';
 import { MEETING_TITLE, openMeeting } from './support/meetingNote';
 import { openOrganization } from './support/organizations';
+import { expectTransientText, pauseToastTimers } from './support/transientStates';
 
 async function restoreArchive(page: Page, buffer: Buffer) {
   const fileChooser = page.waitForEvent('filechooser');
@@ -49,12 +50,11 @@ test('an export is restored without an account, once, and then reaches a new acc
 
   const phone = await createDevice();
   await openApp(phone, '/me');
-  await restoreArchive(phone, bytes.subarray(0, bytes.length / 2));
-  await expect(phone.getByText('This file is damaged or incomplete.')).toBeVisible();
-  await restoreArchive(phone, bytes);
-  await expect(phone.getByText(/^Imported \d+ items$/)).toBeVisible();
-  await restoreArchive(phone, bytes);
-  await expect(phone.getByText('Nothing new to import')).toBeVisible();
+  await expectTransientText(phone, 'This file is damaged or incomplete.', () =>
+    restoreArchive(phone, bytes.subarray(0, bytes.length / 2)),
+  );
+  await expectTransientText(phone, /^Imported \d+ items$/m, () => restoreArchive(phone, bytes));
+  await expectTransientText(phone, 'Nothing new to import', () => restoreArchive(phone, bytes));
   await expectRestoredAccount(phone);
 
   await openApp(phone, '/sync');
@@ -96,6 +96,7 @@ test('a CRM export is imported twice without a duplicate, and its update is undo
   await openApp(page, '/clients');
   await chooseCsvFile(page, LEAD_EXPORT.replace('Working - Contacted', 'Unqualified'));
   await expect(getButton(page, /Nadia Ferris/)).toContainText('Status: Active → Lost');
+  await pauseToastTimers(page);
   await getButton(page, 'Update 1 client').click();
   await getButton(page, 'Undo').click();
   await expect(page.getByText('Import undone').first()).toBeVisible();

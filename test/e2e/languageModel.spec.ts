@@ -17,6 +17,7 @@ import {
   PROCESSING_TIMEOUT_MS,
   processOpenNote,
 } from './support/processing';
+import { expectTransientText, freezePlayback } from './support/transientStates';
 
 const TITLE = 'Viewing';
 const SPEECH = [
@@ -95,6 +96,7 @@ test('a language model writes for a recording, and the built-in notes stand in w
     await expect(page.getByText('Maria settled on a home by the river.')).toBeVisible();
     expect(model.getRequests()[0].data.slides).toEqual([BROCHURE]);
     await expect(getItem(page, '$400,000')).not.toContainText('Check this');
+    await freezePlayback(page);
     await getButton(getItem(page, 'The riverside home was chosen.'), /^Play from /).click();
     await getButton(page, 'Pause').click();
     expect(await getPlaybackSeconds(page)).toBeGreaterThan(6);
@@ -183,6 +185,7 @@ test('a language model writes for a recording, and the built-in notes stand in w
     releaseStream();
     const answer = page.getByRole('article', { name: 'Answer' });
     await expect(answer).toContainText('They can go up to $400,000.');
+    await freezePlayback(page);
     await getButton(answer, /^Play from /).click();
     await getButton(page, 'Pause').click();
   });
@@ -197,8 +200,9 @@ test('a language model writes for a recording, and the built-in notes stand in w
     await selectTab(page, 'Summary');
     await expect(page.getByText(/These are basic notes/)).toBeVisible();
     await expect(page.getByText(/send the contract by Friday/i)).toBeVisible();
-    await getButton(page, 'Regenerate').click();
-    await expect(page.getByText(/The AI service isn't responding/).first()).toBeVisible();
+    await expectTransientText(page, /The AI service isn't responding/, () =>
+      getButton(page, 'Regenerate').click(),
+    );
 
     await model.respondWith(writeNotes);
     await getButton(page, 'Regenerate').click();

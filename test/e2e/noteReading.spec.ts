@@ -18,6 +18,7 @@ import {
   selectTab,
 } from './support/meetingNote';
 import { getPlaybackSeconds, readSharedFile } from './support/notes';
+import { freezePlayback, pauseToastTimers } from './support/transientStates';
 import { openRoute } from './support/visitRoute';
 
 const getPlayer = (page: Page) => page.getByRole('region', { name: 'Player' });
@@ -89,10 +90,12 @@ test.describe('with motion', () => {
     await expect(getButton(getTranscript(page), /^Tom/).first()).toHaveText(
       `Tom 0:08 ${firstSegment.text} ${text}`,
     );
+    await freezePlayback(page);
     await getTranscript(page).getByText(text).click();
     await getButton(page, 'Pause').click();
     await expect(getTranscript(page).locator('[aria-current=true]')).toHaveText(text);
 
+    await pauseToastTimers(page);
     await chooseLineAction(page, text, 'Copy');
     await expect.poll(() => listCoveredControls(page, 'Copied')).toEqual([]);
     expect(await page.evaluate(() => navigator.clipboard.readText())).toBe(text);

@@ -16,6 +16,7 @@ import {
   openNote,
   shareNote,
 } from './support/notes';
+import { pauseToastTimers } from './support/transientStates';
 import { updateSyncedNote } from './support/updateSyncedNote';
 import { waitUntilSynced } from './support/waitUntilSynced';
 
@@ -217,6 +218,7 @@ test('an imported recording is marked during playback, and a new note is not hid
   await pressButton('Save marker');
   await page.getByRole('tab', { name: 'Transcript' }).click();
   await pressButton('Edit the 0:15 marker');
+  await pauseToastTimers(page);
   await pressButton('Delete marker');
   await expect(page.getByRole('heading', { name: 'Markers' })).toBeHidden();
   await pressButton('Undo');

@@ -16,6 +16,7 @@ import {
 import { expect, openApp, openTab, setDevSettings, signIn, test } from './support/fixtures';
 import { createTextNote, getNoteRow, getPlaybackSeconds, importFiles, openNote } from './support/notes';
 import { expectText, openOrganization, pressButton, seedAgency } from './support/organizations';
+import { expectTransientText } from './support/transientStates';
 
 const getPastTime = (dayCount: number) => Date.now() - dayCount * DAY_MS;
 
@@ -48,8 +49,7 @@ test('an admin sets up an organisation, and a colleague joins by its link and le
   await openApp(colleague, `/join/${revokedCode}`);
   await signIn(colleague);
   await fillFields(colleague, { 'Your name': 'Noah North' });
-  await pressButton(colleague, /^Join$/);
-  await expectText(colleague, "That code isn't valid");
+  await expectTransientText(colleague, "That code isn't valid", () => pressButton(colleague, /^Join$/));
   await fillFields(colleague, { 'Invitation code': `cuemark://join/${inviteCode}` });
   await pressButton(colleague, /^Join$/);
   await openTab(colleague, 'Me');
@@ -164,18 +164,15 @@ test('acceptance 8: a claim is refused at the limit, when it is too late and off
     orgId: agency.orgId,
     clientId: takenClient.id,
   });
-  await pressButton(page, 'Claim Omar Haddad');
-  await expectText(page, 'Already claimed');
+  await expectTransientText(page, 'Already claimed', () => pressButton(page, 'Claim Omar Haddad'));
 
   await page.getByRole('searchbox').fill('eli');
-  await pressButton(page, 'Claim Élise Roy');
-  await expectText(page, 'Claim limit reached');
+  await expectTransientText(page, 'Claim limit reached', () => pressButton(page, 'Claim Élise Roy'));
   expect(await agency.countClients(agency.member)).toBe(20);
 
   await context.setOffline(true);
   await expectText(page, 'The pool loads when');
-  await pressButton(page, 'Claim Élise Roy');
-  await expectText(page, 'This needs a connection');
+  await expectTransientText(page, 'This needs a connection', () => pressButton(page, 'Claim Élise Roy'));
 });
 
 test('removing a member hands their work over and clears the organisation from their device', async ({
@@ -204,8 +201,7 @@ test('removing a member hands their work over and clears the organisation from t
   await page.getByRole('combobox', { name: 'Hand over to' }).selectOption({ label: 'Ada Admin' });
   await expectText(page, '1 client will go to Ada Admin 1 property will go to Ada Admin');
   await expectText(page, '1 shared note will go to Ada Admin');
-  await pressButton(page, 'Remove member');
-  await expectText(page, 'Noah North was removed');
+  await expectTransientText(page, 'Noah North was removed', () => pressButton(page, 'Remove member'));
   await openApp(page, `/clients/${client.id}`);
   await expectText(page, 'Handed over to you');
   await expectText(page, 'Wants a second viewing');
@@ -234,8 +230,7 @@ test('a manager assigns many clients, and the dashboard shows only their subtree
   await page.getByRole('combobox', { name: 'From' }).selectOption({ label: 'The pool' });
   await page.getByRole('checkbox', { name: 'Select all 3' }).click();
   await pressButton(page, 'Assign to');
-  await pressButton(page, 'Noah North');
-  await expectText(page, '3 clients assigned to Noah North');
+  await expectTransientText(page, '3 clients assigned to Noah North', () => pressButton(page, 'Noah North'));
 
   await openApp(page, '/dashboard');
   await page.getByRole('tab', { name: 'Members' }).click();

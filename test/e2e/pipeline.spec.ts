@@ -15,6 +15,7 @@ import { expect, getButton, openApp, openTab, test } from './support/fixtures';
 import { getPlaybackSeconds, importFiles, openNote, readSharedFile } from './support/notes';
 import { expectText, openOrganization, pressButton, seedAgency } from './support/organizations';
 import { getProcessingPanel, PROCESSING_TIMEOUT_MS } from './support/processing';
+import { expectTransientText } from './support/transientStates';
 
 const getPastTime = (dayCount: number) => Date.now() - dayCount * DAY_MS;
 const selectTab = (page: Page, name: string) => page.getByRole('tab', { name }).click();
@@ -193,8 +194,7 @@ test("shared minutes pay for a new hire's shared note, up to their cap", async (
   await openOrganization(page, admin);
   await pressButton(page, 'Shared minutes');
   await pressButton(page, 'Buy minutes');
-  await pressButton(page, 'Buy 120-minute pack');
-  await expectText(page, '120-minute pack added');
+  await expectTransientText(page, '120-minute pack added', () => pressButton(page, 'Buy 120-minute pack'));
   await pressButton(page, /^Back$/);
   await pressButton(page, 'Noah North');
   await fillFields(page, { 'Minutes a month': '1' });
@@ -252,8 +252,7 @@ test("a duplicate's warning names only its holder, and a merge keeps both timeli
     .getByRole('dialog')
     .getByRole('button', { name: /Robert Hale.*Same phone number/ })
     .click();
-  await pressButton(page, 'Merge clients');
-  await expectText(page, 'Merged into Bob Hale');
+  await expectTransientText(page, 'Merged into Bob Hale', () => pressButton(page, 'Merge clients'));
   for (const text of ['Met at the fair', 'Wants a quote', 'rob@example.com', /merged client:.*Hale Timber/s])
     await expectText(page, text);
   await pressButton(page, /^Back$/);

@@ -9,6 +9,7 @@ import { readActivePlans } from '../support/processingSeeds';
 import { meeting } from '../support/transcripts';
 import { expect, getButton, openApp, openTab, signIn, test } from './support/fixtures';
 import { openOrganization, seedAgency } from './support/organizations';
+import { expectTransientText } from './support/transientStates';
 
 function addUsage(scope: Scope, counts: object) {
   const context = getServerContext();
@@ -85,8 +86,7 @@ test('a limit warns before it is reached, a report survives a failure, and the l
   await getButton(page, 'Report').click();
   await page.getByRole('textbox', { name: 'Details' }).fill('Nobody said that');
   await context.setOffline(true);
-  await getButton(page, 'Send report').click();
-  await expect(page.getByText("Can't reach the server").first()).toBeVisible();
+  await expectTransientText(page, "Can't reach the server", () => getButton(page, 'Send report').click());
   await context.setOffline(false);
   await getButton(page, 'Send report').click();
   await getButton(page, 'See usage').click();

@@ -4,10 +4,13 @@ import { grantPlan } from '../../dev/demo/serverSeeds';
 import { createTestEmail, readSignInCode } from '../support/emulatorAdmin';
 import { synthesizeSignal, synthesizeSpeech } from '../support/speechFixtures';
 import { MICROPHONE_SPEECH } from './support/browserOptions';
-import { expect, getButton, openApp, signIn, test } from './support/fixtures';
+import { expect, getButton, openApp, setDevSettings, signIn, test } from './support/fixtures';
 import { getNoteRow, getPlaybackSeconds, importFiles, openNote } from './support/notes';
 import { getProcessButton, getProcessingPanel, PROCESSING_TIMEOUT_MS } from './support/processing';
 import { parseOffsetSeconds, recordNote } from './support/recording';
+
+/** In the dev API's compressed sample, the recogniser reads "launch" as "lunch". */
+const DECISION_PATTERN = /decided to la?unch the new website in March/i;
 
 const expectAfterJob = expect.configure({ timeout: PROCESSING_TIMEOUT_MS });
 
@@ -30,6 +33,8 @@ test('a recording is transcribed after sign-in and a purchase, and the chip of a
 }) => {
   test.slow();
   await openApp(page);
+  // Unlike Chromium's microphone, this capture starts at a fixed sample and has no gaps under load.
+  await setDevSettings(page, { capture: 'adts' });
   await recordNote(page, { scenario: 'Meeting', durationSeconds: 13 });
   await getProcessButton(page).click();
 
@@ -42,7 +47,7 @@ test('a recording is transcribed after sign-in and a purchase, and the chip of a
   await getButton(page, 'Subscribe to AI Basic').click();
 
   await page.getByRole('tab', { name: 'Transcript' }).click();
-  await expectAfterJob(page.getByText(/launch the new website in March/i).first()).toBeVisible();
+  await expectAfterJob(page.getByText(DECISION_PATTERN).first()).toBeVisible();
   await expect(page.getByText(/send the contract by Friday/i).first()).toBeVisible();
 
   await page.getByRole('tab', { name: 'Decisions' }).click();
@@ -50,10 +55,7 @@ test('a recording is transcribed after sign-in and a purchase, and the chip of a
   // Moves the position away from the decision, so that the chip must seek.
   await slider.click({ position: { x: 300, y: 24 } });
   await expect.poll(() => getPlaybackSeconds(page)).toBeGreaterThan(10);
-  const decision = page
-    .getByRole('listitem')
-    .filter({ hasText: /launch the new website/i })
-    .first();
+  const decision = page.getByRole('listitem').filter({ hasText: DECISION_PATTERN }).first();
   const chip = decision.getByRole('button', { name: /^Play from / });
   const startSeconds = parseOffsetSeconds((await chip.getAttribute('aria-label')).replace('Play from ', ''));
   // Playback continues, so a later reading of the position would depend on the machine's load.
@@ -69,7 +71,7 @@ test('a recording is transcribed after sign-in and a purchase, and the chip of a
   expect((await positions.jsonValue())[0]).toBe(startSeconds);
 
   await openApp(page, '/usage');
-  await expect(page.getByText('599 minutes left')).toBeVisible();
+  await expect(page.getByText('599 minutes left').filter({ visible: true })).toBeVisible();
   await page.getByRole('heading', { name: 'History' }).scrollIntoViewIfNeeded();
   await expect(page.getByText('−1 min')).toHaveCount(1);
 });

@@ -13,6 +13,7 @@ import {
   selectTab,
 } from './support/meetingNote';
 import { chooseNoteAction, importFiles, openNote, readSharedFile, shareNote } from './support/notes';
+import { expectTransientText, freezePlayback, pauseToastTimers } from './support/transientStates';
 
 test('shared subtitles import as a transcript that gets AI notes and Skill results without using minutes', async ({
   page,
@@ -24,8 +25,9 @@ test('shared subtitles import as a transcript that gets AI notes and Skill resul
   await getButton(page, 'Back').click();
   await importFiles(page, { name: 'Call.vtt', mimeType: 'text/vtt', buffer: content });
   await openNote(page, 'Call');
-  await getButton(page, 'Write notes').click();
-  await expect(page.getByText('AI notes updated')).toBeVisible({ timeout: 60_000 });
+  await expectTransientText(page, 'AI notes updated', () => getButton(page, 'Write notes').click(), {
+    timeout: 60_000,
+  });
   await selectTab(page, 'Decisions');
   await expect(getItem(page, 'harbour warehouse')).toBeVisible();
 
@@ -55,8 +57,10 @@ test('a processed WMA recording plays, and a range of it is shared as a clip', a
   await sheet.getByRole('textbox', { name: 'End' }).fill('0:05');
   await expect(sheet.getByText('Enter a time after the start')).toBeVisible();
   await sheet.getByRole('textbox', { name: 'End' }).fill('0:14');
+  const unfreezePlayback = await freezePlayback(page);
   await getButton(sheet, 'Listen (4 s)').click();
   await expect(getButton(sheet, 'Pause')).toBeVisible({ timeout: 60_000 });
+  await unfreezePlayback();
   await expect(getButton(sheet, 'Listen (4 s)')).toBeVisible();
 
   const { fileName, content } = await readSharedFile(page, () => getButton(sheet, 'Share clip').click());
@@ -73,6 +77,7 @@ test('a processed WMA recording plays, and a range of it is shared as a clip', a
 
 test('a file that another app shares becomes a note', async ({ page }) => {
   await openApp(page, '/expo-sharing');
+  await pauseToastTimers(page);
   await page.evaluate(() => {
     const uri = URL.createObjectURL(new Blob(['Bring the keys']));
     const files = [{ uri, fileName: 'Viewing.md', mime: null, sizeBytes: 0 }];

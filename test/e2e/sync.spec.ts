@@ -19,6 +19,7 @@ import {
   importFiles,
   openNote,
 } from './support/notes';
+import { expectTransientText } from './support/transientStates';
 import { updateSyncedNote } from './support/updateSyncedNote';
 import { waitUntilSynced } from './support/waitUntilSynced';
 
@@ -183,7 +184,7 @@ test('the Sync screen shows what waits and what was refused, with retry and disc
   await context.setOffline(false);
   await expect(getVisibleText(page, /this is too long/)).toBeVisible();
   await expect.poll(() => readServerNotes(userId)).toHaveLength(2);
-  await getButton(page, 'Retry Lecture').click();
+  await expectTransientText(page, 'Sending 1 change', () => getButton(page, 'Retry Lecture').click());
   await expect(page.getByRole('heading', { name: "1 change couldn't sync" })).toBeVisible();
   await getButton(page, 'Discard Lecture').click();
   await getButton(page, 'Discard change').click();

@@ -11,6 +11,7 @@ import { fillFields, getClientRow, saveForm } from './support/clients';
 import { expect, getButton, openApp, openTab, test } from './support/fixtures';
 import { getNoteRow, openNote } from './support/notes';
 import { expectText, openOrganization, pressButton, seedAgency } from './support/organizations';
+import { expectTransientText, pauseToastTimers } from './support/transientStates';
 
 test.describe('first run', () => {
   test.use({ skipsFirstRun: false });
@@ -36,9 +37,9 @@ test.describe('first run', () => {
     await typeText('E-mail', email);
     await getButton(page, 'Send code').click();
     await expect(getField('Code')).toBeVisible();
-    await typeText('Code', await readSignInCode(email));
+    const code = await readSignInCode(email);
 
-    await expectText(page, "You're now in Harbour Homes");
+    await expectTransientText(page, "You're now in Harbour Homes", () => typeText('Code', code));
     await expect(page.getByRole('dialog')).toHaveCount(0);
     const { docs } = await getCollection('memberships').where('email', '==', email).get();
     expect(docs.map((member) => member.get('unitId'))).toEqual([northId]);
@@ -71,6 +72,7 @@ test('forms that are open while their clients change hands reach the new assigne
   await getClientRow(page, 'Maya Chen').click();
   await pressButton(page, 'Add follow-up');
   await fillFields(page, { Summary: 'Will offer on Friday' });
+  await pauseToastTimers(page);
   await reassignAndSave(maya.id, 'Saved for the next assignee');
   await getClientRow(page, 'Omar Haddad').click();
   await pressButton(page, /^Edit$/);
@@ -140,8 +142,7 @@ test('the name entered for a second organisation is not copied to an empty profi
   await pressButton(page, /^Organisations/);
   await pressButton(page, 'Create an organisation');
   await fillFields(page, { 'Organisation name': 'Tutors', 'Your name': 'Dr Ada' });
-  await pressButton(page, /^Create$/);
-  await expectText(page, "You're now in Tutors");
+  await expectTransientText(page, "You're now in Tutors", () => pressButton(page, /^Create$/));
 
   // The form starts with the profile's name.
   await pressButton(page, 'Create an organisation');
@@ -187,8 +188,7 @@ test('a claimed client is released instead of deleted, and a bulk deletion from 
   await openTab(page, 'Clients');
   await getClientRow(page, 'Maya Chen').click();
   await pressButton(page, /^Delete$/);
-  await pressButton(page, /^Release$/);
-  await expectText(page, '1 client released to the pool');
+  await expectTransientText(page, '1 client released to the pool', () => pressButton(page, /^Release$/));
 
   await openTab(page, 'Me');
   await pressButton(page, 'Organisation admin');
@@ -196,8 +196,7 @@ test('a claimed client is released instead of deleted, and a bulk deletion from 
   await page.getByRole('combobox', { name: 'From' }).selectOption({ label: 'The pool' });
   await page.getByRole('checkbox', { name: 'Select all 3' }).click();
   await pressButton(page, /^Delete/);
-  await pressButton(page, /^Delete clients$/);
-  await expectText(page, '3 clients deleted');
+  await expectTransientText(page, '3 clients deleted', () => pressButton(page, /^Delete clients$/));
   await pressButton(page, /^Back$/);
   await page.getByRole('tab', { name: 'Deleted' }).click();
   await pressButton(page, 'Restore all 3');

@@ -13,6 +13,7 @@ import {
 } from './support/meetingNote';
 import { openNote } from './support/notes';
 import { openOrganization, seedAgency } from './support/organizations';
+import { pauseToastTimers } from './support/transientStates';
 
 const { segments } = createInput(
   'meeting',
@@ -39,6 +40,7 @@ test('two names are fixed everywhere with a preview and undone, and a speaker is
     .fill('So um I rang Okonkwo and, and Thandiwe this morning.');
   await expect(page.getByText('Also in 3 other lines.')).toBeVisible();
   await page.getByRole('checkbox', { name: /Street/ }).click();
+  await pauseToastTimers(page);
   await getButton(page, 'Fix everywhere and remember').click();
   await expect(transcript).toContainText(/Okonkwo's offer.*well Okonkwo wants Thandiwe to.*Okonko Street/);
   await expect(transcript.getByTestId('doubtful-word')).toHaveCount(0);
@@ -82,6 +84,7 @@ test("an admin edits their own vocabulary and the organisation's", async ({ page
   await expect(getButton(page, 'Remove Wivenhoe')).toBeVisible();
   expect((await agency.readOrganization()).vocabulary).toMatchObject([{ text: 'Wivenhoe' }]);
 
+  await pauseToastTimers(page);
   await getButton(page, 'Remove Okonkwo').click();
   await expect(getButton(page, 'Remove Okonkwo')).toBeHidden();
   await getButton(page, 'Undo').click();

@@ -24,9 +24,9 @@ export async function observeAudioCapture(
   let finishCount = 0;
   const segment = await capture.prepareSegment(format, () => finishCount++);
 
-  async function measureDurationMs() {
-    if (!(await capture.files.getSize(segment.path))) return 0;
-    const content = await capture.files.readBytes(segment.path);
+  async function measureDurationMs(path = segment.path) {
+    if (!(await capture.files.getSize(path))) return 0;
+    const content = await capture.files.readBytes(path);
     const payloadOffset = CODECS[format].findPayloadOffset(content) ?? content.length;
     return CODECS[format].measureFrames(content.subarray(payloadOffset), Infinity).durationMs;
   }
@@ -34,13 +34,15 @@ export async function observeAudioCapture(
   await advanceTime();
   const durationBeforeStartMs = await measureDurationMs();
   segment.start(2000);
-  while ((await measureDurationMs()) === 0) await advanceTime();
-  const stateWhileFileGrows = segment.getState();
   while (segment.getState() === 'recording') await advanceTime();
   const stateAfterMaxDuration = segment.getState();
   await segment.stop();
 
   const nextSegment = await capture.prepareSegment(format, () => finishCount++);
+  // Its maximum duration outlasts any stall between the file's growth and the reading of the state.
+  nextSegment.start(600_000);
+  while ((await measureDurationMs(nextSegment.path)) === 0) await advanceTime();
+  const stateWhileFileGrows = nextSegment.getState();
   await nextSegment.stop();
   const durationSeconds = Math.round((await measureDurationMs()) / 1000);
   await capture.files.removePath(segment.path);

@@ -9,6 +9,7 @@ export const MICROPHONE_SPEECH =
 export const BROWSER_CONTEXT_OPTIONS = {
   viewport: { width: 390, height: 844 },
   locale: 'en-GB',
+  timezoneId: 'UTC',
   permissions: ['microphone', 'clipboard-read', 'clipboard-write'],
 };
 

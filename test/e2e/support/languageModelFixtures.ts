@@ -1,4 +1,5 @@
 import { DEV_API_PATH } from '../../../dev/devApi';
+import { allocatePort } from '../../../dev/scripts/allocatePort';
 import { startLanguageModelServer } from '../../support/languageModelServer';
 import { startSeparateBackend } from '../../support/separateBackend';
 import { test as baseTest } from './fixtures';
@@ -10,16 +11,15 @@ const BACKEND_TIMEOUT_MS = 240_000;
 /** A stub whose replies each step chooses, and which can go down and come back on its port. */
 async function startModel() {
   let createResponse: Responder = () => ({ status: 500, message: 'respondWith was not called' });
-  const startServer = (port?: number) =>
-    startLanguageModelServer((request) => createResponse(request), { port });
+  const port = await allocatePort();
+  const startServer = () => startLanguageModelServer((request) => createResponse(request), { port });
   let server = await startServer();
-  const { baseUrl } = server.configuration;
   return {
-    baseUrl,
+    baseUrl: server.configuration.baseUrl,
     /** Starts the server again if it was stopped. */
     async respondWith(responder: Responder) {
       createResponse = responder;
-      server ??= await startServer(Number(new URL(baseUrl).port));
+      server ??= await startServer();
     },
     getRequests: () => server.requests,
     async stop() {

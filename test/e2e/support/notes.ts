@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { expect, type FileChooser, type Locator, type Page } from '@playwright/test';
+import { expectTransientText } from './transientStates';
 
 type ChosenFiles = Parameters<FileChooser['setFiles']>[0];
 
@@ -22,8 +23,9 @@ export async function chooseFiles(page: Page, files: ChosenFiles): Promise<void>
 /** Starts and ends on the Notes tab. Each note's title is its file name without the extension. */
 export async function importFiles(page: Page, files: ChosenFiles): Promise<void> {
   await page.getByRole('button', { name: 'Import', exact: true }).click();
-  await chooseFiles(page, files);
-  await expect(page.getByText(/^Imported \d+ files?$|files? not imported$/).first()).toBeVisible();
+  await expectTransientText(page, /^Imported \d+ files?$|files? not imported$/m, () =>
+    chooseFiles(page, files),
+  );
 }
 
 export function getNoteRow(page: Page, title: string): Locator {
