@@ -18,3 +18,14 @@ test('the mind map names the subject of each decision, although it was said only
     { text: 'Newsletter', startMs: 4 * SEGMENT_MS },
   ]);
 });
+
+test.each([
+  ['So, um, we agreed to scrap the raffle.', 'Raffle'],
+  ['We decided to bin our brochure.', 'Brochure'],
+  ['We decided to move to Leeds the year after.', 'Leeds'],
+  ['We decided to switch to diesel this year.', 'Diesel'],
+])('the keyword of "%s" is "%s"', async (decision, expectedKeyword) => {
+  const input = createInput('meeting', `Ana: Right, okay.\nBen: ${decision}\nAna: Agreed.`);
+  const { outputs } = await createAnalyzer({ languageModel: null }).analyzeTranscript(input);
+  expect(outputs.mindmap.content.root.children).toMatchObject([{ text: expectedKeyword }]);
+});

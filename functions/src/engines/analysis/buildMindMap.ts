@@ -8,10 +8,20 @@ import {
 import { isEnglishTranscript } from '../common/isEnglishTranscript';
 import { type Findings, sortByTime, toItem } from './findings';
 import { capitalizeFirst } from './text/formatting';
-import { extractNounPhrases, tagTokens } from './text/tokens';
+import { extractNounPhrases, hasTag, tagTokens, type Token } from './text/tokens';
 import { extractStems } from './text/words';
 
 const MAX_KEYWORDS_PER_TOPIC = 6;
+
+/** A verb between "to" and its object, which the tagger can misread as a noun: "to scrap the raffle". */
+function isTransitiveInfinitive(token: Token, index: number, tokens: Token[]): boolean {
+  return (
+    tokens[index - 1]?.word === 'to' &&
+    token.separator === ' ' &&
+    !hasTag(token, 'ProperNoun') &&
+    /^(?:the|an?|my|y?our|his|her|its|their)$/.test(tokens[index + 1]?.word ?? '')
+  );
+}
 
 /** The compound, or else the noun with `minMentionCount` mentions, whose words the recording uses most. */
 function findKeyword(
@@ -20,8 +30,9 @@ function findKeyword(
   minMentionCount: number,
 ): string | undefined {
   const countMentions = (stems: string[]) => Math.max(...stems.map((stem) => stemCounts.get(stem) ?? 0));
+  const tokens = tagTokens(text);
   return (
-    extractNounPhrases(tagTokens(text))
+    extractNounPhrases(tokens.filter((token, index) => !isTransitiveInfinitive(token, index, tokens)))
       // A plural before another word is a verb that the tagger misread: "policy covers theft".
       .filter(
         (phrase) =>
