@@ -35,10 +35,25 @@ function DateInput(props: DateInputProps) {
   );
 }
 
+/** html2canvas applies an ancestor's scale to boxes but not to text or SVG, so transforms are removed meanwhile. */
+async function captureView(view: View): Promise<string> {
+  const transformByAncestor = new Map<HTMLElement, string>();
+  let ancestor = (view as unknown as HTMLElement).parentElement;
+  for (; ancestor; ancestor = ancestor.parentElement) {
+    transformByAncestor.set(ancestor, ancestor.style.transform);
+    ancestor.style.transform = '';
+  }
+  try {
+    return await captureRef(view, { format: 'png', result: 'data-uri' });
+  } finally {
+    for (const [{ style }, transform] of transformByAncestor) style.transform ||= transform;
+  }
+}
+
 export const browserUiAdapters: UiAdapters = {
   DateInput,
   toastAnimations: createAnimations({}),
   triggerHaptic: () => undefined,
   trapFocus,
-  captureView: (view) => captureRef(view, { format: 'png', result: 'data-uri' }),
+  captureView,
 };

@@ -220,7 +220,7 @@ test('the full-screen mind map zooms, pans, collapses, plays and is shared whole
   await page.mouse.up();
   await expect.poll(async () => (await leaf.boundingBox()).x).toBeLessThan(x - 10);
   const zoomedImage = await shareMap();
-  expect(zoomedImage.width / zoomedImage.height).toBeCloseTo(fittedImage.width / fittedImage.height, 1);
+  expect([zoomedImage.width, zoomedImage.height]).toEqual([fittedImage.width, fittedImage.height]);
 
   await getButton(page, 'Fit to screen').click();
   await leaf.click();
