@@ -11,7 +11,7 @@ import {
   seedMeeting,
   selectTab,
 } from './support/meetingNote';
-import { openNote } from './support/notes';
+import { longPressForDialog, openNote } from './support/notes';
 import { openOrganization, seedAgency } from './support/organizations';
 import { pauseToastTimers } from './support/transientStates';
 
@@ -22,6 +22,20 @@ Speaker 2: Right, and is Okonko's offer still, you know, on the table?
 Speaker 1: Yeah well O'Conquo wants tandy way to see the flat first.
 Speaker 2: Okonko Street is the other one, by the way.`,
 );
+
+test('a doubtful sentence is underlined and explained until it is corrected', async ({ page }) => {
+  await openMeeting(page, [{ ...segments[0], isDoubtful: true }, ...segments.slice(1)]);
+  await selectTab(page, 'Transcript');
+  const doubtfulText = getTranscript(page).getByTestId('doubtful-word');
+  await expect(doubtfulText).toHaveText([segments[0].text]);
+
+  await longPressForDialog(doubtfulText);
+  await expect(page.getByRole('dialog')).toContainText('the AI notes leave it out');
+  await getButton(page.getByRole('dialog'), 'Correct').click();
+  await saveSheet(page, 'I rang them this morning.');
+  await expect(getTranscript(page)).toContainText('I rang them this morning.');
+  await expect(doubtfulText).toHaveCount(0);
+});
 
 test('two names are fixed everywhere with a preview and undone, and a speaker is named in one tap', async ({
   page,

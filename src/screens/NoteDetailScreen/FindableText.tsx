@@ -12,13 +12,14 @@ function useMatches(line: FindableLine) {
 }
 
 /** The text of `line` with its doubtful words and the matches of the find bar marked. It belongs inside a `Text`. */
-export function MarkedText({ line }: { line: FindableLine }) {
+export function MarkedText({ line, isDoubtful }: { line: FindableLine; isDoubtful?: boolean }) {
   const styles = useStyles();
   const { terms, currentMatch } = useMatches(line);
   const ranges = findPhrase(line, terms);
+  const doubtfulRanges = isDoubtful ? [{ index: 0, length: line.text.length }] : (line.doubtfulRanges ?? []);
 
   function renderUnmatchedText(startIndex: number, endIndex: number) {
-    const words = (line.doubtfulRanges ?? [])
+    const words = doubtfulRanges
       .map(({ index, length }) => ({
         start: Math.max(startIndex, index),
         end: Math.min(endIndex, index + length),

@@ -98,7 +98,7 @@ export const Paragraph = memo(function Paragraph({
                 index === playingIndex && styles.playingSegment,
               ]}
             >
-              <MarkedText line={segment} />
+              <MarkedText line={segment} isDoubtful={segment.isDoubtful} />
             </Text>
           </Fragment>
         ))}

@@ -123,6 +123,11 @@ export function SegmentActionSheet({
           onPress={() => setIndex(index + 1)}
         />
       </View>
+      {segment.isDoubtful && (
+        <Text variant="supporting" color="textSecondary" align="center">
+          This line was unclear, so the AI notes leave it out.
+        </Text>
+      )}
       <ActionTiles actions={actions} onClose={sheetProps.onClose} />
       {editor && (
         <Stack gap="xs">
